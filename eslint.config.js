@@ -1,0 +1,66 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const DIRECTORIES = ['core', 'client', 'server', 'phone', 'console', 'dev', 'test', 'bench'];
+const NODE_MODULES = '^node:';
+const UI_MODULES = '^(react|expo)';
+
+/** Restricts `directory` to imports from itself, `dependencies`, and packages outside `bannedPackages`. */
+function restrictImports(directory, dependencies, bannedPackages = []) {
+  const banned = DIRECTORIES.filter((name) => name !== directory && !dependencies.includes(name)).join('|');
+  const patterns = [`^@safety/(${banned})(/|$)`, `^(\\.\\./)+(${banned})/`, ...bannedPackages].map(
+    (regex) => ({
+      regex,
+      message: `${directory}/ must not depend on this module. See docs/architecture.md.`,
+    }),
+  );
+  return { files: [`${directory}/**`], rules: { 'no-restricted-imports': ['error', { patterns }] } };
+}
+
+const APIS_MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'crypto', property: 'randomUUID' },
+  ...['DisplayNames', 'RelativeTimeFormat', 'PluralRules', 'ListFormat', 'Segmenter', 'Locale'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((api) => ({ ...api, message: 'Hermes does not implement this API.' }));
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', 'data/', 'phone/ios/', 'phone/android/']),
+  js.configs.recommended,
+  typescript.configs.strictTypeChecked,
+  {
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  { files: ['phone/**', 'console/**', 'dev/phone/**'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['core/**', 'client/**', 'phone/**'],
+    rules: { 'no-restricted-properties': ['error', ...APIS_MISSING_IN_HERMES] },
+  },
+  restrictImports('core', [], [NODE_MODULES, UI_MODULES]),
+  restrictImports('client', ['core'], [NODE_MODULES, UI_MODULES]),
+  restrictImports('server', ['core'], [UI_MODULES]),
+  restrictImports('phone', ['core', 'client'], [NODE_MODULES]),
+  restrictImports('console', ['core', 'client'], [NODE_MODULES]),
+  restrictImports('dev', ['core', 'client', 'server', 'phone', 'console']),
+  {
+    files: ['test/**', '**/*.js'],
+    extends: [typescript.configs.disableTypeChecked],
+    rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
+  },
+);
