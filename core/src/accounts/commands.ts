@@ -1,0 +1,117 @@
+import { z } from 'zod';
+import { defineCommand, getIdParam } from '../command-definition';
+import {
+  createIdListSchema,
+  createTextSchema,
+  emptySchema,
+  idParamsSchema,
+  nameSchema,
+  phoneNumberSchema,
+} from '../fields';
+import { LANGUAGES } from '../i18n';
+import { ROLES } from '../viewer';
+import { NEARBY_RADII_KM, PUSH_PLATFORMS } from './records';
+
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 256;
+
+export const normalizedEmailSchema = createTextSchema(1, 254).toLowerCase();
+export const emailSchema = normalizedEmailSchema.regex(z.regexes.unicodeEmail, 'Enter an email address');
+export const passwordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
+
+export const userInputSchema = z.object({
+  email: emailSchema,
+  displayName: nameSchema,
+  role: z.enum(ROLES),
+  teamIds: createIdListSchema(50),
+  phone: phoneNumberSchema.nullish(),
+  password: passwordSchema.optional(),
+});
+
+export const teamInputSchema = z.object({
+  name: nameSchema,
+  managerIds: createIdListSchema(100),
+  responderIds: createIdListSchema(100),
+  emergencyNumber: phoneNumberSchema.nullish(),
+});
+
+export const accountCommands = {
+  saveUser: defineCommand({
+    name: 'users.save',
+    summary: 'Create or replace a user',
+    method: 'PUT',
+    path: '/users/:id',
+    params: idParamsSchema,
+    body: userInputSchema,
+    lane: 'routine',
+    roles: ['admin'],
+    recordType: 'user',
+    getRecordId: getIdParam,
+  }),
+  updateUser: defineCommand({
+    name: 'users.update',
+    summary: 'Change, deactivate or reactivate a user',
+    method: 'PATCH',
+    path: '/users/:id',
+    params: idParamsSchema,
+    body: userInputSchema.extend({ active: z.boolean() }).partial(),
+    lane: 'routine',
+    roles: ['admin'],
+    recordType: 'user',
+    getRecordId: getIdParam,
+    getAction: (body) => Object.keys(body).join(','),
+  }),
+  saveTeam: defineCommand({
+    name: 'teams.save',
+    summary: 'Create or replace a team',
+    method: 'PUT',
+    path: '/teams/:id',
+    params: idParamsSchema,
+    body: teamInputSchema,
+    lane: 'routine',
+    roles: ['admin'],
+    recordType: 'team',
+    getRecordId: getIdParam,
+  }),
+  updateOrg: defineCommand({
+    name: 'org.update',
+    summary: "Change the organization's settings",
+    method: 'PATCH',
+    path: '/org',
+    params: emptySchema,
+    body: z
+      .object({
+        name: nameSchema,
+        emergencyNumber: phoneNumberSchema.nullable(),
+        positionRetentionDays: z.int().min(1).max(3650),
+      })
+      .partial(),
+    lane: 'routine',
+    roles: ['admin'],
+    recordType: 'org',
+    getRecordId: (_params, actor) => actor.orgId,
+  }),
+  updateMe: defineCommand({
+    name: 'me.update',
+    summary: "Change the caller's own preferences or push token",
+    method: 'PATCH',
+    path: '/me',
+    params: emptySchema,
+    body: z
+      .object({
+        nearbyRadiusKm: z.literal(NEARBY_RADII_KM),
+        language: z.enum(LANGUAGES),
+        offDuty: z.boolean(),
+        pushId: createTextSchema(1, 512).nullable(),
+        pushPlatform: z.enum(PUSH_PLATFORMS),
+      })
+      .partial(),
+    lane: 'routine',
+    roles: ROLES,
+    recordType: 'user',
+    getRecordId: (_params, actor) => actor.userId,
+    // The push token is not predicted: it protects nobody until the server holds it.
+    predict: ({ current, body: { pushId, pushPlatform, ...preferences } }) =>
+      current && { ...current, ...preferences },
+  }),
+};

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { defineEndpoint } from '../endpoint-definition';
+import { nameSchema } from '../fields';
+import { ROLES } from '../viewer';
+import { MAX_PASSWORD_LENGTH, normalizedEmailSchema } from './commands';
+import { orgSchema, userSchema } from './records';
+
+const sessionGrantSchema = z.object({ token: z.string(), user: userSchema, org: orgSchema });
+export type SessionGrant = z.infer<typeof sessionGrantSchema>;
+
+const signInInputSchema = z.object({
+  email: normalizedEmailSchema,
+  password: z.string().min(1).max(MAX_PASSWORD_LENGTH),
+  deviceName: nameSchema.optional(),
+});
+export type SignInInput = z.input<typeof signInInputSchema>;
+
+export const authEndpoints = {
+  signIn: defineEndpoint({
+    summary: 'Sign in with email and password',
+    method: 'POST',
+    path: '/auth/sign-in',
+    body: signInInputSchema,
+    response: sessionGrantSchema,
+    roles: 'public',
+  }),
+  renewSession: defineEndpoint({
+    summary: 'Read the current session and get a renewed token',
+    method: 'GET',
+    path: '/auth/session',
+    response: sessionGrantSchema,
+    roles: ROLES,
+  }),
+  signOut: defineEndpoint({
+    summary: 'Revoke the current session',
+    method: 'POST',
+    path: '/auth/sign-out',
+    response: z.void(),
+    roles: ROLES,
+    allowsExpiredSession: true,
+  }),
+};

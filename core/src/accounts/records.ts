@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { idSchema, recordKeyFields } from '../fields';
+import { LANGUAGES } from '../i18n';
+import { defineRecord } from '../record-definition';
+import { EVERYONE_TOPIC, getPersonalTopics, getRoleTopic } from '../topics';
+import { ROLES, type Role } from '../viewer';
+
+export const NEARBY_RADII_KM = [5, 25, 100] as const;
+export const DEFAULT_NEARBY_RADIUS_KM = 25;
+export const DEFAULT_RETENTION_DAYS = 30;
+export const PUSH_PLATFORMS = ['ios', 'android'] as const;
+
+/** The roles that a user needs in order to appear in a team's `managerIds` and `responderIds`. */
+export const TEAM_MANAGER_ROLES: readonly Role[] = ['manager', 'admin'];
+export const TEAM_RESPONDER_ROLES: readonly Role[] = ['responder', 'manager', 'admin'];
+
+export const orgSchema = z.object({
+  ...recordKeyFields,
+  name: z.string(),
+  emergencyNumber: z.string().nullable(),
+  positionRetentionDays: z.number(),
+});
+export type Org = z.infer<typeof orgSchema>;
+
+export const userSchema = z.object({
+  ...recordKeyFields,
+  email: z.string(),
+  displayName: z.string(),
+  role: z.enum(ROLES),
+  teamIds: z.array(idSchema),
+  phone: z.string().nullable(),
+  active: z.boolean(),
+  language: z.enum(LANGUAGES),
+  nearbyRadiusKm: z.number(),
+  offDuty: z.boolean(),
+  pushId: z.string().nullable(),
+  pushPlatform: z.enum(PUSH_PLATFORMS).nullable(),
+  /** The session that registered `pushId`. Revoking it drops the token. */
+  pushSessionId: idSchema.nullable(),
+});
+export type User = z.infer<typeof userSchema>;
+
+export const NO_PUSH_REGISTRATION = { pushId: null, pushPlatform: null, pushSessionId: null };
+
+export const teamSchema = z.object({
+  ...recordKeyFields,
+  name: z.string(),
+  managerIds: z.array(idSchema),
+  responderIds: z.array(idSchema),
+  /** Overrides the organization's number for the team's members. */
+  emergencyNumber: z.string().nullable(),
+});
+export type Team = z.infer<typeof teamSchema>;
+
+export const accountRecords = {
+  org: defineRecord({ table: 'orgs', schema: orgSchema, getTopics: () => [EVERYONE_TOPIC] }),
+  team: defineRecord({ table: 'teams', schema: teamSchema, getTopics: () => [EVERYONE_TOPIC] }),
+  user: defineRecord({
+    table: 'users',
+    schema: userSchema,
+    getTopics: (user) => [...getPersonalTopics(user.id, user.teamIds), getRoleTopic('admin')],
+    redact: (user, viewer) => (user.id === viewer.userId ? user : { ...user, ...NO_PUSH_REGISTRATION }),
+  }),
+};

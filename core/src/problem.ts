@@ -1,0 +1,78 @@
+import { z } from 'zod';
+
+const PROBLEM_TYPES = {
+  invalid: { status: 400, title: 'Invalid request' },
+  unauthenticated: { status: 401, title: 'Sign-in required' },
+  invalid_credentials: { status: 401, title: 'Sign-in refused' },
+  session_expired: { status: 401, title: 'Session expired' },
+  session_revoked: { status: 401, title: 'Session revoked' },
+  forbidden: { status: 403, title: 'Not allowed' },
+  no_organization: { status: 403, title: 'No organization' },
+  not_found: { status: 404, title: 'Not found' },
+  conflict: { status: 409, title: 'Conflict' },
+  too_large: { status: 413, title: 'Too large' },
+  unsupported_media: { status: 415, title: 'Unsupported media type' },
+  rate_limited: { status: 429, title: 'Too many requests' },
+  internal: { status: 500, title: 'Server error' },
+  unavailable: { status: 503, title: 'Temporarily unavailable' },
+  storage_full: { status: 507, title: 'Storage full' },
+} as const;
+
+export type ProblemCode = keyof typeof PROBLEM_TYPES;
+export const problemCodeSchema = z.enum(Object.keys(PROBLEM_TYPES) as ProblemCode[]);
+
+const fieldErrorSchema = z.object({ path: z.string(), message: z.string() });
+export type FieldError = z.infer<typeof fieldErrorSchema>;
+
+/** RFC 9457 problem details, with `code` and `errors` as extension members. */
+export const problemDetailsSchema = z.object({
+  type: z.string(),
+  title: z.string(),
+  status: z.number(),
+  detail: z.string(),
+  code: problemCodeSchema,
+  errors: z.array(fieldErrorSchema).optional(),
+});
+export type ProblemDetails = z.infer<typeof problemDetailsSchema>;
+
+/** An expected refusal. Its `message` is shown to users. */
+export class Problem extends Error {
+  readonly status: number;
+
+  constructor(
+    readonly code: ProblemCode,
+    detail: string,
+    readonly errors?: FieldError[],
+  ) {
+    super(detail);
+    this.status = PROBLEM_TYPES[code].status;
+  }
+
+  toDetails(): ProblemDetails {
+    const { code, message, errors } = this;
+    return {
+      type: `urn:workforce-safety:problem:${code}`,
+      ...PROBLEM_TYPES[code],
+      detail: message,
+      code,
+      errors,
+    };
+  }
+}
+
+const MAX_REPORTED_FIELD_ERRORS = 10;
+
+export function createValidationProblem(error: z.ZodError): Problem {
+  const errors = error.issues
+    .slice(0, MAX_REPORTED_FIELD_ERRORS)
+    .map(({ path, message }) => ({ path: path.join('.'), message }));
+  const detail = errors.map(({ path, message }) => (path ? `${path}: ${message}` : message)).join('; ');
+  return new Problem('invalid', detail, errors);
+}
+
+/** Like `schema.parse`, but throws a `Problem`. */
+export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+  const result = schema.safeParse(input);
+  if (!result.success) throw createValidationProblem(result.error);
+  return result.data;
+}

@@ -1,0 +1,30 @@
+import type { z } from 'zod';
+import { DAY_MS } from './time';
+import type { Topic } from './topics';
+import type { Viewer } from './viewer';
+
+/** How long a finished record stays in sync and in client caches. */
+export const CACHE_WINDOW_MS = 30 * DAY_MS;
+
+export interface RecordRules<Value> {
+  /** The record's audience. It depends on the record alone, so re-addressing is an ordinary update. */
+  getTopics(record: Value): Topic[];
+  /** Blanks the fields that `viewer`, who is in the audience, may not see. */
+  redact?(record: Value, viewer: Viewer): Value;
+  /** The timestamp from which `CACHE_WINDOW_MS` counts. Null, or no method, keeps the record cached. */
+  getCacheWindowStart?(record: Value): string | null;
+}
+
+export interface RecordDefinition<Table extends string, Schema extends z.ZodObject> extends RecordRules<
+  z.output<Schema>
+> {
+  /** The server's table, in camel case. It has one column for each field of `schema`. */
+  table: Table;
+  schema: Schema;
+}
+
+export function defineRecord<Table extends string, Schema extends z.ZodObject>(
+  definition: RecordDefinition<Table, Schema>,
+): RecordDefinition<Table, Schema> {
+  return definition;
+}

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { emergencySourceSchema, getSourceTopics } from '../emergencies/records';
+import { idSchema, timestampSchema } from '../fields';
+import { defineRecord } from '../record-definition';
+import { managesAnyTeam } from '../viewer';
+
+export const sosSchema = emergencySourceSchema.extend({
+  state: z.enum(['active', 'acknowledged', 'resolved']),
+  drill: z.boolean(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  accuracyM: z.number().nullable(),
+  stale: z.boolean(),
+  createdAt: timestampSchema,
+  ackBy: idSchema.nullable(),
+  resolvedAt: timestampSchema.nullable(),
+});
+export type Sos = z.infer<typeof sosSchema>;
+
+export const sosRecords = {
+  sos: defineRecord({
+    table: 'sos',
+    schema: sosSchema,
+    getTopics: (sos) => getSourceTopics(sos, sos.state !== 'resolved'),
+    redact(sos, viewer) {
+      const seesPosition =
+        sos.state !== 'resolved' || sos.userId === viewer.userId || managesAnyTeam(viewer, sos.teamIds);
+      return seesPosition ? sos : { ...sos, lat: null, lng: null, accuracyM: null };
+    },
+    getCacheWindowStart: (sos) => sos.resolvedAt,
+  }),
+};

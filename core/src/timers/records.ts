@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { emergencySourceSchema, getSourceTopics } from '../emergencies/records';
+import { idSchema, timestampSchema } from '../fields';
+import { defineRecord } from '../record-definition';
+
+export const safetyTimerSchema = emergencySourceSchema.extend({
+  task: z.string(),
+  state: z.enum(['running', 'checked_in', 'cancelled', 'missed', 'escalated']),
+  startedAt: timestampSchema,
+  dueAt: timestampSchema,
+  extensions: z.number(),
+  endedAt: timestampSchema.nullable(),
+  teamAlertedAt: timestampSchema.nullable(),
+  escalatedAt: timestampSchema.nullable(),
+  acknowledgedBy: idSchema.nullable(),
+  /** The next reminder or the end of the grace period. Null unless the server holds the timer as running. */
+  deadlineAt: timestampSchema.nullable(),
+});
+export type SafetyTimer = z.infer<typeof safetyTimerSchema>;
+
+export const timerRecords = {
+  safetyTimer: defineRecord({
+    table: 'safetyTimers',
+    schema: safetyTimerSchema,
+    getTopics: (timer) => getSourceTopics(timer, timer.endedAt === null),
+    getCacheWindowStart: (timer) => timer.endedAt,
+  }),
+};

@@ -1,0 +1,36 @@
+import type { Role, Viewer } from './viewer';
+
+/** An audience. A viewer sees a record if they hold at least one of its topics. */
+export type Topic = string;
+
+export const EVERYONE_TOPIC: Topic = 'everyone';
+/** Held by everyone. Separate from `EVERYONE_TOPIC` so that a first sync sends these records last. */
+export const VERIFIED_INCIDENTS_TOPIC: Topic = 'incidents';
+/** Held by managers. */
+export const UNVERIFIED_INCIDENTS_TOPIC: Topic = 'reports';
+
+/** Held by one user, like `getUserTopic`, but a first sync sends these records first. */
+export const getUrgentTopic = (userId: string): Topic => `urgent:${userId}`;
+export const getUserTopic = (userId: string): Topic => `user:${userId}`;
+export const getRoleTopic = (role: Role): Topic => `role:${role}`;
+export const getTeamMembersTopic = (teamId: string): Topic => `members:${teamId}`;
+export const getTeamManagersTopic = (teamId: string): Topic => `managers:${teamId}`;
+
+/** The audience of personal data: the person and the managers of their teams. */
+export function getPersonalTopics(userId: string, teamIds: readonly string[]): Topic[] {
+  return [getUserTopic(userId), ...teamIds.map(getTeamManagersTopic)];
+}
+
+/** The viewer's topics, in the order in which a first sync sends them. */
+export function getViewerTopics(viewer: Viewer): Topic[] {
+  return [
+    getUrgentTopic(viewer.userId),
+    getUserTopic(viewer.userId),
+    ...viewer.teamIds.map(getTeamMembersTopic),
+    EVERYONE_TOPIC,
+    ...viewer.managedTeamIds.map(getTeamManagersTopic),
+    getRoleTopic(viewer.role),
+    ...(viewer.role === 'manager' ? [UNVERIFIED_INCIDENTS_TOPIC] : []),
+    VERIFIED_INCIDENTS_TOPIC,
+  ];
+}
