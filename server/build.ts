@@ -1,0 +1,17 @@
+import { build } from 'esbuild';
+import packageJson from './package.json' with { type: 'json' };
+
+// Workspace packages are TypeScript source and are bundled; all others load from node_modules.
+const external = Object.keys(packageJson.dependencies).filter((name) => !name.startsWith('@safety/'));
+
+await build({
+  absWorkingDir: import.meta.dirname,
+  entryPoints: ['src/main.ts'],
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  external,
+});

@@ -1,0 +1,70 @@
+import { authEndpoints, type SessionGrant } from '@safety/core/accounts/endpoints';
+import { Problem } from '@safety/core/problem';
+import { toTimestamp } from '@safety/core/time';
+import type { Engine } from '../engine/engine';
+import { handleEndpoint, type EndpointHandler } from '../http/endpoints';
+import { findCredentials, verifyPassword } from './credentials';
+import { createSession, revokeSessions } from './sessions';
+
+/** One answer for an unknown, deactivated or mistyped account, so that nobody can list staff. */
+function createSignInRefusal(): Problem {
+  return new Problem('invalid_credentials', 'Your organization has not set up this account.');
+}
+
+async function signIn(
+  engine: Engine,
+  email: string,
+  password: string,
+  deviceName: string | null,
+): Promise<SessionGrant> {
+  const credentials = await findCredentials(engine.database, email);
+  if (!(await verifyPassword(credentials?.passwordHash, password)) || !credentials)
+    throw createSignInRefusal();
+  const { orgId, userId } = credentials;
+  if (!orgId || !userId)
+    throw new Problem('no_organization', 'This account does not belong to an organization.');
+
+  const { user, org, sessionId } = await engine.writer.runTask(orgId, 'safety', {
+    audit: { userId, command: 'auth.signIn', recordType: 'user', recordId: userId },
+    async run(tx) {
+      const [user, org] = await Promise.all([tx.require('user', userId), tx.require('org', orgId)]);
+      if (!user.active) throw createSignInRefusal();
+      return { user, org, sessionId: await createSession(tx, userId, deviceName) };
+    },
+  });
+  return { token: await engine.tokens.sign({ orgId, userId, sessionId, role: user.role }), user, org };
+}
+
+export function createAuthEndpoints(engine: Engine): EndpointHandler[] {
+  return [
+    handleEndpoint(authEndpoints.signIn, ({ body }) =>
+      signIn(engine, body.email, body.password, body.deviceName ?? null),
+    ),
+
+    handleEndpoint(authEndpoints.renewSession, async ({ viewer }) => {
+      const { orgId, userId, sessionId } = viewer;
+      const renewedAt = toTimestamp(engine.clock.getTime());
+      const [token, user, org] = await Promise.all([
+        engine.tokens.sign(viewer),
+        engine.readRecord(viewer, 'user', userId),
+        engine.readRecord(viewer, 'org', orgId),
+        engine.database.runInOrgScope(orgId, ({ db }) =>
+          db
+            .updateTable('sessions')
+            .set({ renewedAt })
+            .where('orgId', '=', orgId)
+            .where('id', '=', sessionId)
+            .execute(),
+        ),
+      ]);
+      return { token, user, org };
+    }),
+
+    handleEndpoint(authEndpoints.signOut, ({ viewer: { orgId, userId, sessionId } }) =>
+      engine.writer.runTask(orgId, 'safety', {
+        audit: { userId, command: 'auth.signOut', recordType: 'user', recordId: userId },
+        run: (tx) => revokeSessions(tx, userId, { only: sessionId }),
+      }),
+    ),
+  ];
+}

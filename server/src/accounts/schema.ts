@@ -1,0 +1,80 @@
+import { CURRENT_SCOPE_SQL } from '../database/row-security';
+
+declare module '../database/tables' {
+  interface Tables {
+    credentials: { email: string; passwordHash: string | null; orgId: string | null; userId: string | null };
+    sessions: {
+      orgId: string;
+      id: string;
+      userId: string;
+      deviceName: string | null;
+      createdAt: string;
+      renewedAt: string;
+    };
+  }
+}
+
+export const ACCOUNTS_SCHEMA = `
+  CREATE TABLE orgs (
+    org_id uuid PRIMARY KEY,
+    id uuid NOT NULL CHECK (id = org_id),
+    name text NOT NULL,
+    emergency_number text,
+    position_retention_days integer NOT NULL
+  );
+
+  CREATE TABLE users (
+    org_id uuid NOT NULL REFERENCES orgs DEFERRABLE INITIALLY DEFERRED,
+    id uuid NOT NULL,
+    email text NOT NULL,
+    display_name text NOT NULL,
+    role text NOT NULL,
+    team_ids uuid[] NOT NULL,
+    phone text,
+    active boolean NOT NULL,
+    language text NOT NULL,
+    nearby_radius_km integer NOT NULL,
+    off_duty boolean NOT NULL,
+    push_id text,
+    push_platform text,
+    push_session_id uuid,
+    PRIMARY KEY (org_id, id)
+  );
+  CREATE INDEX users_with_duties ON users (org_id, role) WHERE role <> 'worker';
+  CREATE INDEX users_by_push_id ON users (push_id) WHERE push_id IS NOT NULL;
+
+  CREATE TABLE teams (
+    org_id uuid NOT NULL REFERENCES orgs DEFERRABLE INITIALLY DEFERRED,
+    id uuid NOT NULL,
+    name text NOT NULL,
+    manager_ids uuid[] NOT NULL,
+    responder_ids uuid[] NOT NULL,
+    emergency_number text,
+    PRIMARY KEY (org_id, id)
+  );
+
+  -- Emails are unique across organizations, because sign-in does not name one.
+  CREATE TABLE credentials (
+    email text PRIMARY KEY,
+    password_hash text,
+    org_id uuid,
+    user_id uuid,
+    UNIQUE (org_id, user_id),
+    FOREIGN KEY (org_id, user_id) REFERENCES users MATCH FULL DEFERRABLE INITIALLY DEFERRED
+  );
+  -- Lets an organization release an account, or claim the email of one that belongs to none.
+  CREATE POLICY unassigned ON credentials USING (org_id IS NULL AND ${CURRENT_SCOPE_SQL} <> '');
+
+  -- Deleting a row revokes the session.
+  CREATE TABLE sessions (
+    org_id uuid NOT NULL,
+    id uuid NOT NULL,
+    user_id uuid NOT NULL,
+    device_name text,
+    created_at timestamptz NOT NULL,
+    renewed_at timestamptz NOT NULL,
+    PRIMARY KEY (org_id, id),
+    FOREIGN KEY (org_id, user_id) REFERENCES users DEFERRABLE INITIALLY DEFERRED
+  );
+  CREATE INDEX sessions_by_user ON sessions (user_id);
+`;

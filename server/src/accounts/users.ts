@@ -1,0 +1,56 @@
+import { DEFAULT_NEARBY_RADIUS_KM, NO_PUSH_REGISTRATION, type User } from '@safety/core/accounts/records';
+import { Problem } from '@safety/core/problem';
+import { isEqual } from 'es-toolkit';
+import { prepareStatement } from '../database/connection';
+import { getSelectList } from '../database/record-store';
+import type { BatchCache, Transaction } from '../engine/writes/transaction';
+import { claimEmail } from './credentials';
+import { revokeSessions } from './sessions';
+
+export type NewUser = Pick<User, 'id' | 'orgId' | 'email' | 'displayName' | 'role'> & Partial<User>;
+
+export function buildUser(fields: NewUser): User {
+  return {
+    teamIds: [],
+    phone: null,
+    active: true,
+    language: 'en',
+    nearbyRadiusKm: DEFAULT_NEARBY_RADIUS_KM,
+    offDuty: false,
+    ...NO_PUSH_REGISTRATION,
+    ...fields,
+  };
+}
+
+const FIND_RESPONDERS_AND_ADMINS = prepareStatement<User>(`
+  SELECT ${getSelectList('user')} FROM users
+  WHERE org_id = $1 AND role IN ('responder', 'admin') AND active ORDER BY id`);
+
+export const ACTIVE_RESPONDERS_AND_ADMINS: BatchCache<User[]> = {
+  dependsOn: ['user'],
+  load: (tx) => tx.findPrepared('user', FIND_RESPONDERS_AND_ADMINS),
+};
+
+const isActiveAdmin = (user: User | undefined): boolean => user?.role === 'admin' && user.active;
+
+async function assertAnotherAdminExists(tx: Transaction, userId: string): Promise<void> {
+  const users = await tx.getCached(ACTIVE_RESPONDERS_AND_ADMINS);
+  if (!users.some((user) => isActiveAdmin(user) && user.id !== userId)) {
+    throw new Problem('conflict', 'This is the last admin. Make someone else an admin first.');
+  }
+}
+
+/** Creates or updates a user. It can refuse, so it must be a command's first write. */
+export async function saveUser(tx: Transaction, user: User): Promise<void> {
+  const [previous, teams] = await Promise.all([tx.get('user', user.id), tx.getMany('team', user.teamIds)]);
+  if (teams.length < user.teamIds.length)
+    throw new Problem('invalid', 'teamIds: One of these teams does not exist.');
+  if (isActiveAdmin(previous) && !isActiveAdmin(user)) await assertAnotherAdminExists(tx, user.id);
+
+  if (previous?.email !== user.email) await claimEmail(tx, user);
+  tx.save('user', user);
+  if (!previous) return;
+  if (previous.role !== user.role || !isEqual(previous.teamIds, user.teamIds))
+    tx.markAccessChanged([user.id]);
+  if (previous.active && !user.active) await revokeSessions(tx, user.id);
+}

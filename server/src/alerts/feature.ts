@@ -1,0 +1,12 @@
+import { alertCommands } from '@safety/core/alerts/commands';
+import type { Feature } from '../engine/feature';
+import { handleCommand } from '../engine/writes/handlers';
+
+const acknowledgeAlert = handleCommand(alertCommands.acknowledgeAlert, {
+  async run(tx, { viewer, params, issuedAt }) {
+    const alert = await tx.requireVisible(viewer, 'alert', params.id);
+    tx.save('alert', { ...alert, ackAt: alert.ackAt ?? issuedAt });
+  },
+});
+
+export const alertsFeature: Feature = { commands: [acknowledgeAlert] };

@@ -1,0 +1,114 @@
+import { Problem } from '@safety/core/problem';
+import { SECOND_MS } from '@safety/core/time';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { Connection } from './connection';
+import { SYSTEM_SCOPE } from './row-security';
+
+/** Separate pools, so that a flood of reads cannot starve a write or a deadline. */
+const POOL_SIZES = { reads: 8, writes: 8, system: 4 };
+type PoolName = keyof typeof POOL_SIZES;
+
+const typeParsers = new pg.TypeOverrides();
+typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
+typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
+
+type Work<Result> = (connection: Connection) => Promise<Result>;
+
+/** Hands out connections, each inside a row-level security scope. There is no unscoped access. */
+export class Database {
+  readonly #pools: Record<PoolName, pg.Pool>;
+  readonly #connections = new WeakMap<pg.PoolClient, Connection>();
+
+  /** `restrictedRole` is assumed on every connection, if the login role would bypass row-level security. */
+  constructor(
+    readonly url: string,
+    private readonly restrictedRole: string | null,
+    private readonly log: Logger,
+  ) {
+    this.#pools = {
+      reads: this.#createPool('reads'),
+      writes: this.#createPool('writes'),
+      system: this.#createPool('system'),
+    };
+  }
+
+  /** For reads, and for the few writes outside the change log (presence, session bookkeeping). */
+  runInOrgScope<Result>(orgId: string, work: Work<Result>): Promise<Result> {
+    return this.#run('reads', orgId, work);
+  }
+
+  /** Like `runInOrgScope`, with every statement reading the same snapshot. */
+  runInSnapshot<Result>(orgId: string, work: Work<Result>): Promise<Result> {
+    return this.#run('reads', orgId, async (connection) => {
+      const begin = connection.executeScript('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY');
+      try {
+        const [, result] = await Promise.all([begin, work(connection)]);
+        return result;
+      } finally {
+        await connection.executeScript('ROLLBACK');
+      }
+    });
+  }
+
+  /** Reserved for the writer. */
+  runInWriteScope<Result>(orgId: string, work: Work<Result>): Promise<Result> {
+    return this.#run('writes', orgId, work);
+  }
+
+  /** The only way to reach rows of several organizations: sign-in, deadlines, deliveries and housekeeping. */
+  runInSystemScope<Result>(work: Work<Result>): Promise<Result> {
+    return this.#run('system', SYSTEM_SCOPE, work);
+  }
+
+  async close(): Promise<void> {
+    await Promise.all(Object.values(this.#pools).map((pool) => pool.end()));
+  }
+
+  async #run<Result>(poolName: PoolName, scope: string, work: Work<Result>): Promise<Result> {
+    const client = await this.#pools[poolName].connect();
+    try {
+      const connection = this.#connections.get(client) ?? (await this.#initializeConnection(client));
+      await connection.enterScope(scope);
+      const result = await work(connection);
+      client.release();
+      return result;
+    } catch (error) {
+      // After an unexpected error the connection's transaction state is unknown, so it is destroyed.
+      client.release(!(error instanceof Problem));
+      throw error;
+    }
+  }
+
+  async #initializeConnection(client: pg.PoolClient): Promise<Connection> {
+    const connection = new Connection(client);
+    if (this.restrictedRole) await connection.executeScript(`SET ROLE ${this.restrictedRole}`);
+    this.#connections.set(client, connection);
+    return connection;
+  }
+
+  #createPool(poolName: PoolName): pg.Pool {
+    const pool = new pg.Pool({
+      connectionString: this.url,
+      application_name: `safety-${poolName}`,
+      max: POOL_SIZES[poolName],
+      min: 1,
+      types: typeParsers,
+      pipeline: true,
+      keepAlive: true,
+      options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+      idleTimeoutMillis: 60 * SECOND_MS,
+      connectionTimeoutMillis: 15 * SECOND_MS,
+      statement_timeout: 30 * SECOND_MS,
+      query_timeout: 35 * SECOND_MS,
+      // Frees the organization's lock if this process freezes while holding it.
+      idle_in_transaction_session_timeout: 10 * SECOND_MS,
+    });
+    // Without these listeners a dropped connection, idle or checked out, would crash the process.
+    pool.on('error', () => undefined);
+    pool.on('connect', (client) =>
+      client.on('error', (err) => this.log.warn({ err, poolName }, 'Database connection lost')),
+    );
+    return pool;
+  }
+}

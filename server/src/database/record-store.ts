@@ -1,0 +1,92 @@
+import { RECORD_TYPES, RECORDS, type RecordOf, type RecordType } from '@safety/core/records';
+import { snakeCase } from 'es-toolkit';
+import { prepareStatement, type Connection, type PreparedStatement } from './connection';
+
+interface RecordStatements {
+  load: PreparedStatement<unknown>;
+  insert: PreparedStatement<never>;
+  update: PreparedStatement<never>;
+  remove: PreparedStatement<never>;
+}
+
+const LIST_COLUMNS = prepareStatement<{ name: string; sqlType: string }>(`
+  SELECT relname || '.' || attname AS name, format_type(atttypid, atttypmod) AS "sqlType"
+  FROM pg_attribute JOIN pg_class ON pg_class.oid = attrelid
+  WHERE relnamespace = current_schema()::regnamespace AND relkind = 'r' AND attnum > 0`);
+
+export function getTableName(type: RecordType): string {
+  return snakeCase(RECORDS[type].table);
+}
+
+/** A select list that yields whole records, for use in a prepared statement. */
+export function getSelectList(type: RecordType): string {
+  const fields = Object.keys(RECORDS[type].schema.shape);
+  return fields.map((field) => `${getTableName(type)}."${snakeCase(field)}" AS "${field}"`).join(', ');
+}
+
+function buildStatements(type: RecordType, sqlTypes: Map<string, string>): RecordStatements {
+  const table = getTableName(type);
+  const fields = Object.keys(RECORDS[type].schema.shape);
+  const declarations = fields.map((field) => {
+    const sqlType = sqlTypes.get(`${table}.${snakeCase(field)}`);
+    if (!sqlType)
+      throw new Error(`Table "${table}" has no column for field "${field}" of record type "${type}"`);
+    return `"${field}" ${sqlType}`;
+  });
+  const input = `json_to_recordset($1) AS input(${declarations.join(', ')})`;
+  const columns = fields.map((field) => `"${snakeCase(field)}"`).join(', ');
+  const assignments = fields.map((field) => `"${snakeCase(field)}" = input."${field}"`).join(', ');
+  return {
+    load: prepareStatement(`SELECT ${getSelectList(type)} FROM ${table} WHERE org_id = $1 AND id = ANY($2)`),
+    insert: prepareStatement(`INSERT INTO ${table} (${columns}) SELECT * FROM ${input}`),
+    update: prepareStatement(
+      `UPDATE ${table} SET ${assignments} FROM ${input}
+       WHERE ${table}.org_id = $2 AND ${table}.id = ANY($3) AND ${table}.id = input.id`,
+    ),
+    remove: prepareStatement(`DELETE FROM ${table} WHERE org_id = $1 AND id = ANY($2)`),
+  };
+}
+
+/** Set-based reads and writes for every record type, derived from its schema and its table's columns. */
+export class RecordStore {
+  private constructor(private readonly statements: Record<RecordType, RecordStatements>) {}
+
+  static async create(connection: Connection): Promise<RecordStore> {
+    const columns = await connection.execute(LIST_COLUMNS);
+    const sqlTypes = new Map(columns.map(({ name, sqlType }) => [name, sqlType]));
+    const entries = RECORD_TYPES.map((type) => [type, buildStatements(type, sqlTypes)]);
+    return new RecordStore(Object.fromEntries(entries) as Record<RecordType, RecordStatements>);
+  }
+
+  async load<Type extends RecordType>(
+    connection: Connection,
+    orgId: string,
+    type: Type,
+    ids: string[],
+  ): Promise<RecordOf<Type>[]> {
+    return (await connection.execute(this.statements[type].load, [orgId, ids])) as RecordOf<Type>[];
+  }
+
+  async insert<Type extends RecordType>(
+    connection: Connection,
+    type: Type,
+    records: RecordOf<Type>[],
+  ): Promise<void> {
+    if (records.length > 0) await connection.execute(this.statements[type].insert, [JSON.stringify(records)]);
+  }
+
+  async update<Type extends RecordType>(
+    connection: Connection,
+    orgId: string,
+    type: Type,
+    records: RecordOf<Type>[],
+  ): Promise<void> {
+    const ids = records.map(({ id }) => id);
+    if (ids.length > 0)
+      await connection.execute(this.statements[type].update, [JSON.stringify(records), orgId, ids]);
+  }
+
+  async remove(connection: Connection, orgId: string, type: RecordType, ids: string[]): Promise<void> {
+    if (ids.length > 0) await connection.execute(this.statements[type].remove, [orgId, ids]);
+  }
+}

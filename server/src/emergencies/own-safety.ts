@@ -1,0 +1,43 @@
+import type { Change } from '@safety/core/protocol/sync';
+import { RECORD_TYPES, RECORDS, redactRecord } from '@safety/core/records';
+import { getUserTopic } from '@safety/core/topics';
+import type { Viewer } from '@safety/core/viewer';
+import { readHead } from '../engine/changes/change-log';
+import type { Engine } from '../engine/engine';
+
+const MAX_RECORD_COUNT = 20;
+const EMERGENCY_SOURCE_TYPES = RECORD_TYPES.filter((type) => 'progress' in RECORDS[type].schema.shape);
+
+/** The viewer's own most recently changed timers, SOS and answers: all that an expired session may read. */
+export function readOwnSafetyRecords(
+  engine: Engine,
+  viewer: Viewer,
+): Promise<{ changes: Change[]; seq: number }> {
+  const { orgId, userId } = viewer;
+  return engine.database.runInSnapshot(orgId, async (connection) => {
+    const { head } = await readHead(connection, orgId);
+    const rows = await connection.db
+      .selectFrom('changes')
+      .select('recordId')
+      .where('orgId', '=', orgId)
+      .where('topic', '=', getUserTopic(userId))
+      .where('recordType', 'in', EMERGENCY_SOURCE_TYPES)
+      .orderBy('seq', 'desc')
+      .limit(MAX_RECORD_COUNT)
+      .execute();
+    const changes: Change[] = [];
+    for (const type of EMERGENCY_SOURCE_TYPES) {
+      const records = await engine.store.load(
+        connection,
+        orgId,
+        type,
+        rows.map(({ recordId }) => recordId),
+      );
+      const ownRecords = records.filter((record) => 'userId' in record && record.userId === userId);
+      changes.push(
+        ...ownRecords.map((record) => ({ type, id: record.id, record: redactRecord(viewer, type, record) })),
+      );
+    }
+    return { changes, seq: head.seq };
+  });
+}

@@ -1,0 +1,54 @@
+import { Problem } from '@safety/core/problem';
+import type { Clock } from '@safety/core/time';
+import type { Role, Viewer } from '@safety/core/viewer';
+import { prepareStatement, type Connection } from '../../database/connection';
+import type { Database } from '../../database/database';
+import { createCoalescer } from '../coalescer';
+import { assertNotExpired, type Claims } from './tokens';
+
+export type ViewersBySessionId = Map<string, Viewer>;
+export type Authenticate = (claims: Claims, allowsExpiredSession?: boolean) => Promise<Viewer>;
+
+// LATERAL with LIMIT keeps these as index lookups even while a new table has no statistics.
+const LOAD_VIEWERS = prepareStatement<Viewer>(`
+  SELECT $1::uuid AS "orgId", users.id AS "userId", requested.id AS "sessionId",
+    users.display_name AS "displayName", users.role, users.team_ids AS "teamIds",
+    CASE WHEN users.role = 'worker' THEN '{}'
+      ELSE ARRAY(SELECT id FROM teams WHERE org_id = $1 AND users.id = ANY(manager_ids) ORDER BY id)
+    END AS "managedTeamIds"
+  FROM unnest($2::uuid[]) AS requested(id),
+    LATERAL (SELECT user_id FROM sessions WHERE org_id = $1 AND id = requested.id LIMIT 1) AS sessions,
+    LATERAL (SELECT * FROM users WHERE org_id = $1 AND id = sessions.user_id LIMIT 1) AS users
+  WHERE users.active`);
+
+export async function loadViewers(
+  connection: Connection,
+  orgId: string,
+  sessionIds: string[],
+): Promise<ViewersBySessionId> {
+  const viewers = sessionIds.length > 0 ? await connection.execute(LOAD_VIEWERS, [orgId, sessionIds]) : [];
+  return new Map(viewers.map((viewer) => [viewer.sessionId, viewer]));
+}
+
+export function requireViewer(viewers: ViewersBySessionId, claims: Claims): Viewer {
+  const viewer = viewers.get(claims.sessionId);
+  if (!viewer) throw new Problem('session_revoked', 'This device has been signed out.');
+  return viewer;
+}
+
+export function assertRole(viewer: Viewer, roles: readonly Role[]): void {
+  if (!roles.includes(viewer.role))
+    throw new Problem('forbidden', `This needs the role ${roles.join(' or ')}.`);
+}
+
+/** Authenticates reads and sockets. Commands are authenticated inside their batch, under the lock. */
+export function createAuthenticator(database: Database, clock: Clock): Authenticate {
+  const loadViewersTogether = createCoalescer((orgId, sessionIds: string[]) =>
+    database.runInOrgScope(orgId, (connection) => loadViewers(connection, orgId, sessionIds)),
+  );
+  return async (claims, allowsExpiredSession = false) => {
+    const viewer = requireViewer(await loadViewersTogether(claims.orgId, claims.sessionId), claims);
+    assertNotExpired(claims, clock.getTime(), allowsExpiredSession);
+    return viewer;
+  };
+}

@@ -1,0 +1,110 @@
+import { getCacheExpiryTime, getRecordTopics, type AnyRecord, type RecordType } from '@safety/core/records';
+import { toTimestamp } from '@safety/core/time';
+import type { Topic } from '@safety/core/topics';
+import { difference, uniq } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
+import { prepareStatement, type Connection } from '../../database/connection';
+import type { RecordChange } from '../writes/identity-map';
+import type { Transaction } from '../writes/transaction';
+
+/** An organization's latest batch. */
+export interface Head {
+  seq: number;
+  mark: string;
+}
+
+export interface SequencedChange {
+  seq: number;
+  type: RecordType;
+  id: string;
+  record: AnyRecord | undefined;
+  topics: Topic[];
+  /** Former topics, whose holders get a removal unless they also hold one of `topics`. */
+  lostTopics: Topic[];
+}
+
+/** Everything that happened in an organization between two heads. */
+export interface LogEntry {
+  orgId: string;
+  previousHead: Head;
+  head: Head;
+  changes: SequencedChange[];
+  accessUserIds: string[];
+}
+
+const READ_HEAD = prepareStatement<Head & { databaseTime: number }>(`
+  SELECT coalesce(head.seq, 0) AS seq, coalesce(head.mark, '') AS mark,
+    floor(extract(epoch FROM clock_timestamp()) * 1000)::bigint AS "databaseTime"
+  FROM (SELECT) AS one_row
+  LEFT JOIN (SELECT seq, mark FROM batches WHERE org_id = $1 ORDER BY seq DESC LIMIT 1) AS head ON true`);
+
+const INSERT_LOG_ENTRY = prepareStatement(`
+  WITH batch AS (
+    INSERT INTO batches (org_id, seq, mark, access_user_ids, committed_at) VALUES ($1, $2, $3, $4, $5)
+  )
+  INSERT INTO changes (org_id, record_type, record_id, topic, seq, removed, expires_at)
+  SELECT $1, * FROM json_to_recordset($6)
+    AS input(type text, id uuid, topic text, seq bigint, removed boolean, "expiresAt" timestamptz)
+  ON CONFLICT (record_id, record_type, topic, org_id)
+    DO UPDATE SET seq = excluded.seq, removed = excluded.removed, expires_at = excluded.expires_at`);
+
+export async function readHead(
+  connection: Connection,
+  orgId: string,
+): Promise<{ head: Head; databaseTime: number }> {
+  const [row] = await connection.execute(READ_HEAD, [orgId]);
+  if (!row) throw new Error('READ_HEAD returned no row');
+  return { head: { seq: row.seq, mark: row.mark }, databaseTime: row.databaseTime };
+}
+
+/** A record outside the cache window has no audience in sync; REST still serves it. */
+function getSyncTopics(type: RecordType, record: AnyRecord | undefined, now: number): Topic[] {
+  return record && getCacheExpiryTime(type, record) > now ? uniq(getRecordTopics(type, record)) : [];
+}
+
+export function sequenceChanges(
+  tx: Transaction,
+  previousHead: Head,
+  recordChanges: RecordChange[],
+): LogEntry {
+  const changes: SequencedChange[] = [];
+  for (const { type, id, previous, current } of recordChanges) {
+    const topics = getSyncTopics(type, current, tx.now);
+    const lostTopics = previous ? difference(getSyncTopics(type, previous, tx.now), topics) : [];
+    if (topics.length + lostTopics.length === 0) continue;
+    changes.push({
+      seq: previousHead.seq + changes.length + 1,
+      type,
+      id,
+      record: current,
+      topics,
+      lostTopics,
+    });
+  }
+  const head = { seq: previousHead.seq + Math.max(1, changes.length), mark: randomUUID().slice(0, 8) };
+  return { orgId: tx.orgId, previousHead, head, changes, accessUserIds: uniq(tx.accessChangedUserIds) };
+}
+
+export async function insertLogEntry(
+  connection: Connection,
+  entry: LogEntry,
+  committedAt: string,
+): Promise<void> {
+  const rows = entry.changes.flatMap(({ seq, type, id, record, topics, lostTopics }) => {
+    const expiryTime = record ? getCacheExpiryTime(type, record) : Infinity;
+    const expiresAt = expiryTime === Infinity ? null : toTimestamp(expiryTime);
+    return [
+      ...topics.map((topic) => ({ type, id, topic, seq, removed: false, expiresAt })),
+      ...lostTopics.map((topic) => ({ type, id, topic, seq, removed: true, expiresAt: null })),
+    ];
+  });
+  const { orgId, head, accessUserIds } = entry;
+  await connection.execute(INSERT_LOG_ENTRY, [
+    orgId,
+    head.seq,
+    head.mark,
+    accessUserIds,
+    committedAt,
+    JSON.stringify(rows),
+  ]);
+}

@@ -1,0 +1,222 @@
+import type { Change, SyncPage } from '@safety/core/protocol/sync';
+import {
+  getCacheExpiryTime,
+  getRecordTopics,
+  redactRecord,
+  type AnyRecord,
+  type RecordType,
+} from '@safety/core/records';
+import { toTimestamp, type Clock } from '@safety/core/time';
+import { getViewerTopics, type Topic } from '@safety/core/topics';
+import type { Viewer } from '@safety/core/viewer';
+import { groupBy, uniq, uniqBy } from 'es-toolkit';
+import { prepareStatement, type Connection } from '../../database/connection';
+import type { Database } from '../../database/database';
+import type { RecordStore } from '../../database/record-store';
+import { readHead, type Head, type LogEntry } from './change-log';
+import { decodeCursor, encodeCursor, hashTopics, type BackfillPosition, type Cursor } from './cursor';
+
+interface ChangeRow {
+  seq: number;
+  type: RecordType;
+  id: string;
+}
+
+const CHECK_POSITION = prepareStatement<object>(`
+  SELECT FROM batches
+  WHERE org_id = $1 AND seq = $2 AND mark = $3 AND $4 >= (SELECT min(seq) FROM batches WHERE org_id = $1)`);
+
+const READ_FORWARD = prepareStatement<ChangeRow>(`
+  SELECT DISTINCT change.* FROM unnest($2::text[]) AS held(topic),
+    LATERAL (
+      SELECT seq, record_type AS type, record_id AS id FROM changes
+      WHERE org_id = $1 AND topic = held.topic AND seq > $3
+      ORDER BY seq LIMIT $4
+    ) AS change
+  ORDER BY seq LIMIT $4`);
+
+const READ_BACKFILL = prepareStatement<ChangeRow & { topicIndex: number }>(`
+  SELECT change.*, held.number - 1 AS "topicIndex" FROM unnest($2::text[]) WITH ORDINALITY AS held(topic, number),
+    LATERAL (
+      SELECT seq, record_type AS type, record_id AS id FROM changes
+      WHERE org_id = $1 AND topic = held.topic
+        AND seq < CASE WHEN held.number - 1 = $4 THEN $5::bigint ELSE $3::bigint + 1 END
+        AND NOT removed AND (expires_at IS NULL OR expires_at > $6)
+      ORDER BY seq DESC LIMIT $7
+    ) AS change
+  WHERE held.number - 1 >= $4
+  ORDER BY held.number, seq DESC LIMIT $7`);
+
+const READ_ALL_TOPICS = prepareStatement<ChangeRow & { topics: Topic[]; lostTopics: Topic[] }>(`
+  SELECT seq, record_type AS type, record_id AS id,
+    coalesce(array_agg(topic) FILTER (WHERE NOT removed), '{}') AS topics,
+    coalesce(array_agg(topic) FILTER (WHERE removed), '{}') AS "lostTopics"
+  FROM changes WHERE org_id = $1 AND seq > $2 AND seq <= $3
+  GROUP BY seq, record_type, record_id ORDER BY seq`);
+
+const READ_ACCESS_CHANGES = prepareStatement<{ userId: string }>(
+  'SELECT DISTINCT unnest(access_user_ids) AS "userId" FROM batches WHERE org_id = $1 AND seq > $2',
+);
+
+/** A process further behind than this sends its sockets back to their own cursors instead. */
+const MAX_CATCH_UP_CHANGES = 50_000;
+
+/** The only way out of the change log: pages for one viewer, and log entries for the live hub. */
+export class ChangeReader {
+  constructor(
+    private readonly database: Database,
+    private readonly store: RecordStore,
+    private readonly clock: Clock,
+  ) {}
+
+  /** New changes come before the backfill, so an emergency never waits behind a long first sync. */
+  readPage(viewer: Viewer, cursorText: string | null | undefined, limit: number): Promise<SyncPage> {
+    const { orgId } = viewer;
+    const topics = getViewerTopics(viewer);
+    const topicsHash = hashTopics(topics);
+    const given = cursorText ? decodeCursor(cursorText) : null;
+    const now = this.clock.getTime();
+
+    return this.database.runInSnapshot(orgId, async (connection) => {
+      const [{ head }, isValid] = await Promise.all([
+        readHead(connection, orgId),
+        given?.topicsHash === topicsHash && isKnownPosition(connection, orgId, given.head, given.seq),
+      ]);
+      const cursor = given && isValid ? given : createInitialCursor(head, topicsHash);
+
+      const forwardRows =
+        cursor.seq < head.seq
+          ? await connection.execute(READ_FORWARD, [orgId, topics, cursor.seq, limit])
+          : [];
+      const seq = forwardRows[limit - 1]?.seq ?? head.seq;
+      const backfill = await readBackfill(
+        connection,
+        orgId,
+        topics,
+        cursor.backfill,
+        limit - forwardRows.length,
+        now,
+      );
+      const records = await this.#loadRecords(connection, orgId, [...forwardRows, ...backfill.rows]);
+
+      const findFirstTopicIndex = ({ type, id }: ChangeRow): number => {
+        const record = records.get(type + id);
+        if (!record || getCacheExpiryTime(type, record) <= now) return -1;
+        const recordTopics = getRecordTopics(type, record);
+        return topics.findIndex((topic) => recordTopics.includes(topic));
+      };
+      // A record under several of the viewer's topics is backfilled under the first only.
+      const backfillRows = backfill.rows.filter((row) => findFirstTopicIndex(row) === row.topicIndex);
+      const changes = uniqBy([...forwardRows, ...backfillRows], ({ type, id }) => type + id).map(
+        (row): Change => {
+          const record = findFirstTopicIndex(row) >= 0 && records.get(row.type + row.id);
+          return {
+            type: row.type,
+            id: row.id,
+            record: record ? redactRecord(viewer, row.type, record) : null,
+          };
+        },
+      );
+
+      return {
+        changes,
+        cursor: encodeCursor({ seq, head, topicsHash, backfill: backfill.nextPosition }),
+        more: seq < head.seq || backfill.nextPosition !== null,
+        reset: Boolean(cursorText) && !isValid,
+        seq,
+      };
+    });
+  }
+
+  async readHead(orgId: string): Promise<Head> {
+    const { head } = await this.database.runInOrgScope(orgId, (connection) => readHead(connection, orgId));
+    return head;
+  }
+
+  /** What was committed after `previousHead`. Without `entry`, the gap to `head` cannot be replayed. */
+  readLogEntry(orgId: string, previousHead: Head): Promise<{ head: Head; entry?: LogEntry }> {
+    return this.database.runInSnapshot(orgId, async (connection) => {
+      const [{ head }, isKnown] = await Promise.all([
+        readHead(connection, orgId),
+        isKnownPosition(connection, orgId, previousHead, previousHead.seq),
+      ]);
+      if (!isKnown || head.seq - previousHead.seq > MAX_CATCH_UP_CHANGES) return { head };
+      const [rows, accessRows] = await Promise.all([
+        connection.execute(READ_ALL_TOPICS, [orgId, previousHead.seq, head.seq]),
+        connection.execute(READ_ACCESS_CHANGES, [orgId, previousHead.seq]),
+      ]);
+      const records = await this.#loadRecords(connection, orgId, rows);
+      // A topic lost in an earlier batch keeps its older seq; merge it into the record's latest change.
+      const changes = Object.entries(groupBy(rows, ({ type, id }) => type + id)).flatMap(([key, ownRows]) => {
+        const latest = ownRows.at(-1);
+        const lostTopics = ownRows.flatMap((row) => row.lostTopics);
+        return latest ? [{ ...latest, lostTopics, record: records.get(key) }] : [];
+      });
+      return {
+        head,
+        entry: { orgId, previousHead, head, changes, accessUserIds: accessRows.map(({ userId }) => userId) },
+      };
+    });
+  }
+
+  async #loadRecords(
+    connection: Connection,
+    orgId: string,
+    rows: ChangeRow[],
+  ): Promise<Map<string, AnyRecord>> {
+    const records = new Map<string, AnyRecord>();
+    const loads = uniq(rows.map(({ type }) => type)).map(async (type) => {
+      const ids = rows.filter((row) => row.type === type).map(({ id }) => id);
+      for (const record of await this.store.load(connection, orgId, type, ids))
+        records.set(type + record.id, record);
+    });
+    await Promise.all(loads);
+    return records;
+  }
+}
+
+function createInitialCursor(head: Head, topicsHash: string): Cursor {
+  return {
+    seq: head.seq,
+    head,
+    topicsHash,
+    backfill: { startSeq: head.seq, topicIndex: 0, beforeSeq: head.seq + 1 },
+  };
+}
+
+/** False if the position has been purged from the log, or belongs to history lost in a restore. */
+async function isKnownPosition(
+  connection: Connection,
+  orgId: string,
+  head: Head,
+  seq: number,
+): Promise<boolean> {
+  const rows = await connection.execute(CHECK_POSITION, [orgId, head.seq, head.mark, seq]);
+  return rows.length > 0;
+}
+
+async function readBackfill(
+  connection: Connection,
+  orgId: string,
+  topics: Topic[],
+  position: BackfillPosition | null,
+  limit: number,
+  now: number,
+): Promise<{ rows: (ChangeRow & { topicIndex: number })[]; nextPosition: BackfillPosition | null }> {
+  if (!position || limit === 0) return { rows: [], nextPosition: position };
+  const { startSeq, topicIndex, beforeSeq } = position;
+  const rows = await connection.execute(READ_BACKFILL, [
+    orgId,
+    topics,
+    startSeq,
+    topicIndex,
+    beforeSeq,
+    toTimestamp(now),
+    limit,
+  ]);
+  const lastRow = rows[limit - 1];
+  return {
+    rows,
+    nextPosition: lastRow ? { startSeq, topicIndex: lastRow.topicIndex, beforeSeq: lastRow.seq } : null,
+  };
+}

@@ -1,0 +1,46 @@
+import type { Topic } from '@safety/core/topics';
+import { createHash } from 'node:crypto';
+import type { Head } from './change-log';
+
+/** The position in a first sync, which walks the viewer's topics in order, newest record first. */
+export interface BackfillPosition {
+  /** The head when the first sync began. Later changes arrive through `Cursor.seq`. */
+  startSeq: number;
+  topicIndex: number;
+  beforeSeq: number;
+}
+
+export interface Cursor {
+  /** Every change up to this sequence number has been delivered or is covered by `backfill`. */
+  seq: number;
+  head: Head;
+  topicsHash: string;
+  backfill: BackfillPosition | null;
+}
+
+const CURSOR_PATTERN = /^(\d{1,15})\.(\d{1,15})\.(\w+)\.(\w+)(?:\.(\d{1,15})\.(\d{1,6})\.(\d{1,15}))?$/;
+
+export function hashTopics(topics: Topic[]): string {
+  return createHash('sha256').update(topics.join()).digest('hex').slice(0, 12);
+}
+
+export function encodeCursor({ seq, head, topicsHash, backfill }: Cursor): string {
+  const position = `${seq}.${head.seq}.${head.mark}.${topicsHash}`;
+  return backfill
+    ? `${position}.${backfill.startSeq}.${backfill.topicIndex}.${backfill.beforeSeq}`
+    : position;
+}
+
+/** Returns null for text that this server did not produce. */
+export function decodeCursor(text: string): Cursor | null {
+  const [, seq, headSeq, mark, topicsHash, startSeq, topicIndex, beforeSeq] = CURSOR_PATTERN.exec(text) ?? [];
+  if (!mark || !topicsHash) return null;
+  return {
+    seq: Number(seq),
+    head: { seq: Number(headSeq), mark },
+    topicsHash,
+    backfill: startSeq
+      ? { startSeq: Number(startSeq), topicIndex: Number(topicIndex), beforeSeq: Number(beforeSeq) }
+      : null,
+  };
+}

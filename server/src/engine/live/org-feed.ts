@@ -1,0 +1,104 @@
+import type { LiveSignal } from '@safety/core/protocol/sync';
+import { redactRecord, type AnyRecord } from '@safety/core/records';
+import { getViewerTopics, type Topic } from '@safety/core/topics';
+import type { Viewer } from '@safety/core/viewer';
+import type { Head, LogEntry, SequencedChange } from '../changes/change-log';
+import type { SerializedChange, Subscriber } from './subscriber';
+
+export interface SignalItem {
+  topics: Topic[];
+  item: unknown;
+}
+
+function appendTo<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Value): void {
+  const list = lists.get(key);
+  if (list) list.push(value);
+  else lists.set(key, [value]);
+}
+
+/** One organization's sockets in this process, indexed by topic. A fan-out costs no query. */
+export class OrgFeed {
+  readonly subscribers = new Set<Subscriber>();
+  readonly #subscribersByTopic = new Map<Topic, Set<Subscriber>>();
+
+  constructor(public head: Head) {}
+
+  readonly reindexSubscriber = (subscriber: Subscriber, previousViewer: Viewer | null): void => {
+    for (const topic of previousViewer ? getViewerTopics(previousViewer) : []) {
+      const subscribers = this.#subscribersByTopic.get(topic);
+      subscribers?.delete(subscriber);
+      if (subscribers?.size === 0) this.#subscribersByTopic.delete(topic);
+    }
+    for (const topic of subscriber.viewer ? getViewerTopics(subscriber.viewer) : []) {
+      this.#subscribersByTopic.set(topic, (this.#subscribersByTopic.get(topic) ?? new Set()).add(subscriber));
+    }
+  };
+
+  isAt(head: Head): boolean {
+    return head.seq === this.head.seq && head.mark === this.head.mark;
+  }
+
+  /** `entry` must start at the feed's current head. */
+  publish({ head, changes, accessUserIds }: LogEntry): void {
+    this.head = head;
+    // First, so that a demoted or signed-out user sees nothing of this entry under their old topics.
+    if (accessUserIds.length > 0) {
+      const userIds = new Set(accessUserIds);
+      for (const subscriber of this.subscribers) {
+        if (userIds.has(subscriber.claims.userId)) void subscriber.catchUp();
+      }
+    }
+    const pages = new Map<Subscriber, SerializedChange[]>();
+    for (const change of changes) this.#addToPages(pages, change);
+    for (const [subscriber, page] of pages) subscriber.deliver(page, head);
+  }
+
+  /** Jumps to `head` and lets every socket read what it missed from its own cursor. */
+  restartAt(head: Head): void {
+    this.head = head;
+    for (const subscriber of this.subscribers) void subscriber.catchUp();
+  }
+
+  sendSignal(signal: string, signalItems: SignalItem[]): void {
+    const itemsBySubscriber = new Map<Subscriber, unknown[]>();
+    for (const { topics, item } of signalItems) {
+      for (const subscriber of this.#findSubscribers(topics)) {
+        if (subscriber.wantsSignals) appendTo(itemsBySubscriber, subscriber, item);
+      }
+    }
+    for (const [subscriber, items] of itemsBySubscriber) {
+      subscriber.send(JSON.stringify({ signal, items } satisfies LiveSignal));
+    }
+  }
+
+  #addToPages(pages: Map<Subscriber, SerializedChange[]>, change: SequencedChange): void {
+    const { seq, type, id, record } = change;
+    const serialize = (visible: AnyRecord | null): SerializedChange => ({
+      seq,
+      json: JSON.stringify({ type, id, record: visible }),
+    });
+    const audience = this.#findSubscribers(change.topics);
+    let unredacted: SerializedChange | undefined;
+    for (const subscriber of audience) {
+      if (!record || !subscriber.viewer) continue;
+      const visible = redactRecord(subscriber.viewer, type, record);
+      appendTo(
+        pages,
+        subscriber,
+        visible === record ? (unredacted ??= serialize(record)) : serialize(visible),
+      );
+    }
+    let removal: SerializedChange | undefined;
+    for (const subscriber of this.#findSubscribers(change.lostTopics)) {
+      if (!audience.has(subscriber)) appendTo(pages, subscriber, (removal ??= serialize(null)));
+    }
+  }
+
+  #findSubscribers(topics: Topic[]): Set<Subscriber> {
+    const found = new Set<Subscriber>();
+    for (const topic of topics) {
+      for (const subscriber of this.#subscribersByTopic.get(topic) ?? []) found.add(subscriber);
+    }
+    return found;
+  }
+}

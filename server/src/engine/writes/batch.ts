@@ -1,0 +1,161 @@
+import { isUrgentLane } from '@safety/core/command-definition';
+import { Problem } from '@safety/core/problem';
+import { presentRecord } from '@safety/core/records';
+import { toTimestamp } from '@safety/core/time';
+import type { Viewer } from '@safety/core/viewer';
+import { uniq } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
+import { assertNotExpired } from '../auth/tokens';
+import { assertRole, loadViewers, requireViewer, type ViewersBySessionId } from '../auth/viewers';
+import type { CommandOutcome, CommandRequest, Job, JobOutcome, TaskJob } from './jobs';
+import { ReactionRunner, type Reactions } from './reactions';
+import type { Receipt, ReceiptBook } from './receipts';
+import type { Transaction } from './transaction';
+
+export function listRequests(jobs: Job[]): CommandRequest[] {
+  return jobs.flatMap((job) => ('requests' in job ? job.requests : []));
+}
+
+function getTargetId({ handler, params, claims }: CommandRequest): string {
+  return handler.command.getRecordId(params, claims);
+}
+
+/** Runs jobs one after another against one `Transaction`, exactly as if each had its own. */
+export class Batch {
+  #handledAccessChangeCount = 0;
+
+  constructor(
+    private readonly tx: Transaction,
+    private readonly receipts: ReceiptBook,
+    private readonly reactions: Reactions,
+    private viewers: ViewersBySessionId,
+  ) {}
+
+  async runJobs(jobs: Job[]): Promise<JobOutcome[]> {
+    await this.#preload(listRequests(jobs));
+    const outcomes: JobOutcome[] = [];
+    for (const job of jobs) {
+      const reactionRunner = new ReactionRunner(this.tx, this.reactions);
+      if ('requests' in job) {
+        const result: CommandOutcome[] = [];
+        for (const request of job.requests) {
+          result.push(await this.#runRequest(request));
+          await reactionRunner.runObservers();
+        }
+        await reactionRunner.runOverdueDeadlines();
+        outcomes.push({ result: await this.#attachRecords(job.requests, result) });
+      } else {
+        outcomes.push(await this.#runTask(job));
+        await reactionRunner.runObservers();
+        await reactionRunner.runOverdueDeadlines();
+      }
+    }
+    return outcomes;
+  }
+
+  async #preload(requests: CommandRequest[]): Promise<void> {
+    const loads = uniq(requests.map(({ handler }) => handler)).flatMap((handler) => {
+      const ownRequests = requests.filter((request) => request.handler === handler);
+      const inputs = ownRequests.flatMap(({ claims, params, body }) => {
+        const viewer = this.viewers.get(claims.sessionId);
+        return viewer ? [{ viewer, params, body }] : [];
+      });
+      const targets = this.tx.getMany(handler.command.recordType, ownRequests.map(getTargetId));
+      return handler.preload ? [targets, handler.preload(this.tx, inputs)] : [targets];
+    });
+    await Promise.all(loads);
+  }
+
+  async #runTask({ run, audit }: TaskJob): Promise<JobOutcome> {
+    const outcome = await this.#catchRefusal(audit?.command ?? 'task', () => run(this.tx));
+    if (audit) {
+      const receipt = { ...audit, action: null, idempotencyKey: randomUUID(), issuedAt: this.tx.timestamp };
+      this.receipts.issue({ ...receipt, outcome: 'problem' in outcome ? outcome.problem.code : 'accepted' });
+    }
+    return outcome;
+  }
+
+  async #runRequest(request: CommandRequest): Promise<CommandOutcome> {
+    const { handler, claims, params, body, prepared, idempotencyKey } = request;
+    const { command } = handler;
+    // No receipt for an authentication failure: the client retries the same key after signing in.
+    const authentication = await this.#catchRefusal(command.name, () => this.#authenticate(request));
+    if ('problem' in authentication) return authentication;
+    const viewer = authentication.result;
+
+    const receipt = {
+      userId: claims.userId,
+      idempotencyKey,
+      command: command.name,
+      action: command.getAction?.(body) ?? null,
+      recordType: command.recordType,
+      recordId: getTargetId(request),
+      issuedAt: toTimestamp(this.tx.now - request.queuedForMs),
+    };
+    const earlierReceipt = this.receipts.find(receipt);
+    if (earlierReceipt) return replayReceipt(earlierReceipt, receipt);
+
+    const outcome = await this.#catchRefusal(command.name, () => {
+      assertRole(viewer, command.roles);
+      return handler.run(this.tx, { viewer, params, body, prepared, issuedAt: receipt.issuedAt });
+    });
+    this.receipts.issue({ ...receipt, outcome: 'problem' in outcome ? outcome.problem.code : 'accepted' });
+    return 'problem' in outcome ? outcome : { record: null };
+  }
+
+  /** Answers each accepted command with its target as the whole job left it. */
+  async #attachRecords(requests: CommandRequest[], outcomes: CommandOutcome[]): Promise<CommandOutcome[]> {
+    await this.#refreshViewers();
+    return requests.map((request, index) => {
+      const outcome = outcomes[index];
+      if (outcome && 'problem' in outcome) return outcome;
+      const { recordType } = request.handler.command;
+      const viewer = this.viewers.get(request.claims.sessionId);
+      const record = this.tx.records.get(recordType, getTargetId(request));
+      return { record: viewer ? presentRecord(viewer, recordType, record) : null };
+    });
+  }
+
+  async #authenticate({ claims, handler }: CommandRequest): Promise<Viewer> {
+    await this.#refreshViewers();
+    const viewer = requireViewer(this.viewers, claims);
+    assertNotExpired(claims, this.tx.now, isUrgentLane(handler.command.lane));
+    return viewer;
+  }
+
+  /** A demotion or sign-out earlier in the batch applies to the commands after it. */
+  async #refreshViewers(): Promise<void> {
+    if (this.#handledAccessChangeCount === this.tx.accessChangedUserIds.length) return;
+    this.#handledAccessChangeCount = this.tx.accessChangedUserIds.length;
+    const sessionIds = [...this.viewers.keys()];
+    this.viewers = await this.tx.readSql((connection) => loadViewers(connection, this.tx.orgId, sessionIds));
+  }
+
+  async #catchRefusal<Result>(
+    name: string,
+    run: () => Promise<Result> | Result,
+  ): Promise<{ result: Result } | { problem: Problem }> {
+    const initialWriteCount = this.tx.writeCount;
+    try {
+      return { result: await run() };
+    } catch (error) {
+      if (!(error instanceof Problem)) throw error;
+      if (this.tx.writeCount === initialWriteCount) return { problem: error };
+      throw new Error(`"${name}" threw a Problem after writing`, { cause: error });
+    }
+  }
+}
+
+function replayReceipt(earlier: Receipt, repeat: Omit<Receipt, 'outcome'>): CommandOutcome {
+  if (
+    earlier.command !== repeat.command ||
+    earlier.recordId !== repeat.recordId ||
+    earlier.action !== repeat.action
+  ) {
+    return {
+      problem: new Problem('conflict', 'This Idempotency-Key was already used for a different request.'),
+    };
+  }
+  if (earlier.outcome === 'accepted') return { record: null };
+  return { problem: new Problem(earlier.outcome, 'This request was refused when it was first sent.') };
+}

@@ -1,0 +1,84 @@
+import { Problem } from '@safety/core/problem';
+import type { ServerClock } from '../../clock';
+import { prepareStatement, type Connection } from '../../database/connection';
+import type { RecordStore } from '../../database/record-store';
+import { loadViewers } from '../auth/viewers';
+import { insertLogEntry, readHead, sequenceChanges, type LogEntry } from '../changes/change-log';
+import { insertDeliveries } from '../deliveries/queue';
+import { Batch, listRequests } from './batch';
+import type { Job, JobOutcome } from './jobs';
+import { getDeadlineTime, type Reactions } from './reactions';
+import { ReceiptBook } from './receipts';
+import { Transaction } from './transaction';
+
+export const LOCK_ORG = prepareStatement('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))');
+
+export interface BatchDependencies {
+  clock: ServerClock;
+  store: RecordStore;
+  reactions: Reactions;
+  hasChannel: (name: string) => boolean;
+}
+
+export interface CommittedBatch {
+  tx: Transaction;
+  outcomes: JobOutcome[];
+  /** The sequence number from which sync reflects the batch. */
+  seq: number;
+  /** Null if the batch wrote nothing. */
+  logEntry: LogEntry | null;
+  /** The earliest deadline among the changed records. */
+  nextDeadlineTime: number;
+}
+
+/** Runs `jobs` in one database transaction, which holds their records, changes, receipts and deliveries. */
+export async function commitBatch(
+  connection: Connection,
+  orgId: string,
+  jobs: Job[],
+  { clock, store, reactions, hasChannel }: BatchDependencies,
+): Promise<CommittedBatch> {
+  const requests = listRequests(jobs);
+  const receipts = new ReceiptBook(connection, orgId);
+  // One round trip. Each statement takes its snapshot after the lock before it has been granted.
+  const [, , { head, databaseTime }, viewers] = await Promise.all([
+    connection.executeScript('BEGIN ISOLATION LEVEL READ COMMITTED'),
+    connection.execute(LOCK_ORG, [orgId]),
+    readHead(connection, orgId),
+    loadViewers(
+      connection,
+      orgId,
+      requests.map(({ claims }) => claims.sessionId),
+    ),
+    receipts.load(requests.map(({ claims, idempotencyKey }) => ({ userId: claims.userId, idempotencyKey }))),
+  ]);
+
+  const tx = new Transaction(orgId, clock.synchronize(databaseTime), connection, store, hasChannel);
+  const outcomes = await new Batch(tx, receipts, reactions, viewers).runJobs(jobs).catch((error: unknown) => {
+    // Database keeps a connection after a Problem, but this one has an open transaction.
+    throw error instanceof Problem
+      ? new Error('An observer or deadline handler threw a Problem', { cause: error })
+      : error;
+  });
+
+  if (tx.writeCount === 0 && receipts.issuedCount === 0) {
+    await connection.executeScript('COMMIT');
+    return { tx, outcomes, seq: head.seq, logEntry: null, nextDeadlineTime: Infinity };
+  }
+
+  const changes = tx.records.takeChanges('committed');
+  const logEntry = sequenceChanges(tx, head, changes);
+  // One round trip. If a statement fails, PostgreSQL turns the COMMIT into a rollback.
+  await Promise.all([
+    tx.flush(),
+    insertLogEntry(connection, logEntry, tx.timestamp),
+    insertDeliveries(connection, orgId, tx.timestamp, tx.deliveries),
+    receipts.insertIssued(logEntry.head.seq, tx.timestamp),
+    connection.executeScript('COMMIT'),
+  ]);
+  const nextDeadlineTime = changes.reduce(
+    (time, { current }) => Math.min(time, getDeadlineTime(current)),
+    Infinity,
+  );
+  return { tx, outcomes, seq: logEntry.head.seq, logEntry, nextDeadlineTime };
+}

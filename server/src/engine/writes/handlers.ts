@@ -1,0 +1,67 @@
+import type { Command, ParamsSchema } from '@safety/core/command-definition';
+import type { RecordOf, RecordType } from '@safety/core/records';
+import type { Viewer } from '@safety/core/viewer';
+import type { z } from 'zod';
+import type { RecordChange } from './identity-map';
+import type { Transaction } from './transaction';
+
+export interface CommandInput<Params, Body> {
+  viewer: Viewer;
+  params: Params;
+  body: Body;
+}
+
+export interface CommandCall<Params, Body, Prepared = undefined> extends CommandInput<Params, Body> {
+  prepared: Prepared;
+  /** When the user acted: the batch's time minus `Queued-For-Ms`. */
+  issuedAt: string;
+}
+
+interface CommandSteps<Params, Body, Prepared> {
+  /** Slow work such as hashing or image processing. Runs once, outside the lock, after the role check. */
+  prepare?(input: CommandInput<Params, Body> & { upload: Buffer }): Promise<Prepared>;
+  /** Loads what a batch of these commands will read. The target records are preloaded already. */
+  preload?(tx: Transaction, inputs: CommandInput<Params, Body>[]): Promise<unknown>;
+  /** Checks, then writes: a `Problem` may only be thrown before the first write. May be rerun. */
+  run(tx: Transaction, call: CommandCall<Params, Body, Prepared>): Promise<void> | void;
+}
+
+export interface CommandHandler extends CommandSteps<unknown, unknown, unknown> {
+  command: Command;
+}
+
+export function handleCommand<Params extends ParamsSchema, Body extends z.ZodType, Prepared = undefined>(
+  command: Command<Params, Body>,
+  steps: CommandSteps<z.output<Params>, z.output<Body>, Prepared>,
+): CommandHandler {
+  return { command, ...steps };
+}
+
+/** Reacts, in the same transaction, to changes that any feature made to a record type. */
+export interface Observer<Type extends RecordType = RecordType> {
+  type: Type;
+  run(tx: Transaction, changes: RecordChange<Type>[]): Promise<void> | void;
+}
+
+export function observeRecords<Type extends RecordType>(type: Type, run: Observer<Type>['run']): Observer {
+  const observer: Observer<Type> = { type, run };
+  return observer;
+}
+
+export type TypeWithDeadline = {
+  [Type in RecordType]: RecordOf<Type> extends { deadlineAt: string | null } ? Type : never;
+}[RecordType];
+
+/** Handles records whose `deadlineAt` has passed. It must clear each deadline or move it to the future. */
+export interface DeadlineHandler<Type extends TypeWithDeadline = TypeWithDeadline> {
+  type: Type;
+  run(tx: Transaction, dueRecords: RecordOf<Type>[]): Promise<void>;
+}
+
+export function handleDeadlines<Type extends TypeWithDeadline>(
+  type: Type,
+  run: DeadlineHandler<Type>['run'],
+): DeadlineHandler {
+  const handler: DeadlineHandler<Type> = { type, run };
+  return handler;
+}

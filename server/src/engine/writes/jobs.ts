@@ -1,0 +1,40 @@
+import type { Problem } from '@safety/core/problem';
+import type { AnyRecord } from '@safety/core/records';
+import type { Claims } from '../auth/tokens';
+import type { CommandHandler } from './handlers';
+import type { Receipt } from './receipts';
+import type { Transaction } from './transaction';
+
+/** Highest first. Safety commands precede deadlines, so a waiting check-in beats its timer's expiry. */
+export const PRIORITIES = ['sos', 'safety', 'deadline', 'routine', 'photos', 'bulk'] as const;
+export type Priority = (typeof PRIORITIES)[number];
+
+/** A validated command whose token signature has been checked. */
+export interface CommandRequest {
+  handler: CommandHandler;
+  claims: Claims;
+  params: Record<string, string>;
+  body: unknown;
+  prepared: unknown;
+  idempotencyKey: string;
+  queuedForMs: number;
+}
+
+export type CommandOutcome = { record: AnyRecord | null } | { problem: Problem };
+
+export interface CommandJob {
+  requests: CommandRequest[];
+}
+
+/** A write that is not a client's command: a deadline, an import chunk, a sign-out. */
+export interface TaskJob<Result = unknown> {
+  /** Follows the rules of a command's `run`. It is rerun if its batch fails, so it must be idempotent. */
+  run: (tx: Transaction) => Promise<Result> | Result;
+  /** Records the task in the audit log. */
+  audit?: Pick<Receipt, 'userId' | 'command' | 'recordType' | 'recordId'>;
+}
+
+/** A job's commands run consecutively in one batch. */
+export type Job = CommandJob | TaskJob;
+
+export type JobOutcome = { result: unknown } | { problem: Problem };

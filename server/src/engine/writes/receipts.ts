@@ -1,0 +1,78 @@
+import type { ProblemCode } from '@safety/core/problem';
+import { prepareStatement, type Connection } from '../../database/connection';
+
+export interface Receipt {
+  userId: string;
+  idempotencyKey: string;
+  command: string;
+  action: string | null;
+  recordType: string;
+  recordId: string;
+  outcome: 'accepted' | ProblemCode;
+  issuedAt: string;
+}
+
+type ReceiptKey = Pick<Receipt, 'userId' | 'idempotencyKey'>;
+
+const LOAD_RECEIPTS = prepareStatement<Receipt>(`
+  SELECT receipt.* FROM unnest($2::uuid[], $3::uuid[]) AS requested(user_id, idempotency_key),
+    LATERAL (
+      SELECT user_id AS "userId", idempotency_key AS "idempotencyKey", command, action,
+        record_type AS "recordType", record_id AS "recordId", outcome, issued_at AS "issuedAt"
+      FROM receipts
+      WHERE org_id = $1 AND user_id = requested.user_id AND idempotency_key = requested.idempotency_key
+      LIMIT 1
+    ) AS receipt`);
+
+const INSERT_RECEIPTS = prepareStatement(`
+  INSERT INTO receipts
+    (org_id, seq, received_at, user_id, idempotency_key, command, action, record_type, record_id, outcome, issued_at)
+  SELECT $1, $2, $3, * FROM json_to_recordset($4) AS input(
+    "userId" uuid, "idempotencyKey" uuid, command text, action text,
+    "recordType" text, "recordId" uuid, outcome text, "issuedAt" timestamptz)`);
+
+/** The receipts that one batch has looked up or issued. */
+export class ReceiptBook {
+  readonly #receipts = new Map<string, Receipt>();
+  readonly #issued: Receipt[] = [];
+
+  constructor(
+    private readonly connection: Connection,
+    private readonly orgId: string,
+  ) {}
+
+  get issuedCount(): number {
+    return this.#issued.length;
+  }
+
+  async load(keys: ReceiptKey[]): Promise<void> {
+    if (keys.length === 0) return;
+    const values = [
+      this.orgId,
+      keys.map(({ userId }) => userId),
+      keys.map(({ idempotencyKey }) => idempotencyKey),
+    ];
+    for (const receipt of await this.connection.execute(LOAD_RECEIPTS, values)) {
+      this.#receipts.set(receipt.userId + receipt.idempotencyKey, receipt);
+    }
+  }
+
+  find({ userId, idempotencyKey }: ReceiptKey): Receipt | undefined {
+    return this.#receipts.get(userId + idempotencyKey);
+  }
+
+  issue(receipt: Receipt): void {
+    this.#receipts.set(receipt.userId + receipt.idempotencyKey, receipt);
+    this.#issued.push(receipt);
+  }
+
+  async insertIssued(seq: number, receivedAt: string): Promise<void> {
+    if (this.#issued.length === 0) return;
+    await this.connection.execute(INSERT_RECEIPTS, [
+      this.orgId,
+      seq,
+      receivedAt,
+      JSON.stringify(this.#issued),
+    ]);
+  }
+}

@@ -1,0 +1,69 @@
+import compress from '@fastify/compress';
+import websocket from '@fastify/websocket';
+import { Problem } from '@safety/core/problem';
+import { HEADERS } from '@safety/core/protocol/headers';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { Engine } from '../engine/engine';
+import { registerCommandRoutes } from './command-routes';
+import { drainRequestsOnClose } from './drain-requests';
+import { registerEndpoint } from './endpoints';
+import { registerHealthRoute } from './health-route';
+import { registerOpenApi } from './openapi';
+import { sendProblem } from './problems';
+import { registerSyncRoutes } from './sync-routes';
+
+export const MAX_JSON_BODY_BYTES = 1024 * 1024;
+export const MAX_SOCKET_MESSAGE_BYTES = 4096;
+
+/** Scripts often send `Content-Type: application/json` on a request without a body. */
+function acceptEmptyJsonBodies(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body: string, done) => {
+    if (body === '') done(null, undefined);
+    else void parseJson(request, body, done);
+  });
+}
+
+export async function createApp(engine: Engine): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = engine.log;
+  const app = Fastify({
+    loggerInstance,
+    childLoggerFactory: (logger) => logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    forceCloseConnections: true,
+    return503OnClosing: false,
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    trustProxy: engine.settings.TRUSTED_PROXIES,
+    frameworkErrors: sendProblem,
+  });
+  app.setErrorHandler(sendProblem);
+  app.setNotFoundHandler(() => Promise.reject(new Problem('not_found', 'There is no such route.')));
+  acceptEmptyJsonBodies(app);
+  drainRequestsOnClose(app, engine.clock);
+  app.addHook('onSend', (request, reply, _payload, done) => {
+    const nonce = request.headers[HEADERS.requestNonce];
+    if (nonce) reply.header(HEADERS.replyNonce, nonce).header(HEADERS.serverTime, engine.clock.getTime());
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(websocket, {
+    options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES },
+    errorHandler: (_error, socket) => socket.terminate(),
+    preClose(done) {
+      engine.hub.closeAll();
+      for (const socket of this.websocketServer.clients) socket.terminate();
+      done();
+    },
+  });
+  await registerOpenApi(app);
+  registerHealthRoute(app, engine);
+  registerSyncRoutes(app, engine);
+  await registerCommandRoutes(app, engine);
+  for (const feature of engine.features) {
+    for (const handler of feature.endpoints ?? []) registerEndpoint(app, engine, handler);
+    await feature.registerRoutes?.(app);
+  }
+  return app;
+}

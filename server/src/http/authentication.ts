@@ -1,0 +1,24 @@
+import type { Role, Viewer } from '@safety/core/viewer';
+import type { FastifyRequest } from 'fastify';
+import type { Claims } from '../engine/auth/tokens';
+import { assertRole } from '../engine/auth/viewers';
+import type { Engine } from '../engine/engine';
+
+const BEARER_PREFIX = /^Bearer +/i;
+
+export function verifyBearerToken(engine: Engine, request: FastifyRequest): Promise<Claims> {
+  const header = request.headers.authorization ?? '';
+  return engine.tokens.verify(BEARER_PREFIX.test(header) ? header.replace(BEARER_PREFIX, '') : '');
+}
+
+/** Checks the token, the session and the role against the database. */
+export async function authenticateRequest(
+  engine: Engine,
+  request: FastifyRequest,
+  roles: readonly Role[],
+  allowsExpiredSession = false,
+): Promise<Viewer> {
+  const viewer = await engine.authenticate(await verifyBearerToken(engine, request), allowsExpiredSession);
+  assertRole(viewer, roles);
+  return viewer;
+}

@@ -1,0 +1,150 @@
+import { isUrgentLane, LANES } from '@safety/core/command-definition';
+import { idSchema } from '@safety/core/fields';
+import { parseInput, Problem } from '@safety/core/problem';
+import { HEADERS } from '@safety/core/protocol/headers';
+import { writesEndpoint, type WriteResult } from '@safety/core/protocol/writes';
+import { RECORDS } from '@safety/core/records';
+import { DAY_MS } from '@safety/core/time';
+import { clamp } from 'es-toolkit';
+import type { FastifyInstance } from 'fastify';
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import type { Claims } from '../engine/auth/tokens';
+import { assertRole } from '../engine/auth/viewers';
+import type { Engine } from '../engine/engine';
+import type { CommandHandler } from '../engine/writes/handlers';
+import type { CommandOutcome, CommandRequest } from '../engine/writes/jobs';
+import { verifyBearerToken } from './authentication';
+import { describeRoute } from './openapi';
+
+export const MAX_QUEUED_FOR_MS = 30 * DAY_MS;
+
+const writeHeadersSchema = z.object({
+  [HEADERS.idempotencyKey]: idSchema
+    .optional()
+    .describe('A repeat changes nothing and answers with the current record'),
+  [HEADERS.queuedForMs]: z.string().optional().describe('How many milliseconds ago the user did this'),
+});
+
+interface RawWrite {
+  params: unknown;
+  body?: unknown;
+  upload?: Buffer;
+  idempotencyKey: string;
+  queuedForMs: number;
+}
+
+/** Validates a write and runs its `prepare` step. */
+async function createRequest(
+  engine: Engine,
+  handler: CommandHandler,
+  claims: Claims,
+  write: RawWrite,
+): Promise<CommandRequest> {
+  const { command } = handler;
+  const params = parseInput(command.params, write.params);
+  const body = parseInput(command.body, write.body);
+  let prepared: unknown;
+  if (handler.prepare) {
+    const viewer = await engine.authenticate(claims, isUrgentLane(command.lane));
+    assertRole(viewer, command.roles);
+    prepared = await handler.prepare({ viewer, params, body, upload: write.upload ?? Buffer.alloc(0) });
+  }
+  const queuedForMs = Math.round(clamp(write.queuedForMs || 0, 0, MAX_QUEUED_FOR_MS));
+  return { handler, claims, params, body, prepared, idempotencyKey: write.idempotencyKey, queuedForMs };
+}
+
+function registerCommandRoute(app: FastifyInstance, engine: Engine, handler: CommandHandler): void {
+  const { command } = handler;
+  app.route({
+    method: command.method,
+    url: command.path,
+    bodyLimit: command.maxUploadBytes,
+    schema: describeRoute({
+      ...command,
+      headers: writeHeadersSchema,
+      response: command.method === 'DELETE' ? z.void() : RECORDS[command.recordType].schema,
+    }),
+    // Refuses an anonymous caller before its body is read.
+    onRequest: (request) => verifyBearerToken(engine, request),
+    async handler(httpRequest, reply) {
+      const claims = await verifyBearerToken(engine, httpRequest);
+      const headers = parseInput(writeHeadersSchema, httpRequest.headers);
+      const request = await createRequest(engine, handler, claims, {
+        params: httpRequest.params,
+        ...(Buffer.isBuffer(httpRequest.body) ? { upload: httpRequest.body } : { body: httpRequest.body }),
+        idempotencyKey: headers[HEADERS.idempotencyKey] ?? randomUUID(),
+        queuedForMs: Number(headers[HEADERS.queuedForMs]),
+      });
+      const { seq, outcomes } = await engine.writer.runCommands(claims.orgId, command.lane, [request]);
+      const [outcome] = outcomes;
+      if (outcome && 'problem' in outcome) throw outcome.problem;
+      reply.header(HEADERS.receiptSeq, seq);
+      return outcome?.record ?? reply.code(204).send();
+    },
+  });
+}
+
+function registerWritesRoute(app: FastifyInstance, engine: Engine, handlers: CommandHandler[]): void {
+  const handlersByName = new Map(handlers.map((handler) => [handler.command.name, handler]));
+
+  async function tryCreateRequest(
+    claims: Claims,
+    write: RawWrite & { command: string },
+  ): Promise<CommandRequest | Problem> {
+    const handler = handlersByName.get(write.command);
+    if (!handler) return new Problem('invalid', 'The server does not know this command.');
+    return createRequest(engine, handler, claims, write).catch((error: unknown) => {
+      if (error instanceof Problem) return error;
+      throw error;
+    });
+  }
+
+  app.post(writesEndpoint.path, { schema: describeRoute(writesEndpoint) }, async (httpRequest) => {
+    const claims = await verifyBearerToken(engine, httpRequest);
+    const { writes } = parseInput(writesEndpoint.body ?? z.never(), httpRequest.body);
+    const candidates: (CommandRequest | Problem)[] = [];
+    for (const write of writes) candidates.push(await tryCreateRequest(claims, write));
+
+    const requests = candidates.filter(
+      (candidate): candidate is CommandRequest => !(candidate instanceof Problem),
+    );
+    // The slowest lane decides, so routine work cannot borrow an SOS's priority.
+    const priority =
+      LANES.findLast((lane) => requests.some(({ handler }) => handler.command.lane === lane)) ?? 'routine';
+    const { seq, outcomes } = await engine.writer.runCommands(claims.orgId, priority, requests);
+
+    const results = candidates.map((candidate): WriteResult => {
+      const outcome: CommandOutcome | undefined =
+        candidate instanceof Problem ? { problem: candidate } : outcomes[requests.indexOf(candidate)];
+      if (!outcome || 'record' in outcome) return { seq, record: outcome?.record ?? null };
+      if (outcome.problem.status === 401) throw outcome.problem;
+      return { problem: outcome.problem.toDetails() };
+    });
+    return { results };
+  });
+}
+
+/** Registers routes in a scope that reads every request body as bytes, whatever its Content-Type. */
+export async function registerUploadRoutes(
+  app: FastifyInstance,
+  registerRoutes: (scope: FastifyInstance) => void,
+): Promise<void> {
+  await app.register((scope, _options, done) => {
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, finish) => finish(null, body));
+    registerRoutes(scope);
+    done();
+  });
+}
+
+export async function registerCommandRoutes(app: FastifyInstance, engine: Engine): Promise<void> {
+  const handlers = engine.features.flatMap((feature) => feature.commands ?? []);
+  const jsonHandlers = handlers.filter(({ command }) => !command.maxUploadBytes);
+  const uploadHandlers = handlers.filter(({ command }) => command.maxUploadBytes);
+  for (const handler of jsonHandlers) registerCommandRoute(app, engine, handler);
+  registerWritesRoute(app, engine, jsonHandlers);
+  await registerUploadRoutes(app, (scope) => {
+    for (const handler of uploadHandlers) registerCommandRoute(scope, engine, handler);
+  });
+}

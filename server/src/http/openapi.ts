@@ -1,0 +1,56 @@
+import swagger from '@fastify/swagger';
+import type { Endpoint } from '@safety/core/endpoint-definition';
+import { problemDetailsSchema } from '@safety/core/problem';
+import { isUndefined, omitBy } from 'es-toolkit';
+import type { FastifyInstance, FastifySchema } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+interface RouteDescription extends Pick<
+  Endpoint,
+  'summary' | 'roles' | 'params' | 'query' | 'body' | 'response'
+> {
+  headers?: z.ZodType;
+}
+
+/** A route's OpenAPI entry. It only documents: handlers validate their input after authenticating. */
+export function describeRoute({
+  summary,
+  roles,
+  params,
+  query,
+  body,
+  headers,
+  response,
+}: RouteDescription): FastifySchema {
+  const schema = {
+    summary,
+    description: roles === 'public' ? 'Needs no sign-in.' : `Roles: ${roles.join(', ')}.`,
+    security: roles === 'public' ? [] : [{ bearer: [] }],
+    params,
+    querystring: query,
+    headers,
+    body: body instanceof z.ZodUndefined ? undefined : body,
+    response: { [response instanceof z.ZodVoid ? 204 : 200]: response, default: problemDetailsSchema },
+  };
+  return omitBy(schema, isUndefined);
+}
+
+export async function registerOpenApi(app: FastifyInstance): Promise<void> {
+  app.setValidatorCompiler(() => () => true);
+  app.setSerializerCompiler(() => (data) => JSON.stringify(data));
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Workforce Safety Incident', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  const schema = describeRoute({
+    summary: 'Read this document',
+    roles: 'public',
+    response: z.looseObject({}),
+  });
+  app.get('/openapi.json', { schema }, () => app.swagger());
+}

@@ -1,0 +1,32 @@
+import { Problem, type ProblemCode } from '@safety/core/problem';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+const CODES_BY_STATUS: Record<number, ProblemCode | undefined> = {
+  403: 'forbidden',
+  404: 'not_found',
+  413: 'too_large',
+  415: 'unsupported_media',
+  429: 'rate_limited',
+};
+
+function toProblem(error: FastifyError | Problem, request: FastifyRequest): Problem {
+  if (error instanceof Problem) return error;
+  const { statusCode = 500 } = error;
+  if (statusCode === 413)
+    return new Problem('too_large', `The request is larger than ${request.routeOptions.bodyLimit} bytes.`);
+  if (statusCode < 500) return new Problem(CODES_BY_STATUS[statusCode] ?? 'invalid', error.message);
+  request.log.error(
+    { err: error, method: request.method, route: request.routeOptions.url },
+    'Request failed',
+  );
+  return new Problem('internal', 'The server could not complete this request. It is safe to try again.');
+}
+
+export function sendProblem(
+  error: FastifyError | Problem,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const problem = toProblem(error, request);
+  reply.code(problem.status).type('application/problem+json').send(JSON.stringify(problem.toDetails()));
+}
