@@ -1,0 +1,20 @@
+import type { SessionGrant } from '@safety/core/accounts/endpoints';
+import type { Vault } from './ports';
+
+/** What a relaunch needs in order to resume a session offline. */
+export interface Credentials extends SessionGrant {
+  serverUrl: string;
+  /** The server's clock minus the device's, as last measured. */
+  clockOffsetMs: number;
+  /** When `token` was issued, on the server's clock. */
+  issueTime: number;
+}
+
+export async function readCredentials(vault: Vault): Promise<Credentials | null> {
+  const text = await vault.read();
+  return text === null ? null : (JSON.parse(text) as Credentials);
+}
+
+export function writeCredentials(vault: Vault, credentials: Credentials | null): Promise<void> {
+  return vault.write(credentials && JSON.stringify(credentials));
+}

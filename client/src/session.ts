@@ -1,0 +1,228 @@
+import { authEndpoints } from '@safety/core/accounts/endpoints';
+import type { Org, User } from '@safety/core/accounts/records';
+import type { Command, ParamsSchema } from '@safety/core/command-definition';
+import type { Problem } from '@safety/core/problem';
+import type { Change, LiveSignal } from '@safety/core/protocol/sync';
+import type { RecordOf, RecordType } from '@safety/core/records';
+import { DAY_MS, SECOND_MS } from '@safety/core/time';
+import { v4 as createUuid } from 'uuid';
+import type { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import { Api } from './api';
+import { writeCredentials, type Credentials } from './credentials';
+import { LocalValues } from './local-values';
+import { Outbox, type WriteInput } from './outbox/outbox';
+import { sendWrite } from './outbox/send-writes';
+import type { ClientPorts, Store } from './ports';
+import { OwnSafetyPoller } from './sync/own-safety-poller';
+import { CACHE_COLLECTIONS, RecordCache } from './sync/record-cache';
+import { Synchronizer, type ConnectionState } from './sync/synchronizer';
+import { createUserStore } from './user-store';
+import { View } from './view';
+
+const TOKEN_RENEWAL_AGE_MS = DAY_MS;
+/** Smaller changes in the measured offset are network latency. */
+const CLOCK_OFFSET_TOLERANCE_MS = 2 * SECOND_MS;
+
+export interface SessionState {
+  connection: ConnectionState;
+  /** On the server's clock; null before the first complete sync. */
+  lastSyncTime: number | null;
+  /** False while stored incidents are loading or a sync has more pages to fetch. */
+  isCacheComplete: boolean;
+  /** The user must sign in again. Until then, only the urgent lanes work. */
+  isExpired: boolean;
+}
+
+/** Everything that belongs to one signed-in user. A different user gets a different instance. */
+export class Session {
+  readonly state = createStore<SessionState>(() => ({
+    connection: 'connecting',
+    lastSyncTime: null,
+    isCacheComplete: false,
+    isExpired: false,
+  }));
+  readonly api: Api;
+  readonly outbox: Outbox;
+  readonly view: View;
+  readonly localValues: LocalValues;
+  readonly #store: Store;
+  readonly #cache: RecordCache;
+  readonly #signalListeners = new Set<(signal: LiveSignal) => void>();
+  #connector: Synchronizer | OwnSafetyPoller;
+  #areIncidentsLoaded = false;
+  #isRenewing = false;
+  #isStopped = false;
+
+  constructor(
+    private credentials: Credentials,
+    readonly ports: ClientPorts,
+    private readonly onRevoked: () => void,
+  ) {
+    const { user, serverUrl } = credentials;
+    const shared = {
+      ...ports,
+      getToken: () => this.credentials.token,
+      getServerTime: () => this.getServerTime(),
+    };
+    this.#store = createUserStore(ports.store, user);
+    this.#cache = new RecordCache(this.#store, (types) => this.#refreshView(types));
+    this.view = new View(this.#cache);
+    this.localValues = new LocalValues(this.#store);
+    this.api = new Api({
+      ...shared,
+      serverUrl,
+      onServerTime: (serverTime) => this.#updateClockOffset(serverTime),
+      onUnauthenticated: (problem) => this.#handleUnauthenticated(problem),
+    });
+    this.outbox = new Outbox({
+      ...shared,
+      api: this.api,
+      store: this.#store,
+      actor: { userId: user.id, orgId: user.orgId },
+    });
+    this.#connector = new Synchronizer({
+      ...shared,
+      api: this.api,
+      cache: this.#cache,
+      onConnectionChange: (connection) => this.#handleConnectionChange(connection),
+      onSignal: (signal) => this.#signalListeners.forEach((listener) => listener(signal)),
+    });
+    this.outbox.state.subscribe(({ entries }, previous) => {
+      if (entries !== previous.entries) this.#refreshView([]);
+    });
+  }
+
+  getUser(): User {
+    return this.view.get('user', this.credentials.user.id) ?? this.credentials.user;
+  }
+
+  getOrg(): Org {
+    return this.view.get('org', this.credentials.org.id) ?? this.credentials.org;
+  }
+
+  /** The server's current time. Use it for every countdown and age, since the device's clock may be wrong. */
+  getServerTime(): number {
+    return this.ports.clock.getTime() + this.credentials.clockOffsetMs;
+  }
+
+  /** Sends a command without queueing it. Rejects with the server's `Problem` or an `UnreachableError`. */
+  async executeCommand<Params extends ParamsSchema, Body extends z.ZodType, Type extends RecordType>(
+    command: Command<Params, Body, Type>,
+    { params, body, fileUri }: WriteInput<Params, Body>,
+  ): Promise<RecordOf<Type> | null> {
+    const write = { params, body, idempotencyKey: createUuid(), queuedForMs: 0 };
+    const { record } = await sendWrite(this.api, command, write, { fileUri });
+    return record as RecordOf<Type> | null;
+  }
+
+  subscribeToSignals(listener: (signal: LiveSignal) => void): () => void {
+    this.#signalListeners.add(listener);
+    return () => this.#signalListeners.delete(listener);
+  }
+
+  /** Sends and syncs at once: on pull to refresh, in the foreground, or in a background task. */
+  async refresh(): Promise<void> {
+    if (!this.#isStopped) await Promise.all([this.outbox.flush(), this.#connector.connect()]);
+  }
+
+  /** Like `refresh`, but also abandons requests in flight. Call it when the device's network changes. */
+  async handleNetworkChange(): Promise<void> {
+    if (!this.#isStopped) await Promise.all([this.outbox.restart(), this.#connector.connect()]);
+  }
+
+  /** Resolves once the safety functions are usable. A failing store does not prevent that. */
+  async start(): Promise<void> {
+    const { reportError } = this.ports;
+    const now = this.getServerTime();
+    const loads = [this.outbox.load(), this.#cache.loadEssentials(now), this.localValues.load()];
+    await Promise.all(loads.map((load) => load.catch(reportError)));
+    void this.refresh();
+    void this.#cache
+      .loadIncidents(now)
+      .catch(reportError)
+      .then(() => {
+        this.#areIncidentsLoaded = true;
+        this.#refreshView([]);
+      });
+  }
+
+  stop(): void {
+    this.#isStopped = true;
+    this.#connector.stop();
+    this.outbox.stop();
+  }
+
+  /** Deletes what the server can send again. Unsent writes stay for this user's next sign-in. */
+  async clearCache(): Promise<void> {
+    await this.#store.clearCollections(CACHE_COLLECTIONS);
+    await this.outbox.removeEntries(({ state }) => state === 'accepted');
+    await this.localValues.clearForSignOut();
+  }
+
+  #refreshView(changedTypes: RecordType[]): void {
+    const { seq, isComplete, lastSyncTime } = this.#cache.position;
+    this.view.refresh(changedTypes, this.outbox.state.getState().entries, this.getUser());
+    this.state.setState({ lastSyncTime, isCacheComplete: isComplete && this.#areIncidentsLoaded });
+    this.#retireWrites(seq, isComplete);
+  }
+
+  #retireWrites(syncedSeq: number, isComplete: boolean): void {
+    this.outbox
+      .removeEntries((entry) => {
+        if (entry.state !== 'accepted' || entry.seq > syncedSeq) return false;
+        return isComplete || this.#cache.get(entry.recordType, entry.recordId) !== undefined;
+      })
+      .catch(this.ports.reportError);
+  }
+
+  #handleConnectionChange(connection: ConnectionState): void {
+    const previousConnection = this.state.getState().connection;
+    if (connection !== previousConnection) this.state.setState({ connection });
+    if (connection !== 'online') return;
+    if (previousConnection === 'offline') void this.outbox.flush();
+    if (this.getServerTime() - this.credentials.issueTime > TOKEN_RENEWAL_AGE_MS) void this.#renewToken();
+  }
+
+  async #renewToken(): Promise<void> {
+    if (this.#isRenewing || this.state.getState().isExpired) return;
+    this.#isRenewing = true;
+    // A failure is retried at the next page or heartbeat.
+    const grant = await this.api.callEndpoint(authEndpoints.renewSession).catch(() => null);
+    this.#isRenewing = false;
+    if (grant) this.#updateCredentials({ ...grant, issueTime: this.getServerTime() });
+  }
+
+  #handleUnauthenticated(problem: Problem): void {
+    if (this.#isStopped) return;
+    if (problem.code === 'session_revoked') this.onRevoked();
+    else if (!this.state.getState().isExpired) this.#enterExpiredState();
+  }
+
+  #enterExpiredState(): void {
+    this.state.setState({ isExpired: true });
+    this.#connector.stop();
+    this.#connector = new OwnSafetyPoller({
+      api: this.api,
+      clock: this.ports.clock,
+      onConnectionChange: (connection) => this.#handleConnectionChange(connection),
+      onRecords: (changes: Change[], seq: number) => {
+        this.#cache.applyChanges(changes).catch(this.ports.reportError);
+        this.#retireWrites(seq, false);
+      },
+    });
+    void this.#connector.connect();
+  }
+
+  #updateClockOffset(serverTime: number): void {
+    const clockOffsetMs = serverTime - this.ports.clock.getTime();
+    if (Math.abs(clockOffsetMs - this.credentials.clockOffsetMs) > CLOCK_OFFSET_TOLERANCE_MS)
+      this.#updateCredentials({ clockOffsetMs });
+  }
+
+  #updateCredentials(changes: Partial<Credentials>): void {
+    if (this.#isStopped) return;
+    this.credentials = { ...this.credentials, ...changes };
+    writeCredentials(this.ports.vault, this.credentials).catch(this.ports.reportError);
+  }
+}

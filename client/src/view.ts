@@ -1,0 +1,105 @@
+import type { User } from '@safety/core/accounts/records';
+import { getCommand } from '@safety/core/commands';
+import type { AnyRecord, RecordOf, RecordType } from '@safety/core/records';
+import { isEqual, union } from 'es-toolkit';
+import type { OutboxEntry } from './outbox/outbox-entry';
+import type { RecordCache } from './sync/record-cache';
+
+/** By record id; undefined hides a record whose deletion is queued. */
+type Overrides = Map<string, AnyRecord | undefined>;
+
+/**
+ * What screens show: the server's records with the outbox's writes applied.
+ * `get` and `list` return the same object until it changes, as `useSyncExternalStore` requires.
+ */
+export class View {
+  readonly #listeners = new Set<() => void>();
+  readonly #lists = new Map<RecordType, AnyRecord[]>();
+  readonly #overridesByType = new Map<RecordType, Overrides>();
+
+  constructor(private readonly cache: Pick<RecordCache, 'get' | 'list'>) {}
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.#listeners.add(listener);
+    return () => this.#listeners.delete(listener);
+  };
+
+  get<Type extends RecordType>(type: Type, id: string): RecordOf<Type> | undefined {
+    return this.#resolve(this.#overridesByType, type, id);
+  }
+
+  /** In no particular order. */
+  list<Type extends RecordType>(type: Type): readonly RecordOf<Type>[] {
+    const records = this.#lists.get(type) ?? this.#buildList(type);
+    this.#lists.set(type, records);
+    return records as RecordOf<Type>[];
+  }
+
+  refresh(changedTypes: RecordType[], entries: OutboxEntry[], user: User): void {
+    const predicted = this.#predict(entries, user);
+    const overriddenTypes = union([...this.#overridesByType.keys()], [...predicted.keys()]);
+    const repredictedTypes = overriddenTypes.filter(
+      (type) => !isEqual(this.#overridesByType.get(type), predicted.get(type)),
+    );
+    for (const type of repredictedTypes) {
+      const overrides = predicted.get(type);
+      if (overrides) this.#overridesByType.set(type, overrides);
+      else this.#overridesByType.delete(type);
+    }
+    const staleTypes = union(changedTypes, repredictedTypes);
+    if (staleTypes.length === 0) return;
+    for (const type of staleTypes) this.#lists.delete(type);
+    for (const listener of [...this.#listeners]) listener();
+  }
+
+  #predict(entries: OutboxEntry[], user: User): Map<RecordType, Overrides> {
+    const predicted = new Map<RecordType, Overrides>();
+    const getRecord = <Type extends RecordType>(type: Type, id: string): RecordOf<Type> | undefined =>
+      this.#resolve(predicted, type, id);
+    const override = ({ recordType, recordId }: OutboxEntry, record: AnyRecord | undefined): void => {
+      predicted.set(
+        recordType,
+        (predicted.get(recordType) ?? new Map<string, AnyRecord | undefined>()).set(recordId, record),
+      );
+    };
+    const acceptedEntries = entries.filter((entry) => entry.state === 'accepted');
+    for (const entry of acceptedEntries.sort((first, second) => first.seq - second.seq))
+      override(entry, entry.record ?? undefined);
+    for (const entry of entries) {
+      const command = getCommand(entry.command);
+      if (entry.state !== 'pending' || !command.predict) continue;
+      const { params, body, issuedAt } = entry;
+      override(
+        entry,
+        command.predict({
+          params,
+          body,
+          issuedAt,
+          user,
+          getRecord,
+          current: getRecord(entry.recordType, entry.recordId),
+        }),
+      );
+    }
+    return predicted;
+  }
+
+  #resolve<Type extends RecordType>(
+    overridesByType: Map<RecordType, Overrides>,
+    type: Type,
+    id: string,
+  ): RecordOf<Type> | undefined {
+    const overrides = overridesByType.get(type);
+    return (overrides?.has(id) ? overrides.get(id) : this.cache.get(type, id)) as RecordOf<Type> | undefined;
+  }
+
+  #buildList(type: RecordType): AnyRecord[] {
+    const records = this.cache.list(type);
+    const overrides = this.#overridesByType.get(type);
+    if (!overrides) return records;
+    return [
+      ...records.filter(({ id }) => !overrides.has(id)),
+      ...[...overrides.values()].filter((record) => record !== undefined),
+    ];
+  }
+}

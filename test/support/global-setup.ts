@@ -1,0 +1,14 @@
+import { randomBytes } from 'node:crypto';
+import { dropScratchDatabase, listScratchDatabases } from '../../dev/scratch-database';
+
+/** Names this run's databases, so that concurrent runs on one PostgreSQL server do not collide. */
+export default async function setUpRun() {
+  const prefix = `test_${randomBytes(4).toString('hex')}_`;
+  process.env.TEST_DATABASE_PREFIX = prefix;
+  // Fails here, once and with instructions, if PostgreSQL is unreachable.
+  await listScratchDatabases();
+  return async () => {
+    const names = (await listScratchDatabases()).filter((name) => name.startsWith(prefix));
+    await Promise.all(names.map(dropScratchDatabase));
+  };
+}

@@ -1,0 +1,150 @@
+import { Client } from '@safety/client/client';
+import { sendWithFetch } from '@safety/client/fetch-transport';
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { expect, onTestFinished } from 'vitest';
+import WebSocket from 'ws';
+import { createWatermelonStore, STORE_SCHEMA } from '../../phone/src/storage/watermelon-store';
+import { TEST_PASSWORD } from './test-org';
+
+// WatermelonDB is CommonJS with directory entry points, which Node's `import` does not resolve.
+const require = createRequire(import.meta.url);
+const SQLiteAdapter = require('@nozbe/watermelondb/adapters/sqlite').default;
+require('@nozbe/watermelondb/utils/common/logger').default.silence();
+
+async function sendOverNetwork(request) {
+  return sendWithFetch(request, request.fileUri ? new Blob([await readFile(request.fileUri)]) : request.body);
+}
+
+/** The real client on SQLite, with a network and wall clock that the test controls. */
+export class HeadlessPhone {
+  /** Replace to simulate a fault: `(request, forward) => Promise<response>`. */
+  interceptRequest = (request, forward) => forward(request);
+  /** Every request attempted, including those made while offline. */
+  requests = [];
+  reportedErrors = [];
+  wallClockErrorMs = 0;
+  isVaultLocked = false;
+  isStoreBroken = false;
+  #isOnline = true;
+  #vaultValue = null;
+  #sockets = new Set();
+
+  constructor(scenario) {
+    this.scenario = scenario;
+    this.databasePath = join(scenario.dataDirectory, `${randomUUID()}.db`);
+    onTestFinished(() => this.kill());
+  }
+
+  get session() {
+    return this.client.getSession();
+  }
+
+  get view() {
+    return this.session.view;
+  }
+
+  listEntries(state) {
+    return this.session.outbox.state.getState().entries.filter((entry) => entry.state === state);
+  }
+
+  enqueue(command, params, body, fileUri = undefined) {
+    return this.session.outbox.enqueue(command, { params, body, fileUri });
+  }
+
+  async launch() {
+    await this.kill();
+    const { clock } = this.scenario;
+    this.store = createWatermelonStore(
+      new SQLiteAdapter({ schema: STORE_SCHEMA, dbName: this.databasePath }),
+    );
+    const { store } = this;
+    this.client = new Client({
+      clock: {
+        getTime: () => clock.getTime() + this.wallClockErrorMs,
+        getMonotonicTime: () => clock.getMonotonicTime(),
+        setTimeout: (callback, delayMs) => clock.setTimeout(callback, delayMs),
+      },
+      store: {
+        ...store,
+        write: (operations) =>
+          this.isStoreBroken ? Promise.reject(new Error('Disk full')) : store.write(operations),
+      },
+      vault: {
+        read: () =>
+          this.isVaultLocked ? Promise.reject(new Error('Device locked')) : Promise.resolve(this.#vaultValue),
+        write: async (value) => void (this.#vaultValue = value),
+      },
+      transport: {
+        sendRequest: (request) => this.#sendRequest(request),
+        openSocket: (url, listener) => this.#openSocket(url, listener),
+      },
+      reportError: (error) => this.reportedErrors.push(error),
+    });
+    await this.client.start();
+  }
+
+  async kill() {
+    this.client?.getSession()?.stop();
+    await this.store?.write([]);
+  }
+
+  async signIn(actor) {
+    await this.client.signIn(this.scenario.url, { email: actor.email, password: TEST_PASSWORD });
+  }
+
+  /** Cuts the network without telling the client, as a dead link does. */
+  cutNetwork() {
+    this.#isOnline = false;
+    for (const socket of this.#sockets) socket.terminate();
+  }
+
+  /** Restores the network without telling the client. */
+  restoreNetwork() {
+    this.#isOnline = true;
+  }
+
+  /** Restores the network and tells the client, as the operating system would. */
+  async goOnline() {
+    this.restoreNetwork();
+    await this.session.handleNetworkChange();
+  }
+
+  /** Waits until nothing is left to send and the cache has caught up with the server. */
+  async waitUntilSynced() {
+    const isSynced = async () => {
+      await this.session.refresh();
+      const unsyncedCount = this.listEntries('pending').length + this.listEntries('accepted').length;
+      return unsyncedCount === 0 && this.session.state.getState().isCacheComplete;
+    };
+    await expect.poll(isSynced).toBe(true);
+  }
+
+  #sendRequest(request) {
+    this.requests.push(request);
+    return this.#isOnline
+      ? this.interceptRequest(request, sendOverNetwork)
+      : Promise.reject(new Error('Network is offline'));
+  }
+
+  #openSocket(url, listener) {
+    const socket = new WebSocket(url);
+    this.#sockets.add(socket);
+    socket.on('open', () => (this.#isOnline ? listener.onOpen() : socket.terminate()));
+    socket.on('message', (data) => listener.onMessage(data.toString()));
+    socket.on('error', () => undefined);
+    socket.on('close', () => listener.onClose());
+    return socket;
+  }
+}
+
+/** A phone on which `actor` is signed in and synced. */
+export async function startHeadlessPhone(scenario, actor) {
+  const phone = new HeadlessPhone(scenario);
+  await phone.launch();
+  await phone.signIn(actor);
+  await phone.waitUntilSynced();
+  return phone;
+}
