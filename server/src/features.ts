@@ -1,22 +1,42 @@
 import { createAccountsFeature } from './accounts/feature';
-import { alertsFeature } from './alerts/feature';
+import { createAdministrationFeature } from './administration/feature';
+import { createAlertsFeature } from './alerts/feature';
 import { createChannelsFeature } from './channels/feature';
-import type { PushSender } from './channels/push';
 import { createEmergenciesFeature } from './emergencies/feature';
+import { createExportsFeature } from './exports/feature';
+import { createHazardsFeature } from './hazards/feature';
+import { createHistoryFeature } from './history/feature';
+import { createImportsFeature } from './imports/feature';
+import { createIncidentsFeature } from './incidents/feature';
+import { createMapsFeature } from './maps/feature';
+import { createMustersFeature } from './musters/feature';
+import { createNearbyFeature } from './nearby/feature';
+import { createPlacesFeature } from './places/feature';
+import { createPresenceFeature } from './presence/feature';
+import { createSosFeature } from './sos/feature';
+import { createTimersFeature } from './timers/feature';
+import type { PushSender } from './channels/push';
 import type { Engine } from './engine/engine';
 import type { Feature } from './engine/feature';
-import { incidentsFeature } from './incidents/feature';
-import { sosFeature } from './sos/feature';
-import { timersFeature } from './timers/feature';
 
 export function createFeatures(engine: Engine, pushSender: PushSender | null): Feature[] {
   return [
     createAccountsFeature(engine),
-    alertsFeature,
+    createAdministrationFeature(engine),
+    createAlertsFeature(engine),
     createChannelsFeature(engine, pushSender),
     createEmergenciesFeature(engine),
-    incidentsFeature,
-    sosFeature,
-    timersFeature,
+    createExportsFeature(engine),
+    createHazardsFeature(engine),
+    createHistoryFeature(engine),
+    createImportsFeature(engine),
+    createIncidentsFeature(engine),
+    createMapsFeature(engine),
+    createMustersFeature(engine),
+    createNearbyFeature(engine),
+    createPlacesFeature(engine),
+    createPresenceFeature(engine),
+    createSosFeature(engine),
+    createTimersFeature(engine),
   ];
 }

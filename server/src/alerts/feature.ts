@@ -1,5 +1,5 @@
 import { alertCommands } from '@safety/core/alerts/commands';
-import type { Feature } from '../engine/feature';
+import type { FeatureFactory } from '../engine/feature';
 import { handleCommand } from '../engine/writes/handlers';
 
 const acknowledgeAlert = handleCommand(alertCommands.acknowledgeAlert, {
@@ -9,4 +9,4 @@ const acknowledgeAlert = handleCommand(alertCommands.acknowledgeAlert, {
   },
 });
 
-export const alertsFeature: Feature = { commands: [acknowledgeAlert] };
+export const createAlertsFeature: FeatureFactory = () => ({ commands: [acknowledgeAlert] });

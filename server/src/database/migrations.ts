@@ -4,6 +4,12 @@ import { EMERGENCIES_SCHEMA } from '../emergencies/schema';
 import { DELIVERIES_SCHEMA } from '../engine/deliveries/schema';
 import { ENGINE_SCHEMA } from '../engine/schema';
 import { INCIDENTS_SCHEMA } from '../incidents/schema';
+import { ADMINISTRATION_SCHEMA } from '../administration/schema';
+import { HAZARDS_SCHEMA } from '../hazards/schema';
+import { HISTORY_SCHEMA } from '../history/schema';
+import { MUSTERS_SCHEMA } from '../musters/schema';
+import { PLACES_SCHEMA } from '../places/schema';
+import { PRESENCE_SCHEMA } from '../presence/schema';
 import { SOS_SCHEMA } from '../sos/schema';
 import { TIMERS_SCHEMA } from '../timers/schema';
 
@@ -18,5 +24,11 @@ export const MIGRATIONS: Record<string, string[]> = {
     TIMERS_SCHEMA,
     SOS_SCHEMA,
     INCIDENTS_SCHEMA,
+    PRESENCE_SCHEMA,
+    PLACES_SCHEMA,
+    MUSTERS_SCHEMA,
+    ADMINISTRATION_SCHEMA,
+    HAZARDS_SCHEMA,
+    HISTORY_SCHEMA,
   ],
 };

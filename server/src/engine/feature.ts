@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { EndpointHandler } from '../http/endpoints';
 import type { Channel } from './deliveries/channel-worker';
+import type { Engine } from './engine';
 import type { LoopDefinition } from './loop';
 import type { CommandHandler, DeadlineHandler, Observer } from './writes/handlers';
 
@@ -17,3 +18,5 @@ export interface Feature {
   /** Releases the feature's resources at shutdown, while the database is still open. */
   close?: () => Promise<void> | void;
 }
+
+export type FeatureFactory = (engine: Engine) => Feature;

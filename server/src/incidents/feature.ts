@@ -1,6 +1,6 @@
 import { createReport, incidentCommands } from '@safety/core/incidents/commands';
 import { Problem } from '@safety/core/problem';
-import type { Feature } from '../engine/feature';
+import type { FeatureFactory } from '../engine/feature';
 import { handleCommand } from '../engine/writes/handlers';
 import { findCountryCode } from '../geography/geography';
 import { createDefaultCategories, saveCategory } from './categories';
@@ -46,7 +46,7 @@ const deleteIncident = handleCommand(incidentCommands.deleteIncident, {
   },
 });
 
-export const incidentsFeature: Feature = {
+export const createIncidentsFeature: FeatureFactory = () => ({
   commands: [saveCategory, reportIncident, reviewIncident, deleteIncident],
   observers: [createDefaultCategories],
-};
+});

@@ -11,7 +11,7 @@ import {
 } from '../emergencies/lifecycle';
 import { preloadRouting } from '../emergencies/routing';
 import { toPerson } from '../emergencies/timeline';
-import type { Feature } from '../engine/feature';
+import type { FeatureFactory } from '../engine/feature';
 import { handleCommand, observeRecords } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
 
@@ -95,7 +95,7 @@ const followEmergency = observeRecords('emergency', async (tx, changes) => {
   }
 });
 
-export const sosFeature: Feature = {
+export const createSosFeature: FeatureFactory = () => ({
   commands: [raiseSos, updateSos],
   observers: [followEmergency, followOwner('sos')],
-};
+});

@@ -7,7 +7,7 @@ import { MAX_EXTENSIONS } from '@safety/core/timers/schedule';
 import { followOwner } from '../accounts/personal-records';
 import { closeEmergency } from '../emergencies/lifecycle';
 import { toPerson } from '../emergencies/timeline';
-import type { Feature } from '../engine/feature';
+import type { FeatureFactory } from '../engine/feature';
 import { handleCommand, observeRecords } from '../engine/writes/handlers';
 import { saveTimer, timerDeadlines } from './deadlines';
 
@@ -79,8 +79,8 @@ const followEmergency = observeRecords('emergency', async (tx, changes) => {
   }
 });
 
-export const timersFeature: Feature = {
+export const createTimersFeature: FeatureFactory = () => ({
   commands: [startTimer, updateTimer],
   observers: [followEmergency, followOwner('safetyTimer')],
   deadlines: [timerDeadlines],
-};
+});

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { idSchema, timestampSchema } from '../fields';
+import { positionSchema, type Point } from '../geography/position';
+
+/** A position as the device reports it. */
+export interface Fix extends Point {
+  accuracyM: number | null;
+  /** On the device's wall clock, which may be wrong. */
+  time: number;
+}
+
+/** The newest of everything that a person's phone has reported. It is outside the change log. */
+export const presenceSchema = z.object({
+  userId: idSchema,
+  lastLocation: positionSchema.omit({ stale: true }).nullable(),
+  /** From 0 to 1. */
+  batteryLevel: z.number().nullable(),
+  /** Null until the phone has reported it. */
+  hasBackgroundLocation: z.boolean().nullable(),
+  hasNotifications: z.boolean().nullable(),
+  lastContactAt: timestampSchema,
+});
+export type Presence = z.infer<typeof presenceSchema>;

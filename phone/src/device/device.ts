@@ -1,0 +1,142 @@
+import type { ClientPorts } from '@safety/client/ports';
+import type { PushPayload, Urgency } from '@safety/core/alerts/push';
+import type { Point } from '@safety/core/geography/position';
+import type { Fix } from '@safety/core/presence/presence';
+import type { ComponentType } from 'react';
+import type { ImageStyle, StyleProp } from 'react-native';
+import type { MapViewProps } from '../maps/map-view-props';
+
+export type Unsubscribe = () => void;
+
+export type PermissionName = 'location' | 'backgroundLocation' | 'notifications' | 'camera' | 'photoLibrary';
+/** `denied` means that only the system's settings can change it. */
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
+
+export interface Permissions {
+  getStatus(name: PermissionName): Promise<PermissionStatus>;
+  request(name: PermissionName): Promise<PermissionStatus>;
+  openSettings(): Promise<void>;
+}
+
+export interface BackgroundTracking {
+  /** `emergency` trades battery for frequent, precise fixes. */
+  mode: 'standard' | 'emergency';
+  /** The text of Android's foreground service notification. */
+  notice: { title: string; body: string };
+  /** Circles whose crossing wakes the app, nearest first. The adapter keeps as many as the system allows. */
+  wakeRegions: (Point & { radiusM: number })[];
+}
+
+export interface Location {
+  /** Whether the system's location switch is on. */
+  isEnabled(): Promise<boolean>;
+  /** Null if there is none, or no permission. */
+  getLastKnownFix(): Promise<Fix | null>;
+  /** Precise fixes while the app is in the foreground. Delivers nothing while location is denied or off. */
+  watchFixes(listener: (fix: Fix) => void): Unsubscribe;
+  /** Null stops tracking. Fixes go to `Runtime.handleFixes`. Rejects if the system refuses to start. */
+  setBackgroundTracking(tracking: BackgroundTracking | null): Promise<void>;
+}
+
+export interface LocalNotification {
+  /** Scheduling the same id again replaces the notification. */
+  id: string;
+  title: string;
+  body: string;
+  urgency: Urgency;
+  payload: PushPayload;
+  /** Zero shows it now. */
+  delayMs: number;
+}
+
+export interface Notifications {
+  /** Creates or renames the system's channels. Call it before asking for permission. */
+  configureChannels(names: Record<Urgency, string>): Promise<void>;
+  /** Whether the user has muted the emergency channel or its sound in the system's settings. */
+  isEmergencyChannelMuted(): Promise<boolean>;
+  /** Null if the platform's push service cannot be reached. */
+  getPushToken(): Promise<string | null>;
+  subscribeToPushToken(listener: (token: string) => void): Unsubscribe;
+  schedule(notification: LocalNotification): Promise<void>;
+  /** Cancels it if scheduled, and dismisses it if shown. */
+  cancel(id: string): Promise<void>;
+  /** Also reports the tap that launched the app. */
+  subscribeToTaps(listener: (payload: PushPayload) => void): Unsubscribe;
+}
+
+export interface PickedPhoto {
+  /** A temporary file that the system may delete at any time. */
+  uri: string;
+  sizeBytes: number;
+}
+
+export interface Photos {
+  /** Resolves to an empty list if the user cancels. Photos are JPEG, scaled down to `maxSidePx`. */
+  pick(
+    source: 'camera' | 'photoLibrary',
+    limits: { maxCount: number; maxSidePx: number },
+  ): Promise<PickedPhoto[] | 'denied'>;
+}
+
+/** The app's own durable storage. */
+export interface Files {
+  /** Copies a temporary file into `directory` and returns the copy's URI. */
+  persist(temporaryUri: string, directory: string): Promise<string>;
+  list(directory: string): Promise<string[]>;
+  remove(uri: string): Promise<void>;
+}
+
+/** Each resolves to false if the device cannot do it. */
+export interface ExternalApps {
+  composeSms(phoneNumber: string, text: string): Promise<boolean>;
+  startCall(phoneNumber: string): Promise<boolean>;
+  openDirections(destination: Point): Promise<boolean>;
+  openUrl(url: string): Promise<boolean>;
+}
+
+export interface PhotoViewProps {
+  /** A local file, or an address on the server that needs `headers`. */
+  uri: string;
+  headers?: Record<string, string>;
+  fit: 'cover' | 'contain';
+  accessibilityLabel: string;
+  style: StyleProp<ImageStyle>;
+  onError?: () => void;
+}
+
+export interface DateTimePickerProps {
+  value: Date;
+  maximumValue: Date;
+  accessibilityLabel: string;
+  onChange: (value: Date) => void;
+  /** Called when a picker that the platform shows as a dialog has closed. */
+  onClose: () => void;
+}
+
+/** Everything that the app needs from the platform. An entry point builds one and hands it in. */
+export interface Device extends ClientPorts {
+  name: string;
+  platform: 'ios' | 'android';
+  appVersion: string;
+  /** Null if the build names no server, in which case the user enters it at sign-in. */
+  serverUrl: string | null;
+  requiresHttps: boolean;
+  /** BCP 47 tags, most preferred first. */
+  getLanguageTags(): string[];
+  /** From 0 to 1, or null if unknown. */
+  getBatteryLevel(): Promise<number | null>;
+  vibrate(pattern: 'tick' | 'success' | 'alarm'): void;
+  subscribeToNetwork(listener: (isConnected: boolean) => void): Unsubscribe;
+  isForeground(): boolean;
+  subscribeToForeground(listener: (isForeground: boolean) => void): Unsubscribe;
+  permissions: Permissions;
+  location: Location;
+  notifications: Notifications;
+  photos: Photos;
+  files: Files;
+  externalApps: ExternalApps;
+  MapView: ComponentType<MapViewProps>;
+  PhotoView: ComponentType<PhotoViewProps>;
+  /** Shown while mounted. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}

@@ -1,0 +1,3 @@
+import type { FeatureFactory } from '../engine/feature';
+
+export const createHazardsFeature: FeatureFactory = () => ({});

@@ -1,0 +1,1 @@
+export const MUSTERS_SCHEMA = '';
