@@ -1,0 +1,18 @@
+import { once } from 'es-toolkit';
+import { chromium } from 'playwright-core';
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+
+function findExecutable() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return executablePath;
+}
+
+/** This worker's headless Chromium. It exits with the worker, so tests close only their own contexts. */
+export const getBrowser = once(() =>
+  chromium.launch({ executablePath: findExecutable(), args: ['--disable-quic', '--disable-sync'] }),
+);
