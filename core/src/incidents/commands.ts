@@ -1,51 +1,18 @@
-import { uniq } from 'es-toolkit';
 import { z } from 'zod';
-import type { User } from '../accounts/records';
 import { defineCommand, getIdParam } from '../command-definition';
-import { createTextSchema, idParamsSchema, idSchema, nameSchema, timestampInputSchema } from '../fields';
-import { pointSchema } from '../geography/position';
+import { createTextSchema, idParamsSchema, idSchema, nameSchema } from '../fields';
 import { ROLES } from '../viewer';
-import { INVOLVED_PARTIES, SEVERITIES, type Incident } from './records';
-
-export const MIN_TITLE_LENGTH = 3;
-export const MAX_TITLE_LENGTH = 120;
-export const MAX_NOTES_LENGTH = 4000;
-
-export const reportInputSchema = z.object({
-  categoryId: idSchema,
-  severity: z.literal(SEVERITIES),
-  title: createTextSchema(MIN_TITLE_LENGTH, MAX_TITLE_LENGTH),
-  notes: createTextSchema(0, MAX_NOTES_LENGTH).default(''),
-  parties: z.array(z.enum(INVOLVED_PARTIES)).overwrite(uniq).default([]),
-  ...pointSchema.shape,
-  occurredAt: timestampInputSchema.optional(),
-});
-export type ReportInput = z.infer<typeof reportInputSchema>;
-
-export function createReport(
-  id: string,
-  reporter: Pick<User, 'id' | 'orgId' | 'displayName'>,
-  input: ReportInput,
-  reportedAt: string,
-): Incident {
-  return {
-    id,
-    orgId: reporter.orgId,
-    ...input,
-    countryCode: null,
-    locality: null,
-    // A future time comes from a wrong phone clock and would pin the report to the top of the feed.
-    occurredAt: input.occurredAt && input.occurredAt < reportedAt ? input.occurredAt : reportedAt,
-    reportedAt,
-    reporterId: reporter.id,
-    reporterName: reporter.displayName,
-    photoUrls: [],
-    status: 'pending_upload',
-    source: null,
-    area: null,
-    inForceUntil: null,
-  };
-}
+import { MAX_PHOTO_BYTES, photoParamsSchema } from './photos';
+import { createReport, reportInputSchema } from './reports';
+import {
+  appendUpdate,
+  applyCorrection,
+  applyDecision,
+  canApplyDecision,
+  correctionSchema,
+  decisionSchema,
+  updateInputSchema,
+} from './review';
 
 export const incidentCommands = {
   saveCategory: defineCommand({
@@ -74,19 +41,60 @@ export const incidentCommands = {
     predict: ({ current, params, body, user, issuedAt }) =>
       current ?? createReport(params.id, user, body, issuedAt),
   }),
+  addPhoto: defineCommand({
+    name: 'incidents.addPhoto',
+    summary: "Add a photo to the caller's own report. The body is the image's bytes",
+    method: 'PUT',
+    path: '/incidents/:id/photos/:photoId',
+    params: photoParamsSchema,
+    body: z.undefined(),
+    maxUploadBytes: MAX_PHOTO_BYTES,
+    lane: 'photos',
+    roles: ROLES,
+    recordType: 'incident',
+    getRecordId: getIdParam,
+  }),
   reviewIncident: defineCommand({
     name: 'incidents.review',
-    summary: 'Verify or reject a report',
+    summary: 'Verify or reject a report, or retract a verified incident',
     method: 'PATCH',
     path: '/incidents/:id',
     params: idParamsSchema,
-    body: z.object({ status: z.enum(['verified', 'rejected']) }),
+    body: decisionSchema,
     lane: 'routine',
     roles: ['manager'],
     recordType: 'incident',
     getRecordId: getIdParam,
     getAction: (body) => body.status,
-    predict: ({ current, body }) => current && { ...current, status: body.status },
+    predict: ({ current, body }) =>
+      current && canApplyDecision(current, body.status) ? applyDecision(current, body) : current,
+  }),
+  correctIncident: defineCommand({
+    name: 'incidents.correct',
+    summary: 'Correct some fields of an incident',
+    method: 'PATCH',
+    path: '/incidents/:id/details',
+    params: idParamsSchema,
+    body: correctionSchema,
+    lane: 'routine',
+    roles: ['manager'],
+    recordType: 'incident',
+    getRecordId: getIdParam,
+    predict: ({ current, body, issuedAt }) => current && applyCorrection(current, body, issuedAt),
+  }),
+  addUpdate: defineCommand({
+    name: 'incidents.addUpdate',
+    summary: 'Add a dated update to an incident',
+    method: 'PUT',
+    path: '/incidents/:id/updates/:updateId',
+    params: z.object({ id: idSchema, updateId: idSchema }),
+    body: updateInputSchema,
+    lane: 'routine',
+    roles: ['manager'],
+    recordType: 'incident',
+    getRecordId: getIdParam,
+    predict: ({ current, params, body, issuedAt }) =>
+      current && appendUpdate(current, { id: params.updateId, text: body.text, at: issuedAt }),
   }),
   deleteIncident: defineCommand({
     name: 'incidents.delete',

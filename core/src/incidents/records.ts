@@ -23,6 +23,16 @@ export type InvolvedParty = (typeof INVOLVED_PARTIES)[number];
 export const SEVERITIES = [1, 2, 3, 4, 5] as const;
 export type Severity = (typeof SEVERITIES)[number];
 
+/** `pending_upload` exists only on the phone. */
+export const INCIDENT_STATUSES = [
+  'pending_upload',
+  'submitted',
+  'verified',
+  'rejected',
+  'retracted',
+] as const;
+export type IncidentStatus = (typeof INCIDENT_STATUSES)[number];
+
 export const categorySchema = z.object({
   ...recordKeyFields,
   name: z.string(),
@@ -30,6 +40,13 @@ export const categorySchema = z.object({
   active: z.boolean(),
 });
 export type Category = z.infer<typeof categorySchema>;
+
+const incidentUpdateSchema = z.object({
+  id: idSchema,
+  text: z.string(),
+  at: timestampSchema,
+});
+export type IncidentUpdate = z.infer<typeof incidentUpdateSchema>;
 
 export const incidentSchema = z.object({
   ...recordKeyFields,
@@ -44,12 +61,17 @@ export const incidentSchema = z.object({
   locality: localitySchema.nullable(),
   occurredAt: timestampSchema,
   reportedAt: timestampSchema,
-  /** Null for an imported incident. */
+  /** Null for an imported incident, and for a viewer from whom the reporter is hidden. */
   reporterId: idSchema.nullable(),
   reporterName: z.string().nullable(),
+  hideReporter: z.boolean(),
+  /** Paths on the server. Fetching one needs the `Authorization` header. */
   photoUrls: z.array(z.string()),
-  /** `pending_upload` exists only on the phone. */
-  status: z.enum(['pending_upload', 'submitted', 'verified', 'rejected']),
+  status: z.enum(INCIDENT_STATUSES),
+  /** Why the incident was rejected or retracted. */
+  reason: z.string().nullable(),
+  /** Oldest first. */
+  updates: z.array(incidentUpdateSchema),
   /** The file or feed that an imported incident came from. */
   source: z.object({ name: z.string(), externalId: z.string(), url: z.string().nullable() }).nullable(),
   /** The area that a hazard covers; people inside it count as nearby. */
@@ -58,6 +80,11 @@ export const incidentSchema = z.object({
   inForceUntil: timestampSchema.nullable(),
 });
 export type Incident = z.infer<typeof incidentSchema>;
+
+/** The incident as everyone but its reporter and managers receives it, webhooks included. */
+export function redactHiddenReporter(incident: Incident): Incident {
+  return incident.hideReporter ? { ...incident, reporterId: null, reporterName: null } : incident;
+}
 
 export const incidentRecords = {
   category: defineRecord({ table: 'categories', schema: categorySchema, getTopics: () => [EVERYONE_TOPIC] }),
@@ -70,10 +97,12 @@ export const incidentRecords = {
         ? [UNVERIFIED_INCIDENTS_TOPIC, getUserTopic(reporterId)]
         : [UNVERIFIED_INCIDENTS_TOPIC];
     },
+    redact: (incident, { role, userId }) =>
+      role === 'manager' || userId === incident.reporterId ? incident : redactHiddenReporter(incident),
     getCacheWindowStart({ status, occurredAt, reportedAt, inForceUntil }) {
       if (status === 'verified') return inForceUntil ?? occurredAt;
       // A report awaiting review stays cached however long ago it occurred.
-      return status === 'rejected' ? reportedAt : null;
+      return status === 'submitted' ? null : reportedAt;
     },
   }),
 };

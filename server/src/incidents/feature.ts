@@ -1,4 +1,5 @@
-import { createReport, incidentCommands } from '@safety/core/incidents/commands';
+import { incidentCommands } from '@safety/core/incidents/commands';
+import { createReport } from '@safety/core/incidents/reports';
 import { Problem } from '@safety/core/problem';
 import type { FeatureFactory } from '../engine/feature';
 import { handleCommand } from '../engine/writes/handlers';

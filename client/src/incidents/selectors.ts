@@ -1,0 +1,60 @@
+import {
+  AT_SEA,
+  DEFAULT_FILTERS,
+  filterIncidents,
+  type IncidentFilters,
+} from '@safety/core/incidents/filters';
+import type { Incident } from '@safety/core/incidents/records';
+import { countBy, difference, intersection, orderBy } from 'es-toolkit';
+import type { LocalValue } from '../local-values';
+
+/** The filters of the feed and the map. */
+export const INCIDENT_FILTERS: LocalValue<IncidentFilters> = {
+  key: 'incidents.filters',
+  defaultValue: DEFAULT_FILTERS,
+};
+
+function compareNewestFirst(first: Incident, second: Incident): number {
+  if (first.occurredAt !== second.occurredAt) return first.occurredAt < second.occurredAt ? 1 : -1;
+  return first.id < second.id ? 1 : -1;
+}
+
+export type FeedSelector = (
+  incidents: readonly Incident[],
+  filters: IncidentFilters,
+  now: number,
+) => Incident[];
+
+/**
+ * Creates a selector of the verified incidents that match `filters`, newest first.
+ * It keeps the sort order between calls: a filter change sorts nothing, and a sync sorts an almost sorted list.
+ */
+export function createFeedSelector(): FeedSelector {
+  let previousIncidents: readonly Incident[] = [];
+  let sorted: Incident[] = [];
+  return (incidents, filters, now) => {
+    if (incidents !== previousIncidents) {
+      const verified = incidents.filter(({ status }) => status === 'verified');
+      sorted = [...intersection(sorted, verified), ...difference(verified, sorted)].sort(compareNewestFirst);
+      previousIncidents = incidents;
+    }
+    return filterIncidents(sorted, filters, now);
+  };
+}
+
+/** The user's reports in any status, most recently reported first. */
+export function selectOwnReports(incidents: readonly Incident[], userId: string): Incident[] {
+  const ownReports = incidents.filter(({ reporterId }) => reporterId === userId);
+  return orderBy(ownReports, ['reportedAt', 'id'], ['desc']);
+}
+
+/** The reports that await a manager's decision: most severe first, then longest waiting. */
+export function selectReviewQueue(incidents: readonly Incident[]): Incident[] {
+  const submitted = incidents.filter(({ status }) => status === 'submitted');
+  return orderBy(submitted, ['severity', 'reportedAt', 'id'], ['desc', 'asc']);
+}
+
+/** Keyed by the values of `IncidentFilters.countries`. */
+export function countByCountry(incidents: readonly Incident[]): Record<string, number | undefined> {
+  return countBy(incidents, ({ countryCode }) => countryCode ?? AT_SEA);
+}
