@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { accountRecords } from './accounts/records';
 import { alertRecords } from './alerts/records';
+import { channelRecords } from './channels/records';
 import { emergencyRecords } from './emergencies/records';
 import { incidentRecords } from './incidents/records';
 import { musterRecords } from './musters/records';
@@ -15,6 +16,7 @@ import type { Viewer } from './viewer';
 export const RECORDS = {
   ...accountRecords,
   ...alertRecords,
+  ...channelRecords,
   ...emergencyRecords,
   ...incidentRecords,
   ...musterRecords,

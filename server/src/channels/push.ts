@@ -1,7 +1,7 @@
 import type { User } from '@safety/core/accounts/records';
 import { URGENCY_BY_KIND, type PushPayload, type Urgency } from '@safety/core/alerts/push';
 import { compact, groupBy, keyBy } from 'es-toolkit';
-import type { Channel } from '../engine/deliveries/channel-worker';
+import type { Channel } from '../engine/deliveries/channel';
 import { observeRecords } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
 
@@ -46,7 +46,7 @@ export async function enqueuePushes(tx: Transaction, pushes: Push[]): Promise<vo
     tx.enqueueDelivery({
       channel: PUSH_CHANNEL,
       urgency,
-      recipientId: user.id,
+      targetId: user.id,
       emergencyIds: compact(group.map(({ emergencyId }) => emergencyId)),
       payload: {
         pushId: user.pushId,

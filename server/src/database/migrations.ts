@@ -1,5 +1,6 @@
 import { ACCOUNTS_SCHEMA } from '../accounts/schema';
 import { ALERTS_SCHEMA } from '../alerts/schema';
+import { CHANNELS_SCHEMA } from '../channels/schema';
 import { EMERGENCIES_SCHEMA } from '../emergencies/schema';
 import { DELIVERIES_SCHEMA } from '../engine/deliveries/schema';
 import { ENGINE_SCHEMA } from '../engine/schema';
@@ -20,6 +21,7 @@ export const MIGRATIONS: Record<string, string[]> = {
     ENGINE_SCHEMA,
     DELIVERIES_SCHEMA,
     ALERTS_SCHEMA,
+    CHANNELS_SCHEMA,
     EMERGENCIES_SCHEMA,
     TIMERS_SCHEMA,
     SOS_SCHEMA,

@@ -41,10 +41,11 @@ export class Engine {
   readonly notifier: Notifier;
   readonly deadlines: DeadlineScheduler;
   readonly features: Feature[] = [];
-  readonly #reactions: Reactions = { observers: [], deadlineHandlers: [] };
+  readonly #reactions: Reactions = { preloads: [], observers: [], deadlineHandlers: [] };
   readonly #channelWorkers = new Map<string, ChannelWorker>();
   readonly #backgroundLoops: Loop[] = [];
   readonly #liveLoop: Loop;
+  readonly hasChannel = (name: string): boolean => this.#channelWorkers.has(name);
 
   private constructor(
     readonly settings: Settings,
@@ -55,8 +56,11 @@ export class Engine {
   ) {
     this.tokens = new Tokens(settings.SESSION_KEY, clock);
     this.authenticate = createAuthenticator(database, clock);
-    const hasChannel = (name: string): boolean => this.#channelWorkers.has(name);
-    this.writer = new Writer(database, { clock, store, reactions: this.#reactions, hasChannel }, log);
+    this.writer = new Writer(
+      database,
+      { clock, store, reactions: this.#reactions, hasChannel: this.hasChannel },
+      log,
+    );
     this.reader = new ChangeReader(database, store, clock);
     this.hub = new LiveHub(database, clock, { authenticate: this.authenticate, reader: this.reader, log });
     this.notifier = new Notifier(database.url, log);
@@ -98,6 +102,7 @@ export class Engine {
 
   register(feature: Feature): void {
     this.features.push(feature);
+    if (feature.preload) this.#reactions.preloads.push(feature.preload);
     this.#reactions.observers.push(...(feature.observers ?? []));
     this.#reactions.deadlineHandlers.push(...(feature.deadlines ?? []));
     for (const definition of feature.loops ?? []) this.#addLoop(definition);
@@ -118,6 +123,17 @@ export class Engine {
     const visibleRecord = presentRecord(viewer, type, record);
     if (!visibleRecord) throw createNotFoundProblem(type);
     return visibleRecord;
+  }
+
+  getChannelWorker(name: string): ChannelWorker | undefined {
+    return this.#channelWorkers.get(name);
+  }
+
+  /** Runs a pass of the deadline and delivery loops, then reports whether they are keeping up. */
+  async probeAlarmLoops(): Promise<boolean> {
+    await Promise.all([this.deadlines, ...this.#channelWorkers.values()].map(({ loop }) => loop.runNow()));
+    const { deadlines, deliveries } = this.getHealth();
+    return deadlines && deliveries;
   }
 
   /** Whether each of the loops that alarms depend on is keeping up. */

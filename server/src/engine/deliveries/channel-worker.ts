@@ -1,35 +1,39 @@
+import { URGENCIES, type Urgency } from '@safety/core/alerts/push';
+import type { AttemptResult } from '@safety/core/channels/endpoints';
 import { replaceUnstorableCharacters } from '@safety/core/fields';
-import { SECOND_MS, toTimestamp, type Clock } from '@safety/core/time';
+import { addToTimestamp, SECOND_MS, toTimestamp, type Clock } from '@safety/core/time';
 import type { Logger } from 'pino';
+import type { Connection } from '../../database/connection';
 import type { Database } from '../../database/database';
 import { Loop } from '../loop';
-import { finishAttempt, leaseDeliveries, type LeasedDelivery } from './queue';
+import { runWithTimeout } from '../run-with-timeout';
+import { PermanentDeliveryError, type Channel } from './channel';
+import { finishAttempt, leaseDeliveries, type Delivery } from './queue';
 
 export const RETRY_DELAYS_MS = [2 * SECOND_MS, 10 * SECOND_MS, 30 * SECOND_MS];
 export const SEND_TIMEOUT_MS = 15 * SECOND_MS;
-export const LEASE_MS = 2 * SEND_TIMEOUT_MS;
-const MAX_CONCURRENT_SENDS = 32;
+export const LEASE_MS = SEND_TIMEOUT_MS + 5 * SECOND_MS;
+/** Each urgency has its own slots, so an emergency never waits behind a muster's messages. */
+export const SEND_SLOTS_PER_URGENCY = 32;
 const MAX_ERROR_LENGTH = 300;
-
-export interface Channel<Payload = unknown> {
-  name: string;
-  /** Rejects on failure. May be called more than once for a delivery. `signal` aborts at the timeout. */
-  send(delivery: LeasedDelivery<Payload>, signal: AbortSignal): Promise<void>;
-}
 
 /** Sends one channel's deliveries, at least once each, outside any transaction. */
 export class ChannelWorker {
   readonly loop: Loop;
-  readonly #attempts = new Set<Promise<void>>();
+  readonly #attempts: Record<Urgency, Set<Promise<unknown>>> = {
+    emergency: new Set(),
+    high: new Set(),
+    normal: new Set(),
+  };
 
   constructor(
-    readonly channel: Channel,
+    private readonly channel: Channel,
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly log: Logger,
   ) {
     this.loop = new Loop(
-      { name: `${channel.name} deliveries`, intervalMs: SECOND_MS, runPass: () => this.#leaseDue() },
+      { name: `${channel.name} deliveries`, intervalMs: SECOND_MS, runPass: () => this.#startDueAttempts() },
       clock,
       log,
     );
@@ -40,77 +44,78 @@ export class ChannelWorker {
     do {
       await this.waitForAttempts();
       await this.loop.runNow();
-    } while (this.#attempts.size > 0);
+    } while (URGENCIES.some((urgency) => this.#attempts[urgency].size > 0));
   }
 
   async waitForAttempts(): Promise<void> {
-    await Promise.all(this.#attempts);
+    await Promise.all(URGENCIES.flatMap((urgency) => [...this.#attempts[urgency]]));
   }
 
-  async #leaseDue(): Promise<void> {
-    const limit = MAX_CONCURRENT_SENDS - this.#attempts.size;
-    if (limit === 0) return;
-    const now = this.clock.getTime();
-    const lease = {
-      channel: this.channel.name,
-      from: toTimestamp(now),
-      until: toTimestamp(now + LEASE_MS),
-      limit,
-    };
-    const deliveries = await this.database.runInSystemScope((connection) =>
-      leaseDeliveries(connection, lease),
+  /** Makes one attempt and stores its result. A delivery that is not in the queue is not retried. */
+  async attempt(delivery: Delivery): Promise<AttemptResult> {
+    const failure = await runWithTimeout(this.clock, SEND_TIMEOUT_MS, (signal) =>
+      this.channel.send(delivery, signal),
+    ).then(
+      () => null,
+      (error: unknown) => (error instanceof Error ? error : new Error(String(error))),
     );
-    for (const delivery of deliveries) {
-      const attempt = this.#attempt(delivery)
-        .catch((err: unknown) =>
-          this.log.warn({ err, id: delivery.id }, 'Delivery result not stored; its lease will expire'),
-        )
-        .finally(() => {
-          this.#attempts.delete(attempt);
-          if (deliveries.length === limit) void this.loop.runNow();
-        });
-      this.#attempts.add(attempt);
-    }
-  }
-
-  async #attempt(delivery: LeasedDelivery): Promise<void> {
-    const error = await this.#sendWithTimeout(delivery).then(() => null, describeError);
-    const retryDelayMs = RETRY_DELAYS_MS[delivery.attemptCount - 1];
-    const stateAfterFailure = retryDelayMs === undefined ? 'failed' : 'pending';
-    const dueAt = toTimestamp(this.clock.getTime() + (error === null ? 0 : (retryDelayMs ?? 0)));
-    if (error !== null) {
+    const error = failure && replaceUnstorableCharacters(failure.message.slice(0, MAX_ERROR_LENGTH));
+    const result = { at: toTimestamp(this.clock.getTime()), error };
+    const isRetryable = failure !== null && !(failure instanceof PermanentDeliveryError);
+    const retryDelayMs = isRetryable ? RETRY_DELAYS_MS[delivery.attemptCount - 1] : undefined;
+    const retryAt = retryDelayMs === undefined ? null : addToTimestamp(result.at, retryDelayMs);
+    // The error's text is not logged: a sender's message may quote a token or an address.
+    if (failure)
       this.log.warn(
         { channel: delivery.channel, id: delivery.id, attempt: delivery.attemptCount },
         'Delivery attempt failed',
       );
-    }
     await this.database.runInSystemScope((connection) =>
-      finishAttempt(connection, delivery, {
-        state: error === null ? 'sent' : stateAfterFailure,
-        dueAt,
-        error,
-      }),
+      finishAttempt(connection, delivery, result, retryAt),
+    );
+    await this.channel.recordAttempt?.(delivery, result);
+    return result;
+  }
+
+  async #startDueAttempts(): Promise<void> {
+    await this.database.runInSystemScope((connection) =>
+      Promise.all(URGENCIES.map((urgency) => this.#fillSlots(connection, urgency))),
     );
   }
 
-  async #sendWithTimeout(delivery: LeasedDelivery): Promise<void> {
-    const controller = new AbortController();
-    const cancelTimeout = this.clock.setTimeout(() => controller.abort(), SEND_TIMEOUT_MS);
-    const timeout = new Promise<never>((_resolve, reject) => {
-      controller.signal.addEventListener('abort', () =>
-        reject(new Error(`No answer within ${SEND_TIMEOUT_MS / SECOND_MS} s`)),
-      );
-    });
-    try {
-      await Promise.race([this.channel.send(delivery, controller.signal), timeout]);
-    } finally {
-      cancelTimeout();
+  async #fillSlots(connection: Connection, urgency: Urgency): Promise<void> {
+    const attempts = this.#attempts[urgency];
+    const limit = SEND_SLOTS_PER_URGENCY - attempts.size;
+    if (limit === 0) return;
+    const now = this.clock.getTime();
+    const lease = {
+      channel: this.channel.name,
+      urgency,
+      from: toTimestamp(now),
+      until: toTimestamp(now + LEASE_MS),
+      limit,
+    };
+    const deliveries = await leaseDeliveries(connection, lease);
+    for (const delivery of deliveries) {
+      const attempt = this.#attemptIfNeeded(delivery)
+        .catch((err: unknown) =>
+          this.log.warn({ err, id: delivery.id }, 'Delivery result not stored; its lease will expire'),
+        )
+        .finally(() => {
+          attempts.delete(attempt);
+          if (deliveries.length === limit) void this.loop.runNow();
+        });
+      attempts.add(attempt);
     }
   }
-}
 
-function describeError(error: unknown): string {
-  return replaceUnstorableCharacters(
-    (error instanceof Error ? error.message : String(error)).slice(0, MAX_ERROR_LENGTH),
-  );
+  async #attemptIfNeeded(delivery: Delivery): Promise<void> {
+    if ((await this.channel.isStillNeeded?.(delivery)) ?? true) {
+      await this.attempt(delivery);
+      return;
+    }
+    await this.database.runInSystemScope(({ db }) =>
+      db.deleteFrom('deliveries').where('orgId', '=', delivery.orgId).where('id', '=', delivery.id).execute(),
+    );
+  }
 }

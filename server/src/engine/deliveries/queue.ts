@@ -1,73 +1,104 @@
 import { URGENCIES, type Urgency } from '@safety/core/alerts/push';
+import type { AttemptResult } from '@safety/core/channels/endpoints';
+import { toTimestamp } from '@safety/core/time';
 import { prepareStatement, type Connection } from '../../database/connection';
-import type { DeliveryState } from './schema';
 
 export interface NewDelivery<Payload = unknown> {
   channel: string;
   urgency: Urgency;
-  recipientId: string | null;
+  /** The user or webhook that it goes to. */
+  targetId: string;
   /** The emergencies that this delivery announces. */
-  emergencyIds: string[];
+  emergencyIds?: string[];
   payload: Payload;
+  delayMs?: number;
 }
 
-export interface LeasedDelivery<Payload = unknown> extends Omit<NewDelivery<Payload>, 'urgency'> {
+export interface Delivery<Payload = unknown> {
   orgId: string;
   id: string;
+  channel: string;
+  targetId: string;
+  emergencyIds: string[];
+  payload: Payload;
   /** Includes the current attempt. */
   attemptCount: number;
 }
 
-const INSERT_DELIVERIES = prepareStatement(`
-  INSERT INTO deliveries (org_id, created_at, due_at, channel, priority, recipient_id, emergency_ids, payload)
-  SELECT $1, $2, $2, * FROM json_to_recordset($3)
-    AS input(channel text, priority smallint, "recipientId" uuid, "emergencyIds" uuid[], payload jsonb)`);
+export interface Lease {
+  channel: string;
+  urgency: Urgency;
+  from: string;
+  until: string;
+  limit: number;
+}
 
-const LEASE_DELIVERIES = prepareStatement<LeasedDelivery>(`
+const INSERT_DELIVERIES = prepareStatement(`
+  INSERT INTO deliveries (org_id, channel, priority, target_id, emergency_ids, payload, due_at)
+  SELECT $1, * FROM json_to_recordset($2)
+    AS input(channel text, priority smallint, "targetId" uuid, "emergencyIds" uuid[], payload jsonb, "dueAt" timestamptz)`);
+
+const LEASE_DELIVERIES = prepareStatement<Delivery>(`
   WITH due AS MATERIALIZED (
     SELECT org_id, id FROM deliveries
-    WHERE channel = $1 AND state = 'pending' AND due_at <= $2
-    ORDER BY priority, due_at LIMIT $4 FOR UPDATE SKIP LOCKED
+    WHERE channel = $1 AND priority = $2 AND due_at <= $3
+    ORDER BY due_at LIMIT $5 FOR UPDATE SKIP LOCKED
   )
-  UPDATE deliveries SET due_at = $3, attempt_count = attempt_count + 1
+  UPDATE deliveries SET due_at = $4, attempt_count = attempt_count + 1
   FROM due WHERE (deliveries.org_id, deliveries.id) = (due.org_id, due.id)
-  RETURNING due.org_id AS "orgId", due.id, channel, recipient_id AS "recipientId",
+  RETURNING due.org_id AS "orgId", due.id, channel, target_id AS "targetId",
     emergency_ids AS "emergencyIds", payload, attempt_count AS "attemptCount"`);
 
-// The attempt_count condition ignores a result that arrives after another process took over the lease.
-const FINISH_ATTEMPT = prepareStatement(`
-  UPDATE deliveries SET state = $4, due_at = $5, last_error = $6
-  WHERE org_id = $1 AND id = $2 AND attempt_count = $3`);
+// The attempt_count condition ignores a failure that arrives after another process took over the lease.
+const SCHEDULE_RETRY = prepareStatement(
+  'UPDATE deliveries SET due_at = $4 WHERE org_id = $1 AND id = $2 AND attempt_count = $3',
+);
+
+const DELETE_DELIVERY = prepareStatement('DELETE FROM deliveries WHERE org_id = $1 AND id = $2');
+
+const SAVE_RESULT = prepareStatement(`
+  INSERT INTO delivery_results (org_id, channel, target_id, at, error) VALUES ($1, $2, $3, $4, $5)
+  ON CONFLICT (org_id, channel, target_id) DO UPDATE SET at = excluded.at, error = excluded.error`);
 
 export async function insertDeliveries(
   connection: Connection,
   orgId: string,
-  createdAt: string,
+  now: number,
   deliveries: NewDelivery[],
 ): Promise<void> {
   if (deliveries.length === 0) return;
-  const rows = deliveries.map((delivery) => ({ ...delivery, priority: URGENCIES.indexOf(delivery.urgency) }));
-  await connection.execute(INSERT_DELIVERIES, [orgId, createdAt, JSON.stringify(rows)]);
+  const rows = deliveries.map(({ channel, urgency, targetId, emergencyIds = [], payload, delayMs = 0 }) => {
+    return {
+      channel,
+      priority: URGENCIES.indexOf(urgency),
+      targetId,
+      emergencyIds,
+      payload,
+      dueAt: toTimestamp(now + delayMs),
+    };
+  });
+  await connection.execute(INSERT_DELIVERIES, [orgId, JSON.stringify(rows)]);
 }
 
 export function leaseDeliveries(
   connection: Connection,
-  lease: { channel: string; from: string; until: string; limit: number },
-): Promise<LeasedDelivery[]> {
-  return connection.execute(LEASE_DELIVERIES, [lease.channel, lease.from, lease.until, lease.limit]);
+  { channel, urgency, from, until, limit }: Lease,
+): Promise<Delivery[]> {
+  return connection.execute(LEASE_DELIVERIES, [channel, URGENCIES.indexOf(urgency), from, until, limit]);
 }
 
+/** Stores an attempt's result, and either schedules the next attempt or deletes the delivery. */
 export async function finishAttempt(
   connection: Connection,
-  { orgId, id, attemptCount }: LeasedDelivery,
-  result: { state: DeliveryState; dueAt: string; error: string | null },
+  delivery: Delivery,
+  result: AttemptResult,
+  retryAt: string | null,
 ): Promise<void> {
-  await connection.execute(FINISH_ATTEMPT, [
-    orgId,
-    id,
-    attemptCount,
-    result.state,
-    result.dueAt,
-    result.error,
+  const { orgId, id, channel, targetId, attemptCount } = delivery;
+  await Promise.all([
+    retryAt
+      ? connection.execute(SCHEDULE_RETRY, [orgId, id, attemptCount, retryAt])
+      : connection.execute(DELETE_DELIVERY, [orgId, id]),
+    connection.execute(SAVE_RESULT, [orgId, channel, targetId, result.at, result.error]),
   ]);
 }

@@ -63,7 +63,7 @@ export class Batch {
       const targets = this.tx.getMany(handler.command.recordType, ownRequests.map(getTargetId));
       return handler.preload ? [targets, handler.preload(this.tx, inputs)] : [targets];
     });
-    await Promise.all(loads);
+    await Promise.all([...loads, ...this.reactions.preloads.map((preload) => preload(this.tx))]);
   }
 
   async #runTask({ run, audit }: TaskJob): Promise<JobOutcome> {

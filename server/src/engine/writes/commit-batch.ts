@@ -72,7 +72,7 @@ export async function commitBatch(
   await Promise.all([
     tx.flush(),
     insertLogEntry(connection, logEntry, tx.timestamp),
-    insertDeliveries(connection, orgId, tx.timestamp, tx.deliveries),
+    insertDeliveries(connection, orgId, tx.now, tx.deliveries),
     receipts.insertIssued(logEntry.head.seq, tx.timestamp),
     connection.executeScript('COMMIT'),
   ]);

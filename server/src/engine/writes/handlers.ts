@@ -48,6 +48,8 @@ export function observeRecords<Type extends RecordType>(type: Type, run: Observe
   return observer;
 }
 
+export type Preload = (tx: Transaction) => Promise<unknown>;
+
 export type TypeWithDeadline = {
   [Type in RecordType]: RecordOf<Type> extends { deadlineAt: string | null } ? Type : never;
 }[RecordType];

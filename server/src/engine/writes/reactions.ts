@@ -1,10 +1,11 @@
 import type { AnyRecord, RecordOf } from '@safety/core/records';
-import type { DeadlineHandler, Observer, TypeWithDeadline } from './handlers';
+import type { DeadlineHandler, Observer, Preload, TypeWithDeadline } from './handlers';
 import type { Transaction } from './transaction';
 
 const MAX_REACTION_ROUNDS = 20;
 
 export interface Reactions {
+  preloads: Preload[];
   observers: Observer[];
   deadlineHandlers: DeadlineHandler[];
 }

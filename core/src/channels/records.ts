@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import { createTextSchema, idSchema, nameSchema, recordKeyFields } from '../fields';
+import { defineRecord } from '../record-definition';
+
+export const PERSONAL_CHANNELS = ['push', 'sms', 'email'] as const;
+export type PersonalChannel = (typeof PERSONAL_CHANNELS)[number];
+
+export const WEBHOOK_EVENTS = [
+  'emergency.opened',
+  'emergency.acknowledged',
+  'emergency.closed',
+  'muster.started',
+  'muster.closed',
+  'incident.verified',
+] as const;
+export type WebhookEvent = (typeof WEBHOOK_EVENTS)[number];
+
+export const SMS_PLACEHOLDERS = ['{to}', '{text}'] as const;
+
+const httpUrlSchema = createTextSchema(1, 2000).pipe(
+  z.url({ protocol: /^https?$/, hostname: /^[^{}]+$/, error: 'Enter an http or https address' }),
+);
+
+const headerSchema = z.object({
+  name: z
+    .string()
+    .trim()
+    .max(100)
+    .regex(/^[\w-]+$/, 'Use only letters, digits and hyphens'),
+  value: z
+    .string()
+    .trim()
+    .max(2000)
+    .regex(/^[ -~]*$/, 'Use only printable ASCII characters'),
+});
+
+/** An HTTP request with `{to}` and `{text}` placeholders in its address or body. */
+export const smsGatewaySchema = z
+  .object({
+    method: z.enum(['GET', 'POST']),
+    url: httpUrlSchema,
+    headers: z.array(headerSchema).max(10).default([]),
+    /** Sets the Content-Type, and how placeholders in `body` are escaped. */
+    bodyFormat: z.enum(['json', 'form']).default('json'),
+    body: createTextSchema(0, 4000).default(''),
+  })
+  .refine(
+    ({ method, url, body }) =>
+      SMS_PLACEHOLDERS.every((name) => (method === 'GET' ? url : url + body).includes(name)),
+    {
+      error: 'Put {to} and {text} in the address, or in the body of a POST',
+      path: ['url'],
+    },
+  );
+export type SmsGateway = z.infer<typeof smsGatewaySchema>;
+
+export const webhookInputSchema = z.object({
+  name: nameSchema,
+  url: httpUrlSchema,
+  events: z.array(z.enum(WEBHOOK_EVENTS)).min(1).max(WEBHOOK_EVENTS.length),
+});
+
+const webhookSchema = webhookInputSchema.extend({ id: idSchema, secret: z.string() });
+export type Webhook = z.infer<typeof webhookSchema>;
+
+/** One per organization, with the organization's id. */
+const channelSettingsSchema = z.object({
+  ...recordKeyFields,
+  smsGateway: smsGatewaySchema.nullable(),
+  inboundSmsSecretHash: z.string().nullable(),
+  /** The key from which the codes in muster texts are derived. */
+  replyCodeKey: z.string(),
+  webhooks: z.array(webhookSchema),
+});
+export type ChannelSettings = z.infer<typeof channelSettingsSchema>;
+
+export const channelRecords = {
+  // It holds secrets, so it has no audience. Admins read a summary from `channelEndpoints.readStatus`.
+  channelSettings: defineRecord({
+    table: 'channelSettings',
+    schema: channelSettingsSchema,
+    getTopics: () => [],
+  }),
+};

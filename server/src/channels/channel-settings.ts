@@ -1,0 +1,42 @@
+import type { ChannelSettings } from '@safety/core/channels/records';
+import type { Viewer } from '@safety/core/viewer';
+import { randomBytes } from 'node:crypto';
+import type { Engine } from '../engine/engine';
+import type { Transaction } from '../engine/writes/transaction';
+
+export function getChannelSettings(tx: Transaction): Promise<ChannelSettings | undefined> {
+  return tx.get('channelSettings', tx.orgId);
+}
+
+export async function readChannelSettings(
+  { database, store }: Engine,
+  orgId: string,
+): Promise<ChannelSettings | undefined> {
+  const [settings] = await database.runInOrgScope(orgId, (connection) =>
+    store.load(connection, orgId, 'channelSettings', [orgId]),
+  );
+  return settings;
+}
+
+/** Applies an admin's change and records it in the audit log as `command`. */
+export function updateChannelSettings(
+  engine: Engine,
+  { orgId, userId }: Viewer,
+  command: string,
+  getChanges: (settings: ChannelSettings) => Partial<ChannelSettings>,
+): Promise<void> {
+  return engine.writer.runTask(orgId, 'routine', {
+    audit: { userId, command, recordType: 'org', recordId: orgId },
+    async run(tx) {
+      const settings = (await getChannelSettings(tx)) ?? {
+        id: orgId,
+        orgId,
+        smsGateway: null,
+        inboundSmsSecretHash: null,
+        replyCodeKey: randomBytes(32).toString('base64'),
+        webhooks: [],
+      };
+      tx.save('channelSettings', { ...settings, ...getChanges(settings) });
+    },
+  });
+}

@@ -1,0 +1,82 @@
+import { Problem } from '@safety/core/problem';
+import { lookup } from 'node:dns';
+import { isIP, type LookupFunction } from 'node:net';
+import { Agent, request, type Dispatcher } from 'undici';
+import { createAddressGuard, type IsAddressAllowed } from './address-guard';
+
+export interface OutboundRequest {
+  url: string;
+  method: 'GET' | 'POST';
+  headers: Record<string, string>;
+  body?: string;
+  signal: AbortSignal;
+}
+
+function createRefusal(): Problem {
+  return new Problem(
+    'invalid',
+    'This address is on a private network. The operator can allow it with ALLOWED_PRIVATE_RANGES.',
+  );
+}
+
+/** HTTP to addresses that an admin typed. It reaches no private network and follows no redirect by itself. */
+export class OutboundHttp {
+  readonly #isAddressAllowed: IsAddressAllowed;
+  readonly #agent: Agent;
+
+  constructor(allowedRanges: string | undefined) {
+    this.#isAddressAllowed = createAddressGuard(allowedRanges);
+    this.#agent = new Agent({ connect: { lookup: this.#lookUpAllowedAddresses } });
+  }
+
+  /** Refuses an IP address at once. A name is checked when it is resolved, at every connection. */
+  assertUrlAllowed(url: string): void {
+    const host = new URL(url).hostname.replace(/^\[|\]$/g, '');
+    if (isIP(host) && !this.#isAddressAllowed(host)) throw createRefusal();
+  }
+
+  /** The caller must consume or dump the response's body. Error messages never quote the path or query. */
+  async sendRequest({ url, headers, ...options }: OutboundRequest): Promise<Dispatcher.ResponseData> {
+    this.assertUrlAllowed(url);
+    const { username, password } = new URL(url);
+    const credentials = Buffer.from(decodeURIComponent(`${username}:${password}`)).toString('base64');
+    const authorization = username ? { authorization: `Basic ${credentials}` } : {};
+    try {
+      return await request(url, {
+        ...options,
+        headers: { 'user-agent': 'workforce-safety-incident', ...authorization, ...headers },
+        dispatcher: this.#agent,
+      });
+    } catch (error) {
+      if (error instanceof Problem) throw error;
+      throw new Error(`No answer (${(error as NodeJS.ErrnoException).code ?? 'network error'})`, {
+        cause: error,
+      });
+    }
+  }
+
+  /** Rejects unless the answer is 2xx. */
+  async deliver(outboundRequest: OutboundRequest): Promise<void> {
+    const { statusCode, body } = await this.sendRequest(outboundRequest);
+    await body.dump();
+    if (statusCode >= 400) throw new Error(`The answer was HTTP ${statusCode}`);
+    if (statusCode >= 300)
+      throw new Error(`The answer was a redirect (HTTP ${statusCode}). Enter the final address`);
+  }
+
+  close(): Promise<void> {
+    return this.#agent.destroy();
+  }
+
+  // The socket connects to exactly the addresses checked here, which defeats DNS rebinding.
+  readonly #lookUpAllowedAddresses: LookupFunction = (hostname, options, callback) => {
+    lookup(hostname, options, (error, result, family) => {
+      if (error) {
+        callback(error, result, family);
+        return;
+      }
+      const addresses = typeof result === 'string' ? [result] : result.map(({ address }) => address);
+      callback(addresses.every(this.#isAddressAllowed) ? null : createRefusal(), result, family);
+    });
+  };
+}
