@@ -1,1 +1,126 @@
-export const placeCommands = {};
+import { z } from 'zod';
+import { defineCommand, getIdParam, type Command } from '../command-definition';
+import { createIdListSchema, createTextSchema, idParamsSchema, idSchema, nameSchema } from '../fields';
+import { pointSchema } from '../geography/position';
+import { ROLES, type Role } from '../viewer';
+import { polygonSchema } from './polygon';
+import { GEOFENCE_EVENT_KINDS, POI_TYPES } from './records';
+
+export const PLACE_EDITOR_ROLES: readonly Role[] = ['manager', 'admin'];
+export const MAX_POI_NOTE_LENGTH = 2000;
+export const MAX_WATCHED_USERS = 10_000;
+
+export type PlaceType = 'poi' | 'assemblyPoint' | 'geofence';
+
+export const assemblyPointInputSchema = pointSchema.extend({ name: nameSchema });
+
+export const poiInputSchema = assemblyPointInputSchema.extend({
+  type: z.enum(POI_TYPES),
+  note: createTextSchema(0, MAX_POI_NOTE_LENGTH).default(''),
+});
+
+export const geofenceInputSchema = z.object({
+  name: nameSchema,
+  polygon: polygonSchema,
+  watchedUserIds: createIdListSchema(MAX_WATCHED_USERS).describe(
+    "Whom to watch among the members of the caller's teams. Members of other teams stay watched",
+  ),
+});
+
+const placeCommandFields = {
+  params: idParamsSchema,
+  lane: 'routine',
+  roles: PLACE_EDITOR_ROLES,
+  getRecordId: getIdParam,
+} as const;
+
+function defineDeleteCommand<Type extends PlaceType>(fields: {
+  name: string;
+  summary: string;
+  path: string;
+  recordType: Type;
+}): Command<typeof idParamsSchema, z.ZodUndefined, Type> {
+  return {
+    ...placeCommandFields,
+    ...fields,
+    method: 'DELETE',
+    body: z.undefined(),
+    predict: () => undefined,
+  };
+}
+
+export const placeCommands = {
+  savePoi: defineCommand({
+    ...placeCommandFields,
+    name: 'pois.save',
+    summary: 'Create or replace a point of interest',
+    method: 'PUT',
+    path: '/pois/:id',
+    body: poiInputSchema,
+    recordType: 'poi',
+    predict: ({ params, body, user }) => ({ ...body, id: params.id, orgId: user.orgId }),
+  }),
+  deletePoi: defineDeleteCommand({
+    name: 'pois.delete',
+    summary: 'Delete a point of interest',
+    path: '/pois/:id',
+    recordType: 'poi',
+  }),
+  saveAssemblyPoint: defineCommand({
+    ...placeCommandFields,
+    name: 'assemblyPoints.save',
+    summary: 'Create or replace an assembly point',
+    method: 'PUT',
+    path: '/assembly-points/:id',
+    body: assemblyPointInputSchema,
+    recordType: 'assemblyPoint',
+    predict: ({ params, body, user }) => ({ ...body, id: params.id, orgId: user.orgId }),
+  }),
+  deleteAssemblyPoint: defineDeleteCommand({
+    name: 'assemblyPoints.delete',
+    summary: 'Delete an assembly point',
+    path: '/assembly-points/:id',
+    recordType: 'assemblyPoint',
+  }),
+  saveGeofence: defineCommand({
+    ...placeCommandFields,
+    name: 'geofences.save',
+    summary: 'Create or replace a geofence',
+    method: 'PUT',
+    path: '/geofences/:id',
+    body: geofenceInputSchema,
+    recordType: 'geofence',
+    predict: ({ current, params, body, user }) => ({
+      ...body,
+      id: params.id,
+      orgId: user.orgId,
+      createdBy: current ? current.createdBy : user.id,
+    }),
+  }),
+  deleteGeofence: defineDeleteCommand({
+    name: 'geofences.delete',
+    summary: 'Delete a geofence. Its events are kept',
+    path: '/geofences/:id',
+    recordType: 'geofence',
+  }),
+  reportGeofenceEvent: defineCommand({
+    name: 'geofenceEvents.report',
+    summary: "Report that the caller entered or left a geofence, which alerts the caller's managers",
+    method: 'PUT',
+    path: '/geofence-events/:id',
+    params: idParamsSchema,
+    body: z.object({
+      geofenceId: idSchema,
+      kind: z.enum(GEOFENCE_EVENT_KINDS),
+      ignoreIfUnwatched: z
+        .boolean()
+        .optional()
+        .describe('Answer 204 instead of an error if the geofence is gone or no longer watches the caller'),
+    }),
+    lane: 'safety',
+    roles: ROLES,
+    recordType: 'geofenceEvent',
+    getRecordId: getIdParam,
+    getAction: (body) => body.kind,
+  }),
+};

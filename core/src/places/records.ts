@@ -1,1 +1,71 @@
-export const placeRecords = {};
+import { z } from 'zod';
+import { idSchema, recordKeyFields, timestampSchema } from '../fields';
+import { pointSchema, ringSchema } from '../geography/position';
+import { defineRecord } from '../record-definition';
+import { EVERYONE_TOPIC, getPersonalTopics } from '../topics';
+
+export const POI_TYPES = ['site', 'office', 'hazard'] as const;
+export type PoiType = (typeof POI_TYPES)[number];
+
+export const GEOFENCE_EVENT_KINDS = ['enter', 'exit'] as const;
+export type GeofenceEventKind = (typeof GEOFENCE_EVENT_KINDS)[number];
+
+export const poiSchema = z.object({
+  ...recordKeyFields,
+  type: z.enum(POI_TYPES),
+  name: z.string(),
+  note: z.string(),
+  ...pointSchema.shape,
+});
+export type Poi = z.infer<typeof poiSchema>;
+
+export const assemblyPointSchema = z.object({ ...recordKeyFields, name: z.string(), ...pointSchema.shape });
+export type AssemblyPoint = z.infer<typeof assemblyPointSchema>;
+
+export const geofenceSchema = z.object({
+  ...recordKeyFields,
+  name: z.string(),
+  polygon: ringSchema,
+  /** For a viewer who is not a manager, it holds their own id or nothing. */
+  watchedUserIds: z.array(idSchema),
+  /** Null for a geofence imported from the command line. */
+  createdBy: idSchema.nullable(),
+});
+export type Geofence = z.infer<typeof geofenceSchema>;
+
+export const geofenceEventSchema = z.object({
+  ...recordKeyFields,
+  /** The geofence may have been deleted since. */
+  geofenceId: idSchema,
+  geofenceName: z.string(),
+  userId: idSchema,
+  userName: z.string(),
+  teamIds: z.array(idSchema),
+  kind: z.enum(GEOFENCE_EVENT_KINDS),
+  at: timestampSchema,
+});
+export type GeofenceEvent = z.infer<typeof geofenceEventSchema>;
+
+export const placeRecords = {
+  poi: defineRecord({ table: 'pois', schema: poiSchema, getTopics: () => [EVERYONE_TOPIC] }),
+  assemblyPoint: defineRecord({
+    table: 'assemblyPoints',
+    schema: assemblyPointSchema,
+    getTopics: () => [EVERYONE_TOPIC],
+  }),
+  geofence: defineRecord({
+    table: 'geofences',
+    schema: geofenceSchema,
+    getTopics: () => [EVERYONE_TOPIC],
+    redact(geofence, viewer) {
+      if (viewer.role === 'manager' || viewer.managedTeamIds.length > 0) return geofence;
+      return { ...geofence, watchedUserIds: geofence.watchedUserIds.filter((id) => id === viewer.userId) };
+    },
+  }),
+  geofenceEvent: defineRecord({
+    table: 'geofenceEvents',
+    schema: geofenceEventSchema,
+    getTopics: (event) => getPersonalTopics(event.userId, event.teamIds),
+    getCacheWindowStart: (event) => event.at,
+  }),
+};
