@@ -26,6 +26,7 @@ const settingsSchema = z.object({
     .transform((path) => resolve(path)),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   TRUSTED_PROXIES: z.string().default('loopback'),
+  REQUESTS_PER_MINUTE: z.coerce.number('must be a number').int().min(1).default(30_000),
   METRICS_TOKEN: z.string().min(16, 'must be 16 characters or more').optional(),
   PMTILES: z.string().optional(),
   PUSH_SENDER: z.string().optional(),

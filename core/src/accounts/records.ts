@@ -30,6 +30,8 @@ export const userSchema = z.object({
   teamIds: z.array(idSchema),
   phone: z.string().nullable(),
   active: z.boolean(),
+  /** Set once the person has left the organization for good. The record stays for the audit log. */
+  departure: z.enum(['removed', 'erased']).nullable(),
   language: z.enum(LANGUAGES),
   nearbyRadiusKm: z.number(),
   offDuty: z.boolean(),

@@ -10,12 +10,8 @@ export const MAX_PAGE_SIZE = 2000;
 /** The server sends an empty page at this interval, so a client can detect a dead socket. */
 export const HEARTBEAT_INTERVAL_MS = 45 * SECOND_MS;
 
-export const SOCKET_CLOSE_CODES = {
-  goingAway: 1001,
-  internalError: 1011,
-  invalid: 4400,
-  unauthenticated: 4401,
-} as const;
+/** A refusal closes with `problemBase` plus its HTTP status, such as 4401. */
+export const SOCKET_CLOSE_CODES = { goingAway: 1001, internalError: 1011, problemBase: 4000 } as const;
 
 const changeSchema = z.object({
   type: z.enum(RECORD_TYPES),

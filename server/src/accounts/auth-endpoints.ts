@@ -1,10 +1,12 @@
-import { authEndpoints, type SessionGrant } from '@safety/core/accounts/endpoints';
+import { authEndpoints, type SessionGrant, type SignInInput } from '@safety/core/accounts/endpoints';
 import { Problem } from '@safety/core/problem';
 import { toTimestamp } from '@safety/core/time';
 import type { Engine } from '../engine/engine';
+import { getClientAddress } from '../http/client-address';
 import { handleEndpoint, type EndpointHandler } from '../http/endpoints';
 import { findCredentials, verifyPassword } from './credentials';
 import { createSession, revokeSessions } from './sessions';
+import type { SignInThrottle } from './sign-in-throttle';
 
 /** One answer for an unknown, deactivated or mistyped account, so that nobody can list staff. */
 function createSignInRefusal(): Problem {
@@ -13,13 +15,15 @@ function createSignInRefusal(): Problem {
 
 async function signIn(
   engine: Engine,
-  email: string,
-  password: string,
-  deviceName: string | null,
+  throttle: SignInThrottle,
+  { email, password, deviceName }: SignInInput,
+  address: string,
 ): Promise<SessionGrant> {
   const credentials = await findCredentials(engine.database, email);
-  if (!(await verifyPassword(credentials?.passwordHash, password)) || !credentials)
-    throw createSignInRefusal();
+  const isCorrect = await throttle.run({ email, address }, () =>
+    verifyPassword(credentials?.passwordHash, password),
+  );
+  if (!isCorrect || !credentials) throw createSignInRefusal();
   const { orgId, userId } = credentials;
   if (!orgId || !userId)
     throw new Problem('no_organization', 'This account does not belong to an organization.');
@@ -29,16 +33,16 @@ async function signIn(
     async run(tx) {
       const [user, org] = await Promise.all([tx.require('user', userId), tx.require('org', orgId)]);
       if (!user.active) throw createSignInRefusal();
-      return { user, org, sessionId: await createSession(tx, userId, deviceName) };
+      return { user, org, sessionId: await createSession(tx, userId, deviceName ?? null) };
     },
   });
   return { token: await engine.tokens.sign({ orgId, userId, sessionId, role: user.role }), user, org };
 }
 
-export function createAuthEndpoints(engine: Engine): EndpointHandler[] {
+export function createAuthEndpoints(engine: Engine, throttle: SignInThrottle): EndpointHandler[] {
   return [
-    handleEndpoint(authEndpoints.signIn, ({ body }) =>
-      signIn(engine, body.email, body.password, body.deviceName ?? null),
+    handleEndpoint(authEndpoints.signIn, ({ body, request }) =>
+      signIn(engine, throttle, body, getClientAddress(request)),
     ),
 
     handleEndpoint(authEndpoints.renewSession, async ({ viewer }) => {

@@ -2,13 +2,16 @@ import type { Engine } from '../engine/engine';
 import type { Feature } from '../engine/feature';
 import { createAuthEndpoints } from './auth-endpoints';
 import { updateOrgCommand } from './organizations';
+import { SignInThrottle } from './sign-in-throttle';
 import { dropDutiesOnDemotion, saveTeamCommand } from './teams';
 import { createUserCommands } from './user-commands';
 
 export function createAccountsFeature(engine: Engine): Feature {
+  const throttle = new SignInThrottle(engine);
   return {
     commands: [...createUserCommands(engine), saveTeamCommand, updateOrgCommand],
-    endpoints: createAuthEndpoints(engine),
+    endpoints: createAuthEndpoints(engine, throttle),
     observers: [dropDutiesOnDemotion],
+    loops: [throttle.purgeLoop],
   };
 }

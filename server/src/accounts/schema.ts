@@ -3,6 +3,13 @@ import { CURRENT_SCOPE_SQL } from '../database/row-security';
 declare module '../database/tables' {
   interface Tables {
     credentials: { email: string; passwordHash: string | null; orgId: string | null; userId: string | null };
+    signInAttempts: {
+      emailHash: string;
+      address: string;
+      failureCount: number;
+      failedAt: string | null;
+      succeededAt: string | null;
+    };
     sessions: {
       orgId: string;
       id: string;
@@ -32,6 +39,7 @@ export const ACCOUNTS_SCHEMA = `
     team_ids uuid[] NOT NULL,
     phone text,
     active boolean NOT NULL,
+    departure text,
     language text NOT NULL,
     nearby_radius_km integer NOT NULL,
     off_duty boolean NOT NULL,
@@ -77,4 +85,14 @@ export const ACCOUNTS_SCHEMA = `
     FOREIGN KEY (org_id, user_id) REFERENCES users DEFERRABLE INITIALLY DEFERRED
   );
   CREATE INDEX sessions_by_user ON sessions (user_id);
+
+  CREATE TABLE sign_in_attempts (
+    email_hash text NOT NULL,
+    address text NOT NULL,
+    failure_count integer NOT NULL,
+    failed_at timestamptz,
+    succeeded_at timestamptz,
+    PRIMARY KEY (email_hash, address)
+  );
+  CREATE INDEX sign_in_attempts_by_address ON sign_in_attempts (address);
 `;

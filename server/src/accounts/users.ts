@@ -14,6 +14,7 @@ export function buildUser(fields: NewUser): User {
     teamIds: [],
     phone: null,
     active: true,
+    departure: null,
     language: 'en',
     nearbyRadiusKm: DEFAULT_NEARBY_RADIUS_KM,
     offDuty: false,
@@ -43,6 +44,12 @@ async function assertAnotherAdminExists(tx: Transaction, userId: string): Promis
 /** Creates or updates a user. It can refuse, so it must be a command's first write. */
 export async function saveUser(tx: Transaction, user: User): Promise<void> {
   const [previous, teams] = await Promise.all([tx.get('user', user.id), tx.getMany('team', user.teamIds)]);
+  if (previous?.departure) {
+    throw new Problem(
+      'conflict',
+      'This person has been removed from the organization. Add them again as a new person.',
+    );
+  }
   if (teams.length < user.teamIds.length)
     throw new Problem('invalid', 'teamIds: One of these teams does not exist.');
   if (isActiveAdmin(previous) && !isActiveAdmin(user)) await assertAnotherAdminExists(tx, user.id);

@@ -8,6 +8,7 @@ import type { Database } from '../database/database';
 import { openDatabase } from '../database/open-database';
 import { RecordStore } from '../database/record-store';
 import type { Settings } from '../settings';
+import { RateLimiter } from './auth/rate-limiter';
 import { Tokens } from './auth/tokens';
 import { createAuthenticator, type Authenticate } from './auth/viewers';
 import { ChangeReader } from './changes/change-reader';
@@ -35,6 +36,7 @@ export interface EngineOptions {
 export class Engine {
   readonly tokens: Tokens;
   readonly authenticate: Authenticate;
+  readonly rateLimiter: RateLimiter;
   readonly writer: Writer;
   readonly reader: ChangeReader;
   readonly hub: LiveHub;
@@ -56,6 +58,7 @@ export class Engine {
   ) {
     this.tokens = new Tokens(settings.SESSION_KEY, clock);
     this.authenticate = createAuthenticator(database, clock);
+    this.rateLimiter = new RateLimiter(settings.REQUESTS_PER_MINUTE, clock);
     this.writer = new Writer(
       database,
       { clock, store, reactions: this.#reactions, hasChannel: this.hasChannel },

@@ -2,14 +2,18 @@ import compress from '@fastify/compress';
 import websocket from '@fastify/websocket';
 import { Problem } from '@safety/core/problem';
 import { HEADERS } from '@safety/core/protocol/headers';
+import { MINUTE_MS } from '@safety/core/time';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Engine } from '../engine/engine';
+import { registerAdmissionControl } from './admission';
 import { registerCommandRoutes } from './command-routes';
 import { drainRequestsOnClose } from './drain-requests';
 import { registerEndpoint } from './endpoints';
 import { registerHealthRoute } from './health-route';
+import { registerMetricsRoute } from './metrics-route';
 import { registerOpenApi } from './openapi';
 import { sendProblem } from './problems';
+import { registerSecurityHeaders } from './security-headers';
 import { registerSyncRoutes } from './sync-routes';
 
 export const MAX_JSON_BODY_BYTES = 1024 * 1024;
@@ -33,6 +37,9 @@ export async function createApp(engine: Engine): Promise<FastifyInstance> {
     forceCloseConnections: true,
     return503OnClosing: false,
     bodyLimit: MAX_JSON_BODY_BYTES,
+    // Long enough for a 5 MB photo at 50 kbit/s.
+    requestTimeout: 20 * MINUTE_MS,
+    connectionTimeout: 5 * MINUTE_MS,
     trustProxy: engine.settings.TRUSTED_PROXIES,
     frameworkErrors: sendProblem,
   });
@@ -40,6 +47,8 @@ export async function createApp(engine: Engine): Promise<FastifyInstance> {
   app.setNotFoundHandler(() => Promise.reject(new Problem('not_found', 'There is no such route.')));
   acceptEmptyJsonBodies(app);
   drainRequestsOnClose(app, engine.clock);
+  registerSecurityHeaders(app);
+  registerAdmissionControl(app, engine);
   app.addHook('onSend', (request, reply, _payload, done) => {
     const nonce = request.headers[HEADERS.requestNonce];
     if (nonce) reply.header(HEADERS.replyNonce, nonce).header(HEADERS.serverTime, engine.clock.getTime());
@@ -59,6 +68,7 @@ export async function createApp(engine: Engine): Promise<FastifyInstance> {
   });
   await registerOpenApi(app);
   registerHealthRoute(app, engine);
+  registerMetricsRoute(app, engine);
   registerSyncRoutes(app, engine);
   await registerCommandRoutes(app, engine);
   for (const feature of engine.features) {

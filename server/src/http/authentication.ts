@@ -18,7 +18,9 @@ export async function authenticateRequest(
   roles: readonly Role[],
   allowsExpiredSession = false,
 ): Promise<Viewer> {
-  const viewer = await engine.authenticate(await verifyBearerToken(engine, request), allowsExpiredSession);
+  const claims = await verifyBearerToken(engine, request);
+  engine.rateLimiter.countRequest(claims.sessionId);
+  const viewer = await engine.authenticate(claims, allowsExpiredSession);
   assertRole(viewer, roles);
   return viewer;
 }

@@ -14,6 +14,7 @@ import { assertRole } from '../engine/auth/viewers';
 import type { Engine } from '../engine/engine';
 import type { CommandHandler } from '../engine/writes/handlers';
 import type { CommandOutcome, CommandRequest } from '../engine/writes/jobs';
+import { SMALL_BODY_BYTES } from './admission';
 import { verifyBearerToken } from './authentication';
 import { describeRoute } from './openapi';
 
@@ -42,6 +43,8 @@ async function createRequest(
   write: RawWrite,
 ): Promise<CommandRequest> {
   const { command } = handler;
+  // Each lane has its own limit, so a flood of reports cannot block a check-in. An SOS has none.
+  if (command.lane !== 'sos') engine.rateLimiter.countRequest(claims.sessionId + command.lane);
   const params = parseInput(command.params, write.params);
   const body = parseInput(command.body, write.body);
   let prepared: unknown;
@@ -59,14 +62,12 @@ function registerCommandRoute(app: FastifyInstance, engine: Engine, handler: Com
   app.route({
     method: command.method,
     url: command.path,
-    bodyLimit: command.maxUploadBytes,
+    bodyLimit: command.lane === 'sos' ? SMALL_BODY_BYTES : command.maxUploadBytes,
     schema: describeRoute({
       ...command,
       headers: writeHeadersSchema,
       response: command.method === 'DELETE' ? z.void() : RECORDS[command.recordType].schema,
     }),
-    // Refuses an anonymous caller before its body is read.
-    onRequest: (request) => verifyBearerToken(engine, request),
     async handler(httpRequest, reply) {
       const claims = await verifyBearerToken(engine, httpRequest);
       const headers = parseInput(writeHeadersSchema, httpRequest.headers);

@@ -1,6 +1,8 @@
 import { Problem, type ProblemCode } from '@safety/core/problem';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+const RETRY_AFTER_SECONDS = 60;
+
 const CODES_BY_STATUS: Record<number, ProblemCode | undefined> = {
   403: 'forbidden',
   404: 'not_found',
@@ -28,5 +30,6 @@ export function sendProblem(
   reply: FastifyReply,
 ): void {
   const problem = toProblem(error, request);
+  if (problem.status === 429 || problem.status === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
   reply.code(problem.status).type('application/problem+json').send(JSON.stringify(problem.toDetails()));
 }

@@ -1,3 +1,4 @@
+import { Problem } from '@safety/core/problem';
 import { SOCKET_CLOSE_CODES, type LiveHello } from '@safety/core/protocol/sync';
 import type { Clock } from '@safety/core/time';
 import type { Viewer } from '@safety/core/viewer';
@@ -10,6 +11,9 @@ import type { Head, LogEntry } from '../changes/change-log';
 import { createCoalescer } from '../coalescer';
 import { OrgFeed, type SignalItem } from './org-feed';
 import { Subscriber, type SubscriberDependencies } from './subscriber';
+
+/** Per process. */
+export const MAX_SOCKETS_PER_USER = 20;
 
 const READ_HEADS = prepareStatement<Head & { orgId: string }>(`
   SELECT org.id AS "orgId", head.* FROM unnest($1::uuid[]) AS org(id),
@@ -41,6 +45,9 @@ export class LiveHub extends EventEmitter<{ contact: [Viewer] }> {
     const head = this.#feeds.get(orgId)?.head ?? (await this.dependencies.reader.readHead(orgId));
     if (socket.readyState !== socket.OPEN) return;
     const feed = this.#feeds.get(orgId) ?? new OrgFeed(head);
+    if (feed.listUserSubscribers(claims.userId).length >= MAX_SOCKETS_PER_USER) {
+      throw new Problem('rate_limited', `You already have ${MAX_SOCKETS_PER_USER} sockets open.`);
+    }
     this.#feeds.set(orgId, feed);
 
     const subscriber = new Subscriber(
@@ -54,11 +61,10 @@ export class LiveHub extends EventEmitter<{ contact: [Viewer] }> {
     const reportContact = (): void => {
       if (subscriber.viewer) this.emit('contact', subscriber.viewer);
     };
-    feed.subscribers.add(subscriber);
+    feed.addSubscriber(subscriber);
     socket.on('pong', reportContact);
     socket.once('close', () => {
-      subscriber.dispose();
-      feed.subscribers.delete(subscriber);
+      feed.removeSubscriber(subscriber);
       if (feed.subscribers.size === 0) this.#feeds.delete(orgId);
     });
     await subscriber.catchUp();

@@ -19,9 +19,28 @@ function appendTo<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Value):
 /** One organization's sockets in this process, indexed by topic. A fan-out costs no query. */
 export class OrgFeed {
   readonly subscribers = new Set<Subscriber>();
+  readonly #subscribersByUserId = new Map<string, Subscriber[]>();
   readonly #subscribersByTopic = new Map<Topic, Set<Subscriber>>();
 
   constructor(public head: Head) {}
+
+  listUserSubscribers(userId: string): Subscriber[] {
+    return this.#subscribersByUserId.get(userId) ?? [];
+  }
+
+  addSubscriber(subscriber: Subscriber): void {
+    this.subscribers.add(subscriber);
+    appendTo(this.#subscribersByUserId, subscriber.claims.userId, subscriber);
+  }
+
+  removeSubscriber(subscriber: Subscriber): void {
+    const { userId } = subscriber.claims;
+    const remaining = this.listUserSubscribers(userId).filter((other) => other !== subscriber);
+    if (remaining.length > 0) this.#subscribersByUserId.set(userId, remaining);
+    else this.#subscribersByUserId.delete(userId);
+    this.subscribers.delete(subscriber);
+    subscriber.dispose();
+  }
 
   readonly reindexSubscriber = (subscriber: Subscriber, previousViewer: Viewer | null): void => {
     for (const topic of previousViewer ? getViewerTopics(previousViewer) : []) {
@@ -42,11 +61,8 @@ export class OrgFeed {
   publish({ head, changes, accessUserIds }: LogEntry): void {
     this.head = head;
     // First, so that a demoted or signed-out user sees nothing of this entry under their old topics.
-    if (accessUserIds.length > 0) {
-      const userIds = new Set(accessUserIds);
-      for (const subscriber of this.subscribers) {
-        if (userIds.has(subscriber.claims.userId)) void subscriber.catchUp();
-      }
+    for (const userId of accessUserIds) {
+      for (const subscriber of this.listUserSubscribers(userId)) void subscriber.catchUp();
     }
     const pages = new Map<Subscriber, SerializedChange[]>();
     for (const change of changes) this.#addToPages(pages, change);

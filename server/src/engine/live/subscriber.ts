@@ -136,10 +136,7 @@ export class Subscriber {
 /** The close reason is the problem's code, which tells the client whether its session expired or was revoked. */
 export function closeSocketWithError(socket: WebSocket, error: unknown, log: Logger): void {
   if (error instanceof Problem) {
-    socket.close(
-      error.status === 401 ? SOCKET_CLOSE_CODES.unauthenticated : SOCKET_CLOSE_CODES.invalid,
-      error.code,
-    );
+    socket.close(SOCKET_CLOSE_CODES.problemBase + error.status, error.code);
   } else {
     log.error({ err: error }, 'Live subscription failed');
     socket.close(SOCKET_CLOSE_CODES.internalError);
