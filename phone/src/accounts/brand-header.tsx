@@ -1,0 +1,47 @@
+import { PALETTES } from '@safety/core/palette';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../ui/icon';
+import { useTranslate } from '../ui/locale';
+import { Text } from '../ui/text';
+import { SPACING } from '../ui/theme';
+import { DarkThemeScope } from '../ui/theme-provider';
+import { messages } from './messages';
+
+const PRODUCT_NAME = 'Workforce Safety';
+
+export function BrandHeader(): ReactNode {
+  const t = useTranslate();
+  const { top } = useSafeAreaInsets();
+  return (
+    <DarkThemeScope>
+      <View style={[styles.header, { paddingTop: top + SPACING.xl }]}>
+        <Icon icon={ShieldCheck} size={44} color="accent" />
+        <View style={styles.texts}>
+          <Text variant="title" maxFontSizeMultiplier={1.2}>
+            {PRODUCT_NAME}
+          </Text>
+          <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.2}>
+            {t(messages.tagline)}
+          </Text>
+        </View>
+      </View>
+    </DarkThemeScope>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.xl,
+    backgroundColor: PALETTES.dark.ground,
+    borderBottomWidth: 1,
+    borderBottomColor: PALETTES.dark.divider,
+  },
+  texts: { flex: 1, gap: 2 },
+});

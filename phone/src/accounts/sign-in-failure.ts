@@ -1,0 +1,22 @@
+import { UnreachableError } from '@safety/client/api';
+import type { Message } from '@safety/core/i18n';
+import { Problem, type ProblemCode } from '@safety/core/problem';
+import { messages } from './messages';
+
+export interface SignInFailure {
+  title: Message;
+  hint: Message;
+}
+
+const FAILURES_BY_CODE: Partial<Record<ProblemCode, SignInFailure>> = {
+  invalid_credentials: { title: messages.unknownAccount, hint: messages.unknownAccountHint },
+  no_organization: { title: messages.noOrganization, hint: messages.noOrganizationHint },
+  rate_limited: { title: messages.rateLimited, hint: messages.rateLimitedHint },
+};
+
+export function describeSignInFailure(error: unknown): SignInFailure {
+  if (error instanceof UnreachableError)
+    return { title: messages.unreachable, hint: messages.unreachableHint };
+  const failure = error instanceof Problem ? FAILURES_BY_CODE[error.code] : undefined;
+  return failure ?? { title: messages.signInFailed, hint: messages.signInFailedHint };
+}

@@ -1,0 +1,134 @@
+import { emailSchema, MAX_PASSWORD_LENGTH } from '@safety/core/accounts/commands';
+import { nameSchema } from '@safety/core/fields';
+import { useFormik, type FormikErrors } from 'formik';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useRef, useState, type ReactNode } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
+import { useRuntime } from '../app/hooks';
+import { Banner } from '../ui/banner';
+import { Button, IconButton } from '../ui/button';
+import { useTranslate } from '../ui/locale';
+import { Stack } from '../ui/stack';
+import { TextField } from '../ui/text-field';
+import { messages } from './messages';
+import { MAX_SERVER_ADDRESS_LENGTH, parseServerAddress } from './server-address';
+import { describeSignInFailure, type SignInFailure } from './sign-in-failure';
+
+type SignInValues = Record<'serverAddress' | 'email' | 'password', string>;
+
+interface SignInFormProps {
+  /** If null, the form asks for it. */
+  serverUrl: string | null;
+  /** If undefined, the form asks for it. */
+  email?: string;
+  onSignedIn?: () => void;
+}
+
+export function SignInForm({ serverUrl, email, onSignedIn }: SignInFormProps): ReactNode {
+  const { client, device } = useRuntime();
+  const t = useTranslate();
+  const emailInputRef = useRef<TextInput>(null);
+  const passwordInputRef = useRef<TextInput>(null);
+  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  const [failure, setFailure] = useState<SignInFailure | null>(null);
+
+  function resolveServer({ serverAddress }: SignInValues): ReturnType<typeof parseServerAddress> {
+    return serverUrl === null ? parseServerAddress(serverAddress, device.requiresHttps) : { serverUrl };
+  }
+
+  function validateValues(values: SignInValues): FormikErrors<SignInValues> {
+    const errors: FormikErrors<SignInValues> = {};
+    const server = resolveServer(values);
+    if ('error' in server) errors.serverAddress = t(server.error);
+    if (!emailSchema.safeParse(values.email).success) errors.email = t(messages.emailInvalid);
+    if (values.password === '') errors.password = t(messages.passwordMissing);
+    return errors;
+  }
+
+  async function signIn(values: SignInValues): Promise<void> {
+    const server = resolveServer(values);
+    if ('error' in server) return;
+    Keyboard.dismiss();
+    setFailure(null);
+    try {
+      const deviceName = nameSchema.safeParse(device.name).data;
+      await client.signIn(server.serverUrl, { email: values.email, password: values.password, deviceName });
+      onSignedIn?.();
+    } catch (error) {
+      setFailure(describeSignInFailure(error));
+    }
+  }
+
+  const form = useFormik<SignInValues>({
+    initialValues: { serverAddress: '', email: email ?? '', password: '' },
+    validate: validateValues,
+    onSubmit: signIn,
+  });
+  const errors = form.submitCount > 0 ? form.errors : {};
+
+  function submitForm(): void {
+    if (!form.isSubmitting) void form.submitForm();
+  }
+
+  return (
+    <Stack gap="lg">
+      {serverUrl === null && (
+        <TextField
+          label={t(messages.serverAddress)}
+          placeholder="safety.example.org"
+          value={form.values.serverAddress}
+          onChangeText={form.handleChange('serverAddress')}
+          error={errors.serverAddress}
+          maxLength={MAX_SERVER_ADDRESS_LENGTH}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => emailInputRef.current?.focus()}
+        />
+      )}
+      {email === undefined && (
+        <TextField
+          ref={emailInputRef}
+          label={t(messages.email)}
+          value={form.values.email}
+          onChangeText={form.handleChange('email')}
+          error={errors.email}
+          inputMode="email"
+          autoComplete="username"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => passwordInputRef.current?.focus()}
+        />
+      )}
+      <TextField
+        ref={passwordInputRef}
+        label={t(messages.password)}
+        value={form.values.password}
+        onChangeText={form.handleChange('password')}
+        error={errors.password}
+        maxLength={MAX_PASSWORD_LENGTH}
+        secureTextEntry={!isPasswordVisible}
+        autoComplete="current-password"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={submitForm}
+        trailing={
+          <IconButton
+            icon={isPasswordVisible ? EyeOff : Eye}
+            color="secondary"
+            label={t(isPasswordVisible ? messages.hideCharacters : messages.showCharacters)}
+            onPress={() => setIsPasswordVisible(!isPasswordVisible)}
+          />
+        }
+      />
+      {failure && <Banner tone="danger" title={t(failure.title)} message={t(failure.hint)} />}
+      <Button label={t(messages.signIn)} isBusy={form.isSubmitting} onPress={submitForm} />
+    </Stack>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Device, PermissionName, PermissionStatus } from '../device/device';
+
+/** System settings that the user can change while the app is in the background. */
+export interface DeviceStatus {
+  permissions: Record<PermissionName, PermissionStatus>;
+  isLocationEnabled: boolean;
+  isEmergencyChannelMuted: boolean;
+}
+
+/** A setting that cannot be read counts as unavailable, so that the app claims no protection that it may lack. */
+export async function readDeviceStatus(device: Device): Promise<DeviceStatus> {
+  const readOrDefault = <Value>(reading: Promise<Value>, defaultValue: Value): Promise<Value> =>
+    reading.catch((error: unknown) => {
+      device.reportError(error);
+      return defaultValue;
+    });
+  const readPermission = (name: PermissionName): Promise<PermissionStatus> =>
+    readOrDefault(device.permissions.getStatus(name), 'undetermined');
+
+  const [
+    location,
+    backgroundLocation,
+    notifications,
+    camera,
+    photoLibrary,
+    isLocationEnabled,
+    isEmergencyChannelMuted,
+  ] = await Promise.all([
+    readPermission('location'),
+    readPermission('backgroundLocation'),
+    readPermission('notifications'),
+    readPermission('camera'),
+    readPermission('photoLibrary'),
+    readOrDefault(device.location.isEnabled(), false),
+    readOrDefault(device.notifications.isEmergencyChannelMuted(), true),
+  ]);
+  return {
+    permissions: { location, backgroundLocation, notifications, camera, photoLibrary },
+    isLocationEnabled,
+    isEmergencyChannelMuted,
+  };
+}

@@ -1,0 +1,35 @@
+import { accountsFeature } from '../accounts/feature';
+import { alertsFeature } from '../alerts/feature';
+import { emergenciesFeature } from '../emergencies/feature';
+import { incidentsFeature } from '../incidents/feature';
+import { mapsFeature } from '../maps/feature';
+import { mustersFeature } from '../musters/feature';
+import { nearbyFeature } from '../nearby/feature';
+import { placesFeature } from '../places/feature';
+import { presenceFeature } from '../presence/feature';
+import { privacyFeature } from '../privacy/feature';
+import { safetyFeature } from '../safety/feature';
+import { settingsFeature } from '../settings/feature';
+import { sosFeature } from '../sos/feature';
+import { teamFeature } from '../team/feature';
+import { timersFeature } from '../timers/feature';
+import type { PhoneFeature } from './feature';
+
+/** Services start, and banners and settings sections appear, in this order. */
+export const FEATURES: readonly PhoneFeature[] = [
+  sosFeature,
+  emergenciesFeature,
+  alertsFeature,
+  timersFeature,
+  mustersFeature,
+  safetyFeature,
+  mapsFeature,
+  incidentsFeature,
+  teamFeature,
+  nearbyFeature,
+  placesFeature,
+  presenceFeature,
+  privacyFeature,
+  accountsFeature,
+  settingsFeature,
+];

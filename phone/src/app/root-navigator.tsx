@@ -1,0 +1,55 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator, type NativeStackHeaderProps } from '@react-navigation/native-stack';
+import { useMemo, type ReactNode } from 'react';
+import { Header } from '../ui/header';
+import { useTranslate } from '../ui/locale';
+import { useTheme } from '../ui/theme';
+import { PartBoundary, ScreenBoundary } from './error-boundaries';
+import type { ScreenDefinition } from './feature';
+import { useRuntime } from './hooks';
+import type { ScreenName, StackParams } from './routes';
+import { TabsScreen } from './tabs-screen';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export function RootNavigator(): ReactNode {
+  const { features } = useRuntime();
+  const t = useTranslate();
+  const { scheme, colors, direction } = useTheme();
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.ground },
+    }),
+    [scheme, colors],
+  );
+  const screenEntries = features.flatMap(({ screens = {} }) => Object.entries<unknown>(screens)) as [
+    ScreenName,
+    ScreenDefinition<ScreenName>,
+  ][];
+  return (
+    <NavigationContainer theme={navigationTheme} direction={direction} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenOptions={{ header: renderHeader }}
+        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      >
+        <Stack.Screen name="Tabs" component={TabsScreen} options={{ headerShown: false }} />
+        {screenEntries.map(([name, { title, component }]) => (
+          <Stack.Screen key={name} name={name} component={component} options={{ title: t(title) }} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function renderHeader({ navigation, route, options, back }: NativeStackHeaderProps): ReactNode {
+  const canGoBack = back !== undefined && options.headerBackVisible !== false;
+  return (
+    <Header
+      title={options.title ?? route.name}
+      onBack={canGoBack ? () => navigation.goBack() : undefined}
+      actions={<PartBoundary>{options.headerRight?.({ canGoBack })}</PartBoundary>}
+    />
+  );
+}

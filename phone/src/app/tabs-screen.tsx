@@ -1,0 +1,94 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { sortBy } from 'es-toolkit';
+import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { cancelConfirmation } from '../ui/confirmation';
+import { Header } from '../ui/header';
+import { useTranslate } from '../ui/locale';
+import { IsolatedParts, PartBoundary, ScreenBoundary } from './error-boundaries';
+import type { TabDefinition } from './feature';
+import { useRuntime, useUser } from './hooks';
+import { useOpenAlert } from './navigation';
+import { TAB_NAMES, type TabParams } from './routes';
+import { TabBar } from './tab-bar';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export function TabsScreen(): ReactNode {
+  const tabs = useVisibleTabs();
+  useNotificationTaps();
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      layout={({ state, children }) => (
+        <>
+          <TabHeader tab={tabs.find(({ name }) => name === state.routes[state.index]?.name)} />
+          {children}
+        </>
+      )}
+      screenLayout={({ children }) => <TabContent>{children}</TabContent>}
+      tabBar={({ state, navigation, insets }) => (
+        <TabBar
+          tabs={tabs}
+          selectedName={state.routes[state.index]?.name}
+          bottomInset={insets.bottom}
+          onSelect={(name) => navigation.navigate(name)}
+        />
+      )}
+    >
+      {tabs.map(({ name, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+function useVisibleTabs(): TabDefinition[] {
+  const { features } = useRuntime();
+  const { role } = useUser();
+  const visibleTabs = features
+    .flatMap(({ tabs = [] }) => tabs)
+    .filter(({ roles }) => roles?.includes(role) ?? true);
+  return sortBy(visibleTabs, [({ name }) => TAB_NAMES.indexOf(name)]);
+}
+
+function useNotificationTaps(): void {
+  const { pendingTap } = useRuntime();
+  const payload = useStore(pendingTap);
+  const openAlert = useOpenAlert();
+  useEffect(() => {
+    if (!payload) return;
+    pendingTap.setState(null, true);
+    cancelConfirmation();
+    openAlert(payload);
+  }, [payload, pendingTap, openAlert]);
+}
+
+/** One header and one set of banners serve every tab, so that a banner is announced only once. */
+function TabHeader({ tab }: { tab: TabDefinition | undefined }): ReactNode {
+  const { features } = useRuntime();
+  const t = useTranslate();
+  if (!tab) return null;
+  const { name, title, HeaderActions } = tab;
+  return (
+    <>
+      <Header
+        title={t(title)}
+        actions={<PartBoundary key={name}>{HeaderActions && <HeaderActions />}</PartBoundary>}
+      />
+      <IsolatedParts components={features.flatMap(({ banners = [] }) => banners)} />
+    </>
+  );
+}
+
+/** The header and the tab bar already cover the top and bottom insets. */
+function TabContent({ children }: PropsWithChildren): ReactNode {
+  const windowInsets = useSafeAreaInsets();
+  const insets = useMemo(() => ({ ...windowInsets, top: 0, bottom: 0 }), [windowInsets]);
+  return (
+    <SafeAreaInsetsContext value={insets}>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </SafeAreaInsetsContext>
+  );
+}

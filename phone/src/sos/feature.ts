@@ -1,0 +1,3 @@
+import type { PhoneFeature } from '../app/feature';
+
+export const sosFeature: PhoneFeature = {};

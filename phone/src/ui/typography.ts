@@ -1,0 +1,45 @@
+import { mapValues } from 'es-toolkit';
+import type { TextStyle } from 'react-native';
+
+/* eslint-disable @typescript-eslint/no-require-imports -- Metro registers assets through require. */
+export const FONT_ASSETS = {
+  'B612-Regular': require('./fonts/B612-Regular.otf') as number,
+  'B612-Bold': require('./fonts/B612-Bold.otf') as number,
+  'B612Mono-Bold': require('./fonts/B612Mono-Bold.otf') as number,
+};
+/* eslint-enable @typescript-eslint/no-require-imports */
+
+export type TextVariant =
+  'readout' | 'mono' | 'title' | 'heading' | 'body' | 'strong' | 'small' | 'smallStrong' | 'caption';
+export type Typography = Record<TextVariant, TextStyle>;
+export type Direction = 'ltr' | 'rtl';
+
+const TYPE_SCALE: Record<TextVariant, TextStyle & { fontFamily: keyof typeof FONT_ASSETS }> = {
+  readout: { fontFamily: 'B612Mono-Bold', fontSize: 48, lineHeight: 56 },
+  mono: { fontFamily: 'B612Mono-Bold', fontSize: 15, lineHeight: 22 },
+  title: { fontFamily: 'B612-Bold', fontSize: 22, lineHeight: 28 },
+  heading: { fontFamily: 'B612-Bold', fontSize: 17, lineHeight: 24 },
+  body: { fontFamily: 'B612-Regular', fontSize: 15, lineHeight: 22 },
+  strong: { fontFamily: 'B612-Bold', fontSize: 15, lineHeight: 22 },
+  small: { fontFamily: 'B612-Regular', fontSize: 13, lineHeight: 18 },
+  smallStrong: { fontFamily: 'B612-Bold', fontSize: 13, lineHeight: 18 },
+  caption: {
+    fontFamily: 'B612-Bold',
+    fontSize: 11,
+    lineHeight: 16,
+    letterSpacing: 0.8,
+    textTransform: 'uppercase',
+  },
+};
+
+/** The system's typeface is used until the fonts have loaded, and for Arabic, which B612 does not cover. */
+export function createTypography(direction: Direction, areFontsLoaded: boolean): Typography {
+  return mapValues(TYPE_SCALE, ({ fontFamily, fontSize, lineHeight, ...latinStyle }): TextStyle => {
+    const fontWeight = fontFamily === 'B612-Regular' ? 'normal' : 'bold';
+    const isNumeric = fontFamily === 'B612Mono-Bold';
+    if (direction === 'rtl' && !isNumeric)
+      return { fontSize, lineHeight, fontWeight, writingDirection: 'rtl' };
+    const font: TextStyle = areFontsLoaded ? { fontFamily } : { fontWeight };
+    return { fontSize, lineHeight, writingDirection: 'ltr', ...font, ...latinStyle };
+  });
+}
