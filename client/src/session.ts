@@ -32,6 +32,8 @@ export interface SessionState {
   isCacheComplete: boolean;
   /** The user must sign in again. Until then, only the urgent lanes work. */
   isExpired: boolean;
+  /** Increases with each new socket. Signals sent before that were missed. */
+  socketOpenCount: number;
 }
 
 /** Everything that belongs to one signed-in user. A different user gets a different instance. */
@@ -41,6 +43,7 @@ export class Session {
     lastSyncTime: null,
     isCacheComplete: false,
     isExpired: false,
+    socketOpenCount: 0,
   }));
   readonly api: Api;
   readonly outbox: Outbox;
@@ -86,6 +89,8 @@ export class Session {
       api: this.api,
       cache: this.#cache,
       onConnectionChange: (connection) => this.#handleConnectionChange(connection),
+      onSocketOpen: () =>
+        this.state.setState(({ socketOpenCount }) => ({ socketOpenCount: socketOpenCount + 1 })),
       onSignal: (signal) => this.#signalListeners.forEach((listener) => listener(signal)),
     });
     this.outbox.state.subscribe(({ entries }, previous) => {

@@ -14,6 +14,8 @@ export interface Endpoint<
   params?: Params;
   query?: Query;
   body?: Body;
+  /** For OpenAPI only; the handler reads headers from its request. */
+  headers?: z.ZodType;
   /** `z.void()` answers 204. */
   response: Response;
   roles: readonly Role[] | 'public';

@@ -30,6 +30,7 @@ export interface SynchronizerDependencies {
   getToken: () => string;
   getServerTime: () => number;
   onConnectionChange: (state: ConnectionState) => void;
+  onSocketOpen: () => void;
   onSignal: (signal: LiveSignal) => void;
   reportError: (error: unknown) => void;
 }
@@ -84,10 +85,11 @@ export class Synchronizer {
   }
 
   #followSocket(signal: AbortSignal): void {
-    const { api, cache, transport, getToken, onSignal } = this.dependencies;
+    const { api, cache, transport, getToken, onSocketOpen, onSignal } = this.dependencies;
     const restartWatchdog = (): void =>
       this.#setTimeout(() => void this.connect(), SOCKET_SILENCE_TIMEOUT_MS);
     restartWatchdog();
+    let hasReceivedMessage = false;
     const socket: Socket = transport.openSocket(`${api.serverUrl.replace(/^http/, 'ws')}/live`, {
       onOpen: () => {
         if (signal.aborted) return;
@@ -106,6 +108,8 @@ export class Synchronizer {
         const message = JSON.parse(text) as SyncPage | LiveSignal;
         if ('signal' in message) onSignal(message);
         else this.#applyPage(message);
+        if (!hasReceivedMessage) onSocketOpen();
+        hasReceivedMessage = true;
       },
       onClose: () => {
         if (!signal.aborted) this.#scheduleReconnect();

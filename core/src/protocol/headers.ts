@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export const HEADERS = {
   idempotencyKey: 'idempotency-key',
   queuedForMs: 'queued-for-ms',
@@ -8,3 +10,7 @@ export const HEADERS = {
   replyNonce: 'reply-nonce',
   serverTime: 'server-time',
 } as const;
+
+export const queuedForHeaderSchema = z.object({
+  [HEADERS.queuedForMs]: z.string().optional().describe('How many milliseconds ago the user did this'),
+});

@@ -1,11 +1,9 @@
 import { isUrgentLane, LANES } from '@safety/core/command-definition';
 import { idSchema } from '@safety/core/fields';
 import { parseInput, Problem } from '@safety/core/problem';
-import { HEADERS } from '@safety/core/protocol/headers';
+import { HEADERS, queuedForHeaderSchema } from '@safety/core/protocol/headers';
 import { writesEndpoint, type WriteResult } from '@safety/core/protocol/writes';
 import { RECORDS } from '@safety/core/records';
-import { DAY_MS } from '@safety/core/time';
-import { clamp } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
@@ -17,14 +15,12 @@ import type { CommandOutcome, CommandRequest } from '../engine/writes/jobs';
 import { SMALL_BODY_BYTES } from './admission';
 import { verifyBearerToken } from './authentication';
 import { describeRoute } from './openapi';
+import { parseQueuedForMs } from './queued-for';
 
-export const MAX_QUEUED_FOR_MS = 30 * DAY_MS;
-
-const writeHeadersSchema = z.object({
+const writeHeadersSchema = queuedForHeaderSchema.extend({
   [HEADERS.idempotencyKey]: idSchema
     .optional()
     .describe('A repeat changes nothing and answers with the current record'),
-  [HEADERS.queuedForMs]: z.string().optional().describe('How many milliseconds ago the user did this'),
 });
 
 interface RawWrite {
@@ -32,7 +28,7 @@ interface RawWrite {
   body?: unknown;
   upload?: Buffer;
   idempotencyKey: string;
-  queuedForMs: number;
+  queuedForMs: unknown;
 }
 
 /** Validates a write and runs its `prepare` step. */
@@ -53,7 +49,7 @@ async function createRequest(
     assertRole(viewer, command.roles);
     prepared = await handler.prepare({ viewer, params, body, upload: write.upload ?? Buffer.alloc(0) });
   }
-  const queuedForMs = Math.round(clamp(write.queuedForMs || 0, 0, MAX_QUEUED_FOR_MS));
+  const queuedForMs = parseQueuedForMs(write.queuedForMs);
   return { handler, claims, params, body, prepared, idempotencyKey: write.idempotencyKey, queuedForMs };
 }
 
@@ -75,7 +71,7 @@ function registerCommandRoute(app: FastifyInstance, engine: Engine, handler: Com
         params: httpRequest.params,
         ...(Buffer.isBuffer(httpRequest.body) ? { upload: httpRequest.body } : { body: httpRequest.body }),
         idempotencyKey: headers[HEADERS.idempotencyKey] ?? randomUUID(),
-        queuedForMs: Number(headers[HEADERS.queuedForMs]),
+        queuedForMs: headers[HEADERS.queuedForMs],
       });
       const { seq, outcomes } = await engine.writer.runCommands(claims.orgId, command.lane, [request]);
       const [outcome] = outcomes;

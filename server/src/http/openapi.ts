@@ -6,12 +6,7 @@ import type { FastifyInstance, FastifySchema } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-interface RouteDescription extends Pick<
-  Endpoint,
-  'summary' | 'roles' | 'params' | 'query' | 'body' | 'response'
-> {
-  headers?: z.ZodType;
-}
+type RouteDescription = Omit<Endpoint, 'method' | 'path'>;
 
 /** A route's OpenAPI entry. It only documents: handlers validate their input after authenticating. */
 export function describeRoute({
