@@ -14,5 +14,5 @@ function findExecutable() {
 
 /** This worker's headless Chromium. It exits with the worker, so tests close only their own contexts. */
 export const getBrowser = once(() =>
-  chromium.launch({ executablePath: findExecutable(), args: ['--disable-quic', '--disable-sync'] }),
+  chromium.launch({ executablePath: findExecutable(), args: ['--disable-quic'] }),
 );

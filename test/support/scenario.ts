@@ -21,13 +21,19 @@ class Scenario {
   /** Every call of the default push sender, as `{pushId, kind, refId, hints}`. */
   pushes = [];
   logEntries = [];
+  /** The phones open in Chromium, which share the clock and receive their pushes. */
+  devices = new Set();
   #takenAlertIds = new Set();
 
   constructor({ databaseUrl, dataDirectory, clock, environment, pushSender }) {
     Object.assign(this, { databaseUrl, dataDirectory, environment });
     this.clock = clock ?? new MovableClock(createFrozenClock(START_TIME));
     const recordingSender = {
-      send: async (pushId, payload, hints) => void this.pushes.push({ pushId, ...payload, hints }),
+      send: async (pushId, payload, hints) => {
+        this.pushes.push({ pushId, ...payload, hints });
+        const recipient = [...this.devices].find((device) => device.pushToken === pushId);
+        await recipient?.receivePush(payload, hints.urgency);
+      },
     };
     this.pushSender = pushSender === undefined ? recordingSender : pushSender;
   }
@@ -62,7 +68,9 @@ class Scenario {
   /** Moves the clock in one jump, then waits for the deadlines and deliveries that became due. */
   async advance(durationMs) {
     await this.settle();
+    await Promise.all([...this.devices].map((device) => device.beginClockJump(durationMs)));
     this.clock.advance(durationMs);
+    await Promise.all([...this.devices].map((device) => device.endClockJump()));
     await this.settle();
   }
 

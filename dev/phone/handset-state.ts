@@ -1,0 +1,118 @@
+import type { PushPayload, Urgency } from '@safety/core/alerts/push';
+import type { Point } from '@safety/core/geography/position';
+import type { Fix } from '@safety/core/presence/presence';
+import type {
+  BackgroundTracking,
+  LocalNotification,
+  PermissionName,
+  PermissionStatus,
+} from '@safety/phone/device/device';
+
+export type ShownNotification = Omit<LocalNotification, 'delayMs'>;
+
+export type OpenedApp =
+  | { app: 'sms'; phoneNumber: string; text: string }
+  | { app: 'call'; phoneNumber: string }
+  | { app: 'directions'; destination: Point }
+  | { app: 'browser'; url: string }
+  | { app: 'settings' };
+
+/** Everything outside the app: hardware, surroundings and the operating system. It survives a relaunch. */
+export interface HandsetState {
+  /** If set, time passes only through `clockOffsetMs`. */
+  frozenTime: number | null;
+  clockOffsetMs: number;
+  isOnline: boolean;
+  isForeground: boolean;
+  isLocationEnabled: boolean;
+  /** Null while there is no satellite signal. */
+  position: (Point & { accuracyM?: number }) | null;
+  lastKnownFix: Fix | null;
+  backgroundTracking: BackgroundTracking | null;
+  permissions: Record<PermissionName, PermissionStatus>;
+  batteryLevel: number | null;
+  languageTag: string;
+  vault: string | null;
+  isVaultLocked: boolean;
+  isEmergencyChannelMuted: boolean;
+  scheduledNotifications: (ShownNotification & { dueTime: number })[];
+  shownNotifications: ShownNotification[];
+  /** False on a device that can neither text nor call. */
+  hasTelephony: boolean;
+  openedApps: OpenedApp[];
+  vibrations: string[];
+  /** Whether notification banners and other apps are drawn over the app, or only recorded. */
+  showsOverlays: boolean;
+}
+
+export type HandsetChanges = Partial<Omit<HandsetState, 'permissions'>> & {
+  permissions?: Partial<HandsetState['permissions']>;
+};
+
+/** How the dev page and the tests drive a running phone. */
+export interface PhoneControls {
+  getState(): HandsetState;
+  subscribe(listener: () => void): () => void;
+  update(changes: HandsetChanges): void;
+  receivePush(payload: PushPayload, urgency: Urgency): void;
+  tapNotification(id: string): void;
+  /** Waits for the requests in flight, then jumps the clock. New requests wait for `endClockJump`. */
+  beginClockJump(durationMs: number): Promise<void>;
+  /** Call it once the server's clock has made the same jump. */
+  endClockJump(): void;
+  /** Resolves when every store write made so far is durable. */
+  flushStore(): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    phoneControls?: PhoneControls;
+  }
+}
+
+export const DEFAULT_HANDSET_STATE: HandsetState = {
+  frozenTime: null,
+  clockOffsetMs: 0,
+  isOnline: true,
+  isForeground: true,
+  isLocationEnabled: true,
+  position: { lat: -1.2864, lng: 36.8172 },
+  lastKnownFix: null,
+  backgroundTracking: null,
+  permissions: {
+    location: 'granted',
+    backgroundLocation: 'granted',
+    notifications: 'granted',
+    camera: 'granted',
+    photoLibrary: 'granted',
+  },
+  batteryLevel: 0.8,
+  languageTag: 'en-GB',
+  vault: null,
+  isVaultLocked: false,
+  isEmergencyChannelMuted: false,
+  scheduledNotifications: [],
+  shownNotifications: [],
+  hasTelephony: true,
+  openedApps: [],
+  vibrations: [],
+  showsOverlays: true,
+};
+
+/** The `localStorage` key of a phone's `HandsetState`. A host may write it before the phone starts. */
+export const getHandsetKey = (phoneName: string): string => `handset.${phoneName}`;
+
+export const getPushToken = (phoneName: string): string => `browser-phone-${phoneName}`;
+
+export function applyHandsetChanges(state: HandsetState, changes: HandsetChanges): HandsetState {
+  return { ...state, ...changes, permissions: { ...state.permissions, ...changes.permissions } };
+}
+
+export function readHandsetState(phoneName: string): HandsetState {
+  const stored = JSON.parse(localStorage.getItem(getHandsetKey(phoneName)) ?? '{}') as HandsetChanges;
+  return applyHandsetChanges(DEFAULT_HANDSET_STATE, stored);
+}
+
+export function writeHandsetState(phoneName: string, state: HandsetState): void {
+  localStorage.setItem(getHandsetKey(phoneName), JSON.stringify(state));
+}

@@ -1,0 +1,68 @@
+import type { Fix } from '@safety/core/presence/presence';
+import { SECOND_MS } from '@safety/core/time';
+import type { Location, Unsubscribe } from '@safety/phone/device/device';
+import type { Handset } from '../handset';
+import type { HandsetState } from '../handset-state';
+import { getPermissionStatus } from './permissions';
+
+const DEFAULT_ACCURACY_M = 8;
+const FIX_INTERVAL_MS = 30 * SECOND_MS;
+
+const canLocate = (state: HandsetState): boolean =>
+  state.isLocationEnabled && state.permissions.location === 'granted';
+
+export function createLocation(handset: Handset, handleFixes: (fixes: Fix[]) => Promise<void>): Location {
+  const { clock } = handset;
+
+  /** Takes a fix if there is a signal, and remembers it as the last known one. */
+  function takeFix(): Fix | null {
+    const { position } = handset.state;
+    if (!position) return null;
+    const fix = { accuracyM: DEFAULT_ACCURACY_M, ...position, time: clock.getTime() };
+    handset.update({ lastKnownFix: fix });
+    return fix;
+  }
+
+  /** While `isActive`, delivers a fix at once, on every move and at a fixed interval. */
+  function streamFixes(
+    isActive: (state: HandsetState) => boolean,
+    listener: (fix: Fix) => void,
+  ): Unsubscribe {
+    const isStreaming = (state: HandsetState): boolean => canLocate(state) && isActive(state);
+    let cancelTimeout = clock.setTimeout(deliverFix, 0);
+
+    function deliverFix(): void {
+      cancelTimeout();
+      cancelTimeout = clock.setTimeout(deliverFix, FIX_INTERVAL_MS);
+      const fix = isStreaming(handset.state) ? takeFix() : null;
+      if (fix) listener(fix);
+    }
+
+    const stopWatching = handset.watch((state) => [isStreaming(state), state.position], deliverFix);
+    return () => {
+      stopWatching();
+      cancelTimeout();
+    };
+  }
+
+  takeFix();
+  streamFixes(
+    (state) =>
+      state.backgroundTracking !== null &&
+      (state.isForeground || getPermissionStatus(state, 'backgroundLocation') === 'granted'),
+    (fix) => void handleFixes([fix]),
+  );
+
+  return {
+    isEnabled: () => Promise.resolve(handset.state.isLocationEnabled),
+    getLastKnownFix: () =>
+      Promise.resolve(canLocate(handset.state) ? (takeFix() ?? handset.state.lastKnownFix) : null),
+    watchFixes: (listener) => streamFixes((state) => state.isForeground, listener),
+    setBackgroundTracking(backgroundTracking) {
+      if (backgroundTracking && !canLocate(handset.state))
+        return Promise.reject(new Error('Location is denied or switched off'));
+      handset.update({ backgroundTracking });
+      return Promise.resolve();
+    },
+  };
+}

@@ -1,0 +1,101 @@
+import type { PushKind, PushPayload, Urgency } from '@safety/core/alerts/push';
+import type { LocalNotification, Notifications, Unsubscribe } from '@safety/phone/device/device';
+import { capitalize, lowerCase, noop, partition } from 'es-toolkit';
+import type { Handset } from '../handset';
+import { getPushToken, type ShownNotification } from '../handset-state';
+
+/** A push carries no text; in production, the operator's sender words it. */
+const PUSH_TITLES: Partial<Record<PushKind, string>> = {
+  sos: 'SOS',
+  timer_missed: 'Missed check-in',
+  timer_due: 'Check in now',
+  help: 'Call for help',
+  request: 'Are you safe?',
+  report_review: 'Report to review',
+};
+
+export class BrowserNotifications implements Notifications {
+  readonly #tapListeners = new Set<(payload: PushPayload) => void>();
+  /** A tap made before the app listens, as on a cold start. */
+  #unhandledTap: PushPayload | null = null;
+
+  constructor(private readonly handset: Handset) {
+    for (const { dueTime } of handset.state.scheduledNotifications) this.#wakeAt(dueTime);
+  }
+
+  configureChannels(): Promise<void> {
+    return Promise.resolve();
+  }
+
+  isEmergencyChannelMuted(): Promise<boolean> {
+    return Promise.resolve(this.handset.state.isEmergencyChannelMuted);
+  }
+
+  getPushToken(): Promise<string | null> {
+    return Promise.resolve(this.handset.state.isOnline ? getPushToken(this.handset.name) : null);
+  }
+
+  subscribeToPushToken(): Unsubscribe {
+    return noop;
+  }
+
+  schedule({ delayMs, ...notification }: LocalNotification): Promise<void> {
+    const dueTime = this.handset.clock.getTime() + delayMs;
+    const others = this.handset.state.scheduledNotifications.filter(({ id }) => id !== notification.id);
+    this.handset.update({ scheduledNotifications: [...others, { ...notification, dueTime }] });
+    this.#wakeAt(dueTime);
+    return Promise.resolve();
+  }
+
+  cancel(id: string): Promise<void> {
+    const { scheduledNotifications, shownNotifications } = this.handset.state;
+    this.handset.update({
+      scheduledNotifications: scheduledNotifications.filter((notification) => notification.id !== id),
+      shownNotifications: shownNotifications.filter((notification) => notification.id !== id),
+    });
+    return Promise.resolve();
+  }
+
+  subscribeToTaps(listener: (payload: PushPayload) => void): Unsubscribe {
+    this.#tapListeners.add(listener);
+    if (this.#unhandledTap) listener(this.#unhandledTap);
+    this.#unhandledTap = null;
+    return () => this.#tapListeners.delete(listener);
+  }
+
+  /** Like a push service, holds the push until the handset is online. */
+  receivePush(payload: PushPayload, urgency: Urgency): void {
+    const title = PUSH_TITLES[payload.kind] ?? capitalize(lowerCase(payload.kind));
+    const id = `push.${payload.kind}.${payload.refId}`;
+    void this.handset
+      .waitUntil((state) => state.isOnline)
+      .then(() => this.#showNotification({ id, title, body: 'Tap to open.', urgency, payload }));
+  }
+
+  tapNotification(id: string): void {
+    const [[tapped], others] = partition(this.handset.state.shownNotifications, (shown) => shown.id === id);
+    if (!tapped) throw new Error(`No notification with id ${id} is shown`);
+    this.handset.update({ shownNotifications: others, isForeground: true });
+    if (this.#tapListeners.size === 0) this.#unhandledTap = tapped.payload;
+    for (const listener of this.#tapListeners) listener(tapped.payload);
+  }
+
+  #wakeAt(time: number): void {
+    const { clock } = this.handset;
+    clock.setTimeout(() => {
+      const [due, later] = partition(
+        this.handset.state.scheduledNotifications,
+        ({ dueTime }) => dueTime <= time,
+      );
+      this.handset.update({ scheduledNotifications: later });
+      for (const { dueTime, ...notification } of due) this.#showNotification(notification);
+    }, time - clock.getTime());
+  }
+
+  #showNotification(notification: ShownNotification): void {
+    const { permissions, shownNotifications } = this.handset.state;
+    if (permissions.notifications !== 'granted') return;
+    const others = shownNotifications.filter(({ id }) => id !== notification.id);
+    this.handset.update({ shownNotifications: [...others, notification] });
+  }
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import type { Handset } from '../handset';
+import type { PhoneControls } from '../handset-state';
+import { ExternalApp } from './external-app';
+import { LockScreen, NotificationBanner } from './notification-overlays';
+import { PermissionPrompt } from './permission-prompt';
+import './system-ui.css';
+
+interface SystemUiProps {
+  handset: Handset;
+  controls: PhoneControls;
+  children: ReactNode;
+}
+
+/** What the operating system draws over the app. */
+export function SystemUi({ handset, controls, children }: SystemUiProps): ReactNode {
+  const isForeground = useStore(handset.store, (state) => state.isForeground);
+  const showsOverlays = useStore(handset.store, (state) => state.showsOverlays);
+  const tapNotification = (id: string): void => controls.tapNotification(id);
+  // react-native-web takes the layout direction from `lang`, as a handset takes it from the system's language.
+  const localeProps = { lang: handset.state.languageTag };
+  return (
+    <>
+      <View style={StyleSheet.absoluteFill} {...localeProps}>
+        {children}
+      </View>
+      {showsOverlays && <ExternalApp handset={handset} />}
+      {showsOverlays && <NotificationBanner handset={handset} onTap={tapNotification} />}
+      {!isForeground && <LockScreen handset={handset} onTap={tapNotification} />}
+      <PermissionPrompt handset={handset} />
+    </>
+  );
+}
