@@ -1,1 +1,162 @@
-export const musterCommands = {};
+import { compact, intersection, uniq } from 'es-toolkit';
+import { z } from 'zod';
+import { TEAM_MANAGER_ROLES } from '../accounts/records';
+import { defineCommand, getIdParam } from '../command-definition';
+import {
+  createIdListSchema,
+  createTextSchema,
+  idParamsSchema,
+  idSchema,
+  nameSchema,
+  timestampInputSchema,
+} from '../fields';
+import { assemblyPointInputSchema } from '../places/commands';
+import { ROLES } from '../viewer';
+import { addAnswer } from './answers';
+import { ANSWERS, getResponseId, REQUEST_KINDS } from './records';
+import { createRequest, createVisitor } from './requests';
+
+export const MAX_MESSAGE_LENGTH = 500;
+export const MAX_REASON_LENGTH = 300;
+export const MAX_ASSEMBLY_POINTS = 20;
+export const MAX_INCIDENT_CHECK_IN_PEOPLE = 10_000;
+
+export const requestMessageSchema = createTextSchema(1, MAX_MESSAGE_LENGTH);
+const visitorParamsSchema = idParamsSchema.extend({ visitorId: idSchema });
+
+export const musterCommands = {
+  sendRequest: defineCommand({
+    name: 'requests.send',
+    summary: "Send a check-in to a team, or start a muster. The team's active members become the roster",
+    method: 'PUT',
+    path: '/requests/:id',
+    params: idParamsSchema,
+    body: z.object({
+      teamId: idSchema,
+      kind: z.enum(REQUEST_KINDS),
+      message: requestMessageSchema,
+      assemblyPointIds: createIdListSchema(MAX_ASSEMBLY_POINTS).default([]),
+      unsentAssemblyPoints: z
+        .array(assemblyPointInputSchema.extend({ id: idSchema }))
+        .max(MAX_ASSEMBLY_POINTS)
+        .default([])
+        .describe('Those of assemblyPointIds whose own write may still be queued in a slower lane'),
+      drill: z.boolean().default(false),
+    }),
+    lane: 'safety',
+    roles: TEAM_MANAGER_ROLES,
+    recordType: 'request',
+    getRecordId: getIdParam,
+    getAction: (body) => body.kind,
+    predict({ current, params: { id }, body, user, issuedAt: createdAt, getRecord }) {
+      const assemblyPoints = compact(
+        body.assemblyPointIds.map((pointId) => getRecord('assemblyPoint', pointId)),
+      );
+      return (
+        current ?? createRequest(user, { ...body, id, teamIds: [body.teamId], assemblyPoints, createdAt })
+      );
+    },
+  }),
+  sendIncidentCheckIn: defineCommand({
+    name: 'requests.sendForIncident',
+    summary: "Send a check-in about an incident to chosen people from any of the caller's teams",
+    method: 'PUT',
+    path: '/incidents/:id/check-ins/:requestId',
+    params: idParamsSchema.extend({ requestId: idSchema }),
+    body: z.object({
+      message: requestMessageSchema,
+      userIds: createIdListSchema(MAX_INCIDENT_CHECK_IN_PEOPLE).min(1),
+    }),
+    lane: 'safety',
+    roles: TEAM_MANAGER_ROLES,
+    recordType: 'request',
+    getRecordId: (params) => params.requestId,
+    predict({ current, params, body: { message, userIds }, user, issuedAt: createdAt, getRecord }) {
+      if (current) return current;
+      const teamIds = uniq(userIds.flatMap((userId) => getRecord('user', userId)?.teamIds ?? [])).filter(
+        (teamId) => getRecord('team', teamId)?.managerIds.includes(user.id),
+      );
+      const { requestId: id, id: incidentId } = params;
+      return createRequest(user, { id, kind: 'checkin', message, teamIds, incidentId, createdAt });
+    },
+  }),
+  updateRequest: defineCommand({
+    name: 'requests.update',
+    summary: 'Close a request, or remind those who have not answered',
+    method: 'PATCH',
+    path: '/requests/:id',
+    params: idParamsSchema,
+    body: z.object({ action: z.enum(['close', 'remind']) }),
+    lane: 'safety',
+    roles: TEAM_MANAGER_ROLES,
+    recordType: 'request',
+    getRecordId: getIdParam,
+    getAction: (body) => body.action,
+    predict({ current, body, issuedAt }) {
+      if (!current || current.closedAt) return current;
+      return body.action === 'close'
+        ? { ...current, closedAt: issuedAt }
+        : { ...current, remindedAt: issuedAt };
+    },
+  }),
+  answerRequest: defineCommand({
+    name: 'responses.answer',
+    summary: "Answer a request, or as a manager answer on a member's behalf",
+    method: 'PUT',
+    path: '/requests/:id/responses/:userId',
+    params: idParamsSchema.extend({ userId: idSchema }),
+    body: z.object({
+      answer: z.enum(ANSWERS),
+      assemblyPointId: idSchema.nullish(),
+      reason: createTextSchema(0, MAX_REASON_LENGTH)
+        .optional()
+        .describe('Required to mark someone safe over their call for help'),
+      seenHelpAt: timestampInputSchema
+        .optional()
+        .describe('The `at` of the call for help that `reason` responds to. Defaults to the current one'),
+    }),
+    lane: 'safety',
+    roles: ROLES,
+    recordType: 'response',
+    getRecordId: (params) => getResponseId(params.id, params.userId),
+    getAction: (body) => body.answer,
+    predict({ current, params, body: input, user, issuedAt, getRecord }) {
+      const request = getRecord('request', params.id);
+      if (!request) return current;
+      // A manager no longer holds the account of a former member; the board takes names from the roster.
+      const subject = getRecord('user', params.userId) ?? { id: params.userId, displayName: '', teamIds: [] };
+      const author = { userId: user.id, name: user.displayName };
+      const rosterTeamIds = intersection(request.teamIds, subject.teamIds);
+      return addAnswer(current, { request, subject, rosterTeamIds, author, input, issuedAt }).response;
+    },
+  }),
+  addVisitor: defineCommand({
+    name: 'visitors.add',
+    summary: 'Record a visitor as present. Visitors are counted apart from the headcount',
+    method: 'PUT',
+    path: '/requests/:id/visitors/:visitorId',
+    params: visitorParamsSchema,
+    body: z.object({ name: nameSchema, assemblyPointId: idSchema.nullish() }),
+    lane: 'safety',
+    roles: TEAM_MANAGER_ROLES,
+    recordType: 'visitor',
+    getRecordId: (params) => params.visitorId,
+    predict({ current, params, body, issuedAt, getRecord }) {
+      const request = getRecord('request', params.id);
+      return current ?? (request && createVisitor(params.visitorId, request, body, issuedAt));
+    },
+  }),
+  removeVisitor: defineCommand({
+    name: 'visitors.remove',
+    summary: 'Remove a visitor from an open request',
+    method: 'DELETE',
+    path: '/requests/:id/visitors/:visitorId',
+    params: visitorParamsSchema,
+    body: z.undefined(),
+    lane: 'safety',
+    roles: TEAM_MANAGER_ROLES,
+    recordType: 'visitor',
+    getRecordId: (params) => params.visitorId,
+    predict: () => undefined,
+  }),
+};

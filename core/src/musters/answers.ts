@@ -1,0 +1,78 @@
+import { sortBy } from 'es-toolkit';
+import type { User } from '../accounts/records';
+import type { Person } from '../emergencies/records';
+import { getResponseId, type Answer, type TeamRequest, type TeamResponse } from './records';
+
+export interface AnswerInput {
+  answer: Answer['answer'];
+  assemblyPointId?: string | null;
+  reason?: string;
+  seenHelpAt?: string;
+}
+
+export interface AnswerSubmission {
+  request: TeamRequest;
+  subject: Pick<User, 'id' | 'displayName' | 'teamIds'>;
+  rosterTeamIds: string[];
+  author: Person;
+  input: AnswerInput;
+  issuedAt: string;
+}
+
+/** True if `mark` is a manager's "safe" that follows the call for help `help` without a reason for it. */
+export function wouldHideHelpCall(mark: Answer, help: Answer): boolean {
+  if (help.answer !== 'help' || mark.answer !== 'ok' || !mark.markedBy || mark.at < help.at) return false;
+  return mark.seenHelpAt === null || mark.seenHelpAt < help.at;
+}
+
+/** The answer that counts. It depends on when answers were given; the order of arrival only breaks ties. */
+export function findEffectiveAnswer(history: readonly Answer[]): Answer | undefined {
+  let effective: Answer | undefined;
+  for (const answer of sortBy(history, ['at'])) {
+    if (!effective || !wouldHideHelpCall(answer, effective)) effective = answer;
+  }
+  return effective;
+}
+
+function createAnswer(current: TeamResponse | undefined, submission: AnswerSubmission): Answer {
+  const { request, subject, author, input, issuedAt } = submission;
+  const isMark = author.userId !== subject.id;
+  const reason = isMark && input.reason ? input.reason : null;
+  const currentHelpAt = current?.answer === 'help' ? current.at : null;
+  return {
+    answer: input.answer,
+    assemblyPointId: request.assemblyPointIds.find((id) => id === input.assemblyPointId) ?? null,
+    at: issuedAt,
+    markedBy: isMark ? author.userId : null,
+    markedByName: isMark ? author.name : null,
+    reason,
+    seenHelpAt: reason ? (input.seenHelpAt ?? currentHelpAt) : null,
+    late: request.closedAt !== null,
+  };
+}
+
+/** Returns the submitted answer, and the response with that answer in its history. */
+export function addAnswer(
+  current: TeamResponse | undefined,
+  submission: AnswerSubmission,
+): { answer: Answer; isEffective: boolean; response: TeamResponse } {
+  const { request, subject, rosterTeamIds } = submission;
+  const answer = createAnswer(current, submission);
+  const history = [...(current?.history ?? []), answer];
+  const effective = findEffectiveAnswer(history) ?? answer;
+  const response = {
+    id: getResponseId(request.id, subject.id),
+    orgId: request.orgId,
+    requestId: request.id,
+    userId: subject.id,
+    userName: subject.displayName,
+    teamIds: subject.teamIds,
+    rosterTeamIds,
+    progress: null,
+    helpState: null,
+    ...current,
+    ...effective,
+    history,
+  };
+  return { answer, isEffective: effective === answer, response };
+}

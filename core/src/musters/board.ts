@@ -1,0 +1,124 @@
+import { countBy, deburr, mapValues, sortBy, uniqBy } from 'es-toolkit';
+import type { Person } from '../emergencies/records';
+import { findEffectiveAnswer } from './answers';
+import type { Answer, MusterPoint, Roster, TeamRequest, TeamResponse, Visitor } from './records';
+
+/** In the order in which a board shows them. */
+export const BOARD_GROUPS = ['needsHelp', 'noResponse', 'safe'] as const;
+export type BoardGroup = (typeof BOARD_GROUPS)[number];
+
+export interface BoardMember extends Person {
+  searchKey: string;
+}
+
+export interface BoardEntry {
+  member: BoardMember;
+  response: TeamResponse | undefined;
+}
+
+export interface Board {
+  /** Each in name order. */
+  groups: Record<BoardGroup, BoardEntry[]>;
+  accountedCount: number;
+  totalCount: number;
+  /** Members who are safe at each assembly point, and the visitors there. */
+  pointCounts: { point: MusterPoint; memberCount: number; visitorCount: number }[];
+  /** Members with an answer that arrived after closing. They also keep their place in `groups`. */
+  lateEntries: BoardEntry[];
+  visitors: Visitor[];
+  lateVisitors: Visitor[];
+}
+
+const nameCollator = new Intl.Collator();
+
+export function compareNames(first: string, second: string): number {
+  return nameCollator.compare(first, second);
+}
+
+/** Ignores letter case, accents and outer spaces. */
+export function toSearchKey(text: string): string {
+  return deburr(text).toLowerCase().trim();
+}
+
+/** Separate from `buildBoard`, so that a large roster is sorted once and not after every answer. */
+export function listBoardMembers(rosters: readonly Pick<Roster, 'members'>[]): BoardMember[] {
+  const members = rosters.flatMap((roster) => roster.members);
+  return uniqBy(members, ({ userId }) => userId)
+    .map((member) => ({ ...member, searchKey: toSearchKey(member.name) }))
+    .sort((first, second) => compareNames(first.name, second.name));
+}
+
+/** The answer that the board shows: the effective one among those that arrived before closing. */
+export function getBoardAnswer(response: TeamResponse | undefined): Answer | undefined {
+  if (!response || !getLateAnswer(response)) return response;
+  return findEffectiveAnswer(response.history.filter(({ late }) => !late));
+}
+
+export function getLateAnswer({ history }: TeamResponse): Answer | undefined {
+  return history.at(-1)?.late ? findEffectiveAnswer(history.filter(({ late }) => late)) : undefined;
+}
+
+export function getBoardGroup(answer: Answer | undefined): BoardGroup {
+  if (!answer) return 'noResponse';
+  return answer.answer === 'ok' ? 'safe' : 'needsHelp';
+}
+
+/** `responses` and `visitors` may include those of other requests. */
+export function buildBoard(
+  request: TeamRequest,
+  members: readonly BoardMember[],
+  responses: readonly TeamResponse[],
+  visitors: readonly Visitor[],
+): Board {
+  const isOfRequest = ({ requestId }: { requestId: string }): boolean => requestId === request.id;
+  const responsesByUserId = new Map(
+    responses.filter(isOfRequest).map((response) => [response.userId, response]),
+  );
+  const entries = members.map((member) => ({ member, response: responsesByUserId.get(member.userId) }));
+  const groups: Board['groups'] = { needsHelp: [], noResponse: [], safe: [] };
+  for (const entry of entries) groups[getBoardGroup(getBoardAnswer(entry.response))].push(entry);
+
+  const allVisitors = sortBy(visitors.filter(isOfRequest), ['at', 'name']);
+  const countedVisitors = allVisitors.filter(({ late }) => !late);
+  const memberCounts = countBy(
+    groups.safe,
+    ({ response }) => getBoardAnswer(response)?.assemblyPointId ?? '',
+  );
+  const visitorCounts = countBy(countedVisitors, ({ assemblyPointId }) => assemblyPointId ?? '');
+  return {
+    groups,
+    accountedCount: groups.safe.length,
+    totalCount: members.length,
+    pointCounts: request.assemblyPoints.map((point) => ({
+      point,
+      memberCount: memberCounts[point.id] ?? 0,
+      visitorCount: visitorCounts[point.id] ?? 0,
+    })),
+    lateEntries: entries.filter(({ response }) => response && getLateAnswer(response)),
+    visitors: countedVisitors,
+    lateVisitors: allVisitors.filter(({ late }) => late),
+  };
+}
+
+/** Narrows the lists to the names that contain every word of `query`. The counts stay those of the whole board. */
+export function searchBoard(board: Board, query: string): Board {
+  if (query.trim() === '') return board;
+  const words = toSearchKey(query).split(/\s+/);
+  const isMatch = (searchKey: string): boolean => words.every((word) => searchKey.includes(word));
+  const filterEntries = (entries: BoardEntry[]): BoardEntry[] =>
+    entries.filter(({ member }) => isMatch(member.searchKey));
+  const filterVisitors = (visitors: Visitor[]): Visitor[] =>
+    visitors.filter(({ name }) => isMatch(toSearchKey(name)));
+  return {
+    ...board,
+    groups: mapValues(board.groups, filterEntries),
+    lateEntries: filterEntries(board.lateEntries),
+    visitors: filterVisitors(board.visitors),
+    lateVisitors: filterVisitors(board.lateVisitors),
+  };
+}
+
+/** Everyone who is not safe, calls for help first. */
+export function listMissingMembers({ groups }: Board): BoardMember[] {
+  return [...groups.needsHelp, ...groups.noResponse].map(({ member }) => member);
+}

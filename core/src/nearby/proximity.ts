@@ -1,0 +1,66 @@
+import { mapValues, sortBy } from 'es-toolkit';
+import type { User } from '../accounts/records';
+import { getBoundingCircle, getDistanceM, isInsideRing } from '../geography/geometry';
+import type { Point } from '../geography/position';
+import type { Incident } from '../incidents/records';
+import type { Presence } from '../presence/presence';
+import { HOUR_MS } from '../time';
+
+/** An older position cannot show that someone is away from an incident. */
+export const RECENT_POSITION_MS = HOUR_MS;
+
+export const PROXIMITIES = ['near', 'unknown', 'clear'] as const;
+export type Proximity = (typeof PROXIMITIES)[number];
+
+export type IncidentExtent = Pick<Incident, 'lat' | 'lng' | 'area'>;
+type RadiusOwner = Pick<User, 'nearbyRadiusKm'>;
+
+export interface PersonProximity {
+  user: User;
+  /** Null if the person shares no position. */
+  position: { distanceKm: number; at: string } | null;
+}
+
+/** Returns a function that gives a point's distance from the incident, which is 0 anywhere in its area. */
+export function createDistanceMeasurer(incident: IncidentExtent): (point: Point) => number {
+  const parts = (incident.area ?? []).map((ring) => ({ ring, circle: getBoundingCircle(ring) }));
+  return function measureDistanceKm(point) {
+    const isInside = parts.some(
+      ({ ring, circle }) => getDistanceM(circle, point) <= circle.radiusM && isInsideRing(point, ring),
+    );
+    return isInside ? 0 : getDistanceM(incident, point) / 1000;
+  };
+}
+
+/** How close `member` must be to an incident for `manager` to be told. */
+export function getManagerRadiusKm(manager: RadiusOwner, member: RadiusOwner): number {
+  return Math.max(manager.nearbyRadiusKm, member.nearbyRadiusKm);
+}
+
+/** Groups a manager's people, nearest first. Only a recent, sufficiently accurate position is clear. */
+export function groupByProximity(
+  incident: IncidentExtent,
+  manager: RadiusOwner,
+  people: readonly { user: User; presence: Presence | undefined }[],
+  now: number,
+): Record<Proximity, PersonProximity[]> {
+  const measureDistanceKm = createDistanceMeasurer(incident);
+  const groups: Record<Proximity, PersonProximity[]> = { near: [], unknown: [], clear: [] };
+  for (const { user, presence } of people) {
+    const location = user.offDuty ? null : presence?.lastLocation;
+    if (!location) {
+      groups.unknown.push({ user, position: null });
+      continue;
+    }
+    const distanceKm = measureDistanceKm(location);
+    const marginM = (distanceKm - getManagerRadiusKm(manager, user)) * 1000;
+    const isReliable =
+      now - Date.parse(location.at) <= RECENT_POSITION_MS && marginM > (location.accuracyM ?? 0);
+    const person = { user, position: { distanceKm, at: location.at } };
+    if (marginM <= 0) groups.near.push(person);
+    else groups[isReliable ? 'clear' : 'unknown'].push(person);
+  }
+  return mapValues(groups, (group) =>
+    sortBy(group, [({ position }) => position?.distanceKm ?? Infinity, ({ user }) => user.displayName]),
+  );
+}

@@ -1,0 +1,144 @@
+import { groupBy, maxBy } from 'es-toolkit';
+import type { User } from '../accounts/records';
+import { compareNames } from '../musters/board';
+import { hasOpenHelpCall, type Roster, type TeamRequest, type TeamResponse } from '../musters/records';
+import type { Geofence, GeofenceEvent } from '../places/records';
+import type { Presence } from '../presence/presence';
+import type { Sos } from '../sos/records';
+import { MINUTE_MS } from '../time';
+import type { SafetyTimer } from '../timers/records';
+
+export const SILENT_PHONE_MS = 30 * MINUTE_MS;
+export const LOW_BATTERY_LEVEL = 0.15;
+
+/** Why a member needs a manager's attention, most urgent first. */
+export const CONCERNS = [
+  'sos',
+  'needsHelp',
+  'timerMissed',
+  'timerOverdue',
+  'noResponse',
+  'phoneSilent',
+  'geofenceOff',
+  'lowBattery',
+] as const;
+export type Concern = (typeof CONCERNS)[number];
+
+export const EMERGENCY_CONCERNS: readonly Concern[] = ['sos', 'needsHelp', 'timerMissed'];
+
+export interface TeamRecords {
+  sos: readonly Sos[];
+  timers: readonly SafetyTimer[];
+  requests: readonly TeamRequest[];
+  rosters: readonly Roster[];
+  responses: readonly TeamResponse[];
+  geofences: readonly Geofence[];
+  geofenceEvents: readonly GeofenceEvent[];
+}
+
+/** What synced records say about a member. It does not depend on the time or on presence. */
+export interface MemberActivity {
+  user: User;
+  openSos: Sos | undefined;
+  openHelpCall: TeamResponse | undefined;
+  activeTimer: SafetyTimer | undefined;
+  /** The latest "I'm OK" or "I'm safe". */
+  lastCheckInAt: string | undefined;
+  /** Whether an open request, sent since the last check-in, is unanswered. */
+  hasUnansweredRequest: boolean;
+  latestGeofenceEvent: GeofenceEvent | undefined;
+  isWatched: boolean;
+}
+
+export interface MemberStatus extends MemberActivity {
+  presence: Presence | undefined;
+  /** The last contact of an on-duty member's phone, once it is `SILENT_PHONE_MS` old. */
+  silentSince: string | null;
+  /** Most urgent first. */
+  concerns: Concern[];
+}
+
+function indexByUserId<Value extends { userId: string }>(
+  values: readonly Value[],
+): (userId: string) => Value[] {
+  const groups: Partial<Record<string, Value[]>> = groupBy(values, ({ userId }) => userId);
+  return (userId) => groups[userId] ?? [];
+}
+
+export function listMemberActivities(members: readonly User[], records: TeamRecords): MemberActivity[] {
+  const openRequestIds = new Set(records.requests.filter(({ closedAt }) => !closedAt).map(({ id }) => id));
+  const getOpenMemberships = indexByUserId(
+    records.rosters
+      .filter(({ requestId }) => openRequestIds.has(requestId))
+      .flatMap((roster) => roster.members.map(({ userId }) => ({ userId, roster }))),
+  );
+  const getSos = indexByUserId(records.sos);
+  const getTimers = indexByUserId(records.timers);
+  const getResponses = indexByUserId(records.responses);
+  const getGeofenceEvents = indexByUserId(records.geofenceEvents);
+  const watchedIds = new Set(records.geofences.flatMap(({ watchedUserIds }) => watchedUserIds));
+
+  return members.map((user) => {
+    const timers = getTimers(user.id);
+    const responses = getResponses(user.id);
+    const checkInTimestamps = [
+      ...timers.flatMap(({ state, endedAt }) => (state === 'checked_in' && endedAt ? [endedAt] : [])),
+      ...responses.filter(({ answer }) => answer === 'ok').map(({ at }) => at),
+    ];
+    const lastCheckInAt = checkInTimestamps.sort().at(-1);
+    const isUnanswered = ({ requestId, createdAt }: Roster): boolean =>
+      createdAt >= (lastCheckInAt ?? '') && !responses.some((response) => response.requestId === requestId);
+    return {
+      user,
+      openSos: getSos(user.id).find(({ state }) => state !== 'resolved'),
+      openHelpCall: responses.find(hasOpenHelpCall),
+      activeTimer: timers.find(({ endedAt }) => !endedAt),
+      lastCheckInAt,
+      hasUnansweredRequest: getOpenMemberships(user.id).some(({ roster }) => isUnanswered(roster)),
+      latestGeofenceEvent: maxBy(getGeofenceEvents(user.id), ({ at }) => Date.parse(at)),
+      isWatched: watchedIds.has(user.id),
+    };
+  });
+}
+
+export function getMemberStatus(
+  activity: MemberActivity,
+  presence: Presence | undefined,
+  now: number,
+): MemberStatus {
+  const { user, activeTimer, isWatched } = activity;
+  const isWorking = !user.offDuty || activeTimer !== undefined;
+  const isSilent =
+    isWorking && presence !== undefined && now - Date.parse(presence.lastContactAt) >= SILENT_PHONE_MS;
+  const hasConcern: Record<Concern, boolean> = {
+    sos: activity.openSos !== undefined,
+    needsHelp: activity.openHelpCall !== undefined,
+    timerMissed: activeTimer !== undefined && activeTimer.state !== 'running',
+    timerOverdue: activeTimer?.state === 'running' && Date.parse(activeTimer.dueAt) <= now,
+    noResponse: activity.hasUnansweredRequest,
+    // A phone reports from the background only for a geofence or a timer; otherwise silence is normal.
+    phoneSilent: isSilent && (isWatched || activeTimer !== undefined),
+    geofenceOff: !user.offDuty && presence?.hasBackgroundLocation === false,
+    lowBattery: isWorking && (presence?.batteryLevel ?? 1) <= LOW_BATTERY_LEVEL,
+  };
+  return {
+    ...activity,
+    presence,
+    silentSince: isSilent ? presence.lastContactAt : null,
+    concerns: CONCERNS.filter((concern) => hasConcern[concern]),
+  };
+}
+
+function getAttentionRank({ concerns: [mainConcern], activeTimer, user }: MemberStatus): number {
+  if (mainConcern) return CONCERNS.indexOf(mainConcern);
+  if (activeTimer) return CONCERNS.length;
+  return CONCERNS.length + (user.offDuty ? 2 : 1);
+}
+
+/** Concerns by urgency, then running timers, then everyone else, with those off duty last; each by name. */
+export function compareByAttention(first: MemberStatus, second: MemberStatus): number {
+  return (
+    getAttentionRank(first) - getAttentionRank(second) ||
+    compareNames(first.user.displayName, second.user.displayName)
+  );
+}

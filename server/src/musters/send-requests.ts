@@ -1,0 +1,84 @@
+import type { Person } from '@safety/core/emergencies/records';
+import { musterCommands } from '@safety/core/musters/commands';
+import { createRequest, type NewRequest } from '@safety/core/musters/requests';
+import { Problem } from '@safety/core/problem';
+import { managesAnyTeam, type Viewer } from '@safety/core/viewer';
+import { compact } from 'es-toolkit';
+import { raiseAlert } from '../alerts/raise-alert';
+import { prepareStatement } from '../database/connection';
+import { handleCommand } from '../engine/writes/handlers';
+import type { Transaction } from '../engine/writes/transaction';
+import { createRoster } from './rosters';
+
+interface TeamMembers {
+  teamId: string;
+  members: Person[];
+}
+
+const LIST_TEAM_MEMBERS = prepareStatement<Person>(`
+  SELECT id AS "userId", display_name AS name FROM users WHERE org_id = $1 AND $2 = ANY(team_ids) AND active`);
+
+const GROUP_USERS_BY_TEAM = prepareStatement<TeamMembers>(`
+  SELECT team_id AS "teamId", json_agg(json_build_object('userId', id, 'name', display_name)) AS members
+  FROM users, unnest(team_ids) AS team_id
+  WHERE org_id = $1 AND id = ANY($2) AND team_id = ANY($3) AND active
+  GROUP BY team_id ORDER BY team_id`);
+
+async function isRepeatedRequest(tx: Transaction, viewer: Viewer, id: string): Promise<boolean> {
+  const existing = await tx.get('request', id);
+  if (existing && existing.createdBy !== viewer.userId)
+    throw new Problem('forbidden', 'This request was sent by someone else.');
+  return existing !== undefined;
+}
+
+async function openRequest(
+  tx: Transaction,
+  viewer: Viewer,
+  input: Omit<NewRequest, 'teamIds'>,
+  teams: TeamMembers[],
+): Promise<void> {
+  const teamIds = teams.map(({ teamId }) => teamId);
+  const request = createRequest({ ...viewer, id: viewer.userId }, { ...input, teamIds });
+  for (const { teamId, members } of teams) await createRoster(tx, request, teamId, members);
+  tx.save('request', request);
+
+  const details = { subject: request.message, requestKind: request.kind, drill: request.drill };
+  const recipientIds = new Set(teams.flatMap(({ members }) => members.map(({ userId }) => userId)));
+  for (const recipientId of recipientIds)
+    raiseAlert(tx, { recipientId, kind: 'request', refId: request.id, details });
+}
+
+export const sendRequest = handleCommand(musterCommands.sendRequest, {
+  async run(tx, { viewer, params: { id }, body, issuedAt: createdAt }) {
+    const { teamId, assemblyPointIds } = body;
+    if (!managesAnyTeam(viewer, [teamId])) throw new Problem('forbidden', 'You do not manage this team.');
+    if (await isRepeatedRequest(tx, viewer, id)) return;
+
+    const [storedPoints, members] = await Promise.all([
+      tx.getMany('assemblyPoint', assemblyPointIds),
+      tx.readSql((connection) => connection.execute(LIST_TEAM_MEMBERS, [tx.orgId, teamId])),
+    ]);
+    const knownPoints = [...storedPoints, ...body.unsentAssemblyPoints];
+    const assemblyPoints = compact(
+      assemblyPointIds.map((pointId) => knownPoints.find((point) => point.id === pointId)),
+    );
+    if (assemblyPoints.length < assemblyPointIds.length)
+      throw new Problem('invalid', 'assemblyPointIds: One of these assembly points does not exist.');
+    await openRequest(tx, viewer, { ...body, id, assemblyPoints, createdAt }, [{ teamId, members }]);
+  },
+});
+
+export const sendIncidentCheckIn = handleCommand(musterCommands.sendIncidentCheckIn, {
+  async run(tx, { viewer, params, body: { message, userIds }, issuedAt: createdAt }) {
+    const { requestId: id, id: incidentId } = params;
+    if (await isRepeatedRequest(tx, viewer, id)) return;
+    await tx.requireVisible(viewer, 'incident', incidentId);
+    // Someone who left the sender's teams while this was queued is skipped, so that the others are asked.
+    const teams = await tx.readSql((connection) =>
+      connection.execute(GROUP_USERS_BY_TEAM, [tx.orgId, userIds, viewer.managedTeamIds]),
+    );
+    if (teams.length === 0)
+      throw new Problem('forbidden', 'None of these people is in a team that you manage.');
+    await openRequest(tx, viewer, { id, kind: 'checkin', message, incidentId, createdAt }, teams);
+  },
+});

@@ -1,0 +1,27 @@
+import { musterCommands } from '@safety/core/musters/commands';
+import { createVisitor } from '@safety/core/musters/requests';
+import { Problem } from '@safety/core/problem';
+import { handleCommand } from '../engine/writes/handlers';
+import { assertAssemblyPointIsListed, requireControlledRequest } from './update-request';
+
+export const addVisitor = handleCommand(musterCommands.addVisitor, {
+  async run(tx, { viewer, params, body, issuedAt }) {
+    const request = await requireControlledRequest(tx, viewer, params.id);
+    const existing = await tx.get('visitor', params.visitorId);
+    if (existing?.requestId === request.id) return;
+    if (existing) throw new Problem('conflict', 'This visitor belongs to another request.');
+    assertAssemblyPointIsListed(request, body.assemblyPointId);
+    tx.save('visitor', createVisitor(params.visitorId, request, body, issuedAt));
+  },
+});
+
+export const removeVisitor = handleCommand(musterCommands.removeVisitor, {
+  async run(tx, { viewer, params }) {
+    const request = await requireControlledRequest(tx, viewer, params.id);
+    const visitor = await tx.get('visitor', params.visitorId);
+    if (visitor?.requestId !== request.id) return;
+    if (request.closedAt)
+      throw new Problem('conflict', 'This request is closed, so its board cannot change.');
+    tx.remove('visitor', visitor);
+  },
+});

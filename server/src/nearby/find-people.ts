@@ -1,0 +1,55 @@
+import { NEARBY_RADII_KM, type User } from '@safety/core/accounts/records';
+import { EARTH_RADIUS_M, getDistanceM, toPoint } from '@safety/core/geography/geometry';
+import type { Point } from '@safety/core/geography/position';
+import { createDistanceMeasurer, type IncidentExtent } from '@safety/core/nearby/proximity';
+import { prepareStatement } from '../database/connection';
+import type { Transaction } from '../engine/writes/transaction';
+
+type Candidate = Pick<User, 'id' | 'displayName' | 'teamIds' | 'nearbyRadiusKm'> &
+  Point & { positionAt: string };
+export type LocatedPerson = Candidate & { distanceKm: number };
+
+const KM_PER_DEGREE = (EARTH_RADIUS_M / 1000) * (Math.PI / 180);
+
+// The latitude band uses the index. There is no longitude range, which would be wrong across 180°.
+const FIND_CANDIDATES = prepareStatement<Candidate>(`
+  SELECT users.id, display_name AS "displayName", team_ids AS "teamIds", nearby_radius_km AS "nearbyRadiusKm",
+    lat, lng, position_at AS "positionAt"
+  FROM presence JOIN users ON users.org_id = presence.org_id AND users.id = presence.user_id,
+    LATERAL (
+      SELECT ${(2 * EARTH_RADIUS_M) / 1000} * asin(least(1, sqrt(
+        sind((lat - $2) / 2) ^ 2 + cosd($2) * cosd(lat) * sind((lng - $3) / 2) ^ 2
+      ))) AS distance_km
+    ) AS haversine
+  WHERE presence.org_id = $1 AND lat BETWEEN $4 AND $5 AND distance_km <= $6
+    AND active AND NOT off_duty AND distance_km <= greatest(nearby_radius_km, $7::float8)`);
+
+/** The distance from the incident's centre to the farthest vertex of its area. */
+function getAreaReachKm(incident: IncidentExtent): number {
+  const vertices = incident.area?.flat() ?? [];
+  return vertices.reduce(
+    (maxKm, vertex) => Math.max(maxKm, getDistanceM(incident, toPoint(vertex)) / 1000),
+    0,
+  );
+}
+
+/**
+ * A superset of the on-duty people who are in the incident's area, within their own radius of it, or
+ * within `minRadiusKm` of it. Nearest first.
+ */
+export async function findPeopleNear(
+  tx: Transaction,
+  incident: IncidentExtent,
+  minRadiusKm: number,
+): Promise<LocatedPerson[]> {
+  const { lat, lng } = incident;
+  const sharedRadiusKm = Math.max(minRadiusKm, getAreaReachKm(incident));
+  const maxRadiusKm = Math.max(sharedRadiusKm, ...NEARBY_RADII_KM);
+  const latitudeRange = [lat - maxRadiusKm / KM_PER_DEGREE, lat + maxRadiusKm / KM_PER_DEGREE];
+  const values = [tx.orgId, lat, lng, ...latitudeRange, maxRadiusKm, sharedRadiusKm];
+  const candidates = await tx.readSql((connection) => connection.execute(FIND_CANDIDATES, values));
+  const measureDistanceKm = createDistanceMeasurer(incident);
+  return candidates
+    .map((candidate) => ({ ...candidate, distanceKm: measureDistanceKm(candidate) }))
+    .sort((first, second) => first.distanceKm - second.distanceKm);
+}
