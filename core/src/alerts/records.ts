@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { EMERGENCY_OUTCOMES } from '../emergencies/records';
 import { idSchema, recordKeyFields, timestampSchema } from '../fields';
 import { defineRecord } from '../record-definition';
 import { getUserTopic } from '../topics';
@@ -26,6 +27,8 @@ const alertDetailsSchema = z
     /** The timer's task, request's message, incident's title or geofence's name. */
     subject: z.string(),
     drill: z.boolean(),
+    outcome: z.enum(EMERGENCY_OUTCOMES),
+    closedByName: z.string(),
     requestKind: z.enum(['checkin', 'muster']),
     geofenceEventKind: z.enum(['enter', 'exit']),
     severity: z.number(),
@@ -59,6 +62,6 @@ export const alertRecords = {
     table: 'alerts',
     schema: alertSchema,
     getTopics: (alert) => [getUserTopic(alert.recipientId)],
-    getCacheWindowStart: (alert) => alert.createdAt,
+    getCacheWindowStart: (alert) => alert.notifiedAt,
   }),
 };

@@ -1,25 +1,54 @@
 import { z } from 'zod';
 import { defineCommand, getIdParam } from '../command-definition';
-import { idParamsSchema } from '../fields';
+import { createTextSchema, emptySchema, idParamsSchema } from '../fields';
 import { ROLES } from '../viewer';
+import { positionReportSchema } from './position-report';
 import { EMERGENCY_OUTCOMES } from './records';
 
+export const MAX_NOTE_LENGTH = 1000;
+const noteSchema = createTextSchema(1, MAX_NOTE_LENGTH);
+
+const emergencyUpdateSchema = z.discriminatedUnion('action', [
+  z.object({ action: z.literal('acknowledge') }),
+  z.object({ action: z.literal('escalate') }),
+  z.object({ action: z.literal('note'), note: noteSchema }),
+  z.object({ action: z.literal('close'), outcome: z.enum(EMERGENCY_OUTCOMES), note: noteSchema.optional() }),
+]);
+export type EmergencyUpdate = z.infer<typeof emergencyUpdateSchema>;
+
+const EMERGENCY_TARGET = {
+  params: idParamsSchema,
+  lane: 'safety',
+  roles: ROLES,
+  recordType: 'emergency',
+  getRecordId: getIdParam,
+} as const;
+
+/** None has a prediction: an emergency shows as taken or closed only once the server says so. */
 export const emergencyCommands = {
   updateEmergency: defineCommand({
+    ...EMERGENCY_TARGET,
     name: 'emergencies.update',
-    summary: 'Acknowledge, escalate or close an emergency that the caller was alerted to',
+    summary: 'Acknowledge, escalate, add a note to or close an emergency that the caller was alerted to',
     method: 'PATCH',
     path: '/emergencies/:id',
-    params: idParamsSchema,
-    body: z.discriminatedUnion('action', [
-      z.object({ action: z.literal('acknowledge') }),
-      z.object({ action: z.literal('escalate') }),
-      z.object({ action: z.literal('close'), outcome: z.enum(EMERGENCY_OUTCOMES) }),
-    ]),
-    lane: 'safety',
-    roles: ROLES,
-    recordType: 'emergency',
-    getRecordId: getIdParam,
+    body: emergencyUpdateSchema,
     getAction: (body) => body.action,
+  }),
+  confirmArrival: defineCommand({
+    ...EMERGENCY_TARGET,
+    name: 'emergencies.confirmArrival',
+    summary: "Confirm that an emergency has reached the caller's device",
+    method: 'PUT',
+    path: '/emergencies/:id/arrival',
+    body: emptySchema,
+  }),
+  reportPosition: defineCommand({
+    ...EMERGENCY_TARGET,
+    name: 'emergencies.reportPosition',
+    summary: "Add a position and battery level to the caller's own open emergency",
+    method: 'PUT',
+    path: '/emergencies/:id/position',
+    body: positionReportSchema,
   }),
 };

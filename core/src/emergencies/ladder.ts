@@ -1,5 +1,5 @@
-import { uniqBy } from 'es-toolkit';
-import type { User } from '../accounts/records';
+import { compact, uniqBy } from 'es-toolkit';
+import type { Team, User } from '../accounts/records';
 import type { AlertKind } from '../alerts/records';
 import { MINUTE_MS } from '../time';
 import type { EmergencyKind, LadderGroup } from './records';
@@ -9,18 +9,23 @@ export const ACKNOWLEDGEMENT_REMINDER_MS = 15 * MINUTE_MS;
 export const REMINDER_TIMEOUT_MS = 10 * MINUTE_MS;
 
 /** `timeoutMs` is how long a step has to acknowledge before the next step is alerted. */
-const LADDERS: Record<EmergencyKind, { group: LadderGroup; timeoutMs: number }[]> = {
+type Ladder = { group: LadderGroup; timeoutMs: number }[];
+
+const SOS_LADDER: Ladder = [
+  { group: 'allResponders', timeoutMs: 2 * MINUTE_MS },
+  { group: 'teamManagers', timeoutMs: 3 * MINUTE_MS },
+  { group: 'admins', timeoutMs: Infinity },
+];
+
+const LADDERS: Record<EmergencyKind, Ladder> = {
   timer: [
     { group: 'teamManagers', timeoutMs: 10 * MINUTE_MS },
     { group: 'teamResponders', timeoutMs: 2 * MINUTE_MS },
     { group: 'allResponders', timeoutMs: 3 * MINUTE_MS },
     { group: 'admins', timeoutMs: Infinity },
   ],
-  sos: [
-    { group: 'allResponders', timeoutMs: 2 * MINUTE_MS },
-    { group: 'teamManagers', timeoutMs: 3 * MINUTE_MS },
-    { group: 'admins', timeoutMs: Infinity },
-  ],
+  sos: SOS_LADDER,
+  duress: SOS_LADDER,
   help: [
     { group: 'teamResponders', timeoutMs: 2 * MINUTE_MS },
     { group: 'allResponders', timeoutMs: 3 * MINUTE_MS },
@@ -29,6 +34,30 @@ const LADDERS: Record<EmergencyKind, { group: LadderGroup; timeoutMs: number }[]
 };
 
 export type LadderCandidates = Record<LadderGroup, User[]>;
+
+export interface RoutingInput {
+  /** The subject's teams. */
+  teams: Team[];
+  requesterId: string | null;
+  respondersAndAdmins: User[];
+  getUser: (id: string) => User | undefined;
+}
+
+export function getLadderCandidates({
+  teams,
+  requesterId,
+  respondersAndAdmins,
+  getUser,
+}: RoutingInput): LadderCandidates {
+  const getUsers = (ids: (string | null)[]): User[] => compact(compact(ids).map(getUser));
+  const teamResponders = getUsers([...teams.flatMap((team) => team.responderIds), requesterId]);
+  return {
+    teamManagers: getUsers(teams.flatMap((team) => team.managerIds)),
+    teamResponders,
+    allResponders: [...teamResponders, ...respondersAndAdmins.filter(({ role }) => role === 'responder')],
+    admins: respondersAndAdmins.filter(({ role }) => role === 'admin'),
+  };
+}
 
 export interface LadderStep {
   group: LadderGroup;
@@ -40,7 +69,7 @@ export interface LadderStep {
 /** Who is alerted and when, each person once. A step that adds nobody takes no time. */
 export function planLadder(
   kind: EmergencyKind,
-  subjectId: string,
+  subjectId: string | null,
   candidates: LadderCandidates,
 ): LadderStep[] {
   const excludedIds = new Set([subjectId]);

@@ -1,33 +1,17 @@
 import { z } from 'zod';
 import type { User } from '../accounts/records';
 import { defineCommand, getIdParam } from '../command-definition';
+import { pinProofSchema } from '../emergencies/pins/commands';
+import { getReportedPosition, positionReportSchema } from '../emergencies/position-report';
+import { createEmergencySource } from '../emergencies/records';
 import { idParamsSchema } from '../fields';
-import { accuracySchema, latitudeSchema, longitudeSchema, type Position } from '../geography/position';
-import { addToTimestamp, DAY_MS } from '../time';
+import type { Position } from '../geography/position';
 import { ROLES } from '../viewer';
+import { applySosEvent } from './machine';
 import type { Sos } from './records';
 
-/** A malformed field is dropped instead of refused, because an SOS without a position still matters. */
-const sosInputSchema = z.object({
-  lat: latitudeSchema.optional().catch(undefined),
-  lng: longitudeSchema.optional().catch(undefined),
-  accuracyM: accuracySchema.optional().catch(undefined),
-  stale: z.boolean().optional().catch(true),
-  fixAgeMs: z
-    .number()
-    .min(0)
-    .max(365 * DAY_MS)
-    .optional()
-    .catch(undefined),
-  drill: z.boolean().optional().catch(undefined),
-});
+const sosInputSchema = positionReportSchema.extend({ drill: z.boolean().optional().catch(undefined) });
 export type SosInput = z.infer<typeof sosInputSchema>;
-
-export function getSosPosition(input: SosInput, issuedAt: string): Position | null {
-  const { lat, lng, accuracyM = null, stale = false, fixAgeMs = 0 } = input;
-  if (lat === undefined || lng === undefined) return null;
-  return { lat, lng, accuracyM, stale, at: addToTimestamp(issuedAt, -fixAgeMs) };
-}
 
 export function toSosPositionFields(
   position: Position | null,
@@ -38,15 +22,10 @@ export function toSosPositionFields(
 
 export function createSos(id: string, user: User, input: SosInput, createdAt: string): Sos {
   return {
-    id,
-    orgId: user.orgId,
-    userId: user.id,
-    userName: user.displayName,
-    teamIds: user.teamIds,
-    progress: null,
+    ...createEmergencySource(id, user),
     state: 'active',
     drill: input.drill ?? false,
-    ...toSosPositionFields(getSosPosition(input, createdAt)),
+    ...toSosPositionFields(getReportedPosition(input, createdAt)),
     createdAt,
     ackBy: null,
     resolvedAt: null,
@@ -65,8 +44,11 @@ export const sosCommands = {
     roles: ROLES,
     recordType: 'sos',
     getRecordId: getIdParam,
-    predict: ({ current, params, body, user, issuedAt }) =>
-      current ?? createSos(params.id, user, body, issuedAt),
+    predict({ current, params, body, user, issuedAt }) {
+      if (!current) return createSos(params.id, user, body, issuedAt);
+      const position = getReportedPosition(body, issuedAt);
+      return position ? { ...current, ...toSosPositionFields(position) } : current;
+    },
   }),
   updateSos: defineCommand({
     name: 'sos.update',
@@ -74,15 +56,15 @@ export const sosCommands = {
     method: 'PATCH',
     path: '/sos/:id',
     params: idParamsSchema,
-    body: z.object({ action: z.enum(['acknowledge', 'resolve']) }),
+    body: pinProofSchema.extend({ action: z.enum(['acknowledge', 'resolve']) }),
     lane: 'sos',
     roles: ROLES,
     recordType: 'sos',
     getRecordId: getIdParam,
     getAction: (body) => body.action,
-    predict({ current, body, issuedAt }) {
-      if (!current || body.action !== 'resolve') return current;
-      return { ...current, state: 'resolved' as const, resolvedAt: current.resolvedAt ?? issuedAt };
-    },
+    predict: ({ current, body, issuedAt }) =>
+      current && body.action === 'resolve'
+        ? applySosEvent(current, { type: 'resolve', at: issuedAt })
+        : current,
   }),
 };

@@ -1,27 +1,60 @@
 import { z } from 'zod';
 import { defineCommand, getIdParam } from '../command-definition';
+import { pinProofSchema } from '../emergencies/pins/commands';
 import { createTextSchema, idParamsSchema } from '../fields';
 import { ROLES } from '../viewer';
-import { applyTimerEvent, createTimer } from './machine';
+import { applyTimerEvent, createTimer, type TimerEvent } from './machine';
 import type { SafetyTimer } from './records';
 import { MAX_TIMER_MINUTES, MIN_TIMER_MINUTES } from './schedule';
 
-export const timerInputSchema = z.object({
-  task: createTextSchema(1, 200),
-  minutes: z.int().min(MIN_TIMER_MINUTES).max(MAX_TIMER_MINUTES),
-});
+export const MAX_TASK_LENGTH = 200;
+const minutesSchema = z.int().min(MIN_TIMER_MINUTES).max(MAX_TIMER_MINUTES);
 
-const timerUpdateSchema = z.object({
-  action: z.enum(['check_in', 'extend', 'cancel']),
+export const timerInputSchema = z.object({
+  task: createTextSchema(1, MAX_TASK_LENGTH),
+  minutes: minutesSchema,
+  repeats: z.boolean().optional().describe('Each check-in starts the next interval, until `finish`'),
+});
+export type TimerInput = z.infer<typeof timerInputSchema>;
+
+const timerUpdateSchema = pinProofSchema.extend({
+  action: z.enum(['check_in', 'extend', 'cancel', 'finish']),
+  nextMinutes: minutesSchema.optional().describe('Makes a check-in start a new interval of this length'),
+  intervalNumber: z
+    .int()
+    .min(1)
+    .optional()
+    .describe('A check-in or extension for a past interval is ignored'),
   extensionNumber: z
     .int()
     .min(1)
     .optional()
     .describe('Which extension this is; one already applied is ignored'),
 });
+export type TimerUpdate = z.infer<typeof timerUpdateSchema>;
 
-export function isRepeatedExtension(timer: SafetyTimer, update: z.infer<typeof timerUpdateSchema>): boolean {
-  return update.action === 'extend' && timer.extensions >= (update.extensionNumber ?? Infinity);
+function toTimerEvent(timer: SafetyTimer, update: TimerUpdate, at: string, receivedAt: string): TimerEvent {
+  const minutes = update.nextMinutes ?? (timer.repeats ? timer.minutes : undefined);
+  if (update.action === 'check_in' && minutes) return { type: 'renew', minutes, at, receivedAt };
+  if (update.action === 'extend') return { type: 'extend', at, receivedAt };
+  return { type: update.action === 'cancel' ? 'cancel' : 'check_in', at };
+}
+
+function isAlreadyApplied(timer: SafetyTimer, update: TimerUpdate, { type }: TimerEvent): boolean {
+  if (type === 'check_in' || type === 'cancel') return timer.endedAt !== null;
+  if (timer.intervalNumber > (update.intervalNumber ?? Infinity)) return true;
+  return type === 'extend' && timer.extensions >= (update.extensionNumber ?? Infinity);
+}
+
+/** Returns the timer after `update`, or undefined if it has ended or has no extension left. Idempotent. */
+export function applyTimerUpdate(
+  timer: SafetyTimer,
+  update: TimerUpdate,
+  issuedAt: string,
+  receivedAt: string,
+): SafetyTimer | undefined {
+  const event = toTimerEvent(timer, update, issuedAt, receivedAt);
+  return isAlreadyApplied(timer, update, event) ? timer : applyTimerEvent(timer, event);
 }
 
 export const timerCommands = {
@@ -41,7 +74,7 @@ export const timerCommands = {
   }),
   updateTimer: defineCommand({
     name: 'timers.update',
-    summary: "Check in on, extend or cancel the caller's timer",
+    summary: "Check in on, extend, finish or cancel the caller's timer",
     method: 'PATCH',
     path: '/timers/:id',
     params: idParamsSchema,
@@ -51,9 +84,7 @@ export const timerCommands = {
     recordType: 'safetyTimer',
     getRecordId: getIdParam,
     getAction: (body) => body.action,
-    predict({ current, body, issuedAt }) {
-      if (!current || isRepeatedExtension(current, body)) return current;
-      return applyTimerEvent(current, { type: body.action, at: issuedAt }) ?? current;
-    },
+    predict: ({ current, body, issuedAt }) =>
+      current && (applyTimerUpdate(current, body, issuedAt, issuedAt) ?? current),
   }),
 };

@@ -1,37 +1,61 @@
-import { assign, setup, transition } from 'xstate';
+import { and, assign, setup, transition } from 'xstate';
 import type { User } from '../accounts/records';
+import { createEmergencySource } from '../emergencies/records';
 import { addToTimestamp, MINUTE_MS } from '../time';
 import type { SafetyTimer } from './records';
 import { EXTENSION_MS, getTimerSchedule, MAX_EXTENSIONS } from './schedule';
 
-export interface TimerEvent {
-  type: 'check_in' | 'cancel' | 'extend' | 'miss' | 'escalate';
-  at: string;
+/** `at` is when it was done and `receivedAt` when the server heard of it. */
+export type TimerEvent =
+  | { type: 'check_in' | 'cancel' | 'miss' | 'escalate'; at: string }
+  | { type: 'extend'; at: string; receivedAt: string }
+  | { type: 'renew'; at: string; receivedAt: string; minutes: number };
+
+function postponeTimer(timer: SafetyTimer, event: TimerEvent): SafetyTimer {
+  if (event.type !== 'renew') {
+    return { ...timer, dueAt: addToTimestamp(timer.dueAt, EXTENSION_MS), extensions: timer.extensions + 1 };
+  }
+  return {
+    ...timer,
+    minutes: event.minutes,
+    intervalNumber: timer.intervalNumber + 1,
+    lastCheckInAt: event.at,
+    dueAt: addToTimestamp(event.at, event.minutes * MINUTE_MS),
+    extensions: 0,
+  };
 }
 
 const ENDING_TRANSITIONS = {
-  check_in: { target: 'checked_in', actions: 'recordEnd' },
+  check_in: { target: 'checked_in', actions: ['recordCheckIn', 'recordEnd'] },
   cancel: { target: 'cancelled', actions: 'recordEnd' },
 } as const;
 
-const LATE_EXTENSION_TRANSITIONS = [
-  { guard: 'isOnTimeOnceExtended', target: 'running', actions: 'addExtension' },
-  { guard: 'hasExtensionLeft', actions: 'addExtension' },
-] as const;
+/** A late extension or renewal ends the alarm only if the new deadline has not passed too. */
+const OVERDUE_TRANSITIONS = {
+  ...ENDING_TRANSITIONS,
+  extend: [
+    { guard: 'isOnTimeOnceExtended', target: 'running', actions: ['postpone', 'clearAlarm'] },
+    { guard: 'hasExtensionLeft', actions: 'postpone' },
+  ],
+  renew: [
+    { guard: 'isOnTimeOncePostponed', target: 'running', actions: ['postpone', 'clearAlarm'] },
+    { actions: 'postpone' },
+  ],
+} as const;
 
-export const timerMachine = setup({
+const timerMachine = setup({
   types: { context: {} as SafetyTimer, input: {} as SafetyTimer, events: {} as TimerEvent },
   guards: {
     hasExtensionLeft: ({ context }) => context.extensions < MAX_EXTENSIONS,
-    isOnTimeOnceExtended: ({ context, event }) =>
-      context.extensions < MAX_EXTENSIONS &&
-      getTimerSchedule(context).missedTime + EXTENSION_MS > Date.parse(event.at),
+    isOnTimeOncePostponed: ({ context, event }) =>
+      'receivedAt' in event &&
+      getTimerSchedule(postponeTimer(context, event)).missedTime > Date.parse(event.receivedAt),
+    isOnTimeOnceExtended: and(['hasExtensionLeft', 'isOnTimeOncePostponed']),
   },
   actions: {
-    addExtension: assign(({ context }) => ({
-      dueAt: addToTimestamp(context.dueAt, EXTENSION_MS),
-      extensions: context.extensions + 1,
-    })),
+    postpone: assign(({ context, event }) => postponeTimer(context, event)),
+    clearAlarm: assign({ progress: null, teamAlertedAt: null, escalatedAt: null, acknowledgedBy: null }),
+    recordCheckIn: assign(({ event }) => ({ lastCheckInAt: event.at })),
     recordEnd: assign(({ event }) => ({ endedAt: event.at })),
     recordEscalation: assign(({ event }) => ({ escalatedAt: event.at })),
   },
@@ -43,18 +67,15 @@ export const timerMachine = setup({
     running: {
       on: {
         ...ENDING_TRANSITIONS,
-        extend: { guard: 'hasExtensionLeft', actions: 'addExtension' },
+        extend: { guard: 'hasExtensionLeft', actions: 'postpone' },
+        renew: { actions: 'postpone' },
         miss: 'missed',
       },
     },
     missed: {
-      on: {
-        ...ENDING_TRANSITIONS,
-        extend: LATE_EXTENSION_TRANSITIONS,
-        escalate: { target: 'escalated', actions: 'recordEscalation' },
-      },
+      on: { ...OVERDUE_TRANSITIONS, escalate: { target: 'escalated', actions: 'recordEscalation' } },
     },
-    escalated: { on: { ...ENDING_TRANSITIONS, extend: LATE_EXTENSION_TRANSITIONS } },
+    escalated: { on: OVERDUE_TRANSITIONS },
     checked_in: { type: 'final' },
     cancelled: { type: 'final' },
   },
@@ -71,20 +92,19 @@ export function applyTimerEvent(timer: SafetyTimer, event: TimerEvent): SafetyTi
 export function createTimer(
   id: string,
   user: User,
-  input: { task: string; minutes: number },
+  { task, minutes, repeats = false }: { task: string; minutes: number; repeats?: boolean },
   startedAt: string,
 ): SafetyTimer {
   return {
-    id,
-    orgId: user.orgId,
-    userId: user.id,
-    userName: user.displayName,
-    teamIds: user.teamIds,
-    progress: null,
-    task: input.task,
+    ...createEmergencySource(id, user),
+    task,
     state: 'running',
     startedAt,
-    dueAt: addToTimestamp(startedAt, input.minutes * MINUTE_MS),
+    minutes,
+    repeats,
+    intervalNumber: 1,
+    lastCheckInAt: null,
+    dueAt: addToTimestamp(startedAt, minutes * MINUTE_MS),
     extensions: 0,
     endedAt: null,
     teamAlertedAt: null,

@@ -7,7 +7,14 @@ export const safetyTimerSchema = emergencySourceSchema.extend({
   task: z.string(),
   state: z.enum(['running', 'checked_in', 'cancelled', 'missed', 'escalated']),
   startedAt: timestampSchema,
+  /** The length of an interval, before extensions. */
+  minutes: z.number(),
+  /** Whether a check-in starts the next interval instead of ending the timer. */
+  repeats: z.boolean(),
+  intervalNumber: z.number(),
+  lastCheckInAt: timestampSchema.nullable(),
   dueAt: timestampSchema,
+  /** In the current interval. */
   extensions: z.number(),
   endedAt: timestampSchema.nullable(),
   teamAlertedAt: timestampSchema.nullable(),

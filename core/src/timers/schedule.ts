@@ -16,9 +16,11 @@ export interface TimerSchedule {
   missedTime: number;
 }
 
-export function getTimerSchedule(timer: Pick<SafetyTimer, 'startedAt' | 'dueAt'>): TimerSchedule {
+export function getTimerSchedule(
+  timer: Pick<SafetyTimer, 'dueAt' | 'minutes' | 'extensions'>,
+): TimerSchedule {
   const dueTime = Date.parse(timer.dueAt);
-  const durationMs = dueTime - Date.parse(timer.startedAt);
+  const durationMs = timer.minutes * MINUTE_MS + timer.extensions * EXTENSION_MS;
   const leadMs = durationMs > REMINDER_LEAD_MS ? REMINDER_LEAD_MS : SHORT_TIMER_REMINDER_LEAD_MS;
   return { reminderTime: dueTime - leadMs, dueTime, missedTime: dueTime + GRACE_PERIOD_MS };
 }

@@ -1,11 +1,11 @@
-import type { Alert, AlertKind } from '@safety/core/alerts/records';
+import type { Alert, AlertDetails, AlertKind } from '@safety/core/alerts/records';
 import {
   getLadderAlertKind,
   REMINDER_TIMEOUT_MS,
   REPEAT_INTERVAL_MS,
   type LadderStep,
 } from '@safety/core/emergencies/ladder';
-import type { Emergency, Recipient } from '@safety/core/emergencies/records';
+import type { Emergency, Person, Recipient } from '@safety/core/emergencies/records';
 import { toTimestamp } from '@safety/core/time';
 import { compact } from 'es-toolkit';
 import { raiseAlert } from '../alerts/raise-alert';
@@ -19,33 +19,57 @@ export function raiseEmergencyAlert(
   emergency: Emergency,
   recipientId: string,
   kind: AlertKind,
+  extraDetails: AlertDetails = {},
 ): Alert {
   const { id, refId, subjectName, task, drill } = emergency;
-  const details = { personName: subjectName, drill, ...(task === null ? {} : { subject: task }) };
+  const details = {
+    personName: subjectName,
+    drill,
+    ...(task === null ? {} : { subject: task }),
+    ...extraDetails,
+  };
   return raiseAlert(tx, { recipientId, kind, refId, emergencyId: id, details });
 }
 
 const listAlertIds = (emergency: Emergency): string[] =>
   compact(emergency.recipients.map(({ alertId }) => alertId));
 
+const listAlerted = (emergency: Emergency): Recipient[] =>
+  emergency.recipients.filter(({ alertId }) => alertId);
+
+const getUserIds = (people: Person[]): Set<string> => new Set(people.map(({ userId }) => userId));
+
 /** The steps of the ladder, reduced to the people who have no alert yet. */
 async function planRemainingSteps(tx: Transaction, emergency: Emergency): Promise<LadderStep[]> {
-  const alertedIds = new Set(
-    emergency.recipients.filter(({ alertId }) => alertId).map(({ userId }) => userId),
-  );
+  const alertedIds = getUserIds(listAlerted(emergency));
   const steps = await planEscalation(tx, emergency);
   return steps
     .map((step) => ({ ...step, users: step.users.filter(({ id }) => !alertedIds.has(id)) }))
     .filter(({ users }) => users.length > 0);
 }
 
+/** Alerts those of `people` who have no alert for this emergency yet. */
+export function alertRecipients(
+  tx: Transaction,
+  emergency: Emergency,
+  people: Pick<Recipient, 'userId' | 'name' | 'group'>[],
+): Emergency {
+  const alertedIds = getUserIds(listAlerted(emergency));
+  const added = people
+    .filter(({ userId }) => !alertedIds.has(userId))
+    .map(({ userId, name, group }): Recipient => {
+      const alert = raiseEmergencyAlert(tx, emergency, userId, getLadderAlertKind(emergency.kind, group));
+      return { userId, name, group, alertId: alert.id, alertedAt: tx.timestamp, reachedAt: null };
+    });
+  if (added.length === 0) return emergency;
+  const addedIds = getUserIds(added);
+  const recipients = [...emergency.recipients.filter(({ userId }) => !addedIds.has(userId)), ...added];
+  return addTimelineEntry(tx, { ...emergency, recipients }, { event: 'alerted', people: added });
+}
+
 function alertStep(tx: Transaction, emergency: Emergency, { group, users }: LadderStep): Emergency {
-  const added = users.map((user): Recipient => {
-    const alert = raiseEmergencyAlert(tx, emergency, user.id, getLadderAlertKind(emergency.kind, group));
-    return { userId: user.id, name: user.displayName, group, alertId: alert.id, alertedAt: tx.timestamp };
-  });
-  const others = emergency.recipients.filter(({ userId }) => !users.some(({ id }) => id === userId));
-  return addTimelineEntry(tx, { ...emergency, recipients: [...others, ...added] }, 'alerted', added);
+  const people = users.map(({ id, displayName }) => ({ userId: id, name: displayName, group }));
+  return alertRecipients(tx, emergency, people);
 }
 
 /** Repeats the alerts raised so far, raises every step that is due, and sets the next deadline. */
@@ -65,7 +89,10 @@ export async function advanceLadder(tx: Transaction, emergency: Emergency): Prom
 
 /** Drops any acknowledgement and alerts the next step at once. */
 export async function resumeLadder(tx: Transaction, emergency: Emergency): Promise<Emergency> {
-  const [nextStep] = await planRemainingSteps(tx, emergency);
+  const steps = await planRemainingSteps(tx, emergency);
+  const alertedGroups = new Set(listAlerted(emergency).map(({ group }) => group));
+  // A newcomer to a group that was already alerted must not stand in for the next step.
+  const nextStep = steps.find(({ group }) => !alertedGroups.has(group)) ?? steps.at(-1);
   const ladderStartedAt = nextStep ? toTimestamp(tx.now - nextStep.offsetMs) : emergency.ladderStartedAt;
   return advanceLadder(tx, { ...emergency, state: 'open', acknowledgement: null, ladderStartedAt });
 }
@@ -73,10 +100,11 @@ export async function resumeLadder(tx: Transaction, emergency: Emergency): Promi
 async function handleDeadline(tx: Transaction, emergency: Emergency): Promise<Emergency> {
   const { acknowledgement } = emergency;
   if (!acknowledgement) return advanceLadder(tx, emergency);
-  if (acknowledgement.remindedAt) return resumeLadder(tx, addTimelineEntry(tx, emergency, 'resumed', []));
+  if (acknowledgement.remindedAt)
+    return resumeLadder(tx, addTimelineEntry(tx, emergency, { event: 'resumed' }));
   raiseEmergencyAlert(tx, emergency, acknowledgement.userId, 'emergency_reminder');
   return tx.save('emergency', {
-    ...addTimelineEntry(tx, emergency, 'reminded', [acknowledgement]),
+    ...addTimelineEntry(tx, emergency, { event: 'reminded', people: [acknowledgement] }),
     acknowledgement: { ...acknowledgement, remindedAt: tx.timestamp },
     deadlineAt: toTimestamp(tx.now + REMINDER_TIMEOUT_MS),
   });

@@ -1,32 +1,19 @@
-import { emergencyCommands } from '@safety/core/emergencies/commands';
-import { Problem } from '@safety/core/problem';
+import { emergencyEndpoints } from '@safety/core/emergencies/endpoints';
 import { ownSafetyEndpoint } from '@safety/core/protocol/sync';
+import { HOUR_MS } from '@safety/core/time';
 import type { Engine } from '../engine/engine';
 import type { Feature } from '../engine/feature';
-import { handleCommand, observeRecords } from '../engine/writes/handlers';
+import { observeRecords } from '../engine/writes/handlers';
 import { handleEndpoint } from '../http/endpoints';
+import { confirmArrival, reportPosition, updateEmergency } from './commands';
+import { readCover } from './cover';
 import { emergencyDeadlines, resumeLadder } from './escalation';
-import { acknowledgeEmergency, closeEmergency } from './lifecycle';
+import { acknowledgeEmergency } from './lifecycle';
 import { readOwnSafetyRecords } from './own-safety';
-import { addTimelineEntry, toPerson } from './timeline';
-
-const updateEmergency = handleCommand(emergencyCommands.updateEmergency, {
-  async run(tx, { viewer, params, body, issuedAt }) {
-    const emergency = await tx.requireVisible(viewer, 'emergency', params.id);
-    const person = toPerson(viewer);
-    switch (body.action) {
-      case 'acknowledge':
-        await acknowledgeEmergency(tx, emergency, person, issuedAt);
-        break;
-      case 'close':
-        closeEmergency(tx, emergency, { by: person, at: issuedAt, outcome: body.outcome });
-        break;
-      case 'escalate':
-        if (emergency.state === 'closed') throw new Problem('conflict', 'This emergency is already closed.');
-        await resumeLadder(tx, addTimelineEntry(tx, emergency, 'escalated', [person], issuedAt));
-    }
-  },
-});
+import { resetPins, setPins } from './pins/commands';
+import { listPositionDisclosures, purgeExpiredPositions } from './privacy';
+import { readReadiness } from './readiness';
+import { addTimelineEntry } from './timeline';
 
 const acknowledgeThroughAlert = observeRecords('alert', async (tx, changes) => {
   for (const { previous, current: alert } of changes) {
@@ -45,7 +32,7 @@ const rerouteOnDeactivation = observeRecords('user', async (tx, changes) => {
   for (const emergency of await tx.find('emergency', (query) => query.where('deadlineAt', 'is not', null))) {
     const { acknowledgement, recipients } = emergency;
     if (acknowledgement && deactivatedIds.includes(acknowledgement.userId)) {
-      await resumeLadder(tx, addTimelineEntry(tx, emergency, 'resumed', []));
+      await resumeLadder(tx, addTimelineEntry(tx, emergency, { event: 'resumed' }));
     } else if (!acknowledgement && recipients.some(({ userId }) => deactivatedIds.includes(userId))) {
       // Their step may now be empty, which makes the next one due at once.
       tx.save('emergency', { ...emergency, deadlineAt: tx.timestamp });
@@ -55,8 +42,26 @@ const rerouteOnDeactivation = observeRecords('user', async (tx, changes) => {
 
 export function createEmergenciesFeature(engine: Engine): Feature {
   return {
-    commands: [updateEmergency],
-    endpoints: [handleEndpoint(ownSafetyEndpoint, ({ viewer }) => readOwnSafetyRecords(engine, viewer))],
+    commands: [updateEmergency, confirmArrival, reportPosition, setPins, resetPins],
+    endpoints: [
+      handleEndpoint(ownSafetyEndpoint, ({ viewer }) => readOwnSafetyRecords(engine, viewer)),
+      handleEndpoint(emergencyEndpoints.getEmergency, ({ viewer, params }) =>
+        engine.readRecord(viewer, 'emergency', params.id),
+      ),
+      handleEndpoint(emergencyEndpoints.getOwnCover, ({ viewer }) =>
+        readCover(engine, { ...viewer, id: viewer.userId }),
+      ),
+      handleEndpoint(emergencyEndpoints.getUserCover, async ({ viewer, params }) =>
+        readCover(engine, await engine.readRecord(viewer, 'user', params.id)),
+      ),
+      handleEndpoint(emergencyEndpoints.getReadiness, ({ viewer }) => readReadiness(engine, viewer)),
+      handleEndpoint(emergencyEndpoints.listPositionDisclosures, ({ viewer }) =>
+        listPositionDisclosures(engine, viewer),
+      ),
+    ],
+    loops: [
+      { name: 'emergency position purge', intervalMs: HOUR_MS, runPass: () => purgeExpiredPositions(engine) },
+    ],
     observers: [acknowledgeThroughAlert, rerouteOnDeactivation],
     deadlines: [emergencyDeadlines],
   };

@@ -1,17 +1,29 @@
+import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import { ACKNOWLEDGEMENT_REMINDER_MS } from '@safety/core/emergencies/ladder';
-import type { Emergency, EmergencyOutcome, Person } from '@safety/core/emergencies/records';
-import type { Position } from '@safety/core/geography/position';
+import {
+  NO_POSITION,
+  type Emergency,
+  type EmergencyOutcome,
+  type Person,
+} from '@safety/core/emergencies/records';
 import { addToTimestamp } from '@safety/core/time';
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../engine/writes/transaction';
 import { advanceLadder, raiseEmergencyAlert } from './escalation';
+import { addPosition, readLastKnownStates } from './positions';
 import { addTimelineEntry } from './timeline';
 
 export type NewEmergency = Pick<Emergency, 'kind' | 'refId' | 'subjectId' | 'openedAt'> &
-  Partial<Pick<Emergency, 'task' | 'position' | 'requesterId' | 'drill'>>;
+  Partial<Pick<Emergency, 'task' | 'position' | 'batteryLevel' | 'requesterId' | 'drill'>>;
 
-/** Opens an emergency and raises every step that is due, counting from `openedAt`. */
-export async function openEmergency(tx: Transaction, input: NewEmergency): Promise<Emergency> {
+/**
+ * Opens an emergency and raises every step that is due, counting from `openedAt`.
+ * If `position` is omitted, not null, it costs a query for the subject's last known one.
+ */
+export async function openEmergency(tx: Transaction, fields: NewEmergency): Promise<Emergency> {
+  const lastKnownStates =
+    fields.position === undefined ? await readLastKnownStates(tx, [fields.subjectId]) : undefined;
+  const { position = null, ...input } = { ...fields, ...lastKnownStates?.get(fields.subjectId) };
   const subject = await tx.require('user', input.subjectId);
   const emergency: Emergency = {
     id: randomUUID(),
@@ -19,39 +31,72 @@ export async function openEmergency(tx: Transaction, input: NewEmergency): Promi
     state: 'open',
     drill: false,
     subjectName: subject.displayName,
-    subjectPhone: subject.phone,
+    subjectPhone: input.kind === 'duress' ? null : subject.phone,
     requesterId: null,
     task: null,
-    position: null,
+    ...NO_POSITION,
+    wasPositionShared: false,
+    batteryLevel: null,
     ladderStartedAt: input.openedAt,
     recipients: [],
     acknowledgement: null,
     closedAt: null,
+    closedBy: null,
     outcome: null,
+    supersededById: null,
     timeline: [],
+    omittedEntryCount: 0,
     deadlineAt: null,
     ...input,
   };
-  return advanceLadder(tx, addTimelineEntry(tx, emergency, 'opened', [], input.openedAt));
+  return advanceLadder(
+    tx,
+    addTimelineEntry(tx, addPosition(emergency, position), { event: 'opened', at: input.openedAt }),
+  );
 }
 
 /** Adds a manager who acts on an emergency before the ladder has reached them. */
 function includeRecipient(tx: Transaction, emergency: Emergency, person: Person): Emergency {
   if (emergency.recipients.some(({ userId }) => userId === person.userId)) return emergency;
-  const recipient = { ...person, group: 'teamManagers' as const, alertId: null, alertedAt: tx.timestamp };
+  const recipient = {
+    ...person,
+    group: 'teamManagers' as const,
+    alertId: null,
+    alertedAt: tx.timestamp,
+    reachedAt: tx.timestamp,
+  };
   return { ...emergency, recipients: [...emergency.recipients, recipient] };
 }
 
-/** The first acknowledgement holds until its reminder; after that, anyone's acknowledgement renews it. */
+export function markRecipientReached(
+  tx: Transaction,
+  emergency: Emergency,
+  userId: string,
+  at: string,
+): void {
+  const reached = emergency.recipients.find((recipient) => recipient.userId === userId);
+  if (!reached || reached.reachedAt || emergency.state === 'closed') return;
+  tx.save('emergency', {
+    ...addTimelineEntry(tx, emergency, { event: 'reached', people: [reached], at }),
+    recipients: emergency.recipients.map((recipient) =>
+      recipient === reached ? { ...reached, reachedAt: at } : recipient,
+    ),
+  });
+}
+
 export async function acknowledgeEmergency(
   tx: Transaction,
   emergency: Emergency,
   person: Person,
   at: string,
 ): Promise<void> {
-  if (emergency.state === 'closed' || emergency.acknowledgement?.remindedAt === null) return;
+  if (!needsAcknowledgement(emergency)) return;
   tx.save('emergency', {
-    ...addTimelineEntry(tx, includeRecipient(tx, emergency, person), 'acknowledged', [person], at),
+    ...addTimelineEntry(tx, includeRecipient(tx, emergency, person), {
+      event: 'acknowledged',
+      people: [person],
+      at,
+    }),
     state: 'acknowledged',
     acknowledgement: { ...person, at, remindedAt: null },
     deadlineAt: addToTimestamp(at, ACKNOWLEDGEMENT_REMINDER_MS),
@@ -68,21 +113,22 @@ export async function acknowledgeEmergency(
 export function closeEmergency(
   tx: Transaction,
   emergency: Emergency,
-  closure: { by: Person; at: string; outcome: EmergencyOutcome },
+  { by, at, outcome, note }: { by: Person; at: string; outcome: EmergencyOutcome; note?: string },
 ): void {
   if (emergency.state === 'closed') return;
-  for (const { userId } of emergency.recipients) raiseEmergencyAlert(tx, emergency, userId, 'all_clear');
+  for (const { userId } of emergency.recipients) {
+    raiseEmergencyAlert(tx, emergency, userId, 'all_clear', { outcome, closedByName: by.name });
+  }
   tx.save('emergency', {
-    ...addTimelineEntry(tx, emergency, 'closed', [closure.by], closure.at),
-    state: 'closed',
-    closedAt: closure.at,
-    outcome: closure.outcome,
-    deadlineAt: null,
+    ...addTimelineEntry(tx, emergency, { event: 'closed', people: [by], at, ...(note && { note }) }),
+    ...getClosedFields(by, at),
+    outcome,
   });
 }
 
-/** The newest fix wins, whatever the order of arrival. */
-export function updateEmergencyPosition(tx: Transaction, emergency: Emergency, position: Position): void {
-  if (emergency.state === 'closed' || (emergency.position && emergency.position.at > position.at)) return;
-  tx.save('emergency', { ...emergency, position });
+export function getClosedFields(
+  closedBy: Person,
+  closedAt: string,
+): Pick<Emergency, 'state' | 'closedBy' | 'closedAt' | 'deadlineAt'> {
+  return { state: 'closed', closedBy, closedAt, deadlineAt: null };
 }

@@ -1,12 +1,12 @@
+import { EMERGENCY_SOURCE_TYPES } from '@safety/core/emergencies/source-types';
 import type { Change } from '@safety/core/protocol/sync';
-import { RECORD_TYPES, RECORDS, redactRecord } from '@safety/core/records';
+import { redactRecord } from '@safety/core/records';
 import { getUserTopic } from '@safety/core/topics';
 import type { Viewer } from '@safety/core/viewer';
 import { readHead } from '../engine/changes/change-log';
 import type { Engine } from '../engine/engine';
 
 const MAX_RECORD_COUNT = 20;
-const EMERGENCY_SOURCE_TYPES = RECORD_TYPES.filter((type) => 'progress' in RECORDS[type].schema.shape);
 
 /** The viewer's own most recently changed timers, SOS and answers: all that an expired session may read. */
 export function readOwnSafetyRecords(

@@ -1,8 +1,11 @@
-import { planLadder, type LadderStep } from '@safety/core/emergencies/ladder';
+import type { Team, User } from '@safety/core/accounts/records';
+import { getLadderCandidates, planLadder, type LadderStep } from '@safety/core/emergencies/ladder';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { compact } from 'es-toolkit';
 import { ACTIVE_RESPONDERS_AND_ADMINS } from '../accounts/users';
 import type { Transaction } from '../engine/writes/transaction';
+
+export const listStaffIds = (team: Team): string[] => [...team.managerIds, ...team.responderIds];
 
 /** Loads everything that `planEscalation` reads for these subjects, in at most three round trips. */
 export async function preloadRouting(tx: Transaction, subjectIds: string[]): Promise<void> {
@@ -14,10 +17,7 @@ export async function preloadRouting(tx: Transaction, subjectIds: string[]): Pro
     'team',
     subjects.flatMap(({ teamIds }) => teamIds),
   );
-  await tx.getMany(
-    'user',
-    teams.flatMap(({ managerIds, responderIds }) => [...managerIds, ...responderIds]),
-  );
+  await tx.getMany('user', teams.flatMap(listStaffIds));
 }
 
 /** Plans from the organization as it is now, so staff changes reroute open emergencies too. */
@@ -28,17 +28,11 @@ export async function planEscalation(
   const subject = await tx.get('user', subjectId);
   const teams = await tx.getMany('team', subject?.teamIds ?? []);
   const respondersAndAdmins = await tx.getCached(ACTIVE_RESPONDERS_AND_ADMINS);
-  const teamResponders = await tx.getMany(
-    'user',
-    compact([...teams.flatMap((team) => team.responderIds), requesterId]),
+  await tx.getMany('user', compact([...teams.flatMap(listStaffIds), requesterId]));
+  const getUser = (id: string): User | undefined => tx.records.get('user', id);
+  return planLadder(
+    kind,
+    subjectId,
+    getLadderCandidates({ teams, requesterId, respondersAndAdmins, getUser }),
   );
-  return planLadder(kind, subjectId, {
-    teamManagers: await tx.getMany(
-      'user',
-      teams.flatMap((team) => team.managerIds),
-    ),
-    teamResponders,
-    allResponders: [...teamResponders, ...respondersAndAdmins.filter(({ role }) => role === 'responder')],
-    admins: respondersAndAdmins.filter(({ role }) => role === 'admin'),
-  });
 }

@@ -12,13 +12,20 @@ export const EMERGENCIES_SCHEMA = `
     requester_id uuid,
     task text,
     position jsonb,
+    locality jsonb,
+    trail jsonb NOT NULL,
+    was_position_shared boolean NOT NULL,
+    battery_level double precision,
     opened_at timestamptz NOT NULL,
     ladder_started_at timestamptz NOT NULL,
     recipients jsonb NOT NULL,
     acknowledgement jsonb,
     closed_at timestamptz,
+    closed_by jsonb,
     outcome text,
+    superseded_by_id uuid,
     timeline jsonb NOT NULL,
+    omitted_entry_count integer NOT NULL,
     deadline_at timestamptz,
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, subject_id) REFERENCES users DEFERRABLE INITIALLY DEFERRED,
@@ -26,4 +33,15 @@ export const EMERGENCIES_SCHEMA = `
   );
   CREATE INDEX emergencies_by_deadline ON emergencies (deadline_at) WHERE deadline_at IS NOT NULL;
   CREATE INDEX emergencies_by_subject ON emergencies (subject_id);
+  CREATE INDEX emergencies_to_purge ON emergencies (closed_at) WHERE closed_at IS NOT NULL AND position IS NOT NULL;
+
+  CREATE TABLE pin_sets (
+    org_id uuid NOT NULL,
+    id uuid NOT NULL,
+    public_key text NOT NULL,
+    verifiers text[] NOT NULL,
+    secret jsonb NOT NULL,
+    PRIMARY KEY (org_id, id),
+    FOREIGN KEY (org_id, id) REFERENCES users DEFERRABLE INITIALLY DEFERRED
+  );
 `;

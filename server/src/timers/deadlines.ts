@@ -5,6 +5,7 @@ import type { SafetyTimer } from '@safety/core/timers/records';
 import { getTimerSchedule } from '@safety/core/timers/schedule';
 import { enqueuePushes, type Push } from '../channels/push';
 import { openEmergency } from '../emergencies/lifecycle';
+import { readLastKnownStates, type LastKnownState } from '../emergencies/positions';
 import { preloadRouting } from '../emergencies/routing';
 import { handleDeadlines } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
@@ -19,7 +20,12 @@ export function saveTimer(tx: Transaction, timer: SafetyTimer): void {
   });
 }
 
-async function markMissed(tx: Transaction, timer: SafetyTimer, missedAt: string): Promise<void> {
+async function markMissed(
+  tx: Transaction,
+  timer: SafetyTimer,
+  missedAt: string,
+  lastKnown: LastKnownState | undefined,
+): Promise<void> {
   const missedTimer = applyTimerEvent(timer, { type: 'miss', at: missedAt });
   if (!missedTimer) throw new Error(`Timer ${timer.id} has a deadline in state "${timer.state}"`);
   const emergency = await openEmergency(tx, {
@@ -28,20 +34,25 @@ async function markMissed(tx: Transaction, timer: SafetyTimer, missedAt: string)
     subjectId: timer.userId,
     openedAt: missedAt,
     task: timer.task,
+    position: null,
+    ...lastKnown,
   });
   saveTimer(tx, { ...missedTimer, progress: getEmergencyProgress(emergency) });
 }
 
 export const timerDeadlines = handleDeadlines('safetyTimer', async (tx, timers) => {
-  await preloadRouting(
-    tx,
-    timers.map(({ userId }) => userId),
-  );
+  const overdueUserIds = timers
+    .filter((timer) => tx.now >= getTimerSchedule(timer).missedTime)
+    .map(({ userId }) => userId);
+  const [lastKnownStates] = await Promise.all([
+    readLastKnownStates(tx, overdueUserIds),
+    preloadRouting(tx, overdueUserIds),
+  ]);
   const prompts: Push[] = [];
   for (const timer of timers) {
     const { dueTime, missedTime } = getTimerSchedule(timer);
     if (tx.now >= missedTime) {
-      await markMissed(tx, timer, toTimestamp(missedTime));
+      await markMissed(tx, timer, toTimestamp(missedTime), lastKnownStates.get(timer.userId));
     } else {
       prompts.push({
         recipientId: timer.userId,

@@ -1,14 +1,18 @@
 import { getEmergencyProgress, type Emergency } from '@safety/core/emergencies/records';
 import { Problem } from '@safety/core/problem';
-import { isRepeatedExtension, timerCommands } from '@safety/core/timers/commands';
+import { applyTimerUpdate, timerCommands } from '@safety/core/timers/commands';
 import { applyTimerEvent, createTimer } from '@safety/core/timers/machine';
 import type { SafetyTimer } from '@safety/core/timers/records';
 import { MAX_EXTENSIONS } from '@safety/core/timers/schedule';
 import { followOwner } from '../accounts/personal-records';
+import { followEmergency } from '../emergencies/follow-emergency';
 import { closeEmergency } from '../emergencies/lifecycle';
+import { raiseDuress } from '../emergencies/pins/duress';
+import { readEnteredPin, verifyPin } from '../emergencies/pins/verification';
 import { toPerson } from '../emergencies/timeline';
+import type { Engine } from '../engine/engine';
 import type { FeatureFactory } from '../engine/feature';
-import { handleCommand, observeRecords } from '../engine/writes/handlers';
+import { handleCommand, type CommandHandler } from '../engine/writes/handlers';
 import { saveTimer, timerDeadlines } from './deadlines';
 
 const startTimer = handleCommand(timerCommands.startTimer, {
@@ -29,29 +33,42 @@ const startTimer = handleCommand(timerCommands.startTimer, {
   },
 });
 
-const updateTimer = handleCommand(timerCommands.updateTimer, {
-  async run(tx, { viewer, params, body, issuedAt }) {
-    const timer = await tx.requireVisible(viewer, 'safetyTimer', params.id);
-    if (timer.userId !== viewer.userId) throw new Problem('forbidden', 'This timer belongs to someone else.');
-    const isExtension = body.action === 'extend';
-    if (isExtension ? isRepeatedExtension(timer, body) : timer.endedAt) return;
+const createUpdateTimerHandler = (engine: Engine): CommandHandler =>
+  handleCommand(timerCommands.updateTimer, {
+    prepare: (input) => readEnteredPin(engine, input),
+    preload: (tx, inputs) =>
+      tx.getMany(
+        'pinSet',
+        inputs.map(({ viewer }) => viewer.userId),
+      ),
+    async run(tx, { viewer, params, body, prepared: pin, issuedAt: at }) {
+      const timer = await tx.requireVisible(viewer, 'safetyTimer', params.id);
+      if (timer.userId !== viewer.userId)
+        throw new Problem('forbidden', 'This timer belongs to someone else.');
+      const emergency = timer.progress?.isOpen
+        ? await tx.require('emergency', timer.progress.emergencyId)
+        : undefined;
+      const updated = applyTimerUpdate(timer, body, at, tx.timestamp);
+      const endedEmergency = updated?.state === 'running' || updated?.endedAt ? emergency : undefined;
+      const needsPin = body.action !== 'extend' || endedEmergency !== undefined || pin !== undefined;
+      const isDuress = needsPin && (await verifyPin(tx, viewer.userId, pin)).isDuress;
 
-    // Whether an extension ends the alarm depends on the time now, not on when it was requested.
-    const updated = applyTimerEvent(timer, { type: body.action, at: isExtension ? tx.timestamp : issuedAt });
-    if (!updated) {
-      throw new Problem(
-        'conflict',
-        timer.endedAt ? 'This timer has ended.' : `A timer can be extended ${MAX_EXTENSIONS} times at most.`,
-      );
-    }
-    const isRunning = updated.state === 'running';
-    saveTimer(tx, isRunning ? { ...updated, progress: null, acknowledgedBy: null } : updated);
-    if (timer.progress && (isRunning || updated.endedAt)) {
-      const emergency = await tx.require('emergency', timer.progress.emergencyId);
-      closeEmergency(tx, emergency, { by: toPerson(viewer), at: issuedAt, outcome: 'safe' });
-    }
-  },
-});
+      // An update with a PIN is never refused from here on: a refusal could not raise the duress alarm.
+      if (updated) saveTimer(tx, updated);
+      else if (pin === undefined) throw createUpdateConflict(timer);
+
+      const subject = toPerson(viewer);
+      if (isDuress) await raiseDuress(tx, { subject, at, refId: timer.id, task: timer.task, endedEmergency });
+      else if (endedEmergency) closeEmergency(tx, endedEmergency, { by: subject, at, outcome: 'safe' });
+    },
+  });
+
+function createUpdateConflict({ endedAt }: SafetyTimer): Problem {
+  return new Problem(
+    'conflict',
+    endedAt ? 'This timer has ended.' : `A timer can be extended ${MAX_EXTENSIONS} times at most.`,
+  );
+}
 
 function applyEmergency(timer: SafetyTimer, emergency: Emergency): SafetyTimer {
   const { recipients, acknowledgement, closedAt } = emergency;
@@ -67,20 +84,12 @@ function applyEmergency(timer: SafetyTimer, emergency: Emergency): SafetyTimer {
   return updated;
 }
 
-const followEmergency = observeRecords('emergency', async (tx, changes) => {
-  const emergencies = changes.flatMap(({ current }) => (current?.kind === 'timer' ? [current] : []));
-  await tx.getMany(
-    'safetyTimer',
-    emergencies.map(({ refId }) => refId),
-  );
-  for (const emergency of emergencies) {
-    const timer = await tx.get('safetyTimer', emergency.refId);
-    if (timer?.progress?.emergencyId === emergency.id) saveTimer(tx, applyEmergency(timer, emergency));
-  }
-});
+const followTimerEmergency = followEmergency('timer', 'safetyTimer', (tx, timer, emergency) =>
+  saveTimer(tx, applyEmergency(timer, emergency)),
+);
 
-export const createTimersFeature: FeatureFactory = () => ({
-  commands: [startTimer, updateTimer],
-  observers: [followEmergency, followOwner('safetyTimer')],
+export const createTimersFeature: FeatureFactory = (engine) => ({
+  commands: [startTimer, createUpdateTimerHandler(engine)],
+  observers: [followTimerEmergency, followOwner('safetyTimer')],
   deadlines: [timerDeadlines],
 });

@@ -1,0 +1,67 @@
+import { compact } from 'es-toolkit';
+import { REMINDER_TIMEOUT_MS } from '../emergencies/ladder';
+import { OUTCOME_NAMES, TIMELINE_MESSAGES } from '../emergencies/messages';
+import { formatNames, markDrill } from '../emergencies/wording';
+import type { Translate } from '../i18n';
+import { MINUTE_MS } from '../time';
+import { ALERT_TITLES, messages } from './messages';
+import type { Alert, AlertDetails } from './records';
+
+const MAX_NAMED_PEOPLE = 3;
+
+type AlertContent = Pick<Alert, 'kind' | 'details'>;
+
+export function formatAlertTitle({ kind, details }: AlertContent, t: Translate): string {
+  const { personName = '', subject = '', requestKind = 'checkin', geofenceEventKind = 'exit' } = details;
+  return markDrill(
+    t(ALERT_TITLES[kind], { personName, subject, requestKind, geofenceEventKind }),
+    details.drill,
+    t,
+  );
+}
+
+const joinParts = (parts: (string | false | undefined)[]): string => compact(parts).join(' · ');
+
+function formatIncidentText(
+  { severity, distanceKm, people = [], peopleCount }: AlertDetails,
+  t: Translate,
+): string {
+  const names = people.slice(0, MAX_NAMED_PEOPLE).map((person) => t(messages.personDistance, person));
+  return joinParts([
+    severity !== undefined && t(messages.severity, { severity }),
+    distanceKm !== undefined && t(messages.ownDistance, { distanceKm }),
+    names.length > 0 &&
+      t(messages.nearPeople, { names: formatNames(names, t, peopleCount ?? people.length) }),
+  ]);
+}
+
+/** The line under the title. Empty if the title says everything. */
+export function formatAlertText({ kind, details }: AlertContent, t: Translate): string {
+  const { subject, personName, outcome, closedByName } = details;
+  switch (kind) {
+    case 'sos':
+      return t(messages.sosText);
+    case 'duress':
+      return t(messages.duressText);
+    case 'timer_missed':
+    case 'escalation':
+    case 'help':
+      return subject ?? '';
+    case 'emergency_reminder':
+      return t(messages.reminderText, { minutes: REMINDER_TIMEOUT_MS / MINUTE_MS });
+    case 'all_clear':
+      return joinParts([
+        outcome && t(OUTCOME_NAMES[outcome]),
+        closedByName && t(TIMELINE_MESSAGES.closed, { names: closedByName }),
+      ]);
+    case 'request':
+      return joinParts([personName, subject]);
+    case 'geofence':
+      return '';
+    case 'nearby_incident':
+    case 'report_review':
+      return formatIncidentText(details, t);
+    case 'incident_retracted':
+      return t(messages.retractedText);
+  }
+}

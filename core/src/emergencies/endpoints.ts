@@ -1,0 +1,95 @@
+import { z } from 'zod';
+import { defineEndpoint } from '../endpoint-definition';
+import { idParamsSchema, idSchema } from '../fields';
+import { ROLES } from '../viewer';
+import { emergencySchema, LADDER_GROUPS, personSchema } from './records';
+
+export const MAX_PEOPLE_PER_COVER_STEP = 20;
+export const MAX_DISCLOSURE_COUNT = 500;
+
+/** `app` means that the person's app or console was in contact moments ago. */
+const contactChannelSchema = z.enum(['app', 'push', 'sms', 'email']);
+export type ContactChannel = z.infer<typeof contactChannelSchema>;
+
+const coverStepSchema = z.object({
+  group: z.enum(LADDER_GROUPS),
+  offsetMs: z.number().describe('Time from the start of the emergency until this step is alerted'),
+  personCount: z.number(),
+  reachableCount: z.number(),
+  people: z
+    .array(personSchema.extend({ channels: z.array(contactChannelSchema).describe('Empty if unreachable') }))
+    .describe(`The first ${MAX_PEOPLE_PER_COVER_STEP}`),
+});
+export type CoverStep = z.infer<typeof coverStepSchema>;
+
+const coverSchema = z.object({
+  timer: z.array(coverStepSchema),
+  sos: z.array(coverStepSchema),
+  help: z.array(coverStepSchema),
+});
+export type Cover = z.infer<typeof coverSchema>;
+
+const gapSchema = z.object({
+  kind: z.enum([
+    'no_responder',
+    'unreachable_person',
+    'team_without_responder',
+    'team_without_manager',
+    'no_emergency_number',
+    'person_without_team',
+  ]),
+  id: idSchema.describe('The organization, team or person'),
+  name: z.string(),
+});
+export type ReadinessGap = z.infer<typeof gapSchema>;
+
+const readinessSchema = z.object({
+  gaps: z.array(gapSchema).describe('Most serious first'),
+  teams: z.array(z.object({ id: idSchema, name: z.string(), memberCount: z.number(), cover: coverSchema })),
+});
+export type Readiness = z.infer<typeof readinessSchema>;
+
+const disclosureSchema = emergencySchema
+  .pick({ id: true, kind: true, drill: true, openedAt: true, closedAt: true })
+  .extend({ recipientNames: z.array(z.string()) });
+export type PositionDisclosure = z.infer<typeof disclosureSchema>;
+
+export const emergencyEndpoints = {
+  getEmergency: defineEndpoint({
+    summary: 'Read an emergency that the caller was alerted to',
+    method: 'GET',
+    path: '/emergencies/:id',
+    params: idParamsSchema,
+    response: emergencySchema,
+    roles: ROLES,
+  }),
+  getOwnCover: defineEndpoint({
+    summary: 'Read who would be alerted for the caller, when, and whether they can be reached now',
+    method: 'GET',
+    path: '/me/cover',
+    response: coverSchema,
+    roles: ROLES,
+  }),
+  getUserCover: defineEndpoint({
+    summary: 'Read who would be alerted for a user',
+    method: 'GET',
+    path: '/users/:id/cover',
+    params: idParamsSchema,
+    response: coverSchema,
+    roles: ['admin'],
+  }),
+  getReadiness: defineEndpoint({
+    summary: "Read who would be alerted for each team's members, and the gaps",
+    method: 'GET',
+    path: '/readiness',
+    response: readinessSchema,
+    roles: ['admin'],
+  }),
+  listPositionDisclosures: defineEndpoint({
+    summary: "List the emergencies in which the caller's position went to someone else, newest first",
+    method: 'GET',
+    path: '/me/position-disclosures',
+    response: z.object({ items: z.array(disclosureSchema) }),
+    roles: ROLES,
+  }),
+};

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { defineCommand, getIdParam } from '../../command-definition';
+import { emptySchema, idParamsSchema } from '../../fields';
+import { ROLES } from '../../viewer';
+
+/** Both PINs have one length, so neither a sealed PIN's size nor the number of taps tells them apart. */
+export const PIN_LENGTH = 4;
+const pinSchema = z.string().length(PIN_LENGTH).regex(/^\d+$/, 'Use digits only');
+
+/** The part of a command's body that a user with PINs must fill in to end an alarm. */
+export const pinProofSchema = z.object({
+  pin: pinSchema.optional().describe('For a caller that does not store the request'),
+  sealedPin: z.string().max(512).optional().describe("The PIN, encrypted with the PIN set's public key"),
+});
+export type PinProof = z.infer<typeof pinProofSchema>;
+
+/** These carry PINs in the clear, so they are sent directly and never queued. */
+export const pinCommands = {
+  setPins: defineCommand({
+    name: 'pins.set',
+    summary: "Set, change or remove the caller's PINs. `pin` is a current PIN, if there are any",
+    method: 'PUT',
+    path: '/me/pins',
+    params: emptySchema,
+    body: z.object({
+      pin: pinSchema.optional(),
+      newPins: z
+        .object({ safePin: pinSchema, duressPin: pinSchema })
+        .refine(({ safePin, duressPin }) => safePin !== duressPin, 'The two PINs must differ')
+        .nullable()
+        .describe('Null removes the PINs'),
+    }),
+    lane: 'safety',
+    roles: ROLES,
+    recordType: 'pinSet',
+    getRecordId: (_params, { userId }) => userId,
+  }),
+  resetPins: defineCommand({
+    name: 'pins.reset',
+    summary: 'Remove the PINs of another user who has forgotten them',
+    method: 'DELETE',
+    path: '/users/:id/pins',
+    params: idParamsSchema,
+    body: z.undefined(),
+    lane: 'routine',
+    roles: ['admin'],
+    recordType: 'pinSet',
+    getRecordId: getIdParam,
+  }),
+};
