@@ -21,3 +21,4 @@ export const presenceSchema = z.object({
   lastContactAt: timestampSchema,
 });
 export type Presence = z.infer<typeof presenceSchema>;
+export type LastLocation = NonNullable<Presence['lastLocation']>;

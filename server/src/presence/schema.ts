@@ -27,7 +27,17 @@ export const PRESENCE_SCHEMA = `
     has_background_location boolean,
     has_notifications boolean,
     last_contact_at timestamptz NOT NULL,
+    -- The transaction that made the last change worth a signal. An index on it would prevent HOT updates.
+    change_xid xid8 NOT NULL DEFAULT pg_current_xact_id(),
     PRIMARY KEY (org_id, user_id),
     FOREIGN KEY (org_id, user_id) REFERENCES users DEFERRABLE INITIALLY DEFERRED
   ) WITH (fillfactor = 70);
+
+  CREATE TABLE presence_subscriptions (
+    org_id uuid NOT NULL,
+    user_id uuid NOT NULL,
+    expires_at timestamptz NOT NULL,
+    PRIMARY KEY (org_id, user_id),
+    FOREIGN KEY (org_id, user_id) REFERENCES users DEFERRABLE INITIALLY DEFERRED
+  );
 `;

@@ -1,0 +1,28 @@
+import type { Presence } from '@safety/core/presence/presence';
+import type { Viewer } from '@safety/core/viewer';
+import { prepareStatement, type Connection } from '../database/connection';
+
+/** A select list that yields `Presence` values from `presence` joined to `users`. */
+export const PRESENCE_SELECT_LIST = `
+  presence.user_id AS "userId",
+  CASE WHEN presence.position_at IS NOT NULL AND NOT users.off_duty THEN json_build_object(
+    'lat', presence.lat, 'lng', presence.lng, 'accuracyM', presence.accuracy_m,
+    'at', to_char(presence.position_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+  ) END AS "lastLocation",
+  presence.battery_level AS "batteryLevel", presence.has_background_location AS "hasBackgroundLocation",
+  presence.has_notifications AS "hasNotifications", presence.last_contact_at AS "lastContactAt"`;
+
+// The cardinality check spares a viewer who manages no team the scan of users.
+const READ_VISIBLE_PRESENCE = prepareStatement<Presence>(`
+  SELECT ${PRESENCE_SELECT_LIST}
+  FROM (
+    SELECT id, off_duty FROM users WHERE org_id = $1 AND id = $2
+    UNION
+    SELECT id, off_duty FROM users WHERE cardinality($3::uuid[]) > 0 AND org_id = $1 AND team_ids && $3 AND active
+  ) AS users,
+    LATERAL (SELECT * FROM presence WHERE org_id = $1 AND user_id = users.id LIMIT 1) AS presence`);
+
+/** The viewer's own presence, and that of the members of the teams that they manage. */
+export function readVisiblePresence(connection: Connection, viewer: Viewer): Promise<Presence[]> {
+  return connection.execute(READ_VISIBLE_PRESENCE, [viewer.orgId, viewer.userId, viewer.managedTeamIds]);
+}

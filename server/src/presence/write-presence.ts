@@ -1,0 +1,67 @@
+import type { StatusReport } from '@safety/core/presence/endpoints';
+import type { LastLocation } from '@safety/core/presence/presence';
+import { toTimestamp } from '@safety/core/time';
+import { prepareStatement } from '../database/connection';
+import { createCoalescer } from '../engine/coalescer';
+import type { Engine } from '../engine/engine';
+
+/** An update with `userId` alone records contact. */
+export interface PresenceUpdate extends StatusReport {
+  userId: string;
+  location?: LastLocation;
+}
+
+export type WritePresence = (orgId: string, update: PresenceUpdate) => Promise<void>;
+
+const HAS_NEWER_FIX_SQL = "excluded.position_at >= coalesce(stored.position_at, '-infinity')";
+
+const NEWEST_FIX_ASSIGNMENTS_SQL = ['lat', 'lng', 'accuracy_m', 'position_at']
+  .map(
+    (column) =>
+      `${column} = CASE WHEN ${HAS_NEWER_FIX_SQL} THEN excluded.${column} ELSE stored.${column} END`,
+  )
+  .join(', ');
+
+/** Routine contact is not worth a signal, but the end of a silence is. */
+const IS_WORTH_SIGNAL_SQL = `${HAS_NEWER_FIX_SQL}
+  OR num_nonnulls(excluded.battery_level, excluded.has_background_location, excluded.has_notifications) > 0
+  OR stored.last_contact_at < excluded.last_contact_at - interval '10 minutes'`;
+
+// Every statement that waits for presence rows locks them in user_id order, which rules out deadlocks.
+const UPSERT_PRESENCE = prepareStatement(`
+  INSERT INTO presence AS stored (org_id, user_id, lat, lng, accuracy_m, position_at,
+    battery_level, has_background_location, has_notifications, last_contact_at)
+  SELECT $1, input."userId", fix.lat, fix.lng, fix."accuracyM", fix.at,
+    input."batteryLevel", input."hasBackgroundLocation", input."hasNotifications", $2
+  FROM json_to_recordset($3) AS input("userId" uuid, location json,
+      "batteryLevel" float8, "hasBackgroundLocation" boolean, "hasNotifications" boolean)
+    CROSS JOIN LATERAL (SELECT off_duty FROM users WHERE org_id = $1 AND id = input."userId" LIMIT 1) AS users
+    LEFT JOIN LATERAL json_to_record(input.location)
+      AS fix(lat float8, lng float8, "accuracyM" float8, at timestamptz) ON NOT users.off_duty
+  ORDER BY input."userId"
+  ON CONFLICT (org_id, user_id) DO UPDATE SET ${NEWEST_FIX_ASSIGNMENTS_SQL},
+    battery_level = coalesce(excluded.battery_level, stored.battery_level),
+    has_background_location = coalesce(excluded.has_background_location, stored.has_background_location),
+    has_notifications = coalesce(excluded.has_notifications, stored.has_notifications),
+    last_contact_at = greatest(excluded.last_contact_at, stored.last_contact_at),
+    change_xid = CASE WHEN ${IS_WORTH_SIGNAL_SQL} THEN excluded.change_xid ELSE stored.change_xid END`);
+
+/** One update per user, because an upsert cannot change a row twice. */
+function mergeUpdates(updates: PresenceUpdate[]): PresenceUpdate[] {
+  const updatesByUserId = new Map<string, PresenceUpdate>();
+  for (const update of updates) {
+    const previous = updatesByUserId.get(update.userId);
+    const hasNewerFix = (update.location?.at ?? '') >= (previous?.location?.at ?? '');
+    const location = hasNewerFix ? update.location : previous?.location;
+    updatesByUserId.set(update.userId, { ...previous, ...update, location });
+  }
+  return [...updatesByUserId.values()];
+}
+
+/** Concurrent updates share one statement, outside the organization's lock. Each resolves once committed. */
+export function createPresenceWriter({ database, clock }: Engine): WritePresence {
+  return createCoalescer(async (orgId, updates: PresenceUpdate[]) => {
+    const values = [orgId, toTimestamp(clock.getTime()), JSON.stringify(mergeUpdates(updates))];
+    await database.runInOrgScope(orgId, (connection) => connection.execute(UPSERT_PRESENCE, values));
+  });
+}
