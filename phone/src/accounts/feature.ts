@@ -1,6 +1,7 @@
 import type { PhoneFeature } from '../app/feature';
 import { ExpiredSessionBanner, SignInAgainScreen } from './expired-session';
 import { messages } from './messages';
+import { startRegistration } from './registration';
 
 declare module '../app/routes' {
   interface ScreenParams {
@@ -11,4 +12,5 @@ declare module '../app/routes' {
 export const accountsFeature: PhoneFeature = {
   screens: { SignInAgain: { title: messages.signInAgain, component: SignInAgainScreen } },
   banners: [ExpiredSessionBanner],
+  startService: startRegistration,
 };

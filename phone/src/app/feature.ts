@@ -2,6 +2,7 @@ import type { OutboxEntry } from '@safety/client/outbox/outbox-entry';
 import type { Session } from '@safety/client/session';
 import type { PushKind } from '@safety/core/alerts/push';
 import type { Message, Translate } from '@safety/core/i18n';
+import type { Tone } from '@safety/core/palette';
 import type { Fix } from '@safety/core/presence/presence';
 import type { Role } from '@safety/core/viewer';
 import type { ComponentType } from 'react';
@@ -40,6 +41,8 @@ export interface TabDefinition {
   /** Rendered at the end of the header. */
   HeaderActions?: ComponentType;
   useBadgeCount?: () => number;
+  /** Defaults to `danger`. */
+  badgeTone?: Tone;
 }
 
 export interface ScreenDefinition<Name extends ScreenName> {

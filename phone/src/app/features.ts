@@ -5,6 +5,7 @@ import { incidentsFeature } from '../incidents/feature';
 import { mapsFeature } from '../maps/feature';
 import { mustersFeature } from '../musters/feature';
 import { nearbyFeature } from '../nearby/feature';
+import { outboxFeature } from '../outbox/feature';
 import { placesFeature } from '../places/feature';
 import { presenceFeature } from '../presence/feature';
 import { privacyFeature } from '../privacy/feature';
@@ -31,5 +32,6 @@ export const FEATURES: readonly PhoneFeature[] = [
   presenceFeature,
   privacyFeature,
   accountsFeature,
+  outboxFeature,
   settingsFeature,
 ];

@@ -31,6 +31,19 @@ export const messages = defineMessages({
     es: 'Lo pendiente de envío se conserva y un temporizador en marcha continúa.',
     ar: 'كل ما ينتظر الإرسال محفوظ، وأي مؤقت قيد التشغيل سيستمر.',
   },
+  emergencyChannel: { en: 'Emergencies', fr: 'Urgences', es: 'Emergencias', ar: 'حالات الطوارئ' },
+  highChannel: {
+    en: 'Requests, reminders and nearby incidents',
+    fr: 'Demandes, rappels et incidents proches',
+    es: 'Solicitudes, recordatorios e incidentes cercanos',
+    ar: 'الطلبات والتذكيرات والحوادث القريبة',
+  },
+  normalChannel: {
+    en: 'Other updates',
+    fr: 'Autres informations',
+    es: 'Otras novedades',
+    ar: 'تحديثات أخرى',
+  },
   continue: { en: 'Continue', fr: 'Continuer', es: 'Continuar', ar: 'متابعة' },
   notNow: { en: 'Not now', fr: 'Plus tard', es: 'Ahora no', ar: 'ليس الآن' },
   allowLocation: {

@@ -9,6 +9,7 @@ import { resolveLocale, type Locale } from '../ui/locale';
 import { readDeviceStatus, type DeviceStatus } from './device-status';
 import type { FeatureContext, FeatureService, PhoneFeature } from './feature';
 import { FEATURES } from './features';
+import { messages } from './messages';
 
 /** The part of the app that runs without a user interface. An entry point creates exactly one. */
 export class Runtime {
@@ -33,12 +34,14 @@ export class Runtime {
     const { client, device } = this;
     this.#subscriptions = [
       client.state.subscribe(() => this.#restartServices()),
+      this.locale.subscribe(() => this.#configureChannels()),
       device.subscribeToNetwork(() => void client.getSession()?.handleNetworkChange()),
       device.subscribeToForeground((isForeground) => {
         if (isForeground) this.#resume();
       }),
       device.notifications.subscribeToTaps((payload) => this.pendingTap.setState(payload, true)),
     ];
+    this.#configureChannels();
     this.#resume();
   }
 
@@ -92,6 +95,16 @@ export class Runtime {
     void this.refreshDeviceStatus();
     void this.client.getSession()?.refresh();
     this.client.start().catch(this.device.reportError);
+  }
+
+  #configureChannels(): void {
+    const { t } = this.locale.getState();
+    const names = {
+      emergency: t(messages.emergencyChannel),
+      high: t(messages.highChannel),
+      normal: t(messages.normalChannel),
+    };
+    this.device.notifications.configureChannels(names).catch(this.device.reportError);
   }
 
   #restartServices(): void {

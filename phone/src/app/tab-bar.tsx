@@ -1,4 +1,4 @@
-import { ALARM_COLORS, PALETTES } from '@safety/core/palette';
+import { PALETTES, type Tone } from '@safety/core/palette';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '../ui/icon';
@@ -24,7 +24,7 @@ export function TabBar({ tabs, selectedName, bottomInset, onSelect }: TabBarProp
   return (
     <DarkThemeScope>
       <View role="tablist" style={[styles.bar, { paddingBottom: bottomInset }]}>
-        {tabs.map(({ name, title, icon, useBadgeCount }) => {
+        {tabs.map(({ name, title, icon, useBadgeCount, badgeTone = 'danger' }) => {
           const isSelected = name === selectedName;
           const color = isSelected ? 'accent' : 'secondary';
           return (
@@ -54,7 +54,7 @@ export function TabBar({ tabs, selectedName, bottomInset, onSelect }: TabBarProp
               </Text>
               {useBadgeCount && (
                 <PartBoundary>
-                  <Badge useCount={useBadgeCount} />
+                  <Badge useCount={useBadgeCount} tone={badgeTone} />
                 </PartBoundary>
               )}
             </Pressable>
@@ -65,12 +65,13 @@ export function TabBar({ tabs, selectedName, bottomInset, onSelect }: TabBarProp
   );
 }
 
-function Badge({ useCount }: { useCount: () => number }): ReactNode {
+function Badge({ useCount, tone }: { useCount: () => number; tone: Tone }): ReactNode {
   const count = useCount();
   if (count === 0) return null;
+  const { main, onMain } = PALETTES.dark.tones[tone];
   return (
-    <View style={styles.badge}>
-      <Text variant="mono" maxFontSizeMultiplier={1.2} isCentered style={styles.badgeText}>
+    <View style={[styles.badge, { backgroundColor: main }]}>
+      <Text variant="mono" maxFontSizeMultiplier={1.2} isCentered style={[styles.label, { color: onMain }]}>
         {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
       </Text>
     </View>
@@ -104,7 +105,5 @@ const styles = StyleSheet.create({
     minWidth: 17,
     paddingHorizontal: 3,
     borderRadius: 2,
-    backgroundColor: ALARM_COLORS.fill,
   },
-  badgeText: { fontSize: 11, lineHeight: 16, color: ALARM_COLORS.text },
 });

@@ -1,8 +1,23 @@
+import { accountCommands } from '@safety/core/accounts/commands';
 import Settings from 'lucide-react-native/icons/settings';
 import type { PhoneFeature } from '../app/feature';
 import { messages } from './messages';
+import { useReadinessProblemCount } from './readiness/hooks';
+import { NotificationsBanner } from './readiness/notifications-banner';
 import { SettingsScreen } from './settings-screen';
 
 export const settingsFeature: PhoneFeature = {
-  tabs: [{ name: 'Settings', title: messages.settings, icon: Settings, component: SettingsScreen }],
+  tabs: [
+    {
+      name: 'Settings',
+      title: messages.settings,
+      icon: Settings,
+      component: SettingsScreen,
+      useBadgeCount: useReadinessProblemCount,
+      badgeTone: 'caution',
+    },
+  ],
+  banners: [NotificationsBanner],
+  describeWrite: ({ command }, { t }) =>
+    command === accountCommands.updateMe.name ? t(messages.settingsChange) : undefined,
 };

@@ -1,13 +1,89 @@
+import { accountCommands } from '@safety/core/accounts/commands';
+import { NEARBY_RADII_KM } from '@safety/core/accounts/records';
+import Languages from 'lucide-react-native/icons/languages';
+import Server from 'lucide-react-native/icons/server';
 import type { ReactNode } from 'react';
+import { SignOutButton } from '../accounts/sign-out-button';
 import { IsolatedParts } from '../app/error-boundaries';
-import { useRuntime } from '../app/hooks';
+import { useOrg, useRuntime, useSession, useUser } from '../app/hooks';
+import { useSend } from '../app/requests';
+import { OutboxRow } from '../outbox/outbox-row';
+import { useFormatter, useTranslate } from '../ui/locale';
+import { Row, RowGroup } from '../ui/row';
 import { Screen } from '../ui/screen';
+import { Section } from '../ui/section';
+import { SegmentedControl } from '../ui/segmented-control';
+import { Stack } from '../ui/stack';
+import { Text } from '../ui/text';
+import { messages } from './messages';
+import { ReadinessSection } from './readiness/readiness-section';
 
 export function SettingsScreen(): ReactNode {
-  const { features } = useRuntime();
+  const { device, features } = useRuntime();
+  const t = useTranslate();
+  const featureSections = features.flatMap(({ settingsSections = [] }) => settingsSections);
   return (
     <Screen>
-      <IsolatedParts components={features.flatMap(({ settingsSections = [] }) => settingsSections)} />
+      <IsolatedParts
+        components={[AccountSummary, ReadinessSection, NearbyRadiusSection, ...featureSections, PhoneSection]}
+      />
+      <Stack>
+        <SignOutButton />
+        <Text variant="small" color="secondary" isCentered>
+          {t(messages.version, { version: device.appVersion })}
+        </Text>
+      </Stack>
     </Screen>
+  );
+}
+
+function AccountSummary(): ReactNode {
+  const { displayName, email, role } = useUser();
+  const org = useOrg();
+  const t = useTranslate();
+  return (
+    <Stack accessible gap="xs">
+      <Text variant="title">{displayName}</Text>
+      <Text>{`${t(messages[role])} · ${org.name}`}</Text>
+      <Text variant="small" color="secondary">
+        {email}
+      </Text>
+    </Stack>
+  );
+}
+
+function NearbyRadiusSection(): ReactNode {
+  const user = useUser();
+  const send = useSend();
+  const t = useTranslate();
+  const { formatDistance } = useFormatter();
+  return (
+    <Section title={t(messages.nearbyRadius)} footnote={t(messages.nearbyRadiusHint)}>
+      <SegmentedControl
+        label={t(messages.nearbyRadius)}
+        options={NEARBY_RADII_KM.map((radiusKm) => ({
+          value: radiusKm,
+          label: formatDistance(radiusKm * 1000),
+        }))}
+        value={NEARBY_RADII_KM.find((radiusKm) => radiusKm === user.nearbyRadiusKm)}
+        onChange={(nearbyRadiusKm) =>
+          void send(accountCommands.updateMe, { params: {}, body: { nearbyRadiusKm } })
+        }
+      />
+    </Section>
+  );
+}
+
+function PhoneSection(): ReactNode {
+  const { api } = useSession();
+  const t = useTranslate();
+  return (
+    <Section title={t(messages.thisPhone)}>
+      <RowGroup>
+        <OutboxRow />
+        <Row icon={Languages} title={t(messages.language)} subtitle={t(messages.currentLanguage)} />
+        <Row icon={Server} title={t(messages.server)} subtitle={api.serverUrl} />
+      </RowGroup>
+    </Section>
   );
 }

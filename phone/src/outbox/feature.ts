@@ -1,0 +1,20 @@
+import { isPending } from '@safety/client/outbox/outbox-entry';
+import type { PhoneFeature } from '../app/feature';
+import { OfflineBanner, RefusedWritesBanner } from './banners';
+import { messages } from './messages';
+import { OutboxScreen } from './outbox-screen';
+
+declare module '../app/routes' {
+  interface ScreenParams {
+    Outbox: undefined;
+  }
+}
+
+export const outboxFeature: PhoneFeature = {
+  screens: { Outbox: { title: messages.waitingToSend, component: OutboxScreen } },
+  banners: [OfflineBanner, RefusedWritesBanner],
+  getSignOutWarnings({ session, t }) {
+    const count = session.outbox.state.getState().entries.filter(isPending).length;
+    return count > 0 ? [t(messages.signOutWarning, { count })] : [];
+  },
+};

@@ -1,0 +1,43 @@
+import type { OutboxEntry, RefusedEntry } from '@safety/client/outbox/outbox-entry';
+import { useCallback, useEffect } from 'react';
+import { useFeatureContext, useIsForeground, useOutboxEntries, useRuntime, useSession } from '../app/hooks';
+import { useTranslate } from '../ui/locale';
+import { showToast } from '../ui/toast';
+import { messages } from './messages';
+
+function isForbidden(entry: OutboxEntry): boolean {
+  return entry.state === 'refused' && entry.problem.status === 403;
+}
+
+export function useDescribeWrite(): (entry: OutboxEntry) => string {
+  const { features } = useRuntime();
+  const context = useFeatureContext();
+  return useCallback(
+    (entry) => {
+      const [label] = features.flatMap(({ describeWrite }) => describeWrite?.(entry, context) ?? []);
+      return label ?? context.t(messages.unnamedWrite);
+    },
+    [features, context],
+  );
+}
+
+/** Refusals that stay until the user dismisses them. */
+export function useRefusedEntries(): RefusedEntry[] {
+  return useOutboxEntries()
+    .filter((entry) => entry.state === 'refused')
+    .filter((entry) => !isForbidden(entry));
+}
+
+/** Shows a toast for writes refused with 403 and drops them, but only once the user can see the toast. */
+export function useDropForbiddenWrites(): void {
+  const { outbox, ports } = useSession();
+  const t = useTranslate();
+  const describeWrite = useDescribeWrite();
+  const isForeground = useIsForeground();
+  const entry = useOutboxEntries().find(isForbidden);
+  useEffect(() => {
+    if (!entry || !isForeground) return;
+    showToast(t(messages.forbidden, { label: describeWrite(entry) }), 'danger');
+    outbox.removeEntries(isForbidden).catch(ports.reportError);
+  }, [entry, isForeground, outbox, ports, t, describeWrite]);
+}

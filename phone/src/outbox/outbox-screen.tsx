@@ -1,0 +1,112 @@
+import { isPending, type PendingEntry, type RefusedEntry } from '@safety/client/outbox/outbox-entry';
+import { MINUTE_MS } from '@safety/core/time';
+import { FlashList } from '@shopify/flash-list';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useOutboxEntries, useServerTime, useSession } from '../app/hooks';
+import { Annunciator } from '../ui/annunciator';
+import { Button } from '../ui/button';
+import { useFormatter, useTranslate } from '../ui/locale';
+import { Row } from '../ui/row';
+import { Screen } from '../ui/screen';
+import { Inline, Stack } from '../ui/stack';
+import { EmptyState } from '../ui/states';
+import { Text } from '../ui/text';
+import { showToast } from '../ui/toast';
+import { useDescribeWrite, useRefusedEntries } from './hooks';
+import { messages } from './messages';
+
+export function OutboxScreen(): ReactNode {
+  const t = useTranslate();
+  const now = useServerTime(MINUTE_MS);
+  const pendingEntries = useOutboxEntries().filter(isPending);
+  const entries = [...useRefusedEntries(), ...pendingEntries];
+  if (entries.length === 0) {
+    return (
+      <Screen>
+        <EmptyState
+          icon={CloudCheck}
+          iconColor="safe"
+          title={t(messages.nothingWaiting)}
+          message={t(messages.nothingWaitingHint)}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen layout="fill" footer={pendingEntries.length > 0 && <SendNowButton />}>
+      <FlashList
+        data={entries}
+        keyExtractor={({ idempotencyKey }) => idempotencyKey}
+        renderItem={({ item }) => <EntryRow entry={item} now={now} />}
+      />
+    </Screen>
+  );
+}
+
+function EntryRow({ entry, now }: { entry: PendingEntry | RefusedEntry; now: number }): ReactNode {
+  const { outbox, ports } = useSession();
+  const t = useTranslate();
+  const { formatAge } = useFormatter();
+  const describeWrite = useDescribeWrite();
+
+  function dismissEntry(): void {
+    outbox
+      .removeEntries(({ idempotencyKey }) => idempotencyKey === entry.idempotencyKey)
+      .catch(ports.reportError);
+  }
+
+  return (
+    <Row title={describeWrite(entry)}>
+      <Stack gap="sm">
+        <Inline>
+          <EntryStatus entry={entry} />
+          <Text variant="small" color="secondary">
+            {formatAge(entry.issuedAt, now)}
+          </Text>
+        </Inline>
+        {entry.state === 'refused' && (
+          <>
+            <Text variant="small">{entry.problem.detail}</Text>
+            <Button variant="outline" tone="neutral" label={t(messages.dismiss)} onPress={dismissEntry} />
+          </>
+        )}
+      </Stack>
+    </Row>
+  );
+}
+
+function EntryStatus({ entry }: { entry: PendingEntry | RefusedEntry }): ReactNode {
+  const t = useTranslate();
+  const fraction = useStore(useSession().outbox.state, ({ upload }) =>
+    upload?.idempotencyKey === entry.idempotencyKey ? upload.fraction : null,
+  );
+  if (entry.state === 'refused') return <Annunciator tone="danger" label={t(messages.notAccepted)} />;
+  if (fraction === null) return <Annunciator tone="caution" icon={CloudUpload} label={t(messages.notSent)} />;
+  return <Annunciator tone="accent" icon={CloudUpload} label={t(messages.uploadProgress, { fraction })} />;
+}
+
+function SendNowButton(): ReactNode {
+  const session = useSession();
+  const t = useTranslate();
+  const [isSending, setIsSending] = useState(false);
+
+  async function sendWrites(): Promise<void> {
+    setIsSending(true);
+    await session.refresh();
+    setIsSending(false);
+    if (session.outbox.state.getState().entries.some(isPending))
+      showToast(t(messages.stillWaiting), 'caution');
+  }
+
+  return (
+    <Button
+      icon={CloudUpload}
+      label={t(messages.sendNow)}
+      isBusy={isSending}
+      onPress={() => void sendWrites()}
+    />
+  );
+}

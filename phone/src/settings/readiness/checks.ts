@@ -1,0 +1,89 @@
+import type { SessionState } from '@safety/client/session';
+import type { Translate } from '@safety/core/i18n';
+import { getPushDestination, registerPhone } from '../../accounts/registration';
+import type { DeviceStatus } from '../../app/device-status';
+import type { FeatureContext, ReadinessCheck } from '../../app/feature';
+import type { RequestPermission } from '../../app/permissions';
+import { describeError } from '../../app/requests';
+import { commonMessages } from '../../ui/messages';
+import { showToast } from '../../ui/toast';
+import { messages } from './messages';
+
+export function getConnectionCheck({ connection, isExpired }: SessionState, t: Translate): ReadinessCheck {
+  const title = t(messages.connection);
+  if (isExpired) return { title, status: t(messages.expired), problem: t(messages.expiredProblem) };
+  const problem = connection === 'online' ? undefined : t(messages.connectionProblem);
+  return { title, status: t(messages[connection]), problem };
+}
+
+export function getDeviceChecks(
+  context: FeatureContext,
+  { permissions, isLocationEnabled, isEmergencyChannelMuted }: DeviceStatus,
+  requestPermission: RequestPermission,
+): ReadinessCheck[] {
+  const { device, t } = context;
+  const settingsAction = {
+    label: t(commonMessages.enableInSettings),
+    onPress: () => void device.permissions.openSettings().catch(device.reportError),
+  };
+
+  function getPermissionCheck(name: 'notifications' | 'location' | 'backgroundLocation'): ReadinessCheck {
+    const status = permissions[name];
+    const check = { title: t(messages[name]), status: t(messages[status]) };
+    if (status === 'granted') return check;
+    const problem = t(messages[`${name}Problem`]);
+    const requestAction = { label: t(messages.allow), onPress: () => void requestPermission(name, problem) };
+    return { ...check, problem, action: status === 'denied' ? settingsAction : requestAction };
+  }
+
+  function getSoundCheck(): ReadinessCheck {
+    const title = t(messages.emergencySound);
+    if (!isEmergencyChannelMuted) return { title, status: t(messages.on) };
+    return {
+      title,
+      status: t(messages.off),
+      problem: t(messages.emergencySoundProblem),
+      action: settingsAction,
+    };
+  }
+
+  function getLocationCheck(): ReadinessCheck {
+    if (isLocationEnabled) return getPermissionCheck('location');
+    return {
+      title: t(messages.location),
+      status: t(messages.off),
+      problem: t(messages.locationDisabledProblem),
+    };
+  }
+
+  return [
+    getPermissionCheck('notifications'),
+    ...(permissions.notifications === 'granted' ? [getSoundCheck(), getPushCheck(context)] : []),
+    getLocationCheck(),
+    getPermissionCheck('backgroundLocation'),
+  ];
+}
+
+function getPushCheck(context: FeatureContext): ReadinessCheck {
+  const { session, t } = context;
+  const title = t(messages.push);
+  const destination = getPushDestination(session);
+  if (destination === 'thisPhone') return { title, status: t(messages.on) };
+  return {
+    title,
+    status: t(messages.off),
+    problem: t(destination === 'none' ? messages.pushUnregisteredProblem : messages.pushOtherPhoneProblem),
+    action: { label: t(messages.registerPhone), onPress: () => void retryRegistration(context) },
+  };
+}
+
+async function retryRegistration(context: FeatureContext): Promise<void> {
+  const { device, t } = context;
+  try {
+    const pushToken = await device.notifications.getPushToken();
+    if (pushToken === null) showToast(t(messages.pushServiceUnreachable), 'danger');
+    else await registerPhone(context, pushToken);
+  } catch (error) {
+    showToast(describeError(error, t), 'danger');
+  }
+}

@@ -1,0 +1,41 @@
+import { useEffect, useReducer } from 'react';
+import type { ReadinessCheck } from '../../app/feature';
+import { useFeatureContext, useRuntime, useSession } from '../../app/hooks';
+import { useDeviceStatus, useRequestPermission } from '../../app/permissions';
+import { getDeviceChecks } from './checks';
+
+export function countProblems(checks: ReadinessCheck[]): number {
+  return checks.filter(({ problem }) => problem !== undefined).length;
+}
+
+/** Every check except the connection's, or null until the device's status has been read. */
+export function useReadinessChecks(): ReadinessCheck[] | null {
+  const { features } = useRuntime();
+  const context = useFeatureContext();
+  const deviceStatus = useDeviceStatus();
+  const requestPermission = useRequestPermission();
+  useRenderOnSessionChange();
+  if (!deviceStatus) return null;
+  return [
+    ...getDeviceChecks(context, deviceStatus, requestPermission),
+    ...features.flatMap(({ getReadinessChecks }) => getReadinessChecks?.(context) ?? []),
+  ];
+}
+
+export function useReadinessProblemCount(): number {
+  return countProblems(useReadinessChecks() ?? []);
+}
+
+/** A feature's checks can read anything in the session, so there is no narrower selector. */
+function useRenderOnSessionChange(): void {
+  const { view, localValues, state } = useSession();
+  const [, incrementRevision] = useReducer((revision: number) => revision + 1, 0);
+  useEffect(() => {
+    const subscriptions = [view, localValues, state].map(({ subscribe }) =>
+      subscribe(() => incrementRevision()),
+    );
+    // Covers a change between the first render and this effect.
+    incrementRevision();
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [view, localValues, state]);
+}

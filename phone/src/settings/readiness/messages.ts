@@ -1,0 +1,132 @@
+import { defineMessages } from '@safety/core/i18n';
+
+export const messages = defineMessages({
+  title: {
+    en: 'Alarm checklist',
+    fr: 'Vérification des alarmes',
+    es: 'Comprobación de alarmas',
+    ar: 'قائمة فحص الإنذار',
+  },
+  ready: { en: 'Ready', fr: 'Prêt', es: 'Listo', ar: 'جاهز' },
+  problemCount: {
+    en: '{count, number} to fix',
+    fr: '{count, number} à corriger',
+    es: '{count, number} por corregir',
+    ar: 'يلزم إصلاح {count, number}',
+  },
+  footnote: {
+    en: 'The app can’t check Do Not Disturb or battery saver, which can also hold back alerts. Don’t force it to close while you work.',
+    fr: 'L’application ne peut pas vérifier le mode Ne pas déranger ni l’économiseur de batterie, qui peuvent aussi retenir les alertes. Ne forcez pas sa fermeture pendant le travail.',
+    es: 'La aplicación no puede comprobar No molestar ni el ahorro de batería, que también pueden retener alertas. No fuerces su cierre mientras trabajas.',
+    ar: 'لا يستطيع التطبيق فحص وضع عدم الإزعاج أو توفير البطارية، وقد يؤخران التنبيهات أيضًا. لا تغلقه بالقوة أثناء عملك.',
+  },
+
+  granted: { en: 'Allowed', fr: 'Autorisé', es: 'Permitido', ar: 'مسموح' },
+  denied: { en: 'Denied', fr: 'Refusé', es: 'Denegado', ar: 'مرفوض' },
+  undetermined: { en: 'Not set', fr: 'À définir', es: 'Sin definir', ar: 'غير محدد' },
+  on: { en: 'On', fr: 'Activé', es: 'Activo', ar: 'مفعّل' },
+  off: { en: 'Off', fr: 'Désactivé', es: 'Inactivo', ar: 'متوقف' },
+  allow: { en: 'Allow', fr: 'Autoriser', es: 'Permitir', ar: 'سماح' },
+
+  connection: { en: 'Connection', fr: 'Connexion', es: 'Conexión', ar: 'الاتصال' },
+  online: { en: 'Online', fr: 'En ligne', es: 'En línea', ar: 'متصل' },
+  offline: { en: 'Offline', fr: 'Hors ligne', es: 'Sin conexión', ar: 'غير متصل' },
+  connecting: { en: 'Connecting', fr: 'En cours', es: 'Conectando', ar: 'جارٍ الاتصال' },
+  expired: { en: 'Expired', fr: 'Expirée', es: 'Caducada', ar: 'منتهية' },
+  connectionProblem: {
+    en: 'An SOS or check-in waits on this phone until the server can be reached. Find a signal or Wi-Fi.',
+    fr: 'Un SOS ou un pointage reste sur ce téléphone tant que le serveur est injoignable. Cherchez du réseau ou un Wi-Fi.',
+    es: 'Un SOS o una confirmación espera en este teléfono hasta que haya conexión con el servidor. Busca señal o wifi.',
+    ar: 'تبقى الاستغاثة أو تأكيد السلامة على هذا الهاتف حتى يمكن الوصول إلى الخادم. ابحث عن إشارة أو شبكة Wi-Fi.',
+  },
+  expiredProblem: {
+    en: 'New alerts don’t appear in the app until you sign in again.',
+    fr: 'Les nouvelles alertes n’apparaissent pas dans l’application avant votre reconnexion.',
+    es: 'Las alertas nuevas no aparecen en la aplicación hasta que vuelvas a iniciar sesión.',
+    ar: 'لن تظهر التنبيهات الجديدة في التطبيق حتى تسجّل الدخول مجددًا.',
+  },
+
+  notifications: { en: 'Notifications', fr: 'Notifications', es: 'Notificaciones', ar: 'الإشعارات' },
+  notificationsProblem: {
+    en: 'Without notifications, alerts and timer reminders can’t reach you while the app is closed.',
+    fr: 'Sans notifications, les alertes et rappels de minuteur ne vous parviennent pas quand l’application est fermée.',
+    es: 'Sin notificaciones, las alertas y los recordatorios del temporizador no te llegan con la aplicación cerrada.',
+    ar: 'من دون الإشعارات لن تصلك التنبيهات وتذكيرات المؤقت عندما يكون التطبيق مغلقًا.',
+  },
+  notificationsBanner: {
+    en: 'Turn on notifications so that alerts reach you',
+    fr: 'Activez les notifications pour recevoir les alertes',
+    es: 'Activa las notificaciones para recibir las alertas',
+    ar: 'فعّل الإشعارات لتصلك التنبيهات',
+  },
+  emergencySound: {
+    en: 'Emergency sound',
+    fr: 'Son d’urgence',
+    es: 'Sonido de emergencia',
+    ar: 'صوت الطوارئ',
+  },
+  emergencySoundProblem: {
+    en: 'Emergency notifications are muted, so you could miss an SOS.',
+    fr: 'Les notifications d’urgence sont muettes : vous pourriez manquer un SOS.',
+    es: 'Las notificaciones de emergencia están silenciadas, así que podrías no oír un SOS.',
+    ar: 'إشعارات الطوارئ مكتومة، وقد تفوتك استغاثة.',
+  },
+
+  push: { en: 'Push delivery', fr: 'Réception push', es: 'Entrega push', ar: 'تسليم الإشعارات' },
+  pushUnregisteredProblem: {
+    en: 'This phone isn’t registered for push yet, so alerts arrive only while the app is open.',
+    fr: 'Ce téléphone n’est pas encore enregistré : les alertes n’arrivent que si l’application est ouverte.',
+    es: 'Este teléfono aún no está registrado, así que las alertas solo llegan con la aplicación abierta.',
+    ar: 'هذا الهاتف غير مسجّل بعد، لذا لا تصل التنبيهات إلا والتطبيق مفتوح.',
+  },
+  pushOtherPhoneProblem: {
+    en: 'Your alerts are pushed to another phone.',
+    fr: 'Vos alertes sont envoyées à un autre téléphone.',
+    es: 'Tus alertas se envían a otro teléfono.',
+    ar: 'تُرسل تنبيهاتك إلى هاتف آخر.',
+  },
+  pushUnconfiguredProblem: {
+    en: 'Your organization’s server doesn’t send pushes, so the app shows alerts only while it is open. Tell your administrator.',
+    fr: 'Le serveur de votre organisation n’envoie pas de push : l’application n’affiche les alertes que si elle est ouverte. Prévenez votre administrateur.',
+    es: 'El servidor de tu organización no envía push, así que la aplicación solo muestra alertas cuando está abierta. Avisa a tu administrador.',
+    ar: 'خادم منظمتك لا يرسل إشعارات فورية، لذا لا يعرض التطبيق التنبيهات إلا وهو مفتوح. أبلغ المسؤول.',
+  },
+  registerPhone: {
+    en: 'Register this phone',
+    fr: 'Enregistrer ce téléphone',
+    es: 'Registrar este teléfono',
+    ar: 'تسجيل هذا الهاتف',
+  },
+  pushServiceUnreachable: {
+    en: 'This phone’s push service didn’t answer. Check your connection and try again.',
+    fr: 'Le service push du téléphone n’a pas répondu. Vérifiez votre connexion et réessayez.',
+    es: 'El servicio push del teléfono no respondió. Revisa tu conexión y vuelve a intentarlo.',
+    ar: 'لم تستجب خدمة الإشعارات في هذا الهاتف. تحقق من اتصالك وحاول مجددًا.',
+  },
+
+  location: { en: 'Location', fr: 'Localisation', es: 'Ubicación', ar: 'الموقع' },
+  locationProblem: {
+    en: 'Without your location, an SOS can’t tell responders where you are.',
+    fr: 'Sans votre position, un SOS ne peut pas indiquer aux intervenants où vous êtes.',
+    es: 'Sin tu ubicación, un SOS no puede indicar al personal de respuesta dónde estás.',
+    ar: 'من دون موقعك لا يمكن للاستغاثة إبلاغ المستجيبين بمكانك.',
+  },
+  locationDisabledProblem: {
+    en: 'Location is switched off for the whole phone, so an SOS can’t say where you are. Switch it on in the phone’s settings.',
+    fr: 'La localisation est désactivée sur tout le téléphone : un SOS ne peut pas indiquer où vous êtes. Activez-la dans les réglages du téléphone.',
+    es: 'La ubicación está desactivada en todo el teléfono, así que un SOS no puede indicar dónde estás. Actívala en los ajustes del teléfono.',
+    ar: 'خدمة الموقع متوقفة في الهاتف كله، لذا لا يمكن للاستغاثة تحديد مكانك. فعّلها من إعدادات الهاتف.',
+  },
+  backgroundLocation: {
+    en: 'Background location',
+    fr: 'Position en arrière-plan',
+    es: 'Ubicación en segundo plano',
+    ar: 'الموقع في الخلفية',
+  },
+  backgroundLocationProblem: {
+    en: 'Without “Always” location, geofences are off, and your position stops updating during a timer or SOS when you leave the app.',
+    fr: 'Sans la localisation « Toujours », les zones surveillées sont inactives et votre position n’est plus actualisée pendant un minuteur ou un SOS si vous quittez l’application.',
+    es: 'Sin la ubicación «Siempre», las geocercas no funcionan y tu posición deja de actualizarse durante un temporizador o SOS si sales de la aplicación.',
+    ar: 'من دون إذن الموقع «دائمًا» تتوقف النطاقات الجغرافية، ولا يُحدَّث موقعك أثناء المؤقت أو الاستغاثة عند مغادرة التطبيق.',
+  },
+});
