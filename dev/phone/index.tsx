@@ -9,6 +9,19 @@ const { device, handset, controls } = createBrowserPhone(phoneName, (fixes) => r
 const runtime = createRuntime(device);
 window.phoneControls = controls;
 
+// On a handset these change while the app is in the background, and the app rereads them when it returns.
+handset.watch(
+  ({ permissions, isLocationEnabled, isEmergencyChannelMuted }) => ({
+    ...permissions,
+    isLocationEnabled,
+    isEmergencyChannelMuted,
+  }),
+  () => void runtime.refreshDeviceStatus(),
+);
+
+const { direction, languageTag } = runtime.locale.getState();
+Object.assign(document.documentElement, { dir: direction, lang: languageTag });
+
 registerRootComponent(() => (
   <SystemUi handset={handset} controls={controls}>
     <App runtime={runtime} />

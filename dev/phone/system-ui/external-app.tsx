@@ -59,15 +59,11 @@ export function ExternalApp({ handset }: { handset: Handset }): ReactNode {
   const [closedApp, setClosedApp] = useState(openedApp);
   if (!openedApp || openedApp === closedApp) return null;
 
-  function returnToApp(): void {
-    setClosedApp(openedApp);
-    // Coming back from another app is a foreground transition, on which the app rereads its permissions.
-    handset.update({ isForeground: false });
-    handset.update({ isForeground: true });
-  }
-
   return (
-    <SystemDialog title={APP_TITLES[openedApp.app]} actions={{ 'Back to the app': returnToApp }}>
+    <SystemDialog
+      title={APP_TITLES[openedApp.app]}
+      actions={{ 'Back to the app': () => setClosedApp(openedApp) }}
+    >
       <AppContent openedApp={openedApp} handset={handset} />
     </SystemDialog>
   );

@@ -19,8 +19,8 @@ export function SystemUi({ handset, controls, children }: SystemUiProps): ReactN
   const isForeground = useStore(handset.store, (state) => state.isForeground);
   const showsOverlays = useStore(handset.store, (state) => state.showsOverlays);
   const tapNotification = (id: string): void => controls.tapNotification(id);
-  // react-native-web takes the layout direction from `lang`, as a handset takes it from the system's language.
-  const localeProps = { lang: handset.state.languageTag };
+  // react-native-web resolves start and end styles from a `dir` prop, which React Native's types lack.
+  const localeProps = { dir: document.documentElement.dir };
   return (
     <>
       <View style={StyleSheet.absoluteFill} {...localeProps}>
