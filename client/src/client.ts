@@ -42,6 +42,8 @@ export class Client {
     const credentials = { ...grant, serverUrl, issueTime, clockOffsetMs: issueTime - clock.getTime() };
     await writeCredentials(vault, credentials);
 
+    // After a sign-in from the locked state there is nothing left for `start` to resume.
+    this.#starting ??= Promise.resolve();
     const previousSession = this.getSession();
     previousSession?.stop();
     if (previousSession?.getUser().id !== grant.user.id)

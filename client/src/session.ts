@@ -34,6 +34,8 @@ export interface SessionState {
   isExpired: boolean;
   /** Increases with each new socket. Signals sent before that were missed. */
   socketOpenCount: number;
+  /** Whether the server could push to a closed app when it last issued the token. */
+  hasPushSender: boolean;
 }
 
 /** Everything that belongs to one signed-in user. A different user gets a different instance. */
@@ -44,6 +46,7 @@ export class Session {
     isCacheComplete: false,
     isExpired: false,
     socketOpenCount: 0,
+    hasPushSender: false,
   }));
   readonly api: Api;
   readonly outbox: Outbox;
@@ -62,7 +65,8 @@ export class Session {
     readonly ports: ClientPorts,
     private readonly onRevoked: () => void,
   ) {
-    const { user, serverUrl } = credentials;
+    const { user, serverUrl, hasPushSender } = credentials;
+    this.state.setState({ hasPushSender });
     const shared = {
       ...ports,
       getToken: () => this.credentials.token,
@@ -195,7 +199,9 @@ export class Session {
     // A failure is retried at the next page or heartbeat.
     const grant = await this.api.callEndpoint(authEndpoints.renewSession).catch(() => null);
     this.#isRenewing = false;
-    if (grant) this.#updateCredentials({ ...grant, issueTime: this.getServerTime() });
+    if (!grant) return;
+    this.#updateCredentials({ ...grant, issueTime: this.getServerTime() });
+    this.state.setState({ hasPushSender: grant.hasPushSender });
   }
 
   #handleUnauthenticated(problem: Problem): void {

@@ -5,10 +5,15 @@ import { ROLES } from '../viewer';
 import { MAX_PASSWORD_LENGTH, normalizedEmailSchema } from './commands';
 import { orgSchema, userSchema } from './records';
 
-const sessionGrantSchema = z.object({ token: z.string(), user: userSchema, org: orgSchema });
+const sessionGrantSchema = z.object({
+  token: z.string(),
+  user: userSchema,
+  org: orgSchema,
+  hasPushSender: z.boolean(),
+});
 export type SessionGrant = z.infer<typeof sessionGrantSchema>;
 
-const signInInputSchema = z.object({
+export const signInInputSchema = z.object({
   email: normalizedEmailSchema,
   password: z.string().min(1).max(MAX_PASSWORD_LENGTH),
   deviceName: nameSchema.optional(),

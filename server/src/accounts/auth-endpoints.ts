@@ -36,7 +36,8 @@ async function signIn(
       return { user, org, sessionId: await createSession(tx, userId, deviceName ?? null) };
     },
   });
-  return { token: await engine.tokens.sign({ orgId, userId, sessionId, role: user.role }), user, org };
+  const token = await engine.tokens.sign({ orgId, userId, sessionId, role: user.role });
+  return { token, user, org, hasPushSender: engine.hasChannel('push') };
 }
 
 export function createAuthEndpoints(engine: Engine, throttle: SignInThrottle): EndpointHandler[] {
@@ -61,7 +62,7 @@ export function createAuthEndpoints(engine: Engine, throttle: SignInThrottle): E
             .execute(),
         ),
       ]);
-      return { token, user, org };
+      return { token, user, org, hasPushSender: engine.hasChannel('push') };
     }),
 
     handleEndpoint(authEndpoints.signOut, ({ viewer: { orgId, userId, sessionId } }) =>

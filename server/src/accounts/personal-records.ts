@@ -12,12 +12,20 @@ type PersonalRecordType = {
 /** Keeps the name and teams on a person's records of `type` current, which re-addresses them after a move. */
 export function followOwner(type: PersonalRecordType): Observer {
   return observeRecords('user', async (tx, changes) => {
-    for (const { previous, current: user } of changes) {
-      if (!previous || !user) continue;
-      if (previous.displayName === user.displayName && isEqual(previous.teamIds, user.teamIds)) continue;
-      const records = await tx.find(type, (query) => query.where(sql.ref('userId'), '=', user.id));
-      for (const record of records)
-        tx.save(type, { ...record, userName: user.displayName, teamIds: user.teamIds });
+    const changedIds = changes
+      .filter(
+        ({ previous, current }) =>
+          previous &&
+          current &&
+          !isEqual([previous.displayName, previous.teamIds], [current.displayName, current.teamIds]),
+      )
+      .map(({ id }) => id);
+    if (changedIds.length === 0) return;
+    for (const record of await tx.find(type, (query) =>
+      query.where(sql<boolean>`user_id = ANY(${changedIds})`),
+    )) {
+      const { displayName, teamIds } = await tx.require('user', record.userId);
+      tx.save(type, { ...record, userName: displayName, teamIds });
     }
   });
 }
