@@ -1,3 +1,4 @@
+import { ensureMapData } from '@safety/server/maps/ensure-map-data';
 import { randomBytes } from 'node:crypto';
 import { dropScratchDatabase, listScratchDatabases } from '../../dev/scratch-database';
 
@@ -7,6 +8,7 @@ export default async function setUpRun() {
   process.env.TEST_DATABASE_PREFIX = prefix;
   // Fails here, once and with instructions, if PostgreSQL is unreachable.
   await listScratchDatabases();
+  await ensureMapData();
   return async () => {
     const names = (await listScratchDatabases()).filter((name) => name.startsWith(prefix));
     await Promise.all(names.map(dropScratchDatabase));

@@ -1,7 +1,49 @@
-import { iso1A2Code } from '@rapideditor/country-coder';
-import type { Point } from '@safety/core/geography/position';
+import { localitySchema, type Locality, type Point } from '@safety/core/geography/position';
+import { once, round } from 'es-toolkit';
+import { around, distance } from 'geokdbush';
+import { getGreatCircleBearing } from 'geolib';
+import KDBush from 'kdbush';
+import { existsSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { getDatasetDirectory } from '../maps/data-directory';
+import { StartupError } from '../startup-error';
+import { decodeCountryCode, GEOGRAPHY_FILES, type PackedTown } from './data-files';
+import { getPackedItem } from './packed-list';
+import { findPolygonId } from './polygon-grid';
 
-/** Null on the open sea. */
-export function findCountryCode({ lat, lng }: Point): string | null {
-  return iso1A2Code([lng, lat], { level: 'territory' });
+const MAX_TOWN_DISTANCE_KM = 500;
+const DIRECTIONS = localitySchema.shape.direction.options;
+
+/** Called at start-up, so that no request waits for the disk. */
+export const loadGeography = once(() => {
+  const directory = getDatasetDirectory('geography');
+  if (!existsSync(directory)) {
+    throw new StartupError(`The map data in ${directory} is missing. Run \`npm run build\`.`);
+  }
+  return {
+    countryGrid: readFileSync(join(directory, GEOGRAPHY_FILES.countryGrid)),
+    townIndex: KDBush.from(readFileSync(join(directory, GEOGRAPHY_FILES.townIndex)).buffer),
+    towns: readFileSync(join(directory, GEOGRAPHY_FILES.towns)),
+  };
+});
+
+/** Covers territorial waters, and is null on the open sea. Of overlapping territories the smallest wins. */
+export function findCountryCode(point: Point): string | null {
+  const id = findPolygonId(loadGeography().countryGrid, point);
+  return id === null ? null : decodeCountryCode(id);
+}
+
+/** Null if no town lies within `MAX_TOWN_DISTANCE_KM`. */
+export function findLocality({ lat, lng }: Point): Locality | null {
+  const { townIndex, towns } = loadGeography();
+  const [index] = around(townIndex, lng, lat, 1, MAX_TOWN_DISTANCE_KM);
+  if (index === undefined) return null;
+  const [town, townLat, townLng] = JSON.parse(getPackedItem(towns, index).toString()) as PackedTown;
+  const bearing = getGreatCircleBearing({ lat: townLat, lng: townLng }, { lat, lng });
+  return {
+    town,
+    distanceKm: round(distance(townLng, townLat, lng, lat), 1),
+    // A bearing near 360° rounds to one past the last direction.
+    direction: DIRECTIONS[Math.round((bearing / 360) * DIRECTIONS.length)] ?? 'N',
+  };
 }

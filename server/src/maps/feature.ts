@@ -1,3 +1,7 @@
 import type { FeatureFactory } from '../engine/feature';
+import { loadGeography } from '../geography/geography';
 
-export const createMapsFeature: FeatureFactory = () => ({});
+export const createMapsFeature: FeatureFactory = () => {
+  loadGeography();
+  return {};
+};
