@@ -42,7 +42,7 @@ export function selectOpenRequests(
   const ownRequests = requests
     .map((request) => ({ request, response: ownResponses.find(({ requestId }) => requestId === request.id) }))
     .filter(({ request, response }) => {
-      if (response && isHelpCallUnresolved(response)) return true;
+      if (response && hasOpenHelpCall(response)) return true;
       return askedIds.has(request.id) && !request.closedAt && (!response || request.kind === 'muster');
     });
   return orderBy(
@@ -50,11 +50,6 @@ export function selectOpenRequests(
     [({ response }) => response?.answer === 'ok', ({ request }) => request.createdAt],
     ['asc', 'desc'],
   );
-}
-
-/** Includes a call for help that is still queued, and so has no `helpState` yet. */
-function isHelpCallUnresolved(response: TeamResponse): boolean {
-  return hasOpenHelpCall(response) || (response.answer === 'help' && response.helpState === null);
 }
 
 /** Who a request that is still in the outbox will ask, so that its board works before the server has a roster. */

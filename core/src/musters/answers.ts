@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import type { User } from '../accounts/records';
 import type { Person } from '../emergencies/records';
-import { getResponseId, type Answer, type TeamRequest, type TeamResponse } from './records';
+import { getResponseId, hasOpenHelpCall, type Answer, type TeamRequest, type TeamResponse } from './records';
 
 export interface AnswerInput {
   answer: Answer['answer'];
@@ -55,11 +55,13 @@ function createAnswer(current: TeamResponse | undefined, submission: AnswerSubmi
 export function addAnswer(
   current: TeamResponse | undefined,
   submission: AnswerSubmission,
-): { answer: Answer; isEffective: boolean; response: TeamResponse } {
+): { answer: Answer; opensHelpCall: boolean; response: TeamResponse } {
   const { request, subject, rosterTeamIds } = submission;
   const answer = createAnswer(current, submission);
   const history = [...(current?.history ?? []), answer];
   const effective = findEffectiveAnswer(history) ?? answer;
+  const isHelpCallOpen = current !== undefined && hasOpenHelpCall(current);
+  const opensHelpCall = effective === answer && answer.answer === 'help' && !isHelpCallOpen;
   const response = {
     id: getResponseId(request.id, subject.id),
     orgId: request.orgId,
@@ -68,11 +70,10 @@ export function addAnswer(
     userName: subject.displayName,
     teamIds: subject.teamIds,
     rosterTeamIds,
-    progress: null,
-    helpState: null,
     ...current,
     ...effective,
     history,
+    progress: opensHelpCall ? null : (current?.progress ?? null),
   };
-  return { answer, isEffective: effective === answer, response };
+  return { answer, opensHelpCall, response };
 }

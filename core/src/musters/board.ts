@@ -40,6 +40,12 @@ export function toSearchKey(text: string): string {
   return deburr(text).toLowerCase().trim();
 }
 
+/** Returns a predicate for the search keys that contain every word of `query`. */
+export function createNameMatcher(query: string): (searchKey: string) => boolean {
+  const words = toSearchKey(query).split(/\s+/);
+  return (searchKey) => words.every((word) => searchKey.includes(word));
+}
+
 /** Separate from `buildBoard`, so that a large roster is sorted once and not after every answer. */
 export function listBoardMembers(rosters: readonly Pick<Roster, 'members'>[]): BoardMember[] {
   const members = rosters.flatMap((roster) => roster.members);
@@ -54,8 +60,9 @@ export function getBoardAnswer(response: TeamResponse | undefined): Answer | und
   return findEffectiveAnswer(response.history.filter(({ late }) => !late));
 }
 
-export function getLateAnswer({ history }: TeamResponse): Answer | undefined {
-  return history.at(-1)?.late ? findEffectiveAnswer(history.filter(({ late }) => late)) : undefined;
+export function getLateAnswer(response: TeamResponse | undefined): Answer | undefined {
+  if (!response?.history.at(-1)?.late) return undefined;
+  return findEffectiveAnswer(response.history.filter(({ late }) => late));
 }
 
 export function getBoardGroup(answer: Answer | undefined): BoardGroup {
@@ -100,11 +107,10 @@ export function buildBoard(
   };
 }
 
-/** Narrows the lists to the names that contain every word of `query`. The counts stay those of the whole board. */
+/** Narrows the lists to the names that match `query`. The counts stay those of the whole board. */
 export function searchBoard(board: Board, query: string): Board {
   if (query.trim() === '') return board;
-  const words = toSearchKey(query).split(/\s+/);
-  const isMatch = (searchKey: string): boolean => words.every((word) => searchKey.includes(word));
+  const isMatch = createNameMatcher(query);
   const filterEntries = (entries: BoardEntry[]): BoardEntry[] =>
     entries.filter(({ member }) => isMatch(member.searchKey));
   const filterVisitors = (visitors: Visitor[]): Visitor[] =>

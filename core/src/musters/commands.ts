@@ -2,6 +2,7 @@ import { compact, intersection, uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { TEAM_MANAGER_ROLES } from '../accounts/records';
 import { defineCommand, getIdParam } from '../command-definition';
+import { pinProofSchema } from '../emergencies/pins/commands';
 import {
   createIdListSchema,
   createTextSchema,
@@ -23,6 +24,38 @@ export const MAX_INCIDENT_CHECK_IN_PEOPLE = 10_000;
 
 export const requestMessageSchema = createTextSchema(1, MAX_MESSAGE_LENGTH);
 const visitorParamsSchema = idParamsSchema.extend({ visitorId: idSchema });
+
+const answerRequest = defineCommand({
+  name: 'responses.answer',
+  summary: "Answer a request, or as a manager answer on a member's behalf",
+  method: 'PUT',
+  path: '/requests/:id/responses/:userId',
+  params: idParamsSchema.extend({ userId: idSchema }),
+  body: z.object({
+    answer: z.enum(ANSWERS),
+    assemblyPointId: idSchema.nullish(),
+    reason: createTextSchema(0, MAX_REASON_LENGTH)
+      .optional()
+      .describe('Required to mark someone safe over their call for help'),
+    seenHelpAt: timestampInputSchema
+      .optional()
+      .describe('The `at` of the call for help that `reason` responds to. Defaults to the current one'),
+  }),
+  lane: 'safety',
+  roles: ROLES,
+  recordType: 'response',
+  getRecordId: (params) => getResponseId(params.id, params.userId),
+  getAction: (body) => body.answer,
+  predict({ current, params, body: input, user, issuedAt, getRecord }) {
+    const request = getRecord('request', params.id);
+    if (!request) return current;
+    // A manager no longer holds the account of a former member; the board takes names from the roster.
+    const subject = getRecord('user', params.userId) ?? { id: params.userId, displayName: '', teamIds: [] };
+    const author = { userId: user.id, name: user.displayName };
+    const rosterTeamIds = intersection(request.teamIds, subject.teamIds);
+    return addAnswer(current, { request, subject, rosterTeamIds, author, input, issuedAt }).response;
+  },
+});
 
 export const musterCommands = {
   sendRequest: defineCommand({
@@ -99,36 +132,14 @@ export const musterCommands = {
         : { ...current, remindedAt: issuedAt };
     },
   }),
-  answerRequest: defineCommand({
-    name: 'responses.answer',
-    summary: "Answer a request, or as a manager answer on a member's behalf",
-    method: 'PUT',
-    path: '/requests/:id/responses/:userId',
-    params: idParamsSchema.extend({ userId: idSchema }),
-    body: z.object({
-      answer: z.enum(ANSWERS),
-      assemblyPointId: idSchema.nullish(),
-      reason: createTextSchema(0, MAX_REASON_LENGTH)
-        .optional()
-        .describe('Required to mark someone safe over their call for help'),
-      seenHelpAt: timestampInputSchema
-        .optional()
-        .describe('The `at` of the call for help that `reason` responds to. Defaults to the current one'),
-    }),
-    lane: 'safety',
-    roles: ROLES,
-    recordType: 'response',
-    getRecordId: (params) => getResponseId(params.id, params.userId),
-    getAction: (body) => body.answer,
-    predict({ current, params, body: input, user, issuedAt, getRecord }) {
-      const request = getRecord('request', params.id);
-      if (!request) return current;
-      // A manager no longer holds the account of a former member; the board takes names from the roster.
-      const subject = getRecord('user', params.userId) ?? { id: params.userId, displayName: '', teamIds: [] };
-      const author = { userId: user.id, name: user.displayName };
-      const rosterTeamIds = intersection(request.teamIds, subject.teamIds);
-      return addAnswer(current, { request, subject, rosterTeamIds, author, input, issuedAt }).response;
-    },
+  answerRequest,
+  // Separate from `answerRequest`, because reading a PIN costs a step that a flood of answers should not pay.
+  answerWithPin: defineCommand({
+    ...answerRequest,
+    name: 'responses.answerWithPin',
+    summary: 'Answer a request with a PIN, which a caller who has PINs needs to end their own call for help',
+    path: '/requests/:id/responses/:userId/with-pin',
+    body: answerRequest.body.extend(pinProofSchema.shape),
   }),
   addVisitor: defineCommand({
     name: 'visitors.add',

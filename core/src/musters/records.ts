@@ -1,6 +1,6 @@
 import { v5 as createUuidV5 } from 'uuid';
 import { z } from 'zod';
-import { emergencySchema, emergencySourceSchema, getSourceTopics } from '../emergencies/records';
+import { emergencySourceSchema, getSourceTopics } from '../emergencies/records';
 import { idSchema, recordKeyFields, timestampSchema } from '../fields';
 import { assemblyPointSchema } from '../places/records';
 import { defineRecord } from '../record-definition';
@@ -71,8 +71,6 @@ export const responseSchema = emergencySourceSchema.extend({
   ...answerFields,
   /** In order of arrival. */
   history: z.array(answerSchema),
-  /** The state of the emergency that the latest call for help opened. */
-  helpState: emergencySchema.shape.state.nullable(),
 });
 export type TeamResponse = z.infer<typeof responseSchema>;
 
@@ -91,8 +89,9 @@ export function getResponseId(requestId: string, userId: string): string {
   return createUuidV5(`/requests/${requestId}/responses/${userId}`, createUuidV5.URL);
 }
 
-export function hasOpenHelpCall({ helpState }: Pick<TeamResponse, 'helpState'>): boolean {
-  return helpState !== null && helpState !== 'closed';
+/** Includes a call for help that is still in the outbox, and so has no `progress` yet. */
+export function hasOpenHelpCall({ answer, progress }: TeamResponse): boolean {
+  return progress ? progress.isOpen : answer === 'help';
 }
 
 export const musterRecords = {

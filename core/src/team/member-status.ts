@@ -82,7 +82,7 @@ export function listMemberActivities(members: readonly User[], records: TeamReco
     const timers = getTimers(user.id);
     const responses = getResponses(user.id);
     const checkInTimestamps = [
-      ...timers.flatMap(({ state, endedAt }) => (state === 'checked_in' && endedAt ? [endedAt] : [])),
+      ...timers.flatMap((timer) => timer.lastCheckInAt ?? []),
       ...responses.filter(({ answer }) => answer === 'ok').map(({ at }) => at),
     ];
     const lastCheckInAt = checkInTimestamps.sort().at(-1);
@@ -101,15 +101,18 @@ export function listMemberActivities(members: readonly User[], records: TeamReco
   });
 }
 
+/** Silence is judged at `presenceTime`, the latest time for which `presence` is known to be current. */
 export function getMemberStatus(
   activity: MemberActivity,
   presence: Presence | undefined,
-  now: number,
+  { now, presenceTime }: { now: number; presenceTime: number },
 ): MemberStatus {
   const { user, activeTimer, isWatched } = activity;
   const isWorking = !user.offDuty || activeTimer !== undefined;
   const isSilent =
-    isWorking && presence !== undefined && now - Date.parse(presence.lastContactAt) >= SILENT_PHONE_MS;
+    isWorking &&
+    presence !== undefined &&
+    presenceTime - Date.parse(presence.lastContactAt) >= SILENT_PHONE_MS;
   const hasConcern: Record<Concern, boolean> = {
     sos: activity.openSos !== undefined,
     needsHelp: activity.openHelpCall !== undefined,

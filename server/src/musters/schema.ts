@@ -60,7 +60,6 @@ export const MUSTERS_SCHEMA = `
     seen_help_at timestamptz,
     late boolean NOT NULL,
     history jsonb NOT NULL,
-    help_state text,
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, user_id) REFERENCES users DEFERRABLE INITIALLY DEFERRED,
     FOREIGN KEY (org_id, request_id) REFERENCES requests DEFERRABLE INITIALLY DEFERRED

@@ -2,11 +2,11 @@ import type { User } from '@safety/core/accounts/records';
 import type { AlertDetails } from '@safety/core/alerts/records';
 import type { Incident } from '@safety/core/incidents/records';
 import { getManagerRadiusKm } from '@safety/core/nearby/proximity';
-import { DAY_MS } from '@safety/core/time';
 import { isEqual, pick, round } from 'es-toolkit';
 import { raiseAlert } from '../alerts/raise-alert';
 import { observeRecords } from '../engine/writes/handlers';
 import type { BatchCache, Transaction } from '../engine/writes/transaction';
+import { isAlertable } from './alertable';
 import { findPeopleNear, type LocatedPerson } from './find-people';
 
 /** A manager's alert names this many people, nearest first, and counts all of them. */
@@ -31,15 +31,12 @@ const ACTIVE_MANAGERS: BatchCache<ManagersByTeamId> = {
   },
 };
 
-/** A report alerts when it is verified. An imported incident must be current, and alerts again as it moves. */
+/** An incident alerts when it is verified, and an imported hazard also when its extent changes. */
 function shouldAlert(previous: Incident | undefined, incident: Incident, now: number): boolean {
-  if (incident.status !== 'verified') return false;
-  if (!incident.source) return previous?.status !== 'verified';
-  const isRecent = now - Date.parse(incident.occurredAt) <= DAY_MS;
-  const isInForce = incident.inForceUntil !== null && Date.parse(incident.inForceUntil) > now;
-  if (!isRecent && !isInForce) return false;
+  if (incident.status !== 'verified' || !isAlertable(incident, now)) return false;
+  if (previous?.status !== 'verified') return true;
   return (
-    previous?.status !== 'verified' ||
+    incident.source !== null &&
     !isEqual(pick(previous, HAZARD_EXTENT_FIELDS), pick(incident, HAZARD_EXTENT_FIELDS))
   );
 }

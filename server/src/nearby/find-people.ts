@@ -11,7 +11,7 @@ export type LocatedPerson = Candidate & { distanceKm: number };
 
 const KM_PER_DEGREE = (EARTH_RADIUS_M / 1000) * (Math.PI / 180);
 
-// The latitude band uses the index. There is no longitude range, which would be wrong across 180°.
+// The latitude band spares most rows the trigonometry. A longitude range would be wrong across 180°.
 const FIND_CANDIDATES = prepareStatement<Candidate>(`
   SELECT users.id, display_name AS "displayName", team_ids AS "teamIds", nearby_radius_km AS "nearbyRadiusKm",
     lat, lng, position_at AS "positionAt"

@@ -1,0 +1,75 @@
+import { defineMessages } from '../i18n';
+import { boardGroupLabels } from '../musters/messages';
+
+export const concernLabels = defineMessages({
+  sos: { en: 'SOS', fr: 'SOS', es: 'SOS', ar: 'استغاثة' },
+  needsHelp: boardGroupLabels.needsHelp,
+  noResponse: boardGroupLabels.noResponse,
+  timerMissed: {
+    en: 'Timer missed',
+    fr: 'Minuteur manqué',
+    es: 'Temporizador vencido',
+    ar: 'فات موعد المؤقّت',
+  },
+  timerOverdue: {
+    en: 'Timer overdue',
+    fr: 'Minuteur dépassé',
+    es: 'Temporizador con retraso',
+    ar: 'تأخر عن المؤقّت',
+  },
+  phoneSilent: {
+    en: 'Phone silent',
+    fr: 'Téléphone muet',
+    es: 'Teléfono sin contacto',
+    ar: 'انقطع اتصال الهاتف',
+  },
+  geofenceOff: {
+    en: 'Geofence off',
+    fr: 'Géorepérage désactivé',
+    es: 'Geocerca desactivada',
+    ar: 'السياج الجغرافي متوقف',
+  },
+  lowBattery: { en: 'Low battery', fr: 'Batterie faible', es: 'Batería baja', ar: 'البطارية منخفضة' },
+});
+
+export const memberMessages = defineMessages({
+  offDuty: { en: 'Off duty', fr: 'Hors service', es: 'Fuera de servicio', ar: 'خارج الدوام' },
+  lastCheckIn: {
+    en: 'Last check-in {age}',
+    fr: 'Dernier signe de vie {age}',
+    es: 'Último control {age}',
+    ar: 'آخر اطمئنان {age}',
+  },
+  noCheckIn: {
+    en: 'No recent check-in',
+    fr: 'Aucun signe de vie récent',
+    es: 'Sin control reciente',
+    ar: 'لا اطمئنان حديث',
+  },
+  timer: {
+    en: 'Timer due {time}: {task}',
+    fr: 'Minuteur jusqu’à {time} : {task}',
+    es: 'Temporizador hasta {time}: {task}',
+    ar: 'ينتهي المؤقّت {time}: {task}',
+  },
+  geofenceEvent: {
+    en: '{kind, select, enter {Entered} other {Left}} {name} {age}',
+    fr: '{kind, select, enter {Entrée dans} other {Sortie de}} {name} {age}',
+    es: '{kind, select, enter {Entró en} other {Salió de}} {name} {age}',
+    ar: '{kind, select, enter {دخول} other {مغادرة}} {name} {age}',
+  },
+  position: { en: 'Position {age}', fr: 'Position {age}', es: 'Posición {age}', ar: 'الموقع {age}' },
+  noPosition: { en: 'No position', fr: 'Aucune position', es: 'Sin posición', ar: 'لا موقع' },
+  battery: {
+    en: 'Battery {level, number, percent}',
+    fr: 'Batterie {level, number, percent}',
+    es: 'Batería {level, number, percent}',
+    ar: 'البطارية {level, number, percent}',
+  },
+  silentSince: {
+    en: 'Phone silent since {time}',
+    fr: 'Téléphone muet depuis {time}',
+    es: 'Teléfono sin contacto desde {time}',
+    ar: 'انقطع اتصال الهاتف منذ {time}',
+  },
+});
