@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit';
-import { getDistance } from 'geolib';
+import { getDistanceM } from '../geography/geometry';
 import { addToTimestamp, HOUR_MS } from '../time';
 import type { Incident } from './records';
 
@@ -18,7 +18,7 @@ export function findLikelyDuplicates(report: Incident, candidates: readonly Inci
   const duplicates = candidates
     .filter(({ occurredAt }) => occurredAt >= earliest && occurredAt <= latest)
     .filter(({ id, status }) => id !== report.id && (status === 'submitted' || status === 'verified'))
-    .map((incident) => ({ incident, distanceM: getDistance(report, incident) }))
+    .map((incident) => ({ incident, distanceM: getDistanceM(report, incident) }))
     .filter(({ distanceM }) => distanceM <= MAX_DUPLICATE_DISTANCE_M);
   return sortBy(duplicates, ['distanceM']);
 }

@@ -1,6 +1,8 @@
 import { incidentCommands } from '@safety/core/incidents/commands';
+import { Problem } from '@safety/core/problem';
 import { v5 as createUuidV5 } from 'uuid';
 import { handleCommand, observeRecords } from '../engine/writes/handlers';
+import type { Transaction } from '../engine/writes/transaction';
 
 export const DEFAULT_CATEGORIES = {
   armedClash: {
@@ -63,3 +65,9 @@ export const saveCategory = handleCommand(incidentCommands.saveCategory, {
     tx.save('category', { id: params.id, orgId: tx.orgId, ...body });
   },
 });
+
+/** An inactive category passes: it may have been retired while a report was queued. */
+export async function assertCategoryExists(tx: Transaction, categoryId: string): Promise<void> {
+  if (!(await tx.get('category', categoryId)))
+    throw new Problem('invalid', 'This category does not exist. Choose another.');
+}

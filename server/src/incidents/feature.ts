@@ -1,53 +1,37 @@
-import { incidentCommands } from '@safety/core/incidents/commands';
-import { createReport } from '@safety/core/incidents/reports';
-import { Problem } from '@safety/core/problem';
+import { join } from 'node:path';
 import type { FeatureFactory } from '../engine/feature';
-import { handleCommand } from '../engine/writes/handlers';
-import { findCountryCode } from '../geography/geography';
+import { alertAboutRetractions, alertAboutSevereReports, closeReviewAlerts } from './alerts';
 import { createDefaultCategories, saveCategory } from './categories';
+import { createIncidentEndpoints } from './endpoints';
+import { createAddPhotoHandler } from './photos/add-photo';
+import { createOrphanCleanupLoop, createPhotoDeletionObserver } from './photos/orphan-cleanup';
+import { PhotoFiles } from './photos/photo-files';
+import { registerPhotoRoute } from './photos/photo-route';
+import { deleteIncident, followReporterName, reportIncident } from './reports';
+import { addUpdate, correctIncident, reviewIncident } from './review';
 
-const reportIncident = handleCommand(incidentCommands.reportIncident, {
-  preload: (tx, inputs) =>
-    tx.getMany(
-      'category',
-      inputs.map(({ body }) => body.categoryId),
-    ),
-  async run(tx, { viewer, params, body, issuedAt }) {
-    const existing = await tx.get('incident', params.id);
-    if (existing?.reporterId === viewer.userId) return;
-    if (existing) throw new Problem('forbidden', 'This report belongs to someone else.');
-    // An inactive category is accepted: it may have been retired while the report was queued.
-    if (!(await tx.get('category', body.categoryId)))
-      throw new Problem('invalid', 'categoryId: This category does not exist.');
-    const report = createReport(params.id, { ...viewer, id: viewer.userId }, body, issuedAt);
-    tx.save('incident', { ...report, status: 'submitted', countryCode: findCountryCode(body) });
-  },
-});
-
-const reviewIncident = handleCommand(incidentCommands.reviewIncident, {
-  async run(tx, { params, body }) {
-    const incident = await tx.require('incident', params.id);
-    if (incident.status === body.status) return;
-    if (incident.status !== 'submitted')
-      throw new Problem('conflict', `This report has already been ${incident.status}.`);
-    tx.save('incident', { ...incident, status: body.status });
-  },
-});
-
-const deleteIncident = handleCommand(incidentCommands.deleteIncident, {
-  async run(tx, { viewer, params }) {
-    const incident = await tx.requireVisible(viewer, 'incident', params.id);
-    if (incident.reporterId !== viewer.userId || incident.status === 'verified') {
-      throw new Problem(
-        'forbidden',
-        'You can delete only your own reports, and only until they are verified.',
-      );
-    }
-    tx.remove('incident', incident);
-  },
-});
-
-export const createIncidentsFeature: FeatureFactory = () => ({
-  commands: [saveCategory, reportIncident, reviewIncident, deleteIncident],
-  observers: [createDefaultCategories],
-});
+export const createIncidentsFeature: FeatureFactory = (engine) => {
+  const photoFiles = new PhotoFiles(join(engine.settings.DATA_DIR, 'photos'));
+  return {
+    commands: [
+      saveCategory,
+      reportIncident,
+      createAddPhotoHandler(engine, photoFiles),
+      deleteIncident,
+      reviewIncident,
+      correctIncident,
+      addUpdate,
+    ],
+    endpoints: createIncidentEndpoints(engine),
+    observers: [
+      createDefaultCategories,
+      followReporterName,
+      alertAboutSevereReports,
+      closeReviewAlerts,
+      alertAboutRetractions,
+      createPhotoDeletionObserver(photoFiles),
+    ],
+    loops: [createOrphanCleanupLoop(engine, photoFiles)],
+    registerRoutes: (app) => registerPhotoRoute(app, engine, photoFiles),
+  };
+};

@@ -18,7 +18,7 @@ export const INCIDENTS_SCHEMA = `
     parties text[] NOT NULL,
     lat double precision NOT NULL,
     lng double precision NOT NULL,
-    country_code text,
+    country_code text COLLATE "C",
     locality jsonb,
     occurred_at timestamptz NOT NULL,
     reported_at timestamptz NOT NULL,
@@ -34,5 +34,16 @@ export const INCIDENTS_SCHEMA = `
     in_force_until timestamptz,
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, category_id) REFERENCES categories DEFERRABLE INITIALLY DEFERRED
+  );
+  CREATE INDEX incidents_by_time ON incidents (org_id, occurred_at, id);
+  CREATE INDEX incidents_by_country ON incidents (org_id, country_code, occurred_at, id);
+  CREATE INDEX incidents_by_reporter ON incidents (reporter_id) WHERE reporter_id IS NOT NULL;
+
+  CREATE TABLE photo_checks (
+    org_id uuid NOT NULL,
+    url text NOT NULL,
+    incident_id uuid NOT NULL,
+    due_at timestamptz NOT NULL,
+    PRIMARY KEY (org_id, url)
   );
 `;

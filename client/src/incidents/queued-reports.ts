@@ -1,0 +1,91 @@
+import { incidentCommands } from '@safety/core/incidents/commands';
+import { reportInputSchema } from '@safety/core/incidents/reports';
+import { differenceBy } from 'es-toolkit';
+import type { OutboxEntry, RefusedEntry } from '../outbox/outbox-entry';
+import type { Session } from '../session';
+import { deleteDraft, REPORT_DRAFTS, saveDraft, type DraftPhoto, type ReportDraft } from './drafts';
+import { toReportInput, toReportValues } from './report-values';
+
+// A report moves between drafts and the outbox. Each move writes the destination before it clears
+// the source, so a kill at any point loses nothing.
+
+const { reportIncident, addPhoto, deleteIncident } = incidentCommands;
+
+export interface QueuedPhoto extends DraftPhoto {
+  entry: OutboxEntry;
+}
+
+export function listQueuedPhotos(entries: OutboxEntry[], incidentId: string): QueuedPhoto[] {
+  return entries.flatMap((entry) => {
+    const { recordId, params, fileUri } = entry;
+    return recordId === incidentId && params.photoId && fileUri
+      ? [{ id: params.photoId, uri: fileUri, entry }]
+      : [];
+  });
+}
+
+function isReportQueued({ outbox }: Session, incidentId: string): boolean {
+  return outbox.state
+    .getState()
+    .entries.some(
+      ({ command, recordId, state }) =>
+        command === reportIncident.name && recordId === incidentId && state !== 'refused',
+    );
+}
+
+/** Queues the parts of `draft` that are not queued yet, then deletes it. */
+export async function submitDraft(session: Session, { id, values, photos }: ReportDraft): Promise<void> {
+  const { outbox } = session;
+  if (!isReportQueued(session, id))
+    await outbox.enqueue(reportIncident, { params: { id }, body: toReportInput(values) });
+  const queuedPhotos = listQueuedPhotos(outbox.state.getState().entries, id);
+  const unqueuedPhotos = differenceBy(photos, queuedPhotos, (photo) => photo.id);
+  await Promise.all(
+    unqueuedPhotos.map((photo) =>
+      outbox.enqueue(addPhoto, { params: { id, photoId: photo.id }, body: undefined, fileUri: photo.uri }),
+    ),
+  );
+  await deleteDraft(session, id);
+}
+
+/** The deletion is sent even for a pending report, which the server has if only its reply was lost. */
+export async function deleteReport({ outbox }: Session, id: string): Promise<void> {
+  await outbox.removeEntries(({ recordId, state }) => recordId === id && state !== 'accepted');
+  await outbox.enqueue(deleteIncident, { params: { id }, body: undefined });
+}
+
+async function restoreDraft(
+  session: Session,
+  { recordId: id, body, issuedAt, problem }: RefusedEntry,
+): Promise<void> {
+  const { outbox } = session;
+  await saveDraft(session, {
+    id,
+    values: toReportValues({ occurredAt: issuedAt, ...reportInputSchema.parse(body) }),
+    photos: listQueuedPhotos(outbox.state.getState().entries, id).map(({ entry, ...photo }) => photo),
+    refusal: problem.detail,
+  });
+  await outbox.removeEntries(({ recordId }) => recordId === id);
+}
+
+/** Finishes interrupted submissions, then returns refused reports to drafts until unsubscribed. */
+export function watchQueuedReports(session: Session, onDraftRestored: () => void): () => void {
+  const { outbox, localValues, ports } = session;
+  const handledEntries = new WeakSet<OutboxEntry>();
+
+  function handleRefusals(): void {
+    for (const entry of outbox.state.getState().entries) {
+      if (entry.state !== 'refused' || handledEntries.has(entry)) continue;
+      handledEntries.add(entry);
+      if (entry.command === reportIncident.name)
+        restoreDraft(session, entry).then(onDraftRestored, ports.reportError);
+      const isAlreadyDeleted = entry.command === deleteIncident.name && entry.problem.code === 'not_found';
+      if (isAlreadyDeleted) outbox.removeEntries((other) => other === entry).catch(ports.reportError);
+    }
+  }
+
+  for (const draft of localValues.get(REPORT_DRAFTS))
+    if (isReportQueued(session, draft.id)) submitDraft(session, draft).catch(ports.reportError);
+  handleRefusals();
+  return outbox.state.subscribe(handleRefusals);
+}

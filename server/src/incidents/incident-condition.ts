@@ -1,0 +1,44 @@
+import type { IncidentQuery } from '@safety/core/incidents/endpoints';
+import { AT_SEA, splitSearchTerms } from '@safety/core/incidents/filters';
+import type { Viewer } from '@safety/core/viewer';
+import { compact } from 'es-toolkit';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { buildSearchPattern } from './search-pattern';
+
+const SEARCHED_TEXT = sql`concat_ws(' ', incidents.title, incidents.notes, incidents.locality ->> 'town')`;
+
+/** A single value uses `=`, because an index yields sorted rows after an equality but not after `= ANY`. */
+function matchAny(column: string, values: unknown[] = []): RawBuilder<unknown> | null {
+  if (values.length === 0) return null;
+  const reference = sql.ref(`incidents.${column}`);
+  return values.length === 1 ? sql`${reference} = ${values[0]}` : sql`${reference} = ANY(${values})`;
+}
+
+function matchCountries(countries: string[] = []): RawBuilder<unknown> | null {
+  const matchesCode = matchAny('countryCode', countries);
+  return countries.includes(AT_SEA) ? sql`(${matchesCode} OR incidents.country_code IS NULL)` : matchesCode;
+}
+
+/**
+ * The WHERE condition for the rows of `incidents` that match `query` and that `viewer` may see.
+ * It states the audience of `incidentRecords.incident` in SQL. Rows still need `redactRecord`.
+ */
+export function buildIncidentCondition(
+  viewer: Pick<Viewer, 'orgId' | 'userId' | 'role'>,
+  query: IncidentQuery,
+): RawBuilder<SqlBool> {
+  const conditions = compact([
+    sql`incidents.org_id = ${viewer.orgId}`,
+    viewer.role !== 'manager' &&
+      sql`(incidents.status = 'verified' OR incidents.reporter_id = ${viewer.userId})`,
+    matchCountries(query.country),
+    query.since && sql`incidents.occurred_at >= ${query.since}`,
+    query.until && sql`incidents.occurred_at < ${query.until}`,
+    matchAny('status', query.status),
+    matchAny('severity', query.severity),
+    matchAny('categoryId', query.category),
+    query.party && query.party.length > 0 && sql`incidents.parties && ${query.party}`,
+    ...splitSearchTerms(query.text ?? '').map((term) => sql`${SEARCHED_TEXT} ~* ${buildSearchPattern(term)}`),
+  ]);
+  return sql<SqlBool>`(${sql.join(conditions, sql` AND `)})`;
+}

@@ -1,0 +1,47 @@
+import { incidentCommands } from '@safety/core/incidents/commands';
+import { canDeleteReport, createReport } from '@safety/core/incidents/reports';
+import { Problem } from '@safety/core/problem';
+import { handleCommand } from '../engine/writes/handlers';
+import { findCountryCode, findLocality } from '../geography/geography';
+import { observeRenames } from '../musters/follow-users';
+import { assertCategoryExists } from './categories';
+
+export const reportIncident = handleCommand(incidentCommands.reportIncident, {
+  preload: (tx, inputs) =>
+    tx.getMany(
+      'category',
+      inputs.map(({ body }) => body.categoryId),
+    ),
+  async run(tx, { viewer, params, body, issuedAt }) {
+    const existing = await tx.get('incident', params.id);
+    // A repeat must not undo a manager's correction or decision.
+    if (existing?.reporterId === viewer.userId) return;
+    if (existing) throw new Problem('forbidden', 'This report belongs to someone else.');
+    await assertCategoryExists(tx, body.categoryId);
+    tx.save('incident', {
+      ...createReport(params.id, { ...viewer, id: viewer.userId }, body, issuedAt),
+      status: 'submitted',
+      countryCode: findCountryCode(body),
+      locality: findLocality(body),
+    });
+  },
+});
+
+export const deleteIncident = handleCommand(incidentCommands.deleteIncident, {
+  async run(tx, { viewer, params }) {
+    const incident = await tx.requireVisible(viewer, 'incident', params.id);
+    if (!canDeleteReport(incident, viewer.userId))
+      throw new Problem(
+        'forbidden',
+        'You can delete only your own reports, and only until they are verified.',
+      );
+    tx.remove('incident', incident);
+  },
+});
+
+export const followReporterName = observeRenames(async (tx, names) => {
+  for (const [reporterId, reporterName] of names) {
+    for (const report of await tx.find('incident', (query) => query.where('reporterId', '=', reporterId)))
+      tx.save('incident', { ...report, reporterName });
+  }
+});

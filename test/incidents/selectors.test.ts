@@ -1,0 +1,80 @@
+import { buildCorrection, toReportValues } from '@safety/client/incidents/report-values';
+import { createFeedSelector, selectReviewQueue } from '@safety/client/incidents/selectors';
+import { findLikelyDuplicates } from '@safety/core/incidents/duplicates';
+import { DEFAULT_FILTERS } from '@safety/core/incidents/filters';
+import { createReport, reportInputSchema } from '@safety/core/incidents/reports';
+import { HOUR_MS, toTimestamp } from '@safety/core/time';
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+
+const NOW = Date.parse('2030-03-04T08:00:00Z');
+const getHoursAgo = (hourCount) => toTimestamp(NOW - hourCount * HOUR_MS);
+const getTitles = (incidents) => incidents.map(({ title }) => title);
+
+function buildIncident(title, ageHours, fields = {}) {
+  const input = reportInputSchema.parse({ categoryId: randomUUID(), severity: 2, title, lat: 0, lng: 30 });
+  const report = createReport(randomUUID(), {}, input, getHoursAgo(ageHours));
+  return { ...report, status: 'verified', countryCode: 'UG', ...fields };
+}
+
+const INCIDENTS = [
+  buildIncident('Storm', 200, { countryCode: null, severity: 4 }),
+  buildIncident('Theft', 1, { categoryId: 'crime', locality: { town: 'Ségou' } }),
+  buildIncident('March', 25, { countryCode: 'CD', parties: ['protesters'], notes: 'Tear gas' }),
+  buildIncident('Unverified', 2, { status: 'submitted' }),
+  buildIncident('Drought', 2000, { inForceUntil: getHoursAgo(-24) }),
+  buildIncident('Expired', 800),
+];
+
+test.for([
+  [{}, ['Theft', 'March', 'Storm', 'Drought']],
+  [{ timeRange: '24h' }, ['Theft']],
+  [{ timeRange: '7d' }, ['Theft', 'March']],
+  [{ countries: ['CD', 'sea'] }, ['March', 'Storm']],
+  [{ countries: ['CD'], timeRange: '24h' }, []],
+  [{ severities: [4, 5] }, ['Storm']],
+  [{ categoryIds: ['crime'] }, ['Theft']],
+  [{ parties: ['protesters'] }, ['March']],
+  [{ text: 'SEGOU' }, ['Theft']],
+  [{ text: ' gas  march ' }, ['March']],
+])('the filters %j select %j', ([filters, expected]) => {
+  expect(getTitles(createFeedSelector()(INCIDENTS, { ...DEFAULT_FILTERS, ...filters }, NOW))).toEqual(
+    expected,
+  );
+});
+
+test('the feed follows additions, changes and removals', () => {
+  const selectFeed = createFeedSelector();
+  const [storm, theft] = INCIDENTS;
+  selectFeed(INCIDENTS, DEFAULT_FILTERS, NOW);
+  const changed = [theft, { ...storm, occurredAt: getHoursAgo(0) }, buildIncident('Flood', 5)];
+  expect(getTitles(selectFeed(changed, DEFAULT_FILTERS, NOW))).toEqual(['Storm', 'Theft', 'Flood']);
+});
+
+test('the review queue puts the most severe first, then the longest waiting', () => {
+  const reports = [
+    buildIncident('Newer', 1, { status: 'submitted' }),
+    buildIncident('Older', 9, { status: 'submitted' }),
+    buildIncident('Severe', 0, { status: 'submitted', severity: 4 }),
+    buildIncident('Verified', 0),
+  ];
+  expect(getTitles(selectReviewQueue(reports))).toEqual(['Severe', 'Older', 'Newer']);
+});
+
+test('a likely duplicate is within 2 km and 6 hours', () => {
+  const report = buildIncident('Report', 0, { status: 'submitted' });
+  const candidates = [
+    report,
+    buildIncident('Close', 5, { lat: 0.015 }),
+    buildIncident('Too far', 0, { lat: 0.02 }),
+    buildIncident('Too early', 7),
+    buildIncident('Rejected', 0, { status: 'rejected' }),
+  ];
+  expect(findLikelyDuplicates(report, candidates)).toMatchObject([{ incident: { title: 'Close' } }]);
+});
+
+test('a correction holds only the changed fields', () => {
+  const incident = buildIncident('Theft', 1);
+  const values = { ...toReportValues(incident), severity: 3, point: { lat: 1, lng: 30 } };
+  expect(buildCorrection(incident, values, 'UG')).toEqual({ severity: 3, lat: 1, lng: 30 });
+});
