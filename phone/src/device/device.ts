@@ -1,10 +1,10 @@
 import type { ClientPorts } from '@safety/client/ports';
 import type { PushPayload, Urgency } from '@safety/core/alerts/push';
 import type { Point } from '@safety/core/geography/position';
+import type { MapViewProps } from '@safety/core/maps/map-view';
 import type { Fix } from '@safety/core/presence/presence';
 import type { ComponentType } from 'react';
 import type { ImageStyle, StyleProp } from 'react-native';
-import type { MapViewProps } from '../maps/map-view-props';
 
 export type Unsubscribe = () => void;
 

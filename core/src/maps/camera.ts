@@ -1,0 +1,70 @@
+import { toPoint } from '../geography/geometry';
+import type { Point } from '../geography/position';
+import { createCircleRing, toLngLat, type LngLat } from './geojson';
+
+export type MapCamera =
+  | { center: LngLat; zoom: number }
+  | {
+      bounds: [west: number, south: number, east: number, north: number];
+      padding: Record<'top' | 'right' | 'bottom' | 'left', number>;
+    };
+
+export const MAX_ZOOM = 18;
+export const CAMERA_ANIMATION_MS = 500;
+
+const STREET_ZOOM = 14;
+const WORLD_CAMERA: MapCamera = { center: [20, 10], zoom: 0 };
+const PADDING = { top: 48, right: 48, bottom: 48, left: 48 };
+/** About 300 m. */
+const DEFAULT_MIN_SPAN_DEGREES = 0.003;
+
+export function createPointCamera(point: Point, zoom = STREET_ZOOM): MapCamera {
+  return { center: toLngLat(point), zoom };
+}
+
+/** The range of `values`, widened about its middle to `minSpan`. */
+function getExtent(values: number[], minSpan: number): { min: number; max: number; span: number } {
+  const lowest = values.reduce((left, right) => Math.min(left, right));
+  const highest = values.reduce((left, right) => Math.max(left, right));
+  const span = Math.max(highest - lowest, minSpan);
+  return { min: (lowest + highest - span) / 2, max: (lowest + highest + span) / 2, span };
+}
+
+/** Shows all of `points`, across the antimeridian if that is shorter, or the world if there are none. */
+export function createFittingCamera(
+  points: readonly Point[],
+  minSpanDegrees = DEFAULT_MIN_SPAN_DEGREES,
+): MapCamera {
+  if (points.length === 0) return WORLD_CAMERA;
+  const latitudes = getExtent(
+    points.map(({ lat }) => lat),
+    minSpanDegrees,
+  );
+  const aroundGreenwich = getExtent(
+    points.map(({ lng }) => lng),
+    minSpanDegrees,
+  );
+  const aroundAntimeridian = getExtent(
+    points.map(({ lng }) => (lng < 0 ? lng + 360 : lng)),
+    minSpanDegrees,
+  );
+  const crossesAntimeridian = aroundGreenwich.span > 180 && aroundAntimeridian.span < 180;
+  const longitudes = crossesAntimeridian ? aroundAntimeridian : aroundGreenwich;
+  return {
+    bounds: [longitudes.min, Math.max(latitudes.min, -90), longitudes.max, Math.min(latitudes.max, 90)],
+    padding: PADDING,
+  };
+}
+
+/** About 2 km, so that the nearest town or main road is in view. */
+const SURROUNDINGS_SPAN_DEGREES = 0.02;
+
+/** Shows a position with its surroundings, its accuracy circle and its trail. */
+export function createSurroundingsCamera(
+  point: Point,
+  accuracyM?: number | null,
+  trail: readonly Point[] = [],
+): MapCamera {
+  const circle = accuracyM ? createCircleRing(point, accuracyM).map(toPoint) : [];
+  return createFittingCamera([point, ...circle, ...trail], SURROUNDINGS_SPAN_DEGREES);
+}

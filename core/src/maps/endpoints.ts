@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { defineEndpoint } from '../endpoint-definition';
+import { LANGUAGES } from '../i18n';
+
+/** The parts of a MapLibre style that hold addresses. Each is a path on the server. */
+export const basemapStyleSchema = z.looseObject({
+  glyphs: z.string(),
+  sprite: z.string(),
+  sources: z.record(z.string(), z.looseObject({ tiles: z.array(z.string()) })),
+});
+export type BasemapStyle = z.infer<typeof basemapStyleSchema>;
+
+export const mapEndpoints = {
+  getStyle: defineEndpoint({
+    summary: 'Read the MapLibre style of the basemap',
+    method: 'GET',
+    path: '/map/styles/:colorScheme',
+    params: z.object({ colorScheme: z.enum(['light', 'dark']) }),
+    query: z.object({ language: z.enum(LANGUAGES).default('en') }),
+    response: basemapStyleSchema,
+    roles: 'public',
+  }),
+};

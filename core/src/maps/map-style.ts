@@ -1,0 +1,41 @@
+import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+import { mapValues } from 'es-toolkit';
+import { PALETTES, type ColorScheme } from '../palette';
+import type { BasemapStyle } from './endpoints';
+
+export const MAP_ATTRIBUTION = '© OpenStreetMap · GeoNames';
+export const MAP_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
+
+export function createBlankStyle(colorScheme: ColorScheme): StyleSpecification {
+  return {
+    version: 8,
+    sources: {},
+    layers: [
+      { id: 'blank', type: 'background', paint: { 'background-color': PALETTES[colorScheme].ground } },
+    ],
+  };
+}
+
+/**
+ * The basemap with absolute addresses, or a blank style until it has loaded. A map is never given the
+ * style's address, because it draws no overlay while that request hangs or after it fails.
+ */
+export function resolveMapStyle(
+  basemap: BasemapStyle | undefined,
+  serverUrl: string,
+  colorScheme: ColorScheme,
+): StyleSpecification {
+  const blankStyle = createBlankStyle(colorScheme);
+  if (!basemap) return blankStyle;
+  return {
+    ...blankStyle,
+    ...basemap,
+    glyphs: serverUrl + basemap.glyphs,
+    sprite: serverUrl + basemap.sprite,
+    sources: mapValues(basemap.sources, (source) => ({
+      ...source,
+      type: 'vector' as const,
+      tiles: source.tiles.map((path) => serverUrl + path),
+    })),
+  };
+}

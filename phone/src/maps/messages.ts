@@ -1,0 +1,107 @@
+import { defineMessages } from '@safety/core/i18n';
+
+export const messages = defineMessages({
+  tabTitle: { en: 'Map', fr: 'Carte', es: 'Mapa', ar: 'الخريطة' },
+  mainMap: {
+    en: 'Map of incidents and places. The Feed tab lists the same incidents.',
+    fr: 'Carte des incidents et des lieux. L’onglet Fil liste les mêmes incidents.',
+    es: 'Mapa de incidentes y lugares. La pestaña de incidentes los muestra en una lista.',
+    ar: 'خريطة الحوادث والأماكن. تعرض علامة تبويب الموجز الحوادث نفسها.',
+  },
+  miniMap: {
+    en: 'Map of the position',
+    fr: 'Carte de la position',
+    es: 'Mapa de la posición',
+    ar: 'خريطة الموقع',
+  },
+  locationPicker: {
+    en: 'Map. Tap to move the pin.',
+    fr: 'Carte. Touchez pour déplacer le repère.',
+    es: 'Mapa. Toque para mover el marcador.',
+    ar: 'خريطة. المس لنقل الدبوس.',
+  },
+  polygonEditor: {
+    en: 'Map. Tap to add a corner.',
+    fr: 'Carte. Touchez pour ajouter un sommet.',
+    es: 'Mapa. Toque para añadir un vértice.',
+    ar: 'خريطة. المس لإضافة زاوية.',
+  },
+  myPosition: { en: 'My position', fr: 'Ma position', es: 'Mi posición', ar: 'موقعي' },
+  locationReason: {
+    en: 'The map needs your location to show where you are.',
+    fr: 'La carte a besoin de votre position pour montrer où vous êtes.',
+    es: 'El mapa necesita su ubicación para mostrar dónde está.',
+    ar: 'تحتاج الخريطة إلى موقعك لتعرض مكانك.',
+  },
+  noPosition: {
+    en: 'No position found. Check that location is on, or move outdoors.',
+    fr: 'Position introuvable. Vérifiez que la localisation est activée ou sortez à découvert.',
+    es: 'No se encontró la posición. Compruebe que la ubicación está activada o salga al exterior.',
+    ar: 'تعذّر تحديد الموقع. تأكد من تشغيل خدمة الموقع أو انتقل إلى مكان مكشوف.',
+  },
+  layersAndLegend: {
+    en: 'Layers and legend',
+    fr: 'Couches et légende',
+    es: 'Capas y leyenda',
+    ar: 'الطبقات ومفتاح الخريطة',
+  },
+  layers: { en: 'Layers', fr: 'Couches', es: 'Capas', ar: 'الطبقات' },
+  severity: { en: 'Severity', fr: 'Gravité', es: 'Gravedad', ar: 'الخطورة' },
+  clusterExplanation: {
+    en: 'A ring counts several incidents. Its colour and corner number give the worst severity among them.',
+    fr: 'Un anneau regroupe plusieurs incidents. Sa couleur et le chiffre en coin indiquent la gravité la plus élevée.',
+    es: 'Un anillo agrupa varios incidentes. Su color y el número de la esquina indican la mayor gravedad.',
+    ar: 'تجمع الحلقة عدة حوادث. يدل لونها والرقم في زاويتها على أعلى درجة خطورة بينها.',
+  },
+  parties: {
+    en: 'Who was involved',
+    fr: 'Parties impliquées',
+    es: 'Partes implicadas',
+    ar: 'الأطراف المعنية',
+  },
+  places: { en: 'Places', fr: 'Lieux', es: 'Lugares', ar: 'الأماكن' },
+  mapData: { en: 'Map data', fr: 'Données cartographiques', es: 'Datos del mapa', ar: 'بيانات الخريطة' },
+  copyright: {
+    en: 'OpenStreetMap copyright',
+    fr: 'Droits d’auteur d’OpenStreetMap',
+    es: 'Derechos de autor de OpenStreetMap',
+    ar: 'حقوق نشر OpenStreetMap',
+  },
+  incidentsAtSpot: {
+    en: 'Incidents at this spot ({count, number})',
+    fr: 'Incidents à cet endroit ({count, number})',
+    es: 'Incidentes en este punto ({count, number})',
+    ar: 'الحوادث في هذا المكان ({count, number})',
+  },
+  incidentsHidden: {
+    en: 'The incident layer is off.',
+    fr: 'La couche des incidents est masquée.',
+    es: 'La capa de incidentes está oculta.',
+    ar: 'طبقة الحوادث مخفية.',
+  },
+  incidentsNotLoaded: {
+    en: 'Incidents have not loaded yet.',
+    fr: 'Les incidents ne sont pas encore chargés.',
+    es: 'Los incidentes aún no se han cargado.',
+    ar: 'لم تُحمَّل الحوادث بعد.',
+  },
+  directions: { en: 'Directions', fr: 'Itinéraire', es: 'Cómo llegar', ar: 'الاتجاهات' },
+  noMapsApp: {
+    en: 'This phone has no app for directions.',
+    fr: 'Ce téléphone n’a pas d’application d’itinéraire.',
+    es: 'Este teléfono no tiene una aplicación de navegación.',
+    ar: 'لا يوجد تطبيق للاتجاهات على هذا الهاتف.',
+  },
+});
+
+export const layerLabels = defineMessages({
+  incidents: { en: 'Incidents', fr: 'Incidents', es: 'Incidentes', ar: 'الحوادث' },
+  pois: { en: 'Points of interest', fr: 'Points d’intérêt', es: 'Puntos de interés', ar: 'نقاط الاهتمام' },
+  assemblyPoints: {
+    en: 'Assembly points',
+    fr: 'Points de rassemblement',
+    es: 'Puntos de encuentro',
+    ar: 'نقاط التجمع',
+  },
+  geofences: { en: 'Geofences', fr: 'Zones surveillées', es: 'Geocercas', ar: 'النطاقات الجغرافية' },
+});
