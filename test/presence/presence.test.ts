@@ -6,16 +6,11 @@ import { PRESENCE_SIGNAL_INTERVAL_MS } from '@safety/server/presence/signals';
 import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { START_TIME, startStandardScenario } from '../support/scenario';
+import { readLocation, readPresence } from './read-presence';
 
 const GOMA = { lat: -1.6792, lng: 29.2228, accuracyM: 8 };
 const BUKAVU = { lat: -2.5083, lng: 28.8608, accuracyM: 12 };
 
-async function readPresence(viewer, subject) {
-  const { items } = await viewer.get('/presence');
-  return items.find(({ userId }) => userId === subject.id);
-}
-
-const readLocation = async (viewer, subject) => (await readPresence(viewer, subject)).lastLocation;
 const listStoredPositions = (scenario) => scenario.querySql('SELECT lat FROM presence WHERE lat IS NOT NULL');
 const listSignalledItems = (live, subject) =>
   live.signals.flatMap(({ items }) => items).filter(({ userId }) => userId === subject.id);

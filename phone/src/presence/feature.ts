@@ -1,3 +1,44 @@
-import type { PhoneFeature } from '../app/feature';
+import { LocationService } from '@safety/client/presence/location-service';
+import type { TrackingPlan } from '@safety/client/presence/tracking-plan';
+import type { Translate } from '@safety/core/i18n';
+import type { FeatureContext, FeatureService, PhoneFeature } from '../app/feature';
+import type { BackgroundTracking } from '../device/device';
+import { messages, trackingReasonMessages } from './messages';
+import { readStatusReport } from './status-report';
 
-export const presenceFeature: PhoneFeature = {};
+function toBackgroundTracking({ reason, wakeRegions }: TrackingPlan, t: Translate): BackgroundTracking {
+  return {
+    mode: reason === 'emergency' ? 'emergency' : 'standard',
+    notice: { title: t(messages.trackingTitle), body: t(trackingReasonMessages[reason]) },
+    wakeRegions,
+  };
+}
+
+function startLocationService(context: FeatureContext): FeatureService {
+  const { session, device, deviceStatus, t } = context;
+  const service = new LocationService(session, {
+    getLastKnownFix: () => device.location.getLastKnownFix(),
+    watchFixes: (listener) => device.location.watchFixes(listener),
+    setTracking: (plan) => device.location.setBackgroundTracking(plan && toBackgroundTracking(plan, t)),
+    readStatusReport: () => readStatusReport(context),
+  });
+  const subscriptions = [
+    device.subscribeToForeground((isForeground) => {
+      if (isForeground) void service.resume();
+    }),
+    deviceStatus.subscribe((_status, previousStatus) => {
+      if (previousStatus) void service.resume();
+    }),
+  ];
+  service.start();
+  if (device.isForeground()) void service.resume();
+  return {
+    handleFixes: (fixes) => service.handleFixes(fixes),
+    stop() {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      service.stop();
+    },
+  };
+}
+
+export const presenceFeature: PhoneFeature = { startService: startLocationService };

@@ -1,3 +1,24 @@
+import { getOffDutyChange } from '@safety/client/presence/off-duty';
 import type { PhoneFeature } from '../app/feature';
+import { GeofenceOffBanner } from './geofence-off-banner';
+import { messages } from './messages';
+import { OffDutyBanner } from './off-duty-banner';
+import { PrivacyScreen } from './privacy-screen';
+import { PrivacySettingsSection } from './privacy-settings-section';
 
-export const privacyFeature: PhoneFeature = {};
+declare module '../app/routes' {
+  interface ScreenParams {
+    Privacy: undefined;
+  }
+}
+
+export const privacyFeature: PhoneFeature = {
+  screens: { Privacy: { title: messages.privacy, component: PrivacyScreen } },
+  banners: [OffDutyBanner, GeofenceOffBanner],
+  settingsSections: [PrivacySettingsSection],
+  describeWrite(entry, { t }) {
+    const offDuty = getOffDutyChange(entry);
+    if (offDuty === undefined) return undefined;
+    return t(offDuty ? messages.offDuty : messages.backOnDuty);
+  },
+};

@@ -1,0 +1,161 @@
+import { isUrgentLane } from '@safety/core/command-definition';
+import { convertFixToServerTime } from '@safety/core/presence/fix-time';
+import type { StatusReport } from '@safety/core/presence/endpoints';
+import type { Fix } from '@safety/core/presence/presence';
+import { SECOND_MS } from '@safety/core/time';
+import { compact, difference, isEqual, sortBy } from 'es-toolkit';
+import { isPending, type OutboxEntry } from '../outbox/outbox-entry';
+import { GeofenceMonitor } from '../places/geofence-monitor';
+import { listActiveGeofences } from '../places/selectors';
+import type { Session } from '../session';
+import { BackgroundTracker, type SetTracking } from './background-tracker';
+import { getOffDutyChange } from './off-duty';
+import { PresenceReporter } from './presence-reporter';
+
+const FIX_SEARCH_TIMEOUT_MS = 30 * SECOND_MS;
+const MAX_FRESH_FIX_AGE_MS = 30 * SECOND_MS;
+const MAX_PRECISE_ACCURACY_M = 50;
+
+export interface LocationPorts {
+  getLastKnownFix: () => Promise<Fix | null>;
+  /** Returns a function that stops watching. */
+  watchFixes: (listener: (fix: Fix) => void) => () => void;
+  setTracking: SetTracking;
+  readStatusReport: () => Promise<StatusReport>;
+}
+
+const isPrecise = ({ accuracyM }: Fix): boolean => accuracyM !== null && accuracyM <= MAX_PRECISE_ACCURACY_M;
+
+const isReturnToDuty = (entry: OutboxEntry): boolean => getOffDutyChange(entry) === false;
+
+/** Decides when the phone needs a fix, and hands each one to the geofence monitor and the presence reporter. */
+export class LocationService {
+  readonly #monitor: GeofenceMonitor;
+  readonly #reporter: PresenceReporter;
+  readonly #tracker: BackgroundTracker;
+  #unsubscribers: (() => void)[] = [];
+  #activeOutlines: unknown;
+  #stopFixSearch: (() => void) | null = null;
+  #isStopped = false;
+
+  constructor(
+    private readonly session: Session,
+    private readonly ports: LocationPorts,
+  ) {
+    this.#monitor = new GeofenceMonitor(session);
+    this.#reporter = new PresenceReporter(session, ports.readStatusReport);
+    this.#tracker = new BackgroundTracker(session, ports.setTracking, () => void this.#reporter.reportNow());
+  }
+
+  start(): void {
+    const { view, outbox, state, ports } = this.session;
+    this.#unsubscribers = [
+      view.subscribe(() => this.#handleViewChange()),
+      outbox.state.subscribe(({ entries }, previous) => this.#handleOutboxChange(entries, previous.entries)),
+      state.subscribe(({ connection }, previous) => {
+        if (connection === 'online' && previous.connection !== 'online') void this.#reporter.retryNow();
+      }),
+    ];
+    this.#monitor.recoverEvents().catch(ports.reportError);
+    this.#updateActiveOutlines();
+    this.#handleViewChange();
+  }
+
+  stop(): void {
+    this.#isStopped = true;
+    for (const unsubscribe of this.#unsubscribers) unsubscribe();
+    this.#stopFixSearch?.();
+    this.#reporter.stop();
+    this.#tracker.stop();
+  }
+
+  /** Call when the app comes to the foreground, and when a permission or the location switch changes. */
+  async resume(): Promise<void> {
+    this.#tracker.reapply();
+    await this.#refreshPosition({ alwaysReports: true });
+  }
+
+  /** Takes background fixes. Resolves once any events are queued and any due report has been attempted. */
+  async handleFixes(deviceFixes: Fix[]): Promise<void> {
+    await this.#processFixes(compact(deviceFixes.map((fix) => this.#convertFix(fix))), { isUrgent: false });
+  }
+
+  #handleViewChange(): void {
+    if (this.session.getUser().offDuty) {
+      this.#stopFixSearch?.();
+      void this.#reporter.discardUnsentFix();
+    }
+    void this.#monitor.pruneContainments();
+    this.#tracker.update();
+    // Without a fix now, a stationary user's first fix could come after they had left the new geofence.
+    if (this.#updateActiveOutlines()) void this.#refreshPosition({ alwaysReports: false });
+  }
+
+  /** Returns whether they changed. */
+  #updateActiveOutlines(): boolean {
+    const previousOutlines = this.#activeOutlines;
+    this.#activeOutlines = listActiveGeofences(this.session).map(({ id, polygon }) => ({ id, polygon }));
+    return !isEqual(this.#activeOutlines, previousOutlines);
+  }
+
+  #handleOutboxChange(entries: OutboxEntry[], previousEntries: OutboxEntry[]): void {
+    const queuedEntries = difference(entries, previousEntries).filter(isPending);
+    const answeredEntries = difference(previousEntries, entries).filter(isPending);
+    // The server discards positions until it knows that the user is back on duty.
+    if (answeredEntries.some(isReturnToDuty)) void this.#refreshPosition({ alwaysReports: true });
+    else if (queuedEntries.some(({ lane }) => isUrgentLane(lane)))
+      void this.#refreshPosition({ alwaysReports: false });
+  }
+
+  /** Sends the last known position, and searches for a better one unless that is fresh and precise. */
+  async #refreshPosition({ alwaysReports }: { alwaysReports: boolean }): Promise<void> {
+    const fix = await this.#readLastKnownFix();
+    if (this.#isStopped) return;
+    const isFresh = fix !== null && this.session.getServerTime() - fix.time <= MAX_FRESH_FIX_AGE_MS;
+    if (!isFresh || !isPrecise(fix)) this.#startFixSearch();
+    // A stale fix still gives the last position, but must not decide whether the user is inside a geofence.
+    if (isFresh) void this.#processFixes([fix], { isUrgent: true });
+    else if (fix) void this.#reporter.offerFix(fix, { isUrgent: true });
+    if (alwaysReports) await this.#reporter.reportNow();
+  }
+
+  async #readLastKnownFix(): Promise<Fix | null> {
+    if (this.session.getUser().offDuty) return null;
+    const deviceFix = await this.ports.getLastKnownFix().catch(this.session.ports.reportError);
+    return deviceFix ? this.#convertFix(deviceFix) : null;
+  }
+
+  #startFixSearch(): void {
+    if (this.#stopFixSearch || this.session.getUser().offDuty) return;
+    const cancelTimeout = this.session.ports.clock.setTimeout(
+      () => this.#stopFixSearch?.(),
+      FIX_SEARCH_TIMEOUT_MS,
+    );
+    const stopWatching = this.ports.watchFixes((deviceFix) => {
+      const fix = this.#convertFix(deviceFix);
+      if (!fix) return;
+      if (isPrecise(fix)) this.#stopFixSearch?.();
+      void this.#processFixes([fix], { isUrgent: isPrecise(fix) });
+    });
+    this.#stopFixSearch = () => {
+      this.#stopFixSearch = null;
+      cancelTimeout();
+      stopWatching();
+    };
+  }
+
+  async #processFixes(fixes: Fix[], urgency: { isUrgent: boolean }): Promise<void> {
+    const newestFix = sortBy(fixes, ['time']).at(-1);
+    if (!newestFix) return;
+    this.#tracker.handleMove(newestFix);
+    await Promise.all([this.#monitor.handleFixes(fixes), this.#reporter.offerFix(newestFix, urgency)]);
+  }
+
+  #convertFix(deviceFix: Fix): Fix | null {
+    return convertFixToServerTime(
+      deviceFix,
+      this.session.ports.clock.getTime(),
+      this.session.getServerTime(),
+    );
+  }
+}

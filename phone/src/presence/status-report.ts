@@ -1,0 +1,30 @@
+import { IS_TRACKING_REFUSED } from '@safety/client/presence/background-tracker';
+import type { StatusReport } from '@safety/core/presence/endpoints';
+import { readDeviceStatus, type DeviceStatus } from '../app/device-status';
+import type { FeatureContext } from '../app/feature';
+
+export type TrackingProblem = 'locationDisabled' | 'permissionMissing' | 'trackingRefused';
+
+/** Why the phone cannot get its position in the background, or null if it can. */
+export function findTrackingProblem(
+  { isLocationEnabled, permissions }: DeviceStatus,
+  isTrackingRefused: boolean,
+): TrackingProblem | null {
+  if (!isLocationEnabled) return 'locationDisabled';
+  if (permissions.backgroundLocation !== 'granted') return 'permissionMissing';
+  return isTrackingRefused ? 'trackingRefused' : null;
+}
+
+export async function readStatusReport({
+  session,
+  device,
+  deviceStatus,
+}: FeatureContext): Promise<StatusReport> {
+  const status = deviceStatus.getState() ?? (await readDeviceStatus(device));
+  const batteryLevel = await device.getBatteryLevel().catch(() => null);
+  return {
+    batteryLevel: batteryLevel ?? undefined,
+    hasBackgroundLocation: !findTrackingProblem(status, session.localValues.get(IS_TRACKING_REFUSED)),
+    hasNotifications: status.permissions.notifications === 'granted',
+  };
+}

@@ -1,0 +1,75 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { LocalValue } from '@safety/client/local-values';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useEffect, type ReactNode } from 'react';
+import { useDevice, useIsForeground, useLocalValue, useUser } from '../app/hooks';
+import { usePermission, useRequestPermission } from '../app/permissions';
+import type { TrackingProblem } from '../presence/status-report';
+import { useTrackingProblem } from '../presence/use-tracking-problem';
+import { Banner } from '../ui/banner';
+import { useTranslate } from '../ui/locale';
+import { useTrackingReason, useWatchingGeofences } from './hooks';
+import { messages, trackingProblemMessages } from './messages';
+
+const HAS_ASKED_FOR_PERMISSION: LocalValue<boolean> = {
+  key: 'hasAskedForBackgroundLocation',
+  defaultValue: false,
+};
+
+/** Shown while a geofence watches the user and the phone cannot get its position in the background. */
+export function GeofenceOffBanner(): ReactNode {
+  const { offDuty } = useUser();
+  const [geofence] = useWatchingGeofences();
+  const problem = useTrackingProblem();
+  return geofence && problem && !offDuty ? (
+    <ProblemBanner geofenceName={geofence.name} problem={problem} />
+  ) : null;
+}
+
+function ProblemBanner({
+  geofenceName,
+  problem,
+}: {
+  geofenceName: string;
+  problem: TrackingProblem;
+}): ReactNode {
+  const t = useTranslate();
+  const device = useDevice();
+  const requestPermission = useRequestPermission();
+  const reason = t(messages.permissionReason, { name: geofenceName });
+  useAutomaticPermissionRequest(reason);
+
+  const pressHandlers: Partial<Record<TrackingProblem, () => void>> = {
+    permissionMissing: () => void requestPermission('backgroundLocation', reason),
+    trackingRefused: () => void device.permissions.openSettings().catch(device.reportError),
+  };
+  return (
+    <Banner
+      isFullWidth
+      tone="caution"
+      icon={MapPinOff}
+      title={t(messages.geofenceOff)}
+      message={t(trackingProblemMessages[problem])}
+      onPress={pressHandlers[problem]}
+    />
+  );
+}
+
+/** Asks once, and never over a form, an emergency or the request for notifications. */
+function useAutomaticPermissionRequest(reason: string): void {
+  const requestPermission = useRequestPermission();
+  const [hasAsked, setHasAsked] = useLocalValue(HAS_ASKED_FOR_PERMISSION);
+  const shouldAsk = [
+    !hasAsked,
+    useIsFocused(),
+    useIsForeground(),
+    useTrackingReason() !== 'emergency',
+    usePermission('notifications') !== 'undetermined',
+    usePermission('backgroundLocation') === 'undetermined',
+  ].every(Boolean);
+  useEffect(() => {
+    if (!shouldAsk) return;
+    setHasAsked(true);
+    void requestPermission('backgroundLocation', reason);
+  }, [shouldAsk, setHasAsked, requestPermission, reason]);
+}

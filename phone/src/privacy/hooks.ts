@@ -1,0 +1,16 @@
+import { selectWatchingGeofences } from '@safety/client/places/selectors';
+import { getTrackingReason, type TrackingReason } from '@safety/client/presence/tracking-plan';
+import type { Geofence } from '@safety/core/places/records';
+import { useMemo, useSyncExternalStore } from 'react';
+import { useRecords, useSession, useUser } from '../app/hooks';
+
+export function useWatchingGeofences(): Geofence[] {
+  const geofences = useRecords('geofence');
+  const { id: userId } = useUser();
+  return useMemo(() => selectWatchingGeofences(geofences, userId), [geofences, userId]);
+}
+
+export function useTrackingReason(): TrackingReason | null {
+  const session = useSession();
+  return useSyncExternalStore(session.view.subscribe, () => getTrackingReason(session));
+}

@@ -1,0 +1,76 @@
+import { formatCoordinates } from '@safety/core/formatting';
+import Moon from 'lucide-react-native/icons/moon';
+import Radar from 'lucide-react-native/icons/radar';
+import type { ReactNode } from 'react';
+import { useIsOffline, useOrg, useUser } from '../app/hooks';
+import { trackingReasonMessages } from '../presence/messages';
+import { usePresence } from '../presence/use-presence';
+import { useTrackingProblem } from '../presence/use-tracking-problem';
+import { Annunciator } from '../ui/annunciator';
+import { Banner } from '../ui/banner';
+import { useFormatter, useTranslate } from '../ui/locale';
+import { commonMessages } from '../ui/messages';
+import { Row, RowGroup } from '../ui/row';
+import { Section } from '../ui/section';
+import { Text } from '../ui/text';
+import { useTrackingReason } from './hooks';
+import { messages, trackingProblemMessages } from './messages';
+
+export function PositionSection(): ReactNode {
+  const t = useTranslate();
+  const { offDuty } = useUser();
+  const { positionRetentionDays } = useOrg();
+  return (
+    <Section
+      title={t(messages.yourPosition)}
+      footnote={t(messages.positionFootnote, { days: positionRetentionDays })}
+    >
+      {offDuty && <Banner tone="neutral" icon={Moon} title={t(messages.offDutyBanner)} />}
+      <RowGroup>
+        <StoredPositionRow />
+        <BackgroundTrackingRow />
+      </RowGroup>
+    </Section>
+  );
+}
+
+function StoredPositionRow(): ReactNode {
+  const t = useTranslate();
+  const { formatDateTime } = useFormatter();
+  const { id: userId } = useUser();
+  const isOffline = useIsOffline();
+  const { byUserId, lastFetchTime } = usePresence();
+  const location = byUserId[userId]?.lastLocation;
+  const title = t(messages.storedPosition);
+  if (lastFetchTime === null)
+    return <Row title={title} subtitle={t(isOffline ? messages.needsConnection : commonMessages.loading)} />;
+  if (!location) return <Row title={title} subtitle={t(messages.noStoredPosition)} />;
+  return (
+    <Row title={title} subtitle={formatDateTime(location.at)}>
+      <Text variant="mono">{formatCoordinates(location)}</Text>
+    </Row>
+  );
+}
+
+function BackgroundTrackingRow(): ReactNode {
+  const t = useTranslate();
+  const reason = useTrackingReason();
+  const problem = useTrackingProblem();
+  const title = t(messages.backgroundTracking);
+  if (reason && !problem) {
+    return (
+      <Row
+        title={title}
+        subtitle={t(trackingReasonMessages[reason])}
+        trailing={<Annunciator tone="accent" icon={Radar} label={t(messages.on)} />}
+      />
+    );
+  }
+  return (
+    <Row
+      title={title}
+      subtitle={t(reason && problem ? trackingProblemMessages[problem] : messages.trackingNotNeeded)}
+      trailing={<Annunciator tone={reason ? 'caution' : 'neutral'} label={t(messages.off)} />}
+    />
+  );
+}
