@@ -1,3 +1,31 @@
-import type { FeatureFactory } from '../engine/feature';
+import { HOUR_MS } from '@safety/core/time';
+import type { Engine } from '../engine/engine';
+import type { Feature } from '../engine/feature';
+import { registerConsoleRoutes } from './console-routes';
+import { deleteTeam } from './delete-team';
+import { createListDevicesEndpoint, purgeLapsedSessions, revokeDevice } from './devices';
+import { createEraseUserEndpoint } from './erasure/erase-user';
+import { createOwnDataEndpoint } from './own-data';
+import { createChangePasswordEndpoint } from './own-password';
+import { createPasswordLinkEndpoints, purgeExpiredLinks } from './password-links';
+import { removeUserCommand } from './remove-user';
+import { createSetupProgressEndpoint } from './setup-progress';
 
-export const createAdministrationFeature: FeatureFactory = () => ({});
+export function createAdministrationFeature(engine: Engine): Feature {
+  return {
+    commands: [removeUserCommand, revokeDevice, deleteTeam],
+    endpoints: [
+      createChangePasswordEndpoint(engine),
+      createEraseUserEndpoint(engine),
+      createListDevicesEndpoint(engine),
+      createOwnDataEndpoint(engine),
+      createSetupProgressEndpoint(engine),
+      ...createPasswordLinkEndpoints(engine),
+    ],
+    loops: [
+      { name: 'session purge', intervalMs: HOUR_MS, runPass: () => purgeLapsedSessions(engine) },
+      { name: 'password link purge', intervalMs: HOUR_MS, runPass: () => purgeExpiredLinks(engine) },
+    ],
+    registerRoutes: registerConsoleRoutes,
+  };
+}

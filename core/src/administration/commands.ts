@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { defineCommand, getIdParam } from '../command-definition';
+import { idParamsSchema, idSchema } from '../fields';
+import { ROLES } from '../viewer';
+
+/** No client queues these, so they are not in `COMMAND_GROUPS`. */
+export const administrationCommands = {
+  removeUser: defineCommand({
+    name: 'users.remove',
+    summary: 'Remove a user from the organization, keeping their name in its records',
+    method: 'DELETE',
+    path: '/users/:id',
+    params: idParamsSchema,
+    body: z.undefined(),
+    lane: 'routine',
+    roles: ['admin'],
+    recordType: 'user',
+    getRecordId: getIdParam,
+  }),
+  revokeDevice: defineCommand({
+    name: 'devices.revoke',
+    summary: "Sign out one of the caller's devices or, as an admin, one of anyone's",
+    method: 'DELETE',
+    path: '/users/:id/devices/:deviceId',
+    params: idParamsSchema.extend({ deviceId: idSchema }),
+    body: z.undefined(),
+    lane: 'routine',
+    roles: ROLES,
+    recordType: 'user',
+    getRecordId: getIdParam,
+  }),
+  deleteTeam: defineCommand({
+    name: 'teams.delete',
+    summary: 'Delete a team. Its members keep their accounts',
+    method: 'DELETE',
+    path: '/teams/:id',
+    params: idParamsSchema,
+    body: z.undefined(),
+    lane: 'routine',
+    roles: ['admin'],
+    recordType: 'team',
+    getRecordId: getIdParam,
+  }),
+};

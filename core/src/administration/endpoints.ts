@@ -1,0 +1,107 @@
+import { z } from 'zod';
+import { MAX_PASSWORD_LENGTH, passwordSchema } from '../accounts/commands';
+import { defineEndpoint } from '../endpoint-definition';
+import { idParamsSchema, idSchema, timestampSchema } from '../fields';
+import { DAY_MS } from '../time';
+import { ROLES } from '../viewer';
+
+export const PASSWORD_LINK_LIFETIME_MS = 3 * DAY_MS;
+
+const signedInDeviceSchema = z.object({
+  id: idSchema,
+  name: z.string().nullable(),
+  signedInAt: timestampSchema,
+  renewedAt: timestampSchema.describe('A device in use renews its session about once a day'),
+  isCurrent: z.boolean().describe('The device that made this request'),
+  receivesPush: z.boolean(),
+});
+export type SignedInDevice = z.infer<typeof signedInDeviceSchema>;
+
+const passwordLinkSchema = z.object({
+  url: z.string(),
+  expiresAt: timestampSchema,
+  isEmailQueued: z.boolean(),
+});
+export type PasswordLink = z.infer<typeof passwordLinkSchema>;
+
+export const passwordChangeSchema = z.object({
+  currentPassword: z.string().min(1).max(MAX_PASSWORD_LENGTH),
+  newPassword: passwordSchema,
+});
+
+const linkTokenSchema = z.object({ token: z.string().max(200) });
+
+const setupProgressSchema = z.object({
+  hasEmergencyNumber: z.boolean(),
+  hasResponder: z.boolean(),
+  hasManagedTeam: z.boolean(),
+  hasTeamMember: z.boolean(),
+  hasSignedInResponder: z.boolean(),
+  hasAcknowledgedDrill: z.boolean(),
+});
+export type SetupProgress = z.infer<typeof setupProgressSchema>;
+
+export const administrationEndpoints = {
+  listDevices: defineEndpoint({
+    summary: "List the caller's signed-in devices or, as an admin, anyone's",
+    method: 'GET',
+    path: '/users/:id/devices',
+    params: idParamsSchema,
+    response: z.object({ items: z.array(signedInDeviceSchema) }),
+    roles: ROLES,
+  }),
+  createPasswordLink: defineEndpoint({
+    summary: "Create a one-time link that sets a user's password. It replaces any earlier link",
+    method: 'POST',
+    path: '/users/:id/password-link',
+    params: idParamsSchema,
+    response: passwordLinkSchema,
+    roles: ['admin'],
+  }),
+  checkPasswordLink: defineEndpoint({
+    summary: 'Read whose password a link sets, without using it up',
+    method: 'POST',
+    path: '/auth/password-link',
+    body: linkTokenSchema,
+    response: z.object({ email: z.string(), orgName: z.string() }),
+    roles: 'public',
+  }),
+  setPassword: defineEndpoint({
+    summary: 'Set a password with the token of a one-time link, and sign out every device',
+    method: 'POST',
+    path: '/auth/set-password',
+    body: linkTokenSchema.extend({ newPassword: passwordSchema }),
+    response: z.void(),
+    roles: 'public',
+  }),
+  changePassword: defineEndpoint({
+    summary: "Change the caller's password and sign out their other devices",
+    method: 'PUT',
+    path: '/me/password',
+    body: passwordChangeSchema,
+    response: z.void(),
+    roles: ROLES,
+  }),
+  eraseUser: defineEndpoint({
+    summary: 'Remove a user from the organization and erase their personal data',
+    method: 'DELETE',
+    path: '/users/:id/personal-data',
+    params: idParamsSchema,
+    response: z.void(),
+    roles: ['admin'],
+  }),
+  exportOwnData: defineEndpoint({
+    summary: 'Read the personal data that the server holds about the caller',
+    method: 'GET',
+    path: '/me/data',
+    response: z.looseObject({ exportedAt: timestampSchema }),
+    roles: ROLES,
+  }),
+  getSetupProgress: defineEndpoint({
+    summary: "Read which steps of a new organization's checklist are done",
+    method: 'GET',
+    path: '/org/setup',
+    response: setupProgressSchema,
+    roles: ['admin'],
+  }),
+};

@@ -1,0 +1,15 @@
+import type { PhoneFeature } from '../app/feature';
+import { ChangePasswordScreen } from './change-password-screen';
+import { messages } from './messages';
+import { PasswordSection } from './password-section';
+
+declare module '../app/routes' {
+  interface ScreenParams {
+    ChangePassword: undefined;
+  }
+}
+
+export const administrationFeature: PhoneFeature = {
+  screens: { ChangePassword: { title: messages.changePassword, component: ChangePasswordScreen } },
+  settingsSections: [PasswordSection],
+};

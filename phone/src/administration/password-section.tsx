@@ -1,0 +1,24 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactNode } from 'react';
+import { useOpenRoute } from '../app/navigation';
+import { useTranslate } from '../ui/locale';
+import { Row, RowGroup } from '../ui/row';
+import { Section } from '../ui/section';
+import { messages as accountMessages } from '../accounts/messages';
+import { messages } from './messages';
+
+export function PasswordSection(): ReactNode {
+  const t = useTranslate();
+  const openRoute = useOpenRoute();
+  return (
+    <Section title={t(accountMessages.password)}>
+      <RowGroup>
+        <Row
+          title={t(messages.changePassword)}
+          icon={KeyRound}
+          onPress={() => openRoute({ screen: 'ChangePassword' })}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

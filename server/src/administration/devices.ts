@@ -1,0 +1,74 @@
+import { administrationCommands } from '@safety/core/administration/commands';
+import { administrationEndpoints } from '@safety/core/administration/endpoints';
+import { toTimestamp } from '@safety/core/time';
+import type { Viewer } from '@safety/core/viewer';
+import { revokeSessions } from '../accounts/sessions';
+import { EXPIRED_SESSION_GRACE_MS, TOKEN_LIFETIME_MS } from '../engine/auth/tokens';
+import { assertRole } from '../engine/auth/viewers';
+import type { Engine } from '../engine/engine';
+import { handleCommand } from '../engine/writes/handlers';
+import { handleEndpoint, type EndpointHandler } from '../http/endpoints';
+
+const MAX_LISTED_DEVICES = 200;
+
+function assertSelfOrAdmin(viewer: Viewer, userId: string): void {
+  if (viewer.userId !== userId) assertRole(viewer, ['admin']);
+}
+
+export function createListDevicesEndpoint(engine: Engine): EndpointHandler {
+  return handleEndpoint(administrationEndpoints.listDevices, async ({ viewer, params }) => {
+    assertSelfOrAdmin(viewer, params.id);
+    const user = await engine.readRecord(viewer, 'user', params.id);
+    const rows = await engine.database.runInOrgScope(viewer.orgId, ({ db }) =>
+      db
+        .selectFrom('sessions')
+        .innerJoin('users', (join) =>
+          join.onRef('users.orgId', '=', 'sessions.orgId').onRef('users.id', '=', 'sessions.userId'),
+        )
+        .select([
+          'sessions.id',
+          'deviceName as name',
+          'sessions.createdAt as signedInAt',
+          'renewedAt',
+          'pushSessionId',
+        ])
+        .where('sessions.orgId', '=', viewer.orgId)
+        .where('sessions.userId', '=', user.id)
+        .orderBy('renewedAt', 'desc')
+        .limit(MAX_LISTED_DEVICES)
+        .execute(),
+    );
+    const items = rows.map(({ pushSessionId, ...device }) => ({
+      ...device,
+      isCurrent: device.id === viewer.sessionId,
+      receivesPush: device.id === pushSessionId,
+    }));
+    return { items };
+  });
+}
+
+export const revokeDevice = handleCommand(administrationCommands.revokeDevice, {
+  async run(tx, { viewer, params }) {
+    assertSelfOrAdmin(viewer, params.id);
+    const user = await tx.require('user', params.id);
+    await revokeSessions(tx, user.id, { only: params.deviceId });
+  },
+});
+
+/**
+ * Deletes sessions that not even the urgent lanes accept any longer. One that holds a push token stays:
+ * a responder who has not opened the app for months can still be woken by it.
+ */
+export async function purgeLapsedSessions({ database, clock }: Engine): Promise<void> {
+  const cutoff = toTimestamp(clock.getTime() - TOKEN_LIFETIME_MS - EXPIRED_SESSION_GRACE_MS);
+  await database.runInSystemScope(({ db }) =>
+    db
+      .deleteFrom('sessions')
+      .using('users')
+      .whereRef('users.orgId', '=', 'sessions.orgId')
+      .whereRef('users.id', '=', 'sessions.userId')
+      .whereRef('users.pushSessionId', 'is distinct from', 'sessions.id')
+      .where('renewedAt', '<', cutoff)
+      .execute(),
+  );
+}

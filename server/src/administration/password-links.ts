@@ -1,0 +1,125 @@
+import { CONSOLE_BASE_PATH, SET_PASSWORD_PATH } from '@safety/core/administration/console-paths';
+import {
+  administrationEndpoints,
+  PASSWORD_LINK_LIFETIME_MS,
+  type PasswordLink,
+} from '@safety/core/administration/endpoints';
+import { passwordLinkMessages } from '@safety/core/administration/messages';
+import { getTranslator } from '@safety/core/i18n';
+import { Problem } from '@safety/core/problem';
+import { DAY_MS, toTimestamp } from '@safety/core/time';
+import { createHash, randomBytes } from 'node:crypto';
+import { hashPassword, setPasswordHash } from '../accounts/credentials';
+import { revokeSessions } from '../accounts/sessions';
+import type { Connection } from '../database/connection';
+import { enqueueEmail } from '../channels/email';
+import type { Engine } from '../engine/engine';
+import type { Transaction } from '../engine/writes/transaction';
+import { handleEndpoint, type EndpointHandler } from '../http/endpoints';
+
+interface LinkOwner {
+  orgId: string;
+  userId: string;
+  email: string;
+  orgName: string;
+}
+
+/** A fast hash suffices, because the token is 256 random bits. */
+function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('hex');
+}
+
+async function createLink(tx: Transaction, userId: string, origin: string): Promise<PasswordLink> {
+  const [user, org] = await Promise.all([tx.require('user', userId), tx.require('org', tx.orgId)]);
+  if (!user.active)
+    throw new Problem('conflict', `${user.displayName} is not active, so they cannot sign in.`);
+
+  const token = randomBytes(32).toString('base64url');
+  const link = { tokenHash: hashToken(token), expiresAt: toTimestamp(tx.now + PASSWORD_LINK_LIFETIME_MS) };
+  await tx.writeSql(({ db }) =>
+    db
+      .insertInto('passwordLinks')
+      .values({ orgId: tx.orgId, userId, ...link })
+      .onConflict((conflict) => conflict.columns(['orgId', 'userId']).doUpdateSet(link))
+      .execute(),
+  );
+
+  // Browsers never send a fragment, so the token stays out of proxy logs and Referer headers.
+  const url = new URL(`${CONSOLE_BASE_PATH}${SET_PASSWORD_PATH}#${token}`, origin).href;
+  const t = getTranslator(user.language);
+  const values = { orgName: org.name, email: user.email, url, days: PASSWORD_LINK_LIFETIME_MS / DAY_MS };
+  enqueueEmail(tx, {
+    user,
+    subject: t(passwordLinkMessages.subject, values),
+    text: t(passwordLinkMessages.text, values),
+  });
+  return { url, expiresAt: link.expiresAt, isEmailQueued: tx.hasChannel('email') };
+}
+
+async function requireLinkOwner({ db }: Connection, token: string, now: number): Promise<LinkOwner> {
+  const owner = await db
+    .selectFrom('passwordLinks as links')
+    .innerJoin('orgs', 'orgs.orgId', 'links.orgId')
+    .innerJoin('users', (join) =>
+      join.onRef('users.orgId', '=', 'links.orgId').onRef('users.id', '=', 'links.userId'),
+    )
+    .select(['links.orgId', 'links.userId', 'users.email', 'orgs.name as orgName'])
+    .where('links.tokenHash', '=', hashToken(token))
+    .where('links.expiresAt', '>', toTimestamp(now))
+    .where('users.active', '=', true)
+    .executeTakeFirst();
+  if (!owner)
+    throw new Problem(
+      'not_found',
+      'This link has expired or has already been used. Ask an admin for a new one.',
+    );
+  return owner;
+}
+
+export function createPasswordLinkEndpoints(engine: Engine): EndpointHandler[] {
+  const readLinkOwner = (token: string): Promise<LinkOwner> =>
+    engine.database.runInSystemScope((connection) =>
+      requireLinkOwner(connection, token, engine.clock.getTime()),
+    );
+
+  return [
+    handleEndpoint(administrationEndpoints.createPasswordLink, ({ viewer, params, request }) => {
+      // The Host header is safe to use here, because the request is an admin's.
+      const origin = engine.settings.PUBLIC_URL ?? `${request.protocol}://${request.host}`;
+      return engine.writer.runTask(viewer.orgId, 'routine', {
+        audit: {
+          userId: viewer.userId,
+          command: 'passwordLinks.create',
+          recordType: 'user',
+          recordId: params.id,
+        },
+        run: (tx) => createLink(tx, params.id, origin),
+      });
+    }),
+
+    handleEndpoint(administrationEndpoints.checkPasswordLink, async ({ body }) => {
+      const { email, orgName } = await readLinkOwner(body.token);
+      return { email, orgName };
+    }),
+
+    handleEndpoint(administrationEndpoints.setPassword, async ({ body: { token, newPassword } }) => {
+      const { orgId, userId } = await readLinkOwner(token);
+      const passwordHash = await hashPassword(newPassword);
+      await engine.writer.runTask(orgId, 'routine', {
+        audit: { userId, command: 'passwordLinks.redeem', recordType: 'user', recordId: userId },
+        async run(tx) {
+          // Checked again under the lock, so that of two concurrent uses only one succeeds.
+          await tx.readSql((connection) => requireLinkOwner(connection, token, tx.now));
+          await setPasswordHash(tx, userId, passwordHash);
+          await revokeSessions(tx, userId);
+        },
+      });
+    }),
+  ];
+}
+
+export async function purgeExpiredLinks({ database, clock }: Engine): Promise<void> {
+  await database.runInSystemScope(({ db }) =>
+    db.deleteFrom('passwordLinks').where('expiresAt', '<', toTimestamp(clock.getTime())).execute(),
+  );
+}
