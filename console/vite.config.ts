@@ -4,6 +4,10 @@ import { defineConfig } from 'vite';
 export default defineConfig({
   base: '/console/',
   plugins: [react()],
-  // The Content-Security-Policy refuses fonts in data URLs.
-  build: { assetsInlineLimit: 0 },
+  build: {
+    // The Content-Security-Policy refuses fonts in data URLs.
+    assetsInlineLimit: 0,
+    // configure-zod.ts must run before any shared chunk defines a schema.
+    rolldownOptions: { output: { strictExecutionOrder: true } },
+  },
 });

@@ -1,0 +1,40 @@
+import { Button } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { administrationEndpoints } from '@safety/core/administration/endpoints';
+import type { ReactNode } from 'react';
+import { useOrg, useUser } from '../app/use-records';
+import { DownloadButton } from '../ui/download-button';
+import { formatCount } from '../ui/format';
+import { Page } from '../ui/page';
+import { Panel } from '../ui/panel';
+import { ChangePasswordDialog } from './change-password-dialog';
+import { DevicesPanel } from './devices-panel';
+import { ProfileList } from './profile-list';
+
+export function AccountPage(): ReactNode {
+  const user = useUser();
+  const org = useOrg();
+  const [isChangingPassword, passwordDialog] = useDisclosure();
+  return (
+    <Page
+      title="My account"
+      width="narrow"
+      actions={<Button onClick={passwordDialog.open}>Change password</Button>}
+    >
+      <Panel title="Details" description={`An admin of ${org.name} can change these.`} isFlush>
+        <ProfileList user={user} />
+      </Panel>
+      <DevicesPanel userId={user.id} />
+      <Panel
+        title="My data"
+        description={`Your account, positions, timers, alarms, answers and reports, as a JSON file. Positions are kept for ${formatCount(org.positionRetentionDays, 'day')}.`}
+        actions={
+          <DownloadButton path={administrationEndpoints.exportOwnData.path} filename="my-safety-data.json">
+            Download my data
+          </DownloadButton>
+        }
+      />
+      {isChangingPassword && <ChangePasswordDialog onClose={passwordDialog.close} />}
+    </Page>
+  );
+}

@@ -1,0 +1,10 @@
+import { ROLES } from '@safety/core/viewer';
+import type { ConsoleFeature } from '../app/console-feature';
+
+export const ACCOUNT_PATH = '/account';
+
+export const accountsFeature: ConsoleFeature = {
+  routes: [
+    { path: ACCOUNT_PATH, roles: ROLES, loadPage: async () => (await import('./account-page')).AccountPage },
+  ],
+};

@@ -1,0 +1,110 @@
+import { Button, NumberInput, TextInput } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { accountCommands } from '@safety/core/accounts/commands';
+import { Pencil } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { SERVER_URL } from '../app/browser-client';
+import { useSession } from '../app/session-context';
+import { useHasSynced, useOrg, useRecords } from '../app/use-records';
+import { Annunciator } from '../ui/annunciator';
+import { IconButton } from '../ui/buttons';
+import { Checklist, ChecklistRow } from '../ui/checklist';
+import { FormDialog } from '../ui/form';
+import { compareText, formatCount } from '../ui/format';
+import { Notice } from '../ui/notice';
+import { Page } from '../ui/page';
+import { Panel } from '../ui/panel';
+import { useEditor } from '../ui/use-editor';
+import { convertBlankToNull, useSchemaForm } from '../ui/use-schema-form';
+import { TeamDialog } from './teams/team-dialog';
+
+function OrganizationDialog({ onClose }: { onClose: () => void }): ReactNode {
+  const session = useSession();
+  const { name, emergencyNumber, positionRetentionDays } = useOrg();
+  const form = useSchemaForm({
+    schema: accountCommands.updateOrg.body,
+    initialValues: { name, emergencyNumber: emergencyNumber ?? '', positionRetentionDays },
+    toInput: (values) => ({ ...values, emergencyNumber: convertBlankToNull(values.emergencyNumber) }),
+    submit: (body) => session.executeCommand(accountCommands.updateOrg, { params: {}, body }),
+    successMessage: 'Settings saved.',
+    onSuccess: onClose,
+  });
+  const { getInputProps, values } = form.fields;
+  return (
+    <FormDialog title="Edit settings" form={form} submitLabel="Save" onClose={onClose}>
+      <TextInput label="Name" autoComplete="organization" data-autofocus {...getInputProps('name')} />
+      <TextInput
+        label="Emergency number"
+        description="With + and country code. Someone must answer it at all hours."
+        type="tel"
+        autoComplete="off"
+        {...getInputProps('emergencyNumber')}
+      />
+      <NumberInput label="Days to keep positions" hideControls {...getInputProps('positionRetentionDays')} />
+      {values.positionRetentionDays < positionRetentionDays && (
+        <Notice tone="caution">
+          Positions and trails that are older than this will be deleted for good.
+        </Notice>
+      )}
+    </FormDialog>
+  );
+}
+
+export function OrganizationPage(): ReactNode {
+  const org = useOrg();
+  const hasSynced = useHasSynced();
+  const [isEditing, dialog] = useDisclosure();
+  const teamEditor = useEditor();
+  const teamsWithNumber = useRecords('team')
+    .filter((team) => team.emergencyNumber)
+    .sort((first, second) => compareText(first.name, second.name));
+
+  // Before the first sync, `org` is the copy stored at sign-in, and saving it would undo later changes.
+  const editButton = (
+    <Button onClick={dialog.open} disabled={!hasSynced}>
+      Edit settings
+    </Button>
+  );
+
+  return (
+    <Page title="Organization" width="narrow" actions={editButton}>
+      <Panel title="Details" isFlush>
+        <Checklist>
+          <ChecklistRow label="Name">{org.name}</ChecklistRow>
+          <ChecklistRow label="Server address" description="The phone app signs in here.">
+            {SERVER_URL}
+          </ChecklistRow>
+        </Checklist>
+      </Panel>
+      <Panel
+        title="Emergency numbers"
+        description="During an SOS the app offers to call or text these, which works without data. A team can have its own."
+        isFlush
+      >
+        <Checklist>
+          <ChecklistRow label="Whole organization">
+            {org.emergencyNumber ?? <Annunciator tone="caution" label="Not set" isSolid />}
+          </ChecklistRow>
+          {teamsWithNumber.map(({ id, name, emergencyNumber }) => (
+            <ChecklistRow key={id} label={name}>
+              <IconButton icon={Pencil} label={`Edit ${name}`} onClick={() => teamEditor.openExisting(id)} />
+              {emergencyNumber}
+            </ChecklistRow>
+          ))}
+        </Checklist>
+      </Panel>
+      <Panel title="Retention" isFlush>
+        <Checklist>
+          <ChecklistRow
+            label="Positions and trails"
+            description="Deleted automatically once they are this old."
+          >
+            {formatCount(org.positionRetentionDays, 'day')}
+          </ChecklistRow>
+        </Checklist>
+      </Panel>
+      {isEditing && <OrganizationDialog onClose={dialog.close} />}
+      {teamEditor.props && <TeamDialog {...teamEditor.props} />}
+    </Page>
+  );
+}

@@ -1,0 +1,78 @@
+import { MultiSelect, NativeSelect, SimpleGrid, TextInput } from '@mantine/core';
+import { accountCommands, userInputSchema } from '@safety/core/accounts/commands';
+import type { User } from '@safety/core/accounts/records';
+import { pickBy } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { ROLE_DESCRIPTIONS, ROLE_OPTIONS } from '../../accounts/roles';
+import { useSession } from '../../app/session-context';
+import { useRecords } from '../../app/use-records';
+import { FormDialog } from '../../ui/form';
+import { getPickerProps } from '../../ui/picker-props';
+import type { EditorProps } from '../../ui/use-editor';
+import { convertBlankToNull, useSchemaForm } from '../../ui/use-schema-form';
+
+export function PersonDialog({
+  id,
+  onClose,
+  onCreated,
+}: EditorProps & { onCreated?: (user: User) => void }): ReactNode {
+  const session = useSession();
+  const teams = useRecords('team');
+  const [user] = useState(() => session.view.get('user', id));
+  const form = useSchemaForm({
+    schema: userInputSchema,
+    initialValues: {
+      displayName: user?.displayName ?? '',
+      email: user?.email ?? '',
+      phone: user?.phone ?? '',
+      role: user?.role ?? 'worker',
+      teamIds: user?.teamIds ?? [],
+    },
+    toInput: (values) => ({ ...values, phone: convertBlankToNull(values.phone) }),
+    submit(input): Promise<User | null> {
+      if (!user) return session.executeCommand(accountCommands.saveUser, { params: { id }, body: input });
+      // Only the edited fields, so that another admin's change to the rest survives.
+      const body = pickBy(input, (_value, name) => form.fields.isDirty(name));
+      return session.executeCommand(accountCommands.updateUser, { params: { id }, body });
+    },
+    successMessage: user ? 'Changes saved.' : 'Person added.',
+    onSuccess(savedUser) {
+      onClose();
+      if (!user && savedUser) onCreated?.(savedUser);
+    },
+  });
+  const { getInputProps, values } = form.fields;
+
+  return (
+    <FormDialog
+      title={user ? `Edit ${user.displayName}` : 'Add person'}
+      form={form}
+      submitLabel={user ? 'Save' : 'Add person'}
+      onClose={onClose}
+    >
+      <TextInput label="Name" autoComplete="off" data-autofocus {...getInputProps('displayName')} />
+      <SimpleGrid cols={{ base: 1, xs: 2 }}>
+        <TextInput label="Email" type="email" autoComplete="off" {...getInputProps('email')} />
+        <TextInput
+          label="Phone (optional)"
+          type="tel"
+          placeholder="With + and country code"
+          autoComplete="off"
+          {...getInputProps('phone')}
+        />
+      </SimpleGrid>
+      <NativeSelect
+        label="Role"
+        description={ROLE_DESCRIPTIONS[values.role]}
+        data={ROLE_OPTIONS}
+        {...getInputProps('role')}
+      />
+      <MultiSelect
+        label="Teams"
+        description="Their managers see this person’s position and hear of their missed timers."
+        {...getPickerProps(teams, (team) => team.name)}
+        {...getInputProps('teamIds')}
+      />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,79 @@
+import { Button } from '@mantine/core';
+import { Eraser, KeyRound, UserX } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useParams } from 'react-router';
+import { DevicesPanel } from '../../accounts/devices-panel';
+import { ProfileList } from '../../accounts/profile-list';
+import { useHasSynced, useRecord } from '../../app/use-records';
+import { Annunciator } from '../../ui/annunciator';
+import { Page } from '../../ui/page';
+import { Panel } from '../../ui/panel';
+import { EmptyState, LoadingState } from '../../ui/states';
+import { useEditor } from '../../ui/use-editor';
+import { PersonCover } from '../readiness/person-cover';
+import { AccessPanel } from './access-panel';
+import { PasswordLinkDialog, usePasswordLink } from './password-link-dialog';
+import { PersonDialog } from './person-dialog';
+import { getPersonStatus, PERSON_STATUSES } from './person-status';
+
+const PARENT_PAGE = { label: 'People', path: '/people' };
+
+export function PersonPage(): ReactNode {
+  const { userId = '' } = useParams();
+  const user = useRecord('user', userId);
+  const hasSynced = useHasSynced();
+  const editor = useEditor();
+  const passwordLink = usePasswordLink();
+
+  if (!user || user.departure === 'erased') {
+    const absence = user
+      ? { icon: Eraser, title: 'This person’s data has been erased' }
+      : { icon: UserX, title: 'There is no such person in your organization' };
+    return (
+      <Page title="Person" parent={PARENT_PAGE} width="narrow">
+        <Panel>{hasSynced ? <EmptyState {...absence} /> : <LoadingState />}</Panel>
+      </Page>
+    );
+  }
+
+  const actions = !user.departure && (
+    <>
+      {user.active && (
+        <Button
+          variant="default"
+          leftSection={<KeyRound size={18} aria-hidden />}
+          loading={passwordLink.isPending}
+          onClick={() => passwordLink.mutate(user)}
+        >
+          Create password link
+        </Button>
+      )}
+      <Button onClick={() => editor.openExisting(user.id)}>Edit</Button>
+    </>
+  );
+
+  return (
+    <Page
+      title={user.displayName}
+      status={<Annunciator {...PERSON_STATUSES[getPersonStatus(user)]} />}
+      parent={PARENT_PAGE}
+      actions={actions}
+      width="narrow"
+    >
+      <Panel title="Details" isFlush>
+        <ProfileList user={user} />
+      </Panel>
+      {user.active && (
+        <>
+          <Panel title="Who would be woken" description="Each step follows if nobody has acknowledged.">
+            <PersonCover userId={user.id} />
+          </Panel>
+          <DevicesPanel userId={user.id} />
+        </>
+      )}
+      <AccessPanel user={user} />
+      {editor.props && <PersonDialog {...editor.props} />}
+      <PasswordLinkDialog request={passwordLink} />
+    </Page>
+  );
+}

@@ -1,0 +1,37 @@
+import type { Role } from '@safety/core/viewer';
+import type { LucideIcon } from 'lucide-react';
+import type { ComponentType } from 'react';
+
+export const RAIL_GROUPS = ['Live', 'Record', 'Administration'] as const;
+
+export interface RailEntry {
+  group: (typeof RAIL_GROUPS)[number];
+  label: string;
+  icon: LucideIcon;
+  /** Drawn after the label, such as a count of open emergencies. */
+  Badge?: ComponentType;
+}
+
+export interface ConsoleRoute {
+  /** Below `/console`, with a leading slash: `/people/:userId`. */
+  path: string;
+  /** Who can open the page and sees its rail entry. */
+  roles: readonly Role[];
+  /** Imports the page on first use. */
+  loadPage: () => Promise<ComponentType>;
+  railEntry?: RailEntry;
+  /** The roles that start on this page. Any other role starts on its first rail entry. */
+  homeRoles?: readonly Role[];
+}
+
+/** Mounted above every page for as long as the user is signed in: a banner, a siren. */
+export interface ConsoleWidget {
+  roles: readonly Role[];
+  Component: ComponentType;
+}
+
+/** Everything that a feature plugs into the console. */
+export interface ConsoleFeature {
+  routes?: ConsoleRoute[];
+  widgets?: ConsoleWidget[];
+}

@@ -1,0 +1,38 @@
+import type { Role } from '@safety/core/viewer';
+import { accountsFeature, ACCOUNT_PATH } from '../accounts/feature';
+import { administrationFeature } from '../administration/feature';
+import { channelsFeature } from '../channels/feature';
+import { historyFeature } from '../history/feature';
+import { importsFeature } from '../imports/feature';
+import { incidentsFeature } from '../incidents/feature';
+import { mustersFeature } from '../musters/feature';
+import { operationsFeature } from '../operations/feature';
+import { placesFeature } from '../places/feature';
+import type { ConsoleFeature, RailEntry } from './console-feature';
+
+/** In the order of their rail entries. */
+const FEATURES: ConsoleFeature[] = [
+  operationsFeature,
+  incidentsFeature,
+  mustersFeature,
+  placesFeature,
+  historyFeature,
+  administrationFeature,
+  channelsFeature,
+  importsFeature,
+  accountsFeature,
+];
+
+export const ROUTES = FEATURES.flatMap((feature) => feature.routes ?? []);
+export const WIDGETS = FEATURES.flatMap((feature) => feature.widgets ?? []);
+
+export function listRailEntries(role: Role): (RailEntry & { path: string })[] {
+  return ROUTES.flatMap(({ path, roles, railEntry }) =>
+    railEntry && roles.includes(role) ? [{ ...railEntry, path }] : [],
+  );
+}
+
+export function getHomePath(role: Role): string {
+  const home = ROUTES.find(({ homeRoles }) => homeRoles?.includes(role)) ?? listRailEntries(role)[0];
+  return home?.path ?? ACCOUNT_PATH;
+}

@@ -1,0 +1,72 @@
+import { Box, Text } from '@mantine/core';
+import { CircleUserRound, LogOut } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { NavLink, useNavigate } from 'react-router';
+import { ACCOUNT_PATH } from '../accounts/feature';
+import { ROLE_LABELS } from '../accounts/roles';
+import { IconButton } from '../ui/buttons';
+import { SectionCaption } from '../ui/section-caption';
+import { Brand } from './brand';
+import { ConnectionAnnunciator } from './connection-bar';
+import { RAIL_GROUPS } from './console-feature';
+import { listRailEntries } from './features';
+import classes from './rail.module.css';
+import { useClient } from './session-context';
+import { useOrg, useUser } from './use-records';
+
+export function Rail({ onNavigate }: { onNavigate?: () => void }): ReactNode {
+  const client = useClient();
+  const user = useUser();
+  const org = useOrg();
+  const navigate = useNavigate();
+  const entries = listRailEntries(user.role);
+  const groups = RAIL_GROUPS.filter((group) => entries.some((entry) => entry.group === group));
+
+  async function signOut(): Promise<void> {
+    await client.signOut();
+    await navigate('/');
+  }
+
+  return (
+    <nav aria-label="Main" className={classes.rail}>
+      <Box p="md">
+        <Brand subtitle={org.name} />
+      </Box>
+      <div className={classes.groups}>
+        {groups.map((group) => (
+          <div key={group} role="group" aria-label={group}>
+            <Box ps="md" pt="md" pb="xs">
+              <SectionCaption>{group}</SectionCaption>
+            </Box>
+            {entries
+              .filter((entry) => entry.group === group)
+              .map(({ path, label, icon: Icon, Badge }) => (
+                <NavLink key={path} to={path} className={classes.link} onClick={onNavigate}>
+                  <Icon size={18} aria-hidden />
+                  <span className={classes.label}>{label}</span>
+                  {Badge && <Badge />}
+                </NavLink>
+              ))}
+          </div>
+        ))}
+      </div>
+      <Box px="md" py="sm">
+        <ConnectionAnnunciator />
+      </Box>
+      <div className={classes.account}>
+        <NavLink to={ACCOUNT_PATH} className={classes.link} onClick={onNavigate}>
+          <CircleUserRound size={18} aria-hidden />
+          <div className={classes.label}>
+            <Text size="sm" fw={700} truncate>
+              {user.displayName}
+            </Text>
+            <Text size="xs" c="dimmed" truncate>
+              {ROLE_LABELS[user.role]} · My account
+            </Text>
+          </div>
+        </NavLink>
+        <IconButton icon={LogOut} label="Sign out" onClick={() => void signOut()} />
+      </div>
+    </nav>
+  );
+}

@@ -1,0 +1,35 @@
+import { SET_PASSWORD_PATH } from '@safety/core/administration/console-paths';
+import { createBrowserRouter } from 'react-router';
+import { LoadingState } from '../ui/states';
+import { ROUTES } from './features';
+import { HomeRedirect, NotFoundPage, RoleGuard, RouteError } from './route-guards';
+import { SessionGate } from './session-gate';
+
+export const router = createBrowserRouter(
+  [
+    {
+      ErrorBoundary: RouteError,
+      HydrateFallback: LoadingState,
+      children: [
+        {
+          path: SET_PASSWORD_PATH,
+          lazy: { Component: async () => (await import('../accounts/set-password-page')).SetPasswordPage },
+        },
+        {
+          Component: SessionGate,
+          children: [
+            { index: true, Component: HomeRedirect },
+            ...ROUTES.map(({ path, roles, loadPage }) => ({
+              element: <RoleGuard roles={roles} />,
+              // A page that fails leaves the rail and the widgets running.
+              ErrorBoundary: RouteError,
+              children: [{ path, lazy: { Component: loadPage } }],
+            })),
+            { path: '*', Component: NotFoundPage },
+          ],
+        },
+      ],
+    },
+  ],
+  { basename: import.meta.env.BASE_URL },
+);

@@ -1,0 +1,13 @@
+import { RadioTower } from 'lucide-react';
+import type { ConsoleFeature } from '../app/console-feature';
+
+export const channelsFeature: ConsoleFeature = {
+  routes: [
+    {
+      path: '/channels',
+      roles: ['admin'],
+      railEntry: { group: 'Administration', label: 'Channels', icon: RadioTower },
+      loadPage: async () => (await import('./channels-page')).ChannelsPage,
+    },
+  ],
+};

@@ -1,0 +1,137 @@
+import { Button, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { channelEndpoints, type ChannelStatus } from '@safety/core/channels/endpoints';
+import { useMutation } from '@tanstack/react-query';
+import { Check } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useSession } from '../app/session-context';
+import { Annunciator } from '../ui/annunciator';
+import { confirmAction } from '../ui/confirm';
+import { notifyError } from '../ui/feedback';
+import { Panel } from '../ui/panel';
+import { SecretDialog } from '../ui/secret-dialog';
+import { ChannelPanel } from './channel-panel';
+import { SmsGatewayDialog } from './sms-gateway-dialog';
+import { SmsTestDialog, TestButton } from './test-controls';
+
+interface SetupButtonsProps {
+  isConfigured: boolean;
+  onConfigure: () => void;
+  onTurnOff: () => void;
+}
+
+function SetupButtons({ isConfigured, onConfigure, onTurnOff }: SetupButtonsProps): ReactNode {
+  return (
+    <>
+      {isConfigured && (
+        <Button variant="default" onClick={onTurnOff}>
+          Turn off
+        </Button>
+      )}
+      <Button variant={isConfigured ? 'default' : 'outline'} onClick={onConfigure}>
+        {isConfigured ? 'Replace' : 'Set up'}
+      </Button>
+    </>
+  );
+}
+
+export function OutboundSmsPanel({ state }: { state: ChannelStatus['sms'] }): ReactNode {
+  const { api } = useSession();
+  const [isEditing, gatewayDialog] = useDisclosure();
+  const [isTesting, testDialog] = useDisclosure();
+
+  function confirmTurnOff(): void {
+    confirmAction({
+      title: 'Stop sending SMS?',
+      message: 'The gateway’s settings are deleted. People without data will no longer get alerts by text.',
+      confirmLabel: 'Turn off',
+      onConfirm: () => api.callEndpoint(channelEndpoints.deleteSmsGateway),
+    });
+  }
+
+  return (
+    <>
+      <ChannelPanel
+        title="SMS out"
+        description={`Emergencies at once, and musters to those who have not answered, through ${state.host ?? 'your own gateway'}.`}
+        state={state}
+        setupHelp="Any SMS provider or modem with an HTTP interface works."
+        actions={
+          <>
+            <SetupButtons
+              isConfigured={state.isConfigured}
+              onConfigure={gatewayDialog.open}
+              onTurnOff={confirmTurnOff}
+            />
+            {state.isConfigured && <TestButton onClick={testDialog.open} />}
+          </>
+        }
+      />
+      {isEditing && <SmsGatewayDialog onClose={gatewayDialog.close} />}
+      {isTesting && <SmsTestDialog onClose={testDialog.close} />}
+    </>
+  );
+}
+
+export function InboundSmsPanel({ isConfigured }: ChannelStatus['inboundSms']): ReactNode {
+  const { api } = useSession();
+  const secret = useMutation({ mutationFn: () => api.callEndpoint(channelEndpoints.createInboundSmsSecret) });
+
+  function confirmReplacement(): void {
+    confirmAction({
+      title: 'Replace the secret address?',
+      message:
+        'The old address stops working at once. No SOS arrives by text until your gateway has the new one.',
+      confirmLabel: 'Replace',
+      onConfirm: () => secret.mutateAsync(),
+    });
+  }
+
+  function confirmTurnOff(): void {
+    confirmAction({
+      title: 'Stop accepting texts?',
+      message: 'An SOS sent by text will no longer raise an emergency.',
+      confirmLabel: 'Turn off',
+      onConfirm: () => api.callEndpoint(channelEndpoints.deleteInboundSmsSecret),
+    });
+  }
+
+  return (
+    <Panel
+      title="SMS in"
+      description="Lets a phone without data raise an SOS, or answer a muster, by text."
+      status={
+        isConfigured ? (
+          <Annunciator tone="accent" icon={Check} label="Listening" />
+        ) : (
+          <Annunciator tone="neutral" label="Not set up" />
+        )
+      }
+      actions={
+        <SetupButtons
+          isConfigured={isConfigured}
+          onConfigure={
+            isConfigured ? confirmReplacement : () => secret.mutate(undefined, { onError: notifyError })
+          }
+          onTurnOff={confirmTurnOff}
+        />
+      }
+    >
+      <Text size="sm">
+        {isConfigured
+          ? 'To test it, warn your responders, then text SOS from a member’s phone to the gateway’s number. That raises a real emergency.'
+          : 'You get a secret address, to which your gateway forwards the texts that it receives.'}
+      </Text>
+      {secret.data && (
+        <SecretDialog
+          title="Address for incoming texts"
+          label="Secret address"
+          secret={api.serverUrl + secret.data.path}
+          onClose={secret.reset}
+        >
+          Have your gateway forward each text here, with the sender as “from” and the message as “text”.
+        </SecretDialog>
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,3 @@
+import type { ConsoleFeature } from '../app/console-feature';
+
+export const importsFeature: ConsoleFeature = {};

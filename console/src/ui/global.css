@@ -1,0 +1,77 @@
+:root {
+  --control-height: 40px;
+  --hairline: 1px solid var(--color-divider);
+  color-scheme: light dark;
+  /* Keeps a focused control clear of the sticky header. */
+  scroll-padding-top: 160px;
+}
+
+@media (pointer: coarse) {
+  :root {
+    --control-height: 48px;
+  }
+}
+
+body {
+  background: var(--color-ground);
+  overflow-wrap: break-word;
+}
+
+:where(a, button, [tabindex='0']):focus-visible {
+  outline: 2px solid var(--color-accent);
+}
+
+.lucide {
+  flex: none;
+}
+
+/* Near-black in both themes, drawn with the dark tones. */
+.bezel {
+  color-scheme: dark;
+  background: var(--color-ground);
+  color: var(--color-text);
+}
+
+.caption {
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 700;
+  line-height: var(--mantine-line-height-xs);
+  letter-spacing: 0.8px;
+  text-transform: uppercase;
+}
+
+/* For addresses and secrets. B612 Mono's punctuation looks as if a space followed it. */
+.monospace {
+  font-family: ui-monospace, monospace;
+  font-size: var(--mantine-font-size-sm);
+  overflow-wrap: anywhere;
+}
+
+@page {
+  margin: 16mm;
+}
+
+@media print {
+  :root {
+    color-scheme: light;
+    font-size: 13px;
+  }
+
+  body {
+    background: none;
+  }
+
+  .screen-only {
+    display: none !important;
+  }
+
+  tr,
+  li {
+    break-inside: avoid;
+  }
+
+  h2,
+  h3 {
+    break-after: avoid;
+  }
+}

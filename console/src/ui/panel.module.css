@@ -1,0 +1,27 @@
+.panel {
+  min-width: 0;
+  border: var(--hairline);
+  border-radius: 4px;
+  background: var(--color-panel);
+}
+
+.header {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px 16px;
+  padding: 12px 16px;
+
+  &:not(:last-child) {
+    border-bottom: var(--hairline);
+  }
+}
+
+.heading {
+  flex: 1 1 240px;
+  min-width: 0;
+}
+
+.body {
+  padding: 16px;
+}
