@@ -1,15 +1,11 @@
-import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
 import { globSync } from 'tinyglobby';
-import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../../../dev/expo-cli';
+import { runExpo } from '../../../dev/expo-cli';
+import { BROWSER_PHONE_DIRECTORY, ROOT_DIRECTORY } from '../../../dev/paths';
 
-const ROOT_DIRECTORY = fileURLToPath(new URL('../../..', import.meta.url));
-const PROJECT_DIRECTORY = join(ROOT_DIRECTORY, 'dev/phone');
-export const EXPORT_DIRECTORY = join(PROJECT_DIRECTORY, 'dist');
+export const EXPORT_DIRECTORY = join(BROWSER_PHONE_DIRECTORY, 'dist');
 const HASH_PATH = join(EXPORT_DIRECTORY, 'sources.sha256');
 const SOURCE_PATTERNS = [
   '{core,client,phone}/src/**',
@@ -31,10 +27,6 @@ function hashSources() {
 export default async function exportApp() {
   const sourceHash = hashSources();
   if (existsSync(HASH_PATH) && readFileSync(HASH_PATH, 'utf8') === sourceHash) return;
-  await promisify(execFile)(
-    process.execPath,
-    [EXPO_CLI_PATH, 'export', '--platform', 'web', '--no-minify', '--max-workers', '1'],
-    { cwd: PROJECT_DIRECTORY, env: { ...process.env, ...EXPO_ENVIRONMENT, NODE_ENV: 'production' } },
-  );
+  await runExpo(BROWSER_PHONE_DIRECTORY, ['export', '--no-minify', '--max-workers', '1']);
   writeFileSync(HASH_PATH, sourceHash);
 }

@@ -1,0 +1,63 @@
+import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
+import { createFetchTransport } from '@safety/client/fetch-transport';
+import { getBatteryLevelAsync } from 'expo-battery';
+import Constants from 'expo-constants';
+import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
+import { NativeMapView } from '../maps/native-map-view';
+import { createWatermelonStore, STORE_SCHEMA } from '../storage/watermelon-store';
+import { isForeground, subscribeToForeground } from './app-state';
+import { clock } from './clock';
+import { DateTimePicker } from './date-time-picker';
+import type { Device } from './device';
+import { externalApps } from './external-apps';
+import { files, uploadFile } from './files';
+import { playHaptics } from './haptics';
+import { createLocation } from './location';
+import { subscribeToNetwork } from './network';
+import { createNotifications } from './notifications';
+import { permissions } from './permissions';
+import { PhotoView } from './photo-view';
+import { photos } from './photos';
+import { vault } from './vault';
+
+/** Errors go to the system log only: the app calls no crash reporting service. */
+function reportError(error: unknown): void {
+  console.error(error);
+}
+
+export function createNativeDevice(): Device {
+  const serverUrl: unknown = Constants.expoConfig?.extra?.serverUrl;
+  return {
+    name: Platform.OS === 'android' ? Platform.constants.Model : 'iPhone',
+    platform: Platform.OS === 'android' ? 'android' : 'ios',
+    appVersion: Constants.expoConfig?.version ?? 'unknown',
+    serverUrl: typeof serverUrl === 'string' ? serverUrl : null,
+    requiresHttps: !__DEV__,
+    clock,
+    transport: createFetchTransport(uploadFile),
+    store: createWatermelonStore(
+      new SQLiteAdapter({ dbName: 'store', schema: STORE_SCHEMA, jsi: false, onSetUpError: reportError }),
+    ),
+    vault,
+    reportError,
+    getLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),
+    async getBatteryLevel() {
+      const level = await getBatteryLevelAsync();
+      return level < 0 ? null : level;
+    },
+    vibrate: (pattern) => void playHaptics(pattern).catch(reportError),
+    subscribeToNetwork,
+    isForeground,
+    subscribeToForeground,
+    permissions,
+    location: createLocation(reportError),
+    notifications: createNotifications(reportError),
+    photos,
+    files,
+    externalApps,
+    MapView: NativeMapView,
+    PhotoView,
+    DateTimePicker,
+  };
+}
