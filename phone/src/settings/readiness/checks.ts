@@ -67,6 +67,8 @@ export function getDeviceChecks(
 function getPushCheck(context: FeatureContext): ReadinessCheck {
   const { session, t } = context;
   const title = t(messages.push);
+  if (!session.state.getState().hasPushSender)
+    return { title, status: t(messages.off), problem: t(messages.pushUnconfiguredProblem) };
   const destination = getPushDestination(session);
   if (destination === 'thisPhone') return { title, status: t(messages.on) };
   return {
