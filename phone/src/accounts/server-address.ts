@@ -1,7 +1,9 @@
+import type { Store } from '@safety/client/ports';
 import type { Message } from '@safety/core/i18n';
 import { messages } from './messages';
 
 export const MAX_SERVER_ADDRESS_LENGTH = 300;
+const COLLECTION = 'lastServerUrl';
 
 /** Accepts an address as people type or paste it: without a scheme, or copied from the console's page. */
 export function parseServerAddress(
@@ -20,4 +22,13 @@ export function parseServerAddress(
     return { error: messages.serverAddressInvalid };
   if (requiresHttps && url.protocol !== 'https:') return { error: messages.serverAddressInsecure };
   return { serverUrl: url.origin + url.pathname.replace(/\/console(\/.*)?$|\/+$/, '') };
+}
+
+export async function readLastServerUrl(store: Store): Promise<string | undefined> {
+  const [serverUrl] = (await store.readCollection(COLLECTION)) as string[];
+  return serverUrl;
+}
+
+export function writeLastServerUrl(store: Store, serverUrl: string): Promise<void> {
+  return store.write([{ collection: COLLECTION, key: COLLECTION, value: serverUrl }]);
 }

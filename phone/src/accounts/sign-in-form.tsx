@@ -3,7 +3,7 @@ import { nameSchema } from '@safety/core/fields';
 import { useFormik, type FormikErrors } from 'formik';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { useRuntime } from '../app/hooks';
 import { Banner } from '../ui/banner';
@@ -12,7 +12,12 @@ import { useTranslate } from '../ui/locale';
 import { Stack } from '../ui/stack';
 import { TextField } from '../ui/text-field';
 import { messages } from './messages';
-import { MAX_SERVER_ADDRESS_LENGTH, parseServerAddress } from './server-address';
+import {
+  MAX_SERVER_ADDRESS_LENGTH,
+  parseServerAddress,
+  readLastServerUrl,
+  writeLastServerUrl,
+} from './server-address';
 import { describeSignInFailure, type SignInFailure } from './sign-in-failure';
 
 type SignInValues = Record<'serverAddress' | 'email' | 'password', string>;
@@ -54,6 +59,7 @@ export function SignInForm({ serverUrl, email, onSignedIn }: SignInFormProps): R
     try {
       const deviceName = nameSchema.safeParse(device.name).data;
       await client.signIn(server.serverUrl, { email: values.email, password: values.password, deviceName });
+      if (serverUrl === null) writeLastServerUrl(device.store, server.serverUrl).catch(device.reportError);
       onSignedIn?.();
     } catch (error) {
       setFailure(describeSignInFailure(error));
@@ -66,6 +72,17 @@ export function SignInForm({ serverUrl, email, onSignedIn }: SignInFormProps): R
     onSubmit: signIn,
   });
   const errors = form.submitCount > 0 ? form.errors : {};
+
+  const { setValues } = form;
+  useEffect(() => {
+    if (serverUrl !== null) return;
+    readLastServerUrl(device.store)
+      .then(
+        (lastServerUrl = '') =>
+          void setValues((values) => ({ ...values, serverAddress: values.serverAddress || lastServerUrl })),
+      )
+      .catch(device.reportError);
+  }, [serverUrl, device, setValues]);
 
   function submitForm(): void {
     if (!form.isSubmitting) void form.submitForm();

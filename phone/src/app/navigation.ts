@@ -1,5 +1,4 @@
 import {
-  CommonActions,
   StackActions,
   useNavigation,
   usePreventRemove,
@@ -7,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { PushPayload } from '@safety/core/alerts/push';
+import { isEqual } from 'es-toolkit';
 import { useCallback, useRef } from 'react';
 import { requestConfirmation } from '../ui/confirmation';
 import { useTranslate } from '../ui/locale';
@@ -14,19 +14,28 @@ import { commonMessages } from '../ui/messages';
 import { useRuntime, useSession } from './hooks';
 import type { Route, StackParams } from './routes';
 
-export function useStackNavigation(): NativeStackNavigationProp<StackParams> {
-  return useNavigation<NativeStackNavigationProp<StackParams>>();
+type StackNavigation = NativeStackNavigationProp<StackParams>;
+
+export function useStackNavigation(): StackNavigation {
+  return useNavigation<StackNavigation>();
 }
 
 export function useOpenRoute(): (route: Route) => void {
   const navigation = useStackNavigation();
-  return useCallback((route) => navigation.dispatch(createNavigationAction(route)), [navigation]);
-}
-
-function createNavigationAction(route: Route): NavigationAction {
-  return 'tab' in route
-    ? StackActions.popTo('Tabs', { screen: route.tab })
-    : CommonActions.navigate(route.screen, route.params);
+  return useCallback(
+    (route) => {
+      const stack = navigation.getParent<StackNavigation | undefined>() ?? navigation;
+      if ('tab' in route) {
+        stack.popTo('Tabs', { screen: route.tab });
+        return;
+      }
+      const currentRoute = stack.getState().routes.at(-1);
+      if (currentRoute?.name === route.screen && isEqual(currentRoute.params, route.params)) return;
+      // `navigate` would reuse a screen of the same name, and with it the input meant for another record.
+      stack.dispatch(StackActions.push(route.screen, route.params));
+    },
+    [navigation],
+  );
 }
 
 /** Returns a function that opens the screen that a notification or alert is about. */

@@ -101,7 +101,8 @@ const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
     top: 3,
-    start: '56%',
+    start: '50%',
+    marginStart: 5,
     minWidth: 17,
     paddingHorizontal: 3,
     borderRadius: 2,

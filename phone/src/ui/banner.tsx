@@ -1,12 +1,12 @@
 import { ALARM_COLORS, type Tone } from '@safety/core/palette';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from './announcements';
 import { TONE_ICONS } from './annunciator';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
-import { CORNER_RADIUS, createStyles, PRESSED_STYLE, SPACING, TOUCH_TARGET, useTheme } from './theme';
+import { CORNER_RADIUS, PRESSED_STYLE, SPACING, TOUCH_TARGET, useTheme } from './theme';
 
 interface BannerProps {
   /** Announced to screen readers whenever it changes, so a countdown belongs in `message`. */
@@ -32,7 +32,6 @@ export function Banner({
   onPress,
   children,
 }: BannerProps): ReactNode {
-  const styles = useStyles();
   const { colors } = useTheme();
   useAnnouncement(title);
 
@@ -82,17 +81,16 @@ export function Banner({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   inset: { padding: SPACING.md, borderWidth: 1, borderRadius: CORNER_RADIUS },
   fullWidth: {
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
   },
   pressable: { minHeight: TOUCH_TARGET },
   content: { flex: 1, flexDirection: 'row', gap: SPACING.md },
   texts: { flex: 1, gap: 2 },
   controls: { gap: SPACING.sm, marginTop: SPACING.sm },
-}));
+});

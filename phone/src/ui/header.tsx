@@ -10,6 +10,8 @@ import { Text } from './text';
 import { SPACING, TOUCH_TARGET } from './theme';
 import { DarkThemeScope } from './theme-provider';
 
+export const HEADER_HEIGHT = TOUCH_TARGET + SPACING.sm;
+
 interface HeaderProps {
   title: string;
   onBack?: () => void;
@@ -49,7 +51,7 @@ const styles = StyleSheet.create({
     borderBottomColor: PALETTES.dark.divider,
   },
   content: {
-    minHeight: TOUCH_TARGET + SPACING.sm,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: SPACING.xs,

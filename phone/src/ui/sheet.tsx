@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -32,7 +33,9 @@ export function Sheet({
   const styles = useStyles();
   const t = useTranslate();
   const { bottom } = useSafeAreaInsets();
-  if (!isOpen) return null;
+  const isScreenFocused = useIsFocused();
+  // A modal would cover the screen that a tapped notification opens.
+  if (!isOpen || !isScreenFocused) return null;
   return (
     <Overlay label={title} onClose={onClose}>
       <View style={[styles.sheet, layout === 'fill' && styles.fill, !footer && { paddingBottom: bottom }]}>

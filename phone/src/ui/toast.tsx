@@ -6,10 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { announceText } from './announcements';
 import { TONE_ICONS } from './annunciator';
+import { HEADER_HEIGHT } from './header';
 import { Icon } from './icon';
 import { Panel } from './panel';
 import { Text } from './text';
 import { SPACING } from './theme';
+import { DarkThemeScope } from './theme-provider';
 
 const VISIBILITY_MS = 5 * SECOND_MS;
 
@@ -30,14 +32,24 @@ const TOAST_CONFIG: ToastConfig = {
     ),
 };
 
-/** Toasts appear over the header, where they cover neither the tab bar nor the SOS button. */
 export function ToastHost(): ReactNode {
   const { top } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={top + SPACING.xs} visibilityTime={VISIBILITY_MS} />;
+  return (
+    <DarkThemeScope>
+      <Toast
+        config={TOAST_CONFIG}
+        topOffset={top + HEADER_HEIGHT + SPACING.sm}
+        visibilityTime={VISIBILITY_MS}
+        swipeable={false}
+      />
+    </DarkThemeScope>
+  );
 }
 
 const styles = StyleSheet.create({
   toast: {
+    // A toast must never intercept a tap on the SOS button.
+    pointerEvents: 'none',
     alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',

@@ -14,7 +14,15 @@ export type TextVariant =
 export type Typography = Record<TextVariant, TextStyle>;
 export type Direction = 'ltr' | 'rtl';
 
-const TYPE_SCALE: Record<TextVariant, TextStyle & { fontFamily: keyof typeof FONT_ASSETS }> = {
+interface TypeStyle extends TextStyle {
+  fontFamily: keyof typeof FONT_ASSETS;
+  fontSize: number;
+  lineHeight: number;
+}
+
+const MIN_ARABIC_FONT_SIZE = 13;
+
+const TYPE_SCALE: Record<TextVariant, TypeStyle> = {
   readout: { fontFamily: 'B612Mono-Bold', fontSize: 48, lineHeight: 56 },
   mono: { fontFamily: 'B612Mono-Bold', fontSize: 15, lineHeight: 22 },
   title: { fontFamily: 'B612-Bold', fontSize: 22, lineHeight: 28 },
@@ -38,7 +46,12 @@ export function createTypography(direction: Direction, areFontsLoaded: boolean):
     const fontWeight = fontFamily === 'B612-Regular' ? 'normal' : 'bold';
     const isNumeric = fontFamily === 'B612Mono-Bold';
     if (direction === 'rtl' && !isNumeric)
-      return { fontSize, lineHeight, fontWeight, writingDirection: 'rtl' };
+      return {
+        fontSize: Math.max(fontSize, MIN_ARABIC_FONT_SIZE),
+        lineHeight: lineHeight + 2,
+        fontWeight,
+        writingDirection: 'rtl',
+      };
     const font: TextStyle = areFontsLoaded ? { fontFamily } : { fontWeight };
     return { fontSize, lineHeight, writingDirection: 'ltr', ...font, ...latinStyle };
   });

@@ -1,5 +1,3 @@
-import type { SessionState } from '@safety/client/session';
-import type { Translate } from '@safety/core/i18n';
 import { getPushDestination, registerPhone } from '../../accounts/registration';
 import type { DeviceStatus } from '../../app/device-status';
 import type { FeatureContext, ReadinessCheck } from '../../app/feature';
@@ -9,7 +7,8 @@ import { commonMessages } from '../../ui/messages';
 import { showToast } from '../../ui/toast';
 import { messages } from './messages';
 
-export function getConnectionCheck({ connection, isExpired }: SessionState, t: Translate): ReadinessCheck {
+export function getConnectionCheck({ session, t }: FeatureContext): ReadinessCheck {
+  const { connection, isExpired } = session.state.getState();
   const title = t(messages.connection);
   if (isExpired) return { title, status: t(messages.expired), problem: t(messages.expiredProblem) };
   const problem = connection === 'online' ? undefined : t(messages.connectionProblem);

@@ -1,14 +1,14 @@
 import { useEffect, useReducer } from 'react';
 import type { ReadinessCheck } from '../../app/feature';
-import { useFeatureContext, useRuntime, useSession } from '../../app/hooks';
+import { useFeatureContext, useRuntime, useSession, useSessionState } from '../../app/hooks';
 import { useDeviceStatus, useRequestPermission } from '../../app/permissions';
-import { getDeviceChecks } from './checks';
+import { getConnectionCheck, getDeviceChecks } from './checks';
 
 export function countProblems(checks: ReadinessCheck[]): number {
   return checks.filter(({ problem }) => problem !== undefined).length;
 }
 
-/** Every check except the connection's, or null until the device's status has been read. */
+/** Null until the device's status has been read. */
 export function useReadinessChecks(): ReadinessCheck[] | null {
   const { features } = useRuntime();
   const context = useFeatureContext();
@@ -17,13 +17,17 @@ export function useReadinessChecks(): ReadinessCheck[] | null {
   useRenderOnSessionChange();
   if (!deviceStatus) return null;
   return [
+    getConnectionCheck(context),
     ...getDeviceChecks(context, deviceStatus, requestPermission),
     ...features.flatMap(({ getReadinessChecks }) => getReadinessChecks?.(context) ?? []),
   ];
 }
 
 export function useReadinessProblemCount(): number {
-  return countProblems(useReadinessChecks() ?? []);
+  const checks = useReadinessChecks();
+  // Keeps the badge from flashing at every launch.
+  const isConnecting = useSessionState(({ connection }) => connection === 'connecting');
+  return checks && !isConnecting ? countProblems(checks) : 0;
 }
 
 /** A feature's checks can read anything in the session, so there is no narrower selector. */

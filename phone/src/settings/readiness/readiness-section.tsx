@@ -1,9 +1,10 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ReadinessCheck } from '../../app/feature';
-import { useSessionState } from '../../app/hooks';
 import { Annunciator } from '../../ui/annunciator';
 import { Button } from '../../ui/button';
+import { Icon } from '../../ui/icon';
 import { useTranslate } from '../../ui/locale';
 import { RowGroup } from '../../ui/row';
 import { Section } from '../../ui/section';
@@ -11,17 +12,14 @@ import { Inline } from '../../ui/stack';
 import { LoadingState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { createStyles, SPACING } from '../../ui/theme';
-import { getConnectionCheck } from './checks';
 import { countProblems, useReadinessChecks } from './hooks';
 import { messages } from './messages';
 
 export function ReadinessSection(): ReactNode {
   const t = useTranslate();
-  const connectionCheck = useSessionState((state) => getConnectionCheck(state, t));
-  const otherChecks = useReadinessChecks();
-  if (!otherChecks) return <LoadingState />;
+  const checks = useReadinessChecks();
+  if (!checks) return <LoadingState />;
 
-  const checks = [connectionCheck, ...otherChecks];
   const count = countProblems(checks);
   const summary =
     count === 0 ? (
@@ -46,7 +44,16 @@ function CheckRow({ title, status, problem, action }: ReadinessCheck): ReactNode
     <View role="group" aria-label={title} style={styles.row}>
       <Inline accessible style={styles.heading}>
         <Text variant="strong">{title}</Text>
-        <Annunciator tone={problem === undefined ? 'safe' : 'caution'} label={status} />
+        {problem === undefined ? (
+          <Inline gap="xs">
+            <Text variant="caption" color="safe">
+              {status}
+            </Text>
+            <Icon icon={Check} size={16} color="safe" />
+          </Inline>
+        ) : (
+          <Annunciator tone="caution" label={status} />
+        )}
       </Inline>
       {problem !== undefined && (
         <Text variant="small" color="secondary">
