@@ -1,4 +1,5 @@
 import { accountsFeature } from '../accounts/feature';
+import { administrationFeature } from '../administration/feature';
 import { alertsFeature } from '../alerts/feature';
 import { emergenciesFeature } from '../emergencies/feature';
 import { incidentsFeature } from '../incidents/feature';
@@ -33,5 +34,6 @@ export const FEATURES: readonly PhoneFeature[] = [
   privacyFeature,
   accountsFeature,
   outboxFeature,
+  administrationFeature,
   settingsFeature,
 ];
