@@ -1,17 +1,9 @@
 import { MINUTE_MS } from '@safety/core/time';
-import { LOCK_ORG } from '@safety/server/engine/writes/commit-batch';
 import { randomUUID } from 'node:crypto';
-import pg from 'pg';
 import { expect, test } from 'vitest';
+import { holdOrgLock } from '../support/database';
+import { startHttpReceiver } from '../support/http-receiver';
 import { startStandardScenario } from '../support/scenario';
-
-async function holdOrgLock(scenario, org) {
-  const client = new pg.Client(scenario.databaseUrl);
-  await client.connect();
-  await client.query('BEGIN');
-  await client.query(LOCK_ORG.text, [org.id]);
-  return () => client.end();
-}
 
 test('/health fails while HTTP answers but deadlines are stalled', async () => {
   const { scenario, org, worker, manager } = await startStandardScenario();
@@ -19,7 +11,7 @@ test('/health fails while HTTP answers but deadlines are stalled', async () => {
   await worker.put(`/timers/${randomUUID()}`, { task: 'Survey', minutes: 5 });
   expect(await readStatus()).toBe(200);
 
-  const releaseLock = await holdOrgLock(scenario, org);
+  const releaseLock = await holdOrgLock(scenario.databaseUrl, org.id);
   scenario.clock.advance(8 * MINUTE_MS);
   await scenario.engine.deadlines.loop.runNow();
   const stalledStatus = await readStatus();
@@ -37,11 +29,30 @@ test("one organization's stalled deadlines do not delay another's", async () => 
     await actor.put(`/timers/${randomUUID()}`, { task: 'Survey', minutes: 5 });
   const live = await other.manager.openLive();
 
-  const releaseLock = await holdOrgLock(scenario, org);
+  const releaseLock = await holdOrgLock(scenario.databaseUrl, org.id);
   scenario.clock.advance(7 * MINUTE_MS);
   await expect.poll(() => live.list('alert')).toHaveLength(1);
   await releaseLock();
 
   await scenario.settle();
   await scenario.expectAlerts([manager, 'timer_missed'], [other.manager, 'timer_missed']);
+});
+
+test('the outside heartbeat stops while deadlines are stalled', async () => {
+  const monitor = await startHttpReceiver();
+  const { scenario, org, worker, manager } = await startStandardScenario({
+    environment: { HEARTBEAT_URL: monitor.url },
+  });
+  await worker.put(`/timers/${randomUUID()}`, { task: 'Survey', minutes: 5 });
+  expect(monitor.requests).toHaveLength(1);
+
+  const releaseLock = await holdOrgLock(scenario.databaseUrl, org.id);
+  scenario.clock.advance(8 * MINUTE_MS);
+  await expect.poll(() => scenario.logEntries.map(({ msg }) => msg)).toContain('Heartbeat withheld');
+  await releaseLock();
+  expect(monitor.requests).toHaveLength(1);
+
+  await scenario.advance(MINUTE_MS);
+  expect(monitor.requests).toHaveLength(2);
+  await scenario.expectAlerts([manager, 'timer_missed']);
 });

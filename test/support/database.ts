@@ -1,3 +1,4 @@
+import { LOCK_ORG } from '@safety/server/engine/writes/commit-batch';
 import { once } from 'es-toolkit';
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
@@ -19,9 +20,21 @@ export async function querySql(databaseUrl, text, values = undefined) {
   return (await client.query(text, values).finally(() => client.end())).rows;
 }
 
-/** An empty database that is dropped at the end of the run. Returns its URL. */
-export function createTestDatabase() {
-  return createScratchDatabase(process.env.TEST_DATABASE_PREFIX + randomBytes(4).toString('hex'));
+/** An empty database, or a copy of an idle one, that is dropped at the end of the run. Returns its URL. */
+export function createTestDatabase(templateUrl = undefined) {
+  return createScratchDatabase(
+    process.env.TEST_DATABASE_PREFIX + randomBytes(4).toString('hex'),
+    templateUrl?.match(/test_\w+/)[0],
+  );
+}
+
+/** Blocks the organization's writes, as a frozen process would, until the returned function is called. */
+export async function holdOrgLock(databaseUrl, orgId) {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  await client.query('BEGIN');
+  await client.query(LOCK_ORG.text, [orgId]);
+  return () => client.end();
 }
 
 const getWorkerDatabase = once(createTestDatabase);

@@ -1,4 +1,3 @@
-import { ensureMapData } from '@safety/server/maps/ensure-map-data';
 import { randomBytes } from 'node:crypto';
 import { dropScratchDatabase, listScratchDatabases } from '../../dev/scratch-database';
 
@@ -8,7 +7,8 @@ export default async function setUpRun() {
   process.env.TEST_DATABASE_PREFIX = prefix;
   // Fails here, once and with instructions, if PostgreSQL is unreachable.
   await listScratchDatabases();
-  await ensureMapData();
+  // Prepares the map data, and the bundle that the tests of the production entry run.
+  await import('../../server/build');
   return async () => {
     const names = (await listScratchDatabases()).filter((name) => name.startsWith(prefix));
     await Promise.all(names.map(dropScratchDatabase));

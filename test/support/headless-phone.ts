@@ -22,6 +22,7 @@ async function sendOverNetwork(request) {
 export class HeadlessPhone {
   /** Replace to simulate a fault: `(request, forward) => Promise<response>`. */
   interceptRequest = (request, forward) => forward(request);
+  routeUrl = (url) => url;
   /** Every request attempted, including those made while offline. */
   requests = [];
   reportedErrors = [];
@@ -32,7 +33,9 @@ export class HeadlessPhone {
   #vaultValue = null;
   #sockets = new Set();
 
-  constructor(scenario) {
+  /** `persistentStore` replaces SQLite, and is kept over relaunches. */
+  constructor(scenario, persistentStore = undefined) {
+    this.persistentStore = persistentStore;
     this.scenario = scenario;
     this.databasePath = join(scenario.dataDirectory, `${randomUUID()}.db`);
     onTestFinished(() => this.kill());
@@ -57,9 +60,9 @@ export class HeadlessPhone {
   async launch() {
     await this.kill();
     const { clock } = this.scenario;
-    this.store = createWatermelonStore(
-      new SQLiteAdapter({ schema: STORE_SCHEMA, dbName: this.databasePath }),
-    );
+    this.store =
+      this.persistentStore ??
+      createWatermelonStore(new SQLiteAdapter({ schema: STORE_SCHEMA, dbName: this.databasePath }));
     const { store } = this;
     this.client = new Client({
       clock: {
@@ -117,7 +120,8 @@ export class HeadlessPhone {
     const isSynced = async () => {
       await this.session.refresh();
       const unsyncedCount = this.listEntries('pending').length + this.listEntries('accepted').length;
-      return unsyncedCount === 0 && this.session.state.getState().isCacheComplete;
+      const { connection, isCacheComplete } = this.session.state.getState();
+      return unsyncedCount === 0 && isCacheComplete && connection === 'online';
     };
     await expect.poll(isSynced).toBe(true);
   }
@@ -125,12 +129,14 @@ export class HeadlessPhone {
   #sendRequest(request) {
     this.requests.push(request);
     return this.#isOnline
-      ? this.interceptRequest(request, sendOverNetwork)
+      ? this.interceptRequest(request, (forwarded) =>
+          sendOverNetwork({ ...forwarded, url: this.routeUrl(forwarded.url) }),
+        )
       : Promise.reject(new Error('Network is offline'));
   }
 
   #openSocket(url, listener) {
-    const socket = new WebSocket(url);
+    const socket = new WebSocket(this.routeUrl(url));
     this.#sockets.add(socket);
     socket.on('open', () => (this.#isOnline ? listener.onOpen() : socket.terminate()));
     socket.on('message', (data) => listener.onMessage(data.toString()));

@@ -1,13 +1,11 @@
 import { createLogger } from '@safety/server/log';
 import { openEngine, startServer } from '@safety/server/server';
 import { parseSettings } from '@safety/server/settings';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { expect, onTestFinished } from 'vitest';
 import { createFrozenClock, MovableClock } from '../../dev/movable-clock';
 import { sendHttpRequest } from './actor';
 import { querySql, resetWorkerDatabase } from './database';
+import { createTemporaryDirectory, TEST_SESSION_KEY } from './server-process';
 import { TestOrg } from './test-org';
 
 export const START_TIME = Date.parse('2030-03-04T08:00:00.000Z');
@@ -46,7 +44,7 @@ class Scenario {
   async startServer() {
     const settings = parseSettings({
       DATABASE_URL: this.databaseUrl,
-      SESSION_KEY: 'a key that only the tests ever use',
+      SESSION_KEY: TEST_SESSION_KEY,
       DATA_DIR: this.dataDirectory,
       PORT: this.url && this.servers.length === 0 ? new URL(this.url).port : '0',
       ...this.environment,
@@ -136,11 +134,10 @@ class Scenario {
 /** Options: `databaseUrl`, `clock`, `environment` (extra settings) and `pushSender` (null for none). */
 export async function startScenario(options = {}) {
   const databaseUrl = options.databaseUrl ?? (await resetWorkerDatabase());
-  const dataDirectory = await mkdtemp(join(tmpdir(), 'safety-test-'));
+  const dataDirectory = await createTemporaryDirectory();
   const scenario = new Scenario({ ...options, databaseUrl, dataDirectory });
   onTestFinished(async ({ task }) => {
     await scenario.stopServers();
-    await rm(dataDirectory, { recursive: true, force: true });
     expect(scenario.takeLoggedErrors()).toEqual([]);
     if (task.result?.state !== 'fail') await scenario.expectAlerts();
   });

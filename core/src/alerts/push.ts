@@ -1,7 +1,7 @@
 import type { AlertKind } from './records';
 
-/** A timer's prompts to its own worker are pushes without an Alert record. */
-export type PushKind = AlertKind | 'timer_reminder' | 'timer_due';
+/** A timer's prompts to its own worker, and an admin's test, are pushes without an Alert record. */
+export type PushKind = AlertKind | 'timer_reminder' | 'timer_due' | 'test';
 
 export interface PushPayload {
   kind: PushKind;
@@ -27,4 +27,5 @@ export const URGENCY_BY_KIND: Record<PushKind, Urgency> = {
   geofence: 'normal',
   incident_retracted: 'normal',
   report_review: 'normal',
+  test: 'high',
 };

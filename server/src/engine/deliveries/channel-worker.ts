@@ -70,10 +70,14 @@ export class ChannelWorker {
         { channel: delivery.channel, id: delivery.id, attempt: delivery.attemptCount },
         'Delivery attempt failed',
       );
-    await this.database.runInSystemScope((connection) =>
-      finishAttempt(connection, delivery, result, retryAt),
-    );
-    await this.channel.recordAttempt?.(delivery, result);
+    const failureOutcome = retryAt ? 'retrying' : 'failed';
+    try {
+      await this.channel.recordAttempt?.(delivery, failure ? failureOutcome : 'sent');
+    } finally {
+      await this.database.runInSystemScope((connection) =>
+        finishAttempt(connection, delivery, result, retryAt),
+      );
+    }
     return result;
   }
 

@@ -1,4 +1,3 @@
-import type { AttemptResult } from '@safety/core/channels/endpoints';
 import type { Delivery } from './queue';
 
 /** A failure that a retry cannot fix. */
@@ -13,5 +12,5 @@ export interface Channel<Payload = unknown> {
    * for a delivery. `signal` aborts at the timeout.
    */
   send(delivery: Delivery<Payload>, signal: AbortSignal): Promise<void>;
-  recordAttempt?(delivery: Delivery<Payload>, result: AttemptResult): Promise<void>;
+  recordAttempt?(delivery: Delivery<Payload>, outcome: 'sent' | 'retrying' | 'failed'): Promise<void>;
 }

@@ -1,0 +1,108 @@
+import {
+  channelEndpoints,
+  MAX_WEBHOOKS,
+  type AttemptResult,
+  type ChannelStatus,
+} from '@safety/core/channels/endpoints';
+import { Problem } from '@safety/core/problem';
+import { randomBytes } from 'node:crypto';
+import type { Engine } from '../engine/engine';
+import { handleEndpoint, type EndpointHandler } from '../http/endpoints';
+import type { OutboundHttp } from '../outbound/outbound-http';
+import { readChannelSettings, updateChannelSettings } from './channel-settings';
+import { hashInboundSecret, INBOUND_SMS_PATH } from './inbound-sms-route';
+import { sendTestMessage } from './send-test';
+import { createWebhookSecret } from './webhooks';
+
+async function readLastAttempt(
+  engine: Engine,
+  filter: { orgId: string; channel: string; targetId?: string },
+): Promise<AttemptResult | null> {
+  const result = await engine.database.runInOrgScope(filter.orgId, ({ db }) =>
+    db
+      .selectFrom('deliveryResults')
+      .select(['at', 'error'])
+      .where((where) => where.and(filter))
+      .orderBy('at', 'desc')
+      .limit(1)
+      .executeTakeFirst(),
+  );
+  return result ?? null;
+}
+
+async function readChannelStatus(engine: Engine, orgId: string): Promise<ChannelStatus> {
+  const {
+    smsGateway,
+    inboundSmsSecretHash,
+    webhooks = [],
+  } = (await readChannelSettings(engine, orgId)) ?? {};
+  const readState = async (channel: string, isConfigured: boolean): Promise<ChannelStatus['push']> => ({
+    isConfigured,
+    lastAttempt: isConfigured ? await readLastAttempt(engine, { orgId, channel }) : null,
+  });
+  return {
+    push: await readState('push', engine.hasChannel('push')),
+    email: await readState('email', engine.hasChannel('email')),
+    sms: {
+      ...(await readState('sms', Boolean(smsGateway))),
+      host: smsGateway ? new URL(smsGateway.url).host : null,
+    },
+    inboundSms: { isConfigured: Boolean(inboundSmsSecretHash) },
+    heartbeat: { isConfigured: Boolean(engine.settings.HEARTBEAT_URL) },
+    webhooks: await Promise.all(
+      webhooks.map(async ({ id, name, url, events }) => {
+        const lastAttempt = await readLastAttempt(engine, { orgId, channel: 'webhook', targetId: id });
+        return { id, name, host: new URL(url).host, events, lastAttempt };
+      }),
+    ),
+  };
+}
+
+export function createChannelAdminEndpoints(engine: Engine, http: OutboundHttp): EndpointHandler[] {
+  return [
+    handleEndpoint(channelEndpoints.readStatus, ({ viewer }) => readChannelStatus(engine, viewer.orgId)),
+
+    handleEndpoint(channelEndpoints.sendTest, ({ viewer, body }) => sendTestMessage(engine, viewer, body)),
+
+    handleEndpoint(channelEndpoints.saveSmsGateway, ({ viewer, body: smsGateway }) => {
+      http.assertUrlAllowed(smsGateway.url);
+      return updateChannelSettings(engine, viewer, 'channels.saveSmsGateway', () => ({ smsGateway }));
+    }),
+
+    handleEndpoint(channelEndpoints.deleteSmsGateway, ({ viewer }) =>
+      updateChannelSettings(engine, viewer, 'channels.deleteSmsGateway', () => ({ smsGateway: null })),
+    ),
+
+    handleEndpoint(channelEndpoints.createInboundSmsSecret, async ({ viewer }) => {
+      const secret = randomBytes(24).toString('hex');
+      await updateChannelSettings(engine, viewer, 'channels.createInboundSmsSecret', () => ({
+        inboundSmsSecretHash: hashInboundSecret(secret),
+      }));
+      return { path: `${INBOUND_SMS_PATH}/${secret}` };
+    }),
+
+    handleEndpoint(channelEndpoints.deleteInboundSmsSecret, ({ viewer }) =>
+      updateChannelSettings(engine, viewer, 'channels.deleteInboundSmsSecret', () => ({
+        inboundSmsSecretHash: null,
+      })),
+    ),
+
+    handleEndpoint(channelEndpoints.saveWebhook, async ({ viewer, params: { id }, body }) => {
+      http.assertUrlAllowed(body.url);
+      const secret = createWebhookSecret();
+      await updateChannelSettings(engine, viewer, 'channels.saveWebhook', ({ webhooks }) => {
+        const otherWebhooks = webhooks.filter((webhook) => webhook.id !== id);
+        if (otherWebhooks.length >= MAX_WEBHOOKS)
+          throw new Problem('conflict', `An organization has ${MAX_WEBHOOKS} webhooks at most.`);
+        return { webhooks: [...otherWebhooks, { ...body, id, secret }] };
+      });
+      return { secret };
+    }),
+
+    handleEndpoint(channelEndpoints.deleteWebhook, ({ viewer, params: { id } }) =>
+      updateChannelSettings(engine, viewer, 'channels.deleteWebhook', ({ webhooks }) => ({
+        webhooks: webhooks.filter((webhook) => webhook.id !== id),
+      })),
+    ),
+  ];
+}

@@ -1,0 +1,75 @@
+import type { AttemptResult, ChannelTest } from '@safety/core/channels/endpoints';
+import { getTranslator } from '@safety/core/i18n';
+import { Problem } from '@safety/core/problem';
+import { toTimestamp } from '@safety/core/time';
+import type { Viewer } from '@safety/core/viewer';
+import { randomUUID } from 'node:crypto';
+import type { Engine } from '../engine/engine';
+import { createNotFoundProblem } from '../engine/writes/transaction';
+import type { EmailPayload } from './email';
+import { LOCK_SCREEN_TEXTS } from './messages';
+import { buildPushDelivery, type PushDelivery } from './push';
+import type { SmsPayload } from './sms';
+import type { WebhookPayload } from './webhooks';
+
+interface TestMessage {
+  targetId: string;
+  payload: PushDelivery | EmailPayload | SmsPayload | WebhookPayload;
+}
+
+async function buildTestMessage(
+  { database, store, clock }: Engine,
+  { orgId, userId }: Viewer,
+  test: ChannelTest,
+): Promise<TestMessage> {
+  const recipientId = ('userId' in test ? test.userId : undefined) ?? userId;
+  const [user] = await database.runInOrgScope(orgId, (connection) =>
+    store.load(connection, orgId, 'user', [recipientId]),
+  );
+  if (!user) throw createNotFoundProblem('user');
+  const text = getTranslator(user.language)(LOCK_SCREEN_TEXTS.test);
+  switch (test.channel) {
+    case 'push': {
+      const payload = buildPushDelivery(user, { kind: 'test', refId: user.id });
+      if (!payload)
+        throw new Problem(
+          'conflict',
+          `${user.displayName} has no phone registered for push. Sign in to the app first.`,
+        );
+      return { targetId: user.id, payload };
+    }
+    case 'email':
+      return { targetId: user.id, payload: { to: user.email, subject: text, text } };
+    case 'sms':
+      // The number need not be the admin's, so the result is not attributed to them.
+      return { targetId: orgId, payload: { to: test.to, text } };
+    case 'webhook':
+      return {
+        targetId: test.webhookId,
+        payload: { type: 'test', timestamp: toTimestamp(clock.getTime()), text, data: {} },
+      };
+  }
+}
+
+/** Makes one attempt through the channel's worker, so the result counts toward proof of cover. */
+export async function sendTestMessage(
+  engine: Engine,
+  viewer: Viewer,
+  test: ChannelTest,
+): Promise<AttemptResult> {
+  const worker = engine.getChannelWorker(test.channel);
+  if (!worker)
+    throw new Problem(
+      'conflict',
+      `The operator has not set ${test.channel === 'push' ? 'PUSH_SENDER' : 'SMTP_URL'}.`,
+    );
+  const message = await buildTestMessage(engine, viewer, test);
+  return worker.attempt({
+    ...message,
+    orgId: viewer.orgId,
+    id: randomUUID(),
+    channel: test.channel,
+    emergencyIds: [],
+    attemptCount: 1,
+  });
+}

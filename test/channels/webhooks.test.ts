@@ -1,0 +1,79 @@
+import { WEBHOOK_EVENTS } from '@safety/core/channels/records';
+import { randomUUID } from 'node:crypto';
+import { Webhook } from 'standardwebhooks';
+import { expect, test } from 'vitest';
+import { createFrozenClock, MovableClock } from '../../dev/movable-clock';
+import { ALLOW_LOOPBACK, startHttpReceiver } from '../support/http-receiver';
+import { startStandardScenario } from '../support/scenario';
+
+async function startWebhookScenario(events = WEBHOOK_EVENTS) {
+  // The verifier compares the signed timestamp with the real time.
+  const clock = new MovableClock(createFrozenClock(Date.now()));
+  const context = await startStandardScenario({ environment: ALLOW_LOOPBACK, clock });
+  const receiver = await startHttpReceiver();
+  const webhookId = randomUUID();
+  const { secret } = await context.admin.put(`/channels/webhooks/${webhookId}`, {
+    name: 'Alarm centre',
+    url: receiver.url,
+    events,
+  });
+  async function takeVerifiedEvents() {
+    await context.scenario.settle();
+    return receiver.requests.splice(0).map(({ body, headers }) => new Webhook(secret).verify(body, headers));
+  }
+  return { ...context, receiver, webhookId, takeVerifiedEvents };
+}
+
+test("an emergency's opening, acknowledgement and closing are signed and sent", async () => {
+  const { scenario, worker, responder, takeVerifiedEvents } = await startWebhookScenario();
+  const sos = await worker.put(`/sos/${randomUUID()}`, { lat: 1, lng: 2 });
+  expect(await takeVerifiedEvents()).toMatchObject([
+    { type: 'emergency.opened', data: { refId: sos.id, position: { lat: 1 } } },
+  ]);
+  await responder.patch(`/sos/${sos.id}`, { action: 'acknowledge' });
+  expect(await takeVerifiedEvents()).toMatchObject([{ type: 'emergency.acknowledged' }]);
+  await responder.patch(`/sos/${sos.id}`, { action: 'resolve' });
+  expect(await takeVerifiedEvents()).toMatchObject([{ type: 'emergency.closed', data: { position: null } }]);
+  await scenario.expectAlerts([responder, 'sos'], [responder, 'all_clear']);
+});
+
+test('a webhook gets only the events that it subscribes to', async () => {
+  const { scenario, team, worker, manager, takeVerifiedEvents } = await startWebhookScenario([
+    'muster.closed',
+  ]);
+  const { id } = await manager.put(`/requests/${randomUUID()}`, {
+    teamId: team.id,
+    kind: 'muster',
+    message: 'Fire',
+  });
+  await manager.patch(`/requests/${id}`, { action: 'close' });
+  expect(await takeVerifiedEvents()).toMatchObject([{ type: 'muster.closed', data: { id } }]);
+  await scenario.expectAlerts([worker, 'request']);
+});
+
+test('a verified incident is sent without its reporter', async () => {
+  const { org, worker, manager, takeVerifiedEvents } = await startWebhookScenario();
+  const { id } = await worker.put(`/incidents/${randomUUID()}`, org.buildReport());
+  await manager.patch(`/incidents/${id}`, { status: 'verified' });
+  const events = await takeVerifiedEvents();
+  expect(events).toMatchObject([{ type: 'incident.verified', data: { id } }]);
+  expect(JSON.stringify(events)).not.toMatch(new RegExp(`${worker.id}|${worker.name}`));
+});
+
+test('a retry keeps the webhook-id, so that a receiver can deduplicate', async () => {
+  const { scenario, worker, responder, receiver } = await startWebhookScenario();
+  receiver.respond = (response) => response.writeHead(503).end();
+  await worker.put(`/sos/${randomUUID()}`, {});
+  await scenario.advance(2000);
+  const ids = receiver.requests.map(({ headers }) => headers['webhook-id']);
+  expect(ids).toEqual([ids[0], ids[0]]);
+  await scenario.expectAlerts([responder, 'sos']);
+});
+
+test('a redirect is not followed', async () => {
+  const { admin, receiver, webhookId } = await startWebhookScenario();
+  const redirectTarget = await startHttpReceiver();
+  receiver.respond = (response) => response.writeHead(307, { location: redirectTarget.url }).end();
+  expect((await admin.post('/channels/test', { channel: 'webhook', webhookId })).error).toContain('redirect');
+  expect(redirectTarget.requests).toEqual([]);
+});
