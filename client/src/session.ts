@@ -16,6 +16,7 @@ import { sendWrite } from './outbox/send-writes';
 import type { ClientPorts, Store } from './ports';
 import { OwnSafetyPoller } from './sync/own-safety-poller';
 import { CACHE_COLLECTIONS, RecordCache } from './sync/record-cache';
+import { resendLostAlarms } from './sync/resend-lost-alarms';
 import { Synchronizer, type ConnectionState } from './sync/synchronizer';
 import { createUserStore } from './user-store';
 import { View } from './view';
@@ -73,7 +74,12 @@ export class Session {
       getServerTime: () => this.getServerTime(),
     };
     this.#store = createUserStore(ports.store, user);
-    this.#cache = new RecordCache(this.#store, (types) => this.#refreshView(types));
+    this.#cache = new RecordCache(this.#store, {
+      onChange: (types) => this.#refreshView(types),
+      onResetStart: () => this.outbox.resendAccepted(),
+      onResetEnd: (dropped) =>
+        void resendLostAlarms(this.outbox, this.#cache, user.id, dropped).catch(ports.reportError),
+    });
     this.view = new View(this.#cache);
     this.localValues = new LocalValues(this.#store);
     this.api = new Api({

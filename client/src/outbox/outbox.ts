@@ -5,6 +5,7 @@ import {
   type Lane,
   type ParamsSchema,
 } from '@safety/core/command-definition';
+import { getCommand } from '@safety/core/commands';
 import { parseInput, Problem } from '@safety/core/problem';
 import type { WriteResult } from '@safety/core/protocol/writes';
 import { toTimestamp, type Clock } from '@safety/core/time';
@@ -33,6 +34,8 @@ export interface WriteInput<Params extends ParamsSchema, Body extends z.ZodType>
   body: z.input<Body>;
   /** The file to upload. It must stay readable until the entry has left the `pending` state. */
   fileUri?: string;
+  /** When the user acted, on the server's clock. The default is now. */
+  issuedAt?: string;
 }
 
 export interface OutboxDependencies {
@@ -88,9 +91,9 @@ export class Outbox {
       fileUri: input.fileUri,
       recordType: command.recordType,
       recordId: command.getRecordId(params, actor),
-      issuedAt: toTimestamp(getServerTime()),
+      issuedAt: input.issuedAt ?? toTimestamp(getServerTime()),
     };
-    this.#monotonicIssueTimes.set(entry.idempotencyKey, clock.getMonotonicTime());
+    if (!input.issuedAt) this.#monotonicIssueTimes.set(entry.idempotencyKey, clock.getMonotonicTime());
 
     const saving = this.#saveEntries([entry]);
     if (!isUrgentLane(entry.lane)) await saving;
@@ -111,6 +114,26 @@ export class Outbox {
     );
     this.state.setState({ entries: entries.filter(({ idempotencyKey }) => !keys.has(idempotencyKey)) });
     await deleting;
+  }
+
+  /** Queues an entry anew, under a new idempotency key, whatever the server answered before. */
+  async moveToEnd({ command, idempotencyKey, params, body, fileUri, issuedAt }: OutboxEntry): Promise<void> {
+    await Promise.all([
+      this.enqueue(getCommand(command), { params, body, fileUri, issuedAt }),
+      this.removeEntries((entry) => entry.idempotencyKey === idempotencyKey),
+    ]);
+  }
+
+  /** A restore may have lost writes that sync has not confirmed yet. If not, their receipts answer. */
+  resendAccepted(): void {
+    const { entries } = this.state.getState();
+    const isUnconfirmed = (entry: OutboxEntry): boolean => entry.state === 'accepted' && !entry.fileUri;
+    const markPending = (entry: OutboxEntry): PendingEntry => ({ ...entry, state: 'pending' });
+    this.#saveEntries(entries.filter(isUnconfirmed).map(markPending)).catch(this.dependencies.reportError);
+    this.state.setState({
+      entries: entries.map((entry) => (isUnconfirmed(entry) ? markPending(entry) : entry)),
+    });
+    void this.flush();
   }
 
   /** Sends at once in every lane. Resolves when each is empty or backing off. */

@@ -1,10 +1,23 @@
 import type { Change, SyncPage } from '@safety/core/protocol/sync';
 import { getCacheExpiryTime, RECORD_TYPES, type AnyRecord, type RecordType } from '@safety/core/records';
+import { partition } from 'es-toolkit';
 import type { Store, StoreOperation } from '../ports';
 
 /** Incidents are stored apart and loaded last, so that SOS and timers never wait for thousands of them. */
 const COLLECTIONS = { position: 'sync', records: 'records', incidents: 'incidents' };
 export const CACHE_COLLECTIONS = Object.values(COLLECTIONS);
+
+export interface DroppedRecord {
+  type: RecordType;
+  record: AnyRecord;
+}
+
+export interface CacheListener {
+  onChange(types: RecordType[]): void;
+  onResetStart(): void;
+  /** Receives the records that the server did not send again after a reset. */
+  onResetEnd(droppedRecords: DroppedRecord[]): void;
+}
 
 interface CachedRecord {
   type: RecordType;
@@ -34,7 +47,7 @@ export class RecordCache {
 
   constructor(
     private readonly store: Store,
-    private readonly onChange: (types: RecordType[]) => void,
+    private readonly listener: CacheListener,
   ) {}
 
   get(type: RecordType, id: string): AnyRecord | undefined {
@@ -51,7 +64,7 @@ export class RecordCache {
       this.#load(COLLECTIONS.records, now),
     ]);
     this.position = (positions[0] as SyncPosition | undefined) ?? this.position;
-    this.onChange(RECORD_TYPES);
+    this.listener.onChange(RECORD_TYPES);
   }
 
   async loadIncidents(now: number): Promise<void> {
@@ -59,12 +72,13 @@ export class RecordCache {
       await this.#load(COLLECTIONS.incidents, now);
     } finally {
       this.#idsChangedWhileLoading = null;
-      this.onChange(['incident']);
+      this.listener.onChange(['incident']);
     }
   }
 
   /** Updates memory at once, and resolves when the store has the page too. */
   applyPage(page: SyncPage, now: number): Promise<void> {
+    if (page.reset) this.listener.onResetStart();
     const wasComplete = this.position.isComplete && !page.reset;
     this.position = {
       cursor: page.cursor,
@@ -80,8 +94,8 @@ export class RecordCache {
     });
     for (const change of page.changes) this.#applyChange(change);
     // Scanning every record is left to the end of a catch-up and to heartbeats.
-    const removals = !page.more && (!wasComplete || page.changes.length === 0) ? this.#listObsolete(now) : [];
-    for (const removal of removals) this.#applyChange(removal);
+    const removals =
+      !page.more && (!wasComplete || page.changes.length === 0) ? this.#removeObsolete(now) : [];
     return this.#publish([...page.changes, ...removals]);
   }
 
@@ -100,14 +114,20 @@ export class RecordCache {
     }
   }
 
-  #listObsolete(now: number): Change[] {
-    const removals: Change[] = [];
-    for (const [type, records] of this.#recordsByType) {
-      for (const [id, { record, generation }] of records) {
-        if (generation < this.position.generation || getCacheExpiryTime(type, record) <= now)
-          removals.push({ type, id, record: null });
-      }
-    }
+  #removeObsolete(now: number): Change[] {
+    const cachedRecords = [...this.#recordsByType.values()].flatMap((records) => [...records.values()]);
+    const [dropped, current] = partition(
+      cachedRecords,
+      ({ generation }) => generation < this.position.generation,
+    );
+    const expired = current.filter(({ type, record }) => getCacheExpiryTime(type, record) <= now);
+    const removals = [...dropped, ...expired].map(({ type, record }) => ({
+      type,
+      id: record.id,
+      record: null,
+    }));
+    for (const removal of removals) this.#applyChange(removal);
+    if (dropped.length > 0) this.listener.onResetEnd(dropped);
     return removals;
   }
 
@@ -131,7 +151,7 @@ export class RecordCache {
     const operations = [...this.#unsavedOperations.values()];
     // Queued before listeners run, so that a write they retire is deleted only after its record is stored.
     const saving = this.store.write(operations);
-    this.onChange([...new Set(changes.map(({ type }) => type))]);
+    this.listener.onChange([...new Set(changes.map(({ type }) => type))]);
     await saving;
     for (const operation of operations) {
       if (this.#unsavedOperations.get(operation.key) === operation)

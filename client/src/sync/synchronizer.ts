@@ -43,6 +43,7 @@ export class Synchronizer {
   /** Aborting it ends the current attempt: its requests, socket and timers. */
   #attempt = new AbortController();
   #cancelTimeout: CancelTimeout | null = null;
+  #latestAttempt = Promise.resolve();
   #failureCount = 0;
 
   constructor(private readonly dependencies: SynchronizerDependencies) {}
@@ -51,7 +52,20 @@ export class Synchronizer {
   async connect(): Promise<void> {
     this.stop();
     this.#attempt = new AbortController();
-    const { signal } = this.#attempt;
+    this.#latestAttempt = this.#runAttempt(this.#attempt.signal);
+    // A reconnect may supersede this attempt, in which case the caller waits for that one.
+    for (let awaitedAttempt; awaitedAttempt !== this.#latestAttempt;) {
+      awaitedAttempt = this.#latestAttempt;
+      await awaitedAttempt;
+    }
+  }
+
+  stop(): void {
+    this.#attempt.abort();
+    this.#cancelTimeout?.();
+  }
+
+  async #runAttempt(signal: AbortSignal): Promise<void> {
     try {
       await this.#catchUp(signal);
       if (!signal.aborted) this.#followSocket(signal);
@@ -60,11 +74,6 @@ export class Synchronizer {
       this.dependencies.onConnectionChange('offline');
       this.#scheduleReconnect();
     }
-  }
-
-  stop(): void {
-    this.#attempt.abort();
-    this.#cancelTimeout?.();
   }
 
   async #catchUp(signal: AbortSignal): Promise<void> {

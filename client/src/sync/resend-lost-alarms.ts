@@ -1,0 +1,66 @@
+import { sosCommands } from '@safety/core/sos/commands';
+import type { Sos } from '@safety/core/sos/records';
+import { timerCommands } from '@safety/core/timers/commands';
+import type { SafetyTimer } from '@safety/core/timers/records';
+import { range } from 'es-toolkit';
+import type { Outbox } from '../outbox/outbox';
+import type { DroppedRecord, RecordCache } from './record-cache';
+
+function resendSos(
+  outbox: Outbox,
+  { id, lat, lng, accuracyM, stale, drill, createdAt }: Sos,
+): Promise<unknown>[] {
+  const position = lat === null || lng === null ? {} : { lat, lng, accuracyM: accuracyM ?? undefined, stale };
+  return [
+    outbox.enqueue(sosCommands.raiseSos, {
+      params: { id },
+      body: { ...position, drill },
+      issuedAt: createdAt,
+    }),
+  ];
+}
+
+function resendTimer(outbox: Outbox, cache: RecordCache, timer: SafetyTimer): Promise<unknown>[] {
+  const { id, task, minutes, repeats } = timer;
+  const issuedAt = timer.lastCheckInAt ?? timer.startedAt;
+  // A person has one timer at a time, so an earlier one that the backup shows as open has ended since.
+  const revivedTimers = (cache.list('safetyTimer') as SafetyTimer[]).filter(
+    (other) => other.userId === timer.userId && !other.endedAt && other.startedAt < timer.startedAt,
+  );
+  return [
+    ...revivedTimers.map((other) =>
+      outbox.enqueue(timerCommands.updateTimer, { params: { id: other.id }, body: { action: 'cancel' } }),
+    ),
+    outbox.enqueue(timerCommands.startTimer, { params: { id }, body: { task, minutes, repeats }, issuedAt }),
+    ...range(timer.extensions).map((index) =>
+      outbox.enqueue(timerCommands.updateTimer, {
+        params: { id },
+        body: { action: 'extend', extensionNumber: index + 1 },
+      }),
+    ),
+  ];
+}
+
+/** Sends again the user's open SOS and timer that a reset dropped, as after a restore from backup. */
+export async function resendLostAlarms(
+  outbox: Outbox,
+  cache: RecordCache,
+  userId: string,
+  droppedRecords: DroppedRecord[],
+): Promise<void> {
+  const listDropped = (type: DroppedRecord['type']): unknown[] =>
+    droppedRecords.filter((dropped) => dropped.type === type).map(({ record }) => record);
+  const lostSos = (listDropped('sos') as Sos[]).filter((sos) => sos.userId === userId && !sos.resolvedAt);
+  const lostTimers = (listDropped('safetyTimer') as SafetyTimer[]).filter(
+    (timer) => timer.userId === userId && !timer.endedAt,
+  );
+  const lostIds = [...lostSos, ...lostTimers].map(({ id }) => id);
+  // A check-in or resolve made during the outage must follow the record that it applies to.
+  const followUps = outbox.state.getState().entries.filter(({ recordId }) => lostIds.includes(recordId));
+
+  await Promise.all([
+    ...lostSos.flatMap((sos) => resendSos(outbox, sos)),
+    ...lostTimers.flatMap((timer) => resendTimer(outbox, cache, timer)),
+    ...followUps.map((entry) => outbox.moveToEnd(entry)),
+  ]);
+}
