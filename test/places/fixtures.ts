@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-const METERS_PER_DEGREE = 111_195.08;
+export const METERS_PER_DEGREE = 111_195.08;
 const HALF_WIDTH_DEGREES = 0.005;
 
 /** A square on the equator, about 1.1 km wide. */

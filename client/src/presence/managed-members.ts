@@ -1,10 +1,12 @@
-import type { User } from '@safety/core/accounts/records';
-import type { Session } from '../session';
+import type { Team, User } from '@safety/core/accounts/records';
+import { selectManagedTeams } from '../musters/selectors';
 
-/** The members of the teams that the user manages. An admin's cache holds other people too. */
-export function listManagedMembers(session: Session): User[] {
-  const { id: managerId } = session.getUser();
-  const managedTeams = session.view.list('team').filter(({ managerIds }) => managerIds.includes(managerId));
-  const teamIds = new Set(managedTeams.map(({ id }) => id));
-  return session.view.list('user').filter((user) => user.teamIds.some((teamId) => teamIds.has(teamId)));
+/** The members of the teams that `managerId` manages. An admin's cache holds other people too. */
+export function selectManagedMembers(
+  users: readonly User[],
+  teams: readonly Team[],
+  managerId: string,
+): User[] {
+  const teamIds = new Set(selectManagedTeams(teams, managerId).map(({ id }) => id));
+  return users.filter((user) => user.teamIds.some((teamId) => teamIds.has(teamId)));
 }

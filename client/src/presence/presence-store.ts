@@ -8,7 +8,7 @@ import { MINUTE_MS, SECOND_MS, type CancelTimeout } from '@safety/core/time';
 import { isEqual, keyBy, pickBy, uniq } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import type { Session } from '../session';
-import { listManagedMembers } from './managed-members';
+import { selectManagedMembers } from './managed-members';
 
 /** Each fetch renews the server's subscription, and refreshes `lastContactAt`, which sends no signal. */
 export const PRESENCE_REFETCH_INTERVAL_MS = PRESENCE_SUBSCRIPTION_TTL_MS - MINUTE_MS;
@@ -113,7 +113,9 @@ export class PresenceStore {
 }
 
 function listVisibleUserIds(session: Session): string[] {
-  return uniq([session.getUser(), ...listManagedMembers(session)].map(({ id }) => id));
+  const { id: ownId } = session.getUser();
+  const members = selectManagedMembers(session.view.list('user'), session.view.list('team'), ownId);
+  return uniq([ownId, ...members.map(({ id }) => id)]);
 }
 
 const storesBySession = new WeakMap<Session, PresenceStore>();

@@ -1,3 +1,4 @@
+import { union } from 'es-toolkit';
 import { z } from 'zod';
 import { defineCommand, getIdParam, type Command } from '../command-definition';
 import { createIdListSchema, createTextSchema, idParamsSchema, idSchema, nameSchema } from '../fields';
@@ -90,12 +91,20 @@ export const placeCommands = {
     path: '/geofences/:id',
     body: geofenceInputSchema,
     recordType: 'geofence',
-    predict: ({ current, params, body, user }) => ({
-      ...body,
-      id: params.id,
-      orgId: user.orgId,
-      createdBy: current ? current.createdBy : user.id,
-    }),
+    predict({ current, params, body, user, getRecord }) {
+      const isManaged = (userId: string): boolean =>
+        (getRecord('user', userId)?.teamIds ?? []).some((teamId) =>
+          getRecord('team', teamId)?.managerIds.includes(user.id),
+        );
+      const retainedIds = current?.watchedUserIds.filter((userId) => !isManaged(userId)) ?? [];
+      return {
+        ...body,
+        id: params.id,
+        orgId: user.orgId,
+        watchedUserIds: union(body.watchedUserIds, retainedIds),
+        createdBy: current ? current.createdBy : user.id,
+      };
+    },
   }),
   deleteGeofence: defineDeleteCommand({
     name: 'geofences.delete',

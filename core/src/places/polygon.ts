@@ -11,13 +11,13 @@ export const polygonErrorMessages = defineMessages({
     en: `A geofence needs at least ${MIN_POLYGON_VERTICES} corners.`,
     fr: `Une zone surveillée doit avoir au moins ${MIN_POLYGON_VERTICES} sommets.`,
     es: `Una geocerca necesita al menos ${MIN_POLYGON_VERTICES} vértices.`,
-    ar: `يحتاج السياج الجغرافي إلى ${MIN_POLYGON_VERTICES} زوايا على الأقل.`,
+    ar: `يحتاج النطاق الجغرافي إلى ${MIN_POLYGON_VERTICES} زوايا على الأقل.`,
   },
   tooManyVertices: {
     en: `A geofence can have at most ${MAX_POLYGON_VERTICES} corners.`,
     fr: `Une zone surveillée peut avoir au plus ${MAX_POLYGON_VERTICES} sommets.`,
     es: `Una geocerca puede tener como máximo ${MAX_POLYGON_VERTICES} vértices.`,
-    ar: `لا يمكن أن يتجاوز السياج الجغرافي ${MAX_POLYGON_VERTICES} زاوية.`,
+    ar: `لا يمكن أن يتجاوز النطاق الجغرافي ${MAX_POLYGON_VERTICES} زاوية.`,
   },
   selfIntersecting: {
     en: 'The outline crosses or touches itself, so it has no clear inside. Move or remove a corner.',

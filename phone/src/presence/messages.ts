@@ -27,6 +27,6 @@ export const trackingReasonMessages = defineMessages({
     en: 'A geofence watches you while you are on duty.',
     fr: 'Une zone surveillée vous concerne pendant votre service.',
     es: 'Una geocerca te supervisa mientras estás de servicio.',
-    ar: 'يراقبك سياج جغرافي أثناء دوامك.',
+    ar: 'يراقبك نطاق جغرافي أثناء دوامك.',
   },
 });

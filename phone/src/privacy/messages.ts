@@ -13,13 +13,13 @@ export const messages = defineMessages({
     en: 'Stops position sharing, geofences and nearby alerts. SOS and timers still work.',
     fr: 'Arrête le partage de position, les zones surveillées et les alertes de proximité. Le SOS et les minuteurs restent actifs.',
     es: 'Detiene la ubicación compartida, las geocercas y las alertas cercanas. El SOS y los temporizadores siguen funcionando.',
-    ar: 'يوقف مشاركة الموقع والأسيجة الجغرافية وتنبيهات الحوادث القريبة. تظل الاستغاثة والمؤقتات تعمل.',
+    ar: 'يوقف مشاركة الموقع والنطاقات الجغرافية وتنبيهات الحوادث القريبة. تظل الاستغاثة والمؤقتات تعمل.',
   },
   offDutyBanner: {
     en: 'Off duty: position and geofences are paused',
     fr: 'Hors service : position et zones surveillées en pause',
     es: 'Fuera de servicio: ubicación y geocercas en pausa',
-    ar: 'خارج الدوام: الموقع والأسيجة الجغرافية متوقفة',
+    ar: 'خارج الدوام: الموقع والنطاقات الجغرافية متوقفة',
   },
   dutyChangeUnsent: {
     en: 'In effect on this phone. Your managers will see it once you are online.',
@@ -69,7 +69,7 @@ export const messages = defineMessages({
     en: 'Used only for a geofence, a safety timer or an emergency.',
     fr: 'Uniquement pour une zone surveillée, un minuteur de sécurité ou une urgence.',
     es: 'Solo se usa para una geocerca, un temporizador de seguridad o una emergencia.',
-    ar: 'يُستخدم فقط لسياج جغرافي أو مؤقت سلامة أو حالة طوارئ.',
+    ar: 'يُستخدم فقط لنطاق جغرافي أو مؤقت سلامة أو حالة طوارئ.',
   },
   on: { en: 'On', fr: 'Activé', es: 'Activo', ar: 'مفعّل' },
   off: { en: 'Off', fr: 'Désactivé', es: 'Inactivo', ar: 'متوقف' },
@@ -86,7 +86,7 @@ export const messages = defineMessages({
     en: 'Your latest position, battery, last contact, timers, answers, geofence events and contact details.',
     fr: 'Votre dernière position, votre batterie, votre dernier contact, vos minuteurs, réponses, passages de zone et coordonnées.',
     es: 'Tu última ubicación, batería, último contacto, temporizadores, respuestas, eventos de geocerca y datos de contacto.',
-    ar: 'آخر موقع لك والبطارية وآخر اتصال والمؤقتات والردود وأحداث السياج الجغرافي وبيانات الاتصال.',
+    ar: 'آخر موقع لك والبطارية وآخر اتصال والمؤقتات والردود وأحداث النطاق الجغرافي وبيانات الاتصال.',
   },
   alertedPeople: {
     en: 'Whoever is alerted in an emergency',
@@ -124,13 +124,13 @@ export const messages = defineMessages({
     en: 'Geofences that watch you',
     fr: 'Zones surveillées qui vous concernent',
     es: 'Geocercas que te supervisan',
-    ar: 'الأسيجة الجغرافية التي تراقبك',
+    ar: 'النطاقات الجغرافية التي تراقبك',
   },
   noGeofences: {
     en: 'No geofence watches you.',
     fr: 'Aucune zone surveillée ne vous concerne.',
     es: 'Ninguna geocerca te supervisa.',
-    ar: 'لا يراقبك أي سياج جغرافي.',
+    ar: 'لا يراقبك أي نطاق جغرافي.',
   },
   geofencesFootnote: {
     en: 'Your managers are told when you enter or leave one of these areas.',
@@ -142,12 +142,12 @@ export const messages = defineMessages({
   outside: { en: 'Outside', fr: 'Dehors', es: 'Fuera', ar: 'في الخارج' },
   paused: { en: 'Paused', fr: 'En pause', es: 'En pausa', ar: 'متوقف مؤقتًا' },
   noFixYet: { en: 'No position', fr: 'Sans position', es: 'Sin ubicación', ar: 'لا يوجد موقع' },
-  geofenceOff: { en: 'Geofence off', fr: 'Zone désactivée', es: 'Geocerca inactiva', ar: 'السياج متوقف' },
+  geofenceOff: { en: 'Geofence off', fr: 'Zone désactivée', es: 'Geocerca inactiva', ar: 'النطاق متوقف' },
   permissionReason: {
     en: 'The geofence “{name}” tells your managers when you enter or leave its area. To notice that while the app is closed, it needs “Always” location. “Off duty” in Settings pauses it at any time.',
     fr: 'La zone « {name} » prévient vos responsables quand vous y entrez ou en sortez. Pour le détecter application fermée, la localisation doit être sur « Toujours ». « Hors service », dans les réglages, la met en pause à tout moment.',
     es: 'La geocerca «{name}» avisa a tus responsables cuando entras o sales de su zona. Para detectarlo con la aplicación cerrada necesita la ubicación en «Siempre». «Fuera de servicio», en Ajustes, la pausa cuando quieras.',
-    ar: 'يُبلغ السياج الجغرافي «{name}» مديريك عند دخولك منطقته أو خروجك منها. ولرصد ذلك والتطبيق مغلق، يلزم السماح بالموقع «دائمًا». يمكنك إيقافه في أي وقت من «خارج الدوام» في الإعدادات.',
+    ar: 'يُبلغ النطاق الجغرافي «{name}» مديريك عند دخولك منطقته أو خروجك منها. ولرصد ذلك والتطبيق مغلق، يلزم السماح بالموقع «دائمًا». يمكنك إيقافه في أي وقت من «خارج الدوام» في الإعدادات.',
   },
 
   disclosures: {

@@ -1,5 +1,4 @@
 import { formatCoordinates } from '@safety/core/formatting';
-import Moon from 'lucide-react-native/icons/moon';
 import Radar from 'lucide-react-native/icons/radar';
 import type { ReactNode } from 'react';
 import { useIsOffline, useOrg, useUser } from '../app/hooks';
@@ -7,7 +6,6 @@ import { trackingReasonMessages } from '../presence/messages';
 import { usePresence } from '../presence/use-presence';
 import { useTrackingProblem } from '../presence/use-tracking-problem';
 import { Annunciator } from '../ui/annunciator';
-import { Banner } from '../ui/banner';
 import { useFormatter, useTranslate } from '../ui/locale';
 import { commonMessages } from '../ui/messages';
 import { Row, RowGroup } from '../ui/row';
@@ -15,20 +13,20 @@ import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 import { useTrackingReason } from './hooks';
 import { messages, trackingProblemMessages } from './messages';
+import { OffDutyRow } from './off-duty-row';
 
 export function PositionSection(): ReactNode {
   const t = useTranslate();
-  const { offDuty } = useUser();
   const { positionRetentionDays } = useOrg();
   return (
     <Section
       title={t(messages.yourPosition)}
       footnote={t(messages.positionFootnote, { days: positionRetentionDays })}
     >
-      {offDuty && <Banner tone="neutral" icon={Moon} title={t(messages.offDutyBanner)} />}
       <RowGroup>
         <StoredPositionRow />
         <BackgroundTrackingRow />
+        <OffDutyRow />
       </RowGroup>
     </Section>
   );

@@ -1,0 +1,38 @@
+import type { Point } from '@safety/core/geography/position';
+import { placeCommands } from '@safety/core/places/commands';
+import type { ReactNode } from 'react';
+import { useSend } from '../app/requests';
+import type { ScreenProps } from '../app/routes';
+import { useTranslate } from '../ui/locale';
+import { messages } from './messages';
+import { PlaceEditor } from './place-editor';
+import { PointField } from './point-field';
+import { usePlaceForm } from './use-place-form';
+
+interface AssemblyPointValues {
+  name: string;
+  point: Point | null;
+}
+
+export function AssemblyPointEditor({ route }: ScreenProps<'AssemblyPointEditor'>): ReactNode {
+  const t = useTranslate();
+  const send = useSend();
+  const form = usePlaceForm<'assemblyPoint', AssemblyPointValues>({
+    type: 'assemblyPoint',
+    id: route.params?.id,
+    getInitialValues: (assemblyPoint) => ({ name: assemblyPoint?.name ?? '', point: assemblyPoint ?? null }),
+    validate: ({ point }) => (point ? {} : { point: t(messages.locationMissing) }),
+    save: async (id, { name, point }) =>
+      point !== null &&
+      (await send(placeCommands.saveAssemblyPoint, { params: { id }, body: { ...point, name } })),
+  });
+  return (
+    <PlaceEditor form={form}>
+      <PointField
+        value={form.values.point}
+        error={form.errors.point}
+        onChange={(point) => form.updateValues({ point })}
+      />
+    </PlaceEditor>
+  );
+}

@@ -1,0 +1,69 @@
+import { selectManagedMembers } from '@safety/client/presence/managed-members';
+import type { Ring } from '@safety/core/geography/position';
+import { placeCommands } from '@safety/core/places/commands';
+import { findPolygonError, polygonErrorMessages } from '@safety/core/places/polygon';
+import { difference, intersection } from 'es-toolkit';
+import { useMemo, type ReactNode } from 'react';
+import { useRecord, useRecords, useSessionState, useUser } from '../app/hooks';
+import { useSend } from '../app/requests';
+import type { ScreenProps } from '../app/routes';
+import { useTranslate } from '../ui/locale';
+import { LoadingState } from '../ui/states';
+import { OutlineField } from './outline-field';
+import { PlaceEditor } from './place-editor';
+import { usePlaceForm } from './use-place-form';
+import { WatchedMembersField } from './watched-members-field';
+
+interface GeofenceValues {
+  name: string;
+  polygon: Ring;
+  watchedUserIds: string[];
+}
+
+export function GeofenceEditor({ route }: ScreenProps<'GeofenceEditor'>): ReactNode {
+  const hasSynced = useSessionState(({ lastSyncTime }) => lastSyncTime !== null);
+  // A first sync delivers geofences before team members, and saving in between would unwatch them.
+  return hasSynced ? <GeofenceForm geofenceId={route.params?.id} /> : <LoadingState />;
+}
+
+function GeofenceForm({ geofenceId }: { geofenceId: string | undefined }): ReactNode {
+  const t = useTranslate();
+  const send = useSend();
+  const { id: managerId } = useUser();
+  const users = useRecords('user');
+  const teams = useRecords('team');
+  const members = useMemo(() => selectManagedMembers(users, teams, managerId), [users, teams, managerId]);
+  const memberIds = members.map(({ id }) => id);
+  const savedWatchedIds = useRecord('geofence', geofenceId)?.watchedUserIds ?? [];
+
+  const form = usePlaceForm<'geofence', GeofenceValues>({
+    type: 'geofence',
+    id: geofenceId,
+    getInitialValues: (geofence) => ({
+      name: geofence?.name ?? '',
+      polygon: geofence?.polygon ?? [],
+      watchedUserIds: intersection(savedWatchedIds, memberIds),
+    }),
+    validate({ polygon }) {
+      const error = findPolygonError(polygon);
+      return error ? { polygon: t(polygonErrorMessages[error]) } : {};
+    },
+    save: (id, body) => send(placeCommands.saveGeofence, { params: { id }, body }),
+  });
+  const { values, errors, updateValues } = form;
+  return (
+    <PlaceEditor form={form}>
+      <OutlineField
+        value={values.polygon}
+        error={errors.polygon}
+        onChange={(polygon) => updateValues({ polygon })}
+      />
+      <WatchedMembersField
+        members={members}
+        otherTeamsWatchedCount={difference(savedWatchedIds, memberIds).length}
+        value={values.watchedUserIds}
+        onChange={(watchedUserIds) => updateValues({ watchedUserIds })}
+      />
+    </PlaceEditor>
+  );
+}

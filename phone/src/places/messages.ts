@@ -1,0 +1,224 @@
+import { defineMessages } from '@safety/core/i18n';
+
+export const messages = defineMessages({
+  places: { en: 'Places', fr: 'Lieux', es: 'Lugares', ar: 'الأماكن' },
+  addPlace: { en: 'Add a place', fr: 'Ajouter un lieu', es: 'Añadir un lugar', ar: 'إضافة مكان' },
+  searchPlaces: {
+    en: 'Search places',
+    fr: 'Rechercher un lieu',
+    es: 'Buscar lugares',
+    ar: 'البحث في الأماكن',
+  },
+  noMatches: {
+    en: 'Nothing matches this search.',
+    fr: 'Aucun résultat pour cette recherche.',
+    es: 'Nada coincide con esta búsqueda.',
+    ar: 'لا توجد نتائج لهذا البحث.',
+  },
+  noPlaces: {
+    en: 'No places yet',
+    fr: 'Aucun lieu pour l’instant',
+    es: 'Aún no hay lugares',
+    ar: 'لا توجد أماكن بعد',
+  },
+  noPlacesHint: {
+    en: 'Mark your sites, hazards and assembly points, or draw a geofence. Everyone sees them on the map.',
+    fr: 'Indiquez vos sites, dangers et points de rassemblement, ou tracez une zone surveillée. Tout le monde les voit sur la carte.',
+    es: 'Marca tus sitios, peligros y puntos de encuentro, o dibuja una geocerca. Todos los verán en el mapa.',
+    ar: 'حدّد مواقع العمل والمخاطر ونقاط التجمع، أو ارسم نطاقًا جغرافيًا. يراها الجميع على الخريطة.',
+  },
+  placesNotLoaded: {
+    en: 'Go online to load your organization’s places.',
+    fr: 'Connectez-vous au réseau pour charger les lieux de votre organisation.',
+    es: 'Conéctate para cargar los lugares de tu organización.',
+    ar: 'اتصل بالشبكة لتحميل أماكن مؤسستك.',
+  },
+  poiPurpose: {
+    en: 'A site, office or hazard on everyone’s map.',
+    fr: 'Un site, un bureau ou un danger sur la carte de tous.',
+    es: 'Un sitio, oficina o peligro en el mapa de todos.',
+    ar: 'موقع عمل أو مكتب أو خطر على خريطة الجميع.',
+  },
+  assemblyPointPurpose: {
+    en: 'Where people gather during a muster.',
+    fr: 'Là où l’on se regroupe lors d’un rassemblement.',
+    es: 'Donde se reúne la gente durante un recuento.',
+    ar: 'حيث يجتمع الأشخاص عند طلب التجمع.',
+  },
+  geofencePurpose: {
+    en: 'An area that alerts managers when chosen members enter or leave.',
+    fr: 'Une zone qui alerte les responsables quand les membres choisis y entrent ou en sortent.',
+    es: 'Una zona que avisa a los responsables cuando los miembros elegidos entran o salen.',
+    ar: 'منطقة تنبّه المديرين عند دخول أعضاء محددين إليها أو خروجهم منها.',
+  },
+  watchedCount: {
+    en: '{count, plural, =0 {Watches nobody} one {Watches # member} other {Watches # members}}',
+    fr: '{count, plural, =0 {Aucun membre suivi} one {# membre suivi} other {# membres suivis}}',
+    es: '{count, plural, =0 {No supervisa a nadie} one {Supervisa a # miembro} other {Supervisa a # miembros}}',
+    ar: '{count, plural, =0 {لا يراقب أحدًا} one {يراقب عضوًا واحدًا} two {يراقب عضوين} few {يراقب # أعضاء} many {يراقب # عضوًا} other {يراقب # عضو}}',
+  },
+
+  name: { en: 'Name', fr: 'Nom', es: 'Nombre', ar: 'الاسم' },
+  nameMissing: { en: 'Enter a name.', fr: 'Saisissez un nom.', es: 'Escribe un nombre.', ar: 'أدخل اسمًا.' },
+  type: { en: 'Type', fr: 'Type', es: 'Tipo', ar: 'النوع' },
+  note: { en: 'Note', fr: 'Note', es: 'Nota', ar: 'ملاحظة' },
+  noteHint: {
+    en: 'Optional. Everyone in your organization can read it.',
+    fr: 'Facultatif. Toute votre organisation peut la lire.',
+    es: 'Opcional. Toda tu organización puede leerla.',
+    ar: 'اختيارية. يمكن لكل من في مؤسستك قراءتها.',
+  },
+  location: { en: 'Location', fr: 'Emplacement', es: 'Ubicación', ar: 'الموقع' },
+  locationHint: {
+    en: 'Tap the map to drop the pin.',
+    fr: 'Touchez la carte pour placer le repère.',
+    es: 'Toca el mapa para colocar el marcador.',
+    ar: 'اضغط على الخريطة لوضع الدبوس.',
+  },
+  locationMissing: {
+    en: 'Drop the pin, or enter a latitude and a longitude.',
+    fr: 'Placez le repère, ou saisissez une latitude et une longitude.',
+    es: 'Coloca el marcador o escribe una latitud y una longitud.',
+    ar: 'ضع الدبوس، أو أدخل خط العرض وخط الطول.',
+  },
+  coordinates: { en: 'Coordinates', fr: 'Coordonnées', es: 'Coordenadas', ar: 'الإحداثيات' },
+  coordinatesPlaceholder: {
+    en: 'Latitude, longitude',
+    fr: 'Latitude, longitude',
+    es: 'Latitud, longitud',
+    ar: 'خط العرض، خط الطول',
+  },
+
+  outline: { en: 'Outline', fr: 'Contour', es: 'Contorno', ar: 'الحدود' },
+  outlineHint: {
+    en: 'Tap the map to add each corner in turn. Hold and drag a corner to move it.',
+    fr: 'Touchez la carte pour ajouter les sommets un à un. Maintenez un sommet pour le déplacer.',
+    es: 'Toca el mapa para añadir los vértices en orden. Mantén pulsado un vértice para moverlo.',
+    ar: 'اضغط على الخريطة لإضافة الزوايا بالترتيب. اضغط مطولًا على زاوية واسحبها لتحريكها.',
+  },
+  vertexCount: {
+    en: '{count, plural, one {# corner} other {# corners}}',
+    fr: '{count, plural, one {# sommet} other {# sommets}}',
+    es: '{count, plural, one {# vértice} other {# vértices}}',
+    ar: 'الزوايا: {count, number}',
+  },
+  undo: { en: 'Undo', fr: 'Annuler', es: 'Deshacer', ar: 'تراجع' },
+  clear: { en: 'Clear', fr: 'Effacer', es: 'Borrar', ar: 'مسح' },
+
+  watchedMembers: {
+    en: 'Watched members',
+    fr: 'Membres suivis',
+    es: 'Miembros supervisados',
+    ar: 'الأعضاء المراقَبون',
+  },
+  watchedMembersHint: {
+    en: 'Their managers are alerted when they enter, or go more than 50 m outside. Each member can see that this geofence watches them.',
+    fr: 'Leurs responsables sont alertés quand ils entrent, ou s’éloignent de plus de 50 m. Chaque membre voit que cette zone le concerne.',
+    es: 'Se avisa a sus responsables cuando entran o se alejan más de 50 m. Cada miembro puede ver que esta geocerca lo supervisa.',
+    ar: 'يُنبَّه مديروهم عند دخولهم أو ابتعادهم أكثر من 50 مترًا. يرى كل عضو أن هذا النطاق يراقبه.',
+  },
+  chooseMembers: {
+    en: 'Choose members',
+    fr: 'Choisir les membres',
+    es: 'Elegir miembros',
+    ar: 'اختيار الأعضاء',
+  },
+  nobodyChosen: {
+    en: 'Nobody chosen',
+    fr: 'Personne n’est choisi',
+    es: 'Nadie elegido',
+    ar: 'لم يتم اختيار أحد',
+  },
+  otherTeamsWatched: {
+    en: '{count, number} more from other teams',
+    fr: '{count, number} de plus dans d’autres équipes',
+    es: '{count, number} más de otros equipos',
+    ar: 'من فرق أخرى: {count, number}',
+  },
+  otherTeamsWatchedHint: {
+    en: 'Only their own managers can change that.',
+    fr: 'Seuls leurs responsables peuvent le modifier.',
+    es: 'Solo sus responsables pueden cambiarlo.',
+    ar: 'لا يغيّر ذلك إلا مديروهم.',
+  },
+  searchMembers: {
+    en: 'Search by name or team',
+    fr: 'Rechercher par nom ou équipe',
+    es: 'Buscar por nombre o equipo',
+    ar: 'البحث بالاسم أو الفريق',
+  },
+  selectAll: {
+    en: 'Select all ({count, number})',
+    fr: 'Tout sélectionner ({count, number})',
+    es: 'Seleccionar todos ({count, number})',
+    ar: 'تحديد الكل ({count, number})',
+  },
+  noMembers: {
+    en: 'Nobody to choose',
+    fr: 'Personne à choisir',
+    es: 'No hay nadie que elegir',
+    ar: 'لا يوجد من تختاره',
+  },
+  noMembersHint: {
+    en: 'You can watch only members of the teams that you manage. An admin assigns teams.',
+    fr: 'Vous ne pouvez suivre que les membres des équipes dont vous êtes responsable. Un administrateur attribue les équipes.',
+    es: 'Solo puedes supervisar a miembros de los equipos que diriges. Un administrador asigna los equipos.',
+    ar: 'يمكنك مراقبة أعضاء الفرق التي تديرها فقط. يتولى المسؤول تعيين الفرق.',
+  },
+
+  formIncomplete: {
+    en: 'Not saved. Check the marked fields.',
+    fr: 'Non enregistré. Vérifiez les champs signalés.',
+    es: 'No se guardó. Revisa los campos marcados.',
+    ar: 'لم يتم الحفظ. راجع الحقول المحددة.',
+  },
+  savedOffline: {
+    en: 'This change takes effect for others once you are online.',
+    fr: 'Cette modification s’appliquera aux autres dès votre retour en ligne.',
+    es: 'Este cambio se aplicará a los demás cuando tengas conexión.',
+    ar: 'يسري هذا التغيير على الآخرين عند عودة الاتصال.',
+  },
+  deleteTitle: {
+    en: 'Delete “{name}”?',
+    fr: 'Supprimer « {name} » ?',
+    es: '¿Eliminar «{name}»?',
+    ar: 'حذف «{name}»؟',
+  },
+
+  saveWrite: { en: '{type}: {name}', fr: '{type} : {name}', es: '{type}: {name}', ar: '{type}: {name}' },
+  deleteWrite: {
+    en: 'Deletion: {type}',
+    fr: 'Suppression : {type}',
+    es: 'Eliminación: {type}',
+    ar: 'حذف: {type}',
+  },
+  enterWrite: {
+    en: 'You entered {name}',
+    fr: 'Entrée dans {name}',
+    es: 'Entraste en {name}',
+    ar: 'دخلت {name}',
+  },
+  exitWrite: { en: 'You left {name}', fr: 'Sortie de {name}', es: 'Saliste de {name}', ar: 'غادرت {name}' },
+});
+
+/** What deleting does, by `PlaceType`. */
+export const deletionMessages = defineMessages({
+  poi: {
+    en: 'It disappears from everyone’s map.',
+    fr: 'Il disparaîtra de la carte de tous.',
+    es: 'Desaparecerá del mapa de todos.',
+    ar: 'ستختفي من خريطة الجميع.',
+  },
+  assemblyPoint: {
+    en: 'It disappears from everyone’s map. A muster that already uses it keeps it.',
+    fr: 'Il disparaîtra de la carte de tous. Un rassemblement qui l’utilise déjà le conserve.',
+    es: 'Desaparecerá del mapa de todos. Un recuento que ya lo use lo conserva.',
+    ar: 'ستختفي من خريطة الجميع، وتبقى في أي تجمع يستخدمها بالفعل.',
+  },
+  geofence: {
+    en: 'It stops watching everyone, in every team. Past events are kept.',
+    fr: 'Elle ne suivra plus personne, dans aucune équipe. Les passages déjà signalés sont conservés.',
+    es: 'Dejará de supervisar a todos, en todos los equipos. Los eventos anteriores se conservan.',
+    ar: 'سيتوقف عن مراقبة الجميع في كل الفرق. تبقى الأحداث السابقة محفوظة.',
+  },
+});

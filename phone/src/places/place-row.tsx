@@ -1,0 +1,51 @@
+import { formatCoordinates } from '@safety/core/formatting';
+import type { Translate } from '@safety/core/i18n';
+import type { PlaceType } from '@safety/core/places/commands';
+import { poiTypeNames } from '@safety/core/places/messages';
+import type { PoiType } from '@safety/core/places/records';
+import type { RecordOf } from '@safety/core/records';
+import Building2 from 'lucide-react-native/icons/building-2';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Tent from 'lucide-react-native/icons/tent';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { usePendingWrites } from '../app/hooks';
+import { useStackNavigation } from '../app/navigation';
+import { messages as outboxMessages } from '../outbox/messages';
+import { Annunciator } from '../ui/annunciator';
+import type { IconComponent } from '../ui/icon';
+import { useTranslate } from '../ui/locale';
+import { Row } from '../ui/row';
+import { messages } from './messages';
+import { PLACE_TYPE_DETAILS } from './place-types';
+
+export type Place = RecordOf<PlaceType>;
+
+const POI_ICONS: Record<PoiType, IconComponent> = { site: Tent, office: Building2, hazard: TriangleAlert };
+
+function summarizePlace(place: Place, t: Translate): string {
+  if ('polygon' in place) return t(messages.watchedCount, { count: place.watchedUserIds.length });
+  return 'type' in place
+    ? `${t(poiTypeNames[place.type])} · ${formatCoordinates(place)}`
+    : formatCoordinates(place);
+}
+
+export function PlaceRow({ type, place }: { type: PlaceType; place: Place }): ReactNode {
+  const t = useTranslate();
+  const navigation = useStackNavigation();
+  const isUnsent = usePendingWrites(place.id).length > 0;
+  const { icon, editor } = PLACE_TYPE_DETAILS[type];
+  const poiType = 'type' in place ? place.type : undefined;
+  return (
+    <Row
+      icon={poiType ? POI_ICONS[poiType] : icon}
+      iconColor={poiType === 'hazard' ? 'caution' : 'secondary'}
+      title={place.name}
+      subtitle={summarizePlace(place, t)}
+      trailing={
+        isUnsent && <Annunciator tone="caution" icon={CloudUpload} label={t(outboxMessages.notSent)} />
+      }
+      onPress={() => navigation.navigate(editor, { id: place.id })}
+    />
+  );
+}

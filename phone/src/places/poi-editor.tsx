@@ -1,0 +1,61 @@
+import type { Point } from '@safety/core/geography/position';
+import { MAX_POI_NOTE_LENGTH, placeCommands } from '@safety/core/places/commands';
+import { poiTypeNames } from '@safety/core/places/messages';
+import { POI_TYPES, type PoiType } from '@safety/core/places/records';
+import type { ReactNode } from 'react';
+import { useSend } from '../app/requests';
+import type { ScreenProps } from '../app/routes';
+import { Field } from '../ui/field';
+import { useTranslate } from '../ui/locale';
+import { SegmentedControl } from '../ui/segmented-control';
+import { TextField } from '../ui/text-field';
+import { messages } from './messages';
+import { PlaceEditor } from './place-editor';
+import { PointField } from './point-field';
+import { usePlaceForm } from './use-place-form';
+
+interface PoiValues {
+  name: string;
+  type: PoiType;
+  note: string;
+  point: Point | null;
+}
+
+const EMPTY_VALUES: PoiValues = { name: '', type: 'site', note: '', point: null };
+
+export function PoiEditor({ route }: ScreenProps<'PoiEditor'>): ReactNode {
+  const t = useTranslate();
+  const send = useSend();
+  const form = usePlaceForm<'poi', PoiValues>({
+    type: 'poi',
+    id: route.params?.id,
+    getInitialValues: (poi) =>
+      poi ? { name: poi.name, type: poi.type, note: poi.note, point: poi } : EMPTY_VALUES,
+    validate: ({ point }) => (point ? {} : { point: t(messages.locationMissing) }),
+    save: async (id, { point, ...fields }) =>
+      point !== null &&
+      (await send(placeCommands.savePoi, { params: { id }, body: { ...point, ...fields } })),
+  });
+  const { values, errors, updateValues } = form;
+  return (
+    <PlaceEditor form={form}>
+      <Field label={t(messages.type)}>
+        <SegmentedControl
+          label={t(messages.type)}
+          options={POI_TYPES.map((type) => ({ value: type, label: t(poiTypeNames[type]) }))}
+          value={values.type}
+          onChange={(type) => updateValues({ type })}
+        />
+      </Field>
+      <PointField value={values.point} error={errors.point} onChange={(point) => updateValues({ point })} />
+      <TextField
+        multiline
+        label={t(messages.note)}
+        hint={t(messages.noteHint)}
+        value={values.note}
+        onChangeText={(note) => updateValues({ note })}
+        maxLength={MAX_POI_NOTE_LENGTH}
+      />
+    </PlaceEditor>
+  );
+}
