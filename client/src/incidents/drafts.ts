@@ -1,4 +1,6 @@
+import { toTimestamp } from '@safety/core/time';
 import { isEqual } from 'es-toolkit';
+import { v4 as createUuid } from 'uuid';
 import type { LocalValue } from '../local-values';
 import type { Session } from '../session';
 import { createEmptyValues, type ReportValues } from './report-values';
@@ -36,6 +38,13 @@ function isDraftEmpty({ values, photos }: ReportDraft): boolean {
 
 export function findDraft({ localValues }: Session, draftId: string): ReportDraft | undefined {
   return localValues.get(REPORT_DRAFTS).find(({ id }) => id === draftId);
+}
+
+/** The draft with `draftId`, by default the latest that was never submitted. If there is none, a new one. */
+export function openDraft(session: Session, draftId?: string): ReportDraft {
+  const latestDraft = session.localValues.get(REPORT_DRAFTS).find(({ refusal }) => refusal === null);
+  const id = draftId ?? latestDraft?.id ?? createUuid();
+  return findDraft(session, id) ?? createEmptyDraft(id, toTimestamp(session.getServerTime()));
 }
 
 function listOtherDrafts({ localValues }: Session, draftId: string): ReportDraft[] {

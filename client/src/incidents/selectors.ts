@@ -1,11 +1,11 @@
 import {
-  AT_SEA,
+  getCountryFilterValue,
   DEFAULT_FILTERS,
   filterIncidents,
   type IncidentFilters,
 } from '@safety/core/incidents/filters';
 import type { Incident } from '@safety/core/incidents/records';
-import { countBy, difference, intersection, orderBy } from 'es-toolkit';
+import { compact, difference, intersection, isEqual, orderBy, uniq } from 'es-toolkit';
 import type { LocalValue } from '../local-values';
 
 /** The filters of the feed and the map. */
@@ -28,17 +28,21 @@ export type FeedSelector = (
 /**
  * Creates a selector of the verified incidents that match `filters`, newest first.
  * It keeps the sort order between calls: a filter change sorts nothing, and a sync sorts an almost sorted list.
+ * An unchanged result keeps its identity, so the map does not cluster it again.
  */
 export function createFeedSelector(): FeedSelector {
   let previousIncidents: readonly Incident[] = [];
   let sorted: Incident[] = [];
+  let matches: Incident[] = [];
   return (incidents, filters, now) => {
     if (incidents !== previousIncidents) {
       const verified = incidents.filter(({ status }) => status === 'verified');
       sorted = [...intersection(sorted, verified), ...difference(verified, sorted)].sort(compareNewestFirst);
       previousIncidents = incidents;
     }
-    return filterIncidents(sorted, filters, now);
+    const nextMatches = filterIncidents(sorted, filters, now);
+    if (!isEqual(nextMatches, matches)) matches = nextMatches;
+    return matches;
   };
 }
 
@@ -54,7 +58,7 @@ export function selectReviewQueue(incidents: readonly Incident[]): Incident[] {
   return orderBy(submitted, ['severity', 'reportedAt', 'id'], ['desc', 'asc']);
 }
 
-/** Keyed by the values of `IncidentFilters.countries`. */
-export function countByCountry(incidents: readonly Incident[]): Record<string, number | undefined> {
-  return countBy(incidents, ({ countryCode }) => countryCode ?? AT_SEA);
+/** The values of `IncidentFilters.countries` that match at least one of `incidents`. */
+export function listCountryOptions(incidents: readonly Incident[]): string[] {
+  return compact(uniq(incidents.map(getCountryFilterValue)));
 }

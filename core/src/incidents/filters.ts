@@ -67,6 +67,11 @@ function getSearchText(incident: Incident): string {
   return searchText;
 }
 
+/** Null for an unsent report, whose country the server has not looked up yet. */
+export function getCountryFilterValue({ countryCode, status }: Incident): string | null {
+  return status === 'pending_upload' ? null : (countryCode ?? AT_SEA);
+}
+
 function isSelected<Value>(selection: Value[], value: Value): boolean {
   return selection.length === 0 || selection.includes(value);
 }
@@ -85,7 +90,7 @@ export function filterIncidents(
 
   return incidents.filter(
     (incident) =>
-      isSelected(countries, incident.countryCode ?? AT_SEA) &&
+      isSelected<string | null>(countries, getCountryFilterValue(incident)) &&
       isSelected(severities, incident.severity) &&
       isSelected(categoryIds, incident.categoryId) &&
       isInTimeRange(incident) &&

@@ -1,3 +1,55 @@
+import { watchPhotoFiles } from '@safety/client/incidents/photo-storage';
+import { watchQueuedReports } from '@safety/client/incidents/queued-reports';
+import List from 'lucide-react-native/icons/list';
 import type { PhoneFeature } from '../app/feature';
+import type { Route } from '../app/routes';
+import { showToast } from '../ui/toast';
+import { describeIncidentWrite } from './describe-write';
+import { DetailScreen } from './detail/detail-screen';
+import { FeedScreen } from './feed/feed-screen';
+import { FiltersScreen } from './feed/filters-screen';
+import { MyReportsScreen } from './feed/my-reports-screen';
+import { messages } from './messages';
+import { ReportScreen } from './report/report-screen';
+import { CorrectionScreen } from './review/correction-screen';
+import { ReviewQueueScreen } from './review/review-queue-screen';
 
-export const incidentsFeature: PhoneFeature = {};
+declare module '../app/routes' {
+  interface ScreenParams {
+    IncidentDetail: { incidentId: string };
+    IncidentFilters: undefined;
+    /** Without params it resumes the latest draft. An unknown `draftId` starts a new one. */
+    ReportIncident: { draftId: string } | undefined;
+    MyReports: undefined;
+    ReviewQueue: undefined;
+    CorrectIncident: { incidentId: string };
+  }
+}
+
+const getDetailRoute = (incidentId: string): Route => ({ screen: 'IncidentDetail', params: { incidentId } });
+
+export const incidentsFeature: PhoneFeature = {
+  tabs: [{ name: 'Feed', title: messages.feed, icon: List, component: FeedScreen }],
+  screens: {
+    IncidentDetail: { title: messages.incident, component: DetailScreen },
+    IncidentFilters: { title: messages.filters, component: FiltersScreen },
+    ReportIncident: { title: messages.reportIncident, component: ReportScreen },
+    MyReports: { title: messages.myReports, component: MyReportsScreen },
+    ReviewQueue: { title: messages.reviewQueue, component: ReviewQueueScreen },
+    CorrectIncident: { title: messages.correctDetails, component: CorrectionScreen },
+  },
+  alertRoutes: { report_review: getDetailRoute, incident_retracted: getDetailRoute },
+  describeWrite: describeIncidentWrite,
+  startService({ session, device, t }) {
+    const stopWatchingFiles = watchPhotoFiles(session, device.files);
+    const stopWatchingReports = watchQueuedReports(session, () =>
+      showToast(t(messages.returnedToDrafts), 'danger'),
+    );
+    return {
+      stop() {
+        stopWatchingFiles();
+        stopWatchingReports();
+      },
+    };
+  },
+};

@@ -1,0 +1,24 @@
+import type { OutboxEntry } from '@safety/client/outbox/outbox-entry';
+import type { Message } from '@safety/core/i18n';
+import { incidentCommands } from '@safety/core/incidents/commands';
+import type { FeatureContext } from '../app/feature';
+import { messages } from './messages';
+
+const LABELS_BY_COMMAND: Record<string, Message | undefined> = {
+  [incidentCommands.reportIncident.name]: messages.reportWrite,
+  [incidentCommands.addPhoto.name]: messages.photoWrite,
+  [incidentCommands.reviewIncident.name]: messages.decisionWrite,
+  [incidentCommands.correctIncident.name]: messages.correctionWrite,
+  [incidentCommands.addUpdate.name]: messages.updateWrite,
+  [incidentCommands.deleteIncident.name]: messages.deleteReport,
+};
+
+export function describeIncidentWrite(
+  entry: OutboxEntry,
+  { session, t }: FeatureContext,
+): string | undefined {
+  const label = LABELS_BY_COMMAND[entry.command];
+  if (!label) return undefined;
+  const incident = session.view.get('incident', entry.recordId);
+  return incident ? `${t(label)} · ${incident.title}` : t(label);
+}

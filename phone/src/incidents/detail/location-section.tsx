@@ -1,0 +1,33 @@
+import { formatCoordinates } from '@safety/core/formatting';
+import { getCountryName } from '@safety/core/geography/countries';
+import { formatLocality } from '@safety/core/geography/locality';
+import type { Incident } from '@safety/core/incidents/records';
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { MiniMap } from '../../maps/mini-map';
+import { useLanguage, useTranslate } from '../../ui/locale';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { messages } from '../messages';
+
+export function LocationSection({ incident }: { incident: Incident }): ReactNode {
+  const { locality, countryCode, status, severity } = incident;
+  const t = useTranslate();
+  const language = useLanguage();
+  const placeNames = compact([
+    locality && formatLocality(locality, language),
+    getCountryName(countryCode, language),
+  ]);
+  return (
+    <Section title={t(messages.location)}>
+      <MiniMap point={incident} severity={severity} />
+      <View>
+        {status !== 'pending_upload' && <Text variant="strong">{placeNames.join(' · ')}</Text>}
+        <Text color="secondary" selectable style={{ writingDirection: 'ltr' }}>
+          {formatCoordinates(incident)}
+        </Text>
+      </View>
+    </Section>
+  );
+}

@@ -1,0 +1,70 @@
+import { defineMessages } from '@safety/core/i18n';
+
+export const detailMessages = defineMessages({
+  details: { en: 'Details', fr: 'Détails', es: 'Detalles', ar: 'التفاصيل' },
+  updates: { en: 'Updates', fr: 'Mises à jour', es: 'Novedades', ar: 'التحديثات' },
+  inForceUntil: { en: 'In force until', fr: 'En vigueur jusqu’au', es: 'Vigente hasta', ar: 'ساري حتى' },
+  notStated: { en: 'Not stated', fr: 'Non précisé', es: 'Sin indicar', ar: 'غير مذكور' },
+  reportedBy: { en: 'Reported by', fr: 'Signalé par', es: 'Reportado por', ar: 'المبلِّغ' },
+  nameHidden: { en: 'Name hidden', fr: 'Nom masqué', es: 'Nombre oculto', ar: 'الاسم مخفي' },
+  nameForManagersOnly: {
+    en: 'Hidden from everyone but managers.',
+    fr: 'Masqué pour tous, sauf les responsables.',
+    es: 'Oculto para todos salvo los responsables.',
+    ar: 'مخفي عن الجميع عدا المديرين.',
+  },
+  source: { en: 'Source', fr: 'Source', es: 'Fuente', ar: 'المصدر' },
+  openSource: { en: 'Open the source', fr: 'Ouvrir la source', es: 'Abrir la fuente', ar: 'فتح المصدر' },
+  cannotOpenSource: {
+    en: 'This phone can’t open the link.',
+    fr: 'Ce téléphone ne peut pas ouvrir le lien.',
+    es: 'Este teléfono no puede abrir el enlace.',
+    ar: 'يتعذر على هذا الهاتف فتح الرابط.',
+  },
+  reportUnsent: {
+    en: 'Nobody has this report yet',
+    fr: 'Personne n’a encore reçu ce signalement',
+    es: 'Nadie ha recibido aún este reporte',
+    ar: 'لم يصل هذا البلاغ إلى أحد بعد',
+  },
+  changeUnsent: {
+    en: 'Your change is not sent yet',
+    fr: 'Votre modification n’est pas encore envoyée',
+    es: 'Su cambio aún no se ha enviado',
+    ar: 'لم يُرسل تغييرك بعد',
+  },
+  unsentHint: {
+    en: 'It is saved on this phone and goes out as soon as there is a connection.',
+    fr: 'L’envoi se fera depuis ce téléphone dès qu’il y aura une connexion.',
+    es: 'Está guardado en este teléfono y se enviará en cuanto haya conexión.',
+    ar: 'إنه محفوظ على هذا الهاتف وسيُرسل فور توفر الاتصال.',
+  },
+  rejected: {
+    en: 'A manager rejected this report',
+    fr: 'Un responsable a rejeté ce signalement',
+    es: 'Un responsable rechazó este reporte',
+    ar: 'رفض أحد المديرين هذا البلاغ',
+  },
+  retracted: {
+    en: 'A manager retracted this incident',
+    fr: 'Un responsable a retiré cet incident',
+    es: 'Un responsable retiró este incidente',
+    ar: 'سحب أحد المديرين هذا الحادث',
+  },
+  deleteTitle: {
+    en: 'Delete this report?',
+    fr: 'Supprimer ce signalement ?',
+    es: '¿Eliminar este reporte?',
+    ar: 'هل تريد حذف هذا البلاغ؟',
+  },
+  photoNotLoaded: { en: 'Not loaded', fr: 'Non chargée', es: 'Sin cargar', ar: 'لم تُحمَّل' },
+  photoWaiting: { en: 'Waiting', fr: 'En attente', es: 'En espera', ar: 'في الانتظار' },
+  photoProgress: {
+    en: 'Sending {percent}%',
+    fr: 'Envoi {percent} %',
+    es: 'Enviando {percent} %',
+    ar: 'إرسال {percent}٪',
+  },
+  previousPhoto: { en: 'Previous photo', fr: 'Photo précédente', es: 'Foto anterior', ar: 'الصورة السابقة' },
+  nextPhoto: { en: 'Next photo', fr: 'Photo suivante', es: 'Foto siguiente', ar: 'الصورة التالية' },
+});

@@ -1,0 +1,25 @@
+import type { IncidentUpdate } from '@safety/core/incidents/records';
+import type { ReactNode } from 'react';
+import { useFormatter, useTranslate } from '../../ui/locale';
+import { RowGroup } from '../../ui/row';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { FactRow } from './fact-row';
+import { detailMessages } from './messages';
+
+export function UpdatesSection({ updates }: { updates: IncidentUpdate[] }): ReactNode {
+  const t = useTranslate();
+  const { formatDateTime } = useFormatter();
+  if (updates.length === 0) return null;
+  return (
+    <Section title={t(detailMessages.updates)}>
+      <RowGroup>
+        {[...updates].reverse().map(({ id, at, text }) => (
+          <FactRow key={id} label={formatDateTime(at)}>
+            <Text selectable>{text}</Text>
+          </FactRow>
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,124 @@
+import { INCIDENT_FILTERS } from '@safety/client/incidents/selectors';
+import { countActiveFilters, DEFAULT_FILTERS } from '@safety/core/incidents/filters';
+import { incidentMessages } from '@safety/core/incidents/messages';
+import type { Incident } from '@safety/core/incidents/records';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useIsOffline, useLocalValue, useSession, useSessionState } from '../../app/hooks';
+import { useOpenRoute } from '../../app/navigation';
+import { Button } from '../../ui/button';
+import { useTranslate } from '../../ui/locale';
+import { Screen } from '../../ui/screen';
+import { EmptyState, LoadingState } from '../../ui/states';
+import { SearchField } from '../../ui/text-field';
+import { createStyles, SPACING } from '../../ui/theme';
+import { FilterChip } from '../filter-chip';
+import { IncidentRow } from '../incident-row';
+import { messages } from '../messages';
+import { useFilteredIncidents } from '../use-filtered-incidents';
+import { FeedHeader } from './feed-header';
+import { feedMessages } from './messages';
+
+/** A reader this close to the top sees new incidents arrive. Further down, the list holds its position. */
+const VISIBLE_POSITION_OPTIONS = { autoscrollToTopThreshold: SPACING.xxl };
+
+const renderIncident = ({ item }: { item: Incident }): ReactElement => <IncidentRow incident={item} />;
+
+export function FeedScreen(): ReactNode {
+  const t = useTranslate();
+  const session = useSession();
+  const openRoute = useOpenRoute();
+  const incidents = useFilteredIncidents();
+  const [filters] = useLocalValue(INCIDENT_FILTERS);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const listRef = useRef<FlashListRef<Incident>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [filters]);
+
+  function refreshFeed(): void {
+    setIsRefreshing(true);
+    void session.refresh().finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <Screen
+      layout="fill"
+      footer={
+        <Button
+          icon={Plus}
+          label={t(messages.reportIncident)}
+          onPress={() => openRoute({ screen: 'ReportIncident' })}
+        />
+      }
+    >
+      <SearchBar />
+      <FlashList
+        ref={listRef}
+        data={incidents}
+        keyExtractor={({ id }) => id}
+        renderItem={renderIncident}
+        ListHeaderComponent={<FeedHeader incidentCount={incidents.length} />}
+        ListEmptyComponent={EmptyFeed}
+        maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
+        refreshing={isRefreshing}
+        onRefresh={refreshFeed}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+    </Screen>
+  );
+}
+
+function SearchBar(): ReactNode {
+  const styles = useStyles();
+  const t = useTranslate();
+  const [filters, setFilters] = useLocalValue(INCIDENT_FILTERS);
+  return (
+    <View style={styles.searchBar}>
+      <View style={styles.searchField}>
+        <SearchField
+          label={t(messages.search)}
+          value={filters.text}
+          onChangeText={(text) => setFilters({ ...filters, text })}
+        />
+      </View>
+      <FilterChip />
+    </View>
+  );
+}
+
+function EmptyFeed(): ReactNode {
+  const t = useTranslate();
+  const [filters, setFilters] = useLocalValue(INCIDENT_FILTERS);
+  const isOffline = useIsOffline();
+  const isCacheComplete = useSessionState((state) => state.isCacheComplete);
+  // An incomplete cache must not read as "nothing happened".
+  if (!isCacheComplete)
+    return <LoadingState label={isOffline ? t(feedMessages.waitingForConnection) : undefined} />;
+  const clearAction = { label: t(feedMessages.clearFilters), onPress: () => setFilters(DEFAULT_FILTERS) };
+  return (
+    <EmptyState
+      icon={SearchX}
+      title={t(incidentMessages.noMatches)}
+      action={countActiveFilters(filters) > 0 ? clearAction : undefined}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  searchBar: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    backgroundColor: colors.panel,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  searchField: { flex: 1 },
+}));

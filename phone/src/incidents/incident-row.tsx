@@ -1,0 +1,64 @@
+import { getCountryName } from '@safety/core/geography/countries';
+import { formatLocality } from '@safety/core/geography/locality';
+import type { Incident } from '@safety/core/incidents/records';
+import { compact } from 'es-toolkit';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRecord } from '../app/hooks';
+import { useOpenRoute } from '../app/navigation';
+import { useFormatter, useLanguage } from '../ui/locale';
+import { PressableRow } from '../ui/row';
+import { Stack } from '../ui/stack';
+import { Text } from '../ui/text';
+import { PartyTags } from './party-tags';
+import { SeverityBadge } from './severity-badge';
+
+interface IncidentRowProps {
+  incident: Incident;
+  /** Replaces opening the incident's detail screen. */
+  onPress?: () => void;
+  /** Shown at the bottom of the row. */
+  children?: ReactNode;
+}
+
+export const IncidentRow = memo(function IncidentRow(props: IncidentRowProps): ReactNode {
+  const { incident, onPress, children } = props;
+  const { id: incidentId, status, locality, countryCode } = incident;
+  const language = useLanguage();
+  const { formatDateTime } = useFormatter();
+  const openRoute = useOpenRoute();
+  const category = useRecord('category', incident.categoryId);
+  const countryName = status !== 'pending_upload' && getCountryName(countryCode, language);
+  return (
+    <PressableRow
+      role="button"
+      onPress={onPress ?? (() => openRoute({ screen: 'IncidentDetail', params: { incidentId } }))}
+    >
+      <View style={styles.badge}>
+        <SeverityBadge severity={incident.severity} />
+      </View>
+      <Stack gap="xs" style={styles.content}>
+        <Text variant="strong" numberOfLines={3}>
+          {incident.title}
+        </Text>
+        <View>
+          <Text variant="small" color="secondary">
+            {compact([category?.name, formatDateTime(incident.occurredAt)]).join(' · ')}
+          </Text>
+          {countryName && (
+            <Text variant="small" color="secondary">
+              {compact([countryName, locality && formatLocality(locality, language)]).join(' · ')}
+            </Text>
+          )}
+        </View>
+        <PartyTags parties={incident.parties} />
+        {children}
+      </Stack>
+    </PressableRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  badge: { alignSelf: 'flex-start', marginTop: 2 },
+  content: { flex: 1 },
+});

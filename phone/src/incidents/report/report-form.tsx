@@ -1,0 +1,97 @@
+import { listInvalidFields, type ReportValues } from '@safety/client/incidents/report-values';
+import { partyLabels } from '@safety/core/incidents/messages';
+import { INVOLVED_PARTIES } from '@safety/core/incidents/records';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { View, type ScrollView } from 'react-native';
+import { Button } from '../../ui/button';
+import { Field } from '../../ui/field';
+import { useTranslate } from '../../ui/locale';
+import { Screen } from '../../ui/screen';
+import { TextField } from '../../ui/text-field';
+import { SPACING } from '../../ui/theme';
+import { ChipGroup } from '../chip-group';
+import { messages } from '../messages';
+import { CategoryField } from './category-field';
+import { LocationField } from './location-field';
+import { reportMessages } from './messages';
+import { SeverityField } from './severity-field';
+import { TimeField } from './time-field';
+import type { ReportFormState } from './use-report-form';
+
+interface ReportFormProps {
+  form: ReportFormState;
+  submitLabel: string;
+  onSaved: () => void;
+  /** Shown above the fields. `children` follow them. */
+  notice?: ReactNode;
+}
+
+/** The fields that reporting and correcting share. */
+export function ReportForm({
+  form,
+  submitLabel,
+  onSaved,
+  notice,
+  children,
+}: PropsWithChildren<ReportFormProps>): ReactNode {
+  const t = useTranslate();
+  const scrollRef = useRef<ScrollView>(null);
+  const locationOffsetRef = useRef(0);
+  const { values } = form;
+  const errors = form.submitCount > 0 ? form.errors : {};
+
+  function createSetter<Name extends keyof ReportValues>(name: Name): (value: ReportValues[Name]) => void {
+    return (value) => void form.setFieldValue(name, value);
+  }
+
+  async function submitForm(): Promise<void> {
+    const [firstInvalidField] = listInvalidFields(values);
+    if (firstInvalidField)
+      scrollRef.current?.scrollTo({ y: firstInvalidField === 'point' ? locationOffsetRef.current : 0 });
+    if (await form.submitForm()) onSaved();
+  }
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      footer={<Button label={submitLabel} isBusy={form.isSubmitting} onPress={() => void submitForm()} />}
+    >
+      {notice}
+      <CategoryField
+        value={values.categoryId}
+        error={errors.categoryId}
+        onChange={createSetter('categoryId')}
+      />
+      <SeverityField value={values.severity} error={errors.severity} onChange={createSetter('severity')} />
+      {/* Neither text field sets maxLength, which would cut dictated or pasted text off unnoticed. */}
+      <TextField
+        label={t(reportMessages.title)}
+        value={values.title}
+        error={errors.title}
+        onChangeText={createSetter('title')}
+      />
+      <TextField
+        label={t(reportMessages.notes)}
+        hint={t(reportMessages.notesHint)}
+        value={values.notes}
+        error={errors.notes}
+        onChangeText={createSetter('notes')}
+        multiline
+        scrollEnabled={false}
+      />
+      <Field label={t(messages.parties)}>
+        <ChipGroup
+          label={t(messages.parties)}
+          options={INVOLVED_PARTIES.map((value) => ({ value, label: t(partyLabels[value]) }))}
+          selection={values.parties}
+          onChange={createSetter('parties')}
+        />
+      </Field>
+      <View onLayout={({ nativeEvent }) => (locationOffsetRef.current = nativeEvent.layout.y - SPACING.lg)}>
+        <LocationField value={values.point} error={errors.point} onChange={createSetter('point')} />
+      </View>
+      <TimeField value={values.occurredAt} error={errors.occurredAt} onChange={createSetter('occurredAt')} />
+      {children}
+    </Screen>
+  );
+}

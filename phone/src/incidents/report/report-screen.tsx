@@ -1,0 +1,112 @@
+import {
+  deleteDraft,
+  findDraft,
+  openDraft,
+  saveDraft,
+  type ReportDraft,
+} from '@safety/client/incidents/drafts';
+import { submitDraft } from '@safety/client/incidents/queued-reports';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useState, type ReactNode } from 'react';
+import { v4 as createUuid } from 'uuid';
+import { useSession } from '../../app/hooks';
+import { useOpenRoute, useStackNavigation } from '../../app/navigation';
+import type { ScreenProps } from '../../app/routes';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { SwitchRow } from '../../ui/choice-rows';
+import { requestConfirmation } from '../../ui/confirmation';
+import { useTranslate } from '../../ui/locale';
+import { commonMessages } from '../../ui/messages';
+import { RowGroup } from '../../ui/row';
+import { messages } from '../messages';
+import { useReportSaveFailure } from '../use-report-save-failure';
+import { reportMessages } from './messages';
+import { PhotosField } from './photos-field';
+import { ReportForm } from './report-form';
+import { useReportForm } from './use-report-form';
+
+export function ReportScreen({ route }: ScreenProps<'ReportIncident'>): ReactNode {
+  const t = useTranslate();
+  const session = useSession();
+  const openRoute = useOpenRoute();
+  const reportSaveFailure = useReportSaveFailure();
+  const [initialDraft] = useState(() => openDraft(session, route.params?.draftId));
+  const [isResumed] = useState(() => findDraft(session, initialDraft.id) !== undefined);
+  const [photos, setPhotos] = useState(initialDraft.photos);
+  // Once the draft is submitted or discarded, a late position fix must not save it again.
+  const [isFinished, setIsFinished] = useState(false);
+
+  const form = useReportForm(initialDraft.values, async (values) => {
+    setIsFinished(true);
+    try {
+      await submitDraft(session, { ...initialDraft, values, photos });
+      return true;
+    } catch (error) {
+      setIsFinished(false);
+      reportSaveFailure(error);
+      return false;
+    }
+  });
+
+  useEffect(() => {
+    if (!isFinished)
+      saveDraft(session, { ...initialDraft, values: form.values, photos }).catch(reportSaveFailure);
+  }, [isFinished, session, initialDraft, form.values, photos, reportSaveFailure]);
+
+  async function confirmDiscarding(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t(reportMessages.discardTitle),
+      message: t(messages.deletionWarning),
+      confirmLabel: t(commonMessages.discard),
+      tone: 'danger',
+    });
+    if (!isConfirmed) return;
+    setIsFinished(true);
+    openRoute({ tab: 'Feed' });
+    await deleteDraft(session, initialDraft.id).catch(reportSaveFailure);
+  }
+
+  return (
+    <ReportForm
+      form={form}
+      submitLabel={t(reportMessages.submit)}
+      onSaved={() => openRoute({ tab: 'Feed' })}
+      notice={isResumed && <DraftNotice draft={initialDraft} />}
+    >
+      <PhotosField photos={photos} onChange={setPhotos} />
+      <RowGroup>
+        <SwitchRow
+          title={t(reportMessages.hideMyName)}
+          subtitle={t(reportMessages.hideMyNameHint)}
+          isChecked={form.values.hideReporter}
+          onChange={(isChecked) => void form.setFieldValue('hideReporter', isChecked)}
+        />
+      </RowGroup>
+      <Button
+        variant="plain"
+        tone="danger"
+        icon={Trash}
+        label={t(reportMessages.discardDraft)}
+        onPress={() => void confirmDiscarding()}
+      />
+    </ReportForm>
+  );
+}
+
+function DraftNotice({ draft }: { draft: ReportDraft }): ReactNode {
+  const t = useTranslate();
+  const navigation = useStackNavigation();
+  if (draft.refusal !== null)
+    return <Banner tone="danger" title={t(messages.notAccepted)} message={draft.refusal} />;
+  return (
+    <Banner tone="accent" icon={Pencil} title={t(reportMessages.draftResumed)}>
+      <Button
+        variant="outline"
+        label={t(reportMessages.startNewReport)}
+        onPress={() => navigation.replace('ReportIncident', { draftId: createUuid() })}
+      />
+    </Banner>
+  );
+}

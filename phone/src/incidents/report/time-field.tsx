@@ -1,0 +1,40 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useState, type ReactNode } from 'react';
+import { useDevice, useSession } from '../../app/hooks';
+import { useFormatter, useTranslate } from '../../ui/locale';
+import { messages } from '../messages';
+import { PickerField } from './picker-field';
+
+interface TimeFieldProps {
+  value: string;
+  error?: string;
+  onChange: (timestamp: string) => void;
+}
+
+export function TimeField({ value, error, onChange }: TimeFieldProps): ReactNode {
+  const t = useTranslate();
+  const { formatDate, formatTime } = useFormatter();
+  const { DateTimePicker } = useDevice();
+  const session = useSession();
+  const [isOpen, setIsOpen] = useState(false);
+  const label = t(messages.occurredAt);
+  return (
+    <PickerField
+      label={label}
+      error={error}
+      text={`${formatDate(value)} · ${formatTime(value)}`}
+      icon={CalendarClock}
+      onPress={() => setIsOpen(!isOpen)}
+    >
+      {isOpen && (
+        <DateTimePicker
+          value={new Date(value)}
+          maximumValue={new Date(session.getServerTime())}
+          accessibilityLabel={label}
+          onChange={(date) => onChange(date.toISOString())}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </PickerField>
+  );
+}

@@ -1,0 +1,70 @@
+import type { Tone } from '@safety/core/palette';
+import { useState, useTransition, type ReactNode } from 'react';
+import { Button } from '../../ui/button';
+import { requestConfirmation } from '../../ui/confirmation';
+import { useTranslate } from '../../ui/locale';
+import { commonMessages } from '../../ui/messages';
+import { Sheet } from '../../ui/sheet';
+import { TextField } from '../../ui/text-field';
+
+interface TextPromptProps {
+  /** The sheet's title and the label of its button. */
+  action: string;
+  tone?: Tone;
+  label: string;
+  hint: string;
+  maxLength: number;
+  isRequired?: boolean;
+  /** Resolves to whether the text was saved. If not, the sheet stays open. */
+  onSubmit: (text: string) => Promise<boolean>;
+  onClose: () => void;
+}
+
+export function TextPrompt({
+  action,
+  tone,
+  isRequired = false,
+  onSubmit,
+  onClose,
+  ...fieldProps
+}: TextPromptProps): ReactNode {
+  const t = useTranslate();
+  const [text, setText] = useState('');
+  const [isSubmitting, startSubmission] = useTransition();
+  const isBlank = text.trim() === '';
+
+  async function submitText(): Promise<void> {
+    if (await onSubmit(text)) onClose();
+  }
+
+  async function confirmClosing(): Promise<void> {
+    const canClose =
+      isBlank ||
+      (await requestConfirmation({
+        title: t(commonMessages.discardTitle),
+        confirmLabel: t(commonMessages.discard),
+        cancelLabel: t(commonMessages.keepEditing),
+        tone: 'danger',
+      }));
+    if (canClose) onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title={action}
+      onClose={() => void confirmClosing()}
+      footer={
+        <Button
+          label={action}
+          tone={tone}
+          isDisabled={isRequired && isBlank}
+          isBusy={isSubmitting}
+          onPress={() => startSubmission(submitText)}
+        />
+      }
+    >
+      <TextField {...fieldProps} multiline autoFocus value={text} onChangeText={setText} />
+    </Sheet>
+  );
+}
