@@ -1,9 +1,8 @@
 import { PALETTES } from '@safety/core/palette';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../ui/icon';
+import { BRAND_MARK } from '../ui/assets';
 import { useTranslate } from '../ui/locale';
 import { Text } from '../ui/text';
 import { SPACING } from '../ui/theme';
@@ -18,7 +17,7 @@ export function BrandHeader(): ReactNode {
   return (
     <DarkThemeScope>
       <View style={[styles.header, { paddingTop: top + SPACING.xl }]}>
-        <Icon icon={ShieldCheck} size={44} color="accent" />
+        <Image aria-hidden source={BRAND_MARK} style={styles.mark} />
         <View style={styles.texts}>
           <Text variant="title" maxFontSizeMultiplier={1.2}>
             {PRODUCT_NAME}
@@ -43,5 +42,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: PALETTES.dark.divider,
   },
+  mark: { width: 88, height: 88, margin: -SPACING.lg },
   texts: { flex: 1, gap: 2 },
 });

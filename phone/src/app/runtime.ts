@@ -54,11 +54,14 @@ export class Runtime {
   /** The background task's entry. Resolves once the resulting writes are sent or waiting to be retried. */
   readonly handleFixes = async (fixes: Fix[]): Promise<void> => {
     await Promise.all([this.client.start(), this.refreshDeviceStatus()]);
+    const outbox = this.client.getSession()?.outbox;
+    // A queued SOS must not wait for a service whose request hangs.
+    void outbox?.flush();
     const results = await Promise.allSettled(
       this.#services.map(async (service) => service.handleFixes?.(fixes)),
     );
     for (const result of results) if (result.status === 'rejected') this.device.reportError(result.reason);
-    await this.client.getSession()?.outbox.flush();
+    await outbox?.flush();
   };
 
   /** Reads are serialized, so that an older result never replaces a newer one. */

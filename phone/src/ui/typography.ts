@@ -1,13 +1,6 @@
 import { mapValues } from 'es-toolkit';
 import type { TextStyle } from 'react-native';
-
-/* eslint-disable @typescript-eslint/no-require-imports -- Metro registers assets through require. */
-export const FONT_ASSETS = {
-  'B612-Regular': require('./fonts/B612-Regular.otf') as number,
-  'B612-Bold': require('./fonts/B612-Bold.otf') as number,
-  'B612Mono-Bold': require('./fonts/B612Mono-Bold.otf') as number,
-};
-/* eslint-enable @typescript-eslint/no-require-imports */
+import type { FONT_ASSETS } from './assets';
 
 export type TextVariant =
   'readout' | 'mono' | 'title' | 'heading' | 'body' | 'strong' | 'small' | 'smallStrong' | 'caption';
