@@ -1,11 +1,9 @@
 import { Client } from '@safety/client/client';
-import { sendWithFetch } from '@safety/client/fetch-transport';
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { expect, onTestFinished } from 'vitest';
-import WebSocket from 'ws';
+import { nodeTransport } from '../../dev/node-transport';
 import { createWatermelonStore, STORE_SCHEMA } from '../../phone/src/storage/watermelon-store';
 import { TEST_PASSWORD } from './test-org';
 
@@ -13,10 +11,6 @@ import { TEST_PASSWORD } from './test-org';
 const require = createRequire(import.meta.url);
 const SQLiteAdapter = require('@nozbe/watermelondb/adapters/sqlite').default;
 require('@nozbe/watermelondb/utils/common/logger').default.silence();
-
-async function sendOverNetwork(request) {
-  return sendWithFetch(request, request.fileUri ? new Blob([await readFile(request.fileUri)]) : request.body);
-}
 
 /** The real client on SQLite, with a network and wall clock that the test controls. */
 export class HeadlessPhone {
@@ -130,18 +124,17 @@ export class HeadlessPhone {
     this.requests.push(request);
     return this.#isOnline
       ? this.interceptRequest(request, (forwarded) =>
-          sendOverNetwork({ ...forwarded, url: this.routeUrl(forwarded.url) }),
+          nodeTransport.sendRequest({ ...forwarded, url: this.routeUrl(forwarded.url) }),
         )
       : Promise.reject(new Error('Network is offline'));
   }
 
   #openSocket(url, listener) {
-    const socket = new WebSocket(this.routeUrl(url));
+    const socket = nodeTransport.openSocket(this.routeUrl(url), {
+      ...listener,
+      onOpen: () => (this.#isOnline ? listener.onOpen() : socket.terminate()),
+    });
     this.#sockets.add(socket);
-    socket.on('open', () => (this.#isOnline ? listener.onOpen() : socket.terminate()));
-    socket.on('message', (data) => listener.onMessage(data.toString()));
-    socket.on('error', () => undefined);
-    socket.on('close', () => listener.onClose());
     return socket;
   }
 }
