@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
-import { REMINDER_TIMEOUT_MS } from '../emergencies/ladder';
+import { getLadderAlertKind, REMINDER_TIMEOUT_MS } from '../emergencies/ladder';
 import { OUTCOME_NAMES, TIMELINE_MESSAGES } from '../emergencies/messages';
+import type { Emergency } from '../emergencies/records';
 import { formatNames, markDrill } from '../emergencies/wording';
 import type { Translate } from '../i18n';
 import { MINUTE_MS } from '../time';
@@ -18,6 +19,15 @@ export function formatAlertTitle({ kind, details }: AlertContent, t: Translate):
     details.drill,
     t,
   );
+}
+
+/** The title of the alert that the emergency's latest step received. */
+export function formatEmergencyTitle(
+  { kind, recipients, subjectName, drill }: Emergency,
+  t: Translate,
+): string {
+  const alertKind = getLadderAlertKind(kind, recipients.at(-1)?.group ?? 'teamManagers');
+  return formatAlertTitle({ kind: alertKind, details: { personName: subjectName, drill } }, t);
 }
 
 const joinParts = (parts: (string | false | undefined)[]): string => compact(parts).join(' · ');

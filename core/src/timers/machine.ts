@@ -106,6 +106,7 @@ export function createTimer(
     lastCheckInAt: null,
     dueAt: addToTimestamp(startedAt, minutes * MINUTE_MS),
     extensions: 0,
+    alertAt: null,
     endedAt: null,
     teamAlertedAt: null,
     escalatedAt: null,

@@ -16,6 +16,8 @@ export const safetyTimerSchema = emergencySourceSchema.extend({
   dueAt: timestampSchema,
   /** In the current interval. */
   extensions: z.number(),
+  /** When the server raises the alarm. Only the server sets it, so a queued write never moves it. */
+  alertAt: timestampSchema.nullable(),
   endedAt: timestampSchema.nullable(),
   teamAlertedAt: timestampSchema.nullable(),
   escalatedAt: timestampSchema.nullable(),

@@ -1,3 +1,20 @@
+import { isUnreadAlert } from '@safety/client/alerts/selectors';
+import { alertCommands } from '@safety/core/alerts/commands';
+import Bell from 'lucide-react-native/icons/bell';
 import type { PhoneFeature } from '../app/feature';
+import { useRecords } from '../app/hooks';
+import { useOpenEmergencies } from '../emergencies/hooks';
+import { AlertsScreen } from './alerts-screen';
+import { messages } from './messages';
+import { startAlertNotifier } from './notifier';
 
-export const alertsFeature: PhoneFeature = {};
+function useBadgeCount(): number {
+  return useOpenEmergencies().length + useRecords('alert').filter(isUnreadAlert).length;
+}
+
+export const alertsFeature: PhoneFeature = {
+  tabs: [{ name: 'Alerts', title: messages.alerts, icon: Bell, component: AlertsScreen, useBadgeCount }],
+  describeWrite: ({ command }, { t }) =>
+    command === alertCommands.acknowledgeAlert.name ? t(messages.acknowledgementWrite) : undefined,
+  startService: startAlertNotifier,
+};

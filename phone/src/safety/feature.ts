@@ -1,3 +1,8 @@
+import Shield from 'lucide-react-native/icons/shield';
 import type { PhoneFeature } from '../app/feature';
+import { messages } from './messages';
+import { SafetyScreen } from './safety-screen';
 
-export const safetyFeature: PhoneFeature = {};
+export const safetyFeature: PhoneFeature = {
+  tabs: [{ name: 'Safety', title: messages.safety, icon: Shield, component: SafetyScreen }],
+};

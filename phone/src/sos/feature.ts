@@ -1,3 +1,25 @@
+import { findLatestSos, getSosStatus } from '@safety/client/sos/sos-status';
 import type { PhoneFeature } from '../app/feature';
+import { messages } from './messages';
+import { startSosService } from './service';
+import { SosBanner } from './sos-banner';
+import { SosScreen } from './sos-screen';
+import { describeSosWrite } from './wording';
 
-export const sosFeature: PhoneFeature = {};
+declare module '../app/routes' {
+  interface ScreenParams {
+    Sos: undefined;
+  }
+}
+
+export const sosFeature: PhoneFeature = {
+  screens: { Sos: { title: messages.sos, component: SosScreen } },
+  banners: [SosBanner],
+  describeWrite: describeSosWrite,
+  getSignOutWarnings({ session, t }) {
+    const sos = findLatestSos(session.view.list('sos'), session.getUser().id);
+    if (!sos || getSosStatus(sos) === 'resolved') return [];
+    return [t(sos.progress ? messages.signOutWarning : messages.unsentSignOutWarning)];
+  },
+  startService: startSosService,
+};

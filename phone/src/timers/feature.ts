@@ -1,3 +1,33 @@
+import { findLatestTimer, listUnconfirmedTimers } from '@safety/client/timers/timer-status';
 import type { PhoneFeature } from '../app/feature';
+import type { Route } from '../app/routes';
+import { messages } from './messages';
+import { startTimerPrompts } from './prompts';
+import { STATUS_TITLES } from './status-messages';
+import { TimerBanners } from './timer-banners';
+import { TimerScreen } from './timer-screen';
+import { describeTimerWrite } from './wording';
 
-export const timersFeature: PhoneFeature = {};
+declare module '../app/routes' {
+  interface ScreenParams {
+    SafetyTimer: undefined;
+  }
+}
+
+const getTimerRoute = (): Route => ({ screen: 'SafetyTimer' });
+
+export const timersFeature: PhoneFeature = {
+  screens: { SafetyTimer: { title: messages.safetyTimer, component: TimerScreen } },
+  banners: [TimerBanners],
+  alertRoutes: { timer_reminder: getTimerRoute, timer_due: getTimerRoute },
+  describeWrite: describeTimerWrite,
+  getSignOutWarnings({ session, t }) {
+    const timers = session.view.list('safetyTimer');
+    if (listUnconfirmedTimers(timers, session.outbox.state.getState().entries).length > 0)
+      return [t(messages.signOutWarning)];
+    const timer = findLatestTimer(timers, session.getUser().id);
+    if (timer?.endedAt !== null) return [];
+    return [t(timer.alertAt ? messages.signOutWarning : STATUS_TITLES.startUnsent)];
+  },
+  startService: startTimerPrompts,
+};

@@ -4,6 +4,7 @@ import type { Position } from '@safety/core/geography/position';
 import { compact, sortBy, uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Transaction } from '../engine/writes/transaction';
+import { findLocality } from '../geography/geography';
 
 export const MAX_TRAIL_LENGTH = 80;
 
@@ -47,6 +48,7 @@ export function addPosition(emergency: Emergency, added: Position | null): Emerg
   return {
     ...emergency,
     position,
+    locality: findLocality(position),
     trail: downsampleTrail(positions),
     wasPositionShared: true,
   };

@@ -16,6 +16,7 @@ export function saveTimer(tx: Transaction, timer: SafetyTimer): void {
   const deadlineTime = [reminderTime, dueTime].find((time) => time > tx.now) ?? missedTime;
   tx.save('safetyTimer', {
     ...timer,
+    alertAt: toTimestamp(missedTime),
     deadlineAt: timer.state === 'running' ? toTimestamp(deadlineTime) : null,
   });
 }

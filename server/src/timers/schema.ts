@@ -15,6 +15,7 @@ export const TIMERS_SCHEMA = `
     last_check_in_at timestamptz,
     due_at timestamptz NOT NULL,
     extensions integer NOT NULL,
+    alert_at timestamptz,
     ended_at timestamptz,
     team_alerted_at timestamptz,
     escalated_at timestamptz,

@@ -1,0 +1,183 @@
+import type { Command } from '@safety/core/command-definition';
+import { emergencyCommands } from '@safety/core/emergencies/commands';
+import type { PositionReport } from '@safety/core/emergencies/position-report';
+import { EMERGENCY_SOURCE_TYPES } from '@safety/core/emergencies/source-types';
+import type { Fix } from '@safety/core/presence/presence';
+import { sosCommands } from '@safety/core/sos/commands';
+import { SECOND_MS, type CancelTimeout } from '@safety/core/time';
+import { isPending } from '../outbox/outbox-entry';
+import type { Session } from '../session';
+
+export const REPORT_INTERVAL_MS = 15 * SECOND_MS;
+const MAX_FRESH_FIX_AGE_MS = 30 * SECOND_MS;
+/** Per emergency, besides its first write. Bounds the outbox while offline. */
+export const MAX_QUEUED_REPORT_COUNT = 4;
+
+export interface PositionSensors {
+  getLastKnownFix(): Promise<Fix | null>;
+  watchFixes(listener: (fix: Fix) => void): () => void;
+  getBatteryLevel(): Promise<number | null>;
+}
+
+/** An SOS takes its positions itself, because until it is sent it has no emergency. */
+interface Target {
+  command: Command;
+  id: string;
+}
+
+interface SentReport {
+  fix: Fix | null;
+  report: PositionReport;
+  monotonicTime: number;
+}
+
+/** Sends position and battery for as long as the user has an open SOS, missed timer or call for help. */
+export class PositionReporter {
+  readonly #sentReportsByTargetId = new Map<string, SentReport>();
+  #fix: Fix | null = null;
+  #batteryLevel: number | undefined;
+  #isCountingDown = false;
+  #unsubscribeFromView: (() => void) | null = null;
+  #stopWatching: (() => void) | null = null;
+  #cancelDeferredUpdate: CancelTimeout | null = null;
+
+  constructor(
+    private readonly session: Session,
+    private readonly sensors: PositionSensors,
+  ) {}
+
+  start(): void {
+    this.#unsubscribeFromView = this.session.view.subscribe(() => this.#update());
+    this.#update();
+  }
+
+  stop(): void {
+    this.#unsubscribeFromView?.();
+    this.#unsubscribeFromView = null;
+    this.#cancelDeferredUpdate?.();
+    this.#stopSensors();
+  }
+
+  /** Starts looking for a fix before there is an SOS to report it to. */
+  setIsCountingDown(isCountingDown: boolean): void {
+    this.#isCountingDown = isCountingDown;
+    this.#update();
+  }
+
+  /** Call it when the location permission or the system's location switch has changed. */
+  restartSensors(): void {
+    this.#stopSensors();
+    this.#update();
+  }
+
+  /** Queues the SOS at once, with the best position so far: fresh, stale or none. */
+  raiseSos(id: string): void {
+    this.#sendReport({ command: sosCommands.raiseSos, id });
+  }
+
+  async handleFixes(fixes: Fix[]): Promise<void> {
+    if (!this.#stopWatching) return;
+    for (const fix of fixes) this.#acceptFix(fix);
+    await this.#readBatteryAndUpdate();
+  }
+
+  #acceptFix(fix: Fix | null): void {
+    if (!fix) return;
+    // Clamped, so that a fix dated in the future cannot outrank the true ones after it.
+    const time = Math.min(fix.time, this.session.ports.clock.getTime());
+    if (time >= (this.#fix?.time ?? -Infinity)) this.#fix = { ...fix, time };
+  }
+
+  async #readBatteryAndUpdate(): Promise<void> {
+    this.#batteryLevel =
+      (await this.sensors.getBatteryLevel().catch(this.session.ports.reportError)) ?? undefined;
+    this.#update();
+  }
+
+  #startSensors(): void {
+    if (this.#stopWatching) return;
+    const handleFix = (fix: Fix | null): void => {
+      this.#acceptFix(fix);
+      void this.#readBatteryAndUpdate();
+    };
+    this.#fix = null;
+    this.#stopWatching = this.sensors.watchFixes(handleFix);
+    this.sensors.getLastKnownFix().then(handleFix, this.session.ports.reportError);
+  }
+
+  #stopSensors(): void {
+    this.#stopWatching?.();
+    this.#stopWatching = null;
+  }
+
+  #listTargets(): Target[] {
+    const { view } = this.session;
+    const userId = this.session.getUser().id;
+    const sosTargets = view
+      .list('sos')
+      .filter((sos) => sos.userId === userId && sos.state !== 'resolved')
+      .map(({ id }) => ({ command: sosCommands.raiseSos, id }));
+    const otherTargets = EMERGENCY_SOURCE_TYPES.filter((type) => type !== 'sos')
+      .flatMap((type) => view.list(type).filter((source) => source.userId === userId))
+      .flatMap(({ progress }) =>
+        progress?.isOpen ? [{ command: emergencyCommands.reportPosition, id: progress.emergencyId }] : [],
+      );
+    return [...sosTargets, ...otherTargets];
+  }
+
+  #update(): void {
+    if (!this.#unsubscribeFromView) return;
+    const targets = this.#listTargets();
+    if (targets.length > 0 || this.#isCountingDown) this.#startSensors();
+    else this.#stopSensors();
+
+    for (const target of targets) if (this.#getReportDelayMs(target) <= 0) this.#sendReport(target);
+    const delayMs = Math.min(...targets.map((target) => this.#getReportDelayMs(target)));
+    this.#cancelDeferredUpdate?.();
+    this.#cancelDeferredUpdate =
+      delayMs === Infinity ? null : this.session.ports.clock.setTimeout(() => this.#update(), delayMs);
+  }
+
+  /** Infinity if there is nothing new. A much better fix does not wait for the interval. */
+  #getReportDelayMs({ id }: Target): number {
+    const sent = this.#sentReportsByTargetId.get(id);
+    if (!this.#fix || this.#fix === sent?.fix) return Infinity;
+    if (!sent?.fix) return 0;
+    const isFirstLiveFix = sent.report.stale === true && !this.#createReport().stale;
+    const isTwiceAsAccurate = (this.#fix.accuracyM ?? Infinity) < (sent.fix.accuracyM ?? Infinity) / 2;
+    if (isFirstLiveFix || isTwiceAsAccurate) return 0;
+    return sent.monotonicTime + REPORT_INTERVAL_MS - this.session.ports.clock.getMonotonicTime();
+  }
+
+  #createReport(): PositionReport {
+    const batteryLevel = this.#batteryLevel;
+    if (!this.#fix) return { batteryLevel };
+    const { lat, lng, accuracyM, time } = this.#fix;
+    const fixAgeMs = Math.max(0, this.session.ports.clock.getTime() - time);
+    return {
+      lat,
+      lng,
+      accuracyM: accuracyM ?? undefined,
+      fixAgeMs,
+      stale: fixAgeMs > MAX_FRESH_FIX_AGE_MS,
+      batteryLevel,
+    };
+  }
+
+  #sendReport({ command, id }: Target): void {
+    const { outbox, ports } = this.session;
+    const report = this.#createReport();
+    this.#sentReportsByTargetId.set(id, {
+      fix: this.#fix,
+      report,
+      monotonicTime: ports.clock.getMonotonicTime(),
+    });
+    outbox.enqueue(command, { params: { id }, body: report }).catch(ports.reportError);
+
+    const supersededEntries = outbox.state
+      .getState()
+      .entries.filter((entry) => isPending(entry) && entry.recordId === id && entry.command === command.name)
+      .slice(1, -MAX_QUEUED_REPORT_COUNT);
+    outbox.removeEntries((entry) => supersededEntries.includes(entry)).catch(ports.reportError);
+  }
+}

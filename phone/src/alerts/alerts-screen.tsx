@@ -1,0 +1,123 @@
+import { isUnreadAlert, listOtherAlerts } from '@safety/client/alerts/selectors';
+import type { Alert } from '@safety/core/alerts/records';
+import type { Emergency } from '@safety/core/emergencies/records';
+import { SECOND_MS } from '@safety/core/time';
+import { FlashList } from '@shopify/flash-list';
+import Bell from 'lucide-react-native/icons/bell';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsOffline, useRecords, useServerTime, useSessionState } from '../app/hooks';
+import { EmergencyCard } from '../emergencies/emergency-card';
+import { useOpenEmergencies } from '../emergencies/hooks';
+import { Button } from '../ui/button';
+import { useTranslate } from '../ui/locale';
+import { Screen } from '../ui/screen';
+import { SectionHeader } from '../ui/section';
+import { EmptyState, LoadingState } from '../ui/states';
+import { SPACING } from '../ui/theme';
+import { AlertRow, useAcknowledgeAlert } from './alert-row';
+import { messages } from './messages';
+
+const AGE_REFRESH_MS = 30 * SECOND_MS;
+/** FlashList would otherwise keep the scroll position and leave a new emergency above the viewport. */
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+type Item = { id: string } & (
+  | { type: 'emergenciesHeader' }
+  | { type: 'emergency'; emergency: Emergency }
+  | { type: 'alertsHeader'; unreadAlerts: Alert[] }
+  | { type: 'alert'; alert: Alert }
+);
+
+function buildItems(emergencies: Emergency[], allAlerts: readonly Alert[]): Item[] {
+  const alerts = listOtherAlerts(allAlerts, emergencies);
+  const items: Item[] = [];
+  if (emergencies.length > 0) items.push({ id: 'emergencies', type: 'emergenciesHeader' });
+  for (const emergency of emergencies) items.push({ id: emergency.id, type: 'emergency', emergency });
+  if (alerts.length > 0)
+    items.push({ id: 'alerts', type: 'alertsHeader', unreadAlerts: alerts.filter(isUnreadAlert) });
+  for (const alert of alerts) items.push({ id: alert.id, type: 'alert', alert });
+  return items;
+}
+
+export function AlertsScreen(): ReactNode {
+  const emergencies = useOpenEmergencies();
+  const alerts = useRecords('alert');
+  const now = useServerTime(AGE_REFRESH_MS);
+  const items = useMemo(() => buildItems(emergencies, alerts), [emergencies, alerts]);
+  if (items.length === 0) return <NoAlerts />;
+  return (
+    <Screen layout="fill">
+      <FlashList
+        data={items}
+        extraData={now}
+        keyExtractor={({ id }) => id}
+        getItemType={({ type }) => type}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        contentContainerStyle={styles.list}
+        renderItem={({ item }) => (
+          <View style={styles.item}>
+            <ListItem item={item} now={now} />
+          </View>
+        )}
+      />
+    </Screen>
+  );
+}
+
+function ListItem({ item, now }: { item: Item; now: number }): ReactNode {
+  const t = useTranslate();
+  switch (item.type) {
+    case 'emergenciesHeader':
+      return <SectionHeader title={t(messages.openEmergencies)} color="danger" />;
+    case 'emergency':
+      return <EmergencyCard emergency={item.emergency} now={now} />;
+    case 'alertsHeader':
+      return <AlertsHeader unreadAlerts={item.unreadAlerts} />;
+    case 'alert':
+      return <AlertRow alert={item.alert} now={now} />;
+  }
+}
+
+function AlertsHeader({ unreadAlerts }: { unreadAlerts: Alert[] }): ReactNode {
+  const t = useTranslate();
+  const acknowledgeAlert = useAcknowledgeAlert();
+  return (
+    <SectionHeader
+      title={t(messages.recent)}
+      trailing={
+        unreadAlerts.length > 1 && (
+          <Button
+            label={t(messages.acknowledgeAll)}
+            variant="plain"
+            onPress={() => unreadAlerts.forEach(acknowledgeAlert)}
+          />
+        )
+      }
+    />
+  );
+}
+
+function NoAlerts(): ReactNode {
+  const t = useTranslate();
+  const isOffline = useIsOffline();
+  const hasSynced = useSessionState(({ lastSyncTime }) => lastSyncTime !== null);
+  return (
+    <Screen>
+      {hasSynced || isOffline ? (
+        <EmptyState
+          icon={Bell}
+          title={t(messages.empty)}
+          message={t(isOffline ? messages.offlineHint : messages.emptyHint)}
+        />
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingVertical: SPACING.md },
+  item: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+});

@@ -1,0 +1,104 @@
+import { useIsFocused } from '@react-navigation/native';
+import { emergencyEndpoints, type Cover, type CoverStep } from '@safety/core/emergencies/endpoints';
+import { GROUP_NAMES } from '@safety/core/emergencies/messages';
+import { formatNames } from '@safety/core/emergencies/wording';
+import type { Translate } from '@safety/core/i18n';
+import { addToTimestamp, MINUTE_MS } from '@safety/core/time';
+import { GRACE_PERIOD_MS } from '@safety/core/timers/schedule';
+import type { ReactNode } from 'react';
+import { useIsForeground, useIsOffline } from '../app/hooks';
+import { useEndpoint } from '../app/requests';
+import { Annunciator } from '../ui/annunciator';
+import { Banner } from '../ui/banner';
+import { useFormatter, useTranslate } from '../ui/locale';
+import { Row, RowGroup } from '../ui/row';
+import { Section } from '../ui/section';
+import { LoadingState } from '../ui/states';
+import { messages } from './own-alarm-messages';
+
+const MAX_NAMES_PER_STEP = 3;
+
+/** Once `isUnavailable`, `steps` is an earlier answer, whose reachability must not be shown. */
+function useCover(kind: keyof Cover): { steps: CoverStep[] | undefined; isUnavailable: boolean } {
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const isOffline = useIsOffline();
+  const { data, isError } = useEndpoint(
+    emergencyEndpoints.getOwnCover,
+    {},
+    { enabled: isFocused && isForeground, refetchInterval: MINUTE_MS },
+  );
+  return { steps: data?.[kind], isUnavailable: isOffline || isError };
+}
+
+function formatStepNames({ people, personCount }: CoverStep, t: Translate): string {
+  const names = people.slice(0, MAX_NAMES_PER_STEP).map(({ name }) => name);
+  return formatNames(names, t, personCount);
+}
+
+/** Renders nothing unless the first people on the ladder cannot be reached. */
+export function CoverWarning({ kind }: { kind: keyof Cover }): ReactNode {
+  const t = useTranslate();
+  const { formatDuration } = useFormatter();
+  const { steps, isUnavailable } = useCover(kind);
+  if (!steps || isUnavailable) return null;
+  const [firstStep] = steps;
+  const reachableStep = steps.find(({ reachableCount }) => reachableCount > 0);
+  if (!firstStep || !reachableStep)
+    return (
+      <Banner tone="danger" title={t(messages.nobodyReachable)} message={t(messages.nobodyReachableHint)} />
+    );
+  if (reachableStep === firstStep) return null;
+  return (
+    <Banner
+      tone="caution"
+      title={t(messages.firstStepUnreachable, { names: formatStepNames(firstStep, t) })}
+      message={t(messages.firstStepUnreachableHint, { duration: formatDuration(reachableStep.offsetMs) })}
+    />
+  );
+}
+
+/** `alertAt` is null until the server holds the timer. */
+export function TimerCover({ alertAt }: { alertAt: string | null }): ReactNode {
+  const t = useTranslate();
+  const { formatTime, formatDuration } = useFormatter();
+  const { steps, isUnavailable } = useCover('timer');
+  const formatStepTime = ({ offsetMs }: CoverStep): string =>
+    alertAt
+      ? formatTime(addToTimestamp(alertAt, offsetMs))
+      : t(messages.afterDue, { duration: formatDuration(GRACE_PERIOD_MS + offsetMs) });
+  return (
+    <Section title={t(messages.coverTitle)} footnote={isUnavailable ? t(messages.coverUnknown) : undefined}>
+      {!steps && !isUnavailable && <LoadingState />}
+      {steps && steps.length > 0 && (
+        <RowGroup>
+          {steps.map((step) => (
+            <Row
+              key={step.group}
+              title={formatStepNames(step, t)}
+              subtitle={`${formatStepTime(step)} · ${t(GROUP_NAMES[step.group])}`}
+            >
+              {!isUnavailable && <Reachability step={step} />}
+            </Row>
+          ))}
+        </RowGroup>
+      )}
+      <CoverWarning kind="timer" />
+    </Section>
+  );
+}
+
+function Reachability({
+  step: { reachableCount: count, personCount: total },
+}: {
+  step: CoverStep;
+}): ReactNode {
+  const t = useTranslate();
+  if (count === 0) return <Annunciator tone="caution" label={t(messages.unreachable)} />;
+  return (
+    <Annunciator
+      tone="safe"
+      label={t(count === total ? messages.reachable : messages.partlyReachable, { count, total })}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import type { OutboxEntry } from '@safety/client/outbox/outbox-entry';
+import { emergencyCommands, type EmergencyUpdate } from '@safety/core/emergencies/commands';
+import type { Translate } from '@safety/core/i18n';
+import { messages, UPDATE_NAMES } from './messages';
+
+const { updateEmergency, reportPosition } = emergencyCommands;
+
+export function parseEmergencyUpdate({ command, body }: OutboxEntry): EmergencyUpdate | undefined {
+  return command === updateEmergency.name ? updateEmergency.body.parse(body) : undefined;
+}
+
+export function describeEmergencyWrite(entry: OutboxEntry, { t }: { t: Translate }): string | undefined {
+  if (entry.command === reportPosition.name) return t(messages.positionWrite);
+  const update = parseEmergencyUpdate(entry);
+  return update && t(UPDATE_NAMES[update.action]);
+}

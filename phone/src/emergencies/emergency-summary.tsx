@@ -1,0 +1,81 @@
+import { messages as alertMessages } from '@safety/core/alerts/messages';
+import { KIND_NAMES } from '@safety/core/emergencies/messages';
+import type { Emergency } from '@safety/core/emergencies/records';
+import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactNode } from 'react';
+import { useOpenRoute } from '../app/navigation';
+import { Banner } from '../ui/banner';
+import { Button } from '../ui/button';
+import { useFormatter, useTranslate } from '../ui/locale';
+import { Stack } from '../ui/stack';
+import { Text } from '../ui/text';
+import { ButtonRow } from './button-row';
+import { useOpenEmergencies } from './hooks';
+import { KIND_ICONS, KindAnnunciator } from './kind-annunciator';
+import { messages } from './messages';
+import { PhoneNumber } from './phone-number';
+import { UnsentUpdates } from './unsent-updates';
+import { useExternalApps } from './use-external-apps';
+
+const STATE_TONES = { open: 'danger', acknowledged: 'accent', closed: 'safe' } as const;
+
+export function EmergencySummary({ emergency, now }: { emergency: Emergency; now: number }): ReactNode {
+  const t = useTranslate();
+  const { formatAge, formatRecentTime } = useFormatter();
+  const { startCall, openDirections } = useExternalApps();
+  const openRoute = useOpenRoute();
+  const { id, subjectId, subjectName, task, position, openedAt, supersededById } = emergency;
+  // A call is as dangerous from any other emergency of a person under duress.
+  const duress = useOpenEmergencies().find(
+    (other) => other.kind === 'duress' && other.subjectId === subjectId,
+  );
+  const phoneNumber = duress ? null : emergency.subjectPhone;
+  return (
+    <Stack>
+      {duress && (
+        <Banner
+          tone="alarm"
+          icon={KIND_ICONS.duress}
+          title={t(KIND_NAMES.duress)}
+          message={t(alertMessages.duressText)}
+          onPress={
+            duress.id === id
+              ? undefined
+              : () => openRoute({ screen: 'Emergency', params: { emergencyId: duress.id } })
+          }
+        />
+      )}
+      <Stack gap="xs">
+        {duress?.id !== id && <KindAnnunciator emergency={emergency} />}
+        <Text role="heading" variant="title">
+          {subjectName}
+        </Text>
+        {task !== null && <Text>{task}</Text>}
+        <Text variant="small" color="secondary">
+          {t(messages.began, { time: formatRecentTime(openedAt, now), age: formatAge(openedAt, now) })}
+        </Text>
+        {phoneNumber !== null && <PhoneNumber value={phoneNumber} />}
+      </Stack>
+      <Banner
+        tone={supersededById ? 'danger' : STATE_TONES[emergency.state]}
+        title={formatEmergencyStatus(emergency, t)}
+      />
+      <UnsentUpdates emergencyId={id} />
+      <ButtonRow>
+        {phoneNumber !== null && (
+          <Button label={t(messages.call)} icon={Phone} onPress={() => startCall(phoneNumber)} />
+        )}
+        {position && (
+          <Button
+            label={t(messages.directions)}
+            icon={Navigation}
+            variant="outline"
+            onPress={() => openDirections(position)}
+          />
+        )}
+      </ButtonRow>
+    </Stack>
+  );
+}

@@ -1,0 +1,37 @@
+import { findEmergencyNumber } from '@safety/client/emergencies/alarm-status';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactNode } from 'react';
+import { useOrg, useRecords, useUser } from '../app/hooks';
+import { Banner } from '../ui/banner';
+import { Button } from '../ui/button';
+import { useTranslate } from '../ui/locale';
+import { Section } from '../ui/section';
+import { ButtonRow } from './button-row';
+import { messages as emergencyMessages } from './messages';
+import { messages } from './own-alarm-messages';
+import { PhoneNumber } from './phone-number';
+import { useExternalApps } from './use-external-apps';
+
+/** SMS and a call to the emergency number, which need no data connection. */
+export function FallbackContacts({ smsText }: { smsText: string }): ReactNode {
+  const t = useTranslate();
+  const { composeSms, startCall } = useExternalApps();
+  const phoneNumber = findEmergencyNumber(useUser(), useRecords('team'), useOrg());
+  if (!phoneNumber)
+    return (
+      <Banner tone="neutral" icon={Phone} title={t(messages.noNumber)} message={t(messages.noNumberHint)} />
+    );
+  return (
+    <Section title={t(messages.emergencyNumber)} trailing={<PhoneNumber value={phoneNumber} />}>
+      <ButtonRow>
+        <Button
+          label={t(messages.sendSms)}
+          icon={MessageSquareText}
+          onPress={() => composeSms(phoneNumber, smsText)}
+        />
+        <Button label={t(emergencyMessages.call)} icon={Phone} onPress={() => startCall(phoneNumber)} />
+      </ButtonRow>
+    </Section>
+  );
+}

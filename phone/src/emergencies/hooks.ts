@@ -1,0 +1,30 @@
+import { emergencyCommands, type EmergencyUpdate } from '@safety/core/emergencies/commands';
+import { listOpenEmergencies } from '@safety/core/emergencies/order';
+import type { Emergency } from '@safety/core/emergencies/records';
+import { compact } from 'es-toolkit';
+import { useMemo } from 'react';
+import { usePendingWrites, useRecords } from '../app/hooks';
+import { useSend } from '../app/requests';
+import { parseEmergencyUpdate } from './describe-write';
+
+/** The open emergencies that the user was alerted to, most pressing first. */
+export function useOpenEmergencies(): Emergency[] {
+  const emergencies = useRecords('emergency');
+  return useMemo(() => listOpenEmergencies(emergencies), [emergencies]);
+}
+
+interface EmergencyUpdates {
+  unsentUpdates: EmergencyUpdate[];
+  isUnsent: (action: EmergencyUpdate['action']) => boolean;
+  sendUpdate: (update: EmergencyUpdate) => Promise<boolean>;
+}
+
+export function useEmergencyUpdates(id: string): EmergencyUpdates {
+  const send = useSend();
+  const unsentUpdates = compact(usePendingWrites(id).map(parseEmergencyUpdate));
+  return {
+    unsentUpdates,
+    isUnsent: (action) => unsentUpdates.some((update) => update.action === action),
+    sendUpdate: (body) => send(emergencyCommands.updateEmergency, { params: { id }, body }),
+  };
+}

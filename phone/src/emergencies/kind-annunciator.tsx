@@ -1,0 +1,30 @@
+import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
+import type { Emergency, EmergencyKind } from '@safety/core/emergencies/records';
+import { formatEmergencyKind } from '@safety/core/emergencies/wording';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
+import Siren from 'lucide-react-native/icons/siren';
+import TimerOff from 'lucide-react-native/icons/timer-off';
+import type { ReactNode } from 'react';
+import { Annunciator } from '../ui/annunciator';
+import type { IconComponent } from '../ui/icon';
+import { useTranslate } from '../ui/locale';
+
+export const KIND_ICONS: Record<EmergencyKind, IconComponent> = {
+  sos: Siren,
+  timer: TimerOff,
+  help: LifeBuoy,
+  duress: PhoneOff,
+};
+
+export function KindAnnunciator({ emergency }: { emergency: Emergency }): ReactNode {
+  const t = useTranslate();
+  return (
+    <Annunciator
+      label={formatEmergencyKind(emergency, t)}
+      icon={KIND_ICONS[emergency.kind]}
+      tone={emergency.state === 'closed' ? 'neutral' : 'danger'}
+      isSolid={needsAcknowledgement(emergency)}
+    />
+  );
+}

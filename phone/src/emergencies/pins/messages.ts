@@ -1,0 +1,82 @@
+import { defineMessages } from '@safety/core/i18n';
+
+export const messages = defineMessages({
+  section: { en: 'Alarms', fr: 'Alarmes', es: 'Alarmas', ar: 'الإنذارات' },
+  pins: { en: 'PINs', fr: 'Codes', es: 'PIN', ar: 'الرموز السرية' },
+  pin: { en: 'PIN', fr: 'Code', es: 'PIN', ar: 'الرمز' },
+  on: { en: 'On', fr: 'Activés', es: 'Activados', ar: 'مفعّلة' },
+  off: { en: 'Off', fr: 'Désactivés', es: 'Desactivados', ar: 'متوقفة' },
+  summary: {
+    en: 'Ask for a PIN to check in, cancel a timer or resolve an SOS.',
+    fr: 'Demander un code pour pointer, annuler un minuteur ou clore un SOS.',
+    es: 'Pedir un PIN para confirmar, cancelar un temporizador o resolver un SOS.',
+    ar: 'طلب رمز لتأكيد السلامة أو إلغاء مؤقت أو إنهاء استغاثة.',
+  },
+  enterPin: { en: 'Enter your PIN', fr: 'Saisissez votre code', es: 'Introduzca su PIN', ar: 'أدخل رمزك' },
+  wrongPin: {
+    en: 'That PIN is not right. Try again.',
+    fr: 'Ce code est incorrect. Réessayez.',
+    es: 'Ese PIN no es correcto. Inténtelo de nuevo.',
+    ar: 'الرمز غير صحيح. حاول مجددًا.',
+  },
+  forgotten: {
+    en: 'If you have forgotten it, an admin can reset it.',
+    fr: 'En cas d’oubli, un administrateur peut le réinitialiser.',
+    es: 'Si lo ha olvidado, un administrador puede restablecerlo.',
+    ar: 'إذا نسيته فيمكن للمسؤول إعادة ضبطه.',
+  },
+  safePin: { en: 'Safe PIN', fr: 'Code habituel', es: 'PIN habitual', ar: 'رمز الأمان' },
+  safePinHint: {
+    en: '{length} digits. Enter it when all is well.',
+    fr: '{length} chiffres. À saisir quand tout va bien.',
+    es: '{length} dígitos. Úselo cuando todo vaya bien.',
+    ar: '{length} أرقام. أدخله عندما تكون بخير.',
+  },
+  repeatSafePin: {
+    en: 'Repeat safe PIN',
+    fr: 'Confirmer le code habituel',
+    es: 'Repita el PIN habitual',
+    ar: 'أعد إدخال رمز الأمان',
+  },
+  duressPin: { en: 'Duress PIN', fr: 'Code de contrainte', es: 'PIN de coacción', ar: 'رمز الإكراه' },
+  duressPinHint: {
+    en: 'Enter it if someone is forcing you. Your phone acts as if all is well, while responders are alerted and told not to call.',
+    fr: 'À saisir si l’on vous force. Le téléphone fait comme si tout allait bien, tandis que les intervenants sont alertés et priés de ne pas appeler.',
+    es: 'Úselo si alguien le obliga. El teléfono actúa como si todo fuera bien, mientras se alerta al personal de respuesta y se le pide no llamar.',
+    ar: 'أدخله إذا أجبرك أحد. يتصرف هاتفك كأن كل شيء بخير، بينما يتم تنبيه المستجيبين وإبلاغهم بعدم الاتصال.',
+  },
+  repeatDuressPin: {
+    en: 'Repeat duress PIN',
+    fr: 'Confirmer le code de contrainte',
+    es: 'Repita el PIN de coacción',
+    ar: 'أعد إدخال رمز الإكراه',
+  },
+  tooShort: {
+    en: 'Enter {length} digits.',
+    fr: 'Saisissez {length} chiffres.',
+    es: 'Introduzca {length} dígitos.',
+    ar: 'أدخل {length} أرقام.',
+  },
+  mismatch: {
+    en: 'This does not match.',
+    fr: 'Les codes ne correspondent pas.',
+    es: 'No coincide.',
+    ar: 'الرمزان غير متطابقين.',
+  },
+  samePins: {
+    en: 'The two PINs must differ.',
+    fr: 'Les deux codes doivent être différents.',
+    es: 'Los dos PIN deben ser distintos.',
+    ar: 'يجب أن يختلف الرمزان.',
+  },
+  change: { en: 'Change', fr: 'Modifier', es: 'Cambiar', ar: 'تغيير' },
+  turnOff: { en: 'Turn off', fr: 'Désactiver', es: 'Desactivar', ar: 'إيقاف' },
+  saved: { en: 'PINs saved', fr: 'Codes enregistrés', es: 'PIN guardados', ar: 'تم حفظ الرموز' },
+  removed: { en: 'PINs turned off', fr: 'Codes désactivés', es: 'PIN desactivados', ar: 'تم إيقاف الرموز' },
+  unsentWrites: {
+    en: 'Connect first: your last safety action has not been sent.',
+    fr: 'Connectez-vous d’abord : votre dernière action de sécurité n’a pas été envoyée.',
+    es: 'Conéctese primero: su última acción de seguridad no se ha enviado.',
+    ar: 'اتصل بالشبكة أولًا: لم يتم إرسال آخر إجراء سلامة.',
+  },
+});

@@ -1,0 +1,48 @@
+import { useState, type ReactNode } from 'react';
+import { Annunciator } from '../../ui/annunciator';
+import { Button } from '../../ui/button';
+import { useTranslate } from '../../ui/locale';
+import { Panel } from '../../ui/panel';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { ButtonRow } from '../button-row';
+import { messages } from './messages';
+import { PinSheet } from './pin-sheet';
+import { PinsForm } from './pins-form';
+import { useOwnPinSet } from './use-pin-prompt';
+import { useSavePins } from './use-save-pins';
+
+export function PinsScreen(): ReactNode {
+  const t = useTranslate();
+  const pinSet = useOwnPinSet();
+  const { mutate: savePins, isPending } = useSavePins();
+  const [action, setAction] = useState<'change' | 'remove' | null>(null);
+  const [currentPin, setCurrentPin] = useState<string>();
+  if (!pinSet || currentPin) return <PinsForm currentPin={currentPin} />;
+
+  function handlePin(pin: string | null): void {
+    if (pin && action === 'change') setCurrentPin(pin);
+    if (pin && action === 'remove') savePins({ pin, newPins: null });
+    setAction(null);
+  }
+
+  return (
+    <Screen>
+      <Panel>
+        <Annunciator tone="safe" label={t(messages.on)} />
+        <Text>{t(messages.summary)}</Text>
+        <ButtonRow>
+          <Button label={t(messages.change)} variant="outline" onPress={() => setAction('change')} />
+          <Button
+            label={t(messages.turnOff)}
+            variant="outline"
+            tone="danger"
+            isBusy={isPending}
+            onPress={() => setAction('remove')}
+          />
+        </ButtonRow>
+      </Panel>
+      {action && <PinSheet pinSet={pinSet} onFinish={handlePin} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactNode } from 'react';
+import { useOpenRoute } from '../../app/navigation';
+import { useTranslate } from '../../ui/locale';
+import { Row, RowGroup } from '../../ui/row';
+import { Section } from '../../ui/section';
+import { messages } from './messages';
+import { useOwnPinSet } from './use-pin-prompt';
+
+export function PinsSection(): ReactNode {
+  const t = useTranslate();
+  const openRoute = useOpenRoute();
+  const pinSet = useOwnPinSet();
+  return (
+    <Section title={t(messages.section)} footnote={t(messages.summary)}>
+      <RowGroup>
+        <Row
+          icon={KeyRound}
+          title={t(messages.pins)}
+          value={t(pinSet ? messages.on : messages.off)}
+          onPress={() => openRoute({ screen: 'Pins' })}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,34 @@
+import type { PinProof } from '@safety/core/emergencies/pins/commands';
+import { sealPin } from '@safety/core/emergencies/pins/cryptography';
+import type { PinSet } from '@safety/core/emergencies/pins/records';
+import { useState, type ReactNode } from 'react';
+import { useRecord, useUser } from '../../app/hooks';
+import { PinSheet } from './pin-sheet';
+
+interface PinPrompt {
+  /** Resolves to the fields to add to the command's body, or to null if the user backs out. */
+  requestPin: (recordId: string) => Promise<PinProof | null>;
+  /** Must be rendered by the caller. */
+  pinPrompt: ReactNode;
+}
+
+export function useOwnPinSet(): PinSet | undefined {
+  return useRecord('pinSet', useUser().id);
+}
+
+/** A user without PINs is not asked. */
+export function usePinPrompt(): PinPrompt {
+  const pinSet = useOwnPinSet();
+  const [request, setRequest] = useState<{ pinSet: PinSet; onFinish: (pin: string | null) => void } | null>(
+    null,
+  );
+
+  async function requestPin(recordId: string): Promise<PinProof | null> {
+    if (!pinSet) return {};
+    const pin = await new Promise<string | null>((resolve) => setRequest({ pinSet, onFinish: resolve }));
+    setRequest(null);
+    return pin === null ? null : { sealedPin: sealPin(pinSet, recordId, pin) };
+  }
+
+  return { requestPin, pinPrompt: request && <PinSheet {...request} /> };
+}

@@ -1,0 +1,68 @@
+import type { Emergency } from '@safety/core/emergencies/records';
+import { formatCoordinates } from '@safety/core/formatting';
+import { formatLocality } from '@safety/core/geography/locality';
+import { MINUTE_MS } from '@safety/core/time';
+import { compact } from 'es-toolkit';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useMemo, type ReactNode } from 'react';
+import { PartBoundary } from '../app/error-boundaries';
+import { MiniMap } from '../maps/mini-map';
+import { useFormatter, useLanguage, useTranslate } from '../ui/locale';
+import { Readout } from '../ui/readout';
+import { Row, RowGroup } from '../ui/row';
+import { Stack } from '../ui/stack';
+import { messages } from './messages';
+
+const MAX_LIVE_POSITION_AGE_MS = 2 * MINUTE_MS;
+
+export function PositionSection({ emergency, now }: { emergency: Emergency; now: number }): ReactNode {
+  const t = useTranslate();
+  const language = useLanguage();
+  const { formatAge, formatDistance } = useFormatter();
+  const { position, locality, trail, batteryLevel } = emergency;
+  const fullTrail = useMemo(() => compact([...trail, position]), [trail, position]);
+  const batteryRow = (
+    <Row
+      title={t(messages.battery)}
+      value={batteryLevel === null ? t(messages.unknown) : t(messages.percent, { value: batteryLevel })}
+    />
+  );
+  if (!position) {
+    return (
+      <RowGroup>
+        <Row
+          icon={MapPinOff}
+          iconColor="caution"
+          title={t(messages.noPosition)}
+          subtitle={emergency.kind === 'duress' ? undefined : t(messages.noPositionHint)}
+        />
+        {batteryRow}
+      </RowGroup>
+    );
+  }
+  const isLive = !position.stale && now - Date.parse(position.at) <= MAX_LIVE_POSITION_AGE_MS;
+  return (
+    <Stack gap="sm">
+      <Readout
+        size="small"
+        tone={isLive ? undefined : 'caution'}
+        caption={t(isLive ? messages.position : messages.stalePosition)}
+        value={formatCoordinates(position)}
+        detail={locality ? formatLocality(locality, language) : undefined}
+      />
+      <PartBoundary>
+        <MiniMap isEmergency point={position} accuracyM={position.accuracyM} trail={fullTrail} />
+      </PartBoundary>
+      <RowGroup>
+        <Row title={t(messages.positionAge)} value={formatAge(position.at, now)} />
+        <Row
+          title={t(messages.accuracy)}
+          value={
+            position.accuracyM === null ? t(messages.unknown) : `± ${formatDistance(position.accuracyM)}`
+          }
+        />
+        {batteryRow}
+      </RowGroup>
+    </Stack>
+  );
+}

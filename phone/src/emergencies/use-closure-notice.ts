@@ -1,0 +1,26 @@
+import type { LocalValue } from '@safety/client/local-values';
+import type { EmergencyProgress } from '@safety/core/emergencies/records';
+import { useLocalValue } from '../app/hooks';
+
+const MAX_REMEMBERED_COUNT = 20;
+const SEEN_EMERGENCY_IDS: LocalValue<string[]> = {
+  key: 'emergencies.seenClosures',
+  defaultValue: [],
+  survivesSignOut: true,
+};
+
+/** When someone else closes the user's emergency, a banner says so until the user has opened it. */
+export function useClosureNotice(progress: EmergencyProgress | null | undefined): {
+  isUnseen: boolean;
+  markSeen: () => void;
+} {
+  const [seenIds, setSeenIds] = useLocalValue(SEEN_EMERGENCY_IDS);
+  const unseenId =
+    progress?.closedByName && !seenIds.includes(progress.emergencyId) ? progress.emergencyId : null;
+  return {
+    isUnseen: unseenId !== null,
+    markSeen() {
+      if (unseenId) setSeenIds([...seenIds, unseenId].slice(-MAX_REMEMBERED_COUNT));
+    },
+  };
+}

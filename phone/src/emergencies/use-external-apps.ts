@@ -1,0 +1,31 @@
+import { formatCoordinates } from '@safety/core/formatting';
+import type { Point } from '@safety/core/geography/position';
+import { useDevice } from '../app/hooks';
+import { useTranslate } from '../ui/locale';
+import { showToast } from '../ui/toast';
+import { messages } from './messages';
+
+interface ExternalAppActions {
+  startCall: (phoneNumber: string) => void;
+  composeSms: (phoneNumber: string, text: string) => void;
+  openDirections: (destination: Point) => void;
+}
+
+/** If the app does not open, each action shows the number or coordinates instead. */
+export function useExternalApps(): ExternalAppActions {
+  const { externalApps, reportError } = useDevice();
+  const t = useTranslate();
+
+  async function reportFailure(opening: Promise<boolean>, detail: string): Promise<void> {
+    const isOpened = await opening.catch(reportError);
+    if (isOpened !== true) showToast(t(messages.cannotOpenApp, { detail }), 'danger');
+  }
+
+  return {
+    startCall: (phoneNumber) => void reportFailure(externalApps.startCall(phoneNumber), phoneNumber),
+    composeSms: (phoneNumber, text) =>
+      void reportFailure(externalApps.composeSms(phoneNumber, text), phoneNumber),
+    openDirections: ({ lat, lng }) =>
+      void reportFailure(externalApps.openDirections({ lat, lng }), formatCoordinates({ lat, lng })),
+  };
+}

@@ -1,0 +1,35 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useDeviceStatus, useRequestPermission } from '../app/permissions';
+import { Banner } from '../ui/banner';
+import { Button } from '../ui/button';
+import { useTranslate } from '../ui/locale';
+import { messages } from './messages';
+
+/** Renders `children` instead if the phone can locate itself. */
+export function LocationWarning({
+  hasAction = true,
+  children,
+}: PropsWithChildren<{ hasAction?: boolean }>): ReactNode {
+  const t = useTranslate();
+  const status = useDeviceStatus();
+  const requestPermission = useRequestPermission();
+  const isGranted = status?.permissions.location === 'granted';
+  if (!status || (isGranted && status.isLocationEnabled)) return children;
+  return (
+    <Banner
+      tone="caution"
+      icon={MapPinOff}
+      title={t(messages.locationOff)}
+      message={t(isGranted ? messages.locationDisabledHint : messages.locationDeniedHint)}
+    >
+      {hasAction && !isGranted && (
+        <Button
+          label={t(messages.allowLocation)}
+          variant="outline"
+          onPress={() => void requestPermission('location', t(messages.locationReason))}
+        />
+      )}
+    </Banner>
+  );
+}

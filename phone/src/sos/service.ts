@@ -1,0 +1,46 @@
+import type { Session } from '@safety/client/session';
+import { SosTrigger } from '@safety/client/sos/sos-trigger';
+import { invariant } from 'es-toolkit';
+import type { DeviceStatus } from '../app/device-status';
+import type { FeatureContext, FeatureService } from '../app/feature';
+
+const triggersBySession = new WeakMap<Session, SosTrigger>();
+
+export function getSosTrigger(session: Session): SosTrigger {
+  const trigger = triggersBySession.get(session);
+  invariant(trigger, 'getSosTrigger requires a session whose SOS service has started');
+  return trigger;
+}
+
+function canLocate(status: DeviceStatus | null): boolean {
+  return status?.permissions.location === 'granted' && status.isLocationEnabled;
+}
+
+export function startSosService({ session, device, deviceStatus }: FeatureContext): FeatureService {
+  const trigger = new SosTrigger(session, {
+    getLastKnownFix: () => device.location.getLastKnownFix(),
+    watchFixes: (listener) => device.location.watchFixes(listener),
+    getBatteryLevel: () => device.getBatteryLevel(),
+  });
+  triggersBySession.set(session, trigger);
+  trigger.countdown.subscribe((snapshot) => {
+    if (snapshot.matches('counting')) device.vibrate('tick');
+  });
+  trigger.start();
+
+  // The system pauses JavaScript timers in the background, which would stall the countdown.
+  const unsubscribeFromForeground = device.subscribeToForeground((isForeground) => {
+    if (!isForeground) trigger.sendNow();
+  });
+  const unsubscribeFromStatus = deviceStatus.subscribe((status, previous) => {
+    if (canLocate(status) && !canLocate(previous)) trigger.positionReporter.restartSensors();
+  });
+  return {
+    handleFixes: (fixes) => trigger.positionReporter.handleFixes(fixes),
+    stop() {
+      unsubscribeFromForeground();
+      unsubscribeFromStatus();
+      trigger.stop();
+    },
+  };
+}

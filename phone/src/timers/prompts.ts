@@ -1,0 +1,114 @@
+import { findLatestTimer, getTimerStatus, listUnconfirmedTimers } from '@safety/client/timers/timer-status';
+import { URGENCY_BY_KIND } from '@safety/core/alerts/push';
+import { SECOND_MS, type CancelTimeout } from '@safety/core/time';
+import type { SafetyTimer } from '@safety/core/timers/records';
+import { getTimerSchedule, GRACE_PERIOD_MS } from '@safety/core/timers/schedule';
+import { isEqual } from 'es-toolkit';
+import type { FeatureContext, FeatureService } from '../app/feature';
+import { messages } from './messages';
+import { STATUS_TITLES } from './status-messages';
+import { describeTimer } from './wording';
+
+/** Fixed, so that a new run of the app replaces or cancels what an earlier run scheduled. */
+const PROMPT_IDS = ['timer-reminder', 'timer-due', 'timer-due-repeat', 'timer-unsent'] as const;
+type PromptId = (typeof PROMPT_IDS)[number];
+
+const VIBRATION_INTERVAL_MS = 10 * SECOND_MS;
+
+interface Prompt {
+  kind: 'timer_reminder' | 'timer_due';
+  refId: string;
+  title: string;
+  body: string;
+  time: number;
+}
+
+type Prompts = Partial<Record<PromptId, Prompt>>;
+
+function planCheckInPrompts(timer: SafetyTimer | undefined, { t, locale }: FeatureContext): Prompts {
+  if (timer?.endedAt !== null) return {};
+  const { reminderTime, dueTime } = getTimerSchedule(timer);
+  const due = { kind: 'timer_due', refId: timer.id, title: t(STATUS_TITLES.due), body: timer.task } as const;
+  const reminderTitle = t(messages.reminderTitle, { time: locale.getState().formatter.formatTime(dueTime) });
+  return {
+    'timer-reminder': { ...due, kind: 'timer_reminder', title: reminderTitle, time: reminderTime },
+    'timer-due': { ...due, time: dueTime },
+    'timer-due-repeat': { ...due, time: dueTime + GRACE_PERIOD_MS / 2 },
+  };
+}
+
+function planPrompts(context: FeatureContext): Prompts {
+  const { session, locale } = context;
+  const timers = session.view.list('safetyTimer');
+  const { entries } = session.outbox.state.getState();
+  const prompts = planCheckInPrompts(findLatestTimer(timers, session.getUser().id), context);
+
+  // Warns a user who has checked in or extended without a connection, at the due time that the server holds.
+  const [unconfirmed] = listUnconfirmedTimers(timers, entries);
+  if (!unconfirmed?.alertAt) return prompts;
+  const time = Date.parse(unconfirmed.alertAt) - GRACE_PERIOD_MS;
+  const { title, message } = describeTimer(
+    unconfirmed,
+    getTimerStatus(unconfirmed, entries, time),
+    time,
+    locale.getState(),
+  );
+  return {
+    ...prompts,
+    'timer-unsent': { kind: 'timer_due', refId: unconfirmed.id, title, body: message, time },
+  };
+}
+
+/** Keeps the system's scheduled notifications in step with the user's timer, so they fire with the app closed. */
+export function startTimerPrompts(context: FeatureContext): FeatureService {
+  const { session, device } = context;
+  let scheduled: Prompts | null = null;
+  let cancelVibration: CancelTimeout | null = null;
+
+  function schedulePrompt(id: PromptId, prompt: Prompt | undefined): Promise<void> {
+    const delayMs = prompt ? prompt.time - session.getServerTime() : 0;
+    if (!prompt || delayMs <= 0) return device.notifications.cancel(id);
+    const { kind, refId, title, body } = prompt;
+    return device.notifications.schedule({
+      id,
+      title,
+      body,
+      delayMs,
+      urgency: URGENCY_BY_KIND[kind],
+      payload: { kind, refId },
+    });
+  }
+
+  /** Vibrates throughout the grace period, which works even if notifications are denied. */
+  function scheduleVibration(dueTime: number): void {
+    const now = session.getServerTime();
+    if (now >= dueTime + GRACE_PERIOD_MS) return;
+    if (now >= dueTime) device.vibrate('alarm');
+    cancelVibration = device.clock.setTimeout(
+      () => scheduleVibration(dueTime),
+      now < dueTime ? dueTime - now : VIBRATION_INTERVAL_MS,
+    );
+  }
+
+  function applyPrompts(prompts: Prompts): void {
+    const changedIds = PROMPT_IDS.filter((id) => !scheduled || !isEqual(scheduled[id], prompts[id]));
+    scheduled = prompts;
+    for (const id of changedIds) schedulePrompt(id, prompts[id]).catch(device.reportError);
+    if (!changedIds.includes('timer-due')) return;
+    cancelVibration?.();
+    if (prompts['timer-due']) scheduleVibration(prompts['timer-due'].time);
+  }
+
+  const updatePrompts = (): void => applyPrompts(planPrompts(context));
+  const subscriptions = [
+    session.view.subscribe(updatePrompts),
+    session.outbox.state.subscribe(updatePrompts),
+  ];
+  updatePrompts();
+  return {
+    stop() {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      applyPrompts({});
+    },
+  };
+}

@@ -1,0 +1,142 @@
+import { timerCommands, type TimerUpdate } from '@safety/core/timers/commands';
+import type { SafetyTimer } from '@safety/core/timers/records';
+import { MAX_EXTENSIONS } from '@safety/core/timers/schedule';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState, type ReactNode } from 'react';
+import { useIsOffline, useSession } from '../app/hooks';
+import { useSend } from '../app/requests';
+import { ButtonRow } from '../emergencies/button-row';
+import { useOwnPinSet, usePinPrompt } from '../emergencies/pins/use-pin-prompt';
+import { Button } from '../ui/button';
+import { requestConfirmation } from '../ui/confirmation';
+import { useTranslate } from '../ui/locale';
+import { commonMessages } from '../ui/messages';
+import { Sheet } from '../ui/sheet';
+import { Text } from '../ui/text';
+import { DurationField, parseMinutes } from './duration-field';
+import { messages, WRITE_NAMES } from './messages';
+
+function useTimerUpdates(timer: SafetyTimer): {
+  sendUpdate: (update: TimerUpdate) => Promise<void>;
+  pinPrompt: ReactNode;
+} {
+  const session = useSession();
+  const isOffline = useIsOffline();
+  const send = useSend();
+  const { requestPin, pinPrompt } = usePinPrompt();
+
+  async function sendUpdate(update: TimerUpdate): Promise<void> {
+    const { id, intervalNumber, dueAt } = timer;
+    // An extension that reaches the server after the alert ends the alarm, which takes a PIN.
+    const mayEndAlarm =
+      update.action !== 'extend' || isOffline || session.getServerTime() >= Date.parse(dueAt);
+    const proof = mayEndAlarm ? await requestPin(id) : {};
+    if (proof)
+      await send(timerCommands.updateTimer, {
+        params: { id },
+        body: { ...update, ...proof, intervalNumber },
+      });
+  }
+
+  return { sendUpdate, pinPrompt };
+}
+
+export function CheckInButton({ timer }: { timer: SafetyTimer }): ReactNode {
+  const t = useTranslate();
+  const { sendUpdate, pinPrompt } = useTimerUpdates(timer);
+  return (
+    <>
+      <Button
+        label={t(messages.checkIn)}
+        icon={ShieldCheck}
+        size="large"
+        onPress={() => void sendUpdate({ action: 'check_in' })}
+      />
+      {pinPrompt}
+    </>
+  );
+}
+
+export function TimerActions({ timer }: { timer: SafetyTimer }): ReactNode {
+  const t = useTranslate();
+  const hasPins = useOwnPinSet() !== undefined;
+  const { sendUpdate, pinPrompt } = useTimerUpdates(timer);
+  const [isChoosingDuration, setIsChoosingDuration] = useState(false);
+
+  async function endTimer(): Promise<void> {
+    const action = timer.repeats ? 'finish' : 'cancel';
+    const isConfirmed =
+      hasPins ||
+      (await requestConfirmation({
+        title: t(messages.endTitle),
+        message: t(messages.endHint),
+        confirmLabel: t(WRITE_NAMES[action]),
+        cancelLabel: t(messages.keepRunning),
+      }));
+    if (isConfirmed) await sendUpdate({ action });
+  }
+
+  function startNewTimer(nextMinutes: number): void {
+    setIsChoosingDuration(false);
+    void sendUpdate({ action: 'check_in', nextMinutes });
+  }
+
+  return (
+    <>
+      <CheckInButton timer={timer} />
+      <ButtonRow>
+        {timer.extensions < MAX_EXTENSIONS ? (
+          <Button
+            label={t(messages.extend)}
+            variant="outline"
+            onPress={() => void sendUpdate({ action: 'extend', extensionNumber: timer.extensions + 1 })}
+          />
+        ) : (
+          <Button
+            label={t(messages.newTimer)}
+            variant="outline"
+            onPress={() => setIsChoosingDuration(true)}
+          />
+        )}
+        <Button
+          label={t(timer.repeats ? WRITE_NAMES.finish : commonMessages.cancel)}
+          variant="outline"
+          tone="neutral"
+          onPress={() => void endTimer()}
+        />
+      </ButtonRow>
+      {isChoosingDuration && (
+        <NewTimerSheet timer={timer} onStart={startNewTimer} onClose={() => setIsChoosingDuration(false)} />
+      )}
+      {pinPrompt}
+    </>
+  );
+}
+
+interface NewTimerSheetProps {
+  timer: SafetyTimer;
+  onStart: (minutes: number) => void;
+  onClose: () => void;
+}
+
+function NewTimerSheet({ timer, onStart, onClose }: NewTimerSheetProps): ReactNode {
+  const t = useTranslate();
+  const [minutesText, setMinutesText] = useState(String(timer.minutes));
+
+  function submitDuration(): void {
+    const minutes = parseMinutes(minutesText);
+    if (minutes) onStart(minutes);
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title={t(messages.newTimer)}
+      onClose={onClose}
+      footer={<Button label={t(messages.startNewTimer)} onPress={submitDuration} />}
+    >
+      <Text variant="strong">{timer.task}</Text>
+      <DurationField showsError value={minutesText} onChange={setMinutesText} />
+    </Sheet>
+  );
+}

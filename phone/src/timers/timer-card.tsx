@@ -1,0 +1,56 @@
+import type { SafetyTimer } from '@safety/core/timers/records';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactNode } from 'react';
+import { useOpenRoute } from '../app/navigation';
+import { RefusedWrites } from '../emergencies/refused-writes';
+import { useTranslate } from '../ui/locale';
+import { Row, RowGroup } from '../ui/row';
+import { Section } from '../ui/section';
+import { Text } from '../ui/text';
+import { useLatestTimer, useTimerStatus } from './hooks';
+import { messages, WRITE_NAMES } from './messages';
+import { CheckInButton } from './timer-actions';
+import { TimerReadout } from './timer-readout';
+import { describeTimerWrite } from './wording';
+
+export function TimerCard(): ReactNode {
+  const t = useTranslate();
+  const openRoute = useOpenRoute();
+  const timer = useLatestTimer();
+  const openTimer = (): void => openRoute({ screen: 'SafetyTimer' });
+  return (
+    <Section title={t(messages.safetyTimer)}>
+      <RefusedWrites recordType="safetyTimer" describeWrite={describeTimerWrite} />
+      {timer?.endedAt === null ? (
+        <OpenTimerSummary timer={timer} onPress={openTimer} />
+      ) : (
+        <RowGroup>
+          <Row
+            icon={Timer}
+            iconColor="accent"
+            title={t(WRITE_NAMES.start)}
+            subtitle={t(messages.startHint)}
+            onPress={openTimer}
+          />
+        </RowGroup>
+      )}
+    </Section>
+  );
+}
+
+function OpenTimerSummary({ timer, onPress }: { timer: SafetyTimer; onPress: () => void }): ReactNode {
+  const { tone, title } = useTimerStatus(timer).description;
+  return (
+    <>
+      <RowGroup>
+        <Row icon={Timer} title={timer.task} onPress={onPress}>
+          <Text variant="smallStrong" color={tone === 'alarm' ? 'danger' : tone}>
+            {title}
+          </Text>
+        </Row>
+      </RowGroup>
+      <TimerReadout timer={timer} />
+      <CheckInButton timer={timer} />
+    </>
+  );
+}

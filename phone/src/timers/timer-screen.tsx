@@ -1,0 +1,82 @@
+import { getAlarmStatus } from '@safety/client/emergencies/alarm-status';
+import { MINUTE_MS } from '@safety/core/time';
+import type { SafetyTimer } from '@safety/core/timers/records';
+import { EXTENSION_MS, MAX_EXTENSIONS } from '@safety/core/timers/schedule';
+import type { ReactNode } from 'react';
+import { useIsOffline, usePendingWrites } from '../app/hooks';
+import { TimerCover } from '../emergencies/cover';
+import { FallbackContacts } from '../emergencies/fallback-contacts';
+import { OwnAlarmStatus } from '../emergencies/own-alarm-status';
+import { RefusedWrites } from '../emergencies/refused-writes';
+import { Banner } from '../ui/banner';
+import { useFormatter, useTranslate } from '../ui/locale';
+import { Screen } from '../ui/screen';
+import { Stack } from '../ui/stack';
+import { Text } from '../ui/text';
+import { useLatestTimer, useTimerStatus } from './hooks';
+import { messages } from './messages';
+import { TimerActions } from './timer-actions';
+import { TimerForm } from './timer-form';
+import { TimerReadout } from './timer-readout';
+import { describeTimerWrite } from './wording';
+
+export function TimerScreen(): ReactNode {
+  const timer = useLatestTimer();
+  const notices = (
+    <>
+      <RefusedWrites recordType="safetyTimer" describeWrite={describeTimerWrite} />
+      {timer && <TimerStatusView timer={timer} />}
+    </>
+  );
+  if (timer?.endedAt !== null) return <TimerForm>{notices}</TimerForm>;
+  return (
+    <Screen footer={<TimerActions timer={timer} />}>
+      <TimerSummary timer={timer} />
+      {notices}
+      {!timer.progress && <TimerCover alertAt={timer.alertAt} />}
+    </Screen>
+  );
+}
+
+function TimerSummary({ timer }: { timer: SafetyTimer }): ReactNode {
+  const t = useTranslate();
+  const { formatDuration } = useFormatter();
+  const count = MAX_EXTENSIONS - timer.extensions;
+  return (
+    <Stack gap="sm">
+      <Text role="heading" variant="title" numberOfLines={3}>
+        {timer.task}
+      </Text>
+      {timer.repeats && (
+        <Text color="secondary">
+          {t(messages.repeatsEvery, { duration: formatDuration(timer.minutes * MINUTE_MS) })}
+        </Text>
+      )}
+      <TimerReadout timer={timer} />
+      <Text variant="small" color="secondary">
+        {t(count > 0 ? messages.extensionsLeft : messages.noExtensionsLeft, {
+          duration: formatDuration(EXTENSION_MS),
+          count,
+          max: MAX_EXTENSIONS,
+        })}
+      </Text>
+    </Stack>
+  );
+}
+
+function TimerStatusView({ timer }: { timer: SafetyTimer }): ReactNode {
+  const { status, description } = useTimerStatus(timer);
+  const hasPendingWrites = usePendingWrites(timer.id).length > 0;
+  const isOffline = useIsOffline();
+  const isUnanswered = status === 'missed' && getAlarmStatus(timer.progress) !== 'acknowledged';
+  const needsFallback = isUnanswered || (isOffline && (hasPendingWrites || description.tone === 'alarm'));
+  return (
+    <>
+      <Stack gap="sm">
+        <Banner {...description} />
+        {status === 'missed' && <OwnAlarmStatus progress={timer.progress} />}
+      </Stack>
+      {needsFallback && <FallbackContacts smsText="" />}
+    </>
+  );
+}
