@@ -1,0 +1,61 @@
+import { MINUTE_MS } from '@safety/core/time';
+import { RECENT_CONTACT_MS } from '@safety/server/emergencies/cover';
+import { expect, test } from 'vitest';
+import { startStandardScenario } from '../support/scenario';
+import { NAIROBI, registerPushToken } from './support';
+
+const readSosChannels = async (actor) => (await actor.get('/me/cover')).sos[0].people[0].channels;
+
+test('a worker sees who would be alerted for a missed timer, and when', async () => {
+  const { worker } = await startStandardScenario();
+  const { timer } = await worker.get('/me/cover');
+  expect(timer.map(({ offsetMs, people }) => [offsetMs / MINUTE_MS, people[0].name])).toEqual([
+    [0, 'Mia Manager'],
+    [10, 'Ray Responder'],
+    [12, 'Ada Admin'],
+  ]);
+});
+
+test('worker and admin are told beforehand that the only responder has no working device', async () => {
+  const { worker, responder, admin } = await startStandardScenario();
+  expect((await worker.get('/me/cover')).sos[0]).toMatchObject({ personCount: 1, reachableCount: 0 });
+  expect((await admin.get('/readiness')).gaps).toContainEqual({
+    kind: 'unreachable_person',
+    id: responder.id,
+    name: responder.name,
+  });
+});
+
+test('a push token makes a responder reachable', async () => {
+  const { worker, responder } = await startStandardScenario();
+  await registerPushToken(responder);
+  expect(await readSosChannels(worker)).toEqual(['push']);
+});
+
+test('contact from the app makes a responder reachable for a few minutes only', async () => {
+  const { scenario, worker, responder } = await startStandardScenario();
+  await responder.put('/me/location', { ...NAIROBI, accuracyM: 10 });
+  await expect.poll(() => readSosChannels(worker)).toEqual(['app']);
+  await scenario.advance(RECENT_CONTACT_MS + 1);
+  expect(await readSosChannels(worker)).toEqual([]);
+});
+
+test("a responder's own cover leaves them out", async () => {
+  const { responder, admin } = await startStandardScenario();
+  const { sos } = await admin.get(`/users/${responder.id}/cover`);
+  expect(sos).toMatchObject([{ group: 'admins', offsetMs: 0 }]);
+});
+
+test('readiness lists an unstaffed team, a missing emergency number and a person in no team', async () => {
+  const { org, manager, responder, admin } = await startStandardScenario();
+  await Promise.all([manager, responder, admin].map(registerPushToken));
+  await org.addTeam('Night shift');
+  await org.addUser('Lou Loner', 'worker');
+  const { gaps } = await admin.get('/readiness');
+  expect(gaps.map(({ kind, name }) => [kind, name])).toEqual([
+    ['team_without_responder', 'Night shift'],
+    ['team_without_manager', 'Night shift'],
+    ['no_emergency_number', 'Relief Works'],
+    ['person_without_team', 'Lou Loner'],
+  ]);
+});
