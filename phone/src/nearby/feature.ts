@@ -1,3 +1,20 @@
+import { selectManagedTeams } from '@safety/client/musters/selectors';
 import type { PhoneFeature } from '../app/feature';
+import { messages } from './messages';
+import { NearbyPeopleScreen } from './nearby-people-screen';
 
-export const nearbyFeature: PhoneFeature = {};
+declare module '../app/routes' {
+  interface ScreenParams {
+    NearbyPeople: { incidentId: string };
+  }
+}
+
+export const nearbyFeature: PhoneFeature = {
+  screens: { NearbyPeople: { title: messages.title, component: NearbyPeopleScreen } },
+  alertRoutes: {
+    nearby_incident(incidentId, session) {
+      const isManager = selectManagedTeams(session.view.list('team'), session.getUser().id).length > 0;
+      return isManager ? { screen: 'NearbyPeople', params: { incidentId } } : undefined;
+    },
+  },
+};

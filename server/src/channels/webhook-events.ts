@@ -1,3 +1,4 @@
+import { canRaiseAlerts } from '@safety/core/incidents/alerting';
 import { formatAlertTitle } from '@safety/core/alerts/wording';
 import type { WebhookEvent } from '@safety/core/channels/records';
 import { getLadderAlertKind } from '@safety/core/emergencies/ladder';
@@ -5,7 +6,6 @@ import { NO_POSITION, type Emergency } from '@safety/core/emergencies/records';
 import { getTranslator } from '@safety/core/i18n';
 import { capitalize, pick } from 'es-toolkit';
 import { observeRecords, type Observer } from '../engine/writes/handlers';
-import { isAlertable } from '../nearby/alertable';
 import { getChannelSettings } from './channel-settings';
 import { enqueueWebhooks } from './webhooks';
 
@@ -88,7 +88,11 @@ const announceMusters = observeRecords('request', async (tx, changes) => {
 
 const announceIncidents = observeRecords('incident', async (tx, changes) => {
   for (const { previous, current: incident } of changes) {
-    if (incident?.status !== 'verified' || previous?.status === 'verified' || !isAlertable(incident, tx.now))
+    if (
+      incident?.status !== 'verified' ||
+      previous?.status === 'verified' ||
+      !canRaiseAlerts(incident, tx.now)
+    )
       continue;
     const text = `Incident of severity ${incident.severity}: ${incident.title}`;
     await enqueueWebhooks(

@@ -3,7 +3,7 @@ import { canDeleteReport, createReport } from '@safety/core/incidents/reports';
 import { Problem } from '@safety/core/problem';
 import { handleCommand } from '../engine/writes/handlers';
 import { findCountryCode, findLocality } from '../geography/geography';
-import { observeRenames } from '../musters/follow-users';
+import { observeRenames } from '../accounts/renames';
 import { assertCategoryExists } from './categories';
 
 export const reportIncident = handleCommand(incidentCommands.reportIncident, {

@@ -1,11 +1,10 @@
 import type { Answer } from '@safety/core/musters/records';
 import { difference, groupBy, intersection, union, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
-import { observeRecords, type Observer } from '../engine/writes/handlers';
+import { observeRenames, type NamesByUserId } from '../accounts/renames';
+import { observeRecords } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
 import { listMemberships } from './rosters';
-
-type NamesByUserId = Map<string, string>;
 
 /** Keeps an open request addressed to the people on its rosters who leave its teams. */
 export const addressFormerMembers = observeRecords('user', async (tx, changes) => {
@@ -58,20 +57,6 @@ async function renameMarkAuthors(tx: Transaction, names: NamesByUserId): Promise
   });
   for (const response of responses)
     tx.save('response', { ...renameAuthor(response), history: response.history.map(renameAuthor) });
-}
-
-/** Runs `applyNames` with the new names of the users who were renamed or anonymized. */
-export function observeRenames(
-  applyNames: (tx: Transaction, names: NamesByUserId) => Promise<void>,
-): Observer {
-  return observeRecords('user', async (tx, changes) => {
-    const names: NamesByUserId = new Map();
-    for (const { previous, current } of changes) {
-      if (previous && current && previous.displayName !== current.displayName)
-        names.set(current.id, current.displayName);
-    }
-    if (names.size > 0) await applyNames(tx, names);
-  });
 }
 
 export const followRenames = observeRenames(async (tx, names) => {

@@ -1,12 +1,12 @@
 import type { User } from '@safety/core/accounts/records';
 import type { AlertDetails } from '@safety/core/alerts/records';
+import { canRaiseAlerts } from '@safety/core/incidents/alerting';
 import type { Incident } from '@safety/core/incidents/records';
 import { getManagerRadiusKm } from '@safety/core/nearby/proximity';
 import { isEqual, pick, round } from 'es-toolkit';
 import { raiseAlert } from '../alerts/raise-alert';
 import { observeRecords } from '../engine/writes/handlers';
 import type { BatchCache, Transaction } from '../engine/writes/transaction';
-import { isAlertable } from './alertable';
 import { findPeopleNear, type LocatedPerson } from './find-people';
 
 /** A manager's alert names this many people, nearest first, and counts all of them. */
@@ -33,7 +33,7 @@ const ACTIVE_MANAGERS: BatchCache<ManagersByTeamId> = {
 
 /** An incident alerts when it is verified, and an imported hazard also when its extent changes. */
 function shouldAlert(previous: Incident | undefined, incident: Incident, now: number): boolean {
-  if (incident.status !== 'verified' || !isAlertable(incident, now)) return false;
+  if (incident.status !== 'verified' || !canRaiseAlerts(incident, now)) return false;
   if (previous?.status !== 'verified') return true;
   return (
     incident.source !== null &&

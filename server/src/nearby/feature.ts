@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { FeatureFactory } from '../engine/feature';
-import { observeRenames } from '../musters/follow-users';
+import { observeRenames } from '../accounts/renames';
 import { alertNearbyPeople } from './alert-people';
 
 const renameListedPeople = observeRenames(async (tx, names) => {

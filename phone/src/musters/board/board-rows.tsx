@@ -1,0 +1,112 @@
+import {
+  getBoardGroup,
+  type BoardEntry,
+  type BoardGroup,
+  type BoardMember,
+} from '@safety/core/musters/board';
+import { musterCommands } from '@safety/core/musters/commands';
+import { boardGroupLabels, boardMessages } from '@safety/core/musters/messages';
+import type { Answer, TeamRequest, Visitor } from '@safety/core/musters/records';
+import { formatAnswer, formatHelpProgress, getAssemblyPointName } from '@safety/core/musters/wording';
+import type { Tone } from '@safety/core/palette';
+import { compact } from 'es-toolkit';
+import UserRound from 'lucide-react-native/icons/user-round';
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactNode } from 'react';
+import { usePendingWrites } from '../../app/hooks';
+import { useSend } from '../../app/requests';
+import { Annunciator, TONE_ICONS } from '../../ui/annunciator';
+import { IconButton } from '../../ui/button';
+import { requestConfirmation } from '../../ui/confirmation';
+import { useFormatter, useTranslate } from '../../ui/locale';
+import { commonMessages } from '../../ui/messages';
+import { Row } from '../../ui/row';
+import { Text } from '../../ui/text';
+import { messages } from '../messages';
+
+export const GROUP_TONES: Record<BoardGroup, Tone> = {
+  needsHelp: 'danger',
+  noResponse: 'caution',
+  safe: 'safe',
+};
+
+export interface EntryItem extends BoardEntry {
+  /** The answer that this row shows. */
+  answer: Answer | undefined;
+}
+
+interface EntryRowProps extends EntryItem {
+  request: TeamRequest;
+  onSelect: (member: BoardMember) => void;
+}
+
+// "Mark safe" is in a sheet and not on the row, because rows move under the finger while answers arrive.
+export const EntryRow = memo(function EntryRow({
+  request,
+  member,
+  response,
+  answer,
+  onSelect,
+}: EntryRowProps): ReactNode {
+  const t = useTranslate();
+  const { formatTime } = useFormatter();
+  const isUnsent = usePendingWrites(response?.id).length > 0;
+  const tone = GROUP_TONES[getBoardGroup(answer)];
+  return (
+    <Row
+      title={member.name}
+      subtitle={answer ? formatAnswer(request, answer, t) : t(boardGroupLabels.noResponse)}
+      value={answer && formatTime(answer.at)}
+      icon={TONE_ICONS[tone]}
+      iconColor={tone}
+      onPress={() => onSelect(member)}
+    >
+      {answer?.answer === 'help' && response?.progress && (
+        <Text variant="smallStrong">{formatHelpProgress(response.progress, t)}</Text>
+      )}
+      {isUnsent && <Annunciator label={t(messages.notSent)} tone="caution" />}
+    </Row>
+  );
+});
+
+interface VisitorRowProps {
+  request: TeamRequest;
+  visitor: Visitor;
+  isRemovable: boolean;
+}
+
+export function VisitorRow({ request, visitor, isRemovable }: VisitorRowProps): ReactNode {
+  const t = useTranslate();
+  const send = useSend();
+  const removeLabel = t(boardMessages.removeVisitor, { name: visitor.name });
+
+  async function removeVisitor(): Promise<void> {
+    if (
+      await requestConfirmation({
+        title: removeLabel,
+        confirmLabel: t(commonMessages.delete),
+        tone: 'danger',
+      })
+    )
+      await send(musterCommands.removeVisitor, {
+        params: { id: request.id, visitorId: visitor.id },
+        body: undefined,
+      });
+  }
+
+  return (
+    <Row
+      title={visitor.name}
+      subtitle={compact([
+        t(boardMessages.visitor),
+        getAssemblyPointName(request, visitor.assemblyPointId),
+      ]).join(' · ')}
+      icon={UserRound}
+      trailing={
+        isRemovable && (
+          <IconButton icon={X} color="secondary" label={removeLabel} onPress={() => void removeVisitor()} />
+        )
+      }
+    />
+  );
+}

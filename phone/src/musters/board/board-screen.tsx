@@ -1,0 +1,107 @@
+import {
+  BOARD_GROUPS,
+  getBoardAnswer,
+  getLateAnswer,
+  searchBoard,
+  type BoardMember,
+} from '@safety/core/musters/board';
+import { boardGroupLabels, boardMessages } from '@safety/core/musters/messages';
+import type { TeamRequest, Visitor } from '@safety/core/musters/records';
+import { canControlRequest } from '@safety/core/musters/requests';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+import { useRecord, useUser } from '../../app/hooks';
+import { useStackNavigation } from '../../app/navigation';
+import type { ScreenProps } from '../../app/routes';
+import { NoPeopleState } from '../../team/empty-states';
+import { GroupedList, type ListGroup } from '../../team/grouped-list';
+import { useManagedTeams } from '../../team/hooks';
+import { Banner } from '../../ui/banner';
+import { IconButton } from '../../ui/button';
+import { useTranslate } from '../../ui/locale';
+import { Screen } from '../../ui/screen';
+import { SearchField } from '../../ui/text-field';
+import { messages } from '../messages';
+import { MissingRequestScreen, RequestSummary } from '../request-summary';
+import { useBoard } from '../use-board';
+import { CloseButton, RemindButton } from './board-actions';
+import { EntryRow, GROUP_TONES, VisitorRow, type EntryItem } from './board-rows';
+import { Headcount, SyncBanner } from './board-status';
+import { MemberSheet } from './member-sheet';
+import { VisitorSheet } from './visitor-sheet';
+
+export function BoardScreen({ route }: ScreenProps<'MusterBoard'>): ReactNode {
+  const request = useRecord('request', route.params.requestId);
+  return request ? <BoardContent key={request.id} request={request} /> : <MissingRequestScreen />;
+}
+
+function BoardContent({ request }: { request: TeamRequest }): ReactNode {
+  const t = useTranslate();
+  const navigation = useStackNavigation();
+  const board = useBoard(request);
+  const managedTeamIds = useManagedTeams().map(({ id }) => id);
+  const canControl = canControlRequest({ userId: useUser().id, managedTeamIds }, request);
+  const isEditable = canControl && !request.closedAt;
+  const [query, setQuery] = useState('');
+  const [selectedMember, setSelectedMember] = useState<BoardMember | null>(null);
+  const [isAddingVisitor, setIsAddingVisitor] = useState(false);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title: t(request.kind === 'muster' ? messages.board : messages.checkInBoard),
+      headerRight: () =>
+        isEditable && (
+          <IconButton
+            icon={UserPlus}
+            label={t(boardMessages.addVisitor)}
+            onPress={() => setIsAddingVisitor(true)}
+          />
+        ),
+    });
+  }, [navigation, t, request.kind, isEditable]);
+
+  const groups = useMemo((): ListGroup<EntryItem | Visitor>[] => {
+    const matches = searchBoard(board, query);
+    const lateItems = matches.lateEntries.map((entry) => ({
+      ...entry,
+      answer: getLateAnswer(entry.response),
+    }));
+    return [
+      { title: t(boardMessages.late), items: [...lateItems, ...matches.lateVisitors] },
+      ...BOARD_GROUPS.map((group) => ({
+        title: t(boardGroupLabels[group]),
+        color: GROUP_TONES[group],
+        items: matches.groups[group].map((entry) => ({ ...entry, answer: getBoardAnswer(entry.response) })),
+      })),
+      { title: t(boardMessages.visitors), items: matches.visitors },
+    ];
+  }, [board, query, t]);
+
+  return (
+    <Screen layout="fill" footer={isEditable && <CloseButton request={request} board={board} />}>
+      <SyncBanner request={request} />
+      <GroupedList
+        groups={groups}
+        getKey={(item) => ('member' in item ? item.member.userId : item.id)}
+        renderItem={(item) =>
+          'member' in item ? (
+            <EntryRow request={request} {...item} onSelect={setSelectedMember} />
+          ) : (
+            <VisitorRow request={request} visitor={item} isRemovable={isEditable} />
+          )
+        }
+        emptyState={<NoPeopleState isSearching={board.totalCount > 0} />}
+      >
+        <RequestSummary request={request} />
+        {!canControl && <Banner tone="accent" title={t(messages.partialBoard)} />}
+        <Headcount request={request} board={board} />
+        {isEditable && board.groups.noResponse.length > 0 && <RemindButton request={request} />}
+        <SearchField label={t(boardMessages.search)} value={query} onChangeText={setQuery} />
+      </GroupedList>
+      {selectedMember && (
+        <MemberSheet request={request} member={selectedMember} onClose={() => setSelectedMember(null)} />
+      )}
+      {isAddingVisitor && <VisitorSheet request={request} onClose={() => setIsAddingVisitor(false)} />}
+    </Screen>
+  );
+}

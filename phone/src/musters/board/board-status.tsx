@@ -1,0 +1,80 @@
+import { BOARD_GROUPS, type Board } from '@safety/core/musters/board';
+import { musterCommands } from '@safety/core/musters/commands';
+import { boardMessages } from '@safety/core/musters/messages';
+import type { TeamRequest } from '@safety/core/musters/records';
+import { formatHeadcount } from '@safety/core/musters/wording';
+import { compact } from 'es-toolkit';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useIsOffline, usePendingWrites } from '../../app/hooks';
+import { Banner } from '../../ui/banner';
+import { useFormatter, useTranslate } from '../../ui/locale';
+import { Readout } from '../../ui/readout';
+import { Inline, Stack } from '../../ui/stack';
+import { messages } from '../messages';
+import { GROUP_TONES } from './board-rows';
+
+export function Headcount({ request, board }: { request: TeamRequest; board: Board }): ReactNode {
+  const t = useTranslate();
+  const { formatDateTime, formatNumber } = useFormatter();
+  const { groups, totalCount, accountedCount, visitors, pointCounts } = board;
+  const mostUrgentGroup = BOARD_GROUPS.find((group) => groups[group].length > 0);
+  if (!mostUrgentGroup) return null;
+
+  const formatVisitors = (count: number): string | undefined =>
+    count > 0 ? t(boardMessages.plusVisitors, { count }) : undefined;
+  const details = compact([
+    t(boardMessages.missingCount, { count: totalCount - accountedCount }),
+    formatVisitors(visitors.length),
+    request.closedAt && t(boardMessages.frozenAt, { time: formatDateTime(request.closedAt) }),
+  ]);
+  return (
+    <Stack gap="sm">
+      <Readout
+        caption={t(boardMessages.accountedFor)}
+        value={formatHeadcount(board)}
+        detail={details.join(' · ')}
+        tone={GROUP_TONES[mostUrgentGroup]}
+      />
+      {pointCounts.length > 0 && (
+        <Inline style={styles.points}>
+          {pointCounts.map(({ point, memberCount, visitorCount }) => (
+            <Readout
+              key={point.id}
+              size="small"
+              caption={point.name}
+              value={formatNumber(memberCount)}
+              detail={formatVisitors(visitorCount)}
+              style={styles.point}
+            />
+          ))}
+        </Inline>
+      )}
+    </Stack>
+  );
+}
+
+/** Says when the board differs from what the server, and so everyone else, knows. */
+export function SyncBanner({ request }: { request: TeamRequest }): ReactNode {
+  const t = useTranslate();
+  const isOffline = useIsOffline();
+  const [firstWrite] = usePendingWrites(request.id);
+  if (firstWrite) {
+    const isUpdate = firstWrite.command === musterCommands.updateRequest.name;
+    return (
+      <Banner
+        isFullWidth
+        tone="caution"
+        title={t(messages.notSent)}
+        message={t(isUpdate ? messages.updateNotSent : messages.requestNotSent)}
+      />
+    );
+  }
+  return isOffline && <Banner isFullWidth tone="caution" icon={WifiOff} title={t(messages.boardOffline)} />;
+}
+
+const styles = StyleSheet.create({
+  points: { alignItems: 'stretch' },
+  point: { flexGrow: 1, flexBasis: '40%' },
+});

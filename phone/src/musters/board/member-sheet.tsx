@@ -1,0 +1,104 @@
+import type { BoardMember } from '@safety/core/musters/board';
+import { MAX_REASON_LENGTH, musterCommands } from '@safety/core/musters/commands';
+import { boardMessages } from '@safety/core/musters/messages';
+import { getResponseId, type Answer, type TeamRequest } from '@safety/core/musters/records';
+import { formatAnswer } from '@safety/core/musters/wording';
+import { sortBy } from 'es-toolkit';
+import { useFormik } from 'formik';
+import type { ReactNode } from 'react';
+import { useRecord } from '../../app/hooks';
+import { useSend } from '../../app/requests';
+import { CallButton, OpenEmergencyButton } from '../../team/person-actions';
+import { Annunciator } from '../../ui/annunciator';
+import { Button } from '../../ui/button';
+import { useFormatter, useTranslate } from '../../ui/locale';
+import { Row, RowGroup } from '../../ui/row';
+import { Section } from '../../ui/section';
+import { Sheet } from '../../ui/sheet';
+import { TextField } from '../../ui/text-field';
+import { PersonPointField } from '../assembly-point-fields';
+import { messages } from '../messages';
+import { DrillAnnunciator } from '../request-summary';
+
+interface MemberSheetProps {
+  request: TeamRequest;
+  member: BoardMember;
+  onClose: () => void;
+}
+
+export function MemberSheet({ request, member: { userId, name }, onClose }: MemberSheetProps): ReactNode {
+  const t = useTranslate();
+  const send = useSend();
+  const phone = useRecord('user', userId)?.phone;
+  const response = useRecord('response', getResponseId(request.id, userId));
+  const seenHelpAt = response?.answer === 'help' ? response.at : undefined;
+  const canMarkSafe = response?.answer !== 'ok';
+  const reasonPrompt = t(boardMessages.reasonRequired, { name });
+
+  const form = useFormik<{ reason: string; assemblyPointId: string | null }>({
+    initialValues: { reason: '', assemblyPointId: null },
+    validate: ({ reason }) => (seenHelpAt && reason.trim() === '' ? { reason: reasonPrompt } : {}),
+    async onSubmit(values) {
+      const body = { ...values, answer: 'ok' as const, seenHelpAt };
+      if (await send(musterCommands.answerRequest, { params: { id: request.id, userId }, body })) onClose();
+    },
+  });
+
+  return (
+    <Sheet
+      isOpen
+      title={name}
+      onClose={onClose}
+      footer={
+        canMarkSafe && (
+          <Button
+            label={t(boardMessages.markSafe)}
+            tone="safe"
+            isBusy={form.isSubmitting}
+            onPress={() => void form.submitForm()}
+          />
+        )
+      }
+    >
+      <DrillAnnunciator request={request} />
+      <RowGroup>
+        <Row title={phone ?? t(messages.noPhone)} trailing={<CallButton userId={userId} />} />
+      </RowGroup>
+      <OpenEmergencyButton progress={response?.progress} onOpen={onClose} />
+      {seenHelpAt && (
+        <TextField
+          label={t(boardMessages.reason)}
+          hint={reasonPrompt}
+          error={form.submitCount > 0 ? form.errors.reason : undefined}
+          value={form.values.reason}
+          onChangeText={form.handleChange('reason')}
+          maxLength={MAX_REASON_LENGTH}
+        />
+      )}
+      {canMarkSafe && (
+        <PersonPointField
+          request={request}
+          selectedId={form.values.assemblyPointId}
+          onChange={(id) => void form.setFieldValue('assemblyPointId', id)}
+        />
+      )}
+      {response && <AnswerHistory request={request} history={response.history} />}
+    </Sheet>
+  );
+}
+
+function AnswerHistory({ request, history }: { request: TeamRequest; history: Answer[] }): ReactNode {
+  const t = useTranslate();
+  const { formatDateTime } = useFormatter();
+  return (
+    <Section title={t(messages.answers)}>
+      <RowGroup>
+        {sortBy(history, ['at']).map((answer, index) => (
+          <Row key={index} title={formatAnswer(request, answer, t)} subtitle={formatDateTime(answer.at)}>
+            {answer.late && <Annunciator label={t(boardMessages.late)} tone="neutral" />}
+          </Row>
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,87 @@
+import { selectOpenRequests, type OwnRequest } from '@safety/client/musters/selectors';
+import { markDrill } from '@safety/core/emergencies/wording';
+import { answerLabels, requestKindLabels } from '@safety/core/musters/messages';
+import { useMemo, type ReactNode } from 'react';
+import { usePendingWrites, useRecords, useUser } from '../app/hooks';
+import { useOpenRoute } from '../app/navigation';
+import { Annunciator } from '../ui/annunciator';
+import { Banner } from '../ui/banner';
+import { useTranslate } from '../ui/locale';
+import { Row, RowGroup } from '../ui/row';
+import { Section } from '../ui/section';
+import { Text } from '../ui/text';
+import { messages } from './messages';
+import { RequestDetails } from './request-summary';
+
+function useOpenRequests(): OwnRequest[] {
+  const { id } = useUser();
+  const requests = useRecords('request');
+  const responses = useRecords('response');
+  const alerts = useRecords('alert');
+  return useMemo(
+    () => selectOpenRequests(id, requests, responses, alerts),
+    [id, requests, responses, alerts],
+  );
+}
+
+export function OpenRequests(): ReactNode {
+  const t = useTranslate();
+  const ownRequests = useOpenRequests();
+  return (
+    <Section title={t(messages.openRequests)}>
+      {ownRequests.length === 0 ? (
+        <Text color="secondary">{t(messages.noOpenRequests)}</Text>
+      ) : (
+        <RowGroup>
+          {ownRequests.map((ownRequest) => (
+            <OwnRequestRow key={ownRequest.request.id} {...ownRequest} />
+          ))}
+        </RowGroup>
+      )}
+    </Section>
+  );
+}
+
+function OwnRequestRow({ request, response }: OwnRequest): ReactNode {
+  const openRoute = useOpenRoute();
+  return (
+    <Row
+      title={request.message}
+      onPress={() => openRoute({ screen: 'RequestResponse', params: { requestId: request.id } })}
+    >
+      <RequestDetails request={request}>
+        <AnswerAnnunciator response={response} />
+      </RequestDetails>
+    </Row>
+  );
+}
+
+function AnswerAnnunciator({ response }: Pick<OwnRequest, 'response'>): ReactNode {
+  const t = useTranslate();
+  const isUnsent = usePendingWrites(response?.id).length > 0;
+  if (!response) return <Annunciator label={t(messages.answerNow)} tone="caution" isSolid />;
+  if (isUnsent) return <Annunciator label={t(messages.notSent)} tone="caution" />;
+  return (
+    <Annunciator
+      label={t(answerLabels[response.answer])}
+      tone={response.answer === 'ok' ? 'safe' : 'danger'}
+    />
+  );
+}
+
+/** Shows the newest unanswered request on every tab, for a user who missed its notification. */
+export function UnansweredRequestBanner(): ReactNode {
+  const t = useTranslate();
+  const openRoute = useOpenRoute();
+  const request = useOpenRequests().find(({ response }) => !response)?.request;
+  if (!request) return null;
+  const title = t(messages.waitingForAnswer, { kind: t(requestKindLabels[request.kind]) });
+  return (
+    <Banner
+      isFullWidth
+      tone="caution"
+      title={markDrill(title, request.drill, t)}
+      onPress={() => openRoute({ screen: 'RequestResponse', params: { requestId: request.id } })}
+    />
+  );
+}

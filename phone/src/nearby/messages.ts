@@ -1,0 +1,31 @@
+import { defineMessages } from '@safety/core/i18n';
+
+export const messages = defineMessages({
+  title: {
+    en: 'People nearby',
+    fr: 'Personnes à proximité',
+    es: 'Personas cercanas',
+    ar: 'الأشخاص القريبون',
+  },
+  openPeople: {
+    en: 'Check in people nearby',
+    fr: 'Prendre des nouvelles à proximité',
+    es: 'Controlar a las personas cercanas',
+    ar: 'الاطمئنان على القريبين',
+  },
+  offline: {
+    en: 'Offline – positions may be out of date',
+    fr: 'Hors ligne – les positions peuvent être périmées',
+    es: 'Sin conexión – las posiciones pueden estar desfasadas',
+    ar: 'غير متصل – قد تكون المواقع قديمة',
+  },
+  near: { en: 'Near', fr: 'Proches', es: 'Cerca', ar: 'قريب' },
+  unknown: { en: 'Unknown', fr: 'Inconnu', es: 'Sin datos', ar: 'غير معروف' },
+  clear: { en: 'Clear', fr: 'Éloignés', es: 'Lejos', ar: 'بعيد' },
+  unavailable: {
+    en: 'This incident is not available',
+    fr: 'Cet incident n’est pas disponible',
+    es: 'Este incidente no está disponible',
+    ar: 'هذا الحادث غير متاح',
+  },
+});

@@ -1,0 +1,132 @@
+import { selectManagedMembers } from '@safety/client/presence/managed-members';
+import type { Incident } from '@safety/core/incidents/records';
+import { musterCommands } from '@safety/core/musters/commands';
+import { nearbyMessages, proximityLabels } from '@safety/core/nearby/messages';
+import {
+  groupByProximity,
+  PROXIMITIES,
+  type PersonProximity,
+  type Proximity,
+} from '@safety/core/nearby/proximity';
+import type { Tone } from '@safety/core/palette';
+import { SECOND_MS } from '@safety/core/time';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { v4 as createUuid } from 'uuid';
+import { useIsOffline, useRecord, useRecords, useServerTime, useUser } from '../app/hooks';
+import { useStackNavigation } from '../app/navigation';
+import { useSend } from '../app/requests';
+import type { ScreenProps } from '../app/routes';
+import { usePresence } from '../presence/use-presence';
+import { NoPeopleState, SyncedEmptyState } from '../team/empty-states';
+import { GroupedList } from '../team/grouped-list';
+import { Banner } from '../ui/banner';
+import { Button } from '../ui/button';
+import { CheckboxRow } from '../ui/choice-rows';
+import { useFormatter, useTranslate } from '../ui/locale';
+import { Readout } from '../ui/readout';
+import { RowGroup } from '../ui/row';
+import { Screen } from '../ui/screen';
+import { Inline } from '../ui/stack';
+import { LoadingState } from '../ui/states';
+import { SPACING } from '../ui/theme';
+import { messages } from './messages';
+import { PersonRow } from './person-row';
+
+const PROXIMITY_TONES: Record<Proximity, Tone> = { near: 'danger', unknown: 'caution', clear: 'neutral' };
+
+export function NearbyPeopleScreen({ route }: ScreenProps<'NearbyPeople'>): ReactNode {
+  const t = useTranslate();
+  const incident = useRecord('incident', route.params.incidentId);
+  const isOffline = useIsOffline();
+  const isLoading = usePresence().lastFetchTime === null && !isOffline;
+  if (incident && !isLoading) return <NearbyPeople incident={incident} />;
+  return (
+    <Screen>
+      {incident ? <LoadingState /> : <SyncedEmptyState icon={MapPinOff} title={t(messages.unavailable)} />}
+    </Screen>
+  );
+}
+
+function useProximityGroups(incident: Incident, now: number): Record<Proximity, PersonProximity[]> {
+  const manager = useUser();
+  const teams = useRecords('team');
+  const users = useRecords('user');
+  const { byUserId } = usePresence();
+  return useMemo(() => {
+    const people = selectManagedMembers(users, teams, manager.id)
+      .filter(({ id, active }) => active && id !== manager.id)
+      .map((user) => ({ user, presence: byUserId[user.id] }));
+    return groupByProximity(incident, manager, people, now);
+  }, [incident, manager, teams, users, byUserId, now]);
+}
+
+function NearbyPeople({ incident }: { incident: Incident }): ReactNode {
+  const t = useTranslate();
+  const send = useSend();
+  const navigation = useStackNavigation();
+  const { formatNumber } = useFormatter();
+  const isOffline = useIsOffline();
+  const now = useServerTime(30 * SECOND_MS);
+  const people = useProximityGroups(incident, now);
+  const [includesUnknown, setIncludesUnknown] = useState(false);
+  // Fixed for the screen's lifetime, so that a double tap sends one check-in.
+  const [requestId] = useState(() => createUuid());
+  const recipients = includesUnknown ? [...people.near, ...people.unknown] : people.near;
+
+  async function sendCheckIn(): Promise<void> {
+    const params = { id: incident.id, requestId };
+    const message = t(nearbyMessages.checkInMessage, { title: incident.title });
+    const body = { message, userIds: recipients.map(({ user }) => user.id) };
+    if (await send(musterCommands.sendIncidentCheckIn, { params, body }))
+      navigation.replace('MusterBoard', { requestId });
+  }
+
+  const sendLabel = t(nearbyMessages.sendCheckIn, { count: recipients.length });
+  return (
+    <Screen
+      layout="fill"
+      footer={
+        <Button label={sendLabel} isDisabled={recipients.length === 0} onPress={() => void sendCheckIn()} />
+      }
+    >
+      {isOffline && <Banner isFullWidth tone="caution" icon={WifiOff} title={t(messages.offline)} />}
+      <GroupedList
+        groups={PROXIMITIES.map((proximity) => ({
+          title: t(proximityLabels[proximity]),
+          color: PROXIMITY_TONES[proximity],
+          items: people[proximity],
+        }))}
+        getKey={({ user }) => user.id}
+        renderItem={(person) => <PersonRow {...person} hasArea={incident.area !== null} now={now} />}
+        emptyState={<NoPeopleState />}
+      >
+        <Inline>
+          {PROXIMITIES.map((proximity) => (
+            <Readout
+              key={proximity}
+              size="medium"
+              caption={t(messages[proximity])}
+              value={formatNumber(people[proximity].length)}
+              tone={people[proximity].length > 0 ? PROXIMITY_TONES[proximity] : undefined}
+              style={styles.count}
+            />
+          ))}
+        </Inline>
+        {people.unknown.length > 0 && (
+          <RowGroup>
+            <CheckboxRow
+              title={t(nearbyMessages.includeUnknown, { count: people.unknown.length })}
+              isChecked={includesUnknown}
+              onChange={setIncludesUnknown}
+            />
+          </RowGroup>
+        )}
+      </GroupedList>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ count: { flex: 1, paddingHorizontal: SPACING.xs } });

@@ -1,0 +1,29 @@
+import { nearbyMessages } from '@safety/core/nearby/messages';
+import type { PersonProximity } from '@safety/core/nearby/proximity';
+import { memberMessages } from '@safety/core/team/messages';
+import type { ReactNode } from 'react';
+import { CallButton } from '../team/person-actions';
+import { useFormatter, useTranslate } from '../ui/locale';
+import { Row } from '../ui/row';
+
+interface PersonRowProps extends PersonProximity {
+  hasArea: boolean;
+  now: number;
+}
+
+export function PersonRow({ user, position, hasArea, now }: PersonRowProps): ReactNode {
+  const t = useTranslate();
+  const { formatAge, formatDistance } = useFormatter();
+
+  function formatPosition(): string {
+    if (!position) return t(user.offDuty ? memberMessages.offDuty : memberMessages.noPosition);
+    const isInside = hasArea && position.distanceKm === 0;
+    const distance = formatDistance(position.distanceKm * 1000);
+    const age = t(memberMessages.position, { age: formatAge(position.at, now) });
+    return `${t(isInside ? nearbyMessages.insideArea : nearbyMessages.distance, { distance })} · ${age}`;
+  }
+
+  return (
+    <Row title={user.displayName} subtitle={formatPosition()} trailing={<CallButton userId={user.id} />} />
+  );
+}

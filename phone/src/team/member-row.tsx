@@ -1,0 +1,131 @@
+import { EMERGENCY_CONCERNS, type MemberStatus } from '@safety/core/team/member-status';
+import { concernLabels, memberMessages } from '@safety/core/team/messages';
+import Battery from 'lucide-react-native/icons/battery-medium';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Moon from 'lucide-react-native/icons/moon';
+import Pentagon from 'lucide-react-native/icons/pentagon';
+import Timer from 'lucide-react-native/icons/timer';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Annunciator } from '../ui/annunciator';
+import { Icon, type IconComponent } from '../ui/icon';
+import { useFormatter, useTranslate } from '../ui/locale';
+import { Row } from '../ui/row';
+import { Inline, Stack } from '../ui/stack';
+import { Text } from '../ui/text';
+import { SPACING } from '../ui/theme';
+import { CallButton, OpenEmergencyButton } from './person-actions';
+
+interface MemberRowProps {
+  status: MemberStatus;
+  now: number;
+}
+
+export function MemberRow({ status, now }: MemberRowProps): ReactNode {
+  const t = useTranslate();
+  const { user, concerns, openSos, openHelpCall, activeTimer } = status;
+  return (
+    <View role="group" aria-label={user.displayName}>
+      <Row title={user.displayName} trailing={<CallButton userId={user.id} />}>
+        <Stack gap="sm" style={styles.details}>
+          {(concerns.length > 0 || user.offDuty) && (
+            <Inline gap="xs">
+              {concerns.map((concern) => {
+                const isEmergency = EMERGENCY_CONCERNS.includes(concern);
+                return (
+                  <Annunciator
+                    key={concern}
+                    label={t(concernLabels[concern])}
+                    tone={isEmergency ? 'danger' : 'caution'}
+                    isSolid={isEmergency}
+                  />
+                );
+              })}
+              {user.offDuty && <Annunciator label={t(memberMessages.offDuty)} tone="neutral" icon={Moon} />}
+            </Inline>
+          )}
+          <MemberDetails status={status} now={now} />
+          <OpenEmergencyButton progress={(openSos ?? openHelpCall ?? activeTimer)?.progress} />
+        </Stack>
+      </Row>
+    </View>
+  );
+}
+
+function MemberDetails({ status, now }: MemberRowProps): ReactNode {
+  const t = useTranslate();
+  const { formatAge, formatRecentTime } = useFormatter();
+  const { user, activeTimer, lastCheckInAt, latestGeofenceEvent: event, silentSince, presence } = status;
+  const positionAt = presence?.lastLocation?.at;
+  const batteryLevel = presence?.batteryLevel ?? null;
+  return (
+    <Inline gap="xs" style={styles.detailList}>
+      {silentSince && (
+        <Detail
+          icon={WifiOff}
+          text={t(memberMessages.silentSince, { time: formatRecentTime(silentSince, now) })}
+        />
+      )}
+      {activeTimer && (
+        <Detail
+          icon={Timer}
+          text={t(memberMessages.timer, {
+            task: activeTimer.task,
+            time: formatRecentTime(activeTimer.dueAt, now),
+          })}
+        />
+      )}
+      <Detail
+        icon={CircleCheck}
+        text={
+          lastCheckInAt
+            ? t(memberMessages.lastCheckIn, { age: formatAge(lastCheckInAt, now) })
+            : t(memberMessages.noCheckIn)
+        }
+      />
+      {event && (
+        <Detail
+          icon={Pentagon}
+          text={t(memberMessages.geofenceEvent, {
+            kind: event.kind,
+            name: event.geofenceName,
+            age: formatAge(event.at, now),
+          })}
+        />
+      )}
+      {!user.offDuty && (
+        <Detail
+          icon={MapPin}
+          text={
+            positionAt
+              ? t(memberMessages.position, { age: formatAge(positionAt, now) })
+              : t(memberMessages.noPosition)
+          }
+        />
+      )}
+      {batteryLevel !== null && (
+        <Detail icon={Battery} text={t(memberMessages.battery, { level: batteryLevel })} />
+      )}
+    </Inline>
+  );
+}
+
+function Detail({ icon, text }: { icon: IconComponent; text: string }): ReactNode {
+  return (
+    <View style={styles.detail}>
+      <Icon icon={icon} size={14} color="secondary" />
+      <Text variant="small" color="secondary" numberOfLines={2} style={styles.detailText}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { marginTop: SPACING.xs },
+  detailList: { columnGap: SPACING.md },
+  detail: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  detailText: { flexShrink: 1 },
+});

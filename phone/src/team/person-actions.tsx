@@ -1,0 +1,44 @@
+import type { EmergencyProgress } from '@safety/core/emergencies/records';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactNode } from 'react';
+import { useDevice, useRecord } from '../app/hooks';
+import { useOpenRoute } from '../app/navigation';
+import { messages } from '../musters/messages';
+import { Button, IconButton } from '../ui/button';
+import { useTranslate } from '../ui/locale';
+
+/** Renders nothing for a person without a phone number. */
+export function CallButton({ userId }: { userId: string }): ReactNode {
+  const t = useTranslate();
+  const { externalApps } = useDevice();
+  const user = useRecord('user', userId);
+  if (!user?.phone) return null;
+  const { phone, displayName: name } = user;
+  return (
+    <IconButton
+      icon={Phone}
+      color="accent"
+      variant="outline"
+      label={t(messages.call, { name })}
+      onPress={() => void externalApps.startCall(phone)}
+    />
+  );
+}
+
+interface OpenEmergencyButtonProps {
+  progress: EmergencyProgress | null | undefined;
+  onOpen?: () => void;
+}
+
+/** Renders nothing unless the emergency is open and has alerted the user. */
+export function OpenEmergencyButton({ progress, onOpen }: OpenEmergencyButtonProps): ReactNode {
+  const t = useTranslate();
+  const openRoute = useOpenRoute();
+  const emergency = useRecord('emergency', progress?.emergencyId);
+  if (!emergency || emergency.state === 'closed') return null;
+  const openEmergency = (): void => {
+    onOpen?.();
+    openRoute({ tab: 'Alerts' });
+  };
+  return <Button label={t(messages.openEmergency)} tone="danger" variant="outline" onPress={openEmergency} />;
+}

@@ -1,0 +1,128 @@
+import type { LocalValue } from '@safety/client/local-values';
+import type { Team } from '@safety/core/accounts/records';
+import { createNameMatcher, toSearchKey } from '@safety/core/musters/board';
+import { boardMessages } from '@safety/core/musters/messages';
+import type { MemberStatus } from '@safety/core/team/member-status';
+import { SECOND_MS } from '@safety/core/time';
+import { partition } from 'es-toolkit';
+import Users from 'lucide-react-native/icons/users';
+import { useMemo, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useLocalValue, useServerTime } from '../app/hooks';
+import { useOpenRoute } from '../app/navigation';
+import { RequestsInProgress } from '../musters/team-requests';
+import { Button } from '../ui/button';
+import { Chip } from '../ui/chip';
+import { useTranslate } from '../ui/locale';
+import { Screen } from '../ui/screen';
+import { Inline } from '../ui/stack';
+import { Text } from '../ui/text';
+import { SearchField } from '../ui/text-field';
+import { SPACING } from '../ui/theme';
+import { GroupedList, type ListGroup } from './grouped-list';
+import { useManagedTeams } from './hooks';
+import { MemberRow } from './member-row';
+import { messages } from './messages';
+import { NoPeopleState, SyncedEmptyState } from './empty-states';
+import { useMemberStatuses } from './use-member-statuses';
+
+const REFRESH_INTERVAL_MS = 15 * SECOND_MS;
+const SELECTED_TEAM_ID: LocalValue<string | null> = { key: 'selectedTeamId', defaultValue: null };
+
+export function TeamScreen(): ReactNode {
+  const t = useTranslate();
+  const teams = useManagedTeams();
+  const [selectedId, setSelectedId] = useLocalValue(SELECTED_TEAM_ID);
+  const team = teams.find(({ id }) => id === selectedId) ?? teams[0];
+  if (!team) {
+    return (
+      <Screen>
+        <SyncedEmptyState icon={Users} title={t(messages.noTeams)} message={t(messages.noTeamsHint)} />
+      </Screen>
+    );
+  }
+  return (
+    <TeamOverview team={team}>
+      {teams.length === 1 ? (
+        <Text variant="title">{team.name}</Text>
+      ) : (
+        <ScrollView
+          horizontal
+          role="radiogroup"
+          aria-label={t(messages.team)}
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.teamChips}
+        >
+          {teams.map(({ id, name }) => (
+            <Chip
+              key={id}
+              role="radio"
+              label={name}
+              isSelected={id === team.id}
+              onPress={() => setSelectedId(id)}
+            />
+          ))}
+        </ScrollView>
+      )}
+    </TeamOverview>
+  );
+}
+
+function TeamOverview({ team, children }: { team: Team; children: ReactNode }): ReactNode {
+  const t = useTranslate();
+  const now = useServerTime(REFRESH_INTERVAL_MS);
+  const statuses = useMemberStatuses(team.id, now);
+  const [query, setQuery] = useState('');
+
+  const groups = useMemo((): ListGroup<MemberStatus>[] => {
+    const isMatch = createNameMatcher(query);
+    const matches = query ? statuses.filter(({ user }) => isMatch(toSearchKey(user.displayName))) : statuses;
+    const [withConcerns, others] = partition(matches, ({ concerns }) => concerns.length > 0);
+    return [
+      { title: t(messages.needsAttention), color: 'caution', items: withConcerns },
+      { title: t(withConcerns.length > 0 ? messages.otherMembers : messages.members), items: others },
+    ];
+  }, [statuses, query, t]);
+
+  return (
+    <Screen layout="fill" footer={statuses.length > 0 && <TeamActions teamId={team.id} />}>
+      <GroupedList
+        groups={groups}
+        getKey={({ user }) => user.id}
+        renderItem={(status) => <MemberRow status={status} now={now} />}
+        emptyState={<NoPeopleState isSearching={statuses.length > 0} />}
+      >
+        {children}
+        <RequestsInProgress teamId={team.id} />
+        {statuses.length > 0 && (
+          <SearchField label={t(boardMessages.search)} value={query} onChangeText={setQuery} />
+        )}
+      </GroupedList>
+    </Screen>
+  );
+}
+
+function TeamActions({ teamId }: { teamId: string }): ReactNode {
+  const t = useTranslate();
+  const openRoute = useOpenRoute();
+  return (
+    <Inline>
+      <Button
+        label={t(boardMessages.sendCheckIn)}
+        variant="outline"
+        style={styles.action}
+        onPress={() => openRoute({ screen: 'SendCheckIn', params: { teamId } })}
+      />
+      <Button
+        label={t(boardMessages.startMuster)}
+        style={styles.action}
+        onPress={() => openRoute({ screen: 'StartMuster', params: { teamId } })}
+      />
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  teamChips: { gap: SPACING.sm },
+  action: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+});
