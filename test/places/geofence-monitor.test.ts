@@ -2,12 +2,16 @@ import { DAY_MS } from '@safety/core/time';
 import { expect, test } from 'vitest';
 import { startLocatingPhone } from '../presence/locating-phone';
 import { startStandardScenario } from '../support/scenario';
-import { createGeofence, INSIDE, OUTSIDE } from './fixtures';
+import { buildPosition, createGeofence, INSIDE, OUTSIDE } from './fixtures';
 
-async function startWatchedPhone() {
+async function startWatchedPhone(position = INSIDE) {
   const context = await startStandardScenario();
   const geofence = await createGeofence(context.manager, [context.worker]);
-  return { ...context, geofence, phone: await startLocatingPhone(context.scenario, context.worker, INSIDE) };
+  return {
+    ...context,
+    geofence,
+    phone: await startLocatingPhone(context.scenario, context.worker, position),
+  };
 }
 
 test('a geofence drawn around someone shows them inside, without an event', async () => {
@@ -84,15 +88,28 @@ test('an exit is reported even if the store is broken', async () => {
   await scenario.expectAlerts([manager, 'geofence']);
 });
 
-test('a background event on a locked phone is sent without a sign-out', async () => {
+test('a background launch on a locked phone neither signs out nor loses the exit', async () => {
   const { scenario, manager, phone } = await startWatchedPhone();
   phone.isVaultLocked = true;
+  await phone.launch();
+  phone.position = OUTSIDE;
+  expect(phone.client.state.getState().status).toBe('locked');
 
-  await phone.moveTo(OUTSIDE);
-  await phone.session.outbox.flush();
+  phone.isVaultLocked = false;
+  await phone.client.start();
+  await phone.startService();
 
+  await phone.waitUntilSynced();
   await scenario.expectAlerts([manager, 'geofence']);
-  expect(phone.client.state.getState().status).toBe('signedIn');
+});
+
+test('a coarse last known position does not cause an enter event for someone already inside', async () => {
+  const { scenario, phone } = await startWatchedPhone(buildPosition(400, 2000));
+
+  await phone.moveTo(INSIDE);
+
+  await phone.waitUntilSynced();
+  await scenario.expectAlerts();
 });
 
 test('an event queued for a deleted geofence is not refused', async () => {

@@ -1,6 +1,7 @@
 import { GEOFENCE_MONITOR_STATE } from '@safety/client/places/geofence-monitor';
 import { LocationService } from '@safety/client/presence/location-service';
 import { accountCommands } from '@safety/core/accounts/commands';
+import { expect } from 'vitest';
 import { HeadlessPhone } from '../support/headless-phone';
 
 /** A headless phone that runs the location service on a position that the test sets. */
@@ -39,6 +40,11 @@ class LocatingPhone extends HeadlessPhone {
   async relaunch() {
     await this.launch();
     await this.startService();
+  }
+
+  async waitUntilSynced() {
+    await expect.poll(() => this.session.localValues.get(GEOFENCE_MONITOR_STATE).unqueuedEvents).toEqual([]);
+    await super.waitUntilSynced();
   }
 
   /** Delivers a background fix. */

@@ -13,8 +13,8 @@ import { getOffDutyChange } from './off-duty';
 import { PresenceReporter } from './presence-reporter';
 
 const FIX_SEARCH_TIMEOUT_MS = 30 * SECOND_MS;
-const MAX_FRESH_FIX_AGE_MS = 30 * SECOND_MS;
-const MAX_PRECISE_ACCURACY_M = 50;
+const MAX_RELIABLE_AGE_MS = 30 * SECOND_MS;
+const MAX_RELIABLE_ACCURACY_M = 50;
 
 export interface LocationPorts {
   getLastKnownFix: () => Promise<Fix | null>;
@@ -23,8 +23,6 @@ export interface LocationPorts {
   setTracking: SetTracking;
   readStatusReport: () => Promise<StatusReport>;
 }
-
-const isPrecise = ({ accuracyM }: Fix): boolean => accuracyM !== null && accuracyM <= MAX_PRECISE_ACCURACY_M;
 
 const isReturnToDuty = (entry: OutboxEntry): boolean => getOffDutyChange(entry) === false;
 
@@ -111,11 +109,8 @@ export class LocationService {
   async #refreshPosition({ alwaysReports }: { alwaysReports: boolean }): Promise<void> {
     const fix = await this.#readLastKnownFix();
     if (this.#isStopped) return;
-    const isFresh = fix !== null && this.session.getServerTime() - fix.time <= MAX_FRESH_FIX_AGE_MS;
-    if (!isFresh || !isPrecise(fix)) this.#startFixSearch();
-    // A stale fix still gives the last position, but must not decide whether the user is inside a geofence.
-    if (isFresh) void this.#processFixes([fix], { isUrgent: true });
-    else if (fix) void this.#reporter.offerFix(fix, { isUrgent: true });
+    if (!fix || !this.#isReliable(fix)) this.#startFixSearch();
+    if (fix) this.#handleRequestedFix(fix, { isUrgent: true });
     if (alwaysReports) await this.#reporter.reportNow();
   }
 
@@ -133,15 +128,28 @@ export class LocationService {
     );
     const stopWatching = this.ports.watchFixes((deviceFix) => {
       const fix = this.#convertFix(deviceFix);
-      if (!fix) return;
-      if (isPrecise(fix)) this.#stopFixSearch?.();
-      void this.#processFixes([fix], { isUrgent: isPrecise(fix) });
+      if (fix) this.#handleRequestedFix(fix, { isUrgent: this.#isReliable(fix) });
     });
     this.#stopFixSearch = () => {
       this.#stopFixSearch = null;
       cancelTimeout();
       stopWatching();
     };
+  }
+
+  /** A stale or coarse fix still gives a last position, but must not set a geofence's first state. */
+  #handleRequestedFix(fix: Fix, urgency: { isUrgent: boolean }): void {
+    if (this.#isReliable(fix)) {
+      this.#stopFixSearch?.();
+      void this.#processFixes([fix], urgency);
+    } else {
+      void this.#reporter.offerFix(fix, urgency);
+    }
+  }
+
+  #isReliable({ time, accuracyM }: Fix): boolean {
+    const ageMs = this.session.getServerTime() - time;
+    return ageMs <= MAX_RELIABLE_AGE_MS && (accuracyM ?? Infinity) <= MAX_RELIABLE_ACCURACY_M;
   }
 
   async #processFixes(fixes: Fix[], urgency: { isUrgent: boolean }): Promise<void> {

@@ -19,7 +19,6 @@ export class PresenceReporter {
   #isReportRequested = false;
   #isStopped = false;
   #lastSentFix: Fix | null = null;
-  /** On the monotonic clock. */
   #lastAttemptTime = -Infinity;
   #cancelScheduledReport: CancelTimeout | null = null;
 
@@ -32,14 +31,13 @@ export class PresenceReporter {
 
   /** Keeps `fix` if it is the newest, and sends it when a report is due. `isUrgent` brings that forward. */
   async offerFix(fix: Fix, { isUrgent }: { isUrgent: boolean }): Promise<void> {
-    const { localValues, ports } = this.session;
+    const { localValues } = this.session;
     const newestTime = (localValues.get(UNSENT_FIX) ?? this.#lastSentFix)?.time ?? -Infinity;
     const isSuperseded = fix.time < newestTime && newestTime <= this.session.getServerTime();
     if (isSuperseded || this.session.getUser().offDuty) return;
 
     const saving = this.#saveUnsentFix(fix);
-    const delayMs =
-      this.#lastAttemptTime + this.#getReportIntervalMs(fix, isUrgent) - ports.clock.getMonotonicTime();
+    const delayMs = this.#getReportIntervalMs(fix, isUrgent) - this.#getTimeSinceAttemptMs();
     if (delayMs > 0) this.#scheduleReport(delayMs);
     else await this.reportNow();
     await saving;
@@ -47,6 +45,8 @@ export class PresenceReporter {
 
   /** Resolves once the report is sent or a retry is scheduled. */
   reportNow(): Promise<void> {
+    // Android pauses timers in the background, so a request on a dead link may never time out by itself.
+    if (this.#getTimeSinceAttemptMs() >= MOVING_REPORT_INTERVAL_MS) this.#runner.abortRequest();
     this.#scheduleReport(STATIONARY_REPORT_INTERVAL_MS);
     this.#isReportRequested = true;
     return this.#runner.drain();
@@ -68,6 +68,11 @@ export class PresenceReporter {
     this.#runner.stop();
   }
 
+  /** Uses wall time, which may be set back, because monotonic time can stop while the phone sleeps. */
+  #getTimeSinceAttemptMs(): number {
+    return Math.abs(this.session.getServerTime() - this.#lastAttemptTime);
+  }
+
   #scheduleReport(delayMs: number): void {
     this.#cancelScheduledReport?.();
     if (this.#isStopped) return;
@@ -86,7 +91,7 @@ export class PresenceReporter {
   async #sendReport(signal: AbortSignal): Promise<boolean> {
     if (!this.#isReportRequested) return false;
     this.#isReportRequested = false;
-    this.#lastAttemptTime = this.session.ports.clock.getMonotonicTime();
+    this.#lastAttemptTime = this.session.getServerTime();
     try {
       await this.#callServer(await this.readStatusReport(), signal);
       return true;

@@ -1,4 +1,5 @@
 import { selectManagedMembers } from '@safety/client/presence/managed-members';
+import type { User } from '@safety/core/accounts/records';
 import type { Ring } from '@safety/core/geography/position';
 import { placeCommands } from '@safety/core/places/commands';
 import { findPolygonError, polygonErrorMessages } from '@safety/core/places/polygon';
@@ -20,6 +21,8 @@ interface GeofenceValues {
   watchedUserIds: string[];
 }
 
+const getIds = (users: User[]): string[] => users.map(({ id }) => id);
+
 export function GeofenceEditor({ route }: ScreenProps<'GeofenceEditor'>): ReactNode {
   const hasSynced = useSessionState(({ lastSyncTime }) => lastSyncTime !== null);
   // A first sync delivers geofences before team members, and saving in between would unwatch them.
@@ -33,7 +36,7 @@ function GeofenceForm({ geofenceId }: { geofenceId: string | undefined }): React
   const users = useRecords('user');
   const teams = useRecords('team');
   const members = useMemo(() => selectManagedMembers(users, teams, managerId), [users, teams, managerId]);
-  const memberIds = members.map(({ id }) => id);
+  const activeMembers = useMemo(() => members.filter(({ active }) => active), [members]);
   const savedWatchedIds = useRecord('geofence', geofenceId)?.watchedUserIds ?? [];
 
   const form = usePlaceForm<'geofence', GeofenceValues>({
@@ -42,7 +45,7 @@ function GeofenceForm({ geofenceId }: { geofenceId: string | undefined }): React
     getInitialValues: (geofence) => ({
       name: geofence?.name ?? '',
       polygon: geofence?.polygon ?? [],
-      watchedUserIds: intersection(savedWatchedIds, memberIds),
+      watchedUserIds: intersection(savedWatchedIds, getIds(activeMembers)),
     }),
     validate({ polygon }) {
       const error = findPolygonError(polygon);
@@ -59,8 +62,8 @@ function GeofenceForm({ geofenceId }: { geofenceId: string | undefined }): React
         onChange={(polygon) => updateValues({ polygon })}
       />
       <WatchedMembersField
-        members={members}
-        otherTeamsWatchedCount={difference(savedWatchedIds, memberIds).length}
+        members={activeMembers}
+        otherTeamsWatchedCount={difference(savedWatchedIds, getIds(members)).length}
         value={values.watchedUserIds}
         onChange={(watchedUserIds) => updateValues({ watchedUserIds })}
       />

@@ -27,7 +27,6 @@ export function MemberPicker({ members, value, onChange }: MemberPickerProps): R
   const options = useMemo(
     () =>
       members
-        .filter(({ active }) => active)
         .map(({ id, displayName, teamIds }) => {
           const teamNames = compact(teamIds.map((teamId) => view.get('team', teamId)?.name)).join(' · ');
           return { id, displayName, teamNames, searchKey: toSearchKey(`${displayName} ${teamNames}`) };
