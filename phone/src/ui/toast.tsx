@@ -16,7 +16,7 @@ import { DarkThemeScope } from './theme-provider';
 const VISIBILITY_MS = 5 * SECOND_MS;
 
 export function showToast(text: string, tone: Tone = 'accent'): void {
-  Toast.show({ type: 'message', text1: text, props: { tone } });
+  Toast.show({ text1: text, props: { tone } });
   announceText(text);
 }
 
@@ -38,6 +38,7 @@ export function ToastHost(): ReactNode {
     <DarkThemeScope>
       <Toast
         config={TOAST_CONFIG}
+        type="message"
         topOffset={top + HEADER_HEIGHT + SPACING.sm}
         visibilityTime={VISIBILITY_MS}
         swipeable={false}
