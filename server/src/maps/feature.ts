@@ -1,7 +1,24 @@
+import { mapEndpoints } from '@safety/core/maps/endpoints';
 import type { FeatureFactory } from '../engine/feature';
 import { loadGeography } from '../geography/geography';
+import { handleEndpoint } from '../http/endpoints';
+import { registerBasemapRoutes } from './routes';
+import { openStreetArchive, type StreetArchive } from './street-archive';
+import { createBasemapStyle } from './style/basemap-style';
 
-export const createMapsFeature: FeatureFactory = () => {
+export const createMapsFeature: FeatureFactory = ({ settings }) => {
   loadGeography();
-  return {};
+  let streets: StreetArchive | null = null;
+  return {
+    endpoints: [
+      handleEndpoint(mapEndpoints.getStyle, ({ params, query }) =>
+        Promise.resolve(createBasemapStyle(params.colorScheme, query.language, streets?.header)),
+      ),
+    ],
+    async registerRoutes(app) {
+      if (settings.PMTILES) streets = await openStreetArchive(settings.PMTILES);
+      registerBasemapRoutes(app, streets);
+    },
+    close: () => streets?.close(),
+  };
 };

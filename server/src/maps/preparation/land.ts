@@ -1,0 +1,25 @@
+import { unwrapLongitude } from '@safety/core/maps/geojson';
+import type { FeatureCollection, MultiPolygon, Position } from 'geojson';
+import { createRequire } from 'node:module';
+import { feature } from 'topojson-client';
+import type { LngLat } from '../../geography/preparation/source-data';
+
+const require = createRequire(import.meta.url);
+
+/** Turns a ring on the sphere into one on the plane, with no jump at the antimeridian. */
+function flattenRing(ring: Position[]): LngLat[] {
+  const path: LngLat[] = [];
+  for (const [lng, lat] of ring as LngLat[]) path.push([unwrapLongitude(lng, path.at(-1)?.[0] ?? lng), lat]);
+  const [first] = path;
+  const last = path.at(-1);
+  if (!first || !last || first[0] === last[0]) return path;
+  // Antarctica's coast circles the globe, so it closes through the pole.
+  return [...path, [last[0], -90], [first[0], -90], first];
+}
+
+/** Natural Earth's land at 1:10 million. */
+export function readLandPolygons(): Position[][][] {
+  const topology = require('world-atlas/land-10m.json') as Parameters<typeof feature>[0];
+  const { features } = feature(topology, 'land') as unknown as FeatureCollection<MultiPolygon>;
+  return features.flatMap(({ geometry }) => geometry.coordinates.map((rings) => rings.map(flattenRing)));
+}
