@@ -84,7 +84,7 @@ function drawIconPlate(icon: string, size: number, cornerRadius: number, fill: s
 }
 
 const drawings: Record<string, Drawing> = {
-  'poi-site': drawIconPlate(icons.Tent, 26, 4, tones.accent.main),
+  'poi-site': drawIconPlate(icons.MapPin, 26, 4, tones.accent.main),
   'poi-office': drawIconPlate(icons.Building2, 26, 4, tones.accent.main),
   'poi-hazard': {
     width: 32,
@@ -95,6 +95,11 @@ const drawings: Record<string, Drawing> = {
     ],
   },
   'assembly-point': drawIconPlate(icons.Flag, 26, 4, tones.safe.main),
+  geofence: {
+    width: 26,
+    height: 26,
+    elements: [drawPlate(26, 4, tones.accent.tint), drawIcon(icons.Pentagon, 13, 19, tones.accent.main)],
+  },
   person: drawIconPlate(icons.User, 26, 13, tones.neutral.main),
   emergency: drawIconPlate(icons.Siren, 32, 16, ALARM_COLORS.fill),
 };

@@ -3,11 +3,13 @@ import { fromLngLat } from '@safety/core/maps/geojson';
 import { INCIDENT_SOURCE_ID } from '@safety/core/maps/incident-layers';
 import { HANDLE_STYLES, type MapViewProps } from '@safety/core/maps/map-view';
 import { handleMapPress, SELECTABLE_LAYER_IDS, type MapController } from '@safety/core/maps/selection';
-import { Map, Marker, useMap, type MapProps, type MapRef } from '@vis.gl/react-maplibre';
+import { Map, Marker, ScaleControl, useMap, type MapProps, type MapRef } from '@vis.gl/react-maplibre';
 import maplibre, { type GeoJSONSource, type MapMouseEvent, type StyleSpecification } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { GlOverlay } from './gl-overlay';
+
+const SCALE_BAR_STYLE = { margin: '0 0 18px 8px', borderWidth: 1, lineHeight: '14px', background: 'white' };
 
 function moveCamera(map: Pick<MapRef, 'easeTo' | 'fitBounds'>, camera: MapCamera): void {
   const duration = CAMERA_ANIMATION_MS;
@@ -69,6 +71,7 @@ export function GlMapView({ children, ...props }: PropsWithChildren<MapViewProps
       onError={({ error }) => console.warn(error)}
     >
       <CameraFollower camera={camera} />
+      <ScaleControl maxWidth={72} style={SCALE_BAR_STYLE} />
       <GlOverlay sources={sources} />
       {handles.map(({ lat, lng }, index) => (
         <Marker

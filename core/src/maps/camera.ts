@@ -1,5 +1,6 @@
 import { toPoint } from '../geography/geometry';
 import type { Point } from '../geography/position';
+import type { ApproximatePoint } from './annotations';
 import { createCircleRing, toLngLat, type LngLat } from './geojson';
 
 export type MapCamera =
@@ -56,15 +57,17 @@ export function createFittingCamera(
   };
 }
 
-/** About 2 km, so that the nearest town or main road is in view. */
-const SURROUNDINGS_SPAN_DEGREES = 0.02;
+/** About 1 km where streets give context, and 20 km where only towns do. */
+const SURROUNDINGS_SPAN_DEGREES = { streets: 0.008, towns: 0.2 };
 
 /** Shows a position with its surroundings, its accuracy circle and its trail. */
 export function createSurroundingsCamera(
-  point: Point,
-  accuracyM?: number | null,
-  trail: readonly Point[] = [],
+  point: ApproximatePoint,
+  { trail = [], hasStreets = false }: { trail?: readonly Point[]; hasStreets?: boolean } = {},
 ): MapCamera {
-  const circle = accuracyM ? createCircleRing(point, accuracyM).map(toPoint) : [];
-  return createFittingCamera([point, ...circle, ...trail], SURROUNDINGS_SPAN_DEGREES);
+  const circle = point.accuracyM ? createCircleRing(point, point.accuracyM).map(toPoint) : [];
+  return createFittingCamera(
+    [point, ...circle, ...trail],
+    SURROUNDINGS_SPAN_DEGREES[hasStreets ? 'streets' : 'towns'],
+  );
 }

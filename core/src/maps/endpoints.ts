@@ -2,11 +2,16 @@ import { z } from 'zod';
 import { defineEndpoint } from '../endpoint-definition';
 import { LANGUAGES } from '../i18n';
 
-/** The parts of a MapLibre style that hold addresses. Each is a path on the server. */
+const boundsSchema = z.tuple([z.number(), z.number(), z.number(), z.number()]);
+
+/** The parts of a MapLibre style that clients read. Its addresses are paths on the server. */
 export const basemapStyleSchema = z.looseObject({
   glyphs: z.string(),
   sprite: z.string(),
-  sources: z.record(z.string(), z.looseObject({ tiles: z.array(z.string()) })),
+  sources: z.record(
+    z.string(),
+    z.looseObject({ tiles: z.array(z.string()), bounds: boundsSchema.optional() }),
+  ),
 });
 export type BasemapStyle = z.infer<typeof basemapStyleSchema>;
 

@@ -1,9 +1,9 @@
 import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { mapValues } from 'es-toolkit';
+import type { Point } from '../geography/position';
 import { PALETTES, type ColorScheme } from '../palette';
 import type { BasemapStyle } from './endpoints';
 
-export const MAP_ATTRIBUTION = '© OpenStreetMap · GeoNames';
 export const MAP_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 
 export function createBlankStyle(colorScheme: ColorScheme): StyleSpecification {
@@ -14,6 +14,13 @@ export function createBlankStyle(colorScheme: ColorScheme): StyleSpecification {
       { id: 'blank', type: 'background', paint: { 'background-color': PALETTES[colorScheme].ground } },
     ],
   };
+}
+
+export function hasStreetsAt(basemap: BasemapStyle | undefined, { lat, lng }: Point): boolean {
+  const bounds = basemap?.sources.streets?.bounds;
+  if (!bounds) return false;
+  const [west, south, east, north] = bounds;
+  return lng >= west && lng <= east && lat >= south && lat <= north;
 }
 
 /**

@@ -1,7 +1,9 @@
 import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { Point } from '../geography/position';
 import { PALETTES } from '../palette';
+import type { MapAnnotations } from './annotations';
 import type { MapCamera } from './camera';
+import type { MapIncident } from './incident-sources';
 import type { OverlaySource } from './overlay-source';
 import type { MapSelection } from './selection';
 
@@ -22,6 +24,13 @@ export interface MapViewProps {
   /** Receives what a press hit, or null. A press on a cluster that can split zooms in instead. */
   onSelect?: (selection: MapSelection | null) => void;
   onError: (error: unknown) => void;
+}
+
+/** What a screen gives to a map, which derives the style and sources from it. */
+export interface MapProps extends Omit<MapViewProps, 'mapStyle' | 'sources' | 'onError'> {
+  /** Like `annotations`, it should keep its identity between renders. */
+  incidents?: readonly MapIncident[];
+  annotations?: MapAnnotations;
 }
 
 /** Valid as both CSS and React Native styles. */

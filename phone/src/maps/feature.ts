@@ -1,3 +1,19 @@
+import MapIcon from 'lucide-react-native/icons/map';
 import type { PhoneFeature } from '../app/feature';
+import { MapTab } from './map-tab';
+import { messages } from './messages';
+import { PlacesButton } from './places-button';
+import { SpotIncidentsScreen } from './spot-incidents-screen';
 
-export const mapsFeature: PhoneFeature = {};
+declare module '../app/routes' {
+  interface ScreenParams {
+    SpotIncidents: { incidentIds: string[] };
+  }
+}
+
+export const mapsFeature: PhoneFeature = {
+  tabs: [
+    { name: 'Map', title: messages.tabTitle, icon: MapIcon, component: MapTab, HeaderActions: PlacesButton },
+  ],
+  screens: { SpotIncidents: { title: messages.incidentsAtSpot, component: SpotIncidentsScreen } },
+};

@@ -2,12 +2,7 @@ import { defineMessages } from '@safety/core/i18n';
 
 export const messages = defineMessages({
   tabTitle: { en: 'Map', fr: 'Carte', es: 'Mapa', ar: 'الخريطة' },
-  mainMap: {
-    en: 'Map of incidents and places. The Feed tab lists the same incidents.',
-    fr: 'Carte des incidents et des lieux. L’onglet Fil liste les mêmes incidents.',
-    es: 'Mapa de incidentes y lugares. La pestaña de incidentes los muestra en una lista.',
-    ar: 'خريطة الحوادث والأماكن. تعرض علامة تبويب الموجز الحوادث نفسها.',
-  },
+  mainMap: { en: 'Incident map', fr: 'Carte des incidents', es: 'Mapa de incidentes', ar: 'خريطة الحوادث' },
   miniMap: {
     en: 'Map of the position',
     fr: 'Carte de la position',
@@ -17,26 +12,26 @@ export const messages = defineMessages({
   locationPicker: {
     en: 'Map. Tap to move the pin.',
     fr: 'Carte. Touchez pour déplacer le repère.',
-    es: 'Mapa. Toque para mover el marcador.',
+    es: 'Mapa. Toca para mover el marcador.',
     ar: 'خريطة. المس لنقل الدبوس.',
   },
   polygonEditor: {
     en: 'Map. Tap to add a corner.',
     fr: 'Carte. Touchez pour ajouter un sommet.',
-    es: 'Mapa. Toque para añadir un vértice.',
+    es: 'Mapa. Toca para añadir un vértice.',
     ar: 'خريطة. المس لإضافة زاوية.',
   },
   myPosition: { en: 'My position', fr: 'Ma position', es: 'Mi posición', ar: 'موقعي' },
   locationReason: {
     en: 'The map needs your location to show where you are.',
     fr: 'La carte a besoin de votre position pour montrer où vous êtes.',
-    es: 'El mapa necesita su ubicación para mostrar dónde está.',
+    es: 'El mapa necesita tu ubicación para mostrar dónde estás.',
     ar: 'تحتاج الخريطة إلى موقعك لتعرض مكانك.',
   },
   noPosition: {
     en: 'No position found. Check that location is on, or move outdoors.',
     fr: 'Position introuvable. Vérifiez que la localisation est activée ou sortez à découvert.',
-    es: 'No se encontró la posición. Compruebe que la ubicación está activada o salga al exterior.',
+    es: 'No se encontró la posición. Comprueba que la ubicación está activada o sal al exterior.',
     ar: 'تعذّر تحديد الموقع. تأكد من تشغيل خدمة الموقع أو انتقل إلى مكان مكشوف.',
   },
   layersAndLegend: {
@@ -68,10 +63,10 @@ export const messages = defineMessages({
     ar: 'حقوق نشر OpenStreetMap',
   },
   incidentsAtSpot: {
-    en: 'Incidents at this spot ({count, number})',
-    fr: 'Incidents à cet endroit ({count, number})',
-    es: 'Incidentes en este punto ({count, number})',
-    ar: 'الحوادث في هذا المكان ({count, number})',
+    en: 'Incidents at this spot',
+    fr: 'Incidents à cet endroit',
+    es: 'Incidentes en este punto',
+    ar: 'الحوادث في هذا المكان',
   },
   incidentsHidden: {
     en: 'The incident layer is off.',

@@ -2,10 +2,12 @@ import type { Point } from '@safety/core/geography/position';
 import type { InvolvedParty, Severity } from '@safety/core/incidents/records';
 import type { MapAnnotations } from '@safety/core/maps/annotations';
 import { createSurroundingsCamera } from '@safety/core/maps/camera';
+import { hasStreetsAt } from '@safety/core/maps/map-style';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslate } from '../ui/locale';
 import { messages } from './messages';
 import { SafetyMap } from './safety-map';
+import { useBasemap } from './use-basemap';
 
 interface MiniMapProps {
   point: Point;
@@ -31,9 +33,10 @@ export function MiniMap({
   height = 180,
 }: MiniMapProps): ReactNode {
   const t = useTranslate();
+  const hasStreets = hasStreetsAt(useBasemap(), { lat, lng });
   const camera = useMemo(
-    () => createSurroundingsCamera({ lat, lng }, accuracyM, trail),
-    [lat, lng, accuracyM, trail],
+    () => createSurroundingsCamera({ lat, lng, accuracyM }, { trail, hasStreets }),
+    [lat, lng, accuracyM, trail, hasStreets],
   );
   const incidents = useMemo(
     () => (severity ? [{ id: '', lat, lng, severity, parties: parties ?? [], area: null }] : []),

@@ -22,6 +22,8 @@ import { memo, useEffect, useEffectEvent, useRef, useState, type ReactNode, type
 import { StyleSheet, View } from 'react-native';
 
 const IMAGES = mapValues(MARKER_IMAGES, (source) => ({ source }));
+/** Clears the attribution, whichever side that is on. */
+const SCALE_BAR_POSITION = { bottom: 18, left: 8 };
 
 interface NativeSourceProps {
   source: OverlaySource;
@@ -85,6 +87,8 @@ export function NativeMapView(props: MapViewProps): ReactNode {
         attribution={false}
         logo={false}
         compass={false}
+        scaleBar
+        scaleBarPosition={SCALE_BAR_POSITION}
         onDidFinishLoadingStyle={() => setHasLoadedStyle(true)}
         onPress={({ nativeEvent }) => handlePress(nativeEvent)}
       >

@@ -1,21 +1,18 @@
-import type { MapAnnotations } from '@safety/core/maps/annotations';
-import { mapEndpoints } from '@safety/core/maps/endpoints';
-import { createIncidentSources, type MapIncident } from '@safety/core/maps/incident-sources';
-import { MAP_ATTRIBUTION, resolveMapStyle } from '@safety/core/maps/map-style';
-import type { MapViewProps } from '@safety/core/maps/map-view';
+import { createIncidentSources } from '@safety/core/maps/incident-sources';
+import { resolveMapStyle } from '@safety/core/maps/map-style';
+import type { MapProps } from '@safety/core/maps/map-view';
 import { createOverlay } from '@safety/core/maps/overlay';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDevice, useSession } from '../app/hooks';
-import { useEndpoint } from '../app/requests';
 import { useLanguage } from '../ui/locale';
 import { Text } from '../ui/text';
 import { CORNER_RADIUS, createStyles, SPACING, useTheme } from '../ui/theme';
+import { useBasemap } from './use-basemap';
 
-interface SafetyMapProps extends Omit<MapViewProps, 'mapStyle' | 'sources' | 'onError'> {
-  /** Like `annotations`, it should keep its identity between renders. */
-  incidents?: readonly MapIncident[];
-  annotations?: MapAnnotations;
+const MAP_ATTRIBUTION = '© OpenStreetMap · GeoNames';
+
+interface SafetyMapProps extends MapProps {
   /** A framed map of this height. Without it, the map fills its parent. */
   height?: number;
   /** Buttons, stacked in the top end corner. */
@@ -35,10 +32,7 @@ export function SafetyMap({
   const { serverUrl } = useSession().api;
   const { scheme: colorScheme } = useTheme();
   const language = useLanguage();
-  const { data: basemap } = useEndpoint(mapEndpoints.getStyle, {
-    params: { colorScheme },
-    query: { language },
-  });
+  const basemap = useBasemap();
   const hasGlyphs = basemap !== undefined;
 
   const mapStyle = useMemo(
@@ -77,7 +71,7 @@ const useStyles = createStyles(({ colors }) => ({
   attribution: {
     position: 'absolute',
     bottom: 0,
-    start: 0,
+    end: 0,
     paddingHorizontal: SPACING.xs,
     backgroundColor: colors.panel,
     pointerEvents: 'none',

@@ -1,0 +1,55 @@
+import { useColorScheme } from '@mantine/hooks';
+import { mapEndpoints } from '@safety/core/maps/endpoints';
+import { createIncidentSources } from '@safety/core/maps/incident-sources';
+import { resolveMapStyle } from '@safety/core/maps/map-style';
+import type { MapProps } from '@safety/core/maps/map-view';
+import { createOverlay } from '@safety/core/maps/overlay';
+import type { OverlayOptions } from '@safety/core/maps/overlay-source';
+import { AttributionControl, NavigationControl } from '@vis.gl/react-maplibre';
+import { useMemo, type CSSProperties, type ReactNode } from 'react';
+import { useSession } from '../app/session-context';
+import { useEndpoint } from '../app/use-endpoint';
+import { GlMapView } from './gl-map-view';
+
+interface SafetyMapProps extends MapProps {
+  height?: CSSProperties['height'];
+}
+
+/** The map with the basemap, the overlay, zoom buttons and the attribution. */
+export function SafetyMap({
+  incidents,
+  annotations,
+  height = '100%',
+  ...viewProps
+}: SafetyMapProps): ReactNode {
+  const { api, ports } = useSession();
+  const colorScheme = useColorScheme(undefined, { getInitialValueInEffect: false });
+  const { data: basemap } = useEndpoint(mapEndpoints.getStyle, { params: { colorScheme } });
+  const hasGlyphs = basemap !== undefined;
+
+  const mapStyle = useMemo(
+    () => resolveMapStyle(basemap, api.serverUrl, colorScheme),
+    [basemap, api, colorScheme],
+  );
+  const options = useMemo(
+    (): OverlayOptions => ({ colorScheme, language: 'en', hasGlyphs }),
+    [colorScheme, hasGlyphs],
+  );
+  const incidentSources = useMemo(
+    () => createIncidentSources(incidents ?? [], options),
+    [incidents, options],
+  );
+  const sources = useMemo(
+    () => createOverlay(incidentSources, annotations ?? {}, options),
+    [incidentSources, annotations, options],
+  );
+
+  return (
+    <div style={{ position: 'relative', isolation: 'isolate', height }}>
+      <GlMapView {...viewProps} mapStyle={mapStyle} sources={sources} onError={ports.reportError}>
+        <NavigationControl showCompass={false} />
+        <AttributionControl compact={false} />
+      </GlMapView>
+    </div>
+  );
+}

@@ -1,0 +1,136 @@
+import type { Message } from '@safety/core/i18n';
+import { incidentMessages } from '@safety/core/incidents/messages';
+import { createPointCamera } from '@safety/core/maps/camera';
+import type { MapSelection } from '@safety/core/maps/selection';
+import { pickBy } from 'es-toolkit';
+import Layers from 'lucide-react-native/icons/layers';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSessionState } from '../app/hooks';
+import { useOpenRoute } from '../app/navigation';
+import { FilterChip } from '../incidents/filter-chip';
+import { useFilteredIncidents } from '../incidents/use-filtered-incidents';
+import { IconButton } from '../ui/button';
+import { useTranslate } from '../ui/locale';
+import { Panel } from '../ui/panel';
+import { Screen } from '../ui/screen';
+import { Text } from '../ui/text';
+import { SPACING, TOUCH_TARGET } from '../ui/theme';
+import { LayersSheet, type LayerName } from './layers-sheet';
+import { messages } from './messages';
+import { MyPositionButton } from './my-position-button';
+import { PlaceSheet, type PlaceSelection } from './place-sheet';
+import { SafetyMap } from './safety-map';
+import { useOverviewCamera } from './use-overview-camera';
+import { useOwnPosition } from './use-own-position';
+import { usePlaces } from './use-places';
+
+const MY_POSITION_ZOOM = 12;
+
+/** Holds `value` while another screen is in front, so that a hidden map does not recluster. */
+function useValueWhileFocused<Value>(value: Value): Value {
+  const isFocused = useIsFocused();
+  const [heldValue, setHeldValue] = useState(value);
+  if (isFocused && value !== heldValue) setHeldValue(value);
+  return heldValue;
+}
+
+/** Says why there are no pins, since an empty map would otherwise read as a safe area. */
+function NoPinsNotice({ isLayerHidden }: { isLayerHidden: boolean }): ReactNode {
+  const t = useTranslate();
+  const isFocused = useIsFocused();
+  const isCacheComplete = useSessionState((state) => state.isCacheComplete);
+  function getReason(): Message {
+    if (isLayerHidden) return messages.incidentsHidden;
+    return isCacheComplete ? incidentMessages.noMatches : messages.incidentsNotLoaded;
+  }
+  if (!isFocused) return null;
+  return (
+    <Panel role="status" style={styles.notice}>
+      <Text variant="small">{t(getReason())}</Text>
+    </Panel>
+  );
+}
+
+export function MapTab(): ReactNode {
+  const t = useTranslate();
+  const openRoute = useOpenRoute();
+  const incidents = useFilteredIncidents();
+  const drawnIncidents = useDeferredValue(useValueWhileFocused(incidents));
+  const places = usePlaces();
+  const position = useOwnPosition();
+  const [camera, setCamera] = useOverviewCamera(incidents, places);
+  const [hiddenLayers, setHiddenLayers] = useState<LayerName[]>([]);
+  const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
+  const [placeSelection, setPlaceSelection] = useState<PlaceSelection | null>(null);
+
+  const isIncidentLayerHidden = hiddenLayers.includes('incidents');
+  const annotations = useMemo(
+    () => ({ ...pickBy(places, (_records, name) => !hiddenLayers.includes(name)), position }),
+    [places, hiddenLayers, position],
+  );
+
+  function openSelection(selection: MapSelection | null): void {
+    if (!selection) return;
+    const { kind, ids } = selection;
+    const [incidentId] = ids;
+    if (kind === 'poi' || kind === 'assemblyPoint' || kind === 'geofence') {
+      setPlaceSelection({ type: kind, ids });
+    } else if (incidentId && ids.length === 1) {
+      openRoute({ screen: 'IncidentDetail', params: { incidentId } });
+    } else {
+      openRoute({ screen: 'SpotIncidents', params: { incidentIds: ids } });
+    }
+  }
+
+  return (
+    <Screen layout="fill">
+      <SafetyMap
+        accessibilityLabel={t(messages.mainMap)}
+        camera={camera}
+        incidents={isIncidentLayerHidden ? undefined : drawnIncidents}
+        annotations={annotations}
+        onSelect={openSelection}
+        controls={
+          <>
+            <IconButton
+              variant="outline"
+              icon={Layers}
+              label={t(messages.layersAndLegend)}
+              onPress={() => setIsLayersSheetOpen(true)}
+            />
+            <MyPositionButton onFix={(fix) => setCamera(createPointCamera(fix, MY_POSITION_ZOOM))} />
+          </>
+        }
+      />
+      <View style={styles.filters}>
+        <FilterChip />
+        {(isIncidentLayerHidden || incidents.length === 0) && (
+          <NoPinsNotice isLayerHidden={isIncidentLayerHidden} />
+        )}
+      </View>
+      {isLayersSheetOpen && (
+        <LayersSheet
+          hiddenLayers={hiddenLayers}
+          onChange={setHiddenLayers}
+          onClose={() => setIsLayersSheetOpen(false)}
+        />
+      )}
+      {placeSelection && <PlaceSheet {...placeSelection} onClose={() => setPlaceSelection(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: {
+    position: 'absolute',
+    top: SPACING.sm,
+    start: SPACING.sm,
+    end: TOUCH_TARGET + SPACING.lg,
+    alignItems: 'flex-start',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  notice: { padding: SPACING.sm, pointerEvents: 'none' },
+});
