@@ -1,0 +1,142 @@
+import { toPoint } from '@safety/core/geography/geometry';
+import { randomUUID } from 'node:crypto';
+import { test } from 'vitest';
+import { createGeofence, INSIDE, METERS_PER_DEGREE, SQUARE } from '../places/fixtures';
+import { startStandardScenario } from '../support/scenario';
+import { expect } from './support/expect';
+import { openPhone } from './support/open-phone';
+
+const clickButton = (scope, name) => scope.getByRole('button', { name }).click();
+const getOutlineMap = (page) => page.getByLabel('Map. Tap to add a corner.');
+const listPlaces = async (actor, type) => (await actor.sync()).list(type);
+
+async function openPlaces(scenario, manager) {
+  const phone = await openPhone(scenario, manager, { position: INSIDE });
+  await phone.page.getByRole('tab', { name: 'Team' }).click();
+  await clickButton(phone.page, 'Places');
+  return phone;
+}
+
+async function startAddingPlace(page, typeName, name) {
+  await clickButton(page, 'Add a place');
+  await clickButton(page.getByRole('dialog'), typeName);
+  await page.getByLabel('Name', { exact: true }).fill(name);
+}
+
+/** Each offset is in pixels from the map's center. */
+async function addVertices(page, offsets, initialVertexCount = 0) {
+  const map = getOutlineMap(page);
+  const { width, height } = await map.boundingBox();
+  for (const [index, [x, y]] of offsets.entries()) {
+    await map.click({ position: { x: width / 2 + x, y: height / 2 + y } });
+    await expect(page.getByText(new RegExp(`^${initialVertexCount + index + 1} corner`))).toBeVisible();
+  }
+}
+
+test('acceptance 11: geofence exit', async () => {
+  const { scenario, worker, manager } = await startStandardScenario();
+  const workerPhone = await openPhone(scenario, worker, { position: INSIDE });
+  await workerPhone.page.getByRole('tab', { name: 'Settings' }).click();
+  await clickButton(workerPhone.page, 'What is shared');
+  const { page } = await openPlaces(scenario, manager);
+  await startAddingPlace(page, 'Geofence', 'Clinic');
+  await addVertices(page, [
+    [-80, -80],
+    [80, -80],
+    [80, 80],
+    [-80, 80],
+  ]);
+  await clickButton(page, 'Choose members');
+  await page.getByRole('checkbox', { name: worker.name }).click();
+  await clickButton(page, 'Done');
+  await clickButton(page, 'Save');
+  await expect(workerPhone.page.getByText('Inside', { exact: true })).toBeVisible();
+
+  const [{ polygon }] = await listPlaces(manager, 'geofence');
+  await workerPhone.sendToBackground();
+  await workerPhone.moveTo({ ...INSIDE, lng: toPoint(polygon[1]).lng + 60 / METERS_PER_DEGREE });
+
+  await clickButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Alerts' }).click();
+  await expect(page.getByText('Wes Worker left Clinic').first()).toBeVisible();
+  await scenario.expectAlerts([manager, 'geofence']);
+});
+
+test('an outline that crosses itself is refused with the reason, and saves after an undo', async () => {
+  const { scenario, manager } = await startStandardScenario();
+  const phone = await openPlaces(scenario, manager);
+  const { page } = phone;
+  await startAddingPlace(page, 'Geofence', 'Clinic');
+
+  await addVertices(page, [
+    [-80, -80],
+    [80, 80],
+    [80, -80],
+    [-80, 80],
+  ]);
+  await clickButton(page, 'Save');
+  await expect(page.getByText('The outline crosses or touches itself')).toBeVisible();
+  await phone.expectAccessible();
+
+  await clickButton(page, 'Undo');
+  await clickButton(page, 'Save');
+  await expect
+    .poll(async () => (await listPlaces(manager, 'geofence')).map(({ polygon }) => polygon.length))
+    .toEqual([3]);
+});
+
+test('dragging a corner moves only that vertex', async () => {
+  const { scenario, worker, manager } = await startStandardScenario();
+  await createGeofence(manager, [worker]);
+  const { page } = await openPlaces(scenario, manager);
+  await clickButton(page, 'Compound');
+
+  await page
+    .locator('.maplibregl-marker')
+    .first()
+    .dragTo(getOutlineMap(page), { targetPosition: { x: 140, y: 210 } });
+  await clickButton(page, 'Save');
+
+  await expect
+    .poll(() => listPlaces(manager, 'geofence'))
+    .toMatchObject([
+      { polygon: [expect.not.arrayContaining(SQUARE[0]), ...SQUARE.slice(1)], watchedUserIds: [worker.id] },
+    ]);
+});
+
+test('a point of interest created offline is marked as unsent until it reaches the server', async () => {
+  const { scenario, worker, manager } = await startStandardScenario();
+  const phone = await openPlaces(scenario, manager);
+  const { page } = phone;
+  await expect(page.getByText('No places yet')).toBeVisible();
+  await phone.goOffline();
+
+  await startAddingPlace(page, 'Point of interest', 'Broken bridge');
+  await page.getByRole('radio', { name: 'Hazard' }).click();
+  await page.getByLabel('Map. Tap to move the pin.').click();
+  await page.getByLabel('Note').fill('No trucks');
+  await clickButton(page, 'Save');
+  await expect(page.getByRole('button', { name: 'Broken bridge' })).toContainText('Not sent');
+
+  await phone.goOnline();
+  await expect
+    .poll(() => listPlaces(worker, 'poi'))
+    .toMatchObject([{ type: 'hazard', note: 'No trucks', lng: expect.closeTo(INSIDE.lng, 3) }]);
+});
+
+test('an assembly point is moved by typed coordinates, then deleted', async () => {
+  const { scenario, manager } = await startStandardScenario();
+  await manager.put(`/assembly-points/${randomUUID()}`, { name: 'North gate', lat: 1, lng: 2 });
+  const { page } = await openPlaces(scenario, manager);
+
+  await clickButton(page, 'North gate');
+  await page.getByLabel('Coordinates').fill('1.5 S, 29.25 E');
+  await clickButton(page, 'Save');
+  await expect.poll(() => listPlaces(manager, 'assemblyPoint')).toMatchObject([{ lat: -1.5, lng: 29.25 }]);
+
+  await clickButton(page, 'North gate');
+  await clickButton(page, 'Delete');
+  await clickButton(page.getByRole('dialog'), 'Delete');
+  await expect(page.getByText('No places yet')).toBeVisible();
+  await expect.poll(() => listPlaces(manager, 'assemblyPoint')).toEqual([]);
+});
