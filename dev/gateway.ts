@@ -7,7 +7,7 @@ export interface GatewayOptions {
   host: string;
   port: number;
   /** Returns the origin to which a request or WebSocket for `path` is forwarded. */
-  getTarget: (path: string) => string;
+  getTarget: (path: string) => Promise<string>;
   /** May answer a request itself instead of calling `forward`. */
   intercept?: (request: IncomingMessage, response: ServerResponse, forward: () => void) => void;
 }
@@ -24,13 +24,14 @@ export async function startGateway({ host, port, getTarget, intercept }: Gateway
   proxy.on('error', (_error, _request, connection) => connection.destroy());
 
   const server = createServer((request, response) => {
-    const forward = (): void => proxy.web(request, response, { target: getTarget(request.url ?? '/') });
+    const forward = (): void =>
+      void getTarget(request.url ?? '/').then((target) => proxy.web(request, response, { target }));
     if (intercept) intercept(request, response, forward);
     else forward();
   });
   server.on('upgrade', (request, socket, head) => {
     socket.on('error', () => socket.destroy());
-    proxy.ws(request, socket, head, { target: getTarget(request.url ?? '/') });
+    void getTarget(request.url ?? '/').then((target) => proxy.ws(request, socket, head, { target }));
   });
   await once(server.listen(port, host), 'listening');
 

@@ -14,18 +14,22 @@ function getServerUrl(databaseName?: string): string {
   return url.href;
 }
 
-async function executeStatement(url: string, statement: string): Promise<{ name: string }[]> {
+export async function executeStatement<Row extends pg.QueryResultRow>(
+  url: string,
+  statement: string,
+  values?: unknown[],
+): Promise<Row[]> {
   const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
   await client.connect();
-  return (await client.query<{ name: string }>(statement).finally(() => client.end())).rows;
+  return (await client.query<Row>(statement, values).finally(() => client.end())).rows;
 }
 
 async function executeOnServer(statement: string): Promise<{ name: string }[]> {
   try {
-    return await executeStatement(getServerUrl(), statement).catch((error: unknown) => {
+    return await executeStatement<{ name: string }>(getServerUrl(), statement).catch((error: unknown) => {
       // DATABASE_URL only names the server here, so its own database need not exist.
       if (error instanceof pg.DatabaseError && error.code === INVALID_CATALOG_NAME)
-        return executeStatement(getServerUrl('postgres'), statement);
+        return executeStatement<{ name: string }>(getServerUrl('postgres'), statement);
       throw error;
     });
   } catch (error) {
@@ -36,13 +40,17 @@ async function executeOnServer(statement: string): Promise<{ name: string }[]> {
   }
 }
 
+export function getScratchDatabaseUrl(name: string): string {
+  return getServerUrl(NAME_PREFIX + name);
+}
+
 /** Creates the database `workforce_safety_<name>`, optionally as a copy of another one, and returns its URL. */
 export async function createScratchDatabase(name: string, templateName?: string): Promise<string> {
   const template = templateName
     ? pg.escapeIdentifier(NAME_PREFIX + templateName)
     : "template0 ENCODING 'UTF8'";
   await executeOnServer(`CREATE DATABASE ${pg.escapeIdentifier(NAME_PREFIX + name)} TEMPLATE ${template}`);
-  return getServerUrl(NAME_PREFIX + name);
+  return getScratchDatabaseUrl(name);
 }
 
 export async function listScratchDatabases(): Promise<string[]> {

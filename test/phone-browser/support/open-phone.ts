@@ -23,7 +23,7 @@ export async function openPhone(scenario, actor, options = {}) {
   const gateway = await startGateway({
     host: '127.0.0.1',
     port: 0,
-    getTarget: () => scenario.url,
+    getTarget: async () => scenario.url,
     intercept: sirv(EXPORT_DIRECTORY, { dotfiles: true, maxAge: 3600 }),
   });
   const origin = `http://127.0.0.1:${gateway.port}`;

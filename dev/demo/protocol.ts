@@ -1,0 +1,10 @@
+import type { PushPayload, Urgency } from '@safety/core/alerts/push';
+
+/** A WebSocket that carries `DemoEvent`s, starting with a `clock` event. */
+export const DEMO_EVENTS_PATH = '/demo-api/events';
+/** POST `{durationMs}` to move the clock forward. */
+export const DEMO_CLOCK_PATH = '/demo-api/clock';
+
+export type DemoEvent =
+  | { type: 'clock'; demoId: string; clockOffsetMs: number }
+  | { type: 'push'; pushId: string; payload: PushPayload; urgency: Urgency };

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { ADMIN, DEMO_PASSWORD, getEmail, MANAGER, OUTSIDER, RESPONDER, WORKER } from '../demo/accounts';
+
+const EXERCISES = {
+  'Send an SOS': 'On Amina’s phone, open Safety and tap SOS. Acknowledge it on Sofia’s.',
+  'Miss a check-in':
+    'Start a 5-minute timer on Amina’s phone. Press +10 min and Daniel is alerted. Press it again and Sofia is.',
+  'Report offline':
+    'Set Amina offline, report an incident from Feed and relaunch. Back online, Daniel can verify it.',
+  'Leave a geofence': 'Move Amina away from Kibera clinic, then open Daniel’s Alerts.',
+  'Call a muster': 'Start one from Daniel’s Team tab, and answer as Amina.',
+};
+
+const ACCOUNTS = {
+  Worker: getEmail(WORKER),
+  Manager: getEmail(MANAGER),
+  Responder: getEmail(RESPONDER),
+  Admin: getEmail(ADMIN),
+  'No organization': getEmail(OUTSIDER),
+  Password: DEMO_PASSWORD,
+};
+
+export function Guide(): ReactNode {
+  return (
+    <aside className="guide">
+      <section>
+        <h2 className="caption ruled">Try this</h2>
+        <ol className="exercises">
+          {Object.entries(EXERCISES).map(([title, instructions]) => (
+            <li key={title}>
+              <h3>{title}</h3>
+              <p>{instructions}</p>
+            </li>
+          ))}
+        </ol>
+      </section>
+      <section className="accounts">
+        <h2 className="caption ruled">Accounts</h2>
+        <dl>
+          {Object.entries(ACCOUNTS).map(([label, value]) => (
+            <div key={label} className="row">
+              <dt>{label}</dt>
+              <dd>{value}</dd>
+            </div>
+          ))}
+        </dl>
+      </section>
+    </aside>
+  );
+}

@@ -1,0 +1,37 @@
+import { systemClock } from '@safety/client/system-clock';
+import { MINUTE_MS } from '@safety/core/time';
+import { createLogger } from '@safety/server/log';
+import { openEngine, startServer } from '@safety/server/server';
+import { parseSettings } from '@safety/server/settings';
+import { runEntryPoint, StartupError } from '@safety/server/startup-error';
+import { DemoApi } from './demo/demo-api';
+import { createDemoControls } from './demo/demo-controls';
+import { readDemoState, updateDemoState } from './demo/demo-state';
+import { reportSimulatedPositions } from './demo/simulated-phones';
+import { MovableClock } from './movable-clock';
+
+const SIMULATED_REPORT_INTERVAL_MS = 5 * MINUTE_MS;
+
+// The server's dev entry. `main.ts` runs it in a process of its own, which restarts on every edit.
+await runEntryPoint(async () => {
+  const settings = parseSettings(process.env);
+  const state = await readDemoState(settings.DATABASE_URL);
+  if (!state) throw new StartupError('The database holds no demo data. Start this with `npm run dev`.');
+
+  const clock = new MovableClock(systemClock);
+  clock.advance(state.clockOffsetMs);
+  const { feature, pushSender } = createDemoControls({
+    demoId: state.demoId,
+    clock,
+    saveClockOffset: (clockOffsetMs) => updateDemoState(settings.DATABASE_URL, { ...state, clockOffsetMs }),
+  });
+  const engine = await openEngine({ settings, log: createLogger(settings.LOG_LEVEL), clock, pushSender });
+  engine.register(feature);
+  const api = new DemoApi(await startServer(engine));
+
+  function reportPositionsRepeatedly(): void {
+    void reportSimulatedPositions(api);
+    clock.setTimeout(reportPositionsRepeatedly, SIMULATED_REPORT_INTERVAL_MS);
+  }
+  reportPositionsRepeatedly();
+});
