@@ -25,12 +25,13 @@ await runEntryPoint(async () => {
     clock,
     saveClockOffset: (clockOffsetMs) => updateDemoState(settings.DATABASE_URL, { ...state, clockOffsetMs }),
   });
-  const engine = await openEngine({ settings, log: createLogger(settings.LOG_LEVEL), clock, pushSender });
+  const log = createLogger(settings.LOG_LEVEL, process.stderr);
+  const engine = await openEngine({ settings, log, clock, pushSender });
   engine.register(feature);
-  const api = new DemoApi(await startServer(engine));
+  const server = await startServer(engine);
 
   function reportPositionsRepeatedly(): void {
-    void reportSimulatedPositions(api);
+    void reportSimulatedPositions(new DemoApi(server));
     clock.setTimeout(reportPositionsRepeatedly, SIMULATED_REPORT_INTERVAL_MS);
   }
   reportPositionsRepeatedly();

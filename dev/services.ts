@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@safety/core/time';
 import { StartupError } from '@safety/server/startup-error';
 import { retry } from 'es-toolkit';
 import getPort from 'get-port';
-import { spawn, type SpawnOptions } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { createServer } from 'vite';
@@ -17,8 +17,9 @@ const START_TIMEOUT_MS = 3 * MINUTE_MS;
 const POLL_INTERVAL_MS = 250;
 
 /** Runs Node in a child that ends with this process, and whose own end stops this process. */
-function spawnNode(name: string, nodeArguments: string[], options: SpawnOptions): void {
-  const child = spawn(process.execPath, nodeArguments, options);
+function spawnNode(name: string, nodeArguments: string[], cwd: string, env: NodeJS.ProcessEnv): void {
+  // Errors only: Metro's standard output advertises its own address, at which the app cannot reach the API.
+  const child = spawn(process.execPath, nodeArguments, { cwd, env, stdio: ['ignore', 'ignore', 'inherit'] });
   process.on('exit', () => child.kill());
   child.on('exit', (exitCode) => {
     console.error(`${name} stopped.`);
@@ -41,11 +42,7 @@ export async function startApiServer(environment: NodeJS.ProcessEnv): Promise<st
   const port = await getPort();
   const origin = `http://${LOOPBACK_HOST}:${port}`;
   const nodeArguments = [TSX_CLI_PATH, 'watch', '--clear-screen=false', 'dev/server.ts'];
-  spawnNode('The server', nodeArguments, {
-    cwd: ROOT_DIRECTORY,
-    env: { ...environment, PORT: String(port) },
-    stdio: ['ignore', 'inherit', 'inherit'],
-  });
+  spawnNode('The server', nodeArguments, ROOT_DIRECTORY, { ...environment, PORT: String(port) });
   await fetchWhenListening('The server', `${origin}/health`);
   return origin;
 }
@@ -55,12 +52,7 @@ export async function startMetro(): Promise<string> {
   const port = await getPort();
   const origin = `http://localhost:${port}`;
   const nodeArguments = [EXPO_CLI_PATH, 'start', '--localhost', '--port', String(port)];
-  spawnNode('Metro', nodeArguments, {
-    cwd: BROWSER_PHONE_DIRECTORY,
-    env: { ...process.env, ...EXPO_ENVIRONMENT },
-    // Its standard output advertises its own address, at which the app cannot reach the API.
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  spawnNode('Metro', nodeArguments, BROWSER_PHONE_DIRECTORY, { ...process.env, ...EXPO_ENVIRONMENT });
   const html = await (await fetchWhenListening('Metro', origin)).text();
   for (const [, scriptPath = ''] of html.matchAll(/<script src="([^"]+)"/g))
     await (await fetch(origin + scriptPath)).arrayBuffer();

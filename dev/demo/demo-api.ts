@@ -6,6 +6,7 @@ import type { RecordType } from '@safety/core/records';
 import { findCredentials } from '@safety/server/accounts/credentials';
 import { createSession } from '@safety/server/accounts/sessions';
 import type { RunningServer } from '@safety/server/server';
+import { memoize } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { v5 as createUuidV5 } from 'uuid';
 import type { z } from 'zod';
@@ -21,7 +22,9 @@ export const getDemoId = (name: string): string => createUuidV5(name, createUuid
 export class DemoApi {
   constructor(private readonly server: RunningServer) {}
 
-  async connectAs(name: string): Promise<Api> {
+  readonly connectAs = memoize((name: string) => this.#createApi(name));
+
+  async #createApi(name: string): Promise<Api> {
     const { engine, url: serverUrl } = this.server;
     const { orgId, userId } = (await findCredentials(engine.database, getEmail(name))) ?? {};
     if (!orgId || !userId) throw new Error(`No account of an organization has the email ${getEmail(name)}`);

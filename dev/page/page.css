@@ -119,8 +119,8 @@ button:active {
 }
 .readout time {
   font:
-    700 20px 'B612 Mono',
-    monospace;
+    700 20px B612,
+    sans-serif;
 }
 .warning {
   display: flex;

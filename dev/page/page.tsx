@@ -14,7 +14,6 @@ export function Page(): ReactNode {
     : errorMessage;
   return (
     <>
-      <link rel="icon" href={markUrl} />
       <header className="masthead bezel">
         <img src={markUrl} alt="" width={56} height={56} />
         <div className="masthead-title">

@@ -1,4 +1,4 @@
-import type { Files } from '@safety/phone/device/device';
+import type { Files } from '@safety/client/incidents/photo-storage';
 import { createMissingFileProblem } from '@safety/phone/device/missing-file';
 import { createStore, del, get, keys, set, type UseStore } from 'idb-keyval';
 import { v4 as createUuid } from 'uuid';

@@ -1,3 +1,4 @@
+import type { Files } from '@safety/client/incidents/photo-storage';
 import type { ClientPorts } from '@safety/client/ports';
 import type { PushPayload, Urgency } from '@safety/core/alerts/push';
 import type { Point } from '@safety/core/geography/position';
@@ -76,14 +77,6 @@ export interface Photos {
     source: 'camera' | 'photoLibrary',
     limits: { maxCount: number; maxSidePx: number },
   ): Promise<PickedPhoto[] | 'denied'>;
-}
-
-/** The app's own durable storage. */
-export interface Files {
-  /** Copies a temporary file into `directory` and returns the copy's URI. */
-  persist(temporaryUri: string, directory: string): Promise<string>;
-  list(directory: string): Promise<string[]>;
-  remove(uri: string): Promise<void>;
 }
 
 /** Each resolves to false if the device cannot do it. */

@@ -1,7 +1,7 @@
+import type { Files } from '@safety/client/incidents/photo-storage';
 import type { HttpRequest, HttpResponse } from '@safety/client/ports';
 import { Directory, File, Paths } from 'expo-file-system';
 import { v4 as createUuid } from 'uuid';
-import type { Files } from './device';
 import { createMissingFileProblem } from './missing-file';
 
 /** iOS moves the app's container on every update, so stored URIs are relative to the document directory. */

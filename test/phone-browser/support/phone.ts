@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { getPushToken } from '../../../dev/phone/handset-state';
+import { findAccessibilityFaults } from '../../support/accessibility';
 import { expect } from './expect';
 
 /** A running app (`page`) and the handset around it. */
@@ -85,16 +85,7 @@ export class Phone {
 
   /** Fails on any serious or critical finding of axe on the current screen. */
   async expectAccessible() {
-    const { violations } = await new AxeBuilder({ page: this.page })
-      .setLegacyMode()
-      .options({ resultTypes: ['violations'] })
-      .analyze();
-    const findings = violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .flatMap(({ id, nodes }) =>
-        nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
-      );
-    expect(findings).toEqual([]);
+    expect(await findAccessibilityFaults(this.page)).toEqual([]);
   }
 
   receivePush = (payload, urgency) => this.#callControls('receivePush', payload, urgency);
