@@ -51,6 +51,12 @@ test('acceptance 7: missed timer escalation', async () => {
   await expectText(responderPhone.page, 'Escalated: Wes Worker missed a check-in');
   await scenario.expectAlerts([responder, 'escalation']);
   await expectText(workerPhone.page, 'You missed your check-in');
+
+  await responderPhone.goOffline();
+  await getButton(responderPhone.page, 'Acknowledge: Wes Worker').click();
+  await expectText(responderPhone.page, 'Acknowledgement not sent yet');
+  await responderPhone.goOnline();
+  await expectText(workerPhone.page, 'Acknowledged by Ray Responder');
 });
 
 test('acceptance 8: check-in stops alerts', async () => {
@@ -163,4 +169,15 @@ test('with PINs set, a mistyped PIN is caught and the duress PIN looks like a ch
   await page.getByLabel('PIN', { exact: true }).fill(DURESS_PIN);
   await expectText(page, 'Checked in');
   await scenario.expectAlerts([responder, 'duress']);
+});
+
+test('after the fourth extension the phone offers a new timer', async () => {
+  const { scenario, worker } = await startStandardScenario();
+  const { page } = await openTab(scenario, worker, 'Safety');
+  await startTimerOnScreen(page);
+  for (let count = 0; count < 4; count += 1) await getButton(page, 'Extend').click();
+  await getButton(page, 'New timer').click();
+  await page.getByRole('radio', { name: '2 h' }).click();
+  await getButton(page, 'Check in and start new timer').click();
+  await expectText(page, 'the alarm is raised at 10:02');
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { IsolatedParts } from '../app/error-boundaries';
 import { CoverWarning } from '../emergencies/cover';
 import { RefusedWrites } from '../emergencies/refused-writes';
+import { OpenRequests } from '../musters/open-requests';
 import { LocationWarning } from '../sos/location-warning';
 import { SosButton } from '../sos/sos-button';
 import { describeSosWrite } from '../sos/wording';
@@ -23,7 +24,7 @@ export function SafetyScreen(): ReactNode {
   return (
     <Screen>
       <SosButton />
-      <IsolatedParts components={[SosWarnings, TimerCard]} />
+      <IsolatedParts components={[TimerCard, OpenRequests, SosWarnings]} />
     </Screen>
   );
 }

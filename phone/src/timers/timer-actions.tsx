@@ -17,7 +17,7 @@ import { DurationField, parseMinutes } from './duration-field';
 import { messages, WRITE_NAMES } from './messages';
 
 function useTimerUpdates(timer: SafetyTimer): {
-  sendUpdate: (update: TimerUpdate) => Promise<void>;
+  sendUpdate: (update: TimerUpdate) => Promise<boolean>;
   pinPrompt: ReactNode;
 } {
   const session = useSession();
@@ -25,17 +25,17 @@ function useTimerUpdates(timer: SafetyTimer): {
   const send = useSend();
   const { requestPin, pinPrompt } = usePinPrompt();
 
-  async function sendUpdate(update: TimerUpdate): Promise<void> {
+  async function sendUpdate(update: TimerUpdate): Promise<boolean> {
     const { id, intervalNumber, dueAt } = timer;
     // An extension that reaches the server after the alert ends the alarm, which takes a PIN.
     const mayEndAlarm =
       update.action !== 'extend' || isOffline || session.getServerTime() >= Date.parse(dueAt);
     const proof = mayEndAlarm ? await requestPin(id) : {};
-    if (proof)
-      await send(timerCommands.updateTimer, {
-        params: { id },
-        body: { ...update, ...proof, intervalNumber },
-      });
+    if (!proof) return false;
+    return send(timerCommands.updateTimer, {
+      params: { id },
+      body: { ...update, ...proof, intervalNumber },
+    });
   }
 
   return { sendUpdate, pinPrompt };
@@ -76,11 +76,6 @@ export function TimerActions({ timer }: { timer: SafetyTimer }): ReactNode {
     if (isConfirmed) await sendUpdate({ action });
   }
 
-  function startNewTimer(nextMinutes: number): void {
-    setIsChoosingDuration(false);
-    void sendUpdate({ action: 'check_in', nextMinutes });
-  }
-
   return (
     <>
       <CheckInButton timer={timer} />
@@ -105,27 +100,21 @@ export function TimerActions({ timer }: { timer: SafetyTimer }): ReactNode {
           onPress={() => void endTimer()}
         />
       </ButtonRow>
-      {isChoosingDuration && (
-        <NewTimerSheet timer={timer} onStart={startNewTimer} onClose={() => setIsChoosingDuration(false)} />
-      )}
+      {isChoosingDuration && <NewTimerSheet timer={timer} onClose={() => setIsChoosingDuration(false)} />}
       {pinPrompt}
     </>
   );
 }
 
-interface NewTimerSheetProps {
-  timer: SafetyTimer;
-  onStart: (minutes: number) => void;
-  onClose: () => void;
-}
-
-function NewTimerSheet({ timer, onStart, onClose }: NewTimerSheetProps): ReactNode {
+/** Holds its own PIN prompt, because iOS presents a second modal only from inside the first. */
+function NewTimerSheet({ timer, onClose }: { timer: SafetyTimer; onClose: () => void }): ReactNode {
   const t = useTranslate();
+  const { sendUpdate, pinPrompt } = useTimerUpdates(timer);
   const [minutesText, setMinutesText] = useState(String(timer.minutes));
 
-  function submitDuration(): void {
-    const minutes = parseMinutes(minutesText);
-    if (minutes) onStart(minutes);
+  async function startNewTimer(): Promise<void> {
+    const nextMinutes = parseMinutes(minutesText);
+    if (nextMinutes && (await sendUpdate({ action: 'check_in', nextMinutes }))) onClose();
   }
 
   return (
@@ -133,10 +122,11 @@ function NewTimerSheet({ timer, onStart, onClose }: NewTimerSheetProps): ReactNo
       isOpen
       title={t(messages.newTimer)}
       onClose={onClose}
-      footer={<Button label={t(messages.startNewTimer)} onPress={submitDuration} />}
+      footer={<Button label={t(messages.startNewTimer)} onPress={() => void startNewTimer()} />}
     >
       <Text variant="strong">{timer.task}</Text>
       <DurationField showsError value={minutesText} onChange={setMinutesText} />
+      {pinPrompt}
     </Sheet>
   );
 }
