@@ -1,14 +1,13 @@
 import { isUnreadAlert, listOtherAlerts } from '@safety/client/alerts/selectors';
 import type { Alert } from '@safety/core/alerts/records';
 import type { Emergency } from '@safety/core/emergencies/records';
-import { SECOND_MS } from '@safety/core/time';
 import { FlashList } from '@shopify/flash-list';
 import Bell from 'lucide-react-native/icons/bell';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOffline, useRecords, useServerTime, useSessionState } from '../app/hooks';
 import { EmergencyCard } from '../emergencies/emergency-card';
-import { useOpenEmergencies } from '../emergencies/hooks';
+import { AGE_REFRESH_MS, useOpenEmergencies } from '../emergencies/hooks';
 import { Button } from '../ui/button';
 import { useTranslate } from '../ui/locale';
 import { Screen } from '../ui/screen';
@@ -18,7 +17,6 @@ import { SPACING } from '../ui/theme';
 import { AlertRow, useAcknowledgeAlert } from './alert-row';
 import { messages } from './messages';
 
-const AGE_REFRESH_MS = 30 * SECOND_MS;
 /** FlashList would otherwise keep the scroll position and leave a new emergency above the viewport. */
 const NO_SCROLL_ANCHORING = { disabled: true };
 

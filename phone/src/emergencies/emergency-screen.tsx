@@ -1,6 +1,5 @@
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import type { Emergency } from '@safety/core/emergencies/records';
-import { SECOND_MS } from '@safety/core/time';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useRecord, useServerTime } from '../app/hooks';
@@ -12,13 +11,11 @@ import { EmptyState } from '../ui/states';
 import { AcknowledgeButton } from './acknowledge-button';
 import { CloseSheet } from './close-sheet';
 import { EmergencySummary } from './emergency-summary';
-import { useEmergencyUpdates } from './hooks';
+import { AGE_REFRESH_MS, useEmergencyUpdates } from './hooks';
 import { messages } from './messages';
 import { PositionSection } from './position-section';
 import { RecipientsSection } from './recipients-section';
 import { TimelineSection } from './timeline-section';
-
-const AGE_REFRESH_MS = 10 * SECOND_MS;
 
 export function EmergencyScreen({ route }: ScreenProps<'Emergency'>): ReactNode {
   const t = useTranslate();

@@ -1,11 +1,14 @@
 import { emergencyCommands, type EmergencyUpdate } from '@safety/core/emergencies/commands';
 import { listOpenEmergencies } from '@safety/core/emergencies/order';
 import type { Emergency } from '@safety/core/emergencies/records';
+import { SECOND_MS } from '@safety/core/time';
 import { compact } from 'es-toolkit';
 import { useMemo } from 'react';
 import { usePendingWrites, useRecords } from '../app/hooks';
 import { useSend } from '../app/requests';
 import { parseEmergencyUpdate } from './describe-write';
+
+export const AGE_REFRESH_MS = 10 * SECOND_MS;
 
 /** The open emergencies that the user was alerted to, most pressing first. */
 export function useOpenEmergencies(): Emergency[] {

@@ -4,7 +4,6 @@ import { formatSosText } from '@safety/core/channels/sos-text';
 import { formatCoordinates } from '@safety/core/formatting';
 import { sosCommands } from '@safety/core/sos/commands';
 import type { Sos } from '@safety/core/sos/records';
-import { SECOND_MS } from '@safety/core/time';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
@@ -13,6 +12,7 @@ import { useOpenRoute } from '../app/navigation';
 import { useSend } from '../app/requests';
 import { CoverWarning } from '../emergencies/cover';
 import { FallbackContacts } from '../emergencies/fallback-contacts';
+import { AGE_REFRESH_MS } from '../emergencies/hooks';
 import { messages as emergencyMessages } from '../emergencies/messages';
 import { OwnAlarmStatus } from '../emergencies/own-alarm-status';
 import { useOwnPinSet, usePinPrompt } from '../emergencies/pins/use-pin-prompt';
@@ -28,8 +28,6 @@ import { Stack } from '../ui/stack';
 import { LocationWarning } from './location-warning';
 import { messages } from './messages';
 import { describeSos, describeSosWrite } from './wording';
-
-const AGE_REFRESH_MS = 10 * SECOND_MS;
 
 export function SosStatusView({ sos }: { sos: Sos }): ReactNode {
   const t = useTranslate();
