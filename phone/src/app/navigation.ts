@@ -5,12 +5,14 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { Session } from '@safety/client/session';
 import type { PushPayload } from '@safety/core/alerts/push';
 import { isEqual } from 'es-toolkit';
 import { useCallback, useRef } from 'react';
 import { requestConfirmation } from '../ui/confirmation';
 import { useTranslate } from '../ui/locale';
 import { commonMessages } from '../ui/messages';
+import type { PhoneFeature } from './feature';
 import { useRuntime, useSession } from './hooks';
 import type { Route, StackParams } from './routes';
 
@@ -38,16 +40,21 @@ export function useOpenRoute(): (route: Route) => void {
   );
 }
 
-/** Returns a function that opens the screen that a notification or alert is about. */
+export function findAlertRoute(
+  features: readonly PhoneFeature[],
+  session: Session,
+  { kind, refId }: PushPayload,
+): Route | undefined {
+  return features.flatMap(({ alertRoutes }) => alertRoutes?.[kind]?.(refId, session) ?? [])[0];
+}
+
+/** Returns a function that opens the screen that an alert is about. */
 export function useOpenAlert(): (payload: PushPayload) => void {
   const { features } = useRuntime();
   const session = useSession();
   const openRoute = useOpenRoute();
   return useCallback(
-    ({ kind, refId }) => {
-      const [route] = features.flatMap(({ alertRoutes }) => alertRoutes?.[kind]?.(refId, session) ?? []);
-      openRoute(route ?? { tab: 'Alerts' });
-    },
+    (payload) => openRoute(findAlertRoute(features, session, payload) ?? { tab: 'Alerts' }),
     [features, session, openRoute],
   );
 }

@@ -1,15 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { sortBy } from 'es-toolkit';
-import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
-import { cancelConfirmation } from '../ui/confirmation';
 import { Header } from '../ui/header';
 import { useTranslate } from '../ui/locale';
 import { IsolatedParts, PartBoundary, ScreenBoundary } from './error-boundaries';
 import type { TabDefinition } from './feature';
 import { useRuntime, useUser } from './hooks';
-import { useOpenAlert } from './navigation';
+import { useNotificationTaps } from './notification-taps';
 import { TAB_NAMES, type TabParams } from './routes';
 import { TabBar } from './tab-bar';
 
@@ -51,18 +49,6 @@ function useVisibleTabs(): TabDefinition[] {
     .flatMap(({ tabs = [] }) => tabs)
     .filter(({ roles }) => roles?.includes(role) ?? true);
   return sortBy(visibleTabs, [({ name }) => TAB_NAMES.indexOf(name)]);
-}
-
-function useNotificationTaps(): void {
-  const { pendingTap } = useRuntime();
-  const payload = useStore(pendingTap);
-  const openAlert = useOpenAlert();
-  useEffect(() => {
-    if (!payload) return;
-    pendingTap.setState(null, true);
-    cancelConfirmation();
-    openAlert(payload);
-  }, [payload, pendingTap, openAlert]);
 }
 
 /** One header and one set of banners serve every tab, so that a banner is announced only once. */

@@ -2,6 +2,7 @@ import { accountCommands } from '@safety/core/accounts/commands';
 import Settings from 'lucide-react-native/icons/settings';
 import type { PhoneFeature } from '../app/feature';
 import { messages } from './messages';
+import { getEmergencyNumberCheck } from './readiness/checks';
 import { useReadinessProblemCount } from './readiness/hooks';
 import { NotificationsBanner } from './readiness/notifications-banner';
 import { SettingsScreen } from './settings-screen';
@@ -18,6 +19,7 @@ export const settingsFeature: PhoneFeature = {
     },
   ],
   banners: [NotificationsBanner],
+  getReadinessChecks: (context) => [getEmergencyNumberCheck(context)],
   describeWrite: ({ command }, { t }) =>
     command === accountCommands.updateMe.name ? t(messages.settingsChange) : undefined,
 };

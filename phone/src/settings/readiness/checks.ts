@@ -1,3 +1,4 @@
+import { findEmergencyNumber } from '@safety/client/emergencies/alarm-status';
 import { getPushDestination, registerPhone } from '../../accounts/registration';
 import type { DeviceStatus } from '../../app/device-status';
 import type { FeatureContext, ReadinessCheck } from '../../app/feature';
@@ -13,6 +14,13 @@ export function getConnectionCheck({ session, t }: FeatureContext): ReadinessChe
   if (isExpired) return { title, status: t(messages.expired), problem: t(messages.expiredProblem) };
   const problem = connection === 'online' ? undefined : t(messages.connectionProblem);
   return { title, status: t(messages[connection]), problem };
+}
+
+export function getEmergencyNumberCheck({ session, t }: FeatureContext): ReadinessCheck {
+  const title = t(messages.emergencyNumber);
+  if (findEmergencyNumber(session.getUser(), session.view.list('team'), session.getOrg()))
+    return { title, status: t(messages.configured) };
+  return { title, status: t(messages.undetermined), problem: t(messages.emergencyNumberProblem) };
 }
 
 export function getDeviceChecks(

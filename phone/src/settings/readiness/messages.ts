@@ -46,6 +46,20 @@ export const messages = defineMessages({
     ar: 'لن تظهر التنبيهات الجديدة في التطبيق حتى تسجّل الدخول مجددًا.',
   },
 
+  emergencyNumber: {
+    en: 'Emergency number',
+    fr: 'Numéro d’urgence',
+    es: 'Número de emergencia',
+    ar: 'رقم الطوارئ',
+  },
+  configured: { en: 'Set', fr: 'Défini', es: 'Definido', ar: 'محدد' },
+  emergencyNumberProblem: {
+    en: 'There is nobody to text or call if an SOS can’t reach the server. Ask your administrator to add a number.',
+    fr: 'Personne à joindre par SMS ou par appel si un SOS n’atteint pas le serveur. Demandez à votre administrateur d’ajouter un numéro.',
+    es: 'No hay a quién escribir ni llamar si un SOS no llega al servidor. Pide a tu administrador que añada un número.',
+    ar: 'لا يوجد من تراسله أو تتصل به إذا لم تصل الاستغاثة إلى الخادم. اطلب من المسؤول إضافة رقم.',
+  },
+
   notifications: { en: 'Notifications', fr: 'Notifications', es: 'Notificaciones', ar: 'الإشعارات' },
   notificationsProblem: {
     en: 'Without notifications, alerts and timer reminders can’t reach you while the app is closed.',
