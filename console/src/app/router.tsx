@@ -13,7 +13,7 @@ export const router = createBrowserRouter(
       children: [
         {
           path: SET_PASSWORD_PATH,
-          lazy: { Component: async () => (await import('../accounts/set-password-page')).SetPasswordPage },
+          lazy: async () => ({ Component: (await import('../accounts/set-password-page')).SetPasswordPage }),
         },
         {
           Component: SessionGate,
@@ -23,7 +23,8 @@ export const router = createBrowserRouter(
               element: <RoleGuard roles={roles} />,
               // A page that fails leaves the rail and the widgets running.
               ErrorBoundary: RouteError,
-              children: [{ path, lazy: { Component: loadPage } }],
+              // The object form of `lazy` would draw a blank page after a failed import.
+              children: [{ path, lazy: async () => ({ Component: await loadPage() }) }],
             })),
             { path: '*', Component: NotFoundPage },
           ],

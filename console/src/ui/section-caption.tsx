@@ -1,9 +1,7 @@
-import { Divider } from '@mantine/core';
 import type { ReactNode } from 'react';
+import classes from './section-caption.module.css';
 
 /** Spaced capitals, with a rule that runs out to the edge. */
 export function SectionCaption({ children }: { children: string }): ReactNode {
-  return (
-    <Divider role="presentation" labelPosition="left" label={<span className="caption">{children}</span>} />
-  );
+  return <div className={classes.caption}>{children}</div>;
 }

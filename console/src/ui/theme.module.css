@@ -14,6 +14,11 @@
   outline-offset: 0;
 }
 
+/* Mantine reddens the placeholder of an invalid field, where it passes for a value. */
+.input::placeholder {
+  color: var(--color-secondary-text);
+}
+
 .label {
   margin-bottom: 4px;
   font-size: var(--mantine-font-size-sm);

@@ -57,9 +57,9 @@ export function TeamsPage(): ReactNode {
     confirmAction({
       title: `Delete ${name}?`,
       message:
-        memberCount === 0
+        hasSynced && memberCount === 0
           ? 'This team has no members. Its past musters stay in the record.'
-          : `Its managers will no longer hear of missed timers for ${formatCount(memberCount, 'member')}. Members keep their accounts and any other teams.`,
+          : `Its managers will no longer hear of missed timers for ${hasSynced ? formatCount(memberCount, 'member') : 'its members'}. Members keep their accounts and any other teams.`,
       confirmLabel: 'Delete team',
       successMessage: 'Team deleted.',
       onConfirm: () =>

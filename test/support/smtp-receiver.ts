@@ -1,0 +1,24 @@
+import { once } from 'node:events';
+import { text as readText } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+import { onTestFinished } from 'vitest';
+
+/** An SMTP server on loopback that records its emails. `url` is the value for `SMTP_URL`. */
+export async function startSmtpReceiver() {
+  const emails = [];
+  const server = new SMTPServer({
+    disabledCommands: ['STARTTLS', 'AUTH'],
+    disableReverseLookup: true,
+    async onData(stream, session, callback) {
+      emails.push({
+        recipients: session.envelope.rcptTo.map(({ address }) => address),
+        source: await readText(stream),
+      });
+      callback();
+    },
+  });
+  const listener = server.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  onTestFinished(() => new Promise((resolve) => server.close(resolve)));
+  return { url: `smtp://127.0.0.1:${listener.address().port}`, emails };
+}
