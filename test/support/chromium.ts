@@ -2,7 +2,14 @@ import { once } from 'es-toolkit';
 import { chromium } from 'playwright-core';
 import which from 'which';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+/** The headless shell comes first: it draws no browser window, which makes each context cheaper. */
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+];
 
 function findExecutable() {
   const executablePath =
