@@ -6,7 +6,7 @@ import { SECOND_MS } from '@safety/core/time';
 import { Network } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useEndpoint } from '../../app/use-endpoint';
-import { formatCount, formatter, t } from '../../ui/format';
+import { formatCount, t } from '../../ui/format';
 import { Page } from '../../ui/page';
 import { Panel } from '../../ui/panel';
 import { Readout, ReadoutRow } from '../../ui/readout';
@@ -53,13 +53,13 @@ function Summary({ gaps, teams }: Readiness): ReactNode {
     <ReadoutRow>
       <Readout
         caption="Open gaps"
-        value={formatter.formatNumber(gaps.length)}
+        value={String(gaps.length)}
         detail="Each could delay help"
         tone={gaps.length > 0 ? 'caution' : 'safe'}
       />
       <Readout
         caption="Unreachable"
-        value={formatter.formatNumber(unreachableCount)}
+        value={String(unreachableCount)}
         detail="Of those who would be alerted"
         tone={unreachableCount > 0 ? 'caution' : undefined}
       />
