@@ -2,6 +2,7 @@ import { isUnreadAlert } from '@safety/client/alerts/selectors';
 import { alertCommands } from '@safety/core/alerts/commands';
 import type { Alert, AlertKind } from '@safety/core/alerts/records';
 import { formatAlertText, formatAlertTitle } from '@safety/core/alerts/wording';
+import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
 import { compact } from 'es-toolkit';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
@@ -13,7 +14,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { usePendingWrites } from '../app/hooks';
+import { usePendingWrites, useRecord } from '../app/hooks';
 import { useOpenAlert, useOpenRoute } from '../app/navigation';
 import { useSend } from '../app/requests';
 import { KIND_ICONS } from '../emergencies/kind-annunciator';
@@ -57,6 +58,8 @@ export function AlertRow({ alert, now }: { alert: Alert; now: number }): ReactNo
   const isUnread = isUnreadAlert(alert);
   const title = formatAlertTitle(alert, t);
   const { emergencyId, ackAt, createdAt } = alert;
+  const emergency = useRecord('emergency', emergencyId);
+  const text = emergency ? formatEmergencyStatus(emergency, t) : formatAlertText(alert, t);
   const acknowledgement = ackAt && t(isUnsent ? messages.acknowledgementUnsent : messages.acknowledged);
   return (
     <Panel tone={isUnread ? 'accent' : undefined} style={styles.panel}>
@@ -71,7 +74,7 @@ export function AlertRow({ alert, now }: { alert: Alert; now: number }): ReactNo
           icon={ALERT_ICONS[alert.kind]}
           iconColor={isUnread ? 'accent' : 'secondary'}
           title={title}
-          subtitle={formatAlertText(alert, t) || undefined}
+          subtitle={text || undefined}
         >
           <Text variant="small" color={isUnsent ? 'caution' : 'secondary'}>
             {compact([formatAge(createdAt, now), acknowledgement]).join(' · ')}
