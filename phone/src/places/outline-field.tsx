@@ -3,7 +3,7 @@ import { findPolygonError, MAX_POLYGON_VERTICES, polygonErrorMessages } from '@s
 import Eraser from 'lucide-react-native/icons/eraser';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { PolygonEditor } from '../maps/polygon-editor';
 import { Button } from '../ui/button';
 import { Field } from '../ui/field';
@@ -11,6 +11,9 @@ import { useTranslate } from '../ui/locale';
 import { Inline } from '../ui/stack';
 import { Text } from '../ui/text';
 import { messages } from './messages';
+
+/** Leaves Undo and the error in view on a small phone. */
+const MAP_HEIGHT_FRACTION = 0.4;
 
 interface OutlineFieldProps {
   value: Ring;
@@ -20,6 +23,7 @@ interface OutlineFieldProps {
 
 export function OutlineField({ value, error, onChange }: OutlineFieldProps): ReactNode {
   const t = useTranslate();
+  const { height: windowHeight } = useWindowDimensions();
   const [undoStack, setUndoStack] = useState<Ring[]>([]);
   const isSelfIntersecting = useMemo(() => findPolygonError(value) === 'selfIntersecting', [value]);
 
@@ -42,7 +46,7 @@ export function OutlineField({ value, error, onChange }: OutlineFieldProps): Rea
       )}
       error={isSelfIntersecting ? t(polygonErrorMessages.selfIntersecting) : error}
     >
-      <PolygonEditor value={value} onChange={changeRing} />
+      <PolygonEditor value={value} onChange={changeRing} height={windowHeight * MAP_HEIGHT_FRACTION} />
       <Inline>
         <Text variant="smallStrong" style={styles.vertexCount}>
           {t(messages.vertexCount, { count: value.length })}

@@ -5,6 +5,7 @@ import { Button } from '../ui/button';
 import { useTranslate } from '../ui/locale';
 import { commonMessages } from '../ui/messages';
 import { Screen } from '../ui/screen';
+import { Text } from '../ui/text';
 import { TextField } from '../ui/text-field';
 import { messages } from './messages';
 import type { PlaceForm } from './use-place-form';
@@ -17,16 +18,19 @@ interface PlaceEditorProps {
 
 export function PlaceEditor({ form, children }: PlaceEditorProps): ReactNode {
   const t = useTranslate();
+  // The field with the error may be scrolled out of view, so the footer says that there is one.
+  const footer = (
+    <>
+      {Object.keys(form.errors).length > 0 && (
+        <Text variant="smallStrong" color="danger" isCentered>
+          {t(messages.formIncomplete)}
+        </Text>
+      )}
+      <Button label={t(commonMessages.save)} isBusy={form.isSaving} onPress={() => void form.submitForm()} />
+    </>
+  );
   return (
-    <Screen
-      footer={
-        <Button
-          label={t(commonMessages.save)}
-          isBusy={form.isSaving}
-          onPress={() => void form.submitForm()}
-        />
-      }
-    >
+    <Screen footer={footer}>
       <TextField
         label={t(messages.name)}
         value={form.values.name}

@@ -6,7 +6,7 @@ import type { PoiType } from '@safety/core/places/records';
 import type { RecordOf } from '@safety/core/records';
 import Building2 from 'lucide-react-native/icons/building-2';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Tent from 'lucide-react-native/icons/tent';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { usePendingWrites } from '../app/hooks';
@@ -21,7 +21,7 @@ import { PLACE_TYPE_DETAILS } from './place-types';
 
 export type Place = RecordOf<PlaceType>;
 
-const POI_ICONS: Record<PoiType, IconComponent> = { site: Tent, office: Building2, hazard: TriangleAlert };
+const POI_ICONS: Record<PoiType, IconComponent> = { site: MapPin, office: Building2, hazard: TriangleAlert };
 
 function summarizePlace(place: Place, t: Translate): string {
   if ('polygon' in place) return t(messages.watchedCount, { count: place.watchedUserIds.length });

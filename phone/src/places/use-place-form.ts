@@ -69,13 +69,6 @@ export function usePlaceForm<Type extends PlaceType, Values extends { name: stri
     navigation.goBack();
   }
 
-  async function submitForm(): Promise<void> {
-    // The field with the error may be scrolled out of view.
-    if (Object.keys(validateValues(formik.values)).length > 0)
-      showToast(t(messages.formIncomplete), 'caution');
-    await formik.submitForm();
-  }
-
   async function deletePlace(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t(messages.deleteTitle, { name: formik.initialValues.name }),
@@ -93,7 +86,7 @@ export function usePlaceForm<Type extends PlaceType, Values extends { name: stri
     isNew: place === undefined,
     isSaving: formik.isSubmitting,
     updateValues: (changes) => void formik.setValues((values) => ({ ...values, ...changes }), false),
-    submitForm,
+    submitForm: formik.submitForm,
     deletePlace,
   };
 }
