@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { nameSchema } from '../fields';
+import type { Role } from '../viewer';
+
+export const IMPORT_KINDS = ['incidents', 'people', 'places', 'hazards'] as const;
+export type ImportKind = (typeof IMPORT_KINDS)[number];
+
+export function listImportKinds(role: Role): readonly ImportKind[] {
+  if (role === 'admin') return IMPORT_KINDS;
+  return role === 'manager' ? ['incidents', 'places'] : [];
+}
+
+export const DATE_ORDERS = ['day-first', 'month-first'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+/** The user's corrections to what an importer detects. */
+export const importOptionsSchema = z.object({
+  /** Column headers by field name. Null leaves the field unmapped. */
+  columns: z.record(z.string().max(40), z.string().max(500).nullable()).optional(),
+  dateOrder: z.enum(DATE_ORDERS).optional(),
+  /** The IANA time zone of times that state no offset. */
+  timeZone: z.string().max(60).optional(),
+  /** The source of incidents in a sheet that is not a known data set. */
+  sourceName: nameSchema.optional(),
+});
+export type ImportOptions = z.infer<typeof importOptionsSchema>;
+
+const columnMappingSchema = z.object({
+  headers: z.array(z.string()),
+  fields: z.array(z.object({ name: z.string(), label: z.string(), header: z.string().nullable() })),
+});
+export type ColumnMapping = z.infer<typeof columnMappingSchema>;
+
+export const IMPORT_OUTCOMES = ['created', 'updated', 'unchanged'] as const;
+export type ImportOutcome = (typeof IMPORT_OUTCOMES)[number];
+
+export const importReportSchema = z.object({
+  /** What the file was recognized as, such as "UCDP events". */
+  format: z.string().nullable(),
+  /** Null for a file without columns. */
+  mapping: columnMappingSchema.nullable(),
+  created: z.number(),
+  updated: z.number(),
+  unchanged: z.number(),
+  rejectedCount: z.number(),
+  /** The first rejected rows. */
+  rejected: z.array(z.object({ row: z.number(), reason: z.string() })),
+  /** Defaults that were applied and parts that were left out, each with its first rows. */
+  notes: z.array(z.object({ text: z.string(), rowCount: z.number(), rows: z.array(z.number()) })),
+  /** The first accepted rows, as they were understood. */
+  samples: z.array(
+    z.object({ row: z.number(), outcome: z.enum(IMPORT_OUTCOMES), values: z.record(z.string(), z.string()) }),
+  ),
+});
+export type ImportReport = z.infer<typeof importReportSchema>;
+export type RejectedRow = ImportReport['rejected'][number];
