@@ -44,10 +44,10 @@ test('each filter selects the matching incidents, newest first', async () => {
 
 test('text search ignores case and accents, and treats punctuation as text', async () => {
   const context = await startStandardScenario();
-  await addVerifiedIncident(context, { title: 'Barrage à Ségou (100%)', notes: 'إِطلاق نار' });
+  await addVerifiedIncident(context, { title: 'Barrage à Ségou (100%)', notes: 'إِطلاق نار 서울' });
   const countMatches = async (text) =>
     (await listTitles(context.worker, `text=${encodeURIComponent(text)}`)).length;
-  for (const text of ['SEGOU barrage', 'ségou', '(100%)', 'اطلاق'])
+  for (const text of ['SEGOU barrage', 'ségou', '(100%)', 'اطلاق', '서울'])
     expect(await countMatches(text), text).toBe(1);
   for (const text of ['segou mopti', 'S.gou', '[', '\\', '***'])
     expect(await countMatches(text), text).toBe(0);

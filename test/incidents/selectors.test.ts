@@ -1,5 +1,5 @@
 import { buildCorrection, toReportValues } from '@safety/client/incidents/report-values';
-import { createFeedSelector, selectReviewQueue } from '@safety/client/incidents/selectors';
+import { createFeedSelector, filterOwnReports, selectReviewQueue } from '@safety/client/incidents/selectors';
 import { findLikelyDuplicates } from '@safety/core/incidents/duplicates';
 import { DEFAULT_FILTERS } from '@safety/core/incidents/filters';
 import { createReport, reportInputSchema } from '@safety/core/incidents/reports';
@@ -49,6 +49,11 @@ test('the feed follows additions, changes and removals', () => {
   selectFeed(INCIDENTS, DEFAULT_FILTERS, NOW);
   const changed = [theft, { ...storm, occurredAt: getHoursAgo(0) }, buildIncident('Flood', 5)];
   expect(getTitles(selectFeed(changed, DEFAULT_FILTERS, NOW))).toEqual(['Storm', 'Theft', 'Flood']);
+});
+
+test("a country filter does not hide the user's undecided report", () => {
+  const filters = { ...DEFAULT_FILTERS, countries: ['CD'] };
+  expect(getTitles(filterOwnReports(INCIDENTS, filters, NOW))).toEqual(['March', 'Unverified']);
 });
 
 test('the review queue puts the most severe first, then the longest waiting', () => {

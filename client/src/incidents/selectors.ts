@@ -1,7 +1,9 @@
 import {
-  getCountryFilterValue,
+  countActiveFilters,
   DEFAULT_FILTERS,
   filterIncidents,
+  getCountryFilterValue,
+  hasSearchText,
   type IncidentFilters,
 } from '@safety/core/incidents/filters';
 import type { Incident } from '@safety/core/incidents/records';
@@ -50,6 +52,15 @@ export function createFeedSelector(): FeedSelector {
 export function selectOwnReports(incidents: readonly Incident[], userId: string): Incident[] {
   const ownReports = incidents.filter(({ reporterId }) => reporterId === userId);
   return orderBy(ownReports, ['reportedAt', 'id'], ['desc']);
+}
+
+/** Only a search hides an undecided report, so one that was just submitted shows under any other filter. */
+export function filterOwnReports(reports: Incident[], filters: IncidentFilters, now: number): Incident[] {
+  if (countActiveFilters(filters) === 0) return reports;
+  const matches = filterIncidents(reports, filters, now);
+  if (hasSearchText(filters)) return matches;
+  const undecided = reports.filter(({ status }) => status === 'pending_upload' || status === 'submitted');
+  return intersection(reports, [...undecided, ...matches]);
 }
 
 /** The reports that await a manager's decision: most severe first, then longest waiting. */

@@ -4,8 +4,9 @@ import { defineEndpoint } from '../endpoint-definition';
 import { createTextSchema, idParamsSchema, idSchema, timestampInputSchema } from '../fields';
 import { countryCodeSchema } from '../geography/position';
 import { ROLES } from '../viewer';
-import { AT_SEA, MAX_SEARCH_LENGTH } from './filters';
+import { AT_SEA } from './filters';
 import { INCIDENT_STATUSES, incidentSchema, INVOLVED_PARTIES, SEVERITIES } from './records';
+import { MAX_SEARCH_LENGTH } from './search';
 
 export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 1000;

@@ -1,10 +1,10 @@
 import { compact } from 'es-toolkit';
 import { DAY_MS, toTimestamp } from '../time';
 import type { Incident, InvolvedParty, Severity } from './records';
+import { buildSearchPatterns } from './search';
 
 /** The country filter's value for an incident whose `countryCode` is null. */
 export const AT_SEA = 'sea';
-export const MAX_SEARCH_LENGTH = 100;
 
 export const TIME_RANGES = ['24h', '7d', '30d'] as const;
 export type TimeRange = (typeof TIME_RANGES)[number];
@@ -34,37 +34,21 @@ export const DEFAULT_FILTERS: IncidentFilters = {
   parties: [],
 };
 
+export function hasSearchText({ text }: Pick<IncidentFilters, 'text'>): boolean {
+  return text.trim() !== '';
+}
+
 export function countActiveFilters({ timeRange, text, ...lists }: IncidentFilters): number {
   const activeFlags = [
     timeRange !== DEFAULT_FILTERS.timeRange,
-    text.trim() !== '',
+    hasSearchText({ text }),
     ...Object.values(lists).map((values) => values.length > 0),
   ];
   return compact(activeFlags).length;
 }
 
-/** Latin accents and Arabic vowel marks, as a character class that JavaScript and PostgreSQL both accept. */
-export const COMBINING_MARKS_PATTERN = '[\\u0300-\\u036f\\u064b-\\u065f]';
-const COMBINING_MARKS = new RegExp(COMBINING_MARKS_PATTERN, 'g');
-
-/** Removes letter case and accents, so that "segou" finds "Ségou". */
-export function normalizeSearchText(text: string): string {
-  return text.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase();
-}
-
-export function splitSearchTerms(text: string): string[] {
-  return compact(normalizeSearchText(text).split(/\s+/));
-}
-
-const searchTexts = new WeakMap<Incident, string>();
-
-function getSearchText(incident: Incident): string {
-  let searchText = searchTexts.get(incident);
-  if (searchText === undefined) {
-    searchText = normalizeSearchText(`${incident.title} ${incident.notes} ${incident.locality?.town ?? ''}`);
-    searchTexts.set(incident, searchText);
-  }
-  return searchText;
+function containsPattern({ title, notes, locality }: Incident, pattern: RegExp): boolean {
+  return pattern.test(title) || pattern.test(notes) || pattern.test(locality?.town ?? '');
 }
 
 /** Null for an unsent report, whose country the server has not looked up yet. */
@@ -83,7 +67,7 @@ export function filterIncidents(
 ): Incident[] {
   const { countries, timeRange, severities, categoryIds, parties } = filters;
   const since = toTimestamp(now - TIME_RANGE_DURATIONS_MS[timeRange]);
-  const searchTerms = splitSearchTerms(filters.text);
+  const searchPatterns = buildSearchPatterns(filters.text).map((source) => new RegExp(source, 'i'));
   // The widest range matches the cache window, which keeps an older hazard that was in force during it.
   const isInTimeRange = ({ occurredAt, inForceUntil }: Incident): boolean =>
     occurredAt >= since || (timeRange === '30d' && inForceUntil !== null && inForceUntil >= since);
@@ -95,6 +79,6 @@ export function filterIncidents(
       isSelected(categoryIds, incident.categoryId) &&
       isInTimeRange(incident) &&
       (parties.length === 0 || incident.parties.some((party) => parties.includes(party))) &&
-      searchTerms.every((term) => getSearchText(incident).includes(term)),
+      searchPatterns.every((pattern) => containsPattern(incident, pattern)),
   );
 }

@@ -10,6 +10,7 @@ import { useFormatter, useLanguage } from '../ui/locale';
 import { PressableRow } from '../ui/row';
 import { Stack } from '../ui/stack';
 import { Text } from '../ui/text';
+import { SPACING } from '../ui/theme';
 import { PartyTags } from './party-tags';
 import { SeverityBadge } from './severity-badge';
 
@@ -42,11 +43,16 @@ export const IncidentRow = memo(function IncidentRow(props: IncidentRowProps): R
           {incident.title}
         </Text>
         <View>
-          <Text variant="small" color="secondary">
-            {compact([category?.name, formatDateTime(incident.occurredAt)]).join(' · ')}
-          </Text>
-          {countryName && (
+          <View style={styles.summary}>
             <Text variant="small" color="secondary">
+              {category?.name}
+            </Text>
+            <Text variant="small" color="secondary">
+              {formatDateTime(incident.occurredAt)}
+            </Text>
+          </View>
+          {countryName && (
+            <Text variant="small" color="secondary" numberOfLines={1}>
               {compact([countryName, locality && formatLocality(locality, language)]).join(' · ')}
             </Text>
           )}
@@ -61,4 +67,5 @@ export const IncidentRow = memo(function IncidentRow(props: IncidentRowProps): R
 const styles = StyleSheet.create({
   badge: { alignSelf: 'flex-start', marginTop: 2 },
   content: { flex: 1 },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm },
 });

@@ -2,13 +2,12 @@ import { incidentMessages, severityNames } from '@safety/core/incidents/messages
 import type { Severity } from '@safety/core/incidents/records';
 import { SEVERITY_COLORS } from '@safety/core/palette';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../ui/locale';
 import { Text } from '../ui/text';
-import { CORNER_RADIUS, createStyles } from '../ui/theme';
+import { CORNER_RADIUS } from '../ui/theme';
 
 export function SeverityBadge({ severity }: { severity: Severity }): ReactNode {
-  const styles = useStyles();
   const t = useTranslate();
   const { fill, text } = SEVERITY_COLORS[severity];
   return (
@@ -25,7 +24,7 @@ export function SeverityBadge({ severity }: { severity: Severity }): ReactNode {
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   badge: {
     width: 36,
     height: 36,
@@ -33,4 +32,4 @@ const useStyles = createStyles(() => ({
     justifyContent: 'center',
     borderRadius: CORNER_RADIUS,
   },
-}));
+});

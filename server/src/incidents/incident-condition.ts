@@ -1,9 +1,9 @@
 import type { IncidentQuery } from '@safety/core/incidents/endpoints';
-import { AT_SEA, splitSearchTerms } from '@safety/core/incidents/filters';
+import { AT_SEA } from '@safety/core/incidents/filters';
+import { buildSearchPatterns } from '@safety/core/incidents/search';
 import type { Viewer } from '@safety/core/viewer';
 import { compact } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { buildSearchPattern } from './search-pattern';
 
 const SEARCHED_TEXT = sql`concat_ws(' ', incidents.title, incidents.notes, incidents.locality ->> 'town')`;
 
@@ -38,7 +38,7 @@ export function buildIncidentCondition(
     matchAny('severity', query.severity),
     matchAny('categoryId', query.category),
     query.party && query.party.length > 0 && sql`incidents.parties && ${query.party}`,
-    ...splitSearchTerms(query.text ?? '').map((term) => sql`${SEARCHED_TEXT} ~* ${buildSearchPattern(term)}`),
+    ...buildSearchPatterns(query.text ?? '').map((pattern) => sql`${SEARCHED_TEXT} ~* ${pattern}`),
   ]);
   return sql<SqlBool>`(${sql.join(conditions, sql` AND `)})`;
 }

@@ -5,6 +5,7 @@ import { canApplyDecision } from '@safety/core/incidents/review';
 import type { ReactNode } from 'react';
 import { useUser } from '../../app/hooks';
 import type { ScreenProps } from '../../app/routes';
+import { NearbyPeopleButton } from '../../nearby/nearby-people-button';
 import { useTranslate } from '../../ui/locale';
 import { Screen } from '../../ui/screen';
 import { Inline, Stack } from '../../ui/stack';
@@ -50,6 +51,7 @@ function IncidentDetail({ incident }: { incident: Incident }): ReactNode {
         </Text>
         <StatusNotice incident={incident} />
         {incident.notes !== '' && <Text selectable>{incident.notes}</Text>}
+        <NearbyPeopleButton incident={incident} />
       </Stack>
       {canDecide && <DuplicatesSection report={incident} />}
       <UpdatesSection updates={incident.updates} />

@@ -18,7 +18,7 @@ const WEB_URL_PATTERN = /^https?:\/\//i;
 export function FactsSection({ incident }: { incident: Incident }): ReactNode {
   const { occurredAt, inForceUntil, parties, reporterName, hideReporter, source } = incident;
   const t = useTranslate();
-  const { formatDateTime, formatAge } = useFormatter();
+  const { formatDate, formatTime, formatDateTime, formatAge } = useFormatter();
   const now = useServerTime(MINUTE_MS);
   const category = useRecord('category', incident.categoryId);
   return (
@@ -29,7 +29,8 @@ export function FactsSection({ incident }: { incident: Incident }): ReactNode {
         )}
         <FactRow
           label={t(messages.occurredAt)}
-          value={`${formatDateTime(occurredAt)} · ${formatAge(occurredAt, now)}`}
+          value={`${formatDate(occurredAt)} · ${formatTime(occurredAt)}`}
+          note={formatAge(occurredAt, now)}
         />
         {inForceUntil !== null && (
           <FactRow label={t(detailMessages.inForceUntil)} value={formatDateTime(inForceUntil)} />

@@ -12,7 +12,7 @@ import { Text } from '../../ui/text';
 import { messages } from '../messages';
 
 export function LocationSection({ incident }: { incident: Incident }): ReactNode {
-  const { locality, countryCode, status, severity } = incident;
+  const { locality, countryCode, status, severity, parties } = incident;
   const t = useTranslate();
   const language = useLanguage();
   const placeNames = compact([
@@ -21,7 +21,7 @@ export function LocationSection({ incident }: { incident: Incident }): ReactNode
   ]);
   return (
     <Section title={t(messages.location)}>
-      <MiniMap point={incident} severity={severity} />
+      <MiniMap point={incident} severity={severity} parties={parties} />
       <View>
         {status !== 'pending_upload' && <Text variant="strong">{placeNames.join(' · ')}</Text>}
         <Text color="secondary" selectable style={{ writingDirection: 'ltr' }}>

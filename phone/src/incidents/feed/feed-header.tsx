@@ -1,7 +1,9 @@
+import { INCIDENT_FILTERS } from '@safety/client/incidents/selectors';
+import { hasSearchText } from '@safety/core/incidents/filters';
 import { MINUTE_MS } from '@safety/core/time';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactNode } from 'react';
-import { useServerTime, useSessionState, useUser } from '../../app/hooks';
+import { useLocalValue, useServerTime, useSessionState, useUser } from '../../app/hooks';
 import { useOpenRoute } from '../../app/navigation';
 import { Banner } from '../../ui/banner';
 import { useFormatter, useTranslate } from '../../ui/locale';
@@ -18,9 +20,10 @@ export function FeedHeader({ incidentCount }: { incidentCount: number }): ReactN
   const t = useTranslate();
   const { formatNumber } = useFormatter();
   const { role } = useUser();
+  const [filters] = useLocalValue(INCIDENT_FILTERS);
   return (
     <Stack gap="lg" style={styles.header}>
-      {role === 'manager' && <ReviewQueueBanner />}
+      {role === 'manager' && !hasSearchText(filters) && <ReviewQueueBanner />}
       <MyReportsSection />
       <Stack gap="xs">
         <SectionHeader

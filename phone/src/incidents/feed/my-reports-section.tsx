@@ -1,7 +1,7 @@
 import { REPORT_DRAFTS, type ReportDraft } from '@safety/client/incidents/drafts';
 import { listQueuedPhotos } from '@safety/client/incidents/queued-reports';
-import { INCIDENT_FILTERS } from '@safety/client/incidents/selectors';
-import { countActiveFilters, filterIncidents } from '@safety/core/incidents/filters';
+import { filterOwnReports, INCIDENT_FILTERS } from '@safety/client/incidents/selectors';
+import { hasSearchText } from '@safety/core/incidents/filters';
 import type { Incident } from '@safety/core/incidents/records';
 import { MINUTE_MS } from '@safety/core/time';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -21,18 +21,18 @@ import { useOwnReports } from './use-own-reports';
 
 const PREVIEW_COUNT = 2;
 
-/** Every draft and the latest reports. Active filters apply to the reports. */
+/** Every draft and the latest reports. During a search it shows matches only, which keeps results above the keyboard. */
 export function MyReportsSection(): ReactNode {
   const t = useTranslate();
   const openRoute = useOpenRoute();
   const now = useServerTime(MINUTE_MS);
-  const [drafts] = useLocalValue(REPORT_DRAFTS);
+  const [allDrafts] = useLocalValue(REPORT_DRAFTS);
   const [filters] = useLocalValue(INCIDENT_FILTERS);
   const ownReports = useOwnReports();
-  const matchingReports =
-    countActiveFilters(filters) > 0 ? filterIncidents(ownReports, filters, now) : ownReports;
-  const previewedReports = matchingReports.slice(0, PREVIEW_COUNT);
-  if (drafts.length + ownReports.length === 0) return null;
+  const isSearching = hasSearchText(filters);
+  const drafts = isSearching ? [] : allDrafts;
+  const previewedReports = filterOwnReports(ownReports, filters, now).slice(0, PREVIEW_COUNT);
+  if (drafts.length + (isSearching ? previewedReports : ownReports).length === 0) return null;
   return (
     <Section title={t(messages.myReports)}>
       <RowGroup role="group" aria-label={t(messages.myReports)}>

@@ -10,19 +10,18 @@ import { without } from 'es-toolkit';
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Images from 'lucide-react-native/icons/images';
-import X from 'lucide-react-native/icons/x';
 import { useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useRuntime, useSession } from '../../app/hooks';
 import { useDeviceStatus } from '../../app/permissions';
 import { Banner } from '../../ui/banner';
-import { Button, IconButton } from '../../ui/button';
+import { Button } from '../../ui/button';
 import { Field } from '../../ui/field';
 import { useTranslate } from '../../ui/locale';
 import { commonMessages } from '../../ui/messages';
 import { Inline } from '../../ui/stack';
 import { messages } from '../messages';
-import { PhotoCell, PhotoGrid } from '../photo-grid';
+import { DraftPhotoGrid } from './draft-photo-grid';
 import { reportMessages } from './messages';
 
 const SOURCES = [
@@ -34,6 +33,7 @@ const SOURCES = [
     deniedTitle: reportMessages.libraryDenied,
   },
 ] as const;
+type PhotoSource = (typeof SOURCES)[number]['name'];
 
 interface PhotosFieldProps {
   photos: DraftPhoto[];
@@ -52,7 +52,7 @@ export function PhotosField({ photos, onChange }: PhotosFieldProps): ReactNode {
   const allowedSources = SOURCES.filter(({ name }) => permissions?.[name] !== 'denied');
   const deniedSource = SOURCES.find(({ name }) => permissions?.[name] === 'denied');
 
-  async function addPhotos(source: (typeof SOURCES)[number]['name']): Promise<void> {
+  async function addPhotos(source: PhotoSource): Promise<void> {
     const picked = await device.photos.pick(source, {
       maxCount: remainingCount,
       maxSidePx: MAX_PHOTO_SIDE_PX,
@@ -68,7 +68,7 @@ export function PhotosField({ photos, onChange }: PhotosFieldProps): ReactNode {
     }
   }
 
-  function startPicking(source: (typeof SOURCES)[number]['name']): void {
+  function startPicking(source: PhotoSource): void {
     setError(undefined);
     setIsPicking(true);
     addPhotos(source)
@@ -86,26 +86,7 @@ export function PhotosField({ photos, onChange }: PhotosFieldProps): ReactNode {
       error={error}
     >
       {photos.length > 0 && (
-        <PhotoGrid>
-          {photos.map((photo, index) => (
-            <PhotoCell key={photo.id}>
-              <device.PhotoView
-                uri={photo.uri}
-                fit="cover"
-                accessibilityLabel={t(messages.photoPosition, { position: index + 1, count: photos.length })}
-                style={StyleSheet.absoluteFill}
-              />
-              <View style={styles.removeButton}>
-                <IconButton
-                  variant="outline"
-                  icon={X}
-                  label={t(reportMessages.removePhoto, { position: index + 1 })}
-                  onPress={() => onChange(without(photos, photo))}
-                />
-              </View>
-            </PhotoCell>
-          ))}
-        </PhotoGrid>
+        <DraftPhotoGrid photos={photos} onRemove={(photo) => onChange(without(photos, photo))} />
       )}
       {remainingCount > 0 && (
         <Inline>
@@ -140,6 +121,5 @@ export function PhotosField({ photos, onChange }: PhotosFieldProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  removeButton: { position: 'absolute', top: -1, end: -1 },
   sourceButton: { flexGrow: 1 },
 });
