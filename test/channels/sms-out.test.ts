@@ -129,3 +129,10 @@ test('text stays text in a query', () => {
     ['text', HOSTILE_TEXT],
   ]);
 });
+
+test('a replaced gateway starts without a result', async () => {
+  const { admin, gateway } = await startSmsScenario();
+  await admin.post('/channels/test', { channel: 'sms', to: WORKER_NUMBER });
+  await admin.put('/channels/sms', { method: 'GET', url: `${gateway.url}/other?to={to}&text={text}` });
+  expect((await admin.get('/channels')).sms.lastAttempt).toBeNull();
+});

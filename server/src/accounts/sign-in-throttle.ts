@@ -27,7 +27,7 @@ export interface SignInAttempt {
 }
 
 /** Hashed, because people sometimes type their password into the email field. */
-const hashEmail = (email: string): string => createHash('sha256').update(email).digest('base64');
+export const hashEmail = (email: string): string => createHash('sha256').update(email).digest('base64');
 
 /** Limits failed password checks. The counters are in the database, so all processes share them. */
 export class SignInThrottle {

@@ -1,5 +1,6 @@
 import type { ChannelSettings } from '@safety/core/channels/records';
 import type { Viewer } from '@safety/core/viewer';
+import { difference } from 'es-toolkit';
 import { randomBytes } from 'node:crypto';
 import type { Engine } from '../engine/engine';
 import type { Transaction } from '../engine/writes/transaction';
@@ -16,6 +17,21 @@ export async function readChannelSettings(
     store.load(connection, orgId, 'channelSettings', [orgId]),
   );
   return settings;
+}
+
+/** The results of a replaced gateway or webhook say nothing about the new one. */
+async function deleteObsoleteResults(
+  tx: Transaction,
+  previous: ChannelSettings,
+  current: ChannelSettings,
+): Promise<void> {
+  await tx.writeSql(async ({ db }) => {
+    const deletion = db.deleteFrom('deliveryResults').where('orgId', '=', tx.orgId);
+    if (current.smsGateway !== previous.smsGateway) await deletion.where('channel', '=', 'sms').execute();
+    for (const { id } of difference(previous.webhooks, current.webhooks)) {
+      await deletion.where('channel', '=', 'webhook').where('targetId', '=', id).execute();
+    }
+  });
 }
 
 /** Applies an admin's change and records it in the audit log as `command`. */
@@ -36,7 +52,8 @@ export function updateChannelSettings(
         replyCodeKey: randomBytes(32).toString('base64'),
         webhooks: [],
       };
-      tx.save('channelSettings', { ...settings, ...getChanges(settings) });
+      const updated = tx.save('channelSettings', { ...settings, ...getChanges(settings) });
+      await deleteObsoleteResults(tx, settings, updated);
     },
   });
 }

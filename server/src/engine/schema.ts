@@ -23,7 +23,7 @@ export const ENGINE_SCHEMA = `
     PRIMARY KEY (record_id, record_type, topic, org_id)
   );
   CREATE INDEX changes_by_topic ON changes (org_id, topic, seq);
-  CREATE INDEX changes_by_seq ON changes (seq, org_id);
+  CREATE INDEX changes_by_seq ON changes (org_id, seq);
 
   -- Both the idempotency record and the audit log.
   CREATE TABLE receipts (

@@ -3,6 +3,7 @@ import { RECORDS } from '@safety/core/records';
 import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
 import { findCredentials } from '../../accounts/credentials';
+import { hashEmail } from '../../accounts/sign-in-throttle';
 import { buildUser } from '../../accounts/users';
 import type { Engine } from '../../engine/engine';
 import type { Transaction } from '../../engine/writes/transaction';
@@ -39,8 +40,7 @@ async function runStep(
 async function forgetEmail({ database }: Engine, email: string): Promise<void> {
   if ((await findCredentials(database, email))?.orgId) return;
   await database.runInSystemScope(async ({ db }) => {
-    const emailHash = sql<string>`encode(sha256(convert_to(${email}, 'UTF8')), 'base64')`;
-    await db.deleteFrom('signInAttempts').where('emailHash', '=', emailHash).execute();
+    await db.deleteFrom('signInAttempts').where('emailHash', '=', hashEmail(email)).execute();
     await db.deleteFrom('credentials').where('email', '=', email).where('orgId', 'is', null).execute();
   });
 }

@@ -2,7 +2,7 @@ import { getCacheExpiryTime, getRecordTopics, type AnyRecord, type RecordType } 
 import { toTimestamp } from '@safety/core/time';
 import type { Topic } from '@safety/core/topics';
 import { difference, uniq } from 'es-toolkit';
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { prepareStatement, type Connection } from '../../database/connection';
 import type { RecordChange } from '../writes/identity-map';
 import type { Transaction } from '../writes/transaction';
@@ -31,6 +31,9 @@ export interface LogEntry {
   changes: SequencedChange[];
   accessUserIds: string[];
 }
+
+/** Random padding hides how many records a batch wrote, which would reveal a duress PIN to the phone. */
+const MAX_SEQ_PADDING = 10_000;
 
 const READ_HEAD = prepareStatement<Head & { databaseTime: number }>(`
   SELECT coalesce(head.seq, 0) AS seq, coalesce(head.mark, '') AS mark,
@@ -81,7 +84,8 @@ export function sequenceChanges(
       lostTopics,
     });
   }
-  const head = { seq: previousHead.seq + Math.max(1, changes.length), mark: randomUUID().slice(0, 8) };
+  const seq = previousHead.seq + changes.length + randomInt(1, MAX_SEQ_PADDING);
+  const head = { seq, mark: randomUUID().slice(0, 8) };
   return { orgId: tx.orgId, previousHead, head, changes, accessUserIds: uniq(tx.accessChangedUserIds) };
 }
 

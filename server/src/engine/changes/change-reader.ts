@@ -51,15 +51,15 @@ const READ_ALL_TOPICS = prepareStatement<ChangeRow & { topics: Topic[]; lostTopi
   SELECT seq, record_type AS type, record_id AS id,
     coalesce(array_agg(topic) FILTER (WHERE NOT removed), '{}') AS topics,
     coalesce(array_agg(topic) FILTER (WHERE removed), '{}') AS "lostTopics"
-  FROM changes WHERE org_id = $1 AND seq > $2 AND seq <= $3
-  GROUP BY seq, record_type, record_id ORDER BY seq`);
+  FROM changes WHERE org_id = $1 AND seq > $2
+  GROUP BY seq, record_type, record_id ORDER BY seq LIMIT $3`);
 
 const READ_ACCESS_CHANGES = prepareStatement<{ userId: string }>(
   'SELECT DISTINCT unnest(access_user_ids) AS "userId" FROM batches WHERE org_id = $1 AND seq > $2',
 );
 
 /** A process further behind than this sends its sockets back to their own cursors instead. */
-const MAX_CATCH_UP_CHANGES = 50_000;
+const MAX_CATCH_UP_CHANGES = 20_000;
 
 /** The only way out of the change log: pages for one viewer, and log entries for the live hub. */
 export class ChangeReader {
@@ -140,11 +140,12 @@ export class ChangeReader {
         readHead(connection, orgId),
         isKnownPosition(connection, orgId, previousHead, previousHead.seq),
       ]);
-      if (!isKnown || head.seq - previousHead.seq > MAX_CATCH_UP_CHANGES) return { head };
+      if (!isKnown) return { head };
       const [rows, accessRows] = await Promise.all([
-        connection.execute(READ_ALL_TOPICS, [orgId, previousHead.seq, head.seq]),
+        connection.execute(READ_ALL_TOPICS, [orgId, previousHead.seq, MAX_CATCH_UP_CHANGES]),
         connection.execute(READ_ACCESS_CHANGES, [orgId, previousHead.seq]),
       ]);
+      if (rows.length === MAX_CATCH_UP_CHANGES) return { head };
       const records = await this.#loadRecords(connection, orgId, rows);
       // A topic lost in an earlier batch keeps its older seq; merge it into the record's latest change.
       const changes = Object.entries(groupBy(rows, ({ type, id }) => type + id)).flatMap(([key, ownRows]) => {
