@@ -9,9 +9,8 @@ import type { Session } from '@safety/client/session';
 import type { PushPayload } from '@safety/core/alerts/push';
 import { isEqual } from 'es-toolkit';
 import { useCallback, useRef } from 'react';
-import { requestConfirmation } from '../ui/confirmation';
+import { confirmDiscard } from '../ui/confirmation';
 import { useTranslate } from '../ui/locale';
-import { commonMessages } from '../ui/messages';
 import type { PhoneFeature } from './feature';
 import { useRuntime, useSession } from './hooks';
 import type { Route, StackParams } from './routes';
@@ -66,14 +65,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   const isSavedRef = useRef(false);
 
   async function confirmLeaving(action: NavigationAction): Promise<void> {
-    const canLeave =
-      isSavedRef.current ||
-      (await requestConfirmation({
-        title: t(commonMessages.discardTitle),
-        confirmLabel: t(commonMessages.discard),
-        cancelLabel: t(commonMessages.keepEditing),
-        tone: 'danger',
-      }));
+    const canLeave = isSavedRef.current || (await confirmDiscard(t));
     if (canLeave) navigation.dispatch(action);
   }
 

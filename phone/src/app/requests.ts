@@ -17,22 +17,34 @@ type Send = <Params extends ParamsSchema, Body extends z.ZodType>(
   input: WriteInput<Params, Body>,
 ) => Promise<boolean>;
 
+/** Returns a handler that tells the user about a write that the phone could not store. */
+export function useReportSaveFailure(): (error: unknown) => void {
+  const { ports } = useSession();
+  const t = useTranslate();
+  return useCallback(
+    (error) => {
+      if (!(error instanceof Problem)) ports.reportError(error);
+      showToast(error instanceof Problem ? error.message : t(messages.saveFailed), 'danger');
+    },
+    [ports, t],
+  );
+}
+
 /** Returns a function that queues a write. It never rejects: on failure it shows a toast and resolves to false. */
 export function useSend(): Send {
-  const { outbox, ports } = useSession();
-  const t = useTranslate();
+  const { outbox } = useSession();
+  const reportSaveFailure = useReportSaveFailure();
   return useCallback<Send>(
     async (command, input) => {
       try {
         await outbox.enqueue(command, input);
         return true;
       } catch (error) {
-        if (!(error instanceof Problem)) ports.reportError(error);
-        showToast(error instanceof Problem ? error.message : t(messages.saveFailed), 'danger');
+        reportSaveFailure(error);
         return false;
       }
     },
-    [outbox, ports, t],
+    [outbox, reportSaveFailure],
   );
 }
 

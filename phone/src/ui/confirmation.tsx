@@ -1,3 +1,4 @@
+import type { Translate } from '@safety/core/i18n';
 import type { Tone } from '@safety/core/palette';
 import { without } from 'es-toolkit';
 import { useEffect, useId, type ReactNode } from 'react';
@@ -36,6 +37,16 @@ const confirmationStore = createStore<ConfirmationState>(() => ({ request: null,
 export function requestConfirmation(options: ConfirmationOptions): Promise<boolean> {
   cancelConfirmation();
   return new Promise((resolve) => confirmationStore.setState({ request: { ...options, resolve } }));
+}
+
+/** Asks whether unsaved input may be lost. */
+export function confirmDiscard(t: Translate): Promise<boolean> {
+  return requestConfirmation({
+    title: t(commonMessages.discardTitle),
+    confirmLabel: t(commonMessages.discard),
+    cancelLabel: t(commonMessages.keepEditing),
+    tone: 'danger',
+  });
 }
 
 export function cancelConfirmation(): void {

@@ -3,12 +3,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useSession } from '../../app/hooks';
 import { useStackNavigation } from '../../app/navigation';
+import { useReportSaveFailure } from '../../app/requests';
 import { Button } from '../../ui/button';
 import { requestConfirmation } from '../../ui/confirmation';
 import { useTranslate } from '../../ui/locale';
 import { commonMessages } from '../../ui/messages';
 import { messages } from '../messages';
-import { useReportSaveFailure } from '../use-report-save-failure';
 import { detailMessages } from './messages';
 
 export function DeleteReportButton({ incidentId }: { incidentId: string }): ReactNode {

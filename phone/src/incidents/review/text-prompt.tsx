@@ -1,9 +1,8 @@
 import type { Tone } from '@safety/core/palette';
 import { useState, useTransition, type ReactNode } from 'react';
 import { Button } from '../../ui/button';
-import { requestConfirmation } from '../../ui/confirmation';
+import { confirmDiscard } from '../../ui/confirmation';
 import { useTranslate } from '../../ui/locale';
-import { commonMessages } from '../../ui/messages';
 import { Sheet } from '../../ui/sheet';
 import { TextField } from '../../ui/text-field';
 
@@ -38,15 +37,7 @@ export function TextPrompt({
   }
 
   async function confirmClosing(): Promise<void> {
-    const canClose =
-      isBlank ||
-      (await requestConfirmation({
-        title: t(commonMessages.discardTitle),
-        confirmLabel: t(commonMessages.discard),
-        cancelLabel: t(commonMessages.keepEditing),
-        tone: 'danger',
-      }));
-    if (canClose) onClose();
+    if (isBlank || (await confirmDiscard(t))) onClose();
   }
 
   return (
