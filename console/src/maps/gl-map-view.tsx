@@ -58,6 +58,8 @@ export function GlMapView({ children, ...props }: PropsWithChildren<MapViewProps
       styleDiffing={false}
       initialViewState={toInitialViewState(camera)}
       maxZoom={MAX_ZOOM}
+      // A fade would leave the previous zoom's count on a cluster's ring.
+      fadeDuration={0}
       maxPitch={0}
       dragRotate={false}
       attributionControl={false}
@@ -71,7 +73,7 @@ export function GlMapView({ children, ...props }: PropsWithChildren<MapViewProps
       onError={({ error }) => console.warn(error)}
     >
       <CameraFollower camera={camera} />
-      <ScaleControl maxWidth={72} style={SCALE_BAR_STYLE} />
+      <ScaleControl style={SCALE_BAR_STYLE} />
       <GlOverlay sources={sources} />
       {handles.map(({ lat, lng }, index) => (
         <Marker

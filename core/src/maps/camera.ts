@@ -11,11 +11,14 @@ export type MapCamera =
     };
 
 export const MAX_ZOOM = 18;
+/** Shows a whole town, so the view has context even without streets. */
+export const TOWN_ZOOM = 12;
 export const CAMERA_ANIMATION_MS = 500;
 
 const STREET_ZOOM = 14;
 const WORLD_CAMERA: MapCamera = { center: [20, 10], zoom: 0 };
-const PADDING = { top: 48, right: 48, bottom: 48, left: 48 };
+/** Wider at the sides, where the map's buttons are. */
+const PADDING = { top: 48, right: 76, bottom: 48, left: 76 };
 /** About 300 m. */
 const DEFAULT_MIN_SPAN_DEGREES = 0.003;
 

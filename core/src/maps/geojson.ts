@@ -11,8 +11,17 @@ const MAX_SEGMENT_LENGTH_M = 10_000;
 const CIRCLE_STEP_DEGREES = 6;
 
 /** The equivalent of `lng` that lies within 180° of `referenceLng`. */
-export function unwrapLongitude(lng: number, referenceLng: number): number {
+function unwrapLongitude(lng: number, referenceLng: number): number {
   return lng - 360 * Math.round((lng - referenceLng) / 360);
+}
+
+/** Makes `path` continuous across the antimeridian, starting within 180° of `startLng`. */
+export function unwrapPath(path: LngLat[], startLng = 0): LngLat[] {
+  const unwrappedPath: LngLat[] = [];
+  for (const [lng, lat] of path) {
+    unwrappedPath.push([unwrapLongitude(lng, unwrappedPath.at(-1)?.[0] ?? startLng), lat]);
+  }
+  return unwrappedPath;
 }
 
 export const toLngLat = ({ lat, lng }: Point): LngLat => [lng, lat];
@@ -39,16 +48,13 @@ function interpolateEdge(start: Point, end: Point): Point[] {
   );
 }
 
-/** Follows great circles, as geofences are judged, and stays continuous across the antimeridian. */
+/** Follows great circles, which is how geofences are judged. */
 function tracePath(points: readonly Point[]): LngLat[] {
-  const path: LngLat[] = [];
-  for (const [index, point] of points.entries()) {
-    const previous = points[index - 1] ?? point;
-    for (const { lat, lng } of [...interpolateEdge(previous, point), point]) {
-      path.push([unwrapLongitude(lng, path.at(-1)?.[0] ?? lng), lat]);
-    }
-  }
-  return path;
+  const densePoints = points.flatMap((point, index) => [
+    ...interpolateEdge(points[index - 1] ?? point, point),
+    point,
+  ]);
+  return unwrapPath(densePoints.map(toLngLat));
 }
 
 export function createPointFeature(point: Point, properties: GeoJsonProperties): Feature {

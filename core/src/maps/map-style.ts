@@ -9,6 +9,7 @@ export const MAP_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 export function createBlankStyle(colorScheme: ColorScheme): StyleSpecification {
   return {
     version: 8,
+    name: `blank-${colorScheme}`,
     sources: {},
     layers: [
       { id: 'blank', type: 'background', paint: { 'background-color': PALETTES[colorScheme].ground } },

@@ -2,7 +2,7 @@ import { minBy, uniq } from 'es-toolkit';
 import type { Feature } from 'geojson';
 import { getDistanceM } from '../geography/geometry';
 import type { Point } from '../geography/position';
-import type { MapCamera } from './camera';
+import { createFittingCamera, type MapCamera } from './camera';
 import { fromLngLat, type LngLat } from './geojson';
 import { INCIDENT_LAYERS } from './incident-layers';
 import type { MapViewProps } from './map-view';
@@ -32,6 +32,8 @@ type ClusterProperties = { cluster_id: number; point_count: number };
 const HIT_SLOP = 11;
 /** A cluster that splits only beyond this zoom counts as one spot. */
 const MAX_EXPANSION_ZOOM = 16;
+/** Markers further apart than this separate when the map zooms in on them. */
+const MAX_SPOT_SIZE_M = 150;
 
 export const SELECTABLE_LAYER_IDS = [
   ...INCIDENT_LAYERS.map(({ id }) => id),
@@ -42,21 +44,23 @@ export const SELECTABLE_LAYER_IDS = [
 
 const getRecordProperties = ({ properties }: Feature): RecordProperties => properties as RecordProperties;
 
+function getFeaturePoint({ geometry }: Feature): Point | null {
+  return geometry.type === 'Point' ? fromLngLat(geometry.coordinates as LngLat) : null;
+}
+
 /** An emergency wins, then the nearest marker, then an outline. */
 function findPressedFeature(features: Feature[], point: Point): Feature | undefined {
   return (
     features.find((feature) => getRecordProperties(feature).kind === 'emergency') ??
-    minBy(features, ({ geometry }) =>
-      geometry.type === 'Point'
-        ? getDistanceM(point, fromLngLat(geometry.coordinates as LngLat))
-        : Number.MAX_VALUE,
-    )
+    minBy(features, (feature) => {
+      const featurePoint = getFeaturePoint(feature);
+      return featurePoint ? getDistanceM(point, featurePoint) : Number.MAX_VALUE;
+    })
   );
 }
 
 function createSelection(kind: MapSelection['kind'], features: Feature[]): MapSelection {
-  const records = features.map(getRecordProperties).filter((record) => record.kind === kind);
-  return { kind, ids: uniq(records.map(({ id }) => id)) };
+  return { kind, ids: uniq(features.map((feature) => getRecordProperties(feature).id)) };
 }
 
 /** Zooms in on a cluster that can split. Otherwise selects the incidents in it. */
@@ -70,6 +74,18 @@ async function openCluster(
     return createSelection('incident', await map.getClusterLeaves(cluster.cluster_id, cluster.point_count));
   }
   map.moveCamera({ center, zoom });
+  return null;
+}
+
+/** Zooms in on markers that overlap only at this zoom. Otherwise selects all of `pressed`'s kind. */
+function openMarkers(map: MapController, pressed: Feature, hits: Feature[]): MapSelection | null {
+  const { kind } = getRecordProperties(pressed);
+  const features = [pressed, ...hits.filter((hit) => getRecordProperties(hit).kind === kind)];
+  const [pressedPoint, ...points] = features.flatMap((feature) => getFeaturePoint(feature) ?? []);
+  const canSeparate =
+    pressedPoint && points.some((point) => getDistanceM(pressedPoint, point) > MAX_SPOT_SIZE_M);
+  if (!canSeparate) return createSelection(kind, features);
+  map.moveCamera(createFittingCamera(points));
   return null;
 }
 
@@ -87,7 +103,7 @@ async function findSelection(map: MapController, point: Point, [x, y]: Pixel): P
   if (geometry.type === 'Point' && properties?.cluster) {
     return openCluster(map, geometry.coordinates as LngLat, properties as ClusterProperties);
   }
-  return createSelection(getRecordProperties(feature).kind, [feature, ...features]);
+  return openMarkers(map, feature, features);
 }
 
 export function handleMapPress(

@@ -1,5 +1,4 @@
 import { MAP_COPYRIGHT_URL } from '@safety/core/maps/map-style';
-import { mapMessages } from '@safety/core/maps/messages';
 import { xor } from 'es-toolkit';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
@@ -43,7 +42,7 @@ export function LayersSheet({ hiddenLayers, onChange, onClose }: LayersSheetProp
       <MapLegend />
       <Section title={t(messages.mapData)}>
         <Text variant="small" color="secondary">
-          {t(mapMessages.credits)}
+          {t(messages.credits)}
         </Text>
         <Button
           variant="outline"

@@ -1,6 +1,6 @@
 import { getDistanceM } from '@safety/core/geography/geometry';
 import type { Point } from '@safety/core/geography/position';
-import { createPointCamera } from '@safety/core/maps/camera';
+import { createPointCamera, TOWN_ZOOM } from '@safety/core/maps/camera';
 import { useState, type ReactNode } from 'react';
 import { useTranslate } from '../ui/locale';
 import { messages } from './messages';
@@ -26,14 +26,14 @@ export function LocationPicker({ value, onChange, height = 240 }: LocationPicker
   const t = useTranslate();
   const places = usePlaces();
   const handles = value ? [value] : [];
-  const [camera, setCamera] = useEditorCamera(handles);
+  const [camera, setCamera] = useEditorCamera(handles, TOWN_ZOOM);
   const [previousValue, setPreviousValue] = useState(value);
   const [pickedPoint, setPickedPoint] = useState<Point | null>(null);
 
   // The camera follows a typed or located value, but stays still under the user's finger.
   if (value && !isSameSpot(value, previousValue)) {
     setPreviousValue(value);
-    if (!isSameSpot(value, pickedPoint)) setCamera(createPointCamera(value));
+    if (!isSameSpot(value, pickedPoint)) setCamera(createPointCamera(value, TOWN_ZOOM));
   }
 
   function pickPoint(point: Point): void {
@@ -42,7 +42,7 @@ export function LocationPicker({ value, onChange, height = 240 }: LocationPicker
   }
 
   function pickOwnPosition({ lat, lng }: Point): void {
-    setCamera(createPointCamera({ lat, lng }));
+    setCamera(createPointCamera({ lat, lng }, TOWN_ZOOM));
     pickPoint({ lat, lng });
   }
 

@@ -1,11 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Message } from '@safety/core/i18n';
 import { incidentMessages } from '@safety/core/incidents/messages';
-import { createPointCamera } from '@safety/core/maps/camera';
+import { createPointCamera, TOWN_ZOOM } from '@safety/core/maps/camera';
 import type { MapSelection } from '@safety/core/maps/selection';
 import { pickBy } from 'es-toolkit';
 import Layers from 'lucide-react-native/icons/layers';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSessionState } from '../app/hooks';
 import { useOpenRoute } from '../app/navigation';
@@ -25,8 +25,6 @@ import { SafetyMap } from './safety-map';
 import { useOverviewCamera } from './use-overview-camera';
 import { useOwnPosition } from './use-own-position';
 import { usePlaces } from './use-places';
-
-const MY_POSITION_ZOOM = 12;
 
 /** Holds `value` while another screen is in front, so that a hidden map does not recluster. */
 function useValueWhileFocused<Value>(value: Value): Value {
@@ -100,7 +98,7 @@ export function MapTab(): ReactNode {
               label={t(messages.layersAndLegend)}
               onPress={() => setIsLayersSheetOpen(true)}
             />
-            <MyPositionButton onFix={(fix) => setCamera(createPointCamera(fix, MY_POSITION_ZOOM))} />
+            <MyPositionButton onFix={(fix) => setCamera(createPointCamera(fix, TOWN_ZOOM))} />
           </>
         }
       />

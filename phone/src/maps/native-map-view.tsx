@@ -41,12 +41,19 @@ const NativeSource = memo(function NativeSource({ source, ref }: NativeSourcePro
   );
 });
 
-export function NativeMapView(props: MapViewProps): ReactNode {
+interface SingleStyleMapProps extends MapViewProps {
+  /** Where the map starts, if not at `camera`. */
+  restoredCamera: MapCamera | undefined;
+  onUserMove: (camera: MapCamera) => void;
+}
+
+function SingleStyleMap(props: SingleStyleMapProps): ReactNode {
   const { accessibilityLabel, mapStyle, sources, camera, isStatic, handles = [], onHandleMove } = props;
   const mapRef = useRef<MapRef>(null);
   const cameraRef = useRef<CameraRef>(null);
   const incidentSourceRef = useRef<GeoJSONSourceRef>(null);
   const [initialCamera] = useState(camera);
+  const [initialViewState] = useState(props.restoredCamera ?? camera);
   const [hasLoadedStyle, setHasLoadedStyle] = useState(false);
 
   function moveCamera(nextCamera: MapCamera): void {
@@ -90,9 +97,12 @@ export function NativeMapView(props: MapViewProps): ReactNode {
         scaleBar
         scaleBarPosition={SCALE_BAR_POSITION}
         onDidFinishLoadingStyle={() => setHasLoadedStyle(true)}
+        onRegionDidChange={({ nativeEvent: { center, zoom, userInteraction } }) => {
+          if (userInteraction) props.onUserMove({ center, zoom });
+        }}
         onPress={({ nativeEvent }) => handlePress(nativeEvent)}
       >
-        <Camera ref={cameraRef} initialViewState={initialCamera} maxZoom={MAX_ZOOM} />
+        <Camera ref={cameraRef} initialViewState={initialViewState} maxZoom={MAX_ZOOM} />
         <Images images={IMAGES} />
         {sources.map((source) => (
           <NativeSource
@@ -116,5 +126,21 @@ export function NativeMapView(props: MapViewProps): ReactNode {
         ))}
       </Map>
     </View>
+  );
+}
+
+/**
+ * Mounts a new map for each style, at the position where the user left the last one. After a change of
+ * style, Android restores sources in an arbitrary order, which would put fills over pins.
+ */
+export function NativeMapView(props: MapViewProps): ReactNode {
+  const [userMove, setUserMove] = useState<{ from: MapCamera; to: MapCamera }>();
+  return (
+    <SingleStyleMap
+      key={props.mapStyle.name}
+      {...props}
+      restoredCamera={userMove?.from === props.camera ? userMove.to : undefined}
+      onUserMove={(to) => setUserMove({ from: props.camera, to })}
+    />
   );
 }

@@ -40,7 +40,7 @@ function PlaceSummary({ type, id }: { type: PlaceType; id: string }): ReactNode 
         <Text variant="heading">{place.name}</Text>
         {'note' in place && place.note !== '' && <Text>{place.note}</Text>}
         {'lat' in place && (
-          <Text variant="mono" color="secondary">
+          <Text variant="small" color="secondary">
             {formatCoordinates(place)}
           </Text>
         )}

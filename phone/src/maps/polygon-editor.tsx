@@ -8,6 +8,7 @@ import { messages } from './messages';
 import { MyPositionButton } from './my-position-button';
 import { SafetyMap } from './safety-map';
 import { useEditorCamera } from './use-editor-camera';
+import { useOwnPosition } from './use-own-position';
 import { usePlaces } from './use-places';
 
 interface PolygonEditorProps {
@@ -20,10 +21,11 @@ interface PolygonEditorProps {
 export function PolygonEditor({ value, onChange, height = 340 }: PolygonEditorProps): ReactNode {
   const t = useTranslate();
   const { pois, assemblyPoints } = usePlaces();
+  const position = useOwnPosition();
   const [camera, setCamera] = useEditorCamera(value.map(toPoint));
   const annotations = useMemo(
-    () => ({ pois, assemblyPoints, draftRing: value }),
-    [pois, assemblyPoints, value],
+    () => ({ pois, assemblyPoints, position, draftRing: value }),
+    [pois, assemblyPoints, position, value],
   );
   return (
     <SafetyMap

@@ -3,22 +3,27 @@ import { createFittingCamera, createPointCamera, type MapCamera } from '@safety/
 import { useEffect, useState } from 'react';
 import { useDevice } from '../app/hooks';
 
-/** About 1 km. */
-const MIN_SPAN_DEGREES = 0.008;
-
 /** A camera that starts on `initialPoints` or, without any, on the phone's last known position. */
-export function useEditorCamera(initialPoints: Point[]): [MapCamera, (camera: MapCamera) => void] {
+export function useEditorCamera(
+  initialPoints: Point[],
+  pointZoom?: number,
+): [MapCamera, (camera: MapCamera) => void] {
   const device = useDevice();
   const [startedEmpty] = useState(initialPoints.length === 0);
-  const [initialCamera] = useState(() => createFittingCamera(initialPoints, MIN_SPAN_DEGREES));
+  const [initialCamera] = useState(() => {
+    const [point, ...otherPoints] = initialPoints;
+    return point && otherPoints.length === 0
+      ? createPointCamera(point, pointZoom)
+      : createFittingCamera(initialPoints);
+  });
   const [camera, setCamera] = useState<MapCamera>();
 
   useEffect(() => {
     if (!startedEmpty) return;
     device.location.getLastKnownFix().then((fix) => {
-      if (fix) setCamera((movedCamera) => movedCamera ?? createPointCamera(fix));
+      if (fix) setCamera((movedCamera) => movedCamera ?? createPointCamera(fix, pointZoom));
     }, device.reportError);
-  }, [device, startedEmpty]);
+  }, [device, startedEmpty, pointZoom]);
 
   return [camera ?? initialCamera, setCamera];
 }

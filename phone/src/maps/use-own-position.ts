@@ -1,8 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
+import { getDistanceM } from '@safety/core/geography/geometry';
 import type { Fix } from '@safety/core/presence/presence';
 import { useEffect, useState } from 'react';
 import { useDevice, useIsForeground } from '../app/hooks';
 import { usePermission } from '../app/permissions';
+
+/** A smaller change of position or accuracy is not worth redrawing the overlay. */
+const MIN_CHANGE_M = 5;
+
+function isSimilarFix(first: Fix, second: Fix): boolean {
+  const accuracyChangeM = Math.abs((first.accuracyM ?? 0) - (second.accuracyM ?? 0));
+  return Math.max(getDistanceM(first, second), accuracyChangeM) < MIN_CHANGE_M;
+}
 
 /** Follows the phone's position, but only while the screen is in view. */
 export function useOwnPosition(): Fix | null {
@@ -14,7 +23,9 @@ export function useOwnPosition(): Fix | null {
 
   useEffect(() => {
     if (!isFocused || !isForeground || !isAllowed) return;
-    const stopWatching = location.watchFixes(setFix);
+    const stopWatching = location.watchFixes((nextFix) =>
+      setFix((shownFix) => (shownFix && isSimilarFix(shownFix, nextFix) ? shownFix : nextFix)),
+    );
     return () => {
       stopWatching();
       setFix(null);

@@ -1,9 +1,8 @@
+import type { LngLat } from '@safety/core/maps/geojson';
 import { sortBy, sumBy } from 'es-toolkit';
 import type { FeatureCollection, GeometryCollection, MultiPolygon, Polygon, Position } from 'geojson';
 import { getAreaOfPolygon } from 'geolib';
 import { createRequire } from 'node:module';
-
-export type LngLat = [lng: number, lat: number];
 
 export interface Country {
   code: string;

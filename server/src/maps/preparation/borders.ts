@@ -1,6 +1,7 @@
+import type { LngLat } from '@safety/core/maps/geojson';
 import { windowed } from 'es-toolkit';
 import { findCountryCode } from '../../geography/geography';
-import type { Country, LngLat } from '../../geography/preparation/source-data';
+import type { Country } from '../../geography/preparation/source-data';
 
 type Edge = [start: LngLat, end: LngLat];
 

@@ -1,23 +1,19 @@
 import { getCountryName } from '@safety/core/geography/countries';
 import { LANGUAGES } from '@safety/core/i18n';
+import type { LngLat } from '@safety/core/maps/geojson';
 import { clamp, maxBy, orderBy, range } from 'es-toolkit';
 import type { Feature } from 'geojson';
 import polylabel from 'polylabel';
-import {
-  getPolygonAreaM2,
-  type Country,
-  type LngLat,
-  type Town,
-} from '../../geography/preparation/source-data';
+import { getPolygonAreaM2, type Country, type Town } from '../../geography/preparation/source-data';
 
 /** A country of this area is named from zoom 2, and one of a quarter of the area from the next zoom. */
-const ZOOM_2_COUNTRY_AREA_M2 = 300_000e6;
+const ZOOM_2_COUNTRY_AREA_M2 = 140_000e6;
 const LABEL_PRECISION_DEGREES = 0.1;
 const MAX_OUTLINE_VERTEX_COUNT = 4000;
 
 const TOWN_ZOOMS = range(3, 12);
 const ALL_TOWNS_ZOOM = 12;
-const TOWNS_PER_TILE_SIDE = 4;
+const TOWNS_PER_TILE_SIDE = 9;
 /** A town of this population may show at zoom 3, and one of a quarter of it at the next zoom. */
 const ZOOM_3_TOWN_POPULATION = 1_000_000;
 /** Stands in for a population that GeoNames does not know. */

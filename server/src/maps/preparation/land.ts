@@ -1,15 +1,16 @@
-import { unwrapLongitude } from '@safety/core/maps/geojson';
+import { unwrapPath, type LngLat } from '@safety/core/maps/geojson';
+import { meanBy } from 'es-toolkit';
 import type { FeatureCollection, MultiPolygon, Position } from 'geojson';
 import { createRequire } from 'node:module';
 import { feature } from 'topojson-client';
-import type { LngLat } from '../../geography/preparation/source-data';
 
 const require = createRequire(import.meta.url);
 
 /** Turns a ring on the sphere into one on the plane, with no jump at the antimeridian. */
 function flattenRing(ring: Position[]): LngLat[] {
-  const path: LngLat[] = [];
-  for (const [lng, lat] of ring as LngLat[]) path.push([unwrapLongitude(lng, path.at(-1)?.[0] ?? lng), lat]);
+  // Starting on the side that holds most of the ring keeps it on the same copy of the world as its holes.
+  const startLng = meanBy(ring as LngLat[], ([lng]) => lng);
+  const path = unwrapPath(ring as LngLat[], startLng);
   const [first] = path;
   const last = path.at(-1);
   if (!first || !last || first[0] === last[0]) return path;

@@ -37,6 +37,7 @@ export function createBasemapStyle(
   const blankStyle = createBlankStyle(colorScheme);
   return {
     ...blankStyle,
+    name: `${streets ? 'streets' : 'world'}-${colorScheme}-${language}`,
     glyphs: '/map/glyphs/{fontstack}/{range}',
     sprite: `/map/sprites/${colorScheme}`,
     sources: {

@@ -45,7 +45,7 @@ export function createStreetLayers(colors: BasemapColors, language: Language): L
       filter: ['in', ['get', 'kind'], ['literal', LANDMARK_KINDS]],
       layout: {
         'icon-image': ['get', 'kind'],
-        'text-field': ['get', 'name'],
+        'text-field': ['coalesce', ['get', `name:${language}`], ['get', 'name']],
         'text-font': FONT_STACK,
         'text-size': 11,
         'text-anchor': 'top',

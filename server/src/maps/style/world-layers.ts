@@ -12,8 +12,18 @@ function selectLayer(name: WorldLayer): { id: string; source: string; 'source-la
 
 export function createWorldLayers(colors: BasemapColors, language: Language): LayerSpecification[] {
   const halo = { 'text-halo-color': colors.land, 'text-halo-width': 1.2 };
+  // Shores are kilometers out in places, so they fade before a close view could put a street under water.
+  const water: ExpressionSpecification = [
+    'interpolate',
+    ['linear'],
+    ['zoom'],
+    10,
+    colors.water,
+    14,
+    colors.land,
+  ];
   return [
-    { ...selectLayer('sea'), type: 'fill', paint: { 'fill-color': colors.water, 'fill-antialias': false } },
+    { ...selectLayer('sea'), type: 'fill', paint: { 'fill-color': water, 'fill-antialias': false } },
     { ...selectLayer('land'), type: 'fill', paint: { 'fill-color': colors.land } },
     {
       ...selectLayer('rivers'),
@@ -26,7 +36,7 @@ export function createWorldLayers(colors: BasemapColors, language: Language): La
         'line-width': ['interpolate', ['linear'], ['zoom'], 3, 0.5, 8, 2],
       },
     },
-    { ...selectLayer('lakes'), type: 'fill', paint: { 'fill-color': colors.water } },
+    { ...selectLayer('lakes'), type: 'fill', paint: { 'fill-color': water } },
     {
       ...selectLayer('borders'),
       type: 'line',
