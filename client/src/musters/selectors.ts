@@ -18,8 +18,11 @@ export function selectManagedTeams(teams: readonly Team[], userId: string): Team
     .sort((first, second) => compareNames(first.name, second.name));
 }
 
+/** The team's active members, in name order. */
 export function selectTeamMembers(users: readonly User[], teamId: string): User[] {
-  return users.filter(({ active, teamIds }) => active && teamIds.includes(teamId));
+  return users
+    .filter(({ active, teamIds }) => active && teamIds.includes(teamId))
+    .sort((first, second) => compareNames(first.displayName, second.displayName));
 }
 
 /** The ids of the requests whose roster includes the owner of `alerts`. */

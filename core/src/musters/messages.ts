@@ -34,7 +34,7 @@ export const boardMessages = defineMessages({
     en: 'Sent by {name}, {time}',
     fr: 'Envoyé par {name}, {time}',
     es: 'Enviado por {name}, {time}',
-    ar: 'أرسله {name}، {time}',
+    ar: 'أرسله {name} في {time}',
   },
   accountedFor: { en: 'Accounted for', fr: 'En sécurité', es: 'Localizados', ar: 'تم التأكد من سلامتهم' },
   frozenAt: {
@@ -48,6 +48,12 @@ export const boardMessages = defineMessages({
     fr: '{count, plural, =0 {Tout le monde est en sécurité} one {# personne manquante} other {# personnes manquantes}}',
     es: '{count, plural, =0 {Todos están a salvo} one {Falta # persona} other {Faltan # personas}}',
     ar: '{count, plural, =0 {الجميع بأمان} other {لم يُتأكد من سلامة #}}',
+  },
+  helpCount: {
+    en: '{count, plural, one {# needs help} other {# need help}}',
+    fr: '{count, plural, one {# a besoin d’aide} other {# ont besoin d’aide}}',
+    es: '{count, plural, one {# necesita ayuda} other {# necesitan ayuda}}',
+    ar: 'بحاجة إلى مساعدة: {count, number}',
   },
   assemblyPoints: {
     en: 'Assembly points',

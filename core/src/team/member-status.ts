@@ -1,6 +1,5 @@
 import { groupBy, maxBy } from 'es-toolkit';
 import type { User } from '../accounts/records';
-import { compareNames } from '../musters/board';
 import { hasOpenHelpCall, type Roster, type TeamRequest, type TeamResponse } from '../musters/records';
 import type { Geofence, GeofenceEvent } from '../places/records';
 import type { Presence } from '../presence/presence';
@@ -138,10 +137,7 @@ function getAttentionRank({ concerns: [mainConcern], activeTimer, user }: Member
   return CONCERNS.length + (user.offDuty ? 2 : 1);
 }
 
-/** Concerns by urgency, then running timers, then everyone else, with those off duty last; each by name. */
+/** Concerns by urgency, then running timers, then everyone else, with those off duty last. */
 export function compareByAttention(first: MemberStatus, second: MemberStatus): number {
-  return (
-    getAttentionRank(first) - getAttentionRank(second) ||
-    compareNames(first.user.displayName, second.user.displayName)
-  );
+  return getAttentionRank(first) - getAttentionRank(second);
 }

@@ -1,10 +1,10 @@
-import type { OutboxEntry } from '@safety/client/outbox/outbox-entry';
-import { musterCommands } from '@safety/core/musters/commands';
-import { answerLabels, boardMessages } from '@safety/core/musters/messages';
-import type { FeatureContext, PhoneFeature } from '../app/feature';
+import { boardMessages } from '@safety/core/musters/messages';
+import { hasOpenHelpCall } from '@safety/core/musters/records';
+import type { PhoneFeature } from '../app/feature';
 import { BoardScreen } from './board/board-screen';
+import { describeMusterWrite } from './describe-write';
 import { messages } from './messages';
-import { UnansweredRequestBanner } from './open-requests';
+import { OwnRequestBanner } from './open-requests';
 import { ResponseScreen } from './response/response-screen';
 import { SendCheckInScreen, StartMusterScreen } from './send-request-screen';
 import { RequestHistoryScreen } from './team-requests';
@@ -19,40 +19,6 @@ declare module '../app/routes' {
   }
 }
 
-function describeWrite(
-  { command, params, body }: OutboxEntry,
-  { session, t }: FeatureContext,
-): string | undefined {
-  const { sendRequest, sendIncidentCheckIn, updateRequest, answerRequest, answerWithPin } = musterCommands;
-  switch (command) {
-    case sendRequest.name:
-      return t(
-        sendRequest.body.parse(body).kind === 'muster'
-          ? boardMessages.startMuster
-          : boardMessages.sendCheckIn,
-      );
-    case sendIncidentCheckIn.name:
-      return t(boardMessages.sendCheckIn);
-    case updateRequest.name: {
-      const kind = session.view.get('request', updateRequest.params.parse(params).id)?.kind ?? 'muster';
-      return t(boardMessages[updateRequest.body.parse(body).action], { kind });
-    }
-    case answerRequest.name:
-    case answerWithPin.name:
-      return t(
-        params.userId === session.getUser().id
-          ? answerLabels[answerRequest.body.parse(body).answer]
-          : boardMessages.markSafe,
-      );
-    case musterCommands.addVisitor.name:
-      return t(boardMessages.addVisitor);
-    case musterCommands.removeVisitor.name:
-      return t(boardMessages.removeVisitor, { name: t(boardMessages.visitor) });
-    default:
-      return undefined;
-  }
-}
-
 export const mustersFeature: PhoneFeature = {
   screens: {
     SendCheckIn: { title: boardMessages.sendCheckIn, component: SendCheckInScreen },
@@ -61,7 +27,13 @@ export const mustersFeature: PhoneFeature = {
     RequestHistory: { title: messages.history, component: RequestHistoryScreen },
     RequestResponse: { title: messages.openRequests, component: ResponseScreen },
   },
-  banners: [UnansweredRequestBanner],
+  banners: [OwnRequestBanner],
   alertRoutes: { request: (requestId) => ({ screen: 'RequestResponse', params: { requestId } }) },
-  describeWrite,
+  describeWrite: describeMusterWrite,
+  getSignOutWarnings({ session, t }) {
+    const ownResponses = session.view
+      .list('response')
+      .filter(({ userId }) => userId === session.getUser().id);
+    return ownResponses.some(hasOpenHelpCall) ? [t(messages.signOutWarning)] : [];
+  },
 };

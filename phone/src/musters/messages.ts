@@ -114,6 +114,7 @@ export const messages = defineMessages({
     es: 'Abrir emergencia',
     ar: 'فتح حالة الطوارئ',
   },
+  phone: { en: 'Phone', fr: 'Téléphone', es: 'Teléfono', ar: 'الهاتف' },
   noPhone: {
     en: 'No phone number',
     fr: 'Aucun numéro de téléphone',
@@ -155,10 +156,10 @@ export const messages = defineMessages({
   },
   answerNow: { en: 'Answer now', fr: 'À répondre', es: 'Responde ahora', ar: 'ردّ الآن' },
   waitingForAnswer: {
-    en: '{kind}: your answer is needed',
-    fr: '{kind} : votre réponse est attendue',
-    es: '{kind}: se espera tu respuesta',
-    ar: '{kind}: ردّك مطلوب',
+    en: '{kind, select, muster {A muster} other {A check-in}} needs your answer',
+    fr: '{kind, select, muster {Un rassemblement} other {Une demande de nouvelles}} attend votre réponse',
+    es: '{kind, select, muster {Un recuento} other {Un control}} espera tu respuesta',
+    ar: '{kind, select, muster {نداء تجمّع} other {طلب اطمئنان}} بانتظار ردّك',
   },
   checkInHere: { en: 'Check in here', fr: 'Me signaler ici', es: 'Registrarme aquí', ar: 'سجّل حضوري هنا' },
   yourPoint: {
@@ -196,6 +197,24 @@ export const messages = defineMessages({
     fr: 'Cette demande est clôturée. Vous pouvez encore répondre, et « Besoin d’aide » alerte toujours les intervenants.',
     es: 'Esta solicitud está cerrada. Aún puedes responder, y «Necesito ayuda» sigue alertando al equipo de respuesta.',
     ar: 'هذا الطلب مغلق. ما زال بإمكانك الرد، و«أحتاج مساعدة» ينبّه المستجيبين.',
+  },
+  helpRequested: {
+    en: 'You asked for help',
+    fr: 'Vous avez demandé de l’aide',
+    es: 'Has pedido ayuda',
+    ar: 'طلبت المساعدة',
+  },
+  helpSms: {
+    en: '{name} needs help.',
+    fr: '{name} a besoin d’aide.',
+    es: '{name} necesita ayuda.',
+    ar: '{name} بحاجة إلى مساعدة.',
+  },
+  signOutWarning: {
+    en: 'Your call for help is still open. Responders will stop getting your position.',
+    fr: 'Votre appel à l’aide est toujours ouvert. Les intervenants ne recevront plus votre position.',
+    es: 'Tu petición de ayuda sigue abierta. El equipo de respuesta dejará de recibir tu posición.',
+    ar: 'طلب المساعدة ما زال مفتوحًا. سيتوقف وصول موقعك إلى المستجيبين.',
   },
   helpClosed: {
     en: 'Your call for help was closed',

@@ -1,9 +1,11 @@
 import { selectOpenRequests, type OwnRequest } from '@safety/client/musters/selectors';
 import { markDrill } from '@safety/core/emergencies/wording';
-import { answerLabels, requestKindLabels } from '@safety/core/musters/messages';
+import { answerLabels } from '@safety/core/musters/messages';
+import { hasOpenHelpCall } from '@safety/core/musters/records';
 import { useMemo, type ReactNode } from 'react';
 import { usePendingWrites, useRecords, useUser } from '../app/hooks';
 import { useOpenRoute } from '../app/navigation';
+import { formatAlarmStatus } from '../emergencies/own-alarm-status';
 import { Annunciator } from '../ui/annunciator';
 import { Banner } from '../ui/banner';
 import { useTranslate } from '../ui/locale';
@@ -12,11 +14,12 @@ import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 import { messages } from './messages';
 import { RequestDetails } from './request-summary';
+import { useResponses } from './use-responses';
 
 function useOpenRequests(): OwnRequest[] {
   const { id } = useUser();
   const requests = useRecords('request');
-  const responses = useRecords('response');
+  const responses = useResponses();
   const alerts = useRecords('alert');
   return useMemo(
     () => selectOpenRequests(id, requests, responses, alerts),
@@ -69,18 +72,23 @@ function AnswerAnnunciator({ response }: Pick<OwnRequest, 'response'>): ReactNod
   );
 }
 
-/** Shows the newest unanswered request on every tab, for a user who missed its notification. */
-export function UnansweredRequestBanner(): ReactNode {
+/** Shows the user's open call for help, or else their newest unanswered request, on every tab. */
+export function OwnRequestBanner(): ReactNode {
   const t = useTranslate();
   const openRoute = useOpenRoute();
-  const request = useOpenRequests().find(({ response }) => !response)?.request;
-  if (!request) return null;
-  const title = t(messages.waitingForAnswer, { kind: t(requestKindLabels[request.kind]) });
+  const ownRequests = useOpenRequests();
+  const shown =
+    ownRequests.find(({ response }) => response && hasOpenHelpCall(response)) ??
+    ownRequests.find(({ response }) => !response);
+  if (!shown) return null;
+  const { request, response } = shown;
+  const title = response ? t(messages.helpRequested) : t(messages.waitingForAnswer, { kind: request.kind });
   return (
     <Banner
       isFullWidth
-      tone="caution"
+      tone={response ? 'alarm' : 'caution'}
       title={markDrill(title, request.drill, t)}
+      message={response && formatAlarmStatus(response.progress, t)}
       onPress={() => openRoute({ screen: 'RequestResponse', params: { requestId: request.id } })}
     />
   );

@@ -7,13 +7,15 @@ import Lock from 'lucide-react-native/icons/lock';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useSession } from '../app/hooks';
+import { RefusedWrites } from '../emergencies/refused-writes';
 import { SyncedEmptyState } from '../team/empty-states';
 import { Annunciator } from '../ui/annunciator';
 import { useFormatter, useTranslate } from '../ui/locale';
 import { commonMessages } from '../ui/messages';
 import { Screen } from '../ui/screen';
 import { Inline, Stack } from '../ui/stack';
-import { Text } from '../ui/text';
+import { Text, type TextProps } from '../ui/text';
+import { describeMusterWrite } from './describe-write';
 import { messages } from './messages';
 
 const KIND_ICONS = { checkin: UserCheck, muster: Flag };
@@ -47,10 +49,13 @@ export function RequestDetails({ request, children }: RequestProps & { children?
   );
 }
 
-export function RequestSummary({ request }: RequestProps): ReactNode {
+export function RequestSummary({
+  request,
+  variant = 'title',
+}: RequestProps & Pick<TextProps, 'variant'>): ReactNode {
   return (
     <Stack gap="xs">
-      <Text variant="title">{request.message}</Text>
+      <Text variant={variant}>{request.message}</Text>
       <RequestDetails request={request} />
     </Stack>
   );
@@ -62,6 +67,7 @@ export function MissingRequestScreen(): ReactNode {
   const action = { label: t(commonMessages.retry), onPress: () => void session.refresh() };
   return (
     <Screen>
+      <RefusedWrites recordType="request" describeWrite={describeMusterWrite} />
       <SyncedEmptyState
         icon={ClipboardX}
         title={t(messages.unavailable)}

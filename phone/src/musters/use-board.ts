@@ -1,16 +1,16 @@
 import { predictRosterMembers } from '@safety/client/musters/selectors';
 import { buildBoard, listBoardMembers, type Board } from '@safety/core/musters/board';
 import type { TeamRequest } from '@safety/core/musters/records';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useOutboxEntries, useRecords } from '../app/hooks';
+import { useResponses } from './use-responses';
 
 export function useBoard(request: TeamRequest): Board {
   const { id } = request;
   const users = useRecords('user');
   const rosters = useRecords('roster');
   const visitors = useRecords('visitor');
-  // Answers arrive in floods. Deferring them keeps scrolling and typing ahead of the regrouping.
-  const responses = useDeferredValue(useRecords('response'));
+  const responses = useResponses();
   const firstWrite = useOutboxEntries().find(({ recordId }) => recordId === id);
 
   const members = useMemo(() => {

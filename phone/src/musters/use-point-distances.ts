@@ -1,11 +1,9 @@
 import { getDistanceM } from '@safety/core/geography/geometry';
-import type { Point } from '@safety/core/geography/position';
 import type { MusterPoint } from '@safety/core/musters/records';
 import { nearbyMessages } from '@safety/core/nearby/messages';
 import { sortBy } from 'es-toolkit';
-import { useEffect, useState } from 'react';
-import { useDevice } from '../app/hooks';
 import { useFormatter, useTranslate } from '../ui/locale';
+import { useOwnFixes } from './use-own-fixes';
 
 interface PointDistance {
   point: MusterPoint;
@@ -17,13 +15,7 @@ interface PointDistance {
 export function usePointDistances(points: readonly MusterPoint[]): PointDistance[] {
   const t = useTranslate();
   const { formatDistance } = useFormatter();
-  const { location } = useDevice();
-  const [fixes, setFixes] = useState<{ first: Point; latest: Point }>();
-  useEffect(
-    () =>
-      location.watchFixes((latest) => setFixes((previous) => ({ first: previous?.first ?? latest, latest }))),
-    [location],
-  );
+  const fixes = useOwnFixes();
   return sortBy(points, [(point) => (fixes ? getDistanceM(fixes.first, point) : 0), 'name']).map((point) => ({
     point,
     distanceText:

@@ -14,7 +14,7 @@ export const nearbyFeature: PhoneFeature = {
   alertRoutes: {
     nearby_incident(incidentId, session) {
       const isManager = selectManagedTeams(session.view.list('team'), session.getUser().id).length > 0;
-      return isManager ? { screen: 'NearbyPeople', params: { incidentId } } : undefined;
+      return { screen: isManager ? 'NearbyPeople' : 'IncidentDetail', params: { incidentId } };
     },
   },
 };

@@ -22,10 +22,4 @@ export const messages = defineMessages({
   near: { en: 'Near', fr: 'Proches', es: 'Cerca', ar: 'قريب' },
   unknown: { en: 'Unknown', fr: 'Inconnu', es: 'Sin datos', ar: 'غير معروف' },
   clear: { en: 'Clear', fr: 'Éloignés', es: 'Lejos', ar: 'بعيد' },
-  unavailable: {
-    en: 'This incident is not available',
-    fr: 'Cet incident n’est pas disponible',
-    es: 'Este incidente no está disponible',
-    ar: 'هذا الحادث غير متاح',
-  },
 });

@@ -10,17 +10,18 @@ import {
 } from '@safety/core/nearby/proximity';
 import type { Tone } from '@safety/core/palette';
 import { SECOND_MS } from '@safety/core/time';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { v4 as createUuid } from 'uuid';
-import { useIsOffline, useRecord, useRecords, useServerTime, useUser } from '../app/hooks';
+import { useIsOffline, useRecords, useServerTime, useUser } from '../app/hooks';
 import { useStackNavigation } from '../app/navigation';
 import { useSend } from '../app/requests';
 import type { ScreenProps } from '../app/routes';
+import { IncidentLoader } from '../incidents/incident-loader';
+import { IncidentRow } from '../incidents/incident-row';
 import { usePresence } from '../presence/use-presence';
-import { NoPeopleState, SyncedEmptyState } from '../team/empty-states';
+import { NoPeopleState } from '../team/empty-states';
 import { GroupedList } from '../team/grouped-list';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
@@ -38,15 +39,12 @@ import { PersonRow } from './person-row';
 const PROXIMITY_TONES: Record<Proximity, Tone> = { near: 'danger', unknown: 'caution', clear: 'neutral' };
 
 export function NearbyPeopleScreen({ route }: ScreenProps<'NearbyPeople'>): ReactNode {
-  const t = useTranslate();
-  const incident = useRecord('incident', route.params.incidentId);
   const isOffline = useIsOffline();
   const isLoading = usePresence().lastFetchTime === null && !isOffline;
-  if (incident && !isLoading) return <NearbyPeople incident={incident} />;
   return (
-    <Screen>
-      {incident ? <LoadingState /> : <SyncedEmptyState icon={MapPinOff} title={t(messages.unavailable)} />}
-    </Screen>
+    <IncidentLoader incidentId={route.params.incidentId}>
+      {(incident) => (isLoading ? <LoadingState /> : <NearbyPeople key={incident.id} incident={incident} />)}
+    </IncidentLoader>
   );
 }
 
@@ -103,6 +101,9 @@ function NearbyPeople({ incident }: { incident: Incident }): ReactNode {
         renderItem={(person) => <PersonRow {...person} hasArea={incident.area !== null} now={now} />}
         emptyState={<NoPeopleState />}
       >
+        <RowGroup>
+          <IncidentRow incident={incident} />
+        </RowGroup>
         <Inline>
           {PROXIMITIES.map((proximity) => (
             <Readout

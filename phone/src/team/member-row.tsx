@@ -21,9 +21,10 @@ import { CallButton, OpenEmergencyButton } from './person-actions';
 interface MemberRowProps {
   status: MemberStatus;
   now: number;
+  isPresenceLoaded: boolean;
 }
 
-export function MemberRow({ status, now }: MemberRowProps): ReactNode {
+export function MemberRow({ status, now, isPresenceLoaded }: MemberRowProps): ReactNode {
   const t = useTranslate();
   const { user, concerns, openSos, openHelpCall, activeTimer } = status;
   return (
@@ -46,7 +47,7 @@ export function MemberRow({ status, now }: MemberRowProps): ReactNode {
               {user.offDuty && <Annunciator label={t(memberMessages.offDuty)} tone="neutral" icon={Moon} />}
             </Inline>
           )}
-          <MemberDetails status={status} now={now} />
+          <MemberDetails status={status} now={now} isPresenceLoaded={isPresenceLoaded} />
           <OpenEmergencyButton progress={(openSos ?? openHelpCall ?? activeTimer)?.progress} />
         </Stack>
       </Row>
@@ -54,14 +55,14 @@ export function MemberRow({ status, now }: MemberRowProps): ReactNode {
   );
 }
 
-function MemberDetails({ status, now }: MemberRowProps): ReactNode {
+function MemberDetails({ status, now, isPresenceLoaded }: MemberRowProps): ReactNode {
   const t = useTranslate();
   const { formatAge, formatRecentTime } = useFormatter();
   const { user, activeTimer, lastCheckInAt, latestGeofenceEvent: event, silentSince, presence } = status;
   const positionAt = presence?.lastLocation?.at;
   const batteryLevel = presence?.batteryLevel ?? null;
   return (
-    <Inline gap="xs" style={styles.detailList}>
+    <Inline gap="xs">
       {silentSince && (
         <Detail
           icon={WifiOff}
@@ -95,7 +96,7 @@ function MemberDetails({ status, now }: MemberRowProps): ReactNode {
           })}
         />
       )}
-      {!user.offDuty && (
+      {isPresenceLoaded && !user.offDuty && (
         <Detail
           icon={MapPin}
           text={
@@ -125,7 +126,12 @@ function Detail({ icon, text }: { icon: IconComponent; text: string }): ReactNod
 
 const styles = StyleSheet.create({
   details: { marginTop: SPACING.xs },
-  detailList: { columnGap: SPACING.md },
-  detail: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  detail: {
+    maxWidth: '100%',
+    paddingEnd: SPACING.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
   detailText: { flexShrink: 1 },
 });

@@ -1,8 +1,9 @@
 import type { EmergencyProgress } from '@safety/core/emergencies/records';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { useDevice, useRecord } from '../app/hooks';
+import { useRecord } from '../app/hooks';
 import { useOpenRoute } from '../app/navigation';
+import { useExternalApps } from '../emergencies/use-external-apps';
 import { messages } from '../musters/messages';
 import { Button, IconButton } from '../ui/button';
 import { useTranslate } from '../ui/locale';
@@ -10,7 +11,7 @@ import { useTranslate } from '../ui/locale';
 /** Renders nothing for a person without a phone number. */
 export function CallButton({ userId }: { userId: string }): ReactNode {
   const t = useTranslate();
-  const { externalApps } = useDevice();
+  const { startCall } = useExternalApps();
   const user = useRecord('user', userId);
   if (!user?.phone) return null;
   const { phone, displayName: name } = user;
@@ -20,7 +21,7 @@ export function CallButton({ userId }: { userId: string }): ReactNode {
       color="accent"
       variant="outline"
       label={t(messages.call, { name })}
-      onPress={() => void externalApps.startCall(phone)}
+      onPress={() => startCall(phone)}
     />
   );
 }
@@ -38,7 +39,7 @@ export function OpenEmergencyButton({ progress, onOpen }: OpenEmergencyButtonPro
   if (!emergency || emergency.state === 'closed') return null;
   const openEmergency = (): void => {
     onOpen?.();
-    openRoute({ tab: 'Alerts' });
+    openRoute({ screen: 'Emergency', params: { emergencyId: emergency.id } });
   };
   return <Button label={t(messages.openEmergency)} tone="danger" variant="outline" onPress={openEmergency} />;
 }

@@ -11,6 +11,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useLocalValue, useServerTime } from '../app/hooks';
 import { useOpenRoute } from '../app/navigation';
 import { RequestsInProgress } from '../musters/team-requests';
+import { usePresence } from '../presence/use-presence';
 import { Button } from '../ui/button';
 import { Chip } from '../ui/chip';
 import { useTranslate } from '../ui/locale';
@@ -19,14 +20,15 @@ import { Inline } from '../ui/stack';
 import { Text } from '../ui/text';
 import { SearchField } from '../ui/text-field';
 import { SPACING } from '../ui/theme';
+import { NoPeopleState, SyncedEmptyState } from './empty-states';
 import { GroupedList, type ListGroup } from './grouped-list';
 import { useManagedTeams } from './hooks';
 import { MemberRow } from './member-row';
 import { messages } from './messages';
-import { NoPeopleState, SyncedEmptyState } from './empty-states';
 import { useMemberStatuses } from './use-member-statuses';
 
 const REFRESH_INTERVAL_MS = 15 * SECOND_MS;
+const MIN_SEARCHABLE_COUNT = 8;
 const SELECTED_TEAM_ID: LocalValue<string | null> = { key: 'selectedTeamId', defaultValue: null };
 
 export function TeamScreen(): ReactNode {
@@ -71,7 +73,8 @@ export function TeamScreen(): ReactNode {
 function TeamOverview({ team, children }: { team: Team; children: ReactNode }): ReactNode {
   const t = useTranslate();
   const now = useServerTime(REFRESH_INTERVAL_MS);
-  const statuses = useMemberStatuses(team.id, now);
+  const presence = usePresence();
+  const statuses = useMemberStatuses(team.id, presence, now);
   const [query, setQuery] = useState('');
 
   const groups = useMemo((): ListGroup<MemberStatus>[] => {
@@ -89,12 +92,14 @@ function TeamOverview({ team, children }: { team: Team; children: ReactNode }): 
       <GroupedList
         groups={groups}
         getKey={({ user }) => user.id}
-        renderItem={(status) => <MemberRow status={status} now={now} />}
+        renderItem={(status) => (
+          <MemberRow status={status} now={now} isPresenceLoaded={presence.lastFetchTime !== null} />
+        )}
         emptyState={<NoPeopleState isSearching={statuses.length > 0} />}
       >
         {children}
-        <RequestsInProgress teamId={team.id} />
-        {statuses.length > 0 && (
+        {query === '' && <RequestsInProgress teamId={team.id} />}
+        {(statuses.length >= MIN_SEARCHABLE_COUNT || query !== '') && (
           <SearchField label={t(boardMessages.search)} value={query} onChangeText={setQuery} />
         )}
       </GroupedList>

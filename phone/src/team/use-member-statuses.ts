@@ -1,17 +1,21 @@
-import { PRESENCE_REFETCH_INTERVAL_MS } from '@safety/client/presence/presence-store';
+import { PRESENCE_REFETCH_INTERVAL_MS, type PresenceState } from '@safety/client/presence/presence-store';
 import {
   compareByAttention,
   getMemberStatus,
   listMemberActivities,
   type MemberStatus,
 } from '@safety/core/team/member-status';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useRecords } from '../app/hooks';
-import { usePresence } from '../presence/use-presence';
+import { useResponses } from '../musters/use-responses';
 import { useTeamMembers } from './hooks';
 
 /** The team's members, those who need attention first. */
-export function useMemberStatuses(teamId: string, now: number): MemberStatus[] {
+export function useMemberStatuses(
+  teamId: string,
+  { byUserId, lastFetchTime }: PresenceState,
+  now: number,
+): MemberStatus[] {
   const members = useTeamMembers(teamId);
   const sos = useRecords('sos');
   const timers = useRecords('safetyTimer');
@@ -19,9 +23,7 @@ export function useMemberStatuses(teamId: string, now: number): MemberStatus[] {
   const rosters = useRecords('roster');
   const geofences = useRecords('geofence');
   const geofenceEvents = useRecords('geofenceEvent');
-  // These two arrive in floods. Deferring them lets React skip the states in between.
-  const responses = useDeferredValue(useRecords('response'));
-  const { byUserId, lastFetchTime } = useDeferredValue(usePresence());
+  const responses = useResponses();
   // While this phone is offline, it is not the members' phones that are silent.
   const presenceTime = Math.min(now, (lastFetchTime ?? 0) + PRESENCE_REFETCH_INTERVAL_MS);
 

@@ -13,6 +13,7 @@ import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { useRecord, useUser } from '../../app/hooks';
 import { useStackNavigation } from '../../app/navigation';
 import type { ScreenProps } from '../../app/routes';
+import { RefusedWrites } from '../../emergencies/refused-writes';
 import { NoPeopleState } from '../../team/empty-states';
 import { GroupedList, type ListGroup } from '../../team/grouped-list';
 import { useManagedTeams } from '../../team/hooks';
@@ -21,6 +22,7 @@ import { IconButton } from '../../ui/button';
 import { useTranslate } from '../../ui/locale';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/text-field';
+import { describeMusterWrite } from '../describe-write';
 import { messages } from '../messages';
 import { MissingRequestScreen, RequestSummary } from '../request-summary';
 import { useBoard } from '../use-board';
@@ -92,10 +94,17 @@ function BoardContent({ request }: { request: TeamRequest }): ReactNode {
         }
         emptyState={<NoPeopleState isSearching={board.totalCount > 0} />}
       >
-        <RequestSummary request={request} />
-        {!canControl && <Banner tone="accent" title={t(messages.partialBoard)} />}
-        <Headcount request={request} board={board} />
-        {isEditable && board.groups.noResponse.length > 0 && <RemindButton request={request} />}
+        <RefusedWrites recordType="response" describeWrite={describeMusterWrite} />
+        <RefusedWrites recordType="request" recordId={request.id} describeWrite={describeMusterWrite} />
+        {/* Hidden during a search, so that the matches fit above the keyboard. */}
+        {query === '' && (
+          <>
+            <RequestSummary request={request} variant="heading" />
+            {!canControl && <Banner tone="accent" title={t(messages.partialBoard)} />}
+            <Headcount request={request} board={board} />
+            {isEditable && board.groups.noResponse.length > 0 && <RemindButton request={request} />}
+          </>
+        )}
         <SearchField label={t(boardMessages.search)} value={query} onChangeText={setQuery} />
       </GroupedList>
       {selectedMember && (

@@ -15,9 +15,12 @@ import { Inline, Stack } from '../../ui/stack';
 import { messages } from '../messages';
 import { GROUP_TONES } from './board-rows';
 
+/** A longer headcount does not fit a narrow phone at the large size. */
+const MAX_LARGE_READOUT_COUNT = 999;
+
 export function Headcount({ request, board }: { request: TeamRequest; board: Board }): ReactNode {
   const t = useTranslate();
-  const { formatDateTime, formatNumber } = useFormatter();
+  const { formatDateTime } = useFormatter();
   const { groups, totalCount, accountedCount, visitors, pointCounts } = board;
   const mostUrgentGroup = BOARD_GROUPS.find((group) => groups[group].length > 0);
   if (!mostUrgentGroup) return null;
@@ -26,6 +29,7 @@ export function Headcount({ request, board }: { request: TeamRequest; board: Boa
     count > 0 ? t(boardMessages.plusVisitors, { count }) : undefined;
   const details = compact([
     t(boardMessages.missingCount, { count: totalCount - accountedCount }),
+    groups.needsHelp.length > 0 && t(boardMessages.helpCount, { count: groups.needsHelp.length }),
     formatVisitors(visitors.length),
     request.closedAt && t(boardMessages.frozenAt, { time: formatDateTime(request.closedAt) }),
   ]);
@@ -34,6 +38,7 @@ export function Headcount({ request, board }: { request: TeamRequest; board: Boa
       <Readout
         caption={t(boardMessages.accountedFor)}
         value={formatHeadcount(board)}
+        size={totalCount > MAX_LARGE_READOUT_COUNT ? 'medium' : 'large'}
         detail={details.join(' · ')}
         tone={GROUP_TONES[mostUrgentGroup]}
       />
@@ -44,7 +49,7 @@ export function Headcount({ request, board }: { request: TeamRequest; board: Boa
               key={point.id}
               size="small"
               caption={point.name}
-              value={formatNumber(memberCount)}
+              value={String(memberCount)}
               detail={formatVisitors(visitorCount)}
               style={styles.point}
             />

@@ -8,6 +8,7 @@ import { useFormik } from 'formik';
 import type { ReactNode } from 'react';
 import { useRecord } from '../../app/hooks';
 import { useSend } from '../../app/requests';
+import { PhoneNumber } from '../../emergencies/phone-number';
 import { CallButton, OpenEmergencyButton } from '../../team/person-actions';
 import { Annunciator } from '../../ui/annunciator';
 import { Button } from '../../ui/button';
@@ -62,7 +63,9 @@ export function MemberSheet({ request, member: { userId, name }, onClose }: Memb
     >
       <DrillAnnunciator request={request} />
       <RowGroup>
-        <Row title={phone ?? t(messages.noPhone)} trailing={<CallButton userId={userId} />} />
+        <Row title={t(phone ? messages.phone : messages.noPhone)} trailing={<CallButton userId={userId} />}>
+          {phone && <PhoneNumber value={phone} />}
+        </Row>
       </RowGroup>
       <OpenEmergencyButton progress={response?.progress} onOpen={onClose} />
       {seenHelpAt && (

@@ -4,7 +4,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDevice, useRecords } from '../../app/hooks';
+import { useRecords } from '../../app/hooks';
+import { useExternalApps } from '../../emergencies/use-external-apps';
 import { Annunciator } from '../../ui/annunciator';
 import { Button, IconButton } from '../../ui/button';
 import { useTranslate } from '../../ui/locale';
@@ -23,7 +24,7 @@ interface AssemblyPointListProps {
 
 export function AssemblyPointList({ request, currentPointId, onCheckIn }: AssemblyPointListProps): ReactNode {
   const t = useTranslate();
-  const { externalApps } = useDevice();
+  const { openDirections } = useExternalApps();
   const storedPoints = useRecords('assemblyPoint');
   // A manager may move a point during the muster; the request's copy stands in once it is deleted.
   const points = usePointDistances(
@@ -43,7 +44,7 @@ export function AssemblyPointList({ request, currentPointId, onCheckIn }: Assemb
               color="accent"
               variant="outline"
               label={t(messages.directions, { name: point.name })}
-              onPress={() => void externalApps.openDirections(point)}
+              onPress={() => openDirections(point)}
             />
           </Inline>
           {point.id === currentPointId ? (

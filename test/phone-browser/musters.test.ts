@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+import { test } from 'vitest';
+import { startMusterScenario } from '../musters/muster-scenario';
+import { startStandardScenario } from '../support/scenario';
+import { expect } from './support/expect';
+import { openPhone } from './support/open-phone';
+
+test('acceptance 10: muster headcount', async () => {
+  const { scenario, org, team, manager, worker } = await startStandardScenario();
+  const [ana, ben, cy] = await Promise.all(
+    ['Ana Achieng', 'Ben Barasa', 'Cy Chebet'].map((name) =>
+      org.addUser(name, 'worker', { teamIds: [team.id] }),
+    ),
+  );
+  await manager.put(`/assembly-points/${randomUUID()}`, { name: 'North gate', lat: 0.009, lng: 30 });
+  const managerPhone = await openPhone(scenario, manager);
+  const workerPhone = await openPhone(scenario, worker, { position: { lat: 0, lng: 30, accuracyM: 10 } });
+
+  const { page } = managerPhone;
+  await page.getByRole('tab', { name: 'Team' }).click();
+  await page.getByRole('button', { name: 'Start muster' }).click();
+  await page.getByLabel('Message').fill('Fire in the warehouse');
+  await page.getByRole('checkbox', { name: 'North gate' }).click();
+  await page.getByRole('button', { name: 'Start muster' }).click();
+
+  await workerPhone.page.getByRole('tab', { name: 'Safety' }).click();
+  await workerPhone.page.getByRole('button', { name: 'Fire in the warehouse' }).click();
+  await expect(workerPhone.page.getByText('1 km away')).toBeVisible();
+  await workerPhone.page.getByRole('button', { name: "I'm OK" }).click();
+  await expect(workerPhone.page.getByText('You are counted as safe')).toBeVisible();
+  await workerPhone.page.getByRole('button', { name: 'Check in here' }).click();
+  const [{ refId }] = await scenario.expectAlerts(
+    ...[worker, ana, ben, cy].map((actor) => [actor, 'request']),
+  );
+  for (const member of [ana, ben])
+    await member.put(`/requests/${refId}/responses/${member.id}`, { answer: 'ok' });
+
+  await expect(page.getByText(/^Accounted for\s*3\/4/)).toBeVisible();
+  await expect(page.getByText(/^North gate\s*1$/)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'No response' })).toHaveText(/^Cy Chebet/);
+  await managerPhone.expectAccessible();
+});
+
+async function openBoard({ scenario, manager }) {
+  const phone = await openPhone(scenario, manager);
+  await phone.page.getByRole('tab', { name: 'Team' }).click();
+  await phone.page.getByRole('button', { name: /^Fire alarm/ }).click();
+  return phone;
+}
+
+test('a manager marks a caller safe offline, with a reason', async () => {
+  const context = await startMusterScenario();
+  const { scenario, manager, responder, worker, sendAnswer, readGroupNames } = context;
+  const phone = await openBoard(context);
+  await sendAnswer(worker, 'help');
+  await scenario.expectAlerts([manager, 'help'], [responder, 'help']);
+  const workerRow = phone.page.getByRole('button', { name: /^Wes Worker/ });
+  await expect(workerRow).toContainText('Need help');
+  await phone.goOffline();
+
+  await workerRow.click();
+  const sheet = phone.page.getByRole('dialog');
+  await sheet.getByRole('button', { name: 'Mark safe' }).click();
+  await expect(sheet.getByRole('alert')).toContainText('Say how you know');
+  await sheet.getByLabel('Reason').fill('He is with me');
+  await sheet.getByRole('button', { name: 'Mark safe' }).click();
+  await expect(workerRow).toContainText('Not sent yet');
+
+  await phone.goOnline();
+  await expect.poll(readGroupNames).toMatchObject({ safe: ['Wes Worker'] });
+  await scenario.expectAlerts([manager, 'all_clear'], [responder, 'all_clear']);
+});
+
+test('closing a muster names the missing and asks first', async () => {
+  const { page } = await openBoard(await startMusterScenario());
+  await page.getByRole('button', { name: 'Close muster' }).click();
+  await expect(page.getByRole('dialog')).toContainText('Ana Colleague and Wes Worker');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close muster' }).click();
+  await expect(page.getByText('Frozen at closing')).toBeVisible();
+});
+
+test('"Need help" says that responders are notified only once the server has alerted them', async () => {
+  const { scenario, worker, manager, responder } = await startMusterScenario();
+  const phone = await openPhone(scenario, worker);
+  const getVisibleText = (text) => phone.page.getByText(text).filter({ visible: true });
+  await phone.page.getByRole('button', { name: 'needs your answer' }).click();
+  await phone.goOffline();
+  await phone.page.getByRole('button', { name: 'Need help' }).click();
+  await expect(getVisibleText('Not sent yet')).toBeVisible();
+  await expect(getVisibleText('Responders notified')).toBeHidden();
+
+  await phone.goOnline();
+  await expect(getVisibleText('Responders notified')).toBeVisible();
+  await scenario.expectAlerts([manager, 'help'], [responder, 'help']);
+});
+
+test('a muster started offline, at a new assembly point, goes out when the connection returns', async () => {
+  const { scenario, manager, worker } = await startStandardScenario();
+  const phone = await openPhone(scenario, manager);
+  const { page } = phone;
+  await page.getByRole('tab', { name: 'Team' }).click();
+  await page.getByRole('button', { name: 'Start muster' }).click();
+  await phone.goOffline();
+  await page.getByRole('button', { name: 'New assembly point' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Car park');
+  await page.getByRole('textbox', { name: 'Coordinates' }).fill('-1.28, 36.82');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('checkbox', { name: 'Car park' })).toBeChecked();
+  await page.getByRole('button', { name: 'Start muster' }).click();
+  await expect(page.getByText('Nobody has been asked yet')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Wes Worker/ })).toContainText('No response');
+
+  await phone.goOnline();
+  await expect(page.getByText('Nobody has been asked yet')).toBeHidden();
+  await scenario.expectAlerts([worker, 'request']);
+});

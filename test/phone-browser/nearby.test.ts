@@ -1,0 +1,32 @@
+import { randomUUID } from 'node:crypto';
+import { test } from 'vitest';
+import { startStandardScenario } from '../support/scenario';
+import { expect } from './support/expect';
+import { openPhone } from './support/open-phone';
+
+test('acceptance 12: nearby incident', async () => {
+  const { scenario, org, team, worker, manager } = await startStandardScenario();
+  await org.addUser('Uma Unlocated', 'worker', { teamIds: [team.id] });
+  await worker.put('/me/location', { lat: 0, lng: 30, accuracyM: 10 });
+  await worker.put(
+    `/incidents/${randomUUID()}`,
+    org.buildReport({ title: 'Road blocked', lat: 0.09, lng: 30 }),
+  );
+  await scenario.takeAlerts();
+  const { page } = await openPhone(scenario, manager);
+
+  await page.getByRole('tab', { name: 'Feed' }).click();
+  await page.getByRole('button', { name: 'review' }).click();
+  await page.getByRole('button', { name: 'Road blocked' }).click();
+  await page.getByRole('button', { name: 'Verify' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('tab', { name: 'Alerts' }).click();
+  await page.getByRole('button', { name: /^Incident nearby: Road blocked/ }).click();
+  await scenario.expectAlerts([manager, 'nearby_incident'], [worker, 'nearby_incident']);
+
+  await expect(page.getByText('10 km away · Position just now')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Position unknown' })).toBeVisible();
+  await page.getByRole('button', { name: 'Send check-in to 1 person' }).click();
+  await expect.poll(() => scenario.takeAlerts()).toMatchObject([{ recipientId: worker.id, kind: 'request' }]);
+});
