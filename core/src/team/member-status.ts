@@ -1,5 +1,6 @@
 import { groupBy, maxBy } from 'es-toolkit';
 import type { User } from '../accounts/records';
+import type { Emergency } from '../emergencies/records';
 import { hasOpenHelpCall, type Roster, type TeamRequest, type TeamResponse } from '../musters/records';
 import type { Geofence, GeofenceEvent } from '../places/records';
 import type { Presence } from '../presence/presence';
@@ -12,6 +13,7 @@ export const LOW_BATTERY_LEVEL = 0.15;
 
 /** Why a member needs a manager's attention, most urgent first. */
 export const CONCERNS = [
+  'duress',
   'sos',
   'needsHelp',
   'timerMissed',
@@ -23,9 +25,10 @@ export const CONCERNS = [
 ] as const;
 export type Concern = (typeof CONCERNS)[number];
 
-export const EMERGENCY_CONCERNS: readonly Concern[] = ['sos', 'needsHelp', 'timerMissed'];
+export const EMERGENCY_CONCERNS: readonly Concern[] = ['duress', 'sos', 'needsHelp', 'timerMissed'];
 
 export interface TeamRecords {
+  emergencies: readonly Emergency[];
   sos: readonly Sos[];
   timers: readonly SafetyTimer[];
   requests: readonly TeamRequest[];
@@ -38,6 +41,8 @@ export interface TeamRecords {
 /** What synced records say about a member. It does not depend on the time or on presence. */
 export interface MemberActivity {
   user: User;
+  /** Known only to a manager whom it has alerted. */
+  openDuress: Emergency | undefined;
   openSos: Sos | undefined;
   openHelpCall: TeamResponse | undefined;
   activeTimer: SafetyTimer | undefined;
@@ -71,6 +76,9 @@ export function listMemberActivities(members: readonly User[], records: TeamReco
       .filter(({ requestId }) => openRequestIds.has(requestId))
       .flatMap((roster) => roster.members.map(({ userId }) => ({ userId, roster }))),
   );
+  const openDuresses = records.emergencies.filter(
+    ({ kind, state }) => kind === 'duress' && state !== 'closed',
+  );
   const getSos = indexByUserId(records.sos);
   const getTimers = indexByUserId(records.timers);
   const getResponses = indexByUserId(records.responses);
@@ -89,6 +97,7 @@ export function listMemberActivities(members: readonly User[], records: TeamReco
       createdAt >= (lastCheckInAt ?? '') && !responses.some((response) => response.requestId === requestId);
     return {
       user,
+      openDuress: openDuresses.find(({ subjectId }) => subjectId === user.id),
       openSos: getSos(user.id).find(({ state }) => state !== 'resolved'),
       openHelpCall: responses.find(hasOpenHelpCall),
       activeTimer: timers.find(({ endedAt }) => !endedAt),
@@ -113,6 +122,7 @@ export function getMemberStatus(
     presence !== undefined &&
     presenceTime - Date.parse(presence.lastContactAt) >= SILENT_PHONE_MS;
   const hasConcern: Record<Concern, boolean> = {
+    duress: activity.openDuress !== undefined,
     sos: activity.openSos !== undefined,
     needsHelp: activity.openHelpCall !== undefined,
     timerMissed: activeTimer !== undefined && activeTimer.state !== 'running',

@@ -1,8 +1,10 @@
+import { KIND_NAMES } from '../emergencies/messages';
 import { defineMessages } from '../i18n';
 import { boardGroupLabels } from '../musters/messages';
 
 export const concernLabels = defineMessages({
-  sos: { en: 'SOS', fr: 'SOS', es: 'SOS', ar: 'استغاثة' },
+  duress: KIND_NAMES.duress,
+  sos: KIND_NAMES.sos,
   needsHelp: boardGroupLabels.needsHelp,
   noResponse: boardGroupLabels.noResponse,
   timerMissed: {

@@ -38,7 +38,7 @@ export function AssemblyPointsField({ selectedIds, error, onChange }: AssemblyPo
           <CheckboxRow
             key={id}
             title={name}
-            subtitle={distanceText}
+            subtitle={distanceText ?? undefined}
             isChecked={selectedIds.includes(id)}
             onChange={() => onChange(xor(selectedIds, [id]))}
           />

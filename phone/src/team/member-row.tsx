@@ -26,7 +26,8 @@ interface MemberRowProps {
 
 export function MemberRow({ status, now, isPresenceLoaded }: MemberRowProps): ReactNode {
   const t = useTranslate();
-  const { user, concerns, openSos, openHelpCall, activeTimer } = status;
+  const { user, concerns, openDuress, openSos, openHelpCall, activeTimer } = status;
+  const emergencyId = openDuress?.id ?? (openSos ?? openHelpCall ?? activeTimer)?.progress?.emergencyId;
   return (
     <View role="group" aria-label={user.displayName}>
       <Row title={user.displayName} trailing={<CallButton userId={user.id} />}>
@@ -48,7 +49,7 @@ export function MemberRow({ status, now, isPresenceLoaded }: MemberRowProps): Re
             </Inline>
           )}
           <MemberDetails status={status} now={now} isPresenceLoaded={isPresenceLoaded} />
-          <OpenEmergencyButton progress={(openSos ?? openHelpCall ?? activeTimer)?.progress} />
+          <OpenEmergencyButton emergencyId={emergencyId} />
         </Stack>
       </Row>
     </View>

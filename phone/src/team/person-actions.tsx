@@ -1,19 +1,22 @@
-import type { EmergencyProgress } from '@safety/core/emergencies/records';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useRecord } from '../app/hooks';
 import { useOpenRoute } from '../app/navigation';
+import { useOpenEmergencies } from '../emergencies/hooks';
 import { useExternalApps } from '../emergencies/use-external-apps';
 import { messages } from '../musters/messages';
 import { Button, IconButton } from '../ui/button';
 import { useTranslate } from '../ui/locale';
 
-/** Renders nothing for a person without a phone number. */
+/** Renders nothing for a person without a phone number, or under duress, whom a call could endanger. */
 export function CallButton({ userId }: { userId: string }): ReactNode {
   const t = useTranslate();
   const { startCall } = useExternalApps();
   const user = useRecord('user', userId);
-  if (!user?.phone) return null;
+  const isUnderDuress = useOpenEmergencies().some(
+    ({ kind, subjectId }) => kind === 'duress' && subjectId === userId,
+  );
+  if (!user?.phone || isUnderDuress) return null;
   const { phone, displayName: name } = user;
   return (
     <IconButton
@@ -27,15 +30,15 @@ export function CallButton({ userId }: { userId: string }): ReactNode {
 }
 
 interface OpenEmergencyButtonProps {
-  progress: EmergencyProgress | null | undefined;
+  emergencyId: string | undefined;
   onOpen?: () => void;
 }
 
 /** Renders nothing unless the emergency is open and has alerted the user. */
-export function OpenEmergencyButton({ progress, onOpen }: OpenEmergencyButtonProps): ReactNode {
+export function OpenEmergencyButton({ emergencyId, onOpen }: OpenEmergencyButtonProps): ReactNode {
   const t = useTranslate();
   const openRoute = useOpenRoute();
-  const emergency = useRecord('emergency', progress?.emergencyId);
+  const emergency = useRecord('emergency', emergencyId);
   if (!emergency || emergency.state === 'closed') return null;
   const openEmergency = (): void => {
     onOpen?.();

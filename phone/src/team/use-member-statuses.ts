@@ -17,6 +17,7 @@ export function useMemberStatuses(
   now: number,
 ): MemberStatus[] {
   const members = useTeamMembers(teamId);
+  const emergencies = useRecords('emergency');
   const sos = useRecords('sos');
   const timers = useRecords('safetyTimer');
   const requests = useRecords('request');
@@ -29,8 +30,17 @@ export function useMemberStatuses(
 
   const activities = useMemo(
     () =>
-      listMemberActivities(members, { sos, timers, requests, rosters, responses, geofences, geofenceEvents }),
-    [members, sos, timers, requests, rosters, responses, geofences, geofenceEvents],
+      listMemberActivities(members, {
+        emergencies,
+        sos,
+        timers,
+        requests,
+        rosters,
+        responses,
+        geofences,
+        geofenceEvents,
+      }),
+    [members, emergencies, sos, timers, requests, rosters, responses, geofences, geofenceEvents],
   );
   return useMemo(
     () =>

@@ -67,7 +67,7 @@ export function MemberSheet({ request, member: { userId, name }, onClose }: Memb
           {phone && <PhoneNumber value={phone} />}
         </Row>
       </RowGroup>
-      <OpenEmergencyButton progress={response?.progress} onOpen={onClose} />
+      <OpenEmergencyButton emergencyId={response?.progress?.emergencyId} onOpen={onClose} />
       {seenHelpAt && (
         <TextField
           label={t(boardMessages.reason)}

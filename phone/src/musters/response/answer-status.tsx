@@ -7,11 +7,11 @@ import type { ReactNode } from 'react';
 import { useIsOffline, usePendingWrites } from '../../app/hooks';
 import { FallbackContacts } from '../../emergencies/fallback-contacts';
 import { OwnAlarmStatus } from '../../emergencies/own-alarm-status';
+import { useOwnPosition } from '../../maps/use-own-position';
 import { Banner } from '../../ui/banner';
 import { useFormatter, useTranslate } from '../../ui/locale';
 import { Stack } from '../../ui/stack';
 import { messages } from '../messages';
-import { useOwnFixes } from '../use-own-fixes';
 
 interface AnswerStatusProps {
   request: TeamRequest;
@@ -40,7 +40,7 @@ export function AnswerStatus({ request, response }: AnswerStatusProps): ReactNod
 function HelpCallStatus({ request, response: { progress, userName } }: AnswerStatusProps): ReactNode {
   const t = useTranslate();
   const isOffline = useIsOffline();
-  const fix = useOwnFixes()?.latest;
+  const fix = useOwnPosition();
   const smsTitle = markDrill(t(messages.helpSms, { name: userName }), request.drill, t);
   const smsText = compact([smsTitle, fix && formatCoordinates(fix)]).join('\n');
   return (
