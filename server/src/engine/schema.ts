@@ -40,7 +40,7 @@ export const ENGINE_SCHEMA = `
     outcome text NOT NULL,
     PRIMARY KEY (user_id, idempotency_key, org_id)
   );
-  CREATE INDEX receipts_by_seq ON receipts (org_id, seq);
+  CREATE INDEX receipts_by_time ON receipts (org_id, received_at, seq);
 
   CREATE FUNCTION refuse_receipt_change() RETURNS trigger LANGUAGE plpgsql AS $$
   BEGIN
