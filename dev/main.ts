@@ -1,20 +1,13 @@
 import { ensureMapData } from '@safety/server/maps/ensure-map-data';
-import { parseSettings, type Settings } from '@safety/server/settings';
+import { parseSettings } from '@safety/server/settings';
 import { runEntryPoint, StartupError } from '@safety/server/startup-error';
 import { randomBytes } from 'node:crypto';
-import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { createDemoState, readDemoState, type DemoState } from './demo/demo-state';
-import { seedDemoData } from './demo/seed';
+import { prepareDatabase } from './demo/prepare-database';
 import { startGateway } from './gateway';
 import { ROOT_DIRECTORY } from './paths';
-import {
-  createScratchDatabase,
-  dropScratchDatabase,
-  getScratchDatabaseUrl,
-  listScratchDatabases,
-} from './scratch-database';
+import { getScratchDatabaseUrl, listScratchDatabases } from './scratch-database';
 import { LOOPBACK_HOST, startApiServer, startMetro, startVite } from './services';
 
 /** The phone's page, bundle, assets and reload sockets. */
@@ -26,26 +19,6 @@ function selectOrigin(origins: Origins, path: string): string {
   if (/^\/console([/?]|$)/.test(path)) return origins.console;
   if (/^\/demo([/?]|$)/.test(path)) return origins.page;
   return METRO_PATHS.test(path) ? origins.metro : origins.api;
-}
-
-/** Keeps the data of an earlier run, unless `shouldReset` or its seeding was interrupted. */
-async function prepareDatabase(name: string, settings: Settings, shouldReset: boolean): Promise<DemoState> {
-  const canReuse = !shouldReset && (await listScratchDatabases()).includes(name);
-  const existingState = canReuse ? await readDemoState(settings.DATABASE_URL) : null;
-  if (existingState) return existingState;
-
-  console.log('Creating the demo organization…');
-  await dropScratchDatabase(name);
-  await rm(settings.DATA_DIR, { recursive: true, force: true });
-  await createScratchDatabase(name);
-  await seedDemoData(settings);
-  const state = {
-    demoId: randomBytes(4).toString('hex'),
-    sessionKey: settings.SESSION_KEY,
-    clockOffsetMs: 0,
-  };
-  await createDemoState(settings.DATABASE_URL, state);
-  return state;
 }
 
 async function startDemoServer(port: number, publicUrl: string, shouldReset: boolean): Promise<string> {

@@ -13,7 +13,7 @@ import { BROWSER_PHONE_DIRECTORY, ROOT_DIRECTORY } from './paths';
 export const LOOPBACK_HOST = '127.0.0.1';
 
 const TSX_CLI_PATH = createRequire(import.meta.url).resolve('tsx/cli');
-const START_TIMEOUT_MS = 3 * MINUTE_MS;
+const START_TIMEOUT_MS = MINUTE_MS;
 const POLL_INTERVAL_MS = 250;
 
 /** Runs Node in a child that ends with this process, and whose own end stops this process. */
