@@ -10,6 +10,8 @@ export function PhotoView({ uri, headers, fit, ...imageProps }: PhotoViewProps):
       accessible
       source={{ uri: resolveUri(uri), headers }}
       contentFit={fit}
+      // On disk, a photo would outlive a sign-out or the incident's retraction.
+      cachePolicy="memory"
       recyclingKey={uri}
     />
   );
