@@ -28,8 +28,8 @@ export function createDemoControls({ demoId, clock, saveClockOffset }: DemoContr
 
   return {
     pushSender: {
-      send(pushId, payload, { urgency }) {
-        broadcastEvent({ type: 'push', pushId, payload, urgency });
+      send(pushId, payload, { urgency, text }) {
+        broadcastEvent({ type: 'push', pushId, push: { payload, urgency, text } });
         return Promise.resolve();
       },
     },

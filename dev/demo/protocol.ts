@@ -5,6 +5,11 @@ export const DEMO_EVENTS_PATH = '/demo-api/events';
 /** POST `{durationMs}` to move the clock forward. */
 export const DEMO_CLOCK_PATH = '/demo-api/clock';
 
+export interface Push {
+  payload: PushPayload;
+  urgency: Urgency;
+  text: string;
+}
+
 export type DemoEvent =
-  | { type: 'clock'; demoId: string; clockOffsetMs: number }
-  | { type: 'push'; pushId: string; payload: PushPayload; urgency: Urgency };
+  { type: 'clock'; demoId: string; clockOffsetMs: number } | { type: 'push'; pushId: string; push: Push };

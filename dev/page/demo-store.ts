@@ -44,7 +44,7 @@ function handleEvent(event: DemoEvent): void {
   const { demoId, phones } = useDemoStore.getState();
   if (event.type === 'push') {
     const recipient = phones.find(({ name }) => getPushToken(name) === event.pushId);
-    recipient?.controls?.receivePush(event.payload, event.urgency);
+    recipient?.controls?.receivePush(event.push);
   } else {
     if (event.demoId !== demoId) void openPhones(event.demoId, event.clockOffsetMs);
     applyClockOffset(event.clockOffsetMs);

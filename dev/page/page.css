@@ -79,6 +79,8 @@ select {
   white-space: nowrap;
 }
 .button.solid {
+  margin-block: 8px;
+  margin-inline-start: 12px;
   border-color: var(--accent);
   color: var(--on-accent);
   background: var(--accent);
@@ -108,7 +110,7 @@ button:active {
   display: flex;
   flex-wrap: wrap;
   gap: 8px;
-  margin: 8px 24px 8px 12px;
+  margin: 8px 12px;
 }
 .readout {
   display: flex;
@@ -183,6 +185,12 @@ button:active {
 .accounts dd {
   color: var(--text);
   user-select: all;
+}
+
+@media (width < 700px) {
+  .masthead {
+    position: static;
+  }
 }
 
 @media (width < 1400px) {

@@ -1,4 +1,3 @@
-import type { PushPayload, Urgency } from '@safety/core/alerts/push';
 import type { Point } from '@safety/core/geography/position';
 import type { Fix } from '@safety/core/presence/presence';
 import type {
@@ -7,6 +6,7 @@ import type {
   PermissionName,
   PermissionStatus,
 } from '@safety/phone/device/device';
+import type { Push } from '../demo/protocol';
 
 export type ShownNotification = Omit<LocalNotification, 'delayMs'>;
 
@@ -54,7 +54,7 @@ export interface PhoneControls {
   getState(): HandsetState;
   subscribe(listener: () => void): () => void;
   update(changes: HandsetChanges): void;
-  receivePush(payload: PushPayload, urgency: Urgency): void;
+  receivePush(push: Push): void;
   tapNotification(id: string): void;
   /** Waits for the requests in flight, then jumps the clock. New requests wait for `endClockJump`. */
   beginClockJump(durationMs: number): Promise<void>;

@@ -30,7 +30,7 @@ class Scenario {
       send: async (pushId, payload, hints) => {
         this.pushes.push({ pushId, ...payload, hints });
         const recipient = [...this.devices].find((device) => device.pushToken === pushId);
-        await recipient?.receivePush(payload, hints.urgency);
+        await recipient?.receivePush({ payload, ...hints });
       },
     };
     this.pushSender = pushSender === undefined ? recordingSender : pushSender;

@@ -1,18 +1,9 @@
-import type { PushKind, PushPayload, Urgency } from '@safety/core/alerts/push';
+import type { PushPayload } from '@safety/core/alerts/push';
 import type { LocalNotification, Notifications, Unsubscribe } from '@safety/phone/device/device';
-import { capitalize, lowerCase, noop, partition } from 'es-toolkit';
+import { noop, partition } from 'es-toolkit';
+import type { Push } from '../../demo/protocol';
 import type { Handset } from '../handset';
 import { getPushToken, type ShownNotification } from '../handset-state';
-
-/** A push carries no text; in production, the operator's sender words it. */
-const PUSH_TITLES: Partial<Record<PushKind, string>> = {
-  sos: 'SOS',
-  timer_missed: 'Missed check-in',
-  timer_due: 'Check in now',
-  help: 'Call for help',
-  request: 'Are you safe?',
-  report_review: 'Report to review',
-};
 
 export class BrowserNotifications implements Notifications {
   readonly #tapListeners = new Set<(payload: PushPayload) => void>();
@@ -64,12 +55,11 @@ export class BrowserNotifications implements Notifications {
   }
 
   /** Like a push service, holds the push until the handset is online. */
-  receivePush(payload: PushPayload, urgency: Urgency): void {
-    const title = PUSH_TITLES[payload.kind] ?? capitalize(lowerCase(payload.kind));
+  receivePush({ payload, urgency, text }: Push): void {
     const id = `push.${payload.kind}.${payload.refId}`;
     void this.handset
       .waitUntil((state) => state.isOnline)
-      .then(() => this.#showNotification({ id, title, body: 'Tap to open.', urgency, payload }));
+      .then(() => this.#showNotification({ id, title: text, body: '', urgency, payload }));
   }
 
   tapNotification(id: string): void {

@@ -88,7 +88,7 @@ export class Phone {
     expect(await findAccessibilityFaults(this.page)).toEqual([]);
   }
 
-  receivePush = (payload, urgency) => this.#callControls('receivePush', payload, urgency);
+  receivePush = (push) => this.#callControls('receivePush', push);
   beginClockJump = (durationMs) => this.#callControls('beginClockJump', durationMs);
   endClockJump = () => this.#callControls('endClockJump');
 
