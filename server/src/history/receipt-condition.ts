@@ -1,18 +1,28 @@
+import { incidentCommands } from '@safety/core/incidents/commands';
 import type { Viewer } from '@safety/core/viewer';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
+const { reportIncident, addPhoto, deleteIncident } = incidentCommands;
+const REPORTER_COMMANDS = [reportIncident, addPhoto, deleteIncident].map(({ name }) => name);
+
 /**
- * The rows of `receipts` that the admin `viewer` may read: all but what others did about the admin's own
- * emergencies and the alerts for them, which would reveal a duress alarm.
+ * The rows of `receipts` that the admin `viewer` may read. Of other people's receipts it leaves out:
+ * - those on the admin's own emergencies and their alerts, which would reveal a duress alarm;
+ * - those that would name the author of a report sent with `hideReporter`.
+ *
  * Never send `seq` to a client: a gap in it marks a hidden row.
  */
 export function buildReceiptCondition({
   orgId,
   userId,
 }: Pick<Viewer, 'orgId' | 'userId'>): RawBuilder<SqlBool> {
-  return sql`(receipts.org_id = ${orgId} AND (receipts.user_id = ${userId} OR receipts.record_id NOT IN (
+  const concernsOwnEmergency = sql`receipts.record_id IN (
     WITH own AS (SELECT id, ref_id FROM emergencies WHERE org_id = ${orgId} AND subject_id = ${userId})
     SELECT id FROM own
     UNION ALL
-    SELECT alerts.id FROM own JOIN alerts ON alerts.ref_id = own.ref_id AND alerts.emergency_id = own.id)))`;
+    SELECT alerts.id FROM own JOIN alerts ON alerts.ref_id = own.ref_id AND alerts.emergency_id = own.id)`;
+  const namesHiddenReporter = sql`receipts.command = ANY(${REPORTER_COMMANDS})
+    AND (SELECT hide_reporter FROM incidents WHERE org_id = ${orgId} AND id = receipts.record_id) IS TRUE`;
+  return sql`(receipts.org_id = ${orgId}
+    AND (receipts.user_id = ${userId} OR NOT (${concernsOwnEmergency} OR (${namesHiddenReporter}))))`;
 }

@@ -1,0 +1,53 @@
+import type { AuditQuery, PageRequest, ResultPage } from '@safety/core/history/endpoints';
+import type { AuditEntry } from '@safety/core/history/reports';
+import type { RecordType } from '@safety/core/records';
+import type { Viewer } from '@safety/core/viewer';
+import { sql } from 'kysely';
+import type { Connection } from '../database/connection';
+import { createPage, matchAll, matchTimeSpan, type Condition } from './query-parts';
+import { buildReceiptCondition } from './receipt-condition';
+
+/** The action on one of these is its content, such as `help` or `exit`, which an admin may not read. */
+const PERSONAL_RECORD_TYPES: RecordType[] = ['safetyTimer', 'response', 'geofenceEvent'];
+
+/** The rows of `receipts` that match `query` and that `viewer` may read. */
+export function buildAuditFilter(viewer: Viewer, query: AuditQuery): Condition {
+  return matchAll([
+    buildReceiptCondition(viewer),
+    matchTimeSpan('receipts.receivedAt', query),
+    query.userId && sql`receipts.user_id = ${query.userId}`,
+    query.command && sql`receipts.command = ${query.command}`,
+    query.recordId && sql`receipts.record_id = ${query.recordId}`,
+    query.outcome === 'accepted' && sql`receipts.outcome = 'accepted'`,
+    query.outcome === 'refused' && sql`receipts.outcome <> 'accepted'`,
+  ]);
+}
+
+/** The cursor names a receipt instead of holding its sort key, because that includes `seq`. */
+function matchOlderReceipts(orgId: string, cursor: string): Condition {
+  const [userId, idempotencyKey] = cursor.split('.');
+  const cursorRow = sql`FROM receipts
+    WHERE org_id = ${orgId} AND user_id = ${userId} AND idempotency_key = ${idempotencyKey}`;
+  // The first comparison is redundant, but unlike the second it bounds the index scan.
+  return sql`received_at <= (SELECT received_at ${cursorRow})
+    AND (received_at, seq, issued_at, idempotency_key, user_id)
+      < (SELECT received_at, seq, issued_at, idempotency_key, user_id ${cursorRow})`;
+}
+
+export async function listAuditEntries(
+  { db }: Connection,
+  viewer: Viewer,
+  query: AuditQuery,
+  { limit, cursor }: PageRequest,
+): Promise<ResultPage<AuditEntry>> {
+  const { rows } = await sql<AuditEntry>`
+    SELECT user_id || '.' || idempotency_key AS id, user_id,
+      (SELECT display_name FROM users WHERE org_id = receipts.org_id AND id = receipts.user_id) AS user_name,
+      command, CASE WHEN record_type <> ALL(${PERSONAL_RECORD_TYPES}) THEN action END AS action,
+      record_type, record_id, outcome, issued_at, received_at
+    FROM receipts
+    WHERE ${matchAll([buildAuditFilter(viewer, query), cursor && matchOlderReceipts(viewer.orgId, cursor)])}
+    ORDER BY received_at DESC, seq DESC, issued_at DESC, idempotency_key DESC, user_id DESC
+    LIMIT ${limit + 1}`.execute(db);
+  return createPage(rows, limit);
+}

@@ -1,0 +1,55 @@
+import type { EmergencyQuery, PageRequest, ResultPage } from '@safety/core/history/endpoints';
+import type { EmergencySummary } from '@safety/core/history/reports';
+import type { Viewer } from '@safety/core/viewer';
+import { sql } from 'kysely';
+import type { Connection } from '../database/connection';
+import { buildEmergencyCondition } from './emergency-condition';
+import { createPage, matchAll, matchTimeSpan, matchWords, type Condition } from './query-parts';
+
+const IS_DRILL = sql`(emergencies.drill OR emergencies.outcome IS NOT DISTINCT FROM 'drill')`;
+
+/** The rows of `emergencies` that match `query` and that `viewer` may read. */
+export function buildEmergencyFilter(viewer: Viewer, query: EmergencyQuery): Condition {
+  return matchAll([
+    buildEmergencyCondition(viewer),
+    matchTimeSpan('emergencies.openedAt', query),
+    matchWords('emergencies.subjectName', query.text),
+    query.kind && sql`emergencies.kind = ${query.kind}`,
+    query.outcome && sql`emergencies.outcome = ${query.outcome}`,
+    query.drill !== undefined && sql`${IS_DRILL} = ${query.drill}`,
+  ]);
+}
+
+/** Newest first. A null `limit` reads every match. */
+export async function readEmergencySummaries(
+  { db }: Connection,
+  condition: Condition,
+  limit: number | null = null,
+): Promise<EmergencySummary[]> {
+  // The limit applies before the join, so that only the timelines of one page are decompressed.
+  const { rows } = await sql<EmergencySummary>`
+    SELECT id, kind, state, subject_name, opened_at, closed_at, outcome, superseded_by_id, ${IS_DRILL} AS drill,
+      entry #>> '{people,0,name}' AS acknowledged_by_name,
+      CASE WHEN entry IS NOT NULL
+        THEN greatest(0, extract(epoch FROM (entry ->> 'at')::timestamptz - opened_at) * 1000)::bigint
+      END AS time_to_acknowledge_ms
+    FROM (SELECT * FROM emergencies WHERE ${condition} ORDER BY opened_at DESC, id DESC LIMIT ${limit}) AS emergencies,
+      jsonb_path_query_first(timeline, '$[*] ? (@.event == "acknowledged")') AS entry
+    ORDER BY opened_at DESC, id DESC`.execute(db);
+  return rows;
+}
+
+export async function listEmergencies(
+  connection: Connection,
+  viewer: Viewer,
+  query: EmergencyQuery,
+  { limit, cursor }: PageRequest,
+): Promise<ResultPage<EmergencySummary>> {
+  const condition = matchAll([
+    buildEmergencyFilter(viewer, query),
+    cursor &&
+      sql`(opened_at, id) < (
+        SELECT opened_at, id FROM emergencies WHERE ${buildEmergencyCondition(viewer)} AND id = ${cursor})`,
+  ]);
+  return createPage(await readEmergencySummaries(connection, condition, limit + 1), limit);
+}

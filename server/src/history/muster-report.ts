@@ -1,0 +1,70 @@
+import type { MusterMember, MusterReport } from '@safety/core/history/reports';
+import { BOARD_GROUPS, buildBoard, listBoardMembers } from '@safety/core/musters/board';
+import { redactRecord } from '@safety/core/records';
+import type { Viewer } from '@safety/core/viewer';
+import { sortBy } from 'es-toolkit';
+import { sql } from 'kysely';
+import type { Connection } from '../database/connection';
+import { createNotFoundProblem } from '../engine/writes/transaction';
+import { buildManagerScope, readMusterSummaries } from './list-musters';
+import { matchAll } from './query-parts';
+import { buildRequestCondition } from './request-condition';
+
+/** Covers the people of the teams that `viewer` manages, as their live board does. */
+export async function readMusterReport(
+  connection: Connection,
+  viewer: Viewer,
+  id: string,
+): Promise<MusterReport> {
+  const { db } = connection;
+  const scope = buildManagerScope(viewer, matchAll([buildRequestCondition(viewer), sql`id = ${id}`]));
+  const [[summary], request] = await Promise.all([
+    readMusterSummaries(connection, scope),
+    db.selectFrom('requests').selectAll().where(scope.requests).executeTakeFirst(),
+  ]);
+  if (!summary || !request) throw createNotFoundProblem('request');
+
+  const [rosters, responses, visitors, alerts] = await Promise.all([
+    db.selectFrom('rosters').select('members').where(scope.rosters).where('requestId', '=', id).execute(),
+    db.selectFrom('responses').selectAll().where(scope.responses).where('requestId', '=', id).execute(),
+    db
+      .selectFrom('visitors')
+      .selectAll()
+      .where('orgId', '=', viewer.orgId)
+      .where('requestId', '=', id)
+      .execute(),
+    db
+      .selectFrom('alerts')
+      .select(['recipientId', 'createdAt', 'notifiedAt'])
+      .where('orgId', '=', viewer.orgId)
+      .where('refId', '=', id)
+      .where('kind', '=', 'request')
+      .execute(),
+  ]);
+  const board = buildBoard(request, listBoardMembers(rosters), responses, visitors);
+  const alertsByUserId = new Map(alerts.map((alert) => [alert.recipientId, alert]));
+  const members = BOARD_GROUPS.flatMap((group) =>
+    board.groups[group].map(({ member: { userId, name }, response }): MusterMember => {
+      const alert = alertsByUserId.get(userId);
+      return {
+        userId,
+        name,
+        group,
+        alertedAt: alert?.createdAt ?? null,
+        remindedAt: alert && alert.notifiedAt > alert.createdAt ? alert.notifiedAt : null,
+        answers: sortBy(response?.history ?? [], ['at']),
+      };
+    }),
+  );
+  return {
+    summary,
+    request: redactRecord(viewer, 'request', request),
+    members,
+    pointCounts: board.pointCounts.map(({ point, ...counts }) => ({
+      id: point.id,
+      name: point.name,
+      ...counts,
+    })),
+    visitors: [...board.visitors, ...board.lateVisitors],
+  };
+}
