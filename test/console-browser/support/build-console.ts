@@ -1,7 +1,8 @@
 import { exec } from 'node:child_process';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { buildIfChanged, ROOT_DIRECTORY } from '../../support/cached-build';
+import { buildIfChanged } from '../../../dev/browser/cached-build';
+import { ROOT_DIRECTORY } from '../../../dev/paths';
 
 export default async function buildConsole() {
   const cwd = join(ROOT_DIRECTORY, 'console');

@@ -1,5 +1,5 @@
 import { onTestFinished } from 'vitest';
-import { getBrowser } from '../../support/chromium';
+import { getBrowser } from '../../../dev/browser/chromium';
 import { ACTION_TIMEOUT_MS, expect } from './expect';
 
 async function buildStoredSession(scenario, actor) {

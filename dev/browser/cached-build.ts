@@ -1,12 +1,16 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { globSync } from 'tinyglobby';
+import { ROOT_DIRECTORY } from '../paths';
 
-export const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+interface CachedBuild {
+  sourcePatterns: string[];
+  outputDirectory: string;
+  build: () => Promise<unknown>;
+}
 
-function hashSources(patterns) {
+function hashSources(patterns: string[]): string {
   const ignore = ['**/node_modules/**', '**/dist/**', '**/*.tsbuildinfo'];
   const hash = createHash('sha256');
   for (const path of globSync(patterns, { cwd: ROOT_DIRECTORY, ignore }).sort())
@@ -15,7 +19,7 @@ function hashSources(patterns) {
 }
 
 /** Calls `build`, unless `outputDirectory` was last built from the same sources. */
-export async function buildIfChanged({ sourcePatterns, outputDirectory, build }) {
+export async function buildIfChanged({ sourcePatterns, outputDirectory, build }: CachedBuild): Promise<void> {
   const hashPath = join(outputDirectory, 'sources.sha256');
   const sourceHash = hashSources(sourcePatterns);
   if (existsSync(hashPath) && readFileSync(hashPath, 'utf8') === sourceHash) return;

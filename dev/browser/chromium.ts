@@ -11,7 +11,7 @@ const EXECUTABLE_NAMES = [
   'google-chrome-stable',
 ];
 
-function findExecutable() {
+function findExecutable(): string {
   const executablePath =
     process.env.CHROMIUM_PATH ||
     EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
@@ -19,7 +19,7 @@ function findExecutable() {
   return executablePath;
 }
 
-/** This worker's headless Chromium. It exits with the worker, so tests close only their own contexts. */
+/** This process's headless Chromium. It exits with the process, so tests close only their own contexts. */
 export const getBrowser = once(() =>
   chromium.launch({ executablePath: findExecutable(), args: ['--disable-quic'] }),
 );

@@ -1,12 +1,12 @@
 import { join } from 'node:path';
-import { runExpo } from '../../../dev/expo-cli';
-import { BROWSER_PHONE_DIRECTORY } from '../../../dev/paths';
-import { buildIfChanged } from '../../support/cached-build';
+import { runExpo } from '../expo-cli';
+import { BROWSER_PHONE_DIRECTORY } from '../paths';
+import { buildIfChanged } from './cached-build';
 
 export const EXPORT_DIRECTORY = join(BROWSER_PHONE_DIRECTORY, 'dist');
 
-/** Bundles the app with its browser stand-ins. */
-export default function exportApp() {
+/** Bundles the app with its browser stand-ins. The default export, as Vitest's `globalSetup` requires. */
+export default function exportPhoneApp(): Promise<void> {
   return buildIfChanged({
     sourcePatterns: [
       '{core,client,phone}/src/**',
