@@ -98,6 +98,7 @@ export function SignInForm({ serverUrl, email, onSignedIn }: SignInFormProps): R
           onChangeText={form.handleChange('serverAddress')}
           error={errors.serverAddress}
           maxLength={MAX_SERVER_ADDRESS_LENGTH}
+          isLeftToRight
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}
@@ -113,6 +114,7 @@ export function SignInForm({ serverUrl, email, onSignedIn }: SignInFormProps): R
           value={form.values.email}
           onChangeText={form.handleChange('email')}
           error={errors.email}
+          isLeftToRight
           inputMode="email"
           autoComplete="username"
           autoCapitalize="none"

@@ -76,4 +76,16 @@ export const messages = defineMessages({
     es: 'Permitir el acceso a las fotos',
     ar: 'السماح بالوصول إلى الصور',
   },
+  notDownloaded: {
+    en: 'Offline, and not downloaded yet',
+    fr: 'Hors ligne, et pas encore téléchargé',
+    es: 'Sin conexión y aún sin descargar',
+    ar: 'غير متصل، ولم تُنزَّل البيانات بعد',
+  },
+  cannotOpenApp: {
+    en: 'This device cannot do that. Use another one: {detail}',
+    fr: 'Cet appareil ne le permet pas. Utilisez-en un autre : {detail}',
+    es: 'Este dispositivo no puede hacerlo. Use otro: {detail}',
+    ar: 'لا يستطيع هذا الجهاز ذلك. استخدم جهازًا آخر: {detail}',
+  },
 });

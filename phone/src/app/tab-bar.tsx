@@ -71,7 +71,12 @@ function Badge({ useCount, tone }: { useCount: () => number; tone: Tone }): Reac
   const { main, onMain } = PALETTES.dark.tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: main }]}>
-      <Text variant="mono" maxFontSizeMultiplier={1.2} isCentered style={[styles.label, { color: onMain }]}>
+      <Text
+        variant="figures"
+        maxFontSizeMultiplier={1.2}
+        isCentered
+        style={[styles.label, { color: onMain }]}
+      >
         {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
       </Text>
     </View>

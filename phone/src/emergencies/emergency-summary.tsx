@@ -6,18 +6,19 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useOpenRoute } from '../app/navigation';
+import { useExternalApps } from '../app/use-external-apps';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
+import { ButtonRow } from '../ui/button-row';
 import { useFormatter, useTranslate } from '../ui/locale';
+import { commonMessages } from '../ui/messages';
+import { PhoneNumber } from '../ui/phone-number';
 import { Stack } from '../ui/stack';
 import { Text } from '../ui/text';
-import { ButtonRow } from './button-row';
 import { useOpenEmergencies } from './hooks';
 import { KIND_ICONS, KindAnnunciator } from './kind-annunciator';
 import { messages } from './messages';
-import { PhoneNumber } from './phone-number';
 import { UnsentUpdates } from './unsent-updates';
-import { useExternalApps } from './use-external-apps';
 
 const STATE_TONES = { open: 'danger', acknowledged: 'accent', closed: 'safe' } as const;
 
@@ -69,7 +70,7 @@ export function EmergencySummary({ emergency, now }: { emergency: Emergency; now
         )}
         {position && (
           <Button
-            label={t(messages.directions)}
+            label={t(commonMessages.directions)}
             icon={Navigation}
             variant="outline"
             onPress={() => openDirections(position)}

@@ -3,15 +3,15 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useOrg, useRecords, useUser } from '../app/hooks';
+import { useExternalApps } from '../app/use-external-apps';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
+import { ButtonRow } from '../ui/button-row';
 import { useTranslate } from '../ui/locale';
+import { PhoneNumber } from '../ui/phone-number';
 import { Section } from '../ui/section';
-import { ButtonRow } from './button-row';
 import { messages as emergencyMessages } from './messages';
 import { messages } from './own-alarm-messages';
-import { PhoneNumber } from './phone-number';
-import { useExternalApps } from './use-external-apps';
 
 /** SMS and a call to the emergency number, which need no data connection. */
 export function FallbackContacts({ smsText }: { smsText: string }): ReactNode {

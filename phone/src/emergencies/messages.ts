@@ -67,13 +67,6 @@ export const messages = defineMessages({
   },
   addNote: { en: 'Add note', fr: 'Ajouter la note', es: 'Añadir nota', ar: 'إضافة ملاحظة' },
   call: { en: 'Call', fr: 'Appeler', es: 'Llamar', ar: 'اتصال' },
-  directions: { en: 'Directions', fr: 'Itinéraire', es: 'Cómo llegar', ar: 'الاتجاهات' },
-  cannotOpenApp: {
-    en: 'This device cannot do that. Use another one: {detail}',
-    fr: 'Cet appareil ne le permet pas. Utilisez-en un autre : {detail}',
-    es: 'Este dispositivo no puede hacerlo. Use otro: {detail}',
-    ar: 'لا يستطيع هذا الجهاز ذلك. استخدم جهازًا آخر: {detail}',
-  },
   position: { en: 'Position', fr: 'Position', es: 'Posición', ar: 'الموقع' },
   stalePosition: {
     en: 'Last known position',
@@ -138,8 +131,6 @@ export const messages = defineMessages({
     es: 'Nadie más lo verá hasta que se envíe.',
     ar: 'لن يراه أحد غيرك حتى يصل.',
   },
-  refusedWrite: { en: 'Refused: {name}', fr: 'Refus : {name}', es: 'Rechazo: {name}', ar: 'مرفوض: {name}' },
-  dismiss: { en: 'Dismiss', fr: 'Ignorer', es: 'Descartar', ar: 'تجاهل' },
   positionWrite: {
     en: 'Emergency position',
     fr: 'Position d’urgence',

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
+import { RefusedWrites } from '../outbox/refused-writes';
 import { Banner } from '../ui/banner';
 import { useTranslate } from '../ui/locale';
 import { describeEmergencyWrite } from './describe-write';
 import { useEmergencyUpdates } from './hooks';
 import { messages, UPDATE_NAMES } from './messages';
-import { RefusedWrites } from './refused-writes';
 
 /** The user's writes to an emergency that have not taken effect. */
 export function UnsentUpdates({ emergencyId }: { emergencyId: string }): ReactNode {

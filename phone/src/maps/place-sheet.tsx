@@ -1,18 +1,18 @@
 import { formatCoordinates } from '@safety/core/formatting';
-import type { Point } from '@safety/core/geography/position';
 import type { PlaceType } from '@safety/core/places/commands';
 import { placeTypeNames, poiTypeNames } from '@safety/core/places/messages';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
-import { useDevice, useRecord } from '../app/hooks';
+import { useRecord } from '../app/hooks';
+import { useExternalApps } from '../app/use-external-apps';
+import { isolateLeftToRight } from '../ui/bidi';
 import { Button } from '../ui/button';
 import { useTranslate } from '../ui/locale';
+import { commonMessages } from '../ui/messages';
 import { Panel } from '../ui/panel';
 import { Sheet } from '../ui/sheet';
 import { Stack } from '../ui/stack';
 import { Text } from '../ui/text';
-import { showToast } from '../ui/toast';
-import { messages } from './messages';
 
 export interface PlaceSelection {
   type: PlaceType;
@@ -21,13 +21,9 @@ export interface PlaceSelection {
 
 function PlaceSummary({ type, id }: { type: PlaceType; id: string }): ReactNode {
   const t = useTranslate();
-  const { externalApps } = useDevice();
+  const { openDirections } = useExternalApps();
   const place = useRecord(type, id);
   if (!place) return null;
-
-  async function openDirections({ lat, lng }: Point): Promise<void> {
-    if (!(await externalApps.openDirections({ lat, lng }))) showToast(t(messages.noMapsApp), 'caution');
-  }
 
   return (
     <Panel>
@@ -41,7 +37,7 @@ function PlaceSummary({ type, id }: { type: PlaceType; id: string }): ReactNode 
         {'note' in place && place.note !== '' && <Text>{place.note}</Text>}
         {'lat' in place && (
           <Text variant="small" color="secondary">
-            {formatCoordinates(place)}
+            {isolateLeftToRight(formatCoordinates(place))}
           </Text>
         )}
       </Stack>
@@ -49,8 +45,8 @@ function PlaceSummary({ type, id }: { type: PlaceType; id: string }): ReactNode 
         <Button
           variant="outline"
           icon={Navigation}
-          label={t(messages.directions)}
-          onPress={() => void openDirections(place)}
+          label={t(commonMessages.directions)}
+          onPress={() => openDirections(place)}
         />
       )}
     </Panel>

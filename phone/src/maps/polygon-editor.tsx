@@ -1,28 +1,33 @@
-import { toPoint } from '@safety/core/geography/geometry';
 import type { Ring } from '@safety/core/geography/position';
-import { createPointCamera } from '@safety/core/maps/camera';
+import { createPointCamera, type MapCamera } from '@safety/core/maps/camera';
 import { createRingEditingProps } from '@safety/core/maps/ring-editing';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslate } from '../ui/locale';
 import { messages } from './messages';
 import { MyPositionButton } from './my-position-button';
 import { SafetyMap } from './safety-map';
-import { useEditorCamera } from './use-editor-camera';
 import { useOwnPosition } from './use-own-position';
 import { usePlaces } from './use-places';
 
 interface PolygonEditorProps {
   value: Ring;
   onChange: (ring: Ring) => void;
-  height?: number;
+  camera: MapCamera;
+  onCameraChange: (camera: MapCamera) => void;
+  height: number;
 }
 
 /** A map on which a press adds a vertex and a drag moves one. */
-export function PolygonEditor({ value, onChange, height = 340 }: PolygonEditorProps): ReactNode {
+export function PolygonEditor({
+  value,
+  onChange,
+  camera,
+  onCameraChange,
+  height,
+}: PolygonEditorProps): ReactNode {
   const t = useTranslate();
   const { pois, assemblyPoints } = usePlaces();
   const position = useOwnPosition();
-  const [camera, setCamera] = useEditorCamera(value.map(toPoint));
   const annotations = useMemo(
     () => ({ pois, assemblyPoints, position, draftRing: value }),
     [pois, assemblyPoints, position, value],
@@ -34,7 +39,7 @@ export function PolygonEditor({ value, onChange, height = 340 }: PolygonEditorPr
       camera={camera}
       annotations={annotations}
       {...createRingEditingProps(value, onChange)}
-      controls={<MyPositionButton onFix={(fix) => setCamera(createPointCamera(fix))} />}
+      controls={<MyPositionButton onFix={(fix) => onCameraChange(createPointCamera(fix))} />}
     />
   );
 }

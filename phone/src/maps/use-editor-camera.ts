@@ -3,6 +3,11 @@ import { createFittingCamera, createPointCamera, type MapCamera } from '@safety/
 import { useEffect, useState } from 'react';
 import { useDevice } from '../app/hooks';
 
+export function createEditorCamera(points: Point[], pointZoom?: number): MapCamera {
+  const [point] = points;
+  return point && points.length === 1 ? createPointCamera(point, pointZoom) : createFittingCamera(points);
+}
+
 /** A camera that starts on `initialPoints` or, without any, on the phone's last known position. */
 export function useEditorCamera(
   initialPoints: Point[],
@@ -10,12 +15,7 @@ export function useEditorCamera(
 ): [MapCamera, (camera: MapCamera) => void] {
   const device = useDevice();
   const [startedEmpty] = useState(initialPoints.length === 0);
-  const [initialCamera] = useState(() => {
-    const [point, ...otherPoints] = initialPoints;
-    return point && otherPoints.length === 0
-      ? createPointCamera(point, pointZoom)
-      : createFittingCamera(initialPoints);
-  });
+  const [initialCamera] = useState(() => createEditorCamera(initialPoints, pointZoom));
   const [camera, setCamera] = useState<MapCamera>();
 
   useEffect(() => {

@@ -82,7 +82,6 @@ export const messages = defineMessages({
     es: '«Necesito ayuda» llega al equipo de respuesta como simulacro. En una emergencia real, usa el SOS.',
     ar: 'يصل «أحتاج مساعدة» إلى المستجيبين على أنه تمرين. في الطوارئ الحقيقية استخدم الاستغاثة.',
   },
-  notSent: { en: 'Not sent yet', fr: 'Pas encore envoyé', es: 'Aún sin enviar', ar: 'لم يُرسل بعد' },
   requestNotSent: {
     en: 'Nobody has been asked yet. It goes out as soon as there is a connection.',
     fr: 'Personne n’a encore été sollicité. L’envoi se fera dès le retour de la connexion.',

@@ -6,6 +6,7 @@ import { useMemo, type ReactNode } from 'react';
 import { usePendingWrites, useRecords, useUser } from '../app/hooks';
 import { useOpenRoute } from '../app/navigation';
 import { formatAlarmStatus } from '../emergencies/own-alarm-status';
+import { UnsentAnnunciator } from '../outbox/unsent-annunciator';
 import { Annunciator } from '../ui/annunciator';
 import { Banner } from '../ui/banner';
 import { useTranslate } from '../ui/locale';
@@ -63,7 +64,7 @@ function AnswerAnnunciator({ response }: Pick<OwnRequest, 'response'>): ReactNod
   const t = useTranslate();
   const isUnsent = usePendingWrites(response?.id).length > 0;
   if (!response) return <Annunciator label={t(messages.answerNow)} tone="caution" isSolid />;
-  if (isUnsent) return <Annunciator label={t(messages.notSent)} tone="caution" />;
+  if (isUnsent) return <UnsentAnnunciator />;
   return (
     <Annunciator
       label={t(answerLabels[response.answer])}

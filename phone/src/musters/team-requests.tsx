@@ -6,7 +6,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
 import { useRecords } from '../app/hooks';
 import { useOpenRoute } from '../app/navigation';
-import { SyncedEmptyState } from '../team/empty-states';
+import { SyncedEmptyState } from '../app/synced-empty-state';
 import { useManagedTeams } from '../team/hooks';
 import { messages as teamMessages } from '../team/messages';
 import { useFormatter, useTranslate } from '../ui/locale';
@@ -83,7 +83,7 @@ function BoardLinkRow({ request, subtitle }: { request: TeamRequest; subtitle?: 
     <Row
       title={request.message}
       subtitle={subtitle}
-      trailing={<Text variant="mono">{formatHeadcount(board)}</Text>}
+      trailing={<Text variant="figures">{formatHeadcount(board)}</Text>}
       onPress={() => openRoute({ screen: 'MusterBoard', params: { requestId: request.id } })}
     >
       <RequestDetails request={request} />

@@ -25,7 +25,6 @@ export const messages = defineMessages({
     es: 'Lo que hagas sin conexión se guarda aquí y se envía cuando vuelva la conexión.',
     ar: 'ما تقوم به دون اتصال يُحفظ هنا ويُرسل عند عودة الاتصال.',
   },
-  notSent: { en: 'Not sent yet', fr: 'Pas encore envoyé', es: 'Aún sin enviar', ar: 'لم يُرسل بعد' },
   notAccepted: { en: 'Not accepted', fr: 'Refusé', es: 'No aceptado', ar: 'لم يُقبل' },
   unsentCount: {
     en: '{count, number} not sent',
@@ -66,4 +65,5 @@ export const messages = defineMessages({
     es: '{count, plural, one {# elemento no se ha enviado. Se queda} other {# elementos no se han enviado. Se quedan}} en este teléfono hasta que vuelvas a iniciar sesión aquí.',
     ar: 'عناصر لم تُرسل: {count, number}. ستبقى على هذا الهاتف حتى تسجّل الدخول عليه مجددًا.',
   },
+  refusedWrite: { en: 'Refused: {name}', fr: 'Refus : {name}', es: 'Rechazo: {name}', ar: 'مرفوض: {name}' },
 });

@@ -15,8 +15,10 @@ import { Inline, Stack } from '../ui/stack';
 import { EmptyState } from '../ui/states';
 import { Text } from '../ui/text';
 import { showToast } from '../ui/toast';
+import { DismissButton } from './dismiss-button';
 import { useDescribeWrite, useRefusedEntries } from './hooks';
 import { messages } from './messages';
+import { UnsentAnnunciator } from './unsent-annunciator';
 
 export function OutboxScreen(): ReactNode {
   const t = useTranslate();
@@ -47,16 +49,8 @@ export function OutboxScreen(): ReactNode {
 }
 
 function EntryRow({ entry, now }: { entry: PendingEntry | RefusedEntry; now: number }): ReactNode {
-  const { outbox, ports } = useSession();
-  const t = useTranslate();
   const { formatAge } = useFormatter();
   const describeWrite = useDescribeWrite();
-
-  function dismissEntry(): void {
-    outbox
-      .removeEntries(({ idempotencyKey }) => idempotencyKey === entry.idempotencyKey)
-      .catch(ports.reportError);
-  }
 
   return (
     <Row title={describeWrite(entry)}>
@@ -70,7 +64,7 @@ function EntryRow({ entry, now }: { entry: PendingEntry | RefusedEntry; now: num
         {entry.state === 'refused' && (
           <>
             <Text variant="small">{entry.problem.detail}</Text>
-            <Button variant="outline" tone="neutral" label={t(messages.dismiss)} onPress={dismissEntry} />
+            <DismissButton entry={entry} />
           </>
         )}
       </Stack>
@@ -84,7 +78,7 @@ function EntryStatus({ entry }: { entry: PendingEntry | RefusedEntry }): ReactNo
     upload?.idempotencyKey === entry.idempotencyKey ? upload.fraction : null,
   );
   if (entry.state === 'refused') return <Annunciator tone="danger" label={t(messages.notAccepted)} />;
-  if (fraction === null) return <Annunciator tone="caution" icon={CloudUpload} label={t(messages.notSent)} />;
+  if (fraction === null) return <UnsentAnnunciator />;
   return <Annunciator tone="accent" icon={CloudUpload} label={t(messages.uploadProgress, { fraction })} />;
 }
 

@@ -27,12 +27,6 @@ export const messages = defineMessages({
     es: 'Marca tus sitios, peligros y puntos de encuentro, o dibuja una geocerca. Todos los verán en el mapa.',
     ar: 'حدّد مواقع العمل والمخاطر ونقاط التجمع، أو ارسم نطاقًا جغرافيًا. يراها الجميع على الخريطة.',
   },
-  placesNotLoaded: {
-    en: 'Go online to load your organization’s places.',
-    fr: 'Connectez-vous au réseau pour charger les lieux de votre organisation.',
-    es: 'Conéctate para cargar los lugares de tu organización.',
-    ar: 'اتصل بالشبكة لتحميل أماكن مؤسستك.',
-  },
   poiPurpose: {
     en: 'A site, office or hazard on everyone’s map.',
     fr: 'Un site, un bureau ou un danger sur la carte de tous.',
@@ -80,13 +74,6 @@ export const messages = defineMessages({
     fr: 'Placez le repère, ou saisissez une latitude et une longitude.',
     es: 'Coloca el marcador o escribe una latitud y una longitud.',
     ar: 'ضع الدبوس، أو أدخل خط العرض وخط الطول.',
-  },
-  coordinates: { en: 'Coordinates', fr: 'Coordonnées', es: 'Coordenadas', ar: 'الإحداثيات' },
-  coordinatesPlaceholder: {
-    en: 'Latitude, longitude',
-    fr: 'Latitude, longitude',
-    es: 'Latitud, longitud',
-    ar: 'خط العرض، خط الطول',
   },
 
   outline: { en: 'Outline', fr: 'Contour', es: 'Contorno', ar: 'الحدود' },
@@ -199,6 +186,13 @@ export const messages = defineMessages({
     ar: 'دخلت {name}',
   },
   exitWrite: { en: 'You left {name}', fr: 'Sortie de {name}', es: 'Saliste de {name}', ar: 'غادرت {name}' },
+  addVertex: { en: 'Add corner', fr: 'Ajouter le sommet', es: 'Añadir vértice', ar: 'إضافة زاوية' },
+  vertexMissing: {
+    en: 'Enter a latitude and a longitude.',
+    fr: 'Saisissez une latitude et une longitude.',
+    es: 'Escriba una latitud y una longitud.',
+    ar: 'أدخل خط العرض وخط الطول.',
+  },
 });
 
 /** What deleting does, by `PlaceType`. */

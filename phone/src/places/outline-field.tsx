@@ -1,16 +1,20 @@
-import type { Ring } from '@safety/core/geography/position';
+import { toPoint } from '@safety/core/geography/geometry';
+import type { Point, Ring } from '@safety/core/geography/position';
 import { findPolygonError, MAX_POLYGON_VERTICES, polygonErrorMessages } from '@safety/core/places/polygon';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { PolygonEditor } from '../maps/polygon-editor';
+import { createEditorCamera, useEditorCamera } from '../maps/use-editor-camera';
+import { announceText } from '../ui/announcements';
 import { Button } from '../ui/button';
 import { Field } from '../ui/field';
 import { useTranslate } from '../ui/locale';
-import { Inline } from '../ui/stack';
+import { Inline, Stack } from '../ui/stack';
 import { Text } from '../ui/text';
 import { messages } from './messages';
+import { VertexForm } from './vertex-form';
 
 /** Leaves Undo and the error in view on a small phone. */
 const MAP_HEIGHT_FRACTION = 0.4;
@@ -24,6 +28,7 @@ interface OutlineFieldProps {
 export function OutlineField({ value, error, onChange }: OutlineFieldProps): ReactNode {
   const t = useTranslate();
   const { height: windowHeight } = useWindowDimensions();
+  const [camera, setCamera] = useEditorCamera(value.map(toPoint));
   const [undoStack, setUndoStack] = useState<Ring[]>([]);
   const isSelfIntersecting = useMemo(() => findPolygonError(value) === 'selfIntersecting', [value]);
 
@@ -38,36 +43,52 @@ export function OutlineField({ value, error, onChange }: OutlineFieldProps): Rea
     setUndoStack(undoStack.slice(0, -1));
   }
 
+  function addTypedVertex({ lat, lng }: Point): void {
+    const ring: Ring = [...value, [lat, lng]];
+    changeRing(ring);
+    setCamera(createEditorCamera(ring.map(toPoint)));
+    announceText(t(messages.vertexCount, { count: ring.length }));
+  }
+
   return (
-    <Field
-      label={t(messages.outline)}
-      hint={t(
-        value.length < MAX_POLYGON_VERTICES ? messages.outlineHint : polygonErrorMessages.tooManyVertices,
-      )}
-      error={isSelfIntersecting ? t(polygonErrorMessages.selfIntersecting) : error}
-    >
-      <PolygonEditor value={value} onChange={changeRing} height={windowHeight * MAP_HEIGHT_FRACTION} />
-      <Inline>
-        <Text variant="smallStrong" style={styles.vertexCount}>
-          {t(messages.vertexCount, { count: value.length })}
-        </Text>
-        <Button
-          variant="outline"
-          icon={Undo2}
-          label={t(messages.undo)}
-          isDisabled={undoStack.length === 0 && value.length === 0}
-          onPress={undoChange}
+    <Stack>
+      <Field
+        label={t(messages.outline)}
+        hint={t(
+          value.length < MAX_POLYGON_VERTICES ? messages.outlineHint : polygonErrorMessages.tooManyVertices,
+        )}
+        error={isSelfIntersecting ? t(polygonErrorMessages.selfIntersecting) : error}
+      >
+        <PolygonEditor
+          camera={camera}
+          onCameraChange={setCamera}
+          value={value}
+          onChange={changeRing}
+          height={windowHeight * MAP_HEIGHT_FRACTION}
         />
-        <Button
-          variant="outline"
-          tone="neutral"
-          icon={Eraser}
-          label={t(messages.clear)}
-          isDisabled={value.length === 0}
-          onPress={() => changeRing([])}
-        />
-      </Inline>
-    </Field>
+        <Inline>
+          <Text variant="smallStrong" style={styles.vertexCount}>
+            {t(messages.vertexCount, { count: value.length })}
+          </Text>
+          <Button
+            variant="outline"
+            icon={Undo2}
+            label={t(messages.undo)}
+            isDisabled={undoStack.length === 0 && value.length === 0}
+            onPress={undoChange}
+          />
+          <Button
+            variant="outline"
+            tone="neutral"
+            icon={Eraser}
+            label={t(messages.clear)}
+            isDisabled={value.length === 0}
+            onPress={() => changeRing([])}
+          />
+        </Inline>
+      </Field>
+      {value.length < MAX_POLYGON_VERTICES && <VertexForm onAdd={addTypedVertex} />}
+    </Stack>
   );
 }
 

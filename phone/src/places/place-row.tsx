@@ -5,14 +5,13 @@ import { poiTypeNames } from '@safety/core/places/messages';
 import type { PoiType } from '@safety/core/places/records';
 import type { RecordOf } from '@safety/core/records';
 import Building2 from 'lucide-react-native/icons/building-2';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { usePendingWrites } from '../app/hooks';
 import { useStackNavigation } from '../app/navigation';
-import { messages as outboxMessages } from '../outbox/messages';
-import { Annunciator } from '../ui/annunciator';
+import { UnsentAnnunciator } from '../outbox/unsent-annunciator';
+import { isolateLeftToRight } from '../ui/bidi';
 import type { IconComponent } from '../ui/icon';
 import { useTranslate } from '../ui/locale';
 import { Row } from '../ui/row';
@@ -25,9 +24,8 @@ const POI_ICONS: Record<PoiType, IconComponent> = { site: MapPin, office: Buildi
 
 function summarizePlace(place: Place, t: Translate): string {
   if ('polygon' in place) return t(messages.watchedCount, { count: place.watchedUserIds.length });
-  return 'type' in place
-    ? `${t(poiTypeNames[place.type])} · ${formatCoordinates(place)}`
-    : formatCoordinates(place);
+  const coordinates = isolateLeftToRight(formatCoordinates(place));
+  return 'type' in place ? `${t(poiTypeNames[place.type])} · ${coordinates}` : coordinates;
 }
 
 export function PlaceRow({ type, place }: { type: PlaceType; place: Place }): ReactNode {
@@ -42,10 +40,9 @@ export function PlaceRow({ type, place }: { type: PlaceType; place: Place }): Re
       iconColor={poiType === 'hazard' ? 'caution' : 'secondary'}
       title={place.name}
       subtitle={summarizePlace(place, t)}
-      trailing={
-        isUnsent && <Annunciator tone="caution" icon={CloudUpload} label={t(outboxMessages.notSent)} />
-      }
       onPress={() => navigation.navigate(editor, { id: place.id })}
-    />
+    >
+      {isUnsent && <UnsentAnnunciator />}
+    </Row>
   );
 }

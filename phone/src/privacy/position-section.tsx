@@ -45,7 +45,7 @@ function StoredPositionRow(): ReactNode {
   if (!location) return <Row title={title} subtitle={t(messages.noStoredPosition)} />;
   return (
     <Row title={title} subtitle={formatDateTime(location.at)}>
-      <Text variant="mono">{formatCoordinates(location)}</Text>
+      <Text variant="figures">{formatCoordinates(location)}</Text>
     </Row>
   );
 }

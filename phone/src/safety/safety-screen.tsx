@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { IsolatedParts } from '../app/error-boundaries';
 import { CoverWarning } from '../emergencies/cover';
-import { RefusedWrites } from '../emergencies/refused-writes';
 import { OpenRequests } from '../musters/open-requests';
+import { RefusedWrites } from '../outbox/refused-writes';
 import { LocationWarning } from '../sos/location-warning';
 import { SosButton } from '../sos/sos-button';
 import { describeSosWrite } from '../sos/wording';

@@ -16,7 +16,7 @@ import { AGE_REFRESH_MS } from '../emergencies/hooks';
 import { messages as emergencyMessages } from '../emergencies/messages';
 import { OwnAlarmStatus } from '../emergencies/own-alarm-status';
 import { useOwnPinSet, usePinPrompt } from '../emergencies/pins/use-pin-prompt';
-import { RefusedWrites } from '../emergencies/refused-writes';
+import { RefusedWrites } from '../outbox/refused-writes';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { requestConfirmation } from '../ui/confirmation';

@@ -18,12 +18,6 @@ export const messages = defineMessages({
     es: 'Mostrar todos ({count, number})',
     ar: 'عرض الكل ({count, number})',
   },
-  notDownloaded: {
-    en: 'Offline, and not downloaded yet',
-    fr: 'Hors ligne, et pas encore téléchargé',
-    es: 'Sin conexión y aún sin descargar',
-    ar: 'غير متصل، ولم تُنزَّل البيانات بعد',
-  },
   noTeams: {
     en: 'You do not manage a team yet',
     fr: 'Vous ne gérez encore aucune équipe',

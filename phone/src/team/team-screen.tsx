@@ -10,21 +10,22 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useLocalValue, useServerTime } from '../app/hooks';
 import { useOpenRoute } from '../app/navigation';
+import { SyncedEmptyState } from '../app/synced-empty-state';
 import { RequestsInProgress } from '../musters/team-requests';
 import { usePresence } from '../presence/use-presence';
 import { Button } from '../ui/button';
+import { ButtonRow } from '../ui/button-row';
 import { Chip } from '../ui/chip';
+import { GroupedList, type ListGroup } from '../ui/grouped-list';
 import { useTranslate } from '../ui/locale';
 import { Screen } from '../ui/screen';
-import { Inline } from '../ui/stack';
 import { Text } from '../ui/text';
 import { SearchField } from '../ui/text-field';
 import { SPACING } from '../ui/theme';
-import { NoPeopleState, SyncedEmptyState } from './empty-states';
-import { GroupedList, type ListGroup } from './grouped-list';
 import { useManagedTeams } from './hooks';
 import { MemberRow } from './member-row';
 import { messages } from './messages';
+import { NoPeopleState } from './no-people-state';
 import { useMemberStatuses } from './use-member-statuses';
 
 const REFRESH_INTERVAL_MS = 15 * SECOND_MS;
@@ -111,23 +112,22 @@ function TeamActions({ teamId }: { teamId: string }): ReactNode {
   const t = useTranslate();
   const openRoute = useOpenRoute();
   return (
-    <Inline>
+    <ButtonRow>
       <Button
         label={t(boardMessages.sendCheckIn)}
         variant="outline"
-        style={styles.action}
+
         onPress={() => openRoute({ screen: 'SendCheckIn', params: { teamId } })}
       />
       <Button
         label={t(boardMessages.startMuster)}
-        style={styles.action}
+
         onPress={() => openRoute({ screen: 'StartMuster', params: { teamId } })}
       />
-    </Inline>
+    </ButtonRow>
   );
 }
 
 const styles = StyleSheet.create({
   teamChips: { gap: SPACING.sm },
-  action: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

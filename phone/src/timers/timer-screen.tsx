@@ -7,7 +7,7 @@ import { useIsOffline, usePendingWrites } from '../app/hooks';
 import { TimerCover } from '../emergencies/cover';
 import { FallbackContacts } from '../emergencies/fallback-contacts';
 import { OwnAlarmStatus } from '../emergencies/own-alarm-status';
-import { RefusedWrites } from '../emergencies/refused-writes';
+import { RefusedWrites } from '../outbox/refused-writes';
 import { Banner } from '../ui/banner';
 import { useFormatter, useTranslate } from '../ui/locale';
 import { Screen } from '../ui/screen';

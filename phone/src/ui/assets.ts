@@ -2,7 +2,6 @@
 export const FONT_ASSETS = {
   'B612-Regular': require('./fonts/B612-Regular.otf') as number,
   'B612-Bold': require('./fonts/B612-Bold.otf') as number,
-  'B612Mono-Bold': require('./fonts/B612Mono-Bold.otf') as number,
 };
 
 export const BRAND_MARK = require('../../assets/mark.png') as number;

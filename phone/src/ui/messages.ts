@@ -24,4 +24,6 @@ export const commonMessages = defineMessages({
   },
   discard: { en: 'Discard', fr: 'Abandonner', es: 'Descartar', ar: 'تجاهل' },
   keepEditing: { en: 'Keep editing', fr: 'Continuer la saisie', es: 'Seguir editando', ar: 'متابعة التعديل' },
+  directions: { en: 'Directions', fr: 'Itinéraire', es: 'Cómo llegar', ar: 'الاتجاهات' },
+  notSent: { en: 'Not sent yet', fr: 'Pas encore envoyé', es: 'Aún sin enviar', ar: 'لم يُرسل بعد' },
 });

@@ -17,6 +17,8 @@ interface InputProps extends Omit<TextInputProps, 'style'> {
   icon?: IconComponent;
   /** A control inside the input's border, at its end. */
   trailing?: ReactNode;
+  /** For coordinates and addresses, whose parts a right-to-left layout would reorder. */
+  isLeftToRight?: boolean;
 }
 
 export function TextField({ label, hint, error, ...inputProps }: FieldProps & InputProps): ReactNode {
@@ -71,6 +73,7 @@ function Input({
   icon,
   trailing,
   isInvalid = false,
+  isLeftToRight = false,
   onFocus,
   onBlur,
   ...props
@@ -98,7 +101,7 @@ function Input({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, props.multiline && styles.multiline]}
+        style={[styles.input, props.multiline && styles.multiline, isLeftToRight && styles.leftToRight]}
       />
       {trailing}
     </View>
@@ -135,5 +138,6 @@ const useStyles = createStyles(({ colors, typography }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  leftToRight: { writingDirection: 'ltr' },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
 }));

@@ -3,7 +3,7 @@ import type { TextStyle } from 'react-native';
 import type { FONT_ASSETS } from './assets';
 
 export type TextVariant =
-  'readout' | 'mono' | 'title' | 'heading' | 'body' | 'strong' | 'small' | 'smallStrong' | 'caption';
+  'readout' | 'figures' | 'title' | 'heading' | 'body' | 'strong' | 'small' | 'smallStrong' | 'caption';
 export type Typography = Record<TextVariant, TextStyle>;
 export type Direction = 'ltr' | 'rtl';
 
@@ -15,9 +15,12 @@ interface TypeStyle extends TextStyle {
 
 const MIN_ARABIC_FONT_SIZE = 13;
 
+/** These keep B612, whose figures are tabular, and run left to right in every language. */
+const NUMERIC_VARIANTS: TextVariant[] = ['readout', 'figures'];
+
 const TYPE_SCALE: Record<TextVariant, TypeStyle> = {
-  readout: { fontFamily: 'B612Mono-Bold', fontSize: 48, lineHeight: 56 },
-  mono: { fontFamily: 'B612Mono-Bold', fontSize: 15, lineHeight: 22 },
+  readout: { fontFamily: 'B612-Bold', fontSize: 48, lineHeight: 56 },
+  figures: { fontFamily: 'B612-Bold', fontSize: 15, lineHeight: 22 },
   title: { fontFamily: 'B612-Bold', fontSize: 22, lineHeight: 28 },
   heading: { fontFamily: 'B612-Bold', fontSize: 17, lineHeight: 24 },
   body: { fontFamily: 'B612-Regular', fontSize: 15, lineHeight: 22 },
@@ -35,10 +38,9 @@ const TYPE_SCALE: Record<TextVariant, TypeStyle> = {
 
 /** The system's typeface is used until the fonts have loaded, and for Arabic, which B612 does not cover. */
 export function createTypography(direction: Direction, areFontsLoaded: boolean): Typography {
-  return mapValues(TYPE_SCALE, ({ fontFamily, fontSize, lineHeight, ...latinStyle }): TextStyle => {
+  return mapValues(TYPE_SCALE, ({ fontFamily, fontSize, lineHeight, ...latinStyle }, variant): TextStyle => {
     const fontWeight = fontFamily === 'B612-Regular' ? 'normal' : 'bold';
-    const isNumeric = fontFamily === 'B612Mono-Bold';
-    if (direction === 'rtl' && !isNumeric)
+    if (direction === 'rtl' && !NUMERIC_VARIANTS.includes(variant))
       return {
         fontSize: Math.max(fontSize, MIN_ARABIC_FONT_SIZE),
         lineHeight: lineHeight + 2,

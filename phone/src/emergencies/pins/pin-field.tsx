@@ -1,8 +1,8 @@
 import { PIN_LENGTH } from '@safety/core/emergencies/pins/commands';
 import type { ReactNode } from 'react';
+import { extractDigits } from '../../ui/digits';
 import type { FieldProps } from '../../ui/field';
 import { TextField } from '../../ui/text-field';
-import { extractDigits } from '../digits';
 
 interface PinFieldProps extends FieldProps {
   value: string;

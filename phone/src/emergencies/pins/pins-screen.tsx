@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { Annunciator } from '../../ui/annunciator';
 import { Button } from '../../ui/button';
+import { ButtonRow } from '../../ui/button-row';
 import { useTranslate } from '../../ui/locale';
 import { Panel } from '../../ui/panel';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { ButtonRow } from '../button-row';
 import { messages } from './messages';
 import { PinSheet } from './pin-sheet';
 import { PinsForm } from './pins-form';

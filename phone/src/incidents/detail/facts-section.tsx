@@ -3,13 +3,13 @@ import { MINUTE_MS } from '@safety/core/time';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 import { useDevice, useRecord, useServerTime } from '../../app/hooks';
+import { FactRow } from '../../ui/fact-row';
 import { useFormatter, useTranslate } from '../../ui/locale';
 import { Row, RowGroup } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { showToast } from '../../ui/toast';
 import { messages } from '../messages';
 import { PartyTags } from '../party-tags';
-import { FactRow } from './fact-row';
 import { detailMessages } from './messages';
 
 /** A source's address comes from a file or feed, so it may open only a web page, never another app. */

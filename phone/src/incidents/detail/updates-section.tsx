@@ -1,10 +1,10 @@
 import type { IncidentUpdate } from '@safety/core/incidents/records';
 import type { ReactNode } from 'react';
+import { FactRow } from '../../ui/fact-row';
 import { useFormatter, useTranslate } from '../../ui/locale';
 import { RowGroup } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { FactRow } from './fact-row';
 import { detailMessages } from './messages';
 
 export function UpdatesSection({ updates }: { updates: IncidentUpdate[] }): ReactNode {

@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
+import { SyncedEmptyState } from '../../app/synced-empty-state';
 import { useTranslate } from '../../ui/locale';
 import { Screen } from '../../ui/screen';
-import { EmptyState } from '../../ui/states';
 import { IncidentRow } from '../incident-row';
 import { StatusAnnunciator } from '../status-annunciator';
 import { feedMessages } from './messages';
@@ -22,7 +22,7 @@ export function MyReportsScreen(): ReactNode {
             <StatusAnnunciator status={item.status} />
           </IncidentRow>
         )}
-        ListEmptyComponent={<EmptyState icon={FileText} title={t(feedMessages.noOwnReports)} />}
+        ListEmptyComponent={<SyncedEmptyState icon={FileText} title={t(feedMessages.noOwnReports)} />}
       />
     </Screen>
   );

@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { RadioRow } from '../../ui/choice-rows';
 import { useTranslate } from '../../ui/locale';
+import { PickerField } from '../../ui/picker-field';
 import { RowGroup } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { messages } from '../messages';
 import { useCategories } from '../use-categories';
 import { reportMessages } from './messages';
-import { PickerField } from './picker-field';
 
 interface CategoryFieldProps {
   value: string | null;

@@ -1,10 +1,9 @@
-import { formatCoordinates } from '@safety/core/formatting';
 import type { Point } from '@safety/core/geography/position';
-import { MAX_COORDINATES_LENGTH, parseCoordinates } from '@safety/core/incidents/coordinates';
 import type { Fix } from '@safety/core/presence/presence';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useState, type ReactNode } from 'react';
 import { useDeviceStatus, useRequestPermission } from '../../app/permissions';
+import { CoordinatesField } from '../../maps/coordinates-field';
 import { LocationPicker } from '../../maps/location-picker';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -12,7 +11,6 @@ import { Field } from '../../ui/field';
 import { useFormatter, useTranslate } from '../../ui/locale';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { TextField } from '../../ui/text-field';
 import { messages } from '../messages';
 import { reportMessages } from './messages';
 import { useBestFix } from './use-best-fix';
@@ -48,22 +46,7 @@ export function LocationField({ value, error, onChange }: LocationFieldProps): R
         {followsGps && <GpsStatus fix={fix} />}
         <LocationPicker value={value} onChange={(point) => setManually(point, null)} />
       </Field>
-      <TextField
-        label={t(reportMessages.coordinates)}
-        hint={
-          typedText && value
-            ? t(reportMessages.readAs, { coordinates: formatCoordinates(value) })
-            : t(reportMessages.coordinatesHint)
-        }
-        error={error && typedText ? t(reportMessages.coordinatesError) : error}
-        value={typedText ?? (value ? formatCoordinates(value) : '')}
-        onChangeText={(text) => setManually(parseCoordinates(text), text)}
-        maxLength={MAX_COORDINATES_LENGTH}
-        keyboardType="numbers-and-punctuation"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        selectTextOnFocus
-      />
+      <CoordinatesField point={value} typedText={typedText} error={error} onChange={setManually} />
     </Stack>
   );
 }

@@ -100,25 +100,6 @@ export const reportMessages = defineMessages({
     es: 'Así el marcador del reporte empieza donde usted está.',
     ar: 'عندها يبدأ دبوس البلاغ من مكانك.',
   },
-  coordinates: { en: 'Coordinates', fr: 'Coordonnées', es: 'Coordenadas', ar: 'الإحداثيات' },
-  coordinatesHint: {
-    en: 'Type or paste latitude and longitude, or a map link.',
-    fr: 'Saisissez ou collez la latitude et la longitude, ou un lien de carte.',
-    es: 'Escriba o pegue la latitud y la longitud, o un enlace de mapa.',
-    ar: 'اكتب أو الصق خط العرض وخط الطول أو رابط خريطة.',
-  },
-  readAs: {
-    en: 'Read as {coordinates}',
-    fr: 'Lu comme {coordinates}',
-    es: 'Leído como {coordinates}',
-    ar: 'قُرئت هكذا: \u2066{coordinates}\u2069',
-  },
-  coordinatesError: {
-    en: 'Enter latitude first, as in -1.2864, 36.8172 or 1°17′11″S 36°49′02″E.',
-    fr: 'Saisissez d’abord la latitude, comme -1.2864, 36.8172 ou 1°17′11″S 36°49′02″E.',
-    es: 'Escriba primero la latitud, como -1.2864, 36.8172 o 1°17′11″S 36°49′02″E.',
-    ar: 'أدخل خط العرض أولًا، مثل \u2066-1.2864, 36.8172\u2069 أو \u20661°17′11″S 36°49′02″E\u2069.',
-  },
   takePhoto: { en: 'Take photo', fr: 'Prendre une photo', es: 'Tomar foto', ar: 'التقاط صورة' },
   choosePhotos: { en: 'Choose photos', fr: 'Choisir des photos', es: 'Elegir fotos', ar: 'اختيار صور' },
   removePhoto: {

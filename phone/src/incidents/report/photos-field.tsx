@@ -11,15 +11,14 @@ import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Images from 'lucide-react-native/icons/images';
 import { useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
-import { StyleSheet } from 'react-native';
 import { useRuntime, useSession } from '../../app/hooks';
 import { useDeviceStatus } from '../../app/permissions';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { ButtonRow } from '../../ui/button-row';
 import { Field } from '../../ui/field';
 import { useTranslate } from '../../ui/locale';
 import { commonMessages } from '../../ui/messages';
-import { Inline } from '../../ui/stack';
 import { messages } from '../messages';
 import { DraftPhotoGrid } from './draft-photo-grid';
 import { reportMessages } from './messages';
@@ -89,7 +88,7 @@ export function PhotosField({ photos, onChange }: PhotosFieldProps): ReactNode {
         <DraftPhotoGrid photos={photos} onRemove={(photo) => onChange(without(photos, photo))} />
       )}
       {remainingCount > 0 && (
-        <Inline>
+        <ButtonRow>
           {allowedSources.map(({ name, icon, label }) => (
             <Button
               key={name}
@@ -97,11 +96,11 @@ export function PhotosField({ photos, onChange }: PhotosFieldProps): ReactNode {
               icon={icon}
               label={t(label)}
               isDisabled={isPicking}
-              style={styles.sourceButton}
+
               onPress={() => startPicking(name)}
             />
           ))}
-        </Inline>
+        </ButtonRow>
       )}
       {deniedSource && (
         <Banner
@@ -119,7 +118,3 @@ export function PhotosField({ photos, onChange }: PhotosFieldProps): ReactNode {
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  sourceButton: { flexGrow: 1 },
-});

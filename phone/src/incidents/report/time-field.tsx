@@ -2,8 +2,8 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState, type ReactNode } from 'react';
 import { useDevice, useSession } from '../../app/hooks';
 import { useFormatter, useTranslate } from '../../ui/locale';
+import { PickerField } from '../../ui/picker-field';
 import { messages } from '../messages';
-import { PickerField } from './picker-field';
 
 interface TimeFieldProps {
   value: string;

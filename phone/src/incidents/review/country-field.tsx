@@ -5,14 +5,14 @@ import { sortBy } from 'es-toolkit';
 import Globe from 'lucide-react-native/icons/globe';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useLanguage, useTranslate } from '../../ui/locale';
 import { RadioRow } from '../../ui/choice-rows';
+import { useLanguage, useTranslate } from '../../ui/locale';
+import { PickerField } from '../../ui/picker-field';
 import { Sheet } from '../../ui/sheet';
 import { EmptyState } from '../../ui/states';
 import { SearchField } from '../../ui/text-field';
 import { SPACING } from '../../ui/theme';
 import { messages } from '../messages';
-import { PickerField } from '../report/picker-field';
 import { reviewMessages } from './messages';
 
 interface CountryFieldProps {

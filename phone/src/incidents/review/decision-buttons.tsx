@@ -3,13 +3,12 @@ import { MAX_REASON_LENGTH, type Decision } from '@safety/core/incidents/review'
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useSend } from '../../app/requests';
 import { Button } from '../../ui/button';
+import { ButtonRow } from '../../ui/button-row';
 import { useTranslate } from '../../ui/locale';
-import { Inline } from '../../ui/stack';
+import { TextPrompt } from '../../ui/text-prompt';
 import { reviewMessages } from './messages';
-import { TextPrompt } from './text-prompt';
 
 export function DecisionButtons({ incidentId }: { incidentId: string }): ReactNode {
   const t = useTranslate();
@@ -18,21 +17,23 @@ export function DecisionButtons({ incidentId }: { incidentId: string }): ReactNo
   const sendDecision = (body: Decision): Promise<boolean> =>
     send(incidentCommands.reviewIncident, { params: { id: incidentId }, body });
   return (
-    <Inline>
-      <Button
-        variant="outline"
-        tone="danger"
-        icon={X}
-        label={t(reviewMessages.reject)}
-        style={styles.button}
-        onPress={() => setIsRejecting(true)}
-      />
-      <Button
-        icon={Check}
-        label={t(reviewMessages.verify)}
-        style={styles.button}
-        onPress={() => void sendDecision({ status: 'verified' })}
-      />
+    <>
+      <ButtonRow>
+        <Button
+          variant="outline"
+          tone="danger"
+          icon={X}
+          label={t(reviewMessages.reject)}
+
+          onPress={() => setIsRejecting(true)}
+        />
+        <Button
+          icon={Check}
+          label={t(reviewMessages.verify)}
+
+          onPress={() => void sendDecision({ status: 'verified' })}
+        />
+      </ButtonRow>
       {isRejecting && (
         <TextPrompt
           action={t(reviewMessages.rejectReport)}
@@ -44,8 +45,6 @@ export function DecisionButtons({ incidentId }: { incidentId: string }): ReactNo
           onClose={() => setIsRejecting(false)}
         />
       )}
-    </Inline>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ button: { flex: 1 } });

@@ -16,9 +16,9 @@ import { useSend } from '../../app/requests';
 import { useTranslate } from '../../ui/locale';
 import { Row, RowGroup } from '../../ui/row';
 import { Section } from '../../ui/section';
+import { TextPrompt } from '../../ui/text-prompt';
 import { messages } from '../messages';
 import { reviewMessages } from './messages';
-import { TextPrompt } from './text-prompt';
 
 export function ManagerActions({ incident }: { incident: Incident }): ReactNode {
   const { id, status, updates } = incident;

@@ -3,10 +3,10 @@ import { FlashList } from '@shopify/flash-list';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
+import { SyncedEmptyState } from '../../app/synced-empty-state';
 import { Annunciator } from '../../ui/annunciator';
 import { useTranslate } from '../../ui/locale';
 import { Screen } from '../../ui/screen';
-import { EmptyState } from '../../ui/states';
 import { IncidentRow } from '../incident-row';
 import { reviewMessages } from './messages';
 import { useLikelyDuplicates } from './use-likely-duplicates';
@@ -24,7 +24,7 @@ export function ReviewQueueScreen(): ReactNode {
         // Holding the position would leave a new, more severe report above the visible rows.
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
-          <EmptyState
+          <SyncedEmptyState
             icon={ClipboardCheck}
             title={t(reviewMessages.emptyQueue)}
             message={t(reviewMessages.emptyQueueHint)}

@@ -15,14 +15,14 @@ import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
 import { usePendingWrites } from '../../app/hooks';
 import { useSend } from '../../app/requests';
-import { Annunciator, TONE_ICONS } from '../../ui/annunciator';
+import { UnsentAnnunciator } from '../../outbox/unsent-annunciator';
+import { TONE_ICONS } from '../../ui/annunciator';
 import { IconButton } from '../../ui/button';
 import { requestConfirmation } from '../../ui/confirmation';
 import { useFormatter, useTranslate } from '../../ui/locale';
 import { commonMessages } from '../../ui/messages';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
-import { messages } from '../messages';
 
 export const GROUP_TONES: Record<BoardGroup, Tone> = {
   needsHelp: 'danger',
@@ -64,7 +64,7 @@ export const EntryRow = memo(function EntryRow({
       {answer?.answer === 'help' && response?.progress && (
         <Text variant="smallStrong">{formatHelpProgress(response.progress, t)}</Text>
       )}
-      {isUnsent && <Annunciator label={t(messages.notSent)} tone="caution" />}
+      {isUnsent && <UnsentAnnunciator />}
     </Row>
   );
 });

@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 import { useIsOffline, usePendingWrites } from '../../app/hooks';
 import { Banner } from '../../ui/banner';
 import { useFormatter, useTranslate } from '../../ui/locale';
+import { commonMessages } from '../../ui/messages';
 import { Readout } from '../../ui/readout';
 import { Inline, Stack } from '../../ui/stack';
 import { messages } from '../messages';
@@ -71,7 +72,7 @@ export function SyncBanner({ request }: { request: TeamRequest }): ReactNode {
       <Banner
         isFullWidth
         tone="caution"
-        title={t(messages.notSent)}
+        title={t(commonMessages.notSent)}
         message={t(isUpdate ? messages.updateNotSent : messages.requestNotSent)}
       />
     );

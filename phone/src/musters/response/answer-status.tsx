@@ -10,6 +10,7 @@ import { OwnAlarmStatus } from '../../emergencies/own-alarm-status';
 import { useOwnPosition } from '../../maps/use-own-position';
 import { Banner } from '../../ui/banner';
 import { useFormatter, useTranslate } from '../../ui/locale';
+import { commonMessages } from '../../ui/messages';
 import { Stack } from '../../ui/stack';
 import { messages } from '../messages';
 
@@ -26,7 +27,8 @@ export function AnswerStatus({ request, response }: AnswerStatusProps): ReactNod
     if (hasOpenHelpCall(response)) return <HelpCallStatus request={request} response={response} />;
     return <Banner tone="neutral" title={t(messages.helpClosed)} message={t(messages.helpClosedHint)} />;
   }
-  if (isUnsent) return <Banner tone="caution" title={t(messages.notSent)} message={t(messages.unsentOk)} />;
+  if (isUnsent)
+    return <Banner tone="caution" title={t(commonMessages.notSent)} message={t(messages.unsentOk)} />;
   const title = t(response.late ? messages.receivedLate : messages.countedSafe);
   return (
     <Banner

@@ -5,7 +5,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRecords } from '../../app/hooks';
-import { useExternalApps } from '../../emergencies/use-external-apps';
+import { useExternalApps } from '../../app/use-external-apps';
 import { Annunciator } from '../../ui/annunciator';
 import { Button, IconButton } from '../../ui/button';
 import { useTranslate } from '../../ui/locale';

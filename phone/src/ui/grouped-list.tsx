@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useFormatter } from '../ui/locale';
-import { SectionHeader } from '../ui/section';
-import { Stack } from '../ui/stack';
-import { Text } from '../ui/text';
-import { createStyles, SPACING, type ContentColor } from '../ui/theme';
+import { useFormatter } from './locale';
+import { SectionHeader } from './section';
+import { Stack } from './stack';
+import { Text } from './text';
+import { createStyles, SPACING, type ContentColor } from './theme';
 
 export interface ListGroup<Item> {
   title: string;
@@ -32,7 +32,7 @@ function listRows<Item>(group: ListGroup<Item>): ListRow<Item>[] {
   return [{ type: 'header', group }, ...group.items.map((item) => ({ type: 'item' as const, group, item }))];
 }
 
-/** A virtualized list of people under counted captions. */
+/** A virtualized list of items under counted captions. */
 export function GroupedList<Item>({
   groups,
   getKey,

@@ -1,6 +1,6 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Inline } from '../ui/stack';
+import { Inline } from './stack';
 
 /** Buttons that share a line, and wrap if their labels need the room. */
 export function ButtonRow({ children }: PropsWithChildren): ReactNode {

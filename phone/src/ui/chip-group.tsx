@@ -1,7 +1,7 @@
 import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { Chip } from '../ui/chip';
-import { Inline } from '../ui/stack';
+import { Chip } from './chip';
+import { Inline } from './stack';
 
 export interface ChipGroupProps<Value> {
   /** Names the group for screen readers. */

@@ -1,10 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Keyboard, Pressable } from 'react-native';
-import { Field, type FieldProps } from '../../ui/field';
-import { Icon, type IconComponent } from '../../ui/icon';
-import { Text } from '../../ui/text';
-import { CORNER_RADIUS, createStyles, PRESSED_STYLE, SPACING, TOUCH_TARGET } from '../../ui/theme';
+import { Field, type FieldProps } from './field';
+import { Icon, type IconComponent } from './icon';
+import { Text } from './text';
+import { CORNER_RADIUS, createStyles, PRESSED_STYLE, SPACING, TOUCH_TARGET } from './theme';
 
 interface PickerFieldProps extends FieldProps {
   text: string;

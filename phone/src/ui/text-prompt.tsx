@@ -1,10 +1,10 @@
 import type { Tone } from '@safety/core/palette';
 import { useState, useTransition, type ReactNode } from 'react';
-import { Button } from '../../ui/button';
-import { confirmDiscard } from '../../ui/confirmation';
-import { useTranslate } from '../../ui/locale';
-import { Sheet } from '../../ui/sheet';
-import { TextField } from '../../ui/text-field';
+import { Button } from './button';
+import { confirmDiscard } from './confirmation';
+import { useTranslate } from './locale';
+import { Sheet } from './sheet';
+import { TextField } from './text-field';
 
 interface TextPromptProps {
   /** The sheet's title and the label of its button. */

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../ui/text';
-import { createStyles, SPACING } from '../../ui/theme';
+import { Text } from './text';
+import { createStyles, SPACING } from './theme';
 
 interface FactRowProps {
   label: string;

@@ -1,8 +1,9 @@
 import { formatCoordinates } from '@safety/core/formatting';
 import type { Point } from '@safety/core/geography/position';
-import { useDevice } from '../app/hooks';
+import { isolateLeftToRight } from '../ui/bidi';
 import { useTranslate } from '../ui/locale';
 import { showToast } from '../ui/toast';
+import { useDevice } from './hooks';
 import { messages } from './messages';
 
 interface ExternalAppActions {
@@ -18,7 +19,8 @@ export function useExternalApps(): ExternalAppActions {
 
   async function reportFailure(opening: Promise<boolean>, detail: string): Promise<void> {
     const isOpened = await opening.catch(reportError);
-    if (isOpened !== true) showToast(t(messages.cannotOpenApp, { detail }), 'danger');
+    if (isOpened !== true)
+      showToast(t(messages.cannotOpenApp, { detail: isolateLeftToRight(detail) }), 'danger');
   }
 
   return {

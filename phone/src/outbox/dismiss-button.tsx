@@ -1,0 +1,19 @@
+import type { RefusedEntry } from '@safety/client/outbox/outbox-entry';
+import type { ReactNode } from 'react';
+import { useSession } from '../app/hooks';
+import { Button } from '../ui/button';
+import { useTranslate } from '../ui/locale';
+import { messages } from './messages';
+
+export function DismissButton({ entry }: { entry: RefusedEntry }): ReactNode {
+  const { outbox, ports } = useSession();
+  const t = useTranslate();
+
+  function dismissEntry(): void {
+    outbox
+      .removeEntries(({ idempotencyKey }) => idempotencyKey === entry.idempotencyKey)
+      .catch(ports.reportError);
+  }
+
+  return <Button variant="outline" tone="neutral" label={t(messages.dismiss)} onPress={dismissEntry} />;
+}

@@ -1,0 +1,4 @@
+/** Keeps a phone number or coordinates in order within right-to-left text, which would reverse their parts. */
+export function isolateLeftToRight(text: string): string {
+  return `\u2066${text}\u2069`;
+}
