@@ -76,6 +76,12 @@ export const ALERT_TITLES = defineMessages({
 });
 
 export const messages = defineMessages({
+  moreAlerts: {
+    en: 'And {count} more',
+    fr: 'Et {count} de plus',
+    es: 'Y {count} más',
+    ar: 'وتنبيهات أخرى: {count}',
+  },
   sosText: {
     en: 'They need help now.',
     fr: 'Cette personne a besoin d’aide immédiatement.',

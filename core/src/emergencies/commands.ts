@@ -8,11 +8,18 @@ import { EMERGENCY_OUTCOMES } from './records';
 export const MAX_NOTE_LENGTH = 1000;
 const noteSchema = createTextSchema(1, MAX_NOTE_LENGTH);
 
+export const noteUpdateSchema = z.object({ action: z.literal('note'), note: noteSchema });
+export const closureSchema = z.object({
+  action: z.literal('close'),
+  outcome: z.enum(EMERGENCY_OUTCOMES),
+  note: noteSchema.optional(),
+});
+
 const emergencyUpdateSchema = z.discriminatedUnion('action', [
   z.object({ action: z.literal('acknowledge') }),
   z.object({ action: z.literal('escalate') }),
-  z.object({ action: z.literal('note'), note: noteSchema }),
-  z.object({ action: z.literal('close'), outcome: z.enum(EMERGENCY_OUTCOMES), note: noteSchema.optional() }),
+  noteUpdateSchema,
+  closureSchema,
 ]);
 export type EmergencyUpdate = z.infer<typeof emergencyUpdateSchema>;
 

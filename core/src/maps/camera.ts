@@ -1,6 +1,6 @@
 import { toPoint } from '../geography/geometry';
 import type { Point } from '../geography/position';
-import type { ApproximatePoint } from './annotations';
+import type { ApproximatePoint, MapAnnotations } from './annotations';
 import { createCircleRing, toLngLat, type LngLat } from './geojson';
 
 export type MapCamera =
@@ -73,4 +73,16 @@ export function createSurroundingsCamera(
     [point, ...circle, ...trail],
     SURROUNDINGS_SPAN_DEGREES[hasStreets ? 'streets' : 'towns'],
   );
+}
+
+/** About 20 km. */
+const OVERVIEW_MIN_SPAN_DEGREES = 0.2;
+
+/** Shows `points` and every place. */
+export function createOverviewCamera(
+  points: readonly Point[],
+  { pois = [], assemblyPoints = [], geofences = [] }: MapAnnotations = {},
+): MapCamera {
+  const vertices = geofences.flatMap(({ polygon }) => polygon.map(toPoint));
+  return createFittingCamera([...points, ...pois, ...assemblyPoints, ...vertices], OVERVIEW_MIN_SPAN_DEGREES);
 }

@@ -1,11 +1,18 @@
 import { countBy, deburr, mapValues, sortBy, uniqBy } from 'es-toolkit';
 import type { Person } from '../emergencies/records';
+import type { Tone } from '../palette';
 import { findEffectiveAnswer } from './answers';
 import type { Answer, MusterPoint, Roster, TeamRequest, TeamResponse, Visitor } from './records';
 
 /** In the order in which a board shows them. */
 export const BOARD_GROUPS = ['needsHelp', 'noResponse', 'safe'] as const;
 export type BoardGroup = (typeof BOARD_GROUPS)[number];
+
+export const GROUP_TONES: Record<BoardGroup, Tone> = {
+  needsHelp: 'danger',
+  noResponse: 'caution',
+  safe: 'safe',
+};
 
 export interface BoardMember extends Person {
   searchKey: string;

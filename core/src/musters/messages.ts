@@ -153,3 +153,45 @@ export const boardMessages = defineMessages({
     ar: '{count, number} آخرون',
   },
 });
+
+/** What a manager reads while sending and running a request. */
+export const requestMessages = defineMessages({
+  recipientCount: {
+    en: '{count, plural, one {# person will be asked} other {# people will be asked}}',
+    fr: '{count, plural, one {# personne sera sollicitée} other {# personnes seront sollicitées}}',
+    es: '{count, plural, one {Se preguntará a # persona} other {Se preguntará a # personas}}',
+    ar: 'عدد من سيصلهم الطلب: {count, number}',
+  },
+  defaultMessage: {
+    en: '{kind, select, muster {Go to an assembly point now and check in.} other {Please confirm that you are OK.}}',
+    fr: '{kind, select, muster {Rejoignez un point de rassemblement et signalez-vous.} other {Merci de confirmer que vous allez bien.}}',
+    es: '{kind, select, muster {Ve ahora a un punto de encuentro y regístrate.} other {Confirma que estás bien.}}',
+    ar: '{kind, select, muster {توجّه الآن إلى نقطة تجمّع وسجّل حضورك.} other {يرجى تأكيد أنك بخير.}}',
+  },
+  assemblyPointCount: {
+    en: 'Choose 1 to {max} assembly points.',
+    fr: 'Choisissez de 1 à {max} points de rassemblement.',
+    es: 'Elige de 1 a {max} puntos de encuentro.',
+    ar: 'اختر من 1 إلى {max} من نقاط التجمّع.',
+  },
+  isDrill: { en: 'This is a drill', fr: 'Ceci est un exercice', es: 'Esto es un simulacro', ar: 'هذا تمرين' },
+  isDrillHint: {
+    en: 'Everyone sees it marked as a drill.',
+    fr: 'Tout le monde verra qu’il s’agit d’un exercice.',
+    es: 'Todos verán que es un simulacro.',
+    ar: 'سيظهر للجميع على أنه تمرين.',
+  },
+  partialBoard: {
+    en: 'Only the people in your own teams are shown.',
+    fr: 'Seules les personnes de vos équipes sont affichées.',
+    es: 'Solo se muestran las personas de tus equipos.',
+    ar: 'يظهر أعضاء فرقك فقط.',
+  },
+  elsewhere: { en: 'Somewhere else', fr: 'Ailleurs', es: 'En otro lugar', ar: 'في مكان آخر' },
+  visitorHint: {
+    en: 'Visitors are counted apart from the headcount.',
+    fr: 'Les visiteurs sont comptés à part.',
+    es: 'Los visitantes se cuentan aparte.',
+    ar: 'يُحسب الزوار بمعزل عن عدد الفريق.',
+  },
+});

@@ -18,3 +18,49 @@ export const poiTypeNames = defineMessages({
   office: { en: 'Office', fr: 'Bureau', es: 'Oficina', ar: 'مكتب' },
   hazard: { en: 'Hazard', fr: 'Danger', es: 'Peligro', ar: 'خطر' },
 });
+
+/** What a manager reads while editing a place. */
+export const editorMessages = defineMessages({
+  poiPurpose: {
+    en: 'A site, office or hazard on everyone’s map.',
+    fr: 'Un site, un bureau ou un danger sur la carte de tous.',
+    es: 'Un sitio, oficina o peligro en el mapa de todos.',
+    ar: 'موقع عمل أو مكتب أو خطر على خريطة الجميع.',
+  },
+  assemblyPointPurpose: {
+    en: 'Where people gather during a muster.',
+    fr: 'Là où l’on se regroupe lors d’un rassemblement.',
+    es: 'Donde se reúne la gente durante un recuento.',
+    ar: 'حيث يجتمع الأشخاص عند طلب التجمع.',
+  },
+  geofencePurpose: {
+    en: 'An area that alerts managers when chosen members enter or leave.',
+    fr: 'Une zone qui alerte les responsables quand les membres choisis y entrent ou en sortent.',
+    es: 'Una zona que avisa a los responsables cuando los miembros elegidos entran o salen.',
+    ar: 'منطقة تنبّه المديرين عند دخول أعضاء محددين إليها أو خروجهم منها.',
+  },
+  watchedMembers: {
+    en: 'Watched members',
+    fr: 'Membres suivis',
+    es: 'Miembros supervisados',
+    ar: 'الأعضاء المراقَبون',
+  },
+  watchedMembersHint: {
+    en: 'Their managers are alerted when they enter, or go more than 50 m outside. Each member can see that this geofence watches them.',
+    fr: 'Leurs responsables sont alertés quand ils entrent, ou s’éloignent de plus de 50 m. Chaque membre voit que cette zone le concerne.',
+    es: 'Se avisa a sus responsables cuando entran o se alejan más de 50 m. Cada miembro puede ver que esta geocerca lo supervisa.',
+    ar: 'يُنبَّه مديروهم عند دخولهم أو ابتعادهم أكثر من 50 مترًا. يرى كل عضو أن هذا النطاق يراقبه.',
+  },
+  otherTeamsWatched: {
+    en: '{count, number} more from other teams',
+    fr: '{count, number} de plus dans d’autres équipes',
+    es: '{count, number} más de otros equipos',
+    ar: 'من فرق أخرى: {count, number}',
+  },
+  otherTeamsWatchedHint: {
+    en: 'Only their own managers can change that.',
+    fr: 'Seuls leurs responsables peuvent le modifier.',
+    es: 'Solo sus responsables pueden cambiarlo.',
+    ar: 'لا يغيّر ذلك إلا مديروهم.',
+  },
+});

@@ -37,10 +37,4 @@ export const messages = defineMessages({
     es: 'Confirmación de alerta',
     ar: 'تأكيد الاطلاع على تنبيه',
   },
-  moreAlerts: {
-    en: 'And {count} more',
-    fr: 'Et {count} de plus',
-    es: 'Y {count} más',
-    ar: 'وتنبيهات أخرى: {count}',
-  },
 });

@@ -1,6 +1,7 @@
 import { messages as alertMessages } from '@safety/core/alerts/messages';
 import { KIND_NAMES } from '@safety/core/emergencies/messages';
 import type { Emergency } from '@safety/core/emergencies/records';
+import { findOpenDuress, getStatusTone } from '@safety/core/emergencies/status';
 import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
@@ -20,18 +21,13 @@ import { KIND_ICONS, KindAnnunciator } from './kind-annunciator';
 import { messages } from './messages';
 import { UnsentUpdates } from './unsent-updates';
 
-const STATE_TONES = { open: 'danger', acknowledged: 'accent', closed: 'safe' } as const;
-
 export function EmergencySummary({ emergency, now }: { emergency: Emergency; now: number }): ReactNode {
   const t = useTranslate();
   const { formatAge, formatRecentTime } = useFormatter();
   const { startCall, openDirections } = useExternalApps();
   const openRoute = useOpenRoute();
-  const { id, subjectId, subjectName, task, position, openedAt, supersededById } = emergency;
-  // A call is as dangerous from any other emergency of a person under duress.
-  const duress = useOpenEmergencies().find(
-    (other) => other.kind === 'duress' && other.subjectId === subjectId,
-  );
+  const { id, subjectId, subjectName, task, position, openedAt } = emergency;
+  const duress = findOpenDuress(useOpenEmergencies(), subjectId);
   const phoneNumber = duress ? null : emergency.subjectPhone;
   return (
     <Stack>
@@ -59,10 +55,7 @@ export function EmergencySummary({ emergency, now }: { emergency: Emergency; now
         </Text>
         {phoneNumber !== null && <PhoneNumber value={phoneNumber} />}
       </Stack>
-      <Banner
-        tone={supersededById ? 'danger' : STATE_TONES[emergency.state]}
-        title={formatEmergencyStatus(emergency, t)}
-      />
+      <Banner tone={getStatusTone(emergency)} title={formatEmergencyStatus(emergency, t)} />
       <UnsentUpdates emergencyId={id} />
       <ButtonRow>
         {phoneNumber !== null && (

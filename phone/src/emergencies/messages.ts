@@ -1,4 +1,5 @@
 import { defineMessages } from '@safety/core/i18n';
+import { handlingMessages } from '@safety/core/emergencies/messages';
 
 /** Names of queued writes, by action. */
 export const UPDATE_NAMES = defineMessages({
@@ -14,13 +15,8 @@ export const UPDATE_NAMES = defineMessages({
 });
 
 export const messages = defineMessages({
+  ...handlingMessages,
   emergency: { en: 'Emergency', fr: 'Urgence', es: 'Emergencia', ar: 'حالة طوارئ' },
-  openCount: {
-    en: '{count} open emergencies',
-    fr: '{count} urgences en cours',
-    es: '{count} emergencias abiertas',
-    ar: 'حالات الطوارئ المفتوحة: {count}',
-  },
   unavailable: {
     en: 'This emergency is not on this phone',
     fr: 'Cette urgence n’est pas sur ce téléphone',
@@ -33,85 +29,6 @@ export const messages = defineMessages({
     es: 'Si es reciente, aparecerá cuando haya conexión.',
     ar: 'إذا كانت حديثة فستظهر عند الاتصال.',
   },
-  began: {
-    en: 'Began {time} · {age}',
-    fr: 'Début : {time} · {age}',
-    es: 'Inicio: {time} · {age}',
-    ar: 'بدأت {time} · {age}',
-  },
-  acknowledge: { en: 'Acknowledge', fr: 'Prendre en charge', es: 'Atender', ar: 'تأكيد الاستلام' },
-  escalate: { en: 'Escalate now', fr: 'Escalader maintenant', es: 'Escalar ahora', ar: 'صعّد الآن' },
-  escalateHint: {
-    en: 'Alerts the next people at once, and everyone again every minute until someone acknowledges.',
-    fr: 'Alerte aussitôt les personnes suivantes, puis tout le monde chaque minute jusqu’à une prise en charge.',
-    es: 'Alerta de inmediato a las siguientes personas, y a todas cada minuto hasta que alguien la atienda.',
-    ar: 'ينبّه الأشخاص التالين فورًا، ثم الجميع كل دقيقة حتى يؤكد أحدهم الاستلام.',
-  },
-  close: {
-    en: 'Close emergency',
-    fr: 'Clôturer l’urgence',
-    es: 'Cerrar emergencia',
-    ar: 'إغلاق حالة الطوارئ',
-  },
-  sendAllClear: {
-    en: 'Close and send all-clear',
-    fr: 'Clôturer et lever l’alerte',
-    es: 'Cerrar y avisar del fin de la alerta',
-    ar: 'إغلاق وإبلاغ بزوال الخطر',
-  },
-  optionalNote: {
-    en: 'Note (optional)',
-    fr: 'Note (facultative)',
-    es: 'Nota (opcional)',
-    ar: 'ملاحظة (اختيارية)',
-  },
-  addNote: { en: 'Add note', fr: 'Ajouter la note', es: 'Añadir nota', ar: 'إضافة ملاحظة' },
-  call: { en: 'Call', fr: 'Appeler', es: 'Llamar', ar: 'اتصال' },
-  position: { en: 'Position', fr: 'Position', es: 'Posición', ar: 'الموقع' },
-  stalePosition: {
-    en: 'Last known position',
-    fr: 'Dernière position connue',
-    es: 'Última posición conocida',
-    ar: 'آخر موقع معروف',
-  },
-  noPosition: {
-    en: 'No position yet',
-    fr: 'Pas encore de position',
-    es: 'Aún no hay posición',
-    ar: 'لا يوجد موقع بعد',
-  },
-  noPositionHint: {
-    en: 'It appears here as soon as their phone sends one.',
-    fr: 'Elle s’affichera dès que son téléphone en enverra une.',
-    es: 'Aparecerá en cuanto su teléfono envíe una.',
-    ar: 'سيظهر هنا فور أن يرسله الهاتف.',
-  },
-  accuracy: { en: 'Accuracy', fr: 'Précision', es: 'Precisión', ar: 'الدقة' },
-  positionAge: { en: 'Taken', fr: 'Relevée', es: 'Obtenida', ar: 'وقت التحديد' },
-  battery: { en: 'Battery', fr: 'Batterie', es: 'Batería', ar: 'البطارية' },
-  percent: {
-    en: '{value, number, percent}',
-    fr: '{value, number, percent}',
-    es: '{value, number, percent}',
-    ar: '{value, number, percent}',
-  },
-  unknown: { en: 'Unknown', fr: 'Inconnue', es: 'Desconocida', ar: 'غير معروفة' },
-  alerted: { en: 'Who was alerted', fr: 'Personnes alertées', es: 'Personas alertadas', ar: 'من تم تنبيههم' },
-  recipientHandling: { en: 'Has taken it', fr: 'S’en occupe', es: 'La atiende', ar: 'يتولاها' },
-  recipientReached: { en: 'On device', fr: 'Reçue', es: 'Recibida', ar: 'وصل للجهاز' },
-  recipientUnconfirmed: { en: 'Unconfirmed', fr: 'Non confirmé', es: 'Sin confirmar', ar: 'غير مؤكد' },
-  timeline: { en: 'Timeline', fr: 'Chronologie', es: 'Cronología', ar: 'التسلسل الزمني' },
-  receivedLater: {
-    en: '{time} · reached the server {receivedTime}',
-    fr: '{time} · reçu par le serveur : {receivedTime}',
-    es: '{time} · llegó al servidor: {receivedTime}',
-    ar: '{time} · وصل إلى الخادم {receivedTime}',
-  },
-  omittedEntries: {
-    en: 'Repeated entries left out: {count}',
-    fr: 'Entrées répétées omises : {count}',
-    es: 'Entradas repetidas omitidas: {count}',
-    ar: 'إدخالات متكررة محذوفة: {count}',
   },
   showAllEntries: {
     en: 'Show all {count} entries',

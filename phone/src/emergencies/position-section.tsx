@@ -1,7 +1,7 @@
 import type { Emergency } from '@safety/core/emergencies/records';
+import { isPositionLive } from '@safety/core/emergencies/status';
 import { formatCoordinates } from '@safety/core/formatting';
 import { formatLocality } from '@safety/core/geography/locality';
-import { MINUTE_MS } from '@safety/core/time';
 import { compact } from 'es-toolkit';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useMemo, type ReactNode } from 'react';
@@ -12,8 +12,6 @@ import { Readout } from '../ui/readout';
 import { Row, RowGroup } from '../ui/row';
 import { Stack } from '../ui/stack';
 import { messages } from './messages';
-
-const MAX_LIVE_POSITION_AGE_MS = 2 * MINUTE_MS;
 
 export function PositionSection({ emergency, now }: { emergency: Emergency; now: number }): ReactNode {
   const t = useTranslate();
@@ -40,7 +38,7 @@ export function PositionSection({ emergency, now }: { emergency: Emergency; now:
       </RowGroup>
     );
   }
-  const isLive = !position.stale && now - Date.parse(position.at) <= MAX_LIVE_POSITION_AGE_MS;
+  const isLive = isPositionLive(position, now);
   return (
     <Stack gap="sm">
       <Readout

@@ -1,6 +1,8 @@
 import { defineMessages } from '@safety/core/i18n';
+import { requestMessages } from '@safety/core/musters/messages';
 
 export const messages = defineMessages({
+  ...requestMessages,
   board: { en: 'Muster board', fr: 'Tableau de rassemblement', es: 'Tablero de recuento', ar: 'لوحة التجمّع' },
   checkInBoard: {
     en: 'Check-in board',
@@ -38,12 +40,6 @@ export const messages = defineMessages({
     es: 'Puede que aún no haya llegado a este teléfono. Comprueba la conexión y reinténtalo.',
     ar: 'ربما لم يصل إلى هذا الهاتف بعد. تحقق من الاتصال وأعد المحاولة.',
   },
-  recipientCount: {
-    en: '{count, plural, one {# person will be asked} other {# people will be asked}}',
-    fr: '{count, plural, one {# personne sera sollicitée} other {# personnes seront sollicitées}}',
-    es: '{count, plural, one {Se preguntará a # persona} other {Se preguntará a # personas}}',
-    ar: 'عدد من سيصلهم الطلب: {count, number}',
-  },
   message: { en: 'Message', fr: 'Message', es: 'Mensaje', ar: 'الرسالة' },
   messageRequired: {
     en: 'Enter a message.',
@@ -51,30 +47,11 @@ export const messages = defineMessages({
     es: 'Escribe un mensaje.',
     ar: 'أدخل رسالة.',
   },
-  defaultMessage: {
-    en: '{kind, select, muster {Go to an assembly point now and check in.} other {Please confirm that you are OK.}}',
-    fr: '{kind, select, muster {Rejoignez un point de rassemblement et signalez-vous.} other {Merci de confirmer que vous allez bien.}}',
-    es: '{kind, select, muster {Ve ahora a un punto de encuentro y regístrate.} other {Confirma que estás bien.}}',
-    ar: '{kind, select, muster {توجّه الآن إلى نقطة تجمّع وسجّل حضورك.} other {يرجى تأكيد أنك بخير.}}',
-  },
-  assemblyPointCount: {
-    en: 'Choose 1 to {max} assembly points.',
-    fr: 'Choisissez de 1 à {max} points de rassemblement.',
-    es: 'Elige de 1 a {max} puntos de encuentro.',
-    ar: 'اختر من 1 إلى {max} من نقاط التجمّع.',
-  },
   newAssemblyPoint: {
     en: 'New assembly point',
     fr: 'Nouveau point de rassemblement',
     es: 'Nuevo punto de encuentro',
     ar: 'نقطة تجمّع جديدة',
-  },
-  isDrill: { en: 'This is a drill', fr: 'Ceci est un exercice', es: 'Esto es un simulacro', ar: 'هذا تمرين' },
-  isDrillHint: {
-    en: 'Everyone sees it marked as a drill.',
-    fr: 'Tout le monde verra qu’il s’agit d’un exercice.',
-    es: 'Todos verán que es un simulacro.',
-    ar: 'سيظهر للجميع على أنه تمرين.',
   },
   drillHelpHint: {
     en: '“Need help” reaches responders marked as a drill. In a real emergency, use SOS.',
@@ -100,12 +77,6 @@ export const messages = defineMessages({
     es: 'Sin conexión – pueden faltar respuestas recientes',
     ar: 'غير متصل – قد تنقص ردود أحدث',
   },
-  partialBoard: {
-    en: 'Only the people in your own teams are shown.',
-    fr: 'Seules les personnes de vos équipes sont affichées.',
-    es: 'Solo se muestran las personas de tus equipos.',
-    ar: 'يظهر أعضاء فرقك فقط.',
-  },
   call: { en: 'Call {name}', fr: 'Appeler {name}', es: 'Llamar a {name}', ar: 'اتصال بـ {name}' },
   openEmergency: {
     en: 'Open emergency',
@@ -127,19 +98,12 @@ export const messages = defineMessages({
     es: 'Punto de encuentro',
     ar: 'نقطة التجمّع',
   },
-  elsewhere: { en: 'Somewhere else', fr: 'Ailleurs', es: 'En otro lugar', ar: 'في مكان آخر' },
   visitorName: { en: 'Name', fr: 'Nom', es: 'Nombre', ar: 'الاسم' },
   visitorNameRequired: {
     en: 'Enter the visitor’s name.',
     fr: 'Saisissez le nom du visiteur.',
     es: 'Escribe el nombre del visitante.',
     ar: 'أدخل اسم الزائر.',
-  },
-  visitorHint: {
-    en: 'Visitors are counted apart from the headcount.',
-    fr: 'Les visiteurs sont comptés à part.',
-    es: 'Los visitantes se cuentan aparte.',
-    ar: 'يُحسب الزوار بمعزل عن عدد الفريق.',
   },
   openRequests: {
     en: 'Open requests',

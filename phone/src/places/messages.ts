@@ -1,6 +1,8 @@
 import { defineMessages } from '@safety/core/i18n';
+import { editorMessages } from '@safety/core/places/messages';
 
 export const messages = defineMessages({
+  ...editorMessages,
   places: { en: 'Places', fr: 'Lieux', es: 'Lugares', ar: 'الأماكن' },
   addPlace: { en: 'Add a place', fr: 'Ajouter un lieu', es: 'Añadir un lugar', ar: 'إضافة مكان' },
   searchPlaces: {
@@ -27,23 +29,6 @@ export const messages = defineMessages({
     es: 'Marca tus sitios, peligros y puntos de encuentro, o dibuja una geocerca. Todos los verán en el mapa.',
     ar: 'حدّد مواقع العمل والمخاطر ونقاط التجمع، أو ارسم نطاقًا جغرافيًا. يراها الجميع على الخريطة.',
   },
-  poiPurpose: {
-    en: 'A site, office or hazard on everyone’s map.',
-    fr: 'Un site, un bureau ou un danger sur la carte de tous.',
-    es: 'Un sitio, oficina o peligro en el mapa de todos.',
-    ar: 'موقع عمل أو مكتب أو خطر على خريطة الجميع.',
-  },
-  assemblyPointPurpose: {
-    en: 'Where people gather during a muster.',
-    fr: 'Là où l’on se regroupe lors d’un rassemblement.',
-    es: 'Donde se reúne la gente durante un recuento.',
-    ar: 'حيث يجتمع الأشخاص عند طلب التجمع.',
-  },
-  geofencePurpose: {
-    en: 'An area that alerts managers when chosen members enter or leave.',
-    fr: 'Une zone qui alerte les responsables quand les membres choisis y entrent ou en sortent.',
-    es: 'Una zona que avisa a los responsables cuando los miembros elegidos entran o salen.',
-    ar: 'منطقة تنبّه المديرين عند دخول أعضاء محددين إليها أو خروجهم منها.',
   },
   watchedCount: {
     en: '{count, plural, =0 {Watches nobody} one {Watches # member} other {Watches # members}}',
@@ -92,18 +77,6 @@ export const messages = defineMessages({
   undo: { en: 'Undo', fr: 'Annuler', es: 'Deshacer', ar: 'تراجع' },
   clear: { en: 'Clear', fr: 'Effacer', es: 'Borrar', ar: 'مسح' },
 
-  watchedMembers: {
-    en: 'Watched members',
-    fr: 'Membres suivis',
-    es: 'Miembros supervisados',
-    ar: 'الأعضاء المراقَبون',
-  },
-  watchedMembersHint: {
-    en: 'Their managers are alerted when they enter, or go more than 50 m outside. Each member can see that this geofence watches them.',
-    fr: 'Leurs responsables sont alertés quand ils entrent, ou s’éloignent de plus de 50 m. Chaque membre voit que cette zone le concerne.',
-    es: 'Se avisa a sus responsables cuando entran o se alejan más de 50 m. Cada miembro puede ver que esta geocerca lo supervisa.',
-    ar: 'يُنبَّه مديروهم عند دخولهم أو ابتعادهم أكثر من 50 مترًا. يرى كل عضو أن هذا النطاق يراقبه.',
-  },
   chooseMembers: {
     en: 'Choose members',
     fr: 'Choisir les membres',
@@ -115,18 +88,6 @@ export const messages = defineMessages({
     fr: 'Personne n’est choisi',
     es: 'Nadie elegido',
     ar: 'لم يتم اختيار أحد',
-  },
-  otherTeamsWatched: {
-    en: '{count, number} more from other teams',
-    fr: '{count, number} de plus dans d’autres équipes',
-    es: '{count, number} más de otros equipos',
-    ar: 'من فرق أخرى: {count, number}',
-  },
-  otherTeamsWatchedHint: {
-    en: 'Only their own managers can change that.',
-    fr: 'Seuls leurs responsables peuvent le modifier.',
-    es: 'Solo sus responsables pueden cambiarlo.',
-    ar: 'لا يغيّر ذلك إلا مديروهم.',
   },
   searchMembers: {
     en: 'Search by name or team',

@@ -1,5 +1,6 @@
 import { EMERGENCY_CONCERNS, type MemberStatus } from '@safety/core/team/member-status';
 import { concernLabels, memberMessages } from '@safety/core/team/messages';
+import { listMemberDetails, type MemberDetail } from '@safety/core/team/wording';
 import Battery from 'lucide-react-native/icons/battery-medium';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -17,6 +18,15 @@ import { Inline, Stack } from '../ui/stack';
 import { Text } from '../ui/text';
 import { SPACING } from '../ui/theme';
 import { CallButton, OpenEmergencyButton } from './person-actions';
+
+const DETAIL_ICONS: Record<MemberDetail['kind'], IconComponent> = {
+  silence: WifiOff,
+  timer: Timer,
+  checkIn: CircleCheck,
+  geofence: Pentagon,
+  position: MapPin,
+  battery: Battery,
+};
 
 interface MemberRowProps {
   status: MemberStatus;
@@ -56,60 +66,13 @@ export function MemberRow({ status, now, isPresenceLoaded }: MemberRowProps): Re
   );
 }
 
-function MemberDetails({ status, now, isPresenceLoaded }: MemberRowProps): ReactNode {
-  const t = useTranslate();
-  const { formatAge, formatRecentTime } = useFormatter();
-  const { user, activeTimer, lastCheckInAt, latestGeofenceEvent: event, silentSince, presence } = status;
-  const positionAt = presence?.lastLocation?.at;
-  const batteryLevel = presence?.batteryLevel ?? null;
+function MemberDetails({ status, ...context }: MemberRowProps): ReactNode {
+  const details = listMemberDetails(status, context, useTranslate(), useFormatter());
   return (
     <Inline gap="xs">
-      {silentSince && (
-        <Detail
-          icon={WifiOff}
-          text={t(memberMessages.silentSince, { time: formatRecentTime(silentSince, now) })}
-        />
-      )}
-      {activeTimer && (
-        <Detail
-          icon={Timer}
-          text={t(memberMessages.timer, {
-            task: activeTimer.task,
-            time: formatRecentTime(activeTimer.dueAt, now),
-          })}
-        />
-      )}
-      <Detail
-        icon={CircleCheck}
-        text={
-          lastCheckInAt
-            ? t(memberMessages.lastCheckIn, { age: formatAge(lastCheckInAt, now) })
-            : t(memberMessages.noCheckIn)
-        }
-      />
-      {event && (
-        <Detail
-          icon={Pentagon}
-          text={t(memberMessages.geofenceEvent, {
-            kind: event.kind,
-            name: event.geofenceName,
-            age: formatAge(event.at, now),
-          })}
-        />
-      )}
-      {isPresenceLoaded && !user.offDuty && (
-        <Detail
-          icon={MapPin}
-          text={
-            positionAt
-              ? t(memberMessages.position, { age: formatAge(positionAt, now) })
-              : t(memberMessages.noPosition)
-          }
-        />
-      )}
-      {batteryLevel !== null && (
-        <Detail icon={Battery} text={t(memberMessages.battery, { level: batteryLevel })} />
-      )}
+      {details.map(({ kind, text }) => (
+        <Detail key={kind} icon={DETAIL_ICONS[kind]} text={text} />
+      ))}
     </Inline>
   );
 }

@@ -1,3 +1,4 @@
+import { findOpenDuress } from '@safety/core/emergencies/status';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useRecord } from '../app/hooks';
@@ -13,10 +14,8 @@ export function CallButton({ userId }: { userId: string }): ReactNode {
   const t = useTranslate();
   const { startCall } = useExternalApps();
   const user = useRecord('user', userId);
-  const isUnderDuress = useOpenEmergencies().some(
-    ({ kind, subjectId }) => kind === 'duress' && subjectId === userId,
-  );
-  if (!user?.phone || isUnderDuress) return null;
+  const duress = findOpenDuress(useOpenEmergencies(), userId);
+  if (!user?.phone || duress) return null;
   const { phone, displayName: name } = user;
   return (
     <IconButton

@@ -1,21 +1,13 @@
-import { PRESENCE_REFETCH_INTERVAL_MS, type PresenceState } from '@safety/client/presence/presence-store';
-import {
-  compareByAttention,
-  getMemberStatus,
-  listMemberActivities,
-  type MemberStatus,
-} from '@safety/core/team/member-status';
+import { listMemberStatuses } from '@safety/client/presence/member-statuses';
+import type { PresenceState } from '@safety/client/presence/presence-store';
+import { listMemberActivities, type MemberStatus } from '@safety/core/team/member-status';
 import { useMemo } from 'react';
 import { useRecords } from '../app/hooks';
 import { useResponses } from '../musters/use-responses';
 import { useTeamMembers } from './hooks';
 
 /** The team's members, those who need attention first. */
-export function useMemberStatuses(
-  teamId: string,
-  { byUserId, lastFetchTime }: PresenceState,
-  now: number,
-): MemberStatus[] {
+export function useMemberStatuses(teamId: string, presence: PresenceState, now: number): MemberStatus[] {
   const members = useTeamMembers(teamId);
   const emergencies = useRecords('emergency');
   const sos = useRecords('sos');
@@ -25,8 +17,6 @@ export function useMemberStatuses(
   const geofences = useRecords('geofence');
   const geofenceEvents = useRecords('geofenceEvent');
   const responses = useResponses();
-  // While this phone is offline, it is not the members' phones that are silent.
-  const presenceTime = Math.min(now, (lastFetchTime ?? 0) + PRESENCE_REFETCH_INTERVAL_MS);
 
   const activities = useMemo(
     () =>
@@ -42,11 +32,5 @@ export function useMemberStatuses(
       }),
     [members, emergencies, sos, timers, requests, rosters, responses, geofences, geofenceEvents],
   );
-  return useMemo(
-    () =>
-      activities
-        .map((activity) => getMemberStatus(activity, byUserId[activity.user.id], { now, presenceTime }))
-        .sort(compareByAttention),
-    [activities, byUserId, now, presenceTime],
-  );
+  return useMemo(() => listMemberStatuses(activities, presence, now), [activities, presence, now]);
 }

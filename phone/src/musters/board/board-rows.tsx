@@ -1,14 +1,8 @@
-import {
-  getBoardGroup,
-  type BoardEntry,
-  type BoardGroup,
-  type BoardMember,
-} from '@safety/core/musters/board';
+import { getBoardGroup, GROUP_TONES, type BoardEntry, type BoardMember } from '@safety/core/musters/board';
 import { musterCommands } from '@safety/core/musters/commands';
 import { boardGroupLabels, boardMessages } from '@safety/core/musters/messages';
 import type { Answer, TeamRequest, Visitor } from '@safety/core/musters/records';
 import { formatAnswer, formatHelpProgress, getAssemblyPointName } from '@safety/core/musters/wording';
-import type { Tone } from '@safety/core/palette';
 import { compact } from 'es-toolkit';
 import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
@@ -23,12 +17,6 @@ import { useFormatter, useTranslate } from '../../ui/locale';
 import { commonMessages } from '../../ui/messages';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
-
-export const GROUP_TONES: Record<BoardGroup, Tone> = {
-  needsHelp: 'danger',
-  noResponse: 'caution',
-  safe: 'safe',
-};
 
 export interface EntryItem extends BoardEntry {
   /** The answer that this row shows. */

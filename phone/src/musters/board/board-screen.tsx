@@ -2,6 +2,7 @@ import {
   BOARD_GROUPS,
   getBoardAnswer,
   getLateAnswer,
+  GROUP_TONES,
   searchBoard,
   type BoardMember,
 } from '@safety/core/musters/board';
@@ -27,7 +28,7 @@ import { messages } from '../messages';
 import { MissingRequestScreen, RequestSummary } from '../request-summary';
 import { useBoard } from '../use-board';
 import { CloseButton, RemindButton } from './board-actions';
-import { EntryRow, GROUP_TONES, VisitorRow, type EntryItem } from './board-rows';
+import { EntryRow, VisitorRow, type EntryItem } from './board-rows';
 import { Headcount, SyncBanner } from './board-status';
 import { MemberSheet } from './member-sheet';
 import { VisitorSheet } from './visitor-sheet';

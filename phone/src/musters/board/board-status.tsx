@@ -1,4 +1,4 @@
-import { BOARD_GROUPS, type Board } from '@safety/core/musters/board';
+import { BOARD_GROUPS, GROUP_TONES, type Board } from '@safety/core/musters/board';
 import { musterCommands } from '@safety/core/musters/commands';
 import { boardMessages } from '@safety/core/musters/messages';
 import type { TeamRequest } from '@safety/core/musters/records';
@@ -14,7 +14,6 @@ import { commonMessages } from '../../ui/messages';
 import { Readout } from '../../ui/readout';
 import { Inline, Stack } from '../../ui/stack';
 import { messages } from '../messages';
-import { GROUP_TONES } from './board-rows';
 
 /** A longer headcount does not fit a narrow phone at the large size. */
 const MAX_LARGE_READOUT_COUNT = 999;
