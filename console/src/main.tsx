@@ -1,8 +1,6 @@
 import './app/configure-zod';
 import '@fontsource/b612/400.css';
 import '@fontsource/b612/700.css';
-import '@fontsource/b612-mono/400.css';
-import '@fontsource/b612-mono/700.css';
 import '@mantine/core/styles.layer.css';
 import '@mantine/notifications/styles.layer.css';
 import './ui/global.css';

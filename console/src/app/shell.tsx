@@ -9,6 +9,7 @@ import { ConnectionBar } from './connection-bar';
 import { WIDGETS } from './features';
 import { Rail } from './rail';
 import classes from './shell.module.css';
+import { TabTitle } from './tab-title';
 import { useOrg, useUser } from './use-records';
 
 export function Shell(): ReactNode {
@@ -62,6 +63,7 @@ export function Shell(): ReactNode {
           </ModalsProvider>
         </main>
       </div>
+      <TabTitle />
       <ScrollRestoration />
     </div>
   );

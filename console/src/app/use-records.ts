@@ -30,3 +30,8 @@ export function useOrg(): Org {
 export function useHasSynced(): boolean {
   return useSessionState((state) => state.lastSyncTime !== null);
 }
+
+/** Whether the records are complete and still following the server. */
+export function useIsCurrent(): boolean {
+  return useSessionState((state) => state.lastSyncTime !== null && state.connection === 'online');
+}

@@ -1,5 +1,3 @@
-import { useColorScheme } from '@mantine/hooks';
-import { mapEndpoints } from '@safety/core/maps/endpoints';
 import { createIncidentSources } from '@safety/core/maps/incident-sources';
 import { resolveMapStyle } from '@safety/core/maps/map-style';
 import type { MapProps } from '@safety/core/maps/map-view';
@@ -8,8 +6,8 @@ import type { OverlayOptions } from '@safety/core/maps/overlay-source';
 import { AttributionControl, NavigationControl } from '@vis.gl/react-maplibre';
 import { useMemo, type CSSProperties, type ReactNode } from 'react';
 import { useSession } from '../app/session-context';
-import { useEndpoint } from '../app/use-endpoint';
 import { GlMapView } from './gl-map-view';
+import { useBasemap } from './use-basemap';
 
 interface SafetyMapProps extends MapProps {
   height?: CSSProperties['height'];
@@ -23,8 +21,7 @@ export function SafetyMap({
   ...viewProps
 }: SafetyMapProps): ReactNode {
   const { api, ports } = useSession();
-  const colorScheme = useColorScheme(undefined, { getInitialValueInEffect: false });
-  const { data: basemap } = useEndpoint(mapEndpoints.getStyle, { params: { colorScheme } });
+  const { basemap, colorScheme } = useBasemap();
   const hasGlyphs = basemap !== undefined;
 
   const mapStyle = useMemo(

@@ -27,6 +27,7 @@ export function Form<Values>({ form, footer, children }: FormProps<Values>): Rea
 
 interface FormDialogProps<Values> {
   title: string;
+  width?: number;
   form: SchemaForm<Values>;
   submitLabel: string;
   onClose: () => void;
@@ -36,6 +37,7 @@ interface FormDialogProps<Values> {
 /** Open while it is mounted. It asks before it discards anything that the user typed. */
 export function FormDialog<Values>({
   title,
+  width,
   form,
   submitLabel,
   onClose,
@@ -83,7 +85,7 @@ export function FormDialog<Values>({
     );
 
   return (
-    <Dialog title={title} onClose={requestClose}>
+    <Dialog title={title} width={width} onClose={requestClose}>
       <Form form={form} footer={footer}>
         {children}
       </Form>

@@ -1,5 +1,6 @@
 import { createFormatter, type Instant } from '@safety/core/formatting';
 import { getTranslator } from '@safety/core/i18n';
+import { compact } from 'es-toolkit';
 
 const LANGUAGE_TAG = 'en-GB';
 
@@ -27,6 +28,11 @@ export function formatNames(names: readonly string[], totalCount = names.length)
 /** Like `formatNames`, short enough for a table cell. */
 export function summarizeNames(names: readonly string[]): string {
   return formatNames(names.slice(0, 3), names.length);
+}
+
+/** "A · B", without the parts that are absent. */
+export function joinDetails(parts: (string | false | null | undefined)[]): string {
+  return compact(parts).join(' · ');
 }
 
 export function compareText(first: string, second: string): number {

@@ -40,7 +40,7 @@ body {
   text-transform: uppercase;
 }
 
-/* For addresses and secrets. B612 Mono's punctuation looks as if a space followed it. */
+/* For addresses and secrets. */
 .monospace {
   font-family: ui-monospace, monospace;
   font-size: var(--mantine-font-size-sm);

@@ -1,9 +1,8 @@
 import { Anchor, Box, Group, Stack, Text, Title } from '@mantine/core';
-import { useDocumentTitle } from '@mantine/hooks';
 import { ChevronLeft } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
-import { useSessionState } from '../app/session-context';
+import { useTabTitlePart } from '../app/tab-title';
 
 const MAX_WIDTHS = { narrow: 800, regular: 1280, full: undefined };
 
@@ -29,8 +28,7 @@ export function Page({
   width = 'regular',
   children,
 }: PageProps): ReactNode {
-  const isOffline = useSessionState((state) => state.connection === 'offline');
-  useDocumentTitle(`${isOffline ? '⚠ Connection lost · ' : ''}${title} · Workforce Safety`);
+  useTabTitlePart('page', title);
   return (
     <Stack gap="md" maw={MAX_WIDTHS[width]}>
       <Group justify="space-between" align="flex-end" mb="xs">

@@ -18,8 +18,13 @@
 }
 
 .heading {
-  flex: 1 1 240px;
+  flex: 1 1 auto;
   min-width: 0;
+
+  /* A description wraps beside the actions instead of pushing them down. */
+  &:has(> p) {
+    flex-basis: 240px;
+  }
 }
 
 .body {

@@ -18,5 +18,5 @@
 
 .value {
   color: var(--tone, var(--color-text));
-  font: 700 3rem / 3.5rem var(--mantine-font-family-monospace);
+  font: 700 3rem / 3.5rem var(--mantine-font-family);
 }

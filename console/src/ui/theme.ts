@@ -24,7 +24,7 @@ export const theme = createTheme({
   respectReducedMotion: true,
   cursorType: 'pointer',
   fontFamily: FONT_FAMILY,
-  fontFamilyMonospace: '"B612 Mono", ui-monospace, monospace',
+  fontFamilyMonospace: 'ui-monospace, monospace',
   fontSizes: { xs: rem(11), sm: rem(13), md: rem(15), lg: rem(17), xl: rem(22) },
   lineHeights: { xs: '1.4545', sm: '1.3846', md: '1.4667', lg: '1.4118', xl: '1.2727' },
   headings: {

@@ -20,7 +20,7 @@ tr:has(.list) {
 
 .offset {
   color: var(--color-secondary-text);
-  font: var(--mantine-font-size-xs) var(--mantine-font-family-monospace);
+  font-size: var(--mantine-font-size-xs);
   white-space: nowrap;
 }
 

@@ -80,7 +80,7 @@ export function SetupChecklist({ progress }: { progress: SetupProgress }): React
             label={label}
             description={description}
             marker={
-              <Text ff="monospace" size="lg" c="dimmed">
+              <Text size="lg" c="dimmed">
                 {index + 1}
               </Text>
             }

@@ -1,0 +1,33 @@
+import { Button } from '@mantine/core';
+import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
+import { handlingMessages } from '@safety/core/emergencies/messages';
+import type { Emergency } from '@safety/core/emergencies/records';
+import { useMutation } from '@tanstack/react-query';
+import { Hand } from 'lucide-react';
+import type { MouseEvent, ReactNode } from 'react';
+import { notifyError } from '../ui/feedback';
+import { t } from '../ui/format';
+import { useSendUpdate } from './use-emergencies';
+
+/** Renders nothing while someone's acknowledgement holds. */
+export function AcknowledgeButton({ emergency }: { emergency: Emergency }): ReactNode {
+  const update = useMutation({ mutationFn: useSendUpdate(emergency.id), onError: notifyError });
+  if (!needsAcknowledgement(emergency)) return null;
+
+  function acknowledgeEmergency({ detail: clickCount }: MouseEvent): void {
+    // The list reorders after the first click, so a double click's second one would take the next emergency.
+    if (clickCount <= 1) update.mutate({ action: 'acknowledge' });
+  }
+
+  return (
+    <Button
+      color="danger"
+      aria-label={`${t(handlingMessages.acknowledge)}: ${emergency.subjectName}`}
+      leftSection={<Hand size={18} aria-hidden />}
+      loading={update.isPending}
+      onClick={acknowledgeEmergency}
+    >
+      {t(handlingMessages.acknowledge)}
+    </Button>
+  );
+}

@@ -1,0 +1,54 @@
+import { useWindowEvent } from '@mantine/hooks';
+import { startAnnouncingAlerts } from '@safety/client/alerts/announcer';
+import { startConfirmingArrivals } from '@safety/client/emergencies/confirm-arrivals';
+import type { Alert } from '@safety/core/alerts/records';
+import { formatEmergencyTitle } from '@safety/core/alerts/wording';
+import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
+import type { Emergency } from '@safety/core/emergencies/records';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useNavigate } from 'react-router';
+import { useSession } from '../../app/session-context';
+import { useTabTitlePart } from '../../app/tab-title';
+import { getAlertPath } from '../../operations/alert-path';
+import { OPERATIONS_PATH } from '../../operations/paths';
+import { t } from '../../ui/format';
+import { useOpenEmergencies } from '../use-emergencies';
+import { AlarmSetupBar } from './alarm-setup';
+import { createNotificationPresenter, refreshNotificationStatus } from './browser-notifications';
+import { EmergencyBanner } from './emergency-banner';
+import { preventTabFreezing } from './prevent-freezing';
+import { enableSound, startSiren } from './siren';
+
+function formatTabTitle(emergency: Emergency, openCount: number): string {
+  return `(${openCount}) ${needsAcknowledgement(emergency) ? '🚨 ' : ''}${formatEmergencyTitle(emergency, t)}`;
+}
+
+/** Everything that announces an emergency, whichever page is open and whether or not the tab is visible. */
+export function Alarm(): ReactNode {
+  const session = useSession();
+  const navigate = useNavigate();
+  const emergencies = useOpenEmergencies();
+  // Drills sort last, but an unacknowledged one must still explain the siren.
+  const headlineEmergency = emergencies.find(needsAcknowledgement) ?? emergencies[0];
+  const isSounding = emergencies.some(needsAcknowledgement);
+  const openAlert = useEffectEvent((alert: Alert) => void navigate(getAlertPath(alert) ?? OPERATIONS_PATH));
+
+  useEffect(() => preventTabFreezing(), []);
+  useEffect(() => startConfirmingArrivals(session), [session]);
+  useEffect(() => {
+    const presenter = createNotificationPresenter((alert) => openAlert(alert));
+    return startAnnouncingAlerts(session, t, presenter);
+  }, [session]);
+  useEffect(() => (isSounding ? startSiren() : undefined), [isSounding]);
+  useTabTitlePart('alarm', headlineEmergency ? formatTabTitle(headlineEmergency, emergencies.length) : null);
+  useWindowEvent('click', enableSound);
+  useWindowEvent('keydown', enableSound);
+  useWindowEvent('focus', refreshNotificationStatus);
+
+  return (
+    <>
+      {headlineEmergency && <EmergencyBanner emergency={headlineEmergency} openCount={emergencies.length} />}
+      <AlarmSetupBar />
+    </>
+  );
+}

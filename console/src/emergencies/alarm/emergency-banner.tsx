@@ -1,0 +1,48 @@
+import { Text } from '@mantine/core';
+import { formatEmergencyTitle } from '@safety/core/alerts/wording';
+import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
+import { handlingMessages } from '@safety/core/emergencies/messages';
+import type { Emergency } from '@safety/core/emergencies/records';
+import { ChevronRight } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { Link } from 'react-router';
+import { getEmergencyPath } from '../../operations/paths';
+import { joinDetails, t } from '../../ui/format';
+import { formatHandlingStatus, KIND_ICONS } from '../emergency-labels';
+import classes from './alarm.module.css';
+
+interface EmergencyBannerProps {
+  /** The most pressing one. */
+  emergency: Emergency;
+  openCount: number;
+}
+
+export function EmergencyBanner({ emergency, openCount }: EmergencyBannerProps): ReactNode {
+  const Icon = KIND_ICONS[emergency.kind];
+  return (
+    <div role="alert">
+      <Link
+        to={getEmergencyPath(emergency.id)}
+        className={classes.banner}
+        data-sounding={needsAcknowledgement(emergency)}
+      >
+        <Icon size={32} aria-hidden />
+        <div className={classes.text}>
+          <Text size="xl" fw={700} lineClamp={2}>
+            {formatEmergencyTitle(emergency, t)}
+          </Text>
+          <Text size="sm">
+            {joinDetails([
+              formatHandlingStatus(emergency),
+              openCount > 1 && t(handlingMessages.openCount, { count: openCount }),
+            ])}
+          </Text>
+        </div>
+        <span className={classes.action}>
+          Open
+          <ChevronRight size={20} aria-hidden />
+        </span>
+      </Link>
+    </div>
+  );
+}

@@ -1,0 +1,122 @@
+import { Anchor, Button, Group, Stack, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { messages as alertMessages } from '@safety/core/alerts/messages';
+import { handlingMessages, KIND_NAMES } from '@safety/core/emergencies/messages';
+import type { Emergency } from '@safety/core/emergencies/records';
+import { findOpenDuress, getStatusTone } from '@safety/core/emergencies/status';
+import { SearchX } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { Link, useParams } from 'react-router';
+import { useHasSynced, useRecord, useRecords } from '../app/use-records';
+import { getEmergencyPath, OPERATIONS_PATH } from '../operations/paths';
+import { Columns } from '../ui/columns';
+import { formatDateTime, joinDetails, t } from '../ui/format';
+import { Notice } from '../ui/notice';
+import { Page } from '../ui/page';
+import { Panel } from '../ui/panel';
+import { RunningTime } from '../ui/running-time';
+import { EmptyState, LoadingState } from '../ui/states';
+import { AcknowledgeButton } from './acknowledge-button';
+import { CallButton } from './call-link';
+import { CloseDialog } from './close-dialog';
+import { formatHandlingStatus, KindAnnunciator } from './emergency-labels';
+import { PositionPanel } from './position-panel';
+import { RecipientsPanel } from './recipients-panel';
+import { TimelinePanel } from './timeline-panel';
+
+const PARENT = { label: 'Operations', path: OPERATIONS_PATH };
+
+function DuressNotice({ duress, isCurrent }: { duress: Emergency; isCurrent: boolean }): ReactNode {
+  return (
+    <Notice tone="danger">
+      <Text size="lg" fw={700}>
+        {t(KIND_NAMES.duress)}
+      </Text>
+      {t(alertMessages.duressText)}{' '}
+      {!isCurrent && (
+        <Anchor component={Link} to={getEmergencyPath(duress.id)}>
+          Open the duress alarm
+        </Anchor>
+      )}
+    </Notice>
+  );
+}
+
+function EmergencyDetail({ emergency }: { emergency: Emergency }): ReactNode {
+  const { id, subjectId, subjectName, subjectPhone, task, openedAt } = emergency;
+  const duress = findOpenDuress(useRecords('emergency'), subjectId);
+  const [isClosing, closeDialog] = useDisclosure();
+  const isOpen = emergency.state !== 'closed';
+  const actions = (
+    <>
+      <Button component={Link} to={`/reports/emergencies/${id}`} variant="subtle">
+        Printable report
+      </Button>
+      {subjectPhone && !duress && <CallButton phoneNumber={subjectPhone} />}
+      {isOpen && (
+        <Button variant="default" onClick={closeDialog.open}>
+          {t(handlingMessages.close)}
+        </Button>
+      )}
+      <AcknowledgeButton emergency={emergency} />
+    </>
+  );
+  return (
+    <Page
+      title={subjectName}
+      status={<KindAnnunciator emergency={emergency} />}
+      description={joinDetails([task, `Began ${formatDateTime(openedAt)}`])}
+      parent={PARENT}
+      actions={actions}
+      width="full"
+    >
+      {duress && <DuressNotice duress={duress} isCurrent={duress.id === id} />}
+      <Notice tone={getStatusTone(emergency)}>
+        <Group justify="space-between" gap="xs">
+          <Text size="lg" fw={700}>
+            {formatHandlingStatus(emergency)}
+          </Text>
+          {isOpen && (
+            <span>
+              Open for <RunningTime timestamp={openedAt} size="lg" />
+            </span>
+          )}
+        </Group>
+      </Notice>
+      <Columns>
+        {isOpen && (
+          <Stack>
+            <PositionPanel emergency={emergency} />
+          </Stack>
+        )}
+        <Stack>
+          <RecipientsPanel emergency={emergency} />
+          <TimelinePanel emergency={emergency} />
+        </Stack>
+      </Columns>
+      {isClosing && !emergency.supersededById && (
+        <CloseDialog emergency={emergency} onClose={closeDialog.close} />
+      )}
+    </Page>
+  );
+}
+
+export function EmergencyPage(): ReactNode {
+  const { emergencyId = '' } = useParams();
+  const emergency = useRecord('emergency', emergencyId);
+  const hasSynced = useHasSynced();
+  if (emergency) return <EmergencyDetail key={emergency.id} emergency={emergency} />;
+  return (
+    <Page title="Emergency" parent={PARENT}>
+      <Panel>
+        {hasSynced ? (
+          <EmptyState icon={SearchX} title="This emergency is not available here">
+            Only the people who were alerted can open it. Older emergencies are under Reports.
+          </EmptyState>
+        ) : (
+          <LoadingState />
+        )}
+      </Panel>
+    </Page>
+  );
+}

@@ -1,0 +1,66 @@
+import { Button } from '@mantine/core';
+import { GROUP_NAMES, handlingMessages } from '@safety/core/emergencies/messages';
+import type { Emergency, Recipient } from '@safety/core/emergencies/records';
+import { sortBy } from 'es-toolkit';
+import { ChevronsUp, Hand } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useServerTime } from '../app/use-server-time';
+import { Annunciator } from '../ui/annunciator';
+import { ChecklistRow } from '../ui/checklist';
+import { confirmAction } from '../ui/confirm';
+import { formatter, joinDetails, t } from '../ui/format';
+import { Panel } from '../ui/panel';
+import { ShortList } from '../ui/short-list';
+import { useSendUpdate } from './use-emergencies';
+
+export function RecipientsPanel({ emergency }: { emergency: Emergency }): ReactNode {
+  const now = useServerTime();
+  const sendUpdate = useSendUpdate(emergency.id);
+  const hasAcknowledged = ({ userId }: Recipient): boolean => userId === emergency.acknowledgement?.userId;
+
+  function confirmEscalation(): void {
+    confirmAction({
+      title: `Escalate the emergency of ${emergency.subjectName}?`,
+      message: t(handlingMessages.escalateHint),
+      confirmLabel: t(handlingMessages.escalate),
+      onConfirm: () => sendUpdate({ action: 'escalate' }),
+    });
+  }
+
+  function renderStatus(recipient: Recipient): ReactNode {
+    if (hasAcknowledged(recipient))
+      return <Annunciator tone="accent" icon={Hand} label={t(handlingMessages.recipientHandling)} />;
+    if (recipient.reachedAt) return <Annunciator tone="safe" label={t(handlingMessages.recipientReached)} />;
+    return <Annunciator tone="caution" label={t(handlingMessages.recipientUnconfirmed)} />;
+  }
+
+  const escalateButton = emergency.state !== 'closed' && (
+    <Button
+      variant="outline"
+      color="danger"
+      leftSection={<ChevronsUp size={18} aria-hidden />}
+      onClick={confirmEscalation}
+    >
+      {t(handlingMessages.escalate)}
+    </Button>
+  );
+  return (
+    <Panel title={t(handlingMessages.alerted)} actions={escalateButton} isFlush>
+      <ShortList
+        items={sortBy(emergency.recipients, [(recipient) => Number(!hasAcknowledged(recipient))])}
+        renderItem={(recipient) => (
+          <ChecklistRow
+            key={recipient.userId}
+            label={recipient.name}
+            description={joinDetails([
+              formatter.formatRecentTime(recipient.alertedAt, now),
+              t(GROUP_NAMES[recipient.group]),
+            ])}
+          >
+            {renderStatus(recipient)}
+          </ChecklistRow>
+        )}
+      />
+    </Panel>
+  );
+}

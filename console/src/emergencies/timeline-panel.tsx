@@ -1,0 +1,87 @@
+import { Box, Button, Text, Textarea } from '@mantine/core';
+import { MAX_NOTE_LENGTH, noteUpdateSchema } from '@safety/core/emergencies/commands';
+import { handlingMessages } from '@safety/core/emergencies/messages';
+import type { Emergency, TimelineEntry } from '@safety/core/emergencies/records';
+import { formatTimelineEntry } from '@safety/core/emergencies/wording';
+import type { ReactNode } from 'react';
+import { useServerTime } from '../app/use-server-time';
+import { FormDialog } from '../ui/form';
+import { formatter, t } from '../ui/format';
+import { Panel } from '../ui/panel';
+import { useEditor, type EditorProps } from '../ui/use-editor';
+import { useSchemaForm } from '../ui/use-schema-form';
+import classes from './timeline-panel.module.css';
+import { useSendUpdate } from './use-emergencies';
+
+const ROUTINE_EVENTS: TimelineEntry['event'][] = ['alerted', 'delivery', 'reached', 'reminded'];
+
+function NoteDialog({ id: emergencyId, onClose }: EditorProps): ReactNode {
+  const form = useSchemaForm({
+    schema: noteUpdateSchema,
+    initialValues: { note: '' },
+    toInput: ({ note }) => ({ action: 'note', note }),
+    submit: useSendUpdate(emergencyId),
+    onSuccess: onClose,
+  });
+  const title = t(handlingMessages.addNote);
+  return (
+    <FormDialog title={title} form={form} submitLabel={title} onClose={onClose}>
+      <Textarea
+        label="Note"
+        description="Everyone who was alerted can read it, and it stays in the record."
+        rows={4}
+        maxLength={MAX_NOTE_LENGTH}
+        data-autofocus
+        {...form.fields.getInputProps('note')}
+      />
+    </FormDialog>
+  );
+}
+
+function TimelineRow({ entry, now }: { entry: TimelineEntry; now: number }): ReactNode {
+  const time = formatter.formatRecentTime(entry.at, now);
+  const receivedTime = formatter.formatRecentTime(entry.receivedAt, now);
+  const hasFailed = entry.delivery !== undefined && entry.delivery.result !== 'sent';
+  return (
+    <li className={classes.entry}>
+      <Text component="time" dateTime={entry.at} c="dimmed">
+        {time}
+      </Text>
+      <Box miw={0}>
+        <Text fw={ROUTINE_EVENTS.includes(entry.event) ? 400 : 700} c={hasFailed ? 'caution' : undefined}>
+          {formatTimelineEntry(entry, t)}
+        </Text>
+        {entry.note && <Text className={classes.note}>{entry.note}</Text>}
+        {receivedTime !== time && (
+          <Text size="sm" c="dimmed">
+            {t(handlingMessages.receivedLater, { time, receivedTime })}
+          </Text>
+        )}
+      </Box>
+    </li>
+  );
+}
+
+export function TimelinePanel({ emergency }: { emergency: Emergency }): ReactNode {
+  const { id, timeline, omittedEntryCount } = emergency;
+  const now = useServerTime();
+  const noteEditor = useEditor();
+  const noteButton = (
+    <Button variant="default" onClick={() => noteEditor.openExisting(id)}>
+      {t(handlingMessages.addNote)}
+    </Button>
+  );
+  return (
+    <Panel
+      title={t(handlingMessages.timeline)}
+      description={omittedEntryCount > 0 && t(handlingMessages.omittedEntries, { count: omittedEntryCount })}
+      actions={noteButton}
+      isFlush
+    >
+      <ol reversed className={classes.timeline}>
+        {timeline.map((entry, index) => <TimelineRow key={index} entry={entry} now={now} />).reverse()}
+      </ol>
+      {noteEditor.props && <NoteDialog {...noteEditor.props} />}
+    </Panel>
+  );
+}

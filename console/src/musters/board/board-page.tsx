@@ -1,0 +1,92 @@
+import { Button } from '@mantine/core';
+import { boardMessages, requestMessages } from '@safety/core/musters/messages';
+import type { TeamRequest } from '@safety/core/musters/records';
+import { canControlRequest } from '@safety/core/musters/requests';
+import { isSubset } from 'es-toolkit';
+import { SearchX } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { Link, useParams } from 'react-router';
+import { useHasSynced, useUser } from '../../app/use-records';
+import { MUSTERS_PATH } from '../../operations/paths';
+import { useManagedTeams } from '../../operations/use-team';
+import { formatDateTime, formatter, joinDetails, t } from '../../ui/format';
+import { Notice } from '../../ui/notice';
+import { Page } from '../../ui/page';
+import { Panel } from '../../ui/panel';
+import { EmptyState, LoadingState } from '../../ui/states';
+import { RequestAnnunciator, useRequestTitle } from '../request-labels';
+import { useBoard, useManagedRequests } from '../use-requests';
+import { BoardActions } from './board-actions';
+import { BoardReadouts } from './board-readouts';
+import { PeoplePanel } from './people-panel';
+import classes from './board-page.module.css';
+import { LateAnswersPanel, PointsPanel } from './summary-panels';
+import { VisitorsPanel } from './visitors-panel';
+
+const PARENT = { label: 'Musters', path: MUSTERS_PATH };
+
+function RequestBoard({ request }: { request: TeamRequest }): ReactNode {
+  const { id, message, createdByName, createdAt, remindedAt, closedAt } = request;
+  const { id: userId } = useUser();
+  const managedTeamIds = useManagedTeams().map((team) => team.id);
+  const board = useBoard(request);
+  const actions = (
+    <>
+      <Button component={Link} to={`/reports/musters/${id}`} variant="subtle">
+        Printable report
+      </Button>
+      {!closedAt && canControlRequest({ userId, managedTeamIds }, request) && (
+        <BoardActions request={request} board={board} />
+      )}
+    </>
+  );
+  return (
+    <Page
+      title={useRequestTitle(request)}
+      status={<RequestAnnunciator request={request} />}
+      description={joinDetails([
+        `“${message}”`,
+        t(boardMessages.sentBy, { name: createdByName, time: formatDateTime(createdAt) }),
+        remindedAt && t(boardMessages.remindedAt, { time: formatter.formatTime(remindedAt) }),
+        closedAt && t(boardMessages.frozenAt, { time: formatDateTime(closedAt) }),
+      ])}
+      parent={PARENT}
+      actions={actions}
+      width="full"
+    >
+      {!isSubset(managedTeamIds, request.teamIds) && (
+        <Notice tone="accent">{t(requestMessages.partialBoard)}</Notice>
+      )}
+      <BoardReadouts request={request} board={board} />
+      <div className={classes.layout}>
+        <PeoplePanel request={request} board={board} />
+        <div className={classes.aside}>
+          <LateAnswersPanel request={request} board={board} />
+          <PointsPanel board={board} />
+          <VisitorsPanel request={request} board={board} />
+        </div>
+      </div>
+    </Page>
+  );
+}
+
+export function BoardPage(): ReactNode {
+  const { requestId } = useParams();
+  const request = useManagedRequests().find(({ id }) => id === requestId);
+  const hasSynced = useHasSynced();
+  // A board built from part of the first sync would name the wrong people as missing.
+  if (request && hasSynced) return <RequestBoard key={request.id} request={request} />;
+  return (
+    <Page title="Muster board" parent={PARENT}>
+      <Panel>
+        {hasSynced ? (
+          <EmptyState icon={SearchX} title="This board is not available here">
+            Only the team’s managers can open it. Boards older than 30 days are under Reports.
+          </EmptyState>
+        ) : (
+          <LoadingState />
+        )}
+      </Panel>
+    </Page>
+  );
+}

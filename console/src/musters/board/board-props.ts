@@ -1,0 +1,7 @@
+import type { Board } from '@safety/core/musters/board';
+import type { TeamRequest } from '@safety/core/musters/records';
+
+export interface BoardProps {
+  request: TeamRequest;
+  board: Board;
+}

@@ -1,0 +1,151 @@
+import { Anchor, Button, Group, NativeSelect, Text } from '@mantine/core';
+import {
+  BOARD_GROUPS,
+  getBoardAnswer,
+  getBoardGroup,
+  GROUP_TONES,
+  type BoardEntry,
+  type BoardMember,
+} from '@safety/core/musters/board';
+import { boardGroupLabels, boardMessages } from '@safety/core/musters/messages';
+import type { Answer, TeamRequest, TeamResponse } from '@safety/core/musters/records';
+import { formatAnswer, formatHelpProgress } from '@safety/core/musters/wording';
+import { Users } from 'lucide-react';
+import { useMemo, useState, type ReactNode } from 'react';
+import { Link } from 'react-router';
+import { useRecord } from '../../app/use-records';
+import { CallIconButton } from '../../emergencies/call-link';
+import { getEmergencyPath } from '../../operations/paths';
+import { Annunciator } from '../../ui/annunciator';
+import { formatter, joinDetails, t } from '../../ui/format';
+import { Panel } from '../../ui/panel';
+import { EmptyState } from '../../ui/states';
+import { DataTable } from '../../ui/table/data-table';
+import type { Column } from '../../ui/table/row-table';
+import { useSearchParam } from '../../ui/use-search-param';
+import type { BoardProps } from './board-props';
+import { MarkSafeDialog } from './mark-safe-dialog';
+
+const GROUP_OPTIONS = [
+  { value: '', label: 'Everyone' },
+  ...BOARD_GROUPS.map((group) => ({ value: group, label: t(boardGroupLabels[group]) })),
+];
+
+const getSearchText = ({ member }: BoardEntry): string => member.name;
+
+interface AnswerTextProps {
+  request: TeamRequest;
+  response: TeamResponse | undefined;
+  answer: Answer | undefined;
+}
+
+export function AnswerText({ request, response, answer }: AnswerTextProps): ReactNode {
+  const progress = answer?.answer === 'help' ? response?.progress : null;
+  const emergency = useRecord('emergency', progress?.emergencyId ?? '');
+  if (!answer) return null;
+  return (
+    <Text size="sm" c="dimmed">
+      {joinDetails([
+        formatter.formatTime(answer.at),
+        formatAnswer(request, answer, t),
+        progress && formatHelpProgress(progress, t),
+      ])}{' '}
+      {emergency && (
+        <Anchor component={Link} to={getEmergencyPath(emergency.id)} inherit>
+          Open emergency
+        </Anchor>
+      )}
+    </Text>
+  );
+}
+
+export function AnswerAnnunciator({ answer }: { answer: Answer | undefined }): ReactNode {
+  const group = getBoardGroup(answer);
+  return (
+    <Annunciator
+      tone={GROUP_TONES[group]}
+      label={t(boardGroupLabels[group])}
+      isSolid={group === 'needsHelp'}
+    />
+  );
+}
+
+function createColumns(
+  request: TeamRequest,
+  onMarkSafe: (member: BoardMember) => void,
+): Column<BoardEntry>[] {
+  return [
+    {
+      header: 'Name',
+      renderCell: ({ member, response }) => (
+        <>
+          <b>{member.name}</b>
+          <AnswerText request={request} response={response} answer={getBoardAnswer(response)} />
+        </>
+      ),
+    },
+    {
+      header: 'Status',
+      width: 160,
+      renderCell: ({ response }) => <AnswerAnnunciator answer={getBoardAnswer(response)} />,
+    },
+    {
+      header: 'Actions',
+      isActions: true,
+      renderCell: ({ member, response }) => (
+        <Group gap="xs" wrap="nowrap" justify="flex-end">
+          <CallIconButton userId={member.userId} />
+          {response?.answer !== 'ok' && (
+            <Button
+              variant="default"
+              aria-label={`${t(boardMessages.markSafe)}: ${member.name}`}
+              onClick={() => onMarkSafe(member)}
+            >
+              {t(boardMessages.markSafe)}
+            </Button>
+          )}
+        </Group>
+      ),
+    },
+  ];
+}
+
+export function PeoplePanel({ request, board }: BoardProps): ReactNode {
+  const [groupFilter, setGroupFilter] = useSearchParam('status');
+  // Rows move under the pointer while answers arrive, so marking goes through a dialog that names the person.
+  const [selectedMember, setSelectedMember] = useState<BoardMember | null>(null);
+  const columns = useMemo(() => createColumns(request, setSelectedMember), [request]);
+  const entries = useMemo(
+    () =>
+      BOARD_GROUPS.filter((group) => !groupFilter || group === groupFilter).flatMap(
+        (group) => board.groups[group],
+      ),
+    [board, groupFilter],
+  );
+  const groupSelect = (
+    <NativeSelect
+      aria-label="Status"
+      data={GROUP_OPTIONS}
+      value={groupFilter}
+      onChange={(event) => setGroupFilter(event.currentTarget.value)}
+    />
+  );
+  return (
+    <Panel isFlush>
+      <DataTable
+        label="People"
+        columns={columns}
+        rows={entries}
+        getRowKey={({ member }) => member.userId}
+        getSearchText={getSearchText}
+        filters={groupSelect}
+        emptyState={
+          <EmptyState icon={Users} title={groupFilter ? 'Nobody has this status' : 'Nobody was asked'} />
+        }
+      />
+      {selectedMember && (
+        <MarkSafeDialog request={request} member={selectedMember} onClose={() => setSelectedMember(null)} />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,83 @@
+import { Anchor, Progress, Stack, Text } from '@mantine/core';
+import { markDrill } from '@safety/core/emergencies/wording';
+import { BOARD_GROUPS, GROUP_TONES, type Board } from '@safety/core/musters/board';
+import { boardMessages, requestKindLabels } from '@safety/core/musters/messages';
+import type { TeamRequest } from '@safety/core/musters/records';
+import { formatHeadcount } from '@safety/core/musters/wording';
+import type { Tone } from '@safety/core/palette';
+import { Lock, Radio } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { Link } from 'react-router';
+import { useHasSynced, useRecords } from '../app/use-records';
+import { getBoardPath } from '../operations/paths';
+import { Annunciator } from '../ui/annunciator';
+import { joinDetails, summarizeNames, t } from '../ui/format';
+import { useBoard } from './use-requests';
+
+/** "Drill: Muster · Field team". */
+export function useRequestTitle({ kind, drill, teamIds }: TeamRequest): string {
+  const teams = useRecords('team').filter(({ id }) => teamIds.includes(id));
+  return joinDetails([
+    markDrill(t(requestKindLabels[kind]), drill, t),
+    summarizeNames(teams.map(({ name }) => name)),
+  ]);
+}
+
+/** The tone of the most urgent group that has anyone in it. */
+export function getBoardTone({ groups }: Board): Tone | undefined {
+  const group = BOARD_GROUPS.find((candidate) => groups[candidate].length > 0);
+  return group && GROUP_TONES[group];
+}
+
+export function RequestLink({ request }: { request: TeamRequest }): ReactNode {
+  return (
+    <Anchor component={Link} to={getBoardPath(request.id)} underline="hover" fw={700}>
+      {useRequestTitle(request)}
+    </Anchor>
+  );
+}
+
+export function RequestAnnunciator({ request }: { request: TeamRequest }): ReactNode {
+  if (request.closedAt) return <Annunciator tone="neutral" icon={Lock} label={t(boardMessages.closed)} />;
+  return <Annunciator tone="accent" icon={Radio} label="Open" />;
+}
+
+/** Repeats the figures beside it, so screen readers skip it. The empty track stands for those yet to answer. */
+export function BoardProgress({
+  board: { groups, totalCount },
+  size,
+}: {
+  board: Board;
+  size: number;
+}): ReactNode {
+  return (
+    <Progress.Root size={size} radius={0} w="100%" aria-hidden>
+      {(['safe', 'needsHelp'] as const).map((group) => (
+        <Progress.Section
+          key={group}
+          value={(100 * groups[group].length) / Math.max(totalCount, 1)}
+          color={GROUP_TONES[group]}
+          withAria={false}
+        />
+      ))}
+    </Progress.Root>
+  );
+}
+
+export function Headcount({ request }: { request: TeamRequest }): ReactNode {
+  const board = useBoard(request);
+  const hasSynced = useHasSynced();
+  const { totalCount, accountedCount } = board;
+  if (!hasSynced || totalCount === 0) return null;
+  return (
+    <Stack gap="xxs" align="flex-end" miw={160}>
+      <Text size="xl" fw={700} c={getBoardTone(board)}>
+        {formatHeadcount(board)}
+      </Text>
+      <BoardProgress board={board} size={4} />
+      <Text size="sm" c="dimmed">
+        {t(boardMessages.missingCount, { count: totalCount - accountedCount })}
+      </Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,79 @@
+import { Anchor, Text } from '@mantine/core';
+import { isUnreadAlert, listOtherAlerts } from '@safety/client/alerts/selectors';
+import { alertCommands } from '@safety/core/alerts/commands';
+import type { Alert } from '@safety/core/alerts/records';
+import { formatAlertText, formatAlertTitle } from '@safety/core/alerts/wording';
+import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
+import { useMutation } from '@tanstack/react-query';
+import { partition } from 'es-toolkit';
+import { Bell, Check } from 'lucide-react';
+import { useMemo, type ReactNode } from 'react';
+import { Link } from 'react-router';
+import { useSession } from '../app/session-context';
+import { useRecord, useRecords } from '../app/use-records';
+import { useOpenEmergencies } from '../emergencies/use-emergencies';
+import { Annunciator } from '../ui/annunciator';
+import { IconButton } from '../ui/buttons';
+import { ChecklistRow } from '../ui/checklist';
+import { notifyError } from '../ui/feedback';
+import { formatter, joinDetails, t } from '../ui/format';
+import { getAlertPath } from './alert-path';
+import { ListPanel } from '../ui/list-panel';
+
+function AlertRow({ alert, now }: { alert: Alert; now: number }): ReactNode {
+  const session = useSession();
+  const emergency = useRecord('emergency', alert.emergencyId ?? '');
+  const acknowledgement = useMutation({
+    mutationFn: (id: string) =>
+      session.executeCommand(alertCommands.acknowledgeAlert, {
+        params: { id },
+        body: { action: 'acknowledge' },
+      }),
+    onError: notifyError,
+  });
+  const isUnread = isUnreadAlert(alert);
+  const title = formatAlertTitle(alert, t);
+  const text = emergency ? formatEmergencyStatus(emergency, t) : formatAlertText(alert, t);
+  const path = getAlertPath(alert);
+  const label = (
+    <Text fw={isUnread ? 700 : 400}>
+      {path ? (
+        <Anchor component={Link} to={path} underline="hover" inherit>
+          {title}
+        </Anchor>
+      ) : (
+        title
+      )}
+    </Text>
+  );
+  return (
+    <ChecklistRow label={label} description={joinDetails([formatter.formatAge(alert.createdAt, now), text])}>
+      {isUnread && (
+        <IconButton
+          icon={Check}
+          label={`Mark as read: ${title}`}
+          onClick={() => acknowledgement.mutate(alert.id)}
+        />
+      )}
+    </ChecklistRow>
+  );
+}
+
+export function AlertsPanel({ now }: { now: number }): ReactNode {
+  const alerts = useRecords('alert');
+  const openEmergencies = useOpenEmergencies();
+  const [unreadAlerts, readAlerts] = useMemo(
+    () => partition(listOtherAlerts(alerts, openEmergencies), isUnreadAlert),
+    [alerts, openEmergencies],
+  );
+  const unreadCount = unreadAlerts.length;
+  return (
+    <ListPanel
+      title="Other alerts"
+      status={unreadCount > 0 && <Annunciator tone="accent" icon={Bell} label={`${unreadCount} unread`} />}
+      items={[...unreadAlerts, ...readAlerts]}
+      renderItem={(alert) => <AlertRow key={alert.id} alert={alert} now={now} />}
+      emptyText="No other alerts in the last 30 days."
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { Anchor } from '@mantine/core';
+import { formatLocality } from '@safety/core/geography/locality';
+import type { Incident } from '@safety/core/incidents/records';
+import type { ReactNode } from 'react';
+import { Link } from 'react-router';
+import { ChecklistRow } from '../ui/checklist';
+import { formatter, joinDetails } from '../ui/format';
+import { getIncidentPath } from './paths';
+
+export function IncidentRow({ incident, now }: { incident: Incident; now: number }): ReactNode {
+  const link = (
+    <Anchor component={Link} to={getIncidentPath(incident.id)} underline="hover" inherit>
+      {incident.title}
+    </Anchor>
+  );
+  const age = formatter.formatAge(incident.occurredAt, now);
+  return (
+    <ChecklistRow
+      label={link}
+      description={joinDetails([age, incident.locality && formatLocality(incident.locality, 'en')])}
+    >
+      Severity {incident.severity}
+    </ChecklistRow>
+  );
+}

@@ -1,0 +1,91 @@
+import { Checkbox, Group } from '@mantine/core';
+import { createFeedSelector } from '@safety/client/incidents/selectors';
+import type { Emergency } from '@safety/core/emergencies/records';
+import { DEFAULT_FILTERS } from '@safety/core/incidents/filters';
+import type { MapAnnotations, PersonMarker } from '@safety/core/maps/annotations';
+import { createOverviewCamera, type MapCamera } from '@safety/core/maps/camera';
+import type { MapSelection } from '@safety/core/maps/selection';
+import type { MemberStatus } from '@safety/core/team/member-status';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useHasSynced, useRecords } from '../app/use-records';
+import { useOpenEmergencies } from '../emergencies/use-emergencies';
+import { LazySafetyMap } from '../maps/lazy-safety-map';
+import { useCamera } from '../maps/use-camera';
+import { usePlaces } from '../places/use-places';
+import { Panel } from '../ui/panel';
+import { MapSelectionList } from './map-selection-list';
+
+const LAYERS = ['Incidents', 'Places', 'People'];
+
+function listEmergencyMarkers(emergencies: Emergency[]): PersonMarker[] {
+  return emergencies.flatMap(({ id, subjectName, position }) =>
+    position ? { ...position, id, name: subjectName } : [],
+  );
+}
+
+function listPersonMarkers(statuses: MemberStatus[]): PersonMarker[] {
+  return statuses.flatMap(({ user, presence }) =>
+    presence?.lastLocation && !user.offDuty
+      ? { ...presence.lastLocation, id: user.id, name: user.displayName }
+      : [],
+  );
+}
+
+export function MapPanel({ statuses, now }: { statuses: MemberStatus[]; now: number }): ReactNode {
+  const hasSynced = useHasSynced();
+  const allIncidents = useRecords('incident');
+  const openEmergencies = useOpenEmergencies();
+  const places = usePlaces();
+  const [selectFeed] = useState(createFeedSelector);
+  const [layers, setLayers] = useState(LAYERS);
+  const [selection, setSelection] = useState<MapSelection | null>(null);
+
+  // Waiting for the first sync clusters the incidents once, instead of once for each page of it.
+  const incidents = useMemo(
+    () => (hasSynced ? selectFeed(allIncidents, DEFAULT_FILTERS, now) : []),
+    [hasSynced, selectFeed, allIncidents, now],
+  );
+  const emergencies = useMemo(() => listEmergencyMarkers(openEmergencies), [openEmergencies]);
+  const people = useMemo(() => listPersonMarkers(statuses), [statuses]);
+  const annotations = useMemo(
+    (): MapAnnotations => ({
+      ...(layers.includes('Places') && places),
+      ...(layers.includes('People') && { people }),
+      emergencies,
+    }),
+    [layers, places, people, emergencies],
+  );
+
+  const createCamera = (): MapCamera =>
+    emergencies.length > 0
+      ? createOverviewCamera(emergencies)
+      : createOverviewCamera([...incidents, ...people], places);
+  const emergencyIds = emergencies.map(({ id }) => id).sort();
+  const [camera, setCamera] = useCamera(createCamera, [hasSynced, people.length > 0, ...emergencyIds].join());
+
+  const layerCheckboxes = (
+    <Checkbox.Group aria-label="Map layers" value={layers} onChange={setLayers}>
+      <Group gap="md">
+        {LAYERS.filter((layer) => layer !== 'People' || statuses.length > 0).map((layer) => (
+          <Checkbox key={layer} value={layer} label={layer} size="sm" />
+        ))}
+      </Group>
+    </Checkbox.Group>
+  );
+  return (
+    <Panel title="Map" actions={layerCheckboxes} isFlush>
+      <LazySafetyMap
+        accessibilityLabel="Emergencies, incidents, places and people"
+        height="max(400px, 52dvh)"
+        camera={camera}
+        incidents={layers.includes('Incidents') ? incidents : undefined}
+        annotations={annotations}
+        onSelect={setSelection}
+        onRecenter={() => setCamera(createCamera())}
+      />
+      <div aria-live="polite">
+        {selection && <MapSelectionList selection={selection} statuses={statuses} now={now} />}
+      </div>
+    </Panel>
+  );
+}

@@ -1,0 +1,51 @@
+import type { MapSelection } from '@safety/core/maps/selection';
+import type { MemberStatus } from '@safety/core/team/member-status';
+import type { ReactNode } from 'react';
+import { useSession } from '../app/session-context';
+import { describePlace } from '../places/place-summary';
+import { ChecklistRow } from '../ui/checklist';
+import { joinDetails } from '../ui/format';
+import { ShortList } from '../ui/short-list';
+import { EmergencyRow } from './emergency-rows';
+import { IncidentRow } from './incident-row';
+import { MemberRow } from './team-panel';
+
+interface MapSelectionListProps {
+  selection: MapSelection;
+  statuses: MemberStatus[];
+  now: number;
+}
+
+/** What the user pressed on the map. The map's panel renders it again whenever one of these records changes. */
+export function MapSelectionList({
+  selection: { kind, ids },
+  statuses,
+  now,
+}: MapSelectionListProps): ReactNode {
+  const { view } = useSession();
+
+  function renderRecord(id: string): ReactNode {
+    switch (kind) {
+      case 'emergency': {
+        const emergency = view.get(kind, id);
+        return emergency?.closedAt === null && <EmergencyRow key={id} emergency={emergency} now={now} />;
+      }
+      case 'incident': {
+        const incident = view.get(kind, id);
+        return incident && <IncidentRow key={id} incident={incident} now={now} />;
+      }
+      case 'person': {
+        const status = statuses.find(({ user }) => user.id === id);
+        return status && <MemberRow key={id} status={status} now={now} />;
+      }
+      default: {
+        const place = view.get(kind, id);
+        if (!place) return null;
+        const { name, typeName, detail } = describePlace(place);
+        return <ChecklistRow key={id} label={name} description={joinDetails([typeName, detail])} />;
+      }
+    }
+  }
+
+  return <ShortList items={ids} renderItem={renderRecord} />;
+}

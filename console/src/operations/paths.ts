@@ -1,0 +1,7 @@
+export const OPERATIONS_PATH = '/operations';
+export const MUSTERS_PATH = '/musters';
+
+export const getEmergencyPath = (emergencyId: string): string =>
+  `${OPERATIONS_PATH}/emergencies/${emergencyId}`;
+export const getBoardPath = (requestId: string): string => `${MUSTERS_PATH}/${requestId}`;
+export const getIncidentPath = (incidentId: string): string => `/incidents/${incidentId}`;

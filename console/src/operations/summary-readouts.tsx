@@ -1,0 +1,71 @@
+import { isUnreadAlert } from '@safety/client/alerts/selectors';
+import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
+import { DEFAULT_FILTERS, filterIncidents } from '@safety/core/incidents/filters';
+import type { Tone } from '@safety/core/palette';
+import type { MemberStatus } from '@safety/core/team/member-status';
+import type { ReactNode } from 'react';
+import { useIsCurrent, useRecords } from '../app/use-records';
+import { useOpenEmergencies } from '../emergencies/use-emergencies';
+import { Columns } from '../ui/columns';
+import { Readout } from '../ui/readout';
+import { useTeamEmergencies } from './use-team-emergencies';
+
+/** A zero shows as a dash unless the data is current, because it would read as "all is well". */
+function CountReadout({ caption, count, tone }: { caption: string; count: number; tone?: Tone }): ReactNode {
+  const isKnown = useIsCurrent() || count > 0;
+  return (
+    <Readout caption={caption} value={isKnown ? String(count) : '–'} tone={count > 0 ? tone : undefined} />
+  );
+}
+
+function TeamReadouts({ statuses }: { statuses: MemberStatus[] }): ReactNode {
+  const concernCount = statuses.filter(({ concerns }) => concerns.length > 0).length;
+  const timerCount = statuses.filter(({ activeTimer }) => activeTimer?.state === 'running').length;
+  return (
+    <>
+      <CountReadout caption="Need attention" count={concernCount} tone="caution" />
+      <CountReadout caption="Timers running" count={timerCount} />
+    </>
+  );
+}
+
+function ResponderReadouts({ now }: { now: number }): ReactNode {
+  const unreadAlerts = useRecords('alert').filter(isUnreadAlert);
+  const recentIncidents = filterIncidents(
+    useRecords('incident'),
+    { ...DEFAULT_FILTERS, timeRange: '24h' },
+    now,
+  );
+  const verifiedCount = recentIncidents.filter(({ status }) => status === 'verified').length;
+  return (
+    <>
+      <CountReadout caption="Unread alerts" count={unreadAlerts.length} tone="accent" />
+      <CountReadout caption="Incidents in 24 h" count={verifiedCount} />
+    </>
+  );
+}
+
+interface SummaryReadoutsProps {
+  /** Null if the user manages no team. */
+  statuses: MemberStatus[] | null;
+  now: number;
+}
+
+export function SummaryReadouts({ statuses, now }: SummaryReadoutsProps): ReactNode {
+  const emergencies = useOpenEmergencies();
+  const teamEmergencies = useTeamEmergencies();
+  const unacknowledgedCount =
+    emergencies.filter(needsAcknowledgement).length +
+    teamEmergencies.filter(({ progress }) => !progress.acknowledgedByName).length;
+  return (
+    <Columns minWidth={130}>
+      <CountReadout caption="Unanswered" count={unacknowledgedCount} tone="danger" />
+      <CountReadout
+        caption="Emergencies open"
+        count={emergencies.length + teamEmergencies.length}
+        tone="danger"
+      />
+      {statuses ? <TeamReadouts statuses={statuses} /> : <ResponderReadouts now={now} />}
+    </Columns>
+  );
+}

@@ -1,0 +1,42 @@
+import type { MemberStatus } from '@safety/core/team/member-status';
+import { SECOND_MS } from '@safety/core/time';
+import type { SafetyTimer } from '@safety/core/timers/records';
+import { sortBy } from 'es-toolkit';
+import { useMemo, type ReactNode } from 'react';
+import { useServerTime } from '../app/use-server-time';
+import { Annunciator } from '../ui/annunciator';
+import { ChecklistRow } from '../ui/checklist';
+import { formatter, joinDetails } from '../ui/format';
+import { RunningTime } from '../ui/running-time';
+import { ListPanel } from '../ui/list-panel';
+
+function TimerRow({ timer: { userName, task, dueAt } }: { timer: SafetyTimer }): ReactNode {
+  const now = useServerTime(SECOND_MS);
+  const isOverdue = Date.parse(dueAt) <= now;
+  return (
+    <ChecklistRow
+      label={userName}
+      description={joinDetails([`Due ${formatter.formatRecentTime(dueAt, now)}`, task])}
+    >
+      {isOverdue && <Annunciator tone="caution" label="Overdue" isSolid />}
+      <RunningTime timestamp={dueAt} size="xl" c={isOverdue ? 'caution' : undefined} />
+    </ChecklistRow>
+  );
+}
+
+export function TimersPanel({ statuses }: { statuses: MemberStatus[] }): ReactNode {
+  const timers = useMemo(() => {
+    const runningTimers = statuses.flatMap(({ activeTimer }) =>
+      activeTimer?.state === 'running' ? activeTimer : [],
+    );
+    return sortBy(runningTimers, ['dueAt']);
+  }, [statuses]);
+  return (
+    <ListPanel
+      title="Running timers"
+      items={timers}
+      renderItem={(timer) => <TimerRow key={timer.id} timer={timer} />}
+      emptyText="Nobody in your teams has a timer running."
+    />
+  );
+}

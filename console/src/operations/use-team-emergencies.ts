@@ -1,0 +1,35 @@
+import type { EmergencyKind, EmergencyProgress, EmergencySource } from '@safety/core/emergencies/records';
+import { useMemo } from 'react';
+import { useRecords, useUser } from '../app/use-records';
+
+export interface TeamEmergency {
+  kind: EmergencyKind;
+  drill: boolean;
+  source: EmergencySource;
+  progress: EmergencyProgress;
+}
+
+/**
+ * The open emergencies of the user's team members whose ladder has not reached the user. A manager holds
+ * only their source records, such as the SOS, until then.
+ */
+export function useTeamEmergencies(): TeamEmergency[] {
+  const { id: ownId } = useUser();
+  const sosRecords = useRecords('sos');
+  const responses = useRecords('response');
+  const requests = useRecords('request');
+  const timers = useRecords('safetyTimer');
+  return useMemo(() => {
+    const drillIds = new Set(requests.filter(({ drill }) => drill).map(({ id }) => id));
+    function toTeamEmergency(kind: EmergencyKind, source: EmergencySource, drill: boolean): TeamEmergency[] {
+      const { progress, userId } = source;
+      if (!progress?.isOpen || userId === ownId || progress.alertedUserIds.includes(ownId)) return [];
+      return [{ kind, drill, source, progress }];
+    }
+    return [
+      ...sosRecords.flatMap((sos) => toTeamEmergency('sos', sos, sos.drill)),
+      ...responses.flatMap((response) => toTeamEmergency('help', response, drillIds.has(response.requestId))),
+      ...timers.flatMap((timer) => toTeamEmergency('timer', timer, false)),
+    ];
+  }, [ownId, sosRecords, responses, requests, timers]);
+}

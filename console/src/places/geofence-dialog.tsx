@@ -1,0 +1,101 @@
+import { Button, Group, Stack, Textarea, TextInput } from '@mantine/core';
+import type { Ring } from '@safety/core/geography/position';
+import { createRingEditingProps } from '@safety/core/maps/ring-editing';
+import { geofenceInputSchema, placeCommands } from '@safety/core/places/commands';
+import { MAX_POLYGON_VERTICES, MIN_POLYGON_VERTICES } from '@safety/core/places/polygon';
+import { compact, intersection } from 'es-toolkit';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useSession } from '../app/session-context';
+import { useManagedMembers } from '../operations/use-team';
+import { Columns } from '../ui/columns';
+import { FormDialog } from '../ui/form';
+import type { EditorProps } from '../ui/use-editor';
+import { useSchemaForm } from '../ui/use-schema-form';
+import { formatOutline, outlineTextSchema, parseOutline } from './coordinates-text';
+import { EDITOR_DIALOG_WIDTH, EditorMap } from './editor-map';
+import { WatchedMembersField } from './watched-members-field';
+
+const MAX_OUTLINE_TEXT_LENGTH = 10_000;
+
+const formSchema = geofenceInputSchema.extend({ polygon: outlineTextSchema });
+
+/** Mount it after the first sync: saving without the team's members at hand would stop watching them. */
+export function GeofenceDialog({ id, onClose }: EditorProps): ReactNode {
+  const session = useSession();
+  const members = useManagedMembers();
+  const [geofence] = useState(() => session.view.get('geofence', id));
+  const [typedText, setTypedText] = useState('');
+  const savedOutline = formatOutline(geofence?.polygon ?? []);
+  const savedWatchedIds = geofence?.watchedUserIds ?? [];
+  const ownWatchedIds = intersection(
+    savedWatchedIds,
+    members.map((member) => member.id),
+  );
+  const form = useSchemaForm({
+    schema: formSchema,
+    initialValues: { name: geofence?.name ?? '', polygon: savedOutline, watchedUserIds: ownWatchedIds },
+    submit(input) {
+      // The text rounds coordinates, and any change to an outline resets each phone's inside or outside state.
+      const polygon =
+        geofence && formatOutline(input.polygon) === savedOutline ? geofence.polygon : input.polygon;
+      return session.executeCommand(placeCommands.saveGeofence, {
+        params: { id },
+        body: { ...input, polygon },
+      });
+    },
+    successMessage: 'Geofence saved.',
+    onSuccess: onClose,
+  });
+  const { getInputProps, setFieldValue, values, errors } = form.fields;
+  const { ring, unreadableLines } = useMemo(() => parseOutline(values.polygon), [values.polygon]);
+
+  function setRing(nextRing: Ring): void {
+    const lines = [formatOutline(nextRing), ...unreadableLines.map(({ text }) => text)];
+    setFieldValue('polygon', compact(lines).join('\n'));
+  }
+
+  return (
+    <FormDialog
+      title={geofence ? `Edit ${geofence.name}` : 'Add geofence'}
+      width={EDITOR_DIALOG_WIDTH}
+      form={form}
+      submitLabel="Save"
+      onClose={onClose}
+    >
+      <Columns minWidth={300}>
+        <Stack>
+          <TextInput label="Name" autoComplete="off" data-autofocus {...getInputProps('name')} />
+          <Textarea
+            label="Corners"
+            description={`Click the map to add ${MIN_POLYGON_VERTICES} to ${MAX_POLYGON_VERTICES} corners and drag to move them, or type one latitude and longitude on each line.`}
+            rows={5}
+            maxLength={MAX_OUTLINE_TEXT_LENGTH}
+            spellCheck={false}
+            onInput={(event) => setTypedText(event.currentTarget.value)}
+            {...getInputProps('polygon')}
+          />
+          <WatchedMembersField
+            members={members}
+            otherTeamsWatchedCount={savedWatchedIds.length - ownWatchedIds.length}
+            value={values.watchedUserIds}
+            error={errors.watchedUserIds}
+            onChange={(userIds) => setFieldValue('watchedUserIds', userIds)}
+          />
+        </Stack>
+        <Stack gap="xs">
+          <EditorMap
+            placeId={id}
+            typedText={typedText}
+            draftRing={ring}
+            {...createRingEditingProps(ring, setRing)}
+          />
+          <Group gap="xs">
+            <Button variant="default" disabled={ring.length === 0} onClick={() => setRing(ring.slice(0, -1))}>
+              Remove last corner
+            </Button>
+          </Group>
+        </Stack>
+      </Columns>
+    </FormDialog>
+  );
+}

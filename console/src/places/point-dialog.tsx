@@ -1,0 +1,98 @@
+import { NativeSelect, Stack, Textarea, TextInput } from '@mantine/core';
+import { formatCoordinates } from '@safety/core/formatting';
+import type { Point } from '@safety/core/geography/position';
+import { MAX_COORDINATES_LENGTH, parseCoordinates } from '@safety/core/incidents/coordinates';
+import { MAX_POI_NOTE_LENGTH, placeCommands, poiInputSchema } from '@safety/core/places/commands';
+import { placeTypeNames, poiTypeNames } from '@safety/core/places/messages';
+import { POI_TYPES } from '@safety/core/places/records';
+import { compact } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { useSession } from '../app/session-context';
+import { Columns } from '../ui/columns';
+import { FormDialog } from '../ui/form';
+import { t } from '../ui/format';
+import type { EditorProps } from '../ui/use-editor';
+import { useSchemaForm } from '../ui/use-schema-form';
+import { pointTextSchema } from './coordinates-text';
+import { EDITOR_DIALOG_WIDTH, EditorMap } from './editor-map';
+
+const POI_TYPE_OPTIONS = POI_TYPES.map((type) => ({ value: type, label: t(poiTypeNames[type]) }));
+
+const formSchema = poiInputSchema.omit({ lat: true, lng: true }).extend({ point: pointTextSchema });
+
+/** An assembly point is edited like a point of interest without a type and a note. */
+export function PointDialog({
+  id,
+  type,
+  onClose,
+}: EditorProps & { type: 'poi' | 'assemblyPoint' }): ReactNode {
+  const session = useSession();
+  const [place] = useState(() => session.view.get(type, id));
+  const [typedText, setTypedText] = useState('');
+  const poi = place && 'note' in place ? place : undefined;
+  const form = useSchemaForm({
+    schema: formSchema,
+    initialValues: {
+      name: place?.name ?? '',
+      point: place ? formatCoordinates(place) : '',
+      type: poi?.type ?? 'site',
+      note: poi?.note ?? '',
+    },
+    submit: ({ name, point, ...poiFields }): Promise<unknown> =>
+      type === 'poi'
+        ? session.executeCommand(placeCommands.savePoi, {
+            params: { id },
+            body: { name, ...point, ...poiFields },
+          })
+        : session.executeCommand(placeCommands.saveAssemblyPoint, {
+            params: { id },
+            body: { name, ...point },
+          }),
+    successMessage: `${t(placeTypeNames[type])} saved.`,
+    onSuccess: onClose,
+  });
+  const { getInputProps, setFieldValue, values } = form.fields;
+  const setPoint = (point: Point): void => setFieldValue('point', formatCoordinates(point));
+
+  return (
+    <FormDialog
+      title={place ? `Edit ${place.name}` : `Add ${t(placeTypeNames[type]).toLowerCase()}`}
+      width={EDITOR_DIALOG_WIDTH}
+      form={form}
+      submitLabel="Save"
+      onClose={onClose}
+    >
+      <Columns minWidth={300}>
+        <Stack>
+          <TextInput label="Name" autoComplete="off" data-autofocus {...getInputProps('name')} />
+          <TextInput
+            label="Coordinates"
+            description="Click the map, type latitude and longitude, or paste a map link."
+            maxLength={MAX_COORDINATES_LENGTH}
+            autoComplete="off"
+            onInput={(event) => setTypedText(event.currentTarget.value)}
+            {...getInputProps('point')}
+          />
+          {type === 'poi' && (
+            <>
+              <NativeSelect label="Type" data={POI_TYPE_OPTIONS} {...getInputProps('type')} />
+              <Textarea
+                label="Note (optional)"
+                rows={4}
+                maxLength={MAX_POI_NOTE_LENGTH}
+                {...getInputProps('note')}
+              />
+            </>
+          )}
+        </Stack>
+        <EditorMap
+          placeId={id}
+          typedText={typedText}
+          handles={compact([parseCoordinates(values.point)])}
+          onPress={setPoint}
+          onHandleMove={(_index, point) => setPoint(point)}
+        />
+      </Columns>
+    </FormDialog>
+  );
+}

@@ -1,0 +1,35 @@
+import { Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useHasSynced } from '../app/use-records';
+import { Panel } from './panel';
+import { ShortList } from './short-list';
+
+interface ListPanelProps<Item> {
+  title: string;
+  status?: ReactNode;
+  actions?: ReactNode;
+  items: readonly Item[];
+  renderItem: (item: Item) => ReactNode;
+  emptyText: string;
+}
+
+/** A list of synced records that takes one line while it is empty. */
+export function ListPanel<Item>({
+  items,
+  renderItem,
+  emptyText,
+  ...panelProps
+}: ListPanelProps<Item>): ReactNode {
+  const hasSynced = useHasSynced();
+  return (
+    <Panel {...panelProps} isFlush>
+      {items.length > 0 ? (
+        <ShortList items={items} renderItem={renderItem} />
+      ) : (
+        <Text c="dimmed" px="md" py="sm">
+          {hasSynced ? emptyText : 'Loading…'}
+        </Text>
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import { test } from 'vitest';
+import { startStandardScenario } from '../support/scenario';
+import { clickButton, fillFields, pickOption, submitDialog } from './support/actions';
+import { expect, expectAccessible } from './support/expect';
+import { openConsole } from './support/open-console';
+
+const getHeadcount = (page) => page.getByRole('group', { name: 'Accounted for' });
+
+async function openBoard() {
+  const context = await startStandardScenario();
+  const { scenario, team, manager, worker } = context;
+  const { id } = await manager.put(`/requests/${randomUUID()}`, {
+    teamId: team.id,
+    kind: 'muster',
+    message: 'Fire',
+  });
+  await scenario.expectAlerts([worker, 'request']);
+  const page = await openConsole(scenario, manager, { path: `/musters/${id}` });
+  const sendAnswer = (answer) => worker.put(`/requests/${id}/responses/${worker.id}`, { answer });
+  return { ...context, page, sendAnswer };
+}
+
+test('a manager starts a drill muster and watches its headcount', async () => {
+  const { scenario, manager, worker } = await startStandardScenario();
+  const point = await manager.put(`/assembly-points/${randomUUID()}`, {
+    name: 'North gate',
+    lat: 1,
+    lng: 30,
+  });
+  const page = await openConsole(scenario, manager, { path: '/musters' });
+  await clickButton(page, 'Start muster');
+  await page.getByLabel('This is a drill').check();
+  await pickOption(page, 'Assembly points', 'North gate');
+  await submitDialog(page, 'Start muster');
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Drill: Muster · Field team');
+  await expect(getHeadcount(page)).toContainText('0/1');
+  await expectAccessible(page);
+
+  const [{ refId }] = await scenario.expectAlerts([worker, 'request']);
+  await worker.put(`/requests/${refId}/responses/${worker.id}`, { answer: 'ok', assemblyPointId: point.id });
+  await clickButton(page, 'Add visitor');
+  await fillFields(page, { Name: 'Vic Visitor' });
+  await page.getByLabel('Assembly point', { exact: true }).selectOption('North gate');
+  await submitDialog(page, 'Add visitor');
+  await expect(page.getByRole('region', { name: 'Assembly points' })).toContainText(
+    'North gatePlus 1 visitor1',
+  );
+  await expect(getHeadcount(page)).toContainText('1/1');
+});
+
+test('marking someone safe over their call for help takes a reason', async () => {
+  const { scenario, page, sendAnswer } = await openBoard();
+  await sendAnswer('help');
+  await page.getByRole('link', { name: 'Open emergency' }).waitFor();
+  await clickButton(page, 'Mark safe: Wes Worker');
+  await clickButton(page, 'Mark safe');
+  await expect(page.getByText('Enter a reason')).toBeVisible();
+  await fillFields(page, { Reason: 'He is next to me' });
+  await submitDialog(page, 'Mark safe');
+  await expect(page.getByRole('table')).toContainText('Marked safe by Mia Manager · He is next to me');
+  await scenario.takeAlerts();
+});
+
+test('a reminder cannot be repeated at once', async () => {
+  const { page } = await openBoard();
+  await clickButton(page, 'Remind');
+  await expect(page.getByText('Last reminder')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Remind' })).toBeDisabled();
+});
+
+test('closing names the missing and freezes the board', async () => {
+  const { page, sendAnswer } = await openBoard();
+  await clickButton(page, 'Close muster');
+  await expect(page.getByRole('dialog')).toContainText(/1 person not accounted for.*Wes Worker/);
+  await submitDialog(page, 'Close muster');
+  await sendAnswer('ok');
+  await expect(page.getByRole('region', { name: 'Late, after closing' })).toContainText('Wes Worker');
+  await expect(getHeadcount(page)).toContainText('0/1');
+});
