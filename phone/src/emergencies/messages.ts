@@ -29,7 +29,6 @@ export const messages = defineMessages({
     es: 'Si es reciente, aparecerá cuando haya conexión.',
     ar: 'إذا كانت حديثة فستظهر عند الاتصال.',
   },
-  },
   showAllEntries: {
     en: 'Show all {count} entries',
     fr: 'Afficher les {count} entrées',

@@ -29,7 +29,6 @@ export const messages = defineMessages({
     es: 'Marca tus sitios, peligros y puntos de encuentro, o dibuja una geocerca. Todos los verán en el mapa.',
     ar: 'حدّد مواقع العمل والمخاطر ونقاط التجمع، أو ارسم نطاقًا جغرافيًا. يراها الجميع على الخريطة.',
   },
-  },
   watchedCount: {
     en: '{count, plural, =0 {Watches nobody} one {Watches # member} other {Watches # members}}',
     fr: '{count, plural, =0 {Aucun membre suivi} one {# membre suivi} other {# membres suivis}}',
