@@ -63,7 +63,7 @@ export function createBrowserPhone(name: string, handleFixes: (fixes: Fix[]) => 
     getState: () => handset.state,
     subscribe: (listener) => handset.store.subscribe(listener),
     update: (changes) => handset.update(changes),
-    receivePush: (payload, urgency) => notifications.receivePush(payload, urgency),
+    receivePush: (push) => notifications.receivePush(push),
     tapNotification: (id) => notifications.tapNotification(id),
     async beginClockJump(durationMs) {
       await transport.pauseWhenIdle();
