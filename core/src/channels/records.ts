@@ -17,7 +17,7 @@ export type WebhookEvent = (typeof WEBHOOK_EVENTS)[number];
 
 export const SMS_PLACEHOLDERS = ['{to}', '{text}'] as const;
 
-const httpUrlSchema = createTextSchema(1, 2000).pipe(
+export const httpUrlSchema = createTextSchema(1, 2000).pipe(
   z.url({ protocol: /^https?$/, hostname: /^[^{}]+$/, error: 'Enter an http or https address' }),
 );
 

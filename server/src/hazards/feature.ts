@@ -1,3 +1,19 @@
+import { DAY_MS, SECOND_MS } from '@safety/core/time';
 import type { FeatureFactory } from '../engine/feature';
+import { OutboundHttp } from '../outbound/outbound-http';
+import { purgeUnusedMessages } from './chains/purge-messages';
+import { createFeedEndpoints } from './feeds/endpoints';
+import { FeedPoller } from './feeds/feed-poller';
 
-export const createHazardsFeature: FeatureFactory = () => ({});
+export const createHazardsFeature: FeatureFactory = (engine) => {
+  const http = new OutboundHttp(engine.settings.ALLOWED_PRIVATE_RANGES);
+  const poller = new FeedPoller(engine, http);
+  return {
+    endpoints: createFeedEndpoints(engine, http, poller),
+    loops: [
+      { name: 'hazard feeds', intervalMs: 10 * SECOND_MS, runPass: () => poller.startDuePolls() },
+      { name: 'hazard message purge', intervalMs: DAY_MS, runPass: () => purgeUnusedMessages(engine) },
+    ],
+    close: () => poller.close(),
+  };
+};

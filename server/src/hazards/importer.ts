@@ -1,11 +1,38 @@
 import { Problem } from '@safety/core/problem';
+import { buffer as readBuffer } from 'node:stream/consumers';
 import type { Importer } from '../imports/importer';
-import { upsertIncidents, type ImportedIncident } from '../imports/incidents/upsert-incidents';
+import { DEFAULT_CATEGORIES } from '../incidents/categories';
+import { writeHazards, type HazardItem } from './chains/write-hazards';
+import { MAX_DOCUMENT_BYTES, readHazardDocument } from './formats/read-document';
 
-export const hazardImporter: Importer<ImportedIncident> = {
-  readEntries() {
-    throw new Problem('unsupported_media', 'This is not a known hazard format.');
+const SUBSCRIBE_ADVICE = 'Subscribe to its address under Hazard feeds, which follows the links.';
+
+export const hazardImporter: Importer<HazardItem> = {
+  async *readEntries(file) {
+    file.assertMaxSize(MAX_DOCUMENT_BYTES);
+    const { format, entries } = await readHazardDocument(await readBuffer(file.readBlocks()));
+    if (entries.length > 0 && entries.every((entry) => 'link' in entry))
+      throw new Problem('invalid', `This file is only an index of links to alerts. ${SUBSCRIBE_ADVICE}`);
+
+    yield { format };
+    for (const [index, entry] of entries.entries()) {
+      const row = index + 1;
+      if ('message' in entry)
+        yield { row, item: { message: entry.message, initialStatus: 'verified' }, notes: entry.notes };
+      else if ('link' in entry)
+        yield { row, reason: `The feed only links to this alert. ${SUBSCRIBE_ADVICE}` };
+      else yield { row, ...entry };
+    }
   },
-  writeItems: upsertIncidents,
-  describeItem: ({ title }) => ({ Title: title }),
+
+  writeItems: writeHazards,
+
+  describeItem: ({ message: { hazard, sentAt } }) => ({
+    Title: hazard?.title ?? 'Cancellation',
+    Time: hazard?.occurredAt ?? sentAt,
+    Category: hazard ? DEFAULT_CATEGORIES[hazard.category].name : '',
+    Severity: String(hazard?.severity ?? ''),
+    Position: hazard ? `${hazard.lat}, ${hazard.lng}${hazard.area ? ' (area)' : ''}` : '',
+    'In force until': hazard?.inForceUntil ?? '',
+  }),
 };

@@ -1,0 +1,62 @@
+import { sortBy } from 'es-toolkit';
+import { combineHazards } from '../combine-hazards';
+import type { Hazard, HazardMessage } from '../hazard';
+
+/** The messages about one hazard. Its incident, if it has one, has the same `id`. */
+export interface Chain {
+  id: string;
+  /** Includes superseded messages, and those that are only known by reference. */
+  messageIds: string[];
+  /** The latest descriptions and the latest cancellations. */
+  messages: HazardMessage[];
+}
+
+export interface ChainState {
+  /** Null while only a cancellation has arrived. */
+  hazard: Hazard | null;
+  isCancelled: boolean;
+}
+
+function hasReference(message: HazardMessage, target: HazardMessage): boolean {
+  return message.id !== target.id && message.referencedIds.includes(target.id);
+}
+
+/** A reference outranks `sentAt`, which depends on the sender's clock. */
+function isSupersededBy(message: HazardMessage, other: HazardMessage): boolean {
+  const isReferenced = hasReference(other, message);
+  return isReferenced === hasReference(message, other) ? other.sentAt > message.sentAt : isReferenced;
+}
+
+const isCancellation = ({ hazard }: HazardMessage): boolean => hazard === null;
+
+/**
+ * The result does not depend on the order of `messages`, except that the last of two revisions with the same
+ * `id` and `sentAt` wins. Several messages remain if a sender splits a warning into simultaneous parts.
+ */
+export function selectLatestMessages(messages: HazardMessage[]): HazardMessage[] {
+  const revisions = [
+    ...new Map(sortBy(messages, ['sentAt']).map((message) => [message.id, message])).values(),
+  ];
+  const latest = revisions.filter(
+    (message) =>
+      !revisions.some(
+        (other) => isCancellation(other) === isCancellation(message) && isSupersededBy(message, other),
+      ),
+  );
+  return sortBy(latest, ['id']);
+}
+
+/** Cancelling one part of a warning, while another part continues, cancels nothing. */
+export function isChainCancelled(messages: HazardMessage[]): boolean {
+  const descriptions = messages.filter((message) => !isCancellation(message));
+  return messages
+    .filter(isCancellation)
+    .some((cancellation) => descriptions.every((description) => isSupersededBy(description, cancellation)));
+}
+
+export function getChainState(messages: HazardMessage[]): ChainState {
+  return {
+    hazard: combineHazards(messages.flatMap(({ hazard }) => hazard ?? [])),
+    isCancelled: isChainCancelled(messages),
+  };
+}

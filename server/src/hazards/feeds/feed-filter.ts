@@ -1,0 +1,47 @@
+import { getBoundingCircle, isInsideRing, toPoint, type Circle } from '@safety/core/geography/geometry';
+import type { Point } from '@safety/core/geography/position';
+import { OFFSHORE_RANGE_KM, type FeedSettings } from '@safety/core/hazards/endpoints';
+import { clamp, range } from 'es-toolkit';
+import { computeDestinationPoint } from 'geolib';
+import { findCountryCode } from '../../geography/geography';
+import type { Hazard } from '../hazard';
+
+/** Finds the smallest island state, whose territorial waters are 44 km across. */
+const SAMPLE_SPACING_M = 25_000;
+const MAX_SAMPLE_COUNT = 5000;
+const GOLDEN_ANGLE_DEGREES = 137.508;
+
+/** Evenly spread over the circle, on a Fermat spiral. */
+function listSamplePoints({ lat, lng, radiusM }: Circle): Point[] {
+  const count = clamp(Math.ceil(Math.PI * (radiusM / SAMPLE_SPACING_M) ** 2), 1, MAX_SAMPLE_COUNT);
+  return range(count).map((index) => {
+    const distanceM = radiusM * Math.sqrt(index / count);
+    const { latitude, longitude } = computeDestinationPoint(
+      { lat, lng },
+      distanceM,
+      index * GOLDEN_ANGLE_DEGREES,
+    );
+    return { lat: latitude, lng: longitude };
+  });
+}
+
+function affectsAnyCountry(hazard: Hazard, countryCodes: (string | null)[]): boolean {
+  const isInCountry = (point: Point): boolean => countryCodes.includes(findCountryCode(point));
+  if (isInCountry(hazard)) return true;
+  const isAtSea = findCountryCode(hazard) === null;
+  if (isAtSea && listSamplePoints({ ...hazard, radiusM: OFFSHORE_RANGE_KM * 1000 }).some(isInCountry))
+    return true;
+  return (hazard.area ?? []).some(
+    (ring) =>
+      ring.map(toPoint).some(isInCountry) ||
+      listSamplePoints(getBoundingCircle(ring)).some(
+        (point) => isInCountry(point) && isInsideRing(point, ring),
+      ),
+  );
+}
+
+export function matchesFeedFilter(hazard: Hazard, { minSeverity, countryCodes }: FeedSettings): boolean {
+  return (
+    hazard.severity >= minSeverity && (countryCodes.length === 0 || affectsAnyCountry(hazard, countryCodes))
+  );
+}

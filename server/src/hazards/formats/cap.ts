@@ -1,0 +1,60 @@
+import { createTextSchema } from '@safety/core/fields';
+import { z } from 'zod';
+import { getImportedIncidentId } from '../../imports/incidents/upsert-incidents';
+import type { HazardEntry } from '../hazard';
+import { readAlertContent } from './cap-info';
+import { createCodeSchema, isoTimeSchema, parseFields } from './fields';
+import { readChildTexts, type XmlElement } from './xml';
+
+const CAP_NAMESPACE = /^urn:oasis:names:tc:emergency:cap:1\.[12]$/;
+/** "sender,identifier,sent". Some senders have spaces in their name, so the list is not split at spaces. */
+const REFERENCE = /([^,]+),([^,]+),\s*\S+/gy;
+/** GDACS sends each episode of an event as a new alert without references. */
+const GDACS_EPISODE = /^(GDACS_[A-Z]{2}_\d+)_\d+$/;
+
+const headerSchema = z.object({
+  identifier: createTextSchema(1, 200),
+  sender: createTextSchema(1, 500),
+  sent: isoTimeSchema,
+  status: createCodeSchema(['actual', 'exercise', 'system', 'test', 'draft']),
+  msgType: createCodeSchema(['alert', 'update', 'cancel', 'ack', 'error']),
+  references: z.string().max(100_000).default(''),
+});
+
+export function isCapAlert({ name, namespace }: XmlElement): boolean {
+  return name === 'alert' && (namespace === '' || CAP_NAMESPACE.test(namespace));
+}
+
+function getMessageId(sender: string, identifier: string): string {
+  const externalId = identifier.trim().replace(GDACS_EPISODE, '$1');
+  return getImportedIncidentId({ name: `CAP ${sender.trim()}`, externalId });
+}
+
+export function readCapAlert(alert: XmlElement): HazardEntry {
+  const header = parseFields(headerSchema, readChildTexts(alert));
+  const { status, msgType } = header;
+  if (status !== 'actual') return { note: `Left out: its status is "${status}", so it is not a real alert.` };
+  if (msgType === 'ack' || msgType === 'error')
+    return { note: `Left out: its type is "${msgType}", so it is only a reply to an alert.` };
+
+  const references = [...header.references.matchAll(REFERENCE)];
+  const envelope = {
+    id: getMessageId(header.sender, header.identifier),
+    referencedIds: references.map(([, sender = '', identifier = '']) => getMessageId(sender, identifier)),
+    sentAt: header.sent,
+  };
+  if (msgType !== 'cancel') {
+    const { hazard, notes } = readAlertContent(alert, header);
+    // Only an update replaces the alerts that it references.
+    const referencedIds = msgType === 'update' ? envelope.referencedIds : [];
+    return { message: { ...envelope, referencedIds, hazard }, notes };
+  }
+  if (references.length === 0)
+    return { reason: 'The cancellation has no "references" to say which alert it cancels.' };
+  return {
+    message: { ...envelope, hazard: null },
+    notes: [
+      'A cancellation adds no incident. It retracts the alert that it names, now or when that arrives.',
+    ],
+  };
+}

@@ -1,0 +1,51 @@
+import { httpUrlSchema } from '@safety/core/channels/records';
+import type { Incident } from '@safety/core/incidents/records';
+import { MAX_NOTES_LENGTH, MIN_TITLE_LENGTH } from '@safety/core/incidents/reports';
+import { compact, uniq } from 'es-toolkit';
+import { fitTitleAndNotes, truncateText } from '../imports/incidents/fit-text';
+import type { DefaultCategoryKey } from '../incidents/categories';
+
+export interface Hazard extends Pick<
+  Incident,
+  'title' | 'notes' | 'severity' | 'lat' | 'lng' | 'area' | 'occurredAt' | 'inForceUntil'
+> {
+  category: DefaultCategoryKey;
+  source: NonNullable<Incident['source']>;
+}
+
+/** A source's statement about a hazard. Messages that share an id or a reference form one chain. */
+export interface HazardMessage {
+  id: string;
+  /** The ids of the messages that this one replaces. */
+  referencedIds: string[];
+  sentAt: string;
+  /** Null for a cancellation. */
+  hazard: Hazard | null;
+}
+
+/** An index entry that points to a CAP alert. `version` changes whenever the entry does. */
+export interface AlertLink {
+  url: string;
+  version: string;
+}
+
+export type HazardEntry =
+  | { message: HazardMessage; notes?: string[] }
+  | { link: AlertLink }
+  /** Rejected as faulty. */
+  | { reason: string }
+  /** Left out on purpose. */
+  | { note: string };
+
+export const sourceUrlSchema = httpUrlSchema.nullable().catch(null);
+
+export function buildHazardText(
+  title: string,
+  paragraphs: (string | null | undefined | false)[],
+): Pick<Hazard, 'title' | 'notes'> {
+  const text = fitTitleAndNotes(
+    title.length < MIN_TITLE_LENGTH ? `Hazard ${title}` : title,
+    uniq(compact(paragraphs)).join('\n\n'),
+  );
+  return { ...text, notes: truncateText(text.notes, MAX_NOTES_LENGTH) };
+}
