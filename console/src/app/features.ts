@@ -2,6 +2,7 @@ import type { Role } from '@safety/core/viewer';
 import { accountsFeature, ACCOUNT_PATH } from '../accounts/feature';
 import { administrationFeature } from '../administration/feature';
 import { channelsFeature } from '../channels/feature';
+import { hazardsFeature } from '../hazards/feature';
 import { historyFeature } from '../history/feature';
 import { importsFeature } from '../imports/feature';
 import { incidentsFeature } from '../incidents/feature';
@@ -19,6 +20,7 @@ const FEATURES: ConsoleFeature[] = [
   historyFeature,
   administrationFeature,
   channelsFeature,
+  hazardsFeature,
   importsFeature,
   accountsFeature,
 ];

@@ -11,7 +11,7 @@ const MAX_SEGMENT_LENGTH_M = 10_000;
 const CIRCLE_STEP_DEGREES = 6;
 
 /** The equivalent of `lng` that lies within 180° of `referenceLng`. */
-function unwrapLongitude(lng: number, referenceLng: number): number {
+export function unwrapLongitude(lng: number, referenceLng: number): number {
   return lng - 360 * Math.round((lng - referenceLng) / 360);
 }
 

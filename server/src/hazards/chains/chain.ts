@@ -1,6 +1,9 @@
-import { sortBy } from 'es-toolkit';
+import { partition, sortBy } from 'es-toolkit';
 import { combineHazards } from '../combine-hazards';
 import type { Hazard, HazardMessage } from '../hazard';
+
+/** Bounds the work of combining them, which happens under the organization's lock. */
+const MAX_SIMULTANEOUS_MESSAGES = 30;
 
 /** The messages about one hazard. Its incident, if it has one, has the same `id`. */
 export interface Chain {
@@ -43,7 +46,9 @@ export function selectLatestMessages(messages: HazardMessage[]): HazardMessage[]
         (other) => isCancellation(other) === isCancellation(message) && isSupersededBy(message, other),
       ),
   );
-  return sortBy(latest, ['id']);
+  return partition(sortBy(latest, ['id']), isCancellation).flatMap((group) =>
+    group.slice(0, MAX_SIMULTANEOUS_MESSAGES),
+  );
 }
 
 /** Cancelling one part of a warning, while another part continues, cancels nothing. */

@@ -1,5 +1,5 @@
 import { Problem } from '@safety/core/problem';
-import { groupBy, uniq } from 'es-toolkit';
+import { groupBy, partition, pickBy, uniq } from 'es-toolkit';
 import { convert as convertHtmlToText } from 'html-to-text';
 import { DateTime } from 'luxon';
 import { z } from 'zod';
@@ -68,12 +68,13 @@ function formatAreaNames(infos: XmlElement[]): string {
   return uniq(infos.flatMap((info) => selectTexts(info, 'area', 'areaDesc'))).join('; ');
 }
 
-/** The blocks that can be placed, in English or else the first language. An all-clear counts only if it is total. */
+/** The blocks in English, or else in the first language that has geometry. An all-clear counts only if it is total. */
 function selectInfoBlocks(alert: XmlElement): XmlElement[] {
   const infos = selectElements(alert, 'info');
   if (infos.length > MAX_INFO_BLOCKS)
     throw new Problem('too_large', `The alert has more than ${MAX_INFO_BLOCKS} info blocks.`);
-  const infosByLanguage = groupBy(infos.filter(hasGeometry), getLanguage);
+  const relevantInfos = infos.every(isAllClear) ? infos : infos.filter((info) => !isAllClear(info));
+  const infosByLanguage = pickBy(groupBy(relevantInfos, getLanguage), (group) => group.some(hasGeometry));
   const selected = infosByLanguage.en ?? Object.values(infosByLanguage)[0];
   if (!selected) {
     const names = truncateText(formatAreaNames(infos), MAX_NAME_LENGTH);
@@ -83,7 +84,7 @@ function selectInfoBlocks(alert: XmlElement): XmlElement[] {
       `The alert has no geometry (polygon or circle), so it cannot be placed.${detail}`,
     );
   }
-  return selected.every(isAllClear) ? selected : selected.filter((info) => !isAllClear(info));
+  return selected;
 }
 
 function readInfoBlock(element: XmlElement, header: AlertHeader): { hazard: Hazard; notes: string[] } {
@@ -122,9 +123,9 @@ export function readAlertContent(
   alert: XmlElement,
   header: AlertHeader,
 ): { hazard: Hazard | null; notes: string[] } {
-  const parts = selectInfoBlocks(alert).map((info) => readInfoBlock(info, header));
-  return {
-    hazard: combineHazards(parts.map(({ hazard }) => hazard)),
-    notes: uniq(parts.flatMap(({ notes }) => notes)),
-  };
+  const [placeableInfos, otherInfos] = partition(selectInfoBlocks(alert), hasGeometry);
+  const parts = placeableInfos.map((info) => readInfoBlock(info, header));
+  const notes = uniq(parts.flatMap((part) => part.notes));
+  if (otherInfos.length > 0) notes.push('A part of the alert that has no geometry was left out.');
+  return { hazard: combineHazards(parts.map(({ hazard }) => hazard)), notes };
 }

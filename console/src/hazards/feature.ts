@@ -1,0 +1,13 @@
+import { Rss } from 'lucide-react';
+import type { ConsoleFeature } from '../app/console-feature';
+
+export const hazardsFeature: ConsoleFeature = {
+  routes: [
+    {
+      path: '/hazard-feeds',
+      roles: ['admin'],
+      railEntry: { group: 'Administration', label: 'Hazard feeds', icon: Rss },
+      loadPage: async () => (await import('./hazard-feeds-page')).HazardFeedsPage,
+    },
+  ],
+};

@@ -1,0 +1,119 @@
+import { Button, Group, MultiSelect, NativeSelect, Radio, Stack, Text, TextInput } from '@mantine/core';
+import { COUNTRY_CODES } from '@safety/core/geography/countries';
+import {
+  feedInputSchema,
+  hazardEndpoints,
+  OFFSHORE_RANGE_KM,
+  type HazardFeed,
+} from '@safety/core/hazards/endpoints';
+import { SEVERITIES } from '@safety/core/incidents/records';
+import type { ReactNode } from 'react';
+import { useSession } from '../app/session-context';
+import { FormDialog } from '../ui/form';
+import { getPickerProps } from '../ui/picker-props';
+import type { EditorProps } from '../ui/use-editor';
+import { useSchemaForm } from '../ui/use-schema-form';
+import { formatCountry, formatSeverity } from './feed-wording';
+
+const PRESETS = [
+  {
+    name: 'USGS earthquakes',
+    url: 'https://earthquake.usgs.gov/earthquakes/feed/v1.0/summary/all_day.geojson',
+  },
+  { name: 'GDACS disasters', url: 'https://www.gdacs.org/xml/rss.xml' },
+];
+const DEFAULT_MIN_SEVERITY = 2;
+const SEVERITY_OPTIONS = SEVERITIES.map((severity) => ({
+  value: String(severity),
+  label: formatSeverity(severity),
+}));
+const COUNTRIES = COUNTRY_CODES.map((id) => ({ id }));
+
+interface FeedDialogProps extends EditorProps {
+  /** Undefined for a new subscription. */
+  feed: HazardFeed | undefined;
+}
+
+export function FeedDialog({ id, feed, onClose }: FeedDialogProps): ReactNode {
+  const { api } = useSession();
+  const form = useSchemaForm({
+    schema: feedInputSchema,
+    initialValues: {
+      name: feed?.name ?? '',
+      url: '',
+      minSeverity: String(feed?.minSeverity ?? DEFAULT_MIN_SEVERITY),
+      countryCodes: feed?.countryCodes ?? [],
+      autoVerify: String(feed?.autoVerify ?? true),
+    },
+    toInput: (values) => ({
+      ...values,
+      url: feed && values.url.trim() === '' ? undefined : values.url,
+      minSeverity: Number(values.minSeverity),
+      autoVerify: values.autoVerify === 'true',
+    }),
+    submit: (body) => api.callEndpoint(hazardEndpoints.saveFeed, { params: { id }, body }),
+    onSuccess: onClose,
+  });
+  const { getInputProps, setValues } = form.fields;
+
+  return (
+    <FormDialog
+      title={feed ? `Edit ${feed.name}` : 'Subscribe to a feed'}
+      form={form}
+      submitLabel={feed ? 'Save' : 'Subscribe'}
+      onClose={onClose}
+    >
+      {!feed && (
+        <Group gap="xs">
+          <Text size="sm" c="dimmed">
+            Fill in for
+          </Text>
+          {PRESETS.map((preset) => (
+            <Button key={preset.url} variant="default" onClick={() => setValues(preset)}>
+              {preset.name}
+            </Button>
+          ))}
+        </Group>
+      )}
+      <TextInput label="Name" autoComplete="off" data-autofocus {...getInputProps('name')} />
+      <TextInput
+        label="Address"
+        description={
+          feed
+            ? 'Leave it empty to keep the current address.'
+            : 'USGS GeoJSON, GDACS RSS, or the CAP feed of a weather or civil protection agency.'
+        }
+        type="url"
+        placeholder={feed?.displayUrl ?? 'https://'}
+        autoComplete="off"
+        {...getInputProps('url')}
+      />
+      <NativeSelect
+        label="Least severity"
+        description="An earthquake of magnitude 4 has severity 2, and each magnitude above adds one."
+        data={SEVERITY_OPTIONS}
+        {...getInputProps('minSeverity')}
+      />
+      <MultiSelect
+        label="Countries"
+        description={`None means the whole world. Each includes the sea within ${OFFSHORE_RANGE_KM} km. If people work near a border, add the neighbour.`}
+        {...getPickerProps(COUNTRIES, (country) => formatCountry(country.id))}
+        {...getInputProps('countryCodes')}
+      />
+      <Radio.Group label="New hazards" {...getInputProps('autoVerify')}>
+        <Stack gap="sm" my="xs">
+          <Radio
+            value="true"
+            label="Verify at once"
+            description="They go on the map, and people nearby are alerted."
+          />
+          <Radio
+            value="false"
+            label="Send to review"
+            description="People nearby are alerted only after a manager verifies them."
+          />
+        </Stack>
+      </Radio.Group>
+    </FormDialog>
+  );
+}
