@@ -64,3 +64,11 @@ test('a request is not among the open requests of someone who joined the team la
     [],
   );
 });
+
+test('a call for help that corrects a slow "I\'m OK" alerts, although it is dated earlier', async () => {
+  const { scenario, manager, responder, worker, request, sendAnswer } = await startMusterScenario();
+  await sendAnswer(worker, 'ok');
+  const body = { answer: 'help', followsOwnAnswer: true };
+  await worker.put(`/requests/${request.id}/responses/${worker.id}`, body, { 'queued-for-ms': '5000' });
+  await scenario.expectAlerts([manager, 'help'], [responder, 'help']);
+});

@@ -8,6 +8,7 @@ export interface AnswerInput {
   assemblyPointId?: string | null;
   reason?: string;
   seenHelpAt?: string;
+  followsOwnAnswer?: boolean;
 }
 
 export interface AnswerSubmission {
@@ -34,15 +35,25 @@ export function findEffectiveAnswer(history: readonly Answer[]): Answer | undefi
   return effective;
 }
 
+/** `issuedAt` includes the time in transit, so a slow answer can be dated after the one that replaces it. */
+function getAnswerTimestamp(
+  current: TeamResponse | undefined,
+  { input, issuedAt }: AnswerSubmission,
+): string {
+  const previous = findEffectiveAnswer(current?.history.filter(({ markedBy }) => !markedBy) ?? []);
+  const replacesPrevious = input.answer === 'help' && input.followsOwnAnswer;
+  return replacesPrevious && previous && previous.at > issuedAt ? previous.at : issuedAt;
+}
+
 function createAnswer(current: TeamResponse | undefined, submission: AnswerSubmission): Answer {
-  const { request, subject, author, input, issuedAt } = submission;
+  const { request, subject, author, input } = submission;
   const isMark = author.userId !== subject.id;
   const reason = isMark && input.reason ? input.reason : null;
   const currentHelpAt = current?.answer === 'help' ? current.at : null;
   return {
     answer: input.answer,
     assemblyPointId: request.assemblyPointIds.find((id) => id === input.assemblyPointId) ?? null,
-    at: issuedAt,
+    at: getAnswerTimestamp(current, submission),
     markedBy: isMark ? author.userId : null,
     markedByName: isMark ? author.name : null,
     reason,

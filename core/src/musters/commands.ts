@@ -40,6 +40,10 @@ const answerRequest = defineCommand({
     seenHelpAt: timestampInputSchema
       .optional()
       .describe('The `at` of the call for help that `reason` responds to. Defaults to the current one'),
+    followsOwnAnswer: z
+      .boolean()
+      .optional()
+      .describe("This call for help was made after the person's earlier answers, however those are dated"),
   }),
   lane: 'safety',
   roles: ROLES,
