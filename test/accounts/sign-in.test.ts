@@ -1,6 +1,7 @@
 import { DAY_MS } from '@safety/core/time';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { holdOrgLock, listLockWaiters } from '../support/database';
 import { startStandardScenario } from '../support/scenario';
 import { TEST_PASSWORD } from '../support/test-org';
 
@@ -72,4 +73,16 @@ test('the grace period ends 30 days after the token expired', async () => {
   const { scenario, worker } = await startStandardScenario();
   await scenario.advance(60 * DAY_MS);
   expect((await worker.request('PUT', `/sos/${randomUUID()}`, {})).status).toBe(401);
+});
+
+test('a sign-in whose password is replaced while it is being checked gets no session', async () => {
+  const { scenario, org, admin, worker } = await startStandardScenario();
+  const releaseLock = await holdOrgLock(scenario.databaseUrl, org.id);
+  const reset = admin.patch(`/users/${worker.id}`, { password: 'a brand new password' });
+  await expect.poll(() => listLockWaiters(scenario.databaseUrl)).toHaveLength(1);
+  const response = signIn(scenario, worker.email);
+  await expect.poll(() => scenario.querySql('SELECT FROM sign_in_attempts')).toHaveLength(1);
+  await releaseLock();
+  await reset;
+  expect((await response).status).toBe(401);
 });

@@ -75,3 +75,10 @@ test("nobody sees another person's push token", async () => {
   for (const viewer of [admin, manager])
     expect((await viewer.sync()).get('user', worker.id).pushId).toBeNull();
 });
+
+test("saving a team without emergencyNumber keeps the team's number", async () => {
+  const { admin, team } = await startStandardScenario();
+  const input = { name: 'Field team', managerIds: [], responderIds: [] };
+  await admin.put(`/teams/${team.id}`, { ...input, emergencyNumber: '999' });
+  expect(await admin.put(`/teams/${team.id}`, input)).toMatchObject({ emergencyNumber: '999' });
+});

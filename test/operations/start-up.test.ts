@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { createTestDatabase, holdOrgLock, querySql, resetWorkerDatabase } from '../support/database';
+import { createTestDatabase, holdOrgLock, listLockWaiters, resetWorkerDatabase } from '../support/database';
 import {
   createTemporaryDirectory,
   PRODUCTION_ENTRY,
@@ -76,12 +76,7 @@ test('on SIGTERM the server answers the SOS in flight, then exits cleanly', asyn
   const admin = await server.signIn(ADMIN_EMAIL);
   const releaseLock = await holdOrgLock(DATABASE_URL, admin.orgId);
   const response = admin.request('PUT', `/sos/${randomUUID()}`, {});
-  const listLockWaiters = () =>
-    querySql(
-      DATABASE_URL,
-      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'",
-    );
-  await expect.poll(listLockWaiters).toHaveLength(1);
+  await expect.poll(() => listLockWaiters(DATABASE_URL)).toHaveLength(1);
 
   const exitCode = server.stop('SIGTERM');
   await expect.poll(() => server.logLines.join()).toContain('Shutting down');

@@ -37,6 +37,13 @@ export async function holdOrgLock(databaseUrl, orgId) {
   return () => client.end();
 }
 
+export function listLockWaiters(databaseUrl) {
+  return querySql(
+    databaseUrl,
+    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'",
+  );
+}
+
 const getWorkerDatabase = once(createTestDatabase);
 
 /** This worker's database with every row deleted, which is much faster than creating one. */

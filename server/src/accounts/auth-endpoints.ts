@@ -4,7 +4,7 @@ import { toTimestamp } from '@safety/core/time';
 import type { Engine } from '../engine/engine';
 import { getClientAddress } from '../http/client-address';
 import { handleEndpoint, type EndpointHandler } from '../http/endpoints';
-import { findCredentials, verifyPassword } from './credentials';
+import { findCredentials, selectPasswordHash, verifyPassword } from './credentials';
 import { createSession, revokeSessions } from './sessions';
 import type { SignInThrottle } from './sign-in-throttle';
 
@@ -32,7 +32,9 @@ async function signIn(
     audit: { userId, command: 'auth.signIn', recordType: 'user', recordId: userId },
     async run(tx) {
       const [user, org] = await Promise.all([tx.require('user', userId), tx.require('org', orgId)]);
-      if (!user.active) throw createSignInRefusal();
+      // A password reset during the check has revoked every session, and must stop this one too.
+      const passwordHash = await tx.readSql((connection) => selectPasswordHash(connection, orgId, userId));
+      if (!user.active || passwordHash !== credentials.passwordHash) throw createSignInRefusal();
       return { user, org, sessionId: await createSession(tx, userId, deviceName ?? null) };
     },
   });

@@ -3,6 +3,7 @@ import type { User } from '@safety/core/accounts/records';
 import { Problem } from '@safety/core/problem';
 import { once } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
+import type { Connection } from '../database/connection';
 import type { Database } from '../database/database';
 import type { Tables } from '../database/tables';
 import type { Transaction } from '../engine/writes/transaction';
@@ -31,20 +32,22 @@ export function findCredentials(database: Database, email: string): Promise<Cred
   );
 }
 
-export async function readPasswordHash(
-  database: Database,
+export async function selectPasswordHash(
+  { db }: Connection,
   orgId: string,
   userId: string,
 ): Promise<string | null> {
-  const credentials = await database.runInOrgScope(orgId, ({ db }) =>
-    db
-      .selectFrom('credentials')
-      .select('passwordHash')
-      .where('orgId', '=', orgId)
-      .where('userId', '=', userId)
-      .executeTakeFirst(),
-  );
+  const credentials = await db
+    .selectFrom('credentials')
+    .select('passwordHash')
+    .where('orgId', '=', orgId)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
   return credentials?.passwordHash ?? null;
+}
+
+export function readPasswordHash(database: Database, orgId: string, userId: string): Promise<string | null> {
+  return database.runInOrgScope(orgId, (connection) => selectPasswordHash(connection, orgId, userId));
 }
 
 /**

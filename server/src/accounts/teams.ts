@@ -33,8 +33,12 @@ export async function saveTeam(tx: Transaction, team: Team): Promise<void> {
 }
 
 export const saveTeamCommand = handleCommand(accountCommands.saveTeam, {
-  run: (tx, { params, body: { emergencyNumber = null, ...fields } }) =>
-    saveTeam(tx, { ...fields, emergencyNumber, id: params.id, orgId: tx.orgId }),
+  async run(tx, { params, body }) {
+    const current = await tx.get('team', params.id);
+    // A script that keeps the team's staff up to date must not erase the number that an admin has set.
+    const { emergencyNumber = current?.emergencyNumber ?? null } = body;
+    await saveTeam(tx, { ...body, emergencyNumber, id: params.id, orgId: tx.orgId });
+  },
 });
 
 /** A demotion also ends the team duties that the new role cannot hold. */
