@@ -105,3 +105,11 @@ test('wrong current passwords are refused, and then throttled', async () => {
     expect((await guessPassword()).status).toBe(400);
   expect((await guessPassword()).status).toBe(429);
 });
+
+test('a link is refused if the request names a malformed host', async () => {
+  const { admin, worker } = await startStandardScenario();
+  const headers = { 'x-forwarded-host': '[' };
+  expect((await admin.request('POST', `/users/${worker.id}/password-link`, undefined, headers)).status).toBe(
+    400,
+  );
+});

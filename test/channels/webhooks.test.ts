@@ -77,3 +77,13 @@ test('a redirect is not followed', async () => {
   expect((await admin.post('/channels/test', { channel: 'webhook', webhookId })).error).toContain('redirect');
   expect(redirectTarget.requests).toEqual([]);
 });
+
+test("a percent sign in the address's password is sent as typed", async () => {
+  const { admin, receiver, webhookId } = await startWebhookScenario();
+  const url = receiver.url.replace('//', '//centre:100%sure@');
+  await admin.put(`/channels/webhooks/${webhookId}`, { name: 'Alarm centre', url, events: WEBHOOK_EVENTS });
+  await admin.post('/channels/test', { channel: 'webhook', webhookId });
+  expect(receiver.requests).toMatchObject([
+    { headers: { authorization: `Basic ${btoa('centre:100%sure')}` } },
+  ]);
+});

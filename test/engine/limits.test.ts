@@ -3,6 +3,7 @@ import { MAX_SOCKETS_PER_USER } from '@safety/server/engine/live/live-hub';
 import { MAX_BUFFERED_BYTES } from '@safety/server/engine/live/subscriber';
 import { BODY_BUDGET_BYTES, SMALL_BODY_BYTES } from '@safety/server/http/admission';
 import { MAX_JSON_BODY_BYTES, MAX_SOCKET_MESSAGE_BYTES } from '@safety/server/http/app';
+import { MAX_JSON_VALUES } from '@safety/server/http/json-bodies';
 import { HELLO_TIMEOUT_MS } from '@safety/server/http/sync-routes';
 import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
@@ -11,20 +12,9 @@ import { request as startHttpRequest } from 'node:http';
 import { expect, test } from 'vitest';
 import WebSocket from 'ws';
 import { startStandardScenario } from '../support/scenario';
+import { openSocket, readCloseCode } from '../support/socket';
 
 const LOW_RATE_LIMIT = { environment: { REQUESTS_PER_MINUTE: '10' } };
-
-async function openSocket(scenario) {
-  const socket = new WebSocket(`${scenario.url.replace('http', 'ws')}/live`);
-  await once(socket, 'open');
-  return socket;
-}
-
-async function readCloseCode(scenario, firstMessage) {
-  const socket = await openSocket(scenario);
-  socket.send(firstMessage);
-  return (await once(socket, 'close'))[0];
-}
 
 async function exhaustRateLimit({ org, worker }) {
   const sendReport = () => worker.request('PUT', `/incidents/${randomUUID()}`, org.buildReport());
@@ -51,11 +41,18 @@ test('a public route takes only a small body', async () => {
 
 test('deeply nested JSON is refused as invalid', async () => {
   const { worker } = await startStandardScenario();
-  const body = Buffer.from(`{"task":${'['.repeat(200_000)}${']'.repeat(200_000)},"minutes":5}`);
+  const body = Buffer.from(`{"task":${'['.repeat(15_000)}${']'.repeat(15_000)},"minutes":5}`);
   expect(
     (await worker.request('PUT', `/timers/${randomUUID()}`, body, { 'content-type': 'application/json' }))
       .status,
   ).toBe(400);
+});
+
+test('a body with a huge list of invalid items is refused before it is validated', async () => {
+  const { org, worker } = await startStandardScenario();
+  const report = org.buildReport({ parties: Array(400_000).fill(0) });
+  const { status, body } = await worker.request('PUT', `/incidents/${randomUUID()}`, report);
+  expect([status, body.detail]).toEqual([413, expect.stringContaining(`${MAX_JSON_VALUES} values`)]);
 });
 
 test('requests past the rate limit are refused for the rest of the minute', async () => {

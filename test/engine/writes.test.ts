@@ -117,3 +117,15 @@ test('the OpenAPI document describes the declared commands', async () => {
     'minutes',
   ]);
 });
+
+test('a command that takes no body ignores one', async () => {
+  const { admin, team } = await startStandardScenario();
+  expect((await admin.request('DELETE', `/teams/${team.id}`, {})).status).toBe(204);
+});
+
+test('a batch without a valid command still needs a live session', async () => {
+  const { worker } = await startStandardScenario();
+  await worker.post('/auth/sign-out');
+  const write = { command: 'unknown', params: {}, idempotencyKey: randomUUID(), queuedForMs: 0 };
+  expect((await worker.request('POST', '/writes', { writes: [write] })).status).toBe(401);
+});

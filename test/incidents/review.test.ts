@@ -108,3 +108,11 @@ test('a report that was never verified cannot be retracted', async () => {
     409,
   );
 });
+
+test("a vanishingly small coordinate in someone's position does not block verification", async () => {
+  const context = await startStandardScenario();
+  const { scenario, worker, manager } = context;
+  await worker.put('/me/location', { lat: 1e-200, lng: 30, accuracyM: 5 });
+  await addVerifiedIncident(context, { lat: 0, lng: 30 });
+  await scenario.expectAlerts([worker, 'nearby_incident'], [manager, 'nearby_incident']);
+});

@@ -7,7 +7,7 @@ import { ROLES } from '../viewer';
 
 export const MAX_WRITES_PER_REQUEST = 200;
 
-const writeRequestSchema = z.object({
+export const writeRequestSchema = z.object({
   command: z.string().max(100),
   params: z.record(z.string(), z.string()),
   body: z.unknown().optional(),

@@ -86,6 +86,11 @@ export function createPasswordLinkEndpoints(engine: Engine): EndpointHandler[] {
     handleEndpoint(administrationEndpoints.createPasswordLink, ({ viewer, params, request }) => {
       // The Host header is safe to use here, because the request is an admin's.
       const origin = engine.settings.PUBLIC_URL ?? `${request.protocol}://${request.host}`;
+      if (!URL.canParse(CONSOLE_BASE_PATH, origin))
+        throw new Problem(
+          'invalid',
+          "The request does not name this server's address. The operator can set PUBLIC_URL.",
+        );
       return engine.writer.runTask(viewer.orgId, 'routine', {
         audit: {
           userId: viewer.userId,

@@ -3,29 +3,35 @@ import websocket from '@fastify/websocket';
 import { Problem } from '@safety/core/problem';
 import { HEADERS } from '@safety/core/protocol/headers';
 import { MINUTE_MS } from '@safety/core/time';
-import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyError,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
 import type { Engine } from '../engine/engine';
 import { registerAdmissionControl } from './admission';
 import { registerCommandRoutes } from './command-routes';
 import { drainRequestsOnClose } from './drain-requests';
 import { registerEndpoint } from './endpoints';
 import { registerHealthRoute } from './health-route';
+import { registerJsonParser } from './json-bodies';
 import { registerMetricsRoute } from './metrics-route';
 import { registerOpenApi } from './openapi';
 import { sendProblem } from './problems';
-import { registerSecurityHeaders } from './security-headers';
+import { setSecurityHeaders } from './security-headers';
 import { registerSyncRoutes } from './sync-routes';
 
 export const MAX_JSON_BODY_BYTES = 1024 * 1024;
 export const MAX_SOCKET_MESSAGE_BYTES = 4096;
 
-/** Scripts often send `Content-Type: application/json` on a request without a body. */
-function acceptEmptyJsonBodies(app: FastifyInstance): void {
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body: string, done) => {
-    if (body === '') done(null, undefined);
-    else void parseJson(request, body, done);
-  });
+/** Answers a path that the router cannot decode. No hook runs for it. */
+function sendRoutingProblem(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  setSecurityHeaders(request, reply, () =>
+    sendProblem(error, request, reply.header('cache-control', 'no-store')),
+  );
 }
 
 export async function createApp(engine: Engine): Promise<FastifyInstance> {
@@ -41,13 +47,13 @@ export async function createApp(engine: Engine): Promise<FastifyInstance> {
     requestTimeout: 20 * MINUTE_MS,
     connectionTimeout: 5 * MINUTE_MS,
     trustProxy: engine.settings.TRUSTED_PROXIES,
-    frameworkErrors: sendProblem,
+    frameworkErrors: sendRoutingProblem,
   });
   app.setErrorHandler(sendProblem);
   app.setNotFoundHandler(() => Promise.reject(new Problem('not_found', 'There is no such route.')));
-  acceptEmptyJsonBodies(app);
+  registerJsonParser(app);
   drainRequestsOnClose(app, engine.clock);
-  registerSecurityHeaders(app);
+  app.addHook('onRequest', setSecurityHeaders);
   registerAdmissionControl(app, engine);
   app.addHook('onSend', (request, reply, _payload, done) => {
     const nonce = request.headers[HEADERS.requestNonce];

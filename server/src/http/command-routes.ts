@@ -2,8 +2,14 @@ import { isUrgentLane, LANES } from '@safety/core/command-definition';
 import { idSchema } from '@safety/core/fields';
 import { parseInput, Problem } from '@safety/core/problem';
 import { HEADERS, queuedForHeaderSchema } from '@safety/core/protocol/headers';
-import { writesEndpoint, type WriteResult } from '@safety/core/protocol/writes';
+import {
+  MAX_WRITES_PER_REQUEST,
+  writeRequestSchema,
+  writesEndpoint,
+  type WriteResult,
+} from '@safety/core/protocol/writes';
 import { RECORDS } from '@safety/core/records';
+import { ROLES } from '@safety/core/viewer';
 import type { FastifyInstance } from 'fastify';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
@@ -13,7 +19,7 @@ import type { Engine } from '../engine/engine';
 import type { CommandHandler } from '../engine/writes/handlers';
 import type { CommandOutcome, CommandRequest } from '../engine/writes/jobs';
 import { SMALL_BODY_BYTES } from './admission';
-import { verifyBearerToken } from './authentication';
+import { authenticateRequest, verifyBearerToken } from './authentication';
 import { describeRoute } from './openapi';
 import { parseQueuedForMs } from './queued-for';
 
@@ -22,6 +28,9 @@ const writeHeadersSchema = queuedForHeaderSchema.extend({
     .optional()
     .describe('A repeat changes nothing and answers with the current record'),
 });
+
+/** Each write is validated by itself, so that a malformed one does not fail the others. */
+const writeListSchema = z.object({ writes: z.array(z.unknown()).min(1).max(MAX_WRITES_PER_REQUEST) });
 
 interface RawWrite {
   params: unknown;
@@ -42,7 +51,7 @@ async function createRequest(
   // Each lane has its own limit, so a flood of reports cannot block a check-in. An SOS has none.
   if (command.lane !== 'sos') engine.rateLimiter.countRequest(claims.sessionId + command.lane);
   const params = parseInput(command.params, write.params);
-  const body = parseInput(command.body, write.body);
+  const body = command.body instanceof z.ZodUndefined ? undefined : parseInput(command.body, write.body);
   let prepared: unknown;
   if (handler.prepare) {
     const viewer = await engine.authenticate(claims, isUrgentLane(command.lane));
@@ -85,27 +94,29 @@ function registerCommandRoute(app: FastifyInstance, engine: Engine, handler: Com
 function registerWritesRoute(app: FastifyInstance, engine: Engine, handlers: CommandHandler[]): void {
   const handlersByName = new Map(handlers.map((handler) => [handler.command.name, handler]));
 
-  async function tryCreateRequest(
-    claims: Claims,
-    write: RawWrite & { command: string },
-  ): Promise<CommandRequest | Problem> {
-    const handler = handlersByName.get(write.command);
-    if (!handler) return new Problem('invalid', 'The server does not know this command.');
-    return createRequest(engine, handler, claims, write).catch((error: unknown) => {
+  async function tryCreateRequest(claims: Claims, input: unknown): Promise<CommandRequest | Problem> {
+    try {
+      const write = parseInput(writeRequestSchema, input);
+      const handler = handlersByName.get(write.command);
+      if (!handler) return new Problem('invalid', 'The server does not know this command.');
+      return await createRequest(engine, handler, claims, write);
+    } catch (error) {
       if (error instanceof Problem) return error;
       throw error;
-    });
+    }
   }
 
   app.post(writesEndpoint.path, { schema: describeRoute(writesEndpoint) }, async (httpRequest) => {
     const claims = await verifyBearerToken(engine, httpRequest);
-    const { writes } = parseInput(writesEndpoint.body ?? z.never(), httpRequest.body);
+    const { writes } = parseInput(writeListSchema, httpRequest.body);
     const candidates: (CommandRequest | Problem)[] = [];
     for (const write of writes) candidates.push(await tryCreateRequest(claims, write));
 
     const requests = candidates.filter(
       (candidate): candidate is CommandRequest => !(candidate instanceof Problem),
     );
+    // The writer checks the session for each command, so without any it would go unchecked.
+    if (requests.length === 0) await authenticateRequest(engine, httpRequest, ROLES, true);
     // The slowest lane decides, so routine work cannot borrow an SOS's priority.
     const priority =
       LANES.findLast((lane) => requests.some(({ handler }) => handler.command.lane === lane)) ?? 'routine';

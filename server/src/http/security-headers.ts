@@ -1,4 +1,4 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import helmet from 'helmet';
 
 const SELF = "'self'";
@@ -42,9 +42,7 @@ const setApiHeaders = helmet({
   xXssProtection: false,
 });
 
-export function registerSecurityHeaders(app: FastifyInstance): void {
-  app.addHook('onRequest', (request, reply, done) => {
-    const setHeaders = request.url.startsWith('/console') ? setConsoleHeaders : setApiHeaders;
-    setHeaders(request.raw, reply.raw, () => done());
-  });
+export function setSecurityHeaders(request: FastifyRequest, reply: FastifyReply, done: () => void): void {
+  const setHeaders = request.url.startsWith('/console') ? setConsoleHeaders : setApiHeaders;
+  setHeaders(request.raw, reply.raw, () => done());
 }

@@ -12,13 +12,15 @@ export type LocatedPerson = Candidate & { distanceKm: number };
 const KM_PER_DEGREE = (EARTH_RADIUS_M / 1000) * (Math.PI / 180);
 
 // The latitude band spares most rows the trigonometry. A longitude range would be wrong across 180°.
+// Each difference has a floor, because PostgreSQL raises an error when a square underflows.
 const FIND_CANDIDATES = prepareStatement<Candidate>(`
   SELECT users.id, display_name AS "displayName", team_ids AS "teamIds", nearby_radius_km AS "nearbyRadiusKm",
     lat, lng, position_at AS "positionAt"
   FROM presence JOIN users ON users.org_id = presence.org_id AND users.id = presence.user_id,
     LATERAL (
       SELECT ${(2 * EARTH_RADIUS_M) / 1000} * asin(least(1, sqrt(
-        sind((lat - $2) / 2) ^ 2 + cosd($2) * cosd(lat) * sind((lng - $3) / 2) ^ 2
+        sind(greatest(abs(lat - $2), 1e-12) / 2) ^ 2
+        + cosd($2) * cosd(lat) * sind(greatest(abs(lng - $3), 1e-12) / 2) ^ 2
       ))) AS distance_km
     ) AS haversine
   WHERE presence.org_id = $1 AND lat BETWEEN $4 AND $5 AND distance_km <= $6

@@ -1,6 +1,7 @@
 import { Problem } from '@safety/core/problem';
 import { lookup } from 'node:dns';
 import { isIP, type LookupFunction } from 'node:net';
+import querystring from 'node:querystring';
 import { Agent, request, type Dispatcher } from 'undici';
 import { createAddressGuard, type IsAddressAllowed } from './address-guard';
 
@@ -39,7 +40,8 @@ export class OutboundHttp {
   async sendRequest({ url, headers, ...options }: OutboundRequest): Promise<Dispatcher.ResponseData> {
     this.assertUrlAllowed(url);
     const { username, password } = new URL(url);
-    const credentials = Buffer.from(decodeURIComponent(`${username}:${password}`)).toString('base64');
+    // Unlike decodeURIComponent, this keeps a percent sign that starts no escape sequence.
+    const credentials = Buffer.from(querystring.unescape(`${username}:${password}`)).toString('base64');
     const authorization = username ? { authorization: `Basic ${credentials}` } : {};
     try {
       return await request(url, {
