@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { TEAM_MANAGER_ROLES } from '../accounts/records';
 import { EMERGENCY_KINDS, EMERGENCY_OUTCOMES } from '../emergencies/records';
 import { defineEndpoint } from '../endpoint-definition';
-import { createTextSchema, idParamsSchema, idSchema } from '../fields';
+import { createTextSchema, idParamsSchema, idSchema, timestampSchema } from '../fields';
 import { DEFAULT_PAGE_SIZE, incidentQuerySchema } from '../incidents/endpoints';
 import { MAX_SEARCH_LENGTH } from '../incidents/search';
 import { REQUEST_KINDS } from '../musters/records';
@@ -111,7 +111,7 @@ export const historyEndpoints = {
     method: 'GET',
     path: '/history/emergencies/:id',
     params: idParamsSchema,
-    response: emergencyReportSchema,
+    response: emergencyReportSchema.extend({ readAt: timestampSchema }),
     roles: HISTORY_ROLES,
   }),
   listMusters: defineEndpoint({
@@ -127,7 +127,7 @@ export const historyEndpoints = {
     method: 'GET',
     path: '/history/musters/:id',
     params: idParamsSchema,
-    response: musterReportSchema,
+    response: musterReportSchema.extend({ readAt: timestampSchema }),
     roles: TEAM_MANAGER_ROLES,
   }),
   listAuditEntries: defineEndpoint({

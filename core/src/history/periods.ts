@@ -54,7 +54,8 @@ export function splitAtMonths(span: TimeSpan): { wholeMonths: TimeSpan | null; r
 
 /** Partitions `span` into ever longer parts, newest first, so that a search shows recent matches early. */
 export function splitForSearch({ since, until }: TimeSpan, now: number): TimeSpan[] {
-  const endTime = Math.min(now, until ? Date.parse(until) : now);
+  // Rounded to a day, so that repeating a search gives the same parts and can use their cached results.
+  const endTime = Math.min(now - (now % DAY_MS), until ? Date.parse(until) : now);
   const boundaries = SEARCH_BOUNDARY_AGES_MS.map((ageMs) => endTime - ageMs)
     .filter((time) => time > (since ? Date.parse(since) : 0))
     .map(toTimestamp);

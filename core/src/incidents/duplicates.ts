@@ -4,7 +4,7 @@ import { addToTimestamp, HOUR_MS } from '../time';
 import type { Incident } from './records';
 
 const MAX_DUPLICATE_DISTANCE_M = 2000;
-const MAX_DUPLICATE_INTERVAL_MS = 6 * HOUR_MS;
+export const MAX_DUPLICATE_INTERVAL_MS = 6 * HOUR_MS;
 
 export interface LikelyDuplicate {
   incident: Incident;

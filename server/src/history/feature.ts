@@ -1,4 +1,5 @@
 import { historyEndpoints } from '@safety/core/history/endpoints';
+import { toTimestamp } from '@safety/core/time';
 import type { Viewer } from '@safety/core/viewer';
 import type { Connection } from '../database/connection';
 import type { FeatureFactory } from '../engine/feature';
@@ -11,7 +12,7 @@ import { listMusters } from './list-musters';
 import { readMusterReport } from './muster-report';
 import { readEmergencyFigures, readMusterFigures } from './response-figures';
 
-export const createHistoryFeature: FeatureFactory = ({ database }) => {
+export const createHistoryFeature: FeatureFactory = ({ database, clock }) => {
   function runRead<Inputs extends unknown[], Result>(
     read: (connection: Connection, viewer: Viewer, ...inputs: Inputs) => Promise<Result>,
     viewer: Viewer,
@@ -40,12 +41,14 @@ export const createHistoryFeature: FeatureFactory = ({ database }) => {
       handleEndpoint(historyEndpoints.listAuditEntries, ({ viewer, query: { limit, cursor, ...filters } }) =>
         runRead(listAuditEntries, viewer, filters, { limit, cursor }),
       ),
-      handleEndpoint(historyEndpoints.getEmergencyReport, ({ viewer, params }) =>
-        runRead(readEmergencyReport, viewer, params.id),
-      ),
-      handleEndpoint(historyEndpoints.getMusterReport, ({ viewer, params }) =>
-        runRead(readMusterReport, viewer, params.id),
-      ),
+      handleEndpoint(historyEndpoints.getEmergencyReport, async ({ viewer, params }) => ({
+        readAt: toTimestamp(clock.getTime()),
+        ...(await runRead(readEmergencyReport, viewer, params.id)),
+      })),
+      handleEndpoint(historyEndpoints.getMusterReport, async ({ viewer, params }) => ({
+        readAt: toTimestamp(clock.getTime()),
+        ...(await runRead(readMusterReport, viewer, params.id)),
+      })),
     ],
   };
 };

@@ -1,0 +1,98 @@
+import { Box, Button, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { chooseInterval, listPeriods } from '@safety/core/history/periods';
+import type { Tone } from '@safety/core/palette';
+import { lazy, Suspense, type ReactNode } from 'react';
+import { Panel } from '../../ui/panel';
+import { LoadingState } from '../../ui/states';
+import { RowTable, type Column } from '../../ui/table/row-table';
+import { NO_VALUE } from '../format';
+import { formatPeriod, type FiguresSpan } from './time-span';
+
+/** Loaded apart, so that the figures are requested while the chart library downloads. */
+const periodChartModule = import('./period-chart');
+const PeriodChart = lazy(async () => ({ default: (await periodChartModule).PeriodChart }));
+
+export interface ChartSeries {
+  name: string;
+  color: Tone;
+  /** By period. */
+  values: Map<string, number>;
+}
+
+interface ChartPanelProps {
+  title: string;
+  description: string;
+  span: FiguresSpan;
+  series: ChartSeries[];
+  formatValue: (value: number) => string;
+  /** The value axis's ticks, if round decimal numbers do not suit it. */
+  listTicks?: (maxValue: number) => number[];
+}
+
+/** Values over time, as a bar chart or as a table. */
+export function ChartPanel({
+  title,
+  description,
+  span,
+  series,
+  formatValue,
+  listTicks,
+}: ChartPanelProps): ReactNode {
+  const [isTable, view] = useDisclosure();
+  const interval = chooseInterval(span);
+  const periods = [...new Set(series.flatMap(({ values }) => [...values.keys()]))].sort();
+  if (!periods[0]) {
+    return (
+      <Panel title={title} description={description}>
+        <Text c="dimmed">Nothing to show for this period.</Text>
+      </Panel>
+    );
+  }
+
+  const columns: Column<string>[] = [
+    { header: 'Period', renderCell: (period) => formatPeriod(period, interval) },
+    ...series.map(({ name, values }) => ({
+      header: name,
+      renderCell(period: string) {
+        const value = values.get(period);
+        return value === undefined ? NO_VALUE : formatValue(value);
+      },
+    })),
+  ];
+  const data = listPeriods({ since: span.since ?? periods[0], until: span.until }, interval).map(
+    (period) => ({
+      periodLabel: formatPeriod(period, interval),
+      ...Object.fromEntries(series.map(({ name, values }) => [name, values.get(period)])),
+    }),
+  );
+  const toggleButton = (
+    <Button variant="subtle" onClick={view.toggle}>
+      {isTable ? 'Show chart' : 'Show table'}
+    </Button>
+  );
+
+  return (
+    <Panel title={title} description={description} actions={toggleButton} isFlush={isTable}>
+      {isTable ? (
+        <RowTable label={title} columns={columns} rows={periods} getRowKey={(period) => period} />
+      ) : (
+        <Box
+          role="img"
+          aria-label={`Bar chart: ${title}. “Show table” lists its values.`}
+          h={240}
+          style={{ breakInside: 'avoid' }}
+        >
+          <Suspense fallback={<LoadingState />}>
+            <PeriodChart
+              data={data}
+              series={series}
+              valueFormatter={formatValue}
+              ticks={listTicks?.(Math.max(...series.flatMap(({ values }) => [...values.values()])))}
+            />
+          </Suspense>
+        </Box>
+      )}
+    </Panel>
+  );
+}

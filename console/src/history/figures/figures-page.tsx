@@ -1,0 +1,44 @@
+import { TEAM_MANAGER_ROLES } from '@safety/core/accounts/records';
+import type { ReactNode } from 'react';
+import { useUser } from '../../app/use-records';
+import { COUNTRY_OPTIONS, useCategoryOptions } from '../../incidents/incident-options';
+import { SectionCaption } from '../../ui/section-caption';
+import { SecondaryLine } from '../cells';
+import { FilterBar, ListFilter } from '../filters/filter-controls';
+import { PrintButton } from '../print-button';
+import { ReportsLayout } from '../reports-layout';
+import { IncidentFigures } from './incident-figures';
+import { EmergencyFigures, MusterFigures } from './response-figures';
+import { formatSpan, PeriodFilter, useFiguresSpan } from './time-span';
+
+export function FiguresPage(): ReactNode {
+  const { role } = useUser();
+  const span = useFiguresSpan();
+  const categoryOptions = useCategoryOptions();
+  const scopeNote =
+    role === 'admin'
+      ? 'The figures cover the whole organization, except your own emergencies.'
+      : 'The figures cover all verified incidents, the teams that you manage and the emergencies that alerted you.';
+  return (
+    <ReportsLayout actions={<PrintButton />}>
+      <FilterBar>
+        <PeriodFilter />
+        <ListFilter name="country" label="Incident country" options={COUNTRY_OPTIONS} />
+        <ListFilter name="category" label="Incident category" options={categoryOptions} />
+      </FilterBar>
+      <SecondaryLine>
+        {formatSpan(span)}, in UTC. {scopeNote}
+      </SecondaryLine>
+      <SectionCaption>Incidents</SectionCaption>
+      <IncidentFigures span={span} />
+      <SectionCaption>Emergencies</SectionCaption>
+      <EmergencyFigures span={span} />
+      {TEAM_MANAGER_ROLES.includes(role) && (
+        <>
+          <SectionCaption>Musters</SectionCaption>
+          <MusterFigures span={span} />
+        </>
+      )}
+    </ReportsLayout>
+  );
+}

@@ -1,0 +1,25 @@
+import '@mantine/charts/styles.layer.css';
+import { BarChart, type BarChartProps } from '@mantine/charts';
+import type { ReactNode } from 'react';
+
+type PeriodChartProps = Pick<BarChartProps, 'data' | 'series' | 'valueFormatter'> & { ticks?: number[] };
+
+export function PeriodChart({ ticks, ...chartProps }: PeriodChartProps): ReactNode {
+  return (
+    <BarChart
+      {...chartProps}
+      h="100%"
+      dataKey="periodLabel"
+      withLegend={chartProps.series.length > 1}
+      maxBarWidth={40}
+      tickLine="none"
+      strokeDasharray="0"
+      gridColor="var(--color-divider)"
+      textColor="var(--color-secondary-text)"
+      xAxisProps={{ minTickGap: 24 }}
+      yAxisProps={{ allowDecimals: false, width: 72, ticks, domain: [0, ticks?.at(-1) ?? 'auto'] }}
+      barProps={{ isAnimationActive: false }}
+      barChartProps={{ accessibilityLayer: false, barGap: 1 }}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { TEAM_MANAGER_ROLES } from '@safety/core/accounts/records';
+import type { ReactNode } from 'react';
+import { NavLink } from 'react-router';
+import { useUser } from '../app/use-records';
+import { Page } from '../ui/page';
+import classes from './reports-layout.module.css';
+
+export function ReportsLayout({ actions, children }: { actions: ReactNode; children: ReactNode }): ReactNode {
+  const { role } = useUser();
+  return (
+    <Page title="Reports" actions={actions}>
+      <nav aria-label="Reports" className={classes.tabs}>
+        <NavLink to="/reports" end>
+          Figures
+        </NavLink>
+        <NavLink to="/reports/emergencies">Emergencies</NavLink>
+        {TEAM_MANAGER_ROLES.includes(role) && <NavLink to="/reports/musters">Musters and check-ins</NavLink>}
+      </nav>
+      {children}
+    </Page>
+  );
+}

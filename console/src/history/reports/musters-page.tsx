@@ -1,0 +1,77 @@
+import { historyEndpoints } from '@safety/core/history/endpoints';
+import type { MusterSummary } from '@safety/core/history/reports';
+import { requestKindLabels } from '@safety/core/musters/messages';
+import { ClipboardList } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useRecords, useUser } from '../../app/use-records';
+import { ExportMenu } from '../../exports/export-menu';
+import { listOptions } from '../../ui/picker-props';
+import { EmptyState } from '../../ui/states';
+import type { Column } from '../../ui/table/row-table';
+import { LinkCell, SecondaryLine, TimeCell } from '../cells';
+import { DateRangeFilter, FilterBar, SearchFilter, SelectFilter } from '../filters/filter-controls';
+import { DRILL_OPTIONS, listMessageOptions } from '../filters/options';
+import { useFilters } from '../filters/use-filters';
+import { formatExactDuration } from '../format';
+import { PagedTable } from '../paging/paged-table';
+import { usePagedEndpoint } from '../paging/use-paged-endpoint';
+import { ReportsLayout } from '../reports-layout';
+import { formatAccountedCount, formatMusterKind, MusterAnnunciator, TeamNames } from './muster-labels';
+
+const COLUMNS: Column<MusterSummary>[] = [
+  { header: 'Sent', width: 130, renderCell: ({ createdAt }) => <TimeCell at={createdAt} /> },
+  {
+    header: 'Request',
+    width: '36%',
+    renderCell: (summary) => (
+      <LinkCell
+        path={`/reports/musters/${summary.id}`}
+        title={formatMusterKind(summary)}
+        detail={summary.message}
+      />
+    ),
+  },
+  { header: 'Team', renderCell: ({ teamIds }) => <TeamNames teamIds={teamIds} /> },
+  {
+    header: 'Accounted for',
+    renderCell: (summary) => (
+      <>
+        {formatAccountedCount(summary)}
+        {summary.timeToAccountMs !== null && (
+          <SecondaryLine>in {formatExactDuration(summary.timeToAccountMs)}</SecondaryLine>
+        )}
+      </>
+    ),
+  },
+  { header: 'Outcome', renderCell: (summary) => <MusterAnnunciator summary={summary} /> },
+];
+
+export function MustersPage(): ReactNode {
+  const user = useUser();
+  const managedTeams = useRecords('team').filter(({ managerIds }) => managerIds.includes(user.id));
+  const filters = useFilters(['text', 'kind', 'teamId', 'drill']);
+  const query = usePagedEndpoint(historyEndpoints.listMusters, [filters]);
+  return (
+    <ReportsLayout
+      actions={<ExportMenu kind={filters.kind === 'checkin' ? 'check-ins' : 'musters'} query={filters} />}
+    >
+      <FilterBar>
+        <SearchFilter placeholder="The message" />
+        <DateRangeFilter />
+        <SelectFilter name="teamId" label="Team" options={listOptions(managedTeams, ({ name }) => name)} />
+        <SelectFilter name="kind" label="Kind" options={listMessageOptions(requestKindLabels)} />
+        <SelectFilter name="drill" label="Real or drill" options={DRILL_OPTIONS} />
+      </FilterBar>
+      <PagedTable
+        label="Musters or check-ins"
+        columns={COLUMNS}
+        query={query}
+        emptyState={
+          <EmptyState icon={ClipboardList} title="No musters or check-ins to show">
+            Those sent to the teams that you manage are listed here.
+          </EmptyState>
+        }
+      />
+    </ReportsLayout>
+  );
+}

@@ -1,0 +1,42 @@
+import { Text } from '@mantine/core';
+import type { ComponentProps, ReactNode } from 'react';
+import { useOrg, useUser } from '../../app/use-records';
+import { Page } from '../../ui/page';
+import { formatExactDateTime } from '../format';
+import { PrintButton } from '../print-button';
+
+interface ReportPageProps extends ComponentProps<typeof Page> {
+  recordId: string;
+  /** When the server read the report. */
+  readAt: string;
+}
+
+/** A page that stands alone on paper: it names its organization, time zone, record and reader. */
+export function ReportPage({
+  recordId,
+  readAt,
+  actions,
+  children,
+  ...pageProps
+}: ReportPageProps): ReactNode {
+  const org = useOrg();
+  const user = useUser();
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  return (
+    <Page
+      {...pageProps}
+      description={`${org.name} · Times are in ${timeZone}`}
+      actions={
+        <>
+          {actions}
+          <PrintButton />
+        </>
+      }
+    >
+      {children}
+      <Text size="sm" c="dimmed">
+        Record {recordId}, as {user.displayName} saw it on {formatExactDateTime(readAt)}.
+      </Text>
+    </Page>
+  );
+}

@@ -1,0 +1,63 @@
+import { Anchor } from '@mantine/core';
+import { partyLabels, severityDefinitions } from '@safety/core/incidents/messages';
+import type { Incident } from '@safety/core/incidents/records';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { useRecord } from '../app/use-records';
+import { SecondaryLine } from '../history/cells';
+import { FactList } from '../history/fact-list';
+import { formatDateTime, t } from '../ui/format';
+import { Panel } from '../ui/panel';
+import { SeverityBadge } from './incident-labels';
+
+function Source({ name, externalId, url }: NonNullable<Incident['source']>): ReactNode {
+  // The URL comes from a file or feed, so any scheme but HTTP is left unlinked.
+  const href = z.httpUrl().safeParse(url).data;
+  return (
+    <>
+      {href ? (
+        <Anchor href={href} target="_blank" rel="noreferrer">
+          {name}
+        </Anchor>
+      ) : (
+        name
+      )}
+      <SecondaryLine>{externalId}</SecondaryLine>
+    </>
+  );
+}
+
+function formatReporter({ reporterName, hideReporter }: Incident): string | null {
+  if (!hideReporter) return reporterName;
+  return reporterName ? `${reporterName} (shown only to managers)` : 'Name hidden';
+}
+
+export function DetailsPanel({ incident }: { incident: Incident }): ReactNode {
+  const { severity, occurredAt, reportedAt, inForceUntil, parties, source } = incident;
+  const category = useRecord('category', incident.categoryId);
+  const facts = {
+    Severity: (
+      <>
+        <SeverityBadge severity={severity} />
+        <SecondaryLine>{t(severityDefinitions[severity])}</SecondaryLine>
+      </>
+    ),
+    Category: category && (
+      <>
+        {category.name}
+        <SecondaryLine>{category.definition}</SecondaryLine>
+      </>
+    ),
+    Occurred: formatDateTime(occurredAt),
+    Reported: formatDateTime(reportedAt),
+    'In force until': inForceUntil && formatDateTime(inForceUntil),
+    'Involved parties': parties.map((party) => t(partyLabels[party])).join(', ') || 'Not stated',
+    'Reported by': formatReporter(incident),
+    Source: source && <Source {...source} />,
+  };
+  return (
+    <Panel title="Details">
+      <FactList facts={facts} />
+    </Panel>
+  );
+}

@@ -1,0 +1,59 @@
+import { Center, Group } from '@mantine/core';
+import { getCountryName } from '@safety/core/geography/countries';
+import { formatLocality } from '@safety/core/geography/locality';
+import { AT_SEA } from '@safety/core/incidents/filters';
+import { severityNames, statusLabels } from '@safety/core/incidents/messages';
+import type { Incident, IncidentStatus, Severity } from '@safety/core/incidents/records';
+import { SEVERITY_COLORS } from '@safety/core/palette';
+import { compact } from 'es-toolkit';
+import { Clock, Undo2, X } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useRecord } from '../app/use-records';
+import { Annunciator, type AnnunciatorProps } from '../ui/annunciator';
+import { t } from '../ui/format';
+
+const STATUS_APPEARANCES: Record<IncidentStatus, Omit<AnnunciatorProps, 'label'>> = {
+  pending_upload: { tone: 'caution' },
+  submitted: { tone: 'caution', icon: Clock },
+  verified: { tone: 'safe' },
+  rejected: { tone: 'neutral', icon: X },
+  retracted: { tone: 'neutral', icon: Undo2 },
+};
+
+export function StatusAnnunciator({ status }: { status: IncidentStatus }): ReactNode {
+  return <Annunciator label={t(statusLabels[status])} {...STATUS_APPEARANCES[status]} />;
+}
+
+export function SeverityBadge({ severity }: { severity: Severity }): ReactNode {
+  const { fill, text } = SEVERITY_COLORS[severity];
+  return (
+    <Group component="span" display="inline-flex" gap="xs" wrap="nowrap">
+      <Center
+        component="span"
+        w={24}
+        h={24}
+        bdrs={2}
+        bg={fill}
+        c={text}
+        fw={700}
+        style={{ printColorAdjust: 'exact' }}
+      >
+        {severity}
+      </Center>
+      {t(severityNames[severity])}
+    </Group>
+  );
+}
+
+export function CategoryName({ id }: { id: string }): ReactNode {
+  return useRecord('category', id)?.name;
+}
+
+/** `value` is a country code or `AT_SEA`. */
+export function formatCountryValue(value: string): string {
+  return getCountryName(value === AT_SEA ? null : value, 'en');
+}
+
+export function formatIncidentLocation({ countryCode, locality }: Incident): string {
+  return compact([getCountryName(countryCode, 'en'), locality && formatLocality(locality, 'en')]).join(' · ');
+}

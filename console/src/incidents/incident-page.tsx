@@ -1,0 +1,94 @@
+import { Button, Grid, Stack, Text } from '@mantine/core';
+import { useDidUpdate, useDisclosure } from '@mantine/hooks';
+import { incidentEndpoints } from '@safety/core/incidents/endpoints';
+import { statusLabels } from '@safety/core/incidents/messages';
+import type { Incident } from '@safety/core/incidents/records';
+import type { ReactNode } from 'react';
+import { useParams } from 'react-router';
+import { useEndpoint } from '../app/use-endpoint';
+import { useRecord, useUser } from '../app/use-records';
+import { TypedText } from '../history/cells';
+import { QueryPage } from '../history/query-page';
+import { t } from '../ui/format';
+import { Notice } from '../ui/notice';
+import { Page } from '../ui/page';
+import { Panel } from '../ui/panel';
+import { CorrectionDialog } from './correction-dialog';
+import { DetailsPanel } from './details-panel';
+import { DuplicatesPanel } from './duplicates-panel';
+import { formatIncidentLocation, StatusAnnunciator } from './incident-labels';
+import { LocationPanel } from './location-panel';
+import { PhotoGallery } from './photo-gallery';
+import { ReviewActions } from './review-actions';
+import { UpdatesPanel } from './updates-panel';
+
+const PARENT = { label: 'Incidents', path: '/incidents' };
+
+function IncidentView({ incident }: { incident: Incident }): ReactNode {
+  const { title, status, reason, notes, photoUrls } = incident;
+  const isManager = useUser().role === 'manager';
+  const [isCorrecting, correction] = useDisclosure();
+  const actions = (
+    <>
+      <Button variant="default" onClick={correction.open}>
+        Correct
+      </Button>
+      <ReviewActions incident={incident} />
+    </>
+  );
+
+  return (
+    <Page
+      title={title}
+      parent={PARENT}
+      description={formatIncidentLocation(incident)}
+      status={<StatusAnnunciator status={status} />}
+      actions={isManager && actions}
+    >
+      {status !== 'verified' && (
+        <Notice tone="neutral">
+          {reason && <Text fw={700}>{`${t(statusLabels[status])}: ${reason}`}</Text>}
+          Only managers and the reporter can see this report.
+        </Notice>
+      )}
+      {isManager && status === 'submitted' && <DuplicatesPanel report={incident} />}
+      <Grid>
+        <Grid.Col span={{ base: 12, lg: 7 }}>
+          <Stack>
+            <DetailsPanel incident={incident} />
+            {notes && (
+              <Panel title="Notes">
+                <TypedText>{notes}</TypedText>
+              </Panel>
+            )}
+            <UpdatesPanel incident={incident} canAdd={isManager} />
+          </Stack>
+        </Grid.Col>
+        <Grid.Col span={{ base: 12, lg: 5 }}>
+          <Stack>
+            <LocationPanel incident={incident} />
+            {photoUrls.length > 0 && (
+              <Panel title="Photos">
+                <PhotoGallery photoUrls={photoUrls} />
+              </Panel>
+            )}
+          </Stack>
+        </Grid.Col>
+      </Grid>
+      {isCorrecting && <CorrectionDialog incident={incident} onClose={correction.close} />}
+    </Page>
+  );
+}
+
+export function IncidentPage(): ReactNode {
+  const { id = '' } = useParams();
+  const query = useEndpoint(incidentEndpoints.getIncident, { params: { id } });
+  // Only recent incidents are synced, so the synced record serves just as a signal of someone else's change.
+  const syncedIncident = useRecord('incident', id);
+  useDidUpdate(() => void query.refetch(), [syncedIncident]);
+  return (
+    <QueryPage title="Incident" parent={PARENT} query={query}>
+      {(incident) => <IncidentView key={incident.id} incident={incident} />}
+    </QueryPage>
+  );
+}

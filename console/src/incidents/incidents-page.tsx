@@ -1,0 +1,90 @@
+import { getCountryName } from '@safety/core/geography/countries';
+import { formatLocality } from '@safety/core/geography/locality';
+import { splitForSearch } from '@safety/core/history/periods';
+import { incidentEndpoints } from '@safety/core/incidents/endpoints';
+import type { Incident } from '@safety/core/incidents/records';
+import { Inbox } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useSession } from '../app/session-context';
+import { ExportMenu } from '../exports/export-menu';
+import { LinkCell, SecondaryLine, TimeCell } from '../history/cells';
+import { DateRangeFilter, FilterBar, ListFilter, SearchFilter } from '../history/filters/filter-controls';
+import { useFilters } from '../history/filters/use-filters';
+import { PagedTable } from '../history/paging/paged-table';
+import { usePagedEndpoint } from '../history/paging/use-paged-endpoint';
+import { Page } from '../ui/page';
+import { EmptyState } from '../ui/states';
+import type { Column } from '../ui/table/row-table';
+import { CategoryName, SeverityBadge, StatusAnnunciator } from './incident-labels';
+import {
+  COUNTRY_OPTIONS,
+  PARTY_OPTIONS,
+  SEVERITY_OPTIONS,
+  STATUS_OPTIONS,
+  useCategoryOptions,
+} from './incident-options';
+
+/** With one of these, the server may scan the whole time span before it has a page of matches. */
+const UNINDEXED_FILTERS = ['text', 'status', 'severity', 'category', 'party'];
+
+const COLUMNS: Column<Incident>[] = [
+  { header: 'Occurred', width: 130, renderCell: ({ occurredAt }) => <TimeCell at={occurredAt} /> },
+  {
+    header: 'Incident',
+    renderCell: ({ id, title, categoryId }) => (
+      <LinkCell path={`/incidents/${id}`} title={title} detail={<CategoryName id={categoryId} />} />
+    ),
+  },
+  {
+    header: 'Location',
+    width: '24%',
+    renderCell: ({ countryCode, locality }) => (
+      <>
+        {getCountryName(countryCode, 'en')}
+        {locality && <SecondaryLine>{formatLocality(locality, 'en')}</SecondaryLine>}
+      </>
+    ),
+  },
+  { header: 'Severity', width: 140, renderCell: ({ severity }) => <SeverityBadge severity={severity} /> },
+  { header: 'Status', width: 140, renderCell: ({ status }) => <StatusAnnunciator status={status} /> },
+];
+
+export function IncidentsPage(): ReactNode {
+  const session = useSession();
+  const categoryOptions = useCategoryOptions();
+  const filters = useFilters(['country', ...UNINDEXED_FILTERS]);
+  const query = usePagedEndpoint(
+    incidentEndpoints.listIncidents,
+    UNINDEXED_FILTERS.some((name) => filters[name])
+      ? splitForSearch(filters, session.getServerTime()).map((span) => ({ ...filters, ...span }))
+      : [filters],
+  );
+
+  return (
+    <Page
+      title="Incidents"
+      description="Every incident on record, newest first."
+      actions={<ExportMenu kind="incidents" query={filters} />}
+    >
+      <FilterBar>
+        <SearchFilter placeholder="Title, notes or town" />
+        <DateRangeFilter />
+        <ListFilter name="country" label="Country" options={COUNTRY_OPTIONS} />
+        <ListFilter name="category" label="Category" options={categoryOptions} />
+        <ListFilter name="severity" label="Severity" options={SEVERITY_OPTIONS} />
+        <ListFilter name="party" label="Involved party" options={PARTY_OPTIONS} />
+        <ListFilter name="status" label="Status" options={STATUS_OPTIONS} />
+      </FilterBar>
+      <PagedTable
+        label="Incidents"
+        columns={COLUMNS}
+        query={query}
+        emptyState={
+          <EmptyState icon={Inbox} title="No incidents yet">
+            Reports from the phone app and imported incidents appear here.
+          </EmptyState>
+        }
+      />
+    </Page>
+  );
+}
