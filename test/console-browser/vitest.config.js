@@ -3,7 +3,7 @@ import { defineProject } from 'vitest/config';
 export default defineProject({
   test: {
     name: 'console',
-    globalSetup: 'support/build-console.ts',
+    globalSetup: '../../dev/browser/build-console.ts',
     // The files of one worker share its Chromium.
     isolate: false,
     testTimeout: 120_000,

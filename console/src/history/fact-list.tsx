@@ -6,7 +6,7 @@ export function FactList({ facts }: { facts: Record<string, ReactNode> }): React
   return (
     <SimpleGrid component="dl" minColWidth={200} m={0}>
       {Object.entries(facts)
-        .filter(([, value]) => value)
+        .filter(([, value]) => Boolean(value))
         .map(([caption, value]) => (
           <div key={caption}>
             <Text component="dt" c="dimmed" className="caption">

@@ -1,5 +1,6 @@
 import type { Instant } from '@safety/core/formatting';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@safety/core/time';
+import { round } from 'es-toolkit';
 import { formatter } from '../ui/format';
 
 export const NO_VALUE = '–';
@@ -26,6 +27,13 @@ export function formatExactDuration(durationMs: number | null): string {
   const text = formatter.formatDuration(roundedMs);
   const omitsSeconds = roundedMs > MINUTE_MS && roundedMs < HOUR_MS && remainderMs > 0;
   return omitsSeconds ? `${text} ${formatter.formatDuration(remainderMs)}` : text;
+}
+
+/** Fits a readout: "45 s", "1.8 min", "25 min", "2.5 h". */
+export function formatShortDuration(durationMs: number): string {
+  if (durationMs < MINUTE_MS) return formatter.formatDuration(durationMs);
+  const [count, unit] = durationMs < HOUR_MS ? [durationMs / MINUTE_MS, 'min'] : [durationMs / HOUR_MS, 'h'];
+  return `${round(count, count < 10 ? 1 : 0)} ${unit}`;
 }
 
 export function formatPercentage(count: number, totalCount: number): string {

@@ -50,7 +50,7 @@ export function CorrectionDialog({
         />
         <NativeSelect
           label="Country"
-          description="If unchanged, follows a move"
+          description="Leave it to follow the coordinates"
           data={COUNTRY_OPTIONS}
           {...getInputProps('countryCode')}
         />

@@ -5,6 +5,7 @@ import { addToTimestamp } from '@safety/core/time';
 import { useEffect, type ReactNode } from 'react';
 import { LinkCell } from '../history/cells';
 import { usePagedEndpoint } from '../history/paging/use-paged-endpoint';
+import { getIncidentPath } from '../operations/paths';
 import { Checklist, ChecklistRow } from '../ui/checklist';
 import { describeError } from '../ui/feedback';
 import { formatDateTime, formatter } from '../ui/format';
@@ -37,7 +38,7 @@ export function DuplicatesPanel({ report }: { report: Incident }): ReactNode {
             key={id}
             label={
               <LinkCell
-                path={`/incidents/${id}`}
+                path={getIncidentPath(id)}
                 title={title}
                 detail={`${formatter.formatDistance(distanceM)} away · ${formatDateTime(occurredAt)}`}
               />

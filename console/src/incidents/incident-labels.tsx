@@ -5,12 +5,11 @@ import { AT_SEA } from '@safety/core/incidents/filters';
 import { severityNames, statusLabels } from '@safety/core/incidents/messages';
 import type { Incident, IncidentStatus, Severity } from '@safety/core/incidents/records';
 import { SEVERITY_COLORS } from '@safety/core/palette';
-import { compact } from 'es-toolkit';
 import { Clock, Undo2, X } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useRecord } from '../app/use-records';
 import { Annunciator, type AnnunciatorProps } from '../ui/annunciator';
-import { t } from '../ui/format';
+import { joinDetails, t } from '../ui/format';
 
 const STATUS_APPEARANCES: Record<IncidentStatus, Omit<AnnunciatorProps, 'label'>> = {
   pending_upload: { tone: 'caution' },
@@ -55,5 +54,5 @@ export function formatCountryValue(value: string): string {
 }
 
 export function formatIncidentLocation({ countryCode, locality }: Incident): string {
-  return compact([getCountryName(countryCode, 'en'), locality && formatLocality(locality, 'en')]).join(' · ');
+  return joinDetails([getCountryName(countryCode, 'en'), locality && formatLocality(locality, 'en')]);
 }

@@ -12,6 +12,7 @@ import { DateRangeFilter, FilterBar, ListFilter, SearchFilter } from '../history
 import { useFilters } from '../history/filters/use-filters';
 import { PagedTable } from '../history/paging/paged-table';
 import { usePagedEndpoint } from '../history/paging/use-paged-endpoint';
+import { getIncidentPath } from '../operations/paths';
 import { Page } from '../ui/page';
 import { EmptyState } from '../ui/states';
 import type { Column } from '../ui/table/row-table';
@@ -32,7 +33,7 @@ const COLUMNS: Column<Incident>[] = [
   {
     header: 'Incident',
     renderCell: ({ id, title, categoryId }) => (
-      <LinkCell path={`/incidents/${id}`} title={title} detail={<CategoryName id={categoryId} />} />
+      <LinkCell path={getIncidentPath(id)} title={title} detail={<CategoryName id={categoryId} />} />
     ),
   },
   {

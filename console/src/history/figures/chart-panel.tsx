@@ -2,16 +2,12 @@ import { Box, Button, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { chooseInterval, listPeriods } from '@safety/core/history/periods';
 import type { Tone } from '@safety/core/palette';
-import { lazy, Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Panel } from '../../ui/panel';
-import { LoadingState } from '../../ui/states';
 import { RowTable, type Column } from '../../ui/table/row-table';
 import { NO_VALUE } from '../format';
+import { PeriodChart } from './period-chart';
 import { formatPeriod, type FiguresSpan } from './time-span';
-
-/** Loaded apart, so that the figures are requested while the chart library downloads. */
-const periodChartModule = import('./period-chart');
-const PeriodChart = lazy(async () => ({ default: (await periodChartModule).PeriodChart }));
 
 export interface ChartSeries {
   name: string;
@@ -83,14 +79,12 @@ export function ChartPanel({
           h={240}
           style={{ breakInside: 'avoid' }}
         >
-          <Suspense fallback={<LoadingState />}>
-            <PeriodChart
-              data={data}
-              series={series}
-              valueFormatter={formatValue}
-              ticks={listTicks?.(Math.max(...series.flatMap(({ values }) => [...values.values()])))}
-            />
-          </Suspense>
+          <PeriodChart
+            data={data}
+            series={series}
+            valueFormatter={formatValue}
+            ticks={listTicks?.(Math.max(...series.flatMap(({ values }) => [...values.values()])))}
+          />
         </Box>
       )}
     </Panel>

@@ -16,9 +16,15 @@ export function PeriodChart({ ticks, ...chartProps }: PeriodChartProps): ReactNo
       strokeDasharray="0"
       gridColor="var(--color-divider)"
       textColor="var(--color-secondary-text)"
-      xAxisProps={{ minTickGap: 24 }}
+      xAxisProps={{ minTickGap: 24, interval: 'equidistantPreserveStart' }}
       yAxisProps={{ allowDecimals: false, width: 72, ticks, domain: [0, ticks?.at(-1) ?? 'auto'] }}
-      barProps={{ isAnimationActive: false }}
+      // A neutral series is drawn hollow, so that series differ by more than hue.
+      barProps={({ color = 'accent' }) => ({
+        isAnimationActive: false,
+        stroke: `var(--color-${color})`,
+        strokeOpacity: 1,
+        fillOpacity: color === 'neutral' ? 0.15 : 1,
+      })}
       barChartProps={{ accessibilityLayer: false, barGap: 1 }}
     />
   );

@@ -1,5 +1,4 @@
 import { SimpleGrid } from '@mantine/core';
-import { formatCountdown } from '@safety/core/formatting';
 import { historyEndpoints } from '@safety/core/history/endpoints';
 import type { DurationStatistics, ResponseFigures } from '@safety/core/history/figures';
 import { HOUR_MS, SECOND_MS } from '@safety/core/time';
@@ -9,7 +8,7 @@ import { useEndpoint } from '../../app/use-endpoint';
 import { formatCount, formatter } from '../../ui/format';
 import { Readout, ReadoutRow } from '../../ui/readout';
 import { QueryResult } from '../../ui/states';
-import { formatExactDuration, formatPercentage, NO_VALUE } from '../format';
+import { formatExactDuration, formatPercentage, formatShortDuration, NO_VALUE } from '../format';
 import { ChartPanel, type ChartSeries } from './chart-panel';
 import type { FiguresSpan } from './time-span';
 
@@ -53,13 +52,7 @@ function DurationReadout({ title, figures }: DurationProps): ReactNode {
   const { medianMs, percentile90Ms } = figures.real.total;
   if (medianMs === null) return <Readout caption={title} value={NO_VALUE} />;
   const detail = `Median; 90% within ${formatExactDuration(percentile90Ms)}`;
-  return (
-    <Readout
-      caption={title}
-      value={formatCountdown(Math.round(medianMs / SECOND_MS) * SECOND_MS)}
-      detail={detail}
-    />
-  );
+  return <Readout caption={title} value={formatShortDuration(medianMs)} detail={detail} />;
 }
 
 function ShareReadout({

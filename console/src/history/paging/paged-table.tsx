@@ -18,10 +18,11 @@ interface PagedTableProps<Item> {
   emptyState: ReactNode;
 }
 
-function formatProgress(rowCount: number, { hasNextPage, isFetchingNextPage }: PagedQuery<unknown>): string {
+function formatProgress(rowCount: number, { data, hasNextPage, isError }: PagedQuery<unknown>): string {
   if (!hasNextPage) return formatCount(rowCount, 'result');
   const count = formatter.formatNumber(rowCount);
-  return isFetchingNextPage ? `${count} so far. Searching further back…` : `The newest ${count}`;
+  const isSearching = data?.cursor === null && !isError;
+  return isSearching ? `${count} so far. Searching further back…` : `The newest ${count}`;
 }
 
 export function PagedTable<Item extends { id: string }>({

@@ -1,10 +1,10 @@
 import { exec } from 'node:child_process';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { buildIfChanged } from '../../../dev/browser/cached-build';
-import { ROOT_DIRECTORY } from '../../../dev/paths';
+import { buildIfChanged } from './cached-build';
+import { ROOT_DIRECTORY } from '../paths';
 
-export default async function buildConsole() {
+export default async function buildConsole(): Promise<void> {
   const cwd = join(ROOT_DIRECTORY, 'console');
   await buildIfChanged({
     sourcePatterns: ['{core,client}/src/**', 'console/**', 'package-lock.json'],
