@@ -45,7 +45,7 @@ function listEdges(ring: Ring): Edge[] {
   return windowed([...vertices, ...vertices.slice(0, 1)], 2) as Edge[];
 }
 
-function getDistanceToEdgeM(point: Vector, [start, end]: Edge): number {
+export function getDistanceToEdgeM(point: Vector, [start, end]: Edge): number {
   const normal = getCrossProduct(start, end);
   const projectsOntoEdge =
     getDotProduct(getCrossProduct(start, point), normal) > 0 &&

@@ -5,6 +5,8 @@ import type { Role } from '../viewer';
 export const IMPORT_KINDS = ['incidents', 'people', 'places', 'hazards'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
+export const IMPORT_ROLES: readonly Role[] = ['manager', 'admin'];
+
 export function listImportKinds(role: Role): readonly ImportKind[] {
   if (role === 'admin') return IMPORT_KINDS;
   return role === 'manager' ? ['incidents', 'places'] : [];
@@ -17,6 +19,7 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 export const importOptionsSchema = z.object({
   /** Column headers by field name. Null leaves the field unmapped. */
   columns: z.record(z.string().max(40), z.string().max(500).nullable()).optional(),
+  worksheet: z.string().max(100).optional(),
   dateOrder: z.enum(DATE_ORDERS).optional(),
   /** The IANA time zone of times that state no offset. */
   timeZone: z.string().max(60).optional(),
@@ -26,6 +29,8 @@ export const importOptionsSchema = z.object({
 export type ImportOptions = z.infer<typeof importOptionsSchema>;
 
 const columnMappingSchema = z.object({
+  /** A workbook's worksheets, starting with the one that was read. */
+  worksheets: z.array(z.string()),
   headers: z.array(z.string()),
   fields: z.array(z.object({ name: z.string(), label: z.string(), header: z.string().nullable() })),
 });
@@ -42,8 +47,6 @@ export const importReportSchema = z.object({
   created: z.number(),
   updated: z.number(),
   unchanged: z.number(),
-  rejectedCount: z.number(),
-  /** The first rejected rows. */
   rejected: z.array(z.object({ row: z.number(), reason: z.string() })),
   /** Defaults that were applied and parts that were left out, each with its first rows. */
   notes: z.array(z.object({ text: z.string(), rowCount: z.number(), rows: z.array(z.number()) })),
@@ -54,3 +57,12 @@ export const importReportSchema = z.object({
 });
 export type ImportReport = z.infer<typeof importReportSchema>;
 export type RejectedRow = ImportReport['rejected'][number];
+export type ImportNote = ImportReport['notes'][number];
+
+/** "Rows 2, 5 and 12 more." Empty for a note about the whole file. */
+export function formatNoteRows({ rows, rowCount }: ImportNote): string {
+  if (rowCount === 0) return '';
+  const remainder =
+    rowCount > rows.length ? ` and ${(rowCount - rows.length).toLocaleString('en')} more` : '';
+  return `${rowCount === 1 ? 'Row' : 'Rows'} ${rows.join(', ')}${remainder}.`;
+}

@@ -2,7 +2,11 @@ import { Command } from 'commander';
 import { ensureMapData } from '../maps/ensure-map-data';
 import { runEntryPoint } from '../startup-error';
 import { createOrgCommand } from './create-org';
+import { importCommand } from './import';
 
-const program = new Command('npm run admin --').hook('preAction', ensureMapData).addCommand(createOrgCommand);
+const program = new Command('npm run admin --')
+  .hook('preAction', ensureMapData)
+  .addCommand(createOrgCommand)
+  .addCommand(importCommand);
 
 await runEntryPoint(() => program.parseAsync());

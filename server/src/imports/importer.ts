@@ -27,6 +27,9 @@ export type ImportEntry<Item> =
 export type WriteOutcome = ImportOutcome | { reason: string };
 
 export interface Importer<Item = unknown> {
+  /** Items per transaction, if they take longer to write than incidents. */
+  chunkSize?: number;
+  maxItemCount?: number;
   /** Runs outside the organization's lock. Throws a `Problem` to refuse the whole file. */
   readEntries(file: ImportFile, context: ImportContext): AsyncIterable<ImportEntry<Item>>;
   /** Writes one chunk and returns each item's outcome, in order. It may be rerun, and must not throw a `Problem`. */

@@ -1,10 +1,21 @@
+import { describeOversizedFile, IMPORT_LIMITS } from '@safety/core/imports/limits';
 import { Problem } from '@safety/core/problem';
-import { createReadStream } from 'node:fs';
+import { createReadStream, createWriteStream } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { decodeText } from './text';
 
-export const MEGABYTE = 1024 * 1024;
+export { MEGABYTE } from '@safety/core/imports/limits';
 
 /** Small enough that parsing one block never holds the event loop for long. */
 const BLOCK_BYTES = 32 * 1024;
+
+/** Matched against the first bytes as Latin-1, after any byte order mark and white space. */
+const SIGNATURES = { zip: /^PK\p{Cc}{2}/u, xls: /^\xD0\xCF.\xE0/, xml: /^</, json: /^(?:\{|\[\s*[{[\]])/ };
+
+export type FileSyntax = keyof typeof SIGNATURES | 'text';
 
 /** A file on disk, which an importer may read several times. */
 export class ImportFile {
@@ -16,21 +27,65 @@ export class ImportFile {
     /** The name that the user knows the file by. */
     readonly name: string,
     readonly size: number,
+    /** Once it is aborted, reading throws its reason. */
+    readonly signal?: AbortSignal,
   ) {}
 
   assertMaxSize(maxBytes: number): void {
-    if (this.size > maxBytes)
-      throw new Problem(
-        'too_large',
-        `The file is larger than ${maxBytes / MEGABYTE} MB. Split it into smaller files.`,
-      );
+    if (this.size > maxBytes) throw new Problem('too_large', describeOversizedFile(maxBytes));
   }
 
-  async *readBlocks(): AsyncGenerator<Buffer> {
-    const stream = createReadStream(this.path, { highWaterMark: BLOCK_BYTES });
-    for await (const block of stream) {
-      this.readFraction = stream.bytesRead / this.size;
-      yield block as Buffer;
+  readBlocks(): AsyncGenerator<Buffer> {
+    return this.trackBlocks(createReadStream(this.path, { highWaterMark: BLOCK_BYTES }), this.size);
+  }
+
+  readText(): AsyncGenerator<string> {
+    return decodeText(this.readBlocks());
+  }
+
+  /** Passes on the blocks of this file, or of a file archived in it, and updates `readFraction`. */
+  async *trackBlocks(blocks: AsyncIterable<Buffer>, totalBytes: number): AsyncGenerator<Buffer> {
+    let byteCount = 0;
+    for await (const block of blocks) {
+      this.signal?.throwIfAborted();
+      byteCount += block.length;
+      this.readFraction = byteCount / totalBytes;
+      yield block;
     }
+  }
+
+  /** Goes by content, because file extensions are often wrong. */
+  async detectSyntax(): Promise<FileSyntax> {
+    for await (const block of this.readBlocks()) {
+      const start = block.toString('latin1').replace(/^(?:\xEF\xBB\xBF)?\s*/, '');
+      const match = Object.entries(SIGNATURES).find(([, signature]) => signature.test(start));
+      return (match?.[0] ?? 'text') as FileSyntax;
+    }
+    return 'text';
+  }
+}
+
+/** Streams `blocks` to a private temporary file, which exists until `work` has settled. */
+export async function runWithTemporaryFile<Result>(
+  { blocks, name, signal }: { blocks: AsyncIterable<Buffer>; name: string; signal?: AbortSignal },
+  work: (file: ImportFile) => Promise<Result>,
+): Promise<Result> {
+  let size = 0;
+  async function* limitSize(): AsyncGenerator<Buffer> {
+    for await (const block of blocks) {
+      size += block.length;
+      if (size > IMPORT_LIMITS.fileBytes)
+        throw new Problem('too_large', describeOversizedFile(IMPORT_LIMITS.fileBytes));
+      yield block;
+    }
+  }
+
+  const directory = await mkdtemp(join(tmpdir(), 'safety-import-'));
+  try {
+    const path = join(directory, 'upload');
+    await pipeline(limitSize, createWriteStream(path));
+    return await work(new ImportFile(path, name, size, signal));
+  } finally {
+    await rm(directory, { recursive: true, force: true });
   }
 }

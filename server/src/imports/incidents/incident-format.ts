@@ -1,0 +1,57 @@
+import type { Category } from '@safety/core/incidents/records';
+import { compact } from 'es-toolkit';
+import { z } from 'zod';
+import type { Fields } from '../sheets/columns';
+import type { RowValues } from '../sheets/mapped-table';
+import type { Sheet } from '../sheets/sheet';
+import { omitPlaceholder } from '../values/text';
+import type { CategoryCatalog } from './category-catalog';
+import type { EventField } from './fields';
+import type { ImportedIncident } from './upsert-incidents';
+
+export const sourceUrlSchema = z.url({ protocol: /^https?$/ }).max(2000);
+
+export interface IncidentDetails
+  extends
+    Pick<ImportedIncident, 'title' | 'notes' | 'severity' | 'parties'>,
+    Partial<Omit<ImportedIncident, 'title' | 'notes' | 'severity' | 'parties' | 'categoryId'>> {
+  category: Category;
+  url?: string;
+}
+
+export interface RowContext {
+  categories: CategoryCatalog;
+  syntax: Sheet['syntax'];
+  /** Receives the defaults that were applied to the row. */
+  notes: string[];
+}
+
+/** How one family of sheets becomes incidents. */
+export interface IncidentFormat<Name extends string = string> {
+  name: string;
+  /** Null for a sheet that is named after its file. */
+  sourceName: string | null;
+  /** The headers that together identify the format. */
+  signature: string[];
+  /** In addition to `EVENT_FIELDS`. */
+  fields: Fields<Name>;
+  /** With time and position, these tell apart rows that have no id. The default is all of `fields`. */
+  identifyingFields?: NoInfer<Name>[];
+  readDetails(values: RowValues<Name | EventField>, context: RowContext): IncidentDetails;
+}
+
+export function defineIncidentFormat<Name extends string>(format: IncidentFormat<Name>): IncidentFormat {
+  return format;
+}
+
+/** A description, then one "Label: value" line for each fact that is known. */
+export function composeNotes(description: string, facts: Record<string, string>): string {
+  const lines = Object.entries(facts).map(([label, value]) => omitPlaceholder(value) && `${label}: ${value}`);
+  return compact([omitPlaceholder(description), compact(lines).join('\n')]).join('\n\n');
+}
+
+/** "Shooting in Goma", with the first of `places` that is known. */
+export function appendPlace(title: string, ...places: string[]): string {
+  const place = places.find(omitPlaceholder);
+  return place ? `${title} in ${place}` : title;
+}

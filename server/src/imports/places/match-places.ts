@@ -1,0 +1,86 @@
+import { getBoundingCircle, getDistanceM } from '@safety/core/geography/geometry';
+import type { Ring } from '@safety/core/geography/position';
+import { v5 as createUuidV5 } from 'uuid';
+import type { ImportContext } from '../importer';
+
+/** A namesake farther away than this is another place: every country has its "Main office". */
+const MAX_MOVE_M = 5000;
+
+export interface PlaceOutline {
+  type: 'poi' | 'geofence';
+  name: string;
+  /** One vertex for a point of interest. */
+  vertices: Ring;
+}
+
+type StoredPlace = PlaceOutline & { id: string };
+
+export const getPlaceKey = ({ type, name, vertices }: PlaceOutline): string =>
+  JSON.stringify([type, name, vertices]);
+
+const getNameKey = ({ type, name }: PlaceOutline): string => `${type} ${name}`;
+
+/** Null for a name that several places share. */
+function indexByName<Place extends PlaceOutline>(places: Place[]): Map<string, Place | null> {
+  const index = new Map<string, Place | null>();
+  for (const place of places) index.set(getNameKey(place), index.has(getNameKey(place)) ? null : place);
+  return index;
+}
+
+function areNeighbors(first: PlaceOutline, second: PlaceOutline): boolean {
+  const [firstCircle, secondCircle] = [getBoundingCircle(first.vertices), getBoundingCircle(second.vertices)];
+  return (
+    getDistanceM(firstCircle, secondCircle) <=
+    Math.max(MAX_MOVE_M, Math.min(firstCircle.radiusM, secondCircle.radiusM))
+  );
+}
+
+function loadStoredPlaces({ engine, orgId }: ImportContext): Promise<StoredPlace[]> {
+  return engine.database.runInOrgScope(orgId, async ({ db }) => {
+    const pois = await db
+      .selectFrom('pois')
+      .select(['id', 'name', 'lat', 'lng'])
+      .where('orgId', '=', orgId)
+      .execute();
+    const geofences = await db
+      .selectFrom('geofences')
+      .select(['id', 'name', 'polygon'])
+      .where('orgId', '=', orgId)
+      .execute();
+    return [
+      ...pois.map(({ id, name, lat, lng }): StoredPlace => ({
+        id,
+        type: 'poi',
+        name,
+        vertices: [[lat, lng]],
+      })),
+      ...geofences.map(({ id, name, polygon }): StoredPlace => ({
+        id,
+        type: 'geofence',
+        name,
+        vertices: polygon,
+      })),
+    ];
+  });
+}
+
+/**
+ * Returns a function that gives each of a file's `places` its id. Files of places carry no stable ids, so a place
+ * is the stored one with the same name and shape, or else its only namesake if that lies nearby, or else new.
+ */
+export async function createPlaceMatcher(
+  places: PlaceOutline[],
+  context: ImportContext,
+): Promise<(place: PlaceOutline) => string> {
+  const storedPlaces = await loadStoredPlaces(context);
+  const storedIdsByKey = new Map(storedPlaces.map((place) => [getPlaceKey(place), place.id]));
+  const storedByName = indexByName(storedPlaces);
+  const importedByName = indexByName(places);
+
+  return (place) => {
+    const key = getPlaceKey(place);
+    const namesake = importedByName.get(getNameKey(place)) && storedByName.get(getNameKey(place));
+    if (namesake && areNeighbors(namesake, place)) return namesake.id;
+    return storedIdsByKey.get(key) ?? createUuidV5(Buffer.from(key), context.orgId);
+  };
+}

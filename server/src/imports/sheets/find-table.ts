@@ -1,0 +1,130 @@
+import { IMPORT_LIMITS } from '@safety/core/imports/limits';
+import type { ImportOptions } from '@safety/core/imports/report';
+import { Problem } from '@safety/core/problem';
+import { compact, orderBy, union } from 'es-toolkit';
+import { Archive } from '../files/archive';
+import type { ImportFile } from '../files/import-file';
+import type { ImportEntry } from '../importer';
+import { quoteValue } from '../row-error';
+import { createColumns, findColumn, isHxlRow, type Column, type Field } from './columns';
+import { openCsvSheets } from './csv';
+import type { Sheet, SheetRow } from './sheet';
+
+/** The header must be among this many filled rows. */
+const HEADER_SEARCH_ROWS = 30;
+
+export interface Table {
+  sheet: Sheet;
+  columns: Column[];
+  /** The header, then any row of HXL tags. */
+  headerRows: SheetRow[];
+  /** All of the workbook's worksheets, starting with this table's. */
+  worksheets: string[];
+}
+
+export const isBlankRow = ({ cells }: SheetRow): boolean => cells.every((cell) => cell.trim() === '');
+
+async function readFirstRows(sheet: Sheet): Promise<SheetRow[]> {
+  const rows: SheetRow[] = [];
+  try {
+    for await (const row of sheet.readRows()) {
+      if (!isBlankRow(row)) rows.push(row);
+      if (rows.length === HEADER_SEARCH_ROWS || sheet.syntax === 'GeoJSON') break;
+    }
+  } catch (error) {
+    // The fault may come from a wrong separator. If this sheet is chosen, reading its rows reports it.
+    if (!(error instanceof Problem) || rows.length === 0) throw error;
+  }
+  if (rows.some(({ cells }) => cells.slice(IMPORT_LIMITS.columns).some(Boolean)))
+    throw new Problem('too_large', `The file has more than ${IMPORT_LIMITS.columns} columns.`);
+  return rows.map(({ number, cells }) => ({ number, cells: cells.slice(0, IMPORT_LIMITS.columns) }));
+}
+
+/** One candidate for each row that could be the header. */
+async function listCandidates(sheet: Sheet, worksheets: string[]): Promise<Table[]> {
+  const rows = await readFirstRows(sheet);
+  return rows.map((row, index) => {
+    const tagRow = rows.slice(index, index + 2).find(({ cells }) => isHxlRow(cells));
+    return {
+      sheet,
+      columns: createColumns(row.cells, tagRow?.cells),
+      headerRows: compact([row, tagRow]),
+      worksheets: union(compact([sheet.worksheet]), worksheets),
+    };
+  });
+}
+
+/** Picks the sheet and the header row that name the most fields, and among those the first of the widest. */
+async function findTable(
+  sheets: Sheet[],
+  fields: Field[],
+  { worksheet, columns = {} }: ImportOptions,
+): Promise<Table> {
+  const worksheets = compact(sheets.map((sheet) => sheet.worksheet));
+  if (worksheet !== undefined && !worksheets.includes(worksheet))
+    throw new Problem('invalid', `The file has no worksheet named ${quoteValue(worksheet)}.`);
+  const candidates: Table[] = [];
+  for (const sheet of sheets) {
+    if (worksheet === undefined || sheet.worksheet === worksheet)
+      candidates.push(...(await listCandidates(sheet, worksheets)));
+  }
+
+  const expectedFields = [
+    ...fields,
+    ...compact(Object.values(columns)).map((header) => ({ names: [header] })),
+  ];
+  const scores = candidates.map((table) => ({
+    table,
+    // A single match proves nothing: a title, or a cell of data, may well read "Incident".
+    fieldCount: Math.max(1, expectedFields.filter((field) => findColumn(table.columns, field)).length),
+    width: table.columns.filter(({ names }) => names.length > 0).length,
+  }));
+  const [best] = orderBy(scores, ['fieldCount', 'width'], ['desc', 'desc']);
+  if (!best) throw new Problem('invalid', 'The file has no rows.');
+  return best.table;
+}
+
+async function openTextSheets(file: ImportFile, syntax: 'json' | 'text'): Promise<Sheet[]> {
+  return syntax === 'json'
+    ? [await (await import('./geojson-sheet')).openGeoJsonSheet(file)]
+    : openCsvSheets(file);
+}
+
+/** Opens a CSV, xlsx or GeoJSON file as a table, for as long as `readEntries` runs. */
+export async function* readTableEntries<Item>(
+  file: ImportFile,
+  fields: Field[],
+  options: ImportOptions,
+  readEntries: (table: Table) => AsyncIterable<ImportEntry<Item>>,
+): AsyncGenerator<ImportEntry<Item>> {
+  const syntax = await file.detectSyntax();
+  if (syntax === 'xls')
+    throw new Problem(
+      'unsupported_media',
+      'The file is an old or password-protected Excel workbook. Save it as xlsx without a password, or as CSV.',
+    );
+  if (syntax === 'xml')
+    throw new Problem('unsupported_media', 'The file is XML or HTML, not a table. Save it as xlsx or CSV.');
+
+  async function* readSheets(sheets: Sheet[]): AsyncGenerator<ImportEntry<Item>> {
+    const table = await findTable(sheets, fields, options);
+    const [worksheet = '', ...otherWorksheets] = table.worksheets.map(quoteValue);
+    if (otherWorksheets.length > 0)
+      yield {
+        row: null,
+        note: `Only the worksheet ${worksheet} is read. Import the others one at a time: ${otherWorksheets.join(', ')}.`,
+      };
+    yield* readEntries(table);
+  }
+
+  if (syntax !== 'zip') {
+    yield* readSheets(await openTextSheets(file, syntax));
+    return;
+  }
+  const archive = await Archive.open(file);
+  try {
+    yield* readSheets(await (await import('./xlsx')).openWorksheets(archive));
+  } finally {
+    archive.close();
+  }
+}
