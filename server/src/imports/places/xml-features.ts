@@ -1,6 +1,6 @@
 import { IMPORT_LIMITS } from '@safety/core/imports/limits';
 import { gpx, kml } from '@tmcw/togeojson';
-import { DOMImplementation, type Document, type Element } from '@xmldom/xmldom';
+import { DOMImplementation } from '@xmldom/xmldom';
 import { toRawFeature, type RawFeature } from '../files/geojson';
 import { convertHtmlToText } from '../files/html';
 import { findChild, readXmlElements, type XmlElement } from '../files/xml';
