@@ -73,7 +73,15 @@ export const incidentSchema = z.object({
   /** Oldest first. */
   updates: z.array(incidentUpdateSchema),
   /** The file or feed that an imported incident came from. */
-  source: z.object({ name: z.string(), externalId: z.string(), url: z.string().nullable() }).nullable(),
+  source: z
+    .object({
+      name: z.string(),
+      externalId: z.string(),
+      url: z.string().nullable(),
+      /** The fields that a manager has corrected, which later imports leave alone. */
+      correctedFields: z.array(z.string()).optional(),
+    })
+    .nullable(),
   /** The area that a hazard covers; people inside it count as nearby. */
   area: z.array(ringSchema).nullable(),
   /** The end of a hazard's validity. */

@@ -11,7 +11,6 @@ import { parseInput, Problem } from '@safety/core/problem';
 import type { CancelTimeout, Clock } from '@safety/core/time';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { PassThrough } from 'node:stream';
-import { z } from 'zod';
 import type { Engine } from '../engine/engine';
 import { authenticateRequest } from '../http/authentication';
 import { describeRoute } from '../http/openapi';

@@ -9,6 +9,7 @@ import {
 import { Problem } from '@safety/core/problem';
 import { handleCommand } from '../engine/writes/handlers';
 import { findCountryCode, findLocality } from '../geography/geography';
+import { markCorrectedFields } from '../imports/incidents/corrections';
 import { assertCategoryExists } from './categories';
 
 export const reviewIncident = handleCommand(incidentCommands.reviewIncident, {
@@ -37,7 +38,7 @@ export const correctIncident = handleCommand(incidentCommands.correctIncident, {
       ? { ...incident, countryCode: findCountryCode(point), locality: findLocality(point) }
       : incident;
     // Applied last, so that an explicit `countryCode` overrides the look-up.
-    tx.save('incident', applyCorrection(located, body, issuedAt));
+    tx.save('incident', markCorrectedFields(incident, applyCorrection(located, body, issuedAt)));
   },
 });
 

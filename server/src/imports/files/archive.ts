@@ -45,7 +45,10 @@ export class Archive {
   /** Goes by the declared sizes, which yauzl enforces while it reads. */
   assertMaxExpandedSize(paths: string[], maxBytes: number): void {
     if (sumBy(paths, (path) => this.entries.get(path)?.uncompressedSize ?? 0) > maxBytes)
-      throw new Problem('too_large', `The archive expands to more than ${formatMegabytes(maxBytes)}. Split it, or save a workbook as CSV.`);
+      throw new Problem(
+        'too_large',
+        `The archive expands to more than ${formatMegabytes(maxBytes)}. Split it, or save a workbook as CSV.`,
+      );
   }
 
   readText(path: string, maxBytes = IMPORT_LIMITS.expandedBytes): AsyncGenerator<string> {

@@ -6,7 +6,7 @@ import {
   type DefaultCategoryKey,
 } from '../../incidents/categories';
 import type { ImportContext } from '../importer';
-import { foldText } from '../values/text';
+import { getNameKey } from '../values/text';
 
 /** The organization's categories, as they were when the import began. */
 export class CategoryCatalog {
@@ -17,7 +17,7 @@ export class CategoryCatalog {
     private readonly categories: Category[],
     private readonly context: ImportContext,
   ) {
-    this.#byName = new Map(categories.map((category) => [foldText(category.name), category]));
+    this.#byName = new Map(categories.map((category) => [getNameKey(category.name), category]));
   }
 
   static async load(context: ImportContext): Promise<CategoryCatalog> {
@@ -36,7 +36,7 @@ export class CategoryCatalog {
   }
 
   findByName(name: string): Category | undefined {
-    return this.#byName.get(foldText(name));
+    return this.#byName.get(getNameKey(name));
   }
 
   getDefault(key: DefaultCategoryKey): Category {
@@ -51,7 +51,7 @@ export class CategoryCatalog {
     return isAdmin
       ? {
           ...fields,
-          id: createUuidV5(Buffer.from(`imported category:${foldText(fields.name)}`), orgId),
+          id: createUuidV5(Buffer.from(`imported category:${getNameKey(fields.name)}`), orgId),
           orgId,
           active: true,
         }

@@ -2,7 +2,7 @@ import { SEVERITIES, type InvolvedParty, type Severity } from '@safety/core/inci
 import type { DefaultCategoryKey } from '../../incidents/categories';
 import { quoteValue, RowError } from '../row-error';
 import { parseDecimal } from '../values/numbers';
-import { foldText } from '../values/text';
+import { getNameKey } from '../values/text';
 
 /** Patterns of folded text. The first that matches decides. */
 type KeywordRules<Value> = [Value, RegExp][];
@@ -60,7 +60,7 @@ const SEVERITY_RULES: KeywordRules<Severity> = [
 const MAX_CLASSIFIED_LENGTH = 500;
 
 function matchKeywords<Value>(rules: KeywordRules<Value>, text: string): Value | undefined {
-  const foldedText = foldText(text.slice(0, MAX_CLASSIFIED_LENGTH)).replaceAll('_', ' ').trim();
+  const foldedText = getNameKey(text.slice(0, MAX_CLASSIFIED_LENGTH).replaceAll('_', ' '));
   return rules.find(([, pattern]) => pattern.test(foldedText))?.[0];
 }
 

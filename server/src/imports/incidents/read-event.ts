@@ -40,7 +40,10 @@ function joinDateParts(values: EventValues): { date: string; dateRemark: string 
   };
 }
 
-/** Rejects a position that a known mishap has moved out of the row's own country. Borders are disputed, so any other mismatch is only noted. */
+/**
+ * Rejects a position that a swap or a shifted decimal point has moved out of the row's own country.
+ * Borders are disputed, so any other mismatch is only noted.
+ */
 function checkCountry({ lat, lng }: Point, values: EventValues, notes: string[]): void {
   const countryCode = values.countryCode.toUpperCase();
   const isInCountry = (point: Point): boolean =>

@@ -4,6 +4,7 @@ import { parse as parseUuid, v5 as createUuidV5 } from 'uuid';
 import type { Transaction } from '../../engine/writes/transaction';
 import { findCountryCode, findLocality } from '../../geography/geography';
 import type { WriteOutcome } from '../importer';
+import { keepCorrectedFields } from './corrections';
 
 const ID_NAMESPACE = parseUuid('6f1d0c52-8f0b-4d53-9a57-3c1e7b2a9d40');
 
@@ -64,6 +65,7 @@ function mergeIncident(existing: Incident, imported: ImportedIncident): Incident
     ...existing,
     ...imported,
     ...(hasMoved && locateIncident(imported)),
+    source: { ...imported.source, ...existing.source, url: imported.source.url },
     status,
     reason,
     updates: sortBy(
@@ -99,7 +101,7 @@ export async function upsertIncidents(
       return 'created';
     }
     if (!existing.source) return compareWithFieldReport(existing, imported);
-    const merged = mergeIncident(existing, imported);
+    const merged = mergeIncident(existing, keepCorrectedFields(existing, imported));
     if (!dryRun) tx.save('incident', merged);
     return isEqual(merged, existing) ? 'unchanged' : 'updated';
   });

@@ -7,7 +7,7 @@ import type { ImportContext, ImportEntry, Importer } from '../importer';
 import { createEntry, parseValue, quoteValue, RowError } from '../row-error';
 import { readTableEntries, type Table } from '../sheets/find-table';
 import { MappedTable, type RowValues } from '../sheets/mapped-table';
-import { cleanName, foldText, normalizeDigits, omitPlaceholder } from '../values/text';
+import { cleanName, foldText, getNameKey, normalizeDigits, omitPlaceholder } from '../values/text';
 import { PERSON_FIELDS, type PersonField } from './fields';
 import { writePeople, type ImportedPerson } from './write-people';
 
@@ -67,7 +67,7 @@ function readPerson(values: Values, notes: string[]): ImportedPerson {
   const email = readEmail(values);
   const displayName = readDisplayName(values);
   if (!displayName) notes.push('A new person without a name is named after their email address.');
-  const teamNames = uniqBy(compact(omitPlaceholder(values.team).split(';').map(cleanName)), foldText);
+  const teamNames = uniqBy(compact(omitPlaceholder(values.team).split(';').map(cleanName)), getNameKey);
   return {
     email,
     displayName,

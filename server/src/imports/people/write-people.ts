@@ -7,7 +7,7 @@ import { randomUUID } from 'node:crypto';
 import { buildUser, saveUser } from '../../accounts/users';
 import type { Transaction } from '../../engine/writes/transaction';
 import type { ImportContext, WriteOutcome } from '../importer';
-import { foldText } from '../values/text';
+import { getNameKey } from '../values/text';
 
 /** A field that the file leaves empty is undefined, and keeps its current value. */
 export interface ImportedPerson {
@@ -50,11 +50,11 @@ async function planPeople(tx: Transaction, people: ImportedPerson[]): Promise<Pl
   );
   const usersByEmail = new Map(users.map((user) => [user.email, user]));
   const teamsByName = new Map(
-    (await tx.find('team', (query) => query.orderBy('id'))).map((team) => [foldText(team.name), team]),
+    (await tx.find('team', (query) => query.orderBy('id'))).map((team) => [getNameKey(team.name), team]),
   );
 
   function resolveTeam(name: string): Team {
-    const team = teamsByName.get(foldText(name)) ?? {
+    const team = teamsByName.get(getNameKey(name)) ?? {
       id: randomUUID(),
       orgId,
       name,
@@ -62,7 +62,7 @@ async function planPeople(tx: Transaction, people: ImportedPerson[]): Promise<Pl
       responderIds: [],
       emergencyNumber: null,
     };
-    teamsByName.set(foldText(name), team);
+    teamsByName.set(getNameKey(name), team);
     return team;
   }
   return people.map((person) =>

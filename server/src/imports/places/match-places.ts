@@ -4,7 +4,7 @@ import { v5 as createUuidV5 } from 'uuid';
 import type { ImportContext } from '../importer';
 
 /** A namesake farther away than this is another place: every country has its "Main office". */
-const MAX_MOVE_M = 5000;
+const MAX_MOVE_M = { newFile: 250, revisedFile: 5000 };
 
 export interface PlaceOutline {
   type: 'poi' | 'geofence';
@@ -18,20 +18,21 @@ type StoredPlace = PlaceOutline & { id: string };
 export const getPlaceKey = ({ type, name, vertices }: PlaceOutline): string =>
   JSON.stringify([type, name, vertices]);
 
-const getNameKey = ({ type, name }: PlaceOutline): string => `${type} ${name}`;
+const getNamesakeKey = ({ type, name }: PlaceOutline): string => `${type} ${name}`;
 
 /** Null for a name that several places share. */
 function indexByName<Place extends PlaceOutline>(places: Place[]): Map<string, Place | null> {
   const index = new Map<string, Place | null>();
-  for (const place of places) index.set(getNameKey(place), index.has(getNameKey(place)) ? null : place);
+  for (const place of places)
+    index.set(getNamesakeKey(place), index.has(getNamesakeKey(place)) ? null : place);
   return index;
 }
 
-function areNeighbors(first: PlaceOutline, second: PlaceOutline): boolean {
+function areNeighbors(first: PlaceOutline, second: PlaceOutline, maxMoveM: number): boolean {
   const [firstCircle, secondCircle] = [getBoundingCircle(first.vertices), getBoundingCircle(second.vertices)];
   return (
     getDistanceM(firstCircle, secondCircle) <=
-    Math.max(MAX_MOVE_M, Math.min(firstCircle.radiusM, secondCircle.radiusM))
+    Math.max(maxMoveM, Math.min(firstCircle.radiusM, secondCircle.radiusM))
   );
 }
 
@@ -76,11 +77,13 @@ export async function createPlaceMatcher(
   const storedIdsByKey = new Map(storedPlaces.map((place) => [getPlaceKey(place), place.id]));
   const storedByName = indexByName(storedPlaces);
   const importedByName = indexByName(places);
+  const isRevisedFile = places.some((place) => storedIdsByKey.has(getPlaceKey(place)));
+  const maxMoveM = isRevisedFile ? MAX_MOVE_M.revisedFile : MAX_MOVE_M.newFile;
 
   return (place) => {
     const key = getPlaceKey(place);
-    const namesake = importedByName.get(getNameKey(place)) && storedByName.get(getNameKey(place));
-    if (namesake && areNeighbors(namesake, place)) return namesake.id;
+    const namesake = importedByName.get(getNamesakeKey(place)) && storedByName.get(getNamesakeKey(place));
+    if (namesake && areNeighbors(namesake, place, maxMoveM)) return namesake.id;
     return storedIdsByKey.get(key) ?? createUuidV5(Buffer.from(key), context.orgId);
   };
 }

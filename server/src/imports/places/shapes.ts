@@ -1,4 +1,5 @@
 import { createFormatter } from '@safety/core/formatting';
+import { getBoundingCircle } from '@safety/core/geography/geometry';
 import type { Ring } from '@safety/core/geography/position';
 import { IMPORT_LIMITS } from '@safety/core/imports/limits';
 import {
@@ -18,6 +19,9 @@ export interface Shape {
   type: 'Point' | 'Polygon' | 'LineString';
   coordinates?: unknown;
 }
+
+/** Near a hemisphere, a ring's two sides are about equally large. */
+const GLOBAL_RING_RADIUS_M = 8_000_000;
 
 const formatter = createFormatter('en');
 
@@ -74,6 +78,8 @@ export function readOutline(coordinates: unknown, name: string, notes: string[])
   const error = findPolygonError(ring);
   if (error) throw new RowError(`${quoteValue(name)}: ${polygonErrorMessages[error].en}`);
 
+  if (getBoundingCircle(ring).radiusM > GLOBAL_RING_RADIUS_M)
+    notes.push('The outline spans about half of the Earth. The smaller of its two sides counts as inside.');
   if (holes.length > 0) notes.push('Holes are left out, so the geofence covers them.');
   if (ring.length < vertices.length) {
     notes.push(

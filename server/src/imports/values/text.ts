@@ -17,6 +17,11 @@ export function foldText(text: string): string {
   return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
 }
 
+/** Equal for two spellings of one team's or category's name. */
+export function getNameKey(name: string): string {
+  return foldText(cleanName(name)).replace(/\.$/, '');
+}
+
 /** Keeps only letters and digits, folded, so that "Event_Date" equals "event date". */
 export function normalizeName(text: string): string {
   return foldText(text).replace(/[^\p{L}\p{N}]/gu, '');
