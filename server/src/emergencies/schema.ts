@@ -32,6 +32,7 @@ export const EMERGENCIES_SCHEMA = `
     CONSTRAINT open_emergency_has_deadline CHECK ((state = 'closed') = (deadline_at IS NULL))
   );
   CREATE INDEX emergencies_by_deadline ON emergencies (deadline_at) WHERE deadline_at IS NOT NULL;
+  CREATE INDEX emergencies_by_time ON emergencies (org_id, opened_at, id);
   CREATE INDEX emergencies_by_subject ON emergencies (subject_id);
   CREATE INDEX emergencies_to_purge ON emergencies (closed_at) WHERE closed_at IS NOT NULL AND position IS NOT NULL;
 

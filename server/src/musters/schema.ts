@@ -19,6 +19,7 @@ export const MUSTERS_SCHEMA = `
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, created_by) REFERENCES users DEFERRABLE INITIALLY DEFERRED
   );
+  CREATE INDEX requests_by_time ON requests (org_id, created_at, id);
 
   -- members is json, not jsonb: it is only ever read whole, and json is stored without conversion.
   CREATE TABLE rosters (

@@ -1,0 +1,87 @@
+import { EXPORT_PAGE_SIZE } from '@safety/server/exports/pages';
+import { range } from 'es-toolkit';
+import { createReport, reportInputSchema } from '@safety/core/incidents/reports';
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { addVerifiedIncident, GOMA, submitReport } from '../incidents/fixtures';
+import { startStandardScenario } from '../support/scenario';
+import { runAdminCommand } from '../support/server-process';
+import { readCsvExport } from './read-export';
+
+const readTitles = async (actor, query) =>
+  (await readCsvExport(actor, 'incidents', query)).map(({ title }) => title).sort();
+
+test('the CSV has a byte order mark and CRLF line ends', async () => {
+  const { manager } = await startStandardScenario();
+  expect((await manager.get('/exports/incidents.csv')).toString()).toMatch(/^\uFEFFid,occurredAt,.*\r\n$/);
+});
+
+test('text cannot run as a formula, while a negative number stays a number', async () => {
+  const context = await startStandardScenario();
+  await submitReport(context, { title: '=SUM(1,2)', notes: '-2+3\nsecond line' });
+  expect(await readCsvExport(context.manager, 'incidents')).toMatchObject([
+    { title: "'=SUM(1,2)", notes: "'-2+3\nsecond line", lat: '-1.2864' },
+  ]);
+});
+
+test('the filters of the incident list apply', async () => {
+  const context = await startStandardScenario();
+  await submitReport(context, { title: 'In Nairobi' });
+  await submitReport(context, { title: 'In Goma', ...GOMA });
+  expect(await readTitles(context.manager, 'country=CD')).toEqual(['In Goma']);
+});
+
+test("an admin gets neither unverified reports nor another organization's incidents", async () => {
+  const context = await startStandardScenario();
+  await submitReport(context, { title: 'Submitted' });
+  await addVerifiedIncident(context, { title: 'Verified' });
+  await addVerifiedIncident(await context.scenario.createStandardOrg('Other Org'), { title: 'Foreign' });
+  expect(await readTitles(context.admin)).toEqual(['Verified']);
+});
+
+test('a hidden reporter is named only to managers', async () => {
+  const context = await startStandardScenario();
+  await addVerifiedIncident(context, { hideReporter: true });
+  expect(await readCsvExport(context.manager, 'incidents')).toMatchObject([{ reporterName: 'Wes Worker' }]);
+  expect(await readCsvExport(context.admin, 'incidents')).toMatchObject([{ reporterName: '' }]);
+});
+
+test('incidents with the same time are exported once each across pages, in both formats', async () => {
+  const { scenario, org, worker, manager } = await startStandardScenario();
+  const ids = range(EXPORT_PAGE_SIZE + 1)
+    .map(() => randomUUID())
+    .sort()
+    .reverse();
+  const input = reportInputSchema.parse(org.buildReport());
+  await scenario.engine.writer.runTask(org.id, 'bulk', {
+    run: (tx) =>
+      ids.forEach((id) =>
+        tx.save('incident', { ...createReport(id, worker.user, input, tx.timestamp), status: 'submitted' }),
+      ),
+  });
+  expect((await readCsvExport(manager, 'incidents')).map(({ id }) => id)).toEqual(ids);
+  expect((await manager.get('/exports/incidents.geojson')).features.map(({ id }) => id)).toEqual(ids);
+});
+
+test('an empty GeoJSON export is valid', async () => {
+  const { manager } = await startStandardScenario();
+  expect(await manager.get('/exports/incidents.geojson')).toEqual({
+    type: 'FeatureCollection',
+    features: [],
+  });
+});
+
+test("the command line writes a manager's export to standard output", async () => {
+  const context = await startStandardScenario();
+  await submitReport(context);
+  const { exitCode, stdout } = await runAdminCommand(
+    ['export', 'incidents', '--org', context.org.name, '--format', 'geojson'],
+    {
+      DATABASE_URL: context.scenario.databaseUrl,
+    },
+  );
+  expect([exitCode, JSON.parse(stdout)]).toEqual([
+    0,
+    await context.manager.get('/exports/incidents.geojson'),
+  ]);
+});
