@@ -22,25 +22,25 @@ const PERMISSION_TEXTS = {
   NSLocationWhenInUseUsageDescription: {
     en: 'Your position goes with an SOS, a safety timer or a report, and tells your team of incidents near you.',
     fr: 'Votre position accompagne un SOS, un minuteur de sécurité ou un signalement, et prévient votre équipe des incidents proches de vous.',
-    es: 'Tu posición acompaña a un SOS, un temporizador de seguridad o un informe, y avisa a tu equipo de incidentes cercanos a ti.',
+    es: 'Su posición acompaña a un SOS, un temporizador de seguridad o un reporte, y avisa a su equipo de incidentes cercanos a usted.',
     ar: 'يُرسَل موقعك مع نداء الاستغاثة أو مؤقت السلامة أو البلاغ، ويُنبّه فريقك إلى الحوادث القريبة منك.',
   },
   NSLocationAlwaysAndWhenInUseUsageDescription: {
     en: 'While a safety timer or SOS is open, or a geofence watches you, your team needs your position even when the app is not on screen.',
     fr: 'Pendant un minuteur de sécurité ou un SOS, ou si une zone surveillée vous concerne, votre équipe a besoin de votre position même quand l’app n’est pas à l’écran.',
-    es: 'Durante un temporizador de seguridad o un SOS, o si una geocerca te vigila, tu equipo necesita tu posición aunque la app no esté en pantalla.',
+    es: 'Durante un temporizador de seguridad o un SOS, o si una geocerca le supervisa, su equipo necesita su posición aunque la app no esté en pantalla.',
     ar: 'أثناء مؤقت السلامة أو نداء الاستغاثة، أو عندما يشملك سياج جغرافي، يحتاج فريقك إلى موقعك حتى عندما لا يكون التطبيق على الشاشة.',
   },
   NSCameraUsageDescription: {
     en: 'The camera takes the photos that you add to an incident report.',
     fr: 'L’appareil photo sert à prendre les photos que vous ajoutez à un signalement.',
-    es: 'La cámara toma las fotos que añades a un informe de incidente.',
+    es: 'La cámara toma las fotos que añade a un reporte de incidente.',
     ar: 'تُستخدم الكاميرا لالتقاط الصور التي تضيفها إلى بلاغ عن حادث.',
   },
   NSPhotoLibraryUsageDescription: {
     en: 'Only the photos that you choose are added to an incident report.',
     fr: 'Seules les photos que vous choisissez sont ajoutées à un signalement.',
-    es: 'Solo las fotos que elijas se añaden a un informe de incidente.',
+    es: 'Solo las fotos que elija se añaden a un reporte de incidente.',
     ar: 'لا تُضاف إلى البلاغ إلا الصور التي تختارها.',
   },
 };

@@ -34,7 +34,7 @@ export function createBrowserPhone(name: string, handleFixes: (fixes: Fix[]) => 
     name: 'Browser phone',
     platform: 'android',
     appVersion: 'development',
-    serverUrl: location.origin,
+    serverUrl: handset.state.hasServerUrl ? location.origin : null,
     requiresHttps: false,
     clock: handset.clock,
     transport,
@@ -54,7 +54,7 @@ export function createBrowserPhone(name: string, handleFixes: (fixes: Fix[]) => 
     photos: createPhotos(permissions, files),
     files,
     externalApps: createExternalApps(handset),
-    MapView: BrowserMapView,
+    MapView: handset.state.drawsMaps ? BrowserMapView : () => null,
     PhotoView: createPhotoView(handset, files),
     DateTimePicker: BrowserDateTimePicker,
   };

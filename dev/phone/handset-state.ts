@@ -25,6 +25,7 @@ export interface HandsetState {
   isOnline: boolean;
   isForeground: boolean;
   isLocationEnabled: boolean;
+  isLocationPrecise: boolean;
   /** Null while there is no satellite signal. */
   position: (Point & { accuracyM?: number }) | null;
   lastKnownFix: Fix | null;
@@ -43,6 +44,10 @@ export interface HandsetState {
   vibrations: string[];
   /** Whether notification banners and other apps are drawn over the app, or only recorded. */
   showsOverlays: boolean;
+  /** If false, maps are left blank, since software WebGL costs more than the rest of the app. Read at launch. */
+  drawsMaps: boolean;
+  /** If false, the app behaves like a build that names no server. Read at launch. */
+  hasServerUrl: boolean;
 }
 
 export type HandsetChanges = Partial<Omit<HandsetState, 'permissions'>> & {
@@ -76,6 +81,7 @@ export const DEFAULT_HANDSET_STATE: HandsetState = {
   isOnline: true,
   isForeground: true,
   isLocationEnabled: true,
+  isLocationPrecise: true,
   position: { lat: -1.2864, lng: 36.8172 },
   lastKnownFix: null,
   backgroundTracking: null,
@@ -97,6 +103,8 @@ export const DEFAULT_HANDSET_STATE: HandsetState = {
   openedApps: [],
   vibrations: [],
   showsOverlays: true,
+  drawsMaps: true,
+  hasServerUrl: true,
 };
 
 /** The `localStorage` key of a phone's `HandsetState`. A host may write it before the phone starts. */

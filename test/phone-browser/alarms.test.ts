@@ -3,11 +3,8 @@ import { test } from 'vitest';
 import { DURESS_PIN, SAFE_PIN, startTimer } from '../emergencies/support';
 import { startStandardScenario } from '../support/scenario';
 import { expect } from './support/expect';
+import { expectText, getButton } from './support/locators';
 import { openPhone } from './support/open-phone';
-
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
-const expectText = (page, text) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
 async function openTab(scenario, actor, name, options = {}) {
   const phone = await openPhone(scenario, actor, options);
@@ -23,7 +20,7 @@ async function startTimerOnScreen(page) {
 }
 
 async function pressSos(page) {
-  await getButton(page, 'SOS').click();
+  await getButton(page, /^SOS$/).click();
   await expectText(page, 'Sending SOS in');
 }
 

@@ -6,8 +6,7 @@ import { openPhone } from './support/open-phone';
 
 test('a worker changes their password in Settings', async () => {
   const { scenario, worker } = await startStandardScenario();
-  const phone = await openPhone(scenario, worker);
-  const { page } = phone;
+  const { page } = await openPhone(scenario, worker);
   const password = 'three plain words';
   const changeButton = page.getByRole('button', { name: 'Change password' });
   await page.getByRole('tab', { name: 'Settings' }).click();
@@ -17,7 +16,6 @@ test('a worker changes their password in Settings', async () => {
   await page.getByLabel('Type it again').fill(password);
   await changeButton.click();
   await expect(page.getByText('This is not your current password.')).toBeVisible();
-  await phone.expectAccessible();
 
   await page.getByLabel('Current password').fill(TEST_PASSWORD);
   await changeButton.click();

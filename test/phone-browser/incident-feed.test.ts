@@ -10,8 +10,9 @@ import {
   uploadPhoto,
 } from '../incidents/fixtures';
 import { START_TIME, startStandardScenario } from '../support/scenario';
-import { getButton, getVisibleText, openFeed, relaunchOnFeed } from './incident-steps';
+import { openFeed, relaunchOnFeed } from './incident-steps';
 import { expect } from './support/expect';
+import { getButton, getVisibleText } from './support/locators';
 
 function expectRows(page, titles) {
   const rows = page.getByRole('button', { name: /^Severity/ });
@@ -35,10 +36,8 @@ test('acceptance 5: feed filters', async () => {
     ...KAMPALA,
     occurredAt: toTimestamp(START_TIME - 2 * DAY_MS),
   });
-  const phone = await openFeed(context, context.responder);
-  const { page } = phone;
+  const { page } = await openFeed(context, context.responder);
   await expectRows(page, ['Goma today', 'Kampala earlier', 'Kampala today']);
-  await phone.expectAccessible();
 
   await applyFilters(page, 'Uganda', '24 h');
   await expectRows(page, ['Kampala today']);

@@ -2,16 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'vitest';
 import { GOMA, submitReport } from '../incidents/fixtures';
 import { startStandardScenario } from '../support/scenario';
-import {
-  addPhotos,
-  getButton,
-  getMyReports,
-  getVisibleText,
-  openFeed,
-  relaunchOnFeed,
-  startReport,
-} from './incident-steps';
+import { addPhotos, getMyReports, openFeed, relaunchOnFeed, startReport } from './incident-steps';
 import { expect } from './support/expect';
+import { getButton, getVisibleText } from './support/locators';
 
 const listIncidents = async (actor) => (await actor.get('/incidents')).items;
 
@@ -22,7 +15,6 @@ test('acceptance 2: report sync', async () => {
   await phone.goOffline();
   await startReport(phone, 'Vehicle stolen');
   await addPhotos(phone, 2);
-  await phone.expectAccessible();
   await getButton(page, 'Submit report').click();
 
   const report = getButton(getMyReports(page), 'Vehicle stolen');

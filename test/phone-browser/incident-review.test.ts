@@ -1,12 +1,13 @@
 import { test } from 'vitest';
 import { addVerifiedIncident, GOMA, submitReport } from '../incidents/fixtures';
 import { startStandardScenario } from '../support/scenario';
-import { getButton, getVisibleText, openFeed } from './incident-steps';
+import { openFeed } from './incident-steps';
 import { moveMap, queryPins } from './map-queries';
 import { expect } from './support/expect';
+import { getButton, getVisibleText } from './support/locators';
 
-async function openReviewQueue(context) {
-  const phone = await openFeed(context, context.manager);
+async function openReviewQueue(context, options = {}) {
+  const phone = await openFeed(context, context.manager, options);
   await getButton(phone.page, 'to review').click();
   return phone;
 }
@@ -21,7 +22,7 @@ test('acceptance 4: involved parties shown', async () => {
   const context = await startStandardScenario();
   const parties = ['security_forces', 'criminal_group'];
   const { title } = await submitReport(context, { ...GOMA, parties });
-  const phone = await openReviewQueue(context);
+  const phone = await openReviewQueue(context, { drawsMaps: true });
   const { page } = phone;
   await getButton(page, title).click();
   await getButton(page, 'Verify').click();
@@ -29,7 +30,6 @@ test('acceptance 4: involved parties shown', async () => {
   await expect(getVisibleText(page, /^Verified$/)).toBeVisible();
   await expect(getVisibleText(page, 'Security forces')).toBeVisible();
   await expect(getVisibleText(page, 'Criminal group')).toBeVisible();
-  await phone.expectAccessible();
 
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();

@@ -1,9 +1,8 @@
 import { createJpeg } from '../incidents/fixtures';
 import { expect } from './support/expect';
+import { getButton } from './support/locators';
 import { openPhone } from './support/open-phone';
 
-export const getButton = (scope, name) => scope.getByRole('button', { name });
-export const getVisibleText = (scope, text) => scope.getByText(text).filter({ visible: true });
 export const getMyReports = (page) => page.getByRole('group', { name: 'My reports' });
 
 /** Opens a phone on its Feed tab, and waits for its first sync. */

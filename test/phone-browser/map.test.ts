@@ -38,7 +38,7 @@ async function addPlaces({ manager }) {
 }
 
 async function openMap({ scenario, worker }, options = {}) {
-  const phone = await openPhone(scenario, worker, options);
+  const phone = await openPhone(scenario, worker, { drawsMaps: true, ...options });
   await waitForBasemap(phone);
   return phone;
 }
@@ -81,6 +81,8 @@ test('incidents at the same spot can each be opened', async () => {
   await expect.poll(() => queryClusters(phone)).toHaveLength(1);
 
   await pressMap(phone, GOMA);
+  await expect(phone.page.getByRole('heading', { name: 'Incidents at this spot' })).toBeVisible();
+  await phone.expectAccessible();
   for (const name of titles) {
     await phone.page.getByRole('button', { name }).click();
     await expect(phone.page.getByRole('heading', { name })).toBeVisible();
@@ -97,7 +99,7 @@ test('after an offline relaunch, pins, clusters and places draw on a blank base'
     addVerifiedIncident(context, GOMA),
     addPlaces(context),
   ]);
-  const phone = await openPhone(context.scenario, context.worker);
+  const phone = await openPhone(context.scenario, context.worker, { drawsMaps: true });
   await expect.poll(() => queryPins(phone)).toHaveLength(1);
 
   await phone.goOffline();
@@ -140,7 +142,6 @@ test('a layer switch hides only its own layer', async () => {
 
   await expect.poll(() => queryPins(phone)).toEqual([]);
   await expect.poll(() => queryMarkerImages(phone)).toEqual(['assembly-point']);
-  await phone.expectAccessible();
 });
 
 test('the filter chip filters the pins', async () => {

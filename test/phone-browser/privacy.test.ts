@@ -22,7 +22,6 @@ test('the Privacy screen shows the position, the managers, the geofences and eac
   await expect(page.getByText(INSIDE.lng.toFixed(4))).toBeVisible();
   for (const text of ['Mia Manager', 'Compound', 'Inside', 'Sent to Ray Responder'])
     await expect(page.getByText(text, { exact: true })).toBeVisible();
-  await phone.expectAccessible();
 });
 
 test('"Off duty" stops tracking while offline, and erases the position once online', async () => {

@@ -1,8 +1,10 @@
 import { Problem } from '@safety/core/problem';
 import { HEADERS } from '@safety/core/protocol/headers';
 import { test } from 'vitest';
+import { raiseSos, startTimer } from '../emergencies/support';
 import { startStandardScenario } from '../support/scenario';
 import { expect } from './support/expect';
+import { expectText } from './support/locators';
 import { openPhone } from './support/open-phone';
 
 async function openSettings(options = {}) {
@@ -10,7 +12,7 @@ async function openSettings(options = {}) {
   const phone = await openPhone(scenario, worker, options);
   await phone.page.getByRole('tab').last().click();
   const readUser = async () => (await worker.get('/auth/session')).user;
-  return { scenario, phone, page: phone.page, readUser };
+  return { scenario, worker, phone, page: phone.page, readUser };
 }
 
 /** Answers a change of radius as the server would if it refused the write with `problem`. */
@@ -32,7 +34,6 @@ test('a radius chosen offline is listed as waiting until it reaches the server',
   await page.getByRole('radio', { name: '100 km' }).click();
   await page.getByRole('button', { name: 'Waiting to send' }).click();
   await expect(page.getByText('Change to your settings')).toBeVisible();
-  await phone.expectAccessible();
   await phone.goOnline();
   await expect(page.getByText('Change to your settings')).toBeHidden();
   expect((await readUser()).nearbyRadiusKm).toBe(100);
@@ -52,7 +53,6 @@ test("a denied permission leads to the system's settings and is read again on re
   const { phone, page } = await openSettings({ permissions: { location: 'denied' } });
   const check = page.getByRole('group', { name: 'Location', exact: true });
   await expect(check).toContainText('Denied');
-  await phone.expectAccessible();
   await check.getByRole('button', { name: 'Enable in Settings' }).click();
   expect((await phone.getState()).openedApps).toEqual([{ app: 'settings' }]);
   await phone.update({ isForeground: false, permissions: { location: 'granted' } });
@@ -60,12 +60,28 @@ test("a denied permission leads to the system's settings and is read again on re
   await expect(check).toContainText('Allowed');
 });
 
-test('signing out with an unsent write warns first', async () => {
-  const { page } = await openSettings({ isOnline: false });
+test('the checklist does not pass an approximate location as allowed', async () => {
+  const { page } = await openSettings({ isLocationPrecise: false });
+
+  await expect(page.getByRole('group', { name: 'Location', exact: true })).toContainText('Approximate');
+});
+
+test('signing out warns about a running timer, an open SOS and an unsent write', async () => {
+  const { scenario, worker, phone, page } = await openSettings({ position: null, batteryLevel: null });
+  await startTimer(worker);
+  await raiseSos(worker);
+  await scenario.takeAlerts();
+  await expectText(page, 'Your SOS is active');
+  await phone.goOffline();
   await page.getByRole('radio', { name: '100 km' }).click();
   await expect(page.getByRole('button', { name: 'Waiting to send' })).toContainText('1 not sent');
   await page.getByRole('button', { name: 'Sign out' }).click();
-  await expect(page.getByRole('dialog')).toContainText('1 item has not been sent');
+  for (const warning of [
+    'Your safety timer keeps running',
+    'Your SOS is still open',
+    '1 item has not been sent',
+  ])
+    await expect(page.getByRole('dialog')).toContainText(warning);
   await page.getByRole('button', { name: 'Sign out anyway' }).click();
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { test } from 'vitest';
 import { startStandardScenario } from '../support/scenario';
 import { TEST_PASSWORD } from '../support/test-org';
 import { expect } from './support/expect';
+import { getButton } from './support/locators';
 import { openPhone } from './support/open-phone';
 
 async function submitPassword(page) {
@@ -52,6 +53,21 @@ test("sign-in opens the Map tab, among the tabs of the user's role", async () =>
   await expect(page.getByRole('tab')).toHaveText([/Map/, /Feed/, /Safety/, /Alerts/, /Settings/]);
 });
 
+test('a build that names no server asks for its address, and remembers it after sign-out', async () => {
+  const { scenario, worker } = await startStandardScenario();
+  const { page, origin } = await openPhone(scenario, null, { hasServerUrl: false });
+  await signIn(page, worker.email);
+  await expect(page.getByRole('alert')).toContainText('Enter an address such as');
+
+  await page.getByLabel('Server address').fill(` ${origin}/console/people `);
+  await submitPassword(page);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await getButton(page, 'Sign out').click();
+  await getButton(page.getByRole('dialog'), 'Sign out').click();
+
+  await expect(page.getByLabel('Server address')).toHaveValue(origin);
+});
+
 test('a deactivated user is signed out and told that SOS no longer works', async () => {
   const { scenario, admin, worker } = await startStandardScenario();
   const { page } = await openPhone(scenario, worker);
@@ -71,6 +87,7 @@ test('an expired session keeps its tabs until the password renews it', async () 
   await expect(banner).toBeVisible();
   await expect(page.getByRole('tablist')).toBeVisible();
   await banner.click();
+  await phone.expectAccessible();
   await submitPassword(page);
   await expect(page.getByRole('tablist')).toBeVisible();
   await expect(banner).toBeHidden();

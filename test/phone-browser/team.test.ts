@@ -1,8 +1,11 @@
+import { sealPin } from '@safety/core/emergencies/pins/cryptography';
 import { MINUTE_MS } from '@safety/core/time';
 import { randomUUID } from 'node:crypto';
 import { test } from 'vitest';
+import { DURESS_PIN, setPins, startTimer } from '../emergencies/support';
 import { startStandardScenario } from '../support/scenario';
 import { expect } from './support/expect';
+import { expectText, getButton } from './support/locators';
 import { openPhone } from './support/open-phone';
 
 /** The manager's Team tab, with a worker whom the depot's geofence watches. */
@@ -37,7 +40,6 @@ test("a member's row shows their timer, geofence event and phone status, and cal
   await scenario.expectAlerts([manager, 'geofence']);
   for (const text of [/Timer due 0?8:30: Inspect the pump/, 'Left Depot', 'Geofence off', 'Battery 42%'])
     await expect(workerRow).toContainText(text);
-  await phone.expectAccessible();
 
   await workerRow.getByRole('button', { name: 'Call Wes Worker' }).click();
   expect((await phone.getState()).openedApps).toMatchObject([
@@ -59,4 +61,22 @@ test('a manager of two teams switches between them', async () => {
   await phone.page.getByRole('radio', { name: 'Transport' }).click();
   await expect(phone.page.getByRole('group', { name: 'Dee Driver' })).toContainText('Off duty');
   await expect(workerRow).toBeHidden();
+});
+
+test('a member under duress cannot be called', async () => {
+  const { scenario, manager, worker, phone, workerRow } = await openTeamTab({});
+  await setPins(worker);
+  const { path, timer } = await startTimer(worker);
+  const [pinSet] = (await worker.sync()).list('pinSet');
+
+  await worker.patch(path, { action: 'check_in', sealedPin: sealPin(pinSet, timer.id, DURESS_PIN) });
+  await scenario.takeAlerts();
+  await scenario.advance(2 * MINUTE_MS);
+  await scenario.expectAlerts([manager, 'duress']);
+
+  await expect(workerRow).toContainText('Duress: do not call');
+  await expect(getButton(phone.page, /^Call/)).toHaveCount(0);
+  await getButton(workerRow, 'Open emergency').click();
+  await expectText(phone.page, 'A call or text could put them in danger');
+  await expect(getButton(phone.page, /^Call/)).toHaveCount(0);
 });

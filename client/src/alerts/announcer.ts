@@ -1,6 +1,6 @@
 import { messages } from '@safety/core/alerts/messages';
 import { ALERT_KINDS, type Alert, type AlertKind } from '@safety/core/alerts/records';
-import { formatAlertText, formatAlertTitle } from '@safety/core/alerts/wording';
+import { formatAlertText, formatAlertTitle, formatLockScreenText } from '@safety/core/alerts/wording';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import type { Translate } from '@safety/core/i18n';
 import { MINUTE_MS, toTimestamp } from '@safety/core/time';
@@ -13,7 +13,7 @@ const MAX_ANNOUNCED_AGE_MS = 15 * MINUTE_MS;
 
 export interface NotificationPresenter {
   /** Replaces the notification of the same kind of alert, if there is one. */
-  showNotification(alert: Alert, content: { title: string; body: string }): void;
+  showNotification(alert: Alert, content: { title: string; body: string; lockScreenText: string }): void;
   dismissNotification(kind: AlertKind): void;
 }
 
@@ -38,10 +38,13 @@ export function startAnnouncingAlerts(
     return !emergency || needsAcknowledgement(emergency);
   }
 
-  function showNotification(alert: Alert, otherCount: number): void {
+  function showNotification(alert: Alert, otherAlerts: Alert[]): void {
+    const otherCount = otherAlerts.length;
+    const drill = [alert, ...otherAlerts].every(({ details }) => details.drill);
+    const lockScreenText = formatLockScreenText(alert.kind, { count: otherCount + 1, drill }, t);
     const body = otherCount > 0 ? t(messages.moreAlerts, { count: otherCount }) : formatAlertText(alert, t);
     shownKinds.add(alert.kind);
-    presenter.showNotification(alert, { title: formatAlertTitle(alert, t), body });
+    presenter.showNotification(alert, { title: formatAlertTitle(alert, t), body, lockScreenText });
   }
 
   function dismissNotification(kind: AlertKind): void {
@@ -63,7 +66,7 @@ export function startAnnouncingAlerts(
       const [first, ...others] = kindAlerts.filter(
         (alert) => alert.notifiedAt >= cutoff && !knownKeys.has(getRepetitionKey(alert)),
       );
-      if (first) showNotification(first, others.length);
+      if (first) showNotification(first, others);
       else if (kindAlerts.length === 0) dismissNotification(kind);
     }
   });

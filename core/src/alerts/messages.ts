@@ -70,7 +70,7 @@ export const ALERT_TITLES = defineMessages({
   report_review: {
     en: 'Report to review: {subject}',
     fr: 'Signalement à examiner : {subject}',
-    es: 'Informe por revisar: {subject}',
+    es: 'Reporte por revisar: {subject}',
     ar: 'بلاغ للمراجعة: {subject}',
   },
 });

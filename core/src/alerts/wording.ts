@@ -5,7 +5,9 @@ import type { Emergency } from '../emergencies/records';
 import { formatNames, markDrill } from '../emergencies/wording';
 import type { Translate } from '../i18n';
 import { MINUTE_MS } from '../time';
+import { LOCK_SCREEN_TEXTS } from './lock-screen-messages';
 import { ALERT_TITLES, messages } from './messages';
+import type { PushKind } from './push';
 import type { Alert, AlertDetails } from './records';
 
 const MAX_NAMED_PEOPLE = 3;
@@ -28,6 +30,15 @@ export function formatEmergencyTitle(
 ): string {
   const alertKind = getLadderAlertKind(kind, recipients.at(-1)?.group ?? 'teamManagers');
   return formatAlertTitle({ kind: alertKind, details: { personName: subjectName, drill } }, t);
+}
+
+/** The text of a notification that stands for `count` alerts of one kind. */
+export function formatLockScreenText(
+  kind: PushKind,
+  { count, drill }: { count: number; drill: boolean },
+  t: Translate,
+): string {
+  return markDrill(t(LOCK_SCREEN_TEXTS[kind]), drill, t) + (count > 1 ? ` (${count})` : '');
 }
 
 const joinParts = (parts: (string | false | undefined)[]): string => compact(parts).join(' · ');

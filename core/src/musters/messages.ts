@@ -90,7 +90,7 @@ export const boardMessages = defineMessages({
   reasonRequired: {
     en: '{name} asked for help. Say how you know that they are safe.',
     fr: '{name} a demandé de l’aide. Indiquez comment vous savez que tout va bien.',
-    es: '{name} pidió ayuda. Indica cómo sabes que está a salvo.',
+    es: '{name} pidió ayuda. Indique cómo sabe que está a salvo.',
     ar: 'ورد طلب مساعدة من {name}. اذكر كيف تأكدت من السلامة.',
   },
   helpUnacknowledged: {
@@ -165,13 +165,13 @@ export const requestMessages = defineMessages({
   defaultMessage: {
     en: '{kind, select, muster {Go to an assembly point now and check in.} other {Please confirm that you are OK.}}',
     fr: '{kind, select, muster {Rejoignez un point de rassemblement et signalez-vous.} other {Merci de confirmer que vous allez bien.}}',
-    es: '{kind, select, muster {Ve ahora a un punto de encuentro y regístrate.} other {Confirma que estás bien.}}',
+    es: '{kind, select, muster {Vaya ahora a un punto de encuentro y regístrese.} other {Confirme que está bien.}}',
     ar: '{kind, select, muster {توجّه الآن إلى نقطة تجمّع وسجّل حضورك.} other {يرجى تأكيد أنك بخير.}}',
   },
   assemblyPointCount: {
     en: 'Choose 1 to {max} assembly points.',
     fr: 'Choisissez de 1 à {max} points de rassemblement.',
-    es: 'Elige de 1 a {max} puntos de encuentro.',
+    es: 'Elija de 1 a {max} puntos de encuentro.',
     ar: 'اختر من 1 إلى {max} من نقاط التجمّع.',
   },
   isDrill: { en: 'This is a drill', fr: 'Ceci est un exercice', es: 'Esto es un simulacro', ar: 'هذا تمرين' },
@@ -184,7 +184,7 @@ export const requestMessages = defineMessages({
   partialBoard: {
     en: 'Only the people in your own teams are shown.',
     fr: 'Seules les personnes de vos équipes sont affichées.',
-    es: 'Solo se muestran las personas de tus equipos.',
+    es: 'Solo se muestran las personas de sus equipos.',
     ar: 'يظهر أعضاء فرقك فقط.',
   },
   elsewhere: { en: 'Somewhere else', fr: 'Ailleurs', es: 'En otro lugar', ar: 'في مكان آخر' },

@@ -15,7 +15,7 @@ export const nearbyMessages = defineMessages({
   checkInMessage: {
     en: 'Incident reported: {title}. Are you OK?',
     fr: 'Incident signalé : {title}. Allez-vous bien ?',
-    es: 'Incidente notificado: {title}. ¿Estás bien?',
+    es: 'Incidente notificado: {title}. ¿Está bien?',
     ar: 'أُبلغ عن حادث: {title}. هل أنت بخير؟',
   },
   sendCheckIn: {

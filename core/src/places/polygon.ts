@@ -22,7 +22,7 @@ export const polygonErrorMessages = defineMessages({
   selfIntersecting: {
     en: 'The outline crosses or touches itself, so it has no clear inside. Move or remove a corner.',
     fr: 'Le contour se croise ou se touche : l’intérieur est ambigu. Déplacez ou supprimez un sommet.',
-    es: 'El contorno se cruza o se toca, así que su interior no está claro. Mueve o quita un vértice.',
+    es: 'El contorno se cruza o se toca, así que su interior no está claro. Mueva o quite un vértice.',
     ar: 'الحدود تتقاطع أو تتلامس، فلا يتضح داخلها. حرّك إحدى الزوايا أو احذفها.',
   },
 });

@@ -55,6 +55,7 @@ export function createLocation(handset: Handset, handleFixes: (fixes: Fix[]) => 
 
   return {
     isEnabled: () => Promise.resolve(handset.state.isLocationEnabled),
+    isPrecise: () => Promise.resolve(handset.state.isLocationPrecise),
     getLastKnownFix: () =>
       Promise.resolve(canLocate(handset.state) ? (takeFix() ?? handset.state.lastKnownFix) : null),
     watchFixes: (listener) => streamFixes((state) => state.isForeground, listener),

@@ -54,12 +54,11 @@ export class BrowserNotifications implements Notifications {
     return () => this.#tapListeners.delete(listener);
   }
 
-  /** Like a push service, holds the push until the handset is online. */
+  /** Like a push service, holds the push until the handset is online. Its kind is its collapse id. */
   receivePush({ payload, urgency, text }: Push): void {
-    const id = `push.${payload.kind}.${payload.refId}`;
     void this.handset
       .waitUntil((state) => state.isOnline)
-      .then(() => this.#showNotification({ id, title: text, body: '', urgency, payload }));
+      .then(() => this.#showNotification({ id: payload.kind, title: text, body: '', urgency, payload }));
   }
 
   tapNotification(id: string): void {

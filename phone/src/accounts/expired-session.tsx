@@ -1,29 +1,26 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { useSession, useSessionState, useUser } from '../app/hooks';
-import { useOpenRoute } from '../app/navigation';
+import { Notice } from '../app/notices';
 import type { ScreenProps } from '../app/routes';
-import { Banner } from '../ui/banner';
 import { useTranslate } from '../ui/locale';
 import { Screen } from '../ui/screen';
 import { Text } from '../ui/text';
 import { messages } from './messages';
 import { SignInForm } from './sign-in-form';
 
-/** A banner instead of the sign-in screen, because SOS must stay usable. */
-export function ExpiredSessionBanner(): ReactNode {
+/** A notice instead of the sign-in screen, because SOS must stay usable. */
+export function ExpiredSessionNotice(): ReactNode {
   const t = useTranslate();
-  const openRoute = useOpenRoute();
   const isExpired = useSessionState((state) => state.isExpired);
   if (!isExpired) return null;
   return (
-    <Banner
-      isFullWidth
+    <Notice
       tone="caution"
       icon={KeyRound}
       title={t(messages.expired)}
       message={t(messages.expiredHint)}
-      onPress={() => openRoute({ screen: 'SignInAgain' })}
+      route={{ screen: 'SignInAgain' }}
     />
   );
 }

@@ -1,5 +1,5 @@
 import type { PhoneFeature } from '../app/feature';
-import { ExpiredSessionBanner, SignInAgainScreen } from './expired-session';
+import { ExpiredSessionNotice, SignInAgainScreen } from './expired-session';
 import { messages } from './messages';
 import { startRegistration } from './registration';
 
@@ -11,6 +11,6 @@ declare module '../app/routes' {
 
 export const accountsFeature: PhoneFeature = {
   screens: { SignInAgain: { title: messages.signInAgain, component: SignInAgainScreen } },
-  banners: [ExpiredSessionBanner],
+  notices: [ExpiredSessionNotice],
   startService: startRegistration,
 };

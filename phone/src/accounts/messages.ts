@@ -11,13 +11,13 @@ export const messages = defineMessages({
   signInHint: {
     en: 'Use the account that your organization gave you.',
     fr: 'Utilisez le compte fourni par votre organisation.',
-    es: 'Usa la cuenta que te dio tu organización.',
+    es: 'Use la cuenta que le dio su organización.',
     ar: 'استخدم الحساب الذي زوّدتك به منظمتك.',
   },
   accountHelp: {
     en: 'No account, or can’t get in? Ask your administrator.',
     fr: 'Pas de compte, ou accès impossible ? Contactez votre administrateur.',
-    es: '¿No tienes cuenta o no puedes entrar? Consulta a tu administrador.',
+    es: '¿No tiene cuenta o no puede entrar? Consulte a su administrador.',
     ar: 'ليس لديك حساب أو يتعذّر عليك الدخول؟ تواصل مع المسؤول.',
   },
   serverAddress: {
@@ -29,7 +29,7 @@ export const messages = defineMessages({
   serverAddressInvalid: {
     en: 'Enter an address such as safety.example.org.',
     fr: 'Saisissez une adresse telle que safety.example.org.',
-    es: 'Escribe una dirección como safety.example.org.',
+    es: 'Escriba una dirección como safety.example.org.',
     ar: 'أدخل عنوانًا مثل safety.example.org.',
   },
   serverAddressInsecure: {
@@ -42,14 +42,14 @@ export const messages = defineMessages({
   emailInvalid: {
     en: 'Enter your email address.',
     fr: 'Saisissez votre adresse e-mail.',
-    es: 'Escribe tu correo electrónico.',
+    es: 'Escriba su correo electrónico.',
     ar: 'أدخل بريدك الإلكتروني.',
   },
   password: { en: 'Password', fr: 'Mot de passe', es: 'Contraseña', ar: 'كلمة المرور' },
   passwordMissing: {
     en: 'Enter your password.',
     fr: 'Saisissez votre mot de passe.',
-    es: 'Escribe tu contraseña.',
+    es: 'Escriba su contraseña.',
     ar: 'أدخل كلمة المرور.',
   },
   showCharacters: {
@@ -67,13 +67,13 @@ export const messages = defineMessages({
   unknownAccount: {
     en: 'Your organization has not set up this account.',
     fr: 'Votre organisation n’a pas configuré ce compte.',
-    es: 'Tu organización no ha configurado esta cuenta.',
+    es: 'Su organización no ha configurado esta cuenta.',
     ar: 'لم تقم منظمتك بإعداد هذا الحساب.',
   },
   unknownAccountHint: {
     en: 'Check your email and password, then try again.',
     fr: 'Vérifiez votre e-mail et votre mot de passe, puis réessayez.',
-    es: 'Revisa tu correo y tu contraseña y vuelve a intentarlo.',
+    es: 'Revise su correo y su contraseña y vuelva a intentarlo.',
     ar: 'تحقق من بريدك الإلكتروني وكلمة المرور ثم حاول مجددًا.',
   },
   noOrganization: {
@@ -85,7 +85,7 @@ export const messages = defineMessages({
   noOrganizationHint: {
     en: 'Ask your administrator to add you.',
     fr: 'Demandez à votre administrateur de vous ajouter.',
-    es: 'Pide a tu administrador que te añada.',
+    es: 'Pida a su administrador que le añada.',
     ar: 'اطلب من المسؤول إضافتك.',
   },
   unreachable: {
@@ -97,7 +97,7 @@ export const messages = defineMessages({
   unreachableHint: {
     en: 'Check your connection. A Wi-Fi network may need you to log in first.',
     fr: 'Vérifiez votre connexion. Un réseau Wi-Fi peut exiger une identification.',
-    es: 'Revisa tu conexión. Puede que la red wifi te pida identificarte primero.',
+    es: 'Revise su conexión. Puede que la red wifi le pida identificarse primero.',
     ar: 'تحقق من اتصالك. قد تتطلب شبكة Wi-Fi تسجيل الدخول إليها أولًا.',
   },
   rateLimited: {
@@ -109,7 +109,7 @@ export const messages = defineMessages({
   rateLimitedHint: {
     en: 'Wait a few minutes, then try again.',
     fr: 'Patientez quelques minutes, puis réessayez.',
-    es: 'Espera unos minutos y vuelve a intentarlo.',
+    es: 'Espere unos minutos y vuelva a intentarlo.',
     ar: 'انتظر بضع دقائق ثم حاول مجددًا.',
   },
   signInFailed: {
@@ -121,43 +121,43 @@ export const messages = defineMessages({
   signInFailedHint: {
     en: 'Try again. If it keeps failing, tell your administrator.',
     fr: 'Réessayez. Si l’échec persiste, prévenez votre administrateur.',
-    es: 'Vuelve a intentarlo. Si sigue fallando, avisa a tu administrador.',
+    es: 'Vuelva a intentarlo. Si sigue fallando, avise a su administrador.',
     ar: 'حاول مجددًا. إذا استمر الفشل فأبلغ المسؤول.',
   },
   revoked: {
     en: 'You were signed out',
     fr: 'Votre session a été fermée',
-    es: 'Se cerró tu sesión',
+    es: 'Se cerró su sesión',
     ar: 'تم تسجيل خروجك',
   },
   revokedHint: {
     en: 'This phone can’t send an SOS or receive alerts until you sign in again.',
     fr: 'Ce téléphone ne peut ni envoyer de SOS ni recevoir d’alertes avant votre reconnexion.',
-    es: 'Este teléfono no puede enviar un SOS ni recibir alertas hasta que vuelvas a iniciar sesión.',
+    es: 'Este teléfono no puede enviar un SOS ni recibir alertas hasta que vuelva a iniciar sesión.',
     ar: 'لن يتمكن هذا الهاتف من إرسال استغاثة أو تلقي التنبيهات حتى تسجّل الدخول مجددًا.',
   },
   locked: {
     en: 'Can’t read your saved sign-in',
     fr: 'Impossible de lire votre session enregistrée',
-    es: 'No se puede leer tu sesión guardada',
+    es: 'No se puede leer su sesión guardada',
     ar: 'تعذّرت قراءة جلستك المحفوظة',
   },
   lockedHint: {
     en: 'Unlock your phone and try again, or sign in below. In an emergency, call for help directly.',
     fr: 'Déverrouillez le téléphone et réessayez, ou connectez-vous ci-dessous. En cas d’urgence, appelez directement les secours.',
-    es: 'Desbloquea el teléfono y reinténtalo, o inicia sesión abajo. En una emergencia, llama directamente para pedir ayuda.',
+    es: 'Desbloquee el teléfono y reinténtelo, o inicie sesión abajo. En una emergencia, llame directamente para pedir ayuda.',
     ar: 'افتح قفل الهاتف وحاول مجددًا، أو سجّل الدخول أدناه. في حالة الطوارئ اتصل لطلب المساعدة مباشرة.',
   },
   expired: {
     en: 'Your session has expired. Sign in again.',
     fr: 'Votre session a expiré. Reconnectez-vous.',
-    es: 'Tu sesión ha caducado. Vuelve a iniciarla.',
+    es: 'Su sesión ha caducado. Vuelva a iniciarla.',
     ar: 'انتهت جلستك. سجّل الدخول مجددًا.',
   },
   expiredHint: {
     en: 'You can still send an SOS for a limited time. Reports and updates are paused.',
     fr: 'Le SOS reste disponible pour une durée limitée. Signalements et mises à jour sont en pause.',
-    es: 'Aún puedes enviar un SOS por tiempo limitado. Los informes y las novedades están en pausa.',
+    es: 'Aún puede enviar un SOS por tiempo limitado. Los reportes y las novedades están en pausa.',
     ar: 'ما زال بإمكانك إرسال استغاثة لفترة محدودة. البلاغات والتحديثات متوقفة مؤقتًا.',
   },
   signInAgain: {
@@ -169,7 +169,7 @@ export const messages = defineMessages({
   signInAgainHint: {
     en: 'Enter the password for {email}. Anything waiting to be sent will then go out.',
     fr: 'Saisissez le mot de passe de {email}. Les envois en attente partiront ensuite.',
-    es: 'Escribe la contraseña de {email}. Después se enviará todo lo pendiente.',
+    es: 'Escriba la contraseña de {email}. Después se enviará todo lo pendiente.',
     ar: 'أدخل كلمة مرور {email}. سيُرسل بعدها كل ما ينتظر الإرسال.',
   },
   signOut: { en: 'Sign out', fr: 'Se déconnecter', es: 'Cerrar sesión', ar: 'تسجيل الخروج' },

@@ -4,6 +4,7 @@ import type { Device, PermissionName, PermissionStatus } from '../device/device'
 export interface DeviceStatus {
   permissions: Record<PermissionName, PermissionStatus>;
   isLocationEnabled: boolean;
+  isLocationPrecise: boolean;
   isEmergencyChannelMuted: boolean;
 }
 
@@ -24,6 +25,7 @@ export async function readDeviceStatus(device: Device): Promise<DeviceStatus> {
     camera,
     photoLibrary,
     isLocationEnabled,
+    isLocationPrecise,
     isEmergencyChannelMuted,
   ] = await Promise.all([
     readPermission('location'),
@@ -32,11 +34,17 @@ export async function readDeviceStatus(device: Device): Promise<DeviceStatus> {
     readPermission('camera'),
     readPermission('photoLibrary'),
     readOrDefault(device.location.isEnabled(), false),
+    readOrDefault(device.location.isPrecise(), false),
     readOrDefault(device.notifications.isEmergencyChannelMuted(), true),
   ]);
   return {
     permissions: { location, backgroundLocation, notifications, camera, photoLibrary },
     isLocationEnabled,
+    isLocationPrecise,
     isEmergencyChannelMuted,
   };
+}
+
+export function canLocate(status: DeviceStatus | null): boolean {
+  return status?.permissions.location === 'granted' && status.isLocationEnabled;
 }

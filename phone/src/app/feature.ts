@@ -65,8 +65,8 @@ export interface ReadinessCheck {
 export interface PhoneFeature {
   tabs?: TabDefinition[];
   screens?: { [Name in ScreenName]?: ScreenDefinition<Name> };
-  /** Rendered once, below the header of every tab. */
-  banners?: ComponentType[];
+  /** Components that render a `Notice` while its condition holds. They stay mounted on every screen. */
+  notices?: ComponentType[];
   settingsSections?: ComponentType[];
   /** Where a notification or alert leads. If no feature returns a route, it leads to the Alerts tab. */
   alertRoutes?: Partial<Record<PushKind, (refId: string, session: Session) => Route | undefined>>;

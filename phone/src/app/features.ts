@@ -17,7 +17,7 @@ import { teamFeature } from '../team/feature';
 import { timersFeature } from '../timers/feature';
 import type { PhoneFeature } from './feature';
 
-/** Services start, and banners and settings sections appear, in this order. */
+/** Services start, and equally urgent notices and settings sections appear, in this order. */
 export const FEATURES: readonly PhoneFeature[] = [
   sosFeature,
   emergenciesFeature,

@@ -4,19 +4,19 @@ export const messages = defineMessages({
   saveFailed: {
     en: 'Not saved. Free some storage on this phone and try again.',
     fr: 'Non enregistré. Libérez de l’espace sur ce téléphone et réessayez.',
-    es: 'No se guardó. Libera espacio en este teléfono y vuelve a intentarlo.',
+    es: 'No se guardó. Libere espacio en este teléfono y vuelva a intentarlo.',
     ar: 'لم يتم الحفظ. أفرغ بعض المساحة على هذا الهاتف وحاول مجددًا.',
   },
   serverUnreachable: {
     en: 'Can’t reach the server. Check your connection and try again.',
     fr: 'Serveur injoignable. Vérifiez votre connexion et réessayez.',
-    es: 'No se puede conectar con el servidor. Revisa tu conexión y vuelve a intentarlo.',
+    es: 'No se puede conectar con el servidor. Revise su conexión y vuelva a intentarlo.',
     ar: 'تعذّر الوصول إلى الخادم. تحقق من اتصالك وحاول مجددًا.',
   },
   unexpectedError: {
     en: 'Something went wrong. Try again in a moment.',
     fr: 'Une erreur s’est produite. Réessayez dans un instant.',
-    es: 'Algo salió mal. Vuelve a intentarlo en un momento.',
+    es: 'Algo salió mal. Vuelva a intentarlo en un momento.',
     ar: 'حدث خطأ. حاول مجددًا بعد قليل.',
   },
   screenFailed: {
@@ -87,5 +87,12 @@ export const messages = defineMessages({
     fr: 'Cet appareil ne le permet pas. Utilisez-en un autre : {detail}',
     es: 'Este dispositivo no puede hacerlo. Use otro: {detail}',
     ar: 'لا يستطيع هذا الجهاز ذلك. استخدم جهازًا آخر: {detail}',
+  },
+  notices: { en: 'Notices', fr: 'Avis', es: 'Avisos', ar: 'الإخطارات' },
+  moreNotices: {
+    en: '{count, number} more notices',
+    fr: '{count, number} autres avis',
+    es: '{count, number} avisos más',
+    ar: 'إخطارات أخرى: {count, number}',
   },
 });

@@ -21,6 +21,10 @@ export function useStackNavigation(): StackNavigation {
   return useNavigation<StackNavigation>();
 }
 
+export function isSameScreen(route: Route, { name, params }: { name: string; params?: object }): boolean {
+  return 'screen' in route && route.screen === name && isEqual(route.params, params);
+}
+
 export function useOpenRoute(): (route: Route) => void {
   const navigation = useStackNavigation();
   return useCallback(
@@ -31,7 +35,7 @@ export function useOpenRoute(): (route: Route) => void {
         return;
       }
       const currentRoute = stack.getState().routes.at(-1);
-      if (currentRoute?.name === route.screen && isEqual(currentRoute.params, route.params)) return;
+      if (currentRoute && isSameScreen(route, currentRoute)) return;
       // `navigate` would reuse a screen of the same name, and with it the input meant for another record.
       stack.dispatch(StackActions.push(route.screen, route.params));
     },

@@ -10,7 +10,7 @@ import { useRuntime } from './hooks';
 import { messages } from './messages';
 import type { Runtime } from './runtime';
 
-const REQUEST_TITLES: Record<PermissionName, Message> = {
+export const PERMISSION_REQUEST_TITLES: Record<PermissionName, Message> = {
   location: messages.allowLocation,
   backgroundLocation: messages.allowBackgroundLocation,
   notifications: messages.allowNotifications,
@@ -42,7 +42,7 @@ export function useRequestPermission(): RequestPermission {
       const status = runtime.deviceStatus.getState()?.permissions[name];
       if (status === 'granted') return true;
       const isConfirmed = await requestConfirmation({
-        title: t(REQUEST_TITLES[name]),
+        title: t(PERMISSION_REQUEST_TITLES[name]),
         message: reason,
         confirmLabel: t(status === 'denied' ? commonMessages.enableInSettings : messages.continue),
         cancelLabel: t(messages.notNow),

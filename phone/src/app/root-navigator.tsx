@@ -7,6 +7,7 @@ import { useTheme } from '../ui/theme';
 import { PartBoundary, ScreenBoundary } from './error-boundaries';
 import type { ScreenDefinition } from './feature';
 import { useRuntime } from './hooks';
+import { ScreenNoticeBar } from './notice-bar';
 import type { ScreenName, StackParams } from './routes';
 import { TabsScreen } from './tabs-screen';
 
@@ -46,10 +47,13 @@ export function RootNavigator(): ReactNode {
 function renderHeader({ navigation, route, options, back }: NativeStackHeaderProps): ReactNode {
   const canGoBack = back !== undefined && options.headerBackVisible !== false;
   return (
-    <Header
-      title={options.title ?? route.name}
-      onBack={canGoBack ? () => navigation.goBack() : undefined}
-      actions={<PartBoundary>{options.headerRight?.({ canGoBack })}</PartBoundary>}
-    />
+    <>
+      <Header
+        title={options.title ?? route.name}
+        onBack={canGoBack ? () => navigation.goBack() : undefined}
+        actions={<PartBoundary>{options.headerRight?.({ canGoBack })}</PartBoundary>}
+      />
+      <ScreenNoticeBar />
+    </>
   );
 }

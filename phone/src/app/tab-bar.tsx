@@ -1,6 +1,6 @@
 import { PALETTES, type Tone } from '@safety/core/palette';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '../ui/icon';
 import { useTranslate } from '../ui/locale';
 import { Text } from '../ui/text';
@@ -11,6 +11,9 @@ import type { TabDefinition } from './feature';
 import type { TabName } from './routes';
 
 const MAX_BADGE_COUNT = 99;
+
+/** iOS has no trait for `tab`, so VoiceOver would not say that it can be pressed. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabBarProps {
   tabs: TabDefinition[];
@@ -30,7 +33,7 @@ export function TabBar({ tabs, selectedName, bottomInset, onSelect }: TabBarProp
           return (
             <Pressable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={t(title)}

@@ -4,9 +4,11 @@ import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header } from '../ui/header';
 import { useTranslate } from '../ui/locale';
-import { IsolatedParts, PartBoundary, ScreenBoundary } from './error-boundaries';
+import { PartBoundary, ScreenBoundary } from './error-boundaries';
 import type { TabDefinition } from './feature';
 import { useRuntime, useUser } from './hooks';
+import { TabNoticeBar } from './notice-bar';
+import { NoticeSources } from './notices';
 import { useNotificationTaps } from './notification-taps';
 import { TAB_NAMES, type TabParams } from './routes';
 import { TabBar } from './tab-bar';
@@ -17,28 +19,31 @@ export function TabsScreen(): ReactNode {
   const tabs = useVisibleTabs();
   useNotificationTaps();
   return (
-    <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
-      layout={({ state, children }) => (
-        <>
-          <TabHeader tab={tabs.find(({ name }) => name === state.routes[state.index]?.name)} />
-          {children}
-        </>
-      )}
-      screenLayout={({ children }) => <TabContent>{children}</TabContent>}
-      tabBar={({ state, navigation, insets }) => (
-        <TabBar
-          tabs={tabs}
-          selectedName={state.routes[state.index]?.name}
-          bottomInset={insets.bottom}
-          onSelect={(name) => navigation.navigate(name)}
-        />
-      )}
-    >
-      {tabs.map(({ name, component }) => (
-        <Tabs.Screen key={name} name={name} component={component} />
-      ))}
-    </Tabs.Navigator>
+    <>
+      <NoticeSources />
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, children }) => (
+          <>
+            <TabHeader tab={tabs.find(({ name }) => name === state.routes[state.index]?.name)} />
+            {children}
+          </>
+        )}
+        screenLayout={({ children }) => <TabContent>{children}</TabContent>}
+        tabBar={({ state, navigation, insets }) => (
+          <TabBar
+            tabs={tabs}
+            selectedName={state.routes[state.index]?.name}
+            bottomInset={insets.bottom}
+            onSelect={(name) => navigation.navigate(name)}
+          />
+        )}
+      >
+        {tabs.map(({ name, component }) => (
+          <Tabs.Screen key={name} name={name} component={component} />
+        ))}
+      </Tabs.Navigator>
+    </>
   );
 }
 
@@ -51,9 +56,7 @@ function useVisibleTabs(): TabDefinition[] {
   return sortBy(visibleTabs, [({ name }) => TAB_NAMES.indexOf(name)]);
 }
 
-/** One header and one set of banners serve every tab, so that a banner is announced only once. */
 function TabHeader({ tab }: { tab: TabDefinition | undefined }): ReactNode {
-  const { features } = useRuntime();
   const t = useTranslate();
   if (!tab) return null;
   const { name, title, HeaderActions } = tab;
@@ -63,7 +66,7 @@ function TabHeader({ tab }: { tab: TabDefinition | undefined }): ReactNode {
         title={t(title)}
         actions={<PartBoundary key={name}>{HeaderActions && <HeaderActions />}</PartBoundary>}
       />
-      <IsolatedParts components={features.flatMap(({ banners = [] }) => banners)} />
+      <TabNoticeBar />
     </>
   );
 }

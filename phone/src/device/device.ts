@@ -31,6 +31,8 @@ export interface BackgroundTracking {
 export interface Location {
   /** Whether the system's location switch is on. */
   isEnabled(): Promise<boolean>;
+  /** False if the user has allowed only an approximate location, which is kilometres out. */
+  isPrecise(): Promise<boolean>;
   /** Null if there is none, or no permission. */
   getLastKnownFix(): Promise<Fix | null>;
   /** Precise fixes while the app is in the foreground. Delivers nothing while location is denied or off. */

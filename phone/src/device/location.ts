@@ -16,6 +16,10 @@ export function createLocation(reportError: (error: unknown) => void): Location 
   const tracker = new BackgroundTracker(reportError);
   return {
     isEnabled: Expo.hasServicesEnabledAsync,
+    async isPrecise() {
+      const { ios, android } = await Expo.getForegroundPermissionsAsync();
+      return ios?.accuracy !== 'reduced' && android?.accuracy !== 'coarse';
+    },
     async getLastKnownFix() {
       // It rejects without the permission.
       const location = await Expo.getLastKnownPositionAsync().catch(() => null);

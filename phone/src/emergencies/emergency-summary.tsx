@@ -1,7 +1,5 @@
-import { messages as alertMessages } from '@safety/core/alerts/messages';
-import { KIND_NAMES } from '@safety/core/emergencies/messages';
 import type { Emergency } from '@safety/core/emergencies/records';
-import { findOpenDuress, getStatusTone } from '@safety/core/emergencies/status';
+import { getStatusTone } from '@safety/core/emergencies/status';
 import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
@@ -16,8 +14,9 @@ import { commonMessages } from '../ui/messages';
 import { PhoneNumber } from '../ui/phone-number';
 import { Stack } from '../ui/stack';
 import { Text } from '../ui/text';
-import { useOpenEmergencies } from './hooks';
-import { KIND_ICONS, KindAnnunciator } from './kind-annunciator';
+import { DuressBanner } from './duress-banner';
+import { useOpenDuress } from './hooks';
+import { KindAnnunciator } from './kind-annunciator';
 import { messages } from './messages';
 import { UnsentUpdates } from './unsent-updates';
 
@@ -27,16 +26,12 @@ export function EmergencySummary({ emergency, now }: { emergency: Emergency; now
   const { startCall, openDirections } = useExternalApps();
   const openRoute = useOpenRoute();
   const { id, subjectId, subjectName, task, position, openedAt } = emergency;
-  const duress = findOpenDuress(useOpenEmergencies(), subjectId);
+  const duress = useOpenDuress(subjectId);
   const phoneNumber = duress ? null : emergency.subjectPhone;
   return (
     <Stack>
       {duress && (
-        <Banner
-          tone="alarm"
-          icon={KIND_ICONS.duress}
-          title={t(KIND_NAMES.duress)}
-          message={t(alertMessages.duressText)}
+        <DuressBanner
           onPress={
             duress.id === id
               ? undefined

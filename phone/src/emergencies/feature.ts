@@ -4,7 +4,7 @@ import { listOpenEmergencies } from '@safety/core/emergencies/order';
 import type { PhoneFeature } from '../app/feature';
 import type { Route } from '../app/routes';
 import { describeEmergencyWrite } from './describe-write';
-import { EmergencyBanner } from './emergency-banner';
+import { EmergencyNotice } from './emergency-notice';
 import { EmergencyScreen } from './emergency-screen';
 import { messages } from './messages';
 import { messages as pinMessages } from './pins/messages';
@@ -39,7 +39,7 @@ export const emergenciesFeature: PhoneFeature = {
     Emergency: { title: messages.emergency, component: EmergencyScreen },
     Pins: { title: pinMessages.pins, component: PinsScreen },
   },
-  banners: [EmergencyBanner],
+  notices: [EmergencyNotice],
   settingsSections: [PinsSection],
   alertRoutes: {
     sos: findEmergencyRoute,

@@ -1,6 +1,7 @@
 import { emergencyCommands, type EmergencyUpdate } from '@safety/core/emergencies/commands';
 import { listOpenEmergencies } from '@safety/core/emergencies/order';
 import type { Emergency } from '@safety/core/emergencies/records';
+import { findOpenDuress } from '@safety/core/emergencies/status';
 import { SECOND_MS } from '@safety/core/time';
 import { compact } from 'es-toolkit';
 import { useMemo } from 'react';
@@ -14,6 +15,11 @@ export const AGE_REFRESH_MS = 10 * SECOND_MS;
 export function useOpenEmergencies(): Emergency[] {
   const emergencies = useRecords('emergency');
   return useMemo(() => listOpenEmergencies(emergencies), [emergencies]);
+}
+
+/** While it is defined, no screen may offer to call the person or show their number. */
+export function useOpenDuress(userId: string): Emergency | undefined {
+  return findOpenDuress(useOpenEmergencies(), userId);
 }
 
 interface EmergencyUpdates {

@@ -12,26 +12,26 @@ export const messages = defineMessages({
   locationPicker: {
     en: 'Map. Tap to move the pin.',
     fr: 'Carte. Touchez pour déplacer le repère.',
-    es: 'Mapa. Toca para mover el marcador.',
+    es: 'Mapa. Toque para mover el marcador.',
     ar: 'خريطة. المس لنقل الدبوس.',
   },
   polygonEditor: {
     en: 'Map. Tap to add a corner.',
     fr: 'Carte. Touchez pour ajouter un sommet.',
-    es: 'Mapa. Toca para añadir un vértice.',
+    es: 'Mapa. Toque para añadir un vértice.',
     ar: 'خريطة. المس لإضافة زاوية.',
   },
   myPosition: { en: 'My position', fr: 'Ma position', es: 'Mi posición', ar: 'موقعي' },
   locationReason: {
     en: 'The map needs your location to show where you are.',
     fr: 'La carte a besoin de votre position pour montrer où vous êtes.',
-    es: 'El mapa necesita tu ubicación para mostrar dónde estás.',
+    es: 'El mapa necesita su ubicación para mostrar dónde está.',
     ar: 'تحتاج الخريطة إلى موقعك لتعرض مكانك.',
   },
   noPosition: {
     en: 'No position found. Check that location is on, or move outdoors.',
     fr: 'Position introuvable. Vérifiez que la localisation est activée ou sortez à découvert.',
-    es: 'No se encontró la posición. Comprueba que la ubicación está activada o sal al exterior.',
+    es: 'No se encontró la posición. Compruebe que la ubicación está activada o salga al exterior.',
     ar: 'تعذّر تحديد الموقع. تأكد من تشغيل خدمة الموقع أو انتقل إلى مكان مكشوف.',
   },
   layersAndLegend: {

@@ -4,7 +4,7 @@ import type { PhoneFeature } from '../app/feature';
 import { BoardScreen } from './board/board-screen';
 import { describeMusterWrite } from './describe-write';
 import { messages } from './messages';
-import { OwnRequestBanner } from './open-requests';
+import { OwnRequestNotice } from './open-requests';
 import { ResponseScreen } from './response/response-screen';
 import { SendCheckInScreen, StartMusterScreen } from './send-request-screen';
 import { RequestHistoryScreen } from './team-requests';
@@ -27,7 +27,7 @@ export const mustersFeature: PhoneFeature = {
     RequestHistory: { title: messages.history, component: RequestHistoryScreen },
     RequestResponse: { title: messages.openRequests, component: ResponseScreen },
   },
-  banners: [OwnRequestBanner],
+  notices: [OwnRequestNotice],
   alertRoutes: { request: (requestId) => ({ screen: 'RequestResponse', params: { requestId } }) },
   describeWrite: describeMusterWrite,
   getSignOutWarnings({ session, t }) {

@@ -25,7 +25,7 @@ export const messages = defineMessages({
   noHistoryHint: {
     en: 'Send a check-in or start a muster from the Team tab.',
     fr: 'Demandez des nouvelles ou lancez un rassemblement depuis l’onglet Équipe.',
-    es: 'Envía un control o inicia un recuento desde la pestaña Equipo.',
+    es: 'Envíe un control o inicie un recuento desde la pestaña Equipo.',
     ar: 'أرسل طلب اطمئنان أو ابدأ نداء تجمّع من تبويب الفريق.',
   },
   unavailable: {
@@ -37,14 +37,14 @@ export const messages = defineMessages({
   unavailableHint: {
     en: 'It may not have reached this phone yet. Check your connection and try again.',
     fr: 'Ce téléphone n’a peut-être pas encore reçu ces données. Vérifiez la connexion et réessayez.',
-    es: 'Puede que aún no haya llegado a este teléfono. Comprueba la conexión y reinténtalo.',
+    es: 'Puede que aún no haya llegado a este teléfono. Compruebe la conexión y reinténtelo.',
     ar: 'ربما لم يصل إلى هذا الهاتف بعد. تحقق من الاتصال وأعد المحاولة.',
   },
   message: { en: 'Message', fr: 'Message', es: 'Mensaje', ar: 'الرسالة' },
   messageRequired: {
     en: 'Enter a message.',
     fr: 'Saisissez un message.',
-    es: 'Escribe un mensaje.',
+    es: 'Escriba un mensaje.',
     ar: 'أدخل رسالة.',
   },
   newAssemblyPoint: {
@@ -56,7 +56,7 @@ export const messages = defineMessages({
   drillHelpHint: {
     en: '“Need help” reaches responders marked as a drill. In a real emergency, use SOS.',
     fr: '« Besoin d’aide » arrive aux intervenants comme un exercice. En cas d’urgence réelle, utilisez le SOS.',
-    es: '«Necesito ayuda» llega al equipo de respuesta como simulacro. En una emergencia real, usa el SOS.',
+    es: '«Necesito ayuda» llega al personal de respuesta como simulacro. En una emergencia real, use el SOS.',
     ar: 'يصل «أحتاج مساعدة» إلى المستجيبين على أنه تمرين. في الطوارئ الحقيقية استخدم الاستغاثة.',
   },
   requestNotSent: {
@@ -68,7 +68,7 @@ export const messages = defineMessages({
   updateNotSent: {
     en: 'Your change takes effect as soon as there is a connection.',
     fr: 'Votre action prendra effet dès le retour de la connexion.',
-    es: 'Tu cambio se aplicará en cuanto haya conexión.',
+    es: 'Su cambio se aplicará en cuanto haya conexión.',
     ar: 'يسري تغييرك فور توفر الاتصال.',
   },
   boardOffline: {
@@ -102,7 +102,7 @@ export const messages = defineMessages({
   visitorNameRequired: {
     en: 'Enter the visitor’s name.',
     fr: 'Saisissez le nom du visiteur.',
-    es: 'Escribe el nombre del visitante.',
+    es: 'Escriba el nombre del visitante.',
     ar: 'أدخل اسم الزائر.',
   },
   openRequests: {
@@ -114,21 +114,21 @@ export const messages = defineMessages({
   noOpenRequests: {
     en: 'No check-in or muster is waiting for your answer.',
     fr: 'Aucune demande n’attend votre réponse.',
-    es: 'Ninguna solicitud espera tu respuesta.',
+    es: 'Ninguna solicitud espera su respuesta.',
     ar: 'لا يوجد طلب بانتظار ردّك.',
   },
-  answerNow: { en: 'Answer now', fr: 'À répondre', es: 'Responde ahora', ar: 'ردّ الآن' },
+  answerNow: { en: 'Answer now', fr: 'À répondre', es: 'Responda ahora', ar: 'ردّ الآن' },
   waitingForAnswer: {
     en: '{kind, select, muster {A muster} other {A check-in}} needs your answer',
     fr: '{kind, select, muster {Un rassemblement} other {Une demande de nouvelles}} attend votre réponse',
-    es: '{kind, select, muster {Un recuento} other {Un control}} espera tu respuesta',
+    es: '{kind, select, muster {Un recuento} other {Un control}} espera su respuesta',
     ar: '{kind, select, muster {نداء تجمّع} other {طلب اطمئنان}} بانتظار ردّك',
   },
   checkInHere: { en: 'Check in here', fr: 'Me signaler ici', es: 'Registrarme aquí', ar: 'سجّل حضوري هنا' },
   yourPoint: {
     en: 'Your assembly point',
     fr: 'Votre point de rassemblement',
-    es: 'Tu punto de encuentro',
+    es: 'Su punto de encuentro',
     ar: 'نقطة تجمّعك',
   },
   directions: {
@@ -140,31 +140,31 @@ export const messages = defineMessages({
   unsentOk: {
     en: 'Your manager cannot see this answer yet. It goes out as soon as there is a connection.',
     fr: 'Votre responsable ne voit pas encore cette réponse. Elle partira dès le retour de la connexion.',
-    es: 'Tu responsable aún no ve esta respuesta. Se enviará en cuanto haya conexión.',
+    es: 'Su responsable aún no ve esta respuesta. Se enviará en cuanto haya conexión.',
     ar: 'لا يرى مديرك هذا الرد بعد. سيُرسل فور توفر الاتصال.',
   },
   countedSafe: {
     en: 'You are counted as safe',
     fr: 'Vous êtes compté en sécurité',
-    es: 'Constas como a salvo',
+    es: 'Consta como a salvo',
     ar: 'سُجّلت ضمن الآمنين',
   },
   receivedLate: {
     en: 'Your answer arrived after closing',
     fr: 'Votre réponse est arrivée après la clôture',
-    es: 'Tu respuesta llegó tras el cierre',
+    es: 'Su respuesta llegó tras el cierre',
     ar: 'وصل ردّك بعد الإغلاق',
   },
   closedHint: {
     en: 'This request is closed. You can still answer, and “Need help” still alerts responders.',
     fr: 'Cette demande est clôturée. Vous pouvez encore répondre, et « Besoin d’aide » alerte toujours les intervenants.',
-    es: 'Esta solicitud está cerrada. Aún puedes responder, y «Necesito ayuda» sigue alertando al equipo de respuesta.',
+    es: 'Esta solicitud está cerrada. Aún puede responder, y «Necesito ayuda» sigue alertando al personal de respuesta.',
     ar: 'هذا الطلب مغلق. ما زال بإمكانك الرد، و«أحتاج مساعدة» ينبّه المستجيبين.',
   },
   helpRequested: {
     en: 'You asked for help',
     fr: 'Vous avez demandé de l’aide',
-    es: 'Has pedido ayuda',
+    es: 'Ha pedido ayuda',
     ar: 'طلبت المساعدة',
   },
   helpSms: {
@@ -176,19 +176,19 @@ export const messages = defineMessages({
   signOutWarning: {
     en: 'Your call for help is still open. Responders will stop getting your position.',
     fr: 'Votre appel à l’aide est toujours ouvert. Les intervenants ne recevront plus votre position.',
-    es: 'Tu petición de ayuda sigue abierta. El equipo de respuesta dejará de recibir tu posición.',
+    es: 'Su petición de ayuda sigue abierta. El personal de respuesta dejará de recibir su posición.',
     ar: 'طلب المساعدة ما زال مفتوحًا. سيتوقف وصول موقعك إلى المستجيبين.',
   },
   helpClosed: {
     en: 'Your call for help was closed',
     fr: 'Votre appel à l’aide a été clos',
-    es: 'Tu petición de ayuda se ha cerrado',
+    es: 'Su petición de ayuda se ha cerrado',
     ar: 'أُغلق طلب المساعدة',
   },
   helpClosedHint: {
     en: 'If you still need help, ask again.',
     fr: 'Si vous avez encore besoin d’aide, redemandez.',
-    es: 'Si aún necesitas ayuda, vuelve a pedirla.',
+    es: 'Si aún necesita ayuda, vuelva a pedirla.',
     ar: 'إن كنت ما زلت بحاجة إلى المساعدة فاطلبها مجددًا.',
   },
 });

@@ -1,26 +1,41 @@
 import { selectOpenRequests, type OwnRequest } from '@safety/client/musters/selectors';
 import { markDrill } from '@safety/core/emergencies/wording';
 import { answerLabels } from '@safety/core/musters/messages';
-import { hasOpenHelpCall } from '@safety/core/musters/records';
-import { useMemo, type ReactNode } from 'react';
-import { usePendingWrites, useRecords, useUser } from '../app/hooks';
+import {
+  getResponseId,
+  hasOpenHelpCall,
+  type TeamRequest,
+  type TeamResponse,
+} from '@safety/core/musters/records';
+import { compact } from 'es-toolkit';
+import { useMemo, useSyncExternalStore, type ReactNode } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { usePendingWrites, useRecords, useSession, useUser } from '../app/hooks';
 import { useOpenRoute } from '../app/navigation';
+import { Notice } from '../app/notices';
 import { formatAlarmStatus } from '../emergencies/own-alarm-status';
 import { UnsentAnnunciator } from '../outbox/unsent-annunciator';
 import { Annunciator } from '../ui/annunciator';
-import { Banner } from '../ui/banner';
 import { useTranslate } from '../ui/locale';
 import { Row, RowGroup } from '../ui/row';
 import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 import { messages } from './messages';
 import { RequestDetails } from './request-summary';
-import { useResponses } from './use-responses';
+
+/** Looked up by id, so that a flood of other people's answers causes no render. */
+function useOwnResponses(requests: readonly TeamRequest[]): TeamResponse[] {
+  const { view } = useSession();
+  const userId = useUser().id;
+  const responseIds = useMemo(() => requests.map(({ id }) => getResponseId(id, userId)), [requests, userId]);
+  const selectResponses = useShallow((ids: string[]) => compact(ids.map((id) => view.get('response', id))));
+  return useSyncExternalStore(view.subscribe, () => selectResponses(responseIds));
+}
 
 function useOpenRequests(): OwnRequest[] {
   const { id } = useUser();
   const requests = useRecords('request');
-  const responses = useResponses();
+  const responses = useOwnResponses(requests);
   const alerts = useRecords('alert');
   return useMemo(
     () => selectOpenRequests(id, requests, responses, alerts),
@@ -73,10 +88,9 @@ function AnswerAnnunciator({ response }: Pick<OwnRequest, 'response'>): ReactNod
   );
 }
 
-/** Shows the user's open call for help, or else their newest unanswered request, on every tab. */
-export function OwnRequestBanner(): ReactNode {
+/** Shows the user's open call for help, or else their newest unanswered request. */
+export function OwnRequestNotice(): ReactNode {
   const t = useTranslate();
-  const openRoute = useOpenRoute();
   const ownRequests = useOpenRequests();
   const shown =
     ownRequests.find(({ response }) => response && hasOpenHelpCall(response)) ??
@@ -85,12 +99,11 @@ export function OwnRequestBanner(): ReactNode {
   const { request, response } = shown;
   const title = response ? t(messages.helpRequested) : t(messages.waitingForAnswer, { kind: request.kind });
   return (
-    <Banner
-      isFullWidth
+    <Notice
       tone={response ? 'alarm' : 'caution'}
       title={markDrill(title, request.drill, t)}
       message={response && formatAlarmStatus(response.progress, t)}
-      onPress={() => openRoute({ screen: 'RequestResponse', params: { requestId: request.id } })}
+      route={{ screen: 'RequestResponse', params: { requestId: request.id } }}
     />
   );
 }

@@ -2,6 +2,8 @@ import { nearbyMessages } from '@safety/core/nearby/messages';
 import type { PersonProximity } from '@safety/core/nearby/proximity';
 import { memberMessages } from '@safety/core/team/messages';
 import type { ReactNode } from 'react';
+import { useOpenDuress } from '../emergencies/hooks';
+import { KindAnnunciator } from '../emergencies/kind-annunciator';
 import { CallButton } from '../team/person-actions';
 import { useFormatter, useTranslate } from '../ui/locale';
 import { Row } from '../ui/row';
@@ -14,6 +16,7 @@ interface PersonRowProps extends PersonProximity {
 export function PersonRow({ user, position, hasArea, now }: PersonRowProps): ReactNode {
   const t = useTranslate();
   const { formatAge, formatDistance } = useFormatter();
+  const duress = useOpenDuress(user.id);
 
   function formatPosition(): string {
     if (!position) return t(user.offDuty ? memberMessages.offDuty : memberMessages.noPosition);
@@ -24,6 +27,8 @@ export function PersonRow({ user, position, hasArea, now }: PersonRowProps): Rea
   }
 
   return (
-    <Row title={user.displayName} subtitle={formatPosition()} trailing={<CallButton userId={user.id} />} />
+    <Row title={user.displayName} subtitle={formatPosition()} trailing={<CallButton userId={user.id} />}>
+      {duress && <KindAnnunciator emergency={duress} />}
+    </Row>
   );
 }

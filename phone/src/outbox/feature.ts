@@ -1,7 +1,7 @@
 import { isPending } from '@safety/client/outbox/outbox-entry';
 import type { PhoneFeature } from '../app/feature';
-import { OfflineBanner, RefusedWritesBanner } from './banners';
 import { messages } from './messages';
+import { OfflineNotice, RefusedWritesNotice } from './notices';
 import { OutboxScreen } from './outbox-screen';
 
 declare module '../app/routes' {
@@ -12,7 +12,7 @@ declare module '../app/routes' {
 
 export const outboxFeature: PhoneFeature = {
   screens: { Outbox: { title: messages.waitingToSend, component: OutboxScreen } },
-  banners: [OfflineBanner, RefusedWritesBanner],
+  notices: [OfflineNotice, RefusedWritesNotice],
   getSignOutWarnings({ session, t }) {
     const count = session.outbox.state.getState().entries.filter(isPending).length;
     return count > 0 ? [t(messages.signOutWarning, { count })] : [];

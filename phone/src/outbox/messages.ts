@@ -22,7 +22,7 @@ export const messages = defineMessages({
   nothingWaitingHint: {
     en: 'What you do while offline is kept here and sent when the connection returns.',
     fr: 'Vos actions hors ligne sont conservées ici et envoyées au retour de la connexion.',
-    es: 'Lo que hagas sin conexión se guarda aquí y se envía cuando vuelva la conexión.',
+    es: 'Lo que haga sin conexión se guarda aquí y se envía cuando vuelva la conexión.',
     ar: 'ما تقوم به دون اتصال يُحفظ هنا ويُرسل عند عودة الاتصال.',
   },
   notAccepted: { en: 'Not accepted', fr: 'Refusé', es: 'No aceptado', ar: 'لم يُقبل' },
@@ -50,7 +50,7 @@ export const messages = defineMessages({
   forbidden: {
     en: 'You don’t have permission to do this: {label}',
     fr: 'Vous n’avez pas l’autorisation nécessaire : {label}',
-    es: 'No tienes permiso para hacer esto: {label}',
+    es: 'No tiene permiso para hacer esto: {label}',
     ar: 'ليست لديك صلاحية للقيام بهذا: {label}',
   },
   refusedCount: {
@@ -62,7 +62,7 @@ export const messages = defineMessages({
   signOutWarning: {
     en: '{count, plural, one {# item has not been sent. It stays} other {# items have not been sent. They stay}} on this phone until you sign in here again.',
     fr: '{count, plural, one {# élément n’a pas été envoyé. Il reste} other {# éléments n’ont pas été envoyés. Ils restent}} sur ce téléphone jusqu’à votre reconnexion.',
-    es: '{count, plural, one {# elemento no se ha enviado. Se queda} other {# elementos no se han enviado. Se quedan}} en este teléfono hasta que vuelvas a iniciar sesión aquí.',
+    es: '{count, plural, one {# elemento no se ha enviado. Se queda} other {# elementos no se han enviado. Se quedan}} en este teléfono hasta que vuelva a iniciar sesión aquí.',
     ar: 'عناصر لم تُرسل: {count, number}. ستبقى على هذا الهاتف حتى تسجّل الدخول عليه مجددًا.',
   },
   refusedWrite: { en: 'Refused: {name}', fr: 'Refus : {name}', es: 'Rechazo: {name}', ar: 'مرفوض: {name}' },

@@ -26,7 +26,7 @@ export const messages = defineMessages({
   noPlacesHint: {
     en: 'Mark your sites, hazards and assembly points, or draw a geofence. Everyone sees them on the map.',
     fr: 'Indiquez vos sites, dangers et points de rassemblement, ou tracez une zone surveillée. Tout le monde les voit sur la carte.',
-    es: 'Marca tus sitios, peligros y puntos de encuentro, o dibuja una geocerca. Todos los verán en el mapa.',
+    es: 'Marque sus sitios, peligros y puntos de encuentro, o dibuje una geocerca. Todos los verán en el mapa.',
     ar: 'حدّد مواقع العمل والمخاطر ونقاط التجمع، أو ارسم نطاقًا جغرافيًا. يراها الجميع على الخريطة.',
   },
   watchedCount: {
@@ -37,26 +37,26 @@ export const messages = defineMessages({
   },
 
   name: { en: 'Name', fr: 'Nom', es: 'Nombre', ar: 'الاسم' },
-  nameMissing: { en: 'Enter a name.', fr: 'Saisissez un nom.', es: 'Escribe un nombre.', ar: 'أدخل اسمًا.' },
+  nameMissing: { en: 'Enter a name.', fr: 'Saisissez un nom.', es: 'Escriba un nombre.', ar: 'أدخل اسمًا.' },
   type: { en: 'Type', fr: 'Type', es: 'Tipo', ar: 'النوع' },
   note: { en: 'Note', fr: 'Note', es: 'Nota', ar: 'ملاحظة' },
   noteHint: {
     en: 'Optional. Everyone in your organization can read it.',
     fr: 'Facultatif. Toute votre organisation peut la lire.',
-    es: 'Opcional. Toda tu organización puede leerla.',
+    es: 'Opcional. Toda su organización puede leerla.',
     ar: 'اختيارية. يمكن لكل من في مؤسستك قراءتها.',
   },
   location: { en: 'Location', fr: 'Emplacement', es: 'Ubicación', ar: 'الموقع' },
   locationHint: {
     en: 'Tap the map to drop the pin.',
     fr: 'Touchez la carte pour placer le repère.',
-    es: 'Toca el mapa para colocar el marcador.',
+    es: 'Toque el mapa para colocar el marcador.',
     ar: 'اضغط على الخريطة لوضع الدبوس.',
   },
   locationMissing: {
     en: 'Drop the pin, or enter a latitude and a longitude.',
     fr: 'Placez le repère, ou saisissez une latitude et une longitude.',
-    es: 'Coloca el marcador o escribe una latitud y una longitud.',
+    es: 'Coloque el marcador o escriba una latitud y una longitud.',
     ar: 'ضع الدبوس، أو أدخل خط العرض وخط الطول.',
   },
 
@@ -64,7 +64,7 @@ export const messages = defineMessages({
   outlineHint: {
     en: 'Tap the map to add each corner in turn. Hold and drag a corner to move it.',
     fr: 'Touchez la carte pour ajouter les sommets un à un. Maintenez un sommet pour le déplacer.',
-    es: 'Toca el mapa para añadir los vértices en orden. Mantén pulsado un vértice para moverlo.',
+    es: 'Toque el mapa para añadir los vértices en orden. Mantenga pulsado un vértice para moverlo.',
     ar: 'اضغط على الخريطة لإضافة الزوايا بالترتيب. اضغط مطولًا على زاوية واسحبها لتحريكها.',
   },
   vertexCount: {
@@ -109,20 +109,20 @@ export const messages = defineMessages({
   noMembersHint: {
     en: 'You can watch only members of the teams that you manage. An admin assigns teams.',
     fr: 'Vous ne pouvez suivre que les membres des équipes dont vous êtes responsable. Un administrateur attribue les équipes.',
-    es: 'Solo puedes supervisar a miembros de los equipos que diriges. Un administrador asigna los equipos.',
+    es: 'Solo puede supervisar a miembros de los equipos que dirige. Un administrador asigna los equipos.',
     ar: 'يمكنك مراقبة أعضاء الفرق التي تديرها فقط. يتولى المسؤول تعيين الفرق.',
   },
 
   formIncomplete: {
     en: 'Not saved. Check the marked fields.',
     fr: 'Non enregistré. Vérifiez les champs signalés.',
-    es: 'No se guardó. Revisa los campos marcados.',
+    es: 'No se guardó. Revise los campos marcados.',
     ar: 'لم يتم الحفظ. راجع الحقول المحددة.',
   },
   savedOffline: {
     en: 'This change takes effect for others once you are online.',
     fr: 'Cette modification s’appliquera aux autres dès votre retour en ligne.',
-    es: 'Este cambio se aplicará a los demás cuando tengas conexión.',
+    es: 'Este cambio se aplicará a los demás cuando tenga conexión.',
     ar: 'يسري هذا التغيير على الآخرين عند عودة الاتصال.',
   },
   deleteTitle: {
@@ -142,10 +142,10 @@ export const messages = defineMessages({
   enterWrite: {
     en: 'You entered {name}',
     fr: 'Entrée dans {name}',
-    es: 'Entraste en {name}',
+    es: 'Entró en {name}',
     ar: 'دخلت {name}',
   },
-  exitWrite: { en: 'You left {name}', fr: 'Sortie de {name}', es: 'Saliste de {name}', ar: 'غادرت {name}' },
+  exitWrite: { en: 'You left {name}', fr: 'Sortie de {name}', es: 'Salió de {name}', ar: 'غادرت {name}' },
   addVertex: { en: 'Add corner', fr: 'Ajouter le sommet', es: 'Añadir vértice', ar: 'إضافة زاوية' },
   vertexMissing: {
     en: 'Enter a latitude and a longitude.',

@@ -4,7 +4,7 @@ export const messages = defineMessages({
   trackingTitle: {
     en: 'Using your location',
     fr: 'Votre position est utilisée',
-    es: 'Usando tu ubicación',
+    es: 'Usando su ubicación',
     ar: 'يجري استخدام موقعك',
   },
 });
@@ -14,19 +14,19 @@ export const trackingReasonMessages = defineMessages({
   emergency: {
     en: 'Your emergency is open.',
     fr: 'Votre urgence est en cours.',
-    es: 'Tu emergencia sigue abierta.',
+    es: 'Su emergencia sigue abierta.',
     ar: 'حالة الطوارئ الخاصة بك مفتوحة.',
   },
   timer: {
     en: 'Your safety timer is running.',
     fr: 'Votre minuteur de sécurité est en cours.',
-    es: 'Tu temporizador de seguridad está en marcha.',
+    es: 'Su temporizador de seguridad está en marcha.',
     ar: 'مؤقت السلامة الخاص بك يعمل.',
   },
   geofence: {
     en: 'A geofence watches you while you are on duty.',
     fr: 'Une zone surveillée vous concerne pendant votre service.',
-    es: 'Una geocerca te supervisa mientras estás de servicio.',
+    es: 'Una geocerca le supervisa mientras está de servicio.',
     ar: 'يراقبك نطاق جغرافي أثناء دوامك.',
   },
 });

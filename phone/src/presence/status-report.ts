@@ -3,16 +3,18 @@ import type { StatusReport } from '@safety/core/presence/endpoints';
 import { readDeviceStatus, type DeviceStatus } from '../app/device-status';
 import type { FeatureContext } from '../app/feature';
 
-export type TrackingProblem = 'locationDisabled' | 'permissionMissing' | 'trackingRefused';
+export type TrackingProblem =
+  'locationDisabled' | 'permissionMissing' | 'trackingRefused' | 'locationApproximate';
 
-/** Why the phone cannot get its position in the background, or null if it can. */
+/** Why the phone cannot get a precise position in the background, or null if it can. */
 export function findTrackingProblem(
-  { isLocationEnabled, permissions }: DeviceStatus,
+  { isLocationEnabled, isLocationPrecise, permissions }: DeviceStatus,
   isTrackingRefused: boolean,
 ): TrackingProblem | null {
   if (!isLocationEnabled) return 'locationDisabled';
   if (permissions.backgroundLocation !== 'granted') return 'permissionMissing';
-  return isTrackingRefused ? 'trackingRefused' : null;
+  if (isTrackingRefused) return 'trackingRefused';
+  return isLocationPrecise ? null : 'locationApproximate';
 }
 
 export async function readStatusReport({

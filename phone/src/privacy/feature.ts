@@ -1,8 +1,8 @@
 import { getOffDutyChange } from '@safety/client/presence/off-duty';
 import type { PhoneFeature } from '../app/feature';
-import { GeofenceOffBanner } from './geofence-off-banner';
+import { GeofenceOffNotice } from './geofence-off-notice';
 import { messages } from './messages';
-import { OffDutyBanner } from './off-duty-banner';
+import { OffDutyNotice } from './off-duty-notice';
 import { PrivacyScreen } from './privacy-screen';
 import { PrivacySettingsSection } from './privacy-settings-section';
 
@@ -14,7 +14,7 @@ declare module '../app/routes' {
 
 export const privacyFeature: PhoneFeature = {
   screens: { Privacy: { title: messages.privacy, component: PrivacyScreen } },
-  banners: [OffDutyBanner, GeofenceOffBanner],
+  notices: [OffDutyNotice, GeofenceOffNotice],
   settingsSections: [PrivacySettingsSection],
   describeWrite(entry, { t }) {
     const offDuty = getOffDutyChange(entry);

@@ -15,7 +15,7 @@ export const messages = defineMessages({
     es: 'Detiene la ubicación compartida, las geocercas y las alertas cercanas. El SOS y los temporizadores siguen funcionando.',
     ar: 'يوقف مشاركة الموقع والنطاقات الجغرافية وتنبيهات الحوادث القريبة. تظل الاستغاثة والمؤقتات تعمل.',
   },
-  offDutyBanner: {
+  offDutyNotice: {
     en: 'Off duty: position and geofences are paused',
     fr: 'Hors service : position et zones surveillées en pause',
     es: 'Fuera de servicio: ubicación y geocercas en pausa',
@@ -24,7 +24,7 @@ export const messages = defineMessages({
   dutyChangeUnsent: {
     en: 'In effect on this phone. Your managers will see it once you are online.',
     fr: 'Appliqué sur ce téléphone. Vos responsables le verront dès votre retour en ligne.',
-    es: 'Ya se aplica en este teléfono. Tus responsables lo verán cuando tengas conexión.',
+    es: 'Ya se aplica en este teléfono. Sus responsables lo verán cuando tenga conexión.',
     ar: 'سارٍ على هذا الهاتف. سيراه مديروك عند عودة الاتصال.',
   },
   whatIsShared: {
@@ -36,17 +36,17 @@ export const messages = defineMessages({
   whatIsSharedHint: {
     en: 'Check who can see your position, and who has.',
     fr: 'Vérifiez qui peut voir votre position, et qui l’a reçue.',
-    es: 'Comprueba quién puede ver tu ubicación y quién la ha recibido.',
+    es: 'Compruebe quién puede ver su ubicación y quién la ha recibido.',
     ar: 'تحقق ممن يمكنه رؤية موقعك وممن وصل إليه.',
   },
   needsConnection: {
     en: 'Go online to see this.',
     fr: 'Connectez-vous au réseau pour l’afficher.',
-    es: 'Conéctate para verlo.',
+    es: 'Conéctese para verlo.',
     ar: 'اتصل بالشبكة لعرض ذلك.',
   },
 
-  yourPosition: { en: 'Your position', fr: 'Votre position', es: 'Tu ubicación', ar: 'موقعك' },
+  yourPosition: { en: 'Your position', fr: 'Votre position', es: 'Su ubicación', ar: 'موقعك' },
   storedPosition: {
     en: 'Last shared',
     fr: 'Dernier partage',
@@ -56,7 +56,7 @@ export const messages = defineMessages({
   noStoredPosition: {
     en: 'The server holds no current position for you.',
     fr: 'Le serveur n’a aucune position actuelle pour vous.',
-    es: 'El servidor no guarda ninguna ubicación actual tuya.',
+    es: 'El servidor no guarda ninguna ubicación actual suya.',
     ar: 'لا يحتفظ الخادم بموقع حالي لك.',
   },
   backgroundTracking: {
@@ -81,11 +81,11 @@ export const messages = defineMessages({
   },
 
   whoSeesWhat: { en: 'Who sees what', fr: 'Qui voit quoi', es: 'Quién ve qué', ar: 'من يرى ماذا' },
-  managers: { en: 'Your managers', fr: 'Vos responsables', es: 'Tus responsables', ar: 'مديروك' },
+  managers: { en: 'Your managers', fr: 'Vos responsables', es: 'Sus responsables', ar: 'مديروك' },
   managersSee: {
     en: 'Your latest position, battery, last contact, timers, answers, geofence events and contact details.',
     fr: 'Votre dernière position, votre batterie, votre dernier contact, vos minuteurs, réponses, passages de zone et coordonnées.',
-    es: 'Tu última ubicación, batería, último contacto, temporizadores, respuestas, eventos de geocerca y datos de contacto.',
+    es: 'Su última ubicación, batería, último contacto, temporizadores, respuestas, eventos de geocerca y datos de contacto.',
     ar: 'آخر موقع لك والبطارية وآخر اتصال والمؤقتات والردود وأحداث النطاق الجغرافي وبيانات الاتصال.',
   },
   alertedPeople: {
@@ -97,14 +97,14 @@ export const messages = defineMessages({
   alertedPeopleSee: {
     en: 'Your phone number, and your position until the emergency is closed, even off duty.',
     fr: 'Votre numéro, et votre position jusqu’à la clôture de l’urgence, même hors service.',
-    es: 'Tu teléfono, y tu ubicación hasta que se cierre la emergencia, incluso fuera de servicio.',
+    es: 'Su teléfono, y su ubicación hasta que se cierre la emergencia, incluso fuera de servicio.',
     ar: 'رقم هاتفك، وموقعك حتى إغلاق حالة الطوارئ، حتى خارج الدوام.',
   },
   admins: { en: 'Admins', fr: 'Administrateurs', es: 'Administradores', ar: 'المسؤولون' },
   adminsSee: {
     en: 'Your account and a log of your actions. That role alone never shows your position.',
     fr: 'Votre compte et un journal de vos actions. Ce rôle seul ne donne jamais accès à votre position.',
-    es: 'Tu cuenta y un registro de tus acciones. Ese rol por sí solo nunca muestra tu ubicación.',
+    es: 'Su cuenta y un registro de sus acciones. Ese rol por sí solo nunca muestra su ubicación.',
     ar: 'حسابك وسجل إجراءاتك. هذا الدور وحده لا يُظهر موقعك أبدًا.',
   },
   nobody: {
@@ -123,19 +123,19 @@ export const messages = defineMessages({
   geofences: {
     en: 'Geofences that watch you',
     fr: 'Zones surveillées qui vous concernent',
-    es: 'Geocercas que te supervisan',
+    es: 'Geocercas que le supervisan',
     ar: 'النطاقات الجغرافية التي تراقبك',
   },
   noGeofences: {
     en: 'No geofence watches you.',
     fr: 'Aucune zone surveillée ne vous concerne.',
-    es: 'Ninguna geocerca te supervisa.',
+    es: 'Ninguna geocerca le supervisa.',
     ar: 'لا يراقبك أي نطاق جغرافي.',
   },
   geofencesFootnote: {
     en: 'Your managers are told when you enter or leave one of these areas.',
     fr: 'Vos responsables sont prévenus quand vous entrez dans l’une de ces zones ou en sortez.',
-    es: 'Se avisa a tus responsables cuando entras en una de estas zonas o sales de ella.',
+    es: 'Se avisa a sus responsables cuando entra en una de estas zonas o sale de ella.',
     ar: 'يُبلَّغ مديروك عند دخولك إحدى هذه المناطق أو خروجك منها.',
   },
   inside: { en: 'Inside', fr: 'Dedans', es: 'Dentro', ar: 'في الداخل' },
@@ -146,7 +146,7 @@ export const messages = defineMessages({
   permissionReason: {
     en: 'The geofence “{name}” tells your managers when you enter or leave its area. To notice that while the app is closed, it needs “Always” location. “Off duty” in Settings pauses it at any time.',
     fr: 'La zone « {name} » prévient vos responsables quand vous y entrez ou en sortez. Pour le détecter application fermée, la localisation doit être sur « Toujours ». « Hors service », dans les réglages, la met en pause à tout moment.',
-    es: 'La geocerca «{name}» avisa a tus responsables cuando entras o sales de su zona. Para detectarlo con la aplicación cerrada necesita la ubicación en «Siempre». «Fuera de servicio», en Ajustes, la pausa cuando quieras.',
+    es: 'La geocerca «{name}» avisa a sus responsables cuando entra o sale de su zona. Para detectarlo con la aplicación cerrada necesita la ubicación en «Siempre». «Fuera de servicio», en Ajustes, la pausa cuando quiera.',
     ar: 'يُبلغ النطاق الجغرافي «{name}» مديريك عند دخولك منطقته أو خروجك منها. ولرصد ذلك والتطبيق مغلق، يلزم السماح بالموقع «دائمًا». يمكنك إيقافه في أي وقت من «خارج الدوام» في الإعدادات.',
   },
 
@@ -159,7 +159,7 @@ export const messages = defineMessages({
   noDisclosures: {
     en: 'No emergency has sent your position to anyone.',
     fr: 'Aucune urgence n’a transmis votre position.',
-    es: 'Ninguna emergencia ha enviado tu ubicación a nadie.',
+    es: 'Ninguna emergencia ha enviado su ubicación a nadie.',
     ar: 'لم تُرسل أي حالة طوارئ موقعك إلى أحد.',
   },
   sentTo: { en: 'Sent to {names}', fr: 'Envoyée à {names}', es: 'Enviada a {names}', ar: 'أُرسل إلى {names}' },
@@ -171,7 +171,7 @@ export const trackingProblemMessages = defineMessages({
   locationDisabled: {
     en: 'Switch on location in the phone’s settings.',
     fr: 'Activez la localisation dans les réglages du téléphone.',
-    es: 'Activa la ubicación en los ajustes del teléfono.',
+    es: 'Active la ubicación en los ajustes del teléfono.',
     ar: 'فعّل الموقع في إعدادات الهاتف.',
   },
   permissionMissing: {
@@ -183,7 +183,13 @@ export const trackingProblemMessages = defineMessages({
   trackingRefused: {
     en: 'The phone refused to locate you in the background. Check this app’s settings.',
     fr: 'Le téléphone refuse la localisation en arrière-plan. Vérifiez les réglages de l’application.',
-    es: 'El teléfono rechazó la ubicación en segundo plano. Revisa los ajustes de esta aplicación.',
+    es: 'El teléfono rechazó la ubicación en segundo plano. Revise los ajustes de esta aplicación.',
     ar: 'رفض الهاتف تحديد موقعك في الخلفية. تحقق من إعدادات هذا التطبيق.',
+  },
+  locationApproximate: {
+    en: 'It needs precise location. Switch that on in this app’s settings.',
+    fr: 'Il faut la position exacte. Activez-la dans les réglages de l’application.',
+    es: 'Necesita la ubicación precisa. Actívela en los ajustes de esta aplicación.',
+    ar: 'يحتاج إلى الموقع الدقيق. فعّله من إعدادات هذا التطبيق.',
   },
 });

@@ -55,7 +55,7 @@ function BackgroundTrackingRow(): ReactNode {
   const reason = useTrackingReason();
   const problem = useTrackingProblem();
   const title = t(messages.backgroundTracking);
-  if (reason && !problem) {
+  if (reason && (problem === null || problem === 'locationApproximate')) {
     return (
       <Row
         title={title}

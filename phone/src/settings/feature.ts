@@ -4,7 +4,7 @@ import type { PhoneFeature } from '../app/feature';
 import { messages } from './messages';
 import { getEmergencyNumberCheck } from './readiness/checks';
 import { useReadinessProblemCount } from './readiness/hooks';
-import { NotificationsBanner } from './readiness/notifications-banner';
+import { NotificationsNotice } from './readiness/notifications-notice';
 import { SettingsScreen } from './settings-screen';
 
 export const settingsFeature: PhoneFeature = {
@@ -18,7 +18,7 @@ export const settingsFeature: PhoneFeature = {
       badgeTone: 'caution',
     },
   ],
-  banners: [NotificationsBanner],
+  notices: [NotificationsNotice],
   getReadinessChecks: (context) => [getEmergencyNumberCheck(context)],
   describeWrite: ({ command }, { t }) =>
     command === accountCommands.updateMe.name ? t(messages.settingsChange) : undefined,

@@ -15,13 +15,13 @@ export const messages = defineMessages({
   nearbyRadiusHint: {
     en: 'You are alerted when an incident is verified within this distance of your last location.',
     fr: 'Vous recevez une alerte quand un incident est vérifié dans ce rayon autour de votre dernière position.',
-    es: 'Recibes una alerta cuando se verifica un incidente dentro de esta distancia de tu última ubicación.',
+    es: 'Recibe una alerta cuando se verifica un incidente dentro de esta distancia de su última ubicación.',
     ar: 'يصلك تنبيه عند التحقق من حادث ضمن هذه المسافة من آخر موقع لك.',
   },
   settingsChange: {
     en: 'Change to your settings',
     fr: 'Modification de vos réglages',
-    es: 'Cambio en tus ajustes',
+    es: 'Cambio en sus ajustes',
     ar: 'تغيير في إعداداتك',
   },
   thisPhone: { en: 'This phone', fr: 'Ce téléphone', es: 'Este teléfono', ar: 'هذا الهاتف' },
@@ -38,5 +38,11 @@ export const messages = defineMessages({
     fr: 'Version {version}',
     es: 'Versión {version}',
     ar: 'الإصدار {version}',
+  },
+  positionWithheld: {
+    en: 'This phone isn’t sharing its position, so you may miss incidents near you.',
+    fr: 'Ce téléphone ne partage pas sa position : des incidents proches peuvent vous échapper.',
+    es: 'Este teléfono no comparte su posición, así que podría no enterarse de incidentes cercanos.',
+    ar: 'هذا الهاتف لا يشارك موقعه، لذا قد تفوتك حوادث قريبة منك.',
   },
 });

@@ -4,8 +4,10 @@ import Languages from 'lucide-react-native/icons/languages';
 import Server from 'lucide-react-native/icons/server';
 import type { ReactNode } from 'react';
 import { SignOutButton } from '../accounts/sign-out-button';
+import { canLocate } from '../app/device-status';
 import { IsolatedParts } from '../app/error-boundaries';
 import { useOrg, useRuntime, useSession, useUser } from '../app/hooks';
+import { useDeviceStatus } from '../app/permissions';
 import { useSend } from '../app/requests';
 import { OutboxRow } from '../outbox/outbox-row';
 import { useFormatter, useTranslate } from '../ui/locale';
@@ -57,6 +59,8 @@ function NearbyRadiusSection(): ReactNode {
   const send = useSend();
   const t = useTranslate();
   const { formatDistance } = useFormatter();
+  const deviceStatus = useDeviceStatus();
+  const isPositionWithheld = user.offDuty || (deviceStatus !== null && !canLocate(deviceStatus));
   return (
     <Section title={t(messages.nearbyRadius)} footnote={t(messages.nearbyRadiusHint)}>
       <SegmentedControl
@@ -70,6 +74,11 @@ function NearbyRadiusSection(): ReactNode {
           void send(accountCommands.updateMe, { params: {}, body: { nearbyRadiusKm } })
         }
       />
+      {isPositionWithheld && (
+        <Text variant="smallStrong" color="caution">
+          {t(messages.positionWithheld)}
+        </Text>
+      )}
     </Section>
   );
 }

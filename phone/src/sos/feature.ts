@@ -2,7 +2,7 @@ import { findLatestSos, getSosStatus } from '@safety/client/sos/sos-status';
 import type { PhoneFeature } from '../app/feature';
 import { messages } from './messages';
 import { startSosService } from './service';
-import { SosBanner } from './sos-banner';
+import { SosNotice } from './sos-notice';
 import { SosScreen } from './sos-screen';
 import { describeSosWrite } from './wording';
 
@@ -14,7 +14,7 @@ declare module '../app/routes' {
 
 export const sosFeature: PhoneFeature = {
   screens: { Sos: { title: messages.sos, component: SosScreen } },
-  banners: [SosBanner],
+  notices: [SosNotice],
   describeWrite: describeSosWrite,
   getSignOutWarnings({ session, t }) {
     const sos = findLatestSos(session.view.list('sos'), session.getUser().id);

@@ -35,12 +35,11 @@ export const faceStyles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    padding: SPACING.lg,
+    padding: SPACING.sm,
     borderRadius: CORNER_RADIUS,
     backgroundColor: ALARM_COLORS.fill,
   },
   text: { color: ALARM_COLORS.text },
-  figure: { color: ALARM_COLORS.text, fontSize: 72, lineHeight: 84 },
 });
 
 const useStyles = createStyles(({ colors }) => ({

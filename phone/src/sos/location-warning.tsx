@@ -1,6 +1,7 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useDeviceStatus, useRequestPermission } from '../app/permissions';
+import { canLocate } from '../app/device-status';
+import { PERMISSION_REQUEST_TITLES, useDeviceStatus, useRequestPermission } from '../app/permissions';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { useTranslate } from '../ui/locale';
@@ -15,7 +16,7 @@ export function LocationWarning({
   const status = useDeviceStatus();
   const requestPermission = useRequestPermission();
   const isGranted = status?.permissions.location === 'granted';
-  if (!status || (isGranted && status.isLocationEnabled)) return children;
+  if (!status || canLocate(status)) return children;
   return (
     <Banner
       tone="caution"
@@ -25,7 +26,7 @@ export function LocationWarning({
     >
       {hasAction && !isGranted && (
         <Button
-          label={t(messages.allowLocation)}
+          label={t(PERMISSION_REQUEST_TITLES.location)}
           variant="outline"
           onPress={() => void requestPermission('location', t(messages.locationReason))}
         />

@@ -3,16 +3,16 @@ import { defineMessages } from '@safety/core/i18n';
 export const messages = defineMessages({
   sos: { en: 'SOS', fr: 'SOS', es: 'SOS', ar: 'استغاثة' },
   buttonHint: {
-    en: 'Tap once.\nSends in {seconds} seconds.',
-    fr: 'Appuyez une fois.\nEnvoi en {seconds} secondes.',
-    es: 'Pulse una vez.\nSe envía en {seconds} segundos.',
-    ar: 'اضغط مرة واحدة.\nتُرسل خلال {seconds} ثوانٍ.',
+    en: 'Tap once. Sends in {seconds} seconds.',
+    fr: 'Appuyez une fois. Envoi en {seconds} secondes.',
+    es: 'Pulse una vez. Se envía en {seconds} segundos.',
+    ar: 'اضغط مرة واحدة. تُرسل خلال {seconds} ثوانٍ.',
   },
   openButtonHint: {
-    en: 'Active.\nTap to see its status.',
-    fr: 'En cours.\nAppuyez pour voir son état.',
-    es: 'Activo.\nPulse para ver su estado.',
-    ar: 'نشطة.\nاضغط لعرض حالتها.',
+    en: 'Active. Tap to see its status.',
+    fr: 'En cours. Appuyez pour voir son état.',
+    es: 'Activo. Pulse para ver su estado.',
+    ar: 'نشطة. اضغط لعرض حالتها.',
   },
   sendingIn: {
     en: 'Sending SOS in',
@@ -100,12 +100,6 @@ export const messages = defineMessages({
     fr: 'Activez la localisation dans les réglages du téléphone. Un SOS est tout de même envoyé.',
     es: 'Active la ubicación en los ajustes del teléfono. El SOS se envía igualmente.',
     ar: 'فعّل الموقع من إعدادات هاتفك. ستُرسل الاستغاثة رغم ذلك.',
-  },
-  allowLocation: {
-    en: 'Allow location',
-    fr: 'Autoriser la position',
-    es: 'Permitir ubicación',
-    ar: 'السماح بالموقع',
   },
   locationReason: {
     en: 'Responders need your position to find you in an emergency.',

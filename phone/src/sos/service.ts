@@ -1,7 +1,7 @@
 import type { Session } from '@safety/client/session';
 import { SosTrigger } from '@safety/client/sos/sos-trigger';
 import { invariant } from 'es-toolkit';
-import type { DeviceStatus } from '../app/device-status';
+import { canLocate } from '../app/device-status';
 import type { FeatureContext, FeatureService } from '../app/feature';
 
 const triggersBySession = new WeakMap<Session, SosTrigger>();
@@ -10,10 +10,6 @@ export function getSosTrigger(session: Session): SosTrigger {
   const trigger = triggersBySession.get(session);
   invariant(trigger, 'getSosTrigger requires a session whose SOS service has started');
   return trigger;
-}
-
-function canLocate(status: DeviceStatus | null): boolean {
-  return status?.permissions.location === 'granted' && status.isLocationEnabled;
 }
 
 export function startSosService({ session, device, deviceStatus }: FeatureContext): FeatureService {

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useSession } from '../app/hooks';
 import { useOpenRoute } from '../app/navigation';
+import { useHeightClass } from '../ui/height-class';
 import { useTranslate } from '../ui/locale';
 import { Text } from '../ui/text';
 import { PRESSED_STYLE } from '../ui/theme';
@@ -12,12 +13,11 @@ import { messages } from './messages';
 import { getSosTrigger } from './service';
 import { useLatestSos } from './use-latest-sos';
 
-const FRAME_SIZE = 256;
-
 export function SosButton(): ReactNode {
   const t = useTranslate();
   const session = useSession();
   const openRoute = useOpenRoute();
+  const heightClass = useHeightClass();
   const hint = t(isOpenRealSos(useLatestSos()) ? messages.openButtonHint : messages.buttonHint, {
     seconds: COUNTDOWN_SECONDS,
   });
@@ -28,7 +28,7 @@ export function SosButton(): ReactNode {
   }
 
   return (
-    <GuardFrame style={styles.frame}>
+    <GuardFrame style={frameStyles[heightClass]}>
       <Pressable
         role="button"
         aria-label={t(messages.sos)}
@@ -36,10 +36,10 @@ export function SosButton(): ReactNode {
         onPress={startCountdown}
         style={({ pressed }) => [faceStyles.face, pressed && PRESSED_STYLE]}
       >
-        <Text variant="readout" style={faceStyles.figure}>
+        <Text variant="readout" maxFontSizeMultiplier={1} style={[faceStyles.text, labelStyles[heightClass]]}>
           SOS
         </Text>
-        <Text variant="smallStrong" isCentered style={faceStyles.text}>
+        <Text variant="smallStrong" maxFontSizeMultiplier={1.3} isCentered style={faceStyles.text}>
           {hint}
         </Text>
       </Pressable>
@@ -47,6 +47,9 @@ export function SosButton(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { alignSelf: 'center', width: FRAME_SIZE, minHeight: FRAME_SIZE },
+const frameStyles = StyleSheet.create({ compact: { minHeight: 140 }, regular: { minHeight: 232 } });
+
+const labelStyles = StyleSheet.create({
+  compact: { fontSize: 48, lineHeight: 52 },
+  regular: { fontSize: 72, lineHeight: 84 },
 });

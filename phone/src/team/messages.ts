@@ -21,13 +21,13 @@ export const messages = defineMessages({
   noTeams: {
     en: 'You do not manage a team yet',
     fr: 'Vous ne gérez encore aucune équipe',
-    es: 'Aún no diriges ningún equipo',
+    es: 'Aún no dirige ningún equipo',
     ar: 'لا تدير أي فريق بعد',
   },
   noTeamsHint: {
     en: 'Ask an admin to make you a team’s manager.',
     fr: 'Demandez à un administrateur de vous confier une équipe.',
-    es: 'Pide a un administrador que te asigne un equipo.',
+    es: 'Pida a un administrador que te asigne un equipo.',
     ar: 'اطلب من المسؤول تعيينك مديرًا لفريق.',
   },
   noMembers: {

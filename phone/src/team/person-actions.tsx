@@ -1,10 +1,9 @@
-import { findOpenDuress } from '@safety/core/emergencies/status';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useRecord } from '../app/hooks';
 import { useOpenRoute } from '../app/navigation';
 import { useExternalApps } from '../app/use-external-apps';
-import { useOpenEmergencies } from '../emergencies/hooks';
+import { useOpenDuress } from '../emergencies/hooks';
 import { messages } from '../musters/messages';
 import { Button, IconButton } from '../ui/button';
 import { useTranslate } from '../ui/locale';
@@ -14,7 +13,7 @@ export function CallButton({ userId }: { userId: string }): ReactNode {
   const t = useTranslate();
   const { startCall } = useExternalApps();
   const user = useRecord('user', userId);
-  const duress = findOpenDuress(useOpenEmergencies(), userId);
+  const duress = useOpenDuress(userId);
   if (!user?.phone || duress) return null;
   const { phone, displayName: name } = user;
   return (

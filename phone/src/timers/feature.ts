@@ -4,7 +4,7 @@ import type { Route } from '../app/routes';
 import { messages } from './messages';
 import { startTimerPrompts } from './prompts';
 import { STATUS_TITLES } from './status-messages';
-import { TimerBanners } from './timer-banners';
+import { TimerNotices } from './timer-notices';
 import { TimerScreen } from './timer-screen';
 import { describeTimerWrite } from './wording';
 
@@ -18,7 +18,7 @@ const getTimerRoute = (): Route => ({ screen: 'SafetyTimer' });
 
 export const timersFeature: PhoneFeature = {
   screens: { SafetyTimer: { title: messages.safetyTimer, component: TimerScreen } },
-  banners: [TimerBanners],
+  notices: [TimerNotices],
   alertRoutes: { timer_reminder: getTimerRoute, timer_due: getTimerRoute },
   describeWrite: describeTimerWrite,
   getSignOutWarnings({ session, t }) {

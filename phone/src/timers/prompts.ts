@@ -9,8 +9,11 @@ import { messages } from './messages';
 import { STATUS_TITLES } from './status-messages';
 import { describeTimer } from './wording';
 
-/** Fixed, so that a new run of the app replaces or cancels what an earlier run scheduled. */
-const PROMPT_IDS = ['timer-reminder', 'timer-due', 'timer-due-repeat', 'timer-unsent'] as const;
+/**
+ * Fixed, so that a new run of the app replaces or cancels what an earlier run scheduled.
+ * The first two are push kinds, so the server's push replaces them instead of adding a duplicate.
+ */
+const PROMPT_IDS = ['timer_reminder', 'timer_due', 'timer_due_repeat', 'timer_unsent'] as const;
 type PromptId = (typeof PROMPT_IDS)[number];
 
 const VIBRATION_INTERVAL_MS = 10 * SECOND_MS;
@@ -28,12 +31,17 @@ type Prompts = Partial<Record<PromptId, Prompt>>;
 function planCheckInPrompts(timer: SafetyTimer | undefined, { t, locale }: FeatureContext): Prompts {
   if (timer?.endedAt !== null) return {};
   const { reminderTime, dueTime } = getTimerSchedule(timer);
-  const due = { kind: 'timer_due', refId: timer.id, title: t(STATUS_TITLES.due), body: timer.task } as const;
+  const due = {
+    kind: 'timer_due',
+    refId: timer.id,
+    title: t(STATUS_TITLES.due),
+    body: t(messages.startHint),
+  } as const;
   const reminderTitle = t(messages.reminderTitle, { time: locale.getState().formatter.formatTime(dueTime) });
   return {
-    'timer-reminder': { ...due, kind: 'timer_reminder', title: reminderTitle, time: reminderTime },
-    'timer-due': { ...due, time: dueTime },
-    'timer-due-repeat': { ...due, time: dueTime + GRACE_PERIOD_MS / 2 },
+    timer_reminder: { ...due, kind: 'timer_reminder', title: reminderTitle, time: reminderTime },
+    timer_due: { ...due, time: dueTime },
+    timer_due_repeat: { ...due, time: dueTime + GRACE_PERIOD_MS / 2 },
   };
 }
 
@@ -55,13 +63,13 @@ function planPrompts(context: FeatureContext): Prompts {
   );
   return {
     ...prompts,
-    'timer-unsent': { kind: 'timer_due', refId: unconfirmed.id, title, body: message, time },
+    timer_unsent: { kind: 'timer_due', refId: unconfirmed.id, title, body: message, time },
   };
 }
 
 /** Keeps the system's scheduled notifications in step with the user's timer, so they fire with the app closed. */
 export function startTimerPrompts(context: FeatureContext): FeatureService {
-  const { session, device } = context;
+  const { session, device, deviceStatus } = context;
   let scheduled: Prompts | null = null;
   let cancelVibration: CancelTimeout | null = null;
 
@@ -94,15 +102,21 @@ export function startTimerPrompts(context: FeatureContext): FeatureService {
     const changedIds = PROMPT_IDS.filter((id) => !scheduled || !isEqual(scheduled[id], prompts[id]));
     scheduled = prompts;
     for (const id of changedIds) schedulePrompt(id, prompts[id]).catch(device.reportError);
-    if (!changedIds.includes('timer-due')) return;
+    if (!changedIds.includes('timer_due')) return;
     cancelVibration?.();
-    if (prompts['timer-due']) scheduleVibration(prompts['timer-due'].time);
+    if (prompts.timer_due) scheduleVibration(prompts.timer_due.time);
   }
 
   const updatePrompts = (): void => applyPrompts(planPrompts(context));
   const subscriptions = [
     session.view.subscribe(updatePrompts),
     session.outbox.state.subscribe(updatePrompts),
+    // iOS may refuse what is scheduled before the user allows notifications.
+    deviceStatus.subscribe((status, previous) => {
+      if (!previous || status?.permissions.notifications === previous.permissions.notifications) return;
+      scheduled = null;
+      updatePrompts();
+    }),
   ];
   updatePrompts();
   return {

@@ -41,7 +41,7 @@ function useTimerUpdates(timer: SafetyTimer): {
   return { sendUpdate, pinPrompt };
 }
 
-export function CheckInButton({ timer }: { timer: SafetyTimer }): ReactNode {
+export function CheckInButton({ timer, size }: { timer: SafetyTimer; size: 'regular' | 'large' }): ReactNode {
   const t = useTranslate();
   const { sendUpdate, pinPrompt } = useTimerUpdates(timer);
   return (
@@ -49,7 +49,7 @@ export function CheckInButton({ timer }: { timer: SafetyTimer }): ReactNode {
       <Button
         label={t(messages.checkIn)}
         icon={ShieldCheck}
-        size="large"
+        size={size}
         onPress={() => void sendUpdate({ action: 'check_in' })}
       />
       {pinPrompt}
@@ -78,7 +78,7 @@ export function TimerActions({ timer }: { timer: SafetyTimer }): ReactNode {
 
   return (
     <>
-      <CheckInButton timer={timer} />
+      <CheckInButton timer={timer} size="large" />
       <ButtonRow>
         {timer.extensions < MAX_EXTENSIONS ? (
           <Button

@@ -9,8 +9,6 @@ import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 import { useLatestTimer, useTimerStatus } from './hooks';
 import { messages, WRITE_NAMES } from './messages';
-import { CheckInButton } from './timer-actions';
-import { TimerReadout } from './timer-readout';
 import { describeTimerWrite } from './wording';
 
 export function TimerCard(): ReactNode {
@@ -39,18 +37,18 @@ export function TimerCard(): ReactNode {
 }
 
 function OpenTimerSummary({ timer, onPress }: { timer: SafetyTimer; onPress: () => void }): ReactNode {
-  const { tone, title } = useTimerStatus(timer).description;
+  const { tone, title, message } = useTimerStatus(timer).description;
   return (
-    <>
-      <RowGroup>
-        <Row icon={Timer} title={timer.task} onPress={onPress}>
-          <Text variant="smallStrong" color={tone === 'alarm' ? 'danger' : tone}>
-            {title}
-          </Text>
-        </Row>
-      </RowGroup>
-      <TimerReadout timer={timer} />
-      <CheckInButton timer={timer} />
-    </>
+    <RowGroup>
+      {' '}
+      <Row icon={Timer} title={timer.task} onPress={onPress}>
+        <Text variant="smallStrong" color={tone === 'alarm' ? 'danger' : tone}>
+          {title}
+        </Text>
+        <Text variant="small" color="secondary">
+          {message}
+        </Text>
+      </Row>
+    </RowGroup>
   );
 }

@@ -12,6 +12,7 @@ import { Screen } from '../ui/screen';
 import { TextField } from '../ui/text-field';
 import { DurationField, parseMinutes } from './duration-field';
 import { messages } from './messages';
+import { PermissionWarnings } from './permission-warnings';
 
 const DEFAULT_MINUTES = 30;
 
@@ -55,6 +56,7 @@ export function TimerForm({ children }: PropsWithChildren): ReactNode {
           onChange={setRepeats}
         />
       </RowGroup>
+      <PermissionWarnings />
       <TimerCover alertAt={null} />
     </Screen>
   );

@@ -15,6 +15,7 @@ import { Stack } from '../ui/stack';
 import { Text } from '../ui/text';
 import { useLatestTimer, useTimerStatus } from './hooks';
 import { messages } from './messages';
+import { PermissionWarnings } from './permission-warnings';
 import { TimerActions } from './timer-actions';
 import { TimerForm } from './timer-form';
 import { TimerReadout } from './timer-readout';
@@ -22,17 +23,18 @@ import { describeTimerWrite } from './wording';
 
 export function TimerScreen(): ReactNode {
   const timer = useLatestTimer();
-  const notices = (
+  const statusBanners = (
     <>
       <RefusedWrites recordType="safetyTimer" describeWrite={describeTimerWrite} />
       {timer && <TimerStatusView timer={timer} />}
     </>
   );
-  if (timer?.endedAt !== null) return <TimerForm>{notices}</TimerForm>;
+  if (timer?.endedAt !== null) return <TimerForm>{statusBanners}</TimerForm>;
   return (
     <Screen footer={<TimerActions timer={timer} />}>
       <TimerSummary timer={timer} />
-      {notices}
+      {statusBanners}
+      <PermissionWarnings />
       {!timer.progress && <TimerCover alertAt={timer.alertAt} />}
     </Screen>
   );

@@ -8,13 +8,18 @@ import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { CORNER_RADIUS, PRESSED_STYLE, SPACING, TOUCH_TARGET, useTheme } from './theme';
 
-interface BannerProps {
+export interface BannerContent {
   /** Announced to screen readers whenever it changes, so a countdown belongs in `message`. */
   title: string;
   message?: string;
   /** `alarm` is solid red, for an emergency that demands action. */
   tone: Tone | 'alarm';
   icon?: IconComponent;
+}
+
+interface BannerProps extends BannerContent {
+  /** Leaves announcing `title` to the caller. */
+  isSilent?: boolean;
   /** Spans the screen without side borders, as banners below the header do. */
   isFullWidth?: boolean;
   /** Makes the banner a button with a chevron. */
@@ -28,12 +33,13 @@ export function Banner({
   message,
   tone,
   icon,
+  isSilent = false,
   isFullWidth = false,
   onPress,
   children,
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
-  useAnnouncement(title);
+  useAnnouncement(isSilent ? undefined : title);
 
   const isAlarm = tone === 'alarm';
   const { main, tint } = isAlarm ? { main: ALARM_COLORS.text, tint: ALARM_COLORS.fill } : colors.tones[tone];

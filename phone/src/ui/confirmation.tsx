@@ -84,7 +84,7 @@ export function ConfirmationHost(): ReactNode {
   return (
     <Overlay label={title} onClose={cancelConfirmation}>
       <Panel style={[styles.dialog, { marginBottom: SPACING.lg + bottom }]}>
-        <ScrollView alwaysBounceVertical={false}>
+        <ScrollView tabIndex={0} alwaysBounceVertical={false}>
           <Stack>
             <Text role="heading" variant="heading">
               {title}

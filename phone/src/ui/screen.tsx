@@ -21,6 +21,8 @@ export function Screen({ children, layout = 'scroll', footer, scrollRef }: Scree
       {layout === 'scroll' ? (
         <ScrollView
           ref={scrollRef}
+          // Lets a keyboard scroll a screen that has no controls.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: SPACING.xl + contentInset }]}
         >

@@ -11,6 +11,7 @@ import { Overlay } from './overlay';
 import { Footer } from './screen';
 import { Text } from './text';
 import { createStyles, SPACING } from './theme';
+import { ToastHost } from './toast';
 
 interface SheetProps {
   isOpen: boolean;
@@ -46,7 +47,7 @@ export function Sheet({
           <IconButton icon={X} label={t(commonMessages.close)} onPress={onClose} />
         </View>
         {layout === 'scroll' ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
         ) : (
@@ -54,7 +55,9 @@ export function Sheet({
         )}
         {footer ? <Footer>{footer}</Footer> : null}
       </View>
+      {/* A modal is a native window of its own, which covers the app's hosts. */}
       <ConfirmationHost />
+      <ToastHost />
     </Overlay>
   );
 }

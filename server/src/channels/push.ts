@@ -1,14 +1,13 @@
 import type { User } from '@safety/core/accounts/records';
 import { URGENCY_BY_KIND, type PushPayload, type Urgency } from '@safety/core/alerts/push';
 import type { Alert } from '@safety/core/alerts/records';
-import { markDrill } from '@safety/core/emergencies/wording';
+import { formatLockScreenText } from '@safety/core/alerts/wording';
 import { getTranslator } from '@safety/core/i18n';
 import { compact, groupBy } from 'es-toolkit';
 import { releasePushId } from '../accounts/push-registration';
 import { PermanentDeliveryError, type Channel } from '../engine/deliveries/channel';
 import type { Engine } from '../engine/engine';
 import type { Transaction } from '../engine/writes/transaction';
-import { LOCK_SCREEN_TEXTS } from './messages';
 
 /** A sender rejects with an error that has this `code` when the push service no longer knows the token. */
 export const DEAD_TOKEN_CODE = 'DEAD_TOKEN';
@@ -43,8 +42,7 @@ export function buildPushDelivery(
   { count = 1, drill = false } = {},
 ): PushDelivery | null {
   if (!user.pushId) return null;
-  const t = getTranslator(user.language);
-  const text = markDrill(t(LOCK_SCREEN_TEXTS[kind]), drill, t) + (count > 1 ? ` (${count})` : '');
+  const text = formatLockScreenText(kind, { count, drill }, getTranslator(user.language));
   return {
     pushId: user.pushId,
     payload: { kind, refId },

@@ -1,3 +1,4 @@
+import { LOCK_SCREEN_TEXTS } from '@safety/core/alerts/lock-screen-messages';
 import type { AttemptResult, ChannelTest } from '@safety/core/channels/endpoints';
 import { getTranslator } from '@safety/core/i18n';
 import { Problem } from '@safety/core/problem';
@@ -7,7 +8,6 @@ import { randomUUID } from 'node:crypto';
 import type { Engine } from '../engine/engine';
 import { createNotFoundProblem } from '../engine/writes/transaction';
 import type { EmailPayload } from './email';
-import { LOCK_SCREEN_TEXTS } from './messages';
 import { buildPushDelivery, type PushDelivery } from './push';
 import type { SmsPayload } from './sms';
 import type { WebhookPayload } from './webhooks';

@@ -2,7 +2,10 @@ import type { PinProof } from '@safety/core/emergencies/pins/commands';
 import { sealPin } from '@safety/core/emergencies/pins/cryptography';
 import type { PinSet } from '@safety/core/emergencies/pins/records';
 import { useState, type ReactNode } from 'react';
-import { useRecord, useUser } from '../../app/hooks';
+import { useDevice, useRecord, useUser } from '../../app/hooks';
+import { describeError } from '../../app/requests';
+import { useTranslate } from '../../ui/locale';
+import { showToast } from '../../ui/toast';
 import { PinSheet } from './pin-sheet';
 
 interface PinPrompt {
@@ -18,6 +21,8 @@ export function useOwnPinSet(): PinSet | undefined {
 
 /** A user without PINs is not asked. */
 export function usePinPrompt(): PinPrompt {
+  const t = useTranslate();
+  const { reportError } = useDevice();
   const pinSet = useOwnPinSet();
   const [request, setRequest] = useState<{ pinSet: PinSet; onFinish: (pin: string | null) => void } | null>(
     null,
@@ -27,7 +32,14 @@ export function usePinPrompt(): PinPrompt {
     if (!pinSet) return {};
     const pin = await new Promise<string | null>((resolve) => setRequest({ pinSet, onFinish: resolve }));
     setRequest(null);
-    return pin === null ? null : { sealedPin: sealPin(pinSet, recordId, pin) };
+    if (pin === null) return null;
+    try {
+      return { sealedPin: sealPin(pinSet, recordId, pin) };
+    } catch (error) {
+      reportError(error);
+      showToast(describeError(error, t), 'danger');
+      return null;
+    }
   }
 
   return { requestPin, pinPrompt: request && <PinSheet {...request} /> };

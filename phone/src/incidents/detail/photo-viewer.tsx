@@ -1,4 +1,5 @@
 import { ReactNativeZoomableView } from '@openspacelabs/react-native-zoomable-view';
+import { useIsFocused } from '@react-navigation/native';
 import { PALETTES } from '@safety/core/palette';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -28,9 +29,11 @@ export function PhotoViewer({ photos, index, onIndexChange, onClose }: PhotoView
   const t = useTranslate();
   const { direction } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
   const photo = photos[index];
   const label = t(messages.photoPosition, { position: index + 1, count: photos.length });
-  if (!photo) return null;
+  // A modal would cover the screen that a tapped notification opens.
+  if (!photo || !isScreenFocused) return null;
   return (
     <Modal
       aria-label={t(messages.photos)}

@@ -2,6 +2,7 @@ import type { Point } from '@safety/core/geography/position';
 import type { Fix } from '@safety/core/presence/presence';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useState, type ReactNode } from 'react';
+import { canLocate } from '../../app/device-status';
 import { useDeviceStatus, useRequestPermission } from '../../app/permissions';
 import { CoordinatesField } from '../../maps/coordinates-field';
 import { LocationPicker } from '../../maps/location-picker';
@@ -58,7 +59,7 @@ function GpsStatus({ fix }: { fix: Fix | null }): ReactNode {
   const requestPermission = useRequestPermission();
   const isAllowed = status?.permissions.location === 'granted';
 
-  if (status && !fix && !(isAllowed && status.isLocationEnabled)) {
+  if (status && !fix && !canLocate(status)) {
     const title = t(isAllowed ? reportMessages.locationOff : reportMessages.locationNotAllowed);
     return (
       <Banner tone="caution" icon={LocateOff} title={title} message={t(reportMessages.setLocationByHand)}>

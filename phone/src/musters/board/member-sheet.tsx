@@ -8,6 +8,8 @@ import { useFormik } from 'formik';
 import type { ReactNode } from 'react';
 import { useRecord } from '../../app/hooks';
 import { useSend } from '../../app/requests';
+import { DuressBanner } from '../../emergencies/duress-banner';
+import { useOpenDuress } from '../../emergencies/hooks';
 import { CallButton, OpenEmergencyButton } from '../../team/person-actions';
 import { Annunciator } from '../../ui/annunciator';
 import { Button } from '../../ui/button';
@@ -30,7 +32,6 @@ interface MemberSheetProps {
 export function MemberSheet({ request, member: { userId, name }, onClose }: MemberSheetProps): ReactNode {
   const t = useTranslate();
   const send = useSend();
-  const phone = useRecord('user', userId)?.phone;
   const response = useRecord('response', getResponseId(request.id, userId));
   const seenHelpAt = response?.answer === 'help' ? response.at : undefined;
   const canMarkSafe = response?.answer !== 'ok';
@@ -62,11 +63,7 @@ export function MemberSheet({ request, member: { userId, name }, onClose }: Memb
       }
     >
       <DrillAnnunciator request={request} />
-      <RowGroup>
-        <Row title={t(phone ? messages.phone : messages.noPhone)} trailing={<CallButton userId={userId} />}>
-          {phone && <PhoneNumber value={phone} />}
-        </Row>
-      </RowGroup>
+      <ContactDetails userId={userId} />
       <OpenEmergencyButton emergencyId={response?.progress?.emergencyId} onOpen={onClose} />
       {seenHelpAt && (
         <TextField
@@ -87,6 +84,20 @@ export function MemberSheet({ request, member: { userId, name }, onClose }: Memb
       )}
       {response && <AnswerHistory request={request} history={response.history} />}
     </Sheet>
+  );
+}
+
+function ContactDetails({ userId }: { userId: string }): ReactNode {
+  const t = useTranslate();
+  const phone = useRecord('user', userId)?.phone;
+  const duress = useOpenDuress(userId);
+  if (duress) return <DuressBanner />;
+  return (
+    <RowGroup>
+      <Row title={t(phone ? messages.phone : messages.noPhone)} trailing={<CallButton userId={userId} />}>
+        {phone && <PhoneNumber value={phone} />}
+      </Row>
+    </RowGroup>
   );
 }
 

@@ -1,9 +1,11 @@
 import { findEmergencyNumber } from '@safety/client/emergencies/alarm-status';
+import { IS_TRACKING_REFUSED } from '@safety/client/presence/background-tracker';
 import { getPushDestination, registerPhone } from '../../accounts/registration';
 import type { DeviceStatus } from '../../app/device-status';
 import type { FeatureContext, ReadinessCheck } from '../../app/feature';
 import type { RequestPermission } from '../../app/permissions';
 import { describeError } from '../../app/requests';
+import { trackingProblemMessages } from '../../privacy/messages';
 import { commonMessages } from '../../ui/messages';
 import { showToast } from '../../ui/toast';
 import { messages } from './messages';
@@ -25,10 +27,10 @@ export function getEmergencyNumberCheck({ session, t }: FeatureContext): Readine
 
 export function getDeviceChecks(
   context: FeatureContext,
-  { permissions, isLocationEnabled, isEmergencyChannelMuted }: DeviceStatus,
+  { permissions, isLocationEnabled, isLocationPrecise, isEmergencyChannelMuted }: DeviceStatus,
   requestPermission: RequestPermission,
 ): ReadinessCheck[] {
-  const { device, t } = context;
+  const { session, device, t } = context;
   const settingsAction = {
     label: t(commonMessages.enableInSettings),
     onPress: () => void device.permissions.openSettings().catch(device.reportError),
@@ -55,11 +57,26 @@ export function getDeviceChecks(
   }
 
   function getLocationCheck(): ReadinessCheck {
-    if (isLocationEnabled) return getPermissionCheck('location');
+    const title = t(messages.location);
+    if (!isLocationEnabled)
+      return { title, status: t(messages.off), problem: t(messages.locationDisabledProblem) };
+    if (permissions.location !== 'granted' || isLocationPrecise) return getPermissionCheck('location');
     return {
-      title: t(messages.location),
+      title,
+      status: t(messages.approximate),
+      problem: t(messages.approximateProblem),
+      action: settingsAction,
+    };
+  }
+
+  function getBackgroundLocationCheck(): ReadinessCheck {
+    const check = getPermissionCheck('backgroundLocation');
+    if (check.problem !== undefined || !session.localValues.get(IS_TRACKING_REFUSED)) return check;
+    return {
+      ...check,
       status: t(messages.off),
-      problem: t(messages.locationDisabledProblem),
+      problem: t(trackingProblemMessages.trackingRefused),
+      action: settingsAction,
     };
   }
 
@@ -67,7 +84,7 @@ export function getDeviceChecks(
     getPermissionCheck('notifications'),
     ...(permissions.notifications === 'granted' ? [getSoundCheck(), getPushCheck(context)] : []),
     getLocationCheck(),
-    getPermissionCheck('backgroundLocation'),
+    getBackgroundLocationCheck(),
   ];
 }
 

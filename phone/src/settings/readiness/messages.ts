@@ -17,7 +17,7 @@ export const messages = defineMessages({
   footnote: {
     en: 'The app can’t check Do Not Disturb or battery saver, which can also hold back alerts. Don’t force it to close while you work.',
     fr: 'L’application ne peut pas vérifier le mode Ne pas déranger ni l’économiseur de batterie, qui peuvent aussi retenir les alertes. Ne forcez pas sa fermeture pendant le travail.',
-    es: 'La aplicación no puede comprobar No molestar ni el ahorro de batería, que también pueden retener alertas. No fuerces su cierre mientras trabajas.',
+    es: 'La aplicación no puede comprobar No molestar ni el ahorro de batería, que también pueden retener alertas. No fuerce su cierre mientras trabaja.',
     ar: 'لا يستطيع التطبيق فحص وضع عدم الإزعاج أو توفير البطارية، وقد يؤخران التنبيهات أيضًا. لا تغلقه بالقوة أثناء عملك.',
   },
 
@@ -36,13 +36,13 @@ export const messages = defineMessages({
   connectionProblem: {
     en: 'An SOS or check-in waits on this phone until the server can be reached. Find a signal or Wi-Fi.',
     fr: 'Un SOS ou un pointage reste sur ce téléphone tant que le serveur est injoignable. Cherchez du réseau ou un Wi-Fi.',
-    es: 'Un SOS o una confirmación espera en este teléfono hasta que haya conexión con el servidor. Busca señal o wifi.',
+    es: 'Un SOS o una confirmación espera en este teléfono hasta que haya conexión con el servidor. Busque señal o wifi.',
     ar: 'تبقى الاستغاثة أو تأكيد السلامة على هذا الهاتف حتى يمكن الوصول إلى الخادم. ابحث عن إشارة أو شبكة Wi-Fi.',
   },
   expiredProblem: {
     en: 'New alerts don’t appear in the app until you sign in again.',
     fr: 'Les nouvelles alertes n’apparaissent pas dans l’application avant votre reconnexion.',
-    es: 'Las alertas nuevas no aparecen en la aplicación hasta que vuelvas a iniciar sesión.',
+    es: 'Las alertas nuevas no aparecen en la aplicación hasta que vuelva a iniciar sesión.',
     ar: 'لن تظهر التنبيهات الجديدة في التطبيق حتى تسجّل الدخول مجددًا.',
   },
 
@@ -56,7 +56,7 @@ export const messages = defineMessages({
   emergencyNumberProblem: {
     en: 'There is nobody to text or call if an SOS can’t reach the server. Ask your administrator to add a number.',
     fr: 'Personne à joindre par SMS ou par appel si un SOS n’atteint pas le serveur. Demandez à votre administrateur d’ajouter un numéro.',
-    es: 'No hay a quién escribir ni llamar si un SOS no llega al servidor. Pide a tu administrador que añada un número.',
+    es: 'No hay a quién escribir ni llamar si un SOS no llega al servidor. Pida a su administrador que añada un número.',
     ar: 'لا يوجد من تراسله أو تتصل به إذا لم تصل الاستغاثة إلى الخادم. اطلب من المسؤول إضافة رقم.',
   },
 
@@ -64,13 +64,13 @@ export const messages = defineMessages({
   notificationsProblem: {
     en: 'Without notifications, alerts and timer reminders can’t reach you while the app is closed.',
     fr: 'Sans notifications, les alertes et rappels de minuteur ne vous parviennent pas quand l’application est fermée.',
-    es: 'Sin notificaciones, las alertas y los recordatorios del temporizador no te llegan con la aplicación cerrada.',
+    es: 'Sin notificaciones, las alertas y los recordatorios del temporizador no le llegan con la aplicación cerrada.',
     ar: 'من دون الإشعارات لن تصلك التنبيهات وتذكيرات المؤقت عندما يكون التطبيق مغلقًا.',
   },
-  notificationsBanner: {
+  notificationsNotice: {
     en: 'Turn on notifications so that alerts reach you',
     fr: 'Activez les notifications pour recevoir les alertes',
-    es: 'Activa las notificaciones para recibir las alertas',
+    es: 'Active las notificaciones para recibir las alertas',
     ar: 'فعّل الإشعارات لتصلك التنبيهات',
   },
   emergencySound: {
@@ -82,7 +82,7 @@ export const messages = defineMessages({
   emergencySoundProblem: {
     en: 'Emergency notifications are muted, so you could miss an SOS.',
     fr: 'Les notifications d’urgence sont muettes : vous pourriez manquer un SOS.',
-    es: 'Las notificaciones de emergencia están silenciadas, así que podrías no oír un SOS.',
+    es: 'Las notificaciones de emergencia están silenciadas, así que podría no oír un SOS.',
     ar: 'إشعارات الطوارئ مكتومة، وقد تفوتك استغاثة.',
   },
 
@@ -96,13 +96,13 @@ export const messages = defineMessages({
   pushOtherPhoneProblem: {
     en: 'Your alerts are pushed to another phone.',
     fr: 'Vos alertes sont envoyées à un autre téléphone.',
-    es: 'Tus alertas se envían a otro teléfono.',
+    es: 'Sus alertas se envían a otro teléfono.',
     ar: 'تُرسل تنبيهاتك إلى هاتف آخر.',
   },
   pushUnconfiguredProblem: {
     en: 'Your organization’s server doesn’t send pushes, so the app shows alerts only while it is open. Tell your administrator.',
     fr: 'Le serveur de votre organisation n’envoie pas de push : l’application n’affiche les alertes que si elle est ouverte. Prévenez votre administrateur.',
-    es: 'El servidor de tu organización no envía push, así que la aplicación solo muestra alertas cuando está abierta. Avisa a tu administrador.',
+    es: 'El servidor de su organización no envía push, así que la aplicación solo muestra alertas cuando está abierta. Avise a su administrador.',
     ar: 'خادم منظمتك لا يرسل إشعارات فورية، لذا لا يعرض التطبيق التنبيهات إلا وهو مفتوح. أبلغ المسؤول.',
   },
   registerPhone: {
@@ -114,7 +114,7 @@ export const messages = defineMessages({
   pushServiceUnreachable: {
     en: 'This phone’s push service didn’t answer. Check your connection and try again.',
     fr: 'Le service push du téléphone n’a pas répondu. Vérifiez votre connexion et réessayez.',
-    es: 'El servicio push del teléfono no respondió. Revisa tu conexión y vuelve a intentarlo.',
+    es: 'El servicio push del teléfono no respondió. Revise su conexión y vuelva a intentarlo.',
     ar: 'لم تستجب خدمة الإشعارات في هذا الهاتف. تحقق من اتصالك وحاول مجددًا.',
   },
 
@@ -122,13 +122,13 @@ export const messages = defineMessages({
   locationProblem: {
     en: 'Without your location, an SOS can’t tell responders where you are.',
     fr: 'Sans votre position, un SOS ne peut pas indiquer aux intervenants où vous êtes.',
-    es: 'Sin tu ubicación, un SOS no puede indicar al personal de respuesta dónde estás.',
+    es: 'Sin su ubicación, un SOS no puede indicar al personal de respuesta dónde está.',
     ar: 'من دون موقعك لا يمكن للاستغاثة إبلاغ المستجيبين بمكانك.',
   },
   locationDisabledProblem: {
     en: 'Location is switched off for the whole phone, so an SOS can’t say where you are. Switch it on in the phone’s settings.',
     fr: 'La localisation est désactivée sur tout le téléphone : un SOS ne peut pas indiquer où vous êtes. Activez-la dans les réglages du téléphone.',
-    es: 'La ubicación está desactivada en todo el teléfono, así que un SOS no puede indicar dónde estás. Actívala en los ajustes del teléfono.',
+    es: 'La ubicación está desactivada en todo el teléfono, así que un SOS no puede indicar dónde está. Actívela en los ajustes del teléfono.',
     ar: 'خدمة الموقع متوقفة في الهاتف كله، لذا لا يمكن للاستغاثة تحديد مكانك. فعّلها من إعدادات الهاتف.',
   },
   backgroundLocation: {
@@ -140,7 +140,14 @@ export const messages = defineMessages({
   backgroundLocationProblem: {
     en: 'Without “Always” location, geofences are off, and your position stops updating during a timer or SOS when you leave the app.',
     fr: 'Sans la localisation « Toujours », les zones surveillées sont inactives et votre position n’est plus actualisée pendant un minuteur ou un SOS si vous quittez l’application.',
-    es: 'Sin la ubicación «Siempre», las geocercas no funcionan y tu posición deja de actualizarse durante un temporizador o SOS si sales de la aplicación.',
+    es: 'Sin la ubicación «Siempre», las geocercas no funcionan y su posición deja de actualizarse durante un temporizador o SOS si sale de la aplicación.',
     ar: 'من دون إذن الموقع «دائمًا» تتوقف النطاقات الجغرافية، ولا يُحدَّث موقعك أثناء المؤقت أو الاستغاثة عند مغادرة التطبيق.',
+  },
+  approximate: { en: 'Approximate', fr: 'Approximative', es: 'Aproximada', ar: 'تقريبي' },
+  approximateProblem: {
+    en: 'Without precise location, an SOS can be kilometres out and geofences don’t work.',
+    fr: 'Sans la position exacte, un SOS peut se tromper de plusieurs kilomètres et les zones surveillées ne fonctionnent pas.',
+    es: 'Sin la ubicación precisa, un SOS puede desviarse kilómetros y las geocercas no funcionan.',
+    ar: 'من دون الموقع الدقيق قد يخطئ موقع الاستغاثة بكيلومترات، ولا تعمل النطاقات الجغرافية.',
   },
 });

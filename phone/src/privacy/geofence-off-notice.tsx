@@ -3,10 +3,10 @@ import type { LocalValue } from '@safety/client/local-values';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useEffect, type ReactNode } from 'react';
 import { useDevice, useIsForeground, useLocalValue, useUser } from '../app/hooks';
+import { Notice } from '../app/notices';
 import { usePermission, useRequestPermission } from '../app/permissions';
 import type { TrackingProblem } from '../presence/status-report';
 import { useTrackingProblem } from '../presence/use-tracking-problem';
-import { Banner } from '../ui/banner';
 import { useTranslate } from '../ui/locale';
 import { useTrackingReason, useWatchingGeofences } from './hooks';
 import { messages, trackingProblemMessages } from './messages';
@@ -17,16 +17,16 @@ const HAS_ASKED_FOR_PERMISSION: LocalValue<boolean> = {
 };
 
 /** Shown while a geofence watches the user and the phone cannot get its position in the background. */
-export function GeofenceOffBanner(): ReactNode {
+export function GeofenceOffNotice(): ReactNode {
   const { offDuty } = useUser();
   const [geofence] = useWatchingGeofences();
   const problem = useTrackingProblem();
   return geofence && problem && !offDuty ? (
-    <ProblemBanner geofenceName={geofence.name} problem={problem} />
+    <ProblemNotice geofenceName={geofence.name} problem={problem} />
   ) : null;
 }
 
-function ProblemBanner({
+function ProblemNotice({
   geofenceName,
   problem,
 }: {
@@ -39,13 +39,14 @@ function ProblemBanner({
   const reason = t(messages.permissionReason, { name: geofenceName });
   useAutomaticPermissionRequest(reason);
 
+  const openSettings = (): void => void device.permissions.openSettings().catch(device.reportError);
   const pressHandlers: Partial<Record<TrackingProblem, () => void>> = {
     permissionMissing: () => void requestPermission('backgroundLocation', reason),
-    trackingRefused: () => void device.permissions.openSettings().catch(device.reportError),
+    trackingRefused: openSettings,
+    locationApproximate: openSettings,
   };
   return (
-    <Banner
-      isFullWidth
+    <Notice
       tone="caution"
       icon={MapPinOff}
       title={t(messages.geofenceOff)}

@@ -4,33 +4,30 @@ import { compact, uniq } from 'es-toolkit';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { useOutboxEntries, usePendingWrites, useRecords } from '../app/hooks';
-import { useOpenRoute } from '../app/navigation';
+import { Notice } from '../app/notices';
 import { useClosureNotice } from '../emergencies/use-closure-notice';
-import { Banner } from '../ui/banner';
 import { useLatestTimer, useTimerStatus } from './hooks';
 
-/** An earlier timer whose check-in is unsent keeps its banner after the user has started another. */
-export function TimerBanners(): ReactNode {
+/** An earlier timer whose check-in is unsent keeps its notice after the user has started another. */
+export function TimerNotices(): ReactNode {
   const unconfirmedTimers = listUnconfirmedTimers(useRecords('safetyTimer'), useOutboxEntries());
   const timers = uniq(compact([...unconfirmedTimers, useLatestTimer()]));
-  return timers.map((timer) => <TimerBanner key={timer.id} timer={timer} />);
+  return timers.map((timer) => <TimerNotice key={timer.id} timer={timer} />);
 }
 
-function TimerBanner({ timer }: { timer: SafetyTimer }): ReactNode {
-  const openRoute = useOpenRoute();
+function TimerNotice({ timer }: { timer: SafetyTimer }): ReactNode {
   const hasPendingWrites = usePendingWrites(timer.id).length > 0;
   const { isUnseen, markSeen } = useClosureNotice(timer.progress);
   if (timer.endedAt && !hasPendingWrites && !isUnseen) return null;
 
-  function openTimer(): void {
-    markSeen();
-    openRoute({ screen: 'SafetyTimer' });
-  }
-
-  return <StatusBanner timer={timer} onPress={openTimer} />;
+  return <StatusNotice timer={timer} onPress={markSeen} />;
 }
 
-function StatusBanner({ timer, onPress }: { timer: SafetyTimer; onPress: () => void }): ReactNode {
+function StatusNotice({ timer, onPress }: { timer: SafetyTimer; onPress: () => void }): ReactNode {
   const { status, description } = useTimerStatus(timer);
-  return status !== 'running' && <Banner isFullWidth icon={Timer} {...description} onPress={onPress} />;
+  return (
+    status !== 'running' && (
+      <Notice icon={Timer} {...description} route={{ screen: 'SafetyTimer' }} onPress={onPress} />
+    )
+  );
 }

@@ -1,0 +1,19 @@
+import { messages } from '@safety/core/alerts/messages';
+import { KIND_NAMES } from '@safety/core/emergencies/messages';
+import type { ReactNode } from 'react';
+import { Banner } from '../ui/banner';
+import { useTranslate } from '../ui/locale';
+import { KIND_ICONS } from './kind-annunciator';
+
+export function DuressBanner({ onPress }: { onPress?: () => void }): ReactNode {
+  const t = useTranslate();
+  return (
+    <Banner
+      tone="alarm"
+      icon={KIND_ICONS.duress}
+      title={t(KIND_NAMES.duress)}
+      message={t(messages.duressText)}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { useIsOffline } from '../app/hooks';
+import { Notice } from '../app/notices';
+import { useTranslate } from '../ui/locale';
+import { useDropForbiddenWrites, useRefusedEntries } from './hooks';
+import { messages } from './messages';
+
+export function OfflineNotice(): ReactNode {
+  const t = useTranslate();
+  const isOffline = useIsOffline();
+  return isOffline && <Notice tone="caution" icon={CloudOff} title={t(messages.offline)} />;
+}
+
+export function RefusedWritesNotice(): ReactNode {
+  const t = useTranslate();
+  const count = useRefusedEntries().length;
+  useDropForbiddenWrites();
+  if (count === 0) return null;
+  return <Notice tone="caution" title={t(messages.refusedCount, { count })} route={{ screen: 'Outbox' }} />;
+}
