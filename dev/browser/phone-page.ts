@@ -8,6 +8,7 @@ import {
   DEFAULT_HANDSET_STATE,
   getHandsetKey,
   type HandsetChanges,
+  type HandsetState,
 } from '../phone/handset-state';
 import { getBrowser } from './chromium';
 import { EXPORT_DIRECTORY } from './phone-export';
@@ -22,6 +23,19 @@ export interface PhonePage {
   origin: string;
   name: string;
   close: () => Promise<void>;
+}
+
+export function buildHandsetState(
+  origin: string,
+  grant: SessionGrant | null,
+  changes: HandsetChanges,
+): HandsetState {
+  const issueTime = changes.frozenTime ?? Date.now();
+  return applyHandsetChanges(DEFAULT_HANDSET_STATE, {
+    vault: grant && JSON.stringify({ ...grant, serverUrl: origin, issueTime, clockOffsetMs: 0 }),
+    showsOverlays: false,
+    ...changes,
+  });
 }
 
 /** Serves the exported app in front of a server, and opens a page for it. A null `grant` starts signed out. */
@@ -39,12 +53,7 @@ export async function createPhonePage(
   });
   const origin = `http://127.0.0.1:${gateway.port}`;
   const name = randomUUID();
-  const issueTime = handsetChanges.frozenTime ?? Date.now();
-  const state = applyHandsetChanges(DEFAULT_HANDSET_STATE, {
-    vault: grant && JSON.stringify({ ...grant, serverUrl: origin, issueTime, clockOffsetMs: 0 }),
-    showsOverlays: false,
-    ...handsetChanges,
-  });
+  const state = buildHandsetState(origin, grant, handsetChanges);
 
   const browser = await getBrowser();
   const localStorage = [{ name: getHandsetKey(name), value: JSON.stringify(state) }];

@@ -24,8 +24,9 @@ test('a notification that launches the app opens its screen once the record has 
   await worker.put(`/sos/${randomUUID()}`, {});
   await scenario.expectAlerts([responder, 'sos']);
   const { id } = await phone.waitForNotification('sos');
-  await phone.page.addInitScript(tapNotificationAtLaunch, id);
+  const initScript = await phone.page.addInitScript(tapNotificationAtLaunch, id);
   await phone.relaunch();
+  await initScript.dispose();
   await expect(phone.page.getByRole('tab', { selected: true })).toContainText('Alerts');
   await phone.goOffline();
   await phone.page.unrouteAll();

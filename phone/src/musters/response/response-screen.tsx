@@ -42,6 +42,7 @@ function ResponseContent({ request }: { request: TeamRequest }): ReactNode {
   const responseId = getResponseId(params.id, params.userId);
   const response = useRecord('response', responseId);
   const isHelpCallOpen = response !== undefined && hasOpenHelpCall(response);
+  const followsOwnAnswer = response?.history.some(({ markedBy }) => !markedBy);
 
   async function enqueueAnswer(body: AnswerInput): Promise<boolean> {
     if (body.answer === 'help' || !isHelpCallOpen)
@@ -77,7 +78,7 @@ function ResponseContent({ request }: { request: TeamRequest }): ReactNode {
         size="large"
         variant="outline"
         isDisabled={isHelpCallOpen}
-        onPress={() => void answerRequest({ answer: 'help' })}
+        onPress={() => void answerRequest({ answer: 'help', followsOwnAnswer })}
       />
     </ButtonRow>
   );
