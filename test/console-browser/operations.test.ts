@@ -162,10 +162,12 @@ test('an emergency can be acknowledged when the map fails to load', async () => 
   await scenario.expectAlerts([responder, 'sos']);
 });
 
-test('a disconnected room does not claim that there is no emergency', async () => {
+test('a disconnected room warns instead of claiming that there is no emergency', async () => {
   const { scenario, responder } = await startStandardScenario();
   const page = await openConsole(scenario, responder);
+  const readAlarm = await spyOnAlarm(page);
   await page.getByText('No open emergencies').waitFor();
   await page.context().setOffline(true);
+  await expect.poll(readAlarm).toMatchObject({ notifications: ['Connection lost'] });
   await expect(getPanel(page, 'Emergencies')).toContainText('Unknown while the connection is lost');
 });

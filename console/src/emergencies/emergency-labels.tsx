@@ -1,12 +1,11 @@
 import { VisuallyHidden } from '@mantine/core';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
-import { handlingMessages } from '@safety/core/emergencies/messages';
 import type { Emergency, EmergencyKind } from '@safety/core/emergencies/records';
 import { formatEmergencyKind, formatEmergencyStatus } from '@safety/core/emergencies/wording';
 import { LifeBuoy, PhoneOff, Siren, TimerOff, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Annunciator } from '../ui/annunciator';
-import { formatter, joinDetails, t } from '../ui/format';
+import { joinDetails, t } from '../ui/format';
 import { useOpenEmergencies } from './use-emergencies';
 
 export const KIND_ICONS: Record<EmergencyKind, LucideIcon> = {
@@ -20,10 +19,6 @@ export const KIND_ICONS: Record<EmergencyKind, LucideIcon> = {
 export function formatHandlingStatus(emergency: Emergency): string {
   const isRenewalDue = emergency.acknowledgement !== null && needsAcknowledgement(emergency);
   return joinDetails([formatEmergencyStatus(emergency, t), isRenewalDue && 'Needs acknowledging again']);
-}
-
-export function formatAccuracy(accuracyM: number | null): string {
-  return accuracyM === null ? t(handlingMessages.unknown) : `± ${formatter.formatDistance(accuracyM)}`;
 }
 
 export function KindAnnunciator({ emergency }: { emergency: Emergency }): ReactNode {

@@ -19,7 +19,6 @@ import { Columns } from '../ui/columns';
 import { formatter, t } from '../ui/format';
 import { Panel } from '../ui/panel';
 import { EmptyState } from '../ui/states';
-import { formatAccuracy } from './emergency-labels';
 
 interface PositionProps {
   emergency: Emergency;
@@ -28,6 +27,10 @@ interface PositionProps {
 
 const getDirectionsUrl = ({ lat, lng }: Point): string =>
   `https://www.openstreetmap.org/directions?to=${lat},${lng}`;
+
+function formatAccuracy(accuracyM: number | null): string {
+  return accuracyM === null ? t(handlingMessages.unknown) : `± ${formatter.formatDistance(accuracyM)}`;
+}
 
 function formatBattery({ batteryLevel }: Emergency): string {
   return batteryLevel === null

@@ -1,25 +1,25 @@
 import { ShieldCheck, WifiOff } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useSessionState } from '../app/session-context';
-import { useHasSynced } from '../app/use-records';
+import { playSirenOnce } from '../emergencies/alarm/siren';
 import { useOpenEmergencies } from '../emergencies/use-emergencies';
 import { Panel } from '../ui/panel';
 import { ShortList } from '../ui/short-list';
 import { EmptyState, LoadingState } from '../ui/states';
 import { EmergencyRow, TeamEmergencyRow } from './emergency-rows';
-import { useTeamEmergencies } from './use-team-emergencies';
+import { countUnanswered, useTeamEmergencies } from './use-team-emergencies';
 
 function NoEmergencies(): ReactNode {
-  const hasSynced = useHasSynced();
-  const isOffline = useSessionState((state) => state.connection === 'offline');
-  if (isOffline) {
+  const connection = useSessionState((state) => state.connection);
+  // The first sync page starts with the open emergencies, so this need not wait for the rest.
+  if (connection === 'connecting') return <LoadingState />;
+  if (connection === 'offline') {
     return (
       <EmptyState icon={WifiOff} title="Unknown while the connection is lost">
         There may be emergencies that this console has not heard of.
       </EmptyState>
     );
   }
-  if (!hasSynced) return <LoadingState />;
   return (
     <EmptyState icon={ShieldCheck} title="No open emergencies">
       When you are alerted to one, it appears here and on every other page, and sounds until it is
@@ -29,7 +29,11 @@ function NoEmergencies(): ReactNode {
 }
 
 export function EmergenciesPanel({ now }: { now: number }): ReactNode {
-  const emergencies = [...useOpenEmergencies(), ...useTeamEmergencies()];
+  const teamEmergencies = useTeamEmergencies();
+  const emergencies = [...useOpenEmergencies(), ...teamEmergencies];
+  const unansweredCount = countUnanswered(teamEmergencies);
+  // It sounds once instead of repeating, because other people have been asked to answer these.
+  useEffect(() => (unansweredCount > 0 ? playSirenOnce() : undefined), [unansweredCount]);
   return (
     <Panel title="Emergencies" isFlush>
       {emergencies.length === 0 ? (

@@ -14,6 +14,7 @@ import { useCamera } from '../maps/use-camera';
 import { usePlaces } from '../places/use-places';
 import { Panel } from '../ui/panel';
 import { MapSelectionList } from './map-selection-list';
+import { useTeamEmergencies, type TeamEmergency } from './use-team-emergencies';
 
 const LAYERS = ['Incidents', 'Places', 'People'];
 
@@ -21,6 +22,15 @@ function listEmergencyMarkers(emergencies: Emergency[]): PersonMarker[] {
   return emergencies.flatMap(({ id, subjectName, position }) =>
     position ? { ...position, id, name: subjectName } : [],
   );
+}
+
+/** Of an emergency's source records, only an SOS holds a position. */
+function listTeamSosMarkers(emergencies: TeamEmergency[]): PersonMarker[] {
+  return emergencies.flatMap(({ source, progress }) => {
+    if (!('lat' in source) || source.lat === null || source.lng === null) return [];
+    const { lat, lng, accuracyM, userName: name } = source;
+    return { id: progress.emergencyId, name, lat, lng, accuracyM };
+  });
 }
 
 function listPersonMarkers(statuses: MemberStatus[]): PersonMarker[] {
@@ -35,6 +45,7 @@ export function MapPanel({ statuses, now }: { statuses: MemberStatus[]; now: num
   const hasSynced = useHasSynced();
   const allIncidents = useRecords('incident');
   const openEmergencies = useOpenEmergencies();
+  const teamEmergencies = useTeamEmergencies();
   const places = usePlaces();
   const [selectFeed] = useState(createFeedSelector);
   const [layers, setLayers] = useState(LAYERS);
@@ -45,7 +56,10 @@ export function MapPanel({ statuses, now }: { statuses: MemberStatus[]; now: num
     () => (hasSynced ? selectFeed(allIncidents, DEFAULT_FILTERS, now) : []),
     [hasSynced, selectFeed, allIncidents, now],
   );
-  const emergencies = useMemo(() => listEmergencyMarkers(openEmergencies), [openEmergencies]);
+  const emergencies = useMemo(
+    () => [...listEmergencyMarkers(openEmergencies), ...listTeamSosMarkers(teamEmergencies)],
+    [openEmergencies, teamEmergencies],
+  );
   const people = useMemo(() => listPersonMarkers(statuses), [statuses]);
   const annotations = useMemo(
     (): MapAnnotations => ({

@@ -6,9 +6,10 @@ import { describePlace } from '../places/place-summary';
 import { ChecklistRow } from '../ui/checklist';
 import { joinDetails } from '../ui/format';
 import { ShortList } from '../ui/short-list';
-import { EmergencyRow } from './emergency-rows';
+import { EmergencyRow, TeamEmergencyRow } from './emergency-rows';
 import { IncidentRow } from './incident-row';
 import { MemberRow } from './team-panel';
+import { useTeamEmergencies } from './use-team-emergencies';
 
 interface MapSelectionListProps {
   selection: MapSelection;
@@ -23,10 +24,13 @@ export function MapSelectionList({
   now,
 }: MapSelectionListProps): ReactNode {
   const { view } = useSession();
+  const teamEmergencies = useTeamEmergencies();
 
   function renderRecord(id: string): ReactNode {
     switch (kind) {
       case 'emergency': {
+        const teamEmergency = teamEmergencies.find(({ progress }) => progress.emergencyId === id);
+        if (teamEmergency) return <TeamEmergencyRow key={id} emergency={teamEmergency} />;
         const emergency = view.get(kind, id);
         return emergency?.closedAt === null && <EmergencyRow key={id} emergency={emergency} now={now} />;
       }

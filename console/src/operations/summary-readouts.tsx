@@ -8,7 +8,7 @@ import { useIsCurrent, useRecords } from '../app/use-records';
 import { useOpenEmergencies } from '../emergencies/use-emergencies';
 import { Columns } from '../ui/columns';
 import { Readout } from '../ui/readout';
-import { useTeamEmergencies } from './use-team-emergencies';
+import { countUnanswered, useTeamEmergencies } from './use-team-emergencies';
 
 /** A zero shows as a dash unless the data is current, because it would read as "all is well". */
 function CountReadout({ caption, count, tone }: { caption: string; count: number; tone?: Tone }): ReactNode {
@@ -55,8 +55,7 @@ export function SummaryReadouts({ statuses, now }: SummaryReadoutsProps): ReactN
   const emergencies = useOpenEmergencies();
   const teamEmergencies = useTeamEmergencies();
   const unacknowledgedCount =
-    emergencies.filter(needsAcknowledgement).length +
-    teamEmergencies.filter(({ progress }) => !progress.acknowledgedByName).length;
+    emergencies.filter(needsAcknowledgement).length + countUnanswered(teamEmergencies);
   return (
     <Columns minWidth={130}>
       <CountReadout caption="Unanswered" count={unacknowledgedCount} tone="danger" />

@@ -1,11 +1,16 @@
-import type { EmergencyKind, EmergencyProgress, EmergencySource } from '@safety/core/emergencies/records';
+import { useThrottledValue } from '@mantine/hooks';
+import type { EmergencyKind, EmergencyProgress } from '@safety/core/emergencies/records';
+import type { RecordOf } from '@safety/core/records';
+import { SECOND_MS } from '@safety/core/time';
 import { useMemo } from 'react';
 import { useRecords, useUser } from '../app/use-records';
+
+type SourceRecord = RecordOf<'sos' | 'response' | 'safetyTimer'>;
 
 export interface TeamEmergency {
   kind: EmergencyKind;
   drill: boolean;
-  source: EmergencySource;
+  source: SourceRecord;
   progress: EmergencyProgress;
 }
 
@@ -16,12 +21,12 @@ export interface TeamEmergency {
 export function useTeamEmergencies(): TeamEmergency[] {
   const { id: ownId } = useUser();
   const sosRecords = useRecords('sos');
-  const responses = useRecords('response');
+  const responses = useThrottledValue(useRecords('response'), SECOND_MS);
   const requests = useRecords('request');
   const timers = useRecords('safetyTimer');
   return useMemo(() => {
     const drillIds = new Set(requests.filter(({ drill }) => drill).map(({ id }) => id));
-    function toTeamEmergency(kind: EmergencyKind, source: EmergencySource, drill: boolean): TeamEmergency[] {
+    function toTeamEmergency(kind: EmergencyKind, source: SourceRecord, drill: boolean): TeamEmergency[] {
       const { progress, userId } = source;
       if (!progress?.isOpen || userId === ownId || progress.alertedUserIds.includes(ownId)) return [];
       return [{ kind, drill, source, progress }];
@@ -32,4 +37,8 @@ export function useTeamEmergencies(): TeamEmergency[] {
       ...timers.flatMap((timer) => toTeamEmergency('timer', timer, false)),
     ];
   }, [ownId, sosRecords, responses, requests, timers]);
+}
+
+export function countUnanswered(emergencies: TeamEmergency[]): number {
+  return emergencies.filter(({ progress }) => !progress.acknowledgedByName).length;
 }

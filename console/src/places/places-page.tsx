@@ -50,11 +50,9 @@ type PlaceKey = Pick<PlaceSummary, 'type' | 'id'>;
 const getSearchText = ({ name, typeName }: PlaceSummary): string => `${name} ${typeName}`;
 
 function PlaceDialog({ type, ...editorProps }: PlaceKey & { onClose: () => void }): ReactNode {
-  return type === 'geofence' ? (
-    <GeofenceDialog {...editorProps} />
-  ) : (
-    <PointDialog type={type} {...editorProps} />
-  );
+  const hasSynced = useHasSynced();
+  if (type === 'geofence') return hasSynced && <GeofenceDialog {...editorProps} />;
+  return <PointDialog type={type} {...editorProps} />;
 }
 
 export function PlacesPage(): ReactNode {
@@ -160,7 +158,7 @@ export function PlacesPage(): ReactNode {
           />
         </Panel>
       </Columns>
-      {editedPlace && hasSynced && (
+      {editedPlace && (
         <PlaceDialog type={editedPlace.type} id={editedPlace.id} onClose={() => setEditedPlace(null)} />
       )}
     </Page>

@@ -3,7 +3,7 @@
   --hairline: 1px solid var(--color-divider);
   color-scheme: light dark;
   /* Keeps a focused control clear of the sticky header. */
-  scroll-padding-top: 160px;
+  scroll-padding-top: 200px;
 }
 
 @media (pointer: coarse) {

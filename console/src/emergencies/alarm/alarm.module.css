@@ -54,6 +54,10 @@
   align-items: center;
   gap: 4px;
   font-weight: 700;
+
+  @media (width < 480px) {
+    display: none;
+  }
 }
 
 @media (prefers-reduced-motion: no-preference) {

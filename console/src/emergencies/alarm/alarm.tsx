@@ -7,20 +7,34 @@ import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useNavigate } from 'react-router';
-import { useSession } from '../../app/session-context';
+import { useSession, useSessionState } from '../../app/session-context';
 import { useTabTitlePart } from '../../app/tab-title';
 import { getAlertPath } from '../../operations/alert-path';
 import { OPERATIONS_PATH } from '../../operations/paths';
 import { t } from '../../ui/format';
 import { useOpenEmergencies } from '../use-emergencies';
 import { AlarmSetupBar } from './alarm-setup';
-import { createNotificationPresenter, refreshNotificationStatus } from './browser-notifications';
+import {
+  createNotificationPresenter,
+  refreshNotificationStatus,
+  showBrowserNotification,
+} from './browser-notifications';
 import { EmergencyBanner } from './emergency-banner';
 import { preventTabFreezing } from './prevent-freezing';
 import { enableSound, startSiren } from './siren';
 
 function formatTabTitle(emergency: Emergency, openCount: number): string {
   return `(${openCount}) ${needsAcknowledgement(emergency) ? '🚨 ' : ''}${formatEmergencyTitle(emergency, t)}`;
+}
+
+/** Returns a function that withdraws the notification. */
+function announceLostConnection(): () => void {
+  const notification = showBrowserNotification('Connection lost', {
+    body: 'New emergencies will not appear in the console until it reconnects.',
+    tag: 'connection-lost',
+    requireInteraction: true,
+  });
+  return () => notification?.close();
 }
 
 /** Everything that announces an emergency, whichever page is open and whether or not the tab is visible. */
@@ -31,6 +45,7 @@ export function Alarm(): ReactNode {
   // Drills sort last, but an unacknowledged one must still explain the siren.
   const headlineEmergency = emergencies.find(needsAcknowledgement) ?? emergencies[0];
   const isSounding = emergencies.some(needsAcknowledgement);
+  const isOffline = useSessionState((state) => state.connection === 'offline');
   const openAlert = useEffectEvent((alert: Alert) => void navigate(getAlertPath(alert) ?? OPERATIONS_PATH));
 
   useEffect(() => preventTabFreezing(), []);
@@ -40,6 +55,7 @@ export function Alarm(): ReactNode {
     return startAnnouncingAlerts(session, t, presenter);
   }, [session]);
   useEffect(() => (isSounding ? startSiren() : undefined), [isSounding]);
+  useEffect(() => (isOffline ? announceLostConnection() : undefined), [isOffline]);
   useTabTitlePart('alarm', headlineEmergency ? formatTabTitle(headlineEmergency, emergencies.length) : null);
   useWindowEvent('click', enableSound);
   useWindowEvent('keydown', enableSound);

@@ -17,7 +17,8 @@ function getSample(timeS: number): number {
   return PEAK_AMPLITUDE * envelope * Math.sin(2 * Math.PI * frequencyHz * toneTimeS);
 }
 
-function playCycle({ loop }: { loop: boolean }): AudioBufferSourceNode {
+/** Returns a function that stops it. */
+function playCycle({ loop }: { loop: boolean }): () => void {
   const context = getAudioContext();
   const { sampleRate } = context;
   const buffer = new AudioBuffer({ sampleRate, length: CYCLE_DURATION_S * sampleRate });
@@ -26,7 +27,7 @@ function playCycle({ loop }: { loop: boolean }): AudioBufferSourceNode {
   const source = new AudioBufferSourceNode(context, { buffer, loop });
   source.connect(context.destination);
   source.start();
-  return source;
+  return () => source.stop();
 }
 
 /**
@@ -34,12 +35,11 @@ function playCycle({ loop }: { loop: boolean }): AudioBufferSourceNode {
  * timers may run only once a minute. While sound is blocked, it waits for `enableSound`.
  */
 export function startSiren(): () => void {
-  const source = playCycle({ loop: true });
-  return () => source.stop();
+  return playCycle({ loop: true });
 }
 
-export function playSirenOnce(): void {
-  playCycle({ loop: false });
+export function playSirenOnce(): () => void {
+  return playCycle({ loop: false });
 }
 
 /** Browsers allow it only after a click or key press on the page. */

@@ -30,14 +30,15 @@ function RequestBoard({ request }: { request: TeamRequest }): ReactNode {
   const { id: userId } = useUser();
   const managedTeamIds = useManagedTeams().map((team) => team.id);
   const board = useBoard(request);
+  const hasSynced = useHasSynced();
+  // Closing on part of the first sync would name the wrong people as missing.
+  const canControl = hasSynced && !closedAt && canControlRequest({ userId, managedTeamIds }, request);
   const actions = (
     <>
       <Button component={Link} to={`/reports/musters/${id}`} variant="subtle">
         Printable report
       </Button>
-      {!closedAt && canControlRequest({ userId, managedTeamIds }, request) && (
-        <BoardActions request={request} board={board} />
-      )}
+      {canControl && <BoardActions request={request} board={board} />}
     </>
   );
   return (
@@ -57,6 +58,7 @@ function RequestBoard({ request }: { request: TeamRequest }): ReactNode {
       {!isSubset(managedTeamIds, request.teamIds) && (
         <Notice tone="accent">{t(requestMessages.partialBoard)}</Notice>
       )}
+      {!hasSynced && <Notice tone="caution">Still loading, so these counts may be too low.</Notice>}
       <BoardReadouts request={request} board={board} />
       <div className={classes.layout}>
         <PeoplePanel request={request} board={board} />
@@ -74,8 +76,7 @@ export function BoardPage(): ReactNode {
   const { requestId } = useParams();
   const request = useManagedRequests().find(({ id }) => id === requestId);
   const hasSynced = useHasSynced();
-  // A board built from part of the first sync would name the wrong people as missing.
-  if (request && hasSynced) return <RequestBoard key={request.id} request={request} />;
+  if (request) return <RequestBoard key={request.id} request={request} />;
   return (
     <Page title="Muster board" parent={PARENT}>
       <Panel>

@@ -13,7 +13,7 @@ import { formatAnswer, formatHelpProgress } from '@safety/core/musters/wording';
 import { Users } from 'lucide-react';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Link } from 'react-router';
-import { useRecord } from '../../app/use-records';
+import { useHasSynced, useRecord } from '../../app/use-records';
 import { CallIconButton } from '../../emergencies/call-link';
 import { getEmergencyPath } from '../../operations/paths';
 import { Annunciator } from '../../ui/annunciator';
@@ -111,6 +111,7 @@ function createColumns(
 }
 
 export function PeoplePanel({ request, board }: BoardProps): ReactNode {
+  const hasSynced = useHasSynced();
   const [groupFilter, setGroupFilter] = useSearchParam('status');
   // Rows move under the pointer while answers arrive, so marking goes through a dialog that names the person.
   const [selectedMember, setSelectedMember] = useState<BoardMember | null>(null);
@@ -139,6 +140,7 @@ export function PeoplePanel({ request, board }: BoardProps): ReactNode {
         getRowKey={({ member }) => member.userId}
         getSearchText={getSearchText}
         filters={groupSelect}
+        isLoading={!hasSynced}
         emptyState={
           <EmptyState icon={Users} title={groupFilter ? 'Nobody has this status' : 'Nobody was asked'} />
         }
