@@ -78,3 +78,25 @@ test('closing names the missing and freezes the board', async () => {
   await expect(page.getByRole('region', { name: 'Late, after closing' })).toContainText('Wes Worker');
   await expect(getHeadcount(page)).toContainText('0/1');
 });
+
+test('a nearby alert starts a check-in of only the people near the incident', async () => {
+  const { scenario, org, team, manager, worker } = await startStandardScenario();
+  await org.addUser('Una Unlocated', 'worker', { teamIds: [team.id] });
+  const point = { lat: 1, lng: 30 };
+  await worker.put('/me/location', { ...point, accuracyM: 10 });
+  const [category] = (await worker.sync()).list('category');
+  const { id } = await worker.put(`/incidents/${randomUUID()}`, {
+    ...point,
+    categoryId: category.id,
+    severity: 2,
+    title: 'Riot',
+  });
+  await manager.patch(`/incidents/${id}`, { status: 'verified' });
+  await scenario.takeAlerts();
+
+  const page = await openConsole(scenario, manager);
+  await clickButton(page, 'Check in people near Riot');
+  await submitDialog(page, 'Send check-in to 1 person');
+  await expect(getHeadcount(page)).toContainText('0/1');
+  await scenario.expectAlerts([worker, 'request']);
+});

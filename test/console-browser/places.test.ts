@@ -54,7 +54,8 @@ test('an assembly point is added with the keyboard, and deleted', async () => {
   await page.getByRole('button', { name: 'Add assembly point' }).press('Enter');
   await expect(page.getByLabel('Name')).toBeFocused();
   await page.keyboard.insertText('North gate');
-  await page.keyboard.press('Tab');
+  await page.keyboard.press('Enter');
+  await page.getByText('Click the map, or enter latitude').waitFor();
   await page.keyboard.insertText('-1.6792 29.2228');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('table')).toContainText('Assembly point · -1.67920, 29.22280');

@@ -6,19 +6,37 @@ import { formatAlertText, formatAlertTitle } from '@safety/core/alerts/wording';
 import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
 import { useMutation } from '@tanstack/react-query';
 import { partition } from 'es-toolkit';
-import { Bell, Check } from 'lucide-react';
+import { Bell, Check, Megaphone } from 'lucide-react';
 import { useMemo, type ReactNode } from 'react';
 import { Link } from 'react-router';
 import { useSession } from '../app/session-context';
 import { useRecord, useRecords } from '../app/use-records';
 import { useOpenEmergencies } from '../emergencies/use-emergencies';
+import { NearbyCheckInDialog } from '../musters/nearby-check-in-dialog';
 import { Annunciator } from '../ui/annunciator';
 import { IconButton } from '../ui/buttons';
 import { ChecklistRow } from '../ui/checklist';
 import { notifyError } from '../ui/feedback';
 import { formatter, joinDetails, t } from '../ui/format';
-import { getAlertPath } from './alert-path';
 import { ListPanel } from '../ui/list-panel';
+import { useEditor } from '../ui/use-editor';
+import { getAlertPath } from './alert-path';
+
+function NearbyCheckInButton({ incidentId }: { incidentId: string }): ReactNode {
+  const incident = useRecord('incident', incidentId);
+  const editor = useEditor();
+  if (incident?.status !== 'verified') return null;
+  return (
+    <>
+      <IconButton
+        icon={Megaphone}
+        label={`Check in people near ${incident.title}`}
+        onClick={editor.openNew}
+      />
+      {editor.props && <NearbyCheckInDialog incident={incident} {...editor.props} />}
+    </>
+  );
+}
 
 function AlertRow({ alert, now }: { alert: Alert; now: number }): ReactNode {
   const session = useSession();
@@ -48,6 +66,7 @@ function AlertRow({ alert, now }: { alert: Alert; now: number }): ReactNode {
   );
   return (
     <ChecklistRow label={label} description={joinDetails([formatter.formatAge(alert.createdAt, now), text])}>
+      {Boolean(alert.details.peopleCount) && <NearbyCheckInButton incidentId={alert.refId} />}
       {isUnread && (
         <IconButton
           icon={Check}

@@ -1,8 +1,8 @@
 import { Anchor } from '@mantine/core';
-import { formatLocality } from '@safety/core/geography/locality';
 import type { Incident } from '@safety/core/incidents/records';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
+import { formatIncidentLocation, SeverityBadge } from '../incidents/incident-labels';
 import { ChecklistRow } from '../ui/checklist';
 import { formatter, joinDetails } from '../ui/format';
 import { getIncidentPath } from './paths';
@@ -15,11 +15,8 @@ export function IncidentRow({ incident, now }: { incident: Incident; now: number
   );
   const age = formatter.formatAge(incident.occurredAt, now);
   return (
-    <ChecklistRow
-      label={link}
-      description={joinDetails([age, incident.locality && formatLocality(incident.locality, 'en')])}
-    >
-      Severity {incident.severity}
+    <ChecklistRow label={link} description={joinDetails([age, formatIncidentLocation(incident)])}>
+      <SeverityBadge severity={incident.severity} />
     </ChecklistRow>
   );
 }

@@ -3,8 +3,8 @@ import { ClipboardCheck } from 'lucide-react';
 import { useMemo, type ReactNode } from 'react';
 import { useRecords } from '../app/use-records';
 import { Annunciator } from '../ui/annunciator';
-import { IncidentRow } from './incident-row';
 import { ListPanel } from '../ui/list-panel';
+import { IncidentRow } from './incident-row';
 
 export function ReviewPanel({ now }: { now: number }): ReactNode {
   const incidents = useRecords('incident');

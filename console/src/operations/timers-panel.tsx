@@ -7,8 +7,8 @@ import { useServerTime } from '../app/use-server-time';
 import { Annunciator } from '../ui/annunciator';
 import { ChecklistRow } from '../ui/checklist';
 import { formatter, joinDetails } from '../ui/format';
-import { RunningTime } from '../ui/running-time';
 import { ListPanel } from '../ui/list-panel';
+import { RunningTime } from '../ui/running-time';
 
 function TimerRow({ timer: { userName, task, dueAt } }: { timer: SafetyTimer }): ReactNode {
   const now = useServerTime(SECOND_MS);

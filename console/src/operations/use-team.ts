@@ -2,7 +2,7 @@ import { useThrottledValue } from '@mantine/hooks';
 import { selectManagedTeams } from '@safety/client/musters/selectors';
 import { selectManagedMembers } from '@safety/client/presence/managed-members';
 import { listMemberStatuses } from '@safety/client/presence/member-statuses';
-import { getPresenceStore } from '@safety/client/presence/presence-store';
+import { getPresenceStore, type PresenceState } from '@safety/client/presence/presence-store';
 import type { Team, User } from '@safety/core/accounts/records';
 import { compareNames } from '@safety/core/musters/board';
 import { listMemberActivities, type MemberStatus } from '@safety/core/team/member-status';
@@ -31,9 +31,15 @@ export function useManagedMembers(): User[] {
   );
 }
 
+/** Throttled, because it never pauses in a large organization and each change costs a pass over every member. */
+export function usePresence(): PresenceState {
+  const { subscribe, getState } = getPresenceStore(useSession());
+  return useThrottledValue(useSyncExternalStore(subscribe, getState), SECOND_MS);
+}
+
 /** Those who need attention come first. */
 export function useMemberStatuses(now: number): MemberStatus[] {
-  const presenceStore = getPresenceStore(useSession());
+  const presence = usePresence();
   const sos = useRecords('sos');
   const requests = useRecords('request');
   const rosters = useRecords('roster');
@@ -43,12 +49,7 @@ export function useMemberStatuses(now: number): MemberStatus[] {
   const emergencies = useDeferredValue(useRecords('emergency'));
   const timers = useDeferredValue(useRecords('safetyTimer'));
   const geofenceEvents = useDeferredValue(useRecords('geofenceEvent'));
-  // These two never pause in a large organization, and each change costs a pass over every member.
   const responses = useThrottledValue(useRecords('response'), SECOND_MS);
-  const presence = useThrottledValue(
-    useSyncExternalStore(presenceStore.subscribe, presenceStore.getState),
-    SECOND_MS,
-  );
 
   const activities = useMemo(
     () =>

@@ -1,6 +1,6 @@
 import { formatCoordinates } from '@safety/core/formatting';
 import { toPoint } from '@safety/core/geography/geometry';
-import type { Ring } from '@safety/core/geography/position';
+import { pointSchema, type Ring } from '@safety/core/geography/position';
 import { parseCoordinates } from '@safety/core/incidents/coordinates';
 import { polygonSchema } from '@safety/core/places/polygon';
 import { z } from 'zod';
@@ -26,11 +26,10 @@ export function formatOutline(ring: Ring): string {
   return ring.map((vertex) => formatCoordinates(toPoint(vertex))).join('\n');
 }
 
-export const pointTextSchema = z.string().transform((text, context) => {
-  const point = parseCoordinates(text);
-  if (!point) context.addIssue(`Click the map, or enter ${FORMAT_HINT}`);
-  return point ?? z.NEVER;
-});
+export const pointTextSchema = z.preprocess(
+  parseCoordinates,
+  z.object(pointSchema.shape, { error: `Click the map, or enter ${FORMAT_HINT}` }),
+);
 
 export const outlineTextSchema = z
   .string()

@@ -17,9 +17,9 @@ import { EmptyState, LoadingState } from '../../ui/states';
 import { RequestAnnunciator, useRequestTitle } from '../request-labels';
 import { useBoard, useManagedRequests } from '../use-requests';
 import { BoardActions } from './board-actions';
+import classes from './board-page.module.css';
 import { BoardReadouts } from './board-readouts';
 import { PeoplePanel } from './people-panel';
-import classes from './board-page.module.css';
 import { LateAnswersPanel, PointsPanel } from './summary-panels';
 import { VisitorsPanel } from './visitors-panel';
 

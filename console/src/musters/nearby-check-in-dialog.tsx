@@ -1,0 +1,90 @@
+import { Checkbox, Textarea } from '@mantine/core';
+import type { Incident } from '@safety/core/incidents/records';
+import { MAX_MESSAGE_LENGTH, musterCommands } from '@safety/core/musters/commands';
+import { nearbyMessages, proximityLabels } from '@safety/core/nearby/messages';
+import { groupByProximity, PROXIMITIES } from '@safety/core/nearby/proximity';
+import { useMemo, type ReactNode } from 'react';
+import { useNavigate } from 'react-router';
+import { useSession } from '../app/session-context';
+import { useUser } from '../app/use-records';
+import { useServerTime } from '../app/use-server-time';
+import { getBoardPath } from '../operations/paths';
+import { useManagedMembers, usePresence } from '../operations/use-team';
+import { Checklist, ChecklistRow } from '../ui/checklist';
+import { FormDialog } from '../ui/form';
+import { formatter, summarizeNames, t } from '../ui/format';
+import { Panel } from '../ui/panel';
+import type { EditorProps } from '../ui/use-editor';
+import { useSchemaForm } from '../ui/use-schema-form';
+
+function useProximityGroups(incident: Incident): ReturnType<typeof groupByProximity> {
+  const manager = useUser();
+  const members = useManagedMembers();
+  const { byUserId } = usePresence();
+  const now = useServerTime();
+  return useMemo(() => {
+    const people = members
+      .filter(({ id }) => id !== manager.id)
+      .map((user) => ({ user, presence: byUserId[user.id] }));
+    return groupByProximity(incident, manager, people, now);
+  }, [incident, manager, members, byUserId, now]);
+}
+
+export function NearbyCheckInDialog({
+  id: requestId,
+  incident,
+  onClose,
+}: EditorProps & { incident: Incident }): ReactNode {
+  const session = useSession();
+  const navigate = useNavigate();
+  const groups = useProximityGroups(incident);
+  const listRecipientIds = (includesUnknown: boolean): string[] =>
+    [...groups.near, ...(includesUnknown ? groups.unknown : [])].map(({ user }) => user.id);
+  const form = useSchemaForm({
+    schema: musterCommands.sendIncidentCheckIn.body,
+    initialValues: {
+      message: t(nearbyMessages.checkInMessage, { title: incident.title }),
+      includesUnknown: false,
+    },
+    toInput: ({ message, includesUnknown }) => ({ message, userIds: listRecipientIds(includesUnknown) }),
+    submit: (body) =>
+      session.executeCommand(musterCommands.sendIncidentCheckIn, {
+        params: { id: incident.id, requestId },
+        body,
+      }),
+    onSuccess: () => void navigate(getBoardPath(requestId)),
+  });
+  const { getInputProps, values, errors } = form.fields;
+  const submitLabel = t(nearbyMessages.sendCheckIn, {
+    count: listRecipientIds(values.includesUnknown).length,
+  });
+
+  return (
+    <FormDialog
+      title={`People near ${incident.title}`}
+      form={form}
+      submitLabel={submitLabel}
+      onClose={onClose}
+    >
+      <Panel isFlush>
+        <Checklist>
+          {PROXIMITIES.map((proximity) => (
+            <ChecklistRow
+              key={proximity}
+              label={t(proximityLabels[proximity])}
+              description={summarizeNames(groups[proximity].map(({ user }) => user.displayName))}
+            >
+              <b>{formatter.formatNumber(groups[proximity].length)}</b>
+            </ChecklistRow>
+          ))}
+        </Checklist>
+      </Panel>
+      <Checkbox
+        label={t(nearbyMessages.includeUnknown, { count: groups.unknown.length })}
+        {...getInputProps('includesUnknown', { type: 'checkbox' })}
+        error={errors.userIds}
+      />
+      <Textarea label="Message" rows={2} maxLength={MAX_MESSAGE_LENGTH} {...getInputProps('message')} />
+    </FormDialog>
+  );
+}
