@@ -9,9 +9,15 @@ import { SYSTEM_SCOPE } from './row-security';
 const POOL_SIZES = { reads: 8, writes: 8, system: 4 };
 type PoolName = keyof typeof POOL_SIZES;
 
+/** Turns "2030-03-04 08:00:00.5+00" into the record format. Going through `Date` was a tenth of a feed page's cost. */
+function parseTimestamp(text: string): string {
+  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+}
+
 const typeParsers = new pg.TypeOverrides();
 typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
-typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
+typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseTimestamp);
 
 type Work<Result> = (connection: Connection) => Promise<Result>;
 
@@ -82,6 +88,7 @@ export class Database {
 
   async #initializeConnection(client: pg.PoolClient): Promise<Connection> {
     const connection = new Connection(client);
+    await connection.executeScript("SET TimeZone = 'UTC'; SET DateStyle = 'ISO'; SET jit = off");
     if (this.restrictedRole) await connection.executeScript(`SET ROLE ${this.restrictedRole}`);
     this.#connections.set(client, connection);
     return connection;
@@ -96,7 +103,6 @@ export class Database {
       types: typeParsers,
       pipeline: true,
       keepAlive: true,
-      options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
       idleTimeoutMillis: 60 * SECOND_MS,
       connectionTimeoutMillis: 15 * SECOND_MS,
       statement_timeout: 30 * SECOND_MS,

@@ -1,12 +1,18 @@
-import { RECORD_TYPES, RECORDS, type RecordOf, type RecordType } from '@safety/core/records';
-import { snakeCase } from 'es-toolkit';
-import { prepareStatement, type Connection, type PreparedStatement } from './connection';
+import { RECORD_TYPES, RECORDS, type AnyRecord, type RecordOf, type RecordType } from '@safety/core/records';
+import { compact, snakeCase } from 'es-toolkit';
+import { prepareStatement, type BoundStatement, type Connection, type PreparedStatement } from './connection';
 
 interface RecordStatements {
   load: PreparedStatement<unknown>;
   insert: PreparedStatement<never>;
   update: PreparedStatement<never>;
   remove: PreparedStatement<never>;
+}
+
+export interface RecordWrites {
+  removedIds: string[];
+  updated: AnyRecord[];
+  inserted: AnyRecord[];
 }
 
 const LIST_COLUMNS = prepareStatement<{ name: string; sqlType: string }>(`
@@ -67,26 +73,18 @@ export class RecordStore {
     return (await connection.execute(this.statements[type].load, [orgId, ids])) as RecordOf<Type>[];
   }
 
-  async insert<Type extends RecordType>(
-    connection: Connection,
-    type: Type,
-    records: RecordOf<Type>[],
-  ): Promise<void> {
-    if (records.length > 0) await connection.execute(this.statements[type].insert, [JSON.stringify(records)]);
-  }
-
-  async update<Type extends RecordType>(
-    connection: Connection,
+  /** Inserts go last, so that a row can take over a unique key that the same batch frees. */
+  bindWrites(
     orgId: string,
-    type: Type,
-    records: RecordOf<Type>[],
-  ): Promise<void> {
-    const ids = records.map(({ id }) => id);
-    if (ids.length > 0)
-      await connection.execute(this.statements[type].update, [JSON.stringify(records), orgId, ids]);
-  }
-
-  async remove(connection: Connection, orgId: string, type: RecordType, ids: string[]): Promise<void> {
-    if (ids.length > 0) await connection.execute(this.statements[type].remove, [orgId, ids]);
+    type: RecordType,
+    { removedIds, updated, inserted }: RecordWrites,
+  ): BoundStatement[] {
+    const { remove, update, insert } = this.statements[type];
+    const updatedIds = updated.map(({ id }) => id);
+    return compact([
+      removedIds.length > 0 && { statement: remove, values: [orgId, removedIds] },
+      updated.length > 0 && { statement: update, values: [JSON.stringify(updated), orgId, updatedIds] },
+      inserted.length > 0 && { statement: insert, values: [JSON.stringify(inserted)] },
+    ]);
   }
 }

@@ -20,9 +20,9 @@ export const ENGINE_SCHEMA = `
     removed boolean NOT NULL,
     record_type text COLLATE "C" NOT NULL,
     topic text COLLATE "C" NOT NULL,
-    PRIMARY KEY (record_id, record_type, topic, org_id)
+    PRIMARY KEY (org_id, topic, seq)
   );
-  CREATE INDEX changes_by_topic ON changes (org_id, topic, seq);
+  CREATE INDEX changes_by_record ON changes (record_id);
   CREATE INDEX changes_by_seq ON changes (org_id, seq);
 
   -- Both the idempotency record and the audit log.

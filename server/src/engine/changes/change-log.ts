@@ -1,9 +1,9 @@
 import { getCacheExpiryTime, getRecordTopics, type AnyRecord, type RecordType } from '@safety/core/records';
-import { toTimestamp } from '@safety/core/time';
+import { SECOND_MS } from '@safety/core/time';
 import type { Topic } from '@safety/core/topics';
-import { difference, uniq } from 'es-toolkit';
+import { difference, uniq, unzip } from 'es-toolkit';
 import { randomInt, randomUUID } from 'node:crypto';
-import { prepareStatement, type Connection } from '../../database/connection';
+import { prepareStatement, type BoundStatement, type Connection } from '../../database/connection';
 import type { RecordChange } from '../writes/identity-map';
 import type { Transaction } from '../writes/transaction';
 
@@ -32,6 +32,11 @@ export interface LogEntry {
   accessUserIds: string[];
 }
 
+interface NewLogEntry extends LogEntry {
+  /** A new record has no earlier rows to delete, which keeps floods of inserts cheap. */
+  changes: (SequencedChange & { isNew: boolean })[];
+}
+
 /** Random padding hides how many records a batch wrote, which would reveal a duress PIN to the phone. */
 const MAX_SEQ_PADDING = 10_000;
 
@@ -46,10 +51,14 @@ const INSERT_LOG_ENTRY = prepareStatement(`
     INSERT INTO batches (org_id, seq, mark, access_user_ids, committed_at) VALUES ($1, $2, $3, $4, $5)
   )
   INSERT INTO changes (org_id, record_type, record_id, topic, seq, removed, expires_at)
-  SELECT $1, * FROM json_to_recordset($6)
-    AS input(type text, id uuid, topic text, seq bigint, removed boolean, "expiresAt" timestamptz)
-  ON CONFLICT (record_id, record_type, topic, org_id)
-    DO UPDATE SET seq = excluded.seq, removed = excluded.removed, expires_at = excluded.expires_at`);
+  SELECT $1, type, id, topic, seq, removed, to_timestamp(expiry) FROM json_to_recordset($6)
+    AS input(type text, id uuid, topic text, seq bigint, removed boolean, expiry float8)`);
+
+// IS NOT DISTINCT FROM cannot use an index, which keeps the planner on changes_by_record.
+const DELETE_SUPERSEDED = prepareStatement(`
+  DELETE FROM changes
+  WHERE record_id = ANY($2) AND org_id IS NOT DISTINCT FROM $1
+    AND (record_id, record_type, topic) IN (SELECT * FROM unnest($2::uuid[], $3::text[], $4::text[]))`);
 
 export async function readHead(
   connection: Connection,
@@ -69,8 +78,8 @@ export function sequenceChanges(
   tx: Transaction,
   previousHead: Head,
   recordChanges: RecordChange[],
-): LogEntry {
-  const changes: SequencedChange[] = [];
+): NewLogEntry {
+  const changes: NewLogEntry['changes'] = [];
   for (const { type, id, previous, current } of recordChanges) {
     const topics = getSyncTopics(type, current, tx.now);
     const lostTopics = previous ? difference(getSyncTopics(type, previous, tx.now), topics) : [];
@@ -82,6 +91,7 @@ export function sequenceChanges(
       record: current,
       topics,
       lostTopics,
+      isNew: !previous,
     });
   }
   const seq = previousHead.seq + changes.length + randomInt(1, MAX_SEQ_PADDING);
@@ -89,26 +99,25 @@ export function sequenceChanges(
   return { orgId: tx.orgId, previousHead, head, changes, accessUserIds: uniq(tx.accessChangedUserIds) };
 }
 
-export async function insertLogEntry(
-  connection: Connection,
-  entry: LogEntry,
-  committedAt: string,
-): Promise<void> {
+function bindSupersededDelete({ orgId, changes }: NewLogEntry): BoundStatement[] {
+  const keys = changes
+    .filter(({ isNew }) => !isNew)
+    .flatMap(({ id, type, topics, lostTopics }) =>
+      [...topics, ...lostTopics].map((topic) => [id, type, topic]),
+    );
+  return keys.length > 0 ? [{ statement: DELETE_SUPERSEDED, values: [orgId, ...unzip(keys)] }] : [];
+}
+
+export function bindLogEntryWrites(entry: NewLogEntry, committedAt: string): BoundStatement[] {
   const rows = entry.changes.flatMap(({ seq, type, id, record, topics, lostTopics }) => {
-    const expiryTime = record ? getCacheExpiryTime(type, record) : Infinity;
-    const expiresAt = expiryTime === Infinity ? null : toTimestamp(expiryTime);
+    // JSON turns Infinity into null.
+    const expiry = record ? getCacheExpiryTime(type, record) / SECOND_MS : Infinity;
     return [
-      ...topics.map((topic) => ({ type, id, topic, seq, removed: false, expiresAt })),
-      ...lostTopics.map((topic) => ({ type, id, topic, seq, removed: true, expiresAt: null })),
+      ...topics.map((topic) => ({ type, id, topic, seq, removed: false, expiry })),
+      ...lostTopics.map((topic) => ({ type, id, topic, seq, removed: true, expiry: Infinity })),
     ];
   });
   const { orgId, head, accessUserIds } = entry;
-  await connection.execute(INSERT_LOG_ENTRY, [
-    orgId,
-    head.seq,
-    head.mark,
-    accessUserIds,
-    committedAt,
-    JSON.stringify(rows),
-  ]);
+  const values = [orgId, head.seq, head.mark, accessUserIds, committedAt, JSON.stringify(rows)];
+  return [...bindSupersededDelete(entry), { statement: INSERT_LOG_ENTRY, values }];
 }

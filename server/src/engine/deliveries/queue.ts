@@ -1,7 +1,7 @@
 import { URGENCIES, type Urgency } from '@safety/core/alerts/push';
 import type { AttemptResult } from '@safety/core/channels/endpoints';
 import { toTimestamp } from '@safety/core/time';
-import { prepareStatement, type Connection } from '../../database/connection';
+import { prepareStatement, type BoundStatement, type Connection } from '../../database/connection';
 
 export interface NewDelivery<Payload = unknown> {
   channel: string;
@@ -60,13 +60,8 @@ const SAVE_RESULT = prepareStatement(`
   INSERT INTO delivery_results (org_id, channel, target_id, at, error) VALUES ($1, $2, $3, $4, $5)
   ON CONFLICT (org_id, channel, target_id) DO UPDATE SET at = excluded.at, error = excluded.error`);
 
-export async function insertDeliveries(
-  connection: Connection,
-  orgId: string,
-  now: number,
-  deliveries: NewDelivery[],
-): Promise<void> {
-  if (deliveries.length === 0) return;
+export function bindDeliveryInsert(orgId: string, now: number, deliveries: NewDelivery[]): BoundStatement[] {
+  if (deliveries.length === 0) return [];
   const rows = deliveries.map(({ channel, urgency, targetId, emergencyIds = [], payload, delayMs = 0 }) => {
     return {
       channel,
@@ -77,7 +72,7 @@ export async function insertDeliveries(
       dueAt: toTimestamp(now + delayMs),
     };
   });
-  await connection.execute(INSERT_DELIVERIES, [orgId, JSON.stringify(rows)]);
+  return [{ statement: INSERT_DELIVERIES, values: [orgId, JSON.stringify(rows)] }];
 }
 
 export function leaseDeliveries(

@@ -3,7 +3,7 @@ import { Problem } from '@safety/core/problem';
 import { presentRecord } from '@safety/core/records';
 import { toTimestamp } from '@safety/core/time';
 import type { Viewer } from '@safety/core/viewer';
-import { uniq } from 'es-toolkit';
+import { memoize, uniq } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { assertNotExpired } from '../auth/tokens';
 import { assertRole, loadViewers, requireViewer, type ViewersBySessionId } from '../auth/viewers';
@@ -16,13 +16,13 @@ export function listRequests(jobs: Job[]): CommandRequest[] {
   return jobs.flatMap((job) => ('requests' in job ? job.requests : []));
 }
 
-function getTargetId({ handler, params, claims }: CommandRequest): string {
-  return handler.command.getRecordId(params, claims);
-}
-
 /** Runs jobs one after another against one `Transaction`, exactly as if each had its own. */
 export class Batch {
   #handledAccessChangeCount = 0;
+  /** Memoized, because some ids are hashes. */
+  readonly #getTargetId = memoize(({ handler, params, claims }: CommandRequest) =>
+    handler.command.getRecordId(params, claims),
+  );
 
   constructor(
     private readonly tx: Transaction,
@@ -60,7 +60,7 @@ export class Batch {
         const viewer = this.viewers.get(claims.sessionId);
         return viewer ? [{ viewer, params, body }] : [];
       });
-      const targets = this.tx.getMany(handler.command.recordType, ownRequests.map(getTargetId));
+      const targets = this.tx.getMany(handler.command.recordType, ownRequests.map(this.#getTargetId));
       return handler.preload ? [targets, handler.preload(this.tx, inputs)] : [targets];
     });
     await Promise.all([...loads, ...this.reactions.preloads.map((preload) => preload(this.tx))]);
@@ -89,7 +89,7 @@ export class Batch {
       command: command.name,
       action: command.getAction?.(body) ?? null,
       recordType: command.recordType,
-      recordId: getTargetId(request),
+      recordId: this.#getTargetId(request),
       issuedAt: toTimestamp(this.tx.now - request.queuedForMs),
     };
     const earlierReceipt = this.receipts.find(receipt);
@@ -111,7 +111,7 @@ export class Batch {
       if (outcome && 'problem' in outcome) return outcome;
       const { recordType } = request.handler.command;
       const viewer = this.viewers.get(request.claims.sessionId);
-      const record = this.tx.records.get(recordType, getTargetId(request));
+      const record = this.tx.records.get(recordType, this.#getTargetId(request));
       return { record: viewer ? presentRecord(viewer, recordType, record) : null };
     });
   }

@@ -3,8 +3,8 @@ import type { ServerClock } from '../../clock';
 import { prepareStatement, type Connection } from '../../database/connection';
 import type { RecordStore } from '../../database/record-store';
 import { loadViewers } from '../auth/viewers';
-import { insertLogEntry, readHead, sequenceChanges, type LogEntry } from '../changes/change-log';
-import { insertDeliveries } from '../deliveries/queue';
+import { bindLogEntryWrites, readHead, sequenceChanges, type LogEntry } from '../changes/change-log';
+import { bindDeliveryInsert } from '../deliveries/queue';
 import { Batch, listRequests } from './batch';
 import type { Job, JobOutcome } from './jobs';
 import { getDeadlineTime, type Reactions } from './reactions';
@@ -68,12 +68,17 @@ export async function commitBatch(
 
   const changes = tx.records.takeChanges('committed');
   const logEntry = sequenceChanges(tx, head, changes);
+  // Bound before any is sent, so that an error in binding cannot commit part of the batch.
+  const statements = [
+    ...tx.takeStagedStatements(),
+    ...bindLogEntryWrites(logEntry, tx.timestamp),
+    ...bindDeliveryInsert(orgId, tx.now, tx.deliveries),
+    ...receipts.bindInsert(logEntry.head.seq, tx.timestamp),
+  ];
   // One round trip. If a statement fails, PostgreSQL turns the COMMIT into a rollback.
   await Promise.all([
-    tx.flush(),
-    insertLogEntry(connection, logEntry, tx.timestamp),
-    insertDeliveries(connection, orgId, tx.now, tx.deliveries),
-    receipts.insertIssued(logEntry.head.seq, tx.timestamp),
+    connection.executeAll(statements),
+    connection.replanAfterWrites(tx.writeCount),
     connection.executeScript('COMMIT'),
   ]);
   const nextDeadlineTime = changes.reduce(

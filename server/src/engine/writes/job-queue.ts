@@ -1,6 +1,6 @@
-import { PRIORITIES, type Priority } from './jobs';
+import type { Priority } from './jobs';
 
-const MAX_JOBS_PER_BATCH = 64;
+const MAX_JOBS_PER_BATCH = 32;
 
 /** One organization's waiting jobs: by priority, then in order of arrival. */
 export class JobQueue<Item> {
@@ -13,6 +13,8 @@ export class JobQueue<Item> {
     bulk: [],
   };
 
+  #wasLastBatchSos = false;
+
   add(priority: Priority, item: Item): void {
     this.#items[priority].push(item);
   }
@@ -23,11 +25,15 @@ export class JobQueue<Item> {
 
   /** An SOS never shares a batch with slower work, and a bulk job always runs alone. */
   takeBatch(): Item[] {
-    if (this.count('sos') > 0) return this.#items.sos.splice(0, MAX_JOBS_PER_BATCH);
+    // Taking turns keeps a stream of SOS writes from starving check-ins and deadlines.
+    const mustYield = this.#wasLastBatchSos && this.count('safety') + this.count('deadline') > 0;
+    this.#wasLastBatchSos = this.count('sos') > 0 && !mustYield;
+    if (this.#wasLastBatchSos) return this.#items.sos.splice(0, MAX_JOBS_PER_BATCH);
+
     const batch: Item[] = [];
-    for (const priority of PRIORITIES) {
-      if (priority !== 'bulk')
-        batch.push(...this.#items[priority].splice(0, MAX_JOBS_PER_BATCH - batch.length));
+    for (const priority of ['safety', 'deadline', 'routine', 'photos'] as const) {
+      // At least one of each, so that a flood at one priority starves no other.
+      batch.push(...this.#items[priority].splice(0, Math.max(1, MAX_JOBS_PER_BATCH - batch.length)));
     }
     return batch.length > 0 ? batch : this.#items.bulk.splice(0, 1);
   }

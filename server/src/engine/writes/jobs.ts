@@ -6,8 +6,7 @@ import type { Receipt } from './receipts';
 import type { Transaction } from './transaction';
 
 /** Highest first. Safety commands precede deadlines, so a waiting check-in beats its timer's expiry. */
-export const PRIORITIES = ['sos', 'safety', 'deadline', 'routine', 'photos', 'bulk'] as const;
-export type Priority = (typeof PRIORITIES)[number];
+export type Priority = 'sos' | 'safety' | 'deadline' | 'routine' | 'photos' | 'bulk';
 
 /** A validated command whose token signature has been checked. */
 export interface CommandRequest {

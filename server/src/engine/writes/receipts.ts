@@ -1,5 +1,5 @@
 import type { ProblemCode } from '@safety/core/problem';
-import { prepareStatement, type Connection } from '../../database/connection';
+import { prepareStatement, type BoundStatement, type Connection } from '../../database/connection';
 
 export interface Receipt {
   userId: string;
@@ -14,13 +14,15 @@ export interface Receipt {
 
 type ReceiptKey = Pick<Receipt, 'userId' | 'idempotencyKey'>;
 
+// IS NOT DISTINCT FROM cannot use an index, which keeps the planner off receipts_by_time.
 const LOAD_RECEIPTS = prepareStatement<Receipt>(`
   SELECT receipt.* FROM unnest($2::uuid[], $3::uuid[]) AS requested(user_id, idempotency_key),
     LATERAL (
       SELECT user_id AS "userId", idempotency_key AS "idempotencyKey", command, action,
         record_type AS "recordType", record_id AS "recordId", outcome, issued_at AS "issuedAt"
       FROM receipts
-      WHERE org_id = $1 AND user_id = requested.user_id AND idempotency_key = requested.idempotency_key
+      WHERE user_id = requested.user_id AND idempotency_key = requested.idempotency_key
+        AND org_id IS NOT DISTINCT FROM $1
       LIMIT 1
     ) AS receipt`);
 
@@ -66,13 +68,10 @@ export class ReceiptBook {
     this.#issued.push(receipt);
   }
 
-  async insertIssued(seq: number, receivedAt: string): Promise<void> {
-    if (this.#issued.length === 0) return;
-    await this.connection.execute(INSERT_RECEIPTS, [
-      this.orgId,
-      seq,
-      receivedAt,
-      JSON.stringify(this.#issued),
-    ]);
+  bindInsert(seq: number, receivedAt: string): BoundStatement[] {
+    if (this.#issued.length === 0) return [];
+    return [
+      { statement: INSERT_RECEIPTS, values: [this.orgId, seq, receivedAt, JSON.stringify(this.#issued)] },
+    ];
   }
 }

@@ -1,11 +1,11 @@
 import { Problem } from '@safety/core/problem';
-import { canSeeRecord, RECORDS, type AnyRecord, type RecordOf, type RecordType } from '@safety/core/records';
+import { canSeeRecord, RECORDS, type RecordOf, type RecordType } from '@safety/core/records';
 import { toTimestamp } from '@safety/core/time';
 import type { Viewer } from '@safety/core/viewer';
 import { groupBy, isEqual, isNotNil, lowerCase, uniq } from 'es-toolkit';
 import { sql, type Kysely, type SelectQueryBuilder } from 'kysely';
-import type { Connection, PreparedStatement } from '../../database/connection';
-import type { RecordStore } from '../../database/record-store';
+import type { BoundStatement, Connection, PreparedStatement } from '../../database/connection';
+import type { RecordStore, RecordWrites } from '../../database/record-store';
 import type { TableOf, Tables } from '../../database/tables';
 import type { NewDelivery } from '../deliveries/queue';
 import { IdentityMap, type RecordChange } from './identity-map';
@@ -89,7 +89,7 @@ export class Transaction {
       .selectFrom(table as string)
       .selectAll(table)
       .where(sql.ref(`${table}.orgId`), '=', this.orgId);
-    await this.flush();
+    await this.#flush();
     const rows = await refineQuery(query as unknown as RecordQuery<Type>).execute();
     return this.#track(type, rows as RecordOf<Type>[]);
   }
@@ -125,7 +125,7 @@ export class Transaction {
 
   /** Runs arbitrary read-only SQL, which sees the writes staged so far. */
   async readSql<Result>(read: (connection: Connection) => Promise<Result>): Promise<Result> {
-    await this.flush();
+    await this.#flush();
     return read(this.connection);
   }
 
@@ -152,29 +152,21 @@ export class Transaction {
     this.commitCallbacks.push(callback);
   }
 
-  /** Sends the staged records to PostgreSQL. All statements are issued before this returns. */
-  async flush(): Promise<void> {
-    const changesByType = groupBy(this.records.takeChanges('flushed'), ({ type }) => type);
-    await Promise.all(
-      Object.entries(changesByType).flatMap(([type, changes]) => this.#write(type as RecordType, changes)),
-    );
+  /** Returns the statements that write the records staged since the last call. */
+  takeStagedStatements(): BoundStatement[] {
+    const writesByType = new Map<RecordType, RecordWrites>();
+    for (const { type, id, previous, current } of this.records.takeChanges('flushed')) {
+      const writes = writesByType.get(type) ?? { removedIds: [], updated: [], inserted: [] };
+      writesByType.set(type, writes);
+      if (!current) writes.removedIds.push(id);
+      else if (previous) writes.updated.push(current);
+      else writes.inserted.push(current);
+    }
+    return [...writesByType].flatMap(([type, writes]) => this.store.bindWrites(this.orgId, type, writes));
   }
 
-  #write(type: RecordType, changes: RecordChange[]): Promise<void>[] {
-    const removedIds: string[] = [];
-    const updated: AnyRecord[] = [];
-    const inserted: AnyRecord[] = [];
-    for (const { id, previous, current } of changes) {
-      if (!current) removedIds.push(id);
-      else if (previous) updated.push(current);
-      else inserted.push(current);
-    }
-    // Inserts go last, so that a row can take over a unique key that the same batch frees.
-    return [
-      this.store.remove(this.connection, this.orgId, type, removedIds),
-      this.store.update(this.connection, this.orgId, type, updated),
-      this.store.insert(this.connection, type, inserted),
-    ];
+  #flush(): Promise<void> {
+    return this.connection.executeAll(this.takeStagedStatements());
   }
 
   #track<Type extends RecordType>(type: Type, rows: RecordOf<Type>[]): RecordOf<Type>[] {
