@@ -3,10 +3,10 @@ import { RECORD_TYPES } from '@safety/core/records';
 import { sosCommands } from '@safety/core/sos/commands';
 import { MINUTE_MS } from '@safety/core/time';
 import { timerCommands } from '@safety/core/timers/commands';
-import { isPlainObject, pick } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { startHeadlessPhone } from '../support/headless-phone';
 import { startScenario } from '../support/scenario';
+import { sortKeys } from '../support/sort-keys';
 import {
   DURESS_PIN,
   formatQueuedHeader,
@@ -33,10 +33,6 @@ const CASES = {
 };
 
 /** Key order depends only on whether a record came from the live feed or from PostgreSQL. */
-function sortKeys(value) {
-  return isPlainObject(value) ? pick(value, Object.keys(value).sort()) : value;
-}
-
 /** Masks what differs between any two organizations: random ids and keys, and the sequence number. */
 function serializeMasked(value) {
   return JSON.stringify(value, (key, field) => (key === 'seq' ? 0 : sortKeys(field)))

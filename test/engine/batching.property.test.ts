@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { v5 as createUuidV5 } from 'uuid';
 import { expect, test } from 'vitest';
 import { startScenario } from '../support/scenario';
+import { sortKeys } from '../support/sort-keys';
 
 const stepArbitrary = fc.record({
   actorName: fc.constantFrom('worker', 'manager', 'responder'),
@@ -65,7 +66,10 @@ async function runSteps(scenario, orgName, steps, isBatched) {
   else for (const request of requests) results.push(await submit(request));
 
   const removeIds = (value) =>
-    JSON.stringify(value).replace(/[0-9a-f-]{36}|(batched|sequential)[ -]\d+/gi, '');
+    JSON.stringify(value, (_key, field) => sortKeys(field)).replace(
+      /[0-9a-f-]{36}|(batched|sequential)[ -]\d+/gi,
+      '',
+    );
   const state = [];
   for (const actor of [people.worker, people.manager, people.responder]) {
     state.push([...(await actor.sync()).records.values()].map(removeIds).sort());

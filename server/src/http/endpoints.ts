@@ -19,7 +19,8 @@ export interface EndpointCall<Params, Query, Body> {
 
 export interface EndpointHandler<Params = unknown, Query = unknown, Body = unknown, Response = unknown> {
   endpoint: Endpoint;
-  run(call: EndpointCall<Params, Query, Body>): Promise<Response>;
+  /** A `Buffer` is the response, already serialized. */
+  run(call: EndpointCall<Params, Query, Body>): Promise<Response | Buffer>;
 }
 
 export function handleEndpoint<
@@ -57,7 +58,9 @@ export function registerEndpoint(app: FastifyInstance, engine: Engine, handler: 
         request,
         reply,
       });
-      return response === undefined ? reply.code(204).send() : response;
+      return response === undefined
+        ? reply.code(204).send()
+        : reply.type('application/json; charset=utf-8').send(response);
     },
   });
 }

@@ -5,6 +5,8 @@ import { z } from 'zod';
 import type { Engine } from '../engine/engine';
 import { handleEndpoint, type EndpointHandler } from '../http/endpoints';
 import { listIncidents, type IncidentKey } from './list-incidents';
+import { isFeedQuery, readFeed } from './read-feed';
+import { SerializedIncidentCache, serializePage } from './serialized-incidents';
 
 const incidentKeySchema = z.object({ occurredAt: timestampInputSchema, id: idSchema });
 
@@ -20,6 +22,7 @@ function decodeCursor(cursor: string): IncidentKey {
 }
 
 export function createIncidentEndpoints(engine: Engine): EndpointHandler[] {
+  const cache = new SerializedIncidentCache();
   return [
     handleEndpoint(incidentEndpoints.getIncident, ({ viewer, params }) =>
       engine.readRecord(viewer, 'incident', params.id),
@@ -28,11 +31,20 @@ export function createIncidentEndpoints(engine: Engine): EndpointHandler[] {
       incidentEndpoints.listIncidents,
       async ({ viewer, query: { limit, cursor, ...filters } }) => {
         const page = { limit, after: cursor ? decodeCursor(cursor) : undefined };
-        const { items, hasMore } = await engine.database.runInOrgScope(viewer.orgId, (connection) =>
-          listIncidents(connection, viewer, filters, page),
-        );
-        const lastItem = items.at(-1);
-        return { items, cursor: hasMore && lastItem ? encodeCursor(lastItem) : null };
+        return engine.database.runInOrgScope(viewer.orgId, async (connection) => {
+          if (isFeedQuery(filters, page)) {
+            const incidents = await readFeed(connection, cache, viewer, filters, page);
+            const lastIncident = incidents.length > limit ? incidents[limit - 1] : undefined;
+            return serializePage(
+              viewer,
+              incidents.slice(0, limit),
+              lastIncident ? encodeCursor(lastIncident.record) : null,
+            );
+          }
+          const { items, hasMore } = await listIncidents(connection, viewer, filters, page);
+          const lastItem = items.at(-1);
+          return { items, cursor: hasMore && lastItem ? encodeCursor(lastItem) : null };
+        });
       },
     ),
   ];

@@ -1,10 +1,9 @@
-import { DEFAULT_PAGE_SIZE, type IncidentQuery } from '@safety/core/incidents/endpoints';
+import type { IncidentQuery } from '@safety/core/incidents/endpoints';
 import type { Incident } from '@safety/core/incidents/records';
 import { redactRecord } from '@safety/core/records';
 import type { Viewer } from '@safety/core/viewer';
-import { memoize } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
-import { prepareStatement, type Connection } from '../database/connection';
+import type { Connection } from '../database/connection';
 import { getSelectList } from '../database/record-store';
 import { buildIncidentCondition } from './incident-condition';
 
@@ -16,51 +15,19 @@ export interface PageRequest {
   after?: IncidentKey;
 }
 
-const SELECT_LIST = sql.raw(getSelectList('incident'));
-const FEED_FILTERS = ['country', 'since'];
-const MAX_FEED_COUNTRIES = 4;
-
-const getFeedStatement = memoize((text: string) => prepareStatement<Incident>(text));
-
-/** Feed queries have few distinct texts, and each has one best plan whatever the values, so they are prepared. */
-function isFeedQuery(query: IncidentQuery, { limit }: PageRequest): boolean {
-  return (
-    limit === DEFAULT_PAGE_SIZE &&
-    Object.keys(query).every((filter) => FEED_FILTERS.includes(filter)) &&
-    (query.country?.length ?? 0) <= MAX_FEED_COUNTRIES
-  );
-}
+const RECORD_COLUMNS = sql.raw<Incident>(getSelectList('incident'));
 
 /** Selects one row beyond `limit`, which shows whether another page follows. */
-function selectPage(
+export function selectPage<Row>(
+  columns: RawBuilder<Row>,
   viewer: Viewer,
   query: IncidentQuery,
   { limit, after }: PageRequest,
-): RawBuilder<Incident> {
+): RawBuilder<Row> {
   const followsCursor = after ? sql`AND (occurred_at, id) < (${after.occurredAt}, ${after.id})` : sql``;
   return sql`
-    SELECT ${SELECT_LIST} FROM incidents WHERE ${buildIncidentCondition(viewer, query)} ${followsCursor}
+    SELECT ${columns} FROM incidents WHERE ${buildIncidentCondition(viewer, query)} ${followsCursor}
     ORDER BY occurred_at DESC, id DESC LIMIT ${sql.lit(limit + 1)}`;
-}
-
-/** Merges one scan of `incidents_by_country` per country, so that no rows are sorted. */
-function selectFeedPage(viewer: Viewer, query: IncidentQuery, page: PageRequest): RawBuilder<Incident> {
-  if (!query.country || query.country.length <= 1) return selectPage(viewer, query, page);
-  const scans = query.country.map(
-    (country) => sql`(${selectPage(viewer, { ...query, country: [country] }, page)})`,
-  );
-  return sql`${sql.join(scans, sql` UNION ALL `)} ORDER BY "occurredAt" DESC, id DESC LIMIT ${sql.lit(page.limit + 1)}`;
-}
-
-async function fetchRows(
-  connection: Connection,
-  viewer: Viewer,
-  query: IncidentQuery,
-  page: PageRequest,
-): Promise<Incident[]> {
-  if (!isFeedQuery(query, page)) return (await selectPage(viewer, query, page).execute(connection.db)).rows;
-  const compiled = selectFeedPage(viewer, query, page).compile(connection.db);
-  return connection.execute(getFeedStatement(compiled.sql), [...compiled.parameters]);
 }
 
 /** One page of redacted incidents, newest first. */
@@ -70,7 +37,7 @@ export async function listIncidents(
   query: IncidentQuery,
   page: PageRequest,
 ): Promise<{ items: Incident[]; hasMore: boolean }> {
-  const rows = await fetchRows(connection, viewer, query, page);
+  const { rows } = await selectPage(RECORD_COLUMNS, viewer, query, page).execute(connection.db);
   return {
     items: rows.slice(0, page.limit).map((row) => redactRecord(viewer, 'incident', row)),
     hasMore: rows.length > page.limit,
