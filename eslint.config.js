@@ -59,7 +59,7 @@ export default defineConfig(
   restrictImports('console', ['core', 'client'], [NODE_MODULES]),
   restrictImports('dev', ['core', 'client', 'server', 'phone', 'console']),
   {
-    files: ['test/**', '**/*.js'],
+    files: ['test/**', '**/*.{js,mjs}'],
     extends: [typescript.configs.disableTypeChecked],
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
   },

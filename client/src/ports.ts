@@ -40,11 +40,21 @@ export interface StoreOperation {
   collection: string;
   key: string;
   value: unknown;
+  /** Orders the entry for `readPage`. Unique within its collection. */
+  sortKey?: string;
+}
+
+export interface PageRange {
+  /** An exclusive upper bound on `sortKey`. */
+  before?: string;
+  limit: number;
 }
 
 /** Durable storage of JSON values. Calls take effect in the order in which they are made. */
 export interface Store {
   readCollection(collection: string): Promise<unknown[]>;
+  /** In descending order of `sortKey`, which every entry of `collection` must have. */
+  readPage(collection: string, range: PageRange): Promise<unknown[]>;
   /** Atomic, and durable once it resolves. A key appears at most once in `operations`. */
   write(operations: StoreOperation[]): Promise<void>;
   clearCollections(collections: string[]): Promise<void>;

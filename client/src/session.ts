@@ -15,7 +15,7 @@ import { Outbox, type WriteInput } from './outbox/outbox';
 import { sendWrite } from './outbox/send-writes';
 import type { ClientPorts, Store } from './ports';
 import { OwnSafetyPoller } from './sync/own-safety-poller';
-import { CACHE_COLLECTIONS, RecordCache } from './sync/record-cache';
+import { CACHE_COLLECTIONS, RecordCache, type RecordKey } from './sync/record-cache';
 import { resendLostAlarms } from './sync/resend-lost-alarms';
 import { Synchronizer, type ConnectionState } from './sync/synchronizer';
 import { createUserStore } from './user-store';
@@ -75,7 +75,7 @@ export class Session {
     };
     this.#store = createUserStore(ports.store, user);
     this.#cache = new RecordCache(this.#store, {
-      onChange: (types) => this.#refreshView(types),
+      onChange: (keys) => this.#refreshView(keys),
       onResetStart: () => this.outbox.resendAccepted(),
       onResetEnd: (dropped) =>
         void resendLostAlarms(this.outbox, this.#cache, user.id, dropped).catch(ports.reportError),
@@ -148,13 +148,13 @@ export class Session {
 
   /** Resolves once the safety functions are usable. A failing store does not prevent that. */
   async start(): Promise<void> {
-    const { reportError } = this.ports;
+    const { clock, reportError } = this.ports;
     const now = this.getServerTime();
     const loads = [this.outbox.load(), this.#cache.loadEssentials(now), this.localValues.load()];
     await Promise.all(loads.map((load) => load.catch(reportError)));
     void this.refresh();
     void this.#cache
-      .loadIncidents(now)
+      .loadIncidents(now, () => new Promise((resolve) => clock.setTimeout(resolve, 0)))
       .catch(reportError)
       .then(() => {
         this.#areIncidentsLoaded = true;
@@ -175,9 +175,9 @@ export class Session {
     await this.localValues.clearForSignOut();
   }
 
-  #refreshView(changedTypes: RecordType[]): void {
+  #refreshView(changedKeys: RecordKey[]): void {
     const { seq, isComplete, lastSyncTime } = this.#cache.position;
-    this.view.refresh(changedTypes, this.outbox.state.getState().entries, this.getUser());
+    this.view.refresh(changedKeys, this.outbox.state.getState().entries, this.getUser());
     this.state.setState({ lastSyncTime, isCacheComplete: isComplete && this.#areIncidentsLoaded });
     this.#retireWrites(seq, isComplete);
   }

@@ -6,6 +6,7 @@ export function createUserStore(store: Store, user: Pick<User, 'id' | 'orgId'>):
   const addPrefix = (collection: string): string => `${user.orgId}.${user.id}.${collection}`;
   return {
     readCollection: (collection) => store.readCollection(addPrefix(collection)),
+    readPage: (collection, range) => store.readPage(addPrefix(collection), range),
     write: (operations) =>
       store.write(
         operations.map((operation) => ({ ...operation, collection: addPrefix(operation.collection) })),

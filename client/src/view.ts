@@ -1,21 +1,31 @@
 import type { User } from '@safety/core/accounts/records';
 import { getCommand } from '@safety/core/commands';
 import type { AnyRecord, RecordOf, RecordType } from '@safety/core/records';
-import { isEqual, union } from 'es-toolkit';
+import { groupBy, isEqual, memoize, union } from 'es-toolkit';
+import { ChangeLog } from './change-log';
 import type { OutboxEntry } from './outbox/outbox-entry';
-import type { RecordCache } from './sync/record-cache';
+import { QueryResult, type RecordQuery } from './record-query';
+import type { RecordCache, RecordKey } from './sync/record-cache';
 
 /** By record id; undefined hides a record whose deletion is queued. */
 type Overrides = Map<string, AnyRecord | undefined>;
 
+interface CachedResult<Type extends RecordType> {
+  result: QueryResult<Type>;
+  /** The `ChangeLog.version` that `result` reflects. */
+  version: number;
+}
+
 /**
  * What screens show: the server's records with the outbox's writes applied.
- * `get` and `list` return the same object until it changes, as `useSyncExternalStore` requires.
+ * `get`, `list` and `select` return the same object until it changes, as `useSyncExternalStore` requires.
  */
 export class View {
   readonly #listeners = new Set<() => void>();
   readonly #lists = new Map<RecordType, AnyRecord[]>();
   readonly #overridesByType = new Map<RecordType, Overrides>();
+  readonly #resultsByQuery = new WeakMap<object, unknown>();
+  readonly #getChangeLog = memoize<(type: RecordType) => ChangeLog>(() => new ChangeLog());
 
   constructor(private readonly cache: Pick<RecordCache, 'get' | 'list'>) {}
 
@@ -35,21 +45,52 @@ export class View {
     return records as RecordOf<Type>[];
   }
 
-  refresh(changedTypes: RecordType[], entries: OutboxEntry[], user: User): void {
+  /** A repeated call with the same `query` object looks only at the records that have changed since. */
+  select<Type extends RecordType>(query: RecordQuery<Type>): readonly RecordOf<Type>[] {
+    const changeLog = this.#getChangeLog(query.type);
+    const cached = this.#resultsByQuery.get(query) as CachedResult<Type> | undefined;
+    const changedIds = cached && changeLog.listIdsSince(cached.version);
+    const result = changedIds ? cached.result : this.#runQuery(query);
+    result.applyChanges(changedIds ?? [], (id) => this.get(query.type, id));
+    this.#resultsByQuery.set(query, { result, version: changeLog.version });
+    return result.records;
+  }
+
+  refresh(changedKeys: RecordKey[], entries: OutboxEntry[], user: User): void {
     const predicted = this.#predict(entries, user);
     const overriddenTypes = union([...this.#overridesByType.keys()], [...predicted.keys()]);
     const repredictedTypes = overriddenTypes.filter(
       (type) => !isEqual(this.#overridesByType.get(type), predicted.get(type)),
     );
+    const staleKeys = [...changedKeys];
     for (const type of repredictedTypes) {
       const overrides = predicted.get(type);
+      const overriddenIds = [
+        ...(this.#overridesByType.get(type)?.keys() ?? []),
+        ...(overrides?.keys() ?? []),
+      ];
+      for (const id of overriddenIds) staleKeys.push({ type, id });
       if (overrides) this.#overridesByType.set(type, overrides);
       else this.#overridesByType.delete(type);
     }
-    const staleTypes = union(changedTypes, repredictedTypes);
-    if (staleTypes.length === 0) return;
-    for (const type of staleTypes) this.#lists.delete(type);
+    if (staleKeys.length > 0) this.#invalidate(staleKeys);
+  }
+
+  #invalidate(staleKeys: RecordKey[]): void {
+    const keysByType = Object.entries(groupBy(staleKeys, ({ type }) => type)) as [RecordType, RecordKey[]][];
+    for (const [type, keys] of keysByType) {
+      this.#lists.delete(type);
+      this.#getChangeLog(type).append(keys.map(({ id }) => id));
+    }
     for (const listener of [...this.#listeners]) listener();
+  }
+
+  #runQuery<Type extends RecordType>(query: RecordQuery<Type>): QueryResult<Type> {
+    const { type, parent, isMatch, compare } = query;
+    const records = parent
+      ? this.select(parent).filter(isMatch)
+      : this.list(type).filter(isMatch).sort(compare);
+    return new QueryResult(query, records);
   }
 
   #predict(entries: OutboxEntry[], user: User): Map<RecordType, Overrides> {

@@ -10,6 +10,7 @@ export default function exportPhoneApp(): Promise<void> {
   return buildIfChanged({
     sourcePatterns: [
       '{core,client,phone}/src/**',
+      'phone/metro.config.mjs',
       'dev/phone/**',
       'dev/movable-clock.ts',
       'package-lock.json',

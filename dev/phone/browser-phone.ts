@@ -11,7 +11,7 @@ import { BrowserNotifications } from './stand-ins/notifications';
 import { createPermissions } from './stand-ins/permissions';
 import { createPhotoView } from './stand-ins/photo-view';
 import { createPhotos } from './stand-ins/photos';
-import { createLokiStore, createVault } from './stand-ins/storage';
+import { createBrowserStore, createVault } from './stand-ins/storage';
 import { BrowserTransport } from './stand-ins/transport';
 
 const MAX_RECORDED_VIBRATIONS = 50;
@@ -24,7 +24,7 @@ interface BrowserPhone {
 
 export function createBrowserPhone(name: string, handleFixes: (fixes: Fix[]) => Promise<void>): BrowserPhone {
   const handset = new Handset(name);
-  const store = createLokiStore(name);
+  const store = createBrowserStore(name);
   const files = new BrowserFiles(name);
   const transport = new BrowserTransport(handset, files);
   const permissions = createPermissions(handset);

@@ -31,9 +31,7 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
   });
 
   test('holds no browser library', () => {
-    expect(listSources(/node_modules\/(react-native-web|react-dom|maplibre-gl|lokijs|idb-keyval)\//)).toEqual(
-      [],
-    );
+    expect(listSources(/node_modules\/(react-native-web|react-dom|maplibre-gl|lokijs|idb)\//)).toEqual([]);
   });
 
   test.each(['react-native-get-random-values', 'intl-pluralrules'])('holds the polyfill %s', (name) => {

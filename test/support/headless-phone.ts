@@ -12,6 +12,9 @@ const require = createRequire(import.meta.url);
 const SQLiteAdapter = require('@nozbe/watermelondb/adapters/sqlite').default;
 require('@nozbe/watermelondb/utils/common/logger').default.silence();
 
+export const createSqliteStore = (dbName) =>
+  createWatermelonStore(new SQLiteAdapter({ schema: STORE_SCHEMA, dbName }));
+
 /** The real client on SQLite, with a network and wall clock that the test controls. */
 export class HeadlessPhone {
   /** Replace to simulate a fault: `(request, forward) => Promise<response>`. */
@@ -54,9 +57,7 @@ export class HeadlessPhone {
   async launch() {
     await this.kill();
     const { clock } = this.scenario;
-    this.store =
-      this.persistentStore ??
-      createWatermelonStore(new SQLiteAdapter({ schema: STORE_SCHEMA, dbName: this.databasePath }));
+    this.store = this.persistentStore ?? createSqliteStore(this.databasePath);
     const { store } = this;
     this.client = new Client({
       clock: {

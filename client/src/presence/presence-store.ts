@@ -7,6 +7,7 @@ import type { Presence } from '@safety/core/presence/presence';
 import { MINUTE_MS, SECOND_MS, type CancelTimeout } from '@safety/core/time';
 import { isEqual, keyBy, pickBy, uniq } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { Session } from '../session';
 import { selectManagedMembers } from './managed-members';
 
@@ -27,6 +28,8 @@ export class PresenceStore {
   #listenerCount = 0;
   #unsubscribers: (() => void)[] = [];
   #visibleUserIds = new Set<string>();
+  /** The lists from which `#visibleUserIds` was computed. */
+  #directory: object | null = null;
   #activeFetch: { controller: AbortController; signalledItems: Presence[] } | null = null;
   #cancelRefetch: CancelTimeout | null = null;
 
@@ -102,6 +105,10 @@ export class PresenceStore {
 
   /** Drops the people whom the user no longer manages. Returns whether the set of visible people changed. */
   #updateVisibleUsers(): boolean {
+    const { view } = this.session;
+    const directory = { users: view.list('user'), teams: view.list('team') };
+    if (shallow(directory, this.#directory)) return false;
+    this.#directory = directory;
     const userIds = listVisibleUserIds(this.session);
     if (isEqual(userIds, [...this.#visibleUserIds])) return false;
     this.#visibleUserIds = new Set(userIds);

@@ -1,5 +1,7 @@
+import type { Incident } from '@safety/core/incidents/records';
 import type { Change, SyncPage } from '@safety/core/protocol/sync';
 import { getCacheExpiryTime, RECORD_TYPES, type AnyRecord, type RecordType } from '@safety/core/records';
+import { HOUR_MS } from '@safety/core/time';
 import { partition } from 'es-toolkit';
 import type { Store, StoreOperation } from '../ports';
 
@@ -7,13 +9,19 @@ import type { Store, StoreOperation } from '../ports';
 const COLLECTIONS = { position: 'sync', records: 'records', incidents: 'incidents' };
 export const CACHE_COLLECTIONS = Object.values(COLLECTIONS);
 
+/** Small enough to parse between two frames on a slow phone. */
+export const INCIDENTS_PER_READ = 500;
+const PRUNE_INTERVAL_MS = HOUR_MS;
+
+export type RecordKey = Pick<Change, 'type' | 'id'>;
+
 export interface DroppedRecord {
   type: RecordType;
   record: AnyRecord;
 }
 
 export interface CacheListener {
-  onChange(types: RecordType[]): void;
+  onChange(keys: RecordKey[]): void;
   onResetStart(): void;
   /** Receives the records that the server did not send again after a reset. */
   onResetEnd(droppedRecords: DroppedRecord[]): void;
@@ -36,6 +44,10 @@ export interface SyncPosition {
   lastSyncTime: number | null;
 }
 
+function getSortKey({ type, record }: CachedRecord): string | undefined {
+  return type === 'incident' ? `${(record as Incident).occurredAt} ${record.id}` : undefined;
+}
+
 /** The server's records as last synced, in memory and mirrored to the store. */
 export class RecordCache {
   position: SyncPosition = { cursor: null, seq: 0, generation: 0, isComplete: false, lastSyncTime: null };
@@ -44,6 +56,7 @@ export class RecordCache {
   #idsChangedWhileLoading: Set<string> | null = new Set();
   /** A failed write is retried with the next one, so the stored cursor never runs ahead of the stored records. */
   readonly #unsavedOperations = new Map<string, StoreOperation>();
+  #nextPruneTime = 0;
 
   constructor(
     private readonly store: Store,
@@ -59,20 +72,28 @@ export class RecordCache {
   }
 
   async loadEssentials(now: number): Promise<void> {
-    const [positions] = await Promise.all([
+    const [positions, storedRecords] = await Promise.all([
       this.store.readCollection(COLLECTIONS.position),
-      this.#load(COLLECTIONS.records, now),
+      this.store.readCollection(COLLECTIONS.records),
     ]);
     this.position = (positions[0] as SyncPosition | undefined) ?? this.position;
-    this.listener.onChange(RECORD_TYPES);
+    this.#nextPruneTime = now + PRUNE_INTERVAL_MS;
+    this.#restoreRecords(storedRecords as CachedRecord[], now);
   }
 
-  async loadIncidents(now: number): Promise<void> {
+  /** Loads the newest incidents first, and awaits `yieldThread` between reads so that input is handled. */
+  async loadIncidents(now: number, yieldThread: () => Promise<void>): Promise<void> {
     try {
-      await this.#load(COLLECTIONS.incidents, now);
+      let before: string | undefined;
+      do {
+        const page = await this.store.readPage(COLLECTIONS.incidents, { before, limit: INCIDENTS_PER_READ });
+        this.#restoreRecords(page as CachedRecord[], now);
+        const lastOfFullPage = page[INCIDENTS_PER_READ - 1] as CachedRecord | undefined;
+        before = lastOfFullPage && getSortKey(lastOfFullPage);
+        if (before) await yieldThread();
+      } while (before);
     } finally {
       this.#idsChangedWhileLoading = null;
-      this.listener.onChange(['incident']);
     }
   }
 
@@ -93,9 +114,9 @@ export class RecordCache {
       value: this.position,
     });
     for (const change of page.changes) this.#applyChange(change);
-    // Scanning every record is left to the end of a catch-up and to heartbeats.
+    // Pruning scans every record, so it runs only at the end of a catch-up and once per PRUNE_INTERVAL_MS.
     const removals =
-      !page.more && (!wasComplete || page.changes.length === 0) ? this.#removeObsolete(now) : [];
+      !page.more && (!wasComplete || now >= this.#nextPruneTime) ? this.#removeObsolete(now) : [];
     return this.#publish([...page.changes, ...removals]);
   }
 
@@ -105,16 +126,20 @@ export class RecordCache {
     return this.#publish(changes);
   }
 
-  async #load(collection: string, now: number): Promise<void> {
-    for (const cached of (await this.store.readCollection(collection)) as CachedRecord[]) {
-      const { type, record } = cached;
+  #restoreRecords(storedRecords: CachedRecord[], now: number): void {
+    for (const cached of storedRecords) {
+      const { type, record, generation } = cached;
       if (this.#idsChangedWhileLoading?.has(record.id)) continue;
-      if (getCacheExpiryTime(type, record) > now) this.#recordsByType.get(type)?.set(record.id, cached);
-      else this.#applyChange({ type, id: record.id, record: null });
+      const isDroppedByReset = this.position.isComplete && generation < this.position.generation;
+      if (isDroppedByReset || getCacheExpiryTime(type, record) <= now)
+        this.#applyChange({ type, id: record.id, record: null });
+      else this.#recordsByType.get(type)?.set(record.id, cached);
     }
+    this.listener.onChange(storedRecords.map(({ type, record }) => ({ type, id: record.id })));
   }
 
   #removeObsolete(now: number): Change[] {
+    this.#nextPruneTime = now + PRUNE_INTERVAL_MS;
     const cachedRecords = [...this.#recordsByType.values()].flatMap((records) => [...records.values()]);
     const [dropped, current] = partition(
       cachedRecords,
@@ -144,6 +169,7 @@ export class RecordCache {
       collection: type === 'incident' ? COLLECTIONS.incidents : COLLECTIONS.records,
       key,
       value: cached,
+      sortKey: cached && getSortKey(cached),
     });
   }
 
@@ -151,7 +177,7 @@ export class RecordCache {
     const operations = [...this.#unsavedOperations.values()];
     // Queued before listeners run, so that a write they retire is deleted only after its record is stored.
     const saving = this.store.write(operations);
-    this.listener.onChange([...new Set(changes.map(({ type }) => type))]);
+    this.listener.onChange(changes);
     await saving;
     for (const operation of operations) {
       if (this.#unsavedOperations.get(operation.key) === operation)

@@ -1,3 +1,4 @@
+import type { RecordQuery } from '@safety/client/record-query';
 import type { Session } from '@safety/client/session';
 import type { Org, User } from '@safety/core/accounts/records';
 import type { RecordOf, RecordType } from '@safety/core/records';
@@ -12,6 +13,11 @@ function useView<Value>(readValue: (session: Session) => Value): Value {
 /** Live, and in no particular order. */
 export function useRecords<Type extends RecordType>(type: Type): readonly RecordOf<Type>[] {
   return useView(({ view }) => view.list(type));
+}
+
+/** `query` must keep its identity between renders. */
+export function useRecordQuery<Type extends RecordType>(query: RecordQuery<Type>): readonly RecordOf<Type>[] {
+  return useView(({ view }) => view.select(query));
 }
 
 export function useRecord<Type extends RecordType>(type: Type, id: string): RecordOf<Type> | undefined {

@@ -1,13 +1,11 @@
 import { Checkbox, Group } from '@mantine/core';
-import { createFeedSelector } from '@safety/client/incidents/selectors';
 import type { Emergency } from '@safety/core/emergencies/records';
-import { DEFAULT_FILTERS } from '@safety/core/incidents/filters';
 import type { MapAnnotations, PersonMarker } from '@safety/core/maps/annotations';
 import { createOverviewCamera, type MapCamera } from '@safety/core/maps/camera';
 import type { MapSelection } from '@safety/core/maps/selection';
 import type { MemberStatus } from '@safety/core/team/member-status';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useHasSynced, useRecords } from '../app/use-records';
+import { useHasSynced } from '../app/use-records';
 import { useOpenEmergencies } from '../emergencies/use-emergencies';
 import { LazySafetyMap } from '../maps/lazy-safety-map';
 import { useCamera } from '../maps/use-camera';
@@ -15,6 +13,7 @@ import { usePlaces } from '../places/use-places';
 import { Panel } from '../ui/panel';
 import { MapSelectionList } from './map-selection-list';
 import { useTeamEmergencies, type TeamEmergency } from './use-team-emergencies';
+import { useVerifiedIncidents } from './use-verified-incidents';
 
 const LAYERS = ['Incidents', 'Places', 'People'];
 
@@ -43,19 +42,15 @@ function listPersonMarkers(statuses: MemberStatus[]): PersonMarker[] {
 
 export function MapPanel({ statuses, now }: { statuses: MemberStatus[]; now: number }): ReactNode {
   const hasSynced = useHasSynced();
-  const allIncidents = useRecords('incident');
+  const verifiedIncidents = useVerifiedIncidents('30d', now);
   const openEmergencies = useOpenEmergencies();
   const teamEmergencies = useTeamEmergencies();
   const places = usePlaces();
-  const [selectFeed] = useState(createFeedSelector);
   const [layers, setLayers] = useState(LAYERS);
   const [selection, setSelection] = useState<MapSelection | null>(null);
 
   // Waiting for the first sync clusters the incidents once, instead of once for each page of it.
-  const incidents = useMemo(
-    () => (hasSynced ? selectFeed(allIncidents, DEFAULT_FILTERS, now) : []),
-    [hasSynced, selectFeed, allIncidents, now],
-  );
+  const incidents = useMemo(() => (hasSynced ? verifiedIncidents : []), [hasSynced, verifiedIncidents]);
   const emergencies = useMemo(
     () => [...listEmergencyMarkers(openEmergencies), ...listTeamSosMarkers(teamEmergencies)],
     [openEmergencies, teamEmergencies],

@@ -1,14 +1,13 @@
-import { selectReviewQueue } from '@safety/client/incidents/selectors';
+import { REVIEW_QUEUE_QUERY } from '@safety/client/incidents/selectors';
 import { ClipboardCheck } from 'lucide-react';
-import { useMemo, type ReactNode } from 'react';
-import { useRecords } from '../app/use-records';
+import type { ReactNode } from 'react';
+import { useRecordQuery } from '../app/use-records';
 import { Annunciator } from '../ui/annunciator';
 import { ListPanel } from '../ui/list-panel';
 import { IncidentRow } from './incident-row';
 
 export function ReviewPanel({ now }: { now: number }): ReactNode {
-  const incidents = useRecords('incident');
-  const queue = useMemo(() => selectReviewQueue(incidents), [incidents]);
+  const queue = useRecordQuery(REVIEW_QUEUE_QUERY);
   return (
     <ListPanel
       title="Review queue"

@@ -1,6 +1,5 @@
 import { isUnreadAlert } from '@safety/client/alerts/selectors';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
-import { DEFAULT_FILTERS, filterIncidents } from '@safety/core/incidents/filters';
 import type { Tone } from '@safety/core/palette';
 import type { MemberStatus } from '@safety/core/team/member-status';
 import type { ReactNode } from 'react';
@@ -9,6 +8,7 @@ import { useOpenEmergencies } from '../emergencies/use-emergencies';
 import { Columns } from '../ui/columns';
 import { Readout } from '../ui/readout';
 import { countUnanswered, useTeamEmergencies } from './use-team-emergencies';
+import { useVerifiedIncidents } from './use-verified-incidents';
 
 /** A zero shows as a dash unless the data is current, because it would read as "all is well". */
 function CountReadout({ caption, count, tone }: { caption: string; count: number; tone?: Tone }): ReactNode {
@@ -31,12 +31,7 @@ function TeamReadouts({ statuses }: { statuses: MemberStatus[] }): ReactNode {
 
 function ResponderReadouts({ now }: { now: number }): ReactNode {
   const unreadAlerts = useRecords('alert').filter(isUnreadAlert);
-  const recentIncidents = filterIncidents(
-    useRecords('incident'),
-    { ...DEFAULT_FILTERS, timeRange: '24h' },
-    now,
-  );
-  const verifiedCount = recentIncidents.filter(({ status }) => status === 'verified').length;
+  const verifiedCount = useVerifiedIncidents('24h', now).length;
   return (
     <>
       <CountReadout caption="Unread alerts" count={unreadAlerts.length} tone="accent" />

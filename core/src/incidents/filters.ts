@@ -60,11 +60,10 @@ function isSelected<Value>(selection: Value[], value: Value): boolean {
   return selection.length === 0 || selection.includes(value);
 }
 
-export function filterIncidents(
-  incidents: readonly Incident[],
+export function createIncidentMatcher(
   filters: IncidentFilters,
   now: number,
-): Incident[] {
+): (incident: Incident) => boolean {
   const { countries, timeRange, severities, categoryIds, parties } = filters;
   const since = toTimestamp(now - TIME_RANGE_DURATIONS_MS[timeRange]);
   const searchPatterns = buildSearchPatterns(filters.text).map((source) => new RegExp(source, 'i'));
@@ -72,13 +71,11 @@ export function filterIncidents(
   const isInTimeRange = ({ occurredAt, inForceUntil }: Incident): boolean =>
     occurredAt >= since || (timeRange === '30d' && inForceUntil !== null && inForceUntil >= since);
 
-  return incidents.filter(
-    (incident) =>
-      isSelected<string | null>(countries, getCountryFilterValue(incident)) &&
-      isSelected(severities, incident.severity) &&
-      isSelected(categoryIds, incident.categoryId) &&
-      isInTimeRange(incident) &&
-      (parties.length === 0 || incident.parties.some((party) => parties.includes(party))) &&
-      searchPatterns.every((pattern) => containsPattern(incident, pattern)),
-  );
+  return (incident) =>
+    isSelected<string | null>(countries, getCountryFilterValue(incident)) &&
+    isSelected(severities, incident.severity) &&
+    isSelected(categoryIds, incident.categoryId) &&
+    isInTimeRange(incident) &&
+    (parties.length === 0 || incident.parties.some((party) => parties.includes(party))) &&
+    searchPatterns.every((pattern) => containsPattern(incident, pattern));
 }

@@ -1,17 +1,23 @@
 import type { Files } from '@safety/client/incidents/photo-storage';
 import { createMissingFileProblem } from '@safety/phone/device/missing-file';
-import { createStore, del, get, keys, set, type UseStore } from 'idb-keyval';
+import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
 import { v4 as createUuid } from 'uuid';
+
+interface Schema extends DBSchema {
+  files: { key: string; value: Blob };
+}
 
 const getDirectoryUri = (directory: string): string => `file:///documents/${directory}/`;
 
 /** Durable files live in IndexedDB. Temporary ones live in memory, so a relaunch deletes them. */
 export class BrowserFiles implements Files {
   readonly #temporaryFiles = new Map<string, Blob>();
-  readonly #durableFiles: UseStore;
+  readonly #database: Promise<IDBPDatabase<Schema>>;
 
   constructor(phoneName: string) {
-    this.#durableFiles = createStore(`files.${phoneName}`, 'files');
+    this.#database = openDB<Schema>(`files.${phoneName}`, 1, {
+      upgrade: (database) => void database.createObjectStore('files'),
+    });
   }
 
   writeTemporaryFile(content: Blob): string {
@@ -21,24 +27,24 @@ export class BrowserFiles implements Files {
   }
 
   async readFile(uri: string): Promise<Blob> {
-    const content = this.#temporaryFiles.get(uri) ?? (await get<Blob>(uri, this.#durableFiles));
+    const content = this.#temporaryFiles.get(uri) ?? (await (await this.#database).get('files', uri));
     if (!content) throw createMissingFileProblem();
     return content;
   }
 
   async persist(temporaryUri: string, directory: string): Promise<string> {
     const uri = `${getDirectoryUri(directory)}${createUuid()}.jpg`;
-    await set(uri, await this.readFile(temporaryUri), this.#durableFiles);
+    await (await this.#database).put('files', await this.readFile(temporaryUri), uri);
     return uri;
   }
 
   async list(directory: string): Promise<string[]> {
-    const uris = await keys<string>(this.#durableFiles);
+    const uris = await (await this.#database).getAllKeys('files');
     return uris.filter((uri) => uri.startsWith(getDirectoryUri(directory)));
   }
 
-  remove(uri: string): Promise<void> {
+  async remove(uri: string): Promise<void> {
     this.#temporaryFiles.delete(uri);
-    return del(uri, this.#durableFiles);
+    await (await this.#database).delete('files', uri);
   }
 }

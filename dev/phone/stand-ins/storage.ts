@@ -1,40 +1,84 @@
-import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
-import logger from '@nozbe/watermelondb/utils/common/logger';
-import type { Store, Vault } from '@safety/client/ports';
-import { createWatermelonStore, STORE_SCHEMA } from '@safety/phone/storage/watermelon-store';
+import type { Store, StoreOperation, Vault } from '@safety/client/ports';
+import { coalesceWrites } from '@safety/phone/storage/coalesce-writes';
+import { chunk } from 'es-toolkit';
+import { openDB, type DBSchema, type IDBPObjectStore } from 'idb';
 import type { Handset } from '../handset';
 
-interface Loki {
-  saveDatabase(callback: (error?: Error) => void): void;
+/** IndexedDB has no batch request, and each request costs time on the JavaScript thread. */
+const REQUESTS_PER_TASK = 100;
+
+interface Entry {
+  collection: string;
+  key: string;
+  sortKey: string | undefined;
+  json: string;
 }
 
-function saveDatabase(adapter: LokiJSAdapter): Promise<void> {
-  return new Promise((resolve, reject) => {
-    adapter.unsafeExecute(
-      { loki: (loki: Loki) => loki.saveDatabase((error) => (error ? reject(error) : resolve())) },
-      (result) => {
-        if ('error' in result) reject(result.error);
-      },
+interface Schema extends DBSchema {
+  entries: { key: [string, string]; value: Entry; indexes: { sortKey: [string, string] } };
+}
+
+/** In IndexedDB's key order, an array follows every string. */
+function getCollectionRange(collection: string, before?: string): IDBKeyRange {
+  return IDBKeyRange.bound([collection], [collection, before ?? []], false, true);
+}
+
+const parseEntry = ({ json }: Entry): unknown => JSON.parse(json);
+
+async function applyOperations(
+  store: IDBPObjectStore<Schema, ['entries'], 'entries', 'readwrite'>,
+  operations: StoreOperation[],
+): Promise<void> {
+  for (const taskOperations of chunk(operations, REQUESTS_PER_TASK)) {
+    await Promise.all(
+      taskOperations.map(({ collection, key, sortKey, value }) =>
+        value === undefined
+          ? store.delete([collection, key])
+          : store.put({ collection, key, sortKey, json: JSON.stringify(value) }),
+      ),
     );
-  });
+  }
 }
 
-/** LokiJS saves on a timer by default, but `Store` promises that a write is durable once it resolves. */
-export function createLokiStore(phoneName: string): Store {
-  logger.silence();
-  const adapter = new LokiJSAdapter({
-    dbName: `store.${phoneName}`,
-    schema: STORE_SCHEMA,
-    useWebWorker: false,
-    useIncrementalIndexedDB: true,
-    extraLokiOptions: { autosave: false },
+/**
+ * IndexedDB in place of SQLite: both read through an index, off the JavaScript thread. WatermelonDB's web
+ * adapter does neither: it loads the whole database at launch and scans it for each query.
+ */
+export function createBrowserStore(phoneName: string): Store {
+  const opening = openDB<Schema>(`entries.${phoneName}`, 1, {
+    upgrade(database) {
+      const entries = database.createObjectStore('entries', { keyPath: ['collection', 'key'] });
+      entries.createIndex('sortKey', ['collection', 'sortKey']);
+    },
   });
-  const store = createWatermelonStore(adapter);
-  return {
-    readCollection: (collection) => store.readCollection(collection),
-    write: (operations) => store.write(operations).then(() => saveDatabase(adapter)),
-    clearCollections: (collections) => store.clearCollections(collections).then(() => saveDatabase(adapter)),
-  };
+
+  return coalesceWrites({
+    async readCollection(collection) {
+      const entries = await (await opening).getAll('entries', getCollectionRange(collection));
+      return entries.map(parseEntry);
+    },
+
+    async readPage(collection, { before, limit }) {
+      const index = (await opening).transaction('entries').store.index('sortKey');
+      const range = getCollectionRange(collection, before);
+      // `getAll` reads in ascending order only, so a cursor finds the entry just below the page.
+      const below = await (await index.openKeyCursor(range, 'prev'))?.advance(limit);
+      const entries = await index.getAll(
+        below ? IDBKeyRange.bound(below.key, range.upper, true, true) : range,
+      );
+      return entries.reverse().map(parseEntry);
+    },
+
+    async write(operations) {
+      const { store, done } = (await opening).transaction('entries', 'readwrite');
+      await Promise.all([applyOperations(store, operations), done]);
+    },
+
+    async clearCollections(collections) {
+      const { store, done } = (await opening).transaction('entries', 'readwrite');
+      await Promise.all([...collections.map((name) => store.delete(getCollectionRange(name))), done]);
+    },
+  });
 }
 
 export function createVault(handset: Handset): Vault {

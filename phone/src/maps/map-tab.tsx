@@ -3,6 +3,7 @@ import type { Message } from '@safety/core/i18n';
 import { incidentMessages } from '@safety/core/incidents/messages';
 import { createPointCamera, TOWN_ZOOM } from '@safety/core/maps/camera';
 import type { MapSelection } from '@safety/core/maps/selection';
+import { SECOND_MS } from '@safety/core/time';
 import { pickBy } from 'es-toolkit';
 import Layers from 'lucide-react-native/icons/layers';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
@@ -26,13 +27,8 @@ import { useOverviewCamera } from './use-overview-camera';
 import { useOwnPosition } from './use-own-position';
 import { usePlaces } from './use-places';
 
-/** Holds `value` while another screen is in front, so that a hidden map does not recluster. */
-function useValueWhileFocused<Value>(value: Value): Value {
-  const isFocused = useIsFocused();
-  const [heldValue, setHeldValue] = useState(value);
-  if (isFocused && value !== heldValue) setHeldValue(value);
-  return heldValue;
-}
+/** Each update serializes every pin for the native map, which then clusters them again. */
+const PIN_UPDATE_INTERVAL_MS = 2 * SECOND_MS;
 
 /** Says why there are no pins, since an empty map would otherwise read as a safe area. */
 function NoPinsNotice({ isLayerHidden }: { isLayerHidden: boolean }): ReactNode {
@@ -54,8 +50,8 @@ function NoPinsNotice({ isLayerHidden }: { isLayerHidden: boolean }): ReactNode 
 export function MapTab(): ReactNode {
   const t = useTranslate();
   const openRoute = useOpenRoute();
-  const incidents = useFilteredIncidents();
-  const drawnIncidents = useDeferredValue(useValueWhileFocused(incidents));
+  const incidents = useFilteredIncidents(PIN_UPDATE_INTERVAL_MS);
+  const drawnIncidents = useDeferredValue(incidents);
   const places = usePlaces();
   const position = useOwnPosition();
   const [camera, setCamera] = useOverviewCamera(incidents, places);

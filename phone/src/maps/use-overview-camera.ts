@@ -1,6 +1,7 @@
 import type { Point } from '@safety/core/geography/position';
 import { createOverviewCamera, type MapCamera } from '@safety/core/maps/camera';
 import { useState } from 'react';
+import { useValueWhileFocused } from '../app/focus-hooks';
 import { useSessionState } from '../app/hooks';
 import type { Places } from './use-places';
 
@@ -9,7 +10,7 @@ export function useOverviewCamera(
   incidents: readonly Point[],
   places: Places,
 ): [MapCamera, (camera: MapCamera) => void] {
-  const isCacheComplete = useSessionState((state) => state.isCacheComplete);
+  const isCacheComplete = useValueWhileFocused(useSessionState((state) => state.isCacheComplete));
   const createOverview = (): MapCamera => createOverviewCamera(incidents, places);
   const [state, setState] = useState(() => ({ camera: createOverview(), isFinal: isCacheComplete }));
   if (isCacheComplete && !state.isFinal) setState({ camera: createOverview(), isFinal: true });

@@ -1,5 +1,6 @@
 import { appSchema, Database, Model, Q, tableSchema, type DatabaseAdapter } from '@nozbe/watermelondb';
 import type { Store, StoreOperation } from '@safety/client/ports';
+import { coalesceWrites, getEntryId } from './coalesce-writes';
 
 const TABLE = 'entries';
 
@@ -11,8 +12,11 @@ export const STORE_SCHEMA = appSchema({
       name: TABLE,
       columns: [
         { name: 'collection_name', type: 'string', isIndexed: true },
+        { name: 'sort_key', type: 'string' },
         { name: 'json', type: 'string' },
       ],
+      // `isIndexed` covers one column, which would make SQLite sort the whole collection for each page.
+      unsafeSql: (sql) => `${sql}create index entries_sort_key on ${TABLE} (collection_name, sort_key);`,
     }),
   ],
 });
@@ -20,8 +24,6 @@ export const STORE_SCHEMA = appSchema({
 class Entry extends Model {
   static override table = TABLE;
 }
-
-const getEntryId = ({ collection, key }: StoreOperation): string => `${collection}.${key}`;
 
 /** The client's store on WatermelonDB. Readers and writers share one queue, which keeps calls in order. */
 export function createWatermelonStore(adapter: DatabaseAdapter): Store {
@@ -31,23 +33,34 @@ export function createWatermelonStore(adapter: DatabaseAdapter): Store {
   function prepareOperation(operation: StoreOperation, existing: Entry | undefined): Entry | undefined {
     if (operation.value === undefined) return existing?.prepareDestroyPermanently();
     const json = JSON.stringify(operation.value);
-    if (existing) return existing.prepareUpdate((entry) => entry._setRaw('json', json));
-    return entries.prepareCreateFromDirtyRaw({
-      id: getEntryId(operation),
-      collection_name: operation.collection,
-      json,
+    const { collection, sortKey = '' } = operation;
+    if (!existing) {
+      const id = getEntryId(operation);
+      return entries.prepareCreateFromDirtyRaw({ id, collection_name: collection, sort_key: sortKey, json });
+    }
+    return existing.prepareUpdate((entry) => {
+      entry._setRaw('sort_key', sortKey);
+      entry._setRaw('json', json);
     });
   }
 
-  return {
-    readCollection: (collection) =>
-      database.read(async () => {
-        // Raw rows skip the model cache, which is most of the cost of loading thousands of incidents.
-        const rows = (await entries.query(Q.where('collection_name', collection)).unsafeFetchRaw()) as {
-          json: string;
-        }[];
-        return rows.map(({ json }): unknown => JSON.parse(json));
-      }),
+  function readValues(collection: string, clauses: Q.Clause[]): Promise<unknown[]> {
+    return database.read(async () => {
+      // Raw rows skip the model cache, which is most of the cost of loading thousands of incidents.
+      const rows = await entries.query(Q.where('collection_name', collection), ...clauses).unsafeFetchRaw();
+      return (rows as { json: string }[]).map(({ json }): unknown => JSON.parse(json));
+    });
+  }
+
+  return coalesceWrites({
+    readCollection: (collection) => readValues(collection, []),
+
+    readPage: (collection, { before, limit }) =>
+      readValues(collection, [
+        ...(before ? [Q.where('sort_key', Q.lt(before))] : []),
+        Q.sortBy('sort_key', Q.desc),
+        Q.take(limit),
+      ]),
 
     write: (operations) =>
       database.write(async () => {
@@ -66,5 +79,5 @@ export function createWatermelonStore(adapter: DatabaseAdapter): Store {
         const obsolete = await entries.query(Q.where('collection_name', Q.oneOf(collections))).fetch();
         await database.batch(obsolete.map((entry) => entry.prepareDestroyPermanently()));
       }),
-  };
+  });
 }

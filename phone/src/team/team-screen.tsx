@@ -8,6 +8,7 @@ import { partition } from 'es-toolkit';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useValueWhileFocused } from '../app/focus-hooks';
 import { useLocalValue, useServerTime } from '../app/hooks';
 import { useOpenRoute } from '../app/navigation';
 import { SyncedEmptyState } from '../app/synced-empty-state';
@@ -73,7 +74,7 @@ export function TeamScreen(): ReactNode {
 
 function TeamOverview({ team, children }: { team: Team; children: ReactNode }): ReactNode {
   const t = useTranslate();
-  const now = useServerTime(REFRESH_INTERVAL_MS);
+  const now = useValueWhileFocused(useServerTime(REFRESH_INTERVAL_MS));
   const presence = usePresence();
   const statuses = useMemberStatuses(team.id, presence, now);
   const [query, setQuery] = useState('');

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { resolveColor, useTheme, type ContentColor } from './theme';
 
@@ -19,7 +19,8 @@ interface IconProps {
 const MIRRORED_STYLE = { transform: [{ scaleX: -1 }] };
 
 /** Hidden from screen readers: the text or control beside it carries the meaning. */
-export function Icon({
+// Memoized, because a recycled list row keeps its icons, and each is a tree of SVG views.
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 20,
   color = 'primary',
@@ -32,4 +33,4 @@ export function Icon({
       <Glyph size={size} color={tintColor ?? resolveColor(colors, color)} />
     </View>
   );
-}
+});

@@ -7,6 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useValueWhileFocused } from '../../app/focus-hooks';
 import { useIsOffline, useLocalValue, useSession, useSessionState } from '../../app/hooks';
 import { useOpenRoute } from '../../app/navigation';
 import { Button } from '../../ui/button';
@@ -33,12 +34,13 @@ export function FeedScreen(): ReactNode {
   const openRoute = useOpenRoute();
   const incidents = useFilteredIncidents();
   const [filters] = useLocalValue(INCIDENT_FILTERS);
+  const appliedFilters = useValueWhileFocused(filters);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const listRef = useRef<FlashListRef<Incident>>(null);
 
   useEffect(() => {
     listRef.current?.scrollToTop();
-  }, [filters]);
+  }, [appliedFilters]);
 
   function refreshFeed(): void {
     setIsRefreshing(true);

@@ -1,10 +1,11 @@
-import { selectOwnReports } from '@safety/client/incidents/selectors';
+import { createOwnReportsQuery } from '@safety/client/incidents/selectors';
 import type { Incident } from '@safety/core/incidents/records';
 import { useMemo } from 'react';
-import { useRecords, useUser } from '../../app/hooks';
+import { useRecordsWhileFocused } from '../../app/focus-hooks';
+import { useUser } from '../../app/hooks';
 
-export function useOwnReports(): Incident[] {
-  const incidents = useRecords('incident');
+export function useOwnReports(): readonly Incident[] {
   const userId = useUser().id;
-  return useMemo(() => selectOwnReports(incidents, userId), [incidents, userId]);
+  const query = useMemo(() => createOwnReportsQuery(userId), [userId]);
+  return useRecordsWhileFocused((view) => view.select(query));
 }

@@ -1,9 +1,7 @@
-import { selectReviewQueue } from '@safety/client/incidents/selectors';
+import { REVIEW_QUEUE_QUERY } from '@safety/client/incidents/selectors';
 import type { Incident } from '@safety/core/incidents/records';
-import { useMemo } from 'react';
-import { useRecords } from '../../app/hooks';
+import { useRecordsWhileFocused } from '../../app/focus-hooks';
 
-export function useReviewQueue(): Incident[] {
-  const incidents = useRecords('incident');
-  return useMemo(() => selectReviewQueue(incidents), [incidents]);
+export function useReviewQueue(): readonly Incident[] {
+  return useRecordsWhileFocused((view) => view.select(REVIEW_QUEUE_QUERY));
 }

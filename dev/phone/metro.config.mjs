@@ -1,0 +1,3 @@
+import { createMetroConfig } from '../../phone/metro.config.mjs';
+
+export default createMetroConfig(import.meta.dirname);

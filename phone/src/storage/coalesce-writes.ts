@@ -1,0 +1,54 @@
+import type { Store, StoreOperation } from '@safety/client/ports';
+import { difference, noop } from 'es-toolkit';
+
+interface Batch {
+  operationsById: Map<string, StoreOperation>;
+  saving: Promise<void>;
+}
+
+export const getEntryId = ({ collection, key }: StoreOperation): string => `${collection}.${key}`;
+
+/**
+ * Merges consecutive writes that are waiting for `store` into one, in which the last value of a key wins.
+ * However fast changes arrive, a write such as an SOS then waits for one transaction, not for a backlog.
+ */
+export function coalesceWrites(store: Store): Store {
+  let queue: Promise<unknown> = Promise.resolve();
+  /** The last call in the queue, if that is a write which has not started. */
+  let openBatch: Batch | null = null;
+  /** The record cache repeats its operations until they are confirmed, and these need no second write. */
+  let lastStoredOperations: StoreOperation[] = [];
+
+  function enqueue<Result>(call: () => Promise<Result>): Promise<Result> {
+    openBatch = null;
+    const result = queue.then(call);
+    queue = result.catch(noop);
+    return result;
+  }
+
+  function enqueueBatch(): Batch {
+    const operationsById = new Map<string, StoreOperation>();
+    const saving = enqueue(async () => {
+      if (openBatch?.operationsById === operationsById) openBatch = null;
+      const operations = [...operationsById.values()];
+      await store.write(difference(operations, lastStoredOperations));
+      lastStoredOperations = operations;
+    });
+    return { operationsById, saving };
+  }
+
+  return {
+    readCollection: (collection) => enqueue(() => store.readCollection(collection)),
+    readPage: (collection, range) => enqueue(() => store.readPage(collection, range)),
+    clearCollections: (collections) =>
+      enqueue(() => {
+        lastStoredOperations = [];
+        return store.clearCollections(collections);
+      }),
+    write(operations) {
+      openBatch ??= enqueueBatch();
+      for (const operation of operations) openBatch.operationsById.set(getEntryId(operation), operation);
+      return openBatch.saving;
+    },
+  };
+}
