@@ -1,5 +1,4 @@
 import { MAX_DOCUMENT_ENTRIES } from '@safety/server/hazards/formats/read-document';
-import { MAX_XML_DEPTH } from '@safety/server/hazards/formats/xml';
 import { describe, expect, test } from 'vitest';
 import {
   buildCapInfo,
@@ -159,13 +158,14 @@ test.each([
   ['empty', ' '],
   ['neither XML nor GeoJSON', 'name,lat,lng'],
   ['a web page', '<!DOCTYPE html><title>Sign in</title>'],
-  ['XML of another kind', '<kml/>'],
+  ['no alert or feed', '<kml/>'],
   ['not a list of USGS earthquakes', formatUsgs({ type: 'Feature', properties: { name: 'Office' } })],
   ['JSON is damaged', formatUsgs(buildEarthquake()).slice(0, -10)],
   ['XML is damaged', formatCapAlert().slice(0, -10)],
   ['not UTF-8', Buffer.from(formatCapAlert({ headline: 'Tempête' }), 'latin1')],
-  ['declares entities', `<!DOCTYPE alert [<!ENTITY name "text">]>${formatCapAlert({ headline: '&name;' })}`],
-  ['nested more than', '<a>'.repeat(MAX_XML_DEPTH + 1)],
+  ['undefined entity', `<!DOCTYPE alert [<!ENTITY name "text">]>${formatCapAlert({ headline: '&name;' })}`],
+  ['nested more than', '<a>'.repeat(1000)],
+  ['tags or more', '<a/>'.repeat(300_000)],
   ['more than 5000 entries', formatRss(...Array(MAX_DOCUMENT_ENTRIES + 1).fill(''))],
 ])('a document is refused with: %s', async (cause, text) => {
   await expect(readEntries(text)).rejects.toThrow(cause);

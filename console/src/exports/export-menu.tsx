@@ -23,10 +23,12 @@ interface ExportMenuProps {
   kind: ExportKind;
   /** The page's filters, as the export's query parameters. */
   query?: object;
+  /** Replaces the button's text, on a page with several exports. */
+  label?: string;
 }
 
 /** A plain button if `kind` has one format. Times are exported in the browser's time zone. */
-export function ExportMenu({ kind, query }: ExportMenuProps): ReactNode {
+export function ExportMenu({ kind, query, label }: ExportMenuProps): ReactNode {
   const session = useSession();
   const download = useMutation({
     mutationFn(format: ExportFormat) {
@@ -47,7 +49,7 @@ export function ExportMenu({ kind, query }: ExportMenuProps): ReactNode {
   if (formats.length === 1) {
     return (
       <Button {...buttonProps} onClick={() => download.mutate(formats[0])}>
-        Export {FORMAT_WORDING[formats[0]].label}
+        {label ?? `Export ${FORMAT_WORDING[formats[0]].label}`}
       </Button>
     );
   }
@@ -55,7 +57,7 @@ export function ExportMenu({ kind, query }: ExportMenuProps): ReactNode {
     <Menu position="bottom-end" withinPortal={false} withInitialFocusPlaceholder={false}>
       <Menu.Target>
         <Button {...buttonProps} rightSection={<ChevronDown size={16} aria-hidden />}>
-          Export
+          {label ?? 'Export'}
         </Button>
       </Menu.Target>
       <Menu.Dropdown>

@@ -4,14 +4,14 @@ import { unwrapLongitude } from '@safety/core/maps/geojson';
 import type { IncidentExtent } from '@safety/core/nearby/proximity';
 import { Problem } from '@safety/core/problem';
 import { compact, partition, uniq } from 'es-toolkit';
-import { truncateText } from '../../imports/incidents/fit-text';
+import type { XmlElement } from '../../imports/files/xml';
+import { quoteValue } from '../../imports/row-error';
 import { createEnclosingRing, findAreaCenter, fitArea, MAX_AREA_VERTICES } from '../area';
-import { selectTexts, type XmlElement } from './xml';
+import { selectTexts } from './xml-selectors';
 
 const MAX_SOURCE_VERTICES = 100_000;
 const MAX_CIRCLES = 1000;
 const MAX_RADIUS_KM = 5000;
-const MAX_QUOTE_LENGTH = 40;
 
 interface Circle {
   center: Point;
@@ -29,7 +29,7 @@ function parseVertex(pair: string): Ring[number] {
   if (Math.abs(lat) <= 90 && Math.abs(lng) <= 360 && rest.length === 0) return [lat, unwrapLongitude(lng, 0)];
   throw new Problem(
     'invalid',
-    `The area has the point "${truncateText(pair, MAX_QUOTE_LENGTH)}", which is not "latitude,longitude".`,
+    `The area has the point ${quoteValue(pair)}, which is not "latitude,longitude".`,
   );
 }
 

@@ -1,19 +1,19 @@
 import { Problem } from '@safety/core/problem';
 import { groupBy, partition, pickBy, uniq } from 'es-toolkit';
-import { convert as convertHtmlToText } from 'html-to-text';
 import { DateTime } from 'luxon';
 import { z } from 'zod';
+import { convertHtmlToText } from '../../imports/files/html';
+import type { XmlElement } from '../../imports/files/xml';
 import { truncateText } from '../../imports/incidents/fit-text';
 import type { DefaultCategoryKey } from '../../incidents/categories';
 import { combineHazards } from '../combine-hazards';
 import { buildHazardText, sourceUrlSchema, type Hazard } from '../hazard';
 import { hasGeometry, readExtent } from './cap-geometry';
 import { createCodeSchema, isoTimeSchema, parseFields } from './fields';
-import { readChildTexts, selectElements, selectTexts, type XmlElement } from './xml';
+import { readChildTexts, selectElements, selectTexts } from './xml-selectors';
 
 const MAX_INFO_BLOCKS = 200;
 const MAX_NAME_LENGTH = 120;
-const HTML_TAG = /<\/?(?:a|b|br|div|li|p|span|strong|table)[\s/>]/i;
 
 const CAP_SEVERITIES = { minor: 1, moderate: 2, unknown: 3, severe: 4, extreme: 5 } as const;
 
@@ -29,11 +29,7 @@ const CAP_CATEGORIES = new Map<unknown, DefaultCategoryKey>([
 ]);
 
 /** CAP text is plain, but some senders put HTML in it. */
-const proseSchema = z
-  .string()
-  .transform((text) =>
-    HTML_TAG.test(text) ? convertHtmlToText(text, { wordwrap: false, limits: { maxDepth: 32 } }) : text,
-  );
+const proseSchema = z.string().transform(convertHtmlToText);
 
 const infoSchema = z.object({
   category: z.string().toLowerCase().optional(),

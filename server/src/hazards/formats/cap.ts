@@ -1,12 +1,12 @@
 import { createTextSchema } from '@safety/core/fields';
 import { z } from 'zod';
+import type { XmlElement } from '../../imports/files/xml';
 import { getImportedIncidentId } from '../../imports/incidents/upsert-incidents';
 import type { HazardEntry } from '../hazard';
 import { readAlertContent } from './cap-info';
 import { createCodeSchema, isoTimeSchema, parseFields } from './fields';
-import { readChildTexts, type XmlElement } from './xml';
+import { readChildTexts } from './xml-selectors';
 
-const CAP_NAMESPACE = /^urn:oasis:names:tc:emergency:cap:1\.[12]$/;
 /** "sender,identifier,sent". Some senders have spaces in their name, so the list is not split at spaces. */
 const REFERENCE = /([^,]+),([^,]+),\s*\S+/gy;
 /** GDACS sends each episode of an event as a new alert without references. */
@@ -20,10 +20,6 @@ const headerSchema = z.object({
   msgType: createCodeSchema(['alert', 'update', 'cancel', 'ack', 'error']),
   references: z.string().max(100_000).default(''),
 });
-
-export function isCapAlert({ name, namespace }: XmlElement): boolean {
-  return name === 'alert' && (namespace === '' || CAP_NAMESPACE.test(namespace));
-}
 
 function getMessageId(sender: string, identifier: string): string {
   const externalId = identifier.trim().replace(GDACS_EPISODE, '$1');

@@ -3,10 +3,11 @@ import { latitudeSchema, longitudeSchema } from '@safety/core/geography/position
 import { DAY_MS, toTimestamp } from '@safety/core/time';
 import { compact } from 'es-toolkit';
 import { z } from 'zod';
+import type { XmlElement } from '../../imports/files/xml';
 import { getImportedIncidentId } from '../../imports/incidents/upsert-incidents';
 import { buildHazardText, sourceUrlSchema, type HazardEntry } from '../hazard';
 import { createCodeSchema, parseFields, rssTimeSchema } from './fields';
-import { readChildTexts, selectTexts, type XmlElement } from './xml';
+import { readChildTexts, selectTexts } from './xml-selectors';
 
 const LEVEL_SEVERITIES = { green: 2, orange: 4, red: 5 } as const;
 const EARTHQUAKE_TYPE = 'EQ';
@@ -30,7 +31,7 @@ const itemSchema = z.object({
 });
 
 export function isGdacsItem(item: XmlElement): boolean {
-  return item.children.some(({ namespace }) => namespace.endsWith('//www.gdacs.org'));
+  return item.children.some(({ name }) => name === 'eventtype' || name === 'alertlevel');
 }
 
 /** `todate` is the latest observation, not a forecast. A current event lasts through the next UTC day. */

@@ -3,20 +3,23 @@ import { attempt, range } from 'es-toolkit';
 import { hash } from 'node:crypto';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { MEGABYTE } from '../../imports/files/import-file';
+import { readXmlElements, type XmlElement } from '../../imports/files/xml';
 import type { HazardEntry } from '../hazard';
-import { isCapAlert, readCapAlert } from './cap';
+import { readCapAlert } from './cap';
 import { isGdacsItem, readGdacsItem } from './gdacs';
 import { readUsgsFeature, usgsCollectionSchema } from './usgs';
-import { parseXml, selectElements, selectTexts, type XmlElement } from './xml';
+import { selectElements, selectTexts } from './xml-selectors';
 
 export const MAX_DOCUMENT_BYTES = 5 * MEGABYTE;
 export const MAX_DOCUMENT_ENTRIES = 5000;
+/** Bounds the memory of the parsed tree. */
+const MAX_XML_TAGS = 300_000;
 const XML_CHUNK_LENGTH = 64 * 1024;
 const SUPPORTED_FORMATS =
   'Use USGS GeoJSON, GDACS RSS, a CAP 1.1 or 1.2 alert, or an RSS or Atom index of CAP alerts.';
 
-export interface HazardDocument {
-  format: string;
+interface HazardDocument {
+  format: 'USGS earthquakes' | 'GDACS RSS' | 'CAP alert' | 'CAP feed';
   entries: HazardEntry[];
 }
 
@@ -55,7 +58,7 @@ function findAlertUrl(item: XmlElement): string | undefined {
 }
 
 function readFeedItem(item: XmlElement): HazardEntry {
-  const alert = [...item.children, ...selectElements(item, 'content', 'alert')].find(isCapAlert);
+  const [alert] = [...selectElements(item, 'alert'), ...selectElements(item, 'content', 'alert')];
   if (alert) return readCapAlert(alert);
   if (isGdacsItem(item)) return readGdacsItem(item);
   const url = findAlertUrl(item);
@@ -71,14 +74,23 @@ async function* splitIntoChunks(text: string): AsyncGenerator<string> {
 }
 
 async function readXmlDocument(text: string): Promise<HazardDocument> {
-  const document = await parseXml(splitIntoChunks(text));
-  const [root] = document.children;
-  if (root && isCapAlert(root))
-    return { format: 'CAP alert', entries: await readEntries([root], readCapAlert) };
-  if (root?.name === 'schema')
-    throw createFormatProblem('an XML schema, which describes alerts but holds none');
-  if (root?.name !== 'rss' && root?.name !== 'feed') throw createFormatProblem('XML of another kind');
-  const items = [...selectElements(root, 'channel', 'item'), ...selectElements(root, 'entry')];
+  if (text.split('<', MAX_XML_TAGS + 1).length > MAX_XML_TAGS)
+    throw new Problem('too_large', `The XML has ${MAX_XML_TAGS} tags or more.`);
+  const document: XmlElement = { name: '', attributes: {}, children: [], text: '' };
+  for await (const element of readXmlElements(splitIntoChunks(text), {
+    names: ['alert', 'rss', 'feed'],
+    maxLength: MAX_DOCUMENT_BYTES,
+  }))
+    document.children.push(element);
+  if (document.children.length === 0)
+    throw createFormatProblem('XML that holds no alert or feed, such as a schema');
+
+  const alerts = selectElements(document, 'alert');
+  if (alerts.length > 0) return { format: 'CAP alert', entries: await readEntries(alerts, readCapAlert) };
+  const items = [
+    ...selectElements(document, 'rss', 'channel', 'item'),
+    ...selectElements(document, 'feed', 'entry'),
+  ];
   return {
     format: items.some(isGdacsItem) ? 'GDACS RSS' : 'CAP feed',
     entries: await readEntries(items, readFeedItem),
