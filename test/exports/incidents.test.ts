@@ -2,7 +2,7 @@ import { EXPORT_PAGE_SIZE } from '@safety/server/exports/pages';
 import { range } from 'es-toolkit';
 import { createReport, reportInputSchema } from '@safety/core/incidents/reports';
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { addVerifiedIncident, GOMA, submitReport } from '../incidents/fixtures';
 import { startStandardScenario } from '../support/scenario';
 import { runAdminCommand } from '../support/server-process';
@@ -46,21 +46,41 @@ test('a hidden reporter is named only to managers', async () => {
   expect(await readCsvExport(context.admin, 'incidents')).toMatchObject([{ reporterName: '' }]);
 });
 
-test('incidents with the same time are exported once each across pages, in both formats', async () => {
-  const { scenario, org, worker, manager } = await startStandardScenario();
-  const ids = range(EXPORT_PAGE_SIZE + 1)
-    .map(() => randomUUID())
-    .sort()
-    .reverse();
-  const input = reportInputSchema.parse(org.buildReport());
-  await scenario.engine.writer.runTask(org.id, 'bulk', {
-    run: (tx) =>
-      ids.forEach((id) =>
-        tx.save('incident', { ...createReport(id, worker.user, input, tx.timestamp), status: 'submitted' }),
-      ),
+describe('with more than one page', () => {
+  /** All reports have the same time. Returns their ids in the order of an export. */
+  async function addManyReports({ scenario, org, worker }) {
+    const ids = range(EXPORT_PAGE_SIZE + 1).map(() => randomUUID());
+    const input = reportInputSchema.parse(org.buildReport());
+    await scenario.engine.writer.runTask(org.id, 'bulk', {
+      run(tx) {
+        for (const id of ids)
+          tx.save('incident', { ...createReport(id, worker.user, input, tx.timestamp), status: 'submitted' });
+      },
+    });
+    return ids.sort().reverse();
+  }
+
+  test('every incident is exported once, in both formats', async () => {
+    const context = await startStandardScenario();
+    const ids = await addManyReports(context);
+    expect((await readCsvExport(context.manager, 'incidents')).map(({ id }) => id)).toEqual(ids);
+    expect((await context.manager.get('/exports/incidents.geojson')).features.map(({ id }) => id)).toEqual(
+      ids,
+    );
   });
-  expect((await readCsvExport(manager, 'incidents')).map(({ id }) => id)).toEqual(ids);
-  expect((await manager.get('/exports/incidents.geojson')).features.map(({ id }) => id)).toEqual(ids);
+
+  test('a sign-out during the first page breaks the download', async () => {
+    const context = await startStandardScenario();
+    const { manager, scenario } = context;
+    await addManyReports(context);
+    const { database } = scenario.engine;
+    vi.spyOn(database, 'runInSnapshot').mockImplementationOnce(async (orgId, work) => {
+      await manager.post('/auth/sign-out');
+      return database.runInSnapshot(orgId, work);
+    });
+    await expect(readCsvExport(manager, 'incidents')).rejects.toThrow();
+    expect(scenario.takeLoggedErrors()).toMatchObject([{ err: { code: 'session_revoked' } }]);
+  });
 });
 
 test('an empty GeoJSON export is valid', async () => {

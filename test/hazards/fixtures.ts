@@ -5,7 +5,7 @@ import { START_TIME } from '../support/scenario';
 
 const SENDER = 'warnings@met.example';
 /** Nairobi lies in its south-western corner, 330 km from its centre. */
-export const KENYA_POLYGON = '-1.5,36.6 -1.5,40.6 3.5,40.6 3.5,36.6 -1.5,36.6';
+const KENYA_POLYGON = '-1.5,36.6 -1.5,40.6 3.5,40.6 3.5,36.6 -1.5,36.6';
 
 export const getPastTimestamp = (minutes) => toTimestamp(START_TIME - minutes * MINUTE_MS);
 

@@ -161,7 +161,7 @@ test.each([
   ['no alert or feed', '<kml/>'],
   ['not a list of USGS earthquakes', formatUsgs({ type: 'Feature', properties: { name: 'Office' } })],
   ['JSON is damaged', formatUsgs(buildEarthquake()).slice(0, -10)],
-  ['XML is damaged', formatCapAlert().slice(0, -10)],
+  ['damaged or incomplete XML', formatCapAlert().slice(0, -10)],
   ['not UTF-8', Buffer.from(formatCapAlert({ headline: 'Tempête' }), 'latin1')],
   ['undefined entity', `<!DOCTYPE alert [<!ENTITY name "text">]>${formatCapAlert({ headline: '&name;' })}`],
   ['nested more than', '<a>'.repeat(1000)],

@@ -14,7 +14,7 @@ export interface Chain {
   messages: HazardMessage[];
 }
 
-export interface ChainState {
+interface ChainState {
   /** Null while only a cancellation has arrived. */
   hazard: Hazard | null;
   isCancelled: boolean;
