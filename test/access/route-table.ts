@@ -1,0 +1,58 @@
+import { ACCOUNT_ROUTES } from './routes/accounts';
+import { ALARM_ROUTES } from './routes/alarms';
+import { CHANNEL_ROUTES } from './routes/channels';
+import { FILE_ROUTES } from './routes/files';
+import { HAZARD_ROUTES } from './routes/hazards';
+import { HISTORY_ROUTES } from './routes/history';
+import { INCIDENT_ROUTES } from './routes/incidents';
+import { MUSTER_ROUTES } from './routes/musters';
+import { PLACE_ROUTES } from './routes/places';
+import { PUBLIC_ROUTES } from './routes/public';
+
+/**
+ * Every route of the OpenAPI document has at least one row:
+ * - `route`: its method and path, as in the document.
+ * - `variant`: tells several rows of one route apart.
+ * - `allowed`: the members for whom the request succeeds, or 'public'. Everyone else must be refused.
+ * - `acceptsExpiredToken`: true if a session in its grace period may use the route.
+ * - `endsSessions`: true if the request signs its callers out, so that the next row needs new sessions.
+ * - `build(fixture, caller)`: returns a valid `{params, query, body}`. It runs for each attempt, so a
+ *   request that uses up its target creates one here. Optional fields are filled in, to be mutated too.
+ */
+export const ROUTE_TABLE = [
+  ...PUBLIC_ROUTES,
+  ...ACCOUNT_ROUTES,
+  ...ALARM_ROUTES,
+  ...CHANNEL_ROUTES,
+  ...FILE_ROUTES,
+  ...HAZARD_ROUTES,
+  ...HISTORY_ROUTES,
+  ...INCIDENT_ROUTES,
+  ...MUSTER_ROUTES,
+  ...PLACE_ROUTES,
+];
+
+export function formatRowName({ route, variant }) {
+  return variant ? `${route} (${variant})` : route;
+}
+
+export async function buildRequest({ route, build }, fixture, caller) {
+  return { route, ...(await build?.(fixture, caller)) };
+}
+
+/** `encodeURIComponent` throws on a lone surrogate, so its three bytes are written out. */
+function encodeComponent(value) {
+  return String(value)
+    .split(/\p{Surrogate}/u)
+    .map(encodeURIComponent)
+    .join('%ED%A0%80');
+}
+
+export function sendRequest(caller, { route, params = {}, query = {}, body, headers }) {
+  const [method, template] = route.split(' ');
+  const path = template.replace(/\{(.+?)\}/g, (_match, name) => encodeComponent(params[name]));
+  const pairs = Object.entries(query).flatMap(([name, values]) =>
+    [values ?? []].flat().map((value) => `${name}=${encodeComponent(value)}`),
+  );
+  return caller.request(method, `${path}?${pairs.join('&')}`, body, headers);
+}
