@@ -22,9 +22,9 @@ export async function acquirePage(serverUrl) {
 /** Databases need no clearing, since they are named after the phone and each phone has a new name. */
 export async function releasePage(pooledPage) {
   const { page } = pooledPage;
-  await unloadApp(pooledPage);
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.context().unrouteAll({ behavior: 'ignoreErrors' });
+  await unloadApp(pooledPage);
   await page.evaluate(() => localStorage.clear());
   page.removeAllListeners('pageerror');
   idlePages.push(pooledPage);
