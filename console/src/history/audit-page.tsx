@@ -5,7 +5,7 @@ import { historyEndpoints } from '@safety/core/history/endpoints';
 import type { AuditEntry } from '@safety/core/history/reports';
 import { capitalize, lowerCase } from 'es-toolkit';
 import { ScrollText } from 'lucide-react';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { Link } from 'react-router';
 import { useRecord, useRecords } from '../app/use-records';
 import { ExportMenu } from '../exports/export-menu';
@@ -94,10 +94,15 @@ const COLUMNS: Column<AuditEntry>[] = [
   },
 ];
 
-function PersonFilter(): ReactNode {
+/** Until it has focus it lists only the selection, instead of sorting everyone after each page of a sync. */
+function PersonFilter({ selectedId }: { selectedId?: string }): ReactNode {
   const users = useRecords('user');
-  const pickerProps = useMemo(() => getPickerProps(users, ({ displayName }) => displayName), [users]);
-  return <PickerFilter name="userId" label="Person" {...pickerProps} />;
+  const [wasFocused, setWasFocused] = useState(false);
+  const pickerProps = useMemo(() => {
+    const listedUsers = wasFocused ? users : users.filter(({ id }) => id === selectedId);
+    return getPickerProps(listedUsers, ({ displayName }) => displayName);
+  }, [users, wasFocused, selectedId]);
+  return <PickerFilter name="userId" label="Person" {...pickerProps} onFocus={() => setWasFocused(true)} />;
 }
 
 export function AuditPage(): ReactNode {
@@ -111,7 +116,7 @@ export function AuditPage(): ReactNode {
       actions={<ExportMenu kind="audit-log" query={filters} />}
     >
       <FilterBar>
-        <PersonFilter />
+        <PersonFilter selectedId={filters.userId} />
         <PickerFilter name="command" label="Action" {...COMMAND_PICKER_PROPS} limit={Infinity} />
         <SelectFilter name="outcome" label="Outcome" options={OUTCOME_OPTIONS} />
         <DateRangeFilter />

@@ -16,14 +16,9 @@ import { getIncidentPath } from '../operations/paths';
 import { Page } from '../ui/page';
 import { EmptyState } from '../ui/states';
 import type { Column } from '../ui/table/row-table';
+import { CategoryFilter } from './category-filter';
 import { CategoryName, SeverityBadge, StatusAnnunciator } from './incident-labels';
-import {
-  COUNTRY_OPTIONS,
-  PARTY_OPTIONS,
-  SEVERITY_OPTIONS,
-  STATUS_OPTIONS,
-  useCategoryOptions,
-} from './incident-options';
+import { COUNTRY_OPTIONS, PARTY_OPTIONS, SEVERITY_OPTIONS, STATUS_OPTIONS } from './incident-options';
 
 /** With one of these, the server may scan the whole time span before it has a page of matches. */
 const UNINDEXED_FILTERS = ['text', 'status', 'severity', 'category', 'party'];
@@ -52,7 +47,6 @@ const COLUMNS: Column<Incident>[] = [
 
 export function IncidentsPage(): ReactNode {
   const session = useSession();
-  const categoryOptions = useCategoryOptions();
   const filters = useFilters(['country', ...UNINDEXED_FILTERS]);
   const query = usePagedEndpoint(
     incidentEndpoints.listIncidents,
@@ -71,7 +65,7 @@ export function IncidentsPage(): ReactNode {
         <SearchFilter placeholder="Title, notes or town" />
         <DateRangeFilter />
         <ListFilter name="country" label="Country" options={COUNTRY_OPTIONS} />
-        <ListFilter name="category" label="Category" options={categoryOptions} />
+        <CategoryFilter label="Category" />
         <ListFilter name="severity" label="Severity" options={SEVERITY_OPTIONS} />
         <ListFilter name="party" label="Involved party" options={PARTY_OPTIONS} />
         <ListFilter name="status" label="Status" options={STATUS_OPTIONS} />

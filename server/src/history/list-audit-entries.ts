@@ -26,12 +26,9 @@ export function buildAuditFilter(viewer: Viewer, query: AuditQuery): Condition {
 /** The cursor names a receipt instead of holding its sort key, because that includes `seq`. */
 function matchOlderReceipts(orgId: string, cursor: string): Condition {
   const [userId, idempotencyKey] = cursor.split('.');
-  const cursorRow = sql`FROM receipts
-    WHERE org_id = ${orgId} AND user_id = ${userId} AND idempotency_key = ${idempotencyKey}`;
-  // The first comparison is redundant, but unlike the second it bounds the index scan.
-  return sql`received_at <= (SELECT received_at ${cursorRow})
-    AND (received_at, seq, issued_at, idempotency_key, user_id)
-      < (SELECT received_at, seq, issued_at, idempotency_key, user_id ${cursorRow})`;
+  const sortKey = sql`received_at, seq, issued_at, idempotency_key, user_id`;
+  return sql`(${sortKey}) < (SELECT ${sortKey} FROM receipts
+    WHERE org_id = ${orgId} AND user_id = ${userId} AND idempotency_key = ${idempotencyKey})`;
 }
 
 export async function listAuditEntries(

@@ -1,13 +1,16 @@
 import { Box, Button, Text } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { useDisclosure, useInViewport, useTimeout } from '@mantine/hooks';
 import { chooseInterval, listPeriods } from '@safety/core/history/periods';
 import type { Tone } from '@safety/core/palette';
 import type { ReactNode } from 'react';
 import { Panel } from '../../ui/panel';
+import { LoadingState } from '../../ui/states';
 import { RowTable, type Column } from '../../ui/table/row-table';
 import { NO_VALUE } from '../format';
 import { PeriodChart } from './period-chart';
 import { formatPeriod, type FiguresSpan } from './time-span';
+
+const OFFSCREEN_DELAY_MS = 1000;
 
 export interface ChartSeries {
   name: string;
@@ -24,6 +27,24 @@ interface ChartPanelProps {
   formatValue: (value: number) => string;
   /** The value axis's ticks, if round decimal numbers do not suit it. */
   listTicks?: (maxValue: number) => number[];
+}
+
+/** Mounting a chart is slow, so one that is off screen waits. It still mounts unscrolled, for print. */
+function ChartFrame({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  const { ref, inViewport } = useInViewport<HTMLDivElement>();
+  const [hasDelayElapsed, { open: endDelay }] = useDisclosure();
+  useTimeout(endDelay, OFFSCREEN_DELAY_MS, { autoInvoke: true });
+  return (
+    <Box
+      ref={ref}
+      role="img"
+      aria-label={`Bar chart: ${title}. “Show table” lists its values.`}
+      h={240}
+      style={{ breakInside: 'avoid' }}
+    >
+      {inViewport || hasDelayElapsed ? children : <LoadingState />}
+    </Box>
+  );
 }
 
 /** Values over time, as a bar chart or as a table. */
@@ -73,19 +94,14 @@ export function ChartPanel({
       {isTable ? (
         <RowTable label={title} columns={columns} rows={periods} getRowKey={(period) => period} />
       ) : (
-        <Box
-          role="img"
-          aria-label={`Bar chart: ${title}. “Show table” lists its values.`}
-          h={240}
-          style={{ breakInside: 'avoid' }}
-        >
+        <ChartFrame title={title}>
           <PeriodChart
             data={data}
             series={series}
             valueFormatter={formatValue}
             ticks={listTicks?.(Math.max(...series.flatMap(({ values }) => [...values.values()])))}
           />
-        </Box>
+        </ChartFrame>
       )}
     </Panel>
   );

@@ -1,7 +1,8 @@
 import { TEAM_MANAGER_ROLES } from '@safety/core/accounts/records';
 import type { ReactNode } from 'react';
 import { useUser } from '../../app/use-records';
-import { COUNTRY_OPTIONS, useCategoryOptions } from '../../incidents/incident-options';
+import { CategoryFilter } from '../../incidents/category-filter';
+import { COUNTRY_OPTIONS } from '../../incidents/incident-options';
 import { SectionCaption } from '../../ui/section-caption';
 import { SecondaryLine } from '../cells';
 import { FilterBar, ListFilter } from '../filters/filter-controls';
@@ -14,7 +15,6 @@ import { formatSpan, PeriodFilter, useFiguresSpan } from './time-span';
 export function FiguresPage(): ReactNode {
   const { role } = useUser();
   const span = useFiguresSpan();
-  const categoryOptions = useCategoryOptions();
   const scopeNote =
     role === 'admin'
       ? 'The figures cover the whole organization, except your own emergencies.'
@@ -24,7 +24,7 @@ export function FiguresPage(): ReactNode {
       <FilterBar>
         <PeriodFilter />
         <ListFilter name="country" label="Incident country" options={COUNTRY_OPTIONS} />
-        <ListFilter name="category" label="Incident category" options={categoryOptions} />
+        <CategoryFilter label="Incident category" />
       </FilterBar>
       <SecondaryLine>
         {formatSpan(span)}, in UTC. {scopeNote}

@@ -108,6 +108,7 @@ export function PickerFilter({ name, ...selectProps }: FilterProps & SelectProps
       className={classes.wide}
       value={value || null}
       onChange={(nextValue) => setValue(nextValue ?? '')}
+      comboboxProps={{ keepMounted: false }}
       clearable
     />
   );

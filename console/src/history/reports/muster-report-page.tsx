@@ -19,7 +19,7 @@ const PARENT = { label: 'Musters and check-ins', path: '/reports/musters' };
 
 function MusterReportView({ report }: { report: MusterReport & { readAt: string } }): ReactNode {
   const { summary, request, readAt } = report;
-  const { id, kind, message, createdAt, closedAt, incidentId } = request;
+  const { id, message, createdAt, closedAt, incidentId } = request;
   const facts = {
     Sent: formatExactDateTime(createdAt),
     'Sent by': request.createdByName,
@@ -39,7 +39,7 @@ function MusterReportView({ report }: { report: MusterReport & { readAt: string 
       title={`${formatMusterKind(summary)} · ${formatter.formatDate(createdAt)}`}
       parent={PARENT}
       status={<MusterAnnunciator summary={summary} />}
-      actions={<ExportMenu kind={kind === 'checkin' ? 'check-ins' : 'musters'} query={{ requestId: id }} />}
+      actions={<ExportMenu kind="musters" query={{ requestId: id }} />}
       recordId={id}
       readAt={readAt}
     >

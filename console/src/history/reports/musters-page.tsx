@@ -1,6 +1,7 @@
 import { historyEndpoints } from '@safety/core/history/endpoints';
 import type { MusterSummary } from '@safety/core/history/reports';
 import { requestKindLabels } from '@safety/core/musters/messages';
+import { pick } from 'es-toolkit';
 import { ClipboardList } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useRecords, useUser } from '../../app/use-records';
@@ -51,10 +52,18 @@ export function MustersPage(): ReactNode {
   const managedTeams = useRecords('team').filter(({ managerIds }) => managerIds.includes(user.id));
   const filters = useFilters(['text', 'kind', 'teamId', 'drill']);
   const query = usePagedEndpoint(historyEndpoints.listMusters, [filters]);
+  const actions = (
+    <>
+      <ExportMenu
+        kind="check-ins"
+        label="Export timer log"
+        query={pick(filters, ['since', 'until', 'teamId'])}
+      />
+      <ExportMenu kind="musters" query={filters} />
+    </>
+  );
   return (
-    <ReportsLayout
-      actions={<ExportMenu kind={filters.kind === 'checkin' ? 'check-ins' : 'musters'} query={filters} />}
-    >
+    <ReportsLayout actions={actions}>
       <FilterBar>
         <SearchFilter placeholder="The message" />
         <DateRangeFilter />
