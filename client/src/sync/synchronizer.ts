@@ -18,6 +18,8 @@ const FIRST_RECONNECT_DELAY_MS = SECOND_MS / 2;
 
 /** The first page is small and holds the safety records; later pages grow while they arrive quickly. */
 const FIRST_PAGE_SIZE = 100;
+/** Smaller pages compress worse. At 50 kbit/s, one of this size takes about 6 s. */
+const MIN_LATER_PAGE_SIZE = 250;
 const TARGET_PAGE_DURATION_MS = 2 * SECOND_MS;
 
 export type ConnectionState = 'connecting' | 'online' | 'offline';
@@ -87,7 +89,7 @@ export class Synchronizer {
       });
       if (signal.aborted) return;
       const growthFactor = clamp(TARGET_PAGE_DURATION_MS / (clock.getMonotonicTime() - startTime), 0.5, 4);
-      limit = clamp(Math.round(limit * growthFactor), FIRST_PAGE_SIZE, MAX_PAGE_SIZE);
+      limit = clamp(Math.round(limit * growthFactor), MIN_LATER_PAGE_SIZE, MAX_PAGE_SIZE);
       hasMore = page.more;
       this.#applyPage(page);
     }

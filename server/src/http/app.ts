@@ -11,6 +11,7 @@ import Fastify, {
   type FastifyReply,
   type FastifyRequest,
 } from 'fastify';
+import { constants as zlibConstants } from 'node:zlib';
 import type { Engine } from '../engine/engine';
 import { registerAdmissionControl } from './admission';
 import { registerCommandRoutes } from './command-routes';
@@ -26,6 +27,9 @@ import { registerSyncRoutes } from './sync-routes';
 
 export const MAX_JSON_BODY_BYTES = 1024 * 1024;
 export const MAX_SOCKET_MESSAGE_BYTES = 4096;
+
+/** At the default quality of 4, sync pages are no smaller than with gzip. A 256 kB window bounds the encoder's memory. */
+const BROTLI_PARAMETERS = { [zlibConstants.BROTLI_PARAM_QUALITY]: 6, [zlibConstants.BROTLI_PARAM_LGWIN]: 18 };
 
 /** Answers a path that the router cannot decode. No hook runs for it. */
 function sendRoutingProblem(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
@@ -62,7 +66,11 @@ export async function createApp(engine: Engine): Promise<FastifyInstance> {
     done();
   });
 
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    brotliOptions: { params: BROTLI_PARAMETERS },
+    globalDecompression: false,
+  });
   await app.register(websocket, {
     options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES },
     errorHandler: (_error, socket) => socket.terminate(),
