@@ -6,14 +6,14 @@ import {
   OFFSHORE_RANGE_KM,
   type HazardFeed,
 } from '@safety/core/hazards/endpoints';
-import { SEVERITIES } from '@safety/core/incidents/records';
 import type { ReactNode } from 'react';
 import { useSession } from '../app/session-context';
+import { formatCountryValue } from '../incidents/incident-labels';
+import { SEVERITY_OPTIONS } from '../incidents/incident-options';
 import { FormDialog } from '../ui/form';
 import { getPickerProps } from '../ui/picker-props';
 import type { EditorProps } from '../ui/use-editor';
 import { useSchemaForm } from '../ui/use-schema-form';
-import { formatCountry, formatSeverity } from './feed-wording';
 
 const PRESETS = [
   {
@@ -23,10 +23,6 @@ const PRESETS = [
   { name: 'GDACS disasters', url: 'https://www.gdacs.org/xml/rss.xml' },
 ];
 const DEFAULT_MIN_SEVERITY = 2;
-const SEVERITY_OPTIONS = SEVERITIES.map((severity) => ({
-  value: String(severity),
-  label: formatSeverity(severity),
-}));
 const COUNTRIES = COUNTRY_CODES.map((id) => ({ id }));
 
 interface FeedDialogProps extends EditorProps {
@@ -97,7 +93,7 @@ export function FeedDialog({ id, feed, onClose }: FeedDialogProps): ReactNode {
       <MultiSelect
         label="Countries"
         description={`None means the whole world. Each includes the sea within ${OFFSHORE_RANGE_KM} km. If people work near a border, add the neighbour.`}
-        {...getPickerProps(COUNTRIES, (country) => formatCountry(country.id))}
+        {...getPickerProps(COUNTRIES, (country) => formatCountryValue(country.id))}
         {...getInputProps('countryCodes')}
       />
       <Radio.Group label="New hazards" {...getInputProps('autoVerify')}>

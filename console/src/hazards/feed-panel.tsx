@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { Hourglass, Pencil, Trash2 } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useSession } from '../app/session-context';
+import { formatCountryValue } from '../incidents/incident-labels';
 import { Annunciator } from '../ui/annunciator';
 import { IconButton } from '../ui/buttons';
 import { Checklist, ChecklistRow } from '../ui/checklist';
@@ -11,7 +12,6 @@ import { confirmAction } from '../ui/confirm';
 import { notifyError } from '../ui/feedback';
 import { formatDateTime, formatter, summarizeNames } from '../ui/format';
 import { Panel } from '../ui/panel';
-import { formatCountry, formatSeverity } from './feed-wording';
 
 function FeedAnnunciator({ lastPollAt, error }: HazardFeed): ReactNode {
   if (!lastPollAt) return <Annunciator tone="neutral" icon={Hourglass} label="Checking" />;
@@ -24,8 +24,8 @@ function FeedAnnunciator({ lastPollAt, error }: HazardFeed): ReactNode {
 
 function describeSettings({ minSeverity, countryCodes, autoVerify }: HazardFeed): string {
   return [
-    `From severity ${formatSeverity(minSeverity)}`,
-    summarizeNames(countryCodes.map(formatCountry)) || 'Whole world',
+    `From severity ${minSeverity}`,
+    summarizeNames(countryCodes.map(formatCountryValue)) || 'Whole world',
     autoVerify ? 'Verified at once' : 'Sent to review',
   ].join(' · ');
 }
