@@ -5,8 +5,8 @@ import type { Logger } from 'pino';
 import { Connection } from './connection';
 import { SYSTEM_SCOPE } from './row-security';
 
-/** Separate pools, so that a flood of reads cannot starve a write or a deadline. */
-const POOL_SIZES = { reads: 8, writes: 8, system: 4 };
+/** Separate pools, so that a flood of reads or sign-ins cannot starve a write or a deadline. */
+const POOL_SIZES = { reads: 8, writes: 8, system: 2, alarms: 4 };
 type PoolName = keyof typeof POOL_SIZES;
 
 /** Turns "2030-03-04 08:00:00.5+00" into the record format. Going through `Date` was a tenth of a feed page's cost. */
@@ -63,8 +63,8 @@ export class Database {
   }
 
   /** The only way to reach rows of several organizations: sign-in, deadlines, deliveries and housekeeping. */
-  runInSystemScope<Result>(work: Work<Result>): Promise<Result> {
-    return this.#run('system', SYSTEM_SCOPE, work);
+  runInSystemScope<Result>(work: Work<Result>, poolName: 'system' | 'alarms' = 'system'): Promise<Result> {
+    return this.#run(poolName, SYSTEM_SCOPE, work);
   }
 
   async close(): Promise<void> {

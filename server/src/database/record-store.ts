@@ -40,14 +40,15 @@ function buildStatements(type: RecordType, sqlTypes: Map<string, string>): Recor
     return `"${field}" ${sqlType}`;
   });
   const input = `json_to_recordset($1) AS input(${declarations.join(', ')})`;
-  const columns = fields.map((field) => `"${snakeCase(field)}"`).join(', ');
-  const assignments = fields.map((field) => `"${snakeCase(field)}" = input."${field}"`).join(', ');
+  const columns = fields.map((field) => `"${snakeCase(field)}"`);
+  const insert = `INSERT INTO ${table} (${columns.join(', ')}) SELECT * FROM ${input}`;
+  const assignments = columns.map((column) => `${column} = excluded.${column}`).join(', ');
   return {
     load: prepareStatement(`SELECT ${getSelectList(type)} FROM ${table} WHERE org_id = $1 AND id = ANY($2)`),
-    insert: prepareStatement(`INSERT INTO ${table} (${columns}) SELECT * FROM ${input}`),
+    insert: prepareStatement(insert),
+    // An upsert has no join to misplan: UPDATE ... FROM turns quadratic on a table without statistics.
     update: prepareStatement(
-      `UPDATE ${table} SET ${assignments} FROM ${input}
-       WHERE ${table}.org_id = $2 AND ${table}.id = ANY($3) AND ${table}.id = input.id`,
+      `${insert} ON CONFLICT ON CONSTRAINT ${table}_pkey DO UPDATE SET ${assignments}`,
     ),
     remove: prepareStatement(`DELETE FROM ${table} WHERE org_id = $1 AND id = ANY($2)`),
   };
@@ -80,10 +81,9 @@ export class RecordStore {
     { removedIds, updated, inserted }: RecordWrites,
   ): BoundStatement[] {
     const { remove, update, insert } = this.statements[type];
-    const updatedIds = updated.map(({ id }) => id);
     return compact([
       removedIds.length > 0 && { statement: remove, values: [orgId, removedIds] },
-      updated.length > 0 && { statement: update, values: [JSON.stringify(updated), orgId, updatedIds] },
+      updated.length > 0 && { statement: update, values: [JSON.stringify(updated)] },
       inserted.length > 0 && { statement: insert, values: [JSON.stringify(inserted)] },
     ]);
   }

@@ -54,11 +54,17 @@ const INSERT_LOG_ENTRY = prepareStatement(`
   SELECT $1, type, id, topic, seq, removed, to_timestamp(expiry) FROM json_to_recordset($6)
     AS input(type text, id uuid, topic text, seq bigint, removed boolean, expiry float8)`);
 
-// IS NOT DISTINCT FROM cannot use an index, which keeps the planner on changes_by_record.
+// OFFSET 0 and IS NOT DISTINCT FROM leave the planner only one choice: a look-up in changes_by_record.
 const DELETE_SUPERSEDED = prepareStatement(`
-  DELETE FROM changes
-  WHERE record_id = ANY($2) AND org_id IS NOT DISTINCT FROM $1
-    AND (record_id, record_type, topic) IN (SELECT * FROM unnest($2::uuid[], $3::text[], $4::text[]))`);
+  DELETE FROM changes WHERE ctid = ANY (ARRAY(
+    SELECT superseded.ctid FROM unnest($2::uuid[], $3::text[], $4::text[]) AS input(id, type, topic),
+      LATERAL (
+        SELECT ctid FROM changes
+        WHERE record_id = input.id AND record_type = input.type
+          AND (org_id, topic) IS NOT DISTINCT FROM ($1::uuid, input.topic)
+        OFFSET 0
+      ) AS superseded
+  ))`);
 
 export async function readHead(
   connection: Connection,

@@ -87,7 +87,7 @@ export class DeadlineScheduler extends EventEmitter<{ handled: [latenessMs: numb
         }
       }
       this.#oldestOverdueMs = oldestOverdueMs;
-    });
+    }, 'alarms');
   }
 
   #startSweep(handler: DeadlineHandler, orgId: string, ids: string[]): void {

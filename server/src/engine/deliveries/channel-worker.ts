@@ -74,15 +74,13 @@ export class ChannelWorker {
     try {
       await this.channel.recordAttempt?.(delivery, failure ? failureOutcome : 'sent');
     } finally {
-      await this.database.runInSystemScope((connection) =>
-        finishAttempt(connection, delivery, result, retryAt),
-      );
+      await this.#runSql((connection) => finishAttempt(connection, delivery, result, retryAt));
     }
     return result;
   }
 
   async #startDueAttempts(): Promise<void> {
-    await this.database.runInSystemScope((connection) =>
+    await this.#runSql((connection) =>
       Promise.all(URGENCIES.map((urgency) => this.#fillSlots(connection, urgency))),
     );
   }
@@ -118,8 +116,12 @@ export class ChannelWorker {
       await this.attempt(delivery);
       return;
     }
-    await this.database.runInSystemScope(({ db }) =>
+    await this.#runSql(({ db }) =>
       db.deleteFrom('deliveries').where('orgId', '=', delivery.orgId).where('id', '=', delivery.id).execute(),
     );
+  }
+
+  #runSql<Result>(work: (connection: Connection) => Promise<Result>): Promise<Result> {
+    return this.database.runInSystemScope(work, 'alarms');
   }
 }
