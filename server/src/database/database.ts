@@ -36,6 +36,7 @@ export class Database {
       reads: this.#createPool('reads'),
       writes: this.#createPool('writes'),
       system: this.#createPool('system'),
+      alarms: this.#createPool('alarms'),
     };
   }
 
