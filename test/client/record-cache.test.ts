@@ -3,7 +3,7 @@ import { INCIDENTS_PER_READ, RecordCache } from '@safety/client/sync/record-cach
 import { DAY_MS, MINUTE_MS, toTimestamp } from '@safety/core/time';
 import { noop, range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createSqliteStore } from '../support/headless-phone';
 
 const NOW = Date.parse('2030-03-04T08:00:00Z');
@@ -16,11 +16,12 @@ const INCIDENTS = range(INCIDENTS_PER_READ + 2).map((index) => ({
 
 const createCache = (store) =>
   new RecordCache(store, { onChange: noop, onResetStart: noop, onResetEnd: noop });
+const toChange = (record) => ({ type: 'incident', id: record.id, record });
 const buildPage = (changes, fields = {}) => ({ cursor: 'cursor', seq: 1, more: false, changes, ...fields });
 
 /** Syncs `incidents` into `store`, and returns a new cache on it that has not loaded them yet. */
 async function relaunchCache(incidents, store = createMemoryStore()) {
-  const changes = incidents.map((record) => ({ type: 'incident', id: record.id, record }));
+  const changes = incidents.map(toChange);
   await createCache(store).applyPage(buildPage(changes.reverse()), NOW);
   const cache = createCache(store);
   await cache.loadEssentials(NOW);
@@ -52,4 +53,28 @@ test('a heartbeat prunes expired incidents', async () => {
   await cache.loadIncidents(NOW, noop);
   await cache.applyPage(buildPage([]), NOW + 31 * DAY_MS);
   expect(cache.list('incident')).toEqual([]);
+});
+
+/** Applies two live pages at once, of which the first fails to be stored. */
+async function applyOverlappingPages() {
+  const store = createMemoryStore();
+  const cache = await relaunchCache([], store);
+  vi.spyOn(store, 'write').mockRejectedValueOnce(new Error('Disk full'));
+  await Promise.allSettled([
+    cache.applyPage(buildPage([toChange(INCIDENTS[0])], { cursor: 'first' }), NOW),
+    cache.applyPage(buildPage([toChange(INCIDENTS[1])], { cursor: 'second' }), NOW),
+  ]);
+  return { store, cache };
+}
+
+test('the stored cursor does not pass a page whose write failed', async () => {
+  const { store } = await applyOverlappingPages();
+  expect(await store.readCollection('sync')).toMatchObject([{ cursor: 'cursor' }]);
+});
+
+test('the next heartbeat stores a failed page with the cursor', async () => {
+  const { store, cache } = await applyOverlappingPages();
+  await cache.applyPage(buildPage([], { cursor: 'second' }), NOW);
+  expect(await store.readCollection('sync')).toMatchObject([{ cursor: 'second' }]);
+  expect(await store.readCollection('incidents')).toHaveLength(2);
 });

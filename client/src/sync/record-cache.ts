@@ -2,7 +2,7 @@ import type { Incident } from '@safety/core/incidents/records';
 import type { Change, SyncPage } from '@safety/core/protocol/sync';
 import { getCacheExpiryTime, RECORD_TYPES, type AnyRecord, type RecordType } from '@safety/core/records';
 import { HOUR_MS } from '@safety/core/time';
-import { partition } from 'es-toolkit';
+import { compact, partition, uniq } from 'es-toolkit';
 import type { Store, StoreOperation } from '../ports';
 
 /** Incidents are stored apart and loaded last, so that SOS and timers never wait for thousands of them. */
@@ -44,6 +44,8 @@ export interface SyncPosition {
   lastSyncTime: number | null;
 }
 
+const getStoreKey = ({ type, id }: RecordKey): string => `${type}-${id}`;
+
 function getSortKey({ type, record }: CachedRecord): string | undefined {
   return type === 'incident' ? `${(record as Incident).occurredAt} ${record.id}` : undefined;
 }
@@ -56,6 +58,7 @@ export class RecordCache {
   #idsChangedWhileLoading: Set<string> | null = new Set();
   /** A failed write is retried with the next one, so the stored cursor never runs ahead of the stored records. */
   readonly #unsavedOperations = new Map<string, StoreOperation>();
+  #activeWriteCount = 0;
   #nextPruneTime = 0;
 
   constructor(
@@ -117,7 +120,10 @@ export class RecordCache {
     // Pruning scans every record, so it runs only at the end of a catch-up and once per PRUNE_INTERVAL_MS.
     const removals =
       !page.more && (!wasComplete || now >= this.#nextPruneTime) ? this.#removeObsolete(now) : [];
-    return this.#publish([...page.changes, ...removals]);
+    const changes = [...page.changes, ...removals];
+    // In a flood, repeating every unconfirmed operation would be quadratic. The cursor follows in a later write.
+    const isFlood = wasComplete && !page.more && this.#activeWriteCount > 0;
+    return this.#publish(changes, isFlood ? uniq(changes.map(getStoreKey)) : undefined);
   }
 
   /** Applies records that were read outside sync, without moving the cursor. */
@@ -164,7 +170,7 @@ export class RecordCache {
     if (cached) records.set(id, cached);
     else records.delete(id);
     this.#idsChangedWhileLoading?.add(id);
-    const key = `${type}-${id}`;
+    const key = getStoreKey({ type, id });
     this.#unsavedOperations.set(key, {
       collection: type === 'incident' ? COLLECTIONS.incidents : COLLECTIONS.records,
       key,
@@ -173,10 +179,11 @@ export class RecordCache {
     });
   }
 
-  async #publish(changes: Change[]): Promise<void> {
-    const operations = [...this.#unsavedOperations.values()];
+  async #publish(changes: Change[], keysToSave = [...this.#unsavedOperations.keys()]): Promise<void> {
+    const operations = compact(keysToSave.map((key) => this.#unsavedOperations.get(key)));
+    this.#activeWriteCount += 1;
     // Queued before listeners run, so that a write they retire is deleted only after its record is stored.
-    const saving = this.store.write(operations);
+    const saving = this.store.write(operations).finally(() => (this.#activeWriteCount -= 1));
     this.listener.onChange(changes);
     await saving;
     for (const operation of operations) {

@@ -1,5 +1,5 @@
 import type { Store, StoreOperation } from '@safety/client/ports';
-import { difference, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit';
 
 interface Batch {
   operationsById: Map<string, StoreOperation>;
@@ -16,8 +16,6 @@ export function coalesceWrites(store: Store): Store {
   let queue: Promise<unknown> = Promise.resolve();
   /** The last call in the queue, if that is a write which has not started. */
   let openBatch: Batch | null = null;
-  /** The record cache repeats its operations until they are confirmed, and these need no second write. */
-  let lastStoredOperations: StoreOperation[] = [];
 
   function enqueue<Result>(call: () => Promise<Result>): Promise<Result> {
     openBatch = null;
@@ -28,11 +26,9 @@ export function coalesceWrites(store: Store): Store {
 
   function enqueueBatch(): Batch {
     const operationsById = new Map<string, StoreOperation>();
-    const saving = enqueue(async () => {
+    const saving = enqueue(() => {
       if (openBatch?.operationsById === operationsById) openBatch = null;
-      const operations = [...operationsById.values()];
-      await store.write(difference(operations, lastStoredOperations));
-      lastStoredOperations = operations;
+      return store.write([...operationsById.values()]);
     });
     return { operationsById, saving };
   }
@@ -40,11 +36,7 @@ export function coalesceWrites(store: Store): Store {
   return {
     readCollection: (collection) => enqueue(() => store.readCollection(collection)),
     readPage: (collection, range) => enqueue(() => store.readPage(collection, range)),
-    clearCollections: (collections) =>
-      enqueue(() => {
-        lastStoredOperations = [];
-        return store.clearCollections(collections);
-      }),
+    clearCollections: (collections) => enqueue(() => store.clearCollections(collections)),
     write(operations) {
       openBatch ??= enqueueBatch();
       for (const operation of operations) openBatch.operationsById.set(getEntryId(operation), operation);
