@@ -1,7 +1,6 @@
 import { Box, Button, Text } from '@mantine/core';
 import { useDisclosure, useInViewport, useTimeout } from '@mantine/hooks';
 import { chooseInterval, listPeriods } from '@safety/core/history/periods';
-import type { Tone } from '@safety/core/palette';
 import type { ReactNode } from 'react';
 import { Panel } from '../../ui/panel';
 import { LoadingState } from '../../ui/states';
@@ -14,7 +13,7 @@ const OFFSCREEN_DELAY_MS = 1000;
 
 export interface ChartSeries {
   name: string;
-  color: Tone;
+  color: string;
   /** By period. */
   values: Map<string, number>;
 }

@@ -5,12 +5,13 @@ import type { ReactNode } from 'react';
 type PeriodChartProps = Pick<BarChartProps, 'data' | 'series' | 'valueFormatter'> & { ticks?: number[] };
 
 export function PeriodChart({ ticks, ...chartProps }: PeriodChartProps): ReactNode {
+  const hasSeveralSeries = chartProps.series.length > 1;
   return (
     <BarChart
       {...chartProps}
       h="100%"
       dataKey="periodLabel"
-      withLegend={chartProps.series.length > 1}
+      withLegend={hasSeveralSeries}
       maxBarWidth={40}
       tickLine="none"
       strokeDasharray="0"
@@ -18,13 +19,11 @@ export function PeriodChart({ ticks, ...chartProps }: PeriodChartProps): ReactNo
       textColor="var(--color-secondary-text)"
       xAxisProps={{ minTickGap: 24, interval: 'equidistantPreserveStart' }}
       yAxisProps={{ allowDecimals: false, width: 72, ticks, domain: [0, ticks?.at(-1) ?? 'auto'] }}
-      // A neutral series is drawn hollow, so that series differ by more than hue.
-      barProps={({ color = 'accent' }) => ({
+      barProps={{
         isAnimationActive: false,
-        stroke: `var(--color-${color})`,
-        strokeOpacity: 1,
-        fillOpacity: color === 'neutral' ? 0.15 : 1,
-      })}
+        stroke: 'var(--color-outline)',
+        strokeOpacity: hasSeveralSeries ? 1 : 0,
+      }}
       barChartProps={{ accessibilityLayer: false, barGap: 1 }}
     />
   );

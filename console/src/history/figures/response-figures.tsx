@@ -34,7 +34,7 @@ function buildSeries<Statistics>(
     );
   return [
     { name: 'Real', color: 'accent', values: getValues(real) },
-    { name: 'Drills', color: 'neutral', values: getValues(drills) },
+    { name: 'Drills', color: 'var(--color-divider)', values: getValues(drills) },
   ];
 }
 
