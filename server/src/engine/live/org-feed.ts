@@ -2,6 +2,7 @@ import type { LiveSignal } from '@safety/core/protocol/sync';
 import { redactRecord, type AnyRecord } from '@safety/core/records';
 import { getViewerTopics, type Topic } from '@safety/core/topics';
 import type { Viewer } from '@safety/core/viewer';
+import { compact } from 'es-toolkit';
 import type { Head, LogEntry, SequencedChange } from '../changes/change-log';
 import type { SerializedChange, Subscriber } from './subscriber';
 
@@ -9,6 +10,8 @@ export interface SignalItem {
   topics: Topic[];
   item: unknown;
 }
+
+const NO_SUBSCRIBERS = new Set<Subscriber>();
 
 function appendTo<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Value): void {
   const list = lists.get(key);
@@ -110,11 +113,12 @@ export class OrgFeed {
     }
   }
 
-  #findSubscribers(topics: Topic[]): Set<Subscriber> {
-    const found = new Set<Subscriber>();
-    for (const topic of topics) {
-      for (const subscriber of this.#subscribersByTopic.get(topic) ?? []) found.add(subscriber);
-    }
-    return found;
+  #findSubscribers(topics: Topic[]): ReadonlySet<Subscriber> {
+    const [first = NO_SUBSCRIBERS, ...others] = compact(
+      topics.map((topic) => this.#subscribersByTopic.get(topic)),
+    );
+    return others.length === 0
+      ? first
+      : new Set([first, ...others].flatMap((subscribers) => [...subscribers]));
   }
 }

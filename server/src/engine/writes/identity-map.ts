@@ -9,38 +9,43 @@ export interface RecordChange<Type extends RecordType = RecordType> {
 }
 
 /** The points against which changes are measured. */
-type Baseline = 'committed' | 'flushed' | 'observed';
+const BASELINES = ['committed', 'flushed', 'observed'] as const;
+type Baseline = (typeof BASELINES)[number];
+
+interface Slot {
+  record: unknown;
+}
 
 /** The records that a batch has read or written, and what changed since each baseline. */
 export class IdentityMap {
-  readonly #records = new Map<string, unknown>();
-  readonly #changes: Record<Baseline, Map<string, RecordChange>> = {
+  readonly #slotsByType: Partial<Record<RecordType, Map<string, Slot>>> = {};
+  readonly #changes: Record<Baseline, Map<Slot, RecordChange>> = {
     committed: new Map(),
     flushed: new Map(),
     observed: new Map(),
   };
 
   isLoaded(type: RecordType, id: string): boolean {
-    return this.#records.has(type + id);
+    return this.#slotsByType[type]?.has(id) ?? false;
   }
 
   get<Type extends RecordType>(type: Type, id: string): RecordOf<Type> | undefined {
-    return this.#records.get(type + id) as RecordOf<Type> | undefined;
+    return this.#slotsByType[type]?.get(id)?.record as RecordOf<Type> | undefined;
   }
 
   /** Notes what the database holds; undefined notes that the record does not exist. */
   markLoaded<Type extends RecordType>(type: Type, id: string, record: RecordOf<Type> | undefined): void {
-    if (!this.isLoaded(type, id)) this.#records.set(type + id, record);
+    this.#getOrCreateSlot(type, id, record);
   }
 
   set<Type extends RecordType>(type: Type, id: string, record: RecordOf<Type> | undefined): void {
-    const key = type + id;
     const previous = this.get(type, id);
-    this.#records.set(key, record);
-    for (const changes of Object.values(this.#changes)) {
-      const change = changes.get(key);
+    const slot = this.#getOrCreateSlot(type, id, record);
+    slot.record = record;
+    for (const baseline of BASELINES) {
+      const change = this.#changes[baseline].get(slot);
       if (change) change.current = record;
-      else changes.set(key, { type, id, previous, current: record });
+      else this.#changes[baseline].set(slot, { type, id, previous, current: record });
     }
   }
 
@@ -49,5 +54,12 @@ export class IdentityMap {
     const changes = [...this.#changes[baseline].values()];
     this.#changes[baseline].clear();
     return changes.filter(({ previous, current }) => previous !== current);
+  }
+
+  #getOrCreateSlot(type: RecordType, id: string, initialRecord: unknown): Slot {
+    const slots = (this.#slotsByType[type] ??= new Map<string, Slot>());
+    const slot = slots.get(id) ?? { record: initialRecord };
+    slots.set(id, slot);
+    return slot;
   }
 }
