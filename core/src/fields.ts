@@ -36,5 +36,9 @@ export const phoneNumberSchema = z
   .max(32)
   .regex(/^\+?(?:[ ().-]*\d){3,20}$/, 'Enter a phone number such as +254 700 123456');
 
+export const httpUrlSchema = createTextSchema(1, 2000).pipe(
+  z.url({ protocol: /^https?$/, hostname: /^[^{}]+$/, error: 'Enter an http or https address' }),
+);
+
 /** The key of every record. */
 export const recordKeyFields = { id: idSchema, orgId: idSchema };

@@ -1,9 +1,9 @@
 import type { Team, User } from '@safety/core/accounts/records';
 import type { Alert } from '@safety/core/alerts/records';
 import type { Person } from '@safety/core/emergencies/records';
-import { compareNames } from '@safety/core/musters/board';
 import { musterCommands } from '@safety/core/musters/commands';
 import { hasOpenHelpCall, type TeamRequest, type TeamResponse } from '@safety/core/musters/records';
+import { compareNames } from '@safety/core/names';
 import { orderBy } from 'es-toolkit';
 import type { OutboxEntry } from '../outbox/outbox-entry';
 

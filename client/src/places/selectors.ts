@@ -1,4 +1,4 @@
-import { compareNames } from '@safety/core/musters/board';
+import { compareNames } from '@safety/core/names';
 import type { Geofence } from '@safety/core/places/records';
 import type { Session } from '../session';
 

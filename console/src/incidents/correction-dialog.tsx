@@ -1,7 +1,7 @@
 import { MultiSelect, NativeSelect, SimpleGrid, Textarea, TextInput } from '@mantine/core';
 import { formatCoordinates } from '@safety/core/formatting';
+import { MAX_COORDINATES_LENGTH, parseCoordinates } from '@safety/core/geography/coordinates';
 import { incidentCommands } from '@safety/core/incidents/commands';
-import { MAX_COORDINATES_LENGTH, parseCoordinates } from '@safety/core/incidents/coordinates';
 import type { Incident } from '@safety/core/incidents/records';
 import { isEqual, pickBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';

@@ -1,5 +1,5 @@
 import { formatCoordinates } from '@safety/core/formatting';
-import { parseCoordinates } from '@safety/core/incidents/coordinates';
+import { parseCoordinates } from '@safety/core/geography/coordinates';
 import { AT_SEA } from '@safety/core/incidents/filters';
 import type { Incident } from '@safety/core/incidents/records';
 import { reportFields } from '@safety/core/incidents/reports';

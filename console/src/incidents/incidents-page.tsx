@@ -5,6 +5,7 @@ import { incidentEndpoints } from '@safety/core/incidents/endpoints';
 import type { Incident } from '@safety/core/incidents/records';
 import { Inbox } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { getIncidentPath } from '../app/paths';
 import { useSession } from '../app/session-context';
 import { ExportMenu } from '../exports/export-menu';
 import { LinkCell, SecondaryLine, TimeCell } from '../history/cells';
@@ -12,7 +13,6 @@ import { DateRangeFilter, FilterBar, ListFilter, SearchFilter } from '../history
 import { useFilters } from '../history/filters/use-filters';
 import { PagedTable } from '../history/paging/paged-table';
 import { usePagedEndpoint } from '../history/paging/use-paged-endpoint';
-import { getIncidentPath } from '../operations/paths';
 import { Page } from '../ui/page';
 import { EmptyState } from '../ui/states';
 import type { Column } from '../ui/table/row-table';

@@ -1,7 +1,7 @@
 import { TEAM_MANAGER_ROLES } from '@safety/core/accounts/records';
 import { Megaphone } from 'lucide-react';
 import type { ConsoleFeature } from '../app/console-feature';
-import { getBoardPath, MUSTERS_PATH } from '../operations/paths';
+import { getBoardPath, MUSTERS_PATH } from '../app/paths';
 
 export const mustersFeature: ConsoleFeature = {
   routes: [

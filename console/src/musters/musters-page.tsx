@@ -3,7 +3,7 @@ import type { TeamRequest } from '@safety/core/musters/records';
 import { Megaphone } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useHasSynced } from '../app/use-records';
-import { useManagedTeams } from '../operations/use-team';
+import { useManagedTeams } from '../team/use-team';
 import { formatDateTime } from '../ui/format';
 import { Page } from '../ui/page';
 import { Panel } from '../ui/panel';

@@ -2,7 +2,7 @@ import { Button } from '@mantine/core';
 import { boardMessages } from '@safety/core/musters/messages';
 import { Megaphone } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useManagedTeams } from '../operations/use-team';
+import { useManagedTeams } from '../team/use-team';
 import { t } from '../ui/format';
 import { useEditor } from '../ui/use-editor';
 import { RequestDialog } from './request-dialog';

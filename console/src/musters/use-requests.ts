@@ -3,7 +3,7 @@ import type { TeamRequest } from '@safety/core/musters/records';
 import { orderBy } from 'es-toolkit';
 import { useDeferredValue, useMemo } from 'react';
 import { useRecords } from '../app/use-records';
-import { useManagedTeams } from '../operations/use-team';
+import { useManagedTeams } from '../team/use-team';
 
 /** The requests to the teams that the user manages: open ones first, then newest first. */
 export function useManagedRequests(): TeamRequest[] {

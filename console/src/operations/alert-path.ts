@@ -1,5 +1,5 @@
 import type { Alert, AlertKind } from '@safety/core/alerts/records';
-import { getEmergencyPath, getIncidentPath } from './paths';
+import { getEmergencyPath, getIncidentPath } from '../app/paths';
 
 const INCIDENT_ALERT_KINDS: AlertKind[] = ['nearby_incident', 'report_review'];
 

@@ -11,6 +11,7 @@ import { memberMessages } from '@safety/core/team/messages';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
+import { getEmergencyPath } from '../app/paths';
 import { useSession } from '../app/session-context';
 import { AcknowledgeButton } from '../emergencies/acknowledge-button';
 import { formatHandlingStatus, KIND_ICONS, KindAnnunciator } from '../emergencies/emergency-labels';
@@ -19,7 +20,6 @@ import { notifyError } from '../ui/feedback';
 import { formatCount, formatter, joinDetails, t } from '../ui/format';
 import { RunningTime } from '../ui/running-time';
 import classes from './emergency-rows.module.css';
-import { getEmergencyPath } from './paths';
 import type { TeamEmergency } from './use-team-emergencies';
 
 function formatPosition({ position, locality }: Emergency, now: number): string {

@@ -1,9 +1,9 @@
 import { TEAM_RESPONDER_ROLES } from '@safety/core/accounts/records';
 import { Radar } from 'lucide-react';
 import type { ConsoleFeature } from '../app/console-feature';
+import { getEmergencyPath, OPERATIONS_PATH } from '../app/paths';
 import { Alarm } from '../emergencies/alarm/alarm';
 import { OpenCountBadge } from '../emergencies/emergency-labels';
-import { getEmergencyPath, OPERATIONS_PATH } from './paths';
 
 export const operationsFeature: ConsoleFeature = {
   routes: [

@@ -2,10 +2,10 @@ import { Anchor } from '@mantine/core';
 import type { Incident } from '@safety/core/incidents/records';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
+import { getIncidentPath } from '../app/paths';
 import { formatIncidentLocation, SeverityBadge } from '../incidents/incident-labels';
 import { ChecklistRow } from '../ui/checklist';
 import { formatter, joinDetails } from '../ui/format';
-import { getIncidentPath } from './paths';
 
 export function IncidentRow({ incident, now }: { incident: Incident; now: number }): ReactNode {
   const link = (

@@ -4,6 +4,7 @@ import { useUser } from '../app/use-records';
 import { useServerTime } from '../app/use-server-time';
 import { AlarmControls } from '../emergencies/alarm/alarm-setup';
 import { RequestButtons } from '../musters/request-buttons';
+import { useManagedTeams, useMemberStatuses } from '../team/use-team';
 import { Columns } from '../ui/columns';
 import { Page } from '../ui/page';
 import { AlertsPanel } from './alerts-panel';
@@ -14,7 +15,6 @@ import { ReviewPanel } from './review-panel';
 import { SummaryReadouts } from './summary-readouts';
 import { TeamPanel } from './team-panel';
 import { TimersPanel } from './timers-panel';
-import { useManagedTeams, useMemberStatuses } from './use-team';
 
 export function OperationsPage(): ReactNode {
   const { role } = useUser();

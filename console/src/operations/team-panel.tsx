@@ -1,17 +1,17 @@
 import { Group, TextInput } from '@mantine/core';
 import { useInputState } from '@mantine/hooks';
-import { createNameMatcher, toSearchKey } from '@safety/core/musters/board';
+import { createNameMatcher, toSearchKey } from '@safety/core/names';
 import { EMERGENCY_CONCERNS, type MemberStatus } from '@safety/core/team/member-status';
 import { concernLabels, memberMessages } from '@safety/core/team/messages';
 import { listMemberDetails } from '@safety/core/team/wording';
 import { Moon, Search } from 'lucide-react';
 import { useMemo, type ReactNode } from 'react';
 import { CallIconButton } from '../emergencies/call-link';
+import { useIsPresenceLoaded } from '../team/use-team';
 import { Annunciator } from '../ui/annunciator';
 import { ChecklistRow } from '../ui/checklist';
 import { formatter, joinDetails, t } from '../ui/format';
 import { ListPanel } from '../ui/list-panel';
-import { useIsPresenceLoaded } from './use-team';
 
 export function MemberRow({ status, now }: { status: MemberStatus; now: number }): ReactNode {
   const { user, concerns } = status;

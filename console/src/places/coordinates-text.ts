@@ -1,7 +1,7 @@
 import { formatCoordinates } from '@safety/core/formatting';
+import { parseCoordinates } from '@safety/core/geography/coordinates';
 import { toPoint } from '@safety/core/geography/geometry';
 import { pointSchema, type Ring } from '@safety/core/geography/position';
-import { parseCoordinates } from '@safety/core/incidents/coordinates';
 import { polygonSchema } from '@safety/core/places/polygon';
 import { z } from 'zod';
 

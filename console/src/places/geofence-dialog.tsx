@@ -6,7 +6,7 @@ import { MAX_POLYGON_VERTICES, MIN_POLYGON_VERTICES } from '@safety/core/places/
 import { compact, intersection } from 'es-toolkit';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useSession } from '../app/session-context';
-import { useManagedMembers } from '../operations/use-team';
+import { useManagedMembers } from '../team/use-team';
 import { Columns } from '../ui/columns';
 import { FormDialog } from '../ui/form';
 import type { EditorProps } from '../ui/use-editor';

@@ -1,7 +1,7 @@
 import { NativeSelect, Stack, Textarea, TextInput } from '@mantine/core';
 import { formatCoordinates } from '@safety/core/formatting';
+import { MAX_COORDINATES_LENGTH, parseCoordinates } from '@safety/core/geography/coordinates';
 import type { Point } from '@safety/core/geography/position';
-import { MAX_COORDINATES_LENGTH, parseCoordinates } from '@safety/core/incidents/coordinates';
 import { MAX_POI_NOTE_LENGTH, placeCommands, poiInputSchema } from '@safety/core/places/commands';
 import { placeTypeNames, poiTypeNames } from '@safety/core/places/messages';
 import { POI_TYPES } from '@safety/core/places/records';

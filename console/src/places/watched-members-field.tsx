@@ -1,11 +1,11 @@
 import { Checkbox, Input, ScrollArea, Stack, Text, TextInput } from '@mantine/core';
 import { useInputState } from '@mantine/hooks';
 import type { User } from '@safety/core/accounts/records';
-import { createNameMatcher, toSearchKey } from '@safety/core/musters/board';
+import { createNameMatcher, toSearchKey } from '@safety/core/names';
 import { editorMessages } from '@safety/core/places/messages';
 import { difference, union } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
-import { useManagedTeams } from '../operations/use-team';
+import { useManagedTeams } from '../team/use-team';
 import { formatter, joinDetails, t } from '../ui/format';
 import { Notice } from '../ui/notice';
 

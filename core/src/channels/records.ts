@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, nameSchema, recordKeyFields } from '../fields';
+import { createTextSchema, httpUrlSchema, idSchema, nameSchema, recordKeyFields } from '../fields';
 import { defineRecord } from '../record-definition';
 
 export const PERSONAL_CHANNELS = ['push', 'sms', 'email'] as const;
@@ -16,10 +16,6 @@ export const WEBHOOK_EVENTS = [
 export type WebhookEvent = (typeof WEBHOOK_EVENTS)[number];
 
 export const SMS_PLACEHOLDERS = ['{to}', '{text}'] as const;
-
-export const httpUrlSchema = createTextSchema(1, 2000).pipe(
-  z.url({ protocol: /^https?$/, hostname: /^[^{}]+$/, error: 'Enter an http or https address' }),
-);
 
 const headerSchema = z.object({
   name: z

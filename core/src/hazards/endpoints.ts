@@ -1,8 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { z } from 'zod';
-import { httpUrlSchema } from '../channels/records';
 import { defineEndpoint } from '../endpoint-definition';
-import { idParamsSchema, idSchema, nameSchema, timestampSchema } from '../fields';
+import { httpUrlSchema, idParamsSchema, idSchema, nameSchema, timestampSchema } from '../fields';
 import { COUNTRY_CODES } from '../geography/countries';
 import { countryCodeSchema } from '../geography/position';
 import { SEVERITIES } from '../incidents/records';

@@ -1,5 +1,6 @@
-import { countBy, deburr, mapValues, sortBy, uniqBy } from 'es-toolkit';
+import { countBy, mapValues, sortBy, uniqBy } from 'es-toolkit';
 import type { Person } from '../emergencies/records';
+import { compareNames, createNameMatcher, toSearchKey } from '../names';
 import type { Tone } from '../palette';
 import { findEffectiveAnswer } from './answers';
 import type { Answer, MusterPoint, Roster, TeamRequest, TeamResponse, Visitor } from './records';
@@ -34,23 +35,6 @@ export interface Board {
   lateEntries: BoardEntry[];
   visitors: Visitor[];
   lateVisitors: Visitor[];
-}
-
-const nameCollator = new Intl.Collator();
-
-export function compareNames(first: string, second: string): number {
-  return nameCollator.compare(first, second);
-}
-
-/** Ignores letter case, accents and outer spaces. */
-export function toSearchKey(text: string): string {
-  return deburr(text).toLowerCase().trim();
-}
-
-/** Returns a predicate for the search keys that contain every word of `query`. */
-export function createNameMatcher(query: string): (searchKey: string) => boolean {
-  const words = toSearchKey(query).split(/\s+/);
-  return (searchKey) => words.every((word) => searchKey.includes(word));
 }
 
 /** Separate from `buildBoard`, so that a large roster is sorted once and not after every answer. */

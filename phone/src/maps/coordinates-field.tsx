@@ -1,6 +1,6 @@
 import { formatCoordinates } from '@safety/core/formatting';
+import { MAX_COORDINATES_LENGTH, parseCoordinates } from '@safety/core/geography/coordinates';
 import type { Point } from '@safety/core/geography/position';
-import { MAX_COORDINATES_LENGTH, parseCoordinates } from '@safety/core/incidents/coordinates';
 import type { ReactNode } from 'react';
 import { isolateLeftToRight } from '../ui/bidi';
 import { useTranslate } from '../ui/locale';

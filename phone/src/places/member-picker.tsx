@@ -1,5 +1,5 @@
 import type { User } from '@safety/core/accounts/records';
-import { compareNames, createNameMatcher, toSearchKey } from '@safety/core/musters/board';
+import { compareNames, createNameMatcher, toSearchKey } from '@safety/core/names';
 import { FlashList } from '@shopify/flash-list';
 import { compact, difference, union } from 'es-toolkit';
 import SearchX from 'lucide-react-native/icons/search-x';

@@ -1,4 +1,4 @@
-import { compareNames, createNameMatcher, toSearchKey } from '@safety/core/musters/board';
+import { compareNames, createNameMatcher, toSearchKey } from '@safety/core/names';
 import type { PlaceType } from '@safety/core/places/commands';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Plus from 'lucide-react-native/icons/plus';

@@ -1,7 +1,7 @@
 import type { LocalValue } from '@safety/client/local-values';
 import type { Team } from '@safety/core/accounts/records';
-import { createNameMatcher, toSearchKey } from '@safety/core/musters/board';
 import { boardMessages } from '@safety/core/musters/messages';
+import { createNameMatcher, toSearchKey } from '@safety/core/names';
 import type { MemberStatus } from '@safety/core/team/member-status';
 import { SECOND_MS } from '@safety/core/time';
 import { partition } from 'es-toolkit';

@@ -1,4 +1,4 @@
-import { httpUrlSchema } from '@safety/core/channels/records';
+import { httpUrlSchema } from '@safety/core/fields';
 import type { Incident } from '@safety/core/incidents/records';
 import { MAX_NOTES_LENGTH, MIN_TITLE_LENGTH } from '@safety/core/incidents/reports';
 import { compact, uniq } from 'es-toolkit';

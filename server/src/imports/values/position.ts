@@ -1,5 +1,5 @@
+import { parseCoordinates } from '@safety/core/geography/coordinates';
 import type { Point } from '@safety/core/geography/position';
-import { parseCoordinates } from '@safety/core/incidents/coordinates';
 import { quoteValue, RowError } from '../row-error';
 import { parseDecimal } from './numbers';
 import { omitPlaceholder } from './text';

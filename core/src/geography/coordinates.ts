@@ -1,6 +1,6 @@
 import { attempt } from 'es-toolkit';
 import { convert } from 'geo-coordinates-parser';
-import { pointSchema, type Point } from '../geography/position';
+import { pointSchema, type Point } from './position';
 
 export const MAX_COORDINATES_LENGTH = 500;
 

@@ -4,7 +4,7 @@ import { selectManagedMembers } from '@safety/client/presence/managed-members';
 import { listMemberStatuses } from '@safety/client/presence/member-statuses';
 import { getPresenceStore, type PresenceState } from '@safety/client/presence/presence-store';
 import type { Team, User } from '@safety/core/accounts/records';
-import { compareNames } from '@safety/core/musters/board';
+import { compareNames } from '@safety/core/names';
 import { listMemberActivities, type MemberStatus } from '@safety/core/team/member-status';
 import { SECOND_MS } from '@safety/core/time';
 import { useDeferredValue, useMemo, useSyncExternalStore } from 'react';

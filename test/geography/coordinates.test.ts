@@ -1,4 +1,4 @@
-import { parseCoordinates } from '@safety/core/incidents/coordinates';
+import { parseCoordinates } from '@safety/core/geography/coordinates';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
