@@ -98,7 +98,8 @@ function createInstantFormatter(
   options: Intl.DateTimeFormatOptions,
 ): (instant: Instant) => string {
   // Constructing a DateTimeFormat is slow on Hermes, so it is kept out of the app's launch.
-  const getFormat = once(() => new Intl.DateTimeFormat(languageTag, options));
+  // Latin digits match the readouts, coordinates and map pins in every language.
+  const getFormat = once(() => new Intl.DateTimeFormat(languageTag, { ...options, numberingSystem: 'latn' }));
   return (instant) => getFormat().format(new Date(instant));
 }
 

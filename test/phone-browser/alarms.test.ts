@@ -96,7 +96,11 @@ test('acceptance 9: SOS', async () => {
 test("an offline SOS with location denied says so and offers an SMS to the team's number", async () => {
   const { scenario, worker, team, admin } = await startStandardScenario();
   await admin.put(`/teams/${team.id}`, { ...team, emergencyNumber: '+254 700 999000' });
-  const phone = await openTab(scenario, worker, 'Alerts', { permissions: { location: 'denied' } });
+  const phone = await openTab(scenario, worker, 'Alerts', {
+    width: 320,
+    height: 568,
+    permissions: { location: 'denied' },
+  });
   await expectText(phone.page, 'No alerts');
   await phone.goOffline();
   await phone.page.getByRole('tab', { name: 'Safety' }).click();
@@ -105,6 +109,7 @@ test("an offline SOS with location denied says so and offers an SMS to the team'
   await expectText(phone.page, 'Not sent yet');
   await expectText(phone.page, 'No location will be shared');
   await expect(phone.page.getByText('Responders notified')).toBeHidden();
+  await expect(getButton(phone.page, 'Send SMS')).toBeInViewport({ ratio: 1 });
   await getButton(phone.page, 'Send SMS').click();
   expect((await phone.getState()).openedApps).toMatchObject([
     { app: 'sms', phoneNumber: '+254 700 999000', text: expect.stringContaining('SOS from Wes Worker') },

@@ -3,7 +3,7 @@ import { test } from 'vitest';
 import { startMusterScenario } from '../musters/muster-scenario';
 import { startStandardScenario } from '../support/scenario';
 import { expect } from './support/expect';
-import { getVisibleText } from './support/locators';
+import { getButton, getVisibleText } from './support/locators';
 import { openPhone } from './support/open-phone';
 
 test('acceptance 10: muster headcount', async () => {
@@ -53,7 +53,7 @@ test('a manager marks a caller safe offline, with a reason', async () => {
   const phone = await openBoard(context);
   await sendAnswer(worker, 'help');
   await scenario.expectAlerts([manager, 'help'], [responder, 'help']);
-  const workerRow = phone.page.getByRole('button', { name: /^Wes Worker/ });
+  const workerRow = getButton(phone.page, /^Wes Worker\s*(Need help|Marked safe)/);
   await expect(workerRow).toContainText('Need help');
   await phone.goOffline();
 

@@ -83,7 +83,6 @@ export function TimerCover({ alertAt }: { alertAt: string | null }): ReactNode {
           ))}
         </RowGroup>
       )}
-      <CoverWarning kind="timer" />
     </Section>
   );
 }

@@ -13,11 +13,15 @@ import { Section } from '../ui/section';
 import { messages as emergencyMessages } from './messages';
 import { messages } from './own-alarm-messages';
 
+export function useEmergencyNumber(): string | null {
+  return findEmergencyNumber(useUser(), useRecords('team'), useOrg());
+}
+
 /** SMS and a call to the emergency number, which need no data connection. */
 export function FallbackContacts({ smsText }: { smsText: string }): ReactNode {
   const t = useTranslate();
   const { composeSms, startCall } = useExternalApps();
-  const phoneNumber = findEmergencyNumber(useUser(), useRecords('team'), useOrg());
+  const phoneNumber = useEmergencyNumber();
   if (!phoneNumber)
     return (
       <Banner tone="neutral" icon={Phone} title={t(messages.noNumber)} message={t(messages.noNumberHint)} />

@@ -130,4 +130,4 @@ function NearbyPeople({ incident }: { incident: Incident }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ count: { flex: 1, paddingHorizontal: SPACING.xs } });
+const styles = StyleSheet.create({ count: { flexGrow: 1, minWidth: '28%', paddingHorizontal: SPACING.xs } });

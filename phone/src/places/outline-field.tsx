@@ -70,21 +70,23 @@ export function OutlineField({ value, error, onChange }: OutlineFieldProps): Rea
           <Text variant="smallStrong" style={styles.vertexCount}>
             {t(messages.vertexCount, { count: value.length })}
           </Text>
-          <Button
-            variant="outline"
-            icon={Undo2}
-            label={t(messages.undo)}
-            isDisabled={undoStack.length === 0 && value.length === 0}
-            onPress={undoChange}
-          />
-          <Button
-            variant="outline"
-            tone="neutral"
-            icon={Eraser}
-            label={t(messages.clear)}
-            isDisabled={value.length === 0}
-            onPress={() => changeRing([])}
-          />
+          <Inline style={styles.buttons}>
+            <Button
+              variant="outline"
+              icon={Undo2}
+              label={t(messages.undo)}
+              isDisabled={undoStack.length === 0 && value.length === 0}
+              onPress={undoChange}
+            />
+            <Button
+              variant="outline"
+              tone="neutral"
+              icon={Eraser}
+              label={t(messages.clear)}
+              isDisabled={value.length === 0}
+              onPress={() => changeRing([])}
+            />
+          </Inline>
         </Inline>
       </Field>
       {value.length < MAX_POLYGON_VERTICES && <VertexForm onAdd={addTypedVertex} />}
@@ -92,4 +94,4 @@ export function OutlineField({ value, error, onChange }: OutlineFieldProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ vertexCount: { flexGrow: 1 } });
+const styles = StyleSheet.create({ vertexCount: { flexGrow: 1 }, buttons: { maxWidth: '100%' } });

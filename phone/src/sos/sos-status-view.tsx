@@ -11,7 +11,7 @@ import { useIsOffline, useServerTime } from '../app/hooks';
 import { useOpenRoute } from '../app/navigation';
 import { useSend } from '../app/requests';
 import { CoverWarning } from '../emergencies/cover';
-import { FallbackContacts } from '../emergencies/fallback-contacts';
+import { FallbackContacts, useEmergencyNumber } from '../emergencies/fallback-contacts';
 import { AGE_REFRESH_MS } from '../emergencies/hooks';
 import { messages as emergencyMessages } from '../emergencies/messages';
 import { OwnAlarmStatus } from '../emergencies/own-alarm-status';
@@ -60,15 +60,26 @@ function OpenSos({ sos }: { sos: Sos }): ReactNode {
     time: formatRecentTime(sos.createdAt, now),
     age: formatAge(sos.createdAt, now),
   });
+  const hasEmergencyNumber = useEmergencyNumber() !== null;
+  const fallbackContacts = (alarmStatus !== 'acknowledged' || isOffline) && (
+    <FallbackContacts smsText={formatSosText(sos, t)} />
+  );
+  // SMS and Call are in the footer, because below the status they would be out of view on a small phone.
+  const footer = (
+    <>
+      {hasEmergencyNumber && fallbackContacts}
+      <ResolveButton sosId={sos.id} />
+    </>
+  );
   return (
-    <Screen footer={<ResolveButton sosId={sos.id} />}>
+    <Screen footer={footer}>
       <Stack gap="sm">
         <Banner {...describeSos(sos, t)} icon={Siren} message={began} />
         <RefusedWrites recordType="sos" recordId={sos.id} describeWrite={describeSosWrite} />
         <OwnAlarmStatus progress={sos.progress} />
         {alarmStatus === 'notified' && <CoverWarning kind="sos" />}
       </Stack>
-      {(alarmStatus !== 'acknowledged' || isOffline) && <FallbackContacts smsText={formatSosText(sos, t)} />}
+      {!hasEmergencyNumber && fallbackContacts}
       <OwnPosition sos={sos} />
     </Screen>
   );

@@ -17,7 +17,7 @@ import { usePresence } from '../presence/use-presence';
 import { Button } from '../ui/button';
 import { ButtonRow } from '../ui/button-row';
 import { Chip } from '../ui/chip';
-import { GroupedList, type ListGroup } from '../ui/grouped-list';
+import { GroupedList, MIN_SEARCHABLE_COUNT, type ListGroup } from '../ui/grouped-list';
 import { useTranslate } from '../ui/locale';
 import { Screen } from '../ui/screen';
 import { Text } from '../ui/text';
@@ -30,7 +30,6 @@ import { NoPeopleState } from './no-people-state';
 import { useMemberStatuses } from './use-member-statuses';
 
 const REFRESH_INTERVAL_MS = 15 * SECOND_MS;
-const MIN_SEARCHABLE_COUNT = 8;
 const SELECTED_TEAM_ID: LocalValue<string | null> = { key: 'selectedTeamId', defaultValue: null };
 
 export function TeamScreen(): ReactNode {

@@ -4,7 +4,7 @@ import type { SafetyTimer } from '@safety/core/timers/records';
 import { EXTENSION_MS, MAX_EXTENSIONS } from '@safety/core/timers/schedule';
 import type { ReactNode } from 'react';
 import { useIsOffline, usePendingWrites } from '../app/hooks';
-import { TimerCover } from '../emergencies/cover';
+import { CoverWarning, TimerCover } from '../emergencies/cover';
 import { FallbackContacts } from '../emergencies/fallback-contacts';
 import { OwnAlarmStatus } from '../emergencies/own-alarm-status';
 import { RefusedWrites } from '../outbox/refused-writes';
@@ -26,6 +26,7 @@ export function TimerScreen(): ReactNode {
   const statusBanners = (
     <>
       <RefusedWrites recordType="safetyTimer" describeWrite={describeTimerWrite} />
+      {!timer?.progress?.isOpen && <CoverWarning kind="timer" />}
       {timer && <TimerStatusView timer={timer} />}
     </>
   );

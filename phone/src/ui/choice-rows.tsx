@@ -1,5 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
@@ -37,7 +37,7 @@ export function RadioRow({ isChecked, isDisabled, onSelect, ...contentProps }: R
   return (
     <PressableRow role="radio" aria-checked={isChecked} disabled={isDisabled} onPress={() => onSelect()}>
       <RowContent {...contentProps} />
-      <Icon icon={isChecked ? CircleDot : Circle} size={24} color={isChecked ? 'accent' : 'secondary'} />
+      <Icon icon={isChecked ? CircleCheck : Circle} size={24} color={isChecked ? 'accent' : 'secondary'} />
     </PressableRow>
   );
 }

@@ -7,6 +7,9 @@ import { Stack } from './stack';
 import { Text } from './text';
 import { createStyles, SPACING, type ContentColor } from './theme';
 
+/** A shorter list needs no search field. */
+export const MIN_SEARCHABLE_COUNT = 8;
+
 export interface ListGroup<Item> {
   title: string;
   color?: ContentColor;

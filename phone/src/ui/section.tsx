@@ -43,7 +43,7 @@ export function Section({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   title: { flexShrink: 1 },
   rule: { flex: 1, height: 1, backgroundColor: colors.divider },
 }));

@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useLocalValue, usePendingWrites, useServerTime } from '../../app/hooks';
 import { useOpenRoute } from '../../app/navigation';
 import { Annunciator } from '../../ui/annunciator';
+import { useHeightClass } from '../../ui/height-class';
 import { useFormatter, useTranslate } from '../../ui/locale';
 import { Row, RowGroup } from '../../ui/row';
 import { Section } from '../../ui/section';
@@ -19,7 +20,7 @@ import { StatusAnnunciator } from '../status-annunciator';
 import { feedMessages } from './messages';
 import { useOwnReports } from './use-own-reports';
 
-const PREVIEW_COUNT = 2;
+const PREVIEW_COUNTS = { compact: 1, regular: 2 };
 
 /** Every draft and the latest reports. During a search it shows matches only, which keeps results above the keyboard. */
 export function MyReportsSection(): ReactNode {
@@ -29,9 +30,10 @@ export function MyReportsSection(): ReactNode {
   const [allDrafts] = useLocalValue(REPORT_DRAFTS);
   const [filters] = useLocalValue(INCIDENT_FILTERS);
   const ownReports = useOwnReports();
+  const previewCount = PREVIEW_COUNTS[useHeightClass()];
   const isSearching = hasSearchText(filters);
   const drafts = isSearching ? [] : allDrafts;
-  const previewedReports = filterOwnReports(ownReports, filters, now).slice(0, PREVIEW_COUNT);
+  const previewedReports = filterOwnReports(ownReports, filters, now).slice(0, previewCount);
   if (drafts.length + (isSearching ? previewedReports : ownReports).length === 0) return null;
   return (
     <Section title={t(messages.myReports)}>

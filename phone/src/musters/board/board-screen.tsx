@@ -19,7 +19,7 @@ import { useManagedTeams } from '../../team/hooks';
 import { NoPeopleState } from '../../team/no-people-state';
 import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/button';
-import { GroupedList, type ListGroup } from '../../ui/grouped-list';
+import { GroupedList, MIN_SEARCHABLE_COUNT, type ListGroup } from '../../ui/grouped-list';
 import { useTranslate } from '../../ui/locale';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/text-field';
@@ -106,7 +106,9 @@ function BoardContent({ request }: { request: TeamRequest }): ReactNode {
             {isEditable && board.groups.noResponse.length > 0 && <RemindButton request={request} />}
           </>
         )}
-        <SearchField label={t(boardMessages.search)} value={query} onChangeText={setQuery} />
+        {board.totalCount >= MIN_SEARCHABLE_COUNT && (
+          <SearchField label={t(boardMessages.search)} value={query} onChangeText={setQuery} />
+        )}
       </GroupedList>
       {selectedMember && (
         <MemberSheet request={request} member={selectedMember} onClose={() => setSelectedMember(null)} />
