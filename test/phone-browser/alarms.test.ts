@@ -142,6 +142,15 @@ test('an unsent start and an unsent check-in each say what the server will do', 
   await expectText(phone.page, /Your team will still be alerted at 0?8:07/);
 });
 
+test('the timer form warns that reminders cannot show without notifications', async () => {
+  const { scenario, worker } = await startStandardScenario();
+  const { page } = await openTab(scenario, worker, 'Safety', { permissions: { notifications: 'denied' } });
+
+  await getButton(page, /^Start safety timer/).click();
+
+  await expect(getButton(page, 'Allow notifications')).toContainText('timer reminders can’t reach you');
+});
+
 test('a refused start stays on screen with its reason', async () => {
   const { scenario, worker } = await startStandardScenario();
   const phone = await openTab(scenario, worker, 'Safety', { isOnline: false });

@@ -37,6 +37,7 @@ test('on a small phone with five notices, SOS and "I’m safe" stay in view', as
     await expect(getButton(page, name)).toBeInViewport({ ratio: 1 });
   await getButton(page, '4 more notices').click();
   await expect(page.getByRole('dialog')).toContainText('Offline – showing cached data');
+  await phone.expectAccessible();
 });
 
 test.each([

@@ -6,6 +6,7 @@ import { trackingReasonMessages } from '../presence/messages';
 import { usePresence } from '../presence/use-presence';
 import { useTrackingProblem } from '../presence/use-tracking-problem';
 import { Annunciator } from '../ui/annunciator';
+import { isolateLeftToRight } from '../ui/bidi';
 import { useFormatter, useTranslate } from '../ui/locale';
 import { commonMessages } from '../ui/messages';
 import { Row, RowGroup } from '../ui/row';
@@ -45,7 +46,7 @@ function StoredPositionRow(): ReactNode {
   if (!location) return <Row title={title} subtitle={t(messages.noStoredPosition)} />;
   return (
     <Row title={title} subtitle={formatDateTime(location.at)}>
-      <Text variant="figures">{formatCoordinates(location)}</Text>
+      <Text variant="strong">{isolateLeftToRight(formatCoordinates(location))}</Text>
     </Row>
   );
 }

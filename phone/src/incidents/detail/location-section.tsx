@@ -6,6 +6,7 @@ import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MiniMap } from '../../maps/mini-map';
+import { isolateLeftToRight } from '../../ui/bidi';
 import { useLanguage, useTranslate } from '../../ui/locale';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
@@ -24,8 +25,8 @@ export function LocationSection({ incident }: { incident: Incident }): ReactNode
       <MiniMap point={incident} severity={severity} parties={parties} />
       <View>
         {status !== 'pending_upload' && <Text variant="strong">{placeNames.join(' · ')}</Text>}
-        <Text color="secondary" selectable style={{ writingDirection: 'ltr' }}>
-          {formatCoordinates(incident)}
+        <Text color="secondary" selectable>
+          {isolateLeftToRight(formatCoordinates(incident))}
         </Text>
       </View>
     </Section>
