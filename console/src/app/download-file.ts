@@ -1,19 +1,8 @@
-import { UnreachableError, type Api } from '@safety/client/api';
-import { Problem, problemDetailsSchema } from '@safety/core/problem';
+import type { Api } from '@safety/client/api';
+import { fetchAuthorized } from './fetch-authorized';
 
 export async function fetchFile(api: Api, path: string): Promise<Blob> {
-  const response = await fetch(api.serverUrl + path, { headers: api.getAuthorizationHeaders() }).catch(
-    (cause: unknown) => {
-      throw new UnreachableError(`GET ${path} got no response`, { cause });
-    },
-  );
-  if (!response.ok) {
-    const problem = problemDetailsSchema.safeParse(await response.json().catch(() => null));
-    throw problem.success
-      ? new Problem(problem.data.code, problem.data.detail)
-      : new UnreachableError(`GET ${path} returned status ${response.status} without problem details`);
-  }
-  return response.blob();
+  return (await fetchAuthorized(api, path)).blob();
 }
 
 /** Saves a route's response as `filename`. A plain link cannot, because it carries no bearer token. */

@@ -1,11 +1,19 @@
-/** Leading apostrophes are matched too, which makes the guard reversible for every text. */
-const FORMULA_START = /^'*(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
+/**
+ * Each pattern matches the empty string where a spreadsheet would start a formula. They also match before
+ * apostrophes that are already there, which makes the guard reversible for every text.
+ */
+const AT_CELL_START = /^(?='* *[\t\r\n=+\-@＝＋－＠])/;
+/** Where Excel's separator is the semicolon, it ignores our quotes and starts a cell after `;` or a line break. */
+const AFTER_SEPARATOR = /(?<=[;\r\n])(?='*"? *(?:[=@]|[+-][^;\r\n]*[(|!]))/;
 
-/** Prefixes an apostrophe to text that a spreadsheet would evaluate. Numbers need no guard. */
+const FORMULA_START = new RegExp(`${AT_CELL_START.source}|${AFTER_SEPARATOR.source}`, 'g');
+const GUARD = new RegExp(`(?:${FORMULA_START.source})'`, 'g');
+
+/** Puts an apostrophe before text that a spreadsheet would evaluate. Numbers need no guard. */
 export function addFormulaGuard(text: string): string {
-  return FORMULA_START.test(text) ? `'${text}` : text;
+  return text.replace(FORMULA_START, "'");
 }
 
 export function removeFormulaGuard(text: string): string {
-  return text.startsWith("'") && FORMULA_START.test(text) ? text.slice(1) : text;
+  return text.replace(GUARD, '');
 }

@@ -18,8 +18,8 @@ export const IMPORT_LIMITS = {
   placesFileBytes: 64 * MEGABYTE,
   places: 10_000,
   /** One placemark or GeoJSON feature in a file of places. */
-  placeBytes: 8 * MEGABYTE,
-  ringVertices: 100_000,
+  placeBytes: 4 * MEGABYTE,
+  ringVertices: 50_000,
 };
 
 export function formatMegabytes(bytes: number): string {
@@ -28,4 +28,8 @@ export function formatMegabytes(bytes: number): string {
 
 export function describeOversizedFile(maxBytes: number): string {
   return `The file is larger than ${formatMegabytes(maxBytes)}. Split it into smaller files.`;
+}
+
+export function describeExcessRows(maxRowCount: number): string {
+  return `The file has more than ${maxRowCount.toLocaleString('en')} rows. Split it into smaller files.`;
 }

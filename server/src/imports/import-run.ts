@@ -1,4 +1,4 @@
-import { IMPORT_LIMITS, MEGABYTE } from '@safety/core/imports/limits';
+import { describeExcessRows, IMPORT_LIMITS, MEGABYTE } from '@safety/core/imports/limits';
 import type { ImportKind, ImportReport } from '@safety/core/imports/report';
 import type { ImportProgress } from '@safety/core/imports/upload';
 import { Problem } from '@safety/core/problem';
@@ -95,11 +95,7 @@ export class ImportRun {
   #admitItem(importer: Importer, { row, item }: ItemEntry): boolean {
     this.#itemCount += 1;
     const maxCount = importer.maxItemCount ?? IMPORT_LIMITS.rows;
-    if (this.#itemCount > maxCount)
-      throw new Problem(
-        'too_large',
-        `The file has more than ${maxCount.toLocaleString('en')} rows. Split it.`,
-      );
+    if (this.#itemCount > maxCount) throw new Problem('too_large', describeExcessRows(maxCount));
     const key = importer.getKey?.(item);
     const earlierRow = key && this.#keyIndex.addKey(key.value, row);
     if (earlierRow)

@@ -10,7 +10,7 @@ import { decodeText } from './text';
 export { MEGABYTE } from '@safety/core/imports/limits';
 
 /** Small enough that parsing one block never holds the event loop for long. */
-const BLOCK_BYTES = 32 * 1024;
+const BLOCK_BYTES = 16 * 1024;
 
 /** Matched against the first bytes as Latin-1, after any byte order mark and white space. */
 const SIGNATURES = { zip: /^PK\p{Cc}{2}/u, xls: /^\xD0\xCF.\xE0/, xml: /^</, json: /^(?:\{|\[\s*[{[\]])/ };

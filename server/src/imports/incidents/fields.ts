@@ -24,6 +24,9 @@ export const EVENT_FIELDS = {
       'fecha',
       'fecha del incidente',
       'التاريخ',
+      'date reported',
+      'report date',
+      'reported at',
     ),
     tags: [
       '#date+occurred-year-month-day',

@@ -55,20 +55,23 @@ function matchesTag({ tagParts }: Column, pattern: string): boolean {
   );
 }
 
-export function findColumn(
-  columns: Column[],
-  { names, tags = [] }: Omit<Field, 'label'>,
-): Column | undefined {
-  return [
-    ...tags.map((tag) => columns.find((column) => matchesTag(column, tag))),
+export type ColumnFinder = (columns: Column[]) => Column | undefined;
+
+export function createColumnFinder({ names, tags = [] }: Omit<Field, 'label'>): ColumnFinder {
+  const predicates = [
+    ...tags.map((tag) => (column: Column) => matchesTag(column, tag)),
     ...names
       .map(normalizeName)
-      .map(
-        (name) =>
-          columns.find((column) => column.names[0] === name) ??
-          columns.find((column) => column.names.includes(name)),
-      ),
-  ].find(Boolean);
+      .flatMap((name) => [
+        (column: Column) => column.names[0] === name,
+        (column: Column) => column.names.includes(name),
+      ]),
+  ];
+  return (columns) => predicates.map((predicate) => columns.find(predicate)).find(Boolean);
+}
+
+export function findColumn(columns: Column[], field: Omit<Field, 'label'>): Column | undefined {
+  return createColumnFinder(field)(columns);
 }
 
 /** A field whose label is also its first usual header. */

@@ -1,4 +1,4 @@
-import { formatMegabytes, IMPORT_LIMITS } from '@safety/core/imports/limits';
+import { describeExcessRows, formatMegabytes, IMPORT_LIMITS } from '@safety/core/imports/limits';
 import { Problem } from '@safety/core/problem';
 import { CsvError, parse } from 'csv-parse';
 import { noop } from 'es-toolkit';
@@ -28,6 +28,7 @@ async function* readCsvRows(file: ImportFile, delimiter: string): AsyncGenerator
   let number = 0;
   for await (const cells of pipeline(file.readBlocks(), parser, noop) as AsyncIterable<string[] | CsvError>) {
     number += 1;
+    if (number > IMPORT_LIMITS.rows) throw new Problem('too_large', describeExcessRows(IMPORT_LIMITS.rows));
     if (!(cells instanceof CsvError)) yield { number, cells };
     else if (cells.code === 'CSV_MAX_RECORD_SIZE')
       throw createRowSizeProblem(`Row ${number} has an unclosed quotation mark, or`);

@@ -6,7 +6,14 @@ import { Archive } from '../files/archive';
 import type { ImportFile } from '../files/import-file';
 import type { ImportEntry } from '../importer';
 import { quoteValue } from '../row-error';
-import { createColumns, findColumn, isHxlRow, type Column, type Field } from './columns';
+import {
+  createColumnFinder,
+  createColumns,
+  isHxlRow,
+  type Column,
+  type ColumnFinder,
+  type Field,
+} from './columns';
 import { openCsvSheets } from './csv';
 import type { Sheet, SheetRow } from './sheet';
 
@@ -20,6 +27,12 @@ export interface Table {
   headerRows: SheetRow[];
   /** All of the workbook's worksheets, starting with this table's. */
   worksheets: string[];
+}
+
+interface ScoredTable {
+  table: Table;
+  fieldCount: number;
+  width: number;
 }
 
 export const isBlankRow = ({ cells }: SheetRow): boolean => cells.every((cell) => cell.trim() === '');
@@ -54,6 +67,15 @@ async function listCandidates(sheet: Sheet, worksheets: string[]): Promise<Table
   });
 }
 
+function scoreTable(table: Table, finders: ColumnFinder[]): ScoredTable {
+  return {
+    table,
+    // A single match proves nothing: a title, or a cell of data, may well read "Incident".
+    fieldCount: Math.max(1, finders.filter((findIn) => findIn(table.columns)).length),
+    width: table.columns.filter(({ names }) => names.length > 0).length,
+  };
+}
+
 /** Picks the sheet and the header row that name the most fields, and among those the first of the widest. */
 async function findTable(
   sheets: Sheet[],
@@ -63,23 +85,15 @@ async function findTable(
   const worksheets = compact(sheets.map((sheet) => sheet.worksheet));
   if (worksheet !== undefined && !worksheets.includes(worksheet))
     throw new Problem('invalid', `The file has no worksheet named ${quoteValue(worksheet)}.`);
-  const candidates: Table[] = [];
-  for (const sheet of sheets) {
-    if (worksheet === undefined || sheet.worksheet === worksheet)
-      candidates.push(...(await listCandidates(sheet, worksheets)));
-  }
+  const chosenFields = compact(Object.values(columns)).map((header) => ({ names: [header] }));
+  const finders = [...fields, ...chosenFields].map(createColumnFinder);
 
-  const expectedFields = [
-    ...fields,
-    ...compact(Object.values(columns)).map((header) => ({ names: [header] })),
-  ];
-  const scores = candidates.map((table) => ({
-    table,
-    // A single match proves nothing: a title, or a cell of data, may well read "Incident".
-    fieldCount: Math.max(1, expectedFields.filter((field) => findColumn(table.columns, field)).length),
-    width: table.columns.filter(({ names }) => names.length > 0).length,
-  }));
-  const [best] = orderBy(scores, ['fieldCount', 'width'], ['desc', 'desc']);
+  let best: ScoredTable | undefined;
+  for (const sheet of sheets) {
+    if (worksheet !== undefined && sheet.worksheet !== worksheet) continue;
+    const candidates = (await listCandidates(sheet, worksheets)).map((table) => scoreTable(table, finders));
+    [best] = orderBy(compact([best, ...candidates]), ['fieldCount', 'width'], ['desc', 'desc']);
+  }
   if (!best) throw new Problem('invalid', 'The file has no rows.');
   return best.table;
 }

@@ -17,6 +17,7 @@ import {
 } from '../incident-format';
 
 const DEFAULT_SEVERITY: Severity = 3;
+const MAX_CLASSIFIED_PARTIES = 20;
 
 const FIELDS = {
   title: {
@@ -153,7 +154,9 @@ export const anySheetFormat = defineIncidentFormat({
     const values = mapValues(rawValues, (text) => text.normalize());
     const title = readTitle(values, context.notes);
     const namedCategory = context.categories.findByName(values.category);
-    const partyNames = compact(values.parties.split(/[,;|]| and /).map((name) => name.trim()));
+    const partyNames = compact(
+      values.parties.split(/[,;|]| and /, MAX_CLASSIFIED_PARTIES).map((name) => name.trim()),
+    );
     const url = values.url ? sourceUrlSchema.safeParse(values.url).data : undefined;
     return {
       title: title.length < MIN_TITLE_LENGTH ? `Incident ${title}` : title,
