@@ -22,7 +22,7 @@ test('a manager corrects the mapping and the date order, previews, and imports',
   await page.getByLabel('Date', { exact: true }).selectOption('Tag');
   await expect(page.getByRole('alert')).toContainText('The date order is ambiguous');
   await page.getByLabel('Date order').selectOption('day-first');
-  await expect(page.getByRole('table', { name: 'First rows' })).toContainText('2025-04-03');
+  await expect(page.getByRole('table', { name: 'First rows' })).toContainText('3 Apr 2025');
   expect(await listIncidents(manager)).toEqual([]);
   await expectAccessible(page);
 

@@ -147,3 +147,14 @@ test("a position that contradicts the row's country code names the likely cause"
     { reason: expect.stringContaining('moved a decimal point') },
   ]);
 });
+
+test('two worksheets that both start at id 1 do not overwrite each other', async () => {
+  const { admin } = await startImportScenario();
+  const createRows = (lat) => [
+    ['ID', ...HEADER],
+    [1, '2025-03-25', 'Robbery', lat, 30],
+  ];
+  const workbook = createWorkbook({ North: createRows(1), South: createRows(-1) });
+  for (const worksheet of ['North', 'South']) await importFile(admin, 'incidents', workbook, { worksheet });
+  expect(await listIncidents(admin)).toHaveLength(2);
+});

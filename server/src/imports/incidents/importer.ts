@@ -2,6 +2,7 @@ import { formatCoordinates } from '@safety/core/formatting';
 import type { Category } from '@safety/core/incidents/records';
 import { MAX_TITLE_LENGTH } from '@safety/core/incidents/reports';
 import { compact, uniqBy } from 'es-toolkit';
+import { DateTime } from 'luxon';
 import { hash } from 'node:crypto';
 import type { Transaction } from '../../engine/writes/transaction';
 import type { ImportContext, ImportEntry, Importer } from '../importer';
@@ -21,7 +22,7 @@ import { ownExportFormat } from './formats/own-export';
 import { ucdpFormat } from './formats/ucdp';
 import type { IncidentFormat, RowContext } from './incident-format';
 import { checkPlausibility, readEvent, type IncidentEvent } from './read-event';
-import { resolveSourceName } from './source-name';
+import { formatSheetName, resolveSourceName } from './source-name';
 import { getImportedIncidentId, upsertIncidents, type ImportedIncident } from './upsert-incidents';
 
 const KNOWN_FORMATS = [ownExportFormat, ucdpFormat, aidWorkerSecurityFormat, insecurityInsightFormat];
@@ -118,7 +119,10 @@ async function* readIncidents(
 
   const dates = new DateSettingsResolver(table, context);
   const categories = await CategoryCatalog.load(context);
-  const sourceName = format.sourceName ?? (await resolveSourceName(fileName, table, dates, context));
+  const sourceName =
+    format.sourceName ??
+    (await resolveSourceName(formatSheetName(fileName, rawTable), table, dates, context));
+  if (!format.sourceName) yield { format: `${format.name} (${syntax}) from the source "${sourceName}"` };
   for await (const row of table.readRows()) {
     if ('reason' in row) {
       yield row;
@@ -162,12 +166,13 @@ export const incidentImporter: Importer<IncidentItem> = {
     );
   },
   describeItem: ({ incident, category }) => ({
-    'Date (UTC)': incident.occurredAt.slice(0, 16).replace('T', ' '),
+    'Date (UTC)': DateTime.fromISO(incident.occurredAt, { zone: 'utc', locale: 'en' }).toFormat(
+      'd MMM y, HH:mm',
+    ),
     Title: incident.title,
     Category: category.name,
     Severity: String(incident.severity),
     Position: formatCoordinates(incident),
-    Source: incident.source.name,
   }),
   getKey: ({ incident, keyLabel }) => ({ label: keyLabel, value: incident.id }),
 };

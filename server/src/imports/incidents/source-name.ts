@@ -1,8 +1,8 @@
-import { nameSchema } from '@safety/core/fields';
 import { attempt } from 'es-toolkit';
 import { sql } from 'kysely';
 import { parse as parsePath } from 'node:path';
 import type { ImportContext } from '../importer';
+import type { Table } from '../sheets/find-table';
 import type { MappedTable } from '../sheets/mapped-table';
 import { cleanName } from '../values/text';
 import type { DateSettingsResolver } from './date-settings';
@@ -11,6 +11,7 @@ import { truncateText } from './fit-text';
 import { readEvent, type IncidentEvent } from './read-event';
 
 const MAX_COMPARED_ROWS = 50;
+const MAX_NAME_PART_LENGTH = 120;
 
 async function findEarlierSourceName(
   table: MappedTable<EventField>,
@@ -35,12 +36,17 @@ async function findEarlierSourceName(
   return rows[0]?.name;
 }
 
+export function formatSheetName(fileName: string, { worksheets }: Table): string {
+  const names = [parsePath(fileName).name, ...(worksheets.length > 1 ? worksheets.slice(0, 1) : [])];
+  return names.map((name) => truncateText(cleanName(name), MAX_NAME_PART_LENGTH)).join(', ');
+}
+
 /**
- * A sheet's ids count only within its source, since two logs may both start at 1. The source is the file's name,
+ * A sheet's ids count only within its source, since two logs may both start at 1. The source is `sheetName`,
  * unless its first rows were imported before under another: a renamed file then still updates the same incidents.
  */
 export async function resolveSourceName(
-  fileName: string,
+  sheetName: string,
   table: MappedTable<EventField>,
   dates: DateSettingsResolver,
   context: ImportContext,
@@ -48,9 +54,5 @@ export async function resolveSourceName(
   const earlierName = table.hasField('externalId')
     ? await findEarlierSourceName(table, dates, context)
     : undefined;
-  return (
-    earlierName ??
-    context.options.sourceName ??
-    truncateText(cleanName(parsePath(fileName).name), nameSchema.maxLength ?? Infinity)
-  );
+  return earlierName ?? context.options.sourceName ?? sheetName;
 }
