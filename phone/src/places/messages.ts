@@ -90,7 +90,7 @@ export const messages = defineMessages({
   },
   searchMembers: {
     en: 'Search by name or team',
-    fr: 'Rechercher par nom ou équipe',
+    fr: 'Nom ou équipe',
     es: 'Buscar por nombre o equipo',
     ar: 'البحث بالاسم أو الفريق',
   },
