@@ -36,7 +36,7 @@ export class CategoryCatalog {
   }
 
   findByName(name: string): Category | undefined {
-    return this.#byName.get(getNameKey(name));
+    return this.#byName.get(name.toLowerCase()) ?? this.#byName.get(getNameKey(name));
   }
 
   getDefault(key: DefaultCategoryKey): Category {

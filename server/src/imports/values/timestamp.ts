@@ -1,8 +1,8 @@
 import type { DateOrder } from '@safety/core/imports/report';
-import { DAY_MS, SECOND_MS, toTimestamp } from '@safety/core/time';
-import { DateTime, FixedOffsetZone } from 'luxon';
+import { DAY_MS, MINUTE_MS, SECOND_MS, toTimestamp } from '@safety/core/time';
+import { DateTime } from 'luxon';
 import { quoteValue, RowError } from '../row-error';
-import { parseCalendarDate } from './calendar-date';
+import { parseCalendarDate, type CalendarDate } from './calendar-date';
 import { formatSerialDate } from './serial-date';
 import { normalizeDigits, omitPlaceholder } from './text';
 
@@ -66,6 +66,23 @@ function expandYear(year: number, now: number): number {
   return year < 100 ? currentYear - ((currentYear - year) % 100) : year;
 }
 
+/** NaN if the date or the time of day does not exist. Luxon is slow per row, so it handles only named zones. */
+function toEpochTime({ year, month, day }: CalendarDate, timeOfDay: TimeOfDay, timeZone: string): number {
+  const { hour, minute, second, millisecond, offsetMinutes } = timeOfDay;
+  const wallClock = new Date(Date.UTC(year, month - 1, day, hour, minute, second, millisecond));
+  const hasOverflowed =
+    wallClock.getUTCMonth() !== month - 1 ||
+    wallClock.getUTCDate() !== day ||
+    wallClock.getUTCMinutes() !== minute;
+  if (hasOverflowed) return NaN;
+  if (offsetMinutes !== null || timeZone === 'UTC')
+    return wallClock.getTime() - (offsetMinutes ?? 0) * MINUTE_MS;
+  return DateTime.fromObject(
+    { year, month, day, hour, minute, second, millisecond },
+    { zone: timeZone },
+  ).toMillis();
+}
+
 /** Reads the time of a past event from a date cell and an optional time cell. Assumptions are added to `notes`. */
 export function parseTimestamp(
   dateCell: string,
@@ -80,15 +97,11 @@ export function parseTimestamp(
     notes.push('A date that is a plain number is read as a spreadsheet’s day number.');
 
   const timeText = (omitPlaceholder(timeCell) && (splitDateAndTime(timeCell).time || timeCell)) || parts.time;
-  const { offsetMinutes, ...timeOfDay } = timeText ? parseTimeOfDay(timeText) : MIDNIGHT;
-  if (offsetMinutes === null && timeOfDay.hour + timeOfDay.minute > 0)
+  const timeOfDay = timeText ? parseTimeOfDay(timeText) : MIDNIGHT;
+  if (timeOfDay.offsetMinutes === null && timeOfDay.hour + timeOfDay.minute > 0)
     notes.push(`A time without an offset is read as ${timeZone}.`);
 
-  const zone = offsetMinutes === null ? timeZone : FixedOffsetZone.instance(offsetMinutes);
-  const time = DateTime.fromObject(
-    { ...date, year: expandYear(date.year, now), ...timeOfDay },
-    { zone },
-  ).toMillis();
+  const time = toEpochTime({ ...date, year: expandYear(date.year, now) }, timeOfDay, timeZone);
   if (Number.isNaN(time))
     throw new RowError(`The date ${quoteValue(`${dateCell} ${timeCell}`.trim())} does not exist.`);
   if (time < MIN_TIME) throw new RowError(`The date ${quoteValue(dateCell)} is before 1900.`);

@@ -1,6 +1,6 @@
 import type { Category, Severity } from '@safety/core/incidents/records';
 import { MAX_TITLE_LENGTH, MIN_TITLE_LENGTH } from '@safety/core/incidents/reports';
-import { compact, mapValues, uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import { quoteValue } from '../../row-error';
 import { createField } from '../../sheets/columns';
 import type { RowValues } from '../../sheets/mapped-table';
@@ -150,8 +150,7 @@ export const anySheetFormat = defineIncidentFormat({
   signature: [],
   fields: FIELDS,
   identifyingFields: ['title', 'category', 'notes'],
-  readDetails(rawValues, context) {
-    const values = mapValues(rawValues, (text) => text.normalize());
+  readDetails(values, context) {
     const title = readTitle(values, context.notes);
     const namedCategory = context.categories.findByName(values.category);
     const partyNames = compact(
@@ -173,7 +172,7 @@ export const anySheetFormat = defineIncidentFormat({
         Place: values.place,
         Source: values.origin,
         Link: url ? '' : values.url,
-      }),
+      }).normalize(),
     };
   },
 });
