@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../endpoint-definition';
+import { localitySchema, pointSchema } from '../geography/position';
 import { LANGUAGES } from '../i18n';
+import { ROLES } from '../viewer';
 
 const boundsSchema = z.tuple([z.number(), z.number(), z.number(), z.number()]);
 
@@ -16,6 +18,14 @@ export const basemapStyleSchema = z.looseObject({
 export type BasemapStyle = z.infer<typeof basemapStyleSchema>;
 
 export const mapEndpoints = {
+  findLocality: defineEndpoint({
+    summary: 'Find the nearest town. A POST, so that no proxy logs the position',
+    method: 'POST',
+    path: '/locality',
+    body: pointSchema,
+    response: z.object({ locality: localitySchema.nullable() }),
+    roles: ROLES,
+  }),
   getStyle: defineEndpoint({
     summary: 'Read the MapLibre style of the basemap',
     method: 'GET',

@@ -13,6 +13,7 @@ import { Panel } from '../ui/panel';
 import { Sheet } from '../ui/sheet';
 import { Stack } from '../ui/stack';
 import { Text } from '../ui/text';
+import { NearestTown } from './nearest-town';
 
 export interface PlaceSelection {
   type: PlaceType;
@@ -35,6 +36,7 @@ function PlaceSummary({ type, id }: { type: PlaceType; id: string }): ReactNode 
         )}
         <Text variant="heading">{place.name}</Text>
         {'note' in place && place.note !== '' && <Text>{place.note}</Text>}
+        {'lat' in place && <NearestTown point={place} />}
         {'lat' in place && (
           <Text variant="small" color="secondary">
             {isolateLeftToRight(formatCoordinates(place))}

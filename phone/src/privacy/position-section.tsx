@@ -15,6 +15,7 @@ import { Text } from '../ui/text';
 import { useTrackingReason } from './hooks';
 import { messages, trackingProblemMessages } from './messages';
 import { OffDutyRow } from './off-duty-row';
+import { NearestTown } from '../maps/nearest-town';
 
 export function PositionSection(): ReactNode {
   const t = useTranslate();
@@ -47,6 +48,7 @@ function StoredPositionRow(): ReactNode {
   return (
     <Row title={title} subtitle={formatDateTime(location.at)}>
       <Text variant="strong">{isolateLeftToRight(formatCoordinates(location))}</Text>
+      <NearestTown point={location} />
     </Row>
   );
 }

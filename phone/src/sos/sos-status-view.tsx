@@ -28,6 +28,7 @@ import { Stack } from '../ui/stack';
 import { LocationWarning } from './location-warning';
 import { messages } from './messages';
 import { describeSos, describeSosWrite } from './wording';
+import { NearestTown } from '../maps/nearest-town';
 
 export function SosStatusView({ sos }: { sos: Sos }): ReactNode {
   const t = useTranslate();
@@ -109,6 +110,7 @@ function OwnPosition({ sos: { lat, lng, accuracyM, stale } }: { sos: Sos }): Rea
         value={formatCoordinates({ lat, lng })}
         detail={accuracyM === null ? undefined : `± ${formatDistance(accuracyM)}`}
       />
+      <NearestTown point={{ lat, lng }} isCentered />
       <LocationWarning />
     </>
   );

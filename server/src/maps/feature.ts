@@ -1,6 +1,6 @@
 import { mapEndpoints } from '@safety/core/maps/endpoints';
 import type { FeatureFactory } from '../engine/feature';
-import { loadGeography } from '../geography/geography';
+import { findLocality, loadGeography } from '../geography/geography';
 import { handleEndpoint } from '../http/endpoints';
 import { registerBasemapRoutes } from './routes';
 import { openStreetArchive, type StreetArchive } from './street-archive';
@@ -11,6 +11,9 @@ export const createMapsFeature: FeatureFactory = ({ settings }) => {
   let streets: StreetArchive | null = null;
   return {
     endpoints: [
+      handleEndpoint(mapEndpoints.findLocality, ({ body }) =>
+        Promise.resolve({ locality: findLocality(body) }),
+      ),
       handleEndpoint(mapEndpoints.getStyle, ({ params, query }) =>
         Promise.resolve(createBasemapStyle(params.colorScheme, query.language, streets?.header)),
       ),

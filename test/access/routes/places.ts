@@ -48,6 +48,7 @@ export const PLACE_ROUTES = [
     }),
   },
   { route: 'GET /presence', allowed: MEMBERS },
+  { route: 'POST /locality', allowed: MEMBERS, build: () => ({ body: POINT }) },
   {
     route: 'PUT /me/location',
     allowed: MEMBERS,
