@@ -37,7 +37,7 @@ test('a session is purged only after it can no longer send an SOS', async () => 
   expect(await scenario.querySql('SELECT * FROM sessions')).toEqual([]);
 });
 
-test('a lapsed session that receives pushes is kept', async () => {
+test('an expired session that receives pushes is kept', async () => {
   const { scenario, responder } = await startStandardScenario();
   await responder.patch('/me', { pushId: 'responder-phone' });
   await scenario.advance(SESSION_LIFETIME_MS + HOUR_MS);

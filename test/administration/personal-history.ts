@@ -37,7 +37,7 @@ async function recordMuster({ team, worker, manager }) {
   await manager.patch(path, { action: 'close' });
 }
 
-async function recordWhereabouts({ scenario, org, worker, manager }) {
+async function recordPositions({ scenario, org, worker, manager }) {
   await worker.put('/me/location', FIRST_POSITION);
   const geofence = await manager.put(`/geofences/${randomUUID()}`, {
     name: 'Depot',
@@ -64,7 +64,7 @@ export async function startScenarioWithHistory() {
     deviceName: DEVICE_NAME,
   });
   await worker.patch('/me', { pushId: 'push-token-of-wes' });
-  await recordWhereabouts(context);
+  await recordPositions(context);
   await recordEmergencies(context);
   await recordMuster(context);
   await worker.put('/me/pins', { newPins: { safePin: '1234', duressPin: '4321' } });

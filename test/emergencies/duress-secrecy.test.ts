@@ -5,17 +5,10 @@ import { MINUTE_MS } from '@safety/core/time';
 import { timerCommands } from '@safety/core/timers/commands';
 import { expect, test } from 'vitest';
 import { startHeadlessPhone } from '../support/headless-phone';
+import { formatQueuedHeader } from '../support/queued-header';
 import { startScenario } from '../support/scenario';
 import { sortKeys } from '../support/sort-keys';
-import {
-  DURESS_PIN,
-  formatQueuedHeader,
-  raiseSos,
-  registerPushToken,
-  SAFE_PIN,
-  setPins,
-  startTimer,
-} from './support';
+import { DURESS_PIN, raiseSos, registerPushToken, SAFE_PIN, setPins, startTimer } from './support';
 
 const CHECK_IN = { command: timerCommands.updateTimer, action: 'check_in' };
 const CASES = {

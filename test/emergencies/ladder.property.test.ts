@@ -3,8 +3,8 @@ import { uniq } from 'es-toolkit';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { formatQueuedHeader } from '../support/queued-header';
 import { startScenario } from '../support/scenario';
-import { formatQueuedHeader } from './support';
 
 const LADDER_ALERT_KINDS = ['sos', 'timer_missed', 'escalation', 'help'];
 

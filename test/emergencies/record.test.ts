@@ -3,8 +3,9 @@ import { addPosition, MAX_TRAIL_LENGTH } from '@safety/server/emergencies/positi
 import { addTimelineEntry, MAX_TIMELINE_LENGTH } from '@safety/server/emergencies/timeline';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { formatQueuedHeader } from '../support/queued-header';
 import { START_TIME } from '../support/scenario';
-import { formatQueuedHeader, NAIROBI, raiseSos, startSosScenario } from './support';
+import { NAIROBI, raiseSos, startSosScenario } from './support';
 
 test("a responder sees the subject's phone number, position, nearest town and battery", async () => {
   const { responder, emergencyPath } = await startSosScenario();

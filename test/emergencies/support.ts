@@ -5,8 +5,6 @@ export const NAIROBI = { lat: -1.2864, lng: 36.8172 };
 export const SAFE_PIN = '4821';
 export const DURESS_PIN = '7395';
 
-export const formatQueuedHeader = (durationMs) => ({ 'queued-for-ms': String(durationMs) });
-
 export async function startTimer(actor, fields = {}, headers = {}) {
   const path = `/timers/${randomUUID()}`;
   return { path, timer: await actor.put(path, { task: 'Inspect the pump', minutes: 5, ...fields }, headers) };

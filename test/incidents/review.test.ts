@@ -1,6 +1,7 @@
 import { HOUR_MS, toTimestamp } from '@safety/core/time';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { formatQueuedHeader } from '../support/queued-header';
 import { START_TIME, startStandardScenario } from '../support/scenario';
 import { addVerifiedIncident, GOMA, submitReport } from './fixtures';
 
@@ -75,7 +76,7 @@ test('updates are dated and ordered by when they were written', async () => {
   const addUpdate = (text, headers) =>
     context.manager.put(`/incidents/${id}/updates/${randomUUID()}`, { text }, headers);
   await addUpdate('Road open');
-  await addUpdate('Road closed', { 'queued-for-ms': String(HOUR_MS) });
+  await addUpdate('Road closed', formatQueuedHeader(HOUR_MS));
   expect((await context.responder.get(`/incidents/${id}`)).updates).toMatchObject([
     { text: 'Road closed', at: toTimestamp(START_TIME - HOUR_MS) },
     { text: 'Road open', at: toTimestamp(START_TIME) },

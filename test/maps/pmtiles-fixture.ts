@@ -1,9 +1,8 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { Compression, TileType, zxyToTileId } from 'pmtiles';
-import { onTestFinished } from 'vitest';
+import { createTemporaryDirectory } from '../support/server-process';
 
 export const ARCHIVE_TILE = { path: '/map/streets/1/1/1', content: 'street tile' };
 export const ARCHIVE_BOUNDS = [29, -2, 30, -1];
@@ -35,8 +34,7 @@ export function buildArchive({ tileType = TileType.Mvt, layerNames = ['earth', '
 }
 
 export async function writeArchiveFile(bytes) {
-  const directory = await mkdtemp(join(tmpdir(), 'safety-pmtiles-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
+  const directory = await createTemporaryDirectory();
   const path = join(directory, 'streets.pmtiles');
   await writeFile(path, bytes);
   return path;

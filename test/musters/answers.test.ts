@@ -2,7 +2,8 @@ import { MINUTE_MS } from '@safety/core/time';
 import { MAX_HISTORY_LENGTH } from '@safety/server/musters/answers';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { queuedFor, readBoard, startMusterScenario } from './muster-scenario';
+import { formatQueuedHeader } from '../support/queued-header';
+import { readBoard, startMusterScenario } from './muster-scenario';
 
 const PINS = { safePin: '1234', duressPin: '9876' };
 
@@ -70,7 +71,7 @@ test('a drill is flagged on the request alert and on a call for help', async () 
 
 test('an older "I\'m OK" that arrives after "Need help" does not count', async () => {
   const { worker, sendAnswer } = await startHelpScenario();
-  expect(await sendAnswer(worker, 'ok', queuedFor(2 * MINUTE_MS))).toMatchObject({
+  expect(await sendAnswer(worker, 'ok', formatQueuedHeader(2 * MINUTE_MS))).toMatchObject({
     answer: 'help',
     progress: { isOpen: true },
   });
@@ -79,7 +80,7 @@ test('an older "I\'m OK" that arrives after "Need help" does not count', async (
 test('an older "Need help" that arrives after the person\'s own "I\'m OK" alerts nobody', async () => {
   const { scenario, worker, sendAnswer } = await startMusterScenario();
   await sendAnswer(worker, 'ok');
-  expect((await sendAnswer(worker, 'help', queuedFor(MINUTE_MS))).answer).toBe('ok');
+  expect((await sendAnswer(worker, 'help', formatQueuedHeader(MINUTE_MS))).answer).toBe('ok');
   await scenario.expectAlerts();
 });
 
@@ -110,7 +111,7 @@ test('marking someone safe with a reason ends their call for help', async () => 
 test('an older "Need help" that arrives after a mark still counts and alerts', async () => {
   const { scenario, manager, responder, worker, getResponsePath, sendAnswer } = await startMusterScenario();
   await manager.put(getResponsePath(worker), { answer: 'ok' });
-  expect((await sendAnswer(worker, 'help', queuedFor(MINUTE_MS))).answer).toBe('help');
+  expect((await sendAnswer(worker, 'help', formatQueuedHeader(MINUTE_MS))).answer).toBe('help');
   await scenario.expectAlerts([manager, 'help'], [responder, 'help']);
 });
 
@@ -133,7 +134,7 @@ test('an unlisted assembly point is refused with "I\'m OK"', async () => {
 test('an answer after closing leaves the board frozen and is listed as late', async () => {
   const { manager, worker, path, request, sendAnswer } = await startMusterScenario();
   await manager.patch(path, { action: 'close' });
-  await sendAnswer(worker, 'ok', queuedFor(MINUTE_MS));
+  await sendAnswer(worker, 'ok', formatQueuedHeader(MINUTE_MS));
   expect(await readBoard(manager, request.id)).toMatchObject({
     accountedCount: 0,
     lateEntries: [{ member: { name: 'Wes Worker' } }],

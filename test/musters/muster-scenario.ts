@@ -3,8 +3,6 @@ import { mapValues } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { startStandardScenario } from '../support/scenario';
 
-export const queuedFor = (durationMs) => ({ 'queued-for-ms': String(durationMs) });
-
 /** Ana and Wes have been asked to muster at the north gate. */
 export async function startMusterScenario(requestFields = {}) {
   const context = await startStandardScenario();

@@ -4,6 +4,7 @@ import { MINUTE_MS } from '@safety/core/time';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { startHeadlessPhone } from '../support/headless-phone';
+import { formatQueuedHeader } from '../support/queued-header';
 import { startMusterScenario } from './muster-scenario';
 
 async function listOpenRequestIds(actor) {
@@ -69,6 +70,6 @@ test('a call for help that corrects a slow "I\'m OK" alerts, although it is date
   const { scenario, manager, responder, worker, request, sendAnswer } = await startMusterScenario();
   await sendAnswer(worker, 'ok');
   const body = { answer: 'help', followsOwnAnswer: true };
-  await worker.put(`/requests/${request.id}/responses/${worker.id}`, body, { 'queued-for-ms': '5000' });
+  await worker.put(`/requests/${request.id}/responses/${worker.id}`, body, formatQueuedHeader(5000));
   await scenario.expectAlerts([manager, 'help'], [responder, 'help']);
 });

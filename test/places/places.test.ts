@@ -1,6 +1,7 @@
 import { MINUTE_MS, toTimestamp } from '@safety/core/time';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { formatQueuedHeader } from '../support/queued-header';
 import { START_TIME, startStandardScenario } from '../support/scenario';
 import { buildGeofence, createGeofence, SQUARE } from './fixtures';
 
@@ -123,7 +124,7 @@ describe('events', () => {
     const { scenario, worker, manager } = await startStandardScenario();
     const geofence = await createGeofence(manager, [worker]);
 
-    const { body: event } = await reportExit(worker, geofence, {}, { 'queued-for-ms': String(MINUTE_MS) });
+    const { body: event } = await reportExit(worker, geofence, {}, formatQueuedHeader(MINUTE_MS));
 
     expect(event.at).toBe(toTimestamp(START_TIME - MINUTE_MS));
     await scenario.expectAlerts([manager, 'geofence']);

@@ -5,6 +5,7 @@ import { POSITION_PURGE_INTERVAL_MS } from '@safety/server/presence/erase-positi
 import { PRESENCE_SIGNAL_INTERVAL_MS } from '@safety/server/presence/signals';
 import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
+import { formatQueuedHeader } from '../support/queued-header';
 import { START_TIME, startStandardScenario } from '../support/scenario';
 import { readLocation, readPresence } from './read-presence';
 
@@ -30,7 +31,7 @@ describe('reporting', () => {
       'PUT',
       '/me/location',
       { ...GOMA, fixAgeMs: 5000 },
-      { 'queued-for-ms': '60000' },
+      formatQueuedHeader(60_000),
     );
 
     expect(response.status).toBe(204);
@@ -41,7 +42,7 @@ describe('reporting', () => {
     const { worker } = await startStandardScenario();
 
     await worker.put('/me/location', GOMA);
-    await worker.put('/me/location', BUKAVU, { 'queued-for-ms': '60000' });
+    await worker.put('/me/location', BUKAVU, formatQueuedHeader(60_000));
 
     expect(await readLocation(worker, worker)).toMatchObject(GOMA);
   });
@@ -52,7 +53,7 @@ describe('reporting', () => {
     await worker.put(
       '/me/location',
       { ...BUKAVU, fixAgeMs: -365 * DAY_MS },
-      { 'queued-for-ms': String(-365 * DAY_MS) },
+      formatQueuedHeader(-365 * DAY_MS),
     );
     await scenario.advance(SECOND_MS);
     await worker.put('/me/location', GOMA);

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@safety/core/time';
 import { expect, test } from 'vitest';
-import { formatQueuedHeader, listEmergencies, NAIROBI, startTimer } from '../emergencies/support';
+import { listEmergencies, NAIROBI, startTimer } from '../emergencies/support';
+import { formatQueuedHeader } from '../support/queued-header';
 import { startStandardScenario } from '../support/scenario';
 
 test('a missed timer alerts the manager at 7 minutes and the responder at 17', async () => {

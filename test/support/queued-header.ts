@@ -1,0 +1,1 @@
+export const formatQueuedHeader = (durationMs) => ({ 'queued-for-ms': String(durationMs) });
