@@ -1,4 +1,5 @@
 import { deburr } from 'es-toolkit';
+import { normalizeSearchText } from './search';
 
 const nameCollator = new Intl.Collator();
 
@@ -6,9 +7,9 @@ export function compareNames(first: string, second: string): number {
   return nameCollator.compare(first, second);
 }
 
-/** Ignores letter case, accents and outer spaces. */
+/** Ignores letter case, accents and outer spaces. `deburr` also maps letters such as "ø" that do not decompose. */
 export function toSearchKey(text: string): string {
-  return deburr(text).toLowerCase().trim();
+  return deburr(normalizeSearchText(text)).trim();
 }
 
 /** Returns a predicate for the search keys that contain every word of `query`. */

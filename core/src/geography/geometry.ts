@@ -5,6 +5,8 @@ import { getAngle, getCrossProduct, getDotProduct, toRadians, toUnitVector, type
 
 /** The mean radius. All geometry is spherical, and a ring's edges are great-circle arcs. */
 export const EARTH_RADIUS_M = 6_371_008.8;
+/** Along a meridian. */
+export const KM_PER_DEGREE = (EARTH_RADIUS_M / 1000) * toRadians(1);
 
 /** Edges closer than this touch. It absorbs floating-point error. */
 const TOUCH_TOLERANCE_M = 0.01;

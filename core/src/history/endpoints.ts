@@ -4,8 +4,8 @@ import { EMERGENCY_KINDS, EMERGENCY_OUTCOMES } from '../emergencies/records';
 import { defineEndpoint } from '../endpoint-definition';
 import { createTextSchema, idParamsSchema, idSchema, timestampSchema } from '../fields';
 import { DEFAULT_PAGE_SIZE, incidentQuerySchema } from '../incidents/endpoints';
-import { MAX_SEARCH_LENGTH } from '../incidents/search';
 import { REQUEST_KINDS } from '../musters/records';
+import { MAX_SEARCH_LENGTH } from '../search';
 import type { Role } from '../viewer';
 import {
   createResponseFiguresSchema,

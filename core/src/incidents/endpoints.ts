@@ -3,10 +3,10 @@ import { z } from 'zod';
 import { defineEndpoint } from '../endpoint-definition';
 import { createTextSchema, idParamsSchema, idSchema, timestampInputSchema } from '../fields';
 import { countryCodeSchema } from '../geography/position';
+import { MAX_SEARCH_LENGTH } from '../search';
 import { ROLES } from '../viewer';
 import { AT_SEA } from './filters';
 import { INCIDENT_STATUSES, incidentSchema, INVOLVED_PARTIES, SEVERITIES } from './records';
-import { MAX_SEARCH_LENGTH } from './search';
 
 export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 1000;

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
+import { buildSearchPatterns } from '../search';
 import { DAY_MS, toTimestamp } from '../time';
 import type { Incident, InvolvedParty, Severity } from './records';
-import { buildSearchPatterns } from './search';
 
 /** The country filter's value for an incident whose `countryCode` is null. */
 export const AT_SEA = 'sea';

@@ -89,8 +89,8 @@ export const incidentSchema = z.object({
 });
 export type Incident = z.infer<typeof incidentSchema>;
 
-/** The incident as everyone but its reporter and managers receives it, webhooks included. */
-export function redactHiddenReporter(incident: Incident): Incident {
+/** The incident as everyone but its reporter and managers receives it. */
+function redactHiddenReporter(incident: Incident): Incident {
   return incident.hideReporter ? { ...incident, reporterId: null, reporterName: null } : incident;
 }
 

@@ -15,7 +15,6 @@ export const timerInputSchema = z.object({
   minutes: minutesSchema,
   repeats: z.boolean().optional().describe('Each check-in starts the next interval, until `finish`'),
 });
-export type TimerInput = z.infer<typeof timerInputSchema>;
 
 const timerUpdateSchema = pinProofSchema.extend({
   action: z.enum(['check_in', 'extend', 'cancel', 'finish']),

@@ -34,8 +34,8 @@ export async function createOrganization(
   engine: Engine,
   input: NewOrganization,
 ): Promise<{ org: Org; admin: User }> {
-  const namesakes = await findOrganizations(engine, input.name);
-  if (namesakes.length > 0)
+  const existingOrgs = await findOrganizations(engine, input.name);
+  if (existingOrgs.length > 0)
     throw new Problem('conflict', `An organization named "${input.name}" already exists.`);
 
   const orgId = randomUUID();

@@ -3,6 +3,8 @@ import type { Viewer } from '@safety/core/viewer';
 import { Argument, Command, Option } from 'commander';
 import { pipeline } from 'node:stream/promises';
 import { NIL as NIL_UUID } from 'uuid';
+import { OPERATOR_USER_ID } from '../accounts/organizations';
+import { hasErrorCode } from '../error-code';
 import { INCIDENT_EXPORTERS } from '../exports/incidents';
 import type { RunRead } from '../exports/pages';
 import { requireOrganization, runWithEngine } from './run-with-engine';
@@ -11,7 +13,7 @@ import { requireOrganization, runWithEngine } from './run-with-engine';
 function createOperatorViewer(orgId: string): Viewer {
   return {
     orgId,
-    userId: NIL_UUID,
+    userId: OPERATOR_USER_ID,
     sessionId: NIL_UUID,
     displayName: 'Operator',
     role: 'manager',
@@ -22,7 +24,7 @@ function createOperatorViewer(orgId: string): Viewer {
 
 /** A reader such as `head` closes the pipe when it has enough. */
 function ignoreClosedPipe(error: unknown): void {
-  if ((error as NodeJS.ErrnoException).code !== 'EPIPE') throw error;
+  if (!hasErrorCode(error, 'EPIPE')) throw error;
 }
 
 export const exportCommand = new Command('export')

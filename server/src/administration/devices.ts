@@ -59,7 +59,7 @@ export const revokeDevice = handleCommand(administrationCommands.revokeDevice, {
  * Deletes sessions that not even the urgent lanes accept any longer. One that holds a push token stays:
  * a responder who has not opened the app for months can still be woken by it.
  */
-export async function purgeLapsedSessions({ database, clock }: Engine): Promise<void> {
+export async function purgeExpiredSessions({ database, clock }: Engine): Promise<void> {
   const cutoff = toTimestamp(clock.getTime() - TOKEN_LIFETIME_MS - EXPIRED_SESSION_GRACE_MS);
   await database.runInSystemScope(({ db }) =>
     db

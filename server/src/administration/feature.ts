@@ -3,7 +3,7 @@ import type { Engine } from '../engine/engine';
 import type { Feature } from '../engine/feature';
 import { registerConsoleRoutes } from './console-routes';
 import { deleteTeam } from './delete-team';
-import { createListDevicesEndpoint, purgeLapsedSessions, revokeDevice } from './devices';
+import { createListDevicesEndpoint, purgeExpiredSessions, revokeDevice } from './devices';
 import { createEraseUserEndpoint } from './erasure/erase-user';
 import { createOwnDataEndpoint } from './own-data';
 import { createChangePasswordEndpoint } from './own-password';
@@ -23,7 +23,7 @@ export function createAdministrationFeature(engine: Engine): Feature {
       ...createPasswordLinkEndpoints(engine),
     ],
     loops: [
-      { name: 'session purge', intervalMs: HOUR_MS, runPass: () => purgeLapsedSessions(engine) },
+      { name: 'session purge', intervalMs: HOUR_MS, runPass: () => purgeExpiredSessions(engine) },
       { name: 'password link purge', intervalMs: HOUR_MS, runPass: () => purgeExpiredLinks(engine) },
     ],
     registerRoutes: registerConsoleRoutes,

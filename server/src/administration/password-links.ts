@@ -8,13 +8,14 @@ import { passwordLinkMessages } from '@safety/core/administration/messages';
 import { getTranslator } from '@safety/core/i18n';
 import { Problem } from '@safety/core/problem';
 import { DAY_MS, toTimestamp } from '@safety/core/time';
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { hashPassword, setPasswordHash } from '../accounts/credentials';
 import { revokeSessions } from '../accounts/sessions';
 import type { Connection } from '../database/connection';
 import { enqueueEmail } from '../channels/email';
 import type { Engine } from '../engine/engine';
 import type { Transaction } from '../engine/writes/transaction';
+import { hashSecret } from '../hash-secret';
 import { handleEndpoint, type EndpointHandler } from '../http/endpoints';
 
 interface LinkOwner {
@@ -24,18 +25,13 @@ interface LinkOwner {
   orgName: string;
 }
 
-/** A fast hash suffices, because the token is 256 random bits. */
-function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('hex');
-}
-
 async function createLink(tx: Transaction, userId: string, origin: string): Promise<PasswordLink> {
   const [user, org] = await Promise.all([tx.require('user', userId), tx.require('org', tx.orgId)]);
   if (!user.active)
     throw new Problem('conflict', `${user.displayName} is not active, so they cannot sign in.`);
 
   const token = randomBytes(32).toString('base64url');
-  const link = { tokenHash: hashToken(token), expiresAt: toTimestamp(tx.now + PASSWORD_LINK_LIFETIME_MS) };
+  const link = { tokenHash: hashSecret(token), expiresAt: toTimestamp(tx.now + PASSWORD_LINK_LIFETIME_MS) };
   await tx.writeSql(({ db }) =>
     db
       .insertInto('passwordLinks')
@@ -64,7 +60,7 @@ async function requireLinkOwner({ db }: Connection, token: string, now: number):
       join.onRef('users.orgId', '=', 'links.orgId').onRef('users.id', '=', 'links.userId'),
     )
     .select(['links.orgId', 'links.userId', 'users.email', 'orgs.name as orgName'])
-    .where('links.tokenHash', '=', hashToken(token))
+    .where('links.tokenHash', '=', hashSecret(token))
     .where('links.expiresAt', '>', toTimestamp(now))
     .where('users.active', '=', true)
     .executeTakeFirst();

@@ -7,10 +7,11 @@ import {
 import { Problem } from '@safety/core/problem';
 import { randomBytes } from 'node:crypto';
 import type { Engine } from '../engine/engine';
+import { hashSecret } from '../hash-secret';
 import { handleEndpoint, type EndpointHandler } from '../http/endpoints';
 import type { OutboundHttp } from '../outbound/outbound-http';
 import { readChannelSettings, updateChannelSettings } from './channel-settings';
-import { hashInboundSecret, INBOUND_SMS_PATH } from './inbound-sms-route';
+import { INBOUND_SMS_PATH } from './inbound-sms-route';
 import { sendTestMessage } from './send-test';
 import { createWebhookSecret } from './webhooks';
 
@@ -76,7 +77,7 @@ export function createChannelAdminEndpoints(engine: Engine, http: OutboundHttp):
     handleEndpoint(channelEndpoints.createInboundSmsSecret, async ({ viewer }) => {
       const secret = randomBytes(24).toString('hex');
       await updateChannelSettings(engine, viewer, 'channels.createInboundSmsSecret', () => ({
-        inboundSmsSecretHash: hashInboundSecret(secret),
+        inboundSmsSecretHash: hashSecret(secret),
       }));
       return { path: `${INBOUND_SMS_PATH}/${secret}` };
     }),

@@ -1,3 +1,4 @@
+import { CONSOLE_BASE_PATH } from '@safety/core/administration/console-paths';
 import { compact } from 'es-toolkit';
 import { recordDeliveryAttempt } from '../emergencies/timeline';
 import type { Channel } from '../engine/deliveries/channel';
@@ -18,7 +19,7 @@ import { webhookObservers } from './webhook-events';
 import { createWebhookChannel } from './webhooks';
 
 function createAlertObserver({ settings: { PUBLIC_URL } }: Engine): Observer {
-  const consoleUrl = PUBLIC_URL && new URL('/console/', PUBLIC_URL).href;
+  const consoleUrl = PUBLIC_URL && new URL(`${CONSOLE_BASE_PATH}/`, PUBLIC_URL).href;
   return observeRecords('alert', async (tx, changes) => {
     const notified = changes.filter(({ previous, current }) => current?.notifiedAt !== previous?.notifiedAt);
     const newOrRepeatedAlerts = compact(notified.map(({ current }) => current));

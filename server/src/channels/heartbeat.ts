@@ -6,7 +6,7 @@ import { runWithTimeout } from '../engine/run-with-timeout';
 export const OUTSIDE_HEARTBEAT_INTERVAL_MS = MINUTE_MS;
 const TIMEOUT_MS = 10 * SECOND_MS;
 
-/** Calls the operator's monitor only while alarms are being raised and sent, so its silence means trouble. */
+/** Calls the operator's monitor only while alarms are being raised and sent, so a missed call signals a fault. */
 export function createHeartbeatLoop(engine: Engine, url: string): LoopDefinition {
   return {
     name: 'outside heartbeat',

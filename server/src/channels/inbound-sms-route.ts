@@ -2,9 +2,9 @@ import formBody from '@fastify/formbody';
 import { Problem } from '@safety/core/problem';
 import { mapKeys } from 'es-toolkit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { createHash } from 'node:crypto';
 import { z } from 'zod';
 import type { Engine } from '../engine/engine';
+import { hashSecret } from '../hash-secret';
 import { describeRoute } from '../http/openapi';
 import { handleInboundText } from './inbound-texts';
 
@@ -13,10 +13,6 @@ export const INBOUND_SMS_PATH = '/sms/inbound';
 /** The names that common gateways use, in lower case. */
 const SENDER_FIELDS = ['from', 'sender', 'msisdn', 'originator'];
 const TEXT_FIELDS = ['text', 'body', 'message', 'content'];
-
-export function hashInboundSecret(secret: string): string {
-  return createHash('sha256').update(secret).digest('hex');
-}
 
 function readField(request: FastifyRequest, names: string[]): string {
   const fields: Record<string, unknown> = {
@@ -46,7 +42,7 @@ export async function registerInboundSmsRoute(app: FastifyInstance, engine: Engi
         response: z.literal(''),
       }),
       async handler(request, reply) {
-        const secretHash = hashInboundSecret(request.params.secret);
+        const secretHash = hashSecret(request.params.secret);
         const settings = await engine.database.runInSystemScope(({ db }) =>
           db
             .selectFrom('channelSettings')

@@ -3,7 +3,7 @@ import { deriveSosId, parseSosText, type ParsedSosText } from '@safety/core/chan
 import { getResponseId } from '@safety/core/musters/records';
 import type { Viewer } from '@safety/core/viewer';
 import { isNotNil } from 'es-toolkit';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { NIL } from 'uuid';
 import type { Engine } from '../engine/engine';
@@ -41,7 +41,7 @@ export function isSamePhoneNumber(first: string, second: string): boolean {
 async function findUsers(
   { database }: Engine,
   orgId: string,
-  condition: ReturnType<typeof sql<boolean>>,
+  condition: RawBuilder<boolean>,
 ): Promise<User[]> {
   return database.runInOrgScope(orgId, ({ db }) =>
     db

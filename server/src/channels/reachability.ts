@@ -4,7 +4,7 @@ import type { Connection } from '../database/connection';
 import type { Engine } from '../engine/engine';
 import { readChannelSettings } from './channel-settings';
 
-/** One failure may be one bad address. The channel is down once its latest attempts to this many people failed. */
+/** One failure may be one bad address, so an outage is judged by the latest results for this many recipients. */
 const FAILURES_FOR_OUTAGE = 2;
 
 type Addressee = Pick<User, 'id' | 'pushId' | 'phone' | 'email'>;

@@ -16,28 +16,24 @@ const EMERGENCY_EVENTS: Record<Emergency['state'], WebhookEvent> = {
 };
 
 const EMERGENCY_FIELDS = [
-  ...([
-    'id',
-    'kind',
-    'refId',
-    'state',
-    'drill',
-    'subjectId',
-    'subjectName',
-    'subjectPhone',
-    'task',
-    'position',
-  ] as const),
-  ...([
-    'locality',
-    'openedAt',
-    'acknowledgement',
-    'closedAt',
-    'closedBy',
-    'outcome',
-    'supersededById',
-  ] as const),
-];
+  'id',
+  'kind',
+  'refId',
+  'state',
+  'drill',
+  'subjectId',
+  'subjectName',
+  'subjectPhone',
+  'task',
+  'position',
+  'locality',
+  'openedAt',
+  'acknowledgement',
+  'closedAt',
+  'closedBy',
+  'outcome',
+  'supersededById',
+] as const;
 const MUSTER_FIELDS = [
   'id',
   'teamId',
@@ -50,9 +46,19 @@ const MUSTER_FIELDS = [
 ] as const;
 /** The reporter is left out, whether or not they hid their name. */
 const INCIDENT_FIELDS = [
-  ...(['id', 'categoryId', 'severity', 'title', 'notes', 'parties', 'lat', 'lng'] as const),
-  ...(['countryCode', 'locality', 'occurredAt', 'source'] as const),
-];
+  'id',
+  'categoryId',
+  'severity',
+  'title',
+  'notes',
+  'parties',
+  'lat',
+  'lng',
+  'countryCode',
+  'locality',
+  'occurredAt',
+  'source',
+] as const;
 
 const announceEmergencies = observeRecords('emergency', async (tx, changes) => {
   for (const { previous, current: emergency } of changes) {

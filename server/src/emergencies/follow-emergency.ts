@@ -3,20 +3,18 @@ import type { RecordOf } from '@safety/core/records';
 import { observeRecords, type Observer } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
 
-/** Calls `updateSource` for the timer or SOS behind each changed emergency of `kind`. */
-export function followEmergency<Type extends 'safetyTimer' | 'sos'>(
+/** Calls `updateSource` for the timer, SOS or response behind each changed emergency of `kind`. */
+export function followEmergency<Type extends 'safetyTimer' | 'sos' | 'response'>(
   kind: EmergencyKind,
   type: Type,
   updateSource: (tx: Transaction, source: RecordOf<Type>, emergency: Emergency) => void,
+  getSourceId: (emergency: Emergency) => string = ({ refId }) => refId,
 ): Observer {
   return observeRecords('emergency', async (tx, changes) => {
     const emergencies = changes.flatMap(({ current }) => (current?.kind === kind ? [current] : []));
-    await tx.getMany(
-      type,
-      emergencies.map(({ refId }) => refId),
-    );
+    await tx.getMany(type, emergencies.map(getSourceId));
     for (const emergency of emergencies) {
-      const source = await tx.get(type, emergency.refId);
+      const source = await tx.get(type, getSourceId(emergency));
       if (source?.progress?.emergencyId === emergency.id) updateSource(tx, source, emergency);
     }
   });

@@ -1,4 +1,4 @@
-import { getBoundingCircle, isInsideRing } from '@safety/core/geography/geometry';
+import { getBoundingCircle, isInsideRing, KM_PER_DEGREE } from '@safety/core/geography/geometry';
 import type { Point, Ring } from '@safety/core/geography/position';
 import { createCircleRing, unwrapLongitude } from '@safety/core/maps/geojson';
 import { chunk, clamp, groupBy, partition, range, round, sumBy, uniqBy } from 'es-toolkit';
@@ -8,7 +8,6 @@ import simplify from 'simplify-js';
 export const MAX_AREA_VERTICES = 1000;
 export const MAX_AREA_RINGS = 100;
 
-const KM_PER_DEGREE = 111.2;
 /** About 1 m. */
 const COORDINATE_DECIMALS = 5;
 /** In degrees: none, then doubling from about 55 m to 114 km. */

@@ -1,6 +1,6 @@
 import type { ResultPage } from '@safety/core/history/endpoints';
 import type { TimeSpan } from '@safety/core/history/periods';
-import { buildSearchPatterns } from '@safety/core/incidents/search';
+import { buildSearchPatterns } from '@safety/core/search';
 import { compact } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 

@@ -1,3 +1,4 @@
+import { CONSOLE_BASE_PATH } from '@safety/core/administration/console-paths';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import helmet from 'helmet';
 
@@ -43,6 +44,6 @@ const setApiHeaders = helmet({
 });
 
 export function setSecurityHeaders(request: FastifyRequest, reply: FastifyReply, done: () => void): void {
-  const setHeaders = request.url.startsWith('/console') ? setConsoleHeaders : setApiHeaders;
+  const setHeaders = request.url.startsWith(CONSOLE_BASE_PATH) ? setConsoleHeaders : setApiHeaders;
   setHeaders(request.raw, reply.raw, () => done());
 }

@@ -1,6 +1,6 @@
 import type { IncidentQuery } from '@safety/core/incidents/endpoints';
 import { AT_SEA } from '@safety/core/incidents/filters';
-import { buildSearchPatterns } from '@safety/core/incidents/search';
+import { buildSearchPatterns } from '@safety/core/search';
 import type { Viewer } from '@safety/core/viewer';
 import { compact } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';

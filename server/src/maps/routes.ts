@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { z } from 'zod';
+import { hasErrorCode } from '../error-code';
 import { describeRoute } from '../http/openapi';
 import {
   formatGlyphFileName,
@@ -45,7 +46,7 @@ async function readWorldTile(fileName: string): Promise<Buffer> {
   try {
     return await readBasemapFile(fileName);
   } catch (error) {
-    if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
+    if (!hasErrorCode(error, 'ENOENT')) throw error;
     return readBasemapFile(SEA_TILE_FILE);
   }
 }

@@ -1,8 +1,8 @@
 import { getEmergencyProgress, type Person } from '@safety/core/emergencies/records';
 import { getResponseId, type TeamRequest, type TeamResponse } from '@safety/core/musters/records';
+import { followEmergency } from '../emergencies/follow-emergency';
 import { closeEmergency, openEmergency } from '../emergencies/lifecycle';
 import { raiseDuress } from '../emergencies/pins/duress';
-import { observeRecords } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
 
 export async function openHelpCall(
@@ -41,13 +41,10 @@ export async function endHelpCall(
   }
 }
 
-export const followHelpEmergency = observeRecords('emergency', async (tx, changes) => {
-  const emergencies = changes.flatMap(({ current }) => (current?.kind === 'help' ? [current] : []));
-  const responseIds = emergencies.map(({ refId, subjectId }) => getResponseId(refId, subjectId));
-  await tx.getMany('response', responseIds);
-  for (const emergency of emergencies) {
-    const response = await tx.get('response', getResponseId(emergency.refId, emergency.subjectId));
-    if (response?.progress?.emergencyId === emergency.id)
-      tx.save('response', { ...response, progress: getEmergencyProgress(emergency) });
-  }
-});
+export const followHelpEmergency = followEmergency(
+  'help',
+  'response',
+  (tx, response, emergency) =>
+    tx.save('response', { ...response, progress: getEmergencyProgress(emergency) }),
+  ({ refId, subjectId }) => getResponseId(refId, subjectId),
+);

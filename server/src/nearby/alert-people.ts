@@ -16,7 +16,7 @@ const HAZARD_EXTENT_FIELDS = ['lat', 'lng', 'area', 'inForceUntil'] as const;
 
 type ManagersByTeamId = Map<string, User[]>;
 
-const ACTIVE_MANAGERS: BatchCache<ManagersByTeamId> = {
+const ACTIVE_MANAGERS_BY_TEAM_ID: BatchCache<ManagersByTeamId> = {
   dependsOn: ['team', 'user'],
   async load(tx) {
     const teams = await tx.find('team');
@@ -61,7 +61,7 @@ function planAlerts(people: LocatedPerson[], managersByTeamId: ManagersByTeamId)
 }
 
 async function alertPeopleNear(tx: Transaction, incident: Incident): Promise<void> {
-  const managersByTeamId = await tx.getCached(ACTIVE_MANAGERS);
+  const managersByTeamId = await tx.getCached(ACTIVE_MANAGERS_BY_TEAM_ID);
   const managers = [...managersByTeamId.values()].flat();
   const maxManagerRadiusKm = managers.reduce((maxKm, manager) => Math.max(maxKm, manager.nearbyRadiusKm), 0);
   const plan = planAlerts(await findPeopleNear(tx, incident, maxManagerRadiusKm), managersByTeamId);

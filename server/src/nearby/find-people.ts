@@ -1,5 +1,5 @@
 import { NEARBY_RADII_KM, type User } from '@safety/core/accounts/records';
-import { EARTH_RADIUS_M, getDistanceM, toPoint } from '@safety/core/geography/geometry';
+import { EARTH_RADIUS_M, getDistanceM, KM_PER_DEGREE, toPoint } from '@safety/core/geography/geometry';
 import type { Point } from '@safety/core/geography/position';
 import { createDistanceMeasurer, type IncidentExtent } from '@safety/core/nearby/proximity';
 import { prepareStatement } from '../database/connection';
@@ -8,8 +8,6 @@ import type { Transaction } from '../engine/writes/transaction';
 type Candidate = Pick<User, 'id' | 'displayName' | 'teamIds' | 'nearbyRadiusKm'> &
   Point & { positionAt: string };
 export type LocatedPerson = Candidate & { distanceKm: number };
-
-const KM_PER_DEGREE = (EARTH_RADIUS_M / 1000) * (Math.PI / 180);
 
 // The latitude band spares most rows the trigonometry. A longitude range would be wrong across 180°.
 // Each difference has a floor, because PostgreSQL raises an error when a square underflows.

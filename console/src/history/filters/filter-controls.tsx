@@ -8,7 +8,7 @@ import {
   type TextInputProps,
 } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
-import { MAX_SEARCH_LENGTH } from '@safety/core/incidents/search';
+import { MAX_SEARCH_LENGTH } from '@safety/core/search';
 import { compact } from 'es-toolkit';
 import { Search } from 'lucide-react';
 import { useState, type ReactNode } from 'react';

@@ -1,4 +1,5 @@
 import { Pagination, Text, TextInput } from '@mantine/core';
+import { createNameMatcher, toSearchKey } from '@safety/core/names';
 import { Search, SearchX } from 'lucide-react';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { compareText, formatter } from '../format';
@@ -22,11 +23,6 @@ interface DataTableProps<Row> extends Omit<RowTableProps<Row>, 'sort' | 'onSortC
   isLoading?: boolean;
   /** Shown if `rows` is empty. */
   emptyState: ReactNode;
-}
-
-/** Ignores letter case and accents. */
-function normalizeText(text: string): string {
-  return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
 }
 
 function sortRows<Row>(rows: readonly Row[], columns: readonly Column<Row>[], sort?: Sort): readonly Row[] {
@@ -63,12 +59,9 @@ export function DataTable<Row>({
 
   const sortedRows = useMemo(() => sortRows(rows, columns, sort), [rows, columns, sort]);
   const matchingRows = useMemo(() => {
-    const terms = normalizeText(searchText).match(/\S+/g);
-    if (!getSearchText || !terms) return sortedRows;
-    return sortedRows.filter((row) => {
-      const rowText = normalizeText(getSearchText(row));
-      return terms.every((term) => rowText.includes(term));
-    });
+    if (!getSearchText || searchText.trim() === '') return sortedRows;
+    const isMatch = createNameMatcher(searchText);
+    return sortedRows.filter((row) => isMatch(toSearchKey(getSearchText(row))));
   }, [sortedRows, getSearchText, searchText]);
 
   const pageCount = Math.ceil(matchingRows.length / pageSize);

@@ -1,5 +1,5 @@
 import { COUNTRY_CODES, getCountryName } from '@safety/core/geography/countries';
-import { normalizeSearchText } from '@safety/core/incidents/search';
+import { normalizeSearchText } from '@safety/core/search';
 import { FlashList } from '@shopify/flash-list';
 import { sortBy } from 'es-toolkit';
 import Globe from 'lucide-react-native/icons/globe';

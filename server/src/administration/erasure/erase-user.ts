@@ -37,7 +37,7 @@ async function runStep(
 }
 
 /** Deletes the password and network addresses of `email`, unless another account has claimed it since. */
-async function forgetEmail({ database }: Engine, email: string): Promise<void> {
+async function deleteEmailRows({ database }: Engine, email: string): Promise<void> {
   if ((await findCredentials(database, email))?.orgId) return;
   await database.runInSystemScope(async ({ db }) => {
     await db.deleteFrom('signInAttempts').where('emailHash', '=', hashEmail(email)).execute();
@@ -73,7 +73,7 @@ export function createEraseUserEndpoint(engine: Engine): EndpointHandler {
       run: (tx) => removeUser(tx, viewer, id),
     });
     for (const step of ERASURE_STEPS) await runStep(engine, orgId, id, step);
-    await forgetEmail(engine, email);
+    await deleteEmailRows(engine, email);
     await engine.writer.runTask(orgId, 'routine', {
       audit: { ...audit, command: 'users.erase' },
       run: (tx) => anonymizeUser(tx, id),

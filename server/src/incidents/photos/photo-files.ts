@@ -3,6 +3,7 @@ import { Problem } from '@safety/core/problem';
 import { mkdir, open, readFile, rm, statfs } from 'node:fs/promises';
 import { dirname, join, posix } from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
+import { hasErrorCode } from '../../error-code';
 import type { PhotoImages } from './process-photo';
 
 /** Photos leave this much free, because the database may be on the same disk. */
@@ -13,10 +14,6 @@ export interface StoredPhoto {
   incidentId: string;
   /** An entry of `Incident.photoUrls`. */
   url: string;
-}
-
-function hasErrorCode(error: unknown, ...codes: string[]): boolean {
-  return error instanceof Error && 'code' in error && codes.includes(String(error.code));
 }
 
 function createStorageFullProblem(): Problem {
