@@ -1,8 +1,8 @@
+import { MEGABYTE } from '@safety/core/imports/limits';
 import { Problem } from '@safety/core/problem';
 import { SECOND_MS, type Clock } from '@safety/core/time';
 import type { Dispatcher } from 'undici';
 import { runWithTimeout } from '../../engine/run-with-timeout';
-import { MEGABYTE } from '../../imports/files/import-file';
 import type { OutboundHttp } from '../../outbound/outbound-http';
 import { MAX_DOCUMENT_BYTES } from '../formats/read-document';
 

@@ -1,8 +1,8 @@
+import { MEGABYTE } from '@safety/core/imports/limits';
 import { Problem } from '@safety/core/problem';
 import { attempt, range } from 'es-toolkit';
 import { hash } from 'node:crypto';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { MEGABYTE } from '../../imports/files/import-file';
 import { readXmlElements, type XmlElement } from '../../imports/files/xml';
 import type { HazardEntry } from '../hazard';
 import { readCapAlert } from './cap';

@@ -7,8 +7,6 @@ import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { decodeText } from './text';
 
-export { MEGABYTE } from '@safety/core/imports/limits';
-
 /** Small enough that parsing one block never holds the event loop for long. */
 const BLOCK_BYTES = 16 * 1024;
 
