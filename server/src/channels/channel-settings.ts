@@ -10,12 +10,10 @@ export function getChannelSettings(tx: Transaction): Promise<ChannelSettings | u
 }
 
 export async function readChannelSettings(
-  { database, store }: Engine,
+  engine: Engine,
   orgId: string,
 ): Promise<ChannelSettings | undefined> {
-  const [settings] = await database.runInOrgScope(orgId, (connection) =>
-    store.load(connection, orgId, 'channelSettings', [orgId]),
-  );
+  const [settings] = await engine.loadRecords(orgId, 'channelSettings', [orgId]);
   return settings;
 }
 

@@ -18,14 +18,12 @@ interface TestMessage {
 }
 
 async function buildTestMessage(
-  { database, store, clock }: Engine,
+  engine: Engine,
   { orgId, userId }: Viewer,
   test: ChannelTest,
 ): Promise<TestMessage> {
   const recipientId = ('userId' in test ? test.userId : undefined) ?? userId;
-  const [user] = await database.runInOrgScope(orgId, (connection) =>
-    store.load(connection, orgId, 'user', [recipientId]),
-  );
+  const [user] = await engine.loadRecords(orgId, 'user', [recipientId]);
   if (!user) throw createNotFoundProblem('user');
   const text = getTranslator(user.language)(LOCK_SCREEN_TEXTS.test);
   switch (test.channel) {
@@ -46,7 +44,7 @@ async function buildTestMessage(
     case 'webhook':
       return {
         targetId: test.webhookId,
-        payload: { type: 'test', timestamp: toTimestamp(clock.getTime()), text, data: {} },
+        payload: { type: 'test', timestamp: toTimestamp(engine.clock.getTime()), text, data: {} },
       };
   }
 }

@@ -23,6 +23,11 @@ export function prepareStatement<Row = never>(text: string): PreparedStatement<R
   return { name: `statement_${statementCount}`, text };
 }
 
+/** An array parameter whose length the planner cannot see, which would make it plan every execution anew. */
+export function formatOpaqueArray(parameter: string, elementType = 'uuid'): string {
+  return `(SELECT ${parameter}::${elementType}[])`;
+}
+
 const WRITES_PER_REPLAN = 1000;
 
 const camelCasePlugin = new CamelCasePlugin({ maintainNestedObjectKeys: true });

@@ -1,6 +1,12 @@
 import { RECORD_TYPES, RECORDS, type AnyRecord, type RecordOf, type RecordType } from '@safety/core/records';
 import { compact, snakeCase } from 'es-toolkit';
-import { prepareStatement, type BoundStatement, type Connection, type PreparedStatement } from './connection';
+import {
+  formatOpaqueArray,
+  prepareStatement,
+  type BoundStatement,
+  type Connection,
+  type PreparedStatement,
+} from './connection';
 
 interface RecordStatements {
   load: PreparedStatement<unknown>;
@@ -44,7 +50,9 @@ function buildStatements(type: RecordType, sqlTypes: Map<string, string>): Recor
   const insert = `INSERT INTO ${table} (${columns.join(', ')}) SELECT * FROM ${input}`;
   const assignments = columns.map((column) => `${column} = excluded.${column}`).join(', ');
   return {
-    load: prepareStatement(`SELECT ${getSelectList(type)} FROM ${table} WHERE org_id = $1 AND id = ANY($2)`),
+    load: prepareStatement(`
+      SELECT record.* FROM unnest(${formatOpaqueArray('$2')}) AS requested(id),
+        LATERAL (SELECT ${getSelectList(type)} FROM ${table} WHERE org_id = $1 AND id = requested.id LIMIT 1) AS record`),
     insert: prepareStatement(insert),
     // An upsert has no join to misplan: UPDATE ... FROM turns quadratic on a table without statistics.
     update: prepareStatement(

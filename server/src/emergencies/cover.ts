@@ -81,9 +81,7 @@ export async function readCover(
 ): Promise<Cover> {
   const [staff, teams] = await Promise.all([
     readStaff(engine, orgId),
-    engine.database.runInOrgScope(orgId, (connection) =>
-      engine.store.load(connection, orgId, 'team', teamIds),
-    ),
+    engine.loadRecords(orgId, 'team', teamIds),
   ]);
   return planCover(staff, teams, id);
 }

@@ -118,11 +118,14 @@ export class Engine {
     for (const loop of this.#listLoops()) loop.start();
   }
 
+  /** Reads records outside the lock, with no access check. */
+  loadRecords<Type extends RecordType>(orgId: string, type: Type, ids: string[]): Promise<RecordOf<Type>[]> {
+    return this.database.runInOrgScope(orgId, (connection) => this.store.load(connection, orgId, type, ids));
+  }
+
   /** Reads one record as `viewer` may see it, or throws 404. */
   async readRecord<Type extends RecordType>(viewer: Viewer, type: Type, id: string): Promise<RecordOf<Type>> {
-    const [record] = await this.database.runInOrgScope(viewer.orgId, (connection) =>
-      this.store.load(connection, viewer.orgId, type, [id]),
-    );
+    const [record] = await this.loadRecords(viewer.orgId, type, [id]);
     const visibleRecord = presentRecord(viewer, type, record);
     if (!visibleRecord) throw createNotFoundProblem(type);
     return visibleRecord;

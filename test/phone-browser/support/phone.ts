@@ -79,12 +79,10 @@ export class Phone {
     await chooser.setFiles(files);
   }
 
-  saveScreenshot(path) {
-    return this.page.screenshot({ path, animations: 'disabled' });
-  }
-
   /** Fails on any serious or critical finding of axe on the current screen. */
   async expectAccessible() {
+    // react-native-web gives a modal its role only once it has faded in.
+    await expect(this.page.locator('[aria-modal]:not([role])')).toHaveCount(0);
     expect(await findAccessibilityFaults(this.page)).toEqual([]);
   }
 

@@ -12,13 +12,11 @@ export type EnteredPin = string | null | undefined;
 
 /** A command's `prepare` step: decryption is too slow to run under the organization's lock. */
 export async function readEnteredPin(
-  { database, store }: Engine,
+  engine: Engine,
   { viewer: { orgId, userId }, params, body: { pin, sealedPin } }: CommandInput<{ id: string }, PinProof>,
 ): Promise<EnteredPin> {
   if (sealedPin === undefined) return pin;
-  const [pinSet] = await database.runInOrgScope(orgId, (connection) =>
-    store.load(connection, orgId, 'pinSet', [userId]),
-  );
+  const [pinSet] = await engine.loadRecords(orgId, 'pinSet', [userId]);
   const privateKey = pinSet?.secret?.privateKey;
   if (!privateKey) return null;
   const [, text] = attempt(() => Buffer.from(decrypt(privateKey, Buffer.from(sealedPin, 'hex'))).toString());

@@ -1,7 +1,7 @@
 import { Problem } from '@safety/core/problem';
 import type { Clock } from '@safety/core/time';
 import type { Role, Viewer } from '@safety/core/viewer';
-import { prepareStatement, type Connection } from '../../database/connection';
+import { formatOpaqueArray, prepareStatement, type Connection } from '../../database/connection';
 import type { Database } from '../../database/database';
 import { createCoalescer } from '../coalescer';
 import { assertNotExpired, type Claims } from './tokens';
@@ -16,7 +16,7 @@ const LOAD_VIEWERS = prepareStatement<Viewer>(`
     CASE WHEN users.role = 'worker' THEN '{}'
       ELSE ARRAY(SELECT id FROM teams WHERE org_id = $1 AND users.id = ANY(manager_ids) ORDER BY id)
     END AS "managedTeamIds"
-  FROM unnest($2::uuid[]) AS requested(id),
+  FROM unnest(${formatOpaqueArray('$2')}) AS requested(id),
     LATERAL (SELECT user_id FROM sessions WHERE org_id = $1 AND id = requested.id LIMIT 1) AS sessions,
     LATERAL (SELECT * FROM users WHERE org_id = $1 AND id = sessions.user_id LIMIT 1) AS users
   WHERE users.active`);

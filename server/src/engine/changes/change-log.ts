@@ -3,7 +3,12 @@ import { SECOND_MS } from '@safety/core/time';
 import type { Topic } from '@safety/core/topics';
 import { difference, uniq, unzip } from 'es-toolkit';
 import { randomInt, randomUUID } from 'node:crypto';
-import { prepareStatement, type BoundStatement, type Connection } from '../../database/connection';
+import {
+  formatOpaqueArray,
+  prepareStatement,
+  type BoundStatement,
+  type Connection,
+} from '../../database/connection';
 import type { RecordChange } from '../writes/identity-map';
 import type { Transaction } from '../writes/transaction';
 
@@ -57,7 +62,9 @@ const INSERT_LOG_ENTRY = prepareStatement(`
 // OFFSET 0 and IS NOT DISTINCT FROM leave the planner only one choice: a look-up in changes_by_record.
 const DELETE_SUPERSEDED = prepareStatement(`
   DELETE FROM changes WHERE ctid = ANY (ARRAY(
-    SELECT superseded.ctid FROM unnest($2::uuid[], $3::text[], $4::text[]) AS input(id, type, topic),
+    SELECT superseded.ctid
+    FROM unnest(${formatOpaqueArray('$2')}, ${formatOpaqueArray('$3', 'text')}, ${formatOpaqueArray('$4', 'text')})
+        AS input(id, type, topic),
       LATERAL (
         SELECT ctid FROM changes
         WHERE record_id = input.id AND record_type = input.type

@@ -22,9 +22,11 @@ interface ChangeRow {
   id: string;
 }
 
+// Under row-level security, min() reads every row instead of one index entry.
 const CHECK_POSITION = prepareStatement<object>(`
   SELECT FROM batches
-  WHERE org_id = $1 AND seq = $2 AND mark = $3 AND $4 >= (SELECT min(seq) FROM batches WHERE org_id = $1)`);
+  WHERE org_id = $1 AND seq = $2 AND mark = $3
+    AND $4 >= (SELECT seq FROM batches WHERE org_id = $1 ORDER BY seq LIMIT 1)`);
 
 const READ_FORWARD = prepareStatement<ChangeRow>(`
   SELECT DISTINCT change.* FROM unnest($2::text[]) AS held(topic),

@@ -14,13 +14,13 @@ const preparePurge = (table: string, condition: string): ReturnType<typeof prepa
 
 const PURGE_BATCHES = preparePurge(
   'batches',
-  'committed_at < $1 AND seq < (SELECT max(seq) FROM batches WHERE org_id = old.org_id)',
+  'committed_at < $1 AND seq < (SELECT seq FROM batches WHERE org_id = old.org_id ORDER BY seq DESC LIMIT 1)',
 );
 
 // A removal is needed only while a cursor from before it is still accepted.
 const PURGE_CHANGES = preparePurge(
   'changes',
-  'expires_at < $1 OR (removed AND seq <= (SELECT min(seq) FROM batches WHERE org_id = old.org_id))',
+  'expires_at < $1 OR (removed AND seq <= (SELECT seq FROM batches WHERE org_id = old.org_id ORDER BY seq LIMIT 1))',
 );
 
 /** Drops log rows that no valid cursor can need. Older cursors get a reset. */

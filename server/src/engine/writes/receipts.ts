@@ -1,5 +1,10 @@
 import type { ProblemCode } from '@safety/core/problem';
-import { prepareStatement, type BoundStatement, type Connection } from '../../database/connection';
+import {
+  formatOpaqueArray,
+  prepareStatement,
+  type BoundStatement,
+  type Connection,
+} from '../../database/connection';
 
 export interface Receipt {
   userId: string;
@@ -16,7 +21,8 @@ type ReceiptKey = Pick<Receipt, 'userId' | 'idempotencyKey'>;
 
 // IS NOT DISTINCT FROM cannot use an index, which keeps the planner off receipts_by_time.
 const LOAD_RECEIPTS = prepareStatement<Receipt>(`
-  SELECT receipt.* FROM unnest($2::uuid[], $3::uuid[]) AS requested(user_id, idempotency_key),
+  SELECT receipt.*
+  FROM unnest(${formatOpaqueArray('$2')}, ${formatOpaqueArray('$3')}) AS requested(user_id, idempotency_key),
     LATERAL (
       SELECT user_id AS "userId", idempotency_key AS "idempotencyKey", command, action,
         record_type AS "recordType", record_id AS "recordId", outcome, issued_at AS "issuedAt"
