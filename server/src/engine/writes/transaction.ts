@@ -2,13 +2,13 @@ import { Problem } from '@safety/core/problem';
 import { canSeeRecord, RECORDS, type RecordOf, type RecordType } from '@safety/core/records';
 import { toTimestamp } from '@safety/core/time';
 import type { Viewer } from '@safety/core/viewer';
-import { groupBy, isEqual, isNotNil, lowerCase, uniq } from 'es-toolkit';
+import { isEqual, isNotNil, lowerCase, uniq } from 'es-toolkit';
 import { sql, type Kysely, type SelectQueryBuilder } from 'kysely';
 import type { BoundStatement, Connection, PreparedStatement } from '../../database/connection';
 import type { RecordStore, RecordWrites } from '../../database/record-store';
 import type { TableOf, Tables } from '../../database/tables';
 import type { NewDelivery } from '../deliveries/queue';
-import { IdentityMap, type RecordChange } from './identity-map';
+import { IdentityMap } from './identity-map';
 
 type RecordQuery<Type extends RecordType> = SelectQueryBuilder<Tables, TableOf<Type>, RecordOf<Type>>;
 
