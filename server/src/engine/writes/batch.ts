@@ -12,12 +12,9 @@ import { ReactionRunner, type Reactions } from './reactions';
 import type { Receipt, ReceiptBook } from './receipts';
 import type { Transaction } from './transaction';
 
-export function listRequests(jobs: Job[]): CommandRequest[] {
-  return jobs.flatMap((job) => ('requests' in job ? job.requests : []));
-}
-
 /** Runs jobs one after another against one `Transaction`, exactly as if each had its own. */
 export class Batch {
+  #viewers: ViewersBySessionId = new Map();
   #handledAccessChangeCount = 0;
   /** Memoized, because some ids are hashes. */
   readonly #getTargetId = memoize(({ handler, params, claims }: CommandRequest) =>
@@ -28,11 +25,29 @@ export class Batch {
     private readonly tx: Transaction,
     private readonly receipts: ReceiptBook,
     private readonly reactions: Reactions,
-    private viewers: ViewersBySessionId,
   ) {}
 
+  /** Reads the sessions, receipts and records that `jobs` need, all in one round trip. */
+  async preload(jobs: Job[]): Promise<void> {
+    const { tx } = this;
+    const requests = jobs.flatMap((job) => ('requests' in job ? job.requests : []));
+    const commandLoads = uniq(requests.map(({ handler }) => handler)).flatMap((handler) => {
+      const ownRequests = requests.filter((request) => request.handler === handler);
+      const inputs = ownRequests.map(({ claims, params, body }) => ({ viewer: claims, params, body }));
+      const targets = tx.getMany(handler.command.recordType, ownRequests.map(this.#getTargetId));
+      return handler.preload ? [targets, handler.preload(tx, inputs)] : [targets];
+    });
+    await Promise.all([
+      this.#loadViewers(requests.map(({ claims }) => claims.sessionId)),
+      this.receipts.load(
+        requests.map(({ claims, idempotencyKey }) => ({ userId: claims.userId, idempotencyKey })),
+      ),
+      ...commandLoads,
+      ...this.reactions.preloads.map((preload) => preload(tx)),
+    ]);
+  }
+
   async runJobs(jobs: Job[]): Promise<JobOutcome[]> {
-    await this.#preload(listRequests(jobs));
     const outcomes: JobOutcome[] = [];
     for (const job of jobs) {
       const reactionRunner = new ReactionRunner(this.tx, this.reactions);
@@ -51,19 +66,6 @@ export class Batch {
       }
     }
     return outcomes;
-  }
-
-  async #preload(requests: CommandRequest[]): Promise<void> {
-    const loads = uniq(requests.map(({ handler }) => handler)).flatMap((handler) => {
-      const ownRequests = requests.filter((request) => request.handler === handler);
-      const inputs = ownRequests.flatMap(({ claims, params, body }) => {
-        const viewer = this.viewers.get(claims.sessionId);
-        return viewer ? [{ viewer, params, body }] : [];
-      });
-      const targets = this.tx.getMany(handler.command.recordType, ownRequests.map(this.#getTargetId));
-      return handler.preload ? [targets, handler.preload(this.tx, inputs)] : [targets];
-    });
-    await Promise.all([...loads, ...this.reactions.preloads.map((preload) => preload(this.tx))]);
   }
 
   async #runTask({ run, audit }: TaskJob): Promise<JobOutcome> {
@@ -110,7 +112,7 @@ export class Batch {
       const outcome = outcomes[index];
       if (outcome && 'problem' in outcome) return outcome;
       const { recordType } = request.handler.command;
-      const viewer = this.viewers.get(request.claims.sessionId);
+      const viewer = this.#viewers.get(request.claims.sessionId);
       const record = this.tx.records.get(recordType, this.#getTargetId(request));
       return { record: viewer ? presentRecord(viewer, recordType, record) : null };
     });
@@ -118,7 +120,7 @@ export class Batch {
 
   async #authenticate({ claims, handler }: CommandRequest): Promise<Viewer> {
     await this.#refreshViewers();
-    const viewer = requireViewer(this.viewers, claims);
+    const viewer = requireViewer(this.#viewers, claims);
     assertNotExpired(claims, this.tx.now, isUrgentLane(handler.command.lane));
     return viewer;
   }
@@ -127,8 +129,11 @@ export class Batch {
   async #refreshViewers(): Promise<void> {
     if (this.#handledAccessChangeCount === this.tx.accessChangedUserIds.length) return;
     this.#handledAccessChangeCount = this.tx.accessChangedUserIds.length;
-    const sessionIds = [...this.viewers.keys()];
-    this.viewers = await this.tx.readSql((connection) => loadViewers(connection, this.tx.orgId, sessionIds));
+    await this.#loadViewers([...this.#viewers.keys()]);
+  }
+
+  async #loadViewers(sessionIds: string[]): Promise<void> {
+    this.#viewers = await this.tx.readSql((connection) => loadViewers(connection, this.tx.orgId, sessionIds));
   }
 
   async #catchRefusal<Result>(

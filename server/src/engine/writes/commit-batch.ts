@@ -2,10 +2,9 @@ import { Problem } from '@safety/core/problem';
 import type { ServerClock } from '../../clock';
 import { prepareStatement, type Connection } from '../../database/connection';
 import type { RecordStore } from '../../database/record-store';
-import { loadViewers } from '../auth/viewers';
 import { bindLogEntryWrites, readHead, sequenceChanges, type LogEntry } from '../changes/change-log';
 import { bindDeliveryInsert } from '../deliveries/queue';
-import { Batch, listRequests } from './batch';
+import { Batch } from './batch';
 import type { Job, JobOutcome } from './jobs';
 import { getDeadlineTime, type Reactions } from './reactions';
 import { ReceiptBook } from './receipts';
@@ -38,23 +37,19 @@ export async function commitBatch(
   jobs: Job[],
   { clock, store, reactions, hasChannel }: BatchDependencies,
 ): Promise<CommittedBatch> {
-  const requests = listRequests(jobs);
+  const tx = new Transaction(orgId, connection, store, hasChannel);
   const receipts = new ReceiptBook(connection, orgId);
+  const batch = new Batch(tx, receipts, reactions);
   // One round trip. Each statement takes its snapshot after the lock before it has been granted.
-  const [, , { head, databaseTime }, viewers] = await Promise.all([
+  const [, , { head, databaseTime }] = await Promise.all([
     connection.executeScript('BEGIN ISOLATION LEVEL READ COMMITTED'),
     connection.execute(LOCK_ORG, [orgId]),
     readHead(connection, orgId),
-    loadViewers(
-      connection,
-      orgId,
-      requests.map(({ claims }) => claims.sessionId),
-    ),
-    receipts.load(requests.map(({ claims, idempotencyKey }) => ({ userId: claims.userId, idempotencyKey }))),
+    batch.preload(jobs),
   ]);
 
-  const tx = new Transaction(orgId, clock.synchronize(databaseTime), connection, store, hasChannel);
-  const outcomes = await new Batch(tx, receipts, reactions, viewers).runJobs(jobs).catch((error: unknown) => {
+  tx.setTime(clock.synchronize(databaseTime));
+  const outcomes = await batch.runJobs(jobs).catch((error: unknown) => {
     // Database keeps a connection after a Problem, but this one has an open transaction.
     throw error instanceof Problem
       ? new Error('An observer or deadline handler threw a Problem', { cause: error })

@@ -17,11 +17,15 @@ export interface CommandCall<Params, Body, Prepared = undefined> extends Command
   issuedAt: string;
 }
 
+interface PreloadInput<Params, Body> extends Omit<CommandInput<Params, Body>, 'viewer'> {
+  viewer: Pick<Viewer, 'userId'>;
+}
+
 interface CommandSteps<Params, Body, Prepared> {
   /** Slow work such as hashing or image processing. Runs once, outside the lock, after the role check. */
   prepare?(input: CommandInput<Params, Body> & { upload: Buffer }): Promise<Prepared>;
-  /** Loads what a batch of these commands will read. The target records are preloaded already. */
-  preload?(tx: Transaction, inputs: CommandInput<Params, Body>[]): Promise<unknown>;
+  /** Loads what a batch of these commands will read besides their targets. It runs before authentication. */
+  preload?(tx: Transaction, inputs: PreloadInput<Params, Body>[]): Promise<unknown>;
   /** Checks, then writes: a `Problem` may only be thrown before the first write. May be rerun. */
   run(tx: Transaction, call: CommandCall<Params, Body, Prepared>): Promise<void> | void;
 }

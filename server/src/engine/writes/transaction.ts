@@ -28,20 +28,23 @@ export class Transaction {
   readonly deliveries: NewDelivery[] = [];
   readonly accessChangedUserIds: string[] = [];
   readonly commitCallbacks: (() => Promise<void>)[] = [];
+  /** Read once per batch, after the lock was acquired. Not yet set during `preload`. */
+  now = NaN;
   /** `now` as a timestamp. */
-  readonly timestamp: string;
+  timestamp = '';
   writeCount = 0;
   readonly #cachedValues = new Map<BatchCache<unknown>, Promise<unknown>>();
 
   constructor(
     readonly orgId: string,
-    /** Read once per batch, after the lock was acquired. */
-    readonly now: number,
     private readonly connection: Connection,
     private readonly store: RecordStore,
     /** Whether this server has the named delivery channel. */
     readonly hasChannel: (name: string) => boolean,
-  ) {
+  ) {}
+
+  setTime(now: number): void {
+    this.now = now;
     this.timestamp = toTimestamp(now);
   }
 

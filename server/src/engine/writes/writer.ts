@@ -1,5 +1,6 @@
 import { Problem } from '@safety/core/problem';
 import { EventEmitter } from 'node:events';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import type { Database } from '../../database/database';
 import { commitBatch, type BatchDependencies, type CommittedBatch } from './commit-batch';
@@ -11,6 +12,7 @@ export const MAX_WAITING_ROUTINE_JOBS = 5000;
 
 interface WaitingJob {
   job: Job;
+  priority: Priority;
   resolve: (committed: { seq: number; result: unknown }) => void;
   reject: (error: unknown) => void;
 }
@@ -54,7 +56,7 @@ export class Writer extends EventEmitter<{ commit: [CommittedBatch] }> {
     return new Promise((resolve, reject) => {
       const existingQueue = this.#queues.get(orgId);
       const queue = existingQueue ?? new JobQueue();
-      queue.add(priority, { job, resolve, reject });
+      queue.add(priority, { job, priority, resolve, reject });
       if (!existingQueue) this.#track(this.#drain(orgId, queue));
     });
   }
@@ -89,14 +91,16 @@ export class Writer extends EventEmitter<{ commit: [CommittedBatch] }> {
       }
       return;
     }
-    this.#track(this.#announce(batch));
+    this.#track(this.#announce(batch, waitingJobs));
+  }
+
+  async #announce(batch: CommittedBatch, waitingJobs: WaitingJob[]): Promise<void> {
+    // Lets the next batch start first, so that PostgreSQL works while this one is answered.
+    if (waitingJobs[0]?.priority !== 'sos') await yieldToEventLoop();
     batch.outcomes.forEach((outcome, index) => {
       if ('problem' in outcome) waitingJobs[index]?.reject(outcome.problem);
       else waitingJobs[index]?.resolve({ seq: batch.seq, result: outcome.result });
     });
-  }
-
-  async #announce(batch: CommittedBatch): Promise<void> {
     this.emit('commit', batch);
     await Promise.all(batch.tx.commitCallbacks.map((callback) => callback()));
   }
