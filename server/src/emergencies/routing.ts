@@ -16,8 +16,8 @@ const FROM_SUBJECT_TEAMS = `FROM teams WHERE org_id = $1 AND id = ANY (ARRAY(
 const FIND_SUBJECT_TEAMS = prepareStatement<Team>(`SELECT ${getSelectList('team')} ${FROM_SUBJECT_TEAMS}`);
 
 const FIND_SUBJECTS_AND_STAFF = prepareStatement<User>(`
-  SELECT ${getSelectList('user')} FROM users WHERE org_id = $1
-    AND id = ANY (${SUBJECT_IDS} || ARRAY(SELECT unnest(manager_ids || responder_ids) ${FROM_SUBJECT_TEAMS}))`);
+  SELECT ${getSelectList('user')} FROM users WHERE org_id = $1 AND id = ANY (ARRAY(
+    SELECT unnest(${SUBJECT_IDS}) UNION ALL SELECT unnest(manager_ids || responder_ids) ${FROM_SUBJECT_TEAMS}))`);
 
 /** Loads everything that `planEscalation` reads for these subjects, in one round trip. */
 export async function preloadRouting(tx: Transaction, subjectIds: string[]): Promise<void> {
