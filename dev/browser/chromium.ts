@@ -1,5 +1,4 @@
-import { once } from 'es-toolkit';
-import { chromium } from 'playwright-core';
+import { chromium, type Browser } from 'playwright-core';
 import which from 'which';
 
 /** The headless shell comes first: it draws no browser window, which makes each context cheaper. */
@@ -19,7 +18,15 @@ function findExecutable(): string {
   return executablePath;
 }
 
+let browserLaunch: Promise<Browser> | undefined;
+
 /** This process's headless Chromium. It exits with the process, so tests close only their own contexts. */
-export const getBrowser = once(() =>
-  chromium.launch({ executablePath: findExecutable(), args: ['--disable-quic'] }),
-);
+export function getBrowser(): Promise<Browser> {
+  browserLaunch ??= chromium.launch({ executablePath: findExecutable(), args: ['--disable-quic'] });
+  return browserLaunch;
+}
+
+export async function closeBrowser(): Promise<void> {
+  await (await browserLaunch)?.close();
+  browserLaunch = undefined;
+}

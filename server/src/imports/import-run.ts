@@ -10,7 +10,7 @@ import { KeyIndex } from './key-index';
 import { IMPORTER_LOADERS } from './registry';
 
 /** An SOS waits for at most one chunk, which holds the organization's lock. */
-const DEFAULT_CHUNK_SIZE = 250;
+const DEFAULT_CHUNK_SIZE = 500;
 const MAX_CHUNK_BYTES = MEGABYTE / 2;
 const MAX_SAMPLES = 10;
 const MAX_NOTES = 200;
@@ -82,9 +82,12 @@ export class ImportRun {
         await pendingWrite;
         file.signal?.throwIfAborted();
         chunkStartFraction = file.readFraction;
-        pendingWrite = this.#writeChunk(importer, chunk.splice(0));
-        // Its failure is thrown where it is awaited, and must not count as unhandled until then.
-        pendingWrite.catch(noop);
+        await new Promise<void>((resolve) => {
+          // Reading resumes once the statements are sent; any earlier, it would only delay them.
+          pendingWrite = this.#writeChunk(importer, chunk.splice(0), () => setImmediate(resolve));
+          // A failure is thrown where `pendingWrite` is awaited.
+          pendingWrite.then(resolve, resolve);
+        });
       }
     } finally {
       await pendingWrite;
@@ -103,7 +106,7 @@ export class ImportRun {
     return !earlierRow;
   }
 
-  async #writeChunk(importer: Importer, entries: ItemEntry[]): Promise<void> {
+  async #writeChunk(importer: Importer, entries: ItemEntry[], onStaged = noop): Promise<void> {
     if (entries.length === 0) return;
     const { engine, orgId, userId, dryRun } = this.context;
     const items = entries.map(({ item }) => item);
@@ -116,7 +119,7 @@ export class ImportRun {
     const outcomes = await engine.writer.runTask(orgId, 'bulk', {
       // With the first chunk, so that an interrupted import is on record too.
       audit: dryRun || this.#isAudited ? undefined : audit,
-      run: (tx) => importer.writeItems(tx, items, this.context),
+      run: (tx) => importer.writeItems(tx, items, this.context).finally(onStaged),
     });
     this.#isAudited = true;
 
