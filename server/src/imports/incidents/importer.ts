@@ -23,7 +23,13 @@ import { ucdpFormat } from './formats/ucdp';
 import type { IncidentFormat, RowContext } from './incident-format';
 import { checkPlausibility, readEvent, type IncidentEvent } from './read-event';
 import { formatSheetName, resolveSourceName } from './source-name';
-import { getImportedIncidentId, upsertIncidents, type ImportedIncident } from './upsert-incidents';
+import {
+  getImportedIncidentId,
+  locateIncident,
+  upsertIncidents,
+  type ImportedIncident,
+  type IncidentLocation,
+} from './upsert-incidents';
 
 const KNOWN_FORMATS = [ownExportFormat, ucdpFormat, aidWorkerSecurityFormat, insecurityInsightFormat];
 const MAX_EXTERNAL_ID_LENGTH = 200;
@@ -32,6 +38,7 @@ const MAX_IMPORTED_NOTES_LENGTH = 32_767;
 
 interface IncidentItem {
   incident: ImportedIncident;
+  location: IncidentLocation;
   category: Category;
   /** What the incident's id was derived from, in the user's words. */
   keyLabel: string;
@@ -87,7 +94,12 @@ function readIncident(values: RowValues<EventField>, context: SheetContext): Inc
     throw new RowError(
       `The row's text is longer than ${MAX_IMPORTED_NOTES_LENGTH.toLocaleString('en')} characters.`,
     );
-  return { incident, category, keyLabel: rowId ? 'id' : 'date, position and text' };
+  return {
+    incident,
+    location: locateIncident(incident),
+    category,
+    keyLabel: rowId ? 'id' : 'date, position and text',
+  };
 }
 
 function assertRequiredColumns(table: MappedTable<EventField>): void {
@@ -163,6 +175,7 @@ export const incidentImporter: Importer<IncidentItem> = {
       tx,
       items.map(({ incident }) => incident),
       context,
+      items.map(({ location }) => location),
     );
   },
   describeItem: ({ incident, category }) => ({

@@ -31,14 +31,20 @@ export function getImportedIncidentId(source: { name: string; externalId: string
   return createUuidV5(Buffer.from(`${source.name}\n${source.externalId}`), ID_NAMESPACE);
 }
 
-function locateIncident(imported: ImportedIncident): Pick<Incident, 'countryCode' | 'locality'> {
+export type IncidentLocation = Pick<Incident, 'countryCode' | 'locality'>;
+
+export function locateIncident(imported: ImportedIncident): IncidentLocation {
   return {
     countryCode: imported.countryCode === undefined ? findCountryCode(imported) : imported.countryCode,
     locality: findLocality(imported),
   };
 }
 
-function createIncident(tx: Transaction, imported: ImportedIncident): Incident {
+function createIncident(
+  tx: Transaction,
+  imported: ImportedIncident,
+  location = locateIncident(imported),
+): Incident {
   return {
     orgId: tx.orgId,
     reportedAt: tx.timestamp,
@@ -51,7 +57,7 @@ function createIncident(tx: Transaction, imported: ImportedIncident): Incident {
     area: null,
     inForceUntil: null,
     ...imported,
-    ...locateIncident(imported),
+    ...location,
   };
 }
 
@@ -89,15 +95,17 @@ export async function upsertIncidents(
   tx: Transaction,
   incidents: ImportedIncident[],
   { dryRun }: { dryRun: boolean },
+  /** In the order of `incidents`, from a caller that has looked them up outside the lock. */
+  locations: IncidentLocation[] = [],
 ): Promise<WriteOutcome[]> {
   await tx.getMany(
     'incident',
     incidents.map(({ id }) => id),
   );
-  return incidents.map((imported) => {
+  return incidents.map((imported, index) => {
     const existing = tx.records.get('incident', imported.id);
     if (!existing) {
-      if (!dryRun) tx.save('incident', createIncident(tx, imported));
+      if (!dryRun) tx.save('incident', createIncident(tx, imported, locations[index]));
       return 'created';
     }
     if (!existing.source) return compareWithFieldReport(existing, imported);
