@@ -28,19 +28,24 @@ export function createTestDatabase(templateUrl = undefined) {
   );
 }
 
-/** Blocks the organization's writes, as a frozen process would, until the returned function is called. */
-export async function holdOrgLock(databaseUrl, orgId) {
+/** Holds the lock that `lockSql` takes until the returned function is called. */
+export async function holdLock(databaseUrl, lockSql, values = undefined) {
   const client = new pg.Client(databaseUrl);
   await client.connect();
   await client.query('BEGIN');
-  await client.query(LOCK_ORG.text, [orgId]);
+  await client.query(lockSql, values);
   return () => client.end();
+}
+
+/** Blocks the organization's writes, as a frozen process would. */
+export function holdOrgLock(databaseUrl, orgId) {
+  return holdLock(databaseUrl, LOCK_ORG.text, [orgId]);
 }
 
 export function listLockWaiters(databaseUrl) {
   return querySql(
     databaseUrl,
-    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'",
+    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
   );
 }
 

@@ -73,7 +73,10 @@ export class Database {
   }
 
   async #run<Result>(poolName: PoolName, scope: string, work: Work<Result>): Promise<Result> {
-    const client = await this.#pools[poolName].connect();
+    const pool = this.#pools[poolName];
+    // A shutdown waits for open responses only, so the handler of a disconnected client can outlive it.
+    if (pool.ending) throw new Problem('unavailable', 'The server is shutting down. Try again shortly.');
+    const client = await pool.connect();
     try {
       const connection = this.#connections.get(client) ?? (await this.#initializeConnection(client));
       await connection.enterScope(scope);
