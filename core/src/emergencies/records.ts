@@ -3,7 +3,7 @@ import type { User } from '../accounts/records';
 import { idSchema, recordKeyFields, timestampSchema } from '../fields';
 import { localitySchema, positionSchema } from '../geography/position';
 import { defineRecord } from '../record-definition';
-import { getPersonalTopics, getUrgentTopic, getUserTopic, type Topic } from '../topics';
+import { getTeamManagersTopic, getUrgentTopic, getUserTopic, type Topic } from '../topics';
 import { pinSetRecord } from './pins/records';
 
 export const EMERGENCY_KINDS = ['sos', 'timer', 'help', 'duress'] as const;
@@ -168,8 +168,8 @@ export function createEmergencySource(id: string, user: User): EmergencySource {
 /** The audience of an emergency's source: the person, their managers and whoever was alerted. */
 export function getSourceTopics(source: EmergencySource, isOpen: boolean): Topic[] {
   return [
-    ...(isOpen ? [getUrgentTopic(source.userId)] : []),
-    ...getPersonalTopics(source.userId, source.teamIds),
+    isOpen ? getUrgentTopic(source.userId) : getUserTopic(source.userId),
+    ...source.teamIds.map(getTeamManagersTopic),
     ...(source.progress?.alertedUserIds.map(getUserTopic) ?? []),
   ];
 }

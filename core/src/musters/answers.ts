@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import type { User } from '../accounts/records';
 import type { Person } from '../emergencies/records';
-import { getResponseId, hasOpenHelpCall, type Answer, type TeamRequest, type TeamResponse } from './records';
+import { hasOpenHelpCall, type Answer, type TeamRequest, type TeamResponse } from './records';
 
 export interface AnswerInput {
   answer: Answer['answer'];
@@ -12,6 +12,7 @@ export interface AnswerInput {
 }
 
 export interface AnswerSubmission {
+  responseId: string;
   request: TeamRequest;
   subject: Pick<User, 'id' | 'displayName' | 'teamIds'>;
   rosterTeamIds: string[];
@@ -67,14 +68,14 @@ export function addAnswer(
   current: TeamResponse | undefined,
   submission: AnswerSubmission,
 ): { answer: Answer; opensHelpCall: boolean; response: TeamResponse } {
-  const { request, subject, rosterTeamIds } = submission;
+  const { responseId, request, subject, rosterTeamIds } = submission;
   const answer = createAnswer(current, submission);
   const history = [...(current?.history ?? []), answer];
   const effective = findEffectiveAnswer(history) ?? answer;
   const isHelpCallOpen = current !== undefined && hasOpenHelpCall(current);
   const opensHelpCall = effective === answer && answer.answer === 'help' && !isHelpCallOpen;
   const response = {
-    id: getResponseId(request.id, subject.id),
+    id: responseId,
     orgId: request.orgId,
     requestId: request.id,
     userId: subject.id,

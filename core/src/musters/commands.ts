@@ -57,7 +57,9 @@ const answerRequest = defineCommand({
     const subject = getRecord('user', params.userId) ?? { id: params.userId, displayName: '', teamIds: [] };
     const author = { userId: user.id, name: user.displayName };
     const rosterTeamIds = intersection(request.teamIds, subject.teamIds);
-    return addAnswer(current, { request, subject, rosterTeamIds, author, input, issuedAt }).response;
+    const responseId = getResponseId(params.id, params.userId);
+    return addAnswer(current, { responseId, request, subject, rosterTeamIds, author, input, issuedAt })
+      .response;
   },
 });
 

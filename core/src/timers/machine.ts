@@ -1,4 +1,5 @@
-import { and, assign, setup, transition } from 'xstate';
+import { mapValues, memoize, noop } from 'es-toolkit';
+import { and, setup, transition } from 'xstate';
 import type { User } from '../accounts/records';
 import { createEmergencySource } from '../emergencies/records';
 import { addToTimestamp, MINUTE_MS } from '../time';
@@ -11,12 +12,11 @@ export type TimerEvent =
   | { type: 'extend'; at: string; receivedAt: string }
   | { type: 'renew'; at: string; receivedAt: string; minutes: number };
 
-function postponeTimer(timer: SafetyTimer, event: TimerEvent): SafetyTimer {
+function getPostponedFields(timer: SafetyTimer, event: TimerEvent): Partial<SafetyTimer> {
   if (event.type !== 'renew') {
-    return { ...timer, dueAt: addToTimestamp(timer.dueAt, EXTENSION_MS), extensions: timer.extensions + 1 };
+    return { dueAt: addToTimestamp(timer.dueAt, EXTENSION_MS), extensions: timer.extensions + 1 };
   }
   return {
-    ...timer,
     minutes: event.minutes,
     intervalNumber: timer.intervalNumber + 1,
     lastCheckInAt: event.at,
@@ -43,25 +43,33 @@ const OVERDUE_TRANSITIONS = {
   ],
 } as const;
 
+const ACTIONS = {
+  postpone: getPostponedFields,
+  clearAlarm: () => ({ progress: null, teamAlertedAt: null, escalatedAt: null, acknowledgedBy: null }),
+  recordCheckIn: (_timer, { at }) => ({ lastCheckInAt: at }),
+  recordEnd: (_timer, { at }) => ({ endedAt: at }),
+  recordEscalation: (_timer, { at }) => ({ escalatedAt: at }),
+} satisfies Record<string, (timer: SafetyTimer, event: TimerEvent) => Partial<SafetyTimer>>;
+type ActionName = keyof typeof ACTIONS;
+
+/** Everything that selects a transition, besides the state. */
+interface MachineEvent {
+  type: TimerEvent['type'];
+  hasExtensionLeft: boolean;
+  isOnTimeOncePostponed: boolean;
+}
+
 const timerMachine = setup({
-  types: { context: {} as SafetyTimer, input: {} as SafetyTimer, events: {} as TimerEvent },
+  types: { events: {} as MachineEvent },
   guards: {
-    hasExtensionLeft: ({ context }) => context.extensions < MAX_EXTENSIONS,
-    isOnTimeOncePostponed: ({ context, event }) =>
-      'receivedAt' in event &&
-      getTimerSchedule(postponeTimer(context, event)).missedTime > Date.parse(event.receivedAt),
+    hasExtensionLeft: ({ event }) => event.hasExtensionLeft,
+    isOnTimeOncePostponed: ({ event }) => event.isOnTimeOncePostponed,
     isOnTimeOnceExtended: and(['hasExtensionLeft', 'isOnTimeOncePostponed']),
   },
-  actions: {
-    postpone: assign(({ context, event }) => postponeTimer(context, event)),
-    clearAlarm: assign({ progress: null, teamAlertedAt: null, escalatedAt: null, acknowledgedBy: null }),
-    recordCheckIn: assign(({ event }) => ({ lastCheckInAt: event.at })),
-    recordEnd: assign(({ event }) => ({ endedAt: event.at })),
-    recordEscalation: assign(({ event }) => ({ escalatedAt: event.at })),
-  },
+  // `transition` only lists the actions; `applyTimerEvent` applies them.
+  actions: mapValues(ACTIONS, () => noop),
 }).createMachine({
   id: 'safetyTimer',
-  context: ({ input }) => input,
   initial: 'running',
   states: {
     running: {
@@ -81,12 +89,32 @@ const timerMachine = setup({
   },
 });
 
+/** Memoized, because xstate creates an actor for each `transition` and thousands of timers can expire at once. */
+const findTransition = memoize(
+  ({ state, ...event }: MachineEvent & Pick<SafetyTimer, 'state'>) => {
+    const snapshot = timerMachine.resolveState({ value: state, context: {} });
+    if (!snapshot.can(event)) return undefined;
+    const [next, actions] = transition(timerMachine, snapshot, event);
+    return { nextState: next.value, actionNames: actions.map(({ type }) => type as ActionName) };
+  },
+  { getCacheKey: (input: object) => Object.values(input).join() },
+);
+
 /** Returns the timer after `event`, or undefined if its state does not accept the event. */
 export function applyTimerEvent(timer: SafetyTimer, event: TimerEvent): SafetyTimer | undefined {
-  const snapshot = timerMachine.resolveState({ value: timer.state, context: timer });
-  if (!snapshot.can(event)) return undefined;
-  const [next] = transition(timerMachine, snapshot, event);
-  return { ...next.context, state: next.value };
+  const selected = findTransition({
+    state: timer.state,
+    type: event.type,
+    hasExtensionLeft: timer.extensions < MAX_EXTENSIONS,
+    isOnTimeOncePostponed:
+      'receivedAt' in event &&
+      getTimerSchedule({ ...timer, ...getPostponedFields(timer, event) }).missedTime >
+        Date.parse(event.receivedAt),
+  });
+  if (!selected) return undefined;
+  const updated = { ...timer, state: selected.nextState };
+  for (const name of selected.actionNames) Object.assign(updated, ACTIONS[name](timer, event));
+  return updated;
 }
 
 export function createTimer(

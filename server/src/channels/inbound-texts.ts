@@ -98,8 +98,10 @@ function answerMuster(engine: Engine, user: User, replyCode: string): Promise<vo
       const openRequests = await tx.find('request', (query) => query.where('closedAt', 'is', null));
       const request =
         settings && openRequests.find(({ id }) => getReplyCode(settings, id, user.id) === replyCode);
+      if (!request) return;
+      const recordId = getResponseId(request.id, user.id);
       // A text never replaces an answer, because that could close a call for help.
-      if (!request || (await tx.get('response', getResponseId(request.id, user.id)))) return;
+      if (await tx.get('response', recordId)) return;
       const viewer: Viewer = { ...user, userId: user.id, sessionId: NIL, managedTeamIds: [] };
       const params = { id: request.id, userId: user.id };
       await answerRequest.run(tx, {
@@ -107,6 +109,7 @@ function answerMuster(engine: Engine, user: User, replyCode: string): Promise<vo
         params,
         body: { answer: 'ok' },
         prepared: undefined,
+        recordId,
         issuedAt: tx.timestamp,
       });
     },

@@ -1,4 +1,4 @@
-import { RECORD_TYPES, RECORDS, type AnyRecord, type RecordOf, type RecordType } from '@safety/core/records';
+import { RECORD_TYPES, RECORDS, type RecordOf, type RecordType } from '@safety/core/records';
 import { compact, snakeCase } from 'es-toolkit';
 import {
   formatOpaqueArray,
@@ -17,8 +17,9 @@ interface RecordStatements {
 
 export interface RecordWrites {
   removedIds: string[];
-  updated: AnyRecord[];
-  inserted: AnyRecord[];
+  /** One JSON text per record. */
+  updated: string[];
+  inserted: string[];
 }
 
 const LIST_COLUMNS = prepareStatement<{ name: string; sqlType: string }>(`
@@ -91,8 +92,8 @@ export class RecordStore {
     const { remove, update, insert } = this.statements[type];
     return compact([
       removedIds.length > 0 && { statement: remove, values: [orgId, removedIds] },
-      updated.length > 0 && { statement: update, values: [JSON.stringify(updated)] },
-      inserted.length > 0 && { statement: insert, values: [JSON.stringify(inserted)] },
+      updated.length > 0 && { statement: update, values: [`[${updated.join()}]`] },
+      inserted.length > 0 && { statement: insert, values: [`[${inserted.join()}]`] },
     ]);
   }
 }

@@ -6,19 +6,6 @@ type RecordTables = { [Type in RecordType as TableOf<Type>]: RecordOf<Type> };
 
 /** Kysely's view of the database. A feature adds tables that are not synced by augmenting this interface. */
 export interface Tables extends RecordTables {
-  receipts: {
-    orgId: string;
-    userId: string;
-    idempotencyKey: string;
-    command: string;
-    action: string | null;
-    recordType: string;
-    recordId: string;
-    outcome: string;
-    seq: number;
-    issuedAt: string;
-    receivedAt: string;
-  };
   batches: { orgId: string; seq: number; mark: string; accessUserIds: string[]; committedAt: string };
   changes: {
     orgId: string;
@@ -27,6 +14,6 @@ export interface Tables extends RecordTables {
     topic: string;
     seq: number;
     removed: boolean;
-    expiresAt: string | null;
+    expiresAt: string;
   };
 }

@@ -110,13 +110,15 @@ async function handleDeadline(tx: Transaction, emergency: Emergency): Promise<Em
   });
 }
 
-export const emergencyDeadlines = handleDeadlines('emergency', async (tx, emergencies) => {
-  await Promise.all([
-    preloadRouting(
-      tx,
-      emergencies.map(({ subjectId }) => subjectId),
-    ),
-    tx.getMany('alert', emergencies.flatMap(listAlertIds)),
-  ]);
-  for (const emergency of emergencies) await handleDeadline(tx, emergency);
+export const emergencyDeadlines = handleDeadlines('emergency', {
+  async run(tx, emergencies) {
+    await Promise.all([
+      preloadRouting(
+        tx,
+        emergencies.map(({ subjectId }) => subjectId),
+      ),
+      tx.getMany('alert', emergencies.flatMap(listAlertIds)),
+    ]);
+    await tx.stageEach(emergencies, (emergency) => handleDeadline(tx, emergency));
+  },
 });

@@ -1,17 +1,12 @@
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import { ACKNOWLEDGEMENT_REMINDER_MS } from '@safety/core/emergencies/ladder';
-import {
-  NO_POSITION,
-  type Emergency,
-  type EmergencyOutcome,
-  type Person,
-} from '@safety/core/emergencies/records';
+import type { Emergency, EmergencyOutcome, Person } from '@safety/core/emergencies/records';
 import { addToTimestamp } from '@safety/core/time';
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../engine/writes/transaction';
 import { advanceLadder, raiseEmergencyAlert } from './escalation';
-import { addPosition, readLastKnownStates } from './positions';
-import { addTimelineEntry } from './timeline';
+import { getPositionFields, readLastKnownStates } from './positions';
+import { addTimelineEntry, createTimelineEntry } from './timeline';
 
 export type NewEmergency = Pick<Emergency, 'kind' | 'refId' | 'subjectId' | 'openedAt'> &
   Partial<Pick<Emergency, 'task' | 'position' | 'batteryLevel' | 'requesterId' | 'drill'>>;
@@ -21,38 +16,39 @@ export type NewEmergency = Pick<Emergency, 'kind' | 'refId' | 'subjectId' | 'ope
  * If `position` is omitted, not null, it costs a query for the subject's last known one.
  */
 export async function openEmergency(tx: Transaction, fields: NewEmergency): Promise<Emergency> {
+  const { kind, refId, subjectId, openedAt, task = null, requesterId = null, drill = false } = fields;
   const lastKnownStates =
-    fields.position === undefined ? await readLastKnownStates(tx, [fields.subjectId]) : undefined;
-  const { position = null, ...input } = { ...fields, ...lastKnownStates?.get(fields.subjectId) };
-  const subject = await tx.require('user', input.subjectId);
+    fields.position === undefined ? await readLastKnownStates(tx, [subjectId]) : undefined;
+  const { position = null, batteryLevel = null } = lastKnownStates?.get(subjectId) ?? fields;
+  const subject = await tx.require('user', subjectId);
   const emergency: Emergency = {
     id: randomUUID(),
     orgId: tx.orgId,
+    kind,
+    refId,
     state: 'open',
-    drill: false,
+    drill,
+    subjectId,
     subjectName: subject.displayName,
-    subjectPhone: input.kind === 'duress' ? null : subject.phone,
-    requesterId: null,
-    task: null,
-    ...NO_POSITION,
-    wasPositionShared: false,
-    batteryLevel: null,
-    ladderStartedAt: input.openedAt,
+    subjectPhone: kind === 'duress' ? null : subject.phone,
+    requesterId,
+    task,
+    trail: [],
+    batteryLevel,
+    openedAt,
+    ladderStartedAt: openedAt,
     recipients: [],
     acknowledgement: null,
     closedAt: null,
     closedBy: null,
     outcome: null,
     supersededById: null,
-    timeline: [],
+    timeline: [createTimelineEntry(tx, { event: 'opened', at: openedAt })],
     omittedEntryCount: 0,
     deadlineAt: null,
-    ...input,
+    ...getPositionFields(position),
   };
-  return advanceLadder(
-    tx,
-    addTimelineEntry(tx, addPosition(emergency, position), { event: 'opened', at: input.openedAt }),
-  );
+  return advanceLadder(tx, emergency);
 }
 
 /** Adds a manager who acts on an emergency before the ladder has reached them. */

@@ -1,7 +1,7 @@
 import { EMERGENCY_SOURCE_TYPES } from '@safety/core/emergencies/source-types';
 import type { Change } from '@safety/core/protocol/sync';
 import { redactRecord } from '@safety/core/records';
-import { getUserTopic } from '@safety/core/topics';
+import { getUrgentTopic, getUserTopic } from '@safety/core/topics';
 import type { Viewer } from '@safety/core/viewer';
 import { readHead } from '../engine/changes/change-log';
 import type { Engine } from '../engine/engine';
@@ -20,7 +20,8 @@ export function readOwnSafetyRecords(
       .selectFrom('changes')
       .select('recordId')
       .where('orgId', '=', orgId)
-      .where('topic', '=', getUserTopic(userId))
+      .where('topic', 'in', [getUrgentTopic(userId), getUserTopic(userId)])
+      .where('removed', '=', false)
       .where('recordType', 'in', EMERGENCY_SOURCE_TYPES)
       .orderBy('seq', 'desc')
       .limit(MAX_RECORD_COUNT)

@@ -1,4 +1,5 @@
 export const EMERGENCIES_SCHEMA = `
+  -- Only the columns that SQL looks into are jsonb; json is stored without conversion.
   CREATE TABLE emergencies (
     org_id uuid NOT NULL,
     id uuid NOT NULL,
@@ -11,17 +12,17 @@ export const EMERGENCIES_SCHEMA = `
     subject_phone text,
     requester_id uuid,
     task text,
-    position jsonb,
-    locality jsonb,
-    trail jsonb NOT NULL,
+    position json,
+    locality json,
+    trail json NOT NULL,
     was_position_shared boolean NOT NULL,
     battery_level double precision,
     opened_at timestamptz NOT NULL,
     ladder_started_at timestamptz NOT NULL,
     recipients jsonb NOT NULL,
-    acknowledgement jsonb,
+    acknowledgement json,
     closed_at timestamptz,
-    closed_by jsonb,
+    closed_by json,
     outcome text,
     superseded_by_id uuid,
     timeline jsonb NOT NULL,

@@ -32,18 +32,22 @@ function findDroppableEntry(timeline: TimelineEntry[]): TimelineEntry | undefine
   return DROPPABLE_EVENTS.flatMap((events) => candidates.filter(({ event }) => events.includes(event)))[0];
 }
 
-export function addTimelineEntry(
+export function createTimelineEntry(
   tx: Transaction,
-  emergency: Emergency,
-  { people = [], at = tx.timestamp, ...details }: NewEntry,
-): Emergency {
-  const { timeline, omittedEntryCount } = emergency;
-  const entry = {
-    ...details,
+  { event, people = [], at = tx.timestamp, ...details }: NewEntry,
+): TimelineEntry {
+  return {
+    event,
     at,
     receivedAt: tx.timestamp,
     people: people.map(({ userId, name }) => ({ userId, name })),
+    ...details,
   };
+}
+
+export function addTimelineEntry(tx: Transaction, emergency: Emergency, newEntry: NewEntry): Emergency {
+  const { timeline, omittedEntryCount } = emergency;
+  const entry = createTimelineEntry(tx, newEntry);
   const isFull = timeline.length - countNotes(timeline) >= MAX_TIMELINE_LENGTH;
   const droppedEntry = isFull && entry.event !== 'note' ? findDroppableEntry(timeline) : undefined;
   return {

@@ -16,11 +16,13 @@ export const ENGINE_SCHEMA = `
     org_id uuid NOT NULL,
     record_id uuid NOT NULL,
     seq bigint NOT NULL,
-    expires_at timestamptz,
+    -- 'infinity' for a record that stays in sync, and for a removal.
+    expires_at timestamptz NOT NULL,
     removed boolean NOT NULL,
     record_type text COLLATE "C" NOT NULL,
     topic text COLLATE "C" NOT NULL,
-    PRIMARY KEY (org_id, topic, seq)
+    -- topic is first because it settles most key comparisons, which makes inserts cheaper.
+    PRIMARY KEY (topic, org_id, seq)
   );
   CREATE INDEX changes_by_record ON changes (record_id);
   CREATE INDEX changes_by_seq ON changes (org_id, seq);

@@ -1,9 +1,9 @@
 import { incidentCommands } from '@safety/core/incidents/commands';
 import { canDeleteReport, createReport } from '@safety/core/incidents/reports';
 import { Problem } from '@safety/core/problem';
+import { observeRenames } from '../accounts/renames';
 import { handleCommand } from '../engine/writes/handlers';
 import { findCountryCode, findLocality } from '../geography/geography';
-import { observeRenames } from '../accounts/renames';
 import { assertCategoryExists } from './categories';
 
 export const reportIncident = handleCommand(incidentCommands.reportIncident, {
@@ -19,7 +19,7 @@ export const reportIncident = handleCommand(incidentCommands.reportIncident, {
     if (existing) throw new Problem('forbidden', 'This report belongs to someone else.');
     await assertCategoryExists(tx, body.categoryId);
     tx.save('incident', {
-      ...createReport(params.id, { ...viewer, id: viewer.userId }, body, issuedAt),
+      ...createReport(params.id, { id: viewer.userId, ...viewer }, body, issuedAt),
       status: 'submitted',
       countryCode: findCountryCode(body),
       locality: findLocality(body),

@@ -1,6 +1,6 @@
 import { addAnswer, wouldHideHelpCall, type AnswerInput } from '@safety/core/musters/answers';
 import { musterCommands } from '@safety/core/musters/commands';
-import { getResponseId, hasOpenHelpCall } from '@safety/core/musters/records';
+import { hasOpenHelpCall } from '@safety/core/musters/records';
 import { Problem } from '@safety/core/problem';
 import { managesAnyTeam, type Viewer } from '@safety/core/viewer';
 import { readEnteredPin, verifyPin, type EnteredPin } from '../emergencies/pins/verification';
@@ -59,6 +59,7 @@ async function recordAnswer(
     params,
     body: input,
     prepared: pin,
+    recordId: responseId,
     issuedAt,
   }: CommandCall<AnswerParams, AnswerInput, EnteredPin>,
 ): Promise<void> {
@@ -70,10 +71,10 @@ async function recordAnswer(
   if (input.answer === 'ok') assertAssemblyPointIsListed(request, input.assemblyPointId);
 
   const isOwn = userId === viewer.userId;
-  const subject = isOwn ? { ...viewer, id: userId } : await tx.require('user', userId);
+  const subject = isOwn ? { id: userId, ...viewer } : await tx.require('user', userId);
   const author = toPerson(viewer);
-  const current = await tx.get('response', getResponseId(requestId, userId));
-  const submission = { request, subject, rosterTeamIds, author, input, issuedAt };
+  const current = await tx.get('response', responseId);
+  const submission = { responseId, request, subject, rosterTeamIds, author, input, issuedAt };
   const { answer, opensHelpCall, response } = addAnswer(current, submission);
   if (wouldHideHelpCall(answer, response))
     throw new Problem('conflict', `${subject.displayName} asked for help. Give a reason to mark them safe.`);

@@ -3,7 +3,7 @@ import { musterCommands } from '@safety/core/musters/commands';
 import { createRequest, type NewRequest } from '@safety/core/musters/requests';
 import { Problem } from '@safety/core/problem';
 import { managesAnyTeam, type Viewer } from '@safety/core/viewer';
-import { compact } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import { raiseAlert } from '../alerts/raise-alert';
 import { prepareStatement } from '../database/connection';
 import { handleCommand } from '../engine/writes/handlers';
@@ -43,9 +43,10 @@ async function openRequest(
   tx.save('request', request);
 
   const details = { subject: request.message, requestKind: request.kind, drill: request.drill };
-  const recipientIds = new Set(teams.flatMap(({ members }) => members.map(({ userId }) => userId)));
-  for (const recipientId of recipientIds)
-    raiseAlert(tx, { recipientId, kind: 'request', refId: request.id, details });
+  const recipientIds = uniq(teams.flatMap(({ members }) => members.map(({ userId }) => userId)));
+  await tx.stageEach(recipientIds, (recipientId) =>
+    raiseAlert(tx, { recipientId, kind: 'request', refId: request.id, details }),
+  );
 }
 
 export const sendRequest = handleCommand(musterCommands.sendRequest, {

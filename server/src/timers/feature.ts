@@ -1,7 +1,6 @@
-import { getEmergencyProgress, type Emergency } from '@safety/core/emergencies/records';
 import { Problem } from '@safety/core/problem';
 import { applyTimerUpdate, timerCommands } from '@safety/core/timers/commands';
-import { applyTimerEvent, createTimer } from '@safety/core/timers/machine';
+import { createTimer } from '@safety/core/timers/machine';
 import type { SafetyTimer } from '@safety/core/timers/records';
 import { MAX_EXTENSIONS } from '@safety/core/timers/schedule';
 import { followOwner } from '../accounts/personal-records';
@@ -13,7 +12,9 @@ import { toPerson } from '../emergencies/timeline';
 import type { Engine } from '../engine/engine';
 import type { FeatureFactory } from '../engine/feature';
 import { handleCommand, type CommandHandler } from '../engine/writes/handlers';
-import { saveTimer, timerDeadlines } from './deadlines';
+import { timerDeadlines } from './deadlines';
+import { applyEmergency, reconcileTimer } from './missed-timers';
+import { saveTimer } from './save-timer';
 
 const startTimer = handleCommand(timerCommands.startTimer, {
   preload: (tx, inputs) =>
@@ -42,7 +43,7 @@ const createUpdateTimerHandler = (engine: Engine): CommandHandler =>
         inputs.map(({ viewer }) => viewer.userId),
       ),
     async run(tx, { viewer, params, body, prepared: pin, issuedAt: at }) {
-      const timer = await tx.requireVisible(viewer, 'safetyTimer', params.id);
+      const timer = await reconcileTimer(tx, await tx.requireVisible(viewer, 'safetyTimer', params.id));
       if (timer.userId !== viewer.userId)
         throw new Problem('forbidden', 'This timer belongs to someone else.');
       const emergency = timer.progress?.isOpen
@@ -68,20 +69,6 @@ function createUpdateConflict({ endedAt }: SafetyTimer): Problem {
     'conflict',
     endedAt ? 'This timer has ended.' : `A timer can be extended ${MAX_EXTENSIONS} times at most.`,
   );
-}
-
-function applyEmergency(timer: SafetyTimer, emergency: Emergency): SafetyTimer {
-  const { recipients, acknowledgement, closedAt } = emergency;
-  let updated: SafetyTimer = {
-    ...timer,
-    progress: getEmergencyProgress(emergency),
-    teamAlertedAt: recipients[0]?.alertedAt ?? null,
-    acknowledgedBy: acknowledgement?.userId ?? null,
-  };
-  const escalatedAt = recipients.find(({ group }) => group !== 'teamManagers')?.alertedAt;
-  if (escalatedAt) updated = applyTimerEvent(updated, { type: 'escalate', at: escalatedAt }) ?? updated;
-  if (closedAt) updated = applyTimerEvent(updated, { type: 'cancel', at: closedAt }) ?? updated;
-  return updated;
 }
 
 const followTimerEmergency = followEmergency('timer', 'safetyTimer', (tx, timer, emergency) =>

@@ -43,7 +43,7 @@ const READ_BACKFILL = prepareStatement<ChangeRow & { topicIndex: number }>(`
       SELECT seq, record_type AS type, record_id AS id FROM changes
       WHERE org_id = $1 AND topic = held.topic
         AND seq < CASE WHEN held.number - 1 = $4 THEN $5::bigint ELSE $3::bigint + 1 END
-        AND NOT removed AND (expires_at IS NULL OR expires_at > $6)
+        AND NOT removed AND expires_at > $6
       ORDER BY seq DESC LIMIT $7
     ) AS change
   WHERE held.number - 1 >= $4

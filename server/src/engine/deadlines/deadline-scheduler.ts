@@ -1,21 +1,20 @@
 import { SECOND_MS, toTimestamp } from '@safety/core/time';
-import { chunk, groupBy } from 'es-toolkit';
-import { sql } from 'kysely';
+import { chunk, memoize } from 'es-toolkit';
 import { EventEmitter } from 'node:events';
 import type { Logger } from 'pino';
 import type { ServerClock } from '../../clock';
-import { prepareStatement, type Connection } from '../../database/connection';
+import { prepareStatement } from '../../database/connection';
 import type { Database } from '../../database/database';
 import { getTableName } from '../../database/record-store';
 import { Loop, STALL_THRESHOLD_MS } from '../loop';
-import type { DeadlineHandler } from '../writes/handlers';
+import type { DeadlineHandler, DeadlineSteps } from '../writes/handlers';
 import { getDeadlineTime, runDeadlineHandler } from '../writes/reactions';
 import type { Writer } from '../writes/writer';
 
 /** Bounds the lateness of a deadline that another process set and did not live to handle. */
 const SCAN_INTERVAL_MS = SECOND_MS / 2;
 /** Bounds how long an SOS can wait behind one batch of deadlines. */
-const RECORDS_PER_JOB = 1000;
+export const RECORDS_PER_JOB = 1000;
 
 const READ_DATABASE_TIME = prepareStatement<{ time: number }>(
   'SELECT floor(extract(epoch FROM clock_timestamp()) * 1000)::bigint AS time',
@@ -23,9 +22,19 @@ const READ_DATABASE_TIME = prepareStatement<{ time: number }>(
 
 interface DeadlineRow {
   orgId: string;
-  id: string;
-  deadlineAt: string;
+  earliestAt: string;
+  /** Oldest first. Null in the row of the next deadline that is not yet due. */
+  dueIds: string[] | null;
 }
+
+const getDeadlinesStatement = memoize((type: DeadlineHandler['type']) =>
+  prepareStatement<DeadlineRow>(`
+    SELECT org_id AS "orgId", min(deadline_at) AS "earliestAt", json_agg(id ORDER BY deadline_at) AS "dueIds"
+    FROM ${getTableName(type)} WHERE deadline_at <= $1 GROUP BY org_id
+    UNION ALL (
+      SELECT org_id, deadline_at, NULL FROM ${getTableName(type)} WHERE deadline_at > $1 ORDER BY deadline_at LIMIT 1
+    )`),
+);
 
 /** Sleeps until the next deadline, then handles all that are due through the writer. Any process may. */
 export class DeadlineScheduler extends EventEmitter<{ handled: [latenessMs: number] }> {
@@ -71,19 +80,11 @@ export class DeadlineScheduler extends EventEmitter<{ handled: [latenessMs: numb
       const now = databaseTime ? this.clock.synchronize(databaseTime.time) : this.clock.getTime();
       let oldestOverdueMs = 0;
       for (const handler of this.handlers) {
-        const rows = await readDeadlines(connection, handler, now);
-        const dueRows = rows.filter(({ deadlineAt }) => Date.parse(deadlineAt) <= now);
-        const [oldestDueRow] = dueRows;
-        const nextRow = rows[dueRows.length];
-        if (oldestDueRow)
-          oldestOverdueMs = Math.max(oldestOverdueMs, now - Date.parse(oldestDueRow.deadlineAt));
-        if (nextRow) this.loop.wakeAt(Date.parse(nextRow.deadlineAt));
-        for (const [orgId, orgRows] of Object.entries(groupBy(dueRows, (row) => row.orgId))) {
-          this.#startSweep(
-            handler,
-            orgId,
-            orgRows.map(({ id }) => id),
-          );
+        const rows = await connection.execute(getDeadlinesStatement(handler.type), [toTimestamp(now)]);
+        for (const { orgId, earliestAt, dueIds } of rows) {
+          if (dueIds) this.#startSweep(handler, orgId, dueIds);
+          else this.loop.wakeAt(Date.parse(earliestAt));
+          oldestOverdueMs = Math.max(oldestOverdueMs, now - Date.parse(earliestAt));
         }
       }
       this.#oldestOverdueMs = oldestOverdueMs;
@@ -95,37 +96,40 @@ export class DeadlineScheduler extends EventEmitter<{ handled: [latenessMs: numb
     if (this.#sweeps.has(key)) return;
     this.#sweeps.set(
       key,
-      this.#sweep(handler, orgId, ids, RECORDS_PER_JOB).finally(() => this.#sweeps.delete(key)),
+      this.#sweep(handler, orgId, ids).finally(() => this.#sweeps.delete(key)),
     );
   }
 
-  async #sweep(handler: DeadlineHandler, orgId: string, ids: string[], recordsPerJob: number): Promise<void> {
-    for (const jobIds of chunk(ids, recordsPerJob)) {
-      try {
-        const handled = await this.writer.runTask(orgId, 'deadline', {
-          run: (tx) => runDeadlineHandler(tx, handler, jobIds),
-        });
-        const now = this.clock.getTime();
-        for (const record of handled) this.emit('handled', now - getDeadlineTime(record));
-      } catch (err) {
-        // Bisects, so that one failing record cannot hold back the others. The next scan retries it.
-        if (jobIds.length > 1) await this.#sweep(handler, orgId, jobIds, Math.ceil(jobIds.length / 2));
-        else this.log.error({ err, orgId, type: handler.type, id: jobIds[0] }, 'Deadline handler failed');
+  async #sweep(handler: DeadlineHandler, orgId: string, ids: string[]): Promise<void> {
+    const jobs = chunk(ids, RECORDS_PER_JOB);
+    if (jobs.length > 1 && handler.raiseAlerts) {
+      for (const jobIds of jobs) await this.#runJob(handler, 'raiseAlerts', orgId, jobIds);
+    }
+    for (const jobIds of jobs) await this.#runJob(handler, 'run', orgId, jobIds);
+  }
+
+  async #runJob(
+    handler: DeadlineHandler,
+    step: keyof DeadlineSteps,
+    orgId: string,
+    ids: string[],
+  ): Promise<void> {
+    try {
+      const handled = await this.writer.runTask(orgId, 'deadline', {
+        preload: (tx) => tx.getMany(handler.type, ids),
+        run: (tx) => runDeadlineHandler(tx, handler, ids, step),
+      });
+      if (step !== 'run') return;
+      const now = this.clock.getTime();
+      for (const record of handled) this.emit('handled', now - getDeadlineTime(record));
+    } catch (err) {
+      if (ids.length === 1) {
+        this.log.error({ err, orgId, type: handler.type, id: ids[0] }, 'Deadline handler failed');
+        return;
       }
+      // Bisects, so that one failing record cannot hold back the others. The next scan retries it.
+      for (const half of chunk(ids, Math.ceil(ids.length / 2)))
+        await this.#runJob(handler, step, orgId, half);
     }
   }
-}
-
-/** Every due record, oldest first, followed by the next one that is not yet due. */
-async function readDeadlines(
-  connection: Connection,
-  { type }: DeadlineHandler,
-  now: number,
-): Promise<DeadlineRow[]> {
-  const select = sql`SELECT org_id, id, deadline_at FROM ${sql.table(getTableName(type))}`;
-  const { rows } = await sql<DeadlineRow>`
-    ${select} WHERE deadline_at <= ${toTimestamp(now)}
-    UNION ALL (${select} WHERE deadline_at > ${toTimestamp(now)} ORDER BY deadline_at LIMIT 1)
-    ORDER BY deadline_at`.execute(connection.db);
-  return rows;
 }

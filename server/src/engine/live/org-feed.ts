@@ -1,5 +1,5 @@
 import type { LiveSignal } from '@safety/core/protocol/sync';
-import { redactRecord, type AnyRecord } from '@safety/core/records';
+import { redactRecord } from '@safety/core/records';
 import { getViewerTopics, type Topic } from '@safety/core/topics';
 import type { Viewer } from '@safety/core/viewer';
 import { compact } from 'es-toolkit';
@@ -91,25 +91,25 @@ export class OrgFeed {
   }
 
   #addToPages(pages: Map<Subscriber, SerializedChange[]>, change: SequencedChange): void {
-    const { seq, type, id, record } = change;
-    const serialize = (visible: AnyRecord | null): SerializedChange => ({
+    const { seq, type, id, record, recordJson } = change;
+    const wrapRecord = (json: string): SerializedChange => ({
       seq,
-      json: JSON.stringify({ type, id, record: visible }),
+      json: `{"type":"${type}","id":"${id}","record":${json}}`,
     });
     const audience = this.#findSubscribers(change.topics);
     let unredacted: SerializedChange | undefined;
     for (const subscriber of audience) {
       if (!record || !subscriber.viewer) continue;
       const visible = redactRecord(subscriber.viewer, type, record);
-      appendTo(
-        pages,
-        subscriber,
-        visible === record ? (unredacted ??= serialize(record)) : serialize(visible),
-      );
+      const serialized =
+        visible === record
+          ? (unredacted ??= wrapRecord(recordJson ?? JSON.stringify(record)))
+          : wrapRecord(JSON.stringify(visible));
+      appendTo(pages, subscriber, serialized);
     }
     let removal: SerializedChange | undefined;
     for (const subscriber of this.#findSubscribers(change.lostTopics)) {
-      if (!audience.has(subscriber)) appendTo(pages, subscriber, (removal ??= serialize(null)));
+      if (!audience.has(subscriber)) appendTo(pages, subscriber, (removal ??= wrapRecord('null')));
     }
   }
 

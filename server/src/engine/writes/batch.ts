@@ -43,6 +43,7 @@ export class Batch {
         requests.map(({ claims, idempotencyKey }) => ({ userId: claims.userId, idempotencyKey })),
       ),
       ...commandLoads,
+      ...jobs.flatMap((job) => ('run' in job && job.preload ? [job.preload(tx)] : [])),
       ...this.reactions.preloads.map((preload) => preload(tx)),
     ]);
   }
@@ -99,9 +100,10 @@ export class Batch {
 
     const outcome = await this.#catchRefusal(command.name, () => {
       assertRole(viewer, command.roles);
-      return handler.run(this.tx, { viewer, params, body, prepared, issuedAt: receipt.issuedAt });
+      const { recordId, issuedAt } = receipt;
+      return handler.run(this.tx, { viewer, params, body, prepared, recordId, issuedAt });
     });
-    this.receipts.issue({ ...receipt, outcome: 'problem' in outcome ? outcome.problem.code : 'accepted' });
+    this.receipts.issue({ outcome: 'problem' in outcome ? outcome.problem.code : 'accepted', ...receipt });
     return 'problem' in outcome ? outcome : { record: null };
   }
 

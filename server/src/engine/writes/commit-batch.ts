@@ -2,7 +2,7 @@ import { Problem } from '@safety/core/problem';
 import type { ServerClock } from '../../clock';
 import { prepareStatement, type Connection } from '../../database/connection';
 import type { RecordStore } from '../../database/record-store';
-import { bindLogEntryWrites, readHead, sequenceChanges, type LogEntry } from '../changes/change-log';
+import { readHead, type LogEntry } from '../changes/change-log';
 import { bindDeliveryInsert } from '../deliveries/queue';
 import { Batch } from './batch';
 import type { Job, JobOutcome } from './jobs';
@@ -49,6 +49,7 @@ export async function commitBatch(
   ]);
 
   tx.setTime(clock.synchronize(databaseTime));
+  tx.pipeline.log.start(head, tx.now);
   const outcomes = await batch.runJobs(jobs).catch((error: unknown) => {
     // Database keeps a connection after a Problem, but this one has an open transaction.
     throw error instanceof Problem
@@ -61,23 +62,12 @@ export async function commitBatch(
     return { tx, outcomes, seq: head.seq, logEntry: null, nextDeadlineTime: Infinity };
   }
 
-  const changes = tx.records.takeChanges('committed');
-  const logEntry = sequenceChanges(tx, head, changes);
-  // Bound before any is sent, so that an error in binding cannot commit part of the batch.
-  const statements = [
-    ...tx.takeStagedStatements(),
-    ...bindLogEntryWrites(logEntry, tx.timestamp),
+  const logEntry = await tx.pipeline.commit(tx, (seq) => [
     ...bindDeliveryInsert(orgId, tx.now, tx.deliveries),
-    ...receipts.bindInsert(logEntry.head.seq, tx.timestamp),
-  ];
-  // One round trip. If a statement fails, PostgreSQL turns the COMMIT into a rollback.
-  await Promise.all([
-    connection.executeAll(statements),
-    connection.replanAfterWrites(tx.writeCount),
-    connection.executeScript('COMMIT'),
+    ...receipts.bindInsert(seq, tx.timestamp),
   ]);
-  const nextDeadlineTime = changes.reduce(
-    (time, { current }) => Math.min(time, getDeadlineTime(current)),
+  const nextDeadlineTime = logEntry.changes.reduce(
+    (time, { record }) => Math.min(time, getDeadlineTime(record)),
     Infinity,
   );
   return { tx, outcomes, seq: logEntry.head.seq, logEntry, nextDeadlineTime };

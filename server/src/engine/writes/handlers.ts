@@ -13,6 +13,8 @@ export interface CommandInput<Params, Body> {
 
 export interface CommandCall<Params, Body, Prepared = undefined> extends CommandInput<Params, Body> {
   prepared: Prepared;
+  /** The result of the command's `getRecordId`. */
+  recordId: string;
   /** When the user acted: the batch's time minus `Queued-For-Ms`. */
   issuedAt: string;
 }
@@ -58,16 +60,21 @@ export type TypeWithDeadline = {
   [Type in RecordType]: RecordOf<Type> extends { deadlineAt: string | null } ? Type : never;
 }[RecordType];
 
-/** Handles records whose `deadlineAt` has passed. It must clear each deadline or move it to the future. */
-export interface DeadlineHandler<Type extends TypeWithDeadline = TypeWithDeadline> {
-  type: Type;
+export interface DeadlineSteps<Type extends TypeWithDeadline = TypeWithDeadline> {
+  /** Must clear each deadline or move it to the future. */
   run(tx: Transaction, dueRecords: RecordOf<Type>[]): Promise<void>;
+  /** The urgent part of `run`, which must be idempotent. A backlog gets it for all records before any gets `run`. */
+  raiseAlerts?(tx: Transaction, dueRecords: RecordOf<Type>[]): Promise<void>;
+}
+
+/** Handles records whose `deadlineAt` has passed. */
+export interface DeadlineHandler extends DeadlineSteps {
+  type: TypeWithDeadline;
 }
 
 export function handleDeadlines<Type extends TypeWithDeadline>(
   type: Type,
-  run: DeadlineHandler<Type>['run'],
+  steps: DeadlineSteps<Type>,
 ): DeadlineHandler {
-  const handler: DeadlineHandler<Type> = { type, run };
-  return handler;
+  return { type, ...steps };
 }

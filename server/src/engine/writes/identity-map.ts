@@ -9,7 +9,7 @@ export interface RecordChange<Type extends RecordType = RecordType> {
 }
 
 /** The points against which changes are measured. */
-const BASELINES = ['committed', 'flushed', 'observed'] as const;
+const BASELINES = ['logged', 'flushed', 'observed'] as const;
 type Baseline = (typeof BASELINES)[number];
 
 interface Slot {
@@ -20,7 +20,7 @@ interface Slot {
 export class IdentityMap {
   readonly #slotsByType: Partial<Record<RecordType, Map<string, Slot>>> = {};
   readonly #changes: Record<Baseline, Map<Slot, RecordChange>> = {
-    committed: new Map(),
+    logged: new Map(),
     flushed: new Map(),
     observed: new Map(),
   };

@@ -1,5 +1,5 @@
 import type { AnyRecord, RecordOf } from '@safety/core/records';
-import type { DeadlineHandler, Observer, Preload, TypeWithDeadline } from './handlers';
+import type { DeadlineHandler, DeadlineSteps, Observer, Preload, TypeWithDeadline } from './handlers';
 import type { Transaction } from './transaction';
 
 const MAX_REACTION_ROUNDS = 20;
@@ -14,15 +14,16 @@ export function getDeadlineTime(record: AnyRecord | undefined): number {
   return record && 'deadlineAt' in record && record.deadlineAt ? Date.parse(record.deadlineAt) : Infinity;
 }
 
-/** Runs `handler` on those of `ids` that are still due now that the lock is held. */
+/** Runs a step of `handler` on those of `ids` that are still due now that the lock is held. */
 export async function runDeadlineHandler(
   tx: Transaction,
   handler: DeadlineHandler,
   ids: string[],
+  step: keyof DeadlineSteps = 'run',
 ): Promise<RecordOf<TypeWithDeadline>[]> {
   const records = await tx.getMany(handler.type, ids);
   const dueRecords = records.filter((record) => getDeadlineTime(record) <= tx.now);
-  if (dueRecords.length > 0) await handler.run(tx, dueRecords);
+  if (dueRecords.length > 0) await handler[step]?.(tx, dueRecords);
   return dueRecords;
 }
 

@@ -17,6 +17,12 @@ export interface Receipt {
   issuedAt: string;
 }
 
+declare module '../../database/tables' {
+  interface Tables {
+    receipts: Receipt & { orgId: string; seq: number; receivedAt: string };
+  }
+}
+
 type ReceiptKey = Pick<Receipt, 'userId' | 'idempotencyKey'>;
 
 // IS NOT DISTINCT FROM cannot use an index, which keeps the planner off receipts_by_time.

@@ -2,13 +2,17 @@ import { Problem } from '@safety/core/problem';
 import { canSeeRecord, RECORDS, type RecordOf, type RecordType } from '@safety/core/records';
 import { toTimestamp } from '@safety/core/time';
 import type { Viewer } from '@safety/core/viewer';
-import { isEqual, isNotNil, lowerCase, uniq } from 'es-toolkit';
+import { chunk, isNotNil, lowerCase, uniq } from 'es-toolkit';
+import isEqual from 'fast-deep-equal';
 import { sql, type Kysely, type SelectQueryBuilder } from 'kysely';
-import type { BoundStatement, Connection, PreparedStatement } from '../../database/connection';
-import type { RecordStore, RecordWrites } from '../../database/record-store';
+import type { Connection, PreparedStatement } from '../../database/connection';
+import type { RecordStore } from '../../database/record-store';
 import type { TableOf, Tables } from '../../database/tables';
 import type { NewDelivery } from '../deliveries/queue';
 import { IdentityMap } from './identity-map';
+import { WritePipeline } from './write-pipeline';
+
+export const ITEMS_PER_SEGMENT = 100;
 
 type RecordQuery<Type extends RecordType> = SelectQueryBuilder<Tables, TableOf<Type>, RecordOf<Type>>;
 
@@ -25,6 +29,7 @@ export interface BatchCache<Value> {
  */
 export class Transaction {
   readonly records = new IdentityMap();
+  readonly pipeline: WritePipeline;
   readonly deliveries: NewDelivery[] = [];
   readonly accessChangedUserIds: string[] = [];
   readonly commitCallbacks: (() => Promise<void>)[] = [];
@@ -41,7 +46,9 @@ export class Transaction {
     private readonly store: RecordStore,
     /** Whether this server has the named delivery channel. */
     readonly hasChannel: (name: string) => boolean,
-  ) {}
+  ) {
+    this.pipeline = new WritePipeline(orgId, connection, store, this.records);
+  }
 
   setTime(now: number): void {
     this.now = now;
@@ -92,7 +99,7 @@ export class Transaction {
       .selectFrom(table as string)
       .selectAll(table)
       .where(sql.ref(`${table}.orgId`), '=', this.orgId);
-    await this.#flush();
+    await this.pipeline.flushRecords();
     const rows = await refineQuery(query as unknown as RecordQuery<Type>).execute();
     return this.#track(type, rows as RecordOf<Type>[]);
   }
@@ -126,9 +133,20 @@ export class Transaction {
     this.#stage(type, record.id, undefined);
   }
 
+  /**
+   * Calls `stageItem` for each item in order, while PostgreSQL writes the earlier segments.
+   * A record that changes again later is logged twice, so `stageItem` must save final states.
+   */
+  async stageEach<Item>(items: readonly Item[], stageItem: (item: Item) => unknown): Promise<void> {
+    for (const [index, segment] of chunk(items, ITEMS_PER_SEGMENT).entries()) {
+      if (index > 0) await this.pipeline.sendSegment();
+      for (const item of segment) await stageItem(item);
+    }
+  }
+
   /** Runs arbitrary read-only SQL, which sees the writes staged so far. */
   async readSql<Result>(read: (connection: Connection) => Promise<Result>): Promise<Result> {
-    await this.#flush();
+    await this.pipeline.flushRecords();
     return read(this.connection);
   }
 
@@ -153,23 +171,6 @@ export class Transaction {
   /** Defers work that cannot be rolled back, such as deleting a file. It is lost if the process dies. */
   runAfterCommit(callback: () => Promise<void>): void {
     this.commitCallbacks.push(callback);
-  }
-
-  /** Returns the statements that write the records staged since the last call. */
-  takeStagedStatements(): BoundStatement[] {
-    const writesByType = new Map<RecordType, RecordWrites>();
-    for (const { type, id, previous, current } of this.records.takeChanges('flushed')) {
-      const writes = writesByType.get(type) ?? { removedIds: [], updated: [], inserted: [] };
-      writesByType.set(type, writes);
-      if (!current) writes.removedIds.push(id);
-      else if (previous) writes.updated.push(current);
-      else writes.inserted.push(current);
-    }
-    return [...writesByType].flatMap(([type, writes]) => this.store.bindWrites(this.orgId, type, writes));
-  }
-
-  #flush(): Promise<void> {
-    return this.connection.executeAll(this.takeStagedStatements());
   }
 
   #track<Type extends RecordType>(type: Type, rows: RecordOf<Type>[]): RecordOf<Type>[] {

@@ -1,0 +1,115 @@
+import { getCacheExpiryTime, getRecordTopics, type AnyRecord, type RecordType } from '@safety/core/records';
+import { SECOND_MS, toTimestamp } from '@safety/core/time';
+import type { Topic } from '@safety/core/topics';
+import { difference, uniq } from 'es-toolkit';
+import { randomInt, randomUUID } from 'node:crypto';
+import {
+  formatOpaqueArray,
+  prepareStatement,
+  type BoundStatement,
+  type PreparedStatement,
+} from '../../database/connection';
+import type { RecordChange } from '../writes/identity-map';
+import type { Head, LogEntry, SequencedChange } from './change-log';
+
+/** Random padding hides how many records a batch wrote, which would reveal a duress PIN to the phone. */
+const MAX_SEQ_PADDING = 10_000;
+
+const INSERT_BATCH = prepareStatement(
+  'INSERT INTO batches (org_id, seq, mark, access_user_ids, committed_at) VALUES ($1, $2, $3, $4, $5)',
+);
+
+type ChangeKey = [type: RecordType, id: string, topic: Topic];
+type ChangeRow = [...ChangeKey, seq: number, removed: boolean, expirySeconds: number];
+
+const INSERT_CHANGES = prepareStatement(`
+  INSERT INTO changes (org_id, record_type, record_id, topic, seq, removed, expires_at)
+  SELECT $1, unnest($2::text[]), unnest($3::uuid[]), unnest($4::text[]), unnest($5::bigint[]),
+    unnest($6::boolean[]), to_timestamp(unnest($7::float8[]))`);
+
+// OFFSET 0 and IS NOT DISTINCT FROM leave the planner only one choice: a look-up in changes_by_record.
+const DELETE_SUPERSEDED = prepareStatement(`
+  DELETE FROM changes WHERE ctid = ANY (ARRAY(
+    SELECT superseded.ctid
+    FROM unnest(${formatOpaqueArray('$2', 'text')}, ${formatOpaqueArray('$3')}, ${formatOpaqueArray('$4', 'text')})
+        AS input(type, id, topic),
+      LATERAL (
+        SELECT ctid FROM changes
+        WHERE record_id = input.id AND record_type = input.type
+          AND (org_id, topic) IS NOT DISTINCT FROM ($1::uuid, input.topic)
+        OFFSET 0
+      ) AS superseded
+  ))`);
+
+/** Binds one array literal per column. No value needs quoting, and skipping it is several times faster. */
+function bindColumns(
+  statement: PreparedStatement<never>,
+  orgId: string,
+  rows: (ChangeKey | ChangeRow)[],
+): BoundStatement[] {
+  const columns = rows[0]?.map((_value, index) => `{${rows.map((row) => row[index]).join()}}`);
+  return columns ? [{ statement, values: [orgId, ...columns] }] : [];
+}
+
+/** A record outside the cache window has no audience in sync; REST still serves it. */
+function getSyncTopics(type: RecordType, record: AnyRecord | undefined, now: number): Topic[] {
+  return record && getCacheExpiryTime(type, record) > now ? uniq(getRecordTopics(type, record)) : [];
+}
+
+/** Numbers and addresses one batch's changes, and binds the statements that log them. */
+export class LogEntryBuilder {
+  readonly #changes: SequencedChange[] = [];
+  #previousHead: Head = { seq: NaN, mark: '' };
+  #now = NaN;
+
+  constructor(
+    private readonly orgId: string,
+    private readonly serializeRecord: (record: AnyRecord) => string,
+  ) {}
+
+  /** Call once the organization's lock is held. */
+  start(previousHead: Head, now: number): void {
+    this.#previousHead = previousHead;
+    this.#now = now;
+  }
+
+  addChanges(recordChanges: RecordChange[]): BoundStatement[] {
+    const supersededKeys: ChangeKey[] = [];
+    const rows: ChangeRow[] = [];
+    for (const { type, id, previous, current: record } of recordChanges) {
+      const topics = getSyncTopics(type, record, this.#now);
+      const lostTopics = previous ? difference(getSyncTopics(type, previous, this.#now), topics) : [];
+      if (topics.length + lostTopics.length === 0) continue;
+      const seq = this.#getLastSeq() + 1;
+      const recordJson = record && this.serializeRecord(record);
+      this.#changes.push({ seq, type, id, record, recordJson, topics, lostTopics });
+
+      const expirySeconds = record ? Math.ceil(getCacheExpiryTime(type, record) / SECOND_MS) : Infinity;
+      for (const topic of topics) rows.push([type, id, topic, seq, false, expirySeconds]);
+      for (const topic of lostTopics) rows.push([type, id, topic, seq, true, Infinity]);
+      // A new record has no earlier rows to delete, which keeps floods of inserts cheap.
+      for (const topic of previous ? [...topics, ...lostTopics] : []) supersededKeys.push([type, id, topic]);
+    }
+    return [
+      ...bindColumns(DELETE_SUPERSEDED, this.orgId, supersededKeys),
+      ...bindColumns(INSERT_CHANGES, this.orgId, rows),
+    ];
+  }
+
+  finish(accessChangedUserIds: string[]): { entry: LogEntry; batchInsert: BoundStatement } {
+    const { orgId } = this;
+    const head = { seq: this.#getLastSeq() + randomInt(1, MAX_SEQ_PADDING), mark: randomUUID().slice(0, 8) };
+    const accessUserIds = uniq(accessChangedUserIds);
+    return {
+      entry: { orgId, previousHead: this.#previousHead, head, changes: this.#changes, accessUserIds },
+      batchInsert: {
+        statement: INSERT_BATCH,
+        values: [orgId, head.seq, head.mark, accessUserIds, toTimestamp(this.#now)],
+      },
+    };
+  }
+
+  #getLastSeq(): number {
+    return this.#previousHead.seq + this.#changes.length;
+  }
+}
