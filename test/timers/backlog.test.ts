@@ -2,8 +2,7 @@ import { MINUTE_MS } from '@safety/core/time';
 import { createTimer } from '@safety/core/timers/machine';
 import { buildUser } from '@safety/server/accounts/users';
 import { RECORDS_PER_JOB } from '@safety/server/engine/deadlines/deadline-scheduler';
-import { runDeadlineHandler } from '@safety/server/engine/writes/reactions';
-import { timerDeadlines } from '@safety/server/timers/deadlines';
+import { raiseTimerAlerts } from '@safety/server/timers/missed-timers';
 import { saveTimer } from '@safety/server/timers/save-timer';
 import { range, uniq } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
@@ -49,7 +48,7 @@ describe('between the alert and the update of its timer', () => {
     await scenario.engine.deadlines.loop.stop();
     await scenario.advance(7 * MINUTE_MS);
     await scenario.engine.writer.runTask(org.id, 'deadline', {
-      run: (tx) => runDeadlineHandler(tx, timerDeadlines, [timer.id], 'raiseAlerts'),
+      run: (tx) => raiseTimerAlerts(tx, [timer.id]),
     });
     const [{ emergencyId }] = await scenario.expectAlerts([manager, 'timer_missed']);
     const readTimer = async () => (await worker.sync()).get('safetyTimer', timer.id);

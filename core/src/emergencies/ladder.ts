@@ -1,4 +1,4 @@
-import { compact, uniqBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import type { Team, User } from '../accounts/records';
 import type { AlertKind } from '../alerts/records';
 import { MINUTE_MS } from '../time';
@@ -76,11 +76,12 @@ export function planLadder(
   const steps: LadderStep[] = [];
   let offsetMs = 0;
   for (const { group, timeoutMs } of LADDERS[kind]) {
-    const users = uniqBy(candidates[group], ({ id }) => id).filter(
-      (user) => user.active && !excludedIds.has(user.id),
-    );
+    const users: User[] = [];
+    for (const user of candidates[group]) {
+      if (user.active && !excludedIds.has(user.id)) users.push(user);
+      excludedIds.add(user.id);
+    }
     if (users.length === 0) continue;
-    for (const user of users) excludedIds.add(user.id);
     steps.push({ group, offsetMs, users });
     offsetMs += timeoutMs;
   }

@@ -41,8 +41,9 @@ const getUserIds = (people: Person[]): Set<string> => new Set(people.map(({ user
 
 /** The steps of the ladder, reduced to the people who have no alert yet. */
 async function planRemainingSteps(tx: Transaction, emergency: Emergency): Promise<LadderStep[]> {
-  const alertedIds = getUserIds(listAlerted(emergency));
   const steps = await planEscalation(tx, emergency);
+  if (emergency.recipients.length === 0) return steps;
+  const alertedIds = getUserIds(listAlerted(emergency));
   return steps
     .map((step) => ({ ...step, users: step.users.filter(({ id }) => !alertedIds.has(id)) }))
     .filter(({ users }) => users.length > 0);

@@ -11,10 +11,14 @@ export function followEmergency<Type extends 'safetyTimer' | 'sos' | 'response'>
   getSourceId: (emergency: Emergency) => string = ({ refId }) => refId,
 ): Observer {
   return observeRecords('emergency', async (tx, changes) => {
-    const emergencies = changes.flatMap(({ current }) => (current?.kind === kind ? [current] : []));
-    await tx.getMany(type, emergencies.map(getSourceId));
-    for (const emergency of emergencies) {
-      const source = await tx.get(type, getSourceId(emergency));
+    // A source that refers to a new emergency was saved in this transaction, so it needs no loading.
+    const sourceIds = changes.flatMap(({ previous }) =>
+      previous?.kind === kind ? [getSourceId(previous)] : [],
+    );
+    await tx.getMany(type, sourceIds);
+    for (const { current: emergency } of changes) {
+      if (emergency?.kind !== kind) continue;
+      const source = tx.records.get(type, getSourceId(emergency));
       if (source?.progress?.emergencyId === emergency.id) updateSource(tx, source, emergency);
     }
   });

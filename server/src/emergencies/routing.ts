@@ -1,11 +1,16 @@
 import type { Team, User } from '@safety/core/accounts/records';
-import { getLadderCandidates, planLadder, type LadderStep } from '@safety/core/emergencies/ladder';
+import {
+  getLadderCandidates,
+  planLadder,
+  type LadderCandidates,
+  type LadderStep,
+} from '@safety/core/emergencies/ladder';
 import type { Emergency } from '@safety/core/emergencies/records';
-import { compact } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import { ACTIVE_RESPONDERS_AND_ADMINS } from '../accounts/users';
 import { formatOpaqueArray, prepareStatement } from '../database/connection';
 import { getSelectList } from '../database/record-store';
-import type { Transaction } from '../engine/writes/transaction';
+import type { BatchCache, Transaction } from '../engine/writes/transaction';
 
 export const listStaffIds = (team: Team): string[] => [...team.managerIds, ...team.responderIds];
 
@@ -28,19 +33,39 @@ export async function preloadRouting(tx: Transaction, subjectIds: string[]): Pro
   ]);
 }
 
+/** Like `preloadRouting` for subjects that are already loaded: more round trips, but less work for many. */
+export async function preloadTeamStaff(tx: Transaction, subjects: User[]): Promise<void> {
+  const teams = await tx.getMany('team', uniq(subjects.flatMap(({ teamIds }) => teamIds)));
+  await tx.getMany('user', teams.flatMap(listStaffIds));
+}
+
+/** Filled by `planEscalation`. The members of a team share an entry. */
+const CANDIDATES_BY_TEAMS: BatchCache<Map<string, LadderCandidates>> = {
+  dependsOn: ['team', 'user'],
+  load: () => Promise.resolve(new Map()),
+};
+
+async function loadCandidates(
+  tx: Transaction,
+  teamIds: string[],
+  requesterId: string | null,
+): Promise<LadderCandidates> {
+  const teams = await tx.getMany('team', teamIds);
+  const respondersAndAdmins = await tx.getCached(ACTIVE_RESPONDERS_AND_ADMINS);
+  await tx.getMany('user', compact([...teams.flatMap(listStaffIds), requesterId]));
+  const getUser = (id: string): User | undefined => tx.records.get('user', id);
+  return getLadderCandidates({ teams, requesterId, respondersAndAdmins, getUser });
+}
+
 /** Plans from the organization as it is now, so staff changes reroute open emergencies too. */
 export async function planEscalation(
   tx: Transaction,
   { kind, subjectId, requesterId }: Pick<Emergency, 'kind' | 'subjectId' | 'requesterId'>,
 ): Promise<LadderStep[]> {
-  const subject = await tx.get('user', subjectId);
-  const teams = await tx.getMany('team', subject?.teamIds ?? []);
-  const respondersAndAdmins = await tx.getCached(ACTIVE_RESPONDERS_AND_ADMINS);
-  await tx.getMany('user', compact([...teams.flatMap(listStaffIds), requesterId]));
-  const getUser = (id: string): User | undefined => tx.records.get('user', id);
-  return planLadder(
-    kind,
-    subjectId,
-    getLadderCandidates({ teams, requesterId, respondersAndAdmins, getUser }),
-  );
+  const teamIds = (await tx.get('user', subjectId))?.teamIds ?? [];
+  const cache = await tx.getCached(CANDIDATES_BY_TEAMS);
+  const cacheKey = [requesterId, ...teamIds].join();
+  const candidates = cache.get(cacheKey) ?? (await loadCandidates(tx, teamIds, requesterId));
+  cache.set(cacheKey, candidates);
+  return planLadder(kind, subjectId, candidates);
 }

@@ -2,7 +2,7 @@ import type { SafetyTimer } from '@safety/core/timers/records';
 import { enqueuePushes } from '../channels/push';
 import { handleDeadlines } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
-import { applyEmergency, ensureEmergencies, isExpired } from './missed-timers';
+import { isExpired, markMissed, raiseTimerAlerts } from './missed-timers';
 import { saveTimer } from './save-timer';
 
 async function promptOwners(tx: Transaction, timers: SafetyTimer[]): Promise<void> {
@@ -21,13 +21,8 @@ export const timerDeadlines = handleDeadlines('safetyTimer', {
   async run(tx, timers) {
     const expiredTimers = timers.filter((timer) => isExpired(tx, timer));
     const otherTimers = timers.filter((timer) => !isExpired(tx, timer));
-    await ensureEmergencies(tx, expiredTimers, (timer, emergency) =>
-      saveTimer(tx, applyEmergency(timer, emergency)),
-    );
+    await markMissed(tx, expiredTimers);
     await promptOwners(tx, otherTimers);
   },
-  raiseAlerts(tx, timers) {
-    const expiredTimers = timers.filter((timer) => isExpired(tx, timer));
-    return ensureEmergencies(tx, expiredTimers);
-  },
+  raiseAlerts: raiseTimerAlerts,
 });

@@ -5,19 +5,30 @@ import { formatOpaqueArray, prepareStatement } from '../database/connection';
 import { getSelectList } from '../database/record-store';
 import { openEmergency } from '../emergencies/lifecycle';
 import { readLastKnownStates } from '../emergencies/positions';
-import { preloadRouting } from '../emergencies/routing';
+import { preloadTeamStaff } from '../emergencies/routing';
 import type { Transaction } from '../engine/writes/transaction';
+import { saveTimer } from './save-timer';
 
 /** A timer that is stored as running although its grace period has ended. */
-export type ExpiredTimer = SafetyTimer & { state: 'running'; alertAt: string };
+type ExpiredTimer = Pick<SafetyTimer, 'id' | 'userId' | 'task'> & { alertAt: string };
 
-// OFFSET 0 keeps the planner on emergencies_by_subject.
-const FIND_RECENT_EMERGENCIES = prepareStatement<Emergency>(`
-  SELECT ${getSelectList('emergency')} FROM unnest(${formatOpaqueArray('$2')}) AS subject(id),
-    LATERAL (SELECT * FROM emergencies WHERE subject_id = subject.id OFFSET 0) AS emergencies
-  WHERE org_id = $1 AND kind = 'timer' AND opened_at >= $3`);
+// OFFSET 0 keeps both joins as index look-ups. A timer extended after an alarm has earlier emergencies too.
+const FROM_EXPIRED_TIMERS = `
+  FROM unnest(${formatOpaqueArray('$2')}) AS requested(id)
+    JOIN LATERAL (SELECT * FROM safety_timers WHERE org_id = $1 AND id = requested.id OFFSET 0) AS timers
+      ON timers.state = 'running' AND timers.alert_at <= $3
+    LEFT JOIN LATERAL (SELECT * FROM emergencies WHERE subject_id = timers.user_id OFFSET 0) AS emergencies
+      ON (emergencies.org_id, kind, ref_id, opened_at) = ($1, 'timer', timers.id, timers.alert_at)`;
 
-export function isExpired(tx: Transaction, timer: SafetyTimer): timer is ExpiredTimer {
+const FIND_TIMERS_WITHOUT_EMERGENCY = prepareStatement<ExpiredTimer>(`
+  SELECT timers.id, user_id AS "userId", timers.task, alert_at AS "alertAt"
+  ${FROM_EXPIRED_TIMERS} WHERE emergencies.id IS NULL`);
+
+const FIND_EMERGENCIES = prepareStatement<Emergency>(
+  `SELECT ${getSelectList('emergency')} ${FROM_EXPIRED_TIMERS} WHERE emergencies.id IS NOT NULL`,
+);
+
+export function isExpired(tx: Transaction, timer: SafetyTimer): timer is SafetyTimer & ExpiredTimer {
   return timer.state === 'running' && timer.alertAt !== null && timer.alertAt <= tx.timestamp;
 }
 
@@ -36,52 +47,53 @@ export function applyEmergency(timer: SafetyTimer, emergency: Emergency): Safety
   return updated;
 }
 
-/** By timer id. An expired timer has an emergency only while the scheduler is working through a backlog. */
-async function findEmergencies(tx: Transaction, timers: ExpiredTimer[]): Promise<Map<string, Emergency>> {
-  const alertAtByTimerId = new Map(timers.map(({ id, alertAt }) => [id, alertAt]));
-  const [earliestAlertAt] = [...alertAtByTimerId.values()].sort();
+async function openEmergencies(tx: Transaction, timers: ExpiredTimer[]): Promise<Emergency[]> {
+  if (timers.length === 0) return [];
   const subjectIds = timers.map(({ userId }) => userId);
-  const candidates = await tx.findPrepared('emergency', FIND_RECENT_EMERGENCIES, [
-    subjectIds,
-    earliestAlertAt,
-  ]);
-  // A timer that was extended after an alarm also has an emergency for its earlier deadline.
-  const emergencies = candidates.filter(({ refId, openedAt }) => alertAtByTimerId.get(refId) === openedAt);
-  return new Map(emergencies.map((emergency) => [emergency.refId, emergency]));
-}
-
-/** Opens the emergency of each timer that has none, and passes every timer's emergency to `onEmergency`. */
-export async function ensureEmergencies(
-  tx: Transaction,
-  timers: ExpiredTimer[],
-  onEmergency?: (timer: ExpiredTimer, emergency: Emergency) => void,
-): Promise<void> {
-  if (timers.length === 0) return;
-  const subjectIds = timers.map(({ userId }) => userId);
-  const [emergencies, lastKnownStates] = await Promise.all([
-    findEmergencies(tx, timers),
+  const [subjects, lastKnownStates] = await Promise.all([
+    tx.getMany('user', subjectIds),
     readLastKnownStates(tx, subjectIds),
-    preloadRouting(tx, subjectIds),
   ]);
-  await tx.stageEach(timers, async (timer) => {
-    const emergency =
-      emergencies.get(timer.id) ??
-      (await openEmergency(tx, {
-        kind: 'timer',
-        refId: timer.id,
-        subjectId: timer.userId,
-        openedAt: timer.alertAt,
-        task: timer.task,
-        position: null,
-        ...lastKnownStates.get(timer.userId),
-      }));
-    onEmergency?.(timer, emergency);
-  });
+  await preloadTeamStaff(tx, subjects);
+  return tx.stageEach(timers, ({ id, userId, task, alertAt }) =>
+    openEmergency(tx, {
+      kind: 'timer',
+      refId: id,
+      subjectId: userId,
+      openedAt: alertAt,
+      task,
+      position: null,
+      ...lastKnownStates.get(userId),
+    }),
+  );
 }
 
-/** Returns `timer` as missed if its emergency has opened but the scheduler has not updated the timer yet. */
+/** Finds the emergencies that `raiseTimerAlerts` has opened for these expired timers. */
+function findEmergencies(tx: Transaction, timers: ExpiredTimer[]): Promise<Emergency[]> {
+  return tx.findPrepared('emergency', FIND_EMERGENCIES, [timers.map(({ id }) => id), tx.timestamp]);
+}
+
+/** Opens the emergencies of those of `timerIds` that have expired, and leaves the timers unchanged. */
+export async function raiseTimerAlerts(tx: Transaction, timerIds: string[]): Promise<void> {
+  const timers = await tx.readSql((connection) =>
+    connection.execute(FIND_TIMERS_WITHOUT_EMERGENCY, [tx.orgId, timerIds, tx.timestamp]),
+  );
+  await openEmergencies(tx, timers);
+}
+
+/** Links each timer to its emergency, which it opens unless `raiseTimerAlerts` has. */
+export async function markMissed(tx: Transaction, timers: ExpiredTimer[]): Promise<void> {
+  if (timers.length === 0) return;
+  const existing = await findEmergencies(tx, timers);
+  const alertedTimerIds = new Set(existing.map(({ refId }) => refId));
+  const remainingTimers = timers.filter(({ id }) => !alertedTimerIds.has(id));
+  await tx.stageEach([...existing, ...(await openEmergencies(tx, remainingTimers))], async (emergency) =>
+    saveTimer(tx, applyEmergency(await tx.require('safetyTimer', emergency.refId), emergency)),
+  );
+}
+
+/** Returns `timer` as missed if `raiseTimerAlerts` has handled it but `markMissed` has not yet. */
 export async function reconcileTimer(tx: Transaction, timer: SafetyTimer): Promise<SafetyTimer> {
-  if (!isExpired(tx, timer)) return timer;
-  const emergency = (await findEmergencies(tx, [timer])).get(timer.id);
+  const [emergency] = isExpired(tx, timer) ? await findEmergencies(tx, [timer]) : [];
   return emergency ? applyEmergency(timer, emergency) : timer;
 }

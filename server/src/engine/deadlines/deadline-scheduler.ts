@@ -7,14 +7,15 @@ import { prepareStatement } from '../../database/connection';
 import type { Database } from '../../database/database';
 import { getTableName } from '../../database/record-store';
 import { Loop, STALL_THRESHOLD_MS } from '../loop';
-import type { DeadlineHandler, DeadlineSteps } from '../writes/handlers';
+import type { DeadlineHandler } from '../writes/handlers';
 import { getDeadlineTime, runDeadlineHandler } from '../writes/reactions';
 import type { Writer } from '../writes/writer';
 
 /** Bounds the lateness of a deadline that another process set and did not live to handle. */
 const SCAN_INTERVAL_MS = SECOND_MS / 2;
-/** Bounds how long an SOS can wait behind one batch of deadlines. */
+/** These bound how long an SOS can wait behind one batch of deadlines. */
 export const RECORDS_PER_JOB = 1000;
+const ALERTS_PER_JOB = 2000;
 
 const READ_DATABASE_TIME = prepareStatement<{ time: number }>(
   'SELECT floor(extract(epoch FROM clock_timestamp()) * 1000)::bigint AS time',
@@ -100,36 +101,37 @@ export class DeadlineScheduler extends EventEmitter<{ handled: [latenessMs: numb
     );
   }
 
-  async #sweep(handler: DeadlineHandler, orgId: string, ids: string[]): Promise<void> {
-    const jobs = chunk(ids, RECORDS_PER_JOB);
-    if (jobs.length > 1 && handler.raiseAlerts) {
-      for (const jobIds of jobs) await this.#runJob(handler, 'raiseAlerts', orgId, jobIds);
+  async #sweep(handler: DeadlineHandler, orgId: string, dueIds: string[]): Promise<void> {
+    const { type, raiseAlerts } = handler;
+    const log = this.log.child({ orgId, type });
+    if (raiseAlerts && dueIds.length > RECORDS_PER_JOB) {
+      await runInChunks(dueIds, ALERTS_PER_JOB, log, (ids) =>
+        this.writer.runTask(orgId, 'deadline', { run: (tx) => raiseAlerts(tx, ids) }),
+      );
     }
-    for (const jobIds of jobs) await this.#runJob(handler, 'run', orgId, jobIds);
-  }
-
-  async #runJob(
-    handler: DeadlineHandler,
-    step: keyof DeadlineSteps,
-    orgId: string,
-    ids: string[],
-  ): Promise<void> {
-    try {
+    await runInChunks(dueIds, RECORDS_PER_JOB, log, async (ids) => {
       const handled = await this.writer.runTask(orgId, 'deadline', {
-        preload: (tx) => tx.getMany(handler.type, ids),
-        run: (tx) => runDeadlineHandler(tx, handler, ids, step),
+        run: (tx) => runDeadlineHandler(tx, handler, ids),
       });
-      if (step !== 'run') return;
       const now = this.clock.getTime();
       for (const record of handled) this.emit('handled', now - getDeadlineTime(record));
+    });
+  }
+}
+
+/** Bisects a chunk that fails, so that one failing record cannot hold back the others. The next scan retries it. */
+async function runInChunks(
+  ids: string[],
+  chunkSize: number,
+  log: Logger,
+  runChunk: (ids: string[]) => Promise<void>,
+): Promise<void> {
+  for (const chunkIds of chunk(ids, chunkSize)) {
+    try {
+      await runChunk(chunkIds);
     } catch (err) {
-      if (ids.length === 1) {
-        this.log.error({ err, orgId, type: handler.type, id: ids[0] }, 'Deadline handler failed');
-        return;
-      }
-      // Bisects, so that one failing record cannot hold back the others. The next scan retries it.
-      for (const half of chunk(ids, Math.ceil(ids.length / 2)))
-        await this.#runJob(handler, step, orgId, half);
+      if (chunkIds.length > 1) await runInChunks(chunkIds, Math.ceil(chunkIds.length / 2), log, runChunk);
+      else log.error({ err, id: chunkIds[0] }, 'Deadline handler failed');
     }
   }
 }

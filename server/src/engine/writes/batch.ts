@@ -43,7 +43,6 @@ export class Batch {
         requests.map(({ claims, idempotencyKey }) => ({ userId: claims.userId, idempotencyKey })),
       ),
       ...commandLoads,
-      ...jobs.flatMap((job) => ('run' in job && job.preload ? [job.preload(tx)] : [])),
       ...this.reactions.preloads.map((preload) => preload(tx)),
     ]);
   }

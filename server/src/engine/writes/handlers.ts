@@ -60,11 +60,11 @@ export type TypeWithDeadline = {
   [Type in RecordType]: RecordOf<Type> extends { deadlineAt: string | null } ? Type : never;
 }[RecordType];
 
-export interface DeadlineSteps<Type extends TypeWithDeadline = TypeWithDeadline> {
+interface DeadlineSteps<Type extends TypeWithDeadline = TypeWithDeadline> {
   /** Must clear each deadline or move it to the future. */
   run(tx: Transaction, dueRecords: RecordOf<Type>[]): Promise<void>;
   /** The urgent part of `run`, which must be idempotent. A backlog gets it for all records before any gets `run`. */
-  raiseAlerts?(tx: Transaction, dueRecords: RecordOf<Type>[]): Promise<void>;
+  raiseAlerts?: (tx: Transaction, ids: string[]) => Promise<void>;
 }
 
 /** Handles records whose `deadlineAt` has passed. */

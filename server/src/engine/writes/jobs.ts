@@ -1,7 +1,7 @@
 import type { Problem } from '@safety/core/problem';
 import type { AnyRecord } from '@safety/core/records';
 import type { Claims } from '../auth/tokens';
-import type { CommandHandler, Preload } from './handlers';
+import type { CommandHandler } from './handlers';
 import type { Receipt } from './receipts';
 import type { Transaction } from './transaction';
 
@@ -27,8 +27,6 @@ export interface CommandJob {
 
 /** A write that is not a client's command: a deadline, an import chunk, a sign-out. */
 export interface TaskJob<Result = unknown> {
-  /** Loads what `run` will read, in the batch's first round trip. */
-  preload?: Preload;
   /** Follows the rules of a command's `run`. It is rerun if its batch fails, so it must be idempotent. */
   run: (tx: Transaction) => Promise<Result> | Result;
   /** Records the task in the audit log. */

@@ -1,5 +1,5 @@
 import type { AnyRecord, RecordOf } from '@safety/core/records';
-import type { DeadlineHandler, DeadlineSteps, Observer, Preload, TypeWithDeadline } from './handlers';
+import type { DeadlineHandler, Observer, Preload, TypeWithDeadline } from './handlers';
 import type { Transaction } from './transaction';
 
 const MAX_REACTION_ROUNDS = 20;
@@ -14,16 +14,19 @@ export function getDeadlineTime(record: AnyRecord | undefined): number {
   return record && 'deadlineAt' in record && record.deadlineAt ? Date.parse(record.deadlineAt) : Infinity;
 }
 
-/** Runs a step of `handler` on those of `ids` that are still due now that the lock is held. */
+function isDue(tx: Transaction, record: AnyRecord | undefined): boolean {
+  return Boolean(record && 'deadlineAt' in record && record.deadlineAt && record.deadlineAt <= tx.timestamp);
+}
+
+/** Runs `handler` on those of `ids` that are still due now that the lock is held. */
 export async function runDeadlineHandler(
   tx: Transaction,
   handler: DeadlineHandler,
   ids: string[],
-  step: keyof DeadlineSteps = 'run',
 ): Promise<RecordOf<TypeWithDeadline>[]> {
   const records = await tx.getMany(handler.type, ids);
-  const dueRecords = records.filter((record) => getDeadlineTime(record) <= tx.now);
-  if (dueRecords.length > 0) await handler[step]?.(tx, dueRecords);
+  const dueRecords = records.filter((record) => isDue(tx, record));
+  if (dueRecords.length > 0) await handler.run(tx, dueRecords);
   return dueRecords;
 }
 
@@ -40,7 +43,7 @@ export class ReactionRunner {
     for (let round = 0; round < MAX_REACTION_ROUNDS; round += 1) {
       const changes = this.tx.records.takeChanges('observed');
       if (changes.length === 0) return;
-      this.#overdueRecords.push(...changes.filter(({ current }) => getDeadlineTime(current) <= this.tx.now));
+      this.#overdueRecords.push(...changes.filter(({ current }) => isDue(this.tx, current)));
       for (const observer of this.reactions.observers) {
         const observedChanges = changes.filter(({ type }) => type === observer.type);
         if (observedChanges.length > 0) await observer.run(this.tx, observedChanges);

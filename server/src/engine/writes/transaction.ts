@@ -80,9 +80,9 @@ export class Transaction {
 
   /** Returns the records that exist, in the order of `ids`, with at most one query. */
   async getMany<Type extends RecordType>(type: Type, ids: readonly string[]): Promise<RecordOf<Type>[]> {
-    const missingIds = uniq(ids.filter((id) => !this.records.isLoaded(type, id)));
+    const missingIds = ids.filter((id) => !this.records.isLoaded(type, id));
     if (missingIds.length > 0) {
-      this.#track(type, await this.store.load(this.connection, this.orgId, type, missingIds));
+      this.#track(type, await this.store.load(this.connection, this.orgId, type, uniq(missingIds)));
       for (const id of missingIds) this.records.markLoaded(type, id, undefined);
     }
     return ids.map((id) => this.records.get(type, id)).filter(isNotNil);
@@ -137,11 +137,16 @@ export class Transaction {
    * Calls `stageItem` for each item in order, while PostgreSQL writes the earlier segments.
    * A record that changes again later is logged twice, so `stageItem` must save final states.
    */
-  async stageEach<Item>(items: readonly Item[], stageItem: (item: Item) => unknown): Promise<void> {
+  async stageEach<Item, Result>(
+    items: readonly Item[],
+    stageItem: (item: Item) => Promise<Result> | Result,
+  ): Promise<Result[]> {
+    const results: Result[] = [];
     for (const [index, segment] of chunk(items, ITEMS_PER_SEGMENT).entries()) {
       if (index > 0) await this.pipeline.sendSegment();
-      for (const item of segment) await stageItem(item);
+      for (const item of segment) results.push(await stageItem(item));
     }
+    return results;
   }
 
   /** Runs arbitrary read-only SQL, which sees the writes staged so far. */
