@@ -1,5 +1,5 @@
-import { RECORD_TYPES, RECORDS, type RecordOf, type RecordType } from '@safety/core/records';
-import { compact, snakeCase } from 'es-toolkit';
+import { RECORD_TYPES, RECORDS, type AnyRecord, type RecordOf, type RecordType } from '@safety/core/records';
+import { compact, mapValues, snakeCase } from 'es-toolkit';
 import {
   formatOpaqueArray,
   prepareStatement,
@@ -7,19 +7,21 @@ import {
   type Connection,
   type PreparedStatement,
 } from './connection';
+import { MIN_COLUMNAR_RECORD_COUNT, RECORD_ENCODINGS, type Column } from './record-encodings';
+
+type BindRecords = (records: AnyRecord[]) => BoundStatement;
 
 interface RecordStatements {
   load: PreparedStatement<unknown>;
-  insert: PreparedStatement<never>;
-  update: PreparedStatement<never>;
+  bindInsert: BindRecords;
+  bindUpdate: BindRecords;
   remove: PreparedStatement<never>;
 }
 
 export interface RecordWrites {
   removedIds: string[];
-  /** One JSON text per record. */
-  updated: string[];
-  inserted: string[];
+  updated: AnyRecord[];
+  inserted: AnyRecord[];
 }
 
 const LIST_COLUMNS = prepareStatement<{ name: string; sqlType: string }>(`
@@ -37,27 +39,37 @@ export function getSelectList(type: RecordType): string {
   return fields.map((field) => `${getTableName(type)}."${snakeCase(field)}" AS "${field}"`).join(', ');
 }
 
+/** `formatSql` receives the query that yields the records. */
+function prepareWrite(columns: Column[], formatSql: (select: string) => string): BindRecords {
+  const statements = mapValues(RECORD_ENCODINGS, (encoding) =>
+    prepareStatement(formatSql(encoding.formatSelect(columns))),
+  );
+  return (records) => {
+    const name = records.length < MIN_COLUMNAR_RECORD_COUNT ? 'rows' : 'columns';
+    return { statement: statements[name], values: RECORD_ENCODINGS[name].getValues(columns, records) };
+  };
+}
+
 function buildStatements(type: RecordType, sqlTypes: Map<string, string>): RecordStatements {
   const table = getTableName(type);
-  const fields = Object.keys(RECORDS[type].schema.shape);
-  const declarations = fields.map((field) => {
+  const columns = Object.keys(RECORDS[type].schema.shape).map((field) => {
     const sqlType = sqlTypes.get(`${table}.${snakeCase(field)}`);
     if (!sqlType)
       throw new Error(`Table "${table}" has no column for field "${field}" of record type "${type}"`);
-    return `"${field}" ${sqlType}`;
+    return { field, sqlType };
   });
-  const input = `json_to_recordset($1) AS input(${declarations.join(', ')})`;
-  const columns = fields.map((field) => `"${snakeCase(field)}"`);
-  const insert = `INSERT INTO ${table} (${columns.join(', ')}) SELECT * FROM ${input}`;
-  const assignments = columns.map((column) => `${column} = excluded.${column}`).join(', ');
+  const columnNames = columns.map(({ field }) => `"${snakeCase(field)}"`);
+  const insert = `INSERT INTO ${table} (${columnNames.join(', ')})`;
+  const assignments = columnNames.map((name) => `${name} = excluded.${name}`).join(', ');
   return {
     load: prepareStatement(`
       SELECT record.* FROM unnest(${formatOpaqueArray('$2')}) AS requested(id),
         LATERAL (SELECT ${getSelectList(type)} FROM ${table} WHERE org_id = $1 AND id = requested.id LIMIT 1) AS record`),
-    insert: prepareStatement(insert),
+    bindInsert: prepareWrite(columns, (select) => `${insert} ${select}`),
     // An upsert has no join to misplan: UPDATE ... FROM turns quadratic on a table without statistics.
-    update: prepareStatement(
-      `${insert} ON CONFLICT ON CONSTRAINT ${table}_pkey DO UPDATE SET ${assignments}`,
+    bindUpdate: prepareWrite(
+      columns,
+      (select) => `${insert} ${select} ON CONFLICT ON CONSTRAINT ${table}_pkey DO UPDATE SET ${assignments}`,
     ),
     remove: prepareStatement(`DELETE FROM ${table} WHERE org_id = $1 AND id = ANY($2)`),
   };
@@ -89,11 +101,11 @@ export class RecordStore {
     type: RecordType,
     { removedIds, updated, inserted }: RecordWrites,
   ): BoundStatement[] {
-    const { remove, update, insert } = this.statements[type];
+    const { remove, bindUpdate, bindInsert } = this.statements[type];
     return compact([
       removedIds.length > 0 && { statement: remove, values: [orgId, removedIds] },
-      updated.length > 0 && { statement: update, values: [`[${updated.join()}]`] },
-      inserted.length > 0 && { statement: insert, values: [`[${inserted.join()}]`] },
+      updated.length > 0 && bindUpdate(updated),
+      inserted.length > 0 && bindInsert(inserted),
     ]);
   }
 }

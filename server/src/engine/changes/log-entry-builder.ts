@@ -9,6 +9,7 @@ import {
   type BoundStatement,
   type PreparedStatement,
 } from '../../database/connection';
+import { formatUnquotedArray } from '../../database/record-encodings';
 import type { RecordChange } from '../writes/identity-map';
 import type { Head, LogEntry, SequencedChange } from './change-log';
 
@@ -41,13 +42,12 @@ const DELETE_SUPERSEDED = prepareStatement(`
       ) AS superseded
   ))`);
 
-/** Binds one array literal per column. No value needs quoting, and skipping it is several times faster. */
 function bindColumns(
   statement: PreparedStatement<never>,
   orgId: string,
   rows: (ChangeKey | ChangeRow)[],
 ): BoundStatement[] {
-  const columns = rows[0]?.map((_value, index) => `{${rows.map((row) => row[index]).join()}}`);
+  const columns = rows[0]?.map((_value, index) => formatUnquotedArray(rows.map((row) => row[index])));
   return columns ? [{ statement, values: [orgId, ...columns] }] : [];
 }
 
@@ -62,10 +62,7 @@ export class LogEntryBuilder {
   #previousHead: Head = { seq: NaN, mark: '' };
   #now = NaN;
 
-  constructor(
-    private readonly orgId: string,
-    private readonly serializeRecord: (record: AnyRecord) => string,
-  ) {}
+  constructor(private readonly orgId: string) {}
 
   /** Call once the organization's lock is held. */
   start(previousHead: Head, now: number): void {
@@ -81,7 +78,7 @@ export class LogEntryBuilder {
       const lostTopics = previous ? difference(getSyncTopics(type, previous, this.#now), topics) : [];
       if (topics.length + lostTopics.length === 0) continue;
       const seq = this.#getLastSeq() + 1;
-      const recordJson = record && this.serializeRecord(record);
+      const recordJson = record && JSON.stringify(record);
       this.#changes.push({ seq, type, id, record, recordJson, topics, lostTopics });
 
       const expirySeconds = record ? Math.ceil(getCacheExpiryTime(type, record) / SECOND_MS) : Infinity;

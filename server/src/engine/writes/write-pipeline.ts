@@ -1,5 +1,5 @@
-import type { AnyRecord, RecordType } from '@safety/core/records';
-import { memoize, noop } from 'es-toolkit';
+import type { RecordType } from '@safety/core/records';
+import { noop } from 'es-toolkit';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { BoundStatement, Connection } from '../../database/connection';
 import type { RecordStore, RecordWrites } from '../../database/record-store';
@@ -10,8 +10,6 @@ import type { IdentityMap } from './identity-map';
 /** Sends a transaction's staged records, and their change rows, to PostgreSQL. */
 export class WritePipeline {
   readonly log: LogEntryBuilder;
-  /** The table and the sockets get the same JSON. */
-  readonly #serializeRecord = memoize((record: AnyRecord) => JSON.stringify(record));
   readonly #segmentsInFlight: Promise<void>[] = [];
 
   constructor(
@@ -20,7 +18,7 @@ export class WritePipeline {
     private readonly store: RecordStore,
     private readonly records: IdentityMap,
   ) {
-    this.log = new LogEntryBuilder(orgId, this.#serializeRecord);
+    this.log = new LogEntryBuilder(orgId);
   }
 
   /** Writes the staged records, so that a query sees them. They are logged later, in their final state. */
@@ -65,8 +63,8 @@ export class WritePipeline {
       const writes = writesByType.get(type) ?? { removedIds: [], updated: [], inserted: [] };
       writesByType.set(type, writes);
       if (!current) writes.removedIds.push(id);
-      else if (previous) writes.updated.push(this.#serializeRecord(current));
-      else writes.inserted.push(this.#serializeRecord(current));
+      else if (previous) writes.updated.push(current);
+      else writes.inserted.push(current);
     }
     return [...writesByType].flatMap(([type, writes]) => this.store.bindWrites(this.orgId, type, writes));
   }
