@@ -1,5 +1,5 @@
 import { localitySchema, type Locality, type Point } from '@safety/core/geography/position';
-import { once, round } from 'es-toolkit';
+import { memoize, once, round } from 'es-toolkit';
 import { around, distance } from 'geokdbush';
 import { getGreatCircleBearing } from 'geolib';
 import KDBush from 'kdbush';
@@ -12,6 +12,9 @@ import { getPackedItem } from './packed-list';
 import { findPolygonId } from './polygon-grid';
 
 const MAX_TOWN_DISTANCE_KM = 500;
+const CELL_SIZE_DEGREES = 3;
+/** No point of a cell is further than this from its center. */
+const CELL_RADIUS_KM = 240;
 const DIRECTIONS = localitySchema.shape.direction.options;
 
 /** Called at start-up, so that no request waits for the disk. */
@@ -33,8 +36,18 @@ export function findCountryCode(point: Point): string | null {
   return id === null ? null : decodeCountryCode(id);
 }
 
+/** Memoized, because a search that finds nothing takes five times as long as one on land. */
+const isCellInTownRange = memoize(
+  ({ lat, lng }: Point) =>
+    around(loadGeography().townIndex, lng, lat, 1, MAX_TOWN_DISTANCE_KM + CELL_RADIUS_KM).length > 0,
+  { getCacheKey: ({ lat, lng }: Point) => `${lat} ${lng}` },
+);
+
+const roundToCell = (degrees: number): number => Math.round(degrees / CELL_SIZE_DEGREES) * CELL_SIZE_DEGREES;
+
 /** Null if no town lies within `MAX_TOWN_DISTANCE_KM`. */
 export function findLocality({ lat, lng }: Point): Locality | null {
+  if (!isCellInTownRange({ lat: roundToCell(lat), lng: roundToCell(lng) })) return null;
   const { townIndex, towns } = loadGeography();
   const [index] = around(townIndex, lng, lat, 1, MAX_TOWN_DISTANCE_KM);
   if (index === undefined) return null;

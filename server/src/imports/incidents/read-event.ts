@@ -72,7 +72,7 @@ export function readEvent(values: EventValues, dateSettings: DateSettings, notes
     ? { date: values.date, dateRemark: '' }
     : joinDateParts(values);
   if (dateRemark) notes.push(dateRemark);
-  return { ...point, occurredAt: parseTimestamp(date, values.time, dateSettings, notes), dateRemark };
+  return { occurredAt: parseTimestamp(date, values.time, dateSettings, notes), dateRemark, ...point };
 }
 
 /** For a position that a person or another system wrote. */
