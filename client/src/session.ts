@@ -14,6 +14,7 @@ import { LocalValues } from './local-values';
 import { Outbox, type WriteInput } from './outbox/outbox';
 import { sendWrite } from './outbox/send-writes';
 import type { ClientPorts, Store } from './ports';
+import type { SessionState } from './session-state';
 import { OwnSafetyPoller } from './sync/own-safety-poller';
 import { CACHE_COLLECTIONS, RecordCache, type RecordKey } from './sync/record-cache';
 import { resendLostAlarms } from './sync/resend-lost-alarms';
@@ -25,25 +26,12 @@ const TOKEN_RENEWAL_AGE_MS = DAY_MS;
 /** Smaller changes in the measured offset are network latency. */
 const CLOCK_OFFSET_TOLERANCE_MS = 2 * SECOND_MS;
 
-export interface SessionState {
-  connection: ConnectionState;
-  /** On the server's clock; null before the first complete sync. */
-  lastSyncTime: number | null;
-  /** False while stored incidents are loading or a sync has more pages to fetch. */
-  isCacheComplete: boolean;
-  /** The user must sign in again. Until then, only the urgent lanes work. */
-  isExpired: boolean;
-  /** Increases with each new socket. Signals sent before that were missed. */
-  socketOpenCount: number;
-  /** Whether the server could push to a closed app when it last issued the token. */
-  hasPushSender: boolean;
-}
-
 /** Everything that belongs to one signed-in user. A different user gets a different instance. */
 export class Session {
   readonly state = createStore<SessionState>(() => ({
     connection: 'connecting',
     lastSyncTime: null,
+    syncStage: 'essentials',
     isCacheComplete: false,
     isExpired: false,
     socketOpenCount: 0,
@@ -176,9 +164,9 @@ export class Session {
   }
 
   #refreshView(changedKeys: RecordKey[]): void {
-    const { seq, isComplete, lastSyncTime } = this.#cache.position;
+    const { seq, isComplete, lastSyncTime, stage: syncStage = 'essentials' } = this.#cache.position;
     this.view.refresh(changedKeys, this.outbox.state.getState().entries, this.getUser());
-    this.state.setState({ lastSyncTime, isCacheComplete: isComplete && this.#areIncidentsLoaded });
+    this.state.setState({ lastSyncTime, syncStage, isCacheComplete: isComplete && this.#areIncidentsLoaded });
     this.#retireWrites(seq, isComplete);
   }
 

@@ -34,3 +34,17 @@ export function getViewerTopics(viewer: Viewer): Topic[] {
     VERIFIED_INCIDENTS_TOPIC,
   ];
 }
+
+/**
+ * The parts of a first sync, in order: the viewer's own and the organization's shared records,
+ * the records of the people whom they manage or administer, unverified reports, verified incidents.
+ */
+export const SYNC_STAGES = ['essentials', 'people', 'reports', 'incidents'] as const;
+export type SyncStage = (typeof SYNC_STAGES)[number];
+
+export function getSyncStage(viewer: Viewer, topic: Topic): SyncStage {
+  if (topic === VERIFIED_INCIDENTS_TOPIC) return 'incidents';
+  if (topic === UNVERIFIED_INCIDENTS_TOPIC) return 'reports';
+  const topics = getViewerTopics(viewer);
+  return topics.indexOf(topic) > topics.indexOf(EVERYONE_TOPIC) ? 'people' : 'essentials';
+}

@@ -2,6 +2,7 @@ import type { Incident } from '@safety/core/incidents/records';
 import type { Change, SyncPage } from '@safety/core/protocol/sync';
 import { getCacheExpiryTime, RECORD_TYPES, type AnyRecord, type RecordType } from '@safety/core/records';
 import { HOUR_MS } from '@safety/core/time';
+import type { SyncStage } from '@safety/core/topics';
 import { compact, partition, uniq } from 'es-toolkit';
 import type { Store, StoreOperation } from '../ports';
 
@@ -40,6 +41,7 @@ export interface SyncPosition {
   /** Increases at each reset. Records of earlier generations stay until the new one is complete. */
   generation: number;
   isComplete: boolean;
+  stage?: SyncStage;
   /** When the cache was last known to be current, on the server's clock. */
   lastSyncTime: number | null;
 }
@@ -109,6 +111,7 @@ export class RecordCache {
       seq: page.seq,
       generation: this.position.generation + (page.reset ? 1 : 0),
       isComplete: !page.more,
+      stage: page.stage,
       lastSyncTime: page.more ? this.position.lastSyncTime : now,
     };
     this.#unsavedOperations.set('position', {

@@ -54,7 +54,7 @@ function CategoryDialog({ id, onClose }: EditorProps): ReactNode {
 
 export function CategoriesPage(): ReactNode {
   const categories = useRecords('category');
-  const hasSynced = useHasSynced();
+  const hasSynced = useHasSynced('essentials');
   const editor = useEditor();
 
   const columns: Column<Category>[] = [

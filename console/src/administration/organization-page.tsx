@@ -52,7 +52,7 @@ function OrganizationDialog({ onClose }: { onClose: () => void }): ReactNode {
 
 export function OrganizationPage(): ReactNode {
   const org = useOrg();
-  const hasSynced = useHasSynced();
+  const hasSynced = useHasSynced('essentials');
   const [isEditing, dialog] = useDisclosure();
   const teamEditor = useEditor();
   const teamsWithNumber = useRecords('team')

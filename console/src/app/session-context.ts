@@ -1,5 +1,6 @@
 import type { Client } from '@safety/client/client';
-import type { Session, SessionState } from '@safety/client/session';
+import type { Session } from '@safety/client/session';
+import type { SessionState } from '@safety/client/session-state';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 

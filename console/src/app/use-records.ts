@@ -1,7 +1,9 @@
 import type { RecordQuery } from '@safety/client/record-query';
 import type { Session } from '@safety/client/session';
+import { hasSyncedStage } from '@safety/client/session-state';
 import type { Org, User } from '@safety/core/accounts/records';
 import type { RecordOf, RecordType } from '@safety/core/records';
+import type { SyncStage } from '@safety/core/topics';
 import { useSyncExternalStore } from 'react';
 import { useSession, useSessionState } from './session-context';
 
@@ -32,12 +34,11 @@ export function useOrg(): Org {
   return useView((session) => session.getOrg());
 }
 
-/** Until the first sync ends, a missing record or an empty list proves nothing. */
-export function useHasSynced(): boolean {
-  return useSessionState((state) => state.lastSyncTime !== null);
+export function useHasSynced(stage: SyncStage): boolean {
+  return useSessionState((state) => hasSyncedStage(state, stage));
 }
 
-/** Whether the records are complete and still following the server. */
-export function useIsCurrent(): boolean {
-  return useSessionState((state) => state.lastSyncTime !== null && state.connection === 'online');
+/** Whether the records of `stage` are complete and still following the server. */
+export function useIsCurrent(stage: SyncStage): boolean {
+  return useSessionState((state) => hasSyncedStage(state, stage) && state.connection === 'online');
 }

@@ -104,7 +104,7 @@ function EmergencyDetail({ emergency }: { emergency: Emergency }): ReactNode {
 export function EmergencyPage(): ReactNode {
   const { emergencyId = '' } = useParams();
   const emergency = useRecord('emergency', emergencyId);
-  const hasSynced = useHasSynced();
+  const hasSynced = useHasSynced('essentials');
   if (emergency) return <EmergencyDetail key={emergency.id} emergency={emergency} />;
   return (
     <Page title="Emergency" parent={PARENT}>

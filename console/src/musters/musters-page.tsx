@@ -40,7 +40,7 @@ const COLUMNS: Column<TeamRequest>[] = [
 export function MustersPage(): ReactNode {
   const requests = useManagedRequests();
   const managesTeams = useManagedTeams().length > 0;
-  const hasSynced = useHasSynced();
+  const hasSynced = useHasSynced('people');
   const emptyState = managesTeams ? (
     <EmptyState icon={Megaphone} title="Nothing sent in the last 30 days">
       Run a drill to learn how long it takes to account for everyone.

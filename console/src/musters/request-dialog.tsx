@@ -30,7 +30,7 @@ interface RequestDialogProps extends EditorProps {
 export function RequestDialog({ id, kind, teams, onClose }: RequestDialogProps): ReactNode {
   const session = useSession();
   const navigate = useNavigate();
-  const hasSynced = useHasSynced();
+  const hasSynced = useHasSynced('people');
   const users = useRecords('user');
   const assemblyPoints = useRecords('assemblyPoint');
   const isMuster = kind === 'muster';

@@ -66,7 +66,7 @@ export function BoardProgress({
 
 export function Headcount({ request }: { request: TeamRequest }): ReactNode {
   const board = useBoard(request);
-  const hasSynced = useHasSynced();
+  const hasSynced = useHasSynced('people');
   const { totalCount, accountedCount } = board;
   if (!hasSynced || totalCount === 0) return null;
   return (

@@ -92,6 +92,7 @@ export function AlertsPanel({ now }: { now: number }): ReactNode {
       status={unreadCount > 0 && <Annunciator tone="accent" icon={Bell} label={`${unreadCount} unread`} />}
       items={[...unreadAlerts, ...readAlerts]}
       renderItem={(alert) => <AlertRow key={alert.id} alert={alert} now={now} />}
+      syncStage="essentials"
       emptyText="No other alerts in the last 30 days."
     />
   );

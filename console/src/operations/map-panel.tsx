@@ -41,7 +41,7 @@ function listPersonMarkers(statuses: MemberStatus[]): PersonMarker[] {
 }
 
 export function MapPanel({ statuses, now }: { statuses: MemberStatus[]; now: number }): ReactNode {
-  const hasSynced = useHasSynced();
+  const hasSynced = useHasSynced('incidents');
   const verifiedIncidents = useVerifiedIncidents('30d', now);
   const openEmergencies = useOpenEmergencies();
   const teamEmergencies = useTeamEmergencies();

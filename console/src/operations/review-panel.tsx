@@ -18,6 +18,7 @@ export function ReviewPanel({ now }: { now: number }): ReactNode {
       }
       items={queue}
       renderItem={(incident) => <IncidentRow key={incident.id} incident={incident} now={now} />}
+      syncStage="reports"
       emptyText="No report is waiting for review."
     />
   );

@@ -2,6 +2,7 @@ import { isUnreadAlert } from '@safety/client/alerts/selectors';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import type { Tone } from '@safety/core/palette';
 import type { MemberStatus } from '@safety/core/team/member-status';
+import type { SyncStage } from '@safety/core/topics';
 import type { ReactNode } from 'react';
 import { useIsCurrent, useRecords } from '../app/use-records';
 import { useOpenEmergencies } from '../emergencies/use-emergencies';
@@ -10,9 +11,16 @@ import { Readout } from '../ui/readout';
 import { countUnanswered, useTeamEmergencies } from './use-team-emergencies';
 import { useVerifiedIncidents } from './use-verified-incidents';
 
+interface CountReadoutProps {
+  caption: string;
+  count: number;
+  tone?: Tone;
+  syncStage?: SyncStage;
+}
+
 /** A zero shows as a dash unless the data is current, because it would read as "all is well". */
-function CountReadout({ caption, count, tone }: { caption: string; count: number; tone?: Tone }): ReactNode {
-  const isKnown = useIsCurrent() || count > 0;
+function CountReadout({ caption, count, tone, syncStage = 'people' }: CountReadoutProps): ReactNode {
+  const isKnown = useIsCurrent(syncStage) || count > 0;
   return (
     <Readout caption={caption} value={isKnown ? String(count) : '–'} tone={count > 0 ? tone : undefined} />
   );
@@ -35,7 +43,7 @@ function ResponderReadouts({ now }: { now: number }): ReactNode {
   return (
     <>
       <CountReadout caption="Unread alerts" count={unreadAlerts.length} tone="accent" />
-      <CountReadout caption="Incidents in 24 h" count={verifiedCount} />
+      <CountReadout caption="Incidents in 24 h" count={verifiedCount} syncStage="incidents" />
     </>
   );
 }

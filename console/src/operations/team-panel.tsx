@@ -61,6 +61,7 @@ export function TeamPanel({ statuses, now }: { statuses: MemberStatus[]; now: nu
       actions={searchInput}
       items={matchingStatuses}
       renderItem={(status) => <MemberRow key={status.user.id} status={status} now={now} />}
+      syncStage="people"
       emptyText={
         searchText ? 'Nobody matches this search.' : 'Your teams have no members. An admin adds them.'
       }

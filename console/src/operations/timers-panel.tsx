@@ -36,6 +36,7 @@ export function TimersPanel({ statuses }: { statuses: MemberStatus[] }): ReactNo
       title="Running timers"
       items={timers}
       renderItem={(timer) => <TimerRow key={timer.id} timer={timer} />}
+      syncStage="people"
       emptyText="Nobody in your teams has a timer running."
     />
   );

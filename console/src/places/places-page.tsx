@@ -50,14 +50,14 @@ type PlaceKey = Pick<PlaceSummary, 'type' | 'id'>;
 const getSearchText = ({ name, typeName }: PlaceSummary): string => `${name} ${typeName}`;
 
 function PlaceDialog({ type, ...editorProps }: PlaceKey & { onClose: () => void }): ReactNode {
-  const hasSynced = useHasSynced();
+  const hasSynced = useHasSynced('people');
   if (type === 'geofence') return hasSynced && <GeofenceDialog {...editorProps} />;
   return <PointDialog type={type} {...editorProps} />;
 }
 
 export function PlacesPage(): ReactNode {
   const session = useSession();
-  const hasSynced = useHasSynced();
+  const hasSynced = useHasSynced('essentials');
   const places = usePlaces();
   const rows = useMemo(
     () => [...places.geofences, ...places.assemblyPoints, ...places.pois].map(describePlace),

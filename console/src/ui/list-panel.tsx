@@ -1,4 +1,5 @@
 import { Text } from '@mantine/core';
+import type { SyncStage } from '@safety/core/topics';
 import type { ReactNode } from 'react';
 import { useHasSynced } from '../app/use-records';
 import { Panel } from './panel';
@@ -11,6 +12,8 @@ interface ListPanelProps<Item> {
   items: readonly Item[];
   renderItem: (item: Item) => ReactNode;
   emptyText: string;
+  /** The stage after which `items` is complete. */
+  syncStage: SyncStage;
 }
 
 /** A list of synced records that takes one line while it is empty. */
@@ -18,9 +21,10 @@ export function ListPanel<Item>({
   items,
   renderItem,
   emptyText,
+  syncStage,
   ...panelProps
 }: ListPanelProps<Item>): ReactNode {
-  const hasSynced = useHasSynced();
+  const hasSynced = useHasSynced(syncStage);
   return (
     <Panel {...panelProps} isFlush>
       {items.length > 0 ? (

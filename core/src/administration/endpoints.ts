@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_PASSWORD_LENGTH, passwordSchema } from '../accounts/commands';
+import { userSchema } from '../accounts/records';
 import { defineEndpoint } from '../endpoint-definition';
 import { idParamsSchema, idSchema, timestampSchema } from '../fields';
 import { DAY_MS } from '../time';
@@ -42,6 +43,14 @@ const setupProgressSchema = z.object({
 export type SetupProgress = z.infer<typeof setupProgressSchema>;
 
 export const administrationEndpoints = {
+  getUser: defineEndpoint({
+    summary: "Read a user's account",
+    method: 'GET',
+    path: '/users/:id',
+    params: idParamsSchema,
+    response: userSchema,
+    roles: ['admin'],
+  }),
   listDevices: defineEndpoint({
     summary: "List the caller's signed-in devices or, as an admin, anyone's",
     method: 'GET',

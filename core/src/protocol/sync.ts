@@ -3,6 +3,7 @@ import { defineEndpoint } from '../endpoint-definition';
 import { idSchema } from '../fields';
 import { RECORD_TYPES, type AnyRecord } from '../records';
 import { SECOND_MS } from '../time';
+import { SYNC_STAGES } from '../topics';
 import { ROLES } from '../viewer';
 
 export const DEFAULT_PAGE_SIZE = 1000;
@@ -26,6 +27,10 @@ const syncPageSchema = z.object({
   more: z.boolean(),
   reset: z.boolean().describe('This page and the following ones replace everything that the client holds'),
   seq: z.number().describe('The sequence number reached; compare with the Receipt-Seq header of a write'),
+  stage: z
+    .enum(SYNC_STAGES)
+    .optional()
+    .describe('The stage that a first sync has reached. Earlier ones are complete'),
 });
 export type SyncPage = z.infer<typeof syncPageSchema>;
 

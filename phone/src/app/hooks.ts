@@ -1,6 +1,7 @@
 import type { LocalValue } from '@safety/client/local-values';
 import { isPending, type OutboxEntry, type PendingEntry } from '@safety/client/outbox/outbox-entry';
-import type { Session, SessionState } from '@safety/client/session';
+import type { Session } from '@safety/client/session';
+import type { SessionState } from '@safety/client/session-state';
 import type { Org, User } from '@safety/core/accounts/records';
 import type { RecordOf, RecordType } from '@safety/core/records';
 import { invariant } from 'es-toolkit';

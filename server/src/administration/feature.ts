@@ -1,6 +1,8 @@
+import { administrationEndpoints } from '@safety/core/administration/endpoints';
 import { HOUR_MS } from '@safety/core/time';
 import type { Engine } from '../engine/engine';
 import type { Feature } from '../engine/feature';
+import { handleEndpoint } from '../http/endpoints';
 import { registerConsoleRoutes } from './console-routes';
 import { deleteTeam } from './delete-team';
 import { createListDevicesEndpoint, purgeExpiredSessions, revokeDevice } from './devices';
@@ -15,6 +17,9 @@ export function createAdministrationFeature(engine: Engine): Feature {
   return {
     commands: [removeUserCommand, revokeDevice, deleteTeam],
     endpoints: [
+      handleEndpoint(administrationEndpoints.getUser, ({ viewer, params }) =>
+        engine.readRecord(viewer, 'user', params.id),
+      ),
       createChangePasswordEndpoint(engine),
       createEraseUserEndpoint(engine),
       createListDevicesEndpoint(engine),

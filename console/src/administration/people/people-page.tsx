@@ -73,7 +73,7 @@ function getSearchText({ user, teamNames }: PersonRow): string {
 export function PeoplePage(): ReactNode {
   const users = useRecords('user');
   const teams = useRecords('team');
-  const hasSynced = useHasSynced();
+  const hasSynced = useHasSynced('people');
   const editor = useEditor();
   const passwordLink = usePasswordLink();
   const [status, setStatus] = useSearchParam('status');

@@ -1,9 +1,11 @@
 import { Button } from '@mantine/core';
+import { administrationEndpoints } from '@safety/core/administration/endpoints';
 import { Eraser, KeyRound, UserX } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { DevicesPanel } from '../../accounts/devices-panel';
 import { ProfileList } from '../../accounts/profile-list';
+import { useEndpoint } from '../../app/use-endpoint';
 import { useHasSynced, useRecord } from '../../app/use-records';
 import { Annunciator } from '../../ui/annunciator';
 import { Page } from '../../ui/page';
@@ -20,8 +22,16 @@ const PARENT_PAGE = { label: 'People', path: '/people' };
 
 export function PersonPage(): ReactNode {
   const { userId = '' } = useParams();
-  const user = useRecord('user', userId);
-  const hasSynced = useHasSynced();
+  const syncedUser = useRecord('user', userId);
+  const hasSynced = useHasSynced('people');
+  // A first sync can bring thousands of other people before this one.
+  const isAwaitingSync = !syncedUser && !hasSynced;
+  const userQuery = useEndpoint(
+    administrationEndpoints.getUser,
+    { params: { id: userId } },
+    { enabled: isAwaitingSync },
+  );
+  const user = isAwaitingSync ? userQuery.data : syncedUser;
   const editor = useEditor();
   const passwordLink = usePasswordLink();
 
@@ -48,7 +58,9 @@ export function PersonPage(): ReactNode {
           Create password link
         </Button>
       )}
-      <Button onClick={() => editor.openExisting(user.id)}>Edit</Button>
+      <Button disabled={isAwaitingSync} onClick={() => editor.openExisting(user.id)}>
+        Edit
+      </Button>
     </>
   );
 

@@ -50,7 +50,7 @@ function useTeamRows(): TeamRow[] {
 export function TeamsPage(): ReactNode {
   const session = useSession();
   const rows = useTeamRows();
-  const hasSynced = useHasSynced();
+  const hasSynced = useHasSynced('people');
   const editor = useEditor();
 
   function confirmDeletion({ id, name, memberCount }: TeamRow): void {

@@ -30,7 +30,7 @@ function RequestBoard({ request }: { request: TeamRequest }): ReactNode {
   const { id: userId } = useUser();
   const managedTeamIds = useManagedTeams().map((team) => team.id);
   const board = useBoard(request);
-  const hasSynced = useHasSynced();
+  const hasSynced = useHasSynced('people');
   // Closing on part of the first sync would name the wrong people as missing.
   const canControl = hasSynced && !closedAt && canControlRequest({ userId, managedTeamIds }, request);
   const actions = (
@@ -75,7 +75,7 @@ function RequestBoard({ request }: { request: TeamRequest }): ReactNode {
 export function BoardPage(): ReactNode {
   const { requestId } = useParams();
   const request = useManagedRequests().find(({ id }) => id === requestId);
-  const hasSynced = useHasSynced();
+  const hasSynced = useHasSynced('people');
   if (request) return <RequestBoard key={request.id} request={request} />;
   return (
     <Page title="Muster board" parent={PARENT}>

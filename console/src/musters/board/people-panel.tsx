@@ -111,7 +111,7 @@ function createColumns(
 }
 
 export function PeoplePanel({ request, board }: BoardProps): ReactNode {
-  const hasSynced = useHasSynced();
+  const hasSynced = useHasSynced('people');
   const [groupFilter, setGroupFilter] = useSearchParam('status');
   // Rows move under the pointer while answers arrive, so marking goes through a dialog that names the person.
   const [selectedMember, setSelectedMember] = useState<BoardMember | null>(null);

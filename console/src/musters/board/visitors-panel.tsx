@@ -86,6 +86,7 @@ export function VisitorsPanel({ request, board }: BoardProps): ReactNode {
         actions={addButton}
         items={[...board.visitors, ...board.lateVisitors]}
         renderItem={renderVisitor}
+        syncStage="people"
         emptyText={t(requestMessages.visitorHint)}
       />
       {editor.props && <VisitorDialog request={request} {...editor.props} />}

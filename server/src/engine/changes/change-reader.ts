@@ -7,7 +7,7 @@ import {
   type RecordType,
 } from '@safety/core/records';
 import { toTimestamp, type Clock } from '@safety/core/time';
-import { getViewerTopics, type Topic } from '@safety/core/topics';
+import { getSyncStage, getViewerTopics, type Topic } from '@safety/core/topics';
 import type { Viewer } from '@safety/core/viewer';
 import { groupBy, uniq, uniqBy } from 'es-toolkit';
 import { prepareStatement, type Connection } from '../../database/connection';
@@ -120,12 +120,14 @@ export class ChangeReader {
         },
       );
 
+      const nextTopic = backfill.nextPosition && topics[backfill.nextPosition.topicIndex];
       return {
         changes,
         cursor: encodeCursor({ seq, head, topicsHash, backfill: backfill.nextPosition }),
         more: seq < head.seq || backfill.nextPosition !== null,
         reset: Boolean(cursorText) && !isValid,
         seq,
+        stage: nextTopic ? getSyncStage(viewer, nextTopic) : undefined,
       };
     });
   }
