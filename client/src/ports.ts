@@ -73,6 +73,8 @@ export interface ClientPorts {
   transport: Transport;
   store: Store;
   vault: Vault;
+  /** Awaited between the pages of a long sync, so that rendering goes first. */
+  waitUntilIdle?: () => Promise<void>;
   /** Receives errors that the client survives, such as a failed store write. */
   reportError: (error: unknown) => void;
 }

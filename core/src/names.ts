@@ -1,10 +1,11 @@
-import { deburr } from 'es-toolkit';
+import { deburr, once } from 'es-toolkit';
 import { normalizeSearchText } from './search';
 
-const nameCollator = new Intl.Collator();
+// Constructing the first collator loads its data, so it is kept out of start-up.
+const getNameCollator = once(() => new Intl.Collator());
 
 export function compareNames(first: string, second: string): number {
-  return nameCollator.compare(first, second);
+  return getNameCollator().compare(first, second);
 }
 
 /** Ignores letter case, accents and outer spaces. `deburr` also maps letters such as "ø" that do not decompose. */

@@ -6,10 +6,10 @@ import {
   type LiveSignal,
   type SyncPage,
 } from '@safety/core/protocol/sync';
-import { SECOND_MS, type CancelTimeout, type Clock } from '@safety/core/time';
+import { SECOND_MS, type CancelTimeout } from '@safety/core/time';
 import { clamp, random } from 'es-toolkit';
 import type { Api } from '../api';
-import type { Socket, Transport } from '../ports';
+import type { ClientPorts, Socket } from '../ports';
 import type { RecordCache } from './record-cache';
 
 export const MAX_RECONNECT_DELAY_MS = 10 * SECOND_MS;
@@ -24,17 +24,17 @@ const TARGET_PAGE_DURATION_MS = 2 * SECOND_MS;
 
 export type ConnectionState = 'connecting' | 'online' | 'offline';
 
-export interface SynchronizerDependencies {
+export interface SynchronizerDependencies extends Pick<
+  ClientPorts,
+  'transport' | 'clock' | 'waitUntilIdle' | 'reportError'
+> {
   api: Api;
   cache: RecordCache;
-  transport: Transport;
-  clock: Clock;
   getToken: () => string;
   getServerTime: () => number;
   onConnectionChange: (state: ConnectionState) => void;
   onSocketOpen: () => void;
   onSignal: (signal: LiveSignal) => void;
-  reportError: (error: unknown) => void;
 }
 
 /**
@@ -79,7 +79,7 @@ export class Synchronizer {
   }
 
   async #catchUp(signal: AbortSignal): Promise<void> {
-    const { api, cache, clock } = this.dependencies;
+    const { api, cache, clock, waitUntilIdle } = this.dependencies;
     let limit = FIRST_PAGE_SIZE;
     for (let hasMore = true; hasMore;) {
       const startTime = clock.getMonotonicTime();
@@ -92,6 +92,7 @@ export class Synchronizer {
       limit = clamp(Math.round(limit * growthFactor), MIN_LATER_PAGE_SIZE, MAX_PAGE_SIZE);
       hasMore = page.more;
       this.#applyPage(page);
+      if (hasMore && page.stage !== 'essentials') await waitUntilIdle?.();
     }
   }
 

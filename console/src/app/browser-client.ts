@@ -1,9 +1,11 @@
+import 'scheduler-polyfill';
 import { Client } from '@safety/client/client';
 import { createFetchTransport, sendWithFetch } from '@safety/client/fetch-transport';
 import { createMemoryStore } from '@safety/client/memory-store';
 import type { Vault } from '@safety/client/ports';
 import { Api } from '@safety/client/api';
 import { systemClock } from '@safety/client/system-clock';
+import { noop } from 'es-toolkit';
 
 const SESSION_STORAGE_KEY = 'safety.console.session';
 
@@ -36,6 +38,7 @@ export function createBrowserClient(): Client {
     transport,
     store: createMemoryStore(),
     vault,
+    waitUntilIdle: () => scheduler.postTask(noop, { priority: 'background' }),
     reportError: (error) => reportError(error),
   });
   // An open socket notices a lost network only at its next missed heartbeat.

@@ -1,6 +1,6 @@
 import { createFormatter, type Instant } from '@safety/core/formatting';
 import { getTranslator } from '@safety/core/i18n';
-import { compact } from 'es-toolkit';
+import { compact, once } from 'es-toolkit';
 
 const LANGUAGE_TAG = 'en-GB';
 
@@ -8,7 +8,7 @@ const LANGUAGE_TAG = 'en-GB';
 export const t = getTranslator('en');
 export const formatter = createFormatter('en', LANGUAGE_TAG);
 
-const collator = new Intl.Collator(LANGUAGE_TAG, { numeric: true, sensitivity: 'base' });
+const getCollator = once(() => new Intl.Collator(LANGUAGE_TAG, { numeric: true, sensitivity: 'base' }));
 
 /** "9 Jan 2027, 14:05". Unlike the phone, the console shows things from earlier years. */
 export function formatDateTime(instant: Instant): string {
@@ -36,5 +36,5 @@ export function joinDetails(parts: (string | false | null | undefined)[]): strin
 }
 
 export function compareText(first: string, second: string): number {
-  return collator.compare(first, second);
+  return getCollator().compare(first, second);
 }

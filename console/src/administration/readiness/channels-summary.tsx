@@ -5,7 +5,7 @@ import { Link } from 'react-router';
 import {
   ChannelAnnunciator,
   describeLastAttempt,
-  useChannelStatus,
+  type useChannelStatus,
   type ChannelState,
 } from '../../channels/channel-state';
 import { Annunciator } from '../../ui/annunciator';
@@ -41,8 +41,7 @@ function ChannelRow({ label, state, consequence }: ChannelRowProps): ReactNode {
   );
 }
 
-export function ChannelsSummary(): ReactNode {
-  const status = useChannelStatus();
+export function ChannelsSummary({ status }: { status: ReturnType<typeof useChannelStatus> }): ReactNode {
   const channelsLink = (
     <Button component={Link} to="/channels" variant="default">
       Set up and test

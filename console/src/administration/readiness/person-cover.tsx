@@ -3,7 +3,7 @@ import { emergencyEndpoints, MAX_PEOPLE_PER_COVER_STEP } from '@safety/core/emer
 import { KIND_NAMES } from '@safety/core/emergencies/messages';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useEndpoint } from '../../app/use-endpoint';
-import { useRecords } from '../../app/use-records';
+import { useHasSynced, useRecords } from '../../app/use-records';
 import { t } from '../../ui/format';
 import { Panel } from '../../ui/panel';
 import { getPickerProps } from '../../ui/picker-props';
@@ -31,20 +31,26 @@ export function PersonCover({ userId }: { userId: string }): ReactNode {
 
 export function PersonCoverLookup(): ReactNode {
   const users = useRecords('user');
+  const hasSynced = useHasSynced('people');
   const [userId, setUserId] = useState<string | null>(null);
   const pickerProps = useMemo(
-    () =>
-      getPickerProps(
-        users.filter((user) => user.active),
-        (user) => user.displayName,
-      ),
-    [users],
+    () => getPickerProps(hasSynced ? users.filter((user) => user.active) : [], (user) => user.displayName),
+    [hasSynced, users],
   );
   return (
     <Panel
       title="Who would be woken for one person"
       description="It differs from their team’s if they are in several teams, in none, or would be alerted themselves."
-      actions={<Select aria-label="Person" w={260} {...pickerProps} value={userId} onChange={setUserId} />}
+      actions={
+        <Select
+          aria-label="Person"
+          w={260}
+          {...pickerProps}
+          disabled={!hasSynced}
+          value={userId}
+          onChange={setUserId}
+        />
+      }
     >
       {userId && <PersonCover userId={userId} />}
     </Panel>

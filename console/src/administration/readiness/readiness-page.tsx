@@ -6,6 +6,7 @@ import { SECOND_MS } from '@safety/core/time';
 import { Network } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useEndpoint } from '../../app/use-endpoint';
+import { useChannelStatus } from '../../channels/channel-state';
 import { formatCount, t } from '../../ui/format';
 import { Page } from '../../ui/page';
 import { Panel } from '../../ui/panel';
@@ -76,6 +77,7 @@ function Summary({ gaps, teams }: Readiness): ReactNode {
 export function ReadinessPage(): ReactNode {
   const readiness = useEndpoint(emergencyEndpoints.getReadiness, {}, POLLING_OPTIONS);
   const setupProgress = useEndpoint(administrationEndpoints.getSetupProgress, {}, POLLING_OPTIONS).data;
+  const channelStatus = useChannelStatus();
   return (
     <Page
       title="Readiness"
@@ -89,7 +91,7 @@ export function ReadinessPage(): ReactNode {
             <Summary gaps={gaps} teams={teams} />
             <SimpleGrid cols={{ base: 1, lg: 2 }}>
               <GapsPanel gaps={gaps} />
-              <ChannelsSummary />
+              <ChannelsSummary status={channelStatus} />
             </SimpleGrid>
             <PersonCoverLookup />
             <Panel

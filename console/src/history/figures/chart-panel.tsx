@@ -1,49 +1,16 @@
-import { Box, Button, Text } from '@mantine/core';
-import { useDisclosure, useInViewport, useTimeout } from '@mantine/hooks';
+import { Button, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import { chooseInterval, listPeriods } from '@safety/core/history/periods';
 import type { ReactNode } from 'react';
 import { Panel } from '../../ui/panel';
-import { LoadingState } from '../../ui/states';
 import { RowTable, type Column } from '../../ui/table/row-table';
 import { NO_VALUE } from '../format';
-import { PeriodChart } from './period-chart';
+import { PeriodChart, type PeriodChartProps } from './period-chart';
 import { formatPeriod, type FiguresSpan } from './time-span';
 
-const OFFSCREEN_DELAY_MS = 1000;
-
-export interface ChartSeries {
-  name: string;
-  color: string;
-  /** By period. */
-  values: Map<string, number>;
-}
-
-interface ChartPanelProps {
-  title: string;
+interface ChartPanelProps extends Omit<PeriodChartProps, 'periods' | 'formatPeriod'> {
   description: string;
   span: FiguresSpan;
-  series: ChartSeries[];
-  formatValue: (value: number) => string;
-  /** The value axis's ticks, if round decimal numbers do not suit it. */
-  listTicks?: (maxValue: number) => number[];
-}
-
-/** Mounting a chart is slow, so one that is off screen waits. It still mounts unscrolled, for print. */
-function ChartFrame({ title, children }: { title: string; children: ReactNode }): ReactNode {
-  const { ref, inViewport } = useInViewport<HTMLDivElement>();
-  const [hasDelayElapsed, { open: endDelay }] = useDisclosure();
-  useTimeout(endDelay, OFFSCREEN_DELAY_MS, { autoInvoke: true });
-  return (
-    <Box
-      ref={ref}
-      role="img"
-      aria-label={`Bar chart: ${title}. “Show table” lists its values.`}
-      h={240}
-      style={{ breakInside: 'avoid' }}
-    >
-      {inViewport || hasDelayElapsed ? children : <LoadingState />}
-    </Box>
-  );
 }
 
 /** Values over time, as a bar chart or as a table. */
@@ -76,12 +43,6 @@ export function ChartPanel({
       },
     })),
   ];
-  const data = listPeriods({ since: span.since ?? periods[0], until: span.until }, interval).map(
-    (period) => ({
-      periodLabel: formatPeriod(period, interval),
-      ...Object.fromEntries(series.map(({ name, values }) => [name, values.get(period)])),
-    }),
-  );
   const toggleButton = (
     <Button variant="subtle" onClick={view.toggle}>
       {isTable ? 'Show chart' : 'Show table'}
@@ -93,14 +54,14 @@ export function ChartPanel({
       {isTable ? (
         <RowTable label={title} columns={columns} rows={periods} getRowKey={(period) => period} />
       ) : (
-        <ChartFrame title={title}>
-          <PeriodChart
-            data={data}
-            series={series}
-            valueFormatter={formatValue}
-            ticks={listTicks?.(Math.max(...series.flatMap(({ values }) => [...values.values()])))}
-          />
-        </ChartFrame>
+        <PeriodChart
+          title={title}
+          periods={listPeriods({ since: span.since ?? periods[0], until: span.until }, interval)}
+          series={series}
+          formatPeriod={(period) => formatPeriod(period, interval)}
+          formatValue={formatValue}
+          listTicks={listTicks}
+        />
       )}
     </Panel>
   );

@@ -27,7 +27,7 @@ export function IncidentFigures({ span }: { span: FiguresSpan }): ReactNode {
             series={[
               {
                 name: 'Incidents',
-                color: 'accent',
+                color: 'var(--color-accent)',
                 values: new Map(periods.map((row) => [row.period, row.count])),
               },
             ]}

@@ -9,7 +9,8 @@ import { formatCount, formatter } from '../../ui/format';
 import { Readout, ReadoutRow } from '../../ui/readout';
 import { QueryResult } from '../../ui/states';
 import { formatExactDuration, formatPercentage, formatShortDuration, NO_VALUE } from '../format';
-import { ChartPanel, type ChartSeries } from './chart-panel';
+import { ChartPanel } from './chart-panel';
+import type { ChartSeries } from './period-chart';
 import type { FiguresSpan } from './time-span';
 
 const TICK_STEP_COUNT = 4;
@@ -33,7 +34,7 @@ function buildSeries<Statistics>(
       }),
     );
   return [
-    { name: 'Real', color: 'accent', values: getValues(real) },
+    { name: 'Real', color: 'var(--color-accent)', values: getValues(real) },
     { name: 'Drills', color: 'var(--color-divider)', values: getValues(drills) },
   ];
 }
