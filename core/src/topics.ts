@@ -12,6 +12,8 @@ export const UNVERIFIED_INCIDENTS_TOPIC: Topic = 'reports';
 /** Held by one user, like `getUserTopic`, but a first sync sends these records first. */
 export const getUrgentTopic = (userId: string): Topic => `urgent:${userId}`;
 export const getUserTopic = (userId: string): Topic => `user:${userId}`;
+/** Held by one user, like `getUserTopic`, but a first sync sends these records with the other reports. */
+export const getReporterTopic = (userId: string): Topic => `reporter:${userId}`;
 export const getRoleTopic = (role: Role): Topic => `role:${role}`;
 export const getTeamMembersTopic = (teamId: string): Topic => `members:${teamId}`;
 export const getTeamManagersTopic = (teamId: string): Topic => `managers:${teamId}`;
@@ -30,6 +32,7 @@ export function getViewerTopics(viewer: Viewer): Topic[] {
     EVERYONE_TOPIC,
     ...viewer.managedTeamIds.map(getTeamManagersTopic),
     getRoleTopic(viewer.role),
+    getReporterTopic(viewer.userId),
     ...(viewer.role === 'manager' ? [UNVERIFIED_INCIDENTS_TOPIC] : []),
     VERIFIED_INCIDENTS_TOPIC,
   ];
@@ -44,7 +47,7 @@ export type SyncStage = (typeof SYNC_STAGES)[number];
 
 export function getSyncStage(viewer: Viewer, topic: Topic): SyncStage {
   if (topic === VERIFIED_INCIDENTS_TOPIC) return 'incidents';
-  if (topic === UNVERIFIED_INCIDENTS_TOPIC) return 'reports';
+  if (topic === UNVERIFIED_INCIDENTS_TOPIC || topic === getReporterTopic(viewer.userId)) return 'reports';
   const topics = getViewerTopics(viewer);
   return topics.indexOf(topic) > topics.indexOf(EVERYONE_TOPIC) ? 'people' : 'essentials';
 }

@@ -1,6 +1,8 @@
 import { DAY_MS } from '@safety/core/time';
+import { uniq } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { addVerifiedIncident } from '../incidents/fixtures';
 import { startStandardScenario } from '../support/scenario';
 
 test('a second pull returns nothing', async () => {
@@ -50,6 +52,27 @@ test('a first sync starts with open emergencies', async () => {
   await responder.patch('/me', { nearbyRadiusKm: 5 });
   await scenario.expectAlerts([responder, 'sos']);
   expect((await responder.get('/sync?limit=1')).changes).toMatchObject([{ type: 'emergency' }]);
+});
+
+test('each page of a first sync names the stage of its last record', async () => {
+  const context = await startStandardScenario();
+  const { org, worker, manager } = context;
+  await addVerifiedIncident(context);
+  await manager.put(`/incidents/${randomUUID()}`, org.buildReport());
+  await worker.put(`/timers/${randomUUID()}`, { task: 'Survey', minutes: 30 });
+
+  const { pages } = await manager.sync(undefined, 1);
+  const lines = pages.flatMap(({ stage, changes }) => changes.map(({ type }) => `${stage}: ${type}`));
+  expect(uniq(lines).sort()).toEqual([
+    'essentials: category',
+    'essentials: org',
+    'essentials: team',
+    'essentials: user',
+    'incidents: incident',
+    'people: safetyTimer',
+    'people: user',
+    'reports: incident',
+  ]);
 });
 
 test('an SOS raised during a first sync is in its next page', async () => {

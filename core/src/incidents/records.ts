@@ -4,7 +4,7 @@ import { localitySchema, pointSchema, ringSchema } from '../geography/position';
 import { defineRecord } from '../record-definition';
 import {
   EVERYONE_TOPIC,
-  getUserTopic,
+  getReporterTopic,
   UNVERIFIED_INCIDENTS_TOPIC,
   VERIFIED_INCIDENTS_TOPIC,
 } from '../topics';
@@ -102,7 +102,7 @@ export const incidentRecords = {
     getTopics({ status, reporterId }) {
       if (status === 'verified') return [VERIFIED_INCIDENTS_TOPIC];
       return reporterId
-        ? [UNVERIFIED_INCIDENTS_TOPIC, getUserTopic(reporterId)]
+        ? [UNVERIFIED_INCIDENTS_TOPIC, getReporterTopic(reporterId)]
         : [UNVERIFIED_INCIDENTS_TOPIC];
     },
     redact: (incident, { role, userId }) =>
