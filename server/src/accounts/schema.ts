@@ -51,6 +51,25 @@ export const ACCOUNTS_SCHEMA = `
   CREATE INDEX users_with_duties ON users (org_id, role) WHERE role <> 'worker';
   CREATE INDEX users_by_push_id ON users (push_id) WHERE push_id IS NOT NULL;
 
+  -- An index of users.team_ids, since row-level security keeps the planner off a GIN index.
+  CREATE TABLE team_members (
+    org_id uuid NOT NULL,
+    team_id uuid NOT NULL,
+    user_id uuid NOT NULL,
+    PRIMARY KEY (team_id, user_id, org_id)
+  );
+  CREATE FUNCTION update_team_members() RETURNS trigger LANGUAGE plpgsql AS $$
+  BEGIN
+    IF TG_OP = 'UPDATE' THEN
+      DELETE FROM team_members WHERE team_id = ANY (OLD.team_ids) AND user_id = OLD.id AND org_id = OLD.org_id;
+    END IF;
+    INSERT INTO team_members SELECT DISTINCT NEW.org_id, unnest(NEW.team_ids), NEW.id;
+    RETURN NULL;
+  END $$;
+  CREATE TRIGGER index_inserted AFTER INSERT ON users FOR EACH ROW EXECUTE FUNCTION update_team_members();
+  CREATE TRIGGER index_updated AFTER UPDATE ON users
+    FOR EACH ROW WHEN (OLD.team_ids <> NEW.team_ids) EXECUTE FUNCTION update_team_members();
+
   CREATE TABLE teams (
     org_id uuid NOT NULL REFERENCES orgs DEFERRABLE INITIALLY DEFERRED,
     id uuid NOT NULL,

@@ -8,32 +8,33 @@ import {
 import { getLadderCandidates, planLadder, type LadderStep } from '@safety/core/emergencies/ladder';
 import { MINUTE_MS, toTimestamp } from '@safety/core/time';
 import { readWorkingChannels } from '../channels/reachability';
+import { formatOpaqueArray, prepareStatement } from '../database/connection';
+import { getSelectList } from '../database/record-store';
 import type { Engine } from '../engine/engine';
+import { listStaffIds } from './routing';
 
 /** An open app refreshes `lastContactAt` more often than this. */
 export const RECENT_CONTACT_MS = 3 * MINUTE_MS;
 
-/** Everyone who can appear on a ladder, and how each can be reached now. */
+const READ_STAFF = prepareStatement<User & { lastContactAt: string | null }>(`
+  SELECT ${getSelectList('user')},
+    (SELECT last_contact_at FROM presence WHERE org_id = $1 AND user_id = users.id) AS "lastContactAt"
+  FROM users
+  WHERE org_id = $1 AND active AND id = ANY (ARRAY(
+    SELECT id FROM users WHERE org_id = $1 AND role IN ('responder', 'admin')
+    UNION ALL SELECT unnest(${formatOpaqueArray('$2')})))
+  ORDER BY display_name`);
+
+/** Everyone who can appear on the ladders of some teams, and how each can be reached now. */
 export interface Staff {
   usersById: Map<string, User>;
   respondersAndAdmins: User[];
   getChannels: (userId: string) => ContactChannel[];
 }
 
-export async function readStaff(engine: Engine, orgId: string): Promise<Staff> {
-  const users = await engine.database.runInOrgScope(orgId, ({ db }) =>
-    db
-      .selectFrom('users')
-      .leftJoin('presence', (join) =>
-        join.onRef('presence.orgId', '=', 'users.orgId').onRef('presence.userId', '=', 'users.id'),
-      )
-      .selectAll('users')
-      .select('presence.lastContactAt')
-      .where('users.orgId', '=', orgId)
-      .where('role', '!=', 'worker')
-      .where('active', '=', true)
-      .orderBy('displayName')
-      .execute(),
+export async function readStaff(engine: Engine, orgId: string, teams: Team[]): Promise<Staff> {
+  const users = await engine.database.runInOrgScope(orgId, (connection) =>
+    connection.execute(READ_STAFF, [orgId, teams.flatMap(listStaffIds)]),
   );
   const channelsByUserId = new Map<string, ContactChannel[]>(await readWorkingChannels(engine, orgId, users));
   const getChannels = (userId: string): ContactChannel[] => channelsByUserId.get(userId) ?? [];
@@ -79,9 +80,6 @@ export async function readCover(
   engine: Engine,
   { orgId, id, teamIds }: Pick<User, 'orgId' | 'id' | 'teamIds'>,
 ): Promise<Cover> {
-  const [staff, teams] = await Promise.all([
-    readStaff(engine, orgId),
-    engine.loadRecords(orgId, 'team', teamIds),
-  ]);
-  return planCover(staff, teams, id);
+  const teams = await engine.loadRecords(orgId, 'team', teamIds);
+  return planCover(await readStaff(engine, orgId, teams), teams, id);
 }

@@ -11,9 +11,8 @@ function toGaps(kind: ReadinessGap['kind'], targets: { id: string; name: string 
 
 export async function readReadiness(engine: Engine, viewer: Viewer): Promise<Readiness> {
   const { orgId } = viewer;
-  const [org, staff, [teams, people]] = await Promise.all([
+  const [org, [teams, people]] = await Promise.all([
     engine.readRecord(viewer, 'org', orgId),
-    readStaff(engine, orgId),
     engine.database.runInOrgScope(orgId, ({ db }) =>
       Promise.all([
         db.selectFrom('teams').selectAll().where('orgId', '=', orgId).orderBy('name').execute(),
@@ -27,6 +26,7 @@ export async function readReadiness(engine: Engine, viewer: Viewer): Promise<Rea
       ]),
     ),
   ]);
+  const staff = await readStaff(engine, orgId, teams);
   const memberCounts = countBy(
     people.flatMap(({ teamIds }) => teamIds),
     (teamId) => teamId,

@@ -19,5 +19,5 @@ export function buildEmergencyCondition(
   return sql`(${buildOthersEmergencyCondition(viewer)} AND (
     emergencies.recipients @> ${JSON.stringify([{ userId: viewer.userId }])}::jsonb
     OR emergencies.subject_id IN (
-      SELECT id FROM users WHERE org_id = ${viewer.orgId} AND team_ids && ${viewer.managedTeamIds}::uuid[])))`;
+      SELECT user_id FROM team_members WHERE org_id = ${viewer.orgId} AND team_id = ANY (${viewer.managedTeamIds}))))`;
 }

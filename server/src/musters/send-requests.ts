@@ -16,7 +16,8 @@ interface TeamMembers {
 }
 
 const LIST_TEAM_MEMBERS = prepareStatement<Person>(`
-  SELECT id AS "userId", display_name AS name FROM users WHERE org_id = $1 AND $2 = ANY(team_ids) AND active`);
+  SELECT id AS "userId", display_name AS name FROM users
+  WHERE org_id = $1 AND active AND id = ANY (ARRAY(SELECT user_id FROM team_members WHERE org_id = $1 AND team_id = $2))`);
 
 const GROUP_USERS_BY_TEAM = prepareStatement<TeamMembers>(`
   SELECT team_id AS "teamId", json_agg(json_build_object('userId', id, 'name', display_name)) AS members

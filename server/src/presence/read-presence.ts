@@ -12,14 +12,12 @@ export const PRESENCE_SELECT_LIST = `
   presence.battery_level AS "batteryLevel", presence.has_background_location AS "hasBackgroundLocation",
   presence.has_notifications AS "hasNotifications", presence.last_contact_at AS "lastContactAt"`;
 
-// The cardinality check spares a viewer who manages no team the scan of users.
 const READ_VISIBLE_PRESENCE = prepareStatement<Presence>(`
   SELECT ${PRESENCE_SELECT_LIST}
   FROM (
-    SELECT id, off_duty FROM users WHERE org_id = $1 AND id = $2
-    UNION
-    SELECT id, off_duty FROM users WHERE cardinality($3::uuid[]) > 0 AND org_id = $1 AND team_ids && $3 AND active
-  ) AS users,
+    SELECT $2::uuid AS id UNION SELECT user_id FROM team_members WHERE org_id = $1 AND team_id = ANY ($3)
+  ) AS visible,
+    LATERAL (SELECT * FROM users WHERE org_id = $1 AND id = visible.id AND active LIMIT 1) AS users,
     LATERAL (SELECT * FROM presence WHERE org_id = $1 AND user_id = users.id LIMIT 1) AS presence`);
 
 /** The viewer's own presence, and that of the members of the teams that they manage. */
