@@ -1,12 +1,10 @@
 import { authEndpoints, type SignInInput } from '@safety/core/accounts/endpoints';
-import { SECOND_MS } from '@safety/core/time';
 import { createStore } from 'zustand/vanilla';
 import { Api } from './api';
 import { readCredentials, writeCredentials, type Credentials } from './credentials';
+import { PendingSignOuts } from './pending-sign-outs';
 import type { ClientPorts } from './ports';
 import { Session } from './session';
-
-const SIGN_OUT_TIMEOUT_MS = 5 * SECOND_MS;
 
 export type ClientState =
   | { status: 'starting' }
@@ -19,8 +17,11 @@ export type ClientState =
 export class Client {
   readonly state = createStore<ClientState>(() => ({ status: 'starting' }));
   #starting: Promise<void> | null = null;
+  readonly #pendingSignOuts: PendingSignOuts;
 
-  constructor(private readonly ports: ClientPorts) {}
+  constructor(private readonly ports: ClientPorts) {
+    this.#pendingSignOuts = new PendingSignOuts(ports);
+  }
 
   getSession(): Session | null {
     const state = this.state.getState();
@@ -46,21 +47,29 @@ export class Client {
     this.#starting ??= Promise.resolve();
     const previousSession = this.getSession();
     previousSession?.stop();
-    if (previousSession?.getUser().id !== grant.user.id)
-      await previousSession?.clearCache().catch(reportError);
+    if (previousSession && previousSession.getUser().id !== grant.user.id) {
+      await this.#pendingSignOuts.add(previousSession.getSignOut());
+      await previousSession.clearCache().catch(reportError);
+    }
+    void this.#pendingSignOuts.flush();
     await this.#openSession(credentials);
   }
 
-  /** Works offline too; the server's session then lapses unused. */
+  /** Works offline too. The server then hears of it once it can be reached. */
   async signOut(): Promise<void> {
     const session = this.getSession();
     if (!session) return;
     session.stop();
-    const revoking = session.api.callEndpoint(authEndpoints.signOut, { timeoutMs: SIGN_OUT_TIMEOUT_MS });
-    await Promise.allSettled([revoking, this.#closeSession(session, false)]);
+    await this.#pendingSignOuts.add(session.getSignOut());
+    await Promise.all([this.#pendingSignOuts.flush(), this.#closeSession(session, false)]);
+  }
+
+  async handleNetworkChange(): Promise<void> {
+    await Promise.all([this.getSession()?.handleNetworkChange(), this.#pendingSignOuts.flush()]);
   }
 
   async #resumeSession(): Promise<void> {
+    this.#pendingSignOuts.load().catch(this.ports.reportError);
     let credentials: Credentials | null;
     try {
       credentials = await readCredentials(this.ports.vault);

@@ -13,6 +13,7 @@ import { writeCredentials, type Credentials } from './credentials';
 import { LocalValues } from './local-values';
 import { Outbox, type WriteInput } from './outbox/outbox';
 import { sendWrite } from './outbox/send-writes';
+import type { SignOut } from './pending-sign-outs';
 import type { ClientPorts, Store } from './ports';
 import type { SessionState } from './session-state';
 import { OwnSafetyPoller } from './sync/own-safety-poller';
@@ -102,6 +103,11 @@ export class Session {
 
   getOrg(): Org {
     return this.view.get('org', this.credentials.org.id) ?? this.credentials.org;
+  }
+
+  getSignOut(): SignOut {
+    const { serverUrl, signOutToken } = this.credentials;
+    return { serverUrl, signOutToken };
   }
 
   /** The server's current time. Use it for every countdown and age, since the device's clock may be wrong. */

@@ -43,6 +43,6 @@ export function createBrowserClient(): Client {
   });
   // An open socket notices a lost network only at its next missed heartbeat.
   for (const eventName of ['online', 'offline'])
-    addEventListener(eventName, () => void client.getSession()?.handleNetworkChange());
+    addEventListener(eventName, () => void client.handleNetworkChange());
   return client;
 }

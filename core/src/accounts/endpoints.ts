@@ -7,6 +7,7 @@ import { orgSchema, userSchema } from './records';
 
 const sessionGrantSchema = z.object({
   token: z.string(),
+  signOutToken: z.string().describe('Revokes this session, and permits nothing else'),
   user: userSchema,
   org: orgSchema,
   hasPushSender: z.boolean(),
@@ -43,5 +44,13 @@ export const authEndpoints = {
     response: z.void(),
     roles: ROLES,
     allowsExpiredSession: true,
+  }),
+  revokeSession: defineEndpoint({
+    summary: 'Revoke a session whose device has already signed out and discarded its token',
+    method: 'POST',
+    path: '/auth/revoke',
+    body: z.object({ signOutToken: z.string().max(2000) }),
+    response: z.void(),
+    roles: 'public',
   }),
 };

@@ -35,7 +35,7 @@ export class Runtime {
     this.#subscriptions = [
       client.state.subscribe(() => this.#restartServices()),
       this.locale.subscribe(() => this.#configureChannels()),
-      device.subscribeToNetwork(() => void client.getSession()?.handleNetworkChange()),
+      device.subscribeToNetwork(() => void client.handleNetworkChange()),
       device.subscribeToForeground((isForeground) => {
         if (isForeground) this.#resume();
       }),

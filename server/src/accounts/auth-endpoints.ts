@@ -1,6 +1,9 @@
 import { authEndpoints, type SessionGrant, type SignInInput } from '@safety/core/accounts/endpoints';
+import type { Org, User } from '@safety/core/accounts/records';
 import { Problem } from '@safety/core/problem';
 import { toTimestamp } from '@safety/core/time';
+import type { SessionKey } from '../engine/auth/tokens';
+import { loadViewers } from '../engine/auth/viewers';
 import type { Engine } from '../engine/engine';
 import { getClientAddress } from '../http/client-address';
 import { handleEndpoint, type EndpointHandler } from '../http/endpoints';
@@ -11,6 +14,27 @@ import type { SignInThrottle } from './sign-in-throttle';
 /** One answer for an unknown, deactivated or mistyped account, so that nobody can list staff. */
 function createSignInRefusal(): Problem {
   return new Problem('invalid_credentials', 'Your organization has not set up this account.');
+}
+
+async function createGrant(engine: Engine, user: User, org: Org, sessionId: string): Promise<SessionGrant> {
+  const session = { orgId: org.id, userId: user.id, sessionId, role: user.role };
+  const [token, signOutToken] = await Promise.all([
+    engine.tokens.sign(session),
+    engine.tokens.createSignOutToken(session),
+  ]);
+  return { token, signOutToken, user, org, hasPushSender: engine.hasChannel('push') };
+}
+
+async function signOut(engine: Engine, { orgId, userId, sessionId }: SessionKey): Promise<void> {
+  // Checked outside the lock, so that replaying a sign-out token costs no write.
+  const viewers = await engine.database.runInOrgScope(orgId, (connection) =>
+    loadViewers(connection, orgId, [sessionId]),
+  );
+  if (viewers.size === 0) return;
+  await engine.writer.runTask(orgId, 'safety', {
+    audit: { userId, command: 'auth.signOut', recordType: 'user', recordId: userId },
+    run: (tx) => revokeSessions(tx, userId, { only: sessionId }),
+  });
 }
 
 async function signIn(
@@ -38,8 +62,7 @@ async function signIn(
       return { user, org, sessionId: await createSession(tx, userId, deviceName ?? null) };
     },
   });
-  const token = await engine.tokens.sign({ orgId, userId, sessionId, role: user.role });
-  return { token, user, org, hasPushSender: engine.hasChannel('push') };
+  return createGrant(engine, user, org, sessionId);
 }
 
 export function createAuthEndpoints(engine: Engine, throttle: SignInThrottle): EndpointHandler[] {
@@ -51,8 +74,7 @@ export function createAuthEndpoints(engine: Engine, throttle: SignInThrottle): E
     handleEndpoint(authEndpoints.renewSession, async ({ viewer }) => {
       const { orgId, userId, sessionId } = viewer;
       const renewedAt = toTimestamp(engine.clock.getTime());
-      const [token, user, org] = await Promise.all([
-        engine.tokens.sign(viewer),
+      const [user, org] = await Promise.all([
         engine.readRecord(viewer, 'user', userId),
         engine.readRecord(viewer, 'org', orgId),
         engine.database.runInOrgScope(orgId, ({ db }) =>
@@ -64,14 +86,13 @@ export function createAuthEndpoints(engine: Engine, throttle: SignInThrottle): E
             .execute(),
         ),
       ]);
-      return { token, user, org, hasPushSender: engine.hasChannel('push') };
+      return createGrant(engine, user, org, sessionId);
     }),
 
-    handleEndpoint(authEndpoints.signOut, ({ viewer: { orgId, userId, sessionId } }) =>
-      engine.writer.runTask(orgId, 'safety', {
-        audit: { userId, command: 'auth.signOut', recordType: 'user', recordId: userId },
-        run: (tx) => revokeSessions(tx, userId, { only: sessionId }),
-      }),
+    handleEndpoint(authEndpoints.signOut, ({ viewer }) => signOut(engine, viewer)),
+
+    handleEndpoint(authEndpoints.revokeSession, async ({ body }) =>
+      signOut(engine, await engine.tokens.verifySignOutToken(body.signOutToken)),
     ),
   ];
 }

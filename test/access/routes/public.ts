@@ -37,6 +37,13 @@ export const PUBLIC_ROUTES = [
     }),
   },
   {
+    route: 'POST /auth/revoke',
+    async build({ org, worker }) {
+      const { signOutToken } = await (await org.createActor(worker.user)).get('/auth/session');
+      return { body: { signOutToken } };
+    },
+  },
+  {
     route: 'POST /auth/password-link',
     build: async (fixture) => ({ body: { token: await createLinkToken(fixture) } }),
   },

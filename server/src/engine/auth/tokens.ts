@@ -13,12 +13,14 @@ export const EXPIRED_SESSION_GRACE_MS = 30 * DAY_MS;
 
 const ALGORITHM = 'HS256';
 const payloadSchema = z.object({ sub: idSchema, sid: idSchema, orgId: idSchema, exp: z.number() });
+const sessionKeySchema = z.object({ orgId: idSchema, userId: idSchema, sessionId: idSchema });
+/** Shares no field with `payloadSchema`, so neither kind of token passes for the other. */
+const signOutPayloadSchema = z.object({ revokes: sessionKeySchema });
+
+export type SessionKey = z.infer<typeof sessionKeySchema>;
 
 /** What a token's signature proves. The session behind it may have expired or been revoked. */
-export interface Claims {
-  orgId: string;
-  userId: string;
-  sessionId: string;
+export interface Claims extends SessionKey {
   expiryTime: number;
 }
 
@@ -67,6 +69,22 @@ export class Tokens {
       return claims;
     } catch {
       throw new Problem('unauthenticated', 'Sign in, and send the token as "Authorization: Bearer TOKEN".');
+    }
+  }
+
+  /** It never expires, because a phone can stay offline for as long as its session lasts. */
+  createSignOutToken({ orgId, userId, sessionId }: SessionKey): Promise<string> {
+    return new SignJWT({ revokes: { orgId, userId, sessionId } })
+      .setProtectedHeader({ alg: ALGORITHM })
+      .sign(this.#key);
+  }
+
+  async verifySignOutToken(token: string): Promise<SessionKey> {
+    try {
+      await compactVerify(token, this.#key, { algorithms: [ALGORITHM] });
+      return signOutPayloadSchema.parse(decodeJwt(token)).revokes;
+    } catch {
+      throw new Problem('invalid', 'signOutToken: This server did not issue this token.');
     }
   }
 }
