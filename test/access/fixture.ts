@@ -4,6 +4,7 @@ import { raiseSos, setPins, startTimer } from '../emergencies/support';
 import { addVerifiedIncident, createJpeg, submitReport, uploadPhoto } from '../incidents/fixtures';
 import { ALLOW_LOOPBACK, startHttpReceiver } from '../support/http-receiver';
 import { startStandardScenario } from '../support/scenario';
+import { startSmtpReceiver } from '../support/smtp-receiver';
 
 /** Each value occurs in one record only, so finding it in an answer shows what the caller has learned. */
 export const MARKERS = {
@@ -31,7 +32,8 @@ export const POLYGON = [
 
 /** An organization with two teams, and a second organization. No records exist yet. */
 export async function startAccessScenario(options = {}) {
-  const context = await startStandardScenario({ ...options, environment: ALLOW_LOOPBACK });
+  const { url: SMTP_URL } = await startSmtpReceiver();
+  const context = await startStandardScenario({ ...options, environment: { ...ALLOW_LOOPBACK, SMTP_URL } });
   const { scenario, org, team } = context;
   const otherManager = await org.addUser('Omar Manager', 'manager');
   const otherResponder = await org.addUser('Odile Responder', 'responder');

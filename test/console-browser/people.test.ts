@@ -2,6 +2,7 @@ import { buildUser } from '@safety/server/accounts/users';
 import { randomUUID } from 'node:crypto';
 import { test } from 'vitest';
 import { startStandardScenario } from '../support/scenario';
+import { startSmtpReceiver } from '../support/smtp-receiver';
 import { clickButton, fillFields, pickOption, signIn, submitDialog } from './support/actions';
 import { expect, expectAccessible } from './support/expect';
 import { openConsole } from './support/open-console';
@@ -114,4 +115,15 @@ test('a long list is paged, and its search ignores accents and survives a reload
   await page.reload();
   await expect(nameLinks).toHaveText(['Zoé Müller']);
   await expectAccessible(page);
+});
+
+test('"Invite by email" reports how many invitations it queued', async () => {
+  const { url } = await startSmtpReceiver();
+  const { scenario, admin } = await startStandardScenario({ environment: { SMTP_URL: url } });
+  const newcomer = { email: 'nia@example.org', displayName: 'Nia New', role: 'worker', teamIds: [] };
+  await admin.put(`/users/${randomUUID()}`, newcomer);
+  const page = await openConsole(scenario, admin, { path: '/people' });
+  await clickButton(page, 'Invite by email');
+  await submitDialog(page, 'Send invitations');
+  await expect(page.getByText('1 invitation queued.')).toBeVisible();
 });

@@ -12,7 +12,7 @@ import type { ImportRequest } from './upload-file';
 
 const NEXT_STEPS: Partial<Record<ImportKind, string>> = {
   people:
-    'New people cannot sign in until you give them a password link on the People page. New teams need a manager and responders.',
+    'New people cannot sign in until you invite them on the People page. New teams need a manager and responders.',
   places: 'A new geofence watches nobody until a manager chooses whom on the Places page.',
 };
 

@@ -67,6 +67,13 @@ export const administrationEndpoints = {
     response: passwordLinkSchema,
     roles: ['admin'],
   }),
+  sendInvitations: defineEndpoint({
+    summary: 'Email a password link to each active user who has neither a password nor a valid link',
+    method: 'POST',
+    path: '/invitations',
+    response: z.object({ count: z.number() }),
+    roles: ['admin'],
+  }),
   checkPasswordLink: defineEndpoint({
     summary: 'Read whose password a link sets, without using it up',
     method: 'POST',

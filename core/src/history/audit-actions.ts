@@ -44,6 +44,7 @@ export const COMMAND_LABELS: Record<string, string> = {
   'org.create': 'Created the organization',
   'org.update': 'Changed the organization’s settings',
   'passwordLinks.create': 'Created a password link',
+  'passwordLinks.invite': 'Invited everyone without a password',
   'passwordLinks.redeem': 'Set a password from a link',
   'pins.reset': 'Reset a person’s PINs',
   'pins.set': 'Changed their PINs',

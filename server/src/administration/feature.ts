@@ -7,6 +7,7 @@ import { registerConsoleRoutes } from './console-routes';
 import { deleteTeam } from './delete-team';
 import { createListDevicesEndpoint, purgeExpiredSessions, revokeDevice } from './devices';
 import { createEraseUserEndpoint } from './erasure/erase-user';
+import { createInvitationsEndpoint } from './invitations';
 import { createOwnDataEndpoint } from './own-data';
 import { createChangePasswordEndpoint } from './own-password';
 import { createPasswordLinkEndpoints, purgeExpiredLinks } from './password-links';
@@ -22,6 +23,7 @@ export function createAdministrationFeature(engine: Engine): Feature {
       ),
       createChangePasswordEndpoint(engine),
       createEraseUserEndpoint(engine),
+      createInvitationsEndpoint(engine),
       createListDevicesEndpoint(engine),
       createOwnDataEndpoint(engine),
       createSetupProgressEndpoint(engine),

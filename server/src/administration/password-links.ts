@@ -8,6 +8,7 @@ import { passwordLinkMessages } from '@safety/core/administration/messages';
 import { getTranslator } from '@safety/core/i18n';
 import { Problem } from '@safety/core/problem';
 import { DAY_MS, toTimestamp } from '@safety/core/time';
+import type { FastifyRequest } from 'fastify';
 import { randomBytes } from 'node:crypto';
 import { hashPassword, setPasswordHash } from '../accounts/credentials';
 import { revokeSessions } from '../accounts/sessions';
@@ -25,7 +26,18 @@ interface LinkOwner {
   orgName: string;
 }
 
-async function createLink(tx: Transaction, userId: string, origin: string): Promise<PasswordLink> {
+export function getLinkOrigin(engine: Engine, request: FastifyRequest): string {
+  // The Host header is safe to use here, because the request is an admin's.
+  const origin = engine.settings.PUBLIC_URL ?? `${request.protocol}://${request.host}`;
+  if (!URL.canParse(CONSOLE_BASE_PATH, origin))
+    throw new Problem(
+      'invalid',
+      "The request does not name this server's address. The operator can set PUBLIC_URL.",
+    );
+  return origin;
+}
+
+export async function createLink(tx: Transaction, userId: string, origin: string): Promise<PasswordLink> {
   const [user, org] = await Promise.all([tx.require('user', userId), tx.require('org', tx.orgId)]);
   if (!user.active)
     throw new Problem('conflict', `${user.displayName} is not active, so they cannot sign in.`);
@@ -80,13 +92,7 @@ export function createPasswordLinkEndpoints(engine: Engine): EndpointHandler[] {
 
   return [
     handleEndpoint(administrationEndpoints.createPasswordLink, ({ viewer, params, request }) => {
-      // The Host header is safe to use here, because the request is an admin's.
-      const origin = engine.settings.PUBLIC_URL ?? `${request.protocol}://${request.host}`;
-      if (!URL.canParse(CONSOLE_BASE_PATH, origin))
-        throw new Problem(
-          'invalid',
-          "The request does not name this server's address. The operator can set PUBLIC_URL.",
-        );
+      const origin = getLinkOrigin(engine, request);
       return engine.writer.runTask(viewer.orgId, 'routine', {
         audit: {
           userId: viewer.userId,

@@ -62,6 +62,7 @@ export const ACCOUNT_ROUTES = [
   { route: 'DELETE /users/{id}/personal-data', allowed: ['admin'], build: targetSpareUser },
   { route: 'DELETE /users/{id}/pins', allowed: ['admin'], build: targetWorker },
   { route: 'POST /users/{id}/password-link', allowed: ['admin'], build: targetWorker },
+  { route: 'POST /invitations', allowed: ['admin'] },
   { route: 'GET /users/{id}', allowed: ['admin'], build: targetWorker },
   { route: 'GET /users/{id}/cover', allowed: ['admin'], build: targetWorker },
   { route: 'GET /users/{id}/devices', allowed: ['worker', 'admin'], build: targetWorker },

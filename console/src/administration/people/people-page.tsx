@@ -16,6 +16,7 @@ import { DataTable } from '../../ui/table/data-table';
 import type { Column } from '../../ui/table/row-table';
 import { useEditor } from '../../ui/use-editor';
 import { useSearchParam } from '../../ui/use-search-param';
+import { InviteButton } from './invite-button';
 import { PasswordLinkDialog, usePasswordLink } from './password-link-dialog';
 import { PersonDialog } from './person-dialog';
 import { getPersonStatus, PERSON_STATUSES } from './person-status';
@@ -117,7 +118,12 @@ export function PeoplePage(): ReactNode {
     <Page
       title="People"
       description="Nobody can sign up by themselves. Add each person here and give them their password link."
-      actions={<AddButton onClick={editor.openNew}>Add person</AddButton>}
+      actions={
+        <>
+          <InviteButton />
+          <AddButton onClick={editor.openNew}>Add person</AddButton>
+        </>
+      }
     >
       <Panel isFlush>
         <DataTable
