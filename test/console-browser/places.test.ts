@@ -58,7 +58,7 @@ test('an assembly point is added with the keyboard, and deleted', async () => {
   await page.getByText('Click the map, or enter latitude').waitFor();
   await page.keyboard.insertText('-1.6792 29.2228');
   await page.keyboard.press('Enter');
-  await expect(page.getByRole('table')).toContainText('Assembly point · -1.67920, 29.22280');
+  await expect(page.getByRole('table')).toContainText('Assembly point · In Goma · -1.67920, 29.22280');
   await clickButton(page, 'Delete North gate');
   await submitDialog(page, 'Delete');
   await expect(page.getByText('No places yet')).toBeVisible();

@@ -12,6 +12,7 @@ async function startPipelineScenario() {
     name: `Gate ${index}`,
     lat: 1,
     lng: 2,
+    locality: null,
   }));
   const runTask = (run) => scenario.engine.writer.runTask(org.id, 'bulk', { run });
   const stagePoints = (tx) => tx.stageEach(points, (point) => tx.save('assemblyPoint', point));

@@ -135,3 +135,15 @@ test('an assembly point is moved by typed coordinates, then deleted', async () =
   await expect(page.getByText('No places yet')).toBeVisible();
   await expect.poll(() => listPlaces(manager, 'assemblyPoint')).toEqual([]);
 });
+
+test('a place is listed with its nearest town', async () => {
+  const { scenario, manager } = await startStandardScenario();
+  await manager.put(`/pois/${randomUUID()}`, {
+    type: 'office',
+    name: 'Field office',
+    lat: -1.65,
+    lng: 29.255,
+  });
+  const { page } = await openPlaces(scenario, manager);
+  await expect(page.getByRole('button', { name: 'Field office' })).toContainText('4 km NE of Goma');
+});

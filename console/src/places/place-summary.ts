@@ -1,5 +1,6 @@
 import { formatCoordinates } from '@safety/core/formatting';
 import { toPoint } from '@safety/core/geography/geometry';
+import { formatLocality } from '@safety/core/geography/locality';
 import type { Point } from '@safety/core/geography/position';
 import type { PlaceType } from '@safety/core/places/commands';
 import { placeTypeNames, poiTypeNames } from '@safety/core/places/messages';
@@ -27,7 +28,11 @@ export function describePlace(place: RecordOf<PlaceType>): PlaceSummary {
     const points = place.polygon.map(toPoint);
     return { id, name, type: 'geofence', typeName: t(placeTypeNames.geofence), detail, points };
   }
-  const summary = { id, name, points: [place], detail: formatCoordinates(place) };
+  const location = joinDetails([
+    place.locality && formatLocality(place.locality, 'en'),
+    formatCoordinates(place),
+  ]);
+  const summary = { id, name, points: [place], detail: location };
   return 'note' in place
     ? { ...summary, type: 'poi', typeName: t(poiTypeNames[place.type]), detail: place.note || summary.detail }
     : { ...summary, type: 'assemblyPoint', typeName: t(placeTypeNames.assemblyPoint) };

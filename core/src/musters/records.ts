@@ -9,7 +9,7 @@ import { getTeamManagersTopic, getTeamMembersTopic, getUserTopic } from '../topi
 export const REQUEST_KINDS = ['checkin', 'muster'] as const;
 export const ANSWERS = ['ok', 'help'] as const;
 
-const musterPointSchema = assemblyPointSchema.omit({ orgId: true });
+const musterPointSchema = assemblyPointSchema.omit({ orgId: true, locality: true });
 export type MusterPoint = z.infer<typeof musterPointSchema>;
 
 /** Shared by whole teams, so its size is independent of theirs. A `request` alert marks who is asked. */

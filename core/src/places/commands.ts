@@ -59,7 +59,7 @@ export const placeCommands = {
     path: '/pois/:id',
     body: poiInputSchema,
     recordType: 'poi',
-    predict: ({ params, body, user }) => ({ ...body, id: params.id, orgId: user.orgId }),
+    predict: ({ params, body, user }) => ({ ...body, id: params.id, orgId: user.orgId, locality: null }),
   }),
   deletePoi: defineDeleteCommand({
     name: 'pois.delete',
@@ -75,7 +75,7 @@ export const placeCommands = {
     path: '/assembly-points/:id',
     body: assemblyPointInputSchema,
     recordType: 'assemblyPoint',
-    predict: ({ params, body, user }) => ({ ...body, id: params.id, orgId: user.orgId }),
+    predict: ({ params, body, user }) => ({ ...body, id: params.id, orgId: user.orgId, locality: null }),
   }),
   deleteAssemblyPoint: defineDeleteCommand({
     name: 'assemblyPoints.delete',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema, recordKeyFields, timestampSchema } from '../fields';
-import { pointSchema, ringSchema } from '../geography/position';
+import { localitySchema, pointSchema, ringSchema } from '../geography/position';
 import { defineRecord } from '../record-definition';
 import { EVERYONE_TOPIC, getPersonalTopics } from '../topics';
 
@@ -10,16 +10,19 @@ export type PoiType = (typeof POI_TYPES)[number];
 export const GEOFENCE_EVENT_KINDS = ['enter', 'exit'] as const;
 export type GeofenceEventKind = (typeof GEOFENCE_EVENT_KINDS)[number];
 
+/** `locality` is null on the open sea, and until the server has the place. */
+const locationFields = { ...pointSchema.shape, locality: localitySchema.nullable() };
+
 export const poiSchema = z.object({
   ...recordKeyFields,
   type: z.enum(POI_TYPES),
   name: z.string(),
   note: z.string(),
-  ...pointSchema.shape,
+  ...locationFields,
 });
 export type Poi = z.infer<typeof poiSchema>;
 
-export const assemblyPointSchema = z.object({ ...recordKeyFields, name: z.string(), ...pointSchema.shape });
+export const assemblyPointSchema = z.object({ ...recordKeyFields, name: z.string(), ...locationFields });
 export type AssemblyPoint = z.infer<typeof assemblyPointSchema>;
 
 export const geofenceSchema = z.object({

@@ -1,4 +1,5 @@
 import { formatCoordinates } from '@safety/core/formatting';
+import { formatLocality } from '@safety/core/geography/locality';
 import type { PlaceType } from '@safety/core/places/commands';
 import { placeTypeNames, poiTypeNames } from '@safety/core/places/messages';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -7,13 +8,12 @@ import { useRecord } from '../app/hooks';
 import { useExternalApps } from '../app/use-external-apps';
 import { isolateLeftToRight } from '../ui/bidi';
 import { Button } from '../ui/button';
-import { useTranslate } from '../ui/locale';
+import { useLanguage, useTranslate } from '../ui/locale';
 import { commonMessages } from '../ui/messages';
 import { Panel } from '../ui/panel';
 import { Sheet } from '../ui/sheet';
 import { Stack } from '../ui/stack';
 import { Text } from '../ui/text';
-import { NearestTown } from './nearest-town';
 
 export interface PlaceSelection {
   type: PlaceType;
@@ -22,6 +22,7 @@ export interface PlaceSelection {
 
 function PlaceSummary({ type, id }: { type: PlaceType; id: string }): ReactNode {
   const t = useTranslate();
+  const language = useLanguage();
   const { openDirections } = useExternalApps();
   const place = useRecord(type, id);
   if (!place) return null;
@@ -36,7 +37,11 @@ function PlaceSummary({ type, id }: { type: PlaceType; id: string }): ReactNode 
         )}
         <Text variant="heading">{place.name}</Text>
         {'note' in place && place.note !== '' && <Text>{place.note}</Text>}
-        {'lat' in place && <NearestTown point={place} />}
+        {'locality' in place && place.locality && (
+          <Text variant="small" color="secondary">
+            {formatLocality(place.locality, language)}
+          </Text>
+        )}
         {'lat' in place && (
           <Text variant="small" color="secondary">
             {isolateLeftToRight(formatCoordinates(place))}

@@ -1,5 +1,6 @@
 import { formatCoordinates } from '@safety/core/formatting';
-import type { Translate } from '@safety/core/i18n';
+import { formatLocality } from '@safety/core/geography/locality';
+import type { Language, Translate } from '@safety/core/i18n';
 import type { PlaceType } from '@safety/core/places/commands';
 import { poiTypeNames } from '@safety/core/places/messages';
 import type { PoiType } from '@safety/core/places/records';
@@ -13,7 +14,7 @@ import { useStackNavigation } from '../app/navigation';
 import { UnsentAnnunciator } from '../outbox/unsent-annunciator';
 import { isolateLeftToRight } from '../ui/bidi';
 import type { IconComponent } from '../ui/icon';
-import { useTranslate } from '../ui/locale';
+import { useLanguage, useTranslate } from '../ui/locale';
 import { Row } from '../ui/row';
 import { messages } from './messages';
 import { PLACE_TYPE_DETAILS } from './place-types';
@@ -22,14 +23,17 @@ export type Place = RecordOf<PlaceType>;
 
 const POI_ICONS: Record<PoiType, IconComponent> = { site: MapPin, office: Building2, hazard: TriangleAlert };
 
-function summarizePlace(place: Place, t: Translate): string {
+function summarizePlace(place: Place, t: Translate, language: Language): string {
   if ('polygon' in place) return t(messages.watchedCount, { count: place.watchedUserIds.length });
-  const coordinates = isolateLeftToRight(formatCoordinates(place));
-  return 'type' in place ? `${t(poiTypeNames[place.type])} · ${coordinates}` : coordinates;
+  const location = place.locality
+    ? formatLocality(place.locality, language)
+    : isolateLeftToRight(formatCoordinates(place));
+  return 'type' in place ? `${t(poiTypeNames[place.type])} · ${location}` : location;
 }
 
 export function PlaceRow({ type, place }: { type: PlaceType; place: Place }): ReactNode {
   const t = useTranslate();
+  const language = useLanguage();
   const navigation = useStackNavigation();
   const isUnsent = usePendingWrites(place.id).length > 0;
   const { icon, editor } = PLACE_TYPE_DETAILS[type];
@@ -39,7 +43,7 @@ export function PlaceRow({ type, place }: { type: PlaceType; place: Place }): Re
       icon={poiType ? POI_ICONS[poiType] : icon}
       iconColor={poiType === 'hazard' ? 'caution' : 'secondary'}
       title={place.name}
-      subtitle={summarizePlace(place, t)}
+      subtitle={summarizePlace(place, t, language)}
       onPress={() => navigation.navigate(editor, { id: place.id })}
     >
       {isUnsent && <UnsentAnnunciator />}

@@ -4,18 +4,19 @@ import { placeCommands } from '@safety/core/places/commands';
 import { followOwner } from '../accounts/personal-records';
 import type { FeatureFactory } from '../engine/feature';
 import { handleCommand, type CommandHandler } from '../engine/writes/handlers';
+import { findLocality } from '../geography/geography';
 import { reportGeofenceEvent } from './geofence-events';
 import { saveGeofence } from './geofences';
 
 const savePoi = handleCommand(placeCommands.savePoi, {
   run(tx, { params, body }) {
-    tx.save('poi', { ...body, id: params.id, orgId: tx.orgId });
+    tx.save('poi', { ...body, id: params.id, orgId: tx.orgId, locality: findLocality(body) });
   },
 });
 
 const saveAssemblyPoint = handleCommand(placeCommands.saveAssemblyPoint, {
   run(tx, { params, body }) {
-    tx.save('assemblyPoint', { ...body, id: params.id, orgId: tx.orgId });
+    tx.save('assemblyPoint', { ...body, id: params.id, orgId: tx.orgId, locality: findLocality(body) });
   },
 });
 

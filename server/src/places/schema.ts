@@ -7,6 +7,7 @@ export const PLACES_SCHEMA = `
     note text NOT NULL,
     lat double precision NOT NULL,
     lng double precision NOT NULL,
+    locality json,
     PRIMARY KEY (org_id, id)
   );
 
@@ -16,6 +17,7 @@ export const PLACES_SCHEMA = `
     name text NOT NULL,
     lat double precision NOT NULL,
     lng double precision NOT NULL,
+    locality json,
     PRIMARY KEY (org_id, id)
   );
 

@@ -7,6 +7,7 @@ import type { RecordOf } from '@safety/core/records';
 import { isEqual } from 'es-toolkit';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Transaction } from '../../engine/writes/transaction';
+import { findLocality } from '../../geography/geography';
 import { Archive } from '../files/archive';
 import { readGeoJsonFeatures } from '../files/geojson';
 import type { FileSyntax, ImportFile } from '../files/import-file';
@@ -96,7 +97,7 @@ function writePlace(
   const current = tx.records.get('poi', id);
   const { poiType: type = current?.type ?? 'site', note = current?.note ?? '' } = place;
   const [lat = 0, lng = 0] = vertices.flat();
-  return saveRecord('poi', { id, orgId, type, name, note, lat, lng });
+  return saveRecord('poi', { id, orgId, type, name, note, lat, lng, locality: findLocality({ lat, lng }) });
 }
 
 export const placeImporter: Importer<MatchedPlace> = {
