@@ -22,6 +22,8 @@ export interface BoardMember extends Person {
 export interface BoardEntry {
   member: BoardMember;
   response: TeamResponse | undefined;
+  /** The answer that the board shows. */
+  answer: Answer | undefined;
 }
 
 export interface Board {
@@ -41,12 +43,12 @@ export interface Board {
 export function listBoardMembers(rosters: readonly Pick<Roster, 'members'>[]): BoardMember[] {
   const members = rosters.flatMap((roster) => roster.members);
   return uniqBy(members, ({ userId }) => userId)
-    .map((member) => ({ ...member, searchKey: toSearchKey(member.name) }))
+    .map((member) => ({ searchKey: toSearchKey(member.name), ...member }))
     .sort((first, second) => compareNames(first.name, second.name));
 }
 
-/** The answer that the board shows: the effective one among those that arrived before closing. */
-export function getBoardAnswer(response: TeamResponse | undefined): Answer | undefined {
+/** The effective answer among those that arrived before closing. */
+function getBoardAnswer(response: TeamResponse | undefined): Answer | undefined {
   if (!response || !getLateAnswer(response)) return response;
   return findEffectiveAnswer(response.history.filter(({ late }) => !late));
 }
@@ -72,16 +74,16 @@ export function buildBoard(
   const responsesByUserId = new Map(
     responses.filter(isOfRequest).map((response) => [response.userId, response]),
   );
-  const entries = members.map((member) => ({ member, response: responsesByUserId.get(member.userId) }));
+  const entries = members.map((member) => {
+    const response = responsesByUserId.get(member.userId);
+    return { member, response, answer: getBoardAnswer(response) };
+  });
   const groups: Board['groups'] = { needsHelp: [], noResponse: [], safe: [] };
-  for (const entry of entries) groups[getBoardGroup(getBoardAnswer(entry.response))].push(entry);
+  for (const entry of entries) groups[getBoardGroup(entry.answer)].push(entry);
 
   const allVisitors = sortBy(visitors.filter(isOfRequest), ['at', 'name']);
   const countedVisitors = allVisitors.filter(({ late }) => !late);
-  const memberCounts = countBy(
-    groups.safe,
-    ({ response }) => getBoardAnswer(response)?.assemblyPointId ?? '',
-  );
+  const memberCounts = countBy(groups.safe, ({ answer }) => answer?.assemblyPointId ?? '');
   const visitorCounts = countBy(countedVisitors, ({ assemblyPointId }) => assemblyPointId ?? '');
   return {
     groups,

@@ -1,7 +1,6 @@
 import { Anchor, Button, Group, NativeSelect, Text } from '@mantine/core';
 import {
   BOARD_GROUPS,
-  getBoardAnswer,
   getBoardGroup,
   GROUP_TONES,
   type BoardEntry,
@@ -77,22 +76,22 @@ function createColumns(
   return [
     {
       header: 'Name',
-      renderCell: ({ member, response }) => (
+      renderCell: ({ member, response, answer }) => (
         <>
           <b>{member.name}</b>
-          <AnswerText request={request} response={response} answer={getBoardAnswer(response)} />
+          <AnswerText request={request} response={response} answer={answer} />
         </>
       ),
     },
     {
       header: 'Status',
       width: 160,
-      renderCell: ({ response }) => <AnswerAnnunciator answer={getBoardAnswer(response)} />,
+      renderCell: ({ answer }) => <AnswerAnnunciator answer={answer} />,
     },
     {
       header: 'Actions',
       isActions: true,
-      renderCell: ({ member, response }) => (
+      renderCell: ({ member, response, answer }) => (
         <Group gap="xs" wrap="nowrap" justify="flex-end">
           <CallIconButton userId={member.userId} />
           {response?.answer !== 'ok' && (

@@ -1,7 +1,7 @@
 import { getBoardGroup, GROUP_TONES, type BoardEntry, type BoardMember } from '@safety/core/musters/board';
 import { musterCommands } from '@safety/core/musters/commands';
 import { boardGroupLabels, boardMessages } from '@safety/core/musters/messages';
-import type { Answer, TeamRequest, Visitor } from '@safety/core/musters/records';
+import type { TeamRequest, Visitor } from '@safety/core/musters/records';
 import { formatAnswer, formatHelpProgress, getAssemblyPointName } from '@safety/core/musters/wording';
 import { compact } from 'es-toolkit';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -18,12 +18,7 @@ import { commonMessages } from '../../ui/messages';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 
-export interface EntryItem extends BoardEntry {
-  /** The answer that this row shows. */
-  answer: Answer | undefined;
-}
-
-interface EntryRowProps extends EntryItem {
+interface EntryRowProps extends BoardEntry {
   request: TeamRequest;
   onSelect: (member: BoardMember) => void;
 }

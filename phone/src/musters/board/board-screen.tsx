@@ -1,9 +1,9 @@
 import {
   BOARD_GROUPS,
-  getBoardAnswer,
   getLateAnswer,
   GROUP_TONES,
   searchBoard,
+  type BoardEntry,
   type BoardMember,
 } from '@safety/core/musters/board';
 import { boardGroupLabels, boardMessages } from '@safety/core/musters/messages';
@@ -28,7 +28,7 @@ import { messages } from '../messages';
 import { MissingRequestScreen, RequestSummary } from '../request-summary';
 import { useBoard } from '../use-board';
 import { CloseButton, RemindButton } from './board-actions';
-import { EntryRow, VisitorRow, type EntryItem } from './board-rows';
+import { EntryRow, VisitorRow } from './board-rows';
 import { Headcount, SyncBanner } from './board-status';
 import { MemberSheet } from './member-sheet';
 import { VisitorSheet } from './visitor-sheet';
@@ -63,7 +63,7 @@ function BoardContent({ request }: { request: TeamRequest }): ReactNode {
     });
   }, [navigation, t, request.kind, isEditable]);
 
-  const groups = useMemo((): ListGroup<EntryItem | Visitor>[] => {
+  const groups = useMemo((): ListGroup<BoardEntry | Visitor>[] => {
     const matches = searchBoard(board, query);
     const lateItems = matches.lateEntries.map((entry) => ({
       ...entry,
@@ -74,7 +74,7 @@ function BoardContent({ request }: { request: TeamRequest }): ReactNode {
       ...BOARD_GROUPS.map((group) => ({
         title: t(boardGroupLabels[group]),
         color: GROUP_TONES[group],
-        items: matches.groups[group].map((entry) => ({ ...entry, answer: getBoardAnswer(entry.response) })),
+        items: matches.groups[group],
       })),
       { title: t(boardMessages.visitors), items: matches.visitors },
     ];
