@@ -1,6 +1,6 @@
 import type { User } from '@safety/core/accounts/records';
 import type { Urgency } from '@safety/core/alerts/push';
-import { createTransport } from 'nodemailer';
+import { once } from 'es-toolkit';
 import type { Channel } from '../engine/deliveries/channel';
 import { SEND_TIMEOUT_MS } from '../engine/deliveries/channel-worker';
 import type { Transaction } from '../engine/writes/transaction';
@@ -37,10 +37,12 @@ export function createEmailChannel(
   for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout'])
     url.searchParams.set(option, String(SEND_TIMEOUT_MS));
   const from = MAIL_FROM ?? `Workforce Safety <safety@${new URL(PUBLIC_URL ?? 'http://localhost').hostname}>`;
-  const transport = createTransport(url.href, { from });
+  // Loaded on first use, so that a server without email does not hold it in memory.
+  const getTransport = once(async () => (await import('nodemailer')).createTransport(url.href, { from }));
   return {
     name: 'email',
     async send({ payload: { to, subject, text } }) {
+      const transport = await getTransport();
       await transport.sendMail({ to: { name: '', address: to }, subject, text });
     },
   };

@@ -1,7 +1,6 @@
 import { MAX_PHOTO_SIDE_PX, type PhotoSize } from '@safety/core/incidents/photos';
 import { Problem } from '@safety/core/problem';
 import { once, Semaphore } from 'es-toolkit';
-import { fileTypeFromBuffer } from 'file-type';
 import type { Sharp } from 'sharp';
 
 export const MAX_PHOTO_MEGAPIXELS = 50;
@@ -23,6 +22,7 @@ const loadSharp = once(async () => {
 });
 
 async function assertReadableType(upload: Buffer): Promise<void> {
+  const { fileTypeFromBuffer } = await import('file-type');
   const type = await fileTypeFromBuffer(upload);
   if (type && READABLE_TYPES.includes(type.ext)) return;
   const fault = type ? `${type.ext.toUpperCase()} files cannot be read.` : 'This file is not a photo.';
