@@ -8,6 +8,7 @@ import { range, uniq } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { DURESS_PIN, setPins, startTimer } from '../emergencies/support';
+import { formatQueuedHeader } from '../support/queued-header';
 import { startStandardScenario } from '../support/scenario';
 
 const BACKLOG_SIZE = RECORDS_PER_JOB + 1;
@@ -39,6 +40,17 @@ test('a backlog raises one alert per timer before it updates any timer', async (
   const types = live.pages.flatMap(({ changes }) => changes.map(({ type }) => type));
   expect(types.lastIndexOf('alert')).toBeLessThan(types.indexOf('safetyTimer'));
   expect(await scenario.takeAlerts()).toHaveLength(BACKLOG_SIZE);
+});
+
+test('a timer that expires again at the time of an earlier alarm raises a new one', async () => {
+  const { scenario, worker, manager } = await startStandardScenario();
+  const { path } = await startTimer(worker, { repeats: true });
+  await scenario.advance(7 * MINUTE_MS);
+  await worker.patch(path, { action: 'extend' });
+  await scenario.expectAlerts([manager, 'timer_missed'], [manager, 'all_clear']);
+
+  await worker.patch(path, { action: 'check_in' }, formatQueuedHeader(7 * MINUTE_MS));
+  await scenario.expectAlerts([manager, 'timer_missed']);
 });
 
 describe('between the alert and the update of its timer', () => {

@@ -1,5 +1,7 @@
 import type { AnyRecord } from '@safety/core/records';
 
+type Scalar = string | number | boolean | null | undefined;
+
 export interface Column {
   field: string;
   sqlType: string;
@@ -49,13 +51,15 @@ const columnarEncoding: RecordEncoding = {
   getValues: (columns, records) =>
     columns.map(({ field, sqlType }) => {
       const values = records.map((record: Record<string, unknown>) => record[field]);
-      return UNQUOTED_SQL_TYPES.has(sqlType) ? formatUnquotedArray(values) : JSON.stringify(values);
+      return UNQUOTED_SQL_TYPES.has(sqlType)
+        ? formatUnquotedArray(values as Scalar[])
+        : JSON.stringify(values);
     }),
 };
 
 export const RECORD_ENCODINGS = { rows: rowEncoding, columns: columnarEncoding };
 
 /** Several times faster than the driver's quoting. Only for values that hold no comma, brace or quotation mark. */
-export function formatUnquotedArray(values: unknown[]): string {
+export function formatUnquotedArray(values: Scalar[]): string {
   return `{${values.map((value) => value ?? 'NULL').join()}}`;
 }

@@ -12,13 +12,14 @@ import { saveTimer } from './save-timer';
 /** A timer that is stored as running although its grace period has ended. */
 type ExpiredTimer = Pick<SafetyTimer, 'id' | 'userId' | 'task'> & { alertAt: string };
 
-// OFFSET 0 keeps both joins as index look-ups. A timer extended after an alarm has earlier emergencies too.
+// OFFSET 0 keeps both joins as index look-ups. An emergency that the owner closed belongs to an earlier deadline.
 const FROM_EXPIRED_TIMERS = `
   FROM unnest(${formatOpaqueArray('$2')}) AS requested(id)
     JOIN LATERAL (SELECT * FROM safety_timers WHERE org_id = $1 AND id = requested.id OFFSET 0) AS timers
       ON timers.state = 'running' AND timers.alert_at <= $3
     LEFT JOIN LATERAL (SELECT * FROM emergencies WHERE subject_id = timers.user_id OFFSET 0) AS emergencies
-      ON (emergencies.org_id, kind, ref_id, opened_at) = ($1, 'timer', timers.id, timers.alert_at)`;
+      ON (emergencies.org_id, kind, ref_id, opened_at) = ($1, 'timer', timers.id, timers.alert_at)
+        AND closed_by ->> 'userId' IS DISTINCT FROM timers.user_id::text`;
 
 const FIND_TIMERS_WITHOUT_EMERGENCY = prepareStatement<ExpiredTimer>(`
   SELECT timers.id, user_id AS "userId", timers.task, alert_at AS "alertAt"

@@ -91,7 +91,7 @@ function createColumns(
     {
       header: 'Actions',
       isActions: true,
-      renderCell: ({ member, response, answer }) => (
+      renderCell: ({ member, response }) => (
         <Group gap="xs" wrap="nowrap" justify="flex-end">
           <CallIconButton userId={member.userId} />
           {response?.answer !== 'ok' && (
