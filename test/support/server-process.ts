@@ -1,7 +1,6 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
@@ -33,12 +32,7 @@ export async function runNode(nodeArguments, environment, input = '') {
 
 /** What `npm run admin --` runs. */
 export function runAdminCommand(commandArguments, environment, input = '') {
-  const tsxPath = createRequire(import.meta.url).resolve('tsx/cli');
-  return runNode(
-    [tsxPath, join(SERVER_DIRECTORY, 'src/admin/main.ts'), ...commandArguments],
-    environment,
-    input,
-  );
+  return runNode([join(SERVER_DIRECTORY, 'dist/admin/main.js'), ...commandArguments], environment, input);
 }
 
 /** The production build as a child process on loopback. */

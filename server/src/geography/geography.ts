@@ -40,7 +40,7 @@ export function findCountryCode(point: Point): string | null {
 const isCellInTownRange = memoize(
   ({ lat, lng }: Point) =>
     around(loadGeography().townIndex, lng, lat, 1, MAX_TOWN_DISTANCE_KM + CELL_RADIUS_KM).length > 0,
-  { getCacheKey: ({ lat, lng }: Point) => `${lat} ${lng}` },
+  { getCacheKey: ({ lat, lng }: Point) => lat * 1000 + lng },
 );
 
 const roundToCell = (degrees: number): number => Math.round(degrees / CELL_SIZE_DEGREES) * CELL_SIZE_DEGREES;

@@ -29,7 +29,7 @@ export interface ImportedIncident
 /** The same in every organization, so an exported incident still matches its source after it is imported elsewhere. */
 export function getImportedIncidentId(source: { name: string; externalId: string }): string {
   // A one-shot hash in place of the random bytes takes a third of the time of a version 5 UUID.
-  return createUuid({ random: hash('sha256', `${source.name}\n${source.externalId}`, 'buffer') });
+  return createUuid({ random: Buffer.from(hash('sha256', `${source.name}\n${source.externalId}`), 'hex') });
 }
 
 export type IncidentLocation = Pick<Incident, 'countryCode' | 'locality'>;

@@ -1,12 +1,14 @@
 import { quoteValue, RowError } from '../row-error';
 import { normalizeDigits, omitPlaceholder } from './text';
 
+const PLAIN_DECIMAL = /^-?\d+(?:\.\d+)?$/;
 const DECIMAL = /^[-+]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[-+]?\d+)?$/i;
 const ACCOUNTING_NEGATIVE = /^\(([\d.,]+)\)$|^([\d.,]+)-$/;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}(?:[, ]\d{3})+$/;
 
 /** Accepts a decimal point or comma, and a spreadsheet's leading apostrophe. Null for anything else. */
 export function parseDecimal(input: string): number | null {
+  if (PLAIN_DECIMAL.test(input)) return Number(input);
   const text = normalizeDigits(input).replace(/^'/, '').replace(ACCOUNTING_NEGATIVE, '-$1$2');
   return DECIMAL.test(text) ? Number(text.replace(',', '.')) : null;
 }
