@@ -1,5 +1,5 @@
 export const EMERGENCIES_SCHEMA = `
-  -- Only the columns that SQL looks into are jsonb; json is stored without conversion.
+  -- json is stored without conversion, so only the column that access checks search is jsonb.
   CREATE TABLE emergencies (
     org_id uuid NOT NULL,
     id uuid NOT NULL,
@@ -25,7 +25,7 @@ export const EMERGENCIES_SCHEMA = `
     closed_by json,
     outcome text,
     superseded_by_id uuid,
-    timeline jsonb NOT NULL,
+    timeline json NOT NULL,
     omitted_entry_count integer NOT NULL,
     deadline_at timestamptz,
     PRIMARY KEY (org_id, id),

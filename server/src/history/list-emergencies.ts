@@ -34,7 +34,7 @@ export async function readEmergencySummaries(
         THEN greatest(0, extract(epoch FROM (entry ->> 'at')::timestamptz - opened_at) * 1000)::bigint
       END AS time_to_acknowledge_ms
     FROM (SELECT * FROM emergencies WHERE ${condition} ORDER BY opened_at DESC, id DESC LIMIT ${limit}) AS emergencies,
-      jsonb_path_query_first(timeline, '$[*] ? (@.event == "acknowledged")') AS entry
+      jsonb_path_query_first(timeline::jsonb, '$[*] ? (@.event == "acknowledged")') AS entry
     ORDER BY opened_at DESC, id DESC`.execute(db);
   return rows;
 }

@@ -64,7 +64,7 @@ export const emergencyErasureStep = defineErasureStep({
   type: 'emergency',
   buildCondition: (userId) => sql`subject_id = ${userId}
     OR recipients @> ${JSON.stringify([{ userId }])}
-    OR timeline @> ${JSON.stringify([{ people: [{ userId }] }])}`,
+    OR timeline::jsonb @> ${JSON.stringify([{ people: [{ userId }] }])}`,
   async erase(tx, emergencies, userId) {
     for (const emergency of emergencies) {
       const anonymized = anonymizeParticipant(

@@ -13,7 +13,7 @@ export interface SequencedChange {
   type: RecordType;
   id: string;
   record: AnyRecord | undefined;
-  /** `record` as JSON, from the writer, which serializes it while PostgreSQL writes earlier segments. */
+  /** `record` as JSON, from the writer, which serializes it while it waits for the commit. */
   recordJson?: string;
   topics: Topic[];
   /** Former topics, whose holders get a removal unless they also hold one of `topics`. */

@@ -78,8 +78,7 @@ export class LogEntryBuilder {
       const lostTopics = previous ? difference(getSyncTopics(type, previous, this.#now), topics) : [];
       if (topics.length + lostTopics.length === 0) continue;
       const seq = this.#getLastSeq() + 1;
-      const recordJson = record && JSON.stringify(record);
-      this.#changes.push({ seq, type, id, record, recordJson, topics, lostTopics });
+      this.#changes.push({ seq, type, id, record, topics, lostTopics });
 
       const expirySeconds = record ? Math.ceil(getCacheExpiryTime(type, record) / SECOND_MS) : Infinity;
       for (const topic of topics) rows.push([type, id, topic, seq, false, expirySeconds]);
