@@ -27,7 +27,7 @@ async function checkWrites(cluster, ledger) {
     "SELECT id, extensions FROM safety_timers WHERE task = 'On time'": [...ledger.extensionsByTimerId].map(
       (entry) => entry.join(' '),
     ),
-    "SELECT entry->>'note' FROM emergencies, jsonb_array_elements(timeline) AS entry WHERE entry->>'event' = 'note'":
+    "SELECT entry->>'note' FROM emergencies, json_array_elements(timeline) AS entry WHERE entry->>'event' = 'note'":
       ledger.notes,
   };
   const refusals = cluster.phones.flatMap((phone) => phone.listEntries('refused'));
