@@ -1,4 +1,5 @@
 import type { SafetyTimer } from '@safety/core/timers/records';
+import { partition } from 'es-toolkit';
 import { enqueuePushes } from '../channels/push';
 import { handleDeadlines } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
@@ -19,8 +20,7 @@ async function promptOwners(tx: Transaction, timers: SafetyTimer[]): Promise<voi
 
 export const timerDeadlines = handleDeadlines('safetyTimer', {
   async run(tx, timers) {
-    const expiredTimers = timers.filter((timer) => isExpired(tx, timer));
-    const otherTimers = timers.filter((timer) => !isExpired(tx, timer));
+    const [expiredTimers, otherTimers] = partition(timers, (timer) => isExpired(tx, timer));
     await markMissed(tx, expiredTimers);
     await promptOwners(tx, otherTimers);
   },

@@ -62,8 +62,7 @@ export class Tokens {
     const cachedClaims = this.#verifiedClaims.get(token);
     if (cachedClaims) return cachedClaims;
     try {
-      await compactVerify(token, this.#key, { algorithms: [ALGORITHM] });
-      const { sub, sid, orgId, exp } = payloadSchema.parse(decodeJwt(token));
+      const { sub, sid, orgId, exp } = payloadSchema.parse(await this.#readVerifiedPayload(token));
       const claims = { orgId, userId: sub, sessionId: sid, expiryTime: exp * SECOND_MS };
       this.#verifiedClaims.set(token, claims);
       return claims;
@@ -81,10 +80,15 @@ export class Tokens {
 
   async verifySignOutToken(token: string): Promise<SessionKey> {
     try {
-      await compactVerify(token, this.#key, { algorithms: [ALGORITHM] });
-      return signOutPayloadSchema.parse(decodeJwt(token)).revokes;
+      return signOutPayloadSchema.parse(await this.#readVerifiedPayload(token)).revokes;
     } catch {
       throw new Problem('invalid', 'signOutToken: This server did not issue this token.');
     }
+  }
+
+  /** Rejects unless this server signed `token`. */
+  async #readVerifiedPayload(token: string): Promise<unknown> {
+    await compactVerify(token, this.#key, { algorithms: [ALGORITHM] });
+    return decodeJwt(token);
   }
 }

@@ -10,12 +10,18 @@ export interface Reactions {
   deadlineHandlers: DeadlineHandler[];
 }
 
+function getDeadlineAt(record: AnyRecord | undefined): string | null {
+  return record && 'deadlineAt' in record ? record.deadlineAt : null;
+}
+
 export function getDeadlineTime(record: AnyRecord | undefined): number {
-  return record && 'deadlineAt' in record && record.deadlineAt ? Date.parse(record.deadlineAt) : Infinity;
+  const deadlineAt = getDeadlineAt(record);
+  return deadlineAt ? Date.parse(deadlineAt) : Infinity;
 }
 
 function isDue(tx: Transaction, record: AnyRecord | undefined): boolean {
-  return Boolean(record && 'deadlineAt' in record && record.deadlineAt && record.deadlineAt <= tx.timestamp);
+  const deadlineAt = getDeadlineAt(record);
+  return deadlineAt !== null && deadlineAt <= tx.timestamp;
 }
 
 /** Runs `handler` on those of `ids` that are still due now that the lock is held. */
