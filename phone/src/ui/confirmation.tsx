@@ -50,10 +50,10 @@ export function confirmDiscard(t: Translate): Promise<boolean> {
 }
 
 export function cancelConfirmation(): void {
-  resolveRequest(false);
+  closeConfirmation(false);
 }
 
-function resolveRequest(isConfirmed: boolean): void {
+function closeConfirmation(isConfirmed: boolean): void {
   confirmationStore.getState().request?.resolve(isConfirmed);
   confirmationStore.setState({ request: null });
 }
@@ -96,7 +96,7 @@ export function ConfirmationHost(): ReactNode {
           </Stack>
         </ScrollView>
         <Stack gap="sm">
-          <Button label={confirmLabel} tone={tone} onPress={() => resolveRequest(true)} />
+          <Button label={confirmLabel} tone={tone} onPress={() => closeConfirmation(true)} />
           <Button label={cancelLabel} variant="outline" tone="neutral" onPress={cancelConfirmation} />
         </Stack>
       </Panel>
