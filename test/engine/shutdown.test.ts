@@ -12,7 +12,7 @@ test('a handler that outlives both its client and the database pool logs no erro
     headers: { authorization: `Bearer ${worker.token}` },
     signal: abortController.signal,
   }).catch(noop);
-  await expect.poll(() => listLockWaiters(scenario.databaseUrl)).toHaveLength(1);
+  await expect.poll(() => listLockWaiters(scenario.databaseUrl, 'relation')).toHaveLength(1);
 
   abortController.abort();
   const shutdown = scenario.stopServers();

@@ -50,10 +50,11 @@ export function holdOrgLock(databaseUrl, orgId) {
   return holdLock(databaseUrl, LOCK_ORG.text, [orgId]);
 }
 
-export function listLockWaiters(databaseUrl) {
+export function listLockWaiters(databaseUrl, waitEvent = 'advisory') {
   return querySql(
     databaseUrl,
-    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+    'SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = $1',
+    [waitEvent],
   );
 }
 
