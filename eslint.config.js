@@ -6,6 +6,8 @@ import typescript from 'typescript-eslint';
 const DIRECTORIES = ['core', 'client', 'server', 'phone', 'console', 'dev', 'test', 'bench'];
 const NODE_MODULES = '^node:';
 const UI_MODULES = '^(react|expo)';
+const PLATFORM_MODULES = '^(react-|expo)';
+const SHARED_HOOK_FILES = ['client/src/react/**', 'client/src/*/hooks.ts'];
 
 /** Restricts `directory` to imports from itself, `dependencies`, and packages outside `bannedPackages`. */
 function restrictImports(directory, dependencies, bannedPackages = []) {
@@ -47,13 +49,17 @@ export default defineConfig(
       ],
     },
   },
-  { files: ['phone/**', 'console/**', 'dev/phone/**'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['phone/**', 'console/**', 'dev/phone/**', ...SHARED_HOOK_FILES],
+    extends: [reactHooks.configs.flat.recommended],
+  },
   {
     files: ['core/**', 'client/**', 'phone/**'],
     rules: { 'no-restricted-properties': ['error', ...APIS_MISSING_IN_HERMES] },
   },
   restrictImports('core', [], [NODE_MODULES, UI_MODULES]),
   restrictImports('client', ['core'], [NODE_MODULES, UI_MODULES]),
+  { ...restrictImports('client', ['core'], [NODE_MODULES, PLATFORM_MODULES]), files: SHARED_HOOK_FILES },
   restrictImports('server', ['core'], [UI_MODULES]),
   restrictImports('phone', ['core', 'client'], [NODE_MODULES]),
   restrictImports('console', ['core', 'client'], [NODE_MODULES]),

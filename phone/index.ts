@@ -1,11 +1,10 @@
 // Hermes lacks crypto.getRandomValues and Intl.PluralRules, so their polyfills load before everything else.
 import 'react-native-get-random-values';
 import 'intl-pluralrules';
-
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './src/app/app';
-import { createRuntime } from './src/app/runtime';
+import { createRuntime } from './src/app/create-runtime';
 import { defineLocationTasks } from './src/device/background-location';
 import { createNativeDevice } from './src/device/native-device';
 

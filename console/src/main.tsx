@@ -7,7 +7,7 @@ import './ui/global.css';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { App } from './app/app';
-import { createBrowserClient } from './app/browser-client';
+import { createBrowserClient } from './shell/browser-client';
 
 const container = document.getElementById('root');
 if (!container) throw new Error('index.html has no element with id "root"');

@@ -1,8 +1,8 @@
+import './covered-screens.css';
 import { App } from '@safety/phone/app';
-import { createRuntime } from '@safety/phone/app/runtime';
+import { createRuntime } from '@safety/phone/app/create-runtime';
 import { registerRootComponent } from 'expo';
 import { createBrowserPhone } from './browser-phone';
-import './covered-screens.css';
 import { SystemUi } from './system-ui/system-ui';
 
 const phoneName = new URLSearchParams(location.search).get('phone') ?? 'default';

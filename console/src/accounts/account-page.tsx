@@ -1,8 +1,8 @@
 import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import { useOrg, useUser } from '@safety/client/react/record-hooks';
 import { administrationEndpoints } from '@safety/core/administration/endpoints';
 import type { ReactNode } from 'react';
-import { useOrg, useUser } from '../app/use-records';
 import { DownloadButton } from '../ui/download-button';
 import { formatCount } from '../ui/format';
 import { Page } from '../ui/page';

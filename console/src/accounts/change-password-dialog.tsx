@@ -1,7 +1,7 @@
 import { PasswordInput, Text } from '@mantine/core';
+import { useSession } from '@safety/client/react/session-hooks';
 import { administrationEndpoints, passwordChangeSchema } from '@safety/core/administration/endpoints';
 import type { ReactNode } from 'react';
-import { useSession } from '../app/session-context';
 import { FormDialog } from '../ui/form';
 import { useSchemaForm } from '../ui/use-schema-form';
 import { NewPasswordFields, requireRepeatedPassword } from './new-password-fields';

@@ -1,10 +1,10 @@
 import { Button } from '@mantine/core';
+import { useSession } from '@safety/client/react/session-hooks';
+import { useEndpoint } from '@safety/client/react/use-endpoint';
 import { administrationCommands } from '@safety/core/administration/commands';
 import { administrationEndpoints, type SignedInDevice } from '@safety/core/administration/endpoints';
 import { Bell, Monitor, MonitorSmartphone } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useSession } from '../app/session-context';
-import { useEndpoint } from '../app/use-endpoint';
 import { Annunciator } from '../ui/annunciator';
 import { Checklist, ChecklistRow } from '../ui/checklist';
 import { confirmAction } from '../ui/confirm';

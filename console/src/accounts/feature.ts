@@ -1,5 +1,5 @@
 import { ROLES } from '@safety/core/viewer';
-import type { ConsoleFeature } from '../app/console-feature';
+import type { ConsoleFeature } from '../shell/console-feature';
 
 export const ACCOUNT_PATH = '/account';
 

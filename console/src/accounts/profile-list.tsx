@@ -1,6 +1,6 @@
+import { useRecords } from '@safety/client/react/record-hooks';
 import type { User } from '@safety/core/accounts/records';
 import type { ReactNode } from 'react';
-import { useRecords } from '../app/use-records';
 import { Checklist, ChecklistRow } from '../ui/checklist';
 import { compareText } from '../ui/format';
 import { ROLE_LABELS } from './roles';

@@ -1,8 +1,8 @@
 import { Stack, Title } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
 import type { ReactNode } from 'react';
-import { Brand } from '../app/brand';
-import { QueryProvider } from '../app/query-provider';
+import { Brand } from '../shell/brand';
+import { QueryProvider } from '../shell/query-provider';
 import classes from './public-page.module.css';
 
 /** The frame of a page that needs no session. */

@@ -4,7 +4,7 @@ import { Problem } from '@safety/core/problem';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { Link, useLocation } from 'react-router';
-import { publicApi, SERVER_URL } from '../app/browser-client';
+import { publicApi, SERVER_URL } from '../shell/browser-client';
 import { CopyField } from '../ui/copy-field';
 import { Form } from '../ui/form';
 import { Notice } from '../ui/notice';

@@ -1,10 +1,10 @@
 import { Checkbox, Textarea, TextInput } from '@mantine/core';
+import { useRecords } from '@safety/client/react/record-hooks';
+import { useHasSynced, useSession } from '@safety/client/react/session-hooks';
 import { incidentCommands } from '@safety/core/incidents/commands';
 import type { Category } from '@safety/core/incidents/records';
 import { Check, EyeOff, Pencil, Tags } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
-import { useSession } from '../app/session-context';
-import { useHasSynced, useRecords } from '../app/use-records';
 import { Annunciator } from '../ui/annunciator';
 import { AddButton, IconButton } from '../ui/buttons';
 import { FormDialog } from '../ui/form';

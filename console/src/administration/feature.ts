@@ -1,5 +1,5 @@
 import { Building2, ClipboardCheck, Network, Tags, Users } from 'lucide-react';
-import type { ConsoleFeature } from '../app/console-feature';
+import type { ConsoleFeature } from '../shell/console-feature';
 
 export const administrationFeature: ConsoleFeature = {
   routes: [

@@ -1,11 +1,11 @@
 import { Button, NumberInput, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import { useOrg, useRecords } from '@safety/client/react/record-hooks';
+import { useHasSynced, useSession } from '@safety/client/react/session-hooks';
 import { accountCommands } from '@safety/core/accounts/commands';
 import { Pencil } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { SERVER_URL } from '../app/browser-client';
-import { useSession } from '../app/session-context';
-import { useHasSynced, useOrg, useRecords } from '../app/use-records';
+import { SERVER_URL } from '../shell/browser-client';
 import { Annunciator } from '../ui/annunciator';
 import { IconButton } from '../ui/buttons';
 import { Checklist, ChecklistRow } from '../ui/checklist';

@@ -6,7 +6,7 @@ import { RouterProvider } from 'react-router/dom';
 import { resolveCssVariables } from '../ui/colors';
 import { theme } from '../ui/theme';
 import { router } from './router';
-import { ClientContext } from './session-context';
+import { ClientContext } from '../shell/client-context';
 
 export function App({ client }: { client: Client }): ReactNode {
   return (

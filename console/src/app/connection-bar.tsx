@@ -1,4 +1,5 @@
 import { Button, Text } from '@mantine/core';
+import { useSession, useSessionState } from '@safety/client/react/session-hooks';
 import type { ConnectionState } from '@safety/client/sync/synchronizer';
 import type { Tone } from '@safety/core/palette';
 import { Radio, RefreshCw, WifiOff, type LucideIcon } from 'lucide-react';
@@ -6,7 +7,6 @@ import type { ReactNode } from 'react';
 import { Annunciator } from '../ui/annunciator';
 import { formatDateTime } from '../ui/format';
 import classes from './connection-bar.module.css';
-import { useSession, useSessionState } from './session-context';
 
 const CONNECTION_STATUSES: Record<ConnectionState, { tone: Tone; icon: LucideIcon; label: string }> = {
   connecting: { tone: 'caution', icon: RefreshCw, label: 'Connecting' },

@@ -9,7 +9,7 @@ import { incidentsFeature } from '../incidents/feature';
 import { mustersFeature } from '../musters/feature';
 import { operationsFeature } from '../operations/feature';
 import { placesFeature } from '../places/feature';
-import type { ConsoleFeature, RailEntry } from './console-feature';
+import type { ConsoleFeature, RailEntry } from '../shell/console-feature';
 
 /** In the order of their rail entries. */
 const FEATURES: ConsoleFeature[] = [

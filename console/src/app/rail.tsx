@@ -1,18 +1,18 @@
 import { Box, Text } from '@mantine/core';
+import { useOrg, useUser } from '@safety/client/react/record-hooks';
 import { CircleUserRound, LogOut } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { NavLink, useNavigate } from 'react-router';
 import { ACCOUNT_PATH } from '../accounts/feature';
 import { ROLE_LABELS } from '../accounts/roles';
+import { Brand } from '../shell/brand';
+import { useClient } from '../shell/client-context';
+import { RAIL_GROUPS } from '../shell/console-feature';
 import { IconButton } from '../ui/buttons';
 import { SectionCaption } from '../ui/section-caption';
-import { Brand } from './brand';
 import { ConnectionAnnunciator } from './connection-bar';
-import { RAIL_GROUPS } from './console-feature';
 import { listRailEntries } from './features';
 import classes from './rail.module.css';
-import { useClient } from './session-context';
-import { useOrg, useUser } from './use-records';
 
 export function Rail({ onNavigate }: { onNavigate?: () => void }): ReactNode {
   const client = useClient();

@@ -1,4 +1,5 @@
 import { Button } from '@mantine/core';
+import { useUser } from '@safety/client/react/record-hooks';
 import type { Role } from '@safety/core/viewer';
 import { Compass, Lock, TriangleAlert, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -7,7 +8,6 @@ import { Page } from '../ui/page';
 import { Panel } from '../ui/panel';
 import { EmptyState } from '../ui/states';
 import { getHomePath } from './features';
-import { useUser } from './use-records';
 
 export function HomeRedirect(): ReactNode {
   return <Navigate to={getHomePath(useUser().role)} replace />;

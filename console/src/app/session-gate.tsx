@@ -1,15 +1,17 @@
+import { SessionContext } from '@safety/client/react/contexts';
+import { useSession, useSessionState } from '@safety/client/react/session-hooks';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { SignInPage } from '../accounts/sign-in-page';
+import { useClient } from '../shell/client-context';
+import { QueryProvider } from '../shell/query-provider';
 import { LoadingState } from '../ui/states';
-import { QueryProvider } from './query-provider';
-import { SessionContext, useClient, useSession, useSessionState } from './session-context';
-import { Shell } from './shell';
+import { Layout } from './layout';
 
 function SessionContent(): ReactNode {
   const session = useSession();
   const isExpired = useSessionState((state) => state.isExpired);
-  if (!isExpired) return <Shell />;
+  if (!isExpired) return <Layout />;
   return (
     <SignInPage
       email={session.getUser().email}

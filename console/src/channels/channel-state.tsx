@@ -1,9 +1,9 @@
+import { useEndpoint } from '@safety/client/react/use-endpoint';
 import { channelEndpoints, type ChannelStatus } from '@safety/core/channels/endpoints';
 import { SECOND_MS } from '@safety/core/time';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { CircleHelp } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useEndpoint } from '../app/use-endpoint';
 import { Annunciator } from '../ui/annunciator';
 import { formatDateTime } from '../ui/format';
 

@@ -1,7 +1,7 @@
 import { Code } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import { useUser } from '@safety/client/react/record-hooks';
 import type { ReactNode } from 'react';
-import { useUser } from '../app/use-records';
 import { Page } from '../ui/page';
 import { QueryResult } from '../ui/states';
 import { ChannelPanel } from './channel-panel';

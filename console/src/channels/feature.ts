@@ -1,5 +1,5 @@
 import { RadioTower } from 'lucide-react';
-import type { ConsoleFeature } from '../app/console-feature';
+import type { ConsoleFeature } from '../shell/console-feature';
 
 export const channelsFeature: ConsoleFeature = {
   routes: [

@@ -1,9 +1,9 @@
 import { Button, Group, Input, NativeSelect, Text, Textarea, TextInput } from '@mantine/core';
+import { useSession } from '@safety/client/react/session-hooks';
 import { channelEndpoints } from '@safety/core/channels/endpoints';
 import { smsGatewaySchema, type SmsGateway } from '@safety/core/channels/records';
 import { Plus, Trash2 } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useSession } from '../app/session-context';
 import { IconButton } from '../ui/buttons';
 import { FormDialog } from '../ui/form';
 import { useSchemaForm } from '../ui/use-schema-form';

@@ -1,10 +1,10 @@
 import { Button, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import { useSession } from '@safety/client/react/session-hooks';
 import { channelEndpoints, type ChannelStatus } from '@safety/core/channels/endpoints';
 import { useMutation } from '@tanstack/react-query';
 import { Check } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useSession } from '../app/session-context';
 import { Annunciator } from '../ui/annunciator';
 import { confirmAction } from '../ui/confirm';
 import { notifyError } from '../ui/feedback';

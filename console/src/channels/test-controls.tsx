@@ -1,5 +1,7 @@
 import { Button, Select, TextInput } from '@mantine/core';
 import type { Api } from '@safety/client/api';
+import { useRecords, useUser } from '@safety/client/react/record-hooks';
+import { useSession } from '@safety/client/react/session-hooks';
 import { channelEndpoints, type ChannelTest } from '@safety/core/channels/endpoints';
 import { phoneNumberSchema } from '@safety/core/fields';
 import { Problem } from '@safety/core/problem';
@@ -7,8 +9,6 @@ import { useMutation } from '@tanstack/react-query';
 import { Send } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { useSession } from '../app/session-context';
-import { useRecords, useUser } from '../app/use-records';
 import { notifyError, notifySuccess } from '../ui/feedback';
 import { FormDialog } from '../ui/form';
 import { getPickerProps } from '../ui/picker-props';

@@ -1,8 +1,8 @@
 import { Checkbox, SimpleGrid, TextInput } from '@mantine/core';
+import { useSession } from '@safety/client/react/session-hooks';
 import { channelEndpoints } from '@safety/core/channels/endpoints';
 import { WEBHOOK_EVENTS, webhookInputSchema, type WebhookEvent } from '@safety/core/channels/records';
 import { useState, type ReactNode } from 'react';
-import { useSession } from '../app/session-context';
 import { FormDialog } from '../ui/form';
 import { SecretDialog } from '../ui/secret-dialog';
 import type { EditorProps } from '../ui/use-editor';

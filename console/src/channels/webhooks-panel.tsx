@@ -1,8 +1,8 @@
 import { Button, Group } from '@mantine/core';
+import { useSession } from '@safety/client/react/session-hooks';
 import { channelEndpoints, MAX_WEBHOOKS, type ChannelStatus } from '@safety/core/channels/endpoints';
 import { Pencil, Trash2, Webhook } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useSession } from '../app/session-context';
 import { IconButton } from '../ui/buttons';
 import { Checklist, ChecklistRow } from '../ui/checklist';
 import { confirmAction } from '../ui/confirm';

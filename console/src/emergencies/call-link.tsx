@@ -1,9 +1,9 @@
 import { ActionIcon, Button, Tooltip } from '@mantine/core';
+import { useRecord, useRecords } from '@safety/client/react/record-hooks';
 import { handlingMessages, KIND_NAMES } from '@safety/core/emergencies/messages';
 import { findOpenDuress } from '@safety/core/emergencies/status';
 import { Phone, PhoneOff } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useRecord, useRecords } from '../app/use-records';
 import { Annunciator } from '../ui/annunciator';
 import { t } from '../ui/format';
 

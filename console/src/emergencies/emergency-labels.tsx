@@ -1,4 +1,5 @@
 import { VisuallyHidden } from '@mantine/core';
+import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import type { Emergency, EmergencyKind } from '@safety/core/emergencies/records';
 import { formatEmergencyKind, formatEmergencyStatus } from '@safety/core/emergencies/wording';
@@ -6,7 +7,6 @@ import { LifeBuoy, PhoneOff, Siren, TimerOff, type LucideIcon } from 'lucide-rea
 import type { ReactNode } from 'react';
 import { Annunciator } from '../ui/annunciator';
 import { joinDetails, t } from '../ui/format';
-import { useOpenEmergencies } from './use-emergencies';
 
 export const KIND_ICONS: Record<EmergencyKind, LucideIcon> = {
   sos: Siren,

@@ -1,5 +1,7 @@
 import { Anchor, Button, Group, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import { useRecord, useRecords } from '@safety/client/react/record-hooks';
+import { useHasSynced } from '@safety/client/react/session-hooks';
 import { messages as alertMessages } from '@safety/core/alerts/messages';
 import { handlingMessages, KIND_NAMES } from '@safety/core/emergencies/messages';
 import type { Emergency } from '@safety/core/emergencies/records';
@@ -7,8 +9,7 @@ import { findOpenDuress, getStatusTone } from '@safety/core/emergencies/status';
 import { SearchX } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link, useParams } from 'react-router';
-import { getEmergencyPath, OPERATIONS_PATH } from '../app/paths';
-import { useHasSynced, useRecord, useRecords } from '../app/use-records';
+import { getEmergencyPath, OPERATIONS_PATH } from '../shell/paths';
 import { Columns } from '../ui/columns';
 import { formatDateTime, joinDetails, t } from '../ui/format';
 import { Notice } from '../ui/notice';

@@ -1,4 +1,6 @@
 import { Box, Button, CopyButton, Text } from '@mantine/core';
+import { usePlaces } from '@safety/client/places/hooks';
+import { useServerTime } from '@safety/client/react/use-server-time';
 import { handlingMessages } from '@safety/core/emergencies/messages';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { isPositionLive } from '@safety/core/emergencies/status';
@@ -9,11 +11,9 @@ import { createSurroundingsCamera, type MapCamera } from '@safety/core/maps/came
 import { hasStreetsAt } from '@safety/core/maps/map-style';
 import { Copy, MapPinOff, Navigation, Radio } from 'lucide-react';
 import { useMemo, type ReactNode } from 'react';
-import { useServerTime } from '../app/use-server-time';
 import { LazySafetyMap } from '../maps/lazy-safety-map';
 import { useBasemap } from '../maps/use-basemap';
 import { useCamera } from '../maps/use-camera';
-import { usePlaces } from '../places/use-places';
 import { Annunciator } from '../ui/annunciator';
 import { Columns } from '../ui/columns';
 import { formatter, t } from '../ui/format';

@@ -1,10 +1,10 @@
 import { Button } from '@mantine/core';
+import { useServerTime } from '@safety/client/react/use-server-time';
 import { GROUP_NAMES, handlingMessages } from '@safety/core/emergencies/messages';
 import type { Emergency, Recipient } from '@safety/core/emergencies/records';
 import { sortBy } from 'es-toolkit';
 import { ChevronsUp, Hand } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useServerTime } from '../app/use-server-time';
 import { Annunciator } from '../ui/annunciator';
 import { ChecklistRow } from '../ui/checklist';
 import { confirmAction } from '../ui/confirm';

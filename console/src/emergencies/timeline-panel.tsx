@@ -1,10 +1,10 @@
 import { Box, Button, Text, Textarea } from '@mantine/core';
+import { useServerTime } from '@safety/client/react/use-server-time';
 import { MAX_NOTE_LENGTH, noteUpdateSchema } from '@safety/core/emergencies/commands';
 import { handlingMessages } from '@safety/core/emergencies/messages';
 import type { Emergency, TimelineEntry } from '@safety/core/emergencies/records';
 import { formatTimelineEntry } from '@safety/core/emergencies/wording';
 import type { ReactNode } from 'react';
-import { useServerTime } from '../app/use-server-time';
 import { FormDialog } from '../ui/form';
 import { formatter, t } from '../ui/format';
 import { Panel } from '../ui/panel';

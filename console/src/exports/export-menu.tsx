@@ -1,5 +1,6 @@
 import { Button, Menu, Text } from '@mantine/core';
 import { formatPath } from '@safety/client/api';
+import { useSession } from '@safety/client/react/session-hooks';
 import {
   EXPORT_FORMATS,
   getExportPath,
@@ -10,8 +11,7 @@ import { toTimestamp } from '@safety/core/time';
 import { useMutation } from '@tanstack/react-query';
 import { ChevronDown, Download } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { downloadFile } from '../app/download-file';
-import { useSession } from '../app/session-context';
+import { downloadFile } from '../shell/download-file';
 import { notifyError } from '../ui/feedback';
 
 const FORMAT_WORDING: Record<ExportFormat, { label: string; description: string }> = {

@@ -1,5 +1,5 @@
 import { Rss } from 'lucide-react';
-import type { ConsoleFeature } from '../app/console-feature';
+import type { ConsoleFeature } from '../shell/console-feature';
 
 export const hazardsFeature: ConsoleFeature = {
   routes: [

@@ -1,4 +1,5 @@
 import { Button, Group, MultiSelect, NativeSelect, Radio, Stack, Text, TextInput } from '@mantine/core';
+import { useSession } from '@safety/client/react/session-hooks';
 import { COUNTRY_CODES } from '@safety/core/geography/countries';
 import {
   feedInputSchema,
@@ -7,7 +8,6 @@ import {
   type HazardFeed,
 } from '@safety/core/hazards/endpoints';
 import type { ReactNode } from 'react';
-import { useSession } from '../app/session-context';
 import { formatCountryValue } from '../incidents/incident-labels';
 import { SEVERITY_OPTIONS } from '../incidents/incident-options';
 import { FormDialog } from '../ui/form';

@@ -1,9 +1,9 @@
 import { Button } from '@mantine/core';
+import { useSession } from '@safety/client/react/session-hooks';
 import { hazardEndpoints, type FeedReport, type HazardFeed } from '@safety/core/hazards/endpoints';
 import { useMutation } from '@tanstack/react-query';
 import { Hourglass, Pencil, Trash2 } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useSession } from '../app/session-context';
 import { formatCountryValue } from '../incidents/incident-labels';
 import { Annunciator } from '../ui/annunciator';
 import { IconButton } from '../ui/buttons';

@@ -1,8 +1,8 @@
+import { useEndpoint } from '@safety/client/react/use-endpoint';
 import { hazardEndpoints, POLL_INTERVAL_MS } from '@safety/core/hazards/endpoints';
 import { MINUTE_MS, SECOND_MS } from '@safety/core/time';
 import { Rss } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useEndpoint } from '../app/use-endpoint';
 import { AddButton } from '../ui/buttons';
 import { Page } from '../ui/page';
 import { Panel } from '../ui/panel';

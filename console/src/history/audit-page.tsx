@@ -1,4 +1,5 @@
 import { Anchor } from '@mantine/core';
+import { useRecord, useRecords } from '@safety/client/react/record-hooks';
 import { idSchema } from '@safety/core/fields';
 import { COMMAND_LABELS, formatAuditAction } from '@safety/core/history/audit-actions';
 import { historyEndpoints } from '@safety/core/history/endpoints';
@@ -7,25 +8,24 @@ import { capitalize, lowerCase } from 'es-toolkit';
 import { ScrollText } from 'lucide-react';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Link } from 'react-router';
-import { useRecord, useRecords } from '../app/use-records';
 import { ExportMenu } from '../exports/export-menu';
-import { Annunciator } from '../ui/annunciator';
-import { Page } from '../ui/page';
-import { getPickerProps } from '../ui/picker-props';
-import { EmptyState } from '../ui/states';
-import type { Column } from '../ui/table/row-table';
-import { SecondaryLine, TimeCell } from './cells';
+import { SecondaryLine, TimeCell } from '../lists/cells';
 import {
   DateRangeFilter,
   FilterBar,
   PickerFilter,
   SelectFilter,
   TextFilter,
-} from './filters/filter-controls';
-import { useFilters } from './filters/use-filters';
-import { formatLateArrival } from './format';
-import { PagedTable } from './paging/paged-table';
-import { usePagedEndpoint } from './paging/use-paged-endpoint';
+} from '../lists/filters/filter-controls';
+import { useFilters } from '../lists/filters/use-filters';
+import { formatLateArrival } from '../lists/format';
+import { PagedTable } from '../lists/paging/paged-table';
+import { usePagedEndpoint } from '../lists/paging/use-paged-endpoint';
+import { Annunciator } from '../ui/annunciator';
+import { Page } from '../ui/page';
+import { getPickerProps } from '../ui/picker-props';
+import { EmptyState } from '../ui/states';
+import type { Column } from '../ui/table/row-table';
 
 const SHORT_ID_LENGTH = 8;
 

@@ -1,7 +1,7 @@
 import { TEAM_MANAGER_ROLES } from '@safety/core/accounts/records';
 import { HISTORY_ROLES } from '@safety/core/history/endpoints';
 import { ChartColumn, ScrollText } from 'lucide-react';
-import type { ConsoleFeature } from '../app/console-feature';
+import type { ConsoleFeature } from '../shell/console-feature';
 
 export const historyFeature: ConsoleFeature = {
   routes: [

@@ -1,7 +1,7 @@
+import { useUser } from '@safety/client/react/record-hooks';
 import { TEAM_MANAGER_ROLES } from '@safety/core/accounts/records';
 import type { ReactNode } from 'react';
 import { NavLink } from 'react-router';
-import { useUser } from '../app/use-records';
 import { Page } from '../ui/page';
 import classes from './reports-layout.module.css';
 

@@ -1,6 +1,6 @@
 import { IMPORT_ROLES } from '@safety/core/imports/report';
 import { Upload } from 'lucide-react';
-import type { ConsoleFeature } from '../app/console-feature';
+import type { ConsoleFeature } from '../shell/console-feature';
 
 export const importsFeature: ConsoleFeature = {
   routes: [

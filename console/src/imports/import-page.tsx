@@ -1,6 +1,6 @@
+import { useUser } from '@safety/client/react/record-hooks';
 import { listImportKinds } from '@safety/core/imports/report';
 import type { ReactNode } from 'react';
-import { useUser } from '../app/use-records';
 import { Page } from '../ui/page';
 import { useSearchParam } from '../ui/use-search-param';
 import { FilePanel } from './file-panel';

@@ -9,7 +9,7 @@ import {
   type ImportResult,
 } from '@safety/core/imports/upload';
 import { Problem } from '@safety/core/problem';
-import { fetchAuthorized } from '../app/fetch-authorized';
+import { fetchAuthorized } from '../shell/fetch-authorized';
 
 export interface ImportRequest {
   kind: ImportKind;

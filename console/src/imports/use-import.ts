@@ -1,8 +1,8 @@
+import { useSession } from '@safety/client/react/session-hooks';
 import type { ColumnMapping } from '@safety/core/imports/report';
 import type { ImportProgress, ImportResult } from '@safety/core/imports/upload';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
-import { useSession } from '../app/session-context';
 import { uploadFile, type ImportRequest } from './upload-file';
 
 interface ImportState {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ListFilter } from '../history/filters/filter-controls';
+import { ListFilter } from '../lists/filters/filter-controls';
 import { useCategoryOptions } from './incident-options';
 
 export function CategoryFilter({ label }: { label: string }): ReactNode {

@@ -1,11 +1,11 @@
 import { MultiSelect, NativeSelect, SimpleGrid, Textarea, TextInput } from '@mantine/core';
+import { useSession } from '@safety/client/react/session-hooks';
 import { formatCoordinates } from '@safety/core/formatting';
 import { MAX_COORDINATES_LENGTH, parseCoordinates } from '@safety/core/geography/coordinates';
 import { incidentCommands } from '@safety/core/incidents/commands';
 import type { Incident } from '@safety/core/incidents/records';
 import { isEqual, pickBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { useSession } from '../app/session-context';
 import { FormDialog } from '../ui/form';
 import { useSchemaForm } from '../ui/use-schema-form';
 import { changedValuesSchema, createCorrectionValues } from './correction-form';

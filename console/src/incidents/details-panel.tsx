@@ -1,11 +1,11 @@
 import { Anchor } from '@mantine/core';
+import { useRecord } from '@safety/client/react/record-hooks';
 import { partyLabels, severityDefinitions } from '@safety/core/incidents/messages';
 import type { Incident } from '@safety/core/incidents/records';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { useRecord } from '../app/use-records';
-import { SecondaryLine } from '../history/cells';
-import { FactList } from '../history/fact-list';
+import { SecondaryLine } from '../lists/cells';
+import { FactList } from '../lists/fact-list';
 import { formatDateTime, t } from '../ui/format';
 import { Panel } from '../ui/panel';
 import { SeverityBadge } from './incident-labels';

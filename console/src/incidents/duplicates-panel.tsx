@@ -3,9 +3,9 @@ import { incidentEndpoints, MAX_PAGE_SIZE } from '@safety/core/incidents/endpoin
 import type { Incident } from '@safety/core/incidents/records';
 import { addToTimestamp } from '@safety/core/time';
 import { useEffect, type ReactNode } from 'react';
-import { getIncidentPath } from '../app/paths';
-import { LinkCell } from '../history/cells';
-import { usePagedEndpoint } from '../history/paging/use-paged-endpoint';
+import { getIncidentPath } from '../shell/paths';
+import { LinkCell } from '../lists/cells';
+import { usePagedEndpoint } from '../lists/paging/use-paged-endpoint';
 import { Checklist, ChecklistRow } from '../ui/checklist';
 import { describeError } from '../ui/feedback';
 import { formatDateTime, formatter } from '../ui/format';

@@ -1,6 +1,6 @@
 import { HISTORY_ROLES } from '@safety/core/history/endpoints';
 import { ListFilter } from 'lucide-react';
-import type { ConsoleFeature } from '../app/console-feature';
+import type { ConsoleFeature } from '../shell/console-feature';
 
 export const incidentsFeature: ConsoleFeature = {
   routes: [

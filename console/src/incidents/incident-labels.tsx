@@ -1,4 +1,5 @@
 import { Center, Group } from '@mantine/core';
+import { useRecord } from '@safety/client/react/record-hooks';
 import { getCountryName } from '@safety/core/geography/countries';
 import { formatLocality } from '@safety/core/geography/locality';
 import { AT_SEA } from '@safety/core/incidents/filters';
@@ -7,7 +8,6 @@ import type { Incident, IncidentStatus, Severity } from '@safety/core/incidents/
 import { SEVERITY_COLORS } from '@safety/core/palette';
 import { Clock, Undo2, X } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useRecord } from '../app/use-records';
 import { Annunciator, type AnnunciatorProps } from '../ui/annunciator';
 import { joinDetails, t } from '../ui/format';
 

@@ -1,9 +1,9 @@
+import { useRecords } from '@safety/client/react/record-hooks';
 import { COUNTRY_CODES } from '@safety/core/geography/countries';
 import { AT_SEA } from '@safety/core/incidents/filters';
 import { partyLabels, severityNames, statusLabels } from '@safety/core/incidents/messages';
 import { omit } from 'es-toolkit';
-import { useRecords } from '../app/use-records';
-import { listMessageOptions, type Option } from '../history/filters/options';
+import { listMessageOptions, type Option } from '../lists/filters/options';
 import { listOptions } from '../ui/picker-props';
 import { formatCountryValue } from './incident-labels';
 

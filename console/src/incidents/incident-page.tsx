@@ -1,14 +1,14 @@
 import { Button, Grid, Stack, Text } from '@mantine/core';
 import { useDidUpdate, useDisclosure } from '@mantine/hooks';
+import { useRecord, useUser } from '@safety/client/react/record-hooks';
+import { useEndpoint } from '@safety/client/react/use-endpoint';
 import { incidentEndpoints } from '@safety/core/incidents/endpoints';
 import { statusLabels } from '@safety/core/incidents/messages';
 import type { Incident } from '@safety/core/incidents/records';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
-import { useEndpoint } from '../app/use-endpoint';
-import { useRecord, useUser } from '../app/use-records';
-import { TypedText } from '../history/cells';
-import { QueryPage } from '../history/query-page';
+import { TypedText } from '../lists/cells';
+import { QueryPage } from '../lists/query-page';
 import { t } from '../ui/format';
 import { Notice } from '../ui/notice';
 import { Page } from '../ui/page';

@@ -10,11 +10,11 @@ import {
   type ImageProps,
 } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import { useSession } from '@safety/client/react/session-hooks';
 import { formatThumbnailUrl } from '@safety/core/incidents/photos';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, type ReactNode } from 'react';
-import { fetchFile } from '../app/download-file';
-import { useSession } from '../app/session-context';
+import { fetchFile } from '../shell/download-file';
 
 /** An `<img src>` cannot send the bearer token, so the image is fetched and shown from an object URL. */
 function AuthorizedImage({ path, ...imageProps }: ImageProps & { path: string; alt: string }): ReactNode {

@@ -1,9 +1,9 @@
 import { Button, Text, Textarea } from '@mantine/core';
+import { useSession } from '@safety/client/react/session-hooks';
 import { incidentCommands } from '@safety/core/incidents/commands';
 import type { Incident } from '@safety/core/incidents/records';
 import { canApplyDecision, decisionSchema } from '@safety/core/incidents/review';
 import { useState, type ReactNode } from 'react';
-import { useSession } from '../app/session-context';
 import { confirmAction } from '../ui/confirm';
 import { FormDialog } from '../ui/form';
 import { useSchemaForm } from '../ui/use-schema-form';

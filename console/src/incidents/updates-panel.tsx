@@ -1,10 +1,10 @@
 import { Button, Textarea } from '@mantine/core';
+import { useSession } from '@safety/client/react/session-hooks';
 import { incidentCommands } from '@safety/core/incidents/commands';
 import type { Incident, IncidentUpdate } from '@safety/core/incidents/records';
 import { updateInputSchema } from '@safety/core/incidents/review';
 import type { ReactNode } from 'react';
-import { useSession } from '../app/session-context';
-import { TimeCell, TypedText } from '../history/cells';
+import { TimeCell, TypedText } from '../lists/cells';
 import { FormDialog } from '../ui/form';
 import { Panel } from '../ui/panel';
 import { RowTable, type Column } from '../ui/table/row-table';

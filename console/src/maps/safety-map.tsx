@@ -1,3 +1,4 @@
+import { useSession } from '@safety/client/react/session-hooks';
 import { createIncidentSources } from '@safety/core/maps/incident-sources';
 import { resolveMapStyle } from '@safety/core/maps/map-style';
 import type { MapProps } from '@safety/core/maps/map-view';
@@ -5,7 +6,6 @@ import { createOverlay } from '@safety/core/maps/overlay';
 import type { OverlayOptions } from '@safety/core/maps/overlay-source';
 import { AttributionControl, NavigationControl } from '@vis.gl/react-maplibre';
 import { useMemo, type CSSProperties, type ReactNode } from 'react';
-import { useSession } from '../app/session-context';
 import { GlMapView } from './gl-map-view';
 import { useBasemap } from './use-basemap';
 

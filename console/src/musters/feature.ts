@@ -1,7 +1,7 @@
 import { TEAM_MANAGER_ROLES } from '@safety/core/accounts/records';
 import { Megaphone } from 'lucide-react';
-import type { ConsoleFeature } from '../app/console-feature';
-import { getBoardPath, MUSTERS_PATH } from '../app/paths';
+import type { ConsoleFeature } from '../shell/console-feature';
+import { getBoardPath, MUSTERS_PATH } from '../shell/paths';
 
 export const mustersFeature: ConsoleFeature = {
   routes: [

@@ -1,9 +1,9 @@
 import { Text } from '@mantine/core';
+import { useHasSynced } from '@safety/client/react/session-hooks';
+import { useManagedTeams } from '@safety/client/team/hooks';
 import type { TeamRequest } from '@safety/core/musters/records';
 import { Megaphone } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useHasSynced } from '../app/use-records';
-import { useManagedTeams } from '../team/use-team';
 import { formatDateTime } from '../ui/format';
 import { Page } from '../ui/page';
 import { Panel } from '../ui/panel';

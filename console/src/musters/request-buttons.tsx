@@ -1,8 +1,8 @@
 import { Button } from '@mantine/core';
+import { useManagedTeams } from '@safety/client/team/hooks';
 import { boardMessages } from '@safety/core/musters/messages';
 import { Megaphone } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useManagedTeams } from '../team/use-team';
 import { t } from '../ui/format';
 import { useEditor } from '../ui/use-editor';
 import { RequestDialog } from './request-dialog';

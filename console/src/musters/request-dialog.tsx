@@ -1,14 +1,14 @@
 import { Anchor, Checkbox, MultiSelect, NativeSelect, Textarea } from '@mantine/core';
 import { selectTeamMembers } from '@safety/client/musters/selectors';
+import { useRecords } from '@safety/client/react/record-hooks';
+import { useHasSynced, useSession } from '@safety/client/react/session-hooks';
 import type { Team } from '@safety/core/accounts/records';
 import { MAX_ASSEMBLY_POINTS, MAX_MESSAGE_LENGTH, musterCommands } from '@safety/core/musters/commands';
 import { boardMessages, requestMessages } from '@safety/core/musters/messages';
 import type { TeamRequest } from '@safety/core/musters/records';
 import type { ReactNode } from 'react';
 import { Link, useNavigate } from 'react-router';
-import { getBoardPath } from '../app/paths';
-import { useSession } from '../app/session-context';
-import { useHasSynced, useRecords } from '../app/use-records';
+import { getBoardPath } from '../shell/paths';
 import { FormDialog } from '../ui/form';
 import { t } from '../ui/format';
 import { Notice } from '../ui/notice';

@@ -1,4 +1,7 @@
 import { Anchor, Progress, Stack, Text } from '@mantine/core';
+import { useBoard } from '@safety/client/musters/hooks';
+import { useRecords } from '@safety/client/react/record-hooks';
+import { useHasSynced } from '@safety/client/react/session-hooks';
 import { markDrill } from '@safety/core/emergencies/wording';
 import { BOARD_GROUPS, GROUP_TONES, type Board } from '@safety/core/musters/board';
 import { boardMessages, requestKindLabels } from '@safety/core/musters/messages';
@@ -8,11 +11,9 @@ import type { Tone } from '@safety/core/palette';
 import { Lock, Radio } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
-import { getBoardPath } from '../app/paths';
-import { useHasSynced, useRecords } from '../app/use-records';
+import { getBoardPath } from '../shell/paths';
 import { Annunciator } from '../ui/annunciator';
 import { joinDetails, summarizeNames, t } from '../ui/format';
-import { useBoard } from './use-requests';
 
 /** "Drill: Muster · Field team". */
 export function useRequestTitle({ kind, drill, teamIds }: TeamRequest): string {

@@ -1,5 +1,8 @@
 import { Anchor, Text } from '@mantine/core';
 import { isUnreadAlert, listOtherAlerts } from '@safety/client/alerts/selectors';
+import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
+import { useRecord, useRecords } from '@safety/client/react/record-hooks';
+import { useSession } from '@safety/client/react/session-hooks';
 import { alertCommands } from '@safety/core/alerts/commands';
 import type { Alert } from '@safety/core/alerts/records';
 import { formatAlertText, formatAlertTitle } from '@safety/core/alerts/wording';
@@ -9,9 +12,7 @@ import { partition } from 'es-toolkit';
 import { Bell, Check, Megaphone } from 'lucide-react';
 import { useMemo, type ReactNode } from 'react';
 import { Link } from 'react-router';
-import { useSession } from '../app/session-context';
-import { useRecord, useRecords } from '../app/use-records';
-import { useOpenEmergencies } from '../emergencies/use-emergencies';
+import { getAlertPath } from '../alerts/alert-path';
 import { NearbyCheckInDialog } from '../musters/nearby-check-in-dialog';
 import { Annunciator } from '../ui/annunciator';
 import { IconButton } from '../ui/buttons';
@@ -20,7 +21,6 @@ import { notifyError } from '../ui/feedback';
 import { formatter, joinDetails, t } from '../ui/format';
 import { ListPanel } from '../ui/list-panel';
 import { useEditor } from '../ui/use-editor';
-import { getAlertPath } from './alert-path';
 
 function NearbyCheckInButton({ incidentId }: { incidentId: string }): ReactNode {
   const incident = useRecord('incident', incidentId);

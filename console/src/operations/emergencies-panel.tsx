@@ -1,8 +1,8 @@
+import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
+import { useSessionState } from '@safety/client/react/session-hooks';
 import { ShieldCheck, WifiOff } from 'lucide-react';
 import { useEffect, type ReactNode } from 'react';
-import { useSessionState } from '../app/session-context';
 import { playSirenOnce } from '../emergencies/alarm/siren';
-import { useOpenEmergencies } from '../emergencies/use-emergencies';
 import { Panel } from '../ui/panel';
 import { ShortList } from '../ui/short-list';
 import { EmptyState, LoadingState } from '../ui/states';

@@ -1,4 +1,5 @@
 import { Anchor, Button, Text } from '@mantine/core';
+import { useSession } from '@safety/client/react/session-hooks';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import { handlingMessages } from '@safety/core/emergencies/messages';
 import type { Emergency } from '@safety/core/emergencies/records';
@@ -11,10 +12,9 @@ import { memberMessages } from '@safety/core/team/messages';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
-import { getEmergencyPath } from '../app/paths';
-import { useSession } from '../app/session-context';
 import { AcknowledgeButton } from '../emergencies/acknowledge-button';
 import { formatHandlingStatus, KIND_ICONS, KindAnnunciator } from '../emergencies/emergency-labels';
+import { getEmergencyPath } from '../shell/paths';
 import { Annunciator } from '../ui/annunciator';
 import { notifyError } from '../ui/feedback';
 import { formatCount, formatter, joinDetails, t } from '../ui/format';

@@ -1,7 +1,7 @@
 import { TEAM_RESPONDER_ROLES } from '@safety/core/accounts/records';
 import { Radar } from 'lucide-react';
-import type { ConsoleFeature } from '../app/console-feature';
-import { getEmergencyPath, OPERATIONS_PATH } from '../app/paths';
+import type { ConsoleFeature } from '../shell/console-feature';
+import { getEmergencyPath, OPERATIONS_PATH } from '../shell/paths';
 import { Alarm } from '../emergencies/alarm/alarm';
 import { OpenCountBadge } from '../emergencies/emergency-labels';
 

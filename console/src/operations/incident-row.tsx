@@ -2,7 +2,7 @@ import { Anchor } from '@mantine/core';
 import type { Incident } from '@safety/core/incidents/records';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
-import { getIncidentPath } from '../app/paths';
+import { getIncidentPath } from '../shell/paths';
 import { formatIncidentLocation, SeverityBadge } from '../incidents/incident-labels';
 import { ChecklistRow } from '../ui/checklist';
 import { formatter, joinDetails } from '../ui/format';

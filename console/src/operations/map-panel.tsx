@@ -1,15 +1,15 @@
 import { Checkbox, Group } from '@mantine/core';
+import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
+import { usePlaces } from '@safety/client/places/hooks';
+import { useHasSynced } from '@safety/client/react/session-hooks';
 import type { Emergency } from '@safety/core/emergencies/records';
 import type { MapAnnotations, PersonMarker } from '@safety/core/maps/annotations';
 import { createOverviewCamera, type MapCamera } from '@safety/core/maps/camera';
 import type { MapSelection } from '@safety/core/maps/selection';
 import type { MemberStatus } from '@safety/core/team/member-status';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useHasSynced } from '../app/use-records';
-import { useOpenEmergencies } from '../emergencies/use-emergencies';
 import { LazySafetyMap } from '../maps/lazy-safety-map';
 import { useCamera } from '../maps/use-camera';
-import { usePlaces } from '../places/use-places';
 import { Panel } from '../ui/panel';
 import { MapSelectionList } from './map-selection-list';
 import { useTeamEmergencies, type TeamEmergency } from './use-team-emergencies';

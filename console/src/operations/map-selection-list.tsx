@@ -1,7 +1,7 @@
+import { useSession } from '@safety/client/react/session-hooks';
 import type { MapSelection } from '@safety/core/maps/selection';
 import type { MemberStatus } from '@safety/core/team/member-status';
 import type { ReactNode } from 'react';
-import { useSession } from '../app/session-context';
 import { describePlace } from '../places/place-summary';
 import { ChecklistRow } from '../ui/checklist';
 import { joinDetails } from '../ui/format';

@@ -1,10 +1,11 @@
 import { Stack } from '@mantine/core';
+import { usePresence } from '@safety/client/presence/hooks';
+import { useUser } from '@safety/client/react/record-hooks';
+import { useServerTime } from '@safety/client/react/use-server-time';
+import { useManagedMembers, useManagedTeams, useMemberStatuses } from '@safety/client/team/hooks';
 import type { ReactNode } from 'react';
-import { useUser } from '../app/use-records';
-import { useServerTime } from '../app/use-server-time';
 import { AlarmControls } from '../emergencies/alarm/alarm-setup';
 import { RequestButtons } from '../musters/request-buttons';
-import { useManagedTeams, useMemberStatuses } from '../team/use-team';
 import { Columns } from '../ui/columns';
 import { Page } from '../ui/page';
 import { AlertsPanel } from './alerts-panel';
@@ -19,7 +20,7 @@ import { TimersPanel } from './timers-panel';
 export function OperationsPage(): ReactNode {
   const { role } = useUser();
   const now = useServerTime();
-  const statuses = useMemberStatuses(now);
+  const statuses = useMemberStatuses(useManagedMembers(), usePresence(), now);
   const managesTeams = useManagedTeams().length > 0;
   const actions = (
     <>

@@ -1,7 +1,7 @@
 import { REVIEW_QUEUE_QUERY } from '@safety/client/incidents/selectors';
+import { useRecordQuery } from '@safety/client/react/record-hooks';
 import { ClipboardCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useRecordQuery } from '../app/use-records';
 import { Annunciator } from '../ui/annunciator';
 import { ListPanel } from '../ui/list-panel';
 import { IncidentRow } from './incident-row';

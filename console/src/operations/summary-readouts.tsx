@@ -1,11 +1,12 @@
 import { isUnreadAlert } from '@safety/client/alerts/selectors';
+import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
+import { useRecords } from '@safety/client/react/record-hooks';
+import { useIsCurrent } from '@safety/client/react/session-hooks';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import type { Tone } from '@safety/core/palette';
 import type { MemberStatus } from '@safety/core/team/member-status';
 import type { SyncStage } from '@safety/core/topics';
 import type { ReactNode } from 'react';
-import { useIsCurrent, useRecords } from '../app/use-records';
-import { useOpenEmergencies } from '../emergencies/use-emergencies';
 import { Columns } from '../ui/columns';
 import { Readout } from '../ui/readout';
 import { countUnanswered, useTeamEmergencies } from './use-team-emergencies';

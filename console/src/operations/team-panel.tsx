@@ -1,5 +1,6 @@
 import { Group, TextInput } from '@mantine/core';
 import { useInputState } from '@mantine/hooks';
+import { useIsPresenceLoaded } from '@safety/client/presence/hooks';
 import { createNameMatcher, toSearchKey } from '@safety/core/names';
 import { EMERGENCY_CONCERNS, type MemberStatus } from '@safety/core/team/member-status';
 import { concernLabels, memberMessages } from '@safety/core/team/messages';
@@ -7,7 +8,6 @@ import { listMemberDetails } from '@safety/core/team/wording';
 import { Moon, Search } from 'lucide-react';
 import { useMemo, type ReactNode } from 'react';
 import { CallIconButton } from '../emergencies/call-link';
-import { useIsPresenceLoaded } from '../team/use-team';
 import { Annunciator } from '../ui/annunciator';
 import { ChecklistRow } from '../ui/checklist';
 import { formatter, joinDetails, t } from '../ui/format';

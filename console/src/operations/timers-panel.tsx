@@ -1,9 +1,9 @@
+import { useServerTime } from '@safety/client/react/use-server-time';
 import type { MemberStatus } from '@safety/core/team/member-status';
 import { SECOND_MS } from '@safety/core/time';
 import type { SafetyTimer } from '@safety/core/timers/records';
 import { sortBy } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
-import { useServerTime } from '../app/use-server-time';
 import { Annunciator } from '../ui/annunciator';
 import { ChecklistRow } from '../ui/checklist';
 import { formatter, joinDetails } from '../ui/format';

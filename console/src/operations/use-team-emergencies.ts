@@ -1,9 +1,9 @@
 import { useThrottledValue } from '@mantine/hooks';
+import { useRecords, useUser } from '@safety/client/react/record-hooks';
 import type { EmergencyKind, EmergencyProgress } from '@safety/core/emergencies/records';
 import type { RecordOf } from '@safety/core/records';
 import { SECOND_MS } from '@safety/core/time';
 import { useMemo } from 'react';
-import { useRecords, useUser } from '../app/use-records';
 
 type SourceRecord = RecordOf<'sos' | 'response' | 'safetyTimer'>;
 

@@ -4,7 +4,7 @@ import type { MapViewProps } from '@safety/core/maps/map-view';
 import { useMemo, type ReactNode } from 'react';
 import { LazySafetyMap } from '../maps/lazy-safety-map';
 import { useCamera } from '../maps/use-camera';
-import { useOtherPlaces } from './use-places';
+import { useOtherPlaces } from './use-other-places';
 
 export const EDITOR_DIALOG_WIDTH = 1040;
 

@@ -1,6 +1,6 @@
 import { PLACE_EDITOR_ROLES } from '@safety/core/places/commands';
 import { MapPin } from 'lucide-react';
-import type { ConsoleFeature } from '../app/console-feature';
+import type { ConsoleFeature } from '../shell/console-feature';
 
 export const placesFeature: ConsoleFeature = {
   routes: [

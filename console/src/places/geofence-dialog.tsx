@@ -1,12 +1,12 @@
 import { Button, Group, Stack, Textarea, TextInput } from '@mantine/core';
+import { useSession } from '@safety/client/react/session-hooks';
+import { useManagedMembers } from '@safety/client/team/hooks';
 import type { Ring } from '@safety/core/geography/position';
 import { createRingEditingProps } from '@safety/core/maps/ring-editing';
 import { geofenceInputSchema, placeCommands } from '@safety/core/places/commands';
 import { MAX_POLYGON_VERTICES, MIN_POLYGON_VERTICES } from '@safety/core/places/polygon';
 import { compact, intersection } from 'es-toolkit';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useSession } from '../app/session-context';
-import { useManagedMembers } from '../team/use-team';
 import { Columns } from '../ui/columns';
 import { FormDialog } from '../ui/form';
 import type { EditorProps } from '../ui/use-editor';

@@ -1,4 +1,6 @@
 import { Button, Text } from '@mantine/core';
+import { usePlaces } from '@safety/client/places/hooks';
+import { useHasSynced, useSession } from '@safety/client/react/session-hooks';
 import { createOverviewCamera, type MapCamera } from '@safety/core/maps/camera';
 import type { MapSelection } from '@safety/core/maps/selection';
 import { placeCommands, type PlaceType } from '@safety/core/places/commands';
@@ -6,8 +8,6 @@ import { editorMessages, placeTypeNames } from '@safety/core/places/messages';
 import { Flag, LocateFixed, MapPin, Pencil, Pentagon, Trash2 } from 'lucide-react';
 import { useMemo, useState, type ReactNode } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { useSession } from '../app/session-context';
-import { useHasSynced } from '../app/use-records';
 import { LazySafetyMap } from '../maps/lazy-safety-map';
 import { useCamera } from '../maps/use-camera';
 import { IconButton } from '../ui/buttons';
@@ -23,7 +23,6 @@ import { createPlaceCamera } from './editor-map';
 import { GeofenceDialog } from './geofence-dialog';
 import { describePlace, type PlaceSummary } from './place-summary';
 import { PointDialog } from './point-dialog';
-import { usePlaces } from './use-places';
 
 const PLACE_TYPES: PlaceType[] = ['poi', 'assemblyPoint', 'geofence'];
 

@@ -1,4 +1,5 @@
 import { NativeSelect, Stack, Textarea, TextInput } from '@mantine/core';
+import { useSession } from '@safety/client/react/session-hooks';
 import { formatCoordinates } from '@safety/core/formatting';
 import { MAX_COORDINATES_LENGTH, parseCoordinates } from '@safety/core/geography/coordinates';
 import type { Point } from '@safety/core/geography/position';
@@ -7,7 +8,6 @@ import { placeTypeNames, poiTypeNames } from '@safety/core/places/messages';
 import { POI_TYPES } from '@safety/core/places/records';
 import { compact } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { useSession } from '../app/session-context';
 import { Columns } from '../ui/columns';
 import { FormDialog } from '../ui/form';
 import { t } from '../ui/format';

@@ -1,11 +1,11 @@
 import { Checkbox, Input, ScrollArea, Stack, Text, TextInput } from '@mantine/core';
 import { useInputState } from '@mantine/hooks';
+import { useManagedTeams } from '@safety/client/team/hooks';
 import type { User } from '@safety/core/accounts/records';
 import { createNameMatcher, toSearchKey } from '@safety/core/names';
 import { editorMessages } from '@safety/core/places/messages';
 import { difference, union } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
-import { useManagedTeams } from '../team/use-team';
 import { formatter, joinDetails, t } from '../ui/format';
 import { Notice } from '../ui/notice';
 

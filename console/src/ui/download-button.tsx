@@ -1,9 +1,9 @@
 import { Button } from '@mantine/core';
+import { useSession } from '@safety/client/react/session-hooks';
 import { useMutation } from '@tanstack/react-query';
 import { Download } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { downloadFile } from '../app/download-file';
-import { useSession } from '../app/session-context';
+import { downloadFile } from '../shell/download-file';
 import { notifyError } from './feedback';
 
 interface DownloadButtonProps {

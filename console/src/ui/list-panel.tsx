@@ -1,7 +1,7 @@
 import { Text } from '@mantine/core';
+import { useHasSynced } from '@safety/client/react/session-hooks';
 import type { SyncStage } from '@safety/core/topics';
 import type { ReactNode } from 'react';
-import { useHasSynced } from '../app/use-records';
 import { Panel } from './panel';
 import { ShortList } from './short-list';
 

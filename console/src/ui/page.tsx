@@ -2,7 +2,7 @@ import { Anchor, Box, Group, Stack, Text, Title } from '@mantine/core';
 import { ChevronLeft } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
-import { useTabTitlePart } from '../app/tab-title';
+import { useTabTitlePart } from '../shell/tab-title';
 
 const MAX_WIDTHS = { narrow: 800, regular: 1280, full: undefined };
 

@@ -1,8 +1,9 @@
+import { useUser } from '@safety/client/react/record-hooks';
+import { useSession, useSessionState } from '@safety/client/react/session-hooks';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
-import { useSession, useSessionState, useUser } from '../app/hooks';
-import { Notice } from '../app/notices';
-import type { ScreenProps } from '../app/routes';
+import { Notice } from '../shell/notices';
+import type { ScreenProps } from '../shell/routes';
 import { useTranslate } from '../ui/locale';
 import { Screen } from '../ui/screen';
 import { Text } from '../ui/text';

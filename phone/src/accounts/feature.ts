@@ -1,9 +1,9 @@
-import type { PhoneFeature } from '../app/feature';
+import type { PhoneFeature } from '../shell/feature';
 import { ExpiredSessionNotice, SignInAgainScreen } from './expired-session';
 import { messages } from './messages';
 import { startRegistration } from './registration';
 
-declare module '../app/routes' {
+declare module '../shell/routes' {
   interface ScreenParams {
     SignInAgain: undefined;
   }

@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useRuntime } from '../app/hooks';
+import { useRuntime } from '../shell/hooks';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { useTranslate } from '../ui/locale';

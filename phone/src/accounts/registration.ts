@@ -4,7 +4,7 @@ import type { Session } from '@safety/client/session';
 import { accountCommands } from '@safety/core/accounts/commands';
 import { Problem } from '@safety/core/problem';
 import { MINUTE_MS, type CancelTimeout } from '@safety/core/time';
-import type { FeatureContext, FeatureService } from '../app/feature';
+import type { FeatureContext, FeatureService } from '../shell/feature';
 
 /** The last push token that the server accepted from this phone. */
 const REGISTERED_PUSH_TOKEN: LocalValue<string | null> = { key: 'registeredPushToken', defaultValue: null };

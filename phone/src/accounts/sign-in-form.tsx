@@ -5,7 +5,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
-import { useRuntime } from '../app/hooks';
+import { useRuntime } from '../shell/hooks';
 import { Banner } from '../ui/banner';
 import { Button, IconButton } from '../ui/button';
 import { useTranslate } from '../ui/locale';

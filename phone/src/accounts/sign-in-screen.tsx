@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useDevice } from '../app/hooks';
+import { useDevice } from '../shell/hooks';
 import { Banner } from '../ui/banner';
 import { useTranslate } from '../ui/locale';
 import { Screen } from '../ui/screen';

@@ -1,6 +1,6 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
-import { useFeatureContext, useRuntime } from '../app/hooks';
+import { useFeatureContext, useRuntime } from '../shell/hooks';
 import { Button } from '../ui/button';
 import { requestConfirmation } from '../ui/confirmation';
 import { useTranslate } from '../ui/locale';

@@ -1,3 +1,4 @@
+import { useSession } from '@safety/client/react/session-hooks';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, passwordSchema } from '@safety/core/accounts/commands';
 import { administrationEndpoints } from '@safety/core/administration/endpoints';
 import { Problem } from '@safety/core/problem';
@@ -5,9 +6,8 @@ import { useFormik, type FormikErrors, type FormikHelpers } from 'formik';
 import { useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { messages as accountMessages } from '../accounts/messages';
-import { useSession } from '../app/hooks';
-import { useDiscardGuard, useStackNavigation } from '../app/navigation';
-import { describeError } from '../app/requests';
+import { useDiscardGuard, useStackNavigation } from '../shell/navigation';
+import { describeError } from '../shell/requests';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { useTranslate } from '../ui/locale';

@@ -1,9 +1,9 @@
-import type { PhoneFeature } from '../app/feature';
+import type { PhoneFeature } from '../shell/feature';
 import { ChangePasswordScreen } from './change-password-screen';
 import { messages } from './messages';
 import { PasswordSection } from './password-section';
 
-declare module '../app/routes' {
+declare module '../shell/routes' {
   interface ScreenParams {
     ChangePassword: undefined;
   }

@@ -1,13 +1,15 @@
 import { isUnreadAlert, listOtherAlerts } from '@safety/client/alerts/selectors';
+import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
+import { useRecords } from '@safety/client/react/record-hooks';
+import { useIsOffline, useSessionState } from '@safety/client/react/session-hooks';
+import { useServerTime } from '@safety/client/react/use-server-time';
 import type { Alert } from '@safety/core/alerts/records';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { FlashList } from '@shopify/flash-list';
 import Bell from 'lucide-react-native/icons/bell';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsOffline, useRecords, useServerTime, useSessionState } from '../app/hooks';
 import { EmergencyCard } from '../emergencies/emergency-card';
-import { AGE_REFRESH_MS, useOpenEmergencies } from '../emergencies/hooks';
 import { Button } from '../ui/button';
 import { useTranslate } from '../ui/locale';
 import { Screen } from '../ui/screen';
@@ -41,7 +43,7 @@ function buildItems(emergencies: Emergency[], allAlerts: readonly Alert[]): Item
 export function AlertsScreen(): ReactNode {
   const emergencies = useOpenEmergencies();
   const alerts = useRecords('alert');
-  const now = useServerTime(AGE_REFRESH_MS);
+  const now = useServerTime();
   const items = useMemo(() => buildItems(emergencies, alerts), [emergencies, alerts]);
   if (items.length === 0) return <NoAlerts />;
   return (

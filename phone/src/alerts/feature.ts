@@ -1,9 +1,9 @@
 import { isUnreadAlert } from '@safety/client/alerts/selectors';
+import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
+import { useRecords } from '@safety/client/react/record-hooks';
 import { alertCommands } from '@safety/core/alerts/commands';
 import Bell from 'lucide-react-native/icons/bell';
-import type { PhoneFeature } from '../app/feature';
-import { useRecords } from '../app/hooks';
-import { useOpenEmergencies } from '../emergencies/hooks';
+import type { PhoneFeature } from '../shell/feature';
 import { AlertsScreen } from './alerts-screen';
 import { messages } from './messages';
 import { startAlertNotifier } from './notifier';

@@ -1,6 +1,6 @@
 import { startAnnouncingAlerts } from '@safety/client/alerts/announcer';
 import { URGENCY_BY_KIND } from '@safety/core/alerts/push';
-import type { FeatureContext, FeatureService } from '../app/feature';
+import type { FeatureContext, FeatureService } from '../shell/feature';
 
 /**
  * Announces alerts that arrive over the socket, since a push may be late, fail or not be set up.

@@ -9,10 +9,10 @@ import { ConfirmationHost } from '../ui/confirmation';
 import { LocaleContext } from '../ui/locale';
 import { ThemeProvider } from '../ui/theme-provider';
 import { ToastHost } from '../ui/toast';
-import { ScreenBoundary } from './error-boundaries';
-import { RuntimeContext, useRuntime } from './hooks';
+import { ScreenBoundary } from '../shell/error-boundaries';
+import { RuntimeContext, useRuntime } from '../shell/hooks';
 import { RootNavigator } from './root-navigator';
-import type { Runtime } from './runtime';
+import type { Runtime } from '../shell/runtime';
 import { SessionProvider } from './session-provider';
 
 export function App({ runtime }: { runtime: Runtime }): ReactNode {

@@ -3,7 +3,7 @@ import { administrationFeature } from '../administration/feature';
 import { alertsFeature } from '../alerts/feature';
 import { emergenciesFeature } from '../emergencies/feature';
 import { incidentsFeature } from '../incidents/feature';
-import { mapsFeature } from '../maps/feature';
+import { mapsFeature } from '../overview/feature';
 import { mustersFeature } from '../musters/feature';
 import { nearbyFeature } from '../nearby/feature';
 import { outboxFeature } from '../outbox/feature';
@@ -15,7 +15,7 @@ import { settingsFeature } from '../settings/feature';
 import { sosFeature } from '../sos/feature';
 import { teamFeature } from '../team/feature';
 import { timersFeature } from '../timers/feature';
-import type { PhoneFeature } from './feature';
+import type { PhoneFeature } from '../shell/feature';
 
 /** Services start, and equally urgent notices and settings sections appear, in this order. */
 export const FEATURES: readonly PhoneFeature[] = [

@@ -6,9 +6,9 @@ import { useHeightClass } from '../ui/height-class';
 import { useTranslate } from '../ui/locale';
 import { Sheet } from '../ui/sheet';
 import { Stack } from '../ui/stack';
-import { messages } from './messages';
-import { isSameScreen, useOpenRoute } from './navigation';
-import { useNotices, type ActiveNotice } from './notices';
+import { messages } from '../shell/messages';
+import { isSameScreen, useOpenRoute } from '../shell/navigation';
+import { useNotices, type ActiveNotice } from '../shell/notices';
 
 const MAX_ROW_COUNTS = { compact: 2, regular: 3 };
 

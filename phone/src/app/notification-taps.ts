@@ -1,8 +1,9 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { useSession } from '@safety/client/react/session-hooks';
 import { useEffect } from 'react';
+import { useRuntime } from '../shell/hooks';
+import { findAlertRoute, useOpenRoute, useStackNavigation } from '../shell/navigation';
 import { cancelConfirmation } from '../ui/confirmation';
-import { useRuntime, useSession } from './hooks';
-import { findAlertRoute, useOpenRoute, useStackNavigation } from './navigation';
 
 /**
  * Opens the screen that a tapped notification is about. A push often arrives before its record has

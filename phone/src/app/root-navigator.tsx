@@ -1,14 +1,15 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackHeaderProps } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
+import { PartBoundary } from '../shell/error-boundaries';
+import type { ScreenDefinition } from '../shell/feature';
+import { useRuntime } from '../shell/hooks';
+import type { ScreenName, StackParams } from '../shell/routes';
 import { Header } from '../ui/header';
 import { useTranslate } from '../ui/locale';
 import { useTheme } from '../ui/theme';
-import { PartBoundary, ScreenBoundary } from './error-boundaries';
-import type { ScreenDefinition } from './feature';
-import { useRuntime } from './hooks';
 import { ScreenNoticeBar } from './notice-bar';
-import type { ScreenName, StackParams } from './routes';
+import { ScreenScope } from './screen-scope';
 import { TabsScreen } from './tabs-screen';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -33,7 +34,7 @@ export function RootNavigator(): ReactNode {
     <NavigationContainer theme={navigationTheme} direction={direction} documentTitle={{ enabled: false }}>
       <Stack.Navigator
         screenOptions={{ header: renderHeader }}
-        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+        screenLayout={({ children }) => <ScreenScope>{children}</ScreenScope>}
       >
         <Stack.Screen name="Tabs" component={TabsScreen} options={{ headerShown: false }} />
         {screenEntries.map(([name, { title, component }]) => (

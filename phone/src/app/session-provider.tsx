@@ -1,8 +1,8 @@
+import { SessionContext } from '@safety/client/react/contexts';
 import type { Session } from '@safety/client/session';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { cancelConfirmation } from '../ui/confirmation';
-import { SessionContext } from './hooks';
 
 /** Mount it with the user's id as its key, so that no query result or dialog passes to another user. */
 export function SessionProvider({ session, children }: PropsWithChildren<{ session: Session }>): ReactNode {

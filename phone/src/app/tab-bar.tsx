@@ -6,9 +6,9 @@ import { useTranslate } from '../ui/locale';
 import { Text } from '../ui/text';
 import { PRESSED_STYLE, SPACING } from '../ui/theme';
 import { DarkThemeScope } from '../ui/theme-provider';
-import { PartBoundary } from './error-boundaries';
-import type { TabDefinition } from './feature';
-import type { TabName } from './routes';
+import { PartBoundary } from '../shell/error-boundaries';
+import type { TabDefinition } from '../shell/feature';
+import type { TabName } from '../shell/routes';
 
 const MAX_BADGE_COUNT = 99;
 

@@ -1,16 +1,18 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useUser } from '@safety/client/react/record-hooks';
 import { sortBy } from 'es-toolkit';
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PartBoundary } from '../shell/error-boundaries';
+import type { TabDefinition } from '../shell/feature';
+import { useRuntime } from '../shell/hooks';
+import { NoticeSources } from '../shell/notices';
+import { TAB_NAMES, type TabParams } from '../shell/routes';
 import { Header } from '../ui/header';
 import { useTranslate } from '../ui/locale';
-import { PartBoundary, ScreenBoundary } from './error-boundaries';
-import type { TabDefinition } from './feature';
-import { useRuntime, useUser } from './hooks';
 import { TabNoticeBar } from './notice-bar';
-import { NoticeSources } from './notices';
 import { useNotificationTaps } from './notification-taps';
-import { TAB_NAMES, type TabParams } from './routes';
+import { ScreenScope } from './screen-scope';
 import { TabBar } from './tab-bar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -77,7 +79,7 @@ function TabContent({ children }: PropsWithChildren): ReactNode {
   const insets = useMemo(() => ({ ...windowInsets, top: 0, bottom: 0 }), [windowInsets]);
   return (
     <SafeAreaInsetsContext value={insets}>
-      <ScreenBoundary>{children}</ScreenBoundary>
+      <ScreenScope>{children}</ScreenScope>
     </SafeAreaInsetsContext>
   );
 }

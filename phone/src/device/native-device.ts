@@ -4,7 +4,7 @@ import { getBatteryLevelAsync } from 'expo-battery';
 import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
-import { NativeMapView } from '../maps/native-map-view';
+import { NativeMapView } from './map-view';
 import { createWatermelonStore, STORE_SCHEMA } from '../storage/watermelon-store';
 import { isForeground, subscribeToForeground } from './app-state';
 import { clock } from './clock';

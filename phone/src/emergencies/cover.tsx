@@ -1,4 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useIsOffline } from '@safety/client/react/session-hooks';
+import { useEndpoint } from '@safety/client/react/use-endpoint';
 import { emergencyEndpoints, type Cover, type CoverStep } from '@safety/core/emergencies/endpoints';
 import { GROUP_NAMES } from '@safety/core/emergencies/messages';
 import { formatNames } from '@safety/core/emergencies/wording';
@@ -6,8 +8,7 @@ import type { Translate } from '@safety/core/i18n';
 import { addToTimestamp, MINUTE_MS } from '@safety/core/time';
 import { GRACE_PERIOD_MS } from '@safety/core/timers/schedule';
 import type { ReactNode } from 'react';
-import { useIsForeground, useIsOffline } from '../app/hooks';
-import { useEndpoint } from '../app/requests';
+import { useIsForeground } from '../shell/hooks';
 import { Annunciator } from '../ui/annunciator';
 import { Banner } from '../ui/banner';
 import { useFormatter, useTranslate } from '../ui/locale';

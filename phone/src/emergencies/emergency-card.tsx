@@ -6,7 +6,7 @@ import { compact } from 'es-toolkit';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { useOpenRoute } from '../app/navigation';
+import { useOpenRoute } from '../shell/navigation';
 import { Icon } from '../ui/icon';
 import { useFormatter, useLanguage, useTranslate } from '../ui/locale';
 import { Panel } from '../ui/panel';

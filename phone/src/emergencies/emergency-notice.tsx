@@ -1,10 +1,10 @@
+import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
 import { formatEmergencyTitle } from '@safety/core/alerts/wording';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
 import type { ReactNode } from 'react';
-import { Notice } from '../app/notices';
+import { Notice } from '../shell/notices';
 import { useTranslate } from '../ui/locale';
-import { useOpenEmergencies } from './hooks';
 import { KIND_ICONS } from './kind-annunciator';
 import { messages } from './messages';
 

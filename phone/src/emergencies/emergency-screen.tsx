@@ -1,9 +1,10 @@
+import { useRecord } from '@safety/client/react/record-hooks';
+import { useServerTime } from '@safety/client/react/use-server-time';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import type { Emergency } from '@safety/core/emergencies/records';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
-import { useRecord, useServerTime } from '../app/hooks';
-import type { ScreenProps } from '../app/routes';
+import type { ScreenProps } from '../shell/routes';
 import { Button } from '../ui/button';
 import { useTranslate } from '../ui/locale';
 import { Screen } from '../ui/screen';
@@ -11,7 +12,7 @@ import { EmptyState } from '../ui/states';
 import { AcknowledgeButton } from './acknowledge-button';
 import { CloseSheet } from './close-sheet';
 import { EmergencySummary } from './emergency-summary';
-import { AGE_REFRESH_MS, useEmergencyUpdates } from './hooks';
+import { useEmergencyUpdates } from './hooks';
 import { messages } from './messages';
 import { PositionSection } from './position-section';
 import { RecipientsSection } from './recipients-section';
@@ -30,7 +31,7 @@ export function EmergencyScreen({ route }: ScreenProps<'Emergency'>): ReactNode 
 
 function EmergencyDetail({ emergency }: { emergency: Emergency }): ReactNode {
   const t = useTranslate();
-  const now = useServerTime(AGE_REFRESH_MS);
+  const now = useServerTime();
   const { isUnsent } = useEmergencyUpdates(emergency.id);
   const [isChoosingOutcome, setIsChoosingOutcome] = useState(false);
   const isOpen = emergency.state !== 'closed';

@@ -1,9 +1,9 @@
 import { findEmergencyNumber } from '@safety/client/emergencies/alarm-status';
+import { useOrg, useRecords, useUser } from '@safety/client/react/record-hooks';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { useOrg, useRecords, useUser } from '../app/hooks';
-import { useExternalApps } from '../app/use-external-apps';
+import { useExternalApps } from '../shell/use-external-apps';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { ButtonRow } from '../ui/button-row';

@@ -1,8 +1,8 @@
 import { startConfirmingArrivals } from '@safety/client/emergencies/confirm-arrivals';
 import type { Session } from '@safety/client/session';
 import { listOpenEmergencies } from '@safety/core/emergencies/order';
-import type { PhoneFeature } from '../app/feature';
-import type { Route } from '../app/routes';
+import type { PhoneFeature } from '../shell/feature';
+import type { Route } from '../shell/routes';
 import { describeEmergencyWrite } from './describe-write';
 import { EmergencyNotice } from './emergency-notice';
 import { EmergencyScreen } from './emergency-screen';
@@ -11,7 +11,7 @@ import { messages as pinMessages } from './pins/messages';
 import { PinsScreen } from './pins/pins-screen';
 import { PinsSection } from './pins/pins-section';
 
-declare module '../app/routes' {
+declare module '../shell/routes' {
   interface ScreenParams {
     Emergency: { emergencyId: string };
     Pins: undefined;

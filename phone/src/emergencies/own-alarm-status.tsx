@@ -1,10 +1,10 @@
 import { getAlarmStatus } from '@safety/client/emergencies/alarm-status';
+import { useIsOffline } from '@safety/client/react/session-hooks';
 import type { EmergencyProgress } from '@safety/core/emergencies/records';
 import type { Translate } from '@safety/core/i18n';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactNode } from 'react';
-import { useIsOffline } from '../app/hooks';
 import { useAnnouncement } from '../ui/announcements';
 import { Banner } from '../ui/banner';
 import { useTranslate } from '../ui/locale';

@@ -5,7 +5,7 @@ import { formatLocality } from '@safety/core/geography/locality';
 import { compact } from 'es-toolkit';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useMemo, type ReactNode } from 'react';
-import { PartBoundary } from '../app/error-boundaries';
+import { PartBoundary } from '../shell/error-boundaries';
 import { MiniMap } from '../maps/mini-map';
 import { useFormatter, useLanguage, useTranslate } from '../ui/locale';
 import { Readout } from '../ui/readout';

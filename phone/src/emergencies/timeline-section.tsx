@@ -2,7 +2,7 @@ import { MAX_NOTE_LENGTH } from '@safety/core/emergencies/commands';
 import type { Emergency, TimelineEntry } from '@safety/core/emergencies/records';
 import { formatTimelineEntry } from '@safety/core/emergencies/wording';
 import { useState, type ReactNode } from 'react';
-import { useDiscardGuard } from '../app/navigation';
+import { useDiscardGuard } from '../shell/navigation';
 import { Button } from '../ui/button';
 import { useFormatter, useTranslate } from '../ui/locale';
 import { Row, RowGroup } from '../ui/row';

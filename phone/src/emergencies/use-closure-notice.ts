@@ -1,6 +1,6 @@
 import type { LocalValue } from '@safety/client/local-values';
+import { useLocalValue } from '@safety/client/react/session-hooks';
 import type { EmergencyProgress } from '@safety/core/emergencies/records';
-import { useLocalValue } from '../app/hooks';
 
 const MAX_REMEMBERED_COUNT = 20;
 const SEEN_EMERGENCY_IDS: LocalValue<string[]> = {

@@ -1,7 +1,7 @@
 import type { OutboxEntry } from '@safety/client/outbox/outbox-entry';
 import type { Message } from '@safety/core/i18n';
 import { incidentCommands } from '@safety/core/incidents/commands';
-import type { FeatureContext } from '../app/feature';
+import type { FeatureContext } from '../shell/feature';
 import { messages } from './messages';
 
 const LABELS_BY_COMMAND: Record<string, Message | undefined> = {

@@ -1,8 +1,8 @@
 import { watchPhotoFiles } from '@safety/client/incidents/photo-storage';
 import { watchQueuedReports } from '@safety/client/incidents/queued-reports';
 import List from 'lucide-react-native/icons/list';
-import type { PhoneFeature } from '../app/feature';
-import type { Route } from '../app/routes';
+import type { PhoneFeature } from '../shell/feature';
+import type { Route } from '../shell/routes';
 import { showToast } from '../ui/toast';
 import { describeIncidentWrite } from './describe-write';
 import { DetailScreen } from './detail/detail-screen';
@@ -14,7 +14,7 @@ import { ReportScreen } from './report/report-screen';
 import { CorrectionScreen } from './review/correction-screen';
 import { ReviewQueueScreen } from './review/review-queue-screen';
 
-declare module '../app/routes' {
+declare module '../shell/routes' {
   interface ScreenParams {
     IncidentDetail: { incidentId: string };
     IncidentFilters: undefined;

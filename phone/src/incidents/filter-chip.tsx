@@ -1,9 +1,9 @@
 import { INCIDENT_FILTERS } from '@safety/client/incidents/selectors';
+import { useLocalValue } from '@safety/client/react/session-hooks';
 import { countActiveFilters } from '@safety/core/incidents/filters';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
-import { useLocalValue } from '../app/hooks';
-import { useOpenRoute } from '../app/navigation';
+import { useOpenRoute } from '../shell/navigation';
 import { Chip } from '../ui/chip';
 import { useTranslate } from '../ui/locale';
 import { messages } from './messages';

@@ -1,11 +1,12 @@
+import { useRecord } from '@safety/client/react/record-hooks';
+import { useEndpoint } from '@safety/client/react/use-endpoint';
 import { incidentEndpoints } from '@safety/core/incidents/endpoints';
 import type { Incident } from '@safety/core/incidents/records';
 import { Problem } from '@safety/core/problem';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
-import { useRecord } from '../app/hooks';
-import { describeError, useEndpoint } from '../app/requests';
+import { describeError } from '../shell/requests';
 import { useTranslate } from '../ui/locale';
 import { commonMessages } from '../ui/messages';
 import { EmptyState, LoadingState } from '../ui/states';

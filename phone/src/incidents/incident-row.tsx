@@ -1,11 +1,11 @@
+import { useRecord } from '@safety/client/react/record-hooks';
 import { getCountryName } from '@safety/core/geography/countries';
 import { formatLocality } from '@safety/core/geography/locality';
 import type { Incident } from '@safety/core/incidents/records';
 import { compact } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRecord } from '../app/hooks';
-import { useOpenRoute } from '../app/navigation';
+import { useOpenRoute } from '../shell/navigation';
 import { useFormatter, useLanguage } from '../ui/locale';
 import { PressableRow } from '../ui/row';
 import { Stack } from '../ui/stack';

@@ -1,6 +1,6 @@
+import { useRecords } from '@safety/client/react/record-hooks';
 import type { Category } from '@safety/core/incidents/records';
 import { useMemo } from 'react';
-import { useRecords } from '../app/hooks';
 
 /** Sorted by name, inactive ones included. */
 export function useCategories(): Category[] {

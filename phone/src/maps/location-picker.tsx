@@ -1,3 +1,4 @@
+import { usePlaces } from '@safety/client/places/hooks';
 import { getDistanceM } from '@safety/core/geography/geometry';
 import type { Point } from '@safety/core/geography/position';
 import { createPointCamera, TOWN_ZOOM } from '@safety/core/maps/camera';
@@ -7,7 +8,6 @@ import { messages } from './messages';
 import { MyPositionButton } from './my-position-button';
 import { SafetyMap } from './safety-map';
 import { useEditorCamera } from './use-editor-camera';
-import { usePlaces } from './use-places';
 
 interface LocationPickerProps {
   value: Point | null;

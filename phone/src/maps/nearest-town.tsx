@@ -1,9 +1,9 @@
+import { useEndpoint } from '@safety/client/react/use-endpoint';
 import { formatLocality } from '@safety/core/geography/locality';
 import type { Point } from '@safety/core/geography/position';
 import { mapEndpoints } from '@safety/core/maps/endpoints';
 import { round } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { useEndpoint } from '../app/requests';
 import { useLanguage } from '../ui/locale';
 import { Text } from '../ui/text';
 

@@ -1,3 +1,4 @@
+import { usePlaces } from '@safety/client/places/hooks';
 import type { Ring } from '@safety/core/geography/position';
 import { createPointCamera, type MapCamera } from '@safety/core/maps/camera';
 import { createRingEditingProps } from '@safety/core/maps/ring-editing';
@@ -7,7 +8,6 @@ import { messages } from './messages';
 import { MyPositionButton } from './my-position-button';
 import { SafetyMap } from './safety-map';
 import { useOwnPosition } from './use-own-position';
-import { usePlaces } from './use-places';
 
 interface PolygonEditorProps {
   value: Ring;

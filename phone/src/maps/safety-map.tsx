@@ -1,10 +1,11 @@
+import { useSession } from '@safety/client/react/session-hooks';
 import { createIncidentSources } from '@safety/core/maps/incident-sources';
 import { resolveMapStyle } from '@safety/core/maps/map-style';
 import type { MapProps } from '@safety/core/maps/map-view';
 import { createOverlay } from '@safety/core/maps/overlay';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useDevice, useSession } from '../app/hooks';
+import { useDevice } from '../shell/hooks';
 import { useLanguage } from '../ui/locale';
 import { Text } from '../ui/text';
 import { CORNER_RADIUS, createStyles, SPACING, useTheme } from '../ui/theme';

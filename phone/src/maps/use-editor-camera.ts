@@ -1,7 +1,7 @@
 import type { Point } from '@safety/core/geography/position';
 import { createFittingCamera, createPointCamera, type MapCamera } from '@safety/core/maps/camera';
 import { useEffect, useState } from 'react';
-import { useDevice } from '../app/hooks';
+import { useDevice } from '../shell/hooks';
 
 export function createEditorCamera(points: Point[], pointZoom?: number): MapCamera {
   const [point] = points;

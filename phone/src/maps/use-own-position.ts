@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { getDistanceM } from '@safety/core/geography/geometry';
 import type { Fix } from '@safety/core/presence/presence';
 import { useEffect, useState } from 'react';
-import { useDevice, useIsForeground } from '../app/hooks';
-import { usePermission } from '../app/permissions';
+import { useDevice, useIsForeground } from '../shell/hooks';
+import { usePermission } from '../shell/permissions';
 
 /** A smaller change of position or accuracy is not worth redrawing the overlay. */
 const MIN_CHANGE_M = 5;

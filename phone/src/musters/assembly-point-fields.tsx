@@ -1,11 +1,11 @@
+import { useRecords } from '@safety/client/react/record-hooks';
 import { boardMessages } from '@safety/core/musters/messages';
 import type { TeamRequest } from '@safety/core/musters/records';
 import { xor } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { useRecords } from '../app/hooks';
-import { useOpenRoute } from '../app/navigation';
+import { useOpenRoute } from '../shell/navigation';
 import { CheckboxRow, RadioRow } from '../ui/choice-rows';
 import { Field } from '../ui/field';
 import { useTranslate } from '../ui/locale';

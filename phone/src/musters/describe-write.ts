@@ -1,7 +1,7 @@
 import type { OutboxEntry } from '@safety/client/outbox/outbox-entry';
 import { musterCommands } from '@safety/core/musters/commands';
 import { answerLabels, boardMessages } from '@safety/core/musters/messages';
-import type { FeatureContext } from '../app/feature';
+import type { FeatureContext } from '../shell/feature';
 
 export function describeMusterWrite(
   { command, params, body }: OutboxEntry,

@@ -1,15 +1,15 @@
 import { boardMessages } from '@safety/core/musters/messages';
 import { hasOpenHelpCall } from '@safety/core/musters/records';
-import type { PhoneFeature } from '../app/feature';
+import type { PhoneFeature } from '../shell/feature';
 import { BoardScreen } from './board/board-screen';
 import { describeMusterWrite } from './describe-write';
 import { messages } from './messages';
-import { OwnRequestNotice } from './open-requests';
+import { OpenRequests, OwnRequestNotice } from './open-requests';
 import { ResponseScreen } from './response/response-screen';
 import { SendCheckInScreen, StartMusterScreen } from './send-request-screen';
 import { RequestHistoryScreen } from './team-requests';
 
-declare module '../app/routes' {
+declare module '../shell/routes' {
   interface ScreenParams {
     SendCheckIn: { teamId: string };
     StartMuster: { teamId: string };
@@ -28,6 +28,7 @@ export const mustersFeature: PhoneFeature = {
     RequestResponse: { title: messages.openRequests, component: ResponseScreen },
   },
   notices: [OwnRequestNotice],
+  safetySections: [OpenRequests],
   alertRoutes: { request: (requestId) => ({ screen: 'RequestResponse', params: { requestId } }) },
   describeWrite: describeMusterWrite,
   getSignOutWarnings({ session, t }) {

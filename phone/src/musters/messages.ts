@@ -2,6 +2,13 @@ import { defineMessages } from '@safety/core/i18n';
 import { requestMessages } from '@safety/core/musters/messages';
 
 export const messages = defineMessages({
+  inProgress: { en: 'In progress', fr: 'En cours', es: 'En curso', ar: 'جارٍ الآن' },
+  moreRequests: {
+    en: 'Show all {count, number}',
+    fr: 'Tout afficher ({count, number})',
+    es: 'Mostrar todos ({count, number})',
+    ar: 'عرض الكل ({count, number})',
+  },
   ...requestMessages,
   board: { en: 'Muster board', fr: 'Tableau de rassemblement', es: 'Tablero de recuento', ar: 'لوحة التجمّع' },
   checkInBoard: {
@@ -76,13 +83,6 @@ export const messages = defineMessages({
     fr: 'Hors ligne – des réponses récentes peuvent manquer',
     es: 'Sin conexión – pueden faltar respuestas recientes',
     ar: 'غير متصل – قد تنقص ردود أحدث',
-  },
-  call: { en: 'Call {name}', fr: 'Appeler {name}', es: 'Llamar a {name}', ar: 'اتصال بـ {name}' },
-  openEmergency: {
-    en: 'Open emergency',
-    fr: 'Ouvrir l’urgence',
-    es: 'Abrir emergencia',
-    ar: 'فتح حالة الطوارئ',
   },
   phone: { en: 'Phone', fr: 'Téléphone', es: 'Teléfono', ar: 'الهاتف' },
   noPhone: {

@@ -1,4 +1,6 @@
 import { selectOpenRequests, type OwnRequest } from '@safety/client/musters/selectors';
+import { useRecords, useUser } from '@safety/client/react/record-hooks';
+import { usePendingWrites, useSession } from '@safety/client/react/session-hooks';
 import { markDrill } from '@safety/core/emergencies/wording';
 import { answerLabels } from '@safety/core/musters/messages';
 import {
@@ -10,11 +12,10 @@ import {
 import { compact } from 'es-toolkit';
 import { useMemo, useSyncExternalStore, type ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { usePendingWrites, useRecords, useSession, useUser } from '../app/hooks';
-import { useOpenRoute } from '../app/navigation';
-import { Notice } from '../app/notices';
 import { formatAlarmStatus } from '../emergencies/own-alarm-status';
 import { UnsentAnnunciator } from '../outbox/unsent-annunciator';
+import { useOpenRoute } from '../shell/navigation';
+import { Notice } from '../shell/notices';
 import { Annunciator } from '../ui/annunciator';
 import { useTranslate } from '../ui/locale';
 import { Row, RowGroup } from '../ui/row';

@@ -1,3 +1,4 @@
+import { useSession } from '@safety/client/react/session-hooks';
 import { OUTCOME_NAMES } from '@safety/core/emergencies/messages';
 import { boardMessages, requestKindLabels } from '@safety/core/musters/messages';
 import type { TeamRequest } from '@safety/core/musters/records';
@@ -6,9 +7,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
-import { useSession } from '../app/hooks';
-import { SyncedEmptyState } from '../app/synced-empty-state';
 import { RefusedWrites } from '../outbox/refused-writes';
+import { SyncedEmptyState } from '../shell/synced-empty-state';
 import { Annunciator } from '../ui/annunciator';
 import { useFormatter, useTranslate } from '../ui/locale';
 import { commonMessages } from '../ui/messages';

@@ -1,4 +1,7 @@
 import { isPending } from '@safety/client/outbox/outbox-entry';
+import { useRecord } from '@safety/client/react/record-hooks';
+import { useSession } from '@safety/client/react/session-hooks';
+import { useTeamMembers } from '@safety/client/team/hooks';
 import {
   MAX_ASSEMBLY_POINTS,
   MAX_MESSAGE_LENGTH,
@@ -12,11 +15,9 @@ import { compact, inRange } from 'es-toolkit';
 import { useFormik, type FormikErrors } from 'formik';
 import type { ReactNode } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { useRecord, useSession } from '../app/hooks';
-import { useDiscardGuard, useStackNavigation } from '../app/navigation';
-import { useSend } from '../app/requests';
-import type { ScreenProps } from '../app/routes';
-import { useTeamMembers } from '../team/hooks';
+import { useDiscardGuard, useStackNavigation } from '../shell/navigation';
+import { useSend } from '../shell/requests';
+import type { ScreenProps } from '../shell/routes';
 import { Button } from '../ui/button';
 import { SwitchRow } from '../ui/choice-rows';
 import { useTranslate } from '../ui/locale';

@@ -1,14 +1,14 @@
+import { useBoard } from '@safety/client/musters/hooks';
+import { useRecords } from '@safety/client/react/record-hooks';
+import { useManagedTeams } from '@safety/client/team/hooks';
 import type { TeamRequest } from '@safety/core/musters/records';
 import { formatHeadcount } from '@safety/core/musters/wording';
 import { FlashList } from '@shopify/flash-list';
 import { intersection, orderBy } from 'es-toolkit';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
-import { useRecords } from '../app/hooks';
-import { useOpenRoute } from '../app/navigation';
-import { SyncedEmptyState } from '../app/synced-empty-state';
-import { useManagedTeams } from '../team/hooks';
-import { messages as teamMessages } from '../team/messages';
+import { useOpenRoute } from '../shell/navigation';
+import { SyncedEmptyState } from '../shell/synced-empty-state';
 import { useFormatter, useTranslate } from '../ui/locale';
 import { Row, RowGroup } from '../ui/row';
 import { Screen } from '../ui/screen';
@@ -16,7 +16,6 @@ import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 import { messages } from './messages';
 import { RequestDetails } from './request-summary';
-import { useBoard } from './use-board';
 
 const MAX_IN_PROGRESS_ROWS = 2;
 
@@ -34,14 +33,14 @@ export function RequestsInProgress({ teamId }: { teamId: string }): ReactNode {
   const requests = useTeamRequests([teamId]).filter(({ closedAt }) => !closedAt);
   if (requests.length === 0) return null;
   return (
-    <Section title={t(teamMessages.inProgress)}>
+    <Section title={t(messages.inProgress)}>
       <RowGroup>
         {requests.slice(0, MAX_IN_PROGRESS_ROWS).map((request) => (
           <BoardLinkRow key={request.id} request={request} />
         ))}
         {requests.length > MAX_IN_PROGRESS_ROWS && (
           <Row
-            title={t(teamMessages.moreRequests, { count: requests.length })}
+            title={t(messages.moreRequests, { count: requests.length })}
             onPress={() => openRoute({ screen: 'RequestHistory' })}
           />
         )}

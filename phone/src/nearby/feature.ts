@@ -1,9 +1,10 @@
 import { selectManagedTeams } from '@safety/client/musters/selectors';
-import type { PhoneFeature } from '../app/feature';
+import type { PhoneFeature } from '../shell/feature';
 import { messages } from './messages';
+import { NearbyPeopleButton } from './nearby-people-button';
 import { NearbyPeopleScreen } from './nearby-people-screen';
 
-declare module '../app/routes' {
+declare module '../shell/routes' {
   interface ScreenParams {
     NearbyPeople: { incidentId: string };
   }
@@ -11,6 +12,7 @@ declare module '../app/routes' {
 
 export const nearbyFeature: PhoneFeature = {
   screens: { NearbyPeople: { title: messages.title, component: NearbyPeopleScreen } },
+  incidentActions: [NearbyPeopleButton],
   alertRoutes: {
     nearby_incident(incidentId, session) {
       const isManager = selectManagedTeams(session.view.list('team'), session.getUser().id).length > 0;

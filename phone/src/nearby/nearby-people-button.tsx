@@ -1,8 +1,8 @@
+import { useManagedTeams } from '@safety/client/team/hooks';
 import type { Incident } from '@safety/core/incidents/records';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { useOpenRoute } from '../app/navigation';
-import { useManagedTeams } from '../team/hooks';
+import { useOpenRoute } from '../shell/navigation';
 import { Button } from '../ui/button';
 import { useTranslate } from '../ui/locale';
 import { messages } from './messages';

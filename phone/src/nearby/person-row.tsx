@@ -4,7 +4,7 @@ import { memberMessages } from '@safety/core/team/messages';
 import type { ReactNode } from 'react';
 import { useOpenDuress } from '../emergencies/hooks';
 import { KindAnnunciator } from '../emergencies/kind-annunciator';
-import { CallButton } from '../team/person-actions';
+import { CallButton } from '../people/person-actions';
 import { useFormatter, useTranslate } from '../ui/locale';
 import { Row } from '../ui/row';
 

@@ -1,6 +1,6 @@
 import type { RefusedEntry } from '@safety/client/outbox/outbox-entry';
+import { useSession } from '@safety/client/react/session-hooks';
 import type { ReactNode } from 'react';
-import { useSession } from '../app/hooks';
 import { Button } from '../ui/button';
 import { useTranslate } from '../ui/locale';
 import { messages } from './messages';

@@ -1,10 +1,10 @@
 import { isPending } from '@safety/client/outbox/outbox-entry';
-import type { PhoneFeature } from '../app/feature';
+import type { PhoneFeature } from '../shell/feature';
 import { messages } from './messages';
 import { OfflineNotice, RefusedWritesNotice } from './notices';
 import { OutboxScreen } from './outbox-screen';
 
-declare module '../app/routes' {
+declare module '../shell/routes' {
   interface ScreenParams {
     Outbox: undefined;
   }

@@ -1,6 +1,7 @@
 import type { OutboxEntry, RefusedEntry } from '@safety/client/outbox/outbox-entry';
+import { useOutboxEntries, useSession } from '@safety/client/react/session-hooks';
 import { useCallback, useEffect } from 'react';
-import { useFeatureContext, useIsForeground, useOutboxEntries, useRuntime, useSession } from '../app/hooks';
+import { useFeatureContext, useIsForeground, useRuntime } from '../shell/hooks';
 import { useTranslate } from '../ui/locale';
 import { showToast } from '../ui/toast';
 import { messages } from './messages';

@@ -1,7 +1,7 @@
+import { useIsOffline } from '@safety/client/react/session-hooks';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
-import { useIsOffline } from '../app/hooks';
-import { Notice } from '../app/notices';
+import { Notice } from '../shell/notices';
 import { useTranslate } from '../ui/locale';
 import { useDropForbiddenWrites, useRefusedEntries } from './hooks';
 import { messages } from './messages';

@@ -1,7 +1,7 @@
+import { useOutboxEntries } from '@safety/client/react/session-hooks';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
-import { useOutboxEntries } from '../app/hooks';
-import { useOpenRoute } from '../app/navigation';
+import { useOpenRoute } from '../shell/navigation';
 import { useTranslate } from '../ui/locale';
 import { Row } from '../ui/row';
 import { messages } from './messages';

@@ -1,11 +1,12 @@
 import { isPending, type PendingEntry, type RefusedEntry } from '@safety/client/outbox/outbox-entry';
+import { useOutboxEntries, useSession } from '@safety/client/react/session-hooks';
+import { useServerTime } from '@safety/client/react/use-server-time';
 import { MINUTE_MS } from '@safety/core/time';
 import { FlashList } from '@shopify/flash-list';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useOutboxEntries, useServerTime, useSession } from '../app/hooks';
 import { Annunciator } from '../ui/annunciator';
 import { Button } from '../ui/button';
 import { useFormatter, useTranslate } from '../ui/locale';

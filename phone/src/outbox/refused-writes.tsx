@@ -1,7 +1,8 @@
+import { useOutboxEntries } from '@safety/client/react/session-hooks';
 import type { RecordType } from '@safety/core/records';
 import type { ReactNode } from 'react';
-import type { PhoneFeature } from '../app/feature';
-import { useFeatureContext, useOutboxEntries } from '../app/hooks';
+import type { PhoneFeature } from '../shell/feature';
+import { useFeatureContext } from '../shell/hooks';
 import { Banner } from '../ui/banner';
 import { useTranslate } from '../ui/locale';
 import { DismissButton } from './dismiss-button';

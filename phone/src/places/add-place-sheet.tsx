@@ -1,7 +1,7 @@
 import type { PlaceType } from '@safety/core/places/commands';
 import { placeTypeNames } from '@safety/core/places/messages';
 import type { ReactNode } from 'react';
-import { useStackNavigation } from '../app/navigation';
+import { useStackNavigation } from '../shell/navigation';
 import { useTranslate } from '../ui/locale';
 import { Row, RowGroup } from '../ui/row';
 import { Sheet } from '../ui/sheet';

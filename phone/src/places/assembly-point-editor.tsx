@@ -1,8 +1,8 @@
 import type { Point } from '@safety/core/geography/position';
 import { placeCommands } from '@safety/core/places/commands';
 import type { ReactNode } from 'react';
-import { useSend } from '../app/requests';
-import type { ScreenProps } from '../app/routes';
+import { useSend } from '../shell/requests';
+import type { ScreenProps } from '../shell/routes';
 import { useTranslate } from '../ui/locale';
 import { messages } from './messages';
 import { PlaceEditor } from './place-editor';

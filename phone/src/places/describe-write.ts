@@ -2,7 +2,7 @@ import type { OutboxEntry } from '@safety/client/outbox/outbox-entry';
 import { placeCommands } from '@safety/core/places/commands';
 import { placeTypeNames } from '@safety/core/places/messages';
 import { z } from 'zod';
-import type { FeatureContext } from '../app/feature';
+import type { FeatureContext } from '../shell/feature';
 import { messages } from './messages';
 import { PLACE_TYPE_DETAILS, PLACE_TYPES } from './place-types';
 

@@ -1,5 +1,5 @@
 import { placeTypeNames } from '@safety/core/places/messages';
-import type { PhoneFeature } from '../app/feature';
+import type { PhoneFeature } from '../shell/feature';
 import { AssemblyPointEditor } from './assembly-point-editor';
 import { describePlaceWrite } from './describe-write';
 import { GeofenceEditor } from './geofence-editor';
@@ -10,7 +10,7 @@ import { PoiEditor } from './poi-editor';
 /** An `id` that does not exist yet becomes the id of the new place. */
 type EditorParams = { id?: string } | undefined;
 
-declare module '../app/routes' {
+declare module '../shell/routes' {
   interface ScreenParams {
     Places: undefined;
     PoiEditor: EditorParams;

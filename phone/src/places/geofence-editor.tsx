@@ -1,13 +1,14 @@
 import { selectManagedMembers } from '@safety/client/presence/managed-members';
+import { useRecord, useRecords, useUser } from '@safety/client/react/record-hooks';
+import { useSessionState } from '@safety/client/react/session-hooks';
 import type { User } from '@safety/core/accounts/records';
 import type { Ring } from '@safety/core/geography/position';
 import { placeCommands } from '@safety/core/places/commands';
 import { findPolygonError, polygonErrorMessages } from '@safety/core/places/polygon';
 import { difference, intersection } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
-import { useRecord, useRecords, useSessionState, useUser } from '../app/hooks';
-import { useSend } from '../app/requests';
-import type { ScreenProps } from '../app/routes';
+import { useSend } from '../shell/requests';
+import type { ScreenProps } from '../shell/routes';
 import { useTranslate } from '../ui/locale';
 import { LoadingState } from '../ui/states';
 import { OutlineField } from './outline-field';

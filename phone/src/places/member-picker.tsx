@@ -1,3 +1,4 @@
+import { useSession } from '@safety/client/react/session-hooks';
 import type { User } from '@safety/core/accounts/records';
 import { compareNames, createNameMatcher, toSearchKey } from '@safety/core/names';
 import { FlashList } from '@shopify/flash-list';
@@ -6,7 +7,6 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSession } from '../app/hooks';
 import { CheckboxRow } from '../ui/choice-rows';
 import { useTranslate } from '../ui/locale';
 import { EmptyState } from '../ui/states';

@@ -1,3 +1,4 @@
+import { usePendingWrites } from '@safety/client/react/session-hooks';
 import { formatCoordinates } from '@safety/core/formatting';
 import { formatLocality } from '@safety/core/geography/locality';
 import type { Language, Translate } from '@safety/core/i18n';
@@ -9,9 +10,8 @@ import Building2 from 'lucide-react-native/icons/building-2';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { usePendingWrites } from '../app/hooks';
-import { useStackNavigation } from '../app/navigation';
 import { UnsentAnnunciator } from '../outbox/unsent-annunciator';
+import { useStackNavigation } from '../shell/navigation';
 import { isolateLeftToRight } from '../ui/bidi';
 import type { IconComponent } from '../ui/icon';
 import { useLanguage, useTranslate } from '../ui/locale';

@@ -1,11 +1,11 @@
+import { useRecords } from '@safety/client/react/record-hooks';
 import { compareNames, createNameMatcher, toSearchKey } from '@safety/core/names';
 import type { PlaceType } from '@safety/core/places/commands';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useRecords } from '../app/hooks';
-import { SyncedEmptyState } from '../app/synced-empty-state';
+import { SyncedEmptyState } from '../shell/synced-empty-state';
 import { Button } from '../ui/button';
 import { GroupedList } from '../ui/grouped-list';
 import { useTranslate } from '../ui/locale';

@@ -3,8 +3,8 @@ import { MAX_POI_NOTE_LENGTH, placeCommands } from '@safety/core/places/commands
 import { poiTypeNames } from '@safety/core/places/messages';
 import { POI_TYPES, type PoiType } from '@safety/core/places/records';
 import type { ReactNode } from 'react';
-import { useSend } from '../app/requests';
-import type { ScreenProps } from '../app/routes';
+import { useSend } from '../shell/requests';
+import type { ScreenProps } from '../shell/routes';
 import { Field } from '../ui/field';
 import { useTranslate } from '../ui/locale';
 import { SegmentedControl } from '../ui/segmented-control';

@@ -1,12 +1,13 @@
+import { useRecord } from '@safety/client/react/record-hooks';
+import { useIsOffline } from '@safety/client/react/session-hooks';
 import { nameSchema } from '@safety/core/fields';
 import type { PlaceType } from '@safety/core/places/commands';
 import type { RecordOf } from '@safety/core/records';
 import { useFormik } from 'formik';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { useIsOffline, useRecord } from '../app/hooks';
-import { useDiscardGuard, useStackNavigation } from '../app/navigation';
-import { useSend } from '../app/requests';
+import { useDiscardGuard, useStackNavigation } from '../shell/navigation';
+import { useSend } from '../shell/requests';
 import { requestConfirmation } from '../ui/confirmation';
 import { useTranslate } from '../ui/locale';
 import { commonMessages } from '../ui/messages';

@@ -1,7 +1,7 @@
 import { LocationService } from '@safety/client/presence/location-service';
 import type { TrackingPlan } from '@safety/client/presence/tracking-plan';
 import type { Translate } from '@safety/core/i18n';
-import type { FeatureContext, FeatureService, PhoneFeature } from '../app/feature';
+import type { FeatureContext, FeatureService, PhoneFeature } from '../shell/feature';
 import type { BackgroundTracking } from '../device/device';
 import { messages, trackingReasonMessages } from './messages';
 import { readStatusReport } from './status-report';

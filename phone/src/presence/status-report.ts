@@ -1,7 +1,7 @@
 import { IS_TRACKING_REFUSED } from '@safety/client/presence/background-tracker';
 import type { StatusReport } from '@safety/core/presence/endpoints';
-import { readDeviceStatus, type DeviceStatus } from '../app/device-status';
-import type { FeatureContext } from '../app/feature';
+import { readDeviceStatus, type DeviceStatus } from '../shell/device-status';
+import type { FeatureContext } from '../shell/feature';
 
 export type TrackingProblem =
   'locationDisabled' | 'permissionMissing' | 'trackingRefused' | 'locationApproximate';

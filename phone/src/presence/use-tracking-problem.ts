@@ -1,6 +1,6 @@
 import { IS_TRACKING_REFUSED } from '@safety/client/presence/background-tracker';
-import { useLocalValue } from '../app/hooks';
-import { useDeviceStatus } from '../app/permissions';
+import { useLocalValue } from '@safety/client/react/session-hooks';
+import { useDeviceStatus } from '../shell/permissions';
 import { findTrackingProblem, type TrackingProblem } from './status-report';
 
 export function useTrackingProblem(): TrackingProblem | null {

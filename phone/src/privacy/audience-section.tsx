@@ -1,3 +1,5 @@
+import { useIsOffline } from '@safety/client/react/session-hooks';
+import { useEndpoint } from '@safety/client/react/use-endpoint';
 import { emergencyEndpoints, type CoverStep } from '@safety/core/emergencies/endpoints';
 import { formatNames } from '@safety/core/emergencies/wording';
 import { sumBy } from 'es-toolkit';
@@ -5,8 +7,6 @@ import Siren from 'lucide-react-native/icons/siren';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { useIsOffline } from '../app/hooks';
-import { useEndpoint } from '../app/requests';
 import { useTranslate } from '../ui/locale';
 import { Row, RowGroup } from '../ui/row';
 import { Section } from '../ui/section';

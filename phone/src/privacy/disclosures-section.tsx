@@ -1,8 +1,9 @@
+import { useIsOffline } from '@safety/client/react/session-hooks';
+import { useEndpoint } from '@safety/client/react/use-endpoint';
 import { emergencyEndpoints, type PositionDisclosure } from '@safety/core/emergencies/endpoints';
 import { formatEmergencyKind, formatNames } from '@safety/core/emergencies/wording';
 import type { ReactNode } from 'react';
-import { useIsOffline } from '../app/hooks';
-import { describeError, useEndpoint } from '../app/requests';
+import { describeError } from '../shell/requests';
 import { Annunciator } from '../ui/annunciator';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';

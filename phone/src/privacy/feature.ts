@@ -1,12 +1,12 @@
 import { getOffDutyChange } from '@safety/client/presence/off-duty';
-import type { PhoneFeature } from '../app/feature';
+import type { PhoneFeature } from '../shell/feature';
 import { GeofenceOffNotice } from './geofence-off-notice';
 import { messages } from './messages';
 import { OffDutyNotice } from './off-duty-notice';
 import { PrivacyScreen } from './privacy-screen';
 import { PrivacySettingsSection } from './privacy-settings-section';
 
-declare module '../app/routes' {
+declare module '../shell/routes' {
   interface ScreenParams {
     Privacy: undefined;
   }

@@ -1,12 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { LocalValue } from '@safety/client/local-values';
+import { useUser } from '@safety/client/react/record-hooks';
+import { useLocalValue } from '@safety/client/react/session-hooks';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useEffect, type ReactNode } from 'react';
-import { useDevice, useIsForeground, useLocalValue, useUser } from '../app/hooks';
-import { Notice } from '../app/notices';
-import { usePermission, useRequestPermission } from '../app/permissions';
 import type { TrackingProblem } from '../presence/status-report';
 import { useTrackingProblem } from '../presence/use-tracking-problem';
+import { useDevice, useIsForeground } from '../shell/hooks';
+import { Notice } from '../shell/notices';
+import { usePermission, useRequestPermission } from '../shell/permissions';
 import { useTranslate } from '../ui/locale';
 import { useTrackingReason, useWatchingGeofences } from './hooks';
 import { messages, trackingProblemMessages } from './messages';

@@ -1,11 +1,12 @@
 import { GEOFENCE_MONITOR_STATE } from '@safety/client/places/geofence-monitor';
+import { useUser } from '@safety/client/react/record-hooks';
+import { useLocalValue } from '@safety/client/react/session-hooks';
 import { findContainment } from '@safety/core/places/geofence-rule';
 import type { Geofence } from '@safety/core/places/records';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
-import { useLocalValue, useUser } from '../app/hooks';
 import { useTrackingProblem } from '../presence/use-tracking-problem';
 import { Annunciator } from '../ui/annunciator';
 import { useTranslate } from '../ui/locale';

@@ -1,8 +1,9 @@
 import { selectWatchingGeofences } from '@safety/client/places/selectors';
 import { getTrackingReason, type TrackingReason } from '@safety/client/presence/tracking-plan';
+import { useRecords, useUser } from '@safety/client/react/record-hooks';
+import { useSession } from '@safety/client/react/session-hooks';
 import type { Geofence } from '@safety/core/places/records';
 import { useMemo, useSyncExternalStore } from 'react';
-import { useRecords, useSession, useUser } from '../app/hooks';
 
 export function useWatchingGeofences(): Geofence[] {
   const geofences = useRecords('geofence');

@@ -1,7 +1,7 @@
+import { useUser } from '@safety/client/react/record-hooks';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
-import { useUser } from '../app/hooks';
-import { Notice } from '../app/notices';
+import { Notice } from '../shell/notices';
 import { useTranslate } from '../ui/locale';
 import { messages } from './messages';
 

@@ -1,9 +1,10 @@
 import { getOffDutyChange } from '@safety/client/presence/off-duty';
+import { useUser } from '@safety/client/react/record-hooks';
+import { useIsOffline, usePendingWrites } from '@safety/client/react/session-hooks';
 import { accountCommands } from '@safety/core/accounts/commands';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
-import { useIsOffline, usePendingWrites, useUser } from '../app/hooks';
-import { useSend } from '../app/requests';
+import { useSend } from '../shell/requests';
 import { SwitchRow } from '../ui/choice-rows';
 import { useTranslate } from '../ui/locale';
 import { Text } from '../ui/text';

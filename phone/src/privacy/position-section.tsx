@@ -1,9 +1,11 @@
+import { usePresence } from '@safety/client/presence/hooks';
+import { useOrg, useUser } from '@safety/client/react/record-hooks';
+import { useIsOffline } from '@safety/client/react/session-hooks';
 import { formatCoordinates } from '@safety/core/formatting';
 import Radar from 'lucide-react-native/icons/radar';
 import type { ReactNode } from 'react';
-import { useIsOffline, useOrg, useUser } from '../app/hooks';
+import { NearestTown } from '../maps/nearest-town';
 import { trackingReasonMessages } from '../presence/messages';
-import { usePresence } from '../presence/use-presence';
 import { useTrackingProblem } from '../presence/use-tracking-problem';
 import { Annunciator } from '../ui/annunciator';
 import { isolateLeftToRight } from '../ui/bidi';
@@ -15,7 +17,6 @@ import { Text } from '../ui/text';
 import { useTrackingReason } from './hooks';
 import { messages, trackingProblemMessages } from './messages';
 import { OffDutyRow } from './off-duty-row';
-import { NearestTown } from '../maps/nearest-town';
 
 export function PositionSection(): ReactNode {
   const t = useTranslate();

@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
-import { useOpenRoute } from '../app/navigation';
+import { useOpenRoute } from '../shell/navigation';
 import { useTranslate } from '../ui/locale';
 import { Row, RowGroup } from '../ui/row';
 import { Section } from '../ui/section';

@@ -1,5 +1,5 @@
 import Shield from 'lucide-react-native/icons/shield';
-import type { PhoneFeature } from '../app/feature';
+import type { PhoneFeature } from '../shell/feature';
 import { messages } from './messages';
 import { SafetyScreen } from './safety-screen';
 

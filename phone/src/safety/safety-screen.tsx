@@ -1,15 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { IsolatedParts, PartBoundary } from '../app/error-boundaries';
 import { CoverWarning } from '../emergencies/cover';
-import { OpenRequests } from '../musters/open-requests';
 import { RefusedWrites } from '../outbox/refused-writes';
+import { IsolatedParts, PartBoundary } from '../shell/error-boundaries';
+import { useRuntime } from '../shell/hooks';
 import { LocationWarning } from '../sos/location-warning';
 import { SosButton } from '../sos/sos-button';
 import { describeSosWrite } from '../sos/wording';
 import { CheckInBar } from '../timers/check-in-bar';
-import { TimerCard } from '../timers/timer-card';
 import { Screen } from '../ui/screen';
 import { Stack } from '../ui/stack';
 
@@ -25,6 +24,7 @@ function SosWarnings(): ReactNode {
 
 /** The SOS button comes first, and survives an error in any other part. */
 export function SafetyScreen(): ReactNode {
+  const sections = useRuntime().features.flatMap(({ safetySections = [] }) => safetySections);
   const scrollRef = useRef<ScrollView>(null);
   // A tab keeps its scroll position, which could leave SOS out of view.
   useFocusEffect(useCallback(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), []));
@@ -37,7 +37,7 @@ export function SafetyScreen(): ReactNode {
             <SosWarnings />
           </PartBoundary>
         </Stack>
-        <IsolatedParts components={[TimerCard, OpenRequests]} />
+        <IsolatedParts components={sections} />
       </Screen>
       <PartBoundary>
         <CheckInBar />

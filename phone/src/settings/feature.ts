@@ -1,6 +1,6 @@
 import { accountCommands } from '@safety/core/accounts/commands';
 import Settings from 'lucide-react-native/icons/settings';
-import type { PhoneFeature } from '../app/feature';
+import type { PhoneFeature } from '../shell/feature';
 import { messages } from './messages';
 import { getEmergencyNumberCheck } from './readiness/checks';
 import { useReadinessProblemCount } from './readiness/hooks';

@@ -1,12 +1,12 @@
 import { findLatestSos, getSosStatus } from '@safety/client/sos/sos-status';
-import type { PhoneFeature } from '../app/feature';
+import type { PhoneFeature } from '../shell/feature';
 import { messages } from './messages';
 import { startSosService } from './service';
 import { SosNotice } from './sos-notice';
 import { SosScreen } from './sos-screen';
 import { describeSosWrite } from './wording';
 
-declare module '../app/routes' {
+declare module '../shell/routes' {
   interface ScreenParams {
     Sos: undefined;
   }

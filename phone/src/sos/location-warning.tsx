@@ -1,7 +1,7 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { canLocate } from '../app/device-status';
-import { PERMISSION_REQUEST_TITLES, useDeviceStatus, useRequestPermission } from '../app/permissions';
+import { canLocate } from '../shell/device-status';
+import { PERMISSION_REQUEST_TITLES, useDeviceStatus, useRequestPermission } from '../shell/permissions';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { useTranslate } from '../ui/locale';

@@ -1,8 +1,8 @@
 import type { Session } from '@safety/client/session';
 import { SosTrigger } from '@safety/client/sos/sos-trigger';
 import { invariant } from 'es-toolkit';
-import { canLocate } from '../app/device-status';
-import type { FeatureContext, FeatureService } from '../app/feature';
+import { canLocate } from '../shell/device-status';
+import type { FeatureContext, FeatureService } from '../shell/feature';
 
 const triggersBySession = new WeakMap<Session, SosTrigger>();
 

@@ -1,9 +1,9 @@
+import { useSession } from '@safety/client/react/session-hooks';
 import { isOpenRealSos } from '@safety/client/sos/sos-status';
 import { COUNTDOWN_SECONDS } from '@safety/core/sos/countdown-machine';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { useSession } from '../app/hooks';
-import { useOpenRoute } from '../app/navigation';
+import { useOpenRoute } from '../shell/navigation';
 import { useHeightClass } from '../ui/height-class';
 import { useTranslate } from '../ui/locale';
 import { Text } from '../ui/text';

@@ -1,7 +1,7 @@
 import { getSosStatus } from '@safety/client/sos/sos-status';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
-import { Notice } from '../app/notices';
+import { Notice } from '../shell/notices';
 import { useClosureNotice } from '../emergencies/use-closure-notice';
 import { useTranslate } from '../ui/locale';
 import { useLatestSos } from './use-latest-sos';

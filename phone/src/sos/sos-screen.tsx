@@ -1,8 +1,8 @@
+import { useSession } from '@safety/client/react/session-hooks';
 import { useSelector } from '@xstate/react';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSession } from '../app/hooks';
-import type { ScreenProps } from '../app/routes';
+import type { ScreenProps } from '../shell/routes';
 import { useAnnouncement } from '../ui/announcements';
 import { Button } from '../ui/button';
 import { useTranslate } from '../ui/locale';

@@ -1,4 +1,6 @@
 import { getAlarmStatus } from '@safety/client/emergencies/alarm-status';
+import { useIsOffline } from '@safety/client/react/session-hooks';
+import { useServerTime } from '@safety/client/react/use-server-time';
 import { getSosStatus } from '@safety/client/sos/sos-status';
 import { formatSosText } from '@safety/core/channels/sos-text';
 import { formatCoordinates } from '@safety/core/formatting';
@@ -7,16 +9,15 @@ import type { Sos } from '@safety/core/sos/records';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
-import { useIsOffline, useServerTime } from '../app/hooks';
-import { useOpenRoute } from '../app/navigation';
-import { useSend } from '../app/requests';
 import { CoverWarning } from '../emergencies/cover';
 import { FallbackContacts, useEmergencyNumber } from '../emergencies/fallback-contacts';
-import { AGE_REFRESH_MS } from '../emergencies/hooks';
 import { messages as emergencyMessages } from '../emergencies/messages';
 import { OwnAlarmStatus } from '../emergencies/own-alarm-status';
 import { useOwnPinSet, usePinPrompt } from '../emergencies/pins/use-pin-prompt';
+import { NearestTown } from '../maps/nearest-town';
 import { RefusedWrites } from '../outbox/refused-writes';
+import { useOpenRoute } from '../shell/navigation';
+import { useSend } from '../shell/requests';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { requestConfirmation } from '../ui/confirmation';
@@ -28,7 +29,6 @@ import { Stack } from '../ui/stack';
 import { LocationWarning } from './location-warning';
 import { messages } from './messages';
 import { describeSos, describeSosWrite } from './wording';
-import { NearestTown } from '../maps/nearest-town';
 
 export function SosStatusView({ sos }: { sos: Sos }): ReactNode {
   const t = useTranslate();
@@ -54,7 +54,7 @@ export function SosStatusView({ sos }: { sos: Sos }): ReactNode {
 function OpenSos({ sos }: { sos: Sos }): ReactNode {
   const t = useTranslate();
   const { formatAge, formatRecentTime } = useFormatter();
-  const now = useServerTime(AGE_REFRESH_MS);
+  const now = useServerTime();
   const isOffline = useIsOffline();
   const alarmStatus = getAlarmStatus(sos.progress);
   const began = t(emergencyMessages.began, {

@@ -1,7 +1,7 @@
+import { useRecords, useUser } from '@safety/client/react/record-hooks';
 import { findLatestSos } from '@safety/client/sos/sos-status';
 import type { Sos } from '@safety/core/sos/records';
 import { useMemo } from 'react';
-import { useRecords, useUser } from '../app/hooks';
 
 export function useLatestSos(): Sos | undefined {
   const records = useRecords('sos');

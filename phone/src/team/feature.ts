@@ -1,6 +1,6 @@
 import { TEAM_MANAGER_ROLES } from '@safety/core/accounts/records';
 import Users from 'lucide-react-native/icons/users';
-import type { PhoneFeature } from '../app/feature';
+import type { PhoneFeature } from '../shell/feature';
 import { TeamHeaderActions } from './header-actions';
 import { messages } from './messages';
 import { TeamScreen } from './team-screen';

@@ -1,7 +1,7 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import type { ReactNode } from 'react';
-import { useOpenRoute } from '../app/navigation';
+import { useOpenRoute } from '../shell/navigation';
 import { messages as musterMessages } from '../musters/messages';
 import { IconButton } from '../ui/button';
 import { useTranslate } from '../ui/locale';

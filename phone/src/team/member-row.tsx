@@ -17,7 +17,7 @@ import { Row } from '../ui/row';
 import { Inline, Stack } from '../ui/stack';
 import { Text } from '../ui/text';
 import { SPACING } from '../ui/theme';
-import { CallButton, OpenEmergencyButton } from './person-actions';
+import { CallButton, OpenEmergencyButton } from '../people/person-actions';
 
 const DETAIL_ICONS: Record<MemberDetail['kind'], IconComponent> = {
   silence: WifiOff,

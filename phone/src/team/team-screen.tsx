@@ -1,4 +1,8 @@
 import type { LocalValue } from '@safety/client/local-values';
+import { usePresence } from '@safety/client/presence/hooks';
+import { useLocalValue } from '@safety/client/react/session-hooks';
+import { useServerTime } from '@safety/client/react/use-server-time';
+import { useManagedTeams, useMemberStatuses, useTeamMembers } from '@safety/client/team/hooks';
 import type { Team } from '@safety/core/accounts/records';
 import { boardMessages } from '@safety/core/musters/messages';
 import { createNameMatcher, toSearchKey } from '@safety/core/names';
@@ -8,12 +12,11 @@ import { partition } from 'es-toolkit';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useValueWhileFocused } from '../app/focus-hooks';
-import { useLocalValue, useServerTime } from '../app/hooks';
-import { useOpenRoute } from '../app/navigation';
-import { SyncedEmptyState } from '../app/synced-empty-state';
 import { RequestsInProgress } from '../musters/team-requests';
-import { usePresence } from '../presence/use-presence';
+import { NoPeopleState } from '../people/no-people-state';
+import { useValueWhileFocused } from '../shell/focus-hooks';
+import { useOpenRoute } from '../shell/navigation';
+import { SyncedEmptyState } from '../shell/synced-empty-state';
 import { Button } from '../ui/button';
 import { ButtonRow } from '../ui/button-row';
 import { Chip } from '../ui/chip';
@@ -23,11 +26,8 @@ import { Screen } from '../ui/screen';
 import { Text } from '../ui/text';
 import { SearchField } from '../ui/text-field';
 import { SPACING } from '../ui/theme';
-import { useManagedTeams } from './hooks';
 import { MemberRow } from './member-row';
 import { messages } from './messages';
-import { NoPeopleState } from './no-people-state';
-import { useMemberStatuses } from './use-member-statuses';
 
 const REFRESH_INTERVAL_MS = 15 * SECOND_MS;
 const SELECTED_TEAM_ID: LocalValue<string | null> = { key: 'selectedTeamId', defaultValue: null };
@@ -75,7 +75,7 @@ function TeamOverview({ team, children }: { team: Team; children: ReactNode }): 
   const t = useTranslate();
   const now = useValueWhileFocused(useServerTime(REFRESH_INTERVAL_MS));
   const presence = usePresence();
-  const statuses = useMemberStatuses(team.id, presence, now);
+  const statuses = useMemberStatuses(useTeamMembers(team.id), presence, now);
   const [query, setQuery] = useState('');
 
   const groups = useMemo((): ListGroup<MemberStatus>[] => {

@@ -1,14 +1,15 @@
 import { findLatestTimer, listUnconfirmedTimers } from '@safety/client/timers/timer-status';
-import type { PhoneFeature } from '../app/feature';
-import type { Route } from '../app/routes';
+import type { PhoneFeature } from '../shell/feature';
+import type { Route } from '../shell/routes';
 import { messages } from './messages';
 import { startTimerPrompts } from './prompts';
 import { STATUS_TITLES } from './status-messages';
+import { TimerCard } from './timer-card';
 import { TimerNotices } from './timer-notices';
 import { TimerScreen } from './timer-screen';
 import { describeTimerWrite } from './wording';
 
-declare module '../app/routes' {
+declare module '../shell/routes' {
   interface ScreenParams {
     SafetyTimer: undefined;
   }
@@ -19,6 +20,7 @@ const getTimerRoute = (): Route => ({ screen: 'SafetyTimer' });
 export const timersFeature: PhoneFeature = {
   screens: { SafetyTimer: { title: messages.safetyTimer, component: TimerScreen } },
   notices: [TimerNotices],
+  safetySections: [TimerCard],
   alertRoutes: { timer_reminder: getTimerRoute, timer_due: getTimerRoute },
   describeWrite: describeTimerWrite,
   getSignOutWarnings({ session, t }) {

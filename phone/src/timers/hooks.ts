@@ -1,8 +1,10 @@
+import { useRecords, useUser } from '@safety/client/react/record-hooks';
+import { useOutboxEntries } from '@safety/client/react/session-hooks';
+import { useServerTime } from '@safety/client/react/use-server-time';
 import { findLatestTimer, getTimerStatus, type TimerStatus } from '@safety/client/timers/timer-status';
 import { SECOND_MS } from '@safety/core/time';
 import type { SafetyTimer } from '@safety/core/timers/records';
 import { useMemo } from 'react';
-import { useOutboxEntries, useRecords, useServerTime, useUser } from '../app/hooks';
 import { useFormatter, useTranslate } from '../ui/locale';
 import { describeTimer, type TimerDescription } from './wording';
 

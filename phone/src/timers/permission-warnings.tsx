@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { PERMISSION_REQUEST_TITLES, usePermission, useRequestPermission } from '../app/permissions';
+import { PERMISSION_REQUEST_TITLES, usePermission, useRequestPermission } from '../shell/permissions';
 import { messages } from '../settings/readiness/messages';
 import { Banner } from '../ui/banner';
 import { useTranslate } from '../ui/locale';

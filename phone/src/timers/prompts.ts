@@ -4,7 +4,7 @@ import { SECOND_MS, type CancelTimeout } from '@safety/core/time';
 import type { SafetyTimer } from '@safety/core/timers/records';
 import { getTimerSchedule, GRACE_PERIOD_MS } from '@safety/core/timers/schedule';
 import { isEqual } from 'es-toolkit';
-import type { FeatureContext, FeatureService } from '../app/feature';
+import type { FeatureContext, FeatureService } from '../shell/feature';
 import { messages } from './messages';
 import { STATUS_TITLES } from './status-messages';
 import { describeTimer } from './wording';

@@ -1,11 +1,11 @@
+import { useIsOffline, useSession } from '@safety/client/react/session-hooks';
 import { timerCommands, type TimerUpdate } from '@safety/core/timers/commands';
 import type { SafetyTimer } from '@safety/core/timers/records';
 import { MAX_EXTENSIONS } from '@safety/core/timers/schedule';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
-import { useIsOffline, useSession } from '../app/hooks';
-import { useSend } from '../app/requests';
 import { useOwnPinSet, usePinPrompt } from '../emergencies/pins/use-pin-prompt';
+import { useSend } from '../shell/requests';
 import { Button } from '../ui/button';
 import { ButtonRow } from '../ui/button-row';
 import { requestConfirmation } from '../ui/confirmation';

@@ -1,7 +1,7 @@
 import type { SafetyTimer } from '@safety/core/timers/records';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { useOpenRoute } from '../app/navigation';
+import { useOpenRoute } from '../shell/navigation';
 import { RefusedWrites } from '../outbox/refused-writes';
 import { useTranslate } from '../ui/locale';
 import { Row, RowGroup } from '../ui/row';

@@ -1,8 +1,8 @@
 import { MAX_TASK_LENGTH, timerCommands, timerInputSchema } from '@safety/core/timers/commands';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { useDiscardGuard } from '../app/navigation';
-import { useSend } from '../app/requests';
+import { useDiscardGuard } from '../shell/navigation';
+import { useSend } from '../shell/requests';
 import { TimerCover } from '../emergencies/cover';
 import { Button } from '../ui/button';
 import { SwitchRow } from '../ui/choice-rows';

@@ -1,11 +1,12 @@
+import { useRecords } from '@safety/client/react/record-hooks';
+import { useOutboxEntries, usePendingWrites } from '@safety/client/react/session-hooks';
 import { listUnconfirmedTimers } from '@safety/client/timers/timer-status';
 import type { SafetyTimer } from '@safety/core/timers/records';
 import { compact, uniq } from 'es-toolkit';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { useOutboxEntries, usePendingWrites, useRecords } from '../app/hooks';
-import { Notice } from '../app/notices';
 import { useClosureNotice } from '../emergencies/use-closure-notice';
+import { Notice } from '../shell/notices';
 import { useLatestTimer, useTimerStatus } from './hooks';
 
 /** An earlier timer whose check-in is unsent keeps its notice after the user has started another. */

@@ -1,9 +1,10 @@
+import { usePendingWrites } from '@safety/client/react/session-hooks';
+import { useServerTime } from '@safety/client/react/use-server-time';
 import { formatCountdown } from '@safety/core/formatting';
 import type { Tone } from '@safety/core/palette';
 import { SECOND_MS } from '@safety/core/time';
 import type { SafetyTimer } from '@safety/core/timers/records';
 import type { ReactNode } from 'react';
-import { usePendingWrites, useServerTime } from '../app/hooks';
 import { useFormatter, useTranslate } from '../ui/locale';
 import { Readout } from '../ui/readout';
 import { messages } from './messages';

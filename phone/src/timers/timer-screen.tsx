@@ -1,9 +1,9 @@
 import { getAlarmStatus } from '@safety/client/emergencies/alarm-status';
+import { useIsOffline, usePendingWrites } from '@safety/client/react/session-hooks';
 import { MINUTE_MS } from '@safety/core/time';
 import type { SafetyTimer } from '@safety/core/timers/records';
 import { EXTENSION_MS, MAX_EXTENSIONS } from '@safety/core/timers/schedule';
 import type { ReactNode } from 'react';
-import { useIsOffline, usePendingWrites } from '../app/hooks';
 import { CoverWarning, TimerCover } from '../emergencies/cover';
 import { FallbackContacts } from '../emergencies/fallback-contacts';
 import { OwnAlarmStatus } from '../emergencies/own-alarm-status';

@@ -1,4 +1,5 @@
 import { Button } from '@mantine/core';
+import { useSession } from '@safety/client/react/session-hooks';
 import { accountCommands } from '@safety/core/accounts/commands';
 import type { User } from '@safety/core/accounts/records';
 import { administrationCommands } from '@safety/core/administration/commands';
@@ -6,7 +7,6 @@ import { administrationEndpoints } from '@safety/core/administration/endpoints';
 import { pinCommands } from '@safety/core/emergencies/pins/commands';
 import { MINUTE_MS } from '@safety/core/time';
 import type { ReactNode } from 'react';
-import { useSession } from '../../app/session-context';
 import { Checklist, ChecklistRow } from '../../ui/checklist';
 import { confirmAction, type Confirmation } from '../../ui/confirm';
 import { Panel } from '../../ui/panel';

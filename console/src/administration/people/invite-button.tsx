@@ -1,9 +1,9 @@
 import { Button } from '@mantine/core';
+import { useSession } from '@safety/client/react/session-hooks';
 import { administrationEndpoints } from '@safety/core/administration/endpoints';
 import { MINUTE_MS } from '@safety/core/time';
 import { Mail } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useSession } from '../../app/session-context';
 import { confirmAction } from '../../ui/confirm';
 import { notifySuccess } from '../../ui/feedback';
 import { formatCount } from '../../ui/format';

@@ -1,8 +1,8 @@
+import { useSession } from '@safety/client/react/session-hooks';
 import type { User } from '@safety/core/accounts/records';
 import { administrationEndpoints, type PasswordLink } from '@safety/core/administration/endpoints';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useSession } from '../../app/session-context';
 import { Dialog } from '../../ui/dialog';
 import { formatDateTime } from '../../ui/format';
 import { SecretDialog } from '../../ui/secret-dialog';

@@ -1,10 +1,11 @@
 import { Anchor, NativeSelect, Text } from '@mantine/core';
+import { useRecords } from '@safety/client/react/record-hooks';
+import { useHasSynced } from '@safety/client/react/session-hooks';
 import type { User } from '@safety/core/accounts/records';
 import { Users } from 'lucide-react';
 import { useMemo, type ReactNode } from 'react';
 import { Link } from 'react-router';
 import { ROLE_LABELS, ROLE_OPTIONS } from '../../accounts/roles';
-import { useHasSynced, useRecords } from '../../app/use-records';
 import { Annunciator } from '../../ui/annunciator';
 import { AddButton } from '../../ui/buttons';
 import { summarizeNames } from '../../ui/format';

@@ -1,11 +1,11 @@
 import { MultiSelect, NativeSelect, SimpleGrid, TextInput } from '@mantine/core';
+import { useRecords } from '@safety/client/react/record-hooks';
+import { useSession } from '@safety/client/react/session-hooks';
 import { accountCommands, userInputSchema } from '@safety/core/accounts/commands';
 import type { User } from '@safety/core/accounts/records';
 import { pickBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { ROLE_DESCRIPTIONS, ROLE_OPTIONS } from '../../accounts/roles';
-import { useSession } from '../../app/session-context';
-import { useRecords } from '../../app/use-records';
 import { FormDialog } from '../../ui/form';
 import { getPickerProps } from '../../ui/picker-props';
 import type { EditorProps } from '../../ui/use-editor';

@@ -1,12 +1,13 @@
 import { Button } from '@mantine/core';
+import { useRecord } from '@safety/client/react/record-hooks';
+import { useHasSynced } from '@safety/client/react/session-hooks';
+import { useEndpoint } from '@safety/client/react/use-endpoint';
 import { administrationEndpoints } from '@safety/core/administration/endpoints';
 import { Eraser, KeyRound, UserX } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { DevicesPanel } from '../../accounts/devices-panel';
 import { ProfileList } from '../../accounts/profile-list';
-import { useEndpoint } from '../../app/use-endpoint';
-import { useHasSynced, useRecord } from '../../app/use-records';
 import { Annunciator } from '../../ui/annunciator';
 import { Page } from '../../ui/page';
 import { Panel } from '../../ui/panel';

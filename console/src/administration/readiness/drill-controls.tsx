@@ -1,12 +1,12 @@
 import { Button } from '@mantine/core';
+import { useRecords, useUser } from '@safety/client/react/record-hooks';
+import { useSession } from '@safety/client/react/session-hooks';
 import { sosCommands } from '@safety/core/sos/commands';
 import type { Sos } from '@safety/core/sos/records';
 import { useMutation } from '@tanstack/react-query';
 import { Hourglass, Siren } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { useSession } from '../../app/session-context';
-import { useRecords, useUser } from '../../app/use-records';
 import { Annunciator } from '../../ui/annunciator';
 import { confirmAction } from '../../ui/confirm';
 import { notifyError, notifySuccess } from '../../ui/feedback';

@@ -1,9 +1,10 @@
 import { Select, SimpleGrid, Stack } from '@mantine/core';
+import { useRecords } from '@safety/client/react/record-hooks';
+import { useHasSynced } from '@safety/client/react/session-hooks';
+import { useEndpoint } from '@safety/client/react/use-endpoint';
 import { emergencyEndpoints, MAX_PEOPLE_PER_COVER_STEP } from '@safety/core/emergencies/endpoints';
 import { KIND_NAMES } from '@safety/core/emergencies/messages';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useEndpoint } from '../../app/use-endpoint';
-import { useHasSynced, useRecords } from '../../app/use-records';
 import { t } from '../../ui/format';
 import { Panel } from '../../ui/panel';
 import { getPickerProps } from '../../ui/picker-props';

@@ -1,11 +1,11 @@
 import { SimpleGrid, Text } from '@mantine/core';
+import { useEndpoint } from '@safety/client/react/use-endpoint';
 import { administrationEndpoints } from '@safety/core/administration/endpoints';
 import { emergencyEndpoints, type Readiness } from '@safety/core/emergencies/endpoints';
 import { KIND_NAMES } from '@safety/core/emergencies/messages';
 import { SECOND_MS } from '@safety/core/time';
 import { Network } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useEndpoint } from '../../app/use-endpoint';
 import { useChannelStatus } from '../../channels/channel-state';
 import { formatCount, t } from '../../ui/format';
 import { Page } from '../../ui/page';

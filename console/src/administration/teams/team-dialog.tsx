@@ -1,10 +1,10 @@
 import { MultiSelect, TextInput } from '@mantine/core';
+import { useRecords } from '@safety/client/react/record-hooks';
+import { useSession } from '@safety/client/react/session-hooks';
 import { accountCommands, teamInputSchema } from '@safety/core/accounts/commands';
 import { TEAM_MANAGER_ROLES, TEAM_RESPONDER_ROLES, type User } from '@safety/core/accounts/records';
 import type { Role } from '@safety/core/viewer';
 import { useState, type ReactNode } from 'react';
-import { useSession } from '../../app/session-context';
-import { useRecords } from '../../app/use-records';
 import { FormDialog } from '../../ui/form';
 import { getPickerProps } from '../../ui/picker-props';
 import type { EditorProps } from '../../ui/use-editor';

@@ -1,12 +1,12 @@
 import { Anchor } from '@mantine/core';
+import { useRecords } from '@safety/client/react/record-hooks';
+import { useHasSynced, useSession } from '@safety/client/react/session-hooks';
 import type { Team } from '@safety/core/accounts/records';
 import { administrationCommands } from '@safety/core/administration/commands';
 import { countBy, identity } from 'es-toolkit';
 import { Network, Pencil, Trash2 } from 'lucide-react';
 import { useMemo, type ReactNode } from 'react';
 import { Link } from 'react-router';
-import { useSession } from '../../app/session-context';
-import { useHasSynced, useRecords } from '../../app/use-records';
 import { Annunciator } from '../../ui/annunciator';
 import { AddButton, IconButton } from '../../ui/buttons';
 import { confirmAction } from '../../ui/confirm';

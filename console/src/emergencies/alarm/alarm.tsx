@@ -1,18 +1,18 @@
 import { useWindowEvent } from '@mantine/hooks';
 import { startAnnouncingAlerts } from '@safety/client/alerts/announcer';
 import { startConfirmingArrivals } from '@safety/client/emergencies/confirm-arrivals';
+import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
+import { useSession, useSessionState } from '@safety/client/react/session-hooks';
 import type { Alert } from '@safety/core/alerts/records';
 import { formatEmergencyTitle } from '@safety/core/alerts/wording';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useNavigate } from 'react-router';
-import { OPERATIONS_PATH } from '../../app/paths';
-import { useSession, useSessionState } from '../../app/session-context';
-import { useTabTitlePart } from '../../app/tab-title';
-import { getAlertPath } from '../../operations/alert-path';
+import { getAlertPath } from '../../alerts/alert-path';
+import { OPERATIONS_PATH } from '../../shell/paths';
+import { useTabTitlePart } from '../../shell/tab-title';
 import { t } from '../../ui/format';
-import { useOpenEmergencies } from '../use-emergencies';
 import { AlarmSetupBar } from './alarm-setup';
 import {
   createNotificationPresenter,

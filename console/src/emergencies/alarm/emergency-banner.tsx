@@ -6,7 +6,7 @@ import type { Emergency } from '@safety/core/emergencies/records';
 import { ChevronRight } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
-import { getEmergencyPath } from '../../app/paths';
+import { getEmergencyPath } from '../../shell/paths';
 import { joinDetails, t } from '../../ui/format';
 import { formatHandlingStatus, KIND_ICONS } from '../emergency-labels';
 import classes from './alarm.module.css';

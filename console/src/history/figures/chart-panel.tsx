@@ -4,7 +4,7 @@ import { chooseInterval, listPeriods } from '@safety/core/history/periods';
 import type { ReactNode } from 'react';
 import { Panel } from '../../ui/panel';
 import { RowTable, type Column } from '../../ui/table/row-table';
-import { NO_VALUE } from '../format';
+import { NO_VALUE } from '../../lists/format';
 import { PeriodChart, type PeriodChartProps } from './period-chart';
 import { formatPeriod, type FiguresSpan } from './time-span';
 

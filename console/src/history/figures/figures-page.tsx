@@ -1,11 +1,11 @@
+import { useUser } from '@safety/client/react/record-hooks';
 import { TEAM_MANAGER_ROLES } from '@safety/core/accounts/records';
 import type { ReactNode } from 'react';
-import { useUser } from '../../app/use-records';
 import { CategoryFilter } from '../../incidents/category-filter';
 import { COUNTRY_OPTIONS } from '../../incidents/incident-options';
+import { SecondaryLine } from '../../lists/cells';
+import { FilterBar, ListFilter } from '../../lists/filters/filter-controls';
 import { SectionCaption } from '../../ui/section-caption';
-import { SecondaryLine } from '../cells';
-import { FilterBar, ListFilter } from '../filters/filter-controls';
 import { PrintButton } from '../print-button';
 import { ReportsLayout } from '../reports-layout';
 import { IncidentFigures } from './incident-figures';

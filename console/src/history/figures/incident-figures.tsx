@@ -1,7 +1,7 @@
 import { SimpleGrid } from '@mantine/core';
+import { useEndpoint } from '@safety/client/react/use-endpoint';
 import { historyEndpoints } from '@safety/core/history/endpoints';
 import type { ReactNode } from 'react';
-import { useEndpoint } from '../../app/use-endpoint';
 import { CategoryName, formatCountryValue } from '../../incidents/incident-labels';
 import { PARTY_OPTIONS } from '../../incidents/incident-options';
 import { formatCount, formatter } from '../../ui/format';

@@ -5,7 +5,7 @@ import { GridRows } from '@visx/grid';
 import { scaleBand, scaleLinear } from '@visx/scale';
 import { useState, type ReactNode } from 'react';
 import { LoadingState } from '../../ui/states';
-import { NO_VALUE } from '../format';
+import { NO_VALUE } from '../../lists/format';
 
 const HEIGHT = 240;
 const MARGIN = { top: 12, right: 24, bottom: 28, left: 72 };

@@ -1,14 +1,14 @@
 import { SimpleGrid } from '@mantine/core';
+import { useEndpoint } from '@safety/client/react/use-endpoint';
 import { historyEndpoints } from '@safety/core/history/endpoints';
 import type { DurationStatistics, ResponseFigures } from '@safety/core/history/figures';
 import { HOUR_MS, SECOND_MS } from '@safety/core/time';
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { useEndpoint } from '../../app/use-endpoint';
+import { formatExactDuration, formatPercentage, formatShortDuration, NO_VALUE } from '../../lists/format';
 import { formatCount, formatter } from '../../ui/format';
 import { Readout, ReadoutRow } from '../../ui/readout';
 import { QueryResult } from '../../ui/states';
-import { formatExactDuration, formatPercentage, formatShortDuration, NO_VALUE } from '../format';
 import { ChartPanel } from './chart-panel';
 import type { ChartSeries } from './period-chart';
 import type { FiguresSpan } from './time-span';

@@ -1,11 +1,11 @@
 import { NativeSelect } from '@mantine/core';
+import { useSession } from '@safety/client/react/session-hooks';
 import { addPeriods, getPeriod, type Interval } from '@safety/core/history/periods';
 import { addToTimestamp, toTimestamp } from '@safety/core/time';
 import type { ReactNode } from 'react';
-import { useSession } from '../../app/session-context';
+import { DateRangeFilter } from '../../lists/filters/filter-controls';
+import { useDateRange } from '../../lists/filters/use-filters';
 import { useSearchParam } from '../../ui/use-search-param';
-import { DateRangeFilter } from '../filters/filter-controls';
-import { useDateRange } from '../filters/use-filters';
 
 /** Whole UTC days, ending today at the latest. */
 export interface FiguresSpan {

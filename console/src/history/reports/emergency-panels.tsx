@@ -10,8 +10,8 @@ import type { ReactNode } from 'react';
 import { formatCount, formatter, t } from '../../ui/format';
 import { Panel } from '../../ui/panel';
 import { RowTable, type Column } from '../../ui/table/row-table';
-import { SecondaryLine, TypedText } from '../cells';
-import { formatExactDateTime, formatLateArrival, NO_VALUE } from '../format';
+import { SecondaryLine, TypedText } from '../../lists/cells';
+import { formatExactDateTime, formatLateArrival, NO_VALUE } from '../../lists/format';
 import { TimedLine } from './timed-line';
 
 export function RecipientsPanel({

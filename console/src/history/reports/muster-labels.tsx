@@ -1,8 +1,8 @@
+import { useRecords } from '@safety/client/react/record-hooks';
 import { markDrill } from '@safety/core/emergencies/wording';
 import type { MusterSummary } from '@safety/core/history/reports';
 import { requestKindLabels } from '@safety/core/musters/messages';
 import type { ReactNode } from 'react';
-import { useRecords } from '../../app/use-records';
 import { Annunciator } from '../../ui/annunciator';
 import { formatter, summarizeNames, t } from '../../ui/format';
 

@@ -8,8 +8,8 @@ import { Annunciator } from '../../ui/annunciator';
 import { formatter, t } from '../../ui/format';
 import { Panel } from '../../ui/panel';
 import { RowTable, type Column } from '../../ui/table/row-table';
-import { SecondaryLine } from '../cells';
-import { formatExactDateTime, NO_VALUE } from '../format';
+import { SecondaryLine } from '../../lists/cells';
+import { formatExactDateTime, NO_VALUE } from '../../lists/format';
 import { TruncatedTable } from '../truncated-table';
 import { TimedLine } from './timed-line';
 

@@ -1,8 +1,8 @@
 import { Text } from '@mantine/core';
+import { useOrg, useUser } from '@safety/client/react/record-hooks';
 import type { ComponentProps, ReactNode } from 'react';
-import { useOrg, useUser } from '../../app/use-records';
+import { formatExactDateTime } from '../../lists/format';
 import { Page } from '../../ui/page';
-import { formatExactDateTime } from '../format';
 import { PrintButton } from '../print-button';
 
 interface ReportPageProps extends ComponentProps<typeof Page> {

@@ -1,6 +1,6 @@
 import { Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { formatExactDateTime } from '../format';
+import { formatExactDateTime } from '../../lists/format';
 
 /** One of several events in a table cell. The date is left out if `reference` is on the same day. */
 export function TimedLine({

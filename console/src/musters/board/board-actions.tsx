@@ -1,4 +1,6 @@
 import { Button, Text } from '@mantine/core';
+import { useSession } from '@safety/client/react/session-hooks';
+import { useServerTime } from '@safety/client/react/use-server-time';
 import { listMissingMembers } from '@safety/core/musters/board';
 import { musterCommands } from '@safety/core/musters/commands';
 import { boardMessages } from '@safety/core/musters/messages';
@@ -7,8 +9,6 @@ import { formatMemberNames } from '@safety/core/musters/wording';
 import { useMutation } from '@tanstack/react-query';
 import { BellRing } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useSession } from '../../app/session-context';
-import { useServerTime } from '../../app/use-server-time';
 import { confirmAction } from '../../ui/confirm';
 import { notifyError, notifySuccess } from '../../ui/feedback';
 import { formatter, t } from '../../ui/format';

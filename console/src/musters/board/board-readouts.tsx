@@ -1,3 +1,4 @@
+import { useServerTime } from '@safety/client/react/use-server-time';
 import { formatCountdown } from '@safety/core/formatting';
 import { GROUP_TONES } from '@safety/core/musters/board';
 import { boardGroupLabels, boardMessages } from '@safety/core/musters/messages';
@@ -5,7 +6,6 @@ import type { TeamRequest } from '@safety/core/musters/records';
 import { formatHeadcount } from '@safety/core/musters/wording';
 import { SECOND_MS } from '@safety/core/time';
 import type { ReactNode } from 'react';
-import { useServerTime } from '../../app/use-server-time';
 import { t } from '../../ui/format';
 import { Readout } from '../../ui/readout';
 import { BoardProgress, getBoardTone } from '../request-labels';

@@ -1,11 +1,11 @@
 import { Text, TextInput } from '@mantine/core';
+import { useRecord } from '@safety/client/react/record-hooks';
+import { useSession } from '@safety/client/react/session-hooks';
 import type { BoardMember } from '@safety/core/musters/board';
 import { MAX_REASON_LENGTH, musterCommands } from '@safety/core/musters/commands';
 import { boardMessages } from '@safety/core/musters/messages';
 import { getResponseId, type TeamRequest } from '@safety/core/musters/records';
 import type { ReactNode } from 'react';
-import { useSession } from '../../app/session-context';
-import { useRecord } from '../../app/use-records';
 import { FormDialog } from '../../ui/form';
 import { t } from '../../ui/format';
 import { convertBlankToNull, useSchemaForm } from '../../ui/use-schema-form';

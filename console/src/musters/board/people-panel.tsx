@@ -1,4 +1,6 @@
 import { Anchor, Button, Group, NativeSelect, Text } from '@mantine/core';
+import { useRecord } from '@safety/client/react/record-hooks';
+import { useHasSynced } from '@safety/client/react/session-hooks';
 import {
   BOARD_GROUPS,
   getBoardGroup,
@@ -12,9 +14,8 @@ import { formatAnswer, formatHelpProgress } from '@safety/core/musters/wording';
 import { Users } from 'lucide-react';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Link } from 'react-router';
-import { getEmergencyPath } from '../../app/paths';
-import { useHasSynced, useRecord } from '../../app/use-records';
 import { CallIconButton } from '../../emergencies/call-link';
+import { getEmergencyPath } from '../../shell/paths';
 import { Annunciator } from '../../ui/annunciator';
 import { formatter, joinDetails, t } from '../../ui/format';
 import { Panel } from '../../ui/panel';

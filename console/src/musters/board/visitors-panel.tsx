@@ -1,11 +1,11 @@
 import { Button, TextInput } from '@mantine/core';
+import { useSession } from '@safety/client/react/session-hooks';
 import { musterCommands } from '@safety/core/musters/commands';
 import { boardMessages, requestMessages } from '@safety/core/musters/messages';
 import type { TeamRequest, Visitor } from '@safety/core/musters/records';
 import { getAssemblyPointName } from '@safety/core/musters/wording';
 import { X } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useSession } from '../../app/session-context';
 import { IconButton } from '../../ui/buttons';
 import { ChecklistRow } from '../../ui/checklist';
 import { confirmAction } from '../../ui/confirm';

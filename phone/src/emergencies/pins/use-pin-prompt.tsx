@@ -1,9 +1,10 @@
+import { useRecord, useUser } from '@safety/client/react/record-hooks';
 import type { PinProof } from '@safety/core/emergencies/pins/commands';
 import { sealPin } from '@safety/core/emergencies/pins/cryptography';
 import type { PinSet } from '@safety/core/emergencies/pins/records';
 import { useState, type ReactNode } from 'react';
-import { useDevice, useRecord, useUser } from '../../app/hooks';
-import { describeError } from '../../app/requests';
+import { useDevice } from '../../shell/hooks';
+import { describeError } from '../../shell/requests';
 import { useTranslate } from '../../ui/locale';
 import { showToast } from '../../ui/toast';
 import { PinSheet } from './pin-sheet';

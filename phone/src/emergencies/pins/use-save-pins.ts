@@ -1,12 +1,12 @@
 import { isPending } from '@safety/client/outbox/outbox-entry';
+import { useSession } from '@safety/client/react/session-hooks';
 import { isUrgentLane } from '@safety/core/command-definition';
 import { pinCommands } from '@safety/core/emergencies/pins/commands';
 import { Problem } from '@safety/core/problem';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { z } from 'zod';
-import { useSession } from '../../app/hooks';
-import { useStackNavigation } from '../../app/navigation';
-import { describeError } from '../../app/requests';
+import { useStackNavigation } from '../../shell/navigation';
+import { describeError } from '../../shell/requests';
 import { useTranslate } from '../../ui/locale';
 import { showToast } from '../../ui/toast';
 import { messages } from './messages';

@@ -1,9 +1,9 @@
 import { deleteReport } from '@safety/client/incidents/queued-reports';
+import { useSession } from '@safety/client/react/session-hooks';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useSession } from '../../app/hooks';
-import { useStackNavigation } from '../../app/navigation';
-import { useReportSaveFailure } from '../../app/requests';
+import { useStackNavigation } from '../../shell/navigation';
+import { useReportSaveFailure } from '../../shell/requests';
 import { Button } from '../../ui/button';
 import { requestConfirmation } from '../../ui/confirmation';
 import { useTranslate } from '../../ui/locale';

@@ -1,11 +1,11 @@
+import { useUser } from '@safety/client/react/record-hooks';
 import { severityNames } from '@safety/core/incidents/messages';
 import type { Incident } from '@safety/core/incidents/records';
 import { canDeleteReport } from '@safety/core/incidents/reports';
 import { canApplyDecision } from '@safety/core/incidents/review';
 import type { ReactNode } from 'react';
-import { useUser } from '../../app/hooks';
-import type { ScreenProps } from '../../app/routes';
-import { NearbyPeopleButton } from '../../nearby/nearby-people-button';
+import { useRuntime } from '../../shell/hooks';
+import type { ScreenProps } from '../../shell/routes';
 import { useTranslate } from '../../ui/locale';
 import { Screen } from '../../ui/screen';
 import { Inline, Stack } from '../../ui/stack';
@@ -51,7 +51,7 @@ function IncidentDetail({ incident }: { incident: Incident }): ReactNode {
         </Text>
         <StatusNotice incident={incident} />
         {incident.notes !== '' && <Text selectable>{incident.notes}</Text>}
-        <NearbyPeopleButton incident={incident} />
+        <FeatureActions incident={incident} />
       </Stack>
       {canDecide && <DuplicatesSection report={incident} />}
       <UpdatesSection updates={incident.updates} />
@@ -62,4 +62,9 @@ function IncidentDetail({ incident }: { incident: Incident }): ReactNode {
       {canDeleteReport(incident, user.id) && <DeleteReportButton incidentId={incident.id} />}
     </Screen>
   );
+}
+
+function FeatureActions({ incident }: { incident: Incident }): ReactNode {
+  const actions = useRuntime().features.flatMap(({ incidentActions = [] }) => incidentActions);
+  return actions.map((Action, index) => <Action key={index} incident={incident} />);
 }

@@ -1,8 +1,10 @@
+import { useRecord } from '@safety/client/react/record-hooks';
+import { useServerTime } from '@safety/client/react/use-server-time';
 import type { Incident } from '@safety/core/incidents/records';
 import { MINUTE_MS } from '@safety/core/time';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
-import { useDevice, useRecord, useServerTime } from '../../app/hooks';
+import { useDevice } from '../../shell/hooks';
 import { FactRow } from '../../ui/fact-row';
 import { useFormatter, useTranslate } from '../../ui/locale';
 import { Row, RowGroup } from '../../ui/row';

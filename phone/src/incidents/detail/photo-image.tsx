@@ -1,8 +1,9 @@
+import { useSessionState } from '@safety/client/react/session-hooks';
 import type { PhotoSize } from '@safety/core/incidents/photos';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDevice, useSessionState } from '../../app/hooks';
+import { useDevice } from '../../shell/hooks';
 import { Icon } from '../../ui/icon';
 import { useTranslate } from '../../ui/locale';
 import { Stack } from '../../ui/stack';

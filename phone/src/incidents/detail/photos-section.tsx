@@ -1,9 +1,9 @@
 import type { OutboxEntry } from '@safety/client/outbox/outbox-entry';
+import { useSession } from '@safety/client/react/session-hooks';
 import type { Incident } from '@safety/core/incidents/records';
 import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useSession } from '../../app/hooks';
 import { useTranslate } from '../../ui/locale';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';

@@ -1,9 +1,9 @@
+import { usePendingWrites } from '@safety/client/react/session-hooks';
 import type { Message } from '@safety/core/i18n';
 import type { Incident, IncidentStatus } from '@safety/core/incidents/records';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { usePendingWrites } from '../../app/hooks';
 import { Banner } from '../../ui/banner';
 import { useTranslate } from '../../ui/locale';
 import { detailMessages } from './messages';

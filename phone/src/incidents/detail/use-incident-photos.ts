@@ -1,8 +1,8 @@
 import { listQueuedPhotos } from '@safety/client/incidents/queued-reports';
 import type { OutboxEntry } from '@safety/client/outbox/outbox-entry';
+import { useOutboxEntries, useSession } from '@safety/client/react/session-hooks';
 import { formatPhotoUrl, formatThumbnailUrl, type PhotoSize } from '@safety/core/incidents/photos';
 import type { Incident } from '@safety/core/incidents/records';
-import { useOutboxEntries, useSession } from '../../app/hooks';
 
 export interface IncidentPhoto {
   uris: Record<PhotoSize, string>;

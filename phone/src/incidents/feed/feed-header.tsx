@@ -1,10 +1,12 @@
 import { INCIDENT_FILTERS } from '@safety/client/incidents/selectors';
+import { useUser } from '@safety/client/react/record-hooks';
+import { useLocalValue, useSessionState } from '@safety/client/react/session-hooks';
+import { useServerTime } from '@safety/client/react/use-server-time';
 import { hasSearchText } from '@safety/core/incidents/filters';
 import { MINUTE_MS } from '@safety/core/time';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactNode } from 'react';
-import { useLocalValue, useServerTime, useSessionState, useUser } from '../../app/hooks';
-import { useOpenRoute } from '../../app/navigation';
+import { useOpenRoute } from '../../shell/navigation';
 import { Banner } from '../../ui/banner';
 import { useFormatter, useTranslate } from '../../ui/locale';
 import { SectionHeader } from '../../ui/section';

@@ -1,4 +1,5 @@
 import { INCIDENT_FILTERS } from '@safety/client/incidents/selectors';
+import { useIsOffline, useLocalValue, useSession, useSessionState } from '@safety/client/react/session-hooks';
 import { countActiveFilters, DEFAULT_FILTERS } from '@safety/core/incidents/filters';
 import { incidentMessages } from '@safety/core/incidents/messages';
 import type { Incident } from '@safety/core/incidents/records';
@@ -7,9 +8,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useValueWhileFocused } from '../../app/focus-hooks';
-import { useIsOffline, useLocalValue, useSession, useSessionState } from '../../app/hooks';
-import { useOpenRoute } from '../../app/navigation';
+import { useValueWhileFocused } from '../../shell/focus-hooks';
+import { useOpenRoute } from '../../shell/navigation';
 import { Button } from '../../ui/button';
 import { useTranslate } from '../../ui/locale';
 import { Screen } from '../../ui/screen';

@@ -1,4 +1,6 @@
 import { INCIDENT_FILTERS, listCountryOptions } from '@safety/client/incidents/selectors';
+import { useRecords } from '@safety/client/react/record-hooks';
+import { useLocalValue } from '@safety/client/react/session-hooks';
 import { getCountryName } from '@safety/core/geography/countries';
 import {
   AT_SEA,
@@ -11,8 +13,7 @@ import { partyLabels, severityNames, timeRangeLabels } from '@safety/core/incide
 import { INVOLVED_PARTIES, SEVERITIES } from '@safety/core/incidents/records';
 import { union } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
-import { useLocalValue, useRecords } from '../../app/hooks';
-import type { ScreenProps } from '../../app/routes';
+import type { ScreenProps } from '../../shell/routes';
 import { Button } from '../../ui/button';
 import { ChipGroup, type ChipGroupProps } from '../../ui/chip-group';
 import { useLanguage, useTranslate } from '../../ui/locale';

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
-import { SyncedEmptyState } from '../../app/synced-empty-state';
+import { SyncedEmptyState } from '../../shell/synced-empty-state';
 import { useTranslate } from '../../ui/locale';
 import { Screen } from '../../ui/screen';
 import { IncidentRow } from '../incident-row';

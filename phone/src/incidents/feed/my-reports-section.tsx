@@ -1,13 +1,14 @@
 import { REPORT_DRAFTS, type ReportDraft } from '@safety/client/incidents/drafts';
 import { listQueuedPhotos } from '@safety/client/incidents/queued-reports';
 import { filterOwnReports, INCIDENT_FILTERS } from '@safety/client/incidents/selectors';
+import { useLocalValue, usePendingWrites } from '@safety/client/react/session-hooks';
+import { useServerTime } from '@safety/client/react/use-server-time';
 import { hasSearchText } from '@safety/core/incidents/filters';
 import type { Incident } from '@safety/core/incidents/records';
 import { MINUTE_MS } from '@safety/core/time';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { useLocalValue, usePendingWrites, useServerTime } from '../../app/hooks';
-import { useOpenRoute } from '../../app/navigation';
+import { useOpenRoute } from '../../shell/navigation';
 import { Annunciator } from '../../ui/annunciator';
 import { useHeightClass } from '../../ui/height-class';
 import { useFormatter, useTranslate } from '../../ui/locale';

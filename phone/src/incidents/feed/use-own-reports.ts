@@ -1,11 +1,10 @@
 import { createOwnReportsQuery } from '@safety/client/incidents/selectors';
+import { useThrottledSelection, useUser } from '@safety/client/react/record-hooks';
 import type { Incident } from '@safety/core/incidents/records';
 import { useMemo } from 'react';
-import { useRecordsWhileFocused } from '../../app/focus-hooks';
-import { useUser } from '../../app/hooks';
 
 export function useOwnReports(): readonly Incident[] {
   const userId = useUser().id;
   const query = useMemo(() => createOwnReportsQuery(userId), [userId]);
-  return useRecordsWhileFocused((view) => view.select(query));
+  return useThrottledSelection((view) => view.select(query));
 }

@@ -2,7 +2,7 @@ import type { DraftPhoto } from '@safety/client/incidents/drafts';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useDevice } from '../../app/hooks';
+import { useDevice } from '../../shell/hooks';
 import { Icon } from '../../ui/icon';
 import { useTranslate } from '../../ui/locale';
 import { CORNER_RADIUS, createStyles, PRESSED_STYLE, SPACING, TOUCH_TARGET } from '../../ui/theme';

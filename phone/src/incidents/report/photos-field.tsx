@@ -1,5 +1,6 @@
 import type { DraftPhoto } from '@safety/client/incidents/drafts';
 import { persistPhoto } from '@safety/client/incidents/photo-storage';
+import { useSession } from '@safety/client/react/session-hooks';
 import {
   MAX_PHOTO_BYTES,
   MAX_PHOTO_COUNT,
@@ -11,8 +12,8 @@ import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Images from 'lucide-react-native/icons/images';
 import { useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
-import { useRuntime, useSession } from '../../app/hooks';
-import { useDeviceStatus } from '../../app/permissions';
+import { useRuntime } from '../../shell/hooks';
+import { useDeviceStatus } from '../../shell/permissions';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ButtonRow } from '../../ui/button-row';

@@ -6,14 +6,14 @@ import {
   type ReportDraft,
 } from '@safety/client/incidents/drafts';
 import { submitDraft } from '@safety/client/incidents/queued-reports';
+import { useSession } from '@safety/client/react/session-hooks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState, type ReactNode } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { useSession } from '../../app/hooks';
-import { useOpenRoute, useStackNavigation } from '../../app/navigation';
-import { useReportSaveFailure } from '../../app/requests';
-import type { ScreenProps } from '../../app/routes';
+import { useOpenRoute, useStackNavigation } from '../../shell/navigation';
+import { useReportSaveFailure } from '../../shell/requests';
+import type { ScreenProps } from '../../shell/routes';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { SwitchRow } from '../../ui/choice-rows';

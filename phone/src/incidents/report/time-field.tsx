@@ -1,6 +1,7 @@
+import { useSession } from '@safety/client/react/session-hooks';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState, type ReactNode } from 'react';
-import { useDevice, useSession } from '../../app/hooks';
+import { useDevice } from '../../shell/hooks';
 import { useFormatter, useTranslate } from '../../ui/locale';
 import { PickerField } from '../../ui/picker-field';
 import { messages } from '../messages';

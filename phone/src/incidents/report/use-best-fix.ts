@@ -1,7 +1,7 @@
 import type { Fix } from '@safety/core/presence/presence';
 import { MINUTE_MS } from '@safety/core/time';
 import { useEffect, useEffectEvent } from 'react';
-import { useDevice } from '../../app/hooks';
+import { useDevice } from '../../shell/hooks';
 
 /** The system may start with a cached fix from somewhere else. */
 const MAX_FIX_AGE_MS = 2 * MINUTE_MS;

@@ -2,9 +2,9 @@ import { buildCorrection, toReportValues } from '@safety/client/incidents/report
 import { incidentCommands } from '@safety/core/incidents/commands';
 import type { Incident } from '@safety/core/incidents/records';
 import { useState, type ReactNode } from 'react';
-import { useDiscardGuard, useStackNavigation } from '../../app/navigation';
-import { useSend } from '../../app/requests';
-import type { ScreenProps } from '../../app/routes';
+import { useDiscardGuard, useStackNavigation } from '../../shell/navigation';
+import { useSend } from '../../shell/requests';
+import type { ScreenProps } from '../../shell/routes';
 import { useTranslate } from '../../ui/locale';
 import { commonMessages } from '../../ui/messages';
 import { IncidentLoader } from '../incident-loader';

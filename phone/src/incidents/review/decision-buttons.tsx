@@ -3,7 +3,7 @@ import { MAX_REASON_LENGTH, type Decision } from '@safety/core/incidents/review'
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { useSend } from '../../app/requests';
+import { useSend } from '../../shell/requests';
 import { Button } from '../../ui/button';
 import { ButtonRow } from '../../ui/button-row';
 import { useTranslate } from '../../ui/locale';

@@ -1,6 +1,6 @@
 import type { Incident } from '@safety/core/incidents/records';
 import type { ReactNode } from 'react';
-import { useStackNavigation } from '../../app/navigation';
+import { useStackNavigation } from '../../shell/navigation';
 import { useFormatter, useTranslate } from '../../ui/locale';
 import { RowGroup } from '../../ui/row';
 import { Section } from '../../ui/section';

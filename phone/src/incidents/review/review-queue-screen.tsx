@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
-import { SyncedEmptyState } from '../../app/synced-empty-state';
+import { SyncedEmptyState } from '../../shell/synced-empty-state';
 import { Annunciator } from '../../ui/annunciator';
 import { useTranslate } from '../../ui/locale';
 import { Screen } from '../../ui/screen';

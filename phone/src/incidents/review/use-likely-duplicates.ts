@@ -1,7 +1,7 @@
+import { useRecords } from '@safety/client/react/record-hooks';
 import { findLikelyDuplicates, type LikelyDuplicate } from '@safety/core/incidents/duplicates';
 import type { Incident } from '@safety/core/incidents/records';
 import { useMemo } from 'react';
-import { useRecords } from '../../app/hooks';
 
 export function useLikelyDuplicates(report: Incident): LikelyDuplicate[] {
   const incidents = useRecords('incident');

@@ -1,7 +1,7 @@
 import { REVIEW_QUEUE_QUERY } from '@safety/client/incidents/selectors';
+import { useThrottledSelection } from '@safety/client/react/record-hooks';
 import type { Incident } from '@safety/core/incidents/records';
-import { useRecordsWhileFocused } from '../../app/focus-hooks';
 
 export function useReviewQueue(): readonly Incident[] {
-  return useRecordsWhileFocused((view) => view.select(REVIEW_QUEUE_QUERY));
+  return useThrottledSelection((view) => view.select(REVIEW_QUEUE_QUERY));
 }

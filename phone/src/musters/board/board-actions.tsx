@@ -1,3 +1,4 @@
+import { useServerTime } from '@safety/client/react/use-server-time';
 import { listMissingMembers, type Board } from '@safety/core/musters/board';
 import { musterCommands } from '@safety/core/musters/commands';
 import { boardMessages } from '@safety/core/musters/messages';
@@ -7,8 +8,7 @@ import { formatMemberNames } from '@safety/core/musters/wording';
 import { SECOND_MS } from '@safety/core/time';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
-import { useServerTime } from '../../app/hooks';
-import { useSend } from '../../app/requests';
+import { useSend } from '../../shell/requests';
 import { Button } from '../../ui/button';
 import { requestConfirmation } from '../../ui/confirmation';
 import { useFormatter, useTranslate } from '../../ui/locale';

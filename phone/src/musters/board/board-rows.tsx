@@ -1,3 +1,4 @@
+import { usePendingWrites } from '@safety/client/react/session-hooks';
 import { getBoardGroup, GROUP_TONES, type BoardEntry, type BoardMember } from '@safety/core/musters/board';
 import { musterCommands } from '@safety/core/musters/commands';
 import { boardGroupLabels, boardMessages } from '@safety/core/musters/messages';
@@ -7,9 +8,8 @@ import { compact } from 'es-toolkit';
 import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
-import { usePendingWrites } from '../../app/hooks';
-import { useSend } from '../../app/requests';
 import { UnsentAnnunciator } from '../../outbox/unsent-annunciator';
+import { useSend } from '../../shell/requests';
 import { TONE_ICONS } from '../../ui/annunciator';
 import { IconButton } from '../../ui/button';
 import { requestConfirmation } from '../../ui/confirmation';

@@ -1,3 +1,6 @@
+import { useBoard } from '@safety/client/musters/hooks';
+import { useRecord, useUser } from '@safety/client/react/record-hooks';
+import { useManagedTeams } from '@safety/client/team/hooks';
 import {
   BOARD_GROUPS,
   getLateAnswer,
@@ -11,12 +14,10 @@ import type { TeamRequest, Visitor } from '@safety/core/musters/records';
 import { canControlRequest } from '@safety/core/musters/requests';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
-import { useRecord, useUser } from '../../app/hooks';
-import { useStackNavigation } from '../../app/navigation';
-import type { ScreenProps } from '../../app/routes';
 import { RefusedWrites } from '../../outbox/refused-writes';
-import { useManagedTeams } from '../../team/hooks';
-import { NoPeopleState } from '../../team/no-people-state';
+import { NoPeopleState } from '../../people/no-people-state';
+import { useStackNavigation } from '../../shell/navigation';
+import type { ScreenProps } from '../../shell/routes';
 import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/button';
 import { GroupedList, MIN_SEARCHABLE_COUNT, type ListGroup } from '../../ui/grouped-list';
@@ -26,7 +27,6 @@ import { SearchField } from '../../ui/text-field';
 import { describeMusterWrite } from '../describe-write';
 import { messages } from '../messages';
 import { MissingRequestScreen, RequestSummary } from '../request-summary';
-import { useBoard } from '../use-board';
 import { CloseButton, RemindButton } from './board-actions';
 import { EntryRow, VisitorRow } from './board-rows';
 import { Headcount, SyncBanner } from './board-status';

@@ -1,3 +1,4 @@
+import { useIsOffline, usePendingWrites } from '@safety/client/react/session-hooks';
 import { BOARD_GROUPS, GROUP_TONES, type Board } from '@safety/core/musters/board';
 import { musterCommands } from '@safety/core/musters/commands';
 import { boardMessages } from '@safety/core/musters/messages';
@@ -7,7 +8,6 @@ import { compact } from 'es-toolkit';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useIsOffline, usePendingWrites } from '../../app/hooks';
 import { Banner } from '../../ui/banner';
 import { useFormatter, useTranslate } from '../../ui/locale';
 import { commonMessages } from '../../ui/messages';

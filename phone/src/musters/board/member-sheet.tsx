@@ -1,3 +1,4 @@
+import { useRecord } from '@safety/client/react/record-hooks';
 import type { BoardMember } from '@safety/core/musters/board';
 import { MAX_REASON_LENGTH, musterCommands } from '@safety/core/musters/commands';
 import { boardMessages } from '@safety/core/musters/messages';
@@ -6,11 +7,10 @@ import { formatAnswer } from '@safety/core/musters/wording';
 import { sortBy } from 'es-toolkit';
 import { useFormik } from 'formik';
 import type { ReactNode } from 'react';
-import { useRecord } from '../../app/hooks';
-import { useSend } from '../../app/requests';
 import { DuressBanner } from '../../emergencies/duress-banner';
 import { useOpenDuress } from '../../emergencies/hooks';
-import { CallButton, OpenEmergencyButton } from '../../team/person-actions';
+import { CallButton, OpenEmergencyButton } from '../../people/person-actions';
+import { useSend } from '../../shell/requests';
 import { Annunciator } from '../../ui/annunciator';
 import { Button } from '../../ui/button';
 import { useFormatter, useTranslate } from '../../ui/locale';

@@ -5,7 +5,7 @@ import type { TeamRequest, Visitor } from '@safety/core/musters/records';
 import { useFormik } from 'formik';
 import type { ReactNode } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { useSend } from '../../app/requests';
+import { useSend } from '../../shell/requests';
 import { Button } from '../../ui/button';
 import { useTranslate } from '../../ui/locale';
 import { Sheet } from '../../ui/sheet';

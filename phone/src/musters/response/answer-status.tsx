@@ -1,10 +1,10 @@
+import { useIsOffline, usePendingWrites } from '@safety/client/react/session-hooks';
 import { markDrill } from '@safety/core/emergencies/wording';
 import { formatCoordinates } from '@safety/core/formatting';
 import { hasOpenHelpCall, type TeamRequest, type TeamResponse } from '@safety/core/musters/records';
 import { formatAnswer } from '@safety/core/musters/wording';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { useIsOffline, usePendingWrites } from '../../app/hooks';
 import { FallbackContacts } from '../../emergencies/fallback-contacts';
 import { OwnAlarmStatus } from '../../emergencies/own-alarm-status';
 import { useOwnPosition } from '../../maps/use-own-position';

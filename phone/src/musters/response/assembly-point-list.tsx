@@ -1,11 +1,11 @@
+import { useRecords } from '@safety/client/react/record-hooks';
 import { boardMessages } from '@safety/core/musters/messages';
 import type { TeamRequest } from '@safety/core/musters/records';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useRecords } from '../../app/hooks';
-import { useExternalApps } from '../../app/use-external-apps';
+import { useExternalApps } from '../../shell/use-external-apps';
 import { Annunciator } from '../../ui/annunciator';
 import { Button, IconButton } from '../../ui/button';
 import { useTranslate } from '../../ui/locale';

@@ -1,10 +1,10 @@
 import { findEmergencyNumber } from '@safety/client/emergencies/alarm-status';
 import { IS_TRACKING_REFUSED } from '@safety/client/presence/background-tracker';
 import { getPushDestination, registerPhone } from '../../accounts/registration';
-import type { DeviceStatus } from '../../app/device-status';
-import type { FeatureContext, ReadinessCheck } from '../../app/feature';
-import type { RequestPermission } from '../../app/permissions';
-import { describeError } from '../../app/requests';
+import type { DeviceStatus } from '../../shell/device-status';
+import type { FeatureContext, ReadinessCheck } from '../../shell/feature';
+import type { RequestPermission } from '../../shell/permissions';
+import { describeError } from '../../shell/requests';
 import { trackingProblemMessages } from '../../privacy/messages';
 import { commonMessages } from '../../ui/messages';
 import { showToast } from '../../ui/toast';

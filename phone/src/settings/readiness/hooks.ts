@@ -1,7 +1,8 @@
+import { useSession, useSessionState } from '@safety/client/react/session-hooks';
 import { useEffect, useReducer } from 'react';
-import type { ReadinessCheck } from '../../app/feature';
-import { useFeatureContext, useRuntime, useSession, useSessionState } from '../../app/hooks';
-import { useDeviceStatus, useRequestPermission } from '../../app/permissions';
+import type { ReadinessCheck } from '../../shell/feature';
+import { useFeatureContext, useRuntime } from '../../shell/hooks';
+import { useDeviceStatus, useRequestPermission } from '../../shell/permissions';
 import { getConnectionCheck, getDeviceChecks } from './checks';
 
 export function countProblems(checks: ReadinessCheck[]): number {

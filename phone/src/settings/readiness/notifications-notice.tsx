@@ -1,7 +1,7 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
-import { Notice } from '../../app/notices';
-import { usePermission, useRequestPermission } from '../../app/permissions';
+import { Notice } from '../../shell/notices';
+import { usePermission, useRequestPermission } from '../../shell/permissions';
 import { useTranslate } from '../../ui/locale';
 import { messages } from './messages';
 

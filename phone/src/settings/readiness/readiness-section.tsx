@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { ReadinessCheck } from '../../app/feature';
+import type { ReadinessCheck } from '../../shell/feature';
 import { Annunciator } from '../../ui/annunciator';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';

@@ -1,0 +1,23 @@
+import { useUser } from '@safety/client/react/record-hooks';
+import { PLACE_EDITOR_ROLES } from '@safety/core/places/commands';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import type { ReactNode } from 'react';
+import { messages } from '../maps/messages';
+import { useOpenRoute } from '../shell/navigation';
+import { Button } from '../ui/button';
+import { useTranslate } from '../ui/locale';
+
+export function PlacesButton(): ReactNode {
+  const t = useTranslate();
+  const openRoute = useOpenRoute();
+  const user = useUser();
+  if (!PLACE_EDITOR_ROLES.some((role) => role === user.role)) return null;
+  return (
+    <Button
+      variant="plain"
+      icon={MapPinned}
+      label={t(messages.places)}
+      onPress={() => openRoute({ screen: 'Places' })}
+    />
+  );
+}

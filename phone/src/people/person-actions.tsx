@@ -1,0 +1,46 @@
+import { useRecord } from '@safety/client/react/record-hooks';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactNode } from 'react';
+import { useOpenDuress } from '../emergencies/hooks';
+import { useOpenRoute } from '../shell/navigation';
+import { useExternalApps } from '../shell/use-external-apps';
+import { Button, IconButton } from '../ui/button';
+import { useTranslate } from '../ui/locale';
+import { messages } from './messages';
+
+/** Renders nothing for a person without a phone number, or under duress, whom a call could endanger. */
+export function CallButton({ userId }: { userId: string }): ReactNode {
+  const t = useTranslate();
+  const { startCall } = useExternalApps();
+  const user = useRecord('user', userId);
+  const duress = useOpenDuress(userId);
+  if (!user?.phone || duress) return null;
+  const { phone, displayName: name } = user;
+  return (
+    <IconButton
+      icon={Phone}
+      color="accent"
+      variant="outline"
+      label={t(messages.call, { name })}
+      onPress={() => startCall(phone)}
+    />
+  );
+}
+
+interface OpenEmergencyButtonProps {
+  emergencyId: string | undefined;
+  onOpen?: () => void;
+}
+
+/** Renders nothing unless the emergency is open and has alerted the user. */
+export function OpenEmergencyButton({ emergencyId, onOpen }: OpenEmergencyButtonProps): ReactNode {
+  const t = useTranslate();
+  const openRoute = useOpenRoute();
+  const emergency = useRecord('emergency', emergencyId);
+  if (!emergency || emergency.state === 'closed') return null;
+  const openEmergency = (): void => {
+    onOpen?.();
+    openRoute({ screen: 'Emergency', params: { emergencyId: emergency.id } });
+  };
+  return <Button label={t(messages.openEmergency)} tone="danger" variant="outline" onPress={openEmergency} />;
+}

@@ -1,0 +1,84 @@
+import type { OutboxEntry } from '@safety/client/outbox/outbox-entry';
+import type { Session } from '@safety/client/session';
+import type { PushKind } from '@safety/core/alerts/push';
+import type { Message, Translate } from '@safety/core/i18n';
+import type { Incident } from '@safety/core/incidents/records';
+import type { Tone } from '@safety/core/palette';
+import type { Fix } from '@safety/core/presence/presence';
+import type { Role } from '@safety/core/viewer';
+import type { ComponentType } from 'react';
+import type { StoreApi } from 'zustand';
+import type { Device } from '../device/device';
+import type { IconComponent } from '../ui/icon';
+import type { Locale } from '../ui/locale';
+import type { DeviceStatus } from './device-status';
+import type { Route, ScreenName, ScreenProps, TabName } from './routes';
+
+/** What a feature's code outside React works with. */
+export interface FeatureContext {
+  session: Session;
+  device: Device;
+  /** Null until it has first been read, shortly after launch. */
+  deviceStatus: StoreApi<DeviceStatus | null>;
+  locale: StoreApi<Locale>;
+  /** Translates into the language at the time of the call. */
+  t: Translate;
+}
+
+/** Runs for as long as one `Session` does, with or without a user interface. */
+export interface FeatureService {
+  stop(): void;
+  /** Receives background fixes, oldest first. The outbox is drained after the promise resolves. */
+  handleFixes?(fixes: Fix[]): Promise<void>;
+}
+
+export interface TabDefinition {
+  name: TabName;
+  title: Message;
+  icon: IconComponent;
+  component: ComponentType;
+  /** Defaults to every role. */
+  roles?: readonly Role[];
+  /** Rendered at the end of the header. */
+  HeaderActions?: ComponentType;
+  useBadgeCount?: () => number;
+  /** Defaults to `danger`. */
+  badgeTone?: Tone;
+}
+
+export interface ScreenDefinition<Name extends ScreenName> {
+  /** A screen can override `title` and add `headerRight` through `navigation.setOptions`. */
+  title: Message;
+  component: ComponentType<ScreenProps<Name>>;
+}
+
+/** A condition on which alarms depend, listed in Settings. */
+export interface ReadinessCheck {
+  title: string;
+  /** One or two words, such as "Allowed". */
+  status: string;
+  /** The consequence and its remedy. Undefined if the check passes. */
+  problem?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+/** Everything that one feature adds to the app. */
+export interface PhoneFeature {
+  tabs?: TabDefinition[];
+  screens?: { [Name in ScreenName]?: ScreenDefinition<Name> };
+  /** Components that render a `Notice` while its condition holds. They stay mounted on every screen. */
+  notices?: ComponentType[];
+  settingsSections?: ComponentType[];
+  /** Shown on the Safety tab, below the SOS button. */
+  safetySections?: ComponentType[];
+  /** Shown on an incident's screen. */
+  incidentActions?: ComponentType<{ incident: Incident }>[];
+  /** Where a notification or alert leads. If no feature returns a route, it leads to the Alerts tab. */
+  alertRoutes?: Partial<Record<PushKind, (refId: string, session: Session) => Route | undefined>>;
+  /** Names a queued write in "Waiting to send". Returns undefined for another feature's write. */
+  describeWrite?: (entry: OutboxEntry, context: FeatureContext) => string | undefined;
+  getSignOutWarnings?: (context: FeatureContext) => string[];
+  /** Evaluated again whenever records, local values or the device's status change. */
+  getReadinessChecks?: (context: FeatureContext) => ReadinessCheck[];
+  startService?: (context: FeatureContext) => FeatureService;
+}
