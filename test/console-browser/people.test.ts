@@ -99,7 +99,7 @@ test('a long list is paged, and its search ignores accents and survives a reload
   await scenario.engine.writer.runTask(org.id, 'bulk', {
     run(tx) {
       for (const displayName of names)
-        tx.save(
+        tx.insert(
           'user',
           buildUser({ id: randomUUID(), orgId: org.id, email: '', displayName, role: 'worker' }),
         );

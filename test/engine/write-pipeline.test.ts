@@ -1,6 +1,6 @@
-import { ITEMS_PER_SEGMENT } from '@safety/server/engine/writes/transaction';
-import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
+import { ITEMS_PER_SEGMENT } from '@safety/server/engine/writes/unit-of-work';
+import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { startStandardScenario } from '../support/scenario';
 
@@ -15,7 +15,7 @@ async function startPipelineScenario() {
     locality: null,
   }));
   const runTask = (run) => scenario.engine.writer.runTask(org.id, 'bulk', { run });
-  const stagePoints = (tx) => tx.stageEach(points, (point) => tx.save('assemblyPoint', point));
+  const stagePoints = (tx) => tx.stageEach(points, (point) => tx.insert('assemblyPoint', point));
   return { worker, points, runTask, stagePoints };
 }
 
@@ -24,7 +24,7 @@ test('the socket and a fresh sync hold the same records when one changes after i
   const live = await worker.openLive();
   await runTask(async (tx) => {
     await stagePoints(tx);
-    tx.save('assemblyPoint', { ...points[0], name: 'Renamed' });
+    tx.update('assemblyPoint', { ...points[0], name: 'Renamed' });
     tx.remove('assemblyPoint', points[1]);
   });
   await expect.poll(() => live.list('assemblyPoint')).toHaveLength(points.length - 1);

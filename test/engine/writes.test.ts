@@ -63,7 +63,7 @@ test('a job that fails unexpectedly does not fail the others in its batch', asyn
   const saveCategory = (name) =>
     scenario.engine.writer.runTask(org.id, 'routine', {
       run: (tx) =>
-        tx.save('category', { id: randomUUID(), orgId: org.id, name, definition: 'Added', active: true }),
+        tx.insert('category', { id: randomUUID(), orgId: org.id, name, definition: 'Added', active: true }),
     });
   const results = await Promise.allSettled([
     saveCategory('A'),

@@ -54,7 +54,7 @@ describe('with more than one page', () => {
     await scenario.engine.writer.runTask(org.id, 'bulk', {
       run(tx) {
         for (const id of ids)
-          tx.save('incident', { ...createReport(id, worker.user, input, tx.timestamp), status: 'submitted' });
+          tx.insert('incident', { ...createReport(id, worker.user, input, tx.timestamp), status: 'submitted' });
       },
     });
     return ids.sort().reverse();

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, toTimestamp } from '@safety/core/time';
-import { writeHazards } from '@safety/server/hazards/chains/write-hazards';
+import { writeHazards } from '@safety/server/hazards/chains/plan-hazards';
 import { describe, expect, test } from 'vitest';
 import { NAIROBI } from '../emergencies/support';
 import { START_TIME, startScenario, startStandardScenario } from '../support/scenario';

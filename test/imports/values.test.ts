@@ -1,6 +1,6 @@
 import { addFormulaGuard, removeFormulaGuard } from '@safety/core/imports/formula-guard';
-import { parsePosition } from '@safety/server/imports/values/position';
-import { parseTimestamp } from '@safety/server/imports/values/timestamp';
+import { parsePosition } from '@safety/server/formats/values/position';
+import { parseTimestamp } from '@safety/server/formats/values/timestamp';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 

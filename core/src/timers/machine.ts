@@ -1,5 +1,4 @@
-import { mapValues, memoize, noop } from 'es-toolkit';
-import { and, setup, transition } from 'xstate';
+import { and, assign, setup, transition } from 'xstate';
 import type { User } from '../accounts/records';
 import { createEmergencySource } from '../emergencies/records';
 import { addToTimestamp, MINUTE_MS } from '../time';
@@ -43,32 +42,27 @@ const OVERDUE_TRANSITIONS = {
   ],
 } as const;
 
-const ACTIONS = {
-  postpone: getPostponedFields,
-  clearAlarm: () => ({ progress: null, teamAlertedAt: null, escalatedAt: null, acknowledgedBy: null }),
-  recordCheckIn: (_timer, { at }) => ({ lastCheckInAt: at }),
-  recordEnd: (_timer, { at }) => ({ endedAt: at }),
-  recordEscalation: (_timer, { at }) => ({ escalatedAt: at }),
-} satisfies Record<string, (timer: SafetyTimer, event: TimerEvent) => Partial<SafetyTimer>>;
-type ActionName = keyof typeof ACTIONS;
-
-/** Everything that selects a transition, besides the state. */
-interface MachineEvent {
-  type: TimerEvent['type'];
-  hasExtensionLeft: boolean;
-  isOnTimeOncePostponed: boolean;
+function isOnTimeOncePostponed(timer: SafetyTimer, event: TimerEvent): boolean {
+  const { missedTime } = getTimerSchedule({ ...timer, ...getPostponedFields(timer, event) });
+  return 'receivedAt' in event && missedTime > Date.parse(event.receivedAt);
 }
 
 const timerMachine = setup({
-  types: { events: {} as MachineEvent },
+  types: { context: {} as SafetyTimer, input: {} as SafetyTimer, events: {} as TimerEvent },
   guards: {
-    hasExtensionLeft: ({ event }) => event.hasExtensionLeft,
-    isOnTimeOncePostponed: ({ event }) => event.isOnTimeOncePostponed,
+    hasExtensionLeft: ({ context }) => context.extensions < MAX_EXTENSIONS,
+    isOnTimeOncePostponed: ({ context, event }) => isOnTimeOncePostponed(context, event),
     isOnTimeOnceExtended: and(['hasExtensionLeft', 'isOnTimeOncePostponed']),
   },
-  // `transition` only lists the actions; `applyTimerEvent` applies them.
-  actions: mapValues(ACTIONS, () => noop),
+  actions: {
+    postpone: assign(({ context, event }) => getPostponedFields(context, event)),
+    clearAlarm: assign({ progress: null, teamAlertedAt: null, escalatedAt: null, acknowledgedBy: null }),
+    recordCheckIn: assign({ lastCheckInAt: ({ event }) => event.at }),
+    recordEnd: assign({ endedAt: ({ event }) => event.at }),
+    recordEscalation: assign({ escalatedAt: ({ event }) => event.at }),
+  },
 }).createMachine({
+  context: ({ input }) => input,
   id: 'safetyTimer',
   initial: 'running',
   states: {
@@ -89,32 +83,12 @@ const timerMachine = setup({
   },
 });
 
-/** Memoized, because xstate creates an actor for each `transition` and thousands of timers can expire at once. */
-const findTransition = memoize(
-  ({ state, ...event }: MachineEvent & Pick<SafetyTimer, 'state'>) => {
-    const snapshot = timerMachine.resolveState({ value: state, context: {} });
-    if (!snapshot.can(event)) return undefined;
-    const [next, actions] = transition(timerMachine, snapshot, event);
-    return { nextState: next.value, actionNames: actions.map(({ type }) => type as ActionName) };
-  },
-  { getCacheKey: (input: object) => Object.values(input).join() },
-);
-
 /** Returns the timer after `event`, or undefined if its state does not accept the event. */
 export function applyTimerEvent(timer: SafetyTimer, event: TimerEvent): SafetyTimer | undefined {
-  const selected = findTransition({
-    state: timer.state,
-    type: event.type,
-    hasExtensionLeft: timer.extensions < MAX_EXTENSIONS,
-    isOnTimeOncePostponed:
-      'receivedAt' in event &&
-      getTimerSchedule({ ...timer, ...getPostponedFields(timer, event) }).missedTime >
-        Date.parse(event.receivedAt),
-  });
-  if (!selected) return undefined;
-  const updated = { ...timer, state: selected.nextState };
-  for (const name of selected.actionNames) Object.assign(updated, ACTIONS[name](timer, event));
-  return updated;
+  const snapshot = timerMachine.resolveState({ value: timer.state, context: timer });
+  if (!snapshot.can(event)) return undefined;
+  const [next] = transition(timerMachine, snapshot, event);
+  return { ...next.context, state: next.value };
 }
 
 export function createTimer(

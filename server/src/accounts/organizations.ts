@@ -57,7 +57,7 @@ export async function createOrganization(
     audit: { userId: OPERATOR_USER_ID, command: 'org.create', recordType: 'org', recordId: orgId },
     async run(tx) {
       await saveUser(tx, admin);
-      tx.save('org', org);
+      tx.insert('org', org);
       await setPasswordHash(tx, admin.id, input.adminPasswordHash);
     },
   });
@@ -66,6 +66,6 @@ export async function createOrganization(
 
 export const updateOrgCommand = handleCommand(accountCommands.updateOrg, {
   async run(tx, { body }) {
-    tx.save('org', { ...(await tx.require('org', tx.orgId)), ...body });
+    tx.update('org', { ...(await tx.require('org', tx.orgId)), ...body });
   },
 });

@@ -25,7 +25,7 @@ export function followOwner(type: PersonalRecordType): Observer {
       query.where(sql<boolean>`user_id = ANY(${changedIds})`),
     )) {
       const { displayName, teamIds } = await tx.require('user', record.userId);
-      tx.save(type, { ...record, userName: displayName, teamIds });
+      tx.update(type, { ...record, userName: displayName, teamIds });
     }
   });
 }

@@ -12,7 +12,7 @@ export async function releasePushId(engine: Engine, pushId: string, newOwner?: V
     await engine.writer.runTask(orgId, 'safety', {
       async run(tx) {
         const user = await tx.get('user', id);
-        if (user?.pushId === pushId) tx.save('user', { ...user, ...NO_PUSH_REGISTRATION });
+        if (user?.pushId === pushId) tx.update('user', { ...user, ...NO_PUSH_REGISTRATION });
       },
     });
   }

@@ -34,5 +34,5 @@ export async function revokeSessions(
   tx.markAccessChanged([userId]);
   const user = await tx.get('user', userId);
   if (user && revoked.some(({ id }) => id === user.pushSessionId))
-    tx.save('user', { ...user, ...NO_PUSH_REGISTRATION });
+    tx.update('user', { ...user, ...NO_PUSH_REGISTRATION });
 }

@@ -28,7 +28,7 @@ export async function saveTeam(tx: Transaction, team: Team): Promise<void> {
   await assertUsersHaveRole(tx, 'managerIds', team.managerIds, TEAM_MANAGER_ROLES);
   await assertUsersHaveRole(tx, 'responderIds', team.responderIds, TEAM_RESPONDER_ROLES);
   const previous = await tx.get('team', team.id);
-  tx.save('team', team);
+  tx.upsert('team', team);
   tx.markAccessChanged(xor(previous?.managerIds ?? [], team.managerIds));
 }
 
@@ -48,7 +48,7 @@ export const dropDutiesOnDemotion = observeRecords('user', async (tx, changes) =
     const keepEligible = (userIds: string[], roles: readonly Role[]): string[] =>
       roles.includes(user.role) ? userIds : without(userIds, user.id);
     for (const team of await tx.find('team')) {
-      tx.save('team', {
+      tx.update('team', {
         ...team,
         managerIds: keepEligible(team.managerIds, TEAM_MANAGER_ROLES),
         responderIds: keepEligible(team.responderIds, TEAM_RESPONDER_ROLES),

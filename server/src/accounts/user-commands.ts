@@ -61,7 +61,7 @@ export function createUserCommands(engine: Engine): CommandHandler[] {
         const registration = pushId
           ? { pushId, pushPlatform, pushSessionId: viewer.sessionId }
           : NO_PUSH_REGISTRATION;
-        tx.save('user', pushId === undefined ? user : { ...user, ...registration });
+        tx.update('user', pushId === undefined ? user : { ...user, ...registration });
       },
     }),
   ];

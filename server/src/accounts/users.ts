@@ -55,7 +55,7 @@ export async function saveUser(tx: Transaction, user: User): Promise<void> {
   if (isActiveAdmin(previous) && !isActiveAdmin(user)) await assertAnotherAdminExists(tx, user.id);
 
   if (previous?.email !== user.email) await claimEmail(tx, user);
-  tx.save('user', user);
+  tx.upsert('user', user);
   if (!previous) return;
   if (previous.role !== user.role || !isEqual(previous.teamIds, user.teamIds))
     tx.markAccessChanged([user.id]);

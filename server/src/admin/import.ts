@@ -13,7 +13,7 @@ import { pick } from 'es-toolkit';
 import { createReadStream } from 'node:fs';
 import { access, constants, stat } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
-import { ImportFile, runWithTemporaryFile } from '../imports/files/import-file';
+import { ImportFile, runWithTemporaryFile } from '../formats/files/import-file';
 import { ImportRun } from '../imports/import-run';
 import { StartupError } from '../startup-error';
 import { requireOrganization, runWithEngine } from './run-with-engine';

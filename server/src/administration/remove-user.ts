@@ -31,7 +31,7 @@ async function dropAssignments(tx: Transaction, userId: string): Promise<void> {
     query.where(sql<boolean>`${userId} = ANY(manager_ids || responder_ids)`),
   );
   for (const team of teams) {
-    tx.save('team', {
+    tx.update('team', {
       ...team,
       managerIds: without(team.managerIds, userId),
       responderIds: without(team.responderIds, userId),
@@ -41,7 +41,7 @@ async function dropAssignments(tx: Transaction, userId: string): Promise<void> {
     query.where(sql<boolean>`${userId} = ANY(watched_user_ids)`),
   );
   for (const geofence of geofences)
-    tx.save('geofence', { ...geofence, watchedUserIds: without(geofence.watchedUserIds, userId) });
+    tx.update('geofence', { ...geofence, watchedUserIds: without(geofence.watchedUserIds, userId) });
 }
 
 /** Does nothing to a user who has already left. The user's row stays, since past records refer to it. */

@@ -5,7 +5,7 @@ import { handleCommand } from '../engine/writes/handlers';
 const acknowledgeAlert = handleCommand(alertCommands.acknowledgeAlert, {
   async run(tx, { viewer, params, issuedAt }) {
     const alert = await tx.requireVisible(viewer, 'alert', params.id);
-    tx.save('alert', { ...alert, ackAt: alert.ackAt ?? issuedAt });
+    tx.update('alert', { ...alert, ackAt: alert.ackAt ?? issuedAt });
   },
 });
 

@@ -6,7 +6,7 @@ export type NewAlert = Pick<Alert, 'recipientId' | 'kind' | 'refId' | 'details'>
 
 /** Delivery channels observe alerts, so saving one also sends it. */
 export function raiseAlert(tx: Transaction, alert: NewAlert): Alert {
-  return tx.save('alert', {
+  return tx.insert('alert', {
     id: randomUUID(),
     orgId: tx.orgId,
     emergencyId: null,

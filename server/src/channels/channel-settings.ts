@@ -50,7 +50,7 @@ export function updateChannelSettings(
         replyCodeKey: randomBytes(32).toString('base64'),
         webhooks: [],
       };
-      const updated = tx.save('channelSettings', { ...settings, ...getChanges(settings) });
+      const updated = tx.upsert('channelSettings', { ...settings, ...getChanges(settings) });
       await deleteObsoleteResults(tx, settings, updated);
     },
   });

@@ -28,6 +28,11 @@ export function formatOpaqueArray(parameter: string, elementType = 'uuid'): stri
   return `(SELECT ${parameter}::${elementType}[])`;
 }
 
+/** Several times faster than the driver's quoting. Only for values that hold no comma, brace or quotation mark. */
+export function formatUnquotedArray(values: (string | number | boolean | null | undefined)[]): string {
+  return `{${values.map((value) => value ?? 'NULL').join()}}`;
+}
+
 const WRITES_PER_REPLAN = 1000;
 
 const camelCasePlugin = new CamelCasePlugin({ maintainNestedObjectKeys: true });

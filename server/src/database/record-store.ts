@@ -1,5 +1,5 @@
 import { RECORD_TYPES, RECORDS, type AnyRecord, type RecordOf, type RecordType } from '@safety/core/records';
-import { compact, mapValues, snakeCase } from 'es-toolkit';
+import { compact, snakeCase } from 'es-toolkit';
 import {
   formatOpaqueArray,
   prepareStatement,
@@ -7,14 +7,11 @@ import {
   type Connection,
   type PreparedStatement,
 } from './connection';
-import { MIN_COLUMNAR_RECORD_COUNT, RECORD_ENCODINGS, type Column } from './record-encodings';
-
-type BindRecords = (records: AnyRecord[]) => BoundStatement;
 
 interface RecordStatements {
   load: PreparedStatement<unknown>;
-  bindInsert: BindRecords;
-  bindUpdate: BindRecords;
+  insert: PreparedStatement<never>;
+  update: PreparedStatement<never>;
   remove: PreparedStatement<never>;
 }
 
@@ -39,17 +36,6 @@ export function getSelectList(type: RecordType): string {
   return fields.map((field) => `${getTableName(type)}."${snakeCase(field)}" AS "${field}"`).join(', ');
 }
 
-/** `formatSql` receives the query that yields the records. */
-function prepareWrite(columns: Column[], formatSql: (select: string) => string): BindRecords {
-  const statements = mapValues(RECORD_ENCODINGS, (encoding) =>
-    prepareStatement(formatSql(encoding.formatSelect(columns))),
-  );
-  return (records) => {
-    const name = records.length < MIN_COLUMNAR_RECORD_COUNT ? 'rows' : 'columns';
-    return { statement: statements[name], values: RECORD_ENCODINGS[name].getValues(columns, records) };
-  };
-}
-
 function buildStatements(type: RecordType, sqlTypes: Map<string, string>): RecordStatements {
   const table = getTableName(type);
   const columns = Object.keys(RECORDS[type].schema.shape).map((field) => {
@@ -59,17 +45,18 @@ function buildStatements(type: RecordType, sqlTypes: Map<string, string>): Recor
     return { field, sqlType };
   });
   const columnNames = columns.map(({ field }) => `"${snakeCase(field)}"`);
-  const insert = `INSERT INTO ${table} (${columnNames.join(', ')})`;
+  const declarations = columns.map(({ field, sqlType }) => `"${field}" ${sqlType}`);
+  const insert = `INSERT INTO ${table} (${columnNames.join(', ')})
+    SELECT * FROM json_to_recordset($1) AS input(${declarations.join(', ')})`;
   const assignments = columnNames.map((name) => `${name} = excluded.${name}`).join(', ');
   return {
     load: prepareStatement(`
       SELECT record.* FROM unnest(${formatOpaqueArray('$2')}) AS requested(id),
         LATERAL (SELECT ${getSelectList(type)} FROM ${table} WHERE org_id = $1 AND id = requested.id LIMIT 1) AS record`),
-    bindInsert: prepareWrite(columns, (select) => `${insert} ${select}`),
+    insert: prepareStatement(insert),
     // An upsert has no join to misplan: UPDATE ... FROM turns quadratic on a table without statistics.
-    bindUpdate: prepareWrite(
-      columns,
-      (select) => `${insert} ${select} ON CONFLICT ON CONSTRAINT ${table}_pkey DO UPDATE SET ${assignments}`,
+    update: prepareStatement(
+      `${insert} ON CONFLICT ON CONSTRAINT ${table}_pkey DO UPDATE SET ${assignments}`,
     ),
     remove: prepareStatement(`DELETE FROM ${table} WHERE org_id = $1 AND id = ANY($2)`),
   };
@@ -101,11 +88,11 @@ export class RecordStore {
     type: RecordType,
     { removedIds, updated, inserted }: RecordWrites,
   ): BoundStatement[] {
-    const { remove, bindUpdate, bindInsert } = this.statements[type];
+    const { remove, update, insert } = this.statements[type];
     return compact([
       removedIds.length > 0 && { statement: remove, values: [orgId, removedIds] },
-      updated.length > 0 && bindUpdate(updated),
-      inserted.length > 0 && bindInsert(inserted),
+      updated.length > 0 && { statement: update, values: [JSON.stringify(updated)] },
+      inserted.length > 0 && { statement: insert, values: [JSON.stringify(inserted)] },
     ]);
   }
 }

@@ -5,7 +5,7 @@ export const SYSTEM_SCOPE = 'system';
 const RESTRICTED_ROLE = 'workforce_safety_server';
 
 /** A subquery, so that PostgreSQL evaluates it once per statement instead of once per row. */
-export const CURRENT_SCOPE_SQL = "(SELECT current_setting('safety.scope', true))";
+const CURRENT_SCOPE_SQL = "(SELECT current_setting('safety.scope', true))";
 const CURRENT_ORG_SQL = `(SELECT nullif(nullif(current_setting('safety.scope', true), ''), '${SYSTEM_SCOPE}')::uuid)`;
 
 /**

@@ -76,7 +76,7 @@ function alertStep(tx: Transaction, emergency: Emergency, { group, users }: Ladd
 /** Repeats the alerts raised so far, raises every step that is due, and sets the next deadline. */
 export async function advanceLadder(tx: Transaction, emergency: Emergency): Promise<Emergency> {
   for (const alert of await tx.getMany('alert', listAlertIds(emergency))) {
-    tx.save('alert', { ...alert, notifiedAt: tx.timestamp, ackAt: null });
+    tx.update('alert', { ...alert, notifiedAt: tx.timestamp, ackAt: null });
   }
   let advanced = emergency;
   let deadlineTime = tx.now + REPEAT_INTERVAL_MS;
@@ -85,7 +85,7 @@ export async function advanceLadder(tx: Transaction, emergency: Emergency): Prom
     if (stepTime <= tx.now) advanced = alertStep(tx, advanced, step);
     else deadlineTime = Math.min(deadlineTime, stepTime);
   }
-  return tx.save('emergency', { ...advanced, deadlineAt: toTimestamp(deadlineTime) });
+  return tx.update('emergency', { ...advanced, deadlineAt: toTimestamp(deadlineTime) });
 }
 
 /** Drops any acknowledgement and alerts the next step at once. */
@@ -104,7 +104,7 @@ async function handleDeadline(tx: Transaction, emergency: Emergency): Promise<Em
   if (acknowledgement.remindedAt)
     return resumeLadder(tx, addTimelineEntry(tx, emergency, { event: 'resumed' }));
   raiseEmergencyAlert(tx, emergency, acknowledgement.userId, 'emergency_reminder');
-  return tx.save('emergency', {
+  return tx.update('emergency', {
     ...addTimelineEntry(tx, emergency, { event: 'reminded', people: [acknowledgement] }),
     acknowledgement: { ...acknowledgement, remindedAt: tx.timestamp },
     deadlineAt: toTimestamp(tx.now + REMINDER_TIMEOUT_MS),

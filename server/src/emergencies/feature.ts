@@ -35,7 +35,7 @@ const rerouteOnDeactivation = observeRecords('user', async (tx, changes) => {
       await resumeLadder(tx, addTimelineEntry(tx, emergency, { event: 'resumed' }));
     } else if (!acknowledgement && recipients.some(({ userId }) => deactivatedIds.includes(userId))) {
       // Their step may now be empty, which makes the next one due at once.
-      tx.save('emergency', { ...emergency, deadlineAt: tx.timestamp });
+      tx.update('emergency', { ...emergency, deadlineAt: tx.timestamp });
     }
   }
 });

@@ -11,14 +11,13 @@ export function followEmergency<Type extends 'safetyTimer' | 'sos' | 'response'>
   getSourceId: (emergency: Emergency) => string = ({ refId }) => refId,
 ): Observer {
   return observeRecords('emergency', async (tx, changes) => {
-    // A source that refers to a new emergency was saved in this transaction, so it needs no loading.
-    const sourceIds = changes.flatMap(({ previous }) =>
-      previous?.kind === kind ? [getSourceId(previous)] : [],
+    const sourceIds = changes.flatMap(({ current }) =>
+      current?.kind === kind ? [getSourceId(current)] : [],
     );
     await tx.getMany(type, sourceIds);
     for (const { current: emergency } of changes) {
       if (emergency?.kind !== kind) continue;
-      const source = tx.records.get(type, getSourceId(emergency));
+      const source = tx.getLoaded(type, getSourceId(emergency));
       if (source?.progress?.emergencyId === emergency.id) updateSource(tx, source, emergency);
     }
   });

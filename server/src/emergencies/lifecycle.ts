@@ -48,7 +48,7 @@ export async function openEmergency(tx: Transaction, fields: NewEmergency): Prom
     deadlineAt: null,
     ...getPositionFields(position),
   };
-  return advanceLadder(tx, emergency);
+  return advanceLadder(tx, tx.insert('emergency', emergency));
 }
 
 /** Adds a manager who acts on an emergency before the ladder has reached them. */
@@ -72,7 +72,7 @@ export function markRecipientReached(
 ): void {
   const reached = emergency.recipients.find((recipient) => recipient.userId === userId);
   if (!reached || reached.reachedAt || emergency.state === 'closed') return;
-  tx.save('emergency', {
+  tx.update('emergency', {
     ...addTimelineEntry(tx, emergency, { event: 'reached', people: [reached], at }),
     recipients: emergency.recipients.map((recipient) =>
       recipient === reached ? { ...reached, reachedAt: at } : recipient,
@@ -87,7 +87,7 @@ export async function acknowledgeEmergency(
   at: string,
 ): Promise<void> {
   if (!needsAcknowledgement(emergency)) return;
-  tx.save('emergency', {
+  tx.update('emergency', {
     ...addTimelineEntry(tx, includeRecipient(tx, emergency, person), {
       event: 'acknowledged',
       people: [person],
@@ -103,7 +103,7 @@ export async function acknowledgeEmergency(
       .where('emergencyId', '=', emergency.id)
       .where('recipientId', '=', person.userId),
   );
-  for (const alert of ownAlerts) tx.save('alert', { ...alert, ackAt: alert.ackAt ?? at });
+  for (const alert of ownAlerts) tx.update('alert', { ...alert, ackAt: alert.ackAt ?? at });
 }
 
 export function closeEmergency(
@@ -115,7 +115,7 @@ export function closeEmergency(
   for (const { userId } of emergency.recipients) {
     raiseEmergencyAlert(tx, emergency, userId, 'all_clear', { outcome, closedByName: by.name });
   }
-  tx.save('emergency', {
+  tx.update('emergency', {
     ...addTimelineEntry(tx, emergency, { event: 'closed', people: [by], at, ...(note && { note }) }),
     ...getClosedFields(by, at),
     outcome,

@@ -62,7 +62,7 @@ export function applyPositionReport(
   issuedAt: string,
 ): void {
   if (emergency.state === 'closed') return;
-  tx.save('emergency', {
+  tx.update('emergency', {
     ...addPosition(emergency, getReportedPosition(report, issuedAt)),
     batteryLevel: report.batteryLevel ?? emergency.batteryLevel,
   });

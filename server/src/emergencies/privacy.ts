@@ -55,7 +55,7 @@ export async function purgeExpiredPositions({ database, writer, clock }: Engine)
       await writer.runTask(orgId, 'bulk', {
         async run(tx) {
           for (const emergency of await tx.getMany('emergency', ids))
-            tx.save('emergency', { ...emergency, ...NO_POSITION });
+            tx.update('emergency', { ...emergency, ...NO_POSITION });
         },
       });
     }

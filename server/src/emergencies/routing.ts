@@ -53,7 +53,7 @@ async function loadCandidates(
   const teams = await tx.getMany('team', teamIds);
   const respondersAndAdmins = await tx.getCached(ACTIVE_RESPONDERS_AND_ADMINS);
   await tx.getMany('user', compact([...teams.flatMap(listStaffIds), requesterId]));
-  const getUser = (id: string): User | undefined => tx.records.get('user', id);
+  const getUser = (id: string): User | undefined => tx.getLoaded('user', id);
   return getLadderCandidates({ teams, requesterId, respondersAndAdmins, getUser });
 }
 

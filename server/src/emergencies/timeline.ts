@@ -67,7 +67,7 @@ export function addNote(
   if (countNotes(emergency.timeline) >= MAX_NOTE_COUNT) {
     throw new Problem('conflict', `An emergency holds ${MAX_NOTE_COUNT} notes at most.`);
   }
-  tx.save('emergency', addTimelineEntry(tx, emergency, { event: 'note', people: [author], note, at }));
+  tx.update('emergency', addTimelineEntry(tx, emergency, { event: 'note', people: [author], note, at }));
 }
 
 /** Adds one attempt of a channel to the timeline of each emergency that the delivery announces. */
@@ -78,6 +78,6 @@ export async function recordDeliveryAttempt(
 ): Promise<void> {
   for (const emergency of await tx.getMany('emergency', emergencyIds)) {
     const people = emergency.recipients.filter(({ userId }) => userId === recipientId);
-    tx.save('emergency', addTimelineEntry(tx, emergency, { event: 'delivery', people, delivery }));
+    tx.update('emergency', addTimelineEntry(tx, emergency, { event: 'delivery', people, delivery }));
   }
 }

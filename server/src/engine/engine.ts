@@ -5,6 +5,7 @@ import type { Viewer } from '@safety/core/viewer';
 import type { Logger } from 'pino';
 import type { ServerClock } from '../clock';
 import type { Database } from '../database/database';
+import { readMigrationScripts } from '../database/migrations';
 import { openDatabase } from '../database/open-database';
 import { RecordStore } from '../database/record-store';
 import type { Settings } from '../settings';
@@ -96,7 +97,7 @@ export class Engine {
 
   /** Connects and migrates. Writes work at once; deadlines and deliveries need `start`. */
   static async open({ settings, clock, log }: EngineOptions): Promise<Engine> {
-    const database = await openDatabase(settings.DATABASE_URL, log);
+    const database = await openDatabase(settings.DATABASE_URL, log, await readMigrationScripts());
     const store = await database.runInSystemScope((connection) => RecordStore.create(connection));
     const engine = new Engine(settings, clock, log, database, store);
     await engine.notifier.ensureConnected();

@@ -5,7 +5,7 @@ import { getGreatCircleBearing } from 'geolib';
 import KDBush from 'kdbush';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { getDatasetDirectory } from '../maps/data-directory';
+import { getDatasetDirectory } from '../server-directory';
 import { StartupError } from '../startup-error';
 import { decodeCountryCode, GEOGRAPHY_FILES, type PackedTown } from './data-files';
 import { getPackedItem } from './packed-list';

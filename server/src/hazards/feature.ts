@@ -10,6 +10,7 @@ export const createHazardsFeature: FeatureFactory = (engine) => {
   const poller = new FeedPoller(engine, http);
   return {
     endpoints: createFeedEndpoints(engine, http, poller),
+    importerLoaders: { hazards: async () => (await import('./importer')).hazardImporter },
     loops: [
       { name: 'hazard feeds', intervalMs: 10 * SECOND_MS, runPass: () => poller.startDuePolls() },
       { name: 'hazard message purge', intervalMs: DAY_MS, runPass: () => purgeUnusedMessages(engine) },

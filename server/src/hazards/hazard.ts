@@ -2,8 +2,9 @@ import { httpUrlSchema } from '@safety/core/fields';
 import type { Incident } from '@safety/core/incidents/records';
 import { MAX_NOTES_LENGTH, MIN_TITLE_LENGTH } from '@safety/core/incidents/reports';
 import { compact, uniq } from 'es-toolkit';
-import { fitTitleAndNotes, truncateText } from '../imports/incidents/fit-text';
+import { truncateText } from '../formats/truncate-text';
 import type { DefaultCategoryKey } from '../incidents/categories';
+import { fitTitleAndNotes } from '../incidents/imported/fit-text';
 
 export interface Hazard extends Pick<
   Incident,

@@ -1,8 +1,8 @@
-import { Problem } from '@safety/core/problem';
 import { buffer as readBuffer } from 'node:stream/consumers';
+import { Problem } from '@safety/core/problem';
 import type { Importer } from '../imports/importer';
 import { DEFAULT_CATEGORIES } from '../incidents/categories';
-import { writeHazards, type HazardItem } from './chains/write-hazards';
+import { planHazards, type HazardItem } from './chains/plan-hazards';
 import { MAX_DOCUMENT_BYTES, readHazardDocument } from './formats/read-document';
 
 const SUBSCRIBE_ADVICE = 'Subscribe to its address under Hazard feeds, which follows the links.';
@@ -25,7 +25,7 @@ export const hazardImporter: Importer<HazardItem> = {
     }
   },
 
-  writeItems: writeHazards,
+  planItems: planHazards,
 
   describeItem: ({ message: { hazard, sentAt } }) => ({
     Title: hazard?.title ?? 'Cancellation',

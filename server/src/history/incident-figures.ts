@@ -9,7 +9,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Connection } from '../database/connection';
 import { buildIncidentCondition } from '../incidents/incident-condition';
 import { matchAll, matchTimeSpan } from './query-parts';
-import { formatCountColumns } from './schema';
+import { formatCountColumns } from './count-columns';
 
 type FiguresQuery = Pick<IncidentQuery, 'since' | 'until' | 'country' | 'category'>;
 

@@ -5,6 +5,11 @@ import { registerUploadRoute } from './upload-route';
 export const createImportsFeature: FeatureFactory = (engine) => {
   const runningImports = new RunningImports();
   return {
+    importerLoaders: {
+      incidents: async () => (await import('./incidents/importer')).incidentImporter,
+      people: async () => (await import('./people/importer')).peopleImporter,
+      places: async () => (await import('./places/importer')).placeImporter,
+    },
     registerRoutes: (app) => registerUploadRoute(app, engine, runningImports),
     close: () => runningImports.abortAll(),
   };

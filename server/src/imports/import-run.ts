@@ -4,10 +4,9 @@ import type { ImportProgress } from '@safety/core/imports/upload';
 import { Problem } from '@safety/core/problem';
 import { noop } from 'es-toolkit';
 import { OPERATOR_USER_ID } from '../accounts/organizations';
-import type { ImportFile } from './files/import-file';
-import type { ImportContext, ImportEntry, Importer } from './importer';
+import type { ImportFile } from '../formats/files/import-file';
+import { loadImporter, type ImportContext, type ImportEntry, type Importer } from './importer';
 import { KeyIndex } from './key-index';
-import { IMPORTER_LOADERS } from './registry';
 
 /** An SOS waits for at most one chunk, which holds the organization's lock. */
 const DEFAULT_CHUNK_SIZE = 500;
@@ -38,7 +37,7 @@ export class ImportRun {
   constructor(
     private readonly kind: ImportKind,
     private readonly file: ImportFile,
-    private readonly context: ImportContext,
+    private readonly context: ImportContext & { dryRun: boolean },
   ) {}
 
   getProgress(): ImportProgress {
@@ -52,7 +51,7 @@ export class ImportRun {
     if (this.file.size === 0) throw new Problem('invalid', 'The file is empty.');
     this.file.assertMaxSize(IMPORT_LIMITS.fileBytes);
     try {
-      await this.#importEntries(await IMPORTER_LOADERS[this.kind]());
+      await this.#importEntries(await loadImporter(this.context.engine, this.kind));
     } catch (error) {
       const savedCount = this.context.dryRun ? 0 : this.#countAcceptedRows();
       if (!(error instanceof Problem) || savedCount === 0) throw error;
@@ -119,7 +118,12 @@ export class ImportRun {
     const outcomes = await engine.writer.runTask(orgId, 'bulk', {
       // With the first chunk, so that an interrupted import is on record too.
       audit: dryRun || this.#isAudited ? undefined : audit,
-      run: (tx) => importer.writeItems(tx, items, this.context).finally(onStaged),
+      run: async (tx) => {
+        const plan = await importer.planItems(tx, items, this.context);
+        if (!dryRun) await plan.apply(tx);
+        onStaged();
+        return plan.outcomes;
+      },
     });
     this.#isAudited = true;
 

@@ -1,7 +1,9 @@
-import type { ImportOptions, ImportOutcome, ImportReport } from '@safety/core/imports/report';
+import type { ImportKind, ImportOptions, ImportReport } from '@safety/core/imports/report';
+import { invariant } from 'es-toolkit';
 import type { Engine } from '../engine/engine';
-import type { Transaction } from '../engine/writes/transaction';
-import type { ImportFile } from './files/import-file';
+import type { ReadTransaction } from '../engine/writes/transaction';
+import type { ImportFile } from '../formats/files/import-file';
+import type { ImportPlan } from '../formats/import-plan';
 
 export interface ImportContext {
   engine: Engine;
@@ -11,8 +13,6 @@ export interface ImportContext {
   /** True for an admin and on the command line. */
   isAdmin: boolean;
   options: ImportOptions;
-  /** A dry run reports the same outcomes, and saves nothing. */
-  dryRun: boolean;
 }
 
 /** `row` counts from 1: a sheet's row, or the number of a feature or an alert in its file. */
@@ -24,18 +24,29 @@ export type ImportEntry<Item> =
   | { row: number | null; note: string }
   | Partial<Pick<ImportReport, 'format' | 'mapping'>>;
 
-export type WriteOutcome = ImportOutcome | { reason: string };
-
 export interface Importer<Item = unknown> {
   /** Items per transaction, if they take longer to write than incidents. */
   chunkSize?: number;
   maxItemCount?: number;
   /** Runs outside the organization's lock. Throws a `Problem` to refuse the whole file. */
   readEntries(file: ImportFile, context: ImportContext): AsyncIterable<ImportEntry<Item>>;
-  /** Writes one chunk and returns each item's outcome, in order. It may be rerun, and must not throw a `Problem`. */
-  writeItems(tx: Transaction, items: Item[], context: ImportContext): Promise<WriteOutcome[]>;
+  /** Plans one chunk. It may be rerun, and must not throw a `Problem`. */
+  planItems(tx: ReadTransaction, items: Item[], context: ImportContext): Promise<ImportPlan>;
   /** The preview's cells, by column heading. */
   describeItem(item: Item): Record<string, string>;
   /** If present, an item with the same key as an earlier one in the file is rejected. */
   getKey?(item: Item): { label: string; value: string };
+}
+
+declare module '../engine/feature' {
+  interface Feature {
+    /** Importers load on first use, so that their parsers cost an idle server no memory. */
+    importerLoaders?: Partial<Record<ImportKind, () => Promise<Importer>>>;
+  }
+}
+
+export function loadImporter({ features }: Engine, kind: ImportKind): Promise<Importer> {
+  const [load] = features.flatMap(({ importerLoaders }) => importerLoaders?.[kind] ?? []);
+  invariant(load, `No feature has an importer of kind "${kind}"`);
+  return load();
 }

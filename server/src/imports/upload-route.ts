@@ -14,7 +14,7 @@ import { PassThrough } from 'node:stream';
 import type { Engine } from '../engine/engine';
 import { authenticateRequest } from '../http/authentication';
 import { describeRoute } from '../http/openapi';
-import { runWithTemporaryFile } from './files/import-file';
+import { runWithTemporaryFile } from '../formats/files/import-file';
 import { ImportRun } from './import-run';
 import type { RunningImports } from './running-imports';
 

@@ -43,7 +43,7 @@ export const closeReviewAlerts = observeRecords('incident', async (tx, changes) 
     ({ previous, current }) => previous?.status === 'submitted' && current?.status !== 'submitted',
   );
   for (const alert of await findAlerts(tx, 'report_review', closedReports))
-    tx.save('alert', { ...alert, ackAt: alert.ackAt ?? tx.timestamp });
+    tx.update('alert', { ...alert, ackAt: alert.ackAt ?? tx.timestamp });
 });
 
 export const alertAboutRetractions = observeRecords('incident', async (tx, changes) => {

@@ -56,13 +56,13 @@ export const createDefaultCategories = observeRecords('org', (tx, changes) => {
   if (changes.some(({ previous }) => previous)) return;
   for (const [key, category] of Object.entries(DEFAULT_CATEGORIES)) {
     const id = getDefaultCategoryId(tx.orgId, key as DefaultCategoryKey);
-    tx.save('category', { id, orgId: tx.orgId, ...category, active: true });
+    tx.insert('category', { id, orgId: tx.orgId, ...category, active: true });
   }
 });
 
 export const saveCategory = handleCommand(incidentCommands.saveCategory, {
   run(tx, { params, body }) {
-    tx.save('category', { id: params.id, orgId: tx.orgId, ...body });
+    tx.upsert('category', { id: params.id, orgId: tx.orgId, ...body });
   },
 });
 

@@ -18,7 +18,7 @@ export const reportIncident = handleCommand(incidentCommands.reportIncident, {
     if (existing?.reporterId === viewer.userId) return;
     if (existing) throw new Problem('forbidden', 'This report belongs to someone else.');
     await assertCategoryExists(tx, body.categoryId);
-    tx.save('incident', {
+    tx.insert('incident', {
       ...createReport(params.id, { id: viewer.userId, ...viewer }, body, issuedAt),
       status: 'submitted',
       countryCode: findCountryCode(body),
@@ -42,6 +42,6 @@ export const deleteIncident = handleCommand(incidentCommands.deleteIncident, {
 export const followReporterName = observeRenames(async (tx, names) => {
   for (const [reporterId, reporterName] of names) {
     for (const report of await tx.find('incident', (query) => query.where('reporterId', '=', reporterId)))
-      tx.save('incident', { ...report, reporterName });
+      tx.update('incident', { ...report, reporterName });
   }
 });

@@ -9,7 +9,7 @@ import {
 import { Problem } from '@safety/core/problem';
 import { handleCommand } from '../engine/writes/handlers';
 import { findCountryCode, findLocality } from '../geography/geography';
-import { markCorrectedFields } from '../imports/incidents/corrections';
+import { markCorrectedFields } from './imported/corrections';
 import { assertCategoryExists } from './categories';
 
 export const reviewIncident = handleCommand(incidentCommands.reviewIncident, {
@@ -24,7 +24,7 @@ export const reviewIncident = handleCommand(incidentCommands.reviewIncident, {
           : `This report has already been ${incident.status}.`,
       );
     }
-    tx.save('incident', applyDecision(incident, body));
+    tx.update('incident', applyDecision(incident, body));
   },
 });
 
@@ -38,7 +38,7 @@ export const correctIncident = handleCommand(incidentCommands.correctIncident, {
       ? { ...incident, countryCode: findCountryCode(point), locality: findLocality(point) }
       : incident;
     // Applied last, so that an explicit `countryCode` overrides the look-up.
-    tx.save('incident', markCorrectedFields(incident, applyCorrection(located, body, issuedAt)));
+    tx.update('incident', markCorrectedFields(incident, applyCorrection(located, body, issuedAt)));
   },
 });
 
@@ -48,6 +48,6 @@ export const addUpdate = handleCommand(incidentCommands.addUpdate, {
     const updated = appendUpdate(incident, { id: params.updateId, text: body.text, at: issuedAt });
     if (updated.updates.length > MAX_UPDATE_COUNT)
       throw new Problem('conflict', `An incident can have at most ${MAX_UPDATE_COUNT} updates.`);
-    tx.save('incident', updated);
+    tx.update('incident', updated);
   },
 });

@@ -5,7 +5,7 @@ import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promise
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { getDatasetDirectory, SERVER_DIRECTORY, type DatasetName } from './data-directory';
+import { getDatasetDirectory, SERVER_DIRECTORY, type DatasetName } from '../server-directory';
 
 interface Dataset {
   name: DatasetName;

@@ -12,7 +12,7 @@ import {
   SEA_TILE_FILE,
   WORLD_MAX_ZOOM,
 } from './basemap-schema';
-import { getDatasetDirectory } from './data-directory';
+import { getDatasetDirectory } from '../server-directory';
 import type { StreetArchive } from './street-archive';
 
 interface Asset {

@@ -85,7 +85,7 @@ async function recordAnswer(
   const needsPinCheck = isOwn && (endsHelpCall || pin !== undefined);
   const isDuress = needsPinCheck && (await verifyPin(tx, userId, pin)).isDuress;
 
-  tx.save('response', response);
+  tx.upsert('response', response);
   if (opensHelpCall) await openHelpCall(tx, request, response);
   if (endsHelpCall || isDuress)
     await endHelpCall(tx, request, response, { by: author, at: issuedAt, isDuress });

@@ -25,7 +25,7 @@ export const addressFormerMembers = observeRecords('user', async (tx, changes) =
     const leaverIds = users
       .filter(({ teamIds }) => intersection(teamIds, request.teamIds).length === 0)
       .map(({ id }) => id);
-    tx.save('request', { ...request, formerMemberIds: union(request.formerMemberIds, leaverIds) });
+    tx.update('request', { ...request, formerMemberIds: union(request.formerMemberIds, leaverIds) });
   }
 });
 
@@ -33,7 +33,7 @@ async function renameSenders(tx: Transaction, names: NamesByUserId): Promise<voi
   for (const request of await tx.find('request', (query) =>
     query.where('createdBy', 'in', [...names.keys()]),
   ))
-    tx.save('request', { ...request, createdByName: names.get(request.createdBy) ?? request.createdByName });
+    tx.update('request', { ...request, createdByName: names.get(request.createdBy) ?? request.createdByName });
 }
 
 async function renameRosterMembers(tx: Transaction, names: NamesByUserId): Promise<void> {
@@ -42,7 +42,7 @@ async function renameRosterMembers(tx: Transaction, names: NamesByUserId): Promi
   const requestIds = uniq(memberships.map(({ requestId }) => requestId));
   for (const roster of await tx.find('roster', (query) => query.where('requestId', 'in', requestIds))) {
     const members = roster.members.map(({ userId, name }) => ({ userId, name: names.get(userId) ?? name }));
-    tx.save('roster', { ...roster, members });
+    tx.update('roster', { ...roster, members });
   }
 }
 
@@ -56,7 +56,7 @@ async function renameMarkAuthors(tx: Transaction, names: NamesByUserId): Promise
     markedByName: (answer.markedBy && names.get(answer.markedBy)) ?? answer.markedByName,
   });
   for (const response of responses)
-    tx.save('response', { ...renameAuthor(response), history: response.history.map(renameAuthor) });
+    tx.update('response', { ...renameAuthor(response), history: response.history.map(renameAuthor) });
 }
 
 export const followRenames = observeRenames(async (tx, names) => {

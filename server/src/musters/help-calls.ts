@@ -19,7 +19,7 @@ export async function openHelpCall(
     task: request.message,
     drill: request.drill,
   });
-  tx.save('response', { ...response, progress: getEmergencyProgress(emergency) });
+  tx.update('response', { ...response, progress: getEmergencyProgress(emergency) });
 }
 
 export async function endHelpCall(
@@ -45,6 +45,6 @@ export const followHelpEmergency = followEmergency(
   'help',
   'response',
   (tx, response, emergency) =>
-    tx.save('response', { ...response, progress: getEmergencyProgress(emergency) }),
+    tx.update('response', { ...response, progress: getEmergencyProgress(emergency) }),
   ({ refId, subjectId }) => getResponseId(refId, subjectId),
 );

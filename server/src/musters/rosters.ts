@@ -35,7 +35,7 @@ export async function createRoster(
   await tx.writeSql((connection) =>
     connection.execute(INSERT_MEMBERSHIPS, [orgId, requestId, teamId, userIds]),
   );
-  tx.save('roster', { id: randomUUID(), orgId, requestId, teamId, members, createdAt });
+  tx.insert('roster', { id: randomUUID(), orgId, requestId, teamId, members, createdAt });
 }
 
 /** Reads the memberships that this batch has not read yet, in one query whatever the rosters' size. */

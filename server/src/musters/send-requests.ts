@@ -41,7 +41,7 @@ async function openRequest(
   const teamIds = teams.map(({ teamId }) => teamId);
   const request = createRequest({ ...viewer, id: viewer.userId }, { ...input, teamIds });
   for (const { teamId, members } of teams) await createRoster(tx, request, teamId, members);
-  tx.save('request', request);
+  tx.insert('request', request);
 
   const details = { subject: request.message, requestKind: request.kind, drill: request.drill };
   const recipientIds = uniq(teams.flatMap(({ members }) => members.map(({ userId }) => userId)));

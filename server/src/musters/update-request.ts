@@ -36,8 +36,8 @@ async function remindUnanswered(tx: Transaction, request: TeamRequest): Promise<
           .where('responses.requestId', '=', request.id),
       ),
   );
-  for (const alert of alerts) tx.save('alert', { ...alert, notifiedAt: tx.timestamp, ackAt: null });
-  tx.save('request', { ...request, remindedAt: tx.timestamp });
+  for (const alert of alerts) tx.update('alert', { ...alert, notifiedAt: tx.timestamp, ackAt: null });
+  tx.update('request', { ...request, remindedAt: tx.timestamp });
 }
 
 export const updateRequest = handleCommand(musterCommands.updateRequest, {
@@ -45,7 +45,7 @@ export const updateRequest = handleCommand(musterCommands.updateRequest, {
     const request = await requireControlledRequest(tx, viewer, params.id);
     if (body.action === 'close') {
       // The board freezes on arrival: answers accepted while this was queued are already on it.
-      tx.save('request', { ...request, closedAt: request.closedAt ?? tx.timestamp });
+      tx.update('request', { ...request, closedAt: request.closedAt ?? tx.timestamp });
     } else if (request.closedAt) {
       throw new Problem('conflict', 'This request is closed, so nobody was reminded.');
     } else if (canRemind(request, tx.now)) {

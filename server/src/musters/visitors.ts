@@ -11,7 +11,7 @@ export const addVisitor = handleCommand(musterCommands.addVisitor, {
     if (existing?.requestId === request.id) return;
     if (existing) throw new Problem('conflict', 'This visitor belongs to another request.');
     assertAssemblyPointIsListed(request, body.assemblyPointId);
-    tx.save('visitor', createVisitor(params.visitorId, request, body, issuedAt));
+    tx.insert('visitor', createVisitor(params.visitorId, request, body, issuedAt));
   },
 });
 

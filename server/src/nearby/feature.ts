@@ -13,7 +13,7 @@ const renameListedPeople = observeRenames(async (tx, names) => {
       ...person,
       name: names.get(person.userId) ?? person.name,
     }));
-    tx.save('alert', { ...alert, details: { ...alert.details, people } });
+    tx.update('alert', { ...alert, details: { ...alert.details, people } });
   }
 });
 

@@ -10,13 +10,13 @@ import { saveGeofence } from './geofences';
 
 const savePoi = handleCommand(placeCommands.savePoi, {
   run(tx, { params, body }) {
-    tx.save('poi', { ...body, id: params.id, orgId: tx.orgId, locality: findLocality(body) });
+    tx.upsert('poi', { ...body, id: params.id, orgId: tx.orgId, locality: findLocality(body) });
   },
 });
 
 const saveAssemblyPoint = handleCommand(placeCommands.saveAssemblyPoint, {
   run(tx, { params, body }) {
-    tx.save('assemblyPoint', { ...body, id: params.id, orgId: tx.orgId, locality: findLocality(body) });
+    tx.upsert('assemblyPoint', { ...body, id: params.id, orgId: tx.orgId, locality: findLocality(body) });
   },
 });
 

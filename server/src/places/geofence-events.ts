@@ -33,7 +33,7 @@ export const reportGeofenceEvent = handleCommand(placeCommands.reportGeofenceEve
         : createNotFoundProblem('geofence');
     }
 
-    const event = tx.save('geofenceEvent', {
+    const event = tx.insert('geofenceEvent', {
       id: params.id,
       orgId: tx.orgId,
       geofenceId: geofence.id,

@@ -28,7 +28,7 @@ async function resolveWatchedUserIds(
 export const saveGeofence = handleCommand(placeCommands.saveGeofence, {
   async run(tx, { viewer, params, body }) {
     const current = await tx.get('geofence', params.id);
-    tx.save('geofence', {
+    tx.upsert('geofence', {
       ...body,
       id: params.id,
       orgId: tx.orgId,

@@ -50,7 +50,7 @@ function toSosEvent({ closedAt, acknowledgement }: Emergency): SosEvent {
 }
 
 const followSosEmergency = followEmergency('sos', 'sos', (tx, sos, emergency) => {
-  tx.save('sos', {
+  tx.update('sos', {
     ...applySosEvent(sos, toSosEvent(emergency)),
     ...toSosPositionFields(emergency.position),
     progress: getEmergencyProgress(emergency),

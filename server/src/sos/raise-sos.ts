@@ -33,5 +33,5 @@ export async function raiseSos(
     batteryLevel: input.batteryLevel ?? null,
     drill: sos.drill,
   });
-  tx.save('sos', { ...sos, progress: getEmergencyProgress(emergency) });
+  tx.insert('sos', { ...sos, progress: getEmergencyProgress(emergency) });
 }

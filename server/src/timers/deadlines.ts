@@ -3,7 +3,7 @@ import { partition } from 'es-toolkit';
 import { enqueuePushes } from '../channels/push';
 import { handleDeadlines } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
-import { isExpired, markMissed, raiseTimerAlerts } from './missed-timers';
+import { isExpired, markMissed } from './missed-timers';
 import { saveTimer } from './save-timer';
 
 async function promptOwners(tx: Transaction, timers: SafetyTimer[]): Promise<void> {
@@ -24,5 +24,4 @@ export const timerDeadlines = handleDeadlines('safetyTimer', {
     await markMissed(tx, expiredTimers);
     await promptOwners(tx, otherTimers);
   },
-  raiseAlerts: raiseTimerAlerts,
 });

@@ -13,7 +13,7 @@ import type { Engine } from '../engine/engine';
 import type { FeatureFactory } from '../engine/feature';
 import { handleCommand, type CommandHandler } from '../engine/writes/handlers';
 import { timerDeadlines } from './deadlines';
-import { applyEmergency, reconcileTimer } from './missed-timers';
+import { applyEmergency } from './missed-timers';
 import { saveTimer } from './save-timer';
 
 const startTimer = handleCommand(timerCommands.startTimer, {
@@ -43,7 +43,7 @@ const createUpdateTimerHandler = (engine: Engine): CommandHandler =>
         inputs.map(({ viewer }) => viewer.userId),
       ),
     async run(tx, { viewer, params, body, prepared: pin, issuedAt: at }) {
-      const timer = await reconcileTimer(tx, await tx.requireVisible(viewer, 'safetyTimer', params.id));
+      const timer = await tx.requireVisible(viewer, 'safetyTimer', params.id);
       if (timer.userId !== viewer.userId)
         throw new Problem('forbidden', 'This timer belongs to someone else.');
       const emergency = timer.progress?.isOpen

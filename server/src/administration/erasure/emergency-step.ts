@@ -39,7 +39,7 @@ async function updateAlerts(
     const details = { ...alert.details, personName: subjectName };
     if (details.subject && task) details.subject = task;
     if (details.closedByName && closedBy) details.closedByName = closedBy.name;
-    tx.save('alert', { ...alert, details });
+    tx.update('alert', { ...alert, details });
   }
 }
 
@@ -55,7 +55,7 @@ async function updateSourceProgress(
     const progress = { ...source.progress };
     progress.acknowledgedByName &&= acknowledgement?.name ?? null;
     progress.closedByName &&= closedBy?.name ?? null;
-    tx.save(type, { ...source, progress });
+    tx.update(type, { ...source, progress });
   }
 }
 
@@ -71,7 +71,7 @@ export const emergencyErasureStep = defineErasureStep({
         emergency.subjectId === userId ? anonymizeSubject(emergency) : emergency,
         userId,
       );
-      tx.save('emergency', anonymized);
+      tx.update('emergency', anonymized);
       await updateAlerts(tx, anonymized);
       await updateSourceProgress(tx, anonymized);
     }

@@ -47,7 +47,7 @@ async function deleteEmailRows({ database }: Engine, email: string): Promise<voi
 
 async function anonymizeUser(tx: Transaction, userId: string): Promise<void> {
   const { id, orgId, role } = await tx.require('user', userId);
-  tx.save(
+  tx.update(
     'user',
     buildUser({ id, orgId, role, email: '', displayName: ERASED_NAME, active: false, departure: 'erased' }),
   );

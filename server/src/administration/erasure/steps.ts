@@ -16,14 +16,14 @@ export const ERASURE_STEPS: ErasureStep[] = [
     type: 'sos',
     buildCondition: buildOwnerCondition,
     erase(tx, records) {
-      for (const sos of records) tx.save('sos', { ...sos, lat: null, lng: null, accuracyM: null });
+      for (const sos of records) tx.update('sos', { ...sos, lat: null, lng: null, accuracyM: null });
     },
   }),
   defineErasureStep({
     type: 'safetyTimer',
     buildCondition: buildOwnerCondition,
     erase(tx, timers) {
-      for (const timer of timers) tx.save('safetyTimer', { ...timer, task: ERASED_TEXT });
+      for (const timer of timers) tx.update('safetyTimer', { ...timer, task: ERASED_TEXT });
     },
   }),
   defineErasureStep({
@@ -31,7 +31,7 @@ export const ERASURE_STEPS: ErasureStep[] = [
     buildCondition: buildOwnerCondition,
     erase(tx, responses) {
       for (const response of responses)
-        tx.save('response', { ...eraseReason(response), history: response.history.map(eraseReason) });
+        tx.update('response', { ...eraseReason(response), history: response.history.map(eraseReason) });
     },
   }),
   defineErasureStep({
@@ -55,7 +55,7 @@ export const ERASURE_STEPS: ErasureStep[] = [
       for (const alert of alerts) {
         const people = alert.details.people?.filter((person) => person.userId !== userId);
         if (alert.recipientId === userId) tx.remove('alert', alert);
-        else tx.save('alert', { ...alert, details: { ...alert.details, people } });
+        else tx.update('alert', { ...alert, details: { ...alert.details, people } });
       }
     },
   }),
@@ -63,7 +63,7 @@ export const ERASURE_STEPS: ErasureStep[] = [
     type: 'incident',
     buildCondition: (userId) => sql`reporter_id = ${userId}`,
     erase(tx, incidents) {
-      for (const incident of incidents) tx.save('incident', { ...incident, reporterName: ERASED_NAME });
+      for (const incident of incidents) tx.update('incident', { ...incident, reporterName: ERASED_NAME });
     },
   }),
 ];

@@ -33,7 +33,7 @@ export const setPins = handleCommand(pinCommands.setPins, {
   async run(tx, { viewer, body, prepared: pinSet, issuedAt }) {
     const { isDuress } = await verifyPin(tx, viewer.userId, body.pin);
     if (isDuress) await raiseDuress(tx, { subject: toPerson(viewer), at: issuedAt, refId: viewer.userId });
-    if (pinSet) tx.save('pinSet', pinSet);
+    if (pinSet) tx.upsert('pinSet', pinSet);
     else await removePins(tx, viewer.userId);
   },
 });

@@ -45,8 +45,8 @@ export async function raiseDuress(tx: Transaction, signal: DuressSignal): Promis
   const { subject, at, endedEmergency } = signal;
   const duress = await openDuressEmergency(tx, signal);
   if (!endedEmergency || endedEmergency.state === 'closed') return;
-  tx.save('emergency', alertRecipients(tx, duress, endedEmergency.recipients));
-  tx.save('emergency', {
+  tx.update('emergency', alertRecipients(tx, duress, endedEmergency.recipients));
+  tx.update('emergency', {
     ...addTimelineEntry(tx, endedEmergency, { event: 'duress', people: [subject], at }),
     ...getClosedFields(subject, at),
     supersededById: duress.id,

@@ -1,16 +1,16 @@
+import { randomInt, randomUUID } from 'node:crypto';
 import { getCacheExpiryTime, getRecordTopics, type AnyRecord, type RecordType } from '@safety/core/records';
 import { SECOND_MS, toTimestamp } from '@safety/core/time';
 import type { Topic } from '@safety/core/topics';
 import { difference, uniq } from 'es-toolkit';
-import { randomInt, randomUUID } from 'node:crypto';
 import {
   formatOpaqueArray,
+  formatUnquotedArray,
   prepareStatement,
   type BoundStatement,
   type PreparedStatement,
 } from '../../database/connection';
-import { formatUnquotedArray } from '../../database/record-encodings';
-import type { RecordChange } from '../writes/identity-map';
+import type { RecordChange } from '../identity-map';
 import type { Head, LogEntry, SequencedChange } from './change-log';
 
 /** Random padding hides how many records a batch wrote, which would reveal a duress PIN to the phone. */

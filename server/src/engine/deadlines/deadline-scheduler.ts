@@ -13,9 +13,8 @@ import type { Writer } from '../writes/writer';
 
 /** Bounds the lateness of a deadline that another process set and did not live to handle. */
 const SCAN_INTERVAL_MS = SECOND_MS / 2;
-/** These bound how long an SOS can wait behind one batch of deadlines. */
+/** Bounds how long an SOS can wait behind one batch of deadlines. */
 export const RECORDS_PER_JOB = 1000;
-const ALERTS_PER_JOB = 2000;
 
 const READ_DATABASE_TIME = prepareStatement<{ time: number }>(
   'SELECT floor(extract(epoch FROM clock_timestamp()) * 1000)::bigint AS time',
@@ -102,13 +101,7 @@ export class DeadlineScheduler extends EventEmitter<{ handled: [latenessMs: numb
   }
 
   async #sweep(handler: DeadlineHandler, orgId: string, dueIds: string[]): Promise<void> {
-    const { type, raiseAlerts } = handler;
-    const log = this.log.child({ orgId, type });
-    if (raiseAlerts && dueIds.length > RECORDS_PER_JOB) {
-      await runInChunks(dueIds, ALERTS_PER_JOB, log, (ids) =>
-        this.writer.runTask(orgId, 'deadline', { run: (tx) => raiseAlerts(tx, ids) }),
-      );
-    }
+    const log = this.log.child({ orgId, type: handler.type });
     await runInChunks(dueIds, RECORDS_PER_JOB, log, async (ids) => {
       const handled = await this.writer.runTask(orgId, 'deadline', {
         run: (tx) => runDeadlineHandler(tx, handler, ids),

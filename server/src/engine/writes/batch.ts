@@ -1,18 +1,18 @@
+import { randomUUID } from 'node:crypto';
 import { isUrgentLane } from '@safety/core/command-definition';
 import { Problem } from '@safety/core/problem';
 import { presentRecord } from '@safety/core/records';
 import { toTimestamp } from '@safety/core/time';
 import type { Viewer } from '@safety/core/viewer';
 import { memoize, uniq } from 'es-toolkit';
-import { randomUUID } from 'node:crypto';
 import { assertNotExpired } from '../auth/tokens';
 import { assertRole, loadViewers, requireViewer, type ViewersBySessionId } from '../auth/viewers';
 import type { CommandOutcome, CommandRequest, Job, JobOutcome, TaskJob } from './jobs';
 import { ReactionRunner, type Reactions } from './reactions';
 import type { Receipt, ReceiptBook } from './receipts';
-import type { Transaction } from './transaction';
+import type { UnitOfWork } from './unit-of-work';
 
-/** Runs jobs one after another against one `Transaction`, exactly as if each had its own. */
+/** Runs jobs one after another against one `UnitOfWork`, exactly as if each had its own. */
 export class Batch {
   #viewers: ViewersBySessionId = new Map();
   #handledAccessChangeCount = 0;
@@ -22,7 +22,7 @@ export class Batch {
   );
 
   constructor(
-    private readonly tx: Transaction,
+    private readonly tx: UnitOfWork,
     private readonly receipts: ReceiptBook,
     private readonly reactions: Reactions,
   ) {}
@@ -114,7 +114,7 @@ export class Batch {
       if (outcome && 'problem' in outcome) return outcome;
       const { recordType } = request.handler.command;
       const viewer = this.#viewers.get(request.claims.sessionId);
-      const record = this.tx.records.get(recordType, this.#getTargetId(request));
+      const record = this.tx.getLoaded(recordType, this.#getTargetId(request));
       return { record: viewer ? presentRecord(viewer, recordType, record) : null };
     });
   }
@@ -141,12 +141,12 @@ export class Batch {
     name: string,
     run: () => Promise<Result> | Result,
   ): Promise<{ result: Result } | { problem: Problem }> {
-    const initialWriteCount = this.tx.writeCount;
+    this.tx.keepWritesOnRefusal();
     try {
       return { result: await run() };
     } catch (error) {
       if (!(error instanceof Problem)) throw error;
-      if (this.tx.writeCount === initialWriteCount) return { problem: error };
+      if (this.tx.writeCount === this.tx.keptWriteCount) return { problem: error };
       throw new Error(`"${name}" threw a Problem after writing`, { cause: error });
     }
   }

@@ -8,7 +8,7 @@ import { Batch } from './batch';
 import type { Job, JobOutcome } from './jobs';
 import { getDeadlineTime, type Reactions } from './reactions';
 import { ReceiptBook } from './receipts';
-import { Transaction } from './transaction';
+import { UnitOfWork } from './unit-of-work';
 
 export const LOCK_ORG = prepareStatement('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))');
 
@@ -20,7 +20,7 @@ export interface BatchDependencies {
 }
 
 export interface CommittedBatch {
-  tx: Transaction;
+  tx: UnitOfWork;
   outcomes: JobOutcome[];
   /** The sequence number from which sync reflects the batch. */
   seq: number;
@@ -37,7 +37,7 @@ export async function commitBatch(
   jobs: Job[],
   { clock, store, reactions, hasChannel }: BatchDependencies,
 ): Promise<CommittedBatch> {
-  const tx = new Transaction(orgId, connection, store, hasChannel);
+  const tx = new UnitOfWork(orgId, connection, store, hasChannel);
   const receipts = new ReceiptBook(connection, orgId);
   const batch = new Batch(tx, receipts, reactions);
   // One round trip. Each statement takes its snapshot after the lock before it has been granted.

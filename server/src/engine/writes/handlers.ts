@@ -2,7 +2,7 @@ import type { Command, ParamsSchema } from '@safety/core/command-definition';
 import type { RecordOf, RecordType } from '@safety/core/records';
 import type { Viewer } from '@safety/core/viewer';
 import type { z } from 'zod';
-import type { RecordChange } from './identity-map';
+import type { RecordChange } from '../identity-map';
 import type { Transaction } from './transaction';
 
 export interface CommandInput<Params, Body> {
@@ -63,8 +63,6 @@ export type TypeWithDeadline = {
 interface DeadlineSteps<Type extends TypeWithDeadline = TypeWithDeadline> {
   /** Must clear each deadline or move it to the future. */
   run(tx: Transaction, dueRecords: RecordOf<Type>[]): Promise<void>;
-  /** The urgent part of `run`, which must be idempotent. A backlog gets it for all records before any gets `run`. */
-  raiseAlerts?: (tx: Transaction, ids: string[]) => Promise<void>;
 }
 
 /** Handles records whose `deadlineAt` has passed. */

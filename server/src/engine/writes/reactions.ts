@@ -1,6 +1,7 @@
 import type { AnyRecord, RecordOf } from '@safety/core/records';
 import type { DeadlineHandler, Observer, Preload, TypeWithDeadline } from './handlers';
 import type { Transaction } from './transaction';
+import type { UnitOfWork } from './unit-of-work';
 
 const MAX_REACTION_ROUNDS = 20;
 
@@ -41,7 +42,7 @@ export class ReactionRunner {
   #overdueRecords: { type: string; id: string }[] = [];
 
   constructor(
-    private readonly tx: Transaction,
+    private readonly tx: UnitOfWork,
     private readonly reactions: Reactions,
   ) {}
 

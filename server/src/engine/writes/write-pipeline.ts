@@ -5,7 +5,7 @@ import type { BoundStatement, Connection } from '../../database/connection';
 import type { RecordStore, RecordWrites } from '../../database/record-store';
 import type { LogEntry } from '../changes/change-log';
 import { LogEntryBuilder } from '../changes/log-entry-builder';
-import type { IdentityMap } from './identity-map';
+import type { IdentityMap } from '../identity-map';
 
 /** Prepares the sockets' JSON once the statements have been sent, while Node would otherwise be idle. */
 async function serializeRecords({ changes }: LogEntry): Promise<void> {

@@ -1,7 +1,7 @@
 import { compact, groupBy, isEqual, uniq } from 'es-toolkit';
 import { prepareStatement } from '../../database/connection';
-import type { Transaction } from '../../engine/writes/transaction';
-import type { MessageRow } from '../schema';
+import type { ReadTransaction, Transaction } from '../../engine/writes/transaction';
+import type { MessageRow } from '../tables';
 import type { Chain } from './chain';
 
 const LOAD_ROWS = prepareStatement<MessageRow>(`
@@ -29,7 +29,7 @@ export class ChainStore {
     }
   }
 
-  static async load(tx: Transaction, messageIds: string[]): Promise<ChainStore> {
+  static async load(tx: ReadTransaction, messageIds: string[]): Promise<ChainStore> {
     return new ChainStore(
       await tx.readSql((connection) => connection.execute(LOAD_ROWS, [tx.orgId, messageIds])),
     );

@@ -7,7 +7,7 @@ import type { Engine } from '../../engine/engine';
 import type { Transaction } from '../../engine/writes/transaction';
 import { handleEndpoint, type EndpointHandler } from '../../http/endpoints';
 import type { OutboundHttp } from '../../outbound/outbound-http';
-import type { FeedRow } from '../schema';
+import type { FeedRow } from '../tables';
 import type { FeedPoller } from './feed-poller';
 
 function presentFeed({ orgId, url, dueAt, leaseId, cache, ...feed }: FeedRow, now: number): HazardFeed {

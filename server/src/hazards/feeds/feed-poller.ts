@@ -1,7 +1,7 @@
 import { Problem } from '@safety/core/problem';
 import type { Engine } from '../../engine/engine';
 import type { OutboundHttp } from '../../outbound/outbound-http';
-import type { FeedRow } from '../schema';
+import type { FeedRow } from '../tables';
 import { leaseDueFeeds, releaseLease, savePollResult, type PollResult } from './leases';
 
 const MAX_CONCURRENT_POLLS = 16;

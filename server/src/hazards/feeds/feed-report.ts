@@ -1,7 +1,7 @@
 import type { FeedReport, FeedSettings } from '@safety/core/hazards/endpoints';
 import { sumBy, uniq } from 'es-toolkit';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import type { HazardItem } from '../chains/write-hazards';
+import type { HazardItem } from '../chains/plan-hazards';
 import type { HazardEntry } from '../hazard';
 import { matchesFeedFilter } from './feed-filter';
 

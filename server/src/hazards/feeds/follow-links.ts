@@ -2,10 +2,10 @@ import type { FeedReport } from '@safety/core/hazards/endpoints';
 import { Problem } from '@safety/core/problem';
 import { chunk, pick, sortBy, uniqBy } from 'es-toolkit';
 import { hash } from 'node:crypto';
-import type { HazardItem } from '../chains/write-hazards';
+import type { HazardItem } from '../chains/plan-hazards';
 import { readHazardDocument } from '../formats/read-document';
 import type { AlertLink } from '../hazard';
-import type { CachedLink, FeedRow } from '../schema';
+import type { CachedLink, FeedRow } from '../tables';
 import { filterEntries, mergeReports } from './feed-report';
 import { fetchDocument, resolveUrl, type FetchContext } from './fetch-document';
 

@@ -3,7 +3,7 @@ import { MINUTE_MS, toTimestamp } from '@safety/core/time';
 import { sql } from 'kysely';
 import type { Engine } from '../../engine/engine';
 import type { Transaction } from '../../engine/writes/transaction';
-import type { FeedRow } from '../schema';
+import type { FeedRow } from '../tables';
 
 export const LEASE_MS = 5 * MINUTE_MS;
 

@@ -1,9 +1,9 @@
 import { chunk, compact, orderBy } from 'es-toolkit';
 import type { Engine } from '../../engine/engine';
 import type { OutboundHttp } from '../../outbound/outbound-http';
-import { writeHazards, type HazardItem } from '../chains/write-hazards';
+import { planHazards, type HazardItem } from '../chains/plan-hazards';
 import { readHazardDocument } from '../formats/read-document';
-import type { CachedLink, FeedRow } from '../schema';
+import type { CachedLink, FeedRow } from '../tables';
 import { filterEntries, mergeReports } from './feed-report';
 import { fetchDocument } from './fetch-document';
 import { followLinks } from './follow-links';
@@ -18,7 +18,9 @@ async function saveItems(engine: Engine, feed: FeedRow, items: HazardItem[]): Pr
   for (const batch of chunk(sorted, ITEMS_PER_TRANSACTION)) {
     await engine.writer.runTask(feed.orgId, 'bulk', {
       async run(tx) {
-        if (await holdsLease(tx, feed)) await writeHazards(tx, batch, { dryRun: false });
+        if (!(await holdsLease(tx, feed))) return;
+        const plan = await planHazards(tx, batch);
+        await plan.apply(tx);
       },
     });
   }

@@ -4,8 +4,8 @@ import { unwrapLongitude } from '@safety/core/maps/geojson';
 import type { IncidentExtent } from '@safety/core/nearby/proximity';
 import { Problem } from '@safety/core/problem';
 import { compact, partition, uniq } from 'es-toolkit';
-import type { XmlElement } from '../../imports/files/xml';
-import { quoteValue } from '../../imports/row-error';
+import type { XmlElement } from '../../formats/files/xml';
+import { quoteValue } from '../../formats/row-error';
 import { createEnclosingRing, findAreaCenter, fitArea, MAX_AREA_VERTICES } from '../area';
 import { selectTexts } from './xml-selectors';
 

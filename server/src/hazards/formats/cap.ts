@@ -1,7 +1,7 @@
 import { createTextSchema } from '@safety/core/fields';
 import { z } from 'zod';
-import type { XmlElement } from '../../imports/files/xml';
-import { getImportedIncidentId } from '../../imports/incidents/upsert-incidents';
+import type { XmlElement } from '../../formats/files/xml';
+import { getImportedIncidentId } from '../../incidents/imported/plan-incident';
 import type { HazardEntry } from '../hazard';
 import { readAlertContent } from './cap-info';
 import { createCodeSchema, isoTimeSchema, parseFields } from './fields';

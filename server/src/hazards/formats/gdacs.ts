@@ -3,8 +3,8 @@ import { latitudeSchema, longitudeSchema } from '@safety/core/geography/position
 import { DAY_MS, toTimestamp } from '@safety/core/time';
 import { compact } from 'es-toolkit';
 import { z } from 'zod';
-import type { XmlElement } from '../../imports/files/xml';
-import { getImportedIncidentId } from '../../imports/incidents/upsert-incidents';
+import type { XmlElement } from '../../formats/files/xml';
+import { getImportedIncidentId } from '../../incidents/imported/plan-incident';
 import { buildHazardText, sourceUrlSchema, type HazardEntry } from '../hazard';
 import { createCodeSchema, parseFields, rssTimeSchema } from './fields';
 import { readChildTexts, selectTexts } from './xml-selectors';

@@ -3,7 +3,7 @@ import { Problem } from '@safety/core/problem';
 import { attempt, range } from 'es-toolkit';
 import { hash } from 'node:crypto';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { readXmlElements, type XmlElement } from '../../imports/files/xml';
+import { readXmlElements, type XmlElement } from '../../formats/files/xml';
 import type { HazardEntry } from '../hazard';
 import { readCapAlert } from './cap';
 import { isGdacsItem, readGdacsItem } from './gdacs';

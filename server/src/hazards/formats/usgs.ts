@@ -3,7 +3,7 @@ import { latitudeSchema, longitudeSchema } from '@safety/core/geography/position
 import type { Severity } from '@safety/core/incidents/records';
 import { capitalize, compact, round } from 'es-toolkit';
 import { z } from 'zod';
-import { getImportedIncidentId } from '../../imports/incidents/upsert-incidents';
+import { getImportedIncidentId } from '../../incidents/imported/plan-incident';
 import { buildHazardText, sourceUrlSchema, type Hazard, type HazardEntry } from '../hazard';
 import { epochTimeSchema, parseFields } from './fields';
 

@@ -1,4 +1,4 @@
-import type { XmlElement } from '../../imports/files/xml';
+import type { XmlElement } from '../../formats/files/xml';
 
 /** The descendants of `element` along `path`, in any namespace. */
 export function selectElements(element: XmlElement, ...path: string[]): XmlElement[] {

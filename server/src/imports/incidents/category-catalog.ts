@@ -6,7 +6,7 @@ import {
   type DefaultCategoryKey,
 } from '../../incidents/categories';
 import type { ImportContext } from '../importer';
-import { getNameKey } from '../values/text';
+import { getNameKey } from '../../formats/values/text';
 
 /** The organization's categories, as they were when the import began. */
 export class CategoryCatalog {

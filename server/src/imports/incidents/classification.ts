@@ -1,8 +1,8 @@
 import { SEVERITIES, type InvolvedParty, type Severity } from '@safety/core/incidents/records';
 import type { DefaultCategoryKey } from '../../incidents/categories';
-import { quoteValue, RowError } from '../row-error';
-import { parseDecimal } from '../values/numbers';
-import { getNameKey } from '../values/text';
+import { quoteValue, RowError } from '../../formats/row-error';
+import { parseDecimal } from '../../formats/values/numbers';
+import { getNameKey } from '../../formats/values/text';
 
 /** Patterns of folded text. The first that matches decides. */
 type KeywordRules<Value> = [Value, RegExp][];

@@ -2,10 +2,10 @@ import type { DateOrder } from '@safety/core/imports/report';
 import { Problem } from '@safety/core/problem';
 import { IANAZone } from 'luxon';
 import type { ImportContext } from '../importer';
-import { quoteValue } from '../row-error';
-import type { MappedTable } from '../sheets/mapped-table';
-import { detectDateOrder } from '../values/calendar-date';
-import { splitDateAndTime, type DateSettings } from '../values/timestamp';
+import { quoteValue } from '../../formats/row-error';
+import type { MappedTable } from '../../formats/sheets/mapped-table';
+import { detectDateOrder } from '../../formats/values/calendar-date';
+import { splitDateAndTime, type DateSettings } from '../../formats/values/timestamp';
 import type { EventField } from './fields';
 
 const ORDER_OPTION = 'the date order (--date-order day-first or month-first on the command line).';

@@ -1,5 +1,5 @@
-import { createField, type Fields } from '../sheets/columns';
-import { FEATURE_HEADERS } from '../sheets/sheet';
+import { createField, type Fields } from '../../formats/sheets/columns';
+import { FEATURE_HEADERS } from '../../formats/sheets/sheet';
 
 /** The fields that identify, date and locate an incident in every format. */
 export const EVENT_FIELDS = {

@@ -1,21 +1,28 @@
+import { hash } from 'node:crypto';
 import { formatCoordinates } from '@safety/core/formatting';
 import type { Category } from '@safety/core/incidents/records';
 import { MAX_TITLE_LENGTH } from '@safety/core/incidents/reports';
 import { compact, uniqBy } from 'es-toolkit';
 import { DateTime } from 'luxon';
-import { hash } from 'node:crypto';
 import type { Transaction } from '../../engine/writes/transaction';
+import { createEntry, RowError } from '../../formats/row-error';
+import { findColumn } from '../../formats/sheets/columns';
+import { readTableEntries, type Table } from '../../formats/sheets/find-table';
+import { MappedTable, type RowValues } from '../../formats/sheets/mapped-table';
+import { cleanName, omitPlaceholder } from '../../formats/values/text';
+import type { DateSettings } from '../../formats/values/timestamp';
+import { fitTitleAndNotes } from '../../incidents/imported/fit-text';
+import {
+  getImportedIncidentId,
+  locateIncident,
+  planIncident,
+  type ImportedIncident,
+  type IncidentLocation,
+} from '../../incidents/imported/plan-incident';
 import type { ImportContext, ImportEntry, Importer } from '../importer';
-import { createEntry, RowError } from '../row-error';
-import { findColumn } from '../sheets/columns';
-import { readTableEntries, type Table } from '../sheets/find-table';
-import { MappedTable, type RowValues } from '../sheets/mapped-table';
-import { cleanName, omitPlaceholder } from '../values/text';
-import type { DateSettings } from '../values/timestamp';
 import { CategoryCatalog } from './category-catalog';
 import { DateSettingsResolver } from './date-settings';
 import { EVENT_FIELDS, type EventField } from './fields';
-import { fitTitleAndNotes } from './fit-text';
 import { aidWorkerSecurityFormat, insecurityInsightFormat } from './formats/aid-workers';
 import { anySheetFormat } from './formats/any-sheet';
 import { ownExportFormat } from './formats/own-export';
@@ -23,13 +30,6 @@ import { ucdpFormat } from './formats/ucdp';
 import type { IncidentFormat, RowContext } from './incident-format';
 import { checkPlausibility, readEvent, type IncidentEvent } from './read-event';
 import { formatSheetName, resolveSourceName } from './source-name';
-import {
-  getImportedIncidentId,
-  locateIncident,
-  upsertIncidents,
-  type ImportedIncident,
-  type IncidentLocation,
-} from './upsert-incidents';
 
 const KNOWN_FORMATS = [ownExportFormat, ucdpFormat, aidWorkerSecurityFormat, insecurityInsightFormat];
 const MAX_EXTERNAL_ID_LENGTH = 200;
@@ -157,7 +157,7 @@ async function saveMissingCategories(tx: Transaction, items: IncidentItem[]): Pr
     categories.map(({ id }) => id),
   );
   for (const category of categories) {
-    if (!(await tx.get('category', category.id))) tx.save('category', category);
+    if (!(await tx.get('category', category.id))) tx.insert('category', category);
   }
 }
 
@@ -169,14 +169,21 @@ export const incidentImporter: Importer<IncidentItem> = {
       context.options,
       (table) => readIncidents(table, file.name, context),
     ),
-  async writeItems(tx, items, context) {
-    if (!context.dryRun) await saveMissingCategories(tx, items);
-    return upsertIncidents(
-      tx,
-      items.map(({ incident }) => incident),
-      context,
-      items.map(({ location }) => location),
+  async planItems(tx, items) {
+    await tx.getMany(
+      'incident',
+      items.map(({ incident }) => incident.id),
     );
+    const plans = items.map(({ incident, location }) =>
+      planIncident(tx, tx.getLoaded('incident', incident.id), incident, location),
+    );
+    return {
+      outcomes: plans.map(({ outcome }) => outcome),
+      async apply(writeTx) {
+        await saveMissingCategories(writeTx, items);
+        for (const { incident } of plans) if (incident) writeTx.upsert('incident', incident);
+      },
+    };
   },
   describeItem: ({ incident, category }) => ({
     'Date (UTC)': DateTime.fromISO(incident.occurredAt, { zone: 'utc', locale: 'en' }).toFormat(

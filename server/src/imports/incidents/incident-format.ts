@@ -1,13 +1,13 @@
 import type { Category } from '@safety/core/incidents/records';
 import { compact } from 'es-toolkit';
 import { z } from 'zod';
-import type { Fields } from '../sheets/columns';
-import type { RowValues } from '../sheets/mapped-table';
-import type { Sheet } from '../sheets/sheet';
-import { omitPlaceholder } from '../values/text';
+import type { Fields } from '../../formats/sheets/columns';
+import type { RowValues } from '../../formats/sheets/mapped-table';
+import type { Sheet } from '../../formats/sheets/sheet';
+import { omitPlaceholder } from '../../formats/values/text';
 import type { CategoryCatalog } from './category-catalog';
 import type { EventField } from './fields';
-import type { ImportedIncident } from './upsert-incidents';
+import type { ImportedIncident } from '../../incidents/imported/plan-incident';
 
 export const sourceUrlSchema = z.url({ protocol: /^https?$/ }).max(2000);
 

@@ -1,11 +1,11 @@
 import type { Point } from '@safety/core/geography/position';
 import { findCountryCode } from '../../geography/geography';
-import { RowError } from '../row-error';
-import type { RowValues } from '../sheets/mapped-table';
-import { parseDecimal } from '../values/numbers';
-import { GROUPED_DIGITS, parsePosition } from '../values/position';
-import { omitPlaceholder } from '../values/text';
-import { parseTimestamp, type DateSettings } from '../values/timestamp';
+import { RowError } from '../../formats/row-error';
+import type { RowValues } from '../../formats/sheets/mapped-table';
+import { parseDecimal } from '../../formats/values/numbers';
+import { GROUPED_DIGITS, parsePosition } from '../../formats/values/position';
+import { omitPlaceholder } from '../../formats/values/text';
+import { parseTimestamp, type DateSettings } from '../../formats/values/timestamp';
 import type { EventField } from './fields';
 
 type EventValues = RowValues<EventField>;

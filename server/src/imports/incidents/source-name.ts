@@ -1,13 +1,13 @@
+import { parse as parsePath } from 'node:path';
 import { attempt } from 'es-toolkit';
 import { sql } from 'kysely';
-import { parse as parsePath } from 'node:path';
+import type { Table } from '../../formats/sheets/find-table';
+import type { MappedTable } from '../../formats/sheets/mapped-table';
+import { truncateText } from '../../formats/truncate-text';
+import { cleanName } from '../../formats/values/text';
 import type { ImportContext } from '../importer';
-import type { Table } from '../sheets/find-table';
-import type { MappedTable } from '../sheets/mapped-table';
-import { cleanName } from '../values/text';
 import type { DateSettingsResolver } from './date-settings';
 import type { EventField } from './fields';
-import { truncateText } from './fit-text';
 import { readEvent, type IncidentEvent } from './read-event';
 
 const MAX_COMPARED_ROWS = 50;

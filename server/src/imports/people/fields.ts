@@ -1,4 +1,4 @@
-import { createField, type Fields } from '../sheets/columns';
+import { createField, type Fields } from '../../formats/sheets/columns';
 
 /** Covers the exports and bulk templates of Microsoft 365, Entra, Google Workspace and Okta. */
 export const PERSON_FIELDS = {

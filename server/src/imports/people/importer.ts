@@ -3,13 +3,13 @@ import { nameSchema, phoneNumberSchema } from '@safety/core/fields';
 import { IMPORT_LIMITS } from '@safety/core/imports/limits';
 import { ROLES, type Role } from '@safety/core/viewer';
 import { compact, uniqBy } from 'es-toolkit';
+import { createEntry, parseValue, quoteValue, RowError } from '../../formats/row-error';
+import { readTableEntries, type Table } from '../../formats/sheets/find-table';
+import { MappedTable, type RowValues } from '../../formats/sheets/mapped-table';
+import { cleanName, foldText, getNameKey, normalizeDigits, omitPlaceholder } from '../../formats/values/text';
 import type { ImportContext, ImportEntry, Importer } from '../importer';
-import { createEntry, parseValue, quoteValue, RowError } from '../row-error';
-import { readTableEntries, type Table } from '../sheets/find-table';
-import { MappedTable, type RowValues } from '../sheets/mapped-table';
-import { cleanName, foldText, getNameKey, normalizeDigits, omitPlaceholder } from '../values/text';
 import { PERSON_FIELDS, type PersonField } from './fields';
-import { writePeople, type ImportedPerson } from './write-people';
+import { planPeople, type ImportedPerson } from './plan-people';
 
 type Values = RowValues<PersonField>;
 
@@ -108,7 +108,7 @@ export const peopleImporter: Importer<ImportedPerson> = {
     readTableEntries(file, Object.values(PERSON_FIELDS), context.options, (table) =>
       readPeople(table, context),
     ),
-  writeItems: writePeople,
+  planItems: planPeople,
   describeItem: ({ displayName = '', email, phone = '', teamNames, role = '' }) => ({
     Name: displayName,
     Email: email,

@@ -1,16 +1,15 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { formatCoordinates } from '@safety/core/formatting';
 import { getBoundingCircle } from '@safety/core/geography/geometry';
 import { IMPORT_LIMITS } from '@safety/core/imports/limits';
-import type { ImportOutcome } from '@safety/core/imports/report';
 import { Problem } from '@safety/core/problem';
 import type { RecordOf } from '@safety/core/records';
-import { isEqual } from 'es-toolkit';
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import type { Transaction } from '../../engine/writes/transaction';
+import type { ReadTransaction } from '../../engine/writes/transaction';
+import { Archive } from '../../formats/files/archive';
+import { readGeoJsonFeatures } from '../../formats/files/geojson';
+import type { FileSyntax, ImportFile } from '../../formats/files/import-file';
+import { compareWithStored } from '../../formats/import-plan';
 import { findLocality } from '../../geography/geography';
-import { Archive } from '../files/archive';
-import { readGeoJsonFeatures } from '../files/geojson';
-import type { FileSyntax, ImportFile } from '../files/import-file';
 import type { ImportContext, ImportEntry, Importer } from '../importer';
 import { createPlaceMatcher, getPlaceKey } from './match-places';
 import { readPlaceEntries, type ImportedPlace } from './read-places';
@@ -71,33 +70,27 @@ async function collectEntries(sources: AsyncIterable<FeatureSource>): Promise<Im
   throw new Problem('invalid', ['The file has no placemarks, waypoints or features.', ...notes].join(' '));
 }
 
-function writePlace(
-  tx: Transaction,
-  place: MatchedPlace,
-  { orgId, userId, dryRun }: ImportContext,
-): ImportOutcome {
-  const { id, name, vertices } = place;
-  function saveRecord<Type extends MatchedPlace['type']>(type: Type, record: RecordOf<Type>): ImportOutcome {
-    const current = tx.records.get(type, id);
-    if (!dryRun) tx.save(type, record);
-    if (!current) return 'created';
-    return isEqual(current, record) ? 'unchanged' : 'updated';
-  }
+interface PlannedPlace {
+  type: MatchedPlace['type'];
+  record: RecordOf<MatchedPlace['type']>;
+}
 
-  if (place.type === 'geofence')
-    return saveRecord('geofence', {
-      id,
-      orgId,
-      watchedUserIds: [],
-      createdBy: userId,
-      ...tx.records.get('geofence', id),
-      name,
-      polygon: vertices,
-    });
-  const current = tx.records.get('poi', id);
-  const { poiType: type = current?.type ?? 'site', note = current?.note ?? '' } = place;
+function planPlace(tx: ReadTransaction, place: MatchedPlace, { orgId, userId }: ImportContext): PlannedPlace {
+  const { id, name, vertices } = place;
+  if (place.type === 'geofence') {
+    const stored = tx.getLoaded('geofence', id);
+    return {
+      type: 'geofence',
+      record: { id, orgId, watchedUserIds: [], createdBy: userId, ...stored, name, polygon: vertices },
+    };
+  }
+  const stored = tx.getLoaded('poi', id);
+  const { poiType: type = stored?.type ?? 'site', note = stored?.note ?? '' } = place;
   const [lat = 0, lng = 0] = vertices.flat();
-  return saveRecord('poi', { id, orgId, type, name, note, lat, lng, locality: findLocality({ lat, lng }) });
+  return {
+    type: 'poi',
+    record: { id, orgId, type, name, note, lat, lng, locality: findLocality({ lat, lng }) },
+  };
 }
 
 export const placeImporter: Importer<MatchedPlace> = {
@@ -116,10 +109,16 @@ export const placeImporter: Importer<MatchedPlace> = {
     for (const entry of entries)
       yield 'item' in entry ? { ...entry, item: { ...entry.item, id: findPlaceId(entry.item) } } : entry;
   },
-  async writeItems(tx, places, context) {
+  async planItems(tx, places, context) {
     const ids = places.map(({ id }) => id);
     await Promise.all([tx.getMany('poi', ids), tx.getMany('geofence', ids)]);
-    return places.map((place) => writePlace(tx, place, context));
+    const plans = places.map((place) => planPlace(tx, place, context));
+    return {
+      outcomes: plans.map(({ type, record }) => compareWithStored(tx.getLoaded(type, record.id), record)),
+      apply(writeTx) {
+        for (const { type, record } of plans) writeTx.upsert(type, record);
+      },
+    };
   },
   describeItem: ({ type, name, vertices }) => ({
     Name: name,

@@ -9,9 +9,9 @@ import {
   removeRepeatedVertices,
 } from '@safety/core/places/polygon';
 import { isPlainObject } from 'es-toolkit';
-import { formatProperty } from '../files/geojson';
-import { quoteValue, RowError } from '../row-error';
-import { parseDecimalPoint } from '../values/position';
+import { formatProperty } from '../../formats/files/geojson';
+import { quoteValue, RowError } from '../../formats/row-error';
+import { parseDecimalPoint } from '../../formats/values/position';
 import { simplifyRing } from './simplify-ring';
 
 /** One part of a geometry. Its coordinates have not been validated. */

@@ -1,10 +1,10 @@
 import { IMPORT_LIMITS } from '@safety/core/imports/limits';
 import { gpx, kml } from '@tmcw/togeojson';
 import { DOMImplementation } from '@xmldom/xmldom';
-import { toRawFeature, type RawFeature } from '../files/geojson';
-import { convertHtmlToText } from '../files/html';
-import { findChild, readXmlElements, type XmlElement } from '../files/xml';
-import { quoteValue, RowError } from '../row-error';
+import { toRawFeature, type RawFeature } from '../../formats/files/geojson';
+import { convertHtmlToText } from '../../formats/files/html';
+import { findChild, readXmlElements, type XmlElement } from '../../formats/files/xml';
+import { quoteValue, RowError } from '../../formats/row-error';
 
 /** Reading a feature may throw a `RowError`. A note stands for something that is not a feature. */
 export type FeatureSource = { readFeature: () => RawFeature } | { note: string };

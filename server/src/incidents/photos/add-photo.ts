@@ -36,7 +36,7 @@ export function createAddPhotoHandler(engine: Engine, files: PhotoFiles): Comman
       const url = formatPhotoUrl(params);
       const incident = await tx.requireVisible(viewer, 'incident', params.id);
       assertCanAddPhoto(viewer, incident, url);
-      tx.save('incident', { ...incident, photoUrls: union(incident.photoUrls, [url]) });
+      tx.update('incident', { ...incident, photoUrls: union(incident.photoUrls, [url]) });
     },
   });
 }

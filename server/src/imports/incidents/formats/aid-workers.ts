@@ -1,8 +1,8 @@
 import type { InvolvedParty, Severity } from '@safety/core/incidents/records';
 import type { DefaultCategoryKey } from '../../../incidents/categories';
-import { createField } from '../../sheets/columns';
-import type { RowValues } from '../../sheets/mapped-table';
-import { parseCount } from '../../values/numbers';
+import { createField } from '../../../formats/sheets/columns';
+import type { RowValues } from '../../../formats/sheets/mapped-table';
+import { parseCount } from '../../../formats/values/numbers';
 import { classifyCategory, classifyParty } from '../classification';
 import {
   appendPlace,

@@ -1,13 +1,13 @@
 import type { Category, Severity } from '@safety/core/incidents/records';
 import { MAX_TITLE_LENGTH, MIN_TITLE_LENGTH } from '@safety/core/incidents/reports';
 import { compact, uniq } from 'es-toolkit';
-import { quoteValue } from '../../row-error';
-import { createField } from '../../sheets/columns';
-import type { RowValues } from '../../sheets/mapped-table';
-import { parseCount } from '../../values/numbers';
-import { cleanName, omitPlaceholder } from '../../values/text';
+import { quoteValue } from '../../../formats/row-error';
+import { createField } from '../../../formats/sheets/columns';
+import type { RowValues } from '../../../formats/sheets/mapped-table';
+import { truncateText } from '../../../formats/truncate-text';
+import { parseCount } from '../../../formats/values/numbers';
+import { cleanName, omitPlaceholder } from '../../../formats/values/text';
 import { classifyCategory, classifyParty, getSeverityForDeaths, parseSeverity } from '../classification';
-import { truncateText } from '../fit-text';
 import {
   appendPlace,
   composeNotes,

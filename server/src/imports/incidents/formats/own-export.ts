@@ -7,8 +7,8 @@ import { MAX_REASON_LENGTH, MAX_UPDATE_COUNT, updateInputSchema } from '@safety/
 import { createValidationProblem } from '@safety/core/problem';
 import { attempt, mapValues } from 'es-toolkit';
 import { z } from 'zod';
-import { quoteValue, RowError } from '../../row-error';
-import { createField } from '../../sheets/columns';
+import { quoteValue, RowError } from '../../../formats/row-error';
+import { createField } from '../../../formats/sheets/columns';
 import { parseSeverity } from '../classification';
 import { defineIncidentFormat, sourceUrlSchema, type RowContext } from '../incident-format';
 

@@ -1,7 +1,7 @@
 import type { InvolvedParty } from '@safety/core/incidents/records';
 import { compact, uniq } from 'es-toolkit';
-import { createField } from '../../sheets/columns';
-import { parseCount, parseDecimal } from '../../values/numbers';
+import { createField } from '../../../formats/sheets/columns';
+import { parseCount, parseDecimal } from '../../../formats/values/numbers';
 import { classifyParty, getSeverityForDeaths } from '../classification';
 import { appendPlace, composeNotes, defineIncidentFormat } from '../incident-format';
 

@@ -1,11 +1,11 @@
+import { hash } from 'node:crypto';
 import type { Incident } from '@safety/core/incidents/records';
 import { sortBy, unionBy } from 'es-toolkit';
 import isEqual from 'fast-deep-equal';
-import { hash } from 'node:crypto';
 import { v4 as createUuid } from 'uuid';
-import type { Transaction } from '../../engine/writes/transaction';
+import type { ReadTransaction } from '../../engine/writes/transaction';
+import { compareWithStored, type RowOutcome } from '../../formats/import-plan';
 import { findCountryCode, findLocality } from '../../geography/geography';
-import type { WriteOutcome } from '../importer';
 import { keepCorrectedFields } from './corrections';
 
 const CONTENT_FIELDS = [
@@ -42,7 +42,7 @@ export function locateIncident(imported: ImportedIncident): IncidentLocation {
 }
 
 function createIncident(
-  tx: Transaction,
+  tx: ReadTransaction,
   imported: ImportedIncident,
   location = locateIncident(imported),
 ): Incident {
@@ -82,7 +82,7 @@ function mergeIncident(existing: Incident, imported: ImportedIncident): Incident
   };
 }
 
-function compareWithFieldReport(report: Incident, imported: ImportedIncident): WriteOutcome {
+function compareWithFieldReport(report: Incident, imported: ImportedIncident): RowOutcome {
   return CONTENT_FIELDS.every((field) => isEqual(report[field], imported[field]))
     ? 'unchanged'
     : {
@@ -91,27 +91,19 @@ function compareWithFieldReport(report: Incident, imported: ImportedIncident): W
       };
 }
 
-/** Creates or updates incidents by id, looking up country and locality. Returns the outcomes in order. */
-export async function upsertIncidents(
-  tx: Transaction,
-  incidents: ImportedIncident[],
-  { dryRun }: { dryRun: boolean },
-  /** In the order of `incidents`, from a caller that has looked them up outside the lock. */
-  locations: IncidentLocation[] = [],
-): Promise<WriteOutcome[]> {
-  await tx.getMany(
-    'incident',
-    incidents.map(({ id }) => id),
-  );
-  return incidents.map((imported, index) => {
-    const existing = tx.records.get('incident', imported.id);
-    if (!existing) {
-      if (!dryRun) tx.save('incident', createIncident(tx, imported, locations[index]));
-      return 'created';
-    }
-    if (!existing.source) return compareWithFieldReport(existing, imported);
-    const merged = mergeIncident(existing, keepCorrectedFields(existing, imported));
-    if (!dryRun) tx.save('incident', merged);
-    return isEqual(merged, existing) ? 'unchanged' : 'updated';
-  });
+/**
+ * The incident as importing leaves it; undefined if there is nothing to write.
+ * A caller that has looked up `location` outside the lock passes it.
+ */
+export function planIncident(
+  tx: ReadTransaction,
+  existing: Incident | undefined,
+  imported: ImportedIncident,
+  location?: IncidentLocation,
+): { outcome: RowOutcome; incident?: Incident } {
+  if (existing && !existing.source) return { outcome: compareWithFieldReport(existing, imported) };
+  const incident = existing
+    ? mergeIncident(existing, keepCorrectedFields(existing, imported))
+    : createIncident(tx, imported, location);
+  return { outcome: compareWithStored(existing, incident), incident };
 }

@@ -1,13 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { userInputSchema } from '@safety/core/accounts/commands';
 import type { Team, User } from '@safety/core/accounts/records';
 import type { Role } from '@safety/core/viewer';
 import { isEqual, union } from 'es-toolkit';
 import { sql } from 'kysely';
-import { randomUUID } from 'node:crypto';
 import { buildUser, saveUser } from '../../accounts/users';
-import type { Transaction } from '../../engine/writes/transaction';
-import type { ImportContext, WriteOutcome } from '../importer';
-import { getNameKey } from '../values/text';
+import type { Engine } from '../../engine/engine';
+import type { ReadTransaction, Transaction } from '../../engine/writes/transaction';
+import { compareWithStored, type ImportPlan } from '../../formats/import-plan';
+import { getNameKey } from '../../formats/values/text';
+import type { ImportContext } from '../importer';
 
 /** A field that the file leaves empty is undefined, and keeps its current value. */
 export interface ImportedPerson {
@@ -41,7 +43,7 @@ function planPerson(orgId: string, person: ImportedPerson, current: User | undef
   return { current, teams, user: { ...base, displayName, phone, role, teamIds } };
 }
 
-async function planPeople(tx: Transaction, people: ImportedPerson[]): Promise<Plan[]> {
+async function planEachPerson(tx: ReadTransaction, people: ImportedPerson[]): Promise<Plan[]> {
   const { orgId } = tx;
   const emails = people.map(({ email }) => email);
   // Through `credentials`, whose primary key is the email address.
@@ -70,61 +72,64 @@ async function planPeople(tx: Transaction, people: ImportedPerson[]): Promise<Pl
   );
 }
 
-/** `claimEmail` for many new users at once. Returns the addresses that no other organization holds. */
-async function claimEmails(
-  tx: Transaction,
-  users: User[],
-  { engine, dryRun }: ImportContext,
-): Promise<string[]> {
+/** Another organization's addresses are outside the scope of this one's transaction. */
+async function listTakenEmails({ database }: Engine, users: User[]): Promise<string[]> {
   const emails = users.map(({ email }) => email);
-  if (emails.length === 0) return [];
-  if (dryRun) {
-    const taken = await engine.database.runInSystemScope(({ db }) =>
-      db
-        .selectFrom('credentials')
-        .select('email')
-        .where('email', 'in', emails)
-        .where('orgId', 'is not', null)
-        .execute(),
-    );
-    return emails.filter((email) => !taken.some((row) => row.email === email));
-  }
-  const claimed = await tx.writeSql(async ({ db }) => {
-    await db.deleteFrom('credentials').where('email', 'in', emails).where('orgId', 'is', null).execute();
-    return db
-      .insertInto('credentials')
-      .values(users.map(({ id, orgId, email }) => ({ email, orgId, userId: id })))
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('email')
-      .execute();
-  });
-  return claimed.map(({ email }) => email);
+  const rows = await database.runInSystemScope(({ db }) =>
+    db
+      .selectFrom('credentials')
+      .select('email')
+      .where(sql<boolean>`email = ANY(${emails})`)
+      .where('orgId', 'is not', null)
+      .execute(),
+  );
+  return rows.map(({ email }) => email);
 }
 
-export async function writePeople(
-  tx: Transaction,
-  people: ImportedPerson[],
-  context: ImportContext,
-): Promise<WriteOutcome[]> {
-  const plans = await planPeople(tx, people);
-  const newUsers = plans.flatMap((plan) => ('user' in plan && !plan.current ? [plan.user] : []));
-  const claimedEmails = await claimEmails(tx, newUsers, context);
+/** `claimEmail` for many new users at once. */
+async function claimEmails(tx: Transaction, users: User[]): Promise<void> {
+  if (users.length === 0) return;
+  const emails = users.map(({ email }) => email);
+  await tx.writeSql(async ({ db }) => {
+    await db.deleteFrom('credentials').where('email', 'in', emails).where('orgId', 'is', null).execute();
+    await db
+      .insertInto('credentials')
+      .values(users.map(({ id, orgId, email }) => ({ email, orgId, userId: id })))
+      .execute();
+  });
+}
 
-  async function applyPlan(plan: Plan): Promise<WriteOutcome> {
-    if ('reason' in plan) return plan;
-    const { current, user, teams } = plan;
-    if (!current && !claimedEmails.includes(user.email))
-      return { reason: 'Another account already uses this email address.' };
-    if (isEqual(current, user)) return 'unchanged';
-    if (!context.dryRun) {
-      for (const team of teams) tx.save('team', team);
-      if (current) await saveUser(tx, user);
-      else tx.save('user', user);
-    }
-    return current ? 'updated' : 'created';
+const listNewUsers = (plans: Plan[]): User[] =>
+  plans.flatMap((plan) => ('user' in plan && !plan.current ? [plan.user] : []));
+
+async function applyPlans(tx: Transaction, plans: Plan[]): Promise<void> {
+  await claimEmails(tx, listNewUsers(plans));
+  const acceptedPlans = plans.filter((plan) => 'user' in plan);
+  await tx.getMany(
+    'team',
+    acceptedPlans.flatMap(({ user }) => user.teamIds),
+  );
+  for (const { current, user, teams } of acceptedPlans) {
+    for (const team of teams) tx.upsert('team', team);
+    if (!current) tx.insert('user', user);
+    else if (!isEqual(current, user)) await saveUser(tx, user);
   }
+}
 
-  const outcomes: WriteOutcome[] = [];
-  for (const plan of plans) outcomes.push(await applyPlan(plan));
-  return outcomes;
+export async function planPeople(
+  tx: ReadTransaction,
+  people: ImportedPerson[],
+  { engine }: ImportContext,
+): Promise<ImportPlan> {
+  const candidates = await planEachPerson(tx, people);
+  const takenEmails = await listTakenEmails(engine, listNewUsers(candidates));
+  const plans = candidates.map((plan): Plan =>
+    'user' in plan && takenEmails.includes(plan.user.email)
+      ? { reason: 'Another account already uses this email address.' }
+      : plan,
+  );
+  return {
+    outcomes: plans.map((plan) => ('reason' in plan ? plan : compareWithStored(plan.current, plan.user))),
+    apply: (writeTx) => applyPlans(writeTx, plans),
+  };
 }

@@ -1,15 +1,7 @@
 import { replaceUnstorableCharacters } from '@safety/core/fields';
 import { MAX_TITLE_LENGTH } from '@safety/core/incidents/reports';
 import { compact } from 'es-toolkit';
-
-/** Shortens `text` to `maxLength` with an ellipsis, without splitting a surrogate pair. */
-export function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  return `${text
-    .slice(0, maxLength - 1)
-    .replace(/[\uD800-\uDBFF]$/, '')
-    .trimEnd()}…`;
-}
+import { truncateText } from '../../formats/truncate-text';
 
 /** Makes both texts storable. An overlong title is shortened, and kept whole at the start of the notes. */
 export function fitTitleAndNotes(title: string, notes: string): { title: string; notes: string } {

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
-import type { ImportEntry } from './importer';
-import { truncateText } from './incidents/fit-text';
+import type { ImportEntry } from '../imports/importer';
+import { truncateText } from './truncate-text';
 
 const MAX_QUOTED_LENGTH = 60;
 

@@ -1,0 +1,38 @@
+import type { FeedReport, HazardFeed } from '@safety/core/hazards/endpoints';
+import type { HazardMessage } from './hazard';
+
+export interface CachedLink {
+  /** The `version` of the index entry that was read, or null if the attempt failed. */
+  version: string | null;
+  attemptTime: number;
+  report: FeedReport;
+  error: string | null;
+}
+
+export interface FeedCache {
+  /** The headers of the next conditional request. */
+  conditionalHeaders: Record<string, string>;
+  /** By the hash of the link's URL. */
+  links: Record<string, CachedLink>;
+}
+
+export interface FeedRow extends Omit<HazardFeed, 'displayUrl' | 'isPolling'> {
+  orgId: string;
+  url: string;
+  dueAt: string;
+  leaseId: string | null;
+  cache: FeedCache | null;
+}
+
+export interface MessageRow {
+  id: string;
+  chainId: string;
+  message: HazardMessage | null;
+}
+
+declare module '../database/tables' {
+  interface Tables {
+    hazardFeeds: FeedRow;
+    hazardMessages: MessageRow & { orgId: string; savedAt: string };
+  }
+}
