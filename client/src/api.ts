@@ -1,15 +1,20 @@
 import type { Endpoint } from '@safety/core/endpoint-definition';
-import { Problem, problemDetailsSchema } from '@safety/core/problem';
-import { HEADERS } from '@safety/core/protocol/headers';
+import { HEADERS } from '@safety/core/headers';
+import { parseProblem, Problem } from '@safety/core/problem';
 import { SECOND_MS, type Clock } from '@safety/core/time';
 import { v4 as createUuid } from 'uuid';
 import type { z } from 'zod';
-import type { HttpRequest, HttpResponse, Transport } from './ports';
+import type { ClientPorts, HttpRequest, HttpResponse, Transport } from './ports';
 
 const DEFAULT_TIMEOUT_MS = 30 * SECOND_MS;
 
 /** No answer that is provably the server's: no network, a timeout, a captive portal or a proxy's error page. */
 export class UnreachableError extends Error {}
+
+/** Reports `error` unless it is a lost connection or the server's refusal, which callers retry in silence. */
+export function reportDefect(error: unknown, { reportError }: Pick<ClientPorts, 'reportError'>): undefined {
+  if (!(error instanceof UnreachableError || error instanceof Problem)) reportError(error);
+}
 
 export interface ApiRequest extends Pick<HttpRequest, 'method' | 'fileUri' | 'onUploadProgress'> {
   path: string;
@@ -47,6 +52,14 @@ export function formatPath(template: string, params: unknown, query?: unknown): 
     (query ?? {}) as Record<string, string | number | boolean | undefined>,
   ).flatMap(([name, value]) => (value === undefined ? [] : [`${name}=${encodeURIComponent(value)}`]));
   return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
+}
+
+function parseBody(text: string): unknown {
+  try {
+    return text === '' ? undefined : JSON.parse(text);
+  } catch (error) {
+    throw new UnreachableError('The response body was cut off', { cause: error });
+  }
 }
 
 /** HTTP calls that end in the server's answer, a `Problem` from the server, or an `UnreachableError`. */
@@ -91,11 +104,10 @@ export class Api {
     }
     this.options.onServerTime?.(Number(response.getHeader(HEADERS.serverTime)));
 
-    const body: unknown = response.body === '' ? undefined : JSON.parse(response.body);
+    const body = parseBody(response.body);
     if (response.status < 400) return { body, getHeader: (name) => response.getHeader(name) };
 
-    const { code, detail, errors } = problemDetailsSchema.parse(body);
-    const problem = new Problem(code, detail, errors);
+    const problem = parseProblem(body);
     // A refusal of a token that has been replaced meanwhile says nothing about the current one.
     if (problem.status === 401 && token === this.options.getToken?.())
       this.options.onUnauthenticated?.(problem);

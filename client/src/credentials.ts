@@ -1,4 +1,5 @@
 import type { SessionGrant } from '@safety/core/accounts/endpoints';
+import { orgSchema, userSchema } from '@safety/core/accounts/records';
 import type { Vault } from './ports';
 
 /** What a relaunch needs in order to resume a session offline. */
@@ -12,7 +13,14 @@ export interface Credentials extends SessionGrant {
 
 export async function readCredentials(vault: Vault): Promise<Credentials | null> {
   const text = await vault.read();
-  return text === null ? null : (JSON.parse(text) as Credentials);
+  if (text === null) return null;
+  const { user, org, ...credentials } = JSON.parse(text) as Credentials;
+  // An earlier version stored these without the fields that were added since.
+  return {
+    ...credentials,
+    user: userSchema.safeParse(user).data ?? user,
+    org: orgSchema.safeParse(org).data ?? org,
+  };
 }
 
 export function writeCredentials(vault: Vault, credentials: Credentials | null): Promise<void> {

@@ -2,7 +2,7 @@ import { authEndpoints } from '@safety/core/accounts/endpoints';
 import { Problem } from '@safety/core/problem';
 import { SECOND_MS, type CancelTimeout } from '@safety/core/time';
 import { v4 as createUuid } from 'uuid';
-import { Api } from './api';
+import { Api, reportDefect } from './api';
 import type { ClientPorts } from './ports';
 
 export const SIGN_OUT_RETRY_INTERVAL_MS = 30 * SECOND_MS;
@@ -53,6 +53,7 @@ export class PendingSignOuts {
         timeoutMs: REQUEST_TIMEOUT_MS,
       });
     } catch (error) {
+      reportDefect(error, this.ports);
       // A token is invalid once the server's key has changed, which has ended the session too.
       if (!(error instanceof Problem && error.code === 'invalid')) return;
     }

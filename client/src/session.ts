@@ -8,7 +8,7 @@ import { DAY_MS, SECOND_MS } from '@safety/core/time';
 import { v4 as createUuid } from 'uuid';
 import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { Api } from './api';
+import { Api, reportDefect } from './api';
 import { writeCredentials, type Credentials } from './credentials';
 import { LocalValues } from './local-values';
 import { Outbox, type WriteInput } from './outbox/outbox';
@@ -16,6 +16,7 @@ import { sendWrite } from './outbox/send-writes';
 import type { SignOut } from './pending-sign-outs';
 import type { ClientPorts, Store } from './ports';
 import type { SessionState } from './session-state';
+import { migrateStore } from './storage/store-migrations';
 import { OwnSafetyPoller } from './sync/own-safety-poller';
 import { CACHE_COLLECTIONS, RecordCache, type RecordKey } from './sync/record-cache';
 import { resendLostAlarms } from './sync/resend-lost-alarms';
@@ -69,7 +70,7 @@ export class Session {
       onResetEnd: (dropped) =>
         void resendLostAlarms(this.outbox, this.#cache, user.id, dropped).catch(ports.reportError),
     });
-    this.view = new View(this.#cache);
+    this.view = new View(this.#cache, ports.reportError);
     this.localValues = new LocalValues(this.#store);
     this.api = new Api({
       ...shared,
@@ -144,6 +145,7 @@ export class Session {
   async start(): Promise<void> {
     const { clock, reportError } = this.ports;
     const now = this.getServerTime();
+    await migrateStore(this.#store).catch(reportError);
     const loads = [this.outbox.load(), this.#cache.loadEssentials(now), this.localValues.load()];
     await Promise.all(loads.map((load) => load.catch(reportError)));
     void this.refresh();
@@ -197,7 +199,9 @@ export class Session {
     if (this.#isRenewing || this.state.getState().isExpired) return;
     this.#isRenewing = true;
     // A failure is retried at the next page or heartbeat.
-    const grant = await this.api.callEndpoint(authEndpoints.renewSession).catch(() => null);
+    const grant = await this.api
+      .callEndpoint(authEndpoints.renewSession)
+      .catch((error: unknown) => reportDefect(error, this.ports));
     this.#isRenewing = false;
     if (!grant) return;
     this.#updateCredentials({ ...grant, issueTime: this.getServerTime() });
@@ -216,6 +220,7 @@ export class Session {
     this.#connector = new OwnSafetyPoller({
       api: this.api,
       clock: this.ports.clock,
+      reportError: this.ports.reportError,
       onConnectionChange: (connection) => this.#handleConnectionChange(connection),
       onRecords: (changes: Change[], seq: number) => {
         this.#cache.applyChanges(changes).catch(this.ports.reportError);

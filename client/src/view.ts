@@ -3,7 +3,7 @@ import { getCommand } from '@safety/core/commands';
 import type { AnyRecord, RecordOf, RecordType } from '@safety/core/records';
 import { groupBy, isEqual, memoize, union } from 'es-toolkit';
 import { ChangeLog } from './change-log';
-import type { OutboxEntry } from './outbox/outbox-entry';
+import { isPending, type OutboxEntry } from './outbox/outbox-entry';
 import { QueryResult, type RecordQuery } from './record-query';
 import type { RecordCache, RecordKey } from './sync/record-cache';
 
@@ -27,7 +27,10 @@ export class View {
   readonly #resultsByQuery = new WeakMap<object, unknown>();
   readonly #getChangeLog = memoize<(type: RecordType) => ChangeLog>(() => new ChangeLog());
 
-  constructor(private readonly cache: Pick<RecordCache, 'get' | 'list'>) {}
+  constructor(
+    private readonly cache: Pick<RecordCache, 'get' | 'list'>,
+    private readonly reportError: (error: unknown) => void,
+  ) {}
 
   readonly subscribe = (listener: () => void): (() => void) => {
     this.#listeners.add(listener);
@@ -106,21 +109,17 @@ export class View {
     const acceptedEntries = entries.filter((entry) => entry.state === 'accepted');
     for (const entry of acceptedEntries.sort((first, second) => first.seq - second.seq))
       override(entry, entry.record ?? undefined);
-    for (const entry of entries) {
+    for (const entry of entries.filter(isPending)) {
       const command = getCommand(entry.command);
-      if (entry.state !== 'pending' || !command.predict) continue;
+      if (!command.predict) continue;
       const { params, body, issuedAt } = entry;
-      override(
-        entry,
-        command.predict({
-          params,
-          body,
-          issuedAt,
-          user,
-          getRecord,
-          current: getRecord(entry.recordType, entry.recordId),
-        }),
-      );
+      const current = getRecord(entry.recordType, entry.recordId);
+      try {
+        override(entry, command.predict({ params, body, issuedAt, user, getRecord, current }));
+      } catch (error) {
+        // One failed prediction must not hide the others, least of all an SOS.
+        this.reportError(error);
+      }
     }
     return predicted;
   }

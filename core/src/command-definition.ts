@@ -1,5 +1,4 @@
 import type { z } from 'zod';
-import type { User } from './accounts/records';
 import type { RecordOf, RecordType } from './records';
 import type { Role } from './viewer';
 
@@ -19,7 +18,7 @@ export interface PredictionContext<Params, Body, Type extends RecordType> {
   body: Body;
   /** The target record before this command, with earlier pending commands applied. */
   current: RecordOf<Type> | undefined;
-  user: User;
+  user: RecordOf<'user'>;
   issuedAt: string;
   getRecord: <OtherType extends RecordType>(type: OtherType, id: string) => RecordOf<OtherType> | undefined;
 }
@@ -33,6 +32,10 @@ export interface Command<
   /** Stored in outboxes and receipts, so it must not change after a release. */
   name: string;
   summary: string;
+  /** How the audit log words it, in the past tense. */
+  auditLabel: string;
+  /** More specific wording, by the result of `getAction`. */
+  actionLabels?: Record<string, string>;
   method: 'PUT' | 'PATCH' | 'POST' | 'DELETE';
   path: string;
   params: Params;

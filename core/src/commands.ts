@@ -1,7 +1,9 @@
 import { accountCommands } from './accounts/commands';
+import { administrationCommands } from './administration/commands';
 import { alertCommands } from './alerts/commands';
 import type { Command } from './command-definition';
 import { emergencyCommands } from './emergencies/commands';
+import { pinCommands } from './emergencies/pins/commands';
 import { incidentCommands } from './incidents/commands';
 import { musterCommands } from './musters/commands';
 import { placeCommands } from './places/commands';
@@ -10,22 +12,27 @@ import { timerCommands } from './timers/commands';
 
 const COMMAND_GROUPS: Record<string, Command>[] = [
   accountCommands,
+  administrationCommands,
   alertCommands,
   emergencyCommands,
   incidentCommands,
   musterCommands,
+  pinCommands,
   placeCommands,
   sosCommands,
   timerCommands,
 ];
 
-const COMMANDS_BY_NAME = new Map(
-  COMMAND_GROUPS.flatMap((group) => Object.values(group)).map((command) => [command.name, command]),
-);
+export const COMMANDS = COMMAND_GROUPS.flatMap((group) => Object.values(group));
+const COMMANDS_BY_NAME = new Map(COMMANDS.map((command) => [command.name, command]));
 
-/** Resolves the command name stored with a queued write. */
+/** Undefined for a name that another version stored. */
+export function findCommand(name: string): Command | undefined {
+  return COMMANDS_BY_NAME.get(name);
+}
+
 export function getCommand(name: string): Command {
-  const command = COMMANDS_BY_NAME.get(name);
+  const command = findCommand(name);
   if (!command) throw new Error(`Command "${name}" is not registered in COMMAND_GROUPS`);
   return command;
 }

@@ -1,4 +1,4 @@
-import { once, round } from 'es-toolkit';
+import { compact, once, round } from 'es-toolkit';
 import { formattingMessages as messages } from './formatting-messages';
 import type { Point } from './geography/position';
 import { getTranslator, type Language } from './i18n';
@@ -73,6 +73,11 @@ export function createFormatter(language: Language, languageTag: string = langua
       return t(messages.listEnd, { head: items.slice(0, -1).join(t(messages.listSeparator)), last });
     },
   };
+}
+
+/** "Severity 3 · 4 km from you". */
+export function joinParts(parts: (string | false | null | undefined)[]): string {
+  return compact(parts).join(' · ');
 }
 
 /** "04:59" or "1:04:59". Rounds up, so "00:00" appears only when no time remains. */

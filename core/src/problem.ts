@@ -60,6 +60,15 @@ export class Problem extends Error {
   }
 }
 
+/** A code that a newer server has added becomes the known code with the same status, or the same kind of status. */
+export function parseProblem(body: unknown): Problem {
+  const { code, status, detail, errors } = problemDetailsSchema.extend({ code: z.string() }).parse(body);
+  const knownCode =
+    problemCodeSchema.safeParse(code).data ??
+    problemCodeSchema.options.find((option) => PROBLEM_TYPES[option].status === status);
+  return new Problem(knownCode ?? (status < 500 ? 'invalid' : 'internal'), detail, errors);
+}
+
 const MAX_REPORTED_FIELD_ERRORS = 10;
 
 export function createValidationProblem(error: z.ZodError): Problem {

@@ -9,7 +9,7 @@ export const CACHE_WINDOW_MS = 30 * DAY_MS;
 export interface RecordRules<Value> {
   /** The record's audience. It depends on the record alone, so re-addressing is an ordinary update. */
   getTopics(record: Value): Topic[];
-  /** Blanks the fields that `viewer`, who is in the audience, may not see. */
+  /** The record as `viewer`, who is in the audience, receives it. */
   redact?(record: Value, viewer: Viewer): Value;
   /** The timestamp from which `CACHE_WINDOW_MS` counts. Null, or no method, keeps the record cached. */
   getCacheWindowStart?(record: Value): string | null;
@@ -21,6 +21,8 @@ export interface RecordDefinition<Table extends string, Schema extends z.ZodObje
   /** The server's table, in camel case. It has one column for each field of `schema`. */
   table: Table;
   schema: Schema;
+  /** The fields of `schema` that `redact` fills in, and that have no column. */
+  computedFields?: string[];
 }
 
 export function defineRecord<Table extends string, Schema extends z.ZodObject>(

@@ -1,3 +1,5 @@
+import type { Language } from './i18n';
+
 export const ROLES = ['worker', 'manager', 'responder', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
 
@@ -8,6 +10,7 @@ export interface Viewer {
   sessionId: string;
   displayName: string;
   role: Role;
+  language: Language;
   teamIds: string[];
   managedTeamIds: string[];
 }

@@ -1,4 +1,5 @@
-import type { PushPayload, Urgency } from '@safety/core/alerts/push';
+import type { Urgency } from '@safety/core/alert-definition';
+import type { PushPayload } from '@safety/core/alert-kinds';
 
 /** A WebSocket that carries `DemoEvent`s, starting with a `clock` event. */
 export const DEMO_EVENTS_PATH = '/demo-api/events';

@@ -1,4 +1,4 @@
-import type { Fix } from '@safety/core/presence/presence';
+import type { Fix } from '@safety/core/geography/position';
 import type { Device } from '@safety/phone/device/device';
 import { BrowserMapView } from './browser-map-view';
 import { Handset } from './handset';

@@ -1,5 +1,4 @@
-import type { Point } from '@safety/core/geography/position';
-import type { Fix } from '@safety/core/presence/presence';
+import type { Fix, Point } from '@safety/core/geography/position';
 import type {
   BackgroundTracking,
   LocalNotification,

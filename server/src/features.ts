@@ -26,6 +26,8 @@ export function createFeatures(engine: Engine, pushSender: PushSender | null): F
     createAlertsFeature(engine),
     createChannelsFeature(engine, pushSender),
     createEmergenciesFeature(engine),
+    // Before every other feature with text commands, so that a call for help is never taken for an answer.
+    createSosFeature(engine),
     createExportsFeature(engine),
     createHazardsFeature(engine),
     createHistoryFeature(engine),
@@ -36,7 +38,7 @@ export function createFeatures(engine: Engine, pushSender: PushSender | null): F
     createNearbyFeature(engine),
     createPlacesFeature(engine),
     createPresenceFeature(engine),
-    createSosFeature(engine),
+
     createTimersFeature(engine),
   ];
 }

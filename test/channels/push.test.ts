@@ -66,8 +66,8 @@ test('a delivery leased by a process that died is sent once its lease expires', 
   const { scenario, org, responder } = await startStandardScenario();
   const payload = { pushId: PUSH_ID, payload: { kind: 'sos', refId: randomUUID() }, hints: {} };
   await scenario.querySql(
-    `INSERT INTO deliveries (org_id, channel, priority, target_id, emergency_ids, payload, attempt_count, due_at)
-     VALUES ($1, 'push', 0, $2, '{}', $3, 1, $4)`,
+    `INSERT INTO deliveries (org_id, channel, priority, target_id, payload, attempt_count, due_at)
+     VALUES ($1, 'push', 0, $2, $3, 1, $4)`,
     [org.id, responder.id, payload, new Date(scenario.clock.getTime() + LEASE_MS)],
   );
   await scenario.advance(LEASE_MS - 1);

@@ -3,7 +3,7 @@ import { defineProject } from 'vitest/config';
 export default defineProject({
   test: {
     name: 'console',
-    globalSetup: '../../dev/browser/build-console.ts',
+    globalSetup: ['../support/global-setup.ts', '../../dev/browser/build-console.ts'],
     // The files of one worker share its Chromium.
     isolate: false,
     testTimeout: 120_000,

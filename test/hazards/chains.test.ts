@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, toTimestamp } from '@safety/core/time';
-import { writeHazards } from '@safety/server/hazards/chains/plan-hazards';
+import { planHazards } from '@safety/server/hazards/chains/plan-hazards';
 import { describe, expect, test } from 'vitest';
 import { NAIROBI } from '../emergencies/support';
 import { START_TIME, startScenario, startStandardScenario } from '../support/scenario';
@@ -29,7 +29,11 @@ async function writeDocuments(org, documents, { dryRun = false, initialStatus = 
   const entries = (await Promise.all(documents.map(readEntries))).flat();
   const items = entries.map(({ message }) => ({ message, initialStatus }));
   return org.scenario.engine.writer.runTask(org.id, 'bulk', {
-    run: (tx) => writeHazards(tx, items, { dryRun }),
+    async run(tx) {
+      const plan = await planHazards(tx, items);
+      if (!dryRun) await plan.apply(tx);
+      return plan.outcomes;
+    },
   });
 }
 

@@ -1,4 +1,4 @@
-import { COMMAND_LABELS, formatAuditAction } from '@safety/core/history/audit-actions';
+import { COMMAND_LABELS, formatAuditAction } from '@safety/core/audit-labels';
 import { MINUTE_MS, toTimestamp } from '@safety/core/time';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';

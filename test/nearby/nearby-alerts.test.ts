@@ -29,7 +29,7 @@ async function startNearbyScenario(workerPoint = ORIGIN) {
         const input = { ...org.buildReport(ORIGIN), notes: '', parties: [], hideReporter: false };
         const source = { name: 'Feed', externalId: '1', url: null };
         const report = createReport(importedId, manager.user, input, tx.timestamp);
-        tx.insert('incident', { ...report, status: 'verified', reporterId: null, source, ...fields });
+        tx.upsert('incident', { ...report, status: 'verified', reporterId: null, source, ...fields });
       },
     });
 

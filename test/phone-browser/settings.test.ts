@@ -1,5 +1,5 @@
 import { Problem } from '@safety/core/problem';
-import { HEADERS } from '@safety/core/protocol/headers';
+import { HEADERS } from '@safety/core/headers';
 import { test } from 'vitest';
 import { raiseSos, startTimer } from '../emergencies/support';
 import { startStandardScenario } from '../support/scenario';

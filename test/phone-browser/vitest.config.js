@@ -3,7 +3,7 @@ import { defineProject } from 'vitest/config';
 export default defineProject({
   test: {
     name: 'phone',
-    globalSetup: '../../dev/browser/phone-export.ts',
+    globalSetup: ['../support/global-setup.ts', '../../dev/browser/phone-export.ts'],
     // The files of one worker share its Chromium.
     isolate: false,
     testTimeout: 120_000,

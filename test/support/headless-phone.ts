@@ -4,7 +4,7 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { expect, onTestFinished } from 'vitest';
 import { nodeTransport } from '../../dev/node-transport';
-import { createWatermelonStore, STORE_SCHEMA } from '../../phone/src/storage/watermelon-store';
+import { createWatermelonStore, STORE_FORMAT } from '../../phone/src/storage/watermelon-store';
 import { TEST_PASSWORD } from './test-org';
 
 // WatermelonDB is CommonJS with directory entry points, which Node's `import` does not resolve.
@@ -13,7 +13,7 @@ const SQLiteAdapter = require('@nozbe/watermelondb/adapters/sqlite').default;
 require('@nozbe/watermelondb/utils/common/logger').default.silence();
 
 export const createSqliteStore = (dbName) =>
-  createWatermelonStore(new SQLiteAdapter({ schema: STORE_SCHEMA, dbName }));
+  createWatermelonStore(new SQLiteAdapter({ ...STORE_FORMAT, dbName }));
 
 /** The real client on SQLite, with a network and wall clock that the test controls. */
 export class HeadlessPhone {
@@ -27,7 +27,7 @@ export class HeadlessPhone {
   isVaultLocked = false;
   isStoreBroken = false;
   #isOnline = true;
-  #vaultValue = null;
+  vaultValue = null;
   #sockets = new Set();
 
   /** `persistentStore` replaces SQLite, and is kept over relaunches. */
@@ -72,8 +72,8 @@ export class HeadlessPhone {
       },
       vault: {
         read: () =>
-          this.isVaultLocked ? Promise.reject(new Error('Device locked')) : Promise.resolve(this.#vaultValue),
-        write: async (value) => void (this.#vaultValue = value),
+          this.isVaultLocked ? Promise.reject(new Error('Device locked')) : Promise.resolve(this.vaultValue),
+        write: async (value) => void (this.vaultValue = value),
       },
       transport: {
         sendRequest: (request) => this.#sendRequest(request),

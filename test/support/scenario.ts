@@ -1,6 +1,7 @@
 import { createLogger } from '@safety/server/log';
 import { openEngine, startServer } from '@safety/server/server';
 import { parseSettings } from '@safety/server/settings';
+import { uniq } from 'es-toolkit';
 import { expect, onTestFinished } from 'vitest';
 import { createFrozenClock, MovableClock } from '../../dev/movable-clock';
 import { sendHttpRequest } from './actor';
@@ -21,9 +22,10 @@ class Scenario {
   logEntries = [];
   /** The phones open in Chromium, which share the clock and receive their pushes. */
   devices = new Set();
-  #takenAlertIds = new Set();
+  #takenAlertIds;
 
-  constructor({ databaseUrl, dataDirectory, clock, environment, pushSender }) {
+  constructor({ databaseUrl, dataDirectory, clock, environment, pushSender, earlierAlertIds }) {
+    this.#takenAlertIds = new Set(earlierAlertIds);
     Object.assign(this, { databaseUrl, dataDirectory, environment });
     this.clock = clock ?? new MovableClock(createFrozenClock(START_TIME));
     const recordingSender = {
@@ -123,6 +125,21 @@ class Scenario {
     return alerts;
   }
 
+  /** For a history whose exact alerts vary: asserts that each alert since the last call is one of `[actor, ...kinds]`. */
+  async expectAlertsAmong(...allowed) {
+    const alerts = await this.takeAlerts();
+    const isAllowed = ({ recipientId, kind }) =>
+      allowed.some(([actor, ...kinds]) => actor.id === recipientId && kinds.includes(kind));
+    expect(
+      uniq(
+        alerts
+          .filter((alert) => !isAllowed(alert))
+          .map(({ recipientName, kind }) => `${recipientName}: ${kind}`),
+      ),
+    ).toEqual([]);
+    return alerts;
+  }
+
   /** Returns the errors logged so far, which marks them as expected. */
   takeLoggedErrors() {
     const errors = this.logEntries.filter((entry) => entry.level >= 50 && !entry.isExpected);
@@ -131,7 +148,7 @@ class Scenario {
   }
 }
 
-/** Options: `databaseUrl`, `clock`, `environment` (extra settings) and `pushSender` (null for none). */
+/** Options: `databaseUrl`, `clock`, `environment` (extra settings), `earlierAlertIds` and `pushSender` (null for none). */
 export async function startScenario(options = {}) {
   const databaseUrl = options.databaseUrl ?? (await resetWorkerDatabase());
   const dataDirectory = await createTemporaryDirectory();

@@ -1,20 +1,21 @@
 import { messages } from '@safety/core/alerts/messages';
-import { ALERT_KINDS, type Alert, type AlertKind } from '@safety/core/alerts/records';
-import { formatAlertText, formatAlertTitle, formatLockScreenText } from '@safety/core/alerts/wording';
+import type { Alert, AlertWording } from '@safety/core/alerts/records';
+import { formatAlert, formatLockScreenText } from '@safety/core/alerts/wording';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
+import { REPEAT_INTERVAL_MS } from '@safety/core/emergencies/ladder';
 import type { Translate } from '@safety/core/i18n';
-import { MINUTE_MS, toTimestamp } from '@safety/core/time';
+import { MINUTE_MS, toTimestamp, type CancelTimeout } from '@safety/core/time';
 import { groupBy } from 'es-toolkit';
 import type { Session } from '../session';
 import { isUnreadAlert } from './selectors';
 
-/** Keeps a first sync from announcing a month of history. An unanswered emergency repeats well within it. */
+/** Keeps a first sync from announcing a month of history. */
 const MAX_ANNOUNCED_AGE_MS = 15 * MINUTE_MS;
 
 export interface NotificationPresenter {
   /** Replaces the notification of the same kind of alert, if there is one. */
-  showNotification(alert: Alert, content: { title: string; body: string; lockScreenText: string }): void;
-  dismissNotification(kind: AlertKind): void;
+  showNotification(alert: Alert, wording: AlertWording): void;
+  dismissNotification(kind: string): void;
 }
 
 const getRepetitionKey = ({ id, notifiedAt }: Alert): string => id + notifiedAt;
@@ -26,9 +27,10 @@ export function startAnnouncingAlerts(
   presenter: NotificationPresenter,
 ): () => void {
   const { view } = session;
-  const shownKinds = new Set<AlertKind>();
+  const shownKinds = new Set<string>();
   let alerts = view.list('alert');
   let emergencies = view.list('emergency');
+  let cancelRepeat: CancelTimeout | null = null;
 
   function needsAttention(alert: Alert): boolean {
     if (isUnreadAlert(alert)) return true;
@@ -39,16 +41,42 @@ export function startAnnouncingAlerts(
   }
 
   function showNotification(alert: Alert, otherAlerts: Alert[]): void {
-    const otherCount = otherAlerts.length;
-    const drill = [alert, ...otherAlerts].every(({ details }) => details.drill);
-    const lockScreenText = formatLockScreenText(alert.kind, { count: otherCount + 1, drill }, t);
-    const body = otherCount > 0 ? t(messages.moreAlerts, { count: otherCount }) : formatAlertText(alert, t);
+    const wording = formatAlert(alert, t);
+    const text =
+      otherAlerts.length > 0 ? t(messages.moreAlerts, { count: otherAlerts.length }) : wording.text;
     shownKinds.add(alert.kind);
-    presenter.showNotification(alert, { title: formatAlertTitle(alert, t), body, lockScreenText });
+    presenter.showNotification(alert, {
+      ...wording,
+      text,
+      lockScreenText: formatLockScreenText([alert, ...otherAlerts], t),
+    });
   }
 
-  function dismissNotification(kind: AlertKind): void {
+  function dismissNotification(kind: string): void {
     if (shownKinds.delete(kind)) presenter.dismissNotification(kind);
+  }
+
+  function updateNotifications(isDue: (alert: Alert) => boolean): void {
+    const pendingAlerts = alerts.filter(needsAttention);
+    const alertsByKind = groupBy(pendingAlerts, ({ kind }) => kind);
+    for (const kind of shownKinds) if (!(kind in alertsByKind)) dismissNotification(kind);
+    for (const kindAlerts of Object.values(alertsByKind)) {
+      const [first, ...others] = kindAlerts.filter(isDue);
+      if (first) showNotification(first, others);
+    }
+    if (pendingAlerts.some(isRepeated))
+      cancelRepeat ??= session.ports.clock.setTimeout(repeatAlarms, REPEAT_INTERVAL_MS);
+  }
+
+  function isRepeated(alert: Alert): boolean {
+    return !isUnreadAlert(alert) && view.get('emergency', alert.emergencyId ?? '') !== undefined;
+  }
+
+  /** Offline, this device cannot know that the emergency is still unanswered. */
+  function repeatAlarms(): void {
+    cancelRepeat = null;
+    const isOnline = session.state.getState().connection === 'online';
+    updateNotifications((alert) => isOnline && isRepeated(alert));
   }
 
   const unsubscribe = view.subscribe(() => {
@@ -57,22 +85,12 @@ export function startAnnouncingAlerts(
     alerts = view.list('alert');
     emergencies = view.list('emergency');
     const cutoff = toTimestamp(session.getServerTime() - MAX_ANNOUNCED_AGE_MS);
-    const alertsByKind: Partial<Record<AlertKind, Alert[]>> = groupBy(
-      alerts.filter(needsAttention),
-      ({ kind }) => kind,
-    );
-    for (const kind of ALERT_KINDS) {
-      const kindAlerts = alertsByKind[kind] ?? [];
-      const [first, ...others] = kindAlerts.filter(
-        (alert) => alert.notifiedAt >= cutoff && !knownKeys.has(getRepetitionKey(alert)),
-      );
-      if (first) showNotification(first, others);
-      else if (kindAlerts.length === 0) dismissNotification(kind);
-    }
+    updateNotifications((alert) => alert.notifiedAt >= cutoff && !knownKeys.has(getRepetitionKey(alert)));
   });
 
   return () => {
     unsubscribe();
-    ALERT_KINDS.forEach(dismissNotification);
+    cancelRepeat?.();
+    shownKinds.forEach(dismissNotification);
   };
 }

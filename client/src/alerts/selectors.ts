@@ -1,10 +1,12 @@
+import { findAlertDefinition } from '@safety/core/alert-kinds';
 import type { Alert } from '@safety/core/alerts/records';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { orderBy } from 'es-toolkit';
 
-/** An emergency's own alerts are never unread: the emergency stands for them while it is open. */
-export function isUnreadAlert({ ackAt, emergencyId, kind }: Alert): boolean {
-  return ackAt === null && (emergencyId === null || kind === 'all_clear');
+/** An alarm is never unread: its emergency stands for it while that is open. */
+export function isUnreadAlert({ ackAt, emergencyId, kind, wording }: Alert): boolean {
+  const urgency = (findAlertDefinition(kind) ?? wording)?.urgency;
+  return ackAt === null && (emergencyId === null || urgency !== 'emergency');
 }
 
 /** The alerts that are not about one of `openEmergencies`, newest first. */

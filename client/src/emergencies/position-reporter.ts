@@ -1,8 +1,8 @@
 import type { Command } from '@safety/core/command-definition';
 import { emergencyCommands } from '@safety/core/emergencies/commands';
 import type { PositionReport } from '@safety/core/emergencies/position-report';
-import { EMERGENCY_SOURCE_TYPES } from '@safety/core/emergencies/source-types';
-import type { Fix } from '@safety/core/presence/presence';
+import { EMERGENCY_SOURCE_TYPES } from '@safety/core/emergency-sources';
+import type { Fix } from '@safety/core/geography/position';
 import { sosCommands } from '@safety/core/sos/commands';
 import { SECOND_MS, type CancelTimeout } from '@safety/core/time';
 import { isPending } from '../outbox/outbox-entry';

@@ -1,4 +1,6 @@
-import type { CancelTimeout, Clock } from '@safety/core/time';
+import type { CancelTimeout } from '@safety/core/time';
+import { reportDefect } from '../api';
+import type { ClientPorts } from '../ports';
 
 /** Resolves to whether it sent anything, and rejects if the lane must back off. */
 type SendNext = (signal: AbortSignal) => Promise<boolean>;
@@ -15,7 +17,7 @@ export class LaneRunner {
   constructor(
     private readonly sendNext: SendNext,
     private readonly retryDelaysMs: number[],
-    private readonly clock: Clock,
+    private readonly ports: Pick<ClientPorts, 'clock' | 'reportError'>,
   ) {}
 
   get isBackingOff(): boolean {
@@ -50,7 +52,10 @@ export class LaneRunner {
       this.#controller = new AbortController();
       outcome = await this.sendNext(this.#controller.signal).then(
         (hasSent) => (hasSent ? 'sent' : 'empty'),
-        () => 'failed',
+        (error: unknown) => {
+          reportDefect(error, this.ports);
+          return 'failed';
+        },
       );
       if (outcome !== 'failed') this.#failureCount = 0;
     }
@@ -61,6 +66,6 @@ export class LaneRunner {
   #scheduleRetry(): void {
     const delayMs = this.retryDelaysMs[this.#failureCount] ?? Math.max(...this.retryDelaysMs);
     this.#failureCount += 1;
-    this.#cancelRetry = this.clock.setTimeout(() => void this.drain(), delayMs);
+    this.#cancelRetry = this.ports.clock.setTimeout(() => void this.drain(), delayMs);
   }
 }

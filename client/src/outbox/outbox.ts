@@ -9,15 +9,21 @@ import { getCommand } from '@safety/core/commands';
 import { parseInput, Problem } from '@safety/core/problem';
 import type { WriteResult } from '@safety/core/protocol/writes';
 import { toTimestamp, type Clock } from '@safety/core/time';
-import { mapValues, takeWhile } from 'es-toolkit';
+import { mapValues, maxBy, takeWhile, without } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import type { Api } from '../api';
+import { UnreachableError, type Api } from '../api';
 import type { Store } from '../ports';
 import { LANE_POLICIES } from './lane-policies';
 import { LaneRunner } from './lane-runner';
-import { isPending, type OutboxEntry, type PendingEntry } from './outbox-entry';
+import {
+  isPending,
+  readStoredEntries,
+  type OutboxEntry,
+  type PendingEntry,
+  type SetAsideEntry,
+} from './outbox-entry';
 import { isFinalRefusal, sendWrites } from './send-writes';
 
 const COLLECTION = 'outbox';
@@ -25,6 +31,7 @@ const COLLECTION = 'outbox';
 export interface OutboxState {
   /** In the order in which they were queued. */
   entries: OutboxEntry[];
+  setAsideEntries: SetAsideEntry[];
   /** The upload in flight. */
   upload: { idempotencyKey: string; fraction: number } | null;
 }
@@ -49,25 +56,35 @@ export interface OutboxDependencies {
 
 /** One user's durable queue of writes. */
 export class Outbox {
-  readonly state = createStore<OutboxState>(() => ({ entries: [], upload: null }));
+  readonly state = createStore<OutboxState>(() => ({ entries: [], setAsideEntries: [], upload: null }));
   readonly #runners: Record<Lane, LaneRunner>;
   /** By idempotency key, for entries queued since launch. */
   readonly #monotonicIssueTimes = new Map<string, number>();
   #nextIndex = 0;
+  /** Counts the requests in a row on the SOS lane that the server failed to process. */
+  #sosFailureCount = 0;
 
   constructor(private readonly dependencies: OutboxDependencies) {
     this.#runners = mapValues(
       LANE_POLICIES,
       ({ retryDelaysMs }, lane) =>
-        new LaneRunner((signal) => this.#sendNext(lane, signal), retryDelaysMs, dependencies.clock),
+        new LaneRunner((signal) => this.#sendNext(lane, signal), retryDelaysMs, dependencies),
     );
   }
 
   async load(): Promise<void> {
-    const entries = (await this.dependencies.store.readCollection(COLLECTION)) as OutboxEntry[];
-    entries.sort((first, second) => first.index - second.index);
-    this.#nextIndex = (entries.at(-1)?.index ?? 0) + 1;
-    this.state.setState({ entries });
+    const { entries, setAsideEntries } = readStoredEntries(
+      await this.dependencies.store.readCollection(COLLECTION),
+    );
+    this.#nextIndex = (maxBy([...entries, ...setAsideEntries], ({ index }) => index)?.index ?? 0) + 1;
+    this.state.setState({ entries, setAsideEntries });
+  }
+
+  async deleteSetAsideEntry(entry: SetAsideEntry): Promise<void> {
+    await this.dependencies.store.write([
+      { collection: COLLECTION, key: entry.idempotencyKey, value: undefined },
+    ]);
+    this.state.setState(({ setAsideEntries }) => ({ setAsideEntries: without(setAsideEntries, entry) }));
   }
 
   /**
@@ -170,15 +187,21 @@ export class Outbox {
       timeoutMs,
       fileUri,
       onUploadProgress,
-    }).finally(() => {
-      if (fileUri) this.state.setState({ upload: null });
-    });
+    })
+      .catch((error: unknown) => {
+        if (lane === 'sos' && !(error instanceof UnreachableError)) this.#sosFailureCount += 1;
+        throw error;
+      })
+      .finally(() => {
+        if (fileUri) this.state.setState({ upload: null });
+      });
 
     const finalResults = takeWhile(
       results,
       (result) => !('problem' in result) || isFinalRefusal(result.problem),
     );
     this.#applyResults(entries, finalResults);
+    if (lane === 'sos') this.#sosFailureCount = 0;
     if (lane === 'routine') void this.#resumePhotos();
     if (finalResults.length < results.length)
       throw new Problem('unavailable', 'The server asked for a retry.');
@@ -189,6 +212,9 @@ export class Outbox {
   #listSendable(lane: Lane): PendingEntry[] {
     const pendingEntries = this.state.getState().entries.filter(isPending);
     const laneEntries = pendingEntries.filter((entry) => entry.lane === lane);
+    // An older write that the server cannot process must not hold back a new SOS, so every second retry sends that alone.
+    if (lane === 'sos' && this.#sosFailureCount % 2 === 1)
+      return laneEntries.filter(({ recordId }) => recordId === laneEntries.at(-1)?.recordId);
     if (lane !== 'photos') return laneEntries;
     const blockedIds = new Set(
       pendingEntries.filter((entry) => entry.lane === 'routine').map(({ recordId }) => recordId),

@@ -1,7 +1,7 @@
 import type { Command } from '@safety/core/command-definition';
 import { getCommand } from '@safety/core/commands';
 import { Problem } from '@safety/core/problem';
-import { HEADERS } from '@safety/core/protocol/headers';
+import { HEADERS } from '@safety/core/headers';
 import { writesEndpoint, type WriteRequest, type WriteResult } from '@safety/core/protocol/writes';
 import type { AnyRecord } from '@safety/core/records';
 import { formatPath, type Api, type ApiRequest } from '../api';

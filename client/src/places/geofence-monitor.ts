@@ -1,3 +1,4 @@
+import type { Fix } from '@safety/core/geography/position';
 import { placeCommands } from '@safety/core/places/commands';
 import {
   applyFix,
@@ -6,7 +7,6 @@ import {
   type Crossing,
   type GeofenceState,
 } from '@safety/core/places/geofence-rule';
-import type { Fix } from '@safety/core/presence/presence';
 import { compact, difference, sortBy } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 import type { LocalValue } from '../local-values';

@@ -1,7 +1,7 @@
 import { isUrgentLane } from '@safety/core/command-definition';
-import { convertFixToServerTime } from '@safety/core/presence/fix-time';
+import type { Fix } from '@safety/core/geography/position';
 import type { StatusReport } from '@safety/core/presence/endpoints';
-import type { Fix } from '@safety/core/presence/presence';
+import { convertFixToServerTime } from '@safety/core/presence/fix-time';
 import { SECOND_MS } from '@safety/core/time';
 import { compact, difference, isEqual, sortBy } from 'es-toolkit';
 import { isPending, type OutboxEntry } from '../outbox/outbox-entry';

@@ -1,6 +1,6 @@
 import { getDistanceM } from '@safety/core/geography/geometry';
+import type { Fix } from '@safety/core/geography/position';
 import { presenceEndpoints, type StatusReport } from '@safety/core/presence/endpoints';
-import type { Fix } from '@safety/core/presence/presence';
 import { MINUTE_MS, SECOND_MS, type CancelTimeout } from '@safety/core/time';
 import type { LocalValue } from '../local-values';
 import { LaneRunner } from '../outbox/lane-runner';
@@ -26,7 +26,7 @@ export class PresenceReporter {
     private readonly session: Session,
     private readonly readStatusReport: () => Promise<StatusReport>,
   ) {
-    this.#runner = new LaneRunner((signal) => this.#sendReport(signal), RETRY_DELAYS_MS, session.ports.clock);
+    this.#runner = new LaneRunner((signal) => this.#sendReport(signal), RETRY_DELAYS_MS, session.ports);
   }
 
   /** Keeps `fix` if it is the newest, and sends it when a report is due. `isUrgent` brings that forward. */

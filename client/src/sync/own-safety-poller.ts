@@ -1,6 +1,6 @@
 import { ownSafetyEndpoint, type Change } from '@safety/core/protocol/sync';
 import { SECOND_MS, type CancelTimeout, type Clock } from '@safety/core/time';
-import type { Api } from '../api';
+import { reportDefect, type Api } from '../api';
 import type { ConnectionState } from './synchronizer';
 
 export const OWN_SAFETY_POLL_INTERVAL_MS = 10 * SECOND_MS;
@@ -8,6 +8,7 @@ export const OWN_SAFETY_POLL_INTERVAL_MS = 10 * SECOND_MS;
 export interface OwnSafetyPollerDependencies {
   api: Api;
   clock: Clock;
+  reportError: (error: unknown) => void;
   onRecords: (changes: Change[], seq: number) => void;
   onConnectionChange: (state: ConnectionState) => void;
 }
@@ -24,7 +25,9 @@ export class OwnSafetyPoller {
     this.stop();
     this.#attempt = new AbortController();
     const { signal } = this.#attempt;
-    const response = await api.callEndpoint(ownSafetyEndpoint, { signal }).catch(() => null);
+    const response = await api
+      .callEndpoint(ownSafetyEndpoint, { signal })
+      .catch((error: unknown) => reportDefect(error, this.dependencies));
     if (signal.aborted) return;
     this.#cancelTimeout = clock.setTimeout(() => void this.connect(), OWN_SAFETY_POLL_INTERVAL_MS);
     if (response) onRecords(response.changes, response.seq);

@@ -3,8 +3,9 @@ import type { Change, SyncPage } from '@safety/core/protocol/sync';
 import { getCacheExpiryTime, RECORD_TYPES, type AnyRecord, type RecordType } from '@safety/core/records';
 import { HOUR_MS } from '@safety/core/time';
 import type { SyncStage } from '@safety/core/topics';
-import { compact, partition, uniq } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 import type { Store, StoreOperation } from '../ports';
+import { getRecordFormat, upgradeRecord } from '../storage/record-format';
 
 /** Incidents are stored apart and loaded last, so that SOS and timers never wait for thousands of them. */
 const COLLECTIONS = { position: 'sync', records: 'records', incidents: 'incidents' };
@@ -40,6 +41,8 @@ export interface SyncPosition {
   seq: number;
   /** Increases at each reset. Records of earlier generations stay until the new one is complete. */
   generation: number;
+  /** The `getRecordFormat` of the app that synced up to `cursor`. */
+  format?: string;
   isComplete: boolean;
   stage?: SyncStage;
   /** When the cache was last known to be current, on the server's clock. */
@@ -60,7 +63,7 @@ export class RecordCache {
   #idsChangedWhileLoading: Set<string> | null = new Set();
   /** A failed write is retried with the next one, so the stored cursor never runs ahead of the stored records. */
   readonly #unsavedOperations = new Map<string, StoreOperation>();
-  #activeWriteCount = 0;
+
   #nextPruneTime = 0;
 
   constructor(
@@ -81,7 +84,12 @@ export class RecordCache {
       this.store.readCollection(COLLECTIONS.position),
       this.store.readCollection(COLLECTIONS.records),
     ]);
-    this.position = (positions[0] as SyncPosition | undefined) ?? this.position;
+    const stored = (positions[0] as SyncPosition | undefined) ?? this.position;
+    // Another version of the app has skipped the record types and fields that it did not know.
+    const needsResync = stored.cursor !== null && stored.format !== getRecordFormat();
+    this.position = needsResync
+      ? { ...stored, cursor: null, generation: stored.generation + 1, isComplete: false }
+      : stored;
     this.#nextPruneTime = now + PRUNE_INTERVAL_MS;
     this.#restoreRecords(storedRecords as CachedRecord[], now);
   }
@@ -110,6 +118,7 @@ export class RecordCache {
       cursor: page.cursor,
       seq: page.seq,
       generation: this.position.generation + (page.reset ? 1 : 0),
+      format: getRecordFormat(),
       isComplete: !page.more,
       stage: page.stage,
       lastSyncTime: page.more ? this.position.lastSyncTime : now,
@@ -123,10 +132,7 @@ export class RecordCache {
     // Pruning scans every record, so it runs only at the end of a catch-up and once per PRUNE_INTERVAL_MS.
     const removals =
       !page.more && (!wasComplete || now >= this.#nextPruneTime) ? this.#removeObsolete(now) : [];
-    const changes = [...page.changes, ...removals];
-    // In a flood, repeating every unconfirmed operation would be quadratic. The cursor follows in a later write.
-    const isFlood = wasComplete && !page.more && this.#activeWriteCount > 0;
-    return this.#publish(changes, isFlood ? uniq(changes.map(getStoreKey)) : undefined);
+    return this.#publish([...page.changes, ...removals]);
   }
 
   /** Applies records that were read outside sync, without moving the cursor. */
@@ -136,15 +142,20 @@ export class RecordCache {
   }
 
   #restoreRecords(storedRecords: CachedRecord[], now: number): void {
-    for (const cached of storedRecords) {
-      const { type, record, generation } = cached;
-      if (this.#idsChangedWhileLoading?.has(record.id)) continue;
-      const isDroppedByReset = this.position.isComplete && generation < this.position.generation;
-      if (isDroppedByReset || getCacheExpiryTime(type, record) <= now)
-        this.#applyChange({ type, id: record.id, record: null });
-      else this.#recordsByType.get(type)?.set(record.id, cached);
+    for (const { type, record: stored, generation } of storedRecords) {
+      if (this.#idsChangedWhileLoading?.has(stored.id)) continue;
+      const record = this.#readStoredRecord({ type, record: stored, generation });
+      if (record && getCacheExpiryTime(type, record) > now)
+        this.#recordsByType.get(type)?.set(record.id, { type, record, generation });
+      else this.#applyChange({ type, id: stored.id, record: null });
     }
     this.listener.onChange(storedRecords.map(({ type, record }) => ({ type, id: record.id })));
+  }
+
+  /** A record of an earlier generation is kept only until the new one is complete, and may be in another format. */
+  #readStoredRecord({ type, record, generation }: CachedRecord): AnyRecord | undefined {
+    if (generation >= this.position.generation) return record;
+    return this.position.isComplete ? undefined : upgradeRecord(type, record);
   }
 
   #removeObsolete(now: number): Change[] {
@@ -182,11 +193,10 @@ export class RecordCache {
     });
   }
 
-  async #publish(changes: Change[], keysToSave = [...this.#unsavedOperations.keys()]): Promise<void> {
-    const operations = compact(keysToSave.map((key) => this.#unsavedOperations.get(key)));
-    this.#activeWriteCount += 1;
+  async #publish(changes: Change[]): Promise<void> {
+    const operations = [...this.#unsavedOperations.values()];
     // Queued before listeners run, so that a write they retire is deleted only after its record is stored.
-    const saving = this.store.write(operations).finally(() => (this.#activeWriteCount -= 1));
+    const saving = this.store.write(operations);
     this.listener.onChange(changes);
     await saving;
     for (const operation of operations) {

@@ -8,7 +8,7 @@ import {
 } from '@safety/core/protocol/sync';
 import { SECOND_MS, type CancelTimeout } from '@safety/core/time';
 import { clamp, random } from 'es-toolkit';
-import type { Api } from '../api';
+import { reportDefect, type Api } from '../api';
 import type { ClientPorts, Socket } from '../ports';
 import type { RecordCache } from './record-cache';
 
@@ -71,7 +71,8 @@ export class Synchronizer {
     try {
       await this.#catchUp(signal);
       if (!signal.aborted) this.#followSocket(signal);
-    } catch {
+    } catch (error) {
+      reportDefect(error, this.dependencies);
       if (signal.aborted) return;
       this.dependencies.onConnectionChange('offline');
       this.#scheduleReconnect();
@@ -115,11 +116,19 @@ export class Synchronizer {
       },
       onMessage: (text) => {
         if (signal.aborted) return;
-        this.#failureCount = 0;
         restartWatchdog();
-        const message = JSON.parse(text) as SyncPage | LiveSignal;
-        if ('signal' in message) onSignal(message);
-        else this.#applyPage(message);
+        try {
+          const message = JSON.parse(text) as SyncPage | LiveSignal;
+          if ('signal' in message) onSignal(message);
+          else this.#applyPage(message);
+        } catch (error) {
+          // A later page would move the cursor past this one.
+          this.dependencies.reportError(error);
+          this.#attempt.abort();
+          this.#scheduleReconnect();
+          return;
+        }
+        this.#failureCount = 0;
         if (!hasReceivedMessage) onSocketOpen();
         hasReceivedMessage = true;
       },

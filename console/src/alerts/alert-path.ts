@@ -1,10 +1,14 @@
-import type { Alert, AlertKind } from '@safety/core/alerts/records';
+import { findAlertTarget, type AlertTarget } from '@safety/core/alert-kinds';
+import type { Alert } from '@safety/core/alerts/records';
 import { getEmergencyPath, getIncidentPath } from '../shell/paths';
 
-const INCIDENT_ALERT_KINDS: AlertKind[] = ['nearby_incident', 'report_review'];
+const PATH_GETTERS: Partial<Record<AlertTarget, (refId: string) => string>> = {
+  incident: getIncidentPath,
+  nearbyIncident: getIncidentPath,
+};
 
 /** The page about the alert's subject, or null if the alert says all there is. */
 export function getAlertPath({ kind, refId, emergencyId }: Alert): string | null {
   if (emergencyId) return getEmergencyPath(emergencyId);
-  return INCIDENT_ALERT_KINDS.includes(kind) ? getIncidentPath(refId) : null;
+  return PATH_GETTERS[findAlertTarget(kind) ?? 'alerts']?.(refId) ?? null;
 }

@@ -3,10 +3,11 @@ import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import type { Emergency, EmergencyKind } from '@safety/core/emergencies/records';
 import { formatEmergencyKind, formatEmergencyStatus } from '@safety/core/emergencies/wording';
+import { joinParts } from '@safety/core/formatting';
 import { LifeBuoy, PhoneOff, Siren, TimerOff, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Annunciator } from '../ui/annunciator';
-import { joinDetails, t } from '../ui/format';
+import { t } from '../ui/format';
 
 export const KIND_ICONS: Record<EmergencyKind, LucideIcon> = {
   sos: Siren,
@@ -18,7 +19,7 @@ export const KIND_ICONS: Record<EmergencyKind, LucideIcon> = {
 /** Adds to core's status why the siren sounds again after a reminder. */
 export function formatHandlingStatus(emergency: Emergency): string {
   const isRenewalDue = emergency.acknowledgement !== null && needsAcknowledgement(emergency);
-  return joinDetails([formatEmergencyStatus(emergency, t), isRenewalDue && 'Needs acknowledging again']);
+  return joinParts([formatEmergencyStatus(emergency, t), isRenewalDue && 'Needs acknowledging again']);
 }
 
 export function KindAnnunciator({ emergency }: { emergency: Emergency }): ReactNode {

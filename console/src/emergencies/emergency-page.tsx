@@ -2,16 +2,17 @@ import { Anchor, Button, Group, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useRecord, useRecords } from '@safety/client/react/record-hooks';
 import { useHasSynced } from '@safety/client/react/session-hooks';
-import { messages as alertMessages } from '@safety/core/alerts/messages';
+import { emergencyAlertMessages } from '@safety/core/emergencies/alert-messages';
 import { handlingMessages, KIND_NAMES } from '@safety/core/emergencies/messages';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { findOpenDuress, getStatusTone } from '@safety/core/emergencies/status';
+import { joinParts } from '@safety/core/formatting';
 import { SearchX } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link, useParams } from 'react-router';
 import { getEmergencyPath, OPERATIONS_PATH } from '../shell/paths';
 import { Columns } from '../ui/columns';
-import { formatDateTime, joinDetails, t } from '../ui/format';
+import { formatDateTime, t } from '../ui/format';
 import { Notice } from '../ui/notice';
 import { Page } from '../ui/page';
 import { Panel } from '../ui/panel';
@@ -33,7 +34,7 @@ function DuressNotice({ duress, isCurrent }: { duress: Emergency; isCurrent: boo
       <Text size="lg" fw={700}>
         {t(KIND_NAMES.duress)}
       </Text>
-      {t(alertMessages.duressText)}{' '}
+      {t(emergencyAlertMessages.duressText)}{' '}
       {!isCurrent && (
         <Anchor component={Link} to={getEmergencyPath(duress.id)}>
           Open the duress alarm
@@ -66,7 +67,7 @@ function EmergencyDetail({ emergency }: { emergency: Emergency }): ReactNode {
     <Page
       title={subjectName}
       status={<KindAnnunciator emergency={emergency} />}
-      description={joinDetails([task, `Began ${formatDateTime(openedAt)}`])}
+      description={joinParts([task, `Began ${formatDateTime(openedAt)}`])}
       parent={PARENT}
       actions={actions}
       width="full"

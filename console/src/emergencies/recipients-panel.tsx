@@ -2,13 +2,14 @@ import { Button } from '@mantine/core';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import { GROUP_NAMES, handlingMessages } from '@safety/core/emergencies/messages';
 import type { Emergency, Recipient } from '@safety/core/emergencies/records';
+import { joinParts } from '@safety/core/formatting';
 import { sortBy } from 'es-toolkit';
 import { ChevronsUp, Hand } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Annunciator } from '../ui/annunciator';
 import { ChecklistRow } from '../ui/checklist';
 import { confirmAction } from '../ui/confirm';
-import { formatter, joinDetails, t } from '../ui/format';
+import { formatter, t } from '../ui/format';
 import { Panel } from '../ui/panel';
 import { ShortList } from '../ui/short-list';
 import { useSendUpdate } from './use-emergencies';
@@ -52,7 +53,7 @@ export function RecipientsPanel({ emergency }: { emergency: Emergency }): ReactN
           <ChecklistRow
             key={recipient.userId}
             label={recipient.name}
-            description={joinDetails([
+            description={joinParts([
               formatter.formatRecentTime(recipient.alertedAt, now),
               t(GROUP_NAMES[recipient.group]),
             ])}

@@ -1,7 +1,7 @@
 import { Anchor } from '@mantine/core';
 import { useRecord, useRecords } from '@safety/client/react/record-hooks';
+import { COMMAND_LABELS, formatAuditAction } from '@safety/core/audit-labels';
 import { idSchema } from '@safety/core/fields';
-import { COMMAND_LABELS, formatAuditAction } from '@safety/core/history/audit-actions';
 import { historyEndpoints } from '@safety/core/history/endpoints';
 import type { AuditEntry } from '@safety/core/history/reports';
 import { capitalize, lowerCase } from 'es-toolkit';

@@ -1,5 +1,6 @@
 import { Center, Group } from '@mantine/core';
 import { useRecord } from '@safety/client/react/record-hooks';
+import { joinParts } from '@safety/core/formatting';
 import { getCountryName } from '@safety/core/geography/countries';
 import { formatLocality } from '@safety/core/geography/locality';
 import { AT_SEA } from '@safety/core/incidents/filters';
@@ -9,7 +10,7 @@ import { SEVERITY_COLORS } from '@safety/core/palette';
 import { Clock, Undo2, X } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Annunciator, type AnnunciatorProps } from '../ui/annunciator';
-import { joinDetails, t } from '../ui/format';
+import { t } from '../ui/format';
 
 const STATUS_APPEARANCES: Record<IncidentStatus, Omit<AnnunciatorProps, 'label'>> = {
   pending_upload: { tone: 'caution' },
@@ -54,5 +55,5 @@ export function formatCountryValue(value: string): string {
 }
 
 export function formatIncidentLocation({ countryCode, locality }: Incident): string {
-  return joinDetails([getCountryName(countryCode, 'en'), locality && formatLocality(locality, 'en')]);
+  return joinParts([getCountryName(countryCode, 'en'), locality && formatLocality(locality, 'en')]);
 }

@@ -3,6 +3,7 @@ import { useBoard } from '@safety/client/musters/hooks';
 import { useRecords } from '@safety/client/react/record-hooks';
 import { useHasSynced } from '@safety/client/react/session-hooks';
 import { markDrill } from '@safety/core/emergencies/wording';
+import { joinParts } from '@safety/core/formatting';
 import { BOARD_GROUPS, GROUP_TONES, type Board } from '@safety/core/musters/board';
 import { boardMessages, requestKindLabels } from '@safety/core/musters/messages';
 import type { TeamRequest } from '@safety/core/musters/records';
@@ -13,12 +14,12 @@ import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { getBoardPath } from '../shell/paths';
 import { Annunciator } from '../ui/annunciator';
-import { joinDetails, summarizeNames, t } from '../ui/format';
+import { summarizeNames, t } from '../ui/format';
 
 /** "Drill: Muster · Field team". */
 export function useRequestTitle({ kind, drill, teamIds }: TeamRequest): string {
   const teams = useRecords('team').filter(({ id }) => teamIds.includes(id));
-  return joinDetails([
+  return joinParts([
     markDrill(t(requestKindLabels[kind]), drill, t),
     summarizeNames(teams.map(({ name }) => name)),
   ]);

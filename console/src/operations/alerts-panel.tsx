@@ -4,9 +4,10 @@ import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
 import { useRecord, useRecords } from '@safety/client/react/record-hooks';
 import { useSession } from '@safety/client/react/session-hooks';
 import { alertCommands } from '@safety/core/alerts/commands';
-import type { Alert } from '@safety/core/alerts/records';
-import { formatAlertText, formatAlertTitle } from '@safety/core/alerts/wording';
+import { getAlertDetails, type Alert } from '@safety/core/alerts/records';
+import { formatAlert } from '@safety/core/alerts/wording';
 import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
+import { joinParts } from '@safety/core/formatting';
 import { useMutation } from '@tanstack/react-query';
 import { partition } from 'es-toolkit';
 import { Bell, Check, Megaphone } from 'lucide-react';
@@ -18,7 +19,7 @@ import { Annunciator } from '../ui/annunciator';
 import { IconButton } from '../ui/buttons';
 import { ChecklistRow } from '../ui/checklist';
 import { notifyError } from '../ui/feedback';
-import { formatter, joinDetails, t } from '../ui/format';
+import { formatter, t } from '../ui/format';
 import { ListPanel } from '../ui/list-panel';
 import { useEditor } from '../ui/use-editor';
 
@@ -50,8 +51,8 @@ function AlertRow({ alert, now }: { alert: Alert; now: number }): ReactNode {
     onError: notifyError,
   });
   const isUnread = isUnreadAlert(alert);
-  const title = formatAlertTitle(alert, t);
-  const text = emergency ? formatEmergencyStatus(emergency, t) : formatAlertText(alert, t);
+  const { title, text: alertText } = formatAlert(alert, t);
+  const text = emergency ? formatEmergencyStatus(emergency, t) : alertText;
   const path = getAlertPath(alert);
   const label = (
     <Text fw={isUnread ? 700 : 400}>
@@ -65,8 +66,10 @@ function AlertRow({ alert, now }: { alert: Alert; now: number }): ReactNode {
     </Text>
   );
   return (
-    <ChecklistRow label={label} description={joinDetails([formatter.formatAge(alert.createdAt, now), text])}>
-      {Boolean(alert.details.peopleCount) && <NearbyCheckInButton incidentId={alert.refId} />}
+    <ChecklistRow label={label} description={joinParts([formatter.formatAge(alert.createdAt, now), text])}>
+      {Boolean(getAlertDetails(alert, 'nearby_incident')?.peopleCount) && (
+        <NearbyCheckInButton incidentId={alert.refId} />
+      )}
       {isUnread && (
         <IconButton
           icon={Check}

@@ -4,7 +4,7 @@ import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import { handlingMessages } from '@safety/core/emergencies/messages';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { formatEmergencyKind } from '@safety/core/emergencies/wording';
-import { formatCoordinates } from '@safety/core/formatting';
+import { formatCoordinates, joinParts } from '@safety/core/formatting';
 import { formatLocality } from '@safety/core/geography/locality';
 import { formatHelpProgress } from '@safety/core/musters/wording';
 import { sosCommands } from '@safety/core/sos/commands';
@@ -17,14 +17,14 @@ import { formatHandlingStatus, KIND_ICONS, KindAnnunciator } from '../emergencie
 import { getEmergencyPath } from '../shell/paths';
 import { Annunciator } from '../ui/annunciator';
 import { notifyError } from '../ui/feedback';
-import { formatCount, formatter, joinDetails, t } from '../ui/format';
+import { formatCount, formatter, t } from '../ui/format';
 import { RunningTime } from '../ui/running-time';
 import classes from './emergency-rows.module.css';
 import type { TeamEmergency } from './use-team-emergencies';
 
 function formatPosition({ position, locality }: Emergency, now: number): string {
   if (!position) return t(handlingMessages.noPosition);
-  return joinDetails([
+  return joinParts([
     locality ? formatLocality(locality, 'en') : formatCoordinates(position),
     t(memberMessages.position, { age: formatter.formatAge(position.at, now) }),
   ]);
@@ -49,7 +49,7 @@ export function EmergencyRow({ emergency, now }: { emergency: Emergency; now: nu
           </Anchor>
         </Text>
         <Text size="sm" c="dimmed" lineClamp={2}>
-          {joinDetails([formatPosition(emergency, now), emergency.task])}
+          {joinParts([formatPosition(emergency, now), emergency.task])}
         </Text>
         <Text size="sm" fw={700} c={isUnacknowledged ? 'danger' : 'accent'}>
           {formatHandlingStatus(emergency)}

@@ -1,11 +1,12 @@
 import { Anchor } from '@mantine/core';
+import { joinParts } from '@safety/core/formatting';
 import type { Incident } from '@safety/core/incidents/records';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
-import { getIncidentPath } from '../shell/paths';
 import { formatIncidentLocation, SeverityBadge } from '../incidents/incident-labels';
+import { getIncidentPath } from '../shell/paths';
 import { ChecklistRow } from '../ui/checklist';
-import { formatter, joinDetails } from '../ui/format';
+import { formatter } from '../ui/format';
 
 export function IncidentRow({ incident, now }: { incident: Incident; now: number }): ReactNode {
   const link = (
@@ -15,7 +16,7 @@ export function IncidentRow({ incident, now }: { incident: Incident; now: number
   );
   const age = formatter.formatAge(incident.occurredAt, now);
   return (
-    <ChecklistRow label={link} description={joinDetails([age, formatIncidentLocation(incident)])}>
+    <ChecklistRow label={link} description={joinParts([age, formatIncidentLocation(incident)])}>
       <SeverityBadge severity={incident.severity} />
     </ChecklistRow>
   );

@@ -1,10 +1,10 @@
 import { useSession } from '@safety/client/react/session-hooks';
+import { joinParts } from '@safety/core/formatting';
 import type { MapSelection } from '@safety/core/maps/selection';
 import type { MemberStatus } from '@safety/core/team/member-status';
 import type { ReactNode } from 'react';
 import { describePlace } from '../places/place-summary';
 import { ChecklistRow } from '../ui/checklist';
-import { joinDetails } from '../ui/format';
 import { ShortList } from '../ui/short-list';
 import { EmergencyRow, TeamEmergencyRow } from './emergency-rows';
 import { IncidentRow } from './incident-row';
@@ -46,7 +46,7 @@ export function MapSelectionList({
         const place = view.get(kind, id);
         if (!place) return null;
         const { name, typeName, detail } = describePlace(place);
-        return <ChecklistRow key={id} label={name} description={joinDetails([typeName, detail])} />;
+        return <ChecklistRow key={id} label={name} description={joinParts([typeName, detail])} />;
       }
     }
   }

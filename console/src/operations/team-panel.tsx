@@ -1,6 +1,7 @@
 import { Group, TextInput } from '@mantine/core';
 import { useInputState } from '@mantine/hooks';
 import { useIsPresenceLoaded } from '@safety/client/presence/hooks';
+import { joinParts } from '@safety/core/formatting';
 import { createNameMatcher, toSearchKey } from '@safety/core/names';
 import { EMERGENCY_CONCERNS, type MemberStatus } from '@safety/core/team/member-status';
 import { concernLabels, memberMessages } from '@safety/core/team/messages';
@@ -10,7 +11,7 @@ import { useMemo, type ReactNode } from 'react';
 import { CallIconButton } from '../emergencies/call-link';
 import { Annunciator } from '../ui/annunciator';
 import { ChecklistRow } from '../ui/checklist';
-import { formatter, joinDetails, t } from '../ui/format';
+import { formatter, t } from '../ui/format';
 import { ListPanel } from '../ui/list-panel';
 
 export function MemberRow({ status, now }: { status: MemberStatus; now: number }): ReactNode {
@@ -31,7 +32,7 @@ export function MemberRow({ status, now }: { status: MemberStatus; now: number }
   );
   const details = listMemberDetails(status, { now, isPresenceLoaded }, t, formatter);
   return (
-    <ChecklistRow label={label} description={joinDetails(details.map(({ text }) => text))}>
+    <ChecklistRow label={label} description={joinParts(details.map(({ text }) => text))}>
       {!status.openDuress && <CallIconButton userId={user.id} />}
     </ChecklistRow>
   );

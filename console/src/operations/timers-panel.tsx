@@ -1,4 +1,5 @@
 import { useServerTime } from '@safety/client/react/use-server-time';
+import { joinParts } from '@safety/core/formatting';
 import type { MemberStatus } from '@safety/core/team/member-status';
 import { SECOND_MS } from '@safety/core/time';
 import type { SafetyTimer } from '@safety/core/timers/records';
@@ -6,7 +7,7 @@ import { sortBy } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
 import { Annunciator } from '../ui/annunciator';
 import { ChecklistRow } from '../ui/checklist';
-import { formatter, joinDetails } from '../ui/format';
+import { formatter } from '../ui/format';
 import { ListPanel } from '../ui/list-panel';
 import { RunningTime } from '../ui/running-time';
 
@@ -16,7 +17,7 @@ function TimerRow({ timer: { userName, task, dueAt } }: { timer: SafetyTimer }):
   return (
     <ChecklistRow
       label={userName}
-      description={joinDetails([`Due ${formatter.formatRecentTime(dueAt, now)}`, task])}
+      description={joinParts([`Due ${formatter.formatRecentTime(dueAt, now)}`, task])}
     >
       {isOverdue && <Annunciator tone="caution" label="Overdue" isSolid />}
       <RunningTime timestamp={dueAt} size="xl" c={isOverdue ? 'caution' : undefined} />

@@ -1,6 +1,7 @@
 import { Button, Text } from '@mantine/core';
 import { usePlaces } from '@safety/client/places/hooks';
 import { useHasSynced, useSession } from '@safety/client/react/session-hooks';
+import { joinParts } from '@safety/core/formatting';
 import { createOverviewCamera, type MapCamera } from '@safety/core/maps/camera';
 import type { MapSelection } from '@safety/core/maps/selection';
 import { placeCommands, type PlaceType } from '@safety/core/places/commands';
@@ -13,7 +14,7 @@ import { useCamera } from '../maps/use-camera';
 import { IconButton } from '../ui/buttons';
 import { Columns } from '../ui/columns';
 import { confirmAction } from '../ui/confirm';
-import { joinDetails, t } from '../ui/format';
+import { t } from '../ui/format';
 import { Page } from '../ui/page';
 import { Panel } from '../ui/panel';
 import { EmptyState } from '../ui/states';
@@ -89,7 +90,7 @@ export function PlacesPage(): ReactNode {
         <>
           <b>{name}</b>
           <Text size="sm" c="dimmed" lineClamp={2}>
-            {joinDetails([typeName, detail])}
+            {joinParts([typeName, detail])}
           </Text>
         </>
       ),

@@ -2,11 +2,12 @@ import { Checkbox, Input, ScrollArea, Stack, Text, TextInput } from '@mantine/co
 import { useInputState } from '@mantine/hooks';
 import { useManagedTeams } from '@safety/client/team/hooks';
 import type { User } from '@safety/core/accounts/records';
+import { joinParts } from '@safety/core/formatting';
 import { createNameMatcher, toSearchKey } from '@safety/core/names';
 import { editorMessages } from '@safety/core/places/messages';
 import { difference, union } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
-import { formatter, joinDetails, t } from '../ui/format';
+import { formatter, t } from '../ui/format';
 import { Notice } from '../ui/notice';
 
 const MAX_VISIBLE_MEMBERS = 50;
@@ -87,7 +88,7 @@ export function WatchedMembersField({
         </Stack>
       </ScrollArea.Autosize>
       <Text role="status" size="sm" c="dimmed" mt="xs">
-        {joinDetails([
+        {joinParts([
           `${formatter.formatNumber(value.length)} chosen`,
           otherTeamsWatchedCount > 0 &&
             t(editorMessages.otherTeamsWatched, { count: otherTeamsWatchedCount }),

@@ -1,6 +1,6 @@
 import { createFormatter, type Instant } from '@safety/core/formatting';
 import { getTranslator } from '@safety/core/i18n';
-import { compact, once } from 'es-toolkit';
+import { once } from 'es-toolkit';
 
 const LANGUAGE_TAG = 'en-GB';
 
@@ -31,9 +31,6 @@ export function summarizeNames(names: readonly string[]): string {
 }
 
 /** "A · B", without the parts that are absent. */
-export function joinDetails(parts: (string | false | null | undefined)[]): string {
-  return compact(parts).join(' · ');
-}
 
 export function compareText(first: string, second: string): number {
   return getCollator().compare(first, second);

@@ -38,6 +38,7 @@ export const teamInputSchema = z.object({
 export const accountCommands = {
   saveUser: defineCommand({
     name: 'users.save',
+    auditLabel: 'Saved a person',
     summary: 'Create or replace a user',
     method: 'PUT',
     path: '/users/:id',
@@ -50,6 +51,7 @@ export const accountCommands = {
   }),
   updateUser: defineCommand({
     name: 'users.update',
+    auditLabel: 'Changed a person',
     summary: 'Change, deactivate or reactivate a user',
     method: 'PATCH',
     path: '/users/:id',
@@ -63,6 +65,7 @@ export const accountCommands = {
   }),
   saveTeam: defineCommand({
     name: 'teams.save',
+    auditLabel: 'Saved a team',
     summary: 'Create or replace a team',
     method: 'PUT',
     path: '/teams/:id',
@@ -75,6 +78,7 @@ export const accountCommands = {
   }),
   updateOrg: defineCommand({
     name: 'org.update',
+    auditLabel: 'Changed the organization’s settings',
     summary: "Change the organization's settings",
     method: 'PATCH',
     path: '/org',
@@ -93,6 +97,7 @@ export const accountCommands = {
   }),
   updateMe: defineCommand({
     name: 'me.update',
+    auditLabel: 'Changed their own settings',
     summary: "Change the caller's own preferences or push token",
     method: 'PATCH',
     path: '/me',

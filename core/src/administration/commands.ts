@@ -3,10 +3,10 @@ import { defineCommand, getIdParam } from '../command-definition';
 import { idParamsSchema, idSchema } from '../fields';
 import { ROLES } from '../viewer';
 
-/** No client queues these, so they are not in `COMMAND_GROUPS`. */
 export const administrationCommands = {
   removeUser: defineCommand({
     name: 'users.remove',
+    auditLabel: 'Removed a person',
     summary: 'Remove a user from the organization, keeping their name in its records',
     method: 'DELETE',
     path: '/users/:id',
@@ -19,6 +19,7 @@ export const administrationCommands = {
   }),
   revokeDevice: defineCommand({
     name: 'devices.revoke',
+    auditLabel: 'Signed out a device',
     summary: "Sign out one of the caller's devices or, as an admin, one of anyone's",
     method: 'DELETE',
     path: '/users/:id/devices/:deviceId',
@@ -31,6 +32,7 @@ export const administrationCommands = {
   }),
   deleteTeam: defineCommand({
     name: 'teams.delete',
+    auditLabel: 'Deleted a team',
     summary: 'Delete a team. Its members keep their accounts',
     method: 'DELETE',
     path: '/teams/:id',

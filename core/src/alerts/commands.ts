@@ -6,6 +6,7 @@ import { ROLES } from '../viewer';
 export const alertCommands = {
   acknowledgeAlert: defineCommand({
     name: 'alerts.acknowledge',
+    auditLabel: 'Acknowledged an alert',
     summary: 'Acknowledge an alert, and with it the open emergency that it is about',
     method: 'PATCH',
     path: '/alerts/:id',

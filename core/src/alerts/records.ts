@@ -1,67 +1,53 @@
 import { z } from 'zod';
-import { EMERGENCY_OUTCOMES } from '../emergencies/records';
+import { URGENCIES } from '../alert-definition';
+import { ALERT_KINDS, type AlertDetails, type AlertKind } from '../alert-kinds';
 import { idSchema, recordKeyFields, timestampSchema } from '../fields';
+import { getTranslator } from '../i18n';
 import { defineRecord } from '../record-definition';
 import { getUserTopic } from '../topics';
+import { formatAlert } from './wording';
 
-export const ALERT_KINDS = [
-  'sos',
-  'timer_missed',
-  'escalation',
-  'help',
-  'duress',
-  'emergency_reminder',
-  'all_clear',
-  'request',
-  'geofence',
-  'nearby_incident',
-  'incident_retracted',
-  'report_review',
-] as const;
-export type AlertKind = (typeof ALERT_KINDS)[number];
-
-/** What the alert's wording needs, so it reads correctly without the record that it refers to. */
-const alertDetailsSchema = z
-  .object({
-    personName: z.string(),
-    /** The timer's task, request's message, incident's title or geofence's name. */
-    subject: z.string(),
-    drill: z.boolean(),
-    outcome: z.enum(EMERGENCY_OUTCOMES),
-    closedByName: z.string(),
-    requestKind: z.enum(['checkin', 'muster']),
-    geofenceEventKind: z.enum(['enter', 'exit']),
-    severity: z.number(),
-    /** The recipient's own distance from a nearby incident. */
-    distanceKm: z.number(),
-    /** The recipient's team members near an incident, nearest first; `peopleCount` counts all of them. */
-    people: z.array(
-      z.object({ userId: idSchema, name: z.string(), distanceKm: z.number(), positionAt: timestampSchema }),
-    ),
-    peopleCount: z.number(),
-  })
-  .partial();
-export type AlertDetails = z.infer<typeof alertDetailsSchema>;
+const alertWordingSchema = z.object({
+  title: z.string(),
+  text: z.string(),
+  lockScreenText: z.string(),
+  urgency: z.enum(URGENCIES),
+});
+export type AlertWording = z.infer<typeof alertWordingSchema>;
 
 export const alertSchema = z.object({
   ...recordKeyFields,
   recipientId: idSchema,
-  kind: z.enum(ALERT_KINDS),
+  kind: z.string().describe(`${ALERT_KINDS.join(', ')}. Later versions add more`),
   refId: idSchema,
   emergencyId: idSchema.nullable(),
-  details: alertDetailsSchema,
+  /** Its shape depends on `kind`. Read it through `getAlertDetails`. */
+  details: z.record(z.string(), z.unknown()),
+  wording: alertWordingSchema
+    .optional()
+    .describe("In the recipient's language, for a client that does not know `kind`"),
   createdAt: timestampSchema,
-  /** Moves forward each time an unanswered emergency repeats this alert. */
+  /** Moves forward when the alert sounds again, as for a muster's reminder. */
   notifiedAt: timestampSchema,
   ackAt: timestampSchema.nullable(),
 });
 export type Alert = z.infer<typeof alertSchema>;
 
+/** Undefined for an alert of another kind. */
+export function getAlertDetails<Kind extends AlertKind>(
+  alert: Alert,
+  kind: Kind,
+): AlertDetails<Kind> | undefined {
+  return alert.kind === kind ? (alert.details as AlertDetails<Kind>) : undefined;
+}
+
 export const alertRecords = {
   alert: defineRecord({
     table: 'alerts',
     schema: alertSchema,
+    computedFields: ['wording'],
     getTopics: (alert) => [getUserTopic(alert.recipientId)],
+    redact: (alert, { language }) => ({ wording: formatAlert(alert, getTranslator(language)), ...alert }),
     getCacheWindowStart: (alert) => alert.notifiedAt,
   }),
 };

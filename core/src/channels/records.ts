@@ -2,9 +2,6 @@ import { z } from 'zod';
 import { createTextSchema, httpUrlSchema, idSchema, nameSchema, recordKeyFields } from '../fields';
 import { defineRecord } from '../record-definition';
 
-export const PERSONAL_CHANNELS = ['push', 'sms', 'email'] as const;
-export type PersonalChannel = (typeof PERSONAL_CHANNELS)[number];
-
 export const WEBHOOK_EVENTS = [
   'emergency.opened',
   'emergency.acknowledged',

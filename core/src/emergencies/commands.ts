@@ -36,6 +36,13 @@ export const emergencyCommands = {
   updateEmergency: defineCommand({
     ...EMERGENCY_TARGET,
     name: 'emergencies.update',
+    auditLabel: 'Handled an emergency',
+    actionLabels: {
+      acknowledge: 'Acknowledged an emergency',
+      escalate: 'Escalated an emergency',
+      note: 'Added a note to an emergency',
+      close: 'Closed an emergency',
+    },
     summary: 'Acknowledge, escalate, add a note to or close an emergency that the caller was alerted to',
     method: 'PATCH',
     path: '/emergencies/:id',
@@ -45,6 +52,7 @@ export const emergencyCommands = {
   confirmArrival: defineCommand({
     ...EMERGENCY_TARGET,
     name: 'emergencies.confirmArrival',
+    auditLabel: 'Received an emergency on a device',
     summary: "Confirm that an emergency has reached the caller's device",
     method: 'PUT',
     path: '/emergencies/:id/arrival',
@@ -53,6 +61,7 @@ export const emergencyCommands = {
   reportPosition: defineCommand({
     ...EMERGENCY_TARGET,
     name: 'emergencies.reportPosition',
+    auditLabel: 'Sent a position in an emergency',
     summary: "Add a position and battery level to the caller's own open emergency",
     method: 'PUT',
     path: '/emergencies/:id/position',

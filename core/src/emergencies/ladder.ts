@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { Team, User } from '../accounts/records';
-import type { AlertKind } from '../alerts/records';
 import { MINUTE_MS } from '../time';
+import type { AlarmAlertKind } from './alert-kinds';
 import type { EmergencyKind, LadderGroup } from './records';
 
 export const REPEAT_INTERVAL_MS = MINUTE_MS;
@@ -88,7 +88,7 @@ export function planLadder(
   return steps;
 }
 
-export function getLadderAlertKind(kind: EmergencyKind, group: LadderGroup): AlertKind {
+export function getLadderAlertKind(kind: EmergencyKind, group: LadderGroup): AlarmAlertKind {
   if (kind !== 'timer') return kind;
   return group === 'teamManagers' ? 'timer_missed' : 'escalation';
 }

@@ -32,3 +32,10 @@ export const positionSchema = pointSchema.extend({
   stale: z.boolean(),
 });
 export type Position = z.infer<typeof positionSchema>;
+
+/** A position as the device reports it. */
+export interface Fix extends Point {
+  accuracyM: number | null;
+  /** On the device's wall clock, which may be wrong. */
+  time: number;
+}

@@ -17,6 +17,7 @@ import {
 export const incidentCommands = {
   saveCategory: defineCommand({
     name: 'categories.save',
+    auditLabel: 'Saved a category',
     summary: 'Create or replace an incident category',
     method: 'PUT',
     path: '/categories/:id',
@@ -29,6 +30,7 @@ export const incidentCommands = {
   }),
   reportIncident: defineCommand({
     name: 'incidents.report',
+    auditLabel: 'Reported an incident',
     summary: 'Submit an incident report',
     method: 'PUT',
     path: '/incidents/:id',
@@ -43,6 +45,7 @@ export const incidentCommands = {
   }),
   addPhoto: defineCommand({
     name: 'incidents.addPhoto',
+    auditLabel: 'Added a photo to a report',
     summary: "Add a photo to the caller's own report. The body is the image's bytes",
     method: 'PUT',
     path: '/incidents/:id/photos/:photoId',
@@ -56,6 +59,12 @@ export const incidentCommands = {
   }),
   reviewIncident: defineCommand({
     name: 'incidents.review',
+    auditLabel: 'Reviewed an incident',
+    actionLabels: {
+      verified: 'Verified a report',
+      rejected: 'Rejected a report',
+      retracted: 'Retracted an incident',
+    },
     summary: 'Verify or reject a report, or retract a verified incident',
     method: 'PATCH',
     path: '/incidents/:id',
@@ -71,6 +80,7 @@ export const incidentCommands = {
   }),
   correctIncident: defineCommand({
     name: 'incidents.correct',
+    auditLabel: 'Corrected an incident',
     summary: 'Correct some fields of an incident',
     method: 'PATCH',
     path: '/incidents/:id/details',
@@ -84,6 +94,7 @@ export const incidentCommands = {
   }),
   addUpdate: defineCommand({
     name: 'incidents.addUpdate',
+    auditLabel: 'Added an update to an incident',
     summary: 'Add a dated update to an incident',
     method: 'PUT',
     path: '/incidents/:id/updates/:updateId',
@@ -98,6 +109,7 @@ export const incidentCommands = {
   }),
   deleteIncident: defineCommand({
     name: 'incidents.delete',
+    auditLabel: 'Deleted a report',
     summary: "Delete the caller's own unverified report",
     method: 'DELETE',
     path: '/incidents/:id',

@@ -27,6 +27,7 @@ const visitorParamsSchema = idParamsSchema.extend({ visitorId: idSchema });
 
 const answerRequest = defineCommand({
   name: 'responses.answer',
+  auditLabel: 'Answered a muster or check-in',
   summary: "Answer a request, or as a manager answer on a member's behalf",
   method: 'PUT',
   path: '/requests/:id/responses/:userId',
@@ -66,6 +67,8 @@ const answerRequest = defineCommand({
 export const musterCommands = {
   sendRequest: defineCommand({
     name: 'requests.send',
+    auditLabel: 'Sent a muster or check-in',
+    actionLabels: { muster: 'Started a muster', checkin: 'Sent a check-in' },
     summary: "Send a check-in to a team, or start a muster. The team's active members become the roster",
     method: 'PUT',
     path: '/requests/:id',
@@ -98,6 +101,7 @@ export const musterCommands = {
   }),
   sendIncidentCheckIn: defineCommand({
     name: 'requests.sendForIncident',
+    auditLabel: 'Sent a check-in to people near an incident',
     summary: "Send a check-in about an incident to chosen people from any of the caller's teams",
     method: 'PUT',
     path: '/incidents/:id/check-ins/:requestId',
@@ -121,6 +125,8 @@ export const musterCommands = {
   }),
   updateRequest: defineCommand({
     name: 'requests.update',
+    auditLabel: 'Reminded or closed a muster or check-in',
+    actionLabels: { close: 'Closed a muster or check-in', remind: 'Sent a reminder' },
     summary: 'Close a request, or remind those who have not answered',
     method: 'PATCH',
     path: '/requests/:id',
@@ -143,12 +149,14 @@ export const musterCommands = {
   answerWithPin: defineCommand({
     ...answerRequest,
     name: 'responses.answerWithPin',
+    auditLabel: 'Answered a muster or check-in with a PIN',
     summary: 'Answer a request with a PIN, which a caller who has PINs needs to end their own call for help',
     path: '/requests/:id/responses/:userId/with-pin',
     body: answerRequest.body.extend(pinProofSchema.shape),
   }),
   addVisitor: defineCommand({
     name: 'visitors.add',
+    auditLabel: 'Added a visitor',
     summary: 'Record a visitor as present. Visitors are counted apart from the headcount',
     method: 'PUT',
     path: '/requests/:id/visitors/:visitorId',
@@ -165,6 +173,7 @@ export const musterCommands = {
   }),
   removeVisitor: defineCommand({
     name: 'visitors.remove',
+    auditLabel: 'Removed a visitor',
     summary: 'Remove a visitor from an open request',
     method: 'DELETE',
     path: '/requests/:id/visitors/:visitorId',

@@ -38,6 +38,7 @@ const placeCommandFields = {
 function defineDeleteCommand<Type extends PlaceType>(fields: {
   name: string;
   summary: string;
+  auditLabel: string;
   path: string;
   recordType: Type;
 }): Command<typeof idParamsSchema, z.ZodUndefined, Type> {
@@ -54,6 +55,7 @@ export const placeCommands = {
   savePoi: defineCommand({
     ...placeCommandFields,
     name: 'pois.save',
+    auditLabel: 'Saved a point of interest',
     summary: 'Create or replace a point of interest',
     method: 'PUT',
     path: '/pois/:id',
@@ -63,6 +65,7 @@ export const placeCommands = {
   }),
   deletePoi: defineDeleteCommand({
     name: 'pois.delete',
+    auditLabel: 'Deleted a point of interest',
     summary: 'Delete a point of interest',
     path: '/pois/:id',
     recordType: 'poi',
@@ -70,6 +73,7 @@ export const placeCommands = {
   saveAssemblyPoint: defineCommand({
     ...placeCommandFields,
     name: 'assemblyPoints.save',
+    auditLabel: 'Saved an assembly point',
     summary: 'Create or replace an assembly point',
     method: 'PUT',
     path: '/assembly-points/:id',
@@ -79,6 +83,7 @@ export const placeCommands = {
   }),
   deleteAssemblyPoint: defineDeleteCommand({
     name: 'assemblyPoints.delete',
+    auditLabel: 'Deleted an assembly point',
     summary: 'Delete an assembly point',
     path: '/assembly-points/:id',
     recordType: 'assemblyPoint',
@@ -86,6 +91,7 @@ export const placeCommands = {
   saveGeofence: defineCommand({
     ...placeCommandFields,
     name: 'geofences.save',
+    auditLabel: 'Saved a geofence',
     summary: 'Create or replace a geofence',
     method: 'PUT',
     path: '/geofences/:id',
@@ -108,12 +114,14 @@ export const placeCommands = {
   }),
   deleteGeofence: defineDeleteCommand({
     name: 'geofences.delete',
+    auditLabel: 'Deleted a geofence',
     summary: 'Delete a geofence. Its events are kept',
     path: '/geofences/:id',
     recordType: 'geofence',
   }),
   reportGeofenceEvent: defineCommand({
     name: 'geofenceEvents.report',
+    auditLabel: 'Reported a geofence event',
     summary: "Report that the caller entered or left a geofence, which alerts the caller's managers",
     method: 'PUT',
     path: '/geofence-events/:id',

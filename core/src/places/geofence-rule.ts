@@ -1,7 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import { getSignedDistanceToRingM } from '../geography/geometry';
-import type { Ring } from '../geography/position';
-import type { Fix } from '../presence/presence';
+import type { Fix, Ring } from '../geography/position';
 import { SECOND_MS } from '../time';
 import type { Geofence, GeofenceEventKind } from './records';
 

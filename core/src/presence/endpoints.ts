@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../endpoint-definition';
 import { accuracySchema, pointSchema } from '../geography/position';
-import { queuedForHeaderSchema } from '../protocol/headers';
+import { queuedForHeaderSchema } from '../headers';
 import { MINUTE_MS } from '../time';
 import { ROLES } from '../viewer';
 import { presenceSchema } from './presence';

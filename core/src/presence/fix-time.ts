@@ -1,5 +1,5 @@
+import type { Fix } from '../geography/position';
 import { MINUTE_MS } from '../time';
-import type { Fix } from './presence';
 
 const CLOCK_TOLERANCE_MS = MINUTE_MS;
 

@@ -1,13 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../fields';
-import { positionSchema, type Point } from '../geography/position';
-
-/** A position as the device reports it. */
-export interface Fix extends Point {
-  accuracyM: number | null;
-  /** On the device's wall clock, which may be wrong. */
-  time: number;
-}
+import { positionSchema } from '../geography/position';
 
 /** The newest of everything that a person's phone has reported. It is outside the change log. */
 export const presenceSchema = z.object({

@@ -35,6 +35,7 @@ export function createSos(id: string, user: User, input: SosInput, createdAt: st
 export const sosCommands = {
   raiseSos: defineCommand({
     name: 'sos.raise',
+    auditLabel: 'Raised an SOS',
     summary: 'Raise an SOS, or send a newer position for an open one',
     method: 'PUT',
     path: '/sos/:id',
@@ -52,6 +53,8 @@ export const sosCommands = {
   }),
   updateSos: defineCommand({
     name: 'sos.update',
+    auditLabel: 'Acknowledged or resolved an SOS',
+    actionLabels: { acknowledge: 'Acknowledged an SOS', resolve: 'Resolved an SOS' },
     summary: 'Acknowledge or resolve an SOS',
     method: 'PATCH',
     path: '/sos/:id',

@@ -59,6 +59,7 @@ export function applyTimerUpdate(
 export const timerCommands = {
   startTimer: defineCommand({
     name: 'timers.start',
+    auditLabel: 'Started a safety timer',
     summary: 'Start a safety timer',
     method: 'PUT',
     path: '/timers/:id',
@@ -73,6 +74,7 @@ export const timerCommands = {
   }),
   updateTimer: defineCommand({
     name: 'timers.update',
+    auditLabel: 'Updated a safety timer',
     summary: "Check in on, extend, finish or cancel the caller's timer",
     method: 'PATCH',
     path: '/timers/:id',

@@ -1,4 +1,4 @@
-import type { Fix } from '@safety/core/presence/presence';
+import type { Fix } from '@safety/core/geography/position';
 import { SECOND_MS } from '@safety/core/time';
 import type { Location, Unsubscribe } from '@safety/phone/device/device';
 import type { Handset } from '../handset';

@@ -1,4 +1,4 @@
-import type { PushPayload } from '@safety/core/alerts/push';
+import type { PushPayload } from '@safety/core/alert-kinds';
 import type { LocalNotification, Notifications, Unsubscribe } from '@safety/phone/device/device';
 import { noop, partition } from 'es-toolkit';
 import type { Push } from '../../demo/protocol';

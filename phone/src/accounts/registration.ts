@@ -1,8 +1,7 @@
-import { UnreachableError } from '@safety/client/api';
+import { reportDefect } from '@safety/client/api';
 import type { LocalValue } from '@safety/client/local-values';
 import type { Session } from '@safety/client/session';
 import { accountCommands } from '@safety/core/accounts/commands';
-import { Problem } from '@safety/core/problem';
 import { MINUTE_MS, type CancelTimeout } from '@safety/core/time';
 import type { FeatureContext, FeatureService } from '../shell/feature';
 
@@ -52,7 +51,7 @@ export function startRegistration(context: FeatureContext): FeatureService {
       await registerPhone(context, pushToken);
       sentPushToken = pushToken;
     } catch (error) {
-      if (!(error instanceof UnreachableError || error instanceof Problem)) device.reportError(error);
+      reportDefect(error, device);
       scheduleRetry();
     }
   }

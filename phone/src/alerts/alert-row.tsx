@@ -2,21 +2,15 @@ import { isUnreadAlert } from '@safety/client/alerts/selectors';
 import { useRecord } from '@safety/client/react/record-hooks';
 import { usePendingWrites } from '@safety/client/react/session-hooks';
 import { alertCommands } from '@safety/core/alerts/commands';
-import type { Alert, AlertKind } from '@safety/core/alerts/records';
-import { formatAlertText, formatAlertTitle } from '@safety/core/alerts/wording';
+import type { Alert } from '@safety/core/alerts/records';
+import { formatAlert } from '@safety/core/alerts/wording';
 import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
 import { compact } from 'es-toolkit';
-import BellRing from 'lucide-react-native/icons/bell-ring';
+import Bell from 'lucide-react-native/icons/bell';
 import Check from 'lucide-react-native/icons/check';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import Megaphone from 'lucide-react-native/icons/megaphone';
-import Pentagon from 'lucide-react-native/icons/pentagon';
-import Radar from 'lucide-react-native/icons/radar';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { KIND_ICONS } from '../emergencies/kind-annunciator';
+import { useRuntime } from '../shell/hooks';
 import { useOpenAlert, useOpenRoute } from '../shell/navigation';
 import { useSend } from '../shell/requests';
 import { IconButton } from '../ui/button';
@@ -28,20 +22,12 @@ import { Text } from '../ui/text';
 import { PRESSED_STYLE, SPACING, TOUCH_TARGET } from '../ui/theme';
 import { messages } from './messages';
 
-const ALERT_ICONS: Record<AlertKind, IconComponent> = {
-  sos: KIND_ICONS.sos,
-  timer_missed: KIND_ICONS.timer,
-  escalation: KIND_ICONS.timer,
-  help: KIND_ICONS.help,
-  duress: KIND_ICONS.duress,
-  emergency_reminder: BellRing,
-  all_clear: ShieldCheck,
-  request: Megaphone,
-  geofence: Pentagon,
-  nearby_incident: Radar,
-  incident_retracted: Undo2,
-  report_review: ClipboardCheck,
-};
+function useAlertIcon(kind: string): IconComponent {
+  const iconMaps: Partial<Record<string, IconComponent>>[] = useRuntime().features.map(
+    ({ alertIcons = {} }) => alertIcons,
+  );
+  return iconMaps.find((icons) => kind in icons)?.[kind] ?? Bell;
+}
 
 export function useAcknowledgeAlert(): (alert: Alert) => void {
   const send = useSend();
@@ -57,10 +43,11 @@ export function AlertRow({ alert, now }: { alert: Alert; now: number }): ReactNo
   const acknowledgeAlert = useAcknowledgeAlert();
   const isUnsent = usePendingWrites(alert.id).length > 0;
   const isUnread = isUnreadAlert(alert);
-  const title = formatAlertTitle(alert, t);
+  const icon = useAlertIcon(alert.kind);
+  const { title, text: alertText } = formatAlert(alert, t);
   const { emergencyId, ackAt, createdAt } = alert;
   const emergency = useRecord('emergency', emergencyId);
-  const text = emergency ? formatEmergencyStatus(emergency, t) : formatAlertText(alert, t);
+  const text = emergency ? formatEmergencyStatus(emergency, t) : alertText;
   const acknowledgement = ackAt && t(isUnsent ? messages.acknowledgementUnsent : messages.acknowledged);
   return (
     <Panel tone={isUnread ? 'accent' : undefined} style={styles.panel}>
@@ -72,7 +59,7 @@ export function AlertRow({ alert, now }: { alert: Alert; now: number }): ReactNo
         style={({ pressed }) => [styles.content, pressed && PRESSED_STYLE]}
       >
         <RowContent
-          icon={ALERT_ICONS[alert.kind]}
+          icon={icon}
           iconColor={isUnread ? 'accent' : 'secondary'}
           title={title}
           subtitle={text || undefined}

@@ -1,5 +1,4 @@
 import { startAnnouncingAlerts } from '@safety/client/alerts/announcer';
-import { URGENCY_BY_KIND } from '@safety/core/alerts/push';
 import type { FeatureContext, FeatureService } from '../shell/feature';
 
 /**
@@ -8,8 +7,7 @@ import type { FeatureContext, FeatureService } from '../shell/feature';
  */
 export function startAlertNotifier({ session, device, t }: FeatureContext): FeatureService {
   const stop = startAnnouncingAlerts(session, t, {
-    showNotification({ kind, refId }, { lockScreenText }) {
-      const urgency = URGENCY_BY_KIND[kind];
+    showNotification({ kind, refId }, { lockScreenText, urgency }) {
       if (urgency === 'emergency') device.vibrate('alarm');
       device.notifications
         .schedule({

@@ -1,4 +1,4 @@
-import type { Fix } from '@safety/core/presence/presence';
+import type { Fix } from '@safety/core/geography/position';
 import { MINUTE_MS, SECOND_MS } from '@safety/core/time';
 import { isEqual, Mutex, sortBy, withTimeout } from 'es-toolkit';
 import * as Expo from 'expo-location';

@@ -1,9 +1,9 @@
 import type { Files } from '@safety/client/incidents/photo-storage';
 import type { ClientPorts } from '@safety/client/ports';
-import type { PushPayload, Urgency } from '@safety/core/alerts/push';
-import type { Point } from '@safety/core/geography/position';
+import type { Urgency } from '@safety/core/alert-definition';
+import type { PushPayload } from '@safety/core/alert-kinds';
+import type { Fix, Point } from '@safety/core/geography/position';
 import type { MapViewProps } from '@safety/core/maps/map-view';
-import type { Fix } from '@safety/core/presence/presence';
 import type { ComponentType } from 'react';
 import type { ImageStyle, StyleProp } from 'react-native';
 

@@ -1,4 +1,4 @@
-import type { Fix } from '@safety/core/presence/presence';
+import type { Fix } from '@safety/core/geography/position';
 import type { LocationObject } from 'expo-location';
 
 export function toFix({ coords: { latitude, longitude, accuracy }, timestamp }: LocationObject): Fix {

@@ -5,7 +5,7 @@ import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import { NativeMapView } from './map-view';
-import { createWatermelonStore, STORE_SCHEMA } from '../storage/watermelon-store';
+import { createWatermelonStore, STORE_FORMAT } from '../storage/watermelon-store';
 import { isForeground, subscribeToForeground } from './app-state';
 import { clock } from './clock';
 import { DateTimePicker } from './date-time-picker';
@@ -37,7 +37,7 @@ export function createNativeDevice(): Device {
     clock,
     transport: createFetchTransport(uploadFile),
     store: createWatermelonStore(
-      new SQLiteAdapter({ dbName: 'store', schema: STORE_SCHEMA, jsi: false, onSetUpError: reportError }),
+      new SQLiteAdapter({ dbName: 'store', ...STORE_FORMAT, jsi: false, onSetUpError: reportError }),
     ),
     vault,
     reportError,

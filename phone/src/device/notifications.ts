@@ -1,4 +1,4 @@
-import { URGENCIES, URGENCY_BY_KIND, type PushKind, type Urgency } from '@safety/core/alerts/push';
+import { URGENCIES, type Urgency } from '@safety/core/alert-definition';
 import { SECOND_MS } from '@safety/core/time';
 import { withTimeout } from 'es-toolkit';
 import * as Expo from 'expo-notifications';
@@ -12,7 +12,7 @@ const ALARM_SOUND = 'alarm.wav';
 const PUSH_TOKEN_TIMEOUT_MS = 20 * SECOND_MS;
 
 const payloadSchema = z.object({
-  kind: z.enum(Object.keys(URGENCY_BY_KIND) as PushKind[]),
+  kind: z.string(),
   refId: z.string(),
 });
 

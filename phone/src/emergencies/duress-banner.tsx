@@ -1,4 +1,4 @@
-import { messages } from '@safety/core/alerts/messages';
+import { emergencyAlertMessages } from '@safety/core/emergencies/alert-messages';
 import { KIND_NAMES } from '@safety/core/emergencies/messages';
 import type { ReactNode } from 'react';
 import { Banner } from '../ui/banner';
@@ -12,7 +12,7 @@ export function DuressBanner({ onPress }: { onPress?: () => void }): ReactNode {
       tone="alarm"
       icon={KIND_ICONS.duress}
       title={t(KIND_NAMES.duress)}
-      message={t(messages.duressText)}
+      message={t(emergencyAlertMessages.duressText)}
       onPress={onPress}
     />
   );

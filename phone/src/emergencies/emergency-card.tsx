@@ -1,4 +1,4 @@
-import { formatEmergencyTitle } from '@safety/core/alerts/wording';
+import { formatEmergencyTitle } from '@safety/core/emergencies/alert-kinds';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
 import { formatLocality } from '@safety/core/geography/locality';

@@ -1,6 +1,6 @@
 import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
-import { formatEmergencyTitle } from '@safety/core/alerts/wording';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
+import { formatEmergencyTitle } from '@safety/core/emergencies/alert-kinds';
 import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
 import type { ReactNode } from 'react';
 import { Notice } from '../shell/notices';

@@ -1,11 +1,17 @@
 import { startConfirmingArrivals } from '@safety/client/emergencies/confirm-arrivals';
 import type { Session } from '@safety/client/session';
+import type { PushPayload } from '@safety/core/alert-kinds';
+import { alarmAlertKinds } from '@safety/core/emergencies/alert-kinds';
 import { listOpenEmergencies } from '@safety/core/emergencies/order';
+import { compact, uniq } from 'es-toolkit';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { PhoneFeature } from '../shell/feature';
 import type { Route } from '../shell/routes';
 import { describeEmergencyWrite } from './describe-write';
 import { EmergencyNotice } from './emergency-notice';
 import { EmergencyScreen } from './emergency-screen';
+import { KIND_ICONS } from './kind-annunciator';
 import { messages } from './messages';
 import { messages as pinMessages } from './pins/messages';
 import { PinsScreen } from './pins/pins-screen';
@@ -19,19 +25,15 @@ declare module '../shell/routes' {
 }
 
 /** Undefined, which leads to the Alerts tab, unless exactly one emergency is meant. */
-function findEmergencyRoute(refId: string, session: Session): Route | undefined {
-  const emergencies = session.view.list('emergency').filter((emergency) => emergency.refId === refId);
-  const openEmergencies = listOpenEmergencies(emergencies);
-  const [first, second] = openEmergencies.length > 0 ? openEmergencies : emergencies;
+function findEmergencyRoute({ kind, refId }: PushPayload, { view }: Session): Route | undefined {
+  const alerts = view.list('alert').filter((alert) => alert.kind === kind && alert.refId === refId);
+  const emergencies = uniq(
+    compact(alerts.map(({ emergencyId }) => emergencyId && view.get('emergency', emergencyId))),
+  );
+  // A closed emergency in the cache may be an earlier one of the same timer or request.
+  const mustBeOpen = kind in alarmAlertKinds && kind !== 'sos';
+  const [first, second] = mustBeOpen ? listOpenEmergencies(emergencies) : emergencies;
   return first && !second ? { screen: 'Emergency', params: { emergencyId: first.id } } : undefined;
-}
-
-/** A closed emergency in the cache may be an earlier one of the same timer or request. */
-function findOpenEmergencyRoute(refId: string, session: Session): Route | undefined {
-  const isSynced = session.view
-    .list('emergency')
-    .some((emergency) => emergency.refId === refId && emergency.state !== 'closed');
-  return isSynced ? findEmergencyRoute(refId, session) : undefined;
 }
 
 export const emergenciesFeature: PhoneFeature = {
@@ -41,14 +43,15 @@ export const emergenciesFeature: PhoneFeature = {
   },
   notices: [EmergencyNotice],
   settingsSections: [PinsSection],
-  alertRoutes: {
-    sos: findEmergencyRoute,
-    timer_missed: findOpenEmergencyRoute,
-    escalation: findOpenEmergencyRoute,
-    help: findOpenEmergencyRoute,
-    duress: () => ({ tab: 'Alerts' }),
-    emergency_reminder: findOpenEmergencyRoute,
-    all_clear: findEmergencyRoute,
+  alertRoutes: { emergency: findEmergencyRoute },
+  alertIcons: {
+    sos: KIND_ICONS.sos,
+    timer_missed: KIND_ICONS.timer,
+    escalation: KIND_ICONS.timer,
+    help: KIND_ICONS.help,
+    duress: KIND_ICONS.duress,
+    emergency_reminder: BellRing,
+    all_clear: ShieldCheck,
   },
   describeWrite: describeEmergencyWrite,
   getSignOutWarnings: ({ session, t }) =>

@@ -1,8 +1,9 @@
 import { watchPhotoFiles } from '@safety/client/incidents/photo-storage';
 import { watchQueuedReports } from '@safety/client/incidents/queued-reports';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import List from 'lucide-react-native/icons/list';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { PhoneFeature } from '../shell/feature';
-import type { Route } from '../shell/routes';
 import { showToast } from '../ui/toast';
 import { describeIncidentWrite } from './describe-write';
 import { DetailScreen } from './detail/detail-screen';
@@ -26,8 +27,6 @@ declare module '../shell/routes' {
   }
 }
 
-const getDetailRoute = (incidentId: string): Route => ({ screen: 'IncidentDetail', params: { incidentId } });
-
 export const incidentsFeature: PhoneFeature = {
   tabs: [{ name: 'Feed', title: messages.feed, icon: List, component: FeedScreen }],
   screens: {
@@ -38,7 +37,8 @@ export const incidentsFeature: PhoneFeature = {
     ReviewQueue: { title: messages.reviewQueue, component: ReviewQueueScreen },
     CorrectIncident: { title: messages.correctDetails, component: CorrectionScreen },
   },
-  alertRoutes: { report_review: getDetailRoute, incident_retracted: getDetailRoute },
+  alertRoutes: { incident: ({ refId }) => ({ screen: 'IncidentDetail', params: { incidentId: refId } }) },
+  alertIcons: { report_review: ClipboardCheck, incident_retracted: Undo2 },
   describeWrite: describeIncidentWrite,
   startService({ session, device, t }) {
     const stopWatchingFiles = watchPhotoFiles(session, device.files);

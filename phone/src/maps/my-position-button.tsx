@@ -1,4 +1,4 @@
-import type { Fix } from '@safety/core/presence/presence';
+import type { Fix } from '@safety/core/geography/position';
 import { SECOND_MS } from '@safety/core/time';
 import Locate from 'lucide-react-native/icons/locate';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';

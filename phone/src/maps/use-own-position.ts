@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { getDistanceM } from '@safety/core/geography/geometry';
-import type { Fix } from '@safety/core/presence/presence';
+import type { Fix } from '@safety/core/geography/position';
 import { useEffect, useState } from 'react';
 import { useDevice, useIsForeground } from '../shell/hooks';
 import { usePermission } from '../shell/permissions';

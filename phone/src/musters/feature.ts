@@ -1,5 +1,6 @@
 import { boardMessages } from '@safety/core/musters/messages';
 import { hasOpenHelpCall } from '@safety/core/musters/records';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { PhoneFeature } from '../shell/feature';
 import { BoardScreen } from './board/board-screen';
 import { describeMusterWrite } from './describe-write';
@@ -29,7 +30,8 @@ export const mustersFeature: PhoneFeature = {
   },
   notices: [OwnRequestNotice],
   safetySections: [OpenRequests],
-  alertRoutes: { request: (requestId) => ({ screen: 'RequestResponse', params: { requestId } }) },
+  alertRoutes: { request: ({ refId }) => ({ screen: 'RequestResponse', params: { requestId: refId } }) },
+  alertIcons: { request: Megaphone },
   describeWrite: describeMusterWrite,
   getSignOutWarnings({ session, t }) {
     const ownResponses = session.view

@@ -1,4 +1,5 @@
 import { selectManagedTeams } from '@safety/client/musters/selectors';
+import Radar from 'lucide-react-native/icons/radar';
 import type { PhoneFeature } from '../shell/feature';
 import { messages } from './messages';
 import { NearbyPeopleButton } from './nearby-people-button';
@@ -13,8 +14,9 @@ declare module '../shell/routes' {
 export const nearbyFeature: PhoneFeature = {
   screens: { NearbyPeople: { title: messages.title, component: NearbyPeopleScreen } },
   incidentActions: [NearbyPeopleButton],
+  alertIcons: { nearby_incident: Radar },
   alertRoutes: {
-    nearby_incident(incidentId, session) {
+    nearbyIncident({ refId: incidentId }, session) {
       const isManager = selectManagedTeams(session.view.list('team'), session.getUser().id).length > 0;
       return { screen: isManager ? 'NearbyPeople' : 'IncidentDetail', params: { incidentId } };
     },

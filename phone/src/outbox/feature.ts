@@ -1,7 +1,7 @@
 import { isPending } from '@safety/client/outbox/outbox-entry';
 import type { PhoneFeature } from '../shell/feature';
 import { messages } from './messages';
-import { OfflineNotice, RefusedWritesNotice } from './notices';
+import { OfflineNotice, RefusedWritesNotice, SetAsideWritesNotice } from './notices';
 import { OutboxScreen } from './outbox-screen';
 
 declare module '../shell/routes' {
@@ -12,7 +12,7 @@ declare module '../shell/routes' {
 
 export const outboxFeature: PhoneFeature = {
   screens: { Outbox: { title: messages.waitingToSend, component: OutboxScreen } },
-  notices: [OfflineNotice, RefusedWritesNotice],
+  notices: [OfflineNotice, RefusedWritesNotice, SetAsideWritesNotice],
   getSignOutWarnings({ session, t }) {
     const count = session.outbox.state.getState().entries.filter(isPending).length;
     return count > 0 ? [t(messages.signOutWarning, { count })] : [];

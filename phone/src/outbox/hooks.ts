@@ -1,6 +1,7 @@
-import type { OutboxEntry, RefusedEntry } from '@safety/client/outbox/outbox-entry';
+import type { OutboxEntry, RefusedEntry, SetAsideEntry } from '@safety/client/outbox/outbox-entry';
 import { useOutboxEntries, useSession } from '@safety/client/react/session-hooks';
 import { useCallback, useEffect } from 'react';
+import { useStore } from 'zustand';
 import { useFeatureContext, useIsForeground, useRuntime } from '../shell/hooks';
 import { useTranslate } from '../ui/locale';
 import { showToast } from '../ui/toast';
@@ -41,4 +42,8 @@ export function useDropForbiddenWrites(): void {
     showToast(t(messages.forbidden, { label: describeWrite(entry) }), 'danger');
     outbox.removeEntries(isForbidden).catch(ports.reportError);
   }, [entry, isForeground, outbox, ports, t, describeWrite]);
+}
+
+export function useSetAsideEntries(): SetAsideEntry[] {
+  return useStore(useSession().outbox.state, ({ setAsideEntries }) => setAsideEntries);
 }

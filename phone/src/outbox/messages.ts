@@ -1,6 +1,24 @@
 import { defineMessages } from '@safety/core/i18n';
 
 export const messages = defineMessages({
+  setAside: {
+    en: 'Saved by another version of the app',
+    fr: 'Enregistré par une autre version de l’application',
+    es: 'Guardado por otra versión de la aplicación',
+    ar: 'حُفظ بإصدار آخر من التطبيق',
+  },
+  setAsideHint: {
+    en: 'This version cannot send it. Update the app to send it, or do it again.',
+    fr: 'Cette version ne peut pas l’envoyer. Mettez l’application à jour ou recommencez.',
+    es: 'Esta versión no puede enviarlo. Actualice la aplicación o vuelva a hacerlo.',
+    ar: 'لا يستطيع هذا الإصدار إرساله. حدّث التطبيق لإرساله أو أعد الإجراء.',
+  },
+  setAsideCount: {
+    en: 'Saved items that cannot be sent: {count}',
+    fr: 'Éléments enregistrés impossibles à envoyer : {count}',
+    es: 'Elementos guardados que no se pueden enviar: {count}',
+    ar: 'عناصر محفوظة يتعذر إرسالها: {count}',
+  },
   offline: {
     en: 'Offline – showing cached data',
     fr: 'Hors ligne – données en cache',

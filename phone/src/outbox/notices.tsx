@@ -3,7 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { Notice } from '../shell/notices';
 import { useTranslate } from '../ui/locale';
-import { useDropForbiddenWrites, useRefusedEntries } from './hooks';
+import { useDropForbiddenWrites, useRefusedEntries, useSetAsideEntries } from './hooks';
 import { messages } from './messages';
 
 export function OfflineNotice(): ReactNode {
@@ -18,4 +18,11 @@ export function RefusedWritesNotice(): ReactNode {
   useDropForbiddenWrites();
   if (count === 0) return null;
   return <Notice tone="caution" title={t(messages.refusedCount, { count })} route={{ screen: 'Outbox' }} />;
+}
+
+export function SetAsideWritesNotice(): ReactNode {
+  const t = useTranslate();
+  const count = useSetAsideEntries().length;
+  if (count === 0) return null;
+  return <Notice tone="caution" title={t(messages.setAsideCount, { count })} route={{ screen: 'Outbox' }} />;
 }

@@ -4,13 +4,15 @@ import type { ReactNode } from 'react';
 import { useOpenRoute } from '../shell/navigation';
 import { useTranslate } from '../ui/locale';
 import { Row } from '../ui/row';
+import { useSetAsideEntries } from './hooks';
 import { messages } from './messages';
 
 /** The row in Settings that opens "Waiting to send". */
 export function OutboxRow(): ReactNode {
   const t = useTranslate();
   const openRoute = useOpenRoute();
-  const count = useOutboxEntries().filter(({ state }) => state !== 'accepted').length;
+  const count =
+    useOutboxEntries().filter(({ state }) => state !== 'accepted').length + useSetAsideEntries().length;
   return (
     <Row
       icon={CloudUpload}

@@ -1,4 +1,9 @@
-import { isPending, type PendingEntry, type RefusedEntry } from '@safety/client/outbox/outbox-entry';
+import {
+  isPending,
+  type PendingEntry,
+  type RefusedEntry,
+  type SetAsideEntry,
+} from '@safety/client/outbox/outbox-entry';
 import { useOutboxEntries, useSession } from '@safety/client/react/session-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import { MINUTE_MS } from '@safety/core/time';
@@ -10,6 +15,7 @@ import { useStore } from 'zustand';
 import { Annunciator } from '../ui/annunciator';
 import { Button } from '../ui/button';
 import { useFormatter, useTranslate } from '../ui/locale';
+import { commonMessages } from '../ui/messages';
 import { Row } from '../ui/row';
 import { Screen } from '../ui/screen';
 import { Inline, Stack } from '../ui/stack';
@@ -17,7 +23,7 @@ import { EmptyState } from '../ui/states';
 import { Text } from '../ui/text';
 import { showToast } from '../ui/toast';
 import { DismissButton } from './dismiss-button';
-import { useDescribeWrite, useRefusedEntries } from './hooks';
+import { useDescribeWrite, useRefusedEntries, useSetAsideEntries } from './hooks';
 import { messages } from './messages';
 import { UnsentAnnunciator } from './unsent-annunciator';
 
@@ -25,7 +31,7 @@ export function OutboxScreen(): ReactNode {
   const t = useTranslate();
   const now = useServerTime(MINUTE_MS);
   const pendingEntries = useOutboxEntries().filter(isPending);
-  const entries = [...useRefusedEntries(), ...pendingEntries];
+  const entries = [...useSetAsideEntries(), ...useRefusedEntries(), ...pendingEntries];
   if (entries.length === 0) {
     return (
       <Screen>
@@ -43,7 +49,13 @@ export function OutboxScreen(): ReactNode {
       <FlashList
         data={entries}
         keyExtractor={({ idempotencyKey }) => idempotencyKey}
-        renderItem={({ item }) => <EntryRow entry={item} now={now} />}
+        renderItem={({ item }) =>
+          item.state !== 'setAside' ? (
+            <EntryRow entry={item} now={now} />
+          ) : (
+            <SetAsideRow entry={item} now={now} />
+          )
+        }
       />
     </Screen>
   );
@@ -68,6 +80,25 @@ function EntryRow({ entry, now }: { entry: PendingEntry | RefusedEntry; now: num
             <DismissButton entry={entry} />
           </>
         )}
+      </Stack>
+    </Row>
+  );
+}
+
+function SetAsideRow({ entry, now }: { entry: SetAsideEntry; now: number }): ReactNode {
+  const t = useTranslate();
+  const { formatAge } = useFormatter();
+  const { outbox, ports } = useSession();
+  return (
+    <Row title={t(messages.setAside)} subtitle={entry.issuedAt ? formatAge(entry.issuedAt, now) : undefined}>
+      <Stack gap="sm">
+        <Text variant="small">{t(messages.setAsideHint)}</Text>
+        <Button
+          variant="outline"
+          tone="neutral"
+          label={t(commonMessages.discard)}
+          onPress={() => void outbox.deleteSetAsideEntry(entry).catch(ports.reportError)}
+        />
       </Stack>
     </Row>
   );

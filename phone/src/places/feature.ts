@@ -1,4 +1,5 @@
 import { placeTypeNames } from '@safety/core/places/messages';
+import Pentagon from 'lucide-react-native/icons/pentagon';
 import type { PhoneFeature } from '../shell/feature';
 import { AssemblyPointEditor } from './assembly-point-editor';
 import { describePlaceWrite } from './describe-write';
@@ -26,5 +27,6 @@ export const placesFeature: PhoneFeature = {
     AssemblyPointEditor: { title: placeTypeNames.assemblyPoint, component: AssemblyPointEditor },
     GeofenceEditor: { title: placeTypeNames.geofence, component: GeofenceEditor },
   },
+  alertIcons: { geofence: Pentagon },
   describeWrite: describePlaceWrite,
 };

@@ -1,10 +1,10 @@
 import type { OutboxEntry } from '@safety/client/outbox/outbox-entry';
 import type { Session } from '@safety/client/session';
-import type { PushKind } from '@safety/core/alerts/push';
+import type { AlertKind, AlertTarget, PushPayload } from '@safety/core/alert-kinds';
+import type { Fix } from '@safety/core/geography/position';
 import type { Message, Translate } from '@safety/core/i18n';
 import type { Incident } from '@safety/core/incidents/records';
 import type { Tone } from '@safety/core/palette';
-import type { Fix } from '@safety/core/presence/presence';
 import type { Role } from '@safety/core/viewer';
 import type { ComponentType } from 'react';
 import type { StoreApi } from 'zustand';
@@ -74,7 +74,8 @@ export interface PhoneFeature {
   /** Shown on an incident's screen. */
   incidentActions?: ComponentType<{ incident: Incident }>[];
   /** Where a notification or alert leads. If no feature returns a route, it leads to the Alerts tab. */
-  alertRoutes?: Partial<Record<PushKind, (refId: string, session: Session) => Route | undefined>>;
+  alertRoutes?: Partial<Record<AlertTarget, (payload: PushPayload, session: Session) => Route | undefined>>;
+  alertIcons?: Partial<Record<AlertKind, IconComponent>>;
   /** Names a queued write in "Waiting to send". Returns undefined for another feature's write. */
   describeWrite?: (entry: OutboxEntry, context: FeatureContext) => string | undefined;
   getSignOutWarnings?: (context: FeatureContext) => string[];

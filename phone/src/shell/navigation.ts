@@ -7,7 +7,7 @@ import {
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useSession } from '@safety/client/react/session-hooks';
 import type { Session } from '@safety/client/session';
-import type { PushPayload } from '@safety/core/alerts/push';
+import { findAlertTarget, type PushPayload } from '@safety/core/alert-kinds';
 import { isEqual } from 'es-toolkit';
 import { useCallback, useRef } from 'react';
 import { confirmDiscard } from '../ui/confirmation';
@@ -47,9 +47,10 @@ export function useOpenRoute(): (route: Route) => void {
 export function findAlertRoute(
   features: readonly PhoneFeature[],
   session: Session,
-  { kind, refId }: PushPayload,
+  payload: PushPayload,
 ): Route | undefined {
-  return features.flatMap(({ alertRoutes }) => alertRoutes?.[kind]?.(refId, session) ?? [])[0];
+  const target = findAlertTarget(payload.kind) ?? 'alerts';
+  return features.flatMap(({ alertRoutes }) => alertRoutes?.[target]?.(payload, session) ?? [])[0];
 }
 
 /** Returns a function that opens the screen that an alert is about. */

@@ -1,7 +1,7 @@
 import { Client } from '@safety/client/client';
 import type { Session } from '@safety/client/session';
-import type { PushPayload } from '@safety/core/alerts/push';
-import type { Fix } from '@safety/core/presence/presence';
+import type { PushPayload } from '@safety/core/alert-kinds';
+import type { Fix } from '@safety/core/geography/position';
 import { isEqual } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Device, PermissionName, PermissionStatus, Unsubscribe } from '../device/device';

@@ -1,11 +1,12 @@
 import { appSchema, Database, Model, Q, tableSchema, type DatabaseAdapter } from '@nozbe/watermelondb';
+import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 import type { Store, StoreOperation } from '@safety/client/ports';
+import { attempt, isNotNil } from 'es-toolkit';
 import { coalesceWrites, getEntryId } from './coalesce-writes';
 
 const TABLE = 'entries';
 
-/** Pass this to the adapter. */
-export const STORE_SCHEMA = appSchema({
+const schema = appSchema({
   version: 1,
   tables: [
     tableSchema({
@@ -20,6 +21,9 @@ export const STORE_SCHEMA = appSchema({
     }),
   ],
 });
+
+/** Pass both to the adapter. A new `version` needs a migration here, or WatermelonDB deletes the database. */
+export const STORE_FORMAT = { schema, migrations: schemaMigrations({ migrations: [] }) };
 
 class Entry extends Model {
   static override table = TABLE;
@@ -48,7 +52,10 @@ export function createWatermelonStore(adapter: DatabaseAdapter): Store {
     return database.read(async () => {
       // Raw rows skip the model cache, which is most of the cost of loading thousands of incidents.
       const rows = await entries.query(Q.where('collection_name', collection), ...clauses).unsafeFetchRaw();
-      return (rows as { json: string }[]).map(({ json }): unknown => JSON.parse(json));
+      // One damaged row must not make a whole collection, such as the outbox, unreadable.
+      return (rows as { json: string }[])
+        .map(({ json }) => attempt((): unknown => JSON.parse(json))[1])
+        .filter(isNotNil);
     });
   }
 

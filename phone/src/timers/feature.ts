@@ -1,6 +1,5 @@
 import { findLatestTimer, listUnconfirmedTimers } from '@safety/client/timers/timer-status';
 import type { PhoneFeature } from '../shell/feature';
-import type { Route } from '../shell/routes';
 import { messages } from './messages';
 import { startTimerPrompts } from './prompts';
 import { STATUS_TITLES } from './status-messages';
@@ -15,13 +14,11 @@ declare module '../shell/routes' {
   }
 }
 
-const getTimerRoute = (): Route => ({ screen: 'SafetyTimer' });
-
 export const timersFeature: PhoneFeature = {
   screens: { SafetyTimer: { title: messages.safetyTimer, component: TimerScreen } },
   notices: [TimerNotices],
   safetySections: [TimerCard],
-  alertRoutes: { timer_reminder: getTimerRoute, timer_due: getTimerRoute },
+  alertRoutes: { timer: () => ({ screen: 'SafetyTimer' }) },
   describeWrite: describeTimerWrite,
   getSignOutWarnings({ session, t }) {
     const timers = session.view.list('safetyTimer');

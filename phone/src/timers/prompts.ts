@@ -1,5 +1,5 @@
 import { findLatestTimer, getTimerStatus, listUnconfirmedTimers } from '@safety/client/timers/timer-status';
-import { URGENCY_BY_KIND } from '@safety/core/alerts/push';
+import { getPushDefinition } from '@safety/core/alert-kinds';
 import { SECOND_MS, type CancelTimeout } from '@safety/core/time';
 import type { SafetyTimer } from '@safety/core/timers/records';
 import { getTimerSchedule, GRACE_PERIOD_MS } from '@safety/core/timers/schedule';
@@ -82,7 +82,7 @@ export function startTimerPrompts(context: FeatureContext): FeatureService {
       title,
       body,
       delayMs,
-      urgency: URGENCY_BY_KIND[kind],
+      urgency: getPushDefinition(kind).urgency,
       payload: { kind, refId },
     });
   }

@@ -1,6 +1,7 @@
 import type { Engine } from '../engine/engine';
 import type { Feature } from '../engine/feature';
 import { createAuthEndpoints } from './auth-endpoints';
+import { accountDataRules } from './data-rules';
 import { updateOrgCommand } from './organizations';
 import { SignInThrottle } from './sign-in-throttle';
 import { dropDutiesOnDemotion, saveTeamCommand } from './teams';
@@ -9,6 +10,7 @@ import { createUserCommands } from './user-commands';
 export function createAccountsFeature(engine: Engine): Feature {
   const throttle = new SignInThrottle(engine);
   return {
+    ...accountDataRules,
     commands: [...createUserCommands(engine), saveTeamCommand, updateOrgCommand],
     endpoints: createAuthEndpoints(engine, throttle),
     observers: [dropDutiesOnDemotion],

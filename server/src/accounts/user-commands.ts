@@ -58,6 +58,7 @@ export function createUserCommands(engine: Engine): CommandHandler[] {
       },
       async run(tx, { viewer, body: { pushId, pushPlatform = null, ...preferences } }) {
         const user = { ...(await tx.require('user', viewer.userId)), ...preferences };
+        if (user.language !== viewer.language) tx.markAccessChanged([user.id]);
         const registration = pushId
           ? { pushId, pushPlatform, pushSessionId: viewer.sessionId }
           : NO_PUSH_REGISTRATION;

@@ -17,6 +17,7 @@ function createOperatorViewer(orgId: string): Viewer {
     sessionId: NIL_UUID,
     displayName: 'Operator',
     role: 'manager',
+    language: 'en',
     teamIds: [],
     managedTeamIds: [],
   };

@@ -5,9 +5,9 @@ import type { Viewer } from '@safety/core/viewer';
 import { revokeSessions } from '../accounts/sessions';
 import { EXPIRED_SESSION_GRACE_MS, TOKEN_LIFETIME_MS } from '../engine/auth/tokens';
 import { assertRole } from '../engine/auth/viewers';
+import { handleEndpoint, type EndpointHandler } from '../engine/endpoint-handler';
 import type { Engine } from '../engine/engine';
 import { handleCommand } from '../engine/writes/handlers';
-import { handleEndpoint, type EndpointHandler } from '../http/endpoints';
 
 const MAX_LISTED_DEVICES = 200;
 

@@ -1,22 +1,23 @@
 import { administrationEndpoints } from '@safety/core/administration/endpoints';
 import { HOUR_MS } from '@safety/core/time';
+import { handleEndpoint } from '../engine/endpoint-handler';
 import type { Engine } from '../engine/engine';
-import type { Feature } from '../engine/feature';
-import { handleEndpoint } from '../http/endpoints';
+import { NO_DATA_RULES, type Feature } from '../engine/feature';
 import { registerConsoleRoutes } from './console-routes';
-import { deleteTeam } from './delete-team';
+import { createDeleteTeamHandler } from './delete-team';
 import { createListDevicesEndpoint, purgeExpiredSessions, revokeDevice } from './devices';
-import { createEraseUserEndpoint } from './erasure/erase-user';
+import { createEraseUserEndpoint } from './erase-user';
 import { createInvitationsEndpoint } from './invitations';
 import { createOwnDataEndpoint } from './own-data';
 import { createChangePasswordEndpoint } from './own-password';
 import { createPasswordLinkEndpoints, purgeExpiredLinks } from './password-links';
-import { removeUserCommand } from './remove-user';
+import { createRemoveUserHandler } from './remove-user';
 import { createSetupProgressEndpoint } from './setup-progress';
 
 export function createAdministrationFeature(engine: Engine): Feature {
   return {
-    commands: [removeUserCommand, revokeDevice, deleteTeam],
+    ...NO_DATA_RULES,
+    commands: [createRemoveUserHandler(engine), revokeDevice, createDeleteTeamHandler(engine)],
     endpoints: [
       handleEndpoint(administrationEndpoints.getUser, ({ viewer, params }) =>
         engine.readRecord(viewer, 'user', params.id),

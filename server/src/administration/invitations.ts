@@ -3,9 +3,10 @@ import { Problem } from '@safety/core/problem';
 import { toTimestamp } from '@safety/core/time';
 import { chunk } from 'es-toolkit';
 import { prepareStatement } from '../database/connection';
+import { handleEndpoint, type EndpointHandler } from '../engine/endpoint-handler';
 import type { Engine } from '../engine/engine';
+import type { TaskAudit } from '../engine/writes/jobs';
 import type { Transaction } from '../engine/writes/transaction';
-import { handleEndpoint, type EndpointHandler } from '../http/endpoints';
 import { createLink, getLinkOrigin } from './password-links';
 
 /** Bounds how long an SOS can wait behind one transaction of invitations. */
@@ -38,7 +39,12 @@ export function createInvitationsEndpoint(engine: Engine): EndpointHandler {
     const userIds = users.map(({ id }) => id);
     let count = 0;
     for (const jobUserIds of chunk(userIds, INVITATIONS_PER_JOB)) {
-      const audit = { userId, command: 'passwordLinks.invite', recordType: 'org', recordId: orgId };
+      const audit: TaskAudit = {
+        userId,
+        command: 'passwordLinks.invite',
+        recordType: 'org',
+        recordId: orgId,
+      };
       count += await engine.writer.runTask(orgId, 'bulk', {
         audit: count === 0 ? audit : undefined,
         run: (tx) => inviteUsers(tx, jobUserIds, origin),

@@ -4,10 +4,10 @@ import { hashPassword, readPasswordHash, verifyPassword } from '../accounts/cred
 import { SignInThrottle } from '../accounts/sign-in-throttle';
 import { changePassword } from '../accounts/user-commands';
 import { loadViewers, requireViewer } from '../engine/auth/viewers';
+import { handleEndpoint, type EndpointHandler } from '../engine/endpoint-handler';
 import type { Engine } from '../engine/engine';
 import { verifyBearerToken } from '../http/authentication';
 import { getClientAddress } from '../http/client-address';
-import { handleEndpoint, type EndpointHandler } from '../http/endpoints';
 
 export function createChangePasswordEndpoint(engine: Engine): EndpointHandler {
   const throttle = new SignInThrottle(engine);

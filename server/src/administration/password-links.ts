@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { CONSOLE_BASE_PATH, SET_PASSWORD_PATH } from '@safety/core/administration/console-paths';
 import {
   administrationEndpoints,
@@ -9,15 +10,14 @@ import { getTranslator } from '@safety/core/i18n';
 import { Problem } from '@safety/core/problem';
 import { DAY_MS, toTimestamp } from '@safety/core/time';
 import type { FastifyRequest } from 'fastify';
-import { randomBytes } from 'node:crypto';
 import { hashPassword, setPasswordHash } from '../accounts/credentials';
 import { revokeSessions } from '../accounts/sessions';
-import type { Connection } from '../database/connection';
 import { enqueueEmail } from '../channels/email';
+import type { Connection } from '../database/connection';
+import { handleEndpoint, type EndpointHandler } from '../engine/endpoint-handler';
 import type { Engine } from '../engine/engine';
 import type { Transaction } from '../engine/writes/transaction';
 import { hashSecret } from '../hash-secret';
-import { handleEndpoint, type EndpointHandler } from '../http/endpoints';
 
 interface LinkOwner {
   orgId: string;

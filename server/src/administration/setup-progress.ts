@@ -1,8 +1,8 @@
 import { administrationEndpoints, type SetupProgress } from '@safety/core/administration/endpoints';
 import { prepareStatement } from '../database/connection';
+import { handleEndpoint, type EndpointHandler } from '../engine/endpoint-handler';
 import type { Engine } from '../engine/engine';
 import { createNotFoundProblem } from '../engine/writes/transaction';
-import { handleEndpoint, type EndpointHandler } from '../http/endpoints';
 
 const READ_SETUP_PROGRESS = prepareStatement<SetupProgress>(`
   WITH own_teams AS (SELECT id, manager_ids, responder_ids FROM teams WHERE org_id = $1),

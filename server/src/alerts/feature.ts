@@ -1,6 +1,13 @@
+import { PERSONAL_CHANNELS } from '@safety/core/alert-definition';
+import { findAlertDefinition } from '@safety/core/alert-kinds';
 import { alertCommands } from '@safety/core/alerts/commands';
+import type { Alert } from '@safety/core/alerts/records';
+import { invariant } from 'es-toolkit';
+import { sql } from 'kysely';
+import { enqueueMessages, type NewMessage } from '../channels/personal-channel';
 import type { FeatureFactory } from '../engine/feature';
-import { handleCommand } from '../engine/writes/handlers';
+import { handleCommand, observeRecords } from '../engine/writes/handlers';
+import { defaultAlertComposer } from './alert-composer';
 
 const acknowledgeAlert = handleCommand(alertCommands.acknowledgeAlert, {
   async run(tx, { viewer, params, issuedAt }) {
@@ -9,4 +16,42 @@ const acknowledgeAlert = handleCommand(alertCommands.acknowledgeAlert, {
   },
 });
 
-export const createAlertsFeature: FeatureFactory = () => ({ commands: [acknowledgeAlert] });
+function listMessages({ id, recipientId, kind, details }: Alert): NewMessage[] {
+  const definition = findAlertDefinition(kind);
+  invariant(definition, `Alert kind "${kind}" is not registered in ALERT_DEFINITIONS`);
+  const delays = definition.getChannelDelays(details);
+  return PERSONAL_CHANNELS.filter((channel) => channel in delays).map((channel) => ({
+    channel,
+    recipientId,
+    kind,
+    id,
+    urgency: definition.urgency,
+    delayMs: delays[channel],
+  }));
+}
+
+const deliverAlerts = observeRecords('alert', (tx, changes) =>
+  enqueueMessages(
+    tx,
+    changes.flatMap(({ previous, current }) =>
+      current && current.notifiedAt !== previous?.notifiedAt ? listMessages(current) : [],
+    ),
+  ),
+);
+
+export const createAlertsFeature: FeatureFactory = () => ({
+  visibility: { alert: ({ userId }) => sql`alerts.recipient_id = ${userId}` },
+  personalData: {
+    // What an alert says about a person is erased by the feature that raised it.
+    erasureSteps: [],
+    downloads: {
+      alerts: (connection, viewer) =>
+        connection.selectVisible(viewer, 'alert').select(['kind', 'refId', 'createdAt', 'ackAt']).execute(),
+    },
+  },
+  userRemoval: null,
+  teamDeletion: null,
+  commands: [acknowledgeAlert],
+  observers: [deliverAlerts],
+  messageComposers: [defaultAlertComposer],
+});

@@ -1,11 +1,16 @@
-import type { Alert } from '@safety/core/alerts/records';
 import { randomUUID } from 'node:crypto';
+import type { AlertDetails, AlertKind } from '@safety/core/alert-kinds';
+import type { Alert } from '@safety/core/alerts/records';
 import type { Transaction } from '../engine/writes/transaction';
 
-export type NewAlert = Pick<Alert, 'recipientId' | 'kind' | 'refId' | 'details'> & { emergencyId?: string };
+export interface NewAlert<Kind extends AlertKind> extends Pick<Alert, 'recipientId' | 'refId'> {
+  kind: Kind;
+  details: AlertDetails<Kind>;
+  emergencyId?: string;
+}
 
-/** Delivery channels observe alerts, so saving one also sends it. */
-export function raiseAlert(tx: Transaction, alert: NewAlert): Alert {
+/** `deliverAlerts` observes alerts, so raising one also sends it. */
+export function raiseAlert<Kind extends AlertKind>(tx: Transaction, alert: NewAlert<Kind>): Alert {
   return tx.insert('alert', {
     id: randomUUID(),
     orgId: tx.orgId,

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import {
   channelEndpoints,
   MAX_WEBHOOKS,
@@ -5,10 +6,9 @@ import {
   type ChannelStatus,
 } from '@safety/core/channels/endpoints';
 import { Problem } from '@safety/core/problem';
-import { randomBytes } from 'node:crypto';
+import { handleEndpoint, type EndpointHandler } from '../engine/endpoint-handler';
 import type { Engine } from '../engine/engine';
 import { hashSecret } from '../hash-secret';
-import { handleEndpoint, type EndpointHandler } from '../http/endpoints';
 import type { OutboundHttp } from '../outbound/outbound-http';
 import { readChannelSettings, updateChannelSettings } from './channel-settings';
 import { INBOUND_SMS_PATH } from './inbound-sms-route';

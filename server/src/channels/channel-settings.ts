@@ -1,11 +1,12 @@
+import { randomBytes } from 'node:crypto';
+import type { TaskName } from '@safety/core/audit-labels';
 import type { ChannelSettings } from '@safety/core/channels/records';
 import type { Viewer } from '@safety/core/viewer';
 import { difference } from 'es-toolkit';
-import { randomBytes } from 'node:crypto';
 import type { Engine } from '../engine/engine';
-import type { Transaction } from '../engine/writes/transaction';
+import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
 
-export function getChannelSettings(tx: Transaction): Promise<ChannelSettings | undefined> {
+export function getChannelSettings(tx: ReadTransaction): Promise<ChannelSettings | undefined> {
   return tx.get('channelSettings', tx.orgId);
 }
 
@@ -36,7 +37,7 @@ async function deleteObsoleteResults(
 export function updateChannelSettings(
   engine: Engine,
   { orgId, userId }: Viewer,
-  command: string,
+  command: TaskName,
   getChanges: (settings: ChannelSettings) => Partial<ChannelSettings>,
 ): Promise<void> {
   return engine.writer.runTask(orgId, 'routine', {

@@ -1,10 +1,11 @@
 import type { User } from '@safety/core/accounts/records';
-import type { Urgency } from '@safety/core/alerts/push';
-import { once } from 'es-toolkit';
-import type { Channel } from '../engine/deliveries/channel';
+import { CONSOLE_BASE_PATH } from '@safety/core/administration/console-paths';
+import { compact, once } from 'es-toolkit';
 import { SEND_TIMEOUT_MS } from '../engine/deliveries/channel-worker';
 import type { Transaction } from '../engine/writes/transaction';
 import type { Settings } from '../settings';
+import { VERBATIM_KIND } from './message-composer';
+import type { PersonalTransport } from './personal-channel';
 
 export interface EmailPayload {
   to: string;
@@ -12,36 +13,42 @@ export interface EmailPayload {
   text: string;
 }
 
-export interface Email extends Omit<EmailPayload, 'to'> {
-  user: Pick<User, 'id' | 'email'>;
-  urgency?: Urgency;
-  emergencyIds?: string[];
-}
-
 /** Does nothing if the server has no `SMTP_URL`. */
 export function enqueueEmail(
   tx: Transaction,
-  { user, subject, text, urgency = 'normal', emergencyIds }: Email,
+  { user, subject, text }: Omit<EmailPayload, 'to'> & { user: Pick<User, 'id' | 'email'> },
 ): void {
   if (!tx.hasChannel('email')) return;
   const payload: EmailPayload = { to: user.email, subject, text };
-  tx.enqueueDelivery({ channel: 'email', urgency, targetId: user.id, emergencyIds, payload });
+  tx.enqueueDelivery({
+    channel: 'email',
+    urgency: 'normal',
+    targetId: user.id,
+    kind: VERBATIM_KIND,
+    payload,
+  });
 }
 
-export function createEmailChannel(
+export function createEmailTransport(
   smtpUrl: string,
   { MAIL_FROM, PUBLIC_URL }: Settings,
-): Channel<EmailPayload> {
+): PersonalTransport<EmailPayload> {
   const url = new URL(smtpUrl);
   // nodemailer takes no AbortSignal, so its own timeouts close the socket of an abandoned attempt.
   for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout'])
     url.searchParams.set(option, String(SEND_TIMEOUT_MS));
+  const consoleUrl = PUBLIC_URL && new URL(`${CONSOLE_BASE_PATH}/`, PUBLIC_URL).href;
   const from = MAIL_FROM ?? `Workforce Safety <safety@${new URL(PUBLIC_URL ?? 'http://localhost').hostname}>`;
   // Loaded on first use, so that a server without email does not hold it in memory.
   const getTransport = once(async () => (await import('nodemailer')).createTransport(url.href, { from }));
   return {
     name: 'email',
-    async send({ payload: { to, subject, text } }) {
+    buildPayload: (to, { title, text }) => ({
+      to,
+      subject: title,
+      text: compact([text, consoleUrl]).join('\n\n'),
+    }),
+    async send({ to, subject, text }) {
       const transport = await getTransport();
       await transport.sendMail({ to: { name: '', address: to }, subject, text });
     },

@@ -1,19 +1,14 @@
 import type { User } from '@safety/core/accounts/records';
-import { PERSONAL_CHANNELS, type PersonalChannel } from '@safety/core/channels/records';
+import { PERSONAL_CHANNELS, type PersonalChannel } from '@safety/core/alert-definition';
 import type { Connection } from '../database/connection';
 import type { Engine } from '../engine/engine';
 import { readChannelSettings } from './channel-settings';
+import { ADDRESS_FIELDS } from './personal-channel';
 
 /** One failure may be one bad address, so an outage is judged by the latest results for this many recipients. */
 const FAILURES_FOR_OUTAGE = 2;
 
 type Addressee = Pick<User, 'id' | 'pushId' | 'phone' | 'email'>;
-
-const ADDRESS_FIELDS: Record<PersonalChannel, keyof Addressee> = {
-  push: 'pushId',
-  sms: 'phone',
-  email: 'email',
-};
 
 async function listReachedUsers(
   { db }: Connection,

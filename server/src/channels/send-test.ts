@@ -1,14 +1,16 @@
-import { LOCK_SCREEN_TEXTS } from '@safety/core/alerts/lock-screen-messages';
+import { randomUUID } from 'node:crypto';
+import { channelPushKinds } from '@safety/core/channels/alert-kinds';
 import type { AttemptResult, ChannelTest } from '@safety/core/channels/endpoints';
 import { getTranslator } from '@safety/core/i18n';
 import { Problem } from '@safety/core/problem';
 import { toTimestamp } from '@safety/core/time';
 import type { Viewer } from '@safety/core/viewer';
-import { randomUUID } from 'node:crypto';
+import { invariant } from 'es-toolkit';
 import type { Engine } from '../engine/engine';
 import { createNotFoundProblem } from '../engine/writes/transaction';
 import type { EmailPayload } from './email';
-import { buildPushDelivery, type PushDelivery } from './push';
+import { VERBATIM_KIND } from './message-composer';
+import type { PushDelivery } from './push';
 import type { SmsPayload } from './sms';
 import type { WebhookPayload } from './webhooks';
 
@@ -25,16 +27,24 @@ async function buildTestMessage(
   const recipientId = ('userId' in test ? test.userId : undefined) ?? userId;
   const [user] = await engine.loadRecords(orgId, 'user', [recipientId]);
   if (!user) throw createNotFoundProblem('user');
-  const text = getTranslator(user.language)(LOCK_SCREEN_TEXTS.test);
+  const { lockScreenText, urgency } = channelPushKinds.test;
+  const text = getTranslator(user.language)(lockScreenText);
   switch (test.channel) {
     case 'push': {
-      const payload = buildPushDelivery(user, { kind: 'test', refId: user.id });
-      if (!payload)
+      const { pushId, pushPlatform: platform } = user;
+      if (!pushId)
         throw new Problem(
           'conflict',
           `${user.displayName} has no phone registered for push. Sign in to the app first.`,
         );
-      return { targetId: user.id, payload };
+      return {
+        targetId: user.id,
+        payload: {
+          pushId,
+          payload: { kind: 'test', refId: user.id },
+          hints: { platform, urgency, text, count: 1 },
+        },
+      };
     }
     case 'email':
       return { targetId: user.id, payload: { to: user.email, subject: text, text } };
@@ -61,13 +71,17 @@ export async function sendTestMessage(
       'conflict',
       `The operator has not set ${test.channel === 'push' ? 'PUSH_SENDER' : 'SMTP_URL'}.`,
     );
-  const message = await buildTestMessage(engine, viewer, test);
-  return worker.attempt({
-    ...message,
+  const { targetId, payload } = await buildTestMessage(engine, viewer, test);
+  const result = await worker.attempt({
     orgId: viewer.orgId,
-    id: randomUUID(),
+    ids: [randomUUID()],
     channel: test.channel,
-    emergencyIds: [],
+    targetId,
+    kind: VERBATIM_KIND,
+    payloads: [payload],
     attemptCount: 1,
+    leaseEnd: null,
   });
+  invariant(result, 'A verbatim delivery is always attempted');
+  return result;
 }

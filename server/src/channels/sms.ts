@@ -1,15 +1,13 @@
 import type { SmsGateway } from '@safety/core/channels/records';
-import { PermanentDeliveryError, type Channel } from '../engine/deliveries/channel';
+import { PermanentDeliveryError } from '../engine/deliveries/channel';
 import type { Engine } from '../engine/engine';
 import type { OutboundHttp, OutboundRequest } from '../outbound/outbound-http';
 import { readChannelSettings } from './channel-settings';
-import { isAwaitingAnswer } from './muster-texts';
+import type { PersonalTransport } from './personal-channel';
 
 export interface SmsPayload {
   to: string;
   text: string;
-  /** If set, the text is sent only while this request is open and the recipient has not answered. */
-  requestId?: string;
 }
 
 const BODY_FORMATS = {
@@ -38,12 +36,11 @@ export function buildGatewayRequest(
   };
 }
 
-export function createSmsChannel(engine: Engine, http: OutboundHttp): Channel<SmsPayload> {
+export function createSmsTransport(engine: Engine, http: OutboundHttp): PersonalTransport<SmsPayload> {
   return {
     name: 'sms',
-    isStillNeeded: async ({ orgId, targetId, payload: { requestId } }) =>
-      requestId === undefined || (await isAwaitingAnswer(engine, orgId, requestId, targetId)),
-    async send({ orgId, payload }, signal) {
+    buildPayload: (to, { text }) => ({ to, text }),
+    async send(payload, { orgId, signal }) {
       const gateway = (await readChannelSettings(engine, orgId))?.smsGateway;
       if (!gateway) throw new PermanentDeliveryError('No SMS gateway is set up');
       await http.deliver({ ...buildGatewayRequest(gateway, payload), signal });

@@ -1,13 +1,19 @@
-import type { WebhookEvent } from '@safety/core/channels/records';
-import { SECOND_MS } from '@safety/core/time';
 import { randomBytes } from 'node:crypto';
+import type { Urgency } from '@safety/core/alert-definition';
+import type { WebhookEvent } from '@safety/core/channels/records';
+import type { RecordType } from '@safety/core/records';
+import { SECOND_MS } from '@safety/core/time';
+import { invariant } from 'es-toolkit';
 import { Webhook as WebhookSigner } from 'standardwebhooks';
-import { PermanentDeliveryError, type Channel } from '../engine/deliveries/channel';
-import type { NewDelivery } from '../engine/deliveries/queue';
+import { PermanentDeliveryError, type AttemptHandling, type Channel } from '../engine/deliveries/channel';
+import type { Delivery } from '../engine/deliveries/queue';
 import type { Engine } from '../engine/engine';
+import type { RecordChange } from '../engine/identity-map';
+import { observeRecords, type Observer } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
 import type { OutboundHttp } from '../outbound/outbound-http';
 import { getChannelSettings, readChannelSettings } from './channel-settings';
+import { runComposer, VERBATIM_KIND, type ComposeContext } from './message-composer';
 
 export interface WebhookPayload {
   type: WebhookEvent | 'test';
@@ -21,40 +27,87 @@ export function createWebhookSecret(): string {
   return `whsec_${randomBytes(32).toString('base64')}`;
 }
 
-export async function enqueueWebhooks(
-  tx: Transaction,
-  { type, text, data }: { type: WebhookEvent; text: string; data: object },
-  routing: Pick<NewDelivery, 'urgency' | 'emergencyIds'>,
-): Promise<void> {
-  // Chat services read <...> as a link or mention, so a user's angle brackets are replaced in `text`.
-  const payload: WebhookPayload = {
-    type,
-    timestamp: tx.timestamp,
-    text: text.replaceAll('<', '‹').replaceAll('>', '›'),
-    data,
-  };
-  for (const webhook of (await getChannelSettings(tx))?.webhooks ?? []) {
-    if (webhook.events.includes(type))
-      tx.enqueueDelivery({ ...routing, channel: 'webhook', targetId: webhook.id, payload });
+export interface WebhookComposer<Data = unknown> {
+  types: readonly WebhookEvent[];
+  /** Words an event, and removes from `data` what may no longer be sent. */
+  compose(data: Data, context: ComposeContext): Promise<WebhookContent> | WebhookContent;
+}
+
+export type WebhookContent = Pick<WebhookPayload, 'text' | 'data'> & AttemptHandling;
+
+declare module '../engine/feature' {
+  interface Feature {
+    webhookComposers?: WebhookComposer[];
   }
 }
 
-export function createWebhookChannel(engine: Engine, http: OutboundHttp): Channel<WebhookPayload> {
+export async function enqueueWebhooks(
+  tx: Transaction,
+  type: WebhookEvent,
+  urgency: Urgency,
+  data: object,
+): Promise<void> {
+  for (const { id: targetId, events } of (await getChannelSettings(tx))?.webhooks ?? []) {
+    if (events.includes(type))
+      tx.enqueueDelivery({
+        channel: 'webhook',
+        urgency,
+        targetId,
+        kind: type,
+        payload: { type, timestamp: tx.timestamp, data },
+      });
+  }
+}
+
+/** Like `observeRecords`, but skipped in an organization without webhooks, where it costs an SOS or an import nothing. */
+export function observeForWebhooks<Type extends RecordType>(
+  type: Type,
+  announceChange: (tx: Transaction, change: RecordChange<Type>) => Promise<void>,
+): Observer {
+  return observeRecords(type, async (tx, changes) => {
+    if (!(await getChannelSettings(tx))?.webhooks.length) return;
+    for (const change of changes) await announceChange(tx, change);
+  });
+}
+
+export function createWebhookChannel(engine: Engine, http: OutboundHttp): Channel {
+  async function sendPayload(
+    { orgId, targetId, ids }: Delivery,
+    payload: WebhookPayload,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const settings = await readChannelSettings(engine, orgId);
+    const webhook = settings?.webhooks.find((candidate) => candidate.id === targetId);
+    if (!webhook) throw new PermanentDeliveryError('This webhook does not exist');
+
+    const id = ids.join();
+    const body = JSON.stringify(payload);
+    const now = engine.clock.getTime();
+    const headers = {
+      'content-type': 'application/json',
+      'webhook-id': id,
+      'webhook-timestamp': String(Math.floor(now / SECOND_MS)),
+      'webhook-signature': new WebhookSigner(webhook.secret).sign(id, new Date(now), body),
+    };
+    await http.deliver({ method: 'POST', url: webhook.url, headers, body, signal });
+  }
+
   return {
     name: 'webhook',
-    async send({ orgId, id, targetId, payload }, signal) {
-      const settings = await readChannelSettings(engine, orgId);
-      const webhook = settings?.webhooks.find((candidate) => candidate.id === targetId);
-      if (!webhook) throw new PermanentDeliveryError('This webhook does not exist');
-      const body = JSON.stringify(payload);
-      const now = engine.clock.getTime();
-      const headers = {
-        'content-type': 'application/json',
-        'webhook-id': id,
-        'webhook-timestamp': String(Math.floor(now / SECOND_MS)),
-        'webhook-signature': new WebhookSigner(webhook.secret).sign(id, new Date(now), body),
-      };
-      await http.deliver({ method: 'POST', url: webhook.url, headers, body, signal });
+    async prepare(delivery) {
+      const event = delivery.payloads[0] as WebhookPayload;
+      if (delivery.kind === VERBATIM_KIND) return { send: (signal) => sendPayload(delivery, event, signal) };
+
+      const composer = engine.features
+        .flatMap(({ webhookComposers = [] }) => webhookComposers)
+        .find(({ types }) => types.some((type) => type === event.type));
+      invariant(composer, `No feature composes webhooks of type "${event.type}"`);
+      const { text, data, ...handling } = await runComposer(engine, delivery.orgId, async (context) =>
+        composer.compose(event.data, context),
+      );
+      // Chat services read <...> as a link or mention, so a user's angle brackets are replaced in `text`.
+      const payload = { ...event, text: text.replaceAll('<', '‹').replaceAll('>', '›'), data };
+      return { ...handling, send: (signal) => sendPayload(delivery, payload, signal) };
     },
   };
 }

@@ -1,6 +1,10 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { RECORDS, type RecordType } from '@safety/core/records';
+import type { Viewer } from '@safety/core/viewer';
+import { invariant } from 'es-toolkit';
+import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import type pg from 'pg';
 import type { Tables } from './tables';
+import type { VisibilityRules, VisibleQuery } from './visibility';
 
 /** SQL that PostgreSQL parses and plans once per connection. Result columns are not renamed. */
 export interface PreparedStatement<Row> {
@@ -43,10 +47,25 @@ export class Connection {
   #scope = '';
   #writesSinceReplan = 0;
 
-  constructor(private readonly client: pg.PoolClient) {
+  constructor(
+    private readonly client: pg.PoolClient,
+    private readonly visibilityRules: VisibilityRules = {},
+  ) {
     const borrowedClient = { query: client.query.bind(client), release: () => undefined };
     const pool = { connect: () => Promise.resolve(borrowedClient), end: () => Promise.resolve() };
     this.db = new Kysely({ dialect: new PostgresDialect({ pool }), plugins: [camelCasePlugin] });
+  }
+
+  /** Where every query on behalf of a viewer starts. Whole rows still need `redactRecord`. */
+  selectVisible<Type extends RecordType>(viewer: Viewer, type: Type): VisibleQuery<Type> {
+    const buildCondition = this.visibilityRules[type];
+    invariant(buildCondition, `No feature has a visibility rule for record type "${type}"`);
+    const { table } = RECORDS[type];
+    const untypedDb = this.db as unknown as Kysely<Record<string, object>>;
+    const query = untypedDb
+      .selectFrom(table as string)
+      .where(sql<boolean>`${sql.ref(`${table}.orgId`)} = ${viewer.orgId} AND (${buildCondition(viewer)})`);
+    return query as unknown as VisibleQuery<Type>;
   }
 
   async execute<Row>({ name, text }: PreparedStatement<Row>, values: unknown[] = []): Promise<Row[]> {

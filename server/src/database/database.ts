@@ -4,6 +4,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { Connection } from './connection';
 import { SYSTEM_SCOPE } from './row-security';
+import type { VisibilityRules } from './visibility';
 
 /** Separate pools, so that a flood of reads or sign-ins cannot starve a write or a deadline. */
 const POOL_SIZES = { reads: 8, writes: 8, system: 2, alarms: 4 };
@@ -23,6 +24,8 @@ type Work<Result> = (connection: Connection) => Promise<Result>;
 
 /** Hands out connections, each inside a row-level security scope. There is no unscoped access. */
 export class Database {
+  /** Features add theirs when they are registered. */
+  readonly visibilityRules: VisibilityRules = {};
   readonly #pools: Record<PoolName, pg.Pool>;
   readonly #connections = new WeakMap<pg.PoolClient, Connection>();
 
@@ -91,7 +94,7 @@ export class Database {
   }
 
   async #initializeConnection(client: pg.PoolClient): Promise<Connection> {
-    const connection = new Connection(client);
+    const connection = new Connection(client, this.visibilityRules);
     await connection.executeScript("SET TimeZone = 'UTC'; SET DateStyle = 'ISO'; SET jit = off");
     if (this.restrictedRole) await connection.executeScript(`SET ROLE ${this.restrictedRole}`);
     this.#connections.set(client, connection);

@@ -1,5 +1,5 @@
 import { RECORD_TYPES, RECORDS, type AnyRecord, type RecordOf, type RecordType } from '@safety/core/records';
-import { compact, snakeCase } from 'es-toolkit';
+import { compact, difference, snakeCase } from 'es-toolkit';
 import {
   formatOpaqueArray,
   prepareStatement,
@@ -30,15 +30,20 @@ export function getTableName(type: RecordType): string {
   return snakeCase(RECORDS[type].table);
 }
 
+function listStoredFields(type: RecordType): string[] {
+  const { schema, computedFields = [] } = RECORDS[type];
+  return difference(Object.keys(schema.shape), computedFields);
+}
+
 /** A select list that yields whole records, for use in a prepared statement. */
 export function getSelectList(type: RecordType): string {
-  const fields = Object.keys(RECORDS[type].schema.shape);
+  const fields = listStoredFields(type);
   return fields.map((field) => `${getTableName(type)}."${snakeCase(field)}" AS "${field}"`).join(', ');
 }
 
 function buildStatements(type: RecordType, sqlTypes: Map<string, string>): RecordStatements {
   const table = getTableName(type);
-  const columns = Object.keys(RECORDS[type].schema.shape).map((field) => {
+  const columns = listStoredFields(type).map((field) => {
     const sqlType = sqlTypes.get(`${table}.${snakeCase(field)}`);
     if (!sqlType)
       throw new Error(`Table "${table}" has no column for field "${field}" of record type "${type}"`);

@@ -1,4 +1,6 @@
-import type { Alert, AlertDetails, AlertKind } from '@safety/core/alerts/records';
+import type { AlertDetails } from '@safety/core/alert-kinds';
+import type { Alert } from '@safety/core/alerts/records';
+import type { emergencyAlertKinds } from '@safety/core/emergencies/alert-kinds';
 import {
   getLadderAlertKind,
   REMINDER_TIMEOUT_MS,
@@ -7,10 +9,11 @@ import {
 } from '@safety/core/emergencies/ladder';
 import type { Emergency, Person, Recipient } from '@safety/core/emergencies/records';
 import { toTimestamp } from '@safety/core/time';
-import { compact } from 'es-toolkit';
 import { raiseAlert } from '../alerts/raise-alert';
+import { enqueueMessages } from '../channels/personal-channel';
 import { handleDeadlines } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
+import { REPEAT_KIND } from './compose-messages';
 import { planEscalation, preloadRouting } from './routing';
 import { addTimelineEntry } from './timeline';
 
@@ -18,8 +21,8 @@ export function raiseEmergencyAlert(
   tx: Transaction,
   emergency: Emergency,
   recipientId: string,
-  kind: AlertKind,
-  extraDetails: AlertDetails = {},
+  kind: keyof typeof emergencyAlertKinds,
+  extraDetails: Partial<AlertDetails<'all_clear'>> = {},
 ): Alert {
   const { id, refId, subjectName, task, drill } = emergency;
   const details = {
@@ -30,9 +33,6 @@ export function raiseEmergencyAlert(
   };
   return raiseAlert(tx, { recipientId, kind, refId, emergencyId: id, details });
 }
-
-const listAlertIds = (emergency: Emergency): string[] =>
-  compact(emergency.recipients.map(({ alertId }) => alertId));
 
 const listAlerted = (emergency: Emergency): Recipient[] =>
   emergency.recipients.filter(({ alertId }) => alertId);
@@ -75,9 +75,16 @@ function alertStep(tx: Transaction, emergency: Emergency, { group, users }: Ladd
 
 /** Repeats the alerts raised so far, raises every step that is due, and sets the next deadline. */
 export async function advanceLadder(tx: Transaction, emergency: Emergency): Promise<Emergency> {
-  for (const alert of await tx.getMany('alert', listAlertIds(emergency))) {
-    tx.update('alert', { ...alert, notifiedAt: tx.timestamp, ackAt: null });
-  }
+  await enqueueMessages(
+    tx,
+    listAlerted(emergency).map(({ userId }) => ({
+      channel: 'push',
+      urgency: 'emergency',
+      kind: REPEAT_KIND,
+      recipientId: userId,
+      id: emergency.id,
+    })),
+  );
   let advanced = emergency;
   let deadlineTime = tx.now + REPEAT_INTERVAL_MS;
   for (const step of await planRemainingSteps(tx, emergency)) {
@@ -118,7 +125,6 @@ export const emergencyDeadlines = handleDeadlines('emergency', {
         tx,
         emergencies.map(({ subjectId }) => subjectId),
       ),
-      tx.getMany('alert', emergencies.flatMap(listAlertIds)),
     ]);
     await tx.stageEach(emergencies, (emergency) => handleDeadline(tx, emergency));
   },

@@ -1,12 +1,14 @@
 import { emergencyEndpoints } from '@safety/core/emergencies/endpoints';
 import { ownSafetyEndpoint } from '@safety/core/protocol/sync';
 import { HOUR_MS } from '@safety/core/time';
+import { handleEndpoint } from '../engine/endpoint-handler';
 import type { Engine } from '../engine/engine';
 import type { Feature } from '../engine/feature';
 import { observeRecords } from '../engine/writes/handlers';
-import { handleEndpoint } from '../http/endpoints';
 import { confirmArrival, reportPosition, updateEmergency } from './commands';
+import { createEmergencyComposers } from './compose-messages';
 import { readCover } from './cover';
+import { emergencyDataRules } from './data-rules';
 import { emergencyDeadlines, resumeLadder } from './escalation';
 import { acknowledgeEmergency } from './lifecycle';
 import { readOwnSafetyRecords } from './own-safety';
@@ -14,6 +16,7 @@ import { resetPins, setPins } from './pins/commands';
 import { listPositionDisclosures, purgeExpiredPositions } from './privacy';
 import { readReadiness } from './readiness';
 import { addTimelineEntry } from './timeline';
+import { announceEmergencies, createEmergencyWebhookComposer } from './webhooks';
 
 const acknowledgeThroughAlert = observeRecords('alert', async (tx, changes) => {
   for (const { previous, current: alert } of changes) {
@@ -42,6 +45,9 @@ const rerouteOnDeactivation = observeRecords('user', async (tx, changes) => {
 
 export function createEmergenciesFeature(engine: Engine): Feature {
   return {
+    ...emergencyDataRules,
+    messageComposers: createEmergencyComposers(engine),
+    webhookComposers: [createEmergencyWebhookComposer(engine)],
     commands: [updateEmergency, confirmArrival, reportPosition, setPins, resetPins],
     endpoints: [
       handleEndpoint(ownSafetyEndpoint, ({ viewer }) => readOwnSafetyRecords(engine, viewer)),
@@ -62,7 +68,7 @@ export function createEmergenciesFeature(engine: Engine): Feature {
     loops: [
       { name: 'emergency position purge', intervalMs: HOUR_MS, runPass: () => purgeExpiredPositions(engine) },
     ],
-    observers: [acknowledgeThroughAlert, rerouteOnDeactivation],
+    observers: [acknowledgeThroughAlert, rerouteOnDeactivation, announceEmergencies],
     deadlines: [emergencyDeadlines],
   };
 }

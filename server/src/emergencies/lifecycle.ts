@@ -45,7 +45,7 @@ export async function openEmergency(tx: Transaction, fields: NewEmergency): Prom
     supersededById: null,
     timeline: [createTimelineEntry(tx, { event: 'opened', at: openedAt })],
     omittedEntryCount: 0,
-    deadlineAt: null,
+    deadlineAt: tx.timestamp,
     ...getPositionFields(position),
   };
   return advanceLadder(tx, tx.insert('emergency', emergency));

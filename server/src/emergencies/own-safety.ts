@@ -1,4 +1,4 @@
-import { EMERGENCY_SOURCE_TYPES } from '@safety/core/emergencies/source-types';
+import { EMERGENCY_SOURCE_TYPES } from '@safety/core/emergency-sources';
 import type { Change } from '@safety/core/protocol/sync';
 import { redactRecord } from '@safety/core/records';
 import { getUrgentTopic, getUserTopic } from '@safety/core/topics';

@@ -1,3 +1,4 @@
+import { getCommand } from '@safety/core/commands';
 import { HEARTBEAT_INTERVAL_MS } from '@safety/core/protocol/sync';
 import { presentRecord, type RecordOf, type RecordType } from '@safety/core/records';
 import { HOUR_MS, SECOND_MS } from '@safety/core/time';
@@ -105,7 +106,10 @@ export class Engine {
   }
 
   register(feature: Feature): void {
+    // An unregistered command would be missing from the audit log's wording and from clients' outboxes.
+    for (const { command } of feature.commands ?? []) getCommand(command.name);
     this.features.push(feature);
+    Object.assign(this.database.visibilityRules, feature.visibility);
     if (feature.preload) this.#reactions.preloads.push(feature.preload);
     this.#reactions.observers.push(...(feature.observers ?? []));
     this.#reactions.deadlineHandlers.push(...(feature.deadlines ?? []));

@@ -1,4 +1,4 @@
-import { formatAuditAction } from '@safety/core/history/audit-actions';
+import { formatAuditAction } from '@safety/core/audit-labels';
 import type { AuditQuery } from '@safety/core/history/endpoints';
 import type { AuditEntry } from '@safety/core/history/reports';
 import { listAuditEntries } from '../history/list-audit-entries';

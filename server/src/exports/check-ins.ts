@@ -8,6 +8,7 @@ import type { Viewer } from '@safety/core/viewer';
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { Connection } from '../database/connection';
+import { matchPersonalRows } from '../database/visibility';
 import { createPage, matchAll, matchTimeSpan } from '../history/query-parts';
 import { streamCsv, type CsvColumn } from './csv';
 import { readPages, type RunRead } from './pages';
@@ -51,20 +52,26 @@ const EVENT_SOURCES = [
 
 /** The events of the viewer's own timers and of the teams that they manage, newest first. */
 async function listTimerEvents(
-  { db }: Connection,
+  connection: Connection,
   viewer: Viewer,
   query: CheckInQuery,
   { limit, cursor }: PageRequest,
 ): Promise<ResultPage<TimerEvent>> {
   const [cursorTime, cursorId] = cursor?.split(' ') ?? [];
-  const timerCondition = matchAll([
-    sql`(user_id = ${viewer.userId} OR team_ids && ${viewer.managedTeamIds}::uuid[])`,
-    query.teamId && sql`${query.teamId} = ANY(team_ids)`,
-  ]);
+  const matchingTimer = connection
+    .selectVisible(viewer, 'safetyTimer')
+    .select(sql`true`.as('isMatch'))
+    .where(
+      matchAll([
+        sql`id = timer_id`,
+        matchPersonalRows(viewer),
+        query.teamId && sql`${query.teamId} = ANY(team_ids)`,
+      ]),
+    );
   const eventCondition = matchAll([
     sql`org_id = ${viewer.orgId}`,
     // Given a join instead of this subquery, PostgreSQL sorts all remaining events for every page.
-    sql`(SELECT ${timerCondition} FROM safety_timers WHERE org_id = events.org_id AND id = timer_id)`,
+    sql`${matchingTimer}`,
     matchTimeSpan('receivedAt', query),
     query.userId && sql`user_id = ${query.userId}`,
     cursor && sql`received_at <= ${cursorTime} AND (received_at, event_id) < (${cursorTime}, ${cursorId})`,
@@ -79,7 +86,7 @@ async function listTimerEvents(
     SELECT safety_timers.*, event, event_id, issued_at, received_at
     FROM (${sql.join(scans, sql` UNION ALL `)}) AS events
       JOIN safety_timers ON safety_timers.org_id = events.org_id AND id = timer_id
-    ${pageClause}`.execute(db);
+    ${pageClause}`.execute(connection.db);
   const events = rows.map(({ event, eventId, issuedAt, receivedAt, ...timer }) => ({
     id: `${receivedAt} ${eventId}`,
     event,

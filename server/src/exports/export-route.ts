@@ -1,10 +1,11 @@
+import { once } from 'node:events';
+import { Readable } from 'node:stream';
+import type { TaskName } from '@safety/core/audit-labels';
 import { getExportPath, type ExportFormat, type ExportKind } from '@safety/core/exports/formats';
 import { parseInput } from '@safety/core/problem';
 import type { Role } from '@safety/core/viewer';
-import { attempt, camelCase, noop } from 'es-toolkit';
+import { attempt, noop } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
-import { once } from 'node:events';
-import { Readable } from 'node:stream';
 import { z } from 'zod';
 import { assertRole } from '../engine/auth/viewers';
 import type { Engine } from '../engine/engine';
@@ -29,6 +30,7 @@ export const timeZoneField = {
 
 interface ExportDefinition<Query> {
   kind: ExportKind;
+  taskName: TaskName;
   format: ExportFormat;
   summary: string;
   roles: readonly Role[];
@@ -39,14 +41,14 @@ interface ExportDefinition<Query> {
 export function registerExportRoute<Query>(
   app: FastifyInstance,
   engine: Engine,
-  { kind, format, streamText, ...route }: ExportDefinition<Query>,
+  { kind, taskName, format, streamText, ...route }: ExportDefinition<Query>,
 ): void {
   const schema = describeRoute({ ...route, response: z.file().mime(MEDIA_TYPES[format]) });
   app.get(getExportPath(kind, format), { schema, exposeHeadRoute: false }, async (request, reply) => {
     const { orgId, userId } = await authenticateRequest(engine, request, route.roles);
     const query = parseInput(route.query, request.query);
     await engine.writer.runTask(orgId, 'routine', {
-      audit: { userId, command: `exports.${camelCase(kind)}`, recordType: 'org', recordId: orgId },
+      audit: { userId, command: taskName, recordType: 'org', recordId: orgId },
       run: noop,
     });
 

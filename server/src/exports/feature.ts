@@ -3,7 +3,7 @@ import { EXPORT_FORMATS } from '@safety/core/exports/formats';
 import { auditQuerySchema, emergencyQuerySchema, HISTORY_ROLES } from '@safety/core/history/endpoints';
 import { incidentQuerySchema } from '@safety/core/incidents/endpoints';
 import { ROLES } from '@safety/core/viewer';
-import type { FeatureFactory } from '../engine/feature';
+import { NO_DATA_RULES, type FeatureFactory } from '../engine/feature';
 import { streamAuditCsv } from './audit-log';
 import { checkInQuerySchema, streamCheckInCsv } from './check-ins';
 import { streamEmergencyCsv } from './emergencies';
@@ -12,10 +12,12 @@ import { INCIDENT_EXPORTERS } from './incidents';
 import { musterExportQuerySchema, streamMusterCsv } from './musters';
 
 export const createExportsFeature: FeatureFactory = (engine) => ({
+  ...NO_DATA_RULES,
   registerRoutes(app) {
     for (const format of EXPORT_FORMATS.incidents) {
       registerExportRoute(app, engine, {
         kind: 'incidents',
+        taskName: 'exports.incidents',
         format,
         summary: 'Export the incidents that the caller may see',
         roles: ROLES,
@@ -25,6 +27,7 @@ export const createExportsFeature: FeatureFactory = (engine) => ({
     }
     registerExportRoute(app, engine, {
       kind: 'check-ins',
+      taskName: 'exports.checkIns',
       format: 'csv',
       summary: 'Export the safety timer events of the caller and of the teams that they manage',
       roles: ROLES,
@@ -33,6 +36,7 @@ export const createExportsFeature: FeatureFactory = (engine) => ({
     });
     registerExportRoute(app, engine, {
       kind: 'musters',
+      taskName: 'exports.musters',
       format: 'csv',
       summary:
         'Export the musters and check-in requests of the teams that the caller manages, one row per person',
@@ -42,6 +46,7 @@ export const createExportsFeature: FeatureFactory = (engine) => ({
     });
     registerExportRoute(app, engine, {
       kind: 'emergencies',
+      taskName: 'exports.emergencies',
       format: 'csv',
       summary: 'Export the emergencies that alerted the caller or concern people they manage',
       roles: HISTORY_ROLES,
@@ -50,6 +55,7 @@ export const createExportsFeature: FeatureFactory = (engine) => ({
     });
     registerExportRoute(app, engine, {
       kind: 'audit-log',
+      taskName: 'exports.auditLog',
       format: 'csv',
       summary: 'Export the audit log',
       roles: ['admin'],

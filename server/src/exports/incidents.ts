@@ -19,11 +19,7 @@ async function* readIncidentPages<Item>(
   do {
     const { items, hasMore, categories } = await runRead(async (connection, viewer) => ({
       ...(await listIncidents(connection, viewer, query, request)),
-      categories: await connection.db
-        .selectFrom('categories')
-        .selectAll()
-        .where('orgId', '=', viewer.orgId)
-        .execute(),
+      categories: await connection.selectVisible(viewer, 'category').selectAll().execute(),
     }));
     const categoriesById = keyBy(categories, ({ id }) => id);
     yield items.map((incident) => {

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { ImportEntry } from '../imports/importer';
+import type { ImportEntry } from './import-entry';
 import { truncateText } from './truncate-text';
 
 const MAX_QUOTED_LENGTH = 60;

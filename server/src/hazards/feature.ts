@@ -1,5 +1,5 @@
 import { DAY_MS, SECOND_MS } from '@safety/core/time';
-import type { FeatureFactory } from '../engine/feature';
+import { NO_DATA_RULES, type FeatureFactory } from '../engine/feature';
 import { OutboundHttp } from '../outbound/outbound-http';
 import { purgeUnusedMessages } from './chains/purge-messages';
 import { createFeedEndpoints } from './feeds/endpoints';
@@ -9,6 +9,7 @@ export const createHazardsFeature: FeatureFactory = (engine) => {
   const http = new OutboundHttp(engine.settings.ALLOWED_PRIVATE_RANGES);
   const poller = new FeedPoller(engine, http);
   return {
+    ...NO_DATA_RULES,
     endpoints: createFeedEndpoints(engine, http, poller),
     importerLoaders: { hazards: async () => (await import('./importer')).hazardImporter },
     loops: [

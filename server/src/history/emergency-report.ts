@@ -4,9 +4,7 @@ import { managesAnyTeam, type Viewer } from '@safety/core/viewer';
 import { sql } from 'kysely';
 import type { Connection } from '../database/connection';
 import { createNotFoundProblem } from '../engine/writes/transaction';
-import { buildEmergencyCondition } from './emergency-condition';
 import { readEmergencySummaries } from './list-emergencies';
-import { matchAll } from './query-parts';
 
 /** Once the emergency is closed, only the subject's managers get its position. */
 export async function readEmergencyReport(
@@ -15,20 +13,19 @@ export async function readEmergencyReport(
   id: string,
 ): Promise<EmergencyReport> {
   const { db } = connection;
-  const condition = matchAll([buildEmergencyCondition(viewer), sql`id = ${id}`]);
+  const query = connection.selectVisible(viewer, 'emergency').where('id', '=', id);
   const [[summary], emergency] = await Promise.all([
-    readEmergencySummaries(connection, condition),
-    db.selectFrom('emergencies').selectAll().where(condition).executeTakeFirst(),
+    readEmergencySummaries(connection, query),
+    query.selectAll().executeTakeFirst(),
   ]);
   if (!summary || !emergency) throw createNotFoundProblem('emergency');
 
   const [subject, alerts] = await Promise.all([
-    db
-      .selectFrom('users')
+    connection
+      .selectVisible(viewer, 'user')
       .select('teamIds')
-      .where('orgId', '=', viewer.orgId)
       .where('id', '=', emergency.subjectId)
-      .executeTakeFirstOrThrow(),
+      .executeTakeFirst(),
     db
       .selectFrom('alerts')
       .selectAll()
@@ -39,6 +36,6 @@ export async function readEmergencyReport(
       .orderBy(sql`kind = 'all_clear'`)
       .execute(),
   ]);
-  const isManager = managesAnyTeam(viewer, subject.teamIds);
+  const isManager = managesAnyTeam(viewer, subject?.teamIds ?? []);
   return { summary, emergency: isManager ? emergency : redactRecord(viewer, 'emergency', emergency), alerts };
 }

@@ -2,8 +2,8 @@ import { historyEndpoints } from '@safety/core/history/endpoints';
 import { toTimestamp } from '@safety/core/time';
 import type { Viewer } from '@safety/core/viewer';
 import type { Connection } from '../database/connection';
-import type { FeatureFactory } from '../engine/feature';
-import { handleEndpoint } from '../http/endpoints';
+import { handleEndpoint } from '../engine/endpoint-handler';
+import { NO_DATA_RULES, type FeatureFactory } from '../engine/feature';
 import { readEmergencyReport } from './emergency-report';
 import { readIncidentFigures } from './incident-figures';
 import { listAuditEntries } from './list-audit-entries';
@@ -22,6 +22,7 @@ export const createHistoryFeature: FeatureFactory = ({ database, clock }) => {
   }
 
   return {
+    ...NO_DATA_RULES,
     endpoints: [
       handleEndpoint(historyEndpoints.getIncidentFigures, ({ viewer, query }) =>
         runRead(readIncidentFigures, viewer, query),

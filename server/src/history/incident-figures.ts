@@ -7,9 +7,10 @@ import type { Viewer } from '@safety/core/viewer';
 import { compact, orderBy, sumBy } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { Connection } from '../database/connection';
+import type { VisibleQuery } from '../database/visibility';
 import { buildIncidentCondition } from '../incidents/incident-condition';
-import { matchAll, matchTimeSpan } from './query-parts';
 import { formatCountColumns } from './count-columns';
+import { matchAll, matchTimeSpan } from './query-parts';
 
 type FiguresQuery = Pick<IncidentQuery, 'since' | 'until' | 'country' | 'category'>;
 
@@ -40,10 +41,14 @@ function selectMonthlyCounts(
   return sql`SELECT month, country, category_id, ${COUNT_NAMES} FROM incident_counts WHERE ${condition}`;
 }
 
-function selectIncidents(viewer: Viewer, query: FiguresQuery, interval: Interval): RawBuilder<unknown> {
+function selectIncidents(
+  visibleIncidents: VisibleQuery<'incident'>,
+  query: FiguresQuery,
+  interval: Interval,
+): RawBuilder<unknown> {
   return sql`
     SELECT date_trunc(${interval}, occurred_at), coalesce(country_code, ${AT_SEA}), category_id, ${COUNT_INCREMENTS}
-    FROM incidents WHERE ${buildIncidentCondition(viewer, { ...query, status: ['verified'] })}`;
+    FROM ${visibleIncidents.selectAll()} AS incidents WHERE ${buildIncidentCondition({ ...query, status: ['verified'] })}`;
 }
 
 function sortBreakdown(breakdown: Breakdown): Breakdown {
@@ -56,7 +61,7 @@ function sortBreakdown(breakdown: Breakdown): Breakdown {
 
 /** Whole months come from `incident_counts`, so at most about 3 months of `incidents` are scanned. */
 export async function readIncidentFigures(
-  { db }: Connection,
+  connection: Connection,
   viewer: Viewer,
   query: FiguresQuery,
 ): Promise<IncidentFigures> {
@@ -65,14 +70,16 @@ export async function readIncidentFigures(
     interval === 'month' ? splitAtMonths(query) : { wholeMonths: null, remainders: [query] };
   const sources = compact([
     wholeMonths && selectMonthlyCounts(viewer.orgId, { ...query, ...wholeMonths }),
-    ...remainders.map((span) => selectIncidents(viewer, { ...query, ...span }, interval)),
+    ...remainders.map((span) =>
+      selectIncidents(connection.selectVisible(viewer, 'incident'), { ...query, ...span }, interval),
+    ),
   ]);
   const { rows } = await sql<GroupRow>`
     SELECT period, country, category_id, sum(incident_count) AS count, ARRAY[${PARTY_SUMS}]::int[] AS party_counts
     FROM (${sql.join(sources, sql` UNION ALL `)}) AS counts(period, country, category_id, ${COUNT_NAMES})
     GROUP BY GROUPING SETS (period, country, category_id)
     HAVING sum(incident_count) > 0
-    ORDER BY period`.execute(db);
+    ORDER BY period`.execute(connection.db);
 
   const periods = rows.flatMap(({ period, ...row }) => (period ? [{ ...row, period }] : []));
   const getBreakdown = (dimension: 'country' | 'categoryId'): Breakdown =>

@@ -4,7 +4,8 @@ import type { RecordType } from '@safety/core/records';
 import type { Viewer } from '@safety/core/viewer';
 import { sql } from 'kysely';
 import type { Connection } from '../database/connection';
-import { createPage, matchAll, matchTimeSpan, type Condition } from './query-parts';
+import type { Condition } from '../database/visibility';
+import { createPage, matchAll, matchTimeSpan } from './query-parts';
 import { buildReceiptCondition } from './receipt-condition';
 
 /** The action on one of these is its content, such as `help` or `exit`, which an admin may not read. */

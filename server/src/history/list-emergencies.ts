@@ -3,15 +3,13 @@ import type { EmergencySummary } from '@safety/core/history/reports';
 import type { Viewer } from '@safety/core/viewer';
 import { sql } from 'kysely';
 import type { Connection } from '../database/connection';
-import { buildEmergencyCondition } from './emergency-condition';
-import { createPage, matchAll, matchTimeSpan, matchWords, type Condition } from './query-parts';
+import type { Condition, VisibleQuery } from '../database/visibility';
+import { createPage, matchAll, matchTimeSpan, matchWords } from './query-parts';
 
 const IS_DRILL = sql`(emergencies.drill OR emergencies.outcome IS NOT DISTINCT FROM 'drill')`;
 
-/** The rows of `emergencies` that match `query` and that `viewer` may read. */
-export function buildEmergencyFilter(viewer: Viewer, query: EmergencyQuery): Condition {
+function buildEmergencyFilter(query: EmergencyQuery): Condition {
   return matchAll([
-    buildEmergencyCondition(viewer),
     matchTimeSpan('emergencies.openedAt', query),
     matchWords('emergencies.subjectName', query.text),
     query.kind && sql`emergencies.kind = ${query.kind}`,
@@ -23,7 +21,7 @@ export function buildEmergencyFilter(viewer: Viewer, query: EmergencyQuery): Con
 /** Newest first. A null `limit` reads every match. */
 export async function readEmergencySummaries(
   { db }: Connection,
-  condition: Condition,
+  emergencies: VisibleQuery<'emergency'>,
   limit: number | null = null,
 ): Promise<EmergencySummary[]> {
   // The limit applies before the join, so that only the timelines of one page are decompressed.
@@ -33,7 +31,7 @@ export async function readEmergencySummaries(
       CASE WHEN entry IS NOT NULL
         THEN greatest(0, extract(epoch FROM (entry ->> 'at')::timestamptz - opened_at) * 1000)::bigint
       END AS time_to_acknowledge_ms
-    FROM (SELECT * FROM emergencies WHERE ${condition} ORDER BY opened_at DESC, id DESC LIMIT ${limit}) AS emergencies,
+    FROM (SELECT * FROM ${emergencies.selectAll()} AS emergencies ORDER BY opened_at DESC, id DESC LIMIT ${limit}) AS emergencies,
       jsonb_path_query_first(timeline::jsonb, '$[*] ? (@.event == "acknowledged")') AS entry
     ORDER BY opened_at DESC, id DESC`.execute(db);
   return rows;
@@ -45,11 +43,10 @@ export async function listEmergencies(
   query: EmergencyQuery,
   { limit, cursor }: PageRequest,
 ): Promise<ResultPage<EmergencySummary>> {
+  const visible = connection.selectVisible(viewer, 'emergency');
   const condition = matchAll([
-    buildEmergencyFilter(viewer, query),
-    cursor &&
-      sql`(opened_at, id) < (
-        SELECT opened_at, id FROM emergencies WHERE ${buildEmergencyCondition(viewer)} AND id = ${cursor})`,
+    buildEmergencyFilter(query),
+    cursor && sql`(opened_at, id) < ${visible.select(['openedAt', 'id']).where('id', '=', cursor)}`,
   ]);
-  return createPage(await readEmergencySummaries(connection, condition, limit + 1), limit);
+  return createPage(await readEmergencySummaries(connection, visible.where(condition), limit + 1), limit);
 }

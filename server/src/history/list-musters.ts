@@ -5,11 +5,15 @@ import type { Viewer } from '@safety/core/viewer';
 import { compact } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Connection } from '../database/connection';
-import { createPage, matchAll, matchTimeSpan, matchWords, type Condition } from './query-parts';
-import { buildRequestCondition, buildResponseCondition, buildRosterCondition } from './request-condition';
+import type { Condition, VisibleQuery } from '../database/visibility';
+import { createPage, matchAll, matchTimeSpan, matchWords } from './query-parts';
 
 /** The rows of each table that a summary counts. */
-export type MusterScope = Record<'requests' | 'rosters' | 'responses', Condition>;
+export interface MusterScope {
+  requests: VisibleQuery<'request'>;
+  rosters: VisibleQuery<'roster'>;
+  responses: VisibleQuery<'response'>;
+}
 
 /** SQL counts the people who answered once. The rest need core's rules, and are in `histories`. */
 interface SummaryRow extends Omit<MusterSummary, 'accountedCount' | 'timeToAccountMs'> {
@@ -18,10 +22,8 @@ interface SummaryRow extends Omit<MusterSummary, 'accountedCount' | 'timeToAccou
   histories: Answer[][] | null;
 }
 
-/** The rows of `requests` that match `query` and that `viewer` may read. */
-export function buildMusterFilter(viewer: Viewer, query: MusterQuery): Condition {
+function buildMusterFilter(query: MusterQuery): Condition {
   return matchAll([
-    buildRequestCondition(viewer),
     matchTimeSpan('requests.createdAt', query),
     matchWords('requests.message', query.text),
     query.kind && sql`requests.kind = ${query.kind}`,
@@ -31,8 +33,13 @@ export function buildMusterFilter(viewer: Viewer, query: MusterQuery): Condition
 }
 
 /** Counts only the people of the teams that `viewer` manages. */
-export function buildManagerScope(viewer: Viewer, requests: Condition): MusterScope {
-  return { requests, rosters: buildRosterCondition(viewer), responses: buildResponseCondition(viewer) };
+export function buildManagerScope(connection: Connection, viewer: Viewer): MusterScope {
+  const managedTeamIds = sql<string[]>`${viewer.managedTeamIds}::uuid[]`;
+  return {
+    requests: connection.selectVisible(viewer, 'request').where('teamIds', '&&', managedTeamIds),
+    rosters: connection.selectVisible(viewer, 'roster'),
+    responses: connection.selectVisible(viewer, 'response').where('rosterTeamIds', '&&', managedTeamIds),
+  };
 }
 
 function toSummary({ safeCount, lastSafeAt, histories, ...request }: SummaryRow): MusterSummary {
@@ -54,24 +61,23 @@ export async function readMusterSummaries(
   scope: MusterScope,
   limit: number | null = null,
 ): Promise<MusterSummary[]> {
-  const isOwnRoster = sql`rosters.request_id = requests.id AND ${scope.rosters}`;
+  const rosters = scope.rosters.select('members').where(sql<boolean>`request_id = requests.id`);
   // A person can be on several rosters of one request, but expanding a roster is slow.
   const totalCount = sql`CASE WHEN cardinality(team_ids) = 1
-    THEN (SELECT coalesce(sum(json_array_length(members)), 0) FROM rosters WHERE ${isOwnRoster})
-    ELSE (SELECT count(DISTINCT member ->> 'userId') FROM rosters, json_array_elements(members) AS member
-      WHERE ${isOwnRoster})
+    THEN (SELECT coalesce(sum(json_array_length(members)), 0) FROM ${rosters} AS rosters)
+    ELSE (SELECT count(DISTINCT member ->> 'userId') FROM ${rosters} AS rosters, json_array_elements(members) AS member)
     END`;
   const { rows } = await sql<SummaryRow>`
     SELECT id, kind, message, drill, team_ids, created_by_name, created_at, closed_at,
       ${totalCount} AS total_count, answers.*
-    FROM (SELECT * FROM requests WHERE ${scope.requests} ORDER BY created_at DESC, id DESC LIMIT ${limit}) AS requests,
+    FROM (SELECT * FROM ${scope.requests.selectAll()} AS requests ORDER BY created_at DESC, id DESC LIMIT ${limit}) AS requests,
       LATERAL (
         SELECT count(*) FILTER (WHERE is_safe AND is_only_answer) AS safe_count,
           max(at) FILTER (WHERE is_safe AND is_only_answer) AS last_safe_at,
           jsonb_agg(history) FILTER (WHERE NOT is_only_answer) AS histories
         FROM (
           SELECT at, history, answer = 'ok' AND NOT late AS is_safe, jsonb_array_length(history) = 1 AS is_only_answer
-          FROM responses WHERE request_id = requests.id AND ${scope.responses}
+          FROM ${scope.responses.selectAll()} AS responses WHERE request_id = requests.id
         ) AS responses
       ) AS answers
     ORDER BY created_at DESC, id DESC`.execute(db);
@@ -84,14 +90,13 @@ export async function listMusters(
   query: MusterQuery,
   { limit, cursor }: PageRequest,
 ): Promise<ResultPage<MusterSummary>> {
-  const condition = matchAll([
-    buildMusterFilter(viewer, query),
-    cursor &&
-      sql`(created_at, id) < (
-        SELECT created_at, id FROM requests WHERE ${buildRequestCondition(viewer)} AND id = ${cursor})`,
-  ]);
-  return createPage(
-    await readMusterSummaries(connection, buildManagerScope(viewer, condition), limit + 1),
-    limit,
+  const scope = buildManagerScope(connection, viewer);
+  const requests = scope.requests.where(
+    matchAll([
+      buildMusterFilter(query),
+      cursor &&
+        sql`(created_at, id) < ${scope.requests.select(['createdAt', 'id']).where('id', '=', cursor)}`,
+    ]),
   );
+  return createPage(await readMusterSummaries(connection, { ...scope, requests }, limit + 1), limit);
 }

@@ -3,12 +3,9 @@ import { BOARD_GROUPS, buildBoard, listBoardMembers } from '@safety/core/musters
 import { redactRecord } from '@safety/core/records';
 import type { Viewer } from '@safety/core/viewer';
 import { sortBy } from 'es-toolkit';
-import { sql } from 'kysely';
 import type { Connection } from '../database/connection';
 import { createNotFoundProblem } from '../engine/writes/transaction';
 import { buildManagerScope, readMusterSummaries } from './list-musters';
-import { matchAll } from './query-parts';
-import { buildRequestCondition } from './request-condition';
 
 /** Covers the people of the teams that `viewer` manages, as their live board does. */
 export async function readMusterReport(
@@ -17,22 +14,18 @@ export async function readMusterReport(
   id: string,
 ): Promise<MusterReport> {
   const { db } = connection;
-  const scope = buildManagerScope(viewer, matchAll([buildRequestCondition(viewer), sql`id = ${id}`]));
+  const scope = buildManagerScope(connection, viewer);
+  const requests = scope.requests.where('id', '=', id);
   const [[summary], request] = await Promise.all([
-    readMusterSummaries(connection, scope),
-    db.selectFrom('requests').selectAll().where(scope.requests).executeTakeFirst(),
+    readMusterSummaries(connection, { ...scope, requests }),
+    requests.selectAll().executeTakeFirst(),
   ]);
   if (!summary || !request) throw createNotFoundProblem('request');
 
   const [rosters, responses, visitors, alerts] = await Promise.all([
-    db.selectFrom('rosters').select('members').where(scope.rosters).where('requestId', '=', id).execute(),
-    db.selectFrom('responses').selectAll().where(scope.responses).where('requestId', '=', id).execute(),
-    db
-      .selectFrom('visitors')
-      .selectAll()
-      .where('orgId', '=', viewer.orgId)
-      .where('requestId', '=', id)
-      .execute(),
+    scope.rosters.select('members').where('requestId', '=', id).execute(),
+    scope.responses.selectAll().where('requestId', '=', id).execute(),
+    connection.selectVisible(viewer, 'visitor').selectAll().where('requestId', '=', id).execute(),
     db
       .selectFrom('alerts')
       .select(['recipientId', 'createdAt', 'notifiedAt'])

@@ -2,9 +2,8 @@ import type { ResultPage } from '@safety/core/history/endpoints';
 import type { TimeSpan } from '@safety/core/history/periods';
 import { buildSearchPatterns } from '@safety/core/search';
 import { compact } from 'es-toolkit';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
-
-export type Condition = RawBuilder<SqlBool>;
+import { sql } from 'kysely';
+import type { Condition } from '../database/visibility';
 
 /** The conjunction of the truthy `conditions`. */
 export function matchAll(conditions: (Condition | false | '' | undefined)[]): Condition {

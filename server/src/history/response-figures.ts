@@ -7,13 +7,10 @@ import type {
 import { chooseInterval, getPeriod, type TimeSpan } from '@safety/core/history/periods';
 import type { Viewer } from '@safety/core/viewer';
 import { groupBy, isNotNil, median, partition, sortBy } from 'es-toolkit';
-import { sql } from 'kysely';
 import type { Connection } from '../database/connection';
-import { buildEmergencyCondition, buildOthersEmergencyCondition } from './emergency-condition';
 import { readEmergencySummaries } from './list-emergencies';
 import { buildManagerScope, readMusterSummaries, type MusterScope } from './list-musters';
-import { matchAll, matchTimeSpan, type Condition } from './query-parts';
-import { buildRequestCondition } from './request-condition';
+import { matchTimeSpan } from './query-parts';
 
 function summarizeDurations(durationsMs: (number | null)[]): DurationStatistics {
   const sorted = durationsMs.filter(isNotNil).sort((first, second) => first - second);
@@ -47,11 +44,16 @@ export async function readEmergencyFigures(
   viewer: Viewer,
   span: TimeSpan,
 ): Promise<ResponseFigures<EmergencyStatistics>> {
-  const scope =
-    viewer.role === 'admin' ? buildOthersEmergencyCondition(viewer) : buildEmergencyCondition(viewer);
+  const emergencyQuery =
+    viewer.role === 'admin'
+      ? connection.db
+          .selectFrom('emergencies')
+          .where('orgId', '=', viewer.orgId)
+          .where('subjectId', '<>', viewer.userId)
+      : connection.selectVisible(viewer, 'emergency');
   const interval = chooseInterval(span);
   return buildFigures(
-    await readEmergencySummaries(connection, matchAll([scope, matchTimeSpan('openedAt', span)])),
+    await readEmergencySummaries(connection, emergencyQuery.where(matchTimeSpan('openedAt', span))),
     ({ openedAt }) => getPeriod(openedAt, interval),
     (emergencies) => ({
       ...summarizeDurations(emergencies.map(({ timeToAcknowledgeMs }) => timeToAcknowledgeMs)),
@@ -61,10 +63,14 @@ export async function readEmergencyFigures(
   );
 }
 
-function buildMusterScope(viewer: Viewer): MusterScope {
-  if (viewer.role !== 'admin') return buildManagerScope(viewer, buildRequestCondition(viewer));
-  const isInOrg: Condition = sql`org_id = ${viewer.orgId}`;
-  return { requests: isInOrg, rosters: isInOrg, responses: isInOrg };
+function buildMusterScope(connection: Connection, viewer: Viewer): MusterScope {
+  if (viewer.role !== 'admin') return buildManagerScope(connection, viewer);
+  const { db } = connection;
+  return {
+    requests: db.selectFrom('requests').where('orgId', '=', viewer.orgId),
+    rosters: db.selectFrom('rosters').where('orgId', '=', viewer.orgId),
+    responses: db.selectFrom('responses').where('orgId', '=', viewer.orgId),
+  };
 }
 
 /** An admin's figures cover the organization; a manager's, their teams. Check-ins are not counted. */
@@ -73,8 +79,8 @@ export async function readMusterFigures(
   viewer: Viewer,
   span: TimeSpan,
 ): Promise<ResponseFigures<DurationStatistics>> {
-  const scope = buildMusterScope(viewer);
-  const requests = matchAll([scope.requests, sql`kind = 'muster'`, matchTimeSpan('createdAt', span)]);
+  const scope = buildMusterScope(connection, viewer);
+  const requests = scope.requests.where('kind', '=', 'muster').where(matchTimeSpan('createdAt', span));
   const interval = chooseInterval(span);
   return buildFigures(
     await readMusterSummaries(connection, { ...scope, requests }),

@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 import websocket from '@fastify/websocket';
 import { Problem } from '@safety/core/problem';
-import { HEADERS } from '@safety/core/protocol/headers';
+import { HEADERS } from '@safety/core/headers';
 import { MINUTE_MS } from '@safety/core/time';
 import Fastify, {
   LogController,

@@ -1,7 +1,7 @@
 import { isUrgentLane, LANES } from '@safety/core/command-definition';
 import { idSchema } from '@safety/core/fields';
 import { parseInput, Problem } from '@safety/core/problem';
-import { HEADERS, queuedForHeaderSchema } from '@safety/core/protocol/headers';
+import { HEADERS, queuedForHeaderSchema } from '@safety/core/headers';
 import {
   MAX_WRITES_PER_REQUEST,
   writeRequestSchema,

@@ -1,39 +1,9 @@
-import type { Endpoint } from '@safety/core/endpoint-definition';
 import { parseInput } from '@safety/core/problem';
-import type { Viewer } from '@safety/core/viewer';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import type { z } from 'zod';
+import type { FastifyInstance } from 'fastify';
+import type { EndpointHandler } from '../engine/endpoint-handler';
 import type { Engine } from '../engine/engine';
 import { authenticateRequest } from './authentication';
 import { describeRoute } from './openapi';
-
-export interface EndpointCall<Params, Query, Body> {
-  /** Not available on a public endpoint. */
-  viewer: Viewer;
-  params: Params;
-  query: Query;
-  body: Body;
-  request: FastifyRequest;
-  reply: FastifyReply;
-}
-
-export interface EndpointHandler<Params = unknown, Query = unknown, Body = unknown, Response = unknown> {
-  endpoint: Endpoint;
-  /** A `Buffer` is the response, already serialized. */
-  run(call: EndpointCall<Params, Query, Body>): Promise<Response | Buffer>;
-}
-
-export function handleEndpoint<
-  Params extends z.ZodType,
-  Query extends z.ZodType,
-  Body extends z.ZodType,
-  Response extends z.ZodType,
->(
-  endpoint: Endpoint<Params, Query, Body, Response>,
-  run: EndpointHandler<z.output<Params>, z.output<Query>, z.output<Body>, z.output<Response>>['run'],
-): EndpointHandler {
-  return { endpoint, run };
-}
 
 export function registerEndpoint(app: FastifyInstance, engine: Engine, handler: EndpointHandler): void {
   const { endpoint } = handler;

@@ -1,12 +1,13 @@
+import type { WebSocket } from '@fastify/websocket';
 import { parseInput, Problem } from '@safety/core/problem';
 import { liveHelloSchema, syncEndpoint, type LiveHello } from '@safety/core/protocol/sync';
 import { SECOND_MS } from '@safety/core/time';
 import { isJSON } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
-import type { WebSocket } from '@fastify/websocket';
+import { handleEndpoint } from '../engine/endpoint-handler';
 import type { Engine } from '../engine/engine';
 import { closeSocketWithError } from '../engine/live/subscriber';
-import { handleEndpoint, registerEndpoint } from './endpoints';
+import { registerEndpoint } from './endpoints';
 
 export const HELLO_TIMEOUT_MS = 20 * SECOND_MS;
 

@@ -4,8 +4,10 @@ import type { ImportProgress } from '@safety/core/imports/upload';
 import { Problem } from '@safety/core/problem';
 import { noop } from 'es-toolkit';
 import { OPERATOR_USER_ID } from '../accounts/organizations';
+import type { TaskAudit } from '../engine/writes/jobs';
 import type { ImportFile } from '../formats/files/import-file';
-import { loadImporter, type ImportContext, type ImportEntry, type Importer } from './importer';
+import type { ImportEntry } from '../formats/import-entry';
+import { loadImporter, type ImportContext, type Importer } from './importer';
 import { KeyIndex } from './key-index';
 
 /** An SOS waits for at most one chunk, which holds the organization's lock. */
@@ -109,7 +111,7 @@ export class ImportRun {
     if (entries.length === 0) return;
     const { engine, orgId, userId, dryRun } = this.context;
     const items = entries.map(({ item }) => item);
-    const audit = {
+    const audit: TaskAudit = {
       userId: userId ?? OPERATOR_USER_ID,
       command: `imports.${this.kind}`,
       recordType: 'org',

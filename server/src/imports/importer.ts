@@ -1,8 +1,9 @@
-import type { ImportKind, ImportOptions, ImportReport } from '@safety/core/imports/report';
+import type { ImportKind, ImportOptions } from '@safety/core/imports/report';
 import { invariant } from 'es-toolkit';
 import type { Engine } from '../engine/engine';
 import type { ReadTransaction } from '../engine/writes/transaction';
 import type { ImportFile } from '../formats/files/import-file';
+import type { ImportEntry } from '../formats/import-entry';
 import type { ImportPlan } from '../formats/import-plan';
 
 export interface ImportContext {
@@ -14,15 +15,6 @@ export interface ImportContext {
   isAdmin: boolean;
   options: ImportOptions;
 }
-
-/** `row` counts from 1: a sheet's row, or the number of a feature or an alert in its file. */
-export type ImportEntry<Item> =
-  | { row: number; item: Item; notes?: string[] }
-  /** A rejected row. */
-  | { row: number; reason: string }
-  /** Something left out on purpose. Notes with the same text are reported together. */
-  | { row: number | null; note: string }
-  | Partial<Pick<ImportReport, 'format' | 'mapping'>>;
 
 export interface Importer<Item = unknown> {
   /** Items per transaction, if they take longer to write than incidents. */

@@ -1,7 +1,8 @@
 import type { User } from '@safety/core/accounts/records';
-import type { Alert, AlertKind } from '@safety/core/alerts/records';
-import type { Incident } from '@safety/core/incidents/records';
+import type { AlertKind } from '@safety/core/alert-kinds';
+import type { Alert } from '@safety/core/alerts/records';
 import { canRaiseAlerts } from '@safety/core/incidents/alerting';
+import type { Incident } from '@safety/core/incidents/records';
 import { raiseAlert } from '../alerts/raise-alert';
 import { observeRecords } from '../engine/writes/handlers';
 import type { BatchCache, Transaction } from '../engine/writes/transaction';

@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import type { FeatureFactory } from '../engine/feature';
 import { alertAboutRetractions, alertAboutSevereReports, closeReviewAlerts } from './alerts';
 import { createDefaultCategories, saveCategory } from './categories';
+import { incidentDataRules } from './data-rules';
 import { createIncidentEndpoints } from './endpoints';
 import { createAddPhotoHandler } from './photos/add-photo';
 import { createOrphanCleanupLoop, createPhotoDeletionObserver } from './photos/orphan-cleanup';
@@ -9,10 +10,13 @@ import { PhotoFiles } from './photos/photo-files';
 import { registerPhotoRoute } from './photos/photo-route';
 import { deleteIncident, followReporterName, reportIncident } from './reports';
 import { addUpdate, correctIncident, reviewIncident } from './review';
+import { announceIncidents, incidentWebhookComposer } from './webhooks';
 
 export const createIncidentsFeature: FeatureFactory = (engine) => {
   const photoFiles = new PhotoFiles(join(engine.settings.DATA_DIR, 'photos'));
   return {
+    ...incidentDataRules,
+    webhookComposers: [incidentWebhookComposer],
     commands: [
       saveCategory,
       reportIncident,
@@ -29,6 +33,7 @@ export const createIncidentsFeature: FeatureFactory = (engine) => {
       alertAboutSevereReports,
       closeReviewAlerts,
       alertAboutRetractions,
+      announceIncidents,
       createPhotoDeletionObserver(photoFiles),
     ],
     loops: [createOrphanCleanupLoop(engine, photoFiles)],

@@ -1,7 +1,6 @@
 import type { IncidentQuery } from '@safety/core/incidents/endpoints';
 import { AT_SEA } from '@safety/core/incidents/filters';
 import { buildSearchPatterns } from '@safety/core/search';
-import type { Viewer } from '@safety/core/viewer';
 import { compact } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
@@ -19,18 +18,10 @@ function matchCountries(countries: string[] = []): RawBuilder<unknown> | null {
   return countries.includes(AT_SEA) ? sql`(${matchesCode} OR incidents.country_code IS NULL)` : matchesCode;
 }
 
-/**
- * The WHERE condition for the rows of `incidents` that match `query` and that `viewer` may see.
- * It states the audience of `incidentRecords.incident` in SQL. Rows still need `redactRecord`.
- */
-export function buildIncidentCondition(
-  viewer: Pick<Viewer, 'orgId' | 'userId' | 'role'>,
-  query: IncidentQuery,
-): RawBuilder<SqlBool> {
+/** The WHERE condition for the rows of `incidents` that match `query`. */
+export function buildIncidentCondition(query: IncidentQuery): RawBuilder<SqlBool> {
   const conditions = compact([
-    sql`incidents.org_id = ${viewer.orgId}`,
-    viewer.role !== 'manager' &&
-      sql`(incidents.status = 'verified' OR incidents.reporter_id = ${viewer.userId})`,
+    sql`true`,
     matchCountries(query.country),
     query.since && sql`incidents.occurred_at >= ${query.since}`,
     query.until && sql`incidents.occurred_at < ${query.until}`,

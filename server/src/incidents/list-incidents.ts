@@ -19,14 +19,20 @@ const RECORD_COLUMNS = sql.raw<Incident>(getSelectList('incident'));
 
 /** Selects one row beyond `limit`, which shows whether another page follows. */
 export function selectPage<Row>(
+  connection: Connection,
   columns: RawBuilder<Row>,
   viewer: Viewer,
   query: IncidentQuery,
   { limit, after }: PageRequest,
 ): RawBuilder<Row> {
   const followsCursor = after ? sql`AND (occurred_at, id) < (${after.occurredAt}, ${after.id})` : sql``;
+  const visibleIncidents = connection
+    .selectVisible(viewer, 'incident')
+    .selectAll()
+    .select(sql`xmin`.as('xmin'));
   return sql`
-    SELECT ${columns} FROM incidents WHERE ${buildIncidentCondition(viewer, query)} ${followsCursor}
+    SELECT ${columns} FROM ${visibleIncidents} AS incidents
+    WHERE ${buildIncidentCondition(query)} ${followsCursor}
     ORDER BY occurred_at DESC, id DESC LIMIT ${sql.lit(limit + 1)}`;
 }
 
@@ -37,7 +43,7 @@ export async function listIncidents(
   query: IncidentQuery,
   page: PageRequest,
 ): Promise<{ items: Incident[]; hasMore: boolean }> {
-  const { rows } = await selectPage(RECORD_COLUMNS, viewer, query, page).execute(connection.db);
+  const { rows } = await selectPage(connection, RECORD_COLUMNS, viewer, query, page).execute(connection.db);
   return {
     items: rows.slice(0, page.limit).map((row) => redactRecord(viewer, 'incident', row)),
     hasMore: rows.length > page.limit,

@@ -30,14 +30,16 @@ export function isFeedQuery(query: IncidentQuery, { limit }: PageRequest): boole
 
 /** Merges one scan of `incidents_by_country` per country, so that no rows are sorted. */
 function selectFeedPage<Row>(
+  connection: Connection,
   columns: RawBuilder<Row>,
   viewer: Viewer,
   query: IncidentQuery,
   page: PageRequest,
 ): RawBuilder<Row> {
-  if (!query.country || query.country.length <= 1) return selectPage(columns, viewer, query, page);
+  if (!query.country || query.country.length <= 1)
+    return selectPage(connection, columns, viewer, query, page);
   const scans = query.country.map(
-    (country) => sql`(${selectPage(columns, viewer, { ...query, country: [country] }, page)})`,
+    (country) => sql`(${selectPage(connection, columns, viewer, { ...query, country: [country] }, page)})`,
   );
   return sql`${sql.join(scans, sql` UNION ALL `)} ORDER BY "occurredAt" DESC, id DESC LIMIT ${sql.lit(page.limit + 1)}`;
 }
@@ -51,7 +53,7 @@ export async function readFeed(
   page: PageRequest,
 ): Promise<SerializedIncident[]> {
   async function readRows<Row>(columns: RawBuilder<Row>): Promise<Row[]> {
-    const compiled = selectFeedPage(columns, viewer, query, page).compile(connection.db);
+    const compiled = selectFeedPage(connection, columns, viewer, query, page).compile(connection.db);
     return (await connection.execute(getFeedStatement(compiled.sql), [...compiled.parameters])) as Row[];
   }
   const cachedIncidents = cache.getAll(viewer.orgId, await readRows(VERSION_COLUMNS));

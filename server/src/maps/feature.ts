@@ -1,7 +1,7 @@
 import { mapEndpoints } from '@safety/core/maps/endpoints';
-import type { FeatureFactory } from '../engine/feature';
+import { handleEndpoint } from '../engine/endpoint-handler';
+import { NO_DATA_RULES, type FeatureFactory } from '../engine/feature';
 import { findLocality, loadGeography } from '../geography/geography';
-import { handleEndpoint } from '../http/endpoints';
 import { registerBasemapRoutes } from './routes';
 import { openStreetArchive, type StreetArchive } from './street-archive';
 import { createBasemapStyle } from './style/basemap-style';
@@ -10,6 +10,7 @@ export const createMapsFeature: FeatureFactory = ({ settings }) => {
   loadGeography();
   let streets: StreetArchive | null = null;
   return {
+    ...NO_DATA_RULES,
     endpoints: [
       handleEndpoint(mapEndpoints.findLocality, ({ body }) =>
         Promise.resolve({ locality: findLocality(body) }),

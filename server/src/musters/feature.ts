@@ -1,13 +1,20 @@
 import { followOwner } from '../accounts/personal-records';
 import type { FeatureFactory } from '../engine/feature';
 import { answerRequest, createAnswerWithPinHandler } from './answers';
+import { musterDataRules } from './data-rules';
 import { addressFormerMembers, followRenames } from './follow-users';
 import { followHelpEmergency } from './help-calls';
 import { sendIncidentCheckIn, sendRequest } from './send-requests';
+import { createAnswerTextCommand, requestComposer } from './texts';
 import { updateRequest } from './update-request';
 import { addVisitor, removeVisitor } from './visitors';
+import { announceMusters, musterWebhookComposer } from './webhooks';
 
 export const createMustersFeature: FeatureFactory = (engine) => ({
+  ...musterDataRules,
+  messageComposers: [requestComposer],
+  webhookComposers: [musterWebhookComposer],
+  textCommands: [createAnswerTextCommand(engine)],
   commands: [
     sendRequest,
     sendIncidentCheckIn,
@@ -17,5 +24,11 @@ export const createMustersFeature: FeatureFactory = (engine) => ({
     answerRequest,
     createAnswerWithPinHandler(engine),
   ],
-  observers: [followHelpEmergency, followOwner('response'), followRenames, addressFormerMembers],
+  observers: [
+    followHelpEmergency,
+    followOwner('response'),
+    followRenames,
+    addressFormerMembers,
+    announceMusters,
+  ],
 });

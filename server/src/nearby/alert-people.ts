@@ -1,5 +1,5 @@
 import type { User } from '@safety/core/accounts/records';
-import type { AlertDetails } from '@safety/core/alerts/records';
+import type { AlertDetails } from '@safety/core/alert-kinds';
 import { canRaiseAlerts } from '@safety/core/incidents/alerting';
 import type { Incident } from '@safety/core/incidents/records';
 import { getManagerRadiusKm } from '@safety/core/nearby/proximity';
@@ -42,16 +42,21 @@ function shouldAlert(previous: Incident | undefined, incident: Incident, now: nu
 }
 
 /** Alert details by recipient id. A manager who is near the incident too gets both parts in one alert. */
-function planAlerts(people: LocatedPerson[], managersByTeamId: ManagersByTeamId): Map<string, AlertDetails> {
-  const plan = new Map<string, AlertDetails>();
+function planAlerts(
+  { title: subject, severity }: Incident,
+  people: LocatedPerson[],
+  managersByTeamId: ManagersByTeamId,
+): Map<string, AlertDetails<'nearby_incident'>> {
+  const plan = new Map<string, AlertDetails<'nearby_incident'>>();
   for (const person of people) {
     const { id: userId, displayName: name, positionAt } = person;
     const distanceKm = round(person.distanceKm, 2);
-    if (person.distanceKm <= person.nearbyRadiusKm) plan.set(userId, { ...plan.get(userId), distanceKm });
+    if (person.distanceKm <= person.nearbyRadiusKm)
+      plan.set(userId, { subject, severity, ...plan.get(userId), distanceKm });
 
     for (const manager of new Set(person.teamIds.flatMap((teamId) => managersByTeamId.get(teamId) ?? []))) {
       if (manager.id === userId || person.distanceKm > getManagerRadiusKm(manager, person)) continue;
-      const details = { people: [], peopleCount: 0, ...plan.get(manager.id) };
+      const details = { subject, severity, people: [], peopleCount: 0, ...plan.get(manager.id) };
       if (details.people.length < MAX_LISTED_PEOPLE)
         details.people.push({ userId, name, distanceKm, positionAt });
       plan.set(manager.id, { ...details, peopleCount: details.peopleCount + 1 });
@@ -64,21 +69,16 @@ async function alertPeopleNear(tx: Transaction, incident: Incident): Promise<voi
   const managersByTeamId = await tx.getCached(ACTIVE_MANAGERS_BY_TEAM_ID);
   const managers = [...managersByTeamId.values()].flat();
   const maxManagerRadiusKm = managers.reduce((maxKm, manager) => Math.max(maxKm, manager.nearbyRadiusKm), 0);
-  const plan = planAlerts(await findPeopleNear(tx, incident, maxManagerRadiusKm), managersByTeamId);
+  const plan = planAlerts(incident, await findPeopleNear(tx, incident, maxManagerRadiusKm), managersByTeamId);
   if (plan.size === 0) return;
 
-  const { id: refId, title: subject, severity } = incident;
+  const refId = incident.id;
   const earlierAlerts = await tx.find('alert', (query) =>
     query.where('refId', '=', refId).where('kind', '=', 'nearby_incident'),
   );
   for (const { recipientId } of earlierAlerts) plan.delete(recipientId);
   for (const [recipientId, details] of plan)
-    raiseAlert(tx, {
-      recipientId,
-      kind: 'nearby_incident',
-      refId,
-      details: { subject, severity, ...details },
-    });
+    raiseAlert(tx, { recipientId, kind: 'nearby_incident', refId, details });
 }
 
 export const alertNearbyPeople = observeRecords('incident', async (tx, changes) => {

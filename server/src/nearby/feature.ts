@@ -1,6 +1,8 @@
+import { getAlertDetails } from '@safety/core/alerts/records';
 import { sql } from 'kysely';
-import type { FeatureFactory } from '../engine/feature';
 import { observeRenames } from '../accounts/renames';
+import { NO_DATA_RULES, type FeatureFactory } from '../engine/feature';
+import { defineErasureStep } from '../engine/personal-data';
 import { alertNearbyPeople } from './alert-people';
 
 const renameListedPeople = observeRenames(async (tx, names) => {
@@ -9,7 +11,7 @@ const renameListedPeople = observeRenames(async (tx, names) => {
     query.where('kind', '=', 'nearby_incident').where(sql<boolean>`details @> ANY(${patterns}::jsonb[])`),
   );
   for (const alert of alerts) {
-    const people = alert.details.people?.map((person) => ({
+    const people = getAlertDetails(alert, 'nearby_incident')?.people?.map((person) => ({
       ...person,
       name: names.get(person.userId) ?? person.name,
     }));
@@ -17,6 +19,24 @@ const renameListedPeople = observeRenames(async (tx, names) => {
   }
 });
 
+/** A distance from an incident gives away a position. */
+const eraseDistances = defineErasureStep({
+  type: 'alert',
+  buildCondition: (userId) =>
+    sql`kind = 'nearby_incident' AND (recipient_id = ${userId} OR details @> ${JSON.stringify({ people: [{ userId }] })})`,
+  erase(tx, alerts, userId) {
+    for (const alert of alerts) {
+      const people = getAlertDetails(alert, 'nearby_incident')?.people?.filter(
+        (person) => person.userId !== userId,
+      );
+      if (alert.recipientId === userId) tx.remove('alert', alert);
+      else tx.update('alert', { ...alert, details: { ...alert.details, people } });
+    }
+  },
+});
+
 export const createNearbyFeature: FeatureFactory = () => ({
+  ...NO_DATA_RULES,
+  personalData: { erasureSteps: [eraseDistances], downloads: {} },
   observers: [alertNearbyPeople, renameListedPeople],
 });

@@ -5,6 +5,7 @@ import { followOwner } from '../accounts/personal-records';
 import type { FeatureFactory } from '../engine/feature';
 import { handleCommand, type CommandHandler } from '../engine/writes/handlers';
 import { findLocality } from '../geography/geography';
+import { placeDataRules } from './data-rules';
 import { reportGeofenceEvent } from './geofence-events';
 import { saveGeofence } from './geofences';
 
@@ -31,6 +32,7 @@ function handleDeletion(command: Command<typeof idParamsSchema>): CommandHandler
 }
 
 export const createPlacesFeature: FeatureFactory = () => ({
+  ...placeDataRules,
   commands: [
     savePoi,
     saveAssemblyPoint,

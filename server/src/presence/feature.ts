@@ -1,11 +1,12 @@
 import { presenceEndpoints } from '@safety/core/presence/endpoints';
-import { HEADERS } from '@safety/core/protocol/headers';
+import { HEADERS } from '@safety/core/headers';
 import { DAY_MS, toTimestamp } from '@safety/core/time';
 import { clamp } from 'es-toolkit';
+import { handleEndpoint } from '../engine/endpoint-handler';
 import type { FeatureFactory } from '../engine/feature';
-import { handleEndpoint } from '../http/endpoints';
 import { parseQueuedForMs } from '../http/queued-for';
 import { startRecordingContacts } from './contacts';
+import { presenceDataRules } from './data-rules';
 import { createErasureObserver, createPurgeLoop } from './erase-positions';
 import { readVisiblePresence } from './read-presence';
 import { createSignalLoop, renewSubscription } from './signals';
@@ -38,6 +39,7 @@ export const createPresenceFeature: FeatureFactory = (engine) => {
   );
 
   return {
+    ...presenceDataRules,
     endpoints: [reportLocation, reportDeviceStatus, listPresence],
     observers: [createErasureObserver(engine)],
     loops: [createSignalLoop(engine), createPurgeLoop(engine)],

@@ -12,7 +12,9 @@ import { toPerson } from '../emergencies/timeline';
 import type { Engine } from '../engine/engine';
 import type { FeatureFactory } from '../engine/feature';
 import { handleCommand, type CommandHandler } from '../engine/writes/handlers';
+import { sosDataRules } from './data-rules';
 import { getSosEmergency, raiseSos } from './raise-sos';
+import { createSosTextCommand } from './text-command';
 
 const raiseSosHandler = handleCommand(sosCommands.raiseSos, {
   preload: (tx, inputs) =>
@@ -58,6 +60,8 @@ const followSosEmergency = followEmergency('sos', 'sos', (tx, sos, emergency) =>
 });
 
 export const createSosFeature: FeatureFactory = (engine) => ({
+  ...sosDataRules,
+  textCommands: [createSosTextCommand(engine)],
   commands: [raiseSosHandler, createUpdateSosHandler(engine)],
   observers: [followSosEmergency, followOwner('sos')],
 });

@@ -1,22 +1,50 @@
+import { timerPushKinds } from '@safety/core/timers/alert-kinds';
 import type { SafetyTimer } from '@safety/core/timers/records';
+import { getTimerSchedule } from '@safety/core/timers/schedule';
 import { partition } from 'es-toolkit';
-import { enqueuePushes } from '../channels/push';
+import type { MessageComposer } from '../channels/message-composer';
+import { enqueueMessages } from '../channels/personal-channel';
 import { handleDeadlines } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
 import { isExpired, markMissed } from './missed-timers';
 import { saveTimer } from './save-timer';
 
+function getPromptKind({ dueAt }: SafetyTimer, now: number): keyof typeof timerPushKinds {
+  return Date.parse(dueAt) <= now ? 'timer_due' : 'timer_reminder';
+}
+
 async function promptOwners(tx: Transaction, timers: SafetyTimer[]): Promise<void> {
   await tx.stageEach(timers, (timer) => saveTimer(tx, timer));
-  await enqueuePushes(
+  await enqueueMessages(
     tx,
-    timers.map(({ id, userId, dueAt }) => ({
-      recipientId: userId,
-      kind: dueAt <= tx.timestamp ? 'timer_due' : 'timer_reminder',
-      refId: id,
-    })),
+    timers.map((timer) => {
+      const kind = getPromptKind(timer, tx.now);
+      return {
+        channel: 'push',
+        kind,
+        urgency: timerPushKinds[kind].urgency,
+        recipientId: timer.userId,
+        id: timer.id,
+      };
+    }),
   );
 }
+
+/** Prompts only if the owner has not checked in or extended since. */
+export const timerPromptComposer: MessageComposer = {
+  kinds: Object.keys(timerPushKinds),
+  async compose({ loadRecords, now, t }, timerIds) {
+    const timers = await loadRecords('safetyTimer', timerIds);
+    const timer = timers.find(
+      (candidate) => !candidate.endedAt && getTimerSchedule(candidate).reminderTime <= now,
+    );
+    if (!timer) return null;
+    const kind = getPromptKind(timer, now);
+    const { urgency, lockScreenText } = timerPushKinds[kind];
+    const text = t(lockScreenText);
+    return { title: text, text, push: { kind, refId: timer.id, urgency, text, count: 1 } };
+  },
+};
 
 export const timerDeadlines = handleDeadlines('safetyTimer', {
   async run(tx, timers) {

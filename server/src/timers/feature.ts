@@ -12,7 +12,8 @@ import { toPerson } from '../emergencies/timeline';
 import type { Engine } from '../engine/engine';
 import type { FeatureFactory } from '../engine/feature';
 import { handleCommand, type CommandHandler } from '../engine/writes/handlers';
-import { timerDeadlines } from './deadlines';
+import { timerDataRules } from './data-rules';
+import { timerDeadlines, timerPromptComposer } from './deadlines';
 import { applyEmergency } from './missed-timers';
 import { saveTimer } from './save-timer';
 
@@ -76,6 +77,8 @@ const followTimerEmergency = followEmergency('timer', 'safetyTimer', (tx, timer,
 );
 
 export const createTimersFeature: FeatureFactory = (engine) => ({
+  ...timerDataRules,
+  messageComposers: [timerPromptComposer],
   commands: [startTimer, createUpdateTimerHandler(engine)],
   observers: [followTimerEmergency, followOwner('safetyTimer')],
   deadlines: [timerDeadlines],

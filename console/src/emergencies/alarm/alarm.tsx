@@ -4,8 +4,8 @@ import { startConfirmingArrivals } from '@safety/client/emergencies/confirm-arri
 import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
 import { useSession, useSessionState } from '@safety/client/react/session-hooks';
 import type { Alert } from '@safety/core/alerts/records';
-import { formatEmergencyTitle } from '@safety/core/alerts/wording';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
+import { formatEmergencyTitle } from '@safety/core/emergencies/alert-kinds';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useNavigate } from 'react-router';

@@ -1,6 +1,5 @@
 import type { NotificationPresenter } from '@safety/client/alerts/announcer';
-import { URGENCY_BY_KIND } from '@safety/core/alerts/push';
-import type { Alert, AlertKind } from '@safety/core/alerts/records';
+import type { Alert } from '@safety/core/alerts/records';
 import { attempt } from 'es-toolkit';
 import { create } from 'zustand';
 
@@ -32,17 +31,17 @@ export function showBrowserNotification(title: string, options: NotificationOpti
 }
 
 export function createNotificationPresenter(openAlert: (alert: Alert) => void): NotificationPresenter {
-  const notifications = new Map<AlertKind, Notification | null>();
-  const dismissNotification = (kind: AlertKind): void => notifications.get(kind)?.close();
+  const notifications = new Map<string, Notification | null>();
+  const dismissNotification = (kind: string): void => notifications.get(kind)?.close();
   return {
     dismissNotification,
-    showNotification(alert, { title, body }) {
+    showNotification(alert, { title, text: body, urgency }) {
       dismissNotification(alert.kind);
       const notification = showBrowserNotification(title, {
         body,
         // The same in every tab, so that they show one between them. A repeat has a new tag, and so pops up again.
         tag: alert.id + alert.notifiedAt,
-        requireInteraction: URGENCY_BY_KIND[alert.kind] === 'emergency',
+        requireInteraction: urgency === 'emergency',
       });
       notification?.addEventListener('click', () => {
         window.focus();

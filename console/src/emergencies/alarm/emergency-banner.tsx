@@ -1,13 +1,14 @@
 import { Text } from '@mantine/core';
-import { formatEmergencyTitle } from '@safety/core/alerts/wording';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
+import { formatEmergencyTitle } from '@safety/core/emergencies/alert-kinds';
 import { handlingMessages } from '@safety/core/emergencies/messages';
 import type { Emergency } from '@safety/core/emergencies/records';
+import { joinParts } from '@safety/core/formatting';
 import { ChevronRight } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { getEmergencyPath } from '../../shell/paths';
-import { joinDetails, t } from '../../ui/format';
+import { t } from '../../ui/format';
 import { formatHandlingStatus, KIND_ICONS } from '../emergency-labels';
 import classes from './alarm.module.css';
 
@@ -32,7 +33,7 @@ export function EmergencyBanner({ emergency, openCount }: EmergencyBannerProps):
             {formatEmergencyTitle(emergency, t)}
           </Text>
           <Text size="sm">
-            {joinDetails([
+            {joinParts([
               formatHandlingStatus(emergency),
               openCount > 1 && t(handlingMessages.openCount, { count: openCount }),
             ])}

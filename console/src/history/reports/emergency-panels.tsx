@@ -1,17 +1,17 @@
 import { Text } from '@mantine/core';
 import type { Alert } from '@safety/core/alerts/records';
-import { formatAlertTitle } from '@safety/core/alerts/wording';
+import { formatAlert } from '@safety/core/alerts/wording';
 import { GROUP_NAMES } from '@safety/core/emergencies/messages';
 import type { Emergency, Recipient, TimelineEntry } from '@safety/core/emergencies/records';
 import { formatTimelineEntry } from '@safety/core/emergencies/wording';
 import { formatCoordinates, formatCountdown } from '@safety/core/formatting';
 import type { Position } from '@safety/core/geography/position';
 import type { ReactNode } from 'react';
+import { SecondaryLine, TypedText } from '../../lists/cells';
+import { formatExactDateTime, formatLateArrival, NO_VALUE } from '../../lists/format';
 import { formatCount, formatter, t } from '../../ui/format';
 import { Panel } from '../../ui/panel';
 import { RowTable, type Column } from '../../ui/table/row-table';
-import { SecondaryLine, TypedText } from '../../lists/cells';
-import { formatExactDateTime, formatLateArrival, NO_VALUE } from '../../lists/format';
 import { TimedLine } from './timed-line';
 
 export function RecipientsPanel({
@@ -45,7 +45,7 @@ export function RecipientsPanel({
           .filter(({ recipientId }) => recipientId === userId)
           .map((alert) => (
             <TimedLine key={alert.id} at={alert.createdAt} reference={openedAt}>
-              {formatAlertTitle(alert, t)}
+              {formatAlert(alert, t).title}
               {alert.notifiedAt > alert.createdAt && (
                 <SecondaryLine>
                   Repeated until {formatExactDateTime(alert.notifiedAt, openedAt)}

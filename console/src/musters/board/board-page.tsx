@@ -3,6 +3,7 @@ import { useBoard } from '@safety/client/musters/hooks';
 import { useUser } from '@safety/client/react/record-hooks';
 import { useHasSynced } from '@safety/client/react/session-hooks';
 import { useManagedTeams } from '@safety/client/team/hooks';
+import { joinParts } from '@safety/core/formatting';
 import { boardMessages, requestMessages } from '@safety/core/musters/messages';
 import type { TeamRequest } from '@safety/core/musters/records';
 import { canControlRequest } from '@safety/core/musters/requests';
@@ -11,7 +12,7 @@ import { SearchX } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link, useParams } from 'react-router';
 import { MUSTERS_PATH } from '../../shell/paths';
-import { formatDateTime, formatter, joinDetails, t } from '../../ui/format';
+import { formatDateTime, formatter, t } from '../../ui/format';
 import { Notice } from '../../ui/notice';
 import { Page } from '../../ui/page';
 import { Panel } from '../../ui/panel';
@@ -47,7 +48,7 @@ function RequestBoard({ request }: { request: TeamRequest }): ReactNode {
     <Page
       title={useRequestTitle(request)}
       status={<RequestAnnunciator request={request} />}
-      description={joinDetails([
+      description={joinParts([
         `“${message}”`,
         t(boardMessages.sentBy, { name: createdByName, time: formatDateTime(createdAt) }),
         remindedAt && t(boardMessages.remindedAt, { time: formatter.formatTime(remindedAt) }),

@@ -1,6 +1,7 @@
 import { Anchor, Button, Group, NativeSelect, Text } from '@mantine/core';
 import { useRecord } from '@safety/client/react/record-hooks';
 import { useHasSynced } from '@safety/client/react/session-hooks';
+import { joinParts } from '@safety/core/formatting';
 import {
   BOARD_GROUPS,
   getBoardGroup,
@@ -17,7 +18,7 @@ import { Link } from 'react-router';
 import { CallIconButton } from '../../emergencies/call-link';
 import { getEmergencyPath } from '../../shell/paths';
 import { Annunciator } from '../../ui/annunciator';
-import { formatter, joinDetails, t } from '../../ui/format';
+import { formatter, t } from '../../ui/format';
 import { Panel } from '../../ui/panel';
 import { EmptyState } from '../../ui/states';
 import { DataTable } from '../../ui/table/data-table';
@@ -45,7 +46,7 @@ export function AnswerText({ request, response, answer }: AnswerTextProps): Reac
   if (!answer) return null;
   return (
     <Text size="sm" c="dimmed">
-      {joinDetails([
+      {joinParts([
         formatter.formatTime(answer.at),
         formatAnswer(request, answer, t),
         progress && formatHelpProgress(progress, t),

@@ -1,5 +1,6 @@
 import { Button, TextInput } from '@mantine/core';
 import { useSession } from '@safety/client/react/session-hooks';
+import { joinParts } from '@safety/core/formatting';
 import { musterCommands } from '@safety/core/musters/commands';
 import { boardMessages, requestMessages } from '@safety/core/musters/messages';
 import type { TeamRequest, Visitor } from '@safety/core/musters/records';
@@ -10,7 +11,7 @@ import { IconButton } from '../../ui/buttons';
 import { ChecklistRow } from '../../ui/checklist';
 import { confirmAction } from '../../ui/confirm';
 import { FormDialog } from '../../ui/form';
-import { formatter, joinDetails, t } from '../../ui/format';
+import { formatter, t } from '../../ui/format';
 import { ListPanel } from '../../ui/list-panel';
 import { useEditor, type EditorProps } from '../../ui/use-editor';
 import { convertBlankToNull, useSchemaForm } from '../../ui/use-schema-form';
@@ -59,7 +60,7 @@ export function VisitorsPanel({ request, board }: BoardProps): ReactNode {
     <ChecklistRow
       key={visitor.id}
       label={visitor.name}
-      description={joinDetails([
+      description={joinParts([
         formatter.formatTime(visitor.at),
         getAssemblyPointName(request, visitor.assemblyPointId),
         visitor.late && t(boardMessages.late),

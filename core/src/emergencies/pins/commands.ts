@@ -18,6 +18,7 @@ export type PinProof = z.infer<typeof pinProofSchema>;
 export const pinCommands = {
   setPins: defineCommand({
     name: 'pins.set',
+    auditLabel: 'Changed their PINs',
     summary: "Set, change or remove the caller's PINs. `pin` is a current PIN, if there are any",
     method: 'PUT',
     path: '/me/pins',
@@ -37,6 +38,7 @@ export const pinCommands = {
   }),
   resetPins: defineCommand({
     name: 'pins.reset',
+    auditLabel: 'Reset a person’s PINs',
     summary: 'Remove the PINs of another user who has forgotten them',
     method: 'DELETE',
     path: '/users/:id/pins',

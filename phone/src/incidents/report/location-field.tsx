@@ -1,11 +1,10 @@
-import type { Point } from '@safety/core/geography/position';
-import type { Fix } from '@safety/core/presence/presence';
+import type { Fix, Point } from '@safety/core/geography/position';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useState, type ReactNode } from 'react';
-import { canLocate } from '../../shell/device-status';
-import { useDeviceStatus, useRequestPermission } from '../../shell/permissions';
 import { CoordinatesField } from '../../maps/coordinates-field';
 import { LocationPicker } from '../../maps/location-picker';
+import { canLocate } from '../../shell/device-status';
+import { useDeviceStatus, useRequestPermission } from '../../shell/permissions';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Field } from '../../ui/field';

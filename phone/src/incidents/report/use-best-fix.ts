@@ -1,4 +1,4 @@
-import type { Fix } from '@safety/core/presence/presence';
+import type { Fix } from '@safety/core/geography/position';
 import { MINUTE_MS } from '@safety/core/time';
 import { useEffect, useEffectEvent } from 'react';
 import { useDevice } from '../../shell/hooks';

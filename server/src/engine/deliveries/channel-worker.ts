@@ -1,4 +1,4 @@
-import { URGENCIES, type Urgency } from '@safety/core/alerts/push';
+import { URGENCIES, type Urgency } from '@safety/core/alert-definition';
 import type { AttemptResult } from '@safety/core/channels/endpoints';
 import { replaceUnstorableCharacters } from '@safety/core/fields';
 import { addToTimestamp, SECOND_MS, toTimestamp, type Clock } from '@safety/core/time';
@@ -7,8 +7,8 @@ import type { Connection } from '../../database/connection';
 import type { Database } from '../../database/database';
 import { Loop } from '../loop';
 import { runWithTimeout } from '../run-with-timeout';
-import { PermanentDeliveryError, type Channel } from './channel';
-import { finishAttempt, leaseDeliveries, type Delivery } from './queue';
+import { PermanentDeliveryError, type Channel, type PreparedDelivery } from './channel';
+import { finishAttempt, leaseDeliveries, saveAttemptResult, type Delivery } from './queue';
 
 export const RETRY_DELAYS_MS = [2 * SECOND_MS, 10 * SECOND_MS, 30 * SECOND_MS];
 export const SEND_TIMEOUT_MS = 15 * SECOND_MS;
@@ -51,11 +51,18 @@ export class ChannelWorker {
     await Promise.all(URGENCIES.flatMap((urgency) => [...this.#attempts[urgency]]));
   }
 
-  /** Makes one attempt and stores its result. A delivery that is not in the queue is not retried. */
-  async attempt(delivery: Delivery): Promise<AttemptResult> {
-    const failure = await runWithTimeout(this.clock, SEND_TIMEOUT_MS, (signal) =>
-      this.channel.send(delivery, signal),
-    ).then(
+  /**
+   * Makes one attempt and stores its result; null if the channel had nothing to send.
+   * A delivery that is not in the queue is not retried.
+   */
+  async attempt(delivery: Delivery): Promise<AttemptResult | null> {
+    const prepared = await this.#prepare(delivery);
+    if (!prepared) {
+      await this.#runSql((connection) => finishAttempt(connection, delivery, null));
+      return null;
+    }
+
+    const failure = await runWithTimeout(this.clock, SEND_TIMEOUT_MS, prepared.send).then(
       () => null,
       (error: unknown) => (error instanceof Error ? error : new Error(String(error))),
     );
@@ -67,16 +74,36 @@ export class ChannelWorker {
     // The error's text is not logged: a sender's message may quote a token or an address.
     if (failure)
       this.log.warn(
-        { channel: delivery.channel, id: delivery.id, attempt: delivery.attemptCount },
+        { channel: delivery.channel, ids: delivery.ids, attempt: delivery.attemptCount },
         'Delivery attempt failed',
       );
     const failureOutcome = retryAt ? 'retrying' : 'failed';
     try {
-      await this.channel.recordAttempt?.(delivery, failure ? failureOutcome : 'sent');
+      await prepared.recordAttempt?.({
+        channel: delivery.channel,
+        attemptNumber: delivery.attemptCount,
+        result: failure ? failureOutcome : 'sent',
+      });
     } finally {
-      await this.#runSql((connection) => finishAttempt(connection, delivery, result, retryAt));
+      await this.#runSql((connection) =>
+        Promise.all([
+          finishAttempt(connection, delivery, retryAt),
+          prepared.isDiscreet ? Promise.resolve() : saveAttemptResult(connection, delivery, result),
+        ]),
+      );
     }
     return result;
+  }
+
+  /** A fault in wording is logged, and then counts as a failed attempt. */
+  #prepare(delivery: Delivery): Promise<PreparedDelivery | null> {
+    return this.channel.prepare(delivery).catch((err: unknown) => {
+      this.log.error(
+        { err, channel: delivery.channel, kind: delivery.kind },
+        'Delivery could not be prepared',
+      );
+      return { send: () => Promise.reject(new Error('The server could not word this message')) };
+    });
   }
 
   async #startDueAttempts(): Promise<void> {
@@ -99,9 +126,9 @@ export class ChannelWorker {
     };
     const deliveries = await leaseDeliveries(connection, lease);
     for (const delivery of deliveries) {
-      const attempt = this.#attemptIfNeeded(delivery)
+      const attempt = this.attempt(delivery)
         .catch((err: unknown) =>
-          this.log.warn({ err, id: delivery.id }, 'Delivery result not stored; its lease will expire'),
+          this.log.warn({ err, ids: delivery.ids }, 'Delivery result not stored; its lease will expire'),
         )
         .finally(() => {
           attempts.delete(attempt);
@@ -109,16 +136,6 @@ export class ChannelWorker {
         });
       attempts.add(attempt);
     }
-  }
-
-  async #attemptIfNeeded(delivery: Delivery): Promise<void> {
-    if ((await this.channel.isStillNeeded?.(delivery)) ?? true) {
-      await this.attempt(delivery);
-      return;
-    }
-    await this.#runSql(({ db }) =>
-      db.deleteFrom('deliveries').where('orgId', '=', delivery.orgId).where('id', '=', delivery.id).execute(),
-    );
   }
 
   #runSql<Result>(work: (connection: Connection) => Promise<Result>): Promise<Result> {

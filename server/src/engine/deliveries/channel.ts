@@ -1,16 +1,22 @@
+import type { DeliveryAttempt } from '@safety/core/emergencies/records';
 import type { Delivery } from './queue';
 
 /** A failure that a retry cannot fix. */
 export class PermanentDeliveryError extends Error {}
 
-export interface Channel<Payload = unknown> {
+export interface AttemptHandling {
+  /** Keeps the result out of the channel's status, which the person whom the message is about may read. */
+  isDiscreet?: boolean;
+  recordAttempt?: (attempt: DeliveryAttempt) => Promise<void>;
+}
+
+export interface PreparedDelivery extends AttemptHandling {
+  /** Rejects on failure, with a message that admins may read. `signal` aborts at the timeout. */
+  send: (signal: AbortSignal) => Promise<void>;
+}
+
+export interface Channel {
   name: string;
-  /** Checked before each attempt. False drops the delivery without a result. */
-  isStillNeeded?(delivery: Delivery<Payload>): Promise<boolean>;
-  /**
-   * Rejects on failure, with a message that admins may read. May be called more than once
-   * for a delivery. `signal` aborts at the timeout.
-   */
-  send(delivery: Delivery<Payload>, signal: AbortSignal): Promise<void>;
-  recordAttempt?(delivery: Delivery<Payload>, outcome: 'sent' | 'retrying' | 'failed'): Promise<void>;
+  /** Runs before each attempt. Null drops the delivery, because nothing is left to say. */
+  prepare(delivery: Delivery): Promise<PreparedDelivery | null>;
 }

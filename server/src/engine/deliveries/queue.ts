@@ -1,29 +1,37 @@
-import { URGENCIES, type Urgency } from '@safety/core/alerts/push';
+import { URGENCIES, type Urgency } from '@safety/core/alert-definition';
 import type { AttemptResult } from '@safety/core/channels/endpoints';
 import { toTimestamp } from '@safety/core/time';
 import { prepareStatement, type BoundStatement, type Connection } from '../../database/connection';
 
-export interface NewDelivery<Payload = unknown> {
+export interface NewDelivery {
   channel: string;
   urgency: Urgency;
   /** The user or webhook that it goes to. */
   targetId: string;
-  /** The emergencies that this delivery announces. */
-  emergencyIds?: string[];
-  payload: Payload;
+  /** Tells the channel how to read `payload`. */
+  kind: string;
+  payload: unknown;
+  /** Lets it share an attempt with the other due deliveries of its kind to its target. */
+  isGroupable?: boolean;
   delayMs?: number;
 }
 
-export interface Delivery<Payload = unknown> {
+/** One message: a queued delivery, or a group of them. */
+export interface Delivery extends Pick<NewDelivery, 'channel' | 'targetId' | 'kind'> {
   orgId: string;
-  id: string;
-  channel: string;
-  targetId: string;
-  emergencyIds: string[];
-  payload: Payload;
+  ids: string[];
+  /** Oldest first. */
+  payloads: unknown[];
   /** Includes the current attempt. */
   attemptCount: number;
+  leaseEnd: string | null;
 }
+
+type LeasedRow = Pick<Delivery, 'orgId' | 'targetId' | 'kind' | 'attemptCount'> & {
+  id: string;
+  payload: unknown;
+  groupKey: string;
+};
 
 export interface Lease {
   channel: string;
@@ -34,27 +42,40 @@ export interface Lease {
 }
 
 const INSERT_DELIVERIES = prepareStatement(`
-  INSERT INTO deliveries (org_id, channel, priority, target_id, emergency_ids, payload, due_at)
-  SELECT $1, * FROM json_to_recordset($2)
-    AS input(channel text, priority smallint, "targetId" uuid, "emergencyIds" uuid[], payload jsonb, "dueAt" timestamptz)`);
+  INSERT INTO deliveries (org_id, channel, priority, target_id, kind, is_groupable, payload, due_at)
+  SELECT $1, * FROM json_to_recordset($2) AS input(
+    channel text, priority smallint, "targetId" uuid, kind text, "isGroupable" boolean, payload jsonb, "dueAt" timestamptz)`);
 
-const LEASE_DELIVERIES = prepareStatement<Delivery>(`
-  WITH due AS MATERIALIZED (
-    SELECT org_id, id FROM deliveries
-    WHERE channel = $1 AND priority = $2 AND due_at <= $3
+// IS NOT DISTINCT FROM cannot use an index, which keeps the look-up of a group on the primary key.
+const LEASE_DELIVERIES = prepareStatement<LeasedRow>(`
+  WITH oldest AS MATERIALIZED (
+    SELECT * FROM deliveries WHERE channel = $1 AND priority = $2 AND due_at <= $3
     ORDER BY due_at LIMIT $5 FOR UPDATE SKIP LOCKED
+  ), due AS MATERIALIZED (
+    SELECT DISTINCT member.* FROM oldest, LATERAL (
+      SELECT org_id, target_id, id, due_at FROM deliveries
+      WHERE target_id = oldest.target_id AND org_id = oldest.org_id AND (due_at <= $3) IS TRUE
+        AND (channel, kind) IS NOT DISTINCT FROM (oldest.channel, oldest.kind)
+        AND (id = oldest.id OR is_groupable AND oldest.is_groupable)
+      FOR UPDATE SKIP LOCKED
+    ) AS member
+  ), leased AS (
+    UPDATE deliveries SET due_at = $4, attempt_count = attempt_count + 1 FROM due
+    WHERE (deliveries.target_id, deliveries.org_id, deliveries.id) = (due.target_id, due.org_id, due.id)
+    RETURNING due.*, kind, is_groupable, payload, attempt_count
   )
-  UPDATE deliveries SET due_at = $4, attempt_count = attempt_count + 1
-  FROM due WHERE (deliveries.org_id, deliveries.id) = (due.org_id, due.id)
-  RETURNING due.org_id AS "orgId", due.id, channel, target_id AS "targetId",
-    emergency_ids AS "emergencyIds", payload, attempt_count AS "attemptCount"`);
+  SELECT org_id AS "orgId", id, target_id AS "targetId", kind, payload, attempt_count AS "attemptCount",
+    concat(org_id, target_id, CASE WHEN is_groupable THEN kind ELSE id::text END) AS "groupKey"
+  FROM leased ORDER BY due_at`);
 
-// The attempt_count condition ignores a failure that arrives after another process took over the lease.
+// The due_at condition ignores a failure that arrives after another process took over the lease.
 const SCHEDULE_RETRY = prepareStatement(
-  'UPDATE deliveries SET due_at = $4 WHERE org_id = $1 AND id = $2 AND attempt_count = $3',
+  'UPDATE deliveries SET due_at = $5 WHERE org_id = $1 AND target_id = $2 AND id = ANY($3) AND due_at = $4',
 );
 
-const DELETE_DELIVERY = prepareStatement('DELETE FROM deliveries WHERE org_id = $1 AND id = $2');
+const DELETE_DELIVERY = prepareStatement(
+  'DELETE FROM deliveries WHERE org_id = $1 AND target_id = $2 AND id = ANY($3)',
+);
 
 const SAVE_RESULT = prepareStatement(`
   INSERT INTO delivery_results (org_id, channel, target_id, at, error) VALUES ($1, $2, $3, $4, $5)
@@ -62,38 +83,60 @@ const SAVE_RESULT = prepareStatement(`
 
 export function bindDeliveryInsert(orgId: string, now: number, deliveries: NewDelivery[]): BoundStatement[] {
   if (deliveries.length === 0) return [];
-  const rows = deliveries.map(({ channel, urgency, targetId, emergencyIds = [], payload, delayMs = 0 }) => {
-    return {
-      channel,
-      priority: URGENCIES.indexOf(urgency),
-      targetId,
-      emergencyIds,
-      payload,
-      dueAt: toTimestamp(now + delayMs),
-    };
-  });
+  const rows = deliveries.map(({ urgency, isGroupable = false, delayMs = 0, ...fields }) => ({
+    priority: URGENCIES.indexOf(urgency),
+    isGroupable,
+    dueAt: toTimestamp(now + delayMs),
+    ...fields,
+  }));
   return [{ statement: INSERT_DELIVERIES, values: [orgId, JSON.stringify(rows)] }];
 }
 
-export function leaseDeliveries(
+export async function leaseDeliveries(
   connection: Connection,
   { channel, urgency, from, until, limit }: Lease,
 ): Promise<Delivery[]> {
-  return connection.execute(LEASE_DELIVERIES, [channel, URGENCIES.indexOf(urgency), from, until, limit]);
+  const rows = await connection.execute(LEASE_DELIVERIES, [
+    channel,
+    URGENCIES.indexOf(urgency),
+    from,
+    until,
+    limit,
+  ]);
+  const deliveries = new Map<string, Delivery>();
+  for (const { groupKey, id, payload, ...fields } of rows) {
+    const delivery = deliveries.get(groupKey) ?? {
+      channel,
+      leaseEnd: until,
+      ids: [],
+      payloads: [],
+      ...fields,
+    };
+    deliveries.set(groupKey, {
+      ...delivery,
+      ids: [...delivery.ids, id],
+      payloads: [...delivery.payloads, payload],
+      // The newest member of a group must get all of its retries.
+      attemptCount: Math.min(delivery.attemptCount, fields.attemptCount),
+    });
+  }
+  return [...deliveries.values()];
 }
 
-/** Stores an attempt's result, and either schedules the next attempt or deletes the delivery. */
+/** Schedules the next attempt or, if `retryAt` is null, deletes the delivery. */
 export async function finishAttempt(
   connection: Connection,
-  delivery: Delivery,
-  result: AttemptResult,
+  { orgId, targetId, ids, leaseEnd }: Delivery,
   retryAt: string | null,
 ): Promise<void> {
-  const { orgId, id, channel, targetId, attemptCount } = delivery;
-  await Promise.all([
-    retryAt
-      ? connection.execute(SCHEDULE_RETRY, [orgId, id, attemptCount, retryAt])
-      : connection.execute(DELETE_DELIVERY, [orgId, id]),
-    connection.execute(SAVE_RESULT, [orgId, channel, targetId, result.at, result.error]),
-  ]);
+  if (retryAt) await connection.execute(SCHEDULE_RETRY, [orgId, targetId, ids, leaseEnd, retryAt]);
+  else await connection.execute(DELETE_DELIVERY, [orgId, targetId, ids]);
+}
+
+export async function saveAttemptResult(
+  connection: Connection,
+  { orgId, channel, targetId }: Delivery,
+  { at, error }: AttemptResult,
+): Promise<void> {
+  await connection.execute(SAVE_RESULT, [orgId, channel, targetId, at, error]);
 }

@@ -6,7 +6,8 @@ declare module '../../database/tables' {
       channel: string;
       priority: number;
       targetId: string;
-      emergencyIds: string[];
+      kind: string;
+      isGroupable: boolean;
       payload: unknown;
       attemptCount: number;
       dueAt: string;

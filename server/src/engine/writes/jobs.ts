@@ -1,3 +1,4 @@
+import type { TaskName } from '@safety/core/audit-labels';
 import type { Problem } from '@safety/core/problem';
 import type { AnyRecord } from '@safety/core/records';
 import type { Claims } from '../auth/tokens';
@@ -25,12 +26,14 @@ export interface CommandJob {
   requests: CommandRequest[];
 }
 
+export type TaskAudit = Pick<Receipt, 'userId' | 'recordType' | 'recordId'> & { command: TaskName };
+
 /** A write that is not a client's command: a deadline, an import chunk, a sign-out. */
 export interface TaskJob<Result = unknown> {
   /** Follows the rules of a command's `run`. It is rerun if its batch fails, so it must be idempotent. */
   run: (tx: Transaction) => Promise<Result> | Result;
   /** Records the task in the audit log. */
-  audit?: Pick<Receipt, 'userId' | 'command' | 'recordType' | 'recordId'>;
+  audit?: TaskAudit;
 }
 
 /** A job's commands run consecutively in one batch. */

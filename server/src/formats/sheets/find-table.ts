@@ -4,7 +4,7 @@ import { Problem } from '@safety/core/problem';
 import { compact, orderBy, union } from 'es-toolkit';
 import { Archive } from '../files/archive';
 import type { ImportFile } from '../files/import-file';
-import type { ImportEntry } from '../../imports/importer';
+import type { ImportEntry } from '../import-entry';
 import { quoteValue } from '../row-error';
 import {
   createColumnFinder,

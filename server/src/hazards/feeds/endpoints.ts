@@ -1,11 +1,12 @@
+import type { TaskName } from '@safety/core/audit-labels';
 import { hazardEndpoints, MAX_FEEDS, type FeedInput, type HazardFeed } from '@safety/core/hazards/endpoints';
 import { Problem } from '@safety/core/problem';
 import { toTimestamp } from '@safety/core/time';
 import type { Viewer } from '@safety/core/viewer';
 import type { Connection } from '../../database/connection';
+import { handleEndpoint, type EndpointHandler } from '../../engine/endpoint-handler';
 import type { Engine } from '../../engine/engine';
 import type { Transaction } from '../../engine/writes/transaction';
-import { handleEndpoint, type EndpointHandler } from '../../http/endpoints';
 import type { OutboundHttp } from '../../outbound/outbound-http';
 import type { FeedRow } from '../tables';
 import type { FeedPoller } from './feed-poller';
@@ -75,7 +76,7 @@ export function createFeedEndpoints(
 ): EndpointHandler[] {
   function runAuditedTask<Result>(
     { orgId, userId }: Viewer,
-    audit: { command: string; recordId: string },
+    audit: { command: TaskName; recordId: string },
     run: (tx: Transaction) => Promise<Result>,
   ): Promise<Result> {
     return engine.writer.runTask(orgId, 'routine', {

@@ -5,6 +5,7 @@ import { MAX_TITLE_LENGTH } from '@safety/core/incidents/reports';
 import { compact, uniqBy } from 'es-toolkit';
 import { DateTime } from 'luxon';
 import type { Transaction } from '../../engine/writes/transaction';
+import type { ImportEntry } from '../../formats/import-entry';
 import { createEntry, RowError } from '../../formats/row-error';
 import { findColumn } from '../../formats/sheets/columns';
 import { readTableEntries, type Table } from '../../formats/sheets/find-table';
@@ -19,7 +20,7 @@ import {
   type ImportedIncident,
   type IncidentLocation,
 } from '../../incidents/imported/plan-incident';
-import type { ImportContext, ImportEntry, Importer } from '../importer';
+import type { ImportContext, Importer } from '../importer';
 import { CategoryCatalog } from './category-catalog';
 import { DateSettingsResolver } from './date-settings';
 import { EVENT_FIELDS, type EventField } from './fields';

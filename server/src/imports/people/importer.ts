@@ -3,11 +3,12 @@ import { nameSchema, phoneNumberSchema } from '@safety/core/fields';
 import { IMPORT_LIMITS } from '@safety/core/imports/limits';
 import { ROLES, type Role } from '@safety/core/viewer';
 import { compact, uniqBy } from 'es-toolkit';
+import type { ImportEntry } from '../../formats/import-entry';
 import { createEntry, parseValue, quoteValue, RowError } from '../../formats/row-error';
 import { readTableEntries, type Table } from '../../formats/sheets/find-table';
 import { MappedTable, type RowValues } from '../../formats/sheets/mapped-table';
 import { cleanName, foldText, getNameKey, normalizeDigits, omitPlaceholder } from '../../formats/values/text';
-import type { ImportContext, ImportEntry, Importer } from '../importer';
+import type { ImportContext, Importer } from '../importer';
 import { PERSON_FIELDS, type PersonField } from './fields';
 import { planPeople, type ImportedPerson } from './plan-people';
 

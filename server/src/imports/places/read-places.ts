@@ -3,10 +3,10 @@ import { MAX_POI_NOTE_LENGTH } from '@safety/core/places/commands';
 import { POI_TYPES, type PoiType } from '@safety/core/places/records';
 import { compact, partition } from 'es-toolkit';
 import { formatProperty, type RawFeature } from '../../formats/files/geojson';
+import type { ImportEntry } from '../../formats/import-entry';
 import { createEntry, quoteValue, RowError } from '../../formats/row-error';
 import { truncateText } from '../../formats/truncate-text';
 import { cleanCell, cleanName } from '../../formats/values/text';
-import type { ImportEntry } from '../importer';
 import type { PlaceOutline } from './match-places';
 import { listShapes, readOutline, readVertex, type Shape } from './shapes';
 

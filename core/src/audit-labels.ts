@@ -1,0 +1,39 @@
+import { capitalize, lowerCase } from 'es-toolkit';
+import { accountTaskLabels } from './accounts/task-labels';
+import { administrationTaskLabels } from './administration/task-labels';
+import { channelTaskLabels } from './channels/task-labels';
+import { COMMANDS, findCommand } from './commands';
+import { exportTaskLabels } from './exports/task-labels';
+import { hazardTaskLabels } from './hazards/task-labels';
+import type { AuditEntry } from './history/reports';
+import { importTaskLabels } from './imports/task-labels';
+import { musterTaskLabels } from './musters/task-labels';
+import { sosTaskLabels } from './sos/task-labels';
+
+/** The audit log's wording for writes that are not commands. A task cannot be logged without an entry. */
+const TASK_LABELS = {
+  ...accountTaskLabels,
+  ...administrationTaskLabels,
+  ...channelTaskLabels,
+  ...exportTaskLabels,
+  ...hazardTaskLabels,
+  ...importTaskLabels,
+  ...musterTaskLabels,
+  ...sosTaskLabels,
+};
+export type TaskName = keyof typeof TASK_LABELS;
+
+/** By `Receipt.command`. The audit log is English, like the console. */
+export const COMMAND_LABELS: Record<string, string> = {
+  ...TASK_LABELS,
+  ...Object.fromEntries(COMMANDS.map(({ name, auditLabel }) => [name, auditLabel])),
+};
+
+/** "Closed an emergency", or "Changed a person: role, phone". */
+export function formatAuditAction({ command, action }: Pick<AuditEntry, 'command' | 'action'>): string {
+  const label = COMMAND_LABELS[command] ?? capitalize(lowerCase(command));
+  if (!action) return label;
+  return (
+    findCommand(command)?.actionLabels?.[action] ?? `${label}: ${action.split(',').map(lowerCase).join(', ')}`
+  );
+}

@@ -1,0 +1,16 @@
+import { defineMessages } from '../i18n';
+
+export const musterAlertMessages = defineMessages({
+  lockScreen: {
+    en: 'Your team asks whether you are OK. Please answer.',
+    fr: 'Votre équipe demande si vous allez bien. Merci de répondre.',
+    es: 'Su equipo pregunta si está bien. Responda, por favor.',
+    ar: 'يسأل فريقك إن كنت بخير. يُرجى الرد.',
+  },
+  title: {
+    en: '{requestKind, select, muster {Muster: report now} other {Check-in: are you OK?}}',
+    fr: '{requestKind, select, muster {Rassemblement : signalez-vous} other {Pointage : tout va bien ?}}',
+    es: '{requestKind, select, muster {Recuento: responda ahora} other {Confirmación: ¿está bien?}}',
+    ar: '{requestKind, select, muster {تجمّع: أبلغ عن حالتك الآن} other {تأكيد سلامة: هل أنت بخير؟}}',
+  },
+});

@@ -1,0 +1,3 @@
+export const musterTaskLabels = {
+  'sms.answerMuster': 'Answered a muster by SMS',
+};

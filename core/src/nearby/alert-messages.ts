@@ -1,0 +1,29 @@
+import { defineMessages } from '../i18n';
+
+export const nearbyAlertMessages = defineMessages({
+  lockScreen: {
+    en: 'An incident was reported near you or your team.',
+    fr: 'Un incident a été signalé près de vous ou de votre équipe.',
+    es: 'Se ha notificado un incidente cerca de usted o de su equipo.',
+    ar: 'أُبلغ عن حادثة بالقرب منك أو من فريقك.',
+  },
+  title: {
+    en: 'Incident nearby: {subject}',
+    fr: 'Incident à proximité : {subject}',
+    es: 'Incidente cercano: {subject}',
+    ar: 'حادث قريب: {subject}',
+  },
+  ownDistance: {
+    en: '{distanceKm, number, ::.#} km from you',
+    fr: 'À {distanceKm, number, ::.#} km de vous',
+    es: 'A {distanceKm, number, ::.#} km de usted',
+    ar: 'على بعد {distanceKm, number, ::.#} كم منك',
+  },
+  nearPeople: { en: 'Near {names}', fr: 'Près de {names}', es: 'Cerca de {names}', ar: 'بالقرب من {names}' },
+  personDistance: {
+    en: '{name} ({distanceKm, number, ::.#} km)',
+    fr: '{name} ({distanceKm, number, ::.#} km)',
+    es: '{name} ({distanceKm, number, ::.#} km)',
+    ar: '{name} ({distanceKm, number, ::.#} كم)',
+  },
+});

@@ -1,0 +1,3 @@
+export const sosTaskLabels = {
+  'sms.raiseSos': 'Raised an SOS by SMS',
+};

@@ -1,0 +1,57 @@
+import type { PersonalChannel } from '@safety/core/alert-definition';
+import { ALERT_KINDS } from '@safety/core/alert-kinds';
+import type { Alert } from '@safety/core/alerts/records';
+import { formatAlert, formatLockScreenText } from '@safety/core/alerts/wording';
+import { compact } from 'es-toolkit';
+import type { MessageComposer, MessageContext, PersonalMessage } from '../channels/message-composer';
+import { messages } from './messages';
+
+/** A message describes this many alerts and counts the rest. */
+const MAX_DESCRIBED_COUNTS: Record<PersonalChannel, number> = { push: 0, sms: 1, email: 20 };
+
+export interface CurrentAlert {
+  alert: Pick<Alert, 'kind' | 'refId' | 'details'>;
+  /** The lines below the alert's own wording, in an email or SMS. */
+  formatExtraLines?: () => string[];
+}
+
+/** One message for `items`, which are of one kind. Null if there are none. */
+export function composeAlertMessage(
+  { channel, t }: MessageContext,
+  items: CurrentAlert[],
+  maxDescribedCount = MAX_DESCRIBED_COUNTS[channel],
+): PersonalMessage | null {
+  const [first, ...others] = items.map(({ alert }) => alert);
+  if (!first) return null;
+
+  const paragraphs = items.slice(0, maxDescribedCount).map(({ alert, formatExtraLines }) => {
+    const { title, text } = formatAlert(alert, t);
+    return compact([title, text, ...(formatExtraLines?.() ?? [])]).join('\n');
+  });
+  if (items.length > maxDescribedCount)
+    paragraphs.push(t(messages.moreAlerts, { count: items.length - maxDescribedCount }));
+  const { title, urgency } = formatAlert(first, t);
+  return {
+    title,
+    text: paragraphs.join('\n\n'),
+    push: {
+      kind: first.kind,
+      refId: first.refId,
+      urgency,
+      count: items.length,
+      text: formatLockScreenText([first, ...others], t),
+    },
+  };
+}
+
+/** For the kinds whose feature has no composer of its own. */
+export const defaultAlertComposer: MessageComposer = {
+  kinds: ALERT_KINDS,
+  async compose(context, alertIds) {
+    const alerts = await context.loadRecords('alert', alertIds);
+    return composeAlertMessage(
+      context,
+      alerts.filter(({ ackAt }) => !ackAt).map((alert) => ({ alert })),
+    );
+  },
+};

@@ -1,0 +1,65 @@
+import type { User } from '@safety/core/accounts/records';
+import type { PersonalChannel } from '@safety/core/alert-definition';
+import type { PushPayload } from '@safety/core/alert-kinds';
+import type { Translate } from '@safety/core/i18n';
+import type { RecordOf, RecordType } from '@safety/core/records';
+import type { Connection } from '../database/connection';
+import type { AttemptHandling } from '../engine/deliveries/channel';
+import type { Engine } from '../engine/engine';
+import type { PushHints } from './push';
+
+/** The kind of a delivery whose payload is already what its channel sends. */
+export const VERBATIM_KIND = 'verbatim';
+
+/** Reads what is true at the time of an attempt, outside the organization's lock. */
+export interface ComposeContext {
+  orgId: string;
+  now: number;
+  connection: Connection;
+  loadRecords: <Type extends RecordType>(type: Type, ids: string[]) => Promise<RecordOf<Type>[]>;
+}
+
+export interface MessageContext extends ComposeContext {
+  channel: PersonalChannel;
+  recipient: User;
+  t: Translate;
+}
+
+export interface PersonalMessage extends AttemptHandling {
+  /** An email's subject. */
+  title: string;
+  /** The body of an email or SMS. */
+  text: string;
+  push: PushPayload & Omit<PushHints, 'platform'>;
+}
+
+export interface MessageComposer {
+  kinds: readonly string[];
+  /** Words one message for the ids that were queued. Null if none of them needs a message any longer. */
+  compose(context: MessageContext, ids: string[]): Promise<PersonalMessage | null>;
+}
+
+declare module '../engine/feature' {
+  interface Feature {
+    /** Of two composers for one kind, that of the later feature is used. */
+    messageComposers?: MessageComposer[];
+  }
+}
+
+/** Uses the alarms' pool, so that a flood of reads cannot delay an SOS's message. */
+export function runComposer<Result>(
+  { database, store, clock }: Engine,
+  orgId: string,
+  compose: (context: ComposeContext) => Promise<Result>,
+): Promise<Result> {
+  return database.runInSystemScope(
+    (connection) =>
+      compose({
+        orgId,
+        now: clock.getTime(),
+        connection,
+        loadRecords: (type, ids) => store.load(connection, orgId, type, ids),
+      }),
+    'alarms',
+  );
+}

@@ -1,0 +1,101 @@
+import type { User } from '@safety/core/accounts/records';
+import { PERSONAL_CHANNELS, type PersonalChannel } from '@safety/core/alert-definition';
+import { getTranslator } from '@safety/core/i18n';
+import { groupBy, invariant, pick, uniq } from 'es-toolkit';
+import type { Channel, PreparedDelivery } from '../engine/deliveries/channel';
+import type { NewDelivery } from '../engine/deliveries/queue';
+import type { Engine } from '../engine/engine';
+import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
+import { getChannelSettings } from './channel-settings';
+import { runComposer, VERBATIM_KIND, type MessageComposer, type PersonalMessage } from './message-composer';
+
+export const ADDRESS_FIELDS = { push: 'pushId', sms: 'phone', email: 'email' } as const satisfies Record<
+  PersonalChannel,
+  keyof User
+>;
+
+export interface PersonalTransport<Payload> {
+  name: PersonalChannel;
+  buildPayload(address: string, message: PersonalMessage, recipient: User): Payload;
+  send(payload: Payload, attempt: { orgId: string; signal: AbortSignal }): Promise<void>;
+}
+
+export interface NewMessage extends Pick<NewDelivery, 'kind' | 'urgency' | 'delayMs'> {
+  channel: PersonalChannel;
+  recipientId: string;
+  /** What the composer of `kind` receives, such as an alert's id. */
+  id: string;
+}
+
+export async function isChannelSetUp(tx: ReadTransaction, channel: PersonalChannel): Promise<boolean> {
+  return channel === 'sms' ? Boolean((await getChannelSettings(tx))?.smsGateway) : tx.hasChannel(channel);
+}
+
+/** Skips a channel that is not set up, and a recipient who has no address on it. */
+export async function enqueueMessages(tx: Transaction, messages: NewMessage[]): Promise<void> {
+  for (const channel of PERSONAL_CHANNELS) {
+    const channelMessages = messages.filter((message) => message.channel === channel);
+    if (channelMessages.length === 0 || !(await isChannelSetUp(tx, channel))) continue;
+    await tx.getMany(
+      'user',
+      channelMessages.map(({ recipientId }) => recipientId),
+    );
+
+    for (const group of Object.values(
+      groupBy(channelMessages, ({ recipientId, kind }) => recipientId + kind),
+    )) {
+      const [first] = group;
+      if (!first || !tx.getLoaded('user', first.recipientId)?.[ADDRESS_FIELDS[channel]]) continue;
+      const { recipientId: targetId, kind, urgency, delayMs } = first;
+      tx.enqueueDelivery({
+        channel,
+        targetId,
+        kind,
+        urgency,
+        delayMs,
+        isGroupable: true,
+        payload: group.map(({ id }) => id),
+      });
+    }
+  }
+}
+
+function getComposer({ features }: Engine, kind: string): MessageComposer {
+  const composer = features
+    .flatMap(({ messageComposers = [] }) => messageComposers)
+    .findLast(({ kinds }) => kinds.includes(kind));
+  invariant(composer, `No feature composes messages of kind "${kind}"`);
+  return composer;
+}
+
+/** A channel that words each message when it sends it, from what is then true for its recipient. */
+export function createPersonalChannel<Payload>(
+  engine: Engine,
+  transport: PersonalTransport<Payload>,
+): Channel {
+  const { name: channel } = transport;
+  return {
+    name: channel,
+    async prepare({ orgId, targetId, kind, payloads }) {
+      if (kind === VERBATIM_KIND)
+        return { send: (signal) => transport.send(payloads[0] as Payload, { orgId, signal }) };
+
+      return runComposer(engine, orgId, async (context): Promise<PreparedDelivery | null> => {
+        const [recipient] = await context.loadRecords('user', [targetId]);
+        const address = recipient?.active && recipient[ADDRESS_FIELDS[channel]];
+        if (!address) return null;
+        const messageContext = { channel, recipient, t: getTranslator(recipient.language), ...context };
+        const message = await getComposer(engine, kind).compose(
+          messageContext,
+          uniq(payloads.flat() as string[]),
+        );
+        if (!message) return null;
+        const payload = transport.buildPayload(address, message, recipient);
+        return {
+          ...pick(message, ['isDiscreet', 'recordAttempt']),
+          send: (signal) => transport.send(payload, { orgId, signal }),
+        };
+      });
+    },
+  };
+}

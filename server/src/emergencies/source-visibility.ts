@@ -1,0 +1,8 @@
+import type { Viewer } from '@safety/core/viewer';
+import { sql } from 'kysely';
+import { matchPersonalRows, type Condition } from '../database/visibility';
+
+/** `getSourceTopics` in SQL: the person, their managers and whoever was alerted. */
+export function matchSourceRows(viewer: Viewer): Condition {
+  return sql`(${matchPersonalRows(viewer)} OR progress -> 'alertedUserIds' ? ${viewer.userId})`;
+}

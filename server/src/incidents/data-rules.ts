@@ -1,0 +1,27 @@
+import { sql } from 'kysely';
+import type { DataRules } from '../engine/feature';
+import { defineErasureStep, downloadOwnRecords, ERASED_NAME } from '../engine/personal-data';
+
+export const incidentDataRules: DataRules = {
+  visibility: {
+    category: () => sql`true`,
+    incident: ({ role, userId }) =>
+      role === 'manager'
+        ? sql`true`
+        : sql`incidents.status = 'verified' OR incidents.reporter_id = ${userId}`,
+  },
+  personalData: {
+    erasureSteps: [
+      defineErasureStep({
+        type: 'incident',
+        buildCondition: (userId) => sql`reporter_id = ${userId}`,
+        erase(tx, incidents) {
+          for (const incident of incidents) tx.update('incident', { ...incident, reporterName: ERASED_NAME });
+        },
+      }),
+    ],
+    downloads: { incidents: downloadOwnRecords('incident', 'reporterId') },
+  },
+  userRemoval: null,
+  teamDeletion: null,
+};

@@ -1,0 +1,56 @@
+import type { Answer } from '@safety/core/musters/records';
+import { Problem } from '@safety/core/problem';
+import { CACHE_WINDOW_MS } from '@safety/core/record-definition';
+import { toTimestamp } from '@safety/core/time';
+import { sql } from 'kysely';
+import { matchSourceRows } from '../emergencies/source-visibility';
+import type { DataRules } from '../engine/feature';
+import {
+  buildOwnerCondition,
+  defineErasureStep,
+  downloadOwnRecords,
+  ERASED_TEXT,
+} from '../engine/personal-data';
+
+function eraseReason<Value extends Answer>(answer: Value): Value {
+  return { ...answer, reason: answer.reason && ERASED_TEXT };
+}
+
+export const musterDataRules: DataRules = {
+  visibility: {
+    request: ({ userId, teamIds, managedTeamIds }) =>
+      sql`requests.team_ids && ${[...teamIds, ...managedTeamIds]}::uuid[] OR ${userId} = ANY(requests.former_member_ids)`,
+    roster: ({ managedTeamIds }) => sql`rosters.team_id = ANY(${managedTeamIds}::uuid[])`,
+    response: (viewer) =>
+      sql`${matchSourceRows(viewer)} OR responses.roster_team_ids && ${viewer.managedTeamIds}::uuid[]`,
+    visitor: ({ managedTeamIds }) => sql`visitors.team_ids && ${managedTeamIds}::uuid[]`,
+  },
+  personalData: {
+    erasureSteps: [
+      defineErasureStep({
+        type: 'response',
+        buildCondition: buildOwnerCondition,
+        erase(tx, responses) {
+          for (const response of responses)
+            tx.update('response', { ...eraseReason(response), history: response.history.map(eraseReason) });
+        },
+      }),
+    ],
+    downloads: { responses: downloadOwnRecords('response') },
+  },
+  userRemoval: null,
+  teamDeletion: {
+    // The team's managers would lose the board while people may still be missing.
+    async assertAllowed(tx, team) {
+      const openMusters = await tx.find('request', (query) =>
+        query
+          .where('teamId', '=', team.id)
+          .where('kind', '=', 'muster')
+          .where('closedAt', 'is', null)
+          .where('createdAt', '>', toTimestamp(tx.now - CACHE_WINDOW_MS)),
+      );
+      if (openMusters.length > 0)
+        throw new Problem('conflict', `${team.name} has a muster running. A manager must close it first.`);
+    },
+  },
+};

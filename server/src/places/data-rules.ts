@@ -1,0 +1,36 @@
+import { without } from 'es-toolkit';
+import { sql } from 'kysely';
+import { matchPersonalRows } from '../database/visibility';
+import type { DataRules } from '../engine/feature';
+import { buildOwnerCondition, defineErasureStep, downloadOwnRecords } from '../engine/personal-data';
+
+export const placeDataRules: DataRules = {
+  visibility: { geofenceEvent: matchPersonalRows },
+  personalData: {
+    erasureSteps: [
+      defineErasureStep({
+        type: 'geofenceEvent',
+        buildCondition: buildOwnerCondition,
+        async erase(tx, events) {
+          const eventIds = events.map(({ id }) => id);
+          const alerts = await tx.find('alert', (query) =>
+            query.where('refId', 'in', eventIds).where('kind', '=', 'geofence'),
+          );
+          for (const alert of alerts) tx.remove('alert', alert);
+          for (const event of events) tx.remove('geofenceEvent', event);
+        },
+      }),
+    ],
+    downloads: { geofenceEvents: downloadOwnRecords('geofenceEvent') },
+  },
+  userRemoval: {
+    async apply(tx, { id: userId }) {
+      const geofences = await tx.find('geofence', (query) =>
+        query.where(sql<boolean>`${userId} = ANY(watched_user_ids)`),
+      );
+      for (const geofence of geofences)
+        tx.update('geofence', { ...geofence, watchedUserIds: without(geofence.watchedUserIds, userId) });
+    },
+  },
+  teamDeletion: null,
+};

@@ -1,0 +1,36 @@
+import { Problem } from '@safety/core/problem';
+import { matchSourceRows } from '../emergencies/source-visibility';
+import type { DataRules } from '../engine/feature';
+import {
+  buildOwnerCondition,
+  defineErasureStep,
+  downloadOwnRecords,
+  ERASED_TEXT,
+} from '../engine/personal-data';
+
+export const timerDataRules: DataRules = {
+  visibility: { safetyTimer: matchSourceRows },
+  personalData: {
+    erasureSteps: [
+      defineErasureStep({
+        type: 'safetyTimer',
+        buildCondition: buildOwnerCondition,
+        erase(tx, timers) {
+          for (const timer of timers) tx.update('safetyTimer', { ...timer, task: ERASED_TEXT });
+        },
+      }),
+    ],
+    downloads: { safetyTimers: downloadOwnRecords('safetyTimer') },
+  },
+  userRemoval: {
+    // Removal takes away the teams that would route its alarm.
+    async assertAllowed(tx, { id, displayName }) {
+      const timers = await tx.find('safetyTimer', (query) =>
+        query.where('userId', '=', id).where('state', '=', 'running'),
+      );
+      if (timers.length > 0)
+        throw new Problem('conflict', `${displayName} has a safety timer running. Wait until it has ended.`);
+    },
+  },
+  teamDeletion: null,
+};
