@@ -6,11 +6,21 @@ import { PendingSignOuts } from './pending-sign-outs';
 import type { ClientPorts } from './ports';
 import { Session } from './session';
 
+const SIGN_OUT_COLLECTION = 'lastSignOut';
+
+export interface SignOutCause {
+  wasRevoked: boolean;
+  /** The user had an open SOS, timer or call for help when the server signed them out. */
+  hasOpenAlarm: boolean;
+}
+
+const CHOSEN_SIGN_OUT: SignOutCause = { wasRevoked: false, hasOpenAlarm: false };
+
 export type ClientState =
   | { status: 'starting' }
   /** The vault cannot be read at the moment. This is not a sign-out: call `start` again. */
   | { status: 'locked' }
-  | { status: 'signedOut'; wasRevoked: boolean }
+  | ({ status: 'signedOut' } & SignOutCause)
   | { status: 'signedIn'; session: Session };
 
 /** Signs users in and out, and owns the current `Session`. */
@@ -79,7 +89,12 @@ export class Client {
       return;
     }
     if (credentials) await this.#openSession(credentials);
-    else this.state.setState({ status: 'signedOut', wasRevoked: false }, true);
+    else this.state.setState({ status: 'signedOut', ...(await this.#readSignOutCause()) }, true);
+  }
+
+  async #readSignOutCause(): Promise<SignOutCause> {
+    const causes = await this.ports.store.readCollection(SIGN_OUT_COLLECTION).catch(this.ports.reportError);
+    return (causes?.[0] as SignOutCause | undefined) ?? CHOSEN_SIGN_OUT;
   }
 
   async #openSession(credentials: Credentials): Promise<void> {
@@ -93,12 +108,18 @@ export class Client {
   }
 
   async #closeSession(session: Session, wasRevoked: boolean): Promise<void> {
-    const { vault, reportError } = this.ports;
+    const { vault, store, reportError } = this.ports;
     session.stop();
-    await Promise.all([
+    const [, hasOpenAlarm] = await Promise.all([
       writeCredentials(vault, null).catch(reportError),
-      session.clearCache().catch(reportError),
+      (wasRevoked ? session.clearCacheExceptAlarms() : session.clearCache()).catch(reportError),
     ]);
-    this.state.setState({ status: 'signedOut', wasRevoked }, true);
+    const cause = { wasRevoked, hasOpenAlarm: hasOpenAlarm === true };
+    await store
+      .write([
+        { collection: SIGN_OUT_COLLECTION, key: 'cause', value: cause.hasOpenAlarm ? cause : undefined },
+      ])
+      .catch(reportError);
+    this.state.setState({ status: 'signedOut', ...cause }, true);
   }
 }

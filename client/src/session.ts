@@ -1,25 +1,25 @@
 import { authEndpoints } from '@safety/core/accounts/endpoints';
 import type { Org, User } from '@safety/core/accounts/records';
 import type { Command, ParamsSchema } from '@safety/core/command-definition';
+import { EMERGENCY_SOURCE_TYPES } from '@safety/core/emergency-sources';
 import type { Problem } from '@safety/core/problem';
 import type { Change, LiveSignal } from '@safety/core/protocol/sync';
-import type { RecordOf, RecordType } from '@safety/core/records';
+import type { AnyRecord, RecordOf, RecordType } from '@safety/core/records';
 import { DAY_MS, SECOND_MS } from '@safety/core/time';
-import { v4 as createUuid } from 'uuid';
 import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { Api, reportDefect } from './api';
 import { writeCredentials, type Credentials } from './credentials';
 import { LocalValues } from './local-values';
+import { DirectWriter } from './outbox/direct-writer';
 import { Outbox, type WriteInput } from './outbox/outbox';
-import { sendWrite } from './outbox/send-writes';
 import type { SignOut } from './pending-sign-outs';
 import type { ClientPorts, Store } from './ports';
 import type { SessionState } from './session-state';
 import { migrateStore } from './storage/store-migrations';
 import { OwnSafetyPoller } from './sync/own-safety-poller';
 import { CACHE_COLLECTIONS, RecordCache, type RecordKey } from './sync/record-cache';
-import { resendLostAlarms } from './sync/resend-lost-alarms';
+import { isOwnOpenAlarm, resendLostAlarms } from './sync/resend-lost-alarms';
 import { Synchronizer, type ConnectionState } from './sync/synchronizer';
 import { createUserStore } from './user-store';
 import { View } from './view';
@@ -45,6 +45,7 @@ export class Session {
   readonly localValues: LocalValues;
   readonly #store: Store;
   readonly #cache: RecordCache;
+  readonly #directWriter: DirectWriter;
   readonly #signalListeners = new Set<(signal: LiveSignal) => void>();
   #connector: Synchronizer | OwnSafetyPoller;
   #areIncidentsLoaded = false;
@@ -78,12 +79,9 @@ export class Session {
       onServerTime: (serverTime) => this.#updateClockOffset(serverTime),
       onUnauthenticated: (problem) => this.#handleUnauthenticated(problem),
     });
-    this.outbox = new Outbox({
-      ...shared,
-      api: this.api,
-      store: this.#store,
-      actor: { userId: user.id, orgId: user.orgId },
-    });
+    const actor = { userId: user.id, orgId: user.orgId };
+    this.outbox = new Outbox({ ...shared, api: this.api, store: this.#store, actor });
+    this.#directWriter = new DirectWriter({ api: this.api, clock: ports.clock, actor });
     this.#connector = new Synchronizer({
       ...shared,
       api: this.api,
@@ -119,11 +117,9 @@ export class Session {
   /** Sends a command without queueing it. Rejects with the server's `Problem` or an `UnreachableError`. */
   async executeCommand<Params extends ParamsSchema, Body extends z.ZodType, Type extends RecordType>(
     command: Command<Params, Body, Type>,
-    { params, body, fileUri }: WriteInput<Params, Body>,
+    input: WriteInput<Params, Body>,
   ): Promise<RecordOf<Type> | null> {
-    const write = { params, body, idempotencyKey: createUuid(), queuedForMs: 0 };
-    const { record } = await sendWrite(this.api, command, write, { fileUri });
-    return record as RecordOf<Type> | null;
+    return (await this.#directWriter.send(command, input)) as RecordOf<Type> | null;
   }
 
   subscribeToSignals(listener: (signal: LiveSignal) => void): () => void {
@@ -169,6 +165,19 @@ export class Session {
     await this.#store.clearCollections(CACHE_COLLECTIONS);
     await this.outbox.removeEntries(({ state }) => state === 'accepted');
     await this.localValues.clearForSignOut();
+  }
+
+  /**
+   * Like `clearCache`, for a sign-out that the user did not choose. Their open alarms stay too, and are sent
+   * again after their next sign-in if the server has lost them. Resolves to whether there are any.
+   */
+  async clearCacheExceptAlarms(): Promise<boolean> {
+    const isOwnAlarm = (record: AnyRecord): boolean => isOwnOpenAlarm(record, this.getUser().id);
+    const hasOpenAlarm = EMERGENCY_SOURCE_TYPES.some((type) => this.view.list(type).some(isOwnAlarm));
+    this.outbox.resendAccepted();
+    await this.clearCache();
+    await this.#cache.storeAsOutdated(EMERGENCY_SOURCE_TYPES, isOwnAlarm);
+    return hasOpenAlarm;
   }
 
   #refreshView(changedKeys: RecordKey[]): void {

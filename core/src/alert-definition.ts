@@ -25,6 +25,8 @@ export interface AlertKindDefinition<
   details: z.ZodType<Details>;
   /** The channels that carry it besides the socket, each with its delay in milliseconds. */
   getChannelDelays(details: Details): Partial<Record<PersonalChannel, number>>;
+  /** If true, it is withheld from a recipient who is under duress. */
+  locatesColleague?(details: Details): boolean;
   formatTitle(details: Details, t: Translate): string;
   /** The line under the title. */
   formatText?(details: Details, t: Translate): string;

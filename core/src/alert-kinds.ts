@@ -6,7 +6,7 @@ import { incidentAlertKinds } from './incidents/alert-kinds';
 import { musterAlertKinds } from './musters/alert-kinds';
 import { nearbyAlertKinds } from './nearby/alert-kinds';
 import { placeAlertKinds } from './places/alert-kinds';
-import { timerPushKinds } from './timers/alert-kinds';
+import { timerAlertKinds, timerPushKinds } from './timers/alert-kinds';
 
 /** Every kind of alert, by the name that an Alert record carries. */
 const ALERT_DEFINITIONS = {
@@ -15,6 +15,7 @@ const ALERT_DEFINITIONS = {
   ...musterAlertKinds,
   ...nearbyAlertKinds,
   ...placeAlertKinds,
+  ...timerAlertKinds,
 };
 
 const PUSH_DEFINITIONS = { ...ALERT_DEFINITIONS, ...channelPushKinds, ...timerPushKinds };

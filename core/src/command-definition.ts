@@ -44,6 +44,10 @@ export interface Command<
   /** If set, the request body is a file of at most this size instead of JSON. */
   maxUploadBytes?: number;
   lane: Lane;
+  /** Lets a restricted session send it, for its own user only. */
+  isOwnSafety?: boolean;
+  /** No screen shows it as waiting, because whoever holds the phone must not notice it. */
+  isSilent?: boolean;
   roles: readonly Role[];
   /** The type of the target record, with which the server answers. */
   recordType: Type;

@@ -1,7 +1,7 @@
+import type { EmergencySource } from './emergencies/sources';
 import { RECORD_TYPES, RECORDS, type RecordOf, type RecordType } from './records';
-import type { EmergencySource } from './emergencies/records';
 
-type EmergencySourceType = {
+export type EmergencySourceType = {
   [Type in RecordType]: RecordOf<Type> extends Pick<EmergencySource, 'userId' | 'progress'> ? Type : never;
 }[RecordType];
 

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { capitalize, lowerCase, memoize } from 'es-toolkit';
 import { IntlMessageFormat } from 'intl-messageformat';
 
 export const LANGUAGES = ['en', 'fr', 'es', 'ar'] as const;
@@ -11,6 +11,12 @@ export type Translate = (message: Message, values?: MessageValues) => string;
 
 export function defineMessages<Key extends string>(catalogue: Record<Key, Message>): Record<Key, Message> {
   return catalogue;
+}
+
+/** For a `key` that the server chose. One that a newer server has added is shown as it is spelled. */
+export function getMessage(catalogue: Partial<Record<string, Message>>, key: string): Message {
+  const text = capitalize(lowerCase(key));
+  return catalogue[key] ?? { en: text, fr: text, es: text, ar: text };
 }
 
 export const getTranslator = memoize((language: Language): Translate => {

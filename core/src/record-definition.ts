@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { DAY_MS } from './time';
 import type { Topic } from './topics';
-import type { Viewer } from './viewer';
+import type { FrozenViewer, Viewer } from './viewer';
 
 /** How long a finished record stays in sync and in client caches. */
 export const CACHE_WINDOW_MS = 30 * DAY_MS;
@@ -11,6 +11,8 @@ export interface RecordRules<Value> {
   getTopics(record: Value): Topic[];
   /** The record as `viewer`, who is in the audience, receives it. */
   redact?(record: Value, viewer: Viewer): Value;
+  /** Whether someone under duress, although in the audience, must not receive it. */
+  isWithheld?(record: Value, frozenViewer: FrozenViewer): boolean;
   /** The timestamp from which `CACHE_WINDOW_MS` counts. Null, or no method, keeps the record cached. */
   getCacheWindowStart?(record: Value): string | null;
 }
@@ -23,6 +25,8 @@ export interface RecordDefinition<Table extends string, Schema extends z.ZodObje
   schema: Schema;
   /** The fields of `schema` that `redact` fills in, and that have no column. */
   computedFields?: string[];
+  /** Fields that `redact` blanks for everyone. A change to these alone is stored, but not synced. */
+  serverFields?: string[];
 }
 
 export function defineRecord<Table extends string, Schema extends z.ZodObject>(

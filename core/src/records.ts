@@ -1,3 +1,4 @@
+import { isEqual, omit } from 'es-toolkit';
 import type { z } from 'zod';
 import { accountRecords } from './accounts/records';
 import { alertRecords } from './alerts/records';
@@ -10,7 +11,7 @@ import { CACHE_WINDOW_MS, type RecordRules } from './record-definition';
 import { sosRecords } from './sos/records';
 import { timerRecords } from './timers/records';
 import { getViewerTopics, type Topic } from './topics';
-import type { Viewer } from './viewer';
+import type { FrozenViewer, Viewer } from './viewer';
 
 /** Every synced record type, by the name that a change carries. */
 export const RECORDS = {
@@ -59,13 +60,39 @@ export function redactRecord<Type extends RecordType>(
   return RULES[type].redact?.(record, viewer) ?? record;
 }
 
-/** The redacted record, or null if it does not exist or `viewer` is outside its audience. */
+export function isRecordWithheld<Type extends RecordType>(
+  frozenViewer: FrozenViewer,
+  type: Type,
+  record: RecordOf<Type>,
+): boolean {
+  return RULES[type].isWithheld?.(record, frozenViewer) ?? false;
+}
+
+/** The record itself, unless `viewer` is under duress: then it may be their frozen copy, or nothing. */
+export function applyFrozenView<Type extends RecordType>(
+  { userId, frozenView }: Viewer,
+  type: Type,
+  record: RecordOf<Type>,
+): RecordOf<Type> | undefined {
+  if (!frozenView || !isRecordWithheld({ userId, frozenAt: frozenView.frozenAt }, type, record))
+    return record;
+  return frozenView.records[record.id] as RecordOf<Type> | undefined;
+}
+
+/** The redacted record, or null if it does not exist or `viewer` may not receive it. */
 export function presentRecord<Type extends RecordType>(
   viewer: Viewer,
   type: Type,
   record: RecordOf<Type> | undefined,
 ): RecordOf<Type> | null {
-  return record && canSeeRecord(viewer, type, record) ? redactRecord(viewer, type, record) : null;
+  const shown = record && canSeeRecord(viewer, type, record) && applyFrozenView(viewer, type, record);
+  return shown ? redactRecord(viewer, type, shown) : null;
+}
+
+export function isServerOnlyChange(type: RecordType, previous: AnyRecord, current: AnyRecord): boolean {
+  const { serverFields } = RECORDS[type];
+  const omitServerFields = (record: Record<string, unknown>): object => omit(record, serverFields ?? []);
+  return serverFields !== undefined && isEqual(omitServerFields(previous), omitServerFields(current));
 }
 
 /** The time at which the record leaves sync and client caches; `Infinity` if it stays. */

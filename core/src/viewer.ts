@@ -13,6 +13,20 @@ export interface Viewer {
   language: Language;
   teamIds: string[];
   managedTeamIds: string[];
+  /** The session predates a restore from backup, so it may have been revoked since. */
+  isRestricted?: boolean;
+  /**
+   * Set while the user is under duress. They then get nothing new about their colleagues' alarms and
+   * positions. In place of the open ones that they held they get these copies, by id.
+   */
+  frozenView?: { frozenAt: string; records: Record<string, unknown> } | null;
+  /** Increases when a frozen view ends, which makes the user's clients fetch what was withheld. */
+  syncGeneration?: number | null;
+}
+
+export interface FrozenViewer {
+  userId: string;
+  frozenAt: string;
 }
 
 export function managesAnyTeam(viewer: Viewer, teamIds: readonly string[]): boolean {

@@ -1,7 +1,7 @@
 import { parseInput } from '@safety/core/problem';
 import { DAY_MS } from '@safety/core/time';
 import type { PushSender } from '@safety/server/channels/push';
-import type { Feature } from '@safety/server/engine/feature';
+import { NO_DATA_RULES, type Feature } from '@safety/server/engine/feature';
 import { z } from 'zod';
 import type { MovableClock } from '../movable-clock';
 import { DEMO_CLOCK_PATH, DEMO_EVENTS_PATH, type DemoEvent } from './protocol';
@@ -34,6 +34,7 @@ export function createDemoControls({ demoId, clock, saveClockOffset }: DemoContr
       },
     },
     feature: {
+      ...NO_DATA_RULES,
       registerRoutes(app) {
         app.get(DEMO_EVENTS_PATH, { websocket: true, schema: { hide: true } }, (socket) => {
           sockets.add(socket);

@@ -1,11 +1,11 @@
+import { randomUUID } from 'node:crypto';
+import type { EmergencyOutcome } from '@safety/core/emergencies/causes';
 import { emergencyCommands } from '@safety/core/emergencies/commands';
-import type { EmergencyOutcome } from '@safety/core/emergencies/records';
 import { musterCommands } from '@safety/core/musters/commands';
 import { placeCommands } from '@safety/core/places/commands';
 import { sosCommands } from '@safety/core/sos/commands';
 import { MINUTE_MS, SECOND_MS } from '@safety/core/time';
 import { timerCommands } from '@safety/core/timers/commands';
-import { randomUUID } from 'node:crypto';
 import { getDemoId } from './demo-api';
 import type { Episode, EpisodeContext } from './episode';
 import { getGeofenceId } from './seed-organization';

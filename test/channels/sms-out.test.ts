@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@safety/core/time';
+import { VERBATIM_KIND } from '@safety/server/channels/message-composer';
 import { buildGatewayRequest } from '@safety/server/channels/sms';
 import { SEND_SLOTS_PER_URGENCY } from '@safety/server/engine/deliveries/channel-worker';
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { RESPONDER_NUMBER, startSmsScenario, WORKER_NUMBER } from './sms-scenario';
 
@@ -54,6 +55,7 @@ test('an emergency overtakes a backlog that hangs at the gateway', async () => {
   gateway.respond = (response, { body }) => body.includes('backlog') || response.end();
   const backlogText = {
     channel: 'sms',
+    kind: VERBATIM_KIND,
     urgency: 'high',
     targetId: worker.id,
     payload: { to: WORKER_NUMBER, text: 'backlog' },
@@ -86,8 +88,8 @@ test("each attempt shows in the emergency's timeline", async () => {
   await scenario.advance(2000);
   const [{ timeline }] = (await responder.sync()).list('emergency');
   expect(timeline.flatMap(({ delivery }) => delivery ?? [])).toEqual([
-    { channel: 'sms', attemptNumber: 1, result: 'retrying' },
-    { channel: 'sms', attemptNumber: 2, result: 'sent' },
+    { channel: 'sms', kind: VERBATIM_KIND, attemptNumber: 1, result: 'retrying' },
+    { channel: 'sms', kind: VERBATIM_KIND, attemptNumber: 2, result: 'sent' },
   ]);
   await scenario.expectAlerts([responder, 'sos']);
 });
@@ -95,9 +97,9 @@ test("each attempt shows in the emergency's timeline", async () => {
 test("the gateway's secrets are never shown again or logged", async () => {
   const { scenario, admin, gateway, inboundPath } = await startSmsScenario();
   gateway.respond = (response) => response.writeHead(403).end('Bad key gateway-secret');
-  expect((await admin.post('/channels/test', { channel: 'sms', to: WORKER_NUMBER })).error).toBe(
-    'The answer was HTTP 403',
-  );
+  expect(
+    (await admin.post('/channels/test', { channel: 'sms', kind: VERBATIM_KIND, to: WORKER_NUMBER })).error,
+  ).toBe('The answer was HTTP 403');
   const everythingShown = JSON.stringify([
     await admin.get('/channels'),
     (await admin.sync()).pages,
@@ -132,7 +134,7 @@ test('text stays text in a query', () => {
 
 test('a replaced gateway starts without a result', async () => {
   const { admin, gateway } = await startSmsScenario();
-  await admin.post('/channels/test', { channel: 'sms', to: WORKER_NUMBER });
+  await admin.post('/channels/test', { channel: 'sms', kind: VERBATIM_KIND, to: WORKER_NUMBER });
   await admin.put('/channels/sms', { method: 'GET', url: `${gateway.url}/other?to={to}&text={text}` });
   expect((await admin.get('/channels')).sms.lastAttempt).toBeNull();
 });

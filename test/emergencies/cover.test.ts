@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@safety/core/time';
-import { RECENT_CONTACT_MS } from '@safety/server/emergencies/cover';
+import { RECENT_CONTACT_MS } from '@safety/server/emergencies/staff';
 import { expect, test } from 'vitest';
 import { startStandardScenario } from '../support/scenario';
 import { NAIROBI, registerPushToken } from './support';

@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS, toTimestamp } from '@safety/core/time';
-import { addPosition, MAX_TRAIL_LENGTH } from '@safety/server/emergencies/positions';
+import { addPosition } from '@safety/server/emergencies/positions';
+import { MAX_TRAIL_LENGTH } from '@safety/server/emergencies/read-details';
 import { addTimelineEntry, MAX_TIMELINE_LENGTH } from '@safety/server/emergencies/timeline';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';

@@ -23,6 +23,8 @@ export class HeadlessPhone {
   /** Every request attempted, including those made while offline. */
   requests = [];
   reportedErrors = [];
+  /** The sequence number of the latest page on a socket. */
+  socketSeq = 0;
   wallClockErrorMs = 0;
   isVaultLocked = false;
   isStoreBroken = false;
@@ -133,6 +135,10 @@ export class HeadlessPhone {
   #openSocket(url, listener) {
     const socket = nodeTransport.openSocket(this.routeUrl(url), {
       ...listener,
+      onMessage: (text) => {
+        listener.onMessage(text);
+        this.socketSeq = JSON.parse(text).seq ?? this.socketSeq;
+      },
       onOpen: () => (this.#isOnline ? listener.onOpen() : socket.terminate()),
     });
     this.#sockets.add(socket);

@@ -1,10 +1,11 @@
+import { randomUUID } from 'node:crypto';
+import { createGrant } from '@safety/server/accounts/auth-endpoints';
 import { hashPassword, setPasswordHash } from '@safety/server/accounts/credentials';
 import { createOrganization } from '@safety/server/accounts/organizations';
 import { createSession } from '@safety/server/accounts/sessions';
 import { buildUser, saveUser } from '@safety/server/accounts/users';
 import { getDefaultCategoryId } from '@safety/server/incidents/categories';
 import { kebabCase, once } from 'es-toolkit';
-import { randomUUID } from 'node:crypto';
 import { Actor } from './actor';
 
 export const TEST_PASSWORD = 'correct horse battery';
@@ -34,7 +35,7 @@ export class TestOrg {
     const sessionId = await engine.writer.runTask(this.id, 'routine', {
       run: (tx) => createSession(tx, user.id, null),
     });
-    const token = await engine.tokens.sign({ orgId: this.id, userId: user.id, sessionId, role: user.role });
+    const { token } = await createGrant(engine, user, { id: this.id }, sessionId);
     return new Actor(user, token, () => this.scenario.url);
   }
 

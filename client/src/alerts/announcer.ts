@@ -1,13 +1,13 @@
 import { messages } from '@safety/core/alerts/messages';
 import type { Alert, AlertWording } from '@safety/core/alerts/records';
 import { formatAlert, formatLockScreenText } from '@safety/core/alerts/wording';
-import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import { REPEAT_INTERVAL_MS } from '@safety/core/emergencies/ladder';
 import type { Translate } from '@safety/core/i18n';
 import { MINUTE_MS, toTimestamp, type CancelTimeout } from '@safety/core/time';
-import { groupBy } from 'es-toolkit';
+import { groupBy, orderBy } from 'es-toolkit';
 import type { Session } from '../session';
-import { isUnreadAlert } from './selectors';
+import { createViewSelector } from '../view-selector';
+import { ALERT_INPUT_TYPES, isAlarmPending, isUnreadAlert, listCurrentAlerts } from './selectors';
 
 /** Keeps a first sync from announcing a month of history. */
 const MAX_ANNOUNCED_AGE_MS = 15 * MINUTE_MS;
@@ -28,8 +28,10 @@ export function startAnnouncingAlerts(
 ): () => void {
   const { view } = session;
   const shownKinds = new Set<string>();
-  let alerts = view.list('alert');
-  let emergencies = view.list('emergency');
+  const selectPendingAlerts = createViewSelector(view, ALERT_INPUT_TYPES, () =>
+    listCurrentAlerts(view).filter(needsAttention),
+  );
+  let pendingAlerts = selectPendingAlerts();
   let cancelRepeat: CancelTimeout | null = null;
 
   function needsAttention(alert: Alert): boolean {
@@ -37,7 +39,7 @@ export function startAnnouncingAlerts(
     if (alert.ackAt !== null || alert.emergencyId === null) return false;
     // The emergency can be on a later sync page than its alert.
     const emergency = view.get('emergency', alert.emergencyId);
-    return !emergency || needsAcknowledgement(emergency);
+    return !emergency || isAlarmPending(alert, emergency);
   }
 
   function showNotification(alert: Alert, otherAlerts: Alert[]): void {
@@ -57,11 +59,10 @@ export function startAnnouncingAlerts(
   }
 
   function updateNotifications(isDue: (alert: Alert) => boolean): void {
-    const pendingAlerts = alerts.filter(needsAttention);
     const alertsByKind = groupBy(pendingAlerts, ({ kind }) => kind);
     for (const kind of shownKinds) if (!(kind in alertsByKind)) dismissNotification(kind);
     for (const kindAlerts of Object.values(alertsByKind)) {
-      const [first, ...others] = kindAlerts.filter(isDue);
+      const [first, ...others] = orderBy(kindAlerts.filter(isDue), ['occurredAt'], ['desc']);
       if (first) showNotification(first, others);
     }
     if (pendingAlerts.some(isRepeated))
@@ -80,10 +81,9 @@ export function startAnnouncingAlerts(
   }
 
   const unsubscribe = view.subscribe(() => {
-    if (alerts === view.list('alert') && emergencies === view.list('emergency')) return;
-    const knownKeys = new Set(alerts.map(getRepetitionKey));
-    alerts = view.list('alert');
-    emergencies = view.list('emergency');
+    if (pendingAlerts === selectPendingAlerts()) return;
+    const knownKeys = new Set(pendingAlerts.map(getRepetitionKey));
+    pendingAlerts = selectPendingAlerts();
     const cutoff = toTimestamp(session.getServerTime() - MAX_ANNOUNCED_AGE_MS);
     updateNotifications((alert) => alert.notifiedAt >= cutoff && !knownKeys.has(getRepetitionKey(alert)));
   });

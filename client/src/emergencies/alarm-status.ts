@@ -1,5 +1,5 @@
 import type { Org, Team, User } from '@safety/core/accounts/records';
-import type { EmergencyProgress } from '@safety/core/emergencies/records';
+import type { EmergencyProgress } from '@safety/core/emergencies/sources';
 
 /** The most that the subject's phone can truthfully say about their open emergency. */
 export type AlarmStatus = 'unsent' | 'nobodyAlerted' | 'notified' | 'reached' | 'acknowledged';

@@ -1,5 +1,6 @@
 import { emergencyCommands } from '@safety/core/emergencies/commands';
 import { listOpenEmergencies } from '@safety/core/emergencies/order';
+import type { Emergency } from '@safety/core/emergencies/records';
 import { Problem } from '@safety/core/problem';
 import { isFinalRefusal } from '../outbox/send-writes';
 import type { Session } from '../session';
@@ -12,39 +13,36 @@ const CONFIRMATIONS_PER_ROUND = 5;
  * It bypasses the outbox, where a backlog would delay the user's own acknowledgements and check-ins.
  */
 export function startConfirmingArrivals(session: Session): () => void {
-  const answeredIds = new Set<string>();
+  const confirmedCauseCounts = new Map<string, number>();
   let isSending = false;
   let isStopped = false;
 
-  function listUnconfirmedIds(): string[] {
-    const ownId = session.getUser().id;
-    const unconfirmed = session.view
-      .list('emergency')
-      .filter(
-        ({ id, recipients }) =>
-          !answeredIds.has(id) && recipients.some(({ userId, reachedAt }) => userId === ownId && !reachedAt),
-      );
-    return listOpenEmergencies(unconfirmed).map(({ id }) => id);
+  function listUnconfirmed(): Emergency[] {
+    return listOpenEmergencies(
+      session.view
+        .list('emergency')
+        .filter(({ id, causes }) => confirmedCauseCounts.get(id) !== causes.length),
+    );
   }
 
   /** Resolves to false if it needs a retry. */
-  async function confirmArrival(id: string): Promise<boolean> {
+  async function confirmArrival({ id, causes }: Emergency): Promise<boolean> {
     const isAnswered = await session
       .executeCommand(emergencyCommands.confirmArrival, { params: { id }, body: {} })
       .then(
         () => true,
         (error: unknown) => error instanceof Problem && isFinalRefusal(error),
       );
-    if (isAnswered) answeredIds.add(id);
+    if (isAnswered) confirmedCauseCounts.set(id, causes.length);
     return isAnswered;
   }
 
   async function sendRound(): Promise<void> {
     if (isSending || isStopped || session.state.getState().isExpired) return;
-    const ids = listUnconfirmedIds().slice(0, CONFIRMATIONS_PER_ROUND);
-    if (ids.length === 0) return;
+    const emergencies = listUnconfirmed().slice(0, CONFIRMATIONS_PER_ROUND);
+    if (emergencies.length === 0) return;
     isSending = true;
-    const results = await Promise.all(ids.map(confirmArrival));
+    const results = await Promise.all(emergencies.map(confirmArrival));
     isSending = false;
     if (results.every(Boolean)) void sendRound();
   }

@@ -1,15 +1,17 @@
 import type { Command } from '@safety/core/command-definition';
 import { emergencyCommands } from '@safety/core/emergencies/commands';
-import type { PositionReport } from '@safety/core/emergencies/position-report';
+import { createPositionReport, type PositionReport } from '@safety/core/emergencies/position-report';
 import { EMERGENCY_SOURCE_TYPES } from '@safety/core/emergency-sources';
 import type { Fix } from '@safety/core/geography/position';
 import { sosCommands } from '@safety/core/sos/commands';
-import { SECOND_MS, type CancelTimeout } from '@safety/core/time';
+import { MINUTE_MS, SECOND_MS, type CancelTimeout } from '@safety/core/time';
+import { uniqBy } from 'es-toolkit';
 import { isPending } from '../outbox/outbox-entry';
 import type { Session } from '../session';
 
 export const REPORT_INTERVAL_MS = 15 * SECOND_MS;
-const MAX_FRESH_FIX_AGE_MS = 30 * SECOND_MS;
+/** Without a new fix, only the battery level is news. */
+export const BATTERY_REPORT_INTERVAL_MS = MINUTE_MS;
 /** Per emergency, besides its first write. Bounds the outbox while offline. */
 export const MAX_QUEUED_REPORT_COUNT = 4;
 
@@ -40,6 +42,7 @@ export class PositionReporter {
   #unsubscribeFromView: (() => void) | null = null;
   #stopWatching: (() => void) | null = null;
   #cancelDeferredUpdate: CancelTimeout | null = null;
+  #cancelBatteryRead: CancelTimeout | null = null;
 
   constructor(
     private readonly session: Session,
@@ -89,6 +92,12 @@ export class PositionReporter {
   }
 
   async #readBatteryAndUpdate(): Promise<void> {
+    this.#cancelBatteryRead?.();
+    if (!this.#stopWatching) return;
+    this.#cancelBatteryRead = this.session.ports.clock.setTimeout(
+      () => void this.#readBatteryAndUpdate(),
+      BATTERY_REPORT_INTERVAL_MS,
+    );
     this.#batteryLevel =
       (await this.sensors.getBatteryLevel().catch(this.session.ports.reportError)) ?? undefined;
     this.#update();
@@ -106,6 +115,7 @@ export class PositionReporter {
   }
 
   #stopSensors(): void {
+    this.#cancelBatteryRead?.();
     this.#stopWatching?.();
     this.#stopWatching = null;
   }
@@ -122,7 +132,7 @@ export class PositionReporter {
       .flatMap(({ progress }) =>
         progress?.isOpen ? [{ command: emergencyCommands.reportPosition, id: progress.emergencyId }] : [],
       );
-    return [...sosTargets, ...otherTargets];
+    return [...sosTargets, ...uniqBy(otherTargets, ({ id }) => id)];
   }
 
   #update(): void {
@@ -141,7 +151,10 @@ export class PositionReporter {
   /** Infinity if there is nothing new. A much better fix does not wait for the interval. */
   #getReportDelayMs({ id }: Target): number {
     const sent = this.#sentReportsByTargetId.get(id);
-    if (!this.#fix || this.#fix === sent?.fix) return Infinity;
+    if (!this.#fix || this.#fix === sent?.fix) {
+      if (this.#batteryLevel === sent?.report.batteryLevel) return Infinity;
+      return sent ? sent.monotonicTime + REPORT_INTERVAL_MS - this.session.ports.clock.getMonotonicTime() : 0;
+    }
     if (!sent?.fix) return 0;
     const isFirstLiveFix = sent.report.stale === true && !this.#createReport().stale;
     const isTwiceAsAccurate = (this.#fix.accuracyM ?? Infinity) < (sent.fix.accuracyM ?? Infinity) / 2;
@@ -150,18 +163,7 @@ export class PositionReporter {
   }
 
   #createReport(): PositionReport {
-    const batteryLevel = this.#batteryLevel;
-    if (!this.#fix) return { batteryLevel };
-    const { lat, lng, accuracyM, time } = this.#fix;
-    const fixAgeMs = Math.max(0, this.session.ports.clock.getTime() - time);
-    return {
-      lat,
-      lng,
-      accuracyM: accuracyM ?? undefined,
-      fixAgeMs,
-      stale: fixAgeMs > MAX_FRESH_FIX_AGE_MS,
-      batteryLevel,
-    };
+    return createPositionReport(this.#fix, this.#batteryLevel, this.session.ports.clock.getTime());
   }
 
   #sendReport({ command, id }: Target): void {

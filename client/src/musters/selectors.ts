@@ -1,6 +1,6 @@
 import type { Team, User } from '@safety/core/accounts/records';
 import type { Alert } from '@safety/core/alerts/records';
-import type { Person } from '@safety/core/emergencies/records';
+import type { Person } from '@safety/core/emergencies/causes';
 import { musterCommands } from '@safety/core/musters/commands';
 import { hasOpenHelpCall, type TeamRequest, type TeamResponse } from '@safety/core/musters/records';
 import { compareNames } from '@safety/core/names';

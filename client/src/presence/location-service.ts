@@ -1,8 +1,10 @@
 import { isUrgentLane } from '@safety/core/command-definition';
+import { pinProofSchema } from '@safety/core/emergencies/pins/commands';
 import type { Fix } from '@safety/core/geography/position';
 import type { StatusReport } from '@safety/core/presence/endpoints';
 import { convertFixToServerTime } from '@safety/core/presence/fix-time';
-import { SECOND_MS } from '@safety/core/time';
+import { MINUTE_MS, SECOND_MS } from '@safety/core/time';
+import { timerCommands } from '@safety/core/timers/commands';
 import { compact, difference, isEqual, sortBy } from 'es-toolkit';
 import { isPending, type OutboxEntry } from '../outbox/outbox-entry';
 import { GeofenceMonitor } from '../places/geofence-monitor';
@@ -11,10 +13,13 @@ import type { Session } from '../session';
 import { BackgroundTracker, type SetTracking } from './background-tracker';
 import { getOffDutyChange } from './off-duty';
 import { PresenceReporter } from './presence-reporter';
+import { getTrackingReason } from './tracking-plan';
 
 const FIX_SEARCH_TIMEOUT_MS = 30 * SECOND_MS;
 const MAX_RELIABLE_AGE_MS = 30 * SECOND_MS;
 const MAX_RELIABLE_ACCURACY_M = 50;
+/** The phone cannot tell the duress PIN from the safe one, so it offers a position after either. */
+const SHARING_AFTER_PIN_MS = MINUTE_MS;
 
 export interface LocationPorts {
   getLastKnownFix: () => Promise<Fix | null>;
@@ -26,6 +31,9 @@ export interface LocationPorts {
 
 const isReturnToDuty = (entry: OutboxEntry): boolean => getOffDutyChange(entry) === false;
 
+const carriesPin = ({ body }: OutboxEntry): boolean =>
+  pinProofSchema.safeParse(body).data?.sealedPin !== undefined;
+
 /** Decides when the phone needs a fix, and hands each one to the geofence monitor and the presence reporter. */
 export class LocationService {
   readonly #monitor: GeofenceMonitor;
@@ -34,6 +42,7 @@ export class LocationService {
   #unsubscribers: (() => void)[] = [];
   #activeOutlines: unknown;
   #stopFixSearch: (() => void) | null = null;
+  #lastPinAnswerTime = -Infinity;
   #isStopped = false;
 
   constructor(
@@ -78,8 +87,14 @@ export class LocationService {
     await this.#processFixes(compact(deviceFixes.map((fix) => this.#convertFix(fix))), { isUrgent: false });
   }
 
+  /** Off duty, the server keeps a position only while a timer or an emergency is open. */
+  #isSharingPosition(): boolean {
+    const followsPin = this.session.getServerTime() - this.#lastPinAnswerTime < SHARING_AFTER_PIN_MS;
+    return !this.session.getUser().offDuty || followsPin || getTrackingReason(this.session) !== null;
+  }
+
   #handleViewChange(): void {
-    if (this.session.getUser().offDuty) {
+    if (!this.#isSharingPosition()) {
       this.#stopFixSearch?.();
       void this.#reporter.discardUnsentFix();
     }
@@ -99,8 +114,14 @@ export class LocationService {
   #handleOutboxChange(entries: OutboxEntry[], previousEntries: OutboxEntry[]): void {
     const queuedEntries = difference(entries, previousEntries).filter(isPending);
     const answeredEntries = difference(previousEntries, entries).filter(isPending);
-    // The server discards positions until it knows that the user is back on duty.
-    if (answeredEntries.some(isReturnToDuty)) void this.#refreshPosition({ alwaysReports: true });
+    const hasAnsweredPin = answeredEntries.some(carriesPin);
+    if (hasAnsweredPin) this.#lastPinAnswerTime = this.session.getServerTime();
+    // The server discards an off-duty user's positions until it has heard of a reason to keep them.
+    const mayKeepPositions =
+      this.session.getUser().offDuty &&
+      answeredEntries.some(({ command }) => command === timerCommands.startTimer.name);
+    if (hasAnsweredPin || mayKeepPositions || answeredEntries.some(isReturnToDuty))
+      void this.#refreshPosition({ alwaysReports: true });
     else if (queuedEntries.some(({ lane }) => isUrgentLane(lane)))
       void this.#refreshPosition({ alwaysReports: false });
   }
@@ -115,13 +136,13 @@ export class LocationService {
   }
 
   async #readLastKnownFix(): Promise<Fix | null> {
-    if (this.session.getUser().offDuty) return null;
+    if (!this.#isSharingPosition()) return null;
     const deviceFix = await this.ports.getLastKnownFix().catch(this.session.ports.reportError);
     return deviceFix ? this.#convertFix(deviceFix) : null;
   }
 
   #startFixSearch(): void {
-    if (this.#stopFixSearch || this.session.getUser().offDuty) return;
+    if (this.#stopFixSearch || !this.#isSharingPosition()) return;
     const cancelTimeout = this.session.ports.clock.setTimeout(
       () => this.#stopFixSearch?.(),
       FIX_SEARCH_TIMEOUT_MS,
@@ -143,8 +164,12 @@ export class LocationService {
       this.#stopFixSearch?.();
       void this.#processFixes([fix], urgency);
     } else {
-      void this.#reporter.offerFix(fix, urgency);
+      void this.#offerFix(fix, urgency);
     }
+  }
+
+  async #offerFix(fix: Fix, urgency: { isUrgent: boolean }): Promise<void> {
+    if (this.#isSharingPosition()) await this.#reporter.offerFix(fix, urgency);
   }
 
   #isReliable({ time, accuracyM }: Fix): boolean {
@@ -156,7 +181,7 @@ export class LocationService {
     const newestFix = sortBy(fixes, ['time']).at(-1);
     if (!newestFix) return;
     this.#tracker.handleMove(newestFix);
-    await Promise.all([this.#monitor.handleFixes(fixes), this.#reporter.offerFix(newestFix, urgency)]);
+    await Promise.all([this.#monitor.handleFixes(fixes), this.#offerFix(newestFix, urgency)]);
   }
 
   #convertFix(deviceFix: Fix): Fix | null {

@@ -34,7 +34,7 @@ export class PresenceReporter {
     const { localValues } = this.session;
     const newestTime = (localValues.get(UNSENT_FIX) ?? this.#lastSentFix)?.time ?? -Infinity;
     const isSuperseded = fix.time < newestTime && newestTime <= this.session.getServerTime();
-    if (isSuperseded || this.session.getUser().offDuty) return;
+    if (isSuperseded) return;
 
     const saving = this.#saveUnsentFix(fix);
     const delayMs = this.#getReportIntervalMs(fix, isUrgent) - this.#getTimeSinceAttemptMs();

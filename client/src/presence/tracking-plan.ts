@@ -9,7 +9,12 @@ import type { Session } from '../session';
 /** Leaving a circle this much wider than a geofence is also far enough out to count as an exit. */
 const WAKE_REGION_MARGIN_M = 2 * HYSTERESIS_M;
 
-export type TrackingReason = 'emergency' | 'timer' | 'geofence';
+/** Those that end in `Unsent` have not reached the server, so nobody knows of them. */
+export type TrackingReason = 'emergency' | 'emergencyUnsent' | 'timer' | 'timerUnsent' | 'geofence';
+
+export function isEmergencyReason(reason: TrackingReason | null): boolean {
+  return reason === 'emergency' || reason === 'emergencyUnsent';
+}
 
 export interface TrackingPlan {
   reason: TrackingReason;
@@ -22,12 +27,14 @@ export function getTrackingReason(session: Session): TrackingReason | null {
   const { view } = session;
   const { id: ownId } = session.getUser();
   const timer = view.list('safetyTimer').find(({ userId, endedAt }) => userId === ownId && !endedAt);
-  const hasEmergency =
-    (timer !== undefined && timer.state !== 'running') ||
-    view.list('sos').some(({ userId, state }) => userId === ownId && state !== 'resolved') ||
-    view.list('response').some((response) => response.userId === ownId && hasOpenHelpCall(response));
-  if (hasEmergency) return 'emergency';
-  if (timer) return 'timer';
+  const alarms = [
+    ...(timer && timer.state !== 'running' ? [timer] : []),
+    ...view.list('sos').filter(({ userId, state }) => userId === ownId && state !== 'resolved'),
+    ...view.list('response').filter((response) => response.userId === ownId && hasOpenHelpCall(response)),
+  ];
+  if (alarms.length > 0)
+    return alarms.some(({ progress }) => progress?.isOpen) ? 'emergency' : 'emergencyUnsent';
+  if (timer) return timer.alertAt ? 'timer' : 'timerUnsent';
   return listActiveGeofences(session).length > 0 ? 'geofence' : null;
 }
 

@@ -1,6 +1,7 @@
+import { getCommand } from '@safety/core/commands';
 import type { SyncStage } from '@safety/core/topics';
 import { invariant } from 'es-toolkit';
-import { use, useCallback, useSyncExternalStore } from 'react';
+import { use, useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { LocalValue } from '../local-values';
@@ -32,8 +33,10 @@ export function useIsCurrent(stage: SyncStage): boolean {
   return useSessionState((state) => hasSyncedStage(state, stage) && state.connection === 'online');
 }
 
+/** Leaves out silent writes, which no screen may give away. */
 export function useOutboxEntries(): OutboxEntry[] {
-  return useStore(useSession().outbox.state, ({ entries }) => entries);
+  const entries = useStore(useSession().outbox.state, (state) => state.entries);
+  return useMemo(() => entries.filter(({ command }) => !getCommand(command).isSilent), [entries]);
 }
 
 /** The writes to one record that the server has not answered, oldest first. */

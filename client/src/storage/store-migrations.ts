@@ -1,4 +1,5 @@
 import type { Store, StoreOperation } from '../ports';
+import { migrateToCauses } from './migrate-to-causes';
 
 const COLLECTION = 'format';
 const KEY = 'version';
@@ -7,7 +8,7 @@ const KEY = 'version';
 export type StoreMigration = (store: Store) => Promise<StoreOperation[]>;
 
 /** The entry at index 0 leads from version 1 to version 2, and so on. Never change a released one. */
-const STORE_MIGRATIONS: StoreMigration[] = [];
+const STORE_MIGRATIONS: StoreMigration[] = [migrateToCauses];
 
 export const STORE_VERSION = STORE_MIGRATIONS.length + 1;
 

@@ -141,6 +141,22 @@ export class RecordCache {
     return this.#publish(changes);
   }
 
+  /** Stores the matching records in an emptied cache, so that its first sync reports those that the server lacks. */
+  storeAsOutdated(types: readonly RecordType[], isKept: (record: AnyRecord) => boolean): Promise<void> {
+    const keptRecords = types.flatMap((type) =>
+      this.list(type)
+        .filter(isKept)
+        .map((record) => ({ type, record, generation: -1 })),
+    );
+    return this.store.write(
+      keptRecords.map((value) => ({
+        collection: COLLECTIONS.records,
+        key: getStoreKey({ type: value.type, id: value.record.id }),
+        value,
+      })),
+    );
+  }
+
   #restoreRecords(storedRecords: CachedRecord[], now: number): void {
     for (const { type, record: stored, generation } of storedRecords) {
       if (this.#idsChangedWhileLoading?.has(stored.id)) continue;

@@ -1,10 +1,20 @@
+import type { EmergencySource } from '@safety/core/emergencies/sources';
+import type { AnyRecord } from '@safety/core/records';
 import { sosCommands } from '@safety/core/sos/commands';
 import type { Sos } from '@safety/core/sos/records';
+import { addToTimestamp, MINUTE_MS } from '@safety/core/time';
 import { timerCommands } from '@safety/core/timers/commands';
 import type { SafetyTimer } from '@safety/core/timers/records';
-import { range } from 'es-toolkit';
+import { EXTENSION_MS } from '@safety/core/timers/schedule';
 import type { Outbox } from '../outbox/outbox';
 import type { DroppedRecord, RecordCache } from './record-cache';
+
+/** `record` is an SOS, a timer or an answer. */
+export function isOwnOpenAlarm(record: AnyRecord, userId: string): boolean {
+  const source = record as EmergencySource & Partial<Pick<Sos, 'resolvedAt'> & Pick<SafetyTimer, 'endedAt'>>;
+  const isOpen = source.resolvedAt === null || source.endedAt === null || source.progress?.isOpen === true;
+  return source.userId === userId && isOpen;
+}
 
 function resendSos(
   outbox: Outbox,
@@ -21,8 +31,8 @@ function resendSos(
 }
 
 function resendTimer(outbox: Outbox, cache: RecordCache, timer: SafetyTimer): Promise<unknown>[] {
-  const { id, task, minutes, repeats } = timer;
-  const issuedAt = timer.lastCheckInAt ?? timer.startedAt;
+  const { id, task, minutes, repeats, extensions, dueAt } = timer;
+  const issuedAt = addToTimestamp(dueAt, -minutes * MINUTE_MS - extensions * EXTENSION_MS);
   // A person has one timer at a time, so an earlier one that the backup shows as open has ended since.
   const revivedTimers = (cache.list('safetyTimer') as SafetyTimer[]).filter(
     (other) => other.userId === timer.userId && !other.endedAt && other.startedAt < timer.startedAt,
@@ -31,13 +41,11 @@ function resendTimer(outbox: Outbox, cache: RecordCache, timer: SafetyTimer): Pr
     ...revivedTimers.map((other) =>
       outbox.enqueue(timerCommands.updateTimer, { params: { id: other.id }, body: { action: 'cancel' } }),
     ),
-    outbox.enqueue(timerCommands.startTimer, { params: { id }, body: { task, minutes, repeats }, issuedAt }),
-    ...range(timer.extensions).map((index) =>
-      outbox.enqueue(timerCommands.updateTimer, {
-        params: { id },
-        body: { action: 'extend', extensionNumber: index + 1 },
-      }),
-    ),
+    outbox.enqueue(timerCommands.startTimer, {
+      params: { id },
+      body: { task, minutes, repeats, extensions },
+      issuedAt,
+    }),
   ];
 }
 

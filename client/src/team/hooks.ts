@@ -35,6 +35,7 @@ export function useManagedMembers(): User[] {
 
 /** Those who need attention come first. */
 export function useMemberStatuses(members: User[], presence: PresenceState, now: number): MemberStatus[] {
+  const duressWarnings = useRecords('duressWarning');
   const sos = useRecords('sos');
   const requests = useRecords('request');
   const rosters = useRecords('roster');
@@ -48,6 +49,7 @@ export function useMemberStatuses(members: User[], presence: PresenceState, now:
     () =>
       listMemberActivities(members, {
         emergencies,
+        duressWarnings,
         sos,
         timers,
         requests,
@@ -56,7 +58,18 @@ export function useMemberStatuses(members: User[], presence: PresenceState, now:
         geofences,
         geofenceEvents,
       }),
-    [members, emergencies, sos, timers, requests, rosters, responses, geofences, geofenceEvents],
+    [
+      members,
+      emergencies,
+      duressWarnings,
+      sos,
+      timers,
+      requests,
+      rosters,
+      responses,
+      geofences,
+      geofenceEvents,
+    ],
   );
   return useMemo(() => listMemberStatuses(activities, presence, now), [activities, presence, now]);
 }

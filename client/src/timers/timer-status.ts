@@ -1,6 +1,6 @@
 import { timerCommands } from '@safety/core/timers/commands';
 import type { SafetyTimer } from '@safety/core/timers/records';
-import { getTimerSchedule } from '@safety/core/timers/schedule';
+import { EXTENSION_MS, getTimerSchedule, MAX_EXTENSIONS } from '@safety/core/timers/schedule';
 import { sortBy } from 'es-toolkit';
 import { isPending, type OutboxEntry } from '../outbox/outbox-entry';
 
@@ -60,4 +60,9 @@ export function listUnconfirmedTimers(timers: readonly SafetyTimer[], entries: O
   return updatedIds.size === 0
     ? []
     : timers.filter(({ id, alertAt }) => alertAt !== null && updatedIds.has(id));
+}
+
+/** False too once the timer is so overdue that an extension would leave its alarm on. */
+export function canExtendTimer(timer: SafetyTimer, now: number): boolean {
+  return timer.extensions < MAX_EXTENSIONS && now < getTimerSchedule(timer).missedTime + EXTENSION_MS;
 }

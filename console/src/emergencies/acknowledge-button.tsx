@@ -16,7 +16,7 @@ export function AcknowledgeButton({ emergency }: { emergency: Emergency }): Reac
 
   function acknowledgeEmergency({ detail: clickCount }: MouseEvent): void {
     // The list reorders after the first click, so a double click's second one would take the next emergency.
-    if (clickCount <= 1) update.mutate({ action: 'acknowledge' });
+    if (clickCount <= 1) update.mutate({ action: 'acknowledge', causeCount: emergency.causes.length });
   }
 
   return (

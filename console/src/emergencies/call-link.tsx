@@ -1,7 +1,8 @@
-import { ActionIcon, Button, Tooltip } from '@mantine/core';
-import { useRecord, useRecords } from '@safety/client/react/record-hooks';
+import { ActionIcon, Button, Text, Tooltip } from '@mantine/core';
+import { useDuressWarning } from '@safety/client/emergencies/hooks';
+import { useRecord } from '@safety/client/react/record-hooks';
+import type { User } from '@safety/core/accounts/records';
 import { handlingMessages, KIND_NAMES } from '@safety/core/emergencies/messages';
-import { findOpenDuress } from '@safety/core/emergencies/status';
 import { Phone, PhoneOff } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Annunciator } from '../ui/annunciator';
@@ -23,11 +24,24 @@ export function CallButton({ phoneNumber }: { phoneNumber: string }): ReactNode 
   );
 }
 
+function DuressAnnunciator(): ReactNode {
+  return <Annunciator tone="danger" icon={PhoneOff} label={t(KIND_NAMES.duress)} isSolid />;
+}
+
+/** A person's number, or a warning while they are under duress. */
+export function PhoneNumberText({ user }: { user: Pick<User, 'id' | 'phone'> }): ReactNode {
+  return useDuressWarning(user.id) ? (
+    <DuressAnnunciator />
+  ) : (
+    <Text textWrap="nowrap">{user.phone ?? '–'}</Text>
+  );
+}
+
 /** For a row that names a person. It turns into a warning while they are under duress. */
 export function CallIconButton({ userId }: { userId: string }): ReactNode {
   const user = useRecord('user', userId);
-  const duress = findOpenDuress(useRecords('emergency'), userId);
-  if (duress) return <Annunciator tone="danger" icon={PhoneOff} label={t(KIND_NAMES.duress)} isSolid />;
+  const duress = useDuressWarning(userId);
+  if (duress) return <DuressAnnunciator />;
   if (!user?.phone) return null;
   const label = `Call ${user.displayName} on ${user.phone}`;
   return (

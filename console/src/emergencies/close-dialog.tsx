@@ -1,11 +1,16 @@
-import { Radio, Stack, Textarea } from '@mantine/core';
+import { Checkbox, Radio, Stack, Textarea } from '@mantine/core';
+import { useRecord } from '@safety/client/react/record-hooks';
+import { EMERGENCY_OUTCOMES, findOpenTimerCause } from '@safety/core/emergencies/causes';
 import { closureSchema, MAX_NOTE_LENGTH } from '@safety/core/emergencies/commands';
 import { handlingMessages, OUTCOME_NAMES } from '@safety/core/emergencies/messages';
-import { EMERGENCY_OUTCOMES, type Emergency } from '@safety/core/emergencies/records';
-import type { ReactNode } from 'react';
+import type { Emergency } from '@safety/core/emergencies/records';
+import { formatCloseLabel } from '@safety/core/emergencies/wording';
+import { useState, type ReactNode } from 'react';
 import { FormDialog } from '../ui/form';
 import { t } from '../ui/format';
+import { Notice } from '../ui/notice';
 import { useSchemaForm } from '../ui/use-schema-form';
+import { OwnPinInput } from './pin-input';
 import { useSendUpdate } from './use-emergencies';
 
 export function CloseDialog({
@@ -15,10 +20,20 @@ export function CloseDialog({
   emergency: Emergency;
   onClose: () => void;
 }): ReactNode {
+  const missedTimer = useRecord('safetyTimer', findOpenTimerCause(emergency)?.refId);
+  // A cause that arrives while the dialog is open is not closed with the others.
+  const [causeCount] = useState(emergency.causes.length);
   const form = useSchemaForm({
     schema: closureSchema,
-    initialValues: { outcome: emergency.drill ? 'drill' : '', note: '' },
-    toInput: ({ outcome, note }) => ({ action: 'close', outcome, note: note.trim() || undefined }),
+    initialValues: { outcome: emergency.drill ? 'drill' : '', note: '', endsTimer: false, pin: '' },
+    toInput: ({ outcome, note, endsTimer, pin }) => ({
+      action: 'close',
+      outcome,
+      note: note.trim() || undefined,
+      endsTimer: missedTimer?.repeats ? endsTimer : undefined,
+      causeCount,
+      pin: pin || undefined,
+    }),
     submit: useSendUpdate(emergency.id),
     onSuccess: onClose,
   });
@@ -27,9 +42,12 @@ export function CloseDialog({
     <FormDialog
       title={`Close the emergency of ${emergency.subjectName}`}
       form={form}
-      submitLabel={t(handlingMessages.sendAllClear)}
+      submitLabel={formatCloseLabel(form.fields.values.outcome, t)}
       onClose={onClose}
     >
+      {emergency.causes.length > causeCount && (
+        <Notice tone="danger">A new cause for alarm has arrived. It stays open.</Notice>
+      )}
       <Radio.Group label="Outcome" {...getInputProps('outcome')}>
         <Stack gap="sm" my="xs">
           {EMERGENCY_OUTCOMES.map((outcome) => (
@@ -43,6 +61,14 @@ export function CloseDialog({
         maxLength={MAX_NOTE_LENGTH}
         {...getInputProps('note')}
       />
+      {missedTimer?.repeats && (
+        <Checkbox
+          label={t(handlingMessages.endTimer)}
+          description={t(handlingMessages.endTimerHint)}
+          {...getInputProps('endsTimer', { type: 'checkbox' })}
+        />
+      )}
+      <OwnPinInput {...getInputProps('pin')} />
     </FormDialog>
   );
 }

@@ -1,10 +1,10 @@
 import { VisuallyHidden } from '@mantine/core';
 import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
-import type { Emergency, EmergencyKind } from '@safety/core/emergencies/records';
-import { formatEmergencyKind, formatEmergencyStatus } from '@safety/core/emergencies/wording';
-import { joinParts } from '@safety/core/formatting';
-import { LifeBuoy, PhoneOff, Siren, TimerOff, type LucideIcon } from 'lucide-react';
+import type { EmergencyKind } from '@safety/core/emergencies/causes';
+import type { Emergency } from '@safety/core/emergencies/records';
+import { formatEmergencyKind } from '@safety/core/emergencies/wording';
+import { KeyRound, LifeBuoy, PhoneOff, Siren, TimerOff, UserSearch, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Annunciator } from '../ui/annunciator';
 import { t } from '../ui/format';
@@ -14,13 +14,9 @@ export const KIND_ICONS: Record<EmergencyKind, LucideIcon> = {
   timer: TimerOff,
   help: LifeBuoy,
   duress: PhoneOff,
+  wrong_pins: KeyRound,
+  staff: UserSearch,
 };
-
-/** Adds to core's status why the siren sounds again after a reminder. */
-export function formatHandlingStatus(emergency: Emergency): string {
-  const isRenewalDue = emergency.acknowledgement !== null && needsAcknowledgement(emergency);
-  return joinParts([formatEmergencyStatus(emergency, t), isRenewalDue && 'Needs acknowledging again']);
-}
 
 export function KindAnnunciator({ emergency }: { emergency: Emergency }): ReactNode {
   return (

@@ -1,16 +1,18 @@
-import { Anchor, Button, Group, Stack, Text } from '@mantine/core';
+import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
+import { Button, Group, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { useRecord, useRecords } from '@safety/client/react/record-hooks';
+import { useDuressWarning, useEmergencyDetails } from '@safety/client/emergencies/hooks';
+import { useRecord } from '@safety/client/react/record-hooks';
 import { useHasSynced } from '@safety/client/react/session-hooks';
 import { emergencyAlertMessages } from '@safety/core/emergencies/alert-messages';
 import { handlingMessages, KIND_NAMES } from '@safety/core/emergencies/messages';
-import type { Emergency } from '@safety/core/emergencies/records';
-import { findOpenDuress, getStatusTone } from '@safety/core/emergencies/status';
+import { isUnderDuress, type Emergency } from '@safety/core/emergencies/records';
+import { getStatusTone } from '@safety/core/emergencies/status';
 import { joinParts } from '@safety/core/formatting';
 import { SearchX } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link, useParams } from 'react-router';
-import { getEmergencyPath, OPERATIONS_PATH } from '../shell/paths';
+import { OPERATIONS_PATH } from '../shell/paths';
 import { Columns } from '../ui/columns';
 import { formatDateTime, t } from '../ui/format';
 import { Notice } from '../ui/notice';
@@ -20,33 +22,30 @@ import { RunningTime } from '../ui/running-time';
 import { EmptyState, LoadingState } from '../ui/states';
 import { AcknowledgeButton } from './acknowledge-button';
 import { CallButton } from './call-link';
+import { CausesPanel } from './causes-panel';
 import { CloseDialog } from './close-dialog';
-import { formatHandlingStatus, KindAnnunciator } from './emergency-labels';
+import { KindAnnunciator } from './emergency-labels';
 import { PositionPanel } from './position-panel';
 import { RecipientsPanel } from './recipients-panel';
 import { TimelinePanel } from './timeline-panel';
 
 const PARENT = { label: 'Operations', path: OPERATIONS_PATH };
 
-function DuressNotice({ duress, isCurrent }: { duress: Emergency; isCurrent: boolean }): ReactNode {
+function DuressNotice(): ReactNode {
   return (
     <Notice tone="danger">
       <Text size="lg" fw={700}>
         {t(KIND_NAMES.duress)}
       </Text>
-      {t(emergencyAlertMessages.duressText)}{' '}
-      {!isCurrent && (
-        <Anchor component={Link} to={getEmergencyPath(duress.id)}>
-          Open the duress alarm
-        </Anchor>
-      )}
+      {t(emergencyAlertMessages.duressText)}
     </Notice>
   );
 }
 
 function EmergencyDetail({ emergency }: { emergency: Emergency }): ReactNode {
   const { id, subjectId, subjectName, subjectPhone, task, openedAt } = emergency;
-  const duress = findOpenDuress(useRecords('emergency'), subjectId);
+  const duress = useDuressWarning(subjectId) !== undefined || isUnderDuress(emergency);
+  const { details } = useEmergencyDetails(emergency);
   const [isClosing, closeDialog] = useDisclosure();
   const isOpen = emergency.state !== 'closed';
   const actions = (
@@ -72,11 +71,11 @@ function EmergencyDetail({ emergency }: { emergency: Emergency }): ReactNode {
       actions={actions}
       width="full"
     >
-      {duress && <DuressNotice duress={duress} isCurrent={duress.id === id} />}
+      {duress && <DuressNotice />}
       <Notice tone={getStatusTone(emergency)}>
         <Group justify="space-between" gap="xs">
           <Text size="lg" fw={700}>
-            {formatHandlingStatus(emergency)}
+            {formatEmergencyStatus(emergency, t)}
           </Text>
           {isOpen && (
             <span>
@@ -88,17 +87,15 @@ function EmergencyDetail({ emergency }: { emergency: Emergency }): ReactNode {
       <Columns>
         {isOpen && (
           <Stack>
-            <PositionPanel emergency={emergency} />
+            <PositionPanel emergency={details} />
           </Stack>
         )}
         <Stack>
-          <RecipientsPanel emergency={emergency} />
-          <TimelinePanel emergency={emergency} />
+          <CausesPanel causes={emergency.causes} /> <RecipientsPanel emergency={details} />{' '}
+          <TimelinePanel emergency={details} />
         </Stack>
       </Columns>
-      {isClosing && !emergency.supersededById && (
-        <CloseDialog emergency={emergency} onClose={closeDialog.close} />
-      )}
+      {isClosing && <CloseDialog emergency={emergency} onClose={closeDialog.close} />}
     </Page>
   );
 }

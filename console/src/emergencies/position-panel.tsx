@@ -4,7 +4,7 @@ import { useServerTime } from '@safety/client/react/use-server-time';
 import { handlingMessages } from '@safety/core/emergencies/messages';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { isPositionLive } from '@safety/core/emergencies/status';
-import { formatCoordinates } from '@safety/core/formatting';
+import { formatCoordinates, joinParts } from '@safety/core/formatting';
 import { formatLocality } from '@safety/core/geography/locality';
 import type { Point, Position } from '@safety/core/geography/position';
 import { createSurroundingsCamera, type MapCamera } from '@safety/core/maps/camera';
@@ -32,10 +32,18 @@ function formatAccuracy(accuracyM: number | null): string {
   return accuracyM === null ? t(handlingMessages.unknown) : `± ${formatter.formatDistance(accuracyM)}`;
 }
 
-function formatBattery({ batteryLevel }: Emergency): string {
-  return batteryLevel === null
-    ? t(handlingMessages.unknown)
-    : t(handlingMessages.percent, { value: batteryLevel });
+function BatteryMeasurement({ emergency: { batteryLevel, batteryAt } }: { emergency: Emergency }): ReactNode {
+  const now = useServerTime();
+  const level =
+    batteryLevel === null
+      ? t(handlingMessages.unknown)
+      : t(handlingMessages.percent, { value: batteryLevel });
+  return (
+    <Measurement
+      caption={t(handlingMessages.battery)}
+      value={joinParts([level, batteryAt && formatter.formatAge(batteryAt, now)])}
+    />
+  );
 }
 
 function Measurement({ caption, value }: { caption: string; value: string }): ReactNode {
@@ -119,7 +127,7 @@ function KnownPositionPanel({ emergency, position }: PositionProps): ReactNode {
             value={formatter.formatAge(position.at, now)}
           />
           <Measurement caption={t(handlingMessages.accuracy)} value={formatAccuracy(position.accuracyM)} />
-          <Measurement caption={t(handlingMessages.battery)} value={formatBattery(emergency)} />
+          <BatteryMeasurement emergency={emergency} />
         </Columns>
       </Box>
       <TrailMap emergency={emergency} position={position} />
@@ -134,7 +142,7 @@ export function PositionPanel({ emergency }: { emergency: Emergency }): ReactNod
       <EmptyState icon={MapPinOff} title={t(handlingMessages.noPosition)}>
         {emergency.kind !== 'duress' && t(handlingMessages.noPositionHint)}
       </EmptyState>
-      <Measurement caption={t(handlingMessages.battery)} value={formatBattery(emergency)} />
+      <BatteryMeasurement emergency={emergency} />
     </Panel>
   );
 }

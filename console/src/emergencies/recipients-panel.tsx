@@ -1,7 +1,7 @@
 import { Button } from '@mantine/core';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import { GROUP_NAMES, handlingMessages } from '@safety/core/emergencies/messages';
-import type { Emergency, Recipient } from '@safety/core/emergencies/records';
+import type { EmergencyDetails, ReachedRecipient, Recipient } from '@safety/core/emergencies/records';
 import { joinParts } from '@safety/core/formatting';
 import { sortBy } from 'es-toolkit';
 import { ChevronsUp, Hand } from 'lucide-react';
@@ -14,7 +14,7 @@ import { Panel } from '../ui/panel';
 import { ShortList } from '../ui/short-list';
 import { useSendUpdate } from './use-emergencies';
 
-export function RecipientsPanel({ emergency }: { emergency: Emergency }): ReactNode {
+export function RecipientsPanel({ emergency }: { emergency: EmergencyDetails }): ReactNode {
   const now = useServerTime();
   const sendUpdate = useSendUpdate(emergency.id);
   const hasAcknowledged = ({ userId }: Recipient): boolean => userId === emergency.acknowledgement?.userId;
@@ -28,14 +28,15 @@ export function RecipientsPanel({ emergency }: { emergency: Emergency }): ReactN
     });
   }
 
-  function renderStatus(recipient: Recipient): ReactNode {
+  function renderStatus(recipient: ReachedRecipient): ReactNode {
     if (hasAcknowledged(recipient))
       return <Annunciator tone="accent" icon={Hand} label={t(handlingMessages.recipientHandling)} />;
     if (recipient.reachedAt) return <Annunciator tone="safe" label={t(handlingMessages.recipientReached)} />;
     return <Annunciator tone="caution" label={t(handlingMessages.recipientUnconfirmed)} />;
   }
 
-  const escalateButton = emergency.state !== 'closed' && (
+  const isOpen = emergency.state !== 'closed';
+  const escalateButton = isOpen && emergency.canEscalate && (
     <Button
       variant="outline"
       color="danger"
@@ -46,9 +47,17 @@ export function RecipientsPanel({ emergency }: { emergency: Emergency }): ReactN
     </Button>
   );
   return (
-    <Panel title={t(handlingMessages.alerted)} actions={escalateButton} isFlush>
+    <Panel
+      title={t(handlingMessages.alerted)}
+      description={isOpen && !emergency.canEscalate && t(handlingMessages.nobodyLeft)}
+      actions={escalateButton}
+      isFlush
+    >
       <ShortList
-        items={sortBy(emergency.recipients, [(recipient) => Number(!hasAcknowledged(recipient))])}
+        items={sortBy(
+          emergency.recipients.filter(({ removedAt }) => !removedAt),
+          [(recipient) => Number(!hasAcknowledged(recipient))],
+        )}
         renderItem={(recipient) => (
           <ChecklistRow
             key={recipient.userId}

@@ -2,7 +2,8 @@ import { Box, Button, Text, Textarea } from '@mantine/core';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import { MAX_NOTE_LENGTH, noteUpdateSchema } from '@safety/core/emergencies/commands';
 import { handlingMessages } from '@safety/core/emergencies/messages';
-import type { Emergency, TimelineEntry } from '@safety/core/emergencies/records';
+import type { EmergencyDetails } from '@safety/core/emergencies/records';
+import type { TimelineEntry } from '@safety/core/emergencies/timeline';
 import { formatTimelineEntry } from '@safety/core/emergencies/wording';
 import type { ReactNode } from 'react';
 import { FormDialog } from '../ui/form';
@@ -62,7 +63,7 @@ function TimelineRow({ entry, now }: { entry: TimelineEntry; now: number }): Rea
   );
 }
 
-export function TimelinePanel({ emergency }: { emergency: Emergency }): ReactNode {
+export function TimelinePanel({ emergency }: { emergency: EmergencyDetails }): ReactNode {
   const { id, timeline, omittedEntryCount } = emergency;
   const now = useServerTime();
   const noteEditor = useEditor();

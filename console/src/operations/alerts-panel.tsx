@@ -1,7 +1,7 @@
 import { Anchor, Text } from '@mantine/core';
-import { isUnreadAlert, listOtherAlerts } from '@safety/client/alerts/selectors';
-import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
-import { useRecord, useRecords } from '@safety/client/react/record-hooks';
+import { useOtherAlerts } from '@safety/client/alerts/hooks';
+import { isUnreadAlert } from '@safety/client/alerts/selectors';
+import { useRecord } from '@safety/client/react/record-hooks';
 import { useSession } from '@safety/client/react/session-hooks';
 import { alertCommands } from '@safety/core/alerts/commands';
 import { getAlertDetails, type Alert } from '@safety/core/alerts/records';
@@ -66,7 +66,7 @@ function AlertRow({ alert, now }: { alert: Alert; now: number }): ReactNode {
     </Text>
   );
   return (
-    <ChecklistRow label={label} description={joinParts([formatter.formatAge(alert.createdAt, now), text])}>
+    <ChecklistRow label={label} description={joinParts([formatter.formatAge(alert.occurredAt, now), text])}>
       {Boolean(getAlertDetails(alert, 'nearby_incident')?.peopleCount) && (
         <NearbyCheckInButton incidentId={alert.refId} />
       )}
@@ -82,12 +82,8 @@ function AlertRow({ alert, now }: { alert: Alert; now: number }): ReactNode {
 }
 
 export function AlertsPanel({ now }: { now: number }): ReactNode {
-  const alerts = useRecords('alert');
-  const openEmergencies = useOpenEmergencies();
-  const [unreadAlerts, readAlerts] = useMemo(
-    () => partition(listOtherAlerts(alerts, openEmergencies), isUnreadAlert),
-    [alerts, openEmergencies],
-  );
+  const alerts = useOtherAlerts();
+  const [unreadAlerts, readAlerts] = useMemo(() => partition(alerts, isUnreadAlert), [alerts]);
   const unreadCount = unreadAlerts.length;
   return (
     <ListPanel

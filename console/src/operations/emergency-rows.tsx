@@ -1,3 +1,4 @@
+import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
 import { Anchor, Button, Text } from '@mantine/core';
 import { useSession } from '@safety/client/react/session-hooks';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
@@ -13,7 +14,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { AcknowledgeButton } from '../emergencies/acknowledge-button';
-import { formatHandlingStatus, KIND_ICONS, KindAnnunciator } from '../emergencies/emergency-labels';
+import { KIND_ICONS, KindAnnunciator } from '../emergencies/emergency-labels';
 import { getEmergencyPath } from '../shell/paths';
 import { Annunciator } from '../ui/annunciator';
 import { notifyError } from '../ui/feedback';
@@ -52,7 +53,7 @@ export function EmergencyRow({ emergency, now }: { emergency: Emergency; now: nu
           {joinParts([formatPosition(emergency, now), emergency.task])}
         </Text>
         <Text size="sm" fw={700} c={isUnacknowledged ? 'danger' : 'accent'}>
-          {formatHandlingStatus(emergency)}
+          {formatEmergencyStatus(emergency, t)}
         </Text>
       </div>
       <div className={classes.actions}>

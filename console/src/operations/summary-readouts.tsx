@@ -1,6 +1,6 @@
+import { useOtherAlerts } from '@safety/client/alerts/hooks';
 import { isUnreadAlert } from '@safety/client/alerts/selectors';
 import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
-import { useRecords } from '@safety/client/react/record-hooks';
 import { useIsCurrent } from '@safety/client/react/session-hooks';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import type { Tone } from '@safety/core/palette';
@@ -39,7 +39,7 @@ function TeamReadouts({ statuses }: { statuses: MemberStatus[] }): ReactNode {
 }
 
 function ResponderReadouts({ now }: { now: number }): ReactNode {
-  const unreadAlerts = useRecords('alert').filter(isUnreadAlert);
+  const unreadAlerts = useOtherAlerts().filter(isUnreadAlert);
   const verifiedCount = useVerifiedIncidents('24h', now).length;
   return (
     <>

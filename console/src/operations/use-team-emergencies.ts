@@ -1,6 +1,7 @@
 import { useThrottledValue } from '@mantine/hooks';
 import { useRecords, useUser } from '@safety/client/react/record-hooks';
-import type { EmergencyKind, EmergencyProgress } from '@safety/core/emergencies/records';
+import type { EmergencyKind } from '@safety/core/emergencies/causes';
+import type { EmergencyProgress } from '@safety/core/emergencies/sources';
 import type { RecordOf } from '@safety/core/records';
 import { SECOND_MS } from '@safety/core/time';
 import { useMemo } from 'react';

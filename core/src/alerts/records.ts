@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { URGENCIES } from '../alert-definition';
-import { ALERT_KINDS, type AlertDetails, type AlertKind } from '../alert-kinds';
+import { ALERT_KINDS, findAlertDefinition, type AlertDetails, type AlertKind } from '../alert-kinds';
 import { idSchema, recordKeyFields, timestampSchema } from '../fields';
 import { getTranslator } from '../i18n';
 import { defineRecord } from '../record-definition';
@@ -26,6 +26,8 @@ export const alertSchema = z.object({
   wording: alertWordingSchema
     .optional()
     .describe("In the recipient's language, for a client that does not know `kind`"),
+  /** When the thing happened, which is earlier than `createdAt` if the news was delayed. */
+  occurredAt: timestampSchema,
   createdAt: timestampSchema,
   /** Moves forward when the alert sounds again, as for a muster's reminder. */
   notifiedAt: timestampSchema,
@@ -48,6 +50,8 @@ export const alertRecords = {
     computedFields: ['wording'],
     getTopics: (alert) => [getUserTopic(alert.recipientId)],
     redact: (alert, { language }) => ({ wording: formatAlert(alert, getTranslator(language)), ...alert }),
+    isWithheld: ({ kind, details, notifiedAt }, { frozenAt }) =>
+      notifiedAt >= frozenAt && findAlertDefinition(kind)?.locatesColleague?.(details) === true,
     getCacheWindowStart: (alert) => alert.notifiedAt,
   }),
 };

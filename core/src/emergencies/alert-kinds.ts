@@ -1,12 +1,14 @@
 import { z } from 'zod';
-import { defineAlertKind, type AlertKindDefinition } from '../alert-definition';
+import { defineAlertKind, sendByPush, type AlertKindDefinition } from '../alert-definition';
+import { idSchema } from '../fields';
 import { joinParts } from '../formatting';
 import type { Message, Translate } from '../i18n';
 import { MINUTE_MS } from '../time';
 import { emergencyAlertMessages as messages } from './alert-messages';
+import { EMERGENCY_KINDS, EMERGENCY_OUTCOMES } from './causes';
 import { getLadderAlertKind, REMINDER_TIMEOUT_MS } from './ladder';
 import { OUTCOME_NAMES, TIMELINE_MESSAGES } from './messages';
-import { EMERGENCY_OUTCOMES, type Emergency } from './records';
+import type { Emergency } from './records';
 import { markDrill } from './wording';
 
 const alarmDetailsSchema = z.object({
@@ -14,8 +16,17 @@ const alarmDetailsSchema = z.object({
   drill: z.boolean(),
   /** The timer's task or the request's message. */
   subject: z.string().optional(),
+  causeId: idSchema.optional(),
+  /** Whatever else has happened, the alert then says first not to call. */
+  isUnderDuress: z.boolean().optional(),
 });
 export type AlarmDetails = z.infer<typeof alarmDetailsSchema>;
+
+const closureDetailsSchema = alarmDetailsSchema.extend({
+  outcome: z.enum(EMERGENCY_OUTCOMES),
+  closedByName: z.string(),
+});
+type ClosureDetails = z.infer<typeof closureDetailsSchema>;
 
 const SHARED_FIELDS = {
   details: alarmDetailsSchema,
@@ -36,8 +47,31 @@ function defineAlarmKind(
   return {
     ...SHARED_FIELDS,
     lockScreenText,
+    formatTitle: (details, t) =>
+      formatAlarmTitle(details.isUnderDuress ? messages.duressTitle : title, details, t),
+    formatText(details, t) {
+      if (details.isUnderDuress)
+        return joinParts([
+          title !== messages.duressTitle && formatAlarmTitle(title, details, t),
+          t(messages.duressText),
+        ]);
+      return text ? t(text) : (details.subject ?? '');
+    },
+  };
+}
+
+function defineClosureKind(
+  lockScreenText: Message,
+  title: Message,
+): AlertKindDefinition<ClosureDetails, 'emergency'> {
+  return {
+    ...SHARED_FIELDS,
+    details: closureDetailsSchema,
+    urgency: 'high',
+    lockScreenText,
     formatTitle: (details, t) => formatAlarmTitle(title, details, t),
-    formatText: ({ subject = '' }, t) => (text ? t(text) : subject),
+    formatText: ({ outcome, closedByName }, t) =>
+      joinParts([t(OUTCOME_NAMES[outcome]), t(TIMELINE_MESSAGES.closed, { names: closedByName })]),
   };
 }
 
@@ -47,6 +81,8 @@ export const alarmAlertKinds = {
   timer_missed: defineAlarmKind(messages.timerLockScreen, messages.timerTitle),
   escalation: defineAlarmKind(messages.timerLockScreen, messages.escalationTitle),
   help: defineAlarmKind(messages.helpLockScreen, messages.helpTitle),
+  wrong_pins: defineAlarmKind(messages.helpLockScreen, messages.wrongPinsTitle, messages.wrongPinsText),
+  staff_opened: defineAlarmKind(messages.helpLockScreen, messages.staffTitle),
   duress: defineAlarmKind(messages.helpLockScreen, messages.duressTitle, messages.duressText),
 };
 export type AlarmAlertKind = keyof typeof alarmAlertKinds;
@@ -59,22 +95,34 @@ export const emergencyAlertKinds = {
     formatTitle: (details, t) => formatAlarmTitle(messages.reminderTitle, details, t),
     formatText: (_details, t) => t(messages.reminderText, { minutes: REMINDER_TIMEOUT_MS / MINUTE_MS }),
   }),
-  all_clear: defineAlertKind({
-    ...SHARED_FIELDS,
-    details: alarmDetailsSchema.extend({ outcome: z.enum(EMERGENCY_OUTCOMES), closedByName: z.string() }),
+  all_clear: defineClosureKind(messages.allClearLockScreen, messages.allClearTitle),
+  /** For an outcome that is no all-clear. */
+  emergency_closed: defineClosureKind(messages.closedLockScreen, messages.closedTitle),
+  emergency_reassigned: defineAlertKind({
+    details: alarmDetailsSchema,
     urgency: 'high',
-    lockScreenText: messages.allClearLockScreen,
-    formatTitle: (details, t) => formatAlarmTitle(messages.allClearTitle, details, t),
-    formatText: ({ outcome, closedByName }, t) =>
-      joinParts([t(OUTCOME_NAMES[outcome]), t(TIMELINE_MESSAGES.closed, { names: closedByName })]),
+    target: 'alerts',
+    getChannelDelays: sendByPush,
+    lockScreenText: messages.reassignedLockScreen,
+    formatTitle: (details, t) => formatAlarmTitle(messages.reassignedTitle, details, t),
+    formatText: (_details, t) => t(messages.reassignedText),
   }),
 };
 
-/** The title of the alert that the emergency's latest step received. */
+/** The title of the alert that the most serious open cause gives the viewer. */
 export function formatEmergencyTitle(
-  { kind, recipients, subjectName, drill }: Emergency,
+  {
+    kind,
+    recipients = [],
+    subjectName,
+    drill,
+  }: Pick<Emergency, 'kind' | 'subjectName' | 'drill'> & Partial<Pick<Emergency, 'recipients'>>,
   t: Translate,
 ): string {
-  const alertKind = getLadderAlertKind(kind, recipients.at(-1)?.group ?? 'teamManagers');
+  // A newer server may have a kind that this version does not know.
+  const alertKind = getLadderAlertKind(
+    EMERGENCY_KINDS.includes(kind) ? kind : 'help',
+    recipients.at(-1)?.group,
+  );
   return alarmAlertKinds[alertKind].formatTitle({ personName: subjectName, drill }, t);
 }

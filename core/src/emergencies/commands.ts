@@ -1,22 +1,35 @@
 import { z } from 'zod';
+import { TEAM_RESPONDER_ROLES } from '../accounts/records';
 import { defineCommand, getIdParam } from '../command-definition';
-import { createTextSchema, emptySchema, idParamsSchema } from '../fields';
+import { createTextSchema, emptySchema, idParamsSchema, idSchema } from '../fields';
 import { ROLES } from '../viewer';
+import { EMERGENCY_OUTCOMES } from './causes';
+import { pinProofSchema } from './pins/commands';
 import { positionReportSchema } from './position-report';
-import { EMERGENCY_OUTCOMES } from './records';
 
 export const MAX_NOTE_LENGTH = 1000;
 const noteSchema = createTextSchema(1, MAX_NOTE_LENGTH);
 
 export const noteUpdateSchema = z.object({ action: z.literal('note'), note: noteSchema });
-export const closureSchema = z.object({
+const causeCountSchema = z
+  .int()
+  .min(1)
+  .optional()
+  .describe('How many causes the caller has seen. By default, those that had arrived when they acted');
+
+export const closureSchema = pinProofSchema.extend({
   action: z.literal('close'),
   outcome: z.enum(EMERGENCY_OUTCOMES),
   note: noteSchema.optional(),
+  endsTimer: z
+    .boolean()
+    .optional()
+    .describe('Whether a missed timer ends. By default, only one that does not repeat'),
+  causeCount: causeCountSchema,
 });
 
 const emergencyUpdateSchema = z.discriminatedUnion('action', [
-  z.object({ action: z.literal('acknowledge') }),
+  z.object({ action: z.literal('acknowledge'), causeCount: causeCountSchema }),
   z.object({ action: z.literal('escalate') }),
   noteUpdateSchema,
   closureSchema,
@@ -33,6 +46,17 @@ const EMERGENCY_TARGET = {
 
 /** None has a prediction: an emergency shows as taken or closed only once the server says so. */
 export const emergencyCommands = {
+  openEmergency: defineCommand({
+    ...EMERGENCY_TARGET,
+    name: 'emergencies.open',
+    auditLabel: 'Opened an emergency for someone',
+    summary: "Open an emergency for someone else. It answers with that person's open emergency",
+    method: 'PUT',
+    path: '/emergencies/:id',
+    body: z.object({ subjectId: idSchema, note: noteSchema }),
+    roles: TEAM_RESPONDER_ROLES,
+  }),
+
   updateEmergency: defineCommand({
     ...EMERGENCY_TARGET,
     name: 'emergencies.update',
@@ -66,5 +90,6 @@ export const emergencyCommands = {
     method: 'PUT',
     path: '/emergencies/:id/position',
     body: positionReportSchema,
+    isOwnSafety: true,
   }),
 };

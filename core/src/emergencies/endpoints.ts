@@ -2,7 +2,9 @@ import { z } from 'zod';
 import { defineEndpoint } from '../endpoint-definition';
 import { idParamsSchema, idSchema } from '../fields';
 import { ROLES } from '../viewer';
-import { emergencySchema, LADDER_GROUPS, personSchema } from './records';
+import { personSchema } from './causes';
+import { LADDER_GROUPS } from './ladder';
+import { emergencyDetailsSchema, emergencySchema } from './records';
 
 export const MAX_PEOPLE_PER_COVER_STEP = 20;
 export const MAX_DISCLOSURE_COUNT = 500;
@@ -60,7 +62,7 @@ export const emergencyEndpoints = {
     method: 'GET',
     path: '/emergencies/:id',
     params: idParamsSchema,
-    response: emergencySchema,
+    response: emergencyDetailsSchema,
     roles: ROLES,
   }),
   getOwnCover: defineEndpoint({

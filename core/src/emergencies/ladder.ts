@@ -1,55 +1,70 @@
-import { compact } from 'es-toolkit';
+import { compact, uniqBy } from 'es-toolkit';
+import { z } from 'zod';
 import type { Team, User } from '../accounts/records';
 import { MINUTE_MS } from '../time';
 import type { AlarmAlertKind } from './alert-kinds';
-import type { EmergencyKind, LadderGroup } from './records';
+import type { EmergencyKind } from './causes';
 
 export const REPEAT_INTERVAL_MS = MINUTE_MS;
 export const ACKNOWLEDGEMENT_REMINDER_MS = 15 * MINUTE_MS;
 export const REMINDER_TIMEOUT_MS = 10 * MINUTE_MS;
 
-/** `timeoutMs` is how long a step has to acknowledge before the next step is alerted. */
-type Ladder = { group: LadderGroup; timeoutMs: number }[];
+export const LADDER_GROUPS = ['teamManagers', 'teamResponders', 'allResponders', 'admins'] as const;
+export type LadderGroup = (typeof LADDER_GROUPS)[number];
 
-const SOS_LADDER: Ladder = [
-  { group: 'allResponders', timeoutMs: 2 * MINUTE_MS },
-  { group: 'teamManagers', timeoutMs: 3 * MINUTE_MS },
-  { group: 'admins', timeoutMs: Infinity },
+/** `timeoutMinutes` is how long the step has to acknowledge before the next one is alerted. */
+export const policyStepSchema = z.object({
+  groups: z.array(z.enum(LADDER_GROUPS)),
+  timeoutMinutes: z.number(),
+});
+export type Policy = z.infer<typeof policyStepSchema>[];
+
+const ADMINS_STEP: Policy[number] = { groups: ['admins'], timeoutMinutes: 0 };
+const SOS_POLICY: Policy = [
+  { groups: ['allResponders'], timeoutMinutes: 2 },
+  { groups: ['teamManagers'], timeoutMinutes: 3 },
+  ADMINS_STEP,
+];
+const HELP_POLICY: Policy = [
+  { groups: ['teamResponders'], timeoutMinutes: 2 },
+  { groups: ['allResponders'], timeoutMinutes: 3 },
+  ADMINS_STEP,
 ];
 
-const LADDERS: Record<EmergencyKind, Ladder> = {
-  timer: [
-    { group: 'teamManagers', timeoutMs: 10 * MINUTE_MS },
-    { group: 'teamResponders', timeoutMs: 2 * MINUTE_MS },
-    { group: 'allResponders', timeoutMs: 3 * MINUTE_MS },
-    { group: 'admins', timeoutMs: Infinity },
-  ],
-  sos: SOS_LADDER,
-  duress: SOS_LADDER,
-  help: [
-    { group: 'teamResponders', timeoutMs: 2 * MINUTE_MS },
-    { group: 'allResponders', timeoutMs: 3 * MINUTE_MS },
-    { group: 'admins', timeoutMs: Infinity },
-  ],
+export const DEFAULT_POLICIES: Record<EmergencyKind, Policy> = {
+  // A manager who did not know might call the person.
+  duress: [{ groups: ['allResponders', 'teamManagers'], timeoutMinutes: 5 }, ADMINS_STEP],
+  wrong_pins: SOS_POLICY,
+  sos: SOS_POLICY,
+  staff: SOS_POLICY,
+  help: HELP_POLICY,
+  timer: [{ groups: ['teamManagers'], timeoutMinutes: 10 }, ...HELP_POLICY],
 };
 
-export type LadderCandidates = Record<LadderGroup, User[]>;
+/** An active user who can appear on a ladder. */
+export interface Candidate extends Pick<User, 'id' | 'displayName' | 'role'> {
+  /** Reachable, on duty, and in no emergency of their own. */
+  isAvailable: boolean;
+  isUnderDuress: boolean;
+}
 
-export interface RoutingInput {
+export type LadderCandidates<Member extends Candidate = Candidate> = Record<LadderGroup, Member[]>;
+
+export interface RoutingInput<Member extends Candidate> {
   /** The subject's teams. */
   teams: Team[];
   requesterId: string | null;
-  respondersAndAdmins: User[];
-  getUser: (id: string) => User | undefined;
+  respondersAndAdmins: Member[];
+  getUser: (id: string) => Member | undefined;
 }
 
-export function getLadderCandidates({
+export function getLadderCandidates<Member extends Candidate>({
   teams,
   requesterId,
   respondersAndAdmins,
   getUser,
-}: RoutingInput): LadderCandidates {
-  const getUsers = (ids: (string | null)[]): User[] => compact(compact(ids).map(getUser));
+}: RoutingInput<Member>): LadderCandidates<Member> {
+  const getUsers = (ids: (string | null)[]): Member[] => compact(compact(ids).map(getUser));
   const teamResponders = getUsers([...teams.flatMap((team) => team.responderIds), requesterId]);
   return {
     teamManagers: getUsers(teams.flatMap((team) => team.managerIds)),
@@ -59,36 +74,45 @@ export function getLadderCandidates({
   };
 }
 
-export interface LadderStep {
-  group: LadderGroup;
-  /** Time from the start of the ladder until `users` are alerted. */
+export interface LadderStep<Member extends Candidate = Candidate> {
+  /** Its index in the policy. */
+  index: number;
+  /** Time from the start of the ladder until `members` are alerted. */
   offsetMs: number;
-  users: User[];
+  members: { user: Member; group: LadderGroup }[];
 }
 
-/** Who is alerted and when, each person once. A step that adds nobody takes no time. */
-export function planLadder(
-  kind: EmergencyKind,
+/**
+ * Who is alerted and when, each person once. A step that adds nobody takes no time, and neither does
+ * one in which nobody is available, if somebody in a later step is.
+ */
+export function planLadder<Member extends Candidate>(
+  policy: Policy,
   subjectId: string | null,
-  candidates: LadderCandidates,
-): LadderStep[] {
-  const excludedIds = new Set([subjectId]);
-  const steps: LadderStep[] = [];
+  candidates: LadderCandidates<Member>,
+): LadderStep<Member>[] {
+  const allMembers = policy.flatMap(({ groups }, index) =>
+    groups.flatMap((group) => candidates[group].map((user) => ({ user, group, index }))),
+  );
+  const plannedMembers = uniqBy(allMembers, ({ user }) => user.id).filter(
+    ({ user }) => user.id !== subjectId && !user.isUnderDuress,
+  );
+  const availableIndexes = plannedMembers.filter(({ user }) => user.isAvailable).map(({ index }) => index);
+
+  const steps: LadderStep<Member>[] = [];
   let offsetMs = 0;
-  for (const { group, timeoutMs } of LADDERS[kind]) {
-    const users: User[] = [];
-    for (const user of candidates[group]) {
-      if (user.active && !excludedIds.has(user.id)) users.push(user);
-      excludedIds.add(user.id);
-    }
-    if (users.length === 0) continue;
-    steps.push({ group, offsetMs, users });
-    offsetMs += timeoutMs;
+  for (const [index, { timeoutMinutes }] of policy.entries()) {
+    const members = plannedMembers.filter((member) => member.index === index);
+    if (members.length === 0) continue;
+    steps.push({ index, offsetMs, members });
+    const nextAvailableIndex = availableIndexes.find((availableIndex) => availableIndex >= index) ?? index;
+    if (nextAvailableIndex === index) offsetMs += timeoutMinutes * MINUTE_MS;
   }
   return steps;
 }
 
-export function getLadderAlertKind(kind: EmergencyKind, group: LadderGroup): AlarmAlertKind {
+export function getLadderAlertKind(kind: EmergencyKind, group: LadderGroup = 'teamManagers'): AlarmAlertKind {
+  if (kind === 'staff') return 'staff_opened';
   if (kind !== 'timer') return kind;
   return group === 'teamManagers' ? 'timer_missed' : 'escalation';
 }

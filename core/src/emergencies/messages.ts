@@ -1,6 +1,13 @@
 import { defineMessages } from '../i18n';
 
 export const KIND_NAMES = defineMessages({
+  wrong_pins: { en: 'Wrong PINs', fr: 'Codes erronés', es: 'PIN incorrectos', ar: 'رموز خاطئة' },
+  staff: {
+    en: 'Opened by staff',
+    fr: 'Ouverte par l’équipe',
+    es: 'Abierta por el personal',
+    ar: 'فتحها أحد الموظفين',
+  },
   sos: { en: 'SOS', fr: 'SOS', es: 'SOS', ar: 'استغاثة' },
   timer: {
     en: 'Missed check-in',
@@ -28,6 +35,14 @@ export const OUTCOME_NAMES = defineMessages({
   false_alarm: { en: 'False alarm', fr: 'Fausse alerte', es: 'Falsa alarma', ar: 'إنذار خاطئ' },
   assisted: { en: 'Assisted', fr: 'Assistance apportée', es: 'Asistencia prestada', ar: 'تمت المساعدة' },
   drill: { en: 'Drill', fr: 'Exercice', es: 'Simulacro', ar: 'تمرين' },
+  injured: { en: 'Injured', fr: 'Personne blessée', es: 'Persona herida', ar: 'إصابة' },
+  died: { en: 'Died', fr: 'Personne décédée', es: 'Persona fallecida', ar: 'وفاة' },
+  handed_over: {
+    en: 'Handed over',
+    fr: 'Transmise à un tiers',
+    es: 'Transferida a terceros',
+    ar: 'أُحيلت إلى جهة أخرى',
+  },
 });
 
 export const GROUP_NAMES = defineMessages({
@@ -93,6 +108,30 @@ export const GAP_DESCRIPTIONS = defineMessages({
 });
 
 export const TIMELINE_MESSAGES = defineMessages({
+  cause_opened: {
+    en: 'Added: {cause}',
+    fr: 'Ajout : {cause}',
+    es: 'Se añadió: {cause}',
+    ar: 'أُضيف: {cause}',
+  },
+  cause_ended: {
+    en: 'Ended by {names}: {cause}',
+    fr: 'Levée par {names} : {cause}',
+    es: 'Finalizada por {names}: {cause}',
+    ar: 'أنهاه {names}: {cause}',
+  },
+  withdrawn: {
+    en: 'No longer with {names}',
+    fr: 'N’est plus confiée à {names}',
+    es: 'Ya no está a cargo de {names}',
+    ar: 'لم تعد لدى {names}',
+  },
+  coerced: {
+    en: '{names} acted under duress, with no effect',
+    fr: '{names} a agi sous la contrainte, sans effet',
+    es: '{names} actuó bajo coacción, sin efecto',
+    ar: 'تصرّف {names} تحت الإكراه، دون أثر',
+  },
   opened: {
     en: 'Emergency began',
     fr: 'Début de l’urgence',
@@ -170,17 +209,23 @@ export const messages = defineMessages({
     es: '{names} y {count} más',
     ar: '{names} و{count} آخرون',
   },
+  superseded: {
+    en: 'Continues in another emergency',
+    fr: 'Se poursuit dans une autre urgence',
+    es: 'Continúa en otra emergencia',
+    ar: 'مستمرة في حالة طوارئ أخرى',
+  },
+  acknowledgeAgain: {
+    en: 'Needs acknowledging again',
+    fr: 'À prendre en charge de nouveau',
+    es: 'Hay que confirmarla de nuevo',
+    ar: 'يلزم تأكيد الاستلام مجددًا',
+  },
   unacknowledged: {
     en: 'Nobody has acknowledged yet',
     fr: 'Personne ne l’a encore prise en charge',
     es: 'Nadie la ha atendido todavía',
     ar: 'لم يستلمها أحد بعد',
-  },
-  superseded: {
-    en: 'Continues as a duress alarm',
-    fr: 'Se poursuit en alerte de contrainte',
-    es: 'Continúa como alarma de coacción',
-    ar: 'مستمرة كإنذار إكراه',
   },
 });
 
@@ -218,6 +263,33 @@ export const handlingMessages = defineMessages({
     es: 'Cerrar y avisar del fin de la alerta',
     ar: 'إغلاق وإبلاغ بزوال الخطر',
   },
+  closeWithoutAllClear: {
+    en: 'Close without an all-clear',
+    fr: 'Clore sans fin d’alerte',
+    es: 'Cerrar sin aviso de fuera de peligro',
+    ar: 'إغلاق دون إعلان زوال الخطر',
+  },
+  endTimer: {
+    en: 'Also end their repeating check-ins',
+    fr: 'Arrêter aussi ses pointages répétés',
+    es: 'Terminar también sus confirmaciones periódicas',
+    ar: 'إنهاء تأكيدات السلامة المتكررة أيضًا',
+  },
+  endTimerHint: {
+    en: 'They are told if you do. Otherwise the next interval starts now.',
+    fr: 'La personne en sera informée. Sinon, l’intervalle suivant commence maintenant.',
+    es: 'Se le avisará si lo hace. Si no, el siguiente intervalo empieza ahora.',
+    ar: 'سيتم إبلاغ الشخص بذلك. وإلا تبدأ الفترة التالية الآن.',
+  },
+  nobodyLeft: {
+    en: 'Everyone who can be alerted has been.',
+    fr: 'Toutes les personnes pouvant être alertées l’ont été.',
+    es: 'Ya se alertó a todas las personas posibles.',
+    ar: 'تم تنبيه كل من يمكن تنبيهه.',
+  },
+  causes: { en: 'Causes', fr: 'Causes', es: 'Causas', ar: 'الأسباب' },
+  causeOpen: { en: 'Open', fr: 'En cours', es: 'Abierta', ar: 'مفتوح' },
+  causeEnded: { en: 'Ended', fr: 'Terminée', es: 'Terminada', ar: 'انتهى' },
   optionalNote: {
     en: 'Note (optional)',
     fr: 'Note (facultative)',

@@ -1,8 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import { needsAcknowledgement } from './acknowledgement';
-import type { Emergency, EmergencyKind } from './records';
-
-const KINDS_BY_PRIORITY: EmergencyKind[] = ['duress', 'sos', 'help', 'timer'];
+import { EMERGENCY_KINDS } from './causes';
+import type { Emergency } from './records';
 
 /** Real before drills, unacknowledged first, then by kind, then oldest first. */
 export function listOpenEmergencies(emergencies: readonly Emergency[]): Emergency[] {
@@ -11,7 +10,7 @@ export function listOpenEmergencies(emergencies: readonly Emergency[]): Emergenc
     [
       ({ drill }) => Number(drill),
       (emergency) => Number(!needsAcknowledgement(emergency)),
-      ({ kind }) => KINDS_BY_PRIORITY.indexOf(kind),
+      ({ kind }) => EMERGENCY_KINDS.indexOf(kind),
       'openedAt',
     ],
   );

@@ -1,93 +1,52 @@
 import { z } from 'zod';
-import type { User } from '../accounts/records';
 import { idSchema, recordKeyFields, timestampSchema } from '../fields';
 import { localitySchema, positionSchema } from '../geography/position';
 import { defineRecord } from '../record-definition';
-import { getTeamManagersTopic, getUrgentTopic, getUserTopic, type Topic } from '../topics';
+import { getUrgentTopic, getUserTopic, type Topic } from '../topics';
+import { causeSchema, EMERGENCY_KINDS, EMERGENCY_OUTCOMES, personSchema } from './causes';
+import { LADDER_GROUPS } from './ladder';
 import { pinSetRecord } from './pins/records';
-
-export const EMERGENCY_KINDS = ['sos', 'timer', 'help', 'duress'] as const;
-export type EmergencyKind = (typeof EMERGENCY_KINDS)[number];
-
-export const EMERGENCY_OUTCOMES = ['safe', 'confirmed_by_phone', 'false_alarm', 'assisted', 'drill'] as const;
-export type EmergencyOutcome = (typeof EMERGENCY_OUTCOMES)[number];
-
-export const LADDER_GROUPS = ['teamManagers', 'teamResponders', 'allResponders', 'admins'] as const;
-export type LadderGroup = (typeof LADDER_GROUPS)[number];
-
-export const personSchema = z.object({ userId: idSchema, name: z.string() });
-export type Person = z.infer<typeof personSchema>;
+import { timelineEntrySchema } from './timeline';
 
 const recipientSchema = personSchema.extend({
   group: z.enum(LADDER_GROUPS),
-  /** Null for a manager who stepped in before the ladder reached them. */
-  alertId: idSchema.nullable(),
+  /** The step of the policy that alerted them. Null for someone who stepped in before that. */
+  stepIndex: z.number().nullable(),
   alertedAt: timestampSchema,
-  /** When the recipient's app or console first confirmed that it holds the emergency. */
-  reachedAt: timestampSchema.nullable(),
+  /** When a change of role or team took the emergency from them. */
+  removedAt: timestampSchema.nullable(),
 });
 export type Recipient = z.infer<typeof recipientSchema>;
 
-const deliveryAttemptSchema = z.object({
-  channel: z.string(),
-  attemptNumber: z.number(),
-  /** `retrying` is a failure with attempts left. */
-  result: z.enum(['sent', 'retrying', 'failed']),
-});
-export type DeliveryAttempt = z.infer<typeof deliveryAttemptSchema>;
-
-const timelineEntrySchema = z.object({
-  event: z.enum([
-    'opened',
-    'alerted',
-    'delivery',
-    'reached',
-    'acknowledged',
-    'reminded',
-    'resumed',
-    'escalated',
-    'note',
-    'duress',
-    'closed',
-  ]),
-  /** When it was done. */
-  at: timestampSchema,
-  /** When the server heard of it. */
-  receivedAt: timestampSchema,
-  /** Who did it or, for `alerted`, `delivery`, `reached` and `reminded`, who was told. */
-  people: z.array(personSchema),
-  note: z.string().optional(),
-  delivery: deliveryAttemptSchema.optional(),
-});
-export type TimelineEntry = z.infer<typeof timelineEntrySchema>;
-
+/** A person has at most one open emergency, and one open drill. */
 export const emergencySchema = z.object({
   ...recordKeyFields,
+  /** `kind`, `refId` and `task` follow the most serious open cause. */
   kind: z.enum(EMERGENCY_KINDS),
-  /** The id of the SOS, timer or request; the subject's id for a duress PIN entered in PIN settings. */
   refId: idSchema,
+  task: z.string().nullable(),
+  /** In order of arrival. */
+  causes: z.array(causeSchema),
   state: z.enum(['open', 'acknowledged', 'closed']),
   drill: z.boolean(),
   subjectId: idSchema,
   subjectName: z.string(),
-  /** Null for duress, because a call could endanger the subject. */
+  /** Null under duress, because a call could endanger the subject, and once closed. */
   subjectPhone: z.string().nullable(),
-  /** The sender of the request that a call for help answers. */
-  requesterId: idSchema.nullable(),
-  /** The timer's task or the request's message. */
-  task: z.string().nullable(),
   position: positionSchema.nullable(),
   locality: localitySchema.nullable(),
-  /** The positions before `position`, oldest first. */
+  /** Only the position before `position`, which shows the heading offline. `EmergencyDetails` has the rest. */
   trail: z.array(positionSchema),
   /** Stays true after the retention period has erased the position. */
   wasPositionShared: z.boolean(),
   /** From 0 to 1. */
   batteryLevel: z.number().nullable(),
+  batteryAt: timestampSchema.nullable(),
   openedAt: timestampSchema,
-  /** The origin of the ladder's offsets. It moves when escalation resumes or is brought forward. */
-  ladderStartedAt: timestampSchema,
+  /** A client receives only its own user's entry. `EmergencyDetails` has everyone's. */
   recipients: z.array(recipientSchema),
+  /** Whether any policy has someone left to alert. */
+  canEscalate: z.boolean(),
   acknowledgement: personSchema
     .extend({ at: timestampSchema, remindedAt: timestampSchema.nullable() })
     .nullable(),
@@ -95,81 +54,109 @@ export const emergencySchema = z.object({
   closedBy: personSchema.nullable(),
   /** Null while open, and if superseded. */
   outcome: z.enum(EMERGENCY_OUTCOMES).nullable(),
-  /** The duress emergency that took over. This one is then closed, but its subject is not safe. */
+  /** Whether the closer chose to end the subject's missed timer. Null if they did not say. */
+  endsTimer: z.boolean().nullable(),
+  /** Only on an emergency from release 1, which another took over. It is closed, but its subject was not safe. */
   supersededById: idSchema.nullable(),
+  /** Only the latest notes, to be read offline. `EmergencyDetails` has every entry. */
   timeline: z.array(timelineEntrySchema),
-  /** How many routine entries were dropped to bound `timeline`. */
-  omittedEntryCount: z.number(),
-  /** Null only once closed. */
+  /** Increases whenever something happens, which tells a client to read the details again. */
+  revision: z.number(),
+  /** When the alarm is next pushed again. Null outside the server. */
+  repeatAt: timestampSchema.nullable(),
+  /** Null once closed, and outside the server. */
   deadlineAt: timestampSchema.nullable(),
 });
 export type Emergency = z.infer<typeof emergencySchema>;
 
+/** An emergency with its whole `timeline`, `trail` and `recipients`, which are read when it is opened. */
+export const emergencyDetailsSchema = emergencySchema.extend({
+  recipients: z.array(recipientSchema.extend({ reachedAt: timestampSchema.nullable() })),
+  /** How many delivery attempts `timeline` leaves out. */
+  omittedEntryCount: z.number(),
+});
+export type EmergencyDetails = z.infer<typeof emergencyDetailsSchema>;
+
+export type ReachedRecipient = EmergencyDetails['recipients'][number];
+
 export const NO_POSITION = { position: null, locality: null, trail: [] } satisfies Partial<Emergency>;
+
+export function listCurrentRecipients({ recipients }: Pick<Emergency, 'recipients'>): Recipient[] {
+  return recipients.filter(({ removedAt }) => !removedAt);
+}
+
+export function findCurrentRecipient({ recipients }: Emergency, userId: string): Recipient | undefined {
+  return recipients.find((recipient) => recipient.userId === userId && !recipient.removedAt);
+}
+
+export function isUnderDuress({ kind, state }: Pick<Emergency, 'kind' | 'state'>): boolean {
+  return kind === 'duress' && state !== 'closed';
+}
+
+/** Exists while a person is under duress, with their id. No screen may then offer a way to contact them. */
+const duressWarningSchema = z.object({
+  ...recordKeyFields,
+  emergencyId: idSchema,
+  viewerIds: z.array(idSchema),
+});
+export type DuressWarning = z.infer<typeof duressWarningSchema>;
+
+const getNoTopics = (): Topic[] => [];
 
 export const emergencyRecords = {
   pinSet: pinSetRecord,
   emergency: defineRecord({
     table: 'emergencies',
     schema: emergencySchema,
-    // The subject is never in the audience; they follow `EmergencyProgress` on their own record.
-    getTopics: ({ state, recipients }) =>
-      recipients.map(({ userId }) => (state === 'closed' ? getUserTopic(userId) : getUrgentTopic(userId))),
-    redact: (emergency) => (emergency.state === 'closed' ? { ...emergency, ...NO_POSITION } : emergency),
+    serverFields: ['repeatAt', 'deadlineAt'],
+    // The subject is never in the audience; they follow `EmergencyProgress` on their own records.
+    getTopics: (emergency) =>
+      listCurrentRecipients(emergency).map(({ userId }) =>
+        emergency.state === 'closed' ? getUserTopic(userId) : getUrgentTopic(userId),
+      ),
+    redact: (emergency, viewer) => ({
+      ...emergency,
+      ...(emergency.state === 'closed' && NO_POSITION),
+      causes: emergency.causes.map((cause) => ({ ...cause, policy: [], alertedUserIds: [] })),
+      recipients: emergency.recipients.filter(({ userId }) => userId === viewer.userId),
+      repeatAt: null,
+      deadlineAt: null,
+    }),
+    isWithheld: ({ closedAt }, { frozenAt }) => !closedAt || closedAt >= frozenAt,
     getCacheWindowStart: (emergency) => emergency.closedAt,
   }),
+  duressWarning: defineRecord({
+    table: 'duressWarnings',
+    schema: duressWarningSchema,
+    getTopics: ({ viewerIds }) => viewerIds.map(getUrgentTopic),
+    redact: (warning) => ({ ...warning, viewerIds: [] }),
+  }),
+  /** With the id of a user who is or was under duress. See `Viewer.frozenView`. */
+  frozenView: defineRecord({
+    table: 'frozenViews',
+    schema: z.object({
+      ...recordKeyFields,
+      frozenAt: timestampSchema.nullable(),
+      records: z.record(z.string(), z.unknown()),
+      syncGeneration: z.number(),
+    }),
+    getTopics: getNoTopics,
+  }),
+  timelineEntry: defineRecord({
+    table: 'timelineEntries',
+    schema: timelineEntrySchema.omit({ delivery: true }).extend({
+      ...recordKeyFields,
+      emergencyId: idSchema,
+      /** The emergency's `revision` once this had happened. */
+      revision: z.number(),
+      causeKind: z.enum(EMERGENCY_KINDS).nullable(),
+      note: z.string().nullable(),
+    }),
+    getTopics: getNoTopics,
+  }),
+  trailPoint: defineRecord({
+    table: 'trailPoints',
+    schema: positionSchema.omit({ isUndated: true }).extend({ ...recordKeyFields, emergencyId: idSchema }),
+    getTopics: getNoTopics,
+  }),
 };
-
-/** The part of an emergency that is copied to its source: the SOS, timer or answer that opened it. */
-export const emergencyProgressSchema = z.object({
-  emergencyId: idSchema,
-  isOpen: z.boolean(),
-  alertedUserIds: z.array(idSchema),
-  hasReachedDevice: z.boolean(),
-  acknowledgedByName: z.string().nullable(),
-  /** Null unless someone other than the subject closed it. */
-  closedByName: z.string().nullable(),
-});
-export type EmergencyProgress = z.infer<typeof emergencyProgressSchema>;
-
-export function getEmergencyProgress(emergency: Emergency): EmergencyProgress {
-  const { recipients, closedBy } = emergency;
-  return {
-    emergencyId: emergency.id,
-    isOpen: emergency.state !== 'closed',
-    alertedUserIds: recipients.map(({ userId }) => userId),
-    hasReachedDevice: recipients.some(({ reachedAt }) => reachedAt !== null),
-    acknowledgedByName: emergency.acknowledgement?.name ?? null,
-    closedByName: closedBy && closedBy.userId !== emergency.subjectId ? closedBy.name : null,
-  };
-}
-
-/** The fields shared by every record that can open an emergency. */
-export const emergencySourceSchema = z.object({
-  ...recordKeyFields,
-  userId: idSchema,
-  userName: z.string(),
-  teamIds: z.array(idSchema),
-  progress: emergencyProgressSchema.nullable(),
-});
-export type EmergencySource = z.infer<typeof emergencySourceSchema>;
-
-export function createEmergencySource(id: string, user: User): EmergencySource {
-  return {
-    id,
-    orgId: user.orgId,
-    userId: user.id,
-    userName: user.displayName,
-    teamIds: user.teamIds,
-    progress: null,
-  };
-}
-
-/** The audience of an emergency's source: the person, their managers and whoever was alerted. */
-export function getSourceTopics(source: EmergencySource, isOpen: boolean): Topic[] {
-  return [
-    isOpen ? getUrgentTopic(source.userId) : getUserTopic(source.userId),
-    ...source.teamIds.map(getTeamManagersTopic),
-    ...(source.progress?.alertedUserIds.map(getUserTopic) ?? []),
-  ];
-}

@@ -1,6 +1,8 @@
-import type { Translate } from '../i18n';
-import { KIND_NAMES, messages, OUTCOME_NAMES, TIMELINE_MESSAGES } from './messages';
-import type { Emergency, TimelineEntry } from './records';
+import { getMessage, type Translate } from '../i18n';
+import { isSafeOutcome } from './causes';
+import { handlingMessages, KIND_NAMES, messages, OUTCOME_NAMES, TIMELINE_MESSAGES } from './messages';
+import type { Emergency } from './records';
+import type { TimelineEntry } from './timeline';
 
 /** Lists `names`, followed by how many of `totalCount` are left out. */
 export function formatNames(names: string[], t: Translate, totalCount = names.length): string {
@@ -18,7 +20,7 @@ export function formatEmergencyKind(
   { kind, drill }: Pick<Emergency, 'kind' | 'drill'>,
   t: Translate,
 ): string {
-  return markDrill(t(KIND_NAMES[kind]), drill, t);
+  return markDrill(t(getMessage(KIND_NAMES, kind)), drill, t);
 }
 
 /** Who has taken the emergency, or how it ended. */
@@ -28,14 +30,32 @@ export function formatEmergencyStatus(
 ): string {
   if (supersededById) return t(messages.superseded);
   if (closedBy && outcome)
-    return `${t(OUTCOME_NAMES[outcome])} · ${t(TIMELINE_MESSAGES.closed, { names: closedBy.name })}`;
-  return acknowledgement
-    ? t(TIMELINE_MESSAGES.acknowledged, { names: acknowledgement.name })
-    : t(messages.unacknowledged);
+    return `${t(getMessage(OUTCOME_NAMES, outcome))} · ${t(TIMELINE_MESSAGES.closed, { names: closedBy.name })}`;
+  if (!acknowledgement) return t(messages.unacknowledged);
+  const status = t(TIMELINE_MESSAGES.acknowledged, { names: acknowledgement.name });
+  return acknowledgement.remindedAt ? `${status} · ${t(messages.acknowledgeAgain)}` : status;
+}
+
+/** The label of the button that closes an emergency with `outcome`. */
+export function formatCloseLabel(outcome: string | null, t: Translate): string {
+  return t(
+    outcome && !isSafeOutcome(outcome)
+      ? handlingMessages.closeWithoutAllClear
+      : handlingMessages.sendAllClear,
+  );
 }
 
 /** One line, without the entry's times or `note`. */
-export function formatTimelineEntry({ event, people, delivery }: TimelineEntry, t: Translate): string {
+export function formatTimelineEntry(
+  { event, people, delivery, causeKind }: TimelineEntry,
+  t: Translate,
+): string {
   const names = people.map(({ name }) => name);
-  return t(TIMELINE_MESSAGES[event], { ...delivery, names: formatNames(names, t), count: names.length });
+  const cause = causeKind ? t(getMessage(KIND_NAMES, causeKind)) : '';
+  return t(getMessage(TIMELINE_MESSAGES, event), {
+    ...delivery,
+    cause,
+    names: formatNames(names, t),
+    count: names.length,
+  });
 }

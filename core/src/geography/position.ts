@@ -30,6 +30,8 @@ export const positionSchema = pointSchema.extend({
   at: timestampSchema,
   /** True for a last known position that the phone could not refresh. */
   stale: z.boolean(),
+  /** True if it came without an age, so that `at` is only when it was sent. */
+  isUndated: z.boolean().optional(),
 });
 export type Position = z.infer<typeof positionSchema>;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { TEAM_MANAGER_ROLES } from '../accounts/records';
-import { EMERGENCY_KINDS, EMERGENCY_OUTCOMES } from '../emergencies/records';
+import { EMERGENCY_KINDS, EMERGENCY_OUTCOMES } from '../emergencies/causes';
 import { defineEndpoint } from '../endpoint-definition';
 import { createTextSchema, idParamsSchema, idSchema, timestampSchema } from '../fields';
 import { DEFAULT_PAGE_SIZE, incidentQuerySchema } from '../incidents/endpoints';

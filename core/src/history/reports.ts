@@ -1,7 +1,8 @@
 import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { alertSchema } from '../alerts/records';
-import { emergencySchema, personSchema } from '../emergencies/records';
+import { personSchema } from '../emergencies/causes';
+import { emergencyDetailsSchema, emergencySchema } from '../emergencies/records';
 import { idSchema, timestampSchema } from '../fields';
 import { findEffectiveAnswer } from '../musters/answers';
 import { BOARD_GROUPS } from '../musters/board';
@@ -29,7 +30,7 @@ export type EmergencySummary = z.infer<typeof emergencySummarySchema>;
 
 export const emergencyReportSchema = z.object({
   summary: emergencySummarySchema,
-  emergency: emergencySchema,
+  emergency: emergencyDetailsSchema,
   /** Oldest first. */
   alerts: z.array(alertSchema),
 });

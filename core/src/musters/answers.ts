@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import type { User } from '../accounts/records';
-import type { Person } from '../emergencies/records';
+import type { Person } from '../emergencies/causes';
 import { hasOpenHelpCall, type Answer, type TeamRequest, type TeamResponse } from './records';
 
 export interface AnswerInput {

@@ -1,5 +1,5 @@
 import { countBy, mapValues, sortBy, uniqBy } from 'es-toolkit';
-import type { Person } from '../emergencies/records';
+import type { Person } from '../emergencies/causes';
 import { compareNames, createNameMatcher, toSearchKey } from '../names';
 import type { Tone } from '../palette';
 import { findEffectiveAnswer } from './answers';

@@ -1,6 +1,6 @@
 import { v5 as createUuidV5 } from 'uuid';
 import { z } from 'zod';
-import { emergencySourceSchema, getSourceTopics } from '../emergencies/records';
+import { emergencySourceSchema, getSourceTopics, isOthersAlarm, redactSource } from '../emergencies/sources';
 import { idSchema, recordKeyFields, timestampSchema } from '../fields';
 import { assemblyPointSchema } from '../places/records';
 import { defineRecord } from '../record-definition';
@@ -120,6 +120,8 @@ export const musterRecords = {
       ...getSourceTopics(response, hasOpenHelpCall(response)),
       ...response.rosterTeamIds.map(getTeamManagersTopic),
     ],
+    redact: redactSource,
+    isWithheld: isOthersAlarm,
     getCacheWindowStart: (response) => (hasOpenHelpCall(response) ? null : response.at),
   }),
   visitor: defineRecord({

@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import type { EmergencyProgress } from '../emergencies/records';
+import type { EmergencyProgress } from '../emergencies/sources';
 import type { Formatter } from '../formatting';
 import type { Translate } from '../i18n';
 import type { Board, BoardMember } from './board';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineAlertKind, sendByPush } from '../alert-definition';
-import { personSchema } from '../emergencies/records';
+import { personSchema } from '../emergencies/causes';
 import { formatNames } from '../emergencies/wording';
 import { timestampSchema } from '../fields';
 import { joinParts } from '../formatting';
@@ -25,6 +25,7 @@ export const nearbyAlertKinds = {
     target: 'nearbyIncident',
     getChannelDelays: sendByPush,
     lockScreenText: messages.lockScreen,
+    locatesColleague: ({ people }) => people !== undefined,
     formatTitle: ({ subject }, t) => t(messages.title, { subject }),
     formatText({ severity, distanceKm, people = [], peopleCount = people.length }, t) {
       const names = people.slice(0, MAX_NAMED_PEOPLE).map((person) => t(messages.personDistance, person));

@@ -14,6 +14,7 @@ export const placeAlertKinds = {
     target: 'alerts',
     getChannelDelays: sendByPush,
     lockScreenText: messages.lockScreen,
+    locatesColleague: () => true,
     formatTitle: (details, t) => t(messages.title, details),
   }),
 };

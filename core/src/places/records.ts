@@ -69,6 +69,7 @@ export const placeRecords = {
     table: 'geofenceEvents',
     schema: geofenceEventSchema,
     getTopics: (event) => getPersonalTopics(event.userId, event.teamIds),
+    isWithheld: (event, { userId, frozenAt }) => event.userId !== userId && event.at >= frozenAt,
     getCacheWindowStart: (event) => event.at,
   }),
 };

@@ -5,7 +5,7 @@ import { positionSchema } from '../geography/position';
 /** The newest of everything that a person's phone has reported. It is outside the change log. */
 export const presenceSchema = z.object({
   userId: idSchema,
-  lastLocation: positionSchema.omit({ stale: true }).nullable(),
+  lastLocation: positionSchema.omit({ stale: true, isUndated: true }).nullable(),
   /** From 0 to 1. */
   batteryLevel: z.number().nullable(),
   /** Null until the phone has reported it. */

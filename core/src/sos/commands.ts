@@ -3,7 +3,7 @@ import type { User } from '../accounts/records';
 import { defineCommand, getIdParam } from '../command-definition';
 import { pinProofSchema } from '../emergencies/pins/commands';
 import { getReportedPosition, positionReportSchema } from '../emergencies/position-report';
-import { createEmergencySource } from '../emergencies/records';
+import { createEmergencySource } from '../emergencies/sources';
 import { idParamsSchema } from '../fields';
 import type { Position } from '../geography/position';
 import { ROLES } from '../viewer';
@@ -42,6 +42,7 @@ export const sosCommands = {
     params: idParamsSchema,
     body: sosInputSchema.catch({}),
     lane: 'sos',
+    isOwnSafety: true,
     roles: ROLES,
     recordType: 'sos',
     getRecordId: getIdParam,
@@ -61,6 +62,7 @@ export const sosCommands = {
     params: idParamsSchema,
     body: pinProofSchema.extend({ action: z.enum(['acknowledge', 'resolve']) }),
     lane: 'sos',
+    isOwnSafety: true,
     roles: ROLES,
     recordType: 'sos',
     getRecordId: getIdParam,

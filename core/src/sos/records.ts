@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emergencySourceSchema, getSourceTopics } from '../emergencies/records';
+import { emergencySourceSchema, getSourceTopics, isOthersAlarm, redactSource } from '../emergencies/sources';
 import { idSchema, timestampSchema } from '../fields';
 import { defineRecord } from '../record-definition';
 import { managesAnyTeam } from '../viewer';
@@ -25,8 +25,9 @@ export const sosRecords = {
     redact(sos, viewer) {
       const seesPosition =
         sos.state !== 'resolved' || sos.userId === viewer.userId || managesAnyTeam(viewer, sos.teamIds);
-      return seesPosition ? sos : { ...sos, lat: null, lng: null, accuracyM: null };
+      return seesPosition ? redactSource(sos, viewer) : { ...sos, lat: null, lng: null, accuracyM: null };
     },
+    isWithheld: isOthersAlarm,
     getCacheWindowStart: (sos) => sos.resolvedAt,
   }),
 };

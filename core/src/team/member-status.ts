@@ -1,6 +1,8 @@
 import { groupBy, maxBy } from 'es-toolkit';
 import type { User } from '../accounts/records';
-import type { Emergency } from '../emergencies/records';
+import type { EmergencyKind } from '../emergencies/causes';
+import { listOpenEmergencies } from '../emergencies/order';
+import type { DuressWarning, Emergency } from '../emergencies/records';
 import { hasOpenHelpCall, type Roster, type TeamRequest, type TeamResponse } from '../musters/records';
 import type { Geofence, GeofenceEvent } from '../places/records';
 import type { Presence } from '../presence/presence';
@@ -17,6 +19,7 @@ export const CONCERNS = [
   'sos',
   'needsHelp',
   'timerMissed',
+  'otherEmergency',
   'timerOverdue',
   'noResponse',
   'phoneSilent',
@@ -25,10 +28,19 @@ export const CONCERNS = [
 ] as const;
 export type Concern = (typeof CONCERNS)[number];
 
-export const EMERGENCY_CONCERNS: readonly Concern[] = ['duress', 'sos', 'needsHelp', 'timerMissed'];
+export const EMERGENCY_CONCERNS: readonly Concern[] = [
+  'duress',
+  'sos',
+  'needsHelp',
+  'timerMissed',
+  'otherEmergency',
+];
+
+const KINDS_WITH_OWN_CONCERN: EmergencyKind[] = ['duress', 'sos', 'help', 'timer'];
 
 export interface TeamRecords {
   emergencies: readonly Emergency[];
+  duressWarnings: readonly DuressWarning[];
   sos: readonly Sos[];
   timers: readonly SafetyTimer[];
   requests: readonly TeamRequest[];
@@ -41,8 +53,9 @@ export interface TeamRecords {
 /** What synced records say about a member. It does not depend on the time or on presence. */
 export interface MemberActivity {
   user: User;
+  openDuress: DuressWarning | undefined;
   /** Known only to a manager whom it has alerted. */
-  openDuress: Emergency | undefined;
+  openEmergency: Emergency | undefined;
   openSos: Sos | undefined;
   openHelpCall: TeamResponse | undefined;
   activeTimer: SafetyTimer | undefined;
@@ -76,8 +89,9 @@ export function listMemberActivities(members: readonly User[], records: TeamReco
       .filter(({ requestId }) => openRequestIds.has(requestId))
       .flatMap((roster) => roster.members.map(({ userId }) => ({ userId, roster }))),
   );
-  const openDuresses = records.emergencies.filter(
-    ({ kind, state }) => kind === 'duress' && state !== 'closed',
+  const openEmergencies = listOpenEmergencies(records.emergencies);
+  const getEmergencies = indexByUserId(
+    openEmergencies.map((emergency) => ({ userId: emergency.subjectId, emergency })),
   );
   const getSos = indexByUserId(records.sos);
   const getTimers = indexByUserId(records.timers);
@@ -97,7 +111,8 @@ export function listMemberActivities(members: readonly User[], records: TeamReco
       createdAt >= (lastCheckInAt ?? '') && !responses.some((response) => response.requestId === requestId);
     return {
       user,
-      openDuress: openDuresses.find(({ subjectId }) => subjectId === user.id),
+      openDuress: records.duressWarnings.find(({ id }) => id === user.id),
+      openEmergency: getEmergencies(user.id)[0]?.emergency,
       openSos: getSos(user.id).find(({ state }) => state !== 'resolved'),
       openHelpCall: responses.find(hasOpenHelpCall),
       activeTimer: timers.find(({ endedAt }) => !endedAt),
@@ -126,6 +141,8 @@ export function getMemberStatus(
     sos: activity.openSos !== undefined,
     needsHelp: activity.openHelpCall !== undefined,
     timerMissed: activeTimer !== undefined && activeTimer.state !== 'running',
+    otherEmergency:
+      activity.openEmergency !== undefined && !KINDS_WITH_OWN_CONCERN.includes(activity.openEmergency.kind),
     timerOverdue: activeTimer?.state === 'running' && Date.parse(activeTimer.dueAt) <= now,
     noResponse: activity.hasUnansweredRequest,
     // A phone reports from the background only for a geofence or a timer; otherwise silence is normal.

@@ -13,6 +13,7 @@ export const concernLabels = defineMessages({
     es: 'Temporizador vencido',
     ar: 'فات موعد المؤقّت',
   },
+  otherEmergency: { en: 'Emergency', fr: 'Urgence', es: 'Emergencia', ar: 'حالة طوارئ' },
   timerOverdue: {
     en: 'Timer overdue',
     fr: 'Minuteur dépassé',

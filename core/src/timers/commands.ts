@@ -5,7 +5,7 @@ import { createTextSchema, idParamsSchema } from '../fields';
 import { ROLES } from '../viewer';
 import { applyTimerEvent, createTimer, type TimerEvent } from './machine';
 import type { SafetyTimer } from './records';
-import { MAX_TIMER_MINUTES, MIN_TIMER_MINUTES } from './schedule';
+import { MAX_EXTENSIONS, MAX_TIMER_MINUTES, MIN_TIMER_MINUTES } from './schedule';
 
 export const MAX_TASK_LENGTH = 200;
 const minutesSchema = z.int().min(MIN_TIMER_MINUTES).max(MAX_TIMER_MINUTES);
@@ -14,6 +14,12 @@ export const timerInputSchema = z.object({
   task: createTextSchema(1, MAX_TASK_LENGTH),
   minutes: minutesSchema,
   repeats: z.boolean().optional().describe('Each check-in starts the next interval, until `finish`'),
+  extensions: z
+    .int()
+    .min(0)
+    .max(MAX_EXTENSIONS)
+    .optional()
+    .describe('Those already made, when a restore has lost the timer'),
 });
 
 const timerUpdateSchema = pinProofSchema.extend({
@@ -66,6 +72,7 @@ export const timerCommands = {
     params: idParamsSchema,
     body: timerInputSchema,
     lane: 'safety',
+    isOwnSafety: true,
     roles: ROLES,
     recordType: 'safetyTimer',
     getRecordId: getIdParam,
@@ -81,6 +88,7 @@ export const timerCommands = {
     params: idParamsSchema,
     body: timerUpdateSchema,
     lane: 'safety',
+    isOwnSafety: true,
     roles: ROLES,
     recordType: 'safetyTimer',
     getRecordId: getIdParam,

@@ -1,13 +1,13 @@
 import { and, assign, setup, transition } from 'xstate';
 import type { User } from '../accounts/records';
-import { createEmergencySource } from '../emergencies/records';
+import { createEmergencySource } from '../emergencies/sources';
 import { addToTimestamp, MINUTE_MS } from '../time';
 import type { SafetyTimer } from './records';
 import { EXTENSION_MS, getTimerSchedule, MAX_EXTENSIONS } from './schedule';
 
 /** `at` is when it was done and `receivedAt` when the server heard of it. */
 export type TimerEvent =
-  | { type: 'check_in' | 'cancel' | 'miss' | 'escalate'; at: string }
+  | { type: 'check_in' | 'cancel' | 'miss' | 'escalate' | 'resume'; at: string }
   | { type: 'extend'; at: string; receivedAt: string }
   | { type: 'renew'; at: string; receivedAt: string; minutes: number };
 
@@ -15,11 +15,13 @@ function getPostponedFields(timer: SafetyTimer, event: TimerEvent): Partial<Safe
   if (event.type !== 'renew') {
     return { dueAt: addToTimestamp(timer.dueAt, EXTENSION_MS), extensions: timer.extensions + 1 };
   }
+  // A check-in from before the timer was resumed must not bring back the alarm that was closed.
+  const startedAt = timer.resumedAt && timer.resumedAt > event.at ? timer.resumedAt : event.at;
   return {
     minutes: event.minutes,
     intervalNumber: timer.intervalNumber + 1,
     lastCheckInAt: event.at,
-    dueAt: addToTimestamp(event.at, event.minutes * MINUTE_MS),
+    dueAt: addToTimestamp(startedAt, event.minutes * MINUTE_MS),
     extensions: 0,
   };
 }
@@ -36,6 +38,7 @@ const OVERDUE_TRANSITIONS = {
     { guard: 'isOnTimeOnceExtended', target: 'running', actions: ['postpone', 'clearAlarm'] },
     { guard: 'hasExtensionLeft', actions: 'postpone' },
   ],
+  resume: { target: 'running', actions: ['restartInterval', 'clearAlarm'] },
   renew: [
     { guard: 'isOnTimeOncePostponed', target: 'running', actions: ['postpone', 'clearAlarm'] },
     { actions: 'postpone' },
@@ -57,6 +60,12 @@ const timerMachine = setup({
   actions: {
     postpone: assign(({ context, event }) => getPostponedFields(context, event)),
     clearAlarm: assign({ progress: null, teamAlertedAt: null, escalatedAt: null, acknowledgedBy: null }),
+    // The interval keeps its number, so that a check-in which is still queued for it counts.
+    restartInterval: assign(({ context, event: { at } }) => ({
+      resumedAt: at,
+      dueAt: addToTimestamp(at, context.minutes * MINUTE_MS),
+      extensions: 0,
+    })),
     recordCheckIn: assign({ lastCheckInAt: ({ event }) => event.at }),
     recordEnd: assign({ endedAt: ({ event }) => event.at }),
     recordEscalation: assign({ escalatedAt: ({ event }) => event.at }),
@@ -94,7 +103,12 @@ export function applyTimerEvent(timer: SafetyTimer, event: TimerEvent): SafetyTi
 export function createTimer(
   id: string,
   user: User,
-  { task, minutes, repeats = false }: { task: string; minutes: number; repeats?: boolean },
+  {
+    task,
+    minutes,
+    repeats = false,
+    extensions = 0,
+  }: { task: string; minutes: number; repeats?: boolean; extensions?: number },
   startedAt: string,
 ): SafetyTimer {
   return {
@@ -106,8 +120,9 @@ export function createTimer(
     repeats,
     intervalNumber: 1,
     lastCheckInAt: null,
-    dueAt: addToTimestamp(startedAt, minutes * MINUTE_MS),
-    extensions: 0,
+    resumedAt: null,
+    dueAt: addToTimestamp(startedAt, minutes * MINUTE_MS + extensions * EXTENSION_MS),
+    extensions,
     alertAt: null,
     endedAt: null,
     teamAlertedAt: null,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emergencySourceSchema, getSourceTopics } from '../emergencies/records';
+import { emergencySourceSchema, getSourceTopics, isOthersAlarm, redactSource } from '../emergencies/sources';
 import { idSchema, timestampSchema } from '../fields';
 import { defineRecord } from '../record-definition';
 
@@ -13,6 +13,8 @@ export const safetyTimerSchema = emergencySourceSchema.extend({
   repeats: z.boolean(),
   intervalNumber: z.number(),
   lastCheckInAt: timestampSchema.nullable(),
+  /** When someone last closed its alarm and let the timer go on. */
+  resumedAt: timestampSchema.nullable().default(null),
   dueAt: timestampSchema,
   /** In the current interval. */
   extensions: z.number(),
@@ -32,6 +34,8 @@ export const timerRecords = {
     table: 'safetyTimers',
     schema: safetyTimerSchema,
     getTopics: (timer) => getSourceTopics(timer, timer.endedAt === null),
+    redact: redactSource,
+    isWithheld: isOthersAlarm,
     getCacheWindowStart: (timer) => timer.endedAt,
   }),
 };

@@ -130,6 +130,18 @@ export const messages = defineMessages({
     es: 'Se cerró su sesión',
     ar: 'تم تسجيل خروجك',
   },
+  interruptedAlarm: {
+    en: 'You were signed out with an alarm or timer open',
+    fr: 'Vous avez été déconnecté pendant une alarme ou un minuteur',
+    es: 'Se cerró su sesión con una alarma o un temporizador en curso',
+    ar: 'تم تسجيل خروجك وهناك إنذار أو مؤقت مفتوح',
+  },
+  interruptedAlarmHint: {
+    en: 'Your team may not know of it. Sign in to send it again, or call for help.',
+    fr: 'Votre équipe l’ignore peut-être. Connectez-vous pour le renvoyer, ou appelez à l’aide.',
+    es: 'Puede que su equipo no lo sepa. Inicie sesión para reenviarlo o pida ayuda por teléfono.',
+    ar: 'قد لا يعلم فريقك به. سجّل الدخول لإرساله مجددًا، أو اتصل لطلب المساعدة.',
+  },
   revokedHint: {
     en: 'This phone can’t send an SOS or receive alerts until you sign in again.',
     fr: 'Ce téléphone ne peut ni envoyer de SOS ni recevoir d’alertes avant votre reconnexion.',

@@ -1,3 +1,4 @@
+import type { SignOutCause } from '@safety/client/client';
 import type { ReactNode } from 'react';
 import { useDevice } from '../shell/hooks';
 import { Banner } from '../ui/banner';
@@ -9,13 +10,20 @@ import { BrandHeader } from './brand-header';
 import { messages } from './messages';
 import { SignInForm } from './sign-in-form';
 
-export function SignInScreen({ wasRevoked }: { wasRevoked: boolean }): ReactNode {
+export function SignInScreen({ wasRevoked, hasOpenAlarm }: SignOutCause): ReactNode {
   const { serverUrl } = useDevice();
   const t = useTranslate();
   return (
     <>
       <BrandHeader />
       <Screen>
+        {hasOpenAlarm && (
+          <Banner
+            tone="alarm"
+            title={t(messages.interruptedAlarm)}
+            message={t(messages.interruptedAlarmHint)}
+          />
+        )}
         {wasRevoked && (
           <Banner tone="caution" title={t(messages.revoked)} message={t(messages.revokedHint)} />
         )}

@@ -45,7 +45,7 @@ export function AlertRow({ alert, now }: { alert: Alert; now: number }): ReactNo
   const isUnread = isUnreadAlert(alert);
   const icon = useAlertIcon(alert.kind);
   const { title, text: alertText } = formatAlert(alert, t);
-  const { emergencyId, ackAt, createdAt } = alert;
+  const { emergencyId, ackAt, occurredAt } = alert;
   const emergency = useRecord('emergency', emergencyId);
   const text = emergency ? formatEmergencyStatus(emergency, t) : alertText;
   const acknowledgement = ackAt && t(isUnsent ? messages.acknowledgementUnsent : messages.acknowledged);
@@ -65,7 +65,7 @@ export function AlertRow({ alert, now }: { alert: Alert; now: number }): ReactNo
           subtitle={text || undefined}
         >
           <Text variant="small" color={isUnsent ? 'caution' : 'secondary'}>
-            {compact([formatAge(createdAt, now), acknowledgement]).join(' · ')}
+            {compact([formatAge(occurredAt, now), acknowledgement]).join(' · ')}
           </Text>
         </RowContent>
       </Pressable>

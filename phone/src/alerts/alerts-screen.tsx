@@ -1,6 +1,6 @@
-import { isUnreadAlert, listOtherAlerts } from '@safety/client/alerts/selectors';
+import { useOtherAlerts } from '@safety/client/alerts/hooks';
+import { isUnreadAlert } from '@safety/client/alerts/selectors';
 import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
-import { useRecords } from '@safety/client/react/record-hooks';
 import { useIsOffline, useSessionState } from '@safety/client/react/session-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import type { Alert } from '@safety/core/alerts/records';
@@ -29,8 +29,7 @@ type Item = { id: string } & (
   | { type: 'alert'; alert: Alert }
 );
 
-function buildItems(emergencies: Emergency[], allAlerts: readonly Alert[]): Item[] {
-  const alerts = listOtherAlerts(allAlerts, emergencies);
+function buildItems(emergencies: Emergency[], alerts: Alert[]): Item[] {
   const items: Item[] = [];
   if (emergencies.length > 0) items.push({ id: 'emergencies', type: 'emergenciesHeader' });
   for (const emergency of emergencies) items.push({ id: emergency.id, type: 'emergency', emergency });
@@ -42,7 +41,7 @@ function buildItems(emergencies: Emergency[], allAlerts: readonly Alert[]): Item
 
 export function AlertsScreen(): ReactNode {
   const emergencies = useOpenEmergencies();
-  const alerts = useRecords('alert');
+  const alerts = useOtherAlerts();
   const now = useServerTime();
   const items = useMemo(() => buildItems(emergencies, alerts), [emergencies, alerts]);
   if (items.length === 0) return <NoAlerts />;

@@ -1,6 +1,6 @@
+import { useOtherAlerts } from '@safety/client/alerts/hooks';
 import { isUnreadAlert } from '@safety/client/alerts/selectors';
 import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
-import { useRecords } from '@safety/client/react/record-hooks';
 import { alertCommands } from '@safety/core/alerts/commands';
 import Bell from 'lucide-react-native/icons/bell';
 import type { PhoneFeature } from '../shell/feature';
@@ -9,7 +9,7 @@ import { messages } from './messages';
 import { startAlertNotifier } from './notifier';
 
 function useBadgeCount(): number {
-  return useOpenEmergencies().length + useRecords('alert').filter(isUnreadAlert).length;
+  return useOpenEmergencies().length + useOtherAlerts().filter(isUnreadAlert).length;
 }
 
 export const alertsFeature: PhoneFeature = {

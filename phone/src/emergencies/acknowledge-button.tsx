@@ -19,7 +19,7 @@ export function AcknowledgeButton({ emergency }: { emergency: Emergency }): Reac
       icon={Hand}
       tone="danger"
       isBusy={isUnsent('acknowledge')}
-      onPress={() => void sendUpdate({ action: 'acknowledge' })}
+      onPress={() => void sendUpdate({ action: 'acknowledge', causeCount: emergency.causes.length })}
     />
   );
 }

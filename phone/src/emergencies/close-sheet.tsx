@@ -1,15 +1,23 @@
+import { useRecord } from '@safety/client/react/record-hooks';
+import {
+  EMERGENCY_OUTCOMES,
+  findOpenTimerCause,
+  type EmergencyOutcome,
+} from '@safety/core/emergencies/causes';
 import { MAX_NOTE_LENGTH } from '@safety/core/emergencies/commands';
 import { OUTCOME_NAMES } from '@safety/core/emergencies/messages';
-import { EMERGENCY_OUTCOMES, type Emergency, type EmergencyOutcome } from '@safety/core/emergencies/records';
+import type { Emergency } from '@safety/core/emergencies/records';
+import { formatCloseLabel } from '@safety/core/emergencies/wording';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../ui/button';
-import { RadioRow } from '../ui/choice-rows';
+import { RadioRow, SwitchRow } from '../ui/choice-rows';
 import { useTranslate } from '../ui/locale';
 import { RowGroup } from '../ui/row';
 import { Sheet } from '../ui/sheet';
 import { TextField } from '../ui/text-field';
 import { useEmergencyUpdates } from './hooks';
 import { messages, UPDATE_NAMES } from './messages';
+import { usePinPrompt } from './pins/use-pin-prompt';
 
 interface CloseSheetProps {
   emergency: Emergency;
@@ -23,9 +31,20 @@ export function CloseSheet({ emergency, isOpen, onClose }: CloseSheetProps): Rea
   const [outcome, setOutcome] = useState<EmergencyOutcome | null>(emergency.drill ? 'drill' : null);
   const [note, setNote] = useState('');
 
+  const [endsTimer, setEndsTimer] = useState(false);
+  const { requestPin, pinPrompt } = usePinPrompt();
+  const missedTimer = useRecord('safetyTimer', findOpenTimerCause(emergency)?.refId);
+
   async function closeEmergency(): Promise<void> {
-    if (outcome && (await sendUpdate({ action: 'close', outcome, note: note.trim() || undefined })))
-      onClose();
+    if (!outcome) return;
+    const closure = {
+      outcome,
+      note: note.trim() || undefined,
+      endsTimer: missedTimer?.repeats ? endsTimer : undefined,
+      causeCount: emergency.causes.length,
+    };
+    const proof = await requestPin(emergency.id);
+    if (proof && (await sendUpdate({ action: 'close', ...closure, ...proof }))) onClose();
   }
 
   return (
@@ -35,7 +54,7 @@ export function CloseSheet({ emergency, isOpen, onClose }: CloseSheetProps): Rea
       onClose={onClose}
       footer={
         <Button
-          label={t(messages.sendAllClear)}
+          label={formatCloseLabel(outcome, t)}
           isDisabled={!outcome}
           onPress={() => void closeEmergency()}
         />
@@ -51,6 +70,16 @@ export function CloseSheet({ emergency, isOpen, onClose }: CloseSheetProps): Rea
           />
         ))}
       </RowGroup>
+      {missedTimer?.repeats && (
+        <RowGroup>
+          <SwitchRow
+            title={t(messages.endTimer)}
+            subtitle={t(messages.endTimerHint)}
+            isChecked={endsTimer}
+            onChange={setEndsTimer}
+          />
+        </RowGroup>
+      )}
       <TextField
         multiline
         label={t(messages.optionalNote)}
@@ -58,6 +87,7 @@ export function CloseSheet({ emergency, isOpen, onClose }: CloseSheetProps): Rea
         value={note}
         onChangeText={setNote}
       />
+      {pinPrompt}
     </Sheet>
   );
 }

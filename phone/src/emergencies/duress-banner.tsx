@@ -5,7 +5,7 @@ import { Banner } from '../ui/banner';
 import { useTranslate } from '../ui/locale';
 import { KIND_ICONS } from './kind-annunciator';
 
-export function DuressBanner({ onPress }: { onPress?: () => void }): ReactNode {
+export function DuressBanner(): ReactNode {
   const t = useTranslate();
   return (
     <Banner
@@ -13,7 +13,6 @@ export function DuressBanner({ onPress }: { onPress?: () => void }): ReactNode {
       icon={KIND_ICONS.duress}
       title={t(KIND_NAMES.duress)}
       message={t(emergencyAlertMessages.duressText)}
-      onPress={onPress}
     />
   );
 }

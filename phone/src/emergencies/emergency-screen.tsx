@@ -1,15 +1,21 @@
+import { useEmergencyDetails } from '@safety/client/emergencies/hooks';
 import { useRecord } from '@safety/client/react/record-hooks';
+import { useIsOffline } from '@safety/client/react/session-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import type { Emergency } from '@safety/core/emergencies/records';
 import SearchX from 'lucide-react-native/icons/search-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 import type { ScreenProps } from '../shell/routes';
+import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { useTranslate } from '../ui/locale';
 import { Screen } from '../ui/screen';
 import { EmptyState } from '../ui/states';
+import { Text } from '../ui/text';
 import { AcknowledgeButton } from './acknowledge-button';
+import { CausesSection } from './causes-section';
 import { CloseSheet } from './close-sheet';
 import { EmergencySummary } from './emergency-summary';
 import { useEmergencyUpdates } from './hooks';
@@ -33,7 +39,10 @@ function EmergencyDetail({ emergency }: { emergency: Emergency }): ReactNode {
   const t = useTranslate();
   const now = useServerTime();
   const { isUnsent } = useEmergencyUpdates(emergency.id);
-  const [isChoosingOutcome, setIsChoosingOutcome] = useState(false);
+  const { details, isPartial } = useEmergencyDetails(emergency);
+  const isOffline = useIsOffline();
+  // A new cause dismisses the sheet, so that nobody closes what they have not seen.
+  const [closingCauseCount, setClosingCauseCount] = useState<number | null>(null);
   const isOpen = emergency.state !== 'closed';
   const footer = isOpen && (
     <>
@@ -42,20 +51,29 @@ function EmergencyDetail({ emergency }: { emergency: Emergency }): ReactNode {
         label={t(messages.close)}
         variant={needsAcknowledgement(emergency) ? 'plain' : 'outline'}
         isBusy={isUnsent('close')}
-        onPress={() => setIsChoosingOutcome(true)}
+        onPress={() => setClosingCauseCount(emergency.causes.length)}
       />
     </>
   );
   return (
     <Screen footer={footer}>
+      {isOpen && isOffline && (
+        <Banner tone="caution" icon={WifiOff} title={t(messages.offline)} message={t(messages.offlineHint)} />
+      )}
       <EmergencySummary emergency={emergency} now={now} />
-      {isOpen && <PositionSection emergency={emergency} now={now} />}
-      <RecipientsSection emergency={emergency} now={now} />
-      <TimelineSection emergency={emergency} now={now} />
+      <CausesSection causes={emergency.causes} now={now} />
+      {isOpen && <PositionSection emergency={details} now={now} />}
+      <RecipientsSection emergency={details} now={now} />
+      <TimelineSection emergency={details} now={now} />
+      {isPartial && isOffline && (
+        <Text variant="small" color="secondary">
+          {t(messages.detailsNeedConnection)}
+        </Text>
+      )}
       <CloseSheet
         emergency={emergency}
-        isOpen={isChoosingOutcome && !emergency.supersededById}
-        onClose={() => setIsChoosingOutcome(false)}
+        isOpen={closingCauseCount === emergency.causes.length}
+        onClose={() => setClosingCauseCount(null)}
       />
     </Screen>
   );

@@ -1,10 +1,10 @@
-import type { Emergency } from '@safety/core/emergencies/records';
+import { useDuressWarning } from '@safety/client/emergencies/hooks';
+import { isUnderDuress, type Emergency } from '@safety/core/emergencies/records';
 import { getStatusTone } from '@safety/core/emergencies/status';
 import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { useOpenRoute } from '../shell/navigation';
 import { useExternalApps } from '../shell/use-external-apps';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
@@ -15,7 +15,6 @@ import { PhoneNumber } from '../ui/phone-number';
 import { Stack } from '../ui/stack';
 import { Text } from '../ui/text';
 import { DuressBanner } from './duress-banner';
-import { useOpenDuress } from './hooks';
 import { KindAnnunciator } from './kind-annunciator';
 import { messages } from './messages';
 import { UnsentUpdates } from './unsent-updates';
@@ -24,23 +23,16 @@ export function EmergencySummary({ emergency, now }: { emergency: Emergency; now
   const t = useTranslate();
   const { formatAge, formatRecentTime } = useFormatter();
   const { startCall, openDirections } = useExternalApps();
-  const openRoute = useOpenRoute();
+
   const { id, subjectId, subjectName, task, position, openedAt } = emergency;
-  const duress = useOpenDuress(subjectId);
+  const duress = useDuressWarning(subjectId) !== undefined || isUnderDuress(emergency);
   const phoneNumber = duress ? null : emergency.subjectPhone;
   return (
     <Stack>
-      {duress && (
-        <DuressBanner
-          onPress={
-            duress.id === id
-              ? undefined
-              : () => openRoute({ screen: 'Emergency', params: { emergencyId: duress.id } })
-          }
-        />
-      )}
+      {duress && <DuressBanner />}{' '}
       <Stack gap="xs">
-        {duress?.id !== id && <KindAnnunciator emergency={emergency} />}
+        {' '}
+        {!isUnderDuress(emergency) && <KindAnnunciator emergency={emergency} />}
         <Text role="heading" variant="title">
           {subjectName}
         </Text>

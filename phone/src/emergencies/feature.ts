@@ -50,6 +50,8 @@ export const emergenciesFeature: PhoneFeature = {
     escalation: KIND_ICONS.timer,
     help: KIND_ICONS.help,
     duress: KIND_ICONS.duress,
+    wrong_pins: KIND_ICONS.wrong_pins,
+    staff_opened: KIND_ICONS.staff,
     emergency_reminder: BellRing,
     all_clear: ShieldCheck,
   },

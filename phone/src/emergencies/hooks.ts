@@ -1,16 +1,8 @@
-import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
 import { usePendingWrites } from '@safety/client/react/session-hooks';
 import { emergencyCommands, type EmergencyUpdate } from '@safety/core/emergencies/commands';
-import type { Emergency } from '@safety/core/emergencies/records';
-import { findOpenDuress } from '@safety/core/emergencies/status';
 import { compact } from 'es-toolkit';
 import { useSend } from '../shell/requests';
 import { parseEmergencyUpdate } from './describe-write';
-
-/** While it is defined, no screen may offer to call the person or show their number. */
-export function useOpenDuress(userId: string): Emergency | undefined {
-  return findOpenDuress(useOpenEmergencies(), userId);
-}
 
 interface EmergencyUpdates {
   unsentUpdates: EmergencyUpdate[];

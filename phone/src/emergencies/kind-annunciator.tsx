@@ -1,10 +1,13 @@
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
-import type { Emergency, EmergencyKind } from '@safety/core/emergencies/records';
+import type { EmergencyKind } from '@safety/core/emergencies/causes';
+import type { Emergency } from '@safety/core/emergencies/records';
 import { formatEmergencyKind } from '@safety/core/emergencies/wording';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import Siren from 'lucide-react-native/icons/siren';
 import TimerOff from 'lucide-react-native/icons/timer-off';
+import UserSearch from 'lucide-react-native/icons/user-search';
 import type { ReactNode } from 'react';
 import { Annunciator } from '../ui/annunciator';
 import type { IconComponent } from '../ui/icon';
@@ -15,6 +18,8 @@ export const KIND_ICONS: Record<EmergencyKind, IconComponent> = {
   timer: TimerOff,
   help: LifeBuoy,
   duress: PhoneOff,
+  wrong_pins: KeyRound,
+  staff: UserSearch,
 };
 
 export function KindAnnunciator({ emergency }: { emergency: Emergency }): ReactNode {

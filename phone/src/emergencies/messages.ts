@@ -29,6 +29,24 @@ export const messages = defineMessages({
     es: 'Si es reciente, aparecerá cuando haya conexión.',
     ar: 'إذا كانت حديثة فستظهر عند الاتصال.',
   },
+  offline: {
+    en: 'Your phone is offline',
+    fr: 'Votre téléphone est hors ligne',
+    es: 'Su teléfono está sin conexión',
+    ar: 'هاتفك غير متصل',
+  },
+  offlineHint: {
+    en: 'The position and status shown here may have changed.',
+    fr: 'La position et l’état affichés ont pu changer.',
+    es: 'La ubicación y el estado mostrados pueden haber cambiado.',
+    ar: 'ربما تغيّر الموقع والحالة المعروضان هنا.',
+  },
+  detailsNeedConnection: {
+    en: 'Who was alerted and the rest of the timeline need a connection.',
+    fr: 'La liste des personnes alertées et le reste du journal nécessitent une connexion.',
+    es: 'Las personas alertadas y el resto de la cronología requieren conexión.',
+    ar: 'تتطلب قائمة من تم تنبيههم وبقية السجل اتصالًا بالشبكة.',
+  },
   showAllEntries: {
     en: 'Show all {count} entries',
     fr: 'Afficher les {count} entrées',

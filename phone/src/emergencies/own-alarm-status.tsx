@@ -1,6 +1,6 @@
 import { getAlarmStatus } from '@safety/client/emergencies/alarm-status';
 import { useIsOffline } from '@safety/client/react/session-hooks';
-import type { EmergencyProgress } from '@safety/core/emergencies/records';
+import type { EmergencyProgress } from '@safety/core/emergencies/sources';
 import type { Translate } from '@safety/core/i18n';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';

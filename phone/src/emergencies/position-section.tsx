@@ -17,11 +17,12 @@ export function PositionSection({ emergency, now }: { emergency: Emergency; now:
   const t = useTranslate();
   const language = useLanguage();
   const { formatAge, formatDistance } = useFormatter();
-  const { position, locality, trail, batteryLevel } = emergency;
+  const { position, locality, trail, batteryLevel, batteryAt } = emergency;
   const fullTrail = useMemo(() => compact([...trail, position]), [trail, position]);
   const batteryRow = (
     <Row
       title={t(messages.battery)}
+      subtitle={batteryAt ? formatAge(batteryAt, now) : undefined}
       value={batteryLevel === null ? t(messages.unknown) : t(messages.percent, { value: batteryLevel })}
     />
   );

@@ -1,5 +1,5 @@
 import { GROUP_NAMES } from '@safety/core/emergencies/messages';
-import type { Emergency } from '@safety/core/emergencies/records';
+import type { EmergencyDetails } from '@safety/core/emergencies/records';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import Hand from 'lucide-react-native/icons/hand';
 import type { ReactNode } from 'react';
@@ -11,28 +11,42 @@ import { Section } from '../ui/section';
 import { useEmergencyUpdates } from './hooks';
 import { messages } from './messages';
 
-export function RecipientsSection({ emergency, now }: { emergency: Emergency; now: number }): ReactNode {
+export function RecipientsSection({
+  emergency,
+  now,
+}: {
+  emergency: EmergencyDetails;
+  now: number;
+}): ReactNode {
   const t = useTranslate();
   const { formatRecentTime } = useFormatter();
   const { isUnsent, sendUpdate } = useEmergencyUpdates(emergency.id);
   const isOpen = emergency.state !== 'closed';
+  const recipients = emergency.recipients.filter(({ removedAt }) => !removedAt);
   return (
-    <Section title={t(messages.alerted)} footnote={isOpen ? t(messages.escalateHint) : undefined}>
-      <RowGroup>
-        {emergency.recipients.map(({ userId, name, group, alertedAt, reachedAt }) => (
-          <Row
-            key={userId}
-            title={name}
-            subtitle={`${formatRecentTime(alertedAt, now)} · ${t(GROUP_NAMES[group])}`}
-          >
-            <RecipientStatus
-              hasAcknowledged={emergency.acknowledgement?.userId === userId}
-              isReached={reachedAt !== null}
-            />
-          </Row>
-        ))}
-      </RowGroup>
-      {isOpen && (
+    <Section
+      title={t(messages.alerted)}
+      footnote={isOpen ? t(emergency.canEscalate ? messages.escalateHint : messages.nobodyLeft) : undefined}
+    >
+      {' '}
+      {recipients.length > 0 && (
+        <RowGroup>
+          {' '}
+          {recipients.map(({ userId, name, group, alertedAt, reachedAt }) => (
+            <Row
+              key={userId}
+              title={name}
+              subtitle={`${formatRecentTime(alertedAt, now)} · ${t(GROUP_NAMES[group])}`}
+            >
+              <RecipientStatus
+                hasAcknowledged={emergency.acknowledgement?.userId === userId}
+                isReached={reachedAt !== null}
+              />
+            </Row>
+          ))}
+        </RowGroup>
+      )}{' '}
+      {isOpen && emergency.canEscalate && (
         <Button
           label={t(messages.escalate)}
           icon={ChevronsUp}

@@ -1,5 +1,6 @@
 import { MAX_NOTE_LENGTH } from '@safety/core/emergencies/commands';
-import type { Emergency, TimelineEntry } from '@safety/core/emergencies/records';
+import type { EmergencyDetails } from '@safety/core/emergencies/records';
+import type { TimelineEntry } from '@safety/core/emergencies/timeline';
 import { formatTimelineEntry } from '@safety/core/emergencies/wording';
 import { useState, type ReactNode } from 'react';
 import { useDiscardGuard } from '../shell/navigation';
@@ -14,7 +15,7 @@ import { messages, UPDATE_NAMES } from './messages';
 
 const COLLAPSED_ENTRY_COUNT = 8;
 
-export function TimelineSection({ emergency, now }: { emergency: Emergency; now: number }): ReactNode {
+export function TimelineSection({ emergency, now }: { emergency: EmergencyDetails; now: number }): ReactNode {
   const t = useTranslate();
   const [isExpanded, setIsExpanded] = useState(false);
   const { timeline, omittedEntryCount } = emergency;

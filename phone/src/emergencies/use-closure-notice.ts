@@ -1,9 +1,9 @@
 import type { LocalValue } from '@safety/client/local-values';
 import { useLocalValue } from '@safety/client/react/session-hooks';
-import type { EmergencyProgress } from '@safety/core/emergencies/records';
+import type { EmergencyProgress } from '@safety/core/emergencies/sources';
 
 const MAX_REMEMBERED_COUNT = 20;
-const SEEN_EMERGENCY_IDS: LocalValue<string[]> = {
+const SEEN_CAUSE_IDS: LocalValue<string[]> = {
   key: 'emergencies.seenClosures',
   defaultValue: [],
   survivesSignOut: true,
@@ -14,9 +14,8 @@ export function useClosureNotice(progress: EmergencyProgress | null | undefined)
   isUnseen: boolean;
   markSeen: () => void;
 } {
-  const [seenIds, setSeenIds] = useLocalValue(SEEN_EMERGENCY_IDS);
-  const unseenId =
-    progress?.closedByName && !seenIds.includes(progress.emergencyId) ? progress.emergencyId : null;
+  const [seenIds, setSeenIds] = useLocalValue(SEEN_CAUSE_IDS);
+  const unseenId = progress?.closedByName && !seenIds.includes(progress.causeId) ? progress.causeId : null;
   return {
     isUnseen: unseenId !== null,
     markSeen() {

@@ -1,10 +1,12 @@
+import { useDuressWarning } from '@safety/client/emergencies/hooks';
+import { KIND_NAMES } from '@safety/core/emergencies/messages';
 import { nearbyMessages } from '@safety/core/nearby/messages';
 import type { PersonProximity } from '@safety/core/nearby/proximity';
 import { memberMessages } from '@safety/core/team/messages';
 import type { ReactNode } from 'react';
-import { useOpenDuress } from '../emergencies/hooks';
-import { KindAnnunciator } from '../emergencies/kind-annunciator';
+import { KIND_ICONS } from '../emergencies/kind-annunciator';
 import { CallButton } from '../people/person-actions';
+import { Annunciator } from '../ui/annunciator';
 import { useFormatter, useTranslate } from '../ui/locale';
 import { Row } from '../ui/row';
 
@@ -16,7 +18,7 @@ interface PersonRowProps extends PersonProximity {
 export function PersonRow({ user, position, hasArea, now }: PersonRowProps): ReactNode {
   const t = useTranslate();
   const { formatAge, formatDistance } = useFormatter();
-  const duress = useOpenDuress(user.id);
+  const duress = useDuressWarning(user.id);
 
   function formatPosition(): string {
     if (!position) return t(user.offDuty ? memberMessages.offDuty : memberMessages.noPosition);
@@ -28,7 +30,7 @@ export function PersonRow({ user, position, hasArea, now }: PersonRowProps): Rea
 
   return (
     <Row title={user.displayName} subtitle={formatPosition()} trailing={<CallButton userId={user.id} />}>
-      {duress && <KindAnnunciator emergency={duress} />}
+      {duress && <Annunciator isSolid tone="danger" icon={KIND_ICONS.duress} label={t(KIND_NAMES.duress)} />}
     </Row>
   );
 }

@@ -1,7 +1,7 @@
+import { useDuressWarning } from '@safety/client/emergencies/hooks';
 import { useRecord } from '@safety/client/react/record-hooks';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { useOpenDuress } from '../emergencies/hooks';
 import { useOpenRoute } from '../shell/navigation';
 import { useExternalApps } from '../shell/use-external-apps';
 import { Button, IconButton } from '../ui/button';
@@ -13,7 +13,7 @@ export function CallButton({ userId }: { userId: string }): ReactNode {
   const t = useTranslate();
   const { startCall } = useExternalApps();
   const user = useRecord('user', userId);
-  const duress = useOpenDuress(userId);
+  const duress = useDuressWarning(userId);
   if (!user?.phone || duress) return null;
   const { phone, displayName: name } = user;
   return (

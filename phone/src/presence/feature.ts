@@ -1,14 +1,14 @@
 import { LocationService } from '@safety/client/presence/location-service';
-import type { TrackingPlan } from '@safety/client/presence/tracking-plan';
+import { isEmergencyReason, type TrackingPlan } from '@safety/client/presence/tracking-plan';
 import type { Translate } from '@safety/core/i18n';
-import type { FeatureContext, FeatureService, PhoneFeature } from '../shell/feature';
 import type { BackgroundTracking } from '../device/device';
+import type { FeatureContext, FeatureService, PhoneFeature } from '../shell/feature';
 import { messages, trackingReasonMessages } from './messages';
 import { readStatusReport } from './status-report';
 
 function toBackgroundTracking({ reason, wakeRegions }: TrackingPlan, t: Translate): BackgroundTracking {
   return {
-    mode: reason === 'emergency' ? 'emergency' : 'standard',
+    mode: isEmergencyReason(reason) ? 'emergency' : 'standard',
     notice: { title: t(messages.trackingTitle), body: t(trackingReasonMessages[reason]) },
     wakeRegions,
   };

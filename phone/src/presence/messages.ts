@@ -23,6 +23,18 @@ export const trackingReasonMessages = defineMessages({
     es: 'Su temporizador de seguridad está en marcha.',
     ar: 'مؤقت السلامة الخاص بك يعمل.',
   },
+  emergencyUnsent: {
+    en: 'Your alarm is not sent yet. The app keeps trying.',
+    fr: 'Votre alarme n’est pas encore envoyée. L’application réessaie.',
+    es: 'Su alarma aún no se ha enviado. La aplicación sigue intentándolo.',
+    ar: 'لم يُرسل إنذارك بعد. يواصل التطبيق المحاولة.',
+  },
+  timerUnsent: {
+    en: 'Your timer is not sent yet, so nobody is watching it.',
+    fr: 'Votre minuteur n’est pas encore envoyé : personne ne le surveille.',
+    es: 'Su temporizador aún no se ha enviado: nadie lo vigila.',
+    ar: 'لم يُرسل مؤقتك بعد، ولا أحد يراقبه.',
+  },
   geofence: {
     en: 'A geofence watches you while you are on duty.',
     fr: 'Une zone surveillée vous concerne pendant votre service.',

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { LocalValue } from '@safety/client/local-values';
+import { isEmergencyReason } from '@safety/client/presence/tracking-plan';
 import { useUser } from '@safety/client/react/record-hooks';
 import { useLocalValue } from '@safety/client/react/session-hooks';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
@@ -66,7 +67,7 @@ function useAutomaticPermissionRequest(reason: string): void {
     !hasAsked,
     useIsFocused(),
     useIsForeground(),
-    useTrackingReason() !== 'emergency',
+    !isEmergencyReason(useTrackingReason()),
     usePermission('notifications') !== 'undetermined',
     usePermission('backgroundLocation') === 'undetermined',
   ].every(Boolean);

@@ -10,10 +10,10 @@ export const messages = defineMessages({
     ar: 'العودة إلى الدوام',
   },
   offDutyHint: {
-    en: 'Stops position sharing, geofences and nearby alerts. SOS and timers still work.',
-    fr: 'Arrête le partage de position, les zones surveillées et les alertes de proximité. Le SOS et les minuteurs restent actifs.',
-    es: 'Detiene la ubicación compartida, las geocercas y las alertas cercanas. El SOS y los temporizadores siguen funcionando.',
-    ar: 'يوقف مشاركة الموقع والنطاقات الجغرافية وتنبيهات الحوادث القريبة. تظل الاستغاثة والمؤقتات تعمل.',
+    en: 'Stops position sharing, geofences and nearby alerts. SOS and timers still work, and use your position.',
+    fr: 'Arrête le partage de position, les zones surveillées et les alertes de proximité. Le SOS et les minuteurs restent actifs et utilisent votre position.',
+    es: 'Detiene la ubicación compartida, las geocercas y las alertas cercanas. El SOS y los temporizadores siguen funcionando y usan su ubicación.',
+    ar: 'يوقف مشاركة الموقع والنطاقات الجغرافية وتنبيهات الحوادث القريبة. تظل الاستغاثة والمؤقتات تعمل وتستخدم موقعك.',
   },
   offDutyNotice: {
     en: 'Off duty: position and geofences are paused',

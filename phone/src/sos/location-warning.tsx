@@ -16,7 +16,24 @@ export function LocationWarning({
   const status = useDeviceStatus();
   const requestPermission = useRequestPermission();
   const isGranted = status?.permissions.location === 'granted';
-  if (!status || canLocate(status)) return children;
+  if (!status) return children;
+  if (canLocate(status)) {
+    const isForegroundOnly = hasAction && status.permissions.backgroundLocation !== 'granted';
+    return (
+      <>
+        {children}
+        {isForegroundOnly && (
+          <Banner
+            tone="caution"
+            icon={MapPinOff}
+            title={t(messages.backgroundLocationOff)}
+            message={t(messages.backgroundLocationOffHint)}
+            onPress={() => void requestPermission('backgroundLocation', t(messages.locationReason))}
+          />
+        )}
+      </>
+    );
+  }
   return (
     <Banner
       tone="caution"

@@ -101,6 +101,18 @@ export const messages = defineMessages({
     es: 'Active la ubicación en los ajustes del teléfono. El SOS se envía igualmente.',
     ar: 'فعّل الموقع من إعدادات هاتفك. ستُرسل الاستغاثة رغم ذلك.',
   },
+  backgroundLocationOff: {
+    en: 'Keep this screen open',
+    fr: 'Gardez cet écran ouvert',
+    es: 'Mantenga abierta esta pantalla',
+    ar: 'أبقِ هذه الشاشة مفتوحة',
+  },
+  backgroundLocationOffHint: {
+    en: 'Without “Always” location, your position may stop updating when the phone is locked.',
+    fr: 'Sans la localisation « Toujours », votre position peut ne plus être mise à jour une fois le téléphone verrouillé.',
+    es: 'Sin la ubicación «Siempre», su posición puede dejar de actualizarse al bloquear el teléfono.',
+    ar: 'بدون إذن الموقع «دائمًا»، قد يتوقف تحديث موقعك عند قفل الهاتف.',
+  },
   locationReason: {
     en: 'Responders need your position to find you in an emergency.',
     fr: 'Les intervenants ont besoin de votre position pour vous trouver en cas d’urgence.',

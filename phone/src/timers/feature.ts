@@ -1,5 +1,6 @@
 import { findLatestTimer, listUnconfirmedTimers } from '@safety/client/timers/timer-status';
 import type { PhoneFeature } from '../shell/feature';
+import { startConfirmingCheckIns } from './confirm-check-ins';
 import { messages } from './messages';
 import { startTimerPrompts } from './prompts';
 import { STATUS_TITLES } from './status-messages';
@@ -28,5 +29,14 @@ export const timersFeature: PhoneFeature = {
     if (timer?.endedAt !== null) return [];
     return [t(timer.alertAt ? messages.signOutWarning : STATUS_TITLES.startUnsent)];
   },
-  startService: startTimerPrompts,
+  startService(context) {
+    const prompts = startTimerPrompts(context);
+    const stopConfirming = startConfirmingCheckIns(context);
+    return {
+      stop() {
+        prompts.stop();
+        stopConfirming();
+      },
+    };
+  },
 };

@@ -104,6 +104,18 @@ export const messages = defineMessages({
     es: 'No quedan ampliaciones. Un nuevo temporizador toma el relevo sin interrupción.',
     ar: 'لم يتبقَّ أي تمديد. يبدأ مؤقت جديد دون انقطاع.',
   },
+  tooLateToExtend: {
+    en: 'Too late to extend. A new timer ends the alarm and takes over.',
+    fr: 'Trop tard pour prolonger. Un nouveau minuteur clôt l’alarme et prend le relais.',
+    es: 'Demasiado tarde para ampliar. Un temporizador nuevo termina la alarma y toma el relevo.',
+    ar: 'فات وقت التمديد. المؤقت الجديد ينهي الإنذار ويحل محله.',
+  },
+  checkInReceived: {
+    en: 'Check-in received',
+    fr: 'Pointage reçu',
+    es: 'Confirmación recibida',
+    ar: 'تم استلام تأكيد السلامة',
+  },
   newTimer: { en: 'New timer', fr: 'Nouveau minuteur', es: 'Nuevo temporizador', ar: 'مؤقت جديد' },
   startNewTimer: {
     en: 'Check in and start new timer',

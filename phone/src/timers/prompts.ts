@@ -35,7 +35,7 @@ function planCheckInPrompts(timer: SafetyTimer | undefined, { t, locale }: Featu
     kind: 'timer_due',
     refId: timer.id,
     title: t(STATUS_TITLES.due),
-    body: t(messages.startHint),
+    body: t(timer.alertAt ? messages.startHint : STATUS_TITLES.startUnsent),
   } as const;
   const reminderTitle = t(messages.reminderTitle, { time: locale.getState().formatter.formatTime(dueTime) });
   return {
@@ -72,10 +72,13 @@ export function startTimerPrompts(context: FeatureContext): FeatureService {
   const { session, device, deviceStatus } = context;
   let scheduled: Prompts | null = null;
   let cancelVibration: CancelTimeout | null = null;
+  let lastScheduling = Promise.resolve();
 
-  function schedulePrompt(id: PromptId, prompt: Prompt | undefined): Promise<void> {
+  async function schedulePrompt(id: PromptId, prompt: Prompt | undefined): Promise<void> {
+    // Scheduling alone would leave a prompt for the previous interval in the tray.
+    await device.notifications.cancel(id);
     const delayMs = prompt ? prompt.time - session.getServerTime() : 0;
-    if (!prompt || delayMs <= 0) return device.notifications.cancel(id);
+    if (!prompt || delayMs <= 0) return;
     const { kind, refId, title, body } = prompt;
     return device.notifications.schedule({
       id,
@@ -101,7 +104,8 @@ export function startTimerPrompts(context: FeatureContext): FeatureService {
   function applyPrompts(prompts: Prompts): void {
     const changedIds = PROMPT_IDS.filter((id) => !scheduled || !isEqual(scheduled[id], prompts[id]));
     scheduled = prompts;
-    for (const id of changedIds) schedulePrompt(id, prompts[id]).catch(device.reportError);
+    for (const id of changedIds)
+      lastScheduling = lastScheduling.then(() => schedulePrompt(id, prompts[id])).catch(device.reportError);
     if (!changedIds.includes('timer_due')) return;
     cancelVibration?.();
     if (prompts.timer_due) scheduleVibration(prompts.timer_due.time);

@@ -1,9 +1,10 @@
-import { useIsOffline, useSession } from '@safety/client/react/session-hooks';
+import { useSession } from '@safety/client/react/session-hooks';
+import { useServerTime } from '@safety/client/react/use-server-time';
+import { canExtendTimer } from '@safety/client/timers/timer-status';
 import { timerCommands, type TimerUpdate } from '@safety/core/timers/commands';
 import type { SafetyTimer } from '@safety/core/timers/records';
-import { MAX_EXTENSIONS } from '@safety/core/timers/schedule';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useOwnPinSet, usePinPrompt } from '../emergencies/pins/use-pin-prompt';
 import { useSend } from '../shell/requests';
 import { Button } from '../ui/button';
@@ -16,21 +17,18 @@ import { Text } from '../ui/text';
 import { DurationField, parseMinutes } from './duration-field';
 import { messages, WRITE_NAMES } from './messages';
 
+const DOUBLE_TAP_MS = 600;
+
 function useTimerUpdates(timer: SafetyTimer): {
   sendUpdate: (update: TimerUpdate) => Promise<boolean>;
   pinPrompt: ReactNode;
 } {
-  const session = useSession();
-  const isOffline = useIsOffline();
   const send = useSend();
   const { requestPin, pinPrompt } = usePinPrompt();
 
   async function sendUpdate(update: TimerUpdate): Promise<boolean> {
-    const { id, intervalNumber, dueAt } = timer;
-    // An extension that reaches the server after the alert ends the alarm, which takes a PIN.
-    const mayEndAlarm =
-      update.action !== 'extend' || isOffline || session.getServerTime() >= Date.parse(dueAt);
-    const proof = mayEndAlarm ? await requestPin(id) : {};
+    const { id, intervalNumber } = timer;
+    const proof = await requestPin(id);
     if (!proof) return false;
     return send(timerCommands.updateTimer, {
       params: { id },
@@ -46,6 +44,7 @@ export function CheckInButton({ timer, size }: { timer: SafetyTimer; size: 'regu
   const { sendUpdate, pinPrompt } = useTimerUpdates(timer);
   return (
     <>
+      {' '}
       <Button
         label={t(messages.checkIn)}
         icon={ShieldCheck}
@@ -57,11 +56,34 @@ export function CheckInButton({ timer, size }: { timer: SafetyTimer; size: 'regu
   );
 }
 
+function ExtendButton({ timer }: { timer: SafetyTimer }): ReactNode {
+  const t = useTranslate();
+  const session = useSession();
+  const { sendUpdate, pinPrompt } = useTimerUpdates(timer);
+  // This button appears where "Start timer" was, so the start counts as a tap on it.
+  const lastTapTime = useRef(Date.parse(timer.startedAt));
+
+  function extendTimer(): void {
+    const now = session.getServerTime();
+    if (Math.abs(now - lastTapTime.current) < DOUBLE_TAP_MS) return;
+    lastTapTime.current = now;
+    void sendUpdate({ action: 'extend', extensionNumber: timer.extensions + 1 });
+  }
+
+  return (
+    <>
+      <Button label={t(messages.extend)} variant="outline" onPress={extendTimer} />
+      {pinPrompt}
+    </>
+  );
+}
+
 export function TimerActions({ timer }: { timer: SafetyTimer }): ReactNode {
   const t = useTranslate();
   const hasPins = useOwnPinSet() !== undefined;
   const { sendUpdate, pinPrompt } = useTimerUpdates(timer);
   const [isChoosingDuration, setIsChoosingDuration] = useState(false);
+  const canExtend = canExtendTimer(timer, useServerTime());
 
   async function endTimer(): Promise<void> {
     const action = timer.repeats ? 'finish' : 'cancel';
@@ -80,12 +102,8 @@ export function TimerActions({ timer }: { timer: SafetyTimer }): ReactNode {
     <>
       <CheckInButton timer={timer} size="large" />
       <ButtonRow>
-        {timer.extensions < MAX_EXTENSIONS ? (
-          <Button
-            label={t(messages.extend)}
-            variant="outline"
-            onPress={() => void sendUpdate({ action: 'extend', extensionNumber: timer.extensions + 1 })}
-          />
+        {canExtend ? (
+          <ExtendButton timer={timer} />
         ) : (
           <Button
             label={t(messages.newTimer)}

@@ -40,7 +40,6 @@ function OpenTimerSummary({ timer, onPress }: { timer: SafetyTimer; onPress: () 
   const { tone, title, message } = useTimerStatus(timer).description;
   return (
     <RowGroup>
-      {' '}
       <Row icon={Timer} title={timer.task} onPress={onPress}>
         <Text variant="smallStrong" color={tone === 'alarm' ? 'danger' : tone}>
           {title}

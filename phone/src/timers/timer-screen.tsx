@@ -1,5 +1,7 @@
 import { getAlarmStatus } from '@safety/client/emergencies/alarm-status';
 import { useIsOffline, usePendingWrites } from '@safety/client/react/session-hooks';
+import { useServerTime } from '@safety/client/react/use-server-time';
+import { canExtendTimer } from '@safety/client/timers/timer-status';
 import { MINUTE_MS } from '@safety/core/time';
 import type { SafetyTimer } from '@safety/core/timers/records';
 import { EXTENSION_MS, MAX_EXTENSIONS } from '@safety/core/timers/schedule';
@@ -45,6 +47,8 @@ function TimerSummary({ timer }: { timer: SafetyTimer }): ReactNode {
   const t = useTranslate();
   const { formatDuration } = useFormatter();
   const count = MAX_EXTENSIONS - timer.extensions;
+  const canExtend = canExtendTimer(timer, useServerTime());
+  const refusal = count > 0 ? messages.tooLateToExtend : messages.noExtensionsLeft;
   return (
     <Stack gap="sm">
       <Text role="heading" variant="title" numberOfLines={3}>
@@ -57,7 +61,7 @@ function TimerSummary({ timer }: { timer: SafetyTimer }): ReactNode {
       )}
       <TimerReadout timer={timer} />
       <Text variant="small" color="secondary">
-        {t(count > 0 ? messages.extensionsLeft : messages.noExtensionsLeft, {
+        {t(canExtend ? messages.extensionsLeft : refusal, {
           duration: formatDuration(EXTENSION_MS),
           count,
           max: MAX_EXTENSIONS,

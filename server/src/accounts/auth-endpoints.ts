@@ -1,11 +1,12 @@
 import { authEndpoints, type SessionGrant, type SignInInput } from '@safety/core/accounts/endpoints';
 import type { Org, User } from '@safety/core/accounts/records';
 import { Problem } from '@safety/core/problem';
-import { toTimestamp } from '@safety/core/time';
+import { storeTokenHashes } from '../engine/auth/token-hashes';
 import type { SessionKey } from '../engine/auth/tokens';
 import { loadViewers } from '../engine/auth/viewers';
 import { handleEndpoint, type EndpointHandler } from '../engine/endpoint-handler';
 import type { Engine } from '../engine/engine';
+import { getBearerToken } from '../http/authentication';
 import { getClientAddress } from '../http/client-address';
 import { findCredentials, selectPasswordHash, verifyPassword } from './credentials';
 import { createSession, revokeSessions } from './sessions';
@@ -16,12 +17,25 @@ function createSignInRefusal(): Problem {
   return new Problem('invalid_credentials', 'Your organization has not set up this account.');
 }
 
-async function createGrant(engine: Engine, user: User, org: Org, sessionId: string): Promise<SessionGrant> {
+/** `currentTokens` are those that the device holds now, and will keep if this answer is lost. */
+export async function createGrant(
+  engine: Engine,
+  user: User,
+  org: Org,
+  sessionId: string,
+  currentTokens: string[] = [],
+): Promise<SessionGrant> {
   const session = { orgId: org.id, userId: user.id, sessionId, role: user.role };
   const [token, signOutToken] = await Promise.all([
     engine.tokens.sign(session),
     engine.tokens.createSignOutToken(session),
   ]);
+  await storeTokenHashes(
+    engine.database,
+    session,
+    [token, signOutToken, ...currentTokens],
+    engine.clock.getTime(),
+  );
   return { token, signOutToken, user, org, hasPushSender: engine.hasChannel('push') };
 }
 
@@ -71,22 +85,13 @@ export function createAuthEndpoints(engine: Engine, throttle: SignInThrottle): E
       signIn(engine, throttle, body, getClientAddress(request)),
     ),
 
-    handleEndpoint(authEndpoints.renewSession, async ({ viewer }) => {
+    handleEndpoint(authEndpoints.renewSession, async ({ viewer, request }) => {
       const { orgId, userId, sessionId } = viewer;
-      const renewedAt = toTimestamp(engine.clock.getTime());
       const [user, org] = await Promise.all([
         engine.readRecord(viewer, 'user', userId),
         engine.readRecord(viewer, 'org', orgId),
-        engine.database.runInOrgScope(orgId, ({ db }) =>
-          db
-            .updateTable('sessions')
-            .set({ renewedAt })
-            .where('orgId', '=', orgId)
-            .where('id', '=', sessionId)
-            .execute(),
-        ),
       ]);
-      return createGrant(engine, user, org, sessionId);
+      return createGrant(engine, user, org, sessionId, [getBearerToken(request)]);
     }),
 
     handleEndpoint(authEndpoints.signOut, ({ viewer }) => signOut(engine, viewer)),

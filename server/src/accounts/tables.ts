@@ -1,3 +1,5 @@
+import type { Generated } from 'kysely';
+
 declare module '../database/tables' {
   interface Tables {
     credentials: { email: string; passwordHash: string | null; orgId: string | null; userId: string | null };
@@ -15,8 +17,8 @@ declare module '../database/tables' {
       deviceName: string | null;
       createdAt: string;
       renewedAt: string;
+      tokenHashes: Generated<string[]>;
+      isRestricted: Generated<boolean>;
     };
   }
 }
-
-export {};

@@ -2,6 +2,7 @@ import type { PersonalChannel } from '@safety/core/alert-definition';
 import { ALERT_KINDS } from '@safety/core/alert-kinds';
 import type { Alert } from '@safety/core/alerts/records';
 import { formatAlert, formatLockScreenText } from '@safety/core/alerts/wording';
+import { isRecordWithheld } from '@safety/core/records';
 import { compact } from 'es-toolkit';
 import type { MessageComposer, MessageContext, PersonalMessage } from '../channels/message-composer';
 import { messages } from './messages';
@@ -48,10 +49,17 @@ export function composeAlertMessage(
 export const defaultAlertComposer: MessageComposer = {
   kinds: ALERT_KINDS,
   async compose(context, alertIds) {
-    const alerts = await context.loadRecords('alert', alertIds);
+    const userId = context.recipient.id;
+    const [alerts, [frozenView]] = await Promise.all([
+      context.loadRecords('alert', alertIds),
+      context.loadRecords('frozenView', [userId]),
+    ]);
+    const frozenAt = frozenView?.frozenAt;
+    const needsMessage = (alert: Alert): boolean =>
+      !alert.ackAt && !(frozenAt && isRecordWithheld({ userId, frozenAt }, 'alert', alert));
     return composeAlertMessage(
       context,
-      alerts.filter(({ ackAt }) => !ackAt).map((alert) => ({ alert })),
+      alerts.filter(needsMessage).map((alert) => ({ alert })),
     );
   },
 };

@@ -7,6 +7,8 @@ export interface NewAlert<Kind extends AlertKind> extends Pick<Alert, 'recipient
   kind: Kind;
   details: AlertDetails<Kind>;
   emergencyId?: string;
+  /** When the thing happened. The default is now. */
+  occurredAt?: string;
 }
 
 /** `deliverAlerts` observes alerts, so raising one also sends it. */
@@ -15,6 +17,7 @@ export function raiseAlert<Kind extends AlertKind>(tx: Transaction, alert: NewAl
     id: randomUUID(),
     orgId: tx.orgId,
     emergencyId: null,
+    occurredAt: tx.timestamp,
     ...alert,
     createdAt: tx.timestamp,
     notifiedAt: tx.timestamp,

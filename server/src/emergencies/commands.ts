@@ -1,51 +1,120 @@
+import type { Cause } from '@safety/core/emergencies/causes';
 import { emergencyCommands } from '@safety/core/emergencies/commands';
+import type { Emergency } from '@safety/core/emergencies/records';
 import { Problem } from '@safety/core/problem';
-import { handleCommand } from '../engine/writes/handlers';
-import { createNotFoundProblem } from '../engine/writes/transaction';
-import { resumeLadder } from './escalation';
-import { acknowledgeEmergency, closeEmergency, markRecipientReached } from './lifecycle';
-import { applyPositionReport } from './positions';
-import { addNote, addTimelineEntry, toPerson } from './timeline';
+import { managesAnyTeam } from '@safety/core/viewer';
+import { identity } from 'es-toolkit';
+import { sql } from 'kysely';
+import type { Engine } from '../engine/engine';
+import { handleCommand, type CommandHandler } from '../engine/writes/handlers';
+import { createNotFoundProblem, type ReadTransaction, type Transaction } from '../engine/writes/transaction';
+import { applyCoercedAction } from './coerced-actions';
+import { isFrozen } from './duress';
+import { resumeEscalation } from './escalation';
+import { acknowledgeEmergency, closeAsStaff, markReached, type Act } from './handling';
+import { openCauses } from './open-causes';
+import { readPinEntry, requirePin } from './pins/verification';
+import { reportPhoneState, toPhoneState } from './positions';
+import { Routing } from './routing';
+import { addTimelineEntry, assertCanAddNote, toPerson } from './timeline';
 
-export const updateEmergency = handleCommand(emergencyCommands.updateEmergency, {
-  async run(tx, { viewer, params, body, issuedAt: at }) {
-    const emergency = await tx.requireVisible(viewer, 'emergency', params.id);
-    const person = toPerson(viewer);
-    switch (body.action) {
-      case 'acknowledge':
-        await acknowledgeEmergency(tx, emergency, person, at);
-        break;
-      case 'note':
-        addNote(tx, emergency, person, body.note, at);
-        break;
-      case 'close':
-        // If someone else closed it first, their outcome stands, but the note is not lost.
-        if (emergency.state === 'closed' && body.note) addNote(tx, emergency, person, body.note, at);
-        else closeEmergency(tx, emergency, { by: person, at, outcome: body.outcome, note: body.note });
-        break;
-      case 'escalate':
-        if (emergency.state === 'closed') throw new Problem('conflict', 'This emergency is already closed.');
-        await resumeLadder(tx, addTimelineEntry(tx, emergency, { event: 'escalated', people: [person], at }));
-    }
+export const openEmergency = handleCommand(emergencyCommands.openEmergency, {
+  async run(tx, { viewer, params: { id }, body: { subjectId, note }, issuedAt: openedAt }) {
+    const subject = await tx.require('user', subjectId);
+    if (subjectId === viewer.userId) throw new Problem('forbidden', 'Raise an SOS for yourself instead.');
+    if (viewer.role === 'manager' && !managesAnyTeam(viewer, subject.teamIds))
+      throw createNotFoundProblem('user');
+    if (subject.departure) throw new Problem('conflict', 'This person has left the organization.');
+    if (await findEmergencyWithCause(tx, subjectId, id)) return;
+    if (await tx.get('emergency', id)) throw new Problem('conflict', 'This id belongs to another emergency.');
+
+    await openCauses(tx, [
+      { id, kind: 'staff', refId: subjectId, subjectId, openedAt, task: note, requesterId: viewer.userId },
+    ]);
   },
+  findAnswer: (tx, { params, body }) => findEmergencyWithCause(tx, body.subjectId, params.id),
 });
 
-export const confirmArrival = handleCommand(emergencyCommands.confirmArrival, {
-  async run(tx, { viewer, params, issuedAt }) {
-    markRecipientReached(
-      tx,
-      await tx.requireVisible(viewer, 'emergency', params.id),
-      viewer.userId,
-      issuedAt,
+async function findEmergencyWithCause(
+  tx: ReadTransaction,
+  subjectId: string,
+  id: string,
+  field: keyof Cause = 'id',
+): Promise<Emergency | undefined> {
+  const [emergency] = await tx.find('emergency', (query) =>
+    query
+      .where('subjectId', '=', subjectId)
+      .where(sql<boolean>`causes @> ${JSON.stringify([{ [field]: id }])}`),
+  );
+  return emergency;
+}
+
+async function addNote(
+  tx: Transaction,
+  emergency: Emergency,
+  { by, at, note }: Act & { note: string },
+): Promise<void> {
+  await assertCanAddNote(tx, emergency);
+  if (await isFrozen(tx, by.userId)) await applyCoercedAction(tx, emergency, { by, at, note }, identity);
+  else tx.update('emergency', addTimelineEntry(tx, emergency, { event: 'note', people: [by], at, note }));
+}
+
+async function escalateEmergency(tx: Transaction, emergency: Emergency, act: Act): Promise<void> {
+  if (await isFrozen(tx, act.by.userId))
+    return applyCoercedAction(tx, emergency, act, (copy) =>
+      copy.closedAt ? copy : { ...copy, state: 'open', acknowledgement: null },
     );
+  if (emergency.state === 'closed') throw new Problem('conflict', 'This emergency is already closed.');
+
+  const routing = await Routing.load(tx, [emergency.subjectId], emergency.causes);
+  const resumed = await resumeEscalation(
+    tx,
+    routing,
+    addTimelineEntry(tx, emergency, { event: 'escalated', people: [act.by], at: act.at }),
+  );
+  tx.update('emergency', { ...resumed, deadlineAt: tx.timestamp });
+}
+
+export function createUpdateEmergencyHandler(engine: Engine): CommandHandler {
+  return handleCommand(emergencyCommands.updateEmergency, {
+    prepare: ({ viewer, params, body }) =>
+      readPinEntry(engine, { viewer, params, body: body.action === 'close' ? body : {} }),
+    async run(tx, { viewer, params, body, prepared: pinEntry, issuedAt: at }) {
+      const { recipients } = await tx.require('emergency', params.id);
+      const recipient = recipients.find(({ userId }) => userId === viewer.userId);
+      if (!recipient) throw createNotFoundProblem('emergency');
+      if (body.action === 'close') await requirePin(tx, viewer, pinEntry, { at });
+
+      const emergency = await tx.require('emergency', params.id);
+      const act = { by: toPerson(viewer), at };
+      if (body.action === 'note') return addNote(tx, emergency, { ...act, ...body });
+      if (recipient.removedAt) {
+        // What they wrote before they learned of it is kept.
+        if (body.action === 'close' && body.note) await addNote(tx, emergency, { ...act, note: body.note });
+        tx.keepWritesOnRefusal();
+        throw new Problem('forbidden', 'This emergency has passed to others.');
+      }
+      if (body.action === 'acknowledge') return acknowledgeEmergency(tx, emergency, { ...act, ...body });
+      return body.action === 'close'
+        ? closeAsStaff(tx, emergency, { ...act, ...body })
+        : escalateEmergency(tx, emergency, act);
+    },
+  });
+}
+
+export const confirmArrival = handleCommand(emergencyCommands.confirmArrival, {
+  async run(tx, { viewer, params, issuedAt: at }) {
+    await markReached(tx, await tx.requireVisible(viewer, 'emergency', params.id), {
+      by: toPerson(viewer),
+      at,
+    });
   },
 });
 
 export const reportPosition = handleCommand(emergencyCommands.reportPosition, {
-  async run(tx, { viewer, params, body, issuedAt }) {
-    const emergency = await tx.require('emergency', params.id);
-    if (emergency.subjectId !== viewer.userId || emergency.kind === 'duress')
+  async run(tx, { viewer: { userId }, params, body, issuedAt }) {
+    if (!(await findEmergencyWithCause(tx, userId, params.id, 'episodeId')))
       throw createNotFoundProblem('emergency');
-    applyPositionReport(tx, emergency, body, issuedAt);
+    await reportPhoneState(tx, userId, toPhoneState(body, issuedAt));
   },
 });

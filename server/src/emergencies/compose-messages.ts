@@ -1,16 +1,28 @@
 import type { Org } from '@safety/core/accounts/records';
+import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import { emergencyAlertKinds } from '@safety/core/emergencies/alert-kinds';
+import { listOpenCauses } from '@safety/core/emergencies/causes';
 import { getLadderAlertKind } from '@safety/core/emergencies/ladder';
-import type { Emergency } from '@safety/core/emergencies/records';
+import { KIND_NAMES } from '@safety/core/emergencies/messages';
+import { listOpenEmergencies } from '@safety/core/emergencies/order';
+import { findCurrentRecipient, type Emergency } from '@safety/core/emergencies/records';
+import { formatEmergencyStatus, formatNames } from '@safety/core/emergencies/wording';
 import { createFormatter } from '@safety/core/formatting';
 import { formatLocality } from '@safety/core/geography/locality';
 import { getTranslator, type Language } from '@safety/core/i18n';
-import { compact, keyBy } from 'es-toolkit';
+import { compact, keyBy, uniq, without } from 'es-toolkit';
+import { sql } from 'kysely';
 import { composeAlertMessage, type CurrentAlert } from '../alerts/alert-composer';
-import type { MessageComposer, MessageContext, PersonalMessage } from '../channels/message-composer';
+import type {
+  ComposeContext,
+  MessageComposer,
+  MessageContext,
+  PersonalMessage,
+} from '../channels/message-composer';
 import type { Engine } from '../engine/engine';
+import { getAlarmDetails } from './alerts';
+import { getAttemptHandling } from './delivery-attempts';
 import { messages } from './messages';
-import { recordDeliveryAttempt } from './timeline';
 
 export const REPEAT_KIND = 'emergency_repeat';
 
@@ -24,87 +36,153 @@ function formatPosition({ position, locality }: Emergency, language: Language, n
   return locality ? `${text}\n${formatLocality(locality, language)}` : text;
 }
 
+interface EmergencyAlert {
+  alert: CurrentAlert['alert'];
+  emergency: Emergency;
+}
+
+/** The lines below an alarm's wording. Under duress none names a number that reaches the subject. */
 function formatSituation(
-  emergency: Emergency,
+  { alert, emergency }: EmergencyAlert,
   org: Org | undefined,
   { recipient, now, t }: MessageContext,
 ): string[] {
   if (emergency.state === 'closed') return [];
-  const lines = [formatPosition(emergency, recipient.language, now)];
-  if (emergency.subjectPhone) lines.push(t(messages.callSubject, { number: emergency.subjectPhone }));
-  else if (org?.emergencyNumber) lines.push(t(messages.callEmergencyLine, { number: org.emergencyNumber }));
-  return lines;
+  const otherKinds = uniq(
+    listOpenCauses(emergency)
+      .filter(
+        ({ id, kind }) =>
+          id !== alert.details.causeId && kind !== 'duress' && getLadderAlertKind(kind) !== alert.kind,
+      )
+      .map(({ kind }) => t(KIND_NAMES[kind])),
+  );
+  const number = alert.details.isUnderDuress ? null : emergency.subjectPhone;
+  return compact([
+    otherKinds.length > 0 && t(messages.otherCauses, { causes: formatNames(otherKinds, t) }),
+    emergency.acknowledgement && formatEmergencyStatus(emergency, t),
+    formatPosition(emergency, recipient.language, now),
+    number
+      ? t(messages.callSubject, { number })
+      : org?.emergencyNumber && t(messages.callEmergencyLine, { number: org.emergencyNumber }),
+  ]);
+}
+
+function readOpenEmergencies(
+  { connection, orgId }: ComposeContext,
+  subjectIds: string[],
+): Promise<Pick<Emergency, 'subjectId' | 'kind'>[]> {
+  return connection.db
+    .selectFrom('emergencies')
+    .select(['subjectId', 'kind'])
+    .where('orgId', '=', orgId)
+    .where(sql<boolean>`subject_id = ANY(${subjectIds})`)
+    .where('closedAt', 'is', null)
+    .where('drill', '=', false)
+    .execute();
+}
+
+function isStillTrue({ alert, emergency }: EmergencyAlert, hasOpenEmergency: boolean): boolean {
+  if (alert.kind === 'emergency_closed') return true;
+  if (alert.kind === 'all_clear') return !hasOpenEmergency;
+  if (alert.kind === 'emergency_reminder') return needsAcknowledgement(emergency);
+  return emergency.state !== 'closed';
+}
+
+/** The alarm that the most serious open cause gives this recipient. */
+function getCurrentAlarm(emergency: Emergency, recipientId: string): CurrentAlert['alert'] {
+  const kind = getLadderAlertKind(emergency.kind, findCurrentRecipient(emergency, recipientId)?.group);
+  return { kind, refId: emergency.refId, details: getAlarmDetails(emergency, listOpenCauses(emergency)[0]) };
 }
 
 export function createEmergencyComposers(engine: Engine): MessageComposer[] {
   async function composeMessage(
     context: MessageContext,
-    items: { alert: CurrentAlert['alert']; emergency: Emergency }[],
+    queuedItems: EmergencyAlert[],
   ): Promise<PersonalMessage | null> {
-    const [org] = await context.loadRecords('org', [context.orgId]);
+    const { orgId, recipient, loadRecords } = context;
+    const [[org], [frozenView], openEmergencies] = await Promise.all([
+      loadRecords('org', [orgId]),
+      loadRecords('frozenView', [recipient.id]),
+      readOpenEmergencies(
+        context,
+        queuedItems.map(({ emergency }) => emergency.subjectId),
+      ),
+    ]);
+    if (frozenView?.frozenAt) return null;
+
+    const openKinds = new Map(openEmergencies.map(({ subjectId, kind }) => [subjectId, kind]));
+    const items = queuedItems
+      .filter(
+        (item) =>
+          findCurrentRecipient(item.emergency, recipient.id) &&
+          isStillTrue(item, openKinds.has(item.emergency.subjectId)),
+      )
+      .map(({ alert, emergency }) => ({
+        emergency,
+        alert: {
+          ...alert,
+          details: { ...alert.details, isUnderDuress: openKinds.get(emergency.subjectId) === 'duress' },
+        },
+      }));
     const message = composeAlertMessage(
       context,
-      items.map(({ alert, emergency }) => ({
-        alert,
-        formatExtraLines: () => formatSituation(emergency, org, context),
+      items.map((item) => ({
+        alert: item.alert,
+        formatExtraLines: () => formatSituation(item, org, context),
       })),
     );
-    const target = {
-      emergencyIds: items.map(({ emergency }) => emergency.id),
-      recipientId: context.recipient.id,
-    };
     return (
       message && {
         ...message,
-        recordAttempt: (attempt) =>
-          engine.writer.runTask(context.orgId, 'deadline', {
-            run: (tx) => recordDeliveryAttempt(tx, target, attempt),
-          }),
+        ...(await getAttemptHandling(
+          engine,
+          context,
+          items.map(({ emergency }) => emergency),
+          recipient.id,
+        )),
       }
     );
   }
 
-  return [
-    {
-      kinds: Object.keys(emergencyAlertKinds),
-      async compose(context, alertIds) {
-        const alerts = await context.loadRecords('alert', alertIds);
-        const emergencies = keyBy(
-          await context.loadRecords('emergency', compact(alerts.map(({ emergencyId }) => emergencyId))),
-          ({ id }) => id,
-        );
-        return composeMessage(
-          context,
-          alerts.flatMap((alert) => {
-            const emergency = emergencies[alert.emergencyId ?? ''];
-            return emergency ? [{ alert, emergency }] : [];
-          }),
-        );
-      },
+  const alertComposer: MessageComposer = {
+    kinds: without(Object.keys(emergencyAlertKinds), 'emergency_reassigned'),
+    async compose(context, alertIds) {
+      const alerts = await context.loadRecords('alert', alertIds);
+      const emergencies = keyBy(
+        await context.loadRecords('emergency', uniq(compact(alerts.map(({ emergencyId }) => emergencyId)))),
+        ({ id }) => id,
+      );
+      return composeMessage(
+        context,
+        alerts.flatMap((alert) => {
+          const emergency = emergencies[alert.emergencyId ?? ''];
+          if (!emergency) return [];
+          // This may be the recipient's only message, so one whose cause has ended speaks of what is still open.
+          const hasCauseEnded = emergency.causes.some(
+            ({ id, endedAt }) => id === alert.details.causeId && endedAt,
+          );
+          return [
+            { emergency, alert: hasCauseEnded ? getCurrentAlarm(emergency, alert.recipientId) : alert },
+          ];
+        }),
+      );
     },
-    {
-      kinds: [REPEAT_KIND],
-      async compose(context, emergencyIds) {
-        const emergencies = (await context.loadRecords('emergency', emergencyIds)).filter(
-          ({ state }) => state === 'open',
-        );
-        return composeMessage(
-          context,
-          emergencies.map((emergency) => {
-            const group =
-              emergency.recipients.find(({ userId }) => userId === context.recipient.id)?.group ??
-              'teamManagers';
-            return {
-              emergency,
-              alert: {
-                kind: getLadderAlertKind(emergency.kind, group),
-                refId: emergency.refId,
-                details: { personName: emergency.subjectName, drill: emergency.drill },
-              },
-            };
-          }),
-        );
-      },
+  };
+
+  const repeatComposer: MessageComposer = {
+    kinds: [REPEAT_KIND],
+    async compose(context, emergencyIds) {
+      const emergencies = listOpenEmergencies(await context.loadRecords('emergency', emergencyIds)).filter(
+        ({ state }) => state === 'open',
+      );
+      return composeMessage(
+        context,
+        emergencies.map((emergency) => ({
+          emergency,
+          alert: getCurrentAlarm(emergency, context.recipient.id),
+        })),
+      );
     },
-  ];
+  };
+  return [alertComposer, repeatComposer];
 }

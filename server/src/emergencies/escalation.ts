@@ -1,131 +1,118 @@
-import type { AlertDetails } from '@safety/core/alert-kinds';
-import type { Alert } from '@safety/core/alerts/records';
-import type { emergencyAlertKinds } from '@safety/core/emergencies/alert-kinds';
-import {
-  getLadderAlertKind,
-  REMINDER_TIMEOUT_MS,
-  REPEAT_INTERVAL_MS,
-  type LadderStep,
-} from '@safety/core/emergencies/ladder';
-import type { Emergency, Person, Recipient } from '@safety/core/emergencies/records';
+import { listOpenCauses, type Cause } from '@safety/core/emergencies/causes';
+import type { LadderStep } from '@safety/core/emergencies/ladder';
+import { listCurrentRecipients, type Emergency, type Recipient } from '@safety/core/emergencies/records';
 import { toTimestamp } from '@safety/core/time';
-import { raiseAlert } from '../alerts/raise-alert';
-import { enqueueMessages } from '../channels/personal-channel';
-import { handleDeadlines } from '../engine/writes/handlers';
-import type { Transaction } from '../engine/writes/transaction';
-import { REPEAT_KIND } from './compose-messages';
-import { planEscalation, preloadRouting } from './routing';
+import { differenceBy, union } from 'es-toolkit';
+import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
+import { findEmergencyAlerts, raiseAlarm } from './alerts';
+import type { Routing } from './routing';
 import { addTimelineEntry } from './timeline';
 
-export function raiseEmergencyAlert(
-  tx: Transaction,
+export function updateOpenCauses(
   emergency: Emergency,
-  recipientId: string,
-  kind: keyof typeof emergencyAlertKinds,
-  extraDetails: Partial<AlertDetails<'all_clear'>> = {},
-): Alert {
-  const { id, refId, subjectName, task, drill } = emergency;
-  const details = {
-    personName: subjectName,
-    drill,
-    ...(task === null ? {} : { subject: task }),
-    ...extraDetails,
-  };
-  return raiseAlert(tx, { recipientId, kind, refId, emergencyId: id, details });
-}
-
-const listAlerted = (emergency: Emergency): Recipient[] =>
-  emergency.recipients.filter(({ alertId }) => alertId);
-
-const getUserIds = (people: Person[]): Set<string> => new Set(people.map(({ userId }) => userId));
-
-/** The steps of the ladder, reduced to the people who have no alert yet. */
-async function planRemainingSteps(tx: Transaction, emergency: Emergency): Promise<LadderStep[]> {
-  const steps = await planEscalation(tx, emergency);
-  if (emergency.recipients.length === 0) return steps;
-  const alertedIds = getUserIds(listAlerted(emergency));
-  return steps
-    .map((step) => ({ ...step, users: step.users.filter(({ id }) => !alertedIds.has(id)) }))
-    .filter(({ users }) => users.length > 0);
-}
-
-/** Alerts those of `people` who have no alert for this emergency yet. */
-export function alertRecipients(
-  tx: Transaction,
-  emergency: Emergency,
-  people: Pick<Recipient, 'userId' | 'name' | 'group'>[],
+  getChanges: (cause: Cause) => Partial<Cause> | false,
 ): Emergency {
-  const alertedIds = getUserIds(listAlerted(emergency));
-  const added = people
-    .filter(({ userId }) => !alertedIds.has(userId))
-    .map(({ userId, name, group }): Recipient => {
-      const alert = raiseEmergencyAlert(tx, emergency, userId, getLadderAlertKind(emergency.kind, group));
-      return { userId, name, group, alertId: alert.id, alertedAt: tx.timestamp, reachedAt: null };
-    });
-  if (added.length === 0) return emergency;
-  const addedIds = getUserIds(added);
-  const recipients = [...emergency.recipients.filter(({ userId }) => !addedIds.has(userId)), ...added];
-  return addTimelineEntry(tx, { ...emergency, recipients }, { event: 'alerted', people: added });
+  return {
+    ...emergency,
+    causes: emergency.causes.map((cause) => (cause.endedAt ? cause : { ...cause, ...getChanges(cause) })),
+  };
 }
 
-function alertStep(tx: Transaction, emergency: Emergency, { group, users }: LadderStep): Emergency {
-  const people = users.map(({ id, displayName }) => ({ userId: id, name: displayName, group }));
-  return alertRecipients(tx, emergency, people);
-}
-
-/** Repeats the alerts raised so far, raises every step that is due, and sets the next deadline. */
-export async function advanceLadder(tx: Transaction, emergency: Emergency): Promise<Emergency> {
-  await enqueueMessages(
-    tx,
-    listAlerted(emergency).map(({ userId }) => ({
-      channel: 'push',
-      urgency: 'emergency',
-      kind: REPEAT_KIND,
-      recipientId: userId,
-      id: emergency.id,
-    })),
+function listUnalertedMembers(emergency: Emergency, { members }: LadderStep): LadderStep['members'] {
+  const alertedIds = new Set(
+    listCurrentRecipients(emergency)
+      .filter(({ stepIndex }) => stepIndex !== null)
+      .map(({ userId }) => userId),
   );
-  let advanced = emergency;
-  let deadlineTime = tx.now + REPEAT_INTERVAL_MS;
-  for (const step of await planRemainingSteps(tx, emergency)) {
-    const stepTime = Date.parse(emergency.ladderStartedAt) + step.offsetMs;
-    if (stepTime <= tx.now) advanced = alertStep(tx, advanced, step);
-    else deadlineTime = Math.min(deadlineTime, stepTime);
+  return members.filter(({ user }) => !alertedIds.has(user.id));
+}
+
+export function addRecipients(emergency: Emergency, added: Recipient[]): Emergency {
+  return {
+    ...emergency,
+    recipients: [...differenceBy(emergency.recipients, added, ({ userId }) => userId), ...added],
+  };
+}
+
+/** Someone whom another cause has already alerted counts toward this one, but gets no second alert. */
+function raiseStep(tx: Transaction, emergency: Emergency, cause: Cause, step: LadderStep): Emergency {
+  const added = listUnalertedMembers(emergency, step).map(({ user, group }) => ({
+    userId: user.id,
+    name: user.displayName,
+    group,
+    stepIndex: step.index,
+    alertedAt: tx.timestamp,
+    removedAt: null,
+  }));
+  for (const recipient of added) raiseAlarm(tx, emergency, cause, recipient);
+  const updated = updateOpenCauses(
+    emergency,
+    ({ id, stepIndex, alertedUserIds }) =>
+      id === cause.id && {
+        stepIndex: Math.max(stepIndex, step.index),
+        alertedUserIds: union(
+          alertedUserIds,
+          step.members.map(({ user }) => user.id),
+        ),
+      },
+  );
+  return added.length > 0
+    ? addTimelineEntry(tx, addRecipients(updated, added), { event: 'alerted', people: added })
+    : updated;
+}
+
+/** Raises every step that is due, unless the emergency is acknowledged, and finds the time of the next. */
+export function raiseDueSteps(
+  tx: Transaction,
+  routing: Routing,
+  emergency: Emergency,
+): { emergency: Emergency; nextStepTime: number } {
+  const plan = listOpenCauses(emergency).flatMap((cause) =>
+    routing.planSteps(emergency, cause).map((step) => ({ cause, step })),
+  );
+  let raised = emergency;
+  let nextStepTime = Infinity;
+  for (const { cause, step } of plan) {
+    if (emergency.acknowledgement || cause.acknowledgedBy) continue;
+    const stepTime = Date.parse(cause.ladderStartedAt) + step.offsetMs;
+    if (stepTime <= tx.now || step.index <= cause.stepIndex) raised = raiseStep(tx, raised, cause, step);
+    else nextStepTime = Math.min(nextStepTime, stepTime);
   }
-  return tx.update('emergency', { ...advanced, deadlineAt: toTimestamp(deadlineTime) });
+  return {
+    emergency: {
+      ...raised,
+      canEscalate: plan.some(({ step }) => listUnalertedMembers(raised, step).length > 0),
+    },
+    nextStepTime,
+  };
 }
 
-/** Drops any acknowledgement and alerts the next step at once. */
-export async function resumeLadder(tx: Transaction, emergency: Emergency): Promise<Emergency> {
-  const steps = await planRemainingSteps(tx, emergency);
-  const alertedGroups = new Set(listAlerted(emergency).map(({ group }) => group));
-  // A newcomer to a group that was already alerted must not stand in for the next step.
-  const nextStep = steps.find(({ group }) => !alertedGroups.has(group)) ?? steps.at(-1);
-  const ladderStartedAt = nextStep ? toTimestamp(tx.now - nextStep.offsetMs) : emergency.ladderStartedAt;
-  return advanceLadder(tx, { ...emergency, state: 'open', acknowledgement: null, ladderStartedAt });
-}
-
-async function handleDeadline(tx: Transaction, emergency: Emergency): Promise<Emergency> {
-  const { acknowledgement } = emergency;
-  if (!acknowledgement) return advanceLadder(tx, emergency);
-  if (acknowledgement.remindedAt)
-    return resumeLadder(tx, addTimelineEntry(tx, emergency, { event: 'resumed' }));
-  raiseEmergencyAlert(tx, emergency, acknowledgement.userId, 'emergency_reminder');
-  return tx.update('emergency', {
-    ...addTimelineEntry(tx, emergency, { event: 'reminded', people: [acknowledgement] }),
-    acknowledgement: { ...acknowledgement, remindedAt: tx.timestamp },
-    deadlineAt: toTimestamp(tx.now + REMINDER_TIMEOUT_MS),
+/** Drops the acknowledgement, and moves each ladder so that the step which `findStep` picks is due now. */
+export function restartLadders(
+  tx: ReadTransaction,
+  routing: Routing,
+  emergency: Emergency,
+  findStep: (steps: LadderStep[], cause: Cause) => LadderStep | undefined,
+): Emergency {
+  return updateOpenCauses({ ...emergency, state: 'open', acknowledgement: null }, (cause) => {
+    const step = findStep(routing.planSteps(emergency, cause), cause);
+    return {
+      acknowledgedBy: null,
+      ladderStartedAt: step ? toTimestamp(tx.now - step.offsetMs) : cause.ladderStartedAt,
+    };
   });
 }
 
-export const emergencyDeadlines = handleDeadlines('emergency', {
-  async run(tx, emergencies) {
-    await Promise.all([
-      preloadRouting(
-        tx,
-        emergencies.map(({ subjectId }) => subjectId),
-      ),
-    ]);
-    await tx.stageEach(emergencies, (emergency) => handleDeadline(tx, emergency));
-  },
-});
+/** Drops any acknowledgement, makes the next step due, and sounds again for everyone alerted so far. */
+export async function resumeEscalation(
+  tx: Transaction,
+  routing: Routing,
+  emergency: Emergency,
+): Promise<Emergency> {
+  for (const alert of await findEmergencyAlerts(tx, emergency)) tx.update('alert', { ...alert, ackAt: null });
+  // A newcomer to a step that was already alerted must not stand in for the next step.
+  const resumed = restartLadders(tx, routing, emergency, (steps, { stepIndex }) =>
+    steps.find((step) => step.index > stepIndex && listUnalertedMembers(emergency, step).length > 0),
+  );
+  return { ...resumed, repeatAt: tx.timestamp };
+}

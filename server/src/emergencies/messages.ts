@@ -8,10 +8,16 @@ export const messages = defineMessages({
     ar: 'الموقع {coordinates} ({age})',
   },
   stalePosition: {
-    en: 'Last known position {coordinates}',
-    fr: 'Dernière position connue {coordinates}',
-    es: 'Última posición conocida {coordinates}',
-    ar: 'آخر موقع معروف {coordinates}',
+    en: 'Last known position {coordinates} ({age})',
+    fr: 'Dernière position connue {coordinates} ({age})',
+    es: 'Última posición conocida {coordinates} ({age})',
+    ar: 'آخر موقع معروف {coordinates} ({age})',
+  },
+  otherCauses: {
+    en: 'Also open: {causes}',
+    fr: 'Également en cours : {causes}',
+    es: 'También abierto: {causes}',
+    ar: 'مفتوح أيضًا: {causes}',
   },
   noPosition: {
     en: 'Position unknown',

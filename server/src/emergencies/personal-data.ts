@@ -1,19 +1,30 @@
 import type { Alert } from '@safety/core/alerts/records';
-import { NO_POSITION, type Emergency, type Person } from '@safety/core/emergencies/records';
-import { EMERGENCY_SOURCE_TYPES } from '@safety/core/emergency-sources';
+import type { Person } from '@safety/core/emergencies/causes';
+import { NO_POSITION, type Emergency } from '@safety/core/emergencies/records';
 import { sql } from 'kysely';
 import { defineErasureStep, ERASED_NAME, ERASED_TEXT } from '../engine/personal-data';
 import type { Transaction } from '../engine/writes/transaction';
+import { deleteTrails } from './privacy';
+
+function anonymizePerson<Value extends Person | null>(person: Value, userId: string): Value {
+  return person?.userId === userId ? { ...person, name: ERASED_NAME } : person;
+}
 
 function anonymizeParticipant(emergency: Emergency, userId: string): Emergency {
-  const anonymize = <Value extends Person>(person: Value): Value =>
-    person.userId === userId ? { ...person, name: ERASED_NAME } : person;
   return {
     ...emergency,
-    recipients: emergency.recipients.map(anonymize),
-    acknowledgement: emergency.acknowledgement && anonymize(emergency.acknowledgement),
-    closedBy: emergency.closedBy && anonymize(emergency.closedBy),
-    timeline: emergency.timeline.map((entry) => ({ ...entry, people: entry.people.map(anonymize) })),
+    recipients: emergency.recipients.map((recipient) => anonymizePerson(recipient, userId)),
+    acknowledgement: anonymizePerson(emergency.acknowledgement, userId),
+    closedBy: anonymizePerson(emergency.closedBy, userId),
+    causes: emergency.causes.map((cause) => ({
+      ...cause,
+      endedBy: anonymizePerson(cause.endedBy, userId),
+      acknowledgedBy: anonymizePerson(cause.acknowledgedBy, userId),
+    })),
+    timeline: emergency.timeline.map((entry) => ({
+      ...entry,
+      people: entry.people.map((person) => anonymizePerson(person, userId)),
+    })),
   };
 }
 
@@ -25,56 +36,64 @@ function anonymizeSubject(emergency: Emergency): Emergency {
     subjectName: ERASED_NAME,
     subjectPhone: null,
     task: emergency.task && ERASED_TEXT,
-    timeline: emergency.timeline.map((entry) => (entry.note ? { ...entry, note: ERASED_TEXT } : entry)),
+    causes: emergency.causes.map((cause) => ({ ...cause, task: cause.task && ERASED_TEXT })),
+    timeline: emergency.timeline.map((entry) => ({ ...entry, note: ERASED_TEXT })),
   };
 }
 
 async function updateAlerts(
   tx: Transaction,
-  { id, refId, subjectName, task, closedBy }: Emergency,
+  { id, refId, causes, subjectName, task, closedBy }: Emergency,
 ): Promise<void> {
+  const refIds = [id, refId, ...causes.map((cause) => cause.refId)];
   const alerts = await tx.find('alert', (query) =>
-    query.where('refId', '=', refId).where('emergencyId', '=', id),
+    query.where('refId', 'in', refIds).where(sql<boolean>`${id} IN (emergency_id, ref_id)`),
   );
   for (const alert of alerts) {
     const details: Alert['details'] = { ...alert.details, personName: subjectName };
-    if (details.subject && task) details.subject = task;
+    if (details.subject && task === ERASED_TEXT) details.subject = task;
     if (details.closedByName && closedBy) details.closedByName = closedBy.name;
     tx.update('alert', { ...alert, details });
   }
 }
 
-async function updateSourceProgress(
-  tx: Transaction,
-  { id, subjectId, acknowledgement, closedBy }: Emergency,
-): Promise<void> {
-  for (const type of EMERGENCY_SOURCE_TYPES) {
-    const [source] = await tx.find(type, (query) =>
-      query.where(sql<boolean>`user_id = ${subjectId} AND progress ->> 'emergencyId' = ${id}`),
-    );
-    if (!source?.progress) continue;
-    const progress = { ...source.progress };
-    progress.acknowledgedByName &&= acknowledgement?.name ?? null;
-    progress.closedByName &&= closedBy?.name ?? null;
-    tx.update(type, { ...source, progress });
-  }
-}
-
-/** Covers the emergencies of the user, those that they took part in, and the records that copy from them. */
-export const emergencyErasureStep = defineErasureStep({
-  type: 'emergency',
-  buildCondition: (userId) => sql`subject_id = ${userId}
-    OR recipients @> ${JSON.stringify([{ userId }])}
-    OR timeline::jsonb @> ${JSON.stringify([{ people: [{ userId }] }])}`,
-  async erase(tx, emergencies, userId) {
-    for (const emergency of emergencies) {
-      const anonymized = anonymizeParticipant(
-        emergency.subjectId === userId ? anonymizeSubject(emergency) : emergency,
-        userId,
+/** Cover the emergencies of the user and those that they took part in. Sources follow through their observers. */
+export const emergencyErasureSteps = [
+  defineErasureStep({
+    type: 'emergency',
+    buildCondition: (userId) => sql`subject_id = ${userId} OR recipients @> ${JSON.stringify([{ userId }])}
+      OR causes @> ${JSON.stringify([{ endedBy: { userId } }])} OR timeline::jsonb @> ${JSON.stringify([{ people: [{ userId }] }])}`,
+    async erase(tx, emergencies, userId) {
+      await deleteTrails(
+        tx,
+        emergencies.filter(({ subjectId }) => subjectId === userId).map(({ id }) => id),
       );
-      tx.update('emergency', anonymized);
-      await updateAlerts(tx, anonymized);
-      await updateSourceProgress(tx, anonymized);
-    }
-  },
-});
+      for (const emergency of emergencies) {
+        const anonymized = anonymizeParticipant(
+          emergency.subjectId === userId ? anonymizeSubject(emergency) : emergency,
+          userId,
+        );
+        await updateAlerts(tx, tx.update('emergency', anonymized));
+      }
+    },
+  }),
+  defineErasureStep({
+    type: 'timelineEntry',
+    buildCondition: (userId) => sql`people @> ${JSON.stringify([{ userId }])}`,
+    erase(tx, entries, userId) {
+      for (const entry of entries)
+        tx.update('timelineEntry', {
+          ...entry,
+          people: entry.people.map((person) => anonymizePerson(person, userId)),
+        });
+    },
+  }),
+  defineErasureStep({
+    type: 'timelineEntry',
+    buildCondition: (userId) =>
+      sql`note IS NOT NULL AND emergency_id IN (SELECT id FROM emergencies WHERE subject_id = ${userId})`,
+    erase(tx, entries) {
+      for (const entry of entries) tx.update('timelineEntry', { ...entry, note: ERASED_TEXT });
+    },
+  }),
+];

@@ -1,36 +1,100 @@
+import { isHiddenKind, type Cause } from '@safety/core/emergencies/causes';
 import { MAX_DISCLOSURE_COUNT, type PositionDisclosure } from '@safety/core/emergencies/endpoints';
-import { NO_POSITION } from '@safety/core/emergencies/records';
+import { NO_POSITION, type Emergency } from '@safety/core/emergencies/records';
 import { toTimestamp } from '@safety/core/time';
 import type { Viewer } from '@safety/core/viewer';
-import { chunk, groupBy } from 'es-toolkit';
+import { chunk, compact, groupBy, orderBy } from 'es-toolkit';
 import { sql } from 'kysely';
+import type { Connection } from '../database/connection';
 import type { Engine } from '../engine/engine';
+import type { Download } from '../engine/personal-data';
+import type { Transaction } from '../engine/writes/transaction';
+import { getHeadline } from './describe-emergency';
+import { readTrail } from './read-details';
 
 const EMERGENCIES_PER_PURGE_JOB = 100;
 
+/** An emergency as its subject may know it: without duress, and without wrong PINs until those are dealt with. */
+export interface Episode extends Pick<
+  Emergency,
+  'id' | 'kind' | 'refId' | 'drill' | 'openedAt' | 'closedAt'
+> {
+  emergency: Emergency;
+  causes: Cause[];
+}
+
+function listEpisodes(emergency: Emergency): Episode[] {
+  const knownCauses = emergency.causes.filter(
+    ({ kind, endedAt }) => kind !== 'duress' && (!isHiddenKind(kind) || endedAt),
+  );
+  return Object.entries(groupBy(knownCauses, ({ episodeId }) => episodeId)).map(([id, causes]) => {
+    const { kind, refId } = getHeadline(causes);
+    const endTimes = causes.map(({ endedAt }) => endedAt);
+    return {
+      id,
+      kind,
+      refId,
+      drill: emergency.drill,
+      openedAt: causes[0]?.openedAt ?? emergency.openedAt,
+      closedAt: endTimes.includes(null) ? null : (endTimes.sort().at(-1) ?? null),
+      emergency,
+      causes,
+    };
+  });
+}
+
+/** Newest first. */
+async function readOwnEpisodes({ db }: Connection, { orgId, userId }: Viewer): Promise<Episode[]> {
+  const emergencies = await db
+    .selectFrom('emergencies')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .where('subjectId', '=', userId)
+    .execute();
+  return orderBy(emergencies.flatMap(listEpisodes), ['openedAt'], ['desc']);
+}
+
 export async function listPositionDisclosures(
   engine: Engine,
-  { orgId, userId }: Viewer,
+  viewer: Viewer,
 ): Promise<{ items: PositionDisclosure[] }> {
-  const rows = await engine.database.runInOrgScope(orgId, ({ db }) =>
+  const episodes = await engine.database.runInOrgScope(viewer.orgId, (connection) =>
+    readOwnEpisodes(connection, viewer),
+  );
+  const items = episodes
+    .filter(({ emergency }) => emergency.wasPositionShared)
+    .map(({ emergency, causes, refId, ...episode }) => ({
+      ...episode,
+      recipientNames: emergency.recipients
+        .filter(({ userId }) => causes.some(({ alertedUserIds }) => alertedUserIds.includes(userId)))
+        .map(({ name }) => name),
+    }));
+  return {
+    items: items.filter(({ recipientNames }) => recipientNames.length > 0).slice(0, MAX_DISCLOSURE_COUNT),
+  };
+}
+
+/** Only the positions from the time of each episode: a later one would show that the emergency went on. */
+export const downloadOwnEmergencies: Download = async (connection, viewer) => {
+  const rows: unknown[] = [];
+  for (const { emergency, causes, ...episode } of await readOwnEpisodes(connection, viewer)) {
+    const since = causes[0] === emergency.causes[0] ? '' : episode.openedAt;
+    const trail = compact([...(await readTrail(connection, emergency)), emergency.position]).filter(
+      ({ at }) => at >= since && (!episode.closedAt || at <= episode.closedAt),
+    );
+    rows.push({ ...episode, position: trail.pop() ?? null, trail });
+  }
+  return rows;
+};
+
+export async function deleteTrails(tx: Transaction, emergencyIds: string[]): Promise<void> {
+  await tx.writeSql(({ db }) =>
     db
-      .selectFrom('emergencies')
-      .select(['id', 'kind', 'drill', 'openedAt', 'closedAt', 'recipients'])
-      .where('orgId', '=', orgId)
-      .where('subjectId', '=', userId)
-      .where('kind', '!=', 'duress')
-      .where('wasPositionShared', '=', true)
-      .where(sql<boolean>`recipients <> '[]'`)
-      .orderBy('openedAt', 'desc')
-      .limit(MAX_DISCLOSURE_COUNT)
+      .deleteFrom('trailPoints')
+      .where('orgId', '=', tx.orgId)
+      .where(sql<boolean>`emergency_id = ANY(${emergencyIds})`)
       .execute(),
   );
-  return {
-    items: rows.map(({ recipients, ...row }) => ({
-      ...row,
-      recipientNames: recipients.map(({ name }) => name),
-    })),
-  };
 }
 
 /** Erases positions once the organization's retention period has passed. An SOS follows its emergency. */
@@ -54,6 +118,7 @@ export async function purgeExpiredPositions({ database, writer, clock }: Engine)
     for (const ids of chunk(expiredIds, EMERGENCIES_PER_PURGE_JOB)) {
       await writer.runTask(orgId, 'bulk', {
         async run(tx) {
+          await deleteTrails(tx, ids);
           for (const emergency of await tx.getMany('emergency', ids))
             tx.update('emergency', { ...emergency, ...NO_POSITION });
         },

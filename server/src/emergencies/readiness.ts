@@ -2,8 +2,7 @@ import type { Readiness, ReadinessGap } from '@safety/core/emergencies/endpoints
 import type { Viewer } from '@safety/core/viewer';
 import { countBy } from 'es-toolkit';
 import type { Engine } from '../engine/engine';
-import { planCover, readStaff } from './cover';
-import { listStaffIds } from './routing';
+import { planCover, readStaffFor } from './cover';
 
 function toGaps(kind: ReadinessGap['kind'], targets: { id: string; name: string }[]): ReadinessGap[] {
   return targets.map(({ id, name }) => ({ kind, id, name }));
@@ -26,12 +25,14 @@ export async function readReadiness(engine: Engine, viewer: Viewer): Promise<Rea
       ]),
     ),
   ]);
-  const staff = await readStaff(engine, orgId, teams);
+  const staff = await readStaffFor(engine, viewer, teams);
   const memberCounts = countBy(
     people.flatMap(({ teamIds }) => teamIds),
     (teamId) => teamId,
   );
-  const teamStaffIds = new Set(teams.flatMap(listStaffIds));
+  const teamStaffIds = new Set(
+    teams.flatMap(({ managerIds, responderIds }) => [...managerIds, ...responderIds]),
+  );
   const isOnLadder = ({ id, role }: (typeof people)[number]): boolean =>
     teamStaffIds.has(id) || role === 'responder' || role === 'admin';
   const hasActiveUser = (ids: string[]): boolean => ids.some((id) => staff.usersById.has(id));
@@ -41,7 +42,7 @@ export async function readReadiness(engine: Engine, viewer: Viewer): Promise<Rea
       ...toGaps('no_responder', hasResponder ? [] : [org]),
       ...toGaps(
         'unreachable_person',
-        people.filter((person) => isOnLadder(person) && staff.getChannels(person.id).length === 0),
+        people.filter((person) => isOnLadder(person) && !staff.usersById.get(person.id)?.channels.length),
       ),
       ...toGaps(
         'team_without_responder',

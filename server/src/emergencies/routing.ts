@@ -1,71 +1,73 @@
-import type { Team, User } from '@safety/core/accounts/records';
-import {
-  getLadderCandidates,
-  planLadder,
-  type LadderCandidates,
-  type LadderStep,
-} from '@safety/core/emergencies/ladder';
-import type { Emergency } from '@safety/core/emergencies/records';
-import { compact, uniq } from 'es-toolkit';
-import { ACTIVE_RESPONDERS_AND_ADMINS } from '../accounts/users';
-import { formatOpaqueArray, prepareStatement } from '../database/connection';
-import { getSelectList } from '../database/record-store';
-import type { BatchCache, Transaction } from '../engine/writes/transaction';
+import type { User } from '@safety/core/accounts/records';
+import type { Cause } from '@safety/core/emergencies/causes';
+import { planLadder, type LadderCandidates, type LadderStep } from '@safety/core/emergencies/ladder';
+import { listCurrentRecipients, type Emergency, type Recipient } from '@safety/core/emergencies/records';
+import { compact, invariant, uniq } from 'es-toolkit';
+import type { ReadTransaction } from '../engine/writes/transaction';
+import { listCandidates, readStaff, type Staff } from './staff';
 
-export const listStaffIds = (team: Team): string[] => [...team.managerIds, ...team.responderIds];
+/** The organization as it is now, for the emergencies of some subjects. Staff changes thus reroute open ones. */
+export class Routing {
+  private constructor(
+    private readonly tx: ReadTransaction,
+    private readonly staff: Staff,
+  ) {}
 
-const SUBJECT_IDS = `${formatOpaqueArray('$2')}::uuid[]`;
-const FROM_SUBJECT_TEAMS = `FROM teams WHERE org_id = $1 AND id = ANY (ARRAY(
-  SELECT unnest(team_ids) FROM users WHERE org_id = $1 AND id = ANY (${SUBJECT_IDS})))`;
+  /** Costs the same few queries for one subject as for thousands. */
+  static async load(
+    tx: ReadTransaction,
+    subjectIds: string[],
+    causes: Pick<Cause, 'requesterId'>[],
+  ): Promise<Routing> {
+    const subjects = await tx.getMany('user', subjectIds);
+    const teamIds = uniq(subjects.flatMap((subject) => subject.teamIds));
+    const query = {
+      orgId: tx.orgId,
+      now: tx.now,
+      teamIds,
+      requesterIds: uniq(compact(causes.map(({ requesterId }) => requesterId))),
+      hasChannel: (name: string) => tx.hasChannel(name),
+    };
+    const [staff] = await Promise.all([
+      tx.readSql((connection) => readStaff(connection, query)),
+      tx.getMany('team', teamIds),
+    ]);
+    return new Routing(tx, staff);
+  }
 
-const FIND_SUBJECT_TEAMS = prepareStatement<Team>(`SELECT ${getSelectList('team')} ${FROM_SUBJECT_TEAMS}`);
+  getSubject(subjectId: string): User {
+    const subject = this.tx.getLoaded('user', subjectId);
+    invariant(subject, `Subject ${subjectId} does not exist`);
+    return subject;
+  }
 
-const FIND_SUBJECTS_AND_STAFF = prepareStatement<User>(`
-  SELECT ${getSelectList('user')} FROM users WHERE org_id = $1 AND id = ANY (ARRAY(
-    SELECT unnest(${SUBJECT_IDS}) UNION ALL SELECT unnest(manager_ids || responder_ids) ${FROM_SUBJECT_TEAMS}))`);
+  listCandidates(subjectId: string, requesterId: string | null = null): LadderCandidates {
+    const teams = compact(
+      this.getSubject(subjectId).teamIds.map((teamId) => this.tx.getLoaded('team', teamId)),
+    );
+    return listCandidates(this.staff, teams, requesterId);
+  }
 
-/** Loads everything that `planEscalation` reads for these subjects, in one round trip. */
-export async function preloadRouting(tx: Transaction, subjectIds: string[]): Promise<void> {
-  await Promise.all([
-    tx.findPrepared('user', FIND_SUBJECTS_AND_STAFF, [subjectIds]),
-    tx.findPrepared('team', FIND_SUBJECT_TEAMS, [subjectIds]),
-    tx.getCached(ACTIVE_RESPONDERS_AND_ADMINS),
-  ]);
-}
+  planSteps({ subjectId }: Emergency, { policy, requesterId }: Cause): LadderStep[] {
+    return planLadder(policy, subjectId, this.listCandidates(subjectId, requesterId));
+  }
 
-/** Like `preloadRouting` for subjects that are already loaded: more round trips, but less work for many. */
-export async function preloadTeamStaff(tx: Transaction, subjects: User[]): Promise<void> {
-  const teams = await tx.getMany('team', uniq(subjects.flatMap(({ teamIds }) => teamIds)));
-  await tx.getMany('user', teams.flatMap(listStaffIds));
-}
+  /** Everyone whose role or team lets them handle the emergency. */
+  listEligibleIds({ subjectId, causes }: Emergency): Set<string> {
+    const requesterIds = uniq(causes.map(({ requesterId }) => requesterId));
+    return new Set(
+      requesterIds
+        .flatMap((requesterId) => Object.values(this.listCandidates(subjectId, requesterId)).flat())
+        .map(({ id }) => id),
+    );
+  }
 
-/** Filled by `planEscalation`. The members of a team share an entry. */
-const CANDIDATES_BY_TEAMS: BatchCache<Map<string, LadderCandidates>> = {
-  dependsOn: ['team', 'user'],
-  load: () => Promise.resolve(new Map()),
-};
+  isUnderDuress(userId: string): boolean {
+    return this.staff.usersById.get(userId)?.isUnderDuress ?? false;
+  }
 
-async function loadCandidates(
-  tx: Transaction,
-  teamIds: string[],
-  requesterId: string | null,
-): Promise<LadderCandidates> {
-  const teams = await tx.getMany('team', teamIds);
-  const respondersAndAdmins = await tx.getCached(ACTIVE_RESPONDERS_AND_ADMINS);
-  await tx.getMany('user', compact([...teams.flatMap(listStaffIds), requesterId]));
-  const getUser = (id: string): User | undefined => tx.getLoaded('user', id);
-  return getLadderCandidates({ teams, requesterId, respondersAndAdmins, getUser });
-}
-
-/** Plans from the organization as it is now, so staff changes reroute open emergencies too. */
-export async function planEscalation(
-  tx: Transaction,
-  { kind, subjectId, requesterId }: Pick<Emergency, 'kind' | 'subjectId' | 'requesterId'>,
-): Promise<LadderStep[]> {
-  const teamIds = (await tx.get('user', subjectId))?.teamIds ?? [];
-  const cache = await tx.getCached(CANDIDATES_BY_TEAMS);
-  const cacheKey = [requesterId, ...teamIds].join();
-  const candidates = cache.get(cacheKey) ?? (await loadCandidates(tx, teamIds, requesterId));
-  cache.set(cacheKey, candidates);
-  return planLadder(kind, subjectId, candidates);
+  /** Someone under duress stays a recipient, so that nothing vanishes from their phone, but is told nothing. */
+  listAlertableRecipients(emergency: Emergency): Recipient[] {
+    return listCurrentRecipients(emergency).filter(({ userId }) => !this.isUnderDuress(userId));
+  }
 }

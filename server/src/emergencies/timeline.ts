@@ -1,83 +1,75 @@
-import type { DeliveryAttempt, Emergency, Person, TimelineEntry } from '@safety/core/emergencies/records';
+import { randomUUID } from 'node:crypto';
+import type { Person } from '@safety/core/emergencies/causes';
+import type { Emergency } from '@safety/core/emergencies/records';
+import type { TimelineEntry } from '@safety/core/emergencies/timeline';
 import { Problem } from '@safety/core/problem';
 import type { Viewer } from '@safety/core/viewer';
-import type { Transaction } from '../engine/writes/transaction';
+import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
 
 export const MAX_NOTE_COUNT = 200;
-/** Notes are not counted, and are never dropped. */
-export const MAX_TIMELINE_LENGTH = 120;
-/** How an emergency began matters most in a review, so its first entries are never dropped. */
-const PRESERVED_PREFIX_LENGTH = 40;
-/** In the order in which they are dropped. */
-const DROPPABLE_EVENTS: TimelineEntry['event'][][] = [
-  ['delivery', 'reached'],
-  ['reminded', 'resumed', 'acknowledged', 'escalated', 'duress', 'alerted'],
-];
+/** The synced record carries this many, so that a responder can read them offline. */
+const SYNCED_NOTE_COUNT = 3;
 
-type NewEntry = Pick<TimelineEntry, 'event'> & Partial<Omit<TimelineEntry, 'receivedAt'>>;
+type NewEntry = Pick<TimelineEntry, 'event'> &
+  Partial<Pick<TimelineEntry, 'at' | 'people' | 'causeKind' | 'note'>>;
 
 export function toPerson(viewer: Viewer): Person {
   return { userId: viewer.userId, name: viewer.displayName };
 }
 
-function countNotes(timeline: TimelineEntry[]): number {
-  return timeline.filter(({ event }) => event === 'note').length;
-}
-
-/** The oldest of the least important entries, sparing the first entry of each event. */
-function findDroppableEntry(timeline: TimelineEntry[]): TimelineEntry | undefined {
-  const candidates = timeline
-    .slice(PRESERVED_PREFIX_LENGTH)
-    .filter((entry) => entry !== timeline.find(({ event }) => event === entry.event));
-  return DROPPABLE_EVENTS.flatMap((events) => candidates.filter(({ event }) => events.includes(event)))[0];
-}
-
 export function createTimelineEntry(
-  tx: Transaction,
-  { event, people = [], at = tx.timestamp, ...details }: NewEntry,
+  tx: ReadTransaction,
+  { event, people = [], at = tx.timestamp, causeKind, note }: NewEntry,
 ): TimelineEntry {
   return {
     event,
     at,
     receivedAt: tx.timestamp,
     people: people.map(({ userId, name }) => ({ userId, name })),
-    ...details,
+    ...(causeKind && { causeKind }),
+    ...(note && { note }),
   };
 }
 
-export function addTimelineEntry(tx: Transaction, emergency: Emergency, newEntry: NewEntry): Emergency {
-  const { timeline, omittedEntryCount } = emergency;
-  const entry = createTimelineEntry(tx, newEntry);
-  const isFull = timeline.length - countNotes(timeline) >= MAX_TIMELINE_LENGTH;
-  const droppedEntry = isFull && entry.event !== 'note' ? findDroppableEntry(timeline) : undefined;
-  return {
-    ...emergency,
-    timeline: [...timeline.filter((existing) => existing !== droppedEntry), entry],
-    omittedEntryCount: omittedEntryCount + (droppedEntry ? 1 : 0),
-  };
-}
-
-export function addNote(
+/** Appends a row without changing the emergency, so nothing is synced. */
+export function insertTimelineEntry(
   tx: Transaction,
-  emergency: Emergency,
-  author: Person,
-  note: string,
-  at: string,
+  { id: emergencyId, revision }: Emergency,
+  entry: TimelineEntry,
+  id: string = randomUUID(),
 ): void {
-  if (countNotes(emergency.timeline) >= MAX_NOTE_COUNT) {
-    throw new Problem('conflict', `An emergency holds ${MAX_NOTE_COUNT} notes at most.`);
-  }
-  tx.update('emergency', addTimelineEntry(tx, emergency, { event: 'note', people: [author], note, at }));
+  tx.insert('timelineEntry', {
+    id,
+    orgId: tx.orgId,
+    emergencyId,
+    revision,
+    causeKind: null,
+    note: null,
+    ...entry,
+  });
 }
 
-/** Adds one attempt of a channel to the timeline of each emergency that the delivery announces. */
-export async function recordDeliveryAttempt(
-  tx: Transaction,
-  { emergencyIds, recipientId }: { emergencyIds: string[]; recipientId: string | null },
-  delivery: DeliveryAttempt,
-): Promise<void> {
-  for (const emergency of await tx.getMany('emergency', emergencyIds)) {
-    const people = emergency.recipients.filter(({ userId }) => userId === recipientId);
-    tx.update('emergency', addTimelineEntry(tx, emergency, { event: 'delivery', people, delivery }));
-  }
+export function keepLatestNotes({ timeline }: Emergency, entry: TimelineEntry): TimelineEntry[] {
+  return entry.note ? [...timeline, entry].slice(-SYNCED_NOTE_COUNT) : timeline;
+}
+
+/** The caller must write the emergency that this returns. */
+export function addTimelineEntry(tx: Transaction, emergency: Emergency, newEntry: NewEntry): Emergency {
+  const entry = createTimelineEntry(tx, newEntry);
+  const updated = {
+    ...emergency,
+    revision: emergency.revision + 1,
+    timeline: keepLatestNotes(emergency, entry),
+  };
+  insertTimelineEntry(tx, updated, entry);
+  return updated;
+}
+
+export async function assertCanAddNote(tx: ReadTransaction, emergency: Emergency): Promise<void> {
+  if (emergency.revision < MAX_NOTE_COUNT) return;
+  const notes = await tx.find('timelineEntry', (query) =>
+    query.where('emergencyId', '=', emergency.id).where('note', 'is not', null),
+  );
+  if (notes.length >= MAX_NOTE_COUNT)
+    throw new Problem('conflict', `An emergency holds ${MAX_NOTE_COUNT} notes at most.`);
 }

@@ -1,12 +1,14 @@
 import type { WebhookEvent } from '@safety/core/channels/records';
-import { alarmAlertKinds } from '@safety/core/emergencies/alert-kinds';
-import { getLadderAlertKind } from '@safety/core/emergencies/ladder';
+import { formatEmergencyTitle } from '@safety/core/emergencies/alert-kinds';
+import { isSafeOutcome } from '@safety/core/emergencies/causes';
+import { OUTCOME_NAMES } from '@safety/core/emergencies/messages';
 import { NO_POSITION, type Emergency } from '@safety/core/emergencies/records';
+import { joinParts } from '@safety/core/formatting';
 import { getTranslator } from '@safety/core/i18n';
 import { capitalize, pick } from 'es-toolkit';
 import { enqueueWebhooks, observeForWebhooks, type WebhookComposer } from '../channels/webhooks';
 import type { Engine } from '../engine/engine';
-import { recordDeliveryAttempt } from './timeline';
+import { getAttemptHandling } from './delivery-attempts';
 
 const EMERGENCY_EVENTS: Record<Emergency['state'], WebhookEvent> = {
   open: 'emergency.opened',
@@ -33,36 +35,40 @@ const EMERGENCY_FIELDS = [
   'outcome',
   'supersededById',
 ] as const;
+const CAUSE_FIELDS = ['kind', 'refId', 'task', 'openedAt', 'endedAt'] as const;
+
 type WebhookEmergency = Pick<Emergency, (typeof EMERGENCY_FIELDS)[number]>;
 
 export const announceEmergencies = observeForWebhooks(
   'emergency',
   async (tx, { previous, current: emergency }) => {
-    if (!emergency || emergency.state === previous?.state) return;
+    if (
+      !emergency ||
+      (emergency.state === previous?.state && emergency.causes.length === previous.causes.length)
+    )
+      return;
     const data = pick(
       emergency.state === 'closed' ? { ...emergency, ...NO_POSITION } : emergency,
       EMERGENCY_FIELDS,
     );
-    await enqueueWebhooks(tx, EMERGENCY_EVENTS[emergency.state], 'emergency', data);
+    await enqueueWebhooks(tx, EMERGENCY_EVENTS[emergency.state], 'emergency', {
+      ...data,
+      causes: emergency.causes.map((cause) => pick(cause, CAUSE_FIELDS)),
+    });
   },
 );
 
 export function createEmergencyWebhookComposer(engine: Engine): WebhookComposer<WebhookEmergency> {
+  const t = getTranslator('en');
   return {
     types: Object.values(EMERGENCY_EVENTS),
-    compose(data, { orgId }) {
-      const title = alarmAlertKinds[getLadderAlertKind(data.kind, 'teamManagers')].formatTitle(
-        { personName: data.subjectName, drill: data.drill },
-        getTranslator('en'),
-      );
-      const status = data.supersededById ? 'Replaced by a duress emergency' : capitalize(data.state);
+    async compose(data, context) {
+      const [duressWarning] = await context.loadRecords('duressWarning', [data.subjectId]);
+      const outcome = data.outcome && !isSafeOutcome(data.outcome) && t(OUTCOME_NAMES[data.outcome]);
       return {
-        data,
-        text: `${status}: ${title}`,
-        recordAttempt: (attempt) =>
-          engine.writer.runTask(orgId, 'deadline', {
-            run: (tx) => recordDeliveryAttempt(tx, { emergencyIds: [data.id], recipientId: null }, attempt),
-          }),
+        data: duressWarning ? { ...data, subjectPhone: null } : data,
+        text: joinParts([`${capitalize(data.state)}: ${formatEmergencyTitle(data, t)}`, outcome]),
+        ...(await getAttemptHandling(engine, context, [data], null)),
       };
     },
   };

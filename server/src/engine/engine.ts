@@ -11,6 +11,7 @@ import { openDatabase } from '../database/open-database';
 import { RecordStore } from '../database/record-store';
 import type { Settings } from '../settings';
 import { RateLimiter } from './auth/rate-limiter';
+import { createTokenHashMatcher } from './auth/token-hashes';
 import { Tokens } from './auth/tokens';
 import { createAuthenticator, type Authenticate } from './auth/viewers';
 import { ChangeReader } from './changes/change-reader';
@@ -58,7 +59,7 @@ export class Engine {
     readonly database: Database,
     readonly store: RecordStore,
   ) {
-    this.tokens = new Tokens(settings.SESSION_KEY, clock);
+    this.tokens = new Tokens(settings.SESSION_KEY, clock, createTokenHashMatcher(database));
     this.authenticate = createAuthenticator(database, clock);
     this.rateLimiter = new RateLimiter(settings.REQUESTS_PER_MINUTE, clock);
     this.writer = new Writer(
@@ -176,9 +177,10 @@ export class Engine {
   }
 
   #dispatchCommit({ tx, logEntry, nextDeadlineTime }: CommittedBatch): void {
-    if (!logEntry) return;
-    this.hub.publish(logEntry);
-    this.notifier.notifyOthers(CHANGES_HINT, logEntry.orgId);
+    if (logEntry) {
+      this.hub.publish(logEntry);
+      this.notifier.notifyOthers(CHANGES_HINT, logEntry.orgId);
+    }
     this.deadlines.loop.wakeAt(nextDeadlineTime);
     for (const channel of new Set(tx.deliveries.map((delivery) => delivery.channel))) {
       void this.#channelWorkers.get(channel)?.loop.runNow();

@@ -47,7 +47,9 @@ interface TimerEvent extends Omit<EventFields, 'eventId'> {
 const EVENT_SOURCES = [
   sql`SELECT org_id, user_id, record_id, coalesce(action, 'start'), idempotency_key, issued_at, received_at
     FROM receipts WHERE record_type = 'safetyTimer' AND outcome = 'accepted'`,
-  sql`SELECT org_id, subject_id, ref_id, 'miss', id, opened_at, opened_at FROM emergencies WHERE kind = 'timer'`,
+  sql`SELECT org_id, subject_id, cause."refId", 'miss', cause.id, cause."openedAt", cause."openedAt"
+    FROM emergencies, jsonb_to_recordset(causes) AS cause(id uuid, kind text, "refId" uuid, "openedAt" timestamptz)
+    WHERE cause.kind = 'timer'`,
 ];
 
 /** The events of the viewer's own timers and of the teams that they manage, newest first. */

@@ -1,8 +1,10 @@
+import { NO_POSITION } from '@safety/core/emergencies/records';
 import type { EmergencyReport } from '@safety/core/history/reports';
-import { redactRecord } from '@safety/core/records';
 import { managesAnyTeam, type Viewer } from '@safety/core/viewer';
 import { sql } from 'kysely';
 import type { Connection } from '../database/connection';
+import { matchEmergencyAlerts } from '../emergencies/alerts';
+import { readEmergencyDetails } from '../emergencies/read-details';
 import { createNotFoundProblem } from '../engine/writes/transaction';
 import { readEmergencySummaries } from './list-emergencies';
 
@@ -30,12 +32,18 @@ export async function readEmergencyReport(
       .selectFrom('alerts')
       .selectAll()
       .where('orgId', '=', viewer.orgId)
-      .where('refId', '=', emergency.refId)
-      .where('emergencyId', '=', id)
+      .where(matchEmergencyAlerts(emergency))
       .orderBy('createdAt')
       .orderBy(sql`kind = 'all_clear'`)
       .execute(),
   ]);
   const isManager = managesAnyTeam(viewer, subject?.teamIds ?? []);
-  return { summary, emergency: isManager ? emergency : redactRecord(viewer, 'emergency', emergency), alerts };
+  return {
+    summary,
+    emergency: await readEmergencyDetails(
+      connection,
+      isManager || !emergency.closedAt ? emergency : { ...emergency, ...NO_POSITION },
+    ),
+    alerts,
+  };
 }

@@ -24,15 +24,17 @@ export async function readEmergencySummaries(
   emergencies: VisibleQuery<'emergency'>,
   limit: number | null = null,
 ): Promise<EmergencySummary[]> {
-  // The limit applies before the join, so that only the timelines of one page are decompressed.
   const { rows } = await sql<EmergencySummary>`
     SELECT id, kind, state, subject_name, opened_at, closed_at, outcome, superseded_by_id, ${IS_DRILL} AS drill,
-      entry #>> '{people,0,name}' AS acknowledged_by_name,
-      CASE WHEN entry IS NOT NULL
-        THEN greatest(0, extract(epoch FROM (entry ->> 'at')::timestamptz - opened_at) * 1000)::bigint
+      entry.people #>> '{0,name}' AS acknowledged_by_name,
+      CASE WHEN entry.at IS NOT NULL
+        THEN greatest(0, extract(epoch FROM entry.at - opened_at) * 1000)::bigint
       END AS time_to_acknowledge_ms
-    FROM (SELECT * FROM ${emergencies.selectAll()} AS emergencies ORDER BY opened_at DESC, id DESC LIMIT ${limit}) AS emergencies,
-      jsonb_path_query_first(timeline::jsonb, '$[*] ? (@.event == "acknowledged")') AS entry
+    FROM (SELECT * FROM ${emergencies.selectAll()} AS emergencies ORDER BY opened_at DESC, id DESC LIMIT ${limit}) AS emergencies
+    LEFT JOIN LATERAL (
+      SELECT at, people FROM timeline_entries WHERE emergency_id = emergencies.id AND event = 'acknowledged'
+      ORDER BY received_at, revision LIMIT 1
+    ) AS entry ON true
     ORDER BY opened_at DESC, id DESC`.execute(db);
   return rows;
 }

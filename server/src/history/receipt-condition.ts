@@ -17,7 +17,10 @@ export function buildReceiptCondition({
   userId,
 }: Pick<Viewer, 'orgId' | 'userId'>): RawBuilder<SqlBool> {
   const concernsOwnEmergency = sql`receipts.record_id IN (
-    WITH own AS (SELECT id, ref_id FROM emergencies WHERE org_id = ${orgId} AND subject_id = ${userId})
+    WITH own AS (
+      SELECT id, coalesce((cause ->> 'refId')::uuid, ref_id) AS ref_id
+      FROM emergencies LEFT JOIN jsonb_array_elements(causes) AS cause ON true
+      WHERE org_id = ${orgId} AND subject_id = ${userId})
     SELECT id FROM own
     UNION ALL
     SELECT alerts.id FROM own JOIN alerts ON alerts.ref_id = own.ref_id AND alerts.emergency_id = own.id)`;

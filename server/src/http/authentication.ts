@@ -6,9 +6,13 @@ import type { Engine } from '../engine/engine';
 
 const BEARER_PREFIX = /^Bearer +/i;
 
-export function verifyBearerToken(engine: Engine, request: FastifyRequest): Promise<Claims> {
+export function getBearerToken(request: FastifyRequest): string {
   const header = request.headers.authorization ?? '';
-  return engine.tokens.verify(BEARER_PREFIX.test(header) ? header.replace(BEARER_PREFIX, '') : '');
+  return BEARER_PREFIX.test(header) ? header.replace(BEARER_PREFIX, '') : '';
+}
+
+export function verifyBearerToken(engine: Engine, request: FastifyRequest): Promise<Claims> {
+  return engine.tokens.verify(getBearerToken(request));
 }
 
 /** Checks the token, the session and the role against the database. */

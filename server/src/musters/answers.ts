@@ -3,8 +3,9 @@ import { musterCommands } from '@safety/core/musters/commands';
 import { hasOpenHelpCall } from '@safety/core/musters/records';
 import { Problem } from '@safety/core/problem';
 import { managesAnyTeam, type Viewer } from '@safety/core/viewer';
-import { readEnteredPin, verifyPin, type EnteredPin } from '../emergencies/pins/verification';
-import { preloadRouting } from '../emergencies/routing';
+import { saveFrozenCopy } from '../emergencies/coerced-actions';
+import { isFrozen } from '../emergencies/duress';
+import { readPinEntry, requirePin, type PinEntry } from '../emergencies/pins/verification';
 import { toPerson } from '../emergencies/timeline';
 import type { Engine } from '../engine/engine';
 import {
@@ -35,12 +36,11 @@ function preloadAnswers(
   const markedIds = inputs.flatMap(({ viewer, params }) =>
     params.userId === viewer.userId ? [] : [params.userId],
   );
-  const callerIds = inputs.flatMap(({ params, body }) => (body.answer === 'help' ? [params.userId] : []));
+
   return Promise.all([
     loadMemberships(tx, keys),
     tx.getMany('request', requestIds),
     tx.getMany('user', markedIds),
-    callerIds.length > 0 && preloadRouting(tx, callerIds),
   ]);
 }
 
@@ -58,13 +58,16 @@ async function recordAnswer(
     viewer,
     params,
     body: input,
-    prepared: pin,
+    prepared: pinEntry = {},
     recordId: responseId,
     issuedAt,
-  }: CommandCall<AnswerParams, AnswerInput, EnteredPin>,
+  }: CommandCall<AnswerParams, AnswerInput, PinEntry | undefined>,
 ): Promise<void> {
   const { id: requestId, userId } = params;
   const request = await tx.require('request', requestId);
+  const pinOccasion = { at: issuedAt, refId: requestId };
+  // First, so that the duress PIN raises its alarm whatever else is wrong with the answer.
+  if (pinEntry.pin !== undefined) await requirePin(tx, viewer, pinEntry, pinOccasion);
   const rosterTeamIds = await getRosterTeamIds(tx, { requestId, userId });
   assertCanAnswer(viewer, userId, rosterTeamIds);
   // A call for help is never refused over its assembly point; an unlisted one is dropped.
@@ -82,13 +85,13 @@ async function recordAnswer(
   const endsHelpCall = response.answer === 'ok' && hasOpenHelpCall(response);
   if (response.history.length > MAX_HISTORY_LENGTH && !opensHelpCall && !endsHelpCall)
     throw new Problem('conflict', `A request takes ${MAX_HISTORY_LENGTH} answers from one person at most.`);
-  const needsPinCheck = isOwn && (endsHelpCall || pin !== undefined);
-  const isDuress = needsPinCheck && (await verifyPin(tx, userId, pin)).isDuress;
+  if (endsHelpCall && pinEntry.pin === undefined) await requirePin(tx, viewer, pinEntry, pinOccasion);
 
-  tx.upsert('response', response);
+  if (endsHelpCall && !isOwn && (await isFrozen(tx, viewer.userId)))
+    await saveFrozenCopy(tx, viewer.userId, 'response', response);
+  else tx.upsert('response', response);
   if (opensHelpCall) await openHelpCall(tx, request, response);
-  if (endsHelpCall || isDuress)
-    await endHelpCall(tx, request, response, { by: author, at: issuedAt, isDuress });
+  if (endsHelpCall) await endHelpCall(tx, request, response, { by: author, at: issuedAt });
 }
 
 export const answerRequest = handleCommand(musterCommands.answerRequest, {
@@ -98,7 +101,7 @@ export const answerRequest = handleCommand(musterCommands.answerRequest, {
 
 export function createAnswerWithPinHandler(engine: Engine): CommandHandler {
   return handleCommand(musterCommands.answerWithPin, {
-    prepare: (input) => readEnteredPin(engine, input),
+    prepare: (input) => readPinEntry(engine, input),
     run: recordAnswer,
   });
 }

@@ -3,7 +3,7 @@ import type { FeatureFactory } from '../engine/feature';
 import { answerRequest, createAnswerWithPinHandler } from './answers';
 import { musterDataRules } from './data-rules';
 import { addressFormerMembers, followRenames } from './follow-users';
-import { followHelpEmergency } from './help-calls';
+import { helpCallObservers } from './help-calls';
 import { sendIncidentCheckIn, sendRequest } from './send-requests';
 import { createAnswerTextCommand, requestComposer } from './texts';
 import { updateRequest } from './update-request';
@@ -25,7 +25,7 @@ export const createMustersFeature: FeatureFactory = (engine) => ({
     createAnswerWithPinHandler(engine),
   ],
   observers: [
-    followHelpEmergency,
+    ...helpCallObservers,
     followOwner('response'),
     followRenames,
     addressFormerMembers,

@@ -1,8 +1,7 @@
-import { getEmergencyProgress, type Person } from '@safety/core/emergencies/records';
 import { getResponseId, type TeamRequest, type TeamResponse } from '@safety/core/musters/records';
-import { followEmergency } from '../emergencies/follow-emergency';
-import { closeEmergency, openEmergency } from '../emergencies/lifecycle';
-import { raiseDuress } from '../emergencies/pins/duress';
+import { followCauses } from '../emergencies/follow-causes';
+import { endCause, type Act } from '../emergencies/handling';
+import { openCauses } from '../emergencies/open-causes';
 import type { Transaction } from '../engine/writes/transaction';
 
 export async function openHelpCall(
@@ -10,41 +9,37 @@ export async function openHelpCall(
   request: TeamRequest,
   response: TeamResponse,
 ): Promise<void> {
-  const emergency = await openEmergency(tx, {
-    kind: 'help',
-    refId: request.id,
-    subjectId: response.userId,
-    openedAt: response.at,
-    requesterId: request.createdBy,
-    task: request.message,
-    drill: request.drill,
-  });
-  tx.update('response', { ...response, progress: getEmergencyProgress(emergency) });
+  await openCauses(tx, [
+    {
+      kind: 'help',
+      refId: request.id,
+      subjectId: response.userId,
+      openedAt: response.at,
+      requesterId: request.createdBy,
+      task: request.message,
+      drill: request.drill,
+    },
+  ]);
 }
 
 export async function endHelpCall(
   tx: Transaction,
   request: TeamRequest,
   { progress, reason }: TeamResponse,
-  { by, at, isDuress }: { by: Person; at: string; isDuress: boolean },
+  { by, at }: Act,
 ): Promise<void> {
-  const emergency = progress ? await tx.require('emergency', progress.emergencyId) : undefined;
-  if (isDuress) {
-    await raiseDuress(tx, { subject: by, at, refId: request.id, endedEmergency: emergency });
-  } else if (emergency) {
-    closeEmergency(tx, emergency, {
-      by,
-      at,
-      outcome: request.drill ? 'drill' : 'safe',
-      note: reason ?? undefined,
-    });
-  }
+  if (!progress) return;
+  const emergency = await tx.require('emergency', progress.emergencyId);
+  await endCause(tx, emergency, progress.causeId, {
+    by,
+    at,
+    outcome: request.drill ? 'drill' : 'safe',
+    note: reason ?? undefined,
+  });
 }
 
-export const followHelpEmergency = followEmergency(
-  'help',
-  'response',
-  (tx, response, emergency) =>
-    tx.update('response', { ...response, progress: getEmergencyProgress(emergency) }),
-  ({ refId, subjectId }) => getResponseId(refId, subjectId),
-);
+export const helpCallObservers = followCauses({
+  kind: 'help',
+  type: 'response',
+  getSourceId: ({ refId }, { subjectId }) => getResponseId(refId, subjectId),
+});

@@ -1,6 +1,6 @@
-import type { Person } from '@safety/core/emergencies/records';
-import type { TeamRequest } from '@safety/core/musters/records';
 import { randomUUID } from 'node:crypto';
+import type { Person } from '@safety/core/emergencies/causes';
+import type { TeamRequest } from '@safety/core/musters/records';
 import { prepareStatement } from '../database/connection';
 import type { BatchCache, Transaction } from '../engine/writes/transaction';
 

@@ -1,4 +1,4 @@
-import type { Person } from '@safety/core/emergencies/records';
+import type { Person } from '@safety/core/emergencies/causes';
 import { musterCommands } from '@safety/core/musters/commands';
 import { createRequest, type NewRequest } from '@safety/core/musters/requests';
 import { Problem } from '@safety/core/problem';

@@ -21,6 +21,13 @@ const READ_VISIBLE_PRESENCE = prepareStatement<Presence>(`
     LATERAL (SELECT * FROM presence WHERE org_id = $1 AND user_id = users.id LIMIT 1) AS presence`);
 
 /** The viewer's own presence, and that of the members of the teams that they manage. */
-export function readVisiblePresence(connection: Connection, viewer: Viewer): Promise<Presence[]> {
-  return connection.execute(READ_VISIBLE_PRESENCE, [viewer.orgId, viewer.userId, viewer.managedTeamIds]);
+export async function readVisiblePresence(
+  connection: Connection,
+  { orgId, userId, managedTeamIds, frozenView }: Viewer,
+): Promise<Presence[]> {
+  const rows = await connection.execute(READ_VISIBLE_PRESENCE, [orgId, userId, managedTeamIds]);
+  if (!frozenView) return rows;
+  const isWithheld = (row: Presence): boolean =>
+    row.userId !== userId && (row.lastLocation?.at ?? '') >= frozenView.frozenAt;
+  return rows.map((row) => (isWithheld(row) ? { ...row, lastLocation: null } : row));
 }

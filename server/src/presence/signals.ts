@@ -25,6 +25,8 @@ const READ_CHANGED_PRESENCE = prepareStatement<Presence & { orgId: string; subsc
   WITH subscribers AS MATERIALIZED (
     SELECT org_id, user_id, ARRAY(
       SELECT id FROM teams WHERE org_id = subscriptions.org_id AND subscriptions.user_id = ANY(manager_ids)
+        AND NOT EXISTS (
+          SELECT FROM frozen_views WHERE org_id = subscriptions.org_id AND id = subscriptions.user_id AND frozen_at IS NOT NULL)
     ) AS managed_team_ids
     FROM presence_subscriptions AS subscriptions WHERE org_id = ANY($1) AND expires_at > $2
   )

@@ -8,6 +8,7 @@ declare module '../database/tables' {
       accuracyM: number | null;
       positionAt: string | null;
       batteryLevel: number | null;
+      batteryAt: string | null;
       hasBackgroundLocation: boolean | null;
       hasNotifications: boolean | null;
       lastContactAt: string;

@@ -13,6 +13,13 @@ export interface PresenceUpdate extends StatusReport {
 
 export type WritePresence = (orgId: string, update: PresenceUpdate) => Promise<void>;
 
+declare module '../engine/feature' {
+  interface Feature {
+    /** Receives each report from a person who has an open emergency, before the report is answered. */
+    followPresence?: WritePresence;
+  }
+}
+
 const HAS_NEWER_FIX_SQL = "excluded.position_at >= coalesce(stored.position_at, '-infinity')";
 
 const NEWEST_FIX_ASSIGNMENTS_SQL = ['lat', 'lng', 'accuracy_m', 'position_at']
@@ -28,23 +35,27 @@ const IS_WORTH_SIGNAL_SQL = `${HAS_NEWER_FIX_SQL}
   OR stored.last_contact_at < excluded.last_contact_at - interval '10 minutes'`;
 
 // Every statement that waits for presence rows locks them in user_id order, which rules out deadlocks.
-const UPSERT_PRESENCE = prepareStatement(`
+const UPSERT_PRESENCE = prepareStatement<{ userId: string; hasEmergency: boolean | null }>(`
   INSERT INTO presence AS stored (org_id, user_id, lat, lng, accuracy_m, position_at,
-    battery_level, has_background_location, has_notifications, last_contact_at)
+    battery_level, has_background_location, has_notifications, last_contact_at, battery_at)
   SELECT $1, input."userId", fix.lat, fix.lng, fix."accuracyM", fix.at,
-    input."batteryLevel", input."hasBackgroundLocation", input."hasNotifications", $2
+    input."batteryLevel", input."hasBackgroundLocation", input."hasNotifications", $2,
+    CASE WHEN input."batteryLevel" IS NOT NULL THEN $2::timestamptz END
   FROM json_to_recordset($3) AS input("userId" uuid, location json,
       "batteryLevel" float8, "hasBackgroundLocation" boolean, "hasNotifications" boolean)
     CROSS JOIN LATERAL (SELECT off_duty FROM users WHERE org_id = $1 AND id = input."userId" LIMIT 1) AS users
     LEFT JOIN LATERAL json_to_record(input.location)
-      AS fix(lat float8, lng float8, "accuracyM" float8, at timestamptz) ON NOT users.off_duty
+      AS fix(lat float8, lng float8, "accuracyM" float8, at timestamptz) ON NOT users.off_duty OR (SELECT true FROM watched_users WHERE org_id = $1 AND user_id = input."userId" LIMIT 1)
   ORDER BY input."userId"
   ON CONFLICT (org_id, user_id) DO UPDATE SET ${NEWEST_FIX_ASSIGNMENTS_SQL},
     battery_level = coalesce(excluded.battery_level, stored.battery_level),
+    battery_at = coalesce(excluded.battery_at, stored.battery_at),
     has_background_location = coalesce(excluded.has_background_location, stored.has_background_location),
     has_notifications = coalesce(excluded.has_notifications, stored.has_notifications),
     last_contact_at = greatest(excluded.last_contact_at, stored.last_contact_at),
-    change_xid = CASE WHEN ${IS_WORTH_SIGNAL_SQL} THEN excluded.change_xid ELSE stored.change_xid END`);
+    change_xid = CASE WHEN ${IS_WORTH_SIGNAL_SQL} THEN excluded.change_xid ELSE stored.change_xid END
+  RETURNING user_id AS "userId",
+    (SELECT true FROM watched_users WHERE org_id = $1 AND user_id = stored.user_id AND has_emergency LIMIT 1) AS "hasEmergency"`);
 
 /** One update per user, because an upsert cannot change a row twice. */
 function mergeUpdates(updates: PresenceUpdate[]): PresenceUpdate[] {
@@ -59,9 +70,19 @@ function mergeUpdates(updates: PresenceUpdate[]): PresenceUpdate[] {
 }
 
 /** Concurrent updates share one statement, outside the organization's lock. Each resolves once committed. */
-export function createPresenceWriter({ database, clock }: Engine): WritePresence {
-  return createCoalescer(async (orgId, updates: PresenceUpdate[]) => {
+export function createPresenceWriter({ database, clock, features }: Engine): WritePresence {
+  const storeUpdate = createCoalescer(async (orgId, updates: PresenceUpdate[]) => {
     const values = [orgId, toTimestamp(clock.getTime()), JSON.stringify(mergeUpdates(updates))];
-    await database.runInOrgScope(orgId, (connection) => connection.execute(UPSERT_PRESENCE, values));
+    const rows = await database.runInOrgScope(orgId, (connection) =>
+      connection.execute(UPSERT_PRESENCE, values),
+    );
+    return rows.filter(({ hasEmergency }) => hasEmergency).map(({ userId }) => userId);
   });
+
+  return async (orgId, update) => {
+    const subjectIds = await storeUpdate(orgId, update);
+    if (!subjectIds.includes(update.userId) || (!update.location && update.batteryLevel === undefined))
+      return;
+    for (const { followPresence } of features) await followPresence?.(orgId, update);
+  };
 }

@@ -1,67 +1,43 @@
-import { getEmergencyProgress, type Emergency } from '@safety/core/emergencies/records';
-import { Problem } from '@safety/core/problem';
+import type { Cause } from '@safety/core/emergencies/causes';
+import type { Emergency } from '@safety/core/emergencies/records';
 import { sosCommands, toSosPositionFields } from '@safety/core/sos/commands';
 import { applySosEvent, type SosEvent } from '@safety/core/sos/machine';
+import type { Sos } from '@safety/core/sos/records';
 import { followOwner } from '../accounts/personal-records';
-import { followEmergency } from '../emergencies/follow-emergency';
-import { acknowledgeEmergency, closeEmergency } from '../emergencies/lifecycle';
-import { raiseDuress } from '../emergencies/pins/duress';
-import { readEnteredPin, verifyPin } from '../emergencies/pins/verification';
-import { preloadRouting } from '../emergencies/routing';
-import { toPerson } from '../emergencies/timeline';
-import type { Engine } from '../engine/engine';
+import { followCauses } from '../emergencies/follow-causes';
 import type { FeatureFactory } from '../engine/feature';
-import { handleCommand, type CommandHandler } from '../engine/writes/handlers';
+import { handleCommand } from '../engine/writes/handlers';
 import { sosDataRules } from './data-rules';
-import { getSosEmergency, raiseSos } from './raise-sos';
+import { raiseSos } from './raise-sos';
 import { createSosTextCommand } from './text-command';
+import { createUpdateSosHandler } from './update-sos';
 
 const raiseSosHandler = handleCommand(sosCommands.raiseSos, {
   preload: (tx, inputs) =>
-    preloadRouting(
-      tx,
+    tx.getMany(
+      'user',
       inputs.map(({ viewer }) => viewer.userId),
     ),
   run: (tx, { viewer, params, body, issuedAt }) =>
     raiseSos(tx, { id: params.id, userId: viewer.userId, input: body, issuedAt }),
 });
 
-const createUpdateSosHandler = (engine: Engine): CommandHandler =>
-  handleCommand(sosCommands.updateSos, {
-    prepare: (input) => readEnteredPin(engine, input),
-    async run(tx, { viewer, params, body, prepared: pin, issuedAt: at }) {
-      const sos = await tx.requireVisible(viewer, 'sos', params.id);
-      const emergency = await getSosEmergency(tx, sos);
-      const person = toPerson(viewer);
-      const isOwn = sos.userId === viewer.userId;
-      if (body.action === 'acknowledge') {
-        if (isOwn) throw new Problem('forbidden', 'You cannot acknowledge your own SOS.');
-        await acknowledgeEmergency(tx, emergency, person, at);
-      } else if (isOwn && (await verifyPin(tx, viewer.userId, pin)).isDuress) {
-        await raiseDuress(tx, { subject: person, at, refId: sos.id, endedEmergency: emergency });
-      } else {
-        const realOutcome = isOwn ? 'safe' : 'assisted';
-        closeEmergency(tx, emergency, { by: person, at, outcome: sos.drill ? 'drill' : realOutcome });
-      }
-    },
-  });
-
-function toSosEvent({ closedAt, acknowledgement }: Emergency): SosEvent {
-  if (closedAt) return { type: 'resolve', at: closedAt };
-  return acknowledgement ? { type: 'acknowledge', userId: acknowledgement.userId } : { type: 'resume' };
+function toSosEvent({ endedAt, acknowledgedBy }: Cause): SosEvent {
+  if (endedAt) return { type: 'resolve', at: endedAt };
+  return acknowledgedBy ? { type: 'acknowledge', userId: acknowledgedBy.userId } : { type: 'resume' };
 }
 
-const followSosEmergency = followEmergency('sos', 'sos', (tx, sos, emergency) => {
-  tx.update('sos', {
-    ...applySosEvent(sos, toSosEvent(emergency)),
-    ...toSosPositionFields(emergency.position),
-    progress: getEmergencyProgress(emergency),
-  });
-});
+/** A resolved SOS takes no further position, which would show that the emergency goes on, but is erased with it. */
+function applyCause(sos: Sos, cause: Cause, { position }: Emergency): Sos {
+  return {
+    ...applySosEvent(sos, toSosEvent(cause)),
+    ...((!sos.resolvedAt || !position) && toSosPositionFields(position)),
+  };
+}
 
 export const createSosFeature: FeatureFactory = (engine) => ({
   ...sosDataRules,
   textCommands: [createSosTextCommand(engine)],
   commands: [raiseSosHandler, createUpdateSosHandler(engine)],
-  observers: [followSosEmergency, followOwner('sos')],
+  observers: [...followCauses({ kind: 'sos', type: 'sos', applyCause }), followOwner('sos')],
 });

@@ -6,7 +6,7 @@ import type { MessageComposer } from '../channels/message-composer';
 import { enqueueMessages } from '../channels/personal-channel';
 import { handleDeadlines } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
-import { isExpired, markMissed } from './missed-timers';
+import { isExpired, raiseMissedTimers } from './missed-timers';
 import { saveTimer } from './save-timer';
 
 function getPromptKind({ dueAt }: SafetyTimer, now: number): keyof typeof timerPushKinds {
@@ -49,7 +49,7 @@ export const timerPromptComposer: MessageComposer = {
 export const timerDeadlines = handleDeadlines('safetyTimer', {
   async run(tx, timers) {
     const [expiredTimers, otherTimers] = partition(timers, (timer) => isExpired(tx, timer));
-    await markMissed(tx, expiredTimers);
+    await raiseMissedTimers(tx, expiredTimers);
     await promptOwners(tx, otherTimers);
   },
 });

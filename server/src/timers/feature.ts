@@ -1,20 +1,19 @@
 import { Problem } from '@safety/core/problem';
-import { applyTimerUpdate, timerCommands } from '@safety/core/timers/commands';
+import { applyTimerUpdate, timerCommands, type TimerUpdate } from '@safety/core/timers/commands';
 import { createTimer } from '@safety/core/timers/machine';
 import type { SafetyTimer } from '@safety/core/timers/records';
 import { MAX_EXTENSIONS } from '@safety/core/timers/schedule';
 import { followOwner } from '../accounts/personal-records';
-import { followEmergency } from '../emergencies/follow-emergency';
-import { closeEmergency } from '../emergencies/lifecycle';
-import { raiseDuress } from '../emergencies/pins/duress';
-import { readEnteredPin, verifyPin } from '../emergencies/pins/verification';
+import { endCause } from '../emergencies/handling';
+import { readPinEntry, requirePin } from '../emergencies/pins/verification';
 import { toPerson } from '../emergencies/timeline';
 import type { Engine } from '../engine/engine';
 import type { FeatureFactory } from '../engine/feature';
 import { handleCommand, type CommandHandler } from '../engine/writes/handlers';
+import type { ReadTransaction } from '../engine/writes/transaction';
 import { timerDataRules } from './data-rules';
 import { timerDeadlines, timerPromptComposer } from './deadlines';
-import { applyEmergency } from './missed-timers';
+import { missedTimerObservers } from './missed-timers';
 import { saveTimer } from './save-timer';
 
 const startTimer = handleCommand(timerCommands.startTimer, {
@@ -37,33 +36,52 @@ const startTimer = handleCommand(timerCommands.startTimer, {
 
 const createUpdateTimerHandler = (engine: Engine): CommandHandler =>
   handleCommand(timerCommands.updateTimer, {
-    prepare: (input) => readEnteredPin(engine, input),
+    prepare: (input) => readPinEntry(engine, input),
     preload: (tx, inputs) =>
       tx.getMany(
         'pinSet',
         inputs.map(({ viewer }) => viewer.userId),
       ),
-    async run(tx, { viewer, params, body, prepared: pin, issuedAt: at }) {
+    async run(tx, { viewer, params, body, prepared: pinEntry, issuedAt: at }) {
       const timer = await tx.requireVisible(viewer, 'safetyTimer', params.id);
       if (timer.userId !== viewer.userId)
         throw new Problem('forbidden', 'This timer belongs to someone else.');
-      const emergency = timer.progress?.isOpen
-        ? await tx.require('emergency', timer.progress.emergencyId)
-        : undefined;
+      if (!(await isExtensionFromBeforePins(tx, timer, body, at)))
+        await requirePin(tx, viewer, pinEntry, { at, refId: timer.id, task: timer.task });
+
       const updated = applyTimerUpdate(timer, body, at, tx.timestamp);
-      const endedEmergency = updated?.state === 'running' || updated?.endedAt ? emergency : undefined;
-      const needsPin = body.action !== 'extend' || endedEmergency !== undefined || pin !== undefined;
-      const isDuress = needsPin && (await verifyPin(tx, viewer.userId, pin)).isDuress;
+      // A write that was queued while staff ended the timer is no fault of its author, whom an alert has told.
+      if (
+        !updated &&
+        timer.progress?.closedByName &&
+        (body.intervalNumber !== undefined || at < tx.timestamp)
+      )
+        return;
+      if (!updated) throw createUpdateConflict(timer);
+      saveTimer(tx, updated);
 
-      // An update with a PIN is never refused from here on: a refusal could not raise the duress alarm.
-      if (updated) saveTimer(tx, updated);
-      else if (pin === undefined) throw createUpdateConflict(timer);
-
-      const subject = toPerson(viewer);
-      if (isDuress) await raiseDuress(tx, { subject, at, refId: timer.id, task: timer.task, endedEmergency });
-      else if (endedEmergency) closeEmergency(tx, endedEmergency, { by: subject, at, outcome: 'safe' });
+      const { progress } = timer;
+      if (progress?.isOpen && (updated.state === 'running' || updated.endedAt))
+        await endCause(tx, await tx.require('emergency', progress.emergencyId), progress.causeId, {
+          by: toPerson(viewer),
+          at,
+          outcome: 'safe',
+        });
     },
   });
+
+/** An extension that was queued before a PIN was required cannot carry one. */
+async function isExtensionFromBeforePins(
+  tx: ReadTransaction,
+  timer: SafetyTimer,
+  update: TimerUpdate,
+  at: string,
+): Promise<boolean> {
+  if (update.action !== 'extend' || update.pin || update.sealedPin) return false;
+  const requiredSince = (await tx.get('pinSet', timer.userId))?.secret?.requiredSince ?? '';
+  // The caller chooses `at`, but not when the interval began.
+  return at < requiredSince && (timer.lastCheckInAt ?? timer.startedAt) < requiredSince;
+}
 
 function createUpdateConflict({ endedAt }: SafetyTimer): Problem {
   return new Problem(
@@ -72,14 +90,10 @@ function createUpdateConflict({ endedAt }: SafetyTimer): Problem {
   );
 }
 
-const followTimerEmergency = followEmergency('timer', 'safetyTimer', (tx, timer, emergency) =>
-  saveTimer(tx, applyEmergency(timer, emergency)),
-);
-
 export const createTimersFeature: FeatureFactory = (engine) => ({
   ...timerDataRules,
   messageComposers: [timerPromptComposer],
   commands: [startTimer, createUpdateTimerHandler(engine)],
-  observers: [followTimerEmergency, followOwner('safetyTimer')],
+  observers: [...missedTimerObservers, followOwner('safetyTimer')],
   deadlines: [timerDeadlines],
 });

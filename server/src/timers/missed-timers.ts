@@ -1,52 +1,76 @@
-import { getEmergencyProgress, type Emergency } from '@safety/core/emergencies/records';
+import type { Cause } from '@safety/core/emergencies/causes';
+import type { Emergency } from '@safety/core/emergencies/records';
 import { toTimestamp } from '@safety/core/time';
-import { applyTimerEvent } from '@safety/core/timers/machine';
+import { applyTimerEvent, type TimerEvent } from '@safety/core/timers/machine';
 import type { SafetyTimer } from '@safety/core/timers/records';
 import { getTimerSchedule } from '@safety/core/timers/schedule';
-import { openEmergency } from '../emergencies/lifecycle';
-import { readLastKnownStates } from '../emergencies/positions';
-import { preloadRouting } from '../emergencies/routing';
-import type { Transaction } from '../engine/writes/transaction';
-import { saveTimer } from './save-timer';
+import { compact } from 'es-toolkit';
+import { raiseAlert } from '../alerts/raise-alert';
+import { followCauses } from '../emergencies/follow-causes';
+import { openCauses } from '../emergencies/open-causes';
+import { observeRecords } from '../engine/writes/handlers';
+import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
+import { scheduleTimer } from './save-timer';
 
-export function isExpired(tx: Transaction, timer: SafetyTimer): boolean {
+export function isExpired(tx: ReadTransaction, timer: SafetyTimer): boolean {
   return getTimerSchedule(timer).missedTime <= tx.now;
 }
 
-/** Returns the timer in the state that its emergency has reached. */
-export function applyEmergency(timer: SafetyTimer, emergency: Emergency): SafetyTimer {
-  const { openedAt, recipients, acknowledgement, closedAt } = emergency;
-  let updated: SafetyTimer = {
-    ...(applyTimerEvent(timer, { type: 'miss', at: openedAt }) ?? timer),
-    progress: getEmergencyProgress(emergency),
-    teamAlertedAt: recipients[0]?.alertedAt ?? null,
-    acknowledgedBy: acknowledgement?.userId ?? null,
-  };
-  const escalatedAt = recipients.find(({ group }) => group !== 'teamManagers')?.alertedAt;
-  if (escalatedAt) updated = applyTimerEvent(updated, { type: 'escalate', at: escalatedAt }) ?? updated;
-  if (closedAt) updated = applyTimerEvent(updated, { type: 'cancel', at: closedAt }) ?? updated;
-  return updated;
+/** Opens a cause for each timer. `missedTimerObservers` then mark the timers as missed, in the same transaction. */
+export async function raiseMissedTimers(tx: Transaction, timers: SafetyTimer[]): Promise<void> {
+  await openCauses(
+    tx,
+    timers.map((timer) => ({
+      kind: 'timer',
+      refId: timer.id,
+      subjectId: timer.userId,
+      task: timer.task,
+      openedAt: toTimestamp(getTimerSchedule(timer).missedTime),
+    })),
+  );
 }
 
-export async function markMissed(tx: Transaction, timers: SafetyTimer[]): Promise<void> {
-  if (timers.length === 0) return;
-  const subjectIds = timers.map(({ userId }) => userId);
-  const [lastKnownStates] = await Promise.all([
-    readLastKnownStates(tx, subjectIds),
-    preloadRouting(tx, subjectIds),
+function listTimerEvents(
+  timer: SafetyTimer,
+  { openedAt, endedAt, stepIndex }: Cause,
+  { endsTimer }: Emergency,
+  now: string,
+): TimerEvent[] {
+  // The owner's own check-in has already changed the timer, so an open one was closed by staff.
+  if (endedAt)
+    return (endsTimer ?? !timer.repeats) ? [{ type: 'cancel', at: endedAt }] : [{ type: 'resume', at: now }];
+  return compact<TimerEvent | false>([
+    timer.state === 'running' && { type: 'miss', at: openedAt },
+    stepIndex > 0 && { type: 'escalate', at: now },
   ]);
-  await tx.stageEach(timers, async (timer) => {
-    const { id: refId, userId: subjectId, task } = timer;
-    const openedAt = toTimestamp(getTimerSchedule(timer).missedTime);
-    const emergency = await openEmergency(tx, {
-      kind: 'timer',
-      refId,
-      subjectId,
-      openedAt,
-      task,
-      position: null,
-      ...lastKnownStates.get(subjectId),
-    });
-    saveTimer(tx, applyEmergency(timer, emergency));
-  });
 }
+
+function applyCause(timer: SafetyTimer, cause: Cause, emergency: Emergency, now: string): SafetyTimer {
+  let updated: SafetyTimer = {
+    ...timer,
+    teamAlertedAt: timer.teamAlertedAt ?? (cause.alertedUserIds.length > 0 ? now : null),
+    acknowledgedBy: cause.acknowledgedBy?.userId ?? null,
+  };
+  for (const event of listTimerEvents(timer, cause, emergency, now))
+    updated = applyTimerEvent(updated, event) ?? updated;
+  return scheduleTimer(updated, Date.parse(now));
+}
+
+/** Nobody stops being watched without being told. */
+const alertOwnersOfEndedTimers = observeRecords('safetyTimer', (tx, changes) => {
+  for (const { previous, current: timer } of changes) {
+    const closedByName = timer?.progress?.closedByName;
+    if (closedByName && timer.endedAt && !previous?.endedAt)
+      raiseAlert(tx, {
+        recipientId: timer.userId,
+        kind: 'timer_ended',
+        refId: timer.id,
+        details: { closedByName },
+      });
+  }
+});
+
+export const missedTimerObservers = [
+  ...followCauses({ kind: 'timer', type: 'safetyTimer', applyCause }),
+  alertOwnersOfEndedTimers,
+];

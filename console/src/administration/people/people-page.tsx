@@ -6,6 +6,7 @@ import { Users } from 'lucide-react';
 import { useMemo, type ReactNode } from 'react';
 import { Link } from 'react-router';
 import { ROLE_LABELS, ROLE_OPTIONS } from '../../accounts/roles';
+import { PhoneNumberText } from '../../emergencies/call-link';
 import { Annunciator } from '../../ui/annunciator';
 import { AddButton } from '../../ui/buttons';
 import { summarizeNames } from '../../ui/format';
@@ -57,7 +58,7 @@ const COLUMNS: Column<PersonRow>[] = [
     getSortKey: ({ teamNames }) => teamNames.join(),
     renderCell: ({ teamNames }) => summarizeNames(teamNames) || '–',
   },
-  { header: 'Phone', renderCell: ({ user }) => <Text textWrap="nowrap">{user.phone ?? '–'}</Text> },
+  { header: 'Phone', renderCell: ({ user }) => <PhoneNumberText user={user} /> },
   {
     header: 'Status',
     width: 120,

@@ -7,9 +7,13 @@ import { useMutation } from '@tanstack/react-query';
 import { Hourglass, Siren } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { v4 as createUuid } from 'uuid';
+import { OwnPinInput, useHasPins } from '../../emergencies/pin-input';
 import { Annunciator } from '../../ui/annunciator';
 import { confirmAction } from '../../ui/confirm';
 import { notifyError, notifySuccess } from '../../ui/feedback';
+import { FormDialog } from '../../ui/form';
+import { useEditor, type EditorProps } from '../../ui/use-editor';
+import { useSchemaForm } from '../../ui/use-schema-form';
 
 function useOwnOpenDrill(): Sos | undefined {
   const user = useUser();
@@ -30,7 +34,26 @@ function DrillStatus({ drill: { progress } }: { drill: Sos }): ReactNode {
   return <Annunciator tone="caution" icon={Hourglass} label={`${alertedCount} alerted, no answer yet`} />;
 }
 
+function EndDrillDialog({ id, onClose }: EditorProps): ReactNode {
+  const session = useSession();
+  const form = useSchemaForm({
+    schema: sosCommands.updateSos.body,
+    initialValues: { pin: '' },
+    toInput: ({ pin }) => ({ action: 'resolve', pin }),
+    submit: (body) => session.executeCommand(sosCommands.updateSos, { params: { id }, body }),
+    successMessage: 'Drill ended.',
+    onSuccess: onClose,
+  });
+  return (
+    <FormDialog title="End the drill" form={form} submitLabel="End drill" onClose={onClose}>
+      <OwnPinInput data-autofocus {...form.fields.getInputProps('pin')} />
+    </FormDialog>
+  );
+}
+
 export function DrillControls(): ReactNode {
+  const hasPins = useHasPins();
+  const pinDialog = useEditor();
   const session = useSession();
   const drill = useOwnOpenDrill();
   const ending = useMutation({
@@ -64,9 +87,15 @@ export function DrillControls(): ReactNode {
       <div role="status">
         <DrillStatus drill={drill} />
       </div>
-      <Button variant="default" loading={ending.isPending} onClick={() => ending.mutate(drill.id)}>
-        End drill
+      <Button
+        variant="default"
+        loading={ending.isPending}
+        onClick={() => (hasPins ? pinDialog.openExisting(drill.id) : ending.mutate(drill.id))}
+      >
+        {' '}
+        End drill{' '}
       </Button>
+      {pinDialog.props && <EndDrillDialog {...pinDialog.props} />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
 import { Text } from '@mantine/core';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import { formatEmergencyTitle } from '@safety/core/emergencies/alert-kinds';
@@ -9,7 +10,7 @@ import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { getEmergencyPath } from '../../shell/paths';
 import { t } from '../../ui/format';
-import { formatHandlingStatus, KIND_ICONS } from '../emergency-labels';
+import { KIND_ICONS } from '../emergency-labels';
 import classes from './alarm.module.css';
 
 interface EmergencyBannerProps {
@@ -34,7 +35,7 @@ export function EmergencyBanner({ emergency, openCount }: EmergencyBannerProps):
           </Text>
           <Text size="sm">
             {joinParts([
-              formatHandlingStatus(emergency),
+              formatEmergencyStatus(emergency, t),
               openCount > 1 && t(handlingMessages.openCount, { count: openCount }),
             ])}
           </Text>

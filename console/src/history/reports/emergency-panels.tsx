@@ -2,7 +2,13 @@ import { Text } from '@mantine/core';
 import type { Alert } from '@safety/core/alerts/records';
 import { formatAlert } from '@safety/core/alerts/wording';
 import { GROUP_NAMES } from '@safety/core/emergencies/messages';
-import type { Emergency, Recipient, TimelineEntry } from '@safety/core/emergencies/records';
+import type {
+  Emergency,
+  EmergencyDetails,
+  ReachedRecipient,
+  Recipient,
+} from '@safety/core/emergencies/records';
+import type { TimelineEntry } from '@safety/core/emergencies/timeline';
 import { formatTimelineEntry } from '@safety/core/emergencies/wording';
 import { formatCoordinates, formatCountdown } from '@safety/core/formatting';
 import type { Position } from '@safety/core/geography/position';
@@ -18,7 +24,7 @@ export function RecipientsPanel({
   emergency: { recipients, timeline, openedAt },
   alerts,
 }: {
-  emergency: Emergency;
+  emergency: EmergencyDetails;
   alerts: Alert[];
 }): ReactNode {
   function formatAcknowledgement({ userId }: Recipient): string {
@@ -28,13 +34,15 @@ export function RecipientsPanel({
     return entry ? formatExactDateTime(entry.at, openedAt) : NO_VALUE;
   }
 
-  const columns: Column<Recipient>[] = [
+  const columns: Column<ReachedRecipient>[] = [
     {
       header: 'Person',
-      renderCell: ({ name, group, alertId }) => (
+      renderCell: ({ name, group, stepIndex }) => (
         <>
           <Text fw={700}>{name}</Text>
-          <SecondaryLine>{alertId ? t(GROUP_NAMES[group]) : 'Stepped in before being alerted'}</SecondaryLine>
+          <SecondaryLine>
+            {stepIndex === null ? 'Stepped in before being alerted' : t(GROUP_NAMES[group])}
+          </SecondaryLine>
         </>
       ),
     },
@@ -77,7 +85,7 @@ export function RecipientsPanel({
 export function TimelinePanel({
   emergency: { timeline, openedAt, omittedEntryCount },
 }: {
-  emergency: Emergency;
+  emergency: EmergencyDetails;
 }): ReactNode {
   const columns: Column<TimelineEntry>[] = [
     { header: 'Time', width: 130, renderCell: ({ at }) => formatExactDateTime(at, openedAt) },
@@ -97,7 +105,7 @@ export function TimelinePanel({
       ),
     },
   ];
-  const omissionNote = `${formatCount(omittedEntryCount, 'routine entry was', 'routine entries were')} not kept.`;
+  const omissionNote = `${formatCount(omittedEntryCount, 'delivery attempt is', 'delivery attempts are')} left out.`;
   return (
     <Panel title="Timeline" description={omittedEntryCount > 0 && omissionNote} isFlush>
       <RowTable

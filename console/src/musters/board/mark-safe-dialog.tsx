@@ -6,12 +6,13 @@ import { MAX_REASON_LENGTH, musterCommands } from '@safety/core/musters/commands
 import { boardMessages } from '@safety/core/musters/messages';
 import { getResponseId, type TeamRequest } from '@safety/core/musters/records';
 import type { ReactNode } from 'react';
+import { OwnPinInput } from '../../emergencies/pin-input';
 import { FormDialog } from '../../ui/form';
 import { t } from '../../ui/format';
 import { convertBlankToNull, useSchemaForm } from '../../ui/use-schema-form';
 import { PointSelect } from './point-select';
 
-const markSchema = musterCommands.answerRequest.body.refine(
+const markSchema = musterCommands.answerWithPin.body.refine(
   ({ seenHelpAt, reason }) => !seenHelpAt || Boolean(reason),
   {
     path: ['reason'],
@@ -35,15 +36,16 @@ export function MarkSafeDialog({
   const seenHelpAt = response?.answer === 'help' ? response.at : undefined;
   const form = useSchemaForm({
     schema: markSchema,
-    initialValues: { reason: '', assemblyPointId: '' },
-    toInput: ({ reason, assemblyPointId }) => ({
+    initialValues: { reason: '', assemblyPointId: '', pin: '' },
+    toInput: ({ reason, assemblyPointId, pin }) => ({
+      pin: pin || undefined,
       answer: 'ok',
       reason,
       seenHelpAt,
       assemblyPointId: convertBlankToNull(assemblyPointId),
     }),
     submit: (body) =>
-      session.executeCommand(musterCommands.answerRequest, { params: { id: request.id, userId }, body }),
+      session.executeCommand(musterCommands.answerWithPin, { params: { id: request.id, userId }, body }),
     successMessage: `${name} is marked safe.`,
     onSuccess: onClose,
   });
@@ -67,6 +69,9 @@ export function MarkSafeDialog({
         />
       )}
       <PointSelect request={request} data-autofocus {...getInputProps('assemblyPointId')} />
+      {(seenHelpAt !== undefined || userId === session.getUser().id) && (
+        <OwnPinInput {...getInputProps('pin')} />
+      )}
     </FormDialog>
   );
 }

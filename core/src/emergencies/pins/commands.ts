@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineCommand, getIdParam } from '../../command-definition';
 import { emptySchema, idParamsSchema } from '../../fields';
 import { ROLES } from '../../viewer';
+import { positionReportSchema } from '../position-report';
 
 /** Both PINs have one length, so neither a sealed PIN's size nor the number of taps tells them apart. */
 export const PIN_LENGTH = 4;
@@ -11,11 +12,32 @@ const pinSchema = z.string().length(PIN_LENGTH).regex(/^\d+$/, 'Use digits only'
 export const pinProofSchema = z.object({
   pin: pinSchema.optional().describe('For a caller that does not store the request'),
   sealedPin: z.string().max(512).optional().describe("The PIN, encrypted with the PIN set's public key"),
+  position: positionReportSchema
+    .optional()
+    .catch(undefined)
+    .describe('Sent alike with either PIN, and kept only if the PIN raises an alarm'),
 });
 export type PinProof = z.infer<typeof pinProofSchema>;
 
-/** These carry PINs in the clear, so they are sent directly and never queued. */
 export const pinCommands = {
+  /** For a PIN that no other write carries: one that the phone caught as wrong, or that only unlocked a screen. */
+  enterPin: defineCommand({
+    name: 'pins.enter',
+    auditLabel: 'Entered a PIN',
+    summary: 'Report that a PIN was entered. The answer is the same for any PIN',
+    method: 'PUT',
+    path: '/me/pin-entries/:id',
+    params: idParamsSchema,
+    body: pinProofSchema,
+    lane: 'safety',
+    isOwnSafety: true,
+    isSilent: true,
+    roles: ROLES,
+    recordType: 'pinSet',
+    getRecordId: (_params, { userId }) => userId,
+  }),
+
+  /** It carries PINs in the clear, so it is sent directly and never queued. */
   setPins: defineCommand({
     name: 'pins.set',
     auditLabel: 'Changed their PINs',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { recordKeyFields } from '../../fields';
+import { recordKeyFields, timestampSchema } from '../../fields';
 import { defineRecord } from '../../record-definition';
 import { getUrgentTopic } from '../../topics';
 
@@ -8,16 +8,27 @@ const pinSetSchema = z.object({
   ...recordKeyFields,
   /** Seals a PIN for the outbox, and salts the verifiers. */
   publicKey: z.string(),
-  /** The hashes of both PINs, sorted so that their order does not tell which is which. */
-  verifiers: z.array(z.string()),
+  /** Of both PINs, sorted so that their order does not tell which is which. Empty if they are not known. */
+  checksums: z.array(z.number()),
   /** Null outside the server. */
-  secret: z.object({ privateKey: z.string(), duressVerifier: z.string() }).nullable(),
+  secret: z
+    .object({
+      privateKey: z.string(),
+      safeVerifier: z.string(),
+      duressVerifier: z.string(),
+      /** A write made before this could not have asked for a PIN. */
+      requiredSince: timestampSchema,
+      /** Oldest first. The duress PIN counts as right. */
+      recentEntries: z.array(z.object({ at: timestampSchema, isRight: z.boolean() })),
+    })
+    .nullable(),
 });
 export type PinSet = z.infer<typeof pinSetSchema>;
 
 export const pinSetRecord = defineRecord({
   table: 'pinSets',
   schema: pinSetSchema,
+  serverFields: ['secret'],
   getTopics: ({ id }) => [getUrgentTopic(id)],
   redact: (pinSet) => ({ ...pinSet, secret: null }),
 });

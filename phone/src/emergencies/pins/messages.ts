@@ -7,10 +7,10 @@ export const messages = defineMessages({
   on: { en: 'On', fr: 'Activés', es: 'Activados', ar: 'مفعّلة' },
   off: { en: 'Off', fr: 'Désactivés', es: 'Desactivados', ar: 'متوقفة' },
   summary: {
-    en: 'Ask for a PIN to check in, cancel a timer or resolve an SOS.',
-    fr: 'Demander un code pour pointer, annuler un minuteur ou clore un SOS.',
-    es: 'Pedir un PIN para confirmar, cancelar un temporizador o resolver un SOS.',
-    ar: 'طلب رمز لتأكيد السلامة أو إلغاء مؤقت أو إنهاء استغاثة.',
+    en: 'Ask for a PIN to check in, change a timer or end an alarm.',
+    fr: 'Demander un code pour pointer, modifier un minuteur ou clore une alarme.',
+    es: 'Pedir un PIN para confirmar, cambiar un temporizador o terminar una alarma.',
+    ar: 'طلب رمز لتأكيد السلامة أو تعديل مؤقت أو إنهاء إنذار.',
   },
   enterPin: { en: 'Enter your PIN', fr: 'Saisissez votre code', es: 'Introduzca su PIN', ar: 'أدخل رمزك' },
   wrongPin: {
@@ -50,6 +50,20 @@ export const messages = defineMessages({
     fr: 'Confirmer le code de contrainte',
     es: 'Repita el PIN de coacción',
     ar: 'أعد إدخال رمز الإكراه',
+  },
+  mainPin: { en: 'Main PIN', fr: 'Code principal', es: 'PIN principal', ar: 'الرمز الأساسي' },
+  repeatMainPin: {
+    en: 'Repeat main PIN',
+    fr: 'Confirmer le code principal',
+    es: 'Repita el PIN principal',
+    ar: 'أعد إدخال الرمز الأساسي',
+  },
+  secondPin: { en: 'Second PIN', fr: 'Second code', es: 'Segundo PIN', ar: 'الرمز الثاني' },
+  repeatSecondPin: {
+    en: 'Repeat second PIN',
+    fr: 'Confirmer le second code',
+    es: 'Repita el segundo PIN',
+    ar: 'أعد إدخال الرمز الثاني',
   },
   tooShort: {
     en: 'Enter {length} digits.',

@@ -1,15 +1,16 @@
 import { PIN_LENGTH } from '@safety/core/emergencies/pins/commands';
-import { isKnownPin } from '@safety/core/emergencies/pins/cryptography';
+import { isPlausiblePin } from '@safety/core/emergencies/pins/cryptography';
 import type { PinSet } from '@safety/core/emergencies/pins/records';
 import { useState, type ReactNode } from 'react';
 import { useTranslate } from '../../ui/locale';
 import { Sheet } from '../../ui/sheet';
 import { messages } from './messages';
 import { PinField } from './pin-field';
+import { usePinProofs } from './use-pin-proof';
 
 interface PinSheetProps {
   pinSet: PinSet;
-  /** Called with either of the user's PINs, or with null if they close the sheet. */
+  /** Called with a PIN that may be one of the user's, or with null if they close the sheet. */
   onFinish: (pin: string | null) => void;
 }
 
@@ -18,10 +19,13 @@ export function PinSheet({ pinSet, onFinish }: PinSheetProps): ReactNode {
   const t = useTranslate();
   const [input, setInput] = useState({ pin: '', isWrong: false });
 
+  const { reportEntry } = usePinProofs();
+
   function handleChange(pin: string): void {
-    if (pin.length < PIN_LENGTH) setInput({ pin, isWrong: false });
-    else if (isKnownPin(pinSet, pin)) onFinish(pin);
-    else setInput({ pin: '', isWrong: true });
+    if (pin.length < PIN_LENGTH) return setInput({ pin, isWrong: false });
+    if (isPlausiblePin(pinSet, pin)) return onFinish(pin);
+    setInput({ pin: '', isWrong: true });
+    void reportEntry(pinSet, pin);
   }
 
   return (

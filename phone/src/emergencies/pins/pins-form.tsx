@@ -15,6 +15,13 @@ type FieldName = (typeof FIELD_NAMES)[number];
 type FieldMessages = Partial<Record<FieldName, Message>>;
 
 const HINTS: FieldMessages = { safePin: messages.safePinHint, duressPin: messages.duressPinHint };
+/** A change may be watched by whoever demanded it, so its form neither names nor explains duress. */
+const NEUTRAL_LABELS: Record<FieldName, Message> = {
+  safePin: messages.mainPin,
+  repeatSafePin: messages.repeatMainPin,
+  duressPin: messages.secondPin,
+  repeatDuressPin: messages.repeatSecondPin,
+};
 
 function validatePins({
   safePin,
@@ -57,8 +64,8 @@ export function PinsForm({ currentPin }: { currentPin: string | undefined }): Re
       {FIELD_NAMES.map((name) => (
         <PinField
           key={name}
-          label={t(messages[name])}
-          hint={formatMessage(HINTS[name])}
+          label={t(currentPin ? NEUTRAL_LABELS[name] : messages[name])}
+          hint={currentPin ? undefined : formatMessage(HINTS[name])}
           error={isSubmitted ? formatMessage(errors[name]) : undefined}
           value={values[name]}
           onChange={(pin) => setValues({ ...values, [name]: pin })}

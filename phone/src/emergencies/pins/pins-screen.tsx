@@ -10,6 +10,7 @@ import { messages } from './messages';
 import { PinSheet } from './pin-sheet';
 import { PinsForm } from './pins-form';
 import { useOwnPinSet } from './use-pin-prompt';
+import { usePinProofs } from './use-pin-proof';
 import { useSavePins } from './use-save-pins';
 
 export function PinsScreen(): ReactNode {
@@ -18,13 +19,17 @@ export function PinsScreen(): ReactNode {
   const { mutate: savePins, isPending } = useSavePins();
   const [action, setAction] = useState<'change' | 'remove' | null>(null);
   const [currentPin, setCurrentPin] = useState<string>();
+  const { reportEntry } = usePinProofs();
   if (!pinSet || currentPin) return <PinsForm currentPin={currentPin} />;
 
-  function handlePin(pin: string | null): void {
-    if (pin && action === 'change') setCurrentPin(pin);
-    if (pin && action === 'remove') savePins({ pin, newPins: null });
+  const handlePin = async (pin: string | null): Promise<void> => {
     setAction(null);
-  }
+    if (!pin) return;
+    // Queued at once, because the change itself may be abandoned or find no connection.
+    await reportEntry(pinSet, pin);
+    if (action === 'change') setCurrentPin(pin);
+    else savePins({ pin, newPins: null });
+  };
 
   return (
     <Screen>
@@ -42,7 +47,7 @@ export function PinsScreen(): ReactNode {
           />
         </ButtonRow>
       </Panel>
-      {action && <PinSheet pinSet={pinSet} onFinish={handlePin} />}
+      {action && <PinSheet pinSet={pinSet} onFinish={(pin) => void handlePin(pin)} />}
     </Screen>
   );
 }

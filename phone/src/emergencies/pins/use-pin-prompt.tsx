@@ -1,6 +1,5 @@
 import { useRecord, useUser } from '@safety/client/react/record-hooks';
 import type { PinProof } from '@safety/core/emergencies/pins/commands';
-import { sealPin } from '@safety/core/emergencies/pins/cryptography';
 import type { PinSet } from '@safety/core/emergencies/pins/records';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '../../shell/hooks';
@@ -8,6 +7,7 @@ import { describeError } from '../../shell/requests';
 import { useTranslate } from '../../ui/locale';
 import { showToast } from '../../ui/toast';
 import { PinSheet } from './pin-sheet';
+import { usePinProofs } from './use-pin-proof';
 
 interface PinPrompt {
   /** Resolves to the fields to add to the command's body, or to null if the user backs out. */
@@ -24,6 +24,7 @@ export function useOwnPinSet(): PinSet | undefined {
 export function usePinPrompt(): PinPrompt {
   const t = useTranslate();
   const { reportError } = useDevice();
+  const { createProof } = usePinProofs();
   const pinSet = useOwnPinSet();
   const [request, setRequest] = useState<{ pinSet: PinSet; onFinish: (pin: string | null) => void } | null>(
     null,
@@ -35,7 +36,7 @@ export function usePinPrompt(): PinPrompt {
     setRequest(null);
     if (pin === null) return null;
     try {
-      return { sealedPin: sealPin(pinSet, recordId, pin) };
+      return await createProof(pinSet, recordId, pin);
     } catch (error) {
       reportError(error);
       showToast(describeError(error, t), 'danger');

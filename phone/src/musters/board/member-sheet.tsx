@@ -1,4 +1,5 @@
-import { useRecord } from '@safety/client/react/record-hooks';
+import { useDuressWarning } from '@safety/client/emergencies/hooks';
+import { useRecord, useUser } from '@safety/client/react/record-hooks';
 import type { BoardMember } from '@safety/core/musters/board';
 import { MAX_REASON_LENGTH, musterCommands } from '@safety/core/musters/commands';
 import { boardMessages } from '@safety/core/musters/messages';
@@ -8,7 +9,7 @@ import { sortBy } from 'es-toolkit';
 import { useFormik } from 'formik';
 import type { ReactNode } from 'react';
 import { DuressBanner } from '../../emergencies/duress-banner';
-import { useOpenDuress } from '../../emergencies/hooks';
+import { usePinPrompt } from '../../emergencies/pins/use-pin-prompt';
 import { CallButton, OpenEmergencyButton } from '../../people/person-actions';
 import { useSend } from '../../shell/requests';
 import { Annunciator } from '../../ui/annunciator';
@@ -32,6 +33,8 @@ interface MemberSheetProps {
 export function MemberSheet({ request, member: { userId, name }, onClose }: MemberSheetProps): ReactNode {
   const t = useTranslate();
   const send = useSend();
+  const { requestPin, pinPrompt } = usePinPrompt();
+  const isOwnAnswer = useUser().id === userId;
   const response = useRecord('response', getResponseId(request.id, userId));
   const seenHelpAt = response?.answer === 'help' ? response.at : undefined;
   const canMarkSafe = response?.answer !== 'ok';
@@ -41,8 +44,11 @@ export function MemberSheet({ request, member: { userId, name }, onClose }: Memb
     initialValues: { reason: '', assemblyPointId: null },
     validate: ({ reason }) => (seenHelpAt && reason.trim() === '' ? { reason: reasonPrompt } : {}),
     async onSubmit(values) {
-      const body = { ...values, answer: 'ok' as const, seenHelpAt };
-      if (await send(musterCommands.answerRequest, { params: { id: request.id, userId }, body })) onClose();
+      const proof = seenHelpAt || isOwnAnswer ? await requestPin(request.id) : {};
+      if (!proof) return;
+      const command = proof.sealedPin ? musterCommands.answerWithPin : musterCommands.answerRequest;
+      const body = { ...values, ...proof, answer: 'ok' as const, seenHelpAt };
+      if (await send(command, { params: { id: request.id, userId }, body })) onClose();
     },
   });
 
@@ -82,7 +88,7 @@ export function MemberSheet({ request, member: { userId, name }, onClose }: Memb
           onChange={(id) => void form.setFieldValue('assemblyPointId', id)}
         />
       )}
-      {response && <AnswerHistory request={request} history={response.history} />}
+      {response && <AnswerHistory request={request} history={response.history} />} {pinPrompt}
     </Sheet>
   );
 }
@@ -90,7 +96,7 @@ export function MemberSheet({ request, member: { userId, name }, onClose }: Memb
 function ContactDetails({ userId }: { userId: string }): ReactNode {
   const t = useTranslate();
   const phone = useRecord('user', userId)?.phone;
-  const duress = useOpenDuress(userId);
+  const duress = useDuressWarning(userId);
   if (duress) return <DuressBanner />;
   return (
     <RowGroup>

@@ -1,26 +1,43 @@
 import { pinCommands } from '@safety/core/emergencies/pins/commands';
-import { hashPin } from '@safety/core/emergencies/pins/cryptography';
+import { getPinChecksum } from '@safety/core/emergencies/pins/cryptography';
 import type { PinSet } from '@safety/core/emergencies/pins/records';
 import { Problem } from '@safety/core/problem';
 import type { Viewer } from '@safety/core/viewer';
 import { PrivateKey } from 'eciesjs';
-import { handleCommand } from '../../engine/writes/handlers';
+import type { Engine } from '../../engine/engine';
+import { handleCommand, type CommandHandler } from '../../engine/writes/handlers';
 import type { Transaction } from '../../engine/writes/transaction';
-import { toPerson } from '../timeline';
-import { raiseDuress } from './duress';
-import { verifyPin } from './verification';
+import { hashPin, readPinEntry, recordPinEntry, requirePin } from './verification';
 
-function createPinSet(viewer: Viewer, pins: { safePin: string; duressPin: string }): PinSet {
-  const privateKey = new PrivateKey();
+function createPinSet(
+  { userId: id, orgId }: Viewer,
+  { safePin, duressPin }: { safePin: string; duressPin: string },
+  privateKey: PrivateKey,
+  requiredSince: string,
+): PinSet {
   const publicKey = privateKey.publicKey.toHex();
-  const duressVerifier = hashPin(publicKey, pins.duressPin);
   return {
-    id: viewer.userId,
-    orgId: viewer.orgId,
+    id,
+    orgId,
     publicKey,
-    verifiers: [hashPin(publicKey, pins.safePin), duressVerifier].sort(),
-    secret: { privateKey: privateKey.toHex(), duressVerifier },
+    checksums: [safePin, duressPin].map(getPinChecksum).sort((first, second) => first - second),
+    secret: {
+      privateKey: privateKey.toHex(),
+      safeVerifier: hashPin(publicKey, safePin),
+      duressVerifier: hashPin(publicKey, duressPin),
+      requiredSince,
+      recentEntries: [],
+    },
   };
+}
+
+export function createEnterPinHandler(engine: Engine): CommandHandler {
+  return handleCommand(pinCommands.enterPin, {
+    prepare: (input) => readPinEntry(engine, input),
+    async run(tx, { viewer, prepared: pinEntry, issuedAt: at }) {
+      await recordPinEntry(tx, viewer, pinEntry, { at });
+    },
+  });
 }
 
 export async function removePins(tx: Transaction, userId: string): Promise<void> {
@@ -29,11 +46,11 @@ export async function removePins(tx: Transaction, userId: string): Promise<void>
 }
 
 export const setPins = handleCommand(pinCommands.setPins, {
-  prepare: ({ viewer, body }) => Promise.resolve(body.newPins && createPinSet(viewer, body.newPins)),
-  async run(tx, { viewer, body, prepared: pinSet, issuedAt }) {
-    const { isDuress } = await verifyPin(tx, viewer.userId, body.pin);
-    if (isDuress) await raiseDuress(tx, { subject: toPerson(viewer), at: issuedAt, refId: viewer.userId });
-    if (pinSet) tx.upsert('pinSet', pinSet);
+  prepare: () => Promise.resolve(new PrivateKey()),
+  async run(tx, { viewer, body: { pin, newPins }, prepared: privateKey, issuedAt: at }) {
+    await requirePin(tx, viewer, { pin }, { at });
+    const requiredSince = (await tx.get('pinSet', viewer.userId))?.secret?.requiredSince ?? tx.timestamp;
+    if (newPins) tx.upsert('pinSet', createPinSet(viewer, newPins, privateKey, requiredSince));
     else await removePins(tx, viewer.userId);
   },
 });

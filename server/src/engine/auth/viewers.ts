@@ -15,10 +15,15 @@ const LOAD_VIEWERS = prepareStatement<Viewer>(`
     users.display_name AS "displayName", users.role, users.language, users.team_ids AS "teamIds",
     CASE WHEN users.role = 'worker' THEN '{}'
       ELSE ARRAY(SELECT id FROM teams WHERE org_id = $1 AND users.id = ANY(manager_ids) ORDER BY id)
-    END AS "managedTeamIds"
+    END AS "managedTeamIds",
+    sessions.is_restricted AS "isRestricted", frozen.sync_generation AS "syncGeneration",
+    CASE WHEN frozen.frozen_at IS NOT NULL THEN json_build_object(
+      'frozenAt', to_char(frozen.frozen_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), 'records', frozen.records
+    ) END AS "frozenView"
   FROM unnest(${formatOpaqueArray('$2')}) AS requested(id),
-    LATERAL (SELECT user_id FROM sessions WHERE org_id = $1 AND id = requested.id LIMIT 1) AS sessions,
+    LATERAL (SELECT user_id, is_restricted FROM sessions WHERE org_id = $1 AND id = requested.id LIMIT 1) AS sessions,
     LATERAL (SELECT * FROM users WHERE org_id = $1 AND id = sessions.user_id LIMIT 1) AS users
+  LEFT JOIN LATERAL (SELECT * FROM frozen_views WHERE org_id = $1 AND id = users.id LIMIT 1) AS frozen ON true
   WHERE users.active`);
 
 export async function loadViewers(
@@ -48,7 +53,7 @@ export function createAuthenticator(database: Database, clock: Clock): Authentic
   );
   return async (claims, allowsExpiredSession = false) => {
     const viewer = requireViewer(await loadViewersTogether(claims.orgId, claims.sessionId), claims);
-    assertNotExpired(claims, clock.getTime(), allowsExpiredSession);
+    assertNotExpired(claims, viewer, clock.getTime(), allowsExpiredSession);
     return viewer;
   };
 }

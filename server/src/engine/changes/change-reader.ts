@@ -1,5 +1,6 @@
 import type { Change, SyncPage } from '@safety/core/protocol/sync';
 import {
+  applyFrozenView,
   getCacheExpiryTime,
   getRecordTopics,
   redactRecord,
@@ -75,7 +76,7 @@ export class ChangeReader {
   readPage(viewer: Viewer, cursorText: string | null | undefined, limit: number): Promise<SyncPage> {
     const { orgId } = viewer;
     const topics = getViewerTopics(viewer);
-    const topicsHash = hashTopics(topics);
+    const topicsHash = hashTopics(viewer);
     const given = cursorText ? decodeCursor(cursorText) : null;
     const now = this.clock.getTime();
 
@@ -109,14 +110,14 @@ export class ChangeReader {
       };
       // A record under several of the viewer's topics is backfilled under the first only.
       const backfillRows = backfill.rows.filter((row) => findFirstTopicIndex(row) === row.topicIndex);
-      const changes = uniqBy([...forwardRows, ...backfillRows], ({ type, id }) => type + id).map(
-        (row): Change => {
-          const record = findFirstTopicIndex(row) >= 0 && records.get(row.type + row.id);
-          return {
-            type: row.type,
-            id: row.id,
-            record: record ? redactRecord(viewer, row.type, record) : null,
-          };
+      const changes = uniqBy([...forwardRows, ...backfillRows], ({ type, id }) => type + id).flatMap(
+        (row): Change[] => {
+          const { type, id } = row;
+          const record = findFirstTopicIndex(row) >= 0 && records.get(type + id);
+          if (!record) return [{ type, id, record: null }];
+          // A withheld record is not removed either: the client keeps what it had.
+          const shown = applyFrozenView(viewer, type, record);
+          return shown ? [{ type, id, record: redactRecord(viewer, type, shown) }] : [];
         },
       );
 

@@ -1,5 +1,7 @@
-import type { Topic } from '@safety/core/topics';
 import { createHash } from 'node:crypto';
+import { getViewerTopics } from '@safety/core/topics';
+import type { Viewer } from '@safety/core/viewer';
+import { compact } from 'es-toolkit';
 import type { Head } from './change-log';
 
 /** The position in a first sync, which walks the viewer's topics in order, newest record first. */
@@ -20,8 +22,12 @@ export interface Cursor {
 
 const CURSOR_PATTERN = /^(\d{1,15})\.(\d{1,15})\.(\w+)\.(\w+)(?:\.(\d{1,15})\.(\d{1,6})\.(\d{1,15}))?$/;
 
-export function hashTopics(topics: Topic[]): string {
-  return createHash('sha256').update(topics.join()).digest('hex').slice(0, 12);
+/** A cursor is valid only while this stays the same. */
+export function hashTopics(viewer: Viewer): string {
+  return createHash('sha256')
+    .update(compact([...getViewerTopics(viewer), viewer.syncGeneration]).join())
+    .digest('hex')
+    .slice(0, 12);
 }
 
 export function encodeCursor({ seq, head, topicsHash, backfill }: Cursor): string {

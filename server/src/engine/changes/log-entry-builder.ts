@@ -1,5 +1,11 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { getCacheExpiryTime, getRecordTopics, type AnyRecord, type RecordType } from '@safety/core/records';
+import {
+  getCacheExpiryTime,
+  getRecordTopics,
+  isServerOnlyChange,
+  type AnyRecord,
+  type RecordType,
+} from '@safety/core/records';
 import { SECOND_MS, toTimestamp } from '@safety/core/time';
 import type { Topic } from '@safety/core/topics';
 import { difference, uniq } from 'es-toolkit';
@@ -74,6 +80,7 @@ export class LogEntryBuilder {
     const supersededKeys: ChangeKey[] = [];
     const rows: ChangeRow[] = [];
     for (const { type, id, previous, current: record } of recordChanges) {
+      if (previous && record && isServerOnlyChange(type, previous, record)) continue;
       const topics = getSyncTopics(type, record, this.#now);
       const lostTopics = previous ? difference(getSyncTopics(type, previous, this.#now), topics) : [];
       if (topics.length + lostTopics.length === 0) continue;
@@ -92,17 +99,25 @@ export class LogEntryBuilder {
     ];
   }
 
-  finish(accessChangedUserIds: string[]): { entry: LogEntry; batchInsert: BoundStatement } {
+  /** A batch that nobody can see, such as an alarm's repeat, leaves the head alone: the subject's phone sees that move. */
+  finish(
+    accessChangedUserIds: string[],
+    hasReceipts = false,
+  ): { entry: LogEntry; batchInserts: BoundStatement[] } {
     const { orgId } = this;
-    const head = { seq: this.#getLastSeq() + randomInt(1, MAX_SEQ_PADDING), mark: randomUUID().slice(0, 8) };
     const accessUserIds = uniq(accessChangedUserIds);
-    return {
-      entry: { orgId, previousHead: this.#previousHead, head, changes: this.#changes, accessUserIds },
-      batchInsert: {
-        statement: INSERT_BATCH,
-        values: [orgId, head.seq, head.mark, accessUserIds, toTimestamp(this.#now)],
-      },
+    const entry = {
+      orgId,
+      previousHead: this.#previousHead,
+      head: this.#previousHead,
+      changes: this.#changes,
+      accessUserIds,
     };
+    if (!hasReceipts && this.#changes.length + accessUserIds.length === 0) return { entry, batchInserts: [] };
+
+    const head = { seq: this.#getLastSeq() + randomInt(1, MAX_SEQ_PADDING), mark: randomUUID().slice(0, 8) };
+    const values = [orgId, head.seq, head.mark, accessUserIds, toTimestamp(this.#now)];
+    return { entry: { ...entry, head }, batchInserts: [{ statement: INSERT_BATCH, values }] };
   }
 
   #getLastSeq(): number {

@@ -1,4 +1,4 @@
-import type { DeliveryAttempt } from '@safety/core/emergencies/records';
+import type { DeliveryAttempt } from '@safety/core/emergencies/timeline';
 import type { Delivery } from './queue';
 
 /** A failure that a retry cannot fix. */

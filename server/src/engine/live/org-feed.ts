@@ -1,5 +1,5 @@
 import type { LiveSignal } from '@safety/core/protocol/sync';
-import { redactRecord } from '@safety/core/records';
+import { applyFrozenView, redactRecord } from '@safety/core/records';
 import { getViewerTopics, type Topic } from '@safety/core/topics';
 import type { Viewer } from '@safety/core/viewer';
 import { compact } from 'es-toolkit';
@@ -100,7 +100,9 @@ export class OrgFeed {
     let unredacted: SerializedChange | undefined;
     for (const subscriber of audience) {
       if (!record || !subscriber.viewer) continue;
-      const visible = redactRecord(subscriber.viewer, type, record);
+      const shown = applyFrozenView(subscriber.viewer, type, record);
+      if (!shown) continue;
+      const visible = redactRecord(subscriber.viewer, type, shown);
       const serialized =
         visible === record
           ? (unredacted ??= wrapRecord(recordJson ?? JSON.stringify(record)))

@@ -1,9 +1,8 @@
+import type { WebSocket } from '@fastify/websocket';
 import { Problem } from '@safety/core/problem';
 import { DEFAULT_PAGE_SIZE, SOCKET_CLOSE_CODES } from '@safety/core/protocol/sync';
-import { getViewerTopics } from '@safety/core/topics';
 import type { Viewer } from '@safety/core/viewer';
 import type { Logger } from 'pino';
-import type { WebSocket } from '@fastify/websocket';
 import type { Claims } from '../auth/tokens';
 import type { Authenticate } from '../auth/viewers';
 import type { Head } from '../changes/change-log';
@@ -60,7 +59,7 @@ export class Subscriber {
       if (!isCurrent()) return;
       // Subscribing before reading leaves no gap between the last page and the first live change.
       this.#setViewer(viewer);
-      this.#topicsHash = hashTopics(getViewerTopics(viewer));
+      this.#topicsHash = hashTopics(viewer);
       for (let hasMore = true; hasMore;) {
         const page = await this.dependencies.reader.readPage(viewer, this.cursor, DEFAULT_PAGE_SIZE);
         if (!isCurrent()) return;

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { isUrgentLane } from '@safety/core/command-definition';
 import { Problem } from '@safety/core/problem';
-import { presentRecord } from '@safety/core/records';
+import { presentRecord, type AnyRecord } from '@safety/core/records';
 import { toTimestamp } from '@safety/core/time';
 import type { Viewer } from '@safety/core/viewer';
 import { memoize, uniq } from 'es-toolkit';
-import { assertNotExpired } from '../auth/tokens';
+import { assertNotExpired, isSessionExpired, isSessionRestricted } from '../auth/tokens';
 import { assertRole, loadViewers, requireViewer, type ViewersBySessionId } from '../auth/viewers';
 import type { CommandOutcome, CommandRequest, Job, JobOutcome, TaskJob } from './jobs';
 import { ReactionRunner, type Reactions } from './reactions';
@@ -109,20 +109,47 @@ export class Batch {
   /** Answers each accepted command with its target as the whole job left it. */
   async #attachRecords(requests: CommandRequest[], outcomes: CommandOutcome[]): Promise<CommandOutcome[]> {
     await this.#refreshViewers();
-    return requests.map((request, index) => {
-      const outcome = outcomes[index];
-      if (outcome && 'problem' in outcome) return outcome;
-      const { recordType } = request.handler.command;
-      const viewer = this.#viewers.get(request.claims.sessionId);
-      const record = this.tx.getLoaded(recordType, this.#getTargetId(request));
-      return { record: viewer ? presentRecord(viewer, recordType, record) : null };
-    });
+    return Promise.all(
+      requests.map(async (request, index) => {
+        const outcome = outcomes[index];
+        return outcome && 'problem' in outcome ? outcome : { record: await this.#findAnswer(request) };
+      }),
+    );
   }
 
-  async #authenticate({ claims, handler }: CommandRequest): Promise<Viewer> {
+  async #findAnswer(request: CommandRequest): Promise<AnyRecord | null> {
+    const { handler, claims } = request;
+    const { recordType } = handler.command;
+    const viewer = this.#viewers.get(claims.sessionId);
+    const record = handler.findAnswer
+      ? await handler.findAnswer(this.tx, request)
+      : this.tx.getLoaded(recordType, this.#getTargetId(request));
+    // An expired session may still write, but reads only its own user's records.
+    if (
+      !viewer ||
+      (isSessionExpired(claims, viewer, this.tx.now) && this.#getOwnerId(request) !== viewer.userId)
+    )
+      return null;
+    return presentRecord(viewer, recordType, record);
+  }
+
+  /** The person whom a command's target belongs to, if it names one. */
+  #getOwnerId(request: CommandRequest): string | undefined {
+    const record = this.tx.getLoaded(request.handler.command.recordType, this.#getTargetId(request));
+    return record && 'userId' in record ? record.userId : request.params.userId;
+  }
+
+  async #authenticate(request: CommandRequest): Promise<Viewer> {
     await this.#refreshViewers();
+    const {
+      claims,
+      handler: { command },
+    } = request;
     const viewer = requireViewer(this.#viewers, claims);
-    assertNotExpired(claims, this.tx.now, isUrgentLane(handler.command.lane));
+    const allowsExpiredSession = isSessionRestricted(claims, viewer)
+      ? command.isOwnSafety === true && (this.#getOwnerId(request) ?? viewer.userId) === viewer.userId
+      : isUrgentLane(command.lane);
+    assertNotExpired(claims, viewer, this.tx.now, allowsExpiredSession);
     return viewer;
   }
 

@@ -24,7 +24,7 @@ export interface CommittedBatch {
   outcomes: JobOutcome[];
   /** The sequence number from which sync reflects the batch. */
   seq: number;
-  /** Null if the batch wrote nothing. */
+  /** Null if the batch wrote nothing that sync reflects. */
   logEntry: LogEntry | null;
   /** The earliest deadline among the changed records. */
   nextDeadlineTime: number;
@@ -62,13 +62,19 @@ export async function commitBatch(
     return { tx, outcomes, seq: head.seq, logEntry: null, nextDeadlineTime: Infinity };
   }
 
-  const logEntry = await tx.pipeline.commit(tx, (seq) => [
+  const logEntry = await tx.pipeline.commit(tx, receipts.issuedCount > 0, (seq) => [
     ...bindDeliveryInsert(orgId, tx.now, tx.deliveries),
     ...receipts.bindInsert(seq, tx.timestamp),
   ]);
-  const nextDeadlineTime = logEntry.changes.reduce(
-    (time, { record }) => Math.min(time, getDeadlineTime(record)),
-    Infinity,
-  );
-  return { tx, outcomes, seq: logEntry.head.seq, logEntry, nextDeadlineTime };
+  const hasMovedHead = logEntry.head !== logEntry.previousHead;
+  return {
+    tx,
+    outcomes,
+    seq: logEntry.head.seq,
+    logEntry: hasMovedHead ? logEntry : null,
+    nextDeadlineTime: logEntry.changes.reduce(
+      (time, { record }) => Math.min(time, getDeadlineTime(record)),
+      Infinity,
+    ),
+  };
 }

@@ -1,9 +1,9 @@
 import type { Command, ParamsSchema } from '@safety/core/command-definition';
-import type { RecordOf, RecordType } from '@safety/core/records';
+import type { AnyRecord, RecordOf, RecordType } from '@safety/core/records';
 import type { Viewer } from '@safety/core/viewer';
 import type { z } from 'zod';
 import type { RecordChange } from '../identity-map';
-import type { Transaction } from './transaction';
+import type { ReadTransaction, Transaction } from './transaction';
 
 export interface CommandInput<Params, Body> {
   viewer: Viewer;
@@ -30,6 +30,11 @@ interface CommandSteps<Params, Body, Prepared> {
   preload?(tx: Transaction, inputs: PreloadInput<Params, Body>[]): Promise<unknown>;
   /** Checks, then writes: a `Problem` may only be thrown before the first write. May be rerun. */
   run(tx: Transaction, call: CommandCall<Params, Body, Prepared>): Promise<void> | void;
+  /** The record to answer with, where that is not the one that `getRecordId` names. */
+  findAnswer?(
+    tx: ReadTransaction,
+    input: Pick<CommandInput<Params, Body>, 'params' | 'body'>,
+  ): Promise<AnyRecord | undefined>;
 }
 
 export interface CommandHandler extends CommandSteps<unknown, unknown, unknown> {

@@ -60,6 +60,8 @@ export interface Transaction extends ReadTransaction {
   update<Type extends RecordType>(type: Type, record: RecordOf<Type>): RecordOf<Type>;
   /** Throws unless this transaction has read the record, or found it absent. */
   upsert<Type extends RecordType>(type: Type, record: RecordOf<Type>): RecordOf<Type>;
+  /** Syncs a record again although it is unchanged, because the way it is presented has changed. */
+  republish<Type extends RecordType>(type: Type, record: RecordOf<Type>): void;
   /** Throws unless this transaction has read the record. */
   remove<Type extends RecordType>(type: Type, record: RecordOf<Type>): void;
   /**

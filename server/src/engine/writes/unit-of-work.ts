@@ -9,6 +9,7 @@ import type { Connection, PreparedStatement } from '../../database/connection';
 import type { RecordStore } from '../../database/record-store';
 import type { NewDelivery } from '../deliveries/queue';
 import { IdentityMap } from '../identity-map';
+import { createNotFoundProblem } from './transaction';
 import type { BatchCache, RecordQuery, Transaction } from './transaction';
 import { WritePipeline } from './write-pipeline';
 
@@ -132,6 +133,11 @@ export class UnitOfWork implements Transaction {
     return record;
   }
 
+  republish<Type extends RecordType>(type: Type, record: RecordOf<Type>): void {
+    this.#assertExists(type, record.id);
+    this.#stage(type, record.id, { ...record });
+  }
+
   remove<Type extends RecordType>(type: Type, record: RecordOf<Type>): void {
     this.#assertExists(type, record.id);
     this.#stage(type, record.id, undefined);
@@ -189,7 +195,8 @@ export class UnitOfWork implements Transaction {
 
   #track<Type extends RecordType>(type: Type, rows: RecordOf<Type>[]): RecordOf<Type>[] {
     for (const row of rows) this.records.markLoaded(type, row.id, row);
-    return rows;
+    // A record that was loaded earlier keeps its identity, which is how observers tell what changed.
+    return rows.map((row) => this.records.get(type, row.id) ?? row);
   }
 
   #stage<Type extends RecordType>(type: Type, id: string, record: RecordOf<Type> | undefined): void {
@@ -201,6 +208,3 @@ export class UnitOfWork implements Transaction {
   }
 }
 
-export function createNotFoundProblem(type: RecordType): Problem {
-  return new Problem('not_found', `This ${lowerCase(type)} does not exist, or is not visible to you.`);
-}

@@ -43,12 +43,13 @@ export class WritePipeline {
   /** `bindOtherWrites` receives the batch's sequence number. */
   async commit(
     { accessChangedUserIds, writeCount }: { accessChangedUserIds: string[]; writeCount: number },
+    hasReceipts: boolean,
     bindOtherWrites: (seq: number) => BoundStatement[],
   ): Promise<LogEntry> {
     // Everything is bound before COMMIT is sent, so that an error in binding cannot commit part of the batch.
     const loggedWrites = this.#bindLoggedWrites();
-    const { entry, batchInsert } = this.log.finish(accessChangedUserIds);
-    const statements = [...loggedWrites, batchInsert, ...bindOtherWrites(entry.head.seq)];
+    const { entry, batchInserts } = this.log.finish(accessChangedUserIds, hasReceipts);
+    const statements = [...loggedWrites, ...batchInserts, ...bindOtherWrites(entry.head.seq)];
     // One round trip. If any statement has failed, PostgreSQL turns the COMMIT into a rollback.
     await Promise.all([
       ...this.#segmentsInFlight,

@@ -1,0 +1,36 @@
+import { sortBySeriousness, type Cause } from '@safety/core/emergencies/causes';
+import { formatEmergencyKind } from '@safety/core/emergencies/wording';
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { Annunciator } from '../ui/annunciator';
+import { useFormatter, useTranslate } from '../ui/locale';
+import { Row, RowGroup } from '../ui/row';
+import { Section } from '../ui/section';
+import { KIND_ICONS } from './kind-annunciator';
+import { messages } from './messages';
+
+/** Renders nothing for a single cause, which the summary already shows. */
+export function CausesSection({ causes, now }: { causes: Cause[]; now: number }): ReactNode {
+  const t = useTranslate();
+  const { formatRecentTime } = useFormatter();
+  if (causes.length < 2) return null;
+  return (
+    <Section title={t(messages.causes)}>
+      <RowGroup>
+        {sortBySeriousness(causes).map(({ id, kind, task, openedAt, endedAt }) => (
+          <Row
+            key={id}
+            icon={KIND_ICONS[kind]}
+            title={formatEmergencyKind({ kind, drill: false }, t)}
+            subtitle={compact([formatRecentTime(openedAt, now), task]).join(' · ')}
+          >
+            <Annunciator
+              tone={endedAt ? 'neutral' : 'danger'}
+              label={t(endedAt ? messages.causeEnded : messages.causeOpen)}
+            />
+          </Row>
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Emergency } from '@safety/core/emergencies/records';
+import type { DeliveryAttempt } from '@safety/core/emergencies/timeline';
+import { toTimestamp } from '@safety/core/time';
+import { uniq } from 'es-toolkit';
+import type { ComposeContext } from '../channels/message-composer';
+import type { AttemptHandling } from '../engine/deliveries/channel';
+import type { Engine } from '../engine/engine';
+
+declare module '../database/tables' {
+  interface Tables {
+    deliveryAttempts: DeliveryAttempt & {
+      orgId: string;
+      at: string;
+      emergencyIds: string[];
+      recipientId: string | null;
+    };
+  }
+}
+
+/** How an attempt at a message about `emergencies` is recorded: on their timelines, outside the organization's lock. */
+export async function getAttemptHandling(
+  { database, clock }: Engine,
+  { orgId, loadRecords }: ComposeContext,
+  emergencies: Pick<Emergency, 'id' | 'subjectId' | 'drill'>[],
+  recipientId: string | null,
+): Promise<AttemptHandling> {
+  const subjects = await loadRecords('user', uniq(emergencies.map(({ subjectId }) => subjectId)));
+  const emergencyIds = uniq(emergencies.map(({ id }) => id));
+  return {
+    // An admin can read the channels' status, where a message, or its absence, would tell which PIN they entered.
+    isDiscreet: subjects.every(({ role }) => role === 'admin') && !emergencies.some(({ drill }) => drill),
+    async recordAttempt(attempt) {
+      const row = { orgId, at: toTimestamp(clock.getTime()), emergencyIds, recipientId, ...attempt };
+      await database.runInSystemScope(
+        ({ db }) => db.insertInto('deliveryAttempts').values(row).execute(),
+        'alarms',
+      );
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import type { User } from '@safety/core/accounts/records';
+import { listOpenCauses, sortBySeriousness, type Cause } from '@safety/core/emergencies/causes';
+import type { Emergency } from '@safety/core/emergencies/records';
+import { invariant } from 'es-toolkit';
+
+/** The fields that follow the most serious of `causes`. */
+export function getHeadline(causes: Cause[]): Pick<Emergency, 'kind' | 'refId' | 'task'> {
+  const sorted = sortBySeriousness(causes);
+  const [main] = sorted;
+  invariant(main, 'getHeadline requires a cause');
+  return { kind: main.kind, refId: main.refId, task: sorted.find(({ task }) => task)?.task ?? null };
+}
+
+/** Brings what an open emergency says about its causes and its subject up to date. */
+export function describeEmergency(emergency: Emergency, subject: User): Emergency {
+  const headline = getHeadline(listOpenCauses(emergency));
+  return {
+    ...emergency,
+    ...headline,
+    subjectName: subject.displayName,
+    subjectPhone: headline.kind === 'duress' ? null : subject.phone,
+  };
+}

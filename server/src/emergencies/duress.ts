@@ -1,0 +1,91 @@
+import type { User } from '@safety/core/accounts/records';
+import { listCurrentRecipients, type Emergency } from '@safety/core/emergencies/records';
+import { EMERGENCY_SOURCE_TYPES } from '@safety/core/emergency-sources';
+import { canSeeRecord, type AnyRecord } from '@safety/core/records';
+import type { Viewer } from '@safety/core/viewer';
+import { isNotNil, keyBy, union } from 'es-toolkit';
+import { sql } from 'kysely';
+import { NIL } from 'uuid';
+import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
+import type { Routing } from './routing';
+
+export async function isFrozen(tx: ReadTransaction, userId: string): Promise<boolean> {
+  return isNotNil((await tx.get('frozenView', userId))?.frozenAt);
+}
+
+/** The open emergencies of others, and their sources, that the user's devices hold. */
+async function listHeldAlarms(tx: ReadTransaction, user: User): Promise<AnyRecord[]> {
+  if (user.role === 'worker') return [];
+  const teams = await tx.find('team', (query) => query.where(sql<boolean>`${user.id} = ANY(manager_ids)`));
+  const viewer: Viewer = {
+    ...user,
+    userId: user.id,
+    sessionId: NIL,
+    managedTeamIds: teams.map(({ id }) => id),
+  };
+  const emergencies = await tx.find('emergency', (query) =>
+    query.where('deadlineAt', 'is not', null).where('subjectId', '<>', user.id),
+  );
+  const subjectIds = emergencies.map(({ subjectId }) => subjectId);
+
+  const records: AnyRecord[] = emergencies.filter((emergency) =>
+    canSeeRecord(viewer, 'emergency', emergency),
+  );
+  for (const type of EMERGENCY_SOURCE_TYPES) {
+    const sources = await tx.find(type, (query) =>
+      query.where(sql<boolean>`user_id = ANY(${subjectIds}) AND progress ->> 'isOpen' = 'true'`),
+    );
+    records.push(...sources.filter((source) => canSeeRecord(viewer, type, source)));
+  }
+  return records;
+}
+
+async function freezeView(tx: Transaction, user: User): Promise<void> {
+  const previous = await tx.get('frozenView', user.id);
+  if (previous?.frozenAt) return;
+  const records = keyBy(await listHeldAlarms(tx, user), ({ id }) => id);
+  tx.upsert('frozenView', {
+    id: user.id,
+    orgId: tx.orgId,
+    frozenAt: tx.timestamp,
+    records,
+    syncGeneration: previous?.syncGeneration ?? 0,
+  });
+  refreshSockets(tx, user);
+}
+
+/** Makes open sockets take up a change of the user's frozen view. A worker's carry nothing that is withheld. */
+export function refreshSockets(tx: Transaction, { id, role }: Pick<User, 'id' | 'role'>): void {
+  if (role !== 'worker') tx.markAccessChanged([id]);
+}
+
+/** Warns everyone who can see the subject of a duress emergency, and freezes what the subject can see. */
+export async function protectSubject(tx: Transaction, routing: Routing, emergency: Emergency): Promise<void> {
+  const { id: emergencyId, subjectId } = emergency;
+  const { teamManagers, admins } = routing.listCandidates(subjectId);
+  const userIds = union(
+    [...teamManagers, ...admins].map(({ id }) => id),
+    listCurrentRecipients(emergency).map(({ userId }) => userId),
+  );
+  await tx.get('duressWarning', subjectId);
+  tx.upsert('duressWarning', {
+    id: subjectId,
+    orgId: tx.orgId,
+    emergencyId,
+    viewerIds: userIds.filter((id) => id !== subjectId && !routing.isUnderDuress(id)),
+  });
+  await freezeView(tx, routing.getSubject(subjectId));
+}
+
+export async function releaseSubject(tx: Transaction, subjectId: string): Promise<void> {
+  const [subject, warning, frozenView] = await Promise.all([
+    tx.require('user', subjectId),
+    tx.get('duressWarning', subjectId),
+    tx.get('frozenView', subjectId),
+  ]);
+  if (warning) tx.remove('duressWarning', warning);
+  if (!frozenView) return;
+  const syncGeneration = frozenView.syncGeneration + (subject.role === 'worker' ? 0 : 1);
+  tx.update('frozenView', { ...frozenView, frozenAt: null, records: {}, syncGeneration });
+  refreshSockets(tx, subject);
+}

@@ -1,0 +1,110 @@
+import {
+  isSafeOutcome,
+  listOpenCauses,
+  type EmergencyOutcome,
+  type Person,
+} from '@safety/core/emergencies/causes';
+import { listCurrentRecipients, type Emergency } from '@safety/core/emergencies/records';
+import { compact, without } from 'es-toolkit';
+import { raiseAlert } from '../alerts/raise-alert';
+import type { Transaction } from '../engine/writes/transaction';
+import { getAlarmDetails } from './alerts';
+import { getHeadline } from './describe-emergency';
+import { isFrozen, releaseSubject } from './duress';
+import { updateOpenCauses } from './escalation';
+import { addTimelineEntry } from './timeline';
+
+export interface Ending {
+  by: Person;
+  at: string;
+  outcome: EmergencyOutcome;
+  note?: string;
+  endsTimer?: boolean;
+}
+
+export function markCausesEnded(
+  emergency: Emergency,
+  causeIds: string[],
+  { by, at, endsTimer, outcome }: Ending,
+): Emergency {
+  const ended = updateOpenCauses(
+    emergency,
+    ({ id }) => causeIds.includes(id) && { endedAt: at, endedBy: by },
+  );
+  return { ...ended, endsTimer: outcome === 'died' ? true : (endsTimer ?? null) };
+}
+
+export function markClosed(emergency: Emergency, { by, at, outcome }: Ending): Emergency {
+  return {
+    ...emergency,
+    ...getHeadline(emergency.causes),
+    state: 'closed',
+    closedBy: by,
+    closedAt: at,
+    outcome,
+    subjectPhone: null,
+    canEscalate: false,
+    repeatAt: null,
+    deadlineAt: null,
+  };
+}
+
+async function closeEmergency(tx: Transaction, emergency: Emergency, ending: Ending): Promise<void> {
+  const { by, at, outcome, note } = ending;
+  const closed = tx.update(
+    'emergency',
+    markClosed(addTimelineEntry(tx, emergency, { event: 'closed', people: [by], at, note }), ending),
+  );
+  if (closed.kind === 'duress') await releaseSubject(tx, closed.subjectId);
+
+  const recipientIds = listCurrentRecipients(closed).map(({ userId }) => userId);
+  await tx.getMany('frozenView', recipientIds);
+  const details = { ...getAlarmDetails(closed), outcome, closedByName: by.name };
+  for (const recipientId of without(recipientIds, by.userId)) {
+    if (!(await isFrozen(tx, recipientId)))
+      raiseAlert(tx, {
+        recipientId,
+        kind: isSafeOutcome(outcome) ? 'all_clear' : 'emergency_closed',
+        refId: closed.refId,
+        emergencyId: closed.id,
+        occurredAt: at,
+        details,
+      });
+  }
+}
+
+/** Ends those of `causeIds` that are open. The emergency closes with its last cause. */
+export async function endCauses(
+  tx: Transaction,
+  emergency: Emergency,
+  causeIds: string[],
+  ending: Ending,
+): Promise<void> {
+  const { by, at, note } = ending;
+  const endingCauses = listOpenCauses(emergency).filter(({ id }) => causeIds.includes(id));
+  let updated = endingCauses.length > 0 ? markCausesEnded(emergency, causeIds, ending) : emergency;
+  if (endingCauses.length > 0 && listOpenCauses(updated).length === 0 && by.userId !== emergency.subjectId)
+    return closeEmergency(tx, updated, ending);
+
+  // The deadline runs after the rest of this job, so an SOS that follows in the same request prevents the all-clear.
+  for (const { kind } of endingCauses)
+    updated = {
+      ...addTimelineEntry(tx, updated, { event: 'cause_ended', causeKind: kind, people: [by], at }),
+      deadlineAt: tx.timestamp,
+    };
+  // If someone else ended it first, their outcome stands, but the note is not lost.
+  tx.update(
+    'emergency',
+    note ? addTimelineEntry(tx, updated, { event: 'note', people: [by], at, note }) : updated,
+  );
+}
+
+/** For an emergency whose subject has ended its last cause. */
+export function closeAfterLastCause(tx: Transaction, emergency: Emergency): Promise<void> {
+  const { subjectId: userId, subjectName: name, causes, drill } = emergency;
+  const at =
+    compact(causes.map(({ endedAt }) => endedAt))
+      .sort()
+      .at(-1) ?? tx.timestamp;
+  return closeEmergency(tx, emergency, { by: { userId, name }, at, outcome: drill ? 'drill' : 'safe' });
+}

@@ -1,0 +1,162 @@
+import { randomUUID } from 'node:crypto';
+import { isHiddenKind, listOpenCauses, type Cause } from '@safety/core/emergencies/causes';
+import { DEFAULT_POLICIES } from '@safety/core/emergencies/ladder';
+import type { Emergency } from '@safety/core/emergencies/records';
+import { uniq } from 'es-toolkit';
+import { enqueueMessages } from '../channels/personal-channel';
+import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
+import { advanceEmergency } from './advance-emergency';
+import { raiseAlarm } from './alerts';
+import { describeEmergency } from './describe-emergency';
+import { restartLadders } from './escalation';
+import {
+  addLastKnownState,
+  addPhoneState,
+  findOpenEmergencies,
+  readLastKnownStates,
+  type PhoneState,
+} from './positions';
+import { Routing } from './routing';
+import { addTimelineEntry } from './timeline';
+
+export interface NewCause
+  extends Pick<Cause, 'kind' | 'refId' | 'openedAt'>, Partial<Pick<Cause, 'id' | 'task' | 'requesterId'>> {
+  subjectId: string;
+  drill?: boolean;
+  /** What the subject's phone sent with it. */
+  phoneState?: PhoneState;
+}
+
+function createEmergency(
+  tx: ReadTransaction,
+  { id = randomUUID(), kind, refId, subjectId, openedAt, drill = false }: NewCause,
+): Emergency {
+  return {
+    id,
+    orgId: tx.orgId,
+    kind,
+    refId,
+    task: null,
+    causes: [],
+    state: 'open',
+    drill,
+    subjectId,
+    subjectName: '',
+    subjectPhone: null,
+    position: null,
+    locality: null,
+    trail: [],
+    wasPositionShared: false,
+    batteryLevel: null,
+    batteryAt: null,
+    openedAt,
+    recipients: [],
+    canEscalate: false,
+    acknowledgement: null,
+    closedAt: null,
+    closedBy: null,
+    outcome: null,
+    endsTimer: null,
+    supersededById: null,
+    timeline: [],
+    revision: 0,
+    repeatAt: null,
+    deadlineAt: tx.timestamp,
+  };
+}
+
+function createCause(
+  tx: ReadTransaction,
+  emergency: Emergency,
+  { id = randomUUID(), kind, refId, openedAt, task = null, requesterId = null }: NewCause,
+): Cause {
+  // What the subject will see of it must not depend on a hidden cause.
+  const visibleCauses = listOpenCauses(emergency).filter((cause) => !isHiddenKind(cause.kind));
+  return {
+    id,
+    kind,
+    refId,
+    task,
+    requesterId,
+    openedAt,
+    receivedAt: tx.timestamp,
+    endedAt: null,
+    endedBy: null,
+    episodeId: visibleCauses[0]?.episodeId ?? (emergency.causes.length > 0 ? randomUUID() : emergency.id),
+    policy: DEFAULT_POLICIES[kind],
+    ladderStartedAt: openedAt,
+    stepIndex: -1,
+    alertedUserIds: uniq(
+      (listOpenCauses(emergency).length > 0 ? visibleCauses : emergency.causes).flatMap(
+        ({ alertedUserIds }) => alertedUserIds,
+      ),
+    ),
+    hasReachedDevice: false,
+    acknowledgedBy: null,
+  };
+}
+
+/** A new cause drops the acknowledgement, and sounds for everyone who is already alerted. */
+function addCause(tx: Transaction, routing: Routing, emergency: Emergency, newCause: NewCause): Emergency {
+  const cause = createCause(tx, emergency, newCause);
+  // The other causes keep their acknowledgement after a hidden one, since the subject's phone shows it.
+  const reopened: Emergency = isHiddenKind(cause.kind)
+    ? { ...emergency, state: 'open', acknowledgement: null }
+    : restartLadders(tx, routing, emergency, (steps, { acknowledgedBy, stepIndex }) =>
+        acknowledgedBy ? (steps.findLast(({ index }) => index <= stepIndex) ?? steps[0]) : undefined,
+      );
+  const updated = describeEmergency(
+    { ...reopened, causes: [...reopened.causes, cause] },
+    routing.getSubject(emergency.subjectId),
+  );
+
+  const isAlreadySounding =
+    isHiddenKind(cause.kind) && emergency.kind === cause.kind && !emergency.acknowledgement;
+  for (const recipient of isAlreadySounding ? [] : routing.listAlertableRecipients(emergency))
+    raiseAlarm(tx, updated, cause, recipient);
+  const event = emergency.causes.length > 0 ? 'cause_opened' : 'opened';
+  return addTimelineEntry(tx, updated, { event, causeKind: cause.kind, at: cause.openedAt });
+}
+
+/**
+ * The only way to raise an alarm, for one person or for thousands. Each cause joins its subject's open
+ * emergency or opens one, and every step that is due is alerted, counting from `openedAt`.
+ * Returns the emergencies' ids in order.
+ */
+export async function openCauses(tx: Transaction, newCauses: NewCause[]): Promise<string[]> {
+  if (newCauses.length === 0) return [];
+  const subjectIds = newCauses.map(({ subjectId }) => subjectId);
+  const requests = newCauses.map(({ requesterId = null }) => ({ requesterId }));
+  const [openEmergencies, lastKnownStates, initialRouting] = await Promise.all([
+    findOpenEmergencies(tx, subjectIds),
+    readLastKnownStates(tx, subjectIds),
+    Routing.load(tx, subjectIds, requests),
+  ]);
+  const earlierRequests = openEmergencies
+    .flatMap(({ causes }) => causes)
+    .filter(({ requesterId }) => requesterId);
+  const routing =
+    earlierRequests.length > 0
+      ? await Routing.load(tx, subjectIds, [...requests, ...earlierRequests])
+      : initialRouting;
+
+  // A drill never joins a real emergency.
+  const getKey = ({ subjectId, drill = false }: Pick<NewCause, 'subjectId' | 'drill'>): string =>
+    subjectId + String(drill);
+  const idsByKey = new Map(openEmergencies.map((emergency) => [getKey(emergency), emergency.id]));
+  return tx.stageEach(newCauses, async (newCause) => {
+    const openId = idsByKey.get(getKey(newCause));
+    const emergency = openId
+      ? await tx.require('emergency', openId)
+      : tx.insert('emergency', createEmergency(tx, newCause));
+    idsByKey.set(getKey(newCause), emergency.id);
+
+    const located = addLastKnownState(
+      tx,
+      addPhoneState(tx, emergency, newCause.phoneState),
+      lastKnownStates.get(newCause.subjectId),
+    );
+    await enqueueMessages(tx, await advanceEmergency(tx, routing, addCause(tx, routing, located, newCause)));
+    return emergency.id;
+  });
+}

@@ -1,0 +1,142 @@
+import {
+  NO_POSITION,
+  type Emergency,
+  type EmergencyDetails,
+  type Recipient,
+} from '@safety/core/emergencies/records';
+import type { TimelineEntry } from '@safety/core/emergencies/timeline';
+import { applyFrozenView, canSeeRecord } from '@safety/core/records';
+import type { Viewer } from '@safety/core/viewer';
+import { isEqual, sortBy, unionWith } from 'es-toolkit';
+import type { Position } from '@safety/core/geography/position';
+import { sql } from 'kysely';
+import type { Connection } from '../database/connection';
+import type { Engine } from '../engine/engine';
+import { createNotFoundProblem } from '../engine/writes/transaction';
+
+export const MAX_TRAIL_LENGTH = 80;
+/** The first and the last half of this many are listed. */
+export const MAX_LISTED_ATTEMPTS = 80;
+
+/** Keeps the recent half in full, and the start and an even sample of the rest. */
+function thinTrail(trail: Position[]): Position[] {
+  const olderCount = trail.length - MAX_TRAIL_LENGTH / 2;
+  const stride = Math.ceil(olderCount / (MAX_TRAIL_LENGTH / 2));
+  return trail.filter((_position, index) => index >= olderCount || index % stride === 0);
+}
+
+/** Oldest first. */
+export async function readTrail({ db }: Connection, { orgId, id, position }: Emergency): Promise<Position[]> {
+  if (!position) return [];
+  return db
+    .selectFrom('trailPoints')
+    .select(['lat', 'lng', 'accuracyM', 'at', 'stale'])
+    .where('orgId', '=', orgId)
+    .where('emergencyId', '=', id)
+    .orderBy('at')
+    .execute();
+}
+
+async function readEntries({ db }: Connection, { orgId, id, revision }: Emergency): Promise<TimelineEntry[]> {
+  const rows = await db
+    .selectFrom('timelineEntries')
+    .select(['event', 'at', 'receivedAt', 'people', 'causeKind', 'note'])
+    .where('orgId', '=', orgId)
+    .where('emergencyId', '=', id)
+    .where('revision', '<=', revision)
+    .orderBy('revision')
+    .orderBy(sql`event = 'reached'`)
+    .execute();
+  return rows.map(({ causeKind, note, ...entry }) => ({
+    ...entry,
+    ...(causeKind && { causeKind }),
+    ...(note && { note }),
+  }));
+}
+
+async function readAttempts(
+  { db }: Connection,
+  { orgId, id, openedAt, recipients }: Emergency,
+): Promise<TimelineEntry[]> {
+  const rows = await db
+    .selectFrom('deliveryAttempts')
+    .select(['at', 'recipientId', 'channel', 'attemptNumber', 'result'])
+    .where('orgId', '=', orgId)
+    .where('at', '>=', openedAt)
+    .where(sql<boolean>`${id} = ANY(emergency_ids)`)
+    .orderBy('at')
+    .orderBy('attemptNumber')
+    .execute();
+  return rows.map(({ at, recipientId, ...delivery }) => ({
+    event: 'delivery',
+    at,
+    receivedAt: at,
+    delivery,
+    people: recipients
+      .filter(({ userId }) => userId === recipientId)
+      .map(({ userId, name }) => ({ userId, name })),
+  }));
+}
+
+/** Adds the appended rows to an emergency that the caller has already checked the viewer may read. */
+export async function readEmergencyDetails(
+  connection: Connection,
+  emergency: Emergency,
+): Promise<EmergencyDetails> {
+  const [entries, attempts, trail] = await Promise.all([
+    readEntries(connection, emergency),
+    readAttempts(connection, emergency),
+    readTrail(connection, emergency),
+  ]);
+  const omittedEntryCount = Math.max(0, attempts.length - MAX_LISTED_ATTEMPTS);
+  const findReachedAt = ({ userId, stepIndex, alertedAt }: Recipient): string | null =>
+    entries.find(({ event, people }) => event === 'reached' && people[0]?.userId === userId)?.at ??
+    (stepIndex === null ? alertedAt : null);
+  return {
+    ...emergency,
+    recipients: emergency.recipients.map((recipient) => ({
+      ...recipient,
+      reachedAt: findReachedAt(recipient),
+    })),
+    timeline: sortBy(
+      [...entries, ...attempts.toSpliced(MAX_LISTED_ATTEMPTS / 2, omittedEntryCount)],
+      ['receivedAt'],
+    ),
+    trail: thinTrail(trail),
+    omittedEntryCount,
+    repeatAt: null,
+    deadlineAt: null,
+  };
+}
+
+/** Leaves out what came after the view froze, except the notes that the viewer has seemed to add. */
+function freezeDetails(details: EmergencyDetails, copy: Emergency, frozenAt: string): EmergencyDetails {
+  const earlierEntries = details.timeline.filter(({ receivedAt }) => receivedAt <= frozenAt);
+  const closure =
+    copy.closedAt && copy.closedBy
+      ? [{ event: 'closed' as const, at: copy.closedAt, receivedAt: copy.closedAt, people: [copy.closedBy] }]
+      : [];
+  return {
+    ...details,
+    timeline: [...unionWith(earlierEntries, copy.timeline, isEqual), ...closure],
+    trail: details.trail.filter(({ at }) => at < (copy.position?.at ?? '')),
+  };
+}
+
+/** An emergency that the viewer was alerted to. */
+export async function readHeldEmergency(
+  engine: Engine,
+  viewer: Viewer,
+  id: string,
+): Promise<EmergencyDetails> {
+  const [stored] = await engine.loadRecords(viewer.orgId, 'emergency', [id]);
+  const shown =
+    stored && canSeeRecord(viewer, 'emergency', stored) && applyFrozenView(viewer, 'emergency', stored);
+  if (!shown) throw createNotFoundProblem('emergency');
+  const details = await engine.database.runInOrgScope(viewer.orgId, (connection) =>
+    readEmergencyDetails(connection, shown.closedAt ? { ...shown, ...NO_POSITION } : shown),
+  );
+  return viewer.frozenView && shown !== stored
+    ? freezeDetails(details, shown, viewer.frozenView.frozenAt)
+    : details;
+}

@@ -1,0 +1,120 @@
+import type { Team, User } from '@safety/core/accounts/records';
+import { PERSONAL_CHANNELS, type PersonalChannel } from '@safety/core/alert-definition';
+import { isHiddenKind, listOpenCauses, type Cause } from '@safety/core/emergencies/causes';
+import type { ContactChannel } from '@safety/core/emergencies/endpoints';
+import { getLadderCandidates, type Candidate, type LadderCandidates } from '@safety/core/emergencies/ladder';
+import { MINUTE_MS } from '@safety/core/time';
+import { ADDRESS_FIELDS } from '../channels/personal-channel';
+import { readUsableChannels } from '../channels/reachability';
+import { formatOpaqueArray, prepareStatement, type Connection } from '../database/connection';
+
+/** An open app refreshes `lastContactAt` more often than this. */
+export const RECENT_CONTACT_MS = 3 * MINUTE_MS;
+
+interface StaffRow extends Pick<
+  User,
+  'id' | 'displayName' | 'role' | 'offDuty' | 'pushId' | 'phone' | 'email'
+> {
+  lastContactAt: string | null;
+  hasNotifications: boolean | null;
+  isSignedIn: boolean;
+  hasPassword: boolean;
+  /** Those whose last attempt to this person failed. */
+  failedChannels: string[];
+  ownCauses: Cause[] | null;
+}
+
+const READ_STAFF = prepareStatement<StaffRow>(`
+  SELECT id, display_name AS "displayName", role, off_duty AS "offDuty", push_id AS "pushId", phone, email,
+    presence.last_contact_at AS "lastContactAt", presence.has_notifications AS "hasNotifications",
+    (SELECT true FROM sessions WHERE user_id = users.id AND org_id = $1 LIMIT 1) IS TRUE AS "isSignedIn",
+    (SELECT password_hash FROM credentials WHERE org_id = $1 AND user_id = users.id) IS NOT NULL AS "hasPassword",
+    ARRAY(
+      SELECT name FROM unnest($4::text[]) AS name
+      WHERE (SELECT error FROM delivery_results WHERE (org_id, channel, target_id) = ($1, name, users.id)) IS NOT NULL
+    ) AS "failedChannels",
+    (SELECT causes FROM emergencies
+     WHERE subject_id = users.id AND org_id = $1 AND NOT drill AND closed_at IS NULL) AS "ownCauses"
+  FROM users
+  LEFT JOIN LATERAL (SELECT * FROM presence WHERE org_id = $1 AND user_id = users.id LIMIT 1) AS presence ON true
+  WHERE users.org_id = $1 AND active AND role <> 'worker' AND (role <> 'manager' OR id IN (
+    SELECT unnest(manager_ids || responder_ids) FROM teams WHERE org_id = $1 AND id = ANY (${formatOpaqueArray('$2')}::uuid[])
+    UNION ALL SELECT unnest(${formatOpaqueArray('$3')})))
+  ORDER BY display_name, id`);
+
+export interface StaffMember extends Candidate {
+  /** Empty if unreachable. */
+  channels: ContactChannel[];
+}
+
+/** Everyone who can appear on the ladders of some teams, as they are now. */
+export interface Staff {
+  usersById: Map<string, StaffMember>;
+  respondersAndAdmins: StaffMember[];
+}
+
+interface StaffQuery {
+  orgId: string;
+  now: number;
+  teamIds: string[];
+  requesterIds: string[];
+  hasChannel: (name: string) => boolean;
+  /** Whoever will see the result. Their own hidden causes are ignored, so that it does not give them away. */
+  readerId?: string;
+}
+
+/** A channel counts only if the person could notice the message and then acknowledge. */
+function listContactChannels(
+  row: StaffRow,
+  usableChannels: PersonalChannel[],
+  now: number,
+): ContactChannel[] {
+  if (!row.isSignedIn && !row.hasPassword) return [];
+  const channels = usableChannels.filter(
+    (channel) =>
+      row[ADDRESS_FIELDS[channel]] &&
+      !row.failedChannels.includes(channel) &&
+      (channel !== 'push' || row.hasNotifications !== false),
+  );
+  const isInContact =
+    row.isSignedIn && row.lastContactAt !== null && now - Date.parse(row.lastContactAt) <= RECENT_CONTACT_MS;
+  return isInContact ? ['app', ...channels] : channels;
+}
+
+/** Proof of cover and real routing both start here, in one round trip. */
+export async function readStaff(
+  connection: Connection,
+  { orgId, now, teamIds, requesterIds, hasChannel, readerId }: StaffQuery,
+): Promise<Staff> {
+  const [rows, usableChannels] = await Promise.all([
+    connection.execute(READ_STAFF, [orgId, teamIds, requesterIds, PERSONAL_CHANNELS]),
+    readUsableChannels(connection, orgId, hasChannel),
+  ]);
+  const members = rows.map((row): StaffMember => {
+    const { id, displayName, role } = row;
+    const channels = listContactChannels(row, usableChannels, now);
+    const causes = listOpenCauses({ causes: row.ownCauses ?? [] }).filter(
+      ({ kind }) => id !== readerId || !isHiddenKind(kind),
+    );
+    return {
+      id,
+      displayName,
+      role,
+      channels,
+      isAvailable: channels.length > 0 && !row.offDuty && causes.length === 0,
+      isUnderDuress: causes.some(({ kind }) => kind === 'duress'),
+    };
+  });
+  return {
+    usersById: new Map(members.map((member) => [member.id, member])),
+    respondersAndAdmins: members.filter(({ role }) => role !== 'manager'),
+  };
+}
+
+export function listCandidates(
+  { usersById, respondersAndAdmins }: Staff,
+  teams: Team[],
+  requesterId: string | null,
+): LadderCandidates<StaffMember> {
+  return getLadderCandidates({ teams, requesterId, respondersAndAdmins, getUser: (id) => usersById.get(id) });
+}
