@@ -31,6 +31,11 @@ const APIS_MISSING_IN_HERMES = [
   ),
 ].map((api) => ({ ...api, message: 'Hermes does not implement this API.' }));
 
+const TEXT_OUTSIDE_TEXT = {
+  selector: `:matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > :matches(JSXText[value=/^ +$|\\S/], JSXExpressionContainer[expression.type='Literal'])`,
+  message: 'React Native throws on a string, even a space, outside a Text element.',
+};
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', 'data/', 'phone/ios/', 'phone/android/']),
   js.configs.recommended,
@@ -57,6 +62,7 @@ export default defineConfig(
     files: ['core/**', 'client/**', 'phone/**'],
     rules: { 'no-restricted-properties': ['error', ...APIS_MISSING_IN_HERMES] },
   },
+  { files: ['phone/**'], rules: { 'no-restricted-syntax': ['error', TEXT_OUTSIDE_TEXT] } },
   restrictImports('core', [], [NODE_MODULES, UI_MODULES]),
   restrictImports('client', ['core'], [NODE_MODULES, UI_MODULES]),
   { ...restrictImports('client', ['core'], [NODE_MODULES, PLATFORM_MODULES]), files: SHARED_HOOK_FILES },

@@ -1,3 +1,6 @@
+import { phoneCheckPushKinds } from './phone-checks/alert-kinds';
+import { textAlertKinds } from './texts/alert-kinds';
+import { caseAlertKinds } from './cases/alert-kinds';
 import type { z } from 'zod';
 import type { AlertKindDefinition, PushKindDefinition } from './alert-definition';
 import { channelPushKinds } from './channels/alert-kinds';
@@ -16,9 +19,12 @@ const ALERT_DEFINITIONS = {
   ...nearbyAlertKinds,
   ...placeAlertKinds,
   ...timerAlertKinds,
+...textAlertKinds,
+...caseAlertKinds,
 };
 
-const PUSH_DEFINITIONS = { ...ALERT_DEFINITIONS, ...channelPushKinds, ...timerPushKinds };
+const PUSH_DEFINITIONS = { ...ALERT_DEFINITIONS, ...channelPushKinds,
+...phoneCheckPushKinds, ...timerPushKinds };
 
 export type AlertKind = keyof typeof ALERT_DEFINITIONS;
 export const ALERT_KINDS = Object.keys(ALERT_DEFINITIONS) as AlertKind[];

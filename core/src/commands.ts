@@ -1,3 +1,6 @@
+import { phoneCheckCommands } from './phone-checks/commands';
+import { inboxCommands } from './texts/commands';
+import { caseCommands } from './cases/commands';
 import { accountCommands } from './accounts/commands';
 import { administrationCommands } from './administration/commands';
 import { alertCommands } from './alerts/commands';
@@ -21,6 +24,9 @@ const COMMAND_GROUPS: Record<string, Command>[] = [
   placeCommands,
   sosCommands,
   timerCommands,
+phoneCheckCommands,
+inboxCommands,
+caseCommands,
 ];
 
 export const COMMANDS = COMMAND_GROUPS.flatMap((group) => Object.values(group));

@@ -1,3 +1,6 @@
+import { phoneCheckRecords } from './phone-checks/records';
+import { textRecords } from './texts/records';
+import { caseRecords } from './cases/records';
 import { isEqual, omit } from 'es-toolkit';
 import type { z } from 'zod';
 import { accountRecords } from './accounts/records';
@@ -24,6 +27,9 @@ export const RECORDS = {
   ...placeRecords,
   ...sosRecords,
   ...timerRecords,
+...phoneCheckRecords,
+...textRecords,
+...caseRecords,
 };
 
 export type RecordType = keyof typeof RECORDS;

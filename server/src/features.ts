@@ -1,3 +1,6 @@
+import { createPhoneChecksFeature } from './phone-checks/feature';
+import { createTextsFeature } from './texts/feature';
+import { createCasesFeature } from './cases/feature';
 import { createAccountsFeature } from './accounts/feature';
 import { createAdministrationFeature } from './administration/feature';
 import { createAlertsFeature } from './alerts/feature';
@@ -38,7 +41,9 @@ export function createFeatures(engine: Engine, pushSender: PushSender | null): F
     createNearbyFeature(engine),
     createPlacesFeature(engine),
     createPresenceFeature(engine),
-
     createTimersFeature(engine),
+createPhoneChecksFeature(engine),
+createTextsFeature(engine),
+createCasesFeature(engine),
   ];
 }

@@ -47,5 +47,5 @@ test('a PUT with only the required fields answers with the whole record', async 
     expect.soft(record, collection).toMatchObject({ id, ...body });
     expect.soft(Object.keys(record), collection).toEqual(expect.arrayContaining(otherFields.split(' ')));
   }
-  await fixture.scenario.takeAlerts();
+  await fixture.scenario.expectAlertKindsAmong('geofence', 'request', 'sos');
 });

@@ -1,6 +1,7 @@
-import { MINUTE_MS } from '@safety/core/time';
+import { RECORD_FACTORIES } from './record-table';
 import { randomUUID } from 'node:crypto';
-import { raiseSos, setPins, startTimer } from '../emergencies/support';
+import { MINUTE_MS } from '@safety/core/time';
+import { DURESS_PIN, enterPin, raiseSos, setPins, startTimer } from '../emergencies/support';
 import { addVerifiedIncident, createJpeg, submitReport, uploadPhoto } from '../incidents/fixtures';
 import { ALLOW_LOOPBACK, startHttpReceiver } from '../support/http-receiver';
 import { startStandardScenario } from '../support/scenario';
@@ -75,6 +76,16 @@ async function createAlarms({ scenario, worker, teammate, otherWorker }) {
   };
 }
 
+async function createDuressRecords({ scenario, org, otherWorker }) {
+  const subject = await org.addUser('Dora Duress', 'worker', { teamIds: otherWorker.user.teamIds });
+  await setPins(subject);
+  for (const lat of [4, 5]) await enterPin(subject, DURESS_PIN, { position: { lat, lng: 4 } });
+  const [[timelineEntry], [trailPoint]] = await Promise.all(
+    ['timeline_entries', 'trail_points'].map((table) => scenario.querySql(`SELECT id FROM ${table}`)),
+  );
+  return { duressSubject: { id: subject.id }, timelineEntry, trailPoint };
+}
+
 async function createMusterRecords(context) {
   const { scenario, worker, teammate, manager } = context;
   const muster = await createMuster(context, { message: MARKERS.musterMessage });
@@ -123,6 +134,7 @@ export async function createRecords(context) {
   const { scenario, admin, worker, receiver } = context;
   const records = {
     ...(await createAlarms(context)),
+    ...(await createDuressRecords(context)),
     ...(await createMusterRecords(context)),
     ...(await createIncidents(context)),
     ...(await createPlaces(context)),
@@ -133,11 +145,12 @@ export async function createRecords(context) {
     url: `${receiver.url}/${MARKERS.webhookPath}`,
     events: ['muster.closed'],
   });
-  // Last, so that no emergency has copied this position.
-  await worker.put('/me/location', { lat: MARKERS.latestLatitude, lng: 1, accuracyM: 5 });
+  await context.otherWorker.put('/me/location', { lat: MARKERS.latestLatitude, lng: 1, accuracyM: 5 });
   await worker.patch('/me', { pushId: MARKERS.pushToken });
-  await scenario.takeAlerts();
-  return { ...context, ...records };
+  await scenario.expectAlertCounts({"duress": 3, "request": 2, "help": 2, "geofence": 1});
+  const fixture = { ...context, ...records };
+  for (const createMore of RECORD_FACTORIES) Object.assign(fixture, await createMore(fixture));
+  return fixture;
 }
 
 export async function startPopulatedScenario(options = {}) {

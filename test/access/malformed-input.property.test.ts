@@ -31,7 +31,7 @@ test(
       if (row.endsSessions) fixture = await renewSessions(fixture);
     }
     await fixture.scenario.settle();
-    await fixture.scenario.takeAlerts();
+    await fixture.scenario.expectAlertKindsAmong('all_clear', 'duress', 'escalation', 'geofence', 'request', 'sos', 'staff_opened', 'timer_missed');
   },
   RUNS_PER_FIELD * 60_000,
 );
@@ -51,5 +51,5 @@ test('a malformed command never fails the other commands of its batch', async ()
     }),
     { seed: SEED, numRuns: 20 * RUNS_PER_FIELD },
   );
-  await scenario.takeAlerts();
+  await scenario.expectAlertKindsAmong('duress', 'escalation', 'sos', 'timer_missed');
 });

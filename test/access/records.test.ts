@@ -1,3 +1,4 @@
+import { FIELD_AUDIENCES, RECORD_AUDIENCES } from './record-table';
 import { RECORD_TYPES } from '@safety/core/records';
 import { uniq } from 'es-toolkit';
 import { get } from 'es-toolkit/compat';
@@ -8,60 +9,10 @@ import {
   createUnauthenticatedCallers,
   getMembers,
   getOutsiders,
-  MANAGERS,
   mapCallers,
   MEMBERS,
-  RESPONDERS,
 } from './callers';
 import { createRecords, startAccessScenario, startPopulatedScenario } from './fixture';
-
-/** A record's type, its name in the fixture, and everyone who may see it. */
-const RECORD_AUDIENCES = [
-  ['org', 'org', MEMBERS],
-  ['team', 'team', MEMBERS],
-  ['user', 'worker', ['worker', 'manager', 'admin']],
-  ['channelSettings', 'org', []],
-  ['pinSet', 'pinSet', ['otherWorker']],
-  ['category', 'category', MEMBERS],
-  ['incident', 'verifiedIncident', MEMBERS],
-  ['incident', 'submittedReport', ['worker', ...MANAGERS]],
-  ['incident', 'rejectedReport', ['worker', ...MANAGERS]],
-  ['poi', 'poi', MEMBERS],
-  ['assemblyPoint', 'assemblyPoint', MEMBERS],
-  ['geofence', 'geofence', MEMBERS],
-  ['geofenceEvent', 'geofenceEvent', ['worker', 'manager']],
-  ['safetyTimer', 'runningTimer', ['worker', 'manager']],
-  ['safetyTimer', 'missedTimer', ['teammate', 'manager', 'responder']],
-  ['sos', 'openSos', ['worker', 'manager', ...RESPONDERS]],
-  ['sos', 'resolvedSos', ['worker', 'manager', ...RESPONDERS]],
-  ['emergency', 'openEmergency', RESPONDERS],
-  ['emergency', 'closedEmergency', RESPONDERS],
-  ['alert', 'missedTimerAlert', ['manager']],
-  ['request', 'muster', ['worker', 'teammate', 'manager']],
-  ['roster', 'roster', ['manager']],
-  ['response', 'okAnswer', ['worker', 'manager']],
-  ['response', 'helpAnswer', ['teammate', 'manager', 'responder']],
-  ['visitor', 'visitor', ['manager']],
-];
-
-/** A record as above, one of its fields, and everyone who may see that field. */
-const FIELD_AUDIENCES = [
-  ['user', 'worker', 'pushId', ['worker']],
-  ['user', 'worker', 'pushSessionId', ['worker']],
-  ['pinSet', 'pinSet', 'secret', []],
-  ['incident', 'verifiedIncident', 'reporterName', MEMBERS],
-  ['incident', 'anonymousIncident', 'reporterName', ['otherWorker', ...MANAGERS]],
-  ['incident', 'anonymousIncident', 'reporterId', ['otherWorker', ...MANAGERS]],
-  // It watches `worker` and `teammate`, each of whom gets a list with only themselves.
-  ['geofence', 'geofence', 'watchedUserIds[0]', ['worker', 'teammate', ...MANAGERS]],
-  ['geofence', 'geofence', 'watchedUserIds[1]', MANAGERS],
-  ['sos', 'openSos', 'lat', ['worker', 'manager', ...RESPONDERS]],
-  ['sos', 'resolvedSos', 'lat', ['worker', 'manager']],
-  ['emergency', 'openEmergency', 'position', RESPONDERS],
-  ['emergency', 'openEmergency', 'subjectPhone', RESPONDERS],
-  ['emergency', 'closedEmergency', 'position', []],
-  ['emergency', 'closedEmergency', 'locality', []],
-];
 
 const getPeople = (fixture) => ({ ...getMembers(fixture), ...getOutsiders(fixture) });
 

@@ -1,14 +1,3 @@
-import { ACCOUNT_ROUTES } from './routes/accounts';
-import { ALARM_ROUTES } from './routes/alarms';
-import { CHANNEL_ROUTES } from './routes/channels';
-import { FILE_ROUTES } from './routes/files';
-import { HAZARD_ROUTES } from './routes/hazards';
-import { HISTORY_ROUTES } from './routes/history';
-import { INCIDENT_ROUTES } from './routes/incidents';
-import { MUSTER_ROUTES } from './routes/musters';
-import { PLACE_ROUTES } from './routes/places';
-import { PUBLIC_ROUTES } from './routes/public';
-
 /**
  * Every route of the OpenAPI document has at least one row:
  * - `route`: its method and path, as in the document.
@@ -19,18 +8,7 @@ import { PUBLIC_ROUTES } from './routes/public';
  * - `build(fixture, caller)`: returns a valid `{params, query, body}`. It runs for each attempt, so a
  *   request that uses up its target creates one here. Optional fields are filled in, to be mutated too.
  */
-export const ROUTE_TABLE = [
-  ...PUBLIC_ROUTES,
-  ...ACCOUNT_ROUTES,
-  ...ALARM_ROUTES,
-  ...CHANNEL_ROUTES,
-  ...FILE_ROUTES,
-  ...HAZARD_ROUTES,
-  ...HISTORY_ROUTES,
-  ...INCIDENT_ROUTES,
-  ...MUSTER_ROUTES,
-  ...PLACE_ROUTES,
-];
+export const ROUTE_TABLE = Object.values(import.meta.glob('./routes/*.ts', { eager: true })).flatMap(({ ROUTES }) => ROUTES);
 
 export function formatRowName({ route, variant }) {
   return variant ? `${route} (${variant})` : route;

@@ -17,7 +17,7 @@ import { buildRequest, formatRowName, ROUTE_TABLE, sendRequest } from './route-t
 
 /** Everyone who may learn each of the fixture's markers, through any route. */
 const MARKER_AUDIENCES = {
-  latestLatitude: ['worker', 'manager'],
+  latestLatitude: ['otherWorker', 'otherManager'],
   openSosLatitude: ['worker', 'manager', ...RESPONDERS],
   resolvedSosLatitude: ['worker', 'manager'],
   pushToken: ['worker'],
@@ -128,7 +128,7 @@ test('each route serves the callers in its row, and nobody else can read or chan
     await checkRow(row, fixture, { hashRows, getUnauthenticatedCallers });
     if (row.endsSessions) fixture = await renewSessions(fixture);
   }
-  await fixture.scenario.takeAlerts();
+  await fixture.scenario.expectAlertKindsAmong('all_clear', 'duress', 'escalation', 'geofence', 'request', 'sos', 'staff_opened', 'timer_missed');
 }, 180_000);
 
 test('all reads and exports together give each private value to its audience only', async () => {

@@ -1,7 +1,6 @@
-import { MINUTE_MS } from '@safety/core/time';
-import { readWorkingChannels } from '@safety/server/channels/reachability';
-import { LEASE_MS, SEND_TIMEOUT_MS } from '@safety/server/engine/deliveries/channel-worker';
 import { randomUUID } from 'node:crypto';
+import { MINUTE_MS } from '@safety/core/time';
+import { LEASE_MS, SEND_TIMEOUT_MS } from '@safety/server/engine/deliveries/channel-worker';
 import { expect, test } from 'vitest';
 import { startStandardScenario } from '../support/scenario';
 
@@ -47,9 +46,9 @@ test("a sender's error reaches admins without the token", async () => {
 });
 
 test('a failed push no longer counts toward cover', async () => {
-  const { scenario, org, user } = await raiseSosWithSender({ send: () => Promise.reject(new Error('Down')) });
+  const { scenario, worker } = await raiseSosWithSender({ send: () => Promise.reject(new Error('Down')) });
   await scenario.settle();
-  expect((await readWorkingChannels(scenario.engine, org.id, [user])).get(user.id)).toEqual([]);
+  expect((await worker.get('/me/cover')).sos[0].people[0].channels).toEqual([]);
 });
 
 test('a sender that never answers times out', async () => {

@@ -4,6 +4,7 @@ import { VERBATIM_KIND } from '@safety/server/channels/message-composer';
 import { buildGatewayRequest } from '@safety/server/channels/sms';
 import { SEND_SLOTS_PER_URGENCY } from '@safety/server/engine/deliveries/channel-worker';
 import { expect, test } from 'vitest';
+import { findOpenEmergency } from '../emergencies/support';
 import { RESPONDER_NUMBER, startSmsScenario, WORKER_NUMBER } from './sms-scenario';
 
 const HOSTILE_TEXT = '"}&to=1\n{to} $&';
@@ -86,10 +87,10 @@ test("each attempt shows in the emergency's timeline", async () => {
   gateway.respond = (response) => response.writeHead(gateway.requests.length === 1 ? 500 : 200).end();
   await worker.put(`/sos/${randomUUID()}`, {});
   await scenario.advance(2000);
-  const [{ timeline }] = (await responder.sync()).list('emergency');
+  const { timeline } = await responder.get(`/emergencies/${(await findOpenEmergency(responder)).id}`);
   expect(timeline.flatMap(({ delivery }) => delivery ?? [])).toEqual([
-    { channel: 'sms', kind: VERBATIM_KIND, attemptNumber: 1, result: 'retrying' },
-    { channel: 'sms', kind: VERBATIM_KIND, attemptNumber: 2, result: 'sent' },
+    { channel: 'sms', attemptNumber: 1, result: 'retrying' },
+    { channel: 'sms', attemptNumber: 2, result: 'sent' },
   ]);
   await scenario.expectAlerts([responder, 'sos']);
 });

@@ -1,5 +1,6 @@
 import { Webhook } from 'standardwebhooks';
 import { test } from 'vitest';
+import { registerPushToken } from '../emergencies/support';
 import { ALLOW_LOOPBACK, startHttpReceiver } from '../support/http-receiver';
 import { startStandardScenario } from '../support/scenario';
 import { startSmtpReceiver } from '../support/smtp-receiver';
@@ -53,6 +54,7 @@ test("a test SMS follows the gateway's template, and the gateway's refusal is sh
 
 test('a text to the address that the console shows raises an SOS', async () => {
   const { scenario, worker, responder, page, panel } = await openChannelPanel('SMS in');
+  await registerPushToken(responder);
   await clickButton(panel, 'Set up');
   const { pathname } = new URL(await page.getByLabel('Secret address').inputValue());
   await scenario.request('POST', pathname, { from: worker.user.phone, text: 'SOS' });

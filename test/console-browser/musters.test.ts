@@ -59,7 +59,7 @@ test('marking someone safe over their call for help takes a reason', async () =>
   await fillFields(page, { Reason: 'He is next to me' });
   await submitDialog(page, 'Mark safe');
   await expect(page.getByRole('table')).toContainText('Marked safe by Mia Manager · He is next to me');
-  await scenario.takeAlerts();
+  await scenario.expectAlertCounts({"help": 2, "all_clear": 1});
 });
 
 test('a reminder cannot be repeated at once', async () => {
@@ -92,7 +92,7 @@ test('a nearby alert starts a check-in of only the people near the incident', as
     title: 'Riot',
   });
   await manager.patch(`/incidents/${id}`, { status: 'verified' });
-  await scenario.takeAlerts();
+  await scenario.expectAlertCounts({"nearby_incident": 2});
 
   const page = await openConsole(scenario, manager);
   await clickButton(page, 'Check in people near Riot');

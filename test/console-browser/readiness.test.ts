@@ -1,6 +1,7 @@
 import { test } from 'vitest';
+import { raiseSos, registerPushToken, SAFE_PIN, setPins } from '../emergencies/support';
 import { startScenario, startStandardScenario } from '../support/scenario';
-import { clickButton, pickOption, submitDialog } from './support/actions';
+import { clickButton, fillFields, pickOption, submitDialog } from './support/actions';
 import { expect, expectAccessible } from './support/expect';
 import { openConsole } from './support/open-console';
 
@@ -32,7 +33,8 @@ test('the checklist ends when a responder acknowledges the drill', async () => {
 });
 
 test('readiness shows who would be woken for a person, in order', async () => {
-  const { scenario, admin } = await startStandardScenario();
+  const { scenario, manager, responder, admin } = await startStandardScenario();
+  await Promise.all([manager, responder].map(registerPushToken));
   const page = await openConsole(scenario, admin);
   await pickOption(page, 'Person', 'Wes Worker');
   await expect(page.getByRole('group', { name: 'Missed check-in' }).getByRole('listitem')).toHaveText([
@@ -41,4 +43,15 @@ test('readiness shows who would be woken for a person, in order', async () => {
     /\+12.min.*Ada Admin/,
   ]);
   await expectAccessible(page);
+});
+
+test('an admin with PINs ends their drill with a PIN', async () => {
+  const { scenario, admin, responder } = await startStandardScenario();
+  await setPins(admin);
+  await raiseSos(admin, { drill: true });
+  const page = await openConsole(scenario, admin, { path: '/readiness' });
+  await clickButton(page, 'End drill');
+  await fillFields(page, { 'Your PIN': SAFE_PIN });
+  await submitDialog(page, 'End drill');
+  await scenario.expectAlerts([responder, 'sos'], [responder, 'all_clear']);
 });

@@ -1,8 +1,9 @@
-import { MINUTE_MS } from '@safety/core/time';
+import { HOUR_MS, MINUTE_MS } from '@safety/core/time';
 import { RECENT_CONTACT_MS } from '@safety/server/emergencies/staff';
 import { expect, test } from 'vitest';
 import { startStandardScenario } from '../support/scenario';
-import { NAIROBI, registerPushToken } from './support';
+import { startSmtpReceiver } from '../support/smtp-receiver';
+import { NAIROBI, registerPushToken, startTimer } from './support';
 
 const readSosChannels = async (actor) => (await actor.get('/me/cover')).sos[0].people[0].channels;
 
@@ -19,11 +20,9 @@ test('a worker sees who would be alerted for a missed timer, and when', async ()
 test('worker and admin are told beforehand that the only responder has no working device', async () => {
   const { worker, responder, admin } = await startStandardScenario();
   expect((await worker.get('/me/cover')).sos[0]).toMatchObject({ personCount: 1, reachableCount: 0 });
-  expect((await admin.get('/readiness')).gaps).toContainEqual({
-    kind: 'unreachable_person',
-    id: responder.id,
-    name: responder.name,
-  });
+  expect((await admin.get('/readiness')).gaps).toContainEqual(
+    expect.objectContaining({ kind: 'unreachable_person', id: responder.id, name: responder.name }),
+  );
 });
 
 test('a push token makes a responder reachable', async () => {
@@ -58,4 +57,30 @@ test('readiness lists an unstaffed team, a missing emergency number and a person
     ['no_emergency_number', 'Relief Works'],
     ['person_without_team', 'Lou Loner'],
   ]);
+});
+
+test('a push token does not count while notifications are denied', async () => {
+  const { scenario, worker, responder } = await startStandardScenario();
+  await registerPushToken(responder);
+  await responder.put('/me/location', { ...NAIROBI, accuracyM: 10, hasNotifications: false });
+  await scenario.advance(3 * HOUR_MS);
+  expect(await readSosChannels(worker)).toEqual([]);
+});
+
+test('email does not count for someone who has no password and no session', async () => {
+  const { url: SMTP_URL } = await startSmtpReceiver();
+  const { scenario, worker, responder } = await startStandardScenario({ environment: { SMTP_URL } });
+  expect(await readSosChannels(worker)).toEqual(['email']);
+  await responder.post('/auth/sign-out');
+  await scenario.querySql('UPDATE credentials SET password_hash = NULL WHERE user_id = $1', [responder.id]);
+  expect(await readSosChannels(worker)).toEqual([]);
+});
+
+test('a missed timer does not wait on a manager who is off duty', async () => {
+  const { scenario, worker, manager, responder } = await startStandardScenario();
+  await Promise.all([manager, responder].map(registerPushToken));
+  await manager.patch('/me', { offDuty: true });
+  await startTimer(worker);
+  await scenario.advance(7 * MINUTE_MS);
+  await scenario.expectAlerts([manager, 'timer_missed'], [responder, 'escalation']);
 });

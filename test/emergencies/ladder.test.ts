@@ -19,7 +19,7 @@ test('an unanswered SOS widens to managers at 2 minutes and admins at 5', async 
 test('an unanswered SOS is pushed again every minute as the same alert, even after 20 days', async () => {
   const { scenario } = await startSosScenario();
   await scenario.advance(20 * DAY_MS);
-  await scenario.takeAlerts();
+  await scenario.expectAlertCounts({"sos": 2});
   scenario.pushes.length = 0;
   await scenario.advance(MINUTE_MS);
   await scenario.advance(MINUTE_MS);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MINUTE_MS } from '@safety/core/time';
 import { startStandardScenario } from '../support/scenario';
 
 export const NAIROBI = { lat: -1.2864, lng: 36.8172 };
@@ -35,4 +36,23 @@ export async function startSosScenario() {
   const raised = await raiseSos(context.worker, { ...NAIROBI, accuracyM: 12, batteryLevel: 0.4 });
   const [alert] = await context.scenario.expectAlerts([context.responder, 'sos']);
   return { ...context, ...raised, alert };
+}
+
+export const WRONG_PIN = '0000';
+
+export function enterPin(actor, pin, fields = {}) {
+  return actor.put(`/me/pin-entries/${randomUUID()}`, { pin, ...fields });
+}
+
+export async function findOpenEmergency(actor) {
+  return (await listEmergencies(actor)).find(({ state }) => state !== 'closed');
+}
+
+/** The standard organization, in which the worker's repeating timer has just alerted the manager. */
+export async function startMissedTimerScenario() {
+  const context = await startStandardScenario();
+  const started = await startTimer(context.worker, { repeats: true });
+  await context.scenario.advance(7 * MINUTE_MS);
+  const [{ emergencyId }] = await context.scenario.expectAlerts([context.manager, 'timer_missed']);
+  return { ...context, ...started, emergencyPath: `/emergencies/${emergencyId}` };
 }

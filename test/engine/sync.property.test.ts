@@ -61,5 +61,5 @@ test('after any history, incremental sync and the socket both equal a fresh sync
     },
   );
   await fc.assert(property, { seed: 1, numRuns: 10, endOnFailure: true });
-  await scenario.takeAlerts();
+  await scenario.expectAlertKindsAmong('all_clear', 'escalation', 'sos', 'timer_missed');
 });

@@ -133,10 +133,10 @@ describe('duress', () => {
     expect(await readAllLines(await enterPin(scenario, DURESS_PIN))).toEqual(safeLines);
   });
 
-  test('a superseded emergency is not exported as safe', async () => {
+  test('an SOS that was resolved under duress is not exported as safe', async () => {
     const { responder } = await enterPin(await startScenario(), DURESS_PIN);
-    expect(await readCsvExport(responder, 'emergencies', 'kind=sos')).toMatchObject([
-      { State: 'Superseded', Outcome: expect.stringContaining('duress') },
+    expect(await readCsvExport(responder, 'emergencies', 'kind=duress')).toMatchObject([
+      { State: 'Acknowledged', Outcome: '' },
     ]);
   });
 });

@@ -27,8 +27,7 @@ async function checkWrites(cluster, ledger) {
     "SELECT id, extensions FROM safety_timers WHERE task = 'On time'": [...ledger.extensionsByTimerId].map(
       (entry) => entry.join(' '),
     ),
-    "SELECT entry->>'note' FROM emergencies, json_array_elements(timeline) AS entry WHERE entry->>'event' = 'note'":
-      ledger.notes,
+    "SELECT note FROM timeline_entries WHERE event = 'note'": ledger.notes,
   };
   const refusals = cluster.phones.flatMap((phone) => phone.listEntries('refused'));
   const violations = refusals.map(({ command, problem }) => ({
@@ -49,7 +48,7 @@ async function checkAlerts(cluster, ledger, alerts) {
     ...(await queryKeys(
       cluster,
       `SELECT 'all_clear' AS kind, ref_id, recipient->>'userId' AS user_id
-       FROM emergencies, jsonb_array_elements(recipients) AS recipient WHERE state = 'closed'`,
+       FROM emergencies, jsonb_array_elements(recipients) AS recipient WHERE state = 'closed' AND recipient->>'userId' <> closed_by->>'userId'`,
     )),
   ];
   // Whether later ladder steps fall due depends on the run's duration; they only must not be doubled.

@@ -18,9 +18,8 @@ async function resolveOwnSos(scenario, role, pin) {
     await responder.put(`${duressPath}/arrival`, {});
     await responder.patch(`/alerts/${duressAlert.id}`, { action: 'acknowledge' });
     await responder.patch(duressPath, { action: 'note', note: 'Police informed' });
-    await responder.patch(`/emergencies/${sos.progress.emergencyId}`, { action: 'note', note: 'See duress' });
   }
-  return { subject, admin, responder, emergencyIds: [sos.progress.emergencyId, duressAlert?.emergencyId] };
+  return { subject, admin, responder, emergencyId: sos.progress.emergencyId };
 }
 
 async function readHistory(actor) {
@@ -43,23 +42,22 @@ test.for(['admin', 'manager'])(
   },
 );
 
-test('the subject can open neither the superseded emergency nor the duress one', async () => {
-  const { subject, emergencyIds } = await resolveOwnSos(await startScenario(), 'admin', DURESS_PIN);
-  for (const id of emergencyIds)
-    expect((await subject.request('GET', `/history/emergencies/${id}`)).status).toBe(404);
+test('the subject cannot open the report of their duress emergency', async () => {
+  const { subject, emergencyId } = await resolveOwnSos(await startScenario(), 'admin', DURESS_PIN);
+  expect((await subject.request('GET', `/history/emergencies/${emergencyId}`)).status).toBe(404);
 });
 
 test("another admin's audit log has the receipts on the duress emergency", async () => {
-  const { admin, emergencyIds } = await resolveOwnSos(await startScenario(), 'admin', DURESS_PIN);
-  expect((await admin.get(`/history/audit-log?recordId=${emergencyIds[1]}`)).items).toMatchObject([
+  const { admin, emergencyId } = await resolveOwnSos(await startScenario(), 'admin', DURESS_PIN);
+  expect((await admin.get(`/history/audit-log?recordId=${emergencyId}`)).items).toMatchObject([
     { command: 'emergencies.update', action: 'note' },
     { command: 'emergencies.confirmArrival' },
   ]);
 });
 
-test('a superseded emergency is not listed as safe', async () => {
-  const { responder, emergencyIds } = await resolveOwnSos(await startScenario(), 'manager', DURESS_PIN);
-  expect((await responder.get('/history/emergencies?kind=sos')).items).toMatchObject([
-    { outcome: null, supersededById: emergencyIds[1] },
+test('an SOS that was resolved under duress is not listed as safe', async () => {
+  const { responder } = await resolveOwnSos(await startScenario(), 'manager', DURESS_PIN);
+  expect((await responder.get('/history/emergencies')).items).toMatchObject([
+    { kind: 'duress', outcome: null },
   ]);
 });

@@ -11,7 +11,7 @@ async function answerEachMinute({ scenario, sendAnswer }, ...answers) {
     await scenario.advance(MINUTE_MS);
     await sendAnswer(member, answer);
   }
-  await scenario.takeAlerts();
+  await scenario.expectAlertKindsAmong('all_clear', 'help');
 }
 
 const readSummary = async (manager) => (await manager.get('/history/musters')).items[0];
@@ -86,7 +86,7 @@ test("a check-in across teams shows each manager their own teams' people, once e
     userIds: [worker.id, colleague.id],
   });
   await colleague.put(`/requests/${id}/responses/${colleague.id}`, { answer: 'ok' });
-  await scenario.takeAlerts();
+  await scenario.expectAlertCounts({"request": 2});
 
   expect(await readSummary(manager)).toMatchObject({ totalCount: 2, accountedCount: 1 });
   expect(await otherManager.get(`/history/musters/${id}`)).toMatchObject({

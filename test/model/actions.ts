@@ -9,9 +9,7 @@ import { SECOND_MS } from '@safety/core/time';
 import { timerCommands } from '@safety/core/timers/commands';
 import { MAX_EXTENSIONS } from '@safety/core/timers/schedule';
 import { sortBy, xor } from 'es-toolkit';
-import { DURESS_PIN, SAFE_PIN } from '../emergencies/support';
-
-const WRONG_PIN = '0000';
+import { DURESS_PIN, SAFE_PIN, WRONG_PIN } from '../emergencies/support';
 
 async function queueWrite({ world, person }, command, params, body, intent = {}) {
   const { idempotencyKey } = await person.phone.enqueue(command, params, body);

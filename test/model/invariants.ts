@@ -1,6 +1,6 @@
 import { listOpenEmergencies } from '@safety/core/emergencies/order';
 import { compact, countBy, intersectionBy, isEqual } from 'es-toolkit';
-import { DURESS_PIN, SAFE_PIN } from '../emergencies/support';
+import { WRONG_PIN } from '../emergencies/support';
 import { checkPhoneEqualsFreshSync } from '../faults/checker';
 import { listEmergenciesOf, listOpenSources } from './expectations';
 import { getFixNumber } from './world';
@@ -140,12 +140,20 @@ async function* checkDisclosure(step) {
   }
 }
 
-function* checkKept({ after }) {
+/** A wrong PIN leaves a timer running, so the next timer, queued behind it, is refused. Its owner is still watched. */
+const followsWrongPin = ({ intents }, { phone }, { recordType }) =>
+  recordType === 'safetyTimer' &&
+  phone
+    .listEntries('refused')
+    .some((entry) => entry.recordType === recordType && intents.get(entry.idempotencyKey)?.pin === WRONG_PIN);
+
+function* checkKept({ world, after }) {
   for (const { person, command, body, pin, outcome, subjectId } of after.writes) {
-    const isWrongPin = pin !== undefined && pin !== SAFE_PIN && pin !== DURESS_PIN;
+    const isWrongPin = pin === WRONG_PIN;
     // Someone who has lost the right to handle an emergency is refused. `checkHistory` looks for their note.
     const hasLostAccess = subjectId !== undefined && outcome === 'forbidden';
-    if (outcome !== 'accepted' && !isWrongPin && !hasLostAccess)
+
+    if (outcome !== 'accepted' && !isWrongPin && !hasLostAccess && !followsWrongPin(world, person, command))
       yield `${person.name}'s ${command.name} ${body.action ?? ''} was refused as ${outcome}`;
   }
 }
@@ -197,7 +205,12 @@ export async function checkStep(step) {
 export async function checkHistory(step) {
   const { world } = step;
   const rows = await world.scenario.querySql('SELECT note FROM timeline_entries WHERE note IS NOT NULL');
-  const noteCounts = countBy(rows, ({ note }) => note);
+  // A close with a wrong PIN stays on its author's screen, with its note.
+  const shownNotes = world.people
+    .flatMap(({ phone }) => phone.listEntries('refused'))
+    .filter(({ problem }) => problem.code === 'invalid')
+    .map(({ body }) => body);
+  const noteCounts = countBy([...rows, ...shownNotes], ({ note }) => note);
   const syncFaults = await Promise.all(
     listInformedPeople(step).map((actor) => checkPhoneEqualsFreshSync({ actor, view: actor.phone.view })),
   );

@@ -102,10 +102,10 @@ test('marking someone safe over their "Need help" is refused without a reason', 
 });
 
 test('marking someone safe with a reason ends their call for help', async () => {
-  const { manager, worker, getResponsePath, expectAllClear } = await startHelpScenario();
+  const { scenario, manager, responder, worker, getResponsePath } = await startHelpScenario();
   const mark = { answer: 'ok', reason: 'I am standing next to him' };
   expect(await manager.put(getResponsePath(worker), mark)).toMatchObject(mark);
-  await expectAllClear();
+  await scenario.expectAlerts([responder, 'all_clear']);
 });
 
 test('an older "Need help" that arrives after a mark still counts and alerts', async () => {

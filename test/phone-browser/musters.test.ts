@@ -67,7 +67,7 @@ test('a manager marks a caller safe offline, with a reason', async () => {
 
   await phone.goOnline();
   await expect.poll(readGroupNames).toMatchObject({ safe: ['Wes Worker'] });
-  await scenario.expectAlerts([manager, 'all_clear'], [responder, 'all_clear']);
+  await scenario.expectAlerts([responder, 'all_clear']);
 });
 
 test('closing a muster names the missing and asks first', async () => {

@@ -11,7 +11,7 @@ test('the Privacy screen shows the position, the managers, the geofences and eac
   await createGeofence(manager, [worker]);
   const sos = await worker.put(`/sos/${randomUUID()}`, INSIDE);
   await worker.patch(`/sos/${sos.id}`, { action: 'resolve' });
-  await scenario.takeAlerts();
+  await scenario.expectAlertCounts({"sos": 1, "all_clear": 1});
   const phone = await openPhone(scenario, worker, { position: INSIDE });
   const { page } = phone;
   await expect.poll(() => readLocation(manager, worker)).toMatchObject(INSIDE);

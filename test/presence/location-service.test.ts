@@ -134,10 +134,9 @@ describe('background tracking', () => {
     await phone.setOffDuty(true);
 
     await startTimer(phone);
-    await expect.poll(() => phone.trackingPlan?.reason).toBe('timer');
-
+    await expect.poll(() => phone.trackingPlan?.reason).toBe('timerUnsent');
     await phone.enqueue(sosCommands.raiseSos, { id: randomUUID() }, {});
-    await expect.poll(() => phone.trackingPlan?.reason).toBe('emergency');
+    await expect.poll(() => phone.trackingPlan?.reason).toBe('emergencyUnsent');
   });
 
   test('a refused start is retried when the app resumes', async () => {

@@ -1,7 +1,7 @@
 import { createLogger } from '@safety/server/log';
 import { openEngine, startServer } from '@safety/server/server';
 import { parseSettings } from '@safety/server/settings';
-import { uniq } from 'es-toolkit';
+import { countBy, difference, uniq } from 'es-toolkit';
 import { expect, onTestFinished } from 'vitest';
 import { createFrozenClock, MovableClock } from '../../dev/movable-clock';
 import { sendHttpRequest } from './actor';
@@ -123,6 +123,21 @@ class Scenario {
     const actualLines = alerts.map(({ recipientName, kind }) => `${recipientName}: ${kind}`);
     expect(actualLines.sort()).toEqual(expected.map(([actor, kind]) => `${actor.name}: ${kind}`).sort());
     return alerts;
+  }
+
+  /** For a test about something else: asserts how many alerts of each kind were raised since the last call. */
+  async expectAlertCounts(expected) {
+    expect(countBy(await this.takeAlerts(), ({ kind }) => kind)).toEqual(expected);
+  }
+
+  /** For generated requests: asserts that each alert since the last call has one of `kinds`. */
+  async expectAlertKindsAmong(...kinds) {
+    expect(
+      difference(
+        (await this.takeAlerts()).map(({ kind }) => kind),
+        kinds,
+      ),
+    ).toEqual([]);
   }
 
   /** For a history whose exact alerts vary: asserts that each alert since the last call is one of `[actor, ...kinds]`. */

@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 
 const NOW = Date.parse('2030-03-04T08:00:00.000Z');
 const NO_RECORDS = {
+  duressWarnings: [],
   emergencies: [],
   sos: [],
   timers: [],
@@ -61,9 +62,9 @@ test.each([
 });
 
 test('a member under duress is a concern although they appear to have checked in', () => {
-  const emergencies = [{ subjectId: 'Wes', kind: 'duress', state: 'open' }];
+  const duressWarnings = [{ id: 'Wes' }];
   const responses = [{ userId: 'Wes', answer: 'ok', at: getPastTimestamp(0) }];
-  expect(buildStatus({ records: { emergencies, responses } }).concerns).toEqual(['duress']);
+  expect(buildStatus({ records: { duressWarnings, responses } }).concerns).toEqual(['duress']);
 });
 
 test('the silence of a phone that nothing tracks is shown without being a concern', () => {

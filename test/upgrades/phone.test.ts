@@ -28,7 +28,7 @@ test('the draft is still there', async () => {
 });
 
 test('the queued write of each lane goes out', async () => {
-  const { scenario, manager, responder } = await startUpgradedScenario();
+  const { scenario, manager, responder, admin } = await startUpgradedScenario();
   const phone = await launchUpgradedPhone(scenario);
 
   await phone.goOnline();
@@ -40,7 +40,8 @@ test('the queued write of each lane goes out', async () => {
   expect(replica.get('sos', sosId)).toMatchObject({ state: 'active' });
   expect(replica.get('safetyTimer', timerId)).toMatchObject({ state: 'checked_in', extensions: 1 });
   expect(replica.get('incident', reportId).photoUrls).toHaveLength(1);
-  await scenario.expectAlerts([responder, 'sos']);
+  // With an SOS of her own, the manager no longer holds up the duress emergency's ladder.
+  await scenario.expectAlerts([responder, 'sos'], [admin, 'duress']);
 });
 
 test('every version of the store’s schema has a migration', () => {

@@ -72,6 +72,21 @@ test('an acknowledged emergency keeps its holder, notes and trail', async () => 
   ]);
 });
 
+test("one person's open SOS and missed timer become one emergency, which everyone alerted still has", async () => {
+  const { manager, responder } = await startUpgradedScenario();
+  const { secondSos, missedTimer } = manifest.emergencyIds;
+  for (const actor of [manager, responder]) {
+    const replica = await actor.sync();
+    expect(
+      replica
+        .get('emergency', secondSos)
+        .causes.map(({ kind }) => kind)
+        .sort(),
+    ).toEqual(['sos', 'timer']);
+    expect(replica.get('emergency', missedTimer)?.state ?? 'closed').toBe('closed');
+  }
+});
+
 test('a superseded emergency still leads to its duress emergency', async () => {
   const { manager } = await startUpgradedScenario();
 
@@ -114,11 +129,10 @@ test('the safe PIN still checks in and alerts nobody', async () => {
 });
 
 test('the duress PIN still raises the alarm', async () => {
-  const { scenario, worker, responder } = await startUpgradedScenario();
-
+  const { scenario, worker, manager, responder } = await startUpgradedScenario();
   await worker.patch(`/timers/${manifest.repeatingTimerId}`, { action: 'check_in', pin: DURESS_PIN });
 
-  await scenario.expectAlerts([responder, 'duress']);
+  await scenario.expectAlerts([manager, 'duress'], [responder, 'duress']);
 });
 
 test('queued pushes, texts and emails go out', async () => {

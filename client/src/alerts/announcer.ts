@@ -18,6 +18,7 @@ export interface NotificationPresenter {
   dismissNotification(kind: string): void;
 }
 
+const isRepeated = (pendingAlert: Alert): boolean => !isUnreadAlert(pendingAlert);
 const getRepetitionKey = ({ id, notifiedAt }: Alert): string => id + notifiedAt;
 
 /** Announces alerts as they sync, one notification per kind, until the returned function is called. */
@@ -27,7 +28,7 @@ export function startAnnouncingAlerts(
   presenter: NotificationPresenter,
 ): () => void {
   const { view } = session;
-  const shownKinds = new Set<string>();
+  const shownAlertsByKind = new Map<string, Alert>();
   const selectPendingAlerts = createViewSelector(view, ALERT_INPUT_TYPES, () =>
     listCurrentAlerts(view).filter(needsAttention),
   );
@@ -37,16 +38,15 @@ export function startAnnouncingAlerts(
   function needsAttention(alert: Alert): boolean {
     if (isUnreadAlert(alert)) return true;
     if (alert.ackAt !== null || alert.emergencyId === null) return false;
-    // The emergency can be on a later sync page than its alert.
     const emergency = view.get('emergency', alert.emergencyId);
-    return !emergency || isAlarmPending(alert, emergency);
+    return emergency !== undefined && isAlarmPending(alert, emergency);
   }
 
   function showNotification(alert: Alert, otherAlerts: Alert[]): void {
     const wording = formatAlert(alert, t);
     const text =
       otherAlerts.length > 0 ? t(messages.moreAlerts, { count: otherAlerts.length }) : wording.text;
-    shownKinds.add(alert.kind);
+    shownAlertsByKind.set(alert.kind, alert);
     presenter.showNotification(alert, {
       ...wording,
       text,
@@ -55,22 +55,22 @@ export function startAnnouncingAlerts(
   }
 
   function dismissNotification(kind: string): void {
-    if (shownKinds.delete(kind)) presenter.dismissNotification(kind);
+    if (shownAlertsByKind.delete(kind)) presenter.dismissNotification(kind);
   }
 
   function updateNotifications(isDue: (alert: Alert) => boolean): void {
     const alertsByKind = groupBy(pendingAlerts, ({ kind }) => kind);
-    for (const kind of shownKinds) if (!(kind in alertsByKind)) dismissNotification(kind);
+    for (const [kind, shown] of shownAlertsByKind) {
+      // An alarm's notification stands for all of its kind, until the next repeat rewords it.
+      if (!alertsByKind[kind]?.some((alert) => alert.id === shown.id || isRepeated(alert)))
+        dismissNotification(kind);
+    }
     for (const kindAlerts of Object.values(alertsByKind)) {
       const [first, ...others] = orderBy(kindAlerts.filter(isDue), ['occurredAt'], ['desc']);
       if (first) showNotification(first, others);
     }
     if (pendingAlerts.some(isRepeated))
       cancelRepeat ??= session.ports.clock.setTimeout(repeatAlarms, REPEAT_INTERVAL_MS);
-  }
-
-  function isRepeated(alert: Alert): boolean {
-    return !isUnreadAlert(alert) && view.get('emergency', alert.emergencyId ?? '') !== undefined;
   }
 
   /** Offline, this device cannot know that the emergency is still unanswered. */
@@ -91,6 +91,6 @@ export function startAnnouncingAlerts(
   return () => {
     unsubscribe();
     cancelRepeat?.();
-    shownKinds.forEach(dismissNotification);
+    for (const kind of shownAlertsByKind.keys()) dismissNotification(kind);
   };
 }

@@ -56,7 +56,7 @@ function isReadableEntry(stored: unknown): stored is OutboxEntry {
 
 /** Gives an entry that another version stored the defaults of the fields that it lacks. */
 function upgradeEntry(entry: OutboxEntry): OutboxEntry {
-  const body: unknown = getCommand(entry.command).body.parse(entry.body);
+  const body = getCommand(entry.command).body.parse(entry.body);
   if (entry.state !== 'accepted' || !entry.record) return { ...entry, body };
   const record = upgradeRecord(entry.recordType, entry.record);
   // Sent again, it is answered from its receipt, with the record in today's format.

@@ -1,3 +1,5 @@
+import { textsFeature } from '../texts/feature';
+import { casesFeature } from '../cases/feature';
 import type { Role } from '@safety/core/viewer';
 import { accountsFeature, ACCOUNT_PATH } from '../accounts/feature';
 import { administrationFeature } from '../administration/feature';
@@ -12,10 +14,12 @@ import { placesFeature } from '../places/feature';
 import type { ConsoleFeature, RailEntry } from '../shell/console-feature';
 
 /** In the order of their rail entries. */
-const FEATURES: ConsoleFeature[] = [
+export const FEATURES: ConsoleFeature[] = [
   operationsFeature,
   incidentsFeature,
   mustersFeature,
+  textsFeature,
+  casesFeature,
   placesFeature,
   historyFeature,
   administrationFeature,

@@ -6,9 +6,10 @@ import { Menu } from 'lucide-react';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Outlet, ScrollRestoration, useLocation, useNavigation } from 'react-router';
 import { Brand } from '../shell/brand';
+import { FeaturesContext } from '../shell/features-context';
 import { TabTitle } from '../shell/tab-title';
 import { ConnectionBar } from './connection-bar';
-import { WIDGETS } from './features';
+import { FEATURES, WIDGETS } from './features';
 import classes from './layout.module.css';
 import { Rail } from './rail';
 
@@ -58,9 +59,11 @@ export function Layout(): ReactNode {
           {WIDGETS.map(({ roles, Component }, index) => roles.includes(role) && <Component key={index} />)}
         </header>
         <main id="main" ref={mainRef} tabIndex={-1} aria-busy={isNavigating} className={classes.main}>
-          <ModalsProvider>
-            <Outlet />
-          </ModalsProvider>
+          <FeaturesContext value={FEATURES}>
+            <ModalsProvider>
+              <Outlet />
+            </ModalsProvider>
+          </FeaturesContext>
         </main>
       </div>
       <TabTitle />

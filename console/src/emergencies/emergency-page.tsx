@@ -1,4 +1,3 @@
-import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
 import { Button, Group, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useDuressWarning, useEmergencyDetails } from '@safety/client/emergencies/hooks';
@@ -8,10 +7,12 @@ import { emergencyAlertMessages } from '@safety/core/emergencies/alert-messages'
 import { handlingMessages, KIND_NAMES } from '@safety/core/emergencies/messages';
 import { isUnderDuress, type Emergency } from '@safety/core/emergencies/records';
 import { getStatusTone } from '@safety/core/emergencies/status';
+import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
 import { joinParts } from '@safety/core/formatting';
 import { SearchX } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { Link, useParams } from 'react-router';
+import { FeaturesContext } from '../shell/features-context';
 import { OPERATIONS_PATH } from '../shell/paths';
 import { Columns } from '../ui/columns';
 import { formatDateTime, t } from '../ui/format';
@@ -48,6 +49,7 @@ function EmergencyDetail({ emergency }: { emergency: Emergency }): ReactNode {
   const { details } = useEmergencyDetails(emergency);
   const [isClosing, closeDialog] = useDisclosure();
   const isOpen = emergency.state !== 'closed';
+  const featurePanels = useContext(FeaturesContext).flatMap(({ emergencyPanels = [] }) => emergencyPanels);
   const actions = (
     <>
       <Button component={Link} to={`/reports/emergencies/${id}`} variant="subtle">
@@ -91,8 +93,11 @@ function EmergencyDetail({ emergency }: { emergency: Emergency }): ReactNode {
           </Stack>
         )}
         <Stack>
-          <CausesPanel causes={emergency.causes} /> <RecipientsPanel emergency={details} />{' '}
-          <TimelinePanel emergency={details} />
+          <CausesPanel causes={emergency.causes} />
+          {featurePanels.map((FeaturePanel, index) => (
+            <FeaturePanel key={index} emergency={emergency} />
+          ))}
+          <RecipientsPanel emergency={details} /> <TimelinePanel emergency={details} />
         </Stack>
       </Columns>
       {isClosing && <CloseDialog emergency={emergency} onClose={closeDialog.close} />}

@@ -1,3 +1,5 @@
+import type { Emergency } from '@safety/core/emergencies/records';
+import type { Incident } from '@safety/core/incidents/records';
 import type { Role } from '@safety/core/viewer';
 import type { LucideIcon } from 'lucide-react';
 import type { ComponentType } from 'react';
@@ -32,6 +34,10 @@ export interface ConsoleWidget {
 
 /** Everything that a feature plugs into the console. */
 export interface ConsoleFeature {
+  /** Shown on an emergency's page, above who was alerted. */
+  emergencyPanels?: ComponentType<{ emergency: Emergency }>[];
+  /** Shown among the actions of an incident's page. */
+  incidentActions?: ComponentType<{ incident: Incident }>[];
   routes?: ConsoleRoute[];
   widgets?: ConsoleWidget[];
 }

@@ -32,16 +32,11 @@ const coverSchema = z.object({
 export type Cover = z.infer<typeof coverSchema>;
 
 const gapSchema = z.object({
-  kind: z.enum([
-    'no_responder',
-    'unreachable_person',
-    'team_without_responder',
-    'team_without_manager',
-    'no_emergency_number',
-    'person_without_team',
-  ]),
+  kind: z.string().describe('For example no_responder, unreachable_person or team_without_manager'),
   id: idSchema.describe('The organization, team or person'),
   name: z.string(),
+  description: z.string(),
+  remedy: z.object({ label: z.string(), path: z.string().describe('A page of the console') }),
 });
 export type ReadinessGap = z.infer<typeof gapSchema>;
 

@@ -67,46 +67,6 @@ export const GROUP_NAMES = defineMessages({
   admins: { en: 'Admins', fr: 'Administrateurs', es: 'Administradores', ar: 'المسؤولون' },
 });
 
-/** Each takes the gap's `name`. */
-export const GAP_DESCRIPTIONS = defineMessages({
-  no_responder: {
-    en: '{name} has no responder',
-    fr: '{name} n’a aucun intervenant',
-    es: '{name} no tiene personal de respuesta',
-    ar: 'لا يوجد مستجيب لدى {name}',
-  },
-  unreachable_person: {
-    en: '{name} has no working device',
-    fr: '{name} n’a aucun appareil joignable',
-    es: '{name} no tiene ningún dispositivo operativo',
-    ar: 'لا يوجد جهاز يعمل لدى {name}',
-  },
-  team_without_responder: {
-    en: 'Team “{name}” has no responder',
-    fr: 'L’équipe « {name} » n’a aucun intervenant',
-    es: 'El equipo «{name}» no tiene personal de respuesta',
-    ar: 'فريق «{name}» بلا مستجيب',
-  },
-  team_without_manager: {
-    en: 'Team “{name}” has no manager',
-    fr: 'L’équipe « {name} » n’a aucun responsable',
-    es: 'El equipo «{name}» no tiene responsable',
-    ar: 'فريق «{name}» بلا مدير',
-  },
-  no_emergency_number: {
-    en: '{name} has no emergency number',
-    fr: '{name} n’a pas de numéro d’urgence',
-    es: '{name} no tiene número de emergencia',
-    ar: 'لا يوجد رقم طوارئ لدى {name}',
-  },
-  person_without_team: {
-    en: '{name} is in no team',
-    fr: '{name} ne fait partie d’aucune équipe',
-    es: '{name} no está en ningún equipo',
-    ar: '{name} خارج أي فريق',
-  },
-});
-
 export const TIMELINE_MESSAGES = defineMessages({
   cause_opened: {
     en: 'Added: {cause}',

@@ -1,3 +1,6 @@
+import { phoneChecksFeature } from '../phone-checks/feature';
+import { textsFeature } from '../texts/feature';
+import { casesFeature } from '../cases/feature';
 import { accountsFeature } from '../accounts/feature';
 import { administrationFeature } from '../administration/feature';
 import { alertsFeature } from '../alerts/feature';
@@ -29,6 +32,9 @@ export const FEATURES: readonly PhoneFeature[] = [
   incidentsFeature,
   teamFeature,
   nearbyFeature,
+phoneChecksFeature,
+textsFeature,
+casesFeature,
   placesFeature,
   presenceFeature,
   privacyFeature,

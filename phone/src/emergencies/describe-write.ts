@@ -12,5 +12,8 @@ export function parseEmergencyUpdate({ command, body }: OutboxEntry): EmergencyU
 export function describeEmergencyWrite(entry: OutboxEntry, { t }: { t: Translate }): string | undefined {
   if (entry.command === reportPosition.name) return t(messages.positionWrite);
   const update = parseEmergencyUpdate(entry);
-  return update && t(UPDATE_NAMES[update.action]);
+  if (!update) return undefined;
+  const name = t(UPDATE_NAMES[update.action]);
+  // A refusal quotes the note, which is stored nowhere else.
+  return entry.state === 'refused' && 'note' in update && update.note ? `${name} (${update.note})` : name;
 }

@@ -7,6 +7,7 @@ import type { Emergency } from '@safety/core/emergencies/records';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
+import { useRuntime } from '../shell/hooks';
 import type { ScreenProps } from '../shell/routes';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
@@ -44,6 +45,7 @@ function EmergencyDetail({ emergency }: { emergency: Emergency }): ReactNode {
   // A new cause dismisses the sheet, so that nobody closes what they have not seen.
   const [closingCauseCount, setClosingCauseCount] = useState<number | null>(null);
   const isOpen = emergency.state !== 'closed';
+  const featureSections = useRuntime().features.flatMap(({ emergencySections = [] }) => emergencySections);
   const footer = isOpen && (
     <>
       <AcknowledgeButton emergency={emergency} />
@@ -62,6 +64,9 @@ function EmergencyDetail({ emergency }: { emergency: Emergency }): ReactNode {
       )}
       <EmergencySummary emergency={emergency} now={now} />
       <CausesSection causes={emergency.causes} now={now} />
+      {featureSections.map((FeatureSection, index) => (
+        <FeatureSection key={index} emergency={emergency} />
+      ))}
       {isOpen && <PositionSection emergency={details} now={now} />}
       <RecipientsSection emergency={details} now={now} />
       <TimelineSection emergency={details} now={now} />

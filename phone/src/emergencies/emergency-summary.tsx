@@ -29,9 +29,9 @@ export function EmergencySummary({ emergency, now }: { emergency: Emergency; now
   const phoneNumber = duress ? null : emergency.subjectPhone;
   return (
     <Stack>
-      {duress && <DuressBanner />}{' '}
+      {duress && <DuressBanner />}
       <Stack gap="xs">
-        {' '}
+        
         {!isUnderDuress(emergency) && <KindAnnunciator emergency={emergency} />}
         <Text role="heading" variant="title">
           {subjectName}

@@ -9,22 +9,39 @@ export const STATUS_TITLES = defineMessages({
     ar: 'تعذّر تنبيه أي شخص',
   },
   notified: {
-    en: 'Alert sent to your team',
-    fr: 'Alerte envoyée à votre équipe',
-    es: 'Alerta enviada a su equipo',
-    ar: 'تم إرسال التنبيه إلى فريقك',
+    en: 'Responders notified',
+    fr: 'Intervenants prévenus',
+    es: 'Personal de respuesta avisado',
+    ar: 'تم إبلاغ المستجيبين',
   },
   reached: {
-    en: 'Reached a colleague’s device',
-    fr: 'Reçue sur l’appareil d’un collègue',
-    es: 'Llegó al dispositivo de un colega',
-    ar: 'وصل إلى جهاز أحد الزملاء',
+    en: 'Reached a responder’s device',
+    fr: 'Reçu sur l’appareil d’un intervenant',
+    es: 'Llegó a un dispositivo del personal de respuesta',
+    ar: 'وصل إلى جهاز أحد المستجيبين',
   },
   acknowledged: {
     en: 'Acknowledged by {name}',
     fr: 'Pris en charge par {name}',
     es: 'Atendido por {name}',
     ar: 'تم الاستلام من قِبل {name}',
+  },
+});
+
+/** For a missed timer that has not gone beyond the managers. */
+export const MANAGER_STATUS_TITLES = defineMessages({
+  ...STATUS_TITLES,
+  notified: {
+    en: 'Your managers were notified',
+    fr: 'Vos responsables sont prévenus',
+    es: 'Se avisó a sus responsables',
+    ar: 'تم إبلاغ مديريك',
+  },
+  reached: {
+    en: 'Reached a manager’s device',
+    fr: 'Reçu sur l’appareil d’un responsable',
+    es: 'Llegó al dispositivo de un responsable',
+    ar: 'وصل إلى جهاز أحد المديرين',
   },
 });
 

@@ -15,20 +15,31 @@ import { messages, STATUS_TITLES } from './own-alarm-messages';
 const DONE_ICON = { icon: CircleCheck, iconColor: 'safe' } as const;
 const WAITING_ICON = { icon: CircleDashed, iconColor: 'caution' } as const;
 
-export function formatAlarmStatus(progress: EmergencyProgress | null, t: Translate): string {
-  return t(STATUS_TITLES[getAlarmStatus(progress)], { name: progress?.acknowledgedByName ?? '' });
+export function formatAlarmStatus(
+  progress: EmergencyProgress | null,
+  t: Translate,
+  titles = STATUS_TITLES,
+): string {
+  return t(titles[getAlarmStatus(progress)], { name: progress?.acknowledgedByName ?? '' });
 }
 
 /** How far the user's own open SOS, missed timer or call for help has got. */
-export function OwnAlarmStatus({ progress }: { progress: EmergencyProgress | null }): ReactNode {
+export function OwnAlarmStatus({
+  progress,
+  titles = STATUS_TITLES,
+}: {
+  progress: EmergencyProgress | null;
+  titles?: typeof STATUS_TITLES;
+}): ReactNode {
   const t = useTranslate();
   const status = getAlarmStatus(progress);
-  const title = formatAlarmStatus(progress, t);
+  const title = formatAlarmStatus(progress, t, titles);
   if (status === 'unsent') return <Banner tone="caution" title={title} message={t(messages.unsentHint)} />;
   if (status === 'nobodyAlerted')
     return <Banner tone="danger" title={title} message={t(messages.nobodyAlertedHint)} />;
   return (
     <ProgressChecklist
+      titles={titles}
       title={title}
       hasReachedDevice={status !== 'notified'}
       isAcknowledged={status === 'acknowledged'}
@@ -37,22 +48,28 @@ export function OwnAlarmStatus({ progress }: { progress: EmergencyProgress | nul
 }
 
 interface ProgressChecklistProps {
+  titles: typeof STATUS_TITLES;
   /** Of the furthest completed step. */
   title: string;
   hasReachedDevice: boolean;
   isAcknowledged: boolean;
 }
 
-function ProgressChecklist({ title, hasReachedDevice, isAcknowledged }: ProgressChecklistProps): ReactNode {
+function ProgressChecklist({
+  titles,
+  title,
+  hasReachedDevice,
+  isAcknowledged,
+}: ProgressChecklistProps): ReactNode {
   const t = useTranslate();
   const isOffline = useIsOffline();
   useAnnouncement(title);
   return (
     <Stack gap="sm">
       <RowGroup>
-        <Row {...DONE_ICON} title={t(STATUS_TITLES.notified)} />
+        <Row {...DONE_ICON} title={t(titles.notified)} />
         {hasReachedDevice ? (
-          <Row {...DONE_ICON} title={t(STATUS_TITLES.reached)} />
+          <Row {...DONE_ICON} title={t(titles.reached)} />
         ) : (
           <Row {...WAITING_ICON} title={t(messages.notReached)} />
         )}

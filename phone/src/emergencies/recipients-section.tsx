@@ -28,10 +28,10 @@ export function RecipientsSection({
       title={t(messages.alerted)}
       footnote={isOpen ? t(emergency.canEscalate ? messages.escalateHint : messages.nobodyLeft) : undefined}
     >
-      {' '}
+      
       {recipients.length > 0 && (
         <RowGroup>
-          {' '}
+          
           {recipients.map(({ userId, name, group, alertedAt, reachedAt }) => (
             <Row
               key={userId}
@@ -45,7 +45,7 @@ export function RecipientsSection({
             </Row>
           ))}
         </RowGroup>
-      )}{' '}
+      )}
       {isOpen && emergency.canEscalate && (
         <Button
           label={t(messages.escalate)}

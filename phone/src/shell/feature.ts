@@ -1,6 +1,7 @@
 import type { OutboxEntry } from '@safety/client/outbox/outbox-entry';
 import type { Session } from '@safety/client/session';
 import type { AlertKind, AlertTarget, PushPayload } from '@safety/core/alert-kinds';
+import type { Emergency } from '@safety/core/emergencies/records';
 import type { Fix } from '@safety/core/geography/position';
 import type { Message, Translate } from '@safety/core/i18n';
 import type { Incident } from '@safety/core/incidents/records';
@@ -73,6 +74,8 @@ export interface PhoneFeature {
   safetySections?: ComponentType[];
   /** Shown on an incident's screen. */
   incidentActions?: ComponentType<{ incident: Incident }>[];
+  /** Shown on an emergency's screen, below its summary. */
+  emergencySections?: ComponentType<{ emergency: Emergency }>[];
   /** Where a notification or alert leads. If no feature returns a route, it leads to the Alerts tab. */
   alertRoutes?: Partial<Record<AlertTarget, (payload: PushPayload, session: Session) => Route | undefined>>;
   alertIcons?: Partial<Record<AlertKind, IconComponent>>;

@@ -12,10 +12,10 @@ function isAcceptedCheckIn({ state, command, body }: OutboxEntry): boolean {
   );
 }
 
-/** Confirms each check-in once the server has it, until the returned function is called. */
+/** Confirms each check-in once sync has retired its write, until the returned function is called. */
 export function startConfirmingCheckIns({ session, t }: FeatureContext): () => void {
   return session.outbox.state.subscribe(({ entries }, previous) => {
-    if (difference(entries, previous.entries).some(isAcceptedCheckIn))
+    if (difference(previous.entries, entries).some(isAcceptedCheckIn))
       showToast(t(messages.checkInReceived), 'safe');
   });
 }

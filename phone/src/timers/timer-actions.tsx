@@ -44,7 +44,7 @@ export function CheckInButton({ timer, size }: { timer: SafetyTimer; size: 'regu
   const { sendUpdate, pinPrompt } = useTimerUpdates(timer);
   return (
     <>
-      {' '}
+      
       <Button
         label={t(messages.checkIn)}
         icon={ShieldCheck}

@@ -8,6 +8,7 @@ import { EXTENSION_MS, MAX_EXTENSIONS } from '@safety/core/timers/schedule';
 import type { ReactNode } from 'react';
 import { CoverWarning, TimerCover } from '../emergencies/cover';
 import { FallbackContacts } from '../emergencies/fallback-contacts';
+import { MANAGER_STATUS_TITLES } from '../emergencies/own-alarm-messages';
 import { OwnAlarmStatus } from '../emergencies/own-alarm-status';
 import { RefusedWrites } from '../outbox/refused-writes';
 import { Banner } from '../ui/banner';
@@ -81,7 +82,12 @@ function TimerStatusView({ timer }: { timer: SafetyTimer }): ReactNode {
     <>
       <Stack gap="sm">
         <Banner {...description} />
-        {status === 'missed' && <OwnAlarmStatus progress={timer.progress} />}
+        {status === 'missed' && (
+          <OwnAlarmStatus
+            progress={timer.progress}
+            titles={timer.state === 'missed' ? MANAGER_STATUS_TITLES : undefined}
+          />
+        )}
       </Stack>
       {needsFallback && <FallbackContacts smsText="" />}
     </>

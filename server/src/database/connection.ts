@@ -60,10 +60,10 @@ export class Connection {
   selectVisible<Type extends RecordType>(viewer: Viewer, type: Type): VisibleQuery<Type> {
     const buildCondition = this.visibilityRules[type];
     invariant(buildCondition, `No feature has a visibility rule for record type "${type}"`);
-    const { table } = RECORDS[type];
+    const table: string = RECORDS[type].table;
     const untypedDb = this.db as unknown as Kysely<Record<string, object>>;
     const query = untypedDb
-      .selectFrom(table as string)
+      .selectFrom(table)
       .where(sql<boolean>`${sql.ref(`${table}.orgId`)} = ${viewer.orgId} AND (${buildCondition(viewer)})`);
     return query as unknown as VisibleQuery<Type>;
   }

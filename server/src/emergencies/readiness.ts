@@ -1,12 +1,16 @@
-import type { Readiness, ReadinessGap } from '@safety/core/emergencies/endpoints';
+import type { Readiness } from '@safety/core/emergencies/endpoints';
 import type { Viewer } from '@safety/core/viewer';
 import { countBy } from 'es-toolkit';
 import type { Engine } from '../engine/engine';
 import { planCover, readStaffFor } from './cover';
-
-function toGaps(kind: ReadinessGap['kind'], targets: { id: string; name: string }[]): ReadinessGap[] {
-  return targets.map(({ id, name }) => ({ kind, id, name }));
-}
+import {
+  createEmergencyNumberGaps,
+  createNoResponderGaps,
+  createTeamlessPersonGaps,
+  createTeamManagerGaps,
+  createTeamResponderGaps,
+  createUnreachablePersonGaps,
+} from './gap-kinds';
 
 export async function readReadiness(engine: Engine, viewer: Viewer): Promise<Readiness> {
   const { orgId } = viewer;
@@ -26,6 +30,9 @@ export async function readReadiness(engine: Engine, viewer: Viewer): Promise<Rea
     ),
   ]);
   const staff = await readStaffFor(engine, viewer, teams);
+  const featureGaps = await Promise.all(
+    engine.features.flatMap((feature) => feature.listReadinessGaps?.(viewer) ?? []),
+  );
   const memberCounts = countBy(
     people.flatMap(({ teamIds }) => teamIds),
     (teamId) => teamId,
@@ -39,24 +46,17 @@ export async function readReadiness(engine: Engine, viewer: Viewer): Promise<Rea
   const hasResponder = planCover(staff, teams, null).sos.some(({ group }) => group === 'allResponders');
   return {
     gaps: [
-      ...toGaps('no_responder', hasResponder ? [] : [org]),
-      ...toGaps(
-        'unreachable_person',
+      ...createNoResponderGaps(hasResponder ? [] : [org]),
+      ...createUnreachablePersonGaps(
         people.filter((person) => isOnLadder(person) && !staff.usersById.get(person.id)?.channels.length),
       ),
-      ...toGaps(
-        'team_without_responder',
-        teams.filter((team) => !hasActiveUser(team.responderIds)),
-      ),
-      ...toGaps(
-        'team_without_manager',
-        teams.filter((team) => !hasActiveUser(team.managerIds)),
-      ),
-      ...toGaps('no_emergency_number', org.emergencyNumber ? [] : [org]),
-      ...toGaps(
-        'person_without_team',
+      ...createTeamResponderGaps(teams.filter((team) => !hasActiveUser(team.responderIds))),
+      ...createTeamManagerGaps(teams.filter((team) => !hasActiveUser(team.managerIds))),
+      ...createEmergencyNumberGaps(org.emergencyNumber ? [] : [org]),
+      ...createTeamlessPersonGaps(
         people.filter((person) => person.teamIds.length === 0 && !isOnLadder(person)),
       ),
+      ...featureGaps.flat(),
     ],
     teams: teams.map((team) => ({
       id: team.id,

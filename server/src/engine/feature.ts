@@ -1,4 +1,6 @@
 import type { Team, User } from '@safety/core/accounts/records';
+import type { ReadinessGap } from '@safety/core/emergencies/endpoints';
+import type { Viewer } from '@safety/core/viewer';
 import type { FastifyInstance } from 'fastify';
 import type { VisibilityRules } from '../database/visibility';
 import type { Channel } from './deliveries/channel';
@@ -41,6 +43,8 @@ export interface Feature extends DataRules {
   deadlines?: DeadlineHandler[];
   channels?: Channel[];
   loops?: LoopDefinition[];
+  /** What an admin must fix. Readiness lists these after the gaps in the ladders. */
+  listReadinessGaps?: (viewer: Viewer) => Promise<ReadinessGap[]>;
   /** For routes that are not JSON in and out: files, tiles, streams. */
   registerRoutes?: (app: FastifyInstance) => Promise<void> | void;
   /** Releases the feature's resources at shutdown, while the database is still open. */

@@ -1,4 +1,3 @@
-import { AT_SEA } from '@safety/core/incidents/filters';
 import { INVOLVED_PARTIES } from '@safety/core/incidents/records';
 
 /** Each count column of `incident_counts`, and what one row of `incidents` adds to it. */

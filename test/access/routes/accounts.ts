@@ -20,7 +20,7 @@ const buildUserInput = ({ team }) => ({
   phone: '+254 700 000002',
 });
 
-export const ACCOUNT_ROUTES = [
+export const ROUTES = [
   {
     route: 'GET /sync',
     allowed: MEMBERS,
@@ -32,8 +32,14 @@ export const ACCOUNT_ROUTES = [
   {
     route: 'PATCH /me',
     allowed: MEMBERS,
-    build: () => ({
-      body: { nearbyRadiusKm: 5, language: 'en', offDuty: false, pushId: 'token', pushPlatform: 'ios' },
+    build: (_fixture, caller) => ({
+      body: {
+        nearbyRadiusKm: 5,
+        language: 'en',
+        offDuty: false,
+        pushId: `token-${caller.id}`,
+        pushPlatform: 'ios',
+      },
     }),
   },
   {

@@ -5,6 +5,9 @@ import { POINT } from '../fixture';
 
 const POSITION_REPORT = { ...POINT, accuracyM: 10, stale: true, fixAgeMs: 1000, batteryLevel: 0.5 };
 
+/** A real SOS from everyone would make the staff unavailable, and so change whom the other rows alert. */
+const DRILL = { ...POSITION_REPORT, drill: true };
+
 /** A person has one timer at a time. */
 async function endOwnTimer({ scenario, org }, { id, user }) {
   const [timer] = await scenario.querySql(
@@ -19,7 +22,7 @@ export function buildSosWrite() {
   return {
     command: 'sos.raise',
     params,
-    body: POSITION_REPORT,
+    body: DRILL,
     idempotencyKey: randomUUID(),
     queuedForMs: 0,
   };
@@ -32,7 +35,7 @@ const URGENT_ROUTES = [
     route: 'PUT /sos/{id}',
     variant: 'new',
     allowed: MEMBERS,
-    build: () => ({ params: { id: randomUUID() }, body: { ...POSITION_REPORT, drill: false } }),
+    build: () => ({ params: { id: randomUUID() }, body: DRILL }),
   },
   {
     route: 'PUT /sos/{id}',
@@ -102,12 +105,28 @@ const URGENT_ROUTES = [
   {
     route: 'PUT /emergencies/{id}/arrival',
     allowed: RESPONDERS,
-    build: ({ openEmergency }) => ({ params: { id: openEmergency.id }, body: {} }),
+    build: async ({ worker }) => ({
+      params: { id: (await raiseSos(worker)).sos.progress.emergencyId },
+      body: {},
+    }),
   },
   {
     route: 'PUT /emergencies/{id}/position',
     allowed: ['worker'],
     build: ({ openEmergency }) => ({ params: { id: openEmergency.id }, body: POSITION_REPORT }),
+  },
+  {
+    route: 'PUT /me/pin-entries/{id}',
+    allowed: MEMBERS,
+    build: () => ({ params: { id: randomUUID() }, body: { pin: SAFE_PIN } }),
+  },
+  {
+    route: 'PUT /emergencies/{id}',
+    allowed: ['otherManager', 'admin', ...RESPONDERS],
+    build: ({ duressSubject }) => ({
+      params: { id: randomUUID() },
+      body: { subjectId: duressSubject.id, note: 'Phoned in' },
+    }),
   },
   {
     route: 'PUT /me/pins',
@@ -122,7 +141,7 @@ const URGENT_ROUTES = [
   },
 ];
 
-export const ALARM_ROUTES = [
+export const ROUTES = [
   { route: 'GET /me/cover', allowed: MEMBERS },
   { route: 'GET /me/position-disclosures', allowed: MEMBERS },
   {

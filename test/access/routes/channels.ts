@@ -1,6 +1,6 @@
 const SPARE_WEBHOOK_ID = '00000000-0000-4000-8000-000000000001';
 
-export const CHANNEL_ROUTES = [
+export const ROUTES = [
   { route: 'GET /channels' },
   { route: 'POST /channels/test', build: ({ webhookId }) => ({ body: { channel: 'webhook', webhookId } }) },
   {

@@ -41,7 +41,7 @@ const EXPORTS = [
   ['audit-log.csv', ['admin'], CSV_QUERY],
 ];
 
-export const FILE_ROUTES = [
+export const ROUTES = [
   ...IMPORTS.map(([kind, allowed, text]) => ({
     route: 'POST /imports/{kind}',
     variant: kind,

@@ -18,7 +18,7 @@ async function createFeed(fixture) {
   return { params: { id: FEED_ID } };
 }
 
-export const HAZARD_ROUTES = [
+export const ROUTES = [
   { route: 'GET /hazard-feeds' },
   {
     route: 'PUT /hazard-feeds/{id}',

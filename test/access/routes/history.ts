@@ -5,7 +5,7 @@ export const TIME_SPAN = { since: '2029-01-15T00:00:00Z', until: '2031-01-15T00:
 
 const buildQuery = (fields) => () => ({ query: { ...TIME_SPAN, ...fields } });
 
-export const HISTORY_ROUTES = [
+export const ROUTES = [
   {
     route: 'GET /history/figures/incidents',
     allowed: STAFF,

@@ -19,7 +19,7 @@ async function createReportParams(fixture) {
   return { id: (await submitReport(fixture)).id };
 }
 
-export const INCIDENT_ROUTES = [
+export const ROUTES = [
   ...Object.entries(AUDIENCES).flatMap(([variant, allowed]) => [
     {
       route: 'GET /incidents/{id}',

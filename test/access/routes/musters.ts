@@ -12,7 +12,7 @@ const buildAnswer = ({ muster, worker }) => ({
   },
 });
 
-export const MUSTER_ROUTES = [
+export const ROUTES = [
   {
     route: 'PUT /requests/{id}',
     allowed: ['manager'],

@@ -10,7 +10,7 @@ const PLACE_INPUTS = {
   geofences: { name: 'Yard', polygon: POLYGON, watchedUserIds: [] },
 };
 
-export const PLACE_ROUTES = [
+export const ROUTES = [
   ...Object.entries(PLACE_INPUTS).flatMap(([collection, input]) => {
     async function createParams({ manager }) {
       const { id } = await manager.put(`/${collection}/${randomUUID()}`, { ...input, name: 'Spare' });

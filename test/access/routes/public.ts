@@ -15,7 +15,7 @@ async function createInboundSecret({ admin }) {
 const INBOUND_TEXT = { from: '+254700000001', text: 'SOS -1.28640,36.81720' };
 const buildTileRequest = () => ({ params: { z: 1, x: 1, y: 1 } });
 
-export const PUBLIC_ROUTES = [
+export const ROUTES = [
   { route: 'GET /health' },
   { route: 'GET /openapi.json' },
   { route: 'GET /' },

@@ -22,8 +22,12 @@ export function PinSheet({ pinSet, onFinish }: PinSheetProps): ReactNode {
   const { reportEntry } = usePinProofs();
 
   function handleChange(pin: string): void {
-    if (pin.length < PIN_LENGTH) return setInput({ pin, isWrong: false });
-    if (isPlausiblePin(pinSet, pin)) return onFinish(pin);
+    if (pin.length < PIN_LENGTH) setInput({ pin, isWrong: false });
+    else if (isPlausiblePin(pinSet, pin)) onFinish(pin);
+    else rejectPin(pin);
+  }
+
+  function rejectPin(pin: string): void {
     setInput({ pin: '', isWrong: true });
     void reportEntry(pinSet, pin);
   }

@@ -88,7 +88,8 @@ export function MemberSheet({ request, member: { userId, name }, onClose }: Memb
           onChange={(id) => void form.setFieldValue('assemblyPointId', id)}
         />
       )}
-      {response && <AnswerHistory request={request} history={response.history} />} {pinPrompt}
+      {response && <AnswerHistory request={request} history={response.history} />}
+{pinPrompt}
     </Sheet>
   );
 }

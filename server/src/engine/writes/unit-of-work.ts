@@ -1,8 +1,7 @@
-import { Problem } from '@safety/core/problem';
 import { canSeeRecord, RECORDS, type RecordOf, type RecordType } from '@safety/core/records';
 import { toTimestamp } from '@safety/core/time';
 import type { Viewer } from '@safety/core/viewer';
-import { chunk, invariant, isNotNil, lowerCase, uniq } from 'es-toolkit';
+import { chunk, invariant, isNotNil, uniq } from 'es-toolkit';
 import isEqual from 'fast-deep-equal';
 import { sql, type Kysely } from 'kysely';
 import type { Connection, PreparedStatement } from '../../database/connection';

@@ -1,0 +1,3 @@
+import type { ConsoleFeature } from '../shell/console-feature';
+
+export const textsFeature: ConsoleFeature = {};

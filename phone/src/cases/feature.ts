@@ -1,0 +1,3 @@
+import type { PhoneFeature } from '../shell/feature';
+
+export const casesFeature: PhoneFeature = {};

@@ -1,0 +1,11 @@
+import type { ReadinessGap } from '@safety/core/emergencies/endpoints';
+
+export type GapTarget = Pick<ReadinessGap, 'id' | 'name'>;
+
+/** Returns a function that makes a gap of this kind for each target. The wording is English, like the console. */
+export function defineGapKind(
+  kind: string,
+  describeGap: (target: GapTarget) => Pick<ReadinessGap, 'description' | 'remedy'>,
+): (targets: GapTarget[]) => ReadinessGap[] {
+  return (targets) => targets.map(({ id, name }) => ({ kind, id, name, ...describeGap({ id, name }) }));
+}

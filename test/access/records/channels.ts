@@ -1,0 +1,3 @@
+export const RECORD_AUDIENCES = [
+  ['channelSettings', 'org', []],
+];

@@ -1,0 +1,50 @@
+import { SECOND_MS } from '@safety/core/time';
+import { expect, test } from 'vitest';
+import { DURESS_PIN, listEmergencies, raiseSos, setPins, startSosScenario } from './support';
+
+/** The responder holds the worker's SOS, and is made to close it. */
+async function closeUnderDuress() {
+  const context = await startSosScenario();
+  const { scenario, manager, responder, admin, emergencyPath } = context;
+  await setPins(responder);
+  await responder.patch(emergencyPath, { action: 'acknowledge' });
+  await scenario.advance(SECOND_MS);
+  const answer = await responder.patch(emergencyPath, { action: 'close', outcome: 'safe', pin: DURESS_PIN });
+  await scenario.settle();
+  await scenario.expectAlerts([admin, 'duress'], [manager, 'sos']);
+  return { ...context, answer };
+}
+
+test("closing someone's emergency takes the closer's PIN", async () => {
+  const { responder, emergencyPath } = await startSosScenario();
+  await setPins(responder);
+  expect((await responder.request('PATCH', emergencyPath, { action: 'close', outcome: 'safe' })).status).toBe(
+    400,
+  );
+});
+
+test('a close under duress looks ordinary to the closer', async () => {
+  const { responder, answer } = await closeUnderDuress();
+  for (const emergency of [answer, ...(await listEmergencies(responder))])
+    expect(emergency).toMatchObject({ state: 'closed', outcome: 'safe' });
+});
+
+test('a close under duress passes the emergency on instead', async () => {
+  const { manager, emergencyPath } = await closeUnderDuress();
+  expect(await manager.get(emergencyPath)).toMatchObject({ state: 'open', acknowledgement: null });
+});
+
+test("a responder under duress gets no colleague's new position", async () => {
+  const { scenario, worker, responder, path, emergencyPath } = await closeUnderDuress();
+  await scenario.advance(SECOND_MS);
+  await worker.put(path, { lat: 5.4321, lng: 5 });
+  expect(JSON.stringify([(await responder.sync()).pages, await responder.get(emergencyPath)])).not.toContain(
+    '5.4321',
+  );
+});
+
+test("a responder under duress is not alerted to a colleague's new SOS", async () => {
+  const { scenario, org, team, manager } = await closeUnderDuress();
+  await raiseSos(await org.addUser('Ana Colleague', 'worker', { teamIds: [team.id] }));
+  await scenario.expectAlerts([manager, 'sos']);
+});
