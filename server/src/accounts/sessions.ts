@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { NO_PUSH_REGISTRATION } from '@safety/core/accounts/records';
 import type { Engine } from '../engine/engine';
 import type { Transaction } from '../engine/writes/transaction';
-import { OPERATOR_USER_ID } from './organizations';
 
 export async function createSession(
   tx: Transaction,
@@ -39,26 +38,3 @@ export async function revokeSessions(
     tx.update('user', { ...user, ...NO_PUSH_REGISTRATION });
 }
 
-/** After a restore, any stored session may have been revoked since the backup. Returns how many there are. */
-export async function restrictAllSessions({ database, writer }: Engine): Promise<number> {
-  const orgs = await database.runInSystemScope(({ db }) => db.selectFrom('orgs').select('id').execute());
-  let sessionCount = 0;
-  for (const { id: orgId } of orgs) {
-    sessionCount += await writer.runTask(orgId, 'safety', {
-      audit: { userId: OPERATOR_USER_ID, command: 'sessions.restrict', recordType: 'org', recordId: orgId },
-      async run(tx) {
-        const sessions = await tx.writeSql(({ db }) =>
-          db
-            .updateTable('sessions')
-            .set({ isRestricted: true })
-            .where('orgId', '=', orgId)
-            .returning('userId')
-            .execute(),
-        );
-        tx.markAccessChanged(sessions.map(({ userId }) => userId));
-        return sessions.length;
-      },
-    });
-  }
-  return sessionCount;
-}

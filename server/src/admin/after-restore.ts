@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import { restrictAllSessions } from '../accounts/sessions';
+import { restrictAllSessions } from '../accounts/restrict-sessions';
 import { runWithEngine } from './run-with-engine';
 
 export const afterRestoreCommand = new Command('after-restore')
