@@ -72,6 +72,8 @@ export interface PhoneFeature {
   settingsSections?: ComponentType[];
   /** Shown on the Safety tab, below the SOS button. */
   safetySections?: ComponentType[];
+  /** Shown above the report form: other ways to report. */
+  reportAlternatives?: ComponentType[];
   /** Shown on an incident's screen. */
   incidentActions?: ComponentType<{ incident: Incident }>[];
   /** Shown on an emergency's screen, below its summary. */
