@@ -3,6 +3,7 @@ export const EXPORT_FORMATS = {
   'check-ins': ['csv'],
   musters: ['csv'],
   emergencies: ['csv'],
+  people: ['csv'],
   'audit-log': ['csv'],
 } as const;
 

@@ -4,4 +4,5 @@ export const exportTaskLabels = {
   'exports.emergencies': 'Exported emergencies',
   'exports.incidents': 'Exported incidents',
   'exports.musters': 'Exported musters and check-ins',
+  'exports.people': 'Exported people',
 };

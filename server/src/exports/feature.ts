@@ -1,5 +1,6 @@
 import { TEAM_MANAGER_ROLES } from '@safety/core/accounts/records';
 import { EXPORT_FORMATS } from '@safety/core/exports/formats';
+import { emptySchema } from '@safety/core/fields';
 import { auditQuerySchema, emergencyQuerySchema, HISTORY_ROLES } from '@safety/core/history/endpoints';
 import { incidentQuerySchema } from '@safety/core/incidents/endpoints';
 import { ROLES } from '@safety/core/viewer';
@@ -10,6 +11,7 @@ import { streamEmergencyCsv } from './emergencies';
 import { registerExportRoute, timeZoneField } from './export-route';
 import { INCIDENT_EXPORTERS } from './incidents';
 import { musterExportQuerySchema, streamMusterCsv } from './musters';
+import { streamPeopleCsv } from './people';
 
 export const createExportsFeature: FeatureFactory = (engine) => ({
   ...NO_DATA_RULES,
@@ -52,6 +54,15 @@ export const createExportsFeature: FeatureFactory = (engine) => ({
       roles: HISTORY_ROLES,
       query: emergencyQuerySchema.extend(timeZoneField),
       streamText: (runRead, query) => streamEmergencyCsv(runRead, query, query.timeZone),
+    });
+    registerExportRoute(app, engine, {
+      kind: 'people',
+      taskName: 'exports.people',
+      format: 'csv',
+      summary: 'Export the people of the organization, except those who have been removed',
+      roles: ['admin'],
+      query: emptySchema,
+      streamText: streamPeopleCsv,
     });
     registerExportRoute(app, engine, {
       kind: 'audit-log',

@@ -1,0 +1,1 @@
+export const ROUTES = [{ route: 'GET /exports/people.csv', allowed: ['admin'] }];
