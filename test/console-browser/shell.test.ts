@@ -77,11 +77,11 @@ test('a lost connection shows in a bar and in the tab title until the server is 
 test('a page whose code fails to load offers a reload, and the rail keeps working', async () => {
   const { scenario, admin } = await startStandardScenario();
   const page = await openConsole(scenario, admin, { path: '/account' });
-  await page.route('**/assets/categories-page-*', (route) => route.abort());
-  await page.getByRole('link', { name: 'Categories' }).click();
+  await page.route('**/assets/organization-page-*', (route) => route.abort());
+  await page.getByRole('link', { name: 'Settings' }).click();
   await expect(page.getByRole('button', { name: 'Reload' })).toBeVisible();
   await openRailEntry(page, 'Teams');
-  await page.getByRole('link', { name: 'Categories' }).click();
+  await page.getByRole('link', { name: 'Settings' }).click();
   await expect(page.getByRole('button', { name: 'Reload' })).toBeVisible();
 });
 

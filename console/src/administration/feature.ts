@@ -28,16 +28,16 @@ export const administrationFeature: ConsoleFeature = {
       loadPage: async () => (await import('./readiness/readiness-page')).ReadinessPage,
     },
     {
-      path: '/categories',
-      roles: ['admin'],
-      railEntry: { group: 'Administration', label: 'Categories', icon: Tags },
-      loadPage: async () => (await import('./categories-page')).CategoriesPage,
-    },
-    {
       path: '/organization',
       roles: ['admin'],
-      railEntry: { group: 'Administration', label: 'Organization', icon: Building2 },
+      railEntry: { group: 'Settings', label: 'Organization', icon: Building2 },
       loadPage: async () => (await import('./organization-page')).OrganizationPage,
+    },
+    {
+      path: '/categories',
+      roles: ['admin'],
+      railEntry: { group: 'Settings', label: 'Categories', icon: Tags },
+      loadPage: async () => (await import('./categories-page')).CategoriesPage,
     },
   ],
 };

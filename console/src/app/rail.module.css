@@ -7,6 +7,14 @@
 .groups {
   flex: 1;
   overflow-y: auto;
+
+  @media (pointer: fine) and (max-height: 860px) {
+    --control-height: 34px;
+  }
+}
+
+.group:not(:has(.link)) {
+  display: none;
 }
 
 .link {

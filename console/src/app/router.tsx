@@ -1,9 +1,26 @@
 import { SET_PASSWORD_PATH } from '@safety/core/administration/console-paths';
-import { createBrowserRouter } from 'react-router';
+import { createBrowserRouter, type RouteObject } from 'react-router';
+import type { ConsoleRoute } from '../shell/console-feature';
 import { LoadingState } from '../ui/states';
 import { ROUTES } from './features';
 import { HomeRedirect, NotFoundPage, RoleGuard, RouteError } from './route-guards';
 import { SessionGate } from './session-gate';
+import { SettingsLayout } from './settings-layout';
+
+function createRoute({ path, roles, railEntry, loadPage }: ConsoleRoute): RouteObject {
+  const pageRoute: RouteObject = {
+    // A page that fails leaves the rail and the widgets running.
+    ErrorBoundary: RouteError,
+    // The object form of `lazy` would draw a blank page after a failed import.
+    children: [{ path, lazy: async () => ({ Component: await loadPage() }) }],
+  };
+  return {
+    element: <RoleGuard roles={roles} />,
+    children: [
+      railEntry?.group === 'Settings' ? { Component: SettingsLayout, children: [pageRoute] } : pageRoute,
+    ],
+  };
+}
 
 export const router = createBrowserRouter(
   [
@@ -19,13 +36,7 @@ export const router = createBrowserRouter(
           Component: SessionGate,
           children: [
             { index: true, Component: HomeRedirect },
-            ...ROUTES.map(({ path, roles, loadPage }) => ({
-              element: <RoleGuard roles={roles} />,
-              // A page that fails leaves the rail and the widgets running.
-              ErrorBoundary: RouteError,
-              // The object form of `lazy` would draw a blank page after a failed import.
-              children: [{ path, lazy: async () => ({ Component: await loadPage() }) }],
-            })),
+            ...ROUTES.map(createRoute),
             { path: '*', Component: NotFoundPage },
           ],
         },

@@ -7,11 +7,14 @@ import type { ComponentType } from 'react';
 export const RAIL_GROUPS = ['Live', 'Record', 'Administration'] as const;
 
 export interface RailEntry {
-  group: (typeof RAIL_GROUPS)[number];
+  /** The entries of `Settings` are tabs, behind one rail entry of that name. */
+  group: (typeof RAIL_GROUPS)[number] | 'Settings';
   label: string;
   icon: LucideIcon;
   /** Drawn after the label, such as a count of open emergencies. */
   Badge?: ComponentType;
+  /** A hook, for an entry that depends on more than the role. Such an entry is nobody's start page. */
+  useIsShown?: () => boolean;
 }
 
 export interface ConsoleRoute {
