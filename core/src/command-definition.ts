@@ -52,6 +52,8 @@ export interface Command<
   /** The type of the target record, with which the server answers. */
   recordType: Type;
   getRecordId(params: z.output<Params>, actor: { userId: string; orgId: string }): string;
+  /** For the audit log: the part of the target that it acts on, such as one of a user's devices. */
+  getPartId?(params: z.output<Params>): string;
   /** Distinguishes variants of the command in the audit log. Never returns user-entered text. */
   getAction?(body: z.output<Body>): string | undefined;
   /**

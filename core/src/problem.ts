@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { LANGUAGES, type Language, type Message, type Translate } from './i18n';
+import { genericRefusals } from './refusals';
 
 const PROBLEM_TYPES = {
   invalid: { status: 400, title: 'Invalid request' },
@@ -24,7 +26,12 @@ export const problemCodeSchema = z.enum(Object.keys(PROBLEM_TYPES) as ProblemCod
 const fieldErrorSchema = z.object({ path: z.string(), message: z.string() });
 export type FieldError = z.infer<typeof fieldErrorSchema>;
 
-/** RFC 9457 problem details, with `code` and `errors` as extension members. */
+/** An object schema, so that it accepts a language that a newer server has added. */
+const userMessageSchema = z.object(
+  Object.fromEntries(LANGUAGES.map((language) => [language, z.string()])) as Record<Language, z.ZodString>,
+);
+
+/** RFC 9457 problem details, with `code`, `errors` and `userMessage` as extension members. */
 export const problemDetailsSchema = z.object({
   type: z.string(),
   title: z.string(),
@@ -32,41 +39,58 @@ export const problemDetailsSchema = z.object({
   detail: z.string(),
   code: problemCodeSchema,
   errors: z.array(fieldErrorSchema).optional(),
+  userMessage: userMessageSchema.optional().describe("The refusal in each of the app's languages"),
 });
 export type ProblemDetails = z.infer<typeof problemDetailsSchema>;
 
-/** An expected refusal. Its `message` is shown to users. */
+/** An expected refusal. For one that a phone can meet, `detail` is a `Message` without placeholders. */
 export class Problem extends Error {
   readonly status: number;
 
   constructor(
     readonly code: ProblemCode,
-    detail: string,
+    detail: string | Message,
     readonly errors?: FieldError[],
+    readonly userMessage = typeof detail === 'string' ? undefined : detail,
   ) {
-    super(detail);
+    super(typeof detail === 'string' ? detail : detail.en);
     this.status = PROBLEM_TYPES[code].status;
   }
 
   toDetails(): ProblemDetails {
-    const { code, message, errors } = this;
+    const { code, message, errors, userMessage } = this;
     return {
       type: `urn:workforce-safety:problem:${code}`,
       ...PROBLEM_TYPES[code],
       detail: message,
       code,
       errors,
+      userMessage,
     };
   }
 }
 
 /** A code that a newer server has added becomes the known code with the same status, or the same kind of status. */
 export function parseProblem(body: unknown): Problem {
-  const { code, status, detail, errors } = problemDetailsSchema.extend({ code: z.string() }).parse(body);
+  const { code, status, detail, errors, userMessage } = problemDetailsSchema.extend({ code: z.string() }).parse(body);
   const knownCode =
     problemCodeSchema.safeParse(code).data ??
     problemCodeSchema.options.find((option) => PROBLEM_TYPES[option].status === status);
-  return new Problem(knownCode ?? (status < 500 ? 'invalid' : 'internal'), detail, errors);
+  return new Problem(knownCode ?? (status < 500 ? 'invalid' : 'internal'), detail, errors, userMessage);
+}
+
+export type Refusal = Pick<ProblemDetails, 'code' | 'detail' | 'userMessage'>;
+
+/** Words a refusal for the user. One without a `userMessage` is specific only in English. */
+export function formatRefusal({ code, detail, userMessage }: Refusal, t: Translate): string {
+  if (userMessage) return t(userMessage);
+  const messagesByCode: Partial<Record<ProblemCode, Message>> = genericRefusals;
+  return t({ ...(messagesByCode[code] ?? genericRefusals.invalid), en: '{detail}' }, { detail });
+}
+
+/** Refuses the value of the field at `path`. */
+export function createFieldProblem(path: string, message: Message): Problem {
+  return new Problem('invalid', message, [{ path, message: message.en }]);
 }
 
 const MAX_REPORTED_FIELD_ERRORS = 10;
@@ -76,7 +100,7 @@ export function createValidationProblem(error: z.ZodError): Problem {
     .slice(0, MAX_REPORTED_FIELD_ERRORS)
     .map(({ path, message }) => ({ path: path.join('.'), message }));
   const detail = errors.map(({ path, message }) => (path ? `${path}: ${message}` : message)).join('; ');
-  return new Problem('invalid', detail, errors);
+  return new Problem('invalid', detail, errors, genericRefusals.invalid);
 }
 
 /** Like `schema.parse`, but throws a `Problem`. */

@@ -29,6 +29,7 @@ export const administrationCommands = {
     roles: ROLES,
     recordType: 'user',
     getRecordId: getIdParam,
+    getPartId: (params) => params.deviceId,
   }),
   deleteTeam: defineCommand({
     name: 'teams.delete',

@@ -36,6 +36,8 @@ export const geofenceSchema = z.object({
 });
 export type Geofence = z.infer<typeof geofenceSchema>;
 
+export const GEOFENCE_DEFAULTS: Pick<Geofence, 'watchedUserIds'> = { watchedUserIds: [] };
+
 export const geofenceEventSchema = z.object({
   ...recordKeyFields,
   /** The geofence may have been deleted since. */

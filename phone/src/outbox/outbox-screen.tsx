@@ -6,6 +6,7 @@ import {
 } from '@safety/client/outbox/outbox-entry';
 import { useOutboxEntries, useSession } from '@safety/client/react/session-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
+import { formatRefusal } from '@safety/core/problem';
 import { MINUTE_MS } from '@safety/core/time';
 import { FlashList } from '@shopify/flash-list';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
@@ -62,6 +63,7 @@ export function OutboxScreen(): ReactNode {
 }
 
 function EntryRow({ entry, now }: { entry: PendingEntry | RefusedEntry; now: number }): ReactNode {
+  const t = useTranslate();
   const { formatAge } = useFormatter();
   const describeWrite = useDescribeWrite();
 
@@ -76,7 +78,7 @@ function EntryRow({ entry, now }: { entry: PendingEntry | RefusedEntry; now: num
         </Inline>
         {entry.state === 'refused' && (
           <>
-            <Text variant="small">{entry.problem.detail}</Text>
+            <Text variant="small">{formatRefusal(entry.problem, t)}</Text>
             <DismissButton entry={entry} />
           </>
         )}

@@ -1,4 +1,5 @@
 import { useOutboxEntries } from '@safety/client/react/session-hooks';
+import { formatRefusal } from '@safety/core/problem';
 import type { RecordType } from '@safety/core/records';
 import type { ReactNode } from 'react';
 import type { PhoneFeature } from '../shell/feature';
@@ -28,7 +29,7 @@ export function RefusedWrites({ recordType, recordId, describeWrite }: RefusedWr
       key={entry.idempotencyKey}
       tone="danger"
       title={t(messages.refusedWrite, { name: describeWrite(entry, context) ?? '' })}
-      message={entry.problem.detail}
+      message={formatRefusal(entry.problem, t)}
     >
       <DismissButton entry={entry} />
     </Banner>

@@ -3,7 +3,7 @@ import type { WriteInput } from '@safety/client/outbox/outbox';
 import { useSession } from '@safety/client/react/session-hooks';
 import type { Command, ParamsSchema } from '@safety/core/command-definition';
 import type { Translate } from '@safety/core/i18n';
-import { Problem } from '@safety/core/problem';
+import { formatRefusal, Problem } from '@safety/core/problem';
 import { useCallback } from 'react';
 import type { z } from 'zod';
 import { useTranslate } from '../ui/locale';
@@ -22,7 +22,7 @@ export function useReportSaveFailure(): (error: unknown) => void {
   return useCallback(
     (error) => {
       if (!(error instanceof Problem)) ports.reportError(error);
-      showToast(error instanceof Problem ? error.message : t(messages.saveFailed), 'danger');
+      showToast(error instanceof Problem ? formatRefusal(error.toDetails(), t) : t(messages.saveFailed), 'danger');
     },
     [ports, t],
   );
@@ -49,5 +49,5 @@ export function useSend(): Send {
 /** A sentence for the user about a failed request. */
 export function describeError(error: unknown, t: Translate): string {
   if (error instanceof UnreachableError) return t(messages.serverUnreachable);
-  return error instanceof Problem && error.status < 500 ? error.message : t(messages.unexpectedError);
+  return error instanceof Problem && error.status < 500 ? formatRefusal(error.toDetails(), t) : t(messages.unexpectedError);
 }

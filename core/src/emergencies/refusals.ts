@@ -1,0 +1,28 @@
+import { defineMessages } from '../i18n';
+
+export const emergencyRefusals = defineMessages({
+  pinMissing: {
+    en: 'Enter your PIN to do this.',
+    fr: 'Saisissez votre code PIN pour continuer.',
+    es: 'Introduzca su PIN para hacer esto.',
+    ar: 'أدخل رمزك السري لفعل هذا.',
+  },
+  pinWrong: {
+    en: 'That PIN is not right.',
+    fr: 'Ce code PIN est incorrect.',
+    es: 'Ese PIN no es correcto.',
+    ar: 'الرمز السري غير صحيح.',
+  },
+  alreadyClosed: {
+    en: 'This emergency is already closed.',
+    fr: 'Cette urgence est déjà clôturée.',
+    es: 'Esta emergencia ya está cerrada.',
+    ar: 'حالة الطوارئ هذه مغلقة بالفعل.',
+  },
+  passedToOthers: {
+    en: 'This emergency has passed to others.',
+    fr: 'Cette urgence a été confiée à d’autres personnes.',
+    es: 'Esta emergencia ha pasado a otras personas.',
+    ar: 'انتقلت حالة الطوارئ هذه إلى آخرين.',
+  },
+});
