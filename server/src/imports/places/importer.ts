@@ -2,6 +2,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { formatCoordinates } from '@safety/core/formatting';
 import { getBoundingCircle } from '@safety/core/geography/geometry';
 import { IMPORT_LIMITS } from '@safety/core/imports/limits';
+import { GEOFENCE_DEFAULTS } from '@safety/core/places/records';
 import { Problem } from '@safety/core/problem';
 import type { RecordOf } from '@safety/core/records';
 import type { ReadTransaction } from '../../engine/writes/transaction';
@@ -82,7 +83,7 @@ function planPlace(tx: ReadTransaction, place: MatchedPlace, { orgId, userId }: 
     const stored = tx.getLoaded('geofence', id);
     return {
       type: 'geofence',
-      record: { id, orgId, watchedUserIds: [], createdBy: userId, ...stored, name, polygon: vertices },
+      record: { id, orgId, ...GEOFENCE_DEFAULTS, createdBy: userId, ...stored, name, polygon: vertices },
     };
   }
   const stored = tx.getLoaded('poi', id);
