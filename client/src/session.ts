@@ -141,7 +141,7 @@ export class Session {
   async start(): Promise<void> {
     const { clock, reportError } = this.ports;
     const now = this.getServerTime();
-    await migrateStore(this.#store).catch(reportError);
+    await migrateStore(this.#store, this.getUser().id).catch(reportError);
     const loads = [this.outbox.load(), this.#cache.loadEssentials(now), this.localValues.load()];
     await Promise.all(loads.map((load) => load.catch(reportError)));
     void this.refresh();

@@ -29,7 +29,7 @@ function Source({ name, externalId, url }: NonNullable<Incident['source']>): Rea
 
 function formatReporter({ reporterName, hideReporter }: Incident): string | null {
   if (!hideReporter) return reporterName;
-  return reporterName ? `${reporterName} (shown only to managers)` : 'Name hidden';
+  return reporterName ? `${reporterName} (shown only to you)` : 'Name hidden';
 }
 
 export function DetailsPanel({ incident }: { incident: Incident }): ReactNode {

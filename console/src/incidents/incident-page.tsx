@@ -5,10 +5,11 @@ import { useEndpoint } from '@safety/client/react/use-endpoint';
 import { incidentEndpoints } from '@safety/core/incidents/endpoints';
 import { statusLabels } from '@safety/core/incidents/messages';
 import type { Incident } from '@safety/core/incidents/records';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { TypedText } from '../lists/cells';
 import { QueryPage } from '../lists/query-page';
+import { FeaturesContext } from '../shell/features-context';
 import { t } from '../ui/format';
 import { Notice } from '../ui/notice';
 import { Page } from '../ui/page';
@@ -28,12 +29,20 @@ function IncidentView({ incident }: { incident: Incident }): ReactNode {
   const { title, status, reason, notes, photoUrls } = incident;
   const isManager = useUser().role === 'manager';
   const [isCorrecting, correction] = useDisclosure();
+  const featureActions = use(FeaturesContext).flatMap(({ incidentActions = [] }) => incidentActions);
   const actions = (
     <>
-      <Button variant="default" onClick={correction.open}>
-        Correct
-      </Button>
-      <ReviewActions incident={incident} />
+      {featureActions.map((Action, index) => (
+        <Action key={index} incident={incident} />
+      ))}
+      {isManager && (
+        <>
+          <Button variant="default" onClick={correction.open}>
+            Correct
+          </Button>
+          <ReviewActions incident={incident} />
+        </>
+      )}
     </>
   );
 
@@ -43,7 +52,7 @@ function IncidentView({ incident }: { incident: Incident }): ReactNode {
       parent={PARENT}
       description={formatIncidentLocation(incident)}
       status={<StatusAnnunciator status={status} />}
-      actions={isManager && actions}
+      actions={actions}
     >
       {status !== 'verified' && (
         <Notice tone="neutral">

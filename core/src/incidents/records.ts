@@ -8,6 +8,7 @@ import {
   UNVERIFIED_INCIDENTS_TOPIC,
   VERIFIED_INCIDENTS_TOPIC,
 } from '../topics';
+import type { Viewer } from '../viewer';
 
 export const INVOLVED_PARTIES = [
   'security_forces',
@@ -61,7 +62,7 @@ export const incidentSchema = z.object({
   locality: localitySchema.nullable(),
   occurredAt: timestampSchema,
   reportedAt: timestampSchema,
-  /** Null for an imported incident, and for a viewer from whom the reporter is hidden. */
+  /** Null for an imported incident, and with `hideReporter` for everyone but the reporter. */
   reporterId: idSchema.nullable(),
   reporterName: z.string().nullable(),
   hideReporter: z.boolean(),
@@ -89,9 +90,12 @@ export const incidentSchema = z.object({
 });
 export type Incident = z.infer<typeof incidentSchema>;
 
-/** The incident as everyone but its reporter and managers receives it. */
-function redactHiddenReporter(incident: Incident): Incident {
-  return incident.hideReporter ? { ...incident, reporterId: null, reporterName: null } : incident;
+/** A hidden report stores no name, so that renaming its reporter changes nothing that others receive. */
+function redactReporter(incident: Incident, { userId, displayName }: Viewer): Incident {
+  if (!incident.hideReporter) return incident;
+  return userId === incident.reporterId
+    ? { ...incident, reporterName: displayName }
+    : { ...incident, reporterId: null, reporterName: null };
 }
 
 export const incidentRecords = {
@@ -105,8 +109,7 @@ export const incidentRecords = {
         ? [UNVERIFIED_INCIDENTS_TOPIC, getReporterTopic(reporterId)]
         : [UNVERIFIED_INCIDENTS_TOPIC];
     },
-    redact: (incident, { role, userId }) =>
-      role === 'manager' || userId === incident.reporterId ? incident : redactHiddenReporter(incident),
+    redact: redactReporter,
     getCacheWindowStart({ status, occurredAt, reportedAt, inForceUntil }) {
       if (status === 'verified') return inForceUntil ?? occurredAt;
       // A report awaiting review stays cached however long ago it occurred.

@@ -14,7 +14,7 @@ export const incidentDataRules: DataRules = {
     erasureSteps: [
       defineErasureStep({
         type: 'incident',
-        buildCondition: (userId) => sql`reporter_id = ${userId}`,
+        buildCondition: (userId) => sql`reporter_id = ${userId} AND NOT hide_reporter`,
         erase(tx, incidents) {
           for (const incident of incidents) tx.update('incident', { ...incident, reporterName: ERASED_NAME });
         },

@@ -6,6 +6,13 @@ import { handleCommand } from '../engine/writes/handlers';
 import { findCountryCode, findLocality } from '../geography/geography';
 import { assertCategoryExists } from './categories';
 
+declare module '../database/tables' {
+  interface Tables {
+    /** The deleted reports whose reporter the audit log may still name. */
+    deletedNamedReports: { orgId: string; id: string; reporterId: string };
+  }
+}
+
 export const reportIncident = handleCommand(incidentCommands.reportIncident, {
   preload: (tx, inputs) =>
     tx.getMany(
@@ -20,6 +27,7 @@ export const reportIncident = handleCommand(incidentCommands.reportIncident, {
     await assertCategoryExists(tx, body.categoryId);
     tx.insert('incident', {
       ...createReport(params.id, { id: viewer.userId, ...viewer }, body, issuedAt),
+      reporterName: body.hideReporter ? null : viewer.displayName,
       status: 'submitted',
       countryCode: findCountryCode(body),
       locality: findLocality(body),
@@ -36,12 +44,21 @@ export const deleteIncident = handleCommand(incidentCommands.deleteIncident, {
         'You can delete only your own reports, and only until they are verified.',
       );
     tx.remove('incident', incident);
+    if (incident.hideReporter) return;
+    const row = { orgId: tx.orgId, id: incident.id, reporterId: viewer.userId };
+    await tx.writeSql(({ db }) =>
+      db
+        .insertInto('deletedNamedReports')
+        .values(row)
+        .onConflict((conflict) => conflict.doNothing())
+        .execute(),
+    );
   },
 });
 
 export const followReporterName = observeRenames(async (tx, names) => {
   for (const [reporterId, reporterName] of names) {
     for (const report of await tx.find('incident', (query) => query.where('reporterId', '=', reporterId)))
-      tx.update('incident', { ...report, reporterName });
+      if (!report.hideReporter) tx.update('incident', { ...report, reporterName });
   }
 });

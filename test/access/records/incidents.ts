@@ -9,6 +9,6 @@ export const RECORD_AUDIENCES = [
 
 export const FIELD_AUDIENCES = [
   ['incident', 'verifiedIncident', 'reporterName', MEMBERS],
-  ['incident', 'anonymousIncident', 'reporterName', ['otherWorker', ...MANAGERS]],
-  ['incident', 'anonymousIncident', 'reporterId', ['otherWorker', ...MANAGERS]],
+  ['incident', 'anonymousIncident', 'reporterName', ['otherWorker']],
+  ['incident', 'anonymousIncident', 'reporterId', ['otherWorker']],
 ];

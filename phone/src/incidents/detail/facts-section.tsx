@@ -47,7 +47,7 @@ export function FactsSection({ incident }: { incident: Incident }): ReactNode {
           <FactRow
             label={t(detailMessages.reportedBy)}
             value={reporterName ?? t(detailMessages.nameHidden)}
-            note={reporterName !== null && hideReporter ? t(detailMessages.nameForManagersOnly) : undefined}
+            note={reporterName !== null && hideReporter ? t(detailMessages.nameForReporterOnly) : undefined}
           />
         )}
         {source && <FactRow label={t(detailMessages.source)} value={source.name} />}

@@ -7,11 +7,11 @@ export const detailMessages = defineMessages({
   notStated: { en: 'Not stated', fr: 'Non précisé', es: 'Sin indicar', ar: 'غير مذكور' },
   reportedBy: { en: 'Reported by', fr: 'Signalé par', es: 'Reportado por', ar: 'المبلِّغ' },
   nameHidden: { en: 'Name hidden', fr: 'Nom masqué', es: 'Nombre oculto', ar: 'الاسم مخفي' },
-  nameForManagersOnly: {
-    en: 'Hidden from everyone but managers.',
-    fr: 'Masqué pour tous, sauf les responsables.',
-    es: 'Oculto para todos salvo los responsables.',
-    ar: 'مخفي عن الجميع عدا المديرين.',
+  nameForReporterOnly: {
+    en: 'Only you see your name.',
+    fr: 'Personne d’autre ne voit votre nom.',
+    es: 'Solo usted ve su nombre.',
+    ar: 'لا يرى اسمك أحد غيرك.',
   },
   source: { en: 'Source', fr: 'Source', es: 'Fuente', ar: 'المصدر' },
   openSource: { en: 'Open the source', fr: 'Ouvrir la source', es: 'Abrir la fuente', ar: 'فتح المصدر' },

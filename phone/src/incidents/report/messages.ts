@@ -145,11 +145,29 @@ export const reportMessages = defineMessages({
     ar: 'الوصول إلى الكاميرا والصور متوقف',
   },
   hideMyName: { en: 'Hide my name', fr: 'Masquer mon nom', es: 'Ocultar mi nombre', ar: 'إخفاء اسمي' },
-  hideMyNameHint: {
-    en: 'Only managers will see who reported this.',
-    fr: 'Seuls les responsables verront qui l’a signalé.',
-    es: 'Solo los responsables verán quién lo reportó.',
-    ar: 'لن يرى اسم المبلِّغ إلا المديرون.',
+  reportAudienceLabel: {
+    en: 'Who sees this report',
+    fr: 'Qui voit ce signalement',
+    es: 'Quién ve este reporte',
+    ar: 'من يرى هذا البلاغ',
+  },
+  reportAudience: {
+    en: 'Every manager, including yours. If one verifies it, everyone in the organization.',
+    fr: 'Tous les responsables, y compris le vôtre. Si l’un d’eux le vérifie, toute l’organisation.',
+    es: 'Todos los responsables, incluido el suyo. Si uno lo verifica, toda la organización.',
+    ar: 'كل المديرين، ومنهم مديرك. وإذا أكّده أحدهم رآه جميع من في المنظمة.',
+  },
+  nameShown: {
+    en: 'Everyone who sees the report will see your name.',
+    fr: 'Tous ceux qui voient le signalement verront votre nom.',
+    es: 'Quien vea el reporte verá su nombre.',
+    ar: 'سيرى اسمك كل من يرى البلاغ.',
+  },
+  nameHidden: {
+    en: 'Nobody else will see your name, not even managers. The place, time, words or photos may still point to you.',
+    fr: 'Personne d’autre ne verra votre nom, pas même les responsables. Le lieu, l’heure, le texte ou les photos peuvent toutefois vous désigner.',
+    es: 'Nadie más verá su nombre, ni siquiera los responsables. Aun así, el lugar, la hora, el texto o las fotos pueden identificarle.',
+    ar: 'لن يرى اسمك أحد غيرك، ولا حتى المديرون. لكن المكان أو الوقت أو النص أو الصور قد تدل عليك.',
   },
   draftResumed: {
     en: 'This is your unsent draft',

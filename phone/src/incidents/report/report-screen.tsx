@@ -9,23 +9,30 @@ import { submitDraft } from '@safety/client/incidents/queued-reports';
 import { useSession } from '@safety/client/react/session-hooks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { v4 as createUuid } from 'uuid';
+import { useRuntime } from '../../shell/hooks';
 import { useOpenRoute, useStackNavigation } from '../../shell/navigation';
 import { useReportSaveFailure } from '../../shell/requests';
 import type { ScreenProps } from '../../shell/routes';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { SwitchRow } from '../../ui/choice-rows';
 import { requestConfirmation } from '../../ui/confirmation';
 import { useTranslate } from '../../ui/locale';
 import { commonMessages } from '../../ui/messages';
-import { RowGroup } from '../../ui/row';
 import { messages } from '../messages';
+import { AudienceField } from './audience-field';
 import { reportMessages } from './messages';
 import { PhotosField } from './photos-field';
 import { ReportForm } from './report-form';
 import { useReportForm } from './use-report-form';
+
+declare module '../../shell/feature' {
+  interface PhoneFeature {
+    /** Other ways to report, offered at the top of the report form. */
+    reportAlternatives?: ComponentType[];
+  }
+}
 
 export function ReportScreen({ route }: ScreenProps<'ReportIncident'>): ReactNode {
   const t = useTranslate();
@@ -73,17 +80,18 @@ export function ReportScreen({ route }: ScreenProps<'ReportIncident'>): ReactNod
       form={form}
       submitLabel={t(reportMessages.submit)}
       onSaved={() => openRoute({ tab: 'Feed' })}
-      notice={isResumed && <DraftNotice draft={initialDraft} />}
+      notice={
+        <>
+          {isResumed && <DraftNotice draft={initialDraft} />}
+          <ReportAlternatives />
+        </>
+      }
     >
       <PhotosField photos={photos} onChange={setPhotos} />
-      <RowGroup>
-        <SwitchRow
-          title={t(reportMessages.hideMyName)}
-          subtitle={t(reportMessages.hideMyNameHint)}
-          isChecked={form.values.hideReporter}
-          onChange={(isChecked) => void form.setFieldValue('hideReporter', isChecked)}
-        />
-      </RowGroup>
+      <AudienceField
+        hideReporter={form.values.hideReporter}
+        onChange={(hideReporter) => void form.setFieldValue('hideReporter', hideReporter)}
+      />
       <Button
         variant="plain"
         tone="danger"
@@ -93,6 +101,11 @@ export function ReportScreen({ route }: ScreenProps<'ReportIncident'>): ReactNod
       />
     </ReportForm>
   );
+}
+
+function ReportAlternatives(): ReactNode {
+  const alternatives = useRuntime().features.flatMap(({ reportAlternatives = [] }) => reportAlternatives);
+  return alternatives.map((Alternative, index) => <Alternative key={index} />);
 }
 
 function DraftNotice({ draft }: { draft: ReportDraft }): ReactNode {
