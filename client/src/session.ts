@@ -132,6 +132,14 @@ export class Session {
     if (!this.#isStopped) await Promise.all([this.outbox.flush(), this.#connector.connect()]);
   }
 
+  /** Catches up with the server, without waiting for the outbox. Resolves to whether every record is current. */
+  async sync(): Promise<boolean> {
+    if (this.#isStopped) return false;
+    await this.#connector.connect();
+    const { connection, isExpired } = this.state.getState();
+    return connection === 'online' && !isExpired;
+  }
+
   /** Like `refresh`, but also abandons requests in flight. Call it when the device's network changes. */
   async handleNetworkChange(): Promise<void> {
     if (!this.#isStopped) await Promise.all([this.outbox.restart(), this.#connector.connect()]);

@@ -34,6 +34,8 @@ export interface OutboxState {
   setAsideEntries: SetAsideEntry[];
   /** The upload in flight. */
   upload: { idempotencyKey: string; fraction: number } | null;
+  /** Whether the server's latest answer to an upload was `storage_full`. The upload is retried. */
+  isServerStorageFull: boolean;
 }
 
 export interface WriteInput<Params extends ParamsSchema, Body extends z.ZodType> {
@@ -56,7 +58,12 @@ export interface OutboxDependencies {
 
 /** One user's durable queue of writes. */
 export class Outbox {
-  readonly state = createStore<OutboxState>(() => ({ entries: [], setAsideEntries: [], upload: null }));
+  readonly state = createStore<OutboxState>(() => ({
+    entries: [],
+    setAsideEntries: [],
+    upload: null,
+    isServerStorageFull: false,
+  }));
   readonly #runners: Record<Lane, LaneRunner>;
   /** By idempotency key, for entries queued since launch. */
   readonly #monotonicIssueTimes = new Map<string, number>();
@@ -159,6 +166,11 @@ export class Outbox {
     await this.#resumePhotos();
   }
 
+  /** Like `flush`, for the SOS and safety lanes only. */
+  async flushUrgentLanes(): Promise<void> {
+    await Promise.all(LANES.filter(isUrgentLane).map((lane) => this.#runners[lane].drain()));
+  }
+
   /** Like `flush`, after the network has changed under the requests in flight. */
   restart(): Promise<void> {
     for (const lane of LANES) this.#runners[lane].abortRequest();
@@ -190,6 +202,8 @@ export class Outbox {
     })
       .catch((error: unknown) => {
         if (lane === 'sos' && !(error instanceof UnreachableError)) this.#sosFailureCount += 1;
+        if (fileUri && error instanceof Problem)
+          this.state.setState({ isServerStorageFull: error.code === 'storage_full' });
         throw error;
       })
       .finally(() => {
@@ -201,6 +215,7 @@ export class Outbox {
       (result) => !('problem' in result) || isFinalRefusal(result.problem),
     );
     this.#applyResults(entries, finalResults);
+    if (fileUri) this.state.setState({ isServerStorageFull: false });
     if (lane === 'sos') this.#sosFailureCount = 0;
     if (lane === 'routine') void this.#resumePhotos();
     if (finalResults.length < results.length)

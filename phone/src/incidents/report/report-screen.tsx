@@ -9,8 +9,9 @@ import { submitDraft } from '@safety/client/incidents/queued-reports';
 import { useSession } from '@safety/client/react/session-hooks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { v4 as createUuid } from 'uuid';
+import { IsolatedParts } from '../../shell/error-boundaries';
 import { useRuntime } from '../../shell/hooks';
 import { useOpenRoute, useStackNavigation } from '../../shell/navigation';
 import { useReportSaveFailure } from '../../shell/requests';
@@ -27,18 +28,12 @@ import { PhotosField } from './photos-field';
 import { ReportForm } from './report-form';
 import { useReportForm } from './use-report-form';
 
-declare module '../../shell/feature' {
-  interface PhoneFeature {
-    /** Other ways to report, offered at the top of the report form. */
-    reportAlternatives?: ComponentType[];
-  }
-}
-
 export function ReportScreen({ route }: ScreenProps<'ReportIncident'>): ReactNode {
   const t = useTranslate();
   const session = useSession();
   const openRoute = useOpenRoute();
   const reportSaveFailure = useReportSaveFailure();
+  const alternatives = useRuntime().features.flatMap(({ reportAlternatives = [] }) => reportAlternatives);
   const [initialDraft] = useState(() => openDraft(session, route.params?.draftId));
   const [isResumed] = useState(() => findDraft(session, initialDraft.id) !== undefined);
   const [photos, setPhotos] = useState(initialDraft.photos);
@@ -83,7 +78,7 @@ export function ReportScreen({ route }: ScreenProps<'ReportIncident'>): ReactNod
       notice={
         <>
           {isResumed && <DraftNotice draft={initialDraft} />}
-          <ReportAlternatives />
+          <IsolatedParts components={alternatives} />
         </>
       }
     >
@@ -101,11 +96,6 @@ export function ReportScreen({ route }: ScreenProps<'ReportIncident'>): ReactNod
       />
     </ReportForm>
   );
-}
-
-function ReportAlternatives(): ReactNode {
-  const alternatives = useRuntime().features.flatMap(({ reportAlternatives = [] }) => reportAlternatives);
-  return alternatives.map((Alternative, index) => <Alternative key={index} />);
 }
 
 function DraftNotice({ draft }: { draft: ReportDraft }): ReactNode {
