@@ -21,6 +21,8 @@ export interface AlertKindDefinition<
   Details = unknown,
   Target extends string = string,
 > extends PushKindDefinition<Target> {
+  /** Overtakes every other message and change, and is never held back by a recipient's message limit. */
+  isCritical?: boolean;
   /** What the wording needs, so that the alert reads correctly without the record that it refers to. */
   details: z.ZodType<Details>;
   /** The channels that carry it besides the socket, each with its delay in milliseconds. */

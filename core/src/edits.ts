@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 /** The fields that a form changed. Sending only these lets a concurrent change to the others survive. */
 export function pickEditedFields<Values extends object>(
-  initial: Partial<Record<keyof Values, unknown>>,
+  initial: Record<string, unknown>,
   edited: Values,
 ): Partial<Values> {
   return pickBy(edited, (value, name) => !isEqual(value, initial[name]));

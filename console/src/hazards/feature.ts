@@ -6,7 +6,7 @@ export const hazardsFeature: ConsoleFeature = {
     {
       path: '/hazard-feeds',
       roles: ['admin'],
-      railEntry: { group: 'Administration', label: 'Hazard feeds', icon: Rss },
+      railEntry: { group: 'Settings', label: 'Hazard feeds', icon: Rss },
       loadPage: async () => (await import('./hazard-feeds-page')).HazardFeedsPage,
     },
   ],

@@ -2,7 +2,8 @@ import { hash } from 'node:crypto';
 import type { Cause } from '@safety/core/emergencies/causes';
 import type { PinProof } from '@safety/core/emergencies/pins/commands';
 import type { PinSet } from '@safety/core/emergencies/pins/records';
-import { Problem } from '@safety/core/problem';
+import { emergencyRefusals } from '@safety/core/emergencies/refusals';
+import { createFieldProblem } from '@safety/core/problem';
 import type { Viewer } from '@safety/core/viewer';
 import { decrypt } from 'eciesjs';
 import { attempt, sortBy, windowed } from 'es-toolkit';
@@ -94,13 +95,9 @@ export async function requirePin(
   occasion: PinOccasion,
 ): Promise<void> {
   if (entry.pin === undefined) {
-    if (await tx.get('pinSet', viewer.userId)) throw createPinProblem('Enter your PIN to do this.');
+    if (await tx.get('pinSet', viewer.userId)) throw createFieldProblem('pin', emergencyRefusals.pinMissing);
     return;
   }
   // A PIN from a set that has since been removed may have been the duress PIN, so it is refused too.
-  if (!(await recordPinEntry(tx, viewer, entry, occasion))) throw createPinProblem('That PIN is not right.');
-}
-
-function createPinProblem(message: string): Problem {
-  return new Problem('invalid', message, [{ path: 'pin', message }]);
+  if (!(await recordPinEntry(tx, viewer, entry, occasion))) throw createFieldProblem('pin', emergencyRefusals.pinWrong);
 }
