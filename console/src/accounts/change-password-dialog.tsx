@@ -22,7 +22,7 @@ export function ChangePasswordDialog({ onClose }: { onClose: () => void }): Reac
     <FormDialog title="Change password" form={form} submitLabel="Change password" onClose={onClose}>
       <Text>This signs out your other devices. Sign in again on your phone, or it will get no alerts.</Text>
       {/* Tells a password manager which entry to update. */}
-      <input value={session.getUser().email} autoComplete="username" readOnly hidden />
+      <input value={session.getUser().email ?? ''} autoComplete="username" readOnly hidden />
       <PasswordInput
         label="Current password"
         autoComplete="current-password"

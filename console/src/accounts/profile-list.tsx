@@ -13,7 +13,7 @@ export function ProfileList({ user }: { user: User }): ReactNode {
   return (
     <Checklist>
       <ChecklistRow label="Name">{user.displayName}</ChecklistRow>
-      <ChecklistRow label="Email">{user.email}</ChecklistRow>
+      <ChecklistRow label="Email">{user.email ?? 'None: they use texts only'}</ChecklistRow>
       <ChecklistRow label="Phone">{user.phone ?? 'None'}</ChecklistRow>
       <ChecklistRow label="Role">{ROLE_LABELS[user.role]}</ChecklistRow>
       <ChecklistRow label="Teams">{teamNames.join(', ') || 'None'}</ChecklistRow>

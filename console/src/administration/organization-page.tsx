@@ -3,6 +3,8 @@ import { useDisclosure } from '@mantine/hooks';
 import { useOrg, useRecords } from '@safety/client/react/record-hooks';
 import { useHasSynced, useSession } from '@safety/client/react/session-hooks';
 import { accountCommands } from '@safety/core/accounts/commands';
+import { getCountryName } from '@safety/core/geography/countries';
+import { pickBy } from 'es-toolkit';
 import { Pencil } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { SERVER_URL } from '../shell/browser-client';
@@ -16,16 +18,21 @@ import { Page } from '../ui/page';
 import { Panel } from '../ui/panel';
 import { useEditor } from '../ui/use-editor';
 import { convertBlankToNull, useSchemaForm } from '../ui/use-schema-form';
+import { PhoneCountrySelect } from './phone-country-select';
 import { TeamDialog } from './teams/team-dialog';
 
 function OrganizationDialog({ onClose }: { onClose: () => void }): ReactNode {
   const session = useSession();
-  const { name, emergencyNumber, positionRetentionDays } = useOrg();
+  const { name, emergencyNumber, phoneCountry, positionRetentionDays } = useOrg();
   const form = useSchemaForm({
     schema: accountCommands.updateOrg.body,
-    initialValues: { name, emergencyNumber: emergencyNumber ?? '', positionRetentionDays },
-    toInput: (values) => ({ ...values, emergencyNumber: convertBlankToNull(values.emergencyNumber) }),
-    submit: (body) => session.executeCommand(accountCommands.updateOrg, { params: {}, body }),
+    initialValues: { name, emergencyNumber: emergencyNumber ?? '', phoneCountry: phoneCountry ?? '', positionRetentionDays },
+    toInput: (values) => ({ ...values, emergencyNumber: convertBlankToNull(values.emergencyNumber), phoneCountry: convertBlankToNull(values.phoneCountry) }),
+    submit(input): Promise<unknown> {
+      // Only the edited fields, so that another admin's change to the rest survives.
+      const body = pickBy(input, (_value, fieldName) => form.fields.isDirty(fieldName));
+      return session.executeCommand(accountCommands.updateOrg, { params: {}, body });
+    },
     successMessage: 'Settings saved.',
     onSuccess: onClose,
   });
@@ -40,10 +47,11 @@ function OrganizationDialog({ onClose }: { onClose: () => void }): ReactNode {
         autoComplete="off"
         {...getInputProps('emergencyNumber')}
       />
+      <PhoneCountrySelect emptyLabel="None" {...getInputProps('phoneCountry')} />
       <NumberInput label="Days to keep positions" hideControls {...getInputProps('positionRetentionDays')} />
       {values.positionRetentionDays < positionRetentionDays && (
         <Notice tone="caution">
-          Positions and trails that are older than this will be deleted for good.
+          Positions, trails and texts that are older than this will be deleted for good.
         </Notice>
       )}
     </FormDialog>
@@ -74,6 +82,9 @@ export function OrganizationPage(): ReactNode {
           <ChecklistRow label="Server address" description="The phone app signs in here.">
             {SERVER_URL}
           </ChecklistRow>
+          <ChecklistRow label="Default country" description="For phone numbers that have no country code.">
+            {org.phoneCountry ? getCountryName(org.phoneCountry, 'en') : 'None'}
+          </ChecklistRow>
         </Checklist>
       </Panel>
       <Panel
@@ -96,7 +107,7 @@ export function OrganizationPage(): ReactNode {
       <Panel title="Retention" isFlush>
         <Checklist>
           <ChecklistRow
-            label="Positions and trails"
+            label="Positions, trails and texts"
             description="Deleted automatically once they are this old."
           >
             {formatCount(org.positionRetentionDays, 'day')}

@@ -14,7 +14,7 @@ function SessionContent(): ReactNode {
   if (!isExpired) return <Layout />;
   return (
     <SignInPage
-      email={session.getUser().email}
+      email={session.getUser().email ?? ''}
       notice="Your session has expired, so no alerts appear here. Sign in again."
     />
   );

@@ -39,7 +39,7 @@ export function ChannelsPage(): ReactNode {
             />
             <ChannelPanel
               title="Email"
-              description={`Emergencies and password links. A test goes to ${user.email}.`}
+              description={`Emergencies and password links. A test goes to ${user.email ?? 'you'}.`}
               state={email}
               setupHelp={<OperatorHelp setting="SMTP_URL" />}
               actions={email.isConfigured && <DirectTestButton test={{ channel: 'email' }} />}

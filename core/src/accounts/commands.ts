@@ -8,6 +8,7 @@ import {
   nameSchema,
   phoneNumberSchema,
 } from '../fields';
+import { countryCodeSchema } from '../geography/position';
 import { LANGUAGES } from '../i18n';
 import { ROLES } from '../viewer';
 import { NEARBY_RADII_KM, PUSH_PLATFORMS } from './records';
@@ -20,11 +21,11 @@ export const emailSchema = normalizedEmailSchema.regex(z.regexes.unicodeEmail, '
 export const passwordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 
 export const userInputSchema = z.object({
-  email: emailSchema,
+  email: emailSchema.nullish().describe('May be left out if `phone` is given'),
   displayName: nameSchema,
   role: z.enum(ROLES),
   teamIds: createIdListSchema(50),
-  phone: phoneNumberSchema.nullish(),
+  phone: createTextSchema(1, 40).nullish().describe("Stored in E.164. Without a country code, it is read in the team's or organization's `phoneCountry`"),
   password: passwordSchema.optional(),
 });
 
@@ -33,6 +34,7 @@ export const teamInputSchema = z.object({
   managerIds: createIdListSchema(100),
   responderIds: createIdListSchema(100),
   emergencyNumber: phoneNumberSchema.nullish(),
+  phoneCountry: countryCodeSchema.nullish(),
 });
 
 export const accountCommands = {
@@ -87,6 +89,7 @@ export const accountCommands = {
       .object({
         name: nameSchema,
         emergencyNumber: phoneNumberSchema.nullable(),
+        phoneCountry: countryCodeSchema.nullable(),
         positionRetentionDays: z.int().min(1).max(3650),
       })
       .partial(),

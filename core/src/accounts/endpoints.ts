@@ -11,8 +11,14 @@ const sessionGrantSchema = z.object({
   user: userSchema,
   org: orgSchema,
   hasPushSender: z.boolean(),
+  textSigner: z
+    .object({ sessionId: z.string(), key: z.string() })
+    .optional()
+    .describe('Signs the codes in the texts that the app prefills. A grant from release 1 has none'),
 });
 export type SessionGrant = z.infer<typeof sessionGrantSchema>;
+
+export type TextSigner = NonNullable<SessionGrant['textSigner']>;
 
 export const signInInputSchema = z.object({
   email: normalizedEmailSchema,

@@ -19,12 +19,25 @@ export const orgSchema = z.object({
   name: z.string(),
   emergencyNumber: z.string().nullable(),
   positionRetentionDays: z.number(),
+  /** The country of a phone number that is entered without a country code. */
+  phoneCountry: z.string().nullable().default(null),
+  /** Whether staff can send texts. The gateway's settings are secret, so clients learn it here. */
+  hasSmsGateway: z.boolean().default(false),
 });
 export type Org = z.infer<typeof orgSchema>;
 
+const pushRegistrationSchema = z.object({
+  pushId: z.string(),
+  platform: z.enum(PUSH_PLATFORMS).nullable(),
+  /** Revoking this session drops the registration. */
+  sessionId: idSchema,
+});
+export type PushRegistration = z.infer<typeof pushRegistrationSchema>;
+
 export const userSchema = z.object({
   ...recordKeyFields,
-  email: z.string(),
+  /** Null for someone who has only a basic phone, and so never signs in. */
+  email: z.string().nullable(),
   displayName: z.string(),
   role: z.enum(ROLES),
   teamIds: z.array(idSchema),
@@ -35,14 +48,15 @@ export const userSchema = z.object({
   language: z.enum(LANGUAGES),
   nearbyRadiusKm: z.number(),
   offDuty: z.boolean(),
+  /** One for each signed-in phone, oldest first. The next three fields repeat the newest. */
+  pushRegistrations: z.array(pushRegistrationSchema).default([]),
   pushId: z.string().nullable(),
   pushPlatform: z.enum(PUSH_PLATFORMS).nullable(),
-  /** The session that registered `pushId`. Revoking it drops the token. */
   pushSessionId: idSchema.nullable(),
 });
 export type User = z.infer<typeof userSchema>;
 
-export const NO_PUSH_REGISTRATION = { pushId: null, pushPlatform: null, pushSessionId: null };
+export const NO_PUSH_REGISTRATION = { pushRegistrations: [], pushId: null, pushPlatform: null, pushSessionId: null };
 
 export const teamSchema = z.object({
   ...recordKeyFields,
@@ -51,6 +65,8 @@ export const teamSchema = z.object({
   responderIds: z.array(idSchema),
   /** Overrides the organization's number for the team's members. */
   emergencyNumber: z.string().nullable(),
+  /** Overrides the organization's `phoneCountry` for the team's members. */
+  phoneCountry: z.string().nullable().default(null),
 });
 export type Team = z.infer<typeof teamSchema>;
 

@@ -28,7 +28,7 @@ export function ExpiredSessionNotice(): ReactNode {
 
 export function SignInAgainScreen({ navigation }: ScreenProps<'SignInAgain'>): ReactNode {
   const { api } = useSession();
-  const { email } = useUser();
+  const email = useUser().email ?? '';
   const t = useTranslate();
 
   function closeScreen(): void {

@@ -8,11 +8,14 @@ import type { FeatureContext, FeatureService } from '../shell/feature';
 /** The last push token that the server accepted from this phone. */
 const REGISTERED_PUSH_TOKEN: LocalValue<string | null> = { key: 'registeredPushToken', defaultValue: null };
 
-/** Which phone the server sends this user's pushes to. */
+/** Whether the server sends this user's pushes to this phone, only to others, or to none. */
 export function getPushDestination(session: Session): 'thisPhone' | 'otherPhone' | 'none' {
-  const { pushId } = session.getUser();
-  if (pushId === null) return 'none';
-  return pushId === session.localValues.get(REGISTERED_PUSH_TOKEN) ? 'thisPhone' : 'otherPhone';
+  if (session.getUser().pushId === null) return 'none';
+  return isTokenRegistered(session, session.localValues.get(REGISTERED_PUSH_TOKEN)) ? 'thisPhone' : 'otherPhone';
+}
+
+function isTokenRegistered(session: Session, pushToken: string | null): boolean {
+  return session.getUser().pushRegistrations.some(({ pushId }) => pushId === pushToken);
 }
 
 /** Not queued, because a late write could take the token back from whoever signed in afterwards. */
@@ -36,10 +39,8 @@ export function startRegistration(context: FeatureContext): FeatureService {
 
   function needsRegistration(pushToken: string | null): boolean {
     if (isStopped || session.state.getState().isExpired) return false;
-    // Of two phones on one account, the one in use gets the pushes.
-    if (!device.isForeground() && getPushDestination(session) === 'otherPhone') return false;
-    const { pushId, language } = session.getUser();
-    const isTokenStale = pushToken !== null && (pushToken !== sentPushToken || pushToken !== pushId);
+    const { language } = session.getUser();
+    const isTokenStale = pushToken !== null && (pushToken !== sentPushToken || !isTokenRegistered(session, pushToken));
     return isTokenStale || language !== locale.getState().language;
   }
 

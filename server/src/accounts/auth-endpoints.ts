@@ -9,7 +9,7 @@ import type { Engine } from '../engine/engine';
 import { getBearerToken } from '../http/authentication';
 import { getClientAddress } from '../http/client-address';
 import { findCredentials, selectPasswordHash, verifyPassword } from './credentials';
-import { createSession, revokeSessions } from './sessions';
+import { createSession, readTextSigner, revokeSessions } from './sessions';
 import type { SignInThrottle } from './sign-in-throttle';
 
 /** One answer for an unknown, deactivated or mistyped account, so that nobody can list staff. */
@@ -26,9 +26,10 @@ export async function createGrant(
   currentTokens: string[] = [],
 ): Promise<SessionGrant> {
   const session = { orgId: org.id, userId: user.id, sessionId, role: user.role };
-  const [token, signOutToken] = await Promise.all([
+  const [token, signOutToken, textSigner] = await Promise.all([
     engine.tokens.sign(session),
     engine.tokens.createSignOutToken(session),
+    readTextSigner(engine.database, session),
   ]);
   await storeTokenHashes(
     engine.database,
@@ -36,7 +37,7 @@ export async function createGrant(
     [token, signOutToken, ...currentTokens],
     engine.clock.getTime(),
   );
-  return { token, signOutToken, user, org, hasPushSender: engine.hasChannel('push') };
+  return { token, signOutToken, textSigner, user, org, hasPushSender: engine.hasChannel('push') };
 }
 
 async function signOut(engine: Engine, { orgId, userId, sessionId }: SessionKey): Promise<void> {

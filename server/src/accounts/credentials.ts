@@ -1,5 +1,4 @@
 import { hash, verify } from '@node-rs/argon2';
-import type { User } from '@safety/core/accounts/records';
 import { Problem } from '@safety/core/problem';
 import { once } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
@@ -51,10 +50,11 @@ export function readPasswordHash(database: Database, orgId: string, userId: stri
 }
 
 /**
- * Points `user.email` at `user`, keeping their password. Refuses an email that is in use,
+ * Points `email` at user `id`, keeping their password. Refuses an email that is in use,
  * so it must be a command's first write.
  */
-export function claimEmail(tx: Transaction, { id, orgId, email }: User): Promise<void> {
+export function claimEmail(tx: Transaction, id: string, email: string): Promise<void> {
+  const { orgId } = tx;
   return tx.writeSql(async ({ db }) => {
     await db.deleteFrom('credentials').where('email', '=', email).where('orgId', 'is', null).execute();
     const claim = await db
@@ -77,6 +77,12 @@ export function claimEmail(tx: Transaction, { id, orgId, email }: User): Promise
       .where('email', '=', email)
       .execute();
   });
+}
+
+export async function deleteCredentials(tx: Transaction, userId: string): Promise<void> {
+  await tx.writeSql(({ db }) =>
+    db.deleteFrom('credentials').where('orgId', '=', tx.orgId).where('userId', '=', userId).execute(),
+  );
 }
 
 export async function setPasswordHash(tx: Transaction, userId: string, passwordHash: string): Promise<void> {

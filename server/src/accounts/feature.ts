@@ -1,8 +1,10 @@
+import { DAY_MS } from '@safety/core/time';
 import type { Engine } from '../engine/engine';
 import type { Feature } from '../engine/feature';
 import { createAuthEndpoints } from './auth-endpoints';
 import { accountDataRules } from './data-rules';
 import { updateOrgCommand } from './organizations';
+import { listUnreadableNumberGaps, normalizeStoredNumbers, observePhoneCountries } from './phone-numbers';
 import { SignInThrottle } from './sign-in-throttle';
 import { dropDutiesOnDemotion, saveTeamCommand } from './teams';
 import { createUserCommands } from './user-commands';
@@ -13,7 +15,8 @@ export function createAccountsFeature(engine: Engine): Feature {
     ...accountDataRules,
     commands: [...createUserCommands(engine), saveTeamCommand, updateOrgCommand],
     endpoints: createAuthEndpoints(engine, throttle),
-    observers: [dropDutiesOnDemotion],
-    loops: [throttle.purgeLoop],
+    observers: [dropDutiesOnDemotion, ...observePhoneCountries(engine)],
+    loops: [throttle.purgeLoop, { name: 'phone number normalization', intervalMs: DAY_MS, runPass: () => normalizeStoredNumbers(engine) }],
+    listReadinessGaps: ({ orgId }) => listUnreadableNumberGaps(engine, orgId),
   };
 }

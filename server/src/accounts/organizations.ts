@@ -39,12 +39,14 @@ export async function createOrganization(
     throw new Problem('conflict', `An organization named "${input.name}" already exists.`);
 
   const orgId = randomUUID();
-  const org = {
+  const org: Org = {
     id: orgId,
     orgId,
     name: input.name,
     emergencyNumber: null,
     positionRetentionDays: DEFAULT_RETENTION_DAYS,
+    phoneCountry: null,
+    hasSmsGateway: false,
   };
   const admin = buildUser({
     id: randomUUID(),

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { NO_PUSH_REGISTRATION } from '@safety/core/accounts/records';
-import type { Engine } from '../engine/engine';
+import type { TextSigner } from '@safety/core/accounts/endpoints';
+import type { Database } from '../database/database';
+import type { SessionKey } from '../engine/auth/tokens';
 import type { Transaction } from '../engine/writes/transaction';
+import { removePushRegistrations } from './push-registration';
 
 export async function createSession(
   tx: Transaction,
@@ -20,7 +22,18 @@ export async function createSession(
   return session.id;
 }
 
-/** Revokes all of a user's sessions, or those that `filter` selects, and the push token that goes with them. */
+export function readTextSigner(database: Database, { orgId, sessionId }: SessionKey): Promise<TextSigner | undefined> {
+  return database.runInOrgScope(orgId, ({ db }) =>
+    db
+      .selectFrom('sessions')
+      .select(['id as sessionId', 'textSigningKey as key'])
+      .where('orgId', '=', orgId)
+      .where('id', '=', sessionId)
+      .executeTakeFirst(),
+  );
+}
+
+/** Revokes all of a user's sessions, or those that `filter` selects, and the push tokens that go with them. */
 export async function revokeSessions(
   tx: Transaction,
   userId: string,
@@ -33,8 +46,6 @@ export async function revokeSessions(
     return query.returning('id').execute();
   });
   tx.markAccessChanged([userId]);
-  const user = await tx.get('user', userId);
-  if (user && revoked.some(({ id }) => id === user.pushSessionId))
-    tx.update('user', { ...user, ...NO_PUSH_REGISTRATION });
+  await removePushRegistrations(tx, userId, ({ sessionId }) => revoked.some(({ id }) => id === sessionId));
 }
 

@@ -19,6 +19,8 @@ declare module '../database/tables' {
       renewedAt: string;
       tokenHashes: Generated<string[]>;
       isRestricted: Generated<boolean>;
+      pushId: string | null;
+      textSigningKey: Generated<string>;
     };
   }
 }

@@ -35,9 +35,9 @@ export async function saveTeam(tx: Transaction, team: Team): Promise<void> {
 export const saveTeamCommand = handleCommand(accountCommands.saveTeam, {
   async run(tx, { params, body }) {
     const current = await tx.get('team', params.id);
-    // A script that keeps the team's staff up to date must not erase the number that an admin has set.
-    const { emergencyNumber = current?.emergencyNumber ?? null } = body;
-    await saveTeam(tx, { ...body, emergencyNumber, id: params.id, orgId: tx.orgId });
+    // A script that keeps the team's staff up to date must not erase the settings that an admin has made.
+    const { emergencyNumber = current?.emergencyNumber ?? null, phoneCountry = current?.phoneCountry ?? null } = body;
+    await saveTeam(tx, { ...body, emergencyNumber, phoneCountry, id: params.id, orgId: tx.orgId });
   },
 });
 

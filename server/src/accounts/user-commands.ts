@@ -1,13 +1,14 @@
 import { accountCommands } from '@safety/core/accounts/commands';
-import { NO_PUSH_REGISTRATION } from '@safety/core/accounts/records';
+import type { User } from '@safety/core/accounts/records';
 import type { Viewer } from '@safety/core/viewer';
 import type { Engine } from '../engine/engine';
 import { handleCommand, type CommandHandler, type CommandInput } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
 import { hashPassword, readPasswordHash, setPasswordHash, verifyPassword } from './credentials';
-import { releasePushId } from './push-registration';
+import { normalizeUserNumber } from './phone-numbers';
+import { addPushRegistration, releasePushId, removePushRegistrations } from './push-registration';
 import { revokeSessions } from './sessions';
-import { buildUser, saveUser } from './users';
+import { buildUser, createFieldProblem, saveUser } from './users';
 
 /** A new password signs the user out everywhere, except for the session that set it. */
 export async function changePassword(
@@ -18,6 +19,16 @@ export async function changePassword(
 ): Promise<void> {
   await setPasswordHash(tx, userId, passwordHash);
   await revokeSessions(tx, userId, { except: actor.sessionId });
+}
+
+/** Saves what an admin entered. A number that release 1 stored may stay unreadable until it is edited. */
+async function saveEnteredUser(tx: Transaction, actor: Viewer, user: User, passwordHash: string | null): Promise<void> {
+  const [previous, phone] = await Promise.all([tx.get('user', user.id), normalizeUserNumber(tx, user)]);
+  if (user.phone && !phone && user.phone !== previous?.phone)
+    throw createFieldProblem('phone', 'Enter a phone number such as +254 700 123456');
+  if (passwordHash && !user.email) throw createFieldProblem('email', 'A password needs an email address to sign in with');
+  await saveUser(tx, { ...user, phone: phone ?? user.phone });
+  if (passwordHash) await changePassword(tx, actor, user.id, passwordHash);
 }
 
 export function createUserCommands(engine: Engine): CommandHandler[] {
@@ -37,18 +48,17 @@ export function createUserCommands(engine: Engine): CommandHandler[] {
   return [
     handleCommand(accountCommands.saveUser, {
       prepare: hashChangedPassword,
-      async run(tx, { viewer, params, body: { password, phone = null, ...fields }, prepared: passwordHash }) {
+      async run(tx, { viewer, params, body: { password, email = null, phone = null, ...fields }, prepared: passwordHash }) {
         const current = await tx.get('user', params.id);
-        await saveUser(tx, buildUser({ ...current, ...fields, phone, id: params.id, orgId: tx.orgId }));
-        if (passwordHash) await changePassword(tx, viewer, params.id, passwordHash);
+        const user = buildUser({ ...current, ...fields, email, phone, id: params.id, orgId: tx.orgId });
+        await saveEnteredUser(tx, viewer, user, passwordHash);
       },
     }),
 
     handleCommand(accountCommands.updateUser, {
       prepare: hashChangedPassword,
       async run(tx, { viewer, params, body: { password, ...fields }, prepared: passwordHash }) {
-        await saveUser(tx, { ...(await tx.require('user', params.id)), ...fields });
-        if (passwordHash) await changePassword(tx, viewer, params.id, passwordHash);
+        await saveEnteredUser(tx, viewer, { ...(await tx.require('user', params.id)), ...fields }, passwordHash);
       },
     }),
 
@@ -56,13 +66,13 @@ export function createUserCommands(engine: Engine): CommandHandler[] {
       async prepare({ viewer, body }) {
         if (body.pushId) await releasePushId(engine, body.pushId, viewer);
       },
-      async run(tx, { viewer, body: { pushId, pushPlatform = null, ...preferences } }) {
-        const user = { ...(await tx.require('user', viewer.userId)), ...preferences };
+      async run(tx, { viewer, body: { pushId, pushPlatform: platform = null, ...preferences } }) {
+        const { userId, sessionId } = viewer;
+        const user = tx.update('user', { ...(await tx.require('user', userId)), ...preferences });
         if (user.language !== viewer.language) tx.markAccessChanged([user.id]);
-        const registration = pushId
-          ? { pushId, pushPlatform, pushSessionId: viewer.sessionId }
-          : NO_PUSH_REGISTRATION;
-        tx.update('user', pushId === undefined ? user : { ...user, ...registration });
+        if (pushId) await addPushRegistration(tx, userId, { pushId, platform, sessionId });
+        if (pushId === null)
+          await removePushRegistrations(tx, userId, (registration) => registration.sessionId === sessionId);
       },
     }),
   ];

@@ -4,7 +4,7 @@ import { isEqual } from 'es-toolkit';
 import { prepareStatement } from '../database/connection';
 import { getSelectList } from '../database/record-store';
 import type { BatchCache, Transaction } from '../engine/writes/transaction';
-import { claimEmail } from './credentials';
+import { claimEmail, deleteCredentials } from './credentials';
 import { revokeSessions } from './sessions';
 
 export type NewUser = Pick<User, 'id' | 'orgId' | 'email' | 'displayName' | 'role'> & Partial<User>;
@@ -41,6 +41,10 @@ async function assertAnotherAdminExists(tx: Transaction, userId: string): Promis
   }
 }
 
+export function createFieldProblem(path: string, message: string): Problem {
+  return new Problem('invalid', `${path}: ${message}`, [{ path, message }]);
+}
+
 /** Creates or updates a user. It can refuse, so it must be a command's first write. */
 export async function saveUser(tx: Transaction, user: User): Promise<void> {
   const [previous, teams] = await Promise.all([tx.get('user', user.id), tx.getMany('team', user.teamIds)]);
@@ -52,12 +56,16 @@ export async function saveUser(tx: Transaction, user: User): Promise<void> {
   }
   if (teams.length < user.teamIds.length)
     throw new Problem('invalid', 'teamIds: One of these teams does not exist.');
+  if (!user.email && !user.phone) throw createFieldProblem('email', 'Enter an email address or a phone number');
+  if (!user.email && user.role === 'admin') throw createFieldProblem('email', 'An admin needs an email address to sign in');
   if (isActiveAdmin(previous) && !isActiveAdmin(user)) await assertAnotherAdminExists(tx, user.id);
 
-  if (previous?.email !== user.email) await claimEmail(tx, user);
+  if (user.email && previous?.email !== user.email) await claimEmail(tx, user.id, user.email);
   tx.upsert('user', user);
   if (!previous) return;
   if (previous.role !== user.role || !isEqual(previous.teamIds, user.teamIds))
     tx.markAccessChanged([user.id]);
-  if (previous.active && !user.active) await revokeSessions(tx, user.id);
+  const hasLostEmail = previous.email !== null && user.email === null;
+  if (hasLostEmail) await deleteCredentials(tx, user.id);
+  if (hasLostEmail || (previous.active && !user.active)) await revokeSessions(tx, user.id);
 }

@@ -14,7 +14,7 @@ export function createChangePasswordEndpoint(engine: Engine): EndpointHandler {
   return handleEndpoint(administrationEndpoints.changePassword, async ({ viewer, body, request }) => {
     const { orgId, userId, sessionId } = viewer;
     const { email } = await engine.readRecord(viewer, 'user', userId);
-    const isCorrect = await throttle.run({ email, address: getClientAddress(request) }, async () =>
+    const isCorrect = await throttle.run({ email: email ?? userId, address: getClientAddress(request) }, async () =>
       verifyPassword(await readPasswordHash(engine.database, orgId, userId), body.currentPassword),
     );
     if (!isCorrect) {

@@ -41,6 +41,8 @@ export async function createLink(tx: Transaction, userId: string, origin: string
   const [user, org] = await Promise.all([tx.require('user', userId), tx.require('org', tx.orgId)]);
   if (!user.active)
     throw new Problem('conflict', `${user.displayName} is not active, so they cannot sign in.`);
+  const { email } = user;
+  if (!email) throw new Problem('conflict', `${user.displayName} has no email address, so they cannot sign in.`);
 
   const token = randomBytes(32).toString('base64url');
   const link = { tokenHash: hashSecret(token), expiresAt: toTimestamp(tx.now + PASSWORD_LINK_LIFETIME_MS) };
@@ -55,9 +57,9 @@ export async function createLink(tx: Transaction, userId: string, origin: string
   // Browsers never send a fragment, so the token stays out of proxy logs and Referer headers.
   const url = new URL(`${CONSOLE_BASE_PATH}${SET_PASSWORD_PATH}#${token}`, origin).href;
   const t = getTranslator(user.language);
-  const values = { orgName: org.name, email: user.email, url, days: PASSWORD_LINK_LIFETIME_MS / DAY_MS };
+  const values = { orgName: org.name, email, url, days: PASSWORD_LINK_LIFETIME_MS / DAY_MS };
   enqueueEmail(tx, {
-    user,
+    user: { id: userId, email },
     subject: t(passwordLinkMessages.subject, values),
     text: t(passwordLinkMessages.text, values),
   });
@@ -75,6 +77,8 @@ async function requireLinkOwner({ db }: Connection, token: string, now: number):
     .where('links.tokenHash', '=', hashSecret(token))
     .where('links.expiresAt', '>', toTimestamp(now))
     .where('users.active', '=', true)
+    .where('users.email', 'is not', null)
+    .$narrowType<{ email: string }>()
     .executeTakeFirst();
   if (!owner)
     throw new Problem(

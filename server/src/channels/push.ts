@@ -29,25 +29,41 @@ export interface PushDelivery {
   hints: PushHints;
 }
 
-export function createPushTransport(engine: Engine, sender: PushSender): PersonalTransport<PushDelivery> {
+/** One for each phone on which `user` is signed in. */
+export function buildPushDeliveries(
+  { pushRegistrations }: User,
+  { kind, refId, ...hints }: PushPayload & Omit<PushHints, 'platform'>,
+): PushDelivery[] {
+  return pushRegistrations.map(({ pushId, platform }) => ({
+    pushId,
+    payload: { kind, refId },
+    hints: { platform, ...hints },
+  }));
+}
+
+export function createPushTransport(engine: Engine, sender: PushSender): PersonalTransport<PushDelivery | PushDelivery[]> {
+  async function sendToPhone({ pushId, payload, hints }: PushDelivery): Promise<void> {
+    try {
+      await sender.send(pushId, payload, hints);
+    } catch (error) {
+      const { code, message = String(error) } = Object(error) as { code?: unknown; message?: string };
+      // Admins read this message, and must not learn another person's token.
+      if (code !== DEAD_TOKEN_CODE) throw new Error(message.replaceAll(pushId, '[token]'), { cause: error });
+      await releasePushId(engine, pushId);
+      throw new PermanentDeliveryError('The push service no longer knows this phone', { cause: error });
+    }
+  }
+
   return {
     name: 'push',
-    buildPayload: (pushId, { push: { kind, refId, ...hints } }, { pushPlatform: platform }) => ({
-      pushId,
-      payload: { kind, refId },
-      hints: { platform, ...hints },
-    }),
-    async send({ pushId, payload, hints }) {
-      try {
-        await sender.send(pushId, payload, hints);
-      } catch (error) {
-        const { code, message = String(error) } = Object(error) as { code?: unknown; message?: string };
-        // Admins read this message, and must not learn another person's token.
-        if (code !== DEAD_TOKEN_CODE)
-          throw new Error(message.replaceAll(pushId, '[token]'), { cause: error });
-        await releasePushId(engine, pushId);
-        throw new PermanentDeliveryError('The push service no longer knows this phone', { cause: error });
-      }
+    buildPayload: (_newestPushId, { push }, recipient) => buildPushDeliveries(recipient, push),
+    async send(deliveries) {
+      const results = await Promise.allSettled([deliveries].flat().map(sendToPhone));
+      // One phone is enough: a retry would sound again on those that have the push.
+      if (results.some(({ status }) => status === 'fulfilled')) return;
+      const errors = results.flatMap((result) => (result.status === 'rejected' ? (result.reason as Error) : []));
+      const error = errors.find((candidate) => !(candidate instanceof PermanentDeliveryError)) ?? errors[0];
+      if (error) throw error;
     },
   };
 }

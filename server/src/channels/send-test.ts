@@ -10,13 +10,13 @@ import type { Engine } from '../engine/engine';
 import { createNotFoundProblem } from '../engine/writes/transaction';
 import type { EmailPayload } from './email';
 import { VERBATIM_KIND } from './message-composer';
-import type { PushDelivery } from './push';
+import { buildPushDeliveries, type PushDelivery } from './push';
 import type { SmsPayload } from './sms';
 import type { WebhookPayload } from './webhooks';
 
 interface TestMessage {
   targetId: string;
-  payload: PushDelivery | EmailPayload | SmsPayload | WebhookPayload;
+  payload: PushDelivery[] | EmailPayload | SmsPayload | WebhookPayload;
 }
 
 async function buildTestMessage(
@@ -31,22 +31,18 @@ async function buildTestMessage(
   const text = getTranslator(user.language)(lockScreenText);
   switch (test.channel) {
     case 'push': {
-      const { pushId, pushPlatform: platform } = user;
-      if (!pushId)
+      if (user.pushRegistrations.length === 0)
         throw new Problem(
           'conflict',
           `${user.displayName} has no phone registered for push. Sign in to the app first.`,
         );
       return {
         targetId: user.id,
-        payload: {
-          pushId,
-          payload: { kind: 'test', refId: user.id },
-          hints: { platform, urgency, text, count: 1 },
-        },
+        payload: buildPushDeliveries(user, { kind: 'test', refId: user.id, urgency, text, count: 1 }),
       };
     }
     case 'email':
+      invariant(user.email, 'An admin always has an email address');
       return { targetId: user.id, payload: { to: user.email, subject: text, text } };
     case 'sms':
       // The number need not be the admin's, so the result is not attributed to them.

@@ -32,7 +32,7 @@ export function PasswordLinkDialog({ request }: { request: PasswordLinkRequest }
   const { url, expiresAt, isEmailQueued } = request.data;
   return (
     <SecretDialog title={title} label="One-time link" secret={url} onClose={request.reset}>
-      {isEmailQueued
+      {isEmailQueued && user.email
         ? `An email with this link is queued for ${user.email}. You can also pass it on yourself.`
         : 'This server sends no email, so pass this link on yourself.'}{' '}
       It sets their password once, until {formatDateTime(expiresAt)}.

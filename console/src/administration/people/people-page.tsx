@@ -47,7 +47,7 @@ const COLUMNS: Column<PersonRow>[] = [
           {user.displayName}
         </Anchor>
         <Text size="sm" c="dimmed">
-          {user.email}
+          {user.email ?? 'Texts only'}
         </Text>
       </>
     ),
@@ -144,7 +144,7 @@ export function PeoplePage(): ReactNode {
           }
         />
       </Panel>
-      {editor.props && <PersonDialog {...editor.props} onCreated={passwordLink.mutate} />}
+      {editor.props && <PersonDialog {...editor.props} onCreated={(user) => {if (user.email) passwordLink.mutate(user);}} />}
       <PasswordLinkDialog request={passwordLink} />
     </Page>
   );

@@ -1,4 +1,4 @@
-import { MultiSelect, NativeSelect, SimpleGrid, TextInput } from '@mantine/core';
+import { MultiSelect, NativeSelect, SimpleGrid, Text, TextInput } from '@mantine/core';
 import { useRecords } from '@safety/client/react/record-hooks';
 import { useSession } from '@safety/client/react/session-hooks';
 import { accountCommands, userInputSchema } from '@safety/core/accounts/commands';
@@ -28,7 +28,7 @@ export function PersonDialog({
       role: user?.role ?? 'worker',
       teamIds: user?.teamIds ?? [],
     },
-    toInput: (values) => ({ ...values, phone: convertBlankToNull(values.phone) }),
+    toInput: (values) => ({ ...values, email: convertBlankToNull(values.email), phone: convertBlankToNull(values.phone) }),
     submit(input): Promise<User | null> {
       if (!user) return session.executeCommand(accountCommands.saveUser, { params: { id }, body: input });
       // Only the edited fields, so that another admin's change to the rest survives.
@@ -54,13 +54,16 @@ export function PersonDialog({
       <SimpleGrid cols={{ base: 1, xs: 2 }}>
         <TextInput label="Email" type="email" autoComplete="off" {...getInputProps('email')} />
         <TextInput
-          label="Phone (optional)"
+          label="Phone"
           type="tel"
           placeholder="With + and country code"
           autoComplete="off"
           {...getInputProps('phone')}
         />
       </SimpleGrid>
+      <Text size="sm" c="dimmed">
+        Enter either or both. Someone with no email cannot sign in, and uses texts from a basic phone.
+      </Text>
       <NativeSelect
         label="Role"
         description={ROLE_DESCRIPTIONS[values.role]}

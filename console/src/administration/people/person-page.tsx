@@ -49,7 +49,7 @@ export function PersonPage(): ReactNode {
 
   const actions = !user.departure && (
     <>
-      {user.active && (
+      {user.active && user.email && (
         <Button
           variant="default"
           leftSection={<KeyRound size={18} aria-hidden />}
@@ -81,7 +81,7 @@ export function PersonPage(): ReactNode {
           <Panel title="Who would be woken" description="Each step follows if nobody has acknowledged.">
             <PersonCover userId={user.id} />
           </Panel>
-          <DevicesPanel userId={user.id} />
+          {user.email && <DevicesPanel userId={user.id} />}
         </>
       )}
       <AccessPanel user={user} />
