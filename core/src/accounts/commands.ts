@@ -54,6 +54,7 @@ export const accountCommands = {
   updateUser: defineCommand({
     name: 'users.update',
     auditLabel: 'Changed a person',
+    actionLabels: { deactivated: 'Deactivated a person', reactivated: 'Reactivated a person' },
     summary: 'Change, deactivate or reactivate a user',
     method: 'PATCH',
     path: '/users/:id',
@@ -63,7 +64,8 @@ export const accountCommands = {
     roles: ['admin'],
     recordType: 'user',
     getRecordId: getIdParam,
-    getAction: (body) => Object.keys(body).join(','),
+    getAction: ({ active, ...fields }) =>
+      [...Object.keys(fields), ...(active === undefined ? [] : [active ? 'reactivated' : 'deactivated'])].join(','),
   }),
   saveTeam: defineCommand({
     name: 'teams.save',

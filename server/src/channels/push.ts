@@ -2,6 +2,7 @@ import type { User } from '@safety/core/accounts/records';
 import type { Urgency } from '@safety/core/alert-definition';
 import type { PushPayload } from '@safety/core/alert-kinds';
 import { releasePushId } from '../accounts/push-registration';
+import { prepareStatement } from '../database/connection';
 import { PermanentDeliveryError } from '../engine/deliveries/channel';
 import type { Engine } from '../engine/engine';
 import type { PersonalTransport } from './personal-channel';
@@ -16,6 +17,8 @@ export interface PushHints {
   text: string;
   /** How many alerts of this kind the push stands for. `refId` names the first. */
   count: number;
+  /** The recipient has an SOS open and may be hiding, so the phone should only vibrate. */
+  isSilent?: true;
 }
 
 export interface PushSender {
@@ -27,6 +30,16 @@ export interface PushDelivery {
   pushId: string;
   payload: PushPayload;
   hints: PushHints;
+}
+
+// Only an SOS counts: silence under duress would give it away.
+const FIND_OWNERS_OPEN_SOS = prepareStatement<object>(`
+  SELECT FROM sessions JOIN sos USING (org_id, user_id)
+  WHERE sessions.push_id = $1 AND sos.state <> 'resolved' AND NOT sos.drill LIMIT 1`);
+
+async function hasOwnerOpenSos({ database }: Engine, pushId: string): Promise<boolean> {
+  const rows = await database.runInSystemScope((connection) => connection.execute(FIND_OWNERS_OPEN_SOS, [pushId]), 'alarms');
+  return rows.length > 0;
 }
 
 /** One for each phone on which `user` is signed in. */
@@ -43,8 +56,9 @@ export function buildPushDeliveries(
 
 export function createPushTransport(engine: Engine, sender: PushSender): PersonalTransport<PushDelivery | PushDelivery[]> {
   async function sendToPhone({ pushId, payload, hints }: PushDelivery): Promise<void> {
+    const isSilent = await hasOwnerOpenSos(engine, pushId);
     try {
-      await sender.send(pushId, payload, hints);
+      await sender.send(pushId, payload, isSilent ? { isSilent, ...hints } : hints);
     } catch (error) {
       const { code, message = String(error) } = Object(error) as { code?: unknown; message?: string };
       // Admins read this message, and must not learn another person's token.
