@@ -63,6 +63,7 @@ async function planEachPerson(tx: ReadTransaction, people: ImportedPerson[]): Pr
       managerIds: [],
       responderIds: [],
       emergencyNumber: null,
+      phoneCountry: null,
     };
     teamsByName.set(getNameKey(name), team);
     return team;
@@ -74,7 +75,7 @@ async function planEachPerson(tx: ReadTransaction, people: ImportedPerson[]): Pr
 
 /** Another organization's addresses are outside the scope of this one's transaction. */
 async function listTakenEmails({ database }: Engine, users: User[]): Promise<string[]> {
-  const emails = users.map(({ email }) => email);
+  const emails = users.flatMap(({ email }) => email ?? []);
   const rows = await database.runInSystemScope(({ db }) =>
     db
       .selectFrom('credentials')
@@ -89,12 +90,12 @@ async function listTakenEmails({ database }: Engine, users: User[]): Promise<str
 /** `claimEmail` for many new users at once. */
 async function claimEmails(tx: Transaction, users: User[]): Promise<void> {
   if (users.length === 0) return;
-  const emails = users.map(({ email }) => email);
+  const emails = users.flatMap(({ email }) => email ?? []);
   await tx.writeSql(async ({ db }) => {
     await db.deleteFrom('credentials').where('email', 'in', emails).where('orgId', 'is', null).execute();
     await db
       .insertInto('credentials')
-      .values(users.map(({ id, orgId, email }) => ({ email, orgId, userId: id })))
+      .values(users.flatMap(({ id, orgId, email }) => (email ? [{ email, orgId, userId: id }] : [])))
       .execute();
   });
 }
@@ -124,7 +125,7 @@ export async function planPeople(
   const candidates = await planEachPerson(tx, people);
   const takenEmails = await listTakenEmails(engine, listNewUsers(candidates));
   const plans = candidates.map((plan): Plan =>
-    'user' in plan && takenEmails.includes(plan.user.email)
+    'user' in plan && takenEmails.some((email) => email === plan.user.email)
       ? { reason: 'Another account already uses this email address.' }
       : plan,
   );
