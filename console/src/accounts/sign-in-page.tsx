@@ -13,12 +13,17 @@ import { getDeviceName } from './device-name';
 import { PublicPage } from './public-page';
 
 function SignInError({ error }: { error: Error }): ReactNode {
+  if (error instanceof Problem && error.code === 'invalid_credentials') {
+    return (
+      <Notice tone="danger">
+        <Text fw={700}>Check your email and password.</Text>
+        <Text size="sm">If both are right: {error.message}</Text>
+      </Notice>
+    );
+  }
   return (
     <Notice tone="danger">
       <Text fw={700}>{error instanceof UnreachableError ? "Can't reach sign-in" : describeError(error)}</Text>
-      {error instanceof Problem && error.code === 'invalid_credentials' && (
-        <Text size="sm">Check your email and password.</Text>
-      )}
     </Notice>
   );
 }

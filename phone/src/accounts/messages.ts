@@ -64,17 +64,29 @@ export const messages = defineMessages({
     es: 'Ocultar caracteres',
     ar: 'إخفاء الأحرف',
   },
-  unknownAccount: {
-    en: 'Your organization has not set up this account.',
-    fr: 'Votre organisation n’a pas configuré ce compte.',
-    es: 'Su organización no ha configurado esta cuenta.',
-    ar: 'لم تقم منظمتك بإعداد هذا الحساب.',
+  refused: {
+    en: 'Check your email and password.',
+    fr: 'Vérifiez votre e-mail et votre mot de passe.',
+    es: 'Revise su correo y su contraseña.',
+    ar: 'تحقّق من بريدك الإلكتروني وكلمة المرور.',
   },
-  unknownAccountHint: {
-    en: 'Check your email and password, then try again.',
-    fr: 'Vérifiez votre e-mail et votre mot de passe, puis réessayez.',
-    es: 'Revise su correo y su contraseña y vuelva a intentarlo.',
-    ar: 'تحقق من بريدك الإلكتروني وكلمة المرور ثم حاول مجددًا.',
+  refusedHint: {
+    en: 'If both are right: Your organization has not set up this account.',
+    fr: 'S’ils sont corrects, votre organisation n’a pas créé ce compte.',
+    es: 'Si ambos son correctos, su organización no ha creado esta cuenta.',
+    ar: 'إن كانا صحيحين، فمؤسستك لم تُنشئ هذا الحساب.',
+  },
+  wrongPassword: {
+    en: 'That password is wrong.',
+    fr: 'Ce mot de passe est incorrect.',
+    es: 'Esa contraseña es incorrecta.',
+    ar: 'كلمة المرور غير صحيحة.',
+  },
+  wrongPasswordHint: {
+    en: 'Try again. If you are sure of it, ask your administrator whether your account is still active.',
+    fr: 'Réessayez. S’il est correct, demandez à votre administrateur si votre compte est toujours actif.',
+    es: 'Inténtelo de nuevo. Si es la correcta, pregunte a su administrador si su cuenta sigue activa.',
+    ar: 'حاول مجددًا. إن كنت متأكدًا منها، فاسأل المسؤول إن كان حسابك ما زال نشطًا.',
   },
   noOrganization: {
     en: 'This account does not belong to an organization.',

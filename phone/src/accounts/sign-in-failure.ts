@@ -9,14 +9,16 @@ export interface SignInFailure {
 }
 
 const FAILURES_BY_CODE: Partial<Record<ProblemCode, SignInFailure>> = {
-  invalid_credentials: { title: messages.unknownAccount, hint: messages.unknownAccountHint },
+  invalid_credentials: { title: messages.refused, hint: messages.refusedHint },
   no_organization: { title: messages.noOrganization, hint: messages.noOrganizationHint },
   rate_limited: { title: messages.rateLimited, hint: messages.rateLimitedHint },
 };
 
-export function describeSignInFailure(error: unknown): SignInFailure {
+export function describeSignInFailure(error: unknown, isAccountKnown: boolean): SignInFailure {
   if (error instanceof UnreachableError)
     return { title: messages.unreachable, hint: messages.unreachableHint };
+  if (isAccountKnown && error instanceof Problem && error.code === 'invalid_credentials')
+    return { title: messages.wrongPassword, hint: messages.wrongPasswordHint };
   const failure = error instanceof Problem ? FAILURES_BY_CODE[error.code] : undefined;
   return failure ?? { title: messages.signInFailed, hint: messages.signInFailedHint };
 }

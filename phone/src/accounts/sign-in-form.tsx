@@ -11,6 +11,7 @@ import { Button, IconButton } from '../ui/button';
 import { useTranslate } from '../ui/locale';
 import { Stack } from '../ui/stack';
 import { TextField } from '../ui/text-field';
+import { isKnownAccount, saveKnownAccount } from './known-accounts';
 import { messages } from './messages';
 import {
   MAX_SERVER_ADDRESS_LENGTH,
@@ -56,13 +57,16 @@ export function SignInForm({ serverUrl, email, onSignedIn }: SignInFormProps): R
     if ('error' in server) return;
     Keyboard.dismiss();
     setFailure(null);
+    const account = { serverUrl: server.serverUrl, email: values.email };
     try {
       const deviceName = nameSchema.safeParse(device.name).data;
       await client.signIn(server.serverUrl, { email: values.email, password: values.password, deviceName });
       if (serverUrl === null) writeLastServerUrl(device.store, server.serverUrl).catch(device.reportError);
+      saveKnownAccount(device.store, account).catch(device.reportError);
       onSignedIn?.();
     } catch (error) {
-      setFailure(describeSignInFailure(error));
+      const isKnown = email !== undefined || (await isKnownAccount(device.store, account).catch(device.reportError));
+      setFailure(describeSignInFailure(error, isKnown === true));
     }
   }
 
