@@ -1,11 +1,11 @@
 import { createFormatter, type Instant } from '@safety/core/formatting';
-import { getTranslator } from '@safety/core/i18n';
+import { createDisplayTranslator } from '@safety/core/text-direction';
 import { once } from 'es-toolkit';
 
 const LANGUAGE_TAG = 'en-GB';
 
 /** Words one of core's messages. The console's own text is English, written in place. */
-export const t = getTranslator('en');
+export const t = createDisplayTranslator('en');
 export const formatter = createFormatter('en', LANGUAGE_TAG);
 
 const getCollator = once(() => new Intl.Collator(LANGUAGE_TAG, { numeric: true, sensitivity: 'base' }));
@@ -29,8 +29,6 @@ export function formatNames(names: readonly string[], totalCount = names.length)
 export function summarizeNames(names: readonly string[]): string {
   return formatNames(names.slice(0, 3), names.length);
 }
-
-/** "A · B", without the parts that are absent. */
 
 export function compareText(first: string, second: string): number {
   return getCollator().compare(first, second);

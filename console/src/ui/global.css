@@ -21,6 +21,11 @@ body {
   outline: 2px solid var(--color-accent);
 }
 
+/* These hold names, titles and typed text, each of which takes the direction of its own script. */
+:where(a, b, strong, h1, input, textarea) {
+  unicode-bidi: plaintext;
+}
+
 .lucide {
   flex: none;
 }

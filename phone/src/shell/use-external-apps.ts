@@ -1,5 +1,6 @@
 import { formatCoordinates } from '@safety/core/formatting';
 import type { Point } from '@safety/core/geography/position';
+import { removeIsolates } from '@safety/core/text-direction';
 import { isolateLeftToRight } from '../ui/bidi';
 import { useTranslate } from '../ui/locale';
 import { showToast } from '../ui/toast';
@@ -25,8 +26,9 @@ export function useExternalApps(): ExternalAppActions {
 
   return {
     startCall: (phoneNumber) => void reportFailure(externalApps.startCall(phoneNumber), phoneNumber),
+    // A basic phone shows an isolate as a box, and a gateway may read it as part of a code.
     composeSms: (phoneNumber, text) =>
-      void reportFailure(externalApps.composeSms(phoneNumber, text), phoneNumber),
+      void reportFailure(externalApps.composeSms(phoneNumber, removeIsolates(text)), phoneNumber),
     openDirections: ({ lat, lng }) =>
       void reportFailure(externalApps.openDirections({ lat, lng }), formatCoordinates({ lat, lng })),
   };

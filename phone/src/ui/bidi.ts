@@ -1,4 +1,6 @@
+import { isolateText } from '@safety/core/text-direction';
+
 /** Keeps a phone number or coordinates in order within right-to-left text, which would reverse their parts. */
 export function isolateLeftToRight(text: string): string {
-  return `\u2066${text}\u2069`;
+  return isolateText(text, 'ltr');
 }

@@ -1,7 +1,7 @@
 import { createFormatter, type Formatter } from '@safety/core/formatting';
-import { getTranslator, LANGUAGES, type Language, type Translate } from '@safety/core/i18n';
+import { LANGUAGES, type Language, type Translate } from '@safety/core/i18n';
+import { createDisplayTranslator, getLanguageDirection, type Direction } from '@safety/core/text-direction';
 import { createContext, use } from 'react';
-import type { Direction } from './typography';
 
 export interface Locale {
   language: Language;
@@ -25,8 +25,8 @@ function createLocale(language: Language, languageTag: string): Locale {
   return {
     language,
     languageTag,
-    direction: language === 'ar' ? 'rtl' : 'ltr',
-    t: getTranslator(language),
+    direction: getLanguageDirection(language),
+    t: createDisplayTranslator(language),
     formatter: createFormatter(language, languageTag),
   };
 }
@@ -39,6 +39,10 @@ export function useTranslate(): Translate {
 
 export function useLanguage(): Language {
   return use(LocaleContext).language;
+}
+
+export function useDirection(): Direction {
+  return use(LocaleContext).direction;
 }
 
 export function useFormatter(): Formatter {

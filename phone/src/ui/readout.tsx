@@ -1,6 +1,8 @@
 import type { Tone } from '@safety/core/palette';
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { isolateLeftToRight } from './bidi';
+import { useDirection } from './locale';
 import { Panel } from './panel';
 import { Text } from './text';
 import { SPACING } from './theme';
@@ -16,6 +18,7 @@ interface ReadoutProps {
 }
 
 export function Readout({ caption, value, detail, tone, size = 'large', style }: ReadoutProps): ReactNode {
+  const direction = useDirection();
   return (
     <Panel accessible tone={tone} style={[styles.box, style]}>
       <Text variant="caption" color="secondary" isCentered>
@@ -28,7 +31,8 @@ export function Readout({ caption, value, detail, tone, size = 'large', style }:
         adjustsFontSizeToFit
         style={size !== 'large' && styles[size]}
       >
-        {value}
+        {/* Android ignores the variant's `writingDirection`. */}
+        {direction === 'rtl' ? isolateLeftToRight(value) : value}
       </Text>
       {detail !== undefined && (
         <Text variant="small" color="secondary" isCentered>

@@ -1,3 +1,4 @@
+import { detectDirection } from '@safety/core/text-direction';
 import { pick } from 'es-toolkit';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
@@ -81,6 +82,7 @@ function Input({
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const writingDirection = detectDirection(props.value ?? '');
   return (
     <View style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>
       {icon && (
@@ -101,7 +103,7 @@ function Input({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, props.multiline && styles.multiline, isLeftToRight && styles.leftToRight]}
+        style={[styles.input, props.multiline && styles.multiline, writingDirection && { writingDirection }, isLeftToRight && styles.leftToRight]}
       />
       {trailing}
     </View>
@@ -138,6 +140,6 @@ const useStyles = createStyles(({ colors, typography }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  leftToRight: { writingDirection: 'ltr' },
+  leftToRight: { direction: 'ltr', writingDirection: 'ltr' },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
 }));

@@ -1,3 +1,4 @@
+import { isolateOppositeText } from '@safety/core/text-direction';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { resolveColor, useTheme, type ContentColor } from './theme';
@@ -14,9 +15,11 @@ export function Text({
   color = 'primary',
   isCentered = false,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const { colors, typography } = useTheme();
+  const direction = typography[variant].writingDirection === 'rtl' ? 'rtl' : 'ltr';
   return (
     <NativeText
       maxFontSizeMultiplier={variant === 'readout' ? 1.2 : 2}
@@ -27,6 +30,8 @@ export function Text({
         isCentered && { textAlign: 'center' },
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' ? isolateOppositeText(children, direction) : children}
+    </NativeText>
   );
 }

@@ -1,10 +1,11 @@
 import { PALETTES } from '@safety/core/palette';
+import type { Direction } from '@safety/core/text-direction';
 import { useFonts } from 'expo-font';
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { FONT_ASSETS } from './assets';
 import { ThemeContext, useTheme, type Theme } from './theme';
-import { createTypography, type Direction } from './typography';
+import { createTypography } from './typography';
 
 /** Renders `children` without waiting for the fonts, so that nothing delays the SOS button. */
 export function ThemeProvider({

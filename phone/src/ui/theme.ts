@@ -1,7 +1,8 @@
 import { PALETTES, type ColorScheme, type Palette, type Tone } from '@safety/core/palette';
+import type { Direction } from '@safety/core/text-direction';
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
-import { createTypography, type Direction, type Typography } from './typography';
+import { createTypography, type Typography } from './typography';
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const CORNER_RADIUS = 4;

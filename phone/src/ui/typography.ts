@@ -1,3 +1,4 @@
+import type { Direction } from '@safety/core/text-direction';
 import { mapValues } from 'es-toolkit';
 import type { TextStyle } from 'react-native';
 import type { FONT_ASSETS } from './assets';
@@ -5,7 +6,6 @@ import type { FONT_ASSETS } from './assets';
 export type TextVariant =
   'readout' | 'figures' | 'title' | 'heading' | 'body' | 'strong' | 'small' | 'smallStrong' | 'caption';
 export type Typography = Record<TextVariant, TextStyle>;
-export type Direction = 'ltr' | 'rtl';
 
 interface TypeStyle extends TextStyle {
   fontFamily: keyof typeof FONT_ASSETS;
