@@ -1,8 +1,14 @@
-import { useIsOffline } from '@safety/client/react/session-hooks';
+import { useUser } from '@safety/client/react/record-hooks';
+import { useIsOffline, useSession } from '@safety/client/react/session-hooks';
 import { useEndpoint } from '@safety/client/react/use-endpoint';
+import { useServerTime } from '@safety/client/react/use-server-time';
+import { createViewSelector } from '@safety/client/view-selector';
 import { emergencyEndpoints, type PositionDisclosure } from '@safety/core/emergencies/endpoints';
 import { formatEmergencyKind, formatNames } from '@safety/core/emergencies/wording';
-import type { ReactNode } from 'react';
+import { EMERGENCY_SOURCE_TYPES } from '@safety/core/emergency-sources';
+import { SECOND_MS } from '@safety/core/time';
+import { useEffect, useMemo, useSyncExternalStore, type ReactNode } from 'react';
+import { useValueWhileFocused } from '../shell/focus-hooks';
 import { describeError } from '../shell/requests';
 import { Annunciator } from '../ui/annunciator';
 import { Banner } from '../ui/banner';
@@ -15,6 +21,8 @@ import { LoadingState } from '../ui/states';
 import { Text } from '../ui/text';
 import { messages } from './messages';
 
+const POLL_INTERVAL_MS = 15 * SECOND_MS;
+
 export function DisclosuresSection(): ReactNode {
   const t = useTranslate();
   return (
@@ -24,10 +32,28 @@ export function DisclosuresSection(): ReactNode {
   );
 }
 
+/** Staff can open an emergency, or pass one on, without any change to the user's records, so it also polls. */
+function useRefetchOnChange(refetch: () => Promise<unknown>): void {
+  const { view } = useSession();
+  const { id: userId } = useUser();
+  const pollTime = useValueWhileFocused(useServerTime(POLL_INTERVAL_MS));
+  const selectProgressKey = useMemo(
+    () =>
+      createViewSelector(view, [...EMERGENCY_SOURCE_TYPES], () => {
+        const sources = EMERGENCY_SOURCE_TYPES.flatMap((type) => view.list(type));
+        return JSON.stringify(sources.filter((source) => source.userId === userId).map(({ progress }) => progress));
+      }),
+    [view, userId],
+  );
+  const progressKey = useSyncExternalStore(view.subscribe, selectProgressKey);
+  useEffect(() => void refetch(), [refetch, pollTime, progressKey]);
+}
+
 function DisclosureList(): ReactNode {
   const t = useTranslate();
   const isOffline = useIsOffline();
   const { data, error, refetch } = useEndpoint(emergencyEndpoints.listPositionDisclosures);
+  useRefetchOnChange(refetch);
   if (data?.items.length === 0) return <Text color="secondary">{t(messages.noDisclosures)}</Text>;
   if (data) {
     return (
