@@ -29,6 +29,8 @@ export interface AlertKindDefinition<
   getChannelDelays(details: Details): Partial<Record<PersonalChannel, number>>;
   /** If true, it is withheld from a recipient who is under duress. */
   locatesColleague?(details: Details): boolean;
+  /** If true, it no longer calls for action, so it is neither unread nor announced. */
+  hasEnded?(details: Details): boolean;
   formatTitle(details: Details, t: Translate): string;
   /** The line under the title. */
   formatText?(details: Details, t: Translate): string;

@@ -35,9 +35,10 @@ export const COMMAND_LABELS: Record<string, string> = {
   ...Object.fromEntries(COMMANDS.map(({ name, auditLabel }) => [name, auditLabel])),
 };
 
-/** "Closed an emergency", or "Changed a person: role, phone". */
-export function formatAuditAction({ command, action }: Pick<AuditEntry, 'command' | 'action'>): string {
+/** "Closed an emergency", "Changed a person: role, phone" or "Deleted a webhook: Alarm centre". */
+export function formatAuditAction({ command, action, partName }: Pick<AuditEntry, 'command' | 'action' | 'partName'>): string {
   const label = COMMAND_LABELS[command] ?? capitalize(lowerCase(command));
+  if (partName) return `${label}: ${partName}`;
   if (!action) return label;
   return (
     findCommand(command)?.actionLabels?.[action] ?? `${label}: ${action.split(',').map(lowerCase).join(', ')}`

@@ -45,3 +45,8 @@ CREATE TABLE audit_part_names (
   name text NOT NULL,
   PRIMARY KEY (org_id, record_id, part_id)
 );
+
+UPDATE alerts SET details = details || '{"isClosed": true}'
+FROM requests
+WHERE alerts.kind = 'request' AND requests.org_id = alerts.org_id AND requests.id = alerts.ref_id
+  AND requests.closed_at IS NOT NULL;

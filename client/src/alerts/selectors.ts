@@ -1,6 +1,8 @@
+import type { Urgency } from '@safety/core/alert-definition';
 import { findAlertDefinition } from '@safety/core/alert-kinds';
 import type { Alert } from '@safety/core/alerts/records';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
+import { collectAlarmedUserIds } from '@safety/core/emergencies/alarmed-users';
 import { alarmAlertKinds } from '@safety/core/emergencies/alert-kinds';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { EMERGENCY_SOURCE_TYPES } from '@safety/core/emergency-sources';
@@ -8,21 +10,29 @@ import type { RecordType } from '@safety/core/records';
 import { orderBy } from 'es-toolkit';
 import type { View } from '../view';
 
+function getUrgency({ kind, wording }: Alert): Urgency | undefined {
+  return (findAlertDefinition(kind) ?? wording)?.urgency;
+}
+
 /** An alarm is never unread: its emergency stands for it while that is open. */
-export function isUnreadAlert({ ackAt, emergencyId, kind, wording }: Alert): boolean {
-  const urgency = (findAlertDefinition(kind) ?? wording)?.urgency;
-  return ackAt === null && (emergencyId === null || urgency !== 'emergency');
+export function isUnreadAlert(alert: Alert): boolean {
+  const { ackAt, emergencyId, kind, details } = alert;
+  if (ackAt !== null || findAlertDefinition(kind)?.hasEnded?.(details)) return false;
+  return emergencyId === null || getUrgency(alert) !== 'emergency';
+}
+
+/** An all-clear is excluded, because it must stay below any later alarm about the same person. */
+function isSeriousAndUnread(alert: Alert): boolean {
+  return isUnreadAlert(alert) && getUrgency(alert) !== 'normal' && alert.kind !== 'all_clear';
 }
 
 /** Leaves out each all-clear about someone who has had a new cause for alarm since. */
 export function listCurrentAlerts(view: View): Alert[] {
-  const alarmedUserIds = new Set([
-    ...view.list('emergency').flatMap(({ closedAt, subjectId }) => (closedAt ? [] : subjectId)),
-    ...view.list('duressWarning').map(({ id }) => id),
-    ...EMERGENCY_SOURCE_TYPES.flatMap((type) =>
-      view.list(type).flatMap(({ progress, userId }) => (progress?.isOpen ? userId : [])),
-    ),
-  ]);
+  const alarmedUserIds = collectAlarmedUserIds(
+    view.list('emergency'),
+    view.list('duressWarning'),
+    EMERGENCY_SOURCE_TYPES.flatMap((type) => view.list(type)),
+  );
   const isOutdated = ({ kind, emergencyId }: Alert): boolean =>
     kind === 'all_clear' && alarmedUserIds.has(view.get('emergency', emergencyId ?? '')?.subjectId ?? '');
   return view.list('alert').filter((alert) => !isOutdated(alert));
@@ -36,12 +46,12 @@ export const ALERT_INPUT_TYPES: RecordType[] = [
   ...EMERGENCY_SOURCE_TYPES,
 ];
 
-/** The alerts that are not about an open emergency, latest event first. */
+/** The alerts that are not about an open emergency: serious unread ones first, then the latest event first. */
 export function listOtherAlerts(view: View): Alert[] {
   const otherAlerts = listCurrentAlerts(view).filter(
     ({ emergencyId }) => view.get('emergency', emergencyId ?? '')?.closedAt !== null,
   );
-  return orderBy(otherAlerts, ['occurredAt', ({ kind }) => Number(kind in alarmAlertKinds)], ['desc', 'asc']);
+  return orderBy(otherAlerts, [isSeriousAndUnread, 'occurredAt', ({ kind }) => Number(kind in alarmAlertKinds)], ['desc', 'desc', 'asc']);
 }
 
 /** Whether an alarm still asks its recipient to take the emergency. */

@@ -1,6 +1,7 @@
 import type { Team, User } from '@safety/core/accounts/records';
 import type { Alert } from '@safety/core/alerts/records';
 import type { Person } from '@safety/core/emergencies/causes';
+import { needsOwnAnswer } from '@safety/core/musters/answers';
 import { musterCommands } from '@safety/core/musters/commands';
 import { hasOpenHelpCall, type TeamRequest, type TeamResponse } from '@safety/core/musters/records';
 import { compareNames } from '@safety/core/names';
@@ -46,11 +47,11 @@ export function selectOpenRequests(
     .map((request) => ({ request, response: ownResponses.find(({ requestId }) => requestId === request.id) }))
     .filter(({ request, response }) => {
       if (response && hasOpenHelpCall(response)) return true;
-      return askedIds.has(request.id) && !request.closedAt && (!response || request.kind === 'muster');
+      return askedIds.has(request.id) && !request.closedAt && (needsOwnAnswer(response) || request.kind === 'muster');
     });
   return orderBy(
     ownRequests,
-    [({ response }) => response?.answer === 'ok', ({ request }) => request.createdAt],
+    [({ response }) => response?.answer === 'ok' && !needsOwnAnswer(response), ({ request }) => request.createdAt],
     ['asc', 'desc'],
   );
 }

@@ -7,6 +7,7 @@ import {
   type Crossing,
   type GeofenceState,
 } from '@safety/core/places/geofence-rule';
+import { toTimestamp } from '@safety/core/time';
 import { compact, difference, sortBy } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 import type { LocalValue } from '../local-values';
@@ -15,6 +16,8 @@ import { listActiveGeofences } from './selectors';
 
 interface UnqueuedEvent extends Crossing {
   id: string;
+  /** The time of its fix, which the system may deliver much later. Release 1 did not store it. */
+  at?: string;
 }
 
 interface MonitorState extends GeofenceState {
@@ -65,7 +68,8 @@ export class GeofenceMonitor {
     for (const fix of sortBy(fixes, ['time'])) {
       const result = applyFix(state, geofences, fix);
       state = result.state;
-      events.push(...result.crossings.map((crossing) => ({ ...crossing, id: createUuid() })));
+      const at = toTimestamp(Math.min(fix.time, now));
+      events.push(...result.crossings.map((crossing) => ({ ...crossing, id: createUuid(), at })));
     }
     await this.#saveState({ ...state, unqueuedEvents: [...this.#state.unqueuedEvents, ...events] });
     await this.#queueEvents(events);
@@ -74,10 +78,11 @@ export class GeofenceMonitor {
   async #queueEvents(events: UnqueuedEvent[]): Promise<void> {
     if (events.length === 0) return;
     await Promise.all(
-      events.map(({ id, ...crossing }) =>
+      events.map(({ id, at, ...crossing }) =>
         this.session.outbox.enqueue(placeCommands.reportGeofenceEvent, {
           params: { id },
           body: { ...crossing, ignoreIfUnwatched: true },
+          issuedAt: at,
         }),
       ),
     );

@@ -1,5 +1,6 @@
 import { Button, Group, MultiSelect, NativeSelect, Radio, Stack, Text, TextInput } from '@mantine/core';
 import { useSession } from '@safety/client/react/session-hooks';
+import { pickEditedFields } from '@safety/core/edits';
 import { COUNTRY_CODES } from '@safety/core/geography/countries';
 import {
   feedInputSchema,
@@ -7,7 +8,9 @@ import {
   OFFSHORE_RANGE_KM,
   type HazardFeed,
 } from '@safety/core/hazards/endpoints';
-import type { ReactNode } from 'react';
+import { Problem } from '@safety/core/problem';
+import { useState, type ReactNode } from 'react';
+import type { z } from 'zod';
 import { formatCountryValue } from '../incidents/incident-labels';
 import { SEVERITY_OPTIONS } from '../incidents/incident-options';
 import { FormDialog } from '../ui/form';
@@ -25,13 +28,24 @@ const PRESETS = [
 const DEFAULT_MIN_SEVERITY = 2;
 const COUNTRIES = COUNTRY_CODES.map((id) => ({ id }));
 
+type FeedInput = z.output<typeof feedInputSchema>;
+
 interface FeedDialogProps extends EditorProps {
   /** Undefined for a new subscription. */
   feed: HazardFeed | undefined;
 }
 
-export function FeedDialog({ id, feed, onClose }: FeedDialogProps): ReactNode {
+export function FeedDialog({ id, feed: listedFeed, onClose }: FeedDialogProps): ReactNode {
   const { api } = useSession();
+  const [feed] = useState(listedFeed);
+
+  /** The feed as it is stored now, with only the edited fields of `input`. */
+  async function mergeEdits(original: HazardFeed, input: FeedInput): Promise<FeedInput> {
+    const latest = (await api.callEndpoint(hazardEndpoints.listFeeds)).items.find((item) => item.id === id);
+    if (!latest) throw new Problem('not_found', 'Someone has unsubscribed from this feed.');
+    return feedInputSchema.parse({ ...latest, ...pickEditedFields(original, input) });
+  }
+
   const form = useSchemaForm({
     schema: feedInputSchema,
     initialValues: {
@@ -47,7 +61,10 @@ export function FeedDialog({ id, feed, onClose }: FeedDialogProps): ReactNode {
       minSeverity: Number(values.minSeverity),
       autoVerify: values.autoVerify === 'true',
     }),
-    submit: (body) => api.callEndpoint(hazardEndpoints.saveFeed, { params: { id }, body }),
+    async submit(input) {
+      const body = feed ? await mergeEdits(feed, input) : input;
+      return api.callEndpoint(hazardEndpoints.saveFeed, { params: { id }, body });
+    },
     onSuccess: onClose,
   });
   const { getInputProps, setValues } = form.fields;

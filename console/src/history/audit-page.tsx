@@ -55,7 +55,10 @@ function RecordCell({ recordType, recordId }: AuditEntry): ReactNode {
   const user = useRecord('user', recordId);
   const team = useRecord('team', recordId);
   const category = useRecord('category', recordId);
-  const name = user?.displayName ?? team?.name ?? category?.name;
+  const poi = useRecord('poi', recordId);
+  const assemblyPoint = useRecord('assemblyPoint', recordId);
+  const geofence = useRecord('geofence', recordId);
+  const name = user?.displayName ?? (team ?? category ?? poi ?? assemblyPoint ?? geofence)?.name;
   return (
     <>
       <Anchor component={Link} to={`?recordId=${recordId}`} underline="hover">

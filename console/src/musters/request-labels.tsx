@@ -4,11 +4,10 @@ import { useRecords } from '@safety/client/react/record-hooks';
 import { useHasSynced } from '@safety/client/react/session-hooks';
 import { markDrill } from '@safety/core/emergencies/wording';
 import { joinParts } from '@safety/core/formatting';
-import { BOARD_GROUPS, GROUP_TONES, type Board } from '@safety/core/musters/board';
+import { getBoardTone, GROUP_TONES, type Board } from '@safety/core/musters/board';
 import { boardMessages, requestKindLabels } from '@safety/core/musters/messages';
 import type { TeamRequest } from '@safety/core/musters/records';
-import { formatHeadcount } from '@safety/core/musters/wording';
-import type { Tone } from '@safety/core/palette';
+import { formatBoardStatus, formatHeadcount } from '@safety/core/musters/wording';
 import { Lock, Radio } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
@@ -23,12 +22,6 @@ export function useRequestTitle({ kind, drill, teamIds }: TeamRequest): string {
     markDrill(t(requestKindLabels[kind]), drill, t),
     summarizeNames(teams.map(({ name }) => name)),
   ]);
-}
-
-/** The tone of the most urgent group that has anyone in it. */
-export function getBoardTone({ groups }: Board): Tone | undefined {
-  const group = BOARD_GROUPS.find((candidate) => groups[candidate].length > 0);
-  return group && GROUP_TONES[group];
 }
 
 export function RequestLink({ request }: { request: TeamRequest }): ReactNode {
@@ -69,8 +62,7 @@ export function BoardProgress({
 export function Headcount({ request }: { request: TeamRequest }): ReactNode {
   const board = useBoard(request);
   const hasSynced = useHasSynced('people');
-  const { totalCount, accountedCount } = board;
-  if (!hasSynced || totalCount === 0) return null;
+  if (!hasSynced || board.totalCount === 0) return null;
   return (
     <Stack gap="xxs" align="flex-end" miw={160}>
       <Text size="xl" fw={700} c={getBoardTone(board)}>
@@ -78,7 +70,7 @@ export function Headcount({ request }: { request: TeamRequest }): ReactNode {
       </Text>
       <BoardProgress board={board} size={4} />
       <Text size="sm" c="dimmed">
-        {t(boardMessages.missingCount, { count: totalCount - accountedCount })}
+        {formatBoardStatus(board, t)}
       </Text>
     </Stack>
   );

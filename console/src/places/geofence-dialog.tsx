@@ -1,14 +1,18 @@
-import { Button, Group, Stack, Textarea, TextInput } from '@mantine/core';
+import { Button, Group, NativeSelect, Stack, Textarea, TextInput } from '@mantine/core';
 import { useSession } from '@safety/client/react/session-hooks';
 import { useManagedMembers } from '@safety/client/team/hooks';
+import { getListEdit, pickEditedFields } from '@safety/core/edits';
 import type { Ring } from '@safety/core/geography/position';
 import { createRingEditingProps } from '@safety/core/maps/ring-editing';
 import { geofenceInputSchema, placeCommands } from '@safety/core/places/commands';
+import { alertChoiceNames, editorMessages } from '@safety/core/places/messages';
 import { MAX_POLYGON_VERTICES, MIN_POLYGON_VERTICES } from '@safety/core/places/polygon';
+import { GEOFENCE_ALERT_CHOICES, GEOFENCE_DEFAULTS } from '@safety/core/places/records';
 import { compact, intersection } from 'es-toolkit';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Columns } from '../ui/columns';
 import { FormDialog } from '../ui/form';
+import { t } from '../ui/format';
 import type { EditorProps } from '../ui/use-editor';
 import { useSchemaForm } from '../ui/use-schema-form';
 import { formatOutline, outlineTextSchema, parseOutline } from './coordinates-text';
@@ -17,9 +21,11 @@ import { WatchedMembersField } from './watched-members-field';
 
 const MAX_OUTLINE_TEXT_LENGTH = 10_000;
 
+const ALERT_OPTIONS = GEOFENCE_ALERT_CHOICES.map((value) => ({ value, label: t(alertChoiceNames[value]) }));
+
 const formSchema = geofenceInputSchema.extend({ polygon: outlineTextSchema });
 
-/** Mount it after the first sync: saving without the team's members at hand would stop watching them. */
+/** Mount it after the first sync: until then, the team's members would appear unwatched. */
 export function GeofenceDialog({ id, onClose }: EditorProps): ReactNode {
   const session = useSession();
   const members = useManagedMembers();
@@ -27,21 +33,21 @@ export function GeofenceDialog({ id, onClose }: EditorProps): ReactNode {
   const [typedText, setTypedText] = useState('');
   const savedOutline = formatOutline(geofence?.polygon ?? []);
   const savedWatchedIds = geofence?.watchedUserIds ?? [];
-  const ownWatchedIds = intersection(
-    savedWatchedIds,
-    members.map((member) => member.id),
+  const [initialWatchedIds] = useState(() =>
+    intersection(savedWatchedIds, members.map((member) => member.id)),
   );
   const form = useSchemaForm({
     schema: formSchema,
-    initialValues: { name: geofence?.name ?? '', polygon: savedOutline, watchedUserIds: ownWatchedIds },
+    initialValues: { name: geofence?.name ?? '', polygon: savedOutline, watchedUserIds: initialWatchedIds, alertOn: (geofence ?? GEOFENCE_DEFAULTS).alertOn },
     submit(input) {
+      if (!geofence) return session.executeCommand(placeCommands.saveGeofence, { params: { id }, body: input });
       // The text rounds coordinates, and any change to an outline resets each phone's inside or outside state.
-      const polygon =
-        geofence && formatOutline(input.polygon) === savedOutline ? geofence.polygon : input.polygon;
-      return session.executeCommand(placeCommands.saveGeofence, {
-        params: { id },
-        body: { ...input, polygon },
-      });
+      const polygon = formatOutline(input.polygon) === savedOutline ? geofence.polygon : input.polygon;
+      const body = {
+        ...pickEditedFields(geofence, { ...input, polygon }),
+        watchedUserIds: getListEdit(initialWatchedIds, input.watchedUserIds),
+      };
+      return session.executeCommand(placeCommands.updateGeofence, { params: { id }, body });
     },
     successMessage: 'Geofence saved.',
     onSuccess: onClose,
@@ -76,10 +82,16 @@ export function GeofenceDialog({ id, onClose }: EditorProps): ReactNode {
           />
           <WatchedMembersField
             members={members}
-            otherTeamsWatchedCount={savedWatchedIds.length - ownWatchedIds.length}
+            otherTeamsWatchedCount={savedWatchedIds.length - initialWatchedIds.length}
             value={values.watchedUserIds}
             error={errors.watchedUserIds}
             onChange={(userIds) => setFieldValue('watchedUserIds', userIds)}
+          />
+          <NativeSelect
+            label={t(editorMessages.alertOn)}
+            description={t(editorMessages.alertOnHint)}
+            data={ALERT_OPTIONS}
+            {...getInputProps('alertOn')}
           />
         </Stack>
         <Stack gap="xs">

@@ -41,7 +41,7 @@ const PLACE_TYPE_DETAILS = {
   geofence: {
     icon: Pentagon,
     deleteCommand: placeCommands.deleteGeofence,
-    deletionEffect: 'It stops watching everyone, members of other managers’ teams included.',
+    deletionEffect: 'It stops watching everyone, and their other managers are told. Only an admin can delete a geofence that watches other teams.',
   },
 };
 

@@ -1,13 +1,16 @@
 import { NativeSelect, Stack, Textarea, TextInput } from '@mantine/core';
 import { useSession } from '@safety/client/react/session-hooks';
+import { pickEditedFields } from '@safety/core/edits';
 import { formatCoordinates } from '@safety/core/formatting';
 import { MAX_COORDINATES_LENGTH, parseCoordinates } from '@safety/core/geography/coordinates';
 import type { Point } from '@safety/core/geography/position';
 import { MAX_POI_NOTE_LENGTH, placeCommands, poiInputSchema } from '@safety/core/places/commands';
 import { placeTypeNames, poiTypeNames } from '@safety/core/places/messages';
-import { POI_TYPES } from '@safety/core/places/records';
+import { getPointEdit } from '@safety/core/places/point-edit';
+import { POI_TYPES, type AssemblyPoint } from '@safety/core/places/records';
 import { compact } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
+import type { z } from 'zod';
 import { Columns } from '../ui/columns';
 import { FormDialog } from '../ui/form';
 import { t } from '../ui/format';
@@ -19,6 +22,7 @@ import { EDITOR_DIALOG_WIDTH, EditorMap } from './editor-map';
 const POI_TYPE_OPTIONS = POI_TYPES.map((type) => ({ value: type, label: t(poiTypeNames[type]) }));
 
 const formSchema = poiInputSchema.omit({ lat: true, lng: true }).extend({ point: pointTextSchema });
+type FormInput = z.output<typeof formSchema>;
 
 /** An assembly point is edited like a point of interest without a type and a note. */
 export function PointDialog({
@@ -30,6 +34,24 @@ export function PointDialog({
   const [place] = useState(() => session.view.get(type, id));
   const [typedText, setTypedText] = useState('');
   const poi = place && 'note' in place ? place : undefined;
+
+  function createPlace({ name, point, ...poiFields }: FormInput): Promise<unknown> {
+    const body = { name, ...point };
+    return type === 'poi'
+      ? session.executeCommand(placeCommands.savePoi, { params: { id }, body: { ...body, ...poiFields } })
+      : session.executeCommand(placeCommands.saveAssemblyPoint, { params: { id }, body });
+  }
+
+  function updatePlace(original: AssemblyPoint, { name, point, ...poiFields }: FormInput): Promise<unknown> {
+    const body = { ...pickEditedFields(original, { name }), ...getPointEdit(original, point) };
+    return type === 'poi'
+      ? session.executeCommand(placeCommands.updatePoi, {
+          params: { id },
+          body: { ...body, ...pickEditedFields(original, poiFields) },
+        })
+      : session.executeCommand(placeCommands.updateAssemblyPoint, { params: { id }, body });
+  }
+
   const form = useSchemaForm({
     schema: formSchema,
     initialValues: {
@@ -38,16 +60,7 @@ export function PointDialog({
       type: poi?.type ?? 'site',
       note: poi?.note ?? '',
     },
-    submit: ({ name, point, ...poiFields }): Promise<unknown> =>
-      type === 'poi'
-        ? session.executeCommand(placeCommands.savePoi, {
-            params: { id },
-            body: { name, ...point, ...poiFields },
-          })
-        : session.executeCommand(placeCommands.saveAssemblyPoint, {
-            params: { id },
-            body: { name, ...point },
-          }),
+    submit: (input) => (place ? updatePlace(place, input) : createPlace(input)),
     successMessage: `${t(placeTypeNames[type])} saved.`,
     onSuccess: onClose,
   });

@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { teamInputSchema } from '../accounts/commands';
 import { defineCommand, getIdParam } from '../command-definition';
+import { createListEditSchema } from '../edits';
 import { idParamsSchema, idSchema } from '../fields';
 import { ROLES } from '../viewer';
 
@@ -30,6 +32,24 @@ export const administrationCommands = {
     recordType: 'user',
     getRecordId: getIdParam,
     getPartId: (params) => params.deviceId,
+  }),
+  updateTeam: defineCommand({
+    name: 'teams.update',
+    auditLabel: 'Changed a team',
+    summary: 'Change some fields of a team, or add and remove managers and responders',
+    method: 'PATCH',
+    path: '/teams/:id',
+    params: idParamsSchema,
+    body: teamInputSchema
+      .extend({
+        managerIds: createListEditSchema(teamInputSchema.shape.managerIds),
+        responderIds: createListEditSchema(teamInputSchema.shape.responderIds),
+      })
+      .partial(),
+    lane: 'routine',
+    roles: ['admin'],
+    recordType: 'team',
+    getRecordId: getIdParam,
   }),
   deleteTeam: defineCommand({
     name: 'teams.delete',

@@ -48,6 +48,8 @@ export const musterSummarySchema = requestSchema
     closedAt: true,
   })
   .extend({
+    /** Includes teams that have been deleted. */
+    teamNames: z.array(z.string()),
     totalCount: z.number(),
     accountedCount: z.number(),
     /** Null unless everyone was safe by the time it closed. */
@@ -86,6 +88,8 @@ export const auditEntrySchema = z.object({
   action: z.string().nullable(),
   recordType: z.string(),
   recordId: idSchema,
+  /** The name of the device or webhook that was acted on. */
+  partName: z.string().nullable(),
   /** `accepted`, or the code of the refusal. */
   outcome: z.string(),
   /** When it was done. */

@@ -13,4 +13,10 @@ export const musterAlertMessages = defineMessages({
     es: '{requestKind, select, muster {Recuento: responda ahora} other {Confirmación: ¿está bien?}}',
     ar: '{requestKind, select, muster {تجمّع: أبلغ عن حالتك الآن} other {تأكيد سلامة: هل أنت بخير؟}}',
   },
+  closedTitle: {
+    en: '{requestKind, select, muster {Muster ended} other {Check-in ended}}',
+    fr: '{requestKind, select, muster {Rassemblement terminé} other {Pointage terminé}}',
+    es: '{requestKind, select, muster {Recuento finalizado} other {Confirmación finalizada}}',
+    ar: '{requestKind, select, muster {انتهى التجمّع} other {انتهى تأكيد السلامة}}',
+  },
 });

@@ -27,13 +27,34 @@ export function wouldHideHelpCall(mark: Answer, help: Answer): boolean {
   return mark.seenHelpAt === null || mark.seenHelpAt < help.at;
 }
 
+/** A "safe" that names no assembly point keeps the one at which someone else had placed the person. */
+function inheritAssemblyPoint(answer: Answer, previous: Answer): Answer {
+  const isConfirmation =
+    answer.answer === 'ok' && previous.answer === 'ok' && answer.markedBy !== previous.markedBy;
+  return isConfirmation && !answer.assemblyPointId && previous.assemblyPointId
+    ? { ...answer, assemblyPointId: previous.assemblyPointId }
+    : answer;
+}
+
 /** The answer that counts. It depends on when answers were given; the order of arrival only breaks ties. */
 export function findEffectiveAnswer(history: readonly Answer[]): Answer | undefined {
   let effective: Answer | undefined;
   for (const answer of sortBy(history, ['at'])) {
-    if (!effective || !wouldHideHelpCall(answer, effective)) effective = answer;
+    if (answer.undoneAt || (effective && wouldHideHelpCall(answer, effective))) continue;
+    effective = effective ? inheritAssemblyPoint(answer, effective) : answer;
   }
   return effective;
+}
+
+/** The last answer that the person gave themselves. */
+export function findOwnAnswer(response: TeamResponse | undefined): Answer | undefined {
+  if (!response?.markedBy) return response;
+  return findEffectiveAnswer(response.history.filter(({ markedBy }) => !markedBy));
+}
+
+/** A manager's "safe" may be wrong, so the person is still asked until they answer themselves. */
+export function needsOwnAnswer(response: TeamResponse | undefined): boolean {
+  return response?.answer !== 'help' && findOwnAnswer(response) === undefined;
 }
 
 /** `issuedAt` includes the time in transit, so a slow answer can be dated after the one that replaces it. */
@@ -41,7 +62,7 @@ function getAnswerTimestamp(
   current: TeamResponse | undefined,
   { input, issuedAt }: AnswerSubmission,
 ): string {
-  const previous = findEffectiveAnswer(current?.history.filter(({ markedBy }) => !markedBy) ?? []);
+  const previous = findOwnAnswer(current);
   const replacesPrevious = input.answer === 'help' && input.followsOwnAnswer;
   return replacesPrevious && previous && previous.at > issuedAt ? previous.at : issuedAt;
 }

@@ -24,6 +24,8 @@ export interface BoardEntry {
   response: TeamResponse | undefined;
   /** The answer that the board shows. */
   answer: Answer | undefined;
+  /** The answer says that they are safe, but an alarm about them is open. */
+  hasOpenAlarm: boolean;
 }
 
 export interface Board {
@@ -31,6 +33,8 @@ export interface Board {
   groups: Record<BoardGroup, BoardEntry[]>;
   accountedCount: number;
   totalCount: number;
+  /** The entries with `hasOpenAlarm`. They are part of `accountedCount`. */
+  alarmedCount: number;
   /** Members who are safe at each assembly point, and the visitors there. */
   pointCounts: { point: MusterPoint; memberCount: number; visitorCount: number }[];
   /** Members with an answer that arrived after closing. They also keep their place in `groups`. */
@@ -69,6 +73,7 @@ export function buildBoard(
   members: readonly BoardMember[],
   responses: readonly TeamResponse[],
   visitors: readonly Visitor[],
+  alarmedUserIds: ReadonlySet<string> = new Set(),
 ): Board {
   const isOfRequest = ({ requestId }: { requestId: string }): boolean => requestId === request.id;
   const responsesByUserId = new Map(
@@ -76,7 +81,9 @@ export function buildBoard(
   );
   const entries = members.map((member) => {
     const response = responsesByUserId.get(member.userId);
-    return { member, response, answer: getBoardAnswer(response) };
+    const answer = getBoardAnswer(response);
+    const hasOpenAlarm = !request.closedAt && answer?.answer === 'ok' && alarmedUserIds.has(member.userId);
+    return { member, response, answer, hasOpenAlarm };
   });
   const groups: Board['groups'] = { needsHelp: [], noResponse: [], safe: [] };
   for (const entry of entries) groups[getBoardGroup(entry.answer)].push(entry);
@@ -89,6 +96,7 @@ export function buildBoard(
     groups,
     accountedCount: groups.safe.length,
     totalCount: members.length,
+    alarmedCount: groups.safe.filter(({ hasOpenAlarm }) => hasOpenAlarm).length,
     pointCounts: request.assemblyPoints.map((point) => ({
       point,
       memberCount: memberCounts[point.id] ?? 0,
@@ -98,6 +106,13 @@ export function buildBoard(
     visitors: countedVisitors,
     lateVisitors: allVisitors.filter(({ late }) => late),
   };
+}
+
+/** The tone of the most urgent entry. Undefined for an empty board. */
+export function getBoardTone({ groups, alarmedCount }: Board): Tone | undefined {
+  if (alarmedCount > 0) return 'danger';
+  const group = BOARD_GROUPS.find((candidate) => groups[candidate].length > 0);
+  return group && GROUP_TONES[group];
 }
 
 /** Narrows the lists to the names that match `query`. The counts stay those of the whole board. */

@@ -14,6 +14,7 @@ import {
 import { assemblyPointInputSchema } from '../places/commands';
 import { ROLES } from '../viewer';
 import { addAnswer } from './answers';
+import { undoMarks } from './marks';
 import { ANSWERS, getResponseId, REQUEST_KINDS } from './records';
 import { createRequest, createVisitor } from './requests';
 
@@ -154,6 +155,23 @@ export const musterCommands = {
     summary: 'Answer a request with a PIN, which a caller who has PINs needs to end a call for help',
     path: '/requests/:id/responses/:userId/with-pin',
     body: answerRequest.body.extend(pinProofSchema.shape),
+  }),
+  undoMark: defineCommand({
+    name: 'responses.undoMark',
+    auditLabel: 'Undid marking someone safe',
+    summary: "Undo a manager's mark of a member as safe. A call for help that it had ended opens again",
+    method: 'DELETE',
+    path: '/requests/:id/responses/:userId/mark',
+    params: answerRequest.params,
+    body: z.undefined(),
+    lane: 'safety',
+    roles: TEAM_MANAGER_ROLES,
+    recordType: 'response',
+    getRecordId: (params) => getResponseId(params.id, params.userId),
+    predict({ current, params, user, issuedAt, getRecord }) {
+      const request = getRecord('request', params.id);
+      return current && request ? undoMarks(current, { request, managerId: user.id, at: issuedAt }) : current;
+    },
   }),
   addVisitor: defineCommand({
     name: 'visitors.add',

@@ -49,6 +49,12 @@ export const boardMessages = defineMessages({
     es: '{count, plural, =0 {Todos están a salvo} one {Falta # persona} other {Faltan # personas}}',
     ar: '{count, plural, =0 {الجميع بأمان} other {لم يُتأكد من سلامة #}}',
   },
+  nobodyAsked: {
+    en: 'Nobody was asked',
+    fr: 'Personne n’a été sollicité',
+    es: 'No se preguntó a nadie',
+    ar: 'لم يُسأل أحد',
+  },
   helpCount: {
     en: '{count, plural, one {# needs help} other {# need help}}',
     fr: '{count, plural, one {# a besoin d’aide} other {# ont besoin d’aide}}',
@@ -85,6 +91,36 @@ export const boardMessages = defineMessages({
     fr: '{answer, select, ok {Déclaré en sécurité par {name}} other {Aide demandée par {name}}}',
     es: '{answer, select, ok {Marcado a salvo por {name}} other {Ayuda solicitada por {name}}}',
     ar: '{answer, select, ok {أكّد السلامة {name}} other {طلب المساعدة {name}}}',
+  },
+  undoMark: {
+    en: 'Undo “Mark safe”',
+    fr: 'Annuler « Déclarer en sécurité »',
+    es: 'Deshacer «Marcar a salvo»',
+    ar: 'التراجع عن «تأكيد السلامة»',
+  },
+  undoMarkConsequence: {
+    en: '{answer, select, ok {{name} stays safe, by their own answer.} help {The call for help from {name} opens again, and responders are alerted.} other {{name} is no longer counted as safe.}}',
+    fr: '{answer, select, ok {{name} reste en sécurité, selon sa propre réponse.} help {L’appel à l’aide de {name} est rouvert et les intervenants sont alertés.} other {{name} ne compte plus parmi les personnes en sécurité.}}',
+    es: '{answer, select, ok {{name} sigue a salvo, según su propia respuesta.} help {La petición de ayuda de {name} se reabre y se avisa al equipo de respuesta.} other {{name} deja de contar como a salvo.}}',
+    ar: '{answer, select, ok {يبقى {name} بخير وفق ردّه.} help {يُعاد فتح طلب المساعدة من {name} ويُنبَّه المستجيبون.} other {لن يُحسب {name} ضمن من هم بخير.}}',
+  },
+  markUndone: {
+    en: 'Undone',
+    fr: 'Annulé',
+    es: 'Deshecho',
+    ar: 'تم التراجع',
+  },
+  openAlarm: {
+    en: 'Emergency open',
+    fr: 'Urgence en cours',
+    es: 'Emergencia abierta',
+    ar: 'حالة طوارئ مفتوحة',
+  },
+  alarmedCount: {
+    en: '{count, number} with an open emergency',
+    fr: '{count, number} avec une urgence en cours',
+    es: '{count, number} con una emergencia abierta',
+    ar: 'من لديهم حالة طوارئ مفتوحة: {count, number}',
   },
   reason: { en: 'Reason', fr: 'Motif', es: 'Motivo', ar: 'السبب' },
   reasonRequired: {

@@ -24,7 +24,7 @@ export const requestSchema = z.object({
   message: z.string(),
   drill: z.boolean(),
   assemblyPointIds: z.array(idSchema),
-  /** Copies, so that deleting an assembly point changes neither a running muster nor a closed board. */
+  /** Copies, which outlive a deleted assembly point. They follow its edits until the muster closes. */
   assemblyPoints: z.array(musterPointSchema),
   /** People on a roster who left its team while the request was open. Always redacted. */
   formerMemberIds: z.array(idSchema),
@@ -60,7 +60,11 @@ const answerFields = {
   /** True if the answer arrived after the request was closed. */
   late: z.boolean(),
 };
-const answerSchema = z.object(answerFields);
+const answerSchema = z.object({
+  ...answerFields,
+  /** Set on a manager's mark that was undone. It then no longer counts. */
+  undoneAt: timestampSchema.optional(),
+});
 export type Answer = z.infer<typeof answerSchema>;
 
 /** One person's answers to one request. The top-level answer fields repeat the effective one. */

@@ -1,12 +1,17 @@
 import type { User } from '../accounts/records';
 import { MINUTE_MS } from '../time';
 import type { Viewer } from '../viewer';
-import type { TeamRequest, Visitor } from './records';
+import type { MusterPoint, TeamRequest, Visitor } from './records';
 
 export const MIN_REMINDER_INTERVAL_MS = MINUTE_MS;
 
 export type NewRequest = Pick<TeamRequest, 'id' | 'kind' | 'message' | 'teamIds' | 'createdAt'> &
-  Partial<Pick<TeamRequest, 'teamId' | 'incidentId' | 'drill' | 'assemblyPoints'>>;
+  Partial<Pick<TeamRequest, 'teamId' | 'incidentId' | 'drill' | 'assemblyPoints' | 'formerMemberIds'>>;
+
+/** Drops the fields of an assembly point that a muster does not copy. */
+export function toMusterPoint({ id, name, lat, lng }: MusterPoint): MusterPoint {
+  return { id, name, lat, lng };
+}
 
 export function createRequest(
   sender: Pick<User, 'id' | 'orgId' | 'displayName'>,
@@ -23,8 +28,8 @@ export function createRequest(
     message,
     drill: input.drill ?? false,
     assemblyPointIds: assemblyPoints.map((point) => point.id),
-    assemblyPoints: assemblyPoints.map(({ id, name, lat, lng }) => ({ id, name, lat, lng })),
-    formerMemberIds: [],
+    assemblyPoints: assemblyPoints.map(toMusterPoint),
+    formerMemberIds: input.formerMemberIds ?? [],
     createdBy: sender.id,
     createdByName: sender.displayName,
     createdAt,
@@ -54,4 +59,8 @@ export function canControlRequest(
 
 export function canRemind({ closedAt, remindedAt }: TeamRequest, now: number): boolean {
   return !closedAt && (!remindedAt || now - Date.parse(remindedAt) >= MIN_REMINDER_INTERVAL_MS);
+}
+
+export function wasOpenAt({ closedAt }: TeamRequest, at: string): boolean {
+  return closedAt === null || at < closedAt;
 }

@@ -1,10 +1,11 @@
-import { compact } from 'es-toolkit';
 import type { EmergencyProgress } from '../emergencies/sources';
-import type { Formatter } from '../formatting';
+import { joinParts, type Formatter } from '../formatting';
 import type { Translate } from '../i18n';
+import { findEffectiveAnswer } from './answers';
 import type { Board, BoardMember } from './board';
+import { isSafeMark } from './marks';
 import { answerLabels, boardMessages } from './messages';
-import type { Answer, TeamRequest } from './records';
+import type { Answer, TeamRequest, TeamResponse } from './records';
 
 const MAX_LISTED_NAMES = 20;
 
@@ -12,12 +13,20 @@ export function getAssemblyPointName(request: TeamRequest, pointId: string | nul
   return request.assemblyPoints.find(({ id }) => id === pointId)?.name;
 }
 
+/** "I'm OK" or "Marked safe by Mia". */
+export function formatAnswerLabel({ answer, markedByName: name }: Answer, t: Translate): string {
+  return name ? t(boardMessages.markedBy, { answer, name }) : t(answerLabels[answer]);
+}
+
 /** "I'm OK · North gate" or "Marked safe by Mia · I saw him leave". */
 export function formatAnswer(request: TeamRequest, answer: Answer, t: Translate): string {
-  const label = answer.markedByName
-    ? t(boardMessages.markedBy, { answer: answer.answer, name: answer.markedByName })
-    : t(answerLabels[answer.answer]);
-  return compact([label, getAssemblyPointName(request, answer.assemblyPointId), answer.reason]).join(' · ');
+  return joinParts([answer.undoneAt && t(boardMessages.markUndone), formatAnswerLabel(answer, t), getAssemblyPointName(request, answer.assemblyPointId), answer.reason]);
+}
+
+/** What undoing the marks on `response` leaves. `name` is its person's. */
+export function formatUndoConsequence({ history }: TeamResponse, name: string, t: Translate): string {
+  const answer = findEffectiveAnswer(history.filter((entry) => !isSafeMark(entry)))?.answer ?? 'none';
+  return t(boardMessages.undoMarkConsequence, { answer, name });
 }
 
 /** "Ana, Wes and 12 others". */
@@ -30,6 +39,16 @@ export function formatMemberNames(members: BoardMember[], t: Translate, { format
 /** "3/4". */
 export function formatHeadcount({ accountedCount, totalCount }: Board): string {
   return `${accountedCount}/${totalCount}`;
+}
+
+/** "2 not accounted for". It says "Everyone is safe" only while no alarm about any of them is open. */
+export function formatBoardStatus({ accountedCount, totalCount, alarmedCount }: Board, t: Translate): string {
+  if (totalCount === 0) return t(boardMessages.nobodyAsked);
+  const missingCount = totalCount - accountedCount;
+  return joinParts([
+    (missingCount > 0 || alarmedCount === 0) && t(boardMessages.missingCount, { count: missingCount }),
+    alarmedCount > 0 && t(boardMessages.alarmedCount, { count: alarmedCount }),
+  ]);
 }
 
 export function formatHelpProgress(

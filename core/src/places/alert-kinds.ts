@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineAlertKind, sendByPush } from '../alert-definition';
+import { idSchema } from '../fields';
 import { placeAlertMessages as messages } from './alert-messages';
 import { GEOFENCE_EVENT_KINDS } from './records';
 
@@ -11,10 +12,24 @@ export const placeAlertKinds = {
       geofenceEventKind: z.enum(GEOFENCE_EVENT_KINDS),
     }),
     urgency: 'normal',
-    target: 'alerts',
+    target: 'geofenceEvent',
     getChannelDelays: sendByPush,
     lockScreenText: messages.lockScreen,
     locatesColleague: () => true,
     formatTitle: (details, t) => t(messages.title, details),
+  }),
+  geofence_changed: defineAlertKind({
+    details: z.object({
+      editorId: idSchema,
+      editorName: z.string(),
+      subject: z.string(),
+      isDeleted: z.boolean(),
+    }),
+    urgency: 'high',
+    target: 'places',
+    getChannelDelays: sendByPush,
+    lockScreenText: messages.changedLockScreen,
+    formatTitle: (details, t) => t(details.isDeleted ? messages.deletedTitle : messages.changedTitle, details),
+    formatText: ({ isDeleted }, t) => t(isDeleted ? messages.deletedText : messages.changedText),
   }),
 };

@@ -13,4 +13,34 @@ export const placeAlertMessages = defineMessages({
     es: '{personName} {geofenceEventKind, select, enter {entró en} other {salió de}} {subject}',
     ar: '{personName}: {geofenceEventKind, select, enter {دخول إلى} other {خروج من}} {subject}',
   },
+  changedLockScreen: {
+    en: 'A geofence that watches your team was changed or deleted.',
+    fr: 'Une zone qui suit votre équipe a été modifiée ou supprimée.',
+    es: 'Se cambió o eliminó una geocerca que supervisa a su equipo.',
+    ar: 'عُدّل أو حُذف نطاق جغرافي يراقب فريقك.',
+  },
+  changedTitle: {
+    en: '{editorName} changed the geofence {subject}',
+    fr: '{editorName} a modifié la zone {subject}',
+    es: '{editorName} cambió la geocerca {subject}',
+    ar: 'عدّل {editorName} النطاق الجغرافي {subject}',
+  },
+  changedText: {
+    en: 'It watches members of your team. Check its outline and its alerts.',
+    fr: 'Elle suit des membres de votre équipe. Vérifiez son contour et ses alertes.',
+    es: 'Supervisa a miembros de su equipo. Revise su contorno y sus alertas.',
+    ar: 'إنه يراقب أعضاء من فريقك. راجع حدوده وتنبيهاته.',
+  },
+  deletedTitle: {
+    en: '{editorName} deleted the geofence {subject}',
+    fr: '{editorName} a supprimé la zone {subject}',
+    es: '{editorName} eliminó la geocerca {subject}',
+    ar: 'حذف {editorName} النطاق الجغرافي {subject}',
+  },
+  deletedText: {
+    en: 'It no longer watches the members of your team.',
+    fr: 'Elle ne suit plus les membres de votre équipe.',
+    es: 'Ya no supervisa a los miembros de su equipo.',
+    ar: 'لم يعد يراقب أعضاء فريقك.',
+  },
 });

@@ -1,11 +1,12 @@
 import { union } from 'es-toolkit';
 import { z } from 'zod';
 import { defineCommand, getIdParam, type Command } from '../command-definition';
+import { applyListEdit, createListEditSchema } from '../edits';
 import { createIdListSchema, createTextSchema, idParamsSchema, idSchema, nameSchema } from '../fields';
 import { pointSchema } from '../geography/position';
 import { ROLES, type Role } from '../viewer';
 import { polygonSchema } from './polygon';
-import { GEOFENCE_EVENT_KINDS, POI_TYPES } from './records';
+import { GEOFENCE_ALERT_CHOICES, GEOFENCE_DEFAULTS, GEOFENCE_EVENT_KINDS, POI_TYPES, type AssemblyPoint } from './records';
 
 export const PLACE_EDITOR_ROLES: readonly Role[] = ['manager', 'admin'];
 export const MAX_POI_NOTE_LENGTH = 2000;
@@ -15,9 +16,11 @@ export type PlaceType = 'poi' | 'assemblyPoint' | 'geofence';
 
 export const assemblyPointInputSchema = pointSchema.extend({ name: nameSchema });
 
+const poiNoteSchema = createTextSchema(0, MAX_POI_NOTE_LENGTH);
+
 export const poiInputSchema = assemblyPointInputSchema.extend({
   type: z.enum(POI_TYPES),
-  note: createTextSchema(0, MAX_POI_NOTE_LENGTH).default(''),
+  note: poiNoteSchema.default(''),
 });
 
 export const geofenceInputSchema = z.object({
@@ -26,6 +29,7 @@ export const geofenceInputSchema = z.object({
   watchedUserIds: createIdListSchema(MAX_WATCHED_USERS).describe(
     "Whom to watch among the members of the caller's teams. Members of other teams stay watched",
   ),
+  alertOn: z.enum(GEOFENCE_ALERT_CHOICES).optional().describe('Unchanged if absent; `both` for a new geofence'),
 });
 
 const placeCommandFields = {
@@ -51,6 +55,12 @@ function defineDeleteCommand<Type extends PlaceType>(fields: {
   };
 }
 
+/** A place that has moved has no locality until the server has found it. */
+function predictPointEdit<Place extends AssemblyPoint>(place: Place, edit: NoInfer<Partial<Place>>): Place {
+  const edited = { ...place, ...edit };
+  return edited.lat === place.lat && edited.lng === place.lng ? edited : { ...edited, locality: null };
+}
+
 export const placeCommands = {
   savePoi: defineCommand({
     ...placeCommandFields,
@@ -62,6 +72,17 @@ export const placeCommands = {
     body: poiInputSchema,
     recordType: 'poi',
     predict: ({ params, body, user }) => ({ ...body, id: params.id, orgId: user.orgId, locality: null }),
+  }),
+  updatePoi: defineCommand({
+    ...placeCommandFields,
+    name: 'pois.update',
+    auditLabel: 'Changed a point of interest',
+    summary: 'Change some fields of a point of interest',
+    method: 'PATCH',
+    path: '/pois/:id',
+    body: poiInputSchema.extend({ note: poiNoteSchema }).partial(),
+    recordType: 'poi',
+    predict: ({ current, body }) => current && predictPointEdit(current, body),
   }),
   deletePoi: defineDeleteCommand({
     name: 'pois.delete',
@@ -80,6 +101,17 @@ export const placeCommands = {
     body: assemblyPointInputSchema,
     recordType: 'assemblyPoint',
     predict: ({ params, body, user }) => ({ ...body, id: params.id, orgId: user.orgId, locality: null }),
+  }),
+  updateAssemblyPoint: defineCommand({
+    ...placeCommandFields,
+    name: 'assemblyPoints.update',
+    auditLabel: 'Changed an assembly point',
+    summary: 'Change some fields of an assembly point',
+    method: 'PATCH',
+    path: '/assembly-points/:id',
+    body: assemblyPointInputSchema.partial(),
+    recordType: 'assemblyPoint',
+    predict: ({ current, body }) => current && predictPointEdit(current, body),
   }),
   deleteAssemblyPoint: defineDeleteCommand({
     name: 'assemblyPoints.delete',
@@ -104,18 +136,38 @@ export const placeCommands = {
         );
       const retainedIds = current?.watchedUserIds.filter((userId) => !isManaged(userId)) ?? [];
       return {
+        ...GEOFENCE_DEFAULTS,
+        createdBy: user.id,
+        ...current,
         ...body,
         id: params.id,
         orgId: user.orgId,
         watchedUserIds: union(body.watchedUserIds, retainedIds),
-        createdBy: current ? current.createdBy : user.id,
       };
     },
+  }),
+  updateGeofence: defineCommand({
+    ...placeCommandFields,
+    name: 'geofences.update',
+    auditLabel: 'Changed a geofence',
+    summary: "Change some fields of a geofence, or add and remove members of the caller's teams",
+    method: 'PATCH',
+    path: '/geofences/:id',
+    body: geofenceInputSchema
+      .extend({ watchedUserIds: createListEditSchema(createIdListSchema(MAX_WATCHED_USERS)) })
+      .partial(),
+    recordType: 'geofence',
+    predict: ({ current, body }) =>
+      current && {
+        ...current,
+        ...body,
+        watchedUserIds: applyListEdit(current.watchedUserIds, body.watchedUserIds),
+      },
   }),
   deleteGeofence: defineDeleteCommand({
     name: 'geofences.delete',
     auditLabel: 'Deleted a geofence',
-    summary: 'Delete a geofence. Its events are kept',
+    summary: "Delete a geofence, but not its events. Only an admin can if it watches other teams' members",
     path: '/geofences/:id',
     recordType: 'geofence',
   }),

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import { getSignedDistanceToRingM } from '../geography/geometry';
-import type { Fix, Ring } from '../geography/position';
+import type { Fix, Point, Ring } from '../geography/position';
 import { SECOND_MS } from '../time';
 import type { Geofence, GeofenceEventKind } from './records';
 
@@ -67,4 +67,15 @@ export function applyFix(
     return { geofenceId, polygon, isInside };
   });
   return { state: { containments, recentFixes: [...recentFixes, { time, accuracyM }] }, crossings };
+}
+
+/** Whether `position` is across the outline from where an event of `kind` left the person. */
+export function hasCrossedBack(
+  kind: GeofenceEventKind,
+  polygon: Ring,
+  position: Point & { accuracyM: number | null },
+): boolean {
+  if (position.accuracyM === null) return false;
+  const wasInside = kind === 'enter';
+  return judgeIsInside(wasInside, getSignedDistanceToRingM(position, polygon), position.accuracyM) !== wasInside;
 }

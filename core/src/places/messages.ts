@@ -19,6 +19,13 @@ export const poiTypeNames = defineMessages({
   hazard: { en: 'Hazard', fr: 'Danger', es: 'Peligro', ar: 'خطر' },
 });
 
+/** By `Geofence.alertOn`. */
+export const alertChoiceNames = defineMessages({
+  enter: { en: 'Entering', fr: 'Entrée', es: 'Entrada', ar: 'الدخول' },
+  exit: { en: 'Leaving', fr: 'Sortie', es: 'Salida', ar: 'الخروج' },
+  both: { en: 'Both', fr: 'Les deux', es: 'Ambas', ar: 'كلاهما' },
+});
+
 /** What a manager reads while editing a place. */
 export const editorMessages = defineMessages({
   poiPurpose: {
@@ -46,10 +53,22 @@ export const editorMessages = defineMessages({
     ar: 'الأعضاء المراقَبون',
   },
   watchedMembersHint: {
-    en: 'Their managers are alerted when they enter, or go more than 50 m outside. Each member can see that this geofence watches them.',
-    fr: 'Leurs responsables sont alertés quand ils entrent, ou s’éloignent de plus de 50 m. Chaque membre voit que cette zone le concerne.',
-    es: 'Se avisa a sus responsables cuando entran o se alejan más de 50 m. Cada miembro puede ver que esta geocerca lo supervisa.',
-    ar: 'يُنبَّه مديروهم عند دخولهم أو ابتعادهم أكثر من 50 مترًا. يرى كل عضو أن هذا النطاق يراقبه.',
+    en: 'Each member can see that this geofence watches them.',
+    fr: 'Chaque membre voit que cette zone le concerne.',
+    es: 'Cada miembro puede ver que esta geocerca lo supervisa.',
+    ar: 'يرى كل عضو أن هذا النطاق يراقبه.',
+  },
+  alertOn: {
+    en: 'Alert managers on',
+    fr: 'Alerter les responsables',
+    es: 'Avisar a los responsables',
+    ar: 'تنبيه المديرين عند',
+  },
+  alertOnHint: {
+    en: 'Leaving means going more than 50 m outside.',
+    fr: 'Une sortie compte au-delà de 50 m du contour.',
+    es: 'La salida cuenta a más de 50 m del contorno.',
+    ar: 'يُحسب الخروج عند الابتعاد أكثر من 50 مترًا.',
   },
   otherTeamsWatched: {
     en: '{count, number} more from other teams',

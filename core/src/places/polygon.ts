@@ -28,7 +28,9 @@ export const polygonErrorMessages = defineMessages({
 });
 export type PolygonError = keyof typeof polygonErrorMessages;
 
-export function findPolygonError(polygon: Ring): PolygonError | null {
+/** Ignores repeated vertices, which `polygonSchema` removes. */
+export function findPolygonError(ring: Ring): PolygonError | null {
+  const polygon = removeRepeatedVertices(ring);
   if (polygon.length < MIN_POLYGON_VERTICES) return 'tooFewVertices';
   if (polygon.length > MAX_POLYGON_VERTICES) return 'tooManyVertices';
   return isSelfIntersecting(polygon) ? 'selfIntersecting' : null;

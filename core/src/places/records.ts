@@ -10,6 +10,8 @@ export type PoiType = (typeof POI_TYPES)[number];
 export const GEOFENCE_EVENT_KINDS = ['enter', 'exit'] as const;
 export type GeofenceEventKind = (typeof GEOFENCE_EVENT_KINDS)[number];
 
+export const GEOFENCE_ALERT_CHOICES = [...GEOFENCE_EVENT_KINDS, 'both'] as const;
+
 /** `locality` is null on the open sea, and until the server has the place. */
 const locationFields = { ...pointSchema.shape, locality: localitySchema.nullable() };
 
@@ -31,12 +33,14 @@ export const geofenceSchema = z.object({
   polygon: ringSchema,
   /** For a viewer who is not a manager, it holds their own id or nothing. */
   watchedUserIds: z.array(idSchema),
+  /** The events that alert managers. The others are only recorded. */
+  alertOn: z.enum(GEOFENCE_ALERT_CHOICES).default('both'),
   /** Null for a geofence imported from the command line. */
   createdBy: idSchema.nullable(),
 });
 export type Geofence = z.infer<typeof geofenceSchema>;
 
-export const GEOFENCE_DEFAULTS: Pick<Geofence, 'watchedUserIds'> = { watchedUserIds: [] };
+export const GEOFENCE_DEFAULTS: Pick<Geofence, 'watchedUserIds' | 'alertOn'> = { watchedUserIds: [], alertOn: 'both' };
 
 export const geofenceEventSchema = z.object({
   ...recordKeyFields,

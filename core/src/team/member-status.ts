@@ -3,6 +3,7 @@ import type { User } from '../accounts/records';
 import type { EmergencyKind } from '../emergencies/causes';
 import { listOpenEmergencies } from '../emergencies/order';
 import type { DuressWarning, Emergency } from '../emergencies/records';
+import { findOwnAnswer } from '../musters/answers';
 import { hasOpenHelpCall, type Roster, type TeamRequest, type TeamResponse } from '../musters/records';
 import type { Geofence, GeofenceEvent } from '../places/records';
 import type { Presence } from '../presence/presence';
@@ -59,11 +60,13 @@ export interface MemberActivity {
   openSos: Sos | undefined;
   openHelpCall: TeamResponse | undefined;
   activeTimer: SafetyTimer | undefined;
-  /** The latest "I'm OK" or "I'm safe". */
+  /** The latest "I'm OK" or "I'm safe" that they sent themselves. */
   lastCheckInAt: string | undefined;
   /** Whether an open request, sent since the last check-in, is unanswered. */
   hasUnansweredRequest: boolean;
   latestGeofenceEvent: GeofenceEvent | undefined;
+  /** The geofence of that event, unless it has been deleted. */
+  latestGeofence: Geofence | undefined;
   isWatched: boolean;
 }
 
@@ -98,17 +101,19 @@ export function listMemberActivities(members: readonly User[], records: TeamReco
   const getResponses = indexByUserId(records.responses);
   const getGeofenceEvents = indexByUserId(records.geofenceEvents);
   const watchedIds = new Set(records.geofences.flatMap(({ watchedUserIds }) => watchedUserIds));
+  const geofencesById = new Map(records.geofences.map((geofence) => [geofence.id, geofence]));
 
   return members.map((user) => {
     const timers = getTimers(user.id);
     const responses = getResponses(user.id);
     const checkInTimestamps = [
       ...timers.flatMap((timer) => timer.lastCheckInAt ?? []),
-      ...responses.filter(({ answer }) => answer === 'ok').map(({ at }) => at),
+      ...responses.map(findOwnAnswer).flatMap((answer) => (answer?.answer === 'ok' ? answer.at : [])),
     ];
     const lastCheckInAt = checkInTimestamps.sort().at(-1);
     const isUnanswered = ({ requestId, createdAt }: Roster): boolean =>
       createdAt >= (lastCheckInAt ?? '') && !responses.some((response) => response.requestId === requestId);
+    const latestGeofenceEvent = maxBy(getGeofenceEvents(user.id), ({ at }) => Date.parse(at));
     return {
       user,
       openDuress: records.duressWarnings.find(({ id }) => id === user.id),
@@ -118,7 +123,8 @@ export function listMemberActivities(members: readonly User[], records: TeamReco
       activeTimer: timers.find(({ endedAt }) => !endedAt),
       lastCheckInAt,
       hasUnansweredRequest: getOpenMemberships(user.id).some(({ roster }) => isUnanswered(roster)),
-      latestGeofenceEvent: maxBy(getGeofenceEvents(user.id), ({ at }) => Date.parse(at)),
+      latestGeofenceEvent,
+      latestGeofence: latestGeofenceEvent && geofencesById.get(latestGeofenceEvent.geofenceId),
       isWatched: watchedIds.has(user.id),
     };
   });
@@ -147,7 +153,7 @@ export function getMemberStatus(
     noResponse: activity.hasUnansweredRequest,
     // A phone reports from the background only for a geofence or a timer; otherwise silence is normal.
     phoneSilent: isSilent && (isWatched || activeTimer !== undefined),
-    geofenceOff: !user.offDuty && presence?.hasBackgroundLocation === false,
+    geofenceOff: isWatched && !user.offDuty && presence?.hasBackgroundLocation === false,
     lowBattery: isWorking && (presence?.batteryLevel ?? 1) <= LOW_BATTERY_LEVEL,
   };
   return {

@@ -61,6 +61,8 @@ export const memberMessages = defineMessages({
     es: '{kind, select, enter {Entró en} other {Salió de}} {name} {age}',
     ar: '{kind, select, enter {دخول} other {مغادرة}} {name} {age}',
   },
+  insideGeofence: { en: 'Inside {name}', fr: 'Dans {name}', es: 'Dentro de {name}', ar: 'داخل {name}' },
+  outsideGeofence: { en: 'Outside {name}', fr: 'Hors de {name}', es: 'Fuera de {name}', ar: 'خارج {name}' },
   position: { en: 'Position {age}', fr: 'Position {age}', es: 'Posición {age}', ar: 'الموقع {age}' },
   noPosition: { en: 'No position', fr: 'Aucune position', es: 'Sin posición', ar: 'لا موقع' },
   battery: {

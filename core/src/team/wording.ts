@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { Formatter } from '../formatting';
 import type { Translate } from '../i18n';
+import { hasCrossedBack } from '../places/geofence-rule';
 import type { MemberStatus } from './member-status';
 import { memberMessages } from './messages';
 
@@ -9,15 +10,31 @@ export interface MemberDetail {
   text: string;
 }
 
+/** A phone reports no crossing while its owner is off duty, so the latest event can be out of date. */
+function formatGeofenceStatus(
+  { user, latestGeofenceEvent: event, latestGeofence: geofence, presence }: MemberStatus,
+  t: Translate,
+  formatAge: (at: string) => string,
+): string | undefined {
+  if (!event || !geofence || user.offDuty) return undefined;
+  const { kind, at } = event;
+  const { name, polygon } = geofence;
+  const position = presence?.lastLocation;
+  return position && position.at > at && hasCrossedBack(kind, polygon, position)
+    ? t(kind === 'enter' ? memberMessages.outsideGeofence : memberMessages.insideGeofence, { name })
+    : t(memberMessages.geofenceEvent, { kind, name, age: formatAge(at) });
+}
+
 export function listMemberDetails(
   status: MemberStatus,
   { now, isPresenceLoaded }: { now: number; isPresenceLoaded: boolean },
   t: Translate,
   { formatAge, formatRecentTime }: Formatter,
 ): MemberDetail[] {
-  const { user, activeTimer, lastCheckInAt, latestGeofenceEvent: event, silentSince, presence } = status;
+  const { user, activeTimer, lastCheckInAt, silentSince, presence } = status;
   const positionAt = presence?.lastLocation?.at;
   const batteryLevel = presence?.batteryLevel ?? null;
+  const geofenceText = formatGeofenceStatus(status, t, (at) => formatAge(at, now));
   return compact<MemberDetail | false | undefined>([
     silentSince !== null && {
       kind: 'silence',
@@ -36,14 +53,7 @@ export function listMemberDetails(
         ? t(memberMessages.lastCheckIn, { age: formatAge(lastCheckInAt, now) })
         : t(memberMessages.noCheckIn),
     },
-    event && {
-      kind: 'geofence',
-      text: t(memberMessages.geofenceEvent, {
-        kind: event.kind,
-        name: event.geofenceName,
-        age: formatAge(event.at, now),
-      }),
-    },
+    geofenceText !== undefined && { kind: 'geofence', text: geofenceText },
     isPresenceLoaded &&
       !user.offDuty && {
         kind: 'position',

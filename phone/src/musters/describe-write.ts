@@ -1,4 +1,5 @@
 import type { OutboxEntry } from '@safety/client/outbox/outbox-entry';
+import { joinParts } from '@safety/core/formatting';
 import { musterCommands } from '@safety/core/musters/commands';
 import { answerLabels, boardMessages } from '@safety/core/musters/messages';
 import type { FeatureContext } from '../shell/feature';
@@ -8,6 +9,7 @@ export function describeMusterWrite(
   { session, t }: FeatureContext,
 ): string | undefined {
   const { sendRequest, sendIncidentCheckIn, updateRequest, answerRequest, answerWithPin } = musterCommands;
+  const memberName = params.userId && session.view.get('user', params.userId)?.displayName;
   switch (command) {
     case sendRequest.name:
       return t(
@@ -23,11 +25,11 @@ export function describeMusterWrite(
     }
     case answerRequest.name:
     case answerWithPin.name:
-      return t(
-        params.userId === session.getUser().id
-          ? answerLabels[answerRequest.body.parse(body).answer]
-          : boardMessages.markSafe,
-      );
+      return params.userId === session.getUser().id
+        ? t(answerLabels[answerRequest.body.parse(body).answer])
+        : joinParts([t(boardMessages.markSafe), memberName]);
+    case musterCommands.undoMark.name:
+      return joinParts([t(boardMessages.undoMark), memberName]);
     case musterCommands.addVisitor.name:
       return t(boardMessages.addVisitor);
     case musterCommands.removeVisitor.name:

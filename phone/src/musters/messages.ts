@@ -125,6 +125,30 @@ export const messages = defineMessages({
     ar: '{kind, select, muster {نداء تجمّع} other {طلب اطمئنان}} بانتظار ردّك',
   },
   checkInHere: { en: 'Check in here', fr: 'Me signaler ici', es: 'Registrarme aquí', ar: 'سجّل حضوري هنا' },
+  endHelpCallTitle: {
+    en: 'End your call for help?',
+    fr: 'Mettre fin à votre appel à l’aide ?',
+    es: '¿Finalizar su petición de ayuda?',
+    ar: 'هل تريد إنهاء طلب المساعدة؟',
+  },
+  endHelpCallHint: {
+    en: 'Checking in tells responders that you are safe, so they stop coming.',
+    fr: 'En vous signalant ici, vous indiquez aux intervenants que vous êtes en sécurité : ils ne viendront plus.',
+    es: 'Al registrarse indica al equipo de respuesta que está a salvo, y dejará de acudir.',
+    ar: 'تسجيل حضورك يُبلغ المستجيبين أنك بخير، فلن يأتوا إليك.',
+  },
+  endHelpCall: {
+    en: 'I am safe now',
+    fr: 'Je suis en sécurité',
+    es: 'Ya estoy a salvo',
+    ar: 'أنا بخير الآن',
+  },
+  keepHelpCall: {
+    en: 'I still need help',
+    fr: 'J’ai encore besoin d’aide',
+    es: 'Aún necesito ayuda',
+    ar: 'ما زلت أحتاج مساعدة',
+  },
   yourPoint: {
     en: 'Your assembly point',
     fr: 'Votre point de rassemblement',

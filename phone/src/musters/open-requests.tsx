@@ -2,6 +2,7 @@ import { selectOpenRequests, type OwnRequest } from '@safety/client/musters/sele
 import { useRecords, useUser } from '@safety/client/react/record-hooks';
 import { usePendingWrites, useSession } from '@safety/client/react/session-hooks';
 import { markDrill } from '@safety/core/emergencies/wording';
+import { needsOwnAnswer } from '@safety/core/musters/answers';
 import { answerLabels } from '@safety/core/musters/messages';
 import {
   getResponseId,
@@ -79,31 +80,25 @@ function OwnRequestRow({ request, response }: OwnRequest): ReactNode {
 function AnswerAnnunciator({ response }: Pick<OwnRequest, 'response'>): ReactNode {
   const t = useTranslate();
   const isUnsent = usePendingWrites(response?.id).length > 0;
-  if (!response) return <Annunciator label={t(messages.answerNow)} tone="caution" isSolid />;
+  if (!response || needsOwnAnswer(response)) return <Annunciator label={t(messages.answerNow)} tone="caution" isSolid />;
   if (isUnsent) return <UnsentAnnunciator />;
-  return (
-    <Annunciator
-      label={t(answerLabels[response.answer])}
-      tone={response.answer === 'ok' ? 'safe' : 'danger'}
-    />
-  );
+  return <Annunciator label={t(answerLabels[response.answer])} tone={response.answer === 'ok' ? 'safe' : 'danger'} />;
 }
 
 /** Shows the user's open call for help, or else their newest unanswered request. */
 export function OwnRequestNotice(): ReactNode {
   const t = useTranslate();
   const ownRequests = useOpenRequests();
-  const shown =
-    ownRequests.find(({ response }) => response && hasOpenHelpCall(response)) ??
-    ownRequests.find(({ response }) => !response);
+  const helpCall = ownRequests.find(({ response }) => response && hasOpenHelpCall(response));
+  const shown = helpCall ?? ownRequests.find(({ response }) => needsOwnAnswer(response));
   if (!shown) return null;
-  const { request, response } = shown;
-  const title = response ? t(messages.helpRequested) : t(messages.waitingForAnswer, { kind: request.kind });
+  const { request } = shown;
+  const title = helpCall ? t(messages.helpRequested) : t(messages.waitingForAnswer, { kind: request.kind });
   return (
     <Notice
-      tone={response ? 'alarm' : 'caution'}
+      tone={helpCall ? 'alarm' : 'caution'}
       title={markDrill(title, request.drill, t)}
-      message={response && formatAlarmStatus(response.progress, t)}
+      message={helpCall?.response && formatAlarmStatus(helpCall.response.progress, t)}
       route={{ screen: 'RequestResponse', params: { requestId: request.id } }}
     />
   );

@@ -61,13 +61,13 @@ export function RequestSummary({
   );
 }
 
-export function MissingRequestScreen(): ReactNode {
+export function MissingRequestScreen({ requestId }: { requestId: string }): ReactNode {
   const t = useTranslate();
   const session = useSession();
   const action = { label: t(commonMessages.retry), onPress: () => void session.refresh() };
   return (
     <Screen>
-      <RefusedWrites recordType="request" describeWrite={describeMusterWrite} />
+      <RefusedWrites recordType="request" recordId={requestId} describeWrite={describeMusterWrite} />
       <SyncedEmptyState
         icon={ClipboardX}
         title={t(messages.unavailable)}

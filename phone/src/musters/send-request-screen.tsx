@@ -18,12 +18,12 @@ import { v4 as createUuid } from 'uuid';
 import { useDiscardGuard, useStackNavigation } from '../shell/navigation';
 import { useSend } from '../shell/requests';
 import type { ScreenProps } from '../shell/routes';
-import { Button } from '../ui/button';
 import { SwitchRow } from '../ui/choice-rows';
 import { useTranslate } from '../ui/locale';
 import { RowGroup } from '../ui/row';
 import { Screen } from '../ui/screen';
 import { Stack } from '../ui/stack';
+import { SubmitFooter } from '../ui/submit-footer';
 import { Text } from '../ui/text';
 import { TextField } from '../ui/text-field';
 import { AssemblyPointsField } from './assembly-point-fields';
@@ -86,12 +86,13 @@ function RequestForm({ kind, teamId }: { kind: TeamRequest['kind']; teamId: stri
   });
   const markSaved = useDiscardGuard(form.values.message !== form.initialValues.message);
   const errors = form.submitCount > 0 ? form.errors : {};
+  const pointsError = errors.assemblyPointIds?.toString();
   const submitLabel = t(kind === 'muster' ? boardMessages.startMuster : boardMessages.sendCheckIn);
 
   return (
     <Screen
       footer={
-        <Button label={submitLabel} isBusy={form.isSubmitting} onPress={() => void form.submitForm()} />
+        <SubmitFooter label={submitLabel} error={errors.message ?? pointsError} isBusy={form.isSubmitting} onPress={() => void form.submitForm()} />
       }
     >
       <Stack gap="xs">
@@ -109,7 +110,7 @@ function RequestForm({ kind, teamId }: { kind: TeamRequest['kind']; teamId: stri
       {kind === 'muster' && (
         <AssemblyPointsField
           selectedIds={form.values.assemblyPointIds}
-          error={errors.assemblyPointIds?.toString()}
+          error={pointsError}
           onChange={(ids) => void form.setFieldValue('assemblyPointIds', ids)}
         />
       )}

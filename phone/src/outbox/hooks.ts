@@ -36,10 +36,12 @@ export function useDropForbiddenWrites(): void {
   const t = useTranslate();
   const describeWrite = useDescribeWrite();
   const isForeground = useIsForeground();
-  const entry = useOutboxEntries().find(isForbidden);
+  const entry = useOutboxEntries()
+    .filter((candidate) => candidate.state === 'refused')
+    .find(isForbidden);
   useEffect(() => {
     if (!entry || !isForeground) return;
-    showToast(t(messages.forbidden, { label: describeWrite(entry) }), 'danger');
+    showToast(t(entry.problem.userMessage ?? messages.forbidden, { label: describeWrite(entry) }), 'danger');
     outbox.removeEntries(isForbidden).catch(ports.reportError);
   }, [entry, isForeground, outbox, ports, t, describeWrite]);
 }

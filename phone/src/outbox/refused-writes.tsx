@@ -13,16 +13,19 @@ interface RefusedWritesProps {
   recordType: RecordType;
   /** Defaults to every record of the type. */
   recordId?: string;
+  /** Narrows them to the writes whose route starts with this id, such as the answers to one request. */
+  parentId?: string;
   describeWrite: NonNullable<PhoneFeature['describeWrite']>;
 }
 
 /** A refusal silently undoes its write's prediction, so it stays on screen until dismissed. */
-export function RefusedWrites({ recordType, recordId, describeWrite }: RefusedWritesProps): ReactNode {
+export function RefusedWrites({ recordType, recordId, parentId, describeWrite }: RefusedWritesProps): ReactNode {
   const t = useTranslate();
   const context = useFeatureContext();
   const refusedEntries = useOutboxEntries()
     .filter((entry) => entry.state === 'refused')
-    .filter((entry) => entry.recordType === recordType && (!recordId || entry.recordId === recordId));
+    .filter((entry) => entry.recordType === recordType && (!recordId || entry.recordId === recordId))
+    .filter((entry) => !parentId || entry.params.id === parentId);
 
   return refusedEntries.map((entry) => (
     <Banner

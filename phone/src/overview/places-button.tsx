@@ -1,5 +1,3 @@
-import { useUser } from '@safety/client/react/record-hooks';
-import { PLACE_EDITOR_ROLES } from '@safety/core/places/commands';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import type { ReactNode } from 'react';
 import { messages } from '../maps/messages';
@@ -10,8 +8,6 @@ import { useTranslate } from '../ui/locale';
 export function PlacesButton(): ReactNode {
   const t = useTranslate();
   const openRoute = useOpenRoute();
-  const user = useUser();
-  if (!PLACE_EDITOR_ROLES.some((role) => role === user.role)) return null;
   return (
     <Button
       variant="plain"

@@ -1,5 +1,7 @@
+import { pickEditedFields } from '@safety/core/edits';
 import type { Point } from '@safety/core/geography/position';
 import { placeCommands } from '@safety/core/places/commands';
+import { getPointEdit } from '@safety/core/places/point-edit';
 import type { ReactNode } from 'react';
 import { useSend } from '../shell/requests';
 import type { ScreenProps } from '../shell/routes';
@@ -22,9 +24,15 @@ export function AssemblyPointEditor({ route }: ScreenProps<'AssemblyPointEditor'
     id: route.params?.id,
     getInitialValues: (assemblyPoint) => ({ name: assemblyPoint?.name ?? '', point: assemblyPoint ?? null }),
     validate: ({ point }) => (point ? {} : { point: t(messages.locationMissing) }),
-    save: async (id, { name, point }) =>
+    createPlace: async (id, { name, point }) =>
       point !== null &&
       (await send(placeCommands.saveAssemblyPoint, { params: { id }, body: { ...point, name } })),
+    updatePlace: async (original, { name, point }) =>
+      point !== null &&
+      (await send(placeCommands.updateAssemblyPoint, {
+        params: { id: original.id },
+        body: { ...pickEditedFields(original, { name }), ...getPointEdit(original, point) },
+      })),
   });
   return (
     <PlaceEditor form={form}>

@@ -27,6 +27,7 @@ export const placesFeature: PhoneFeature = {
     AssemblyPointEditor: { title: placeTypeNames.assemblyPoint, component: AssemblyPointEditor },
     GeofenceEditor: { title: placeTypeNames.geofence, component: GeofenceEditor },
   },
-  alertIcons: { geofence: Pentagon },
+  alertRoutes: { places: () => ({ screen: 'Places' }) },
+  alertIcons: { geofence: Pentagon, geofence_changed: Pentagon },
   describeWrite: describePlaceWrite,
 };

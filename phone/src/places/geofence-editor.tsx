@@ -2,31 +2,32 @@ import { selectManagedMembers } from '@safety/client/presence/managed-members';
 import { useRecord, useRecords, useUser } from '@safety/client/react/record-hooks';
 import { useSessionState } from '@safety/client/react/session-hooks';
 import type { User } from '@safety/core/accounts/records';
-import type { Ring } from '@safety/core/geography/position';
+import { getListEdit, pickEditedFields } from '@safety/core/edits';
 import { placeCommands } from '@safety/core/places/commands';
+import { alertChoiceNames } from '@safety/core/places/messages';
 import { findPolygonError, polygonErrorMessages } from '@safety/core/places/polygon';
+import { GEOFENCE_ALERT_CHOICES, GEOFENCE_DEFAULTS, type Geofence } from '@safety/core/places/records';
 import { difference, intersection } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
 import { useSend } from '../shell/requests';
 import type { ScreenProps } from '../shell/routes';
+import { Field } from '../ui/field';
 import { useTranslate } from '../ui/locale';
+import { SegmentedControl } from '../ui/segmented-control';
 import { LoadingState } from '../ui/states';
+import { messages } from './messages';
 import { OutlineField } from './outline-field';
 import { PlaceEditor } from './place-editor';
 import { usePlaceForm } from './use-place-form';
 import { WatchedMembersField } from './watched-members-field';
 
-interface GeofenceValues {
-  name: string;
-  polygon: Ring;
-  watchedUserIds: string[];
-}
+type GeofenceValues = Pick<Geofence, 'name' | 'polygon' | 'watchedUserIds' | 'alertOn'>;
 
 const getIds = (users: User[]): string[] => users.map(({ id }) => id);
 
 export function GeofenceEditor({ route }: ScreenProps<'GeofenceEditor'>): ReactNode {
   const hasSynced = useSessionState(({ lastSyncTime }) => lastSyncTime !== null);
-  // A first sync delivers geofences before team members, and saving in between would unwatch them.
+  // A first sync delivers geofences before team members, who would all appear unwatched.
   return hasSynced ? <GeofenceForm geofenceId={route.params?.id} /> : <LoadingState />;
 }
 
@@ -47,12 +48,21 @@ function GeofenceForm({ geofenceId }: { geofenceId: string | undefined }): React
       name: geofence?.name ?? '',
       polygon: geofence?.polygon ?? [],
       watchedUserIds: intersection(savedWatchedIds, getIds(activeMembers)),
+      alertOn: (geofence ?? GEOFENCE_DEFAULTS).alertOn,
     }),
     validate({ polygon }) {
       const error = findPolygonError(polygon);
       return error ? { polygon: t(polygonErrorMessages[error]) } : {};
     },
-    save: (id, body) => send(placeCommands.saveGeofence, { params: { id }, body }),
+    createPlace: (id, body) => send(placeCommands.saveGeofence, { params: { id }, body }),
+    updatePlace: (original, { watchedUserIds, ...fields }, initialValues) =>
+      send(placeCommands.updateGeofence, {
+        params: { id: original.id },
+        body: {
+          ...pickEditedFields(original, fields),
+          watchedUserIds: getListEdit(initialValues.watchedUserIds, watchedUserIds),
+        },
+      }),
   });
   const { values, errors, updateValues } = form;
   return (
@@ -68,6 +78,14 @@ function GeofenceForm({ geofenceId }: { geofenceId: string | undefined }): React
         value={values.watchedUserIds}
         onChange={(watchedUserIds) => updateValues({ watchedUserIds })}
       />
+      <Field label={t(messages.alertOn)} hint={t(messages.alertOnHint)}>
+        <SegmentedControl
+          label={t(messages.alertOn)}
+          options={GEOFENCE_ALERT_CHOICES.map((value) => ({ value, label: t(alertChoiceNames[value]) }))}
+          value={values.alertOn}
+          onChange={(alertOn) => updateValues({ alertOn })}
+        />
+      </Field>
     </PlaceEditor>
   );
 }

@@ -119,6 +119,36 @@ export const messages = defineMessages({
     es: 'No se guardó. Revise los campos marcados.',
     ar: 'لم يتم الحفظ. راجع الحقول المحددة.',
   },
+  deletedMeanwhile: {
+    en: 'Someone has deleted this place',
+    fr: 'Quelqu’un a supprimé ce lieu',
+    es: 'Alguien ha eliminado este lugar',
+    ar: 'حذف أحدهم هذا المكان',
+  },
+  saveAsNew: {
+    en: 'Save as a new place',
+    fr: 'Enregistrer comme nouveau lieu',
+    es: 'Guardar como lugar nuevo',
+    ar: 'حفظ كمكان جديد',
+  },
+  watchesYou: {
+    en: 'Watches you',
+    fr: 'Vous concerne',
+    es: 'Lo supervisa a usted',
+    ar: 'يراقبك',
+  },
+  doesNotWatchYou: {
+    en: 'Does not watch you',
+    fr: 'Ne vous concerne pas',
+    es: 'No lo supervisa a usted',
+    ar: 'لا يراقبك',
+  },
+  noPlacesWorkerHint: {
+    en: 'Your managers add sites, hazards and assembly points.',
+    fr: 'Vos responsables ajoutent les sites, les dangers et les points de rassemblement.',
+    es: 'Sus responsables añaden los sitios, peligros y puntos de encuentro.',
+    ar: 'يضيف مديروك المواقع والأخطار ونقاط التجمّع.',
+  },
   savedOffline: {
     en: 'This change takes effect for others once you are online.',
     fr: 'Cette modification s’appliquera aux autres dès votre retour en ligne.',
@@ -170,9 +200,9 @@ export const deletionMessages = defineMessages({
     ar: 'ستختفي من خريطة الجميع، وتبقى في أي تجمع يستخدمها بالفعل.',
   },
   geofence: {
-    en: 'It stops watching everyone, in every team. Past events are kept.',
-    fr: 'Elle ne suivra plus personne, dans aucune équipe. Les passages déjà signalés sont conservés.',
-    es: 'Dejará de supervisar a todos, en todos los equipos. Los eventos anteriores se conservan.',
-    ar: 'سيتوقف عن مراقبة الجميع في كل الفرق. تبقى الأحداث السابقة محفوظة.',
+    en: 'It stops watching everyone, and their other managers are told. Past events are kept. Only an admin can delete a geofence that watches other teams.',
+    fr: 'Elle ne suit plus personne, et les autres responsables concernés sont prévenus. Les événements passés sont conservés. Seul un administrateur peut supprimer une zone qui suit d’autres équipes.',
+    es: 'Deja de supervisar a todos y se avisa a sus otros responsables. Los eventos pasados se conservan. Solo un administrador puede eliminar una geocerca que supervisa a otros equipos.',
+    ar: 'يتوقف عن مراقبة الجميع ويُبلَّغ مديروهم الآخرون. تبقى الأحداث السابقة. لا يحذف نطاقًا يراقب فرقًا أخرى إلا مسؤول.',
   },
 });

@@ -1,11 +1,12 @@
 import { nameSchema } from '@safety/core/fields';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
+import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { useTranslate } from '../ui/locale';
 import { commonMessages } from '../ui/messages';
 import { Screen } from '../ui/screen';
-import { Text } from '../ui/text';
+import { SubmitFooter } from '../ui/submit-footer';
 import { TextField } from '../ui/text-field';
 import { messages } from './messages';
 import type { PlaceForm } from './use-place-form';
@@ -18,15 +19,15 @@ interface PlaceEditorProps {
 
 export function PlaceEditor({ form, children }: PlaceEditorProps): ReactNode {
   const t = useTranslate();
-  // The field with the error may be scrolled out of view, so the footer says that there is one.
   const footer = (
     <>
-      {Object.keys(form.errors).length > 0 && (
-        <Text variant="smallStrong" color="danger" isCentered>
-          {t(messages.formIncomplete)}
-        </Text>
-      )}
-      <Button label={t(commonMessages.save)} isBusy={form.isSaving} onPress={() => void form.submitForm()} />
+      {form.wasDeleted && <Banner tone="caution" title={t(messages.deletedMeanwhile)} />}
+      <SubmitFooter
+        label={t(form.wasDeleted ? messages.saveAsNew : commonMessages.save)}
+        error={Object.keys(form.errors).length > 0 ? t(messages.formIncomplete) : undefined}
+        isBusy={form.isSaving}
+        onPress={() => void form.submitForm()}
+      />
     </>
   );
   return (

@@ -1,17 +1,18 @@
+import { useUser } from '@safety/client/react/record-hooks';
 import { usePendingWrites } from '@safety/client/react/session-hooks';
+import { useManagedTeams } from '@safety/client/team/hooks';
 import { formatCoordinates } from '@safety/core/formatting';
 import { formatLocality } from '@safety/core/geography/locality';
 import type { Language, Translate } from '@safety/core/i18n';
 import type { PlaceType } from '@safety/core/places/commands';
 import { poiTypeNames } from '@safety/core/places/messages';
-import type { PoiType } from '@safety/core/places/records';
+import type { AssemblyPoint, Geofence, Poi, PoiType } from '@safety/core/places/records';
 import type { RecordOf } from '@safety/core/records';
 import Building2 from 'lucide-react-native/icons/building-2';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { UnsentAnnunciator } from '../outbox/unsent-annunciator';
-import { useStackNavigation } from '../shell/navigation';
 import { isolateLeftToRight } from '../ui/bidi';
 import type { IconComponent } from '../ui/icon';
 import { useLanguage, useTranslate } from '../ui/locale';
@@ -23,28 +24,40 @@ export type Place = RecordOf<PlaceType>;
 
 const POI_ICONS: Record<PoiType, IconComponent> = { site: MapPin, office: Building2, hazard: TriangleAlert };
 
-function summarizePlace(place: Place, t: Translate, language: Language): string {
-  if ('polygon' in place) return t(messages.watchedCount, { count: place.watchedUserIds.length });
+function describeLocation(place: Poi | AssemblyPoint, t: Translate, language: Language): string {
   const location = place.locality
     ? formatLocality(place.locality, language)
     : isolateLeftToRight(formatCoordinates(place));
   return 'type' in place ? `${t(poiTypeNames[place.type])} · ${location}` : location;
 }
 
-export function PlaceRow({ type, place }: { type: PlaceType; place: Place }): ReactNode {
+interface PlaceRowProps {
+  type: PlaceType;
+  place: Place;
+  onPress: () => void;
+}
+
+export function PlaceRow({ type, place, onPress }: PlaceRowProps): ReactNode {
   const t = useTranslate();
   const language = useLanguage();
-  const navigation = useStackNavigation();
+  const user = useUser();
+  const isManager = useManagedTeams().length > 0 || user.role === 'manager';
   const isUnsent = usePendingWrites(place.id).length > 0;
-  const { icon, editor } = PLACE_TYPE_DETAILS[type];
   const poiType = 'type' in place ? place.type : undefined;
+
+  /** Only a manager learns whom else a geofence watches. */
+  function describeWatchedPeople({ watchedUserIds }: Geofence): string {
+    if (isManager) return t(messages.watchedCount, { count: watchedUserIds.length });
+    return t(watchedUserIds.includes(user.id) ? messages.watchesYou : messages.doesNotWatchYou);
+  }
+
   return (
     <Row
-      icon={poiType ? POI_ICONS[poiType] : icon}
+      icon={poiType ? POI_ICONS[poiType] : PLACE_TYPE_DETAILS[type].icon}
       iconColor={poiType === 'hazard' ? 'caution' : 'secondary'}
       title={place.name}
-      subtitle={summarizePlace(place, t, language)}
-      onPress={() => navigation.navigate(editor, { id: place.id })}
+      subtitle={'polygon' in place ? describeWatchedPeople(place) : describeLocation(place, t, language)}
+      onPress={onPress}
     >
       {isUnsent && <UnsentAnnunciator />}
     </Row>

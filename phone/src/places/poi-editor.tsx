@@ -1,6 +1,8 @@
+import { pickEditedFields } from '@safety/core/edits';
 import type { Point } from '@safety/core/geography/position';
 import { MAX_POI_NOTE_LENGTH, placeCommands } from '@safety/core/places/commands';
 import { poiTypeNames } from '@safety/core/places/messages';
+import { getPointEdit } from '@safety/core/places/point-edit';
 import { POI_TYPES, type PoiType } from '@safety/core/places/records';
 import type { ReactNode } from 'react';
 import { useSend } from '../shell/requests';
@@ -32,9 +34,15 @@ export function PoiEditor({ route }: ScreenProps<'PoiEditor'>): ReactNode {
     getInitialValues: (poi) =>
       poi ? { name: poi.name, type: poi.type, note: poi.note, point: poi } : EMPTY_VALUES,
     validate: ({ point }) => (point ? {} : { point: t(messages.locationMissing) }),
-    save: async (id, { point, ...fields }) =>
+    createPlace: async (id, { point, ...fields }) =>
       point !== null &&
       (await send(placeCommands.savePoi, { params: { id }, body: { ...point, ...fields } })),
+    updatePlace: async (original, { point, ...fields }) =>
+      point !== null &&
+      (await send(placeCommands.updatePoi, {
+        params: { id: original.id },
+        body: { ...pickEditedFields(original, fields), ...getPointEdit(original, point) },
+      })),
   });
   const { values, errors, updateValues } = form;
   return (

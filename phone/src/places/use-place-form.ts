@@ -25,7 +25,9 @@ interface PlaceFormOptions<Type extends PlaceType, Values> {
   /** Validates every field except `name`. */
   validate: (values: Values) => FieldErrors<Values>;
   /** Resolves to whether the write was queued. */
-  save: (id: string, values: Values) => Promise<boolean>;
+  createPlace: (id: string, values: Values) => Promise<boolean>;
+  /** Like `createPlace`. It sends only what differs from `original`, the place when the editor opened. */
+  updatePlace: (original: RecordOf<Type>, values: Values, initialValues: Values) => Promise<boolean>;
 }
 
 export interface PlaceForm<Values> {
@@ -33,6 +35,8 @@ export interface PlaceForm<Values> {
   /** Empty until the first attempt to save. */
   errors: FieldErrors<Values>;
   isNew: boolean;
+  /** Someone else deleted the place while the editor was open. Saving then creates a new one. */
+  wasDeleted: boolean;
   isSaving: boolean;
   updateValues: (changes: Partial<Values>) => void;
   submitForm: () => Promise<void>;
@@ -49,17 +53,26 @@ export function usePlaceForm<Type extends PlaceType, Values extends { name: stri
   const isOffline = useIsOffline();
   const [id] = useState(() => options.id ?? createUuid());
   const place = useRecord(options.type, id);
+  const [original] = useState(place);
+  const [initialValues] = useState(() => options.getInitialValues(original));
+  const [isDeleting, setIsDeleting] = useState(false);
+  const wasDeleted = original !== undefined && place === undefined && !isDeleting;
 
   function validateValues(values: Values): FieldErrors<Values> {
     const errors = options.validate(values);
     return nameSchema.safeParse(values.name).success ? errors : { name: t(messages.nameMissing), ...errors };
   }
 
+  function savePlace(values: Values): Promise<boolean> {
+    if (wasDeleted) return options.createPlace(createUuid(), values);
+    return original ? options.updatePlace(original, values, initialValues) : options.createPlace(id, values);
+  }
+
   const formik = useFormik({
-    initialValues: options.getInitialValues(place),
+    initialValues,
     validate: validateValues,
     async onSubmit(values) {
-      if (await options.save(id, values)) closeEditor();
+      if (await savePlace(values)) closeEditor();
     },
   });
   const markSaved = useDiscardGuard(formik.dirty);
@@ -78,6 +91,7 @@ export function usePlaceForm<Type extends PlaceType, Values extends { name: stri
       tone: 'danger',
     });
     const { deleteCommand } = PLACE_TYPE_DETAILS[options.type];
+    setIsDeleting(isConfirmed);
     if (isConfirmed && (await send(deleteCommand, { params: { id }, body: undefined }))) closeEditor();
   }
 
@@ -85,6 +99,7 @@ export function usePlaceForm<Type extends PlaceType, Values extends { name: stri
     values: formik.values,
     errors: formik.submitCount > 0 ? validateValues(formik.values) : {},
     isNew: place === undefined,
+    wasDeleted,
     isSaving: formik.isSubmitting,
     updateValues: (changes) => void formik.setValues((values) => ({ ...values, ...changes }), false),
     submitForm: formik.submitForm,

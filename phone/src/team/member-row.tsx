@@ -10,7 +10,9 @@ import Timer from 'lucide-react-native/icons/timer';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useOpenRoute } from '../shell/navigation';
 import { Annunciator } from '../ui/annunciator';
+import { IconButton } from '../ui/button';
 import { Icon, type IconComponent } from '../ui/icon';
 import { useFormatter, useTranslate } from '../ui/locale';
 import { Row } from '../ui/row';
@@ -18,6 +20,7 @@ import { Inline, Stack } from '../ui/stack';
 import { Text } from '../ui/text';
 import { SPACING } from '../ui/theme';
 import { CallButton, OpenEmergencyButton } from '../people/person-actions';
+import { messages } from './messages';
 
 const DETAIL_ICONS: Record<MemberDetail['kind'], IconComponent> = {
   silence: WifiOff,
@@ -36,11 +39,24 @@ interface MemberRowProps {
 
 export function MemberRow({ status, now, isPresenceLoaded }: MemberRowProps): ReactNode {
   const t = useTranslate();
+  const openRoute = useOpenRoute();
   const { user, concerns, openDuress, openSos, openHelpCall, activeTimer } = status;
   const emergencyId = openDuress?.id ?? (openSos ?? openHelpCall ?? activeTimer)?.progress?.emergencyId;
+  const buttons = (
+    <Stack gap="sm">
+      <CallButton userId={user.id} />
+      <IconButton
+        icon={MapPin}
+        color="accent"
+        variant="outline"
+        label={t(messages.showPosition, { name: user.displayName })}
+        onPress={() => openRoute({ screen: 'Member', params: { userId: user.id } })}
+      />
+    </Stack>
+  );
   return (
     <View role="group" aria-label={user.displayName}>
-      <Row title={user.displayName} trailing={<CallButton userId={user.id} />}>
+      <Row title={user.displayName} trailing={buttons}>
         <Stack gap="sm" style={styles.details}>
           {(concerns.length > 0 || user.offDuty) && (
             <Inline gap="xs">

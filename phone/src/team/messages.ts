@@ -11,6 +11,42 @@ export const messages = defineMessages({
   },
   members: { en: 'Members', fr: 'Membres', es: 'Miembros', ar: 'الأعضاء' },
   otherMembers: { en: 'Everyone else', fr: 'Les autres', es: 'Los demás', ar: 'بقية الأعضاء' },
+  member: {
+    en: 'Team member',
+    fr: 'Membre de l’équipe',
+    es: 'Miembro del equipo',
+    ar: 'عضو الفريق',
+  },
+  showPosition: {
+    en: 'Where is {name}?',
+    fr: 'Où est {name} ?',
+    es: '¿Dónde está {name}?',
+    ar: 'أين {name}؟',
+  },
+  offDutyHint: {
+    en: 'Their phone shares no position while they are off duty.',
+    fr: 'Son téléphone ne partage aucune position hors service.',
+    es: 'Su teléfono no comparte la posición fuera de servicio.',
+    ar: 'لا يشارك هاتفه الموقع خارج الدوام.',
+  },
+  positionUnavailable: {
+    en: 'Positions need a connection.',
+    fr: 'Les positions nécessitent une connexion.',
+    es: 'Las posiciones necesitan conexión.',
+    ar: 'تحتاج المواقع إلى اتصال.',
+  },
+  geofenceEvents: {
+    en: 'Latest geofence events',
+    fr: 'Derniers passages de zone',
+    es: 'Últimos cruces de geocerca',
+    ar: 'آخر أحداث النطاقات الجغرافية',
+  },
+  notYourMember: {
+    en: 'This person is not in your teams',
+    fr: 'Cette personne ne fait pas partie de vos équipes',
+    es: 'Esta persona no está en sus equipos',
+    ar: 'هذا الشخص ليس ضمن فرقك',
+  },
   noTeams: {
     en: 'You do not manage a team yet',
     fr: 'Vous ne gérez encore aucune équipe',

@@ -8,6 +8,7 @@ import { assertRole } from '../engine/auth/viewers';
 import { handleEndpoint, type EndpointHandler } from '../engine/endpoint-handler';
 import type { Engine } from '../engine/engine';
 import { handleCommand } from '../engine/writes/handlers';
+import { savePartName } from './audit-part-names';
 
 const MAX_LISTED_DEVICES = 200;
 
@@ -51,6 +52,15 @@ export const revokeDevice = handleCommand(administrationCommands.revokeDevice, {
   async run(tx, { viewer, params }) {
     assertSelfOrAdmin(viewer, params.id);
     const user = await tx.require('user', params.id);
+    const session = await tx.readSql(({ db }) =>
+      db
+        .selectFrom('sessions')
+        .select('deviceName')
+        .where((where) => where.and({ orgId: tx.orgId, userId: user.id, id: params.deviceId }))
+        .executeTakeFirst(),
+    );
+    if (session?.deviceName)
+      await savePartName(tx, { recordId: user.id, partId: params.deviceId, name: session.deviceName });
     await revokeSessions(tx, user.id, { only: params.deviceId });
   },
 });

@@ -65,7 +65,7 @@ export function createEraseUserEndpoint(engine: Engine): EndpointHandler {
     const audit = { userId: viewer.userId, recordType: 'user', recordId: id } as const;
     const { email } = await engine.readRecord(viewer, 'user', id);
     await engine.writer.runTask(orgId, 'routine', {
-      audit: { ...audit, command: 'users.remove' },
+      audit: { ...audit, command: 'users.requestErasure' },
       run: (tx) => removeUser(engine, tx, viewer, id),
     });
     for (const step of engine.features.flatMap(({ personalData }) => personalData?.erasureSteps ?? []))

@@ -3,6 +3,7 @@ import { HOUR_MS } from '@safety/core/time';
 import { handleEndpoint } from '../engine/endpoint-handler';
 import type { Engine } from '../engine/engine';
 import { NO_DATA_RULES, type Feature } from '../engine/feature';
+import { partNameDataRules, saveWebhookNames } from './audit-part-names';
 import { registerConsoleRoutes } from './console-routes';
 import { createDeleteTeamHandler } from './delete-team';
 import { createListDevicesEndpoint, purgeExpiredSessions, revokeDevice } from './devices';
@@ -13,11 +14,14 @@ import { createChangePasswordEndpoint } from './own-password';
 import { createPasswordLinkEndpoints, purgeExpiredLinks } from './password-links';
 import { createRemoveUserHandler } from './remove-user';
 import { createSetupProgressEndpoint } from './setup-progress';
+import { updateTeam } from './update-team';
 
 export function createAdministrationFeature(engine: Engine): Feature {
   return {
     ...NO_DATA_RULES,
-    commands: [createRemoveUserHandler(engine), revokeDevice, createDeleteTeamHandler(engine)],
+    personalData: partNameDataRules,
+    commands: [createRemoveUserHandler(engine), revokeDevice, updateTeam, createDeleteTeamHandler(engine)],
+    observers: [saveWebhookNames],
     endpoints: [
       handleEndpoint(administrationEndpoints.getUser, ({ viewer, params }) =>
         engine.readRecord(viewer, 'user', params.id),

@@ -3,9 +3,9 @@ import { musterQuerySchema } from '@safety/core/history/endpoints';
 import type { MusterReport } from '@safety/core/history/reports';
 import { getTranslator } from '@safety/core/i18n';
 import { findEffectiveAnswer } from '@safety/core/musters/answers';
-import { answerLabels, boardGroupLabels, requestKindLabels } from '@safety/core/musters/messages';
+import { boardGroupLabels, requestKindLabels } from '@safety/core/musters/messages';
 import type { Answer, TeamRequest } from '@safety/core/musters/records';
-import { getAssemblyPointName } from '@safety/core/musters/wording';
+import { formatAnswerLabel, getAssemblyPointName } from '@safety/core/musters/wording';
 import { partition } from 'es-toolkit';
 import type { z } from 'zod';
 import { listMusters } from '../history/list-musters';
@@ -46,10 +46,11 @@ const COLUMNS: CsvColumn<BoardRow>[] = [
   },
   { header: 'Marked by', getValue: ({ answer }) => answer?.markedByName },
   { header: 'Reason', getValue: ({ answer }) => answer?.reason },
-  { header: 'Late answer', getValue: ({ lateAnswer }) => lateAnswer && t(answerLabels[lateAnswer.answer]) },
+  { header: 'Late answer', getValue: ({ lateAnswer }) => lateAnswer && formatAnswerLabel(lateAnswer, t) },
   { header: 'Late answer given', getTimestamp: ({ lateAnswer }) => lateAnswer?.at },
   { header: 'Request id', getValue: ({ request }) => request.id },
   { header: 'Person id', getValue: ({ userId }) => userId },
+  { header: 'Late reason', getValue: ({ lateAnswer }) => lateAnswer?.reason },
 ];
 
 function listBoardRows({ request, members, visitors }: MusterReport): BoardRow[] {

@@ -6,6 +6,7 @@ import { compact } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Connection } from '../database/connection';
 import type { Condition, VisibleQuery } from '../database/visibility';
+import { includeDeletedTeams } from './deleted-teams';
 import { createPage, matchAll, matchTimeSpan, matchWords } from './query-parts';
 
 /** The rows of each table that a summary counts. */
@@ -22,6 +23,11 @@ interface SummaryRow extends Omit<MusterSummary, 'accountedCount' | 'timeToAccou
   histories: Answer[][] | null;
 }
 
+const TEAM_NAMES = sql`ARRAY(
+  SELECT name FROM teams WHERE org_id = requests.org_id AND id = ANY(requests.team_ids)
+  UNION SELECT name FROM deleted_teams WHERE org_id = requests.org_id AND id = ANY(requests.team_ids)
+  ORDER BY name)`;
+
 function buildMusterFilter(query: MusterQuery): Condition {
   return matchAll([
     matchTimeSpan('requests.createdAt', query),
@@ -32,13 +38,18 @@ function buildMusterFilter(query: MusterQuery): Condition {
   ]);
 }
 
-/** Counts only the people of the teams that `viewer` manages. */
-export function buildManagerScope(connection: Connection, viewer: Viewer): MusterScope {
+/** Counts only the people of the teams that `manager` manages, or managed until they were deleted. */
+export async function loadManagerScope(
+  connection: Connection,
+  manager: Viewer,
+): Promise<MusterScope & { visitors: VisibleQuery<'visitor'> }> {
+  const viewer = await includeDeletedTeams(connection, manager);
   const managedTeamIds = sql<string[]>`${viewer.managedTeamIds}::uuid[]`;
   return {
     requests: connection.selectVisible(viewer, 'request').where('teamIds', '&&', managedTeamIds),
     rosters: connection.selectVisible(viewer, 'roster'),
     responses: connection.selectVisible(viewer, 'response').where('rosterTeamIds', '&&', managedTeamIds),
+    visitors: connection.selectVisible(viewer, 'visitor'),
   };
 }
 
@@ -69,7 +80,7 @@ export async function readMusterSummaries(
     END`;
   const { rows } = await sql<SummaryRow>`
     SELECT id, kind, message, drill, team_ids, created_by_name, created_at, closed_at,
-      ${totalCount} AS total_count, answers.*
+      ${TEAM_NAMES} AS team_names, ${totalCount} AS total_count, answers.*
     FROM (SELECT * FROM ${scope.requests.selectAll()} AS requests ORDER BY created_at DESC, id DESC LIMIT ${limit}) AS requests,
       LATERAL (
         SELECT count(*) FILTER (WHERE is_safe AND is_only_answer) AS safe_count,
@@ -90,7 +101,7 @@ export async function listMusters(
   query: MusterQuery,
   { limit, cursor }: PageRequest,
 ): Promise<ResultPage<MusterSummary>> {
-  const scope = buildManagerScope(connection, viewer);
+  const scope = await loadManagerScope(connection, viewer);
   const requests = scope.requests.where(
     matchAll([
       buildMusterFilter(query),

@@ -5,7 +5,7 @@ import type { Viewer } from '@safety/core/viewer';
 import { sortBy } from 'es-toolkit';
 import type { Connection } from '../database/connection';
 import { createNotFoundProblem } from '../engine/writes/transaction';
-import { buildManagerScope, readMusterSummaries } from './list-musters';
+import { loadManagerScope, readMusterSummaries } from './list-musters';
 
 /** Covers the people of the teams that `viewer` manages, as their live board does. */
 export async function readMusterReport(
@@ -14,7 +14,7 @@ export async function readMusterReport(
   id: string,
 ): Promise<MusterReport> {
   const { db } = connection;
-  const scope = buildManagerScope(connection, viewer);
+  const scope = await loadManagerScope(connection, viewer);
   const requests = scope.requests.where('id', '=', id);
   const [[summary], request] = await Promise.all([
     readMusterSummaries(connection, { ...scope, requests }),
@@ -25,7 +25,7 @@ export async function readMusterReport(
   const [rosters, responses, visitors, alerts] = await Promise.all([
     scope.rosters.select('members').where('requestId', '=', id).execute(),
     scope.responses.selectAll().where('requestId', '=', id).execute(),
-    connection.selectVisible(viewer, 'visitor').selectAll().where('requestId', '=', id).execute(),
+    scope.visitors.selectAll().where('requestId', '=', id).execute(),
     db
       .selectFrom('alerts')
       .select(['recipientId', 'createdAt', 'notifiedAt'])

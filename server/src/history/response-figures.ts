@@ -9,7 +9,7 @@ import type { Viewer } from '@safety/core/viewer';
 import { groupBy, isNotNil, median, partition, sortBy } from 'es-toolkit';
 import type { Connection } from '../database/connection';
 import { readEmergencySummaries } from './list-emergencies';
-import { buildManagerScope, readMusterSummaries, type MusterScope } from './list-musters';
+import { loadManagerScope, readMusterSummaries, type MusterScope } from './list-musters';
 import { matchTimeSpan } from './query-parts';
 
 function summarizeDurations(durationsMs: (number | null)[]): DurationStatistics {
@@ -63,8 +63,8 @@ export async function readEmergencyFigures(
   );
 }
 
-function buildMusterScope(connection: Connection, viewer: Viewer): MusterScope {
-  if (viewer.role !== 'admin') return buildManagerScope(connection, viewer);
+async function loadMusterScope(connection: Connection, viewer: Viewer): Promise<MusterScope> {
+  if (viewer.role !== 'admin') return loadManagerScope(connection, viewer);
   const { db } = connection;
   return {
     requests: db.selectFrom('requests').where('orgId', '=', viewer.orgId),
@@ -79,7 +79,7 @@ export async function readMusterFigures(
   viewer: Viewer,
   span: TimeSpan,
 ): Promise<ResponseFigures<DurationStatistics>> {
-  const scope = buildMusterScope(connection, viewer);
+  const scope = await loadMusterScope(connection, viewer);
   const requests = scope.requests.where('kind', '=', 'muster').where(matchTimeSpan('createdAt', span));
   const interval = chooseInterval(span);
   return buildFigures(

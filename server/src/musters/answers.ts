@@ -1,6 +1,7 @@
 import { addAnswer, wouldHideHelpCall, type AnswerInput } from '@safety/core/musters/answers';
 import { musterCommands } from '@safety/core/musters/commands';
 import { hasOpenHelpCall } from '@safety/core/musters/records';
+import { musterRefusals } from '@safety/core/musters/refusals';
 import { Problem } from '@safety/core/problem';
 import { managesAnyTeam, type Viewer } from '@safety/core/viewer';
 import { saveFrozenCopy } from '../emergencies/coerced-actions';
@@ -15,9 +16,9 @@ import {
   type CommandInput,
 } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
+import { assertAssemblyPointIsListed } from './assembly-points';
 import { endHelpCall, openHelpCall } from './help-calls';
 import { getRosterTeamIds, loadMemberships } from './rosters';
-import { assertAssemblyPointIsListed } from './update-request';
 
 /** Beyond this, a response accepts only the answers that open or end a call for help. */
 export const MAX_HISTORY_LENGTH = 50;
@@ -46,9 +47,9 @@ function preloadAnswers(
 
 function assertCanAnswer(viewer: Viewer, userId: string, rosterTeamIds: string[]): void {
   if (userId === viewer.userId) {
-    if (rosterTeamIds.length === 0) throw new Problem('forbidden', 'This request was not sent to you.');
+    if (rosterTeamIds.length === 0) throw new Problem('forbidden', musterRefusals.notAsked);
   } else if (!managesAnyTeam(viewer, rosterTeamIds)) {
-    throw new Problem('forbidden', 'You can answer only for people on the roster of a team that you manage.');
+    throw new Problem('forbidden', musterRefusals.notOnRoster);
   }
 }
 
@@ -80,17 +81,17 @@ async function recordAnswer(
   const submission = { responseId, request, subject, rosterTeamIds, author, input, issuedAt };
   const { answer, opensHelpCall, response } = addAnswer(current, submission);
   if (wouldHideHelpCall(answer, response))
-    throw new Problem('conflict', `${subject.displayName} asked for help. Give a reason to mark them safe.`);
+    throw new Problem('conflict', musterRefusals.reasonRequired);
 
   const endsHelpCall = response.answer === 'ok' && hasOpenHelpCall(response);
   if (response.history.length > MAX_HISTORY_LENGTH && !opensHelpCall && !endsHelpCall)
-    throw new Problem('conflict', `A request takes ${MAX_HISTORY_LENGTH} answers from one person at most.`);
+    throw new Problem('conflict', musterRefusals.tooManyAnswers);
   if (endsHelpCall && pinEntry.pin === undefined) await requirePin(tx, viewer, pinEntry, pinOccasion);
 
   if (endsHelpCall && !isOwn && (await isFrozen(tx, viewer.userId)))
     await saveFrozenCopy(tx, viewer.userId, 'response', response);
   else tx.upsert('response', response);
-  if (opensHelpCall) await openHelpCall(tx, request, response);
+  if (opensHelpCall) await openHelpCall(tx, request, userId, response.at);
   if (endsHelpCall) await endHelpCall(tx, request, response, { by: author, at: issuedAt });
 }
 

@@ -11,6 +11,7 @@ import {
   downloadOwnRecords,
   ERASED_TEXT,
 } from '../engine/personal-data';
+import { closeRequest } from './update-request';
 
 function eraseReason<Value extends Answer>(answer: Value): Value {
   return { ...answer, reason: answer.reason && ERASED_TEXT };
@@ -36,6 +37,8 @@ export const musterDataRules: DataRules = {
         },
       }),
     ],
+    eraseRows: ({ db }, orgId, userId) =>
+      db.deleteFrom('teamDepartures').where('orgId', '=', orgId).where('userId', '=', userId).execute(),
     downloads: { responses: downloadOwnRecords('response') },
   },
   userRemoval: null,
@@ -51,6 +54,20 @@ export const musterDataRules: DataRules = {
       );
       if (openMusters.length > 0)
         throw new Problem('conflict', `${team.name} has a muster running. A manager must close it first.`);
+    },
+    async apply(tx, { orgId, id, name, managerIds }) {
+      // Nobody could close these afterwards.
+      const openRequests = await tx.find('request', (query) =>
+        query.where('closedAt', 'is', null).where(sql<boolean>`team_ids = ${[id]}::uuid[]`),
+      );
+      for (const request of openRequests) await closeRequest(tx, request, tx.timestamp);
+      await tx.writeSql(({ db }) =>
+        db
+          .insertInto('deletedTeams')
+          .values({ orgId, id, name, managerIds })
+          .onConflict((conflict) => conflict.columns(['orgId', 'id']).doUpdateSet({ name, managerIds }))
+          .execute(),
+      );
     },
   },
 };

@@ -1,11 +1,14 @@
 import { followOwner } from '../accounts/personal-records';
 import type { FeatureFactory } from '../engine/feature';
 import { answerRequest, createAnswerWithPinHandler } from './answers';
+import { followAssemblyPoints } from './assembly-points';
 import { musterDataRules } from './data-rules';
 import { addressFormerMembers, followRenames } from './follow-users';
 import { helpCallObservers } from './help-calls';
-import { sendIncidentCheckIn, sendRequest } from './send-requests';
+import { findIncidentIdsWithCheckIn, sendIncidentCheckIn, sendRequest } from './send-requests';
+import { recordTeamDepartures } from './team-members';
 import { createAnswerTextCommand, requestComposer } from './texts';
+import { undoMark } from './undo-mark';
 import { updateRequest } from './update-request';
 import { addVisitor, removeVisitor } from './visitors';
 import { announceMusters, musterWebhookComposer } from './webhooks';
@@ -15,6 +18,7 @@ export const createMustersFeature: FeatureFactory = (engine) => ({
   messageComposers: [requestComposer],
   webhookComposers: [musterWebhookComposer],
   textCommands: [createAnswerTextCommand(engine)],
+  findLinkedIds: findIncidentIdsWithCheckIn,
   commands: [
     sendRequest,
     sendIncidentCheckIn,
@@ -23,12 +27,15 @@ export const createMustersFeature: FeatureFactory = (engine) => ({
     removeVisitor,
     answerRequest,
     createAnswerWithPinHandler(engine),
+    undoMark,
   ],
   observers: [
     ...helpCallObservers,
     followOwner('response'),
     followRenames,
     addressFormerMembers,
+    recordTeamDepartures,
+    followAssemblyPoints,
     announceMusters,
   ],
 });

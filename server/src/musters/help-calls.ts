@@ -7,14 +7,15 @@ import type { Transaction } from '../engine/writes/transaction';
 export async function openHelpCall(
   tx: Transaction,
   request: TeamRequest,
-  response: TeamResponse,
+  subjectId: string,
+  openedAt: string,
 ): Promise<void> {
   await openCauses(tx, [
     {
       kind: 'help',
       refId: request.id,
-      subjectId: response.userId,
-      openedAt: response.at,
+      subjectId,
+      openedAt,
       requesterId: request.createdBy,
       task: request.message,
       drill: request.drill,

@@ -4,20 +4,19 @@ import { createRequest, type NewRequest } from '@safety/core/musters/requests';
 import { Problem } from '@safety/core/problem';
 import { managesAnyTeam, type Viewer } from '@safety/core/viewer';
 import { compact, uniq } from 'es-toolkit';
+import { sql } from 'kysely';
 import { raiseAlert } from '../alerts/raise-alert';
 import { prepareStatement } from '../database/connection';
 import { handleCommand } from '../engine/writes/handlers';
-import type { Transaction } from '../engine/writes/transaction';
+import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
+import { requireMusterPoints } from './assembly-points';
 import { createRoster } from './rosters';
+import { listFormerMembers, listTeamMembers } from './team-members';
 
 interface TeamMembers {
   teamId: string;
   members: Person[];
 }
-
-const LIST_TEAM_MEMBERS = prepareStatement<Person>(`
-  SELECT id AS "userId", display_name AS name FROM users
-  WHERE org_id = $1 AND active AND id = ANY (ARRAY(SELECT user_id FROM team_members WHERE org_id = $1 AND team_id = $2))`);
 
 const GROUP_USERS_BY_TEAM = prepareStatement<TeamMembers>(`
   SELECT team_id AS "teamId", json_agg(json_build_object('userId', id, 'name', display_name)) AS members
@@ -46,7 +45,7 @@ async function openRequest(
   const details = { subject: request.message, requestKind: request.kind, drill: request.drill };
   const recipientIds = uniq(teams.flatMap(({ members }) => members.map(({ userId }) => userId)));
   await tx.stageEach(recipientIds, (recipientId) =>
-    raiseAlert(tx, { recipientId, kind: 'request', refId: request.id, details }),
+    raiseAlert(tx, { recipientId, kind: 'request', refId: request.id, details, occurredAt: request.createdAt }),
   );
 }
 
@@ -56,25 +55,26 @@ export const sendRequest = handleCommand(musterCommands.sendRequest, {
     if (!managesAnyTeam(viewer, [teamId])) throw new Problem('forbidden', 'You do not manage this team.');
     if (await isRepeatedRequest(tx, viewer, id)) return;
 
-    const [storedPoints, members] = await Promise.all([
-      tx.getMany('assemblyPoint', assemblyPointIds),
-      tx.readSql((connection) => connection.execute(LIST_TEAM_MEMBERS, [tx.orgId, teamId])),
+    const assemblyPoints = await requireMusterPoints(tx, assemblyPointIds, body.unsentAssemblyPoints);
+    // Whoever left the team while this was queued is on the sender's board, and may have been marked there.
+    const [members, formerMembers] = await Promise.all([
+      listTeamMembers(tx, teamId),
+      listFormerMembers(tx, teamId, createdAt),
     ]);
-    const knownPoints = [...storedPoints, ...body.unsentAssemblyPoints];
-    const assemblyPoints = compact(
-      assemblyPointIds.map((pointId) => knownPoints.find((point) => point.id === pointId)),
-    );
-    if (assemblyPoints.length < assemblyPointIds.length)
-      throw new Problem('invalid', 'assemblyPointIds: One of these assembly points does not exist.');
-    await openRequest(tx, viewer, { ...body, id, assemblyPoints, createdAt }, [{ teamId, members }]);
+    const formerMemberIds = formerMembers.map(({ userId }) => userId);
+    await openRequest(tx, viewer, { ...body, id, assemblyPoints, formerMemberIds, createdAt }, [
+      { teamId, members: [...members, ...formerMembers] },
+    ]);
   },
 });
 
 export const sendIncidentCheckIn = handleCommand(musterCommands.sendIncidentCheckIn, {
   async run(tx, { viewer, params, body: { message, userIds }, issuedAt: createdAt }) {
-    const { requestId: id, id: incidentId } = params;
+    const { requestId: id } = params;
     if (await isRepeatedRequest(tx, viewer, id)) return;
-    await tx.requireVisible(viewer, 'incident', incidentId);
+    // The people are asked even if the incident was removed while this was queued.
+    const wasRemoved = createdAt < tx.timestamp && !(await tx.get('incident', params.id));
+    const incidentId = wasRemoved ? null : (await tx.requireVisible(viewer, 'incident', params.id)).id;
     // Someone who left the sender's teams while this was queued is skipped, so that the others are asked.
     const teams = await tx.readSql((connection) =>
       connection.execute(GROUP_USERS_BY_TEAM, [tx.orgId, userIds, viewer.managedTeamIds]),
@@ -84,3 +84,8 @@ export const sendIncidentCheckIn = handleCommand(musterCommands.sendIncidentChec
     await openRequest(tx, viewer, { id, kind: 'checkin', message, incidentId, createdAt }, teams);
   },
 });
+
+export async function findIncidentIdsWithCheckIn(tx: ReadTransaction, incidentIds: string[]): Promise<string[]> {
+  const requests = await tx.find('request', (query) => query.where(sql<boolean>`incident_id = ANY(${incidentIds})`));
+  return compact(requests.map(({ incidentId }) => incidentId));
+}

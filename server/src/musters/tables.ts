@@ -1,7 +1,10 @@
+import type { MusterPoint } from '@safety/core/musters/records';
+
 declare module '../database/tables' {
   interface Tables {
     rosterMemberships: { orgId: string; userId: string; requestId: string; teamId: string };
+    deletedAssemblyPoints: MusterPoint & { orgId: string };
+    deletedTeams: { orgId: string; id: string; name: string; managerIds: string[] };
+    teamDepartures: { orgId: string; teamId: string; userId: string; leftAt: string };
   }
 }
-
-export {};

@@ -1,8 +1,10 @@
 import { musterCommands } from '@safety/core/musters/commands';
-import { createVisitor } from '@safety/core/musters/requests';
+import { musterRefusals } from '@safety/core/musters/refusals';
+import { createVisitor, wasOpenAt } from '@safety/core/musters/requests';
 import { Problem } from '@safety/core/problem';
 import { handleCommand } from '../engine/writes/handlers';
-import { assertAssemblyPointIsListed, requireControlledRequest } from './update-request';
+import { assertAssemblyPointIsListed } from './assembly-points';
+import { requireControlledRequest } from './update-request';
 
 export const addVisitor = handleCommand(musterCommands.addVisitor, {
   async run(tx, { viewer, params, body, issuedAt }) {
@@ -16,12 +18,11 @@ export const addVisitor = handleCommand(musterCommands.addVisitor, {
 });
 
 export const removeVisitor = handleCommand(musterCommands.removeVisitor, {
-  async run(tx, { viewer, params }) {
+  async run(tx, { viewer, params, issuedAt }) {
     const request = await requireControlledRequest(tx, viewer, params.id);
     const visitor = await tx.get('visitor', params.visitorId);
     if (visitor?.requestId !== request.id) return;
-    if (request.closedAt)
-      throw new Problem('conflict', 'This request is closed, so its board cannot change.');
+    if (!wasOpenAt(request, issuedAt)) throw new Problem('conflict', musterRefusals.boardFrozen);
     tx.remove('visitor', visitor);
   },
 });

@@ -2,7 +2,7 @@ import { without } from 'es-toolkit';
 import { sql } from 'kysely';
 import { matchPersonalRows } from '../database/visibility';
 import type { DataRules } from '../engine/feature';
-import { buildOwnerCondition, defineErasureStep, downloadOwnRecords } from '../engine/personal-data';
+import { buildOwnerCondition, defineErasureStep, downloadOwnRecords, ERASED_NAME } from '../engine/personal-data';
 
 export const placeDataRules: DataRules = {
   visibility: { geofenceEvent: matchPersonalRows },
@@ -18,6 +18,14 @@ export const placeDataRules: DataRules = {
           );
           for (const alert of alerts) tx.remove('alert', alert);
           for (const event of events) tx.remove('geofenceEvent', event);
+        },
+      }),
+      defineErasureStep({
+        type: 'alert',
+        buildCondition: (userId) => sql`kind = 'geofence_changed' AND details ->> 'editorId' = ${userId}`,
+        erase(tx, alerts) {
+          for (const alert of alerts)
+            tx.update('alert', { ...alert, details: { ...alert.details, editorName: ERASED_NAME } });
         },
       }),
     ],

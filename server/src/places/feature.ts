@@ -7,7 +7,8 @@ import { handleCommand, type CommandHandler } from '../engine/writes/handlers';
 import { findLocality } from '../geography/geography';
 import { placeDataRules } from './data-rules';
 import { reportGeofenceEvent } from './geofence-events';
-import { saveGeofence } from './geofences';
+import { deleteGeofence, saveGeofence, updateGeofence } from './geofences';
+import { requirePlace } from './require-place';
 
 const savePoi = handleCommand(placeCommands.savePoi, {
   run(tx, { params, body }) {
@@ -18,6 +19,20 @@ const savePoi = handleCommand(placeCommands.savePoi, {
 const saveAssemblyPoint = handleCommand(placeCommands.saveAssemblyPoint, {
   run(tx, { params, body }) {
     tx.upsert('assemblyPoint', { ...body, id: params.id, orgId: tx.orgId, locality: findLocality(body) });
+  },
+});
+
+const updatePoi = handleCommand(placeCommands.updatePoi, {
+  async run(tx, { params, body }) {
+    const poi = { ...(await requirePlace(tx, 'poi', params.id)), ...body };
+    tx.update('poi', { ...poi, locality: findLocality(poi) });
+  },
+});
+
+const updateAssemblyPoint = handleCommand(placeCommands.updateAssemblyPoint, {
+  async run(tx, { params, body }) {
+    const point = { ...(await requirePlace(tx, 'assemblyPoint', params.id)), ...body };
+    tx.update('assemblyPoint', { ...point, locality: findLocality(point) });
   },
 });
 
@@ -37,10 +52,13 @@ export const createPlacesFeature: FeatureFactory = () => ({
     savePoi,
     saveAssemblyPoint,
     saveGeofence,
+    updatePoi,
+    updateAssemblyPoint,
+    updateGeofence,
     reportGeofenceEvent,
     handleDeletion(placeCommands.deletePoi),
     handleDeletion(placeCommands.deleteAssemblyPoint),
-    handleDeletion(placeCommands.deleteGeofence),
+    deleteGeofence,
   ],
   observers: [followOwner('geofenceEvent')],
 });

@@ -1,17 +1,9 @@
-import type { User } from '@safety/core/accounts/records';
 import { placeCommands } from '@safety/core/places/commands';
 import { Problem } from '@safety/core/problem';
-import { uniq } from 'es-toolkit';
 import { raiseAlert } from '../alerts/raise-alert';
 import { handleCommand } from '../engine/writes/handlers';
-import { createNotFoundProblem, type Transaction } from '../engine/writes/transaction';
-
-async function loadActiveManagers(tx: Transaction, memberIds: string[]): Promise<User[]> {
-  const members = await tx.getMany('user', memberIds);
-  const teams = await tx.getMany('team', uniq(members.flatMap(({ teamIds }) => teamIds)));
-  const managers = await tx.getMany('user', uniq(teams.flatMap(({ managerIds }) => managerIds)));
-  return managers.filter(({ active }) => active);
-}
+import { createNotFoundProblem } from '../engine/writes/transaction';
+import { loadActiveManagers } from './managers';
 
 export const reportGeofenceEvent = handleCommand(placeCommands.reportGeofenceEvent, {
   preload(tx, inputs) {
@@ -44,10 +36,11 @@ export const reportGeofenceEvent = handleCommand(placeCommands.reportGeofenceEve
       kind: body.kind,
       at: issuedAt,
     });
+    if (geofence.alertOn !== 'both' && geofence.alertOn !== event.kind) return;
     const details = { personName: event.userName, subject: geofence.name, geofenceEventKind: event.kind };
     for (const manager of await loadActiveManagers(tx, [viewer.userId])) {
       if (manager.id !== viewer.userId)
-        raiseAlert(tx, { recipientId: manager.id, kind: 'geofence', refId: event.id, details });
+        raiseAlert(tx, { recipientId: manager.id, kind: 'geofence', refId: event.id, details, occurredAt: event.at });
     }
   },
 });

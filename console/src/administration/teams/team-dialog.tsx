@@ -3,9 +3,13 @@ import { useRecords } from '@safety/client/react/record-hooks';
 import { useSession } from '@safety/client/react/session-hooks';
 import { accountCommands, teamInputSchema } from '@safety/core/accounts/commands';
 import { TEAM_MANAGER_ROLES, TEAM_RESPONDER_ROLES, type User } from '@safety/core/accounts/records';
+import { administrationCommands } from '@safety/core/administration/commands';
+import { getListEdit, pickEditedFields } from '@safety/core/edits';
+import { toSearchKey } from '@safety/core/names';
 import type { Role } from '@safety/core/viewer';
 import { useState, type ReactNode } from 'react';
 import { FormDialog } from '../../ui/form';
+import { Notice } from '../../ui/notice';
 import { getPickerProps } from '../../ui/picker-props';
 import type { EditorProps } from '../../ui/use-editor';
 import { convertBlankToNull, useSchemaForm } from '../../ui/use-schema-form';
@@ -33,11 +37,22 @@ export function TeamDialog({ id, onClose }: EditorProps): ReactNode {
       emergencyNumber: team?.emergencyNumber ?? '',
     },
     toInput: (values) => ({ ...values, emergencyNumber: convertBlankToNull(values.emergencyNumber) }),
-    submit: (body) => session.executeCommand(accountCommands.saveTeam, { params: { id }, body }),
+    submit(input) {
+      if (!team) return session.executeCommand(accountCommands.saveTeam, { params: { id }, body: input });
+      const body = {
+        ...pickEditedFields(team, input),
+        managerIds: getListEdit(team.managerIds, input.managerIds),
+        responderIds: getListEdit(team.responderIds, input.responderIds),
+      };
+      return session.executeCommand(administrationCommands.updateTeam, { params: { id }, body });
+    },
     successMessage: 'Team saved.',
     onSuccess: onClose,
   });
-  const { getInputProps } = form.fields;
+  const { getInputProps, values } = form.fields;
+  const namesake = useRecords('team').find(
+    (other) => other.id !== id && toSearchKey(other.name) === toSearchKey(values.name),
+  );
 
   return (
     <FormDialog
@@ -47,6 +62,11 @@ export function TeamDialog({ id, onClose }: EditorProps): ReactNode {
       onClose={onClose}
     >
       <TextInput label="Name" autoComplete="off" data-autofocus {...getInputProps('name')} />
+      {namesake && (
+        <Notice tone="caution">
+          There is already a team called {namesake.name}. Managers and imports cannot tell the two apart.
+        </Notice>
+      )}
       <MultiSelect
         label="Managers"
         description="They see members’ positions and hear first of a missed timer. Managers or admins."

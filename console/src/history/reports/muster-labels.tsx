@@ -1,10 +1,9 @@
-import { useRecords } from '@safety/client/react/record-hooks';
 import { markDrill } from '@safety/core/emergencies/wording';
 import type { MusterSummary } from '@safety/core/history/reports';
-import { requestKindLabels } from '@safety/core/musters/messages';
+import { boardMessages, requestKindLabels } from '@safety/core/musters/messages';
 import type { ReactNode } from 'react';
 import { Annunciator } from '../../ui/annunciator';
-import { formatter, summarizeNames, t } from '../../ui/format';
+import { formatter, t } from '../../ui/format';
 
 export function formatMusterKind({ kind, drill }: MusterSummary): string {
   return markDrill(t(requestKindLabels[kind]), drill, t);
@@ -14,17 +13,13 @@ export function formatAccountedCount({ accountedCount, totalCount }: MusterSumma
   return `${formatter.formatNumber(accountedCount)} of ${formatter.formatNumber(totalCount)}`;
 }
 
-export function TeamNames({ teamIds }: { teamIds: string[] }): ReactNode {
-  const teams = useRecords('team').filter(({ id }) => teamIds.includes(id));
-  return summarizeNames(teams.map(({ name }) => name));
-}
-
 export function MusterAnnunciator({
   summary: { closedAt, accountedCount, totalCount },
 }: {
   summary: MusterSummary;
 }): ReactNode {
   if (!closedAt) return <Annunciator tone="accent" label="Still open" />;
+  if (totalCount === 0) return <Annunciator tone="neutral" label={t(boardMessages.nobodyAsked)} />;
   if (accountedCount === totalCount) return <Annunciator tone="safe" label="All safe" />;
   return (
     <Annunciator

@@ -9,9 +9,9 @@ import { TypedText } from '../../lists/cells';
 import { FactList } from '../../lists/fact-list';
 import { formatExactDateTime, formatExactDuration } from '../../lists/format';
 import { QueryPage } from '../../lists/query-page';
-import { formatter } from '../../ui/format';
+import { formatter, summarizeNames } from '../../ui/format';
 import { Panel } from '../../ui/panel';
-import { formatAccountedCount, formatMusterKind, MusterAnnunciator, TeamNames } from './muster-labels';
+import { formatAccountedCount, formatMusterKind, MusterAnnunciator } from './muster-labels';
 import { AssemblyPointsPanel, MembersPanel, VisitorsPanel } from './muster-panels';
 import { ReportPage } from './report-page';
 
@@ -23,7 +23,7 @@ function MusterReportView({ report }: { report: MusterReport & { readAt: string 
   const facts = {
     Sent: formatExactDateTime(createdAt),
     'Sent by': request.createdByName,
-    Team: <TeamNames teamIds={request.teamIds} />,
+    Team: summarizeNames(summary.teamNames),
     Closed: closedAt && formatExactDateTime(closedAt),
     'Accounted for': formatAccountedCount(summary),
     'Time to account for all': formatExactDuration(summary.timeToAccountMs),

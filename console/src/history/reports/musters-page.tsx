@@ -13,11 +13,12 @@ import { useFilters } from '../../lists/filters/use-filters';
 import { formatExactDuration } from '../../lists/format';
 import { PagedTable } from '../../lists/paging/paged-table';
 import { usePagedEndpoint } from '../../lists/paging/use-paged-endpoint';
+import { summarizeNames } from '../../ui/format';
 import { listOptions } from '../../ui/picker-props';
 import { EmptyState } from '../../ui/states';
 import type { Column } from '../../ui/table/row-table';
 import { ReportsLayout } from '../reports-layout';
-import { formatAccountedCount, formatMusterKind, MusterAnnunciator, TeamNames } from './muster-labels';
+import { formatAccountedCount, formatMusterKind, MusterAnnunciator } from './muster-labels';
 
 const COLUMNS: Column<MusterSummary>[] = [
   { header: 'Sent', width: 130, renderCell: ({ createdAt }) => <TimeCell at={createdAt} /> },
@@ -32,7 +33,7 @@ const COLUMNS: Column<MusterSummary>[] = [
       />
     ),
   },
-  { header: 'Team', renderCell: ({ teamIds }) => <TeamNames teamIds={teamIds} /> },
+  { header: 'Team', renderCell: ({ teamNames }) => summarizeNames(teamNames) },
   {
     header: 'Accounted for',
     renderCell: (summary) => (

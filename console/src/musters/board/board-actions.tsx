@@ -5,7 +5,7 @@ import { listMissingMembers } from '@safety/core/musters/board';
 import { musterCommands } from '@safety/core/musters/commands';
 import { boardMessages } from '@safety/core/musters/messages';
 import { canRemind } from '@safety/core/musters/requests';
-import { formatMemberNames } from '@safety/core/musters/wording';
+import { formatBoardStatus, formatMemberNames } from '@safety/core/musters/wording';
 import { useMutation } from '@tanstack/react-query';
 import { BellRing } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -37,7 +37,7 @@ export function BoardActions({ request, board }: BoardProps): ReactNode {
         <>
           <Text span display="block" fw={700} mb="xs">
             {isComplete
-              ? t(boardMessages.missingCount, { count: 0 })
+              ? formatBoardStatus(board, t)
               : formatMemberNames(missingMembers, t, formatter)}
           </Text>
           {t(boardMessages.closeConsequence)}

@@ -1,6 +1,6 @@
 import { useServerTime } from '@safety/client/react/use-server-time';
 import { formatCountdown } from '@safety/core/formatting';
-import { GROUP_TONES } from '@safety/core/musters/board';
+import { getBoardTone, GROUP_TONES } from '@safety/core/musters/board';
 import { boardGroupLabels, boardMessages } from '@safety/core/musters/messages';
 import type { TeamRequest } from '@safety/core/musters/records';
 import { formatHeadcount } from '@safety/core/musters/wording';
@@ -8,7 +8,7 @@ import { SECOND_MS } from '@safety/core/time';
 import type { ReactNode } from 'react';
 import { t } from '../../ui/format';
 import { Readout } from '../../ui/readout';
-import { BoardProgress, getBoardTone } from '../request-labels';
+import { BoardProgress } from '../request-labels';
 import classes from './board-page.module.css';
 import type { BoardProps } from './board-props';
 

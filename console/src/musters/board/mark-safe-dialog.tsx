@@ -34,8 +34,9 @@ export function MarkSafeDialog({
   const session = useSession();
   const response = useRecord('response', getResponseId(request.id, userId));
   const seenHelpAt = response?.answer === 'help' ? response.at : undefined;
+  const isOwnAnswer = userId === session.getUser().id;
   const form = useSchemaForm({
-    schema: markSchema,
+    schema: isOwnAnswer ? musterCommands.answerWithPin.body : markSchema,
     initialValues: { reason: '', assemblyPointId: '', pin: '' },
     toInput: ({ reason, assemblyPointId, pin }) => ({
       pin: pin || undefined,
@@ -58,7 +59,7 @@ export function MarkSafeDialog({
       onClose={onClose}
     >
       <Text>The record will show that you marked them safe.</Text>
-      {seenHelpAt && (
+      {seenHelpAt && !isOwnAnswer && (
         <TextInput
           label={t(boardMessages.reason)}
           description={t(boardMessages.reasonRequired, { name })}
@@ -69,7 +70,7 @@ export function MarkSafeDialog({
         />
       )}
       <PointSelect request={request} data-autofocus {...getInputProps('assemblyPointId')} />
-      {(seenHelpAt !== undefined || userId === session.getUser().id) && (
+      {(seenHelpAt !== undefined || isOwnAnswer) && (
         <OwnPinInput {...getInputProps('pin')} />
       )}
     </FormDialog>

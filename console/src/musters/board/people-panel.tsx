@@ -9,6 +9,7 @@ import {
   type BoardEntry,
   type BoardMember,
 } from '@safety/core/musters/board';
+import { canUndoMark } from '@safety/core/musters/marks';
 import { boardGroupLabels, boardMessages } from '@safety/core/musters/messages';
 import type { Answer, TeamRequest, TeamResponse } from '@safety/core/musters/records';
 import { formatAnswer, formatHelpProgress } from '@safety/core/musters/wording';
@@ -26,6 +27,7 @@ import type { Column } from '../../ui/table/row-table';
 import { useSearchParam } from '../../ui/use-search-param';
 import type { BoardProps } from './board-props';
 import { MarkSafeDialog } from './mark-safe-dialog';
+import { UndoMarkButton } from './undo-mark-button';
 
 const GROUP_OPTIONS = [
   { value: '', label: 'Everyone' },
@@ -88,7 +90,7 @@ function createColumns(
     {
       header: 'Status',
       width: 160,
-      renderCell: ({ answer }) => <AnswerAnnunciator answer={answer} />,
+      renderCell: ({ answer, hasOpenAlarm }) => hasOpenAlarm ? <Annunciator tone="danger" label={t(boardMessages.openAlarm)} isSolid /> : <AnswerAnnunciator answer={answer} />,
     },
     {
       header: 'Actions',
@@ -96,6 +98,7 @@ function createColumns(
       renderCell: ({ member, response }) => (
         <Group gap="xs" wrap="nowrap" justify="flex-end">
           <CallIconButton userId={member.userId} />
+          {response && canUndoMark(request, response) && <UndoMarkButton response={response} name={member.name} />}
           {response?.answer !== 'ok' && (
             <Button
               variant="default"
@@ -143,7 +146,7 @@ export function PeoplePanel({ request, board }: BoardProps): ReactNode {
         filters={groupSelect}
         isLoading={!hasSynced}
         emptyState={
-          <EmptyState icon={Users} title={groupFilter ? 'Nobody has this status' : 'Nobody was asked'} />
+          <EmptyState icon={Users} title={groupFilter ? 'Nobody has this status' : t(boardMessages.nobodyAsked)} />
         }
       />
       {selectedMember && (

@@ -10,7 +10,7 @@ import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
 import { UnsentAnnunciator } from '../../outbox/unsent-annunciator';
 import { useSend } from '../../shell/requests';
-import { TONE_ICONS } from '../../ui/annunciator';
+import { Annunciator, TONE_ICONS } from '../../ui/annunciator';
 import { IconButton } from '../../ui/button';
 import { requestConfirmation } from '../../ui/confirmation';
 import { useFormatter, useTranslate } from '../../ui/locale';
@@ -29,12 +29,13 @@ export const EntryRow = memo(function EntryRow({
   member,
   response,
   answer,
+  hasOpenAlarm,
   onSelect,
 }: EntryRowProps): ReactNode {
   const t = useTranslate();
   const { formatTime } = useFormatter();
   const isUnsent = usePendingWrites(response?.id).length > 0;
-  const tone = GROUP_TONES[getBoardGroup(answer)];
+  const tone = hasOpenAlarm ? 'danger' : GROUP_TONES[getBoardGroup(answer)];
   return (
     <Row
       title={member.name}
@@ -47,6 +48,7 @@ export const EntryRow = memo(function EntryRow({
       {answer?.answer === 'help' && response?.progress && (
         <Text variant="smallStrong">{formatHelpProgress(response.progress, t)}</Text>
       )}
+      {hasOpenAlarm && <Annunciator label={t(boardMessages.openAlarm)} tone="danger" isSolid />}
       {isUnsent && <UnsentAnnunciator />}
     </Row>
   );

@@ -35,7 +35,7 @@ import { VisitorSheet } from './visitor-sheet';
 
 export function BoardScreen({ route }: ScreenProps<'MusterBoard'>): ReactNode {
   const request = useRecord('request', route.params.requestId);
-  return request ? <BoardContent key={request.id} request={request} /> : <MissingRequestScreen />;
+  return request ? <BoardContent key={request.id} request={request} /> : <MissingRequestScreen requestId={route.params.requestId} />;
 }
 
 function BoardContent({ request }: { request: TeamRequest }): ReactNode {
@@ -95,7 +95,8 @@ function BoardContent({ request }: { request: TeamRequest }): ReactNode {
         }
         emptyState={<NoPeopleState isSearching={board.totalCount > 0} />}
       >
-        <RefusedWrites recordType="response" describeWrite={describeMusterWrite} />
+        <RefusedWrites recordType="response" parentId={request.id} describeWrite={describeMusterWrite} />
+        <RefusedWrites recordType="visitor" parentId={request.id} describeWrite={describeMusterWrite} />
         <RefusedWrites recordType="request" recordId={request.id} describeWrite={describeMusterWrite} />
         {/* Hidden during a search, so that the matches fit above the keyboard. */}
         {query === '' && (

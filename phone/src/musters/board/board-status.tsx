@@ -1,9 +1,9 @@
 import { useIsOffline, usePendingWrites } from '@safety/client/react/session-hooks';
-import { BOARD_GROUPS, GROUP_TONES, type Board } from '@safety/core/musters/board';
+import { getBoardTone, type Board } from '@safety/core/musters/board';
 import { musterCommands } from '@safety/core/musters/commands';
 import { boardMessages } from '@safety/core/musters/messages';
 import type { TeamRequest } from '@safety/core/musters/records';
-import { formatHeadcount } from '@safety/core/musters/wording';
+import { formatBoardStatus, formatHeadcount } from '@safety/core/musters/wording';
 import { compact } from 'es-toolkit';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
@@ -21,14 +21,14 @@ const MAX_LARGE_READOUT_COUNT = 999;
 export function Headcount({ request, board }: { request: TeamRequest; board: Board }): ReactNode {
   const t = useTranslate();
   const { formatDateTime } = useFormatter();
-  const { groups, totalCount, accountedCount, visitors, pointCounts } = board;
-  const mostUrgentGroup = BOARD_GROUPS.find((group) => groups[group].length > 0);
-  if (!mostUrgentGroup) return null;
+  const { groups, totalCount, visitors, pointCounts } = board;
+  const tone = getBoardTone(board);
+  if (!tone) return null;
 
   const formatVisitors = (count: number): string | undefined =>
     count > 0 ? t(boardMessages.plusVisitors, { count }) : undefined;
   const details = compact([
-    t(boardMessages.missingCount, { count: totalCount - accountedCount }),
+    formatBoardStatus(board, t),
     groups.needsHelp.length > 0 && t(boardMessages.helpCount, { count: groups.needsHelp.length }),
     formatVisitors(visitors.length),
     request.closedAt && t(boardMessages.frozenAt, { time: formatDateTime(request.closedAt) }),
@@ -40,7 +40,7 @@ export function Headcount({ request, board }: { request: TeamRequest; board: Boa
         value={formatHeadcount(board)}
         size={totalCount > MAX_LARGE_READOUT_COUNT ? 'medium' : 'large'}
         detail={details.join(' · ')}
-        tone={GROUP_TONES[mostUrgentGroup]}
+        tone={tone}
       />
       {pointCounts.length > 0 && (
         <Inline style={styles.points}>

@@ -2,6 +2,7 @@ import { useDuressWarning } from '@safety/client/emergencies/hooks';
 import { useRecord, useUser } from '@safety/client/react/record-hooks';
 import type { BoardMember } from '@safety/core/musters/board';
 import { MAX_REASON_LENGTH, musterCommands } from '@safety/core/musters/commands';
+import { canUndoMark } from '@safety/core/musters/marks';
 import { boardMessages } from '@safety/core/musters/messages';
 import { getResponseId, type Answer, type TeamRequest } from '@safety/core/musters/records';
 import { formatAnswer } from '@safety/core/musters/wording';
@@ -23,6 +24,7 @@ import { TextField } from '../../ui/text-field';
 import { PersonPointField } from '../assembly-point-fields';
 import { messages } from '../messages';
 import { DrillAnnunciator } from '../request-summary';
+import { UndoMarkButton } from './undo-mark-button';
 
 interface MemberSheetProps {
   request: TeamRequest;
@@ -38,11 +40,12 @@ export function MemberSheet({ request, member: { userId, name }, onClose }: Memb
   const response = useRecord('response', getResponseId(request.id, userId));
   const seenHelpAt = response?.answer === 'help' ? response.at : undefined;
   const canMarkSafe = response?.answer !== 'ok';
+  const needsReason = seenHelpAt !== undefined && !isOwnAnswer;
   const reasonPrompt = t(boardMessages.reasonRequired, { name });
 
   const form = useFormik<{ reason: string; assemblyPointId: string | null }>({
     initialValues: { reason: '', assemblyPointId: null },
-    validate: ({ reason }) => (seenHelpAt && reason.trim() === '' ? { reason: reasonPrompt } : {}),
+    validate: ({ reason }) => (needsReason && reason.trim() === '' ? { reason: reasonPrompt } : {}),
     async onSubmit(values) {
       const proof = seenHelpAt || isOwnAnswer ? await requestPin(request.id) : {};
       if (!proof) return;
@@ -71,7 +74,7 @@ export function MemberSheet({ request, member: { userId, name }, onClose }: Memb
       <DrillAnnunciator request={request} />
       <ContactDetails userId={userId} />
       <OpenEmergencyButton emergencyId={response?.progress?.emergencyId} onOpen={onClose} />
-      {seenHelpAt && (
+      {needsReason && (
         <TextField
           label={t(boardMessages.reason)}
           hint={reasonPrompt}
@@ -88,8 +91,11 @@ export function MemberSheet({ request, member: { userId, name }, onClose }: Memb
           onChange={(id) => void form.setFieldValue('assemblyPointId', id)}
         />
       )}
+      {response && canUndoMark(request, response) && (
+        <UndoMarkButton request={request} response={response} name={name} onUndo={onClose} />
+      )}
       {response && <AnswerHistory request={request} history={response.history} />}
-{pinPrompt}
+      {pinPrompt}
     </Sheet>
   );
 }

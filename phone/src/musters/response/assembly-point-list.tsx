@@ -1,4 +1,3 @@
-import { useRecords } from '@safety/client/react/record-hooks';
 import { boardMessages } from '@safety/core/musters/messages';
 import type { TeamRequest } from '@safety/core/musters/records';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -25,11 +24,7 @@ interface AssemblyPointListProps {
 export function AssemblyPointList({ request, currentPointId, onCheckIn }: AssemblyPointListProps): ReactNode {
   const t = useTranslate();
   const { openDirections } = useExternalApps();
-  const storedPoints = useRecords('assemblyPoint');
-  // A manager may move a point during the muster; the request's copy stands in once it is deleted.
-  const points = usePointDistances(
-    request.assemblyPoints.map((copy) => storedPoints.find(({ id }) => id === copy.id) ?? copy),
-  );
+  const points = usePointDistances(request.assemblyPoints);
   return (
     <Section title={t(boardMessages.assemblyPoints)}>
       {points.map(({ point, distanceText }) => (

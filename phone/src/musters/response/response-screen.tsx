@@ -1,7 +1,7 @@
 import { useRecord, useUser } from '@safety/client/react/record-hooks';
 import { useSession } from '@safety/client/react/session-hooks';
 import { alertCommands } from '@safety/core/alerts/commands';
-import type { AnswerInput } from '@safety/core/musters/answers';
+import { findOwnAnswer, type AnswerInput } from '@safety/core/musters/answers';
 import { musterCommands } from '@safety/core/musters/commands';
 import { answerLabels, requestKindLabels } from '@safety/core/musters/messages';
 import { getResponseId, hasOpenHelpCall, type TeamRequest } from '@safety/core/musters/records';
@@ -14,6 +14,7 @@ import { useSend } from '../../shell/requests';
 import type { ScreenProps } from '../../shell/routes';
 import { Button } from '../../ui/button';
 import { ButtonRow } from '../../ui/button-row';
+import { requestConfirmation } from '../../ui/confirmation';
 import { useTranslate } from '../../ui/locale';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -30,7 +31,7 @@ export function ResponseScreen({ route, navigation }: ScreenProps<'RequestRespon
   useLayoutEffect(() => {
     if (kind) navigation.setOptions({ title: t(requestKindLabels[kind]) });
   }, [navigation, t, kind]);
-  return request ? <ResponseContent request={request} /> : <MissingRequestScreen />;
+  return request ? <ResponseContent request={request} /> : <MissingRequestScreen requestId={route.params.requestId} />;
 }
 
 function ResponseContent({ request }: { request: TeamRequest }): ReactNode {
@@ -44,7 +45,7 @@ function ResponseContent({ request }: { request: TeamRequest }): ReactNode {
   const responseId = getResponseId(params.id, params.userId);
   const response = useRecord('response', responseId);
   const isHelpCallOpen = response !== undefined && hasOpenHelpCall(response);
-  const followsOwnAnswer = response?.history.some(({ markedBy }) => !markedBy);
+  const followsOwnAnswer = findOwnAnswer(response) !== undefined;
 
   async function enqueueAnswer(body: AnswerInput): Promise<boolean> {
     if (body.answer === 'help' || !isHelpCallOpen)
@@ -65,13 +66,27 @@ function ResponseContent({ request }: { request: TeamRequest }): ReactNode {
       });
   }
 
+  /** Someone who needs help may only mean to say where they are. */
+  async function checkInAtPoint(assemblyPointId: string): Promise<void> {
+    const isSafe =
+      !isHelpCallOpen ||
+      (await requestConfirmation({
+        title: t(messages.endHelpCallTitle),
+        message: t(messages.endHelpCallHint),
+        confirmLabel: t(messages.endHelpCall),
+        cancelLabel: t(messages.keepHelpCall),
+        tone: 'safe',
+      }));
+    if (isSafe) await answerRequest({ answer: 'ok', assemblyPointId });
+  }
+
   const footer = (
     <ButtonRow>
       <Button
         label={t(answerLabels.ok)}
         tone="safe"
         size="large"
-        variant={response ? 'outline' : 'solid'}
+        variant={followsOwnAnswer ? 'outline' : 'solid'}
         onPress={() => void answerRequest({ answer: 'ok', assemblyPointId: response?.assemblyPointId })}
       />
       <Button
@@ -94,7 +109,7 @@ function ResponseContent({ request }: { request: TeamRequest }): ReactNode {
         <AssemblyPointList
           request={request}
           currentPointId={response?.assemblyPointId}
-          onCheckIn={(assemblyPointId) => void answerRequest({ answer: 'ok', assemblyPointId })}
+          onCheckIn={(assemblyPointId) => void checkInAtPoint(assemblyPointId)}
         />
       )}
       {request.drill && (

@@ -1,0 +1,41 @@
+import { musterCommands } from '@safety/core/musters/commands';
+import { isSafeMark, undoMarks } from '@safety/core/musters/marks';
+import type { TeamResponse } from '@safety/core/musters/records';
+import { musterRefusals } from '@safety/core/musters/refusals';
+import { wasOpenAt } from '@safety/core/musters/requests';
+import { Problem } from '@safety/core/problem';
+import { managesAnyTeam } from '@safety/core/viewer';
+import { saveFrozenCopy } from '../emergencies/coerced-actions';
+import { handleCommand } from '../engine/writes/handlers';
+import { openHelpCall } from './help-calls';
+import { getRosterTeamIds } from './rosters';
+import { remindMember } from './update-request';
+
+/** It takes no PIN and also applies under duress, because it can only raise concern for someone. */
+export const undoMark = handleCommand(musterCommands.undoMark, {
+  async run(tx, { viewer, params: { id: requestId, userId }, recordId, issuedAt }) {
+    const request = await tx.require('request', requestId);
+    if (!managesAnyTeam(viewer, await getRosterTeamIds(tx, { requestId, userId })))
+      throw new Problem('forbidden', musterRefusals.notOnRoster);
+    const current = await tx.get('response', recordId);
+    if (!current) return;
+    if (isSafeMark(current) && !current.late && !wasOpenAt(request, issuedAt))
+      throw new Problem('conflict', musterRefusals.boardFrozen);
+
+    const undo = { request, managerId: viewer.userId, at: issuedAt };
+    // A mark made under duress exists only in its author's frozen view.
+    const frozenView = await tx.get('frozenView', viewer.userId);
+    const frozenCopy = frozenView?.records[recordId] as TeamResponse | undefined;
+    const undoneCopy = frozenCopy && undoMarks(frozenCopy, undo);
+    if (undoneCopy) await saveFrozenCopy(tx, viewer.userId, 'response', undoneCopy);
+
+    const response = undoMarks(current, undo);
+    if (response) {
+      tx.update('response', response);
+      if (response.answer !== current.answer) await openHelpCall(tx, request, userId, issuedAt);
+    } else {
+      tx.remove('response', current);
+      if (!request.closedAt) await remindMember(tx, request, userId);
+    }
+  },
+});
