@@ -84,7 +84,7 @@ test('erasure only adds to the audit log', async () => {
   await admin.delete(`/users/${worker.id}/personal-data`);
   expect(await readReceipts()).toMatchObject([
     ...earlierReceipts,
-    { command: 'users.remove' },
+    { command: 'users.requestErasure' },
     { command: 'users.erase' },
   ]);
 });

@@ -1,10 +1,13 @@
 import { COMMAND_LABELS, formatAuditAction } from '@safety/core/audit-labels';
 import { MINUTE_MS, toTimestamp } from '@safety/core/time';
 import { range } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { addVerifiedIncident, submitReport } from '../incidents/fixtures';
 import { startMusterScenario } from '../musters/muster-scenario';
+import { ALLOW_LOOPBACK, startHttpReceiver } from '../support/http-receiver';
 import { START_TIME, startScenario, startStandardScenario } from '../support/scenario';
+import { TEST_PASSWORD } from '../support/test-org';
 
 const readLog = (admin, query = '') => admin.get(`/history/audit-log?${query}`);
 
@@ -73,4 +76,36 @@ test('every command has a label', async () => {
   const { engine } = await startScenario();
   const names = engine.features.flatMap(({ commands = [] }) => commands.map(({ command }) => command.name));
   expect(names.filter((name) => !COMMAND_LABELS[name])).toEqual([]);
+});
+
+test('the log tells deactivating from reactivating', async () => {
+  const { admin, worker } = await startStandardScenario();
+  for (const active of [false, true]) await admin.patch(`/users/${worker.id}`, { active });
+  expect(await listActions(admin, `recordId=${worker.id}`)).toEqual(['Ada Admin: Reactivated a person', 'Ada Admin: Deactivated a person']);
+});
+
+test('a refused erasure is not logged as a removal', async () => {
+  const { admin } = await startStandardScenario();
+  await admin.request('DELETE', `/users/${admin.id}/personal-data`);
+  expect(await listActions(admin, 'outcome=refused')).toEqual(['Ada Admin: Asked to erase a person']);
+});
+
+test('the log names a signed-out device until its owner is erased', async () => {
+  const { scenario, admin, worker } = await startStandardScenario();
+  await scenario.request('POST', '/auth/sign-in', { email: worker.email, password: TEST_PASSWORD, deviceName: 'Wes’s phone' });
+  const device = (await admin.get(`/users/${worker.id}/devices`)).items.find(({ name }) => name);
+  await admin.delete(`/users/${worker.id}/devices/${device.id}`);
+  expect(await listActions(admin, 'command=devices.revoke')).toEqual(['Ada Admin: Signed out a device: Wes’s phone']);
+
+  await admin.delete(`/users/${worker.id}/personal-data`);
+  expect(await listActions(admin, 'command=devices.revoke')).toEqual(['Ada Admin: Signed out a device']);
+});
+
+test('the log names a deleted webhook', async () => {
+  const { admin } = await startStandardScenario({ environment: ALLOW_LOOPBACK });
+  const { url } = await startHttpReceiver();
+  const path = `/channels/webhooks/${randomUUID()}`;
+  await admin.put(path, { name: 'Alarm centre', url, events: ['muster.started'] });
+  await admin.delete(path);
+  expect(await listActions(admin, 'limit=2')).toEqual(['Ada Admin: Deleted a webhook: Alarm centre', 'Ada Admin: Saved a webhook: Alarm centre']);
 });

@@ -1,6 +1,6 @@
 import { findEffectiveAnswer } from '@safety/core/musters/answers';
 import { buildBoard, listBoardMembers, searchBoard } from '@safety/core/musters/board';
-import { formatMemberNames } from '@safety/core/musters/wording';
+import { formatBoardStatus, formatMemberNames } from '@safety/core/musters/wording';
 import { createFormatter } from '@safety/core/formatting';
 import { getTranslator } from '@safety/core/i18n';
 import { toTimestamp } from '@safety/core/time';
@@ -49,4 +49,15 @@ test('a long list of missing people ends with the number not named', () => {
   expect(formatMemberNames(members, getTranslator('en'), createFormatter('en'))).toMatch(
     /Person 20 and 5 others$/,
   );
+});
+
+test.each([
+  { names: ['Wes'], alarmedIds: [], expected: 'Everyone is safe' },
+  { names: ['Wes'], alarmedIds: ['Wes'], expected: '1 with an open emergency' },
+  { names: [], alarmedIds: [], expected: 'Nobody was asked' },
+])('a board of $names, all OK, with alarms for $alarmedIds says $expected', ({ names, alarmedIds, expected }) => {
+  const request = { id: 'muster', closedAt: null, assemblyPoints: [] };
+  const responses = names.map((userId) => ({ requestId: 'muster', userId, answer: 'ok', history: [] }));
+  const board = buildBoard(request, listBoardMembers([toRoster(...names)]), responses, [], new Set(alarmedIds));
+  expect(formatBoardStatus(board, getTranslator('en'))).toBe(expected);
 });

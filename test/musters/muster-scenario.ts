@@ -1,3 +1,4 @@
+import { selectOpenRequests } from '@safety/client/musters/selectors';
 import { buildBoard, listBoardMembers } from '@safety/core/musters/board';
 import { mapValues } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
@@ -56,4 +57,15 @@ export async function readBoard(manager, requestId) {
 
 export function listGroupNames(board) {
   return mapValues(board.groups, (entries) => entries.map(({ member }) => member.name));
+}
+
+export async function listOpenRequestIds(actor) {
+  const replica = await actor.sync();
+  const ownRequests = selectOpenRequests(
+    actor.id,
+    replica.list('request'),
+    replica.list('response'),
+    replica.list('alert'),
+  );
+  return ownRequests.map(({ request }) => request.id);
 }

@@ -1,22 +1,13 @@
-import { predictRosterMembers, selectOpenRequests } from '@safety/client/musters/selectors';
+import { isUnreadAlert } from '@safety/client/alerts/selectors';
+import { predictRosterMembers } from '@safety/client/musters/selectors';
 import { musterCommands } from '@safety/core/musters/commands';
-import { MINUTE_MS } from '@safety/core/time';
+import { HOUR_MS, MINUTE_MS, toTimestamp } from '@safety/core/time';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { startHeadlessPhone } from '../support/headless-phone';
 import { formatQueuedHeader } from '../support/queued-header';
-import { startMusterScenario } from './muster-scenario';
-
-async function listOpenRequestIds(actor) {
-  const replica = await actor.sync();
-  const ownRequests = selectOpenRequests(
-    actor.id,
-    replica.list('request'),
-    replica.list('response'),
-    replica.list('alert'),
-  );
-  return ownRequests.map(({ request }) => request.id);
-}
+import { START_TIME } from '../support/scenario';
+import { listGroupNames, listOpenRequestIds, readBoard, startMusterScenario } from './muster-scenario';
 
 test('a mark made offline is refused once it meets a call for help that the manager had not seen', async () => {
   const { scenario, manager, responder, worker, request, sendAnswer } = await startMusterScenario();
@@ -72,4 +63,96 @@ test('a call for help that corrects a slow "I\'m OK" alerts, although it is date
   const body = { answer: 'help', followsOwnAnswer: true };
   await worker.put(`/requests/${request.id}/responses/${worker.id}`, body, formatQueuedHeader(5000));
   await scenario.expectAlerts([manager, 'help'], [responder, 'help']);
+});
+
+/** A manager's phone that is offline, and has started a muster and marked the worker safe at its point. */
+async function startOfflineMuster() {
+  const context = await startMusterScenario();
+  const { scenario, manager, worker, point, body } = context;
+  const phone = await startHeadlessPhone(scenario, manager);
+  const id = randomUUID();
+  phone.cutNetwork();
+  await phone.enqueue(musterCommands.sendRequest, { id }, body);
+  await phone.enqueue(musterCommands.answerRequest, { id, userId: worker.id }, { answer: 'ok', assemblyPointId: point.id });
+
+  async function reconnectPhone() {
+    await phone.goOnline();
+    await phone.waitUntilSynced();
+    await scenario.settle();
+    await scenario.expectAlerts([worker, 'request'], [context.colleague, 'request']);
+    expect(phone.listEntries('refused')).toEqual([]);
+  }
+  return { ...context, phone, id, reconnectPhone };
+}
+
+test('a muster started offline keeps an assembly point that was deleted meanwhile', async () => {
+  const { admin, manager, point, phone, id, reconnectPhone } = await startOfflineMuster();
+  await phone.enqueue(musterCommands.addVisitor, { id, visitorId: randomUUID() }, { name: 'Val', assemblyPointId: point.id });
+  await admin.delete(`/assembly-points/${point.id}`);
+  await reconnectPhone();
+  expect((await readBoard(manager, id)).pointCounts).toMatchObject([
+    { point: { name: 'North gate' }, memberCount: 1, visitorCount: 1 },
+  ]);
+});
+
+test('a muster started offline keeps a member who left the team meanwhile', async () => {
+  const { scenario, admin, manager, worker, id, reconnectPhone } = await startOfflineMuster();
+  await scenario.advance(MINUTE_MS);
+  await admin.patch(`/users/${worker.id}`, { teamIds: [] });
+  await reconnectPhone();
+  expect(listGroupNames(await readBoard(manager, id)).safe).toEqual(['Wes Worker']);
+  expect(await listOpenRequestIds(worker)).toContain(id);
+});
+
+test('a mark made and undone offline leaves the person unaccounted for', async () => {
+  const { manager, worker, phone, id, reconnectPhone } = await startOfflineMuster();
+  await phone.enqueue(musterCommands.undoMark, { id, userId: worker.id });
+  expect(phone.view.list('response')).toEqual([]);
+  await reconnectPhone();
+  expect((await readBoard(manager, id)).accountedCount).toBe(0);
+});
+
+/** A five-minute muster that reaches the server two hours after it closed. */
+async function deliverClosedMuster() {
+  const context = await startOfflineMuster();
+  const { scenario, colleague, phone, id, reconnectPhone } = context;
+  await scenario.advance(5 * MINUTE_MS);
+  await phone.enqueue(musterCommands.updateRequest, { id }, { action: 'close' });
+  await scenario.advance(2 * HOUR_MS);
+  await colleague.patch('/me', { pushId: 'token' });
+  await reconnectPhone();
+  return context;
+}
+
+test('a muster closed offline is recorded with its real duration', async () => {
+  const { manager, id } = await deliverClosedMuster();
+  expect((await manager.sync()).get('request', id)).toMatchObject({
+    createdAt: toTimestamp(START_TIME),
+    closedAt: toTimestamp(START_TIME + 5 * MINUTE_MS),
+  });
+});
+
+test('a muster that is over when it arrives calls nobody to action', async () => {
+  const { scenario, colleague, id } = await deliverClosedMuster();
+  const alert = (await colleague.sync()).list('alert').find(({ refId }) => refId === id);
+  expect(alert).toMatchObject({ occurredAt: toTimestamp(START_TIME), wording: { title: 'Muster ended' } });
+  expect(isUnreadAlert(alert)).toBe(false);
+  expect(scenario.pushes).toEqual([]);
+});
+
+test('a visitor removed offline stays removed although the muster was closed meanwhile', async () => {
+  const { scenario, manager, path, request } = await startMusterScenario();
+  const visitorPath = `${path}/visitors/${randomUUID()}`;
+  await manager.put(visitorPath, { name: 'Val' });
+  await scenario.advance(2 * MINUTE_MS);
+  await manager.patch(path, { action: 'close' });
+  await manager.delete(visitorPath, formatQueuedHeader(MINUTE_MS));
+  expect((await readBoard(manager, request.id)).visitors).toEqual([]);
+});
+
+test('a queued check-in goes out although its incident no longer exists', async () => {
+  const { scenario, manager, worker } = await startMusterScenario();
+  const body = { message: 'Are you safe?', userIds: [worker.id] };
+  await manager.put(`/incidents/${randomUUID()}/check-ins/${randomUUID()}`, body, formatQueuedHeader(MINUTE_MS));
+  await scenario.expectAlerts([worker, 'request']);
 });

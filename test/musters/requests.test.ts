@@ -122,3 +122,30 @@ test('no record keeps the former name of a renamed member or manager', async () 
   const replica = await manager.sync();
   expect(JSON.stringify([...replica.records.values()])).not.toMatch(/Mia Manager|Wes Worker/);
 });
+
+test('an edit of an assembly point reaches a running muster, but not a closed one', async () => {
+  const { manager, point, path, request } = await startMusterScenario();
+  await manager.patch(`/assembly-points/${point.id}`, { name: 'Main gate' });
+  await manager.patch(path, { action: 'close' });
+  await manager.patch(`/assembly-points/${point.id}`, { name: 'Old gate' });
+  expect((await readBoard(manager, request.id)).pointCounts).toMatchObject([{ point: { name: 'Main gate' } }]);
+});
+
+test("a deleted team's muster report stays with its managers, and with nobody else", async () => {
+  const { admin, manager, worker, team, path, request, sendAnswer } = await startMusterScenario();
+  await sendAnswer(worker, 'ok');
+  await manager.put(`${path}/visitors/${randomUUID()}`, { name: 'Val' });
+  await manager.patch(path, { action: 'close' });
+  await admin.delete(`/teams/${team.id}`);
+  expect(await manager.get(`/history/musters/${request.id}`)).toMatchObject({
+    summary: { teamNames: ['Field team'], accountedCount: 1, totalCount: 2 },
+    visitors: [{ name: 'Val' }],
+  });
+  expect((await admin.request('GET', `/history/musters/${request.id}`)).status).toBe(404);
+});
+
+test('deleting a team closes its open check-in', async () => {
+  const { admin, manager, team } = await startMusterScenario({ kind: 'checkin' });
+  await admin.delete(`/teams/${team.id}`);
+  expect((await manager.get('/history/musters')).items).toMatchObject([{ closedAt: expect.any(String) }]);
+});

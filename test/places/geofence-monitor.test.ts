@@ -1,7 +1,7 @@
-import { DAY_MS } from '@safety/core/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, toTimestamp } from '@safety/core/time';
 import { expect, test } from 'vitest';
 import { startLocatingPhone } from '../presence/locating-phone';
-import { startStandardScenario } from '../support/scenario';
+import { START_TIME, startStandardScenario } from '../support/scenario';
 import { buildPosition, createGeofence, INSIDE, OUTSIDE } from './fixtures';
 
 async function startWatchedPhone(position = INSIDE) {
@@ -147,4 +147,17 @@ test('leaving while off duty raises no event, even after returning to duty', asy
   await expect.poll(() => phone.listContainments()).toMatchObject([{ isInside: false }]);
   await phone.waitUntilSynced();
   await scenario.expectAlerts();
+});
+
+test('fixes that the system delivers together give events dated at each fix', async () => {
+  const { scenario, manager, phone } = await startWatchedPhone();
+  const [exitTime, enterTime] = [START_TIME + MINUTE_MS, START_TIME + 20 * MINUTE_MS];
+  await scenario.advance(HOUR_MS);
+
+  await phone.service.handleFixes([{ ...OUTSIDE, time: exitTime }, { ...INSIDE, time: enterTime }]);
+
+  await phone.waitUntilSynced();
+  const alertTimes = (await manager.sync()).list('alert').map(({ occurredAt }) => occurredAt);
+  expect(alertTimes.sort()).toEqual([toTimestamp(exitTime), toTimestamp(enterTime)]);
+  await scenario.expectAlerts([manager, 'geofence'], [manager, 'geofence']);
 });

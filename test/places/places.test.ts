@@ -6,7 +6,7 @@ import { START_TIME, startStandardScenario } from '../support/scenario';
 import { buildGeofence, createGeofence, SQUARE } from './fixtures';
 
 const BODIES = [
-  ['poi', 'pois', { type: 'hazard', name: 'Broken bridge', note: '', lat: 1, lng: 2 }],
+  ['poi', 'pois', { type: 'hazard', name: 'Broken bridge', note: 'No trucks', lat: 1, lng: 2 }],
   ['assemblyPoint', 'assembly-points', { name: 'North gate', lat: 1, lng: 2 }],
   ['geofence', 'geofences', buildGeofence([])],
 ];
@@ -39,6 +39,27 @@ describe('editing', () => {
 
       await manager.delete(path);
       expect((await worker.sync(replica)).list(type)).toEqual([]);
+    }
+  });
+
+  test('an edit changes only the fields that it names', async () => {
+    const { manager } = await startStandardScenario();
+
+    for (const [, collection, body] of BODIES) {
+      const path = `/${collection}/${randomUUID()}`;
+      const place = await manager.put(path, body);
+      expect(await manager.patch(path, { name: 'Renamed' })).toEqual({ ...place, name: 'Renamed' });
+    }
+  });
+
+  test('an edit does not bring back a deleted place', async () => {
+    const { manager } = await startStandardScenario();
+
+    for (const [, collection, body] of BODIES) {
+      const path = `/${collection}/${randomUUID()}`;
+      await manager.put(path, body);
+      await manager.delete(path);
+      expect((await manager.request('PATCH', path, { name: 'Renamed' })).status).toBe(404);
     }
   });
 
@@ -102,6 +123,37 @@ describe('watched members', () => {
       createdBy: otherManager.id,
     });
   });
+
+  test('a queued geofence is saved without a member who has changed team', async () => {
+    const { org, worker, manager } = await startStandardScenario();
+    const { otherWorker } = await addOtherTeam(org);
+
+    const geofence = await manager.put(`/geofences/${randomUUID()}`, buildGeofence([worker, otherWorker]), formatQueuedHeader(MINUTE_MS));
+
+    expect(geofence).toMatchObject({ polygon: SQUARE, watchedUserIds: [worker.id] });
+  });
+
+  test('a manager cannot delete a geofence that watches another team', async () => {
+    const { org, worker, manager } = await startStandardScenario();
+    const { otherManager } = await addOtherTeam(org);
+    const { id } = await createGeofence(manager, [worker]);
+
+    expect((await otherManager.request('DELETE', `/geofences/${id}`)).status).toBe(403);
+  });
+
+  test.each([
+    ['DELETE', undefined, 'Ada Admin deleted the geofence Compound'],
+    ['PATCH', { polygon: SQUARE.slice(1) }, 'Ada Admin changed the geofence Compound'],
+    ['PATCH', { alertOn: 'enter' }, 'Ada Admin changed the geofence Compound'],
+  ])("a watched member's manager is told of someone else's %s %j", async (method, body, title) => {
+    const { scenario, worker, manager, admin } = await startStandardScenario();
+    const { id } = await createGeofence(manager, [worker]);
+
+    await admin.requestOk(method, `/geofences/${id}`, body);
+
+    await scenario.expectAlerts([manager, 'geofence_changed']);
+    expect((await manager.sync()).list('alert')).toMatchObject([{ wording: { title } }]);
+  });
 });
 
 describe('events', () => {
@@ -127,7 +179,17 @@ describe('events', () => {
     const { body: event } = await reportExit(worker, geofence, {}, formatQueuedHeader(MINUTE_MS));
 
     expect(event.at).toBe(toTimestamp(START_TIME - MINUTE_MS));
+    expect((await manager.sync()).list('alert')).toMatchObject([{ occurredAt: event.at }]);
     await scenario.expectAlerts([manager, 'geofence']);
+  });
+
+  test('an event that the geofence does not alert on is only recorded', async () => {
+    const { scenario, worker, manager } = await startStandardScenario();
+
+    await reportExit(worker, await createGeofence(manager, [worker], { alertOn: 'enter' }));
+
+    expect((await manager.sync()).list('geofenceEvent')).toHaveLength(1);
+    await scenario.expectAlerts();
   });
 
   test('only the member and their managers sync an event', async () => {

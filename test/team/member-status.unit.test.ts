@@ -1,6 +1,10 @@
+import { createFormatter } from '@safety/core/formatting';
+import { getTranslator } from '@safety/core/i18n';
 import { compareByAttention, getMemberStatus, listMemberActivities } from '@safety/core/team/member-status';
+import { listMemberDetails } from '@safety/core/team/wording';
 import { MINUTE_MS, toTimestamp } from '@safety/core/time';
 import { expect, test } from 'vitest';
+import { INSIDE, OUTSIDE, SQUARE } from '../places/fixtures';
 
 const NOW = Date.parse('2030-03-04T08:00:00.000Z');
 const NO_RECORDS = {
@@ -42,7 +46,7 @@ test('members who need attention come first and those off duty last', () => {
       name: 'Cy',
       records: { timers: [{ userId: 'Cy', state: 'running', dueAt: toTimestamp(NOW + 1) }] },
     }),
-    buildStatus({ name: 'Di', presence: { hasBackgroundLocation: false } }),
+    buildStatus({ name: 'Di', presence: { batteryLevel: 0.05 } }),
     buildStatus({ name: 'Ed', records: { timers: [{ userId: 'Ed', state: 'missed' }] } }),
     buildStatus({ name: 'Flo', offDuty: true, records: { sos: [{ userId: 'Flo', state: 'acknowledged' }] } }),
   ];
@@ -97,4 +101,31 @@ test('an unanswered request is a concern until the member next checks in', () =>
   const responses = [{ userId: 'Wes', requestId: 'later request', answer: 'ok', at: getPastTimestamp(1) }];
   expect(buildStatus({ records: OPEN_REQUEST }).concerns).toEqual(['noResponse']);
   expect(buildStatus({ records: { ...OPEN_REQUEST, responses } }).concerns).toEqual([]);
+});
+
+test('"Geofence off" concerns only a member whom a geofence watches', () => {
+  const presence = { hasBackgroundLocation: false };
+  expect(buildStatus({ presence }).concerns).toEqual([]);
+  expect(buildStatus({ presence, records: WATCHED }).concerns).toEqual(['geofenceOff']);
+});
+
+test("a manager's mark is not the member's check-in", () => {
+  const mark = { answer: 'ok', at: getPastTimestamp(1), markedBy: 'Mia' };
+  const responses = [{ ...mark, userId: 'Wes', history: [mark] }];
+  expect(buildStatus({ records: { responses } }).lastCheckInAt).toBeUndefined();
+});
+
+test.each([
+  { situation: 'is still inside', position: INSIDE, expected: expect.stringMatching(/^Entered Compound/) },
+  { situation: 'left while off duty', position: OUTSIDE, expected: 'Outside Compound' },
+  { situation: 'is off duty', position: INSIDE, offDuty: true, expected: undefined },
+])('the row of a member who entered a geofence and $situation', ({ position, offDuty, expected }) => {
+  const records = {
+    geofences: [{ id: 'fence', name: 'Compound', polygon: SQUARE, watchedUserIds: ['Wes'] }],
+    geofenceEvents: [{ geofenceId: 'fence', userId: 'Wes', kind: 'enter', at: getPastTimestamp(600) }],
+  };
+  const presence = { lastLocation: { ...position, at: getPastTimestamp(1) } };
+  const status = buildStatus({ offDuty, records, presence });
+  const details = listMemberDetails(status, { now: NOW }, getTranslator('en'), createFormatter('en', 'en-GB'));
+  expect(details.find(({ kind }) => kind === 'geofence')?.text).toEqual(expected);
 });

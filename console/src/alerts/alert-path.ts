@@ -3,6 +3,8 @@ import type { Alert } from '@safety/core/alerts/records';
 import { getEmergencyPath, getIncidentPath } from '../shell/paths';
 
 const PATH_GETTERS: Partial<Record<AlertTarget, (refId: string) => string>> = {
+  geofenceEvent: () => '/places',
+  places: () => '/places',
   incident: getIncidentPath,
   nearbyIncident: getIncidentPath,
 };

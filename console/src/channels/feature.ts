@@ -6,7 +6,7 @@ export const channelsFeature: ConsoleFeature = {
     {
       path: '/channels',
       roles: ['admin'],
-      railEntry: { group: 'Administration', label: 'Channels', icon: RadioTower },
+      railEntry: { group: 'Settings', label: 'Channels', icon: RadioTower },
       loadPage: async () => (await import('./channels-page')).ChannelsPage,
     },
   ],

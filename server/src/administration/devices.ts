@@ -23,26 +23,17 @@ export function createListDevicesEndpoint(engine: Engine): EndpointHandler {
     const rows = await engine.database.runInOrgScope(viewer.orgId, ({ db }) =>
       db
         .selectFrom('sessions')
-        .innerJoin('users', (join) =>
-          join.onRef('users.orgId', '=', 'sessions.orgId').onRef('users.id', '=', 'sessions.userId'),
-        )
-        .select([
-          'sessions.id',
-          'deviceName as name',
-          'sessions.createdAt as signedInAt',
-          'renewedAt',
-          'pushSessionId',
-        ])
-        .where('sessions.orgId', '=', viewer.orgId)
-        .where('sessions.userId', '=', user.id)
+        .select(['id', 'deviceName as name', 'createdAt as signedInAt', 'renewedAt', 'pushId'])
+        .where('orgId', '=', viewer.orgId)
+        .where('userId', '=', user.id)
         .orderBy('renewedAt', 'desc')
         .limit(MAX_LISTED_DEVICES)
         .execute(),
     );
-    const items = rows.map(({ pushSessionId, ...device }) => ({
+    const items = rows.map(({ pushId, ...device }) => ({
       ...device,
       isCurrent: device.id === viewer.sessionId,
-      receivesPush: device.id === pushSessionId,
+      receivesPush: pushId !== null,
     }));
     return { items };
   });
@@ -74,10 +65,7 @@ export async function purgeExpiredSessions({ database, clock }: Engine): Promise
   await database.runInSystemScope(({ db }) =>
     db
       .deleteFrom('sessions')
-      .using('users')
-      .whereRef('users.orgId', '=', 'sessions.orgId')
-      .whereRef('users.id', '=', 'sessions.userId')
-      .whereRef('users.pushSessionId', 'is distinct from', 'sessions.id')
+      .where('pushId', 'is', null)
       .where('renewedAt', '<', cutoff)
       .execute(),
   );

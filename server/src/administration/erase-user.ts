@@ -48,7 +48,7 @@ async function anonymizeUser({ features }: Engine, tx: Transaction, userId: stri
   const { id, orgId, role } = await tx.require('user', userId);
   tx.update(
     'user',
-    buildUser({ id, orgId, role, email: '', displayName: ERASED_NAME, active: false, departure: 'erased' }),
+    buildUser({ id, orgId, role, email: null, displayName: ERASED_NAME, active: false, departure: 'erased' }),
   );
   await tx.writeSql(async (connection) => {
     for (const { personalData } of features) await personalData?.eraseRows?.(connection, orgId, id);
@@ -70,7 +70,7 @@ export function createEraseUserEndpoint(engine: Engine): EndpointHandler {
     });
     for (const step of engine.features.flatMap(({ personalData }) => personalData?.erasureSteps ?? []))
       await runStep(engine, orgId, id, step);
-    await deleteEmailRows(engine, email);
+    if (email) await deleteEmailRows(engine, email);
     await engine.writer.runTask(orgId, 'routine', {
       audit: { ...audit, command: 'users.erase' },
       run: (tx) => anonymizeUser(engine, tx, id),

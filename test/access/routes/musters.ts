@@ -54,6 +54,11 @@ export const ROUTES = [
     build: buildAnswer,
   },
   {
+    route: 'DELETE /requests/{id}/responses/{userId}/mark',
+    allowed: ['manager'],
+    build: ({ muster, worker }) => ({ params: { id: muster.id, userId: worker.id } }),
+  },
+  {
     route: 'PUT /requests/{id}/visitors/{visitorId}',
     allowed: ['manager'],
     build: ({ muster }) => ({

@@ -23,6 +23,11 @@ export const ROUTES = [
         build: async (fixture) => ({ params: await createParams(fixture), body: input }),
       },
       {
+        route: `PATCH /${collection}/{id}`,
+        allowed: EDITORS,
+        build: async (fixture) => ({ params: await createParams(fixture), body: { name: 'Renamed' } }),
+      },
+      {
         route: `DELETE /${collection}/{id}`,
         allowed: EDITORS,
         build: async (fixture) => ({ params: await createParams(fixture) }),

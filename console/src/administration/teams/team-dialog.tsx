@@ -13,6 +13,7 @@ import { Notice } from '../../ui/notice';
 import { getPickerProps } from '../../ui/picker-props';
 import type { EditorProps } from '../../ui/use-editor';
 import { convertBlankToNull, useSchemaForm } from '../../ui/use-schema-form';
+import { PhoneCountrySelect } from '../phone-country-select';
 
 function getCandidatePickerProps(
   users: readonly User[],
@@ -35,8 +36,9 @@ export function TeamDialog({ id, onClose }: EditorProps): ReactNode {
       managerIds: team?.managerIds ?? [],
       responderIds: team?.responderIds ?? [],
       emergencyNumber: team?.emergencyNumber ?? '',
+      phoneCountry: team?.phoneCountry ?? '',
     },
-    toInput: (values) => ({ ...values, emergencyNumber: convertBlankToNull(values.emergencyNumber) }),
+    toInput: (values) => ({ ...values, emergencyNumber: convertBlankToNull(values.emergencyNumber), phoneCountry: convertBlankToNull(values.phoneCountry) }),
     submit(input) {
       if (!team) return session.executeCommand(accountCommands.saveTeam, { params: { id }, body: input });
       const body = {
@@ -86,6 +88,7 @@ export function TeamDialog({ id, onClose }: EditorProps): ReactNode {
         autoComplete="off"
         {...getInputProps('emergencyNumber')}
       />
+      <PhoneCountrySelect emptyLabel="The organization’s" {...getInputProps('phoneCountry')} />
     </FormDialog>
   );
 }
