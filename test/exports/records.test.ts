@@ -123,7 +123,7 @@ describe('duress', () => {
     const lines = [];
     for (const kind of Object.keys(EXPORT_FORMATS))
       lines.push(...(await subject.get(`/exports/${kind}.csv`)).toString().split('\r\n'));
-    return lines.map((line) => line.replace(/[\da-f-]{36}/g, '<id>')).sort();
+    return lines.map((line) => line.replace(/[\da-f-]{36}/g, '<id>').replace(/@org-\d+/, '@<org>')).sort();
   }
 
   test("the subject's exports are the same after either PIN", async () => {
