@@ -1,0 +1,64 @@
+import type { Case } from '@safety/core/cases/records';
+import type { CaseDetails, CaseSummary } from '@safety/core/cases/views';
+import type { Viewer } from '@safety/core/viewer';
+import { orderBy } from 'es-toolkit';
+import type { Connection } from '../../database/connection';
+import { createNotFoundProblem } from '../../engine/writes/transaction';
+import { isMember, readAsMember, readVisibleLog, readVisibleState } from '../access';
+import { readLogNames, readPeople, type GetPerson } from './names';
+import { presentPeople } from './people';
+import { presentLog } from './present-log';
+import { listReads } from './readers';
+
+function summarizeCase(record: Case, getPerson: GetPerson): CaseSummary {
+  const { id, kind, title, openedAt, updatedAt, reporterId } = record;
+  return {
+    id,
+    kind,
+    title,
+    openedAt,
+    updatedAt,
+    reporter: reporterId ? getPerson(reporterId) : null,
+    isClosed: record.closure !== null,
+    linkIds: record.links.map((link) => link.id),
+    openActionCount: record.actions.filter(({ doneAt }) => !doneAt).length,
+  };
+}
+
+export async function listCases(connection: Connection, viewer: Viewer): Promise<CaseSummary[]> {
+  const storedCases = await connection.selectVisible(viewer, 'case').selectAll().execute();
+  const records = await Promise.all(storedCases.map((stored) => readVisibleState(connection, viewer, stored)));
+  const reporterIds = records.map(({ reporterId }) => reporterId);
+  const getPerson = await readPeople(connection, viewer.orgId, reporterIds);
+  const summaries = records
+    .filter((record) => isMember(record, viewer.userId))
+    .map((record) => summarizeCase(record, getPerson));
+  return orderBy(summaries, ['isClosed', 'updatedAt', 'id'], ['asc', 'desc', 'asc']);
+}
+
+export async function readCase(connection: Connection, viewer: Viewer, id: string, readAt: string): Promise<CaseDetails> {
+  const { record, entries } = await readVisibleLog(connection, viewer, await readAsMember(connection, viewer, id));
+  if (!isMember(record, viewer.userId)) throw createNotFoundProblem('case');
+  const [names, reads] = await Promise.all([
+    readLogNames(connection, viewer.orgId, entries),
+    listReads(connection, viewer, id),
+  ]);
+  const { getPerson, getLinkLabel } = names;
+  const otherReads = reads.filter(({ userId }) => userId !== viewer.userId);
+
+  return {
+    ...summarizeCase(record, getPerson),
+    members: record.memberIds.map(getPerson),
+    excluded: record.excludedIds.map(getPerson),
+    readers: [...otherReads, { userId: viewer.userId, readAt }].map((read) => ({ ...read, ...getPerson(read.userId) })),
+    links: record.links.map((link) => ({ ...link, label: getLinkLabel(link.id) })),
+    people: await presentPeople(connection, viewer, record.people, getPerson),
+    actions: record.actions.map(({ ownerId, createdAt, ...action }) => ({
+      ...action,
+      owner: ownerId ? getPerson(ownerId) : null,
+    })),
+    closure: record.closure,
+    entries: presentLog(entries, names),
+    readAt,
+  };
+}
