@@ -1,0 +1,61 @@
+import { caseCommands, entryTextSchema } from '@safety/core/cases/commands';
+import { MAX_ENTRY_LENGTH } from '@safety/core/cases/limits';
+import { useFormik } from 'formik';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState, type ReactNode } from 'react';
+import { v4 as createUuid } from 'uuid';
+import { useDiscardGuard } from '../../shell/navigation';
+import { useSend } from '../../shell/requests';
+import type { ScreenProps } from '../../shell/routes';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { useTranslate } from '../../ui/locale';
+import { Screen } from '../../ui/screen';
+import { TextField } from '../../ui/text-field';
+import { HandlersField } from './handlers-field';
+import { confidentialMessages as messages } from './messages';
+import { OwnReportsSection } from './own-reports-section';
+import { useHandlerChoice } from './use-handler-choice';
+
+export function ConfidentialFormScreen({ navigation }: ScreenProps<'ConfidentialReport'>): ReactNode {
+  const t = useTranslate();
+  const send = useSend();
+  const choice = useHandlerChoice();
+  const [reportId] = useState(() => createUuid());
+  const form = useFormik({
+    initialValues: { text: '' },
+    validate: ({ text }) => (entryTextSchema.safeParse(text).success ? {} : { text: t(messages.textError, { max: MAX_ENTRY_LENGTH }) }),
+    onSubmit: ({ text }) => send(caseCommands.sendReport, { params: { id: reportId }, body: { text, ...choice.addressees } }),
+  });
+  const allowLeaving = useDiscardGuard(form.dirty);
+  // What has been typed stays on screen if the last handler is removed meanwhile.
+  const isFormShown = choice.handlers.length > 0 || form.dirty;
+
+  async function submitForm(): Promise<void> {
+    if (!(await form.submitForm())) return;
+    allowLeaving();
+    navigation.replace('OwnConfidentialReport', { reportId });
+  }
+
+  const footer = (
+    <Button label={t(messages.send)} isDisabled={choice.addressees.handlerIds.length === 0} isBusy={form.isSubmitting} onPress={() => void submitForm()} />
+  );
+  return (
+    <Screen footer={isFormShown && footer}>
+      <OwnReportsSection />
+      {isFormShown && <Banner tone="accent" icon={Lock} title={t(messages.introTitle)} message={t(messages.intro)} />}
+      <HandlersField choice={choice} />
+      {isFormShown && (
+        <TextField
+          label={t(messages.text)}
+          hint={t(messages.textHint)}
+          value={form.values.text}
+          error={form.submitCount > 0 ? form.errors.text : undefined}
+          onChangeText={form.handleChange('text')}
+          multiline
+          scrollEnabled={false}
+        />
+      )}
+    </Screen>
+  );
+}
