@@ -4,6 +4,7 @@ import type { Alert } from '@safety/core/alerts/records';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import { collectAlarmedUserIds } from '@safety/core/emergencies/alarmed-users';
 import { alarmAlertKinds } from '@safety/core/emergencies/alert-kinds';
+import { isSafeOutcome } from '@safety/core/emergencies/causes';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { EMERGENCY_SOURCE_TYPES } from '@safety/core/emergency-sources';
 import type { RecordType } from '@safety/core/records';
@@ -26,15 +27,20 @@ function isSeriousAndUnread(alert: Alert): boolean {
   return isUnreadAlert(alert) && getUrgency(alert) !== 'normal' && alert.kind !== 'all_clear';
 }
 
-/** Leaves out each all-clear about someone who has had a new cause for alarm since. */
+/** Leaves out each all-clear that a new cause for alarm or a graver outcome has outdated. */
 export function listCurrentAlerts(view: View): Alert[] {
   const alarmedUserIds = collectAlarmedUserIds(
     view.list('emergency'),
     view.list('duressWarning'),
     EMERGENCY_SOURCE_TYPES.flatMap((type) => view.list(type)),
   );
-  const isOutdated = ({ kind, emergencyId }: Alert): boolean =>
-    kind === 'all_clear' && alarmedUserIds.has(view.get('emergency', emergencyId ?? '')?.subjectId ?? '');
+  function isOutdated({ kind, emergencyId }: Alert): boolean {
+    const emergency = kind === 'all_clear' ? view.get('emergency', emergencyId ?? '') : undefined;
+    return (
+      emergency !== undefined &&
+      (alarmedUserIds.has(emergency.subjectId) || !isSafeOutcome(emergency.outcome))
+    );
+  }
   return view.list('alert').filter((alert) => !isOutdated(alert));
 }
 
