@@ -2,6 +2,8 @@ import { authEndpoints, type SignInInput } from '@safety/core/accounts/endpoints
 import { createStore } from 'zustand/vanilla';
 import { Api } from './api';
 import { readCredentials, writeCredentials, type Credentials } from './credentials';
+import { findEmergencyNumber } from './emergencies/alarm-status';
+import { listUnsentPins } from './emergencies/unsent-pins';
 import { PendingSignOuts } from './pending-sign-outs';
 import type { ClientPorts } from './ports';
 import { Session } from './session';
@@ -12,6 +14,8 @@ export interface SignOutCause {
   wasRevoked: boolean;
   /** The user had an open SOS, timer or call for help when the server signed them out. */
   hasOpenAlarm: boolean;
+  /** Whom to call about that alarm. */
+  emergencyNumber?: string | null;
 }
 
 const CHOSEN_SIGN_OUT: SignOutCause = { wasRevoked: false, hasOpenAlarm: false };
@@ -58,7 +62,7 @@ export class Client {
     const previousSession = this.getSession();
     previousSession?.stop();
     if (previousSession && previousSession.getUser().id !== grant.user.id) {
-      await this.#pendingSignOuts.add(previousSession.getSignOut());
+      await this.#queueSignOut(previousSession);
       await previousSession.clearCache().catch(reportError);
     }
     void this.#pendingSignOuts.flush();
@@ -70,12 +74,17 @@ export class Client {
     const session = this.getSession();
     if (!session) return;
     session.stop();
-    await this.#pendingSignOuts.add(session.getSignOut());
+    await this.#queueSignOut(session);
     await Promise.all([this.#pendingSignOuts.flush(), this.#closeSession(session, false)]);
   }
 
   async handleNetworkChange(): Promise<void> {
     await Promise.all([this.getSession()?.handleNetworkChange(), this.#pendingSignOuts.flush()]);
+  }
+
+  #queueSignOut(session: Session): Promise<void> {
+    const unsentPins = listUnsentPins(session.outbox.state.getState().entries);
+    return this.#pendingSignOuts.add({ ...session.getSignOut(), unsentPins });
   }
 
   async #resumeSession(): Promise<void> {
@@ -114,7 +123,15 @@ export class Client {
       writeCredentials(vault, null).catch(reportError),
       (wasRevoked ? session.clearCacheExceptAlarms() : session.clearCache()).catch(reportError),
     ]);
-    const cause = { wasRevoked, hasOpenAlarm: hasOpenAlarm === true };
+    const emergencyNumber = findEmergencyNumber(
+      session.getUser(),
+      session.view.list('team'),
+      session.getOrg(),
+    );
+    const cause =
+      hasOpenAlarm === true
+        ? { wasRevoked, hasOpenAlarm, emergencyNumber }
+        : { wasRevoked, hasOpenAlarm: false };
     await store
       .write([
         { collection: SIGN_OUT_COLLECTION, key: 'cause', value: cause.hasOpenAlarm ? cause : undefined },

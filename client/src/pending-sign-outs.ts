@@ -1,4 +1,5 @@
 import { authEndpoints } from '@safety/core/accounts/endpoints';
+import { reportUnsentPinsEndpoint, type UnsentPin } from '@safety/core/emergencies/pins/endpoints';
 import { Problem } from '@safety/core/problem';
 import { SECOND_MS, type CancelTimeout } from '@safety/core/time';
 import { v4 as createUuid } from 'uuid';
@@ -12,6 +13,7 @@ const COLLECTION = 'signOuts';
 export interface SignOut {
   serverUrl: string;
   signOutToken: string;
+  unsentPins?: UnsentPin[];
 }
 
 type PendingSignOut = SignOut & { id: string };
@@ -45,9 +47,14 @@ export class PendingSignOuts {
       this.#cancelRetry = this.ports.clock.setTimeout(() => void this.flush(), SIGN_OUT_RETRY_INTERVAL_MS);
   }
 
-  async #send({ id, serverUrl, signOutToken }: PendingSignOut): Promise<void> {
+  async #send({ id, serverUrl, signOutToken, unsentPins = [] }: PendingSignOut): Promise<void> {
     const api = new Api({ ...this.ports, serverUrl });
     try {
+      if (unsentPins.length > 0)
+        await api.callEndpoint(reportUnsentPinsEndpoint, {
+          body: { signOutToken, unsentPins },
+          timeoutMs: REQUEST_TIMEOUT_MS,
+        });
       await api.callEndpoint(authEndpoints.revokeSession, {
         body: { signOutToken },
         timeoutMs: REQUEST_TIMEOUT_MS,

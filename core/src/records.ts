@@ -1,17 +1,19 @@
-import { phoneCheckRecords } from './phone-checks/records';
-import { textRecords } from './texts/records';
-import { caseRecords } from './cases/records';
 import { isEqual, omit } from 'es-toolkit';
 import type { z } from 'zod';
 import { accountRecords } from './accounts/records';
 import { alertRecords } from './alerts/records';
+import { caseRecords } from './cases/records';
 import { channelRecords } from './channels/records';
+import { retiredPinRecords } from './emergencies/pins/records';
 import { emergencyRecords } from './emergencies/records';
+import { welfareRecords } from './emergencies/welfare-flags';
 import { incidentRecords } from './incidents/records';
 import { musterRecords } from './musters/records';
+import { phoneCheckRecords } from './phone-checks/records';
 import { placeRecords } from './places/records';
 import { CACHE_WINDOW_MS, type RecordRules } from './record-definition';
 import { sosRecords } from './sos/records';
+import { textRecords } from './texts/records';
 import { timerRecords } from './timers/records';
 import { getViewerTopics, type Topic } from './topics';
 import type { FrozenViewer, Viewer } from './viewer';
@@ -27,9 +29,11 @@ export const RECORDS = {
   ...placeRecords,
   ...sosRecords,
   ...timerRecords,
-...phoneCheckRecords,
-...textRecords,
-...caseRecords,
+  ...retiredPinRecords,
+  ...welfareRecords,
+  ...phoneCheckRecords,
+  ...textRecords,
+  ...caseRecords,
 };
 
 export type RecordType = keyof typeof RECORDS;

@@ -50,6 +50,25 @@ CREATE TABLE duress_warnings (
   PRIMARY KEY (org_id, id)
 );
 
+CREATE TABLE welfare_flags (
+  org_id uuid NOT NULL,
+  id uuid NOT NULL,
+  kind text NOT NULL,
+  outcome text,
+  at timestamptz NOT NULL,
+  viewer_ids uuid[] NOT NULL,
+  PRIMARY KEY (org_id, id)
+);
+
+CREATE TABLE retired_pin_sets (
+  org_id uuid NOT NULL,
+  id uuid NOT NULL,
+  public_key text NOT NULL,
+  private_key text NOT NULL,
+  duress_verifier text NOT NULL,
+  PRIMARY KEY (org_id, id)
+);
+
 CREATE TABLE frozen_views (
   org_id uuid NOT NULL,
   id uuid NOT NULL,

@@ -1,11 +1,13 @@
-import { createPhoneChecksFeature } from './phone-checks/feature';
-import { createTextsFeature } from './texts/feature';
-import { createCasesFeature } from './cases/feature';
 import { createAccountsFeature } from './accounts/feature';
 import { createAdministrationFeature } from './administration/feature';
 import { createAlertsFeature } from './alerts/feature';
+import { createCasesFeature } from './cases/feature';
 import { createChannelsFeature } from './channels/feature';
+import type { PushSender } from './channels/push';
 import { createEmergenciesFeature } from './emergencies/feature';
+import { createPinsFeature } from './emergencies/pins/feature';
+import type { Engine } from './engine/engine';
+import type { Feature } from './engine/feature';
 import { createExportsFeature } from './exports/feature';
 import { createHazardsFeature } from './hazards/feature';
 import { createHistoryFeature } from './history/feature';
@@ -14,13 +16,12 @@ import { createIncidentsFeature } from './incidents/feature';
 import { createMapsFeature } from './maps/feature';
 import { createMustersFeature } from './musters/feature';
 import { createNearbyFeature } from './nearby/feature';
+import { createPhoneChecksFeature } from './phone-checks/feature';
 import { createPlacesFeature } from './places/feature';
 import { createPresenceFeature } from './presence/feature';
 import { createSosFeature } from './sos/feature';
+import { createTextsFeature } from './texts/feature';
 import { createTimersFeature } from './timers/feature';
-import type { PushSender } from './channels/push';
-import type { Engine } from './engine/engine';
-import type { Feature } from './engine/feature';
 
 export function createFeatures(engine: Engine, pushSender: PushSender | null): Feature[] {
   return [
@@ -39,11 +40,12 @@ export function createFeatures(engine: Engine, pushSender: PushSender | null): F
     createMapsFeature(engine),
     createMustersFeature(engine),
     createNearbyFeature(engine),
+    createPinsFeature(engine),
     createPlacesFeature(engine),
     createPresenceFeature(engine),
     createTimersFeature(engine),
-createPhoneChecksFeature(engine),
-createTextsFeature(engine),
-createCasesFeature(engine),
+    createPhoneChecksFeature(engine),
+    createTextsFeature(engine),
+    createCasesFeature(engine),
   ];
 }

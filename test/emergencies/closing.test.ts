@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@safety/core/time';
 import { expect, test } from 'vitest';
 import { formatQueuedHeader } from '../support/queued-header';
-import { NAIROBI, startMissedTimerScenario, startSosScenario } from './support';
+import { NAIROBI, raiseSos, startMissedTimerScenario, startSosScenario } from './support';
 
 const CLOSURE = { action: 'close', outcome: 'confirmed_by_phone' };
 
@@ -46,4 +46,34 @@ test('a demoted responder loses the emergency and its position', async () => {
   await scenario.expectAlerts([manager, 'sos']);
   expect(JSON.stringify((await responder.sync()).pages)).not.toContain(String(NAIROBI.lng));
   expect((await responder.request('PATCH', emergencyPath, CLOSURE)).status).toBe(403);
+});
+
+test('a graver outcome that arrives after an all-clear corrects it', async () => {
+  const { scenario, worker, manager, responder, path, emergencyPath } = await startSosScenario();
+  await scenario.advance(2 * MINUTE_MS);
+  await worker.patch(path, { action: 'resolve' });
+  await scenario.expectAlertCounts({ sos: 1, all_clear: 2 });
+  await responder.patch(emergencyPath, { action: 'close', outcome: 'died' }, formatQueuedHeader(MINUTE_MS));
+  await scenario.expectAlerts([manager, 'emergency_closed']);
+  expect((await manager.sync()).get('welfareFlag', worker.id)).toMatchObject({ outcome: 'died' });
+});
+
+test('an injury outranks the safe end of a later cause', async () => {
+  const { scenario, worker, manager, emergencyPath } = await startMissedTimerScenario();
+  const { path } = await raiseSos(worker);
+  await manager.patch(emergencyPath, { action: 'close', outcome: 'injured', causeCount: 1 });
+  await worker.patch(path, { action: 'resolve' });
+  await scenario.expectAlertCounts({ sos: 2, emergency_closed: 2 });
+  expect(await manager.get(emergencyPath)).toMatchObject({
+    outcome: 'injured',
+    closedBy: { userId: manager.id },
+  });
+});
+
+test('the reminder tells the holder to acknowledge again', async () => {
+  const { scenario, responder, emergencyPath } = await startSosScenario();
+  await responder.patch(emergencyPath, { action: 'acknowledge' });
+  await scenario.advance(15 * MINUTE_MS);
+  const [{ id }] = await scenario.expectAlerts([responder, 'emergency_reminder']);
+  expect((await responder.sync()).get('alert', id).wording.text).toMatch(/acknowledge again/i);
 });

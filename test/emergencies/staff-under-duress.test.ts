@@ -1,6 +1,15 @@
 import { SECOND_MS } from '@safety/core/time';
 import { expect, test } from 'vitest';
-import { DURESS_PIN, listEmergencies, raiseSos, setPins, startSosScenario } from './support';
+import { startStandardScenario } from '../support/scenario';
+import {
+  DURESS_PIN,
+  enterPin,
+  listEmergencies,
+  NAIROBI,
+  raiseSos,
+  setPins,
+  startSosScenario,
+} from './support';
 
 /** The responder holds the worker's SOS, and is made to close it. */
 async function closeUnderDuress() {
@@ -47,4 +56,24 @@ test("a responder under duress is not alerted to a colleague's new SOS", async (
   const { scenario, org, team, manager } = await closeUnderDuress();
   await raiseSos(await org.addUser('Ana Colleague', 'worker', { teamIds: [team.id] }));
   await scenario.expectAlerts([manager, 'sos']);
+});
+
+test("a manager under duress keeps seeing a member's earlier position", async () => {
+  const { scenario, worker, manager, responder } = await startStandardScenario();
+  await worker.put('/me/location', { ...NAIROBI, accuracyM: 10 });
+  await setPins(manager);
+  await enterPin(manager, DURESS_PIN);
+  await scenario.expectAlerts([responder, 'duress']);
+  await worker.put('/me/location', { lat: 5, lng: 5, accuracyM: 10 });
+  expect(JSON.stringify(await manager.get('/presence'))).toContain(String(NAIROBI.lng));
+});
+
+test('a manager under duress keeps the warning about a member', async () => {
+  const { scenario, worker, manager } = await startStandardScenario();
+  for (const actor of [worker, manager]) {
+    await setPins(actor);
+    await enterPin(actor, DURESS_PIN);
+  }
+  await scenario.expectAlertCounts({ duress: 3 });
+  expect((await manager.sync()).get('duressWarning', worker.id)).toBeDefined();
 });

@@ -36,3 +36,11 @@ test('the safe PIN does not end the alarm', async () => {
   await worker.patch((await startTimer(worker)).path, { action: 'check_in', pin: SAFE_PIN });
   expect(await findOpenEmergency(responder)).toMatchObject({ kind: 'wrong_pins' });
 });
+
+test('a manager who has not been alerted yet sees that there is an alarm', async () => {
+  const { worker, manager } = await startWrongPinsScenario();
+  expect((await manager.sync()).get('welfareFlag', worker.id)).toMatchObject({
+    kind: 'wrong_pins',
+    outcome: null,
+  });
+});

@@ -151,6 +151,11 @@ export const ACTIONS = {
     isPossible: (person) => listOpen(person).length > 0,
     run: (step) => updateEmergency(step, { action: 'acknowledge' }),
   },
+  escalate: {
+    weight: 1,
+    isPossible: (person) => person.phone.isOnline && listOpen(person).length > 0,
+    run: (step) => updateEmergency(step, { action: 'escalate' }),
+  },
   addNote: {
     weight: 2,
     isPossible: (person) => listOpen(person).length > 0,
@@ -164,7 +169,7 @@ export const ACTIONS = {
         step,
         {
           action: 'close',
-          outcome: 'confirmed_by_phone',
+          outcome: step.random.pick(['assisted', 'assisted', 'assisted', 'injured']),
           endsTimer: step.random.pick([undefined, undefined, true]),
         },
         queueWithPin,

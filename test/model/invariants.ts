@@ -49,6 +49,20 @@ function* checkCover(step) {
 
 function* checkSafe(step) {
   const { world, before, after } = step;
+  for (const { person, params, body, outcome } of after.writes) {
+    const isCoerced = [before, after].some(({ duressIds }) => duressIds.includes(person.id));
+    if (body.outcome === 'injured' && outcome === 'accepted' && !isCoerced)
+      world.injuryEmergencyIds.add(params.id);
+  }
+  if (
+    after.alerts.some(
+      (alert) =>
+        alert.kind === 'all_clear' &&
+        world.injuryEmergencyIds.has(alert.emergency_id) &&
+        !after.alerts.some(({ kind }) => kind === 'emergency_closed'),
+    )
+  )
+    yield 'an all-clear went out for someone who was found injured';
   for (const subject of world.people) {
     const allClear = `All clear for ${subject.name}`;
     const [earlierSources, sources] = [before, after].map((stored) => listOpenSources(stored, subject.id));

@@ -28,6 +28,7 @@ class World {
   heldFixNumbers = new Map();
   /** As `{emergencyId, text}`. */
   notes = [];
+  injuryEmergencyIds = new Set();
   fixCount = 0;
   #receiptSeq = 0;
 

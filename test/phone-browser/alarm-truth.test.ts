@@ -72,6 +72,14 @@ test('a long-overdue timer offers a new timer instead of an extension', async ()
   await expect(getButton(page, 'Extend')).toBeHidden();
 });
 
+test('a worker sees that their managers were alerted, and then that they closed it', async () => {
+  const context = await startMissedTimerScenario();
+  const { page } = await openTimerScreen(context);
+  await expectText(page, 'Your managers were notified');
+  await context.manager.patch(context.emergencyPath, { action: 'close', outcome: 'confirmed_by_phone' });
+  await expectText(page, 'Your team closed your missed check-in');
+});
+
 test('the SOS screen warns that background location is denied', async () => {
   const { scenario, worker } = await startStandardScenario();
   const { page } = await openTab(scenario, worker, 'Safety', {

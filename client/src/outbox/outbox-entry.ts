@@ -35,6 +35,8 @@ const setAsideEntrySchema = z.object({
   state: z.literal('setAside').catch('setAside'),
   idempotencyKey: z.string(),
   index: z.number().catch(0),
+  lane: z.enum(LANES).nullable().catch(null),
+  recordType: z.string().nullable().catch(null),
   issuedAt: timestampSchema.nullable().catch(null),
 });
 export type SetAsideEntry = z.infer<typeof setAsideEntrySchema>;

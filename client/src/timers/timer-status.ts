@@ -10,6 +10,8 @@ export type TimerStatus =
   | 'checkInUnsent'
   | 'cancelUnsent'
   | 'running'
+  /** Running again, since someone closed its alarm. */
+  | 'resumed'
   | 'due'
   /** The grace period is over, but the phone has not heard what the server did. */
   | 'overdue'
@@ -47,7 +49,8 @@ export function getTimerStatus(timer: SafetyTimer, entries: OutboxEntry[], now: 
   if (timer.state !== 'running') return 'missed';
   const { dueTime, missedTime } = getTimerSchedule(timer);
   if (now >= missedTime) return 'overdue';
-  return now >= dueTime ? 'due' : 'running';
+  if (now >= dueTime) return 'due';
+  return (timer.resumedAt ?? '') > (timer.lastCheckInAt ?? '') ? 'resumed' : 'running';
 }
 
 /** The user's timers that the server will raise unless a queued write reaches it. */

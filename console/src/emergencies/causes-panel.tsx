@@ -1,6 +1,6 @@
 import { sortBySeriousness, type Cause } from '@safety/core/emergencies/causes';
 import { handlingMessages } from '@safety/core/emergencies/messages';
-import { formatEmergencyKind } from '@safety/core/emergencies/wording';
+import { formatCauseStatus, formatEmergencyKind } from '@safety/core/emergencies/wording';
 import { joinParts } from '@safety/core/formatting';
 import type { ReactNode } from 'react';
 import { Annunciator } from '../ui/annunciator';
@@ -16,7 +16,7 @@ export function CausesPanel({ causes }: { causes: Cause[] }): ReactNode {
     <Panel title={t(handlingMessages.causes)} isFlush>
       <ShortList
         items={sortBySeriousness(causes)}
-        renderItem={({ id, kind, task, openedAt, endedAt }) => (
+        renderItem={({ id, kind, task, openedAt, endedAt, finding }) => (
           <ChecklistRow
             key={id}
             label={formatEmergencyKind({ kind, drill: false }, t)}
@@ -24,7 +24,7 @@ export function CausesPanel({ causes }: { causes: Cause[] }): ReactNode {
           >
             <Annunciator
               tone={endedAt ? 'neutral' : 'danger'}
-              label={t(endedAt ? handlingMessages.causeEnded : handlingMessages.causeOpen)}
+              label={formatCauseStatus({ endedAt, finding }, t)}
             />
           </ChecklistRow>
         )}

@@ -1,6 +1,6 @@
 import { Checkbox, Radio, Stack, Textarea } from '@mantine/core';
 import { useRecord } from '@safety/client/react/record-hooks';
-import { EMERGENCY_OUTCOMES, findOpenTimerCause } from '@safety/core/emergencies/causes';
+import { findOpenTimerCause, listOutcomes } from '@safety/core/emergencies/causes';
 import { closureSchema, MAX_NOTE_LENGTH } from '@safety/core/emergencies/commands';
 import { handlingMessages, OUTCOME_NAMES } from '@safety/core/emergencies/messages';
 import type { Emergency } from '@safety/core/emergencies/records';
@@ -38,19 +38,18 @@ export function CloseDialog({
     onSuccess: onClose,
   });
   const { getInputProps } = form.fields;
+  const hasNewCause = emergency.causes.length > causeCount;
   return (
     <FormDialog
       title={`Close the emergency of ${emergency.subjectName}`}
       form={form}
-      submitLabel={formatCloseLabel(form.fields.values.outcome, t)}
+      submitLabel={hasNewCause ? 'End the earlier causes' : formatCloseLabel(form.fields.values.outcome, t)}
       onClose={onClose}
     >
-      {emergency.causes.length > causeCount && (
-        <Notice tone="danger">A new cause for alarm has arrived. It stays open.</Notice>
-      )}
+      {hasNewCause && <Notice tone="danger">A new cause for alarm has arrived. It stays open.</Notice>}
       <Radio.Group label="Outcome" {...getInputProps('outcome')}>
         <Stack gap="sm" my="xs">
-          {EMERGENCY_OUTCOMES.map((outcome) => (
+          {listOutcomes(emergency.kind).map((outcome) => (
             <Radio key={outcome} value={outcome} label={t(OUTCOME_NAMES[outcome])} />
           ))}
         </Stack>
@@ -61,7 +60,7 @@ export function CloseDialog({
         maxLength={MAX_NOTE_LENGTH}
         {...getInputProps('note')}
       />
-      {missedTimer?.repeats && (
+      {missedTimer?.repeats && form.fields.values.outcome !== 'died' && (
         <Checkbox
           label={t(handlingMessages.endTimer)}
           description={t(handlingMessages.endTimerHint)}

@@ -16,6 +16,16 @@ export function isSafeOutcome(outcome: string | null): boolean {
   return SAFE_OUTCOMES.some((safeOutcome) => safeOutcome === outcome);
 }
 
+/** Higher is graver. Every safe outcome has the lowest rank. */
+export function getOutcomeRank(outcome: EmergencyOutcome | null | undefined): number {
+  return ['handed_over', 'injured', 'died'].indexOf(outcome ?? '');
+}
+
+/** Nobody may call a person under duress, so a call cannot have confirmed anything. */
+export function listOutcomes(kind: EmergencyKind): EmergencyOutcome[] {
+  return EMERGENCY_OUTCOMES.filter((outcome) => kind !== 'duress' || outcome !== 'confirmed_by_phone');
+}
+
 export const personSchema = z.object({ userId: idSchema, name: z.string() });
 export type Person = z.infer<typeof personSchema>;
 
@@ -34,6 +44,8 @@ export const causeSchema = z.object({
   receivedAt: timestampSchema,
   endedAt: timestampSchema.nullable(),
   endedBy: personSchema.nullable(),
+  /** Set only to one that is no all-clear, which then outranks a safe outcome of the other causes. */
+  finding: z.object({ outcome: z.enum(EMERGENCY_OUTCOMES), by: personSchema }).optional(),
   /**
    * The emergency's id as its subject knows it. It is a new one if only hidden causes were keeping the
    * emergency open, because the old id would give them away.

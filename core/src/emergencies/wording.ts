@@ -1,5 +1,5 @@
 import { getMessage, type Translate } from '../i18n';
-import { isSafeOutcome } from './causes';
+import { isSafeOutcome, type Cause } from './causes';
 import { handlingMessages, KIND_NAMES, messages, OUTCOME_NAMES, TIMELINE_MESSAGES } from './messages';
 import type { Emergency } from './records';
 import type { TimelineEntry } from './timeline';
@@ -58,4 +58,12 @@ export function formatTimelineEntry(
     names: formatNames(names, t),
     count: names.length,
   });
+}
+
+export function formatCauseStatus(
+  { endedAt, finding }: Pick<Cause, 'endedAt' | 'finding'>,
+  t: Translate,
+): string {
+  if (finding) return t(getMessage(OUTCOME_NAMES, finding.outcome));
+  return t(endedAt ? handlingMessages.causeEnded : handlingMessages.causeOpen);
 }

@@ -7,23 +7,18 @@ import { Screen } from '../ui/screen';
 import { Stack } from '../ui/stack';
 import { Text } from '../ui/text';
 import { BrandHeader } from './brand-header';
+import { InterruptedAlarmBanner } from './interrupted-alarm-banner';
 import { messages } from './messages';
 import { SignInForm } from './sign-in-form';
 
-export function SignInScreen({ wasRevoked, hasOpenAlarm }: SignOutCause): ReactNode {
+export function SignInScreen({ wasRevoked, hasOpenAlarm, emergencyNumber }: SignOutCause): ReactNode {
   const { serverUrl } = useDevice();
   const t = useTranslate();
   return (
     <>
       <BrandHeader />
       <Screen>
-        {hasOpenAlarm && (
-          <Banner
-            tone="alarm"
-            title={t(messages.interruptedAlarm)}
-            message={t(messages.interruptedAlarmHint)}
-          />
-        )}
+        {hasOpenAlarm && <InterruptedAlarmBanner emergencyNumber={emergencyNumber} />}
         {wasRevoked && (
           <Banner tone="caution" title={t(messages.revoked)} message={t(messages.revokedHint)} />
         )}

@@ -46,7 +46,7 @@ function AppContent(): ReactNode {
     case 'locked':
       return <LockedScreen />;
     case 'signedOut':
-      return <SignInScreen wasRevoked={state.wasRevoked} hasOpenAlarm={state.hasOpenAlarm} />;
+      return <SignInScreen {...state} />;
     case 'signedIn':
       return (
         <SessionProvider key={state.session.getUser().id} session={state.session}>

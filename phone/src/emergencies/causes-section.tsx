@@ -1,5 +1,5 @@
 import { sortBySeriousness, type Cause } from '@safety/core/emergencies/causes';
-import { formatEmergencyKind } from '@safety/core/emergencies/wording';
+import { formatCauseStatus, formatEmergencyKind } from '@safety/core/emergencies/wording';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Annunciator } from '../ui/annunciator';
@@ -17,7 +17,7 @@ export function CausesSection({ causes, now }: { causes: Cause[]; now: number })
   return (
     <Section title={t(messages.causes)}>
       <RowGroup>
-        {sortBySeriousness(causes).map(({ id, kind, task, openedAt, endedAt }) => (
+        {sortBySeriousness(causes).map(({ id, kind, task, openedAt, endedAt, finding }) => (
           <Row
             key={id}
             icon={KIND_ICONS[kind]}
@@ -26,7 +26,7 @@ export function CausesSection({ causes, now }: { causes: Cause[]; now: number })
           >
             <Annunciator
               tone={endedAt ? 'neutral' : 'danger'}
-              label={t(endedAt ? messages.causeEnded : messages.causeOpen)}
+              label={formatCauseStatus({ endedAt, finding }, t)}
             />
           </Row>
         ))}

@@ -1,9 +1,5 @@
 import { useRecord } from '@safety/client/react/record-hooks';
-import {
-  EMERGENCY_OUTCOMES,
-  findOpenTimerCause,
-  type EmergencyOutcome,
-} from '@safety/core/emergencies/causes';
+import { findOpenTimerCause, listOutcomes, type EmergencyOutcome } from '@safety/core/emergencies/causes';
 import { MAX_NOTE_LENGTH } from '@safety/core/emergencies/commands';
 import { OUTCOME_NAMES } from '@safety/core/emergencies/messages';
 import type { Emergency } from '@safety/core/emergencies/records';
@@ -60,8 +56,18 @@ export function CloseSheet({ emergency, isOpen, onClose }: CloseSheetProps): Rea
         />
       }
     >
+      {missedTimer?.repeats && (
+        <RowGroup>
+          <SwitchRow
+            title={t(messages.endTimer)}
+            subtitle={t(messages.endTimerHint)}
+            isChecked={endsTimer || outcome === 'died'}
+            onChange={setEndsTimer}
+          />
+        </RowGroup>
+      )}
       <RowGroup role="radiogroup" aria-label={t(UPDATE_NAMES.close)}>
-        {EMERGENCY_OUTCOMES.map((option) => (
+        {listOutcomes(emergency.kind).map((option) => (
           <RadioRow
             key={option}
             title={t(OUTCOME_NAMES[option])}
@@ -70,16 +76,7 @@ export function CloseSheet({ emergency, isOpen, onClose }: CloseSheetProps): Rea
           />
         ))}
       </RowGroup>
-      {missedTimer?.repeats && (
-        <RowGroup>
-          <SwitchRow
-            title={t(messages.endTimer)}
-            subtitle={t(messages.endTimerHint)}
-            isChecked={endsTimer}
-            onChange={setEndsTimer}
-          />
-        </RowGroup>
-      )}
+
       <TextField
         multiline
         label={t(messages.optionalNote)}

@@ -1,6 +1,6 @@
 import { findLatestTimer, listUnconfirmedTimers } from '@safety/client/timers/timer-status';
 import type { PhoneFeature } from '../shell/feature';
-import { startConfirmingCheckIns } from './confirm-check-ins';
+import { startAnnouncingAnswers } from './announce-answers';
 import { messages } from './messages';
 import { startTimerPrompts } from './prompts';
 import { STATUS_TITLES } from './status-messages';
@@ -31,11 +31,11 @@ export const timersFeature: PhoneFeature = {
   },
   startService(context) {
     const prompts = startTimerPrompts(context);
-    const stopConfirming = startConfirmingCheckIns(context);
+    const stopAnnouncing = startAnnouncingAnswers(context);
     return {
       stop() {
         prompts.stop();
-        stopConfirming();
+        stopAnnouncing();
       },
     };
   },

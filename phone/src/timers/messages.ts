@@ -110,6 +110,18 @@ export const messages = defineMessages({
     es: 'Demasiado tarde para ampliar. Un temporizador nuevo termina la alarma y toma el relevo.',
     ar: 'فات وقت التمديد. المؤقت الجديد ينهي الإنذار ويحل محله.',
   },
+  writeRefused: {
+    en: 'A change to your timer was refused',
+    fr: 'Une modification de votre minuteur a été refusée',
+    es: 'Se rechazó un cambio en su temporizador',
+    ar: 'تم رفض تغيير على مؤقتك',
+  },
+  writeRefusedHint: {
+    en: 'Open the app to see which timer is running.',
+    fr: 'Ouvrez l’application pour voir quel minuteur est en cours.',
+    es: 'Abra la aplicación para ver qué temporizador está en marcha.',
+    ar: 'افتح التطبيق لمعرفة المؤقت الجاري.',
+  },
   checkInReceived: {
     en: 'Check-in received',
     fr: 'Pointage reçu',

@@ -32,6 +32,12 @@ export const STATUS_TITLES = defineMessages({
     ar: 'الخادم يراقب هذا المؤقت',
   },
   due: { en: 'Check in now', fr: 'Pointez maintenant', es: 'Confirme ahora', ar: 'أكّد سلامتك الآن' },
+  resumed: {
+    en: 'Your team closed your missed check-in. Check-ins go on',
+    fr: 'Votre équipe a clos votre pointage manqué. Les pointages continuent',
+    es: 'Su equipo cerró su confirmación omitida. Las confirmaciones continúan',
+    ar: 'أغلق فريقك إنذار التأكيد الفائت. تستمر تأكيدات السلامة',
+  },
   overdue: {
     en: 'Your check-in is overdue',
     fr: 'Votre pointage est en retard',

@@ -44,7 +44,6 @@ export function CheckInButton({ timer, size }: { timer: SafetyTimer; size: 'regu
   const { sendUpdate, pinPrompt } = useTimerUpdates(timer);
   return (
     <>
-      
       <Button
         label={t(messages.checkIn)}
         icon={ShieldCheck}
@@ -56,26 +55,17 @@ export function CheckInButton({ timer, size }: { timer: SafetyTimer; size: 'regu
   );
 }
 
-function ExtendButton({ timer }: { timer: SafetyTimer }): ReactNode {
-  const t = useTranslate();
+/** Returns a function that runs an action unless it is the second tap of a double tap. */
+function useDoubleTapGuard({ startedAt }: SafetyTimer): (action: () => Promise<unknown>) => void {
   const session = useSession();
-  const { sendUpdate, pinPrompt } = useTimerUpdates(timer);
-  // This button appears where "Start timer" was, so the start counts as a tap on it.
-  const lastTapTime = useRef(Date.parse(timer.startedAt));
-
-  function extendTimer(): void {
+  // The guarded buttons appear where "Start timer" was, so the start counts as a tap.
+  const lastTapTime = useRef(Date.parse(startedAt));
+  return (action) => {
     const now = session.getServerTime();
     if (Math.abs(now - lastTapTime.current) < DOUBLE_TAP_MS) return;
     lastTapTime.current = now;
-    void sendUpdate({ action: 'extend', extensionNumber: timer.extensions + 1 });
-  }
-
-  return (
-    <>
-      <Button label={t(messages.extend)} variant="outline" onPress={extendTimer} />
-      {pinPrompt}
-    </>
-  );
+    void action();
+  };
 }
 
 export function TimerActions({ timer }: { timer: SafetyTimer }): ReactNode {
@@ -84,6 +74,10 @@ export function TimerActions({ timer }: { timer: SafetyTimer }): ReactNode {
   const { sendUpdate, pinPrompt } = useTimerUpdates(timer);
   const [isChoosingDuration, setIsChoosingDuration] = useState(false);
   const canExtend = canExtendTimer(timer, useServerTime());
+
+  const runOnce = useDoubleTapGuard(timer);
+  const extendTimer = (): Promise<boolean> =>
+    sendUpdate({ action: 'extend', extensionNumber: timer.extensions + 1 });
 
   async function endTimer(): Promise<void> {
     const action = timer.repeats ? 'finish' : 'cancel';
@@ -103,7 +97,7 @@ export function TimerActions({ timer }: { timer: SafetyTimer }): ReactNode {
       <CheckInButton timer={timer} size="large" />
       <ButtonRow>
         {canExtend ? (
-          <ExtendButton timer={timer} />
+          <Button label={t(messages.extend)} variant="outline" onPress={() => runOnce(extendTimer)} />
         ) : (
           <Button
             label={t(messages.newTimer)}
@@ -115,7 +109,7 @@ export function TimerActions({ timer }: { timer: SafetyTimer }): ReactNode {
           label={t(timer.repeats ? WRITE_NAMES.finish : commonMessages.cancel)}
           variant="outline"
           tone="neutral"
-          onPress={() => void endTimer()}
+          onPress={() => runOnce(endTimer)}
         />
       </ButtonRow>
       {isChoosingDuration && <NewTimerSheet timer={timer} onClose={() => setIsChoosingDuration(false)} />}

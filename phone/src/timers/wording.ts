@@ -20,6 +20,7 @@ const STATUS_STYLES: Record<TimerStatus, { tone: TimerDescription['tone']; hint:
   checkInUnsent: { tone: 'caution', hint: 'unsent' },
   cancelUnsent: { tone: 'caution', hint: 'unsent' },
   running: { tone: 'safe', hint: statusHints.running },
+  resumed: { tone: 'caution', hint: statusHints.running },
   due: { tone: 'alarm', hint: statusHints.due },
   overdue: { tone: 'alarm', hint: statusHints.alarmContinues },
   missed: { tone: 'alarm', hint: statusHints.missed },

@@ -31,9 +31,8 @@ export async function applyCoercedAction(
   const previous = records[emergency.id] as Emergency | undefined;
   tx.update('emergency', addTimelineEntry(tx, emergency, { event: 'coerced', people: [by], at, note }));
   if (!previous) return;
-  const timeline = keepLatestNotes(
-    previous,
-    createTimelineEntry(tx, { event: 'note', people: [by], at, note }),
-  );
-  await saveFrozenCopy(tx, by.userId, 'emergency', changeCopy({ ...previous, timeline }));
+  const changed = changeCopy(previous);
+  const event = changed.closedAt === previous.closedAt ? 'note' : 'closed';
+  const timeline = keepLatestNotes(previous, createTimelineEntry(tx, { event, people: [by], at, note }));
+  await saveFrozenCopy(tx, by.userId, 'emergency', { ...changed, timeline });
 }

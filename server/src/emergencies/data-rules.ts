@@ -4,6 +4,7 @@ import type { DataRules } from '../engine/feature';
 import { emergencyErasureSteps } from './personal-data';
 import { removePins } from './pins/commands';
 import { downloadOwnEmergencies } from './privacy';
+import { removeWelfareFlag } from './welfare-flags';
 
 export const emergencyDataRules: DataRules = {
   visibility: {
@@ -29,7 +30,10 @@ export const emergencyDataRules: DataRules = {
           `${displayName} has an open emergency. Someone who was alerted must close it first.`,
         );
     },
-    apply: (tx, { id }) => removePins(tx, id),
+    async apply(tx, { id }) {
+      await removePins(tx, id);
+      await removeWelfareFlag(tx, id);
+    },
   },
   teamDeletion: null,
 };

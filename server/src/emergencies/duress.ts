@@ -7,15 +7,16 @@ import { isNotNil, keyBy, union } from 'es-toolkit';
 import { sql } from 'kysely';
 import { NIL } from 'uuid';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
+import { readVisiblePresence } from '../presence/read-presence';
 import type { Routing } from './routing';
 
 export async function isFrozen(tx: ReadTransaction, userId: string): Promise<boolean> {
   return isNotNil((await tx.get('frozenView', userId))?.frozenAt);
 }
 
-/** The open emergencies of others, and their sources, that the user's devices hold. */
-async function listHeldAlarms(tx: ReadTransaction, user: User): Promise<AnyRecord[]> {
-  if (user.role === 'worker') return [];
+/** What the user's devices hold of others: their open emergencies and sources by id, and their presence. */
+async function copyHeldRecords(tx: ReadTransaction, user: User): Promise<Record<string, unknown>> {
+  if (user.role === 'worker') return {};
   const teams = await tx.find('team', (query) => query.where(sql<boolean>`${user.id} = ANY(manager_ids)`));
   const viewer: Viewer = {
     ...user,
@@ -37,13 +38,14 @@ async function listHeldAlarms(tx: ReadTransaction, user: User): Promise<AnyRecor
     );
     records.push(...sources.filter((source) => canSeeRecord(viewer, type, source)));
   }
-  return records;
+  const presence = await tx.readSql((connection) => readVisiblePresence(connection, viewer));
+  return { presence, ...keyBy(records, ({ id }) => id) };
 }
 
 async function freezeView(tx: Transaction, user: User): Promise<void> {
   const previous = await tx.get('frozenView', user.id);
   if (previous?.frozenAt) return;
-  const records = keyBy(await listHeldAlarms(tx, user), ({ id }) => id);
+  const records = await copyHeldRecords(tx, user);
   tx.upsert('frozenView', {
     id: user.id,
     orgId: tx.orgId,
@@ -67,25 +69,27 @@ export async function protectSubject(tx: Transaction, routing: Routing, emergenc
     [...teamManagers, ...admins].map(({ id }) => id),
     listCurrentRecipients(emergency).map(({ userId }) => userId),
   );
-  await tx.get('duressWarning', subjectId);
+  const previous = await tx.get('duressWarning', subjectId);
+  // Someone under duress gets no new warning, but one that vanished would give their own PIN away.
+  const mayBeWarned = (id: string): boolean =>
+    !routing.isUnderDuress(id) || previous?.viewerIds.includes(id) === true;
   tx.upsert('duressWarning', {
     id: subjectId,
     orgId: tx.orgId,
     emergencyId,
-    viewerIds: userIds.filter((id) => id !== subjectId && !routing.isUnderDuress(id)),
+    viewerIds: userIds.filter((id) => id !== subjectId && mayBeWarned(id)),
   });
   await freezeView(tx, routing.getSubject(subjectId));
 }
 
 export async function releaseSubject(tx: Transaction, subjectId: string): Promise<void> {
-  const [subject, warning, frozenView] = await Promise.all([
-    tx.require('user', subjectId),
+  const [warning, frozenView] = await Promise.all([
     tx.get('duressWarning', subjectId),
     tx.get('frozenView', subjectId),
   ]);
   if (warning) tx.remove('duressWarning', warning);
   if (!frozenView) return;
-  const syncGeneration = frozenView.syncGeneration + (subject.role === 'worker' ? 0 : 1);
+  const syncGeneration = frozenView.syncGeneration + 1;
   tx.update('frozenView', { ...frozenView, frozenAt: null, records: {}, syncGeneration });
-  refreshSockets(tx, subject);
+  tx.markAccessChanged([subjectId]);
 }

@@ -1,11 +1,13 @@
 import {
+  getOutcomeRank,
   isSafeOutcome,
   listOpenCauses,
+  type Cause,
   type EmergencyOutcome,
   type Person,
 } from '@safety/core/emergencies/causes';
 import { listCurrentRecipients, type Emergency } from '@safety/core/emergencies/records';
-import { compact, without } from 'es-toolkit';
+import { compact, maxBy, without } from 'es-toolkit';
 import { raiseAlert } from '../alerts/raise-alert';
 import type { Transaction } from '../engine/writes/transaction';
 import { getAlarmDetails } from './alerts';
@@ -49,18 +51,30 @@ export function markClosed(emergency: Emergency, { by, at, outcome }: Ending): E
   };
 }
 
+function addFinding(emergency: Emergency, causeIds: string[], { outcome, by }: Ending): Emergency {
+  const isGraver = ({ id, finding }: Cause): boolean =>
+    causeIds.includes(id) && getOutcomeRank(outcome) > getOutcomeRank(finding?.outcome);
+  return {
+    ...emergency,
+    causes: emergency.causes.map((cause) =>
+      isGraver(cause) ? { ...cause, finding: { outcome, by } } : cause,
+    ),
+  };
+}
+
+/** Also corrects the outcome of an emergency that is already closed. */
 async function closeEmergency(tx: Transaction, emergency: Emergency, ending: Ending): Promise<void> {
-  const { by, at, outcome, note } = ending;
-  const closed = tx.update(
-    'emergency',
-    markClosed(addTimelineEntry(tx, emergency, { event: 'closed', people: [by], at, note }), ending),
-  );
-  if (closed.kind === 'duress') await releaseSubject(tx, closed.subjectId);
+  const { at, note } = ending;
+  const findings = compact(emergency.causes.map(({ finding }) => finding));
+  const { by, outcome } = maxBy(findings, (finding) => getOutcomeRank(finding.outcome)) ?? ending;
+  const recorded = addTimelineEntry(tx, emergency, { event: 'closed', people: [ending.by], at, note });
+  const closed = tx.update('emergency', markClosed(recorded, { by, outcome, at: emergency.closedAt ?? at }));
+  if (!emergency.closedAt && closed.kind === 'duress') await releaseSubject(tx, closed.subjectId);
 
   const recipientIds = listCurrentRecipients(closed).map(({ userId }) => userId);
   await tx.getMany('frozenView', recipientIds);
   const details = { ...getAlarmDetails(closed), outcome, closedByName: by.name };
-  for (const recipientId of without(recipientIds, by.userId)) {
+  for (const recipientId of without(recipientIds, ending.by.userId)) {
     if (!(await isFrozen(tx, recipientId)))
       raiseAlert(tx, {
         recipientId,
@@ -82,7 +96,10 @@ export async function endCauses(
 ): Promise<void> {
   const { by, at, note } = ending;
   const endingCauses = listOpenCauses(emergency).filter(({ id }) => causeIds.includes(id));
-  let updated = endingCauses.length > 0 ? markCausesEnded(emergency, causeIds, ending) : emergency;
+  let updated = addFinding(emergency, causeIds, ending);
+  if (emergency.closedAt && getOutcomeRank(ending.outcome) > getOutcomeRank(emergency.outcome))
+    return closeEmergency(tx, updated, ending);
+  if (endingCauses.length > 0) updated = markCausesEnded(updated, causeIds, ending);
   if (endingCauses.length > 0 && listOpenCauses(updated).length === 0 && by.userId !== emergency.subjectId)
     return closeEmergency(tx, updated, ending);
 
@@ -92,7 +109,7 @@ export async function endCauses(
       ...addTimelineEntry(tx, updated, { event: 'cause_ended', causeKind: kind, people: [by], at }),
       deadlineAt: tx.timestamp,
     };
-  // If someone else ended it first, their outcome stands, but the note is not lost.
+  // The note is kept even if someone else ended the causes first.
   tx.update(
     'emergency',
     note ? addTimelineEntry(tx, updated, { event: 'note', people: [by], at, note }) : updated,

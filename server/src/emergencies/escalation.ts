@@ -109,7 +109,9 @@ export async function resumeEscalation(
   routing: Routing,
   emergency: Emergency,
 ): Promise<Emergency> {
-  for (const alert of await findEmergencyAlerts(tx, emergency)) tx.update('alert', { ...alert, ackAt: null });
+  for (const alert of await findEmergencyAlerts(tx, emergency)) {
+    if (!routing.isUnderDuress(alert.recipientId)) tx.update('alert', { ...alert, ackAt: null });
+  }
   // A newcomer to a step that was already alerted must not stand in for the next step.
   const resumed = restartLadders(tx, routing, emergency, (steps, { stepIndex }) =>
     steps.find((step) => step.index > stepIndex && listUnalertedMembers(emergency, step).length > 0),

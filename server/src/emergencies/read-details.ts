@@ -113,7 +113,7 @@ export async function readEmergencyDetails(
 function freezeDetails(details: EmergencyDetails, copy: Emergency, frozenAt: string): EmergencyDetails {
   const earlierEntries = details.timeline.filter(({ receivedAt }) => receivedAt <= frozenAt);
   const closure =
-    copy.closedAt && copy.closedBy
+    copy.closedAt && copy.closedBy && !copy.timeline.some(({ event }) => event === 'closed')
       ? [{ event: 'closed' as const, at: copy.closedAt, receivedAt: copy.closedAt, people: [copy.closedBy] }]
       : [];
   return {

@@ -27,7 +27,11 @@ export async function readVisiblePresence(
 ): Promise<Presence[]> {
   const rows = await connection.execute(READ_VISIBLE_PRESENCE, [orgId, userId, managedTeamIds]);
   if (!frozenView) return rows;
-  const isWithheld = (row: Presence): boolean =>
-    row.userId !== userId && (row.lastLocation?.at ?? '') >= frozenView.frozenAt;
-  return rows.map((row) => (isWithheld(row) ? { ...row, lastLocation: null } : row));
+  const frozenRows = (frozenView.records.presence ?? []) as Presence[];
+  const frozenLocations = new Map(frozenRows.map((row) => [row.userId, row.lastLocation]));
+  return rows.map((row) =>
+    row.userId === userId
+      ? row
+      : { ...row, lastLocation: row.lastLocation && (frozenLocations.get(row.userId) ?? null) },
+  );
 }

@@ -47,6 +47,11 @@ export const pinCommands = {
     params: emptySchema,
     body: z.object({
       pin: pinSchema.optional(),
+      entryId: z
+        .string()
+        .max(512)
+        .optional()
+        .describe('The `sealedPin` that has already reported `pin`, so that it counts once'),
       newPins: z
         .object({ safePin: pinSchema, duressPin: pinSchema })
         .refine(({ safePin, duressPin }) => safePin !== duressPin, 'The two PINs must differ')

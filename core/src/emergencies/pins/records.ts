@@ -19,7 +19,9 @@ const pinSetSchema = z.object({
       /** A write made before this could not have asked for a PIN. */
       requiredSince: timestampSchema,
       /** Oldest first. The duress PIN counts as right. */
-      recentEntries: z.array(z.object({ at: timestampSchema, isRight: z.boolean() })),
+      recentEntries: z.array(
+        z.object({ at: timestampSchema, isRight: z.boolean(), key: z.string().optional() }),
+      ),
     })
     .nullable(),
 });
@@ -32,3 +34,17 @@ export const pinSetRecord = defineRecord({
   getTopics: ({ id }) => [getUrgentTopic(id)],
   redact: (pinSet) => ({ ...pinSet, secret: null }),
 });
+
+/** A user's previous PINs, kept only to recognize the duress PIN in a write that was queued before the change. */
+export const retiredPinRecords = {
+  retiredPinSet: defineRecord({
+    table: 'retiredPinSets',
+    schema: z.object({
+      ...recordKeyFields,
+      publicKey: z.string(),
+      privateKey: z.string(),
+      duressVerifier: z.string(),
+    }),
+    getTopics: () => [],
+  }),
+};

@@ -8,6 +8,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { messages } from './messages';
 import { PinField } from './pin-field';
+import type { ReportedPin } from './use-pin-proof';
 import { useSavePins } from './use-save-pins';
 
 const FIELD_NAMES = ['safePin', 'repeatSafePin', 'duressPin', 'repeatDuressPin'] as const;
@@ -38,7 +39,7 @@ function validatePins({
   return errors;
 }
 
-export function PinsForm({ currentPin }: { currentPin: string | undefined }): ReactNode {
+export function PinsForm({ currentPin }: { currentPin: ReportedPin | undefined }): ReactNode {
   const t = useTranslate();
   const { mutate: savePins, isPending } = useSavePins();
   const [values, setValues] = useState({
@@ -55,7 +56,7 @@ export function PinsForm({ currentPin }: { currentPin: string | undefined }): Re
   function submitPins(): void {
     setIsSubmitted(true);
     const { safePin, duressPin } = values;
-    if (Object.keys(errors).length === 0) savePins({ pin: currentPin, newPins: { safePin, duressPin } });
+    if (Object.keys(errors).length === 0) savePins({ ...currentPin, newPins: { safePin, duressPin } });
   }
 
   return (

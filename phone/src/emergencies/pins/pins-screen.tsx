@@ -10,7 +10,7 @@ import { messages } from './messages';
 import { PinSheet } from './pin-sheet';
 import { PinsForm } from './pins-form';
 import { useOwnPinSet } from './use-pin-prompt';
-import { usePinProofs } from './use-pin-proof';
+import { usePinProofs, type ReportedPin } from './use-pin-proof';
 import { useSavePins } from './use-save-pins';
 
 export function PinsScreen(): ReactNode {
@@ -18,7 +18,7 @@ export function PinsScreen(): ReactNode {
   const pinSet = useOwnPinSet();
   const { mutate: savePins, isPending } = useSavePins();
   const [action, setAction] = useState<'change' | 'remove' | null>(null);
-  const [currentPin, setCurrentPin] = useState<string>();
+  const [currentPin, setCurrentPin] = useState<ReportedPin>();
   const { reportEntry } = usePinProofs();
   if (!pinSet || currentPin) return <PinsForm currentPin={currentPin} />;
 
@@ -26,9 +26,9 @@ export function PinsScreen(): ReactNode {
     setAction(null);
     if (!pin) return;
     // Queued at once, because the change itself may be abandoned or find no connection.
-    await reportEntry(pinSet, pin);
-    if (action === 'change') setCurrentPin(pin);
-    else savePins({ pin, newPins: null });
+    const reportedPin = await reportEntry(pinSet, pin);
+    if (action === 'change') setCurrentPin(reportedPin);
+    else savePins({ ...reportedPin, newPins: null });
   };
 
   return (

@@ -10,11 +10,16 @@ import { useDevice } from '../../shell/hooks';
 /** A sensor that hangs must not hold up a check-in. */
 const SENSOR_TIMEOUT_MS = SECOND_MS / 2;
 
+export interface ReportedPin {
+  pin: string;
+  entryId?: string;
+}
+
 interface PinProofs {
   /** The proof is the same in size and timing for both PINs. */
   createProof: (pinSet: PinSet, recordId: string, pin: string) => Promise<PinProof>;
   /** Tells the server of a PIN that no other write will carry, so that it can raise its alarm. */
-  reportEntry: (pinSet: PinSet, pin: string) => Promise<void>;
+  reportEntry: (pinSet: PinSet, pin: string) => Promise<ReportedPin>;
 }
 
 export function usePinProofs(): PinProofs {
@@ -36,15 +41,15 @@ export function usePinProofs(): PinProofs {
     return { sealedPin: sealPin(pinSet, recordId, pin), position: await readPosition() };
   }
 
-  async function reportEntry(pinSet: PinSet, pin: string): Promise<void> {
+  async function reportEntry(pinSet: PinSet, pin: string): Promise<ReportedPin> {
     const id = createUuid();
     try {
-      await outbox.enqueue(pinCommands.enterPin, {
-        params: { id },
-        body: await createProof(pinSet, id, pin),
-      });
+      const body = await createProof(pinSet, id, pin);
+      await outbox.enqueue(pinCommands.enterPin, { params: { id }, body });
+      return { pin, entryId: body.sealedPin };
     } catch (error) {
       device.reportError(error);
+      return { pin };
     }
   }
 

@@ -4,6 +4,7 @@ import type { PinSet } from '@safety/core/emergencies/pins/records';
 import { Problem } from '@safety/core/problem';
 import type { Viewer } from '@safety/core/viewer';
 import { PrivateKey } from 'eciesjs';
+import { pick } from 'es-toolkit';
 import type { Engine } from '../../engine/engine';
 import { handleCommand, type CommandHandler } from '../../engine/writes/handlers';
 import type { Transaction } from '../../engine/writes/transaction';
@@ -41,17 +42,29 @@ export function createEnterPinHandler(engine: Engine): CommandHandler {
 }
 
 export async function removePins(tx: Transaction, userId: string): Promise<void> {
-  const pinSet = await tx.get('pinSet', userId);
+  const [pinSet, retired] = await Promise.all([tx.get('pinSet', userId), tx.get('retiredPinSet', userId)]);
   if (pinSet) tx.remove('pinSet', pinSet);
+  if (retired) tx.remove('retiredPinSet', retired);
+}
+
+/** A null `replacement` leaves the user without PINs. */
+async function replacePins(tx: Transaction, userId: string, replacement: PinSet | null): Promise<void> {
+  const [pinSet] = await Promise.all([tx.get('pinSet', userId), tx.get('retiredPinSet', userId)]);
+  if (pinSet?.secret)
+    tx.upsert('retiredPinSet', {
+      ...pick(pinSet, ['id', 'orgId', 'publicKey']),
+      ...pick(pinSet.secret, ['privateKey', 'duressVerifier']),
+    });
+  if (replacement) tx.upsert('pinSet', replacement);
+  else if (pinSet) tx.remove('pinSet', pinSet);
 }
 
 export const setPins = handleCommand(pinCommands.setPins, {
   prepare: () => Promise.resolve(new PrivateKey()),
-  async run(tx, { viewer, body: { pin, newPins }, prepared: privateKey, issuedAt: at }) {
-    await requirePin(tx, viewer, { pin }, { at });
+  async run(tx, { viewer, body: { pin, entryId, newPins }, prepared: privateKey, issuedAt: at }) {
+    await requirePin(tx, viewer, { pin, entryId }, { at });
     const requiredSince = (await tx.get('pinSet', viewer.userId))?.secret?.requiredSince ?? tx.timestamp;
-    if (newPins) tx.upsert('pinSet', createPinSet(viewer, newPins, privateKey, requiredSince));
-    else await removePins(tx, viewer.userId);
+    await replacePins(tx, viewer.userId, newPins && createPinSet(viewer, newPins, privateKey, requiredSince));
   },
 });
 
@@ -59,6 +72,6 @@ export const resetPins = handleCommand(pinCommands.resetPins, {
   async run(tx, { viewer, params }) {
     if (params.id === viewer.userId) throw new Problem('forbidden', 'Ask another admin to reset your PINs.');
     await tx.require('user', params.id);
-    await removePins(tx, params.id);
+    await replacePins(tx, params.id, null);
   },
 });

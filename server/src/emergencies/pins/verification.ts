@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import type { Cause } from '@safety/core/emergencies/causes';
+import type { Cause, EmergencyKind } from '@safety/core/emergencies/causes';
 import type { PinProof } from '@safety/core/emergencies/pins/commands';
 import type { PinSet } from '@safety/core/emergencies/pins/records';
 import { emergencyRefusals } from '@safety/core/emergencies/refusals';
@@ -23,6 +23,10 @@ type PinSecret = NonNullable<PinSet['secret']>;
 export interface PinEntry extends Pick<PinProof, 'position'> {
   /** Undefined if the command carries no PIN; null if its sealed PIN is not valid for this user and record. */
   pin?: string | null;
+  /** The same for one entry that arrives twice, by two routes. */
+  entryId?: string;
+  /** It was sealed for PINs that have since been changed or removed. */
+  isRetired?: boolean;
 }
 
 /** When, and on which record, a PIN was entered. */
@@ -43,15 +47,50 @@ export async function readPinEntry(
   }: CommandInput<{ id: string }, PinProof>,
 ): Promise<PinEntry> {
   if (sealedPin === undefined) return { pin, position };
+  const entry = { position, entryId: sealedPin };
   const [pinSet] = await engine.loadRecords(orgId, 'pinSet', [userId]);
-  const privateKey = pinSet?.secret?.privateKey;
-  if (!privateKey) return { pin: null };
+  const currentPin = unsealPin(pinSet?.secret?.privateKey, params.id, sealedPin);
+  if (currentPin) return { ...entry, pin: currentPin };
+  const [retired] = await engine.loadRecords(orgId, 'retiredPinSet', [userId]);
+  return { ...entry, pin: unsealPin(retired?.privateKey, params.id, sealedPin), isRetired: true };
+}
+
+function unsealPin(privateKey: string | undefined, recordId: string, sealedPin: string): string | null {
+  if (!privateKey) return null;
   const [, text] = attempt(() => Buffer.from(decrypt(privateKey, Buffer.from(sealedPin, 'hex'))).toString());
-  return { pin: text?.startsWith(params.id) ? text.slice(params.id.length) : null, position };
+  return text?.startsWith(recordId) ? text.slice(recordId.length) : null;
 }
 
 function hasTooManyWrongInRow(entries: PinSecret['recentEntries']): boolean {
   return windowed(entries, WRONG_PINS_PER_ALARM).some((run) => run.every(({ isRight }) => !isRight));
+}
+
+/** Counts the entry toward the run of wrong PINs, unless it has been counted before. */
+async function judgePinEntry(
+  tx: Transaction,
+  userId: string,
+  { pin, entryId, isRetired }: PinEntry & { pin: string },
+  at: string,
+): Promise<{ isRight: boolean; alarmKind?: EmergencyKind }> {
+  if (isRetired) {
+    const retired = await tx.get('retiredPinSet', userId);
+    const isDuress = retired !== undefined && hashPin(retired.publicKey, pin) === retired.duressVerifier;
+    return { isRight: false, alarmKind: isDuress ? 'duress' : undefined };
+  }
+  const pinSet = await tx.get('pinSet', userId);
+  if (!pinSet?.secret) return { isRight: false };
+  const { secret, publicKey } = pinSet;
+  const verifier = hashPin(publicKey, pin);
+  const isRight = verifier === secret.safeVerifier || verifier === secret.duressVerifier;
+  const key = entryId && hash('sha256', entryId + verifier);
+  if (key && secret.recentEntries.some((entry) => entry.key === key)) return { isRight };
+
+  const entries = sortBy([...secret.recentEntries, { at, isRight, key }], ['at']);
+  const isGuessing = hasTooManyWrongInRow(entries);
+  const recentEntries = isGuessing ? [] : entries.slice(-MAX_RECENT_ENTRIES);
+  tx.update('pinSet', { ...pinSet, secret: { ...secret, recentEntries } });
+  if (verifier === secret.duressVerifier) return { isRight, alarmKind: 'duress' };
+  return { isRight, alarmKind: isGuessing ? 'wrong_pins' : undefined };
 }
 
 /**
@@ -61,28 +100,18 @@ function hasTooManyWrongInRow(entries: PinSecret['recentEntries']): boolean {
 export async function recordPinEntry(
   tx: Transaction,
   viewer: Viewer,
-  { pin, position }: PinEntry,
+  entry: PinEntry,
   { at, refId = viewer.userId, task }: PinOccasion,
 ): Promise<boolean> {
-  const pinSet = await tx.get('pinSet', viewer.userId);
-  if (!pinSet?.secret || !pin) return false;
-  const { secret, publicKey } = pinSet;
-  const verifier = hashPin(publicKey, pin);
-  const isRight = verifier === secret.safeVerifier || verifier === secret.duressVerifier;
-  const entries = sortBy([...secret.recentEntries, { at, isRight }], ['at']);
-  const isGuessing = hasTooManyWrongInRow(entries);
-  tx.update('pinSet', {
-    ...pinSet,
-    secret: { ...secret, recentEntries: isGuessing ? [] : entries.slice(-MAX_RECENT_ENTRIES) },
-  });
-
+  const { pin, position } = entry;
+  if (!pin) return false;
+  const { isRight, alarmKind } = await judgePinEntry(tx, viewer.userId, { ...entry, pin }, at);
   const phoneState = position && toPhoneState(position, at);
   const cause = { refId, task, subjectId: viewer.userId, openedAt: at, phoneState };
   // Duress needs both of these, and the subject's phone can observe them.
   if (phoneState) await reportPhoneState(tx, viewer.userId, phoneState);
   refreshSockets(tx, { id: viewer.userId, role: viewer.role });
-  if (verifier === secret.duressVerifier) await openCauses(tx, [{ kind: 'duress', ...cause }]);
-  if (isGuessing) await openCauses(tx, [{ kind: 'wrong_pins', ...cause }]);
+  if (alarmKind) await openCauses(tx, [{ kind: alarmKind, ...cause }]);
   tx.keepWritesOnRefusal();
   return isRight;
 }
@@ -98,6 +127,7 @@ export async function requirePin(
     if (await tx.get('pinSet', viewer.userId)) throw createFieldProblem('pin', emergencyRefusals.pinMissing);
     return;
   }
-  // A PIN from a set that has since been removed may have been the duress PIN, so it is refused too.
-  if (!(await recordPinEntry(tx, viewer, entry, occasion))) throw createFieldProblem('pin', emergencyRefusals.pinWrong);
+
+  if (!(await recordPinEntry(tx, viewer, entry, occasion)))
+    throw createFieldProblem('pin', emergencyRefusals.pinWrong);
 }

@@ -1,0 +1,37 @@
+import { reportUnsentPinsEndpoint, type UnsentPin } from '@safety/core/emergencies/pins/endpoints';
+import { loadViewers } from '../../engine/auth/viewers';
+import { handleEndpoint } from '../../engine/endpoint-handler';
+import type { Engine } from '../../engine/engine';
+import { NO_DATA_RULES, type FeatureFactory } from '../../engine/feature';
+import { updateWelfareFlags } from '../welfare-flags';
+import { readPinEntry, recordPinEntry } from './verification';
+
+/** Signing out must not silence a duress PIN that was entered offline. */
+async function recordUnsentPins(
+  engine: Engine,
+  signOutToken: string,
+  unsentPins: UnsentPin[],
+): Promise<void> {
+  const { orgId, sessionId } = await engine.tokens.verifySignOutToken(signOutToken);
+  const viewers = await engine.database.runInOrgScope(orgId, (connection) =>
+    loadViewers(connection, orgId, [sessionId]),
+  );
+  const viewer = viewers.get(sessionId);
+  if (!viewer) return;
+  for (const { id, at, ...body } of unsentPins) {
+    const entry = await readPinEntry(engine, { viewer, params: { id }, body });
+    await engine.writer.runTask(orgId, 'safety', {
+      run: (tx) => recordPinEntry(tx, viewer, entry, { at: at < tx.timestamp ? at : tx.timestamp }),
+    });
+  }
+}
+
+export const createPinsFeature: FeatureFactory = (engine) => ({
+  ...NO_DATA_RULES,
+  endpoints: [
+    handleEndpoint(reportUnsentPinsEndpoint, ({ body }) =>
+      recordUnsentPins(engine, body.signOutToken, body.unsentPins),
+    ),
+  ],
+  observers: [updateWelfareFlags],
+});
