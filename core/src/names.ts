@@ -1,5 +1,5 @@
-import { deburr, once } from 'es-toolkit';
-import { normalizeSearchText } from './search';
+import { once } from 'es-toolkit';
+import { normalizeSearchText, splitSearchWords } from './search';
 
 // Constructing the first collator loads its data, so it is kept out of start-up.
 const getNameCollator = once(() => new Intl.Collator());
@@ -8,13 +8,13 @@ export function compareNames(first: string, second: string): number {
   return getNameCollator().compare(first, second);
 }
 
-/** Ignores letter case, accents and outer spaces. `deburr` also maps letters such as "ø" that do not decompose. */
+/** Ignores letter case, accents and outer spaces. */
 export function toSearchKey(text: string): string {
-  return deburr(normalizeSearchText(text)).trim();
+  return normalizeSearchText(text).trim();
 }
 
 /** Returns a predicate for the search keys that contain every word of `query`. */
 export function createNameMatcher(query: string): (searchKey: string) => boolean {
-  const words = toSearchKey(query).split(/\s+/);
+  const words = splitSearchWords(query);
   return (searchKey) => words.every((word) => searchKey.includes(word));
 }

@@ -1,4 +1,4 @@
-import type { Role, Viewer } from './viewer';
+import { hasManagerRights, type Role, type Viewer } from './viewer';
 
 /** An audience. A viewer sees a record if they hold at least one of its topics. */
 export type Topic = string;
@@ -6,7 +6,7 @@ export type Topic = string;
 export const EVERYONE_TOPIC: Topic = 'everyone';
 /** Held by everyone. Separate from `EVERYONE_TOPIC` so that a first sync sends these records last. */
 export const VERIFIED_INCIDENTS_TOPIC: Topic = 'incidents';
-/** Held by managers. */
+/** Held by managers, and by admins who manage a team. */
 export const UNVERIFIED_INCIDENTS_TOPIC: Topic = 'reports';
 
 /** Held by one user, like `getUserTopic`, but a first sync sends these records first. */
@@ -33,7 +33,7 @@ export function getViewerTopics(viewer: Viewer): Topic[] {
     ...viewer.managedTeamIds.map(getTeamManagersTopic),
     getRoleTopic(viewer.role),
     getReporterTopic(viewer.userId),
-    ...(viewer.role === 'manager' ? [UNVERIFIED_INCIDENTS_TOPIC] : []),
+    ...(hasManagerRights(viewer) ? [UNVERIFIED_INCIDENTS_TOPIC] : []),
     VERIFIED_INCIDENTS_TOPIC,
   ];
 }

@@ -32,3 +32,8 @@ export interface FrozenViewer {
 export function managesAnyTeam(viewer: Viewer, teamIds: readonly string[]): boolean {
   return teamIds.some((teamId) => viewer.managedTeamIds.includes(teamId));
 }
+
+/** An admin who is listed as a team's manager can do all that a manager can. */
+export function hasManagerRights({ role, managedTeamIds }: Pick<Viewer, 'role' | 'managedTeamIds'>): boolean {
+  return role === 'manager' || managedTeamIds.length > 0;
+}

@@ -147,7 +147,7 @@ export async function createRecords(context) {
   });
   await context.otherWorker.put('/me/location', { lat: MARKERS.latestLatitude, lng: 1, accuracyM: 5 });
   await worker.patch('/me', { pushId: MARKERS.pushToken });
-  await scenario.expectAlertCounts({"duress": 3, "request": 2, "help": 2, "geofence": 1});
+  await scenario.expectAlertCounts({ duress: 3, request: 2, help: 2, geofence: 1, report_rejected: 1 });
   const fixture = { ...context, ...records };
   for (const createMore of RECORD_FACTORIES) Object.assign(fixture, await createMore(fixture));
   return fixture;

@@ -1,3 +1,5 @@
+import { omit } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
 import { test } from 'vitest';
 import { addVerifiedIncident, createJpeg, GOMA, submitReport, uploadPhoto } from '../incidents/fixtures';
 import { startStandardScenario } from '../support/scenario';
@@ -40,6 +42,7 @@ test('a manager sees the photo and the likely duplicate, and rejects the report 
   await fillFields(page, { 'Reason (optional)': 'Already reported' });
   await submitDialog(page, 'Reject');
   await expect(page.getByText('Rejected: Already reported')).toBeVisible();
+  await context.scenario.expectAlerts([context.worker, 'report_rejected']);
 });
 
 test('a manager corrects one field, adds an update and verifies, and the other fields keep their precision', async () => {
@@ -57,10 +60,47 @@ test('a manager corrects one field, adds an update and verifies, and the other f
   await submitDialog(page, 'Add');
   await clickButton(page, 'Verify');
   await submitDialog(page, 'Verify');
+  await expect(page.getByRole('region', { name: 'Versions' })).toContainText(report.title);
   expect(await context.worker.get(path)).toMatchObject({
-    ...report,
+    ...omit(report, ['versions', 'decidedAt']),
     title: 'Roadblock',
     status: 'verified',
     updates: [{ text: 'The road is open again.' }],
   });
+});
+
+test('a phoned-in incident is entered, verified and counted on the board summary', async () => {
+  const { scenario, manager } = await startStandardScenario();
+  const page = await openConsole(scenario, manager, { path: '/incidents' });
+  const dialog = page.getByRole('dialog');
+
+  await clickButton(page, 'Enter incident');
+  await dialog.getByLabel('Category').selectOption('Accident');
+  await dialog.getByLabel('Severity').selectOption('3 Serious');
+  await dialog.getByLabel('Did it affect us?').selectOption('Yes');
+  await fillFields(dialog, { Title: 'Our truck overturned', 'Our people injured': '2', Coordinates: '-1.6585, 29.2205' });
+  await submitDialog(page, 'Submit report');
+  await clickButton(page, 'Verify');
+  await submitDialog(page, 'Verify');
+
+  await page.goto(`${scenario.url}/console/reports/board`);
+  await expect(page.getByRole('table', { name: 'By country' }).getByRole('cell')).toHaveText(['Congo (DRC)', '1 (0)', '2 (0)', '0 (0)']);
+  await expectAccessible(page);
+});
+
+test('an admin is warned of a duplicate category name, and saving a translation leaves the rest alone', async () => {
+  const { scenario, admin } = await startStandardScenario();
+  const piracy = { name: 'Piracy', definition: 'At sea.', active: true };
+  const { id } = await admin.put(`/categories/${randomUUID()}`, piracy);
+  const page = await openConsole(scenario, admin, { path: '/categories' });
+
+  await clickButton(page, 'Edit Piracy');
+  await fillFields(page, { 'French name': 'autre' });
+  await expect(page.getByText('already called “Autre” in French')).toBeVisible();
+  await admin.put(`/categories/${id}`, { ...piracy, active: false });
+  await expect(page.getByText('Retired', { exact: true })).toBeAttached();
+  await fillFields(page, { 'French name': 'Piraterie' });
+  await submitDialog(page, 'Save');
+
+  expect((await admin.sync()).get('category', id)).toMatchObject({ active: false, translations: { fr: { name: 'Piraterie' } } });
 });

@@ -95,5 +95,5 @@ test('a batch equals running its commands one by one', async () => {
     },
   );
   await fc.assert(property, { seed: 1, numRuns: 12, endOnFailure: true });
-  await scenario.expectAlertKindsAmong('all_clear', 'sos');
+  await scenario.expectAlertKindsAmong('all_clear', 'report_rejected', 'sos');
 });

@@ -105,14 +105,17 @@ test('a malformed cursor gets a reset', async () => {
   expect((await worker.get('/sync?cursor=nonsense')).reset).toBe(true);
 });
 
-test('a verified incident that occurred over 30 days ago is not synced', async () => {
-  const { org, worker, manager } = await startStandardScenario();
+test('an incident whose cache window has passed is not synced', async () => {
+  const { scenario, org, worker, manager } = await startStandardScenario();
   const { id } = await worker.put(
     `/incidents/${randomUUID()}`,
     org.buildReport({ occurredAt: '2030-01-01T00:00:00Z' }),
   );
   const replica = await manager.sync();
   expect(replica.get('incident', id)).toBeDefined();
-  await manager.patch(`/incidents/${id}`, { status: 'verified' });
+  const verification = { status: 'verified', decidedAt: '2030-01-02T00:00:00.000Z' };
+  await scenario.engine.writer.runTask(org.id, 'routine', {
+    run: async (tx) => tx.update('incident', { ...(await tx.require('incident', id)), ...verification }),
+  });
   expect((await manager.sync(replica)).get('incident', id)).toBeUndefined();
 });

@@ -23,6 +23,8 @@ async function addVariedIncidents(context) {
     title: 'نقطة تفتيش à Béni 🚧',
     notes: 'He said "stop", twice;\tthen:\n- left\n=end',
     parties: ['security_forces', 'armed_group'],
+    impact: 'affected',
+    injuredCount: 2,
     lat: 0.0000001,
     lng: 9.123456789012,
     occurredAt: '1999-12-31T23:59:59.123Z',
@@ -32,6 +34,7 @@ async function addVariedIncidents(context) {
     status: 'rejected',
     reason: 'Duplicate',
   });
+  await context.scenario.expectAlerts([context.worker, 'report_rejected']);
 
   const path = `/incidents/${(await addVerifiedIncident(context, GOMA)).id}`;
   await manager.patch(`${path}/details`, { countryCode: 'RW' });
@@ -40,11 +43,20 @@ async function addVariedIncidents(context) {
   await admin.post('/imports/hazards?fileName=flood.xml', Buffer.from(formatCapAlert()));
 }
 
-/** Leaves out what belongs to one organization: its ids, its people, and the source that an import gives a field report. */
+/** Leaves out what belongs to one organization: its ids, its people and their review, and the source that an import gives a field report. */
 async function listPortableIncidents({ manager }) {
   const replica = await manager.sync();
   return (await listIncidents(manager)).map((incident) => ({
-    ...omit(incident, ['orgId', 'categoryId', 'reporterId', 'reporterName']),
+    ...omit(incident, [
+      'orgId',
+      'categoryId',
+      'reporterId',
+      'reporterName',
+      'decidedAt',
+      'decisions',
+      'versions',
+    ]),
+    updates: incident.updates.map((update) => omit(update, ['author'])),
     category: omit(replica.get('category', incident.categoryId), ['id', 'orgId']),
     source: incident.area && incident.source,
   }));

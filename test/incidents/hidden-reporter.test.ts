@@ -79,6 +79,16 @@ describe('the audit log', () => {
     expect(await listAuditedCommands(context)).toEqual([]);
   });
 
+  test('does not show who read of a rejection and then deleted the report', async () => {
+    const context = await startStandardScenario();
+    const path = `/incidents/${(await submitReport(context, HIDDEN)).id}`;
+    await context.manager.patch(path, { status: 'rejected' });
+    const [alert] = await context.scenario.expectAlerts([context.worker, 'report_rejected']);
+    await context.worker.patch(`/alerts/${alert.id}`, { action: 'acknowledge' });
+    await context.worker.delete(path);
+    expect(await listAuditedCommands(context)).toEqual([]);
+  });
+
   test('does not name the reporter of a refused report', async () => {
     const context = await startStandardScenario();
     await expect(submitReport(context, { ...HIDDEN, categoryId: randomUUID() })).rejects.toThrow('400');

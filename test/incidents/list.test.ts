@@ -53,6 +53,13 @@ test('text search ignores case and accents, and treats punctuation as text', asy
     expect(await countMatches(text), text).toBe(0);
 });
 
+test('text search finds other spellings, the country and the category', async () => {
+  const context = await startStandardScenario();
+  await addVerifiedIncident(context, { title: 'Sœur blessée à Cox’s Bazar', notes: 'مستشفى المدينة' });
+  for (const text of ["Cox's Bazar,", 'soeur', 'مستشفي المدينه', 'kenya', 'blocked route'])
+    expect(await listTitles(context.worker, `text=${encodeURIComponent(text)}`), text).toHaveLength(1);
+});
+
 test('the list shows each role the incidents that sync does', async () => {
   const context = await startStandardScenario();
   await addVerifiedIncident(context, { title: 'Verified' });

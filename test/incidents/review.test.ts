@@ -1,8 +1,9 @@
+import { listDecisionLines } from '@safety/core/incidents/review';
 import { HOUR_MS, toTimestamp } from '@safety/core/time';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { formatQueuedHeader } from '../support/queued-header';
-import { START_TIME, startStandardScenario } from '../support/scenario';
+import { START_TIME, startScenario, startStandardScenario } from '../support/scenario';
 import { addVerifiedIncident, GOMA, submitReport } from './fixtures';
 
 test('managers are alerted to a report of severity 4, and not of severity 3', async () => {
@@ -27,12 +28,54 @@ test('a decision acknowledges the alert that asked for it', async () => {
   expect((await context.manager.sync()).get('alert', id).ackAt).toBe(toTimestamp(START_TIME));
 });
 
-test('the reporter sees the reason for a rejection', async () => {
+test('the reporter is told of a rejection, and sees its reason', async () => {
   const context = await startStandardScenario();
   const { id } = await submitReport(context);
   const decision = { status: 'rejected', reason: 'Already reported' };
   await context.manager.patch(`/incidents/${id}`, decision);
   expect((await context.worker.sync()).get('incident', id)).toMatchObject(decision);
+  await context.scenario.expectAlerts([context.worker, 'report_rejected']);
+});
+
+test("a second manager's rejection keeps both reasons, and a repeat adds none", async () => {
+  const context = await startStandardScenario();
+  const otherManager = await context.org.addUser('Max Manager', 'manager');
+  const path = `/incidents/${(await submitReport(context)).id}`;
+  await context.manager.patch(path, { status: 'rejected', reason: 'A duplicate' });
+  await otherManager.patch(path, { status: 'rejected', reason: 'Wrong road' });
+  await otherManager.patch(path, { status: 'rejected', reason: 'Wrong road' });
+  expect(listDecisionLines(await context.worker.get(path))).toEqual([
+    'A duplicate · Mia Manager',
+    'Wrong road · Max Manager',
+  ]);
+  await context.scenario.expectAlerts([context.worker, 'report_rejected']);
+});
+
+test('a review alert follows a correction', async () => {
+  const context = await startStandardScenario();
+  const { id } = await submitReport(context, { severity: 4 });
+  await context.manager.patch(`/incidents/${id}/details`, { title: 'Ambush', severity: 5 });
+  const [alert] = await context.scenario.expectAlerts([context.manager, 'report_review']);
+  expect(alert.details).toEqual({ subject: 'Ambush', severity: 5 });
+});
+
+test('an admin who manages a team is alerted to a report, receives it and can verify it', async () => {
+  const context = await startStandardScenario();
+  const { scenario, org, admin, manager } = context;
+  await org.addTeam('Drivers', { managers: [admin] });
+  const { id } = await submitReport(context, { severity: 4 });
+  await scenario.expectAlerts([manager, 'report_review'], [admin, 'report_review']);
+  expect((await admin.sync()).get('incident', id)).toMatchObject({ status: 'submitted' });
+  expect((await admin.get('/incidents')).items).toMatchObject([{ id }]);
+  expect(await admin.patch(`/incidents/${id}`, { status: 'verified' })).toMatchObject({ status: 'verified' });
+});
+
+test('readiness lists an organization until someone can review its reports', async () => {
+  const org = await (await startScenario()).createOrg();
+  const listGapKinds = async () => (await org.admin.get('/readiness')).gaps.map(({ kind }) => kind);
+  expect(await listGapKinds()).toContain('no_reviewer');
+  await org.addTeam('Drivers', { managers: [org.admin] });
+  expect(await listGapKinds()).not.toContain('no_reviewer');
 });
 
 test('of two simultaneous decisions the first wins', async () => {
@@ -51,26 +94,7 @@ test('of two simultaneous decisions the first wins', async () => {
   expect(await context.manager.get(path)).toEqual(winner.body);
 });
 
-test('a correction changes only the given fields', async () => {
-  const context = await startStandardScenario();
-  const report = await submitReport(context, { notes: 'Two vehicles', parties: ['armed_group'] });
-  const correction = { severity: 5, countryCode: 'UG' };
-  expect(await context.manager.patch(`/incidents/${report.id}/details`, correction)).toEqual({
-    ...report,
-    ...correction,
-  });
-});
-
-test('a corrected position gets its own country and town', async () => {
-  const context = await startStandardScenario();
-  const { id } = await submitReport(context);
-  expect(await context.manager.patch(`/incidents/${id}/details`, GOMA)).toMatchObject({
-    countryCode: 'CD',
-    locality: { town: 'Goma' },
-  });
-});
-
-test('updates are dated and ordered by when they were written', async () => {
+test('updates name their author, and are ordered by when they were written', async () => {
   const context = await startStandardScenario();
   const { id } = await addVerifiedIncident(context);
   const addUpdate = (text, headers) =>
@@ -79,7 +103,7 @@ test('updates are dated and ordered by when they were written', async () => {
   await addUpdate('Road closed', formatQueuedHeader(HOUR_MS));
   expect((await context.responder.get(`/incidents/${id}`)).updates).toMatchObject([
     { text: 'Road closed', at: toTimestamp(START_TIME - HOUR_MS) },
-    { text: 'Road open', at: toTimestamp(START_TIME) },
+    { text: 'Road open', at: toTimestamp(START_TIME), author: { name: 'Mia Manager' } },
   ]);
 });
 

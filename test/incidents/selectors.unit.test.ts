@@ -1,9 +1,12 @@
 import { buildCorrection, toReportValues } from '@safety/client/incidents/report-values';
 import { createFeedQuery, filterOwnReports, REVIEW_QUEUE_QUERY } from '@safety/client/incidents/selectors';
 import { View } from '@safety/client/view';
+import { isCurrent } from '@safety/core/incidents/alerting';
 import { findLikelyDuplicates } from '@safety/core/incidents/duplicates';
-import { DEFAULT_FILTERS } from '@safety/core/incidents/filters';
+import { DEFAULT_FILTERS, getEmptyFeedMessage } from '@safety/core/incidents/filters';
 import { createReport, reportInputSchema } from '@safety/core/incidents/reports';
+import { applyCorrection } from '@safety/core/incidents/review';
+import { getCacheExpiryTime } from '@safety/core/records';
 import { HOUR_MS, toTimestamp } from '@safety/core/time';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
@@ -76,4 +79,50 @@ test('a correction holds only the changed fields', () => {
   const incident = buildIncident('Theft', 1);
   const values = { ...toReportValues(incident), severity: 3, point: { lat: 1, lng: 30 } };
   expect(buildCorrection(incident, values, 'UG')).toEqual({ severity: 3, lat: 1, lng: 30 });
+});
+
+test.for([
+  ['ouganda', ['Theft', 'Drought']],
+  ['en mer', ['Storm']],
+  ['braquage segou', ['Theft']],
+  ['manifestants', ['March']],
+])('the search "%s" finds the labels that a French row shows', ([text, expected]) => {
+  const labels = { languages: ['fr'], categories: [{ id: 'crime', name: 'Robbery or theft' }] };
+  const query = createFeedQuery({ ...DEFAULT_FILTERS, text }, NOW, labels);
+  expect(getTitles(runQuery(query, INCIDENTS))).toEqual(expected);
+});
+
+test('an empty feed blames the filters only if one is set', () => {
+  expect(getEmptyFeedMessage(DEFAULT_FILTERS).en).toBe('No verified incidents in the last 30 days.');
+  expect(getEmptyFeedMessage({ ...DEFAULT_FILTERS, text: 'x' }).en).toBe('No incidents match these filters.');
+});
+
+test.for(['verified', 'rejected'])('a 39-day-old report stays on the phone once it is %s', (status) => {
+  const report = buildIncident('Old', 39 * 24, { status, decidedAt: getHoursAgo(0) });
+  expect(getCacheExpiryTime('incident', report)).toBeGreaterThan(NOW);
+});
+
+test.for([
+  ['a report of 6 days ago, verified 23 hours ago', true, 6 * 24, { decidedAt: getHoursAgo(23) }],
+  ['a report verified 25 hours ago', false, 26, { decidedAt: getHoursAgo(25) }],
+  ['a report of 8 days ago, just verified', false, 8 * 24, { decidedAt: getHoursAgo(0) }],
+  [
+    'an imported incident of 25 hours ago, just verified',
+    false,
+    25,
+    { source: {}, decidedAt: getHoursAgo(0) },
+  ],
+  ['a recent hazard that has ended', false, 10, { source: {}, inForceUntil: getHoursAgo(9) }],
+])('%s is current: %s', ([title, expected, ageHours, fields]) => {
+  expect(isCurrent(buildIncident(title, ageHours, fields), NOW)).toBe(expected);
+});
+
+test('a report with injuries must have affected us', () => {
+  const report = { ...INCIDENTS[0], impact: 'near_miss', injuredCount: 1 };
+  expect(reportInputSchema.safeParse(report).error.issues).toMatchObject([{ path: ['injuredCount'] }]);
+});
+
+test('correcting an incident to a near miss clears its injuries', () => {
+  const incident = buildIncident('Crash', 1, { impact: 'affected', injuredCount: 2 });
+  expect(applyCorrection(incident, { impact: 'near_miss' }, getHoursAgo(0)).injuredCount).toBe(0);
 });

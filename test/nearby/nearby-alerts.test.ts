@@ -1,12 +1,18 @@
-import { createReport } from '@safety/core/incidents/reports';
+import { createReport, reportInputSchema } from '@safety/core/incidents/reports';
 import { DAY_MS, HOUR_MS, toTimestamp } from '@safety/core/time';
+import { ARRIVAL_CHECK_INTERVAL_MS } from '@safety/server/nearby/follow-positions';
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { DURESS_PIN, enterPin, setPins } from '../emergencies/support';
 import { START_TIME, startStandardScenario } from '../support/scenario';
 
 const KM_PER_DEGREE = 111.195;
 const ORIGIN = { lat: 0, lng: 30 };
 const getPointNorth = (distanceKm) => ({ ...ORIGIN, lat: distanceKm / KM_PER_DEGREE });
+
+async function readAlert(actor) {
+  return (await actor.sync()).list('alert').find(({ kind }) => kind === 'nearby_incident');
+}
 
 /** The worker is at `ORIGIN`. Everyone has the default radius of 25 km. */
 async function startNearbyScenario(workerPoint = ORIGIN) {
@@ -26,7 +32,7 @@ async function startNearbyScenario(workerPoint = ORIGIN) {
     scenario.engine.writer.runTask(org.id, 'routine', {
       async run(tx) {
         await tx.get('incident', importedId);
-        const input = { ...org.buildReport(ORIGIN), notes: '', parties: [], hideReporter: false };
+        const input = reportInputSchema.parse(org.buildReport(ORIGIN));
         const source = { name: 'Feed', externalId: '1', url: null };
         const report = createReport(importedId, manager.user, input, tx.timestamp);
         tx.upsert('incident', { ...report, status: 'verified', reporterId: null, source, ...fields });
@@ -145,4 +151,108 @@ test('a hazard that moves alerts only the people who have no alert for it yet', 
   await expectAlerted(worker, manager);
   await saveImportedIncident(getPointNorth(20));
   await expectAlerted(responder);
+});
+
+test('a report of 21 days ago alerts nobody', async () => {
+  const { verifyIncident, expectAlerted } = await startNearbyScenario();
+  await verifyIncident({ ...ORIGIN, occurredAt: toTimestamp(START_TIME - 21 * DAY_MS) });
+  await expectAlerted();
+});
+
+test('an alert has the time of its incident, and says when the position is old', async () => {
+  const { scenario, worker, manager, verifyIncident, expectAlerted } = await startNearbyScenario();
+  await scenario.advance(2 * HOUR_MS);
+  const { occurredAt } = await verifyIncident({ ...getPointNorth(1), occurredAt: toTimestamp(START_TIME) });
+  await expectAlerted(worker, manager);
+  expect(await readAlert(worker)).toMatchObject({
+    occurredAt,
+    wording: { text: 'Severity 2 · 1 km from your last known position' },
+  });
+});
+
+describe('an alert that has been read', () => {
+  async function startWithReadAlert() {
+    const context = await startNearbyScenario();
+    const { scenario, worker, manager } = context;
+    const { id } = await context.verifyIncident(getPointNorth(10));
+    await context.expectAlerted(worker, manager);
+    for (const actor of [worker, manager])
+      await actor.patch(`/alerts/${(await readAlert(actor)).id}`, { action: 'acknowledge' });
+    await scenario.advance(ARRIVAL_CHECK_INTERVAL_MS);
+    return { ...context, path: `/incidents/${id}` };
+  }
+
+  test('is reworded silently after a correction', async () => {
+    const { worker, manager, path } = await startWithReadAlert();
+    await manager.patch(`${path}/details`, { title: 'Ambush', severity: 3, ...getPointNorth(2) });
+    expect(await readAlert(worker)).toMatchObject({
+      wording: { title: 'Incident nearby: Ambush', text: 'Severity 3 · 2 km from you' },
+      ackAt: toTimestamp(START_TIME),
+    });
+  });
+
+  test('sounds again, unread, when the severity rises to 4', async () => {
+    const { scenario, worker, manager, path } = await startWithReadAlert();
+    await manager.patch(`${path}/details`, { severity: 4 });
+    expect(await readAlert(worker)).toMatchObject({
+      ackAt: null,
+      notifiedAt: toTimestamp(scenario.clock.getTime()),
+    });
+  });
+
+  test('loses its distance when the incident is corrected to far away', async () => {
+    const { worker, manager, path } = await startWithReadAlert();
+    await manager.patch(`${path}/details`, getPointNorth(300));
+    expect((await readAlert(worker)).wording.text).toBe('Severity 2 · Its location has since changed');
+  });
+
+  test('says that its incident was retracted', async () => {
+    const { scenario, manager, path } = await startWithReadAlert();
+    await manager.patch(path, { status: 'retracted' });
+    expect((await readAlert(manager)).wording.text).toBe('Withdrawn. This alert no longer applies.');
+    await scenario.expectAlertCounts({ incident_retracted: 2 });
+  });
+
+  async function addArrivingMember({ scenario, org, team, moveTo, expectAlerted }) {
+    const driver = await org.addUser('Dee Driver', 'worker', { teamIds: [team.id] });
+    await moveTo(driver, getPointNorth(9));
+    await scenario.advance(ARRIVAL_CHECK_INTERVAL_MS);
+    await expectAlerted(driver);
+  }
+
+  test('becomes unread for a manager when another member comes near', async () => {
+    const context = await startWithReadAlert();
+    await addArrivingMember(context);
+    expect(await readAlert(context.manager)).toMatchObject({ ackAt: null, details: { peopleCount: 2 } });
+  });
+
+  test('gives a manager under duress no new position', async () => {
+    const context = await startWithReadAlert();
+    await setPins(context.manager);
+    await enterPin(context.manager, DURESS_PIN);
+    await context.scenario.expectAlertKindsAmong('duress');
+    await addArrivingMember(context);
+    expect((await readAlert(context.manager)).details.people).toMatchObject([{ name: 'Wes Worker' }]);
+  });
+});
+
+test("correcting an incident's position onto a worker alerts them", async () => {
+  const { worker, manager, verifyIncident, expectAlerted } = await startNearbyScenario();
+  const { id } = await verifyIncident(getPointNorth(300));
+  await manager.patch(`/incidents/${id}/details`, ORIGIN);
+  await expectAlerted(worker, manager);
+});
+
+test('a position that arrives after the verification alerts, but only while the incident is current', async () => {
+  const { scenario, worker, manager, responder, moveTo, verifyIncident, expectAlerted } =
+    await startNearbyScenario();
+  await verifyIncident(getPointNorth(137));
+  await moveTo(worker, getPointNorth(137));
+  await scenario.advance(ARRIVAL_CHECK_INTERVAL_MS);
+  await expectAlerted(worker, manager);
+
+  await scenario.advance(DAY_MS);
+  await moveTo(responder, getPointNorth(137));
+  await scenario.advance(ARRIVAL_CHECK_INTERVAL_MS);
+  await expectAlerted();
 });

@@ -13,6 +13,7 @@ import { START_TIME, startStandardScenario } from '../support/scenario';
 import { openFeed, relaunchOnFeed } from './incident-steps';
 import { expect } from './support/expect';
 import { getButton, getVisibleText } from './support/locators';
+import { openPhone } from './support/open-phone';
 
 function expectRows(page, titles) {
   const rows = page.getByRole('button', { name: /^Severity/ });
@@ -48,7 +49,7 @@ test('acceptance 5: feed filters', async () => {
 
 test('acceptance 6: offline feed', async () => {
   const context = await startStandardScenario();
-  await addVerifiedIncident(context, { title: 'Road blocked' });
+  await addVerifiedIncident(context, { title: 'Road blocked', ...GOMA });
   const phone = await openFeed(context, context.responder);
   await phone.goOffline();
   await context.scenario.advance(HOUR_MS);
@@ -79,6 +80,15 @@ test('search and the severity, category, party and "At sea" filters work offline
 
   await applyFilters(page, 'At sea', 'Serious', 'Robbery or theft', 'Armed group');
   await expectRows(page, ['Piracy']);
+});
+
+test('a French phone shows and searches a built-in category in French', async () => {
+  const context = await startStandardScenario();
+  const { title } = await addVerifiedIncident(context);
+  const { page } = await openPhone(context.scenario, context.responder, { languageTag: 'fr-FR' });
+  await page.getByRole('tab', { name: 'Fil' }).click();
+  await page.getByRole('searchbox').fill('barrage');
+  await expect(getButton(page, title)).toContainText('Barrage ou route bloquée');
 });
 
 test('a photo opens in the full-screen viewer', async () => {

@@ -1,7 +1,8 @@
+import { Problem } from '@safety/core/problem';
 import { randomUUID } from 'node:crypto';
 import { test } from 'vitest';
 import { GOMA, submitReport } from '../incidents/fixtures';
-import { startStandardScenario } from '../support/scenario';
+import { START_TIME, startStandardScenario } from '../support/scenario';
 import { addPhotos, getMyReports, openFeed, relaunchOnFeed, startReport } from './incident-steps';
 import { expect } from './support/expect';
 import { getButton, getVisibleText } from './support/locators';
@@ -50,6 +51,8 @@ test('a draft survives a kill with its text and photo', async () => {
   await startReport(phone, 'Vehicle stolen');
   await page.getByLabel('Notes').fill('White pickup\nHeading north');
   await page.getByRole('switch', { name: 'Hide my name' }).click();
+  await page.getByRole('radio', { name: 'Yes' }).click();
+  await page.getByLabel('Our people injured').fill('2');
   await addPhotos(phone, 1);
 
   await relaunchOnFeed(phone);
@@ -61,10 +64,44 @@ test('a draft survives a kill with its text and photo', async () => {
       {
         title: 'Vehicle stolen',
         notes: 'White pickup\nHeading north',
+        impact: 'affected',
+        injuredCount: 2,
         hideReporter: true,
         photoUrls: [expect.any(String)],
       },
     ]);
+});
+
+test("a draft with mistyped coordinates reopens with them, not at the phone's position", async () => {
+  const context = await startStandardScenario();
+  const phone = await openFeed(context, context.worker, { position: GOMA });
+  const { page } = phone;
+  await startReport(phone, 'Vehicle stolen');
+  await page.getByLabel('Coordinates').fill('0.34, 32.5x');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Report incident').click();
+
+  await expect(page.getByLabel('Coordinates')).toHaveValue('0.34, 32.5x');
+});
+
+test('a photo that waits for room on the server says so', async () => {
+  const context = await startStandardScenario();
+  const phone = await openFeed(context, context.worker);
+  await phone.page.route('**/incidents/*/photos/*', (route) =>
+    route.fulfill({
+      status: 507,
+      headers: { 'reply-nonce': route.request().headers()['request-nonce'], 'server-time': String(START_TIME) },
+      json: new Problem('storage_full', 'Full').toDetails(),
+    }),
+  );
+  await startReport(phone, 'Vehicle stolen');
+  await addPhotos(phone, 1);
+  await getButton(phone.page, 'Submit report').click();
+
+  await expect(getVisibleText(phone.page, 'The server has no room for photos').first()).toBeVisible();
+  await getButton(phone.page, 'Vehicle stolen').click();
+  await expect(getVisibleText(phone.page, 'Your photos stay on this phone')).toBeVisible();
 });
 
 test('launched with location off, the report gets its fix once location is switched on', async () => {

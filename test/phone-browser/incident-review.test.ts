@@ -53,9 +53,27 @@ test('the review queue points out a likely duplicate, which a manager rejects wi
     .poll(() => context.worker.get(`/incidents/${id}`))
     .toMatchObject({ status: 'rejected', reason: 'Already reported' });
   await expect(getVisibleText(page, 'Already reported')).toBeVisible();
+  await context.scenario.expectAlerts([context.worker, 'report_rejected']);
 });
 
-test('a manager corrects the title and country', async () => {
+test("an admin who manages a team keeps a half-typed reason when another manager rejects first", async () => {
+  const context = await startStandardScenario();
+  await context.org.addTeam('Drivers', { managers: [context.admin] });
+  const { id, title } = await submitReport(context);
+  const { page } = await openReviewQueue({ ...context, manager: context.admin });
+  await getButton(page, title).click();
+  await getButton(page, 'Reject').click();
+  await page.getByRole('dialog').getByRole('textbox').fill('Wrong road');
+
+  await context.manager.patch(`/incidents/${id}`, { status: 'rejected', reason: 'A duplicate' });
+  await expect(page.getByText('A duplicate · Mia Manager')).toBeAttached();
+  await getButton(page.getByRole('dialog'), 'Reject report').click();
+
+  await expect(getVisibleText(page, 'Wrong road · Ada Admin')).toBeVisible();
+  await context.scenario.expectAlerts([context.worker, 'report_rejected']);
+});
+
+test('a manager corrects the title and country, and still sees the original', async () => {
   const context = await startStandardScenario();
   const incident = await addVerifiedIncident(context);
   const { page } = await openFeed(context, context.manager);
@@ -69,7 +87,10 @@ test('a manager corrects the title and country', async () => {
   await expect(page.getByRole('heading', { name: 'Border post closed' })).toBeVisible();
   await expect
     .poll(() => context.manager.get(`/incidents/${incident.id}`))
-    .toEqual({ ...incident, title: 'Border post closed', countryCode: 'UG' });
+    .toEqual({ ...incident, title: 'Border post closed', countryCode: 'UG', versions: expect.any(Array) });
+  await expect(page.getByRole('group', { name: 'Versions' })).toContainText(
+    /Original.*Checkpoint on the ring road.*Corrected by Mia Manager.*Border post closed.*Uganda/,
+  );
 });
 
 test('a manager adds a dated update', async () => {

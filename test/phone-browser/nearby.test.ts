@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { test } from 'vitest';
+import { addVerifiedIncident, GOMA } from '../incidents/fixtures';
 import { startStandardScenario } from '../support/scenario';
 import { expect } from './support/expect';
 import { openPhone } from './support/open-phone';
@@ -29,4 +30,29 @@ test('acceptance 12: nearby incident', async () => {
   await expect(page.getByRole('heading', { name: 'Position unknown' })).toBeVisible();
   await page.getByRole('button', { name: 'Send check-in to 1 person' }).click();
   await expect.poll(() => scenario.takeAlerts()).toMatchObject([{ recipientId: worker.id, kind: 'request' }]);
+});
+
+test('after an offline relaunch the alert still shows who was near, until the incident is retracted', async () => {
+  const context = await startStandardScenario();
+  const { scenario, worker, manager } = context;
+  await worker.put('/me/location', { ...GOMA, accuracyM: 10 });
+  const { id } = await addVerifiedIncident(context, GOMA);
+  const phone = await openPhone(scenario, manager);
+  const { page } = phone;
+  const alertRow = page.getByRole('button', { name: /^Incident nearby/ });
+  await page.getByRole('tab', { name: 'Alerts' }).click();
+  await expect(alertRow).toBeVisible();
+
+  await phone.goOffline();
+  await phone.relaunch();
+  await page.getByRole('tab', { name: 'Alerts' }).click();
+  await alertRow.click();
+  await expect(page.getByRole('heading', { name: 'Near the incident' })).toBeVisible();
+  await expect(page.getByText('Positions could not be loaded').first()).toBeVisible();
+
+  await manager.patch(`/incidents/${id}`, { status: 'retracted' });
+  await phone.goOnline();
+  await expect(page.getByText('A manager retracted this incident').first()).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Send check-in' })).toHaveCount(0);
+  await scenario.expectAlertCounts({ nearby_incident: 2, incident_retracted: 2 });
 });

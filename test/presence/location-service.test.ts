@@ -11,6 +11,8 @@ import { START_TIME, startStandardScenario } from '../support/scenario';
 import { startLocatingPhone } from './locating-phone';
 import { readLocation, readPresence } from './read-presence';
 
+const DISTANT = { ...INSIDE, lat: INSIDE.lat + 1 };
+
 async function startWorkerPhone(position = INSIDE) {
   const context = await startStandardScenario();
   return { ...context, phone: await startLocatingPhone(context.scenario, context.worker, position) };
@@ -28,6 +30,21 @@ describe('position reports', () => {
 
     await expect.poll(() => readLocation(worker)).toMatchObject(INSIDE);
     expect(phone.fixListeners.size).toBe(0);
+  });
+
+  test.for([
+    ['follows the user while the app is open', true, DISTANT],
+    ['stays as it was while the app is in the background', false, INSIDE],
+  ])('without a timer or geofence, the position %s', async ([_description, isForeground, expected]) => {
+    const { scenario, worker, phone } = await startWorkerPhone();
+    phone.service.setForeground(true);
+    phone.service.setForeground(isForeground);
+    phone.position = DISTANT;
+
+    await scenario.advance(MOVING_REPORT_INTERVAL_MS);
+    await phone.waitUntilSynced();
+
+    await expect.poll(() => readLocation(worker)).toMatchObject(expected);
   });
 
   test('a safety action sends the position', async () => {

@@ -37,6 +37,18 @@ test('the store refetches after a reconnect', async () => {
   await expect.poll(getBatteryLevel).toBe(0.2);
 });
 
+test('the store says that a fetch has failed, until one succeeds', async () => {
+  const { phone } = await startSubscribedManager();
+  const store = getPresenceStore(phone.session);
+
+  phone.cutNetwork();
+  await store.refresh();
+  expect(store.getState().hasFetchFailed).toBe(true);
+
+  await phone.goOnline();
+  await expect.poll(() => store.getState().hasFetchFailed).toBe(false);
+});
+
 test('the store follows team membership', async () => {
   const { team, worker, responder, admin, getBatteryLevel } = await startSubscribedManager();
   await responder.put('/me/device-status', { batteryLevel: 0.7 });

@@ -1,3 +1,4 @@
+import type { Refusal } from '@safety/core/problem';
 import { toTimestamp } from '@safety/core/time';
 import { isEqual } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
@@ -17,7 +18,7 @@ export interface ReportDraft {
   values: ReportValues;
   photos: DraftPhoto[];
   /** The server's explanation, if this draft is a report that it refused. */
-  refusal: string | null;
+  refusal: Refusal | null;
 }
 
 /** Most recently saved first. */
@@ -31,7 +32,7 @@ export function createEmptyDraft(id: string, occurredAt: string): ReportDraft {
   return { id, values: createEmptyValues(occurredAt), photos: [], refusal: null };
 }
 
-/** The time and position do not count, because the app fills them in. */
+/** The time and an untyped position do not count, because the app fills them in. */
 function isDraftEmpty({ values, photos }: ReportDraft): boolean {
   return photos.length === 0 && isEqual({ ...values, point: null }, createEmptyValues(values.occurredAt));
 }

@@ -48,10 +48,20 @@ export async function submitDraft(session: Session, { id, values, photos }: Repo
   await deleteDraft(session, id);
 }
 
-/** The deletion is sent even for a pending report, which the server has if only its reply was lost. */
+/**
+ * The deletion is sent even for a pending report, which the server has if only its reply was lost.
+ * Queued photos wait behind it, and are discarded only once the server has agreed.
+ */
 export async function deleteReport({ outbox }: Session, id: string): Promise<void> {
-  await outbox.removeEntries(({ recordId, state }) => recordId === id && state !== 'accepted');
+  await outbox.removeEntries(
+    ({ command, recordId, state }) => recordId === id && state !== 'accepted' && command !== addPhoto.name,
+  );
   await outbox.enqueue(deleteIncident, { params: { id }, body: undefined });
+}
+
+function isConfirmedDeletion(entry: OutboxEntry): boolean {
+  const isAlreadyDeleted = entry.state === 'refused' && entry.problem.code === 'not_found';
+  return entry.command === deleteIncident.name && (entry.state === 'accepted' || isAlreadyDeleted);
 }
 
 async function restoreDraft(
@@ -63,29 +73,32 @@ async function restoreDraft(
     id,
     values: toReportValues({ occurredAt: issuedAt, ...reportInputSchema.parse(body) }),
     photos: listQueuedPhotos(outbox.state.getState().entries, id).map(({ entry, ...photo }) => photo),
-    refusal: problem.detail,
+    refusal: problem,
   });
   await outbox.removeEntries(({ recordId }) => recordId === id);
 }
 
-/** Finishes interrupted submissions, then returns refused reports to drafts until unsubscribed. */
+/** Finishes interrupted submissions, then follows the server's answers to reports and deletions until unsubscribed. */
 export function watchQueuedReports(session: Session, onDraftRestored: () => void): () => void {
   const { outbox, localValues, ports } = session;
   const handledEntries = new WeakSet<OutboxEntry>();
 
-  function handleRefusals(): void {
+  function handleAnswers(): void {
     for (const entry of outbox.state.getState().entries) {
-      if (entry.state !== 'refused' || handledEntries.has(entry)) continue;
+      if (entry.state === 'pending' || handledEntries.has(entry)) continue;
       handledEntries.add(entry);
-      if (entry.command === reportIncident.name)
+      if (entry.state === 'refused' && entry.command === reportIncident.name)
         restoreDraft(session, entry).then(onDraftRestored, ports.reportError);
-      const isAlreadyDeleted = entry.command === deleteIncident.name && entry.problem.code === 'not_found';
-      if (isAlreadyDeleted) outbox.removeEntries((other) => other === entry).catch(ports.reportError);
+      if (isConfirmedDeletion(entry)) {
+        outbox
+          .removeEntries(({ recordId, state }) => recordId === entry.recordId && state !== 'accepted')
+          .catch(ports.reportError);
+      }
     }
   }
 
   for (const draft of localValues.get(REPORT_DRAFTS))
     if (isReportQueued(session, draft.id)) submitDraft(session, draft).catch(ports.reportError);
-  handleRefusals();
-  return outbox.state.subscribe(handleRefusals);
+  handleAnswers();
+  return outbox.state.subscribe(handleAnswers);
 }

@@ -1,6 +1,6 @@
 import type { Point } from '@safety/core/geography/position';
-import type { Incident, InvolvedParty, Severity } from '@safety/core/incidents/records';
-import { reportInputSchema, type ReportInput } from '@safety/core/incidents/reports';
+import type { Impact, Incident, InvolvedParty, Severity } from '@safety/core/incidents/records';
+import { isFutureTime, reportInputSchema, type ReportInput } from '@safety/core/incidents/reports';
 import type { Correction } from '@safety/core/incidents/review';
 import { isEqual, pick, pickBy } from 'es-toolkit';
 
@@ -11,7 +11,11 @@ export interface ReportValues {
   title: string;
   notes: string;
   parties: InvolvedParty[];
+  impact: Impact | null;
+  injuredCount: number;
   point: Point | null;
+  /** Null unless `point` was typed. While it is unreadable, `point` is null. */
+  coordinatesText: string | null;
   occurredAt: string;
   hideReporter: boolean;
 }
@@ -23,7 +27,10 @@ export function createEmptyValues(occurredAt: string): ReportValues {
     title: '',
     notes: '',
     parties: [],
+    impact: null,
+    injuredCount: 0,
     point: null,
+    coordinatesText: null,
     occurredAt,
     hideReporter: false,
   };
@@ -31,21 +38,33 @@ export function createEmptyValues(occurredAt: string): ReportValues {
 
 export function toReportValues(report: Required<ReportInput>): ReportValues {
   return {
-    ...pick(report, ['categoryId', 'severity', 'title', 'notes', 'parties', 'occurredAt', 'hideReporter']),
+    ...pick(report, [
+      'categoryId',
+      'severity',
+      'title',
+      'notes',
+      'parties',
+      'impact',
+      'injuredCount',
+      'occurredAt',
+      'hideReporter',
+    ]),
     point: pick(report, ['lat', 'lng']),
+    coordinatesText: null,
   };
 }
 
-/** Throws unless `listInvalidFields(values)` is empty. */
+/** Throws unless `listInvalidFields` is empty. */
 export function toReportInput(values: ReportValues): ReportInput {
   return reportInputSchema.parse({ ...values, ...values.point });
 }
 
-export function listInvalidFields(values: ReportValues): (keyof ReportValues)[] {
+export function listInvalidFields(values: ReportValues, now: number): (keyof ReportValues)[] {
   const issues = reportInputSchema.safeParse({ ...values, ...values.point }).error?.issues ?? [];
-  return issues.map(({ path: [field] }) =>
+  const fields = issues.map(({ path: [field] }) =>
     field === 'lat' || field === 'lng' ? 'point' : (field as keyof ReportValues),
   );
+  return isFutureTime(values.occurredAt, now) ? [...fields, 'occurredAt'] : fields;
 }
 
 /** Holds only the changed fields, so that two managers who correct different fields keep both changes. */

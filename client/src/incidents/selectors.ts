@@ -7,6 +7,7 @@ import {
   type IncidentFilters,
 } from '@safety/core/incidents/filters';
 import type { Incident } from '@safety/core/incidents/records';
+import type { SearchLabels } from '@safety/core/incidents/search-terms';
 import { compact, uniq } from 'es-toolkit';
 import type { LocalValue } from '../local-values';
 import { narrowQuery, type RecordQuery } from '../record-query';
@@ -41,8 +42,12 @@ export const REVIEW_QUEUE_QUERY: RecordQuery<'incident'> = {
 };
 
 /** The verified incidents that match `filters`, newest first. */
-export function createFeedQuery(filters: IncidentFilters, now: number): RecordQuery<'incident'> {
-  return narrowQuery(VERIFIED_INCIDENTS_QUERY, createIncidentMatcher(filters, now));
+export function createFeedQuery(
+  filters: IncidentFilters,
+  now: number,
+  labels?: SearchLabels,
+): RecordQuery<'incident'> {
+  return narrowQuery(VERIFIED_INCIDENTS_QUERY, createIncidentMatcher(filters, now, labels));
 }
 
 /** The user's reports in any status, most recently reported first. */
@@ -60,9 +65,10 @@ export function filterOwnReports(
   reports: readonly Incident[],
   filters: IncidentFilters,
   now: number,
+  labels?: SearchLabels,
 ): readonly Incident[] {
   if (countActiveFilters(filters) === 0) return reports;
-  const isMatch = createIncidentMatcher(filters, now);
+  const isMatch = createIncidentMatcher(filters, now, labels);
   if (hasSearchText(filters)) return reports.filter(isMatch);
   return reports.filter(
     (report) => report.status === 'pending_upload' || report.status === 'submitted' || isMatch(report),

@@ -3,7 +3,7 @@ import { pinProofSchema } from '@safety/core/emergencies/pins/commands';
 import type { Fix } from '@safety/core/geography/position';
 import type { StatusReport } from '@safety/core/presence/endpoints';
 import { convertFixToServerTime } from '@safety/core/presence/fix-time';
-import { MINUTE_MS, SECOND_MS } from '@safety/core/time';
+import { MINUTE_MS, SECOND_MS, type CancelTimeout } from '@safety/core/time';
 import { timerCommands } from '@safety/core/timers/commands';
 import { compact, difference, isEqual, sortBy } from 'es-toolkit';
 import { isPending, type OutboxEntry } from '../outbox/outbox-entry';
@@ -12,7 +12,7 @@ import { listActiveGeofences } from '../places/selectors';
 import type { Session } from '../session';
 import { BackgroundTracker, type SetTracking } from './background-tracker';
 import { getOffDutyChange } from './off-duty';
-import { PresenceReporter } from './presence-reporter';
+import { MOVING_REPORT_INTERVAL_MS, PresenceReporter } from './presence-reporter';
 import { getTrackingReason } from './tracking-plan';
 
 const FIX_SEARCH_TIMEOUT_MS = 30 * SECOND_MS;
@@ -42,6 +42,9 @@ export class LocationService {
   #unsubscribers: (() => void)[] = [];
   #activeOutlines: unknown;
   #stopFixSearch: (() => void) | null = null;
+  /** Whether the search's result is sent at once, or only when a report is due. */
+  #isFixSearchUrgent = false;
+  #cancelForegroundPoll: CancelTimeout | null = null;
   #lastPinAnswerTime = -Infinity;
   #isStopped = false;
 
@@ -72,6 +75,7 @@ export class LocationService {
     this.#isStopped = true;
     for (const unsubscribe of this.#unsubscribers) unsubscribe();
     this.#stopFixSearch?.();
+    this.#cancelForegroundPoll?.();
     this.#reporter.stop();
     this.#tracker.stop();
   }
@@ -80,6 +84,16 @@ export class LocationService {
   async resume(): Promise<void> {
     this.#tracker.reapply();
     await this.#refreshPosition({ alwaysReports: true });
+  }
+
+  /** While the app is open, its position follows the user even without a timer or geofence, for nearby alerts. */
+  setForeground(isForeground: boolean): void {
+    this.#cancelForegroundPoll?.();
+    if (!isForeground) return;
+    this.#cancelForegroundPoll = this.session.ports.clock.setTimeout(() => {
+      this.setForeground(true);
+      void this.#refreshPosition({ alwaysReports: false, isUrgent: false });
+    }, MOVING_REPORT_INTERVAL_MS);
   }
 
   /** Takes background fixes. Resolves once any events are queued and any due report has been attempted. */
@@ -126,12 +140,18 @@ export class LocationService {
       void this.#refreshPosition({ alwaysReports: false });
   }
 
-  /** Sends the last known position, and searches for a better one unless that is fresh and precise. */
-  async #refreshPosition({ alwaysReports }: { alwaysReports: boolean }): Promise<void> {
+  /** Offers the last known position, and searches for a better one unless that is fresh and precise. */
+  async #refreshPosition({
+    alwaysReports,
+    isUrgent = true,
+  }: {
+    alwaysReports: boolean;
+    isUrgent?: boolean;
+  }): Promise<void> {
     const fix = await this.#readLastKnownFix();
     if (this.#isStopped) return;
-    if (!fix || !this.#isReliable(fix)) this.#startFixSearch();
-    if (fix) this.#handleRequestedFix(fix, { isUrgent: true });
+    if (!fix || !this.#isReliable(fix)) this.#startFixSearch({ isUrgent });
+    if (fix) this.#handleRequestedFix(fix, { isUrgent });
     if (alwaysReports) await this.#reporter.reportNow();
   }
 
@@ -141,7 +161,8 @@ export class LocationService {
     return deviceFix ? this.#convertFix(deviceFix) : null;
   }
 
-  #startFixSearch(): void {
+  #startFixSearch({ isUrgent }: { isUrgent: boolean }): void {
+    if (isUrgent || !this.#stopFixSearch) this.#isFixSearchUrgent = isUrgent;
     if (this.#stopFixSearch || !this.#isSharingPosition()) return;
     const cancelTimeout = this.session.ports.clock.setTimeout(
       () => this.#stopFixSearch?.(),
@@ -149,7 +170,7 @@ export class LocationService {
     );
     const stopWatching = this.ports.watchFixes((deviceFix) => {
       const fix = this.#convertFix(deviceFix);
-      if (fix) this.#handleRequestedFix(fix, { isUrgent: this.#isReliable(fix) });
+      if (fix) this.#handleRequestedFix(fix, { isUrgent: this.#isFixSearchUrgent && this.#isReliable(fix) });
     });
     this.#stopFixSearch = () => {
       this.#stopFixSearch = null;

@@ -20,11 +20,17 @@ export interface PresenceState {
   byUserId: Partial<Record<string, Presence>>;
   /** On the server's clock; null until the first answer. */
   lastFetchTime: number | null;
+  /** Whether the latest fetch failed. It is retried while there are listeners. */
+  hasFetchFailed: boolean;
 }
 
 /** The presence that the user may see. It fetches and follows signals only while it has listeners. */
 export class PresenceStore {
-  readonly #state = createStore<PresenceState>(() => ({ byUserId: {}, lastFetchTime: null }));
+  readonly #state = createStore<PresenceState>(() => ({
+    byUserId: {},
+    lastFetchTime: null,
+    hasFetchFailed: false,
+  }));
   #listenerCount = 0;
   #unsubscribers: (() => void)[] = [];
   #visibleUserIds = new Set<string>();
@@ -62,7 +68,9 @@ export class PresenceStore {
     if (response) {
       // A signal that overtook the response may be newer than it.
       const byUserId = keyBy([...response.items, ...activeFetch.signalledItems], ({ userId }) => userId);
-      this.#state.setState({ byUserId, lastFetchTime: this.session.getServerTime() });
+      this.#state.setState({ byUserId, lastFetchTime: this.session.getServerTime(), hasFetchFailed: false });
+    } else {
+      this.#state.setState({ hasFetchFailed: true });
     }
     if (this.#listenerCount === 0) return;
     const delayMs = response ? PRESENCE_REFETCH_INTERVAL_MS : RETRY_DELAY_MS;

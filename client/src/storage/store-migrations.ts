@@ -1,4 +1,5 @@
 import type { Store, StoreOperation } from '../ports';
+import { migrateReportDrafts } from './migrate-report-drafts';
 import { migrateToCauses } from './migrate-to-causes';
 import { removeHiddenReporters } from './remove-hidden-reporters';
 
@@ -9,7 +10,7 @@ const KEY = 'version';
 export type StoreMigration = (store: Store, userId: string) => Promise<StoreOperation[]>;
 
 /** The entry at index 0 leads from version 1 to version 2, and so on. Never change a released one. */
-const STORE_MIGRATIONS: StoreMigration[] = [migrateToCauses, removeHiddenReporters];
+const STORE_MIGRATIONS: StoreMigration[] = [migrateToCauses, removeHiddenReporters, migrateReportDrafts];
 
 export const STORE_VERSION = STORE_MIGRATIONS.length + 1;
 
@@ -23,6 +24,9 @@ export async function migrateStore(
   for (const [index, migrate] of migrations.entries()) {
     const version = index + 2;
     if (version > storedVersion)
-      await store.write([...(await migrate(store, userId)), { collection: COLLECTION, key: KEY, value: version }]);
+      await store.write([
+        ...(await migrate(store, userId)),
+        { collection: COLLECTION, key: KEY, value: version },
+      ]);
   }
 }

@@ -1,56 +1,17 @@
-import { Checkbox, Textarea, TextInput } from '@mantine/core';
 import { useRecords } from '@safety/client/react/record-hooks';
-import { useHasSynced, useSession } from '@safety/client/react/session-hooks';
-import { incidentCommands } from '@safety/core/incidents/commands';
+import { useHasSynced } from '@safety/client/react/session-hooks';
 import type { Category } from '@safety/core/incidents/records';
 import { Check, EyeOff, Pencil, Tags } from 'lucide-react';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Annunciator } from '../ui/annunciator';
 import { AddButton, IconButton } from '../ui/buttons';
-import { FormDialog } from '../ui/form';
 import { Page } from '../ui/page';
 import { Panel } from '../ui/panel';
 import { EmptyState } from '../ui/states';
 import { DataTable } from '../ui/table/data-table';
 import type { Column } from '../ui/table/row-table';
-import { useEditor, type EditorProps } from '../ui/use-editor';
-import { useSchemaForm } from '../ui/use-schema-form';
-
-function CategoryDialog({ id, onClose }: EditorProps): ReactNode {
-  const session = useSession();
-  const [category] = useState(() => session.view.get('category', id));
-  const { name = '', definition = '', active = true } = category ?? {};
-  const form = useSchemaForm({
-    schema: incidentCommands.saveCategory.body,
-    initialValues: { name, definition, active },
-    submit: (body) => session.executeCommand(incidentCommands.saveCategory, { params: { id }, body }),
-    successMessage: 'Category saved.',
-    onSuccess: onClose,
-  });
-  const { getInputProps } = form.fields;
-  return (
-    <FormDialog
-      title={category ? `Edit ${name}` : 'Add category'}
-      form={form}
-      submitLabel="Save"
-      onClose={onClose}
-    >
-      <TextInput label="Name" autoComplete="off" data-autofocus {...getInputProps('name')} />
-      <Textarea
-        label="Definition"
-        description="One sentence that helps a person in the field choose."
-        minRows={3}
-        autosize
-        {...getInputProps('definition')}
-      />
-      <Checkbox
-        label="Offer it for new reports"
-        description="Past incidents keep a retired category."
-        {...getInputProps('active', { type: 'checkbox' })}
-      />
-    </FormDialog>
-  );
-}
+import { useEditor } from '../ui/use-editor';
+import { CategoryDialog } from './category-dialog';
 
 export function CategoriesPage(): ReactNode {
   const categories = useRecords('category');

@@ -12,6 +12,11 @@ export const historyFeature: ConsoleFeature = {
       loadPage: async () => (await import('./figures/figures-page')).FiguresPage,
     },
     {
+      path: '/reports/board',
+      roles: TEAM_MANAGER_ROLES,
+      loadPage: async () => (await import('./board/board-summary-page')).BoardSummaryPage,
+    },
+    {
       path: '/reports/emergencies',
       roles: HISTORY_ROLES,
       loadPage: async () => (await import('./reports/emergencies-page')).EmergenciesPage,

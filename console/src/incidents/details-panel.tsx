@@ -1,6 +1,6 @@
 import { Anchor } from '@mantine/core';
 import { useRecord } from '@safety/client/react/record-hooks';
-import { partyLabels, severityDefinitions } from '@safety/core/incidents/messages';
+import { impactLabels, partyLabels, severityDefinitions } from '@safety/core/incidents/messages';
 import type { Incident } from '@safety/core/incidents/records';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
@@ -33,7 +33,7 @@ function formatReporter({ reporterName, hideReporter }: Incident): string | null
 }
 
 export function DetailsPanel({ incident }: { incident: Incident }): ReactNode {
-  const { severity, occurredAt, reportedAt, inForceUntil, parties, source } = incident;
+  const { severity, occurredAt, reportedAt, inForceUntil, parties, impact, injuredCount, source } = incident;
   const category = useRecord('category', incident.categoryId);
   const facts = {
     Severity: (
@@ -52,6 +52,8 @@ export function DetailsPanel({ incident }: { incident: Incident }): ReactNode {
     Reported: formatDateTime(reportedAt),
     'In force until': inForceUntil && formatDateTime(inForceUntil),
     'Involved parties': parties.map((party) => t(partyLabels[party])).join(', ') || 'Not stated',
+    'Did it affect us?': impact ? t(impactLabels[impact]) : 'Not stated',
+    'Our people injured': impact === 'affected' && String(injuredCount),
     'Reported by': formatReporter(incident),
     Source: source && <Source {...source} />,
   };

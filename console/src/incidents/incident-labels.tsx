@@ -6,6 +6,7 @@ import { formatLocality } from '@safety/core/geography/locality';
 import { AT_SEA } from '@safety/core/incidents/filters';
 import { severityNames, statusLabels } from '@safety/core/incidents/messages';
 import type { Incident, IncidentStatus, Severity } from '@safety/core/incidents/records';
+import { isUnplaced } from '@safety/core/incidents/unplaced';
 import { SEVERITY_COLORS } from '@safety/core/palette';
 import { Clock, Undo2, X } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -54,6 +55,8 @@ export function formatCountryValue(value: string): string {
   return getCountryName(value === AT_SEA ? null : value, 'en');
 }
 
-export function formatIncidentLocation({ countryCode, locality }: Incident): string {
+export function formatIncidentLocation(incident: Incident): string {
+  const { countryCode, locality } = incident;
+  if (isUnplaced(incident)) return 'No position yet';
   return joinParts([getCountryName(countryCode, 'en'), locality && formatLocality(locality, 'en')]);
 }

@@ -1,7 +1,7 @@
 import { useRecords } from '@safety/client/react/record-hooks';
 import { COUNTRY_CODES } from '@safety/core/geography/countries';
 import { AT_SEA } from '@safety/core/incidents/filters';
-import { partyLabels, severityNames, statusLabels } from '@safety/core/incidents/messages';
+import { impactLabels, partyLabels, severityNames, statusLabels } from '@safety/core/incidents/messages';
 import { omit } from 'es-toolkit';
 import { listMessageOptions, type Option } from '../lists/filters/options';
 import { listOptions } from '../ui/picker-props';
@@ -12,6 +12,7 @@ export const COUNTRY_OPTIONS = listOptions(
   ({ id }) => formatCountryValue(id),
 );
 export const PARTY_OPTIONS = listMessageOptions(partyLabels);
+export const IMPACT_OPTIONS = [{ value: '', label: 'Not stated' }, ...listMessageOptions(impactLabels)];
 export const STATUS_OPTIONS = listMessageOptions(omit(statusLabels, ['pending_upload']));
 export const SEVERITY_OPTIONS = listMessageOptions(severityNames).map(({ value, label }) => ({
   value,

@@ -1,10 +1,12 @@
 import { Button, Grid, Stack, Text } from '@mantine/core';
 import { useDidUpdate, useDisclosure } from '@mantine/hooks';
-import { useRecord, useUser } from '@safety/client/react/record-hooks';
+import { useCanReview } from '@safety/client/incidents/hooks';
+import { useRecord } from '@safety/client/react/record-hooks';
 import { useEndpoint } from '@safety/client/react/use-endpoint';
 import { incidentEndpoints } from '@safety/core/incidents/endpoints';
 import { statusLabels } from '@safety/core/incidents/messages';
 import type { Incident } from '@safety/core/incidents/records';
+import { listDecisionLines } from '@safety/core/incidents/review';
 import { use, type ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { TypedText } from '../lists/cells';
@@ -22,12 +24,13 @@ import { LocationPanel } from './location-panel';
 import { PhotoGallery } from './photo-gallery';
 import { ReviewActions } from './review-actions';
 import { UpdatesPanel } from './updates-panel';
+import { VersionsPanel } from './versions-panel';
 
 const PARENT = { label: 'Incidents', path: '/incidents' };
 
 function IncidentView({ incident }: { incident: Incident }): ReactNode {
-  const { title, status, reason, notes, photoUrls } = incident;
-  const isManager = useUser().role === 'manager';
+  const { title, status, notes, photoUrls, versions } = incident;
+  const canReview = useCanReview();
   const [isCorrecting, correction] = useDisclosure();
   const featureActions = use(FeaturesContext).flatMap(({ incidentActions = [] }) => incidentActions);
   const actions = (
@@ -35,7 +38,7 @@ function IncidentView({ incident }: { incident: Incident }): ReactNode {
       {featureActions.map((Action, index) => (
         <Action key={index} incident={incident} />
       ))}
-      {isManager && (
+      {canReview && (
         <>
           <Button variant="default" onClick={correction.open}>
             Correct
@@ -56,11 +59,13 @@ function IncidentView({ incident }: { incident: Incident }): ReactNode {
     >
       {status !== 'verified' && (
         <Notice tone="neutral">
-          {reason && <Text fw={700}>{`${t(statusLabels[status])}: ${reason}`}</Text>}
+          {listDecisionLines(incident).map((line) => (
+            <Text key={line} fw={700}>{`${t(statusLabels[status])}: ${line}`}</Text>
+          ))}
           Only managers and the reporter can see this report.
         </Notice>
       )}
-      {isManager && status === 'submitted' && <DuplicatesPanel report={incident} />}
+      {canReview && status === 'submitted' && <DuplicatesPanel report={incident} />}
       <Grid>
         <Grid.Col span={{ base: 12, lg: 7 }}>
           <Stack>
@@ -70,7 +75,8 @@ function IncidentView({ incident }: { incident: Incident }): ReactNode {
                 <TypedText>{notes}</TypedText>
               </Panel>
             )}
-            <UpdatesPanel incident={incident} canAdd={isManager} />
+            <UpdatesPanel incident={incident} canAdd={canReview} />
+            {versions.length > 0 && <VersionsPanel incident={incident} />}
           </Stack>
         </Grid.Col>
         <Grid.Col span={{ base: 12, lg: 5 }}>

@@ -4,6 +4,7 @@ import { formatLocality } from '@safety/core/geography/locality';
 import { splitForSearch } from '@safety/core/history/periods';
 import { incidentEndpoints } from '@safety/core/incidents/endpoints';
 import type { Incident } from '@safety/core/incidents/records';
+import { isUnplaced } from '@safety/core/incidents/unplaced';
 import { Inbox } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { ExportMenu } from '../exports/export-menu';
@@ -13,10 +14,13 @@ import { useFilters } from '../lists/filters/use-filters';
 import { PagedTable } from '../lists/paging/paged-table';
 import { usePagedEndpoint } from '../lists/paging/use-paged-endpoint';
 import { getIncidentPath } from '../shell/paths';
+import { AddButton } from '../ui/buttons';
 import { Page } from '../ui/page';
 import { EmptyState } from '../ui/states';
 import type { Column } from '../ui/table/row-table';
+import { useEditor } from '../ui/use-editor';
 import { CategoryFilter } from './category-filter';
+import { EntryDialog } from './entry-dialog';
 import { CategoryName, SeverityBadge, StatusAnnunciator } from './incident-labels';
 import { COUNTRY_OPTIONS, PARTY_OPTIONS, SEVERITY_OPTIONS, STATUS_OPTIONS } from './incident-options';
 
@@ -34,9 +38,9 @@ const COLUMNS: Column<Incident>[] = [
   {
     header: 'Location',
     width: '24%',
-    renderCell: ({ countryCode, locality }) => (
+    renderCell: ({ countryCode, locality, ...incident }) => (
       <>
-        {getCountryName(countryCode, 'en')}
+        {isUnplaced(incident) ? 'No position yet' : getCountryName(countryCode, 'en')}
         {locality && <SecondaryLine>{formatLocality(locality, 'en')}</SecondaryLine>}
       </>
     ),
@@ -47,6 +51,7 @@ const COLUMNS: Column<Incident>[] = [
 
 export function IncidentsPage(): ReactNode {
   const session = useSession();
+  const editor = useEditor();
   const filters = useFilters(['country', ...UNINDEXED_FILTERS]);
   const query = usePagedEndpoint(
     incidentEndpoints.listIncidents,
@@ -59,10 +64,15 @@ export function IncidentsPage(): ReactNode {
     <Page
       title="Incidents"
       description="Every incident on record, newest first."
-      actions={<ExportMenu kind="incidents" query={filters} />}
+      actions={
+        <>
+          <ExportMenu kind="incidents" query={filters} />
+          <AddButton onClick={editor.openNew}>Enter incident</AddButton>
+        </>
+      }
     >
       <FilterBar>
-        <SearchFilter placeholder="Title, notes or town" />
+        <SearchFilter placeholder="Text, place or category" />
         <DateRangeFilter />
         <ListFilter name="country" label="Country" options={COUNTRY_OPTIONS} />
         <CategoryFilter label="Category" />
@@ -80,6 +90,7 @@ export function IncidentsPage(): ReactNode {
           </EmptyState>
         }
       />
+      {editor.props && <EntryDialog {...editor.props} />}
     </Page>
   );
 }

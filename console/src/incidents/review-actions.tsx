@@ -3,6 +3,7 @@ import { useSession } from '@safety/client/react/session-hooks';
 import { incidentCommands } from '@safety/core/incidents/commands';
 import type { Incident } from '@safety/core/incidents/records';
 import { canApplyDecision, decisionSchema } from '@safety/core/incidents/review';
+import { isUnplaced } from '@safety/core/incidents/unplaced';
 import { useState, type ReactNode } from 'react';
 import { confirmAction } from '../ui/confirm';
 import { FormDialog } from '../ui/form';
@@ -62,7 +63,7 @@ export function ReviewActions({ incident }: { incident: Incident }): ReactNode {
   function confirmVerification(): void {
     confirmAction({
       title: 'Verify this report?',
-      message: 'It appears on everyone’s map and feed, and people nearby are alerted.',
+      message: 'It appears on everyone’s map and feed, and people nearby are alerted if it is recent.',
       confirmLabel: 'Verify',
       tone: 'accent',
       successMessage: 'Report verified.',
@@ -83,7 +84,11 @@ export function ReviewActions({ incident }: { incident: Incident }): ReactNode {
             {REASON_DIALOG_WORDING[status].submitLabel}
           </Button>
         ))}
-      {canApplyDecision(incident, 'verified') && <Button onClick={confirmVerification}>Verify</Button>}
+      {canApplyDecision(incident, 'verified') && (
+        <Button disabled={isUnplaced(incident)} onClick={confirmVerification}>
+          Verify
+        </Button>
+      )}
       {dialogStatus && <ReasonDialog id={id} status={dialogStatus} onClose={() => setDialogStatus(null)} />}
     </>
   );

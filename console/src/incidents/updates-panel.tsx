@@ -4,7 +4,7 @@ import { incidentCommands } from '@safety/core/incidents/commands';
 import type { Incident, IncidentUpdate } from '@safety/core/incidents/records';
 import { updateInputSchema } from '@safety/core/incidents/review';
 import type { ReactNode } from 'react';
-import { TimeCell, TypedText } from '../lists/cells';
+import { SecondaryLine, TimeCell, TypedText } from '../lists/cells';
 import { FormDialog } from '../ui/form';
 import { Panel } from '../ui/panel';
 import { RowTable, type Column } from '../ui/table/row-table';
@@ -13,7 +13,15 @@ import { useSchemaForm } from '../ui/use-schema-form';
 
 const COLUMNS: Column<IncidentUpdate>[] = [
   { header: 'Added', width: 130, renderCell: ({ at }) => <TimeCell at={at} /> },
-  { header: 'Update', renderCell: ({ text }) => <TypedText>{text}</TypedText> },
+  {
+    header: 'Update',
+    renderCell: ({ text, author }) => (
+      <>
+        <TypedText>{text}</TypedText>
+        {author && <SecondaryLine>{author.name}</SecondaryLine>}
+      </>
+    ),
+  },
 ];
 
 function UpdateDialog({
@@ -34,7 +42,7 @@ function UpdateDialog({
     <FormDialog title="Add update" form={form} submitLabel="Add" onClose={onClose}>
       <Textarea
         label="What has changed?"
-        description="Everyone who can see the incident can read it."
+        description="Everyone who can see the incident can read it, with your name."
         rows={4}
         data-autofocus
         {...form.fields.getInputProps('text')}

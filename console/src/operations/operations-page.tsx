@@ -1,6 +1,6 @@
 import { Stack } from '@mantine/core';
 import { usePresence } from '@safety/client/presence/hooks';
-import { useUser } from '@safety/client/react/record-hooks';
+import { useCanReview } from '@safety/client/incidents/hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import { useManagedMembers, useManagedTeams, useMemberStatuses } from '@safety/client/team/hooks';
 import type { ReactNode } from 'react';
@@ -18,7 +18,7 @@ import { TeamPanel } from './team-panel';
 import { TimersPanel } from './timers-panel';
 
 export function OperationsPage(): ReactNode {
-  const { role } = useUser();
+  const canReview = useCanReview();
   const now = useServerTime();
   const statuses = useMemberStatuses(useManagedMembers(), usePresence(), now);
   const managesTeams = useManagedTeams().length > 0;
@@ -41,7 +41,7 @@ export function OperationsPage(): ReactNode {
         <Stack>
           <MapPanel statuses={statuses} now={now} />
           {managesTeams && <TeamPanel statuses={statuses} now={now} />}
-          {role === 'manager' && <ReviewPanel now={now} />}
+          {canReview && <ReviewPanel now={now} />}
         </Stack>
       </Columns>
     </Page>

@@ -23,10 +23,14 @@ const DECIMAL_PAIR_PATTERNS = [
   String.raw`(?:^GEO:|/@)${DECIMAL},${DECIMAL}`,
 ].map((source) => new RegExp(source));
 
+/** Invisible, and copied along with coordinates from any screen that supports right-to-left text. */
+const DIRECTION_MARKS = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+
 function normalizeCoordinates(text: string): string {
   return (
     text
       .toUpperCase()
+      .replace(DIRECTION_MARKS, '')
       .replace(/[−–]/g, '-')
       .replace(/[٠-٩]/g, (digit) => String(digit.charCodeAt(0) - '٠'.charCodeAt(0)))
       .replace(/٫/g, '.')

@@ -7,6 +7,7 @@ import { DEFAULT_PAGE_SIZE, incidentQuerySchema } from '../incidents/endpoints';
 import { REQUEST_KINDS } from '../musters/records';
 import { MAX_SEARCH_LENGTH } from '../search';
 import type { Role } from '../viewer';
+import { boardPeriodSchema, boardSummarySchema } from './board-summary';
 import {
   createResponseFiguresSchema,
   durationStatisticsSchema,
@@ -96,6 +97,14 @@ export const historyEndpoints = {
     path: '/history/figures/musters',
     query: timeSpanSchema,
     response: createResponseFiguresSchema(durationStatisticsSchema),
+    roles: TEAM_MANAGER_ROLES,
+  }),
+  getBoardSummary: defineEndpoint({
+    summary: 'Read the main figures of a month or quarter, and of the one before',
+    method: 'GET',
+    path: '/history/figures/board',
+    query: z.object({ period: boardPeriodSchema }),
+    response: boardSummarySchema,
     roles: TEAM_MANAGER_ROLES,
   }),
   listEmergencies: defineEndpoint({

@@ -25,6 +25,8 @@ export const INCIDENT_EXPORT_COLUMNS = [
   'categoryDefinition',
   'updates',
   'area',
+  'impact',
+  'injuredCount',
 ] as const;
 export type IncidentExportColumn = (typeof INCIDENT_EXPORT_COLUMNS)[number];
 export type IncidentExportRow = Record<IncidentExportColumn, string | number | null>;
@@ -61,6 +63,8 @@ export function toIncidentExportRow(incident: Incident, category: Category): Inc
     categoryDefinition: category.definition,
     updates: incident.updates.length > 0 ? JSON.stringify(incident.updates) : null,
     area: incident.area && JSON.stringify(incident.area),
+    impact: incident.impact,
+    injuredCount: incident.injuredCount,
   };
 }
 

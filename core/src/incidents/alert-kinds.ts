@@ -15,6 +15,16 @@ export const incidentAlertKinds = {
     formatTitle: (details, t) => t(messages.reviewTitle, details),
     formatText: (details, t) => t(messages.severity, details),
   }),
+  report_rejected: defineAlertKind({
+    /** `subject` is removed when the report is deleted. */
+    details: z.object({ subject: z.string().optional() }),
+    urgency: 'normal',
+    target: 'incident',
+    getChannelDelays: sendByPush,
+    lockScreenText: messages.rejectedLockScreen,
+    formatTitle: (_details, t) => t(messages.rejectedTitle),
+    formatText: ({ subject = '' }) => subject,
+  }),
   incident_retracted: defineAlertKind({
     details: incidentDetailsSchema,
     urgency: 'normal',

@@ -19,6 +19,18 @@ export const incidentAlertMessages = defineMessages({
     es: 'Reporte por revisar: {subject}',
     ar: 'بلاغ للمراجعة: {subject}',
   },
+  rejectedLockScreen: {
+    en: 'There is news about a report.',
+    fr: 'Il y a du nouveau sur un signalement.',
+    es: 'Hay novedades sobre un reporte.',
+    ar: 'هناك جديد بشأن أحد البلاغات.',
+  },
+  rejectedTitle: {
+    en: 'Your report was rejected',
+    fr: 'Votre signalement a été rejeté',
+    es: 'Su reporte fue rechazado',
+    ar: 'رُفض بلاغك',
+  },
   retractedLockScreen: {
     en: 'An incident alert was withdrawn.',
     fr: 'Une alerte d’incident a été retirée.',

@@ -1,9 +1,22 @@
 import { DAY_MS } from '../time';
 import type { Incident } from './records';
 
-/** An imported incident alerts only if it occurred in the last 24 hours or is still in force. */
-export function canRaiseAlerts({ source, occurredAt, inForceUntil }: Incident, now: number): boolean {
-  const isRecent = now - Date.parse(occurredAt) <= DAY_MS;
-  const isInForce = inForceUntil !== null && Date.parse(inForceUntil) > now;
-  return source === null || isRecent || isInForce;
+export const CURRENT_DURATION_MS = DAY_MS;
+/** A field report that is older than this when it is verified is never current. */
+export const MAX_CURRENT_REPORT_AGE_MS = 7 * DAY_MS;
+
+/** Whether the people who are near the incident at `now` need to hear of it. */
+export function isCurrent({ source, occurredAt, decidedAt, inForceUntil }: Incident, now: number): boolean {
+  if (inForceUntil !== null) return Date.parse(inForceUntil) > now;
+  if (source) return now - Date.parse(occurredAt) <= CURRENT_DURATION_MS;
+  return (
+    decidedAt !== null &&
+    Date.parse(decidedAt) - Date.parse(occurredAt) <= MAX_CURRENT_REPORT_AGE_MS &&
+    now - Date.parse(decidedAt) <= CURRENT_DURATION_MS
+  );
+}
+
+/** Whether managers and webhooks hear of it: a field report always, an imported incident while it is current. */
+export function canRaiseAlerts(incident: Incident, now: number): boolean {
+  return incident.source === null || isCurrent(incident, now);
 }

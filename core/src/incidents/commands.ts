@@ -1,8 +1,10 @@
 import { z } from 'zod';
+import { TEAM_MANAGER_ROLES, type User } from '../accounts/records';
 import { defineCommand, getIdParam } from '../command-definition';
 import { createTextSchema, idParamsSchema, idSchema, nameSchema } from '../fields';
 import { ROLES } from '../viewer';
 import { MAX_PHOTO_BYTES, photoParamsSchema } from './photos';
+import { TRANSLATED_LANGUAGES, type Author } from './records';
 import { createReport, reportInputSchema } from './reports';
 import {
   appendUpdate,
@@ -13,6 +15,14 @@ import {
   decisionSchema,
   updateInputSchema,
 } from './review';
+import { redactVersion } from './versions';
+
+export const categoryTranslationSchema = z.object({
+  name: createTextSchema(0, 120),
+  definition: createTextSchema(0, 500),
+});
+
+const toAuthor = ({ id, displayName }: User): Author => ({ userId: id, name: displayName });
 
 export const incidentCommands = {
   saveCategory: defineCommand({
@@ -22,7 +32,15 @@ export const incidentCommands = {
     method: 'PUT',
     path: '/categories/:id',
     params: idParamsSchema,
-    body: z.object({ name: nameSchema, definition: createTextSchema(1, 500), active: z.boolean() }),
+    body: z.object({
+      name: nameSchema,
+      definition: createTextSchema(1, 500),
+      active: z.boolean(),
+      translations: z
+        .partialRecord(z.enum(TRANSLATED_LANGUAGES), categoryTranslationSchema)
+        .optional()
+        .describe('If absent, the stored translations stay'),
+    }),
     lane: 'routine',
     roles: ['admin'],
     recordType: 'category',
@@ -71,12 +89,12 @@ export const incidentCommands = {
     params: idParamsSchema,
     body: decisionSchema,
     lane: 'routine',
-    roles: ['manager'],
+    roles: TEAM_MANAGER_ROLES,
     recordType: 'incident',
     getRecordId: getIdParam,
     getAction: (body) => body.status,
-    predict: ({ current, body }) =>
-      current && canApplyDecision(current, body.status) ? applyDecision(current, body) : current,
+    predict: ({ current, body, issuedAt }) =>
+      current && canApplyDecision(current, body.status) ? applyDecision(current, body, issuedAt) : current,
   }),
   correctIncident: defineCommand({
     name: 'incidents.correct',
@@ -87,7 +105,7 @@ export const incidentCommands = {
     params: idParamsSchema,
     body: correctionSchema,
     lane: 'routine',
-    roles: ['manager'],
+    roles: TEAM_MANAGER_ROLES,
     recordType: 'incident',
     getRecordId: getIdParam,
     predict: ({ current, body, issuedAt }) => current && applyCorrection(current, body, issuedAt),
@@ -101,11 +119,27 @@ export const incidentCommands = {
     params: z.object({ id: idSchema, updateId: idSchema }),
     body: updateInputSchema,
     lane: 'routine',
-    roles: ['manager'],
+    roles: TEAM_MANAGER_ROLES,
     recordType: 'incident',
     getRecordId: getIdParam,
-    predict: ({ current, params, body, issuedAt }) =>
-      current && appendUpdate(current, { id: params.updateId, text: body.text, at: issuedAt }),
+    predict: ({ current, params, body, user, issuedAt }) =>
+      current &&
+      appendUpdate(current, { id: params.updateId, text: body.text, at: issuedAt, author: toAuthor(user) }),
+  }),
+  redactVersion: defineCommand({
+    name: 'incidents.redactVersion',
+    auditLabel: 'Redacted a version of an incident',
+    summary: 'Erase the content of an earlier version, as its author or an admin. Index 0 is the original',
+    method: 'DELETE',
+    path: '/incidents/:id/versions/:index',
+    params: z.object({ id: idSchema, index: z.string().regex(/^\d{1,2}$/, 'Expected an index of versions') }),
+    body: z.undefined(),
+    lane: 'routine',
+    roles: ROLES,
+    recordType: 'incident',
+    getRecordId: getIdParam,
+    predict: ({ current, params, user, issuedAt }) =>
+      current && redactVersion(current, Number(params.index), { at: issuedAt, author: toAuthor(user) }),
   }),
   deleteIncident: defineCommand({
     name: 'incidents.delete',

@@ -1,7 +1,9 @@
 import { compact } from 'es-toolkit';
-import { buildSearchPatterns } from '../search';
+import type { Message } from '../i18n';
 import { DAY_MS, toTimestamp } from '../time';
+import { incidentMessages } from './messages';
 import type { Incident, InvolvedParty, Severity } from './records';
+import { buildSearchTerms, type SearchLabels, type SearchTerm } from './search-terms';
 
 /** The country filter's value for an incident whose `countryCode` is null. */
 export const AT_SEA = 'sea';
@@ -47,8 +49,20 @@ export function countActiveFilters({ timeRange, text, ...lists }: IncidentFilter
   return compact(activeFlags).length;
 }
 
-function containsPattern({ title, notes, locality }: Incident, pattern: RegExp): boolean {
-  return pattern.test(title) || pattern.test(notes) || pattern.test(locality?.town ?? '');
+export function getEmptyFeedMessage(filters: IncidentFilters): Message {
+  return countActiveFilters(filters) > 0 ? incidentMessages.noMatches : incidentMessages.noIncidents;
+}
+
+function createTermMatcher(term: SearchTerm): (incident: Incident) => boolean {
+  const expression = new RegExp(term.pattern, 'i');
+  const countryCodes = new Set(term.countryCodes);
+  return ({ title, notes, locality, status, countryCode, categoryId, parties }) =>
+    expression.test(title) ||
+    expression.test(notes) ||
+    expression.test(locality?.town ?? '') ||
+    (status !== 'pending_upload' && countryCodes.has(countryCode)) ||
+    term.categoryIds.includes(categoryId) ||
+    parties.some((party) => term.parties.includes(party));
 }
 
 /** Null for an unsent report, whose country the server has not looked up yet. */
@@ -63,10 +77,11 @@ function isSelected<Value>(selection: Value[], value: Value): boolean {
 export function createIncidentMatcher(
   filters: IncidentFilters,
   now: number,
+  labels: SearchLabels = { languages: [], categories: [] },
 ): (incident: Incident) => boolean {
   const { countries, timeRange, severities, categoryIds, parties } = filters;
   const since = toTimestamp(now - TIME_RANGE_DURATIONS_MS[timeRange]);
-  const searchPatterns = buildSearchPatterns(filters.text).map((source) => new RegExp(source, 'i'));
+  const termMatchers = buildSearchTerms(filters.text, labels).map(createTermMatcher);
   // The widest range matches the cache window, which keeps an older hazard that was in force during it.
   const isInTimeRange = ({ occurredAt, inForceUntil }: Incident): boolean =>
     occurredAt >= since || (timeRange === '30d' && inForceUntil !== null && inForceUntil >= since);
@@ -77,5 +92,5 @@ export function createIncidentMatcher(
     isSelected(categoryIds, incident.categoryId) &&
     isInTimeRange(incident) &&
     (parties.length === 0 || incident.parties.some((party) => parties.includes(party))) &&
-    searchPatterns.every((pattern) => containsPattern(incident, pattern));
+    termMatchers.every((matchesTerm) => matchesTerm(incident));
 }

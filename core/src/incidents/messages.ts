@@ -1,6 +1,6 @@
 import { defineMessages } from '../i18n';
 import type { TimeRange } from './filters';
-import type { IncidentStatus, InvolvedParty, Severity } from './records';
+import type { Impact, IncidentStatus, InvolvedParty, Severity } from './records';
 
 export const severityNames = defineMessages<`${Severity}`>({
   1: { en: 'Minor', fr: 'Mineur', es: 'Leve', ar: 'طفيف' },
@@ -58,6 +58,70 @@ export const partyLabels = defineMessages<InvolvedParty>({
   other: { en: 'Other', fr: 'Autre', es: 'Otro', ar: 'أخرى' },
 });
 
+export const impactLabels = defineMessages<Impact>({
+  none: { en: 'No', fr: 'Non', es: 'No', ar: 'لا' },
+  near_miss: { en: 'Near miss', fr: 'Évité de peu', es: 'Por poco', ar: 'كاد يصيبنا' },
+  affected: { en: 'Yes', fr: 'Oui', es: 'Sí', ar: 'نعم' },
+});
+
+export const fieldLabels = defineMessages({
+  title: { en: 'Title', fr: 'Titre', es: 'Título', ar: 'العنوان' },
+  notes: { en: 'Notes', fr: 'Notes', es: 'Notas', ar: 'ملاحظات' },
+  category: { en: 'Category', fr: 'Catégorie', es: 'Categoría', ar: 'الفئة' },
+  severity: { en: 'Severity', fr: 'Gravité', es: 'Gravedad', ar: 'الخطورة' },
+  parties: {
+    en: 'Involved parties',
+    fr: 'Parties impliquées',
+    es: 'Partes implicadas',
+    ar: 'الأطراف المعنية',
+  },
+  impact: { en: 'Did it affect us?', fr: 'Avons-nous été touchés ?', es: '¿Nos afectó?', ar: 'هل أثّر فينا؟' },
+  injuredCount: {
+    en: 'Our people injured',
+    fr: 'Blessés parmi nous',
+    es: 'Heridos de los nuestros',
+    ar: 'المصابون من فريقنا',
+  },
+  occurredAt: { en: 'Occurred at', fr: 'Date et heure', es: 'Fecha y hora', ar: 'وقت الحدوث' },
+  location: { en: 'Location', fr: 'Lieu', es: 'Ubicación', ar: 'الموقع' },
+  country: { en: 'Country', fr: 'Pays', es: 'País', ar: 'البلد' },
+});
+
+export const versionMessages = defineMessages({
+  original: { en: 'Original', fr: 'Original', es: 'Original', ar: 'النسخة الأصلية' },
+  corrected: {
+    en: 'Corrected by {name}',
+    fr: 'Corrigé par {name}',
+    es: 'Corregido por {name}',
+    ar: 'صحّحه {name}',
+  },
+  cleared: { en: '(none)', fr: '(aucun)', es: '(ninguno)', ar: '(لا شيء)' },
+  redacted: {
+    en: 'Redacted by {name}',
+    fr: 'Effacé par {name}',
+    es: 'Suprimido por {name}',
+    ar: 'محاها {name}',
+  },
+  redactedByReporter: {
+    en: 'Redacted by the reporter',
+    fr: 'Effacé par l’auteur du signalement',
+    es: 'Suprimido por quien lo reportó',
+    ar: 'محاها المبلِّغ',
+  },
+  redactionWarning: {
+    en: 'This version’s content is erased for good. Who wrote it and when stay, and so does the incident as it reads now.',
+    fr: 'Le contenu de cette version sera effacé définitivement. Son auteur et sa date restent, ainsi que l’incident dans son état actuel.',
+    es: 'El contenido de esta versión se borra para siempre. Se conservan su autor, su fecha y el incidente tal como está ahora.',
+    ar: 'يُمحى محتوى هذه النسخة نهائيًا. يبقى كاتبها ووقتها، ويبقى الحادث بصيغته الحالية.',
+  },
+  notKept: {
+    en: 'It was corrected before versions were kept.',
+    fr: 'Il a été corrigé avant que les versions soient conservées.',
+    es: 'Se corrigió antes de que se guardaran las versiones.',
+    ar: 'صُحّح قبل البدء بحفظ النسخ.',
+  },
+});
+
 export const statusLabels = defineMessages<IncidentStatus>({
   pending_upload: {
     en: 'Pending upload',
@@ -84,6 +148,18 @@ export const incidentMessages = defineMessages({
     fr: 'Gravité {severity}, {name}',
     es: 'Gravedad {severity}, {name}',
     ar: 'الخطورة {severity}، {name}',
+  },
+  unplaced: {
+    en: 'No position yet. Correct the details to set one before verifying.',
+    fr: 'Pas encore de position. Corrigez les détails pour l’indiquer avant de vérifier.',
+    es: 'Aún no tiene posición. Corrija los datos para indicarla antes de verificar.',
+    ar: 'لا موقع له بعد. صحّح التفاصيل لتحديده قبل التأكيد.',
+  },
+  noIncidents: {
+    en: 'No verified incidents in the last 30 days.',
+    fr: 'Aucun incident vérifié sur les 30 derniers jours.',
+    es: 'No hay incidentes verificados en los últimos 30 días.',
+    ar: 'لا توجد حوادث مؤكَّدة في آخر 30 يومًا.',
   },
   noMatches: {
     en: 'No incidents match these filters.',

@@ -8,7 +8,7 @@ import {
   UNVERIFIED_INCIDENTS_TOPIC,
   VERIFIED_INCIDENTS_TOPIC,
 } from '../topics';
-import type { Viewer } from '../viewer';
+import { hasManagerRights, type Viewer } from '../viewer';
 
 export const INVOLVED_PARTIES = [
   'security_forces',
@@ -34,33 +34,72 @@ export const INCIDENT_STATUSES = [
 ] as const;
 export type IncidentStatus = (typeof INCIDENT_STATUSES)[number];
 
+/** What an incident did to the organization's own people, property or work. */
+export const IMPACTS = ['none', 'near_miss', 'affected'] as const;
+export type Impact = (typeof IMPACTS)[number];
+
+/** A category's own `name` and `definition` serve English, and any language without a translation. */
+export const TRANSLATED_LANGUAGES = ['fr', 'es', 'ar'] as const;
+
+const categoryTextSchema = z.object({ name: z.string(), definition: z.string() });
+export type CategoryText = z.infer<typeof categoryTextSchema>;
+
 export const categorySchema = z.object({
   ...recordKeyFields,
-  name: z.string(),
-  definition: z.string(),
+  ...categoryTextSchema.shape,
   active: z.boolean(),
+  /** What an admin has entered; an empty text is untranslated. Read it through `translateCategory`. */
+  translations: z.partialRecord(z.enum(TRANSLATED_LANGUAGES), categoryTextSchema).nullish(),
 });
 export type Category = z.infer<typeof categorySchema>;
+
+const authorSchema = z.object({ userId: idSchema, name: z.string() });
+export type Author = z.infer<typeof authorSchema>;
 
 const incidentUpdateSchema = z.object({
   id: idSchema,
   text: z.string(),
   at: timestampSchema,
+  /** Null for an imported update. */
+  author: authorSchema.nullable().default(null),
 });
 export type IncidentUpdate = z.infer<typeof incidentUpdateSchema>;
 
-export const incidentSchema = z.object({
-  ...recordKeyFields,
-  categoryId: idSchema,
-  severity: z.literal(SEVERITIES),
+/** The fields that a manager can correct. */
+export const incidentContentSchema = z.object({
   title: z.string(),
   notes: z.string(),
+  categoryId: idSchema,
+  severity: z.literal(SEVERITIES),
   parties: z.array(z.enum(INVOLVED_PARTIES)),
+  /** Null if nobody has stated it. */
+  impact: z.enum(IMPACTS).nullable(),
+  /** Of the organization's own people. Zero unless `impact` is `affected`. */
+  injuredCount: z.number(),
+  occurredAt: timestampSchema,
   ...pointSchema.shape,
   /** Null on the open sea, and on the phone until the server has looked it up. */
   countryCode: z.string().nullable(),
+});
+export type IncidentContent = z.infer<typeof incidentContentSchema>;
+
+const incidentVersionSchema = z.object({
+  at: timestampSchema,
+  /** Null for the original, so that it cannot name a hidden reporter. */
+  author: authorSchema.nullable(),
+  /** Every field of the original, or those that a correction changed. Empty once redacted. */
+  fields: incidentContentSchema.partial(),
+  /** Its `author` is null if the reporter redacted the original. */
+  redaction: z.object({ at: timestampSchema, author: authorSchema.nullable() }).nullable(),
+});
+export type IncidentVersion = z.infer<typeof incidentVersionSchema>;
+
+export const incidentSchema = z.object({
+  ...recordKeyFields,
+  ...incidentContentSchema.shape,
+  impact: incidentContentSchema.shape.impact.default(null),
+  injuredCount: incidentContentSchema.shape.injuredCount.default(0),
   locality: localitySchema.nullable(),
-  occurredAt: timestampSchema,
   reportedAt: timestampSchema,
   /** Null for an imported incident, and with `hideReporter` for everyone but the reporter. */
   reporterId: idSchema.nullable(),
@@ -69,8 +108,16 @@ export const incidentSchema = z.object({
   /** Paths on the server. Fetching one needs the `Authorization` header. */
   photoUrls: z.array(z.string()),
   status: z.enum(INCIDENT_STATUSES),
-  /** Why the incident was rejected or retracted. */
+  /** When the server applied the manager's decision that gave the incident its status. */
+  decidedAt: timestampSchema.nullable().default(null),
+  /** Why the incident was first rejected or retracted. */
   reason: z.string().nullable(),
+  /** Each manager's rejection or retraction, oldest first. */
+  decisions: z
+    .array(z.object({ at: timestampSchema, author: authorSchema, reason: z.string().nullable() }))
+    .default([]),
+  /** The original and then each correction; empty until the first. Only the reporter and managers get it. */
+  versions: z.array(incidentVersionSchema).default([]),
   /** Oldest first. */
   updates: z.array(incidentUpdateSchema),
   /** The file or feed that an imported incident came from. */
@@ -98,6 +145,12 @@ function redactReporter(incident: Incident, { userId, displayName }: Viewer): In
     : { ...incident, reporterId: null, reporterName: null };
 }
 
+/** A correction may have removed something that must not be published. */
+function redactVersions(incident: Incident, viewer: Viewer): Incident {
+  const canReadVersions = viewer.userId === incident.reporterId || hasManagerRights(viewer);
+  return canReadVersions || incident.versions.length === 0 ? incident : { ...incident, versions: [] };
+}
+
 export const incidentRecords = {
   category: defineRecord({ table: 'categories', schema: categorySchema, getTopics: () => [EVERYONE_TOPIC] }),
   incident: defineRecord({
@@ -109,11 +162,12 @@ export const incidentRecords = {
         ? [UNVERIFIED_INCIDENTS_TOPIC, getReporterTopic(reporterId)]
         : [UNVERIFIED_INCIDENTS_TOPIC];
     },
-    redact: redactReporter,
-    getCacheWindowStart({ status, occurredAt, reportedAt, inForceUntil }) {
-      if (status === 'verified') return inForceUntil ?? occurredAt;
-      // A report awaiting review stays cached however long ago it occurred.
-      return status === 'submitted' ? null : reportedAt;
+    redact: (incident, viewer) => redactReporter(redactVersions(incident, viewer), viewer),
+    getCacheWindowStart({ status, source, occurredAt, reportedAt, decidedAt, inForceUntil }) {
+      // However long ago it occurred, a report stays cached while it awaits review, and its reporter sees the result.
+      if (status === 'submitted') return null;
+      if (status !== 'verified') return decidedAt ?? reportedAt;
+      return (source ? inForceUntil : decidedAt) ?? occurredAt;
     },
   }),
 };

@@ -15,11 +15,16 @@ export const nearbyAlertKinds = {
     details: incidentDetailsSchema.extend({
       /** The recipient's own distance, if they are near. */
       distanceKm: z.number().optional(),
+      /** Whether `distanceKm` was measured from a position older than `RECENT_POSITION_MS`. */
+      isPositionOld: z.boolean().optional(),
       /** The recipient's team members who are near, nearest first; `peopleCount` counts all of them. */
       people: z
         .array(personSchema.extend({ distanceKm: z.number(), positionAt: timestampSchema }))
         .optional(),
       peopleCount: z.number().optional(),
+      /** The incident's position has changed, and nobody whom this alert was about is known to be near it. */
+      hasMovedAway: z.boolean().optional(),
+      isRetracted: z.boolean().optional(),
     }),
     urgency: 'high',
     target: 'nearbyIncident',
@@ -27,11 +32,15 @@ export const nearbyAlertKinds = {
     lockScreenText: messages.lockScreen,
     locatesColleague: ({ people }) => people !== undefined,
     formatTitle: ({ subject }, t) => t(messages.title, { subject }),
-    formatText({ severity, distanceKm, people = [], peopleCount = people.length }, t) {
+    formatText(details, t) {
+      const { severity, distanceKm, people = [], peopleCount = people.length } = details;
+      if (details.isRetracted) return t(messages.retracted);
       const names = people.slice(0, MAX_NAMED_PEOPLE).map((person) => t(messages.personDistance, person));
       return joinParts([
         t(incidentAlertMessages.severity, { severity }),
-        distanceKm !== undefined && t(messages.ownDistance, { distanceKm }),
+        details.hasMovedAway && t(messages.movedAway),
+        distanceKm !== undefined &&
+          t(details.isPositionOld ? messages.oldDistance : messages.ownDistance, { distanceKm }),
         names.length > 0 && t(messages.nearPeople, { names: formatNames(names, t, peopleCount) }),
       ]);
     },

@@ -19,6 +19,24 @@ export const nearbyAlertMessages = defineMessages({
     es: 'A {distanceKm, number, ::.#} km de usted',
     ar: 'على بعد {distanceKm, number, ::.#} كم منك',
   },
+  oldDistance: {
+    en: '{distanceKm, number, ::.#} km from your last known position',
+    fr: 'À {distanceKm, number, ::.#} km de votre dernière position connue',
+    es: 'A {distanceKm, number, ::.#} km de su última posición conocida',
+    ar: 'على بعد {distanceKm, number, ::.#} كم من آخر موقع معروف لك',
+  },
+  movedAway: {
+    en: 'Its location has since changed',
+    fr: 'Son emplacement a changé depuis',
+    es: 'Su ubicación ha cambiado desde entonces',
+    ar: 'تغيّر موقعه منذ ذلك الحين',
+  },
+  retracted: {
+    en: 'Withdrawn. This alert no longer applies.',
+    fr: 'Retiré. Cette alerte ne s’applique plus.',
+    es: 'Retirado. Esta alerta ya no es válida.',
+    ar: 'سُحب. لم يعد هذا التنبيه ساريًا.',
+  },
   nearPeople: { en: 'Near {names}', fr: 'Près de {names}', es: 'Cerca de {names}', ar: 'بالقرب من {names}' },
   personDistance: {
     en: '{name} ({distanceKm, number, ::.#} km)',

@@ -64,3 +64,17 @@ export function groupByProximity(
     sortBy(group, [({ position }) => position?.distanceKm ?? Infinity, ({ user }) => user.displayName]),
   );
 }
+
+/** For when no positions are loaded: those whom the manager's alert lists are near, and nobody is clear. */
+export function groupByAlert(
+  users: readonly User[],
+  listedPeople: readonly { userId: string; distanceKm: number; positionAt: string }[],
+): Record<Proximity, PersonProximity[]> {
+  const near = listedPeople.flatMap(({ userId, distanceKm, positionAt: at }) =>
+    users.filter(({ id }) => id === userId).map((user) => ({ user, position: { distanceKm, at } })),
+  );
+  const unknown = users
+    .filter(({ id }) => !listedPeople.some(({ userId }) => userId === id))
+    .map((user) => ({ user, position: null }));
+  return { near, unknown, clear: [] };
+}

@@ -1,4 +1,5 @@
 import type { OutboxEntry } from '@safety/client/outbox/outbox-entry';
+import { joinParts } from '@safety/core/formatting';
 import type { Message } from '@safety/core/i18n';
 import { incidentCommands } from '@safety/core/incidents/commands';
 import type { FeatureContext } from '../shell/feature';
@@ -10,8 +11,15 @@ const LABELS_BY_COMMAND: Record<string, Message | undefined> = {
   [incidentCommands.reviewIncident.name]: messages.decisionWrite,
   [incidentCommands.correctIncident.name]: messages.correctionWrite,
   [incidentCommands.addUpdate.name]: messages.updateWrite,
+  [incidentCommands.redactVersion.name]: messages.redactVersion,
   [incidentCommands.deleteIncident.name]: messages.deleteReport,
 };
+
+/** The outbox holds the only copy of what was typed into a refused decision, update or correction. */
+function listRefusedTexts({ state, body }: OutboxEntry): (string | undefined)[] {
+  const { reason, text, title, notes } = (body ?? {}) as Record<string, string | undefined>;
+  return state === 'refused' ? [reason, text, title, notes] : [];
+}
 
 export function describeIncidentWrite(
   entry: OutboxEntry,
@@ -20,5 +28,5 @@ export function describeIncidentWrite(
   const label = LABELS_BY_COMMAND[entry.command];
   if (!label) return undefined;
   const incident = session.view.get('incident', entry.recordId);
-  return incident ? `${t(label)} · ${incident.title}` : t(label);
+  return joinParts([t(label), incident?.title, ...listRefusedTexts(entry)]);
 }

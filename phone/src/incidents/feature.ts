@@ -1,6 +1,7 @@
 import { watchPhotoFiles } from '@safety/client/incidents/photo-storage';
 import { watchQueuedReports } from '@safety/client/incidents/queued-reports';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import List from 'lucide-react-native/icons/list';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { PhoneFeature } from '../shell/feature';
@@ -14,6 +15,7 @@ import { messages } from './messages';
 import { ReportScreen } from './report/report-screen';
 import { CorrectionScreen } from './review/correction-screen';
 import { ReviewQueueScreen } from './review/review-queue-screen';
+import { StorageFullNotice } from './storage-full-notice';
 
 declare module '../shell/routes' {
   interface ScreenParams {
@@ -37,8 +39,9 @@ export const incidentsFeature: PhoneFeature = {
     ReviewQueue: { title: messages.reviewQueue, component: ReviewQueueScreen },
     CorrectIncident: { title: messages.correctDetails, component: CorrectionScreen },
   },
+  notices: [StorageFullNotice],
   alertRoutes: { incident: ({ refId }) => ({ screen: 'IncidentDetail', params: { incidentId: refId } }) },
-  alertIcons: { report_review: ClipboardCheck, incident_retracted: Undo2 },
+  alertIcons: { report_review: ClipboardCheck, report_rejected: ClipboardX, incident_retracted: Undo2 },
   describeWrite: describeIncidentWrite,
   startService({ session, device, t }) {
     const stopWatchingFiles = watchPhotoFiles(session, device.files);

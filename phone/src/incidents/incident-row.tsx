@@ -1,7 +1,7 @@
-import { useRecord } from '@safety/client/react/record-hooks';
 import { getCountryName } from '@safety/core/geography/countries';
 import { formatLocality } from '@safety/core/geography/locality';
 import type { Incident } from '@safety/core/incidents/records';
+import { isUnplaced } from '@safety/core/incidents/unplaced';
 import { compact } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +13,7 @@ import { Text } from '../ui/text';
 import { SPACING } from '../ui/theme';
 import { PartyTags } from './party-tags';
 import { SeverityBadge } from './severity-badge';
+import { useCategoryText } from './use-categories';
 
 interface IncidentRowProps {
   incident: Incident;
@@ -28,8 +29,9 @@ export const IncidentRow = memo(function IncidentRow(props: IncidentRowProps): R
   const language = useLanguage();
   const { formatDateTime } = useFormatter();
   const openRoute = useOpenRoute();
-  const category = useRecord('category', incident.categoryId);
-  const countryName = status !== 'pending_upload' && getCountryName(countryCode, language);
+  const category = useCategoryText(incident.categoryId);
+  const countryName =
+    status !== 'pending_upload' && !isUnplaced(incident) && getCountryName(countryCode, language);
   return (
     <PressableRow
       role="button"

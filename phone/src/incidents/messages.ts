@@ -1,6 +1,8 @@
 import { defineMessages } from '@safety/core/i18n';
+import { fieldLabels } from '@safety/core/incidents/messages';
 
 export const messages = defineMessages({
+  ...fieldLabels,
   feed: { en: 'Feed', fr: 'Fil', es: 'Lista', ar: 'المستجدات' },
   incident: { en: 'Incident', fr: 'Incident', es: 'Incidente', ar: 'الحادث' },
   reportIncident: {
@@ -30,17 +32,6 @@ export const messages = defineMessages({
     es: 'Filtros · {count}',
     ar: 'تصفية · {count}',
   },
-  category: { en: 'Category', fr: 'Catégorie', es: 'Categoría', ar: 'الفئة' },
-  severity: { en: 'Severity', fr: 'Gravité', es: 'Gravedad', ar: 'الخطورة' },
-  parties: {
-    en: 'Involved parties',
-    fr: 'Parties impliquées',
-    es: 'Partes implicadas',
-    ar: 'الأطراف المعنية',
-  },
-  country: { en: 'Country', fr: 'Pays', es: 'País', ar: 'البلد' },
-  location: { en: 'Location', fr: 'Lieu', es: 'Ubicación', ar: 'الموقع' },
-  occurredAt: { en: 'Occurred at', fr: 'Date et heure', es: 'Fecha y hora', ar: 'وقت الحدوث' },
   photos: { en: 'Photos', fr: 'Photos', es: 'Fotos', ar: 'الصور' },
   photoPosition: {
     en: 'Photo {position} of {count}',
@@ -78,6 +69,18 @@ export const messages = defineMessages({
     fr: 'Un responsable l’a retiré, ou son auteur l’a supprimé.',
     es: 'Un responsable lo retiró, o su autor lo eliminó.',
     ar: 'سحبه أحد المديرين أو حذفه المبلِّغ.',
+  },
+  photosKept: {
+    en: 'Your photos stay on this phone and are sent once there is room.',
+    fr: 'Vos photos restent sur ce téléphone et partiront dès qu’il y aura de la place.',
+    es: 'Sus fotos se quedan en este teléfono y se enviarán cuando haya espacio.',
+    ar: 'تبقى صورك على هذا الهاتف وتُرسل عند توفر مساحة.',
+  },
+  redactVersion: {
+    en: 'Redact this version',
+    fr: 'Effacer cette version',
+    es: 'Suprimir esta versión',
+    ar: 'محو هذه النسخة',
   },
   reportWrite: { en: 'Incident report', fr: 'Signalement', es: 'Reporte de incidente', ar: 'بلاغ عن حادث' },
   photoWrite: { en: 'Photo', fr: 'Photo', es: 'Foto', ar: 'صورة' },

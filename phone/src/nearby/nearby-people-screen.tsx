@@ -1,23 +1,17 @@
-import { usePresence } from '@safety/client/presence/hooks';
-import { selectManagedMembers } from '@safety/client/presence/managed-members';
-import { useRecords, useUser } from '@safety/client/react/record-hooks';
+import { useIsPresenceLoaded, usePresence } from '@safety/client/presence/hooks';
 import { useIsOffline } from '@safety/client/react/session-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import type { Incident } from '@safety/core/incidents/records';
 import { musterCommands } from '@safety/core/musters/commands';
 import { nearbyMessages, proximityLabels } from '@safety/core/nearby/messages';
-import {
-  groupByProximity,
-  PROXIMITIES,
-  type PersonProximity,
-  type Proximity,
-} from '@safety/core/nearby/proximity';
+import { PROXIMITIES, type Proximity } from '@safety/core/nearby/proximity';
 import type { Tone } from '@safety/core/palette';
 import { SECOND_MS } from '@safety/core/time';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { v4 as createUuid } from 'uuid';
+import { StatusNotice } from '../incidents/detail/status-notice';
 import { IncidentLoader } from '../incidents/incident-loader';
 import { IncidentRow } from '../incidents/incident-row';
 import { NoPeopleState } from '../people/no-people-state';
@@ -37,30 +31,41 @@ import { LoadingState } from '../ui/states';
 import { SPACING } from '../ui/theme';
 import { messages } from './messages';
 import { PersonRow } from './person-row';
+import { useProximityGroups } from './use-proximity-groups';
 
 const PROXIMITY_TONES: Record<Proximity, Tone> = { near: 'danger', unknown: 'caution', clear: 'neutral' };
 
 export function NearbyPeopleScreen({ route }: ScreenProps<'NearbyPeople'>): ReactNode {
   const isOffline = useIsOffline();
-  const isLoading = usePresence().lastFetchTime === null && !isOffline;
+  const { lastFetchTime, hasFetchFailed } = usePresence();
+  const isLoading = lastFetchTime === null && !hasFetchFailed && !isOffline;
+
+  function renderIncident(incident: Incident): ReactNode {
+    if (incident.status !== 'verified') return <WithdrawnIncident incident={incident} />;
+    return isLoading ? <LoadingState /> : <NearbyPeople key={incident.id} incident={incident} />;
+  }
+
+  return <IncidentLoader incidentId={route.params.incidentId}>{renderIncident}</IncidentLoader>;
+}
+
+function WithdrawnIncident({ incident }: { incident: Incident }): ReactNode {
   return (
-    <IncidentLoader incidentId={route.params.incidentId}>
-      {(incident) => (isLoading ? <LoadingState /> : <NearbyPeople key={incident.id} incident={incident} />)}
-    </IncidentLoader>
+    <Screen>
+      <StatusNotice incident={incident} />
+      <RowGroup>
+        <IncidentRow incident={incident} />
+      </RowGroup>
+    </Screen>
   );
 }
 
-function useProximityGroups(incident: Incident, now: number): Record<Proximity, PersonProximity[]> {
-  const manager = useUser();
-  const teams = useRecords('team');
-  const users = useRecords('user');
-  const { byUserId } = usePresence();
-  return useMemo(() => {
-    const people = selectManagedMembers(users, teams, manager.id)
-      .filter(({ id, active }) => active && id !== manager.id)
-      .map((user) => ({ user, presence: byUserId[user.id] }));
-    return groupByProximity(incident, manager, people, now);
-  }, [incident, manager, teams, users, byUserId, now]);
+function PositionsWarning(): ReactNode {
+  const t = useTranslate();
+  const isOffline = useIsOffline();
+  const { lastFetchTime, hasFetchFailed } = usePresence();
+  if (!isOffline && !hasFetchFailed) return null;
+  const title = isOffline && lastFetchTime !== null ? messages.offline : messages.positionsNotLoaded;
+  return <Banner isFullWidth tone="caution" icon={WifiOff} title={t(title)} />;
 }
 
 function NearbyPeople({ incident }: { incident: Incident }): ReactNode {
@@ -68,7 +73,7 @@ function NearbyPeople({ incident }: { incident: Incident }): ReactNode {
   const send = useSend();
   const navigation = useStackNavigation();
   const { formatNumber } = useFormatter();
-  const isOffline = useIsOffline();
+  const isPresenceLoaded = useIsPresenceLoaded();
   const now = useServerTime(30 * SECOND_MS);
   const people = useProximityGroups(incident, now);
   const [includesUnknown, setIncludesUnknown] = useState(false);
@@ -84,6 +89,8 @@ function NearbyPeople({ incident }: { incident: Incident }): ReactNode {
       navigation.replace('MusterBoard', { requestId });
   }
 
+  // Without positions, a count of zero would claim that nobody is near.
+  const formatCount = (count: number): string => (count > 0 || isPresenceLoaded ? formatNumber(count) : '–');
   const sendLabel = t(nearbyMessages.sendCheckIn, { count: recipients.length });
   return (
     <Screen
@@ -92,7 +99,7 @@ function NearbyPeople({ incident }: { incident: Incident }): ReactNode {
         <Button label={sendLabel} isDisabled={recipients.length === 0} onPress={() => void sendCheckIn()} />
       }
     >
-      {isOffline && <Banner isFullWidth tone="caution" icon={WifiOff} title={t(messages.offline)} />}
+      <PositionsWarning />
       <GroupedList
         groups={PROXIMITIES.map((proximity) => ({
           title: t(proximityLabels[proximity]),
@@ -112,7 +119,7 @@ function NearbyPeople({ incident }: { incident: Incident }): ReactNode {
               key={proximity}
               size="medium"
               caption={t(messages[proximity])}
-              value={formatNumber(people[proximity].length)}
+              value={formatCount(people[proximity].length)}
               tone={people[proximity].length > 0 ? PROXIMITY_TONES[proximity] : undefined}
               style={styles.count}
             />

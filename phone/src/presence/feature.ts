@@ -22,16 +22,20 @@ function startLocationService(context: FeatureContext): FeatureService {
     setTracking: (plan) => device.location.setBackgroundTracking(plan && toBackgroundTracking(plan, t)),
     readStatusReport: () => readStatusReport(context),
   });
+
+  function handleForeground(isForeground: boolean): void {
+    service.setForeground(isForeground);
+    if (isForeground) void service.resume();
+  }
+
   const subscriptions = [
-    device.subscribeToForeground((isForeground) => {
-      if (isForeground) void service.resume();
-    }),
+    device.subscribeToForeground(handleForeground),
     deviceStatus.subscribe((_status, previousStatus) => {
       if (previousStatus) void service.resume();
     }),
   ];
   service.start();
-  if (device.isForeground()) void service.resume();
+  handleForeground(device.isForeground());
   return {
     handleFixes: (fixes) => service.handleFixes(fixes),
     stop() {

@@ -4,6 +4,7 @@ import type { Viewer } from '@safety/core/viewer';
 import type { Connection } from '../database/connection';
 import { handleEndpoint } from '../engine/endpoint-handler';
 import { NO_DATA_RULES, type FeatureFactory } from '../engine/feature';
+import { readBoardSummary } from './board-summary';
 import { readEmergencyReport } from './emergency-report';
 import { readIncidentFigures } from './incident-figures';
 import { listAuditEntries } from './list-audit-entries';
@@ -32,6 +33,9 @@ export const createHistoryFeature: FeatureFactory = ({ database, clock }) => {
       ),
       handleEndpoint(historyEndpoints.getMusterFigures, ({ viewer, query }) =>
         runRead(readMusterFigures, viewer, query),
+      ),
+      handleEndpoint(historyEndpoints.getBoardSummary, ({ viewer, query }) =>
+        runRead(readBoardSummary, viewer, query.period, toTimestamp(clock.getTime())),
       ),
       handleEndpoint(historyEndpoints.listEmergencies, ({ viewer, query: { limit, cursor, ...filters } }) =>
         runRead(listEmergencies, viewer, filters, { limit, cursor }),

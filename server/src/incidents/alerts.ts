@@ -1,58 +1,81 @@
-import type { User } from '@safety/core/accounts/records';
 import type { AlertKind } from '@safety/core/alert-kinds';
 import type { Alert } from '@safety/core/alerts/records';
 import { canRaiseAlerts } from '@safety/core/incidents/alerting';
 import type { Incident } from '@safety/core/incidents/records';
+import { isUnplaced } from '@safety/core/incidents/unplaced';
+import { sql } from 'kysely';
 import { raiseAlert } from '../alerts/raise-alert';
 import { observeRecords } from '../engine/writes/handlers';
-import type { BatchCache, Transaction } from '../engine/writes/transaction';
+import type { Transaction } from '../engine/writes/transaction';
+import { ACTIVE_REVIEWERS } from './reviewers';
 
-const MIN_ALERTED_SEVERITY = 4;
+export const MIN_URGENT_SEVERITY = 4;
+/** A warning without a position may be anywhere, and feeds carry many. */
+const MIN_URGENT_UNPLACED_SEVERITY = 5;
 
-const ACTIVE_MANAGERS: BatchCache<User[]> = {
-  dependsOn: ['user'],
-  load: (tx) => tx.find('user', (query) => query.where('role', '=', 'manager').where('active', '=', true)),
-};
-
-async function findAlerts(tx: Transaction, kind: AlertKind, incidents: { id: string }[]): Promise<Alert[]> {
+export async function findAlerts(
+  tx: Transaction,
+  kind: AlertKind,
+  incidents: { id: string }[],
+): Promise<Alert[]> {
   if (incidents.length === 0) return [];
   const incidentIds = incidents.map(({ id }) => id);
-  return tx.find('alert', (query) => query.where('refId', 'in', incidentIds).where('kind', '=', kind));
+  return tx.find('alert', (query) =>
+    query.where(sql<boolean>`ref_id = ANY(${incidentIds})`).where('kind', '=', kind),
+  );
+}
+
+export function summarizeIncident({ title, severity }: Incident): { subject: string; severity: number } {
+  return { subject: title, severity };
 }
 
 function needsUrgentReview(incident: Incident | undefined): boolean {
-  return incident?.status === 'submitted' && incident.severity >= MIN_ALERTED_SEVERITY;
+  if (incident?.status !== 'submitted') return false;
+  return incident.severity >= (isUnplaced(incident) ? MIN_URGENT_UNPLACED_SEVERITY : MIN_URGENT_SEVERITY);
 }
 
 export const alertAboutSevereReports = observeRecords('incident', async (tx, changes) => {
-  for (const { previous, current } of changes) {
+  for (const { id: refId, previous, current } of changes) {
     if (!current || !needsUrgentReview(current) || needsUrgentReview(previous)) continue;
-    // A hazard feed can raise a severity later. For a field report, only its reviewer can.
-    const isUnseen = !previous || current.source !== null;
-    if (!isUnseen || !canRaiseAlerts(current, tx.now)) continue;
-    const details = { subject: current.title, severity: current.severity };
-    for (const { id: recipientId } of await tx.getCached(ACTIVE_MANAGERS)) {
+    // A hazard feed can raise a severity later. After a correction, a manager is reviewing it already.
+    const isCorrection = previous && previous.versions.length < current.versions.length;
+    if (isCorrection || !canRaiseAlerts(current, tx.now)) continue;
+    const details = summarizeIncident(current);
+    const occurredAt = previous ? tx.timestamp : current.reportedAt;
+    for (const { id: recipientId } of await tx.getCached(ACTIVE_REVIEWERS)) {
       if (recipientId !== current.reporterId)
-        raiseAlert(tx, { recipientId, kind: 'report_review', refId: current.id, details });
+        raiseAlert(tx, { recipientId, kind: 'report_review', refId, details, occurredAt });
     }
   }
 });
 
-/** Once a report is decided or deleted, no manager needs to act on its alert. */
-export const closeReviewAlerts = observeRecords('incident', async (tx, changes) => {
-  const closedReports = changes.filter(
-    ({ previous, current }) => previous?.status === 'submitted' && current?.status !== 'submitted',
+/** A review alert is reworded with its report, acknowledged by a decision, and deleted with the report. */
+export const followReviewedReports = observeRecords('incident', async (tx, changes) => {
+  const reviewedReports = changes.filter(
+    ({ previous, current }) => previous?.status === 'submitted' || !current,
   );
-  for (const alert of await findAlerts(tx, 'report_review', closedReports))
-    tx.update('alert', { ...alert, ackAt: alert.ackAt ?? tx.timestamp });
+  for (const alert of await findAlerts(tx, 'report_review', reviewedReports)) {
+    const report = tx.getLoaded('incident', alert.refId);
+    if (report) {
+      const ackAt = alert.ackAt ?? (report.status === 'submitted' ? null : tx.timestamp);
+      tx.update('alert', { ...alert, details: summarizeIncident(report), ackAt });
+    } else {
+      tx.remove('alert', alert);
+    }
+  }
 });
 
-export const alertAboutRetractions = observeRecords('incident', async (tx, changes) => {
-  const retractions = changes.filter(
-    ({ previous, current }) => previous?.status === 'verified' && current?.status === 'retracted',
-  );
-  for (const { recipientId, refId } of await findAlerts(tx, 'nearby_incident', retractions)) {
-    const { title, severity } = await tx.require('incident', refId);
-    raiseAlert(tx, { recipientId, kind: 'incident_retracted', refId, details: { subject: title, severity } });
+export const alertAboutRejections = observeRecords('incident', async (tx, changes) => {
+  for (const { id: refId, previous, current } of changes) {
+    if (previous?.status !== 'submitted' || current?.status !== 'rejected') continue;
+    const { reporterId: recipientId, title: subject, decisions } = current;
+    if (recipientId && recipientId !== decisions[0]?.author.userId)
+      raiseAlert(tx, { recipientId, kind: 'report_rejected', refId, details: { subject } });
   }
+  // The alert outlives its report, because the audit log needs it to hide who acknowledged it.
+  const deletedReports = changes.filter(
+    ({ previous, current }) => previous?.status === 'rejected' && !current,
+  );
+  for (const alert of await findAlerts(tx, 'report_rejected', deletedReports))
+    tx.update('alert', { ...alert, details: {}, ackAt: alert.ackAt ?? tx.timestamp });
 });

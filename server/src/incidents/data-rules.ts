@@ -1,3 +1,4 @@
+import { hasManagerRights } from '@safety/core/viewer';
 import { sql } from 'kysely';
 import type { DataRules } from '../engine/feature';
 import { defineErasureStep, downloadOwnRecords, ERASED_NAME } from '../engine/personal-data';
@@ -5,10 +6,10 @@ import { defineErasureStep, downloadOwnRecords, ERASED_NAME } from '../engine/pe
 export const incidentDataRules: DataRules = {
   visibility: {
     category: () => sql`true`,
-    incident: ({ role, userId }) =>
-      role === 'manager'
+    incident: (viewer) =>
+      hasManagerRights(viewer)
         ? sql`true`
-        : sql`incidents.status = 'verified' OR incidents.reporter_id = ${userId}`,
+        : sql`incidents.status = 'verified' OR incidents.reporter_id = ${viewer.userId}`,
   },
   personalData: {
     erasureSteps: [

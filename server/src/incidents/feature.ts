@@ -1,7 +1,9 @@
 import { join } from 'node:path';
 import type { FeatureFactory } from '../engine/feature';
-import { alertAboutRetractions, alertAboutSevereReports, closeReviewAlerts } from './alerts';
+import { alertAboutRejections, alertAboutSevereReports, followReviewedReports } from './alerts';
+import { followAuthorNames } from './authors';
 import { createDefaultCategories, saveCategory } from './categories';
+import { correctIncident, redactIncidentVersion } from './corrections';
 import { incidentDataRules } from './data-rules';
 import { createIncidentEndpoints } from './endpoints';
 import { createAddPhotoHandler } from './photos/add-photo';
@@ -9,7 +11,8 @@ import { createOrphanCleanupLoop, createPhotoDeletionObserver } from './photos/o
 import { PhotoFiles } from './photos/photo-files';
 import { registerPhotoRoute } from './photos/photo-route';
 import { deleteIncident, followReporterName, reportIncident } from './reports';
-import { addUpdate, correctIncident, reviewIncident } from './review';
+import { addUpdate, reviewIncident } from './review';
+import { createReviewerGapLister } from './reviewers';
 import { announceIncidents, incidentWebhookComposer } from './webhooks';
 
 export const createIncidentsFeature: FeatureFactory = (engine) => {
@@ -24,19 +27,22 @@ export const createIncidentsFeature: FeatureFactory = (engine) => {
       deleteIncident,
       reviewIncident,
       correctIncident,
+      redactIncidentVersion,
       addUpdate,
     ],
     endpoints: createIncidentEndpoints(engine),
     observers: [
       createDefaultCategories,
       followReporterName,
+      followAuthorNames,
       alertAboutSevereReports,
-      closeReviewAlerts,
-      alertAboutRetractions,
+      followReviewedReports,
+      alertAboutRejections,
       announceIncidents,
       createPhotoDeletionObserver(photoFiles),
     ],
     loops: [createOrphanCleanupLoop(engine, photoFiles)],
+    listReadinessGaps: createReviewerGapLister(engine),
     registerRoutes: (app) => registerPhotoRoute(app, engine, photoFiles),
   };
 };

@@ -1,8 +1,11 @@
 import type { IncidentQuery } from '@safety/core/incidents/endpoints';
 import { AT_SEA } from '@safety/core/incidents/filters';
-import { buildSearchPatterns } from '@safety/core/search';
+import type { SearchTerm } from '@safety/core/incidents/search-terms';
 import { compact } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+
+/** An `IncidentQuery` whose `text` has been resolved by `buildSearchTerms`. */
+export type ResolvedQuery = Omit<IncidentQuery, 'text'> & { terms?: SearchTerm[] };
 
 const SEARCHED_TEXT = sql`concat_ws(' ', incidents.title, incidents.notes, incidents.locality ->> 'town')`;
 
@@ -18,8 +21,18 @@ function matchCountries(countries: string[] = []): RawBuilder<unknown> | null {
   return countries.includes(AT_SEA) ? sql`(${matchesCode} OR incidents.country_code IS NULL)` : matchesCode;
 }
 
+function matchTerm({ pattern, countryCodes, categoryIds, parties }: SearchTerm): RawBuilder<unknown> {
+  const alternatives = compact([
+    matchCountries(countryCodes.map((code) => code ?? AT_SEA)),
+    matchAny('categoryId', categoryIds),
+    parties.length > 0 && sql`incidents.parties && ${parties}`,
+    sql`${SEARCHED_TEXT} ~* ${pattern}`,
+  ]);
+  return sql`(${sql.join(alternatives, sql` OR `)})`;
+}
+
 /** The WHERE condition for the rows of `incidents` that match `query`. */
-export function buildIncidentCondition(query: IncidentQuery): RawBuilder<SqlBool> {
+export function buildIncidentCondition(query: ResolvedQuery): RawBuilder<SqlBool> {
   const conditions = compact([
     sql`true`,
     matchCountries(query.country),
@@ -29,7 +42,7 @@ export function buildIncidentCondition(query: IncidentQuery): RawBuilder<SqlBool
     matchAny('severity', query.severity),
     matchAny('categoryId', query.category),
     query.party && query.party.length > 0 && sql`incidents.parties && ${query.party}`,
-    ...buildSearchPatterns(query.text ?? '').map((pattern) => sql`${SEARCHED_TEXT} ~* ${pattern}`),
+    ...(query.terms ?? []).map(matchTerm),
   ]);
   return sql<SqlBool>`(${sql.join(conditions, sql` AND `)})`;
 }

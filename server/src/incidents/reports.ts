@@ -36,9 +36,11 @@ export const reportIncident = handleCommand(incidentCommands.reportIncident, {
 });
 
 export const deleteIncident = handleCommand(incidentCommands.deleteIncident, {
-  async run(tx, { viewer, params }) {
+  async run(tx, { viewer, params, issuedAt }) {
     const incident = await tx.requireVisible(viewer, 'incident', params.id);
-    if (!canDeleteReport(incident, viewer.userId))
+    // A deletion that was queued before the manager's decision outranks it.
+    const status = incident.decidedAt && issuedAt < incident.decidedAt ? 'submitted' : incident.status;
+    if (!canDeleteReport({ ...incident, status }, viewer.userId))
       throw new Problem(
         'forbidden',
         'You can delete only your own reports, and only until they are verified.',

@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 import { observeRenames } from '../accounts/renames';
 import { NO_DATA_RULES, type FeatureFactory } from '../engine/feature';
 import { defineErasureStep } from '../engine/personal-data';
-import { alertNearbyPeople } from './alert-people';
+import { followVerifiedIncidents, followWithdrawnIncidents } from './follow-incidents';
+import { createArrivalLoop } from './follow-positions';
 
 const renameListedPeople = observeRenames(async (tx, names) => {
   const patterns = [...names.keys()].map((userId) => JSON.stringify({ people: [{ userId }] }));
@@ -35,8 +36,9 @@ const eraseDistances = defineErasureStep({
   },
 });
 
-export const createNearbyFeature: FeatureFactory = () => ({
+export const createNearbyFeature: FeatureFactory = (engine) => ({
   ...NO_DATA_RULES,
   personalData: { erasureSteps: [eraseDistances], downloads: {} },
-  observers: [alertNearbyPeople, renameListedPeople],
+  observers: [followVerifiedIncidents, followWithdrawnIncidents, renameListedPeople],
+  loops: [createArrivalLoop(engine)],
 });

@@ -5,15 +5,18 @@ import { createDistanceMeasurer, type IncidentExtent } from '@safety/core/nearby
 import { prepareStatement } from '../database/connection';
 import type { Transaction } from '../engine/writes/transaction';
 
-type Candidate = Pick<User, 'id' | 'displayName' | 'teamIds' | 'nearbyRadiusKm'> &
+export type Candidate = Pick<User, 'id' | 'displayName' | 'teamIds' | 'nearbyRadiusKm'> &
   Point & { positionAt: string };
 export type LocatedPerson = Candidate & { distanceKm: number };
+
+/** The fields of a `Candidate`, from `presence` joined to `users`. */
+export const CANDIDATE_COLUMNS_SQL = `users.id, display_name AS "displayName", team_ids AS "teamIds",
+  nearby_radius_km AS "nearbyRadiusKm", lat, lng, position_at AS "positionAt"`;
 
 // The latitude band spares most rows the trigonometry. A longitude range would be wrong across 180°.
 // Each difference has a floor, because PostgreSQL raises an error when a square underflows.
 const FIND_CANDIDATES = prepareStatement<Candidate>(`
-  SELECT users.id, display_name AS "displayName", team_ids AS "teamIds", nearby_radius_km AS "nearbyRadiusKm",
-    lat, lng, position_at AS "positionAt"
+  SELECT ${CANDIDATE_COLUMNS_SQL}
   FROM presence JOIN users ON users.org_id = presence.org_id AND users.id = presence.user_id,
     LATERAL (
       SELECT ${(2 * EARTH_RADIUS_M) / 1000} * asin(least(1, sqrt(
@@ -33,6 +36,21 @@ function getAreaReachKm(incident: IncidentExtent): number {
   );
 }
 
+/** The `candidates` within `maxDistanceKm` of the incident, nearest first. */
+export function locatePeople(
+  incident: IncidentExtent,
+  candidates: Candidate[],
+  maxDistanceKm: number,
+): LocatedPerson[] {
+  const measureDistanceKm = createDistanceMeasurer(incident);
+  const people: LocatedPerson[] = [];
+  for (const candidate of candidates) {
+    const distanceKm = measureDistanceKm(candidate);
+    if (distanceKm <= maxDistanceKm) people.push({ distanceKm, ...candidate });
+  }
+  return people.sort((first, second) => first.distanceKm - second.distanceKm);
+}
+
 /**
  * A superset of the on-duty people who are in the incident's area, within their own radius of it, or
  * within `minRadiusKm` of it. Nearest first.
@@ -48,8 +66,5 @@ export async function findPeopleNear(
   const latitudeRange = [lat - maxRadiusKm / KM_PER_DEGREE, lat + maxRadiusKm / KM_PER_DEGREE];
   const values = [tx.orgId, lat, lng, ...latitudeRange, maxRadiusKm, sharedRadiusKm];
   const candidates = await tx.readSql((connection) => connection.execute(FIND_CANDIDATES, values));
-  const measureDistanceKm = createDistanceMeasurer(incident);
-  return candidates
-    .map((candidate) => ({ ...candidate, distanceKm: measureDistanceKm(candidate) }))
-    .sort((first, second) => first.distanceKm - second.distanceKm);
+  return locatePeople(incident, candidates, maxRadiusKm);
 }

@@ -5,6 +5,8 @@ import { MANAGERS, MEMBERS } from '../callers';
 const OPTIONAL_REPORT_FIELDS = {
   notes: 'Two cars',
   parties: ['unknown'],
+  impact: 'affected',
+  injuredCount: 1,
   occurredAt: '2030-03-04T07:00:00Z',
 };
 
@@ -105,6 +107,20 @@ export const ROUTES = [
     }),
   },
   {
+    route: 'DELETE /incidents/{id}/versions/{index}',
+    allowed: ['worker'],
+    async build(fixture) {
+      const { id } = await submitReport(fixture);
+      await fixture.manager.patch(`/incidents/${id}/details`, { title: 'Corrected' });
+      return { params: { id, index: '0' } };
+    },
+  },
+  {
+    route: 'GET /history/figures/board',
+    allowed: [...MANAGERS, 'admin'],
+    build: () => ({ query: { period: '2030-Q1' } }),
+  },
+  {
     route: 'DELETE /incidents/{id}',
     allowed: ['worker'],
     build: async (fixture) => ({ params: await createReportParams(fixture) }),
@@ -114,7 +130,12 @@ export const ROUTES = [
     allowed: ['admin'],
     build: ({ category }) => ({
       params: { id: category.id },
-      body: { name: 'Roadblock', definition: 'A blocked road', active: true },
+      body: {
+        name: 'Roadblock',
+        definition: 'A blocked road',
+        active: true,
+        translations: { fr: { name: 'Barrage', definition: '' } },
+      },
     }),
   },
 ];

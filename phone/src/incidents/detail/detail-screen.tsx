@@ -1,9 +1,10 @@
+import { useCanReview } from '@safety/client/incidents/hooks';
 import { useUser } from '@safety/client/react/record-hooks';
 import { severityNames } from '@safety/core/incidents/messages';
 import type { Incident } from '@safety/core/incidents/records';
 import { canDeleteReport } from '@safety/core/incidents/reports';
 import { canApplyDecision } from '@safety/core/incidents/review';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useRuntime } from '../../shell/hooks';
 import type { ScreenProps } from '../../shell/routes';
 import { useTranslate } from '../../ui/locale';
@@ -11,7 +12,7 @@ import { Screen } from '../../ui/screen';
 import { Inline, Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { IncidentLoader } from '../incident-loader';
-import { DecisionButtons } from '../review/decision-buttons';
+import { DecisionButtons, RejectionPrompt } from '../review/decision-buttons';
 import { DuplicatesSection } from '../review/duplicates-section';
 import { ManagerActions } from '../review/manager-actions';
 import { SeverityBadge } from '../severity-badge';
@@ -22,6 +23,7 @@ import { LocationSection } from './location-section';
 import { PhotosSection } from './photos-section';
 import { StatusNotice } from './status-notice';
 import { UpdatesSection } from './updates-section';
+import { VersionsSection } from './versions-section';
 
 export function DetailScreen({ route }: ScreenProps<'IncidentDetail'>): ReactNode {
   return (
@@ -34,10 +36,14 @@ export function DetailScreen({ route }: ScreenProps<'IncidentDetail'>): ReactNod
 function IncidentDetail({ incident }: { incident: Incident }): ReactNode {
   const t = useTranslate();
   const user = useUser();
-  const isManager = user.role === 'manager';
-  const canDecide = isManager && canApplyDecision(incident, 'verified');
+  const canReview = useCanReview();
+  // Held here, so that a reason being typed survives another manager's decision.
+  const [isRejecting, setIsRejecting] = useState(false);
+  const canDecide = canReview && canApplyDecision(incident, 'verified');
   return (
-    <Screen footer={canDecide && <DecisionButtons incidentId={incident.id} />}>
+    <Screen
+      footer={canDecide && <DecisionButtons incident={incident} onReject={() => setIsRejecting(true)} />}
+    >
       <Stack>
         <Inline>
           <SeverityBadge severity={incident.severity} />
@@ -58,7 +64,9 @@ function IncidentDetail({ incident }: { incident: Incident }): ReactNode {
       <FactsSection incident={incident} />
       <PhotosSection incident={incident} />
       <LocationSection incident={incident} />
-      {isManager && <ManagerActions incident={incident} />}
+      <VersionsSection incident={incident} />
+      {canReview && <ManagerActions incident={incident} />}
+      {isRejecting && <RejectionPrompt incidentId={incident.id} onClose={() => setIsRejecting(false)} />}
       {canDeleteReport(incident, user.id) && <DeleteReportButton incidentId={incident.id} />}
     </Screen>
   );

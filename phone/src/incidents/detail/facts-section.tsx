@@ -1,5 +1,5 @@
-import { useRecord } from '@safety/client/react/record-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
+import { impactLabels } from '@safety/core/incidents/messages';
 import type { Incident } from '@safety/core/incidents/records';
 import { MINUTE_MS } from '@safety/core/time';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -12,17 +12,19 @@ import { Section } from '../../ui/section';
 import { showToast } from '../../ui/toast';
 import { messages } from '../messages';
 import { PartyTags } from '../party-tags';
+import { useCategoryText } from '../use-categories';
 import { detailMessages } from './messages';
 
 /** A source's address comes from a file or feed, so it may open only a web page, never another app. */
 const WEB_URL_PATTERN = /^https?:\/\//i;
 
 export function FactsSection({ incident }: { incident: Incident }): ReactNode {
-  const { occurredAt, inForceUntil, parties, reporterName, hideReporter, source } = incident;
+  const { occurredAt, inForceUntil, parties, impact, injuredCount, reporterName, hideReporter, source } =
+    incident;
   const t = useTranslate();
-  const { formatDate, formatTime, formatDateTime, formatAge } = useFormatter();
+  const { formatDate, formatTime, formatDateTime, formatAge, formatNumber } = useFormatter();
   const now = useServerTime(MINUTE_MS);
-  const category = useRecord('category', incident.categoryId);
+  const category = useCategoryText(incident.categoryId);
   return (
     <Section title={t(detailMessages.details)}>
       <RowGroup>
@@ -43,6 +45,8 @@ export function FactsSection({ incident }: { incident: Incident }): ReactNode {
         >
           <PartyTags parties={parties} />
         </FactRow>
+        {impact !== null && <FactRow label={t(messages.impact)} value={t(impactLabels[impact])} />}
+        {injuredCount > 0 && <FactRow label={t(messages.injuredCount)} value={formatNumber(injuredCount)} />}
         {(reporterName !== null || hideReporter) && (
           <FactRow
             label={t(detailMessages.reportedBy)}

@@ -1,11 +1,14 @@
 import { formatCoordinates } from '@safety/core/formatting';
 import { getCountryName } from '@safety/core/geography/countries';
 import { formatLocality } from '@safety/core/geography/locality';
+import { incidentMessages } from '@safety/core/incidents/messages';
 import type { Incident } from '@safety/core/incidents/records';
+import { isUnplaced } from '@safety/core/incidents/unplaced';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MiniMap } from '../../maps/mini-map';
+import { Banner } from '../../ui/banner';
 import { isolateLeftToRight } from '../../ui/bidi';
 import { useLanguage, useTranslate } from '../../ui/locale';
 import { Section } from '../../ui/section';
@@ -16,6 +19,7 @@ export function LocationSection({ incident }: { incident: Incident }): ReactNode
   const { locality, countryCode, status, severity, parties } = incident;
   const t = useTranslate();
   const language = useLanguage();
+  if (isUnplaced(incident)) return <Banner tone="caution" title={t(incidentMessages.unplaced)} />;
   const placeNames = compact([
     locality && formatLocality(locality, language),
     getCountryName(countryCode, language),

@@ -3,6 +3,13 @@ import { defineMessages } from '@safety/core/i18n';
 export const detailMessages = defineMessages({
   details: { en: 'Details', fr: 'Détails', es: 'Detalles', ar: 'التفاصيل' },
   updates: { en: 'Updates', fr: 'Mises à jour', es: 'Novedades', ar: 'التحديثات' },
+  versions: { en: 'Versions', fr: 'Versions', es: 'Versiones', ar: 'النسخ' },
+  versionsHint: {
+    en: 'Only the reporter and managers see these.',
+    fr: 'Seuls l’auteur et les responsables les voient.',
+    es: 'Solo las ven quien lo reportó y los responsables.',
+    ar: 'لا يراها إلا المبلِّغ والمديرون.',
+  },
   inForceUntil: { en: 'In force until', fr: 'En vigueur jusqu’au', es: 'Vigente hasta', ar: 'ساري حتى' },
   notStated: { en: 'Not stated', fr: 'Non précisé', es: 'Sin indicar', ar: 'غير مذكور' },
   reportedBy: { en: 'Reported by', fr: 'Signalé par', es: 'Reportado por', ar: 'المبلِّغ' },

@@ -1,6 +1,7 @@
 import type { OutboxEntry } from '@safety/client/outbox/outbox-entry';
 import { useSession } from '@safety/client/react/session-hooks';
 import type { Incident } from '@safety/core/incidents/records';
+import { formatRefusal } from '@safety/core/problem';
 import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -10,6 +11,7 @@ import { Text } from '../../ui/text';
 import { createStyles, PRESSED_STYLE, SPACING } from '../../ui/theme';
 import { messages } from '../messages';
 import { PhotoCell, PhotoGrid } from '../photo-grid';
+import { StorageFullBanner } from '../storage-full-notice';
 import { detailMessages } from './messages';
 import { PhotoImage } from './photo-image';
 import { PhotoViewer } from './photo-viewer';
@@ -23,6 +25,7 @@ export function PhotosSection({ incident }: { incident: Incident }): ReactNode {
   if (photos.length === 0) return null;
   return (
     <Section title={t(messages.photos)}>
+      {photos.some(({ entry }) => entry) && <StorageFullBanner />}
       <PhotoGrid>
         {photos.map((photo, index) => {
           const label = t(messages.photoPosition, { position: index + 1, count: photos.length });
@@ -64,7 +67,7 @@ function UploadStatus({ entry, label }: { entry: OutboxEntry; label: string }): 
   if (entry.state === 'refused') {
     return (
       <Text variant="small" color="danger">
-        {entry.problem.detail}
+        {formatRefusal(entry.problem, t)}
       </Text>
     );
   }

@@ -1,6 +1,7 @@
 import { usePendingWrites } from '@safety/client/react/session-hooks';
 import type { Message } from '@safety/core/i18n';
 import type { Incident, IncidentStatus } from '@safety/core/incidents/records';
+import { listDecisionLines } from '@safety/core/incidents/review';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
@@ -14,7 +15,8 @@ const DECISION_TITLES: Partial<Record<IncidentStatus, Message>> = {
 };
 
 /** Says what the server does not have yet, or why the incident is not published. */
-export function StatusNotice({ incident: { id, status, reason } }: { incident: Incident }): ReactNode {
+export function StatusNotice({ incident }: { incident: Incident }): ReactNode {
+  const { id, status } = incident;
   const t = useTranslate();
   const hasUnsentWrite = usePendingWrites(id).some(({ lane }) => lane === 'routine');
   if (hasUnsentWrite) {
@@ -24,5 +26,6 @@ export function StatusNotice({ incident: { id, status, reason } }: { incident: I
     );
   }
   const title = DECISION_TITLES[status];
-  return title && <Banner tone="neutral" icon={Info} title={t(title)} message={reason ?? undefined} />;
+  const message = listDecisionLines(incident).join('\n') || undefined;
+  return title && <Banner tone="neutral" icon={Info} title={t(title)} message={message} />;
 }

@@ -1,3 +1,4 @@
+import { joinParts } from '@safety/core/formatting';
 import type { IncidentUpdate } from '@safety/core/incidents/records';
 import type { ReactNode } from 'react';
 import { FactRow } from '../../ui/fact-row';
@@ -14,8 +15,8 @@ export function UpdatesSection({ updates }: { updates: IncidentUpdate[] }): Reac
   return (
     <Section title={t(detailMessages.updates)}>
       <RowGroup>
-        {[...updates].reverse().map(({ id, at, text }) => (
-          <FactRow key={id} label={formatDateTime(at)}>
+        {[...updates].reverse().map(({ id, at, text, author }) => (
+          <FactRow key={id} label={joinParts([author?.name, formatDateTime(at)])}>
             <Text selectable>{text}</Text>
           </FactRow>
         ))}

@@ -1,5 +1,5 @@
+import { useCanReview } from '@safety/client/incidents/hooks';
 import { INCIDENT_FILTERS } from '@safety/client/incidents/selectors';
-import { useUser } from '@safety/client/react/record-hooks';
 import { useLocalValue, useSessionState } from '@safety/client/react/session-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import { hasSearchText } from '@safety/core/incidents/filters';
@@ -21,11 +21,11 @@ export function FeedHeader({ incidentCount }: { incidentCount: number }): ReactN
   const styles = useStyles();
   const t = useTranslate();
   const { formatNumber } = useFormatter();
-  const { role } = useUser();
+  const canReview = useCanReview();
   const [filters] = useLocalValue(INCIDENT_FILTERS);
   return (
     <Stack gap="lg" style={styles.header}>
-      {role === 'manager' && !hasSearchText(filters) && <ReviewQueueBanner />}
+      {canReview && !hasSearchText(filters) && <ReviewQueueBanner />}
       <MyReportsSection />
       <Stack gap="xs">
         <SectionHeader

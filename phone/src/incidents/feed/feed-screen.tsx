@@ -1,9 +1,9 @@
 import { INCIDENT_FILTERS } from '@safety/client/incidents/selectors';
 import { useIsOffline, useLocalValue, useSession, useSessionState } from '@safety/client/react/session-hooks';
-import { countActiveFilters, DEFAULT_FILTERS } from '@safety/core/incidents/filters';
-import { incidentMessages } from '@safety/core/incidents/messages';
+import { countActiveFilters, DEFAULT_FILTERS, getEmptyFeedMessage } from '@safety/core/incidents/filters';
 import type { Incident } from '@safety/core/incidents/records';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import List from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
@@ -102,12 +102,13 @@ function EmptyFeed(): ReactNode {
   // An incomplete cache must not read as "nothing happened".
   if (!isCacheComplete)
     return <LoadingState label={isOffline ? t(feedMessages.waitingForConnection) : undefined} />;
+  const isFiltered = countActiveFilters(filters) > 0;
   const clearAction = { label: t(feedMessages.clearFilters), onPress: () => setFilters(DEFAULT_FILTERS) };
   return (
     <EmptyState
-      icon={SearchX}
-      title={t(incidentMessages.noMatches)}
-      action={countActiveFilters(filters) > 0 ? clearAction : undefined}
+      icon={isFiltered ? SearchX : List}
+      title={t(getEmptyFeedMessage(filters))}
+      action={isFiltered ? clearAction : undefined}
     />
   );
 }

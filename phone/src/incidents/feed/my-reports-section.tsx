@@ -18,6 +18,7 @@ import { Inline } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { messages } from '../messages';
 import { StatusAnnunciator } from '../status-annunciator';
+import { useSearchLabels } from '../use-categories';
 import { feedMessages } from './messages';
 import { useOwnReports } from './use-own-reports';
 
@@ -31,10 +32,11 @@ export function MyReportsSection(): ReactNode {
   const [allDrafts] = useLocalValue(REPORT_DRAFTS);
   const [filters] = useLocalValue(INCIDENT_FILTERS);
   const ownReports = useOwnReports();
+  const labels = useSearchLabels();
   const previewCount = PREVIEW_COUNTS[useHeightClass()];
   const isSearching = hasSearchText(filters);
   const drafts = isSearching ? [] : allDrafts;
-  const previewedReports = filterOwnReports(ownReports, filters, now).slice(0, previewCount);
+  const previewedReports = filterOwnReports(ownReports, filters, now, labels).slice(0, previewCount);
   if (drafts.length + (isSearching ? previewedReports : ownReports).length === 0) return null;
   return (
     <Section title={t(messages.myReports)}>

@@ -1,3 +1,4 @@
+import type { ReportValues } from '@safety/client/incidents/report-values';
 import type { Fix, Point } from '@safety/core/geography/position';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useState, type ReactNode } from 'react';
@@ -15,38 +16,43 @@ import { messages } from '../messages';
 import { reportMessages } from './messages';
 import { useBestFix } from './use-best-fix';
 
+type LocationValues = Pick<ReportValues, 'point' | 'coordinatesText'>;
+
 interface LocationFieldProps {
-  /** If null at first, the field follows the phone's position until the user sets one. */
-  value: Point | null;
+  /** If both are null at first, the field follows the phone's position until the user sets one. */
+  values: LocationValues;
   error?: string;
-  /** Unreadable coordinates give null, so that an earlier position is never sent in their place. */
-  onChange: (point: Point | null) => void;
+  /** Unreadable coordinates give a null `point`, so that an earlier position is never sent in their place. */
+  onChange: (values: LocationValues) => void;
 }
 
-export function LocationField({ value, error, onChange }: LocationFieldProps): ReactNode {
+export function LocationField({ values, error, onChange }: LocationFieldProps): ReactNode {
   const t = useTranslate();
-  const [followsGps, setFollowsGps] = useState(value === null);
+  const [followsGps, setFollowsGps] = useState(values.point === null && values.coordinatesText === null);
   const [fix, setFix] = useState<Fix | null>(null);
-  const [typedText, setTypedText] = useState<string | null>(null);
 
   useBestFix(followsGps, (nextFix) => {
     setFix(nextFix);
-    onChange({ lat: nextFix.lat, lng: nextFix.lng });
+    onChange({ point: { lat: nextFix.lat, lng: nextFix.lng }, coordinatesText: null });
   });
 
-  function setManually(point: Point | null, text: string | null): void {
+  function setManually(point: Point | null, coordinatesText: string | null): void {
     setFollowsGps(false);
-    setTypedText(text);
-    onChange(point);
+    onChange({ point, coordinatesText });
   }
 
   return (
     <Stack>
       <Field label={t(messages.location)}>
         {followsGps && <GpsStatus fix={fix} />}
-        <LocationPicker value={value} onChange={(point) => setManually(point, null)} />
+        <LocationPicker value={values.point} onChange={(point) => setManually(point, null)} />
       </Field>
-      <CoordinatesField point={value} typedText={typedText} error={error} onChange={setManually} />
+      <CoordinatesField
+        point={values.point}
+        typedText={values.coordinatesText}
+        error={error}
+        onChange={setManually}
+      />
     </Stack>
   );
 }

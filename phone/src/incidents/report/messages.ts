@@ -32,14 +32,12 @@ export const reportMessages = defineMessages({
     es: 'Elija una gravedad.',
     ar: 'اختر درجة الخطورة.',
   },
-  title: { en: 'Title', fr: 'Titre', es: 'Título', ar: 'العنوان' },
   titleError: {
     en: 'Enter a title of {min} to {max} characters.',
     fr: 'Saisissez un titre de {min} à {max} caractères.',
     es: 'Escriba un título de {min} a {max} caracteres.',
     ar: 'أدخل عنوانًا من {min} إلى {max} حرفًا.',
   },
-  notes: { en: 'Notes', fr: 'Notes', es: 'Notas', ar: 'ملاحظات' },
   notesHint: {
     en: 'To dictate, tap the microphone on your keyboard.',
     fr: 'Pour dicter, touchez le micro de votre clavier.',
@@ -51,6 +49,12 @@ export const reportMessages = defineMessages({
     fr: 'Réduisez les notes de {count, number} à {max, number} caractères.',
     es: 'Acorte las notas de {count, number} a {max, number} caracteres.',
     ar: 'اختصر الملاحظات من {count, number} إلى {max, number} حرف.',
+  },
+  impactHint: {
+    en: 'Our people, property or work. A near miss could have harmed them, but did not.',
+    fr: 'Notre personnel, nos biens ou notre travail. « Évité de peu » : cela aurait pu leur nuire.',
+    es: 'Nuestro personal, bienes o trabajo. «Por poco»: pudo dañarlos, pero no lo hizo.',
+    ar: 'أي في فريقنا أو ممتلكاتنا أو عملنا. «كاد يصيبنا» يعني أن الضرر كان ممكنًا ولم يقع.',
   },
   timeError: {
     en: 'Check the year.',

@@ -1,4 +1,5 @@
 import { listInvalidFields, type ReportValues } from '@safety/client/incidents/report-values';
+import { useSession } from '@safety/client/react/session-hooks';
 import { partyLabels } from '@safety/core/incidents/messages';
 import { INVOLVED_PARTIES } from '@safety/core/incidents/records';
 import { useRef, type PropsWithChildren, type ReactNode } from 'react';
@@ -12,6 +13,7 @@ import { TextField } from '../../ui/text-field';
 import { SPACING } from '../../ui/theme';
 import { messages } from '../messages';
 import { CategoryField } from './category-field';
+import { ImpactField } from './impact-field';
 import { LocationField } from './location-field';
 import { reportMessages } from './messages';
 import { SeverityField } from './severity-field';
@@ -35,6 +37,7 @@ export function ReportForm({
   children,
 }: PropsWithChildren<ReportFormProps>): ReactNode {
   const t = useTranslate();
+  const session = useSession();
   const scrollRef = useRef<ScrollView>(null);
   const locationOffsetRef = useRef(0);
   const { values } = form;
@@ -44,10 +47,15 @@ export function ReportForm({
     return (value) => void form.setFieldValue(name, value);
   }
 
+  function setValues(changes: Partial<ReportValues>): void {
+    void form.setValues((current) => ({ ...current, ...changes }));
+  }
+
   async function submitForm(): Promise<void> {
-    const [firstInvalidField] = listInvalidFields(values);
+    const [firstInvalidField] = listInvalidFields(values, session.getServerTime());
+    const isBelowLocation = firstInvalidField === 'point' || firstInvalidField === 'occurredAt';
     if (firstInvalidField)
-      scrollRef.current?.scrollTo({ y: firstInvalidField === 'point' ? locationOffsetRef.current : 0 });
+      scrollRef.current?.scrollTo({ y: isBelowLocation ? locationOffsetRef.current : 0 });
     if (await form.submitForm()) onSaved();
   }
 
@@ -65,13 +73,13 @@ export function ReportForm({
       <SeverityField value={values.severity} error={errors.severity} onChange={createSetter('severity')} />
       {/* Neither text field sets maxLength, which would cut dictated or pasted text off unnoticed. */}
       <TextField
-        label={t(reportMessages.title)}
+        label={t(messages.title)}
         value={values.title}
         error={errors.title}
         onChangeText={createSetter('title')}
       />
       <TextField
-        label={t(reportMessages.notes)}
+        label={t(messages.notes)}
         hint={t(reportMessages.notesHint)}
         value={values.notes}
         error={errors.notes}
@@ -87,8 +95,9 @@ export function ReportForm({
           onChange={createSetter('parties')}
         />
       </Field>
+      <ImpactField values={values} onChange={setValues} />
       <View onLayout={({ nativeEvent }) => (locationOffsetRef.current = nativeEvent.layout.y - SPACING.lg)}>
-        <LocationField value={values.point} error={errors.point} onChange={createSetter('point')} />
+        <LocationField values={values} error={errors.point} onChange={setValues} />
       </View>
       <TimeField value={values.occurredAt} error={errors.occurredAt} onChange={createSetter('occurredAt')} />
       {children}

@@ -7,6 +7,7 @@ import {
 } from '@safety/client/incidents/drafts';
 import { submitDraft } from '@safety/client/incidents/queued-reports';
 import { useSession } from '@safety/client/react/session-hooks';
+import { formatRefusal } from '@safety/core/problem';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -102,7 +103,7 @@ function DraftNotice({ draft }: { draft: ReportDraft }): ReactNode {
   const t = useTranslate();
   const navigation = useStackNavigation();
   if (draft.refusal !== null)
-    return <Banner tone="danger" title={t(messages.notAccepted)} message={draft.refusal} />;
+    return <Banner tone="danger" title={t(messages.notAccepted)} message={formatRefusal(draft.refusal, t)} />;
   return (
     <Banner tone="accent" icon={Pencil} title={t(reportMessages.draftResumed)}>
       <Button

@@ -1,8 +1,10 @@
 import { incidentCommands } from '@safety/core/incidents/commands';
-import { MAX_REASON_LENGTH, type Decision } from '@safety/core/incidents/review';
+import type { Incident } from '@safety/core/incidents/records';
+import { MAX_REASON_LENGTH } from '@safety/core/incidents/review';
+import { isUnplaced } from '@safety/core/incidents/unplaced';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useSend } from '../../shell/requests';
 import { Button } from '../../ui/button';
 import { ButtonRow } from '../../ui/button-row';
@@ -10,41 +12,50 @@ import { useTranslate } from '../../ui/locale';
 import { TextPrompt } from '../../ui/text-prompt';
 import { reviewMessages } from './messages';
 
-export function DecisionButtons({ incidentId }: { incidentId: string }): ReactNode {
+export function DecisionButtons({
+  incident,
+  onReject,
+}: {
+  incident: Incident;
+  onReject: () => void;
+}): ReactNode {
   const t = useTranslate();
   const send = useSend();
-  const [isRejecting, setIsRejecting] = useState(false);
-  const sendDecision = (body: Decision): Promise<boolean> =>
-    send(incidentCommands.reviewIncident, { params: { id: incidentId }, body });
+  const verifyReport = (): Promise<boolean> =>
+    send(incidentCommands.reviewIncident, { params: { id: incident.id }, body: { status: 'verified' } });
   return (
-    <>
-      <ButtonRow>
-        <Button
-          variant="outline"
-          tone="danger"
-          icon={X}
-          label={t(reviewMessages.reject)}
+    <ButtonRow>
+      <Button variant="outline" tone="danger" icon={X} label={t(reviewMessages.reject)} onPress={onReject} />
+      <Button
+        icon={Check}
+        label={t(reviewMessages.verify)}
+        isDisabled={isUnplaced(incident)}
+        onPress={() => void verifyReport()}
+      />
+    </ButtonRow>
+  );
+}
 
-          onPress={() => setIsRejecting(true)}
-        />
-        <Button
-          icon={Check}
-          label={t(reviewMessages.verify)}
-
-          onPress={() => void sendDecision({ status: 'verified' })}
-        />
-      </ButtonRow>
-      {isRejecting && (
-        <TextPrompt
-          action={t(reviewMessages.rejectReport)}
-          tone="danger"
-          label={t(reviewMessages.reason)}
-          hint={t(reviewMessages.rejectHint)}
-          maxLength={MAX_REASON_LENGTH}
-          onSubmit={(reason) => sendDecision({ status: 'rejected', reason })}
-          onClose={() => setIsRejecting(false)}
-        />
-      )}
-    </>
+export function RejectionPrompt({
+  incidentId: id,
+  onClose,
+}: {
+  incidentId: string;
+  onClose: () => void;
+}): ReactNode {
+  const t = useTranslate();
+  const send = useSend();
+  return (
+    <TextPrompt
+      action={t(reviewMessages.rejectReport)}
+      tone="danger"
+      label={t(reviewMessages.reason)}
+      hint={t(reviewMessages.rejectHint)}
+      maxLength={MAX_REASON_LENGTH}
+      onSubmit={(reason) =>
+        send(incidentCommands.reviewIncident, { params: { id }, body: { status: 'rejected', reason } })
+      }
+      onClose={onClose}
+    />
   );
 }

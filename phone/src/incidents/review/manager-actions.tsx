@@ -26,7 +26,8 @@ export function ManagerActions({ incident }: { incident: Incident }): ReactNode 
   const send = useSend();
   const openRoute = useOpenRoute();
   const [openPrompt, setOpenPrompt] = useState<'update' | 'retraction' | null>(null);
-  if (status !== 'submitted' && status !== 'verified') return null;
+  // An open prompt stays, so that its text survives another manager's decision.
+  if (status !== 'submitted' && status !== 'verified' && !openPrompt) return null;
   return (
     <Section title={t(reviewMessages.manage)}>
       <RowGroup>

@@ -8,6 +8,7 @@ const FIELD_GROUPS: (keyof Incident)[][] = [
   ['title'],
   ['notes'],
   ['parties'],
+  ['impact', 'injuredCount'],
   ['occurredAt'],
   ['lat', 'lng', 'countryCode'],
 ];

@@ -22,7 +22,19 @@ const CONTENT_FIELDS = [
 export interface ImportedIncident
   extends
     Pick<Incident, 'id' | 'status' | (typeof CONTENT_FIELDS)[number]>,
-    Partial<Pick<Incident, 'area' | 'inForceUntil' | 'reason' | 'updates' | 'reportedAt' | 'countryCode'>> {
+    Partial<
+      Pick<
+        Incident,
+        | 'area'
+        | 'inForceUntil'
+        | 'reason'
+        | 'updates'
+        | 'reportedAt'
+        | 'countryCode'
+        | 'impact'
+        | 'injuredCount'
+      >
+    > {
   source: NonNullable<Incident['source']>;
 }
 
@@ -53,7 +65,12 @@ function createIncident(
     reporterName: null,
     hideReporter: false,
     photoUrls: [],
+    impact: null,
+    injuredCount: 0,
+    decidedAt: null,
     reason: null,
+    decisions: [],
+    versions: [],
     updates: [],
     area: null,
     inForceUntil: null,

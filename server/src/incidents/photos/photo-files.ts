@@ -1,4 +1,5 @@
 import { PHOTO_SIZES, type PhotoSize } from '@safety/core/incidents/photos';
+import { incidentRefusals } from '@safety/core/incidents/refusals';
 import { Problem } from '@safety/core/problem';
 import { mkdir, open, readFile, rm, statfs } from 'node:fs/promises';
 import { dirname, join, posix } from 'node:path';
@@ -17,7 +18,7 @@ export interface StoredPhoto {
 }
 
 function createStorageFullProblem(): Problem {
-  return new Problem('storage_full', 'The server has no room for photos. Tell your administrator.');
+  return new Problem('storage_full', incidentRefusals.storageFull);
 }
 
 async function syncDirectory(directory: string): Promise<void> {

@@ -1,4 +1,5 @@
 import { MAX_PHOTO_SIDE_PX, type PhotoSize } from '@safety/core/incidents/photos';
+import { incidentRefusals } from '@safety/core/incidents/refusals';
 import { Problem } from '@safety/core/problem';
 import { once, Semaphore } from 'es-toolkit';
 import type { Sharp } from 'sharp';
@@ -30,7 +31,7 @@ async function assertReadableType(upload: Buffer): Promise<void> {
 }
 
 function rejectDamagedPhoto(): never {
-  throw new Problem('invalid', 'This photo is damaged or incomplete.');
+  throw new Problem('invalid', incidentRefusals.damagedPhoto);
 }
 
 /** sharp writes no metadata unless asked to, so this also removes EXIF, GPS, XMP and ICC data. */

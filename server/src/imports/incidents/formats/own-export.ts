@@ -3,6 +3,7 @@ import { countryCodeSchema, ringSchema } from '@safety/core/geography/position';
 import { removeFormulaGuard } from '@safety/core/imports/formula-guard';
 import type { IncidentExportColumn } from '@safety/core/imports/incident-export';
 import { INCIDENT_STATUSES, INVOLVED_PARTIES, type Category } from '@safety/core/incidents/records';
+import { injuriesMatchImpact, reportFields } from '@safety/core/incidents/reports';
 import { MAX_REASON_LENGTH, MAX_UPDATE_COUNT, updateInputSchema } from '@safety/core/incidents/review';
 import { createValidationProblem } from '@safety/core/problem';
 import { attempt, mapValues } from 'es-toolkit';
@@ -15,7 +16,15 @@ import { defineIncidentFormat, sourceUrlSchema, type RowContext } from '../incid
 const SOURCE_NAME = 'Workforce Safety export';
 const MAX_AREA = { rings: 100, vertices: 2000 };
 
-const jsonSchema = z.string().transform((text) => attempt(() => JSON.parse(text) as unknown)[1]);
+const MAX_JSON_VALUE_COUNT = 20_000;
+
+const jsonSchema = z
+  .string()
+  .refine(
+    (text) => text.split(/[,[{]/, MAX_JSON_VALUE_COUNT + 1).length <= MAX_JSON_VALUE_COUNT,
+    'Too many values',
+  )
+  .transform((text) => attempt(() => JSON.parse(text) as unknown)[1]);
 
 const areaSchema = z
   .array(ringSchema.min(3))
@@ -49,11 +58,15 @@ const cellSchemas = {
   inForceUntil: timestampInputSchema.nullable().default(null),
   updates: jsonSchema
     .pipe(z.array(updateInputSchema.extend({ id: idSchema, at: timestampInputSchema })).max(MAX_UPDATE_COUNT))
+    // A file cannot prove who wrote an update.
+    .transform((updates) => updates.map((update) => ({ ...update, author: null })))
     .default([]),
   area: jsonSchema.pipe(areaSchema).nullable().default(null),
+  impact: reportFields.impact.default(null),
+  injuredCount: z.string().transform(Number).pipe(reportFields.injuredCount).default(0),
 } satisfies Partial<Record<IncidentExportColumn, z.ZodType>>;
 
-const rowSchema = z.object(cellSchemas);
+const rowSchema = z.object(cellSchemas).check(injuriesMatchImpact);
 
 function resolveCategory(name: string, definition: string, { categories, notes }: RowContext): Category {
   const existing = categories.findByName(name);
