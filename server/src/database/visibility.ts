@@ -13,7 +13,12 @@ export type VisibilityRules = Partial<Record<RecordType, (viewer: Viewer) => Con
 
 export type VisibleQuery<Type extends RecordType> = SelectQueryBuilder<Tables, TableOf<Type>, object>;
 
-/** For a table with `user_id` and `team_ids`: the person and the managers of their teams. */
-export function matchPersonalRows({ userId, managedTeamIds }: Viewer): Condition {
-  return sql`(user_id = ${userId} OR team_ids && ${managedTeamIds}::uuid[])`;
+/** For a table with `user_id`: the rows of the people who are now in any of `teamIds`. */
+export function matchMemberRows(orgId: string, teamIds: string[]): Condition {
+  return sql`user_id IN (SELECT user_id FROM team_members WHERE org_id = ${orgId} AND team_id = ANY(${teamIds}))`;
+}
+
+/** For a table with `user_id`: the person and the managers of their teams. An old row's `team_ids` may be outdated. */
+export function matchPersonalRows({ orgId, userId, managedTeamIds }: Viewer): Condition {
+  return sql`(user_id = ${userId} OR ${matchMemberRows(orgId, managedTeamIds)})`;
 }

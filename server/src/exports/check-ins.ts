@@ -8,7 +8,7 @@ import type { Viewer } from '@safety/core/viewer';
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { Connection } from '../database/connection';
-import { matchPersonalRows } from '../database/visibility';
+import { matchMemberRows, matchPersonalRows } from '../database/visibility';
 import { createPage, matchAll, matchTimeSpan } from '../history/query-parts';
 import { streamCsv, type CsvColumn } from './csv';
 import { readPages, type RunRead } from './pages';
@@ -67,7 +67,7 @@ async function listTimerEvents(
       matchAll([
         sql`id = timer_id`,
         matchPersonalRows(viewer),
-        query.teamId && sql`${query.teamId} = ANY(team_ids)`,
+        query.teamId && matchMemberRows(viewer.orgId, [query.teamId]),
       ]),
     );
   const eventCondition = matchAll([
