@@ -14,7 +14,7 @@ export const nodeTransport = {
   openSocket(url: string, listener: SocketListener): WebSocket {
     return new WebSocket(url)
       .on('open', () => listener.onOpen())
-      .on('message', (data: Buffer) => listener.onMessage(data.toString()))
+      .on('message', (data: Buffer, isBinary) => listener.onMessage(isBinary ? data : data.toString()))
       .on('error', () => undefined)
       .on('close', () => listener.onClose());
   },

@@ -21,8 +21,10 @@ export function createFetchTransport(
       request.fileUri ? uploadFile(request, request.fileUri) : sendWithFetch(request, request.body),
     openSocket(url, listener) {
       const socket = new WebSocket(url);
+      socket.binaryType = 'arraybuffer';
       socket.onopen = () => listener.onOpen();
-      socket.onmessage = ({ data }) => listener.onMessage(String(data));
+      socket.onmessage = ({ data }) =>
+        listener.onMessage(typeof data === 'string' ? data : new Uint8Array(data as ArrayBuffer));
       socket.onclose = () => listener.onClose();
       return socket;
     },

@@ -19,7 +19,7 @@ export interface HttpResponse {
 
 export interface SocketListener {
   onOpen(): void;
-  onMessage(text: string): void;
+  onMessage(data: string | Uint8Array): void;
   /** Also called when the connection could not be made. */
   onClose(): void;
 }

@@ -9,10 +9,15 @@ export const CACHE_WINDOW_MS = 30 * DAY_MS;
 export interface RecordRules<Value> {
   /** The record's audience. It depends on the record alone, so re-addressing is an ordinary update. */
   getTopics(record: Value): Topic[];
-  /** The record as `viewer`, who is in the audience, receives it. */
+  /**
+   * The record as `viewer`, who is in the audience, receives it. A viewer who gains a team is sent again
+   * only the records that have that team's topic.
+   */
   redact?(record: Value, viewer: Viewer): Value;
   /** Whether someone under duress, although in the audience, must not receive it. */
   isWithheld?(record: Value, frozenViewer: FrozenViewer): boolean;
+  /** Whether a change overtakes a client's backlog. Keep it to what someone needs in order to answer a call for help. */
+  isCritical?(record: Value): boolean;
   /** The timestamp from which `CACHE_WINDOW_MS` counts. Null, or no method, keeps the record cached. */
   getCacheWindowStart?(record: Value): string | null;
 }

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { enqueueEmail } from '@safety/server/channels/email';
 import { expect, test } from 'vitest';
 import { startStandardScenario } from '../support/scenario';
 import { startSmtpReceiver } from '../support/smtp-receiver';
 
 async function startEmailScenario() {
-  const { url, emails } = await startSmtpReceiver();
-  return { ...(await startStandardScenario({ environment: { SMTP_URL: url } })), emails };
+  const { url, ...receiver } = await startSmtpReceiver();
+  return { ...(await startStandardScenario({ environment: { SMTP_URL: url } })), ...receiver };
 }
 
 test('an emergency and its all-clear are emailed to whoever was alerted', async () => {
@@ -37,4 +38,32 @@ test('"Send a test" emails the admin', async () => {
   const { admin, emails } = await startEmailScenario();
   expect((await admin.post('/channels/test', { channel: 'email' })).error).toBeNull();
   expect(emails).toMatchObject([{ recipients: [admin.email] }]);
+});
+
+async function enqueueBacklog({ scenario, org, worker }, count) {
+  await scenario.engine.writer.runTask(org.id, 'routine', {
+    run(tx) {
+      for (let index = 0; index < count; index += 1)
+        enqueueEmail(tx, { user: worker, subject: 'Invitation', text: 'Join' });
+    },
+  });
+}
+
+test('a backlog shares three SMTP connections', async () => {
+  const context = await startEmailScenario();
+  await enqueueBacklog(context, 9);
+  await context.scenario.settle();
+  expect(context.emails).toHaveLength(9);
+  expect(context.connectionIds.size).toBe(3);
+});
+
+test('an SOS is emailed ahead of a backlog', async () => {
+  const context = await startEmailScenario();
+  const { scenario, worker, responder, emails } = context;
+  await enqueueBacklog(context, 3000);
+  await worker.put(`/sos/${randomUUID()}`, {});
+  const findSosIndex = () => emails.findIndex(({ source }) => source.includes('SOS from'));
+  await expect.poll(findSosIndex).not.toBe(-1);
+  expect(findSosIndex()).toBeLessThan(2000);
+  await scenario.expectAlerts([responder, 'sos']);
 });

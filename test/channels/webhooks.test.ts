@@ -1,4 +1,5 @@
 import { WEBHOOK_EVENTS } from '@safety/core/channels/records';
+import { HOUR_MS } from '@safety/core/time';
 import { randomUUID } from 'node:crypto';
 import { Webhook } from 'standardwebhooks';
 import { expect, test } from 'vitest';
@@ -86,4 +87,31 @@ test("a percent sign in the address's password is sent as typed", async () => {
   expect(receiver.requests).toMatchObject([
     { headers: { authorization: `Basic ${btoa('centre:100%sure')}` } },
   ]);
+});
+
+test('an event reaches a receiver that was down for most of a day', async () => {
+  const { scenario, org, manager, worker, receiver } = await startWebhookScenario(['incident.verified']);
+  receiver.respond = (response) => response.writeHead(502).end();
+  const { id } = await worker.put(`/incidents/${randomUUID()}`, org.buildReport());
+  await manager.patch(`/incidents/${id}`, { status: 'verified' });
+  for (let step = 0; step < 5; step += 1) await scenario.advance(4 * HOUR_MS);
+
+  Object.assign(receiver, { requests: [], respond: (response) => response.end() });
+  await scenario.advance(HOUR_MS);
+
+  expect(receiver.requests.map(({ body }) => JSON.parse(body).data.id)).toEqual([id]);
+});
+
+test('a retry does not announce an emergency that has closed since', async () => {
+  const { scenario, worker, responder, receiver, takeVerifiedEvents } = await startWebhookScenario();
+  receiver.respond = (response) => response.writeHead(502).end();
+  const sos = await worker.put(`/sos/${randomUUID()}`, {});
+  await takeVerifiedEvents();
+
+  receiver.respond = (response) => response.end();
+  await responder.patch(`/sos/${sos.id}`, { action: 'resolve' });
+  await scenario.advance(2000);
+
+  expect(await takeVerifiedEvents()).toMatchObject([{ type: 'emergency.closed' }]);
+  await scenario.expectAlerts([responder, 'sos']);
 });

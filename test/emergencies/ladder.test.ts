@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@safety/core/time';
+import { OUTAGE_GRACE_MS } from '@safety/server/engine/write-monitor';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { startScenario, startStandardScenario } from '../support/scenario';
@@ -19,7 +20,7 @@ test('an unanswered SOS widens to managers at 2 minutes and admins at 5', async 
 test('an unanswered SOS is pushed again every minute as the same alert, even after 20 days', async () => {
   const { scenario } = await startSosScenario();
   await scenario.advance(20 * DAY_MS);
-  await scenario.expectAlertCounts({"sos": 2});
+  await scenario.expectAlertCounts({ sos: 2 });
   scenario.pushes.length = 0;
   await scenario.advance(MINUTE_MS);
   await scenario.advance(MINUTE_MS);
@@ -110,6 +111,7 @@ test('after an outage every overdue timer is raised, with one push per recipient
   await scenario.stopServers();
   scenario.clock.advance(18 * MINUTE_MS);
   await scenario.startServer();
+  await scenario.advance(OUTAGE_GRACE_MS);
   expect(await scenario.takeAlerts()).toHaveLength(2 * timerCount);
   expect(scenario.pushes.map(({ kind, hints }) => [kind, hints.count]).sort()).toEqual([
     ['escalation', timerCount],

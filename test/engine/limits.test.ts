@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@safety/core/time';
 import { MAX_SOCKETS_PER_USER } from '@safety/server/engine/live/live-hub';
-import { MAX_BUFFERED_BYTES } from '@safety/server/engine/live/subscriber';
-import { BODY_BUDGET_BYTES, SMALL_BODY_BYTES } from '@safety/server/http/admission';
+import { MAX_BUFFERED_BYTES } from '@safety/server/engine/live/socket-writer';
+import { SMALL_BODY_BYTES } from '@safety/server/http/admission';
+import { BODY_BUDGET_BYTES, MIN_UPLOAD_PROGRESS } from '@safety/server/http/upload-slots';
 import { MAX_JSON_BODY_BYTES, MAX_SOCKET_MESSAGE_BYTES } from '@safety/server/http/app';
 import { MAX_JSON_VALUES } from '@safety/server/http/json-bodies';
 import { HELLO_TIMEOUT_MS } from '@safety/server/http/sync-routes';
@@ -71,23 +72,39 @@ test('the rate limit never applies to an SOS', async () => {
   await context.scenario.expectAlerts([context.responder, 'sos']);
 });
 
-test("a user's unfinished large bodies are capped, and their SOS still passes", async () => {
-  const { scenario, worker, responder } = await startStandardScenario();
+/** One more than the user may have. */
+function startUnfinishedUploads(scenario, worker) {
   const headers = {
     authorization: `Bearer ${worker.token}`,
     'content-type': 'application/json',
     'content-length': MAX_JSON_BODY_BYTES,
   };
-  const requests = range(BODY_BUDGET_BYTES.perUser / MAX_JSON_BODY_BYTES + 1).map(() => {
+  return range(BODY_BUDGET_BYTES.perUser / MAX_JSON_BODY_BYTES + 1).map(() => {
     const request = startHttpRequest(`${scenario.url}/incidents/${randomUUID()}`, { method: 'PUT', headers });
     request.on('error', () => undefined).flushHeaders();
     return request;
   });
+}
+
+test("a user's unfinished large bodies are capped, and their SOS still passes", async () => {
+  const { scenario, worker, responder } = await startStandardScenario();
+  const requests = startUnfinishedUploads(scenario, worker);
   const [refusal] = await Promise.any(requests.map((request) => once(request, 'response')));
   await worker.put(`/sos/${randomUUID()}`, {});
   for (const request of requests) request.destroy();
   expect(refusal.statusCode).toBe(429);
   await scenario.expectAlerts([responder, 'sos']);
+});
+
+test('an upload that drips loses its slot', async () => {
+  const { scenario, worker } = await startStandardScenario();
+  const requests = startUnfinishedUploads(scenario, worker);
+  await Promise.any(requests.map((request) => once(request, 'response')));
+  for (const request of requests) request.write(' ');
+
+  await scenario.advance(MIN_UPLOAD_PROGRESS.intervalMs);
+
+  await expect.poll(() => requests.filter(({ destroyed, res }) => !destroyed && !res)).toHaveLength(0);
 });
 
 test.each([

@@ -9,13 +9,24 @@ export async function startDatabaseProxy(databaseUrl) {
   const { host, port } = new pg.Client(databaseUrl);
   const target = host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port, noDelay: true };
   const sockets = new Set();
+  let isDown = false;
   const server = createServer({ noDelay: true }, (socket) => {
+    if (isDown) {
+      socket.destroy();
+      return;
+    }
     sockets.add(socket);
     pipeline(socket, connect(target), socket, () => sockets.delete(socket));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   const cutConnections = () => sockets.forEach((socket) => socket.destroy());
+  /** Returns the function that ends it. */
+  function startOutage() {
+    isDown = true;
+    cutConnections();
+    return () => (isDown = false);
+  }
   onTestFinished(() => {
     server.close();
     cutConnections();
@@ -23,5 +34,5 @@ export async function startDatabaseProxy(databaseUrl) {
   const url = new URL(databaseUrl);
   url.searchParams.set('host', '127.0.0.1');
   url.searchParams.set('port', String(server.address().port));
-  return { databaseUrl: url.href, cutConnections };
+  return { databaseUrl: url.href, cutConnections, startOutage };
 }

@@ -1,4 +1,5 @@
 import { Client } from '@safety/client/client';
+import { createLiveDecoder } from '@safety/client/sync/live-decoder';
 import { randomUUID } from 'node:crypto';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
@@ -133,11 +134,12 @@ export class HeadlessPhone {
   }
 
   #openSocket(url, listener) {
+    const decodeMessage = createLiveDecoder();
     const socket = nodeTransport.openSocket(this.routeUrl(url), {
       ...listener,
-      onMessage: (text) => {
-        listener.onMessage(text);
-        this.socketSeq = JSON.parse(text).seq ?? this.socketSeq;
+      onMessage: (data) => {
+        listener.onMessage(data);
+        this.socketSeq = JSON.parse(decodeMessage(data)).seq ?? this.socketSeq;
       },
       onOpen: () => (this.#isOnline ? listener.onOpen() : socket.terminate()),
     });

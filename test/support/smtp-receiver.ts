@@ -6,10 +6,12 @@ import { onTestFinished } from 'vitest';
 /** An SMTP server on loopback that records its emails. `url` is the value for `SMTP_URL`. */
 export async function startSmtpReceiver() {
   const emails = [];
+  const connectionIds = new Set();
   const server = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
     async onData(stream, session, callback) {
+      connectionIds.add(session.id);
       emails.push({
         recipients: session.envelope.rcptTo.map(({ address }) => address),
         source: await readText(stream),
@@ -20,5 +22,5 @@ export async function startSmtpReceiver() {
   const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   onTestFinished(() => new Promise((resolve) => server.close(resolve)));
-  return { url: `smtp://127.0.0.1:${listener.address().port}`, emails };
+  return { url: `smtp://127.0.0.1:${listener.address().port}`, emails, connectionIds };
 }

@@ -10,7 +10,7 @@ import { startTimer } from '../emergencies/support';
 import { formatQueuedHeader } from '../support/queued-header';
 import { startStandardScenario } from '../support/scenario';
 
-const BACKLOG_SIZE = RECORDS_PER_JOB + 1;
+const BACKLOG_SIZE = RECORDS_PER_JOB.max + 1;
 
 function seedTimers(tx, teamId) {
   for (const index of range(BACKLOG_SIZE)) {

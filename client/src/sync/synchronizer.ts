@@ -10,6 +10,7 @@ import { SECOND_MS, type CancelTimeout } from '@safety/core/time';
 import { clamp, random } from 'es-toolkit';
 import { reportDefect, type Api } from '../api';
 import type { ClientPorts, Socket } from '../ports';
+import { createLiveDecoder } from './live-decoder';
 import type { RecordCache } from './record-cache';
 
 export const MAX_RECONNECT_DELAY_MS = 10 * SECOND_MS;
@@ -102,6 +103,7 @@ export class Synchronizer {
     const restartWatchdog = (): void =>
       this.#setTimeout(() => void this.connect(), SOCKET_SILENCE_TIMEOUT_MS);
     restartWatchdog();
+    const decodeMessage = createLiveDecoder();
     let hasReceivedMessage = false;
     const socket: Socket = transport.openSocket(`${api.serverUrl.replace(/^http/, 'ws')}/live`, {
       onOpen: () => {
@@ -111,14 +113,15 @@ export class Synchronizer {
             token: getToken(),
             cursor: cache.position.cursor,
             signals: true,
+            deflate: true,
           } satisfies LiveHello),
         );
       },
-      onMessage: (text) => {
+      onMessage: (data) => {
         if (signal.aborted) return;
         restartWatchdog();
         try {
-          const message = JSON.parse(text) as SyncPage | LiveSignal;
+          const message = JSON.parse(decodeMessage(data)) as SyncPage | LiveSignal;
           if ('signal' in message) onSignal(message);
           else this.#applyPage(message);
         } catch (error) {

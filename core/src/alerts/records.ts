@@ -52,6 +52,7 @@ export const alertRecords = {
     redact: (alert, { language }) => ({ wording: formatAlert(alert, getTranslator(language)), ...alert }),
     isWithheld: ({ kind, details, notifiedAt }, { frozenAt }) =>
       notifiedAt >= frozenAt && findAlertDefinition(kind)?.locatesColleague?.(details) === true,
+    isCritical: ({ kind, ackAt }) => !ackAt && findAlertDefinition(kind)?.isCritical === true,
     getCacheWindowStart: (alert) => alert.notifiedAt,
   }),
 };

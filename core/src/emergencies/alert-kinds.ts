@@ -60,6 +60,10 @@ function defineAlarmKind(
   };
 }
 
+function defineCriticalKind(title: Message, text?: Message): AlertKindDefinition<AlarmDetails, 'emergency'> {
+  return { ...defineAlarmKind(messages.helpLockScreen, title, text), isCritical: true };
+}
+
 function defineClosureKind(
   lockScreenText: Message,
   title: Message,
@@ -77,13 +81,13 @@ function defineClosureKind(
 
 /** The alerts that ask someone to take an emergency. */
 export const alarmAlertKinds = {
-  sos: defineAlarmKind(messages.helpLockScreen, messages.sosTitle, messages.sosText),
+  sos: defineCriticalKind(messages.sosTitle, messages.sosText),
   timer_missed: defineAlarmKind(messages.timerLockScreen, messages.timerTitle),
   escalation: defineAlarmKind(messages.timerLockScreen, messages.escalationTitle),
   help: defineAlarmKind(messages.helpLockScreen, messages.helpTitle),
-  wrong_pins: defineAlarmKind(messages.helpLockScreen, messages.wrongPinsTitle, messages.wrongPinsText),
-  staff_opened: defineAlarmKind(messages.helpLockScreen, messages.staffTitle),
-  duress: defineAlarmKind(messages.helpLockScreen, messages.duressTitle, messages.duressText),
+  wrong_pins: defineCriticalKind(messages.wrongPinsTitle, messages.wrongPinsText),
+  staff_opened: defineCriticalKind(messages.staffTitle),
+  duress: defineCriticalKind(messages.duressTitle, messages.duressText),
 };
 export type AlarmAlertKind = keyof typeof alarmAlertKinds;
 

@@ -93,6 +93,11 @@ export function isUnderDuress({ kind, state }: Pick<Emergency, 'kind' | 'state'>
   return kind === 'duress' && state !== 'closed';
 }
 
+/** Missed timers come by the thousand when a mobile network fails, and must not delay the other kinds. */
+export function isCriticalEmergency({ kind, state }: Pick<Emergency, 'kind' | 'state'>): boolean {
+  return kind !== 'timer' && state !== 'closed';
+}
+
 /** Exists while a person is under duress, with their id. No screen may then offer a way to contact them. */
 const duressWarningSchema = z.object({
   ...recordKeyFields,
@@ -123,6 +128,7 @@ export const emergencyRecords = {
       deadlineAt: null,
     }),
     isWithheld: ({ closedAt }, { frozenAt }) => !closedAt || closedAt >= frozenAt,
+    isCritical: isCriticalEmergency,
     getCacheWindowStart: (emergency) => emergency.closedAt,
   }),
   duressWarning: defineRecord({
@@ -130,6 +136,7 @@ export const emergencyRecords = {
     schema: duressWarningSchema,
     getTopics: ({ viewerIds }) => viewerIds.map(getUrgentTopic),
     redact: (warning) => ({ ...warning, viewerIds: [] }),
+    isCritical: () => true,
   }),
   /** With the id of a user who is or was under duress. See `Viewer.frozenView`. */
   frozenView: defineRecord({

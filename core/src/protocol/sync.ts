@@ -41,6 +41,8 @@ export const liveHelloSchema = z.object({
   cursor: cursorSchema.nullish(),
   /** Opts in to `LiveSignal` messages between pages. */
   signals: z.boolean().optional(),
+  /** Opts in to binary messages, which are compressed as `getNextDictionary` describes. */
+  deflate: z.boolean().optional(),
 });
 export type LiveHello = z.infer<typeof liveHelloSchema>;
 

@@ -2,12 +2,15 @@ import { PERSONAL_CHANNELS } from '@safety/core/alert-definition';
 import { findAlertDefinition } from '@safety/core/alert-kinds';
 import { alertCommands } from '@safety/core/alerts/commands';
 import type { Alert } from '@safety/core/alerts/records';
+import { HOUR_MS } from '@safety/core/time';
 import { invariant } from 'es-toolkit';
 import { sql } from 'kysely';
 import { enqueueMessages, type NewMessage } from '../channels/personal-channel';
 import type { FeatureFactory } from '../engine/feature';
 import { handleCommand, observeRecords } from '../engine/writes/handlers';
 import { defaultAlertComposer } from './alert-composer';
+import { listLostMessageGaps } from './lost-messages';
+import { purgeHistory } from './purge-history';
 
 const acknowledgeAlert = handleCommand(alertCommands.acknowledgeAlert, {
   async run(tx, { viewer, params, issuedAt }) {
@@ -16,7 +19,7 @@ const acknowledgeAlert = handleCommand(alertCommands.acknowledgeAlert, {
   },
 });
 
-function listMessages({ id, recipientId, kind, details }: Alert): NewMessage[] {
+function listMessages({ id, recipientId, kind, details, emergencyId }: Alert): NewMessage[] {
   const definition = findAlertDefinition(kind);
   invariant(definition, `Alert kind "${kind}" is not registered in ALERT_DEFINITIONS`);
   const delays = definition.getChannelDelays(details);
@@ -26,6 +29,8 @@ function listMessages({ id, recipientId, kind, details }: Alert): NewMessage[] {
     kind,
     id,
     urgency: definition.urgency,
+    isCritical: definition.isCritical,
+    isRateLimited: emergencyId !== null && !definition.isCritical,
     delayMs: delays[channel],
   }));
 }
@@ -39,7 +44,7 @@ const deliverAlerts = observeRecords('alert', (tx, changes) =>
   ),
 );
 
-export const createAlertsFeature: FeatureFactory = () => ({
+export const createAlertsFeature: FeatureFactory = (engine) => ({
   visibility: { alert: ({ userId }) => sql`alerts.recipient_id = ${userId}` },
   personalData: {
     // What an alert says about a person is erased by the feature that raised it.
@@ -54,4 +59,6 @@ export const createAlertsFeature: FeatureFactory = () => ({
   commands: [acknowledgeAlert],
   observers: [deliverAlerts],
   messageComposers: [defaultAlertComposer],
+  loops: [{ name: 'history purge', intervalMs: HOUR_MS, runPass: () => purgeHistory(engine) }],
+  listReadinessGaps: (viewer) => listLostMessageGaps(engine, viewer),
 });

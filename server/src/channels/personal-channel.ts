@@ -8,6 +8,7 @@ import type { Engine } from '../engine/engine';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
 import { getChannelSettings } from './channel-settings';
 import { runComposer, VERBATIM_KIND, type MessageComposer, type PersonalMessage } from './message-composer';
+import { PERSONAL_CHANNEL_RULES } from './personal-channel-rules';
 
 export const ADDRESS_FIELDS = { push: 'pushId', sms: 'phone', email: 'email' } as const satisfies Record<
   PersonalChannel,
@@ -18,9 +19,13 @@ export interface PersonalTransport<Payload> {
   name: PersonalChannel;
   buildPayload(address: string, message: PersonalMessage, recipient: User): Payload;
   send(payload: Payload, attempt: { orgId: string; signal: AbortSignal }): Promise<void>;
+  close?: () => Promise<void>;
 }
 
-export interface NewMessage extends Pick<NewDelivery, 'kind' | 'urgency' | 'delayMs'> {
+export interface NewMessage extends Pick<
+  NewDelivery,
+  'kind' | 'urgency' | 'delayMs' | 'isCritical' | 'isRateLimited'
+> {
   channel: PersonalChannel;
   recipientId: string;
   /** What the composer of `kind` receives, such as an alert's id. */
@@ -46,13 +51,15 @@ export async function enqueueMessages(tx: Transaction, messages: NewMessage[]): 
     )) {
       const [first] = group;
       if (!first || !tx.getLoaded('user', first.recipientId)?.[ADDRESS_FIELDS[channel]]) continue;
-      const { recipientId: targetId, kind, urgency, delayMs } = first;
+      const { recipientId: targetId, kind, urgency, delayMs, isCritical, isRateLimited } = first;
       tx.enqueueDelivery({
         channel,
         targetId,
         kind,
         urgency,
         delayMs,
+        isCritical,
+        isRateLimited,
         isGroupable: true,
         payload: group.map(({ id }) => id),
       });
@@ -76,11 +83,14 @@ export function createPersonalChannel<Payload>(
   const { name: channel } = transport;
   return {
     name: channel,
-    async prepare({ orgId, targetId, kind, payloads }) {
+    ...PERSONAL_CHANNEL_RULES[channel],
+    close: transport.close,
+    async prepare(delivery) {
+      const { orgId, targetId, kind, payloads } = delivery;
       if (kind === VERBATIM_KIND)
         return { send: (signal) => transport.send(payloads[0] as Payload, { orgId, signal }) };
 
-      return runComposer(engine, orgId, async (context): Promise<PreparedDelivery | null> => {
+      return runComposer(engine, delivery, async (context): Promise<PreparedDelivery | null> => {
         const [recipient] = await context.loadRecords('user', [targetId]);
         const address = recipient?.active && recipient[ADDRESS_FIELDS[channel]];
         if (!address) return null;
@@ -93,6 +103,8 @@ export function createPersonalChannel<Payload>(
         const payload = transport.buildPayload(address, message, recipient);
         return {
           ...pick(message, ['isDiscreet', 'recordAttempt']),
+          // An unanswered emergency is pushed anew every minute, so old pushes need not pile up.
+          isUnanswered: channel !== 'push' && message.isUnanswered,
           send: (signal) => transport.send(payload, { orgId, signal }),
         };
       });

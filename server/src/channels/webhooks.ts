@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import type { Urgency } from '@safety/core/alert-definition';
 import type { WebhookEvent } from '@safety/core/channels/records';
 import type { RecordType } from '@safety/core/records';
-import { SECOND_MS } from '@safety/core/time';
+import { DAY_MS, SECOND_MS } from '@safety/core/time';
 import { invariant } from 'es-toolkit';
 import { Webhook as WebhookSigner } from 'standardwebhooks';
 import { PermanentDeliveryError, type AttemptHandling, type Channel } from '../engine/deliveries/channel';
@@ -29,8 +29,11 @@ export function createWebhookSecret(): string {
 
 export interface WebhookComposer<Data = unknown> {
   types: readonly WebhookEvent[];
-  /** Words an event, and removes from `data` what may no longer be sent. */
-  compose(data: Data, context: ComposeContext): Promise<WebhookContent> | WebhookContent;
+  /** Words an event, and removes from `data` what may no longer be sent. Null drops an event that is no longer true. */
+  compose(
+    data: Data,
+    context: ComposeContext & { isRetry: boolean },
+  ): Promise<WebhookContent | null> | WebhookContent;
 }
 
 export type WebhookContent = Pick<WebhookPayload, 'text' | 'data'> & AttemptHandling;
@@ -46,13 +49,16 @@ export async function enqueueWebhooks(
   type: WebhookEvent,
   urgency: Urgency,
   data: object,
+  { isCritical }: Pick<Delivery, 'isCritical'> = {},
 ): Promise<void> {
   for (const { id: targetId, events } of (await getChannelSettings(tx))?.webhooks ?? []) {
     if (events.includes(type))
       tx.enqueueDelivery({
         channel: 'webhook',
         urgency,
+        isCritical,
         targetId,
+        endpointId: targetId,
         kind: type,
         payload: { type, timestamp: tx.timestamp, data },
       });
@@ -94,6 +100,8 @@ export function createWebhookChannel(engine: Engine, http: OutboundHttp): Channe
 
   return {
     name: 'webhook',
+    owner: 'organization',
+    retryWindowMs: DAY_MS,
     async prepare(delivery) {
       const event = delivery.payloads[0] as WebhookPayload;
       if (delivery.kind === VERBATIM_KIND) return { send: (signal) => sendPayload(delivery, event, signal) };
@@ -102,9 +110,11 @@ export function createWebhookChannel(engine: Engine, http: OutboundHttp): Channe
         .flatMap(({ webhookComposers = [] }) => webhookComposers)
         .find(({ types }) => types.some((type) => type === event.type));
       invariant(composer, `No feature composes webhooks of type "${event.type}"`);
-      const { text, data, ...handling } = await runComposer(engine, delivery.orgId, async (context) =>
-        composer.compose(event.data, context),
+      const content = await runComposer(engine, delivery, async (context) =>
+        composer.compose(event.data, { isRetry: delivery.attemptCount > 1, ...context }),
       );
+      if (!content) return null;
+      const { text, data, ...handling } = content;
       // Chat services read <...> as a link or mention, so a user's angle brackets are replaced in `text`.
       const payload = { ...event, text: text.replaceAll('<', '‹').replaceAll('>', '›'), data };
       return { ...handling, send: (signal) => sendPayload(delivery, payload, signal) };

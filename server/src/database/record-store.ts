@@ -41,6 +41,14 @@ export function getSelectList(type: RecordType): string {
   return fields.map((field) => `${getTableName(type)}."${snakeCase(field)}" AS "${field}"`).join(', ');
 }
 
+/** A large value that is assigned to itself keeps its out-of-line storage, where an equal copy would be written again. */
+function formatAssignment(table: string, column: string, sqlType: string): string {
+  const [stored, given] = [`${table}.${column}`, `excluded.${column}`];
+  return sqlType === 'jsonb'
+    ? `${column} = CASE WHEN ${stored} = ${given} THEN ${stored} ELSE ${given} END`
+    : `${column} = ${given}`;
+}
+
 function buildStatements(type: RecordType, sqlTypes: Map<string, string>): RecordStatements {
   const table = getTableName(type);
   const columns = listStoredFields(type).map((field) => {
@@ -53,7 +61,9 @@ function buildStatements(type: RecordType, sqlTypes: Map<string, string>): Recor
   const declarations = columns.map(({ field, sqlType }) => `"${field}" ${sqlType}`);
   const insert = `INSERT INTO ${table} (${columnNames.join(', ')})
     SELECT * FROM json_to_recordset($1) AS input(${declarations.join(', ')})`;
-  const assignments = columnNames.map((name) => `${name} = excluded.${name}`).join(', ');
+  const assignments = columns
+    .map(({ field, sqlType }) => formatAssignment(table, `"${snakeCase(field)}"`, sqlType))
+    .join(', ');
   return {
     load: prepareStatement(`
       SELECT record.* FROM unnest(${formatOpaqueArray('$2')}) AS requested(id),

@@ -84,15 +84,14 @@ async function reviewAcknowledgement(
 
 function listRepeatMessages(tx: ReadTransaction, routing: Routing, emergency: Emergency): NewMessage[] {
   if (emergency.acknowledgement || !emergency.repeatAt || emergency.repeatAt > tx.timestamp) return [];
-  return routing
-    .listAlertableRecipients(emergency)
-    .map(({ userId }) => ({
-      channel: 'push',
-      urgency: 'emergency',
-      kind: REPEAT_KIND,
-      recipientId: userId,
-      id: emergency.id,
-    }));
+  return routing.listAlertableRecipients(emergency).map(({ userId }) => ({
+    channel: 'push',
+    urgency: 'emergency',
+    isRateLimited: true,
+    kind: REPEAT_KIND,
+    recipientId: userId,
+    id: emergency.id,
+  }));
 }
 
 function scheduleEmergency(tx: ReadTransaction, emergency: Emergency, nextStepTime: number): Emergency {

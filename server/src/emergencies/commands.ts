@@ -1,6 +1,7 @@
 import type { Cause } from '@safety/core/emergencies/causes';
 import { emergencyCommands } from '@safety/core/emergencies/commands';
 import type { Emergency } from '@safety/core/emergencies/records';
+import { emergencyRefusals } from '@safety/core/emergencies/refusals';
 import { Problem } from '@safety/core/problem';
 import { managesAnyTeam } from '@safety/core/viewer';
 import { identity } from 'es-toolkit';
@@ -11,7 +12,7 @@ import { createNotFoundProblem, type ReadTransaction, type Transaction } from '.
 import { applyCoercedAction } from './coerced-actions';
 import { isFrozen } from './duress';
 import { resumeEscalation } from './escalation';
-import { acknowledgeEmergency, closeAsStaff, markReached, type Act } from './handling';
+import { acknowledgeEmergency, closeAsStaff, type Act } from './handling';
 import { openCauses } from './open-causes';
 import { readPinEntry, requirePin } from './pins/verification';
 import { reportPhoneState, toPhoneState } from './positions';
@@ -64,7 +65,7 @@ async function escalateEmergency(tx: Transaction, emergency: Emergency, act: Act
     return applyCoercedAction(tx, emergency, act, (copy) =>
       copy.closedAt ? copy : { ...copy, state: 'open', acknowledgement: null },
     );
-  if (emergency.state === 'closed') throw new Problem('conflict', 'This emergency is already closed.');
+  if (emergency.state === 'closed') throw new Problem('conflict', emergencyRefusals.alreadyClosed);
 
   const routing = await Routing.load(tx, [emergency.subjectId], emergency.causes);
   const resumed = await resumeEscalation(
@@ -80,19 +81,19 @@ export function createUpdateEmergencyHandler(engine: Engine): CommandHandler {
     prepare: ({ viewer, params, body }) =>
       readPinEntry(engine, { viewer, params, body: body.action === 'close' ? body : {} }),
     async run(tx, { viewer, params, body, prepared: pinEntry, issuedAt: at }) {
-      const { recipients } = await tx.require('emergency', params.id);
-      const recipient = recipients.find(({ userId }) => userId === viewer.userId);
-      if (!recipient) throw createNotFoundProblem('emergency');
+      // First, so that no other refusal can lose a duress PIN.
       if (body.action === 'close') await requirePin(tx, viewer, pinEntry, { at });
-
       const emergency = await tx.require('emergency', params.id);
+      const recipient = emergency.recipients.find(({ userId }) => userId === viewer.userId);
+      if (!recipient) throw createNotFoundProblem('emergency');
+
       const act = { by: toPerson(viewer), at };
       if (body.action === 'note') return addNote(tx, emergency, { ...act, ...body });
       if (recipient.removedAt) {
         // What they wrote before they learned of it is kept.
         if (body.action === 'close' && body.note) await addNote(tx, emergency, { ...act, note: body.note });
         tx.keepWritesOnRefusal();
-        throw new Problem('forbidden', 'This emergency has passed to others.');
+        throw new Problem('forbidden', emergencyRefusals.passedToOthers);
       }
       if (body.action === 'acknowledge') return acknowledgeEmergency(tx, emergency, { ...act, ...body });
       return body.action === 'close'
@@ -101,15 +102,6 @@ export function createUpdateEmergencyHandler(engine: Engine): CommandHandler {
     },
   });
 }
-
-export const confirmArrival = handleCommand(emergencyCommands.confirmArrival, {
-  async run(tx, { viewer, params, issuedAt: at }) {
-    await markReached(tx, await tx.requireVisible(viewer, 'emergency', params.id), {
-      by: toPerson(viewer),
-      at,
-    });
-  },
-});
 
 export const reportPosition = handleCommand(emergencyCommands.reportPosition, {
   async run(tx, { viewer: { userId }, params, body, issuedAt }) {

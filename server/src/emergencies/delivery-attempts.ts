@@ -19,9 +19,9 @@ declare module '../database/tables' {
 
 /** How an attempt at a message about `emergencies` is recorded: on their timelines, outside the organization's lock. */
 export async function getAttemptHandling(
-  { database, clock }: Engine,
+  { clock }: Engine,
   { orgId, loadRecords }: ComposeContext,
-  emergencies: Pick<Emergency, 'id' | 'subjectId' | 'drill'>[],
+  emergencies: Pick<Emergency, 'id' | 'subjectId' | 'drill' | 'state'>[],
   recipientId: string | null,
 ): Promise<AttemptHandling> {
   const subjects = await loadRecords('user', uniq(emergencies.map(({ subjectId }) => subjectId)));
@@ -29,12 +29,10 @@ export async function getAttemptHandling(
   return {
     // An admin can read the channels' status, where a message, or its absence, would tell which PIN they entered.
     isDiscreet: subjects.every(({ role }) => role === 'admin') && !emergencies.some(({ drill }) => drill),
-    async recordAttempt(attempt) {
+    isUnanswered: emergencies.some(({ state }) => state === 'open'),
+    async recordAttempt(attempt, { db }) {
       const row = { orgId, at: toTimestamp(clock.getTime()), emergencyIds, recipientId, ...attempt };
-      await database.runInSystemScope(
-        ({ db }) => db.insertInto('deliveryAttempts').values(row).execute(),
-        'alarms',
-      );
+      await db.insertInto('deliveryAttempts').values(row).execute();
     },
   };
 }

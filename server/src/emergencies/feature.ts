@@ -8,7 +8,8 @@ import type { Engine } from '../engine/engine';
 import type { Feature } from '../engine/feature';
 import { observeRecords } from '../engine/writes/handlers';
 import { emergencyDeadlines } from './advance-emergency';
-import { confirmArrival, createUpdateEmergencyHandler, openEmergency, reportPosition } from './commands';
+import { confirmArrival, createConfirmArrivalsHandler } from './arrivals';
+import { createUpdateEmergencyHandler, openEmergency, reportPosition } from './commands';
 import { createEmergencyComposers } from './compose-messages';
 import { readCover } from './cover';
 import { emergencyDataRules } from './data-rules';
@@ -47,6 +48,7 @@ export function createEmergenciesFeature(engine: Engine): Feature {
       resetPins,
     ],
     endpoints: [
+      createConfirmArrivalsHandler(engine),
       handleEndpoint(ownSafetyEndpoint, ({ viewer }) => readOwnSafetyRecords(engine, viewer)),
       handleEndpoint(emergencyEndpoints.getEmergency, ({ viewer, params }) =>
         readHeldEmergency(engine, viewer, params.id),

@@ -1,9 +1,9 @@
 import type { Cause, EmergencyKind } from '@safety/core/emergencies/causes';
-import type { Emergency } from '@safety/core/emergencies/records';
+import { NO_POSITION, type Emergency } from '@safety/core/emergencies/records';
 import { getCauseProgress } from '@safety/core/emergencies/sources';
 import type { EmergencySourceType } from '@safety/core/emergency-sources';
 import { isServerOnlyChange, type AnyRecord, type RecordOf } from '@safety/core/records';
-import { difference, identity } from 'es-toolkit';
+import { difference, differenceBy, identity, isEqual } from 'es-toolkit';
 import { observeRecords, type Observer } from '../engine/writes/handlers';
 import { saveFrozenCopy } from './coerced-actions';
 
@@ -37,7 +37,11 @@ export function followCauses<Type extends EmergencySourceType>({
   const followEmergencies = observeRecords('emergency', async (tx, changes) => {
     const links = changes.flatMap(({ previous, current }) => {
       if (!current || (previous && isServerOnlyChange('emergency', previous, current))) return [];
-      return listLinks(current).map((link) => ({
+      // The source of a cause that has left the list gives up its position now, since no later purge reaches it.
+      const droppedCauses = differenceBy(previous?.causes ?? [], current.causes, ({ id }) => id);
+      const droppedLinks =
+        droppedCauses.length > 0 ? listLinks({ ...current, ...NO_POSITION, causes: droppedCauses }) : [];
+      return [...droppedLinks, ...listLinks(current)].map((link) => ({
         isNew: !previous?.causes.some(({ id }) => id === link.cause.id),
         ...link,
       }));
@@ -56,16 +60,19 @@ export function followCauses<Type extends EmergencySourceType>({
   // When someone under duress seems to close an emergency, its sources must seem to end too.
   const followFrozenCopies = observeRecords('frozenView', async (tx, changes) => {
     for (const { id: userId, previous, current } of changes) {
-      if (!previous?.frozenAt || !current) continue;
+      if (!current) continue;
       const changedCopies = difference(
         Object.values(current.records),
-        Object.values(previous.records),
+        Object.values(previous?.records ?? {}),
       ) as AnyRecord[];
       for (const { emergency, cause, sourceId } of changedCopies
         .filter((copy) => 'causes' in copy)
         .flatMap(listLinks)) {
         const source = current.records[sourceId] as RecordOf<Type> | undefined;
-        if (source?.progress?.causeId === cause.id)
+        if (
+          source?.progress?.causeId === cause.id &&
+          !isEqual(source.progress, getCauseProgress(emergency, cause))
+        )
           await saveFrozenCopy(tx, userId, type, updateSource(source, cause, emergency, tx.timestamp));
       }
     }

@@ -4,14 +4,14 @@ import { ACKNOWLEDGEMENT_REMINDER_MS } from '@safety/core/emergencies/ladder';
 import { findCurrentRecipient, type Emergency } from '@safety/core/emergencies/records';
 import { addToTimestamp } from '@safety/core/time';
 import { difference, union } from 'es-toolkit';
-import { v5 as createUuidV5 } from 'uuid';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
 import { matchEmergencyAlerts } from './alerts';
+import { MAX_CAUSE_COUNT } from './cause-limit';
 import { applyCoercedAction } from './coerced-actions';
 import { isFrozen } from './duress';
 import { endCauses, markCausesEnded, markClosed, type Ending } from './end-causes';
 import { addRecipients, updateOpenCauses } from './escalation';
-import { addTimelineEntry, createTimelineEntry, insertTimelineEntry } from './timeline';
+import { addTimelineEntry } from './timeline';
 
 export interface Act {
   by: Person;
@@ -22,8 +22,11 @@ export interface Act {
 
 /** An action that was queued offline must not cover a cause that its author never saw. */
 function listSeenCauses({ causes }: Emergency, { at, causeCount }: Act): Cause[] {
+  // A full list keeps its length when a cause is added, so a count then says nothing.
   return causes.filter(({ receivedAt }, index) =>
-    causeCount === undefined ? index === 0 || receivedAt <= at : index < causeCount,
+    causeCount === undefined || causes.length >= MAX_CAUSE_COUNT
+      ? index === 0 || receivedAt <= at
+      : index < causeCount,
   );
 }
 
@@ -39,7 +42,7 @@ function includeRecipient(tx: ReadTransaction, emergency: Emergency, person: Per
 }
 
 /** Under a hidden cause, the subject's own causes show only what the people on their own ladders do. */
-function isShownOnCause(emergency: Emergency, { alertedUserIds }: Cause, userId: string): boolean {
+export function isShownOnCause(emergency: Emergency, { alertedUserIds }: Cause, userId: string): boolean {
   return !isHiddenKind(emergency.kind) || alertedUserIds.includes(userId);
 }
 
@@ -114,24 +117,5 @@ export function closeAsStaff(tx: Transaction, emergency: Emergency, closure: Act
     emergency,
     listSeenCauses(emergency, closure).map(({ id }) => id),
     closure,
-  );
-}
-
-export async function markReached(tx: Transaction, emergency: Emergency, { by, at }: Act): Promise<void> {
-  if (emergency.state === 'closed' || (await isFrozen(tx, by.userId))) return;
-  const entryId = createUuidV5(`reached ${emergency.id} ${by.userId}`, createUuidV5.URL);
-  if (!(await tx.get('timelineEntry', entryId)))
-    insertTimelineEntry(
-      tx,
-      emergency,
-      createTimelineEntry(tx, { event: 'reached', people: [by], at }),
-      entryId,
-    );
-  tx.update(
-    'emergency',
-    updateOpenCauses(
-      emergency,
-      (cause) => isShownOnCause(emergency, cause, by.userId) && { hasReachedDevice: true },
-    ),
   );
 }

@@ -7,6 +7,7 @@ import { enqueueMessages } from '../channels/personal-channel';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
 import { advanceEmergency } from './advance-emergency';
 import { raiseAlarm } from './alerts';
+import { appendCause } from './cause-limit';
 import { describeEmergency } from './describe-emergency';
 import { restartLadders } from './escalation';
 import {
@@ -106,7 +107,7 @@ function addCause(tx: Transaction, routing: Routing, emergency: Emergency, newCa
         acknowledgedBy ? (steps.findLast(({ index }) => index <= stepIndex) ?? steps[0]) : undefined,
       );
   const updated = describeEmergency(
-    { ...reopened, causes: [...reopened.causes, cause] },
+    { ...reopened, causes: appendCause(reopened.causes, cause) },
     routing.getSubject(emergency.subjectId),
   );
 

@@ -34,7 +34,7 @@ export function createTimelineEntry(
 /** Appends a row without changing the emergency, so nothing is synced. */
 export function insertTimelineEntry(
   tx: Transaction,
-  { id: emergencyId, revision }: Emergency,
+  { id: emergencyId, revision }: Pick<Emergency, 'id' | 'revision'>,
   entry: TimelineEntry,
   id: string = randomUUID(),
 ): void {

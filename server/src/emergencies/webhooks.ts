@@ -2,7 +2,7 @@ import type { WebhookEvent } from '@safety/core/channels/records';
 import { formatEmergencyTitle } from '@safety/core/emergencies/alert-kinds';
 import { isSafeOutcome } from '@safety/core/emergencies/causes';
 import { OUTCOME_NAMES } from '@safety/core/emergencies/messages';
-import { NO_POSITION, type Emergency } from '@safety/core/emergencies/records';
+import { isCriticalEmergency, NO_POSITION, type Emergency } from '@safety/core/emergencies/records';
 import { joinParts } from '@safety/core/formatting';
 import { getTranslator } from '@safety/core/i18n';
 import { capitalize, pick } from 'es-toolkit';
@@ -44,31 +44,48 @@ export const announceEmergencies = observeForWebhooks(
   async (tx, { previous, current: emergency }) => {
     if (
       !emergency ||
-      (emergency.state === previous?.state && emergency.causes.length === previous.causes.length)
+      (emergency.state === previous?.state && emergency.causes.at(-1)?.id === previous.causes.at(-1)?.id)
     )
       return;
     const data = pick(
       emergency.state === 'closed' ? { ...emergency, ...NO_POSITION } : emergency,
       EMERGENCY_FIELDS,
     );
-    await enqueueWebhooks(tx, EMERGENCY_EVENTS[emergency.state], 'emergency', {
-      ...data,
-      causes: emergency.causes.map((cause) => pick(cause, CAUSE_FIELDS)),
-    });
+    await enqueueWebhooks(
+      tx,
+      EMERGENCY_EVENTS[emergency.state],
+      'emergency',
+      {
+        ...data,
+        causes: emergency.causes.map((cause) => pick(cause, CAUSE_FIELDS)),
+      },
+      { isCritical: emergency.state === 'open' && isCriticalEmergency(emergency) },
+    );
   },
 );
+
+/** A retry can arrive after later events, and must not reopen what they ended. */
+function isOutdated(event: WebhookEmergency, current: Emergency): boolean {
+  return event.state === 'open' ? current.state === 'closed' : current.state !== event.state;
+}
 
 export function createEmergencyWebhookComposer(engine: Engine): WebhookComposer<WebhookEmergency> {
   const t = getTranslator('en');
   return {
     types: Object.values(EMERGENCY_EVENTS),
     async compose(data, context) {
-      const [duressWarning] = await context.loadRecords('duressWarning', [data.subjectId]);
+      const [[duressWarning], [current]] = await Promise.all([
+        context.loadRecords('duressWarning', [data.subjectId]),
+        context.loadRecords('emergency', [data.id]),
+      ]);
+      if (!current || (context.isRetry && isOutdated(data, current))) return null;
+      const situation =
+        current.state === 'closed' ? data : { ...data, ...pick(current, ['position', 'locality']) };
       const outcome = data.outcome && !isSafeOutcome(data.outcome) && t(OUTCOME_NAMES[data.outcome]);
       return {
-        data: duressWarning ? { ...data, subjectPhone: null } : data,
+        data: duressWarning ? { ...situation, subjectPhone: null } : situation,
         text: joinParts([`${capitalize(data.state)}: ${formatEmergencyTitle(data, t)}`, outcome]),
-        ...(await getAttemptHandling(engine, context, [data], null)),
+        ...(await getAttemptHandling(engine, context, [current], null)),
       };
     },
   };

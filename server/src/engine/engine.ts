@@ -9,6 +9,7 @@ import type { Database } from '../database/database';
 import { readMigrationScripts } from '../database/migrations';
 import { openDatabase } from '../database/open-database';
 import { RecordStore } from '../database/record-store';
+import { VersionedRecordCache } from '../database/versioned-record-cache';
 import type { Settings } from '../settings';
 import { RateLimiter } from './auth/rate-limiter';
 import { createTokenHashMatcher } from './auth/token-hashes';
@@ -22,6 +23,7 @@ import { ChannelWorker } from './deliveries/channel-worker';
 import type { Feature } from './feature';
 import { LiveHub } from './live/live-hub';
 import { Loop, type LoopDefinition } from './loop';
+import { WriteMonitor } from './write-monitor';
 import type { CommittedBatch } from './writes/commit-batch';
 import type { Reactions } from './writes/reactions';
 import { createNotFoundProblem } from './writes/transaction';
@@ -45,11 +47,13 @@ export class Engine {
   readonly hub: LiveHub;
   readonly notifier: Notifier;
   readonly deadlines: DeadlineScheduler;
+  readonly recordCache: VersionedRecordCache;
   readonly features: Feature[] = [];
   readonly #reactions: Reactions = { preloads: [], observers: [], deadlineHandlers: [] };
   readonly #channelWorkers = new Map<string, ChannelWorker>();
   readonly #backgroundLoops: Loop[] = [];
   readonly #liveLoop: Loop;
+  readonly #writeMonitor: WriteMonitor;
   readonly hasChannel = (name: string): boolean => this.#channelWorkers.has(name);
 
   private constructor(
@@ -70,15 +74,19 @@ export class Engine {
     this.reader = new ChangeReader(database, store, clock);
     this.hub = new LiveHub(database, clock, { authenticate: this.authenticate, reader: this.reader, log });
     this.notifier = new Notifier(database.url, log);
-    this.deadlines = new DeadlineScheduler(
-      this.#reactions.deadlineHandlers,
+    this.recordCache = new VersionedRecordCache(store);
+    this.#writeMonitor = new WriteMonitor(database, clock, log);
+    this.#backgroundLoops.push(this.#writeMonitor.loop);
+    this.deadlines = new DeadlineScheduler(this.#reactions.deadlineHandlers, {
       database,
-      this.writer,
+      writer: this.writer,
+      writeMonitor: this.#writeMonitor,
       clock,
       log,
-    );
+    });
 
     this.writer.on('commit', (batch) => this.#dispatchCommit(batch));
+    this.writer.on('failure', (error) => this.#writeMonitor.reportWriteFailure(error));
     this.notifier.on(CHANGES_HINT, (orgId) => void this.hub.refresh(orgId));
     this.#liveLoop = this.#addLoop({
       name: 'live',
@@ -141,18 +149,21 @@ export class Engine {
     return this.#channelWorkers.get(name);
   }
 
-  /** Runs a pass of the deadline and delivery loops, then reports whether they are keeping up. */
+  /** Runs the write probe and a pass of the deadline and delivery loops, then reports whether they are keeping up. */
   async probeAlarmLoops(): Promise<boolean> {
-    await Promise.all([this.deadlines, ...this.#channelWorkers.values()].map(({ loop }) => loop.runNow()));
-    const { deadlines, deliveries } = this.getHealth();
-    return deadlines && deliveries;
+    await Promise.all(
+      [this.#writeMonitor, this.deadlines, ...this.#channelWorkers.values()].map(({ loop }) => loop.runNow()),
+    );
+    const { writes, deadlines, deliveries } = this.getHealth();
+    return writes && deadlines && deliveries;
   }
 
   /** Whether each of the loops that alarms depend on is keeping up. */
-  getHealth(): { deadlines: boolean; deliveries: boolean; live: boolean } {
+  getHealth(): { writes: boolean; deadlines: boolean; deliveries: boolean; live: boolean } {
     return {
+      writes: this.#writeMonitor.isHealthy(),
       deadlines: this.deadlines.isHealthy(),
-      deliveries: [...this.#channelWorkers.values()].every(({ loop }) => !loop.isStalled()),
+      deliveries: [...this.#channelWorkers.values()].every((worker) => worker.isHealthy()),
       live: !this.#liveLoop.isStalled(),
     };
   }
@@ -169,7 +180,7 @@ export class Engine {
   async close(): Promise<void> {
     await Promise.all(this.#listLoops().map((loop) => loop.stop()));
     await this.deadlines.waitForSweeps();
-    await Promise.all([...this.#channelWorkers.values()].map((worker) => worker.waitForAttempts()));
+    await Promise.all([...this.#channelWorkers.values()].map((worker) => worker.close()));
     for (const feature of this.features) await feature.close?.();
     await this.writer.waitUntilIdle();
     await this.notifier.close();

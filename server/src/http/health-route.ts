@@ -15,7 +15,7 @@ export function registerHealthRoute(app: FastifyInstance, engine: Engine): void 
     engine.database.runInSystemScope((connection) => connection.executeScript('SELECT')),
   );
   const schema = describeRoute({
-    summary: 'Answer 200 while the database, deadlines, deliveries and live updates work, and 503 otherwise',
+    summary: 'Answer 200 while reads, writes, deadlines, deliveries and live updates work, and 503 otherwise',
     roles: 'public',
     response: healthSchema,
   });

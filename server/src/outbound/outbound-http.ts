@@ -1,8 +1,10 @@
 import { Problem } from '@safety/core/problem';
+import { SECOND_MS } from '@safety/core/time';
 import { lookup } from 'node:dns';
 import { isIP, type LookupFunction } from 'node:net';
 import querystring from 'node:querystring';
 import { Agent, request, type Dispatcher } from 'undici';
+import { ThrottledDeliveryError } from '../engine/deliveries/channel';
 import { createAddressGuard, type IsAddressAllowed } from './address-guard';
 
 export interface OutboundRequest {
@@ -18,6 +20,26 @@ function createRefusal(): Problem {
     'invalid',
     'This address is on a private network. The operator can allow it with ALLOWED_PRIVATE_RANGES.',
   );
+}
+
+type ResponseHead = Pick<Dispatcher.ResponseData, 'statusCode' | 'headers'>;
+
+/** Retry-After is a number of seconds, or a date on the clock of the response's Date header. Zero if unreadable. */
+function getRetryAfterMs({ headers }: ResponseHead): number {
+  const retryAfter = String(headers['retry-after']);
+  if (/^\d+$/.test(retryAfter)) return Number(retryAfter) * SECOND_MS;
+  return Date.parse(retryAfter) - Date.parse(String(headers.date)) || 0;
+}
+
+/** Throws unless the status is 2xx. */
+export function assertAccepted(response: ResponseHead): void {
+  const { statusCode, headers } = response;
+  const message = `The answer was HTTP ${statusCode}`;
+  if (statusCode === 429 || (statusCode === 503 && headers['retry-after']))
+    throw new ThrottledDeliveryError(message, getRetryAfterMs(response));
+  if (statusCode >= 400) throw new Error(message);
+  if (statusCode >= 300)
+    throw new Error(`The answer was a redirect (HTTP ${statusCode}). Enter the final address`);
 }
 
 /** HTTP to addresses that an admin typed. It reaches no private network and follows no redirect by itself. */
@@ -59,11 +81,9 @@ export class OutboundHttp {
 
   /** Rejects unless the answer is 2xx. */
   async deliver(outboundRequest: OutboundRequest): Promise<void> {
-    const { statusCode, body } = await this.sendRequest(outboundRequest);
-    await body.dump();
-    if (statusCode >= 400) throw new Error(`The answer was HTTP ${statusCode}`);
-    if (statusCode >= 300)
-      throw new Error(`The answer was a redirect (HTTP ${statusCode}). Enter the final address`);
+    const response = await this.sendRequest(outboundRequest);
+    await response.body.dump();
+    assertAccepted(response);
   }
 
   close(): Promise<void> {

@@ -8,12 +8,13 @@ import {
   type RecordType,
 } from '@safety/core/records';
 import { toTimestamp, type Clock } from '@safety/core/time';
-import { getSyncStage, getViewerTopics, type Topic } from '@safety/core/topics';
+import { getSyncStage, getViewerTopics, VERIFIED_INCIDENTS_TOPIC, type Topic } from '@safety/core/topics';
 import type { Viewer } from '@safety/core/viewer';
-import { groupBy, uniq, uniqBy } from 'es-toolkit';
+import { groupBy, uniq, uniqBy, without } from 'es-toolkit';
 import { prepareStatement, type Connection } from '../../database/connection';
 import type { Database } from '../../database/database';
 import type { RecordStore } from '../../database/record-store';
+import { findAddedTopicIndexes } from './added-topics';
 import { readHead, type Head, type LogEntry } from './change-log';
 import { decodeCursor, encodeCursor, hashTopics, type BackfillPosition, type Cursor } from './cursor';
 
@@ -29,14 +30,25 @@ const CHECK_POSITION = prepareStatement<object>(`
   WHERE org_id = $1 AND seq = $2 AND mark = $3
     AND $4 >= (SELECT seq FROM batches WHERE org_id = $1 ORDER BY seq LIMIT 1)`);
 
+// A topic in $5 is followed only from $6, so that its new holder learns of no earlier removal.
 const READ_FORWARD = prepareStatement<ChangeRow>(`
   SELECT DISTINCT change.* FROM unnest($2::text[]) AS held(topic),
     LATERAL (
       SELECT seq, record_type AS type, record_id AS id FROM changes
-      WHERE org_id = $1 AND topic = held.topic AND seq > $3
+      WHERE org_id = $1 AND topic = held.topic
+        AND seq > greatest($3::bigint, CASE WHEN held.topic = ANY ($5::text[]) THEN $6::bigint END)
       ORDER BY seq LIMIT $4
     ) AS change
   ORDER BY seq LIMIT $4`);
+
+const READ_LATEST_CRITICAL = prepareStatement<ChangeRow>(`
+  SELECT change.* FROM unnest($2::text[]) AS held(topic),
+    LATERAL (
+      SELECT seq, record_type AS type, record_id AS id FROM changes
+      WHERE org_id = $1 AND topic = held.topic AND seq > $3 AND is_critical
+      ORDER BY seq DESC LIMIT $4
+    ) AS change
+  ORDER BY seq DESC LIMIT $4`);
 
 const READ_BACKFILL = prepareStatement<ChangeRow & { topicIndex: number }>(`
   SELECT change.*, held.number - 1 AS "topicIndex" FROM unnest($2::text[]) WITH ORDINALITY AS held(topic, number),
@@ -61,6 +73,9 @@ const READ_ACCESS_CHANGES = prepareStatement<{ userId: string }>(
   'SELECT DISTINCT unnest(access_user_ids) AS "userId" FROM batches WHERE org_id = $1 AND seq > $2',
 );
 
+/** How much of a page may be taken by critical changes that are sent ahead of their turn. */
+const CRITICAL_PAGE_SHARE = 1 / 4;
+
 /** A process further behind than this sends its sockets back to their own cursors instead. */
 const MAX_CATCH_UP_CHANGES = 20_000;
 
@@ -81,39 +96,47 @@ export class ChangeReader {
     const now = this.clock.getTime();
 
     return this.database.runInSnapshot(orgId, async (connection) => {
-      const [{ head }, isValid] = await Promise.all([
+      const [{ head }, resumed] = await Promise.all([
         readHead(connection, orgId),
-        given?.topicsHash === topicsHash && isKnownPosition(connection, orgId, given.head, given.seq),
+        given && resumeCursor(connection, viewer, given, topicsHash),
       ]);
-      const cursor = given && isValid ? given : createInitialCursor(head, topicsHash);
+      const cursor = resumed ?? { seq: head.seq, head, topicsHash, backfill: startBackfill(head) };
+      const backfillTopics = topics.filter(
+        (_topic, index) => cursor.backfill && (cursor.backfill.addedTopicIndexes?.includes(index) ?? true),
+      );
 
-      const forwardRows =
-        cursor.seq < head.seq
-          ? await connection.execute(READ_FORWARD, [orgId, topics, cursor.seq, limit])
-          : [];
-      const seq = forwardRows[limit - 1]?.seq ?? head.seq;
+      const { rows: forwardRows, seq } = await readForward(connection, {
+        orgId,
+        topics,
+        backfillTopics,
+        cursor,
+        head,
+        limit,
+      });
       const backfill = await readBackfill(
         connection,
         orgId,
-        topics,
+        backfillTopics,
         cursor.backfill,
         limit - forwardRows.length,
         now,
       );
       const records = await this.#loadRecords(connection, orgId, [...forwardRows, ...backfill.rows]);
 
-      const findFirstTopicIndex = ({ type, id }: ChangeRow): number => {
+      const findFirstTopicIndex = ({ type, id }: ChangeRow, candidates: Topic[]): number => {
         const record = records.get(type + id);
         if (!record || getCacheExpiryTime(type, record) <= now) return -1;
         const recordTopics = getRecordTopics(type, record);
-        return topics.findIndex((topic) => recordTopics.includes(topic));
+        return candidates.findIndex((topic) => recordTopics.includes(topic));
       };
       // A record under several of the viewer's topics is backfilled under the first only.
-      const backfillRows = backfill.rows.filter((row) => findFirstTopicIndex(row) === row.topicIndex);
+      const backfillRows = backfill.rows.filter(
+        (row) => findFirstTopicIndex(row, backfillTopics) === row.topicIndex,
+      );
       const changes = uniqBy([...forwardRows, ...backfillRows], ({ type, id }) => type + id).flatMap(
         (row): Change[] => {
           const { type, id } = row;
-          const record = findFirstTopicIndex(row) >= 0 && records.get(type + id);
+          const record = findFirstTopicIndex(row, topics) >= 0 && records.get(type + id);
           if (!record) return [{ type, id, record: null }];
           // A withheld record is not removed either: the client keeps what it had.
           const shown = applyFrozenView(viewer, type, record);
@@ -121,12 +144,12 @@ export class ChangeReader {
         },
       );
 
-      const nextTopic = backfill.nextPosition && topics[backfill.nextPosition.topicIndex];
+      const nextTopic = backfill.nextPosition && backfillTopics[backfill.nextPosition.topicIndex];
       return {
         changes,
         cursor: encodeCursor({ seq, head, topicsHash, backfill: backfill.nextPosition }),
         more: seq < head.seq || backfill.nextPosition !== null,
-        reset: Boolean(cursorText) && !isValid,
+        reset: Boolean(cursorText) && !resumed,
         seq,
         stage: nextTopic ? getSyncStage(viewer, nextTopic) : undefined,
       };
@@ -181,13 +204,55 @@ export class ChangeReader {
   }
 }
 
-function createInitialCursor(head: Head, topicsHash: string): Cursor {
-  return {
-    seq: head.seq,
-    head,
-    topicsHash,
-    backfill: { startSeq: head.seq, topicIndex: 0, beforeSeq: head.seq + 1 },
-  };
+function startBackfill(head: Head, addedTopicIndexes?: number[]): BackfillPosition {
+  return { startSeq: head.seq, topicIndex: 0, beforeSeq: head.seq + 1, addedTopicIndexes };
+}
+
+/** The cursor to continue from, which backfills any teams that the viewer has gained. Null calls for a reset. */
+async function resumeCursor(
+  connection: Connection,
+  viewer: Viewer,
+  cursor: Cursor,
+  topicsHash: string,
+): Promise<Cursor | null> {
+  const { orgId } = viewer;
+  if (!(await isKnownPosition(connection, orgId, cursor.head, cursor.seq))) return null;
+  if (cursor.topicsHash === topicsHash) return cursor;
+  const addedTopicIndexes = cursor.backfill ? null : await findAddedTopicIndexes(connection, viewer, cursor);
+  if (!addedTopicIndexes) return null;
+  const { head } = await readHead(connection, orgId);
+  return { ...cursor, topicsHash, backfill: startBackfill(head, addedTopicIndexes) };
+}
+
+interface ForwardQuery {
+  orgId: string;
+  topics: Topic[];
+  backfillTopics: Topic[];
+  cursor: Cursor;
+  head: Head;
+  limit: number;
+}
+
+/**
+ * The changes after the cursor, and the sequence number that they reach. If they do not fit in one page,
+ * it starts with the latest critical ones, which are sent once more when their turn comes.
+ */
+async function readForward(
+  connection: Connection,
+  { orgId, topics, backfillTopics, cursor, head, limit }: ForwardQuery,
+): Promise<{ rows: ChangeRow[]; seq: number }> {
+  const values = [orgId, topics, cursor.seq, limit, backfillTopics, cursor.backfill?.startSeq];
+  const rows = cursor.seq < head.seq ? await connection.execute(READ_FORWARD, values) : [];
+  if (rows.length < limit) return { rows, seq: head.seq };
+
+  const criticalRows = await connection.execute(READ_LATEST_CRITICAL, [
+    orgId,
+    without(topics, VERIFIED_INCIDENTS_TOPIC),
+    rows.at(-1)?.seq,
+    Math.floor(limit * CRITICAL_PAGE_SHARE),
+  ]);
+  const orderedRows = rows.slice(0, limit - criticalRows.length);
+  return { rows: [...criticalRows, ...orderedRows], seq: orderedRows.at(-1)?.seq ?? cursor.seq };
 }
 
 /** False if the position has been purged from the log, or belongs to history lost in a restore. */

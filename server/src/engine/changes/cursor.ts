@@ -10,6 +10,8 @@ export interface BackfillPosition {
   startSeq: number;
   topicIndex: number;
   beforeSeq: number;
+  /** If set, the client holds all but these of the viewer's topics, and `topicIndex` counts within them. */
+  addedTopicIndexes?: number[];
 }
 
 export interface Cursor {
@@ -20,9 +22,13 @@ export interface Cursor {
   backfill: BackfillPosition | null;
 }
 
-const CURSOR_PATTERN = /^(\d{1,15})\.(\d{1,15})\.(\w+)\.(\w+)(?:\.(\d{1,15})\.(\d{1,6})\.(\d{1,15}))?$/;
+/** More would not fit in a cursor. */
+export const MAX_ADDED_TOPICS = 16;
 
-/** A cursor is valid only while this stays the same. */
+const CURSOR_PATTERN =
+  /^(\d{1,15})\.(\d{1,15})\.(\w+)\.(\w+)(?:\.(\d{1,15})\.(\d{1,6})\.(\d{1,15})(?:\.([\d_]+))?)?$/;
+
+/** A cursor stays valid only while this is the same, or differs only by added teams. */
 export function hashTopics(viewer: Viewer): string {
   return createHash('sha256')
     .update(compact([...getViewerTopics(viewer), viewer.syncGeneration]).join())
@@ -32,21 +38,29 @@ export function hashTopics(viewer: Viewer): string {
 
 export function encodeCursor({ seq, head, topicsHash, backfill }: Cursor): string {
   const position = `${seq}.${head.seq}.${head.mark}.${topicsHash}`;
-  return backfill
-    ? `${position}.${backfill.startSeq}.${backfill.topicIndex}.${backfill.beforeSeq}`
-    : position;
+  if (!backfill) return position;
+  const { startSeq, topicIndex, beforeSeq, addedTopicIndexes } = backfill;
+  return compact([`${position}.${startSeq}.${topicIndex}.${beforeSeq}`, addedTopicIndexes?.join('_')]).join(
+    '.',
+  );
 }
 
 /** Returns null for text that this server did not produce. */
 export function decodeCursor(text: string): Cursor | null {
-  const [, seq, headSeq, mark, topicsHash, startSeq, topicIndex, beforeSeq] = CURSOR_PATTERN.exec(text) ?? [];
+  const [, seq, headSeq, mark, topicsHash, startSeq, topicIndex, beforeSeq, addedIndexes] =
+    CURSOR_PATTERN.exec(text) ?? [];
   if (!mark || !topicsHash) return null;
   return {
     seq: Number(seq),
     head: { seq: Number(headSeq), mark },
     topicsHash,
     backfill: startSeq
-      ? { startSeq: Number(startSeq), topicIndex: Number(topicIndex), beforeSeq: Number(beforeSeq) }
+      ? {
+          startSeq: Number(startSeq),
+          topicIndex: Number(topicIndex),
+          beforeSeq: Number(beforeSeq),
+          addedTopicIndexes: addedIndexes?.split('_').map(Number),
+        }
       : null,
   };
 }

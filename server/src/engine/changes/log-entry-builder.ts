@@ -18,6 +18,7 @@ import {
 } from '../../database/connection';
 import type { RecordChange } from '../identity-map';
 import type { Head, LogEntry, SequencedChange } from './change-log';
+import { isRecordCritical } from './critical-records';
 
 /** Random padding hides how many records a batch wrote, which would reveal a duress PIN to the phone. */
 const MAX_SEQ_PADDING = 10_000;
@@ -26,24 +27,34 @@ const INSERT_BATCH = prepareStatement(
   'INSERT INTO batches (org_id, seq, mark, access_user_ids, committed_at) VALUES ($1, $2, $3, $4, $5)',
 );
 
-type ChangeKey = [type: RecordType, id: string, topic: Topic];
-type ChangeRow = [...ChangeKey, seq: number, removed: boolean, expirySeconds: number];
+/** `topics` is joined by spaces, because an array parameter cannot hold arrays of different lengths. */
+type SupersededRecord = [type: RecordType, id: string, topics: string];
+type ChangeRow = [
+  type: RecordType,
+  id: string,
+  topic: Topic,
+  seq: number,
+  removed: boolean,
+  isCritical: boolean,
+  expirySeconds: number,
+];
 
 const INSERT_CHANGES = prepareStatement(`
-  INSERT INTO changes (org_id, record_type, record_id, topic, seq, removed, expires_at)
+  INSERT INTO changes (org_id, record_type, record_id, topic, seq, removed, is_critical, expires_at)
   SELECT $1, unnest($2::text[]), unnest($3::uuid[]), unnest($4::text[]), unnest($5::bigint[]),
-    unnest($6::boolean[]), to_timestamp(unnest($7::float8[]))`);
+    unnest($6::boolean[]), unnest($7::boolean[]), to_timestamp(unnest($8::float8[]))`);
 
-// OFFSET 0 and IS NOT DISTINCT FROM leave the planner only one choice: a look-up in changes_by_record.
+// OFFSET 0, IS NOT DISTINCT FROM and IS TRUE leave the planner only one choice: a look-up in changes_by_record.
 const DELETE_SUPERSEDED = prepareStatement(`
   DELETE FROM changes WHERE ctid = ANY (ARRAY(
     SELECT superseded.ctid
     FROM unnest(${formatOpaqueArray('$2', 'text')}, ${formatOpaqueArray('$3')}, ${formatOpaqueArray('$4', 'text')})
-        AS input(type, id, topic),
+        AS input(type, id, joined_topics),
+      string_to_array(joined_topics, ' ') AS topics,
       LATERAL (
         SELECT ctid FROM changes
         WHERE record_id = input.id AND record_type = input.type
-          AND (org_id, topic) IS NOT DISTINCT FROM ($1::uuid, input.topic)
+          AND org_id IS NOT DISTINCT FROM $1::uuid AND (topic = ANY (topics)) IS TRUE
         OFFSET 0
       ) AS superseded
   ))`);
@@ -51,7 +62,7 @@ const DELETE_SUPERSEDED = prepareStatement(`
 function bindColumns(
   statement: PreparedStatement<never>,
   orgId: string,
-  rows: (ChangeKey | ChangeRow)[],
+  rows: (SupersededRecord | ChangeRow)[],
 ): BoundStatement[] {
   const columns = rows[0]?.map((_value, index) => formatUnquotedArray(rows.map((row) => row[index])));
   return columns ? [{ statement, values: [orgId, ...columns] }] : [];
@@ -77,7 +88,7 @@ export class LogEntryBuilder {
   }
 
   addChanges(recordChanges: RecordChange[]): BoundStatement[] {
-    const supersededKeys: ChangeKey[] = [];
+    const supersededRecords: SupersededRecord[] = [];
     const rows: ChangeRow[] = [];
     for (const { type, id, previous, current: record } of recordChanges) {
       if (previous && record && isServerOnlyChange(type, previous, record)) continue;
@@ -88,13 +99,14 @@ export class LogEntryBuilder {
       this.#changes.push({ seq, type, id, record, topics, lostTopics });
 
       const expirySeconds = record ? Math.ceil(getCacheExpiryTime(type, record) / SECOND_MS) : Infinity;
-      for (const topic of topics) rows.push([type, id, topic, seq, false, expirySeconds]);
-      for (const topic of lostTopics) rows.push([type, id, topic, seq, true, Infinity]);
+      const isCritical = isRecordCritical(type, record);
+      for (const topic of topics) rows.push([type, id, topic, seq, false, isCritical, expirySeconds]);
+      for (const topic of lostTopics) rows.push([type, id, topic, seq, true, false, Infinity]);
       // A new record has no earlier rows to delete, which keeps floods of inserts cheap.
-      for (const topic of previous ? [...topics, ...lostTopics] : []) supersededKeys.push([type, id, topic]);
+      if (previous) supersededRecords.push([type, id, [...topics, ...lostTopics].join(' ')]);
     }
     return [
-      ...bindColumns(DELETE_SUPERSEDED, this.orgId, supersededKeys),
+      ...bindColumns(DELETE_SUPERSEDED, this.orgId, supersededRecords),
       ...bindColumns(INSERT_CHANGES, this.orgId, rows),
     ];
   }

@@ -1,40 +1,49 @@
 import { SECOND_MS, toTimestamp } from '@safety/core/time';
-import { chunk, memoize } from 'es-toolkit';
+import { chunk, clamp, memoize } from 'es-toolkit';
 import { EventEmitter } from 'node:events';
 import type { Logger } from 'pino';
 import type { ServerClock } from '../../clock';
-import { prepareStatement } from '../../database/connection';
+import { prepareStatement, type Connection } from '../../database/connection';
 import type { Database } from '../../database/database';
+import { readDatabaseTime } from '../../database/database-time';
 import { getTableName } from '../../database/record-store';
 import { Loop, STALL_THRESHOLD_MS } from '../loop';
+import type { WriteMonitor } from '../write-monitor';
 import type { DeadlineHandler } from '../writes/handlers';
 import { getDeadlineTime, runDeadlineHandler } from '../writes/reactions';
 import type { Writer } from '../writes/writer';
 
-/** Bounds the lateness of a deadline that another process set and did not live to handle. */
+/** Bounds the lateness of any deadline, also of one that another process set and did not live to handle. */
 const SCAN_INTERVAL_MS = SECOND_MS / 2;
-/** Bounds how long an SOS can wait behind one batch of deadlines. */
-export const RECORDS_PER_JOB = 1000;
-
-const READ_DATABASE_TIME = prepareStatement<{ time: number }>(
-  'SELECT floor(extract(epoch FROM clock_timestamp()) * 1000)::bigint AS time',
-);
+/** An SOS waits for the running job. A record's cost depends on how many people it alerts, so jobs are sized by time. */
+const TARGET_JOB_DURATION_MS = 150;
+export const RECORDS_PER_JOB = { min: 10, initial: 30, max: 400 };
 
 interface DeadlineRow {
   orgId: string;
-  earliestAt: string;
-  /** Oldest first. Null in the row of the next deadline that is not yet due. */
+  deadlineAt: string;
+  /** Oldest first, with the oldest one's `deadlineAt`. Null in the row that says when to wake. */
   dueIds: string[] | null;
 }
 
+// Waking at the last deadline before the next scan is exact for a lone one, and batches those of a flood.
 const getDeadlinesStatement = memoize((type: DeadlineHandler['type']) =>
   prepareStatement<DeadlineRow>(`
-    SELECT org_id AS "orgId", min(deadline_at) AS "earliestAt", json_agg(id ORDER BY deadline_at) AS "dueIds"
+    SELECT org_id AS "orgId", min(deadline_at) AS "deadlineAt", json_agg(id ORDER BY deadline_at) AS "dueIds"
     FROM ${getTableName(type)} WHERE deadline_at <= $1 GROUP BY org_id
     UNION ALL (
-      SELECT org_id, deadline_at, NULL FROM ${getTableName(type)} WHERE deadline_at > $1 ORDER BY deadline_at LIMIT 1
+      SELECT org_id, deadline_at, NULL FROM ${getTableName(type)} WHERE deadline_at > $1 AND deadline_at <= $2
+      ORDER BY deadline_at DESC LIMIT 1
     )`),
 );
+
+interface SchedulerDependencies {
+  database: Database;
+  writer: Writer;
+  writeMonitor: WriteMonitor;
+  clock: ServerClock;
+  log: Logger;
+}
 
 /** Sleeps until the next deadline, then handles all that are due through the writer. Any process may. */
 export class DeadlineScheduler extends EventEmitter<{ handled: [latenessMs: number] }> {
@@ -45,17 +54,16 @@ export class DeadlineScheduler extends EventEmitter<{ handled: [latenessMs: numb
 
   constructor(
     private readonly handlers: DeadlineHandler[],
-    private readonly database: Database,
-    private readonly writer: Writer,
-    private readonly clock: ServerClock,
-    private readonly log: Logger,
+    private readonly dependencies: SchedulerDependencies,
   ) {
     super();
-    this.loop = new Loop(
-      { name: 'deadlines', intervalMs: SCAN_INTERVAL_MS, runPass: () => this.#scan() },
-      clock,
-      log,
-    );
+    const { clock, log, writeMonitor } = dependencies;
+    const runPass = (): Promise<void> =>
+      this.#scan().catch((error: unknown) => {
+        writeMonitor.reportUnreachable();
+        throw error;
+      });
+    this.loop = new Loop({ name: 'deadlines', intervalMs: SCAN_INTERVAL_MS, runPass }, clock, log);
   }
 
   isHealthy(): boolean {
@@ -75,20 +83,29 @@ export class DeadlineScheduler extends EventEmitter<{ handled: [latenessMs: numb
   }
 
   async #scan(): Promise<void> {
-    await this.database.runInSystemScope(async (connection) => {
-      const [databaseTime] = await connection.execute(READ_DATABASE_TIME);
-      const now = databaseTime ? this.clock.synchronize(databaseTime.time) : this.clock.getTime();
-      let oldestOverdueMs = 0;
-      for (const handler of this.handlers) {
-        const rows = await connection.execute(getDeadlinesStatement(handler.type), [toTimestamp(now)]);
-        for (const { orgId, earliestAt, dueIds } of rows) {
-          if (dueIds) this.#startSweep(handler, orgId, dueIds);
-          else this.loop.wakeAt(Date.parse(earliestAt));
-          oldestOverdueMs = Math.max(oldestOverdueMs, now - Date.parse(earliestAt));
-        }
+    const { database, clock, writeMonitor } = this.dependencies;
+    // The database answers before the grace is read, so the first scan after an outage cannot miss it.
+    clock.synchronize(await database.runInSystemScope(readDatabaseTime, 'alarms'));
+    const isInGrace = (await writeMonitor.readGraceEndTime()) > clock.getTime();
+    const handlers = this.handlers.filter(({ waitsAfterOutage }) => !(isInGrace && waitsAfterOutage));
+    await database.runInSystemScope((connection) => this.#startDueSweeps(connection, handlers), 'alarms');
+  }
+
+  async #startDueSweeps(connection: Connection, handlers: DeadlineHandler[]): Promise<void> {
+    const now = this.dependencies.clock.getTime();
+    const times = [now, now + SCAN_INTERVAL_MS].map(toTimestamp);
+    let oldestOverdueMs = 0;
+    for (const handler of handlers) {
+      for (const { orgId, deadlineAt, dueIds } of await connection.execute(
+        getDeadlinesStatement(handler.type),
+        times,
+      )) {
+        if (dueIds) this.#startSweep(handler, orgId, dueIds);
+        else this.loop.wakeAt(Date.parse(deadlineAt));
+        oldestOverdueMs = Math.max(oldestOverdueMs, now - Date.parse(deadlineAt));
       }
-      this.#oldestOverdueMs = oldestOverdueMs;
-    }, 'alarms');
+    }
+    this.#oldestOverdueMs = oldestOverdueMs;
   }
 
   #startSweep(handler: DeadlineHandler, orgId: string, ids: string[]): void {
@@ -101,30 +118,30 @@ export class DeadlineScheduler extends EventEmitter<{ handled: [latenessMs: numb
   }
 
   async #sweep(handler: DeadlineHandler, orgId: string, dueIds: string[]): Promise<void> {
-    const log = this.log.child({ orgId, type: handler.type });
-    await runInChunks(dueIds, RECORDS_PER_JOB, log, async (ids) => {
-      const handled = await this.writer.runTask(orgId, 'deadline', {
+    const { clock } = this.dependencies;
+    const remainingIds = [...dueIds];
+    let recordCount = RECORDS_PER_JOB.initial;
+    while (remainingIds.length > 0) {
+      const startTime = clock.getMonotonicTime();
+      await this.#runJob(handler, orgId, remainingIds.splice(0, recordCount));
+      const growthFactor = clamp(TARGET_JOB_DURATION_MS / (clock.getMonotonicTime() - startTime), 0.25, 2);
+      recordCount = clamp(Math.round(recordCount * growthFactor), RECORDS_PER_JOB.min, RECORDS_PER_JOB.max);
+    }
+  }
+
+  /** Bisects a job that fails, so that one failing record cannot hold back the others. The next scan retries it. */
+  async #runJob(handler: DeadlineHandler, orgId: string, ids: string[]): Promise<void> {
+    const { writer, clock, log } = this.dependencies;
+    try {
+      const handled = await writer.runTask(orgId, 'deadline', {
         run: (tx) => runDeadlineHandler(tx, handler, ids),
       });
-      const now = this.clock.getTime();
+      const now = clock.getTime();
       for (const record of handled) this.emit('handled', now - getDeadlineTime(record));
-    });
-  }
-}
-
-/** Bisects a chunk that fails, so that one failing record cannot hold back the others. The next scan retries it. */
-async function runInChunks(
-  ids: string[],
-  chunkSize: number,
-  log: Logger,
-  runChunk: (ids: string[]) => Promise<void>,
-): Promise<void> {
-  for (const chunkIds of chunk(ids, chunkSize)) {
-    try {
-      await runChunk(chunkIds);
     } catch (err) {
-      if (chunkIds.length > 1) await runInChunks(chunkIds, Math.ceil(chunkIds.length / 2), log, runChunk);
-      else log.error({ err, id: chunkIds[0] }, 'Deadline handler failed');
+      if (ids.length === 1)
+        log.error({ err, orgId, type: handler.type, id: ids[0] }, 'Deadline handler failed');
+      else for (const half of chunk(ids, Math.ceil(ids.length / 2))) await this.#runJob(handler, orgId, half);
     }
   }
 }

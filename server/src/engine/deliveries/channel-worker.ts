@@ -1,30 +1,33 @@
-import { URGENCIES, type Urgency } from '@safety/core/alert-definition';
 import type { AttemptResult } from '@safety/core/channels/endpoints';
-import { replaceUnstorableCharacters } from '@safety/core/fields';
-import { addToTimestamp, SECOND_MS, toTimestamp, type Clock } from '@safety/core/time';
+import { SECOND_MS, toTimestamp, type Clock } from '@safety/core/time';
 import type { Logger } from 'pino';
 import type { Connection } from '../../database/connection';
 import type { Database } from '../../database/database';
-import { Loop } from '../loop';
-import { runWithTimeout } from '../run-with-timeout';
-import { PermanentDeliveryError, type Channel, type PreparedDelivery } from './channel';
-import { finishAttempt, leaseDeliveries, saveAttemptResult, type Delivery } from './queue';
+import { Loop, STALL_THRESHOLD_MS } from '../loop';
+import type { Channel } from './channel';
+import { DeliverySender } from './delivery-sender';
+import {
+  EMERGENCY_PRIORITY,
+  leaseDeliveries,
+  listDueQueues,
+  type Delivery,
+  type DeliveryQueue,
+} from './queue';
+import { SendSlots } from './send-slots';
 
-export const RETRY_DELAYS_MS = [2 * SECOND_MS, 10 * SECOND_MS, 30 * SECOND_MS];
 export const SEND_TIMEOUT_MS = 15 * SECOND_MS;
 export const LEASE_MS = SEND_TIMEOUT_MS + 5 * SECOND_MS;
-/** Each urgency has its own slots, so an emergency never waits behind a muster's messages. */
+/** For each organization and endpoint, so an emergency waits neither behind a muster nor behind another organization. */
 export const SEND_SLOTS_PER_URGENCY = 32;
-const MAX_ERROR_LENGTH = 300;
 
 /** Sends one channel's deliveries, at least once each, outside any transaction. */
 export class ChannelWorker {
   readonly loop: Loop;
-  readonly #attempts: Record<Urgency, Set<Promise<unknown>>> = {
-    emergency: new Set(),
-    high: new Set(),
-    normal: new Set(),
-  };
+  readonly #sender: DeliverySender;
+  readonly #slots: SendSlots;
+  readonly #attempts = new Set<Promise<unknown>>();
+  #startCount = 0;
+  #urgentLatenessMs = 0;
 
   constructor(
     private readonly channel: Channel,
@@ -32,6 +35,8 @@ export class ChannelWorker {
     private readonly clock: Clock,
     private readonly log: Logger,
   ) {
+    this.#sender = new DeliverySender(channel, SEND_TIMEOUT_MS, database, clock, log);
+    this.#slots = new SendSlots(SEND_SLOTS_PER_URGENCY, channel.maxConcurrency);
     this.loop = new Loop(
       { name: `${channel.name} deliveries`, intervalMs: SECOND_MS, runPass: () => this.#startDueAttempts() },
       clock,
@@ -39,106 +44,93 @@ export class ChannelWorker {
     );
   }
 
-  /** Resolves once nothing is due or in flight. */
+  /** False while the messages of emergencies are not being attempted in time. */
+  isHealthy(): boolean {
+    return !this.loop.isStalled() && this.#urgentLatenessMs <= STALL_THRESHOLD_MS;
+  }
+
+  /** Resolves once nothing is in flight, and nothing more may start at the clock's current time. */
   async settle(): Promise<void> {
-    do {
+    for (let startCount; startCount !== this.#startCount;) {
+      startCount = this.#startCount;
       await this.waitForAttempts();
       await this.loop.runNow();
-    } while (URGENCIES.some((urgency) => this.#attempts[urgency].size > 0));
+    }
   }
 
   async waitForAttempts(): Promise<void> {
-    await Promise.all(URGENCIES.flatMap((urgency) => [...this.#attempts[urgency]]));
+    await Promise.all(this.#attempts);
   }
 
-  /**
-   * Makes one attempt and stores its result; null if the channel had nothing to send.
-   * A delivery that is not in the queue is not retried.
-   */
-  async attempt(delivery: Delivery): Promise<AttemptResult | null> {
-    const prepared = await this.#prepare(delivery);
-    if (!prepared) {
-      await this.#runSql((connection) => finishAttempt(connection, delivery, null));
-      return null;
-    }
+  /** Stop the loop first. */
+  async close(): Promise<void> {
+    await this.waitForAttempts();
+    await this.channel.close?.();
+  }
 
-    const failure = await runWithTimeout(this.clock, SEND_TIMEOUT_MS, prepared.send).then(
-      () => null,
-      (error: unknown) => (error instanceof Error ? error : new Error(String(error))),
-    );
-    const error = failure && replaceUnstorableCharacters(failure.message.slice(0, MAX_ERROR_LENGTH));
-    const result = { at: toTimestamp(this.clock.getTime()), error };
-    const isRetryable = failure !== null && !(failure instanceof PermanentDeliveryError);
-    const retryDelayMs = isRetryable ? RETRY_DELAYS_MS[delivery.attemptCount - 1] : undefined;
-    const retryAt = retryDelayMs === undefined ? null : addToTimestamp(result.at, retryDelayMs);
-    // The error's text is not logged: a sender's message may quote a token or an address.
-    if (failure)
-      this.log.warn(
-        { channel: delivery.channel, ids: delivery.ids, attempt: delivery.attemptCount },
-        'Delivery attempt failed',
+  /** Makes the only attempt at a message that is not in the queue. Null if the channel had nothing to send. */
+  attempt(delivery: Delivery): Promise<AttemptResult | null> {
+    return this.#sender.send(delivery);
+  }
+
+  #startDueAttempts(): Promise<void> {
+    return this.database.runInSystemScope(async (connection) => {
+      const listQueues = (): Promise<DeliveryQueue[]> =>
+        listDueQueues(connection, this.channel.name, this.clock.getTime());
+      const previousStartCount = this.#startCount;
+      this.#slots.removeIdleEndpoints(this.clock.getTime());
+      const queues = await listQueues();
+      for (const queue of this.#slots.sortQueues(queues)) await this.#fillSlots(connection, queue);
+
+      const waitingQueues = this.#startCount === previousStartCount ? queues : await listQueues();
+      const now = this.clock.getTime();
+      this.#urgentLatenessMs = Math.max(
+        0,
+        ...waitingQueues.map((queue) => this.#getUrgentLatenessMs(queue, now)),
       );
-    const failureOutcome = retryAt ? 'retrying' : 'failed';
-    try {
-      await prepared.recordAttempt?.({
-        channel: delivery.channel,
-        attemptNumber: delivery.attemptCount,
-        result: failure ? failureOutcome : 'sent',
-      });
-    } finally {
-      await this.#runSql((connection) =>
-        Promise.all([
-          finishAttempt(connection, delivery, retryAt),
-          prepared.isDiscreet ? Promise.resolve() : saveAttemptResult(connection, delivery, result),
-        ]),
-      );
-    }
-    return result;
+      for (const queue of waitingQueues) {
+        const { nextStartTime } = this.#slots.getEndpoint(queue).pacer;
+        if (nextStartTime > now) this.loop.wakeAt(nextStartTime);
+      }
+    }, 'alarms');
   }
 
-  /** A fault in wording is logged, and then counts as a failed attempt. */
-  #prepare(delivery: Delivery): Promise<PreparedDelivery | null> {
-    return this.channel.prepare(delivery).catch((err: unknown) => {
-      this.log.error(
-        { err, channel: delivery.channel, kind: delivery.kind },
-        'Delivery could not be prepared',
-      );
-      return { send: () => Promise.reject(new Error('The server could not word this message')) };
-    });
-  }
-
-  async #startDueAttempts(): Promise<void> {
-    await this.#runSql((connection) =>
-      Promise.all(URGENCIES.map((urgency) => this.#fillSlots(connection, urgency))),
-    );
-  }
-
-  async #fillSlots(connection: Connection, urgency: Urgency): Promise<void> {
-    const attempts = this.#attempts[urgency];
-    const limit = SEND_SLOTS_PER_URGENCY - attempts.size;
-    if (limit === 0) return;
+  async #fillSlots(connection: Connection, queue: DeliveryQueue): Promise<void> {
     const now = this.clock.getTime();
+    const limit = this.#slots.countFree(queue, now);
+    if (limit <= 0) return;
     const lease = {
       channel: this.channel.name,
-      urgency,
+      queue,
       from: toTimestamp(now),
       until: toTimestamp(now + LEASE_MS),
       limit,
     };
-    const deliveries = await leaseDeliveries(connection, lease);
-    for (const delivery of deliveries) {
-      const attempt = this.attempt(delivery)
-        .catch((err: unknown) =>
-          this.log.warn({ err, ids: delivery.ids }, 'Delivery result not stored; its lease will expire'),
-        )
-        .finally(() => {
-          attempts.delete(attempt);
-          if (deliveries.length === limit) void this.loop.runNow();
-        });
-      attempts.add(attempt);
-    }
+    for (const delivery of await leaseDeliveries(connection, lease)) this.#startAttempt(queue, delivery, now);
   }
 
-  #runSql<Result>(work: (connection: Connection) => Promise<Result>): Promise<Result> {
-    return this.database.runInSystemScope(work, 'alarms');
+  #startAttempt(queue: DeliveryQueue, delivery: Delivery, startTime: number): void {
+    const releaseSlot = this.#slots.takeSlot(queue, startTime);
+    const attempt = this.#sender
+      .send(delivery, { pacer: this.#slots.getEndpoint(queue).pacer, startTime })
+      .catch((err: unknown) =>
+        this.log.warn({ err, ids: delivery.ids }, 'Delivery result not stored; its lease will expire'),
+      )
+      .finally(() => {
+        releaseSlot();
+        this.#attempts.delete(attempt);
+        void this.loop.runNow();
+      });
+    this.#attempts.add(attempt);
+    this.#startCount += 1;
+  }
+
+  #getUrgentLatenessMs(queue: DeliveryQueue, now: number): number {
+    if (queue.priority > EMERGENCY_PRIORITY) return 0;
+    const dueTime = Date.parse(queue.dueAt);
+    if (this.channel.owner === 'operator') return now - dueTime;
+    // One organization's slow endpoint must not fail the server for all, so it only has to be tried.
+    const { lastStartTime, pacer } = this.#slots.getEndpoint(queue);
+    return now - Math.max(dueTime, lastStartTime, pacer.nextStartTime);
   }
 }

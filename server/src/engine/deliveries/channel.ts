@@ -1,13 +1,26 @@
 import type { DeliveryAttempt } from '@safety/core/emergencies/timeline';
+import type { Connection } from '../../database/connection';
 import type { Delivery } from './queue';
 
 /** A failure that a retry cannot fix. */
 export class PermanentDeliveryError extends Error {}
 
+/** The endpoint refused a message because it is getting too many. */
+export class ThrottledDeliveryError extends Error {
+  constructor(
+    message: string,
+    readonly retryAfterMs = 0,
+  ) {
+    super(message);
+  }
+}
+
 export interface AttemptHandling {
   /** Keeps the result out of the channel's status, which the person whom the message is about may read. */
   isDiscreet?: boolean;
-  recordAttempt?: (attempt: DeliveryAttempt) => Promise<void>;
+  /** The message is about an emergency that nobody has answered, so it is never given up. */
+  isUnanswered?: boolean;
+  recordAttempt?: (attempt: DeliveryAttempt, connection: Connection) => Promise<void>;
 }
 
 export interface PreparedDelivery extends AttemptHandling {
@@ -15,8 +28,20 @@ export interface PreparedDelivery extends AttemptHandling {
   send: (signal: AbortSignal) => Promise<void>;
 }
 
-export interface Channel {
+export interface ChannelRules {
+  /** Only a backlog at one of the operator's own services makes the server unhealthy. */
+  owner: 'operator' | 'organization';
+  /** For how long after it was queued a delivery is retried, beyond its first three retries. */
+  retryWindowMs: number;
+  /** How many rate-limited messages one target gets in any minute. */
+  messagesPerMinute?: number;
+  /** The attempts in flight in one process, over all organizations and priorities. */
+  maxConcurrency?: number;
+}
+
+export interface Channel extends ChannelRules {
   name: string;
   /** Runs before each attempt. Null drops the delivery, because nothing is left to say. */
   prepare(delivery: Delivery): Promise<PreparedDelivery | null>;
+  close?: () => Promise<void>;
 }

@@ -50,14 +50,7 @@ export class LiveHub extends EventEmitter<{ contact: [Viewer] }> {
     }
     this.#feeds.set(orgId, feed);
 
-    const subscriber = new Subscriber(
-      socket,
-      claims,
-      hello.signals ?? false,
-      hello.cursor ?? null,
-      feed.reindexSubscriber,
-      this.dependencies,
-    );
+    const subscriber = new Subscriber(socket, claims, hello, feed.reindexSubscriber, this.dependencies);
     const reportContact = (): void => {
       if (subscriber.viewer) this.emit('contact', subscriber.viewer);
     };

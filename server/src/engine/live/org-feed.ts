@@ -1,10 +1,12 @@
 import type { LiveSignal } from '@safety/core/protocol/sync';
-import { applyFrozenView, redactRecord } from '@safety/core/records';
+import { applyFrozenView, redactRecord, type AnyRecord } from '@safety/core/records';
 import { getViewerTopics, type Topic } from '@safety/core/topics';
 import type { Viewer } from '@safety/core/viewer';
 import { compact } from 'es-toolkit';
 import type { Head, LogEntry, SequencedChange } from '../changes/change-log';
-import type { SerializedChange, Subscriber } from './subscriber';
+import { isRecordCritical } from '../changes/critical-records';
+import type { LiveChange } from './pending-changes';
+import type { Subscriber } from './subscriber';
 
 export interface SignalItem {
   topics: Topic[];
@@ -17,6 +19,25 @@ function appendTo<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Value):
   const list = lists.get(key);
   if (list) list.push(value);
   else lists.set(key, [value]);
+}
+
+/** Without `shown`, it is a removal. */
+function toLiveChange(
+  { seq, type, id, record, recordJson }: SequencedChange,
+  shown: AnyRecord | undefined,
+): LiveChange {
+  let unredactedJson = shown === record ? recordJson : undefined;
+  const serializeRecord = (viewer: Viewer): string => {
+    if (!shown) return 'null';
+    const visible = redactRecord(viewer, type, shown);
+    return visible === shown ? (unredactedJson ??= JSON.stringify(shown)) : JSON.stringify(visible);
+  };
+  return {
+    key: type + id,
+    seq,
+    isCritical: isRecordCritical(type, shown),
+    serialize: (viewer) => `{"type":"${type}","id":"${id}","record":${serializeRecord(viewer)}}`,
+  };
 }
 
 /** One organization's sockets in this process, indexed by topic. A fan-out costs no query. */
@@ -67,7 +88,7 @@ export class OrgFeed {
     for (const userId of accessUserIds) {
       for (const subscriber of this.listUserSubscribers(userId)) void subscriber.catchUp();
     }
-    const pages = new Map<Subscriber, SerializedChange[]>();
+    const pages = new Map<Subscriber, LiveChange[]>();
     for (const change of changes) this.#addToPages(pages, change);
     for (const [subscriber, page] of pages) subscriber.deliver(page, head);
   }
@@ -90,28 +111,23 @@ export class OrgFeed {
     }
   }
 
-  #addToPages(pages: Map<Subscriber, SerializedChange[]>, change: SequencedChange): void {
-    const { seq, type, id, record, recordJson } = change;
-    const wrapRecord = (json: string): SerializedChange => ({
-      seq,
-      json: `{"type":"${type}","id":"${id}","record":${json}}`,
-    });
+  #addToPages(pages: Map<Subscriber, LiveChange[]>, change: SequencedChange): void {
+    const { type, record } = change;
     const audience = this.#findSubscribers(change.topics);
-    let unredacted: SerializedChange | undefined;
+    let shared: LiveChange | undefined;
     for (const subscriber of audience) {
-      if (!record || !subscriber.viewer) continue;
-      const shown = applyFrozenView(subscriber.viewer, type, record);
-      if (!shown) continue;
-      const visible = redactRecord(subscriber.viewer, type, shown);
-      const serialized =
-        visible === record
-          ? (unredacted ??= wrapRecord(recordJson ?? JSON.stringify(record)))
-          : wrapRecord(JSON.stringify(visible));
-      appendTo(pages, subscriber, serialized);
+      const shown = record && subscriber.viewer && applyFrozenView(subscriber.viewer, type, record);
+      if (shown)
+        appendTo(
+          pages,
+          subscriber,
+          shown === record ? (shared ??= toLiveChange(change, record)) : toLiveChange(change, shown),
+        );
     }
-    let removal: SerializedChange | undefined;
+    let removal: LiveChange | undefined;
     for (const subscriber of this.#findSubscribers(change.lostTopics)) {
-      if (!audience.has(subscriber)) appendTo(pages, subscriber, (removal ??= wrapRecord('null')));
+      if (!audience.has(subscriber))
+        appendTo(pages, subscriber, (removal ??= toLiveChange(change, undefined)));
     }
   }
 

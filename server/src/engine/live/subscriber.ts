@@ -1,6 +1,6 @@
 import type { WebSocket } from '@fastify/websocket';
 import { Problem } from '@safety/core/problem';
-import { DEFAULT_PAGE_SIZE, SOCKET_CLOSE_CODES } from '@safety/core/protocol/sync';
+import { SOCKET_CLOSE_CODES, type LiveHello } from '@safety/core/protocol/sync';
 import type { Viewer } from '@safety/core/viewer';
 import type { Logger } from 'pino';
 import type { Claims } from '../auth/tokens';
@@ -8,15 +8,14 @@ import type { Authenticate } from '../auth/viewers';
 import type { Head } from '../changes/change-log';
 import type { ChangeReader } from '../changes/change-reader';
 import { encodeCursor, hashTopics } from '../changes/cursor';
+import { PendingChanges, type LiveChange } from './pending-changes';
+import { SocketWriter } from './socket-writer';
 
-/** A socket with more unsent data than this is not reading, and is dropped. */
-export const MAX_BUFFERED_BYTES = 8 * 1024 * 1024;
-const MAX_UNANSWERED_PINGS = 3;
-
-export interface SerializedChange {
-  seq: number;
-  json: string;
-}
+/** Pages are small, because an SOS waits for the one that is being sent. */
+const CATCH_UP_PAGE_SIZE = 250;
+const LIVE_PAGE_LENGTH = 64 * 1024;
+/** A socket that is further behind is dropped. Its client then catches up from its cursor. */
+const MAX_PENDING_CHANGES = 50_000;
 
 export interface SubscriberDependencies {
   authenticate: Authenticate;
@@ -24,36 +23,42 @@ export interface SubscriberDependencies {
   log: Logger;
 }
 
-/** One socket. It catches up from its cursor through the database, then follows its `OrgFeed`. */
+/**
+ * One socket. It catches up from its cursor through the database, then follows its `OrgFeed`, and
+ * in both cases sends no faster than the client receives.
+ */
 export class Subscriber {
   /** Null until authenticated, and again from an access change until it is authenticated anew. */
   viewer: Viewer | null = null;
+  readonly wantsSignals: boolean;
+  readonly #writer: SocketWriter;
+  readonly #pending = new PendingChanges();
+  #cursor: string | null;
   #topicsHash = '';
   #seq = 0;
-  /** Pages published while catching up; null once live. */
-  #backlog: { changes: SerializedChange[]; head: Head }[] | null = [];
-  #backlogBytes = 0;
+  /** The feed's head when it last called. */
+  #head: Head = { seq: 0, mark: '' };
+  #isLive = false;
   #catchUpCount = 0;
-  #unansweredPingCount = 0;
 
   constructor(
     readonly socket: WebSocket,
     readonly claims: Claims,
-    readonly wantsSignals: boolean,
-    private cursor: string | null,
+    { cursor = null, signals = false, deflate = false }: LiveHello,
     private readonly onViewerChange: (subscriber: Subscriber, previous: Viewer | null) => void,
     private readonly dependencies: SubscriberDependencies,
   ) {
-    socket.on('pong', () => (this.#unansweredPingCount = 0));
+    this.wantsSignals = signals;
+    this.#cursor = cursor;
+    this.#writer = new SocketWriter(socket, deflate);
+    socket.on('pong', () => this.#sendPending());
   }
 
   /** Authenticates and catches up. A later call supersedes one that is still running. */
   async catchUp(): Promise<void> {
-    const catchUpNumber = (this.#catchUpCount += 1);
+    this.dispose();
+    const catchUpNumber = this.#catchUpCount;
     const isCurrent = (): boolean => catchUpNumber === this.#catchUpCount;
-    this.#setViewer(null);
-    this.#backlog = [];
-    this.#backlogBytes = 0;
     try {
       const viewer = await this.dependencies.authenticate(this.claims);
       if (!isCurrent()) return;
@@ -61,67 +66,74 @@ export class Subscriber {
       this.#setViewer(viewer);
       this.#topicsHash = hashTopics(viewer);
       for (let hasMore = true; hasMore;) {
-        const page = await this.dependencies.reader.readPage(viewer, this.cursor, DEFAULT_PAGE_SIZE);
+        await this.#writer.waitForRoom();
+        const page = await this.dependencies.reader.readPage(viewer, this.#cursor, CATCH_UP_PAGE_SIZE);
         if (!isCurrent()) return;
-        this.cursor = page.cursor;
+        this.#cursor = page.cursor;
         this.#seq = page.seq;
         hasMore = page.more;
-        // Waiting for the write applies backpressure, so a slow link holds one page in memory.
-        await new Promise((resolve) => this.socket.send(JSON.stringify(page), resolve));
-        if (!isCurrent()) return;
+        this.send(JSON.stringify(page));
       }
-      const backlog = this.#backlog;
-      this.#backlog = null;
-      for (const { changes, head } of backlog) this.deliver(changes, head);
+      this.#pending.removeUpTo(this.#seq);
+      this.#isLive = true;
+      this.#sendPending();
     } catch (error) {
       if (isCurrent()) closeSocketWithError(this.socket, error, this.dependencies.log);
     }
   }
 
-  deliver(changes: SerializedChange[], head: Head): void {
-    if (this.#backlog) {
-      this.#backlog.push({ changes, head });
-      for (const { json } of changes) this.#backlogBytes += json.length;
-      if (this.#backlogBytes > MAX_BUFFERED_BYTES) this.socket.terminate();
-    } else if (head.seq > this.#seq) {
-      this.#sendPage(
-        changes.filter(({ seq }) => seq > this.#seq),
-        head,
-      );
-    }
+  deliver(changes: LiveChange[], head: Head): void {
+    this.#head = head;
+    for (const change of changes) if (change.seq > this.#seq || !this.#isLive) this.#pending.add(change);
+    if (this.#pending.size > MAX_PENDING_CHANGES) this.socket.terminate();
+    else this.#sendPending();
   }
 
   sendHeartbeat(head: Head, now: number): void {
-    if (this.#unansweredPingCount >= MAX_UNANSWERED_PINGS) {
-      this.socket.terminate();
-      return;
-    }
-    this.#unansweredPingCount += 1;
-    this.socket.ping();
+    this.#head = head;
+    this.#writer.sendHeartbeatPing();
     if (now >= this.claims.expiryTime) void this.catchUp();
-    else if (!this.#backlog) this.#sendPage([], head);
+    else if (this.#isLive) this.#sendPage([]);
   }
 
   send(message: string): void {
-    if (this.socket.bufferedAmount > MAX_BUFFERED_BYTES) this.socket.terminate();
-    else this.socket.send(message);
+    this.#writer.send(message);
   }
 
-  /** Call once the socket has closed. */
+  /** Stops following the feed, and abandons any catch-up. Call once the socket has closed. */
   dispose(): void {
     this.#catchUpCount += 1;
+    this.#isLive = false;
+    this.#pending.removeUpTo(Infinity);
     this.#setViewer(null);
   }
 
-  #sendPage(changes: SerializedChange[], head: Head): void {
-    if (head.seq > this.#seq) {
-      this.#seq = head.seq;
-      this.cursor = encodeCursor({ seq: head.seq, head, topicsHash: this.#topicsHash, backfill: null });
+  #sendPending(): void {
+    while (this.#isLive && this.viewer && this.#pending.size > 0 && this.#writer.hasRoom)
+      this.#sendPage(this.#takePage(this.viewer));
+  }
+
+  #takePage(viewer: Viewer): string[] {
+    const changesJson: string[] = [];
+    for (let length = 0; length < LIVE_PAGE_LENGTH;) {
+      const json = this.#pending.takeNext()?.serialize(viewer);
+      if (!json) break;
+      changesJson.push(json);
+      length += json.length;
+    }
+    return changesJson;
+  }
+
+  #sendPage(changesJson: string[]): void {
+    // Changes can overtake each other, so the cursor stays before the first one that is still pending.
+    const seq = Math.min(this.#head.seq, this.#pending.firstSeq - 1);
+    if (seq > this.#seq) {
+      this.#seq = seq;
+      this.#cursor = encodeCursor({ seq, head: this.#head, topicsHash: this.#topicsHash, backfill: null });
     }
     // Assembled as text, so that a change shared by thousands of sockets is serialized once.
-    const changesJson = changes.map(({ json }) => json).join();
     this.send(
-      `{"changes":[${changesJson}],"cursor":"${this.cursor ?? ''}","more":false,"reset":false,"seq":${this.#seq}}`,
+      `{"changes":[${changesJson.join()}],"cursor":"${this.#cursor ?? ''}","more":${String(this.#pending.size > 0)},"reset":false,"seq":${this.#seq}}`,
     );
   }
 

@@ -92,6 +92,7 @@ export class Batch {
       action: command.getAction?.(body) ?? null,
       recordType: command.recordType,
       recordId: this.#getTargetId(request),
+      partId: command.getPartId?.(params),
       issuedAt: toTimestamp(this.tx.now - request.queuedForMs),
     };
     const earlierReceipt = this.receipts.find(receipt);

@@ -66,6 +66,8 @@ export type TypeWithDeadline = {
 }[RecordType];
 
 interface DeadlineSteps<Type extends TypeWithDeadline = TypeWithDeadline> {
+  /** After a time in which no server could take a write, these deadlines wait once for the phones' retries. */
+  waitsAfterOutage?: boolean;
   /** Must clear each deadline or move it to the future. */
   run(tx: Transaction, dueRecords: RecordOf<Type>[]): Promise<void>;
 }

@@ -26,7 +26,9 @@ export interface CommandJob {
   requests: CommandRequest[];
 }
 
-export type TaskAudit = Pick<Receipt, 'userId' | 'recordType' | 'recordId'> & { command: TaskName };
+export type TaskAudit = Pick<Receipt, 'userId' | 'recordType' | 'recordId' | 'partId'> & {
+  command: TaskName;
+};
 
 /** A write that is not a client's command: a deadline, an import chunk, a sign-out. */
 export interface TaskJob<Result = unknown> {

@@ -13,6 +13,8 @@ export interface Receipt {
   action: string | null;
   recordType: string;
   recordId: string;
+  /** The part of the record that was acted on, such as a device or a webhook. */
+  partId?: string;
   outcome: 'accepted' | ProblemCode;
   issuedAt: string;
 }
@@ -40,10 +42,10 @@ const LOAD_RECEIPTS = prepareStatement<Receipt>(`
 
 const INSERT_RECEIPTS = prepareStatement(`
   INSERT INTO receipts
-    (org_id, seq, received_at, user_id, idempotency_key, command, action, record_type, record_id, outcome, issued_at)
+    (org_id, seq, received_at, user_id, idempotency_key, command, action, record_type, record_id, outcome, issued_at, part_id)
   SELECT $1, $2, $3, * FROM json_to_recordset($4) AS input(
     "userId" uuid, "idempotencyKey" uuid, command text, action text,
-    "recordType" text, "recordId" uuid, outcome text, "issuedAt" timestamptz)`);
+    "recordType" text, "recordId" uuid, outcome text, "issuedAt" timestamptz, "partId" uuid)`);
 
 /** The receipts that one batch has looked up or issued. */
 export class ReceiptBook {

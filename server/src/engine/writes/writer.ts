@@ -18,7 +18,7 @@ interface WaitingJob {
 }
 
 /** The only way in: queues each organization's writes and commits whatever is waiting as one batch. */
-export class Writer extends EventEmitter<{ commit: [CommittedBatch] }> {
+export class Writer extends EventEmitter<{ commit: [CommittedBatch]; failure: [error: unknown] }> {
   readonly #queues = new Map<string, JobQueue<WaitingJob>>();
   readonly #activeWork = new Set<Promise<void>>();
 
@@ -83,6 +83,7 @@ export class Writer extends EventEmitter<{ commit: [CommittedBatch] }> {
         );
       });
     } catch (error) {
+      this.emit('failure', error);
       if (attempt.hasConnection && waitingJobs.length > 1) {
         // Isolates the failing job. Receipts make this safe even if the commit did go through.
         for (const waitingJob of waitingJobs) await this.#runBatch(orgId, [waitingJob]);
