@@ -4,6 +4,8 @@ import { createTimer } from '@safety/core/timers/machine';
 import { buildUser } from '@safety/server/accounts/users';
 import { scheduleTimer } from '@safety/server/timers/save-timer';
 import { range } from 'es-toolkit';
+import { listEmergencies, raiseSos } from '../emergencies/support';
+import { startStandardScenario } from '../support/scenario';
 
 /** Adds `count` workers to `team`, each with a timer that is missed at once. */
 export async function missTimers({ scenario, org, team }, count) {
@@ -23,4 +25,18 @@ export async function missTimers({ scenario, org, team }, count) {
     },
   });
   await scenario.settle();
+}
+
+/** The responder holds 22 missed timers of the team "Drivers", and a later SOS. */
+export async function startGroupScenario() {
+  const context = await startStandardScenario();
+  const team = await context.org.addTeam('Drivers', { responders: [context.responder] });
+  await missTimers({ ...context, team }, 22);
+  await raiseSos(context.worker);
+  await context.scenario.expectAlertCounts({ escalation: 22, sos: 1 });
+  return context;
+}
+
+export async function listUnansweredKinds(actor) {
+  return (await listEmergencies(actor)).flatMap(({ kind, state }) => (state === 'open' ? kind : []));
 }

@@ -1,5 +1,8 @@
-import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
+import { useGroupedEmergencies } from '@safety/client/emergencies/timer-groups';
 import { useSessionState } from '@safety/client/react/session-hooks';
+import type { Emergency } from '@safety/core/emergencies/records';
+import type { TimerGroup } from '@safety/core/emergencies/timer-groups';
+import { partition } from 'es-toolkit';
 import { ShieldCheck, WifiOff } from 'lucide-react';
 import { useEffect, type ReactNode } from 'react';
 import { playSirenOnce } from '../emergencies/alarm/siren';
@@ -7,7 +10,8 @@ import { Panel } from '../ui/panel';
 import { ShortList } from '../ui/short-list';
 import { EmptyState, LoadingState } from '../ui/states';
 import { EmergencyRow, TeamEmergencyRow } from './emergency-rows';
-import { countUnanswered, useTeamEmergencies } from './use-team-emergencies';
+import { TimerGroupRow } from './timer-group-row';
+import { countUnanswered, useTeamEmergencies, type TeamEmergency } from './use-team-emergencies';
 
 function NoEmergencies(): ReactNode {
   const connection = useSessionState((state) => state.connection);
@@ -28,9 +32,25 @@ function NoEmergencies(): ReactNode {
   );
 }
 
+type Entry = Emergency | TimerGroup | TeamEmergency;
+
+/** What the user was alerted to comes first, except that missed timers never hide a team member's unanswered call for help. */
+function mergeEntries(own: (Emergency | TimerGroup)[], teamEmergencies: TeamEmergency[]): Entry[] {
+  const [pressing, others] = partition(teamEmergencies, ({ kind, drill, progress }) => kind !== 'timer' && !drill && !progress.acknowledgedByName);
+  const firstTimerIndex = own.findIndex((entry) => 'emergencies' in entry || entry.kind === 'timer');
+  const index = firstTimerIndex < 0 ? own.length : firstTimerIndex;
+  return [...own.slice(0, index), ...pressing, ...own.slice(index), ...others];
+}
+
+function renderEntry(entry: Entry, now: number): ReactNode {
+  if ('source' in entry) return <TeamEmergencyRow key={`source-${entry.source.id}`} emergency={entry} />;
+  if ('emergencies' in entry) return <TimerGroupRow key={entry.id} group={entry} now={now} />;
+  return <EmergencyRow key={entry.id} emergency={entry} now={now} />;
+}
+
 export function EmergenciesPanel({ now }: { now: number }): ReactNode {
   const teamEmergencies = useTeamEmergencies();
-  const emergencies = [...useOpenEmergencies(), ...teamEmergencies];
+  const emergencies = mergeEntries(useGroupedEmergencies(), teamEmergencies);
   const unansweredCount = countUnanswered(teamEmergencies);
   // It sounds once instead of repeating, because other people have been asked to answer these.
   useEffect(() => (unansweredCount > 0 ? playSirenOnce() : undefined), [unansweredCount]);
@@ -39,16 +59,7 @@ export function EmergenciesPanel({ now }: { now: number }): ReactNode {
       {emergencies.length === 0 ? (
         <NoEmergencies />
       ) : (
-        <ShortList
-          items={emergencies}
-          renderItem={(emergency) =>
-            'source' in emergency ? (
-              <TeamEmergencyRow key={`source-${emergency.source.id}`} emergency={emergency} />
-            ) : (
-              <EmergencyRow key={emergency.id} emergency={emergency} now={now} />
-            )
-          }
-        />
+        <ShortList items={emergencies} renderItem={(entry) => renderEntry(entry, now)} />
       )}
     </Panel>
   );

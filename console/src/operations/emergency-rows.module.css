@@ -36,3 +36,8 @@
   gap: 8px;
   margin-inline-start: auto;
 }
+
+.members {
+  width: 100%;
+  border: var(--hairline);
+}

@@ -1,15 +1,18 @@
 import { useOtherAlerts } from '@safety/client/alerts/hooks';
 import { isUnreadAlert } from '@safety/client/alerts/selectors';
-import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
+import { useGroupedEmergencies } from '@safety/client/emergencies/timer-groups';
 import { useIsOffline, useSessionState } from '@safety/client/react/session-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import type { Alert } from '@safety/core/alerts/records';
 import type { Emergency } from '@safety/core/emergencies/records';
+import type { TimerGroup } from '@safety/core/emergencies/timer-groups';
 import { FlashList } from '@shopify/flash-list';
+import { xor } from 'es-toolkit';
 import Bell from 'lucide-react-native/icons/bell';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmergencyCard } from '../emergencies/emergency-card';
+import { TimerGroupCard } from '../emergencies/timer-group-card';
 import { Button } from '../ui/button';
 import { useTranslate } from '../ui/locale';
 import { Screen } from '../ui/screen';
@@ -25,14 +28,22 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 type Item = { id: string } & (
   | { type: 'emergenciesHeader' }
   | { type: 'emergency'; emergency: Emergency }
+  | { type: 'timerGroup'; group: TimerGroup; isExpanded: boolean }
   | { type: 'alertsHeader'; unreadAlerts: Alert[] }
   | { type: 'alert'; alert: Alert }
 );
 
-function buildItems(emergencies: Emergency[], alerts: Alert[]): Item[] {
+function buildEmergencyItems(entry: Emergency | TimerGroup, expandedIds: string[]): Item[] {
+  if (!('emergencies' in entry)) return [{ id: entry.id, type: 'emergency', emergency: entry }];
+  const isExpanded = expandedIds.includes(entry.id);
+  const members = isExpanded ? entry.emergencies : [];
+  return [{ id: entry.id, type: 'timerGroup', group: entry, isExpanded }, ...members.flatMap((member) => buildEmergencyItems(member, expandedIds))];
+}
+
+function buildItems(emergencies: (Emergency | TimerGroup)[], expandedIds: string[], alerts: Alert[]): Item[] {
   const items: Item[] = [];
   if (emergencies.length > 0) items.push({ id: 'emergencies', type: 'emergenciesHeader' });
-  for (const emergency of emergencies) items.push({ id: emergency.id, type: 'emergency', emergency });
+  for (const entry of emergencies) items.push(...buildEmergencyItems(entry, expandedIds));
   if (alerts.length > 0)
     items.push({ id: 'alerts', type: 'alertsHeader', unreadAlerts: alerts.filter(isUnreadAlert) });
   for (const alert of alerts) items.push({ id: alert.id, type: 'alert', alert });
@@ -40,10 +51,11 @@ function buildItems(emergencies: Emergency[], alerts: Alert[]): Item[] {
 }
 
 export function AlertsScreen(): ReactNode {
-  const emergencies = useOpenEmergencies();
+  const emergencies = useGroupedEmergencies();
+  const [expandedIds, setExpandedIds] = useState<string[]>([]);
   const alerts = useOtherAlerts();
   const now = useServerTime();
-  const items = useMemo(() => buildItems(emergencies, alerts), [emergencies, alerts]);
+  const items = useMemo(() => buildItems(emergencies, expandedIds, alerts), [emergencies, expandedIds, alerts]);
   if (items.length === 0) return <NoAlerts />;
   return (
     <Screen layout="fill">
@@ -56,7 +68,7 @@ export function AlertsScreen(): ReactNode {
         contentContainerStyle={styles.list}
         renderItem={({ item }) => (
           <View style={styles.item}>
-            <ListItem item={item} now={now} />
+            <ListItem item={item} now={now} onToggle={() => setExpandedIds((ids) => xor(ids, [item.id]))} />
           </View>
         )}
       />
@@ -64,13 +76,15 @@ export function AlertsScreen(): ReactNode {
   );
 }
 
-function ListItem({ item, now }: { item: Item; now: number }): ReactNode {
+function ListItem({ item, now, onToggle }: { item: Item; now: number; onToggle: () => void }): ReactNode {
   const t = useTranslate();
   switch (item.type) {
     case 'emergenciesHeader':
       return <SectionHeader title={t(messages.openEmergencies)} color="danger" />;
     case 'emergency':
       return <EmergencyCard emergency={item.emergency} now={now} />;
+    case 'timerGroup':
+      return <TimerGroupCard group={item.group} now={now} isExpanded={item.isExpanded} onToggle={onToggle} />;
     case 'alertsHeader':
       return <AlertsHeader unreadAlerts={item.unreadAlerts} />;
     case 'alert':
