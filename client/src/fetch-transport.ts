@@ -20,8 +20,8 @@ export function createFetchTransport(
     sendRequest: (request) =>
       request.fileUri ? uploadFile(request, request.fileUri) : sendWithFetch(request, request.body),
     openSocket(url, listener) {
-      const socket = new WebSocket(url);
-      socket.binaryType = 'arraybuffer';
+      // React Native implements `binaryType`, but its type declarations omit it.
+      const socket = Object.assign(new WebSocket(url), { binaryType: 'arraybuffer' });
       socket.onopen = () => listener.onOpen();
       socket.onmessage = ({ data }) =>
         listener.onMessage(typeof data === 'string' ? data : new Uint8Array(data as ArrayBuffer));

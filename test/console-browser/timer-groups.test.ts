@@ -8,11 +8,10 @@ test("a responder acknowledges a team's missed timers at once, which leaves the 
   const page = await openConsole(scenario, responder, { path: '/operations' });
   await expect(page.getByRole('region', { name: 'Emergencies', exact: true }).getByRole('listitem')).toContainText([
     'Wes Worker',
-    /22 missed timers in Drivers.*The mobile network may be down/,
+    /22 missed check-ins in Drivers.*The mobile network may be down/,
   ]);
   await page.getByRole('button', { name: 'Show people' }).click();
   await expectAccessible(page);
-  await page.screenshot({ path: '/tmp/storm/console1.png' });
 
   await page.getByRole('button', { name: 'Acknowledge all 22' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Acknowledge all 22' }).click();

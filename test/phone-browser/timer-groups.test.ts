@@ -9,12 +9,10 @@ test("a responder acknowledges a team's missed timers at once, which leaves the 
   const { page } = phone;
   await expect(page.getByText('The mobile network may be down')).toBeVisible();
   await phone.expectAccessible();
-  await page.screenshot({ path: '/tmp/storm/phone1.png' });
 
   await page.getByRole('button', { name: 'Acknowledge all 22' }).click();
   await page.getByRole('button', { name: 'Acknowledge all 22', exact: true }).click();
 
   await expect.poll(() => listUnansweredKinds(responder)).toEqual(['sos']);
   await expect(page.getByText('All acknowledged')).toBeVisible();
-  await page.getByRole('button', { name: 'Show people' }).click(); await page.mouse.wheel(0, 300); await page.waitForTimeout(500); await page.screenshot({ path: '/tmp/storm/phone2.png' });
 });

@@ -2,16 +2,16 @@ import { defineMessages } from '../i18n';
 
 export const timerGroupMessages = defineMessages({
   title: {
-    en: '{count, number} missed timers',
-    fr: '{count, number} minuteurs dépassés',
-    es: '{count, number} temporizadores vencidos',
-    ar: 'مؤقتات فائتة: {count, number}',
+    en: '{count, number} missed check-ins',
+    fr: '{count, number} pointages manqués',
+    es: '{count, number} confirmaciones no recibidas',
+    ar: 'تأكيدات سلامة فائتة: {count, number}',
   },
   teamTitle: {
-    en: '{count, number} missed timers in {teamName}',
-    fr: '{teamName} : {count, number} minuteurs dépassés',
-    es: '{count, number} temporizadores vencidos en {teamName}',
-    ar: 'مؤقتات فائتة في {teamName}: {count, number}',
+    en: '{count, number} missed check-ins in {teamName}',
+    fr: '{teamName} : {count, number} pointages manqués',
+    es: '{count, number} confirmaciones no recibidas en {teamName}',
+    ar: 'تأكيدات سلامة فائتة في {teamName}: {count, number}',
   },
   networkHint: {
     en: 'The mobile network may be down. None of them is known to be safe.',
@@ -19,12 +19,12 @@ export const timerGroupMessages = defineMessages({
     es: 'Puede que la red móvil esté caída. No consta que estas personas estén a salvo.',
     ar: 'قد تكون شبكة الهاتف معطلة. لم تتأكد سلامة أي منهم.',
   },
-  acknowledged: { en: 'All acknowledged', fr: 'Tous pris en charge', es: 'Todos atendidos', ar: 'تم استلامها كلها' },
+  acknowledged: { en: 'All acknowledged', fr: 'Tous pris en charge', es: 'Todas atendidas', ar: 'تم استلامها كلها' },
   acknowledgeAll: {
     en: 'Acknowledge all {count, number}',
     fr: 'Prendre en charge les {count, number}',
-    es: 'Atender los {count, number}',
-    ar: 'استلام الكل ({count, number})',
+    es: 'Atender las {count, number}',
+    ar: 'تأكيد استلام الكل ({count, number})',
   },
   acknowledgeConsequence: {
     en: 'Nobody else will be alerted about these people. You take on checking that each of them is safe.',

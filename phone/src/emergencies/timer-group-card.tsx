@@ -55,6 +55,7 @@ function AcknowledgeGroupButton({ group }: { group: TimerGroup }): ReactNode {
   const session = useSession();
   const acknowledgement = useMutation({
     mutationFn: (emergencies: Emergency[]) => acknowledgeEmergencies(session, emergencies),
+    networkMode: 'always',
     onError: (error) => showToast(describeError(error, t), 'danger'),
   });
   const title = formatTimerGroupTitle(group, t);
