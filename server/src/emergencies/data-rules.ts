@@ -2,7 +2,6 @@ import { Problem } from '@safety/core/problem';
 import { sql } from 'kysely';
 import type { DataRules } from '../engine/feature';
 import { emergencyErasureSteps } from './personal-data';
-import { removePins } from './pins/commands';
 import { downloadOwnEmergencies } from './privacy';
 import { removeWelfareFlag } from './welfare-flags';
 
@@ -30,10 +29,7 @@ export const emergencyDataRules: DataRules = {
           `${displayName} has an open emergency. Someone who was alerted must close it first.`,
         );
     },
-    async apply(tx, { id }) {
-      await removePins(tx, id);
-      await removeWelfareFlag(tx, id);
-    },
+    apply: (tx, { id }) => removeWelfareFlag(tx, id),
   },
   teamDeletion: null,
 };

@@ -15,13 +15,13 @@ import { readCover } from './cover';
 import { emergencyDataRules } from './data-rules';
 import { acknowledgeEmergency } from './handling';
 import { readOwnSafetyRecords } from './own-safety';
-import { createEnterPinHandler, resetPins, setPins } from './pins/commands';
 import { followPresence } from './positions';
 import { listPositionDisclosures, purgeExpiredPositions } from './privacy';
 import { readHeldEmergency } from './read-details';
 import { readReadiness } from './readiness';
 import { reroutingObservers } from './rerouting';
 import { announceEmergencies, createEmergencyWebhookComposer } from './webhooks';
+import { updateWelfareFlags } from './welfare-flags';
 
 const acknowledgeThroughAlert = observeRecords('alert', async (tx, changes) => {
   for (const { previous, current: alert } of changes) {
@@ -38,15 +38,7 @@ export function createEmergenciesFeature(engine: Engine): Feature {
     ...emergencyDataRules,
     messageComposers: createEmergencyComposers(engine),
     webhookComposers: [createEmergencyWebhookComposer(engine)],
-    commands: [
-      openEmergency,
-      createUpdateEmergencyHandler(engine),
-      confirmArrival,
-      reportPosition,
-      createEnterPinHandler(engine),
-      setPins,
-      resetPins,
-    ],
+    commands: [openEmergency, createUpdateEmergencyHandler(engine), confirmArrival, reportPosition],
     endpoints: [
       createConfirmArrivalsHandler(engine),
       handleEndpoint(ownSafetyEndpoint, ({ viewer }) => readOwnSafetyRecords(engine, viewer)),
@@ -67,7 +59,7 @@ export function createEmergenciesFeature(engine: Engine): Feature {
     loops: [
       { name: 'emergency position purge', intervalMs: HOUR_MS, runPass: () => purgeExpiredPositions(engine) },
     ],
-    observers: [acknowledgeThroughAlert, ...reroutingObservers, announceEmergencies],
+    observers: [acknowledgeThroughAlert, ...reroutingObservers, updateWelfareFlags, announceEmergencies],
     followPresence: (orgId, update) => followPresence(engine, orgId, update),
     deadlines: [emergencyDeadlines],
   };

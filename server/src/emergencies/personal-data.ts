@@ -19,6 +19,7 @@ function anonymizeParticipant(emergency: Emergency, userId: string): Emergency {
     causes: emergency.causes.map((cause) => ({
       ...cause,
       endedBy: anonymizePerson(cause.endedBy, userId),
+      finding: cause.finding && { ...cause.finding, by: anonymizePerson(cause.finding.by, userId) },
       acknowledgedBy: anonymizePerson(cause.acknowledgedBy, userId),
     })),
     timeline: emergency.timeline.map((entry) => ({

@@ -3,7 +3,7 @@ import { loadViewers } from '../../engine/auth/viewers';
 import { handleEndpoint } from '../../engine/endpoint-handler';
 import type { Engine } from '../../engine/engine';
 import { NO_DATA_RULES, type FeatureFactory } from '../../engine/feature';
-import { updateWelfareFlags } from '../welfare-flags';
+import { createEnterPinHandler, removePins, resetPins, setPins } from './commands';
 import { readPinEntry, recordPinEntry } from './verification';
 
 /** Signing out must not silence a duress PIN that was entered offline. */
@@ -28,10 +28,11 @@ async function recordUnsentPins(
 
 export const createPinsFeature: FeatureFactory = (engine) => ({
   ...NO_DATA_RULES,
+  userRemoval: { apply: (tx, { id }) => removePins(tx, id) },
   endpoints: [
     handleEndpoint(reportUnsentPinsEndpoint, ({ body }) =>
       recordUnsentPins(engine, body.signOutToken, body.unsentPins),
     ),
   ],
-  observers: [updateWelfareFlags],
+  commands: [createEnterPinHandler(engine), setPins, resetPins],
 });
