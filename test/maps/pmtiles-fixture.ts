@@ -10,11 +10,15 @@ export const ARCHIVE_BOUNDS = [29, -2, 30, -1];
 const HEADER_BYTES = 127;
 
 /** A PMTiles version 3 archive that holds `ARCHIVE_TILE`. */
-export function buildArchive({ tileType = TileType.Mvt, layerNames = ['earth', 'roads'] } = {}) {
+export function buildArchive({
+  tileType = TileType.Mvt,
+  layerNames = ['earth', 'roads'],
+  fields = { kind: 'String' },
+} = {}) {
   const tile = gzipSync(ARCHIVE_TILE.content);
   // One-byte varints: entry count, tile id, run length, byte length, offset + 1.
   const rootDirectory = gzipSync(Buffer.from([1, zxyToTileId(1, 1, 1), 1, tile.length, 1]));
-  const metadata = gzipSync(JSON.stringify({ vector_layers: layerNames.map((id) => ({ id })) }));
+  const metadata = gzipSync(JSON.stringify({ vector_layers: layerNames.map((id) => ({ id, fields })) }));
   const leafDirectories = Buffer.alloc(0);
   const sections = [rootDirectory, metadata, leafDirectories, tile];
 

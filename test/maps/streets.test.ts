@@ -1,5 +1,5 @@
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
-import { openStreetArchive } from '@safety/server/maps/street-archive';
+import { openFileArchive } from '@safety/server/maps/file-archive';
 import { StartupError } from '@safety/server/startup-error';
 import { TileType } from 'pmtiles';
 import { expect, test } from 'vitest';
@@ -20,6 +20,22 @@ test('the style gains valid street layers within the bounds of the file', async 
   expect(validateStyleMin(style)).toEqual([]);
 });
 
+test('the download style is valid, and names the streets and both sprites by absolute address', async () => {
+  const scenario = await startStreetScenario();
+  const { body: style } = await scenario.request(
+    'GET',
+    '/map/download-style?serverUrl=https://safety.example',
+  );
+  expect(style).toMatchObject({
+    sources: { streets: { tiles: ['https://safety.example/map/streets/{z}/{x}/{y}'] } },
+    sprite: [
+      { url: 'https://safety.example/map/sprites/light' },
+      { url: 'https://safety.example/map/sprites/dark' },
+    ],
+  });
+  expect(validateStyleMin(style)).toEqual([]);
+});
+
 test('a tile of the file is served', async () => {
   const { url } = await startStreetScenario();
   const response = await fetch(url + ARCHIVE_TILE.path);
@@ -36,13 +52,14 @@ test.each([
   ['an interrupted download', buildArchive().subarray(0, -5), /truncated/],
   ['raster tiles', buildArchive({ tileType: TileType.Png }), /vector tiles/],
   ['another layer schema', buildArchive({ layerNames: ['transportation'] }), /no "earth" layer/],
+  ['Protomaps version 3', buildArchive({ fields: { 'pmap:kind': 'String' } }), /version 4 is needed/],
 ])('a file of %s stops start-up with one line that names the cause', async (_name, bytes, cause) => {
-  const error = await openStreetArchive(await writeArchiveFile(bytes)).catch((error) => error);
+  const error = await openFileArchive(await writeArchiveFile(bytes)).catch((error) => error);
   expect(error).toBeInstanceOf(StartupError);
   expect(error.message).toMatch(cause);
   expect(error.message).not.toContain('\n');
 });
 
 test('a missing file stops start-up and names the setting', async () => {
-  await expect(openStreetArchive('missing.pmtiles')).rejects.toThrow(/no such file.*Set PMTILES/);
+  await expect(openFileArchive('missing.pmtiles')).rejects.toThrow(/no such file.*Set PMTILES/);
 });

@@ -4,7 +4,12 @@ import { INCIDENT_SOURCE_ID } from '@safety/core/maps/incident-layers';
 import { HANDLE_STYLES, type MapViewProps } from '@safety/core/maps/map-view';
 import { handleMapPress, SELECTABLE_LAYER_IDS, type MapController } from '@safety/core/maps/selection';
 import { Map, Marker, ScaleControl, useMap, type MapProps, type MapRef } from '@vis.gl/react-maplibre';
-import maplibre, { type GeoJSONSource, type MapMouseEvent, type StyleSpecification } from 'maplibre-gl';
+import maplibre, {
+  type GeoJSONSource,
+  type MapLibreEvent,
+  type MapMouseEvent,
+  type StyleSpecification,
+} from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { GlOverlay } from './gl-overlay';
@@ -31,8 +36,10 @@ function CameraFollower({ camera }: { camera: MapCamera }): null {
   return null;
 }
 
+type GlMapViewProps = PropsWithChildren<MapViewProps & Pick<MapProps, 'transformRequest'>>;
+
 /** The maplibre-gl binding. It fills its parent, which must be positioned. */
-export function GlMapView({ children, ...props }: PropsWithChildren<MapViewProps>): ReactNode {
+export function GlMapView({ children, ...props }: GlMapViewProps): ReactNode {
   const { accessibilityLabel, mapStyle, sources, camera, isStatic, handles = [], onHandleMove } = props;
   const [isOverFeature, setIsOverFeature] = useState(false);
   const idleCursor = props.onPress ? 'crosshair' : undefined;
@@ -46,6 +53,11 @@ export function GlMapView({ children, ...props }: PropsWithChildren<MapViewProps
       moveCamera: (nextCamera) => moveCamera(map, nextCamera),
     };
     handleMapPress(controller, { lngLat: lngLat.toArray(), pixel: [point.x, point.y] }, props);
+  }
+
+  function reportView({ target: map }: MapLibreEvent): void {
+    const view = map.getBounds();
+    props.onViewChange?.([view.getWest(), view.getSouth(), view.getEast(), view.getNorth()]);
   }
 
   return (
@@ -68,7 +80,10 @@ export function GlMapView({ children, ...props }: PropsWithChildren<MapViewProps
       cursor={isOverFeature ? 'pointer' : idleCursor}
       onMouseEnter={() => setIsOverFeature(true)}
       onMouseLeave={() => setIsOverFeature(false)}
+      transformRequest={props.transformRequest}
       onClick={handleClick}
+      onLoad={reportView}
+      onMoveEnd={reportView}
       // A failed tile, glyph or sprite request leaves the base blank; the overlay still draws.
       onError={({ error }) => console.warn(error)}
     >

@@ -1,4 +1,5 @@
-import { toPoint } from '../geography/geometry';
+import { compact, minBy } from 'es-toolkit';
+import { getDistanceM, toPoint } from '../geography/geometry';
 import type { Point } from '../geography/position';
 import type { ApproximatePoint, MapAnnotations } from './annotations';
 import { createCircleRing, toLngLat, type LngLat } from './geojson';
@@ -60,18 +61,38 @@ export function createFittingCamera(
   };
 }
 
-/** About 1 km where streets give context, and 20 km where only towns do. */
-const SURROUNDINGS_SPAN_DEGREES = { streets: 0.008, towns: 0.2 };
+/** About 1 km where there is detail to see, and 20 km where only towns give context. */
+const SURROUNDINGS_SPAN_DEGREES = { detail: 0.008, towns: 0.2 };
+/** A shorter trail is the drift of a stationary phone. */
+const MIN_TRAIL_EXTENT_M = 50;
+const MAX_LANDMARK_DISTANCE_M = 3000;
 
-/** Shows a position with its surroundings, its accuracy circle and its trail. */
+interface Surroundings {
+  trail?: readonly Point[];
+  hasStreets?: boolean;
+  places?: MapAnnotations;
+}
+
+function listPlacePoints({ pois = [], assemblyPoints = [], geofences = [] }: MapAnnotations): Point[] {
+  return [...pois, ...assemblyPoints, ...geofences.flatMap(({ polygon }) => polygon.map(toPoint))];
+}
+
+/** Shows a position with its accuracy circle, its trail and, as a landmark, the nearest of `places`. */
 export function createSurroundingsCamera(
   point: ApproximatePoint,
-  { trail = [], hasStreets = false }: { trail?: readonly Point[]; hasStreets?: boolean } = {},
+  { trail = [], hasStreets = false, places = {} }: Surroundings = {},
 ): MapCamera {
+  const getOffsetM = (other: Point): number => getDistanceM(point, other);
   const circle = point.accuracyM ? createCircleRing(point, point.accuracyM).map(toPoint) : [];
+  const nearbyPlaces = listPlacePoints(places).filter(
+    (place) => getOffsetM(place) <= MAX_LANDMARK_DISTANCE_M,
+  );
+  const landmark = minBy(nearbyPlaces, getOffsetM);
+  const hasDetail =
+    hasStreets || landmark !== undefined || trail.some((earlier) => getOffsetM(earlier) > MIN_TRAIL_EXTENT_M);
   return createFittingCamera(
-    [point, ...circle, ...trail],
-    SURROUNDINGS_SPAN_DEGREES[hasStreets ? 'streets' : 'towns'],
+    compact([point, landmark, ...circle, ...trail]),
+    SURROUNDINGS_SPAN_DEGREES[hasDetail ? 'detail' : 'towns'],
   );
 }
 
@@ -79,10 +100,6 @@ export function createSurroundingsCamera(
 const OVERVIEW_MIN_SPAN_DEGREES = 0.2;
 
 /** Shows `points` and every place. */
-export function createOverviewCamera(
-  points: readonly Point[],
-  { pois = [], assemblyPoints = [], geofences = [] }: MapAnnotations = {},
-): MapCamera {
-  const vertices = geofences.flatMap(({ polygon }) => polygon.map(toPoint));
-  return createFittingCamera([...points, ...pois, ...assemblyPoints, ...vertices], OVERVIEW_MIN_SPAN_DEGREES);
+export function createOverviewCamera(points: readonly Point[], places: MapAnnotations = {}): MapCamera {
+  return createFittingCamera([...points, ...listPlacePoints(places)], OVERVIEW_MIN_SPAN_DEGREES);
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../endpoint-definition';
+import { httpUrlSchema } from '../fields';
 import { localitySchema, pointSchema } from '../geography/position';
 import { LANGUAGES } from '../i18n';
 import { ROLES } from '../viewer';
@@ -12,7 +13,12 @@ export const basemapStyleSchema = z.looseObject({
   sprite: z.string(),
   sources: z.record(
     z.string(),
-    z.looseObject({ tiles: z.array(z.string()), bounds: boundsSchema.optional() }),
+    z.looseObject({
+      tiles: z.array(z.string()),
+      minzoom: z.number().optional(),
+      maxzoom: z.number(),
+      bounds: boundsSchema.optional(),
+    }),
   ),
 });
 export type BasemapStyle = z.infer<typeof basemapStyleSchema>;
@@ -33,6 +39,18 @@ export const mapEndpoints = {
     params: z.object({ colorScheme: z.enum(['light', 'dark']) }),
     query: z.object({ language: z.enum(LANGUAGES).default('en') }),
     response: basemapStyleSchema,
+    roles: 'public',
+  }),
+  getDownloadStyle: defineEndpoint({
+    summary: 'Read a MapLibre style that names every resource of both color schemes, for saving an area',
+    method: 'GET',
+    path: '/map/download-style',
+    query: z.object({
+      serverUrl: httpUrlSchema.describe(
+        "This server's address, with which the style's addresses are to begin",
+      ),
+    }),
+    response: z.looseObject({ version: z.literal(8) }),
     roles: 'public',
   }),
 };

@@ -2,6 +2,7 @@ import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { Point } from '../geography/position';
 import { PALETTES } from '../palette';
 import type { MapAnnotations } from './annotations';
+import type { Bounds } from './bounds';
 import type { MapCamera } from './camera';
 import type { MapIncident } from './incident-sources';
 import type { OverlaySource } from './overlay-source';
@@ -23,6 +24,8 @@ export interface MapViewProps {
   onPress?: (point: Point) => void;
   /** Receives what a press hit, or null. A press on a cluster that can split zooms in instead. */
   onSelect?: (selection: MapSelection | null) => void;
+  /** Called whenever the map has come to rest. */
+  onViewChange?: (view: Bounds) => void;
   onError: (error: unknown) => void;
 }
 

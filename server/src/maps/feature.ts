@@ -2,11 +2,14 @@ import { mapEndpoints } from '@safety/core/maps/endpoints';
 import { handleEndpoint } from '../engine/endpoint-handler';
 import { NO_DATA_RULES, type FeatureFactory } from '../engine/feature';
 import { findLocality, loadGeography } from '../geography/geography';
+import { openFileArchive } from './file-archive';
+import { openRemoteArchive } from './remote-archive';
 import { registerBasemapRoutes } from './routes';
-import { openStreetArchive, type StreetArchive } from './street-archive';
+import type { StreetArchive } from './street-archive';
 import { createBasemapStyle } from './style/basemap-style';
+import { createDownloadStyle } from './style/download-style';
 
-export const createMapsFeature: FeatureFactory = ({ settings }) => {
+export const createMapsFeature: FeatureFactory = ({ settings: { PMTILES }, clock, log }) => {
   loadGeography();
   let streets: StreetArchive | null = null;
   return {
@@ -16,11 +19,17 @@ export const createMapsFeature: FeatureFactory = ({ settings }) => {
         Promise.resolve({ locality: findLocality(body) }),
       ),
       handleEndpoint(mapEndpoints.getStyle, ({ params, query }) =>
-        Promise.resolve(createBasemapStyle(params.colorScheme, query.language, streets?.header)),
+        Promise.resolve(createBasemapStyle(params.colorScheme, query.language, streets?.getExtent())),
+      ),
+      handleEndpoint(mapEndpoints.getDownloadStyle, ({ query }) =>
+        Promise.resolve(createDownloadStyle(query.serverUrl, streets?.getExtent())),
       ),
     ],
     async registerRoutes(app) {
-      if (settings.PMTILES) streets = await openStreetArchive(settings.PMTILES);
+      if (PMTILES)
+        streets = await (/^https?:/i.test(PMTILES)
+          ? openRemoteArchive(PMTILES, clock, log)
+          : openFileArchive(PMTILES));
       registerBasemapRoutes(app, streets);
     },
     close: () => streets?.close(),

@@ -80,7 +80,7 @@ export function registerBasemapRoutes(app: FastifyInstance, streets: StreetArchi
     }),
   });
   registerAssetRoute(app, {
-    summary: 'Read a vector tile of the PMTILES file, or 204 where it has none',
+    summary: 'Read a vector tile of the PMTILES archive, or 204 where it has none',
     path: '/map/streets/:z/:x/:y',
     params: createTileSchema(STREETS_MAX_ZOOM),
     readAsset: async (tile) => ({

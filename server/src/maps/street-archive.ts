@@ -1,66 +1,45 @@
-import { open, type FileHandle } from 'node:fs/promises';
-import { Compression, PMTiles, SharedPromiseCache, TileType, type Header, type Source } from 'pmtiles';
+import { Compression, TileType, type Header, type PMTiles } from 'pmtiles';
 import { z } from 'zod';
 import { StartupError } from '../startup-error';
 
+export type StreetExtent = Pick<Header, 'minLon' | 'minLat' | 'maxLon' | 'maxLat' | 'maxZoom'>;
+
 export interface StreetArchive {
-  header: Header;
+  getExtent(): StreetExtent;
   /** Gzip-compressed, as stored. Null where the archive has no tile. */
   readTile(z: number, x: number, y: number): Promise<Buffer | null>;
   close(): Promise<void>;
 }
 
 /** A directory of a large archive takes about 1 MB in memory. */
-const MAX_CACHED_DIRECTORY_COUNT = 16;
+export const MAX_CACHED_DIRECTORY_COUNT = 16;
+
 const REQUIRED_LAYERS = ['earth', 'roads'];
+/** Version 4 renamed it to `kind`, by which the style selects roads. */
+const VERSION_3_FIELD = 'pmap:kind';
 
-const metadataSchema = z.object({ vector_layers: z.array(z.object({ id: z.string() })) });
+const metadataSchema = z.object({
+  vector_layers: z.array(z.object({ id: z.string(), fields: z.record(z.string(), z.unknown()).default({}) })),
+});
 
-function createFileSource(path: string, file: FileHandle): Source {
-  return {
-    getKey: () => path,
-    async getBytes(offset, length) {
-      const { buffer } = await file.read(new Uint8Array(length), 0, length, offset);
-      return { data: buffer.buffer };
-    },
-  };
-}
+export const skipDecompression = (bytes: ArrayBuffer): Promise<ArrayBuffer> => Promise.resolve(bytes);
 
-async function readValidHeader(archive: PMTiles, fileSize: number): Promise<Header> {
+/** Why the style cannot draw `archive`, or undefined if it can. Rejects if the archive cannot be read. */
+export async function findArchiveFault(archive: PMTiles): Promise<string | undefined> {
   const header = await archive.getHeader();
-  if (header.tileType !== TileType.Mvt || header.tileCompression !== Compression.Gzip) {
-    throw new Error('its tiles are not gzip-compressed vector tiles');
-  }
-  if (fileSize < header.tileDataOffset + (header.tileDataLength ?? 0)) throw new Error('it is truncated');
+  if (header.tileType !== TileType.Mvt || header.tileCompression !== Compression.Gzip)
+    return 'its tiles are not gzip-compressed vector tiles';
   const layers = metadataSchema.safeParse(await archive.getMetadata()).data?.vector_layers ?? [];
   const missingLayer = REQUIRED_LAYERS.find((name) => !layers.some(({ id }) => id === name));
-  if (missingLayer) throw new Error(`it has no "${missingLayer}" layer`);
-  return header;
+  if (missingLayer) return `it has no "${missingLayer}" layer`;
+  if (layers.some(({ fields }) => VERSION_3_FIELD in fields))
+    return 'it is a Protomaps basemap of version 3 or earlier, and version 4 is needed';
+  return undefined;
 }
 
-export async function openStreetArchive(path: string): Promise<StreetArchive> {
-  const rejectArchive = (error: unknown): never => {
-    const reason = error instanceof Error ? error.message : String(error);
-    throw new StartupError(
-      `Cannot use ${path} (${reason}). Set PMTILES to a Protomaps basemap file, or unset it. See docs/maps.md.`,
-    );
-  };
-  const file = await open(path).catch(rejectArchive);
-  const source = createFileSource(path, file);
-  const { size } = await file.stat();
-  const header = await readValidHeader(new PMTiles(source), size).catch(async (error: unknown) => {
-    await file.close();
-    return rejectArchive(error);
-  });
-
-  const skipDecompression = (bytes: ArrayBuffer): Promise<ArrayBuffer> => Promise.resolve(bytes);
-  const archive = new PMTiles(source, new SharedPromiseCache(MAX_CACHED_DIRECTORY_COUNT), skipDecompression);
-  return {
-    header,
-    async readTile(zoom, x, y) {
-      const tile = await archive.getZxy(zoom, x, y);
-      return tile ? Buffer.from(tile.data) : null;
-    },
-    close: () => file.close(),
-  };
+export function createArchiveError(location: string, cause: unknown): StartupError {
+  const reason = cause instanceof Error ? cause.message : String(cause);
+  return new StartupError(
+    `Cannot use ${location} (${reason}). Set PMTILES to a Protomaps basemap, or unset it. See docs/maps.md.`,
+  );
 }

@@ -2,8 +2,8 @@ import type { Language } from '@safety/core/i18n';
 import type { BasemapStyle } from '@safety/core/maps/endpoints';
 import { createBlankStyle, MAP_COPYRIGHT_URL } from '@safety/core/maps/map-style';
 import type { ColorScheme } from '@safety/core/palette';
-import type { Header } from 'pmtiles';
 import { WORLD_MAX_ZOOM } from '../basemap-schema';
+import type { StreetExtent } from '../street-archive';
 import { BASEMAP_COLORS } from './colors';
 import { createStreetLayers } from './street-layers';
 import { createWorldLayers } from './world-layers';
@@ -19,7 +19,7 @@ function createTileSource(name: string, maxzoom: number): TileSource {
   return { type: 'vector', tiles: [`/map/${name}/{z}/{x}/{y}`], maxzoom, attribution: ATTRIBUTION_HTML };
 }
 
-function createStreetSource({ minLon, minLat, maxLon, maxLat, maxZoom }: Header): TileSource {
+function createStreetSource({ minLon, minLat, maxLon, maxLat, maxZoom }: StreetExtent): TileSource {
   return {
     ...createTileSource('streets', maxZoom),
     minzoom: Math.min(WORLD_MAX_ZOOM + 1, maxZoom),
@@ -31,7 +31,7 @@ function createStreetSource({ minLon, minLat, maxLon, maxLat, maxZoom }: Header)
 export function createBasemapStyle(
   colorScheme: ColorScheme,
   language: Language,
-  streets?: Header,
+  streets?: StreetExtent,
 ): BasemapStyle {
   const colors = BASEMAP_COLORS[colorScheme];
   const blankStyle = createBlankStyle(colorScheme);
