@@ -7,6 +7,7 @@ import { SECOND_MS } from '@safety/core/time';
 import { Network } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useChannelStatus } from '../../channels/channel-state';
+import { PhoneTestsPanel } from '../../phone-checks/phone-tests-panel';
 import { formatCount, t } from '../../ui/format';
 import { Page } from '../../ui/page';
 import { Panel } from '../../ui/panel';
@@ -113,6 +114,7 @@ export function ReadinessPage(): ReactNode {
                 }
               />
             </Panel>
+            <PhoneTestsPanel />
           </>
         )}
       </QueryResult>
