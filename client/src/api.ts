@@ -54,9 +54,10 @@ export function formatPath(template: string, params: unknown, query?: unknown): 
   return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
 }
 
-function parseBody(text: string): unknown {
+/** Android's `fetch` reports a body that was cut off, even before its first byte, as a success. */
+function parseBody({ status, body }: HttpResponse): unknown {
   try {
-    return text === '' ? undefined : JSON.parse(text);
+    return status === 204 ? undefined : JSON.parse(body);
   } catch (error) {
     throw new UnreachableError('The response body was cut off', { cause: error });
   }
@@ -104,7 +105,7 @@ export class Api {
     }
     this.options.onServerTime?.(Number(response.getHeader(HEADERS.serverTime)));
 
-    const body = parseBody(response.body);
+    const body = parseBody(response);
     if (response.status < 400) return { body, getHeader: (name) => response.getHeader(name) };
 
     const problem = parseProblem(body);
