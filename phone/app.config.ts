@@ -7,11 +7,16 @@ const {
   BUILD_NUMBER = '1',
   SERVER_URL,
   GOOGLE_SERVICES_JSON,
+  PRIVACY_POLICY_URL,
   EAS_PROJECT_ID,
+  EAS_BUILD_PROFILE,
 } = process.env;
 
 if (SERVER_URL && !SERVER_URL.startsWith('https://'))
   throw new Error('SERVER_URL must start with https://. Leave it unset to enter an address at sign-in.');
+
+if ((PRIVACY_POLICY_URL || EAS_BUILD_PROFILE === 'production') && !PRIVACY_POLICY_URL?.startsWith('https://'))
+  throw new Error('PRIVACY_POLICY_URL must start with https://. Both stores require a link to the policy.');
 
 // Expo loads this file without a bundler, so it cannot import these values from core.
 const LANGUAGES = ['en', 'fr', 'es', 'ar'] as const;
@@ -61,6 +66,7 @@ const config: ExpoConfig = {
   locales: Object.fromEntries(LANGUAGES.map((language) => [language, { ios: getPermissionTexts(language) }])),
   extra: {
     serverUrl: SERVER_URL ? SERVER_URL.replace(/\/+$/, '') : undefined,
+    privacyPolicyUrl: PRIVACY_POLICY_URL || undefined,
     eas: { projectId: EAS_PROJECT_ID },
   },
   ios: {
@@ -82,14 +88,19 @@ const config: ExpoConfig = {
     },
     permissions: [
       'android.permission.CAMERA',
-      // Where the system grants it, a timer's reminder comes on time while the phone dozes.
+      // The user grants these four in the system's settings, from the alarm checklist.
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+      'android.permission.REQUEST_IGNORE_BATTERY_OPTIMIZATIONS',
       'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.USE_FULL_SCREEN_INTENT',
     ],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [
     // Listed first so that it runs last.
     './plugins/with-minimal-permissions.ts',
+    '@maplibre/maplibre-react-native',
+    // `ios.enableSceneSupport` stays off: with it, a launch in the background runs no JavaScript.
     ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-localization', { supportsRTL: true, supportedLocales: LANGUAGES }],
@@ -109,7 +120,7 @@ const config: ExpoConfig = {
       {
         icon: './assets/notification-icon.png',
         color: ACCENT_COLOR,
-        sounds: ['./assets/alarm.wav'],
+        sounds: ['./assets/alarm.wav', './assets/ring.wav', './assets/silence.wav'],
         defaultChannel: 'high',
       },
     ],

@@ -1,7 +1,11 @@
 import type { MapViewProps } from '@safety/core/maps/map-view';
 import { useMap } from '@vis.gl/react-maplibre';
-import { useEffect, type ReactNode } from 'react';
+import maplibre from 'maplibre-gl';
+import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { GlMapView } from '../../console/src/maps/gl-map-view';
+import type { BrowserOfflineMaps } from './stand-ins/offline-maps';
+
+const PROTOCOL = 'stored';
 
 /** Lets browser tests reach the map through the `map` property of its container. */
 function MapExposure(): null {
@@ -12,10 +16,21 @@ function MapExposure(): null {
   return null;
 }
 
-export function BrowserMapView(props: MapViewProps): ReactNode {
-  return (
-    <GlMapView {...props}>
-      <MapExposure />
-    </GlMapView>
-  );
+/** A map that loads its tiles, glyphs and sprites through `offlineMaps`. */
+export function createMapView(offlineMaps: BrowserOfflineMaps): ComponentType<MapViewProps> {
+  maplibre.addProtocol(PROTOCOL, async ({ url, type }, { signal }) => {
+    const bytes = await offlineMaps.loadResource(url.slice(`${PROTOCOL}://`.length), signal);
+    return { data: type === 'json' ? ((await new Response(bytes).json()) as object) : bytes };
+  });
+  const transformRequest = (url: string): { url: string } => ({
+    url: url.startsWith('http') ? `${PROTOCOL}://${url}` : url,
+  });
+
+  return function BrowserMapView(props): ReactNode {
+    return (
+      <GlMapView {...props} transformRequest={transformRequest}>
+        <MapExposure />
+      </GlMapView>
+    );
+  };
 }

@@ -1,28 +1,49 @@
 import type { Fix, Point } from '@safety/core/geography/position';
+import type { AlarmSetting } from '@safety/core/phone-checks/problems';
 import type {
   BackgroundTracking,
+  Device,
   LocalNotification,
   PermissionName,
   PermissionStatus,
+  Ringing,
+  ServiceNotice,
 } from '@safety/phone/device/device';
 import type { Push } from '../demo/protocol';
 
-export type ShownNotification = Omit<LocalNotification, 'delayMs'>;
+export type NotificationContent = Omit<LocalNotification, 'delayMs'>;
+
+export interface ShownNotification extends NotificationContent {
+  /** `looping` lasts until the notification is dismissed. */
+  sound: 'once' | 'looping' | 'vibration';
+}
+
+export type IncomingPush = Push & { isSilent?: boolean };
 
 export type OpenedApp =
   | { app: 'sms'; phoneNumber: string; text: string }
   | { app: 'call'; phoneNumber: string }
   | { app: 'directions'; destination: Point }
   | { app: 'browser'; url: string }
-  | { app: 'settings' };
+  | { app: 'settings'; setting?: AlarmSetting };
 
 /** Everything outside the app: hardware, surroundings and the operating system. It survives a relaunch. */
 export interface HandsetState {
+  /** Whose rules for background work apply. Read at launch. */
+  platform: Device['platform'];
   /** If set, time passes only through `clockOffsetMs`. */
   frozenTime: number | null;
   clockOffsetMs: number;
   isOnline: boolean;
   isForeground: boolean;
+  /** `headless` runs without a view. To kill the app, use `PhoneControls.prepareKill`. */
+  process: 'killed' | 'headless' | 'running';
+  /** The system leaves an app running for a moment after it has left the screen. */
+  isInGracePeriod: boolean;
+  backgroundTaskCount: number;
+  wakeLock: ServiceNotice | null;
+  /** If false, Android delivers no background fixes, because it runs each as a job. */
+  hasJobQuota: boolean;
   isLocationEnabled: boolean;
   isLocationPrecise: boolean;
   /** Null while there is no satellite signal. */
@@ -35,7 +56,9 @@ export interface HandsetState {
   vault: string | null;
   isVaultLocked: boolean;
   isEmergencyChannelMuted: boolean;
-  scheduledNotifications: (ShownNotification & { dueTime: number })[];
+  alarmSettings: Record<AlarmSetting, boolean>;
+  ringing: Omit<Ringing, 'openLabel'>;
+  scheduledNotifications: (NotificationContent & { dueTime: number })[];
   shownNotifications: ShownNotification[];
   /** False on a device that can neither text nor call. */
   hasTelephony: boolean;
@@ -49,7 +72,8 @@ export interface HandsetState {
   hasServerUrl: boolean;
 }
 
-export type HandsetChanges = Partial<Omit<HandsetState, 'permissions'>> & {
+export type HandsetChanges = Partial<Omit<HandsetState, 'permissions' | 'alarmSettings'>> & {
+  alarmSettings?: Partial<HandsetState['alarmSettings']>;
   permissions?: Partial<HandsetState['permissions']>;
 };
 
@@ -58,7 +82,7 @@ export interface PhoneControls {
   getState(): HandsetState;
   subscribe(listener: () => void): () => void;
   update(changes: HandsetChanges): void;
-  receivePush(push: Push): void;
+  receivePush(push: IncomingPush): void;
   tapNotification(id: string): void;
   /** Waits for the requests in flight, then jumps the clock. New requests wait for `endClockJump`. */
   beginClockJump(durationMs: number): Promise<void>;
@@ -66,6 +90,8 @@ export interface PhoneControls {
   endClockJump(): void;
   /** Resolves when every store write made so far is durable. */
   flushStore(): Promise<void>;
+  /** Locks the phone. After the page is next loaded, the app does not run until something wakes it. */
+  prepareKill(): Promise<void>;
 }
 
 declare global {
@@ -75,10 +101,16 @@ declare global {
 }
 
 export const DEFAULT_HANDSET_STATE: HandsetState = {
+  platform: 'android',
   frozenTime: null,
   clockOffsetMs: 0,
   isOnline: true,
   isForeground: true,
+  process: 'running',
+  isInGracePeriod: true,
+  backgroundTaskCount: 0,
+  wakeLock: null,
+  hasJobQuota: true,
   isLocationEnabled: true,
   isLocationPrecise: true,
   position: { lat: -1.2864, lng: 36.8172 },
@@ -96,6 +128,8 @@ export const DEFAULT_HANDSET_STATE: HandsetState = {
   vault: null,
   isVaultLocked: false,
   isEmergencyChannelMuted: false,
+  alarmSettings: { doNotDisturb: true, fullScreen: true, exactAlarms: true, battery: true },
+  ringing: { ids: [], isSilent: false },
   scheduledNotifications: [],
   shownNotifications: [],
   hasTelephony: true,
@@ -112,7 +146,12 @@ export const getHandsetKey = (phoneName: string): string => `handset.${phoneName
 export const getPushToken = (phoneName: string): string => `browser-phone-${phoneName}`;
 
 export function applyHandsetChanges(state: HandsetState, changes: HandsetChanges): HandsetState {
-  return { ...state, ...changes, permissions: { ...state.permissions, ...changes.permissions } };
+  return {
+    ...state,
+    ...changes,
+    permissions: { ...state.permissions, ...changes.permissions },
+    alarmSettings: { ...state.alarmSettings, ...changes.alarmSettings },
+  };
 }
 
 export function readHandsetState(phoneName: string): HandsetState {

@@ -1,5 +1,6 @@
 import { systemClock } from '@safety/client/system-clock';
 import type { PermissionName } from '@safety/phone/device/device';
+import { noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { createFrozenClock, MovableClock } from '../movable-clock';
@@ -49,13 +50,20 @@ export class Handset {
     });
   }
 
-  waitUntil(condition: (state: HandsetState) => boolean): Promise<void> {
-    if (condition(this.state)) return Promise.resolve();
-    return new Promise((resolve) => {
-      const unsubscribe = this.watch(condition, () => {
-        unsubscribe();
-        resolve();
-      });
+  /** Calls `callback` once, as soon as `condition` holds, unless the returned function is called first. */
+  runWhen(condition: (state: HandsetState) => boolean, callback: () => void): () => void {
+    if (condition(this.state)) {
+      callback();
+      return noop;
+    }
+    const unsubscribe = this.watch(condition, () => {
+      unsubscribe();
+      callback();
     });
+    return unsubscribe;
+  }
+
+  waitUntil(condition: (state: HandsetState) => boolean): Promise<void> {
+    return new Promise((resolve) => void this.runWhen(condition, resolve));
   }
 }

@@ -7,7 +7,7 @@ const MAX_STORAGE_SDK_VERSION = '29';
 const withMinimalPermissions: ConfigPlugin = (config) => {
   const iosConfig = withInfoPlist(config, (mod) => {
     // expo-task-manager adds `fetch`, which the app does not use.
-    mod.modResults.UIBackgroundModes = ['location'];
+    mod.modResults.UIBackgroundModes = ['location', 'remote-notification'];
     return mod;
   });
   return withAndroidManifest(iosConfig, (mod) => {

@@ -16,6 +16,12 @@ function runAutolinking(command, platform) {
   );
 }
 
+test("autolinking finds the package that installs Android's HTTP client", () => {
+  expect(JSON.stringify(runAutolinking('resolve', 'android'))).toContain(
+    'expo.modules.systemservices.NetworkPackage',
+  );
+});
+
 describe.each(['ios', 'android'])('autolinking for %s', (platform) => {
   test('finds no native module in two versions', () => {
     expect(runAutolinking('verify', platform).duplicates).toEqual([]);

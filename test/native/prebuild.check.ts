@@ -35,8 +35,8 @@ beforeAll(async () => {
 });
 
 describe('the iOS project', () => {
-  test('runs in the background for location only', () => {
-    expect(readPlist('Info.plist').UIBackgroundModes).toEqual(['location']);
+  test('runs in the background for location and pushes only', () => {
+    expect(readPlist('Info.plist').UIBackgroundModes).toEqual(['location', 'remote-notification']);
   });
 
   test('refuses cleartext connections to the internet', () => {
@@ -59,8 +59,17 @@ describe('the iOS project', () => {
     });
   });
 
-  test('bundles the alarm sound', () => {
-    expect(readText('ios/WorkforceSafety.xcodeproj/project.pbxproj')).toContain('alarm.wav in Resources');
+  test.each(['alarm.wav', 'ring.wav', 'silence.wav'])('bundles %s', (name) => {
+    expect(readText('ios/WorkforceSafety.xcodeproj/project.pbxproj')).toContain(`${name} in Resources`);
+  });
+
+  test("links MapLibre's Swift package", () => {
+    expect(readText('ios/Podfile')).toContain('$MLRN.post_install(installer)');
+  });
+
+  test('starts JavaScript at launch, without waiting for a scene that a background launch never gets', () => {
+    expect(readPlist('Info.plist')).not.toHaveProperty('UIApplicationSceneManifest');
+    expect(readText('ios/WorkforceSafety/AppDelegate.swift')).toContain('factory.startReactNative(');
   });
 });
 
@@ -75,12 +84,15 @@ describe('the Android project', () => {
       'ACCESS_BACKGROUND_LOCATION',
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
+      'ACCESS_NOTIFICATION_POLICY',
       'CAMERA',
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_LOCATION',
       'INTERNET',
       'READ_EXTERNAL_STORAGE 29',
+      'REQUEST_IGNORE_BATTERY_OPTIMIZATIONS',
       'SCHEDULE_EXACT_ALARM',
+      'USE_FULL_SCREEN_INTENT',
       'VIBRATE',
       'WRITE_EXTERNAL_STORAGE 29',
     ]);
@@ -96,5 +108,9 @@ describe('the Android project', () => {
 
   test('bundles the alarm sound', () => {
     expect(readText('android/app/src/main/res/raw/alarm.wav')).toMatch(/^RIFF/);
+  });
+
+  test("has the icon that the wake lock's notification names", () => {
+    expect(readText('android/app/src/main/res/drawable-mdpi/notification_icon.png')).toContain('PNG');
   });
 });

@@ -9,16 +9,18 @@ const locateMap = (phone) => phone.page.locator('.maplibregl-map').filter({ visi
 
 /** Every feature on screen, with its layer and, if its icon has loaded, the icon's name. */
 export function queryRenderedFeatures(phone) {
-  return locateMap(phone).evaluate(({ map }) =>
-    (map?.queryRenderedFeatures() ?? []).map(({ layer, properties }) => {
+  return locateMap(phone).evaluate(async ({ map }) => {
+    // A query throws while a tile is being replaced.
+    while (map && !map.loaded()) await new Promise(requestAnimationFrame);
+    return (map?.queryRenderedFeatures() ?? []).map(({ layer, properties }) => {
       const imageName = layer.layout?.['icon-image']?.name;
       return {
         layerId: layer.id,
         properties,
         image: imageName && map.hasImage(imageName) ? imageName : null,
       };
-    }),
-  );
+    });
+  });
 }
 
 export async function queryLayer(phone, layerId) {

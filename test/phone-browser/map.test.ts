@@ -13,6 +13,7 @@ import {
   waitForBasemap,
 } from './map-queries';
 import { expect } from './support/expect';
+import { expectText, getButton } from './support/locators';
 import { openPhone } from './support/open-phone';
 
 const SAKE = { lat: -1.574, lng: 29.043 };
@@ -37,8 +38,9 @@ async function addPlaces({ manager }) {
   });
 }
 
+/** Without a position, the map opens on all incidents and places. */
 async function openMap({ scenario, worker }, options = {}) {
-  const phone = await openPhone(scenario, worker, { drawsMaps: true, ...options });
+  const phone = await openPhone(scenario, worker, { drawsMaps: true, position: null, ...options });
   await waitForBasemap(phone);
   return phone;
 }
@@ -90,7 +92,7 @@ test('incidents at the same spot can each be opened', async () => {
   }
 });
 
-test('after an offline relaunch, pins, clusters and places draw on a blank base', async () => {
+test('after an offline relaunch, pins, clusters and places draw on the base that was seen', async () => {
   const context = await startStandardScenario();
   const parties = ['security_forces', 'criminal_group'];
   const { id } = await addVerifiedIncident(context, { ...SAKE, severity: 3, parties });
@@ -99,7 +101,7 @@ test('after an offline relaunch, pins, clusters and places draw on a blank base'
     addVerifiedIncident(context, GOMA),
     addPlaces(context),
   ]);
-  const phone = await openPhone(context.scenario, context.worker, { drawsMaps: true });
+  const phone = await openMap(context);
   await expect.poll(() => queryPins(phone)).toHaveLength(1);
 
   await phone.goOffline();
@@ -110,20 +112,23 @@ test('after an offline relaunch, pins, clusters and places draw on a blank base'
   await expect.poll(() => queryClusters(phone)).toEqual([{ count: 2, severity: 2 }]);
   await expect.poll(() => queryMarkerImages(phone)).toEqual(['assembly-point', 'poi-hazard']);
   await expect.poll(() => hasGeofenceOutline(phone)).toBe(true);
-  expect(await queryLayer(phone, 'world-land')).toEqual([]);
+  await expect.poll(() => queryLayer(phone, 'world-land')).not.toEqual([]);
 });
 
 test('a pin draws when tiles, glyphs and icons fail', async () => {
   const context = await startStandardScenario();
   const { id } = await addVerifiedIncident(context, { ...GOMA, parties: ['protesters'] });
-  const phone = await openMap(context);
-  await phone.page.context().route(/\/map\/(world|glyphs|sprites)\//, (route) => route.abort());
+  const phone = await openPhone(context.scenario, context.worker, {
+    drawsMaps: true,
+    position: null,
+    isOnline: false,
+  });
+  await phone.page.route(/\/map\/(world|glyphs|sprites)\//, (route) => route.abort());
 
-  // The other color scheme loads its own style, and with it every asset again.
   const spriteFailure = phone.page.waitForEvent('requestfailed', (request) =>
     request.url().includes('/sprites/'),
   );
-  await phone.page.emulateMedia({ colorScheme: 'dark' });
+  await phone.goOnline();
   await spriteFailure;
 
   await expect.poll(() => queryPins(phone)).toEqual([{ id, severity: 2, parties: ['protesters'] }]);
@@ -170,9 +175,50 @@ test('pressing a place shows its note', async () => {
 
 test('"My position" centers the map on the phone', async () => {
   const phone = await openMap(await startStandardScenario(), { position: { ...KAMPALA, accuracyM: 20 } });
+  await moveMap(phone, GOMA, 8);
   await phone.page.getByRole('button', { name: 'My position' }).click();
   await expect
     .poll(() => getMapCamera(phone))
     .toMatchObject({ lat: expect.closeTo(KAMPALA.lat), lng: expect.closeTo(KAMPALA.lng) });
   await expect.poll(() => queryLayer(phone, 'position')).toHaveLength(1);
+});
+
+test("a worker's map opens where they are, and offers the incidents that are out of view", async () => {
+  const context = await startStandardScenario();
+  const { id } = await addVerifiedIncident(context, GOMA);
+  const phone = await openMap(context, { position: KAMPALA });
+  await expect
+    .poll(() => getMapCamera(phone))
+    .toMatchObject({ lat: expect.closeTo(KAMPALA.lat), lng: expect.closeTo(KAMPALA.lng) });
+  await expectText(phone.page, '1 incident is outside this view');
+
+  await getButton(phone.page, 'View all').click();
+
+  await expect.poll(() => queryPins(phone)).toMatchObject([{ id }]);
+});
+
+test('the area around the user draws offline at a zoom and in a theme that were never viewed', async () => {
+  const phone = await openMap(await startStandardScenario(), { position: KAMPALA });
+  await getButton(phone.page, 'Offline maps').click();
+  await expectText(phone.page, /^Saved · [\d.]+ MB/);
+
+  await phone.goOffline();
+  await phone.page.emulateMedia({ colorScheme: 'dark' });
+  await phone.relaunch();
+  await moveMap(phone, KAMPALA, 5);
+
+  await expect.poll(() => queryLayer(phone, 'world-land')).not.toEqual([]);
+});
+
+test('an area is saved under the name of its nearest town, and can be deleted', async () => {
+  const phone = await openMap(await startStandardScenario());
+  await moveMap(phone, GOMA, 9);
+  await getButton(phone.page, 'Offline maps').click();
+
+  await getButton(phone.page, 'Save this area').click();
+  await expectText(phone.page, /^Saved · [\d.]+ MB/);
+
+  await getButton(phone.page, /^Delete .*Goma/).click();
+  await getButton(phone.page.getByRole('dialog'), /^Delete$/).click();
+  await expect(phone.page.getByText('On this phone')).toBeHidden();
 });

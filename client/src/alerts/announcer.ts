@@ -6,6 +6,7 @@ import type { Translate } from '@safety/core/i18n';
 import { MINUTE_MS, toTimestamp, type CancelTimeout } from '@safety/core/time';
 import { groupBy, orderBy } from 'es-toolkit';
 import type { Session } from '../session';
+import type { View } from '../view';
 import { createViewSelector } from '../view-selector';
 import { ALERT_INPUT_TYPES, isAlarmPending, isUnreadAlert, listCurrentAlerts } from './selectors';
 
@@ -21,6 +22,20 @@ export interface NotificationPresenter {
 const isRepeated = (pendingAlert: Alert): boolean => !isUnreadAlert(pendingAlert);
 const getRepetitionKey = ({ id, notifiedAt }: Alert): string => id + notifiedAt;
 
+function needsAttention(alert: Alert, view: View): boolean {
+  if (isUnreadAlert(alert)) return true;
+  if (alert.ackAt !== null || alert.emergencyId === null) return false;
+  const emergency = view.get('emergency', alert.emergencyId);
+  return emergency !== undefined && isAlarmPending(alert, emergency);
+}
+
+/** Selects the alerts that are unread, or that still ask the user to take an emergency. */
+export function createPendingAlertSelector(view: View): () => Alert[] {
+  return createViewSelector(view, ALERT_INPUT_TYPES, () =>
+    listCurrentAlerts(view).filter((alert) => needsAttention(alert, view)),
+  );
+}
+
 /** Announces alerts as they sync, one notification per kind, until the returned function is called. */
 export function startAnnouncingAlerts(
   session: Session,
@@ -29,18 +44,9 @@ export function startAnnouncingAlerts(
 ): () => void {
   const { view } = session;
   const shownAlertsByKind = new Map<string, Alert>();
-  const selectPendingAlerts = createViewSelector(view, ALERT_INPUT_TYPES, () =>
-    listCurrentAlerts(view).filter(needsAttention),
-  );
+  const selectPendingAlerts = createPendingAlertSelector(view);
   let pendingAlerts = selectPendingAlerts();
   let cancelRepeat: CancelTimeout | null = null;
-
-  function needsAttention(alert: Alert): boolean {
-    if (isUnreadAlert(alert)) return true;
-    if (alert.ackAt !== null || alert.emergencyId === null) return false;
-    const emergency = view.get('emergency', alert.emergencyId);
-    return emergency !== undefined && isAlarmPending(alert, emergency);
-  }
 
   function showNotification(alert: Alert, otherAlerts: Alert[]): void {
     const wording = formatAlert(alert, t);

@@ -3,6 +3,7 @@ import type { Point } from '@safety/core/geography/position';
 import { isEqual } from 'es-toolkit';
 import type { LocalValue } from '../local-values';
 import type { Session } from '../session';
+import { isCountingDown } from '../sos/countdown';
 import { planTracking, type TrackingPlan } from './tracking-plan';
 
 /** Wake regions are sorted again only after a move this long, because each change re-registers them. */
@@ -21,12 +22,20 @@ export class BackgroundTracker {
   #origin: Point | null = null;
   #lastRequest = Promise.resolve();
   #isStopped = false;
+  readonly #unsubscribe: () => void;
 
   constructor(
     private readonly session: Session,
     private readonly setTracking: SetTracking,
     private readonly onRefusalChange: () => void,
-  ) {}
+  ) {
+    let wasCountingDown = isCountingDown(session);
+    this.#unsubscribe = session.localValues.subscribe(() => {
+      if (wasCountingDown === isCountingDown(session)) return;
+      wasCountingDown = !wasCountingDown;
+      this.update();
+    });
+  }
 
   update(): void {
     const plan = this.#isStopped ? null : planTracking(this.session, this.#origin);
@@ -51,6 +60,7 @@ export class BackgroundTracker {
 
   stop(): void {
     this.#isStopped = true;
+    this.#unsubscribe();
     this.update();
   }
 

@@ -5,6 +5,7 @@ import { HYSTERESIS_M } from '@safety/core/places/geofence-rule';
 import { sortBy } from 'es-toolkit';
 import { listActiveGeofences } from '../places/selectors';
 import type { Session } from '../session';
+import { isCountingDown } from '../sos/countdown';
 
 /** Leaving a circle this much wider than a geofence is also far enough out to count as an exit. */
 const WAKE_REGION_MARGIN_M = 2 * HYSTERESIS_M;
@@ -34,6 +35,8 @@ export function getTrackingReason(session: Session): TrackingReason | null {
   ];
   if (alarms.length > 0)
     return alarms.some(({ progress }) => progress?.isOpen) ? 'emergency' : 'emergencyUnsent';
+  // Tracking must start while the app is still on screen, and the user may lock the phone at once.
+  if (isCountingDown(session)) return 'emergencyUnsent';
   if (timer) return timer.alertAt ? 'timer' : 'timerUnsent';
   return listActiveGeofences(session).length > 0 ? 'geofence' : null;
 }

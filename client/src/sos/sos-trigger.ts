@@ -3,12 +3,9 @@ import { countdownMachine } from '@safety/core/sos/countdown-machine';
 import type { CancelTimeout } from '@safety/core/time';
 import { createActor, type Actor } from 'xstate';
 import { PositionReporter, type PositionSensors } from '../emergencies/position-reporter';
-import type { LocalValue } from '../local-values';
 import type { Session } from '../session';
+import { COUNTING_SOS_ID } from './countdown';
 import { findLatestSos, isOpenRealSos } from './sos-status';
-
-/** Set for the length of a countdown, so that an SOS is not lost if the app dies during it. */
-const COUNTING_SOS_ID: LocalValue<string | null> = { key: 'sos.countingId', defaultValue: null };
 
 /** Runs the SOS countdown and queues the SOS. It lasts as long as the session, whatever screen is shown. */
 export class SosTrigger {

@@ -3,13 +3,25 @@ import { SECOND_MS } from '@safety/core/time';
 import type { Location, Unsubscribe } from '@safety/phone/device/device';
 import type { Handset } from '../handset';
 import type { HandsetState } from '../handset-state';
-import { getPermissionStatus } from './permissions';
+import { canLocate } from '../suspension-rules';
 
 const DEFAULT_ACCURACY_M = 8;
 const FIX_INTERVAL_MS = 30 * SECOND_MS;
 
-const canLocate = (state: HandsetState): boolean =>
-  state.isLocationEnabled && state.permissions.location === 'granted';
+const hasAlwaysPermission = (state: HandsetState): boolean =>
+  state.permissions.backgroundLocation === 'granted';
+
+/** With "While using", tracking goes on in the background but cannot begin there. */
+function canStartTracking(state: HandsetState): boolean {
+  return (
+    canLocate(state) &&
+    (state.isForeground || state.backgroundTracking !== null || hasAlwaysPermission(state))
+  );
+}
+
+function deliversTrackedFixes(state: HandsetState): boolean {
+  return state.backgroundTracking !== null && state.hasJobQuota;
+}
 
 export function createLocation(handset: Handset, handleFixes: (fixes: Fix[]) => Promise<void>): Location {
   const { clock } = handset;
@@ -46,12 +58,9 @@ export function createLocation(handset: Handset, handleFixes: (fixes: Fix[]) => 
   }
 
   takeFix();
-  streamFixes(
-    (state) =>
-      state.backgroundTracking !== null &&
-      (state.isForeground || getPermissionStatus(state, 'backgroundLocation') === 'granted'),
-    (fix) => void handleFixes([fix]),
-  );
+  if (handset.state.process === 'killed' && !hasAlwaysPermission(handset.state))
+    handset.update({ backgroundTracking: null });
+  streamFixes(deliversTrackedFixes, (fix) => void handleFixes([fix]));
 
   return {
     isEnabled: () => Promise.resolve(handset.state.isLocationEnabled),
@@ -60,8 +69,8 @@ export function createLocation(handset: Handset, handleFixes: (fixes: Fix[]) => 
       Promise.resolve(canLocate(handset.state) ? (takeFix() ?? handset.state.lastKnownFix) : null),
     watchFixes: (listener) => streamFixes((state) => state.isForeground, listener),
     setBackgroundTracking(backgroundTracking) {
-      if (backgroundTracking && !canLocate(handset.state))
-        return Promise.reject(new Error('Location is denied or switched off'));
+      if (backgroundTracking && !canStartTracking(handset.state))
+        return Promise.reject(new Error('The system refused to start tracking'));
       handset.update({ backgroundTracking });
       return Promise.resolve();
     },

@@ -1,20 +1,32 @@
 import type { PushPayload } from '@safety/core/alert-kinds';
-import type { LocalNotification, Notifications, Unsubscribe } from '@safety/phone/device/device';
+import type { LocalNotification, Notifications, Ringing, Unsubscribe } from '@safety/phone/device/device';
 import { noop, partition } from 'es-toolkit';
-import type { Push } from '../../demo/protocol';
 import type { Handset } from '../handset';
-import { getPushToken, type ShownNotification } from '../handset-state';
+import {
+  getPushToken,
+  type IncomingPush,
+  type NotificationContent,
+  type ShownNotification,
+} from '../handset-state';
 
 export class BrowserNotifications implements Notifications {
   readonly #tapListeners = new Set<(payload: PushPayload) => void>();
   /** A tap made before the app listens, as on a cold start. */
   #unhandledTap: PushPayload | null = null;
 
-  constructor(private readonly handset: Handset) {
+  constructor(
+    private readonly handset: Handset,
+    private readonly wakeApp: (payload: PushPayload) => Promise<void>,
+  ) {
     for (const { dueTime } of handset.state.scheduledNotifications) this.#wakeAt(dueTime);
   }
 
   configureChannels(): Promise<void> {
+    return Promise.resolve();
+  }
+
+  configureRinging({ ids, isSilent }: Ringing): Promise<void> {
+    this.handset.update({ ringing: { ids, isSilent } });
     return Promise.resolve();
   }
 
@@ -38,6 +50,10 @@ export class BrowserNotifications implements Notifications {
     return Promise.resolve();
   }
 
+  listShownIds(): Promise<string[]> {
+    return Promise.resolve(this.handset.state.shownNotifications.map(({ id }) => id));
+  }
+
   cancel(id: string): Promise<void> {
     const { scheduledNotifications, shownNotifications } = this.handset.state;
     this.handset.update({
@@ -55,10 +71,16 @@ export class BrowserNotifications implements Notifications {
   }
 
   /** Like a push service, holds the push until the handset is online. Its kind is its collapse id. */
-  receivePush({ payload, urgency, text }: Push): void {
-    void this.handset
-      .waitUntil((state) => state.isOnline)
-      .then(() => this.#showNotification({ id: payload.kind, title: text, body: '', urgency, payload }));
+  async receivePush({ payload, urgency, text, isSilent = false }: IncomingPush): Promise<void> {
+    await this.handset.waitUntil((state) => state.isOnline);
+    const { platform, isForeground, ringing } = this.handset.state;
+    // In the background, iOS plays the sound that the push names without asking the app.
+    const canAppSilence = platform === 'android' || isForeground;
+    this.#showNotification(
+      { id: payload.kind, title: text, body: '', urgency, payload },
+      canAppSilence ? ringing.isSilent : isSilent,
+    );
+    await this.wakeApp(payload);
   }
 
   tapNotification(id: string): void {
@@ -77,14 +99,22 @@ export class BrowserNotifications implements Notifications {
         ({ dueTime }) => dueTime <= time,
       );
       this.handset.update({ scheduledNotifications: later });
-      for (const { dueTime, ...notification } of due) this.#showNotification(notification);
+      for (const { dueTime, ...notification } of due)
+        this.#showNotification(notification, this.handset.state.ringing.isSilent);
     }, time - clock.getTime());
   }
 
-  #showNotification(notification: ShownNotification): void {
+  #chooseSound(id: string, isSilent: boolean): ShownNotification['sound'] {
+    const { platform, ringing } = this.handset.state;
+    if (isSilent) return 'vibration';
+    return platform === 'android' && ringing.ids.includes(id) ? 'looping' : 'once';
+  }
+
+  #showNotification(notification: NotificationContent, isSilent: boolean): void {
     const { permissions, shownNotifications } = this.handset.state;
     if (permissions.notifications !== 'granted') return;
     const others = shownNotifications.filter(({ id }) => id !== notification.id);
-    this.handset.update({ shownNotifications: [...others, notification] });
+    const sound = this.#chooseSound(notification.id, isSilent);
+    this.handset.update({ shownNotifications: [...others, { ...notification, sound }] });
   }
 }

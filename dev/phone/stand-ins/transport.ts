@@ -3,6 +3,8 @@ import type { HttpRequest, HttpResponse, Socket, SocketListener, Transport } fro
 import { SECOND_MS } from '@safety/core/time';
 import { delay, noop } from 'es-toolkit';
 import type { Handset } from '../handset';
+import type { HandsetState } from '../handset-state';
+import { canRunCode } from '../suspension-rules';
 import type { BrowserFiles } from './files';
 
 /** A request that takes longer than this, in real time, counts as stalled and no longer delays a pause. */
@@ -28,41 +30,48 @@ function uploadBlob(request: HttpRequest, content: Blob): Promise<HttpResponse> 
   });
 }
 
-/** The browser's network, cut whenever the handset is offline. */
+const hasLink = (state: HandsetState): boolean => state.isOnline && canRunCode(state);
+
+/** The browser's network. A suspended app loses its connections, and learns of that when it resumes. */
 export class BrowserTransport implements Transport {
   readonly #network: Transport;
   readonly #requestsInFlight = new Set<Promise<HttpResponse>>();
-  /** Aborted while the handset is offline. */
+  /** Aborted while the handset is offline or the app is suspended. */
   #link = new AbortController();
   #pause = Promise.resolve();
   resume: () => void = noop;
 
-  constructor(handset: Handset, files: BrowserFiles) {
+  constructor(
+    private readonly handset: Handset,
+    files: BrowserFiles,
+  ) {
     this.#network = createFetchTransport(async (request, uri) =>
       uploadBlob(request, await files.readFile(uri)),
     );
-    if (!handset.state.isOnline) this.#link.abort();
-    handset.watch(
-      (state) => state.isOnline,
-      (isOnline) => (isOnline ? (this.#link = new AbortController()) : this.#link.abort()),
-    );
+    if (!hasLink(handset.state)) this.#link.abort();
+    handset.watch(hasLink, (isUp) => (isUp ? (this.#link = new AbortController()) : this.#link.abort()));
   }
 
   async sendRequest(request: HttpRequest): Promise<HttpResponse> {
+    await this.handset.waitUntil(canRunCode);
     await this.#pause;
     const signal = AbortSignal.any([request.signal, this.#link.signal]);
     const response = this.#network.sendRequest({ ...request, signal });
     this.#requestsInFlight.add(response);
-    return response.finally(() => this.#requestsInFlight.delete(response));
+    return response.finally(() => {
+      this.#requestsInFlight.delete(response);
+      return this.handset.waitUntil(canRunCode);
+    });
   }
 
   openSocket(url: string, listener: SocketListener): Socket {
     const { signal } = this.#link;
+    const onClose = (): void => void this.handset.waitUntil(canRunCode).then(() => listener.onClose());
     if (signal.aborted) {
-      queueMicrotask(() => listener.onClose());
+      onClose();
       return { send: noop, close: noop };
     }
-    const socket = this.#network.openSocket(url, listener);
+    const socket = this.#network.openSocket(url, { ...listener, onClose });
     signal.addEventListener('abort', () => socket.close());
     return socket;
   }

@@ -1,3 +1,4 @@
+import { ALARM_SETTINGS, type AlarmSetting } from '@safety/core/phone-checks/problems';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { Handset } from '../handset';
@@ -29,6 +30,27 @@ function PermissionSettings({ handset }: { handset: Handset }): ReactNode {
   ));
 }
 
+const ALARM_SETTING_LABELS: Record<AlarmSetting, string> = {
+  doNotDisturb: 'Override Do Not Disturb',
+  fullScreen: 'Full-screen notifications',
+  exactAlarms: 'Alarms and reminders',
+  battery: 'Unrestricted battery',
+};
+
+function AlarmSettingSwitches({ handset }: { handset: Handset }): ReactNode {
+  const alarmSettings = useStore(handset.store, (state) => state.alarmSettings);
+  return ALARM_SETTINGS.map((name) => (
+    <label key={name}>
+      {ALARM_SETTING_LABELS[name]}
+      <input
+        type="checkbox"
+        checked={alarmSettings[name]}
+        onChange={({ target }) => handset.update({ alarmSettings: { [name]: target.checked } })}
+      />
+    </label>
+  ));
+}
+
 function AppContent({ openedApp, handset }: { openedApp: OpenedApp; handset: Handset }): ReactNode {
   switch (openedApp.app) {
     case 'sms':
@@ -49,7 +71,12 @@ function AppContent({ openedApp, handset }: { openedApp: OpenedApp; handset: Han
     case 'browser':
       return <p>{openedApp.url}</p>;
     case 'settings':
-      return <PermissionSettings handset={handset} />;
+      return (
+        <>
+          <PermissionSettings handset={handset} />
+          <AlarmSettingSwitches handset={handset} />
+        </>
+      );
   }
 }
 

@@ -19,6 +19,7 @@ export function SystemUi({ handset, controls, children }: SystemUiProps): ReactN
   const isForeground = useStore(handset.store, (state) => state.isForeground);
   const showsOverlays = useStore(handset.store, (state) => state.showsOverlays);
   const tapNotification = (id: string): void => controls.tapNotification(id);
+  const killApp = (): void => void controls.prepareKill().then(() => location.reload());
   // react-native-web resolves start and end styles from a `dir` prop, which React Native's types lack.
   const localeProps = { dir: document.documentElement.dir };
   return (
@@ -28,7 +29,7 @@ export function SystemUi({ handset, controls, children }: SystemUiProps): ReactN
       </View>
       {showsOverlays && <ExternalApp handset={handset} />}
       {showsOverlays && <NotificationBanner handset={handset} onTap={tapNotification} />}
-      {!isForeground && <LockScreen handset={handset} onTap={tapNotification} />}
+      {!isForeground && <LockScreen handset={handset} onTap={tapNotification} onKill={killApp} />}
       <PermissionPrompt handset={handset} />
     </>
   );

@@ -7,6 +7,10 @@ import type { PhoneFeature } from '../shell/feature';
 import { AlertsScreen } from './alerts-screen';
 import { messages } from './messages';
 import { startAlertNotifier } from './notifier';
+import { RingCanceller } from './ringing/ring-canceller';
+import { startRingingMode } from './ringing/ringing-mode';
+import { startRingingMonitor } from './ringing/ringing-monitor';
+import { announceForcedSignOut, dismissSignOutNotification } from './sign-out-notification';
 
 function useBadgeCount(): number {
   return useOpenEmergencies().length + useOtherAlerts().filter(isUnreadAlert).length;
@@ -16,5 +20,7 @@ export const alertsFeature: PhoneFeature = {
   tabs: [{ name: 'Alerts', title: messages.alerts, icon: Bell, component: AlertsScreen, useBadgeCount }],
   describeWrite: ({ command }, { t }) =>
     command === alertCommands.acknowledgeAlert.name ? t(messages.acknowledgementWrite) : undefined,
-  startService: startAlertNotifier,
+  emergencySections: [RingCanceller],
+  startService: [startRingingMode, startAlertNotifier, startRingingMonitor, dismissSignOutNotification],
+  handleSignOut: announceForcedSignOut,
 };

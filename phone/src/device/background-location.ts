@@ -1,11 +1,10 @@
-import type { Fix } from '@safety/core/geography/position';
 import { MINUTE_MS, SECOND_MS } from '@safety/core/time';
-import { isEqual, Mutex, sortBy, withTimeout } from 'es-toolkit';
+import { invariant, isEqual, Mutex, sortBy, withTimeout } from 'es-toolkit';
 import * as Expo from 'expo-location';
 import { defineTask, isTaskRegisteredAsync, unregisterTaskAsync } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { isForeground, subscribeToForeground } from './app-state';
-import type { BackgroundTracking } from './device';
+import type { BackgroundTasks, BackgroundTracking } from './device';
 import { toFix } from './fixes';
 
 const UPDATES_TASK = 'location-updates';
@@ -31,13 +30,10 @@ const MODE_OPTIONS: Record<BackgroundTracking['mode'], Expo.LocationTaskOptions>
 };
 
 /** Call it at module scope. `handleFixes` also drains the outbox, so it runs even when there is no fix. */
-export function defineLocationTasks(
-  handleFixes: (fixes: Fix[]) => Promise<void>,
-  reportError: (error: unknown) => void,
-): void {
+export function defineLocationTasks(tasks: BackgroundTasks, reportError: (error: unknown) => void): void {
   defineTask<{ locations?: Expo.LocationObject[] } | null>(UPDATES_TASK, async ({ data, error }) => {
     if (error) reportError(error);
-    await handleFixes(data?.locations?.map(toFix) ?? []);
+    await tasks.handleFixes(data?.locations?.map(toFix) ?? []);
   });
 
   // A region event carries no position, and the geofences are polygons that the app judges itself.
@@ -47,12 +43,12 @@ export function defineLocationTasks(
       () => Expo.getCurrentPositionAsync({ accuracy: Expo.Accuracy.High, mayShowUserSettingsDialog: false }),
       WAKE_FIX_TIMEOUT_MS,
     ).catch(() => null);
-    await handleFixes(location ? [toFix(location)] : []);
+    await tasks.handleFixes(location ? [toFix(location)] : []);
   });
 }
 
 /** Unlike expo-location's own stop functions, this works after a permission has been withdrawn. */
-async function stopTask(name: string): Promise<void> {
+export async function stopTask(name: string): Promise<void> {
   if (await isTaskRegisteredAsync(name)) await unregisterTaskAsync(name);
 }
 
@@ -100,8 +96,13 @@ export class BackgroundTracker {
     this.#tracking = tracking;
     await this.#mutex.acquire();
     try {
-      await this.#registerUpdates(tracking && buildUpdateOptions(tracking));
       const canWake = tracking !== null && (await Expo.getBackgroundPermissionsAsync()).granted;
+      if (!tracking || canWake || isForeground()) {
+        await this.#registerUpdates(tracking && buildUpdateOptions(tracking));
+      } else {
+        // With "While using", updates that began in the foreground go on, but cannot be started or changed.
+        invariant(this.#registeredOptions, 'Tracking cannot start in the background without "Always"');
+      }
       await this.#registerRegions(canWake ? buildRegions(tracking.wakeRegions) : []);
     } finally {
       this.#mutex.release();

@@ -1,8 +1,6 @@
 import { systemClock } from '@safety/client/system-clock';
 import type { Clock } from '@safety/core/time';
-import { requireNativeModule } from 'expo';
-
-const systemServices = requireNativeModule<{ getTimeSinceBootMs(): number }>('SystemServices');
+import { systemServices } from './system-services';
 
 /**
  * `performance.now()` stops while a handset sleeps, on both platforms. A timer queued offline

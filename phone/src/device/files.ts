@@ -22,7 +22,7 @@ export const files: Files = {
     const source = new File(temporaryUri);
     const uri = formatDocumentUri(directory, createUuid() + source.extension);
     new Directory(Paths.document, directory).create({ intermediates: true, idempotent: true });
-    await source.copy(new File(resolveUri(uri)));
+    await source.move(new File(resolveUri(uri)));
     return uri;
   },
   // The calls below are synchronous. The executor turns their exceptions into rejections.

@@ -97,7 +97,8 @@ function SingleStyleMap(props: SingleStyleMapProps): ReactNode {
         scaleBar
         scaleBarPosition={SCALE_BAR_POSITION}
         onDidFinishLoadingStyle={() => setHasLoadedStyle(true)}
-        onRegionDidChange={({ nativeEvent: { center, zoom, userInteraction } }) => {
+        onRegionDidChange={({ nativeEvent: { center, zoom, bounds, userInteraction } }) => {
+          props.onViewChange?.(bounds);
           if (userInteraction) props.onUserMove({ center, zoom });
         }}
         onPress={({ nativeEvent }) => handlePress(nativeEvent)}

@@ -6,6 +6,7 @@ import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import { NativeMapView } from './map-view';
 import { createWatermelonStore, STORE_FORMAT } from '../storage/watermelon-store';
+import { alarmSettings } from './alarm-settings';
 import { isForeground, subscribeToForeground } from './app-state';
 import { clock } from './clock';
 import { DateTimePicker } from './date-time-picker';
@@ -16,23 +17,30 @@ import { playHaptics } from './haptics';
 import { createLocation } from './location';
 import { subscribeToNetwork } from './network';
 import { createNotifications } from './notifications';
+import { createOfflineMaps } from './offline-maps';
 import { permissions } from './permissions';
 import { PhotoView } from './photo-view';
 import { photos } from './photos';
 import { vault } from './vault';
+import { setWakeLock } from './wake-lock';
 
 /** Errors go to the system log only: the app calls no crash reporting service. */
 function reportError(error: unknown): void {
   console.error(error);
 }
 
+function readBuildSetting(name: 'serverUrl' | 'privacyPolicyUrl'): string | null {
+  const value: unknown = Constants.expoConfig?.extra?.[name];
+  return typeof value === 'string' ? value : null;
+}
+
 export function createNativeDevice(): Device {
-  const serverUrl: unknown = Constants.expoConfig?.extra?.serverUrl;
   return {
     name: Platform.OS === 'android' ? Platform.constants.Model : 'iPhone',
     platform: Platform.OS === 'android' ? 'android' : 'ios',
     appVersion: Constants.expoConfig?.version ?? 'unknown',
-    serverUrl: typeof serverUrl === 'string' ? serverUrl : null,
+    serverUrl: readBuildSetting('serverUrl'),
+    privacyPolicyUrl: readBuildSetting('privacyPolicyUrl'),
     requiresHttps: !__DEV__,
     clock,
     transport: createFetchTransport(uploadFile),
@@ -50,12 +58,15 @@ export function createNativeDevice(): Device {
     subscribeToNetwork,
     isForeground,
     subscribeToForeground,
+    setWakeLock,
     permissions,
+    alarmSettings,
     location: createLocation(reportError),
     notifications: createNotifications(reportError),
     photos,
     files,
     externalApps,
+    offlineMaps: createOfflineMaps(),
     MapView: NativeMapView,
     PhotoView,
     DateTimePicker,

@@ -1,5 +1,9 @@
+import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import ImagePicker, { type Image, type PickerErrorCode } from 'react-native-image-crop-picker';
-import type { Photos } from './device';
+import { v4 as createUuid } from 'uuid';
+import type { Photos, PickedPhoto } from './device';
+import { systemServices } from './system-services';
 
 /** Below 1, Android re-encodes even a small photo, which drops its EXIF data. `forceJpg` does that on iOS. */
 const JPEG_QUALITY = 0.8;
@@ -23,20 +27,31 @@ async function openPicker(
   );
 }
 
+async function copyToPrivateCache({ path, size }: Image): Promise<PickedPhoto> {
+  // iOS returns a bare path and Android a URI.
+  const source = new File(path.startsWith('/') ? `file://${path}` : path);
+  const copy = new File(Paths.cache, createUuid() + source.extension);
+  await source.copy(copy);
+  return { uri: copy.uri, sizeBytes: size };
+}
+
+/** They include the camera's original, with its EXIF data, and on Android they are in external storage. */
+function deletePickerFiles(): Promise<void> {
+  return Platform.OS === 'android' ? systemServices.deletePickerFiles() : ImagePicker.clean();
+}
+
 export const photos: Photos = {
   async pick(source, limits) {
     try {
       const images = await openPicker(source, limits);
-      // iOS returns a bare path and Android a URI.
-      return images.map(({ path, size }) => ({
-        uri: path.startsWith('/') ? `file://${path}` : path,
-        sizeBytes: size,
-      }));
+      return await Promise.all(images.map(copyToPrivateCache));
     } catch (error) {
       const { code } = error as { code?: PickerErrorCode };
       if (code === 'E_PICKER_CANCELLED') return [];
       if (code === 'E_NO_CAMERA_PERMISSION' || code === 'E_NO_LIBRARY_PERMISSION') return 'denied';
       throw error;
+    } finally {
+      await deletePickerFiles();
     }
   },
 };

@@ -80,6 +80,13 @@ export const messages = defineMessages({
     es: 'La capa de incidentes está oculta.',
     ar: 'طبقة الحوادث مخفية.',
   },
+  incidentsOutOfView: {
+    en: '{count, plural, one {# incident is} other {# incidents are}} outside this view.',
+    fr: '{count, plural, one {# incident est} other {# incidents sont}} hors de cette vue.',
+    es: '{count, plural, one {# incidente está} other {# incidentes están}} fuera de esta vista.',
+    ar: 'حوادث خارج نطاق العرض: {count, number}.',
+  },
+  viewAll: { en: 'View all', fr: 'Tout voir', es: 'Ver todos', ar: 'عرض الكل' },
   incidentsNotLoaded: {
     en: 'Incidents have not loaded yet.',
     fr: 'Les incidents ne sont pas encore chargés.',

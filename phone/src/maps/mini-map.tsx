@@ -1,3 +1,4 @@
+import { usePlaces } from '@safety/client/places/hooks';
 import type { Point } from '@safety/core/geography/position';
 import type { InvolvedParty, Severity } from '@safety/core/incidents/records';
 import type { MapAnnotations } from '@safety/core/maps/annotations';
@@ -14,7 +15,7 @@ interface MiniMapProps {
   /** Draws the point as an incident's pin. */
   severity?: Severity;
   parties?: InvolvedParty[];
-  /** Draws the point as a person in an emergency. */
+  /** Draws the point as a person in an emergency, among the organization's places. */
   isEmergency?: boolean;
   accuracyM?: number | null;
   /** Oldest first. */
@@ -30,13 +31,15 @@ export function MiniMap({
   isEmergency = false,
   accuracyM,
   trail,
-  height = 180,
+  height = isEmergency ? 260 : 180,
 }: MiniMapProps): ReactNode {
   const t = useTranslate();
   const hasStreets = hasStreetsAt(useBasemap(), { lat, lng });
+  const allPlaces = usePlaces();
+  const places = isEmergency ? allPlaces : undefined;
   const camera = useMemo(
-    () => createSurroundingsCamera({ lat, lng, accuracyM }, { trail, hasStreets }),
-    [lat, lng, accuracyM, trail, hasStreets],
+    () => createSurroundingsCamera({ lat, lng, accuracyM }, { trail, hasStreets, places }),
+    [lat, lng, accuracyM, trail, hasStreets, places],
   );
   const incidents = useMemo(
     () => (severity ? [{ id: '', lat, lng, severity, parties: parties ?? [], area: null }] : []),
@@ -44,9 +47,9 @@ export function MiniMap({
   );
   const annotations = useMemo((): MapAnnotations => {
     const position = { lat, lng, accuracyM };
-    if (isEmergency) return { trail, emergencies: [{ ...position, id: '', name: '' }] };
+    if (isEmergency) return { ...places, trail, emergencies: [{ ...position, id: '', name: '' }] };
     return { trail, position: severity && !accuracyM ? null : position };
-  }, [lat, lng, accuracyM, trail, severity, isEmergency]);
+  }, [lat, lng, accuracyM, trail, severity, isEmergency, places]);
 
   return (
     <SafetyMap

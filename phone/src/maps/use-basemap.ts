@@ -1,9 +1,11 @@
-import { useBasemapStyle } from '@safety/client/maps/hooks';
+import { useLocalValue } from '@safety/client/react/session-hooks';
 import type { BasemapStyle } from '@safety/core/maps/endpoints';
-import { useLanguage } from '../ui/locale';
 import { useTheme } from '../ui/theme';
+import { STORED_STYLES } from './stored-styles';
 
-/** The basemap in the app's theme and language. */
+/** The basemap in the app's theme. Undefined until the phone has first fetched it. */
 export function useBasemap(): BasemapStyle | undefined {
-  return useBasemapStyle(useTheme().scheme, useLanguage());
+  const [styles] = useLocalValue(STORED_STYLES);
+  const { scheme } = useTheme();
+  return styles?.[scheme];
 }

@@ -1,12 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
 import { usePlaces } from '@safety/client/places/hooks';
-import { useSessionState } from '@safety/client/react/session-hooks';
-import type { Message } from '@safety/core/i18n';
-import { incidentMessages } from '@safety/core/incidents/messages';
-import { createPointCamera, TOWN_ZOOM } from '@safety/core/maps/camera';
+import type { Bounds } from '@safety/core/maps/bounds';
+import { createOverviewCamera, createPointCamera, TOWN_ZOOM } from '@safety/core/maps/camera';
+import { toSavableBounds } from '@safety/core/maps/saved-areas';
 import type { MapSelection } from '@safety/core/maps/selection';
 import { SECOND_MS } from '@safety/core/time';
 import { pickBy } from 'es-toolkit';
+import Download from 'lucide-react-native/icons/download';
 import Layers from 'lucide-react-native/icons/layers';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,33 +18,16 @@ import { useOwnPosition } from '../maps/use-own-position';
 import { useOpenRoute } from '../shell/navigation';
 import { IconButton } from '../ui/button';
 import { useTranslate } from '../ui/locale';
-import { Panel } from '../ui/panel';
 import { Screen } from '../ui/screen';
-import { Text } from '../ui/text';
 import { SPACING, TOUCH_TARGET } from '../ui/theme';
 import { LayersSheet, type LayerName } from './layers-sheet';
+import { NoPinsNotice } from './no-pins-notice';
 import { PlaceSheet, type PlaceSelection } from './place-sheet';
+import { messages as savedAreaMessages } from './saved-areas/messages';
 import { useOverviewCamera } from './use-overview-camera';
 
 /** Each update serializes every pin for the native map, which then clusters them again. */
 const PIN_UPDATE_INTERVAL_MS = 2 * SECOND_MS;
-
-/** Says why there are no pins, since an empty map would otherwise read as a safe area. */
-function NoPinsNotice({ isLayerHidden }: { isLayerHidden: boolean }): ReactNode {
-  const t = useTranslate();
-  const isFocused = useIsFocused();
-  const isCacheComplete = useSessionState((state) => state.isCacheComplete);
-  function getReason(): Message {
-    if (isLayerHidden) return messages.incidentsHidden;
-    return isCacheComplete ? incidentMessages.noMatches : messages.incidentsNotLoaded;
-  }
-  if (!isFocused) return null;
-  return (
-    <Panel role="status" style={styles.notice}>
-      <Text variant="small">{t(getReason())}</Text>
-    </Panel>
-  );
-}
 
 export function MapTab(): ReactNode {
   const t = useTranslate();
@@ -54,7 +36,8 @@ export function MapTab(): ReactNode {
   const drawnIncidents = useDeferredValue(incidents);
   const places = usePlaces();
   const position = useOwnPosition();
-  const [camera, setCamera] = useOverviewCamera(incidents, places);
+  const [camera, setCamera] = useOverviewCamera(incidents, places, position);
+  const [view, setView] = useState<Bounds | null>(null);
   const [hiddenLayers, setHiddenLayers] = useState<LayerName[]>([]);
   const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
   const [placeSelection, setPlaceSelection] = useState<PlaceSelection | null>(null);
@@ -86,6 +69,7 @@ export function MapTab(): ReactNode {
         incidents={isIncidentLayerHidden ? undefined : drawnIncidents}
         annotations={annotations}
         onSelect={openSelection}
+        onViewChange={setView}
         controls={
           <>
             <IconButton
@@ -95,14 +79,25 @@ export function MapTab(): ReactNode {
               onPress={() => setIsLayersSheetOpen(true)}
             />
             <MyPositionButton onFix={(fix) => setCamera(createPointCamera(fix, TOWN_ZOOM))} />
+            {view && (
+              <IconButton
+                variant="outline"
+                icon={Download}
+                label={t(savedAreaMessages.title)}
+                onPress={() => openRoute({ screen: 'SavedAreas', params: { bounds: toSavableBounds(view) } })}
+              />
+            )}
           </>
         }
       />
       <View style={styles.filters}>
         <FilterChip />
-        {(isIncidentLayerHidden || incidents.length === 0) && (
-          <NoPinsNotice isLayerHidden={isIncidentLayerHidden} />
-        )}
+        <NoPinsNotice
+          incidents={incidents}
+          view={view}
+          isLayerHidden={isIncidentLayerHidden}
+          onShowAll={() => setCamera(createOverviewCamera(incidents))}
+        />
       </View>
       {isLayersSheetOpen && (
         <LayersSheet
@@ -126,5 +121,4 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  notice: { padding: SPACING.sm, pointerEvents: 'none' },
 });

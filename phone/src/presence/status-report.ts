@@ -27,6 +27,7 @@ export async function readStatusReport({
   return {
     batteryLevel: batteryLevel ?? undefined,
     hasBackgroundLocation: !findTrackingProblem(status, session.localValues.get(IS_TRACKING_REFUSED)),
-    hasNotifications: status.permissions.notifications === 'granted',
+    // A push that makes no sound wakes nobody, so it must not count toward cover.
+    hasNotifications: status.permissions.notifications === 'granted' && !status.isEmergencyChannelMuted,
   };
 }

@@ -32,6 +32,12 @@ export const messages = defineMessages({
     es: 'Español, según los ajustes del teléfono',
     ar: 'العربية، وفق إعدادات هاتفك',
   },
+  privacyPolicy: {
+    en: 'Privacy policy',
+    fr: 'Politique de confidentialité',
+    es: 'Política de privacidad',
+    ar: 'سياسة الخصوصية',
+  },
   server: { en: 'Server', fr: 'Serveur', es: 'Servidor', ar: 'الخادم' },
   version: {
     en: 'Version {version}',

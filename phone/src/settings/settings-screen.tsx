@@ -2,14 +2,16 @@ import { useOrg, useUser } from '@safety/client/react/record-hooks';
 import { useSession } from '@safety/client/react/session-hooks';
 import { accountCommands } from '@safety/core/accounts/commands';
 import { NEARBY_RADII_KM } from '@safety/core/accounts/records';
+import FileText from 'lucide-react-native/icons/file-text';
 import Languages from 'lucide-react-native/icons/languages';
 import Server from 'lucide-react-native/icons/server';
 import type { ReactNode } from 'react';
 import { SignOutButton } from '../accounts/sign-out-button';
 import { OutboxRow } from '../outbox/outbox-row';
+import { PhoneTestSection } from '../phone-checks/phone-test-section';
 import { canLocate } from '../shell/device-status';
 import { IsolatedParts } from '../shell/error-boundaries';
-import { useRuntime } from '../shell/hooks';
+import { useDevice, useRuntime } from '../shell/hooks';
 import { useDeviceStatus } from '../shell/permissions';
 import { useSend } from '../shell/requests';
 import { useFormatter, useTranslate } from '../ui/locale';
@@ -29,7 +31,14 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen>
       <IsolatedParts
-        components={[AccountSummary, ReadinessSection, NearbyRadiusSection, ...featureSections, PhoneSection]}
+        components={[
+          AccountSummary,
+          ReadinessSection,
+          PhoneTestSection,
+          NearbyRadiusSection,
+          ...featureSections,
+          PhoneSection,
+        ]}
       />
       <Stack>
         <SignOutButton />
@@ -87,6 +96,7 @@ function NearbyRadiusSection(): ReactNode {
 
 function PhoneSection(): ReactNode {
   const { api } = useSession();
+  const { privacyPolicyUrl, externalApps } = useDevice();
   const t = useTranslate();
   return (
     <Section title={t(messages.thisPhone)}>
@@ -94,6 +104,13 @@ function PhoneSection(): ReactNode {
         <OutboxRow />
         <Row icon={Languages} title={t(messages.language)} subtitle={t(messages.currentLanguage)} />
         <Row icon={Server} title={t(messages.server)} subtitle={api.serverUrl} />
+        {privacyPolicyUrl !== null && (
+          <Row
+            icon={FileText}
+            title={t(messages.privacyPolicy)}
+            onPress={() => void externalApps.openUrl(privacyPolicyUrl)}
+          />
+        )}
       </RowGroup>
     </Section>
   );

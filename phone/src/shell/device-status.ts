@@ -1,3 +1,4 @@
+import { ALARM_SETTINGS, type AlarmSetting } from '@safety/core/phone-checks/problems';
 import type { Device, PermissionName, PermissionStatus } from '../device/device';
 
 /** System settings that the user can change while the app is in the background. */
@@ -6,7 +7,11 @@ export interface DeviceStatus {
   isLocationEnabled: boolean;
   isLocationPrecise: boolean;
   isEmergencyChannelMuted: boolean;
+  /** True for each that lets alarms through. Those that the platform lacks are left out. */
+  alarmSettings: Partial<Record<AlarmSetting, boolean>>;
 }
+
+const BLOCKING_ALARM_SETTINGS = Object.fromEntries(ALARM_SETTINGS.map((name) => [name, false]));
 
 /** A setting that cannot be read counts as unavailable, so that the app claims no protection that it may lack. */
 export async function readDeviceStatus(device: Device): Promise<DeviceStatus> {
@@ -27,6 +32,7 @@ export async function readDeviceStatus(device: Device): Promise<DeviceStatus> {
     isLocationEnabled,
     isLocationPrecise,
     isEmergencyChannelMuted,
+    alarmSettings,
   ] = await Promise.all([
     readPermission('location'),
     readPermission('backgroundLocation'),
@@ -36,12 +42,14 @@ export async function readDeviceStatus(device: Device): Promise<DeviceStatus> {
     readOrDefault(device.location.isEnabled(), false),
     readOrDefault(device.location.isPrecise(), false),
     readOrDefault(device.notifications.isEmergencyChannelMuted(), true),
+    readOrDefault(device.alarmSettings.getStatuses(), BLOCKING_ALARM_SETTINGS),
   ]);
   return {
     permissions: { location, backgroundLocation, notifications, camera, photoLibrary },
     isLocationEnabled,
     isLocationPrecise,
     isEmergencyChannelMuted,
+    alarmSettings,
   };
 }
 

@@ -1,3 +1,4 @@
+import type { SignOutCause } from '@safety/client/client';
 import type { OutboxEntry } from '@safety/client/outbox/outbox-entry';
 import type { Session } from '@safety/client/session';
 import type { AlertKind, AlertTarget, PushPayload } from '@safety/core/alert-kinds';
@@ -14,6 +15,7 @@ import type { IconComponent } from '../ui/icon';
 import type { Locale } from '../ui/locale';
 import type { DeviceStatus } from './device-status';
 import type { Route, ScreenName, ScreenProps, TabName } from './routes';
+import type { WakeLock } from './wake-lock';
 
 /** What a feature's code outside React works with. */
 export interface FeatureContext {
@@ -21,17 +23,24 @@ export interface FeatureContext {
   device: Device;
   /** Null until it has first been read, shortly after launch. */
   deviceStatus: StoreApi<DeviceStatus | null>;
+  wakeLock: WakeLock;
   locale: StoreApi<Locale>;
   /** Translates into the language at the time of the call. */
   t: Translate;
 }
+
+export type SignOutContext = SignOutCause & Pick<FeatureContext, 'device' | 't'>;
 
 /** Runs for as long as one `Session` does, with or without a user interface. */
 export interface FeatureService {
   stop(): void;
   /** Receives background fixes, oldest first. The outbox is drained after the promise resolves. */
   handleFixes?(fixes: Fix[]): Promise<void>;
+  /** Receives each push as it arrives, which may be before the records that it is about have synced. */
+  handlePush?(payload: PushPayload): Promise<void>;
 }
+
+type StartService = (context: FeatureContext) => FeatureService;
 
 export interface TabDefinition {
   name: TabName;
@@ -86,5 +95,7 @@ export interface PhoneFeature {
   getSignOutWarnings?: (context: FeatureContext) => string[];
   /** Evaluated again whenever records, local values or the device's status change. */
   getReadinessChecks?: (context: FeatureContext) => ReadinessCheck[];
-  startService?: (context: FeatureContext) => FeatureService;
+  startService?: StartService | StartService[];
+  /** Runs after a sign-out, once every service has stopped. */
+  handleSignOut?: (context: SignOutContext) => Promise<void>;
 }

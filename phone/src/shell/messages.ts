@@ -44,6 +44,24 @@ export const messages = defineMessages({
     es: 'Otras novedades',
     ar: 'تحديثات أخرى',
   },
+  silentChannel: {
+    en: 'Vibration only, during your SOS',
+    fr: 'Vibration seule, pendant votre SOS',
+    es: 'Solo vibración, durante su SOS',
+    ar: 'اهتزاز فقط أثناء استغاثتك',
+  },
+  wakeLockTitle: {
+    en: 'Working in the background',
+    fr: 'Active en arrière-plan',
+    es: 'Activa en segundo plano',
+    ar: 'يعمل في الخلفية',
+  },
+  wakeLockBody: {
+    en: 'The app stays on while something urgent is open or waiting to send.',
+    fr: 'L’application reste active tant qu’un élément urgent est en cours ou en attente d’envoi.',
+    es: 'La aplicación sigue activa mientras haya algo urgente abierto o pendiente de envío.',
+    ar: 'يبقى التطبيق نشطًا ما دام هناك أمر عاجل مفتوح أو بانتظار الإرسال.',
+  },
   continue: { en: 'Continue', fr: 'Continuer', es: 'Continuar', ar: 'متابعة' },
   notNow: { en: 'Not now', fr: 'Plus tard', es: 'Ahora no', ar: 'ليس الآن' },
   allowLocation: {

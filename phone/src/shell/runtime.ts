@@ -1,22 +1,34 @@
-import { Client } from '@safety/client/client';
+import { Client, type ClientState, type SignOutCause } from '@safety/client/client';
 import type { Session } from '@safety/client/session';
 import type { PushPayload } from '@safety/core/alert-kinds';
 import type { Fix } from '@safety/core/geography/position';
+import { SECOND_MS } from '@safety/core/time';
 import { isEqual } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Device, PermissionName, PermissionStatus, Unsubscribe } from '../device/device';
+import type {
+  BackgroundTasks,
+  Device,
+  PermissionName,
+  PermissionStatus,
+  Unsubscribe,
+} from '../device/device';
 import { resolveLocale, type Locale } from '../ui/locale';
 import { readDeviceStatus, type DeviceStatus } from './device-status';
 import type { FeatureContext, FeatureService, PhoneFeature } from './feature';
 import { messages } from './messages';
+import { WakeLock } from './wake-lock';
+
+/** iOS ends an app that takes 30 s over a push. */
+const BACKGROUND_TASK_TIMEOUT_MS = 20 * SECOND_MS;
 
 /** The part of the app that runs without a user interface. An entry point creates exactly one. */
-export class Runtime {
+export class Runtime implements BackgroundTasks {
   readonly client: Client;
   readonly locale: StoreApi<Locale>;
   readonly deviceStatus = createStore<DeviceStatus | null>(() => null);
   /** A tapped notification that navigation has not handled yet, as on a cold start. */
   readonly pendingTap = createStore<PushPayload | null>(() => null);
+  readonly #wakeLock: WakeLock;
   #subscriptions: Unsubscribe[] = [];
   #services: FeatureService[] = [];
   #deviceStatusUpdate = Promise.resolve();
@@ -27,20 +39,24 @@ export class Runtime {
   ) {
     this.client = new Client(device);
     this.locale = createStore(() => resolveLocale(device.getLanguageTags()));
+    this.#wakeLock = new WakeLock((isHeld) => {
+      const { t } = this.locale.getState();
+      const notice = { title: t(messages.wakeLockTitle), body: t(messages.wakeLockBody) };
+      return device.setWakeLock(isHeld ? notice : null);
+    }, device.reportError);
   }
 
   start(): void {
     const { client, device } = this;
     this.#subscriptions = [
-      client.state.subscribe(() => this.#restartServices()),
-      this.locale.subscribe(() => this.#configureChannels()),
+      client.state.subscribe((state, previous) => this.#handleClientChange(state, previous)),
+      this.deviceStatus.subscribe(() => this.#retryWakeLock()),
       device.subscribeToNetwork(() => void client.handleNetworkChange()),
       device.subscribeToForeground((isForeground) => {
         if (isForeground) this.#resume();
       }),
       device.notifications.subscribeToTaps((payload) => this.pendingTap.setState(payload, true)),
     ];
-    this.#configureChannels();
     this.#resume();
   }
 
@@ -50,18 +66,25 @@ export class Runtime {
     this.client.getSession()?.stop();
   }
 
-  /** The background task's entry. Resolves once the resulting writes are sent or waiting to be retried. */
-  readonly handleFixes = async (fixes: Fix[]): Promise<void> => {
-    await Promise.all([this.client.start(), this.refreshDeviceStatus()]);
-    const outbox = this.client.getSession()?.outbox;
-    // A queued SOS must not wait for a service whose request hangs.
-    void outbox?.flush();
-    const results = await Promise.allSettled(
-      this.#services.map(async (service) => service.handleFixes?.(fixes)),
-    );
-    for (const result of results) if (result.status === 'rejected') this.device.reportError(result.reason);
-    await outbox?.flush();
-  };
+  async handleFixes(fixes: Fix[]): Promise<void> {
+    await this.#prepareBackgroundTask();
+    const work = this.#runServices((service) => service.handleFixes?.(fixes));
+    // Android rations the time that these tasks take, and a wake lock lets the work go on without one.
+    if (this.#wakeLock.status.getState() !== 'held') await this.#finishBackgroundTask(work);
+  }
+
+  async handlePush(payload: PushPayload): Promise<void> {
+    await this.#prepareBackgroundTask();
+    // In the background the socket may be dead without the app knowing.
+    const sync = this.device.isForeground() ? undefined : this.client.getSession()?.sync();
+    const work = this.#runServices((service) => service.handlePush?.(payload));
+    await this.#finishBackgroundTask(Promise.all([sync, work]));
+  }
+
+  async handleWakeLockStart(): Promise<void> {
+    await this.client.start();
+    await this.#wakeLock.reconcile();
+  }
 
   /** Reads are serialized, so that an older result never replaces a newer one. */
   refreshDeviceStatus(): Promise<void> {
@@ -86,6 +109,7 @@ export class Runtime {
       session,
       device,
       deviceStatus,
+      wakeLock: this.#wakeLock,
       locale,
       t: (message, values) => locale.getState().t(message, values),
     };
@@ -94,29 +118,70 @@ export class Runtime {
   #resume(): void {
     const locale = resolveLocale(this.device.getLanguageTags());
     if (locale.languageTag !== this.locale.getState().languageTag) this.locale.setState(locale);
+    // The status includes the channels' settings, which depend on access that the user may just have granted.
+    this.#deviceStatusUpdate = this.#deviceStatusUpdate.then(() => this.#configureChannels());
     void this.refreshDeviceStatus();
+    this.#retryWakeLock();
     void this.client.getSession()?.refresh();
     this.client.start().catch(this.device.reportError);
   }
 
-  #configureChannels(): void {
+  #retryWakeLock(): void {
+    if (this.#wakeLock.status.getState() === 'refused') void this.#wakeLock.reconcile();
+  }
+
+  async #prepareBackgroundTask(): Promise<void> {
+    await Promise.all([this.client.start(), this.refreshDeviceStatus()]);
+    // A queued SOS must not wait for a service whose request hangs.
+    void this.client.getSession()?.outbox.flush();
+    await this.#wakeLock.reconcile();
+  }
+
+  /** Waits, up to a timeout, for `work` and the urgent writes that it queued. Photos are never waited for. */
+  async #finishBackgroundTask(work: Promise<unknown>): Promise<void> {
+    await new Promise<void>((resolve) => {
+      const cancelTimeout = this.device.clock.setTimeout(resolve, BACKGROUND_TASK_TIMEOUT_MS);
+      void work
+        .then(() => this.client.getSession()?.outbox.flushUrgentLanes())
+        .catch(this.device.reportError)
+        .then(cancelTimeout)
+        .then(resolve);
+    });
+    await this.#wakeLock.reconcile();
+  }
+
+  async #runServices(action: (service: FeatureService) => Promise<void> | undefined): Promise<void> {
+    const results = await Promise.allSettled(this.#services.map(async (service) => action(service)));
+    for (const result of results) if (result.status === 'rejected') this.device.reportError(result.reason);
+  }
+
+  #configureChannels(): Promise<void> {
     const { t } = this.locale.getState();
     const names = {
       emergency: t(messages.emergencyChannel),
       high: t(messages.highChannel),
       normal: t(messages.normalChannel),
+      silent: t(messages.silentChannel),
     };
-    this.device.notifications.configureChannels(names).catch(this.device.reportError);
+    return this.device.notifications.configureChannels(names).catch(this.device.reportError);
   }
 
-  #restartServices(): void {
+  #handleClientChange(state: ClientState, previous: ClientState): void {
     this.#stopServices();
-    const session = this.client.getSession();
-    if (!session) return;
+    if (state.status === 'signedIn') this.#startServices(state.session);
+    if (state.status === 'signedOut' && previous.status === 'signedIn') this.#handleSignOut(state);
+    void this.#wakeLock.reconcile();
+  }
+
+  #startServices(session: Session): void {
     const context = this.createFeatureContext(session);
-    for (const { startService } of this.features) {
-      if (startService) this.#runIsolated(() => this.#services.push(startService(context)));
-    }
+    for (const startService of this.features.flatMap((feature) => feature.startService ?? []))
+      this.#runIsolated(() => this.#services.push(startService(context)));
+  }
+
+  #handleSignOut(cause: SignOutCause): void {
+    const context = { ...cause, device: this.device, t: this.locale.getState().t };
+    for (const { handleSignOut } of this.features) handleSignOut?.(context).catch(this.device.reportError);
   }
 
   #stopServices(): void {

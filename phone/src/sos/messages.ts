@@ -101,6 +101,18 @@ export const messages = defineMessages({
     es: 'Active la ubicación en los ajustes del teléfono. El SOS se envía igualmente.',
     ar: 'فعّل الموقع من إعدادات هاتفك. ستُرسل الاستغاثة رغم ذلك.',
   },
+  keepOpen: {
+    en: 'Keep the app open until it has sent',
+    fr: 'Gardez l’application ouverte jusqu’à l’envoi',
+    es: 'Mantenga la aplicación abierta hasta que se envíe',
+    ar: 'أبقِ التطبيق مفتوحًا حتى يتم الإرسال',
+  },
+  keepOpenHint: {
+    en: 'This phone stops trying soon after it is locked.',
+    fr: 'Ce téléphone cesse d’essayer peu après son verrouillage.',
+    es: 'Este teléfono deja de intentarlo poco después de bloquearse.',
+    ar: 'يتوقف هذا الهاتف عن المحاولة بعد قفله بقليل.',
+  },
   backgroundLocationOff: {
     en: 'Keep this screen open',
     fr: 'Gardez cet écran ouvert',

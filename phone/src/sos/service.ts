@@ -24,7 +24,7 @@ export function startSosService({ session, device, deviceStatus }: FeatureContex
   });
   trigger.start();
 
-  // The system pauses JavaScript timers in the background, which would stall the countdown.
+  // If the system refuses the wake lock, the countdown would stall in the background.
   const unsubscribeFromForeground = device.subscribeToForeground((isForeground) => {
     if (!isForeground) trigger.sendNow();
   });

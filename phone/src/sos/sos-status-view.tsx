@@ -26,6 +26,7 @@ import { commonMessages } from '../ui/messages';
 import { Readout } from '../ui/readout';
 import { Screen } from '../ui/screen';
 import { Stack } from '../ui/stack';
+import { KeepOpenBanner } from './keep-open-warning';
 import { LocationWarning } from './location-warning';
 import { messages } from './messages';
 import { describeSos, describeSosWrite } from './wording';
@@ -78,6 +79,7 @@ function OpenSos({ sos }: { sos: Sos }): ReactNode {
         <Banner {...describeSos(sos, t)} icon={Siren} message={began} />
         <RefusedWrites recordType="sos" recordId={sos.id} describeWrite={describeSosWrite} />
         <OwnAlarmStatus progress={sos.progress} />
+        <KeepOpenBanner />
         {alarmStatus === 'notified' && <CoverWarning kind="sos" />}
       </Stack>
       {!hasEmergencyNumber && fallbackContacts}

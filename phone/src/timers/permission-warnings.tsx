@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { PERMISSION_REQUEST_TITLES, usePermission, useRequestPermission } from '../shell/permissions';
+import { useDevice } from '../shell/hooks';
+import {
+  PERMISSION_REQUEST_TITLES,
+  useDeviceStatus,
+  usePermission,
+  useRequestPermission,
+} from '../shell/permissions';
 import { messages } from '../settings/readiness/messages';
 import { Banner } from '../ui/banner';
 import { useTranslate } from '../ui/locale';
@@ -10,6 +16,7 @@ export function PermissionWarnings(): ReactNode {
     <>
       <PermissionWarning name="notifications" />
       <PermissionWarning name="backgroundLocation" />
+      <ExactAlarmsWarning />
     </>
   );
 }
@@ -27,6 +34,20 @@ function PermissionWarning({ name }: { name: 'notifications' | 'backgroundLocati
       title={t(PERMISSION_REQUEST_TITLES[name])}
       message={problem}
       onPress={() => void requestPermission(name, problem)}
+    />
+  );
+}
+
+function ExactAlarmsWarning(): ReactNode {
+  const t = useTranslate();
+  const { alarmSettings, reportError } = useDevice();
+  if (useDeviceStatus()?.alarmSettings.exactAlarms !== false) return null;
+  return (
+    <Banner
+      tone="caution"
+      title={t(messages.exactAlarms)}
+      message={t(messages.exactAlarmsProblem)}
+      onPress={() => void alarmSettings.openSetting('exactAlarms').catch(reportError)}
     />
   );
 }

@@ -4,6 +4,7 @@ import { SECOND_MS, type CancelTimeout } from '@safety/core/time';
 import type { SafetyTimer } from '@safety/core/timers/records';
 import { getTimerSchedule, GRACE_PERIOD_MS } from '@safety/core/timers/schedule';
 import { isEqual } from 'es-toolkit';
+import type { DeviceStatus } from '../shell/device-status';
 import type { FeatureContext, FeatureService } from '../shell/feature';
 import { messages } from './messages';
 import { STATUS_TITLES } from './status-messages';
@@ -67,6 +68,10 @@ function planPrompts(context: FeatureContext): Prompts {
   };
 }
 
+function getSchedulingAccess({ permissions, alarmSettings }: DeviceStatus): object {
+  return { notifications: permissions.notifications, exactAlarms: alarmSettings.exactAlarms };
+}
+
 /** Keeps the system's scheduled notifications in step with the user's timer, so they fire with the app closed. */
 export function startTimerPrompts(context: FeatureContext): FeatureService {
   const { session, device, deviceStatus } = context;
@@ -115,9 +120,9 @@ export function startTimerPrompts(context: FeatureContext): FeatureService {
   const subscriptions = [
     session.view.subscribe(updatePrompts),
     session.outbox.state.subscribe(updatePrompts),
-    // iOS may refuse what is scheduled before the user allows notifications.
+    // iOS may refuse what is scheduled before the user allows notifications, and Android leaves it inexact.
     deviceStatus.subscribe((status, previous) => {
-      if (!previous || status?.permissions.notifications === previous.permissions.notifications) return;
+      if (!status || !previous || isEqual(getSchedulingAccess(status), getSchedulingAccess(previous))) return;
       scheduled = null;
       updatePrompts();
     }),

@@ -54,6 +54,12 @@ export class Phone {
     await this.launch();
   }
 
+  /** Locks the phone and kills the app. A push, a tracked fix or unlocking starts it again. */
+  async kill() {
+    await this.#callControls('prepareKill');
+    await this.launch();
+  }
+
   /** Waits for a local or pushed notification of this kind, and returns it. */
   async waitForNotification(kind) {
     const findNotification = async () =>

@@ -1,5 +1,6 @@
 import { findEmergencyNumber } from '@safety/client/emergencies/alarm-status';
 import { IS_TRACKING_REFUSED } from '@safety/client/presence/background-tracker';
+import { ALARM_SETTINGS, type AlarmSetting } from '@safety/core/phone-checks/problems';
 import { getPushDestination, registerPhone } from '../../accounts/registration';
 import type { DeviceStatus } from '../../shell/device-status';
 import type { FeatureContext, ReadinessCheck } from '../../shell/feature';
@@ -27,7 +28,7 @@ export function getEmergencyNumberCheck({ session, t }: FeatureContext): Readine
 
 export function getDeviceChecks(
   context: FeatureContext,
-  { permissions, isLocationEnabled, isLocationPrecise, isEmergencyChannelMuted }: DeviceStatus,
+  { permissions, isLocationEnabled, isLocationPrecise, isEmergencyChannelMuted, alarmSettings }: DeviceStatus,
   requestPermission: RequestPermission,
 ): ReadinessCheck[] {
   const { session, device, t } = context;
@@ -53,6 +54,20 @@ export function getDeviceChecks(
       status: t(messages.off),
       problem: t(messages.emergencySoundProblem),
       action: settingsAction,
+    };
+  }
+
+  function getAlarmSettingCheck(name: AlarmSetting): ReadinessCheck {
+    const title = t(messages[name]);
+    if (alarmSettings[name]) return { title, status: t(messages.granted) };
+    return {
+      title,
+      status: t(messages.off),
+      problem: t(messages[`${name}Problem`]),
+      action: {
+        label: t(commonMessages.enableInSettings),
+        onPress: () => void device.alarmSettings.openSetting(name).catch(device.reportError),
+      },
     };
   }
 
@@ -83,6 +98,7 @@ export function getDeviceChecks(
   return [
     getPermissionCheck('notifications'),
     ...(permissions.notifications === 'granted' ? [getSoundCheck(), getPushCheck(context)] : []),
+    ...ALARM_SETTINGS.filter((name) => name in alarmSettings).map(getAlarmSettingCheck),
     getLocationCheck(),
     getBackgroundLocationCheck(),
   ];
@@ -93,12 +109,11 @@ function getPushCheck(context: FeatureContext): ReadinessCheck {
   const title = t(messages.push);
   if (!session.state.getState().hasPushSender)
     return { title, status: t(messages.off), problem: t(messages.pushUnconfiguredProblem) };
-  const destination = getPushDestination(session);
-  if (destination === 'thisPhone') return { title, status: t(messages.on) };
+  if (getPushDestination(session) === 'thisPhone') return { title, status: t(messages.on) };
   return {
     title,
     status: t(messages.off),
-    problem: t(destination === 'none' ? messages.pushUnregisteredProblem : messages.pushOtherPhoneProblem),
+    problem: t(messages.pushUnregisteredProblem),
     action: { label: t(messages.registerPhone), onPress: () => void retryRegistration(context) },
   };
 }

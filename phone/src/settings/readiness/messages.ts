@@ -15,10 +15,10 @@ export const messages = defineMessages({
     ar: 'يلزم إصلاح {count, number}',
   },
   footnote: {
-    en: 'The app can’t check Do Not Disturb or battery saver, which can also hold back alerts. Don’t force it to close while you work.',
-    fr: 'L’application ne peut pas vérifier le mode Ne pas déranger ni l’économiseur de batterie, qui peuvent aussi retenir les alertes. Ne forcez pas sa fermeture pendant le travail.',
-    es: 'La aplicación no puede comprobar No molestar ni el ahorro de batería, que también pueden retener alertas. No fuerce su cierre mientras trabaja.',
-    ar: 'لا يستطيع التطبيق فحص وضع عدم الإزعاج أو توفير البطارية، وقد يؤخران التنبيهات أيضًا. لا تغلقه بالقوة أثناء عملك.',
+    en: 'The app can’t check the volume, a silent switch or a phone maker’s own battery saver. Don’t force it to close while you work.',
+    fr: 'L’application ne peut vérifier ni le volume, ni le mode silencieux, ni l’économiseur de batterie du fabricant. Ne forcez pas sa fermeture pendant le travail.',
+    es: 'La aplicación no puede comprobar el volumen, el modo silencio ni el ahorro de batería del fabricante. No fuerce su cierre mientras trabaja.',
+    ar: 'لا يستطيع التطبيق فحص مستوى الصوت أو مفتاح الصامت أو موفّر البطارية الخاص بالشركة المصنّعة. لا تغلقه بالقوة أثناء عملك.',
   },
 
   granted: { en: 'Allowed', fr: 'Autorisé', es: 'Permitido', ar: 'مسموح' },
@@ -86,18 +86,61 @@ export const messages = defineMessages({
     ar: 'إشعارات الطوارئ مكتومة، وقد تفوتك استغاثة.',
   },
 
+  doNotDisturb: {
+    en: 'Ring in Do Not Disturb',
+    fr: 'Sonner malgré Ne pas déranger',
+    es: 'Sonar con No molestar',
+    ar: 'الرنين في وضع عدم الإزعاج',
+  },
+  doNotDisturbProblem: {
+    en: 'Do Not Disturb or a Focus can silence an emergency.',
+    fr: 'Le mode Ne pas déranger ou Concentration peut rendre une urgence muette.',
+    es: 'No molestar o un modo de concentración puede silenciar una emergencia.',
+    ar: 'قد يكتم وضع عدم الإزعاج أو التركيز صوت الطوارئ.',
+  },
+  fullScreen: {
+    en: 'Full-screen alarms',
+    fr: 'Alarmes en plein écran',
+    es: 'Alarmas a pantalla completa',
+    ar: 'إنذارات بملء الشاشة',
+  },
+  fullScreenProblem: {
+    en: 'An emergency rings, but can’t turn the screen on while the phone is locked.',
+    fr: 'Une urgence sonne, mais ne peut pas allumer l’écran quand le téléphone est verrouillé.',
+    es: 'Una emergencia suena, pero no puede encender la pantalla con el teléfono bloqueado.',
+    ar: 'يرنّ تنبيه الطوارئ لكنه لا يستطيع تشغيل الشاشة والهاتف مقفل.',
+  },
+  exactAlarms: {
+    en: 'Alarms and reminders',
+    fr: 'Alarmes et rappels',
+    es: 'Alarmas y recordatorios',
+    ar: 'المنبّهات والتذكيرات',
+  },
+  exactAlarmsProblem: {
+    en: 'Without this permission, a timer’s reminder can come up to an hour late when you have no signal.',
+    fr: 'Sans cette autorisation, le rappel d’un minuteur peut avoir jusqu’à une heure de retard hors réseau.',
+    es: 'Sin este permiso, el recordatorio de un temporizador puede llegar hasta una hora tarde si no hay señal.',
+    ar: 'من دون هذا الإذن قد يتأخر تذكير المؤقت حتى ساعة عند انقطاع الإشارة.',
+  },
+  battery: {
+    en: 'Unrestricted battery',
+    fr: 'Batterie sans restriction',
+    es: 'Batería sin restricciones',
+    ar: 'بطارية بلا قيود',
+  },
+  batteryProblem: {
+    en: 'Battery optimization can delay alerts, and stop the app from sending while the phone is locked.',
+    fr: 'L’optimisation de la batterie peut retarder les alertes et empêcher les envois quand le téléphone est verrouillé.',
+    es: 'La optimización de batería puede retrasar las alertas e impedir los envíos con el teléfono bloqueado.',
+    ar: 'قد يؤخر تحسين البطارية التنبيهات ويمنع التطبيق من الإرسال والهاتف مقفل.',
+  },
+
   push: { en: 'Push delivery', fr: 'Réception push', es: 'Entrega push', ar: 'تسليم الإشعارات' },
   pushUnregisteredProblem: {
     en: 'This phone isn’t registered for push yet, so alerts arrive only while the app is open.',
     fr: 'Ce téléphone n’est pas encore enregistré : les alertes n’arrivent que si l’application est ouverte.',
     es: 'Este teléfono aún no está registrado, así que las alertas solo llegan con la aplicación abierta.',
     ar: 'هذا الهاتف غير مسجّل بعد، لذا لا تصل التنبيهات إلا والتطبيق مفتوح.',
-  },
-  pushOtherPhoneProblem: {
-    en: 'Your alerts are pushed to another phone.',
-    fr: 'Vos alertes sont envoyées à un autre téléphone.',
-    es: 'Sus alertas se envían a otro teléfono.',
-    ar: 'تُرسل تنبيهاتك إلى هاتف آخر.',
   },
   pushUnconfiguredProblem: {
     en: 'Your organization’s server doesn’t send pushes, so the app shows alerts only while it is open. Tell your administrator.',
@@ -138,10 +181,10 @@ export const messages = defineMessages({
     ar: 'الموقع في الخلفية',
   },
   backgroundLocationProblem: {
-    en: 'Without “Always” location, geofences are off, and your position stops updating during a timer or SOS when you leave the app.',
-    fr: 'Sans la localisation « Toujours », les zones surveillées sont inactives et votre position n’est plus actualisée pendant un minuteur ou un SOS si vous quittez l’application.',
-    es: 'Sin la ubicación «Siempre», las geocercas no funcionan y su posición deja de actualizarse durante un temporizador o SOS si sale de la aplicación.',
-    ar: 'من دون إذن الموقع «دائمًا» تتوقف النطاقات الجغرافية، ولا يُحدَّث موقعك أثناء المؤقت أو الاستغاثة عند مغادرة التطبيق.',
+    en: 'Without “Always” location, geofences are off, and your position may stop updating during a timer or SOS when you leave the app.',
+    fr: 'Sans la localisation « Toujours », les zones surveillées sont inactives et votre position peut ne plus être actualisée pendant un minuteur ou un SOS si vous quittez l’application.',
+    es: 'Sin la ubicación «Siempre», las geocercas no funcionan y su posición puede dejar de actualizarse durante un temporizador o SOS si sale de la aplicación.',
+    ar: 'من دون إذن الموقع «دائمًا» تتوقف النطاقات الجغرافية، وقد لا يُحدَّث موقعك أثناء المؤقت أو الاستغاثة عند مغادرة التطبيق.',
   },
   approximate: { en: 'Approximate', fr: 'Approximative', es: 'Aproximada', ar: 'تقريبي' },
   approximateProblem: {

@@ -1,0 +1,90 @@
+import { defineMessages } from '@safety/core/i18n';
+
+export const messages = defineMessages({
+  title: {
+    en: 'Test this phone',
+    fr: 'Tester ce téléphone',
+    es: 'Probar este teléfono',
+    ar: 'اختبار هذا الهاتف',
+  },
+  checkTitle: { en: 'Ring test', fr: 'Test de sonnerie', es: 'Prueba de timbre', ar: 'اختبار الرنين' },
+  neverTested: { en: 'Not tested yet', fr: 'Pas encore testé', es: 'Aún sin probar', ar: 'لم يُختبر بعد' },
+  lastPassed: {
+    en: 'Last passed {time}',
+    fr: 'Dernier test réussi : {time}',
+    es: 'Última prueba superada: {time}',
+    ar: 'آخر اختبار ناجح: {time}',
+  },
+  failed: { en: 'Failed', fr: 'Échec', es: 'Fallida', ar: 'فشل' },
+  failedProblem: {
+    en: 'This phone didn’t ring in its last test. Turn the volume up, fix the rest of this list and test again. If it still fails, tell your administrator.',
+    fr: 'Ce téléphone n’a pas sonné lors du dernier test. Montez le volume, corrigez le reste de cette liste et recommencez. En cas de nouvel échec, prévenez votre administrateur.',
+    es: 'Este teléfono no sonó en la última prueba. Suba el volumen, corrija el resto de esta lista y repita la prueba. Si sigue fallando, avise a su administrador.',
+    ar: 'لم يرنّ هذا الهاتف في آخر اختبار. ارفع مستوى الصوت وأصلح بقية هذه القائمة ثم أعد الاختبار. إذا فشل مجددًا فأبلغ المسؤول.',
+  },
+  introTitle: {
+    en: 'Would an emergency wake you?',
+    fr: 'Une urgence vous réveillerait-elle ?',
+    es: '¿Le despertaría una emergencia?',
+    ar: 'هل ستوقظك حالة طوارئ؟',
+  },
+  intro: {
+    en: 'The server sends this phone a loud test alarm. Nobody else is alerted. Set the volume and Do Not Disturb as you would at night.',
+    fr: 'Le serveur envoie à ce téléphone une alarme de test sonore. Personne d’autre n’est alerté. Réglez le volume et Ne pas déranger comme pour la nuit.',
+    es: 'El servidor envía a este teléfono una alarma de prueba fuerte. No se alerta a nadie más. Ajuste el volumen y No molestar como lo haría de noche.',
+    ar: 'يرسل الخادم إلى هذا الهاتف إنذارًا تجريبيًا عاليًا. لن يُنبَّه أحد غيرك. اضبط الصوت ووضع عدم الإزعاج كما تفعل ليلًا.',
+  },
+  start: { en: 'Start test', fr: 'Lancer le test', es: 'Iniciar prueba', ar: 'بدء الاختبار' },
+  lockTitle: {
+    en: 'Lock the phone now',
+    fr: 'Verrouillez le téléphone maintenant',
+    es: 'Bloquee el teléfono ahora',
+    ar: 'اقفل الهاتف الآن',
+  },
+  lockHint: {
+    en: 'It should ring in about {seconds, number} seconds. Then tap the notification.',
+    fr: 'Il devrait sonner dans environ {seconds, number} secondes. Touchez alors la notification.',
+    es: 'Debería sonar en unos {seconds, number} segundos. Después toque la notificación.',
+    ar: 'يُفترض أن يرنّ بعد نحو {seconds, number} ثوانٍ. بعدها المس الإشعار.',
+  },
+  nothingArrived: { en: 'Nothing arrived', fr: 'Rien n’est arrivé', es: 'No llegó nada', ar: 'لم يصل شيء' },
+  questionTitle: {
+    en: 'Did you hear it ring?',
+    fr: 'L’avez-vous entendu sonner ?',
+    es: '¿Lo oyó sonar?',
+    ar: 'هل سمعت الرنين؟',
+  },
+  questionHint: {
+    en: 'Say yes only if it was loud enough to wake you.',
+    fr: 'Ne répondez oui que si c’était assez fort pour vous réveiller.',
+    es: 'Responda que sí solo si sonó lo bastante fuerte como para despertarle.',
+    ar: 'أجب بنعم فقط إذا كان الصوت كافيًا لإيقاظك.',
+  },
+  heard: { en: 'Yes, I heard it', fr: 'Oui, je l’ai entendu', es: 'Sí, lo oí', ar: 'نعم، سمعته' },
+  notHeard: { en: 'No, I didn’t', fr: 'Non', es: 'No lo oí', ar: 'لا، لم أسمعه' },
+  passed: { en: 'Test passed', fr: 'Test réussi', es: 'Prueba superada', ar: 'نجح الاختبار' },
+  unlockedTitle: {
+    en: 'The app was still open',
+    fr: 'L’application était encore ouverte',
+    es: 'La aplicación seguía abierta',
+    ar: 'كان التطبيق لا يزال مفتوحًا',
+  },
+  unlockedHint: {
+    en: 'The test counts only if the phone is locked when the alarm arrives.',
+    fr: 'Le test ne compte que si le téléphone est verrouillé à l’arrivée de l’alarme.',
+    es: 'La prueba solo cuenta si el teléfono está bloqueado cuando llega la alarma.',
+    ar: 'لا يُحتسب الاختبار إلا إذا كان الهاتف مقفلًا عند وصول الإنذار.',
+  },
+  geofenceUnconfirmed: {
+    en: 'Not yet on the phone of {names}',
+    fr: 'Pas encore sur le téléphone de {names}',
+    es: 'Aún no está en el teléfono de {names}',
+    ar: 'لم يصل بعد إلى هاتف {names}',
+  },
+  geofenceConfirmed: {
+    en: '{count, plural, one {Received by # phone} other {Received by # phones}}',
+    fr: '{count, plural, one {Reçue par # téléphone} other {Reçue par # téléphones}}',
+    es: '{count, plural, one {Recibida por # teléfono} other {Recibida por # teléfonos}}',
+    ar: 'الهواتف التي استلمته: {count, number}',
+  },
+});
