@@ -13,6 +13,8 @@ export const WEBHOOK_EVENTS = [
 export type WebhookEvent = (typeof WEBHOOK_EVENTS)[number];
 
 export const SMS_PLACEHOLDERS = ['{to}', '{text}'] as const;
+/** A gateway sends its delivery report to this path followed by `/{id}`. */
+export const SMS_REPORTS_PATH = '/sms/reports';
 
 const headerSchema = z.object({
   name: z
@@ -27,7 +29,7 @@ const headerSchema = z.object({
     .regex(/^[ -~]*$/, 'Use only printable ASCII characters'),
 });
 
-/** An HTTP request with `{to}` and `{text}` placeholders in its address or body. */
+/** An HTTP request with `{to}` and `{text}` placeholders in its address or body, and optionally `{id}`. */
 export const smsGatewaySchema = z
   .object({
     method: z.enum(['GET', 'POST']),
@@ -61,7 +63,7 @@ const channelSettingsSchema = z.object({
   ...recordKeyFields,
   smsGateway: smsGatewaySchema.nullable(),
   inboundSmsSecretHash: z.string().nullable(),
-  /** The key from which the codes in muster texts are derived. */
+  /** The key from which the reply codes in our texts are derived. */
   replyCodeKey: z.string(),
   webhooks: z.array(webhookSchema),
 });

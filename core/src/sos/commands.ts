@@ -15,9 +15,9 @@ export type SosInput = z.infer<typeof sosInputSchema>;
 
 export function toSosPositionFields(
   position: Position | null,
-): Pick<Sos, 'lat' | 'lng' | 'accuracyM' | 'stale'> {
-  const { lat = null, lng = null, accuracyM = null, stale = false } = position ?? {};
-  return { lat, lng, accuracyM, stale };
+): Pick<Sos, 'lat' | 'lng' | 'accuracyM' | 'stale' | 'locatedAt'> {
+  const { lat = null, lng = null, accuracyM = null, stale = false, at: locatedAt = null } = position ?? {};
+  return { lat, lng, accuracyM, stale, locatedAt };
 }
 
 export function createSos(id: string, user: User, input: SosInput, createdAt: string): Sos {
@@ -26,6 +26,7 @@ export function createSos(id: string, user: User, input: SosInput, createdAt: st
     state: 'active',
     drill: input.drill ?? false,
     ...toSosPositionFields(getReportedPosition(input, createdAt)),
+    isTexted: false,
     createdAt,
     ackBy: null,
     resolvedAt: null,

@@ -11,6 +11,10 @@ export const sosSchema = emergencySourceSchema.extend({
   lng: z.number().nullable(),
   accuracyM: z.number().nullable(),
   stale: z.boolean(),
+  /** When the position was measured. */
+  locatedAt: timestampSchema.nullable().default(null),
+  /** It came by text, so its progress is texted back. */
+  isTexted: z.boolean().default(false),
   createdAt: timestampSchema,
   ackBy: idSchema.nullable(),
   resolvedAt: timestampSchema.nullable(),

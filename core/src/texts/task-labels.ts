@@ -1,1 +1,3 @@
-export const textTaskLabels = {};
+export const textTaskLabels = {
+  'sms.sendCommand': 'Sent a command by SMS',
+};

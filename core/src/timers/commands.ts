@@ -8,6 +8,7 @@ import type { SafetyTimer } from './records';
 import { MAX_EXTENSIONS, MAX_TIMER_MINUTES, MIN_TIMER_MINUTES } from './schedule';
 
 export const MAX_TASK_LENGTH = 200;
+const MAX_INTERVAL_NUMBER = 1_000_000;
 const minutesSchema = z.int().min(MIN_TIMER_MINUTES).max(MAX_TIMER_MINUTES);
 
 export const timerInputSchema = z.object({
@@ -21,6 +22,7 @@ export const timerInputSchema = z.object({
     .optional()
     .describe('Those already made, when a restore has lost the timer'),
 });
+export type TimerInput = z.infer<typeof timerInputSchema>;
 
 const timerUpdateSchema = pinProofSchema.extend({
   action: z.enum(['check_in', 'extend', 'cancel', 'finish']),
@@ -28,6 +30,7 @@ const timerUpdateSchema = pinProofSchema.extend({
   intervalNumber: z
     .int()
     .min(1)
+    .max(MAX_INTERVAL_NUMBER)
     .optional()
     .describe('A check-in or extension for a past interval is ignored'),
   extensionNumber: z
@@ -40,7 +43,9 @@ export type TimerUpdate = z.infer<typeof timerUpdateSchema>;
 
 function toTimerEvent(timer: SafetyTimer, update: TimerUpdate, at: string, receivedAt: string): TimerEvent {
   const minutes = update.nextMinutes ?? (timer.repeats ? timer.minutes : undefined);
-  if (update.action === 'check_in' && minutes) return { type: 'renew', minutes, at, receivedAt };
+  // A texted check-in can overtake queued ones. Skipping their intervals makes them count as applied.
+  const { intervalNumber = timer.intervalNumber } = update;
+  if (update.action === 'check_in' && minutes) return { type: 'renew', minutes, intervalNumber, at, receivedAt };
   if (update.action === 'extend') return { type: 'extend', at, receivedAt };
   return { type: update.action === 'cancel' ? 'cancel' : 'check_in', at };
 }

@@ -9,7 +9,7 @@ import { EXTENSION_MS, getTimerSchedule, MAX_EXTENSIONS } from './schedule';
 export type TimerEvent =
   | { type: 'check_in' | 'cancel' | 'miss' | 'escalate' | 'resume'; at: string }
   | { type: 'extend'; at: string; receivedAt: string }
-  | { type: 'renew'; at: string; receivedAt: string; minutes: number };
+  | { type: 'renew'; at: string; receivedAt: string; minutes: number; intervalNumber: number };
 
 function getPostponedFields(timer: SafetyTimer, event: TimerEvent): Partial<SafetyTimer> {
   if (event.type !== 'renew') {
@@ -19,7 +19,7 @@ function getPostponedFields(timer: SafetyTimer, event: TimerEvent): Partial<Safe
   const startedAt = timer.resumedAt && timer.resumedAt > event.at ? timer.resumedAt : event.at;
   return {
     minutes: event.minutes,
-    intervalNumber: timer.intervalNumber + 1,
+    intervalNumber: event.intervalNumber + 1,
     lastCheckInAt: event.at,
     dueAt: addToTimestamp(startedAt, event.minutes * MINUTE_MS),
     extensions: 0,
@@ -128,6 +128,8 @@ export function createTimer(
     teamAlertedAt: null,
     escalatedAt: null,
     acknowledgedBy: null,
+    isTexted: false,
+    hasUnconfirmedAlarm: false,
     deadlineAt: null,
   };
 }

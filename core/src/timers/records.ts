@@ -24,6 +24,10 @@ export const safetyTimerSchema = emergencySourceSchema.extend({
   teamAlertedAt: timestampSchema.nullable(),
   escalatedAt: timestampSchema.nullable(),
   acknowledgedBy: idSchema.nullable(),
+  /** Its owner has used it by text, so its reminders are texted too. */
+  isTexted: z.boolean().default(false),
+  /** A text checked in after the alarm. That can be forged, so the alarm is still open. */
+  hasUnconfirmedAlarm: z.boolean().default(false),
   /** The next reminder or the end of the grace period. Null unless the server holds the timer as running. */
   deadlineAt: timestampSchema.nullable(),
 });

@@ -11,7 +11,7 @@ import type { Engine } from '../engine/engine';
 import { hashSecret } from '../hash-secret';
 import type { OutboundHttp } from '../outbound/outbound-http';
 import { readChannelSettings, updateChannelSettings } from './channel-settings';
-import { INBOUND_SMS_PATH } from './inbound-sms-route';
+import { INBOUND_SMS_PATH } from './gateway-requests';
 import { sendTestMessage } from './send-test';
 import { createWebhookSecret } from './webhooks';
 

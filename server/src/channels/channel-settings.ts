@@ -52,6 +52,7 @@ export function updateChannelSettings(
         webhooks: [],
       };
       const updated = tx.upsert('channelSettings', { ...settings, ...getChanges(settings) });
+      tx.update('org', { ...(await tx.require('org', orgId)), hasSmsGateway: updated.smsGateway !== null });
       await deleteObsoleteResults(tx, settings, updated);
     },
   });

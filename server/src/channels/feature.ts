@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@safety/core/time';
 import type { Engine } from '../engine/engine';
 import type { Feature } from '../engine/feature';
 import type { PersonalDataRules } from '../engine/personal-data';
@@ -6,10 +7,10 @@ import { createChannelAdminEndpoints } from './admin-endpoints';
 import { getChannelSettings } from './channel-settings';
 import { createEmailTransport } from './email';
 import { createHeartbeatLoop } from './heartbeat';
-import { registerInboundSmsRoute } from './inbound-sms-route';
 import { createPersonalChannel } from './personal-channel';
 import { createPushTransport, type PushSender } from './push';
-import { createSmsTransport } from './sms';
+import { createSmsChannel } from './sms';
+import { purgeAwaitedReports, registerSmsReportRoute } from './sms-reports';
 import { createWebhookChannel } from './webhooks';
 
 const personalData: PersonalDataRules = {
@@ -25,8 +26,9 @@ const personalData: PersonalDataRules = {
 export function createChannelsFeature(engine: Engine, pushSender: PushSender | null): Feature {
   const { SMTP_URL, HEARTBEAT_URL, ALLOWED_PRIVATE_RANGES } = engine.settings;
   const http = new OutboundHttp(ALLOWED_PRIVATE_RANGES);
+  const smsChannel = createSmsChannel(engine, http);
   const channels = [
-    createPersonalChannel(engine, createSmsTransport(engine, http)),
+    smsChannel,
     createWebhookChannel(engine, http),
   ];
   if (SMTP_URL) channels.push(createPersonalChannel(engine, createEmailTransport(SMTP_URL, engine.settings)));
@@ -41,8 +43,10 @@ export function createChannelsFeature(engine: Engine, pushSender: PushSender | n
     channels,
     preload: getChannelSettings,
     endpoints: createChannelAdminEndpoints(engine, http),
-    loops: HEARTBEAT_URL ? [createHeartbeatLoop(engine, HEARTBEAT_URL)] : [],
-    registerRoutes: (app) => registerInboundSmsRoute(app, engine),
+    loops: [
+{ name: 'delivery report purge', intervalMs: HOUR_MS, runPass: () => purgeAwaitedReports(engine) },
+...(HEARTBEAT_URL ? [createHeartbeatLoop(engine, HEARTBEAT_URL)] : [])],
+    registerRoutes: (app) => registerSmsReportRoute(app, engine, smsChannel),
     close: () => http.close(),
   };
 }

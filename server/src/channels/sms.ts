@@ -1,13 +1,37 @@
+import type { Readable } from 'node:stream';
 import type { SmsGateway } from '@safety/core/channels/records';
-import { PermanentDeliveryError } from '../engine/deliveries/channel';
+import {
+  PermanentDeliveryError,
+  type AttemptHandling,
+  type Channel,
+  type PreparedDelivery,
+} from '../engine/deliveries/channel';
+import type { Delivery } from '../engine/deliveries/queue';
 import type { Engine } from '../engine/engine';
-import type { OutboundHttp, OutboundRequest } from '../outbound/outbound-http';
+import { assertAccepted, type OutboundHttp, type OutboundRequest } from '../outbound/outbound-http';
 import { readChannelSettings } from './channel-settings';
-import type { PersonalTransport } from './personal-channel';
+import { findGatewayFailure } from './gateway-answers';
+import { createPersonalChannel, type PersonalTransport } from './personal-channel';
+import { createReportId } from './sms-reports';
+
+const MAX_ANSWER_LENGTH = 64 * 1024;
 
 export interface SmsPayload {
   to: string;
   text: string;
+}
+
+/** Words a text whose number need not be an active member's. */
+export interface DirectTextComposer {
+  kind: string;
+  /** `id` is the delivery's payload. Null drops the delivery. */
+  compose(orgId: string, id: string): Promise<(AttemptHandling & { payload: SmsPayload }) | null>;
+}
+
+declare module '../engine/feature' {
+  interface Feature {
+    directTextComposers?: DirectTextComposer[];
+  }
 }
 
 const BODY_FORMATS = {
@@ -18,11 +42,12 @@ const BODY_FORMATS = {
 export function buildGatewayRequest(
   gateway: SmsGateway,
   { to, text }: SmsPayload,
+  reportId = '',
 ): Omit<OutboundRequest, 'signal'> {
-  const values = { to: to.replace('(0)', '').replace(/[^+\d]/g, ''), text };
+  const values = { to: to.replace('(0)', '').replace(/[^+\d]/g, ''), text, id: reportId };
   // One pass, so that a placeholder inside a user's text stays text.
   const fillTemplate = (template: string, escape: (value: string) => string): string =>
-    template.replace(/\{(to|text)\}/g, (_match, name: keyof typeof values) => escape(values[name]));
+    template.replace(/\{(to|text|id)\}/g, (_match, name: keyof typeof values) => escape(values[name]));
 
   const url = fillTemplate(gateway.url, encodeURIComponent);
   const headers = Object.fromEntries(gateway.headers.map(({ name, value }) => [name.toLowerCase(), value]));
@@ -36,14 +61,49 @@ export function buildGatewayRequest(
   };
 }
 
-export function createSmsTransport(engine: Engine, http: OutboundHttp): PersonalTransport<SmsPayload> {
+async function readAnswer(body: Readable): Promise<string> {
+  let answer = '';
+  for await (const chunk of body) {
+    answer += String(chunk);
+    if (answer.length > MAX_ANSWER_LENGTH) break;
+  }
+  return answer;
+}
+
+function createSmsTransport(engine: Engine, http: OutboundHttp, getReportId?: () => Promise<string>): PersonalTransport<SmsPayload> {
   return {
     name: 'sms',
     buildPayload: (to, { text }) => ({ to, text }),
     async send(payload, { orgId, signal }) {
       const gateway = (await readChannelSettings(engine, orgId))?.smsGateway;
       if (!gateway) throw new PermanentDeliveryError('No SMS gateway is set up');
-      await http.deliver({ ...buildGatewayRequest(gateway, payload), signal });
+      const reportId = (gateway.url + gateway.body).includes('{id}') ? await getReportId?.() : undefined;
+      const response = await http.sendRequest({ ...buildGatewayRequest(gateway, payload, reportId), signal });
+      const answer = await readAnswer(response.body);
+      assertAccepted(response);
+      const failure = findGatewayFailure(answer);
+      if (failure) throw failure;
+    },
+  };
+}
+
+async function prepareText(engine: Engine, transport: PersonalTransport<SmsPayload>, delivery: Delivery): Promise<PreparedDelivery | null> {
+  const composer = engine.features
+    .flatMap(({ directTextComposers = [] }) => directTextComposers)
+    .find(({ kind }) => kind === delivery.kind);
+  if (!composer) return createPersonalChannel(engine, transport).prepare(delivery);
+  const { orgId, payloads } = delivery;
+  const message = await composer.compose(orgId, String(payloads[0]));
+  return message && { ...message, send: (signal) => transport.send(message.payload, { orgId, signal }) };
+}
+
+export function createSmsChannel(engine: Engine, http: OutboundHttp): Channel {
+  return {
+    ...createPersonalChannel(engine, createSmsTransport(engine, http)),
+    async prepare(delivery) {
+      const getReportId = (): Promise<string> => createReportId(engine, delivery, prepared?.isDiscreet);
+      const prepared = await prepareText(engine, createSmsTransport(engine, http, getReportId), delivery);
+      return prepared;
     },
   };
 }

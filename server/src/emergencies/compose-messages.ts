@@ -25,6 +25,21 @@ import { getAttemptHandling } from './delivery-attempts';
 import { messages } from './messages';
 
 export const REPEAT_KIND = 'emergency_repeat';
+/** Someone with only a basic phone cannot look up the rest of a grouped message in the app. */
+const MAX_DESCRIBED_WITHOUT_APP = 3;
+
+declare module '../engine/feature' {
+  interface Feature {
+    /** Returns a function that gives the further lines of an SMS or email about one of `emergencies`. */
+    loadEmergencyLines?: (context: MessageContext, emergencies: Emergency[]) => Promise<(emergency: Emergency) => EmergencyLines>;
+  }
+}
+
+/** `leading` lines precede the position and the number to call, since they may say not to call. */
+export interface EmergencyLines {
+  leading: string[];
+  trailing: string[];
+}
 
 function formatPosition({ position, locality }: Emergency, language: Language, now: number): string {
   const t = getTranslator(language);
@@ -45,6 +60,7 @@ interface EmergencyAlert {
 function formatSituation(
   { alert, emergency }: EmergencyAlert,
   org: Org | undefined,
+  featureLines: EmergencyLines[],
   { recipient, now, t }: MessageContext,
 ): string[] {
   if (emergency.state === 'closed') return [];
@@ -58,12 +74,14 @@ function formatSituation(
   );
   const number = alert.details.isUnderDuress ? null : emergency.subjectPhone;
   return compact([
+    ...featureLines.flatMap(({ leading }) => leading),
     otherKinds.length > 0 && t(messages.otherCauses, { causes: formatNames(otherKinds, t) }),
     emergency.acknowledgement && formatEmergencyStatus(emergency, t),
     formatPosition(emergency, recipient.language, now),
     number
       ? t(messages.callSubject, { number })
       : org?.emergencyNumber && t(messages.callEmergencyLine, { number: org.emergencyNumber }),
+    ...featureLines.flatMap(({ trailing }) => trailing),
   ]);
 }
 
@@ -124,12 +142,17 @@ export function createEmergencyComposers(engine: Engine): MessageComposer[] {
           details: { ...alert.details, isUnderDuress: openKinds.get(emergency.subjectId) === 'duress' },
         },
       }));
+    const emergencies = items.map(({ emergency }) => emergency);
+    const lineGetters = await Promise.all(
+      engine.features.flatMap((feature) => feature.loadEmergencyLines?.(context, emergencies) ?? []),
+    );
     const message = composeAlertMessage(
       context,
       items.map((item) => ({
         alert: item.alert,
-        formatExtraLines: () => formatSituation(item, org, context),
+        formatExtraLines: () => formatSituation(item, org, lineGetters.map((getLines) => getLines(item.emergency)), context),
       })),
+      recipient.email ? undefined : MAX_DESCRIBED_WITHOUT_APP,
     );
     return (
       message && {
@@ -137,7 +160,7 @@ export function createEmergencyComposers(engine: Engine): MessageComposer[] {
         ...(await getAttemptHandling(
           engine,
           context,
-          items.map(({ emergency }) => emergency),
+          emergencies,
           recipient.id,
         )),
       }

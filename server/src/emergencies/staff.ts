@@ -19,6 +19,7 @@ interface StaffRow extends Pick<
   hasNotifications: boolean | null;
   isSignedIn: boolean;
   hasPassword: boolean;
+  acceptsTexts: boolean;
   /** Those whose last attempt to this person failed. */
   failedChannels: string[];
   ownCauses: Cause[] | null;
@@ -29,6 +30,7 @@ const READ_STAFF = prepareStatement<StaffRow>(`
     presence.last_contact_at AS "lastContactAt", presence.has_notifications AS "hasNotifications",
     (SELECT true FROM sessions WHERE user_id = users.id AND org_id = $1 LIMIT 1) IS TRUE AS "isSignedIn",
     (SELECT password_hash FROM credentials WHERE org_id = $1 AND user_id = users.id) IS NOT NULL AS "hasPassword",
+    EXISTS (SELECT FROM channel_settings WHERE org_id = $1 AND inbound_sms_secret_hash IS NOT NULL) AS "acceptsTexts",
     ARRAY(
       SELECT name FROM unnest($4::text[]) AS name
       WHERE (SELECT error FROM delivery_results WHERE (org_id, channel, target_id) = ($1, name, users.id)) IS NOT NULL
@@ -69,10 +71,11 @@ function listContactChannels(
   usableChannels: PersonalChannel[],
   now: number,
 ): ContactChannel[] {
-  if (!row.isSignedIn && !row.hasPassword) return [];
+  const canSignIn = row.isSignedIn || row.hasPassword;
   const channels = usableChannels.filter(
     (channel) =>
       row[ADDRESS_FIELDS[channel]] &&
+      (canSignIn || (channel === 'sms' && row.acceptsTexts)) &&
       !row.failedChannels.includes(channel) &&
       (channel !== 'push' || row.hasNotifications !== false),
   );

@@ -1,28 +1,22 @@
-import { createHmac } from 'node:crypto';
-import type { User } from '@safety/core/accounts/records';
 import type { Alert } from '@safety/core/alerts/records';
-import type { ChannelSettings } from '@safety/core/channels/records';
-import { getResponseId } from '@safety/core/musters/records';
-import type { Viewer } from '@safety/core/viewer';
-import { NIL } from 'uuid';
+import { listOpenCauses } from '@safety/core/emergencies/causes';
+import { getCauseProgress } from '@safety/core/emergencies/sources';
+import type { Translate } from '@safety/core/i18n';
+import { getResponseId, hasOpenHelpCall, type TeamRequest, type TeamResponse } from '@safety/core/musters/records';
+import { CACHE_WINDOW_MS } from '@safety/core/record-definition';
+import { toTimestamp } from '@safety/core/time';
+import { sql } from 'kysely';
 import { composeAlertMessage } from '../alerts/alert-composer';
 import { getChannelSettings } from '../channels/channel-settings';
-import type { TextCommand } from '../channels/inbound-texts';
 import type { MessageComposer } from '../channels/message-composer';
-import { messages } from './messages';
+import { enqueueMessages, isChannelSetUp } from '../channels/personal-channel';
+import { getReplyCode, type TextCommand } from '../channels/text-commands';
+import { findOpenEmergencies } from '../emergencies/positions';
 import type { Engine } from '../engine/engine';
-import { answerRequest } from './answers';
-
-const REPLY_CODE_LENGTH = 6;
-const REPLY_PATTERN = new RegExp(`\\bok\\W*(\\d{${REPLY_CODE_LENGTH}})\\b`, 'i');
-
-/** Proves that a reply comes from someone who received our text, since a sender's number can be forged. */
-function getReplyCode({ replyCodeKey }: ChannelSettings, requestId: string, userId: string): string {
-  const digest = createHmac('sha256', replyCodeKey)
-    .update(requestId + userId)
-    .digest();
-  return String(digest.readUInt32BE() % 10 ** REPLY_CODE_LENGTH).padStart(REPLY_CODE_LENGTH, '0');
-}
+import { observeRecords } from '../engine/writes/handlers';
+import type { ReadTransaction } from '../engine/writes/transaction';
+import { createAnswerWithPinHandler } from './answers';
+import { messages } from './messages';
 
 /** Asks only about the requests that are still open and that the recipient has not answered. */
 export const requestComposer: MessageComposer = {
@@ -57,38 +51,84 @@ export const requestComposer: MessageComposer = {
   },
 };
 
-function answerMuster(engine: Engine, user: User, replyCode: string): Promise<void> {
-  return engine.writer.runTask(user.orgId, 'safety', {
-    audit: { userId: user.id, command: 'sms.answerMuster', recordType: 'user', recordId: user.id },
-    async run(tx) {
-      const settings = await getChannelSettings(tx);
-      const openRequests = await tx.find('request', (query) => query.where('closedAt', 'is', null));
-      const request =
-        settings && openRequests.find(({ id }) => getReplyCode(settings, id, user.id) === replyCode);
-      if (!request) return;
-      const recordId = getResponseId(request.id, user.id);
-      // A text never replaces an answer, because that could close a call for help.
-      if (await tx.get('response', recordId)) return;
+/** Someone who is signed in nowhere has no app to answer in, so they are texted every request at once. */
+export const textRequestsAtOnce = observeRecords('alert', async (tx, changes) => {
+  const alerts = changes.flatMap(({ previous, current }) =>
+    current?.kind === 'request' && current.notifiedAt !== previous?.notifiedAt ? [current] : [],
+  );
+  if (alerts.length === 0 || !(await isChannelSetUp(tx, 'sms'))) return;
+  const sessions = await tx.readSql(({ db }) =>
+    db
+      .selectFrom('sessions')
+      .select('userId')
+      .where('orgId', '=', tx.orgId)
+      .where(sql<boolean>`user_id = ANY(${alerts.map(({ recipientId }) => recipientId)})`)
+      .execute(),
+  );
+  const signedInIds = new Set(sessions.map(({ userId }) => userId));
+  await enqueueMessages(
+    tx,
+    alerts
+      .filter(({ recipientId }) => !signedInIds.has(recipientId))
+      .map(({ id, kind, recipientId }) => ({ channel: 'sms', urgency: 'high', id, kind, recipientId })),
+  );
+});
 
-      const viewer: Viewer = { ...user, userId: user.id, sessionId: NIL, managedTeamIds: [] };
-      const params = { id: request.id, userId: user.id };
-      await answerRequest.run(tx, {
-        viewer,
-        params,
-        body: { answer: 'ok' },
-        prepared: undefined,
-        recordId,
-        issuedAt: tx.timestamp,
-      });
-    },
-  });
+/** The recent requests that asked the user, newest first. */
+export function listOwnRequests(tx: ReadTransaction, userId: string): Promise<TeamRequest[]> {
+  return tx.find('request', (query) =>
+    query
+      .where(sql<boolean>`id IN (SELECT request_id FROM roster_memberships WHERE user_id = ${userId})`)
+      .where('createdAt', '>', toTimestamp(tx.now - CACHE_WINDOW_MS))
+      .orderBy('createdAt', 'desc'),
+  );
+}
+
+async function findUnansweredRequest(tx: ReadTransaction, requests: TeamRequest[], userId: string): Promise<TeamRequest | undefined> {
+  const openRequests = requests.filter(({ closedAt }) => !closedAt);
+  const responses = await tx.getMany('response', openRequests.map(({ id }) => getResponseId(id, userId)));
+  return openRequests.find(({ id }) => !responses.some(({ requestId }) => requestId === id));
+}
+
+export function formatAnswerReply({ answer, late, progress }: TeamResponse, t: Translate): string {
+  if (answer === 'ok') return t(late ? messages.receivedLate : messages.countedSafe);
+  return t(progress?.alertedUserIds.length === 0 ? messages.nobodyAlerted : messages.helpRequested);
 }
 
 export function createAnswerTextCommand(engine: Engine): TextCommand {
-  return async ({ text }, senders) => {
-    const replyCode = REPLY_PATTERN.exec(text)?.[1];
-    if (!replyCode) return false;
-    for (const sender of senders) await answerMuster(engine, sender, replyCode);
-    return true;
+  const answerHandler = createAnswerWithPinHandler(engine);
+  return async (tx, { command: { verb: answer, code, pin }, sender, t }) => {
+    const settings = await getChannelSettings(tx);
+    if ((answer !== 'ok' && answer !== 'help') || !settings) return null;
+    const { userId } = sender;
+    const requests = await listOwnRequests(tx, userId);
+    const getCode = ({ id }: TeamRequest): string => getReplyCode(settings, id, userId);
+    const request = requests.find((candidate) => getCode(candidate) === code);
+    if (!request) {
+      const unanswered = await findUnansweredRequest(tx, requests, userId);
+      if (!unanswered) return code ? { reply: t(messages.unknownCode), isApplied: false } : null;
+      // The reply goes to the member's own number, so a forger does not learn the code.
+      const instructions = t(messages.replyInstructions, { code: getCode(unanswered) });
+      return { reply: `${t(messages.codeNeeded, { name: unanswered.createdByName })} ${instructions}`, isApplied: false };
+    }
+
+    const recordId = getResponseId(request.id, userId);
+    const current = await tx.get('response', recordId);
+    if (answer === 'ok' && current && hasOpenHelpCall(current)) return { reply: t(messages.helpCallStaysOpen), isApplied: false };
+    const params = { id: request.id, userId };
+    await answerHandler.run(tx, { viewer: sender, params, body: { answer }, prepared: { pin }, recordId, issuedAt: tx.timestamp });
+    return { reply: formatAnswerReply(await readAnswer(tx, recordId), t), isApplied: true };
   };
+}
+
+/** The observers that copy a new call for help's progress to its answer run only after the text is handled. */
+async function readAnswer(tx: ReadTransaction, responseId: string): Promise<TeamResponse> {
+  const response = await tx.require('response', responseId);
+  if (response.answer === 'ok') return response;
+  const [progress = null] = (await findOpenEmergencies(tx, [response.userId])).flatMap((emergency) =>
+    listOpenCauses(emergency)
+      .filter(({ kind, refId }) => kind === 'help' && refId === response.requestId)
+      .map((cause) => getCauseProgress(emergency, cause)),
+  );
+  return { ...response, progress };
 }

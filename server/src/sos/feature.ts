@@ -9,7 +9,7 @@ import type { FeatureFactory } from '../engine/feature';
 import { handleCommand } from '../engine/writes/handlers';
 import { sosDataRules } from './data-rules';
 import { raiseSos } from './raise-sos';
-import { createSosTextCommand } from './text-command';
+import { sosProgressComposer, textSosProgress } from './texts';
 import { createUpdateSosHandler } from './update-sos';
 
 const raiseSosHandler = handleCommand(sosCommands.raiseSos, {
@@ -37,7 +37,7 @@ function applyCause(sos: Sos, cause: Cause, { position }: Emergency): Sos {
 
 export const createSosFeature: FeatureFactory = (engine) => ({
   ...sosDataRules,
-  textCommands: [createSosTextCommand(engine)],
+  messageComposers: [sosProgressComposer],
   commands: [raiseSosHandler, createUpdateSosHandler(engine)],
-  observers: [...followCauses({ kind: 'sos', type: 'sos', applyCause }), followOwner('sos')],
+  observers: [...followCauses({ kind: 'sos', type: 'sos', applyCause }), followOwner('sos'), textSosProgress],
 });

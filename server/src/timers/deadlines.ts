@@ -1,3 +1,4 @@
+import type { PersonalChannel } from '@safety/core/alert-definition';
 import { timerPushKinds } from '@safety/core/timers/alert-kinds';
 import type { SafetyTimer } from '@safety/core/timers/records';
 import { getTimerSchedule } from '@safety/core/timers/schedule';
@@ -7,6 +8,7 @@ import { enqueueMessages } from '../channels/personal-channel';
 import { handleDeadlines } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
 import { isExpired, raiseMissedTimers } from './missed-timers';
+import { messages } from './messages';
 import { saveTimer } from './save-timer';
 
 function getPromptKind({ dueAt }: SafetyTimer, now: number): keyof typeof timerPushKinds {
@@ -17,15 +19,16 @@ async function promptOwners(tx: Transaction, timers: SafetyTimer[]): Promise<voi
   await tx.stageEach(timers, (timer) => saveTimer(tx, timer));
   await enqueueMessages(
     tx,
-    timers.map((timer) => {
+    timers.flatMap((timer) => {
       const kind = getPromptKind(timer, tx.now);
-      return {
-        channel: 'push',
+      const channels: PersonalChannel[] = timer.isTexted ? ['push', 'sms'] : ['push'];
+      return channels.map((channel) => ({
+        channel,
         kind,
         urgency: timerPushKinds[kind].urgency,
         recipientId: timer.userId,
         id: timer.id,
-      };
+      }));
     }),
   );
 }
@@ -33,7 +36,7 @@ async function promptOwners(tx: Transaction, timers: SafetyTimer[]): Promise<voi
 /** Prompts only if the owner has not checked in or extended since. */
 export const timerPromptComposer: MessageComposer = {
   kinds: Object.keys(timerPushKinds),
-  async compose({ loadRecords, now, t }, timerIds) {
+  async compose({ loadRecords, channel, now, t }, timerIds) {
     const timers = await loadRecords('safetyTimer', timerIds);
     const timer = timers.find(
       (candidate) => !candidate.endedAt && getTimerSchedule(candidate).reminderTime <= now,
@@ -42,7 +45,9 @@ export const timerPromptComposer: MessageComposer = {
     const kind = getPromptKind(timer, now);
     const { urgency, lockScreenText } = timerPushKinds[kind];
     const text = t(lockScreenText);
-    return { title: text, text, push: { kind, refId: timer.id, urgency, text, count: 1 } };
+    const pinSets = channel === 'sms' ? await loadRecords('pinSet', [timer.userId]) : [];
+    const instructions = t(messages.instructions, { hasPins: pinSets.length > 0 });
+    return { title: text, text: `${text} ${instructions}`, push: { kind, refId: timer.id, urgency, text, count: 1 } };
   },
 };
 

@@ -1,5 +1,6 @@
 import type { Cause } from '@safety/core/emergencies/causes';
 import type { Emergency } from '@safety/core/emergencies/records';
+import { getCauseProgress } from '@safety/core/emergencies/sources';
 import { toTimestamp } from '@safety/core/time';
 import { applyTimerEvent, type TimerEvent } from '@safety/core/timers/machine';
 import type { SafetyTimer } from '@safety/core/timers/records';
@@ -10,7 +11,7 @@ import { followCauses } from '../emergencies/follow-causes';
 import { openCauses } from '../emergencies/open-causes';
 import { observeRecords } from '../engine/writes/handlers';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
-import { scheduleTimer } from './save-timer';
+import { saveTimer, scheduleTimer } from './save-timer';
 
 export function isExpired(tx: ReadTransaction, timer: SafetyTimer): boolean {
   return getTimerSchedule(timer).missedTime <= tx.now;
@@ -56,6 +57,24 @@ function applyCause(timer: SafetyTimer, cause: Cause, emergency: Emergency, now:
   return scheduleTimer(updated, Date.parse(now));
 }
 
+/** After an unconfirmed check-in the timer no longer follows its cause, but the closer may still end it. */
+const followUnconfirmedAlarms = observeRecords('emergency', async (tx, changes) => {
+  for (const { previous, current: emergency } of changes) {
+    if (!previous || !emergency) continue;
+    const endedCauses = emergency.causes.filter(
+      ({ kind, endedAt }, index) => kind === 'timer' && endedAt && !previous.causes[index]?.endedAt,
+    );
+    for (const cause of endedCauses) {
+      const timer = await tx.get('safetyTimer', cause.refId);
+      if (!timer?.hasUnconfirmedAlarm) continue;
+      const cancelled =
+        emergency.endsTimer &&
+        applyTimerEvent({ ...timer, progress: getCauseProgress(emergency, cause) }, { type: 'cancel', at: tx.timestamp });
+      saveTimer(tx, { ...timer, ...cancelled, hasUnconfirmedAlarm: false });
+    }
+  }
+});
+
 /** Nobody stops being watched without being told. */
 const alertOwnersOfEndedTimers = observeRecords('safetyTimer', (tx, changes) => {
   for (const { previous, current: timer } of changes) {
@@ -72,5 +91,6 @@ const alertOwnersOfEndedTimers = observeRecords('safetyTimer', (tx, changes) => 
 
 export const missedTimerObservers = [
   ...followCauses({ kind: 'timer', type: 'safetyTimer', applyCause }),
+  followUnconfirmedAlarms,
   alertOwnersOfEndedTimers,
 ];

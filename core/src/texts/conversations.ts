@@ -1,0 +1,46 @@
+import { orderBy, sortBy } from 'es-toolkit';
+import type { Emergency } from '../emergencies/records';
+import type { Translate } from '../i18n';
+import type { Tone } from '../palette';
+import { textMessages } from './messages';
+import type { TextMessage, TextThread } from './records';
+
+const DELIVERY_TONES = { queued: 'caution', sent: 'neutral', failed: 'danger' } as const;
+
+/** To and from the subject, oldest first. What a responder texts is a note on the timeline instead. */
+export function listEmergencyTexts(texts: readonly TextMessage[], { id, subjectId }: Emergency): TextMessage[] {
+  return sortBy(
+    texts.filter(({ emergencyId, userId, kind }) => emergencyId === id && (kind === 'outgoing' || userId === subjectId)),
+    ['at'],
+  );
+}
+
+/** With the sender's earlier threads, which may hold the question that this one answers. Oldest first. */
+export function listThreadTexts(texts: readonly TextMessage[], { id, number, lastTextAt }: TextThread): TextMessage[] {
+  const isEarlier = (text: TextMessage): boolean => text.threadId !== null && text.number === number && text.at <= lastTextAt;
+  return sortBy(texts.filter((text) => text.threadId === id || isEarlier(text)), ['at']);
+}
+
+/** The unread threads that alert, or call for help. Calls for help come first, and then the oldest. */
+export function listPressingThreads(threads: readonly TextThread[]): TextThread[] {
+  return orderBy(
+    threads.filter(({ readAt, ladderStartedAt, isCallForHelp }) => !readAt && (ladderStartedAt ?? isCallForHelp)),
+    [({ isCallForHelp }) => Number(isCallForHelp), 'openedAt'],
+    ['desc', 'asc'],
+  );
+}
+
+export function formatThreadTitle({ userName, number, isCallForHelp }: TextThread, t: Translate): string {
+  return t(isCallForHelp ? textMessages.callForHelpTitle : textMessages.title, { sender: userName ?? number });
+}
+
+/** What a reader must know about a text besides its words. */
+export function describeTextStatus(
+  { kind, verification, deliveryState, number }: TextMessage,
+  t: Translate,
+): { label: string; tone: Tone } | null {
+  if (deliveryState) return { label: t(textMessages[deliveryState]), tone: DELIVERY_TONES[deliveryState] };
+  if (verification === 'unverified') return { label: t(textMessages.unverifiedFrom, { number }), tone: 'caution' };
+  if (kind === 'says_ok') return { label: t(textMessages.saysOk), tone: 'caution' };
+  return verification === 'signed' ? { label: t(textMessages.signed), tone: 'neutral' } : null;
+}

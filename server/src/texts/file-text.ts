@@ -1,0 +1,72 @@
+import type { User } from '@safety/core/accounts/records';
+import { findUnsignedSosId } from '@safety/core/channels/sos-text';
+import { isHiddenKind, listOpenCauses } from '@safety/core/emergencies/causes';
+import type { PositionReport } from '@safety/core/emergencies/position-report';
+import type { Emergency } from '@safety/core/emergencies/records';
+import { getTranslator } from '@safety/core/i18n';
+import { findPosition } from '@safety/core/texts/positions';
+import type { TextMessage } from '@safety/core/texts/records';
+import { findOpenEmergencies, reportPhoneState, toPhoneState } from '../emergencies/positions';
+import type { Engine } from '../engine/engine';
+import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
+import { formatSosReply, raiseTextedSos } from '../sos/texts';
+import { forwardText, getEmergencyFields } from './emergency-texts';
+import { foldDigits } from './folding';
+import { messages } from './messages';
+import type { Reply } from './replies';
+import { addTextedNote } from './responders';
+import { toViewer } from './senders';
+import { addToThread } from './threads';
+
+async function findOwnEmergency(tx: ReadTransaction, userId: string): Promise<Emergency | undefined> {
+  return (await findOpenEmergencies(tx, [userId])).find(({ drill }) => !drill);
+}
+
+const readPosition = ({ text }: TextMessage): PositionReport => findPosition(foldDigits(text)) ?? {};
+
+async function addToEmergency(tx: Transaction, text: TextMessage, emergency: Emergency): Promise<void> {
+  await forwardText(tx, tx.insert('text', { ...text, ...getEmergencyFields(emergency) }));
+  if (text.userId === emergency.subjectId)
+    await reportPhoneState(tx, emergency.subjectId, toPhoneState(readPosition(text), text.at));
+}
+
+export async function fileSos(tx: Transaction, sender: User, text: TextMessage): Promise<Reply> {
+  // A signed text has already given its position, with its age.
+  const position = text.verification === 'signed' ? {} : readPosition(text);
+  const { progress, isNew } = await raiseTextedSos(tx, sender.id, position, findUnsignedSosId(text.text, sender.id));
+  const stored = tx.insert('text', { ...text, ...getEmergencyFields(await tx.require('emergency', progress.emergencyId)) });
+  // The messages about a new SOS carry the words already.
+  if (!isNew) await forwardText(tx, stored);
+  return { text: formatSosReply(progress, getTranslator(sender.language)), replyClass: isNew ? 'vital' : 'result' };
+}
+
+/** A command concerns nobody else, unless its sender has an open emergency. */
+export async function fileCommand(tx: Transaction, sender: User, text: TextMessage, claimsSafety: boolean): Promise<void> {
+  const emergency = await findOwnEmergency(tx, sender.id);
+  if (!emergency) {
+    tx.insert('text', { ...text, kind: 'command' });
+    return;
+  }
+  const kind = claimsSafety && !isHiddenKind(emergency.kind) ? 'says_ok' : 'command';
+  await addToEmergency(tx, { ...text, kind }, emergency);
+}
+
+/** Puts words before a person, and returns the reply. Under a hidden cause it is the one that they would get without it. */
+export async function fileMessage(engine: Engine, tx: Transaction, sender: User, text: TextMessage): Promise<string> {
+  const t = getTranslator(sender.language);
+  const ownEmergency = await findOwnEmergency(tx, sender.id);
+  if (ownEmergency && listOpenCauses(ownEmergency).some(({ kind }) => !isHiddenKind(kind))) {
+    await addToEmergency(tx, text, ownEmergency);
+    return t(messages.addedToAlarm);
+  }
+
+  const notedEmergency = await addTextedNote(engine, tx, toViewer(sender), text.text);
+  const emergency = ownEmergency ?? notedEmergency;
+  if (emergency) {
+    await addToEmergency(tx, text, emergency);
+    return notedEmergency ? t(messages.addedAsNote, { name: notedEmergency.subjectName }) : t(messages.passedOn);
+  }
+
+  const { recipientIds } = await addToThread(tx, text);
+  return t(recipientIds.length > 0 ? messages.passedOn : messages.nobodyAlerted);
+}

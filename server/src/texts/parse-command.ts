@@ -1,0 +1,56 @@
+import { PIN_LENGTH } from '@safety/core/emergencies/pins/commands';
+import { findKey } from 'es-toolkit';
+import { REPLY_CODE_LENGTH, type TextedCommand } from '../channels/text-commands';
+import { foldDigits, foldText } from './folding';
+
+/** Folded, and without spaces. */
+const VERB_WORDS = {
+  ok: ['ok', 'okay', 'okey', 'بخير'],
+  help: ['help', 'notok', 'pasok', 'aide', 'ayuda', 'النجدة'],
+  end: ['end', 'fin', 'انهاء'],
+  ack: ['ack'],
+};
+
+const START_PATTERN = /^[\s\p{P}]*(?:start|d[eé]but|inicio|ابد[أا])(?!\p{L})[\s\p{P}]*(.*)$/isu;
+/** "1.5 h", "1h30" and "10:30" do not match, so that they are refused instead of misread. */
+const DURATION_PATTERN =
+  /^(?<count>\d+)(?![.,:]?\d|\s*h\w*\s*\d)\s*(?:(?:(?<hours>h|hrs?|hours?|heures?|horas?|ساعة|ساعات)|m|mn|mins?|minut[eo]s?|دقيقة|دقائق)(?!\p{L}))?[\s,.:;-]*(?<task>.*)$/isu;
+
+function parseStart(text: string): TextedCommand | null {
+  const rest = START_PATTERN.exec(foldDigits(text))?.[1];
+  // "Start the car, they are coming" is for a person to read.
+  if (rest === undefined || /^\D/.test(rest)) return null;
+  const { count, hours, task } = DURATION_PATTERN.exec(rest)?.groups ?? {};
+  if (!count) return { verb: 'start' };
+  return { verb: 'start', minutes: Number(count) * (hours ? 60 : 1), ...(task && { task: task.trim() }) };
+}
+
+/** A PIN and a code differ in length, so either may come first. */
+function parseDigits(groups: string[]): Pick<TextedCommand, 'code' | 'pin'> | null {
+  const digits = groups.join('');
+  switch (digits.length) {
+    case 0:
+      return {};
+    case PIN_LENGTH:
+      return { pin: digits };
+    case REPLY_CODE_LENGTH:
+      return { code: digits };
+    case PIN_LENGTH + REPLY_CODE_LENGTH:
+      return groups[0]?.length === PIN_LENGTH
+        ? { pin: digits.slice(0, PIN_LENGTH), code: digits.slice(PIN_LENGTH) }
+        : { code: digits.slice(0, REPLY_CODE_LENGTH), pin: digits.slice(REPLY_CODE_LENGTH) };
+    default:
+      return null;
+  }
+}
+
+/** Null unless the whole text is one command. */
+export function parseCommand(text: string): TextedCommand | null {
+  const folded = foldText(text);
+  const word = folded.replace(/[\d ]/g, '');
+  const verb = findKey(VERB_WORDS, (words) => words.includes(word));
+  if (!verb) return parseStart(text);
+  const digits = parseDigits(folded.match(/\d+/g) ?? []);
+  if (!digits || (verb === 'help' && !digits.code) || (verb === 'end' && digits.code)) return null;
+  return { verb, ...digits };
+}

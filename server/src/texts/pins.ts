@@ -1,0 +1,34 @@
+import { PIN_LENGTH } from '@safety/core/emergencies/pins/commands';
+import type { PinSet } from '@safety/core/emergencies/pins/records';
+import { hashPin } from '../emergencies/pins/verification';
+import { foldDigits } from './folding';
+import { parseCommand } from './parse-command';
+
+const MASK = '*'.repeat(PIN_LENGTH);
+/** Not part of a longer number, or of a coordinate. */
+const PIN_SOURCE = String.raw`(?<!\p{Nd}\.?)\p{Nd}{${PIN_LENGTH}}(?!\.?\p{Nd})`;
+const PIN_PATTERN = new RegExp(PIN_SOURCE, 'gu');
+/** Where a PIN is expected. A mistyped one is masked too, since it is one digit from the real one. */
+const EXPECTED_PIN_PATTERN = new RegExp(
+  String.raw`(?<=\b(?:ok|okay|end|fin|pin)[\s\p{P}]{0,3})${PIN_SOURCE}|^${PIN_SOURCE}$`,
+  'giu',
+);
+/** The sender can read what was masked, so one text must not test many guesses. */
+const MAX_CHECKED_NUMBERS = 3;
+
+/** The numbers in `text` that are the safe PIN or the duress PIN of `pinSet`. */
+export function listOwnPins(text: string, pinSet: PinSet | undefined): string[] {
+  if (!pinSet?.secret) return [];
+  const { safeVerifier, duressVerifier } = pinSet.secret;
+  const commandPin = parseCommand(text)?.pin;
+  const numbers = commandPin ? [commandPin] : (text.match(PIN_PATTERN) ?? []).slice(0, MAX_CHECKED_NUMBERS);
+  return numbers.map(foldDigits).filter((pin) => [safeVerifier, duressVerifier].includes(hashPin(pinSet.publicKey, pin)));
+}
+
+/** Other numbers stay, because "room 1204" may be what saves the sender. */
+export function maskPins(text: string, ownPins: string[]): string {
+  if (parseCommand(text)?.pin) return text.replace(/\p{Nd}/gu, '*');
+  return text
+    .replace(EXPECTED_PIN_PATTERN, MASK)
+    .replace(PIN_PATTERN, (number) => (ownPins.includes(foldDigits(number)) ? MASK : number));
+}

@@ -1,0 +1,164 @@
+import { randomUUID } from 'node:crypto';
+import { normalizePhoneNumber } from '@safety/core/accounts/phone-numbers';
+import type { User } from '@safety/core/accounts/records';
+import { findUnsignedSosId, hasUnsignedSosCode } from '@safety/core/channels/sos-text';
+import { createText, type TextMessage } from '@safety/core/texts/records';
+import { splitSignedText } from '@safety/core/texts/signed-texts';
+import { compact } from 'es-toolkit';
+import { v5 as createUuidV5 } from 'uuid';
+import type { TextCommandResult, TextedCommand } from '../channels/text-commands';
+import { recordPinEntry } from '../emergencies/pins/verification';
+import type { Engine } from '../engine/engine';
+import type { Priority, TaskAudit } from '../engine/writes/jobs';
+import type { Transaction } from '../engine/writes/transaction';
+import { isCallForHelp } from './calls-for-help';
+import { fileCommand, fileMessage, fileSos } from './file-text';
+import { parseCommand } from './parse-command';
+import { listOwnPins, maskPins } from './pins';
+import { sendReply, type Reply } from './replies';
+import { runCommand } from './run-command';
+import { findSenders, toViewer } from './senders';
+import { describeSignedResult, isSignedSos } from './signed-replies';
+import { runSignedWrites, type SignedResult } from './signed-writes';
+import { addToThread, findLatestAuthorId } from './threads';
+
+export interface InboundText {
+  orgId: string;
+  from: string;
+  text: string;
+  /** The gateway's own id, which is the same when it repeats a request. */
+  gatewayId?: string;
+}
+
+/** What is known of a text before the organization's lock is taken. */
+interface ParsedText extends InboundText {
+  /** `text` without its signed code. */
+  words: string;
+  /** The signer, or else the members who have the number. */
+  senders: User[];
+  /** In the form in which it is stored. */
+  number: string;
+  verification: TextMessage['verification'];
+  signed: SignedResult | null;
+  command: TextedCommand | null;
+  callsForHelp: boolean;
+}
+
+async function parseText(engine: Engine, inbound: InboundText): Promise<ParsedText> {
+  const { orgId, from } = inbound;
+  const { words, code } = splitSignedText(inbound.text);
+  const [owners, signed] = await Promise.all([findSenders(engine, orgId, from), code && runSignedWrites(engine, orgId, code, words)]);
+  const shared = { ...inbound, words, signed, number: owners[0]?.phone ?? normalizePhoneNumber(from) ?? from };
+  if (signed) {
+    const senders = await engine.loadRecords(orgId, 'user', [signed.userId]);
+    // The prefilled words include the sender's name, which proves nothing even if it is "Sos".
+    return { ...shared, senders, verification: 'signed', command: null, callsForHelp: signed.isEdited && isCallForHelp(words) };
+  }
+
+  const hasSosCode = hasUnsignedSosCode(words);
+  const hasFalseCode = code !== null || (hasSosCode && !owners.some(({ id }) => findUnsignedSosId(words, id)));
+  const callsForHelp = hasSosCode || isCallForHelp(words);
+  const command = parseCommand(words);
+  return {
+    ...shared,
+    senders: owners,
+    verification: hasFalseCode ? 'unverified' : 'number',
+    // A timer's task is free text, so it can say SOS.
+    command: command?.verb === 'start' && callsForHelp ? null : command,
+    callsForHelp,
+  };
+}
+
+function getReplyClass(result: TextCommandResult | null): Reply['replyClass'] {
+  if (!result?.isApplied) return 'notice';
+  return result.isVital ? 'vital' : 'result';
+}
+
+/** Whether a command also needs a person: its sender asks for help, added words, or may be answering a question. */
+async function needsReader(tx: Transaction, { signed, command, number }: ParsedText, { isApplied }: TextCommandResult): Promise<boolean> {
+  if (signed) return signed.isEdited;
+  return !isApplied && (command?.verb === 'help' || (await findLatestAuthorId(tx, number)) !== undefined);
+}
+
+async function applyCommand(
+  engine: Engine,
+  tx: Transaction,
+  { signed, command }: ParsedText,
+  senders: [User, ...User[]],
+): Promise<{ sender: User; result: TextCommandResult | null }> {
+  const [sender] = senders;
+  if (signed) return { sender, result: await describeSignedResult(tx, signed, sender.language) };
+  return command && sender.active ? runCommand(engine, tx, command, senders) : { sender, result: null };
+}
+
+/** The duress PIN raises its alarm wherever it is entered. */
+async function recordOwnPins(tx: Transaction, words: string, senders: User[]): Promise<void> {
+  for (const sender of senders) {
+    for (const pin of listOwnPins(words, await tx.get('pinSet', sender.id)))
+      await recordPinEntry(tx, toViewer(sender), { pin }, { at: tx.timestamp });
+  }
+}
+
+const withSender = (text: TextMessage, { id, displayName }: User): TextMessage => ({ ...text, userId: id, userName: displayName });
+
+async function handleMemberText(engine: Engine, tx: Transaction, parsed: ParsedText, text: TextMessage, senders: [User, ...User[]]): Promise<void> {
+  const { words, signed, command, callsForHelp } = parsed;
+  const { sender, result } = await applyCommand(engine, tx, parsed, senders);
+  const appliedCommand = result?.isApplied ? command : null;
+  if (!appliedCommand?.pin || appliedCommand.verb === 'ack') await recordOwnPins(tx, words, senders);
+
+  if ((callsForHelp && !appliedCommand) || (signed && (await isSignedSos(tx, signed)))) {
+    const kind = signed && !signed.isEdited ? 'command' : 'message';
+    for (const [index, user] of senders.entries()) {
+      const id = index === 0 ? text.id : randomUUID();
+      await sendReply(tx, id, await fileSos(tx, user, withSender({ ...text, id, kind }, user)));
+    }
+    return;
+  }
+
+  const replies = compact([result?.reply]);
+  if (!result || (await needsReader(tx, parsed, result))) replies.push(await fileMessage(engine, tx, sender, withSender(text, sender)));
+  else await fileCommand(tx, sender, withSender(text, sender), command?.verb === 'ok' || command?.verb === 'end');
+  await sendReply(tx, text.id, { text: replies.join('\n'), replyClass: getReplyClass(result) });
+}
+
+async function handleText(engine: Engine, tx: Transaction, parsed: ParsedText): Promise<void> {
+  const { orgId, gatewayId, number, words, senders, verification, callsForHelp } = parsed;
+  const pinSets = await tx.getMany('pinSet', senders.map(({ id }) => id));
+  const maskedWords = maskPins(words, pinSets.flatMap((pinSet) => listOwnPins(words, pinSet)));
+  // A call for help is never taken for a repeat, since a gateway's ids need not be unique.
+  const isRepeatable = gatewayId !== undefined && !callsForHelp && !parsed.signed;
+  const id = isRepeatable ? createUuidV5(JSON.stringify([number, gatewayId, maskedWords]), createUuidV5.URL) : randomUUID();
+  if (await tx.get('text', id)) return;
+
+  const text = createText({ id, orgId, number, userId: null, userName: null, kind: 'message', text: maskedWords, at: tx.timestamp, verification });
+  const [sender, ...otherSenders] = senders;
+  if (!sender) {
+    await addToThread(tx, text, callsForHelp);
+    return;
+  }
+  // A task is stored with its timer, so it comes from the masked words.
+  const command = parsed.command?.verb === 'start' ? parseCommand(maskedWords) : parsed.command;
+  await handleMemberText(engine, tx, { ...parsed, command }, text, [sender, ...otherSenders]);
+}
+
+/** Spam waits behind every member's text. */
+function getPriority({ senders, callsForHelp }: ParsedText): Priority {
+  if (senders.length === 0) return 'routine';
+  return callsForHelp ? 'sos' : 'safety';
+}
+
+/** A signed write has a receipt of its own. */
+function getAudit({ senders: [sender], command, callsForHelp }: ParsedText): TaskAudit | undefined {
+  if (!sender || (!command && !callsForHelp)) return undefined;
+  return { userId: sender.id, command: command ? 'sms.sendCommand' : 'sms.raiseSos', recordType: 'user', recordId: sender.id };
+}
+
+/** Resolves once the text is stored, with its alerts and its reply. */
+export async function receiveText(engine: Engine, inbound: InboundText): Promise<void> {
+  const parsed = await parseText(engine, inbound);
+  await engine.writer.runTask(inbound.orgId, getPriority(parsed), {
+    audit: getAudit(parsed),
+    run: (tx) => handleText(engine, tx, parsed),
+  });
+}

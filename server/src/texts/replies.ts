@@ -1,0 +1,32 @@
+import type { Translate } from '@safety/core/i18n';
+import type { Problem } from '@safety/core/problem';
+import type { ReplyClass } from '@safety/core/texts/records';
+import { VERBATIM_KIND } from '../channels/message-composer';
+import { isChannelSetUp } from '../channels/personal-channel';
+import type { SmsPayload } from '../channels/sms';
+import type { Transaction } from '../engine/writes/transaction';
+import { countTextsInLastHour, REPLIES_PER_HOUR } from './limits';
+import { messages } from './messages';
+
+export interface Reply {
+  text: string;
+  replyClass: ReplyClass;
+}
+
+export function formatRefusal({ userMessage, message }: Problem, t: Translate): string {
+  return t(messages.refused, { reason: userMessage ? t(userMessage) : message });
+}
+
+/** Answers the stored text `textId`, unless its sender has had their share of such replies. */
+export async function sendReply(tx: Transaction, textId: string, { text, replyClass }: Reply): Promise<void> {
+  const inbound = await tx.require('text', textId);
+  const { userId, number } = inbound;
+  if (!userId || !(await isChannelSetUp(tx, 'sms'))) return;
+  if ((await countTextsInLastHour(tx, { userId, replyClass })) >= REPLIES_PER_HOUR[replyClass]) return;
+
+  tx.update('text', { ...inbound, replyClass });
+  const payload: SmsPayload = { to: number, text };
+  // The result at a borrowed phone says nothing about reaching the member.
+  const targetId = number === (await tx.require('user', userId)).phone ? userId : tx.orgId;
+  tx.enqueueDelivery({ channel: 'sms', urgency: 'high', targetId, kind: VERBATIM_KIND, payload });
+}

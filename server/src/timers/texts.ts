@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { createFormatter } from '@safety/core/formatting';
+import { getTranslator, type Language } from '@safety/core/i18n';
+import { MINUTE_MS } from '@safety/core/time';
+import { timerInputSchema, type TimerUpdate } from '@safety/core/timers/commands';
+import type { SafetyTimer } from '@safety/core/timers/records';
+import { MAX_TIMER_MINUTES, MIN_TIMER_MINUTES } from '@safety/core/timers/schedule';
+import type { TextCommand } from '../channels/text-commands';
+import { findOpenTimer, startTimer, updateTimer } from './commands';
+import { messages } from './messages';
+
+function formatTimerState({ endedAt, dueAt }: SafetyTimer, language: Language, now: number): string {
+  const t = getTranslator(language);
+  if (endedAt) return t(messages.ended);
+  // A duration, because the server does not know the owner's time zone.
+  const minutes = Math.floor((Date.parse(dueAt) - now) / MINUTE_MS);
+  if (minutes < 1) return t(messages.overdue);
+  return t(messages.running, { duration: createFormatter(language).formatDuration(minutes * MINUTE_MS) });
+}
+
+export function formatTimerReply(timer: SafetyTimer, language: Language, now: number): string {
+  const state = formatTimerState(timer, language, now);
+  return timer.hasUnconfirmedAlarm ? `${state} ${getTranslator(language)(messages.alarmStaysOpen)}` : state;
+}
+
+/** The timer repeats, so that only END stops the watch. */
+export const startTextedTimer: TextCommand = async (tx, { command, sender, t }) => {
+  if (command.verb !== 'start') return null;
+  const { minutes, task = t(messages.unnamedTask) } = command;
+  const body = timerInputSchema.safeParse({ minutes, task, repeats: true }).data;
+  if (!body) return { reply: t(messages.startUsage, { min: MIN_TIMER_MINUTES, max: MAX_TIMER_MINUTES }), isApplied: false };
+
+  const id = randomUUID();
+  await startTimer(tx, { viewer: sender, params: { id }, body, issuedAt: tx.timestamp, isTexted: true });
+  const state = formatTimerReply(await tx.require('safetyTimer', id), sender.language, tx.now);
+  const hasPins = (await tx.get('pinSet', sender.userId)) !== undefined;
+  return { reply: `${state} ${t(messages.instructions, { hasPins })}`, isApplied: true };
+};
+
+export const updateTextedTimer: TextCommand = async (tx, { command: { verb, code, pin }, sender, t }) => {
+  if ((verb !== 'ok' && verb !== 'end') || code) return null;
+  const timer = await findOpenTimer(tx, sender.userId);
+  if (!timer) return { reply: t(messages.noTimer), isApplied: false };
+
+  // A late OK never ends the watch, even on a timer that does not repeat.
+  const nextMinutes = timer.progress?.isOpen ? timer.minutes : undefined;
+  const body: TimerUpdate = verb === 'end' ? { action: 'finish' } : { action: 'check_in', nextMinutes };
+  await updateTimer(tx, { viewer: sender, params: timer, body, prepared: { pin }, issuedAt: tx.timestamp, isTexted: true });
+  const updated = await tx.require('safetyTimer', timer.id);
+  return { reply: formatTimerReply(updated, sender.language, tx.now), isApplied: true, isVital: updated.endedAt !== null };
+};
