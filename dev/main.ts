@@ -1,6 +1,7 @@
 import { ensureMapData } from '@safety/server/maps/ensure-map-data';
 import { parseSettings } from '@safety/server/settings';
 import { runEntryPoint, StartupError } from '@safety/server/startup-error';
+import { compact } from 'es-toolkit';
 import { randomBytes } from 'node:crypto';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
@@ -35,6 +36,8 @@ async function startDemoServer(port: number, publicUrl: string, shouldReset: boo
     // A .env shared with a real installation must not make the demo send mail or feed its monitor.
     SMTP_URL: '',
     HEARTBEAT_URL: '',
+    // Where the SMS gateway stand-in listens.
+    ALLOWED_PRIVATE_RANGES: compact([process.env.ALLOWED_PRIVATE_RANGES, `${LOOPBACK_HOST}/32`]).join(','),
   };
   await ensureMapData();
   const { sessionKey } = await prepareDatabase(databaseName, parseSettings(environment), shouldReset);

@@ -4,11 +4,13 @@ import { createLogger } from '@safety/server/log';
 import { openEngine, startServer } from '@safety/server/server';
 import { parseSettings } from '@safety/server/settings';
 import { runEntryPoint, StartupError } from '@safety/server/startup-error';
+import { ADMIN } from './demo/accounts';
 import { DemoApi } from './demo/demo-api';
 import { createDemoControls } from './demo/demo-controls';
 import { readDemoState, updateDemoState } from './demo/demo-state';
 import { reportSimulatedPositions } from './demo/simulated-phones';
 import { MovableClock } from './movable-clock';
+import { startSmsGateway } from './sms-gateway';
 
 const SIMULATED_REPORT_INTERVAL_MS = 5 * MINUTE_MS;
 
@@ -20,15 +22,19 @@ await runEntryPoint(async () => {
 
   const clock = new MovableClock(systemClock);
   clock.advance(state.clockOffsetMs);
-  const { feature, pushSender } = createDemoControls({
+  const { feature, pushSender, deliverText } = createDemoControls({
     demoId: state.demoId,
     clock,
     saveClockOffset: (clockOffsetMs) => updateDemoState(settings.DATABASE_URL, { ...state, clockOffsetMs }),
+    forwardText: async (from, text): Promise<void> => (await smsGateway).receiveText(from, text),
   });
   const log = createLogger(settings.LOG_LEVEL, process.stderr);
   const engine = await openEngine({ settings, log, clock, pushSender });
   engine.register(feature);
   const server = await startServer(engine);
+  const smsGateway = new DemoApi(server).connectAs(ADMIN).then((api) => startSmsGateway(api, deliverText));
+  // The rest of the demo works without it, as after its admin has been demoted.
+  smsGateway.catch((err: unknown) => log.warn({ err }, 'The SMS gateway stand-in did not start'));
 
   function reportPositionsRepeatedly(): void {
     void reportSimulatedPositions(new DemoApi(server));

@@ -11,6 +11,9 @@ export const ADMIN = 'Priya Nair';
 /** Has a password but belongs to no organization. */
 export const OUTSIDER = 'Owen Price';
 
+/** A driver in the Nairobi team, who has no email address. The number is reserved for fiction. */
+export const BASIC_PHONE_OWNER = { name: 'Juma Kariuki', phone: '+447700900200' };
+
 export interface PhoneOwner {
   name: string;
   role: Role;

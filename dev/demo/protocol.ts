@@ -5,6 +5,14 @@ import type { PushPayload } from '@safety/core/alert-kinds';
 export const DEMO_EVENTS_PATH = '/demo-api/events';
 /** POST `{durationMs}` to move the clock forward. */
 export const DEMO_CLOCK_PATH = '/demo-api/clock';
+/** POST `{text}` to send a text from the basic phone. */
+export const DEMO_TEXTS_PATH = '/demo-api/texts';
+
+/** A text on the basic phone. */
+export interface DemoText {
+  text: string;
+  isSent: boolean;
+}
 
 export interface Push {
   payload: PushPayload;
@@ -13,4 +21,4 @@ export interface Push {
 }
 
 export type DemoEvent =
-  { type: 'clock'; demoId: string; clockOffsetMs: number } | { type: 'push'; pushId: string; push: Push };
+  { type: 'clock'; demoId: string; clockOffsetMs: number } | { type: 'push'; pushId: string; push: Push } | { type: 'texts'; texts: DemoText[] };

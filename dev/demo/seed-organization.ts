@@ -5,9 +5,9 @@ import { hashPassword, setPasswordHash } from '@safety/server/accounts/credentia
 import { createOrganization } from '@safety/server/accounts/organizations';
 import type { Engine } from '@safety/server/engine/engine';
 import { uniq } from 'es-toolkit';
-import { ADMIN, DEMO_PASSWORD, getEmail, ORG_NAME, OUTSIDER, type PhoneOwner } from './accounts';
+import { ADMIN, BASIC_PHONE_OWNER, DEMO_PASSWORD, getEmail, ORG_NAME, OUTSIDER, type PhoneOwner } from './accounts';
 import { getDemoId, type DemoApi } from './demo-api';
-import { SITES, type Site } from './sites';
+import { NAIROBI, SITES, type Site } from './sites';
 
 /** The corners of a workplace's geofence, in degrees from its centre: about 700 m across. */
 const GEOFENCE_OFFSETS = [
@@ -87,6 +87,9 @@ export async function seedOrganization(engine: Engine, api: DemoApi): Promise<st
     await seedTeam(api, site);
     await seedPlaces(api, site);
   }
+  const { name: displayName, phone } = BASIC_PHONE_OWNER;
+  const driver = { displayName, phone, role: 'worker' as const, teamIds: [getDemoId(NAIROBI.teamName)] };
+  await api.sendCommand(ADMIN, accountCommands.saveUser, { id: getDemoId(displayName) }, driver);
   await engine.database.runInSystemScope(({ db }) =>
     db
       .insertInto('credentials')

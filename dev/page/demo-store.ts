@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@safety/core/time';
 import { create } from 'zustand';
 import { PHONE_OWNERS } from '../demo/accounts';
-import { DEMO_CLOCK_PATH, DEMO_EVENTS_PATH, type DemoEvent } from '../demo/protocol';
+import { DEMO_CLOCK_PATH, DEMO_EVENTS_PATH, DEMO_TEXTS_PATH, type DemoEvent, type DemoText } from '../demo/protocol';
 import { getPushToken } from '../phone/handset-state';
 import { api } from './api';
 import { DemoPhone } from './demo-phone';
@@ -11,6 +11,8 @@ const RECONNECT_DELAY_MS = SECOND_MS;
 interface DemoStore {
   demoId: string | null;
   phones: DemoPhone[];
+  /** On the basic phone. */
+  texts: DemoText[];
   clockOffsetMs: number;
   isServerDown: boolean;
   isClockMoving: boolean;
@@ -20,6 +22,7 @@ interface DemoStore {
 export const useDemoStore = create<DemoStore>(() => ({
   demoId: null,
   phones: [],
+  texts: [],
   clockOffsetMs: 0,
   isServerDown: false,
   isClockMoving: false,
@@ -45,6 +48,8 @@ function handleEvent(event: DemoEvent): void {
   if (event.type === 'push') {
     const recipient = phones.find(({ name }) => getPushToken(name) === event.pushId);
     recipient?.controls?.receivePush(event.push);
+  } else if (event.type === 'texts') {
+    useDemoStore.setState({ texts: event.texts });
   } else {
     if (event.demoId !== demoId) void openPhones(event.demoId, event.clockOffsetMs);
     applyClockOffset(event.clockOffsetMs);
@@ -59,6 +64,18 @@ export function followDemoEvents(): void {
     useDemoStore.setState({ isServerDown: true });
     setTimeout(followDemoEvents, RECONNECT_DELAY_MS);
   };
+}
+
+/** Sends a text from the basic phone, and resolves to whether it went. */
+export async function sendText(text: string): Promise<boolean> {
+  try {
+    await api.sendRequest({ method: 'POST', path: DEMO_TEXTS_PATH, body: { text } });
+    useDemoStore.setState({ errorMessage: null });
+    return true;
+  } catch (error) {
+    useDemoStore.setState({ errorMessage: `The text was not sent. ${String(error)}` });
+    return false;
+  }
 }
 
 /** Moves the phones' and the server's clocks together. */

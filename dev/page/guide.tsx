@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ADMIN, DEMO_PASSWORD, getEmail, MANAGER, OUTSIDER, RESPONDER, WORKER } from '../demo/accounts';
+import { BasicPhone } from './basic-phone';
 
 const EXERCISES = {
   'Send an SOS': 'On Amina’s phone, open Safety and tap SOS. Acknowledge it on Sofia’s.',
@@ -9,6 +10,7 @@ const EXERCISES = {
     'Set Amina offline, report an incident from Feed and relaunch. Back online, Daniel can verify it.',
   'Leave a geofence': 'Move Amina away from Kibera clinic, then open Daniel’s Alerts.',
   'Call a muster': 'Start one from Daniel’s Team tab, and answer as Amina.',
+  'Text for help': 'Send “SOS flat tyre” from Juma’s basic phone. Read it and text back on Sofia’s.',
 };
 
 const ACCOUNTS = {
@@ -34,6 +36,7 @@ export function Guide(): ReactNode {
           ))}
         </ol>
       </section>
+      <BasicPhone />
       <section className="accounts">
         <h2 className="caption ruled">Accounts</h2>
         <dl>

@@ -1,11 +1,13 @@
 import { Button, Group, Input, NativeSelect, Text, Textarea, TextInput } from '@mantine/core';
 import { useSession } from '@safety/client/react/session-hooks';
 import { channelEndpoints } from '@safety/core/channels/endpoints';
+import { getGatewayPresets } from '@safety/core/channels/presets';
 import { smsGatewaySchema, type SmsGateway } from '@safety/core/channels/records';
 import { Plus, Trash2 } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { IconButton } from '../ui/buttons';
 import { FormDialog } from '../ui/form';
+import { Notice } from '../ui/notice';
 import { useSchemaForm } from '../ui/use-schema-form';
 
 const BODY_TEMPLATES = { json: '{"to": "{to}", "text": "{text}"}', form: 'to={to}&text={text}' };
@@ -39,6 +41,14 @@ export function SmsGatewayDialog({ onClose }: { onClose: () => void }): ReactNod
     if (fields.getValues().body === BODY_TEMPLATES[previousValue])
       fields.setFieldValue('body', BODY_TEMPLATES[value]);
   });
+  const presets = getGatewayPresets(api.serverUrl);
+  const [presetName, setPresetName] = useState('');
+  const preset = presets[presetName];
+
+  function applyPreset(name: string): void {
+    setPresetName(name);
+    fields.setValues(presets[name]?.gateway ?? INITIAL_VALUES);
+  }
 
   return (
     <FormDialog title="SMS gateway" form={form} submitLabel="Save" onClose={onClose}>
@@ -46,6 +56,13 @@ export function SmsGatewayDialog({ onClose }: { onClose: () => void }): ReactNod
         Enter the request that sends one text, with {'{to}'} for the number and {'{text}'} for the message. It
         can hold credentials, so it is never shown again.
       </Text>
+      <NativeSelect
+        label="Provider"
+        data={[{ value: '', label: 'Another' }, ...Object.keys(presets)]}
+        value={presetName}
+        onChange={(event) => applyPreset(event.currentTarget.value)}
+      />
+      {preset && <Notice tone="accent">Replace the words in capitals with your own values. {preset.advice}</Notice>}
       <Group align="flex-start" gap="xs">
         <NativeSelect label="Method" data={['POST', 'GET']} w={112} {...getInputProps('method')} />
         <TextInput

@@ -1,10 +1,12 @@
-import { Button, Text } from '@mantine/core';
+import { Anchor, Button, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useSession } from '@safety/client/react/session-hooks';
 import { channelEndpoints, type ChannelStatus } from '@safety/core/channels/endpoints';
 import { useMutation } from '@tanstack/react-query';
 import { Check } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { Link } from 'react-router';
+import { POCKET_CARD_PATH } from '../texts/paths';
 import { Annunciator } from '../ui/annunciator';
 import { confirmAction } from '../ui/confirm';
 import { notifyError } from '../ui/feedback';
@@ -53,7 +55,7 @@ export function OutboundSmsPanel({ state }: { state: ChannelStatus['sms'] }): Re
     <>
       <ChannelPanel
         title="SMS out"
-        description={`Emergencies at once, and musters to those who have not answered, through ${state.host ?? 'your own gateway'}.`}
+        description={`Emergencies, requests, reminders and replies, through ${state.host ?? 'your own gateway'}.`}
         state={state}
         setupHelp="Any SMS provider or modem with an HTTP interface works."
         actions={
@@ -99,7 +101,7 @@ export function InboundSmsPanel({ isConfigured }: ChannelStatus['inboundSms']): 
   return (
     <Panel
       title="SMS in"
-      description="Lets a phone without data raise an SOS, or answer a muster, by text."
+      description="Lets any phone raise an SOS, run a timer, answer a request or acknowledge by text."
       status={
         isConfigured ? (
           <Annunciator tone="accent" icon={Check} label="Listening" />
@@ -122,6 +124,11 @@ export function InboundSmsPanel({ isConfigured }: ChannelStatus['inboundSms']): 
           ? 'To test it, warn your responders, then text SOS from a member’s phone to the gateway’s number. That raises a real emergency.'
           : 'You get a secret address, to which your gateway forwards the texts that it receives.'}
       </Text>
+      {isConfigured && (
+        <Anchor component={Link} to={POCKET_CARD_PATH} size="sm">
+          Print pocket cards of the commands
+        </Anchor>
+      )}
       {secret.data && (
         <SecretDialog
           title="Address for incoming texts"

@@ -1,3 +1,24 @@
+import { TEAM_RESPONDER_ROLES } from '@safety/core/accounts/records';
+import { MessageSquareText } from 'lucide-react';
 import type { ConsoleFeature } from '../shell/console-feature';
+import { POCKET_CARD_PATH, TEXTS_PATH } from './paths';
+import { TextsPanel } from './texts-panel';
+import { UnreadTextsBar } from './unread-bar';
 
-export const textsFeature: ConsoleFeature = {};
+export const textsFeature: ConsoleFeature = {
+  routes: [
+    {
+      path: TEXTS_PATH,
+      roles: TEAM_RESPONDER_ROLES,
+      railEntry: { group: 'Live', label: 'Texts', icon: MessageSquareText },
+      loadPage: async () => (await import('./inbox-page')).InboxPage,
+    },
+    {
+      path: POCKET_CARD_PATH,
+      roles: TEAM_RESPONDER_ROLES,
+      loadPage: async () => (await import('./pocket-card-page')).PocketCardPage,
+    },
+  ],
+  widgets: [{ roles: TEAM_RESPONDER_ROLES, Component: UnreadTextsBar }],
+  emergencyPanels: [TextsPanel],
+};

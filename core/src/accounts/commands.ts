@@ -26,6 +26,7 @@ export const userInputSchema = z.object({
   role: z.enum(ROLES),
   teamIds: createIdListSchema(50),
   phone: createTextSchema(1, 40).nullish().describe("Stored in E.164. Without a country code, it is read in the team's or organization's `phoneCountry`"),
+  language: z.enum(LANGUAGES).optional().describe('Of their texts and emails. Their app replaces it with its own'),
   password: passwordSchema.optional(),
 });
 

@@ -1,5 +1,5 @@
 import { orderBy, sortBy } from 'es-toolkit';
-import type { Emergency } from '../emergencies/records';
+import { isUnderDuress, type Emergency } from '../emergencies/records';
 import type { Translate } from '../i18n';
 import type { Tone } from '../palette';
 import { textMessages } from './messages';
@@ -13,6 +13,11 @@ export function listEmergencyTexts(texts: readonly TextMessage[], { id, subjectI
     texts.filter(({ emergencyId, userId, kind }) => emergencyId === id && (kind === 'outgoing' || userId === subjectId)),
     ['at'],
   );
+}
+
+/** A subject without a stored number can still be answered on the phone from which they texted. */
+export function canTextSubject(emergency: Emergency, texts: readonly TextMessage[]): boolean {
+  return emergency.state !== 'closed' && !isUnderDuress(emergency) && (emergency.subjectPhone !== null || texts.length > 0);
 }
 
 /** With the sender's earlier threads, which may hold the question that this one answers. Oldest first. */
@@ -36,11 +41,11 @@ export function formatThreadTitle({ userName, number, isCallForHelp }: TextThrea
 
 /** What a reader must know about a text besides its words. */
 export function describeTextStatus(
-  { kind, verification, deliveryState, number }: TextMessage,
+  { kind, verification, deliveryState }: TextMessage,
   t: Translate,
 ): { label: string; tone: Tone } | null {
   if (deliveryState) return { label: t(textMessages[deliveryState]), tone: DELIVERY_TONES[deliveryState] };
-  if (verification === 'unverified') return { label: t(textMessages.unverifiedFrom, { number }), tone: 'caution' };
+  if (verification === 'unverified') return { label: t(textMessages.unverified), tone: 'caution' };
   if (kind === 'says_ok') return { label: t(textMessages.saysOk), tone: 'caution' };
   return verification === 'signed' ? { label: t(textMessages.signed), tone: 'neutral' } : null;
 }

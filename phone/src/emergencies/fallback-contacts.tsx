@@ -18,7 +18,7 @@ export function useEmergencyNumber(): string | null {
 }
 
 /** SMS and a call to the emergency number, which need no data connection. */
-export function FallbackContacts({ smsText }: { smsText: string }): ReactNode {
+export function FallbackContacts({ smsText, hint }: { smsText: string; hint?: string }): ReactNode {
   const t = useTranslate();
   const { composeSms, startCall } = useExternalApps();
   const phoneNumber = useEmergencyNumber();
@@ -27,7 +27,7 @@ export function FallbackContacts({ smsText }: { smsText: string }): ReactNode {
       <Banner tone="neutral" icon={Phone} title={t(messages.noNumber)} message={t(messages.noNumberHint)} />
     );
   return (
-    <Section title={t(messages.emergencyNumber)} trailing={<PhoneNumber value={phoneNumber} />}>
+    <Section title={t(messages.emergencyNumber)} footnote={hint} trailing={<PhoneNumber value={phoneNumber} />}>
       <ButtonRow>
         <Button
           label={t(messages.sendSms)}

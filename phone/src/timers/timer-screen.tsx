@@ -2,6 +2,7 @@ import { getAlarmStatus } from '@safety/client/emergencies/alarm-status';
 import { useIsOffline, usePendingWrites } from '@safety/client/react/session-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import { canExtendTimer } from '@safety/client/timers/timer-status';
+import { formatTimerText } from '@safety/core/texts/prefilled-texts';
 import { MINUTE_MS } from '@safety/core/time';
 import type { SafetyTimer } from '@safety/core/timers/records';
 import { EXTENSION_MS, MAX_EXTENSIONS } from '@safety/core/timers/schedule';
@@ -11,6 +12,8 @@ import { FallbackContacts } from '../emergencies/fallback-contacts';
 import { MANAGER_STATUS_TITLES } from '../emergencies/own-alarm-messages';
 import { OwnAlarmStatus } from '../emergencies/own-alarm-status';
 import { RefusedWrites } from '../outbox/refused-writes';
+import { messages as textMessages } from '../texts/messages';
+import { usePrefillContext } from '../texts/use-prefill-context';
 import { Banner } from '../ui/banner';
 import { useFormatter, useTranslate } from '../ui/locale';
 import { Screen } from '../ui/screen';
@@ -89,7 +92,13 @@ function TimerStatusView({ timer }: { timer: SafetyTimer }): ReactNode {
           />
         )}
       </Stack>
-      {needsFallback && <FallbackContacts smsText="" />}
+      {needsFallback && <TimerFallback timerId={timer.id} />}
     </>
   );
+}
+
+function TimerFallback({ timerId }: { timerId: string }): ReactNode {
+  const context = usePrefillContext();
+  const smsText = formatTimerText(timerId, usePendingWrites(timerId), context);
+  return <FallbackContacts smsText={smsText} hint={smsText ? context.t(textMessages.prefilledHint) : undefined} />;
 }

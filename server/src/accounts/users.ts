@@ -63,7 +63,7 @@ export async function saveUser(tx: Transaction, user: User): Promise<void> {
   if (user.email && previous?.email !== user.email) await claimEmail(tx, user.id, user.email);
   tx.upsert('user', user);
   if (!previous) return;
-  if (previous.role !== user.role || !isEqual(previous.teamIds, user.teamIds))
+  if (previous.role !== user.role || previous.language !== user.language || !isEqual(previous.teamIds, user.teamIds))
     tx.markAccessChanged([user.id]);
   const hasLostEmail = previous.email !== null && user.email === null;
   if (hasLostEmail) await deleteCredentials(tx, user.id);

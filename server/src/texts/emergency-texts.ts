@@ -2,7 +2,6 @@ import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import { formatEmergencyTitle } from '@safety/core/emergencies/alert-kinds';
 import { findCurrentRecipient, listCurrentRecipients, type Emergency } from '@safety/core/emergencies/records';
 import { createFormatter } from '@safety/core/formatting';
-import { describeTextStatus } from '@safety/core/texts/conversations';
 import { textMessages } from '@safety/core/texts/messages';
 import type { TextMessage } from '@safety/core/texts/records';
 import { compact, isEqual, uniq } from 'es-toolkit';
@@ -56,7 +55,7 @@ export async function forwardText(tx: Transaction, { id, kind, userId, emergency
 function formatTextLine(text: TextMessage, { subjectId }: Emergency, { t, now, recipient }: MessageContext): string {
   const age = createFormatter(recipient.language).formatAge(text.at, now);
   if (text.kind === 'says_ok') return `${t(textMessages.saysOk)} (${age})`;
-  const warning = text.verification === 'unverified' && describeTextStatus(text, t)?.label;
+  const warning = text.verification === 'unverified' && t(textMessages.unverified);
   const author = text.userId !== subjectId && text.userName;
   return t(messages.quotedText, { age, text: compact([warning, author, shortenText(text.text)]).join(': ') });
 }

@@ -1,11 +1,12 @@
 import type { User } from '@safety/core/accounts/records';
 import { findUnsignedSosId } from '@safety/core/channels/sos-text';
 import { isHiddenKind, listOpenCauses } from '@safety/core/emergencies/causes';
-import type { PositionReport } from '@safety/core/emergencies/position-report';
+import { positionReportSchema, type PositionReport } from '@safety/core/emergencies/position-report';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { getTranslator } from '@safety/core/i18n';
 import { findPosition } from '@safety/core/texts/positions';
 import type { TextMessage } from '@safety/core/texts/records';
+import type { TextedWrite } from '@safety/core/texts/signed-texts';
 import { findOpenEmergencies, reportPhoneState, toPhoneState } from '../emergencies/positions';
 import type { Engine } from '../engine/engine';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
@@ -30,9 +31,13 @@ async function addToEmergency(tx: Transaction, text: TextMessage, emergency: Eme
     await reportPhoneState(tx, emergency.subjectId, toPhoneState(readPosition(text), text.at));
 }
 
-export async function fileSos(tx: Transaction, sender: User, text: TextMessage): Promise<Reply> {
-  // A signed text has already given its position, with its age.
-  const position = text.verification === 'signed' ? {} : readPosition(text);
+/** Unlike the position in the words, it has its true age. */
+function readSignedPosition({ body, issuedAt }: TextedWrite, now: number): PositionReport {
+  return { ...positionReportSchema.parse(body), fixAgeMs: Math.max(0, now - Date.parse(issuedAt)) };
+}
+
+export async function fileSos(tx: Transaction, sender: User, text: TextMessage, signedWrite?: TextedWrite): Promise<Reply> {
+  const position = signedWrite ? readSignedPosition(signedWrite, tx.now) : readPosition(text);
   const { progress, isNew } = await raiseTextedSos(tx, sender.id, position, findUnsignedSosId(text.text, sender.id));
   const stored = tx.insert('text', { ...text, ...getEmergencyFields(await tx.require('emergency', progress.emergencyId)) });
   // The messages about a new SOS carry the words already.

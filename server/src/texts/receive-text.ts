@@ -51,7 +51,7 @@ async function parseText(engine: Engine, inbound: InboundText): Promise<ParsedTe
   const shared = { ...inbound, words, signed, number: owners[0]?.phone ?? normalizePhoneNumber(from) ?? from };
   if (signed) {
     const senders = await engine.loadRecords(orgId, 'user', [signed.userId]);
-    // The prefilled words include the sender's name, which proves nothing even if it is "Sos".
+    // Unless the sender changed the words, the writes say what they mean: a drill's text says SOS too.
     return { ...shared, senders, verification: 'signed', command: null, callsForHelp: signed.isEdited && isCallForHelp(words) };
   }
 
@@ -111,7 +111,7 @@ async function handleMemberText(engine: Engine, tx: Transaction, parsed: ParsedT
     const kind = signed && !signed.isEdited ? 'command' : 'message';
     for (const [index, user] of senders.entries()) {
       const id = index === 0 ? text.id : randomUUID();
-      await sendReply(tx, id, await fileSos(tx, user, withSender({ ...text, id, kind }, user)));
+      await sendReply(tx, id, await fileSos(tx, user, withSender({ ...text, id, kind }, user), signed?.lastWrite));
     }
     return;
   }

@@ -5,6 +5,7 @@ import { accountCommands, userInputSchema } from '@safety/core/accounts/commands
 import type { User } from '@safety/core/accounts/records';
 import { pickBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
+import { LANGUAGE_OPTIONS } from '../../accounts/languages';
 import { ROLE_DESCRIPTIONS, ROLE_OPTIONS } from '../../accounts/roles';
 import { FormDialog } from '../../ui/form';
 import { getPickerProps } from '../../ui/picker-props';
@@ -25,6 +26,7 @@ export function PersonDialog({
       displayName: user?.displayName ?? '',
       email: user?.email ?? '',
       phone: user?.phone ?? '',
+      language: user?.language ?? 'en',
       role: user?.role ?? 'worker',
       teamIds: user?.teamIds ?? [],
     },
@@ -64,6 +66,7 @@ export function PersonDialog({
       <Text size="sm" c="dimmed">
         Enter either or both. Someone with no email cannot sign in, and uses texts from a basic phone.
       </Text>
+      {!values.email && values.phone && <NativeSelect label="Language of their texts" data={LANGUAGE_OPTIONS} {...getInputProps('language')} />}
       <NativeSelect
         label="Role"
         description={ROLE_DESCRIPTIONS[values.role]}

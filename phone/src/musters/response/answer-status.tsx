@@ -1,13 +1,17 @@
 import { useIsOffline, usePendingWrites } from '@safety/client/react/session-hooks';
 import { markDrill } from '@safety/core/emergencies/wording';
-import { formatCoordinates } from '@safety/core/formatting';
 import { hasOpenHelpCall, type TeamRequest, type TeamResponse } from '@safety/core/musters/records';
 import { formatAnswer } from '@safety/core/musters/wording';
+import { prefilledMessages } from '@safety/core/texts/prefilled-messages';
+import { formatDatedPosition, formatWritesText } from '@safety/core/texts/prefilled-texts';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { FallbackContacts } from '../../emergencies/fallback-contacts';
+import { FallbackContacts, useEmergencyNumber } from '../../emergencies/fallback-contacts';
 import { OwnAlarmStatus } from '../../emergencies/own-alarm-status';
 import { useOwnPosition } from '../../maps/use-own-position';
+import { useDevice } from '../../shell/hooks';
+import { messages as textMessages } from '../../texts/messages';
+import { usePrefillContext } from '../../texts/use-prefill-context';
 import { Banner } from '../../ui/banner';
 import { useFormatter, useTranslate } from '../../ui/locale';
 import { commonMessages } from '../../ui/messages';
@@ -27,8 +31,7 @@ export function AnswerStatus({ request, response }: AnswerStatusProps): ReactNod
     if (hasOpenHelpCall(response)) return <HelpCallStatus request={request} response={response} />;
     return <Banner tone="neutral" title={t(messages.helpClosed)} message={t(messages.helpClosedHint)} />;
   }
-  if (isUnsent)
-    return <Banner tone="caution" title={t(commonMessages.notSent)} message={t(messages.unsentOk)} />;
+  if (isUnsent) return <UnsentAnswerStatus response={response} />;
   const title = t(response.late ? messages.receivedLate : messages.countedSafe);
   return (
     <Banner
@@ -39,12 +42,34 @@ export function AnswerStatus({ request, response }: AnswerStatusProps): ReactNod
   );
 }
 
-function HelpCallStatus({ request, response: { progress, userName } }: AnswerStatusProps): ReactNode {
+/** Only the latest answer counts, so the text carries no earlier one. */
+function useAnswerText({ id, requestId }: TeamResponse, sentence: string): string {
+  return formatWritesText(sentence, { targetId: requestId, writes: usePendingWrites(id).slice(-1) }, usePrefillContext());
+}
+
+function UnsentAnswerStatus({ response }: { response: TeamResponse }): ReactNode {
+  const t = useTranslate();
+  const isOffline = useIsOffline();
+  const hasEmergencyNumber = useEmergencyNumber() !== null;
+  const smsText = useAnswerText(response, t(prefilledMessages.safe, { name: response.userName }));
+  return (
+    <>
+      <Banner tone="caution" title={t(commonMessages.notSent)} message={t(messages.unsentOk)} />
+      {isOffline && hasEmergencyNumber && <FallbackContacts smsText={smsText} hint={t(textMessages.prefilledHint)} />}
+    </>
+  );
+}
+
+function HelpCallStatus({ request, response }: AnswerStatusProps): ReactNode {
+  const { progress, userName } = response;
+  const { clock } = useDevice();
+  const { formatAge } = useFormatter();
   const t = useTranslate();
   const isOffline = useIsOffline();
   const fix = useOwnPosition();
   const smsTitle = markDrill(t(messages.helpSms, { name: userName }), request.drill, t);
-  const smsText = compact([smsTitle, fix && formatCoordinates(fix)]).join('\n');
+  const position = fix && formatDatedPosition({ ...fix, at: fix.time }, { formatAge, now: clock.getTime() });
+  const smsText = useAnswerText(response, compact([smsTitle, position]).join('\n'));
   return (
     <>
       <Stack gap="sm">

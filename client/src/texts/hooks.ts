@@ -1,0 +1,31 @@
+import { listPressingThreads } from '@safety/core/texts/conversations';
+import type { TextThread } from '@safety/core/texts/records';
+import { useMemo } from 'react';
+import { useDuressWarning } from '../emergencies/hooks';
+import { useOrg, useRecords, useUser } from '../react/record-hooks';
+
+/** A thread whose alert the user has acknowledged is read for them, even if under duress that counted for nobody else. */
+export function useTextThreads(): readonly TextThread[] {
+  const threads = useRecords('textThread');
+  const alerts = useRecords('alert');
+  const { id: userId, displayName: name } = useUser();
+  return useMemo(
+    () =>
+      threads.map((thread) => {
+        const readAt = !thread.readAt && alerts.find(({ refId }) => refId === thread.id)?.ackAt;
+        return readAt ? { ...thread, readAt, readBy: { userId, name } } : thread;
+      }),
+    [threads, alerts, userId, name],
+  );
+}
+
+export function usePressingThreads(): TextThread[] {
+  const threads = useTextThreads();
+  return useMemo(() => listPressingThreads(threads), [threads]);
+}
+
+/** `userId` is null for a number that no member has. */
+export function useCanText(userId: string | null): boolean {
+  const duressWarning = useDuressWarning(userId ?? '');
+  return useOrg().hasSmsGateway && !duressWarning;
+}

@@ -1,0 +1,4 @@
+.words {
+  overflow-wrap: anywhere;
+  white-space: pre-wrap;
+}

@@ -1,0 +1,18 @@
+import { useRecords } from '@safety/client/react/record-hooks';
+import { useCanText } from '@safety/client/texts/hooks';
+import type { Emergency } from '@safety/core/emergencies/records';
+import { canTextSubject, listEmergencyTexts } from '@safety/core/texts/conversations';
+import type { ReactNode } from 'react';
+import { Panel } from '../ui/panel';
+import { SendTextButton, TextRows } from './conversation';
+
+export function TextsPanel({ emergency }: { emergency: Emergency }): ReactNode {
+  const texts = listEmergencyTexts(useRecords('text'), emergency);
+  const canText = useCanText(emergency.subjectId) && canTextSubject(emergency, texts);
+  if (texts.length === 0 && !canText) return null;
+  return (
+    <Panel title="Texts" actions={canText && <SendTextButton target={{ emergencyId: emergency.id }} />} isFlush>
+      {texts.length > 0 && <TextRows texts={texts} />}
+    </Panel>
+  );
+}

@@ -1,0 +1,22 @@
+import { useRecords } from '@safety/client/react/record-hooks';
+import { useCanText } from '@safety/client/texts/hooks';
+import type { Emergency } from '@safety/core/emergencies/records';
+import { canTextSubject, listEmergencyTexts } from '@safety/core/texts/conversations';
+import { textMessages } from '@safety/core/texts/messages';
+import type { ReactNode } from 'react';
+import { useTranslate } from '../ui/locale';
+import { Section } from '../ui/section';
+import { SendTextButton, TextRows } from './conversation';
+
+export function TextsSection({ emergency }: { emergency: Emergency }): ReactNode {
+  const t = useTranslate();
+  const texts = listEmergencyTexts(useRecords('text'), emergency);
+  const canText = useCanText(emergency.subjectId) && canTextSubject(emergency, texts);
+  if (texts.length === 0 && !canText) return null;
+  return (
+    <Section title={t(textMessages.texts)}>
+      {texts.length > 0 && <TextRows texts={texts} />}
+      {canText && <SendTextButton target={{ emergencyId: emergency.id }} />}
+    </Section>
+  );
+}
