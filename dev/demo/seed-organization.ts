@@ -60,6 +60,12 @@ async function seedPlaces(api: DemoApi, site: Site): Promise<void> {
   await api.sendCommand(manager, placeCommands.saveGeofence, { id: getGeofenceId(site) }, geofence);
 }
 
+export async function addBasicPhoneOwner(api: DemoApi): Promise<void> {
+  const { name: displayName, phone } = BASIC_PHONE_OWNER;
+  const driver = { displayName, phone, role: 'worker' as const, teamIds: [getDemoId(NAIROBI.teamName)] };
+  await api.sendCommand(ADMIN, accountCommands.saveUser, { id: getDemoId(displayName) }, driver);
+}
+
 /** Creates the organization with its people, teams and places, and returns its id. */
 export async function seedOrganization(engine: Engine, api: DemoApi): Promise<string> {
   const passwordHash = await hashPassword(DEMO_PASSWORD);
@@ -87,9 +93,6 @@ export async function seedOrganization(engine: Engine, api: DemoApi): Promise<st
     await seedTeam(api, site);
     await seedPlaces(api, site);
   }
-  const { name: displayName, phone } = BASIC_PHONE_OWNER;
-  const driver = { displayName, phone, role: 'worker' as const, teamIds: [getDemoId(NAIROBI.teamName)] };
-  await api.sendCommand(ADMIN, accountCommands.saveUser, { id: getDemoId(displayName) }, driver);
   await engine.database.runInSystemScope(({ db }) =>
     db
       .insertInto('credentials')

@@ -9,7 +9,7 @@ import { DemoApi } from './demo-api';
 import type { EpisodeContext } from './episode';
 import { listIncidentEpisodes } from './incident-episodes';
 import { SAFETY_EPISODES } from './safety-episodes';
-import { seedOrganization } from './seed-organization';
+import { addBasicPhoneOwner, seedOrganization } from './seed-organization';
 
 const HISTORY_MS = 29 * DAY_MS;
 const MAX_UNREAD_ALERT_AGE_MS = 3.5 * HOUR_MS;
@@ -63,6 +63,7 @@ export async function seedDemoData(settings: Settings): Promise<void> {
       await context.advanceClock(Math.max(0, now - hoursAgo * HOUR_MS - clock.getTime()));
       await replay(context);
     }
+    await addBasicPhoneOwner(api);
     await acknowledgeAlertsBefore(engine, orgId, now - MAX_UNREAD_ALERT_AGE_MS);
   } finally {
     await server.stop();

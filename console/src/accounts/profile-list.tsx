@@ -1,6 +1,7 @@
 import { useRecords } from '@safety/client/react/record-hooks';
 import type { User } from '@safety/core/accounts/records';
 import type { ReactNode } from 'react';
+import { PhoneNumberText } from '../emergencies/call-link';
 import { Checklist, ChecklistRow } from '../ui/checklist';
 import { compareText } from '../ui/format';
 import { ROLE_LABELS } from './roles';
@@ -14,7 +15,7 @@ export function ProfileList({ user }: { user: User }): ReactNode {
     <Checklist>
       <ChecklistRow label="Name">{user.displayName}</ChecklistRow>
       <ChecklistRow label="Email">{user.email ?? 'None: they use texts only'}</ChecklistRow>
-      <ChecklistRow label="Phone">{user.phone ?? 'None'}</ChecklistRow>
+      <ChecklistRow label="Phone"><PhoneNumberText user={user} /></ChecklistRow>
       <ChecklistRow label="Role">{ROLE_LABELS[user.role]}</ChecklistRow>
       <ChecklistRow label="Teams">{teamNames.join(', ') || 'None'}</ChecklistRow>
     </Checklist>

@@ -27,7 +27,7 @@ export async function normalizeUserNumber(tx: ReadTransaction, { phone, teamIds 
 async function listUnnormalizedUsers(
   { database }: Engine,
   orgId?: string,
-): Promise<(Pick<User, 'orgId' | 'id' | 'active'> & { name: string })[]> {
+): Promise<(Pick<User, 'orgId' | 'id' | 'active'> & { name: string; phone: string })[]> {
   const users = await database.runInSystemScope(({ db }) =>
     db
       .selectFrom('users')
@@ -73,5 +73,5 @@ export function observePhoneCountries(engine: Engine): Observer[] {
 }
 
 export async function listUnreadableNumberGaps(engine: Engine, orgId: string): Promise<ReadinessGap[]> {
-  return createUnreadableNumberGaps((await listUnnormalizedUsers(engine, orgId)).filter(({ active }) => active));
+  return createUnreadableNumberGaps((await listUnnormalizedUsers(engine, orgId)).filter(({ active, phone }) => active && !normalizePhoneNumber(phone)));
 }

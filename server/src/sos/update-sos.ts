@@ -6,7 +6,7 @@ import type { Sos } from '@safety/core/sos/records';
 import type { Viewer } from '@safety/core/viewer';
 import { invariant } from 'es-toolkit';
 import { acknowledgeEmergency, endCause } from '../emergencies/handling';
-import { readPinEntry, requirePin } from '../emergencies/pins/verification';
+import { readPinEntry, recordPinEntry, requirePin } from '../emergencies/pins/verification';
 import { toPerson } from '../emergencies/timeline';
 import type { Engine } from '../engine/engine';
 import { handleCommand, type CommandHandler } from '../engine/writes/handlers';
@@ -38,7 +38,11 @@ export function createUpdateSosHandler(engine: Engine): CommandHandler {
         userId,
         drill,
         progress: { emergencyId, causeId },
-      } = await requireSos(tx, viewer, params.id);
+      } = await requireSos(tx, viewer, params.id).catch(async (error: unknown) => {
+        // The duress PIN raises its alarm even if the write is refused.
+        if (error instanceof Problem) await recordPinEntry(tx, viewer, pinEntry, { at });
+        throw error;
+      });
       const by = toPerson(viewer);
       const isOwn = userId === viewer.userId;
       if (body.action === 'acknowledge') {

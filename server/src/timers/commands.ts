@@ -7,7 +7,7 @@ import { timerRefusals } from '@safety/core/timers/refusals';
 import { MAX_EXTENSIONS } from '@safety/core/timers/schedule';
 import type { Viewer } from '@safety/core/viewer';
 import { endCause } from '../emergencies/handling';
-import { requirePin, type PinEntry } from '../emergencies/pins/verification';
+import { recordPinEntry, requirePin, type PinEntry } from '../emergencies/pins/verification';
 import { findOpenEmergencies } from '../emergencies/positions';
 import { toPerson } from '../emergencies/timeline';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
@@ -42,6 +42,8 @@ export async function updateTimer(
   tx: Transaction,
   { viewer, params, body, prepared: pinEntry, issuedAt: at, isTexted = false }: TimerCall<TimerUpdate> & { prepared: PinEntry },
 ): Promise<void> {
+  // The duress PIN raises its alarm even if the write is about to be refused.
+  if ((await tx.get('safetyTimer', params.id))?.userId !== viewer.userId) await recordPinEntry(tx, viewer, pinEntry, { at });
   const timer = await tx.requireVisible(viewer, 'safetyTimer', params.id);
   if (timer.userId !== viewer.userId) throw new Problem('forbidden', 'This timer belongs to someone else.');
   if (!(await isExtensionFromBeforePins(tx, timer, body, at)))

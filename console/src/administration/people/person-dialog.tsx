@@ -11,6 +11,7 @@ import { FormDialog } from '../../ui/form';
 import { getPickerProps } from '../../ui/picker-props';
 import type { EditorProps } from '../../ui/use-editor';
 import { convertBlankToNull, useSchemaForm } from '../../ui/use-schema-form';
+import { DuressNotice } from './duress-notice';
 
 export function PersonDialog({
   id,
@@ -52,6 +53,7 @@ export function PersonDialog({
       submitLabel={user ? 'Save' : 'Add person'}
       onClose={onClose}
     >
+      <DuressNotice userId={id} />
       <TextInput label="Name" autoComplete="off" data-autofocus {...getInputProps('displayName')} />
       <SimpleGrid cols={{ base: 1, xs: 2 }}>
         <TextInput label="Email" type="email" autoComplete="off" {...getInputProps('email')} />

@@ -15,6 +15,7 @@ import { EmptyState, LoadingState } from '../../ui/states';
 import { useEditor } from '../../ui/use-editor';
 import { PersonCover } from '../readiness/person-cover';
 import { AccessPanel } from './access-panel';
+import { DuressNotice } from './duress-notice';
 import { PasswordLinkDialog, usePasswordLink } from './password-link-dialog';
 import { PersonDialog } from './person-dialog';
 import { getPersonStatus, PERSON_STATUSES } from './person-status';
@@ -73,6 +74,7 @@ export function PersonPage(): ReactNode {
       actions={actions}
       width="narrow"
     >
+      <DuressNotice userId={user.id} />
       <Panel title="Details" isFlush>
         <ProfileList user={user} />
       </Panel>
