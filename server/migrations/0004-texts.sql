@@ -21,6 +21,7 @@ ALTER TABLE sessions
   ADD COLUMN text_signing_key text NOT NULL DEFAULT translate(concat(gen_random_uuid(), gen_random_uuid()), '-', '');
 UPDATE sessions SET push_id = users.push_id
 FROM users WHERE (users.org_id, users.push_session_id) = (sessions.org_id, sessions.id);
+ALTER TABLE users DROP COLUMN push_session_id;
 CREATE INDEX sessions_by_push_id ON sessions (push_id) WHERE push_id IS NOT NULL;
 
 ALTER TABLE safety_timers

@@ -48,15 +48,14 @@ export const userSchema = z.object({
   language: z.enum(LANGUAGES),
   nearbyRadiusKm: z.number(),
   offDuty: z.boolean(),
-  /** One for each signed-in phone, oldest first. The next three fields repeat the newest. */
+  /** One for each signed-in phone, oldest first. The next two fields repeat the newest. */
   pushRegistrations: z.array(pushRegistrationSchema).default([]),
   pushId: z.string().nullable(),
   pushPlatform: z.enum(PUSH_PLATFORMS).nullable(),
-  pushSessionId: idSchema.nullable(),
 });
 export type User = z.infer<typeof userSchema>;
 
-export const NO_PUSH_REGISTRATION = { pushRegistrations: [], pushId: null, pushPlatform: null, pushSessionId: null };
+export const NO_PUSH_REGISTRATION = { pushRegistrations: [], pushId: null, pushPlatform: null };
 
 export const teamSchema = z.object({
   ...recordKeyFields,

@@ -22,8 +22,8 @@ async function savePushRegistrations(
     await indexPushId(tx, sessionId, null);
   for (const { sessionId, pushId } of difference(pushRegistrations, user.pushRegistrations))
     await indexPushId(tx, sessionId, pushId);
-  const { pushId = null, platform: pushPlatform = null, sessionId: pushSessionId = null } = pushRegistrations.at(-1) ?? {};
-  tx.update('user', { ...user, pushRegistrations, pushId, pushPlatform, pushSessionId });
+  const { pushId = null, platform: pushPlatform = null } = pushRegistrations.at(-1) ?? {};
+  tx.update('user', { ...user, pushRegistrations, pushId, pushPlatform });
 }
 
 /** Replaces any earlier registration of the same session or the same token. */

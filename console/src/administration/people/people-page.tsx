@@ -7,6 +7,7 @@ import { useMemo, type ReactNode } from 'react';
 import { Link } from 'react-router';
 import { ROLE_LABELS, ROLE_OPTIONS } from '../../accounts/roles';
 import { PhoneNumberText } from '../../emergencies/call-link';
+import { ExportMenu } from '../../exports/export-menu';
 import { Annunciator } from '../../ui/annunciator';
 import { AddButton } from '../../ui/buttons';
 import { summarizeNames } from '../../ui/format';
@@ -122,6 +123,7 @@ export function PeoplePage(): ReactNode {
       description="Nobody can sign up by themselves. Add each person here and give them their password link."
       actions={
         <>
+          <ExportMenu kind="people" />
           <InviteButton />
           <AddButton onClick={editor.openNew}>Add person</AddButton>
         </>

@@ -3,6 +3,7 @@ import { useRecords } from '@safety/client/react/record-hooks';
 import { useSession } from '@safety/client/react/session-hooks';
 import { accountCommands, userInputSchema } from '@safety/core/accounts/commands';
 import type { User } from '@safety/core/accounts/records';
+import { applyListEdit, getListEdit } from '@safety/core/edits';
 import { pickBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { LANGUAGE_OPTIONS } from '../../accounts/languages';
@@ -35,7 +36,8 @@ export function PersonDialog({
     submit(input): Promise<User | null> {
       if (!user) return session.executeCommand(accountCommands.saveUser, { params: { id }, body: input });
       // Only the edited fields, so that another admin's change to the rest survives.
-      const body = pickBy(input, (_value, name) => form.fields.isDirty(name));
+      const teamIds = applyListEdit(session.view.get('user', id)?.teamIds ?? [], getListEdit(user.teamIds, input.teamIds));
+      const body = pickBy({ ...input, teamIds }, (_value, name) => form.fields.isDirty(name));
       return session.executeCommand(accountCommands.updateUser, { params: { id }, body });
     },
     successMessage: user ? 'Changes saved.' : 'Person added.',

@@ -43,15 +43,16 @@ export function AnswerStatus({ request, response }: AnswerStatusProps): ReactNod
 }
 
 /** Only the latest answer counts, so the text carries no earlier one. */
-function useAnswerText({ id, requestId }: TeamResponse, sentence: string): string {
-  return formatWritesText(sentence, { targetId: requestId, writes: usePendingWrites(id).slice(-1) }, usePrefillContext());
+function useAnswerText({ id, requestId }: TeamResponse, formatSentence: (context: PrefillContext) => string): string {
+  const context = usePrefillContext();
+  return formatWritesText(formatSentence(context), { targetId: requestId, writes: usePendingWrites(id).slice(-1) }, context);
 }
 
 function UnsentAnswerStatus({ response }: { response: TeamResponse }): ReactNode {
   const t = useTranslate();
   const isOffline = useIsOffline();
   const hasEmergencyNumber = useEmergencyNumber() !== null;
-  const smsText = useAnswerText(response, t(prefilledMessages.safe, { name: response.userName }));
+  const smsText = useAnswerText(response, (context) => context.t(prefilledMessages.safe, { name: context.name }));
   return (
     <>
       <Banner tone="caution" title={t(commonMessages.notSent)} message={t(messages.unsentOk)} />
@@ -61,15 +62,17 @@ function UnsentAnswerStatus({ response }: { response: TeamResponse }): ReactNode
 }
 
 function HelpCallStatus({ request, response }: AnswerStatusProps): ReactNode {
-  const { progress, userName } = response;
+  const { progress } = response;
   const { clock } = useDevice();
-  const { formatAge } = useFormatter();
   const t = useTranslate();
   const isOffline = useIsOffline();
   const fix = useOwnPosition();
-  const smsTitle = markDrill(t(messages.helpSms, { name: userName }), request.drill, t);
-  const position = fix && formatDatedPosition({ ...fix, at: fix.time }, { formatAge, now: clock.getTime() });
-  const smsText = useAnswerText(response, compact([smsTitle, position]).join('\n'));
+  const smsText = useAnswerText(response, ({ t: translate, name, formatAge }) =>
+    compact([
+      markDrill(translate(messages.helpSms, { name }), request.drill, translate),
+      fix && formatDatedPosition({ ...fix, at: fix.time }, { formatAge, now: clock.getTime() }),
+    ]).join('\n'),
+  );
   return (
     <>
       <Stack gap="sm">
