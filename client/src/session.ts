@@ -104,6 +104,11 @@ export class Session {
     return this.view.get('org', this.credentials.org.id) ?? this.credentials.org;
   }
 
+  /** Undefined until a session from release 1 has been renewed. */
+  getTextSigner(): Credentials['textSigner'] {
+    return this.credentials.textSigner;
+  }
+
   getSignOut(): SignOut {
     const { serverUrl, signOutToken } = this.credentials;
     return { serverUrl, signOutToken };
@@ -209,7 +214,8 @@ export class Session {
     if (connection !== previousConnection) this.state.setState({ connection });
     if (connection !== 'online') return;
     if (previousConnection === 'offline') void this.outbox.flush();
-    if (this.getServerTime() - this.credentials.issueTime > TOKEN_RENEWAL_AGE_MS) void this.#renewToken();
+    const { textSigner, issueTime } = this.credentials;
+    if (!textSigner || this.getServerTime() - issueTime > TOKEN_RENEWAL_AGE_MS) void this.#renewToken();
   }
 
   async #renewToken(): Promise<void> {

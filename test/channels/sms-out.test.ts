@@ -16,7 +16,7 @@ test('an emergency is texted at once, with name, position and a number to call',
   expect(listSentTexts()).toEqual([
     {
       to: RESPONDER_NUMBER,
-      text: expect.stringMatching(/Wes Worker.*-1\.28640,36\.81720.*Call \+254 700 000001/s),
+      text: expect.stringMatching(/Wes Worker.*-1\.28640,36\.81720.*Call \+254700000001/s),
     },
   ]);
   await scenario.expectAlerts([responder, 'sos']);

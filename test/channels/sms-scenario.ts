@@ -7,8 +7,9 @@ export const RESPONDER_NUMBER = '+254700000009';
 /** The standard organization, with a gateway on loopback in both directions. */
 export async function startSmsScenario() {
   const context = await startStandardScenario({ environment: ALLOW_LOOPBACK });
-  const { scenario, admin, responder } = context;
+  const { scenario, admin, worker, responder } = context;
   const gateway = await startHttpReceiver();
+  await admin.patch(`/users/${worker.id}`, { phone: WORKER_NUMBER });
   await admin.patch(`/users/${responder.id}`, { phone: RESPONDER_NUMBER });
   await admin.put('/channels/sms', {
     method: 'POST',

@@ -63,6 +63,12 @@ test('a bare OK reaches the responder who asked a question', async () => {
   await scenario.expectAlerts([responder, 'text']);
 });
 
+test('a replaced secret is refused', async () => {
+  const { admin, receiveText } = await startTextsScenario();
+  await admin.post('/channels/inbound-sms');
+  expect((await receiveText(WORKER_NUMBER, 'SOS')).status).toBe(401);
+});
+
 async function startScenarioWithReadText() {
   const context = await startTextsScenario();
   const { scenario, responder, sendText } = context;

@@ -23,11 +23,11 @@ import { TeamDialog } from './teams/team-dialog';
 
 function OrganizationDialog({ onClose }: { onClose: () => void }): ReactNode {
   const session = useSession();
-  const { name, emergencyNumber, phoneCountry, positionRetentionDays } = useOrg();
+  const { name, emergencyNumber, phoneCountry, positionRetentionDays, historyRetentionDays } = useOrg();
   const form = useSchemaForm({
     schema: accountCommands.updateOrg.body,
-    initialValues: { name, emergencyNumber: emergencyNumber ?? '', phoneCountry: phoneCountry ?? '', positionRetentionDays },
-    toInput: (values) => ({ ...values, emergencyNumber: convertBlankToNull(values.emergencyNumber), phoneCountry: convertBlankToNull(values.phoneCountry) }),
+    initialValues: { name, emergencyNumber: emergencyNumber ?? '', phoneCountry: phoneCountry ?? '', positionRetentionDays, historyRetentionDays: historyRetentionDays ?? '' },
+    toInput: (values) => ({ ...values, emergencyNumber: convertBlankToNull(values.emergencyNumber), phoneCountry: convertBlankToNull(values.phoneCountry), historyRetentionDays: values.historyRetentionDays === '' ? null : values.historyRetentionDays }),
     submit(input): Promise<unknown> {
       // Only the edited fields, so that another admin's change to the rest survives.
       const body = pickBy(input, (_value, fieldName) => form.fields.isDirty(fieldName));
@@ -53,6 +53,15 @@ function OrganizationDialog({ onClose }: { onClose: () => void }): ReactNode {
         <Notice tone="caution">
           Positions, trails and texts that are older than this will be deleted for good.
         </Notice>
+      )}
+      <NumberInput
+        label="Days to keep alerts and geofence events"
+        description="Leave it empty to keep them."
+        hideControls
+        {...getInputProps('historyRetentionDays')}
+      />
+      {typeof values.historyRetentionDays === 'number' && values.historyRetentionDays < (historyRetentionDays ?? Infinity) && (
+        <Notice tone="caution">Alerts and geofence events that are older than this will be deleted for good.</Notice>
       )}
     </FormDialog>
   );
@@ -111,6 +120,9 @@ export function OrganizationPage(): ReactNode {
             description="Deleted automatically once they are this old."
           >
             {formatCount(org.positionRetentionDays, 'day')}
+          </ChecklistRow>
+          <ChecklistRow label="Alerts and geofence events">
+            {org.historyRetentionDays === null ? 'No limit' : formatCount(org.historyRetentionDays, 'day')}
           </ChecklistRow>
         </Checklist>
       </Panel>

@@ -94,6 +94,7 @@ export const accountCommands = {
         emergencyNumber: phoneNumberSchema.nullable(),
         phoneCountry: countryCodeSchema.nullable(),
         positionRetentionDays: z.int().min(1).max(3650),
+        historyRetentionDays: z.int().min(30).max(3650).nullable(),
       })
       .partial(),
     lane: 'routine',

@@ -19,6 +19,8 @@ export const orgSchema = z.object({
   name: z.string(),
   emergencyNumber: z.string().nullable(),
   positionRetentionDays: z.number(),
+  /** For alerts and geofence events. Null keeps them. */
+  historyRetentionDays: z.number().nullable().default(null),
   /** The country of a phone number that is entered without a country code. */
   phoneCountry: z.string().nullable().default(null),
   /** Whether staff can send texts. The gateway's settings are secret, so clients learn it here. */

@@ -31,6 +31,7 @@ export const sosRecords = {
         sos.state !== 'resolved' || sos.userId === viewer.userId || managesAnyTeam(viewer, sos.teamIds);
       return seesPosition ? redactSource(sos, viewer) : { ...sos, lat: null, lng: null, accuracyM: null };
     },
+    isCritical: (sos) => sos.state !== 'resolved',
     isWithheld: isOthersAlarm,
     getCacheWindowStart: (sos) => sos.resolvedAt,
   }),

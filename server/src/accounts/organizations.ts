@@ -45,6 +45,7 @@ export async function createOrganization(
     name: input.name,
     emergencyNumber: null,
     positionRetentionDays: DEFAULT_RETENTION_DAYS,
+    historyRetentionDays: null,
     phoneCountry: null,
     hasSmsGateway: false,
   };

@@ -96,14 +96,14 @@ export function createChannelAdminEndpoints(engine: Engine, http: OutboundHttp):
         if (otherWebhooks.length >= MAX_WEBHOOKS)
           throw new Problem('conflict', `An organization has ${MAX_WEBHOOKS} webhooks at most.`);
         return { webhooks: [...otherWebhooks, { ...body, id, secret }] };
-      });
+      }, id);
       return { secret };
     }),
 
     handleEndpoint(channelEndpoints.deleteWebhook, ({ viewer, params: { id } }) =>
       updateChannelSettings(engine, viewer, 'channels.deleteWebhook', ({ webhooks }) => ({
         webhooks: webhooks.filter((webhook) => webhook.id !== id),
-      })),
+      }), id),
     ),
   ];
 }

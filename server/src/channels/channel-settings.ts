@@ -39,9 +39,10 @@ export function updateChannelSettings(
   { orgId, userId }: Viewer,
   command: TaskName,
   getChanges: (settings: ChannelSettings) => Partial<ChannelSettings>,
+  webhookId?: string,
 ): Promise<void> {
   return engine.writer.runTask(orgId, 'routine', {
-    audit: { userId, command, recordType: 'org', recordId: orgId },
+    audit: { userId, command, recordType: 'org', recordId: orgId, partId: webhookId },
     async run(tx) {
       const settings = (await getChannelSettings(tx)) ?? {
         id: orgId,

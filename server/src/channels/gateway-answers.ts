@@ -1,6 +1,6 @@
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
-import { PermanentDeliveryError } from '../engine/deliveries/channel';
+import { PermanentDeliveryError, ThrottledDeliveryError } from '../engine/deliveries/channel';
 
 const VONAGE_ACCEPTED = '0';
 const VONAGE_THROTTLED = '1';
@@ -33,7 +33,7 @@ export function findGatewayFailure(body: string): Error | null {
   const [, json] = attempt((): unknown => JSON.parse(body));
 
   const vonageStatus = vonageSchema.safeParse(json).data?.messages.find(({ status }) => status !== VONAGE_ACCEPTED)?.status;
-  if (vonageStatus === VONAGE_THROTTLED) return new Error('The gateway asked for fewer texts');
+  if (vonageStatus === VONAGE_THROTTLED) return new ThrottledDeliveryError('The gateway asked for fewer texts');
 
   const africasTalkingCodes = listAfricasTalkingCodes(body, json);
   if (africasTalkingCodes?.length === 0) return new Error('The gateway accepted no recipient');

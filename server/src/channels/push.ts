@@ -3,6 +3,7 @@ import type { Urgency } from '@safety/core/alert-definition';
 import type { PushPayload } from '@safety/core/alert-kinds';
 import { releasePushId } from '../accounts/push-registration';
 import { prepareStatement } from '../database/connection';
+import { createCoalescer } from '../engine/coalescer';
 import { PermanentDeliveryError } from '../engine/deliveries/channel';
 import type { Engine } from '../engine/engine';
 import type { PersonalTransport } from './personal-channel';
@@ -33,14 +34,9 @@ export interface PushDelivery {
 }
 
 // Only an SOS counts: silence under duress would give it away.
-const FIND_OWNERS_OPEN_SOS = prepareStatement<object>(`
-  SELECT FROM sessions JOIN sos USING (org_id, user_id)
-  WHERE sessions.push_id = $1 AND sos.state <> 'resolved' AND NOT sos.drill LIMIT 1`);
-
-async function hasOwnerOpenSos({ database }: Engine, pushId: string): Promise<boolean> {
-  const rows = await database.runInSystemScope((connection) => connection.execute(FIND_OWNERS_OPEN_SOS, [pushId]), 'alarms');
-  return rows.length > 0;
-}
+const LIST_SILENT_PHONES = prepareStatement<{ pushId: string }>(`
+  SELECT push_id AS "pushId" FROM sessions WHERE push_id = ANY($2) AND org_id = $1
+    AND EXISTS (SELECT FROM sos WHERE user_id = sessions.user_id AND org_id = $1 AND state <> 'resolved' AND NOT drill)`);
 
 /** One for each phone on which `user` is signed in. */
 export function buildPushDeliveries(
@@ -55,8 +51,13 @@ export function buildPushDeliveries(
 }
 
 export function createPushTransport(engine: Engine, sender: PushSender): PersonalTransport<PushDelivery | PushDelivery[]> {
-  async function sendToPhone({ pushId, payload, hints }: PushDelivery): Promise<void> {
-    const isSilent = await hasOwnerOpenSos(engine, pushId);
+  // A muster's pushes share their queries.
+  const listSilentPhones = createCoalescer((orgId, pushIds: string[]) =>
+    engine.database.runInSystemScope((connection) => connection.execute(LIST_SILENT_PHONES, [orgId, pushIds]), 'alarms'),
+  );
+
+  async function sendToPhone(orgId: string, { pushId, payload, hints }: PushDelivery): Promise<void> {
+    const isSilent = (await listSilentPhones(orgId, pushId)).some((phone) => phone.pushId === pushId);
     try {
       await sender.send(pushId, payload, isSilent ? { isSilent, ...hints } : hints);
     } catch (error) {
@@ -71,8 +72,8 @@ export function createPushTransport(engine: Engine, sender: PushSender): Persona
   return {
     name: 'push',
     buildPayload: (_newestPushId, { push }, recipient) => buildPushDeliveries(recipient, push),
-    async send(deliveries) {
-      const results = await Promise.allSettled([deliveries].flat().map(sendToPhone));
+    async send(deliveries, { orgId }) {
+      const results = await Promise.allSettled([deliveries].flat().map((delivery) => sendToPhone(orgId, delivery)));
       // One phone is enough: a retry would sound again on those that have the push.
       if (results.some(({ status }) => status === 'fulfilled')) return;
       const errors = results.flatMap((result) => (result.status === 'rejected' ? (result.reason as Error) : []));

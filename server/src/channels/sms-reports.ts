@@ -7,7 +7,8 @@ import type { FastifyInstance } from 'fastify';
 import type { JSONColumnType } from 'kysely';
 import { z } from 'zod';
 import type { Channel } from '../engine/deliveries/channel';
-import { saveAttemptResult, type Delivery } from '../engine/deliveries/queue';
+import { getPoolName, type Delivery } from '../engine/deliveries/queue';
+import { saveAttemptResult } from '../engine/deliveries/results';
 import type { Engine } from '../engine/engine';
 import { describeRoute } from '../http/openapi';
 import { registerGatewayRoute, type ReadField } from './gateway-requests';
@@ -43,7 +44,7 @@ export async function createReportId({ database, clock }: Engine, delivery: Deli
     isDiscreet,
     sentAt: toTimestamp(clock.getTime()),
   };
-  await database.runInSystemScope(({ db }) => db.insertInto('awaitedSmsReports').values(row).execute(), 'alarms');
+  await database.runInSystemScope(({ db }) => db.insertInto('awaitedSmsReports').values(row).execute(), getPoolName(delivery));
   return row.id;
 }
 
@@ -64,10 +65,11 @@ async function applyReport(engine: Engine, channel: Channel, id: string, readFie
     at: toTimestamp(engine.clock.getTime()),
     error: hasFailed ? `The network did not deliver the text (status ${errorCode})` : null,
   };
-  if (!isDiscreet) await engine.database.runInSystemScope((connection) => saveAttemptResult(connection, delivery, result));
-  if (!hasFailed) return;
-  const prepared = await channel.prepare(delivery);
-  await prepared?.recordAttempt?.({ channel: channel.name, attemptNumber: delivery.attemptCount, result: 'failed' });
+  const prepared = hasFailed ? await channel.prepare(delivery) : null;
+  await engine.database.runInSystemScope(async (connection) => {
+    if (!isDiscreet) await saveAttemptResult(connection, delivery, result, hasFailed);
+    await prepared?.recordAttempt?.({ channel: channel.name, attemptNumber: delivery.attemptCount, result: 'failed' }, connection);
+  });
 }
 
 export function registerSmsReportRoute(app: FastifyInstance, engine: Engine, channel: Channel): Promise<void> {

@@ -8,7 +8,7 @@ import {
 } from '../engine/deliveries/channel';
 import type { Delivery } from '../engine/deliveries/queue';
 import type { Engine } from '../engine/engine';
-import type { OutboundHttp, OutboundRequest } from '../outbound/outbound-http';
+import { assertAccepted, type OutboundHttp, type OutboundRequest } from '../outbound/outbound-http';
 import { readChannelSettings } from './channel-settings';
 import { findGatewayFailure } from './gateway-answers';
 import { createPersonalChannel, type PersonalTransport } from './personal-channel';
@@ -80,7 +80,7 @@ function createSmsTransport(engine: Engine, http: OutboundHttp, getReportId?: ()
       const reportId = (gateway.url + gateway.body).includes('{id}') ? await getReportId?.() : undefined;
       const response = await http.sendRequest({ ...buildGatewayRequest(gateway, payload, reportId), signal });
       const answer = await readAnswer(response.body);
-      if (response.statusCode >= 300) throw new Error(`The answer was HTTP ${response.statusCode}`);
+      assertAccepted(response);
       const failure = findGatewayFailure(answer);
       if (failure) throw failure;
     },
