@@ -1,13 +1,14 @@
 import { findAlertTarget, type AlertTarget } from '@safety/core/alert-kinds';
 import type { Alert } from '@safety/core/alerts/records';
 import { CASES_PATH, getCasePath } from '@safety/core/cases/console-paths';
-import { getEmergencyPath, getIncidentPath } from '../shell/paths';
+import { getEmergencyPath, getIncidentPath, TEXTS_PATH } from '../shell/paths';
 
 const PATH_GETTERS: Partial<Record<AlertTarget, (refId: string) => string>> = {
   case: getCasePath,
   ownActions: () => CASES_PATH,
   geofenceEvent: () => '/places',
   places: () => '/places',
+  texts: () => TEXTS_PATH,
   incident: getIncidentPath,
   nearbyIncident: getIncidentPath,
 };

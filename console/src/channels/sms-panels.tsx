@@ -6,7 +6,7 @@ import { useMutation } from '@tanstack/react-query';
 import { Check } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
-import { POCKET_CARD_PATH } from '../texts/paths';
+import { POCKET_CARD_PATH } from '../shell/paths';
 import { Annunciator } from '../ui/annunciator';
 import { confirmAction } from '../ui/confirm';
 import { notifyError } from '../ui/feedback';

@@ -1,7 +1,7 @@
 import { TEAM_RESPONDER_ROLES } from '@safety/core/accounts/records';
 import { MessageSquareText } from 'lucide-react';
 import type { ConsoleFeature } from '../shell/console-feature';
-import { POCKET_CARD_PATH, TEXTS_PATH } from './paths';
+import { POCKET_CARD_PATH, TEXTS_PATH } from '../shell/paths';
 import { TextsPanel } from './texts-panel';
 import { UnreadTextsBar } from './unread-bar';
 

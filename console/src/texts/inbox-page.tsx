@@ -9,7 +9,7 @@ import { Link } from 'react-router';
 import { Page } from '../ui/page';
 import { Panel } from '../ui/panel';
 import { EmptyState, LoadingState } from '../ui/states';
-import { POCKET_CARD_PATH } from './paths';
+import { POCKET_CARD_PATH } from '../shell/paths';
 import { ThreadPanel } from './thread-panel';
 
 const THREADS_PER_PAGE = 20;

@@ -8,7 +8,7 @@ import { LANGUAGE_OPTIONS } from '../accounts/languages';
 import { PrintButton } from '../history/print-button';
 import { Notice } from '../ui/notice';
 import { Page } from '../ui/page';
-import { TEXTS_PATH } from './paths';
+import { TEXTS_PATH } from '../shell/paths';
 import classes from './pocket-card-page.module.css';
 
 const CARDS_PER_SHEET = 4;

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { Link, useMatch } from 'react-router';
 import { t } from '../ui/format';
 import { Notice } from '../ui/notice';
-import { TEXTS_PATH } from './paths';
+import { TEXTS_PATH } from '../shell/paths';
 
 export function UnreadTextsBar(): ReactNode {
   const threads = usePressingThreads();

@@ -1,11 +1,11 @@
 import { getAlarmStatus } from '@safety/client/emergencies/alarm-status';
-import { useIsOffline } from '@safety/client/react/session-hooks';
+import { useIsOffline, usePendingWrites } from '@safety/client/react/session-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import { getSosStatus } from '@safety/client/sos/sos-status';
-import { formatSosText } from '@safety/core/channels/sos-text';
 import { formatCoordinates } from '@safety/core/formatting';
 import { sosCommands } from '@safety/core/sos/commands';
 import type { Sos } from '@safety/core/sos/records';
+import { formatSosResolvedText, formatSosText } from '@safety/core/texts/prefilled-texts';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
@@ -18,6 +18,7 @@ import { NearestTown } from '../maps/nearest-town';
 import { RefusedWrites } from '../outbox/refused-writes';
 import { useOpenRoute } from '../shell/navigation';
 import { useSend } from '../shell/requests';
+import { usePrefillContext } from '../texts/use-prefill-context';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { requestConfirmation } from '../ui/confirmation';
@@ -47,9 +48,13 @@ export function SosStatusView({ sos }: { sos: Sos }): ReactNode {
       }
     >
       <Banner {...describeSos(sos, t)} />
-      {status === 'resolving' && <FallbackContacts smsText="" />}
+      {status === 'resolving' && <UnsentResolution sos={sos} />}
     </Screen>
   );
+}
+
+function UnsentResolution({ sos }: { sos: Sos }): ReactNode {
+  return <FallbackContacts smsText={formatSosResolvedText(sos, usePendingWrites(sos.id), usePrefillContext())} />;
 }
 
 function OpenSos({ sos }: { sos: Sos }): ReactNode {
@@ -63,8 +68,9 @@ function OpenSos({ sos }: { sos: Sos }): ReactNode {
     age: formatAge(sos.createdAt, now),
   });
   const hasEmergencyNumber = useEmergencyNumber() !== null;
+  const prefillContext = usePrefillContext();
   const fallbackContacts = (alarmStatus !== 'acknowledged' || isOffline) && (
-    <FallbackContacts smsText={formatSosText(sos, t)} />
+    <FallbackContacts smsText={formatSosText(sos, prefillContext)} />
   );
   // SMS and Call are in the footer, because below the status they would be out of view on a small phone.
   const footer = (

@@ -53,7 +53,7 @@ export function buildPushDeliveries(
 export function createPushTransport(engine: Engine, sender: PushSender): PersonalTransport<PushDelivery | PushDelivery[]> {
   // A muster's pushes share their queries.
   const listSilentPhones = createCoalescer((orgId, pushIds: string[]) =>
-    engine.database.runInSystemScope((connection) => connection.execute(LIST_SILENT_PHONES, [orgId, pushIds]), 'alarms'),
+    engine.database.runInOrgScope(orgId, (connection) => connection.execute(LIST_SILENT_PHONES, [orgId, pushIds])),
   );
 
   async function sendToPhone(orgId: string, { pushId, payload, hints }: PushDelivery): Promise<void> {

@@ -3,7 +3,7 @@ import { markDrill } from '@safety/core/emergencies/wording';
 import { hasOpenHelpCall, type TeamRequest, type TeamResponse } from '@safety/core/musters/records';
 import { formatAnswer } from '@safety/core/musters/wording';
 import { prefilledMessages } from '@safety/core/texts/prefilled-messages';
-import { formatDatedPosition, formatWritesText } from '@safety/core/texts/prefilled-texts';
+import { formatDatedPosition, formatWritesText, type PrefillContext } from '@safety/core/texts/prefilled-texts';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { FallbackContacts, useEmergencyNumber } from '../../emergencies/fallback-contacts';

@@ -1,2 +1,0 @@
-export const TEXTS_PATH = '/texts';
-export const POCKET_CARD_PATH = '/texts/card';
