@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@safety/core/time';
 import { expect, test } from 'vitest';
 import { formatQueuedHeader } from '../support/queued-header';
-import { NAIROBI, raiseSos, startMissedTimerScenario, startSosScenario } from './support';
+import { NAIROBI, raiseSos, startMissedTimerScenario, startSosScenario, startTimer } from './support';
 
 const CLOSURE = { action: 'close', outcome: 'confirmed_by_phone' };
 
@@ -76,4 +76,12 @@ test('the reminder tells the holder to acknowledge again', async () => {
   await scenario.advance(15 * MINUTE_MS);
   const [{ id }] = await scenario.expectAlerts([responder, 'emergency_reminder']);
   expect((await responder.sync()).get('alert', id).wording.text).toMatch(/acknowledge again/i);
+});
+
+test('the outcome died ends a timer that is still running', async () => {
+  const { scenario, worker, responder, emergencyPath } = await startSosScenario();
+  await startTimer(worker, { repeats: true });
+  await responder.patch(emergencyPath, { action: 'close', outcome: 'died' });
+  await scenario.advance(HOUR_MS);
+  await scenario.expectAlerts([worker, 'timer_ended']);
 });

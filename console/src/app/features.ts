@@ -19,12 +19,12 @@ export const FEATURES: ConsoleFeature[] = [
   incidentsFeature,
   mustersFeature,
   textsFeature,
-  casesFeature,
   placesFeature,
   historyFeature,
   administrationFeature,
   channelsFeature,
   hazardsFeature,
+  casesFeature,
   importsFeature,
   accountsFeature,
 ];

@@ -14,7 +14,7 @@ import { isFrozen } from './duress';
 import { resumeEscalation } from './escalation';
 import { acknowledgeEmergency, closeAsStaff, type Act } from './handling';
 import { openCauses } from './open-causes';
-import { readPinEntry, requirePin } from './pins/verification';
+import { readPinEntry, recordPinEntry, requirePin } from './pins/verification';
 import { reportPhoneState, toPhoneState } from './positions';
 import { Routing } from './routing';
 import { addTimelineEntry, assertCanAddNote, toPerson } from './timeline';
@@ -81,11 +81,16 @@ export function createUpdateEmergencyHandler(engine: Engine): CommandHandler {
     prepare: ({ viewer, params, body }) =>
       readPinEntry(engine, { viewer, params, body: body.action === 'close' ? body : {} }),
     async run(tx, { viewer, params, body, prepared: pinEntry, issuedAt: at }) {
-      // First, so that no other refusal can lose a duress PIN.
+      const recipient = (await tx.get('emergency', params.id))?.recipients.find(
+        ({ userId }) => userId === viewer.userId,
+      );
+      if (!recipient) {
+        // No refusal may lose a duress PIN.
+        await recordPinEntry(tx, viewer, pinEntry, { at });
+        throw createNotFoundProblem('emergency');
+      }
       if (body.action === 'close') await requirePin(tx, viewer, pinEntry, { at });
       const emergency = await tx.require('emergency', params.id);
-      const recipient = emergency.recipients.find(({ userId }) => userId === viewer.userId);
-      if (!recipient) throw createNotFoundProblem('emergency');
 
       const act = { by: toPerson(viewer), at };
       if (body.action === 'note') return addNote(tx, emergency, { ...act, ...body });

@@ -69,7 +69,10 @@ const followUnconfirmedAlarms = observeRecords('emergency', async (tx, changes) 
       if (!timer?.hasUnconfirmedAlarm) continue;
       const cancelled =
         emergency.endsTimer &&
-        applyTimerEvent({ ...timer, progress: getCauseProgress(emergency, cause) }, { type: 'cancel', at: tx.timestamp });
+        applyTimerEvent(
+          { ...timer, progress: getCauseProgress(emergency, cause) },
+          { type: 'cancel', at: tx.timestamp },
+        );
       saveTimer(tx, { ...timer, ...cancelled, hasUnconfirmedAlarm: false });
     }
   }
@@ -89,8 +92,30 @@ const alertOwnersOfEndedTimers = observeRecords('safetyTimer', (tx, changes) => 
   }
 });
 
+/** A running timer would otherwise raise an alarm for someone who has died. */
+const endTimersAfterDeath = observeRecords('emergency', async (tx, changes) => {
+  for (const { previous, current } of changes) {
+    if (current?.outcome !== 'died' || previous?.outcome === 'died' || current.drill) continue;
+    const timers = await tx.find('safetyTimer', (query) =>
+      query.where('userId', '=', current.subjectId).where('endedAt', 'is', null),
+    );
+    for (const timer of timers.filter(({ state }) => state === 'running')) {
+      const cancelled = applyTimerEvent(timer, { type: 'cancel', at: tx.timestamp }) ?? timer;
+      tx.update('safetyTimer', scheduleTimer(cancelled, tx.now));
+      // The outcome may be a mistake.
+      raiseAlert(tx, {
+        recipientId: timer.userId,
+        kind: 'timer_ended',
+        refId: timer.id,
+        details: { closedByName: current.closedBy?.name ?? '' },
+      });
+    }
+  }
+});
+
 export const missedTimerObservers = [
   ...followCauses({ kind: 'timer', type: 'safetyTimer', applyCause }),
   followUnconfirmedAlarms,
   alertOwnersOfEndedTimers,
+  endTimersAfterDeath,
 ];
