@@ -33,6 +33,15 @@ test("the reporter gets the handlers' messages and none of their notes", async (
   await scenario.expectAlerts([worker, 'case_reply']);
 });
 
+test('a backdated message cannot take the place of the report', async () => {
+  const { scenario, worker, handler, path } = await startReportScenario();
+
+  await handler.put(`${path}/entries/${randomUUID()}`, { type: 'message', text: 'Nothing happened' }, formatQueuedHeader(MINUTE_MS));
+
+  expect(listTexts(await readOwnReport(worker))).toEqual([REPORT_TEXT, 'Nothing happened']);
+  await scenario.expectAlerts([worker, 'case_reply']);
+});
+
 test('sending a report twice keeps the first', async () => {
   const { worker, manager, id } = await startReportScenario();
   const reportsBefore = await worker.get('/me/confidential-reports');

@@ -80,7 +80,7 @@ async function handleReport({ scenario, reporter, handler, manager, admin, verif
   await handler.put(`${path}/links/${verifiedIncident.id}`, { type: 'incident' });
   await handler.put(`${path}/people/${manager.id}`, { status: 'detained' });
   const overdueAction = { text: PRIVATE_TEXT, ownerId: handler.id, dueAt: '2030-01-01T00:00:00Z' };
-  await handler.put(`${path}/actions/${randomUUID()}`, overdueAction, { 'queued-for-ms': '1000' });
+  await handler.put(`${path}/actions/${randomUUID()}`, overdueAction);
   await handler.patch(path, { action: 'close', cause: PRIVATE_TEXT, lessons: PRIVATE_TEXT });
   await scenario.settle();
 

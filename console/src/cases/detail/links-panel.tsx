@@ -1,6 +1,8 @@
 import { Anchor } from '@mantine/core';
+import { useUser } from '@safety/client/react/record-hooks';
 import { useSession } from '@safety/client/react/session-hooks';
 import { caseCommands } from '@safety/core/cases/commands';
+import { canOpenCase } from '@safety/core/cases/opening';
 import { X } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
@@ -18,6 +20,7 @@ const LINK_TYPES = {
 
 export function LinksPanel({ details: { id, links } }: CaseProps): ReactNode {
   const session = useSession();
+  const emptyText = canOpenCase(useUser().role) ? 'None linked. Choose “Add to a case” on the page of one.' : 'None linked.';
 
   function confirmUnlinking(linkId: string, label: string): void {
     confirmAction({
@@ -29,7 +32,7 @@ export function LinksPanel({ details: { id, links } }: CaseProps): ReactNode {
   }
 
   return (
-    <Panel title="Incidents and emergencies" description={links.length === 0 && 'None linked. Choose “Add to a case” on the page of one.'} isFlush>
+    <Panel title="Incidents and emergencies" description={links.length === 0 && emptyText} isFlush>
       {links.length > 0 && (
         <Checklist>
           {links.map(({ id: linkId, type, label }) => (

@@ -48,6 +48,8 @@ async function insertEntries(
       entryIndex: previous.entryCount + index,
       receivedAt: tx.timestamp,
       ...authorship,
+      // The client states `at`, and no entry may sort before the report that it answers.
+      at: authorship.at < previous.openedAt ? previous.openedAt : authorship.at,
       ...entry,
     }),
   );
