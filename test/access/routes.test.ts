@@ -26,8 +26,8 @@ const MARKER_AUDIENCES = {
   submittedTitle: ['worker', ...MANAGERS],
   rejectedTitle: ['worker', ...MANAGERS],
   verifiedTitle: MEMBERS,
-  // An admin reads the name in the account, not in the report.
-  hiddenReporterName: ['otherWorker', ...MANAGERS, 'admin'],
+  // Her own manager and an admin read the name in her account, not in the report.
+  hiddenReporterName: ['otherWorker', 'otherManager', 'admin'],
   visitorName: ['manager'],
   // The responder reads it in a call for help.
   musterMessage: ['worker', 'teammate', 'manager', 'responder'],

@@ -143,6 +143,14 @@ test("erasing the reporter removes their name and leaves the report's text", asy
   expect(text).toContain(REPORT_TEXT);
 });
 
+test('someone who has only a basic phone cannot be named a handler', async () => {
+  const context = await startStandardScenario();
+  const id = randomUUID();
+  await context.admin.put(`/users/${id}`, { email: null, displayName: 'Gus Guard', role: 'worker', teamIds: [], phone: '+254700000031' });
+
+  await expect(nameHandlers(context, { id })).rejects.toThrow('cannot sign in');
+});
+
 test('Readiness shows a gap until two handlers are named', async () => {
   const context = await startStandardScenario();
   const listGapKinds = async () =>

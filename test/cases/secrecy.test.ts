@@ -1,7 +1,8 @@
 import { WEBHOOK_EVENTS } from '@safety/core/channels/records';
+import { DAY_MS } from '@safety/core/time';
 import { omit, uniq } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { getMembers, mapCallers } from '../access/callers';
 import { startPopulatedScenario } from '../access/fixture';
 import { buildRequest, formatRowName, ROUTE_TABLE, sendRequest } from '../access/route-table';
@@ -96,6 +97,8 @@ test('every route, sync page and export answers everyone else as it did before t
   const fixture = await addParties(await startPopulatedScenario());
   const others = { ...getMembers(fixture), foreignAdmin: fixture.foreign.admin };
   const requests = await buildRequests(READ_ROWS, fixture);
+  // Reading the fixture's own cases changes who has read them.
+  await readAnswers(others, requests.filter(({ route }) => route === 'GET /cases/{id}'));
   const answersBefore = await readAnswers(others, requests);
 
   const id = await handleReport(fixture);
@@ -158,6 +161,18 @@ test('only the handler and the reporter get a delivery, and it says nothing', as
   expect(uniq(scenario.pushes.map(({ hints }) => hints.text))).toEqual(['There is an update for you in the safety app.']);
   expect(uniq(smtp.emails.flatMap(({ recipients }) => recipients))).toEqual([handler.email]);
   expect(JSON.stringify(smtp.emails)).not.toMatch(/case|report|confidential|cook|storeroom/i);
+});
+
+test('an admin does not see that a push to the handler failed and was given up', async () => {
+  const pushSender = { send: vi.fn().mockRejectedValue(new Error('The push service is down')) };
+  const { scenario, admin, reporter, handler } = await addParties(await startStandardScenario({ pushSender }));
+
+  await sendConfidentialReport(reporter, [handler]);
+  while ((await scenario.querySql('SELECT FROM deliveries')).length > 0) await scenario.advance(DAY_MS);
+
+  expect(pushSender.send).toHaveBeenCalled();
+  expect(JSON.stringify([await admin.get('/channels'), await admin.get('/readiness')])).not.toMatch(/Hope Handler|service is down/);
+  await scenario.expectAlerts([handler, 'case_update']);
 });
 
 test("the text is not synced even to the handler's and the reporter's own devices", async () => {

@@ -5,6 +5,7 @@ import { raiseAlert, type NewAlert } from '../alerts/raise-alert';
 import type { MessageComposer } from '../channels/message-composer';
 import { isFrozen } from '../emergencies/duress';
 import type { Transaction } from '../engine/writes/transaction';
+import { canSignIn } from './access';
 
 type AlertKey = Pick<NewAlert<CaseAlertKind>, 'recipientId' | 'kind' | 'refId'>;
 
@@ -21,8 +22,7 @@ export async function sendCaseAlert<Kind extends CaseAlertKind>(
   alert: NewAlert<Kind>,
 ): Promise<void> {
   const { recipientId, details, occurredAt = tx.timestamp } = alert;
-  const recipient = await tx.require('user', recipientId);
-  if (!recipient.active || (await isFrozen(tx, recipientId))) return;
+  if (!canSignIn(await tx.get('user', recipientId)) || (await isFrozen(tx, recipientId))) return;
   const existing = await findAlert(tx, alert);
   if (existing) tx.update('alert', { ...existing, details, occurredAt, notifiedAt: tx.timestamp, ackAt: null });
   else raiseAlert(tx, { ...alert, occurredAt });

@@ -5,18 +5,18 @@ import { Problem } from '@safety/core/problem';
 import { sql } from 'kysely';
 import { handleCommand, observeRecords } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
-import { matchMember } from './access';
+import { canSignIn, matchMember } from './access';
 import { sendCaseAlert } from './alerts';
 import { appendDeparture } from './writes/log';
 
 export const addHandler = handleCommand(caseCommands.addHandler, {
   async run(tx, { params: { id } }) {
-    const { active, displayName } = await tx.require('user', id);
+    const user = await tx.require('user', id);
     if (await tx.get('reportHandler', id)) return;
-    if (!active) throw new Problem('conflict', `${displayName} has no active account.`);
+    if (!canSignIn(user)) throw new Problem('conflict', `${user.displayName} cannot sign in, and so could not read a report.`);
     if ((await tx.find('reportHandler')).length >= MAX_HANDLER_COUNT)
       throw new Problem('conflict', `An organization can name at most ${MAX_HANDLER_COUNT} handlers.`);
-    tx.insert('reportHandler', { id, orgId: tx.orgId, name: displayName });
+    tx.insert('reportHandler', { id, orgId: tx.orgId, name: user.displayName });
   },
 });
 
@@ -33,12 +33,12 @@ export const followHandlerAccounts = observeRecords('user', async (tx, changes) 
   const changedIds = changes
     .filter(
       ({ previous, current }) =>
-        previous && (previous.displayName !== current?.displayName || previous.active !== current.active),
+        previous && (previous.displayName !== current?.displayName || canSignIn(previous) !== canSignIn(current)),
     )
     .map(({ id }) => id);
   for (const handler of await tx.getMany('reportHandler', changedIds)) {
-    const { active, displayName } = await tx.require('user', handler.id);
-    if (active) tx.update('reportHandler', { ...handler, name: displayName });
+    const user = await tx.require('user', handler.id);
+    if (canSignIn(user)) tx.update('reportHandler', { ...handler, name: user.displayName });
     else tx.remove('reportHandler', handler);
   }
 });

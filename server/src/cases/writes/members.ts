@@ -3,14 +3,13 @@ import type { Case } from '@safety/core/cases/records';
 import { Problem } from '@safety/core/problem';
 import { handleCommand } from '../../engine/writes/handlers';
 import type { ReadTransaction } from '../../engine/writes/transaction';
-import { isMember, isReporter, requireCase } from '../access';
+import { canSignIn, isMember, isReporter, requireCase } from '../access';
 import { assertNotInDanger } from './links';
 import { appendEvents, assertBelowLimit } from './log';
 
 /** The conditions for becoming a member, or the owner of an action. */
 export async function assertCanParticipate(tx: ReadTransaction, { links }: Case, userId: string): Promise<void> {
-  const user = await tx.get('user', userId);
-  if (!user?.active) throw new Problem('invalid', 'This person has no active account.');
+  if (!canSignIn(await tx.get('user', userId))) throw new Problem('conflict', 'This person cannot sign in, and so would never see it.');
   const emergencyIds = links.filter(({ type }) => type === 'emergency').map(({ id }) => id);
   assertNotInDanger(await tx.getMany('emergency', emergencyIds), [userId]);
 }
@@ -40,7 +39,7 @@ export const removeMember = handleCommand(caseCommands.removeMember, {
     const userId = call.params.memberId;
     if (!isMember(record, userId)) return;
     const members = await tx.getMany('user', record.memberIds);
-    if (!members.some(({ id, active }) => active && id !== userId)) {
+    if (!members.some((member) => member.id !== userId && canSignIn(member))) {
       throw new Problem(
         'conflict',
         record.kind === 'confidential'
