@@ -31,7 +31,20 @@ test(
       if (row.endsSessions) fixture = await renewSessions(fixture);
     }
     await fixture.scenario.settle();
-    await fixture.scenario.expectAlertKindsAmong('all_clear', 'case_action', 'case_reply', 'case_update', 'duress', 'escalation', 'geofence', 'report_rejected', 'request', 'sos', 'staff_opened', 'timer_missed');
+    await fixture.scenario.expectAlertKindsAmong(
+      'all_clear',
+      'case_action',
+      'case_reply',
+      'case_update',
+      'duress',
+      'escalation',
+      'geofence',
+      'report_rejected',
+      'request',
+      'sos',
+      'staff_opened',
+      'timer_missed',
+    );
   },
   RUNS_PER_FIELD * 60_000,
 );

@@ -128,7 +128,20 @@ test('each route serves the callers in its row, and nobody else can read or chan
     await checkRow(row, fixture, { hashRows, getUnauthenticatedCallers });
     if (row.endsSessions) fixture = await renewSessions(fixture);
   }
-  await fixture.scenario.expectAlertKindsAmong('all_clear', 'case_action', 'case_reply', 'case_update', 'duress', 'escalation', 'geofence', 'report_rejected', 'request', 'sos', 'staff_opened', 'timer_missed');
+  await fixture.scenario.expectAlertKindsAmong(
+    'all_clear',
+    'case_action',
+    'case_reply',
+    'case_update',
+    'duress',
+    'escalation',
+    'geofence',
+    'report_rejected',
+    'request',
+    'sos',
+    'staff_opened',
+    'timer_missed',
+  );
 }, 180_000);
 
 test('all reads and exports together give each private value to its audience only', async () => {

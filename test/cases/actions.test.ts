@@ -15,7 +15,9 @@ async function startActionScenario() {
 test('an owner who is no member sees the action and not its case', async () => {
   const { worker, path } = await startActionScenario();
 
-  expect((await worker.get('/me/actions')).items).toMatchObject([{ text: 'Replace the radio', doneAt: null }]);
+  expect((await worker.get('/me/actions')).items).toMatchObject([
+    { text: 'Replace the radio', doneAt: null },
+  ]);
   expect(await getStatus(worker, 'GET', path)).toBe(404);
 });
 
@@ -45,7 +47,9 @@ test('two members who edit different fields of an action keep both changes', asy
   await manager.patch(actionPath, { text: 'Replace both radios' });
   await responder.patch(actionPath, { ownerId: responder.id });
 
-  expect((await manager.get(path)).actions).toMatchObject([{ text: 'Replace both radios', owner: { name: responder.name } }]);
+  expect((await manager.get(path)).actions).toMatchObject([
+    { text: 'Replace both radios', owner: { name: responder.name } },
+  ]);
 });
 
 test('an action shows as having no owner once its owner has left the organization', async () => {

@@ -24,7 +24,11 @@ test('repeating every write under a new idempotency key adds no entry', async ()
     ['PUT', `${path}/people/${worker.id}`, { status: 'missing' }],
     ['PUT', `${path}/entries/${randomUUID()}`, { type: 'note', text: 'Police informed' }],
     ['PUT', `${path}/photos/${randomUUID()}`, await createJpeg()],
-    ['PUT', `${path}/actions/${randomUUID()}`, { text: 'Call', ownerId: manager.id, dueAt: '2030-04-01T12:00:00Z' }],
+    [
+      'PUT',
+      `${path}/actions/${randomUUID()}`,
+      { text: 'Call', ownerId: manager.id, dueAt: '2030-04-01T12:00:00Z' },
+    ],
     ['PATCH', path, { action: 'close', cause: 'Night travel', lessons: 'Travel by day' }],
   ];
   for (const write of writes) await manager.requestOk(...write);
@@ -71,7 +75,9 @@ test('the subject of a linked emergency cannot be invited while it is open', asy
 test('nobody links an emergency that they cannot see', async () => {
   const { admin, alert } = await startSosScenario();
 
-  await expect(openCase(admin, { link: { type: 'emergency', id: alert.emergencyId } })).rejects.toThrow('404');
+  await expect(openCase(admin, { link: { type: 'emergency', id: alert.emergencyId } })).rejects.toThrow(
+    '404',
+  );
 });
 
 test("a link loses its label when the report's author deletes it", async () => {
@@ -111,7 +117,8 @@ test('redaction removes every kind of text, and photos, from the database', asyn
   await manager.put(`${path}/photos/${randomUUID()}`, await createJpeg());
   await manager.patch(path, { action: 'close', cause: text, lessons: text });
 
-  for (const { id } of (await manager.get(path)).entries.slice(-6)) await manager.put(`${path}/entries/${id}/redaction`, {});
+  for (const { id } of (await manager.get(path)).entries.slice(-6))
+    await manager.put(`${path}/entries/${id}/redaction`, {});
 
   for (const table of ['cases', 'case_entries'])
     expect(JSON.stringify(await scenario.querySql(`SELECT * FROM ${table}`))).not.toContain(text);
@@ -124,5 +131,7 @@ test('a full case refuses a note, and can still be closed', async () => {
 
   await expect(addEntry(manager, path, 'One more')).rejects.toThrow('at most 5000 entries');
 
-  expect(await getStatus(manager, 'PATCH', path, { action: 'close', cause: 'Fire', lessons: 'Drill' })).toBe(200);
+  expect(await getStatus(manager, 'PATCH', path, { action: 'close', cause: 'Fire', lessons: 'Drill' })).toBe(
+    200,
+  );
 });

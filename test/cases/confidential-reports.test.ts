@@ -5,13 +5,24 @@ import { expect, test } from 'vitest';
 import { startHeadlessPhone } from '../support/headless-phone';
 import { formatQueuedHeader } from '../support/queued-header';
 import { startStandardScenario } from '../support/scenario';
-import { addEntry, getStatus, listUnreadReasons, nameHandlers, readOwnReport, REPORT_TEXT, startReportScenario } from './support';
+import {
+  addEntry,
+  getStatus,
+  listUnreadReasons,
+  nameHandlers,
+  readOwnReport,
+  REPORT_TEXT,
+  startReportScenario,
+} from './support';
 
 const listTexts = ({ messages }) => messages.map(({ event }) => event.text);
 
 test('the reporter follows the state from delivered to read to closed', async () => {
   const { scenario, worker, handler, path } = await startReportScenario();
-  expect(await readOwnReport(worker)).toMatchObject({ state: 'delivered', handlers: [{ name: handler.name }] });
+  expect(await readOwnReport(worker)).toMatchObject({
+    state: 'delivered',
+    handlers: [{ name: handler.name }],
+  });
 
   await handler.get(path);
   expect((await readOwnReport(worker)).state).toBe('read');
@@ -36,7 +47,11 @@ test("the reporter gets the handlers' messages and none of their notes", async (
 test('a backdated message cannot take the place of the report', async () => {
   const { scenario, worker, handler, path } = await startReportScenario();
 
-  await handler.put(`${path}/entries/${randomUUID()}`, { type: 'message', text: 'Nothing happened' }, formatQueuedHeader(MINUTE_MS));
+  await handler.put(
+    `${path}/entries/${randomUUID()}`,
+    { type: 'message', text: 'Nothing happened' },
+    formatQueuedHeader(MINUTE_MS),
+  );
 
   expect(listTexts(await readOwnReport(worker))).toEqual([REPORT_TEXT, 'Nothing happened']);
   await scenario.expectAlerts([worker, 'case_reply']);
@@ -78,7 +93,11 @@ test('a queued report whose handler was replaced meanwhile is held, and goes to 
   await nameHandlers(context, responder);
   const phone = await startHeadlessPhone(scenario, worker);
   phone.cutNetwork();
-  await phone.enqueue(caseCommands.sendReport, { id: randomUUID() }, { text: REPORT_TEXT, handlerIds: [responder.id] });
+  await phone.enqueue(
+    caseCommands.sendReport,
+    { id: randomUUID() },
+    { text: REPORT_TEXT, handlerIds: [responder.id] },
+  );
   await admin.delete(`/report-handlers/${responder.id}`);
   await nameHandlers(context, manager);
 
@@ -96,19 +115,22 @@ test.each([
   ['is deactivated', ({ admin, handler }) => admin.patch(`/users/${handler.id}`, { active: false })],
   ['is erased', ({ admin, handler }) => admin.delete(`/users/${handler.id}/personal-data`)],
   ['hands it back', ({ handler, path }) => handler.patch(path, { action: 'hand_back' })],
-])('if the last handler %s, the reporter is told and addresses the report to another', async (_name, removeHandler) => {
-  const context = await startReportScenario();
-  const { scenario, worker, responder, id, path } = context;
-  await nameHandlers(context, responder);
+])(
+  'if the last handler %s, the reporter is told and addresses the report to another',
+  async (_name, removeHandler) => {
+    const context = await startReportScenario();
+    const { scenario, worker, responder, id, path } = context;
+    await nameHandlers(context, responder);
 
-  await removeHandler(context);
-  expect(await listUnreadReasons(worker)).toEqual(['held']);
-  await worker.put(`/confidential-reports/${id}/handlers`, { handlerIds: [responder.id] });
+    await removeHandler(context);
+    expect(await listUnreadReasons(worker)).toEqual(['held']);
+    await worker.put(`/confidential-reports/${id}/handlers`, { handlerIds: [responder.id] });
 
-  expect((await responder.get(path)).members).toEqual([{ userId: responder.id, name: responder.name }]);
-  expect(await listUnreadReasons(worker)).toEqual([]);
-  await scenario.expectAlerts([worker, 'case_reply'], [responder, 'case_update']);
-});
+    expect((await responder.get(path)).members).toEqual([{ userId: responder.id, name: responder.name }]);
+    expect(await listUnreadReasons(worker)).toEqual([]);
+    await scenario.expectAlerts([worker, 'case_reply'], [responder, 'case_update']);
+  },
+);
 
 test('the last handler cannot simply leave', async () => {
   const { handler, path } = await startReportScenario();
@@ -126,9 +148,16 @@ test("a removed handler's queued message is kept in the log, and does not reach 
   await scenario.advance(10 * MINUTE_MS);
   await admin.delete(`/report-handlers/${handler.id}`);
 
-  await handler.put(`${path}/entries/${randomUUID()}`, { type: 'message', text: 'Late' }, formatQueuedHeader(MINUTE_MS));
+  await handler.put(
+    `${path}/entries/${randomUUID()}`,
+    { type: 'message', text: 'Late' },
+    formatQueuedHeader(MINUTE_MS),
+  );
 
-  expect((await responder.get(path)).entries.map(({ event }) => event)).toContainEqual({ type: 'note', text: 'Late' });
+  expect((await responder.get(path)).entries.map(({ event }) => event)).toContainEqual({
+    type: 'note',
+    text: 'Late',
+  });
   expect(listTexts(await readOwnReport(worker))).toEqual([REPORT_TEXT]);
   await scenario.expectAlerts([responder, 'case_update']);
 });
@@ -146,7 +175,13 @@ test("erasing the reporter removes their name and leaves the report's text", asy
 test('someone who has only a basic phone cannot be named a handler', async () => {
   const context = await startStandardScenario();
   const id = randomUUID();
-  await context.admin.put(`/users/${id}`, { email: null, displayName: 'Gus Guard', role: 'worker', teamIds: [], phone: '+254700000031' });
+  await context.admin.put(`/users/${id}`, {
+    email: null,
+    displayName: 'Gus Guard',
+    role: 'worker',
+    teamIds: [],
+    phone: '+254700000031',
+  });
 
   await expect(nameHandlers(context, { id })).rejects.toThrow('cannot sign in');
 });
@@ -154,7 +189,9 @@ test('someone who has only a basic phone cannot be named a handler', async () =>
 test('Readiness shows a gap until two handlers are named', async () => {
   const context = await startStandardScenario();
   const listGapKinds = async () =>
-    (await context.admin.get('/readiness')).gaps.map(({ kind }) => kind).filter((kind) => kind.includes('handler'));
+    (await context.admin.get('/readiness')).gaps
+      .map(({ kind }) => kind)
+      .filter((kind) => kind.includes('handler'));
   expect(await listGapKinds()).toEqual(['no_report_handler']);
 
   await nameHandlers(context, context.manager);

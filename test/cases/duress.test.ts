@@ -3,7 +3,17 @@ import { SECOND_MS } from '@safety/core/time';
 import { omit } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { DURESS_PIN, enterPin, setPins } from '../emergencies/support';
-import { addAction, addEntry, getStatus, listUnreadReasons, nameHandlers, openCase, readOwnReport, sendConfidentialReport, startCaseScenario, startReportScenario } from './support';
+import {
+  addAction,
+  addEntry,
+  getStatus,
+  nameHandlers,
+  openCase,
+  readOwnReport,
+  sendConfidentialReport,
+  startCaseScenario,
+  startReportScenario,
+} from './support';
 
 /** Resolves to the path of the emergency. */
 async function startDuress({ scenario }, actor) {
@@ -55,8 +65,20 @@ test('what a member does under duress seems to work, and changes nothing for the
     const coercedCount = entries.filter(({ isCoerced }) => isCoerced).length;
     return { status: people[0].status, text, memberCount: members.length, isClosed, coercedCount };
   };
-  expect(await readOutcome(manager)).toEqual({ status: 'safe', text: REDACTED_TEXT, memberCount: 3, isClosed: true, coercedCount: 0 });
-  expect(await readOutcome(responder)).toEqual({ status: 'missing', text: 'Last seen at the depot', memberCount: 2, isClosed: false, coercedCount: 4 });
+  expect(await readOutcome(manager)).toEqual({
+    status: 'safe',
+    text: REDACTED_TEXT,
+    memberCount: 3,
+    isClosed: true,
+    coercedCount: 0,
+  });
+  expect(await readOutcome(responder)).toEqual({
+    status: 'missing',
+    text: 'Last seen at the depot',
+    memberCount: 2,
+    isClosed: false,
+    coercedCount: 4,
+  });
 });
 
 test('a handler is told of a report that arrived during their duress once it has ended', async () => {

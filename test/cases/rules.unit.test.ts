@@ -9,7 +9,14 @@ import { expect, test } from 'vitest';
 const getTimestamp = (day) => toTimestamp(day * DAY_MS);
 
 function buildEntry(event, day = 0, fields = {}) {
-  return { event, at: getTimestamp(day), receivedAt: getTimestamp(day), authorId: 'mia', isCoerced: false, ...fields };
+  return {
+    event,
+    at: getTimestamp(day),
+    receivedAt: getTimestamp(day),
+    authorId: 'mia',
+    isCoerced: false,
+    ...fields,
+  };
 }
 
 test('the status that was set last counts, although it arrived first', () => {
@@ -36,7 +43,9 @@ test('a former handler no longer sees the actions that they completed', () => {
 test("someone under duress does not see a colleague's earlier coerced entry", () => {
   const entries = [buildEntry({ type: 'note', text: 'All is well' }, 1, { isCoerced: true })];
 
-  expect(selectVisibleEntries(entries, { userId: 'ray', frozenView: { frozenAt: getTimestamp(2) } })).toEqual([]);
+  expect(selectVisibleEntries(entries, { userId: 'ray', frozenView: { frozenAt: getTimestamp(2) } })).toEqual(
+    [],
+  );
 });
 
 test.each([
@@ -51,5 +60,9 @@ test.each([
 });
 
 test('only the outcomes injured, died and handed over offer a case', () => {
-  expect([null, ...EMERGENCY_OUTCOMES].filter((outcome) => needsFollowUp({ outcome }))).toEqual(['injured', 'died', 'handed_over']);
+  expect([null, ...EMERGENCY_OUTCOMES].filter((outcome) => needsFollowUp({ outcome }))).toEqual([
+    'injured',
+    'died',
+    'handed_over',
+  ]);
 });

@@ -17,7 +17,9 @@ const PRIVATE_TEXT = 'The cook saw it';
 
 const PROTECTED_ROWS = ROUTE_TABLE.filter(({ allowed }) => allowed !== 'public');
 /** The audit log is compared apart from the others, because each export adds an entry to it. */
-const READ_ROWS = PROTECTED_ROWS.filter(({ route }) => route.startsWith('GET') && !route.includes('audit-log'));
+const READ_ROWS = PROTECTED_ROWS.filter(
+  ({ route }) => route.startsWith('GET') && !route.includes('audit-log'),
+);
 const CREATING_ROUTES = ['PUT /cases/{id}', 'PUT /confidential-reports/{id}'];
 const CASE_ROWS = PROTECTED_ROWS.filter(
   ({ route }) => /(cases|confidential-reports)\/\{id\}/.test(route) && !CREATING_ROUTES.includes(route),
@@ -41,7 +43,10 @@ function readAnswers(callers, requests) {
     const answers = {};
     for (const request of requests) {
       const { status, body } = await sendRequest(caller, request);
-      answers[request.name] = { status, body: Buffer.isBuffer(body) ? body.toString() : omitVolatileFields(request, body) };
+      answers[request.name] = {
+        status,
+        body: Buffer.isBuffer(body) ? body.toString() : omitVolatileFields(request, body),
+      };
     }
     return answers;
   });
@@ -50,7 +55,10 @@ function readAnswers(callers, requests) {
 /** Adds a reporter and a handler. The reporter's manager and the admin are handlers too, whom they will exclude. */
 async function addParties(context) {
   const { scenario, org, team, worker, manager, responder, admin } = context;
-  const reporter = await org.addUser('Rita Reporter', 'worker', { teamIds: [team.id], phone: '+254700000021' });
+  const reporter = await org.addUser('Rita Reporter', 'worker', {
+    teamIds: [team.id],
+    phone: '+254700000021',
+  });
   const handler = await org.addUser('Hope Handler', 'worker', { phone: '+254700000022' });
   await nameHandlers(context, handler, manager, admin);
   await Promise.all([reporter, handler, worker, manager, responder, admin].map(registerPushToken));
@@ -98,7 +106,10 @@ test('every route, sync page and export answers everyone else as it did before t
   const others = { ...getMembers(fixture), foreignAdmin: fixture.foreign.admin };
   const requests = await buildRequests(READ_ROWS, fixture);
   // Reading the fixture's own cases changes who has read them.
-  await readAnswers(others, requests.filter(({ route }) => route === 'GET /cases/{id}'));
+  await readAnswers(
+    others,
+    requests.filter(({ route }) => route === 'GET /cases/{id}'),
+  );
   const answersBefore = await readAnswers(others, requests);
 
   const id = await handleReport(fixture);
@@ -157,21 +168,30 @@ test('only the handler and the reporter get a delivery, and it says nothing', as
   await handleReport(context);
 
   expect(receiver.requests).toEqual([]);
-  expect(uniq(scenario.pushes.map(({ pushId }) => pushId))).toEqual([`token-${handler.id}`, `token-${reporter.id}`]);
-  expect(uniq(scenario.pushes.map(({ hints }) => hints.text))).toEqual(['There is an update for you in the safety app.']);
+  expect(uniq(scenario.pushes.map(({ pushId }) => pushId))).toEqual([
+    `token-${handler.id}`,
+    `token-${reporter.id}`,
+  ]);
+  expect(uniq(scenario.pushes.map(({ hints }) => hints.text))).toEqual([
+    'There is an update for you in the safety app.',
+  ]);
   expect(uniq(smtp.emails.flatMap(({ recipients }) => recipients))).toEqual([handler.email]);
   expect(JSON.stringify(smtp.emails)).not.toMatch(/case|report|confidential|cook|storeroom/i);
 });
 
 test('an admin does not see that a push to the handler failed and was given up', async () => {
   const pushSender = { send: vi.fn().mockRejectedValue(new Error('The push service is down')) };
-  const { scenario, admin, reporter, handler } = await addParties(await startStandardScenario({ pushSender }));
+  const { scenario, admin, reporter, handler } = await addParties(
+    await startStandardScenario({ pushSender }),
+  );
 
   await sendConfidentialReport(reporter, [handler]);
   while ((await scenario.querySql('SELECT FROM deliveries')).length > 0) await scenario.advance(DAY_MS);
 
   expect(pushSender.send).toHaveBeenCalled();
-  expect(JSON.stringify([await admin.get('/channels'), await admin.get('/readiness')])).not.toMatch(/Hope Handler|service is down/);
+  expect(JSON.stringify([await admin.get('/channels'), await admin.get('/readiness')])).not.toMatch(
+    /Hope Handler|service is down/,
+  );
   await scenario.expectAlerts([handler, 'case_update']);
 });
 

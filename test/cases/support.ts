@@ -12,7 +12,11 @@ export async function nameHandlers({ admin }, ...handlers) {
 
 export async function sendConfidentialReport(reporter, handlers, excluded = [], text = REPORT_TEXT) {
   const id = randomUUID();
-  await reporter.put(`/confidential-reports/${id}`, { text, handlerIds: getIds(handlers), excludedIds: getIds(excluded) });
+  await reporter.put(`/confidential-reports/${id}`, {
+    text,
+    handlerIds: getIds(handlers),
+    excludedIds: getIds(excluded),
+  });
   return { id, path: `/cases/${id}` };
 }
 
@@ -48,7 +52,9 @@ export async function getStatus(actor, method, path, body = undefined) {
 /** The `reason` of each of the actor's unread alerts about cases. */
 export async function listUnreadReasons(actor) {
   const alerts = (await actor.sync()).list('alert');
-  return alerts.filter(({ kind, ackAt }) => kind.startsWith('case_') && !ackAt).map(({ details }) => details.reason);
+  return alerts
+    .filter(({ kind, ackAt }) => kind.startsWith('case_') && !ackAt)
+    .map(({ details }) => details.reason);
 }
 
 /** The standard organization, whose worker has reported to `handler` and excluded the manager, also a handler. */

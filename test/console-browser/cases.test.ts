@@ -9,7 +9,8 @@ import { expect, expectAccessible } from './support/expect';
 import { openConsole } from './support/open-console';
 
 const getPanel = (page, name) => page.getByRole('region', { name, exact: true });
-const getRow = (page, panelName, text) => getPanel(page, panelName).getByRole('listitem').filter({ hasText: text });
+const getRow = (page, panelName, text) =>
+  getPanel(page, panelName).getByRole('listitem').filter({ hasText: text });
 
 async function setStatus(page, { name }, status) {
   await clickButton(page, `Set the status of ${name}`);
@@ -79,7 +80,9 @@ test('an attack on three staff, one of whom raised no alarm, runs from the first
   await submitDialog(page, 'Add');
   await clickButton(page.getByRole('row', { name: 'blood disorder' }), 'Redact');
   await submitDialog(page, 'Redact');
-  await page.locator('input[type=file]').setInputFiles({ name: 'vehicle.jpg', mimeType: 'image/jpeg', buffer: await createJpeg() });
+  await page
+    .locator('input[type=file]')
+    .setInputFiles({ name: 'vehicle.jpg', mimeType: 'image/jpeg', buffer: await createJpeg() });
   await expect(getPanel(page, 'Log').getByRole('img', { name: 'Photo' })).toBeVisible();
 
   await clickButton(page, 'Add an action');
@@ -94,8 +97,16 @@ test('an attack on three staff, one of whom raised no alarm, runs from the first
   await expectAccessible(page);
 
   await page.emulateMedia({ media: 'print' });
-  await expect(getPanel(page, 'People affected').getByRole('listitem')).toHaveText([/Wes.*Injured/, /Ines.*Safe/, /Dan.*Safe/]);
-  await expect(getPanel(page, 'Incidents and emergencies').getByRole('link')).toHaveText([wes.name, ines.name, incident.title]);
+  await expect(getPanel(page, 'People affected').getByRole('listitem')).toHaveText([
+    /Wes.*Injured/,
+    /Ines.*Safe/,
+    /Dan.*Safe/,
+  ]);
+  await expect(getPanel(page, 'Incidents and emergencies').getByRole('link')).toHaveText([
+    wes.name,
+    ines.name,
+    incident.title,
+  ]);
   await expect(getPanel(page, 'Log')).toContainText('Redacted by Ray Responder');
   await expect(page.getByRole('main')).not.toContainText('blood disorder');
   await expect(page.getByRole('button', { name: /^(?!Enlarge)/ })).toHaveCount(0);

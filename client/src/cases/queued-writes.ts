@@ -15,5 +15,9 @@ export function selectWrites<Params extends ParamsSchema, Body extends z.ZodType
 ): QueuedWrite<z.output<Params>, z.output<Body>>[] {
   return entries
     .filter((entry) => entry.command === command.name)
-    .map((entry) => ({ entry, params: command.params.parse(entry.params), body: command.body.parse(entry.body) }));
+    .map((entry) => ({
+      entry,
+      params: command.params.parse(entry.params),
+      body: command.body.parse(entry.body),
+    }));
 }

@@ -22,14 +22,31 @@ export function ActionRow({ action, ownerName, now, children }: ActionRowProps):
   const { id: actionId, caseId, text, dueAt, doneAt } = action;
   const session = useSession();
   const completion = useMutation({
-    mutationFn: (isDone: boolean) => session.executeCommand(caseCommands.setCompletion, { params: { id: caseId, actionId }, body: { isDone } }),
+    mutationFn: (isDone: boolean) =>
+      session.executeCommand(caseCommands.setCompletion, {
+        params: { id: caseId, actionId },
+        body: { isDone },
+      }),
     onError: notifyError,
   });
   const checkbox = (
-    <Checkbox aria-label={`Done: ${text}`} className="screen-only" checked={doneAt !== null} onChange={({ currentTarget }) => completion.mutate(currentTarget.checked)} />
+    <Checkbox
+      aria-label={`Done: ${text}`}
+      className="screen-only"
+      checked={doneAt !== null}
+      onChange={({ currentTarget }) => completion.mutate(currentTarget.checked)}
+    />
   );
   return (
-    <ChecklistRow marker={checkbox} label={text} description={joinParts([ownerName, `Due ${formatDateTime(dueAt)}`, doneAt && `Done ${formatDateTime(doneAt)}`])}>
+    <ChecklistRow
+      marker={checkbox}
+      label={text}
+      description={joinParts([
+        ownerName,
+        `Due ${formatDateTime(dueAt)}`,
+        doneAt && `Done ${formatDateTime(doneAt)}`,
+      ])}
+    >
       <Group gap="xs">
         {isOverdue(action, now) && <Annunciator tone="caution" label="Overdue" />}
         {children}

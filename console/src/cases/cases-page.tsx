@@ -22,7 +22,12 @@ import { NewCaseDialog } from './new-case-dialog';
 import { StateAnnunciator } from './state-annunciator';
 
 const COLUMNS: Column<CaseSummary>[] = [
-  { header: 'Case', renderCell: ({ id, title, kind }) => <LinkCell path={getCasePath(id)} title={title} detail={t(caseKindNames[kind])} /> },
+  {
+    header: 'Case',
+    renderCell: ({ id, title, kind }) => (
+      <LinkCell path={getCasePath(id)} title={title} detail={t(caseKindNames[kind])} />
+    ),
+  },
   { header: 'State', renderCell: ({ isClosed }) => <StateAnnunciator isClosed={isClosed} /> },
   { header: 'Open actions', renderCell: ({ openActionCount }) => openActionCount },
   { header: 'Opened', renderCell: ({ openedAt }) => <TimeCell at={openedAt} /> },
@@ -64,7 +69,14 @@ export function CasesPage(): ReactNode {
       <Panel isFlush>
         <QueryResult query={casesQuery}>
           {({ items }) => (
-            <DataTable label="Cases" columns={COLUMNS} rows={items} getRowKey={({ id }) => id} getSearchText={({ title }) => title} emptyState={EMPTY_STATE} />
+            <DataTable
+              label="Cases"
+              columns={COLUMNS}
+              rows={items}
+              getRowKey={({ id }) => id}
+              getSearchText={({ title }) => title}
+              emptyState={EMPTY_STATE}
+            />
           )}
         </QueryResult>
       </Panel>

@@ -51,7 +51,8 @@ function HandlerList({ handlers }: { handlers: ReportHandler[] }): ReactNode {
       title: handlers.length === 1 ? `Remove the last handler: ${name}` : `Remove ${name} as a handler`,
       message: HANDLER_REMOVAL_WARNING,
       confirmLabel: 'Remove',
-      onConfirm: () => session.executeCommand(caseCommands.removeHandler, { params: { id }, body: undefined }),
+      onConfirm: () =>
+        session.executeCommand(caseCommands.removeHandler, { params: { id }, body: undefined }),
     });
   }
 
@@ -66,7 +67,11 @@ function HandlerList({ handlers }: { handlers: ReportHandler[] }): ReactNode {
     <Checklist>
       {handlers.map((handler) => (
         <ChecklistRow key={handler.id} label={handler.name}>
-          <Button variant="default" aria-label={`Remove ${handler.name}`} onClick={() => confirmRemoval(handler)}>
+          <Button
+            variant="default"
+            aria-label={`Remove ${handler.name}`}
+            onClick={() => confirmRemoval(handler)}
+          >
             Remove
           </Button>
         </ChecklistRow>
@@ -78,15 +83,23 @@ function HandlerList({ handlers }: { handlers: ReportHandler[] }): ReactNode {
 export function HandlersPage(): ReactNode {
   const hasSynced = useHasSynced('essentials');
   const [isAdding, addDialog] = useDisclosure();
-  const handlers = useRecords('reportHandler').toSorted((first, second) => compareText(first.name, second.name));
+  const handlers = useRecords('reportHandler').toSorted((first, second) =>
+    compareText(first.name, second.name),
+  );
   return (
     <Page
       title="Confidential reports"
       description="A report of harassment, abuse or misconduct goes only to the handlers named here, less any whom the reporter excludes. Nobody else can see it or tell that it exists, admins included."
       width="narrow"
     >
-      {handlers.length === 1 && <Notice tone="caution">Name a second handler, for a report by or about the first.</Notice>}
-      <Panel title="Handlers" actions={<AddButton onClick={addDialog.open}>Name a handler</AddButton>} isFlush>
+      {handlers.length === 1 && (
+        <Notice tone="caution">Name a second handler, for a report by or about the first.</Notice>
+      )}
+      <Panel
+        title="Handlers"
+        actions={<AddButton onClick={addDialog.open}>Name a handler</AddButton>}
+        isFlush
+      >
         {hasSynced ? <HandlerList handlers={handlers} /> : <LoadingState />}
       </Panel>
       {isAdding && <AddHandlerDialog onClose={addDialog.close} />}

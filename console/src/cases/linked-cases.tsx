@@ -6,7 +6,13 @@ import { caseCommands } from '@safety/core/cases/commands';
 import { getCasePath } from '@safety/core/cases/console-paths';
 import type { CaseLink } from '@safety/core/cases/events';
 import { caseMessages } from '@safety/core/cases/messages';
-import { buildEmergencyCase, buildIncidentCase, canOpenCase, needsFollowUp, type LinkedCaseInput } from '@safety/core/cases/opening';
+import {
+  buildEmergencyCase,
+  buildIncidentCase,
+  canOpenCase,
+  needsFollowUp,
+  type LinkedCaseInput,
+} from '@safety/core/cases/opening';
 import type { CaseSummary } from '@safety/core/cases/views';
 import type { Emergency } from '@safety/core/emergencies/records';
 import type { Incident } from '@safety/core/incidents/records';
@@ -41,7 +47,12 @@ function OpenCaseButton({ input, isOffered }: CaseButtonsProps): ReactNode {
     onError: notifyError,
   });
   return (
-    <Button variant={isOffered ? 'filled' : 'default'} leftSection={CASE_ICON} loading={opening.isPending} onClick={() => opening.mutate()}>
+    <Button
+      variant={isOffered ? 'filled' : 'default'}
+      leftSection={CASE_ICON}
+      loading={opening.isPending}
+      onClick={() => opening.mutate()}
+    >
       {t(caseMessages.openCase)}
     </Button>
   );
@@ -51,14 +62,22 @@ function AddToCaseMenu({ link }: { link: CaseLink }): ReactNode {
   const session = useSession();
   const openCases = useCases().data?.items.filter(({ isClosed }) => !isClosed) ?? [];
   const linking = useMutation({
-    mutationFn: (id: string) => session.executeCommand(caseCommands.addLink, { params: { id, linkId: link.id }, body: { type: link.type } }),
+    mutationFn: (id: string) =>
+      session.executeCommand(caseCommands.addLink, {
+        params: { id, linkId: link.id },
+        body: { type: link.type },
+      }),
     onError: notifyError,
   });
   if (openCases.length === 0) return null;
   return (
     <Menu position="bottom-start" withInitialFocusPlaceholder={false}>
       <Menu.Target>
-        <Button variant="default" rightSection={<ChevronDown size={16} aria-hidden />} loading={linking.isPending}>
+        <Button
+          variant="default"
+          rightSection={<ChevronDown size={16} aria-hidden />}
+          loading={linking.isPending}
+        >
           Add to a case
         </Button>
       </Menu.Target>
@@ -86,7 +105,14 @@ function CaseButtons(props: CaseButtonsProps): ReactNode {
     );
   }
   return linkedCases.map(({ id, title }) => (
-    <Button key={id} component={Link} to={getCasePath(id)} variant="default" leftSection={CASE_ICON} maw={360}>
+    <Button
+      key={id}
+      component={Link}
+      to={getCasePath(id)}
+      variant="default"
+      leftSection={CASE_ICON}
+      maw={360}
+    >
       Case: {title}
     </Button>
   ));
@@ -101,7 +127,10 @@ export function EmergencyCasePanel({ emergency }: { emergency: Emergency }): Rea
   const isOffered = !hasCase && needsFollowUp(emergency);
   if (!canOpenCase(useUser().role)) return null;
   return (
-    <Panel title={isOffered ? t(caseMessages.offerTitle) : 'Case'} description={!hasCase && t(caseMessages.offer)}>
+    <Panel
+      title={isOffered ? t(caseMessages.offerTitle) : 'Case'}
+      description={!hasCase && t(caseMessages.offer)}
+    >
       <Group gap="xs">
         <CaseButtons input={buildEmergencyCase(emergency, t)} isOffered={isOffered} />
       </Group>

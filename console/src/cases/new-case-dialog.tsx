@@ -22,7 +22,12 @@ export function NewCaseDialog({ id, onClose }: EditorProps): ReactNode {
   });
   return (
     <FormDialog title="Open a case" form={form} submitLabel="Open" onClose={onClose}>
-      <TextInput label="Title" description="Only you see the case until you invite someone." data-autofocus {...form.fields.getInputProps('title')} />
+      <TextInput
+        label="Title"
+        description="Only you see the case until you invite someone."
+        data-autofocus
+        {...form.fields.getInputProps('title')}
+      />
       <Radio.Group label="Kind" {...form.fields.getInputProps('kind')}>
         <Group my="xs">
           {OPENABLE_CASE_KINDS.map((kind) => (

@@ -4,5 +4,10 @@ import { Annunciator } from '../ui/annunciator';
 import { t } from '../ui/format';
 
 export function StateAnnunciator({ isClosed }: { isClosed: boolean }): ReactNode {
-  return <Annunciator tone={isClosed ? 'neutral' : 'accent'} label={t(isClosed ? caseMessages.closed : caseMessages.open)} />;
+  return (
+    <Annunciator
+      tone={isClosed ? 'neutral' : 'accent'}
+      label={t(isClosed ? caseMessages.closed : caseMessages.open)}
+    />
+  );
 }

@@ -193,7 +193,8 @@ export const caseCommands = {
     ...CASE_WRITE,
     name: 'cases.savePerson',
     auditLabel: 'Saved a person affected in a case',
-    summary: "Add a person affected, or set their status. `personId` is a user's id, or a new one for anyone else",
+    summary:
+      "Add a person affected, or set their status. `personId` is a user's id, or a new one for anyone else",
     method: 'PUT',
     path: '/cases/:id/people/:personId',
     params: personParamsSchema,

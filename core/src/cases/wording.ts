@@ -27,7 +27,11 @@ export interface EntryWording {
 
 type FormatDateTime = Formatter['formatDateTime'];
 
-function formatEntryText({ event, ownerName }: CaseLogEntry, t: Translate, formatDateTime: FormatDateTime): string {
+function formatEntryText(
+  { event, ownerName }: CaseLogEntry,
+  t: Translate,
+  formatDateTime: FormatDateTime,
+): string {
   switch (event.type) {
     case 'opened':
     case 'renamed':
@@ -59,7 +63,8 @@ export function formatEntry(entry: CaseLogEntry, t: Translate, formatDateTime: F
     text: formatEntryText(entry, t, formatDateTime),
     warnings: compact([
       isCoerced && t(caseMessages.coerced),
-      redaction && t(caseMessages.redaction, { name: redaction.by?.name ?? '', time: formatDateTime(redaction.at) }),
+      redaction &&
+        t(caseMessages.redaction, { name: redaction.by?.name ?? '', time: formatDateTime(redaction.at) }),
     ]),
   };
 }

@@ -19,7 +19,11 @@ export function CaseRows({ cases }: { cases: CaseSummary[] }): ReactNode {
           key={id}
           icon={FolderLock}
           title={title}
-          subtitle={joinParts([t(getMessage(caseKindNames, kind)), formatDate(openedAt), isClosed && t(caseMessages.closed)])}
+          subtitle={joinParts([
+            t(getMessage(caseKindNames, kind)),
+            formatDate(openedAt),
+            isClosed && t(caseMessages.closed),
+          ])}
           onPress={() => openRoute({ screen: 'Case', params: { caseId: id } })}
         />
       ))}

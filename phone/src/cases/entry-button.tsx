@@ -36,7 +36,9 @@ export function EntryButton({ caseId, type, label, variant }: EntryButtonProps):
           hint={t(FIELD_WORDING[type].hint)}
           maxLength={MAX_ENTRY_LENGTH}
           isRequired
-          onSubmit={(text) => send(caseCommands.addEntry, { params: { id: caseId, entryId }, body: { type, text } })}
+          onSubmit={(text) =>
+            send(caseCommands.addEntry, { params: { id: caseId, entryId }, body: { type, text } })
+          }
           onClose={() => setEntryId(null)}
         />
       )}

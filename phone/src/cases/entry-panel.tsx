@@ -11,7 +11,13 @@ interface EntryPanelProps {
   warnings?: string[];
 }
 
-export function EntryPanel({ byline, summary, text, warnings = [], children }: PropsWithChildren<EntryPanelProps>): ReactNode {
+export function EntryPanel({
+  byline,
+  summary,
+  text,
+  warnings = [],
+  children,
+}: PropsWithChildren<EntryPanelProps>): ReactNode {
   return (
     <Panel>
       <Stack gap="xs">

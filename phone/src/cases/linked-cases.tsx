@@ -3,7 +3,13 @@ import { selectWrites } from '@safety/client/cases/queued-writes';
 import { useUser } from '@safety/client/react/record-hooks';
 import { caseCommands } from '@safety/core/cases/commands';
 import { caseMessages } from '@safety/core/cases/messages';
-import { buildEmergencyCase, buildIncidentCase, canOpenCase, needsFollowUp, type LinkedCaseInput } from '@safety/core/cases/opening';
+import {
+  buildEmergencyCase,
+  buildIncidentCase,
+  canOpenCase,
+  needsFollowUp,
+  type LinkedCaseInput,
+} from '@safety/core/cases/opening';
 import type { Emergency } from '@safety/core/emergencies/records';
 import type { Incident } from '@safety/core/incidents/records';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
@@ -17,7 +23,13 @@ import { useTranslate } from '../ui/locale';
 import { CaseRows } from './case-rows';
 
 /** The user's cases that link a record or, if there are none, a button that opens one. */
-function LinkedCases({ input, isOffered = false }: { input: LinkedCaseInput; isOffered?: boolean }): ReactNode {
+function LinkedCases({
+  input,
+  isOffered = false,
+}: {
+  input: LinkedCaseInput;
+  isOffered?: boolean;
+}): ReactNode {
   const t = useTranslate();
   const send = useSend();
   const openRoute = useOpenRoute();
@@ -31,12 +43,19 @@ function LinkedCases({ input, isOffered = false }: { input: LinkedCaseInput; isO
 
   async function openCase(): Promise<void> {
     const caseId = queuedWrite?.params.id ?? newCaseId;
-    const isQueued = queuedWrite !== undefined || (await send(caseCommands.openCase, { params: { id: caseId }, body: input }));
+    const isQueued =
+      queuedWrite !== undefined ||
+      (await send(caseCommands.openCase, { params: { id: caseId }, body: input }));
     if (isQueued) openRoute({ screen: 'Case', params: { caseId } });
   }
 
   const button = (
-    <Button label={t(caseMessages.openCase)} icon={FolderLock} variant={isOffered ? 'solid' : 'outline'} onPress={() => void openCase()} />
+    <Button
+      label={t(caseMessages.openCase)}
+      icon={FolderLock}
+      variant={isOffered ? 'solid' : 'outline'}
+      onPress={() => void openCase()}
+    />
   );
   if (!isOffered) return button;
   return (
@@ -52,5 +71,9 @@ export function IncidentCases({ incident }: { incident: Incident }): ReactNode {
 
 export function EmergencyCases({ emergency }: { emergency: Emergency }): ReactNode {
   const t = useTranslate();
-  return canOpenCase(useUser().role) && <LinkedCases input={buildEmergencyCase(emergency, t)} isOffered={needsFollowUp(emergency)} />;
+  return (
+    canOpenCase(useUser().role) && (
+      <LinkedCases input={buildEmergencyCase(emergency, t)} isOffered={needsFollowUp(emergency)} />
+    )
+  );
 }

@@ -15,7 +15,12 @@ export function LoadState({ query }: { query: UseQueryResult }): ReactNode {
   if (query.isPending) return <LoadingState />;
   if (!query.isError) return null;
   return (
-    <Banner tone="caution" icon={CloudOff} title={describeError(query.error, t)} message={t(messages.notStored)}>
+    <Banner
+      tone="caution"
+      icon={CloudOff}
+      title={describeError(query.error, t)}
+      message={t(messages.notStored)}
+    >
       <Button variant="outline" label={t(commonMessages.retry)} onPress={() => void query.refetch()} />
     </Banner>
   );

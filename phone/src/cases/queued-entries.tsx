@@ -35,8 +35,16 @@ interface QueuedEntriesProps {
 /** The notes, messages and photos among `writes` that the server's log does not show yet. */
 export function QueuedEntries({ writes, loadedEntries = [] }: QueuedEntriesProps): ReactNode {
   const t = useTranslate();
-  const texts = selectWrites(writes, caseCommands.addEntry).map(({ entry, params, body }) => ({ id: params.entryId, entry, text: body.text }));
-  const photos = selectWrites(writes, caseCommands.addPhoto).map(({ entry, params }) => ({ id: params.photoId, entry, text: t(eventNames.photo) }));
+  const texts = selectWrites(writes, caseCommands.addEntry).map(({ entry, params, body }) => ({
+    id: params.entryId,
+    entry,
+    text: body.text,
+  }));
+  const photos = selectWrites(writes, caseCommands.addPhoto).map(({ entry, params }) => ({
+    id: params.photoId,
+    entry,
+    text: t(eventNames.photo),
+  }));
   return [...texts, ...photos]
     .filter(({ id }) => !loadedEntries.some((loadedEntry) => loadedEntry.id === id))
     .map(({ id, ...props }) => <QueuedEntryPanel key={id} {...props} />);

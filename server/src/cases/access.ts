@@ -53,7 +53,11 @@ export async function readVisibleState(connection: Connection, viewer: Viewer, s
 
 /** The stored case. Anyone but a member gets the same 404 as for a case that does not exist. */
 export async function readAsMember(connection: Connection, viewer: Viewer, id: string): Promise<Case> {
-  const stored = await connection.selectVisible(viewer, 'case').selectAll().where('id', '=', id).executeTakeFirst();
+  const stored = await connection
+    .selectVisible(viewer, 'case')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
   if (!stored) throw createNotFoundProblem('case');
   return stored;
 }

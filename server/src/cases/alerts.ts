@@ -9,7 +9,10 @@ import { canSignIn } from './access';
 
 type AlertKey = Pick<NewAlert<CaseAlertKind>, 'recipientId' | 'kind' | 'refId'>;
 
-async function findAlert(tx: Transaction, { recipientId, kind, refId }: AlertKey): Promise<Alert | undefined> {
+async function findAlert(
+  tx: Transaction,
+  { recipientId, kind, refId }: AlertKey,
+): Promise<Alert | undefined> {
   const [alert] = await tx.find('alert', (query) =>
     query.where('refId', '=', refId).where('kind', '=', kind).where('recipientId', '=', recipientId),
   );
@@ -24,7 +27,8 @@ export async function sendCaseAlert<Kind extends CaseAlertKind>(
   const { recipientId, details, occurredAt = tx.timestamp } = alert;
   if (!canSignIn(await tx.get('user', recipientId)) || (await isFrozen(tx, recipientId))) return;
   const existing = await findAlert(tx, alert);
-  if (existing) tx.update('alert', { ...existing, details, occurredAt, notifiedAt: tx.timestamp, ackAt: null });
+  if (existing)
+    tx.update('alert', { ...existing, details, occurredAt, notifiedAt: tx.timestamp, ackAt: null });
   else raiseAlert(tx, { ...alert, occurredAt });
 }
 

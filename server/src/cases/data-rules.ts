@@ -20,7 +20,9 @@ export const caseDataRules: DataRules = {
   userRemoval: {
     // It never refuses for a last member, which would tell the admin that the case exists.
     async apply(tx, { id: userId }) {
-      const records = await tx.find('case', (query) => query.where((eb) => eb.or([matchMember(userId), matchOwner(userId)])));
+      const records = await tx.find('case', (query) =>
+        query.where((eb) => eb.or([matchMember(userId), matchOwner(userId)])),
+      );
       for (const { id } of records) await appendDeparture(tx, id, userId);
     },
   },

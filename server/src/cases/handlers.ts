@@ -13,7 +13,8 @@ export const addHandler = handleCommand(caseCommands.addHandler, {
   async run(tx, { params: { id } }) {
     const user = await tx.require('user', id);
     if (await tx.get('reportHandler', id)) return;
-    if (!canSignIn(user)) throw new Problem('conflict', `${user.displayName} cannot sign in, and so could not read a report.`);
+    if (!canSignIn(user))
+      throw new Problem('conflict', `${user.displayName} cannot sign in, and so could not read a report.`);
     if ((await tx.find('reportHandler')).length >= MAX_HANDLER_COUNT)
       throw new Problem('conflict', `An organization can name at most ${MAX_HANDLER_COUNT} handlers.`);
     tx.insert('reportHandler', { id, orgId: tx.orgId, name: user.displayName });
@@ -33,7 +34,8 @@ export const followHandlerAccounts = observeRecords('user', async (tx, changes) 
   const changedIds = changes
     .filter(
       ({ previous, current }) =>
-        previous && (previous.displayName !== current?.displayName || canSignIn(previous) !== canSignIn(current)),
+        previous &&
+        (previous.displayName !== current?.displayName || canSignIn(previous) !== canSignIn(current)),
     )
     .map(({ id }) => id);
   for (const handler of await tx.getMany('reportHandler', changedIds)) {
@@ -44,7 +46,9 @@ export const followHandlerAccounts = observeRecords('user', async (tx, changes) 
 });
 
 async function removeFromReports(tx: Transaction, handlerId: string): Promise<void> {
-  const records = await tx.find('case', (query) => query.where('kind', '=', 'confidential').where(matchMember(handlerId)));
+  const records = await tx.find('case', (query) =>
+    query.where('kind', '=', 'confidential').where(matchMember(handlerId)),
+  );
   for (const { id } of records) await appendDeparture(tx, id, handlerId);
 }
 
@@ -53,7 +57,12 @@ async function alertWaitingReporters(tx: Transaction, handlerId: string): Promis
   const records = await tx.find('case', (query) => query.where(sql<boolean>`member_ids = '{}'`));
   for (const { id, reporterId, excludedIds } of records.filter(isHeld)) {
     if (!reporterId || [reporterId, ...excludedIds].includes(handlerId)) continue;
-    await sendCaseAlert(tx, { kind: 'case_reply', recipientId: reporterId, refId: id, details: { reason: 'held' } });
+    await sendCaseAlert(tx, {
+      kind: 'case_reply',
+      recipientId: reporterId,
+      refId: id,
+      details: { reason: 'held' },
+    });
   }
 }
 

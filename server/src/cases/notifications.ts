@@ -34,7 +34,12 @@ const isMessage = ({ event }: CaseEntry): boolean => event.type === 'message';
 async function notifyMember(tx: Transaction, change: CaseChange, userId: string): Promise<void> {
   const { previous, current } = change;
   const entries = listEntriesOfOthers(change, userId);
-  const alert = { kind: 'case_update', recipientId: userId, refId: current.id, occurredAt: entries.at(-1)?.at } as const;
+  const alert = {
+    kind: 'case_update',
+    recipientId: userId,
+    refId: current.id,
+    occurredAt: entries.at(-1)?.at,
+  } as const;
   await renewSignal(tx, userId, true);
   if (!isMember(current, userId)) await withdrawCaseAlert(tx, alert);
   else if (!isMember(previous, userId) && entries.length > 0)
@@ -46,7 +51,12 @@ async function notifyMember(tx: Transaction, change: CaseChange, userId: string)
 async function notifyReporter(tx: Transaction, change: CaseChange, userId: string): Promise<void> {
   const { previous, current } = change;
   const entries = listEntriesOfOthers(change, userId);
-  const alert = { kind: 'case_reply', recipientId: userId, refId: current.id, occurredAt: entries.at(-1)?.at } as const;
+  const alert = {
+    kind: 'case_reply',
+    recipientId: userId,
+    refId: current.id,
+    occurredAt: entries.at(-1)?.at,
+  } as const;
   const hasNews = entries.some(isMessage) || Boolean(previous.closure) !== Boolean(current.closure);
   const hasNewHandlers = previous.entryCount === 0 || !isEqual(previous.memberIds, current.memberIds);
   if (!hasNews && !hasNewHandlers) return;
@@ -85,10 +95,16 @@ export async function notifyUser(tx: Transaction, change: CaseChange, userId: st
 }
 
 /** Someone under duress is told only about their own entries; `catchUpAfterDuress` tells them the rest. */
-export async function notifyParticipants(tx: Transaction, change: CaseChange, authorId: string | null): Promise<void> {
+export async function notifyParticipants(
+  tx: Transaction,
+  change: CaseChange,
+  authorId: string | null,
+): Promise<void> {
   const { previous, current } = change;
   const ownerIds = xor(previous.actions, current.actions).map(({ ownerId }) => ownerId);
-  const userIds = uniq(compact([...previous.memberIds, ...current.memberIds, current.reporterId, ...ownerIds]));
+  const userIds = uniq(
+    compact([...previous.memberIds, ...current.memberIds, current.reporterId, ...ownerIds]),
+  );
   await Promise.all([tx.getMany('frozenView', userIds), tx.getMany('caseSignal', userIds)]);
 
   if (authorId) await renewSignal(tx, authorId, false);

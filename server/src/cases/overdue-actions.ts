@@ -16,6 +16,8 @@ export async function countOverdueActions(
     SELECT count(*) FROM cases,
       jsonb_to_recordset(actions) AS action("createdAt" timestamptz, "dueAt" timestamptz, "doneAt" timestamptz)
     WHERE org_id = ${orgId} AND kind <> 'confidential'
-      AND "createdAt" <= ${countedAt} AND "dueAt" <= ${countedAt} AND coalesce("doneAt" > ${countedAt}, true)`.execute(db);
+      AND "createdAt" <= ${countedAt} AND "dueAt" <= ${countedAt} AND coalesce("doneAt" > ${countedAt}, true)`.execute(
+    db,
+  );
   return rows[0]?.count ?? 0;
 }

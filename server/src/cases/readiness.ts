@@ -19,6 +19,7 @@ export async function listHandlerGaps(engine: Engine, viewer: Viewer): Promise<R
   const handlers = await engine.database.runInOrgScope(viewer.orgId, (connection) =>
     connection.selectVisible(viewer, 'reportHandler').select(['id', 'name']).execute(),
   );
-  if (handlers.length === 0) return createNoHandlerGaps([await engine.readRecord(viewer, 'org', viewer.orgId)]);
+  if (handlers.length === 0)
+    return createNoHandlerGaps([await engine.readRecord(viewer, 'org', viewer.orgId)]);
   return handlers.length === 1 ? createSingleHandlerGaps(handlers) : [];
 }

@@ -20,6 +20,10 @@ export async function createRecords(fixture) {
   const casePhoto = { id: randomUUID() };
   await manager.put(`${crisisCase.path}/photos/${casePhoto.id}`, await createJpeg());
   const caseAction = { id: await addAction(fixture, manager, crisisCase.path, teammate) };
-  await scenario.expectAlerts([otherManager, 'case_update'], [responder, 'case_update'], [teammate, 'case_action']);
+  await scenario.expectAlerts(
+    [otherManager, 'case_update'],
+    [responder, 'case_update'],
+    [teammate, 'case_action'],
+  );
   return { confidentialCase, crisisCase, casePhoto, caseAction };
 }

@@ -14,18 +14,26 @@ import type { CaseProps } from './props';
 
 const DEFAULT_DUE_HOUR = 17;
 
-const schema = actionInputSchema.extend({ ownerId: chosenPersonSchema, dueAt: z.string('Enter a date and time').pipe(actionInputSchema.shape.dueAt) });
+const schema = actionInputSchema.extend({
+  ownerId: chosenPersonSchema,
+  dueAt: z.string('Enter a date and time').pipe(actionInputSchema.shape.dueAt),
+});
 
 /** The value of a `datetime-local` input, which is in the browser's time zone. */
 function formatLocalInput(time: number): string {
-  return toTimestamp(time - new Date(time).getTimezoneOffset() * MINUTE_MS).slice(0, 'YYYY-MM-DDThh:mm'.length);
+  return toTimestamp(time - new Date(time).getTimezoneOffset() * MINUTE_MS).slice(
+    0,
+    'YYYY-MM-DDThh:mm'.length,
+  );
 }
 
 export function ActionDialog({ details, id: actionId, onClose }: CaseProps & EditorProps): ReactNode {
   const session = useSession();
   const [action] = useState(() => details.actions.find(({ id }) => id === actionId));
   const params = { id: details.id, actionId };
-  const dueTime = action ? Date.parse(action.dueAt) : new Date(session.getServerTime() + DAY_MS).setHours(DEFAULT_DUE_HOUR, 0);
+  const dueTime = action
+    ? Date.parse(action.dueAt)
+    : new Date(session.getServerTime() + DAY_MS).setHours(DEFAULT_DUE_HOUR, 0);
 
   /** An edit sends only its own changes, so it undoes nothing that another member changed meanwhile. */
   function saveAction(input: z.output<typeof schema>): Promise<unknown> {
@@ -36,7 +44,11 @@ export function ActionDialog({ details, id: actionId, onClose }: CaseProps & Edi
 
   const form = useSchemaForm({
     schema,
-    initialValues: { text: action?.text ?? '', ownerId: action?.owner?.userId ?? null, dueAt: formatLocalInput(dueTime) },
+    initialValues: {
+      text: action?.text ?? '',
+      ownerId: action?.owner?.userId ?? null,
+      dueAt: formatLocalInput(dueTime),
+    },
     toInput: (values) => ({ ...values, dueAt: new Date(values.dueAt).toJSON() }),
     submit: saveAction,
     onSuccess: onClose,
@@ -44,7 +56,12 @@ export function ActionDialog({ details, id: actionId, onClose }: CaseProps & Edi
   const { getInputProps } = form.fields;
 
   return (
-    <FormDialog title={action ? 'Change the action' : 'Add an action'} form={form} submitLabel="Save" onClose={onClose}>
+    <FormDialog
+      title={action ? 'Change the action' : 'Add an action'}
+      form={form}
+      submitLabel="Save"
+      onClose={onClose}
+    >
       <TextInput label="What must be done" data-autofocus {...getInputProps('text')} />
       {details.kind === 'confidential' ? (
         <Select
@@ -62,7 +79,12 @@ export function ActionDialog({ details, id: actionId, onClose }: CaseProps & Edi
           {...getInputProps('ownerId')}
         />
       )}
-      <TextInput type="datetime-local" label="Due" description="The owner is reminded a day before, when it is due, and weekly after that." {...getInputProps('dueAt')} />
+      <TextInput
+        type="datetime-local"
+        label="Due"
+        description="The owner is reminded a day before, when it is due, and weekly after that."
+        {...getInputProps('dueAt')}
+      />
     </FormDialog>
   );
 }

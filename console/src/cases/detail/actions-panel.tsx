@@ -26,10 +26,19 @@ export function ActionsPanel({ details }: CaseProps): ReactNode {
         {actions.length > 0 && (
           <Checklist>
             {actions.map(({ owner, ...action }) => (
-              <ActionRow key={action.id} action={{ caseId: details.id, ...action }} ownerName={owner?.name} now={now}>
+              <ActionRow
+                key={action.id}
+                action={{ caseId: details.id, ...action }}
+                ownerName={owner?.name}
+                now={now}
+              >
                 {!owner && <Annunciator tone="caution" label="No owner" />}
                 <span className="screen-only">
-                  <IconButton icon={Pencil} label={`Change: ${action.text}`} onClick={() => editor.openExisting(action.id)} />
+                  <IconButton
+                    icon={Pencil}
+                    label={`Change: ${action.text}`}
+                    onClick={() => editor.openExisting(action.id)}
+                  />
                 </span>
               </ActionRow>
             ))}

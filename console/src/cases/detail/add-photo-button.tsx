@@ -15,7 +15,8 @@ export function AddPhotoButton({ caseId }: { caseId: string }): ReactNode {
   const [idNamespace] = useState(() => createUuid());
   const upload = useMutation({
     async mutationFn(file: File) {
-      if (file.size > MAX_PHOTO_BYTES) throw new Problem('too_large', `A photo can be at most ${MAX_PHOTO_MEGABYTES} MB.`);
+      if (file.size > MAX_PHOTO_BYTES)
+        throw new Problem('too_large', `A photo can be at most ${MAX_PHOTO_MEGABYTES} MB.`);
       // The id follows from the file, so choosing it again after a lost reply adds it once.
       const photoId = deriveUuid([file.name, file.size, file.lastModified].join(), idNamespace);
       await fetchAuthorized(api, formatCasePhotoUrl(caseId, photoId), { method: 'PUT', body: file });
@@ -24,7 +25,11 @@ export function AddPhotoButton({ caseId }: { caseId: string }): ReactNode {
     onSettled: () => resetInputRef.current?.(),
   });
   return (
-    <FileButton accept="image/jpeg,image/png,image/webp" resetRef={resetInputRef} onChange={(file) => file && upload.mutate(file)}>
+    <FileButton
+      accept="image/jpeg,image/png,image/webp"
+      resetRef={resetInputRef}
+      onChange={(file) => file && upload.mutate(file)}
+    >
       {(buttonProps) => (
         <Button variant="default" loading={upload.isPending} {...buttonProps}>
           Add a photo

@@ -69,7 +69,8 @@ function CaseView({ details }: CaseProps): ReactNode {
   const [isRenaming, renameDialog] = useDisclosure();
   const [isClosing, closeDialog] = useDisclosure();
   const reopening = useMutation({
-    mutationFn: () => session.executeCommand(caseCommands.updateCase, { params: { id }, body: { action: 'reopen' } }),
+    mutationFn: () =>
+      session.executeCommand(caseCommands.updateCase, { params: { id }, body: { action: 'reopen' } }),
     onError: notifyError,
   });
   const actions = (

@@ -14,7 +14,9 @@ const UNRESOLVED_STATUSES: PersonView['status'][] = ['missing', 'detained', 'unk
 export function CloseDialog({ details, onClose }: CaseDialogProps): ReactNode {
   const { id, people, openActionCount, reporter } = details;
   const session = useSession();
-  const unresolvedNames = people.filter(({ status }) => UNRESOLVED_STATUSES.includes(status)).map(({ name }) => name);
+  const unresolvedNames = people
+    .filter(({ status }) => UNRESOLVED_STATUSES.includes(status))
+    .map(({ name }) => name);
   const form = useSchemaForm({
     schema: caseClosureSchema,
     initialValues: { action: 'close', cause: '', lessons: '' },
@@ -24,14 +26,31 @@ export function CloseDialog({ details, onClose }: CaseDialogProps): ReactNode {
   return (
     <FormDialog title="Close the case" form={form} submitLabel="Close the case" onClose={onClose}>
       {unresolvedNames.length > 0 && (
-        <Notice tone="danger">Not accounted for: {formatNames(unresolvedNames)}. Closing a case ends no alarm.</Notice>
+        <Notice tone="danger">
+          Not accounted for: {formatNames(unresolvedNames)}. Closing a case ends no alarm.
+        </Notice>
       )}
       {openActionCount > 0 && (
         <Notice tone="accent">Reminders continue for {formatCount(openActionCount, 'open action')}.</Notice>
       )}
-      {reporter && <Notice tone="accent">The reporter is told that it is closed, but not the cause or the lessons.</Notice>}
-      <Textarea label="Cause" description="Why it happened." rows={3} data-autofocus {...form.fields.getInputProps('cause')} />
-      <Textarea label="Lessons" description="What should be done differently." rows={3} {...form.fields.getInputProps('lessons')} />
+      {reporter && (
+        <Notice tone="accent">
+          The reporter is told that it is closed, but not the cause or the lessons.
+        </Notice>
+      )}
+      <Textarea
+        label="Cause"
+        description="Why it happened."
+        rows={3}
+        data-autofocus
+        {...form.fields.getInputProps('cause')}
+      />
+      <Textarea
+        label="Lessons"
+        description="What should be done differently."
+        rows={3}
+        {...form.fields.getInputProps('lessons')}
+      />
     </FormDialog>
   );
 }

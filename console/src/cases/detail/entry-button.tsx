@@ -32,7 +32,8 @@ function EntryDialog({ caseId, type, id: entryId, onClose }: EntryProps & Editor
   const form = useSchemaForm({
     schema: entryInputSchema,
     initialValues: { type, text: '' },
-    submit: (body) => session.executeCommand(caseCommands.addEntry, { params: { id: caseId, entryId }, body }),
+    submit: (body) =>
+      session.executeCommand(caseCommands.addEntry, { params: { id: caseId, entryId }, body }),
     onSuccess: onClose,
   });
   return (

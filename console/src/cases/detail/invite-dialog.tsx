@@ -33,7 +33,12 @@ export function InviteDialog({ details, onClose }: CaseDialogProps): ReactNode {
           {...inputProps}
         />
       ) : (
-        <PersonSelect label="Person" description="They can read and change everything in this case, and invite others." caseId={id} {...inputProps} />
+        <PersonSelect
+          label="Person"
+          description="They can read and change everything in this case, and invite others."
+          caseId={id}
+          {...inputProps}
+        />
       )}
     </FormDialog>
   );

@@ -20,14 +20,17 @@ const LINK_TYPES = {
 
 export function LinksPanel({ details: { id, links } }: CaseProps): ReactNode {
   const session = useSession();
-  const emptyText = canOpenCase(useUser().role) ? 'None linked. Choose “Add to a case” on the page of one.' : 'None linked.';
+  const emptyText = canOpenCase(useUser().role)
+    ? 'None linked. Choose “Add to a case” on the page of one.'
+    : 'None linked.';
 
   function confirmUnlinking(linkId: string, label: string): void {
     confirmAction({
       title: `Unlink ${label}`,
       message: 'The record itself does not change, and the people affected stay listed.',
       confirmLabel: 'Unlink',
-      onConfirm: () => session.executeCommand(caseCommands.removeLink, { params: { id, linkId }, body: undefined }),
+      onConfirm: () =>
+        session.executeCommand(caseCommands.removeLink, { params: { id, linkId }, body: undefined }),
     });
   }
 
@@ -46,7 +49,11 @@ export function LinksPanel({ details: { id, links } }: CaseProps): ReactNode {
               description={LINK_TYPES[type].name}
             >
               <span className="screen-only">
-                <IconButton icon={X} label={`Unlink ${label}`} onClick={() => confirmUnlinking(linkId, label)} />
+                <IconButton
+                  icon={X}
+                  label={`Unlink ${label}`}
+                  onClick={() => confirmUnlinking(linkId, label)}
+                />
               </span>
             </ChecklistRow>
           ))}

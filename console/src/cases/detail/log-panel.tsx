@@ -63,9 +63,14 @@ function RedactButton({ caseId, entry }: EntryProps): ReactNode {
   function confirmRedaction(): void {
     confirmAction({
       title: `Redact the entry of ${formatDateTime(entry.at)}`,
-      message: 'Its text or photo is destroyed for everyone, and cannot be restored. The log keeps who wrote it and when, and that you redacted it.',
+      message:
+        'Its text or photo is destroyed for everyone, and cannot be restored. The log keeps who wrote it and when, and that you redacted it.',
       confirmLabel: 'Redact',
-      onConfirm: () => session.executeCommand(caseCommands.redactEntry, { params: { id: caseId, entryId: entry.id }, body: {} }),
+      onConfirm: () =>
+        session.executeCommand(caseCommands.redactEntry, {
+          params: { id: caseId, entryId: entry.id },
+          body: {},
+        }),
     });
   }
 
@@ -76,7 +81,11 @@ export function LogPanel({ details: { id: caseId, entries, reporter } }: CasePro
   const columns: Column<CaseLogEntry>[] = [
     { header: 'Who and when', width: 190, renderCell: (entry) => <AuthorCell entry={entry} /> },
     { header: 'Entry', renderCell: (entry) => <EntryCell caseId={caseId} entry={entry} /> },
-    { header: 'Redact', isActions: true, renderCell: (entry) => <RedactButton caseId={caseId} entry={entry} /> },
+    {
+      header: 'Redact',
+      isActions: true,
+      renderCell: (entry) => <RedactButton caseId={caseId} entry={entry} />,
+    },
   ];
   const actions = (
     <>

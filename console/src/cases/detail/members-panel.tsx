@@ -17,8 +17,10 @@ import { InviteDialog } from './invite-dialog';
 import type { CaseProps } from './props';
 
 function describeAccess({ kind, members, excluded }: CaseDetails): string {
-  if (excluded.length > 0) return `The reporter has excluded ${formatNames(excluded.map(({ name }) => name))}.`;
-  if (kind !== 'confidential' && members.length === 1) return 'Invite a second member. Without you, nobody could open this case.';
+  if (excluded.length > 0)
+    return `The reporter has excluded ${formatNames(excluded.map(({ name }) => name))}.`;
+  if (kind !== 'confidential' && members.length === 1)
+    return 'Invite a second member. Without you, nobody could open this case.';
   return 'Nobody else can open this case, not even an admin.';
 }
 
@@ -27,7 +29,10 @@ function describeReading({ readers }: CaseDetails, userId: string): string {
   return reader ? `Last read ${formatDateTime(reader.readAt)}` : 'Has not read it';
 }
 
-function RemoveMemberButton({ details: { id, kind, members }, member }: CaseProps & { member: Person }): ReactNode {
+function RemoveMemberButton({
+  details: { id, kind, members },
+  member,
+}: CaseProps & { member: Person }): ReactNode {
   const session = useSession();
   const isLastMember = members.length === 1;
 
@@ -36,23 +41,33 @@ function RemoveMemberButton({ details: { id, kind, members }, member }: CaseProp
       title: `Remove ${member.name} from the case`,
       message: 'They lose access at once, and their open actions lose their owner. What they wrote stays.',
       confirmLabel: 'Remove',
-      onConfirm: () => session.executeCommand(caseCommands.removeMember, { params: { id, memberId: member.userId }, body: undefined }),
+      onConfirm: () =>
+        session.executeCommand(caseCommands.removeMember, {
+          params: { id, memberId: member.userId },
+          body: undefined,
+        }),
     });
   }
 
   function confirmHandingBack(): void {
     confirmAction({
       title: 'You are the last handler of this report',
-      message: 'If you leave, nobody can read it until its reporter addresses it to another handler, who then gets the whole log. To hand it over yourself, invite another handler first.',
+      message:
+        'If you leave, nobody can read it until its reporter addresses it to another handler, who then gets the whole log. To hand it over yourself, invite another handler first.',
       confirmLabel: 'Hand it back',
-      onConfirm: () => session.executeCommand(caseCommands.updateCase, { params: { id }, body: { action: 'hand_back' } }),
+      onConfirm: () =>
+        session.executeCommand(caseCommands.updateCase, { params: { id }, body: { action: 'hand_back' } }),
     });
   }
 
   if (isLastMember && kind !== 'confidential') return null;
   return (
     <span className="screen-only">
-      <IconButton icon={X} label={`Remove ${member.name} from the case`} onClick={isLastMember ? confirmHandingBack : confirmRemoval} />
+      <IconButton
+        icon={X}
+        label={`Remove ${member.name} from the case`}
+        onClick={isLastMember ? confirmHandingBack : confirmRemoval}
+      />
     </span>
   );
 }
@@ -69,7 +84,11 @@ export function MembersPanel({ details }: CaseProps): ReactNode {
     <Panel title="Members" description={describeAccess(details)} actions={inviteButton} isFlush>
       <Checklist>
         {details.members.map((member) => (
-          <ChecklistRow key={member.userId} label={member.name} description={describeReading(details, member.userId)}>
+          <ChecklistRow
+            key={member.userId}
+            label={member.name}
+            description={describeReading(details, member.userId)}
+          >
             <RemoveMemberButton details={details} member={member} />
           </ChecklistRow>
         ))}

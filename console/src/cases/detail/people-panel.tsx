@@ -26,7 +26,11 @@ export function PeoplePanel({ details }: CaseProps): ReactNode {
       title: `Remove ${name} from the people affected`,
       message: 'For someone who was listed by mistake. The log keeps their earlier statuses.',
       confirmLabel: 'Remove',
-      onConfirm: () => session.executeCommand(caseCommands.removePerson, { params: { id: details.id, personId }, body: undefined }),
+      onConfirm: () =>
+        session.executeCommand(caseCommands.removePerson, {
+          params: { id: details.id, personId },
+          body: undefined,
+        }),
     });
   }
 
@@ -37,16 +41,36 @@ export function PeoplePanel({ details }: CaseProps): ReactNode {
   );
   return (
     <>
-      <Panel title="People affected" description={people.length === 0 && 'None listed.'} actions={addButton} isFlush>
+      <Panel
+        title="People affected"
+        description={people.length === 0 && 'None listed.'}
+        actions={addButton}
+        isFlush
+      >
         {people.length > 0 && (
           <Checklist>
             {people.map((person) => (
-              <ChecklistRow key={person.id} label={person.name} description={person.statusAt && `Status set ${formatDateTime(person.statusAt)}`}>
+              <ChecklistRow
+                key={person.id}
+                label={person.name}
+                description={person.statusAt && `Status set ${formatDateTime(person.statusAt)}`}
+              >
                 <Group gap="xs">
-                  <Annunciator tone={PERSON_STATUS_TONES[person.status]} label={t(personStatusNames[person.status])} />
+                  <Annunciator
+                    tone={PERSON_STATUS_TONES[person.status]}
+                    label={t(personStatusNames[person.status])}
+                  />
                   <Group gap={0} className="screen-only">
-                    <IconButton icon={Pencil} label={`Set the status of ${person.name}`} onClick={() => editor.openExisting(person.id)} />
-                    <IconButton icon={X} label={`Remove ${person.name} from the list`} onClick={() => confirmRemoval(person)} />
+                    <IconButton
+                      icon={Pencil}
+                      label={`Set the status of ${person.name}`}
+                      onClick={() => editor.openExisting(person.id)}
+                    />
+                    <IconButton
+                      icon={X}
+                      label={`Remove ${person.name} from the list`}
+                      onClick={() => confirmRemoval(person)}
+                    />
                   </Group>
                 </Group>
               </ChecklistRow>

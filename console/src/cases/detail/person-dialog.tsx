@@ -26,13 +26,19 @@ export function PersonDialog({ details, id, onClose }: CaseProps & EditorProps):
       ...(hasNoAccount ? { personId: id, name } : { personId }),
       status: status === initialStatus ? undefined : status,
     }),
-    submit: ({ personId, ...body }) => session.executeCommand(caseCommands.savePerson, { params: { id: details.id, personId }, body }),
+    submit: ({ personId, ...body }) =>
+      session.executeCommand(caseCommands.savePerson, { params: { id: details.id, personId }, body }),
     onSuccess: onClose,
   });
   const { getInputProps, values } = form.fields;
 
   return (
-    <FormDialog title={person?.name ?? 'Add a person affected'} form={form} submitLabel="Save" onClose={onClose}>
+    <FormDialog
+      title={person?.name ?? 'Add a person affected'}
+      form={form}
+      submitLabel="Save"
+      onClose={onClose}
+    >
       {!person && (
         <>
           {values.hasNoAccount ? (
@@ -40,7 +46,10 @@ export function PersonDialog({ details, id, onClose }: CaseProps & EditorProps):
           ) : (
             <PersonSelect label="Person" caseId={details.id} {...getInputProps('personId')} />
           )}
-          <Checkbox label="They have no account here" {...getInputProps('hasNoAccount', { type: 'checkbox' })} />
+          <Checkbox
+            label="They have no account here"
+            {...getInputProps('hasNoAccount', { type: 'checkbox' })}
+          />
         </>
       )}
       <Radio.Group label={person ? 'Status' : 'Status, if known'} {...getInputProps('status')}>

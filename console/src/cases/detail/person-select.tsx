@@ -18,13 +18,19 @@ interface PersonSelectProps extends SelectProps {
 const toOption = ({ userId, name }: Person): ComboboxItem => ({ value: userId, label: name });
 
 /** Searches on the server, because most members do not hold the organization's accounts. */
-export function PersonSelect({ caseId, initialPerson, onChange, ...selectProps }: PersonSelectProps): ReactNode {
+export function PersonSelect({
+  caseId,
+  initialPerson,
+  onChange,
+  ...selectProps
+}: PersonSelectProps): ReactNode {
   const [searchText, setSearchText] = useDebouncedState('', SEARCH_DELAY_MS);
   // `Select` shows its value only while that is among the options, whatever the latest search found.
   const [selectedOption, setSelectedOption] = useState(initialPerson && toOption(initialPerson));
   const { data, error } = useCandidates(caseId, searchText);
   const candidates = data?.items ?? [];
-  const getTeamNames = (id: string): string[] => candidates.find(({ userId }) => userId === id)?.teamNames ?? [];
+  const getTeamNames = (id: string): string[] =>
+    candidates.find(({ userId }) => userId === id)?.teamNames ?? [];
   return (
     <Select
       searchable

@@ -19,14 +19,23 @@ export function AddressForm({ report }: { report: OwnReport }): ReactNode {
   const choice = useHandlerChoice(report.excludedIds);
   const addressing = useMutation({
     networkMode: 'always',
-    mutationFn: () => session.executeCommand(caseCommands.addressReport, { params: { id: report.id }, body: choice.addressees }),
+    mutationFn: () =>
+      session.executeCommand(caseCommands.addressReport, {
+        params: { id: report.id },
+        body: choice.addressees,
+      }),
   });
   return (
     <Stack>
       <HandlersField choice={choice} />
       {addressing.isError && <Banner tone="danger" title={describeError(addressing.error, t)} />}
       {choice.handlers.length > 0 && (
-        <Button label={t(messages.send)} isDisabled={choice.addressees.handlerIds.length === 0} isBusy={addressing.isPending} onPress={() => addressing.mutate()} />
+        <Button
+          label={t(messages.send)}
+          isDisabled={choice.addressees.handlerIds.length === 0}
+          isBusy={addressing.isPending}
+          onPress={() => addressing.mutate()}
+        />
       )}
     </Stack>
   );

@@ -24,8 +24,12 @@ export function ConfidentialFormScreen({ navigation }: ScreenProps<'Confidential
   const [reportId] = useState(() => createUuid());
   const form = useFormik({
     initialValues: { text: '' },
-    validate: ({ text }) => (entryTextSchema.safeParse(text).success ? {} : { text: t(messages.textError, { max: MAX_ENTRY_LENGTH }) }),
-    onSubmit: ({ text }) => send(caseCommands.sendReport, { params: { id: reportId }, body: { text, ...choice.addressees } }),
+    validate: ({ text }) =>
+      entryTextSchema.safeParse(text).success
+        ? {}
+        : { text: t(messages.textError, { max: MAX_ENTRY_LENGTH }) },
+    onSubmit: ({ text }) =>
+      send(caseCommands.sendReport, { params: { id: reportId }, body: { text, ...choice.addressees } }),
   });
   const allowLeaving = useDiscardGuard(form.dirty);
   // What has been typed stays on screen if the last handler is removed meanwhile.
@@ -38,12 +42,19 @@ export function ConfidentialFormScreen({ navigation }: ScreenProps<'Confidential
   }
 
   const footer = (
-    <Button label={t(messages.send)} isDisabled={choice.addressees.handlerIds.length === 0} isBusy={form.isSubmitting} onPress={() => void submitForm()} />
+    <Button
+      label={t(messages.send)}
+      isDisabled={choice.addressees.handlerIds.length === 0}
+      isBusy={form.isSubmitting}
+      onPress={() => void submitForm()}
+    />
   );
   return (
     <Screen footer={isFormShown && footer}>
       <OwnReportsSection />
-      {isFormShown && <Banner tone="accent" icon={Lock} title={t(messages.introTitle)} message={t(messages.intro)} />}
+      {isFormShown && (
+        <Banner tone="accent" icon={Lock} title={t(messages.introTitle)} message={t(messages.intro)} />
+      )}
       <HandlersField choice={choice} />
       {isFormShown && (
         <TextField

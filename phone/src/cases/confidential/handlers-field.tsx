@@ -12,7 +12,14 @@ export function HandlersField({ choice }: { choice: HandlerChoice }): ReactNode 
   const t = useTranslate();
   const { handlers, addressees, setIsChosen } = choice;
   if (handlers.length === 0)
-    return <SyncedEmptyState icon={ShieldOff} iconColor="caution" title={t(messages.noHandler)} message={t(messages.noHandlerHint)} />;
+    return (
+      <SyncedEmptyState
+        icon={ShieldOff}
+        iconColor="caution"
+        title={t(messages.noHandler)}
+        message={t(messages.noHandlerHint)}
+      />
+    );
 
   return (
     <Field
@@ -22,7 +29,12 @@ export function HandlersField({ choice }: { choice: HandlerChoice }): ReactNode 
     >
       <RowGroup role="group" aria-label={t(messages.recipients)}>
         {handlers.map(({ id, name }) => (
-          <CheckboxRow key={id} title={name} isChecked={addressees.handlerIds.includes(id)} onChange={(isChecked) => setIsChosen(id, isChecked)} />
+          <CheckboxRow
+            key={id}
+            title={name}
+            isChecked={addressees.handlerIds.includes(id)}
+            onChange={(isChecked) => setIsChosen(id, isChecked)}
+          />
         ))}
       </RowGroup>
     </Field>

@@ -34,7 +34,14 @@ export function OwnReportScreen({ route }: ScreenProps<'OwnConfidentialReport'>)
     const { entry, body } = queuedReport;
     return (
       <Screen>
-        {entry.state === 'pending' && <Banner tone="caution" icon={CloudUpload} title={t(commonMessages.notSent)} message={t(messages.queuedHint)} />}
+        {entry.state === 'pending' && (
+          <Banner
+            tone="caution"
+            icon={CloudUpload}
+            title={t(commonMessages.notSent)}
+            message={t(messages.queuedHint)}
+          />
+        )}
         <QueuedEntryPanel entry={entry} text={body.text} />
       </Screen>
     );
@@ -43,14 +50,18 @@ export function OwnReportScreen({ route }: ScreenProps<'OwnConfidentialReport'>)
     return (
       <Screen>
         <LoadState query={query} />
-        {query.isSuccess && !query.isFetching && <EmptyState icon={FileX} title={t(messages.missing)} message={t(messages.missingHint)} />}
+        {query.isSuccess && !query.isFetching && (
+          <EmptyState icon={FileX} title={t(messages.missing)} message={t(messages.missingHint)} />
+        )}
       </Screen>
     );
   }
 
   const hasHandler = report.handlers.length > 0;
   return (
-    <Screen footer={hasHandler && <EntryButton caseId={reportId} type="message" label={t(messages.writeMessage)} />}>
+    <Screen
+      footer={hasHandler && <EntryButton caseId={reportId} type="message" label={t(messages.writeMessage)} />}
+    >
       <LoadState query={query} />
       <StateBanner report={report} />
       {!hasHandler && <AddressForm report={report} />}
@@ -68,12 +79,22 @@ function StateBanner({ report: { state, handlers } }: { report: OwnReport }): Re
   const t = useTranslate();
   const names = useFormatter().formatList(handlers.map(({ name }) => name));
   return (
-    <Banner tone={REPORT_STATE_TONES[state]} title={t(reportStateNames[state])} message={handlers.length > 0 ? t(messages.handlers, { names }) : t(messages.heldHint)} />
+    <Banner
+      tone={REPORT_STATE_TONES[state]}
+      title={t(reportStateNames[state])}
+      message={handlers.length > 0 ? t(messages.handlers, { names }) : t(messages.heldHint)}
+    />
   );
 }
 
 function MessagePanel({ message }: { message: CaseLogEntry }): ReactNode {
   const { formatDateTime } = useFormatter();
   const { authorName, text, warnings } = formatEntry(message, useTranslate(), formatDateTime);
-  return <EntryPanel byline={joinParts([authorName, formatDateTime(message.at)])} text={text} warnings={warnings} />;
+  return (
+    <EntryPanel
+      byline={joinParts([authorName, formatDateTime(message.at)])}
+      text={text}
+      warnings={warnings}
+    />
+  );
 }

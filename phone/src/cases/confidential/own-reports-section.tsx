@@ -23,11 +23,13 @@ export function OwnReportsSection(): ReactNode {
     sentAt,
     status: <Annunciator tone={REPORT_STATE_TONES[state]} label={t(reportStateNames[state])} />,
   }));
-  const queuedRows = selectWrites(useUnconfirmedWrites(query), caseCommands.sendReport).map(({ entry, params }) => ({
-    id: params.id,
-    sentAt: entry.issuedAt,
-    status: <UnsentAnnunciator />,
-  }));
+  const queuedRows = selectWrites(useUnconfirmedWrites(query), caseCommands.sendReport).map(
+    ({ entry, params }) => ({
+      id: params.id,
+      sentAt: entry.issuedAt,
+      status: <UnsentAnnunciator />,
+    }),
+  );
   const rows = unionBy(sentRows, queuedRows, ({ id }) => id);
   if (rows.length === 0) return null;
 
@@ -35,7 +37,11 @@ export function OwnReportsSection(): ReactNode {
     <Section title={t(messages.ownReports)}>
       <RowGroup>
         {rows.map(({ id, sentAt, status }) => (
-          <Row key={id} title={formatDateTime(sentAt)} onPress={() => openRoute({ screen: 'OwnConfidentialReport', params: { reportId: id } })}>
+          <Row
+            key={id}
+            title={formatDateTime(sentAt)}
+            onPress={() => openRoute({ screen: 'OwnConfidentialReport', params: { reportId: id } })}
+          >
             {status}
           </Row>
         ))}

@@ -11,7 +11,12 @@ export function ConfidentialReportRow(): ReactNode {
   const openRoute = useOpenRoute();
   return (
     <RowGroup>
-      <Row icon={Lock} title={t(messages.rowTitle)} subtitle={t(messages.rowHint)} onPress={() => openRoute({ screen: 'ConfidentialReport' })} />
+      <Row
+        icon={Lock}
+        title={t(messages.rowTitle)}
+        subtitle={t(messages.rowHint)}
+        onPress={() => openRoute({ screen: 'ConfidentialReport' })}
+      />
     </RowGroup>
   );
 }

@@ -16,7 +16,13 @@ export function ActionsSection({ details, writes }: CaseSectionProps): ReactNode
     <Section title={t(messages.actions)}>
       <RowGroup>
         {details.actions.map(({ owner, ...action }) => (
-          <ActionRow key={action.id} action={{ caseId: details.id, ...action }} ownerName={owner?.name ?? t(caseMessages.noOwner)} writes={writes} now={now} />
+          <ActionRow
+            key={action.id}
+            action={{ caseId: details.id, ...action }}
+            ownerName={owner?.name ?? t(caseMessages.noOwner)}
+            writes={writes}
+            now={now}
+          />
         ))}
       </RowGroup>
     </Section>

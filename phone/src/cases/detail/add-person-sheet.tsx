@@ -28,9 +28,20 @@ export function AddPersonSheet({ caseId, onClose }: { caseId: string; onClose: (
       <LoadState query={query} />
       <RowGroup>
         {query.data?.items.map(({ userId, name, teamNames }) => (
-          <Row key={userId} title={name} subtitle={joinParts(teamNames) || undefined} onPress={() => void addPerson(userId, name)} />
+          <Row
+            key={userId}
+            title={name}
+            subtitle={joinParts(teamNames) || undefined}
+            onPress={() => void addPerson(userId, name)}
+          />
         ))}
-        {text.trim() !== '' && <Row title={text} subtitle={t(messages.withoutAccount)} onPress={() => void addPerson(newPersonId, text)} />}
+        {text.trim() !== '' && (
+          <Row
+            title={text}
+            subtitle={t(messages.withoutAccount)}
+            onPress={() => void addPerson(newPersonId, text)}
+          />
+        )}
       </RowGroup>
     </Sheet>
   );

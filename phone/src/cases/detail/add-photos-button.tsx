@@ -28,7 +28,11 @@ function PhotosSheet({ caseId, onClose }: { caseId: string; onClose: () => void 
 
   async function queuePhotos(): Promise<void> {
     for (const { id: photoId, uri } of photos) {
-      const isQueued = await send(caseCommands.addPhoto, { params: { id: caseId, photoId }, body: undefined, fileUri: uri });
+      const isQueued = await send(caseCommands.addPhoto, {
+        params: { id: caseId, photoId },
+        body: undefined,
+        fileUri: uri,
+      });
       if (!isQueued) return;
     }
     onClose();
@@ -38,7 +42,14 @@ function PhotosSheet({ caseId, onClose }: { caseId: string; onClose: () => void 
     if (photos.length === 0 || (await confirmDiscard(t))) onClose();
   }
 
-  const footer = <Button label={t(messages.addToLog)} isDisabled={photos.length === 0} isBusy={isSubmitting} onPress={() => startSubmission(queuePhotos)} />;
+  const footer = (
+    <Button
+      label={t(messages.addToLog)}
+      isDisabled={photos.length === 0}
+      isBusy={isSubmitting}
+      onPress={() => startSubmission(queuePhotos)}
+    />
+  );
   return (
     <Sheet isOpen title={t(messages.addPhotos)} onClose={() => void confirmClosing()} footer={footer}>
       <PhotosField photos={photos} onChange={setPhotos} />

@@ -45,7 +45,11 @@ export function CaseScreen({ route }: ScreenProps<'Case'>): ReactNode {
   if (!details) {
     return (
       <Screen footer={footer}>
-        {opening ? <QueuedEntryPanel entry={opening.entry} text={opening.body.title} /> : <LoadState query={query} />}
+        {opening ? (
+          <QueuedEntryPanel entry={opening.entry} text={opening.body.title} />
+        ) : (
+          <LoadState query={query} />
+        )}
         <QueuedEntries writes={writes} />
       </Screen>
     );
@@ -54,7 +58,9 @@ export function CaseScreen({ route }: ScreenProps<'Case'>): ReactNode {
     <Screen footer={footer}>
       <LoadState query={query} />
       <CaseHeading details={details} />
-      {details.reporter && <EntryButton caseId={caseId} type="message" variant="outline" label={t(messages.messageReporter)} />}
+      {details.reporter && (
+        <EntryButton caseId={caseId} type="message" variant="outline" label={t(messages.messageReporter)} />
+      )}
       <PeopleSection details={details} writes={writes} />
       <ActionsSection details={details} writes={writes} />
       <LogSection details={details} writes={writes} />

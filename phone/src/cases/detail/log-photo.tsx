@@ -21,11 +21,18 @@ export function LogPhoto({ url }: { url: string }): ReactNode {
   return (
     <PhotoGrid>
       <PhotoCell>
-        <Pressable role="button" aria-label={label} onPress={() => setIsEnlarged(true)} style={({ pressed }) => [StyleSheet.absoluteFill, pressed && PRESSED_STYLE]}>
+        <Pressable
+          role="button"
+          aria-label={label}
+          onPress={() => setIsEnlarged(true)}
+          style={({ pressed }) => [StyleSheet.absoluteFill, pressed && PRESSED_STYLE]}
+        >
           <PhotoImage photo={photo} size="thumbnail" label={label} />
         </Pressable>
       </PhotoCell>
-      {isEnlarged && <PhotoViewer photos={[photo]} index={0} onIndexChange={noop} onClose={() => setIsEnlarged(false)} />}
+      {isEnlarged && (
+        <PhotoViewer photos={[photo]} index={0} onIndexChange={noop} onClose={() => setIsEnlarged(false)} />
+      )}
     </PhotoGrid>
   );
 }

@@ -25,11 +25,19 @@ export function LogSection({ details, writes }: CaseSectionProps): ReactNode {
         const { authorName, ...wording } = formatEntry(entry, t, formatDateTime);
         return (
           <EntryPanel key={entry.id} byline={joinParts([authorName, formatDateTime(entry.at)])} {...wording}>
-            {entry.event.type === 'photo' && !entry.redaction && <LogPhoto url={formatCasePhotoUrl(details.id, entry.id)} />}
+            {entry.event.type === 'photo' && !entry.redaction && (
+              <LogPhoto url={formatCasePhotoUrl(details.id, entry.id)} />
+            )}
           </EntryPanel>
         );
       })}
-      {details.entries.length > shownCount && <Button variant="outline" label={t(messages.showEarlier)} onPress={() => setShownCount(shownCount + PAGE_SIZE)} />}
+      {details.entries.length > shownCount && (
+        <Button
+          variant="outline"
+          label={t(messages.showEarlier)}
+          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+        />
+      )}
     </Section>
   );
 }

@@ -24,7 +24,14 @@ function listPeople({ details, writes }: CaseSectionProps): ListedPerson[] {
   for (const { entry, params, body } of selectWrites(writes, caseCommands.savePerson)) {
     if (entry.state === 'refused') continue;
     const id = params.personId;
-    peopleById.set(id, { id, name: '', status: 'unknown', ...peopleById.get(id), ...body, isUnsent: entry.state === 'pending' });
+    peopleById.set(id, {
+      id,
+      name: '',
+      status: 'unknown',
+      ...peopleById.get(id),
+      ...body,
+      isUnsent: entry.state === 'pending',
+    });
   }
   return [...peopleById.values()];
 }
@@ -40,14 +47,24 @@ export function PeopleSection(props: CaseSectionProps): ReactNode {
         {listPeople(props).map((person) => (
           <Row key={person.id} title={person.name} onPress={() => setEditedPerson(person)}>
             <Inline>
-              <Annunciator tone={person.isUnsent ? 'neutral' : PERSON_STATUS_TONES[person.status]} label={t(personStatusNames[person.status])} />
+              <Annunciator
+                tone={person.isUnsent ? 'neutral' : PERSON_STATUS_TONES[person.status]}
+                label={t(personStatusNames[person.status])}
+              />
               {person.isUnsent && <UnsentAnnunciator />}
             </Inline>
           </Row>
         ))}
-        <Row icon={UserPlus} iconColor="accent" title={t(messages.addPerson)} onPress={() => setIsAdding(true)} />
+        <Row
+          icon={UserPlus}
+          iconColor="accent"
+          title={t(messages.addPerson)}
+          onPress={() => setIsAdding(true)}
+        />
       </RowGroup>
-      {editedPerson && <StatusSheet caseId={caseId} person={editedPerson} onClose={() => setEditedPerson(null)} />}
+      {editedPerson && (
+        <StatusSheet caseId={caseId} person={editedPerson} onClose={() => setEditedPerson(null)} />
+      )}
       {isAdding && <AddPersonSheet caseId={caseId} onClose={() => setIsAdding(false)} />}
     </Section>
   );

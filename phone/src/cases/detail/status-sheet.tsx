@@ -29,12 +29,23 @@ export function StatusSheet({ caseId, person, onClose }: StatusSheetProps): Reac
     if (await send(caseCommands.savePerson, { params, body: { name: person.name, status } })) onClose();
   }
 
-  const footer = <Button label={t(commonMessages.save)} isDisabled={!status || status === person.status} onPress={() => void saveStatus()} />;
+  const footer = (
+    <Button
+      label={t(commonMessages.save)}
+      isDisabled={!status || status === person.status}
+      onPress={() => void saveStatus()}
+    />
+  );
   return (
     <Sheet isOpen title={person.name} onClose={onClose} footer={footer}>
       <RowGroup role="radiogroup" aria-label={t(messages.status)}>
         {PERSON_STATUSES.map((option) => (
-          <RadioRow key={option} title={t(personStatusNames[option])} isChecked={option === status} onSelect={() => setStatus(option)} />
+          <RadioRow
+            key={option}
+            title={t(personStatusNames[option])}
+            isChecked={option === status}
+            onSelect={() => setStatus(option)}
+          />
         ))}
       </RowGroup>
     </Sheet>

@@ -7,7 +7,12 @@ import type { Connection } from '../../database/connection';
 import { readAsMember } from '../access';
 
 /** A case can concern anyone, so its members find names beyond their own teams. They get no contact details. */
-export async function listCandidates(connection: Connection, viewer: Viewer, caseId: string, text: string): Promise<Candidate[]> {
+export async function listCandidates(
+  connection: Connection,
+  viewer: Viewer,
+  caseId: string,
+  text: string,
+): Promise<Candidate[]> {
   await readAsMember(connection, viewer, caseId);
   const { rows } = await sql<Candidate>`
     SELECT id AS user_id, display_name AS name,

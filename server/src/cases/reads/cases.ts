@@ -27,7 +27,9 @@ function summarizeCase(record: Case, getPerson: GetPerson): CaseSummary {
 
 export async function listCases(connection: Connection, viewer: Viewer): Promise<CaseSummary[]> {
   const storedCases = await connection.selectVisible(viewer, 'case').selectAll().execute();
-  const records = await Promise.all(storedCases.map((stored) => readVisibleState(connection, viewer, stored)));
+  const records = await Promise.all(
+    storedCases.map((stored) => readVisibleState(connection, viewer, stored)),
+  );
   const reporterIds = records.map(({ reporterId }) => reporterId);
   const getPerson = await readPeople(connection, viewer.orgId, reporterIds);
   const summaries = records
@@ -36,8 +38,17 @@ export async function listCases(connection: Connection, viewer: Viewer): Promise
   return orderBy(summaries, ['isClosed', 'updatedAt', 'id'], ['asc', 'desc', 'asc']);
 }
 
-export async function readCase(connection: Connection, viewer: Viewer, id: string, readAt: string): Promise<CaseDetails> {
-  const { record, entries } = await readVisibleLog(connection, viewer, await readAsMember(connection, viewer, id));
+export async function readCase(
+  connection: Connection,
+  viewer: Viewer,
+  id: string,
+  readAt: string,
+): Promise<CaseDetails> {
+  const { record, entries } = await readVisibleLog(
+    connection,
+    viewer,
+    await readAsMember(connection, viewer, id),
+  );
   if (!isMember(record, viewer.userId)) throw createNotFoundProblem('case');
   const [names, reads] = await Promise.all([
     readLogNames(connection, viewer.orgId, entries),
@@ -50,7 +61,10 @@ export async function readCase(connection: Connection, viewer: Viewer, id: strin
     ...summarizeCase(record, getPerson),
     members: record.memberIds.map(getPerson),
     excluded: record.excludedIds.map(getPerson),
-    readers: [...otherReads, { userId: viewer.userId, readAt }].map((read) => ({ ...read, ...getPerson(read.userId) })),
+    readers: [...otherReads, { userId: viewer.userId, readAt }].map((read) => ({
+      ...read,
+      ...getPerson(read.userId),
+    })),
     links: record.links.map((link) => ({ ...link, label: getLinkLabel(link.id) })),
     people: await presentPeople(connection, viewer, record.people, getPerson),
     actions: record.actions.map(({ ownerId, createdAt, ...action }) => ({

@@ -15,7 +15,9 @@ export function createCaseEndpoints({ database, clock }: Engine): EndpointHandle
     viewer: Viewer,
     listItems: (connection: Connection, viewer: Viewer) => Promise<Item[]>,
   ): Promise<{ items: Item[] }> {
-    return { items: await database.runInSnapshot(viewer.orgId, (connection) => listItems(connection, viewer)) };
+    return {
+      items: await database.runInSnapshot(viewer.orgId, (connection) => listItems(connection, viewer)),
+    };
   }
 
   return [
@@ -27,7 +29,9 @@ export function createCaseEndpoints({ database, clock }: Engine): EndpointHandle
     ),
     handleEndpoint(caseEndpoints.getCase, async ({ viewer, params: { id } }) => {
       const readAt = toTimestamp(clock.getTime());
-      const details = await database.runInSnapshot(viewer.orgId, (connection) => readCase(connection, viewer, id, readAt));
+      const details = await database.runInSnapshot(viewer.orgId, (connection) =>
+        readCase(connection, viewer, id, readAt),
+      );
       await database.runInOrgScope(viewer.orgId, (connection) => recordRead(connection, viewer, id, readAt));
       return details;
     }),

@@ -32,8 +32,14 @@ function createNameGetter(rows: NameRow[]): (id: string) => string {
   return (id) => names.get(id) ?? REDACTED_TEXT;
 }
 
-export async function readPeople(connection: Connection, orgId: string, userIds: (string | null | undefined)[]): Promise<GetPerson> {
-  const getName = createNameGetter(await connection.execute(READ_USER_NAMES, [orgId, uniq(compact(userIds))]));
+export async function readPeople(
+  connection: Connection,
+  orgId: string,
+  userIds: (string | null | undefined)[],
+): Promise<GetPerson> {
+  const getName = createNameGetter(
+    await connection.execute(READ_USER_NAMES, [orgId, uniq(compact(userIds))]),
+  );
   return (userId) => ({ userId, name: getName(userId) });
 }
 
@@ -44,7 +50,11 @@ function listUserIds(event: CaseEvent): (string | undefined)[] {
   return 'ownerId' in event ? [event.ownerId] : [];
 }
 
-export async function readLogNames(connection: Connection, orgId: string, entries: CaseEntry[]): Promise<LogNames> {
+export async function readLogNames(
+  connection: Connection,
+  orgId: string,
+  entries: CaseEntry[],
+): Promise<LogNames> {
   const userIds = entries.flatMap(({ authorId, event }) => [authorId, ...listUserIds(event)]);
   const linkIds = entries.flatMap(({ event }) => ('link' in event ? event.link.id : []));
   const [getPerson, labelRows] = await Promise.all([

@@ -16,9 +16,14 @@ export async function readOwnActions(connection: Connection, viewer: Viewer): Pr
     .where('orgId', '=', orgId)
     .where((eb) => eb.or(conditions))
     .execute();
-  const records = await Promise.all(storedCases.map((stored) => readVisibleState(connection, viewer, stored)));
+  const records = await Promise.all(
+    storedCases.map((stored) => readVisibleState(connection, viewer, stored)),
+  );
   const actions = records.flatMap((record) =>
-    listOwnActions(record, userId).map(({ ownerId, createdAt, ...action }) => ({ caseId: record.id, ...action })),
+    listOwnActions(record, userId).map(({ ownerId, createdAt, ...action }) => ({
+      caseId: record.id,
+      ...action,
+    })),
   );
   return sortBy(actions, [({ doneAt }) => doneAt !== null, 'dueAt', 'id']);
 }

@@ -22,7 +22,9 @@ async function readOwnReport(connection: Connection, viewer: Viewer, stored: Cas
     sentAt: record.openedAt,
     handlers: record.memberIds.map(names.getPerson),
     excludedIds: record.excludedIds,
-    messages: presentLog(entries, names).filter(({ event, isCoerced }) => event.type === 'message' && !isCoerced),
+    messages: presentLog(entries, names).filter(
+      ({ event, isCoerced }) => event.type === 'message' && !isCoerced,
+    ),
   };
 }
 

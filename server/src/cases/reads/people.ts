@@ -7,7 +7,11 @@ import type { Connection } from '../../database/connection';
 import type { GetPerson } from './names';
 
 /** Nobody learns of their own hidden alarm, and someone under duress learns of no hidden or new one. */
-function canLearnOfCause({ userId, frozenView }: Viewer, subjectId: string, { kind, receivedAt }: Cause): boolean {
+function canLearnOfCause(
+  { userId, frozenView }: Viewer,
+  subjectId: string,
+  { kind, receivedAt }: Cause,
+): boolean {
   if (isHiddenKind(kind)) return subjectId !== userId && !frozenView;
   return subjectId === userId || !frozenView || receivedAt < frozenView.frozenAt;
 }
@@ -20,7 +24,9 @@ async function listAlarmedIds({ db }: Connection, viewer: Viewer, userIds: strin
     .where(sql<boolean>`subject_id = ANY(${userIds}) AND state <> 'closed' AND NOT drill`)
     .execute();
   return emergencies
-    .filter((emergency) => listOpenCauses(emergency).some((cause) => canLearnOfCause(viewer, emergency.subjectId, cause)))
+    .filter((emergency) =>
+      listOpenCauses(emergency).some((cause) => canLearnOfCause(viewer, emergency.subjectId, cause)),
+    )
     .map(({ subjectId }) => subjectId);
 }
 

@@ -1,6 +1,11 @@
 import { caseCommands } from '@safety/core/cases/commands';
 import { selectVisibleEntries } from '@safety/core/cases/visible-entries';
-import { PHOTO_SIZES, photoParamsSchema, type PhotoParams, type PhotoSize } from '@safety/core/incidents/photos';
+import {
+  PHOTO_SIZES,
+  photoParamsSchema,
+  type PhotoParams,
+  type PhotoSize,
+} from '@safety/core/incidents/photos';
 import { parseInput, Problem } from '@safety/core/problem';
 import { ROLES, type Viewer } from '@safety/core/viewer';
 import type { FastifyInstance } from 'fastify';
@@ -21,11 +26,18 @@ const schema = describeRoute({
   response: z.file().mime('image/jpeg'),
 });
 
-async function readPhoto(connection: Connection, viewer: Viewer, { id, photoId }: PhotoParams, size: PhotoSize): Promise<Buffer> {
+async function readPhoto(
+  connection: Connection,
+  viewer: Viewer,
+  { id, photoId }: PhotoParams,
+  size: PhotoSize,
+): Promise<Buffer> {
   await readAsMember(connection, viewer, id);
   const photo = await connection.db
     .selectFrom('caseEntries')
-    .innerJoin('casePhotos', (join) => join.onRef('casePhotos.orgId', '=', 'caseEntries.orgId').onRef('entryId', '=', 'id'))
+    .innerJoin('casePhotos', (join) =>
+      join.onRef('casePhotos.orgId', '=', 'caseEntries.orgId').onRef('entryId', '=', 'id'),
+    )
     .selectAll('caseEntries')
     .select('bytes')
     .where((eb) => eb.and({ 'caseEntries.orgId': viewer.orgId, caseId: id, id: photoId, size }))
@@ -40,7 +52,9 @@ export function registerCasePhotoRoute(app: FastifyInstance, engine: Engine): vo
     const viewer = await authenticateRequest(engine, request, ROLES);
     const params = parseInput(photoParamsSchema, request.params);
     const { size } = parseInput(photoQuerySchema, request.query);
-    const bytes = await engine.database.runInOrgScope(viewer.orgId, (connection) => readPhoto(connection, viewer, params, size));
+    const bytes = await engine.database.runInOrgScope(viewer.orgId, (connection) =>
+      readPhoto(connection, viewer, params, size),
+    );
     return reply.type('image/jpeg').send(bytes);
   });
 }

@@ -7,7 +7,11 @@ import { sortBy } from 'es-toolkit';
 import type { LogNames } from './names';
 
 /** `typedLabels` has the names of people without an account, and the text of actions, by id. */
-function getSubject(event: CaseEvent, { getPerson, getLinkLabel }: LogNames, typedLabels: Map<string, string>): string {
+function getSubject(
+  event: CaseEvent,
+  { getPerson, getLinkLabel }: LogNames,
+  typedLabels: Map<string, string>,
+): string {
   if (event.type === 'addressed') return event.handlerIds.map((id) => getPerson(id).name).join(', ');
   if ('userId' in event) return getPerson(event.userId).name;
   if ('link' in event) return getLinkLabel(event.link.id);

@@ -3,7 +3,12 @@ import type { Connection } from '../../database/connection';
 import type { CaseRead } from '../tables';
 
 /** Written outside the organization's lock and the change log, so that reading moves nothing that others sync. */
-export async function recordRead({ db }: Connection, { orgId, userId }: Viewer, caseId: string, at: string): Promise<void> {
+export async function recordRead(
+  { db }: Connection,
+  { orgId, userId }: Viewer,
+  caseId: string,
+  at: string,
+): Promise<void> {
   await db
     .insertInto('caseReads')
     .values({ orgId, caseId, userId, firstReadAt: at, lastReadAt: at })
@@ -26,7 +31,8 @@ export async function listReads(
     .orderBy('userId')
     .execute();
   return reads.flatMap((read) => {
-    const isVisible = (at: string): boolean => !frozenView || read.userId === userId || at < frozenView.frozenAt;
+    const isVisible = (at: string): boolean =>
+      !frozenView || read.userId === userId || at < frozenView.frozenAt;
     const readAt = [read.lastReadAt, read.firstReadAt].find(isVisible);
     return readAt ? { userId: read.userId, readAt } : [];
   });

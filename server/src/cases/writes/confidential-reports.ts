@@ -37,8 +37,7 @@ export const addressReport = handleCommand(caseCommands.addressReport, {
   async run(tx, call) {
     const { memberIds } = await requireCase(tx, call, isReporter);
     const addressees = await selectEligible(tx, call.viewer.userId, call.body);
-    if (addressees.handlerIds.length === 0)
-      throw new Problem('conflict', caseRefusals.stillHeld);
+    if (addressees.handlerIds.length === 0) throw new Problem('conflict', caseRefusals.stillHeld);
     if (isSubset(memberIds, addressees.handlerIds)) return;
     if (memberIds.length > 0) throw new Problem('conflict', caseRefusals.hasHandler);
     await appendEvents(tx, call, [{ type: 'addressed', ...addressees }]);

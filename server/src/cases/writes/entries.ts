@@ -6,14 +6,16 @@ import { processPhoto } from '../../incidents/photos/process-photo';
 import { isMember, isReporter, requireCaseForQueuedWrite, type AccessRule } from '../access';
 import { appendEntryOnce } from './log';
 
-const canExchangeMessages: AccessRule = (record, userId) => isMember(record, userId) || isReporter(record, userId);
+const canExchangeMessages: AccessRule = (record, userId) =>
+  isMember(record, userId) || isReporter(record, userId);
 
 export const addEntry = handleCommand(caseCommands.addEntry, {
   async run(tx, call) {
     const { viewer, params, body } = call;
     const isMessage = body.type === 'message';
     const record = await requireCaseForQueuedWrite(tx, call, isMessage ? canExchangeMessages : isMember);
-    if (isMessage && !record.reporterId) throw new Problem('conflict', 'This case has no reporter. Add a note instead.');
+    if (isMessage && !record.reporterId)
+      throw new Problem('conflict', 'This case has no reporter. Add a note instead.');
     // The words of a handler who has been removed since are kept, but no longer reach the reporter.
     const type = canExchangeMessages(record, viewer.userId) ? body.type : 'note';
     await appendEntryOnce(tx, call, { id: params.entryId, event: { type, text: body.text } });

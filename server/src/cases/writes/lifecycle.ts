@@ -33,7 +33,9 @@ function planUpdate(record: Case, update: CaseUpdate, userId: string): CaseEvent
       return update.title === title ? [] : [{ type: 'renamed', title: update.title }];
     case 'close': {
       const { cause, lessons } = update;
-      return closure?.cause === cause && closure.lessons === lessons ? [] : [{ type: 'closed', cause, lessons }];
+      return closure?.cause === cause && closure.lessons === lessons
+        ? []
+        : [{ type: 'closed', cause, lessons }];
     }
     case 'reopen':
       return closure ? [{ type: 'reopened' }] : [];

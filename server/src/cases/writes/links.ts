@@ -54,7 +54,8 @@ export async function planLink(
   if (people.some(({ id }) => id === personId)) return events;
   assertBelowLimit('people', people.length);
   events.push({ type: 'person_added', personId, name: null });
-  if (outcome === 'injured' || outcome === 'died') events.push({ type: 'status_set', personId, status: outcome });
+  if (outcome === 'injured' || outcome === 'died')
+    events.push({ type: 'status_set', personId, status: outcome });
   return events;
 }
 

@@ -24,10 +24,14 @@ const UNLIMITED_EVENT_TYPES: CaseEvent['type'][] = [
 /** Refuses to add one more to the `count` that a case holds. */
 export function assertBelowLimit(name: keyof typeof CASE_LIMITS, count: number): void {
   if (count >= CASE_LIMITS[name])
-    throw new Problem('conflict', `A case holds at most ${CASE_LIMITS[name]} ${name}. Continue in a new one.`);
+    throw new Problem(
+      'conflict',
+      `A case holds at most ${CASE_LIMITS[name]} ${name}. Continue in a new one.`,
+    );
 }
 
-const createEntries = (events: CaseEvent[]): NewEntry[] => events.map((event) => ({ id: randomUUID(), event }));
+const createEntries = (events: CaseEvent[]): NewEntry[] =>
+  events.map((event) => ({ id: randomUUID(), event }));
 
 /** The only way in which a case changes, so its log is complete. */
 async function insertEntries(

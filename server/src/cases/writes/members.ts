@@ -8,15 +8,21 @@ import { assertNotInDanger } from './links';
 import { appendEvents, assertBelowLimit } from './log';
 
 /** The conditions for becoming a member, or the owner of an action. */
-export async function assertCanParticipate(tx: ReadTransaction, { links }: Case, userId: string): Promise<void> {
-  if (!canSignIn(await tx.get('user', userId))) throw new Problem('conflict', 'This person cannot sign in, and so would never see it.');
+export async function assertCanParticipate(
+  tx: ReadTransaction,
+  { links }: Case,
+  userId: string,
+): Promise<void> {
+  if (!canSignIn(await tx.get('user', userId)))
+    throw new Problem('conflict', 'This person cannot sign in, and so would never see it.');
   const emergencyIds = links.filter(({ type }) => type === 'emergency').map(({ id }) => id);
   assertNotInDanger(await tx.getMany('emergency', emergencyIds), [userId]);
 }
 
 async function assertEligibleHandler(tx: ReadTransaction, record: Case, userId: string): Promise<void> {
   if (isReporter(record, userId)) throw new Problem('conflict', 'Nobody can handle their own report.');
-  if (record.excludedIds.includes(userId)) throw new Problem('conflict', 'The reporter has excluded this person.');
+  if (record.excludedIds.includes(userId))
+    throw new Problem('conflict', 'The reporter has excluded this person.');
   if (!(await tx.get('reportHandler', userId)))
     throw new Problem('conflict', 'Only a named handler can join a confidential report.');
 }

@@ -6,7 +6,11 @@ import type { ReadTransaction } from '../../engine/writes/transaction';
 import { requireCase, requireCaseForQueuedWrite } from '../access';
 import { appendEvents, assertBelowLimit } from './log';
 
-async function planAddition(tx: ReadTransaction, personId: string, name: string | undefined): Promise<CaseEvent> {
+async function planAddition(
+  tx: ReadTransaction,
+  personId: string,
+  name: string | undefined,
+): Promise<CaseEvent> {
   if (await tx.get('user', personId)) return { type: 'person_added', personId, name: null };
   if (!name) throw new Problem('invalid', 'name: Someone who has no account needs a name.');
   return { type: 'person_added', personId, name };
@@ -33,6 +37,7 @@ export const removePerson = handleCommand(caseCommands.removePerson, {
   async run(tx, call) {
     const { people } = await requireCase(tx, call);
     const { personId } = call.params;
-    if (people.some(({ id }) => id === personId)) await appendEvents(tx, call, [{ type: 'person_removed', personId }]);
+    if (people.some(({ id }) => id === personId))
+      await appendEvents(tx, call, [{ type: 'person_removed', personId }]);
   },
 });

@@ -22,13 +22,17 @@ async function destroyContent(tx: Transaction, entryId: string): Promise<void> {
 
 export const redactEntry = handleCommand(caseCommands.redactEntry, {
   async run(tx, call) {
-    const { viewer, params: { entryId } } = call;
+    const {
+      viewer,
+      params: { entryId },
+    } = call;
     const record = await requireCase(tx, call);
     const { entries } = await tx.readSql((connection) => readVisibleLog(connection, viewer, record));
     const entry = entries.find(({ id }) => id === entryId);
     if (!entry) throw createNotFoundProblem('caseEntry');
     if (indexRedactions(entries).has(entryId)) return;
-    if (!isRedactable(entry.event)) throw new Problem('conflict', 'This entry has no text or photo to redact.');
+    if (!isRedactable(entry.event))
+      throw new Problem('conflict', 'This entry has no text or photo to redact.');
 
     await appendEvents(tx, call, [{ type: 'redacted', entryId }]);
     if (!viewer.frozenView) await destroyContent(tx, entryId);
