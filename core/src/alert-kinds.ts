@@ -5,6 +5,7 @@ import type { z } from 'zod';
 import type { AlertKindDefinition, PushKindDefinition } from './alert-definition';
 import { channelPushKinds } from './channels/alert-kinds';
 import { emergencyAlertKinds } from './emergencies/alert-kinds';
+import { hazardAlertKinds } from './hazards/alert-kinds';
 import { incidentAlertKinds } from './incidents/alert-kinds';
 import { musterAlertKinds } from './musters/alert-kinds';
 import { nearbyAlertKinds } from './nearby/alert-kinds';
@@ -14,6 +15,7 @@ import { timerAlertKinds, timerPushKinds } from './timers/alert-kinds';
 /** Every kind of alert, by the name that an Alert record carries. */
 const ALERT_DEFINITIONS = {
   ...emergencyAlertKinds,
+  ...hazardAlertKinds,
   ...incidentAlertKinds,
   ...musterAlertKinds,
   ...nearbyAlertKinds,

@@ -92,7 +92,8 @@ describe('CAP', () => {
   );
 
   test.each([
-    ['no geometry', formatCapAlert({ area: { areaDesc: 'Coast', geocode: { value: 'KE-28' } } })],
+    ['no geometry', formatCapAlert({ area: null })],
+    ['10000 HTML tags', formatCapAlert({ description: '&lt;p>'.repeat(10_000) })],
     ['fewer than 3 distinct points', formatCapAlert({ area: { polygon: '1,1 2,2 1,1' } })],
     [
       '"120,30", which is not "latitude,longitude"',
@@ -104,6 +105,11 @@ describe('CAP', () => {
     ['no "references"', formatCapCancellation({ references: null })],
   ])('a faulty alert is rejected with: %s', async (cause, text) => {
     expect(await readEntries(text)).toEqual([{ reason: expect.stringContaining(cause) }]);
+  });
+
+  test('an alert is decoded as its declaration says', async () => {
+    const text = `<?xml version="1.0" encoding="ISO-8859-1"?>${formatCapAlert({ headline: 'Tempête' })}`;
+    expect(await readHazard(Buffer.from(text, 'latin1'))).toMatchObject({ title: 'Tempête' });
   });
 
   test('English is preferred among several languages', async () => {

@@ -42,6 +42,6 @@ test('a refused file exits non-zero with one line', async () => {
   expect(result).toEqual({
     exitCode: 1,
     stdout: '',
-    stderr: expect.stringMatching(/^No column holds the email address\..*\n$/),
+    stderr: expect.stringMatching(/^No column holds the email address or the phone number\..*\n$/),
   });
 });

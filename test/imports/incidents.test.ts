@@ -64,10 +64,27 @@ test('a dry run counts, and saves nothing', async () => {
   expect(await listIncidents(admin)).toEqual([]);
 });
 
-test('a repeated id is rejected', async () => {
+test('a repeated id is a duplicate only if every cell is equal', async () => {
   const { admin } = await startImportScenario();
-  const { rejected } = await importRows(admin, [ROW, { ...ROW, title: 'Another' }]);
-  expect(rejected).toEqual([{ row: 3, reason: 'Duplicate of row 2, which has the same id.' }]);
+  const rows = [ROW, ROW, { ...ROW, title: 'Another' }];
+  expect(await importRows(admin, rows)).toMatchObject({ created: 2, rejected: [{ row: 3 }] });
+  expect(await importRows(admin, rows)).toMatchObject({ created: 0, unchanged: 2 });
+});
+
+test('a row goes to review unless each of its status columns affirms it', async () => {
+  const { manager } = await startStandardScenario();
+  const statuses = [
+    ['YES', 'Verified'],
+    ['NO', 'Verified'],
+    ['YES', 'Hearsay'],
+    ['', 'Verified'],
+  ];
+  await importRows(
+    manager,
+    statuses.map(([approved, status], id) => ({ ...ROW, id, date: `2025-03-1${id}`, approved, status })),
+  );
+  const incidents = await listIncidents(manager);
+  expect(incidents.map(({ status }) => status)).toEqual(['verified', 'submitted', 'submitted', 'submitted']);
 });
 
 test('a renamed file updates the incidents that it created', async () => {

@@ -8,6 +8,7 @@ import {
   createFeature,
   createGeoJson,
   createKml,
+  createWorkbookParts,
   createZip,
   formatImportPath,
   importFile,
@@ -42,6 +43,40 @@ test('a file beyond a limit is refused with that limit', async () => {
   ];
   for (const [kind, content, message] of cases)
     await expect(importFile(admin, kind, content)).rejects.toThrow(message);
+});
+
+test('a small file of very many tags or values is refused', async () => {
+  const { admin } = await startImportScenario();
+  const emptyTags = '<a/>'.repeat(200_000);
+  const attributes = range(20_000).map((index) => `a${index}=""`);
+  const createWorkbookWith = (parts) => createZip({ ...createWorkbookParts({ Log: [['Date']] }), ...parts });
+  const cases = [
+    ['places', createZip({ 'doc.kml': createKml('<a/>'.repeat(950_000)) }), '300 times its size'],
+    ['places', createKml(emptyTags), '10,000 XML tags'],
+    ['places', createKml('<a/><when/>'.repeat(20_000)), '10,000 XML tags'],
+    ['places', `<gpx ${attributes.join(' ')}/>`, '10,000 XML tags and attributes'],
+    ['places', createGeoJson(createFeature('Polygon', Array(300_000).fill([]))), '500,000 values'],
+    ['people', createWorkbookWith({ 'xl/worksheets/sheet0.xml': `<row>${emptyTags}</row>` }), '100,000 XML tags'],
+    ['people', createWorkbookWith({ 'xl/workbook.xml': `<sheets>${emptyTags}</sheets>` }), '100,000 XML tags'],
+    ['hazards', `{"features":${'['.repeat(500_000)}`, 'more than 300000 values'],
+  ];
+  for (const [kind, content, message] of cases)
+    await expect(importFile(admin, kind, content), message).rejects.toThrow(message);
+});
+
+test('an option that does not apply is refused', async () => {
+  const { admin } = await startImportScenario();
+  const well = createGeoJson(createFeature('Point', [30, 1], { name: 'Well' }));
+  const ucdpHeader = 'type_of_violence,side_a,side_b,date_start,latitude,longitude';
+  const cases = [
+    ['people', 'Email\nzoe@example.org', { timeZone: 'UTC' }, '"time zone" does not apply to an import of people'],
+    ['hazards', '<alert/>', { columns: { title: 'event' } }, '"columns" does not apply'],
+    ['places', well, { worksheet: 'Sites' }, '"worksheet" does not apply to GeoJSON'],
+    ['places', well, { columns: { name: 'WARD' } }, 'There is no column "WARD"'],
+    ['incidents', ucdpHeader, { sourceName: 'Desk' }, '"source name" does not apply to UCDP events'],
+  ];
+  for (const [kind, content, options, message] of cases)
+    await expect(importFile(admin, kind, content, options)).rejects.toThrow(message);
 });
 
 test('an XML entity is never expanded', async () => {

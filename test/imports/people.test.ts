@@ -27,7 +27,7 @@ test("each directory's column names are recognized", async () => {
     expect(samples, name).toMatchObject([
       {
         outcome: 'created',
-        values: { Name: ZOE.name, Email: ZOE.email, Phone: '+254 700 000002', Teams: 'Logistics' },
+        values: { Name: ZOE.name, Email: ZOE.email, Phone: '+254700000002', Teams: 'Logistics' },
       },
     ]);
   }

@@ -95,7 +95,7 @@ test('the chosen date order and time zone apply', async () => {
 test('unknown column names are listed in the refusal', async () => {
   const { admin } = await startImportScenario();
   await expect(importFile(admin, 'incidents', 'Wann;Nord;Ost\n2025-03-25;1.5;30')).rejects.toThrow(
-    'No column holds the date. The columns are "Wann", "Nord", "Ost"',
+    'No column holds the latitude. The columns are "Wann", "Nord", "Ost"',
   );
 });
 

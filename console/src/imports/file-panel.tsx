@@ -16,13 +16,13 @@ const KIND_DETAILS: Record<ImportKind, { label: string; description: string; ext
   people: {
     label: 'People',
     description:
-      'CSV or xlsx with email addresses, as from Microsoft 365, Entra, Google Workspace or Okta. Departments become teams.',
+      'CSV or xlsx with email addresses or phone numbers, as from Microsoft 365, Entra, Google Workspace or Okta. Departments become teams.',
     extensions: SHEET_EXTENSIONS,
   },
   places: {
     label: 'Places',
-    description: 'KML, KMZ, GeoJSON or GPX. Points become points of interest, and polygons become geofences.',
-    extensions: '.kml,.kmz,.geojson,.json,.gpx',
+    description: 'KML, KMZ, GeoJSON, GPX, CSV or xlsx. Points become points of interest, and polygons become geofences.',
+    extensions: `${SHEET_EXTENSIONS},.kml,.kmz,.geojson,.json,.gpx`,
   },
   hazards: {
     label: 'Hazards',

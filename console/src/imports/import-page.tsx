@@ -4,16 +4,18 @@ import type { ReactNode } from 'react';
 import { Page } from '../ui/page';
 import { useSearchParam } from '../ui/use-search-param';
 import { FilePanel } from './file-panel';
+import { HistoryPanel } from './history-panel';
 import { MappingPanel } from './mapping-panel';
-import { RejectedPanel, SamplesPanel } from './report-panels';
+import { ChangesPanel, RejectedPanel, SamplesPanel } from './report-panels';
 import { StatusPanel } from './status-panel';
 import { useImport } from './use-import';
 
 export function ImportPage(): ReactNode {
-  const kinds = listImportKinds(useUser().role);
+  const { role } = useUser();
+  const kinds = listImportKinds(role);
   const [kindParam, setKindParam] = useSearchParam('kind');
   const kind = kinds.find((candidate) => candidate === kindParam) ?? 'incidents';
-  const { upload, progress, mapping } = useImport();
+  const { upload, progress, reading } = useImport();
   const { variables: request, data: result } = upload;
 
   return (
@@ -41,9 +43,11 @@ export function ImportPage(): ReactNode {
           onSend={upload.mutate}
         />
       )}
-      {request?.dryRun && mapping && (
+      {request && result && <ChangesPanel report={result.report} isPreview={request.dryRun} />}
+      {request?.dryRun && reading && (
         <MappingPanel
-          mapping={mapping}
+          mapping={reading.mapping}
+          appliedOptions={reading.options}
           hasDates={kind === 'incidents'}
           options={request.options}
           onChange={(options) => upload.mutate({ ...request, options })}
@@ -51,6 +55,7 @@ export function ImportPage(): ReactNode {
       )}
       {request?.dryRun && result && <SamplesPanel samples={result.report.samples} />}
       {result && <RejectedPanel rejected={result.report.rejected} />}
+      {role === 'admin' && <HistoryPanel onUndone={upload.reset} />}
     </Page>
   );
 }

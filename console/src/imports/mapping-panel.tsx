@@ -10,17 +10,21 @@ import { SectionCaption } from '../ui/section-caption';
 const GRID_COLUMNS = { base: 1, xs: 2, md: 3, lg: 4 };
 
 const DATE_ORDER_OPTIONS = [
-  { value: '', label: 'Detect from the file' },
   { value: 'day-first', label: 'Day first: 31/12/2025' },
   { value: 'month-first', label: 'Month first: 12/31/2025' },
 ];
 
 interface OptionsProps {
+  /** What the user has chosen. */
   options: ImportOptions;
+  /** Also has those that the server remembers from the source's last import. */
+  appliedOptions: ImportOptions;
   onChange: (options: ImportOptions) => void;
 }
 
-function IncidentOptions({ options, onChange }: OptionsProps): ReactNode {
+function IncidentOptions({ options, appliedOptions, onChange }: OptionsProps): ReactNode {
+  const { dateOrder, timeZone = 'UTC' } = { ...appliedOptions, ...options };
+
   function changeSourceName(text: string): void {
     const sourceName = text.trim() || undefined;
     if (sourceName !== options.sourceName) onChange({ ...options, sourceName });
@@ -30,16 +34,16 @@ function IncidentOptions({ options, onChange }: OptionsProps): ReactNode {
     <>
       <NativeSelect
         label="Date order"
-        data={DATE_ORDER_OPTIONS}
-        value={options.dateOrder ?? ''}
+        data={dateOrder ? DATE_ORDER_OPTIONS : [{ value: '', label: 'Detect from the file' }, ...DATE_ORDER_OPTIONS]}
+        value={dateOrder ?? ''}
         onChange={({ target }) =>
           onChange({ ...options, dateOrder: DATE_ORDERS.find((order) => order === target.value) })
         }
       />
       <NativeSelect
         label="Time zone of the file"
-        data={union(['UTC'], Intl.supportedValuesOf('timeZone'))}
-        value={options.timeZone ?? 'UTC'}
+        data={union(['UTC', timeZone], Intl.supportedValuesOf('timeZone'))}
+        value={timeZone}
         onChange={({ target }) => onChange({ ...options, timeZone: target.value })}
       />
       <TextInput
@@ -57,6 +61,7 @@ export function MappingPanel({
   mapping,
   hasDates,
   options,
+  appliedOptions,
   onChange,
 }: OptionsProps & { mapping: ColumnMapping; hasDates: boolean }): ReactNode {
   const headerOptions = [{ value: '', label: 'None' }, ...mapping.headers];
@@ -77,7 +82,7 @@ export function MappingPanel({
                 onChange={({ target }) => onChange({ ...options, worksheet: target.value, columns: {} })}
               />
             )}
-            {hasDates && <IncidentOptions options={options} onChange={onChange} />}
+            {hasDates && <IncidentOptions options={options} appliedOptions={appliedOptions} onChange={onChange} />}
           </SimpleGrid>
         )}
         <SectionCaption>The column for each field</SectionCaption>

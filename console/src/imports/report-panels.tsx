@@ -92,6 +92,29 @@ export function SamplesPanel({ samples }: Pick<ImportReport, 'samples'>): ReactN
   );
 }
 
+export function ChangesPanel({ report, isPreview }: { report: ImportReport; isPreview: boolean }): ReactNode {
+  const { changes, updated } = report;
+  const rows = changes.flatMap(({ row, name, fields }) => fields.map((field) => ({ row, name, ...field })));
+  if (rows.length === 0) return null;
+  const columns: Column<(typeof rows)[number]>[] = [
+    ROW_COLUMN,
+    { header: 'Stored as', renderCell: ({ name }) => name },
+    { header: 'Field', renderCell: ({ label }) => label },
+    { header: 'Before', renderCell: ({ before }) => before },
+    { header: 'After', renderCell: ({ after }) => after },
+  ];
+  const title = isPreview ? 'What would change' : 'What changed';
+  return (
+    <Panel
+      title={title}
+      description={updated > changes.length && `The first ${changes.length} of ${formatter.formatNumber(updated)} rows.`}
+      isFlush
+    >
+      <DataTable label={title} rows={addKeys(rows)} columns={columns} getRowKey={({ key }) => key} pageSize={10} emptyState={null} />
+    </Panel>
+  );
+}
+
 export function RejectedPanel({ rejected }: Pick<ImportReport, 'rejected'>): ReactNode {
   if (rejected.length === 0) return null;
   const columns: Column<RejectedRow>[] = [

@@ -7,6 +7,7 @@ import { describeError } from '../ui/feedback';
 import { formatCount } from '../ui/format';
 import { Notice } from '../ui/notice';
 import { Panel } from '../ui/panel';
+import { OfferCheckboxes } from './offer-checkboxes';
 import { ReportSummary } from './report-panels';
 import type { ImportRequest } from './upload-file';
 
@@ -40,6 +41,13 @@ export function StatusPanel({ request, progress, result, error, onSend }: Status
   const { kind, dryRun } = request;
   const title = dryRun ? 'Preview' : 'Result';
   const failure = error ? describeError(error) : result?.refusal;
+  const offerCheckboxes = dryRun && (
+    <OfferCheckboxes
+      offers={result?.report.offers ?? []}
+      options={request.options}
+      onChange={(options) => onSend({ ...request, options })}
+    />
+  );
   if (failure) {
     const retryButton = (error !== null || !dryRun) && (
       <Button variant="default" onClick={() => onSend(request)}>
@@ -48,9 +56,12 @@ export function StatusPanel({ request, progress, result, error, onSend }: Status
     );
     return (
       <Panel title={title} actions={retryButton}>
-        <Notice tone="danger">
-          {failure} {error && !dryRun && 'Any rows that were saved will not be repeated.'}
-        </Notice>
+        <Stack>
+          <Notice tone="danger">
+            {failure} {error && !dryRun && 'Any rows that were saved will not be repeated.'}
+          </Notice>
+          {offerCheckboxes}
+        </Stack>
       </Panel>
     );
   }
@@ -84,6 +95,7 @@ export function StatusPanel({ request, progress, result, error, onSend }: Status
       <Stack>
         {nextStep && <Notice tone="accent">{nextStep}</Notice>}
         <ReportSummary report={report} isPreview={dryRun} />
+        {offerCheckboxes}
       </Stack>
     </Panel>
   );

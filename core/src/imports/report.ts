@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { nameSchema } from '../fields';
+import { idSchema, nameSchema } from '../fields';
 import type { Role } from '../viewer';
 
 export const IMPORT_KINDS = ['incidents', 'people', 'places', 'hazards'] as const;
@@ -25,8 +25,15 @@ export const importOptionsSchema = z.object({
   timeZone: z.string().max(60).optional(),
   /** The source of incidents in a sheet that is not a known data set. */
   sourceName: nameSchema.optional(),
+  /** Confirms that the file replaces incidents that it does not resemble, or places that were changed or deleted here. */
+  overwrite: z.boolean().optional(),
+  /** Makes each imported manager a manager of the teams in their row. */
+  assignManagers: z.boolean().optional(),
 });
 export type ImportOptions = z.infer<typeof importOptionsSchema>;
+
+export const IMPORT_OFFERS = ['overwrite', 'assignManagers'] as const;
+export type ImportOffer = (typeof IMPORT_OFFERS)[number];
 
 const columnMappingSchema = z.object({
   /** A workbook's worksheets, starting with the one that was read. */
@@ -40,8 +47,16 @@ export const IMPORT_OUTCOMES = ['created', 'updated', 'unchanged'] as const;
 export type ImportOutcome = (typeof IMPORT_OUTCOMES)[number];
 
 export const importReportSchema = z.object({
+  /** Null for a preview, and if no row was accepted. */
+  importId: idSchema.nullable(),
   /** What the file was recognized as, such as "UCDP events". */
   format: z.string().nullable(),
+  /** The name under which the file's options are remembered. */
+  sourceName: z.string().nullable(),
+  /** The user's options, completed by those of the source's last import. */
+  options: importOptionsSchema,
+  /** The options that make a difference to this file. */
+  offers: z.array(z.enum(IMPORT_OFFERS)),
   /** Null for a file without columns. */
   mapping: columnMappingSchema.nullable(),
   created: z.number(),
@@ -53,6 +68,14 @@ export const importReportSchema = z.object({
   /** The first accepted rows, as they were understood. */
   samples: z.array(
     z.object({ row: z.number(), outcome: z.enum(IMPORT_OUTCOMES), values: z.record(z.string(), z.string()) }),
+  ),
+  /** The first updated rows, with the name that each record had. */
+  changes: z.array(
+    z.object({
+      row: z.number(),
+      name: z.string(),
+      fields: z.array(z.object({ label: z.string(), before: z.string(), after: z.string() })),
+    }),
   ),
 });
 export type ImportReport = z.infer<typeof importReportSchema>;

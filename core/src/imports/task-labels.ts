@@ -3,4 +3,5 @@ export const importTaskLabels = {
   'imports.incidents': 'Imported incidents',
   'imports.people': 'Imported people',
   'imports.places': 'Imported places',
+  'imports.undo': 'Undid an import',
 };

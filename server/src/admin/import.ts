@@ -58,8 +58,12 @@ function listNoteLines({ notes }: ImportReport): string[] {
   return notes.map((note) => `Note: ${note.text} ${formatNoteRows(note)}`.trim());
 }
 
+function listChangeLines({ row, fields }: ImportReport['changes'][number]): string[] {
+  return fields.map(({ label, before, after }) => `Row ${row} changes ${label}: "${before}" to "${after}"`);
+}
+
 function listReportLines(report: ImportReport, dryRun: boolean): string[] {
-  const { format, mapping, samples, created, updated, unchanged, rejected } = report;
+  const { format, mapping, samples, changes, created, updated, unchanged, rejected } = report;
   const columns =
     mapping?.fields.flatMap(({ name, header }) => (header ? [`${name}="${header}"`] : [])) ?? [];
   const counts = `${created} created, ${updated} updated, ${unchanged} unchanged, ${rejected.length} rejected.`;
@@ -67,6 +71,7 @@ function listReportLines(report: ImportReport, dryRun: boolean): string[] {
     ...(format ? [`Format: ${format}`] : []),
     ...(columns.length > 0 ? [`Columns: ${columns.join(', ')}`] : []),
     ...(dryRun ? samples.map(({ row, values }) => `Row ${row}: ${Object.values(values).join(' | ')}`) : []),
+    ...(dryRun ? changes.flatMap(listChangeLines) : []),
     ...listNoteLines(report),
     ...rejected.map(({ row, reason }) => `Rejected row ${row}: ${reason}`),
     dryRun ? `Dry run, nothing was saved: ${counts}` : counts,
@@ -88,6 +93,8 @@ export const importCommand = new Command('import')
   .addOption(new Option('--date-order <order>', 'how to read 03/04/2025').choices(DATE_ORDERS))
   .option('--time-zone <zone>', 'the zone of times without an offset, such as Africa/Nairobi (default: UTC)')
   .option('--source-name <name>', "the source shown on incidents (default: the file's name)")
+  .option('--overwrite', 'replace incidents that the file does not resemble, or places that were changed here')
+  .option('--assign-managers', 'make each imported manager a manager of their teams')
   .action((kind: ImportKind, fileArgument: string, { org, dryRun, json, column, ...flags }: ImportFlags) =>
     runWithEngine(async (engine) => {
       const { orgId } = await requireOrganization(engine, org);

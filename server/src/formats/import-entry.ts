@@ -7,4 +7,4 @@ export type ImportEntry<Item> =
   | { row: number; reason: string }
   /** Something left out on purpose. Notes with the same text are reported together. */
   | { row: number | null; note: string }
-  | Partial<Pick<ImportReport, 'format' | 'mapping'>>;
+  | Partial<Pick<ImportReport, 'format' | 'mapping' | 'sourceName' | 'options' | 'offers'>>;

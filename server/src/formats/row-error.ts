@@ -22,13 +22,18 @@ export function parseValue<Schema extends z.ZodType>(
   return result.data;
 }
 
+export function catchRowError<Result>(read: () => Result): Result | { reason: string } {
+  try {
+    return read();
+  } catch (error) {
+    if (error instanceof RowError) return { reason: error.message };
+    throw error;
+  }
+}
+
 /** Turns a `RowError` from `readItem` into a rejection. `readItem` may add to the row's notes. */
 export function createEntry<Item>(row: number, readItem: (notes: string[]) => Item): ImportEntry<Item> {
   const notes: string[] = [];
-  try {
-    return { row, item: readItem(notes), notes };
-  } catch (error) {
-    if (error instanceof RowError) return { row, reason: error.message };
-    throw error;
-  }
+  const result = catchRowError(() => ({ row, item: readItem(notes), notes }));
+  return 'reason' in result ? { row, reason: result.reason } : result;
 }

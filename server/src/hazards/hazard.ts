@@ -12,6 +12,8 @@ export interface Hazard extends Pick<
 > {
   category: DefaultCategoryKey;
   source: NonNullable<Incident['source']>;
+  /** For a hazard without a position, the country that its area codes name. */
+  countryCode?: string;
 }
 
 /** A source's statement about a hazard. Messages that share an id or a reference form one chain. */
@@ -20,6 +22,8 @@ export interface HazardMessage {
   /** The ids of the messages that this one replaces. */
   referencedIds: string[];
   sentAt: string;
+  /** Equal for one sender's CAP alerts about the same event in the same area. */
+  seriesId?: string;
   /** Null for a cancellation. */
   hazard: Hazard | null;
 }
@@ -37,6 +41,10 @@ export type HazardEntry =
   | { reason: string }
   /** Left out on purpose. */
   | { note: string };
+
+export function isAllClear({ hazard, sentAt }: HazardMessage): boolean {
+  return typeof hazard?.inForceUntil === 'string' && hazard.inForceUntil <= sentAt;
+}
 
 export const sourceUrlSchema = httpUrlSchema.nullable().catch(null);
 

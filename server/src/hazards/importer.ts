@@ -1,4 +1,5 @@
 import { buffer as readBuffer } from 'node:stream/consumers';
+import { isUnplaced } from '@safety/core/incidents/unplaced';
 import { Problem } from '@safety/core/problem';
 import type { Importer } from '../imports/importer';
 import { DEFAULT_CATEGORIES } from '../incidents/categories';
@@ -8,6 +9,7 @@ import { MAX_DOCUMENT_BYTES, readHazardDocument } from './formats/read-document'
 const SUBSCRIBE_ADVICE = 'Subscribe to its address under Hazard feeds, which follows the links.';
 
 export const hazardImporter: Importer<HazardItem> = {
+  optionNames: [],
   async *readEntries(file) {
     file.assertMaxSize(MAX_DOCUMENT_BYTES);
     const { format, entries } = await readHazardDocument(await readBuffer(file.readBlocks()));
@@ -32,7 +34,7 @@ export const hazardImporter: Importer<HazardItem> = {
     Time: hazard?.occurredAt ?? sentAt,
     Category: hazard ? DEFAULT_CATEGORIES[hazard.category].name : '',
     Severity: String(hazard?.severity ?? ''),
-    Position: hazard ? `${hazard.lat}, ${hazard.lng}${hazard.area ? ' (area)' : ''}` : '',
+    Position: hazard && !isUnplaced(hazard) ? `${hazard.lat}, ${hazard.lng}${hazard.area ? ' (area)' : ''}` : '',
     'In force until': hazard?.inForceUntil ?? '',
   }),
 };

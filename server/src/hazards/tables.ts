@@ -1,10 +1,12 @@
 import type { FeedReport, HazardFeed } from '@safety/core/hazards/endpoints';
+import type { Listings } from './feeds/listings';
 import type { HazardMessage } from './hazard';
 
 export interface CachedLink {
   /** The `version` of the index entry that was read, or null if the attempt failed. */
   version: string | null;
   attemptTime: number;
+  messageIds: string[];
   report: FeedReport;
   error: string | null;
 }
@@ -22,6 +24,7 @@ export interface FeedRow extends Omit<HazardFeed, 'displayUrl' | 'isPolling'> {
   dueAt: string;
   leaseId: string | null;
   cache: FeedCache | null;
+  listings: Listings;
 }
 
 export interface MessageRow {
@@ -33,6 +36,6 @@ export interface MessageRow {
 declare module '../database/tables' {
   interface Tables {
     hazardFeeds: FeedRow;
-    hazardMessages: MessageRow & { orgId: string; savedAt: string };
+    hazardMessages: MessageRow & { orgId: string; savedAt: string; seriesId: string | null };
   }
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describeExcessRows, IMPORT_LIMITS, MEGABYTE } from '@safety/core/imports/limits';
 import type { ImportKind, ImportReport } from '@safety/core/imports/report';
 import type { ImportProgress } from '@safety/core/imports/upload';
@@ -6,44 +7,36 @@ import { noop } from 'es-toolkit';
 import { OPERATOR_USER_ID } from '../accounts/organizations';
 import type { TaskAudit } from '../engine/writes/jobs';
 import type { ImportFile } from '../formats/files/import-file';
-import type { ImportEntry } from '../formats/import-entry';
+import { saveImportChunk } from './history/save-import';
 import { loadImporter, type ImportContext, type Importer } from './importer';
 import { KeyIndex } from './key-index';
+import { assertOptionsApply } from './options';
+import { ReportBuilder, type ItemEntry } from './report-builder';
 
 /** An SOS waits for at most one chunk, which holds the organization's lock. */
 const DEFAULT_CHUNK_SIZE = 500;
 const MAX_CHUNK_BYTES = MEGABYTE / 2;
-const MAX_SAMPLES = 10;
-const MAX_NOTES = 200;
-const MAX_ROWS_PER_NOTE = 10;
-
-type ItemEntry = Extract<ImportEntry<unknown>, { item: unknown }>;
 
 /** One import of one file: the flow that the console and the command line share. */
 export class ImportRun {
   /** Grows while the import runs. */
-  readonly report: ImportReport = {
-    format: null,
-    mapping: null,
-    created: 0,
-    updated: 0,
-    unchanged: 0,
-    rejected: [],
-    notes: [],
-    samples: [],
-  };
+  readonly report: ImportReport;
+  readonly #id = randomUUID();
+  readonly #builder: ReportBuilder;
   readonly #keyIndex = new KeyIndex();
   #itemCount = 0;
-  #isAudited = false;
 
   constructor(
     private readonly kind: ImportKind,
     private readonly file: ImportFile,
     private readonly context: ImportContext & { dryRun: boolean },
-  ) {}
+  ) {
+    this.#builder = new ReportBuilder(context.options);
+    this.report = this.#builder.report;
+  }
 
   getProgress(): ImportProgress {
-    const rowCount = this.#countAcceptedRows() + this.report.rejected.length;
+    const rowCount = this.#builder.countAcceptedRows() + this.report.rejected.length;
     // The passes that check a file before its first row would make the fraction jump back.
     return { rowCount, fraction: rowCount > 0 ? this.file.readFraction : 0 };
   }
@@ -52,10 +45,12 @@ export class ImportRun {
   async execute(): Promise<ImportReport> {
     if (this.file.size === 0) throw new Problem('invalid', 'The file is empty.');
     this.file.assertMaxSize(IMPORT_LIMITS.fileBytes);
+    const importer = await loadImporter(this.context.engine, this.kind);
+    assertOptionsApply(this.context.options, importer.optionNames, `an import of ${this.kind}`);
     try {
-      await this.#importEntries(await loadImporter(this.context.engine, this.kind));
+      await this.#importEntries(importer);
     } catch (error) {
-      const savedCount = this.context.dryRun ? 0 : this.#countAcceptedRows();
+      const savedCount = this.context.dryRun ? 0 : this.#builder.countAcceptedRows();
       if (!(error instanceof Problem) || savedCount === 0) throw error;
       throw new Problem(
         error.code,
@@ -74,7 +69,7 @@ export class ImportRun {
     let pendingWrite = Promise.resolve();
     try {
       for await (const entry of importer.readEntries(file, context)) {
-        if (!('item' in entry)) this.#recordEntry(entry);
+        if (!('item' in entry)) this.#builder.addEntry(entry);
         else if (this.#admitItem(importer, entry)) chunk.push(entry);
 
         const chunkBytes = (file.readFraction - chunkStartFraction) * file.size;
@@ -103,7 +98,7 @@ export class ImportRun {
     const key = importer.getKey?.(item);
     const earlierRow = key && this.#keyIndex.addKey(key.value, row);
     if (earlierRow)
-      this.#recordEntry({ row, reason: `Duplicate of row ${earlierRow}, which has the same ${key.label}.` });
+      this.#builder.addEntry({ row, reason: `Duplicate of row ${earlierRow}, which has the same ${key.label}.` });
     return !earlierRow;
   }
 
@@ -117,59 +112,21 @@ export class ImportRun {
       recordType: 'org',
       recordId: orgId,
     };
-    const outcomes = await engine.writer.runTask(orgId, 'bulk', {
+    const summary = { id: this.#id, kind: this.kind, fileName: this.file.name, userId, report: this.report };
+    const plan = await engine.writer.runTask(orgId, 'bulk', {
       // With the first chunk, so that an interrupted import is on record too.
-      audit: dryRun || this.#isAudited ? undefined : audit,
+      audit: dryRun || this.report.importId ? undefined : audit,
       run: async (tx) => {
-        const plan = await importer.planItems(tx, items, this.context);
-        if (!dryRun) await plan.apply(tx);
+        const chunkPlan = await importer.planItems(tx, items, this.context);
+        if (!dryRun) {
+          await saveImportChunk(tx, summary, chunkPlan);
+          await chunkPlan.apply(tx);
+        }
         onStaged();
-        return plan.outcomes;
+        return chunkPlan;
       },
     });
-    this.#isAudited = true;
-
-    for (const [index, outcome] of outcomes.entries()) {
-      const { row, item, notes = [] } = entries[index] as ItemEntry;
-      if (typeof outcome === 'object') {
-        this.#recordEntry({ row, ...outcome });
-        continue;
-      }
-      this.report[outcome] += 1;
-      for (const note of notes) this.#addNote(row, note);
-      if (this.report.samples.length < MAX_SAMPLES)
-        this.report.samples.push({ row, outcome, values: importer.describeItem(item) });
-    }
-  }
-
-  #recordEntry(entry: Exclude<ImportEntry<unknown>, ItemEntry>): void {
-    if ('note' in entry) this.#addNote(entry.row, entry.note);
-    else if ('reason' in entry) this.report.rejected.push(entry);
-    else Object.assign(this.report, entry);
-    if (this.report.rejected.length > IMPORT_LIMITS.rejectedRows) {
-      throw new Problem(
-        'invalid',
-        `More than ${IMPORT_LIMITS.rejectedRows.toLocaleString('en')} rows were rejected. The first: ${this.report.rejected[0]?.reason ?? ''}`,
-      );
-    }
-  }
-
-  #addNote(row: number | null, noteText: string): void {
-    const { notes } = this.report;
-    const isListed = notes.length < MAX_NOTES || notes.some(({ text }) => text === noteText);
-    const text = isListed ? noteText : 'Further notes like those above are not listed.';
-    const note = notes.find((candidate) => candidate.text === text) ?? {
-      text,
-      rowCount: 0,
-      rows: [] as number[],
-    };
-    if (!notes.includes(note)) notes.push(note);
-    if (row === null || note.rows.at(-1) === row) return;
-    note.rowCount += 1;
-    if (note.rows.length < MAX_ROWS_PER_NOTE) note.rows.push(row);
-  }
-
-  #countAcceptedRows(): number {
-    return this.report.created + this.report.updated + this.report.unchanged;
+    if (!dryRun) this.report.importId = this.#id;
+    this.#builder.addPlan(entries, plan, (item) => importer.describeItem(item));
   }
 }

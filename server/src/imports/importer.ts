@@ -4,7 +4,7 @@ import type { Engine } from '../engine/engine';
 import type { ReadTransaction } from '../engine/writes/transaction';
 import type { ImportFile } from '../formats/files/import-file';
 import type { ImportEntry } from '../formats/import-entry';
-import type { ImportPlan } from '../formats/import-plan';
+import type { ImportPlan, RecordDescription } from '../formats/import-plan';
 
 export interface ImportContext {
   engine: Engine;
@@ -17,6 +17,8 @@ export interface ImportContext {
 }
 
 export interface Importer<Item = unknown> {
+  /** Any other option is refused. */
+  optionNames: (keyof ImportOptions)[];
   /** Items per transaction, if they take longer to write than incidents. */
   chunkSize?: number;
   maxItemCount?: number;
@@ -25,7 +27,7 @@ export interface Importer<Item = unknown> {
   /** Plans one chunk. It may be rerun, and must not throw a `Problem`. */
   planItems(tx: ReadTransaction, items: Item[], context: ImportContext): Promise<ImportPlan>;
   /** The preview's cells, by column heading. */
-  describeItem(item: Item): Record<string, string>;
+  describeItem(item: Item): RecordDescription;
   /** If present, an item with the same key as an earlier one in the file is rejected. */
   getKey?(item: Item): { label: string; value: string };
 }

@@ -48,7 +48,7 @@ export const ROUTES = [
     allowed,
     build: () => ({
       params: { kind },
-      query: { fileName: kind, dryRun: 'false', options: IMPORT_OPTIONS },
+      query: { fileName: kind, dryRun: 'false', options: kind === 'incidents' ? IMPORT_OPTIONS : '{}' },
       body: Buffer.from(text),
     }),
   })),

@@ -1,10 +1,9 @@
-import { formatMegabytes, IMPORT_LIMITS } from '@safety/core/imports/limits';
+import { formatMegabytes, IMPORT_LIMITS, MEGABYTE } from '@safety/core/imports/limits';
 import { Problem } from '@safety/core/problem';
 import { sumBy } from 'es-toolkit';
 import { crc32 } from 'node:zlib';
 import { openPromise, type Entry, type ZipFile } from 'yauzl';
 import type { ImportFile } from './import-file';
-import { decodeText } from './text';
 
 const DAMAGED_ARCHIVE = 'The file is a damaged or incomplete archive. Save or download it again.';
 
@@ -44,25 +43,31 @@ export class Archive {
 
   /** Goes by the declared sizes, which yauzl enforces while it reads. */
   assertMaxExpandedSize(paths: string[], maxBytes: number): void {
-    if (sumBy(paths, (path) => this.entries.get(path)?.uncompressedSize ?? 0) > maxBytes)
+    const expandedBytes = sumBy(paths, (path) => this.entries.get(path)?.uncompressedSize ?? 0);
+    if (expandedBytes > maxBytes)
       throw new Problem(
         'too_large',
         `The archive expands to more than ${formatMegabytes(maxBytes)}. Split it, or save a workbook as CSV.`,
       );
+    if (expandedBytes > Math.max(MEGABYTE, this.file.size * IMPORT_LIMITS.expansionRatio))
+      throw new Problem(
+        'too_large',
+        `The archive expands to more than ${IMPORT_LIMITS.expansionRatio} times its size. Unpack it, or save a workbook as CSV.`,
+      );
   }
 
-  readText(path: string, maxBytes = IMPORT_LIMITS.expandedBytes): AsyncGenerator<string> {
+  readBlocks(path: string, maxBytes = IMPORT_LIMITS.expandedBytes): AsyncGenerator<Buffer> {
     const entry = this.entries.get(path);
     if (!entry) throw new Problem('invalid', DAMAGED_ARCHIVE);
     this.assertMaxExpandedSize([path], maxBytes);
-    return decodeText(this.#readBlocks(entry));
+    return this.#readEntry(entry);
   }
 
   close(): void {
     this.zipFile.close();
   }
 
-  async *#readBlocks(entry: Entry): AsyncGenerator<Buffer> {
+  async *#readEntry(entry: Entry): AsyncGenerator<Buffer> {
     let checksum = 0;
     try {
       const stream = await this.zipFile.openReadStreamPromise(entry);

@@ -1,10 +1,11 @@
-import { formatMegabytes, IMPORT_LIMITS } from '@safety/core/imports/limits';
+import { describeExcessRows, formatMegabytes, IMPORT_LIMITS } from '@safety/core/imports/limits';
 import { Problem } from '@safety/core/problem';
 import { isPlainObject, noop } from 'es-toolkit';
 import { pipeline } from 'node:stream';
 import { Assembler } from 'stream-json/assembler.js';
 import { parser, type Token } from 'stream-json/parser.js';
 import type { ImportFile } from './import-file';
+import { countJsonValues } from './json-size';
 
 /** A feature as the file has it: nothing in it has been validated. */
 export interface RawFeature {
@@ -43,7 +44,7 @@ function toJsonProblem(error: unknown, featureCount: number): Problem {
 /** Streams a feature collection, a list of features, one feature or one geometry. */
 export async function* readGeoJsonFeatures(
   file: ImportFile,
-  maxFeatureBytes: number,
+  featureLimits: { bytes: number; values: number },
 ): AsyncGenerator<RawFeature> {
   const tokenizer = parser.asStream({
     streamValues: false,
@@ -53,15 +54,24 @@ export async function* readGeoJsonFeatures(
   const assembler = new Assembler();
   let featureCount = 0;
   let pendingLength = 0;
+  let pendingValueCount = 0;
 
   async function* limitFeatureSize(): AsyncGenerator<string> {
     for await (const text of file.readText()) {
       pendingLength += text.length;
-      if (pendingLength > maxFeatureBytes)
+      pendingValueCount += countJsonValues(text);
+      if (pendingLength > featureLimits.bytes)
         throw new Problem(
           'too_large',
-          `Feature ${featureCount + 1} is larger than ${formatMegabytes(maxFeatureBytes)}.`,
+          `Feature ${featureCount + 1} is larger than ${formatMegabytes(featureLimits.bytes)}.`,
         );
+      if (pendingValueCount > featureLimits.values)
+        throw new Problem(
+          'too_large',
+          `Feature ${featureCount + 1} has more than ${featureLimits.values.toLocaleString('en')} values.`,
+        );
+      if (featureCount > IMPORT_LIMITS.rows)
+        throw new Problem('too_large', describeExcessRows(IMPORT_LIMITS.rows));
       yield text;
     }
   }
@@ -83,6 +93,7 @@ export async function* readGeoJsonFeatures(
       for (const feature of takeFeatures()) {
         featureCount += 1;
         pendingLength = 0;
+        pendingValueCount = 0;
         yield toRawFeature(feature);
       }
     }

@@ -3,6 +3,9 @@ import { compile } from 'html-to-text';
 
 const HTML_TAG = /<\/[a-z]\w*>|<(?:br|hr|img|p)\b/i;
 
+/** Bounds the time that one text can take. */
+const MAX_TAG_COUNT = 2000;
+
 const convertHtml = compile({
   wordwrap: false,
   limits: { maxDepth: IMPORT_LIMITS.nestingDepth },
@@ -17,5 +20,6 @@ const convertHtml = compile({
 
 /** Text without tags is returned as it is, so that it keeps its line breaks. */
 export function convertHtmlToText(text: string): string {
-  return (HTML_TAG.test(text) ? convertHtml(text.slice(0, IMPORT_LIMITS.cellLength)) : text).trim();
+  if (!HTML_TAG.test(text)) return text.trim();
+  return convertHtml(text.slice(0, IMPORT_LIMITS.cellLength).split('<', MAX_TAG_COUNT).join('<')).trim();
 }

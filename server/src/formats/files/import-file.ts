@@ -10,10 +10,22 @@ import { decodeText } from './text';
 /** Small enough that parsing one block never holds the event loop for long. */
 const BLOCK_BYTES = 16 * 1024;
 
-/** Matched against the first bytes as Latin-1, after any byte order mark and white space. */
-const SIGNATURES = { zip: /^PK\p{Cc}{2}/u, xls: /^\xD0\xCF.\xE0/, xml: /^</, json: /^(?:\{|\[\s*[{[\]])/ };
+/** Matched against the first bytes as Latin-1, after any UTF-8 byte order mark and white space. */
+const SIGNATURES = {
+  zip: /^PK\p{Cc}{2}/u,
+  xls: /^\xD0\xCF.\xE0/,
+  xml: /^(?:\xFF\xFE|\xFE\xFF\0)?</,
+  json: /^(?:\{|\[\s*[{[\]])/,
+};
 
 export type FileSyntax = keyof typeof SIGNATURES | 'text';
+
+/** Goes by content, because file extensions are often wrong. */
+export function detectSyntax(firstBlock: Buffer): FileSyntax {
+  const start = firstBlock.toString('latin1').replace(/^(?:\xEF\xBB\xBF)?\s*/, '');
+  const match = Object.entries(SIGNATURES).find(([, signature]) => signature.test(start));
+  return (match?.[0] ?? 'text') as FileSyntax;
+}
 
 /** A file on disk, which an importer may read several times. */
 export class ImportFile {
@@ -52,13 +64,8 @@ export class ImportFile {
     }
   }
 
-  /** Goes by content, because file extensions are often wrong. */
   async detectSyntax(): Promise<FileSyntax> {
-    for await (const block of this.readBlocks()) {
-      const start = block.toString('latin1').replace(/^(?:\xEF\xBB\xBF)?\s*/, '');
-      const match = Object.entries(SIGNATURES).find(([, signature]) => signature.test(start));
-      return (match?.[0] ?? 'text') as FileSyntax;
-    }
+    for await (const block of this.readBlocks()) return detectSyntax(block);
     return 'text';
   }
 }

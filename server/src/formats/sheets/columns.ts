@@ -1,12 +1,19 @@
-import { compact } from 'es-toolkit';
-import { normalizeName } from '../values/text';
+import { compact, isString, words } from 'es-toolkit';
+import { foldText, normalizeName } from '../values/text';
 
 export interface Field {
   label: string;
-  /** Usual headers, best first. Letter case, accents, spaces and punctuation do not matter. */
-  names: string[];
+  /**
+   * Headers, best first. In a usual name, letter case, accents, spaces and punctuation do not matter.
+   * A pattern is a guess: it is tested on `Column.words`, and counts only if the column's values fit.
+   */
+  names: (string | RegExp)[];
   /** HXL hashtags, which take precedence over names. `+a` requires an attribute, and `-a` excludes it. */
   tags?: string[];
+  /** Whether a filled cell could be a value of this field. By default any can. */
+  acceptsValue?: (text: string, column: Column) => boolean;
+  /** For a required field, the field that can take its place. */
+  alternative?: string;
 }
 
 export type Fields<Name extends string = string> = Record<Name, Field>;
@@ -17,6 +24,8 @@ export interface Column {
   header: string;
   /** The normalized header, and its parts. */
   names: string[];
+  /** The header's folded words, as in "event start date" for "EventStart_date". */
+  words: string;
   /** The HXL hashtag and its attributes, as in `['#geo', '+lat']`. */
   tagParts: string[];
 }
@@ -42,6 +51,7 @@ export function createColumns(headerCells: string[], tagCells: string[] = []): C
     index,
     header: text && texts.indexOf(text) === index ? text : `${text} (column ${index + 1})`.trim(),
     names: listHeaderNames(text),
+    words: foldText(words(text.normalize()).join(' ')),
     tagParts: splitTag(tagCells[index] ?? ''),
   }));
 }
@@ -57,10 +67,12 @@ function matchesTag({ tagParts }: Column, pattern: string): boolean {
 
 export type ColumnFinder = (columns: Column[]) => Column | undefined;
 
-export function createColumnFinder({ names, tags = [] }: Omit<Field, 'label'>): ColumnFinder {
+/** Goes by tags and usual names alone. */
+export function createColumnFinder({ names, tags = [] }: Pick<Field, 'names' | 'tags'>): ColumnFinder {
   const predicates = [
     ...tags.map((tag) => (column: Column) => matchesTag(column, tag)),
     ...names
+      .filter(isString)
       .map(normalizeName)
       .flatMap((name) => [
         (column: Column) => column.names[0] === name,
@@ -70,11 +82,11 @@ export function createColumnFinder({ names, tags = [] }: Omit<Field, 'label'>): 
   return (columns) => predicates.map((predicate) => columns.find(predicate)).find(Boolean);
 }
 
-export function findColumn(columns: Column[], field: Omit<Field, 'label'>): Column | undefined {
+export function findColumn(columns: Column[], field: Pick<Field, 'names' | 'tags'>): Column | undefined {
   return createColumnFinder(field)(columns);
 }
 
 /** A field whose label is also its first usual header. */
-export function createField(label: string, ...otherNames: string[]): Field {
+export function createField(label: string, ...otherNames: Field['names']): Field {
   return { label, names: [label, ...otherNames] };
 }

@@ -1,7 +1,7 @@
 import { IMPORT_LIMITS } from '@safety/core/imports/limits';
 import type { ImportOptions } from '@safety/core/imports/report';
 import { Problem } from '@safety/core/problem';
-import { compact, orderBy, union } from 'es-toolkit';
+import { compact, isEqual, orderBy, union } from 'es-toolkit';
 import { Archive } from '../files/archive';
 import type { ImportFile } from '../files/import-file';
 import type { ImportEntry } from '../import-entry';
@@ -19,6 +19,7 @@ import type { Sheet, SheetRow } from './sheet';
 
 /** The header must be among this many filled rows. */
 const HEADER_SEARCH_ROWS = 30;
+export const SAMPLE_ROW_COUNT = 200;
 
 export interface Table {
   sheet: Sheet;
@@ -27,22 +28,34 @@ export interface Table {
   headerRows: SheetRow[];
   /** All of the workbook's worksheets, starting with this table's. */
   worksheets: string[];
+  /** The cells of the first rows below the header. */
+  sampleRows: string[][];
 }
 
+type TableCandidate = Omit<Table, 'sampleRows'>;
+
 interface ScoredTable {
-  table: Table;
+  table: TableCandidate;
   fieldCount: number;
   width: number;
 }
 
-export const isBlankRow = ({ cells }: SheetRow): boolean => cells.every((cell) => cell.trim() === '');
+const isBlankRow = ({ cells }: SheetRow): boolean => cells.every((cell) => cell.trim() === '');
 
-async function readFirstRows(sheet: Sheet): Promise<SheetRow[]> {
+/** False for titles, the header, its repeats and blank rows. */
+export function isDataRow({ headerRows }: TableCandidate, row: SheetRow): boolean {
+  const isHeader = headerRows.some(
+    ({ number, cells }) => row.number <= number || (cells[0] === row.cells[0] && isEqual(cells, row.cells)),
+  );
+  return !isHeader && !isBlankRow(row);
+}
+
+async function readFirstRows(sheet: Sheet, rowCount: number): Promise<SheetRow[]> {
   const rows: SheetRow[] = [];
   try {
     for await (const row of sheet.readRows()) {
       if (!isBlankRow(row)) rows.push(row);
-      if (rows.length === HEADER_SEARCH_ROWS || sheet.syntax === 'GeoJSON') break;
+      if (rows.length === rowCount) break;
     }
   } catch (error) {
     // The fault may come from a wrong separator. If this sheet is chosen, reading its rows reports it.
@@ -54,8 +67,8 @@ async function readFirstRows(sheet: Sheet): Promise<SheetRow[]> {
 }
 
 /** One candidate for each row that could be the header. */
-async function listCandidates(sheet: Sheet, worksheets: string[]): Promise<Table[]> {
-  const rows = await readFirstRows(sheet);
+async function listCandidates(sheet: Sheet, worksheets: string[]): Promise<TableCandidate[]> {
+  const rows = await readFirstRows(sheet, sheet.syntax === 'GeoJSON' ? 1 : HEADER_SEARCH_ROWS);
   return rows.map((row, index) => {
     const tagRow = rows.slice(index, index + 2).find(({ cells }) => isHxlRow(cells));
     return {
@@ -67,7 +80,7 @@ async function listCandidates(sheet: Sheet, worksheets: string[]): Promise<Table
   });
 }
 
-function scoreTable(table: Table, finders: ColumnFinder[]): ScoredTable {
+function scoreTable(table: TableCandidate, finders: ColumnFinder[]): ScoredTable {
   return {
     table,
     // A single match proves nothing: a title, or a cell of data, may well read "Incident".
@@ -95,7 +108,9 @@ async function findTable(
     [best] = orderBy(compact([best, ...candidates]), ['fieldCount', 'width'], ['desc', 'desc']);
   }
   if (!best) throw new Problem('invalid', 'The file has no rows.');
-  return best.table;
+  const { table } = best;
+  const firstRows = await readFirstRows(table.sheet, SAMPLE_ROW_COUNT);
+  return { ...table, sampleRows: firstRows.filter((row) => isDataRow(table, row)).map(({ cells }) => cells) };
 }
 
 async function openTextSheets(file: ImportFile, syntax: 'json' | 'text'): Promise<Sheet[]> {

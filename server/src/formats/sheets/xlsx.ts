@@ -1,9 +1,9 @@
-import { IMPORT_LIMITS, MEGABYTE } from '@safety/core/imports/limits';
+import { describeExcessRows, IMPORT_LIMITS, MEGABYTE } from '@safety/core/imports/limits';
 import { Problem } from '@safety/core/problem';
 import { posix } from 'node:path';
 import { isDateFormat } from 'numfmt';
 import type { Archive } from '../files/archive';
-import { findChild, readXmlElements, type XmlElement } from '../files/xml';
+import { findChild, readXmlElements, type XmlElement, type XmlSelection } from '../files/xml';
 import { formatSerialDate } from '../values/serial-date';
 import type { Sheet, SheetRow } from './sheet';
 
@@ -30,15 +30,20 @@ interface Workbook {
   serialOffset: number;
 }
 
-async function listElements(archive: Archive, path: string, names: string[]): Promise<XmlElement[]> {
-  const elements: XmlElement[] = [];
-  if (!archive.listPaths().includes(path)) return elements;
-  for await (const element of readXmlElements(archive.readText(path, MAX_METADATA_BYTES), {
-    names,
-    maxLength: MAX_METADATA_BYTES,
-  }))
-    elements.push(element);
-  return elements;
+/** A part that the workbook lacks has no elements. */
+async function* readPart(
+  archive: Archive,
+  path: string,
+  selection: XmlSelection,
+  maxBytes = MAX_METADATA_BYTES,
+): AsyncGenerator<XmlElement> {
+  if (archive.listPaths().includes(path))
+    yield* readXmlElements(archive.readBlocks(path, maxBytes), selection);
+}
+
+async function findElement(archive: Archive, path: string, name: string): Promise<XmlElement | undefined> {
+  for await (const element of readPart(archive, path, { names: [name] })) return element;
+  return undefined;
 }
 
 /** Joins the runs of rich text, leaves out phonetic hints, and decodes escapes such as `_x000D_`. */
@@ -52,26 +57,23 @@ function readString({ children }: XmlElement): string {
 
 async function readSharedStrings(archive: Archive): Promise<string[]> {
   const strings: string[] = [];
-  if (!archive.listPaths().includes(PATHS.sharedStrings)) return strings;
-  const texts = archive.readText(PATHS.sharedStrings, IMPORT_LIMITS.sharedStringBytes);
-  for await (const element of readXmlElements(texts, { names: ['si'] })) strings.push(readString(element));
+  const elements = readPart(archive, PATHS.sharedStrings, { names: ['si'] }, IMPORT_LIMITS.sharedStringBytes);
+  for await (const element of elements) strings.push(readString(element));
   return strings;
 }
 
 async function readDateStyles(archive: Archive): Promise<boolean[]> {
-  const sections = await listElements(archive, PATHS.styles, ['numFmts', 'cellXfs']);
-  const listChildren = (name: string): XmlElement[] =>
-    sections.find((section) => section.name === name)?.children ?? [];
-  const isDateById = new Map(
-    listChildren('numFmts').map(({ attributes: { numFmtId, formatCode = '' } }) => [
-      Number(numFmtId),
-      isDateFormat(formatCode),
-    ]),
-  );
-  return listChildren('cellXfs').map(({ attributes }) => {
+  const isDateById = new Map<number, boolean>();
+  const formatIds: number[] = [];
+  const selection = { names: ['numFmt', 'xf'], ignoredNames: ['cellStyleXfs', 'dxfs', 'extLst'] };
+  for await (const { name, attributes } of readPart(archive, PATHS.styles, selection)) {
     const id = Number(attributes.numFmtId);
-    return isDateById.get(id) ?? BUILT_IN_DATE_FORMATS.some(([first, last]) => id >= first && id <= last);
-  });
+    if (name === 'xf') formatIds.push(id);
+    else isDateById.set(id, isDateFormat(attributes.formatCode ?? ''));
+  }
+  return formatIds.map(
+    (id) => isDateById.get(id) ?? BUILT_IN_DATE_FORMATS.some(([first, last]) => id >= first && id <= last),
+  );
 }
 
 /** A formula yields its stored result, and a date yields ISO 8601 without an offset. */
@@ -101,8 +103,9 @@ async function* readWorksheetRows(
   workbook: Workbook,
 ): AsyncGenerator<SheetRow> {
   let number = 0;
-  for await (const row of readXmlElements(archive.readText(path), { names: ['row'] })) {
+  for await (const row of readXmlElements(archive.readBlocks(path), { names: ['row'] })) {
     number = Math.max(number + 1, Number.parseInt(row.attributes.r?.slice(0, 9) ?? '') || 0);
+    if (number > IMPORT_LIMITS.rows) throw new Problem('too_large', describeExcessRows(IMPORT_LIMITS.rows));
     const cells: (string | undefined)[] = [];
     let index = -1;
     for (const cell of row.children) {
@@ -116,9 +119,8 @@ async function* readWorksheetRows(
 
 /** The visible worksheets. Their rows are streamed; only shared strings and styles are held in memory. */
 export async function openWorksheets(archive: Archive): Promise<Sheet[]> {
-  const elements = await listElements(archive, PATHS.workbook, ['workbookPr', 'sheet']);
-  const sheets = elements.filter(
-    ({ name, attributes: { state = 'visible' } }) => name === 'sheet' && state === 'visible',
+  const sheets = ((await findElement(archive, PATHS.workbook, 'sheets'))?.children ?? []).filter(
+    ({ attributes: { state = 'visible' } }) => state === 'visible',
   );
   if (sheets.length === 0)
     throw new Problem(
@@ -128,10 +130,9 @@ export async function openWorksheets(archive: Archive): Promise<Sheet[]> {
   if (sheets.length > IMPORT_LIMITS.worksheets)
     throw new Problem('too_large', `The workbook has more than ${IMPORT_LIMITS.worksheets} worksheets.`);
 
-  const relationships = await listElements(archive, PATHS.relationships, ['Relationship']);
-  const startsIn1904 = elements.some(
-    ({ attributes: { date1904 } }) => date1904 === '1' || date1904 === 'true',
-  );
+  const relationships = (await findElement(archive, PATHS.relationships, 'Relationships'))?.children ?? [];
+  const properties = await findElement(archive, PATHS.workbook, 'workbookPr');
+  const startsIn1904 = ['1', 'true'].includes(properties?.attributes.date1904 ?? '');
   const workbook = {
     sharedStrings: await readSharedStrings(archive),
     isDateStyle: await readDateStyles(archive),

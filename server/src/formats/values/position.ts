@@ -1,5 +1,6 @@
-import { parseCoordinates } from '@safety/core/geography/coordinates';
+import { MAX_COORDINATES_LENGTH, parseCoordinates } from '@safety/core/geography/coordinates';
 import type { Point } from '@safety/core/geography/position';
+import { attempt } from 'es-toolkit';
 import { quoteValue, RowError } from '../row-error';
 import { parseDecimal } from './numbers';
 import { omitPlaceholder } from './text';
@@ -13,6 +14,7 @@ const DEGREES_NOTATION = /[°º]|^[NSEWO] ?\d|\d\W{0,3}[NSEWO]$/i;
 const WKT_POINT = /^POINT ?Z? ?\( ?(\S+) ([^\s)]+)(?: [^\s)]+)? ?\)$/i;
 /** Latitude, longitude, altitude and accuracy, as ODK and KoboToolbox write them. */
 const GEOPOINT = /^(-?\d+\.\d+) (-?\d+\.\d+) -?[\d.]+ [\d.]+$/;
+const PRECISE_PAIR = /\d[.,]\d[^/]*\d[.,]\d|[°º].*[°º]|^POINT/i;
 
 function parseDegrees(text: string, axis: Axis): number {
   const degrees = parseDecimal(text);
@@ -50,6 +52,15 @@ function parseCombinedCell(text: string): Point {
   return lat && lng ? parseDecimalPoint(lat, lng) : parsePair(text);
 }
 
+export function isDegrees(text: string, axis: Axis): boolean {
+  return DEGREES_NOTATION.test(text) || Math.abs(parseDecimal(text) ?? Infinity) <= MAX_DEGREES[axis];
+}
+
+/** Stricter than reading one, since "1, 2" and "10.30 / 11.45" are rarely positions. */
+export function isCoordinatePair(text: string): boolean {
+  return PRECISE_PAIR.test(text.slice(0, MAX_COORDINATES_LENGTH)) && !attempt(() => parseCombinedCell(text))[0];
+}
+
 /** Reads separate `lat` and `lng` cells or, if both are empty, the combined `position` cell. */
 export function parsePosition({ lat, lng, position }: { lat: string; lng: string; position: string }): Point {
   if (omitPlaceholder(lat) || omitPlaceholder(lng))
@@ -58,4 +69,8 @@ export function parsePosition({ lat, lng, position }: { lat: string; lng: string
       : parseDecimalPoint(lat, lng);
   if (omitPlaceholder(position)) return parseCombinedCell(position);
   throw new RowError('The row has no position: its latitude and longitude are missing.');
+}
+
+export function assertNotZeroPosition({ lat, lng }: Point): void {
+  if (lat === 0 && lng === 0) throw new RowError('The coordinates are 0, 0, which stands for a missing position.');
 }

@@ -1,6 +1,6 @@
 import { replaceUnstorableCharacters } from '@safety/core/fields';
 
-const PLACEHOLDER = /^(?:|-+|\?|n\/?a|none|null|unknown|no information.*|not applicable)$/i;
+const PLACEHOLDER = /^(?:|-+|\?|\[\]|\{\}|n\/?a|none|null|unknown|no information.*|not applicable)$/i;
 
 /** Trims a cell, drops the NUL padding of fixed-width exports, and makes the text storable. */
 export function cleanCell(text: string): string {
@@ -43,4 +43,9 @@ export function normalizeDigits(text: string): string {
 /** Empty for the words that sheets use in place of a missing value. */
 export function omitPlaceholder(text: string): string {
   return PLACEHOLDER.test(text) ? '' : text;
+}
+
+/** True for what a person wrote, as opposed to a number, a code such as "INC-17", an address or JSON. */
+export function isWords(text: string): boolean {
+  return /\p{L}/u.test(text) && !/^(?=.*(?:\d|:\/\/))[!-~]+$|^#\S+$|^[[{]+["']/.test(text.slice(0, 200));
 }

@@ -44,6 +44,11 @@ export function splitDateAndTime(input: string): { date: string; time: string } 
     : { date: text, time: '' };
 }
 
+/** Whether the cell has the form of a date with a day. */
+export function isFullDate(cell: string): boolean {
+  return parseCalendarDate(splitDateAndTime(cell).date, 'day-first') !== null;
+}
+
 function parseTimeOfDay(text: string): TimeOfDay {
   const parts = TIME_OF_DAY.exec(text)?.groups;
   if (!parts || (parts.meridiem && Number(parts.hour) > 12))

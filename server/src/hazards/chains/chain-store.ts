@@ -1,20 +1,28 @@
+import { DAY_MS, toTimestamp } from '@safety/core/time';
 import { compact, groupBy, isEqual, uniq } from 'es-toolkit';
 import { prepareStatement } from '../../database/connection';
 import type { ReadTransaction, Transaction } from '../../engine/writes/transaction';
 import type { MessageRow } from '../tables';
 import type { Chain } from './chain';
 
+const MAX_REISSUE_INTERVAL_MS = 35 * DAY_MS;
+
 const LOAD_ROWS = prepareStatement<MessageRow>(`
   SELECT id, chain_id AS "chainId", message FROM hazard_messages
   WHERE org_id = $1
-    AND chain_id = ANY(ARRAY(SELECT chain_id FROM hazard_messages WHERE org_id = $1 AND id = ANY($2)))
+    AND chain_id = ANY(ARRAY(
+      SELECT chain_id FROM hazard_messages WHERE org_id = $1 AND id = ANY($2)
+      UNION SELECT chain_id FROM hazard_messages WHERE org_id = $1 AND series_id = ANY($3) AND saved_at > $4
+    ))
   ORDER BY id`);
 
 const UPSERT_ROWS = prepareStatement(`
-  INSERT INTO hazard_messages (org_id, saved_at, id, chain_id, message)
-  SELECT $1, $2, * FROM json_to_recordset($3) AS input(id uuid, "chainId" uuid, message jsonb)
+  INSERT INTO hazard_messages (org_id, saved_at, id, chain_id, message, series_id)
+  SELECT $1, $2, *, (message ->> 'seriesId')::uuid
+  FROM json_to_recordset($3) AS input(id uuid, "chainId" uuid, message jsonb)
   ON CONFLICT (org_id, id)
-  DO UPDATE SET chain_id = excluded.chain_id, message = excluded.message, saved_at = excluded.saved_at`);
+  DO UPDATE SET chain_id = excluded.chain_id, message = excluded.message, saved_at = excluded.saved_at,
+    series_id = excluded.series_id`);
 
 /** The chains that some messages belong to, loaded with one query and saved with another. */
 export class ChainStore {
@@ -29,10 +37,13 @@ export class ChainStore {
     }
   }
 
-  static async load(tx: ReadTransaction, messageIds: string[]): Promise<ChainStore> {
-    return new ChainStore(
-      await tx.readSql((connection) => connection.execute(LOAD_ROWS, [tx.orgId, messageIds])),
-    );
+  static async load(tx: ReadTransaction, messageIds: string[], seriesIds: string[] = []): Promise<ChainStore> {
+    const values = [tx.orgId, messageIds, seriesIds, toTimestamp(tx.now - MAX_REISSUE_INTERVAL_MS)];
+    return new ChainStore(await tx.readSql((connection) => connection.execute(LOAD_ROWS, values)));
+  }
+
+  listChains(): Chain[] {
+    return uniq([...this.#chainsByMessageId.values()]);
   }
 
   findChains(messageIds: string[]): Chain[] {

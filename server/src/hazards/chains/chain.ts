@@ -1,4 +1,5 @@
-import { partition, sortBy } from 'es-toolkit';
+import { isUnplaced } from '@safety/core/incidents/unplaced';
+import { omit, partition, pick, sortBy } from 'es-toolkit';
 import { combineHazards } from '../combine-hazards';
 import type { Hazard, HazardMessage } from '../hazard';
 
@@ -32,13 +33,22 @@ function isSupersededBy(message: HazardMessage, other: HazardMessage): boolean {
 
 const isCancellation = ({ hazard }: HazardMessage): boolean => hazard === null;
 
+const isPlaced = ({ hazard }: HazardMessage): boolean => hazard !== null && !isUnplaced(hazard);
+
+/** A deleted USGS event is a revision of the event itself, and need not carry a later time. */
+function isCancelledBy(description: HazardMessage, cancellation: HazardMessage): boolean {
+  const isRevision = description.id === cancellation.id;
+  return isRevision ? cancellation.sentAt >= description.sentAt : isSupersededBy(description, cancellation);
+}
+
 /**
  * The result does not depend on the order of `messages`, except that the last of two revisions with the same
  * `id` and `sentAt` wins. Several messages remain if a sender splits a warning into simultaneous parts.
  */
-export function selectLatestMessages(messages: HazardMessage[]): HazardMessage[] {
+function selectLatestMessages(messages: HazardMessage[]): HazardMessage[] {
+  const getRevisionKey = (message: HazardMessage): string => `${message.id} ${isCancellation(message)}`;
   const revisions = [
-    ...new Map(sortBy(messages, ['sentAt']).map((message) => [message.id, message])).values(),
+    ...new Map(sortBy(messages, ['sentAt']).map((message) => [getRevisionKey(message), message])).values(),
   ];
   const latest = revisions.filter(
     (message) =>
@@ -51,12 +61,25 @@ export function selectLatestMessages(messages: HazardMessage[]): HazardMessage[]
   );
 }
 
+/** The messages that a chain keeps. An update or all-clear without geometry takes that of the earlier messages. */
+export function mergeMessages(messages: HazardMessage[]): HazardMessage[] {
+  return selectLatestMessages(messages).map((message) => {
+    if (!message.hazard || isPlaced(message)) return message;
+    const { hazard: placedHazard } = getChainState(selectLatestMessages(messages.filter(isPlaced)));
+    if (!placedHazard) return message;
+    return {
+      ...message,
+      hazard: { ...omit(message.hazard, ['countryCode']), ...pick(placedHazard, ['lat', 'lng', 'area']) },
+    };
+  });
+}
+
 /** Cancelling one part of a warning, while another part continues, cancels nothing. */
 export function isChainCancelled(messages: HazardMessage[]): boolean {
   const descriptions = messages.filter((message) => !isCancellation(message));
   return messages
     .filter(isCancellation)
-    .some((cancellation) => descriptions.every((description) => isSupersededBy(description, cancellation)));
+    .some((cancellation) => descriptions.every((description) => isCancelledBy(description, cancellation)));
 }
 
 export function getChainState(messages: HazardMessage[]): ChainState {

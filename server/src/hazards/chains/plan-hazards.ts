@@ -1,13 +1,16 @@
 import type { Incident, IncidentStatus } from '@safety/core/incidents/records';
 import { clampOccurredAt } from '@safety/core/incidents/reports';
-import { isEqual, sortBy, uniq } from 'es-toolkit';
+import { isUnplaced } from '@safety/core/incidents/unplaced';
+import { compact, difference, isEqual, sortBy, uniq } from 'es-toolkit';
 import type { ReadTransaction, Transaction } from '../../engine/writes/transaction';
 import type { ImportPlan, RowOutcome } from '../../formats/import-plan';
 import { getDefaultCategoryId } from '../../incidents/categories';
-import { planIncident, type ImportedIncident } from '../../incidents/imported/plan-incident';
-import type { Hazard, HazardMessage } from '../hazard';
-import { getChainState, isChainCancelled, selectLatestMessages, type Chain } from './chain';
+import { describeIncident } from '../../incidents/imported/describe-incident';
+import { getImportedIncidentId, planIncident, type ImportedIncident } from '../../incidents/imported/plan-incident';
+import { isAllClear, type Hazard, type HazardMessage } from '../hazard';
+import { getChainState, isChainCancelled, mergeMessages, type Chain } from './chain';
 import { ChainStore } from './chain-store';
+import { areReissues } from './reissues';
 
 const CANCELLED = { status: 'retracted', reason: 'Cancelled by its source.' } as const;
 const MERGED = { status: 'retracted', reason: 'Merged into another incident for the same warning.' } as const;
@@ -26,18 +29,31 @@ export interface HazardItem {
   initialStatus: 'verified' | 'submitted' | null;
 }
 
+interface MessagePlan {
+  outcome: RowOutcome;
+  stored?: Incident;
+  incident?: Incident;
+}
+
+function isLive(incident: Incident | undefined): incident is Incident & { status: 'verified' | 'submitted' } {
+  return incident?.status === 'verified' || incident?.status === 'submitted';
+}
+
 const listMessageIds = ({ id, referencedIds }: HazardMessage): string[] => [id, ...referencedIds];
 
 function toIncident(
   tx: ReadTransaction,
   id: string,
-  { category, occurredAt, ...hazard }: Hazard,
+  { category, occurredAt, inForceUntil, ...hazard }: Hazard,
+  isCleared: boolean,
 ): Omit<ImportedIncident, 'status'> {
   return {
     ...hazard,
     id,
     categoryId: getDefaultCategoryId(tx.orgId, category),
     occurredAt: clampOccurredAt(occurredAt, tx.timestamp),
+    // An all-clear takes effect on arrival, even if its sender's clock is ahead.
+    inForceUntil: isCleared && inForceUntil && inForceUntil > tx.timestamp ? tx.timestamp : inForceUntil,
     parties: [],
   };
 }
@@ -60,54 +76,95 @@ async function moveAlerts(tx: Transaction, duplicateId: string, survivorId: stri
   for (const alert of alerts) tx.update('alert', { ...alert, refId: survivorId });
 }
 
-/** Plans what messages do to their incidents. The result is the same in any order of arrival. */
-export async function planHazards(tx: ReadTransaction, items: HazardItem[]): Promise<ImportPlan> {
-  const allMessageIds = items.flatMap(({ message }) => listMessageIds(message));
-  const store = await ChainStore.load(tx, allMessageIds);
-  const chainIds = store.findChains(allMessageIds).map(({ id }) => id);
-  const incidents = await tx.getMany('incident', [...chainIds, ...items.map(({ message }) => message.id)]);
-  const incidentsById = new Map(incidents.map((incident) => [incident.id, incident]));
-  const survivorIdsByDuplicateId = new Map<string, string>();
+function findChains(store: ChainStore, message: HazardMessage): Chain[] {
+  const chains = store.findChains(listMessageIds(message));
+  if (chains.length > 0 || message.referencedIds.length > 0 || !message.seriesId) return chains;
+  return compact([store.listChains().find(({ messages }) => messages.some((other) => areReissues(other, message)))]);
+}
 
-  function retractDuplicate(duplicateId: string, survivorId: string): void {
-    const duplicate = incidentsById.get(duplicateId);
-    if (duplicate?.status !== 'verified' && duplicate?.status !== 'submitted') return;
-    incidentsById.set(duplicateId, { ...duplicate, ...MERGED });
-    survivorIdsByDuplicateId.set(duplicateId, survivorId);
-  }
+/** Plans what messages do to their incidents, one message after the other. */
+class HazardPlanner {
+  readonly survivorIdsByDuplicateId = new Map<string, string>();
 
-  function planMessage({ message, initialStatus }: HazardItem): RowOutcome {
-    const chains = store.findChains(listMessageIds(message));
-    const messages = selectLatestMessages([...chains.flatMap((chain) => chain.messages), message]);
-    const state = getChainState(messages);
-    const survivor = findSurvivor(incidentsById, chains, state.isCancelled);
-    const id = survivor?.id ?? message.id;
+  constructor(
+    private readonly tx: ReadTransaction,
+    private readonly store: ChainStore,
+    readonly incidentsById: Map<string, Incident>,
+  ) {}
+
+  planMessage({ message, initialStatus }: HazardItem): MessagePlan {
+    const { store, incidentsById } = this;
+    const chains = findChains(store, message);
+    const messages = mergeMessages([...chains.flatMap((chain) => chain.messages), message]);
+    const survivor = findSurvivor(incidentsById, chains, isChainCancelled(messages));
+    const isIdRetracted = chains.length > 0 && incidentsById.has(message.id);
+    const newId = isIdRetracted ? getImportedIncidentId({ name: message.id, externalId: message.sentAt }) : message.id;
+    const id = survivor?.id ?? newId;
     const messageIds = uniq([...chains.flatMap((chain) => chain.messageIds), ...listMessageIds(message)]);
-    store.putChain({ id, messageIds, messages });
-    for (const chain of chains) if (chain.id !== id) retractDuplicate(chain.id, id);
+    const mergedChain = { id, messageIds, messages };
+    store.putChain(mergedChain);
+    for (const chain of chains) if (chain.id !== id) this.#retractDuplicate(chain.id, id);
 
-    const hasIncident = incidentsById.has(id);
-    // Comparing states, not incidents, keeps a manager's corrections until the source has news.
-    const needsWrite = hasIncident
-      ? !isEqual(state, getChainState(survivor?.messages ?? []))
-      : initialStatus !== null;
-    if (!state.hazard || !needsWrite) return 'unchanged';
-
-    const decision = state.isCancelled ? CANCELLED : { status: initialStatus ?? 'submitted' };
-    const { outcome, incident } = planIncident(tx, incidentsById.get(id), {
-      ...toIncident(tx, id, state.hazard),
-      ...decision,
-    });
-    if (incident) incidentsById.set(id, incident);
-    return outcome;
+    const stored = incidentsById.get(id);
+    const plan = this.#planChain(mergedChain, survivor?.messages ?? [], initialStatus);
+    if (plan.incident) incidentsById.set(id, plan.incident);
+    return { stored, ...plan };
   }
+
+  #planChain(
+    { id, messages }: Chain,
+    previousMessages: HazardMessage[],
+    initialStatus: HazardItem['initialStatus'],
+  ): MessagePlan {
+    const stored = this.incidentsById.get(id);
+    const state = getChainState(messages);
+    const { hazard, isCancelled } = state;
+    if (isCancelled && isLive(stored)) return { outcome: 'updated', incident: { ...stored, ...CANCELLED } };
+    if (!hazard) return { outcome: 'unchanged' };
+
+    const isCleared = messages.every((message) => !message.hazard || isAllClear(message));
+    // Comparing states, not incidents, keeps a manager's corrections until the source has news.
+    const needsWrite = stored
+      ? !isEqual(state, getChainState(previousMessages))
+      : initialStatus !== null && !(isCleared && isUnplaced(hazard));
+    if (!needsWrite) return { outcome: 'unchanged' };
+    const status = isUnplaced(hazard) ? 'submitted' : (initialStatus ?? 'submitted');
+    return planIncident(this.tx, stored, {
+      ...toIncident(this.tx, id, hazard, isCleared),
+      ...(isCancelled ? CANCELLED : { status }),
+    });
+  }
+
+  #retractDuplicate(duplicateId: string, survivorId: string): void {
+    const duplicate = this.incidentsById.get(duplicateId);
+    if (!isLive(duplicate)) return;
+    this.incidentsById.set(duplicateId, { ...duplicate, ...MERGED });
+    this.survivorIdsByDuplicateId.set(duplicateId, survivorId);
+  }
+}
+
+/** The result is the same in any order of arrival. */
+export async function planHazards(tx: ReadTransaction, items: HazardItem[]): Promise<ImportPlan> {
+  const messages = items.map(({ message }) => message);
+  const seriesIds = compact(messages.map(({ seriesId }) => seriesId));
+  const store = await ChainStore.load(tx, messages.flatMap(listMessageIds), seriesIds);
+  const incidents = await tx.getMany('incident', [...store.listChains(), ...messages].map(({ id }) => id));
+  const planner = new HazardPlanner(tx, store, new Map(incidents.map((incident) => [incident.id, incident])));
+  const plans = items.map((item) => planner.planMessage(item));
+  const createdIds = difference([...planner.incidentsById.keys()], incidents.map(({ id }) => id));
 
   return {
-    outcomes: items.map(planMessage),
+    outcomes: plans.map(({ outcome }) => outcome),
+    createdIds,
+    describeUpdate(index) {
+      const { stored, incident } = plans[index] ?? {};
+      return stored && incident && { before: describeIncident(stored), after: describeIncident(incident) };
+    },
     async apply(writeTx) {
-      for (const [duplicateId, survivorId] of survivorIdsByDuplicateId)
+      await writeTx.getMany('incident', createdIds);
+      for (const [duplicateId, survivorId] of planner.survivorIdsByDuplicateId)
         await moveAlerts(writeTx, duplicateId, survivorId);
-      for (const incident of incidentsById.values()) writeTx.upsert('incident', incident);
+      for (const incident of planner.incidentsById.values()) writeTx.upsert('incident', incident);
       await store.saveChanges(writeTx);
     },
   };

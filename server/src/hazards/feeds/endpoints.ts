@@ -11,7 +11,7 @@ import type { OutboundHttp } from '../../outbound/outbound-http';
 import type { FeedRow } from '../tables';
 import type { FeedPoller } from './feed-poller';
 
-function presentFeed({ orgId, url, dueAt, leaseId, cache, ...feed }: FeedRow, now: number): HazardFeed {
+function presentFeed({ orgId, url, dueAt, leaseId, cache, listings, ...feed }: FeedRow, now: number): HazardFeed {
   const { origin, pathname } = new URL(url);
   return { ...feed, displayUrl: origin + pathname, isPolling: leaseId !== null || Date.parse(dueAt) <= now };
 }
@@ -38,6 +38,7 @@ async function saveFeed(tx: Transaction, id: string, input: FeedInput): Promise<
     dueAt: tx.timestamp,
     leaseId: null,
     cache: null,
+    listings: existing?.url === url ? existing.listings : {},
     lastPollAt: null,
     lastSuccessAt: existing?.url === url ? existing.lastSuccessAt : null,
     error: null,

@@ -1,6 +1,7 @@
 import { getBoundingCircle, isInsideRing, toPoint, type Circle } from '@safety/core/geography/geometry';
 import type { Point } from '@safety/core/geography/position';
 import { OFFSHORE_RANGE_KM, type FeedSettings } from '@safety/core/hazards/endpoints';
+import { isUnplaced } from '@safety/core/incidents/unplaced';
 import { clamp, range } from 'es-toolkit';
 import { computeDestinationPoint } from 'geolib';
 import { findCountryCode } from '../../geography/geography';
@@ -26,6 +27,7 @@ function listSamplePoints({ lat, lng, radiusM }: Circle): Point[] {
 }
 
 function affectsAnyCountry(hazard: Hazard, countryCodes: (string | null)[]): boolean {
+  if (isUnplaced(hazard)) return !hazard.countryCode || countryCodes.includes(hazard.countryCode);
   const isInCountry = (point: Point): boolean => countryCodes.includes(findCountryCode(point));
   if (isInCountry(hazard)) return true;
   const isAtSea = findCountryCode(hazard) === null;

@@ -56,10 +56,12 @@ export async function followLinks(
     try {
       const result = await readLinkedAlert(context, feed, resolveUrl(url, index.url));
       items.push(...result.items);
-      cachedLinks[key] = { version, attemptTime, report: result.report, error: null };
+      const messageIds = result.items.map(({ message }) => message.id);
+      cachedLinks[key] = { version, attemptTime, messageIds, report: result.report, error: null };
     } catch (error) {
       if (!(error instanceof Problem)) throw error;
-      cachedLinks[key] = { version: null, attemptTime, report: mergeReports([]), error: error.message };
+      const messageIds = cachedLinks[key]?.messageIds ?? [];
+      cachedLinks[key] = { version: null, attemptTime, messageIds, report: mergeReports([]), error: error.message };
     }
   }
 

@@ -1,5 +1,7 @@
+import { COUNTRY_CODES } from '@safety/core/geography/countries';
 import { toPoint } from '@safety/core/geography/geometry';
 import type { Point, Ring } from '@safety/core/geography/position';
+import { MISSING_POSITION } from '@safety/core/incidents/unplaced';
 import { unwrapLongitude } from '@safety/core/maps/geojson';
 import type { IncidentExtent } from '@safety/core/nearby/proximity';
 import { Problem } from '@safety/core/problem';
@@ -7,11 +9,17 @@ import { compact, partition, uniq } from 'es-toolkit';
 import type { XmlElement } from '../../formats/files/xml';
 import { quoteValue } from '../../formats/row-error';
 import { createEnclosingRing, findAreaCenter, fitArea, MAX_AREA_VERTICES } from '../area';
-import { selectTexts } from './xml-selectors';
+import { readChildTexts, selectElements, selectTexts } from './xml-selectors';
 
 const MAX_SOURCE_VERTICES = 100_000;
 const MAX_CIRCLES = 1000;
 const MAX_RADIUS_KM = 5000;
+
+const COUNTRY_PREFIXED_SCHEME = /^(?:ISO.?3166.?2|EMMA|NUTS)/i;
+const MISSING_GEOMETRY_NOTE =
+  'The alert has no polygon or circle. It keeps the area of the warning that it updates, or else goes to review, where a manager sets its position.';
+
+type Extent = IncidentExtent & { countryCode?: string };
 
 interface Circle {
   center: Point;
@@ -49,22 +57,41 @@ export function hasGeometry(info: XmlElement): boolean {
   return ['polygon', 'circle'].some((shape) => selectTexts(info, 'area', shape).length > 0);
 }
 
-/** `info` must have geometry. */
-export function readExtent(info: XmlElement): { extent: IncidentExtent; notes: string[] } {
-  const pairLists = uniq(selectTexts(info, 'area', 'polygon')).map(splitValues);
-  const circles = uniq(selectTexts(info, 'area', 'circle')).map(parseCircle);
-  if (pairLists.flat().length > MAX_SOURCE_VERTICES || circles.length > MAX_CIRCLES)
+/** Counts without parsing, over all of `infos`, since one alert is read without a pause. */
+export function assertGeometrySize(infos: XmlElement[]): void {
+  const listShapes = (name: string): string[] => infos.flatMap((info) => uniq(selectTexts(info, 'area', name)));
+  const vertexCount = listShapes('polygon').join(' ').split(',', MAX_SOURCE_VERTICES + 2).length - 1;
+  if (vertexCount > MAX_SOURCE_VERTICES || listShapes('circle').length > MAX_CIRCLES)
     throw new Problem(
       'too_large',
       `The area has more than ${MAX_SOURCE_VERTICES} points or ${MAX_CIRCLES} circles.`,
     );
+}
 
+/** What tells the area of `info` from any other: its shapes, or else its names and codes. */
+export function listAreaKeys(info: XmlElement): string[] {
+  const paths = hasGeometry(info) ? [['polygon'], ['circle']] : [['areaDesc'], ['geocode', 'value']];
+  return paths.flatMap((path) => selectTexts(info, 'area', ...path)).map((text) => text.replace(/\s+/g, ' '));
+}
+
+function readMissingExtent(info: XmlElement): Extent {
+  const countryCode = selectElements(info, 'area', 'geocode')
+    .map(readChildTexts)
+    .filter(({ valueName = '' }) => COUNTRY_PREFIXED_SCHEME.test(valueName))
+    .map(({ value = '' }) => value.slice(0, 2).toUpperCase())
+    .find((code) => COUNTRY_CODES.includes(code));
+  return { ...MISSING_POSITION, area: null, ...(countryCode && { countryCode }) };
+}
+
+export function readExtent(info: XmlElement): { extent: Extent; notes: string[] } {
+  const pairLists = uniq(selectTexts(info, 'area', 'polygon')).map(splitValues);
+  const circles = uniq(selectTexts(info, 'area', 'circle')).map(parseCircle);
   const [polygons, degeneratePolygons] = partition(pairLists.map(parsePolygon), (ring) => ring.length >= 3);
-  if (polygons.length + circles.length === 0)
-    throw new Problem(
-      'invalid',
-      'The polygon has fewer than 3 distinct points, so the alert cannot be placed.',
-    );
+  if (polygons.length + circles.length === 0) {
+    if (degeneratePolygons.length > 0 && selectTexts(info, 'area', 'areaDesc').length === 0)
+      throw new Problem('invalid', 'The polygon has fewer than 3 distinct points, so the alert cannot be placed.');
+    return { extent: readMissingExtent(info), notes: [MISSING_GEOMETRY_NOTE] };
+  }
 
   const onlyCircle = polygons.length === 0 && circles.length === 1 ? circles[0] : undefined;
   if (onlyCircle?.radiusKm === 0) return { extent: { ...onlyCircle.center, area: null }, notes: [] };

@@ -8,11 +8,12 @@ import { truncateText } from '../../formats/truncate-text';
 import type { DefaultCategoryKey } from '../../incidents/categories';
 import { combineHazards } from '../combine-hazards';
 import { buildHazardText, sourceUrlSchema, type Hazard } from '../hazard';
-import { hasGeometry, readExtent } from './cap-geometry';
+import { assertGeometrySize, hasGeometry, listAreaKeys, readExtent } from './cap-geometry';
 import { createCodeSchema, isoTimeSchema, parseFields } from './fields';
 import { readChildTexts, selectElements, selectTexts } from './xml-selectors';
 
 const MAX_INFO_BLOCKS = 200;
+const MAX_HTML_TAGS = 10_000;
 const MAX_NAME_LENGTH = 120;
 
 const CAP_SEVERITIES = { minor: 1, moderate: 2, unknown: 3, severe: 4, extreme: 5 } as const;
@@ -60,27 +61,25 @@ function getLanguage(info: XmlElement): string {
   return tag.slice(0, 2).toLowerCase();
 }
 
-function formatAreaNames(infos: XmlElement[]): string {
-  return uniq(infos.flatMap((info) => selectTexts(info, 'area', 'areaDesc'))).join('; ');
-}
-
-/** The blocks in English, or else in the first language that has geometry. An all-clear counts only if it is total. */
+/** The blocks in English, or else in the first language, preferably with geometry. An all-clear counts only if it is total. */
 function selectInfoBlocks(alert: XmlElement): XmlElement[] {
   const infos = selectElements(alert, 'info');
   if (infos.length > MAX_INFO_BLOCKS)
     throw new Problem('too_large', `The alert has more than ${MAX_INFO_BLOCKS} info blocks.`);
   const relevantInfos = infos.every(isAllClear) ? infos : infos.filter((info) => !isAllClear(info));
-  const infosByLanguage = pickBy(groupBy(relevantInfos, getLanguage), (group) => group.some(hasGeometry));
+  const infosByLanguage = pickBy(
+    groupBy(relevantInfos, getLanguage),
+    (group) => group.some(hasGeometry) || !relevantInfos.some(hasGeometry),
+  );
   const selected = infosByLanguage.en ?? Object.values(infosByLanguage)[0];
-  if (!selected) {
-    const names = truncateText(formatAreaNames(infos), MAX_NAME_LENGTH);
-    const detail = names ? ` It only names its area: ${names}` : '';
-    throw new Problem(
-      'invalid',
-      `The alert has no geometry (polygon or circle), so it cannot be placed.${detail}`,
-    );
-  }
+  if (!selected) throw new Problem('invalid', 'The alert has no "info" block, so it describes no hazard.');
   return selected;
+}
+
+function assertProseSize(infos: XmlElement[]): void {
+  const texts = infos.flatMap((info) => [...selectTexts(info, 'description'), ...selectTexts(info, 'instruction')]);
+  if (texts.join().split('<', MAX_HTML_TAGS + 1).length > MAX_HTML_TAGS)
+    throw new Problem('too_large', `The alert's text has ${MAX_HTML_TAGS} HTML tags or more.`);
 }
 
 function readInfoBlock(element: XmlElement, header: AlertHeader): { hazard: Hazard; notes: string[] } {
@@ -90,7 +89,8 @@ function readInfoBlock(element: XmlElement, header: AlertHeader): { hazard: Haza
   const hasEnded = isAllClear(element);
   const startsAt = info.onset ?? info.effective ?? header.sent;
   const start = DateTime.fromISO(startsAt, { zone: 'UTC', locale: 'en' });
-  const areaNames = formatAreaNames([element]);
+  const areaNames = uniq(selectTexts(element, 'area', 'areaDesc')).join('; ');
+  const areaCodes = hasGeometry(element) ? '' : uniq(selectTexts(element, 'area', 'geocode', 'value')).join(', ');
   if (info.severity === 'unknown')
     notes.push(`The severity is unknown, so it is set to ${CAP_SEVERITIES.unknown}.`);
   const hazard: Hazard = {
@@ -100,6 +100,7 @@ function readInfoBlock(element: XmlElement, header: AlertHeader): { hazard: Haza
       info.instruction && `Instructions: ${info.instruction}`,
       info.description,
       areaNames && `Area: ${areaNames}`,
+      areaCodes && `Area codes: ${areaCodes}`,
     ]),
     ...extent,
     category: CAP_CATEGORIES.get(info.category) ?? 'other',
@@ -115,13 +116,25 @@ function readInfoBlock(element: XmlElement, header: AlertHeader): { hazard: Haza
   return { hazard, notes };
 }
 
+/** `seriesKey` is empty for an alert that neither outlines nor names an area. */
 export function readAlertContent(
   alert: XmlElement,
   header: AlertHeader,
-): { hazard: Hazard | null; notes: string[] } {
+): { hazard: Hazard | null; seriesKey: string; notes: string[] } {
   const [placeableInfos, otherInfos] = partition(selectInfoBlocks(alert), hasGeometry);
-  const parts = placeableInfos.map((info) => readInfoBlock(info, header));
+  const infos = placeableInfos.length > 0 ? placeableInfos : otherInfos;
+  assertGeometrySize(infos);
+  assertProseSize(infos);
+  const parts = infos.map((info) => readInfoBlock(info, header));
   const notes = uniq(parts.flatMap((part) => part.notes));
-  if (otherInfos.length > 0) notes.push('A part of the alert that has no geometry was left out.');
-  return { hazard: combineHazards(parts.map(({ hazard }) => hazard)), notes };
+  if (placeableInfos.length > 0 && otherInfos.length > 0)
+    notes.push('A part of the alert that has no geometry was left out.');
+
+  const areaKeys = infos.flatMap(listAreaKeys);
+  const events = infos.flatMap((info) => selectTexts(info, 'event')).map((event) => event.toLowerCase());
+  return {
+    hazard: combineHazards(parts.map(({ hazard }) => hazard)),
+    seriesKey: areaKeys.length > 0 ? uniq([...events, ...areaKeys]).sort().join('\n') : '',
+    notes,
+  };
 }

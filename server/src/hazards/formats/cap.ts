@@ -2,7 +2,7 @@ import { createTextSchema } from '@safety/core/fields';
 import { z } from 'zod';
 import type { XmlElement } from '../../formats/files/xml';
 import { getImportedIncidentId } from '../../incidents/imported/plan-incident';
-import type { HazardEntry } from '../hazard';
+import { isAllClear, type HazardEntry, type HazardMessage } from '../hazard';
 import { readAlertContent } from './cap-info';
 import { createCodeSchema, isoTimeSchema, parseFields } from './fields';
 import { readChildTexts } from './xml-selectors';
@@ -26,6 +26,21 @@ function getMessageId(sender: string, identifier: string): string {
   return getImportedIncidentId({ name: `CAP ${sender.trim()}`, externalId });
 }
 
+function readDescription(
+  alert: XmlElement,
+  header: z.output<typeof headerSchema>,
+  envelope: Omit<HazardMessage, 'hazard'>,
+): HazardEntry {
+  const { hazard, seriesKey, notes } = readAlertContent(alert, header);
+  const message = { ...envelope, hazard };
+  // Only an update or an all-clear replaces the alerts that it references.
+  const referencedIds = header.msgType === 'update' || isAllClear(message) ? envelope.referencedIds : [];
+  if (!seriesKey && referencedIds.length === 0)
+    return { reason: 'The alert has no geometry (polygon or circle) and names no area, so it cannot be placed.' };
+  const seriesId = getImportedIncidentId({ name: `CAP series ${header.sender}`, externalId: seriesKey });
+  return { message: { ...message, referencedIds, ...(seriesKey && { seriesId }) }, notes };
+}
+
 export function readCapAlert(alert: XmlElement): HazardEntry {
   const header = parseFields(headerSchema, readChildTexts(alert));
   const { status, msgType } = header;
@@ -39,12 +54,7 @@ export function readCapAlert(alert: XmlElement): HazardEntry {
     referencedIds: references.map(([, sender = '', identifier = '']) => getMessageId(sender, identifier)),
     sentAt: header.sent,
   };
-  if (msgType !== 'cancel') {
-    const { hazard, notes } = readAlertContent(alert, header);
-    // Only an update replaces the alerts that it references.
-    const referencedIds = msgType === 'update' ? envelope.referencedIds : [];
-    return { message: { ...envelope, referencedIds, hazard }, notes };
-  }
+  if (msgType !== 'cancel') return readDescription(alert, header, envelope);
   if (references.length === 0)
     return { reason: 'The cancellation has no "references" to say which alert it cancels.' };
   return {

@@ -3,6 +3,8 @@ import { Problem } from '@safety/core/problem';
 import { attempt, range } from 'es-toolkit';
 import { hash } from 'node:crypto';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { detectSyntax } from '../../formats/files/import-file';
+import { countJsonValues } from '../../formats/files/json-size';
 import { readXmlElements, type XmlElement } from '../../formats/files/xml';
 import type { HazardEntry } from '../hazard';
 import { readCapAlert } from './cap';
@@ -12,9 +14,9 @@ import { selectElements, selectTexts } from './xml-selectors';
 
 export const MAX_DOCUMENT_BYTES = 5 * MEGABYTE;
 export const MAX_DOCUMENT_ENTRIES = 5000;
-/** Bounds the memory of the parsed tree. */
-const MAX_XML_TAGS = 300_000;
-const XML_CHUNK_LENGTH = 64 * 1024;
+/** XML tags or JSON values. They are counted before parsing, which bounds its time and memory. */
+const MAX_NODE_COUNT = 300_000;
+const XML_BLOCK_BYTES = 64 * 1024;
 const SUPPORTED_FORMATS =
   'Use USGS GeoJSON, GDACS RSS, a CAP 1.1 or 1.2 alert, or an RSS or Atom index of CAP alerts.';
 
@@ -66,20 +68,21 @@ function readFeedItem(item: XmlElement): HazardEntry {
   return { link: { url, version: hash('sha256', JSON.stringify(item), 'base64url') } };
 }
 
-async function* splitIntoChunks(text: string): AsyncGenerator<string> {
-  for (const start of range(0, text.length, XML_CHUNK_LENGTH)) {
-    yield text.slice(start, start + XML_CHUNK_LENGTH);
+async function* splitIntoBlocks(bytes: Buffer): AsyncGenerator<Buffer> {
+  for (const start of range(0, bytes.length, XML_BLOCK_BYTES)) {
+    yield bytes.subarray(start, start + XML_BLOCK_BYTES);
     await yieldToEventLoop();
   }
 }
 
-async function readXmlDocument(text: string): Promise<HazardDocument> {
-  if (text.split('<', MAX_XML_TAGS + 1).length > MAX_XML_TAGS)
-    throw new Problem('too_large', `The XML has ${MAX_XML_TAGS} tags or more.`);
+async function readXmlDocument(bytes: Buffer): Promise<HazardDocument> {
+  if (bytes.toString('latin1').split('<', MAX_NODE_COUNT + 1).length > MAX_NODE_COUNT)
+    throw new Problem('too_large', `The XML has ${MAX_NODE_COUNT} tags or more.`);
   const document: XmlElement = { name: '', attributes: {}, children: [], text: '' };
-  for await (const element of readXmlElements(splitIntoChunks(text), {
+  for await (const element of readXmlElements(splitIntoBlocks(bytes), {
     names: ['alert', 'rss', 'feed'],
     maxLength: MAX_DOCUMENT_BYTES,
+    maxNodeCount: MAX_NODE_COUNT,
   }))
     document.children.push(element);
   if (document.children.length === 0)
@@ -97,7 +100,11 @@ async function readXmlDocument(text: string): Promise<HazardDocument> {
   };
 }
 
-async function readJsonDocument(text: string): Promise<HazardDocument> {
+async function readJsonDocument(bytes: Buffer): Promise<HazardDocument> {
+  const [, text] = attempt(() => new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  if (text === null) throw new Problem('invalid', 'The text is not UTF-8.');
+  if (countJsonValues(text) > MAX_NODE_COUNT)
+    throw new Problem('too_large', `The JSON has more than ${MAX_NODE_COUNT} values.`);
   const [syntaxError, json] = attempt((): unknown => JSON.parse(text));
   if (syntaxError) throw new Problem('invalid', 'The JSON is damaged or cut off.');
   const { data: features } = usgsCollectionSchema.safeParse(json);
@@ -106,11 +113,12 @@ async function readJsonDocument(text: string): Promise<HazardDocument> {
 }
 
 /** Recognizes the format by content. Throws a `Problem` if the document as a whole is unusable. */
-export async function readHazardDocument(bytes: Uint8Array): Promise<HazardDocument> {
-  const [, text] = attempt(() => new TextDecoder('utf-8', { fatal: true }).decode(bytes).trim());
-  if (text === null) throw new Problem('invalid', 'The text is not UTF-8.');
-  if (/^<(?:!doctype )?html/i.test(text)) throw createFormatProblem('a web page');
-  if (text.startsWith('<')) return readXmlDocument(text);
-  if (text.startsWith('{')) return readJsonDocument(text);
-  throw createFormatProblem(text === '' ? 'empty' : 'neither XML nor GeoJSON');
+export async function readHazardDocument(bytes: Buffer): Promise<HazardDocument> {
+  const start = bytes.subarray(0, XML_BLOCK_BYTES);
+  const startText = start.toString().trim();
+  if (/^<(?:!doctype )?html/i.test(startText)) throw createFormatProblem('a web page');
+  const syntax = detectSyntax(start);
+  if (syntax === 'xml') return readXmlDocument(bytes);
+  if (syntax === 'json') return readJsonDocument(bytes);
+  throw createFormatProblem(startText === '' ? 'empty' : 'neither XML nor GeoJSON');
 }

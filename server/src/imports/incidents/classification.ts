@@ -1,3 +1,4 @@
+import { severityNames } from '@safety/core/incidents/messages';
 import { SEVERITIES, type InvolvedParty, type Severity } from '@safety/core/incidents/records';
 import type { DefaultCategoryKey } from '../../incidents/categories';
 import { quoteValue, RowError } from '../../formats/row-error';
@@ -49,12 +50,22 @@ const PARTY_RULES: KeywordRules<InvolvedParty> = [
   ['unknown', /^(?:unknown|unidentified|no information|inconnu|desconocido)/],
 ];
 
+/** "Sérieuse" and "Seria" mean what "Sérieux" and "Serio" do. */
+const removeGenderEnding = (word: string): string => getNameKey(word).replace(/(?:se|x|e+|[aoة])$/, '');
+
+const SEVERITIES_BY_OWN_NAME = new Map(
+  SEVERITIES.flatMap((severity) =>
+    Object.values(severityNames[severity]).map((name) => [removeGenderEnding(name), severity] as const),
+  ),
+);
+
+/** The words of other scales. */
 const SEVERITY_RULES: KeywordRules<Severity> = [
   [1, /^(?:very low|minimal|negligible|insignificant|info|tres faible|muy baj[ao])$/],
-  [2, /^(?:low|minor|faible|mineure?|baj[ao]|leve)$/],
-  [3, /^(?:medium|moderate|moyen(?:ne)?|moderee?|medi[ao]|moderad[ao])$/],
-  [4, /^(?:high|major|serious|severe|elevee?|grave|alt[ao])$/],
-  [5, /^(?:very high|critical|extreme|catastrophic|critique|critic[ao]|muy alt[ao])$/],
+  [2, /^(?:low|faible|baj[ao])$/],
+  [3, /^(?:medium|moyen(?:ne)?|medi[ao])$/],
+  [4, /^(?:high|major|elevee?|alt[ao])$/],
+  [5, /^(?:very high|extreme|catastrophic|muy alt[ao])$/],
 ];
 
 const MAX_CLASSIFIED_LENGTH = 500;
@@ -69,10 +80,10 @@ export const classifyCategory = (text: string): DefaultCategoryKey | undefined =
 
 export const classifyParty = (text: string): InvolvedParty | undefined => matchKeywords(PARTY_RULES, text);
 
-/** Reads "4", "4.0", "4 - High" or "High". */
+/** Reads "4", "4.0", "4 - High", "High", or one of our own names in any of our languages. */
 export function parseSeverity(text: string): Severity {
   const number = parseDecimal(/^(?:level )?(\d)(?:[-–:.( ]+\p{L}|$)/iu.exec(text)?.[1] ?? text);
-  const severity = SEVERITIES.find((level) => level === number) ?? matchKeywords(SEVERITY_RULES, text);
+  const severity = SEVERITIES.find((level) => level === number) ?? SEVERITIES_BY_OWN_NAME.get(removeGenderEnding(text.slice(0, MAX_CLASSIFIED_LENGTH))) ?? matchKeywords(SEVERITY_RULES, text);
   if (!severity)
     throw new RowError(
       `The severity ${quoteValue(text)} is neither 1 to 5 nor a word such as low, medium or high.`,

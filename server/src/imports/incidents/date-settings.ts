@@ -1,9 +1,11 @@
-import type { DateOrder } from '@safety/core/imports/report';
+import type { DateOrder, ImportOptions } from '@safety/core/imports/report';
 import { Problem } from '@safety/core/problem';
 import { IANAZone } from 'luxon';
 import type { ImportContext } from '../importer';
 import { quoteValue } from '../../formats/row-error';
-import type { MappedTable } from '../../formats/sheets/mapped-table';
+import { readDataRows } from '../../formats/sheets/data-rows';
+import type { FieldMapping } from '../../formats/sheets/field-mapping';
+import type { Table } from '../../formats/sheets/find-table';
 import { detectDateOrder } from '../../formats/values/calendar-date';
 import { splitDateAndTime, type DateSettings } from '../../formats/values/timestamp';
 import type { EventField } from './fields';
@@ -13,14 +15,21 @@ const ORDER_OPTION = 'the date order (--date-order day-first or month-first on t
 const detectCellOrder = (cell: string): ReturnType<typeof detectDateOrder> =>
   detectDateOrder(splitDateAndTime(cell).date);
 
-/** Reads every date in the table, and refuses the file unless they prove one order. */
-async function findTableOrder(table: MappedTable<EventField>): Promise<DateOrder> {
+/** Reads every date in the table. Unless they prove one order, it is `earlierOrder`, or else the file is refused. */
+async function findTableOrder(
+  table: Table,
+  mapping: FieldMapping<EventField>,
+  earlierOrder: DateOrder | undefined,
+): Promise<DateOrder> {
   const examples: Partial<Record<DateOrder | 'ambiguous', string>> = {};
-  for await (const row of table.readRows()) {
-    const order = 'values' in row && detectCellOrder(row.values.date);
-    if (order) examples[order] ??= `${quoteValue(row.values.date)} in row ${row.row}`;
+  for await (const row of readDataRows(table)) {
+    if ('reason' in row) continue;
+    const { date } = mapping.readValues(row.cells);
+    const order = detectCellOrder(date);
+    if (order) examples[order] ??= `${quoteValue(date)} in row ${row.number}`;
   }
   const { 'day-first': dayFirst, 'month-first': monthFirst, ambiguous = '' } = examples;
+  if (earlierOrder && Boolean(dayFirst) === Boolean(monthFirst)) return earlierOrder;
   if (dayFirst && monthFirst)
     throw new Problem(
       'invalid',
@@ -36,27 +45,33 @@ async function findTableOrder(table: MappedTable<EventField>): Promise<DateOrder
 
 /** Settles a table's date order at the first date that depends on it, so that a file of ISO dates is read only once. */
 export class DateSettingsResolver {
-  readonly #settings: DateSettings;
+  readonly settings: DateSettings;
   #isOrderKnown: boolean;
 
+  /** `options` are those of `context`, completed by the remembered ones. */
   constructor(
-    private readonly table: MappedTable<EventField>,
-    { engine, options: { dateOrder, timeZone = 'UTC' } }: ImportContext,
+    private readonly table: Table,
+    private readonly mapping: FieldMapping<EventField>,
+    context: ImportContext,
+    private readonly options: ImportOptions,
   ) {
+    const { dateOrder = 'day-first', timeZone = 'UTC' } = options;
     if (!IANAZone.isValidZone(timeZone))
       throw new Problem(
         'invalid',
         `The time zone ${quoteValue(timeZone)} is unknown. Name it like Africa/Nairobi.`,
       );
-    this.#settings = { dateOrder: dateOrder ?? 'day-first', timeZone, now: engine.clock.getTime() };
-    this.#isOrderKnown = dateOrder !== undefined;
+    this.settings = { dateOrder, timeZone, now: context.engine.clock.getTime() };
+    // A remembered order yields to the file's dates, since saving a file again can respell them.
+    this.#isOrderKnown = context.options.dateOrder !== undefined;
   }
 
-  async resolveSettings(dateCell: string): Promise<DateSettings> {
-    if (!this.#isOrderKnown && detectCellOrder(dateCell)) {
-      this.#settings.dateOrder = await findTableOrder(this.table);
-      this.#isOrderKnown = true;
-    }
-    return this.#settings;
+  needsOrder(dateCell: string): boolean {
+    return !this.#isOrderKnown && !/^\d{4}-/.test(dateCell) && detectCellOrder(dateCell) !== null;
+  }
+
+  async resolveOrder(): Promise<void> {
+    this.settings.dateOrder = await findTableOrder(this.table, this.mapping, this.options.dateOrder);
+    this.#isOrderKnown = true;
   }
 }

@@ -2,11 +2,11 @@ import type { Category } from '@safety/core/incidents/records';
 import { compact } from 'es-toolkit';
 import { z } from 'zod';
 import type { Fields } from '../../formats/sheets/columns';
-import type { RowValues } from '../../formats/sheets/mapped-table';
+import type { FieldMapping, RowValues } from '../../formats/sheets/field-mapping';
 import type { Sheet } from '../../formats/sheets/sheet';
 import { omitPlaceholder } from '../../formats/values/text';
 import type { CategoryCatalog } from './category-catalog';
-import type { EventField } from './fields';
+import { EVENT_FIELDS, type EventField } from './fields';
 import type { ImportedIncident } from '../../incidents/imported/plan-incident';
 
 export const sourceUrlSchema = z.url({ protocol: /^https?$/ }).max(2000);
@@ -22,6 +22,7 @@ export interface IncidentDetails
 export interface RowContext {
   categories: CategoryCatalog;
   syntax: Sheet['syntax'];
+  mapping: Pick<FieldMapping<string>, 'hasField'>;
   /** Receives the defaults that were applied to the row. */
   notes: string[];
 }
@@ -35,13 +36,17 @@ export interface IncidentFormat<Name extends string = string> {
   signature: string[];
   /** In addition to `EVENT_FIELDS`. */
   fields: Fields<Name>;
-  /** With time and position, these tell apart rows that have no id. The default is all of `fields`. */
+  /** With time and position, these make the key of a row that has no id. The default is all of `fields`. */
   identifyingFields?: NoInfer<Name>[];
   readDetails(values: RowValues<Name | EventField>, context: RowContext): IncidentDetails;
 }
 
 export function defineIncidentFormat<Name extends string>(format: IncidentFormat<Name>): IncidentFormat {
   return format;
+}
+
+export function getFields(format: IncidentFormat): Fields<EventField> {
+  return { ...EVENT_FIELDS, ...format.fields };
 }
 
 /** A description, then one "Label: value" line for each fact that is known. */

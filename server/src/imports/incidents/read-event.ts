@@ -1,9 +1,9 @@
 import type { Point } from '@safety/core/geography/position';
 import { findCountryCode } from '../../geography/geography';
 import { RowError } from '../../formats/row-error';
-import type { RowValues } from '../../formats/sheets/mapped-table';
+import type { RowValues } from '../../formats/sheets/field-mapping';
 import { parseDecimal } from '../../formats/values/numbers';
-import { GROUPED_DIGITS, parsePosition } from '../../formats/values/position';
+import { assertNotZeroPosition, GROUPED_DIGITS, parsePosition } from '../../formats/values/position';
 import { omitPlaceholder } from '../../formats/values/text';
 import { parseTimestamp, type DateSettings } from '../../formats/values/timestamp';
 import type { EventField } from './fields';
@@ -67,17 +67,16 @@ function checkCountry({ lat, lng }: Point, values: EventValues, notes: string[])
 }
 
 export function readEvent(values: EventValues, dateSettings: DateSettings, notes: string[]): IncidentEvent {
-  const point = parsePosition(values);
+  const { lat, lng } = parsePosition(values);
   const { date, dateRemark } = omitPlaceholder(values.date)
     ? { date: values.date, dateRemark: '' }
     : joinDateParts(values);
   if (dateRemark) notes.push(dateRemark);
-  return { occurredAt: parseTimestamp(date, values.time, dateSettings, notes), dateRemark, ...point };
+  return { occurredAt: parseTimestamp(date, values.time, dateSettings, notes), dateRemark, lat, lng };
 }
 
 /** For a position that a person or another system wrote. */
 export function checkPlausibility(point: Point, values: EventValues, notes: string[]): void {
-  if (point.lat === 0 && point.lng === 0)
-    throw new RowError('The coordinates are 0, 0, which stands for a missing position.');
+  assertNotZeroPosition(point);
   checkCountry(point, values, notes);
 }

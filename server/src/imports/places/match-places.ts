@@ -1,17 +1,10 @@
 import { getBoundingCircle, getDistanceM } from '@safety/core/geography/geometry';
-import type { Ring } from '@safety/core/geography/position';
 import { v5 as createUuidV5 } from 'uuid';
 import type { ImportContext } from '../importer';
+import type { ImportedPlace, PlaceOutline } from './read-places';
 
 /** A namesake farther away than this is another place: every country has its "Main office". */
 const MAX_MOVE_M = { newFile: 250, revisedFile: 5000 };
-
-export interface PlaceOutline {
-  type: 'poi' | 'geofence';
-  name: string;
-  /** One vertex for a point of interest. */
-  vertices: Ring;
-}
 
 type StoredPlace = PlaceOutline & { id: string };
 
@@ -67,12 +60,13 @@ function loadStoredPlaces({ engine, orgId }: ImportContext): Promise<StoredPlace
 
 /**
  * Returns a function that gives each of a file's `places` its id. Files of places carry no stable ids, so a place
- * is the stored one with the same name and shape, or else its only namesake if that lies nearby, or else new.
+ * is the stored one with the same name and shape, or else its only namesake if that lies nearby, or else the one
+ * with its shape that took its name from another column, or else new.
  */
 export async function createPlaceMatcher(
-  places: PlaceOutline[],
+  places: ImportedPlace[],
   context: ImportContext,
-): Promise<(place: PlaceOutline) => string> {
+): Promise<(place: ImportedPlace) => string> {
   const storedPlaces = await loadStoredPlaces(context);
   const storedIdsByKey = new Map(storedPlaces.map((place) => [getPlaceKey(place), place.id]));
   const storedByName = indexByName(storedPlaces);
@@ -80,10 +74,22 @@ export async function createPlaceMatcher(
   const isRevisedFile = places.some((place) => storedIdsByKey.has(getPlaceKey(place)));
   const maxMoveM = isRevisedFile ? MAX_MOVE_M.revisedFile : MAX_MOVE_M.newFile;
 
+  const takenKeys = new Set(places.map(getPlaceKey));
+
+  function takeMisnamedId(place: ImportedPlace): string | undefined {
+    const key = place.otherNames
+      .filter((name) => storedByName.has(getNamesakeKey({ ...place, name })))
+      .map((name) => getPlaceKey({ ...place, name }))
+      .find((otherKey) => storedIdsByKey.has(otherKey) && !takenKeys.has(otherKey));
+    if (key === undefined) return undefined;
+    takenKeys.add(key);
+    return storedIdsByKey.get(key);
+  }
+
   return (place) => {
     const key = getPlaceKey(place);
     const namesake = importedByName.get(getNamesakeKey(place)) && storedByName.get(getNamesakeKey(place));
     if (namesake && areNeighbors(namesake, place, maxMoveM)) return namesake.id;
-    return storedIdsByKey.get(key) ?? createUuidV5(Buffer.from(key), context.orgId);
+    return storedIdsByKey.get(key) ?? takeMisnamedId(place) ?? createUuidV5(Buffer.from(key), context.orgId);
   };
 }

@@ -61,13 +61,14 @@ function convertElement(element: XmlElement): RawFeature {
 }
 
 /** Streams a KML or GPX document. */
-export async function* readXmlFeatures(texts: AsyncIterable<string>): AsyncGenerator<FeatureSource> {
+export async function* readXmlFeatures(blocks: AsyncIterable<Buffer>): AsyncGenerator<FeatureSource> {
   const selection = {
     names: ['Placemark', 'wpt', 'trk', 'rte', ...OMISSION_NOTES.keys()],
     ignoredNames: ['trkseg', 'rtept', 'coord', 'when', 'Style', 'extensions'],
     maxLength: IMPORT_LIMITS.placeBytes,
+    maxNodeCount: IMPORT_LIMITS.placeXmlNodes,
   };
-  for await (const element of readXmlElements(texts, selection)) {
+  for await (const element of readXmlElements(blocks, selection)) {
     const note = OMISSION_NOTES.get(element.name);
     yield note ? { note } : { readFeature: () => convertElement(element) };
   }

@@ -1,7 +1,7 @@
 import type { InvolvedParty, Severity } from '@safety/core/incidents/records';
 import type { DefaultCategoryKey } from '../../../incidents/categories';
 import { createField } from '../../../formats/sheets/columns';
-import type { RowValues } from '../../../formats/sheets/mapped-table';
+import type { RowValues } from '../../../formats/sheets/field-mapping';
 import { parseCount } from '../../../formats/values/numbers';
 import { classifyCategory, classifyParty } from '../classification';
 import {

@@ -3,10 +3,11 @@ import { MAX_TITLE_LENGTH, MIN_TITLE_LENGTH } from '@safety/core/incidents/repor
 import { compact, uniq } from 'es-toolkit';
 import { quoteValue } from '../../../formats/row-error';
 import { createField } from '../../../formats/sheets/columns';
-import type { RowValues } from '../../../formats/sheets/mapped-table';
+import type { RowValues } from '../../../formats/sheets/field-mapping';
 import { truncateText } from '../../../formats/truncate-text';
-import { parseCount } from '../../../formats/values/numbers';
-import { cleanName, omitPlaceholder } from '../../../formats/values/text';
+import { parseCount, parseDecimal } from '../../../formats/values/numbers';
+import { cleanName, isWords, normalizeName, omitPlaceholder } from '../../../formats/values/text';
+import { isYes } from '../../../formats/values/yes-no';
 import { classifyCategory, classifyParty, getSeverityForDeaths, parseSeverity } from '../classification';
 import {
   appendPlace,
@@ -18,6 +19,14 @@ import {
 
 const DEFAULT_SEVERITY: Severity = 3;
 const MAX_CLASSIFIED_PARTIES = 20;
+
+/** Every member reads a verified incident, so "Victim name" and "Medical notes" must not match. */
+const QUALIFIERS = '(?:(?:the|of|event|incident|accident|case|report|short|brief|full|final|main) ?)*';
+const createHeaderPattern = (noun: string): RegExp => new RegExp(`^${QUALIFIERS}(?:${noun}) ?${QUALIFIERS}$`);
+
+const STATUS_FIELDS = ['status', 'approved', 'verified'] as const;
+const VERIFIED_STATUS =
+  /^(?:(?:verifi|approv|confirm|publish|validat)ed|(?:verifie|approuve|confirme|publie|valide)e?|(?:verific|aprob|confirm|public|valid)ad[ao]|موكد|معتمد|موثق|تمالتحقق)$/;
 
 const FIELDS = {
   title: {
@@ -33,7 +42,10 @@ const FIELDS = {
       'titre',
       'título',
       'العنوان',
+      createHeaderPattern('title|headline'),
+      /^(?:event|incident) name$/,
     ),
+    acceptsValue: isWords,
     tags: ['#event+name', '#event+title', '#description+title'],
   },
   category: {
@@ -80,7 +92,10 @@ const FIELDS = {
       'descripción',
       'notas',
       'الوصف',
+      createHeaderPattern('narrative'),
+      createHeaderPattern('description|details|summary'),
     ),
+    acceptsValue: isWords,
     tags: ['#description-title'],
   },
   parties: {
@@ -100,7 +115,8 @@ const FIELDS = {
     tags: ['#group+type', '#group+name', '#actor'],
   },
   deaths: {
-    ...createField('Deaths', 'fatalities', 'killed', 'total killed', 'morts', 'muertos'),
+    ...createField('Deaths', 'fatalities', 'killed', 'total killed', 'morts', 'muertos', /^(?:(?:number|num|no|total|of) )*(?:dead|deaths|killed|fatalities)$/),
+    acceptsValue: (text: string) => parseDecimal(text) !== null,
     tags: ['#affected+killed+total', '#affected+killed'],
   },
   place: {
@@ -109,6 +125,12 @@ const FIELDS = {
   },
   origin: { ...createField('Source', 'fuente'), tags: ['#meta+source'] },
   url: { ...createField('Link', 'url', 'source url', 'source link'), tags: ['#meta+url'] },
+  status: {
+    ...createField('Status', 'incident status', 'report status', 'review status', 'statut', 'الحالة'),
+    tags: ['#status'],
+  },
+  approved: createField('Approved', 'is approved', 'approval', 'approval status', 'approuvé', 'aprobado'),
+  verified: createField('Verified', 'is verified', 'verification', 'verification status', 'confirmed', 'vérifié', 'verificado', /^validation status$/),
 };
 type Values = RowValues<keyof typeof FIELDS>;
 
@@ -129,6 +151,14 @@ function readSeverity({ severity, deaths }: Values, notes: string[]): Severity {
   }
   notes.push(`A missing severity becomes ${DEFAULT_SEVERITY}.`);
   return DEFAULT_SEVERITY;
+}
+
+function readStatus(values: Values, { mapping, notes }: RowContext): 'verified' | 'submitted' {
+  const isAffirmed = (text: string): boolean => isYes(text) || VERIFIED_STATUS.test(normalizeName(text));
+  const name = STATUS_FIELDS.find((field) => mapping.hasField(field) && !isAffirmed(values[field]));
+  if (!name) return 'verified';
+  notes.push(`A new incident goes to review, because "${FIELDS[name].label}" says neither yes nor verified.`);
+  return 'submitted';
 }
 
 function readTitle(values: Values, notes: string[]): string {
@@ -165,6 +195,7 @@ export const anySheetFormat = defineIncidentFormat({
         partyNames.map((name) => classifyParty(name) ?? (omitPlaceholder(name) ? 'other' : 'unknown')),
       ),
       url,
+      status: readStatus(values, context),
       notes: composeNotes(values.notes, {
         Category: namedCategory ? '' : values.category,
         Parties: values.parties,

@@ -1,0 +1,25 @@
+import { IMPORT_LIMITS } from '@safety/core/imports/limits';
+import type { RejectedRow } from '@safety/core/imports/report';
+import { Problem } from '@safety/core/problem';
+import { isDataRow, type Table } from './find-table';
+import type { SheetRow } from './sheet';
+
+function findRowFault({ sheet, columns }: Table, { cells }: SheetRow): string | null {
+  if (sheet.syntax === 'CSV' && cells.slice(columns.length).some(Boolean))
+    return `The row has ${cells.length} cells, but the header has ${columns.length}. A value that contains the separator needs quotation marks.`;
+  return cells.some((cell) => cell.length > IMPORT_LIMITS.cellLength)
+    ? `A cell is longer than ${IMPORT_LIMITS.cellLength.toLocaleString('en')} characters.`
+    : null;
+}
+
+/** The rows below the header. Each call reads the file again. */
+export async function* readDataRows(table: Table): AsyncGenerator<SheetRow | RejectedRow> {
+  let hasRows = false;
+  for await (const row of table.sheet.readRows()) {
+    if (!isDataRow(table, row)) continue;
+    hasRows = true;
+    const reason = findRowFault(table, row);
+    yield reason ? { row: row.number, reason } : row;
+  }
+  if (!hasRows) throw new Problem('invalid', 'The file has no rows below its header.');
+}

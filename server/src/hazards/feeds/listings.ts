@@ -1,0 +1,32 @@
+import { MINUTE_MS } from '@safety/core/time';
+import { difference, mapValues, omit } from 'es-toolkit';
+
+/** An index may drop a warning for a few polls while it is being rebuilt. */
+export const MAX_UNLISTED_MS = 30 * MINUTE_MS;
+
+/** By message id: null while the feed lists the message, or else for how long successful polls have lacked it. */
+export type Listings = Record<string, number | null>;
+
+export interface ListingChanges {
+  listings: Listings;
+  addedIds: string[];
+  /** Missing for `MAX_UNLISTED_MS`, and no longer in `listings`. */
+  droppedIds: string[];
+}
+
+export const getListedIds = (listings: Listings): string[] =>
+  Object.keys(listings).filter((id) => listings[id] === null);
+
+/** `elapsedMs` is the time since the previous poll if both succeeded, or else 0. */
+export function advanceListings(previous: Listings, listedIds: string[], elapsedMs: number): ListingChanges {
+  const listings: Listings = {
+    ...mapValues(previous, (missingMs) => (missingMs === null ? 0 : missingMs + elapsedMs)),
+    ...Object.fromEntries(listedIds.map((id) => [id, null])),
+  };
+  const droppedIds = Object.keys(listings).filter((id) => (listings[id] ?? 0) >= MAX_UNLISTED_MS);
+  return {
+    listings: omit(listings, droppedIds),
+    addedIds: difference(listedIds, Object.keys(previous)),
+    droppedIds,
+  };
+}

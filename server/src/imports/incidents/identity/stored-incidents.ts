@@ -1,0 +1,75 @@
+import type { Point } from '@safety/core/geography/position';
+import { prepareStatement } from '../../../database/connection';
+import { cleanName } from '../../../formats/values/text';
+import type { ImportContext } from '../../importer';
+import { ID_SUFFIX_LENGTH } from './row-identity';
+
+/** An imported incident, as far as it is needed to recognize its row. */
+export interface StoredIncident extends Point {
+  id: string;
+  occurredAt: string;
+  title: string;
+  source: { name: string; externalId: string; correctedFields?: string[] };
+}
+
+const COLUMNS = 'id, occurred_at AS "occurredAt", incidents.lat, incidents.lng, title, source';
+
+// OFFSET 0 makes each input row one index scan, even in a plan that was cached while the table was empty.
+const FIND_BY_ID_PREFIX = prepareStatement<StoredIncident>(`
+  SELECT found.* FROM unnest($2::text[]) AS prefix, LATERAL (
+    SELECT ${COLUMNS} FROM incidents
+    WHERE org_id = $1 AND source IS NOT NULL
+      AND id BETWEEN rpad(prefix, 36, '0')::uuid AND rpad(prefix, 36, 'f')::uuid
+    OFFSET 0
+  ) AS found`);
+
+const FIND_BY_EVENT = prepareStatement<StoredIncident>(`
+  SELECT DISTINCT found.*
+  FROM json_to_recordset($2) AS event(earliest timestamptz, latest timestamptz, lat float8, lng float8), LATERAL (
+    SELECT ${COLUMNS} FROM incidents
+    WHERE org_id = $1 AND source IS NOT NULL AND occurred_at BETWEEN earliest AND latest
+      AND incidents.lat = event.lat AND incidents.lng = event.lng
+    LIMIT 100
+  ) AS found`);
+
+const FIND_SOURCE = prepareStatement<object>(
+  `SELECT FROM incidents WHERE org_id = $1 AND source ->> 'name' = $2 LIMIT 1`,
+);
+
+export const getIdPrefix = (id: string): string => id.slice(0, -ID_SUFFIX_LENGTH);
+
+/** The incidents whose ids equal one of `ids` but for the suffix. */
+export function findByIdPrefix({ engine, orgId }: ImportContext, ids: string[]): Promise<StoredIncident[]> {
+  const prefixes = [...new Set(ids.map(getIdPrefix))];
+  if (prefixes.length === 0) return Promise.resolve([]);
+  return engine.database.runInOrgScope(orgId, (connection) =>
+    connection.execute(FIND_BY_ID_PREFIX, [orgId, prefixes]),
+  );
+}
+
+/** The incidents at exactly the position of one of `events`, and within `toleranceMs` of its time. */
+export function findByEvent(
+  { engine, orgId }: ImportContext,
+  events: (Point & { occurredAt: string })[],
+  toleranceMs = 0,
+): Promise<StoredIncident[]> {
+  const windows = events.map(({ lat, lng, occurredAt }) => {
+    const time = Date.parse(occurredAt);
+    return JSON.stringify({ lat, lng, earliest: new Date(time - toleranceMs), latest: new Date(time + toleranceMs) });
+  });
+  return engine.database.runInOrgScope(orgId, (connection) =>
+    connection.execute(FIND_BY_EVENT, [orgId, `[${[...new Set(windows)].join()}]`]),
+  );
+}
+
+export async function hasIncidentsFrom({ engine, orgId }: ImportContext, sourceName: string): Promise<boolean> {
+  const rows = await engine.database.runInOrgScope(orgId, (connection) =>
+    connection.execute(FIND_SOURCE, [orgId, sourceName]),
+  );
+  return rows.length > 0;
+}
+
+/** A stored title may be the shortened first line of `text`. A row without text cannot contradict it. */
+export function agreesWithTitle(text: string, { title }: StoredIncident): boolean {
+  return text === '' || cleanName(text).startsWith(title.replace(/…$/, ''));
+}
