@@ -1,4 +1,3 @@
-import { phoneCheckCommands } from './phone-checks/commands';
 import { inboxCommands } from './texts/commands';
 import { caseCommands } from './cases/commands';
 import { accountCommands } from './accounts/commands';
@@ -24,7 +23,6 @@ const COMMAND_GROUPS: Record<string, Command>[] = [
   placeCommands,
   sosCommands,
   timerCommands,
-phoneCheckCommands,
 inboxCommands,
 caseCommands,
 ];

@@ -9,7 +9,6 @@ import { emergencyRecords } from './emergencies/records';
 import { welfareRecords } from './emergencies/welfare-flags';
 import { incidentRecords } from './incidents/records';
 import { musterRecords } from './musters/records';
-import { phoneCheckRecords } from './phone-checks/records';
 import { placeRecords } from './places/records';
 import { CACHE_WINDOW_MS, type RecordRules } from './record-definition';
 import { sosRecords } from './sos/records';
@@ -31,7 +30,6 @@ export const RECORDS = {
   ...timerRecords,
   ...retiredPinRecords,
   ...welfareRecords,
-  ...phoneCheckRecords,
   ...textRecords,
   ...caseRecords,
 };

@@ -1,6 +1,8 @@
+import { vi } from 'vitest';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { toTimestamp } from '@safety/core/time';
-import { sumBy } from 'es-toolkit';
+import { noop, sumBy } from 'es-toolkit';
+import { vi } from 'vitest';
 import { registerPushToken, setPins } from '../emergencies/support';
 import { ALLOW_LOOPBACK, startHttpReceiver } from '../support/http-receiver';
 import { startStandardScenario } from '../support/scenario';
@@ -31,6 +33,7 @@ class World {
   injuryEmergencyIds = new Set();
   fixCount = 0;
   #receiptSeq = 0;
+  #requestCount = 0;
 
   /** A point that no other fix has, from which `getFixNumber` tells its order. */
   createPoint() {
@@ -40,20 +43,30 @@ class World {
   /** Resolves once the server has nothing to do, and every online phone has sent and received everything. */
   async waitUntilQuiet() {
     const phones = this.people.map(({ phone }) => phone).filter(({ isOnline }) => isOnline);
-    const countRequests = () => sumBy(phones, ({ requests }) => requests.length);
+    await this.#waitForPhones(phones);
+    do await this.scenario.settle();
+    while (await this.#waitForPhones(phones));
+  }
+
+  /** Resolves to whether they sent anything since the last call. */
+  async #waitForPhones(phones) {
     const { engine } = this.scenario;
-    for (let requestCount = -1; requestCount !== countRequests();) {
+    const countRequests = () => sumBy(this.people, ({ phone }) => phone.requests.length);
+    const initialCount = this.#requestCount;
+    do {
       await waitUntil(() => phones.every(({ activeRequestCount }) => activeRequestCount === 0));
-      requestCount = countRequests();
-      await this.scenario.settle();
+      this.#requestCount = countRequests();
       const { seq } = await engine.reader.readHead(this.org.id);
-      await waitUntil(() => {
-        const isCurrent = phones.every(({ socketSeq }) => socketSeq >= seq);
-        if (!isCurrent) engine.hub.sendHeartbeats();
-        return isCurrent;
-      });
+      const isCurrent = ({ socketSeq, session }) =>
+        socketSeq >= seq && session.state.getState().isCacheComplete;
+      // A socket learns of a change that is not addressed to it only from a heartbeat.
+      await waitUntil(
+        () => phones.every(isCurrent),
+        () => engine.hub.sendHeartbeats(),
+      );
       await Promise.all(phones.map(({ session }) => session.outbox.flush()));
-    }
+    } while (this.#requestCount !== countRequests());
+    return this.#requestCount !== initialCount;
   }
 
   /** The database now, and everything that left the server since the last call. */
@@ -77,13 +90,18 @@ class World {
 
 const QUIET_TIMEOUT_MS = 60_000;
 
-async function waitUntil(isDone) {
-  const deadline = performance.now() + QUIET_TIMEOUT_MS;
-  do {
-    if (performance.now() > deadline) throw new Error(`Still false after ${QUIET_TIMEOUT_MS} ms: ${isDone}`);
-    // A ping and its answer take two turns of the event loop.
-    for (let turn = 0; turn < 4; turn += 1) await yieldToEventLoop();
-  } while (!isDone());
+const POLLS_PER_NUDGE = 20;
+
+/** Calls `nudge` now and then while it waits. */
+async function waitUntil(isDone, nudge = noop) {
+  await yieldToEventLoop();
+  let pollCount = 0;
+  const poll = () => {
+    if (isDone()) return true;
+    if (pollCount++ % POLLS_PER_NUDGE === 0) nudge();
+    return false;
+  };
+  if (!poll()) await vi.waitUntil(poll, { interval: 1, timeout: QUIET_TIMEOUT_MS });
 }
 
 export const getFixNumber = (point) => Math.round((point?.lat ?? 0) * 100);

@@ -49,7 +49,7 @@ test('the notifications of an unsent timer and SOS say that they are unsent', as
   await scenario.advance(3 * SECOND_MS);
   await expect
     .poll(async () => JSON.stringify(await phone.getState()))
-    .toContain('Your alarm is not sent yet');
+    .toContain('Your alarm may not be sent yet');
 });
 
 test('a check-in is confirmed, and clears the reminder from the tray', async () => {

@@ -62,7 +62,7 @@ function Measurement({ caption, value }: { caption: string; value: string }): Re
 function TrailMap({ emergency: { id, subjectName, trail }, position }: PositionProps): ReactNode {
   const places = usePlaces();
   const hasStreets = hasStreetsAt(useBasemap().basemap, position);
-  const createCamera = (): MapCamera => createSurroundingsCamera(position, { trail, hasStreets });
+  const createCamera = (): MapCamera => createSurroundingsCamera(position, { trail, hasStreets, places });
   // A new fix leaves the camera alone, so that it never interrupts someone who is reading the map.
   const [camera, setCamera] = useCamera(createCamera, hasStreets);
   const annotations = useMemo(

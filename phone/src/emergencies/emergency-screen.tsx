@@ -63,11 +63,12 @@ function EmergencyDetail({ emergency }: { emergency: Emergency }): ReactNode {
         <Banner tone="caution" icon={WifiOff} title={t(messages.offline)} message={t(messages.offlineHint)} />
       )}
       <EmergencySummary emergency={emergency} now={now} />
+      {isOpen && <PositionSection emergency={details} now={now} />}
       <CausesSection causes={emergency.causes} now={now} />
       {featureSections.map((FeatureSection, index) => (
         <FeatureSection key={index} emergency={emergency} />
       ))}
-      {isOpen && <PositionSection emergency={details} now={now} />}
+
       <RecipientsSection emergency={details} now={now} />
       <TimelineSection emergency={details} now={now} />
       {isPartial && isOffline && (
