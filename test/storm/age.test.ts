@@ -88,7 +88,7 @@ async function countAgedRows({ retentionDays, isSosOpen = false }) {
      VALUES ($1, $2, $2, 'Depot', $3, 'Wes Worker', '{}', 'enter', $4)`,
     [org.id, randomUUID(), worker.id, new Date(scenario.clock.getTime())],
   );
-  await scenario.querySql('UPDATE orgs SET history_retention_days = $1', [retentionDays]);
+  if (retentionDays) await org.admin.patch('/org', { historyRetentionDays: retentionDays });
   await scenario.advance(100 * DAY_MS);
   await scenario.expectAlertKindsAmong('sos');
   return {

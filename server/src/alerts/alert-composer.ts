@@ -8,7 +8,7 @@ import type { MessageComposer, MessageContext, PersonalMessage } from '../channe
 import { messages } from './messages';
 
 /** A message describes this many alerts and counts the rest. */
-const MAX_DESCRIBED_COUNTS: Record<PersonalChannel, number> = { push: 0, sms: 1, email: 20 };
+export const MAX_DESCRIBED_COUNTS: Record<PersonalChannel, number> = { push: 0, sms: 1, email: 20 };
 
 export interface CurrentAlert {
   alert: Pick<Alert, 'kind' | 'refId' | 'details'>;

@@ -5,8 +5,6 @@ import type { Translate } from '@safety/core/i18n';
 import type { RecordOf, RecordType } from '@safety/core/records';
 import type { Connection } from '../database/connection';
 import type { AttemptHandling } from '../engine/deliveries/channel';
-import { getPoolName, type Delivery } from '../engine/deliveries/queue';
-import type { Engine } from '../engine/engine';
 import type { PushHints } from './push';
 
 /** The kind of a delivery whose payload is already what its channel sends. */
@@ -45,29 +43,4 @@ declare module '../engine/feature' {
     /** Of two composers for one kind, that of the later feature is used. */
     messageComposers?: MessageComposer[];
   }
-}
-
-/** From this many records, a message is one of a flood, and its records are shared by many recipients. */
-const MIN_CACHED_RECORD_COUNT = 5;
-
-/** Never uses the pool for reads, so that a flood of them cannot delay an SOS's message. */
-export function runComposer<Result>(
-  { database, store, recordCache, clock }: Engine,
-  delivery: Pick<Delivery, 'orgId' | 'isCritical'>,
-  compose: (context: ComposeContext) => Promise<Result>,
-): Promise<Result> {
-  const { orgId } = delivery;
-  return database.runInSystemScope(
-    (connection) =>
-      compose({
-        orgId,
-        now: clock.getTime(),
-        connection,
-        loadRecords(type, ids) {
-          const isShared = type !== 'alert' && ids.length >= MIN_CACHED_RECORD_COUNT;
-          return (isShared ? recordCache : store).load(connection, orgId, type, ids);
-        },
-      }),
-    getPoolName(delivery),
-  );
 }

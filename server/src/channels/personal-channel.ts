@@ -7,8 +7,9 @@ import type { NewDelivery } from '../engine/deliveries/queue';
 import type { Engine } from '../engine/engine';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
 import { getChannelSettings } from './channel-settings';
-import { runComposer, VERBATIM_KIND, type MessageComposer, type PersonalMessage } from './message-composer';
+import { VERBATIM_KIND, type MessageComposer, type PersonalMessage } from './message-composer';
 import { PERSONAL_CHANNEL_RULES } from './personal-channel-rules';
+import { createComposerRunner } from './run-composer';
 
 export const ADDRESS_FIELDS = { push: 'pushId', sms: 'phone', email: 'email' } as const satisfies Record<
   PersonalChannel,
@@ -81,6 +82,7 @@ export function createPersonalChannel<Payload>(
   transport: PersonalTransport<Payload>,
 ): Channel {
   const { name: channel } = transport;
+  const runComposer = createComposerRunner(engine);
   return {
     name: channel,
     ...PERSONAL_CHANNEL_RULES[channel],
@@ -90,7 +92,7 @@ export function createPersonalChannel<Payload>(
       if (kind === VERBATIM_KIND)
         return { send: (signal) => transport.send(payloads[0] as Payload, { orgId, signal }) };
 
-      return runComposer(engine, delivery, async (context): Promise<PreparedDelivery | null> => {
+      return runComposer(delivery, async (context): Promise<PreparedDelivery | null> => {
         const [recipient] = await context.loadRecords('user', [targetId]);
         const address = recipient?.active && recipient[ADDRESS_FIELDS[channel]];
         if (!address) return null;

@@ -13,7 +13,8 @@ import { observeRecords, type Observer } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
 import type { OutboundHttp } from '../outbound/outbound-http';
 import { getChannelSettings, readChannelSettings } from './channel-settings';
-import { runComposer, VERBATIM_KIND, type ComposeContext } from './message-composer';
+import { VERBATIM_KIND, type ComposeContext } from './message-composer';
+import { createComposerRunner } from './run-composer';
 
 export interface WebhookPayload {
   type: WebhookEvent | 'test';
@@ -77,6 +78,8 @@ export function observeForWebhooks<Type extends RecordType>(
 }
 
 export function createWebhookChannel(engine: Engine, http: OutboundHttp): Channel {
+  const runComposer = createComposerRunner(engine);
+
   async function sendPayload(
     { orgId, targetId, ids }: Delivery,
     payload: WebhookPayload,
@@ -110,7 +113,7 @@ export function createWebhookChannel(engine: Engine, http: OutboundHttp): Channe
         .flatMap(({ webhookComposers = [] }) => webhookComposers)
         .find(({ types }) => types.some((type) => type === event.type));
       invariant(composer, `No feature composes webhooks of type "${event.type}"`);
-      const content = await runComposer(engine, delivery, async (context) =>
+      const content = await runComposer(delivery, async (context) =>
         composer.compose(event.data, { isRetry: delivery.attemptCount > 1, ...context }),
       );
       if (!content) return null;

@@ -18,12 +18,12 @@ const STORAGE_ERROR_CODES = ['53100', '53200', '58030', '25006'];
 // On a full disk an UPDATE still succeeds in its page's free space. A new table needs a new block.
 const ALLOCATE_BLOCK_SQL = 'CREATE TEMPORARY TABLE write_probe ON COMMIT DROP AS SELECT 1 AS value';
 
-// No process has written since $2, so there was an outage. A grace that an outage interrupted is not
-// renewed, which keeps a crash loop from postponing alarms for ever.
+// There was an outage if this process could not write ($4), and no other has since $2. A grace that an
+// outage interrupted is not renewed, which keeps a crash loop from postponing alarms for ever.
 const RECORD_AVAILABILITY = prepareStatement<{ graceEndsAt: string }>(`
   INSERT INTO write_availability AS stored (proven_at, grace_ends_at) VALUES ($1, $1)
   ON CONFLICT (id) DO UPDATE SET proven_at = $1, grace_ends_at = CASE
-    WHEN stored.proven_at < $2 AND stored.proven_at >= stored.grace_ends_at THEN $3
+    WHEN $4 AND stored.proven_at < $2 AND stored.proven_at >= stored.grace_ends_at THEN $3
     ELSE least(stored.grace_ends_at, $3) END
   RETURNING grace_ends_at AS "graceEndsAt"`);
 
@@ -74,7 +74,7 @@ export class WriteMonitor {
         await connection.executeScript(ALLOCATE_BLOCK_SQL);
         const now = this.clock.synchronize(await readDatabaseTime(connection));
         const times = [now, now - 2 * PROBE_INTERVAL_MS, now + OUTAGE_GRACE_MS];
-        const [row] = await connection.execute(RECORD_AVAILABILITY, times.map(toTimestamp));
+        const [row] = await connection.execute(RECORD_AVAILABILITY, [...times.map(toTimestamp), this.#needsProbe]);
         if (row) this.#graceEndTime = Date.parse(row.graceEndsAt);
       }, 'alarms');
       this.#needsProbe = false;

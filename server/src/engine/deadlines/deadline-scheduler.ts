@@ -1,5 +1,5 @@
 import { SECOND_MS, toTimestamp } from '@safety/core/time';
-import { chunk, clamp, memoize } from 'es-toolkit';
+import { chunk, memoize } from 'es-toolkit';
 import { EventEmitter } from 'node:events';
 import type { Logger } from 'pino';
 import type { ServerClock } from '../../clock';
@@ -15,9 +15,9 @@ import type { Writer } from '../writes/writer';
 
 /** Bounds the lateness of any deadline, also of one that another process set and did not live to handle. */
 const SCAN_INTERVAL_MS = SECOND_MS / 2;
-/** An SOS waits for the running job. A record's cost depends on how many people it alerts, so jobs are sized by time. */
-const TARGET_JOB_DURATION_MS = 150;
-export const RECORDS_PER_JOB = { min: 10, initial: 30, max: 400 };
+/** An SOS waits for the running job. A record's cost depends on how many people it alerts, so jobs are sized by their writes. */
+const TARGET_WRITES_PER_JOB = 2000;
+export const RECORDS_PER_JOB = { initial: 40, max: 400 };
 
 interface DeadlineRow {
   orgId: string;
@@ -118,30 +118,35 @@ export class DeadlineScheduler extends EventEmitter<{ handled: [latenessMs: numb
   }
 
   async #sweep(handler: DeadlineHandler, orgId: string, dueIds: string[]): Promise<void> {
-    const { clock } = this.dependencies;
     const remainingIds = [...dueIds];
     let recordCount = RECORDS_PER_JOB.initial;
     while (remainingIds.length > 0) {
-      const startTime = clock.getMonotonicTime();
-      await this.#runJob(handler, orgId, remainingIds.splice(0, recordCount));
-      const growthFactor = clamp(TARGET_JOB_DURATION_MS / (clock.getMonotonicTime() - startTime), 0.25, 2);
-      recordCount = clamp(Math.round(recordCount * growthFactor), RECORDS_PER_JOB.min, RECORDS_PER_JOB.max);
+      const writeCount = await this.#runJob(handler, orgId, remainingIds.splice(0, recordCount));
+      const growthFactor = Math.min(TARGET_WRITES_PER_JOB / writeCount, 2);
+      recordCount = Math.min(Math.ceil(recordCount * growthFactor), RECORDS_PER_JOB.max);
     }
   }
 
-  /** Bisects a job that fails, so that one failing record cannot hold back the others. The next scan retries it. */
-  async #runJob(handler: DeadlineHandler, orgId: string, ids: string[]): Promise<void> {
+  /**
+   * Resolves to the handler's count of writes. Bisects a job that fails, so that one failing record
+   * cannot hold back the others. The next scan retries it.
+   */
+  async #runJob(handler: DeadlineHandler, orgId: string, ids: string[]): Promise<number> {
     const { writer, clock, log } = this.dependencies;
     try {
-      const handled = await writer.runTask(orgId, 'deadline', {
-        run: (tx) => runDeadlineHandler(tx, handler, ids),
+      const { records, writeCount } = await writer.runTask(orgId, 'deadline', {
+        async run(tx) {
+          const initialWriteCount = tx.writeCount;
+          return { records: await runDeadlineHandler(tx, handler, ids), writeCount: tx.writeCount - initialWriteCount };
+        },
       });
       const now = clock.getTime();
-      for (const record of handled) this.emit('handled', now - getDeadlineTime(record));
+      for (const record of records) this.emit('handled', now - getDeadlineTime(record));
+      return writeCount;
     } catch (err) {
-      if (ids.length === 1)
-        log.error({ err, orgId, type: handler.type, id: ids[0] }, 'Deadline handler failed');
+      if (ids.length === 1) log.error({ err, orgId, type: handler.type, id: ids[0] }, 'Deadline handler failed');
       else for (const half of chunk(ids, Math.ceil(ids.length / 2))) await this.#runJob(handler, orgId, half);
+      return TARGET_WRITES_PER_JOB;
     }
   }
 }

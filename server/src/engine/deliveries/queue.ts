@@ -96,16 +96,17 @@ const LIST_DUE_QUEUES = prepareStatement<DeliveryQueue>(`
 // A rate-limited message takes earlier failed ones along, so that an outage does not end in a burst.
 const LEASE_DELIVERIES = prepareStatement<LeasedRow>(`
   WITH oldest AS MATERIALIZED (
-    SELECT target_id, kind, CASE WHEN NOT is_groupable THEN id END AS single_id FROM deliveries
+    SELECT target_id, id, kind, is_groupable FROM deliveries
     WHERE channel = $1 AND org_id = $2 AND endpoint_id = $3 AND priority = $4 AND due_at <= $5
     ORDER BY due_at LIMIT $7 FOR UPDATE SKIP LOCKED
   ), members AS MATERIALIZED (
-    SELECT member.* FROM (SELECT DISTINCT * FROM oldest) AS message, LATERAL (
+    SELECT target_id, id FROM oldest WHERE NOT is_groupable
+    UNION ALL
+    SELECT member.* FROM (SELECT DISTINCT target_id, kind FROM oldest WHERE is_groupable) AS message, LATERAL (
       SELECT target_id, id FROM deliveries
-      WHERE target_id = message.target_id
+      WHERE target_id = message.target_id AND is_groupable
         AND (org_id, channel, kind) IS NOT DISTINCT FROM ($2, $1, message.kind)
         AND (due_at <= $5 OR is_rate_limited AND is_awaiting_retry)
-        AND CASE WHEN message.single_id IS NULL THEN is_groupable ELSE id = message.single_id END
       FOR UPDATE SKIP LOCKED
     ) AS member
   ), leased AS (

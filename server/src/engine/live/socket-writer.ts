@@ -9,6 +9,8 @@ const WINDOW_BYTES = 16 * 1024;
 /** Per heartbeat interval. It spares a fan-out to thousands of quiet sockets the cost of compression. */
 const UNCOMPRESSED_ALLOWANCE_BYTES = 8 * 1024;
 const MIN_COMPRESSED_LENGTH = 512;
+/** Higher levels search for longer matches, which costs the event loop more than it saves the link. */
+const DEFLATE_LEVEL = 3;
 const MAX_UNANSWERED_HEARTBEATS = 3;
 
 /**
@@ -74,7 +76,7 @@ export class SocketWriter {
     const isBusy = this.#lengthSinceHeartbeat > UNCOMPRESSED_ALLOWANCE_BYTES;
     if (!this.acceptsDeflate || !isBusy || text.length < MIN_COMPRESSED_LENGTH) return text;
     const bytes = Buffer.from(text);
-    const compressed = deflateRawSync(bytes, { dictionary: this.#dictionary });
+    const compressed = deflateRawSync(bytes, { dictionary: this.#dictionary, level: DEFLATE_LEVEL });
     this.#dictionary = getNextDictionary(bytes);
     return compressed;
   }

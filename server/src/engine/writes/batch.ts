@@ -135,7 +135,7 @@ export class Batch {
   }
 
   /** The person whom a command's target belongs to, if it names one. */
-  #getOwnerId(request: CommandRequest): string | undefined {
+  #getOwnerId(request: CommandRequest): string | null | undefined {
     const record = this.tx.getLoaded(request.handler.command.recordType, this.#getTargetId(request));
     return record && 'userId' in record ? record.userId : request.params.userId;
   }

@@ -54,6 +54,8 @@ export interface ReadTransaction {
  * per table. Records are immutable values: write a modified copy.
  */
 export interface Transaction extends ReadTransaction {
+  /** Of the whole batch so far. */
+  readonly writeCount: number;
   /** Throws if the record is known to exist. */
   insert<Type extends RecordType>(type: Type, record: RecordOf<Type>): RecordOf<Type>;
   /** Throws unless this transaction has read the record. */
