@@ -1,7 +1,7 @@
 import { RECORD_TYPES } from '@safety/core/records';
-import { countBy, isEqual, sumBy, union } from 'es-toolkit';
-import { readFile } from 'node:fs/promises';
+import { countBy, isEqual, union } from 'es-toolkit';
 import { querySql } from '../support/database';
+import { checkDeliveries } from './check-deliveries';
 
 /** Describes each key whose count differs between the two lists. */
 function compareCounts(invariant, expectedKeys, actualKeys) {
@@ -63,26 +63,6 @@ function checkAlertsReachedPhones({ phones }, alerts) {
     .map(({ id }) => ({ invariant: 'alert reached its recipient', detail: id }));
 }
 
-async function checkDeliveries({ pushLogPath }, alerts) {
-  const pushes = (await readFile(pushLogPath, 'utf8'))
-    .split('\n')
-    .filter(Boolean)
-    .map((line) => JSON.parse(line));
-  const pushedKeys = new Set(pushes.map(({ kind, refId, pushId }) => `${kind} ${refId} ${pushId}`));
-  const unnamedAlerts = alerts.filter(
-    ({ kind, refId, recipientId }) => !pushedKeys.has(`${kind} ${refId} ${recipientId}`),
-  );
-  // A grouped push names its first alert and counts the others.
-  const countGrouped = (key) =>
-    sumBy(pushes, ({ kind, pushId, count }) => (`${kind} ${pushId}` === key ? count - 1 : 0));
-  return Object.entries(countBy(unnamedAlerts, ({ kind, recipientId }) => `${kind} ${recipientId}`))
-    .filter(([key, count]) => count > countGrouped(key))
-    .map(([key, count]) => ({
-      invariant: 'delivery was handed over',
-      detail: `${key}: ${count} alerts without a push`,
-    }));
-}
-
 export async function checkPhoneEqualsFreshSync({ actor, view }) {
   const { records } = await actor.sync();
   const heldKeys = RECORD_TYPES.flatMap((type) => view.list(type).map(({ id }) => `${type}/${id}`));
@@ -102,7 +82,7 @@ export async function checkInvariants(cluster, ledger) {
     checkWrites(cluster, ledger),
     checkAlerts(cluster, ledger, alerts),
     checkAlertsReachedPhones(cluster, alerts),
-    checkDeliveries(cluster, alerts),
+    checkDeliveries(cluster),
     ...cluster.phones.map(checkPhoneEqualsFreshSync),
   ]);
   return { alertCount: alerts.length, violations: violations.flat() };

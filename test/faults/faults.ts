@@ -23,6 +23,13 @@ export const FAULTS = {
 
   cutDatabaseConnections: ({ proxies }, random) => random.pick(proxies).cutConnections(),
 
+  refuseMessages({ gateway, webhookReceiver }, random) {
+    const receiver = random.pick([gateway, webhookReceiver]);
+    const status = random.pick([429, 502]);
+    receiver.respond = (response) => response.writeHead(status).end();
+    return () => (receiver.respond = (response) => response.end());
+  },
+
   loseReplies: (cluster, random) =>
     interceptRequests(cluster, async (request, forward) => {
       const response = await forward(request);

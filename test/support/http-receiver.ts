@@ -10,11 +10,14 @@ export const ALLOW_LOOPBACK = { ALLOWED_PRIVATE_RANGES: '127.0.0.1/32' };
 export async function startHttpReceiver() {
   const receiver = { requests: [], respond: (response) => response.end() };
   const server = createServer(async (request, response) => {
+    // A sender that is killed leaves its request unfinished.
+    const body = await readText(request).catch(() => null);
+    if (body === null) return;
     const recorded = {
       method: request.method,
       url: new URL(request.url, receiver.url),
       headers: request.headers,
-      body: await readText(request),
+      body,
     };
     receiver.requests.push(recorded);
     receiver.respond(response, recorded);

@@ -19,6 +19,8 @@ export async function startSmtpReceiver() {
       callback();
     },
   });
+  // A sender that is killed resets its connections.
+  server.on('error', () => undefined);
   const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   onTestFinished(() => new Promise((resolve) => server.close(resolve)));
