@@ -52,6 +52,7 @@ export const timerPromptComposer: MessageComposer = {
 };
 
 export const timerDeadlines = handleDeadlines('safetyTimer', {
+  waitsAfterOutage: true,
   async run(tx, timers) {
     const [expiredTimers, otherTimers] = partition(timers, (timer) => isExpired(tx, timer));
     await raiseMissedTimers(tx, expiredTimers);
