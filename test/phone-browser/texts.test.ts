@@ -15,7 +15,6 @@ test('a check-in made without data goes as a prefilled text, and raises no false
   await phone.goOffline();
   await getButton(phone.page, /^I.m safe/).click();
   await getButton(phone.page, 'Send SMS').click();
-  await phone.page.screenshot({ path: '/tmp/texts/phone-timer.png' });
 
   const [{ text }] = (await phone.getState()).openedApps;
   expect(await sendText(WORKER_NUMBER, text)).toContain('Your timer has ended');
@@ -32,12 +31,10 @@ test('a responder reads a text and texts back', async () => {
   await getButton(page, /^Text from Dee Driver/).click();
   await expectText(page, 'Roadblock ahead, men with guns');
   await phone.expectAccessible();
-  await page.screenshot({ path: '/tmp/texts/phone-thread.png' });
 
   await getButton(page, 'Send a text').click();
   await page.getByLabel('Message').fill('Turn back');
   await getButton(page.getByRole('dialog'), 'Send a text').click();
   await expectText(page, 'Read by Ray Responder');
   expect(await listTextsTo(DRIVER_NUMBER)).toContain('Turn back');
-  await sendText(DRIVER_NUMBER, 'SOS they saw us, do not call'); await page.getByText('SOS from Dee').filter({visible: true}).first().click(); await page.getByText('they saw us').scrollIntoViewIfNeeded(); await page.screenshot({ path: '/tmp/texts/phone-emergency.png' });
 });

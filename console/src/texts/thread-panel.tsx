@@ -6,7 +6,7 @@ import { useCanText } from '@safety/client/texts/hooks';
 import { KIND_NAMES } from '@safety/core/emergencies/messages';
 import { joinParts } from '@safety/core/formatting';
 import { inboxCommands } from '@safety/core/texts/commands';
-import { formatThreadTitle, listThreadTexts } from '@safety/core/texts/conversations';
+import { formatThreadTitle, isDialable, listThreadTexts } from '@safety/core/texts/conversations';
 import { textMessages } from '@safety/core/texts/messages';
 import type { TextThread } from '@safety/core/texts/records';
 import { useMutation } from '@tanstack/react-query';
@@ -22,7 +22,7 @@ export function ThreadPanel({ thread }: { thread: TextThread }): ReactNode {
   const session = useSession();
   const { id, userId, number, readBy, textCount, isCallForHelp } = thread;
   const texts = listThreadTexts(useRecords('text'), thread);
-  const canText = useCanText(userId);
+  const canText = useCanText(userId) && isDialable(number);
   const isUnderDuress = useDuressWarning(userId ?? '') !== undefined;
   const reading = useMutation({
     mutationFn: () => session.executeCommand(inboxCommands.readThread, { params: { id }, body: { action: 'read', textCount } }),

@@ -1,5 +1,6 @@
 import { orderBy, sortBy } from 'es-toolkit';
 import { isUnderDuress, type Emergency } from '../emergencies/records';
+import { phoneNumberSchema } from '../fields';
 import type { Translate } from '../i18n';
 import type { Tone } from '../palette';
 import { textMessages } from './messages';
@@ -13,6 +14,11 @@ export function listEmergencyTexts(texts: readonly TextMessage[], { id, subjectI
     texts.filter(({ emergencyId, userId, kind }) => emergencyId === id && (kind === 'outgoing' || userId === subjectId)),
     ['at'],
   );
+}
+
+/** False for a sender that is only a name, such as a bank's. */
+export function isDialable(number: string): boolean {
+  return phoneNumberSchema.safeParse(number).success;
 }
 
 /** A subject without a stored number can still be answered on the phone from which they texted. */

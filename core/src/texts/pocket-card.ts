@@ -40,7 +40,7 @@ export const cardMessages = defineMessages({
   },
   replyAdvice: {
     en: 'No reply? Your text may not have arrived: call.',
-    fr: 'Pas de réponse ? Votre SMS n’est peut-être pas arrivé : appelez.',
+    fr: 'Pas de réponse ? Votre SMS n’est peut-être pas arrivé. Appelez.',
     es: '¿Sin respuesta? Puede que su SMS no haya llegado: llame.',
     ar: 'لم يصلك رد؟ ربما لم تصل رسالتك: اتصل.',
   },

@@ -5,7 +5,7 @@ import { useCanText, useTextThreads } from '@safety/client/texts/hooks';
 import { emergencyAlertMessages } from '@safety/core/emergencies/alert-messages';
 import { handlingMessages, KIND_NAMES } from '@safety/core/emergencies/messages';
 import { inboxCommands } from '@safety/core/texts/commands';
-import { formatThreadTitle, listThreadTexts } from '@safety/core/texts/conversations';
+import { formatThreadTitle, isDialable, listThreadTexts } from '@safety/core/texts/conversations';
 import { textMessages } from '@safety/core/texts/messages';
 import type { TextThread } from '@safety/core/texts/records';
 import Phone from 'lucide-react-native/icons/phone';
@@ -41,7 +41,7 @@ function ThreadDetail({ thread }: { thread: TextThread }): ReactNode {
   const { startCall } = useExternalApps();
   const { id, userId, number, readBy, textCount, ladderStartedAt } = thread;
   const texts = listThreadTexts(useRecords('text'), thread);
-  const canText = useCanText(userId);
+  const canText = useCanText(userId) && isDialable(number);
   const isUnderDuress = useDuressWarning(userId ?? '') !== undefined;
   const isReadUnsent = usePendingWrites(id).length > 0;
   const footer = !readBy && (
@@ -63,9 +63,10 @@ function ThreadDetail({ thread }: { thread: TextThread }): ReactNode {
       <Stack gap="sm">
         <TextRows texts={texts} />
         {canText && <SendTextButton target={{ threadId: id }} />}
-        {isUnderDuress ? (
+        {isUnderDuress && (
           <Banner tone="alarm" title={t(KIND_NAMES.duress)} message={t(emergencyAlertMessages.duressText)} />
-        ) : (
+        )}
+        {!isUnderDuress && isDialable(number) && (
           <Button label={t(handlingMessages.call)} icon={Phone} variant="outline" onPress={() => startCall(number)} />
         )}
       </Stack>

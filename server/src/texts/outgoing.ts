@@ -1,7 +1,7 @@
 import { isSamePhoneNumber } from '@safety/core/accounts/phone-numbers';
-import { phoneNumberSchema } from '@safety/core/fields';
 import { Problem } from '@safety/core/problem';
 import { inboxCommands, type TextTarget } from '@safety/core/texts/commands';
+import { isDialable } from '@safety/core/texts/conversations';
 import { createText, type Correspondent, type TextMessage } from '@safety/core/texts/records';
 import type { Viewer } from '@safety/core/viewer';
 import { pick } from 'es-toolkit';
@@ -50,7 +50,7 @@ export const sendText = handleCommand(inboxCommands.sendText, {
     if (existing?.author?.userId === viewer.userId) return;
     if (existing) throw new Problem('conflict', 'This id belongs to another text.');
     if (!(await isChannelSetUp(tx, 'sms'))) throw new Problem('conflict', messages.noGateway);
-    if (!phoneNumberSchema.safeParse(target.number).success) throw new Problem('conflict', messages.noNumber);
+    if (!isDialable(target.number)) throw new Problem('conflict', messages.noNumber);
 
     const author = toPerson(viewer);
     const text = createText({ id, orgId: tx.orgId, kind: 'outgoing', text: body.text, at: tx.timestamp, author, deliveryState: 'queued', ...target });
