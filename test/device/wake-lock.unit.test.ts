@@ -52,6 +52,17 @@ test('a refused lock reads as refused until a retry succeeds', async () => {
   expect(wakeLock.status.getState()).toBe('held');
 });
 
+test('renewing a lock that the system no longer allows reads as refused', async () => {
+  const { wakeLock, setSystemLock } = createWakeLock();
+  wakeLock.setReason('ownAlarm', true);
+  await wakeLock.reconcile();
+
+  setSystemLock.mockRejectedValue(new Error('Location is switched off'));
+  await wakeLock.renew();
+
+  expect(wakeLock.status.getState()).toBe('refused');
+});
+
 test('a failed release is reported and retried', async () => {
   const { wakeLock, setSystemLock, reportError } = createWakeLock();
   setSystemLock.mockRejectedValueOnce(new Error('The service is gone'));

@@ -198,6 +198,8 @@ test('"Test this phone" passes only for a push that rang while the phone was loc
   await scenario.advance(PHONE_TEST_DELAY_MS);
   expect(await phone.waitForNotification('phone_test')).toMatchObject({ sound: 'looping' });
   await phone.tapNotification('phone_test');
+  await expectText(page, 'Did you hear it ring?');
+  await phone.expectAccessible();
   await getButton(page, 'Yes, I heard it').click();
 
   await expect(getButton(page, 'Test this phone')).toContainText('Last passed');

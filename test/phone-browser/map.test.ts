@@ -217,6 +217,7 @@ test('an area is saved under the name of its nearest town, and can be deleted', 
 
   await getButton(phone.page, 'Save this area').click();
   await expectText(phone.page, /^Saved · [\d.]+ MB/);
+  await phone.expectAccessible();
 
   await getButton(phone.page, /^Delete .*Goma/).click();
   await getButton(phone.page.getByRole('dialog'), /^Delete$/).click();

@@ -70,7 +70,7 @@ test('signing out warns about a running timer, an open SOS and an unsent write',
   const { scenario, worker, phone, page } = await openSettings({ position: null, batteryLevel: null });
   await startTimer(worker);
   await raiseSos(worker);
-  await scenario.expectAlertCounts({"sos": 1});
+  await scenario.expectAlertCounts({ sos: 1 });
   await expectText(page, 'Your SOS is active');
   await phone.goOffline();
   await page.getByRole('radio', { name: '100 km' }).click();

@@ -23,11 +23,12 @@ export const trackingReasonMessages = defineMessages({
     es: 'Su temporizador de seguridad está en marcha.',
     ar: 'مؤقت السلامة الخاص بك يعمل.',
   },
+  // Android cannot change a tracking notice in the background, so this must stay true once the alarm is sent.
   emergencyUnsent: {
-    en: 'Your alarm is not sent yet. The app keeps trying.',
-    fr: 'Votre alarme n’est pas encore envoyée. L’application réessaie.',
-    es: 'Su alarma aún no se ha enviado. La aplicación sigue intentándolo.',
-    ar: 'لم يُرسل إنذارك بعد. يواصل التطبيق المحاولة.',
+    en: 'Your alarm may not be sent yet. Check it in the app.',
+    fr: 'Votre alarme n’est peut-être pas encore envoyée. Vérifiez dans l’application.',
+    es: 'Puede que su alarma aún no se haya enviado. Compruébelo en la aplicación.',
+    ar: 'ربما لم يُرسل إنذارك بعد. تحقق منه في التطبيق.',
   },
   timerUnsent: {
     en: 'Your timer is not sent yet, so nobody is watching it.',

@@ -50,7 +50,7 @@ export class Runtime implements BackgroundTasks {
     const { client, device } = this;
     this.#subscriptions = [
       client.state.subscribe((state, previous) => this.#handleClientChange(state, previous)),
-      this.deviceStatus.subscribe(() => this.#retryWakeLock()),
+      this.deviceStatus.subscribe(() => void this.#wakeLock.renew()),
       device.subscribeToNetwork(() => void client.handleNetworkChange()),
       device.subscribeToForeground((isForeground) => {
         if (isForeground) this.#resume();
@@ -121,13 +121,9 @@ export class Runtime implements BackgroundTasks {
     // The status includes the channels' settings, which depend on access that the user may just have granted.
     this.#deviceStatusUpdate = this.#deviceStatusUpdate.then(() => this.#configureChannels());
     void this.refreshDeviceStatus();
-    this.#retryWakeLock();
+    void this.#wakeLock.renew();
     void this.client.getSession()?.refresh();
     this.client.start().catch(this.device.reportError);
-  }
-
-  #retryWakeLock(): void {
-    if (this.#wakeLock.status.getState() === 'refused') void this.#wakeLock.reconcile();
   }
 
   async #prepareBackgroundTask(): Promise<void> {

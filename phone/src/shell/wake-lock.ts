@@ -27,6 +27,14 @@ export class WakeLock {
     return this.#lastRequest;
   }
 
+  /** Acquires a needed lock again even if it counts as held, since a change of permissions can end it. */
+  renew(): Promise<void> {
+    this.#lastRequest = this.#lastRequest.then(() => {
+      if (this.status.getState() === 'held') this.status.setState('unknown');
+    });
+    return this.#reasons.size > 0 ? this.reconcile() : this.#lastRequest;
+  }
+
   async #sendRequest(): Promise<void> {
     const isNeeded = this.#reasons.size > 0;
     const targetStatus = isNeeded ? 'held' : 'released';
