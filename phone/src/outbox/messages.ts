@@ -7,6 +7,36 @@ export const messages = defineMessages({
     es: 'Guardado por otra versión de la aplicación',
     ar: 'حُفظ بإصدار آخر من التطبيق',
   },
+  setAsideSos: {
+    en: 'Your SOS was not sent',
+    fr: 'Votre SOS n’a pas été envoyé',
+    es: 'Su SOS no se envió',
+    ar: 'لم تُرسل استغاثتك',
+  },
+  setAsideTimer: {
+    en: 'Your safety timer or check-in was not sent',
+    fr: 'Votre minuteur de sécurité ou votre pointage n’a pas été envoyé',
+    es: 'Su temporizador de seguridad o su confirmación no se envió',
+    ar: 'لم يُرسل مؤقّت السلامة أو تأكيد سلامتك',
+  },
+  setAsideAnswer: {
+    en: 'Your answer or call for help was not sent',
+    fr: 'Votre réponse ou votre appel à l’aide n’a pas été envoyé',
+    es: 'Su respuesta o petición de ayuda no se envió',
+    ar: 'لم يُرسل ردّك أو طلبك للمساعدة',
+  },
+  setAsideReport: {
+    en: 'Your incident report was not sent',
+    fr: 'Votre signalement n’a pas été envoyé',
+    es: 'Su informe de incidente no se envió',
+    ar: 'لم يُرسل بلاغك عن الحادث',
+  },
+  discardSetAside: {
+    en: 'If you discard it, it can never be sent.',
+    fr: 'Si vous l’abandonnez, il ne pourra plus être envoyé.',
+    es: 'Si lo descarta, ya no se podrá enviar.',
+    ar: 'إذا تجاهلته فلن يمكن إرساله أبدًا.',
+  },
   setAsideHint: {
     en: 'This version cannot send it. Update the app to send it, or do it again.',
     fr: 'Cette version ne peut pas l’envoyer. Mettez l’application à jour ou recommencez.',

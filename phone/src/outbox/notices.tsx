@@ -5,6 +5,7 @@ import { Notice } from '../shell/notices';
 import { useTranslate } from '../ui/locale';
 import { useDropForbiddenWrites, useRefusedEntries, useSetAsideEntries } from './hooks';
 import { messages } from './messages';
+import { findSetAsideTitle } from './set-aside-title';
 
 export function OfflineNotice(): ReactNode {
   const t = useTranslate();
@@ -22,7 +23,8 @@ export function RefusedWritesNotice(): ReactNode {
 
 export function SetAsideWritesNotice(): ReactNode {
   const t = useTranslate();
-  const count = useSetAsideEntries().length;
-  if (count === 0) return null;
-  return <Notice tone="caution" title={t(messages.setAsideCount, { count })} route={{ screen: 'Outbox' }} />;
+  const entries = useSetAsideEntries();
+  if (entries.length === 0) return null;
+  const title = t(findSetAsideTitle(entries) ?? messages.setAsideCount, { count: entries.length });
+  return <Notice tone="caution" title={title} route={{ screen: 'Outbox' }} />;
 }

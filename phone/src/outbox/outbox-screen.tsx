@@ -6,6 +6,7 @@ import {
 } from '@safety/client/outbox/outbox-entry';
 import { useOutboxEntries, useSession } from '@safety/client/react/session-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
+import { incidentRefusals } from '@safety/core/incidents/refusals';
 import { formatRefusal } from '@safety/core/problem';
 import { MINUTE_MS } from '@safety/core/time';
 import { FlashList } from '@shopify/flash-list';
@@ -15,6 +16,7 @@ import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Annunciator } from '../ui/annunciator';
 import { Button } from '../ui/button';
+import { requestConfirmation } from '../ui/confirmation';
 import { useFormatter, useTranslate } from '../ui/locale';
 import { commonMessages } from '../ui/messages';
 import { Row } from '../ui/row';
@@ -26,6 +28,7 @@ import { showToast } from '../ui/toast';
 import { DismissButton } from './dismiss-button';
 import { useDescribeWrite, useRefusedEntries, useSetAsideEntries } from './hooks';
 import { messages } from './messages';
+import { findSetAsideTitle } from './set-aside-title';
 import { UnsentAnnunciator } from './unsent-annunciator';
 
 export function OutboxScreen(): ReactNode {
@@ -66,6 +69,7 @@ function EntryRow({ entry, now }: { entry: PendingEntry | RefusedEntry; now: num
   const t = useTranslate();
   const { formatAge } = useFormatter();
   const describeWrite = useDescribeWrite();
+  const isStorageFull = useStore(useSession().outbox.state, (state) => state.isServerStorageFull);
 
   return (
     <Row title={describeWrite(entry)}>
@@ -76,6 +80,7 @@ function EntryRow({ entry, now }: { entry: PendingEntry | RefusedEntry; now: num
             {formatAge(entry.issuedAt, now)}
           </Text>
         </Inline>
+        {isStorageFull && isPending(entry) && entry.lane === 'photos' && <Text variant="small">{t(incidentRefusals.storageFull)}</Text>}
         {entry.state === 'refused' && (
           <>
             <Text variant="small">{formatRefusal(entry.problem, t)}</Text>
@@ -91,15 +96,27 @@ function SetAsideRow({ entry, now }: { entry: SetAsideEntry; now: number }): Rea
   const t = useTranslate();
   const { formatAge } = useFormatter();
   const { outbox, ports } = useSession();
+  const title = t(findSetAsideTitle([entry]) ?? messages.setAside);
+
+  async function discardEntry(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title,
+      message: t(messages.discardSetAside),
+      confirmLabel: t(commonMessages.discard),
+      tone: 'danger',
+    });
+    if (isConfirmed) await outbox.deleteSetAsideEntry(entry);
+  }
+
   return (
-    <Row title={t(messages.setAside)} subtitle={entry.issuedAt ? formatAge(entry.issuedAt, now) : undefined}>
+    <Row title={title} subtitle={entry.issuedAt ? formatAge(entry.issuedAt, now) : undefined}>
       <Stack gap="sm">
         <Text variant="small">{t(messages.setAsideHint)}</Text>
         <Button
           variant="outline"
           tone="neutral"
           label={t(commonMessages.discard)}
-          onPress={() => void outbox.deleteSetAsideEntry(entry).catch(ports.reportError)}
+          onPress={() => void discardEntry().catch(ports.reportError)}
         />
       </Stack>
     </Row>
