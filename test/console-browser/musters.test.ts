@@ -100,3 +100,21 @@ test('a nearby alert starts a check-in of only the people near the incident', as
   await expect(getHeadcount(page)).toContainText('0/1');
   await scenario.expectAlerts([worker, 'request']);
 });
+
+test('a manager undoes a wrong mark', async () => {
+  const { page } = await openBoard();
+  await clickButton(page, 'Mark safe: Wes Worker');
+  await submitDialog(page, 'Mark safe');
+  await clickButton(page, 'Undo: Wes Worker');
+  await submitDialog(page, 'Undo');
+  await expect(getHeadcount(page)).toContainText('0/1');
+});
+
+test('the muster of an empty team is not reported as "All safe"', async () => {
+  const { scenario, org, manager } = await startStandardScenario();
+  const team = await org.addTeam('Empty', { managers: [manager] });
+  const { id } = await manager.put(`/requests/${randomUUID()}`, { teamId: team.id, kind: 'muster', message: 'Fire' });
+  await manager.patch(`/requests/${id}`, { action: 'close' });
+  const page = await openConsole(scenario, manager, { path: '/reports/musters' });
+  await expect(page.getByRole('row', { name: 'Empty' })).toContainText('Nobody was asked');
+});

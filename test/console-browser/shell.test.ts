@@ -13,7 +13,7 @@ test('a wrong password is refused in the words used for an unknown account', asy
   const { scenario, admin } = await startStandardScenario();
   const page = await openConsole(scenario, null);
   await signIn(page, admin.email, 'wrong password');
-  await expect(page.getByRole('alert')).toContainText('Your organization has not set up this account.');
+  await expect(page.getByRole('alert')).toHaveText(/^Check your .*Your organization has not set up this account\.$/);
   await expectAccessible(page);
 });
 
@@ -96,7 +96,7 @@ test('a team can be added with the keyboard alone', async () => {
   await page.keyboard.type('Night');
   await page.keyboard.press('Tab');
   await page.keyboard.type('Mia');
-  await expect(page.getByRole('option')).toHaveText(['Mia Manager']);
+  await expect(page.getByRole('listbox').getByRole('option')).toHaveText(['Mia Manager']);
   for (const key of ['Enter', 'Shift+Tab', 'Enter']) await page.keyboard.press(key);
   await expect(page.getByRole('row', { name: 'Night' })).toContainText('Mia Manager');
   await expect(page.getByRole('button', { name: 'Add team' })).toBeFocused();
@@ -110,4 +110,15 @@ test('on a tablet the rail is a menu, and a page fits the width', async () => {
   await openRailEntry(page, 'People');
   await expect(page.getByRole('navigation', { name: 'Main' })).toBeHidden();
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(viewport.width);
+});
+
+test("an admin's rail fits 1280 by 800, with the settings pages behind one entry", async () => {
+  const { scenario, admin } = await startStandardScenario();
+  const page = await openConsole(scenario, admin, { path: '/account', viewport: { width: 1280, height: 800 } });
+  const settingsLink = page.getByRole('link', { name: 'Settings' });
+  await expect(settingsLink).toBeInViewport({ ratio: 1 });
+  await settingsLink.click();
+  await page.getByRole('navigation', { name: 'Settings' }).getByRole('link', { name: 'Categories' }).click();
+  await expect(getTitle(page)).toHaveText('Categories');
+  await expect(settingsLink).toHaveAttribute('aria-current', 'page');
 });

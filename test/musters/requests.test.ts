@@ -1,6 +1,8 @@
 import { MINUTE_MS } from '@safety/core/time';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { DURESS_PIN, enterPin, setPins } from '../emergencies/support';
+import { readCsvExport } from '../exports/read-export';
 import { readBoard, startMusterScenario } from './muster-scenario';
 
 test('the board counts who is safe, in total and per assembly point', async () => {
@@ -148,4 +150,18 @@ test('deleting a team closes its open check-in', async () => {
   const { admin, manager, team } = await startMusterScenario({ kind: 'checkin' });
   await admin.delete(`/teams/${team.id}`);
   expect((await manager.get('/history/musters')).items).toMatchObject([{ closedAt: expect.any(String) }]);
+});
+
+test('the report and the export do not count someone under duress as safe', async () => {
+  const { scenario, manager, worker, sendAnswer } = await startMusterScenario();
+  await sendAnswer(worker, 'ok');
+  await setPins(worker);
+  await enterPin(worker, DURESS_PIN);
+  await scenario.expectAlertCounts({ duress: 2 });
+  expect((await manager.get('/history/musters')).items).toMatchObject([{ accountedCount: 0 }]);
+  expect((await readCsvExport(manager, 'musters'))[0]).toMatchObject({
+    Person: 'Wes Worker',
+    Status: 'Needs help',
+    Emergency: expect.stringContaining('Duress'),
+  });
 });

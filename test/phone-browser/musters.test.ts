@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { range } from 'es-toolkit';
 import { test } from 'vitest';
+import { SAFE_PIN, setPins } from '../emergencies/support';
 import { startMusterScenario } from '../musters/muster-scenario';
 import { startStandardScenario } from '../support/scenario';
+import { openTab, typePin } from './alarm-steps';
 import { expect } from './support/expect';
 import { getButton, getVisibleText } from './support/locators';
 import { openPhone } from './support/open-phone';
@@ -112,4 +115,102 @@ test('a muster started offline, at a new assembly point, goes out when the conne
   await phone.goOnline();
   await expect(page.getByText('Nobody has been asked yet')).toBeHidden();
   await scenario.expectAlerts([worker, 'request']);
+});
+
+test('"Check in here" asks before it ends a call for help', async () => {
+  const { scenario, worker, manager, responder, sendAnswer, readGroupNames } = await startMusterScenario();
+  await sendAnswer(worker, 'help');
+  const { page } = await openPhone(scenario, worker);
+  await getButton(page, 'You asked for help').click();
+
+  await getButton(page, 'Check in here').click();
+  await getButton(page, 'I still need help').click();
+  await getButton(page, 'Check in here').click();
+  await scenario.expectAlerts([manager, 'help'], [responder, 'help']);
+
+  await getButton(page, 'I am safe now').click();
+  await expect.poll(readGroupNames).toMatchObject({ safe: ['Wes Worker'] });
+  await scenario.expectAlerts([manager, 'all_clear'], [responder, 'all_clear']);
+});
+
+test('a manager undoes a wrong mark', async () => {
+  const context = await startMusterScenario();
+  const { manager, worker, getResponsePath, readGroupNames } = context;
+  await manager.put(getResponsePath(worker), { answer: 'ok' });
+  const { page } = await openBoard(context);
+
+  await getButton(page, /^Wes Worker\s*Marked safe/).click();
+  await getButton(page, 'Undo').click();
+  await getButton(page.getByRole('dialog', { name: 'Undo' }), 'Undo').click();
+
+  await expect.poll(readGroupNames).toMatchObject({ safe: [] });
+});
+
+test('a manager who has PINs marks themselves safe with their PIN', async () => {
+  const context = await startStandardScenario();
+  const { scenario, admin, manager, team } = context;
+  await admin.patch(`/users/${manager.id}`, { teamIds: [team.id] });
+  await setPins(manager);
+  const { id } = await manager.put(`/requests/${randomUUID()}`, { teamId: team.id, kind: 'muster', message: 'Fire alarm' });
+  await manager.put(`/requests/${id}/responses/${manager.id}`, { answer: 'help' });
+  const { page } = await openBoard(context);
+
+  await getButton(page, /^Mia Manager\s*Need help/).click();
+  await getButton(page, 'Mark safe').click();
+  await typePin(page, SAFE_PIN);
+
+  await expect.poll(async () => (await manager.sync()).list('response')).toMatchObject([{ answer: 'ok' }]);
+  await scenario.expectAlertCounts({ request: 2, help: 1, all_clear: 1 });
+});
+
+test("a refusal shows on its own muster's board only", async () => {
+  const context = await startMusterScenario();
+  const { scenario, manager, worker, body, sendAnswer } = context;
+  await manager.put(`/requests/${randomUUID()}`, { ...body, message: 'Gas leak' });
+  const phone = await openBoard(context);
+  const { page } = phone;
+  await getButton(page, /^Wes Worker\s*No response/).click();
+  await phone.goOffline();
+  await sendAnswer(worker, 'help');
+  await getButton(page, 'Mark safe').click();
+  await phone.goOnline();
+  const refusal = getVisibleText(page, 'Refused: Mark safe · Wes Worker');
+  await expect(refusal).toBeVisible();
+
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Gas leak/).click();
+  await expect(getButton(page, 'Close muster')).toBeVisible();
+  await expect(refusal).toBeHidden();
+  await scenario.expectAlertCounts({ request: 2, help: 2 });
+});
+
+test('"Start muster" lists the nearest point first, and says in view that none is chosen', async () => {
+  const { scenario, manager } = await startStandardScenario();
+  for (const index of range(7))
+    await manager.put(`/assembly-points/${randomUUID()}`, { name: `Gate ${index}`, lat: index, lng: 30 });
+  const { page } = await openTab(scenario, manager, 'Team', { position: { lat: 7, lng: 30, accuracyM: 10 } });
+
+  await getButton(page, 'Start muster').click();
+  await expect(page.getByRole('checkbox').first()).toContainText('Gate 6');
+  await getButton(page, 'Start muster').click();
+
+  await expect(page.getByText('Choose 1 to 20 assembly points.').last()).toBeInViewport();
+});
+
+test('English text keeps its word order on an Arabic phone', async () => {
+  const message = '3 men stopped us. Call +254 700 123456!';
+  const { scenario, worker } = await startMusterScenario({ message });
+  const { page } = await openPhone(scenario, worker, { languageTag: 'ar' });
+  await page.getByRole('tab').nth(2).click();
+
+  const [firstWordLeft, secondWordLeft] = await page.getByText(message).evaluate(({ firstChild: text }) =>
+    ['3', 'men'].map((word) => {
+      const wordRange = document.createRange();
+      wordRange.setStart(text, text.data.indexOf(word));
+      wordRange.setEnd(text, text.data.indexOf(word) + word.length);
+      return wordRange.getBoundingClientRect().left;
+    }),
+  );
+
+  expect(firstWordLeft).toBeLessThan(secondWordLeft);
 });

@@ -6,18 +6,20 @@ import { startStandardScenario } from '../support/scenario';
 import { expect } from './support/expect';
 import { openPhone } from './support/open-phone';
 
-test('the Privacy screen shows the position, the managers, the geofences and each disclosure', async () => {
+test('the Privacy screen shows the position, the managers, the geofences and each new disclosure', async () => {
   const { scenario, worker, manager } = await startStandardScenario();
   await createGeofence(manager, [worker]);
-  const sos = await worker.put(`/sos/${randomUUID()}`, INSIDE);
-  await worker.patch(`/sos/${sos.id}`, { action: 'resolve' });
-  await scenario.expectAlertCounts({"sos": 1, "all_clear": 1});
   const phone = await openPhone(scenario, worker, { position: INSIDE });
   const { page } = phone;
   await expect.poll(() => readLocation(manager, worker)).toMatchObject(INSIDE);
 
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: 'What is shared' }).click();
+
+  await expect(page.getByText('No emergency has sent your position to anyone.')).toBeVisible();
+  const sos = await worker.put(`/sos/${randomUUID()}`, INSIDE);
+  await worker.patch(`/sos/${sos.id}`, { action: 'resolve' });
+  await scenario.expectAlertCounts({"sos": 1, "all_clear": 1});
 
   await expect(page.getByText(INSIDE.lng.toFixed(4))).toBeVisible();
   for (const text of ['Mia Manager', 'Compound', 'Inside', 'Sent to Ray Responder'])

@@ -35,7 +35,18 @@ test('an unknown account is told that it has not been set up', async () => {
   const { page } = await openPhone(scenario, null);
   await signIn(page, 'nobody@example.org');
   await expect(page.getByRole('alert')).toContainText('Your organization has not set up this account.');
-  await expect(page.getByRole('alert')).toContainText('Check your email and password');
+  await expect(page.getByRole('alert')).toHaveText(/^Check your .* and password/);
+});
+
+test('an account that the phone knows is told that its password is wrong', async () => {
+  const { scenario, admin, worker } = await startStandardScenario();
+  const { page } = await openPhone(scenario, null);
+  await signIn(page, worker.email);
+  await expect(page.getByRole('tab', { name: 'Map' })).toBeVisible();
+  await admin.patch(`/users/${worker.id}`, { password: 'another long password' });
+
+  await signIn(page, worker.email);
+  await expect(page.getByRole('alert')).toHaveText(/^That password is wrong/);
 });
 
 test('sign-in without a network says that it cannot be reached', async () => {

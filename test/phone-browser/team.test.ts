@@ -78,3 +78,10 @@ test('a member under duress cannot be called', async () => {
   await expectText(phone.page, 'A call or text could put them in danger');
   await expect(getButton(phone.page, /^Call/)).toHaveCount(0);
 });
+
+test("a member's row opens their position", async () => {
+  const { phone, workerRow } = await openTeamTab({});
+  await getButton(workerRow, 'Where is Wes Worker?').click();
+  await expectText(phone.page, '0.00000, 30.00000');
+  await phone.expectAccessible();
+});

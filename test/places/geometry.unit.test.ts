@@ -83,3 +83,7 @@ test.each([
 test('a closing vertex and consecutive duplicates are dropped', () => {
   expect(polygonSchema.parse([southWest, ...SQUARE, southWest])).toEqual(SQUARE);
 });
+
+test('an outline that is closed by repeating its first corner has no error', () => {
+  expect(findPolygonError([...SQUARE, SQUARE[0]])).toBeNull();
+});

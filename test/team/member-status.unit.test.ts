@@ -9,6 +9,7 @@ import { INSIDE, OUTSIDE, SQUARE } from '../places/fixtures';
 const NOW = Date.parse('2030-03-04T08:00:00.000Z');
 const NO_RECORDS = {
   duressWarnings: [],
+  welfareFlags: [],
   emergencies: [],
   sos: [],
   timers: [],
@@ -128,4 +129,9 @@ test.each([
   const status = buildStatus({ offDuty, records, presence });
   const details = listMemberDetails(status, { now: NOW }, getTranslator('en'), createFormatter('en', 'en-GB'));
   expect(details.find(({ kind }) => kind === 'geofence')?.text).toEqual(expected);
+});
+
+test('a member whose emergency was closed as died is a concern, also for a manager who was not alerted', () => {
+  const welfareFlags = [{ id: 'Wes', outcome: 'died', at: getPastTimestamp(5) }];
+  expect(buildStatus({ records: { welfareFlags } }).concerns).toEqual(['otherEmergency']);
 });

@@ -2,7 +2,6 @@ import type { Urgency } from '@safety/core/alert-definition';
 import { findAlertDefinition } from '@safety/core/alert-kinds';
 import type { Alert } from '@safety/core/alerts/records';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
-import { collectAlarmedUserIds } from '@safety/core/emergencies/alarmed-users';
 import { alarmAlertKinds } from '@safety/core/emergencies/alert-kinds';
 import { isSafeOutcome } from '@safety/core/emergencies/causes';
 import type { Emergency } from '@safety/core/emergencies/records';
@@ -29,11 +28,13 @@ function isSeriousAndUnread(alert: Alert): boolean {
 
 /** Leaves out each all-clear that a new cause for alarm or a graver outcome has outdated. */
 export function listCurrentAlerts(view: View): Alert[] {
-  const alarmedUserIds = collectAlarmedUserIds(
-    view.list('emergency'),
-    view.list('duressWarning'),
-    EMERGENCY_SOURCE_TYPES.flatMap((type) => view.list(type)),
-  );
+  const alarmedUserIds = new Set([
+    ...view.list('emergency').flatMap(({ closedAt, subjectId }) => (closedAt ? [] : subjectId)),
+    ...view.list('duressWarning').map(({ id }) => id),
+    ...EMERGENCY_SOURCE_TYPES.flatMap((type) =>
+      view.list(type).flatMap(({ progress, userId }) => (progress?.isOpen ? userId : [])),
+    ),
+  ]);
   function isOutdated({ kind, emergencyId }: Alert): boolean {
     const emergency = kind === 'all_clear' ? view.get('emergency', emergencyId ?? '') : undefined;
     return (

@@ -1,4 +1,4 @@
-import { collectAlarmedUserIds } from '@safety/core/emergencies/alarmed-users';
+import { listPersonAlarms, type PersonAlarm } from '@safety/core/musters/alarms';
 import { buildBoard, listBoardMembers, type Board } from '@safety/core/musters/board';
 import type { TeamRequest, TeamResponse } from '@safety/core/musters/records';
 import { useMemo } from 'react';
@@ -6,15 +6,16 @@ import { useRecords, useThrottledRecords } from '../react/record-hooks';
 import { useOutboxEntries } from '../react/session-hooks';
 import { predictRosterMembers } from './selectors';
 
-/** The people with an open alarm that the user knows of. `responses` carry the calls for help. */
-function useAlarmedUserIds(responses: readonly TeamResponse[]): Set<string> {
+function usePersonAlarms(responses: readonly TeamResponse[]): PersonAlarm[] {
   const emergencies = useThrottledRecords('emergency');
   const timers = useThrottledRecords('safetyTimer');
   const sos = useThrottledRecords('sos');
   const duressWarnings = useRecords('duressWarning');
+  const welfareFlags = useRecords('welfareFlag');
+  const requests = useRecords('request');
   return useMemo(
-    () => collectAlarmedUserIds(emergencies, duressWarnings, [...sos, ...timers, ...responses]),
-    [emergencies, duressWarnings, sos, timers, responses],
+    () => listPersonAlarms({ emergencies, duressWarnings, welfareFlags, sos, timers, requests, responses }),
+    [emergencies, duressWarnings, welfareFlags, sos, timers, requests, responses],
   );
 }
 
@@ -24,7 +25,7 @@ export function useBoard(request: TeamRequest): Board {
   const rosters = useRecords('roster');
   const visitors = useRecords('visitor');
   const responses = useThrottledRecords('response');
-  const alarmedUserIds = useAlarmedUserIds(responses);
+  const alarms = usePersonAlarms(responses);
   const firstWrite = useOutboxEntries().find(({ recordId }) => recordId === id);
 
   const members = useMemo(() => {
@@ -33,7 +34,7 @@ export function useBoard(request: TeamRequest): Board {
     return listBoardMembers([{ members: predictRosterMembers(firstWrite, users) }]);
   }, [id, rosters, firstWrite, users]);
   return useMemo(
-    () => buildBoard(request, members, responses, visitors, alarmedUserIds),
-    [request, members, responses, visitors, alarmedUserIds],
+    () => buildBoard(request, members, responses, visitors, alarms),
+    [request, members, responses, visitors, alarms],
   );
 }

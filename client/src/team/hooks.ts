@@ -36,6 +36,7 @@ export function useManagedMembers(): User[] {
 /** Those who need attention come first. */
 export function useMemberStatuses(members: User[], presence: PresenceState, now: number): MemberStatus[] {
   const duressWarnings = useRecords('duressWarning');
+  const welfareFlags = useRecords('welfareFlag');
   const sos = useRecords('sos');
   const requests = useRecords('request');
   const rosters = useRecords('roster');
@@ -50,6 +51,7 @@ export function useMemberStatuses(members: User[], presence: PresenceState, now:
       listMemberActivities(members, {
         emergencies,
         duressWarnings,
+        welfareFlags,
         sos,
         timers,
         requests,
@@ -62,6 +64,7 @@ export function useMemberStatuses(members: User[], presence: PresenceState, now:
       members,
       emergencies,
       duressWarnings,
+      welfareFlags,
       sos,
       timers,
       requests,

@@ -1,12 +1,16 @@
 import { Stack } from '@mantine/core';
 import { useUser } from '@safety/client/react/record-hooks';
+import { sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { NavLink, Outlet } from 'react-router';
 import { LinkTabs } from '../ui/link-tabs';
 import { listRailEntries } from './features';
 
+const FIRST_TAB_PATH = '/organization';
+
 export function useSettingsEntries(): ReturnType<typeof listRailEntries> {
-  return listRailEntries(useUser().role).filter(({ group }) => group === 'Settings');
+  const entries = listRailEntries(useUser().role).filter(({ group }) => group === 'Settings');
+  return sortBy(entries, [({ path }) => path !== FIRST_TAB_PATH]);
 }
 
 export function SettingsLayout(): ReactNode {

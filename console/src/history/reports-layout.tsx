@@ -15,6 +15,7 @@ export function ReportsLayout({ actions, children }: { actions: ReactNode; child
         </NavLink>
         <NavLink to="/reports/emergencies">Emergencies</NavLink>
         {TEAM_MANAGER_ROLES.includes(role) && <NavLink to="/reports/musters">Musters and check-ins</NavLink>}
+        {TEAM_MANAGER_ROLES.includes(role) && <NavLink to="/reports/board">Board summary</NavLink>}
       </LinkTabs>
       {children}
     </Page>

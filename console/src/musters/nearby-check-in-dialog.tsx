@@ -14,7 +14,9 @@ import { getBoardPath } from '../shell/paths';
 import { Checklist, ChecklistRow } from '../ui/checklist';
 import { FormDialog } from '../ui/form';
 import { formatter, summarizeNames, t } from '../ui/format';
+import { Notice } from '../ui/notice';
 import { Panel } from '../ui/panel';
+import { LoadingState } from '../ui/states';
 import type { EditorProps } from '../ui/use-editor';
 import { useSchemaForm } from '../ui/use-schema-form';
 
@@ -39,6 +41,7 @@ export function NearbyCheckInDialog({
   const session = useSession();
   const navigate = useNavigate();
   const groups = useProximityGroups(incident);
+  const { lastFetchTime, hasFetchFailed } = usePresence();
   const listRecipientIds = (includesUnknown: boolean): string[] =>
     [...groups.near, ...(includesUnknown ? groups.unknown : [])].map(({ user }) => user.id);
   const form = useSchemaForm({
@@ -67,7 +70,8 @@ export function NearbyCheckInDialog({
       submitLabel={submitLabel}
       onClose={onClose}
     >
-      <Panel isFlush>
+      {lastFetchTime === null && (hasFetchFailed ? <Notice tone="caution">Positions could not be loaded.</Notice> : <LoadingState />)}
+      {lastFetchTime !== null && (<Panel isFlush>
         <Checklist>
           {PROXIMITIES.map((proximity) => (
             <ChecklistRow
@@ -79,7 +83,7 @@ export function NearbyCheckInDialog({
             </ChecklistRow>
           ))}
         </Checklist>
-      </Panel>
+      </Panel>)}
       <Checkbox
         label={t(nearbyMessages.includeUnknown, { count: groups.unknown.length })}
         {...getInputProps('includesUnknown', { type: 'checkbox' })}

@@ -59,6 +59,8 @@ export type MusterSummary = z.infer<typeof musterSummarySchema>;
 
 const musterMemberSchema = personSchema.extend({
   group: z.enum(BOARD_GROUPS),
+  /** The emergency that puts them in `needsHelp` although they answered that they were safe. */
+  alarm: emergencySchema.pick({ kind: true, outcome: true }).nullable(),
   alertedAt: timestampSchema.nullable(),
   /** The latest reminder. */
   remindedAt: timestampSchema.nullable(),

@@ -1,7 +1,8 @@
-import { countBy, mapValues, sortBy, uniqBy } from 'es-toolkit';
+import { countBy, groupBy, mapValues, sortBy, uniqBy } from 'es-toolkit';
 import type { Person } from '../emergencies/causes';
 import { compareNames, createNameMatcher, toSearchKey } from '../names';
 import type { Tone } from '../palette';
+import { findOutrankingAlarm, type PersonAlarm } from './alarms';
 import { findEffectiveAnswer } from './answers';
 import type { Answer, MusterPoint, Roster, TeamRequest, TeamResponse, Visitor } from './records';
 
@@ -24,8 +25,8 @@ export interface BoardEntry {
   response: TeamResponse | undefined;
   /** The answer that the board shows. */
   answer: Answer | undefined;
-  /** The answer says that they are safe, but an alarm about them is open. */
-  hasOpenAlarm: boolean;
+  /** Why they need help although `answer` says that they are safe. */
+  alarm: PersonAlarm | undefined;
 }
 
 export interface Board {
@@ -33,8 +34,6 @@ export interface Board {
   groups: Record<BoardGroup, BoardEntry[]>;
   accountedCount: number;
   totalCount: number;
-  /** The entries with `hasOpenAlarm`. They are part of `accountedCount`. */
-  alarmedCount: number;
   /** Members who are safe at each assembly point, and the visitors there. */
   pointCounts: { point: MusterPoint; memberCount: number; visitorCount: number }[];
   /** Members with an answer that arrived after closing. They also keep their place in `groups`. */
@@ -62,9 +61,9 @@ export function getLateAnswer(response: TeamResponse | undefined): Answer | unde
   return findEffectiveAnswer(response.history.filter(({ late }) => late));
 }
 
-export function getBoardGroup(answer: Answer | undefined): BoardGroup {
+export function getBoardGroup(answer: Answer | undefined, alarm?: PersonAlarm): BoardGroup {
   if (!answer) return 'noResponse';
-  return answer.answer === 'ok' ? 'safe' : 'needsHelp';
+  return answer.answer === 'ok' && !alarm ? 'safe' : 'needsHelp';
 }
 
 /** `responses` and `visitors` may include those of other requests. */
@@ -73,20 +72,22 @@ export function buildBoard(
   members: readonly BoardMember[],
   responses: readonly TeamResponse[],
   visitors: readonly Visitor[],
-  alarmedUserIds: ReadonlySet<string> = new Set(),
+  alarms: readonly PersonAlarm[] = [],
 ): Board {
   const isOfRequest = ({ requestId }: { requestId: string }): boolean => requestId === request.id;
   const responsesByUserId = new Map(
     responses.filter(isOfRequest).map((response) => [response.userId, response]),
   );
+  const alarmsByUserId = groupBy(alarms, ({ userId }) => userId);
   const entries = members.map((member) => {
     const response = responsesByUserId.get(member.userId);
     const answer = getBoardAnswer(response);
-    const hasOpenAlarm = !request.closedAt && answer?.answer === 'ok' && alarmedUserIds.has(member.userId);
-    return { member, response, answer, hasOpenAlarm };
+    const ownAlarms = alarmsByUserId[member.userId] ?? [];
+    const alarm = answer?.answer === 'ok' ? findOutrankingAlarm(ownAlarms, request, answer) : undefined;
+    return { member, response, answer, alarm };
   });
   const groups: Board['groups'] = { needsHelp: [], noResponse: [], safe: [] };
-  for (const entry of entries) groups[getBoardGroup(entry.answer)].push(entry);
+  for (const entry of entries) groups[getBoardGroup(entry.answer, entry.alarm)].push(entry);
 
   const allVisitors = sortBy(visitors.filter(isOfRequest), ['at', 'name']);
   const countedVisitors = allVisitors.filter(({ late }) => !late);
@@ -96,7 +97,6 @@ export function buildBoard(
     groups,
     accountedCount: groups.safe.length,
     totalCount: members.length,
-    alarmedCount: groups.safe.filter(({ hasOpenAlarm }) => hasOpenAlarm).length,
     pointCounts: request.assemblyPoints.map((point) => ({
       point,
       memberCount: memberCounts[point.id] ?? 0,
@@ -109,8 +109,7 @@ export function buildBoard(
 }
 
 /** The tone of the most urgent entry. Undefined for an empty board. */
-export function getBoardTone({ groups, alarmedCount }: Board): Tone | undefined {
-  if (alarmedCount > 0) return 'danger';
+export function getBoardTone({ groups }: Board): Tone | undefined {
   const group = BOARD_GROUPS.find((candidate) => groups[candidate].length > 0);
   return group && GROUP_TONES[group];
 }

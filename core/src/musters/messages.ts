@@ -110,18 +110,6 @@ export const boardMessages = defineMessages({
     es: 'Deshecho',
     ar: 'تم التراجع',
   },
-  openAlarm: {
-    en: 'Emergency open',
-    fr: 'Urgence en cours',
-    es: 'Emergencia abierta',
-    ar: 'حالة طوارئ مفتوحة',
-  },
-  alarmedCount: {
-    en: '{count, number} with an open emergency',
-    fr: '{count, number} avec une urgence en cours',
-    es: '{count, number} con una emergencia abierta',
-    ar: 'من لديهم حالة طوارئ مفتوحة: {count, number}',
-  },
   reason: { en: 'Reason', fr: 'Motif', es: 'Motivo', ar: 'السبب' },
   reasonRequired: {
     en: '{name} asked for help. Say how you know that they are safe.',

@@ -41,14 +41,10 @@ export function formatHeadcount({ accountedCount, totalCount }: Board): string {
   return `${accountedCount}/${totalCount}`;
 }
 
-/** "2 not accounted for". It says "Everyone is safe" only while no alarm about any of them is open. */
-export function formatBoardStatus({ accountedCount, totalCount, alarmedCount }: Board, t: Translate): string {
+/** "2 not accounted for" or "Everyone is safe". */
+export function formatBoardStatus({ accountedCount, totalCount }: Board, t: Translate): string {
   if (totalCount === 0) return t(boardMessages.nobodyAsked);
-  const missingCount = totalCount - accountedCount;
-  return joinParts([
-    (missingCount > 0 || alarmedCount === 0) && t(boardMessages.missingCount, { count: missingCount }),
-    alarmedCount > 0 && t(boardMessages.alarmedCount, { count: alarmedCount }),
-  ]);
+  return t(boardMessages.missingCount, { count: totalCount - accountedCount });
 }
 
 export function formatHelpProgress(

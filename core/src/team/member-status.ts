@@ -1,8 +1,9 @@
 import { groupBy, maxBy } from 'es-toolkit';
 import type { User } from '../accounts/records';
-import type { EmergencyKind } from '../emergencies/causes';
+import { findOpenTimerCause } from '../emergencies/causes';
 import { listOpenEmergencies } from '../emergencies/order';
 import type { DuressWarning, Emergency } from '../emergencies/records';
+import { isFlagCurrent, type WelfareFlag } from '../emergencies/welfare-flags';
 import { findOwnAnswer } from '../musters/answers';
 import { hasOpenHelpCall, type Roster, type TeamRequest, type TeamResponse } from '../musters/records';
 import type { Geofence, GeofenceEvent } from '../places/records';
@@ -37,11 +38,10 @@ export const EMERGENCY_CONCERNS: readonly Concern[] = [
   'otherEmergency',
 ];
 
-const KINDS_WITH_OWN_CONCERN: EmergencyKind[] = ['duress', 'sos', 'help', 'timer'];
-
 export interface TeamRecords {
   emergencies: readonly Emergency[];
   duressWarnings: readonly DuressWarning[];
+  welfareFlags: readonly WelfareFlag[];
   sos: readonly Sos[];
   timers: readonly SafetyTimer[];
   requests: readonly TeamRequest[];
@@ -57,6 +57,8 @@ export interface MemberActivity {
   openDuress: DuressWarning | undefined;
   /** Known only to a manager whom it has alerted. */
   openEmergency: Emergency | undefined;
+  /** Undefined once a later check-in outranks it. */
+  welfareFlag: WelfareFlag | undefined;
   openSos: Sos | undefined;
   openHelpCall: TeamResponse | undefined;
   activeTimer: SafetyTimer | undefined;
@@ -118,6 +120,7 @@ export function listMemberActivities(members: readonly User[], records: TeamReco
       user,
       openDuress: records.duressWarnings.find(({ id }) => id === user.id),
       openEmergency: getEmergencies(user.id)[0]?.emergency,
+      welfareFlag: records.welfareFlags.find((flag) => flag.id === user.id && isFlagCurrent(flag, lastCheckInAt)),
       openSos: getSos(user.id).find(({ state }) => state !== 'resolved'),
       openHelpCall: responses.find(hasOpenHelpCall),
       activeTimer: timers.find(({ endedAt }) => !endedAt),
@@ -136,7 +139,7 @@ export function getMemberStatus(
   presence: Presence | undefined,
   { now, presenceTime }: { now: number; presenceTime: number },
 ): MemberStatus {
-  const { user, activeTimer, isWatched } = activity;
+  const { user, activeTimer, openEmergency, isWatched } = activity;
   const isWorking = !user.offDuty || activeTimer !== undefined;
   const isSilent =
     isWorking &&
@@ -146,9 +149,10 @@ export function getMemberStatus(
     duress: activity.openDuress !== undefined,
     sos: activity.openSos !== undefined,
     needsHelp: activity.openHelpCall !== undefined,
-    timerMissed: activeTimer !== undefined && activeTimer.state !== 'running',
-    otherEmergency:
-      activity.openEmergency !== undefined && !KINDS_WITH_OWN_CONCERN.includes(activity.openEmergency.kind),
+    timerMissed:
+      (activeTimer !== undefined && activeTimer.state !== 'running') ||
+      (openEmergency !== undefined && findOpenTimerCause(openEmergency) !== undefined),
+    otherEmergency: activity.welfareFlag !== undefined,
     timerOverdue: activeTimer?.state === 'running' && Date.parse(activeTimer.dueAt) <= now,
     noResponse: activity.hasUnansweredRequest,
     // A phone reports from the background only for a geofence or a timer; otherwise silence is normal.

@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit';
+import { formatWelfareFlag } from '../emergencies/welfare-flags';
 import type { Formatter } from '../formatting';
 import type { Translate } from '../i18n';
 import { hasCrossedBack } from '../places/geofence-rule';
@@ -6,7 +7,7 @@ import type { MemberStatus } from './member-status';
 import { memberMessages } from './messages';
 
 export interface MemberDetail {
-  kind: 'silence' | 'timer' | 'checkIn' | 'geofence' | 'position' | 'battery';
+  kind: 'welfare' | 'silence' | 'timer' | 'checkIn' | 'geofence' | 'position' | 'battery';
   text: string;
 }
 
@@ -36,6 +37,7 @@ export function listMemberDetails(
   const batteryLevel = presence?.batteryLevel ?? null;
   const geofenceText = formatGeofenceStatus(status, t, (at) => formatAge(at, now));
   return compact<MemberDetail | false | undefined>([
+    status.welfareFlag && { kind: 'welfare', text: formatWelfareFlag(status.welfareFlag, t) },
     silentSince !== null && {
       kind: 'silence',
       text: t(memberMessages.silentSince, { time: formatRecentTime(silentSince, now) }),

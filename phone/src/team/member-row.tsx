@@ -7,6 +7,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Moon from 'lucide-react-native/icons/moon';
 import Pentagon from 'lucide-react-native/icons/pentagon';
 import Timer from 'lucide-react-native/icons/timer';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -23,6 +24,7 @@ import { CallButton, OpenEmergencyButton } from '../people/person-actions';
 import { messages } from './messages';
 
 const DETAIL_ICONS: Record<MemberDetail['kind'], IconComponent> = {
+  welfare: TriangleAlert,
   silence: WifiOff,
   timer: Timer,
   checkIn: CircleCheck,
@@ -40,8 +42,7 @@ interface MemberRowProps {
 export function MemberRow({ status, now, isPresenceLoaded }: MemberRowProps): ReactNode {
   const t = useTranslate();
   const openRoute = useOpenRoute();
-  const { user, concerns, openDuress, openSos, openHelpCall, activeTimer } = status;
-  const emergencyId = openDuress?.id ?? (openSos ?? openHelpCall ?? activeTimer)?.progress?.emergencyId;
+  const { user, concerns, openEmergency } = status;
   const buttons = (
     <Stack gap="sm">
       <CallButton userId={user.id} />
@@ -75,7 +76,7 @@ export function MemberRow({ status, now, isPresenceLoaded }: MemberRowProps): Re
             </Inline>
           )}
           <MemberDetails status={status} now={now} isPresenceLoaded={isPresenceLoaded} />
-          <OpenEmergencyButton emergencyId={emergencyId} />
+          <OpenEmergencyButton emergencyId={openEmergency?.id} />
         </Stack>
       </Row>
     </View>

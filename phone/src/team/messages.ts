@@ -30,10 +30,10 @@ export const messages = defineMessages({
     ar: 'لا يشارك هاتفه الموقع خارج الدوام.',
   },
   positionUnavailable: {
-    en: 'Positions need a connection.',
-    fr: 'Les positions nécessitent une connexion.',
-    es: 'Las posiciones necesitan conexión.',
-    ar: 'تحتاج المواقع إلى اتصال.',
+    en: 'The position could not be loaded.',
+    fr: 'La position n’a pas pu être chargée.',
+    es: 'No se pudo cargar la posición.',
+    ar: 'تعذّر تحميل الموقع.',
   },
   geofenceEvents: {
     en: 'Latest geofence events',

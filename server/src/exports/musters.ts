@@ -1,6 +1,7 @@
+import { formatWelfareFlag } from '@safety/core/emergencies/welfare-flags';
 import { idSchema } from '@safety/core/fields';
 import { musterQuerySchema } from '@safety/core/history/endpoints';
-import type { MusterReport } from '@safety/core/history/reports';
+import type { MusterMember, MusterReport } from '@safety/core/history/reports';
 import { getTranslator } from '@safety/core/i18n';
 import { findEffectiveAnswer } from '@safety/core/musters/answers';
 import { boardGroupLabels, requestKindLabels } from '@safety/core/musters/messages';
@@ -28,6 +29,7 @@ interface BoardRow {
   userId?: string;
   answer?: Partial<Answer>;
   lateAnswer?: Answer;
+  alarm?: MusterMember['alarm'];
 }
 
 const COLUMNS: CsvColumn<BoardRow>[] = [
@@ -51,12 +53,13 @@ const COLUMNS: CsvColumn<BoardRow>[] = [
   { header: 'Request id', getValue: ({ request }) => request.id },
   { header: 'Person id', getValue: ({ userId }) => userId },
   { header: 'Late reason', getValue: ({ lateAnswer }) => lateAnswer?.reason },
+  { header: 'Emergency', getValue: ({ alarm }) => alarm && formatWelfareFlag(alarm, t) },
 ];
 
 function listBoardRows({ request, members, visitors }: MusterReport): BoardRow[] {
-  const memberRows = members.map(({ userId, name, group, answers }) => {
+  const memberRows = members.map(({ userId, name, group, answers, alarm }) => {
     const [lateAnswer, answer] = partition(answers, ({ late }) => late).map(findEffectiveAnswer);
-    return { request, userId, name, status: t(boardGroupLabels[group]), answer, lateAnswer };
+    return { request, userId, name, status: t(boardGroupLabels[group]), answer, lateAnswer, alarm };
   });
   const visitorRows = visitors.map(({ name, late, at, assemblyPointId }) => ({
     request,

@@ -1,5 +1,7 @@
+import { SAFE_OUTCOMES } from '@safety/core/emergencies/causes';
 import type { MusterQuery, PageRequest, ResultPage } from '@safety/core/history/endpoints';
 import { getSafeSince, type MusterSummary } from '@safety/core/history/reports';
+import { ALARM_FIELDS } from '@safety/core/musters/alarms';
 import type { Answer } from '@safety/core/musters/records';
 import type { Viewer } from '@safety/core/viewer';
 import { compact } from 'es-toolkit';
@@ -14,6 +16,7 @@ export interface MusterScope {
   requests: VisibleQuery<'request'>;
   rosters: VisibleQuery<'roster'>;
   responses: VisibleQuery<'response'>;
+  emergencies: VisibleQuery<'emergency'>;
 }
 
 /** SQL counts the people who answered once. The rest need core's rules, and are in `histories`. */
@@ -49,9 +52,22 @@ export async function loadManagerScope(
     requests: connection.selectVisible(viewer, 'request').where('teamIds', '&&', managedTeamIds),
     rosters: connection.selectVisible(viewer, 'roster'),
     responses: connection.selectVisible(viewer, 'response').where('rosterTeamIds', '&&', managedTeamIds),
+    emergencies: connection.selectVisible(viewer, 'emergency'),
     visitors: connection.selectVisible(viewer, 'visitor'),
   };
 }
+
+/** The emergencies that are a `PersonAlarm`. */
+export function selectAlarms({ emergencies }: MusterScope): VisibleQuery<'emergency'> {
+  return emergencies.where(sql<boolean>`NOT drill AND (closed_at IS NULL OR outcome <> ALL(${SAFE_OUTCOMES}))`);
+}
+
+/** `findOutrankingAlarm` in SQL. */
+const HAS_OUTRANKING_ALARM = sql`EXISTS (
+  SELECT FROM alarms WHERE alarms.subject_id = responses.user_id
+    AND NOT (alarms.kind = 'help' AND alarms.ref_id = requests.id AND alarms.outcome IS NULL)
+    AND (requests.closed_at IS NULL OR alarms.opened_at <= requests.closed_at)
+    AND (alarms.outcome IS NULL OR alarms.outcome = 'died' OR alarms.closed_at >= responses.at))`;
 
 function toSummary({ safeCount, lastSafeAt, histories, ...request }: SummaryRow): MusterSummary {
   const safeTimes = compact((histories ?? []).map(getSafeSince));
@@ -79,6 +95,7 @@ export async function readMusterSummaries(
     ELSE (SELECT count(DISTINCT member ->> 'userId') FROM ${rosters} AS rosters, json_array_elements(members) AS member)
     END`;
   const { rows } = await sql<SummaryRow>`
+    WITH alarms AS MATERIALIZED ${selectAlarms(scope).select(ALARM_FIELDS)}
     SELECT id, kind, message, drill, team_ids, created_by_name, created_at, closed_at,
       ${TEAM_NAMES} AS team_names, ${totalCount} AS total_count, answers.*
     FROM (SELECT * FROM ${scope.requests.selectAll()} AS requests ORDER BY created_at DESC, id DESC LIMIT ${limit}) AS requests,
@@ -88,7 +105,8 @@ export async function readMusterSummaries(
           jsonb_agg(history) FILTER (WHERE NOT is_only_answer) AS histories
         FROM (
           SELECT at, history, answer = 'ok' AND NOT late AS is_safe, jsonb_array_length(history) = 1 AS is_only_answer
-          FROM ${scope.responses.selectAll()} AS responses WHERE request_id = requests.id
+          FROM ${scope.responses.selectAll()} AS responses
+          WHERE request_id = requests.id AND NOT ${HAS_OUTRANKING_ALARM}
         ) AS responses
       ) AS answers
     ORDER BY created_at DESC, id DESC`.execute(db);

@@ -70,6 +70,10 @@ async function loadMusterScope(connection: Connection, viewer: Viewer): Promise<
     requests: db.selectFrom('requests').where('orgId', '=', viewer.orgId),
     rosters: db.selectFrom('rosters').where('orgId', '=', viewer.orgId),
     responses: db.selectFrom('responses').where('orgId', '=', viewer.orgId),
+    emergencies: db
+      .selectFrom('emergencies')
+      .where('orgId', '=', viewer.orgId)
+      .where('subjectId', '<>', viewer.userId),
   };
 }
 

@@ -1,3 +1,4 @@
+import { formatWelfareFlag } from '@safety/core/emergencies/welfare-flags';
 import type { MusterMember, MusterReport } from '@safety/core/history/reports';
 import { GROUP_TONES } from '@safety/core/musters/board';
 import { boardGroupLabels } from '@safety/core/musters/messages';
@@ -45,7 +46,12 @@ export function MembersPanel({ request, members }: MusterReport): ReactNode {
     { header: 'Person', renderCell: ({ name }) => <strong>{name}</strong> },
     {
       header: 'Status',
-      renderCell: ({ group }) => <Annunciator tone={GROUP_TONES[group]} label={t(boardGroupLabels[group])} />,
+      renderCell: ({ group, alarm }) => (
+        <>
+          <Annunciator tone={GROUP_TONES[group]} label={t(boardGroupLabels[group])} />
+          {alarm && <SecondaryLine>{formatWelfareFlag(alarm, t)}</SecondaryLine>}
+        </>
+      ),
     },
     {
       header: 'Asked',

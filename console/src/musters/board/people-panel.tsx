@@ -1,6 +1,7 @@
 import { Anchor, Button, Group, NativeSelect, Text } from '@mantine/core';
 import { useRecord } from '@safety/client/react/record-hooks';
 import { useHasSynced } from '@safety/client/react/session-hooks';
+import { formatWelfareFlag } from '@safety/core/emergencies/welfare-flags';
 import { joinParts } from '@safety/core/formatting';
 import {
   BOARD_GROUPS,
@@ -90,7 +91,7 @@ function createColumns(
     {
       header: 'Status',
       width: 160,
-      renderCell: ({ answer, hasOpenAlarm }) => hasOpenAlarm ? <Annunciator tone="danger" label={t(boardMessages.openAlarm)} isSolid /> : <AnswerAnnunciator answer={answer} />,
+      renderCell: ({ answer, alarm }) => alarm ? <Annunciator tone="danger" label={formatWelfareFlag(alarm, t)} isSolid /> : <AnswerAnnunciator answer={answer} />,
     },
     {
       header: 'Actions',

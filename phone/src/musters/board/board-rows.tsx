@@ -1,4 +1,5 @@
 import { usePendingWrites } from '@safety/client/react/session-hooks';
+import { formatWelfareFlag } from '@safety/core/emergencies/welfare-flags';
 import { getBoardGroup, GROUP_TONES, type BoardEntry, type BoardMember } from '@safety/core/musters/board';
 import { musterCommands } from '@safety/core/musters/commands';
 import { boardGroupLabels, boardMessages } from '@safety/core/musters/messages';
@@ -29,13 +30,13 @@ export const EntryRow = memo(function EntryRow({
   member,
   response,
   answer,
-  hasOpenAlarm,
+  alarm,
   onSelect,
 }: EntryRowProps): ReactNode {
   const t = useTranslate();
   const { formatTime } = useFormatter();
   const isUnsent = usePendingWrites(response?.id).length > 0;
-  const tone = hasOpenAlarm ? 'danger' : GROUP_TONES[getBoardGroup(answer)];
+  const tone = GROUP_TONES[getBoardGroup(answer, alarm)];
   return (
     <Row
       title={member.name}
@@ -48,7 +49,7 @@ export const EntryRow = memo(function EntryRow({
       {answer?.answer === 'help' && response?.progress && (
         <Text variant="smallStrong">{formatHelpProgress(response.progress, t)}</Text>
       )}
-      {hasOpenAlarm && <Annunciator label={t(boardMessages.openAlarm)} tone="danger" isSolid />}
+      {alarm && <Annunciator label={formatWelfareFlag(alarm, t)} tone="danger" isSolid />}
       {isUnsent && <UnsentAnnunciator />}
     </Row>
   );

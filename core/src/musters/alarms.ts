@@ -1,0 +1,75 @@
+import { isSafeOutcome, type EmergencyKind } from '../emergencies/causes';
+import type { DuressWarning, Emergency } from '../emergencies/records';
+import { isFlagCurrent, type WelfareFlag } from '../emergencies/welfare-flags';
+import type { Sos } from '../sos/records';
+import type { SafetyTimer } from '../timers/records';
+import type { Answer, TeamRequest, TeamResponse } from './records';
+
+/** An emergency that is open, or was closed without an all-clear. On a board it outranks "I'm OK". */
+export interface PersonAlarm extends Pick<WelfareFlag, 'kind' | 'outcome' | 'at'> {
+  userId: string;
+  /** Empty if the viewer cannot know it. */
+  openedAt: string;
+  /** For a call for help, the id of its request. */
+  refId?: string;
+}
+
+export const ALARM_FIELDS = ['subjectId', 'kind', 'refId', 'outcome', 'openedAt', 'closedAt'] as const;
+
+export function toPersonAlarm(emergency: Pick<Emergency, (typeof ALARM_FIELDS)[number]>): PersonAlarm {
+  const { subjectId: userId, kind, refId, outcome, openedAt, closedAt } = emergency;
+  return { userId, kind, refId, outcome, openedAt, at: closedAt ?? openedAt };
+}
+
+function createOpenAlarm(userId: string, kind: EmergencyKind, openedAt: string, refId?: string): PersonAlarm {
+  return { userId, kind, refId, outcome: null, openedAt, at: openedAt };
+}
+
+export interface AlarmRecords {
+  emergencies: readonly Emergency[];
+  duressWarnings: readonly DuressWarning[];
+  welfareFlags: readonly WelfareFlag[];
+  sos: readonly Sos[];
+  timers: readonly SafetyTimer[];
+  requests: readonly TeamRequest[];
+  responses: readonly TeamResponse[];
+}
+
+/** The real alarms that a client knows of. A manager whom an emergency has not alerted holds only the other records. */
+export function listPersonAlarms(records: AlarmRecords): PersonAlarm[] {
+  const drillIds = new Set(records.requests.filter(({ drill }) => drill).map(({ id }) => id));
+  const emergencyIds = new Set(records.emergencies.map(({ id }) => id));
+  return [
+    ...records.duressWarnings
+      .filter(({ emergencyId }) => !emergencyIds.has(emergencyId))
+      .map(({ id }) => createOpenAlarm(id, 'duress', '')),
+    ...records.emergencies
+      .filter(({ drill, closedAt, outcome }) => !drill && (!closedAt || (outcome && !isSafeOutcome(outcome))))
+      .map(toPersonAlarm),
+    ...records.welfareFlags.map(({ id, kind, outcome, at }) => ({ userId: id, kind, outcome, openedAt: at, at })),
+    ...records.sos
+      .filter(({ progress, drill }) => progress?.isOpen && !drill)
+      .map(({ userId, createdAt }) => createOpenAlarm(userId, 'sos', createdAt)),
+    ...records.responses
+      .filter(({ progress, requestId }) => progress?.isOpen && !drillIds.has(requestId))
+      .map(({ userId, at, requestId }) => createOpenAlarm(userId, 'help', at, requestId)),
+    ...records.timers
+      .filter(({ progress }) => progress?.isOpen)
+      .map(({ userId, dueAt }) => createOpenAlarm(userId, 'timer', dueAt)),
+  ];
+}
+
+/** The one of a person's `alarms` that outranks their safe `answer` to `request`. */
+export function findOutrankingAlarm(
+  alarms: readonly PersonAlarm[],
+  { id, closedAt }: TeamRequest,
+  answer: Answer,
+): PersonAlarm | undefined {
+  // A call for help in this request is already among the person's answers.
+  return alarms.find(
+    (alarm) =>
+      !(alarm.kind === 'help' && alarm.refId === id && alarm.outcome === null) &&
+      (closedAt === null || alarm.openedAt <= closedAt) &&
+      isFlagCurrent(alarm, answer.at),
+  );
+}
