@@ -11,6 +11,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { LazySafetyMap } from '../maps/lazy-safety-map';
 import { useCamera } from '../maps/use-camera';
+import { GeofenceDelivery } from '../phone-checks/geofence-delivery';
 import { IconButton } from '../ui/buttons';
 import { Columns } from '../ui/columns';
 import { confirmAction } from '../ui/confirm';
@@ -86,12 +87,13 @@ export function PlacesPage(): ReactNode {
     {
       header: 'Place',
       getSortKey: ({ name }) => name,
-      renderCell: ({ name, typeName, detail }) => (
+      renderCell: ({ id, type, name, typeName, detail }) => (
         <>
           <b>{name}</b>
           <Text size="sm" c="dimmed" lineClamp={2}>
             {joinParts([typeName, detail])}
           </Text>
+          {type === 'geofence' && <GeofenceDelivery geofenceId={id} />}
         </>
       ),
     },

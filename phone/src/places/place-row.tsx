@@ -13,6 +13,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { UnsentAnnunciator } from '../outbox/unsent-annunciator';
+import { GeofenceDelivery } from '../phone-checks/geofence-delivery';
 import { isolateLeftToRight } from '../ui/bidi';
 import type { IconComponent } from '../ui/icon';
 import { useLanguage, useTranslate } from '../ui/locale';
@@ -60,6 +61,7 @@ export function PlaceRow({ type, place, onPress }: PlaceRowProps): ReactNode {
       onPress={onPress}
     >
       {isUnsent && <UnsentAnnunciator />}
+      {'polygon' in place && <GeofenceDelivery geofence={place} />}
     </Row>
   );
 }
