@@ -1,4 +1,3 @@
-import { vi } from 'vitest';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { toTimestamp } from '@safety/core/time';
 import { noop, sumBy } from 'es-toolkit';
