@@ -75,7 +75,7 @@ test("an admin who manages a team keeps a half-typed reason when another manager
 
 test('a manager corrects the title and country, and still sees the original', async () => {
   const context = await startStandardScenario();
-  const incident = await addVerifiedIncident(context);
+  const incident = await addVerifiedIncident(context, GOMA);
   const { page } = await openFeed(context, context.manager);
   await getButton(page, incident.title).click();
   await getButton(page, 'Correct details').click();

@@ -20,7 +20,9 @@ import { detailMessages } from './messages';
 export function VersionsSection({ incident }: { incident: Incident }): ReactNode {
   const t = useTranslate();
   const language = useLanguage();
-  const { formatDateTime } = useFormatter();
+  const { formatDate, formatTime } = useFormatter();
+  // With the year, which may be all that a correction changed.
+  const formatDateTime = (timestamp: string): string => `${formatDate(timestamp)}, ${formatTime(timestamp)}`;
   const categories = useRecords('category');
   const { id: userId, role } = useUser();
   if (incident.versions.length === 0) return null;
