@@ -1,8 +1,13 @@
+import { incidentSchema } from '@safety/core/incidents/records';
 import { DAY_MS, toTimestamp } from '@safety/core/time';
+import { readMigrationScripts } from '@safety/server/database/migrations';
+import { openDatabase } from '@safety/server/database/open-database';
+import { createLogger } from '@safety/server/log';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { querySql } from '../support/database';
 import { START_TIME, startStandardScenario } from '../support/scenario';
-import { manifest, startUpgradedScenario } from '../upgrades/release-1';
+import { createRelease1Database, manifest, startUpgradedScenario } from '../upgrades/release-1';
 import { addVerifiedIncident, GOMA, submitReport } from './fixtures';
 
 async function startWithCorrection(fields = {}) {
@@ -95,4 +100,21 @@ test('an update from release 1 gets its author from the audit log', async () => 
   const { worker, manager } = await startUpgradedScenario();
   const { updates } = await worker.get(`/incidents/${manifest.incidentId}`);
   expect(updates).toMatchObject([{ author: { userId: manager.id } }]);
+});
+
+test('the text of an incident that release 1 corrected does not pass for the original', async () => {
+  const databaseUrl = await createRelease1Database();
+  await querySql(
+    databaseUrl,
+    `INSERT INTO receipts
+     SELECT org_id, user_id, gen_random_uuid(), record_id, seq, issued_at, received_at, 'incidents.correct', action, record_type, outcome
+     FROM receipts WHERE command = 'incidents.addUpdate'`,
+  );
+
+  await (await openDatabase(databaseUrl, createLogger('silent'), await readMigrationScripts())).close();
+
+  const [{ versions }] = await querySql(databaseUrl, 'SELECT versions FROM incidents WHERE id = $1', [manifest.incidentId]);
+  const [original, correction] = incidentSchema.shape.versions.parse(versions);
+  expect(original.fields).toEqual({});
+  expect(correction).toMatchObject({ author: { name: 'Mia Manager' }, fields: { notes: 'Three vehicles waiting' } });
 });
