@@ -3,8 +3,8 @@ import { compact, deburr, escapeRegExp, groupBy, once, range } from 'es-toolkit'
 export const MAX_SEARCH_LENGTH = 120;
 
 const APOSTROPHES = "'`´ʻʼ‘’";
-/** Apostrophes, Latin accents, Arabic vowel marks and elongation, and invisible direction marks. */
-const IGNORED_PATTERN = `[${APOSTROPHES}\\u0300-\\u036f\\u061c\\u0640\\u064b-\\u065f\\u200b-\\u200f\\u202a-\\u202e\\u2066-\\u2069]`;
+/** Latin accents, Arabic vowel marks and elongation, apostrophes, and invisible direction marks. */
+const IGNORED_PATTERN = `[\\u0300-\\u036f\\u064b-\\u065f\\u0640${APOSTROPHES}\\u061c\\u200b-\\u200f\\u202a-\\u202e\\u2066-\\u2069]`;
 const IGNORED_CHARACTERS = new RegExp(IGNORED_PATTERN, 'g');
 const WORD_SEPARATORS = new RegExp(`[\\s${APOSTROPHES},;:!?/"()«»“”¿¡·،؛؟–—-]|\\.+(?=\\s|$)`);
 

@@ -78,13 +78,22 @@ test('a phoned-in incident is entered, verified and counted on the board summary
   await dialog.getByLabel('Category').selectOption('Accident');
   await dialog.getByLabel('Severity').selectOption('3 Serious');
   await dialog.getByLabel('Did it affect us?').selectOption('Yes');
-  await fillFields(dialog, { Title: 'Our truck overturned', 'Our people injured': '2', Coordinates: '-1.6585, 29.2205' });
+  await fillFields(dialog, {
+    Title: 'Our truck overturned',
+    'Our people injured': '2',
+    Coordinates: '-1.6585, 29.2205',
+  });
   await submitDialog(page, 'Submit report');
   await clickButton(page, 'Verify');
   await submitDialog(page, 'Verify');
 
   await page.goto(`${scenario.url}/console/reports/board`);
-  await expect(page.getByRole('table', { name: 'By country' }).getByRole('cell')).toHaveText(['Congo (DRC)', '1 (0)', '2 (0)', '0 (0)']);
+  await expect(page.getByRole('table', { name: 'By country' }).getByRole('cell')).toHaveText([
+    'Congo (DRC)',
+    '1 (0)',
+    '2 (0)',
+    '0 (0)',
+  ]);
   await expectAccessible(page);
 });
 
@@ -102,5 +111,8 @@ test('an admin is warned of a duplicate category name, and saving a translation 
   await fillFields(page, { 'French name': 'Piraterie' });
   await submitDialog(page, 'Save');
 
-  expect((await admin.sync()).get('category', id)).toMatchObject({ active: false, translations: { fr: { name: 'Piraterie' } } });
+  expect((await admin.sync()).get('category', id)).toMatchObject({
+    active: false,
+    translations: { fr: { name: 'Piraterie' } },
+  });
 });

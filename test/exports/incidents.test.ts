@@ -47,7 +47,10 @@ describe('with more than one page', () => {
     await scenario.engine.writer.runTask(org.id, 'bulk', {
       run(tx) {
         for (const id of ids)
-          tx.insert('incident', { ...createReport(id, worker.user, input, tx.timestamp), status: 'submitted' });
+          tx.insert('incident', {
+            ...createReport(id, worker.user, input, tx.timestamp),
+            status: 'submitted',
+          });
       },
     });
     return ids.sort().reverse();

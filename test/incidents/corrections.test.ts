@@ -113,8 +113,13 @@ test('the text of an incident that release 1 corrected does not pass for the ori
 
   await (await openDatabase(databaseUrl, createLogger('silent'), await readMigrationScripts())).close();
 
-  const [{ versions }] = await querySql(databaseUrl, 'SELECT versions FROM incidents WHERE id = $1', [manifest.incidentId]);
+  const [{ versions }] = await querySql(databaseUrl, 'SELECT versions FROM incidents WHERE id = $1', [
+    manifest.incidentId,
+  ]);
   const [original, correction] = incidentSchema.shape.versions.parse(versions);
   expect(original.fields).toEqual({});
-  expect(correction).toMatchObject({ author: { name: 'Mia Manager' }, fields: { notes: 'Three vehicles waiting' } });
+  expect(correction).toMatchObject({
+    author: { name: 'Mia Manager' },
+    fields: { notes: 'Three vehicles waiting' },
+  });
 });

@@ -91,7 +91,10 @@ test('a photo that waits for room on the server says so', async () => {
   await phone.page.route('**/incidents/*/photos/*', (route) =>
     route.fulfill({
       status: 507,
-      headers: { 'reply-nonce': route.request().headers()['request-nonce'], 'server-time': String(START_TIME) },
+      headers: {
+        'reply-nonce': route.request().headers()['request-nonce'],
+        'server-time': String(START_TIME),
+      },
       json: new Problem('storage_full', 'Full').toDetails(),
     }),
   );

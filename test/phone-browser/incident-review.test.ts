@@ -56,7 +56,7 @@ test('the review queue points out a likely duplicate, which a manager rejects wi
   await context.scenario.expectAlerts([context.worker, 'report_rejected']);
 });
 
-test("an admin who manages a team keeps a half-typed reason when another manager rejects first", async () => {
+test('an admin who manages a team keeps a half-typed reason when another manager rejects first', async () => {
   const context = await startStandardScenario();
   await context.org.addTeam('Drivers', { managers: [context.admin] });
   const { id, title } = await submitReport(context);

@@ -13,7 +13,7 @@ test('acceptance 12: nearby incident', async () => {
     `/incidents/${randomUUID()}`,
     org.buildReport({ title: 'Road blocked', lat: 0.09, lng: 30 }),
   );
-  
+
   const { page } = await openPhone(scenario, manager);
 
   await page.getByRole('tab', { name: 'Feed' }).click();

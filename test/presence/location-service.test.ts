@@ -35,7 +35,7 @@ describe('position reports', () => {
   test.for([
     ['follows the user while the app is open', true, DISTANT],
     ['stays as it was while the app is in the background', false, INSIDE],
-  ])('without a timer or geofence, the position %s', async ([_description, isForeground, expected]) => {
+  ])('without a timer or geofence, the position %s', async ([, isForeground, expected]) => {
     const { scenario, worker, phone } = await startWorkerPhone();
     phone.service.setForeground(true);
     phone.service.setForeground(isForeground);
