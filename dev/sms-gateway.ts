@@ -12,7 +12,10 @@ export interface StandInGateway {
 }
 
 /** Stands in for an SMS provider: listens on loopback, and sets itself up as the gateway of `adminApi`'s organization. */
-export async function startSmsGateway(adminApi: Api, deliverText: (to: string, text: string) => void): Promise<StandInGateway> {
+export async function startSmsGateway(
+  adminApi: Api,
+  deliverText: (to: string, text: string) => void,
+): Promise<StandInGateway> {
   const server = createServer((request, response) => {
     const { searchParams } = new URL(request.url ?? '/', `http://${LOOPBACK_HOST}`);
     deliverText(searchParams.get('to') ?? '', searchParams.get('text') ?? '');
@@ -25,7 +28,10 @@ export async function startSmsGateway(adminApi: Api, deliverText: (to: string, t
 
   return {
     async receiveText(from, text) {
-      const response = await fetch(adminApi.serverUrl + path, { method: 'POST', body: new URLSearchParams({ from, text }) });
+      const response = await fetch(adminApi.serverUrl + path, {
+        method: 'POST',
+        body: new URLSearchParams({ from, text }),
+      });
       if (!response.ok) throw new Error(`The inbound SMS route answered with status ${response.status}`);
     },
   };

@@ -5,7 +5,13 @@ import { NO_DATA_RULES, type Feature } from '@safety/server/engine/feature';
 import { z } from 'zod';
 import type { MovableClock } from '../movable-clock';
 import { BASIC_PHONE_OWNER } from './accounts';
-import { DEMO_CLOCK_PATH, DEMO_EVENTS_PATH, DEMO_TEXTS_PATH, type DemoEvent, type DemoText } from './protocol';
+import {
+  DEMO_CLOCK_PATH,
+  DEMO_EVENTS_PATH,
+  DEMO_TEXTS_PATH,
+  type DemoEvent,
+  type DemoText,
+} from './protocol';
 
 const clockJumpSchema = z.object({ durationMs: z.int().min(1).max(DAY_MS) });
 const sentTextSchema = z.object({ text: z.string() });

@@ -21,4 +21,6 @@ export interface Push {
 }
 
 export type DemoEvent =
-  { type: 'clock'; demoId: string; clockOffsetMs: number } | { type: 'push'; pushId: string; push: Push } | { type: 'texts'; texts: DemoText[] };
+  | { type: 'clock'; demoId: string; clockOffsetMs: number }
+  | { type: 'push'; pushId: string; push: Push }
+  | { type: 'texts'; texts: DemoText[] };

@@ -6,7 +6,17 @@ import { hashPassword, setPasswordHash } from '@safety/server/accounts/credentia
 import { createOrganization } from '@safety/server/accounts/organizations';
 import type { Engine } from '@safety/server/engine/engine';
 import { uniq } from 'es-toolkit';
-import { ADMIN, BASIC_PHONE_OWNER, DEMO_PASSWORD, getEmail, MANAGER, ORG_NAME, OUTSIDER, RESPONDER, type PhoneOwner } from './accounts';
+import {
+  ADMIN,
+  BASIC_PHONE_OWNER,
+  DEMO_PASSWORD,
+  getEmail,
+  MANAGER,
+  ORG_NAME,
+  OUTSIDER,
+  RESPONDER,
+  type PhoneOwner,
+} from './accounts';
 import { getDemoId, type DemoApi } from './demo-api';
 import { NAIROBI, SITES, type Site } from './sites';
 
@@ -94,7 +104,8 @@ export async function seedOrganization(engine: Engine, api: DemoApi): Promise<st
     await seedTeam(api, site);
     await seedPlaces(api, site);
   }
-  for (const name of [MANAGER, RESPONDER]) await api.sendCommand(ADMIN, caseCommands.addHandler, { id: getDemoId(name) }, {});
+  for (const name of [MANAGER, RESPONDER])
+    await api.sendCommand(ADMIN, caseCommands.addHandler, { id: getDemoId(name) }, {});
   await engine.database.runInSystemScope(({ db }) =>
     db
       .insertInto('credentials')

@@ -22,7 +22,9 @@ export function BasicPhone(): ReactNode {
       <div className="handset bezel">
         <div className="texts" role="log" aria-label="Texts" tabIndex={0}>
           <div>
-            {texts.length === 0 && <p className="hint">Try START 5 water run, then OK, END, or SOS and what happened.</p>}
+            {texts.length === 0 && (
+              <p className="hint">Try START 5 water run, then OK, END, or SOS and what happened.</p>
+            )}
             {texts.map(({ text, isSent }, index) => (
               <p key={index} dir="auto" className={isSent ? 'sent' : 'received'}>
                 {text}
@@ -31,7 +33,13 @@ export function BasicPhone(): ReactNode {
           </div>
         </div>
         <form action={sendDraft}>
-          <input aria-label="Text" placeholder="Write a text" required value={draft} onChange={(event) => setDraft(event.currentTarget.value)} />
+          <input
+            aria-label="Text"
+            placeholder="Write a text"
+            required
+            value={draft}
+            onChange={(event) => setDraft(event.currentTarget.value)}
+          />
           <button className="button" aria-label="Send">
             <Send size={16} />
           </button>

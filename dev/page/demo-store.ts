@@ -1,7 +1,13 @@
 import { SECOND_MS } from '@safety/core/time';
 import { create } from 'zustand';
 import { PHONE_OWNERS } from '../demo/accounts';
-import { DEMO_CLOCK_PATH, DEMO_EVENTS_PATH, DEMO_TEXTS_PATH, type DemoEvent, type DemoText } from '../demo/protocol';
+import {
+  DEMO_CLOCK_PATH,
+  DEMO_EVENTS_PATH,
+  DEMO_TEXTS_PATH,
+  type DemoEvent,
+  type DemoText,
+} from '../demo/protocol';
 import { getPushToken } from '../phone/handset-state';
 import { api } from './api';
 import { DemoPhone } from './demo-phone';

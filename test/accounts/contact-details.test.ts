@@ -23,7 +23,9 @@ test('a stored national number is a readiness gap until a default country makes 
   const { scenario, org, admin } = await startStandardScenario();
   const { id } = await org.addUser('Lee Legacy', 'worker', { phone: '0700 000002' });
   const listGapIds = async () =>
-    (await admin.get('/readiness')).gaps.flatMap((gap) => (gap.kind === 'unreadable_phone_number' ? gap.id : []));
+    (await admin.get('/readiness')).gaps.flatMap((gap) =>
+      gap.kind === 'unreadable_phone_number' ? gap.id : [],
+    );
   expect(await listGapIds()).toEqual([id]);
   await admin.patch('/org', { phoneCountry: 'KE' });
   await scenario.settle();

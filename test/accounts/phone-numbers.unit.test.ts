@@ -1,4 +1,8 @@
-import { findPhoneCountry, isSamePhoneNumber, normalizePhoneNumber } from '@safety/core/accounts/phone-numbers';
+import {
+  findPhoneCountry,
+  isSamePhoneNumber,
+  normalizePhoneNumber,
+} from '@safety/core/accounts/phone-numbers';
 import { expect, test } from 'vitest';
 
 test.each([
@@ -20,10 +24,15 @@ test.each([
   expect(normalizePhoneNumber(text, country)).toBe(expected);
 });
 
-test.each(['2.547E+11', '0700 000001', '2025550123', '+254 700', 'call reception', '+254 700 000007 / +254 733 000007', ''])(
-  '"%s" is not one readable number',
-  (text) => expect(normalizePhoneNumber(text)).toBeNull(),
-);
+test.each([
+  '2.547E+11',
+  '0700 000001',
+  '2025550123',
+  '+254 700',
+  'call reception',
+  '+254 700 000007 / +254 733 000007',
+  '',
+])('"%s" is not one readable number', (text) => expect(normalizePhoneNumber(text)).toBeNull());
 
 test.each([
   ['+525512345678', '+5215512345678'],
@@ -50,5 +59,7 @@ test.each([
 });
 
 test("a team's country overrides the organization's", () => {
-  expect(findPhoneCountry([{ phoneCountry: null }, { phoneCountry: 'UG' }], { phoneCountry: 'KE' })).toBe('UG');
+  expect(findPhoneCountry([{ phoneCountry: null }, { phoneCountry: 'UG' }], { phoneCountry: 'KE' })).toBe(
+    'UG',
+  );
 });

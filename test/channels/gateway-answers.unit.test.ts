@@ -41,6 +41,9 @@ test('a text that Kannel holds is neither sent nor tried again', () => {
   expect(findGatewayFailure('3: Queued for later delivery')).toBeInstanceOf(PermanentDeliveryError);
 });
 
-test.each(Object.entries(getGatewayPresets('https://safety.example.org')))('the preset for %s is valid', (_name, { gateway }) => {
-  expect(smsGatewaySchema.parse(gateway)).toEqual(gateway);
-});
+test.each(Object.entries(getGatewayPresets('https://safety.example.org')))(
+  'the preset for %s is valid',
+  (_name, { gateway }) => {
+    expect(smsGatewaySchema.parse(gateway)).toEqual(gateway);
+  },
+);

@@ -20,7 +20,10 @@ test('a report that a text was not delivered shows on the timeline and in cover'
   await scenario.settle();
   const reportUrl = new URLSearchParams(gateway.requests[0].body).get('StatusCallback');
   for (const status of ['sent', 'undelivered'])
-    await fetch(reportUrl, { method: 'POST', body: new URLSearchParams({ MessageSid: 'SM1', MessageStatus: status }) });
+    await fetch(reportUrl, {
+      method: 'POST',
+      body: new URLSearchParams({ MessageSid: 'SM1', MessageStatus: status }),
+    });
 
   const { timeline } = await responder.get(emergencyPath);
   expect(timeline.flatMap(({ delivery }) => delivery?.result ?? [])).toEqual(['sent', 'failed']);

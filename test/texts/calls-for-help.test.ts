@@ -29,7 +29,10 @@ test('whoever is alerted later can read the texts, without the position once it 
   const { scenario, responder, manager, sendText } = await startTextsScenario();
   await sendText(DRIVER_NUMBER, 'Ayuda -1.28640,36.81720');
   await scenario.advance(120 * SECOND_MS);
-  await manager.patch(`/emergencies/${(await findOpenEmergency(manager)).id}`, { action: 'close', outcome: 'assisted' });
+  await manager.patch(`/emergencies/${(await findOpenEmergency(manager)).id}`, {
+    action: 'close',
+    outcome: 'assisted',
+  });
   expect(await listRecords(manager, 'text')).toMatchObject([{ text: 'Ayuda …' }]);
   await scenario.expectAlerts([responder, 'sos'], [manager, 'sos'], [responder, 'all_clear']);
 });
@@ -70,7 +73,9 @@ test("a deactivated member's SOS counts", async () => {
 test('an SOS from an unknown number alerts a person, who sees the number', async () => {
   const { scenario, responder, sendText, listTextsTo } = await startTextsScenario();
   await sendText(STRANGER_NUMBER, 'SOS');
-  expect(await listTextsTo(RESPONDER_NUMBER)).toEqual([`Call for help from unknown number ${STRANGER_NUMBER}\nSOS`]);
+  expect(await listTextsTo(RESPONDER_NUMBER)).toEqual([
+    `Call for help from unknown number ${STRANGER_NUMBER}\nSOS`,
+  ]);
   await scenario.expectAlerts([responder, 'text']);
 });
 

@@ -17,7 +17,9 @@ test('a basic phone runs a timer from START to END, with its reminders by text',
     'Your timer is running. Check in within 30 min.',
     'Your timer has ended. Nobody is watching it now.',
   ]);
-  expect(await listRecords(manager, 'safetyTimer')).toMatchObject([{ task: 'Water run', state: 'checked_in' }]);
+  expect(await listRecords(manager, 'safetyTimer')).toMatchObject([
+    { task: 'Water run', state: 'checked_in' },
+  ]);
 });
 
 async function startScenarioWithLateOk() {
@@ -54,7 +56,9 @@ test('a basic phone gets a check-in request at once, and answers with its code',
   const { scenario, team, manager, worker, driver, sendText, listTextsTo } = await startTextsScenario();
   await manager.put(`/requests/${randomUUID()}`, { teamId: team.id, kind: 'checkin', message: 'All well?' });
   const [requestText] = await listTextsTo(DRIVER_NUMBER);
-  expect(await sendText(DRIVER_NUMBER, `Okay ${findCode('OK', requestText)}`)).toBe('You are counted as safe.');
+  expect(await sendText(DRIVER_NUMBER, `Okay ${findCode('OK', requestText)}`)).toBe(
+    'You are counted as safe.',
+  );
   expect(await listRecords(manager, 'response')).toMatchObject([{ userId: driver.id, answer: 'ok' }]);
   await scenario.expectAlerts([worker, 'request'], [driver, 'request']);
 });
@@ -72,14 +76,20 @@ test('NOT OK with the code is a call for help, which a later OK does not close',
   const { code } = await startTextedMuster(context);
   await sendText(WORKER_NUMBER, `NOT OK ${code}`);
   expect(await sendText(WORKER_NUMBER, `OK ${code}`)).toContain('stays open');
-  expect(await listRecords(manager, 'response')).toMatchObject([{ answer: 'help', progress: { isOpen: true } }]);
+  expect(await listRecords(manager, 'response')).toMatchObject([
+    { answer: 'help', progress: { isOpen: true } },
+  ]);
   await scenario.expectAlerts([responder, 'help'], [manager, 'help']);
 });
 
 test('a responder with only a basic phone counts as reachable, and acknowledges with the code', async () => {
   const { scenario, admin, driver, worker, responder, sendText, listTextsTo } = await startTextsScenario();
   await admin.patch(`/users/${driver.id}`, { role: 'responder' });
-  expect((await worker.get('/me/cover')).sos[0].people).toContainEqual({ userId: driver.id, name: driver.name, channels: ['sms'] });
+  expect((await worker.get('/me/cover')).sos[0].people).toContainEqual({
+    userId: driver.id,
+    name: driver.name,
+    channels: ['sms'],
+  });
   await raiseSos(worker);
   const code = findCode('ACK', (await listTextsTo(DRIVER_NUMBER))[0]);
   expect(await sendText(DRIVER_NUMBER, 'ACK')).toContain('Not acknowledged');

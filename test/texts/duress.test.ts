@@ -15,16 +15,20 @@ test('someone with PINs cannot check in without one', async () => {
 });
 
 test('replies and the sender’s own texts are the same after the duress PIN as after the safe PIN', async () => {
-  const { scenario, org, team, worker, manager, responder, sendText, listTextsTo } = await startTextsScenario();
+  const { scenario, org, team, worker, manager, responder, sendText, listTextsTo } =
+    await startTextsScenario();
   const colleague = await org.addUser('Cal Calm', 'worker', { teamIds: [team.id], phone: '+254700000005' });
 
   async function observeExchange(actor, number, pin) {
     await setPins(actor);
-    for (const text of ['START 30', `OK ${pin}`, 'All quiet here', `END ${pin}`, 'OK']) await sendText(number, text);
+    for (const text of ['START 30', `OK ${pin}`, 'All quiet here', `END ${pin}`, 'OK'])
+      await sendText(number, text);
     const { items } = await actor.get('/texts');
     return {
       replies: await listTextsTo(number),
-      listed: new Set(items.map((item) => ({ ...omit(item, ['id', 'userId', 'userName']), from: item.from === number }))),
+      listed: new Set(
+        items.map((item) => ({ ...omit(item, ['id', 'userId', 'userName']), from: item.from === number })),
+      ),
       synced: await listRecords(actor, 'text'),
     };
   }

@@ -3,11 +3,18 @@ import { DAY_MS, MINUTE_MS, SECOND_MS } from '@safety/core/time';
 import { expect, test } from 'vitest';
 import { RESPONDER_NUMBER, WORKER_NUMBER } from '../channels/sms-scenario';
 import { raiseSos } from '../emergencies/support';
-import { DRIVER_NUMBER, listRecords, startTextedMuster, startTextsScenario, STRANGER_NUMBER } from './support';
+import {
+  DRIVER_NUMBER,
+  startTextedMuster,
+  startTextsScenario,
+  STRANGER_NUMBER,
+} from './support';
 
 test('words that are no command alert a person, and the sender is told so', async () => {
   const { scenario, responder, sendText, listTextsTo } = await startTextsScenario();
-  expect(await sendText(DRIVER_NUMBER, 'We are being shot at')).toContain('someone is being alerted to read it');
+  expect(await sendText(DRIVER_NUMBER, 'We are being shot at')).toContain(
+    'someone is being alerted to read it',
+  );
   expect(await listTextsTo(RESPONDER_NUMBER)).toEqual(['Text from Dee Driver\nWe are being shot at']);
   await scenario.expectAlerts([responder, 'text']);
 });
@@ -31,7 +38,9 @@ test('reading a thread does not cover a text that arrived meanwhile', async () =
   const [{ refId }] = await scenario.expectAlerts([responder, 'text']);
   await scenario.advance(SECOND_MS);
   await sendText(DRIVER_NUMBER, 'They have guns');
-  expect(await responder.patch(`/text-threads/${refId}`, { action: 'read', textCount: 1 })).toMatchObject({ readAt: null });
+  expect(await responder.patch(`/text-threads/${refId}`, { action: 'read', textCount: 1 })).toMatchObject({
+    readAt: null,
+  });
 });
 
 test("an alerted responder's text is a note on that emergency", async () => {
@@ -49,7 +58,9 @@ test("a stranger's text goes to the inbox once, with no alert and no reply", asy
   const body = { From: STRANGER_NUMBER, Body: 'Cheap loans', MessageSid: 'SM1' };
   await scenario.request('POST', inboundPath, body);
   await scenario.request('POST', inboundPath, body);
-  expect((await admin.get('/texts')).items).toMatchObject([{ from: STRANGER_NUMBER, text: 'Cheap loans', userId: null }]);
+  expect((await admin.get('/texts')).items).toMatchObject([
+    { from: STRANGER_NUMBER, text: 'Cheap loans', userId: null },
+  ]);
   expect(await listTextsTo(STRANGER_NUMBER)).toEqual([]);
 });
 

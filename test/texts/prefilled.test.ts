@@ -69,7 +69,9 @@ test('a prefilled SOS that is sent again after it was closed alerts again', asyn
 test("a made-up code raises nothing in a manager's name, and shows as unverified with its number", async () => {
   const { scenario, manager, responder, sendText, listTextsTo } = await startTextsScenario();
   await sendText(STRANGER_NUMBER, `-1.28640,36.81720 #00000001-${manager.id.slice(-6)}`);
-  expect(await listTextsTo(RESPONDER_NUMBER)).toEqual([expect.stringContaining(`${STRANGER_NUMBER} · Unverified`)]);
+  expect(await listTextsTo(RESPONDER_NUMBER)).toEqual([
+    expect.stringContaining(`${STRANGER_NUMBER} · Unverified`),
+  ]);
   await scenario.expectAlerts([responder, 'text']);
 });
 
@@ -93,7 +95,9 @@ test('a texted check-in that overtakes a queued one keeps its deadline when the 
   await scenario.advance(10 * MINUTE_MS);
   await sendText(WORKER_NUMBER, await prefillTimerText(timer.id, { action: 'check_in', intervalNumber: 3 }));
   await reconnect();
-  expect(await listRecords(worker, 'safetyTimer')).toMatchObject([{ intervalNumber: 4, dueAt: '2030-03-04T08:40:00.000Z' }]);
+  expect(await listRecords(worker, 'safetyTimer')).toMatchObject([
+    { intervalNumber: 4, dueAt: '2030-03-04T08:40:00.000Z' },
+  ]);
 });
 
 test('a signed extension ends the alarm, and counts once', async () => {
@@ -124,7 +128,11 @@ test('a signed answer counts, and words added to it alert a person', async () =>
   const { scenario, worker, manager, sendText } = context;
   const { request } = await startTextedMuster(context);
   const { phone, prefillContext } = await startOfflinePhone(context);
-  const write = await phone.enqueue(musterCommands.answerRequest, { id: request.id, userId: worker.id }, { answer: 'ok' });
+  const write = await phone.enqueue(
+    musterCommands.answerRequest,
+    { id: request.id, userId: worker.id },
+    { answer: 'ok' },
+  );
   const text = formatWritesText('Safe.', { targetId: request.id, writes: [write] }, prefillContext);
   await sendText(WORKER_NUMBER, `${text} but Amina is still inside`);
   expect(await listRecords(manager, 'response')).toMatchObject([{ answer: 'ok' }]);

@@ -52,9 +52,16 @@ test.each([
 
 test('a further word anywhere stops a text from being OK or END', () => {
   const words = fc.string({ unit: 'grapheme', minLength: 1 }).filter((word) => /\p{Lu}|\p{Ll}/u.test(word));
-  const property = fc.property(fc.constantFrom('OK', 'OK 123456', '123456 OK 4821', 'END'), words, fc.nat(3), (command, word, index) => {
-    expect(['ok', 'end']).not.toContain(parseCommand(command.split(' ').toSpliced(index, 0, word).join(' '))?.verb);
-  });
+  const property = fc.property(
+    fc.constantFrom('OK', 'OK 123456', '123456 OK 4821', 'END'),
+    words,
+    fc.nat(3),
+    (command, word, index) => {
+      expect(['ok', 'end']).not.toContain(
+        parseCommand(command.split(' ').toSpliced(index, 0, word).join(' '))?.verb,
+      );
+    },
+  );
   fc.assert(property, { seed: 17, numRuns: 500 });
 });
 

@@ -21,7 +21,12 @@ const SOS = {
   locatedAt: toTimestamp(NOW - 3 * MINUTE_MS),
 };
 
-const createWrite = (command, body) => ({ command, body, issuedAt: toTimestamp(NOW), idempotencyKey: randomUUID() });
+const createWrite = (command, body) => ({
+  command,
+  body,
+  issuedAt: toTimestamp(NOW),
+  idempotencyKey: randomUUID(),
+});
 const createUpdate = (action) => createWrite('timers.update', { action });
 
 function decodeText(text) {
@@ -49,7 +54,9 @@ test('a text leaves out the updates that a check-in supersedes', () => {
 });
 
 test('words added to a prefilled text are noticed', () => {
-  expect(decodeText(`${formatTimerText(ID, [createUpdate('check_in')], CONTEXT)} men outside`).isEdited).toBe(true);
+  expect(decodeText(`${formatTimerText(ID, [createUpdate('check_in')], CONTEXT)} men outside`).isEdited).toBe(
+    true,
+  );
 });
 
 test('a prefilled SOS gives the age of its position', () => {

@@ -36,7 +36,11 @@ export async function startTextsScenario() {
 
 /** Starts a muster, and resolves once it has been texted to the worker. */
 export async function startTextedMuster({ scenario, team, manager, worker, driver, listTextsTo }) {
-  const request = await manager.put(`/requests/${randomUUID()}`, { teamId: team.id, kind: 'muster', message: 'Fire' });
+  const request = await manager.put(`/requests/${randomUUID()}`, {
+    teamId: team.id,
+    kind: 'muster',
+    message: 'Fire',
+  });
   await scenario.expectAlerts([worker, 'request'], [driver, 'request']);
   await scenario.advance(2 * MINUTE_MS);
   return { request, code: findCode('OK', (await listTextsTo(WORKER_NUMBER)).at(-1)) };

@@ -15,7 +15,9 @@ export function ProfileList({ user }: { user: User }): ReactNode {
     <Checklist>
       <ChecklistRow label="Name">{user.displayName}</ChecklistRow>
       <ChecklistRow label="Email">{user.email ?? 'None: they use texts only'}</ChecklistRow>
-      <ChecklistRow label="Phone"><PhoneNumberText user={user} /></ChecklistRow>
+      <ChecklistRow label="Phone">
+        <PhoneNumberText user={user} />
+      </ChecklistRow>
       <ChecklistRow label="Role">{ROLE_LABELS[user.role]}</ChecklistRow>
       <ChecklistRow label="Teams">{teamNames.join(', ') || 'None'}</ChecklistRow>
     </Checklist>

@@ -26,8 +26,19 @@ function OrganizationDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { name, emergencyNumber, phoneCountry, positionRetentionDays, historyRetentionDays } = useOrg();
   const form = useSchemaForm({
     schema: accountCommands.updateOrg.body,
-    initialValues: { name, emergencyNumber: emergencyNumber ?? '', phoneCountry: phoneCountry ?? '', positionRetentionDays, historyRetentionDays: historyRetentionDays ?? '' },
-    toInput: (values) => ({ ...values, emergencyNumber: convertBlankToNull(values.emergencyNumber), phoneCountry: convertBlankToNull(values.phoneCountry), historyRetentionDays: values.historyRetentionDays === '' ? null : values.historyRetentionDays }),
+    initialValues: {
+      name,
+      emergencyNumber: emergencyNumber ?? '',
+      phoneCountry: phoneCountry ?? '',
+      positionRetentionDays,
+      historyRetentionDays: historyRetentionDays ?? '',
+    },
+    toInput: (values) => ({
+      ...values,
+      emergencyNumber: convertBlankToNull(values.emergencyNumber),
+      phoneCountry: convertBlankToNull(values.phoneCountry),
+      historyRetentionDays: values.historyRetentionDays === '' ? null : values.historyRetentionDays,
+    }),
     submit(input): Promise<unknown> {
       // Only the edited fields, so that another admin's change to the rest survives.
       const body = pickBy(input, (_value, fieldName) => form.fields.isDirty(fieldName));
@@ -60,9 +71,12 @@ function OrganizationDialog({ onClose }: { onClose: () => void }): ReactNode {
         hideControls
         {...getInputProps('historyRetentionDays')}
       />
-      {typeof values.historyRetentionDays === 'number' && values.historyRetentionDays < (historyRetentionDays ?? Infinity) && (
-        <Notice tone="caution">Alerts and geofence events that are older than this will be deleted for good.</Notice>
-      )}
+      {typeof values.historyRetentionDays === 'number' &&
+        values.historyRetentionDays < (historyRetentionDays ?? Infinity) && (
+          <Notice tone="caution">
+            Alerts and geofence events that are older than this will be deleted for good.
+          </Notice>
+        )}
     </FormDialog>
   );
 }

@@ -9,7 +9,10 @@ const COUNTRY_OPTIONS = listOptions(
 );
 
 /** Its value is a country code, or the empty string for `emptyLabel`. */
-export function PhoneCountrySelect({ emptyLabel, ...props }: { emptyLabel: string } & NativeSelectProps): ReactNode {
+export function PhoneCountrySelect({
+  emptyLabel,
+  ...props
+}: { emptyLabel: string } & NativeSelectProps): ReactNode {
   return (
     <NativeSelect
       label="Default country"

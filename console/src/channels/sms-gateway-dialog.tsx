@@ -62,7 +62,9 @@ export function SmsGatewayDialog({ onClose }: { onClose: () => void }): ReactNod
         value={presetName}
         onChange={(event) => applyPreset(event.currentTarget.value)}
       />
-      {preset && <Notice tone="accent">Replace the words in capitals with your own values. {preset.advice}</Notice>}
+      {preset && (
+        <Notice tone="accent">Replace the words in capitals with your own values. {preset.advice}</Notice>
+      )}
       <Group align="flex-start" gap="xs">
         <NativeSelect label="Method" data={['POST', 'GET']} w={112} {...getInputProps('method')} />
         <TextInput

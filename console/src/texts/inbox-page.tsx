@@ -19,7 +19,10 @@ export function InboxPage(): ReactNode {
   const hasSynced = useHasSynced('people');
   const [shownCount, setShownCount] = useState(THREADS_PER_PAGE);
   // A sender's latest thread shows their earlier texts too.
-  const threads = uniqBy([...listPressingThreads(allThreads), ...orderBy(allThreads, ['lastTextAt'], ['desc'])], ({ number }) => number);
+  const threads = uniqBy(
+    [...listPressingThreads(allThreads), ...orderBy(allThreads, ['lastTextAt'], ['desc'])],
+    ({ number }) => number,
+  );
 
   const cardButton = (
     <Button component={Link} to={POCKET_CARD_PATH} variant="default">

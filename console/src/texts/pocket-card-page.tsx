@@ -54,9 +54,18 @@ export function PocketCardPage(): ReactNode {
   const number = typedNumber ?? emergencyNumber ?? '';
   return (
     <Page title="Pocket card" parent={{ label: 'Texts', path: TEXTS_PATH }} actions={<PrintButton />}>
-      {!hasSmsGateway && <Notice tone="caution">These commands need SMS in and SMS out. An admin sets them up under Channels.</Notice>}
+      {!hasSmsGateway && (
+        <Notice tone="caution">
+          These commands need SMS in and SMS out. An admin sets them up under Channels.
+        </Notice>
+      )}
       <Group className="screen-only" align="flex-start">
-        <TextInput label="The gateway’s number" type="tel" value={number} onChange={(event) => setTypedNumber(event.currentTarget.value)} />
+        <TextInput
+          label="The gateway’s number"
+          type="tel"
+          value={number}
+          onChange={(event) => setTypedNumber(event.currentTarget.value)}
+        />
         <NativeSelect
           label="Language"
           data={LANGUAGE_OPTIONS}

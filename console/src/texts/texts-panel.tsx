@@ -11,7 +11,11 @@ export function TextsPanel({ emergency }: { emergency: Emergency }): ReactNode {
   const canText = useCanText(emergency.subjectId) && canTextSubject(emergency, texts);
   if (texts.length === 0 && !canText) return null;
   return (
-    <Panel title="Texts" actions={canText && <SendTextButton target={{ emergencyId: emergency.id }} />} isFlush>
+    <Panel
+      title="Texts"
+      actions={canText && <SendTextButton target={{ emergencyId: emergency.id }} />}
+      isFlush
+    >
       {texts.length > 0 && <TextRows texts={texts} />}
     </Panel>
   );

@@ -25,14 +25,24 @@ export function ThreadPanel({ thread }: { thread: TextThread }): ReactNode {
   const canText = useCanText(userId) && isDialable(number);
   const isUnderDuress = useDuressWarning(userId ?? '') !== undefined;
   const reading = useMutation({
-    mutationFn: () => session.executeCommand(inboxCommands.readThread, { params: { id }, body: { action: 'read', textCount } }),
+    mutationFn: () =>
+      session.executeCommand(inboxCommands.readThread, {
+        params: { id },
+        body: { action: 'read', textCount },
+      }),
     onError: notifyError,
   });
 
   const status = (
     <>
       {isUnderDuress && <Annunciator tone="danger" icon={PhoneOff} label={t(KIND_NAMES.duress)} isSolid />}
-      {!readBy && <Annunciator tone={isCallForHelp ? 'danger' : 'caution'} label={t(textMessages.unread)} isSolid={isCallForHelp} />}
+      {!readBy && (
+        <Annunciator
+          tone={isCallForHelp ? 'danger' : 'caution'}
+          label={t(textMessages.unread)}
+          isSolid={isCallForHelp}
+        />
+      )}
     </>
   );
   const actions = (
@@ -48,7 +58,10 @@ export function ThreadPanel({ thread }: { thread: TextThread }): ReactNode {
   return (
     <Panel
       title={formatThreadTitle(thread, t)}
-      description={joinParts([userId && !isUnderDuress && number, readBy && t(textMessages.readBy, { name: readBy.name })])}
+      description={joinParts([
+        userId && !isUnderDuress && number,
+        readBy && t(textMessages.readBy, { name: readBy.name }),
+      ])}
       status={status}
       actions={actions}
       isFlush

@@ -18,7 +18,10 @@ export function UnreadTextsBar(): ReactNode {
     <section aria-label="Unread texts" className="screen-only">
       <Notice tone={first.isCallForHelp ? 'danger' : 'caution'}>
         <Anchor component={Link} to={TEXTS_PATH} fw={700}>
-          {joinParts([formatThreadTitle(first, t), threads.length > 1 && t(textMessages.unreadCount, { count: threads.length })])}
+          {joinParts([
+            formatThreadTitle(first, t),
+            threads.length > 1 && t(textMessages.unreadCount, { count: threads.length }),
+          ])}
         </Anchor>
       </Notice>
     </section>

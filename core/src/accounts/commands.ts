@@ -25,8 +25,15 @@ export const userInputSchema = z.object({
   displayName: nameSchema,
   role: z.enum(ROLES),
   teamIds: createIdListSchema(50),
-  phone: createTextSchema(1, 40).nullish().describe("Stored in E.164. Without a country code, it is read in the team's or organization's `phoneCountry`"),
-  language: z.enum(LANGUAGES).optional().describe('Of their texts and emails. Their app replaces it with its own'),
+  phone: createTextSchema(1, 40)
+    .nullish()
+    .describe(
+      "Stored in E.164. Without a country code, it is read in the team's or organization's `phoneCountry`",
+    ),
+  language: z
+    .enum(LANGUAGES)
+    .optional()
+    .describe('Of their texts and emails. Their app replaces it with its own'),
   password: passwordSchema.optional(),
 });
 
@@ -66,7 +73,10 @@ export const accountCommands = {
     recordType: 'user',
     getRecordId: getIdParam,
     getAction: ({ active, ...fields }) =>
-      [...Object.keys(fields), ...(active === undefined ? [] : [active ? 'reactivated' : 'deactivated'])].join(','),
+      [
+        ...Object.keys(fields),
+        ...(active === undefined ? [] : [active ? 'reactivated' : 'deactivated']),
+      ].join(','),
   }),
   saveTeam: defineCommand({
     name: 'teams.save',

@@ -21,7 +21,8 @@ export function getGatewayPresets(serverUrl: string): Record<string, GatewayPres
         url: 'https://ACCOUNT_SID:AUTH_TOKEN@api.twilio.com/2010-04-01/Accounts/ACCOUNT_SID/Messages.json',
         body: `From=%2BSENDER_DIGITS&To={to}&Body={text}&StatusCallback=${reportUrl}`,
       },
-      advice: 'By default Twilio unsubscribes whoever texts END. Remove END from your opt-out keywords, or have people text FIN.',
+      advice:
+        'By default Twilio unsubscribes whoever texts END. Remove END from your opt-out keywords, or have people text FIN.',
     },
     Vonage: {
       gateway: {

@@ -25,5 +25,7 @@ export function hasUnsignedSosCode(text: string): boolean {
 /** Undefined unless `text` has an unsigned code that names `userId`. */
 export function findUnsignedSosId(text: string, userId: string): string | undefined {
   const [, randomPrefix, userIdSuffix] = UNSIGNED_CODE_PATTERN.exec(text.toLowerCase()) ?? [];
-  return randomPrefix && userIdSuffix && userId.endsWith(userIdSuffix) ? deriveSosId(randomPrefix, userId) : undefined;
+  return randomPrefix && userIdSuffix && userId.endsWith(userIdSuffix)
+    ? deriveSosId(randomPrefix, userId)
+    : undefined;
 }

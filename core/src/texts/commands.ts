@@ -10,7 +10,9 @@ export const MAX_OUTGOING_TEXT_LENGTH = 459;
 const outgoingTextSchema = z.object({
   text: createTextSchema(1, MAX_OUTGOING_TEXT_LENGTH),
   emergencyId: idSchema.optional().describe('Texts its subject'),
-  threadId: idSchema.optional().describe('Texts its sender, and marks it as read. Give this or `emergencyId`'),
+  threadId: idSchema
+    .optional()
+    .describe('Texts its sender, and marks it as read. Give this or `emergencyId`'),
 });
 export type TextTarget = Omit<z.infer<typeof outgoingTextSchema>, 'text'>;
 
@@ -32,7 +34,16 @@ export const inboxCommands = {
       const unknownCorrespondent = { number: '', userId: null, userName: null };
       return (
         current ??
-        createText({ id, orgId: user.orgId, kind: 'outgoing', at, author, deliveryState: 'queued', ...unknownCorrespondent, ...body })
+        createText({
+          id,
+          orgId: user.orgId,
+          kind: 'outgoing',
+          at,
+          author,
+          deliveryState: 'queued',
+          ...unknownCorrespondent,
+          ...body,
+        })
       );
     },
   }),

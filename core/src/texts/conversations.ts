@@ -9,9 +9,14 @@ import type { TextMessage, TextThread } from './records';
 const DELIVERY_TONES = { queued: 'caution', sent: 'neutral', failed: 'danger' } as const;
 
 /** To and from the subject, oldest first. What a responder texts is a note on the timeline instead. */
-export function listEmergencyTexts(texts: readonly TextMessage[], { id, subjectId }: Emergency): TextMessage[] {
+export function listEmergencyTexts(
+  texts: readonly TextMessage[],
+  { id, subjectId }: Emergency,
+): TextMessage[] {
   return sortBy(
-    texts.filter(({ emergencyId, userId, kind }) => emergencyId === id && (kind === 'outgoing' || userId === subjectId)),
+    texts.filter(
+      ({ emergencyId, userId, kind }) => emergencyId === id && (kind === 'outgoing' || userId === subjectId),
+    ),
     ['at'],
   );
 }
@@ -23,26 +28,41 @@ export function isDialable(number: string): boolean {
 
 /** A subject without a stored number can still be answered on the phone from which they texted. */
 export function canTextSubject(emergency: Emergency, texts: readonly TextMessage[]): boolean {
-  return emergency.state !== 'closed' && !isUnderDuress(emergency) && (emergency.subjectPhone !== null || texts.length > 0);
+  return (
+    emergency.state !== 'closed' &&
+    !isUnderDuress(emergency) &&
+    (emergency.subjectPhone !== null || texts.length > 0)
+  );
 }
 
 /** With the sender's earlier threads, which may hold the question that this one answers. Oldest first. */
-export function listThreadTexts(texts: readonly TextMessage[], { id, number, lastTextAt }: TextThread): TextMessage[] {
-  const isEarlier = (text: TextMessage): boolean => text.threadId !== null && text.number === number && text.at <= lastTextAt;
-  return sortBy(texts.filter((text) => text.threadId === id || isEarlier(text)), ['at']);
+export function listThreadTexts(
+  texts: readonly TextMessage[],
+  { id, number, lastTextAt }: TextThread,
+): TextMessage[] {
+  const isEarlier = (text: TextMessage): boolean =>
+    text.threadId !== null && text.number === number && text.at <= lastTextAt;
+  return sortBy(
+    texts.filter((text) => text.threadId === id || isEarlier(text)),
+    ['at'],
+  );
 }
 
 /** The unread threads that alert, or call for help. Calls for help come first, and then the oldest. */
 export function listPressingThreads(threads: readonly TextThread[]): TextThread[] {
   return orderBy(
-    threads.filter(({ readAt, ladderStartedAt, isCallForHelp }) => !readAt && (ladderStartedAt ?? isCallForHelp)),
+    threads.filter(
+      ({ readAt, ladderStartedAt, isCallForHelp }) => !readAt && (ladderStartedAt ?? isCallForHelp),
+    ),
     [({ isCallForHelp }) => Number(isCallForHelp), 'openedAt'],
     ['desc', 'asc'],
   );
 }
 
 export function formatThreadTitle({ userName, number, isCallForHelp }: TextThread, t: Translate): string {
-  return t(isCallForHelp ? textMessages.callForHelpTitle : textMessages.title, { sender: userName ?? number });
+  return t(isCallForHelp ? textMessages.callForHelpTitle : textMessages.title, {
+    sender: userName ?? number,
+  });
 }
 
 /** What a reader must know about a text besides its words. */

@@ -8,7 +8,12 @@ export const textMessages = defineMessages({
     es: 'Hay un SMS sin leer. Abra la aplicación.',
     ar: 'رسالة نصية بانتظار القراءة. افتح التطبيق.',
   },
-  title: { en: 'Text from {sender}', fr: 'SMS de {sender}', es: 'SMS de {sender}', ar: 'رسالة نصية من \u2068{sender}\u2069' },
+  title: {
+    en: 'Text from {sender}',
+    fr: 'SMS de {sender}',
+    es: 'SMS de {sender}',
+    ar: 'رسالة نصية من \u2068{sender}\u2069',
+  },
   callForHelpTitle: {
     en: 'Call for help from unknown number {sender}',
     fr: 'Appel à l’aide du numéro inconnu {sender}',
@@ -23,7 +28,12 @@ export const textMessages = defineMessages({
     ar: 'غير موثّقة، من \u2066{number}\u2069',
   },
   signed: { en: 'From their app', fr: 'Depuis son application', es: 'Desde su aplicación', ar: 'من تطبيقه' },
-  saysOk: { en: 'Says OK, unconfirmed', fr: 'Dit OK, non confirmé', es: 'Dice OK, sin confirmar', ar: 'يقول إنه بخير، دون تأكيد' },
+  saysOk: {
+    en: 'Says OK, unconfirmed',
+    fr: 'Dit OK, non confirmé',
+    es: 'Dice OK, sin confirmar',
+    ar: 'يقول إنه بخير، دون تأكيد',
+  },
   queued: { en: 'Not sent yet', fr: 'Pas encore envoyé', es: 'Aún no enviado', ar: 'لم تُرسل بعد' },
   sent: { en: 'Sent', fr: 'Envoyé', es: 'Enviado', ar: 'أُرسلت' },
   failed: { en: 'Not delivered', fr: 'Non remis', es: 'No entregado', ar: 'لم تُسلَّم' },

@@ -3,8 +3,18 @@ import { defineMessages } from '../i18n';
 /** If its code cannot be verified, a text is judged by these words. So only `sos` may say SOS. */
 export const prefilledMessages = defineMessages({
   sos: { en: 'SOS from {name}.', fr: 'SOS de {name}.', es: 'SOS de {name}.', ar: 'استغاثة SOS من {name}.' },
-  noPosition: { en: 'No position.', fr: 'Position inconnue.', es: 'Lugar desconocido.', ar: 'الموقع غير معروف.' },
-  safe: { en: '{name} is safe.', fr: '{name} est en sécurité.', es: '{name}: estoy a salvo.', ar: '{name} بخير.' },
+  noPosition: {
+    en: 'No position.',
+    fr: 'Position inconnue.',
+    es: 'Lugar desconocido.',
+    ar: 'الموقع غير معروف.',
+  },
+  safe: {
+    en: '{name} is safe.',
+    fr: '{name} est en sécurité.',
+    es: '{name}: estoy a salvo.',
+    ar: '{name} بخير.',
+  },
   start: {
     en: '{name} starts a safety timer.',
     fr: '{name} lance un minuteur.',

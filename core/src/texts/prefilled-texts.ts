@@ -28,7 +28,11 @@ const TIMER_SENTENCES: Record<TimerUpdate['action'], Message> = {
 };
 
 /** Without a signer the server cannot apply the writes, so it has a person read `sentence` instead. */
-export function formatWritesText(sentence: string, content: SignedContent, { signer }: PrefillContext): string {
+export function formatWritesText(
+  sentence: string,
+  content: SignedContent,
+  { signer }: PrefillContext,
+): string {
   return signer && content.writes.length > 0 ? formatSignedText(sentence, content, signer) : sentence;
 }
 
@@ -60,23 +64,39 @@ export function formatSosText(sos: Sos, context: PrefillContext): string {
 }
 
 /** `queuedWrites` are those to the SOS, oldest first. */
-export function formatSosResolvedText({ id }: Sos, queuedWrites: TextedWrite[], context: PrefillContext): string {
+export function formatSosResolvedText(
+  { id }: Sos,
+  queuedWrites: TextedWrite[],
+  context: PrefillContext,
+): string {
   const writes = queuedWrites.filter(({ command }) => command === sosCommands.updateSos.name);
-  return formatWritesText(context.t(messages.safe, { name: context.name }), { targetId: id, writes }, context);
+  return formatWritesText(
+    context.t(messages.safe, { name: context.name }),
+    { targetId: id, writes },
+    context,
+  );
 }
 
 function getTimerAction({ command, body }: TextedWrite): TimerUpdate['action'] | undefined {
-  return command === timerCommands.updateTimer.name ? timerCommands.updateTimer.body.parse(body).action : undefined;
+  return command === timerCommands.updateTimer.name
+    ? timerCommands.updateTimer.body.parse(body).action
+    : undefined;
 }
 
 /** `queuedWrites` are those to the timer, oldest first. Empty if there are none. */
-export function formatTimerText(timerId: string, queuedWrites: TextedWrite[], context: PrefillContext): string {
+export function formatTimerText(
+  timerId: string,
+  queuedWrites: TextedWrite[],
+  context: PrefillContext,
+): string {
   if (queuedWrites.length === 0) return '';
   const actions = queuedWrites.map(getTimerAction);
   // A check-in or an ending supersedes the updates before it, so a day offline does not lengthen the text.
   const firstNeededIndex = actions.map((action) => action !== 'extend').lastIndexOf(true);
   const writes = queuedWrites.filter((_write, index) => index >= firstNeededIndex || !actions[index]);
   const lastAction = actions.at(-1);
-  const sentence = context.t(lastAction ? TIMER_SENTENCES[lastAction] : messages.start, { name: context.name });
+  const sentence = context.t(lastAction ? TIMER_SENTENCES[lastAction] : messages.start, {
+    name: context.name,
+  });
   return formatWritesText(sentence, { targetId: timerId, writes }, context);
 }

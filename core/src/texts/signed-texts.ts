@@ -62,7 +62,11 @@ function decodeWrite(text: string): TextedWrite {
 }
 
 /** `sentence` is for whoever reads the text. The code after it is for the server. */
-export function formatSignedText(sentence: string, { targetId, writes }: SignedContent, { sessionId, key }: TextSigner): string {
+export function formatSignedText(
+  sentence: string,
+  { targetId, writes }: SignedContent,
+  { sessionId, key }: TextSigner,
+): string {
   const payload = [
     sessionId.slice(0, SESSION_PREFIX_LENGTH),
     countLetters(sentence),
@@ -88,7 +92,10 @@ export function splitSignedText(text: string): { words: string; code: SignedCode
 }
 
 /** `isEdited` is true if the sender changed the prefilled `words`. Throws on a format that this version lacks. */
-export function decodeSignedCode({ payload }: SignedCode, words: string): SignedContent & { isEdited: boolean } {
+export function decodeSignedCode(
+  { payload }: SignedCode,
+  words: string,
+): SignedContent & { isEdited: boolean } {
   const [, letterCount, targetId = '', ...writes] = payload.split(';');
   return {
     targetId: ID.decode(targetId),

@@ -88,7 +88,13 @@ export const WRITE_FORMATS: WriteFormat[] = [
   {
     tag: 't',
     command: timerCommands.startTimer,
-    fields: { ...WRITE_FIELDS, 'body.minutes': INTEGER, 'body.task': STRING, 'body.repeats': BOOLEAN, 'body.extensions': INTEGER },
+    fields: {
+      ...WRITE_FIELDS,
+      'body.minutes': INTEGER,
+      'body.task': STRING,
+      'body.repeats': BOOLEAN,
+      'body.extensions': INTEGER,
+    },
   },
   {
     tag: 'u',

@@ -45,7 +45,8 @@ function toTimerEvent(timer: SafetyTimer, update: TimerUpdate, at: string, recei
   const minutes = update.nextMinutes ?? (timer.repeats ? timer.minutes : undefined);
   // A texted check-in can overtake queued ones. Skipping their intervals makes them count as applied.
   const { intervalNumber = timer.intervalNumber } = update;
-  if (update.action === 'check_in' && minutes) return { type: 'renew', minutes, intervalNumber, at, receivedAt };
+  if (update.action === 'check_in' && minutes)
+    return { type: 'renew', minutes, intervalNumber, at, receivedAt };
   if (update.action === 'extend') return { type: 'extend', at, receivedAt };
   return { type: update.action === 'cancel' ? 'cancel' : 'check_in', at };
 }

@@ -11,7 +11,9 @@ const REGISTERED_PUSH_TOKEN: LocalValue<string | null> = { key: 'registeredPushT
 /** Whether the server sends this user's pushes to this phone, only to others, or to none. */
 export function getPushDestination(session: Session): 'thisPhone' | 'otherPhone' | 'none' {
   if (session.getUser().pushId === null) return 'none';
-  return isTokenRegistered(session, session.localValues.get(REGISTERED_PUSH_TOKEN)) ? 'thisPhone' : 'otherPhone';
+  return isTokenRegistered(session, session.localValues.get(REGISTERED_PUSH_TOKEN))
+    ? 'thisPhone'
+    : 'otherPhone';
 }
 
 function isTokenRegistered(session: Session, pushToken: string | null): boolean {
@@ -40,7 +42,8 @@ export function startRegistration(context: FeatureContext): FeatureService {
   function needsRegistration(pushToken: string | null): boolean {
     if (isStopped || session.state.getState().isExpired) return false;
     const { language } = session.getUser();
-    const isTokenStale = pushToken !== null && (pushToken !== sentPushToken || !isTokenRegistered(session, pushToken));
+    const isTokenStale =
+      pushToken !== null && (pushToken !== sentPushToken || !isTokenRegistered(session, pushToken));
     return isTokenStale || language !== locale.getState().language;
   }
 

@@ -27,7 +27,11 @@ export function FallbackContacts({ smsText, hint }: { smsText: string; hint?: st
       <Banner tone="neutral" icon={Phone} title={t(messages.noNumber)} message={t(messages.noNumberHint)} />
     );
   return (
-    <Section title={t(messages.emergencyNumber)} footnote={hint} trailing={<PhoneNumber value={phoneNumber} />}>
+    <Section
+      title={t(messages.emergencyNumber)}
+      footnote={hint}
+      trailing={<PhoneNumber value={phoneNumber} />}
+    >
       <ButtonRow>
         <Button
           label={t(messages.sendSms)}

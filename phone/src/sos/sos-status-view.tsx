@@ -54,7 +54,9 @@ export function SosStatusView({ sos }: { sos: Sos }): ReactNode {
 }
 
 function UnsentResolution({ sos }: { sos: Sos }): ReactNode {
-  return <FallbackContacts smsText={formatSosResolvedText(sos, usePendingWrites(sos.id), usePrefillContext())} />;
+  return (
+    <FallbackContacts smsText={formatSosResolvedText(sos, usePendingWrites(sos.id), usePrefillContext())} />
+  );
 }
 
 function OpenSos({ sos }: { sos: Sos }): ReactNode {

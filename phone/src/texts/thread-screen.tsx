@@ -48,7 +48,9 @@ function ThreadDetail({ thread }: { thread: TextThread }): ReactNode {
     <Button
       label={t(textMessages.markRead)}
       isBusy={isReadUnsent}
-      onPress={() => void send(inboxCommands.readThread, { params: { id }, body: { action: 'read', textCount } })}
+      onPress={() =>
+        void send(inboxCommands.readThread, { params: { id }, body: { action: 'read', textCount } })
+      }
     />
   );
   return (
@@ -58,7 +60,9 @@ function ThreadDetail({ thread }: { thread: TextThread }): ReactNode {
           {formatThreadTitle(thread, t)}
         </Text>
         {readBy && <Text color="secondary">{t(textMessages.readBy, { name: readBy.name })}</Text>}
-        {!readBy && ladderStartedAt && <Banner tone="caution" title={t(textMessages.unread)} message={t(textMessages.unreadHint)} />}
+        {!readBy && ladderStartedAt && (
+          <Banner tone="caution" title={t(textMessages.unread)} message={t(textMessages.unreadHint)} />
+        )}
       </Stack>
       <Stack gap="sm">
         <TextRows texts={texts} />
@@ -67,7 +71,12 @@ function ThreadDetail({ thread }: { thread: TextThread }): ReactNode {
           <Banner tone="alarm" title={t(KIND_NAMES.duress)} message={t(emergencyAlertMessages.duressText)} />
         )}
         {!isUnderDuress && isDialable(number) && (
-          <Button label={t(handlingMessages.call)} icon={Phone} variant="outline" onPress={() => startCall(number)} />
+          <Button
+            label={t(handlingMessages.call)}
+            icon={Phone}
+            variant="outline"
+            onPress={() => startCall(number)}
+          />
         )}
       </Stack>
     </Screen>

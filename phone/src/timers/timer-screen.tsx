@@ -100,5 +100,7 @@ function TimerStatusView({ timer }: { timer: SafetyTimer }): ReactNode {
 function TimerFallback({ timerId }: { timerId: string }): ReactNode {
   const context = usePrefillContext();
   const smsText = formatTimerText(timerId, usePendingWrites(timerId), context);
-  return <FallbackContacts smsText={smsText} hint={smsText ? context.t(textMessages.prefilledHint) : undefined} />;
+  return (
+    <FallbackContacts smsText={smsText} hint={smsText ? context.t(textMessages.prefilledHint) : undefined} />
+  );
 }

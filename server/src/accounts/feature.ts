@@ -16,7 +16,14 @@ export function createAccountsFeature(engine: Engine): Feature {
     commands: [...createUserCommands(engine), saveTeamCommand, updateOrgCommand],
     endpoints: createAuthEndpoints(engine, throttle),
     observers: [dropDutiesOnDemotion, ...observePhoneCountries(engine)],
-    loops: [throttle.purgeLoop, { name: 'phone number normalization', intervalMs: DAY_MS, runPass: () => normalizeStoredNumbers(engine) }],
+    loops: [
+      throttle.purgeLoop,
+      {
+        name: 'phone number normalization',
+        intervalMs: DAY_MS,
+        runPass: () => normalizeStoredNumbers(engine),
+      },
+    ],
     listReadinessGaps: ({ orgId }) => listUnreadableNumberGaps(engine, orgId),
   };
 }

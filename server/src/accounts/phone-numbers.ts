@@ -17,7 +17,10 @@ const createUnreadableNumberGaps = defineGapKind('unreadable_phone_number', ({ i
 }));
 
 /** The user's number in E.164, read in the country of their teams or organization. Null if it is unreadable. */
-export async function normalizeUserNumber(tx: ReadTransaction, { phone, teamIds }: User): Promise<string | null> {
+export async function normalizeUserNumber(
+  tx: ReadTransaction,
+  { phone, teamIds }: User,
+): Promise<string | null> {
   if (!phone) return null;
   const [teams, org] = await Promise.all([tx.getMany('team', teamIds), tx.require('org', tx.orgId)]);
   return normalizePhoneNumber(phone, findPhoneCountry(teams, org));
@@ -51,7 +54,10 @@ async function listUnnormalizedUsers(
 export async function normalizeStoredNumbers(engine: Engine, onlyOrgId?: string): Promise<void> {
   const usersByOrgId = groupBy(await listUnnormalizedUsers(engine, onlyOrgId), ({ orgId }) => orgId);
   for (const [orgId, users] of Object.entries(usersByOrgId)) {
-    for (const userIds of chunk(users.map(({ id }) => id), USERS_PER_JOB)) {
+    for (const userIds of chunk(
+      users.map(({ id }) => id),
+      USERS_PER_JOB,
+    )) {
       await engine.writer.runTask(orgId, 'bulk', {
         async run(tx) {
           for (const user of await tx.getMany('user', userIds))
@@ -66,12 +72,20 @@ export async function normalizeStoredNumbers(engine: Engine, onlyOrgId?: string)
 export function observePhoneCountries(engine: Engine): Observer[] {
   return (['org', 'team'] as const).map((type) =>
     observeRecords(type, (tx, changes) => {
-      if (changes.some(({ previous, current }) => current?.phoneCountry && current.phoneCountry !== previous?.phoneCountry))
+      if (
+        changes.some(
+          ({ previous, current }) => current?.phoneCountry && current.phoneCountry !== previous?.phoneCountry,
+        )
+      )
         tx.runAfterCommit(() => normalizeStoredNumbers(engine, tx.orgId));
     }),
   );
 }
 
 export async function listUnreadableNumberGaps(engine: Engine, orgId: string): Promise<ReadinessGap[]> {
-  return createUnreadableNumberGaps((await listUnnormalizedUsers(engine, orgId)).filter(({ active, phone }) => active && !normalizePhoneNumber(phone)));
+  return createUnreadableNumberGaps(
+    (await listUnnormalizedUsers(engine, orgId)).filter(
+      ({ active, phone }) => active && !normalizePhoneNumber(phone),
+    ),
+  );
 }

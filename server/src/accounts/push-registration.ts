@@ -9,7 +9,12 @@ export const MAX_PUSH_REGISTRATIONS = 10;
 
 async function indexPushId(tx: Transaction, sessionId: string, pushId: string | null): Promise<void> {
   await tx.writeSql(({ db }) =>
-    db.updateTable('sessions').set({ pushId }).where('orgId', '=', tx.orgId).where('id', '=', sessionId).execute(),
+    db
+      .updateTable('sessions')
+      .set({ pushId })
+      .where('orgId', '=', tx.orgId)
+      .where('id', '=', sessionId)
+      .execute(),
   );
 }
 
@@ -27,7 +32,11 @@ async function savePushRegistrations(
 }
 
 /** Replaces any earlier registration of the same session or the same token. */
-export async function addPushRegistration(tx: Transaction, userId: string, added: PushRegistration): Promise<void> {
+export async function addPushRegistration(
+  tx: Transaction,
+  userId: string,
+  added: PushRegistration,
+): Promise<void> {
   const user = await tx.require('user', userId);
   const others = user.pushRegistrations.filter(
     ({ sessionId, pushId }) => sessionId !== added.sessionId && pushId !== added.pushId,
@@ -41,7 +50,12 @@ export async function removePushRegistrations(
   shouldRemove: (registration: PushRegistration) => boolean,
 ): Promise<void> {
   const user = await tx.get('user', userId);
-  if (user) await savePushRegistrations(tx, user, user.pushRegistrations.filter((registration) => !shouldRemove(registration)));
+  if (user)
+    await savePushRegistrations(
+      tx,
+      user,
+      user.pushRegistrations.filter((registration) => !shouldRemove(registration)),
+    );
 }
 
 /** Removes a push token from whoever holds it, in any organization, except `newOwner`. */

@@ -22,7 +22,10 @@ export async function createSession(
   return session.id;
 }
 
-export function readTextSigner(database: Database, { orgId, sessionId }: SessionKey): Promise<TextSigner | undefined> {
+export function readTextSigner(
+  database: Database,
+  { orgId, sessionId }: SessionKey,
+): Promise<TextSigner | undefined> {
   return database.runInOrgScope(orgId, ({ db }) =>
     db
       .selectFrom('sessions')
@@ -48,4 +51,3 @@ export async function revokeSessions(
   tx.markAccessChanged([userId]);
   await removePushRegistrations(tx, userId, ({ sessionId }) => revoked.some(({ id }) => id === sessionId));
 }
-

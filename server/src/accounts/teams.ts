@@ -36,7 +36,10 @@ export const saveTeamCommand = handleCommand(accountCommands.saveTeam, {
   async run(tx, { params, body }) {
     const current = await tx.get('team', params.id);
     // A script that keeps the team's staff up to date must not erase the settings that an admin has made.
-    const { emergencyNumber = current?.emergencyNumber ?? null, phoneCountry = current?.phoneCountry ?? null } = body;
+    const {
+      emergencyNumber = current?.emergencyNumber ?? null,
+      phoneCountry = current?.phoneCountry ?? null,
+    } = body;
     await saveTeam(tx, { ...body, emergencyNumber, phoneCountry, id: params.id, orgId: tx.orgId });
   },
 });

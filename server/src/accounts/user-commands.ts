@@ -22,11 +22,17 @@ export async function changePassword(
 }
 
 /** Saves what an admin entered. A number that release 1 stored may stay unreadable until it is edited. */
-async function saveEnteredUser(tx: Transaction, actor: Viewer, user: User, passwordHash: string | null): Promise<void> {
+async function saveEnteredUser(
+  tx: Transaction,
+  actor: Viewer,
+  user: User,
+  passwordHash: string | null,
+): Promise<void> {
   const [previous, phone] = await Promise.all([tx.get('user', user.id), normalizeUserNumber(tx, user)]);
   if (user.phone && !phone && user.phone !== previous?.phone)
     throw createFieldProblem('phone', 'Enter a phone number such as +254 700 123456');
-  if (passwordHash && !user.email) throw createFieldProblem('email', 'A password needs an email address to sign in with');
+  if (passwordHash && !user.email)
+    throw createFieldProblem('email', 'A password needs an email address to sign in with');
   await saveUser(tx, { ...user, phone: phone ?? user.phone });
   if (passwordHash) await changePassword(tx, actor, user.id, passwordHash);
 }
@@ -48,7 +54,10 @@ export function createUserCommands(engine: Engine): CommandHandler[] {
   return [
     handleCommand(accountCommands.saveUser, {
       prepare: hashChangedPassword,
-      async run(tx, { viewer, params, body: { password, email = null, phone = null, ...fields }, prepared: passwordHash }) {
+      async run(
+        tx,
+        { viewer, params, body: { password, email = null, phone = null, ...fields }, prepared: passwordHash },
+      ) {
         const current = await tx.get('user', params.id);
         const user = buildUser({ ...current, ...fields, email, phone, id: params.id, orgId: tx.orgId });
         await saveEnteredUser(tx, viewer, user, passwordHash);
@@ -58,7 +67,12 @@ export function createUserCommands(engine: Engine): CommandHandler[] {
     handleCommand(accountCommands.updateUser, {
       prepare: hashChangedPassword,
       async run(tx, { viewer, params, body: { password, ...fields }, prepared: passwordHash }) {
-        await saveEnteredUser(tx, viewer, { ...(await tx.require('user', params.id)), ...fields }, passwordHash);
+        await saveEnteredUser(
+          tx,
+          viewer,
+          { ...(await tx.require('user', params.id)), ...fields },
+          passwordHash,
+        );
       },
     }),
 

@@ -56,14 +56,20 @@ export async function saveUser(tx: Transaction, user: User): Promise<void> {
   }
   if (teams.length < user.teamIds.length)
     throw new Problem('invalid', 'teamIds: One of these teams does not exist.');
-  if (!user.email && !user.phone) throw createFieldProblem('email', 'Enter an email address or a phone number');
-  if (!user.email && user.role === 'admin') throw createFieldProblem('email', 'An admin needs an email address to sign in');
+  if (!user.email && !user.phone)
+    throw createFieldProblem('email', 'Enter an email address or a phone number');
+  if (!user.email && user.role === 'admin')
+    throw createFieldProblem('email', 'An admin needs an email address to sign in');
   if (isActiveAdmin(previous) && !isActiveAdmin(user)) await assertAnotherAdminExists(tx, user.id);
 
   if (user.email && previous?.email !== user.email) await claimEmail(tx, user.id, user.email);
   tx.upsert('user', user);
   if (!previous) return;
-  if (previous.role !== user.role || previous.language !== user.language || !isEqual(previous.teamIds, user.teamIds))
+  if (
+    previous.role !== user.role ||
+    previous.language !== user.language ||
+    !isEqual(previous.teamIds, user.teamIds)
+  )
     tx.markAccessChanged([user.id]);
   const hasLostEmail = previous.email !== null && user.email === null;
   if (hasLostEmail) await deleteCredentials(tx, user.id);

@@ -14,8 +14,10 @@ export function createChangePasswordEndpoint(engine: Engine): EndpointHandler {
   return handleEndpoint(administrationEndpoints.changePassword, async ({ viewer, body, request }) => {
     const { orgId, userId, sessionId } = viewer;
     const { email } = await engine.readRecord(viewer, 'user', userId);
-    const isCorrect = await throttle.run({ email: email ?? userId, address: getClientAddress(request) }, async () =>
-      verifyPassword(await readPasswordHash(engine.database, orgId, userId), body.currentPassword),
+    const isCorrect = await throttle.run(
+      { email: email ?? userId, address: getClientAddress(request) },
+      async () =>
+        verifyPassword(await readPasswordHash(engine.database, orgId, userId), body.currentPassword),
     );
     if (!isCorrect) {
       // Not 401, which a client takes for the end of its session.

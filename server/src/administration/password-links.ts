@@ -42,7 +42,8 @@ export async function createLink(tx: Transaction, userId: string, origin: string
   if (!user.active)
     throw new Problem('conflict', `${user.displayName} is not active, so they cannot sign in.`);
   const { email } = user;
-  if (!email) throw new Problem('conflict', `${user.displayName} has no email address, so they cannot sign in.`);
+  if (!email)
+    throw new Problem('conflict', `${user.displayName} has no email address, so they cannot sign in.`);
 
   const token = randomBytes(32).toString('base64url');
   const link = { tokenHash: hashSecret(token), expiresAt: toTimestamp(tx.now + PASSWORD_LINK_LIFETIME_MS) };

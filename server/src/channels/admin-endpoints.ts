@@ -91,19 +91,31 @@ export function createChannelAdminEndpoints(engine: Engine, http: OutboundHttp):
     handleEndpoint(channelEndpoints.saveWebhook, async ({ viewer, params: { id }, body }) => {
       http.assertUrlAllowed(body.url);
       const secret = createWebhookSecret();
-      await updateChannelSettings(engine, viewer, 'channels.saveWebhook', ({ webhooks }) => {
-        const otherWebhooks = webhooks.filter((webhook) => webhook.id !== id);
-        if (otherWebhooks.length >= MAX_WEBHOOKS)
-          throw new Problem('conflict', `An organization has ${MAX_WEBHOOKS} webhooks at most.`);
-        return { webhooks: [...otherWebhooks, { ...body, id, secret }] };
-      }, id);
+      await updateChannelSettings(
+        engine,
+        viewer,
+        'channels.saveWebhook',
+        ({ webhooks }) => {
+          const otherWebhooks = webhooks.filter((webhook) => webhook.id !== id);
+          if (otherWebhooks.length >= MAX_WEBHOOKS)
+            throw new Problem('conflict', `An organization has ${MAX_WEBHOOKS} webhooks at most.`);
+          return { webhooks: [...otherWebhooks, { ...body, id, secret }] };
+        },
+        id,
+      );
       return { secret };
     }),
 
     handleEndpoint(channelEndpoints.deleteWebhook, ({ viewer, params: { id } }) =>
-      updateChannelSettings(engine, viewer, 'channels.deleteWebhook', ({ webhooks }) => ({
-        webhooks: webhooks.filter((webhook) => webhook.id !== id),
-      }), id),
+      updateChannelSettings(
+        engine,
+        viewer,
+        'channels.deleteWebhook',
+        ({ webhooks }) => ({
+          webhooks: webhooks.filter((webhook) => webhook.id !== id),
+        }),
+        id,
+      ),
     ),
   ];
 }

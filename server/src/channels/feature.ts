@@ -27,10 +27,7 @@ export function createChannelsFeature(engine: Engine, pushSender: PushSender | n
   const { SMTP_URL, HEARTBEAT_URL, ALLOWED_PRIVATE_RANGES } = engine.settings;
   const http = new OutboundHttp(ALLOWED_PRIVATE_RANGES);
   const smsChannel = createSmsChannel(engine, http);
-  const channels = [
-    smsChannel,
-    createWebhookChannel(engine, http),
-  ];
+  const channels = [smsChannel, createWebhookChannel(engine, http)];
   if (SMTP_URL) channels.push(createPersonalChannel(engine, createEmailTransport(SMTP_URL, engine.settings)));
   if (pushSender) channels.push(createPersonalChannel(engine, createPushTransport(engine, pushSender)));
   else engine.log.warn('PUSH_SENDER is not set, so alerts do not reach phones whose app is closed');
@@ -44,8 +41,9 @@ export function createChannelsFeature(engine: Engine, pushSender: PushSender | n
     preload: getChannelSettings,
     endpoints: createChannelAdminEndpoints(engine, http),
     loops: [
-{ name: 'delivery report purge', intervalMs: HOUR_MS, runPass: () => purgeAwaitedReports(engine) },
-...(HEARTBEAT_URL ? [createHeartbeatLoop(engine, HEARTBEAT_URL)] : [])],
+      { name: 'delivery report purge', intervalMs: HOUR_MS, runPass: () => purgeAwaitedReports(engine) },
+      ...(HEARTBEAT_URL ? [createHeartbeatLoop(engine, HEARTBEAT_URL)] : []),
+    ],
     registerRoutes: (app) => registerSmsReportRoute(app, engine, smsChannel),
     close: () => http.close(),
   };

@@ -18,8 +18,9 @@ const toFields = (value: unknown): Record<string, unknown> => (isPlainObject(val
 function createFieldReader(request: FastifyRequest): ReadField {
   const body: Record<string, unknown> = { ...(typeof request.body === 'object' && request.body) };
   // An Android phone that acts as the gateway nests its fields in `payload`.
-  const fields = mapKeys({ ...(request.query as object), ...body, ...toFields(body.payload) }, (_value, name) =>
-    String(name).toLowerCase(),
+  const fields = mapKeys(
+    { ...(request.query as object), ...body, ...toFields(body.payload) },
+    (_value, name) => name.toLowerCase(),
   );
   return (...names) =>
     names
@@ -29,7 +30,10 @@ function createFieldReader(request: FastifyRequest): ReadField {
 }
 
 /** A route that an SMS gateway calls by GET or POST, with its fields in the query, a form or JSON. */
-export async function registerGatewayRoute(app: FastifyInstance, { url, schema, handleRequest }: GatewayRoute): Promise<void> {
+export async function registerGatewayRoute(
+  app: FastifyInstance,
+  { url, schema, handleRequest }: GatewayRoute,
+): Promise<void> {
   await app.register(async (scope) => {
     await scope.register(formBody);
     scope.route({

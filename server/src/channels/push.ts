@@ -50,10 +50,15 @@ export function buildPushDeliveries(
   }));
 }
 
-export function createPushTransport(engine: Engine, sender: PushSender): PersonalTransport<PushDelivery | PushDelivery[]> {
+export function createPushTransport(
+  engine: Engine,
+  sender: PushSender,
+): PersonalTransport<PushDelivery | PushDelivery[]> {
   // A muster's pushes share their queries.
   const listSilentPhones = createCoalescer((orgId, pushIds: string[]) =>
-    engine.database.runInOrgScope(orgId, (connection) => connection.execute(LIST_SILENT_PHONES, [orgId, pushIds])),
+    engine.database.runInOrgScope(orgId, (connection) =>
+      connection.execute(LIST_SILENT_PHONES, [orgId, pushIds]),
+    ),
   );
 
   async function sendToPhone(orgId: string, { pushId, payload, hints }: PushDelivery): Promise<void> {
@@ -73,10 +78,14 @@ export function createPushTransport(engine: Engine, sender: PushSender): Persona
     name: 'push',
     buildPayload: (_newestPushId, { push }, recipient) => buildPushDeliveries(recipient, push),
     async send(deliveries, { orgId }) {
-      const results = await Promise.allSettled([deliveries].flat().map((delivery) => sendToPhone(orgId, delivery)));
+      const results = await Promise.allSettled(
+        [deliveries].flat().map((delivery) => sendToPhone(orgId, delivery)),
+      );
       // One phone is enough: a retry would sound again on those that have the push.
       if (results.some(({ status }) => status === 'fulfilled')) return;
-      const errors = results.flatMap((result) => (result.status === 'rejected' ? (result.reason as Error) : []));
+      const errors = results.flatMap((result) =>
+        result.status === 'rejected' ? (result.reason as Error) : [],
+      );
       const error = errors.find((candidate) => !(candidate instanceof PermanentDeliveryError)) ?? errors[0];
       if (error) throw error;
     },

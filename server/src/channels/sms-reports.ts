@@ -34,7 +34,11 @@ declare module '../database/tables' {
 }
 
 /** Returns the id under which the gateway may report once on this attempt. The id is the report's only credential. */
-export async function createReportId({ database, clock }: Engine, delivery: Delivery, isDiscreet = false): Promise<string> {
+export async function createReportId(
+  { database, clock }: Engine,
+  delivery: Delivery,
+  isDiscreet = false,
+): Promise<string> {
   // A verbatim payload holds words and a number, which must not outlive its attempts.
   const payloads = delivery.kind === VERBATIM_KIND ? [] : delivery.payloads;
   const row = {
@@ -44,11 +48,19 @@ export async function createReportId({ database, clock }: Engine, delivery: Deli
     isDiscreet,
     sentAt: toTimestamp(clock.getTime()),
   };
-  await database.runInSystemScope(({ db }) => db.insertInto('awaitedSmsReports').values(row).execute(), getPoolName(delivery));
+  await database.runInSystemScope(
+    ({ db }) => db.insertInto('awaitedSmsReports').values(row).execute(),
+    getPoolName(delivery),
+  );
   return row.id;
 }
 
-async function applyReport(engine: Engine, channel: Channel, id: string, readField: ReadField): Promise<void> {
+async function applyReport(
+  engine: Engine,
+  channel: Channel,
+  id: string,
+  readField: ReadField,
+): Promise<void> {
   const status = readField('messagestatus', 'status') ?? '';
   const hasFailed = FAILED_STATUSES.includes(status);
   if (!hasFailed && !DELIVERED_STATUSES.includes(status)) return;
@@ -68,11 +80,18 @@ async function applyReport(engine: Engine, channel: Channel, id: string, readFie
   const prepared = hasFailed ? await channel.prepare(delivery) : null;
   await engine.database.runInSystemScope(async (connection) => {
     if (!isDiscreet) await saveAttemptResult(connection, delivery, result, hasFailed);
-    await prepared?.recordAttempt?.({ channel: channel.name, attemptNumber: delivery.attemptCount, result: 'failed' }, connection);
+    await prepared?.recordAttempt?.(
+      { channel: channel.name, attemptNumber: delivery.attemptCount, result: 'failed' },
+      connection,
+    );
   });
 }
 
-export function registerSmsReportRoute(app: FastifyInstance, engine: Engine, channel: Channel): Promise<void> {
+export function registerSmsReportRoute(
+  app: FastifyInstance,
+  engine: Engine,
+  channel: Channel,
+): Promise<void> {
   return registerGatewayRoute(app, {
     url: `${SMS_REPORTS_PATH}/:id`,
     schema: describeRoute({
@@ -81,11 +100,14 @@ export function registerSmsReportRoute(app: FastifyInstance, engine: Engine, cha
       params: idParamsSchema,
       response: z.literal(''),
     }),
-    handleRequest: (params, readField) => applyReport(engine, channel, parseInput(idParamsSchema, params).id, readField),
+    handleRequest: (params, readField) =>
+      applyReport(engine, channel, parseInput(idParamsSchema, params).id, readField),
   });
 }
 
 export async function purgeAwaitedReports({ database, clock }: Engine): Promise<void> {
   const cutoff = toTimestamp(clock.getTime() - REPORT_TIMEOUT_MS);
-  await database.runInSystemScope(({ db }) => db.deleteFrom('awaitedSmsReports').where('sentAt', '<', cutoff).execute());
+  await database.runInSystemScope(({ db }) =>
+    db.deleteFrom('awaitedSmsReports').where('sentAt', '<', cutoff).execute(),
+  );
 }

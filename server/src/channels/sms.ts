@@ -70,7 +70,11 @@ async function readAnswer(body: Readable): Promise<string> {
   return answer;
 }
 
-function createSmsTransport(engine: Engine, http: OutboundHttp, getReportId?: () => Promise<string>): PersonalTransport<SmsPayload> {
+function createSmsTransport(
+  engine: Engine,
+  http: OutboundHttp,
+  getReportId?: () => Promise<string>,
+): PersonalTransport<SmsPayload> {
   return {
     name: 'sms',
     buildPayload: (to, { text }) => ({ to, text }),
@@ -87,7 +91,11 @@ function createSmsTransport(engine: Engine, http: OutboundHttp, getReportId?: ()
   };
 }
 
-async function prepareText(engine: Engine, transport: PersonalTransport<SmsPayload>, delivery: Delivery): Promise<PreparedDelivery | null> {
+async function prepareText(
+  engine: Engine,
+  transport: PersonalTransport<SmsPayload>,
+  delivery: Delivery,
+): Promise<PreparedDelivery | null> {
   const composer = engine.features
     .flatMap(({ directTextComposers = [] }) => directTextComposers)
     .find(({ kind }) => kind === delivery.kind);

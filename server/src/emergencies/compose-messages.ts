@@ -31,7 +31,10 @@ const MAX_DESCRIBED_WITHOUT_APP = 3;
 declare module '../engine/feature' {
   interface Feature {
     /** Returns a function that gives the further lines of an SMS or email about one of `emergencies`. */
-    loadEmergencyLines?: (context: MessageContext, emergencies: Emergency[]) => Promise<(emergency: Emergency) => EmergencyLines>;
+    loadEmergencyLines?: (
+      context: MessageContext,
+      emergencies: Emergency[],
+    ) => Promise<(emergency: Emergency) => EmergencyLines>;
   }
 }
 
@@ -150,19 +153,20 @@ export function createEmergencyComposers(engine: Engine): MessageComposer[] {
       context,
       items.map((item) => ({
         alert: item.alert,
-        formatExtraLines: () => formatSituation(item, org, lineGetters.map((getLines) => getLines(item.emergency)), context),
+        formatExtraLines: () =>
+          formatSituation(
+            item,
+            org,
+            lineGetters.map((getLines) => getLines(item.emergency)),
+            context,
+          ),
       })),
       recipient.email ? undefined : MAX_DESCRIBED_WITHOUT_APP,
     );
     return (
       message && {
         ...message,
-        ...(await getAttemptHandling(
-          engine,
-          context,
-          emergencies,
-          recipient.id,
-        )),
+        ...(await getAttemptHandling(engine, context, emergencies, recipient.id)),
       }
     );
   }

@@ -2,7 +2,12 @@ import type { Alert } from '@safety/core/alerts/records';
 import { listOpenCauses } from '@safety/core/emergencies/causes';
 import { getCauseProgress } from '@safety/core/emergencies/sources';
 import type { Translate } from '@safety/core/i18n';
-import { getResponseId, hasOpenHelpCall, type TeamRequest, type TeamResponse } from '@safety/core/musters/records';
+import {
+  getResponseId,
+  hasOpenHelpCall,
+  type TeamRequest,
+  type TeamResponse,
+} from '@safety/core/musters/records';
 import { CACHE_WINDOW_MS } from '@safety/core/record-definition';
 import { toTimestamp } from '@safety/core/time';
 import { sql } from 'kysely';
@@ -84,9 +89,16 @@ export function listOwnRequests(tx: ReadTransaction, userId: string): Promise<Te
   );
 }
 
-async function findUnansweredRequest(tx: ReadTransaction, requests: TeamRequest[], userId: string): Promise<TeamRequest | undefined> {
+async function findUnansweredRequest(
+  tx: ReadTransaction,
+  requests: TeamRequest[],
+  userId: string,
+): Promise<TeamRequest | undefined> {
   const openRequests = requests.filter(({ closedAt }) => !closedAt);
-  const responses = await tx.getMany('response', openRequests.map(({ id }) => getResponseId(id, userId)));
+  const responses = await tx.getMany(
+    'response',
+    openRequests.map(({ id }) => getResponseId(id, userId)),
+  );
   return openRequests.find(({ id }) => !responses.some(({ requestId }) => requestId === id));
 }
 
@@ -109,14 +121,25 @@ export function createAnswerTextCommand(engine: Engine): TextCommand {
       if (!unanswered) return code ? { reply: t(messages.unknownCode), isApplied: false } : null;
       // The reply goes to the member's own number, so a forger does not learn the code.
       const instructions = t(messages.replyInstructions, { code: getCode(unanswered) });
-      return { reply: `${t(messages.codeNeeded, { name: unanswered.createdByName })} ${instructions}`, isApplied: false };
+      return {
+        reply: `${t(messages.codeNeeded, { name: unanswered.createdByName })} ${instructions}`,
+        isApplied: false,
+      };
     }
 
     const recordId = getResponseId(request.id, userId);
     const current = await tx.get('response', recordId);
-    if (answer === 'ok' && current && hasOpenHelpCall(current)) return { reply: t(messages.helpCallStaysOpen), isApplied: false };
+    if (answer === 'ok' && current && hasOpenHelpCall(current))
+      return { reply: t(messages.helpCallStaysOpen), isApplied: false };
     const params = { id: request.id, userId };
-    await answerHandler.run(tx, { viewer: sender, params, body: { answer }, prepared: { pin }, recordId, issuedAt: tx.timestamp });
+    await answerHandler.run(tx, {
+      viewer: sender,
+      params,
+      body: { answer },
+      prepared: { pin },
+      recordId,
+      issuedAt: tx.timestamp,
+    });
     return { reply: formatAnswerReply(await readAnswer(tx, recordId), t), isApplied: true };
   };
 }

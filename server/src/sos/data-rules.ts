@@ -10,7 +10,8 @@ export const sosDataRules: DataRules = {
         type: 'sos',
         buildCondition: buildOwnerCondition,
         erase(tx, records) {
-          for (const sos of records) tx.update('sos', { ...sos, lat: null, lng: null, accuracyM: null, locatedAt: null });
+          for (const sos of records)
+            tx.update('sos', { ...sos, lat: null, lng: null, accuracyM: null, locatedAt: null });
         },
       }),
     ],

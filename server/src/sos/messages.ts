@@ -25,5 +25,10 @@ export const messages = defineMessages({
     es: '{name} ha cerrado su SOS. Escriba SOS si sigue necesitando ayuda.',
     ar: 'أغلق {name} استغاثتك. أرسل SOS إن كنت ما زلت تحتاج إلى مساعدة.',
   },
-  resolved: { en: 'Your SOS has ended.', fr: 'Votre SOS est terminé.', es: 'Su SOS ha terminado.', ar: 'انتهت استغاثتك.' },
+  resolved: {
+    en: 'Your SOS has ended.',
+    fr: 'Votre SOS est terminé.',
+    es: 'Su SOS ha terminado.',
+    ar: 'انتهت استغاثتك.',
+  },
 });

@@ -68,6 +68,10 @@ export const sosProgressComposer: MessageComposer = {
     const [sos] = await loadRecords('sos', sosIds.slice(-1));
     if (!sos?.progress || !getHandlerName(sos)) return null;
     const text = formatSosReply(sos.progress, t);
-    return { title: text, text, push: { kind: PROGRESS_KIND, refId: sos.id, urgency: 'high', text, count: 1 } };
+    return {
+      title: text,
+      text,
+      push: { kind: PROGRESS_KIND, refId: sos.id, urgency: 'high', text, count: 1 },
+    };
   },
 };

@@ -48,7 +48,8 @@ export const textDataRules: DataRules = {
         type: 'textThread',
         buildCondition: (userId) => sql`read_by ->> 'userId' = ${userId}`,
         erase(tx, threads, userId) {
-          for (const thread of threads) tx.update('textThread', { ...thread, readBy: { userId, name: ERASED_NAME } });
+          for (const thread of threads)
+            tx.update('textThread', { ...thread, readBy: { userId, name: ERASED_NAME } });
         },
       }),
     ],

@@ -1,6 +1,10 @@
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import { formatEmergencyTitle } from '@safety/core/emergencies/alert-kinds';
-import { findCurrentRecipient, listCurrentRecipients, type Emergency } from '@safety/core/emergencies/records';
+import {
+  findCurrentRecipient,
+  listCurrentRecipients,
+  type Emergency,
+} from '@safety/core/emergencies/records';
 import { createFormatter } from '@safety/core/formatting';
 import { textMessages } from '@safety/core/texts/messages';
 import type { TextMessage } from '@safety/core/texts/records';
@@ -21,7 +25,9 @@ import { messages } from './messages';
 const FORWARD_KIND = 'emergency_text';
 const FORWARD_CHANNELS = ['push', 'sms'] as const;
 
-export function getEmergencyFields(emergency: Emergency): Pick<TextMessage, 'emergencyId' | 'isEmergencyClosed' | 'readerIds'> {
+export function getEmergencyFields(
+  emergency: Emergency,
+): Pick<TextMessage, 'emergencyId' | 'isEmergencyClosed' | 'readerIds'> {
   return {
     emergencyId: emergency.id,
     isEmergencyClosed: emergency.state === 'closed',
@@ -32,27 +38,50 @@ export function getEmergencyFields(emergency: Emergency): Pick<TextMessage, 'eme
 /** Whoever holds an emergency can read its texts, and nobody else. */
 export const followEmergencies = observeRecords('emergency', async (tx, changes) => {
   const changedIds = changes
-    .filter(({ previous, current }) => previous && current && !isEqual(getEmergencyFields(previous), getEmergencyFields(current)))
+    .filter(
+      ({ previous, current }) =>
+        previous && current && !isEqual(getEmergencyFields(previous), getEmergencyFields(current)),
+    )
     .map(({ id }) => id);
   if (changedIds.length === 0) return;
-  for (const text of await tx.find('text', (query) => query.where(sql<boolean>`emergency_id = ANY(${changedIds})`))) {
-    if (text.emergencyId) tx.update('text', { ...text, ...getEmergencyFields(await tx.require('emergency', text.emergencyId)) });
+  for (const text of await tx.find('text', (query) =>
+    query.where(sql<boolean>`emergency_id = ANY(${changedIds})`),
+  )) {
+    if (text.emergencyId)
+      tx.update('text', { ...text, ...getEmergencyFields(await tx.require('emergency', text.emergencyId)) });
   }
 });
 
 /** Sends a stored text on to the people whom its emergency has alerted. */
-export async function forwardText(tx: Transaction, { id, kind, userId, emergencyId, readerIds }: TextMessage): Promise<void> {
-  if (kind === 'command' || (await countTextsInLastHour(tx, { userId, emergencyId, kind })) > FORWARDS_PER_HOUR) return;
+export async function forwardText(
+  tx: Transaction,
+  { id, kind, userId, emergencyId, readerIds }: TextMessage,
+): Promise<void> {
+  if (
+    kind === 'command' ||
+    (await countTextsInLastHour(tx, { userId, emergencyId, kind })) > FORWARDS_PER_HOUR
+  )
+    return;
   const recipientIds = readerIds.filter((readerId) => readerId !== userId);
   await enqueueMessages(
     tx,
     FORWARD_CHANNELS.flatMap((channel) =>
-      recipientIds.map((recipientId) => ({ channel, urgency: 'high' as const, kind: FORWARD_KIND, recipientId, id })),
+      recipientIds.map((recipientId) => ({
+        channel,
+        urgency: 'high' as const,
+        kind: FORWARD_KIND,
+        recipientId,
+        id,
+      })),
     ),
   );
 }
 
-function formatTextLine(text: TextMessage, { subjectId }: Emergency, { t, now, recipient }: MessageContext): string {
+function formatTextLine(
+  text: TextMessage,
+  { subjectId }: Emergency,
+  { t, now, recipient }: MessageContext,
+): string {
   const age = createFormatter(recipient.language).formatAge(text.at, now);
   if (text.kind === 'says_ok') return `${t(textMessages.saysOk)} (${age})`;
   const warning = text.verification === 'unverified' && t(textMessages.unverified);
@@ -65,10 +94,13 @@ export function createForwardComposer(engine: Engine): MessageComposer {
     kinds: [FORWARD_KIND],
     async compose(context, textIds) {
       const { recipient, loadRecords, t } = context;
-      const [texts, [frozenView]] = await Promise.all([loadRecords('text', textIds), loadRecords('frozenView', [recipient.id])]);
-      const emergencies = (await loadRecords('emergency', uniq(compact(texts.map(({ emergencyId }) => emergencyId))))).filter(
-        (emergency) => emergency.state !== 'closed' && findCurrentRecipient(emergency, recipient.id),
-      );
+      const [texts, [frozenView]] = await Promise.all([
+        loadRecords('text', textIds),
+        loadRecords('frozenView', [recipient.id]),
+      ]);
+      const emergencies = (
+        await loadRecords('emergency', uniq(compact(texts.map(({ emergencyId }) => emergencyId))))
+      ).filter((emergency) => emergency.state !== 'closed' && findCurrentRecipient(emergency, recipient.id));
       const [first] = emergencies;
       if (!first || frozenView?.frozenAt) return null;
 
@@ -82,7 +114,13 @@ export function createForwardComposer(engine: Engine): MessageComposer {
       return {
         title: formatEmergencyTitle(first, t),
         text: lines.join('\n'),
-        push: { kind: 'text', refId: first.id, urgency: 'high', text: t(textMessages.lockScreen), count: texts.length },
+        push: {
+          kind: 'text',
+          refId: first.id,
+          urgency: 'high',
+          text: t(textMessages.lockScreen),
+          count: texts.length,
+        },
         ...(await getAttemptHandling(engine, context, emergencies, recipient.id)),
       };
     },
@@ -112,8 +150,8 @@ export async function loadEmergencyLines(
       .slice(-EXCERPT_TEXT_COUNT)
       .map((text) => formatTextLine(text, emergency, context)),
     // The code belongs to the latest cause, so an ACK never covers one that its sender has not heard of.
-    trailing: (channel === 'sms' && needsAcknowledgement(emergency) ? emergency.causes.slice(-1) : []).map(({ id }) =>
-      t(messages.acknowledgeInstructions, { code: getReplyCode(settings, id, recipient.id) }),
+    trailing: (channel === 'sms' && needsAcknowledgement(emergency) ? emergency.causes.slice(-1) : []).map(
+      ({ id }) => t(messages.acknowledgeInstructions, { code: getReplyCode(settings, id, recipient.id) }),
     ),
   });
 }

@@ -36,17 +36,38 @@ function readSignedPosition({ body, issuedAt }: TextedWrite, now: number): Posit
   return { ...positionReportSchema.parse(body), fixAgeMs: Math.max(0, now - Date.parse(issuedAt)) };
 }
 
-export async function fileSos(tx: Transaction, sender: User, text: TextMessage, signedWrite?: TextedWrite): Promise<Reply> {
+export async function fileSos(
+  tx: Transaction,
+  sender: User,
+  text: TextMessage,
+  signedWrite?: TextedWrite,
+): Promise<Reply> {
   const position = signedWrite ? readSignedPosition(signedWrite, tx.now) : readPosition(text);
-  const { progress, isNew } = await raiseTextedSos(tx, sender.id, position, findUnsignedSosId(text.text, sender.id));
-  const stored = tx.insert('text', { ...text, ...getEmergencyFields(await tx.require('emergency', progress.emergencyId)) });
+  const { progress, isNew } = await raiseTextedSos(
+    tx,
+    sender.id,
+    position,
+    findUnsignedSosId(text.text, sender.id),
+  );
+  const stored = tx.insert('text', {
+    ...text,
+    ...getEmergencyFields(await tx.require('emergency', progress.emergencyId)),
+  });
   // The messages about a new SOS carry the words already.
   if (!isNew) await forwardText(tx, stored);
-  return { text: formatSosReply(progress, getTranslator(sender.language)), replyClass: isNew ? 'vital' : 'result' };
+  return {
+    text: formatSosReply(progress, getTranslator(sender.language)),
+    replyClass: isNew ? 'vital' : 'result',
+  };
 }
 
 /** A command concerns nobody else, unless its sender has an open emergency. */
-export async function fileCommand(tx: Transaction, sender: User, text: TextMessage, claimsSafety: boolean): Promise<void> {
+export async function fileCommand(
+  tx: Transaction,
+  sender: User,
+  text: TextMessage,
+  claimsSafety: boolean,
+): Promise<void> {
   const emergency = await findOwnEmergency(tx, sender.id);
   if (!emergency) {
     tx.insert('text', { ...text, kind: 'command' });
@@ -57,7 +78,12 @@ export async function fileCommand(tx: Transaction, sender: User, text: TextMessa
 }
 
 /** Puts words before a person, and returns the reply. Under a hidden cause it is the one that they would get without it. */
-export async function fileMessage(engine: Engine, tx: Transaction, sender: User, text: TextMessage): Promise<string> {
+export async function fileMessage(
+  engine: Engine,
+  tx: Transaction,
+  sender: User,
+  text: TextMessage,
+): Promise<string> {
   const t = getTranslator(sender.language);
   const ownEmergency = await findOwnEmergency(tx, sender.id);
   if (ownEmergency && listOpenCauses(ownEmergency).some(({ kind }) => !isHiddenKind(kind))) {
@@ -69,7 +95,9 @@ export async function fileMessage(engine: Engine, tx: Transaction, sender: User,
   const emergency = ownEmergency ?? notedEmergency;
   if (emergency) {
     await addToEmergency(tx, text, emergency);
-    return notedEmergency ? t(messages.addedAsNote, { name: notedEmergency.subjectName }) : t(messages.passedOn);
+    return notedEmergency
+      ? t(messages.addedAsNote, { name: notedEmergency.subjectName })
+      : t(messages.passedOn);
   }
 
   const { recipientIds } = await addToThread(tx, text);

@@ -29,7 +29,11 @@ function requireField(readField: ReadField, names: string[], maxLength: number):
 
 async function requireOrgId({ database }: Engine, secret: string): Promise<string> {
   const settings = await database.runInSystemScope(({ db }) =>
-    db.selectFrom('channelSettings').select('orgId').where('inboundSmsSecretHash', '=', hashSecret(secret)).executeTakeFirst(),
+    db
+      .selectFrom('channelSettings')
+      .select('orgId')
+      .where('inboundSmsSecretHash', '=', hashSecret(secret))
+      .executeTakeFirst(),
   );
   if (!settings) throw new Problem('unauthenticated', 'This secret belongs to no organization.');
   return settings.orgId;
@@ -39,7 +43,8 @@ export function registerInboundRoute(app: FastifyInstance, engine: Engine): Prom
   return registerGatewayRoute(app, {
     url: `${INBOUND_SMS_PATH}/:secret`,
     schema: describeRoute({
-      summary: "Accept a text from the organization's gateway: `from` and `text` in the query, a form or JSON",
+      summary:
+        "Accept a text from the organization's gateway: `from` and `text` in the query, a form or JSON",
       roles: 'public',
       params: paramsSchema,
       response: z.literal(''),

@@ -16,9 +16,14 @@ export function createListTextsEndpoint(engine: Engine): EndpointHandler {
         .limit(limit)
         .execute(),
     );
-    const warnings = await engine.loadRecords(viewer.orgId, 'duressWarning', uniq(compact(texts.map(({ userId }) => userId))));
+    const warnings = await engine.loadRecords(
+      viewer.orgId,
+      'duressWarning',
+      uniq(compact(texts.map(({ userId }) => userId))),
+    );
     // The viewer's own number stays, since its absence would give their duress away.
-    const isNumberHidden = (userId: string | null): boolean => userId !== viewer.userId && warnings.some(({ id }) => id === userId);
+    const isNumberHidden = (userId: string | null): boolean =>
+      userId !== viewer.userId && warnings.some(({ id }) => id === userId);
     const items = texts.map((text): ListedText => ({
       from: isNumberHidden(text.userId) ? null : text.number,
       ...pick(redactRecord(viewer, 'text', text), ['id', 'text', 'userId', 'userName', 'at', 'verification']),

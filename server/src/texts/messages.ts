@@ -25,7 +25,12 @@ export const messages = defineMessages({
     es: 'Su SMS es ahora una nota en la emergencia de {name}. Escriba SOS si usted necesita ayuda.',
     ar: 'أُضيفت رسالتك ملاحظةً إلى حالة الطوارئ الخاصة بـ{name}. أرسل SOS إن احتجت أنت إلى مساعدة.',
   },
-  refused: { en: 'Not done. {reason}', fr: 'Non effectué. {reason}', es: 'No se hizo. {reason}', ar: 'لم يُنفَّذ. {reason}' },
+  refused: {
+    en: 'Not done. {reason}',
+    fr: 'Non effectué. {reason}',
+    es: 'No se hizo. {reason}',
+    ar: 'لم يُنفَّذ. {reason}',
+  },
   pinNeeded: {
     en: 'Not counted. Send it again, followed by your PIN.',
     fr: 'Non compté. Renvoyez-le, suivi de votre PIN.',
@@ -50,7 +55,12 @@ export const messages = defineMessages({
     es: 'No asumida: ninguna emergencia abierta suya tiene ese código.',
     ar: 'لم يتم التولي: لا توجد حالة طوارئ مفتوحة لك بهذا الرمز.',
   },
-  quotedText: { en: 'Text ({age}): {text}', fr: 'SMS ({age}) : {text}', es: 'SMS ({age}): {text}', ar: 'رسالة ({age}): {text}' },
+  quotedText: {
+    en: 'Text ({age}): {text}',
+    fr: 'SMS ({age}) : {text}',
+    es: 'SMS ({age}): {text}',
+    ar: 'رسالة ({age}): {text}',
+  },
   noGateway: {
     en: 'Your organization has no SMS gateway.',
     fr: 'Votre organisation n’a pas de passerelle SMS.',

@@ -22,12 +22,18 @@ const OUTGOING_KIND = 'outgoing_text';
 
 /** Also true if a colleague who shares the phone is. */
 async function isUnderDuress(tx: ReadTransaction, { userId, number }: Correspondent): Promise<boolean> {
-  const users = await tx.find('user', (query) => query.where(sql<boolean>`id IN (SELECT id FROM duress_warnings)`));
+  const users = await tx.find('user', (query) =>
+    query.where(sql<boolean>`id IN (SELECT id FROM duress_warnings)`),
+  );
   return users.some(({ id, phone }) => id === userId || (phone && isSamePhoneNumber(phone, number)));
 }
 
 /** Whom the text goes to, and who may read it. */
-async function resolveTarget(tx: ReadTransaction, viewer: Viewer, { emergencyId, threadId }: TextTarget): Promise<Correspondent & Partial<TextMessage>> {
+async function resolveTarget(
+  tx: ReadTransaction,
+  viewer: Viewer,
+  { emergencyId, threadId }: TextTarget,
+): Promise<Correspondent & Partial<TextMessage>> {
   if (threadId && !emergencyId) {
     const thread = await tx.requireVisible(viewer, 'textThread', threadId);
     return { ...pick(thread, ['number', 'userId', 'userName']), threadId, readerIds: thread.recipientIds };
@@ -37,7 +43,11 @@ async function resolveTarget(tx: ReadTransaction, viewer: Viewer, { emergencyId,
   const subject = await tx.require('user', emergency.subjectId);
   // They may be on a borrowed phone.
   const [latest] = await tx.find('text', (query) =>
-    query.where('emergencyId', '=', emergencyId).where('userId', '=', subject.id).orderBy('at', 'desc').limit(1),
+    query
+      .where('emergencyId', '=', emergencyId)
+      .where('userId', '=', subject.id)
+      .orderBy('at', 'desc')
+      .limit(1),
   );
   const number = latest?.number ?? subject.phone ?? '';
   return { number, userId: subject.id, userName: subject.displayName, ...getEmergencyFields(emergency) };
@@ -53,24 +63,46 @@ export const sendText = handleCommand(inboxCommands.sendText, {
     if (!isDialable(target.number)) throw new Problem('conflict', messages.noNumber);
 
     const author = toPerson(viewer);
-    const text = createText({ id, orgId: tx.orgId, kind: 'outgoing', text: body.text, at: tx.timestamp, author, deliveryState: 'queued', ...target });
+    const text = createText({
+      id,
+      orgId: tx.orgId,
+      kind: 'outgoing',
+      text: body.text,
+      at: tx.timestamp,
+      author,
+      deliveryState: 'queued',
+      ...target,
+    });
     // A captor must not lure a colleague, and must not learn that it failed.
     if (await isFrozen(tx, viewer.userId)) {
       tx.insert('text', { ...text, deliveryState: 'failed', isCoerced: true });
       return;
     }
     if (await isUnderDuress(tx, target)) throw new Problem('conflict', messages.underDuress);
-    if ((await countTextsInLastHour(tx, { number: target.number, kind: 'outgoing' })) >= OUTGOING_TEXTS_PER_HOUR)
+    if (
+      (await countTextsInLastHour(tx, { number: target.number, kind: 'outgoing' })) >= OUTGOING_TEXTS_PER_HOUR
+    )
       throw new Problem('conflict', messages.tooManyTexts);
 
     tx.insert('text', text);
     // Its number may be a stranger's, so the result is attributed to no member.
-    tx.enqueueDelivery({ channel: 'sms', urgency: 'high', targetId: tx.orgId, kind: OUTGOING_KIND, payload: id });
-    if (text.threadId) await markThreadRead(tx, await tx.require('textThread', text.threadId), { by: author, at });
+    tx.enqueueDelivery({
+      channel: 'sms',
+      urgency: 'high',
+      targetId: tx.orgId,
+      kind: OUTGOING_KIND,
+      payload: id,
+    });
+    if (text.threadId)
+      await markThreadRead(tx, await tx.require('textThread', text.threadId), { by: author, at });
   },
 });
 
-async function saveDeliveryState(tx: Transaction, id: string, deliveryState: TextMessage['deliveryState']): Promise<void> {
+async function saveDeliveryState(
+  tx: Transaction,
+  id: string,
+  deliveryState: TextMessage['deliveryState'],
+): Promise<void> {
   const text = await tx.get('text', id);
   if (text) tx.update('text', { ...text, deliveryState });
 }
@@ -92,7 +124,9 @@ export function createOutgoingComposer({ writer }: Engine): DirectTextComposer {
       return {
         payload: { to: text.number, text: text.text },
         recordAttempt: ({ result }) =>
-          writer.runTask(orgId, 'safety', { run: (tx) => saveDeliveryState(tx, id, result === 'retrying' ? 'queued' : result) }),
+          writer.runTask(orgId, 'safety', {
+            run: (tx) => saveDeliveryState(tx, id, result === 'retrying' ? 'queued' : result),
+          }),
       };
     },
   };

@@ -22,7 +22,9 @@ export function listOwnPins(text: string, pinSet: PinSet | undefined): string[] 
   const { safeVerifier, duressVerifier } = pinSet.secret;
   const commandPin = parseCommand(text)?.pin;
   const numbers = commandPin ? [commandPin] : (text.match(PIN_PATTERN) ?? []).slice(0, MAX_CHECKED_NUMBERS);
-  return numbers.map(foldDigits).filter((pin) => [safeVerifier, duressVerifier].includes(hashPin(pinSet.publicKey, pin)));
+  return numbers
+    .map(foldDigits)
+    .filter((pin) => [safeVerifier, duressVerifier].includes(hashPin(pinSet.publicKey, pin)));
 }
 
 /** Other numbers stay, because "room 1204" may be what saves the sender. */

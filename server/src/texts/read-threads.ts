@@ -12,7 +12,11 @@ interface Reading extends Pick<Act, 'by' | 'at'> {
 }
 
 /** Stops the alert for everyone, unless a text has arrived that the reader did not see. */
-export async function markThreadRead(tx: Transaction, thread: TextThread, { by, at, textCount }: Reading): Promise<void> {
+export async function markThreadRead(
+  tx: Transaction,
+  thread: TextThread,
+  { by, at, textCount }: Reading,
+): Promise<void> {
   if (thread.readAt) return;
   const hasSeenAll = textCount === undefined ? thread.lastTextAt <= at : textCount >= thread.textCount;
   // Under duress it must seem to work, and change nothing for anyone else.
@@ -37,7 +41,14 @@ export const readThread = handleCommand(inboxCommands.readThread, {
 export const readThroughAlert = observeRecords('alert', async (tx, changes) => {
   for (const { previous, current: alert } of changes) {
     if (alert?.kind !== 'text' || !alert.ackAt || previous?.ackAt) continue;
-    const [thread, reader] = await Promise.all([tx.get('textThread', alert.refId), tx.require('user', alert.recipientId)]);
-    if (thread) await markThreadRead(tx, thread, { by: { userId: reader.id, name: reader.displayName }, at: alert.ackAt });
+    const [thread, reader] = await Promise.all([
+      tx.get('textThread', alert.refId),
+      tx.require('user', alert.recipientId),
+    ]);
+    if (thread)
+      await markThreadRead(tx, thread, {
+        by: { userId: reader.id, name: reader.displayName },
+        at: alert.ackAt,
+      });
   }
 });

@@ -47,16 +47,31 @@ interface ParsedText extends InboundText {
 async function parseText(engine: Engine, inbound: InboundText): Promise<ParsedText> {
   const { orgId, from } = inbound;
   const { words, code } = splitSignedText(inbound.text);
-  const [owners, signed] = await Promise.all([findSenders(engine, orgId, from), code && runSignedWrites(engine, orgId, code, words)]);
-  const shared = { ...inbound, words, signed, number: owners[0]?.phone ?? normalizePhoneNumber(from) ?? from };
+  const [owners, signed] = await Promise.all([
+    findSenders(engine, orgId, from),
+    code && runSignedWrites(engine, orgId, code, words),
+  ]);
+  const shared = {
+    ...inbound,
+    words,
+    signed,
+    number: owners[0]?.phone ?? normalizePhoneNumber(from) ?? from,
+  };
   if (signed) {
     const senders = await engine.loadRecords(orgId, 'user', [signed.userId]);
     // Unless the sender changed the words, the writes say what they mean: a drill's text says SOS too.
-    return { ...shared, senders, verification: 'signed', command: null, callsForHelp: signed.isEdited && isCallForHelp(words) };
+    return {
+      ...shared,
+      senders,
+      verification: 'signed',
+      command: null,
+      callsForHelp: signed.isEdited && isCallForHelp(words),
+    };
   }
 
   const hasSosCode = hasUnsignedSosCode(words);
-  const hasFalseCode = code !== null || (hasSosCode && !owners.some(({ id }) => findUnsignedSosId(words, id)));
+  const hasFalseCode =
+    code !== null || (hasSosCode && !owners.some(({ id }) => findUnsignedSosId(words, id)));
   const callsForHelp = hasSosCode || isCallForHelp(words);
   const command = parseCommand(words);
   return {
@@ -75,7 +90,11 @@ function getReplyClass(result: TextCommandResult | null): Reply['replyClass'] {
 }
 
 /** Whether a command also needs a person: its sender asks for help, added words, or may be answering a question. */
-async function needsReader(tx: Transaction, { signed, command, number }: ParsedText, { isApplied }: TextCommandResult): Promise<boolean> {
+async function needsReader(
+  tx: Transaction,
+  { signed, command, number }: ParsedText,
+  { isApplied }: TextCommandResult,
+): Promise<boolean> {
   if (signed) return signed.isEdited;
   return !isApplied && (command?.verb === 'help' || (await findLatestAuthorId(tx, number)) !== undefined);
 }
@@ -99,9 +118,19 @@ async function recordOwnPins(tx: Transaction, words: string, senders: User[]): P
   }
 }
 
-const withSender = (text: TextMessage, { id, displayName }: User): TextMessage => ({ ...text, userId: id, userName: displayName });
+const withSender = (text: TextMessage, { id, displayName }: User): TextMessage => ({
+  ...text,
+  userId: id,
+  userName: displayName,
+});
 
-async function handleMemberText(engine: Engine, tx: Transaction, parsed: ParsedText, text: TextMessage, senders: [User, ...User[]]): Promise<void> {
+async function handleMemberText(
+  engine: Engine,
+  tx: Transaction,
+  parsed: ParsedText,
+  text: TextMessage,
+  senders: [User, ...User[]],
+): Promise<void> {
   const { words, signed, command, callsForHelp } = parsed;
   const { sender, result } = await applyCommand(engine, tx, parsed, senders);
   const appliedCommand = result?.isApplied ? command : null;
@@ -111,27 +140,56 @@ async function handleMemberText(engine: Engine, tx: Transaction, parsed: ParsedT
     const kind = signed && !signed.isEdited ? 'command' : 'message';
     for (const [index, user] of senders.entries()) {
       const id = index === 0 ? text.id : randomUUID();
-      await sendReply(tx, id, await fileSos(tx, user, withSender({ ...text, id, kind }, user), signed?.lastWrite));
+      await sendReply(
+        tx,
+        id,
+        await fileSos(tx, user, withSender({ ...text, id, kind }, user), signed?.lastWrite),
+      );
     }
     return;
   }
 
   const replies = compact([result?.reply]);
-  if (!result || (await needsReader(tx, parsed, result))) replies.push(await fileMessage(engine, tx, sender, withSender(text, sender)));
-  else await fileCommand(tx, sender, withSender(text, sender), command?.verb === 'ok' || command?.verb === 'end');
+  if (!result || (await needsReader(tx, parsed, result)))
+    replies.push(await fileMessage(engine, tx, sender, withSender(text, sender)));
+  else
+    await fileCommand(
+      tx,
+      sender,
+      withSender(text, sender),
+      command?.verb === 'ok' || command?.verb === 'end',
+    );
   await sendReply(tx, text.id, { text: replies.join('\n'), replyClass: getReplyClass(result) });
 }
 
 async function handleText(engine: Engine, tx: Transaction, parsed: ParsedText): Promise<void> {
   const { orgId, gatewayId, number, words, senders, verification, callsForHelp } = parsed;
-  const pinSets = await tx.getMany('pinSet', senders.map(({ id }) => id));
-  const maskedWords = maskPins(words, pinSets.flatMap((pinSet) => listOwnPins(words, pinSet)));
+  const pinSets = await tx.getMany(
+    'pinSet',
+    senders.map(({ id }) => id),
+  );
+  const maskedWords = maskPins(
+    words,
+    pinSets.flatMap((pinSet) => listOwnPins(words, pinSet)),
+  );
   // A call for help is never taken for a repeat, since a gateway's ids need not be unique.
   const isRepeatable = gatewayId !== undefined && !callsForHelp && !parsed.signed;
-  const id = isRepeatable ? createUuidV5(JSON.stringify([number, gatewayId, maskedWords]), createUuidV5.URL) : randomUUID();
+  const id = isRepeatable
+    ? createUuidV5(JSON.stringify([number, gatewayId, maskedWords]), createUuidV5.URL)
+    : randomUUID();
   if (await tx.get('text', id)) return;
 
-  const text = createText({ id, orgId, number, userId: null, userName: null, kind: 'message', text: maskedWords, at: tx.timestamp, verification });
+  const text = createText({
+    id,
+    orgId,
+    number,
+    userId: null,
+    userName: null,
+    kind: 'message',
+    text: maskedWords,
+    at: tx.timestamp,
+    verification,
+  });
   const [sender, ...otherSenders] = senders;
   if (!sender) {
     await addToThread(tx, text, callsForHelp);
@@ -151,7 +209,12 @@ function getPriority({ senders, callsForHelp }: ParsedText): Priority {
 /** A signed write has a receipt of its own. */
 function getAudit({ senders: [sender], command, callsForHelp }: ParsedText): TaskAudit | undefined {
   if (!sender || (!command && !callsForHelp)) return undefined;
-  return { userId: sender.id, command: command ? 'sms.sendCommand' : 'sms.raiseSos', recordType: 'user', recordId: sender.id };
+  return {
+    userId: sender.id,
+    command: command ? 'sms.sendCommand' : 'sms.raiseSos',
+    recordType: 'user',
+    recordId: sender.id,
+  };
 }
 
 /** Resolves once the text is stored, with its alerts and its reply. */

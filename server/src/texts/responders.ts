@@ -28,23 +28,41 @@ async function listHeldEmergencies(tx: ReadTransaction, { userId, role }: Viewer
     : stored;
   return orderBy(
     emergencies,
-    [({ drill }) => Number(!drill), ({ acknowledgement }) => Number(acknowledgement?.userId === userId), 'openedAt'],
+    [
+      ({ drill }) => Number(!drill),
+      ({ acknowledgement }) => Number(acknowledgement?.userId === userId),
+      'openedAt',
+    ],
     ['desc'],
   );
 }
 
 /** Runs the handler of `PATCH /emergencies/:id`. */
-async function updateEmergency(engine: Engine, tx: Transaction, viewer: Viewer, id: string, body: EmergencyUpdate): Promise<void> {
+async function updateEmergency(
+  engine: Engine,
+  tx: Transaction,
+  viewer: Viewer,
+  id: string,
+  body: EmergencyUpdate,
+): Promise<void> {
   const call = { viewer, params: { id }, body, prepared: {}, recordId: id, issuedAt: tx.timestamp };
   await createUpdateEmergencyHandler(engine).run(tx, call);
 }
 
 /** Returns the emergency that got the note. Undefined if the sender holds none, or it takes no more notes. */
-export async function addTextedNote(engine: Engine, tx: Transaction, sender: Viewer, text: string): Promise<Emergency | undefined> {
+export async function addTextedNote(
+  engine: Engine,
+  tx: Transaction,
+  sender: Viewer,
+  text: string,
+): Promise<Emergency | undefined> {
   const [emergency] = await listHeldEmergencies(tx, sender);
   if (!emergency || !text) return undefined;
   try {
-    await updateEmergency(engine, tx, sender, emergency.id, { action: 'note', note: shortenText(text, MAX_NOTE_LENGTH) });
+    await updateEmergency(engine, tx, sender, emergency.id, {
+      action: 'note',
+      note: shortenText(text, MAX_NOTE_LENGTH),
+    });
   } catch (error) {
     if (error instanceof Problem) return undefined;
     throw error;
@@ -63,9 +81,15 @@ export function createAcknowledgeTextCommand(engine: Engine): TextCommand {
 
     const emergency = await findEmergency();
     if (!emergency) return { reply: t(messages.unknownAcknowledgementCode), isApplied: false };
-    await updateEmergency(engine, tx, sender, emergency.id, { action: 'acknowledge', causeCount: countSeenCauses(emergency) });
+    await updateEmergency(engine, tx, sender, emergency.id, {
+      action: 'acknowledge',
+      causeCount: countSeenCauses(emergency),
+    });
     // Someone else may have been first, so the reply says who holds it now.
     const updated = (await findEmergency()) ?? emergency;
-    return { reply: `${formatEmergencyTitle(updated, t)}\n${formatEmergencyStatus(updated, t)}`, isApplied: true };
+    return {
+      reply: `${formatEmergencyTitle(updated, t)}\n${formatEmergencyStatus(updated, t)}`,
+      isApplied: true,
+    };
   };
 }

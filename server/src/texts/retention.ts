@@ -21,12 +21,18 @@ export async function purgeExpiredTexts({ database, writer, clock }: Engine): Pr
     connection.execute(LIST_EXPIRED_RECORDS, [toTimestamp(clock.getTime())]),
   );
   for (const [orgId, orgRows] of Object.entries(groupBy(rows, (row) => row.orgId))) {
-    for (const ids of chunk(orgRows.map(({ id }) => id), RECORDS_PER_JOB)) {
+    for (const ids of chunk(
+      orgRows.map(({ id }) => id),
+      RECORDS_PER_JOB,
+    )) {
       await writer.runTask(orgId, 'bulk', {
         async run(tx) {
           for (const text of await tx.getMany('text', ids)) tx.remove('text', text);
           // A thread may have begun to alert since it was listed.
-          await deleteThreads(tx, (await tx.getMany('textThread', ids)).filter(({ deadlineAt }) => !deadlineAt));
+          await deleteThreads(
+            tx,
+            (await tx.getMany('textThread', ids)).filter(({ deadlineAt }) => !deadlineAt),
+          );
         },
       });
     }

@@ -9,7 +9,12 @@ import { messages } from './messages';
 import { formatRefusal } from './replies';
 import { toViewer } from './senders';
 
-async function runForSender(engine: Engine, tx: Transaction, command: TextedCommand, user: User): Promise<TextCommandResult> {
+async function runForSender(
+  engine: Engine,
+  tx: Transaction,
+  command: TextedCommand,
+  user: User,
+): Promise<TextCommandResult> {
   const t = getTranslator(user.language);
   function toRefusal(error: unknown): TextCommandResult {
     if (!(error instanceof Problem)) throw error;
@@ -36,7 +41,10 @@ export async function runCommand(
   [first, ...others]: [User, ...User[]],
 ): Promise<{ sender: User; result: TextCommandResult }> {
   if (others.length > 0 && !command.code)
-    return { sender: first, result: { reply: getTranslator(first.language)(messages.sharedNumber), isApplied: false } };
+    return {
+      sender: first,
+      result: { reply: getTranslator(first.language)(messages.sharedNumber), isApplied: false },
+    };
   for (const sender of others) {
     const result = await runForSender(engine, tx, command, sender);
     if (result.isApplied) return { sender, result };

@@ -11,7 +11,10 @@ import { formatRefusal } from './replies';
 import type { SignedResult } from './signed-writes';
 
 /** A real SOS counts also if it was refused, or has been closed since: its sender still says SOS. */
-export async function isSignedSos(tx: ReadTransaction, { lastWrite, recordId }: SignedResult): Promise<boolean> {
+export async function isSignedSos(
+  tx: ReadTransaction,
+  { lastWrite, recordId }: SignedResult,
+): Promise<boolean> {
   return lastWrite.command === sosCommands.raiseSos.name && !(await tx.get('sos', recordId))?.drill;
 }
 
@@ -33,5 +36,9 @@ export async function describeSignedResult(
     return progress && { reply: formatSosReply(progress, t), isApplied: true };
   }
   const timer = await tx.require('safetyTimer', recordId);
-  return { reply: formatTimerReply(timer, language, tx.now), isApplied: true, isVital: timer.endedAt !== null };
+  return {
+    reply: formatTimerReply(timer, language, tx.now),
+    isApplied: true,
+    isVital: timer.endedAt !== null,
+  };
 }

@@ -1,7 +1,12 @@
 import { randomUUID, timingSafeEqual } from 'node:crypto';
 import { parseInput, Problem } from '@safety/core/problem';
 import type { RecordType } from '@safety/core/records';
-import { decodeSignedCode, signPayload, type SignedCode, type TextedWrite } from '@safety/core/texts/signed-texts';
+import {
+  decodeSignedCode,
+  signPayload,
+  type SignedCode,
+  type TextedWrite,
+} from '@safety/core/texts/signed-texts';
 import type { Viewer } from '@safety/core/viewer';
 import { attempt, invariant } from 'es-toolkit';
 import { MAX, NIL } from 'uuid';
@@ -30,19 +35,31 @@ async function verifyCode({ database }: Engine, orgId: string, code: SignedCode)
       .selectFrom('sessions')
       .select(['id', 'userId', 'renewedAt', 'textSigningKey'])
       .where('orgId', '=', orgId)
-      .where((where) => where.between('id', prefix + NIL.slice(prefix.length), prefix + MAX.slice(prefix.length)))
+      .where((where) =>
+        where.between('id', prefix + NIL.slice(prefix.length), prefix + MAX.slice(prefix.length)),
+      )
       .execute(),
   );
   // Hashed, because timingSafeEqual needs equal lengths.
   const toDigest = (text: string): Buffer => Buffer.from(hashSecret(text));
-  const session = sessions.find(({ textSigningKey }) => timingSafeEqual(toDigest(signPayload(textSigningKey, payload)), toDigest(signature)));
+  const session = sessions.find(({ textSigningKey }) =>
+    timingSafeEqual(toDigest(signPayload(textSigningKey, payload)), toDigest(signature)),
+  );
   if (!session) return null;
   const expiryTime = Date.parse(session.renewedAt) + TOKEN_LIFETIME_MS;
   return { orgId, userId: session.userId, sessionId: session.id, expiryTime, hasRetiredKey: false };
 }
 
-async function createRequest(engine: Engine, claims: Claims, viewer: Viewer, targetId: string, write: TextedWrite): Promise<CommandRequest> {
-  const handler = engine.features.flatMap(({ commands = [] }) => commands).find(({ command }) => command.name === write.command);
+async function createRequest(
+  engine: Engine,
+  claims: Claims,
+  viewer: Viewer,
+  targetId: string,
+  write: TextedWrite,
+): Promise<CommandRequest> {
+  const handler = engine.features
+    .flatMap(({ commands = [] }) => commands)
+    .find(({ command }) => command.name === write.command);
   invariant(handler, `No feature handles command "${write.command}"`);
   const params = parseInput(handler.command.params, { id: targetId, userId: claims.userId });
   const body = parseInput(handler.command.body, write.body);
@@ -61,13 +78,20 @@ async function createRequest(engine: Engine, claims: Claims, viewer: Viewer, tar
  * Runs the writes in `code` as its session would over HTTP, with the same idempotency keys, so each counts once.
  * Null if the code is false or unreadable, or its session has ended.
  */
-export async function runSignedWrites(engine: Engine, orgId: string, code: SignedCode, words: string): Promise<SignedResult | null> {
+export async function runSignedWrites(
+  engine: Engine,
+  orgId: string,
+  code: SignedCode,
+  words: string,
+): Promise<SignedResult | null> {
   const claims = await verifyCode(engine, orgId, code);
   const content = claims && attempt(() => decodeSignedCode(code, words))[1];
   if (!claims || !content) return null;
   try {
     const viewer = await engine.authenticate(claims, true);
-    const requests = await Promise.all(content.writes.map((write) => createRequest(engine, claims, viewer, content.targetId, write)));
+    const requests = await Promise.all(
+      content.writes.map((write) => createRequest(engine, claims, viewer, content.targetId, write)),
+    );
     const [lastRequest, lastWrite] = [requests.at(-1), content.writes.at(-1)];
     if (!lastRequest || !lastWrite) return null;
 

@@ -26,7 +26,13 @@ async function planThread(
 ): Promise<{ steps: LadderStep[]; staffIds: string[] }> {
   const teamIds = userId ? (await tx.require('user', userId)).teamIds : [];
   const requesterIds = compact([requesterId]);
-  const query = { orgId: tx.orgId, now: tx.now, teamIds, requesterIds, hasChannel: (name: string) => tx.hasChannel(name) };
+  const query = {
+    orgId: tx.orgId,
+    now: tx.now,
+    teamIds,
+    requesterIds,
+    hasChannel: (name: string) => tx.hasChannel(name),
+  };
   const staff = await tx.readSql((connection) => readStaff(connection, query));
   const candidates = {
     ...listCandidates(staff, await tx.getMany('team', teamIds), null),
@@ -45,9 +51,14 @@ async function readAlertDetails(tx: ReadTransaction, thread: TextThread): Promis
   );
   return {
     sender: thread.userName ?? thread.number,
-    excerpt: texts.map(({ text }) => shortenText(text)).reverse().join('\n'),
+    excerpt: texts
+      .map(({ text }) => shortenText(text))
+      .reverse()
+      .join('\n'),
     isCallForHelp: thread.isCallForHelp,
-    ...(texts.some(({ verification }) => verification === 'unverified') && { unverifiedNumber: thread.number }),
+    ...(texts.some(({ verification }) => verification === 'unverified') && {
+      unverifiedNumber: thread.number,
+    }),
   };
 }
 
@@ -75,7 +86,10 @@ async function advanceThread(tx: Transaction, thread: TextThread): Promise<TextT
     dueSteps.flatMap(({ members }) => members.map(({ user }) => user.id)),
   );
   await changeRecipients(tx, thread, recipientIds);
-  const deadlineTime = Math.min(tx.now + THREAD_REPEAT_INTERVAL_MS, ...laterSteps.map(({ offsetMs }) => startTime + offsetMs));
+  const deadlineTime = Math.min(
+    tx.now + THREAD_REPEAT_INTERVAL_MS,
+    ...laterSteps.map(({ offsetMs }) => startTime + offsetMs),
+  );
   return tx.update('textThread', { ...thread, recipientIds, deadlineAt: toTimestamp(deadlineTime) });
 }
 
@@ -97,7 +111,9 @@ async function findOrCreateThread(tx: Transaction, text: TextMessage): Promise<T
     query.where((where) => where.and({ number: text.number, userId: text.userId, readAt: null })),
   );
   if (unread) return unread;
-  const openRequest = text.userId ? (await listOwnRequests(tx, text.userId)).find(({ closedAt }) => !closedAt) : undefined;
+  const openRequest = text.userId
+    ? (await listOwnRequests(tx, text.userId)).find(({ closedAt }) => !closedAt)
+    : undefined;
   return tx.insert('textThread', {
     id: randomUUID(),
     ...pick(text, ['orgId', 'number', 'userId', 'userName']),
@@ -114,10 +130,15 @@ async function findOrCreateThread(tx: Transaction, text: TextMessage): Promise<T
   });
 }
 
-async function shouldAlert(tx: ReadTransaction, { userId, isCallForHelp, requesterId }: TextThread): Promise<boolean> {
+async function shouldAlert(
+  tx: ReadTransaction,
+  { userId, isCallForHelp, requesterId }: TextThread,
+): Promise<boolean> {
   if (userId !== null || requesterId !== null) return true;
   if (!isCallForHelp) return false;
-  const alerting = await tx.find('textThread', (query) => query.where('deadlineAt', 'is not', null).where('userId', 'is', null));
+  const alerting = await tx.find('textThread', (query) =>
+    query.where('deadlineAt', 'is not', null).where('userId', 'is', null),
+  );
   return alerting.length < MAX_ALERTING_UNKNOWN_THREADS;
 }
 
@@ -133,7 +154,11 @@ async function updateAlerts(tx: Transaction, thread: TextThread): Promise<void> 
 }
 
 /** Stores `text` in its sender's unread thread, and returns the thread. */
-export async function addToThread(tx: Transaction, text: TextMessage, isCallForHelp = false): Promise<TextThread> {
+export async function addToThread(
+  tx: Transaction,
+  text: TextMessage,
+  isCallForHelp = false,
+): Promise<TextThread> {
   const current = await findOrCreateThread(tx, text);
   tx.insert('text', { ...text, threadId: current.id, readerIds: current.recipientIds });
   const thread = {
@@ -154,7 +179,13 @@ export const threadDeadlines = handleDeadlines('textThread', {
       await advanceThread(tx, thread);
       await enqueueMessages(
         tx,
-        earlierAlerts.map(({ id, kind, recipientId }) => ({ channel: 'push', urgency: 'high', id, kind, recipientId })),
+        earlierAlerts.map(({ id, kind, recipientId }) => ({
+          channel: 'push',
+          urgency: 'high',
+          id,
+          kind,
+          recipientId,
+        })),
       );
     }
   },

@@ -23,7 +23,9 @@ interface TimerCall<Body> {
 }
 
 export async function findOpenTimer(tx: ReadTransaction, userId: string): Promise<SafetyTimer | undefined> {
-  const [timer] = await tx.find('safetyTimer', (query) => query.where('userId', '=', userId).where('endedAt', 'is', null));
+  const [timer] = await tx.find('safetyTimer', (query) =>
+    query.where('userId', '=', userId).where('endedAt', 'is', null),
+  );
   return timer;
 }
 
@@ -35,15 +37,26 @@ export async function startTimer(
   if (existing?.userId === viewer.userId) return;
   if (existing) throw new Problem('forbidden', 'This timer belongs to someone else.');
   if (await findOpenTimer(tx, viewer.userId)) throw new Problem('conflict', timerRefusals.alreadyRunning);
-  saveTimer(tx, { ...createTimer(params.id, await tx.require('user', viewer.userId), body, issuedAt), isTexted });
+  saveTimer(tx, {
+    ...createTimer(params.id, await tx.require('user', viewer.userId), body, issuedAt),
+    isTexted,
+  });
 }
 
 export async function updateTimer(
   tx: Transaction,
-  { viewer, params, body, prepared: pinEntry, issuedAt: at, isTexted = false }: TimerCall<TimerUpdate> & { prepared: PinEntry },
+  {
+    viewer,
+    params,
+    body,
+    prepared: pinEntry,
+    issuedAt: at,
+    isTexted = false,
+  }: TimerCall<TimerUpdate> & { prepared: PinEntry },
 ): Promise<void> {
   // The duress PIN raises its alarm even if the write is about to be refused.
-  if ((await tx.get('safetyTimer', params.id))?.userId !== viewer.userId) await recordPinEntry(tx, viewer, pinEntry, { at });
+  if ((await tx.get('safetyTimer', params.id))?.userId !== viewer.userId)
+    await recordPinEntry(tx, viewer, pinEntry, { at });
   const timer = await tx.requireVisible(viewer, 'safetyTimer', params.id);
   if (timer.userId !== viewer.userId) throw new Problem('forbidden', 'This timer belongs to someone else.');
   if (!(await isExtensionFromBeforePins(tx, timer, body, at)))
@@ -51,7 +64,8 @@ export async function updateTimer(
 
   const updated = applyTimerUpdate(timer, body, at, tx.timestamp);
   // A write that was queued while staff ended the timer is no fault of its author, whom an alert has told.
-  if (!updated && timer.progress?.closedByName && (body.intervalNumber !== undefined || at < tx.timestamp)) return;
+  if (!updated && timer.progress?.closedByName && (body.intervalNumber !== undefined || at < tx.timestamp))
+    return;
   if (!updated) throw createUpdateConflict(timer);
 
   const hasAlarm = timer.progress?.isOpen === true || timer.hasUnconfirmedAlarm;
@@ -67,8 +81,14 @@ export async function updateTimer(
 /** There are several if the owner missed again after an unconfirmed check-in. */
 async function endTimerCauses(tx: Transaction, viewer: Viewer, timerId: string, at: string): Promise<void> {
   for (const emergency of await findOpenEmergencies(tx, [viewer.userId])) {
-    for (const cause of listOpenCauses(emergency).filter(({ kind, refId }) => kind === 'timer' && refId === timerId))
-      await endCause(tx, await tx.require('emergency', emergency.id), cause.id, { by: toPerson(viewer), at, outcome: 'safe' });
+    for (const cause of listOpenCauses(emergency).filter(
+      ({ kind, refId }) => kind === 'timer' && refId === timerId,
+    ))
+      await endCause(tx, await tx.require('emergency', emergency.id), cause.id, {
+        by: toPerson(viewer),
+        at,
+        outcome: 'safe',
+      });
   }
 }
 
@@ -91,4 +111,3 @@ function createUpdateConflict({ endedAt }: SafetyTimer): Problem {
     endedAt ? 'This timer has ended.' : `A timer can be extended ${MAX_EXTENSIONS} times at most.`,
   );
 }
-

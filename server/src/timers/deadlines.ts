@@ -47,7 +47,11 @@ export const timerPromptComposer: MessageComposer = {
     const text = t(lockScreenText);
     const pinSets = channel === 'sms' ? await loadRecords('pinSet', [timer.userId]) : [];
     const instructions = t(messages.instructions, { hasPins: pinSets.length > 0 });
-    return { title: text, text: `${text} ${instructions}`, push: { kind, refId: timer.id, urgency, text, count: 1 } };
+    return {
+      title: text,
+      text: `${text} ${instructions}`,
+      push: { kind, refId: timer.id, urgency, text, count: 1 },
+    };
   },
 };
 

@@ -9,7 +9,8 @@ import { timerDeadlines, timerPromptComposer } from './deadlines';
 import { missedTimerObservers } from './missed-timers';
 import { startTextedTimer, updateTextedTimer } from './texts';
 
-const listUserIds = (inputs: { viewer: { userId: string } }[]): string[] => inputs.map(({ viewer }) => viewer.userId);
+const listUserIds = (inputs: { viewer: { userId: string } }[]): string[] =>
+  inputs.map(({ viewer }) => viewer.userId);
 
 export const createTimersFeature: FeatureFactory = (engine) => ({
   ...timerDataRules,

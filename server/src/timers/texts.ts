@@ -28,7 +28,11 @@ export const startTextedTimer: TextCommand = async (tx, { command, sender, t }) 
   if (command.verb !== 'start') return null;
   const { minutes, task = t(messages.unnamedTask) } = command;
   const body = timerInputSchema.safeParse({ minutes, task, repeats: true }).data;
-  if (!body) return { reply: t(messages.startUsage, { min: MIN_TIMER_MINUTES, max: MAX_TIMER_MINUTES }), isApplied: false };
+  if (!body)
+    return {
+      reply: t(messages.startUsage, { min: MIN_TIMER_MINUTES, max: MAX_TIMER_MINUTES }),
+      isApplied: false,
+    };
 
   const id = randomUUID();
   await startTimer(tx, { viewer: sender, params: { id }, body, issuedAt: tx.timestamp, isTexted: true });
@@ -45,7 +49,18 @@ export const updateTextedTimer: TextCommand = async (tx, { command: { verb, code
   // A late OK never ends the watch, even on a timer that does not repeat.
   const nextMinutes = timer.progress?.isOpen ? timer.minutes : undefined;
   const body: TimerUpdate = verb === 'end' ? { action: 'finish' } : { action: 'check_in', nextMinutes };
-  await updateTimer(tx, { viewer: sender, params: timer, body, prepared: { pin }, issuedAt: tx.timestamp, isTexted: true });
+  await updateTimer(tx, {
+    viewer: sender,
+    params: timer,
+    body,
+    prepared: { pin },
+    issuedAt: tx.timestamp,
+    isTexted: true,
+  });
   const updated = await tx.require('safetyTimer', timer.id);
-  return { reply: formatTimerReply(updated, sender.language, tx.now), isApplied: true, isVital: updated.endedAt !== null };
+  return {
+    reply: formatTimerReply(updated, sender.language, tx.now),
+    isApplied: true,
+    isVital: updated.endedAt !== null,
+  };
 };

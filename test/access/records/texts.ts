@@ -10,6 +10,8 @@ export async function createRecords({ scenario, admin, worker }) {
   const { path } = await admin.post('/channels/inbound-sms');
   await scenario.request('POST', path, { from: worker.user.phone, text: 'Behind the wall' });
   await scenario.request('POST', path, { from: '+254722000003', text: 'Cheap loans' });
-  const [emergencyText, strangerText] = await scenario.querySql('SELECT id, thread_id FROM texts ORDER BY text');
+  const [emergencyText, strangerText] = await scenario.querySql(
+    'SELECT id, thread_id FROM texts ORDER BY text',
+  );
   return { emergencyText, strangerText, strangerThread: { id: strangerText.thread_id } };
 }

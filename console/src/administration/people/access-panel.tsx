@@ -41,8 +41,7 @@ export function AccessPanel({ user }: { user: User }): ReactNode {
     {
       label: 'Deactivate the account',
       statuses: ['active'],
-      message:
-        `Signs them out everywhere until you reactivate them. Emergencies that they hold go to the next responder. A running timer of theirs still raises the alarm.${handlerWarning}`,
+      message: `Signs them out everywhere until you reactivate them. Emergencies that they hold go to the next responder. A running timer of theirs still raises the alarm.${handlerWarning}`,
       confirmLabel: 'Deactivate',
       successMessage: `${displayName} is deactivated.`,
       onConfirm: () =>
@@ -60,8 +59,7 @@ export function AccessPanel({ user }: { user: User }): ReactNode {
     {
       label: 'Remove from the organization',
       statuses: ['active', 'deactivated'],
-      message:
-        `For someone who has left. Ends their access, teams and duties for good, and frees their email address. Their name stays on past records.${handlerWarning}`,
+      message: `For someone who has left. Ends their access, teams and duties for good, and frees their email address. Their name stays on past records.${handlerWarning}`,
       confirmLabel: 'Remove',
       successMessage: `${displayName} is removed.`,
       onConfirm: () => session.executeCommand(administrationCommands.removeUser, { params, body: undefined }),
@@ -69,8 +67,7 @@ export function AccessPanel({ user }: { user: User }): ReactNode {
     {
       label: 'Erase personal data',
       statuses: ['active', 'deactivated', 'removed'],
-      message:
-        `Removes them, and deletes their name, email, phone number, texts and positions from every record. Their reports stay, without a name. This cannot be undone.${handlerWarning}`,
+      message: `Removes them, and deletes their name, email, phone number, texts and positions from every record. Their reports stay, without a name. This cannot be undone.${handlerWarning}`,
       confirmLabel: 'Erase',
       requiredText: displayName,
       successMessage: 'Personal data erased.',

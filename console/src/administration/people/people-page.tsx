@@ -146,7 +146,14 @@ export function PeoplePage(): ReactNode {
           }
         />
       </Panel>
-      {editor.props && <PersonDialog {...editor.props} onCreated={(user) => {if (user.email) passwordLink.mutate(user);}} />}
+      {editor.props && (
+        <PersonDialog
+          {...editor.props}
+          onCreated={(user) => {
+            if (user.email) passwordLink.mutate(user);
+          }}
+        />
+      )}
       <PasswordLinkDialog request={passwordLink} />
     </Page>
   );

@@ -32,11 +32,18 @@ export function PersonDialog({
       role: user?.role ?? 'worker',
       teamIds: user?.teamIds ?? [],
     },
-    toInput: (values) => ({ ...values, email: convertBlankToNull(values.email), phone: convertBlankToNull(values.phone) }),
+    toInput: (values) => ({
+      ...values,
+      email: convertBlankToNull(values.email),
+      phone: convertBlankToNull(values.phone),
+    }),
     submit(input): Promise<User | null> {
       if (!user) return session.executeCommand(accountCommands.saveUser, { params: { id }, body: input });
       // Only the edited fields, so that another admin's change to the rest survives.
-      const teamIds = applyListEdit(session.view.get('user', id)?.teamIds ?? [], getListEdit(user.teamIds, input.teamIds));
+      const teamIds = applyListEdit(
+        session.view.get('user', id)?.teamIds ?? [],
+        getListEdit(user.teamIds, input.teamIds),
+      );
       const body = pickBy({ ...input, teamIds }, (_value, name) => form.fields.isDirty(name));
       return session.executeCommand(accountCommands.updateUser, { params: { id }, body });
     },
@@ -70,7 +77,13 @@ export function PersonDialog({
       <Text size="sm" c="dimmed">
         Enter either or both. Someone with no email cannot sign in, and uses texts from a basic phone.
       </Text>
-      {!values.email && values.phone && <NativeSelect label="Language of their texts" data={LANGUAGE_OPTIONS} {...getInputProps('language')} />}
+      {!values.email && values.phone && (
+        <NativeSelect
+          label="Language of their texts"
+          data={LANGUAGE_OPTIONS}
+          {...getInputProps('language')}
+        />
+      )}
       <NativeSelect
         label="Role"
         description={ROLE_DESCRIPTIONS[values.role]}

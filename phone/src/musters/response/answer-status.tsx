@@ -3,7 +3,11 @@ import { markDrill } from '@safety/core/emergencies/wording';
 import { hasOpenHelpCall, type TeamRequest, type TeamResponse } from '@safety/core/musters/records';
 import { formatAnswer } from '@safety/core/musters/wording';
 import { prefilledMessages } from '@safety/core/texts/prefilled-messages';
-import { formatDatedPosition, formatWritesText, type PrefillContext } from '@safety/core/texts/prefilled-texts';
+import {
+  formatDatedPosition,
+  formatWritesText,
+  type PrefillContext,
+} from '@safety/core/texts/prefilled-texts';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { FallbackContacts, useEmergencyNumber } from '../../emergencies/fallback-contacts';
@@ -43,20 +47,31 @@ export function AnswerStatus({ request, response }: AnswerStatusProps): ReactNod
 }
 
 /** Only the latest answer counts, so the text carries no earlier one. */
-function useAnswerText({ id, requestId }: TeamResponse, formatSentence: (context: PrefillContext) => string): string {
+function useAnswerText(
+  { id, requestId }: TeamResponse,
+  formatSentence: (context: PrefillContext) => string,
+): string {
   const context = usePrefillContext();
-  return formatWritesText(formatSentence(context), { targetId: requestId, writes: usePendingWrites(id).slice(-1) }, context);
+  return formatWritesText(
+    formatSentence(context),
+    { targetId: requestId, writes: usePendingWrites(id).slice(-1) },
+    context,
+  );
 }
 
 function UnsentAnswerStatus({ response }: { response: TeamResponse }): ReactNode {
   const t = useTranslate();
   const isOffline = useIsOffline();
   const hasEmergencyNumber = useEmergencyNumber() !== null;
-  const smsText = useAnswerText(response, (context) => context.t(prefilledMessages.safe, { name: context.name }));
+  const smsText = useAnswerText(response, (context) =>
+    context.t(prefilledMessages.safe, { name: context.name }),
+  );
   return (
     <>
       <Banner tone="caution" title={t(commonMessages.notSent)} message={t(messages.unsentOk)} />
-      {isOffline && hasEmergencyNumber && <FallbackContacts smsText={smsText} hint={t(textMessages.prefilledHint)} />}
+      {isOffline && hasEmergencyNumber && (
+        <FallbackContacts smsText={smsText} hint={t(textMessages.prefilledHint)} />
+      )}
     </>
   );
 }
