@@ -3,12 +3,7 @@ import { DAY_MS, MINUTE_MS, SECOND_MS } from '@safety/core/time';
 import { expect, test } from 'vitest';
 import { RESPONDER_NUMBER, WORKER_NUMBER } from '../channels/sms-scenario';
 import { raiseSos } from '../emergencies/support';
-import {
-  DRIVER_NUMBER,
-  startTextedMuster,
-  startTextsScenario,
-  STRANGER_NUMBER,
-} from './support';
+import { DRIVER_NUMBER, startTextedMuster, startTextsScenario, STRANGER_NUMBER } from './support';
 
 test('words that are no command alert a person, and the sender is told so', async () => {
   const { scenario, responder, sendText, listTextsTo } = await startTextsScenario();

@@ -12,7 +12,7 @@ import { formatLocality } from '@safety/core/geography/locality';
 import { getTranslator, type Language } from '@safety/core/i18n';
 import { compact, keyBy, uniq, without } from 'es-toolkit';
 import { sql } from 'kysely';
-import { composeAlertMessage, type CurrentAlert } from '../alerts/alert-composer';
+import { composeAlertMessage, MAX_DESCRIBED_COUNTS, type CurrentAlert } from '../alerts/alert-composer';
 import type {
   ComposeContext,
   MessageComposer,
@@ -146,8 +146,13 @@ export function createEmergencyComposers(engine: Engine): MessageComposer[] {
         },
       }));
     const emergencies = items.map(({ emergency }) => emergency);
+    const describedCount = recipient.email
+      ? MAX_DESCRIBED_COUNTS[context.channel]
+      : MAX_DESCRIBED_WITHOUT_APP;
     const lineGetters = await Promise.all(
-      engine.features.flatMap((feature) => feature.loadEmergencyLines?.(context, emergencies) ?? []),
+      engine.features.flatMap(
+        (feature) => feature.loadEmergencyLines?.(context, emergencies.slice(0, describedCount)) ?? [],
+      ),
     );
     const message = composeAlertMessage(
       context,
@@ -161,7 +166,7 @@ export function createEmergencyComposers(engine: Engine): MessageComposer[] {
             context,
           ),
       })),
-      recipient.email ? undefined : MAX_DESCRIBED_WITHOUT_APP,
+      describedCount,
     );
     return (
       message && {

@@ -133,7 +133,7 @@ export async function loadEmergencyLines(
   emergencies: Emergency[],
 ): Promise<(emergency: Emergency) => EmergencyLines> {
   const { orgId, channel, recipient, connection, t } = context;
-  const [settings] = channel === 'push' ? [] : await context.loadRecords('channelSettings', [orgId]);
+  const [settings] = emergencies.length === 0 ? [] : await context.loadRecords('channelSettings', [orgId]);
   if (!settings?.inboundSmsSecretHash) return () => ({ leading: [], trailing: [] });
   const texts = await connection.db
     .selectFrom('texts')
