@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@safety/core/time';
 import { SEND_TIMEOUT_MS } from '@safety/server/engine/deliveries/channel-worker';
 import { Pacer } from '@safety/server/engine/deliveries/pacer';
 import { getRetryDelayMs } from '@safety/server/engine/deliveries/retry-policy';
-import { SendSlots } from '@safety/server/engine/deliveries/send-slots';
+import { MAX_RATE_LIMITED_ATTEMPTS, SendSlots } from '@safety/server/engine/deliveries/send-slots';
 import { assertAccepted } from '@safety/server/outbound/outbound-http';
 import { attempt, remove } from 'es-toolkit';
 import { expect, test } from 'vitest';
@@ -78,4 +78,11 @@ test('any other delivery is given up at the end of its window', () => {
   expect(
     getRetryDelayMs({ attemptCount: 4, ageMs: DAY_MS, retryWindowMs: DAY_MS, isUnanswered: false }),
   ).toBeNull();
+});
+
+test('only a few grouped messages of a flood are in flight at once', () => {
+  const slots = new SendSlots(32);
+  const queue = { orgId: 'org', endpointId: '', priority: 0 };
+  for (let count = 0; count < MAX_RATE_LIMITED_ATTEMPTS; count += 1) slots.takeSlot(queue, 0, true);
+  expect(slots.countFree(queue, 0)).toBe(0);
 });

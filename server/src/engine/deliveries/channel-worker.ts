@@ -106,11 +106,13 @@ export class ChannelWorker {
       until: toTimestamp(now + LEASE_MS),
       limit,
     };
-    for (const delivery of await leaseDeliveries(connection, lease)) this.#startAttempt(queue, delivery, now);
+    const deliveries = await leaseDeliveries(connection, lease);
+    for (const delivery of deliveries) this.#startAttempt(queue, delivery, now);
+    if (deliveries.length === limit) void this.loop.runNow();
   }
 
   #startAttempt(queue: DeliveryQueue, delivery: Delivery, startTime: number): void {
-    const releaseSlot = this.#slots.takeSlot(queue, startTime);
+    const releaseSlot = this.#slots.takeSlot(queue, startTime, delivery.isRateLimited);
     const attempt = this.#sender
       .send(delivery, { pacer: this.#slots.getEndpoint(queue).pacer, startTime })
       .catch((err: unknown) =>

@@ -4,7 +4,7 @@ import { NIL as NIL_UUID } from 'uuid';
 import { prepareStatement, type BoundStatement, type Connection } from '../../database/connection';
 
 /** Sorts before every urgency, whose priority is its index in `URGENCIES`. */
-const CRITICAL_PRIORITY = -1;
+export const CRITICAL_PRIORITY = -1;
 export const EMERGENCY_PRIORITY = URGENCIES.indexOf('emergency');
 
 export interface NewDelivery {

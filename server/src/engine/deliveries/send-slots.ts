@@ -1,14 +1,17 @@
 import { MINUTE_MS } from '@safety/core/time';
 import { sortBy } from 'es-toolkit';
 import { Pacer } from './pacer';
-import type { DeliveryQueue } from './queue';
+import { CRITICAL_PRIORITY, type DeliveryQueue } from './queue';
 
 /** Longer than anything that a `Pacer` remembers. */
 const IDLE_ENDPOINT_LIFETIME_MS = 5 * MINUTE_MS;
 
+/** Wording one can take thousands of records. More at once would wait for a connection until their leases ran out. */
+export const MAX_RATE_LIMITED_ATTEMPTS = 8;
+
 export interface EndpointState {
   pacer: Pacer;
-  attemptCountsByPriority: Map<number, number>;
+  attempts: Set<{ priority: number; isRateLimited: boolean }>;
   lastStartTime: number;
 }
 
@@ -24,9 +27,9 @@ export class SendSlots {
 
   getEndpoint({ orgId, endpointId }: DeliveryQueue): EndpointState {
     const key = orgId + endpointId;
-    const endpoint = this.#endpoints.get(key) ?? {
+    const endpoint: EndpointState = this.#endpoints.get(key) ?? {
       pacer: new Pacer(),
-      attemptCountsByPriority: new Map<number, number>(),
+      attempts: new Set(),
       lastStartTime: 0,
     };
     this.#endpoints.set(key, endpoint);
@@ -38,27 +41,31 @@ export class SendSlots {
     return sortBy(queues, ['priority', (queue) => this.getEndpoint(queue).lastStartTime]);
   }
 
+  /** How many to lease at once. If they turn out not to be rate-limited, more may be free afterwards. */
   countFree(queue: DeliveryQueue, now: number): number {
-    const { pacer, attemptCountsByPriority } = this.getEndpoint(queue);
+    const endpoint = this.getEndpoint(queue);
+    const attempts = [...endpoint.attempts].filter(({ priority }) => priority === queue.priority);
+    const rateLimitedCount = attempts.filter(({ isRateLimited }) => isRateLimited).length;
     return Math.min(
-      this.slotsPerQueue - (attemptCountsByPriority.get(queue.priority) ?? 0),
+      this.slotsPerQueue - attempts.length,
+      queue.priority === CRITICAL_PRIORITY ? Infinity : MAX_RATE_LIMITED_ATTEMPTS - rateLimitedCount,
       this.maxConcurrency - this.#attemptCount,
-      pacer.getAllowance(now),
+      endpoint.pacer.getAllowance(now),
     );
   }
 
   /** Returns the function that releases the slot. */
-  takeSlot(queue: DeliveryQueue, now: number): () => void {
+  takeSlot(queue: DeliveryQueue, now: number, isRateLimited = false): () => void {
     const endpoint = this.getEndpoint(queue);
-    const addAttempts = (count: number): void => {
-      const counts = endpoint.attemptCountsByPriority;
-      counts.set(queue.priority, (counts.get(queue.priority) ?? 0) + count);
-      this.#attemptCount += count;
-    };
+    const attempt = { priority: queue.priority, isRateLimited };
     endpoint.lastStartTime = now;
     endpoint.pacer.recordStart(now);
-    addAttempts(1);
-    return () => addAttempts(-1);
+    endpoint.attempts.add(attempt);
+    this.#attemptCount += 1;
+    return () => {
+      endpoint.attempts.delete(attempt);
+      this.#attemptCount -= 1;
+    };
   }
 
   removeIdleEndpoints(now: number): void {
