@@ -23,9 +23,9 @@ const TASK_LABELS = {
   ...importTaskLabels,
   ...musterTaskLabels,
   ...sosTaskLabels,
-...phoneCheckTaskLabels,
-...textTaskLabels,
-...caseTaskLabels,
+  ...phoneCheckTaskLabels,
+  ...textTaskLabels,
+  ...caseTaskLabels,
 };
 export type TaskName = keyof typeof TASK_LABELS;
 
@@ -36,7 +36,11 @@ export const COMMAND_LABELS: Record<string, string> = {
 };
 
 /** "Closed an emergency", "Changed a person: role, phone" or "Deleted a webhook: Alarm centre". */
-export function formatAuditAction({ command, action, partName }: Pick<AuditEntry, 'command' | 'action' | 'partName'>): string {
+export function formatAuditAction({
+  command,
+  action,
+  partName,
+}: Pick<AuditEntry, 'command' | 'action' | 'partName'>): string {
   const label = COMMAND_LABELS[command] ?? capitalize(lowerCase(command));
   if (partName) return `${label}: ${partName}`;
   if (!action) return label;

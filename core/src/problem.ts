@@ -72,7 +72,9 @@ export class Problem extends Error {
 
 /** A code that a newer server has added becomes the known code with the same status, or the same kind of status. */
 export function parseProblem(body: unknown): Problem {
-  const { code, status, detail, errors, userMessage } = problemDetailsSchema.extend({ code: z.string() }).parse(body);
+  const { code, status, detail, errors, userMessage } = problemDetailsSchema
+    .extend({ code: z.string() })
+    .parse(body);
   const knownCode =
     problemCodeSchema.safeParse(code).data ??
     problemCodeSchema.options.find((option) => PROBLEM_TYPES[option].status === status);

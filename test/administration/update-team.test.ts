@@ -3,7 +3,9 @@ import { startStandardScenario } from '../support/scenario';
 
 test('adding a responder keeps the rest of the team', async () => {
   const { admin, responder, team } = await startStandardScenario();
-  const updated = await admin.patch(`/teams/${team.id}`, { responderIds: { added: [admin.id], removed: [] } });
+  const updated = await admin.patch(`/teams/${team.id}`, {
+    responderIds: { added: [admin.id], removed: [] },
+  });
   expect(updated).toEqual({ ...team, responderIds: [responder.id, admin.id] });
 });
 

@@ -4,15 +4,27 @@ import { expect, test } from 'vitest';
 
 /** `alerts` are in the order in which their events happened. */
 function listKinds(...alerts) {
-  const records = alerts.map((alert, index) => ({ ackAt: null, emergencyId: null, details: {}, occurredAt: toTimestamp(index), ...alert }));
+  const records = alerts.map((alert, index) => ({
+    ackAt: null,
+    emergencyId: null,
+    details: {},
+    occurredAt: toTimestamp(index),
+    ...alert,
+  }));
   const view = { list: (type) => (type === 'alert' ? records : []), get: () => undefined };
   return listOtherAlerts(view).map(({ kind }) => kind);
 }
 
 test('an unread nearby incident stays above a later geofence event', () => {
-  expect(listKinds({ kind: 'nearby_incident' }, { kind: 'geofence' })).toEqual(['nearby_incident', 'geofence']);
+  expect(listKinds({ kind: 'nearby_incident' }, { kind: 'geofence' })).toEqual([
+    'nearby_incident',
+    'geofence',
+  ]);
 });
 
 test('an alert that has been read is ordered by time', () => {
-  expect(listKinds({ kind: 'nearby_incident', ackAt: toTimestamp(1) }, { kind: 'geofence' })).toEqual(['geofence', 'nearby_incident']);
+  expect(listKinds({ kind: 'nearby_incident', ackAt: toTimestamp(1) }, { kind: 'geofence' })).toEqual([
+    'geofence',
+    'nearby_incident',
+  ]);
 });

@@ -59,7 +59,7 @@ test('marking someone safe over their call for help takes a reason', async () =>
   await fillFields(page, { Reason: 'He is next to me' });
   await submitDialog(page, 'Mark safe');
   await expect(page.getByRole('table')).toContainText('Marked safe by Mia Manager · He is next to me');
-  await scenario.expectAlertCounts({"help": 2, "all_clear": 1});
+  await scenario.expectAlertCounts({ help: 2, all_clear: 1 });
 });
 
 test('a reminder cannot be repeated at once', async () => {
@@ -92,7 +92,7 @@ test('a nearby alert starts a check-in of only the people near the incident', as
     title: 'Riot',
   });
   await manager.patch(`/incidents/${id}`, { status: 'verified' });
-  await scenario.expectAlertCounts({"nearby_incident": 2});
+  await scenario.expectAlertCounts({ nearby_incident: 2 });
 
   const page = await openConsole(scenario, manager);
   await clickButton(page, 'Check in people near Riot');
@@ -113,7 +113,11 @@ test('a manager undoes a wrong mark', async () => {
 test('the muster of an empty team is not reported as "All safe"', async () => {
   const { scenario, org, manager } = await startStandardScenario();
   const team = await org.addTeam('Empty', { managers: [manager] });
-  const { id } = await manager.put(`/requests/${randomUUID()}`, { teamId: team.id, kind: 'muster', message: 'Fire' });
+  const { id } = await manager.put(`/requests/${randomUUID()}`, {
+    teamId: team.id,
+    kind: 'muster',
+    message: 'Fire',
+  });
   await manager.patch(`/requests/${id}`, { action: 'close' });
   const page = await openConsole(scenario, manager, { path: '/reports/musters' });
   await expect(page.getByRole('row', { name: 'Empty' })).toContainText('Nobody was asked');

@@ -13,7 +13,9 @@ test('a wrong password is refused in the words used for an unknown account', asy
   const { scenario, admin } = await startStandardScenario();
   const page = await openConsole(scenario, null);
   await signIn(page, admin.email, 'wrong password');
-  await expect(page.getByRole('alert')).toHaveText(/^Check your .*Your organization has not set up this account\.$/);
+  await expect(page.getByRole('alert')).toHaveText(
+    /^Check your .*Your organization has not set up this account\.$/,
+  );
   await expectAccessible(page);
 });
 
@@ -114,7 +116,10 @@ test('on a tablet the rail is a menu, and a page fits the width', async () => {
 
 test("an admin's rail fits 1280 by 800, with the settings pages behind one entry", async () => {
   const { scenario, admin } = await startStandardScenario();
-  const page = await openConsole(scenario, admin, { path: '/account', viewport: { width: 1280, height: 800 } });
+  const page = await openConsole(scenario, admin, {
+    path: '/account',
+    viewport: { width: 1280, height: 800 },
+  });
   const settingsLink = page.getByRole('link', { name: 'Settings' });
   await expect(settingsLink).toBeInViewport({ ratio: 1 });
   await settingsLink.click();

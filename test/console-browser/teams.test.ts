@@ -11,7 +11,9 @@ test('an open team dialog keeps a responder who was assigned meanwhile', async (
   await fillFields(page, { Name: 'Day shift' });
   await admin.put(`/teams/${team.id}`, { ...team, responderIds: [responder.id, admin.id] });
   await submitDialog(page, 'Save');
-  expect((await admin.sync()).list('team')).toMatchObject([{ name: 'Day shift', responderIds: [responder.id, admin.id] }]);
+  expect((await admin.sync()).list('team')).toMatchObject([
+    { name: 'Day shift', responderIds: [responder.id, admin.id] },
+  ]);
 });
 
 test('the team dialog warns of a name that is taken', async () => {

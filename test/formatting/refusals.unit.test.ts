@@ -12,7 +12,9 @@ function formatReceived(problem, language) {
 }
 
 test.each(LANGUAGES)('a translated refusal is shown in %s', (language) => {
-  expect(formatReceived(new Problem('conflict', musterRefusals.boardFrozen), language)).toBe(musterRefusals.boardFrozen[language]);
+  expect(formatReceived(new Problem('conflict', musterRefusals.boardFrozen), language)).toBe(
+    musterRefusals.boardFrozen[language],
+  );
 });
 
 test('an untranslated refusal is specific in English, and generic in another language', () => {

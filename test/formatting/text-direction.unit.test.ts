@@ -2,7 +2,8 @@ import { placeAlertMessages } from '@safety/core/places/alert-messages';
 import { createDisplayTranslator, isolateOppositeText } from '@safety/core/text-direction';
 import { expect, test } from 'vitest';
 
-const revealIsolates = (text) => text.replaceAll('\u2066', 'L[').replaceAll('\u2067', 'R[').replaceAll('\u2069', ']');
+const revealIsolates = (text) =>
+  text.replaceAll('\u2066', 'L[').replaceAll('\u2067', 'R[').replaceAll('\u2069', ']');
 
 test.each([
   ['3 men stopped us. Call +254 700 123456!', 'rtl', 'L[3 men stopped us. Call +254 700 123456!]'],
@@ -19,5 +20,7 @@ test.each([
 test('an Arabic sentence stays right to left around long Latin names', () => {
   const values = { personName: 'Wesley Worker', subject: '4th Avenue depot', geofenceEventKind: 'enter' };
   const title = createDisplayTranslator('ar')(placeAlertMessages.title, values);
-  expect(revealIsolates(isolateOppositeText(title, 'rtl'))).toBe('L[Wesley Worker]: دخول إلى L[4th Avenue depot]');
+  expect(revealIsolates(isolateOppositeText(title, 'rtl'))).toBe(
+    'L[Wesley Worker]: دخول إلى L[4th Avenue depot]',
+  );
 });

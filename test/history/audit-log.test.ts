@@ -81,7 +81,10 @@ test('every command has a label', async () => {
 test('the log tells deactivating from reactivating', async () => {
   const { admin, worker } = await startStandardScenario();
   for (const active of [false, true]) await admin.patch(`/users/${worker.id}`, { active });
-  expect(await listActions(admin, `recordId=${worker.id}`)).toEqual(['Ada Admin: Reactivated a person', 'Ada Admin: Deactivated a person']);
+  expect(await listActions(admin, `recordId=${worker.id}`)).toEqual([
+    'Ada Admin: Reactivated a person',
+    'Ada Admin: Deactivated a person',
+  ]);
 });
 
 test('a refused erasure is not logged as a removal', async () => {
@@ -92,10 +95,16 @@ test('a refused erasure is not logged as a removal', async () => {
 
 test('the log names a signed-out device until its owner is erased', async () => {
   const { scenario, admin, worker } = await startStandardScenario();
-  await scenario.request('POST', '/auth/sign-in', { email: worker.email, password: TEST_PASSWORD, deviceName: 'Wes’s phone' });
+  await scenario.request('POST', '/auth/sign-in', {
+    email: worker.email,
+    password: TEST_PASSWORD,
+    deviceName: 'Wes’s phone',
+  });
   const device = (await admin.get(`/users/${worker.id}/devices`)).items.find(({ name }) => name);
   await admin.delete(`/users/${worker.id}/devices/${device.id}`);
-  expect(await listActions(admin, 'command=devices.revoke')).toEqual(['Ada Admin: Signed out a device: Wes’s phone']);
+  expect(await listActions(admin, 'command=devices.revoke')).toEqual([
+    'Ada Admin: Signed out a device: Wes’s phone',
+  ]);
 
   await admin.delete(`/users/${worker.id}/personal-data`);
   expect(await listActions(admin, 'command=devices.revoke')).toEqual(['Ada Admin: Signed out a device']);
@@ -107,5 +116,8 @@ test('the log names a deleted webhook', async () => {
   const path = `/channels/webhooks/${randomUUID()}`;
   await admin.put(path, { name: 'Alarm centre', url, events: ['muster.started'] });
   await admin.delete(path);
-  expect(await listActions(admin, 'limit=2')).toEqual(['Ada Admin: Deleted a webhook: Alarm centre', 'Ada Admin: Saved a webhook: Alarm centre']);
+  expect(await listActions(admin, 'limit=2')).toEqual([
+    'Ada Admin: Deleted a webhook: Alarm centre',
+    'Ada Admin: Saved a webhook: Alarm centre',
+  ]);
 });

@@ -86,7 +86,7 @@ test("a check-in across teams shows each manager their own teams' people, once e
     userIds: [worker.id, colleague.id],
   });
   await colleague.put(`/requests/${id}/responses/${colleague.id}`, { answer: 'ok' });
-  await scenario.expectAlertCounts({"request": 2});
+  await scenario.expectAlertCounts({ request: 2 });
 
   expect(await readSummary(manager)).toMatchObject({ totalCount: 2, accountedCount: 1 });
   expect(await otherManager.get(`/history/musters/${id}`)).toMatchObject({

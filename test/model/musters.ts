@@ -24,7 +24,11 @@ function listBoardEntries(person) {
   const members = view.list('roster').find(({ requestId }) => requestId === request?.id)?.members ?? [];
   return sortBy(members, ['name'])
     .filter(({ userId }) => userId !== person.id)
-    .map(({ userId }) => ({ request, userId, response: view.get('response', getResponseId(request.id, userId)) }));
+    .map(({ userId }) => ({
+      request,
+      userId,
+      response: view.get('response', getResponseId(request.id, userId)),
+    }));
 }
 
 const findUnanswered = (person) => listBoardEntries(person).find(({ response }) => !response);
@@ -57,7 +61,13 @@ export const MUSTER_ACTIONS = {
       const { request, userId } = findUnanswered(step.person);
       // It is refused if it meets a call for help that the manager had not seen.
       const intent = { allowedRefusal: 'conflict' };
-      return queueWrite(step, musterCommands.answerRequest, { id: request.id, userId }, { answer: 'ok' }, intent);
+      return queueWrite(
+        step,
+        musterCommands.answerRequest,
+        { id: request.id, userId },
+        { answer: 'ok' },
+        intent,
+      );
     },
   },
   undoMark: {
@@ -72,7 +82,12 @@ export const MUSTER_ACTIONS = {
     weight: 1,
     isPossible: (person, world) => isManager(person, world) && findOpenRequest(person),
     run: (step) =>
-      queueWrite(step, musterCommands.updateRequest, { id: findOpenRequest(step.person).id }, { action: 'close' }),
+      queueWrite(
+        step,
+        musterCommands.updateRequest,
+        { id: findOpenRequest(step.person).id },
+        { action: 'close' },
+      ),
   },
   drawGeofence: {
     weight: 1,
@@ -86,7 +101,10 @@ export const MUSTER_ACTIONS = {
 
 export function* checkRequestTimes({ world, after }) {
   for (const { person, command, params, issuedAt } of after.writes) {
-    if (command === musterCommands.updateRequest && person.phone.view.get('request', params.id).closedAt !== issuedAt)
+    if (
+      command === musterCommands.updateRequest &&
+      person.phone.view.get('request', params.id).closedAt !== issuedAt
+    )
       yield 'a closing is not dated at its press';
   }
   for (const { name, phone } of world.people) {

@@ -4,7 +4,15 @@ import { toTimestamp } from '@safety/core/time';
 import { expect, test } from 'vitest';
 
 const [BEFORE_ANSWER, ANSWERED_AT, AFTER_ANSWER, CLOSED_AT, AFTER_CLOSING] = [1, 2, 3, 4, 5].map(toTimestamp);
-const NO_RECORDS = { emergencies: [], duressWarnings: [], welfareFlags: [], sos: [], timers: [], requests: [], responses: [] };
+const NO_RECORDS = {
+  emergencies: [],
+  duressWarnings: [],
+  welfareFlags: [],
+  sos: [],
+  timers: [],
+  requests: [],
+  responses: [],
+};
 const OPEN_SOURCE = { userId: 'Wes', progress: { isOpen: true } };
 
 /** Wes answered OK to a muster that is now closed. */
@@ -21,7 +29,10 @@ test.each([
   ['a missed timer', { timers: [{ ...OPEN_SOURCE, dueAt: AFTER_ANSWER }] }],
   ['a call for help elsewhere', { responses: [{ ...OPEN_SOURCE, requestId: 'other', at: BEFORE_ANSWER }] }],
   ['a later injury', { welfareFlags: [{ id: 'Wes', outcome: 'injured', at: AFTER_ANSWER }] }],
-  ['a death recorded after closing', { emergencies: [{ subjectId: 'Wes', outcome: 'died', openedAt: AFTER_ANSWER, closedAt: AFTER_CLOSING }] }],
+  [
+    'a death recorded after closing',
+    { emergencies: [{ subjectId: 'Wes', outcome: 'died', openedAt: AFTER_ANSWER, closedAt: AFTER_CLOSING }] },
+  ],
 ])('%s outranks an OK', (_name, records) => {
   expect(countSafe(records)).toBe(0);
 });

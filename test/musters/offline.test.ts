@@ -73,7 +73,11 @@ async function startOfflineMuster() {
   const id = randomUUID();
   phone.cutNetwork();
   await phone.enqueue(musterCommands.sendRequest, { id }, body);
-  await phone.enqueue(musterCommands.answerRequest, { id, userId: worker.id }, { answer: 'ok', assemblyPointId: point.id });
+  await phone.enqueue(
+    musterCommands.answerRequest,
+    { id, userId: worker.id },
+    { answer: 'ok', assemblyPointId: point.id },
+  );
 
   async function reconnectPhone() {
     await phone.goOnline();
@@ -87,7 +91,11 @@ async function startOfflineMuster() {
 
 test('a muster started offline keeps an assembly point that was deleted meanwhile', async () => {
   const { admin, manager, point, phone, id, reconnectPhone } = await startOfflineMuster();
-  await phone.enqueue(musterCommands.addVisitor, { id, visitorId: randomUUID() }, { name: 'Val', assemblyPointId: point.id });
+  await phone.enqueue(
+    musterCommands.addVisitor,
+    { id, visitorId: randomUUID() },
+    { name: 'Val', assemblyPointId: point.id },
+  );
   await admin.delete(`/assembly-points/${point.id}`);
   await reconnectPhone();
   expect((await readBoard(manager, id)).pointCounts).toMatchObject([
@@ -153,6 +161,10 @@ test('a visitor removed offline stays removed although the muster was closed mea
 test('a queued check-in goes out although its incident no longer exists', async () => {
   const { scenario, manager, worker } = await startMusterScenario();
   const body = { message: 'Are you safe?', userIds: [worker.id] };
-  await manager.put(`/incidents/${randomUUID()}/check-ins/${randomUUID()}`, body, formatQueuedHeader(MINUTE_MS));
+  await manager.put(
+    `/incidents/${randomUUID()}/check-ins/${randomUUID()}`,
+    body,
+    formatQueuedHeader(MINUTE_MS),
+  );
   await scenario.expectAlerts([worker, 'request']);
 });

@@ -130,7 +130,9 @@ test('an edit of an assembly point reaches a running muster, but not a closed on
   await manager.patch(`/assembly-points/${point.id}`, { name: 'Main gate' });
   await manager.patch(path, { action: 'close' });
   await manager.patch(`/assembly-points/${point.id}`, { name: 'Old gate' });
-  expect((await readBoard(manager, request.id)).pointCounts).toMatchObject([{ point: { name: 'Main gate' } }]);
+  expect((await readBoard(manager, request.id)).pointCounts).toMatchObject([
+    { point: { name: 'Main gate' } },
+  ]);
 });
 
 test("a deleted team's muster report stays with its managers, and with nobody else", async () => {

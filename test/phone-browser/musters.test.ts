@@ -151,7 +151,11 @@ test('a manager who has PINs marks themselves safe with their PIN', async () => 
   const { scenario, admin, manager, team } = context;
   await admin.patch(`/users/${manager.id}`, { teamIds: [team.id] });
   await setPins(manager);
-  const { id } = await manager.put(`/requests/${randomUUID()}`, { teamId: team.id, kind: 'muster', message: 'Fire alarm' });
+  const { id } = await manager.put(`/requests/${randomUUID()}`, {
+    teamId: team.id,
+    kind: 'muster',
+    message: 'Fire alarm',
+  });
   await manager.put(`/requests/${id}/responses/${manager.id}`, { answer: 'help' });
   const { page } = await openBoard(context);
 

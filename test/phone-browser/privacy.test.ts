@@ -19,7 +19,7 @@ test('the Privacy screen shows the position, the managers, the geofences and eac
   await expect(page.getByText('No emergency has sent your position to anyone.')).toBeVisible();
   const sos = await worker.put(`/sos/${randomUUID()}`, INSIDE);
   await worker.patch(`/sos/${sos.id}`, { action: 'resolve' });
-  await scenario.expectAlertCounts({"sos": 1, "all_clear": 1});
+  await scenario.expectAlertCounts({ sos: 1, all_clear: 1 });
 
   await expect(page.getByText(INSIDE.lng.toFixed(4))).toBeVisible();
   for (const text of ['Mia Manager', 'Compound', 'Inside', 'Sent to Ray Responder'])

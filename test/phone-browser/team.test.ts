@@ -70,7 +70,7 @@ test('a member under duress cannot be called', async () => {
   const [pinSet] = (await worker.sync()).list('pinSet');
 
   await worker.patch(path, { action: 'check_in', sealedPin: sealPin(pinSet, timer.id, DURESS_PIN) });
-  await scenario.expectAlertCounts({"duress": 2});
+  await scenario.expectAlertCounts({ duress: 2 });
 
   await expect(workerRow).toContainText('Duress: do not call');
   await expect(getButton(phone.page, /^Call/)).toHaveCount(0);

@@ -154,7 +154,10 @@ test('fixes that the system delivers together give events dated at each fix', as
   const [exitTime, enterTime] = [START_TIME + MINUTE_MS, START_TIME + 20 * MINUTE_MS];
   await scenario.advance(HOUR_MS);
 
-  await phone.service.handleFixes([{ ...OUTSIDE, time: exitTime }, { ...INSIDE, time: enterTime }]);
+  await phone.service.handleFixes([
+    { ...OUTSIDE, time: exitTime },
+    { ...INSIDE, time: enterTime },
+  ]);
 
   await phone.waitUntilSynced();
   const alertTimes = (await manager.sync()).list('alert').map(({ occurredAt }) => occurredAt);

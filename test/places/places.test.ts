@@ -128,7 +128,11 @@ describe('watched members', () => {
     const { org, worker, manager } = await startStandardScenario();
     const { otherWorker } = await addOtherTeam(org);
 
-    const geofence = await manager.put(`/geofences/${randomUUID()}`, buildGeofence([worker, otherWorker]), formatQueuedHeader(MINUTE_MS));
+    const geofence = await manager.put(
+      `/geofences/${randomUUID()}`,
+      buildGeofence([worker, otherWorker]),
+      formatQueuedHeader(MINUTE_MS),
+    );
 
     expect(geofence).toMatchObject({ polygon: SQUARE, watchedUserIds: [worker.id] });
   });

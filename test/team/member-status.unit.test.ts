@@ -127,7 +127,12 @@ test.each([
   };
   const presence = { lastLocation: { ...position, at: getPastTimestamp(1) } };
   const status = buildStatus({ offDuty, records, presence });
-  const details = listMemberDetails(status, { now: NOW }, getTranslator('en'), createFormatter('en', 'en-GB'));
+  const details = listMemberDetails(
+    status,
+    { now: NOW },
+    getTranslator('en'),
+    createFormatter('en', 'en-GB'),
+  );
   expect(details.find(({ kind }) => kind === 'geofence')?.text).toEqual(expected);
 });
 

@@ -58,7 +58,11 @@ export function listOtherAlerts(view: View): Alert[] {
   const otherAlerts = listCurrentAlerts(view).filter(
     ({ emergencyId }) => view.get('emergency', emergencyId ?? '')?.closedAt !== null,
   );
-  return orderBy(otherAlerts, [isSeriousAndUnread, 'occurredAt', ({ kind }) => Number(kind in alarmAlertKinds)], ['desc', 'desc', 'asc']);
+  return orderBy(
+    otherAlerts,
+    [isSeriousAndUnread, 'occurredAt', ({ kind }) => Number(kind in alarmAlertKinds)],
+    ['desc', 'desc', 'asc'],
+  );
 }
 
 /** Whether an alarm still asks its recipient to take the emergency. */

@@ -47,11 +47,18 @@ export function selectOpenRequests(
     .map((request) => ({ request, response: ownResponses.find(({ requestId }) => requestId === request.id) }))
     .filter(({ request, response }) => {
       if (response && hasOpenHelpCall(response)) return true;
-      return askedIds.has(request.id) && !request.closedAt && (needsOwnAnswer(response) || request.kind === 'muster');
+      return (
+        askedIds.has(request.id) &&
+        !request.closedAt &&
+        (needsOwnAnswer(response) || request.kind === 'muster')
+      );
     });
   return orderBy(
     ownRequests,
-    [({ response }) => response?.answer === 'ok' && !needsOwnAnswer(response), ({ request }) => request.createdAt],
+    [
+      ({ response }) => response?.answer === 'ok' && !needsOwnAnswer(response),
+      ({ request }) => request.createdAt,
+    ],
     ['asc', 'desc'],
   );
 }

@@ -14,7 +14,11 @@ export function SecondaryLine({ children }: { children: ReactNode }): ReactNode 
 
 /** Text that a person typed, with its line breaks. */
 export function TypedText({ children }: { children: string }): ReactNode {
-  return <Text style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere', unicodeBidi: 'plaintext' }}>{children}</Text>;
+  return (
+    <Text style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere', unicodeBidi: 'plaintext' }}>
+      {children}
+    </Text>
+  );
 }
 
 export function LinkCell({

@@ -70,20 +70,23 @@ export function NearbyCheckInDialog({
       submitLabel={submitLabel}
       onClose={onClose}
     >
-      {lastFetchTime === null && (hasFetchFailed ? <Notice tone="caution">Positions could not be loaded.</Notice> : <LoadingState />)}
-      {lastFetchTime !== null && (<Panel isFlush>
-        <Checklist>
-          {PROXIMITIES.map((proximity) => (
-            <ChecklistRow
-              key={proximity}
-              label={t(proximityLabels[proximity])}
-              description={summarizeNames(groups[proximity].map(({ user }) => user.displayName))}
-            >
-              <b>{formatter.formatNumber(groups[proximity].length)}</b>
-            </ChecklistRow>
-          ))}
-        </Checklist>
-      </Panel>)}
+      {lastFetchTime === null &&
+        (hasFetchFailed ? <Notice tone="caution">Positions could not be loaded.</Notice> : <LoadingState />)}
+      {lastFetchTime !== null && (
+        <Panel isFlush>
+          <Checklist>
+            {PROXIMITIES.map((proximity) => (
+              <ChecklistRow
+                key={proximity}
+                label={t(proximityLabels[proximity])}
+                description={summarizeNames(groups[proximity].map(({ user }) => user.displayName))}
+              >
+                <b>{formatter.formatNumber(groups[proximity].length)}</b>
+              </ChecklistRow>
+            ))}
+          </Checklist>
+        </Panel>
+      )}
       <Checkbox
         label={t(nearbyMessages.includeUnknown, { count: groups.unknown.length })}
         {...getInputProps('includesUnknown', { type: 'checkbox' })}

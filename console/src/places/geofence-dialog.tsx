@@ -34,13 +34,22 @@ export function GeofenceDialog({ id, onClose }: EditorProps): ReactNode {
   const savedOutline = formatOutline(geofence?.polygon ?? []);
   const savedWatchedIds = geofence?.watchedUserIds ?? [];
   const [initialWatchedIds] = useState(() =>
-    intersection(savedWatchedIds, members.map((member) => member.id)),
+    intersection(
+      savedWatchedIds,
+      members.map((member) => member.id),
+    ),
   );
   const form = useSchemaForm({
     schema: formSchema,
-    initialValues: { name: geofence?.name ?? '', polygon: savedOutline, watchedUserIds: initialWatchedIds, alertOn: (geofence ?? GEOFENCE_DEFAULTS).alertOn },
+    initialValues: {
+      name: geofence?.name ?? '',
+      polygon: savedOutline,
+      watchedUserIds: initialWatchedIds,
+      alertOn: (geofence ?? GEOFENCE_DEFAULTS).alertOn,
+    },
     submit(input) {
-      if (!geofence) return session.executeCommand(placeCommands.saveGeofence, { params: { id }, body: input });
+      if (!geofence)
+        return session.executeCommand(placeCommands.saveGeofence, { params: { id }, body: input });
       // The text rounds coordinates, and any change to an outline resets each phone's inside or outside state.
       const polygon = formatOutline(input.polygon) === savedOutline ? geofence.polygon : input.polygon;
       const body = {

@@ -42,7 +42,8 @@ const PLACE_TYPE_DETAILS = {
   geofence: {
     icon: Pentagon,
     deleteCommand: placeCommands.deleteGeofence,
-    deletionEffect: 'It stops watching everyone, and their other managers are told. Only an admin can delete a geofence that watches other teams.',
+    deletionEffect:
+      'It stops watching everyone, and their other managers are told. Only an admin can delete a geofence that watches other teams.',
   },
 };
 

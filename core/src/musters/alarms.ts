@@ -46,7 +46,13 @@ export function listPersonAlarms(records: AlarmRecords): PersonAlarm[] {
     ...records.emergencies
       .filter(({ drill, closedAt, outcome }) => !drill && (!closedAt || (outcome && !isSafeOutcome(outcome))))
       .map(toPersonAlarm),
-    ...records.welfareFlags.map(({ id, kind, outcome, at }) => ({ userId: id, kind, outcome, openedAt: at, at })),
+    ...records.welfareFlags.map(({ id, kind, outcome, at }) => ({
+      userId: id,
+      kind,
+      outcome,
+      openedAt: at,
+      at,
+    })),
     ...records.sos
       .filter(({ progress, drill }) => progress?.isOpen && !drill)
       .map(({ userId, createdAt }) => createOpenAlarm(userId, 'sos', createdAt)),

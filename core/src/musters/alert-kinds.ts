@@ -9,14 +9,20 @@ export const MUSTER_TEXT_DELAY_MS = 2 * MINUTE_MS;
 
 export const musterAlertKinds = {
   request: defineAlertKind({
-    details: z.object({ subject: z.string(), requestKind: z.enum(REQUEST_KINDS), drill: z.boolean(), isClosed: z.boolean().optional() }),
+    details: z.object({
+      subject: z.string(),
+      requestKind: z.enum(REQUEST_KINDS),
+      drill: z.boolean(),
+      isClosed: z.boolean().optional(),
+    }),
     urgency: 'high',
     target: 'request',
     getChannelDelays: ({ requestKind }) =>
       requestKind === 'muster' ? { push: 0, sms: MUSTER_TEXT_DELAY_MS } : { push: 0 },
     lockScreenText: messages.lockScreen,
     hasEnded: ({ isClosed }) => isClosed === true,
-    formatTitle: (details, t) => markDrill(t(details.isClosed ? messages.closedTitle : messages.title, details), details.drill, t),
+    formatTitle: (details, t) =>
+      markDrill(t(details.isClosed ? messages.closedTitle : messages.title, details), details.drill, t),
     formatText: ({ subject }) => subject,
   }),
 };

@@ -20,7 +20,12 @@ export function formatAnswerLabel({ answer, markedByName: name }: Answer, t: Tra
 
 /** "I'm OK · North gate" or "Marked safe by Mia · I saw him leave". */
 export function formatAnswer(request: TeamRequest, answer: Answer, t: Translate): string {
-  return joinParts([answer.undoneAt && t(boardMessages.markUndone), formatAnswerLabel(answer, t), getAssemblyPointName(request, answer.assemblyPointId), answer.reason]);
+  return joinParts([
+    answer.undoneAt && t(boardMessages.markUndone),
+    formatAnswerLabel(answer, t),
+    getAssemblyPointName(request, answer.assemblyPointId),
+    answer.reason,
+  ]);
 }
 
 /** What undoing the marks on `response` leaves. `name` is its person's. */

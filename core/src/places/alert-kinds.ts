@@ -29,7 +29,8 @@ export const placeAlertKinds = {
     target: 'places',
     getChannelDelays: sendByPush,
     lockScreenText: messages.changedLockScreen,
-    formatTitle: (details, t) => t(details.isDeleted ? messages.deletedTitle : messages.changedTitle, details),
+    formatTitle: (details, t) =>
+      t(details.isDeleted ? messages.deletedTitle : messages.changedTitle, details),
     formatText: ({ isDeleted }, t) => t(isDeleted ? messages.deletedText : messages.changedText),
   }),
 };

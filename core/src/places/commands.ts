@@ -6,7 +6,13 @@ import { createIdListSchema, createTextSchema, idParamsSchema, idSchema, nameSch
 import { pointSchema } from '../geography/position';
 import { ROLES, type Role } from '../viewer';
 import { polygonSchema } from './polygon';
-import { GEOFENCE_ALERT_CHOICES, GEOFENCE_DEFAULTS, GEOFENCE_EVENT_KINDS, POI_TYPES, type AssemblyPoint } from './records';
+import {
+  GEOFENCE_ALERT_CHOICES,
+  GEOFENCE_DEFAULTS,
+  GEOFENCE_EVENT_KINDS,
+  POI_TYPES,
+  type AssemblyPoint,
+} from './records';
 
 export const PLACE_EDITOR_ROLES: readonly Role[] = ['manager', 'admin'];
 export const MAX_POI_NOTE_LENGTH = 2000;
@@ -29,7 +35,10 @@ export const geofenceInputSchema = z.object({
   watchedUserIds: createIdListSchema(MAX_WATCHED_USERS).describe(
     "Whom to watch among the members of the caller's teams. Members of other teams stay watched",
   ),
-  alertOn: z.enum(GEOFENCE_ALERT_CHOICES).optional().describe('Unchanged if absent; `both` for a new geofence'),
+  alertOn: z
+    .enum(GEOFENCE_ALERT_CHOICES)
+    .optional()
+    .describe('Unchanged if absent; `both` for a new geofence'),
 });
 
 const placeCommandFields = {

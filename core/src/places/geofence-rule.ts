@@ -77,5 +77,7 @@ export function hasCrossedBack(
 ): boolean {
   if (position.accuracyM === null) return false;
   const wasInside = kind === 'enter';
-  return judgeIsInside(wasInside, getSignedDistanceToRingM(position, polygon), position.accuracyM) !== wasInside;
+  return (
+    judgeIsInside(wasInside, getSignedDistanceToRingM(position, polygon), position.accuracyM) !== wasInside
+  );
 }

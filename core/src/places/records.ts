@@ -40,7 +40,10 @@ export const geofenceSchema = z.object({
 });
 export type Geofence = z.infer<typeof geofenceSchema>;
 
-export const GEOFENCE_DEFAULTS: Pick<Geofence, 'watchedUserIds' | 'alertOn'> = { watchedUserIds: [], alertOn: 'both' };
+export const GEOFENCE_DEFAULTS: Pick<Geofence, 'watchedUserIds' | 'alertOn'> = {
+  watchedUserIds: [],
+  alertOn: 'both',
+};
 
 export const geofenceEventSchema = z.object({
   ...recordKeyFields,

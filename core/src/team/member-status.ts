@@ -120,7 +120,9 @@ export function listMemberActivities(members: readonly User[], records: TeamReco
       user,
       openDuress: records.duressWarnings.find(({ id }) => id === user.id),
       openEmergency: getEmergencies(user.id)[0]?.emergency,
-      welfareFlag: records.welfareFlags.find((flag) => flag.id === user.id && isFlagCurrent(flag, lastCheckInAt)),
+      welfareFlag: records.welfareFlags.find(
+        (flag) => flag.id === user.id && isFlagCurrent(flag, lastCheckInAt),
+      ),
       openSos: getSos(user.id).find(({ state }) => state !== 'resolved'),
       openHelpCall: responses.find(hasOpenHelpCall),
       activeTimer: timers.find(({ endedAt }) => !endedAt),

@@ -65,7 +65,8 @@ export function SignInForm({ serverUrl, email, onSignedIn }: SignInFormProps): R
       saveKnownAccount(device.store, account).catch(device.reportError);
       onSignedIn?.();
     } catch (error) {
-      const isKnown = email !== undefined || (await isKnownAccount(device.store, account).catch(device.reportError));
+      const isKnown =
+        email !== undefined || (await isKnownAccount(device.store, account).catch(device.reportError));
       setFailure(describeSignInFailure(error, isKnown === true));
     }
   }

@@ -80,9 +80,15 @@ function OwnRequestRow({ request, response }: OwnRequest): ReactNode {
 function AnswerAnnunciator({ response }: Pick<OwnRequest, 'response'>): ReactNode {
   const t = useTranslate();
   const isUnsent = usePendingWrites(response?.id).length > 0;
-  if (!response || needsOwnAnswer(response)) return <Annunciator label={t(messages.answerNow)} tone="caution" isSolid />;
+  if (!response || needsOwnAnswer(response))
+    return <Annunciator label={t(messages.answerNow)} tone="caution" isSolid />;
   if (isUnsent) return <UnsentAnnunciator />;
-  return <Annunciator label={t(answerLabels[response.answer])} tone={response.answer === 'ok' ? 'safe' : 'danger'} />;
+  return (
+    <Annunciator
+      label={t(answerLabels[response.answer])}
+      tone={response.answer === 'ok' ? 'safe' : 'danger'}
+    />
+  );
 }
 
 /** Shows the user's open call for help, or else their newest unanswered request. */

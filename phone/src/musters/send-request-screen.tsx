@@ -92,7 +92,12 @@ function RequestForm({ kind, teamId }: { kind: TeamRequest['kind']; teamId: stri
   return (
     <Screen
       footer={
-        <SubmitFooter label={submitLabel} error={errors.message ?? pointsError} isBusy={form.isSubmitting} onPress={() => void form.submitForm()} />
+        <SubmitFooter
+          label={submitLabel}
+          error={errors.message ?? pointsError}
+          isBusy={form.isSubmitting}
+          onPress={() => void form.submitForm()}
+        />
       }
     >
       <Stack gap="xs">

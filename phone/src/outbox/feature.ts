@@ -15,7 +15,9 @@ export const outboxFeature: PhoneFeature = {
   screens: { Outbox: { title: messages.waitingToSend, component: OutboxScreen } },
   notices: [OfflineNotice, RefusedWritesNotice, SetAsideWritesNotice],
   getSignOutWarnings({ session, t }) {
-    const count = session.outbox.state.getState().entries.filter((entry) => isPending(entry) && !getCommand(entry.command).isSilent).length;
+    const count = session.outbox.state
+      .getState()
+      .entries.filter((entry) => isPending(entry) && !getCommand(entry.command).isSilent).length;
     return count > 0 ? [t(messages.signOutWarning, { count })] : [];
   },
 };

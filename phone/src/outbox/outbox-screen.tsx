@@ -80,7 +80,9 @@ function EntryRow({ entry, now }: { entry: PendingEntry | RefusedEntry; now: num
             {formatAge(entry.issuedAt, now)}
           </Text>
         </Inline>
-        {isStorageFull && isPending(entry) && entry.lane === 'photos' && <Text variant="small">{t(incidentRefusals.storageFull)}</Text>}
+        {isStorageFull && isPending(entry) && entry.lane === 'photos' && (
+          <Text variant="small">{t(incidentRefusals.storageFull)}</Text>
+        )}
         {entry.state === 'refused' && (
           <>
             <Text variant="small">{formatRefusal(entry.problem, t)}</Text>

@@ -19,7 +19,12 @@ interface RefusedWritesProps {
 }
 
 /** A refusal silently undoes its write's prediction, so it stays on screen until dismissed. */
-export function RefusedWrites({ recordType, recordId, parentId, describeWrite }: RefusedWritesProps): ReactNode {
+export function RefusedWrites({
+  recordType,
+  recordId,
+  parentId,
+  describeWrite,
+}: RefusedWritesProps): ReactNode {
   const t = useTranslate();
   const context = useFeatureContext();
   const refusedEntries = useOutboxEntries()

@@ -20,8 +20,11 @@ export function describePlaceWrite(entry: OutboxEntry, { session, t }: FeatureCo
   const placeType = PLACE_TYPES.find((type) => type === entry.recordType);
   if (!placeType) return undefined;
   const type = t(placeTypeNames[placeType]);
-  if (entry.command === PLACE_TYPE_DETAILS[placeType].deleteCommand.name) return t(messages.deleteWrite, { type });
-  const { name = session.view.get(placeType, entry.recordId)?.name, note } = placeTextsSchema.parse(entry.body);
+  if (entry.command === PLACE_TYPE_DETAILS[placeType].deleteCommand.name)
+    return t(messages.deleteWrite, { type });
+  const { name = session.view.get(placeType, entry.recordId)?.name, note } = placeTextsSchema.parse(
+    entry.body,
+  );
   // After a refusal, the note can be read nowhere else.
   return joinParts([name ? t(messages.saveWrite, { type, name }) : type, entry.state === 'refused' && note]);
 }

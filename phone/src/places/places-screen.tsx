@@ -34,9 +34,14 @@ export function PlacesScreen(): ReactNode {
   return (
     <Screen
       layout="fill"
-      footer={canEdit && <Button icon={Plus} label={t(messages.addPlace)} onPress={() => setIsAdding(true)} />}
+      footer={
+        canEdit && <Button icon={Plus} label={t(messages.addPlace)} onPress={() => setIsAdding(true)} />
+      }
     >
-      <PlaceList emptyHint={t(canEdit ? messages.noPlacesHint : messages.noPlacesWorkerHint)} onOpen={openPlace} />
+      <PlaceList
+        emptyHint={t(canEdit ? messages.noPlacesHint : messages.noPlacesWorkerHint)}
+        onOpen={openPlace}
+      />
       <AddPlaceSheet isOpen={isAdding} onClose={() => setIsAdding(false)} />
       {selection && <PlaceSheet {...selection} onClose={() => setSelection(null)} />}
     </Screen>
@@ -72,9 +77,7 @@ function PlaceList({ emptyHint, onOpen }: PlaceListProps): ReactNode {
   }, [geofences, assemblyPoints, pois, query, t]);
 
   if (geofences.length + assemblyPoints.length + pois.length === 0)
-    return (
-      <SyncedEmptyState icon={MapPinned} title={t(messages.noPlaces)} message={emptyHint} />
-    );
+    return <SyncedEmptyState icon={MapPinned} title={t(messages.noPlaces)} message={emptyHint} />;
   return (
     <GroupedList
       groups={groups}

@@ -41,7 +41,9 @@ function useRefetchOnChange(refetch: () => Promise<unknown>): void {
     () =>
       createViewSelector(view, [...EMERGENCY_SOURCE_TYPES], () => {
         const sources = EMERGENCY_SOURCE_TYPES.flatMap((type) => view.list(type));
-        return JSON.stringify(sources.filter((source) => source.userId === userId).map(({ progress }) => progress));
+        return JSON.stringify(
+          sources.filter((source) => source.userId === userId).map(({ progress }) => progress),
+        );
       }),
     [view, userId],
   );

@@ -22,7 +22,10 @@ export function useReportSaveFailure(): (error: unknown) => void {
   return useCallback(
     (error) => {
       if (!(error instanceof Problem)) ports.reportError(error);
-      showToast(error instanceof Problem ? formatRefusal(error.toDetails(), t) : t(messages.saveFailed), 'danger');
+      showToast(
+        error instanceof Problem ? formatRefusal(error.toDetails(), t) : t(messages.saveFailed),
+        'danger',
+      );
     },
     [ports, t],
   );
@@ -49,5 +52,7 @@ export function useSend(): Send {
 /** A sentence for the user about a failed request. */
 export function describeError(error: unknown, t: Translate): string {
   if (error instanceof UnreachableError) return t(messages.serverUnreachable);
-  return error instanceof Problem && error.status < 500 ? formatRefusal(error.toDetails(), t) : t(messages.unexpectedError);
+  return error instanceof Problem && error.status < 500
+    ? formatRefusal(error.toDetails(), t)
+    : t(messages.unexpectedError);
 }

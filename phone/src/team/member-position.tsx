@@ -30,9 +30,20 @@ export function MemberPosition({ user, now }: { user: User; now: number }): Reac
   const position = byUserId[user.id]?.lastLocation;
 
   if (user.offDuty && !position)
-    return <Banner tone="neutral" icon={Moon} title={t(memberMessages.offDuty)} message={t(messages.offDutyHint)} />;
+    return (
+      <Banner
+        tone="neutral"
+        icon={Moon}
+        title={t(memberMessages.offDuty)}
+        message={t(messages.offDutyHint)}
+      />
+    );
   if (lastFetchTime === null)
-    return isOffline || hasFetchFailed ? <Banner tone="caution" title={t(messages.positionUnavailable)} /> : <LoadingState />;
+    return isOffline || hasFetchFailed ? (
+      <Banner tone="caution" title={t(messages.positionUnavailable)} />
+    ) : (
+      <LoadingState />
+    );
   if (!position) return <Banner tone="caution" icon={MapPinOff} title={t(memberMessages.noPosition)} />;
 
   const { at, accuracyM } = position;

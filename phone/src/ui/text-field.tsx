@@ -103,7 +103,12 @@ function Input({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, props.multiline && styles.multiline, writingDirection && { writingDirection }, isLeftToRight && styles.leftToRight]}
+        style={[
+          styles.input,
+          props.multiline && styles.multiline,
+          writingDirection && { writingDirection },
+          isLeftToRight && styles.leftToRight,
+        ]}
       />
       {trailing}
     </View>

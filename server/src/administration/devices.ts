@@ -63,10 +63,6 @@ export const revokeDevice = handleCommand(administrationCommands.revokeDevice, {
 export async function purgeExpiredSessions({ database, clock }: Engine): Promise<void> {
   const cutoff = toTimestamp(clock.getTime() - TOKEN_LIFETIME_MS - EXPIRED_SESSION_GRACE_MS);
   await database.runInSystemScope(({ db }) =>
-    db
-      .deleteFrom('sessions')
-      .where('pushId', 'is', null)
-      .where('renewedAt', '<', cutoff)
-      .execute(),
+    db.deleteFrom('sessions').where('pushId', 'is', null).where('renewedAt', '<', cutoff).execute(),
   );
 }

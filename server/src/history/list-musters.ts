@@ -59,7 +59,9 @@ export async function loadManagerScope(
 
 /** The emergencies that are a `PersonAlarm`. */
 export function selectAlarms({ emergencies }: MusterScope): VisibleQuery<'emergency'> {
-  return emergencies.where(sql<boolean>`NOT drill AND (closed_at IS NULL OR outcome <> ALL(${SAFE_OUTCOMES}))`);
+  return emergencies.where(
+    sql<boolean>`NOT drill AND (closed_at IS NULL OR outcome <> ALL(${SAFE_OUTCOMES}))`,
+  );
 }
 
 /** `findOutrankingAlarm` in SQL. */

@@ -36,7 +36,13 @@ export async function readMusterReport(
       .where('kind', '=', 'request')
       .execute(),
   ]);
-  const board = buildBoard(request, listBoardMembers(rosters), responses, visitors, emergencies.map(toPersonAlarm));
+  const board = buildBoard(
+    request,
+    listBoardMembers(rosters),
+    responses,
+    visitors,
+    emergencies.map(toPersonAlarm),
+  );
   const alertsByUserId = new Map(alerts.map((alert) => [alert.recipientId, alert]));
   const members = BOARD_GROUPS.flatMap((group) =>
     board.groups[group].map(({ member: { userId, name }, response, alarm }): MusterMember => {

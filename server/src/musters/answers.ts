@@ -80,8 +80,7 @@ async function recordAnswer(
   const current = await tx.get('response', responseId);
   const submission = { responseId, request, subject, rosterTeamIds, author, input, issuedAt };
   const { answer, opensHelpCall, response } = addAnswer(current, submission);
-  if (wouldHideHelpCall(answer, response))
-    throw new Problem('conflict', musterRefusals.reasonRequired);
+  if (wouldHideHelpCall(answer, response)) throw new Problem('conflict', musterRefusals.reasonRequired);
 
   const endsHelpCall = response.answer === 'ok' && hasOpenHelpCall(response);
   if (response.history.length > MAX_HISTORY_LENGTH && !opensHelpCall && !endsHelpCall)

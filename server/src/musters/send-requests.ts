@@ -45,7 +45,13 @@ async function openRequest(
   const details = { subject: request.message, requestKind: request.kind, drill: request.drill };
   const recipientIds = uniq(teams.flatMap(({ members }) => members.map(({ userId }) => userId)));
   await tx.stageEach(recipientIds, (recipientId) =>
-    raiseAlert(tx, { recipientId, kind: 'request', refId: request.id, details, occurredAt: request.createdAt }),
+    raiseAlert(tx, {
+      recipientId,
+      kind: 'request',
+      refId: request.id,
+      details,
+      occurredAt: request.createdAt,
+    }),
   );
 }
 
@@ -85,7 +91,12 @@ export const sendIncidentCheckIn = handleCommand(musterCommands.sendIncidentChec
   },
 });
 
-export async function findIncidentIdsWithCheckIn(tx: ReadTransaction, incidentIds: string[]): Promise<string[]> {
-  const requests = await tx.find('request', (query) => query.where(sql<boolean>`incident_id = ANY(${incidentIds})`));
+export async function findIncidentIdsWithCheckIn(
+  tx: ReadTransaction,
+  incidentIds: string[],
+): Promise<string[]> {
+  const requests = await tx.find('request', (query) =>
+    query.where(sql<boolean>`incident_id = ANY(${incidentIds})`),
+  );
   return compact(requests.map(({ incidentId }) => incidentId));
 }

@@ -2,7 +2,12 @@ import { without } from 'es-toolkit';
 import { sql } from 'kysely';
 import { matchPersonalRows } from '../database/visibility';
 import type { DataRules } from '../engine/feature';
-import { buildOwnerCondition, defineErasureStep, downloadOwnRecords, ERASED_NAME } from '../engine/personal-data';
+import {
+  buildOwnerCondition,
+  defineErasureStep,
+  downloadOwnRecords,
+  ERASED_NAME,
+} from '../engine/personal-data';
 
 export const placeDataRules: DataRules = {
   visibility: { geofenceEvent: matchPersonalRows },

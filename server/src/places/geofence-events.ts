@@ -40,7 +40,13 @@ export const reportGeofenceEvent = handleCommand(placeCommands.reportGeofenceEve
     const details = { personName: event.userName, subject: geofence.name, geofenceEventKind: event.kind };
     for (const manager of await loadActiveManagers(tx, [viewer.userId])) {
       if (manager.id !== viewer.userId)
-        raiseAlert(tx, { recipientId: manager.id, kind: 'geofence', refId: event.id, details, occurredAt: event.at });
+        raiseAlert(tx, {
+          recipientId: manager.id,
+          kind: 'geofence',
+          refId: event.id,
+          details,
+          occurredAt: event.at,
+        });
     }
   },
 });

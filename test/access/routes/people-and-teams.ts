@@ -6,8 +6,15 @@ export const ROUTES = [
     route: 'PATCH /teams/{id}',
     allowed: ['admin'],
     async build({ admin, responder }) {
-      const { id } = await admin.put(`/teams/${randomUUID()}`, { name: 'Spare', managerIds: [], responderIds: [] });
-      return { params: { id }, body: { name: 'Renamed', responderIds: { added: [responder.id], removed: [] } } };
+      const { id } = await admin.put(`/teams/${randomUUID()}`, {
+        name: 'Spare',
+        managerIds: [],
+        responderIds: [],
+      });
+      return {
+        params: { id },
+        body: { name: 'Renamed', responderIds: { added: [responder.id], removed: [] } },
+      };
     },
   },
 ];

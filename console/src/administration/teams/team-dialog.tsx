@@ -38,7 +38,11 @@ export function TeamDialog({ id, onClose }: EditorProps): ReactNode {
       emergencyNumber: team?.emergencyNumber ?? '',
       phoneCountry: team?.phoneCountry ?? '',
     },
-    toInput: (values) => ({ ...values, emergencyNumber: convertBlankToNull(values.emergencyNumber), phoneCountry: convertBlankToNull(values.phoneCountry) }),
+    toInput: (values) => ({
+      ...values,
+      emergencyNumber: convertBlankToNull(values.emergencyNumber),
+      phoneCountry: convertBlankToNull(values.phoneCountry),
+    }),
     submit(input) {
       if (!team) return session.executeCommand(accountCommands.saveTeam, { params: { id }, body: input });
       const body = {

@@ -36,9 +36,7 @@ export function BoardActions({ request, board }: BoardProps): ReactNode {
       message: (
         <>
           <Text span display="block" fw={700} mb="xs">
-            {isComplete
-              ? formatBoardStatus(board, t)
-              : formatMemberNames(missingMembers, t, formatter)}
+            {isComplete ? formatBoardStatus(board, t) : formatMemberNames(missingMembers, t, formatter)}
           </Text>
           {t(boardMessages.closeConsequence)}
         </>

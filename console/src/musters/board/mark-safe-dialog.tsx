@@ -70,9 +70,7 @@ export function MarkSafeDialog({
         />
       )}
       <PointSelect request={request} data-autofocus {...getInputProps('assemblyPointId')} />
-      {(seenHelpAt !== undefined || isOwnAnswer) && (
-        <OwnPinInput {...getInputProps('pin')} />
-      )}
+      {(seenHelpAt !== undefined || isOwnAnswer) && <OwnPinInput {...getInputProps('pin')} />}
     </FormDialog>
   );
 }

@@ -91,7 +91,12 @@ function createColumns(
     {
       header: 'Status',
       width: 160,
-      renderCell: ({ answer, alarm }) => alarm ? <Annunciator tone="danger" label={formatWelfareFlag(alarm, t)} isSolid /> : <AnswerAnnunciator answer={answer} />,
+      renderCell: ({ answer, alarm }) =>
+        alarm ? (
+          <Annunciator tone="danger" label={formatWelfareFlag(alarm, t)} isSolid />
+        ) : (
+          <AnswerAnnunciator answer={answer} />
+        ),
     },
     {
       header: 'Actions',
@@ -99,7 +104,9 @@ function createColumns(
       renderCell: ({ member, response }) => (
         <Group gap="xs" wrap="nowrap" justify="flex-end">
           <CallIconButton userId={member.userId} />
-          {response && canUndoMark(request, response) && <UndoMarkButton response={response} name={member.name} />}
+          {response && canUndoMark(request, response) && (
+            <UndoMarkButton response={response} name={member.name} />
+          )}
           {response?.answer !== 'ok' && (
             <Button
               variant="default"
@@ -147,7 +154,10 @@ export function PeoplePanel({ request, board }: BoardProps): ReactNode {
         filters={groupSelect}
         isLoading={!hasSynced}
         emptyState={
-          <EmptyState icon={Users} title={groupFilter ? 'Nobody has this status' : t(boardMessages.nobodyAsked)} />
+          <EmptyState
+            icon={Users}
+            title={groupFilter ? 'Nobody has this status' : t(boardMessages.nobodyAsked)}
+          />
         }
       />
       {selectedMember && (

@@ -35,7 +35,11 @@ import { VisitorSheet } from './visitor-sheet';
 
 export function BoardScreen({ route }: ScreenProps<'MusterBoard'>): ReactNode {
   const request = useRecord('request', route.params.requestId);
-  return request ? <BoardContent key={request.id} request={request} /> : <MissingRequestScreen requestId={route.params.requestId} />;
+  return request ? (
+    <BoardContent key={request.id} request={request} />
+  ) : (
+    <MissingRequestScreen requestId={route.params.requestId} />
+  );
 }
 
 function BoardContent({ request }: { request: TeamRequest }): ReactNode {

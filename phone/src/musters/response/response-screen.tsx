@@ -31,7 +31,11 @@ export function ResponseScreen({ route, navigation }: ScreenProps<'RequestRespon
   useLayoutEffect(() => {
     if (kind) navigation.setOptions({ title: t(requestKindLabels[kind]) });
   }, [navigation, t, kind]);
-  return request ? <ResponseContent request={request} /> : <MissingRequestScreen requestId={route.params.requestId} />;
+  return request ? (
+    <ResponseContent request={request} />
+  ) : (
+    <MissingRequestScreen requestId={route.params.requestId} />
+  );
 }
 
 function ResponseContent({ request }: { request: TeamRequest }): ReactNode {
