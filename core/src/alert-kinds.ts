@@ -21,12 +21,16 @@ const ALERT_DEFINITIONS = {
   ...nearbyAlertKinds,
   ...placeAlertKinds,
   ...timerAlertKinds,
-...textAlertKinds,
-...caseAlertKinds,
+  ...textAlertKinds,
+  ...caseAlertKinds,
 };
 
-const PUSH_DEFINITIONS = { ...ALERT_DEFINITIONS, ...channelPushKinds,
-...phoneCheckPushKinds, ...timerPushKinds };
+const PUSH_DEFINITIONS = {
+  ...ALERT_DEFINITIONS,
+  ...channelPushKinds,
+  ...phoneCheckPushKinds,
+  ...timerPushKinds,
+};
 
 export type AlertKind = keyof typeof ALERT_DEFINITIONS;
 export const ALERT_KINDS = Object.keys(ALERT_DEFINITIONS) as AlertKind[];

@@ -17,13 +17,22 @@ CREATE TABLE imports (
   undone_at timestamptz,
   PRIMARY KEY (org_id, id)
 );
+CREATE INDEX imports_by_seq ON imports (org_id, seq);
 
--- The incidents and places that are still as an import created them. Any change deletes the row.
-CREATE TABLE undoable_records (
+-- The incidents and places that one chunk of an import created. A row for each would slow the import by a twentieth.
+CREATE TABLE created_records (
+  org_id uuid NOT NULL,
+  import_id uuid NOT NULL,
+  record_ids uuid[] NOT NULL
+);
+CREATE INDEX created_records_by_import ON created_records (import_id);
+
+-- The record last changed when import_seq was the newest import, so undoing that one or an earlier one keeps it.
+CREATE TABLE changed_records (
   org_id uuid NOT NULL,
   record_id uuid NOT NULL,
-  import_id uuid NOT NULL,
-  PRIMARY KEY (record_id, org_id)
+  import_seq bigint NOT NULL,
+  PRIMARY KEY (org_id, record_id)
 );
 
 -- What files have called a person, a team or a place, hashed. It outlives a rename, a deletion and an erasure.

@@ -37,7 +37,9 @@ test('a manager corrects the mapping and the date order, previews, and imports',
 test('an admin sees what a namesake would overwrite, and undoes the first import', async () => {
   const { scenario, admin } = await startStandardScenario();
   const header = 'ID,Date,Title,Lat,Lon\n';
-  await importFile(admin, 'incidents', `${header}1,2025-03-04 10:00,Phone stolen,-1.29,36.82`, { timeZone: 'Africa/Nairobi' });
+  await importFile(admin, 'incidents', `${header}1,2025-03-04 10:00,Phone stolen,-1.29,36.82`, {
+    timeZone: 'Africa/Nairobi',
+  });
   const page = await openConsole(scenario, admin, { path: '/import' });
   await chooseFile(page, `${header}1,2025-05-06 09:00,Flat tyre,0.31,32.58`);
   await expect(page.getByRole('alert')).toContainText('does not look like the "log"');
@@ -48,7 +50,9 @@ test('an admin sees what a namesake would overwrite, and undoes the first import
 
   await clickButton(page, 'Undo log.csv');
   await submitDialog(page, 'Undo import');
-  await expect(page.getByRole('table', { name: 'Earlier imports' })).toContainText('Undone: 1 removed, 0 kept');
+  await expect(page.getByRole('table', { name: 'Earlier imports' })).toContainText(
+    'Undone: 1 removed, 0 kept',
+  );
   expect(await listIncidents(admin)).toEqual([]);
 });
 

@@ -29,7 +29,8 @@ async function startSubscribed(documents, settings = undefined) {
       return context.pollAgain();
     },
     advanceMinutes: (minutes) => scenario.advance(minutes * MINUTE_MS).then(context.waitForPoll),
-    findOwnAlert: async () => (await worker.sync()).list('alert').find(({ kind }) => kind === 'nearby_incident'),
+    findOwnAlert: async () =>
+      (await worker.sync()).list('alert').find(({ kind }) => kind === 'nearby_incident'),
   };
 }
 
@@ -43,7 +44,11 @@ async function startAlerted(documents) {
 
 test.each([
   ['warning', formatCapAlert({ severity: 'Minor' }), formatCapUpdate({ severity: 'Extreme' })],
-  ['earthquake', formatUsgs(buildEarthquake({ mag: 3.9 })), formatUsgs(buildEarthquake({ mag: 7.1, updated: START_TIME }))],
+  [
+    'earthquake',
+    formatUsgs(buildEarthquake({ mag: 3.9 })),
+    formatUsgs(buildEarthquake({ mag: 7.1, updated: START_TIME })),
+  ],
 ])('a minor %s that becomes critical sounds again', async (_name, original, revision) => {
   const { scenario, publishFeed, findOwnAlert } = await startAlerted({ '/feed': original });
   await publishFeed(revision);
@@ -52,7 +57,10 @@ test.each([
 });
 
 test('a warning that has already expired alerts nobody', async () => {
-  const warning = formatCapAlert({ severity: 'Extreme', expires: getPastTimestamp(9 * 60) }, { sent: getPastTimestamp(12 * 60) });
+  const warning = formatCapAlert(
+    { severity: 'Extreme', expires: getPastTimestamp(9 * 60) },
+    { sent: getPastTimestamp(12 * 60) },
+  );
   const { scenario, manager } = await startSubscribed({ '/feed': warning });
   expect(await listIncidents(manager)).toHaveLength(1);
   await scenario.expectAlerts();
@@ -69,14 +77,18 @@ describe('an earthquake that USGS deletes', () => {
   const deletion = formatUsgs(buildEarthquake({ status: 'deleted' }));
 
   test('is retracted', async () => {
-    const { manager, publishFeed, expectAlertsOfKind } = await startAlerted({ '/feed': formatUsgs(buildEarthquake()) });
+    const { manager, publishFeed, expectAlertsOfKind } = await startAlerted({
+      '/feed': formatUsgs(buildEarthquake()),
+    });
     await publishFeed(deletion);
     expect(await listIncidents(manager)).toMatchObject([{ status: 'retracted' }]);
     await expectAlertsOfKind('incident_retracted');
   });
 
   test('alerts afresh if USGS restores it', async () => {
-    const { publishFeed, expectAlertsOfKind } = await startAlerted({ '/feed': formatUsgs(buildEarthquake()) });
+    const { publishFeed, expectAlertsOfKind } = await startAlerted({
+      '/feed': formatUsgs(buildEarthquake()),
+    });
     await publishFeed(deletion);
     await expectAlertsOfKind('incident_retracted');
     await publishFeed(formatUsgs(buildEarthquake({ updated: START_TIME })));
@@ -88,18 +100,23 @@ test.each([
   ['with an area', {}, {}],
   ['without an area', { area: null }, {}],
   ["dated ahead of the server's clock", {}, { sent: getPastTimestamp(-2) }],
-])('an all-clear %s ends the warning and tells those who were alerted', async (_name, infoFields, alertFields) => {
-  const { manager, publishFeed, expectAlertsOfKind } = await startAlerted({ '/feed': formatCapAlert() });
-  await publishFeed(formatCapUpdate({ responseType: 'AllClear', ...infoFields }, alertFields));
-  expect(await listIncidents(manager)).toMatchObject([{ title: 'All clear: Flood warning', countryCode: 'KE' }]);
-  await expectAlertsOfKind('hazard_ended');
-});
+])(
+  'an all-clear %s ends the warning and tells those who were alerted',
+  async (_name, infoFields, alertFields) => {
+    const { manager, publishFeed, expectAlertsOfKind } = await startAlerted({ '/feed': formatCapAlert() });
+    await publishFeed(formatCapUpdate({ responseType: 'AllClear', ...infoFields }, alertFields));
+    expect(await listIncidents(manager)).toMatchObject([
+      { title: 'All clear: Flood warning', countryCode: 'KE' },
+    ]);
+    await expectAlertsOfKind('hazard_ended');
+  },
+);
 
 describe('a warning that leaves its index', () => {
   const index = formatRss({ link: '/flood' });
 
   async function startUnlisted() {
-    const context = await startAlerted({ '/feed': index, '/flood': formatCapAlert(), '/update': formatCapUpdate() });
+    const context = await startAlerted({ '/feed': index, '/flood': formatCapAlert() });
     await context.publishFeed(formatRss());
     return context;
   }
@@ -120,9 +137,14 @@ describe('a warning that leaves its index', () => {
     await scenario.expectAlerts();
   });
 
-  test('does not end while its update is listed', async () => {
-    const { scenario, publishFeed, advanceMinutes } = await startUnlisted();
-    await publishFeed(formatRss({ link: '/update' }));
+  test.each([
+    ['its update', formatCapUpdate()],
+    ['an update that cannot be read', formatCapUpdate({ expires: 'tonight' })],
+  ])('does not end while %s is listed', async (_name, update) => {
+    const { scenario, documents, publishFeed, advanceMinutes } = await startUnlisted();
+    documents['/update'] = update;
+    documents['/gale'] = formatCapAlert({ area: { circle: '50,0 10' } }, { identifier: 'gale' });
+    await publishFeed(formatRss({ link: '/update' }, { link: '/gale' }));
     await advanceMinutes(30);
     await scenario.expectAlerts();
   });
@@ -132,7 +154,10 @@ describe('a warning that leaves its index', () => {
     await advanceMinutes(30);
     await expectAlertsOfKind('hazard_ended');
     await publishFeed(index);
-    expect(await findOwnAlert()).toMatchObject({ ackAt: null, notifiedAt: toTimestamp(START_TIME + 30 * MINUTE_MS) });
+    expect(await findOwnAlert()).toMatchObject({
+      ackAt: null,
+      notifiedAt: toTimestamp(START_TIME + 30 * MINUTE_MS),
+    });
     await scenario.expectAlertKindsAmong('nearby_incident');
   });
 });
@@ -141,7 +166,9 @@ describe('an alert with area codes but no polygon', () => {
   const formatCodedAlert = (severity) => ({ '/feed': formatCapAlert({ severity, area: CODED_AREA }) });
 
   test('goes to review, and alerts the managers if it is Extreme', async () => {
-    const { scenario, manager } = await startSubscribed(formatCodedAlert('Extreme'), { countryCodes: ['KE'] });
+    const { scenario, manager } = await startSubscribed(formatCodedAlert('Extreme'), {
+      countryCodes: ['KE'],
+    });
     expect(await listIncidents(manager)).toMatchObject([
       { status: 'submitted', countryCode: 'KE', notes: expect.stringContaining('KE-28') },
     ]);

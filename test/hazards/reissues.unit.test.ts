@@ -24,7 +24,10 @@ test.each([
 });
 
 test('a message starts to count as missing with the first poll that lacks it', () => {
-  expect(advanceListings({ flood: null }, [], HOUR_MS)).toMatchObject({ listings: { flood: 0 }, droppedIds: [] });
+  expect(advanceListings({ flood: null }, [], HOUR_MS)).toMatchObject({
+    listings: { flood: 0 },
+    droppedIds: [],
+  });
 });
 
 test('a message that is listed again is no longer missing', () => {

@@ -10,7 +10,11 @@ import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 function mapRow(row, { fields = getFields(anySheetFormat), chosenHeaders = {} } = {}) {
-  const table = { columns: createColumns(Object.keys(row)), sampleRows: [Object.values(row)], worksheets: [] };
+  const table = {
+    columns: createColumns(Object.keys(row)),
+    sampleRows: [Object.values(row)],
+    worksheets: [],
+  };
   return new FieldMapping(table, fields, chosenHeaders);
 }
 

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { createCsv, importFile, listIncidents, listNoteTexts, startImportScenario } from './support';
 
@@ -22,14 +23,25 @@ describe('rows without an id', () => {
     const { admin } = await startImportScenario();
     await importRows(admin, buildAttacks('Albatross', 'Petrel'));
     const earlierIncidents = await listIncidents(admin);
-    expect(await importRows(admin, buildAttacks('Tern', 'Petrel', 'Albatross'))).toMatchObject({ created: 1 });
+    expect(await importRows(admin, buildAttacks('Tern', 'Petrel', 'Albatross'))).toMatchObject({
+      created: 1,
+    });
     expect(await listIncidents(admin)).toEqual(expect.arrayContaining(earlierIncidents));
+  });
+
+  test('hundreds of rows that differ in one cell are not doubled', async () => {
+    const { admin } = await startImportScenario();
+    const rows = buildAttacks(...range(250));
+    await importRows(admin, rows);
+    expect(await importRows(admin, rows)).toMatchObject({ created: 0, unchanged: 250 });
   });
 
   test("another file's row that differs in one cell is another incident", async () => {
     const { admin } = await startImportScenario();
     await importRows(admin, buildAttacks('Albatross'));
-    expect(await importRows(admin, buildAttacks('Petrel'), { fileName: 'port.csv' })).toMatchObject({ created: 1 });
+    expect(await importRows(admin, buildAttacks('Petrel'), { fileName: 'port.csv' })).toMatchObject({
+      created: 1,
+    });
   });
 
   test('a renamed file with a new column updates its incidents', async () => {
@@ -37,16 +49,26 @@ describe('rows without an id', () => {
     const rows = buildAttacks('Albatross', 'Petrel');
     await importRows(admin, rows);
     const editedRows = rows.map((row) => ({ ...row, severity: 5 }));
-    expect(await importRows(admin, editedRows, { fileName: 'v2.csv' })).toMatchObject({ created: 0, updated: 2 });
+    expect(await importRows(admin, editedRows, { fileName: 'v2.csv' })).toMatchObject({
+      created: 0,
+      updated: 2,
+    });
   });
 
   test('choosing other options updates the incidents', async () => {
     const { admin } = await startImportScenario();
     const rows = [{ ...THEFT, item: 'A phone', 'case no': 'A-1' }];
     await importRows(admin, rows);
-    for (const options of [{ timeZone: 'Africa/Nairobi' }, { columns: { title: 'item' } }, { columns: { externalId: 'case no' } }, {}])
+    for (const options of [
+      { timeZone: 'Africa/Nairobi' },
+      { columns: { title: 'item' } },
+      { columns: { externalId: 'case no' } },
+      {},
+    ])
       await importRows(admin, rows, options);
-    expect(await listIncidents(admin)).toMatchObject([{ title: 'A phone', occurredAt: '2025-03-04T07:00:00.000Z' }]);
+    expect(await listIncidents(admin)).toMatchObject([
+      { title: 'A phone', occurredAt: '2025-03-04T07:00:00.000Z' },
+    ]);
   });
 });
 
@@ -54,8 +76,12 @@ describe("a source's options", () => {
   test('a corrected copy of a file is read in the time zone of its first import', async () => {
     const { admin } = await startImportScenario();
     await importRows(admin, [THEFT, { ...THEFT, date: 'soon' }], { timeZone: 'Africa/Nairobi' });
-    const report = await importRows(admin, [THEFT, { ...THEFT, date: '2025-03-05 10:00' }], { fileName: 'log (1).csv' });
-    expect(listNoteTexts(report)).toContain('Kept from the last import of "log": the time zone Africa/Nairobi.');
+    const report = await importRows(admin, [THEFT, { ...THEFT, date: '2025-03-05 10:00' }], {
+      fileName: 'log (1).csv',
+    });
+    expect(listNoteTexts(report)).toContain(
+      'Kept from the last import of "log": the time zone Africa/Nairobi.',
+    );
     expect(await listIncidents(admin)).toMatchObject([
       { occurredAt: '2025-03-04T07:00:00.000Z' },
       { occurredAt: '2025-03-05T07:00:00.000Z' },

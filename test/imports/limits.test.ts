@@ -56,8 +56,16 @@ test('a small file of very many tags or values is refused', async () => {
     ['places', createKml('<a/><when/>'.repeat(20_000)), '10,000 XML tags'],
     ['places', `<gpx ${attributes.join(' ')}/>`, '10,000 XML tags and attributes'],
     ['places', createGeoJson(createFeature('Polygon', Array(300_000).fill([]))), '500,000 values'],
-    ['people', createWorkbookWith({ 'xl/worksheets/sheet0.xml': `<row>${emptyTags}</row>` }), '100,000 XML tags'],
-    ['people', createWorkbookWith({ 'xl/workbook.xml': `<sheets>${emptyTags}</sheets>` }), '100,000 XML tags'],
+    [
+      'people',
+      createWorkbookWith({ 'xl/worksheets/sheet0.xml': `<row>${emptyTags}</row>` }),
+      '100,000 XML tags',
+    ],
+    [
+      'people',
+      createWorkbookWith({ 'xl/workbook.xml': `<sheets>${emptyTags}</sheets>` }),
+      '100,000 XML tags',
+    ],
     ['hazards', `{"features":${'['.repeat(500_000)}`, 'more than 300000 values'],
   ];
   for (const [kind, content, message] of cases)
@@ -69,7 +77,12 @@ test('an option that does not apply is refused', async () => {
   const well = createGeoJson(createFeature('Point', [30, 1], { name: 'Well' }));
   const ucdpHeader = 'type_of_violence,side_a,side_b,date_start,latitude,longitude';
   const cases = [
-    ['people', 'Email\nzoe@example.org', { timeZone: 'UTC' }, '"time zone" does not apply to an import of people'],
+    [
+      'people',
+      'Email\nzoe@example.org',
+      { timeZone: 'UTC' },
+      '"time zone" does not apply to an import of people',
+    ],
     ['hazards', '<alert/>', { columns: { title: 'event' } }, '"columns" does not apply'],
     ['places', well, { worksheet: 'Sites' }, '"worksheet" does not apply to GeoJSON'],
     ['places', well, { columns: { name: 'WARD' } }, 'There is no column "WARD"'],

@@ -6,10 +6,12 @@ const DRIVER = { ...ZOE, name: 'Ali Noor', email: '', phone: '+254 711 000111' }
 
 async function startAfterImport(rows) {
   const { org, admin } = await startImportScenario();
-  const importRows = (nextRows, options = undefined) => importFile(admin, 'people', createCsv(nextRows), options);
+  const importRows = (nextRows, options = undefined) =>
+    importFile(admin, 'people', createCsv(nextRows), options);
   const report = await importRows(rows);
   const listRecords = async (type) => (await admin.sync()).list(type);
-  const findUser = async ({ name }) => (await listRecords('user')).find(({ displayName }) => displayName === name);
+  const findUser = async ({ name }) =>
+    (await listRecords('user')).find(({ displayName }) => displayName === name);
   return { org, admin, report, importRows, listRecords, findUser };
 }
 
@@ -22,11 +24,14 @@ test('colleagues who have only a shared phone are added once each', async () => 
 
 test('a person with only a phone gains the email address that the file adds', async () => {
   const { importRows, findUser } = await startAfterImport([DRIVER]);
-  expect(await importRows([{ ...DRIVER, email: 'ali@example.org' }])).toMatchObject({ created: 0, updated: 1 });
+  expect(await importRows([{ ...DRIVER, email: 'ali@example.org' }])).toMatchObject({
+    created: 0,
+    updated: 1,
+  });
   expect(await findUser(DRIVER)).toMatchObject({ email: 'ali@example.org' });
 });
 
-test("a national number is read once the organization has a country", async () => {
+test('a national number is read once the organization has a country', async () => {
   const rows = [{ ...DRIVER, phone: '0711 000111' }];
   const { admin, report, importRows, findUser } = await startAfterImport(rows);
   expect(report.rejected).toMatchObject([{ reason: expect.stringContaining('set the country') }]);
@@ -40,7 +45,8 @@ test.each([
   ['erased', '/personal-data'],
 ])('%s people do not come back', async (_departure, pathSuffix) => {
   const { admin, importRows, findUser } = await startAfterImport([ZOE, DRIVER]);
-  for (const person of [ZOE, DRIVER]) await admin.delete(`/users/${(await findUser(person)).id}${pathSuffix}`);
+  for (const person of [ZOE, DRIVER])
+    await admin.delete(`/users/${(await findUser(person)).id}${pathSuffix}`);
   const rejection = { reason: expect.stringContaining('brings nobody back') };
   expect(await importRows([ZOE, DRIVER])).toMatchObject({ created: 0, rejected: [rejection, rejection] });
 });

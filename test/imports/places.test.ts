@@ -44,7 +44,16 @@ test.each([
   ['GPX', '<gpx><wpt lat="-1.67" lon="29.22"><name>Office</name><desc>Gate B</desc></wpt></gpx>'],
   ['UTF-16 KML', Buffer.from(`\uFEFF${OFFICE_KML}`, 'utf16le')],
   ['CSV', 'Site name;Notes;GPS\nOffice;Gate B;-1.67, 29.22'],
-  ['xlsx', createWorkbook({ Sites: [['Name', 'Description', 'Lat', 'Lon'], ['Office', 'Gate B', -1.67, 29.22]] })],
+  ['CSV with totals', 'Name,Notes,Lat,Lon\nOffice,Gate B,-1.67,29.22\nTotal,,-1.67,29.22'],
+  [
+    'xlsx',
+    createWorkbook({
+      Sites: [
+        ['Name', 'Description', 'Lat', 'Lon'],
+        ['Office', 'Gate B', -1.67, 29.22],
+      ],
+    }),
+  ],
 ])('a point in %s becomes a point of interest', async (_format, content) => {
   const { admin } = await startImportScenario();
   await importFile(admin, 'places', content);
@@ -166,7 +175,9 @@ test('a redrawn geofence keeps the people that it watches', async () => {
 
 test('naming areas by another property renames them', async () => {
   const { admin } = await startImportScenario();
-  const wards = createGeoJson(createFeature('Polygon', createTriangle(30), { WARD: 'Hillside', COUNTY: 'Lakes' }));
+  const wards = createGeoJson(
+    createFeature('Polygon', createTriangle(30), { WARD: 'Hillside', COUNTY: 'Lakes' }),
+  );
   await expect(importFile(admin, 'places', wards)).rejects.toThrow('could hold the name: "WARD", "COUNTY"');
   await importFile(admin, 'places', wards, { columns: { name: null } });
   await importFile(admin, 'places', wards, { columns: { name: 'WARD' } });
@@ -178,13 +189,21 @@ test('importing again keeps a place as a manager has edited it', async () => {
   await importFile(manager, 'places', createGeoJson(OFFICE));
   const [poi] = await listRecords(manager, 'poi');
   await manager.put(`/pois/${poi.id}`, { ...poi, name: 'Head office', lat: -1.7 });
-  expect(await importFile(manager, 'places', createGeoJson(OFFICE))).toMatchObject({ created: 0, updated: 0 });
+  expect(await importFile(manager, 'places', createGeoJson(OFFICE))).toMatchObject({
+    created: 0,
+    updated: 0,
+  });
 });
 
 test('a deleted place comes back only on request', async () => {
   const { manager } = await startStandardScenario();
   await importFile(manager, 'places', createGeoJson(OFFICE));
   await manager.delete(`/pois/${(await listRecords(manager, 'poi'))[0].id}`);
-  expect(await importFile(manager, 'places', createGeoJson(OFFICE))).toMatchObject({ created: 0, offers: ['overwrite'] });
-  expect(await importFile(manager, 'places', createGeoJson(OFFICE), { overwrite: true })).toMatchObject({ created: 1 });
+  expect(await importFile(manager, 'places', createGeoJson(OFFICE))).toMatchObject({
+    created: 0,
+    offers: ['overwrite'],
+  });
+  expect(await importFile(manager, 'places', createGeoJson(OFFICE), { overwrite: true })).toMatchObject({
+    created: 1,
+  });
 });

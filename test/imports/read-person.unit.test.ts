@@ -7,9 +7,12 @@ import { expect, test } from 'vitest';
 const readRow = (values) =>
   readPerson({ ...mapValues(PERSON_FIELDS, () => ''), email: 'zoe@example.org', ...values }, []);
 
-test.each(['FAUX', 'Inactif', 'Inactivo', 'Resigned', 'On leave', '0'])('the status %s is not active', (status) => {
-  expect(() => readRow({ status })).toThrow(`it says "${status}"`);
-});
+test.each(['FAUX', 'Inactif', 'Inactivo', 'Resigned', 'On leave', '0'])(
+  'the status %s is not active',
+  (status) => {
+    expect(() => readRow({ status })).toThrow(`it says "${status}"`);
+  },
+);
 
 test.each(['Active', 'VRAI', 'actif', 'Sí', 'نشط', '1.0', ''])('the status "%s" is active', (status) => {
   expect(readRow({ status })).toMatchObject({ email: 'zoe@example.org' });
@@ -32,5 +35,7 @@ test.each([
 });
 
 test('a row needs an email address or a phone number', () => {
-  expect(() => readRow({ email: '', displayName: 'Zoë' })).toThrow('neither an email address nor a phone number');
+  expect(() => readRow({ email: '', displayName: 'Zoë' })).toThrow(
+    'neither an email address nor a phone number',
+  );
 });

@@ -14,7 +14,10 @@ const undoImport = (admin, { importId }) => admin.post(`/imports/${importId}/und
 test('undoing removes what the import created, and not what it only updated', async () => {
   const { admin } = await startImportScenario();
   await importRows(admin, [ROW]);
-  const report = await importRows(admin, range(1, 301).map((id) => ({ ...ROW, id, severity: 2 })));
+  const report = await importRows(
+    admin,
+    range(1, 301).map((id) => ({ ...ROW, id, severity: 2 })),
+  );
   expect(await undoImport(admin, report)).toEqual({ removedCount: 299, keptCount: 0 });
   expect(await listIncidents(admin)).toMatchObject([{ source: { externalId: '1' } }]);
 });

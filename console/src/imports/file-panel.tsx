@@ -21,7 +21,8 @@ const KIND_DETAILS: Record<ImportKind, { label: string; description: string; ext
   },
   places: {
     label: 'Places',
-    description: 'KML, KMZ, GeoJSON, GPX, CSV or xlsx. Points become points of interest, and polygons become geofences.',
+    description:
+      'KML, KMZ, GeoJSON, GPX, CSV or xlsx. Points become points of interest, and polygons become geofences.',
     extensions: `${SHEET_EXTENSIONS},.kml,.kmz,.geojson,.json,.gpx`,
   },
   hazards: {

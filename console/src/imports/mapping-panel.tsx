@@ -14,6 +14,8 @@ const DATE_ORDER_OPTIONS = [
   { value: 'month-first', label: 'Month first: 12/31/2025' },
 ];
 
+const TIME_ZONES = union(['UTC'], Intl.supportedValuesOf('timeZone'));
+
 interface OptionsProps {
   /** What the user has chosen. */
   options: ImportOptions;
@@ -23,7 +25,7 @@ interface OptionsProps {
 }
 
 function IncidentOptions({ options, appliedOptions, onChange }: OptionsProps): ReactNode {
-  const { dateOrder, timeZone = 'UTC' } = { ...appliedOptions, ...options };
+  const { dateOrder, timeZone } = { ...appliedOptions, ...options };
 
   function changeSourceName(text: string): void {
     const sourceName = text.trim() || undefined;
@@ -34,7 +36,11 @@ function IncidentOptions({ options, appliedOptions, onChange }: OptionsProps): R
     <>
       <NativeSelect
         label="Date order"
-        data={dateOrder ? DATE_ORDER_OPTIONS : [{ value: '', label: 'Detect from the file' }, ...DATE_ORDER_OPTIONS]}
+        data={
+          dateOrder
+            ? DATE_ORDER_OPTIONS
+            : [{ value: '', label: 'Detect from the file' }, ...DATE_ORDER_OPTIONS]
+        }
         value={dateOrder ?? ''}
         onChange={({ target }) =>
           onChange({ ...options, dateOrder: DATE_ORDERS.find((order) => order === target.value) })
@@ -42,8 +48,10 @@ function IncidentOptions({ options, appliedOptions, onChange }: OptionsProps): R
       />
       <NativeSelect
         label="Time zone of the file"
-        data={union(['UTC', timeZone], Intl.supportedValuesOf('timeZone'))}
-        value={timeZone}
+        data={
+          timeZone ? union(TIME_ZONES, [timeZone]) : [{ value: '', label: 'Not chosen: UTC' }, ...TIME_ZONES]
+        }
+        value={timeZone ?? ''}
         onChange={({ target }) => onChange({ ...options, timeZone: target.value })}
       />
       <TextInput
@@ -82,7 +90,9 @@ export function MappingPanel({
                 onChange={({ target }) => onChange({ ...options, worksheet: target.value, columns: {} })}
               />
             )}
-            {hasDates && <IncidentOptions options={options} appliedOptions={appliedOptions} onChange={onChange} />}
+            {hasDates && (
+              <IncidentOptions options={options} appliedOptions={appliedOptions} onChange={onChange} />
+            )}
           </SimpleGrid>
         )}
         <SectionCaption>The column for each field</SectionCaption>

@@ -107,10 +107,19 @@ export function ChangesPanel({ report, isPreview }: { report: ImportReport; isPr
   return (
     <Panel
       title={title}
-      description={updated > changes.length && `The first ${changes.length} of ${formatter.formatNumber(updated)} rows.`}
+      description={
+        updated > changes.length && `The first ${changes.length} of ${formatter.formatNumber(updated)} rows.`
+      }
       isFlush
     >
-      <DataTable label={title} rows={addKeys(rows)} columns={columns} getRowKey={({ key }) => key} pageSize={10} emptyState={null} />
+      <DataTable
+        label={title}
+        rows={addKeys(rows)}
+        columns={columns}
+        getRowKey={({ key }) => key}
+        pageSize={10}
+        emptyState={null}
+      />
     </Panel>
   );
 }

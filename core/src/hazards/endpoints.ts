@@ -35,6 +35,7 @@ export const feedInputSchema = feedSettingsSchema.extend({
 export type FeedInput = z.infer<typeof feedInputSchema>;
 
 const feedReportSchema = z.object({
+  /** Without tests and exercises. */
   entryCount: z.number(),
   /** The entries that passed the severity and country filters. */
   matchedCount: z.number(),

@@ -27,7 +27,8 @@ export const importEndpoints = {
     roles: ['admin'],
   }),
   undoImport: defineEndpoint({
-    summary: 'Remove the incidents and places that an import created and that nobody has changed or linked since',
+    summary:
+      'Remove the incidents and places that an import created and that nobody has changed or linked since',
     method: 'POST',
     path: '/imports/:id/undo',
     params: idParamsSchema,

@@ -16,7 +16,9 @@ export const importQuerySchema = z.object({
   options: z
     .string()
     .default('{}')
-    .describe('JSON with any of columns, worksheet, dateOrder, timeZone, sourceName, overwrite and assignManagers')
+    .describe(
+      'JSON with any of columns, worksheet, dateOrder, timeZone, sourceName, overwrite and assignManagers',
+    )
     .transform((text) => attempt(() => JSON.parse(text) as unknown)[1])
     .pipe(importOptionsSchema),
 });

@@ -93,7 +93,10 @@ export const importCommand = new Command('import')
   .addOption(new Option('--date-order <order>', 'how to read 03/04/2025').choices(DATE_ORDERS))
   .option('--time-zone <zone>', 'the zone of times without an offset, such as Africa/Nairobi (default: UTC)')
   .option('--source-name <name>', "the source shown on incidents (default: the file's name)")
-  .option('--overwrite', 'replace incidents that the file does not resemble, or places that were changed here')
+  .option(
+    '--overwrite',
+    'replace incidents that the file does not resemble, or places that were changed here',
+  )
   .option('--assign-managers', 'make each imported manager a manager of their teams')
   .action((kind: ImportKind, fileArgument: string, { org, dryRun, json, column, ...flags }: ImportFlags) =>
     runWithEngine(async (engine) => {

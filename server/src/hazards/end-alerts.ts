@@ -9,9 +9,16 @@ export function hasEnded({ inForceUntil }: Pick<Incident, 'inForceUntil'>, times
   return inForceUntil !== null && inForceUntil <= timestamp;
 }
 
-async function announceEnd(tx: Transaction, { id, title, severity }: Incident, occurredAt?: string): Promise<void> {
+async function announceEnd(
+  tx: Transaction,
+  { id, title, severity }: Incident,
+  occurredAt?: string,
+): Promise<void> {
   const details = { subject: title, severity };
-  for (const { recipientId } of uniqBy(await findAlerts(tx, 'nearby_incident', [{ id }]), (alert) => alert.recipientId))
+  for (const { recipientId } of uniqBy(
+    await findAlerts(tx, 'nearby_incident', [{ id }]),
+    (alert) => alert.recipientId,
+  ))
     raiseAlert(tx, { recipientId, kind: 'hazard_ended', refId: id, details, occurredAt });
 }
 
@@ -20,7 +27,8 @@ async function announceResumption(tx: Transaction, { id }: Incident): Promise<vo
   const recipientIds = new Set(endAlerts.map(({ recipientId }) => recipientId));
   for (const alert of endAlerts) tx.remove('alert', alert);
   for (const alert of await findAlerts(tx, 'nearby_incident', [{ id }])) {
-    if (recipientIds.has(alert.recipientId)) tx.update('alert', { ...alert, notifiedAt: tx.timestamp, ackAt: null });
+    if (recipientIds.has(alert.recipientId))
+      tx.update('alert', { ...alert, notifiedAt: tx.timestamp, ackAt: null });
   }
 }
 

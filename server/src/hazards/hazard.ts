@@ -37,8 +37,8 @@ export interface AlertLink {
 export type HazardEntry =
   | { message: HazardMessage; notes?: string[] }
   | { link: AlertLink }
-  /** Rejected as faulty. */
-  | { reason: string }
+  /** Rejected as faulty. If its header could be read, `messageIds` are its own and those that it references. */
+  | { reason: string; messageIds?: string[] }
   /** Left out on purpose. */
   | { note: string };
 

@@ -34,7 +34,8 @@ export const hazardImporter: Importer<HazardItem> = {
     Time: hazard?.occurredAt ?? sentAt,
     Category: hazard ? DEFAULT_CATEGORIES[hazard.category].name : '',
     Severity: String(hazard?.severity ?? ''),
-    Position: hazard && !isUnplaced(hazard) ? `${hazard.lat}, ${hazard.lng}${hazard.area ? ' (area)' : ''}` : '',
+    Position:
+      hazard && !isUnplaced(hazard) ? `${hazard.lat}, ${hazard.lng}${hazard.area ? ' (area)' : ''}` : '',
     'In force until': hazard?.inForceUntil ?? '',
   }),
 };

@@ -98,7 +98,10 @@ export class ImportRun {
     const key = importer.getKey?.(item);
     const earlierRow = key && this.#keyIndex.addKey(key.value, row);
     if (earlierRow)
-      this.#builder.addEntry({ row, reason: `Duplicate of row ${earlierRow}, which has the same ${key.label}.` });
+      this.#builder.addEntry({
+        row,
+        reason: `Duplicate of row ${earlierRow}, which has the same ${key.label}.`,
+      });
     return !earlierRow;
   }
 

@@ -65,7 +65,8 @@ export class ReportBuilder {
       }
       report[outcome] += 1;
       for (const note of notes) this.#addNote(row, note);
-      if (report.samples.length < MAX_SAMPLES) report.samples.push({ row, outcome, values: describeItem(item) });
+      if (report.samples.length < MAX_SAMPLES)
+        report.samples.push({ row, outcome, values: describeItem(item) });
       if (outcome === 'updated' && report.changes.length < MAX_CHANGED_ROWS)
         this.#addChange(row, plan.describeUpdate(index));
     }
@@ -85,7 +86,11 @@ export class ReportBuilder {
         before: truncateText(before[label] ?? '', MAX_CHANGE_LENGTH),
         after: truncateText(after[label] ?? '', MAX_CHANGE_LENGTH),
       }));
-    this.report.changes.push({ row, name: before.Title ?? before.Name ?? '', fields: fields.length > 0 ? fields : [SLIGHT_CHANGE] });
+    this.report.changes.push({
+      row,
+      name: before.Title ?? before.Name ?? '',
+      fields: fields.length > 0 ? fields : [SLIGHT_CHANGE],
+    });
   }
 
   #addNote(row: number | null, noteText: string): void {

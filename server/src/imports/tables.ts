@@ -15,7 +15,7 @@ export interface ImportRow extends Omit<PastImport, 'userName'> {
 declare module '../database/tables' {
   interface Tables {
     imports: ImportRow;
-    undoableRecords: { orgId: string; recordId: string; importId: string };
+    createdRecords: { orgId: string; importId: string; recordIds: string[] };
     importAliases: { orgId: string; aliasHash: string; recordId: string };
     importedValues: { orgId: string; recordId: string; hashesByField: Record<string, string> };
   }

@@ -1,10 +1,19 @@
 import { IMPORT_LIMITS } from '@safety/core/imports/limits';
 import type { RejectedRow } from '@safety/core/imports/report';
 import { Problem } from '@safety/core/problem';
+import { isWords } from '../values/text';
 import { isDataRow, type Table } from './find-table';
 import type { SheetRow } from './sheet';
 
+const TOTAL_LABEL = /^\s*(?:grand |sub-?)?tota(?:l|ls|les|ux)\s*:?\s*$/i;
+
 function findRowFault({ sheet, columns }: Table, { cells }: SheetRow): string | null {
+  if (
+    sheet.syntax !== 'GeoJSON' &&
+    TOTAL_LABEL.test(cells[0]?.slice(0, 20) ?? '') &&
+    !cells.slice(1).some(isWords)
+  )
+    return 'The row seems to hold the totals of the others. If it does not, give it a fuller name.';
   if (sheet.syntax === 'CSV' && cells.slice(columns.length).some(Boolean))
     return `The row has ${cells.length} cells, but the header has ${columns.length}. A value that contains the separator needs quotation marks.`;
   return cells.some((cell) => cell.length > IMPORT_LIMITS.cellLength)

@@ -1,7 +1,7 @@
 import { IMPORT_LIMITS } from '@safety/core/imports/limits';
 import type { ImportOptions } from '@safety/core/imports/report';
 import { Problem } from '@safety/core/problem';
-import { compact, isEqual, orderBy, union } from 'es-toolkit';
+import { compact, isEqual, orderBy, sumBy, union } from 'es-toolkit';
 import { Archive } from '../files/archive';
 import type { ImportFile } from '../files/import-file';
 import type { ImportEntry } from '../import-entry';
@@ -20,6 +20,7 @@ import type { Sheet, SheetRow } from './sheet';
 /** The header must be among this many filled rows. */
 const HEADER_SEARCH_ROWS = 30;
 export const SAMPLE_ROW_COUNT = 200;
+const MAX_SAMPLE_LENGTH = 4 * IMPORT_LIMITS.rowBytes;
 
 export interface Table {
   sheet: Sheet;
@@ -52,10 +53,12 @@ export function isDataRow({ headerRows }: TableCandidate, row: SheetRow): boolea
 
 async function readFirstRows(sheet: Sheet, rowCount: number): Promise<SheetRow[]> {
   const rows: SheetRow[] = [];
+  let textLength = 0;
   try {
     for await (const row of sheet.readRows()) {
       if (!isBlankRow(row)) rows.push(row);
-      if (rows.length === rowCount) break;
+      textLength += sumBy(row.cells, ({ length }) => length + 1);
+      if (rows.length === rowCount || (rows.length > 0 && textLength > MAX_SAMPLE_LENGTH)) break;
     }
   } catch (error) {
     // The fault may come from a wrong separator. If this sheet is chosen, reading its rows reports it.

@@ -1,6 +1,8 @@
-import { compact, isString, uniqBy } from 'es-toolkit';
+import { isString, uniqBy } from 'es-toolkit';
 import { cleanCell, normalizeName, omitPlaceholder } from '../values/text';
 import { findColumn, type Column, type Field, type Fields } from './columns';
+
+const MAX_SAMPLED_VALUES = 30;
 
 /** Why a column is a field's, strongest first. */
 const EVIDENCE = ['nameAndValues', 'values', 'name'] as const;
@@ -13,8 +15,17 @@ export interface ColumnMatch {
 
 interface SampledColumn {
   column: Column;
-  /** The filled cells of the first rows. */
+  /** Its first filled cells. */
   texts: string[];
+}
+
+function sampleColumn({ index }: Column, rows: string[][]): string[] {
+  const texts: string[] = [];
+  for (const cells of rows) {
+    const text = cells[index] && omitPlaceholder(cleanCell(cells[index]));
+    if (text && texts.push(text) === MAX_SAMPLED_VALUES) break;
+  }
+  return texts;
 }
 
 function fitsField({ column, texts }: SampledColumn, { acceptsValue }: Field): boolean {
@@ -65,7 +76,7 @@ export function matchColumns(
 ): Map<string, ColumnMatch> {
   const samples = columns.map((column) => ({
     column,
-    texts: compact(sampleRows.map((cells) => omitPlaceholder(cleanCell(cells[column.index] ?? '')))),
+    texts: sampleColumn(column, sampleRows),
   }));
   const candidates = Object.entries(fields).map(([name, field]) => ({
     name,

@@ -58,7 +58,9 @@ export function isDegrees(text: string, axis: Axis): boolean {
 
 /** Stricter than reading one, since "1, 2" and "10.30 / 11.45" are rarely positions. */
 export function isCoordinatePair(text: string): boolean {
-  return PRECISE_PAIR.test(text.slice(0, MAX_COORDINATES_LENGTH)) && !attempt(() => parseCombinedCell(text))[0];
+  return (
+    PRECISE_PAIR.test(text.slice(0, MAX_COORDINATES_LENGTH)) && !attempt(() => parseCombinedCell(text))[0]
+  );
 }
 
 /** Reads separate `lat` and `lng` cells or, if both are empty, the combined `position` cell. */
@@ -72,5 +74,6 @@ export function parsePosition({ lat, lng, position }: { lat: string; lng: string
 }
 
 export function assertNotZeroPosition({ lat, lng }: Point): void {
-  if (lat === 0 && lng === 0) throw new RowError('The coordinates are 0, 0, which stands for a missing position.');
+  if (lat === 0 && lng === 0)
+    throw new RowError('The coordinates are 0, 0, which stands for a missing position.');
 }

@@ -42,7 +42,7 @@ export function normalizeDigits(text: string): string {
 
 /** Empty for the words that sheets use in place of a missing value. */
 export function omitPlaceholder(text: string): string {
-  return PLACEHOLDER.test(text) ? '' : text;
+  return text === '' || PLACEHOLDER.test(text) ? '' : text;
 }
 
 /** True for what a person wrote, as opposed to a number, a code such as "INC-17", an address or JSON. */

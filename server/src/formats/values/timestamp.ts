@@ -88,6 +88,12 @@ function toEpochTime({ year, month, day }: CalendarDate, timeOfDay: TimeOfDay, t
   ).toMillis();
 }
 
+/** The largest files come from other programs, which often write times in the form that we store. */
+function isPastTimestamp(text: string, now: number): boolean {
+  const time = text.endsWith('Z') ? Date.parse(text) : NaN;
+  return time >= MIN_TIME && time <= now && toTimestamp(time) === text;
+}
+
 /** Reads the time of a past event from a date cell and an optional time cell. Assumptions are added to `notes`. */
 export function parseTimestamp(
   dateCell: string,
@@ -95,6 +101,7 @@ export function parseTimestamp(
   { dateOrder, timeZone, now }: DateSettings,
   notes: string[],
 ): string {
+  if (timeCell === '' && isPastTimestamp(dateCell, now)) return dateCell;
   const parts = splitDateAndTime(dateCell);
   const date = parseCalendarDate(parts.date, dateOrder);
   if (!date) throw new RowError(`The date ${quoteValue(dateCell)} cannot be read. Write it like 2025-03-31.`);

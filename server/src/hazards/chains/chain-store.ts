@@ -37,7 +37,11 @@ export class ChainStore {
     }
   }
 
-  static async load(tx: ReadTransaction, messageIds: string[], seriesIds: string[] = []): Promise<ChainStore> {
+  static async load(
+    tx: ReadTransaction,
+    messageIds: string[],
+    seriesIds: string[] = [],
+  ): Promise<ChainStore> {
     const values = [tx.orgId, messageIds, seriesIds, toTimestamp(tx.now - MAX_REISSUE_INTERVAL_MS)];
     return new ChainStore(await tx.readSql((connection) => connection.execute(LOAD_ROWS, values)));
   }

@@ -6,7 +6,11 @@ import type { ReadTransaction, Transaction } from '../../engine/writes/transacti
 import type { ImportPlan, RowOutcome } from '../../formats/import-plan';
 import { getDefaultCategoryId } from '../../incidents/categories';
 import { describeIncident } from '../../incidents/imported/describe-incident';
-import { getImportedIncidentId, planIncident, type ImportedIncident } from '../../incidents/imported/plan-incident';
+import {
+  getImportedIncidentId,
+  planIncident,
+  type ImportedIncident,
+} from '../../incidents/imported/plan-incident';
 import { isAllClear, type Hazard, type HazardMessage } from '../hazard';
 import { getChainState, isChainCancelled, mergeMessages, type Chain } from './chain';
 import { ChainStore } from './chain-store';
@@ -79,7 +83,9 @@ async function moveAlerts(tx: Transaction, duplicateId: string, survivorId: stri
 function findChains(store: ChainStore, message: HazardMessage): Chain[] {
   const chains = store.findChains(listMessageIds(message));
   if (chains.length > 0 || message.referencedIds.length > 0 || !message.seriesId) return chains;
-  return compact([store.listChains().find(({ messages }) => messages.some((other) => areReissues(other, message)))]);
+  return compact([
+    store.listChains().find(({ messages }) => messages.some((other) => areReissues(other, message))),
+  ]);
 }
 
 /** Plans what messages do to their incidents, one message after the other. */
@@ -98,7 +104,9 @@ class HazardPlanner {
     const messages = mergeMessages([...chains.flatMap((chain) => chain.messages), message]);
     const survivor = findSurvivor(incidentsById, chains, isChainCancelled(messages));
     const isIdRetracted = chains.length > 0 && incidentsById.has(message.id);
-    const newId = isIdRetracted ? getImportedIncidentId({ name: message.id, externalId: message.sentAt }) : message.id;
+    const newId = isIdRetracted
+      ? getImportedIncidentId({ name: message.id, externalId: message.sentAt })
+      : message.id;
     const id = survivor?.id ?? newId;
     const messageIds = uniq([...chains.flatMap((chain) => chain.messageIds), ...listMessageIds(message)]);
     const mergedChain = { id, messageIds, messages };
@@ -148,10 +156,16 @@ export async function planHazards(tx: ReadTransaction, items: HazardItem[]): Pro
   const messages = items.map(({ message }) => message);
   const seriesIds = compact(messages.map(({ seriesId }) => seriesId));
   const store = await ChainStore.load(tx, messages.flatMap(listMessageIds), seriesIds);
-  const incidents = await tx.getMany('incident', [...store.listChains(), ...messages].map(({ id }) => id));
+  const incidents = await tx.getMany(
+    'incident',
+    [...store.listChains(), ...messages].map(({ id }) => id),
+  );
   const planner = new HazardPlanner(tx, store, new Map(incidents.map((incident) => [incident.id, incident])));
   const plans = items.map((item) => planner.planMessage(item));
-  const createdIds = difference([...planner.incidentsById.keys()], incidents.map(({ id }) => id));
+  const createdIds = difference(
+    [...planner.incidentsById.keys()],
+    incidents.map(({ id }) => id),
+  );
 
   return {
     outcomes: plans.map(({ outcome }) => outcome),

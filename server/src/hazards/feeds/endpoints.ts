@@ -11,7 +11,10 @@ import type { OutboundHttp } from '../../outbound/outbound-http';
 import type { FeedRow } from '../tables';
 import type { FeedPoller } from './feed-poller';
 
-function presentFeed({ orgId, url, dueAt, leaseId, cache, listings, ...feed }: FeedRow, now: number): HazardFeed {
+function presentFeed(
+  { orgId, url, dueAt, leaseId, cache, listings, ...feed }: FeedRow,
+  now: number,
+): HazardFeed {
   const { origin, pathname } = new URL(url);
   return { ...feed, displayUrl: origin + pathname, isPolling: leaseId !== null || Date.parse(dueAt) <= now };
 }

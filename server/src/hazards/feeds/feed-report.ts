@@ -7,6 +7,13 @@ import { matchesFeedFilter } from './feed-filter';
 
 const MAX_REJECTION_REASONS = 3;
 
+export interface FilteredEntries {
+  items: HazardItem[];
+  /** Includes those that a faulty update references, since their warning is evidently not over. */
+  messageIds: string[];
+  report: FeedReport;
+}
+
 export function mergeReports(reports: FeedReport[]): FeedReport {
   return {
     entryCount: sumBy(reports, (report) => report.entryCount),
@@ -20,10 +27,7 @@ export function mergeReports(reports: FeedReport[]): FeedReport {
 }
 
 /** A message outside the filter is kept too: it may downgrade, move or cancel a known hazard. Links are ignored. */
-export async function filterEntries(
-  entries: HazardEntry[],
-  feed: FeedSettings,
-): Promise<{ items: HazardItem[]; report: FeedReport }> {
+export async function filterEntries(entries: HazardEntry[], feed: FeedSettings): Promise<FilteredEntries> {
   const matchedStatus = feed.autoVerify ? 'verified' : 'submitted';
   const items: HazardItem[] = [];
   for (const { message } of entries.filter((entry) => 'message' in entry)) {
@@ -31,12 +35,17 @@ export async function filterEntries(
     items.push({ message, initialStatus: isMatch ? matchedStatus : null });
     await yieldToEventLoop();
   }
-  const reasons = entries.filter((entry) => 'reason' in entry).map(({ reason }) => reason);
+  const rejections = entries.filter((entry) => 'reason' in entry);
+  const reasons = rejections.map(({ reason }) => reason);
+  const messageIds = [
+    ...items.map(({ message }) => message.id),
+    ...rejections.flatMap((rejection) => rejection.messageIds ?? []),
+  ];
   const report = {
-    entryCount: entries.filter((entry) => !('link' in entry)).length,
+    entryCount: items.length + reasons.length,
     matchedCount: items.filter(({ initialStatus }) => initialStatus).length,
     rejectedCount: reasons.length,
     rejectionReasons: reasons,
   };
-  return { items, report: mergeReports([report]) };
+  return { items, messageIds, report: mergeReports([report]) };
 }

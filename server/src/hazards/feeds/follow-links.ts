@@ -1,4 +1,3 @@
-import type { FeedReport } from '@safety/core/hazards/endpoints';
 import { Problem } from '@safety/core/problem';
 import { chunk, pick, sortBy, uniqBy } from 'es-toolkit';
 import { hash } from 'node:crypto';
@@ -6,7 +5,7 @@ import type { HazardItem } from '../chains/plan-hazards';
 import { readHazardDocument } from '../formats/read-document';
 import type { AlertLink } from '../hazard';
 import type { CachedLink, FeedRow } from '../tables';
-import { filterEntries, mergeReports } from './feed-report';
+import { filterEntries, mergeReports, type FilteredEntries } from './feed-report';
 import { fetchDocument, resolveUrl, type FetchContext } from './fetch-document';
 
 /** Even if every request times out, a poll ends within its lease. */
@@ -23,11 +22,7 @@ interface FollowedLinks {
   hasBacklog: boolean;
 }
 
-async function readLinkedAlert(
-  context: FetchContext,
-  feed: FeedRow,
-  url: string,
-): Promise<{ items: HazardItem[]; report: FeedReport }> {
+async function readLinkedAlert(context: FetchContext, feed: FeedRow, url: string): Promise<FilteredEntries> {
   const fetched = await fetchDocument(context, url);
   const document = fetched && (await readHazardDocument(fetched.bytes));
   if (document?.format !== 'CAP alert')
@@ -56,12 +51,18 @@ export async function followLinks(
     try {
       const result = await readLinkedAlert(context, feed, resolveUrl(url, index.url));
       items.push(...result.items);
-      const messageIds = result.items.map(({ message }) => message.id);
-      cachedLinks[key] = { version, attemptTime, messageIds, report: result.report, error: null };
+      const { messageIds, report } = result;
+      cachedLinks[key] = { version, attemptTime, messageIds, report, error: null };
     } catch (error) {
       if (!(error instanceof Problem)) throw error;
       const messageIds = cachedLinks[key]?.messageIds ?? [];
-      cachedLinks[key] = { version: null, attemptTime, messageIds, report: mergeReports([]), error: error.message };
+      cachedLinks[key] = {
+        version: null,
+        attemptTime,
+        messageIds,
+        report: mergeReports([]),
+        error: error.message,
+      };
     }
   }
 

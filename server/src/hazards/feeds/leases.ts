@@ -7,7 +7,8 @@ import type { FeedRow } from '../tables';
 
 export const LEASE_MS = 5 * MINUTE_MS;
 
-export interface PollResult extends Pick<FeedRow, 'error'>, Partial<Pick<FeedRow, 'report' | 'cache' | 'listings'>> {
+export interface PollResult
+  extends Pick<FeedRow, 'error'>, Partial<Pick<FeedRow, 'report' | 'cache' | 'listings'>> {
   /** If true, the next poll is due at once. */
   hasBacklog?: boolean;
 }

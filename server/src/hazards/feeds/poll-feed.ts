@@ -51,8 +51,8 @@ async function updateListings(
   return listings;
 }
 
-function describeUnusableFeed({ rejectedCount, rejectionReasons }: FeedReport, usableCount: number): string | null {
-  return rejectedCount > 0 && usableCount === 0
+function describeUnusableFeed({ entryCount, rejectedCount, rejectionReasons }: FeedReport): string | null {
+  return rejectedCount > 0 && rejectedCount === entryCount
     ? `None of the feed's entries could be used. ${rejectionReasons[0] ?? ''}`
     : null;
 }
@@ -81,18 +81,16 @@ export async function pollFeed(engine: Engine, http: OutboundHttp, feed: FeedRow
   await saveItems(engine, feed, [...inline.items, ...linked.items]);
 
   const cachedLinks = Object.values(linked.cachedLinks);
-  const listedIds = [
-    ...inline.items.map(({ message }) => message.id),
-    ...cachedLinks.flatMap(({ messageIds }) => messageIds),
-  ];
+  const listedIds = [inline, ...cachedLinks].flatMap(({ messageIds }) => messageIds);
   const report = mergeReports([inline.report, ...cachedLinks.map((link) => link.report)]);
-  const error = describeLinkErrors(cachedLinks) ?? describeUnusableFeed(report, listedIds.length);
+  const error = describeLinkErrors(cachedLinks) ?? describeUnusableFeed(report);
   const isSuccess = error === null && linked.isComplete;
   return {
     error,
     report,
     // An earthquake or a lone alert leaves its feed with age, not because it is over.
-    listings: format === 'CAP feed' ? await updateListings(engine, feed, { listedIds, isSuccess }) : feed.listings,
+    listings:
+      format === 'CAP feed' ? await updateListings(engine, feed, { listedIds, isSuccess }) : feed.listings,
     // A 304 would hide the failure, or the links that are still to be read.
     cache: {
       conditionalHeaders: isSuccess ? fetched.conditionalHeaders : {},

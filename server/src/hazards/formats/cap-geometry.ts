@@ -59,8 +59,12 @@ export function hasGeometry(info: XmlElement): boolean {
 
 /** Counts without parsing, over all of `infos`, since one alert is read without a pause. */
 export function assertGeometrySize(infos: XmlElement[]): void {
-  const listShapes = (name: string): string[] => infos.flatMap((info) => uniq(selectTexts(info, 'area', name)));
-  const vertexCount = listShapes('polygon').join(' ').split(',', MAX_SOURCE_VERTICES + 2).length - 1;
+  const listShapes = (name: string): string[] =>
+    infos.flatMap((info) => uniq(selectTexts(info, 'area', name)));
+  const vertexCount =
+    listShapes('polygon')
+      .join(' ')
+      .split(',', MAX_SOURCE_VERTICES + 2).length - 1;
   if (vertexCount > MAX_SOURCE_VERTICES || listShapes('circle').length > MAX_CIRCLES)
     throw new Problem(
       'too_large',
@@ -89,7 +93,10 @@ export function readExtent(info: XmlElement): { extent: Extent; notes: string[] 
   const [polygons, degeneratePolygons] = partition(pairLists.map(parsePolygon), (ring) => ring.length >= 3);
   if (polygons.length + circles.length === 0) {
     if (degeneratePolygons.length > 0 && selectTexts(info, 'area', 'areaDesc').length === 0)
-      throw new Problem('invalid', 'The polygon has fewer than 3 distinct points, so the alert cannot be placed.');
+      throw new Problem(
+        'invalid',
+        'The polygon has fewer than 3 distinct points, so the alert cannot be placed.',
+      );
     return { extent: readMissingExtent(info), notes: [MISSING_GEOMETRY_NOTE] };
   }
 

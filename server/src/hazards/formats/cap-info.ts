@@ -77,7 +77,10 @@ function selectInfoBlocks(alert: XmlElement): XmlElement[] {
 }
 
 function assertProseSize(infos: XmlElement[]): void {
-  const texts = infos.flatMap((info) => [...selectTexts(info, 'description'), ...selectTexts(info, 'instruction')]);
+  const texts = infos.flatMap((info) => [
+    ...selectTexts(info, 'description'),
+    ...selectTexts(info, 'instruction'),
+  ]);
   if (texts.join().split('<', MAX_HTML_TAGS + 1).length > MAX_HTML_TAGS)
     throw new Problem('too_large', `The alert's text has ${MAX_HTML_TAGS} HTML tags or more.`);
 }
@@ -90,7 +93,9 @@ function readInfoBlock(element: XmlElement, header: AlertHeader): { hazard: Haza
   const startsAt = info.onset ?? info.effective ?? header.sent;
   const start = DateTime.fromISO(startsAt, { zone: 'UTC', locale: 'en' });
   const areaNames = uniq(selectTexts(element, 'area', 'areaDesc')).join('; ');
-  const areaCodes = hasGeometry(element) ? '' : uniq(selectTexts(element, 'area', 'geocode', 'value')).join(', ');
+  const areaCodes = hasGeometry(element)
+    ? ''
+    : uniq(selectTexts(element, 'area', 'geocode', 'value')).join(', ');
   if (info.severity === 'unknown')
     notes.push(`The severity is unknown, so it is set to ${CAP_SEVERITIES.unknown}.`);
   const hazard: Hazard = {
@@ -134,7 +139,12 @@ export function readAlertContent(
   const events = infos.flatMap((info) => selectTexts(info, 'event')).map((event) => event.toLowerCase());
   return {
     hazard: combineHazards(parts.map(({ hazard }) => hazard)),
-    seriesKey: areaKeys.length > 0 ? uniq([...events, ...areaKeys]).sort().join('\n') : '',
+    seriesKey:
+      areaKeys.length > 0
+        ? uniq([...events, ...areaKeys])
+            .sort()
+            .join('\n')
+        : '',
     notes,
   };
 }

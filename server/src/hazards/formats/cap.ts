@@ -1,4 +1,5 @@
 import { createTextSchema } from '@safety/core/fields';
+import { Problem } from '@safety/core/problem';
 import { z } from 'zod';
 import type { XmlElement } from '../../formats/files/xml';
 import { getImportedIncidentId } from '../../incidents/imported/plan-incident';
@@ -36,7 +37,9 @@ function readDescription(
   // Only an update or an all-clear replaces the alerts that it references.
   const referencedIds = header.msgType === 'update' || isAllClear(message) ? envelope.referencedIds : [];
   if (!seriesKey && referencedIds.length === 0)
-    return { reason: 'The alert has no geometry (polygon or circle) and names no area, so it cannot be placed.' };
+    return {
+      reason: 'The alert has no geometry (polygon or circle) and names no area, so it cannot be placed.',
+    };
   const seriesId = getImportedIncidentId({ name: `CAP series ${header.sender}`, externalId: seriesKey });
   return { message: { ...message, referencedIds, ...(seriesKey && { seriesId }) }, notes };
 }
@@ -54,7 +57,12 @@ export function readCapAlert(alert: XmlElement): HazardEntry {
     referencedIds: references.map(([, sender = '', identifier = '']) => getMessageId(sender, identifier)),
     sentAt: header.sent,
   };
-  if (msgType !== 'cancel') return readDescription(alert, header, envelope);
+  try {
+    if (msgType !== 'cancel') return readDescription(alert, header, envelope);
+  } catch (error) {
+    if (!(error instanceof Problem)) throw error;
+    return { reason: error.message, messageIds: [envelope.id, ...envelope.referencedIds] };
+  }
   if (references.length === 0)
     return { reason: 'The cancellation has no "references" to say which alert it cancels.' };
   return {

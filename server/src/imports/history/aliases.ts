@@ -34,7 +34,9 @@ export async function saveAliases(tx: Transaction, recordIdsByAlias: Map<string,
       .insertInto('importAliases')
       .values(rows)
       .onConflict((conflict) =>
-        conflict.columns(['orgId', 'aliasHash']).doUpdateSet((row) => ({ recordId: row.ref('excluded.recordId') })),
+        conflict
+          .columns(['orgId', 'aliasHash'])
+          .doUpdateSet((row) => ({ recordId: row.ref('excluded.recordId') })),
       )
       .execute(),
   );

@@ -48,7 +48,8 @@ export function pickApplicableHeaders(
 ): HeadersByField {
   return pickBy(
     headers,
-    (header, name) => name in fields && (header === null || findColumnByHeader(columns, header) !== undefined),
+    (header, name) =>
+      name in fields && (header === null || findColumnByHeader(columns, header) !== undefined),
   ) as HeadersByField;
 }
 
@@ -69,11 +70,15 @@ export function recallOptions(
     timeZone && !chosenOptions.timeZone && `the time zone ${timeZone}`,
     dateOrder && !chosenOptions.dateOrder && `the date order ${dateOrder}`,
     ...Object.entries(earlierHeaders).map(
-      ([name, header]) => !(name in chosenHeaders) && `${name} from ${header ? quoteValue(header) : 'no column'}`,
+      ([name, header]) =>
+        !(name in chosenHeaders) && `${name} from ${header ? quoteValue(header) : 'no column'}`,
     ),
   ]);
   const note = `Kept from the last import of ${quoteValue(sourceName)}: ${recalledTexts.join(', ')}.`;
-  return { options, entries: compact([{ sourceName, options }, recalledTexts.length > 0 && { row: null, note }]) };
+  return {
+    options,
+    entries: compact([{ sourceName, options }, recalledTexts.length > 0 && { row: null, note }]),
+  };
 }
 
 interface NamedTable<Name extends string> {
@@ -89,7 +94,11 @@ export async function* recallMapping<Name extends string>(
   context: ImportContext,
 ): AsyncGenerator<ImportEntry<never>, FieldMapping<Name>> {
   const source = { sourceName: formatSheetName(fileName, table.worksheets), fields, columns: table.columns };
-  const { options, entries } = recallOptions(context.options, await listEarlierImports(context, kind), source);
+  const { options, entries } = recallOptions(
+    context.options,
+    await listEarlierImports(context, kind),
+    source,
+  );
   const mapping = new FieldMapping(table, fields, options.columns);
   yield { mapping: mapping.describeMapping() };
   yield* entries;

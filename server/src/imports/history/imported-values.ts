@@ -38,7 +38,7 @@ export class ImportedValues {
     const hashes = this.hashesById.get(recordId) ?? {};
     return omitBy(
       values,
-      (value, field) => value === undefined || hashes[String(field)] === hashForOrg(this.orgId, value),
+      (value, field) => value === undefined || hashes[field] === hashForOrg(this.orgId, value),
     );
   }
 

@@ -20,8 +20,8 @@ const UPSERT_IMPORT = prepareStatement(`
   ON CONFLICT (org_id, id) DO UPDATE SET undone_at = NULL,
     created_count = imports.created_count + $10, updated_count = imports.updated_count + $11`);
 
-const INSERT_UNDOABLE_RECORDS = prepareStatement(`
-  INSERT INTO undoable_records (org_id, import_id, record_id) SELECT $1, $2, unnest($3::uuid[])`);
+const INSERT_CREATED_RECORDS = prepareStatement(`
+  INSERT INTO created_records (org_id, import_id, record_ids) SELECT $1, $2, $3 WHERE cardinality($3::uuid[]) > 0`);
 
 /** Adds one applied chunk to the import's row, in the chunk's own transaction. */
 export async function saveImportChunk(
@@ -41,7 +41,7 @@ export async function saveImportChunk(
         statement: UPSERT_IMPORT,
         values: [tx.orgId, id, kind, fileName, userId, ...reading, tx.timestamp, ...counts],
       },
-      { statement: INSERT_UNDOABLE_RECORDS, values: [tx.orgId, id, formatUnquotedArray(createdIds)] },
+      { statement: INSERT_CREATED_RECORDS, values: [tx.orgId, id, formatUnquotedArray(createdIds)] },
     ]),
   );
 }

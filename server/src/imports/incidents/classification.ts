@@ -83,7 +83,10 @@ export const classifyParty = (text: string): InvolvedParty | undefined => matchK
 /** Reads "4", "4.0", "4 - High", "High", or one of our own names in any of our languages. */
 export function parseSeverity(text: string): Severity {
   const number = parseDecimal(/^(?:level )?(\d)(?:[-–:.( ]+\p{L}|$)/iu.exec(text)?.[1] ?? text);
-  const severity = SEVERITIES.find((level) => level === number) ?? SEVERITIES_BY_OWN_NAME.get(removeGenderEnding(text.slice(0, MAX_CLASSIFIED_LENGTH))) ?? matchKeywords(SEVERITY_RULES, text);
+  const severity =
+    SEVERITIES.find((level) => level === number) ??
+    SEVERITIES_BY_OWN_NAME.get(removeGenderEnding(text.slice(0, MAX_CLASSIFIED_LENGTH))) ??
+    matchKeywords(SEVERITY_RULES, text);
   if (!severity)
     throw new RowError(
       `The severity ${quoteValue(text)} is neither 1 to 5 nor a word such as low, medium or high.`,

@@ -6,12 +6,16 @@ import { isFullDate } from '../../formats/values/timestamp';
 
 /** Dates of something other than the incident. */
 const OTHER_DATE = String.raw`\b(?:end|to\b|clos|resol|due|birth|dob\b|hire|creat|updat|modif|edit|enter|submi|publi|expir|export|review|follow)`;
-const EVENT_DATE_HEADER = new RegExp(`^(?!.*${OTHER_DATE}).*\\b(?:event|incident|accident|occur|happen|start|begin)`);
+const EVENT_DATE_HEADER = new RegExp(
+  `^(?!.*${OTHER_DATE}).*\\b(?:event|incident|accident|occur|happen|start|begin)`,
+);
 const ANY_DATE_HEADER = new RegExp(`^(?!.*${OTHER_DATE})`);
 
 /** Ids and postcodes look like a spreadsheet's day numbers, so a number counts only under a header about time. */
 function isDateValue(text: string, { words }: Column): boolean {
-  return isFullDate(text) && (parseDecimal(text) === null || /date|time|when|occur|\bat$|fecha|تاريخ/.test(words));
+  return (
+    isFullDate(text) && (parseDecimal(text) === null || /date|time|when|occur|\bat$|fecha|تاريخ/.test(words))
+  );
 }
 
 /**
@@ -66,7 +70,11 @@ export const EVENT_FIELDS = {
   ),
   year: { ...createField('Year', 'iyear', 'année', 'año'), tags: ['#date+year'] },
   month: { ...createField('Month', 'imonth', 'mois', 'mes'), tags: ['#date+month'] },
-  day: { ...createField('Day', 'iday', 'jour', 'día'), tags: ['#date+day'], acceptsValue: (text) => (parseDecimal(text) ?? Infinity) <= 31 },
+  day: {
+    ...createField('Day', 'iday', 'jour', 'día'),
+    tags: ['#date+day'],
+    acceptsValue: (text) => (parseDecimal(text) ?? Infinity) <= 31,
+  },
   ...POSITION_FIELDS,
   countryCode: { ...createField('Country code', 'iso2', 'country iso', 'country'), tags: ['#country+code'] },
   externalId: {
@@ -88,4 +96,13 @@ export const EVENT_FIELDS = {
 } satisfies Fields;
 export type EventField = keyof typeof EVENT_FIELDS;
 
-export const TIME_AND_POSITION_FIELDS: EventField[] = ['date', 'time', 'year', 'month', 'day', 'lat', 'lng', 'position'];
+export const TIME_AND_POSITION_FIELDS: EventField[] = [
+  'date',
+  'time',
+  'year',
+  'month',
+  'day',
+  'lat',
+  'lng',
+  'position',
+];

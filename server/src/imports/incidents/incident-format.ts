@@ -51,8 +51,10 @@ export function getFields(format: IncidentFormat): Fields<EventField> {
 
 /** A description, then one "Label: value" line for each fact that is known. */
 export function composeNotes(description: string, facts: Record<string, string>): string {
-  const lines = Object.entries(facts).map(([label, value]) => omitPlaceholder(value) && `${label}: ${value}`);
-  return compact([omitPlaceholder(description), compact(lines).join('\n')]).join('\n\n');
+  const lines = Object.keys(facts)
+    .filter((label) => omitPlaceholder(facts[label] ?? ''))
+    .map((label) => `${label}: ${facts[label] ?? ''}`);
+  return compact([omitPlaceholder(description), lines.join('\n')]).join('\n\n');
 }
 
 /** "Shooting in Goma", with the first of `places` that is known. */

@@ -56,7 +56,8 @@ async function resolveSource(
   if (!chosenName) return { sourceName: recognizedName, recognizedName };
   const idHeader = readings.find((reading) => reading.idHeader)?.idHeader;
   const keepsName =
-    idHeader && !(await describeNamesakeConflict(sheet, selectByIdHeader(readings, idHeader), recognizedName));
+    idHeader &&
+    !(await describeNamesakeConflict(sheet, selectByIdHeader(readings, idHeader), recognizedName));
   return { sourceName: keepsName ? recognizedName : chosenName, recognizedName };
 }
 
@@ -74,7 +75,10 @@ async function* checkNamesake(
 ): AsyncGenerator<ImportEntry<never>> {
   const { overwrite, sourceName: chosenName = sourceName } = sheet.context.options;
   if (chosenName !== sourceName)
-    yield { row: null, note: `These rows were imported before, so their source stays ${quoteValue(sourceName)}.` };
+    yield {
+      row: null,
+      note: `These rows were imported before, so their source stays ${quoteValue(sourceName)}.`,
+    };
   const conflict = await describeNamesakeConflict(sheet, readings, sourceName);
   if (!conflict) return;
   yield { offers: ['overwrite'] };
@@ -90,9 +94,17 @@ export async function* readIncidentSheet(
   const format = detectFormat(table);
   const sheet = { table, format, context };
   const earlierImports = await listEarlierImports(context, 'incidents');
-  const { sourceName, recognizedName } = await resolveSource(sheet, listReadings(sheet, earlierImports), fileName);
+  const { sourceName, recognizedName } = await resolveSource(
+    sheet,
+    listReadings(sheet, earlierImports),
+    fileName,
+  );
   const fields = getFields(format);
-  const { options, entries } = recallOptions(context.options, earlierImports, { sourceName, fields, ...table });
+  const { options, entries } = recallOptions(context.options, earlierImports, {
+    sourceName,
+    fields,
+    ...table,
+  });
   const mapping = new FieldMapping(table, fields, options.columns);
   const origin = format.sourceName ? '' : ` from the source "${sourceName}"`;
   yield { format: `${format.name} (${table.sheet.syntax})${origin}`, mapping: mapping.describeMapping() };
@@ -100,7 +112,7 @@ export async function* readIncidentSheet(
   assertRequiredColumns(mapping);
 
   const dates = new DateSettingsResolver(table, mapping, context, options);
-  const sourceNames: [string, ...string[]] = [sourceName, ...compact([recognizedName])];
+  const sourceNames = compact([sourceName, recognizedName]);
   const sourceImports = earlierImports.filter((earlier) => sourceNames.includes(earlier.sourceName ?? ''));
   const readings = listReadings(sheet, sourceImports);
   const idHeader = mapping.getColumn('externalId')?.header;
@@ -115,9 +127,11 @@ export async function* readIncidentSheet(
   const earlierReadings = isKnownSource ? readings : [];
   yield* readMatchedEntries({
     context,
-    sourceNames,
+    sourceName,
+    storedSourceNames: isKnownSource ? sourceNames : [],
     earlierReadings,
-    trustsIds: format === ownExportFormat || earlierReadings.every((reading) => reading.idHeader === idHeader),
+    trustsIds:
+      format === ownExportFormat || earlierReadings.every((reading) => reading.idHeader === idHeader),
     readEntries: () => readIncidentRows({ ...sheet, mapping, dates, categories, sourceName }),
   });
 }

@@ -35,5 +35,7 @@ function observeAliases<Type extends 'user' | 'team'>(
 /** A staff list may go on naming a person or a team as they were before a change or an erasure. */
 export const aliasObservers = [
   observeAliases('team', ({ name }) => [getTeamAlias(name)]),
-  observeAliases('user', (user) => compact([user.email && getEmailAlias(user.email), ...listPersonAliases(user)])),
+  observeAliases('user', (user) =>
+    compact([user.email && getEmailAlias(user.email), ...listPersonAliases(user)]),
+  ),
 ];

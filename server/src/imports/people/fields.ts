@@ -87,6 +87,22 @@ export const PERSON_FIELDS = {
   ),
   role: createField('Role', 'rol'),
   blocked: createField('Sign-in blocked', 'block sign in', 'block credential', 'suspended'),
-  status: createField('Account status', 'status', 'user status', 'account enabled', 'enabled', 'active', 'employment status', 'employee status', 'staff status', 'is active', 'statut', 'actif', 'estado', 'activo', 'الحالة'),
+  status: createField(
+    'Account status',
+    'status',
+    'user status',
+    'account enabled',
+    'enabled',
+    'active',
+    'employment status',
+    'employee status',
+    'staff status',
+    'is active',
+    'statut',
+    'actif',
+    'estado',
+    'activo',
+    'الحالة',
+  ),
 } satisfies Fields;
 export type PersonField = keyof typeof PERSON_FIELDS;

@@ -5,7 +5,12 @@ import { sql } from 'kysely';
 import { saveUser } from '../../accounts/users';
 import type { Engine } from '../../engine/engine';
 import type { ReadTransaction, Transaction } from '../../engine/writes/transaction';
-import { compareWithStored, type ImportPlan, type RecordDescription, type RowOutcome } from '../../formats/import-plan';
+import {
+  compareWithStored,
+  type ImportPlan,
+  type RecordDescription,
+  type RowOutcome,
+} from '../../formats/import-plan';
 import { catchRowError } from '../../formats/row-error';
 import { ImportedValues } from '../history/imported-values';
 import type { ImportContext } from '../importer';
@@ -62,8 +67,15 @@ async function claimEmails(tx: Transaction, users: User[]): Promise<void> {
   });
 }
 
-async function applyPlans(tx: Transaction, plans: PersonPlan[], { teams, importedValues }: PeopleState): Promise<void> {
-  await claimEmails(tx, plans.flatMap(({ current, user }) => (current ? [] : [user])));
+async function applyPlans(
+  tx: Transaction,
+  plans: PersonPlan[],
+  { teams, importedValues }: PeopleState,
+): Promise<void> {
+  await claimEmails(
+    tx,
+    plans.flatMap(({ current, user }) => (current ? [] : [user])),
+  );
   await importedValues.saveChanges(tx);
   const teamIds = uniq(plans.flatMap(({ user }) => user.teamIds));
   await tx.getMany('team', teamIds);
@@ -100,15 +112,29 @@ export async function planPeople(
   people: ImportedPerson[],
   context: ImportContext,
 ): Promise<ImportPlan> {
-  const teams = await TeamDirectory.load(tx, people.flatMap(({ teamNames }) => teamNames));
+  const teams = await TeamDirectory.load(
+    tx,
+    people.flatMap(({ teamNames }) => teamNames),
+  );
   const rows = await readContacts(tx, people, teams);
-  const users = await UserDirectory.load(tx, rows.map(({ contact }) => contact));
+  const users = await UserDirectory.load(
+    tx,
+    rows.map(({ contact }) => contact),
+  );
   const importedValues = await ImportedValues.load(tx, users.listIds());
-  const state = { context, users, teams, importedValues, takenEmails: await listTakenEmails(context.engine, people) };
+  const state = {
+    context,
+    users,
+    teams,
+    importedValues,
+    takenEmails: await listTakenEmails(context.engine, people),
+  };
   const plans = rows.map((row) => catchRowError(() => planPerson(row, state)));
   return {
     outcomes: plans.map((plan) => ('reason' in plan ? plan : getOutcome(plan))),
-    notes: plans.flatMap((plan, index) => ('notes' in plan ? plan.notes.map((note) => ({ index, ...note })) : [])),
+    notes: plans.flatMap((plan, index) =>
+      'notes' in plan ? plan.notes.map((note) => ({ index, ...note })) : [],
+    ),
     createdIds: [],
     describeUpdate(index) {
       const plan = plans[index];
@@ -118,6 +144,11 @@ export async function planPeople(
         after: describeUser(plan.user, teams, plan.managedTeamIds),
       };
     },
-    apply: (writeTx) => applyPlans(writeTx, plans.filter((plan) => 'user' in plan), state),
+    apply: (writeTx) =>
+      applyPlans(
+        writeTx,
+        plans.filter((plan) => 'user' in plan),
+        state,
+      ),
   };
 }

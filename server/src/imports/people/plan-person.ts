@@ -44,9 +44,14 @@ function checkPhone({ person: { phoneText }, contact }: PersonRow): PersonPlan['
   if (!phoneText || contact.phone) return [];
   const [fault, advice] = /\dE\+?\d+$/i.test(phoneText)
     ? ['that a spreadsheet has rounded, like 2.547E+11,', 'Format the column as text.']
-    : ['that cannot be read', 'Write it like +254 700 123456, or set the country of phone numbers on the team or organization.'];
+    : [
+        'that cannot be read',
+        'Write it like +254 700 123456, or set the country of phone numbers on the team or organization.',
+      ];
   if (!contact.email)
-    throw new RowError(`A phone number ${fault} is this person's only contact: ${quoteValue(phoneText)}. ${advice}`);
+    throw new RowError(
+      `A phone number ${fault} is this person's only contact: ${quoteValue(phoneText)}. ${advice}`,
+    );
   return [{ note: `A phone number ${fault} is left out. ${advice}` }];
 }
 

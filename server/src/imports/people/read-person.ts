@@ -83,7 +83,8 @@ export function readPerson(values: Values, notes: string[]): ImportedPerson {
   if (!email && !displayName) throw new RowError('A person without an email address needs a name.');
   if (!displayName) notes.push('A new person without a name is named after their email address.');
   const teamNames = uniqBy(compact(omitPlaceholder(values.team).split(';').map(cleanName)), getNameKey);
-  if (teamNames.length > MAX_TEAM_NAMES) throw new RowError(`The row names more than ${MAX_TEAM_NAMES} teams.`);
+  if (teamNames.length > MAX_TEAM_NAMES)
+    throw new RowError(`The row names more than ${MAX_TEAM_NAMES} teams.`);
   return {
     email,
     displayName,

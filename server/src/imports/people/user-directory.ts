@@ -50,7 +50,8 @@ export class UserDirectory {
     ];
     const byPhone = [
       ...users.filter(
-        (user) => phone !== null && user.phone === phone && getNameKey(user.displayName) === getNameKey(displayName),
+        (user) =>
+          phone !== null && user.phone === phone && getNameKey(user.displayName) === getNameKey(displayName),
       ),
       ...this.#resolveAliases(listPersonAliases({ ...contact, email: null })),
     ].filter((user) => !email || !user.email);

@@ -41,6 +41,7 @@ export async function detectFeatureFormat(file: ImportFile): Promise<FeatureForm
   const syntax = await file.detectSyntax();
   if (syntax === 'xml') return { name: 'KML or GPX', readFeatures: () => readXmlFeatures(file.readBlocks()) };
   if (syntax === 'json') return { name: 'GeoJSON', readFeatures: () => readJsonFeatures(file) };
-  if (syntax === 'zip' && (await holdsKml(file))) return { name: 'KMZ', readFeatures: () => readKmzFeatures(file) };
+  if (syntax === 'zip' && (await holdsKml(file)))
+    return { name: 'KMZ', readFeatures: () => readKmzFeatures(file) };
   return null;
 }

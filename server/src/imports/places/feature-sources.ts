@@ -77,5 +77,7 @@ export async function* readFeatureSources(
   }
   let row = 0;
   for await (const source of format.readFeatures())
-    yield 'note' in source ? { row: null, ...source } : createEntry(++row, () => readSource(source.readFeature()));
+    yield 'note' in source
+      ? { row: null, ...source }
+      : createEntry(++row, () => readSource(source.readFeature()));
 }

@@ -28,18 +28,28 @@ function buildRecord(
 ): Poi | Geofence {
   if (type === 'geofence') {
     const stored = tx.getLoaded('geofence', id);
-    const { name = stored?.name ?? place.name, vertices: polygon = stored?.polygon ?? place.vertices } = values;
+    const { name = stored?.name ?? place.name, vertices: polygon = stored?.polygon ?? place.vertices } =
+      values;
     return { id, orgId, ...GEOFENCE_DEFAULTS, createdBy: userId, ...stored, name, polygon };
   }
   const stored = tx.getLoaded('poi', id);
-  const { name = stored?.name ?? place.name, poiType = stored?.type ?? 'site', note = stored?.note ?? '' } = values;
+  const {
+    name = stored?.name ?? place.name,
+    poiType = stored?.type ?? 'site',
+    note = stored?.note ?? '',
+  } = values;
   const [lat = stored?.lat ?? 0, lng = stored?.lng ?? 0] = values.vertices?.flat() ?? [];
   return { id, orgId, type: poiType, name, note, lat, lng, locality: findLocality({ lat, lng }) };
 }
 
 function describePlace(place: Poi | Geofence): RecordDescription {
   if (!('polygon' in place))
-    return { Name: place.name, Type: place.type, Position: formatCoordinates(place), Description: place.note };
+    return {
+      Name: place.name,
+      Type: place.type,
+      Position: formatCoordinates(place),
+      Description: place.note,
+    };
   return {
     Name: place.name,
     Position: formatCoordinates(getBoundingCircle(place.polygon)),
@@ -61,27 +71,35 @@ export async function planPlaces(
 
   const plans = matchedPlaces.map((matchedPlace) => {
     const earlierId = earlierIdsByKey.get(getPlaceKey(matchedPlace));
-    const stored = tx.getLoaded(matchedPlace.type, earlierId ?? matchedPlace.id) ?? tx.getLoaded(matchedPlace.type, matchedPlace.id);
+    const stored =
+      tx.getLoaded(matchedPlace.type, earlierId ?? matchedPlace.id) ??
+      tx.getLoaded(matchedPlace.type, matchedPlace.id);
     const place = { ...matchedPlace, id: stored?.id ?? matchedPlace.id };
     const values = pick(place, VALUE_FIELDS);
     const changedValues = importedValues.pickChanged(place.id, values);
     importedValues.stageValues(place.id, changedValues);
     const asInFile = buildRecord(tx, place, values, context);
-    if (overwrite === true || (!stored && !earlierId)) return { place, stored, record: asInFile, isKept: false };
+    if (overwrite === true || (!stored && !earlierId))
+      return { place, stored, record: asInFile, isKept: false };
     const record = stored && buildRecord(tx, place, changedValues, context);
     return { place, stored, record, isKept: compareWithStored(record, asInFile) !== 'unchanged' };
   });
 
   return {
     outcomes: plans.map(({ stored, record }) => (record ? compareWithStored(stored, record) : 'unchanged')),
-    notes: plans.flatMap(({ isKept }, index) => (isKept ? [{ index, note: KEPT_NOTE, offer: 'overwrite' as const }] : [])),
+    notes: plans.flatMap(({ isKept }, index) =>
+      isKept ? [{ index, note: KEPT_NOTE, offer: 'overwrite' as const }] : [],
+    ),
     createdIds: plans.flatMap(({ stored, record }) => (record && !stored ? [record.id] : [])),
     describeUpdate(index) {
       const { stored, record } = plans[index] ?? {};
       return stored && record && { before: describePlace(stored), after: describePlace(record) };
     },
     async apply(writeTx) {
-      await deleteAliases(writeTx, plans.map(({ place }) => place.id));
+      await deleteAliases(
+        writeTx,
+        plans.map(({ place }) => place.id),
+      );
       await saveAliases(writeTx, new Map(plans.map(({ place }) => [getPlaceKey(place), place.id])));
       await importedValues.saveChanges(writeTx);
       for (const { place, record } of plans) if (record) writeTx.upsert(place.type, record);

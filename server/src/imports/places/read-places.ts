@@ -51,7 +51,9 @@ function readPlace(source: PlaceSource, shape: Shape, nameSuffix: string, notes:
   if (shape.type === 'Polygon')
     return { type: 'geofence', name, otherNames, vertices: readOutline(shape.coordinates, name, notes) };
 
-  const note = compact([shortName !== fullName && fullName, texts.note !== fullName && texts.note]).join('\n\n');
+  const note = compact([shortName !== fullName && fullName, texts.note !== fullName && texts.note]).join(
+    '\n\n',
+  );
   if (note.length > MAX_POI_NOTE_LENGTH)
     notes.push(
       `A description of more than ${MAX_POI_NOTE_LENGTH.toLocaleString('en')} characters is shortened.`,

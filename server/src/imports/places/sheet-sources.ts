@@ -31,7 +31,10 @@ async function* readRows(
 }
 
 /** Reads a CSV or xlsx file with one point in each row. */
-export function readSheetSources(file: ImportFile, context: ImportContext): AsyncIterable<ImportEntry<PlaceSource>> {
+export function readSheetSources(
+  file: ImportFile,
+  context: ImportContext,
+): AsyncIterable<ImportEntry<PlaceSource>> {
   return readTableEntries(file, Object.values(PLACE_FIELDS), context.options, (table) =>
     readRows(table, file.name, context),
   );

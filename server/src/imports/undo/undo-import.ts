@@ -2,7 +2,7 @@ import { importEndpoints } from '@safety/core/imports/endpoints';
 import { Problem } from '@safety/core/problem';
 import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
-import type { Connection } from '../../database/connection';
+import { prepareStatement, type Connection } from '../../database/connection';
 import { handleEndpoint, type EndpointHandler } from '../../engine/endpoint-handler';
 import type { Engine } from '../../engine/engine';
 import type { Transaction } from '../../engine/writes/transaction';
@@ -12,6 +12,10 @@ import { UNDOABLE_TYPES } from './observe-changes';
 
 /** An SOS waits for at most one chunk, which holds the organization's lock. */
 const CHUNK_SIZE = 250;
+
+const FIND_CHANGED = prepareStatement<{ id: string }>(`
+  SELECT record_id AS id FROM changed_records
+  WHERE org_id = $1 AND record_id = ANY($3) AND import_seq >= (SELECT seq FROM imports WHERE org_id = $1 AND id = $2)`);
 
 interface ImportKey {
   orgId: string;
@@ -29,17 +33,15 @@ async function assertUndoable({ db }: Connection, key: ImportKey): Promise<void>
     throw new Problem('conflict', 'An import of people cannot be undone. Remove them on the People page.');
 }
 
-async function listUndoableIds({ db }: Connection, key: ImportKey, amongIds?: string[]): Promise<string[]> {
+async function listCreatedIds({ db }: Connection, { orgId, id }: ImportKey): Promise<string[]> {
   const rows = await db
-    .selectFrom('undoableRecords')
-    .select('recordId')
-    .where((where) => where.and({ orgId: key.orgId, importId: key.id }))
-    .$if(amongIds !== undefined, (query) => query.where(sql<boolean>`record_id = ANY(${amongIds})`))
+    .selectFrom('createdRecords')
+    .select('recordIds')
+    .where((where) => where.and({ orgId, importId: id }))
     .execute();
-  return rows.map(({ recordId }) => recordId);
+  return rows.flatMap(({ recordIds }) => recordIds);
 }
 
-/** Checks `candidateIds` again, since one may have been changed or linked while earlier chunks were removed. */
 async function removeRecords(
   engine: Engine,
   tx: Transaction,
@@ -47,9 +49,13 @@ async function removeRecords(
   candidateIds: string[],
 ): Promise<void> {
   const linkedIds = await findLinkedIds(engine, tx, candidateIds);
-  const unchangedIds = await tx.readSql((connection) => listUndoableIds(connection, key, candidateIds));
-  const ids = unchangedIds.filter((id) => !linkedIds.has(id));
-  for (const type of UNDOABLE_TYPES) for (const record of await tx.getMany(type, ids)) tx.remove(type, record);
+  const changedRows = await tx.readSql((connection) =>
+    connection.execute(FIND_CHANGED, [key.orgId, key.id, candidateIds]),
+  );
+  const keptIds = new Set([...linkedIds, ...changedRows.map(({ id }) => id)]);
+  const ids = candidateIds.filter((id) => !keptIds.has(id));
+  for (const type of UNDOABLE_TYPES)
+    for (const record of await tx.getMany(type, ids)) tx.remove(type, record);
   await deleteAliases(tx, ids);
   await tx.writeSql(async ({ db }) => {
     await db
@@ -82,7 +88,7 @@ export function createUndoImportEndpoint(engine: Engine): EndpointHandler {
   return handleEndpoint(importEndpoints.undoImport, async ({ viewer: { orgId, userId }, params: { id } }) => {
     const key = { orgId, id };
     await database.runInOrgScope(orgId, (connection) => assertUndoable(connection, key));
-    const recordIds = await database.runInOrgScope(orgId, (connection) => listUndoableIds(connection, key));
+    const recordIds = await database.runInOrgScope(orgId, (connection) => listCreatedIds(connection, key));
     const audit = { userId, command: 'imports.undo', recordType: 'import', recordId: id } as const;
     for (const [index, ids] of chunk(recordIds, CHUNK_SIZE).entries()) {
       await writer.runTask(orgId, 'bulk', {

@@ -10,7 +10,8 @@ const formatUtcTime = (timestamp: string): string =>
 
 /** The columns of an import's preview. */
 export function summarizeIncident(
-  incident: Pick<ImportedIncident, 'occurredAt' | 'title' | 'severity' | 'lat' | 'lng'> & Pick<Incident, 'source'>,
+  incident: Pick<ImportedIncident, 'occurredAt' | 'title' | 'severity' | 'lat' | 'lng'> &
+    Pick<Incident, 'source'>,
   categoryName: string,
 ): RecordDescription {
   return {

@@ -115,7 +115,15 @@ const FIELDS = {
     tags: ['#group+type', '#group+name', '#actor'],
   },
   deaths: {
-    ...createField('Deaths', 'fatalities', 'killed', 'total killed', 'morts', 'muertos', /^(?:(?:number|num|no|total|of) )*(?:dead|deaths|killed|fatalities)$/),
+    ...createField(
+      'Deaths',
+      'fatalities',
+      'killed',
+      'total killed',
+      'morts',
+      'muertos',
+      /^(?:(?:number|num|no|total|of) )*(?:dead|deaths|killed|fatalities)$/,
+    ),
     acceptsValue: (text: string) => parseDecimal(text) !== null,
     tags: ['#affected+killed+total', '#affected+killed'],
   },
@@ -130,7 +138,16 @@ const FIELDS = {
     tags: ['#status'],
   },
   approved: createField('Approved', 'is approved', 'approval', 'approval status', 'approuvé', 'aprobado'),
-  verified: createField('Verified', 'is verified', 'verification', 'verification status', 'confirmed', 'vérifié', 'verificado', /^validation status$/),
+  verified: createField(
+    'Verified',
+    'is verified',
+    'verification',
+    'verification status',
+    'confirmed',
+    'vérifié',
+    'verificado',
+    /^validation status$/,
+  ),
 };
 type Values = RowValues<keyof typeof FIELDS>;
 

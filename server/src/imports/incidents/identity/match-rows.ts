@@ -1,12 +1,17 @@
 import { hash } from 'node:crypto';
-import { compact, groupBy, once, sortBy, sumBy } from 'es-toolkit';
+import { compact, groupBy, once, sumBy, uniq } from 'es-toolkit';
 import type { ImportEntry } from '../../../formats/import-entry';
 import type { ImportContext } from '../../importer';
 import { KeyIndex } from '../../key-index';
 import type { IncidentItem } from '../read-incident';
 import type { Reading, ReadRow } from './readings';
 import { getIncidentId, ID_SUFFIX_LENGTH, isSameRow } from './row-identity';
-import { findByIdPrefix, getIdPrefix, type StoredIncident } from './stored-incidents';
+import {
+  findByIdPrefix,
+  getIdPrefix,
+  MAX_INCIDENTS_PER_PREFIX,
+  type StoredIncident,
+} from './stored-incidents';
 
 const BATCH_LIMITS = { entryCount: 500, textLength: 128 * 1024 };
 
@@ -15,8 +20,9 @@ type ItemEntry = Extract<Entry, { item: unknown }>;
 
 export interface MatchContext {
   context: ImportContext;
-  /** The source's name first, then any under which its rows were imported before. */
-  sourceNames: [string, ...string[]];
+  sourceName: string;
+  /** The names under which the source had incidents before this import. */
+  storedSourceNames: string[];
   earlierReadings: Reading[];
   /** If the id column has never changed, a row with an id needs no look-up. */
   trustsIds: boolean;
@@ -32,6 +38,16 @@ function isEqualToRow({ source }: StoredIncident, { identity }: IncidentItem): b
 function wasReadAs({ identity, event }: ReadRow, stored: StoredIncident): boolean {
   const isSameEvent = event.occurredAt === stored.occurredAt && event.lat === stored.lat;
   return isSameRow(identity, stored.source.externalId) && (identity.key !== null || isSameEvent);
+}
+
+/** The incidents that share a prefix with one of `ids`. A group that was cut short still has the exact matches. */
+async function loadGroups(context: ImportContext, ids: string[]): Promise<Record<string, StoredIncident[]>> {
+  const incidents = await findByIdPrefix(context, ids.map(getIdPrefix));
+  const groups = groupBy(incidents, ({ id }) => getIdPrefix(id));
+  const truncatedIds = ids.filter((id) => groups[getIdPrefix(id)]?.length === MAX_INCIDENTS_PER_PREFIX);
+  for (const incident of await findByIdPrefix(context, truncatedIds))
+    groups[getIdPrefix(incident.id)]?.push(incident);
+  return groups;
 }
 
 /** A row that was edited keeps the id of its first version, which a later row may equal. */
@@ -57,24 +73,33 @@ class RowMatcher {
 
   /** Sets the id of each item's incident. */
   async matchBatch(entries: ItemEntry[]): Promise<void> {
-    const { context, earlierReadings, sourceNames } = this.match;
-    const ownIds = entries.map(({ item }) => item.incident.id);
-    const storedByPrefix = groupBy(await findByIdPrefix(context, ownIds), ({ id }) => getIdPrefix(id));
-    const listStored = (id: string): StoredIncident[] => storedByPrefix[getIdPrefix(id)] ?? [];
+    const { context, earlierReadings, sourceName } = this.match;
+    const storedByPrefix = await loadGroups(
+      context,
+      entries.map(({ item }) => item.incident.id),
+    );
+    const listStored = (ids: string[]): StoredIncident[] =>
+      uniq(ids.map(getIdPrefix)).flatMap((prefix) => storedByPrefix[prefix] ?? []);
 
     const searches = entries.map(({ row, item }) => {
-      const isStored = listStored(item.incident.id).some((stored) => isEqualToRow(stored, item));
+      const isStored = listStored([item.incident.id]).some((stored) => isEqualToRow(stored, item));
       const versions = isStored ? [] : compact(earlierReadings.map((reading) => reading.readRow(item.cells)));
-      return { row, item, versions, ids: versions.map(({ identity }) => getIncidentId(identity, sourceNames[0])) };
+      return {
+        row,
+        item,
+        versions,
+        ids: versions.map(({ identity }) => getIncidentId(identity, sourceName)),
+      };
     });
-    const earlierIds = searches.flatMap(({ item, ids }) => ids.filter((id) => id !== item.incident.id));
-    Object.assign(
-      storedByPrefix,
-      groupBy(await findByIdPrefix(context, earlierIds), ({ id }) => getIdPrefix(id)),
+    const earlierIds = searches.flatMap(({ item, ids }) =>
+      ids.filter(
+        (id) => getIdPrefix(id) !== getIdPrefix(item.incident.id) && !(getIdPrefix(id) in storedByPrefix),
+      ),
     );
+    Object.assign(storedByPrefix, await loadGroups(context, earlierIds));
 
     for (const { row, item, versions, ids } of searches) {
-      const candidates = sortBy([item.incident.id, ...ids].flatMap(listStored), ['id']);
+      const candidates = listStored([item.incident.id, ...ids]);
       if (candidates.length > 0) item.incident.id = await this.#chooseId(row, item, versions, candidates);
     }
   }
@@ -91,7 +116,7 @@ class RowMatcher {
     const isEditedFrom = ({ source }: StoredIncident): boolean =>
       key !== null &&
       (source.externalId === key ||
-        (source.externalId.startsWith(key) && this.match.sourceNames.includes(source.name)));
+        (source.externalId.startsWith(key) && this.match.storedSourceNames.includes(source.name)));
     const predecessors = [
       ...candidates.filter((stored) => versions.some((version) => wasReadAs(version, stored))),
       ...candidates.filter(isEditedFrom),

@@ -1,7 +1,12 @@
 import { DATE_ORDERS, type ImportOptions } from '@safety/core/imports/report';
 import { attempt, isEqual, mapValues, uniqWith } from 'es-toolkit';
 import { findColumn } from '../../../formats/sheets/columns';
-import { FieldMapping, findColumnByHeader, type HeadersByField, type RowValues } from '../../../formats/sheets/field-mapping';
+import {
+  FieldMapping,
+  findColumnByHeader,
+  type HeadersByField,
+  type RowValues,
+} from '../../../formats/sheets/field-mapping';
 import type { Table } from '../../../formats/sheets/find-table';
 import { pickApplicableHeaders, type EarlierImport } from '../../history/earlier-imports';
 import type { ImportContext } from '../../importer';
@@ -80,7 +85,10 @@ export function listReadings(sheet: IncidentSheet, earlierImports: EarlierImport
   const pickHeaders = (headers: HeadersByField = {}): HeadersByField =>
     pickApplicableHeaders(headers, getFields(sheet.format), sheet.table.columns);
   const similarImports = uniqWith(
-    earlierImports.map(({ options, headersByField }) => ({ ...options, headers: pickHeaders(headersByField) })),
+    earlierImports.map(({ options, headersByField }) => ({
+      ...options,
+      headers: pickHeaders(headersByField),
+    })),
     isEqual,
   ).filter(({ headers }) => (headers.date ?? headers.year) && (headers.lat ?? headers.position));
   const { options } = sheet.context;

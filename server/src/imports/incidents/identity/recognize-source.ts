@@ -27,7 +27,10 @@ function isAtEvent(row: ReadRow, stored: StoredIncident, toleranceMs = 0): boole
  * The source under which the sheet's first rows were imported before, whatever the file is now called.
  * It takes one equal row, or several that differ only in their other cells.
  */
-export async function recognizeSource(sheet: IncidentSheet, readings: Reading[]): Promise<string | undefined> {
+export async function recognizeSource(
+  sheet: IncidentSheet,
+  readings: Reading[],
+): Promise<string | undefined> {
   const rows = readFirstRows(sheet, readings);
   const isEqualToRow = (stored: StoredIncident): boolean =>
     rows.some((row) => isSameRow(row.identity, stored.source.externalId) && isAtEvent(row, stored));

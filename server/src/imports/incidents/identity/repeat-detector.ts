@@ -1,3 +1,4 @@
+import { crc32 } from 'node:zlib';
 import { RowError } from '../../../formats/row-error';
 import type { SheetRow } from '../../../formats/sheets/sheet';
 import { KeyIndex } from '../../key-index';
@@ -5,8 +6,9 @@ import type { RowIdentity } from './row-identity';
 
 /** Within one file, only rows that are equal in every cell are duplicates. */
 export class RepeatDetector {
-  readonly #rowIndex = new KeyIndex();
-  readonly #idIndex = new KeyIndex();
+  readonly #firstRowsById = new KeyIndex();
+  readonly #checksumsByRow: number[] = [];
+  readonly #repeatsByText = new KeyIndex();
   /** Only of the ids that occur more than once. */
   readonly #countsById = new Map<string, number>();
 
@@ -15,12 +17,17 @@ export class RepeatDetector {
   /** Rejects a duplicate, and numbers an id that an earlier, different row has used. */
   distinguishRow({ number, cells }: SheetRow, identity: RowIdentity, notes: string[]): RowIdentity {
     const { externalId, key } = identity;
-    const equalRow = this.#rowIndex.addKey(key === null ? cells.join('\0') : externalId, number);
+    const firstRow = this.#firstRowsById.addKey(externalId, number);
+    // An identity without an id already covers every cell.
+    const text = key === null ? cells.join('\0') : '';
+    this.#checksumsByRow[number] = crc32(text);
+    if (!firstRow) return identity;
+
+    const equalsFirstRow = this.#checksumsByRow[number] === this.#checksumsByRow[firstRow];
+    const equalRow = equalsFirstRow ? firstRow : this.#repeatsByText.addKey(text, number);
     if (equalRow) throw new RowError(`Duplicate of row ${equalRow}, which has the same value in every cell.`);
-    const rowWithSameId = key === null && this.#idIndex.addKey(externalId, number);
-    if (!rowWithSameId) return identity;
     if (!this.rules.allowsRepeatedIds)
-      throw new RowError(`Duplicate of row ${rowWithSameId}, which has the same id.`);
+      throw new RowError(`Duplicate of row ${firstRow}, which has the same id.`);
 
     const count = (this.#countsById.get(externalId) ?? 1) + 1;
     this.#countsById.set(externalId, count);

@@ -1,5 +1,5 @@
 import type { Point } from '@safety/core/geography/position';
-import { prepareStatement } from '../../../database/connection';
+import { formatUnquotedArray, prepareStatement } from '../../../database/connection';
 import { cleanName } from '../../../formats/values/text';
 import type { ImportContext } from '../../importer';
 import { ID_SUFFIX_LENGTH } from './row-identity';
@@ -14,13 +14,15 @@ export interface StoredIncident extends Point {
 
 const COLUMNS = 'id, occurred_at AS "occurredAt", incidents.lat, incidents.lng, title, source';
 
-// OFFSET 0 makes each input row one index scan, even in a plan that was cached while the table was empty.
+/** Bounds the work for a file whose rows nearly all share one key. */
+export const MAX_INCIDENTS_PER_PREFIX = 100;
+
 const FIND_BY_ID_PREFIX = prepareStatement<StoredIncident>(`
   SELECT found.* FROM unnest($2::text[]) AS prefix, LATERAL (
     SELECT ${COLUMNS} FROM incidents
     WHERE org_id = $1 AND source IS NOT NULL
       AND id BETWEEN rpad(prefix, 36, '0')::uuid AND rpad(prefix, 36, 'f')::uuid
-    OFFSET 0
+    ORDER BY id LIMIT ${MAX_INCIDENTS_PER_PREFIX}
   ) AS found`);
 
 const FIND_BY_EVENT = prepareStatement<StoredIncident>(`
@@ -38,12 +40,14 @@ const FIND_SOURCE = prepareStatement<object>(
 
 export const getIdPrefix = (id: string): string => id.slice(0, -ID_SUFFIX_LENGTH);
 
-/** The incidents whose ids equal one of `ids` but for the suffix. */
-export function findByIdPrefix({ engine, orgId }: ImportContext, ids: string[]): Promise<StoredIncident[]> {
-  const prefixes = [...new Set(ids.map(getIdPrefix))];
+/** A prefix may be a whole id. */
+export function findByIdPrefix(
+  { engine, orgId }: ImportContext,
+  prefixes: string[],
+): Promise<StoredIncident[]> {
   if (prefixes.length === 0) return Promise.resolve([]);
   return engine.database.runInOrgScope(orgId, (connection) =>
-    connection.execute(FIND_BY_ID_PREFIX, [orgId, prefixes]),
+    connection.execute(FIND_BY_ID_PREFIX, [orgId, formatUnquotedArray([...new Set(prefixes)])]),
   );
 }
 
@@ -55,14 +59,22 @@ export function findByEvent(
 ): Promise<StoredIncident[]> {
   const windows = events.map(({ lat, lng, occurredAt }) => {
     const time = Date.parse(occurredAt);
-    return JSON.stringify({ lat, lng, earliest: new Date(time - toleranceMs), latest: new Date(time + toleranceMs) });
+    return JSON.stringify({
+      lat,
+      lng,
+      earliest: new Date(time - toleranceMs),
+      latest: new Date(time + toleranceMs),
+    });
   });
   return engine.database.runInOrgScope(orgId, (connection) =>
     connection.execute(FIND_BY_EVENT, [orgId, `[${[...new Set(windows)].join()}]`]),
   );
 }
 
-export async function hasIncidentsFrom({ engine, orgId }: ImportContext, sourceName: string): Promise<boolean> {
+export async function hasIncidentsFrom(
+  { engine, orgId }: ImportContext,
+  sourceName: string,
+): Promise<boolean> {
   const rows = await engine.database.runInOrgScope(orgId, (connection) =>
     connection.execute(FIND_SOURCE, [orgId, sourceName]),
   );
