@@ -147,8 +147,9 @@ test('a forced sign-out during an SOS shows on the lock screen, without a sound'
   await scenario.expectAlerts([responder, 'sos']);
 });
 
-test('a killed app starts tracking for a new geofence, and tells the manager that it has it', async () => {
-  const { scenario, worker, manager } = await startStandardScenario();
+test('a killed app starts tracking for a new geofence, and the manager sees whose phone lacks it', async () => {
+  const { scenario, org, team, worker, manager } = await startStandardScenario();
+  const teammate = await org.addUser('Tess Teammate', 'worker', { teamIds: [team.id] });
   const phone = await openKilledPhone(scenario, worker);
 
   await manager.put(`/geofences/${randomUUID()}`, {
@@ -158,13 +159,16 @@ test('a killed app starts tracking for a new geofence, and tells the manager tha
       [-1.28, 36.83],
       [-1.3, 36.82],
     ],
-    watchedUserIds: [worker.id],
+    watchedUserIds: [worker.id, teammate.id],
   });
 
   await pollState(phone, 'backgroundTracking').toMatchObject({ mode: 'standard' });
   await expect
     .poll(() => manager.get('/phone-checks/geofences'))
     .toMatchObject({ items: [{ userIds: [worker.id] }] });
+  const { page } = await openPhone(scenario, manager);
+  await getButton(page, 'Places').click();
+  await expectText(page, /^Not yet on the phone of Tess Teammate$/);
 });
 
 test('Do Not Disturb is a gap in readiness until it is fixed from the checklist', async () => {
