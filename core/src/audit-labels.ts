@@ -1,6 +1,4 @@
-import { phoneCheckTaskLabels } from './phone-checks/task-labels';
 import { textTaskLabels } from './texts/task-labels';
-import { caseTaskLabels } from './cases/task-labels';
 import { capitalize, lowerCase } from 'es-toolkit';
 import { accountTaskLabels } from './accounts/task-labels';
 import { administrationTaskLabels } from './administration/task-labels';
@@ -23,9 +21,7 @@ const TASK_LABELS = {
   ...importTaskLabels,
   ...musterTaskLabels,
   ...sosTaskLabels,
-  ...phoneCheckTaskLabels,
   ...textTaskLabels,
-  ...caseTaskLabels,
 };
 export type TaskName = keyof typeof TASK_LABELS;
 

@@ -43,6 +43,7 @@ test(
       'request',
       'sos',
       'staff_opened',
+      'text',
       'timer_missed',
     );
   },

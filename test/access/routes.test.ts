@@ -140,6 +140,7 @@ test('each route serves the callers in its row, and nobody else can read or chan
     'request',
     'sos',
     'staff_opened',
+    'text',
     'timer_missed',
   );
 }, 180_000);

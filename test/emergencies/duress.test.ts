@@ -194,3 +194,11 @@ test('logs and receipts hold neither a PIN nor a sign of duress', async () => {
   const text = JSON.stringify([scenario.logEntries, await scenario.querySql('SELECT * FROM receipts')]);
   expect(text).not.toMatch(new RegExp(`"${SAFE_PIN}\\\\?"|"${DURESS_PIN}\\\\?"|duress`));
 });
+
+test('ending the duress cause lifts the warning, although a later cause stays open', async () => {
+  const { scenario, worker, manager, responder, emergencyPath } = await resolveSosUnderDuress();
+  await raiseSos(worker);
+  await scenario.expectAlertCounts({ sos: 2 });
+  await responder.patch(emergencyPath, { action: 'close', outcome: 'assisted', causeCount: 2 });
+  expect((await manager.sync()).list('duressWarning')).toEqual([]);
+});

@@ -10,11 +10,8 @@ import { timerCommands } from '@safety/core/timers/commands';
 import { MAX_EXTENSIONS } from '@safety/core/timers/schedule';
 import { sortBy, xor } from 'es-toolkit';
 import { DURESS_PIN, SAFE_PIN, WRONG_PIN } from '../emergencies/support';
-
-async function queueWrite({ world, person }, command, params, body, intent = {}) {
-  const { idempotencyKey } = await person.phone.enqueue(command, params, body);
-  world.intents.set(idempotencyKey, { person, command, params, body, fix: person.phone.fix, ...intent });
-}
+import { MUSTER_ACTIONS } from './musters';
+import { queueWrite } from './queue-write';
 
 /** Queues a write as the app does after asking for a PIN. */
 function queueWithPin(step, command, params, body, intent) {
@@ -73,6 +70,7 @@ function updateEmergency(step, body, queue = queueWrite) {
  * `isPossible(person, world)` looks only at that person's phone, as its screens would.
  */
 export const ACTIONS = {
+  ...MUSTER_ACTIONS,
   pressSos: {
     weight: 3,
     isPossible: isInField,

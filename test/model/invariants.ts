@@ -1,8 +1,10 @@
 import { listOpenEmergencies } from '@safety/core/emergencies/order';
+import { sosCommands } from '@safety/core/sos/commands';
 import { compact, countBy, intersectionBy, isEqual } from 'es-toolkit';
 import { WRONG_PIN } from '../emergencies/support';
 import { checkPhoneEqualsFreshSync } from '../faults/checker';
 import { listEmergenciesOf, listOpenSources } from './expectations';
+import { checkRequestTimes } from './musters';
 import { getFixNumber } from './world';
 
 const ALARM_KINDS = ['sos', 'timer_missed', 'escalation', 'help', 'duress', 'wrong_pins'];
@@ -154,15 +156,16 @@ async function* checkDisclosure(step) {
   }
 }
 
-/** A wrong PIN leaves a timer running, so the next timer, queued behind it, is refused. Its owner is still watched. */
+/** A wrong PIN leaves a timer or SOS open, which its phone did not know when it queued the next one. */
 const followsWrongPin = ({ intents }, { phone }, { recordType }) =>
-  recordType === 'safetyTimer' &&
+  ['safetyTimer', 'sos'].includes(recordType) &&
   phone
     .listEntries('refused')
     .some((entry) => entry.recordType === recordType && intents.get(entry.idempotencyKey)?.pin === WRONG_PIN);
 
 function* checkKept({ world, after }) {
-  for (const { person, command, body, pin, outcome, subjectId } of after.writes) {
+  for (const { person, command, body, pin, outcome, subjectId, allowedRefusal } of after.writes) {
+    if (outcome === allowedRefusal) continue;
     const isWrongPin = pin === WRONG_PIN;
     // Someone who has lost the right to handle an emergency is refused. `checkHistory` looks for their note.
     const hasLostAccess = subjectId !== undefined && outcome === 'forbidden';
@@ -173,6 +176,7 @@ function* checkKept({ world, after }) {
 }
 
 function* checkTime(step) {
+  yield* checkRequestTimes(step);
   const { world, before, after } = step;
   for (const { id, created_at: createdAt } of after.sos) {
     if (Date.parse(createdAt) !== world.sosPresses.get(id)) yield 'an SOS is not dated at its press';
@@ -188,9 +192,13 @@ function* checkTime(step) {
 }
 
 function* checkTwice({ world, after }) {
-  for (const { id, name } of world.people) {
+  for (const person of world.people) {
+    const { id, name } = person;
     if (listEmergenciesOf(after, id).length > 1) yield `${name} has two open emergencies`;
-    if (after.sos.filter((row) => row.user_id === id && !row.resolved_at).length > 1)
+    if (
+      after.sos.filter((row) => row.user_id === id && !row.resolved_at).length > 1 &&
+      !followsWrongPin(world, person, sosCommands.raiseSos)
+    )
       yield `${name} has two open SOS`;
   }
 }

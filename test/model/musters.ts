@@ -7,10 +7,7 @@ import { placeCommands } from '@safety/core/places/commands';
 import { sortBy } from 'es-toolkit';
 import { buildGeofence } from '../places/fixtures';
 
-async function queueWrite({ world, person }, command, params, body, intent = {}) {
-  const { idempotencyKey, issuedAt } = await person.phone.enqueue(command, params, body);
-  world.intents.set(idempotencyKey, { person, command, params, body: body ?? {}, issuedAt, ...intent });
-}
+import { queueWrite } from './queue-write';
 
 const isManager = (person, { manager }) => person === manager;
 const listPoints = ({ phone }) => sortBy(phone.view.list('assemblyPoint'), ['name']);

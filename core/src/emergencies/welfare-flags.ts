@@ -29,10 +29,16 @@ export const welfareRecords = {
 };
 
 /** `lastSafeAt` is when the person last checked in or answered OK. */
-export function isFlagCurrent({ outcome, at }: Pick<WelfareFlag, 'outcome' | 'at'>, lastSafeAt: string | undefined): boolean {
+export function isFlagCurrent(
+  { outcome, at }: Pick<WelfareFlag, 'outcome' | 'at'>,
+  lastSafeAt: string | undefined,
+): boolean {
   return outcome === null || outcome === 'died' || at >= (lastSafeAt ?? '');
 }
 
-export function formatWelfareFlag({ kind, outcome }: Pick<WelfareFlag, 'kind' | 'outcome'>, t: Translate): string {
+export function formatWelfareFlag(
+  { kind, outcome }: Pick<WelfareFlag, 'kind' | 'outcome'>,
+  t: Translate,
+): string {
   return t(outcome ? getMessage(OUTCOME_NAMES, outcome) : getMessage(KIND_NAMES, kind));
 }

@@ -69,7 +69,6 @@ async function closeEmergency(tx: Transaction, emergency: Emergency, ending: End
   const { by, outcome } = maxBy(findings, (finding) => getOutcomeRank(finding.outcome)) ?? ending;
   const recorded = addTimelineEntry(tx, emergency, { event: 'closed', people: [ending.by], at, note });
   const closed = tx.update('emergency', markClosed(recorded, { by, outcome, at: emergency.closedAt ?? at }));
-  if (!emergency.closedAt && closed.kind === 'duress') await releaseSubject(tx, closed.subjectId);
 
   const recipientIds = listCurrentRecipients(closed).map(({ userId }) => userId);
   await tx.getMany('frozenView', recipientIds);
@@ -87,6 +86,8 @@ async function closeEmergency(tx: Transaction, emergency: Emergency, ending: End
   }
 }
 
+const isDuress = ({ kind }: Cause): boolean => kind === 'duress';
+
 /** Ends those of `causeIds` that are open. The emergency closes with its last cause. */
 export async function endCauses(
   tx: Transaction,
@@ -100,6 +101,8 @@ export async function endCauses(
   if (emergency.closedAt && getOutcomeRank(ending.outcome) > getOutcomeRank(emergency.outcome))
     return closeEmergency(tx, updated, ending);
   if (endingCauses.length > 0) updated = markCausesEnded(updated, causeIds, ending);
+  if (endingCauses.some(isDuress) && !listOpenCauses(updated).some(isDuress))
+    await releaseSubject(tx, emergency.subjectId);
   if (endingCauses.length > 0 && listOpenCauses(updated).length === 0 && by.userId !== emergency.subjectId)
     return closeEmergency(tx, updated, ending);
 
