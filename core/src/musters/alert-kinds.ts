@@ -16,6 +16,7 @@ export const musterAlertKinds = {
       isClosed: z.boolean().optional(),
     }),
     urgency: 'high',
+    smsUrgency: 'normal',
     target: 'request',
     getChannelDelays: ({ requestKind }) =>
       requestKind === 'muster' ? { push: 0, sms: MUSTER_TEXT_DELAY_MS } : { push: 0 },
