@@ -6,10 +6,9 @@ import { openConsole } from './support/open-console';
 test("a responder acknowledges a team's missed timers at once, which leaves the SOS unanswered", async () => {
   const { scenario, responder } = await startGroupScenario();
   const page = await openConsole(scenario, responder, { path: '/operations' });
-  await expect(page.getByRole('region', { name: 'Emergencies', exact: true }).getByRole('listitem')).toContainText([
-    'Wes Worker',
-    /22 missed check-ins in Drivers.*The mobile network may be down/,
-  ]);
+  await expect(
+    page.getByRole('region', { name: 'Emergencies', exact: true }).getByRole('listitem'),
+  ).toContainText(['Wes Worker', /22 missed check-ins in Drivers.*The mobile network may be down/]);
   await page.getByRole('button', { name: 'Show people' }).click();
   await expectAccessible(page);
 

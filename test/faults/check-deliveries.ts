@@ -51,7 +51,9 @@ async function listUnannouncedEmergencies({ databaseUrl, webhookReceiver }) {
 
 /** Call it when the delivery queue is empty. */
 export async function checkDeliveries(cluster) {
-  const unsentAlerts = await querySql(cluster.databaseUrl, UNSENT_ALERTS_SQL, [cluster.phones.map(({ actor }) => actor.id)]);
+  const unsentAlerts = await querySql(cluster.databaseUrl, UNSENT_ALERTS_SQL, [
+    cluster.phones.map(({ actor }) => actor.id),
+  ]);
   const details = [
     ...unsentAlerts.map(({ detail }) => detail),
     ...(await listFalselyRecordedAttempts(cluster)),

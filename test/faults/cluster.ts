@@ -29,7 +29,9 @@ async function createPeople(cluster, workerCount) {
   const org = await TestOrg.create(cluster, 'Relief Works');
   const manager = await org.addUser('Mia Manager', 'manager', { phone: '+254700000009' });
   const responders = await Promise.all(
-    range(2).map((index) => org.addUser(`Responder ${index}`, 'responder', { phone: `+25470000000${index}` })),
+    range(2).map((index) =>
+      org.addUser(`Responder ${index}`, 'responder', { phone: `+25470000000${index}` }),
+    ),
   );
   const team = await org.addTeam('Field team', { managers: [manager], responders });
   const workers = await Promise.all(
@@ -83,7 +85,11 @@ export async function startCluster({ workerCount, random }) {
 
   const { org, manager, responders, workers } = await createPeople(cluster, workerCount);
   await org.admin.put('/channels/sms', { method: 'GET', url: `${cluster.gateway.url}?to={to}&text={text}` });
-  await org.admin.put(`/channels/webhooks/${randomUUID()}`, { name: 'Alarm centre', url: cluster.webhookReceiver.url, events: WEBHOOK_EVENTS });
+  await org.admin.put(`/channels/webhooks/${randomUUID()}`, {
+    name: 'Alarm centre',
+    url: cluster.webhookReceiver.url,
+    events: WEBHOOK_EVENTS,
+  });
   const phones = await Promise.all(
     [manager, ...responders, ...workers].map((actor) => startPhone(cluster, actor, random)),
   );

@@ -82,7 +82,9 @@ export async function runWithFaults({
 
   await settleCluster(cluster);
   // Polled, because a later step of an open emergency may just have been raised.
-  await expect.poll(() => skipMessageLimits(cluster).then(() => checkDeliveries(cluster)), SETTLE_OPTIONS).toEqual([]);
+  await expect
+    .poll(() => skipMessageLimits(cluster).then(() => checkDeliveries(cluster)), SETTLE_OPTIONS)
+    .toEqual([]);
   // An open emergency repeats its alerts every minute, which would race with the comparison of phones.
   await workload.closeEmergencies();
   await settleCluster(cluster);

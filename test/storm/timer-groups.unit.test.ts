@@ -16,7 +16,8 @@ const buildEmergencies = (count, fields = {}, intervalMs = 0) =>
     ...fields,
   }));
 
-const groupEmergencies = (...lists) => groupMissedTimers(listOpenEmergencies(lists.flat()), ({ team }) => team);
+const groupEmergencies = (...lists) =>
+  groupMissedTimers(listOpenEmergencies(lists.flat()), ({ team }) => team);
 
 test('every SOS comes first, and none is grouped', () => {
   const entries = groupEmergencies(buildEmergencies(3), buildEmergencies(3, { kind: 'sos' }));
@@ -24,18 +25,26 @@ test('every SOS comes first, and none is grouped', () => {
 });
 
 test("a team's timers are grouped from three", () => {
-  const entries = groupEmergencies(buildEmergencies(3), buildEmergencies(2, { team: { id: 'guards', name: 'Guards' } }));
+  const entries = groupEmergencies(
+    buildEmergencies(3),
+    buildEmergencies(2, { team: { id: 'guards', name: 'Guards' } }),
+  );
   expect(entries.map(({ emergencies }) => emergencies?.length ?? 1)).toEqual([3, 1, 1]);
 });
 
 test('a new missed timer is not hidden among acknowledged ones', () => {
   const acknowledged = buildEmergencies(3, { state: 'acknowledged', acknowledgement: { remindedAt: null } });
-  expect(groupEmergencies(acknowledged, buildEmergencies(1))).toMatchObject([{ state: 'open' }, { needsAcknowledgement: false }]);
+  expect(groupEmergencies(acknowledged, buildEmergencies(1))).toMatchObject([
+    { state: 'open' },
+    { needsAcknowledgement: false },
+  ]);
 });
 
 test.each([
   [0, true],
   [HOUR_MS, false],
 ])('timers missed %i ms apart suggest a network failure: %s', (intervalMs, expected) => {
-  expect(groupEmergencies(buildEmergencies(3, {}, intervalMs))).toMatchObject([{ suggestsNetworkFailure: expected }]);
+  expect(groupEmergencies(buildEmergencies(3, {}, intervalMs))).toMatchObject([
+    { suggestsNetworkFailure: expected },
+  ]);
 });

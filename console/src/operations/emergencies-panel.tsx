@@ -36,7 +36,10 @@ type Entry = Emergency | TimerGroup | TeamEmergency;
 
 /** What the user was alerted to comes first, except that missed timers never hide a team member's unanswered call for help. */
 function mergeEntries(own: (Emergency | TimerGroup)[], teamEmergencies: TeamEmergency[]): Entry[] {
-  const [pressing, others] = partition(teamEmergencies, ({ kind, drill, progress }) => kind !== 'timer' && !drill && !progress.acknowledgedByName);
+  const [pressing, others] = partition(
+    teamEmergencies,
+    ({ kind, drill, progress }) => kind !== 'timer' && !drill && !progress.acknowledgedByName,
+  );
   const firstTimerIndex = own.findIndex((entry) => 'emergencies' in entry || entry.kind === 'timer');
   const index = firstTimerIndex < 0 ? own.length : firstTimerIndex;
   return [...own.slice(0, index), ...pressing, ...own.slice(index), ...others];

@@ -52,14 +52,22 @@ export function TimerGroupRow({ group, now }: { group: TimerGroup; now: number }
           {toggleLabel}
         </Button>
         {needsAcknowledgement && (
-          <Button color="danger" aria-label={`${acknowledgeLabel}: ${title}`} leftSection={<Hand size={18} aria-hidden />} onClick={confirmAcknowledgement}>
+          <Button
+            color="danger"
+            aria-label={`${acknowledgeLabel}: ${title}`}
+            leftSection={<Hand size={18} aria-hidden />}
+            onClick={confirmAcknowledgement}
+          >
             {acknowledgeLabel}
           </Button>
         )}
       </Group>
       {isExpanded && (
         <div className={classes.members}>
-          <ShortList items={emergencies} renderItem={(emergency) => <EmergencyRow key={emergency.id} emergency={emergency} now={now} />} />
+          <ShortList
+            items={emergencies}
+            renderItem={(emergency) => <EmergencyRow key={emergency.id} emergency={emergency} now={now} />}
+          />
         </div>
       )}
     </li>

@@ -19,7 +19,12 @@ export const timerGroupMessages = defineMessages({
     es: 'Puede que la red móvil esté caída. No consta que estas personas estén a salvo.',
     ar: 'قد تكون شبكة الهاتف معطلة. لم تتأكد سلامة أي منهم.',
   },
-  acknowledged: { en: 'All acknowledged', fr: 'Tous pris en charge', es: 'Todas atendidas', ar: 'تم استلامها كلها' },
+  acknowledged: {
+    en: 'All acknowledged',
+    fr: 'Tous pris en charge',
+    es: 'Todas atendidas',
+    ar: 'تم استلامها كلها',
+  },
   acknowledgeAll: {
     en: 'Acknowledge all {count, number}',
     fr: 'Prendre en charge les {count, number}',

@@ -22,7 +22,9 @@ export interface TimerGroup {
 
 function suggestsNetworkFailure(emergencies: Emergency[]): boolean {
   const times = emergencies.map(({ openedAt }) => Date.parse(openedAt));
-  return windowed(times, MIN_GROUP_SIZE).some((run) => Math.max(...run) - Math.min(...run) <= COMMON_CAUSE_SPAN_MS);
+  return windowed(times, MIN_GROUP_SIZE).some(
+    (run) => Math.max(...run) - Math.min(...run) <= COMMON_CAUSE_SPAN_MS,
+  );
 }
 
 /** Takes the result of `listOpenEmergencies`, and puts each group where its first member was. */

@@ -37,7 +37,10 @@ function buildEmergencyItems(entry: Emergency | TimerGroup, expandedIds: string[
   if (!('emergencies' in entry)) return [{ id: entry.id, type: 'emergency', emergency: entry }];
   const isExpanded = expandedIds.includes(entry.id);
   const members = isExpanded ? entry.emergencies : [];
-  return [{ id: entry.id, type: 'timerGroup', group: entry, isExpanded }, ...members.flatMap((member) => buildEmergencyItems(member, expandedIds))];
+  return [
+    { id: entry.id, type: 'timerGroup', group: entry, isExpanded },
+    ...members.flatMap((member) => buildEmergencyItems(member, expandedIds)),
+  ];
 }
 
 function buildItems(emergencies: (Emergency | TimerGroup)[], expandedIds: string[], alerts: Alert[]): Item[] {
@@ -55,7 +58,10 @@ export function AlertsScreen(): ReactNode {
   const [expandedIds, setExpandedIds] = useState<string[]>([]);
   const alerts = useOtherAlerts();
   const now = useServerTime();
-  const items = useMemo(() => buildItems(emergencies, expandedIds, alerts), [emergencies, expandedIds, alerts]);
+  const items = useMemo(
+    () => buildItems(emergencies, expandedIds, alerts),
+    [emergencies, expandedIds, alerts],
+  );
   if (items.length === 0) return <NoAlerts />;
   return (
     <Screen layout="fill">

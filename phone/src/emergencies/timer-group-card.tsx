@@ -44,7 +44,12 @@ export function TimerGroupCard({ group, now, isExpanded, onToggle }: TimerGroupC
       <Stack gap="sm">
         {/* The key resets the busy state when the list reuses this card for another group. */}
         {group.needsAcknowledgement && <AcknowledgeGroupButton key={group.id} group={group} />}
-        <Button label={toggleLabel} accessibilityLabel={`${toggleLabel}: ${title}`} variant="outline" onPress={onToggle} />
+        <Button
+          label={toggleLabel}
+          accessibilityLabel={`${toggleLabel}: ${title}`}
+          variant="outline"
+          onPress={onToggle}
+        />
       </Stack>
     </Panel>
   );
@@ -63,7 +68,8 @@ function AcknowledgeGroupButton({ group }: { group: TimerGroup }): ReactNode {
 
   async function confirmAcknowledgement(): Promise<void> {
     const message = t(messages.acknowledgeConsequence);
-    if (await requestConfirmation({ title, message, confirmLabel: label, tone: 'danger' })) acknowledgement.mutate(group.emergencies);
+    if (await requestConfirmation({ title, message, confirmLabel: label, tone: 'danger' }))
+      acknowledgement.mutate(group.emergencies);
   }
 
   return (

@@ -16,12 +16,20 @@ interface Composition {
   run: (context: ComposeContext) => Promise<unknown>;
 }
 
-export type RunComposer = <Result>(delivery: ComposedDelivery, compose: (context: ComposeContext) => Promise<Result>) => Promise<Result>;
+export type RunComposer = <Result>(
+  delivery: ComposedDelivery,
+  compose: (context: ComposeContext) => Promise<Result>,
+) => Promise<Result>;
 
-function createContext({ store, recordCache, clock }: Engine, connection: Connection, { orgId, isRateLimited }: ComposedDelivery): ComposeContext {
+function createContext(
+  { store, recordCache, clock }: Engine,
+  connection: Connection,
+  { orgId, isRateLimited }: ComposedDelivery,
+): ComposeContext {
   const loadTogether = createCoalescer(async (type, idLists: string[][]) => {
     const ids = uniq(idLists.flat());
-    const source = isRateLimited && type !== 'alert' && ids.length >= MIN_CACHED_RECORD_COUNT ? recordCache : store;
+    const source =
+      isRateLimited && type !== 'alert' && ids.length >= MIN_CACHED_RECORD_COUNT ? recordCache : store;
     const records: AnyRecord[] = await source.load(connection, orgId, type as RecordType, ids);
     return keyBy(records, ({ id }) => id);
   });

@@ -36,20 +36,42 @@ const FIND_HELD_EMERGENCIES = prepareStatement<ArrivalRow>(`
 
 /** Ignores a device whose user is under duress. */
 async function recordArrivals(tx: Transaction, confirmations: Confirmation[], at: string): Promise<void> {
-  const rows = await tx.readSql((connection) => connection.execute(FIND_HELD_EMERGENCIES, [tx.orgId, JSON.stringify(confirmations)]));
-  const arrivals = rows.map((row) => ({ entryId: createUuidV5(`reached ${row.id} ${row.by.userId}`, createUuidV5.URL), ...row }));
+  const rows = await tx.readSql((connection) =>
+    connection.execute(FIND_HELD_EMERGENCIES, [tx.orgId, JSON.stringify(confirmations)]),
+  );
+  const arrivals = rows.map((row) => ({
+    entryId: createUuidV5(`reached ${row.id} ${row.by.userId}`, createUuidV5.URL),
+    ...row,
+  }));
   await Promise.all([
-    tx.getMany('emergency', rows.filter(({ hasUnreachedCause }) => hasUnreachedCause).map(({ id }) => id)),
-    tx.getMany('timelineEntry', arrivals.map(({ entryId }) => entryId)),
+    tx.getMany(
+      'emergency',
+      rows.filter(({ hasUnreachedCause }) => hasUnreachedCause).map(({ id }) => id),
+    ),
+    tx.getMany(
+      'timelineEntry',
+      arrivals.map(({ entryId }) => entryId),
+    ),
   ]);
 
   for (const arrival of arrivals) {
     const { id, by, entryId, hasUnreachedCause } = arrival;
     if (!tx.getLoaded('timelineEntry', entryId))
-      insertTimelineEntry(tx, arrival, createTimelineEntry(tx, { event: 'reached', people: [by], at }), entryId);
+      insertTimelineEntry(
+        tx,
+        arrival,
+        createTimelineEntry(tx, { event: 'reached', people: [by], at }),
+        entryId,
+      );
     const emergency = hasUnreachedCause && tx.getLoaded('emergency', id);
     if (emergency)
-      tx.update('emergency', updateOpenCauses(emergency, (cause) => isShownOnCause(emergency, cause, by.userId) && { hasReachedDevice: true }));
+      tx.update(
+        'emergency',
+        updateOpenCauses(
+          emergency,
+          (cause) => isShownOnCause(emergency, cause, by.userId) && { hasReachedDevice: true },
+        ),
+      );
   }
 }
 

@@ -74,7 +74,10 @@ export class WriteMonitor {
         await connection.executeScript(ALLOCATE_BLOCK_SQL);
         const now = this.clock.synchronize(await readDatabaseTime(connection));
         const times = [now, now - 2 * PROBE_INTERVAL_MS, now + OUTAGE_GRACE_MS];
-        const [row] = await connection.execute(RECORD_AVAILABILITY, [...times.map(toTimestamp), this.#needsProbe]);
+        const [row] = await connection.execute(RECORD_AVAILABILITY, [
+          ...times.map(toTimestamp),
+          this.#needsProbe,
+        ]);
         if (row) this.#graceEndTime = Date.parse(row.graceEndsAt);
       }, 'alarms');
       this.#needsProbe = false;

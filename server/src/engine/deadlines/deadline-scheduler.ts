@@ -137,14 +137,18 @@ export class DeadlineScheduler extends EventEmitter<{ handled: [latenessMs: numb
       const { records, writeCount } = await writer.runTask(orgId, 'deadline', {
         async run(tx) {
           const initialWriteCount = tx.writeCount;
-          return { records: await runDeadlineHandler(tx, handler, ids), writeCount: tx.writeCount - initialWriteCount };
+          return {
+            records: await runDeadlineHandler(tx, handler, ids),
+            writeCount: tx.writeCount - initialWriteCount,
+          };
         },
       });
       const now = clock.getTime();
       for (const record of records) this.emit('handled', now - getDeadlineTime(record));
       return writeCount;
     } catch (err) {
-      if (ids.length === 1) log.error({ err, orgId, type: handler.type, id: ids[0] }, 'Deadline handler failed');
+      if (ids.length === 1)
+        log.error({ err, orgId, type: handler.type, id: ids[0] }, 'Deadline handler failed');
       else for (const half of chunk(ids, Math.ceil(ids.length / 2))) await this.#runJob(handler, orgId, half);
       return TARGET_WRITES_PER_JOB;
     }
