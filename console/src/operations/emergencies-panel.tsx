@@ -1,4 +1,4 @@
-import { useGroupedEmergencies } from '@safety/client/emergencies/timer-groups';
+import { useGroupedEmergencies } from '@safety/client/timer-groups/hooks';
 import { useSessionState } from '@safety/client/react/session-hooks';
 import type { Emergency } from '@safety/core/emergencies/records';
 import type { TimerGroup } from '@safety/core/emergencies/timer-groups';

@@ -1,6 +1,6 @@
 import { Button, Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { acknowledgeEmergencies } from '@safety/client/emergencies/timer-groups';
+import { acknowledgeEmergencies } from '@safety/client/timer-groups/acknowledge-emergencies';
 import { useSession } from '@safety/client/react/session-hooks';
 import { timerGroupMessages as messages } from '@safety/core/emergencies/timer-group-messages';
 import { formatTimerGroupTitle, type TimerGroup } from '@safety/core/emergencies/timer-groups';

@@ -1,29 +1,13 @@
 import { emergencyCommands, type EmergencyUpdate } from '@safety/core/emergencies/commands';
 import type { Emergency } from '@safety/core/emergencies/records';
-import { groupMissedTimers, type TimerGroup } from '@safety/core/emergencies/timer-groups';
 import { parseProblem, type ProblemDetails } from '@safety/core/problem';
 import { writesEndpoint } from '@safety/core/protocol/writes';
-import { chunk, keyBy } from 'es-toolkit';
-import { useMemo } from 'react';
+import { chunk } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
-import { useRecords } from '../react/record-hooks';
 import type { Session } from '../session';
-import { useOpenEmergencies } from './hooks';
 
 /** A request is one job on the server, and an SOS waits for the job that is running. */
 const ACKNOWLEDGEMENTS_PER_REQUEST = 20;
-
-/** The open emergencies, most pressing first, with each team's missed timers as one entry. */
-export function useGroupedEmergencies(): (Emergency | TimerGroup)[] {
-  const emergencies = useOpenEmergencies();
-  const timers = useRecords('safetyTimer');
-  const teams = useRecords('team');
-  return useMemo(() => {
-    const teamsById = keyBy(teams, ({ id }) => id);
-    const teamIdsByTimerId = new Map(timers.map(({ id, teamIds }) => [id, teamIds[0]]));
-    return groupMissedTimers(emergencies, ({ refId }) => teamsById[teamIdsByTimerId.get(refId) ?? '']);
-  }, [emergencies, timers, teams]);
-}
 
 /**
  * Acknowledges each emergency as the user saw it, and then rejects if any was refused. It bypasses the
