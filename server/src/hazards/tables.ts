@@ -1,5 +1,4 @@
 import type { FeedReport, HazardFeed } from '@safety/core/hazards/endpoints';
-import type { Listings } from './feeds/listings';
 import type { HazardMessage } from './hazard';
 
 export interface CachedLink {
@@ -17,6 +16,9 @@ export interface FeedCache {
   /** By the hash of the link's URL. */
   links: Record<string, CachedLink>;
 }
+
+/** By message id: null while the feed lists the message, or else for how long successful polls have lacked it. */
+export type Listings = Record<string, number | null>;
 
 export interface FeedRow extends Omit<HazardFeed, 'displayUrl' | 'isPolling'> {
   orgId: string;

@@ -4,7 +4,7 @@ import { ChainStore } from '../chains/chain-store';
 import { hasEnded } from '../end-alerts';
 import { isAllClear } from '../hazard';
 import { findListedChainIds } from './listed-chains';
-import type { Listings } from './listings';
+import type { Listings } from '../tables';
 
 /** Ends the warnings of `messageIds` that no feed lists any more, and restores those that are listed again. */
 export async function applyListings(

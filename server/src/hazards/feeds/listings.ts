@@ -1,11 +1,9 @@
 import { MINUTE_MS } from '@safety/core/time';
 import { difference, mapValues, omit } from 'es-toolkit';
+import type { Listings } from '../tables';
 
 /** An index may drop a warning for a few polls while it is being rebuilt. */
 export const MAX_UNLISTED_MS = 30 * MINUTE_MS;
-
-/** By message id: null while the feed lists the message, or else for how long successful polls have lacked it. */
-export type Listings = Record<string, number | null>;
 
 export interface ListingChanges {
   listings: Listings;

@@ -5,13 +5,13 @@ import type { Transaction } from '../../engine/writes/transaction';
 import type { OutboundHttp } from '../../outbound/outbound-http';
 import { planHazards, type HazardItem } from '../chains/plan-hazards';
 import { readHazardDocument } from '../formats/read-document';
-import type { CachedLink, FeedRow } from '../tables';
+import type { CachedLink, FeedRow, Listings } from '../tables';
 import { applyListings } from './apply-listings';
 import { filterEntries, mergeReports } from './feed-report';
 import { fetchDocument } from './fetch-document';
 import { followLinks } from './follow-links';
 import { holdsLease, type PollResult } from './leases';
-import { advanceListings, getListedIds, type Listings } from './listings';
+import { advanceListings, getListedIds } from './listings';
 
 /** Small, because each recent hazard costs a search for people nearby under the organization's lock. */
 const ITEMS_PER_TRANSACTION = 25;

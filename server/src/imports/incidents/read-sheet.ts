@@ -15,7 +15,7 @@ import { aidWorkerSecurityFormat, insecurityInsightFormat } from './formats/aid-
 import { anySheetFormat } from './formats/any-sheet';
 import { ownExportFormat } from './formats/own-export';
 import { ucdpFormat } from './formats/ucdp';
-import { readMatchedEntries } from './identity/match-rows';
+import { readMatchedEntries } from './match-rows';
 import { describeNamesakeConflict } from './identity/namesake';
 import { listReadings, type IncidentSheet, type Reading } from './identity/readings';
 import { assertNoForgottenZone, recognizeSource } from './identity/recognize-source';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { teamInputSchema, userInputSchema } from '@safety/core/accounts/commands';
+import { normalizePhoneNumber } from '@safety/core/accounts/phone-numbers';
 import type { Team, User } from '@safety/core/accounts/records';
 import type { ImportOffer } from '@safety/core/imports/report';
 import type { Role } from '@safety/core/viewer';
@@ -128,11 +129,12 @@ export function planPerson(row: PersonRow, state: PeopleState): PersonPlan {
   });
   const teamNames = changes.teams ? person.teamNames : [];
   const teamIds = teamNames.map((name) => (teams.findByName(name) ?? teams.draftTeam(name)).id);
+  const isSameNumber = changes.phone === normalizePhoneNumber(base.phone ?? '');
   const user = {
     ...base,
     email: base.email ?? changes.email ?? null,
     displayName: changes.displayName ?? base.displayName,
-    phone: changes.phone ?? base.phone,
+    phone: isSameNumber ? base.phone : (changes.phone ?? base.phone),
     role: chooseRole(base, changes.role, state, notes),
     teamIds: union(base.teamIds, teamIds),
   };

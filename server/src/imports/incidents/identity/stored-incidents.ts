@@ -1,4 +1,5 @@
 import type { Point } from '@safety/core/geography/position';
+import { sql } from 'kysely';
 import { formatUnquotedArray, prepareStatement } from '../../../database/connection';
 import { cleanName } from '../../../formats/values/text';
 import type { ImportContext } from '../../importer';
@@ -12,18 +13,11 @@ export interface StoredIncident extends Point {
   source: { name: string; externalId: string; correctedFields?: string[] };
 }
 
+const UUID_LENGTH = 36;
 const COLUMNS = 'id, occurred_at AS "occurredAt", incidents.lat, incidents.lng, title, source';
 
 /** Bounds the work for a file whose rows nearly all share one key. */
 export const MAX_INCIDENTS_PER_PREFIX = 100;
-
-const FIND_BY_ID_PREFIX = prepareStatement<StoredIncident>(`
-  SELECT found.* FROM unnest($2::text[]) AS prefix, LATERAL (
-    SELECT ${COLUMNS} FROM incidents
-    WHERE org_id = $1 AND source IS NOT NULL
-      AND id BETWEEN rpad(prefix, 36, '0')::uuid AND rpad(prefix, 36, 'f')::uuid
-    ORDER BY id LIMIT ${MAX_INCIDENTS_PER_PREFIX}
-  ) AS found`);
 
 const FIND_BY_EVENT = prepareStatement<StoredIncident>(`
   SELECT DISTINCT found.*
@@ -40,15 +34,27 @@ const FIND_SOURCE = prepareStatement<object>(
 
 export const getIdPrefix = (id: string): string => id.slice(0, -ID_SUFFIX_LENGTH);
 
-/** A prefix may be a whole id. */
-export function findByIdPrefix(
+/**
+ * A prefix may be a whole id. The bounds are plain parameters and the statement is not prepared, because a cast
+ * under row-level security, or a plan made while the table was empty, would scan the table for each prefix.
+ */
+export async function findByIdPrefix(
   { engine, orgId }: ImportContext,
   prefixes: string[],
 ): Promise<StoredIncident[]> {
-  if (prefixes.length === 0) return Promise.resolve([]);
-  return engine.database.runInOrgScope(orgId, (connection) =>
-    connection.execute(FIND_BY_ID_PREFIX, [orgId, formatUnquotedArray([...new Set(prefixes)])]),
+  if (prefixes.length === 0) return [];
+  const formatBounds = (digit: string): string =>
+    formatUnquotedArray([...new Set(prefixes)].map((prefix) => prefix.padEnd(UUID_LENGTH, digit)));
+  const { rows } = await engine.database.runInOrgScope(orgId, ({ db }) =>
+    sql<StoredIncident>`
+      SELECT found.*
+      FROM unnest(${formatBounds('0')}::uuid[], ${formatBounds('f')}::uuid[]) AS bounds(low, high), LATERAL (
+        SELECT ${sql.raw(COLUMNS)} FROM incidents WHERE org_id = ${orgId} AND id BETWEEN low AND high
+        ORDER BY id LIMIT ${MAX_INCIDENTS_PER_PREFIX}
+      ) AS found
+      WHERE source IS NOT NULL`.execute(db),
   );
+  return rows;
 }
 
 /** The incidents at exactly the position of one of `events`, and within `toleranceMs` of its time. */

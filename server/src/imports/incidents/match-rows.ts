@@ -1,17 +1,17 @@
 import { hash } from 'node:crypto';
 import { compact, groupBy, once, sumBy, uniq } from 'es-toolkit';
-import type { ImportEntry } from '../../../formats/import-entry';
-import type { ImportContext } from '../../importer';
-import { KeyIndex } from '../../key-index';
-import type { IncidentItem } from '../read-incident';
-import type { Reading, ReadRow } from './readings';
-import { getIncidentId, ID_SUFFIX_LENGTH, isSameRow } from './row-identity';
+import type { ImportEntry } from '../../formats/import-entry';
+import type { ImportContext } from '../importer';
+import { KeyIndex } from '../key-index';
+import type { IncidentItem } from './read-incident';
+import type { Reading, ReadRow } from './identity/readings';
+import { getIncidentId, ID_SUFFIX_LENGTH, isSameRow } from './identity/row-identity';
 import {
   findByIdPrefix,
   getIdPrefix,
   MAX_INCIDENTS_PER_PREFIX,
   type StoredIncident,
-} from './stored-incidents';
+} from './identity/stored-incidents';
 
 const BATCH_LIMITS = { entryCount: 500, textLength: 128 * 1024 };
 
