@@ -10,7 +10,7 @@ import { formatEmergencyStatus, formatNames } from '@safety/core/emergencies/wor
 import { createFormatter } from '@safety/core/formatting';
 import { formatLocality } from '@safety/core/geography/locality';
 import { getTranslator, type Language } from '@safety/core/i18n';
-import { compact, keyBy, uniq, without } from 'es-toolkit';
+import { compact, keyBy, sortBy, uniq, without } from 'es-toolkit';
 import { sql } from 'kysely';
 import { composeAlertMessage, MAX_DESCRIBED_COUNTS, type CurrentAlert } from '../alerts/alert-composer';
 import type {
@@ -103,10 +103,19 @@ function readOpenEmergencies(
 }
 
 function isStillTrue({ alert, emergency }: EmergencyAlert, hasOpenEmergency: boolean): boolean {
-  if (alert.kind === 'emergency_closed') return true;
-  if (alert.kind === 'all_clear') return !hasOpenEmergency;
+  // A graver outcome can replace the first one while its message waits.
+  const hasCurrentOutcome = alert.details.outcome === emergency.outcome;
+  if (alert.kind === 'emergency_closed') return hasCurrentOutcome;
+  if (alert.kind === 'all_clear') return hasCurrentOutcome && !hasOpenEmergency;
   if (alert.kind === 'emergency_reminder') return needsAcknowledgement(emergency);
   return emergency.state !== 'closed';
+}
+
+/** A grouped message describes only its first items, so they follow the order of the app's list. */
+function sortByPriority(items: EmergencyAlert[]): EmergencyAlert[] {
+  const emergencies = listOpenEmergencies(items.map(({ emergency }) => emergency));
+  const indexesById = new Map(emergencies.map(({ id }, index) => [id, index]));
+  return sortBy(items, [({ emergency }) => indexesById.get(emergency.id) ?? items.length]);
 }
 
 /** The alarm that the most serious open cause gives this recipient. */
@@ -132,7 +141,7 @@ export function createEmergencyComposers(engine: Engine): MessageComposer[] {
     if (frozenView?.frozenAt) return null;
 
     const openKinds = new Map(openEmergencies.map(({ subjectId, kind }) => [subjectId, kind]));
-    const items = queuedItems
+    const items = sortByPriority(queuedItems)
       .filter(
         (item) =>
           findCurrentRecipient(item.emergency, recipient.id) &&

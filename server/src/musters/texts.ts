@@ -75,7 +75,7 @@ export const textRequestsAtOnce = observeRecords('alert', async (tx, changes) =>
     tx,
     alerts
       .filter(({ recipientId }) => !signedInIds.has(recipientId))
-      .map(({ id, kind, recipientId }) => ({ channel: 'sms', urgency: 'high', id, kind, recipientId })),
+      .map(({ id, kind, recipientId }) => ({ channel: 'sms', urgency: 'normal', id, kind, recipientId })),
   );
 });
 

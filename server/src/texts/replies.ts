@@ -28,5 +28,7 @@ export async function sendReply(tx: Transaction, textId: string, { text, replyCl
   const payload: SmsPayload = { to: number, text };
   // The result at a borrowed phone says nothing about reaching the member.
   const targetId = number === (await tx.require('user', userId)).phone ? userId : tx.orgId;
-  tx.enqueueDelivery({ channel: 'sms', urgency: 'high', targetId, kind: VERBATIM_KIND, payload });
+  // The confirmations of a muster's answers must not overtake its remaining requests.
+  const urgency = replyClass === 'result' ? 'normal' : 'high';
+  tx.enqueueDelivery({ channel: 'sms', urgency, targetId, kind: VERBATIM_KIND, payload });
 }
