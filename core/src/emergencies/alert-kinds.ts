@@ -84,7 +84,7 @@ export const alarmAlertKinds = {
   sos: defineCriticalKind(messages.sosTitle, messages.sosText),
   timer_missed: defineAlarmKind(messages.timerLockScreen, messages.timerTitle),
   escalation: defineAlarmKind(messages.timerLockScreen, messages.escalationTitle),
-  help: defineAlarmKind(messages.helpLockScreen, messages.helpTitle),
+  help: defineCriticalKind(messages.helpTitle),
   wrong_pins: defineCriticalKind(messages.wrongPinsTitle, messages.wrongPinsText),
   staff_opened: defineCriticalKind(messages.staffTitle),
   duress: defineCriticalKind(messages.duressTitle, messages.duressText),

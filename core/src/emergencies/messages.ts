@@ -249,6 +249,12 @@ export const handlingMessages = defineMessages({
   },
   causes: { en: 'Causes', fr: 'Causes', es: 'Causas', ar: 'الأسباب' },
   causeOpen: { en: 'Open', fr: 'En cours', es: 'Abierta', ar: 'مفتوح' },
+  partlyAcknowledged: {
+    en: '{names} acknowledged an earlier alarm, and had not seen: {cause}',
+    fr: '{names} a pris en charge une alarme antérieure, sans avoir vu : {cause}',
+    es: '{names} atendió una alarma anterior, sin haber visto: {cause}',
+    ar: 'أكّد {names} استلام إنذار سابق، ولم يكن قد رأى: {cause}',
+  },
   causeEnded: { en: 'Ended', fr: 'Terminée', es: 'Terminada', ar: 'انتهى' },
   optionalNote: {
     en: 'Note (optional)',

@@ -52,7 +52,8 @@ export function formatTimelineEntry(
 ): string {
   const names = people.map(({ name }) => name);
   const cause = causeKind ? t(getMessage(KIND_NAMES, causeKind)) : '';
-  return t(getMessage(TIMELINE_MESSAGES, event), {
+  const isPartial = event === 'acknowledged' && causeKind !== undefined;
+  return t(isPartial ? handlingMessages.partlyAcknowledged : getMessage(TIMELINE_MESSAGES, event), {
     ...delivery,
     cause,
     names: formatNames(names, t),

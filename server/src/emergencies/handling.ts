@@ -64,12 +64,14 @@ export async function acknowledgeEmergency(tx: Transaction, emergency: Emergency
     return applyCoercedAction(tx, emergency, act, (copy) => markAcknowledged(copy, act));
   if (!needsAcknowledgement(emergency)) return;
 
+  const unseenCause = difference(listOpenCauses(emergency), listSeenCauses(emergency, act)).at(0);
   const recorded = addTimelineEntry(tx, includeRecipient(tx, emergency, by), {
     event: 'acknowledged',
     people: [by],
     at,
+    causeKind: unseenCause?.kind,
   });
-  if (difference(listOpenCauses(emergency), listSeenCauses(emergency, act)).length > 0) {
+  if (unseenCause) {
     tx.update('emergency', recorded);
     return;
   }
