@@ -6,8 +6,8 @@ import type { Incident } from '@safety/core/incidents/records';
 import { incidentRefusals } from '@safety/core/incidents/refusals';
 import { isFutureTime, reportFields, type ReportInput } from '@safety/core/incidents/reports';
 import type { Correction } from '@safety/core/incidents/review';
-import { addToTimestamp, MINUTE_MS, toTimestamp } from '@safety/core/time';
 import { z } from 'zod';
+import { formatLocalInput } from '../ui/format';
 
 const fieldsSchema = z.object({
   title: reportFields.title,
@@ -49,17 +49,12 @@ export function createEntrySchema(getTime: () => number): z.ZodType<ReportInput>
     .transform(({ coordinates, ...fields }) => ({ ...fields, ...coordinates, hideReporter: false }));
 }
 
-/** The value of a `datetime-local` input. */
-function formatLocalTime(timestamp: string): string {
-  return addToTimestamp(timestamp, -new Date(timestamp).getTimezoneOffset() * MINUTE_MS).slice(0, 16);
-}
-
 export function createEntryValues(now: number): IncidentValues {
   return {
     title: '',
     categoryId: '',
     severity: '',
-    occurredAt: formatLocalTime(toTimestamp(now)),
+    occurredAt: formatLocalInput(now),
     parties: [],
     impact: '',
     injuredCount: '0',
@@ -74,7 +69,7 @@ export function createCorrectionValues(incident: Incident): IncidentValues {
     title: incident.title,
     categoryId: incident.categoryId,
     severity: String(incident.severity),
-    occurredAt: formatLocalTime(incident.occurredAt),
+    occurredAt: formatLocalInput(Date.parse(incident.occurredAt)),
     parties: incident.parties,
     impact: incident.impact ?? '',
     injuredCount: String(incident.injuredCount),

@@ -1,5 +1,6 @@
 import { createFormatter, type Instant } from '@safety/core/formatting';
 import { createDisplayTranslator } from '@safety/core/text-direction';
+import { MINUTE_MS, toTimestamp } from '@safety/core/time';
 import { once } from 'es-toolkit';
 
 const LANGUAGE_TAG = 'en-GB';
@@ -13,6 +14,12 @@ const getCollator = once(() => new Intl.Collator(LANGUAGE_TAG, { numeric: true, 
 /** "9 Jan 2027, 14:05". Unlike the phone, the console shows things from earlier years. */
 export function formatDateTime(instant: Instant): string {
   return `${formatter.formatDate(instant)}, ${formatter.formatTime(instant)}`;
+}
+
+/** The value of a `datetime-local` input, which is in the browser's time zone. */
+export function formatLocalInput(time: number): string {
+  const localTime = time - new Date(time).getTimezoneOffset() * MINUTE_MS;
+  return toTimestamp(localTime).slice(0, 'YYYY-MM-DDThh:mm'.length);
 }
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {

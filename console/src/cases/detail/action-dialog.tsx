@@ -1,11 +1,12 @@
 import { Select, TextInput } from '@mantine/core';
 import { useSession } from '@safety/client/react/session-hooks';
 import { actionInputSchema, caseCommands } from '@safety/core/cases/commands';
-import { DAY_MS, MINUTE_MS, toTimestamp } from '@safety/core/time';
+import { DAY_MS } from '@safety/core/time';
 import { pickBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { FormDialog } from '../../ui/form';
+import { formatLocalInput } from '../../ui/format';
 import type { EditorProps } from '../../ui/use-editor';
 import { useSchemaForm } from '../../ui/use-schema-form';
 import { chosenPersonSchema } from '../chosen-person';
@@ -18,14 +19,6 @@ const schema = actionInputSchema.extend({
   ownerId: chosenPersonSchema,
   dueAt: z.string('Enter a date and time').pipe(actionInputSchema.shape.dueAt),
 });
-
-/** The value of a `datetime-local` input, which is in the browser's time zone. */
-function formatLocalInput(time: number): string {
-  return toTimestamp(time - new Date(time).getTimezoneOffset() * MINUTE_MS).slice(
-    0,
-    'YYYY-MM-DDThh:mm'.length,
-  );
-}
 
 export function ActionDialog({ details, id: actionId, onClose }: CaseProps & EditorProps): ReactNode {
   const session = useSession();
