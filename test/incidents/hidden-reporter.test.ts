@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { registerPushToken } from '../emergencies/support';
 import { ALLOW_LOOPBACK, startHttpReceiver } from '../support/http-receiver';
 import { startStandardScenario } from '../support/scenario';
 import { launchUpgradedPhone, manifest, startUpgradedScenario } from '../upgrades/release-1';
@@ -66,6 +67,19 @@ test('renaming the reporter does not send the report to managers again', async (
 
   await context.manager.sync(replica);
   expect(replica.pages.at(-1).changes.map(({ type }) => type)).toEqual(['user']);
+});
+
+test('the push about a rejection leaves no delivery result for an admin to see', async () => {
+  const context = await startStandardScenario();
+  const { scenario, worker, manager, admin } = context;
+  await registerPushToken(worker);
+
+  await manager.patch(`/incidents/${(await submitReport(context, HIDDEN)).id}`, { status: 'rejected' });
+  await scenario.settle();
+
+  expect(scenario.pushes).toMatchObject([{ kind: 'report_rejected' }]);
+  expect((await admin.get('/channels')).push).toEqual({ isConfigured: true, lastAttempt: null });
+  await scenario.expectAlerts([worker, 'report_rejected']);
 });
 
 describe('the audit log', () => {

@@ -10,6 +10,7 @@ import { createAddPhotoHandler } from './photos/add-photo';
 import { createOrphanCleanupLoop, createPhotoDeletionObserver } from './photos/orphan-cleanup';
 import { PhotoFiles } from './photos/photo-files';
 import { registerPhotoRoute } from './photos/photo-route';
+import { rejectionComposer } from './rejection-composer';
 import { deleteIncident, followReporterName, reportIncident } from './reports';
 import { addUpdate, reviewIncident } from './review';
 import { createReviewerGapLister } from './reviewers';
@@ -19,6 +20,7 @@ export const createIncidentsFeature: FeatureFactory = (engine) => {
   const photoFiles = new PhotoFiles(join(engine.settings.DATA_DIR, 'photos'));
   return {
     ...incidentDataRules,
+    messageComposers: [rejectionComposer],
     webhookComposers: [incidentWebhookComposer],
     commands: [
       saveCategory,

@@ -168,10 +168,10 @@ export const reportMessages = defineMessages({
     ar: 'سيرى اسمك كل من يرى البلاغ.',
   },
   nameHidden: {
-    en: 'Nobody else will see your name, not even managers. The place, time, words or photos may still point to you.',
-    fr: 'Personne d’autre ne verra votre nom, pas même les responsables. Le lieu, l’heure, le texte ou les photos peuvent toutefois vous désigner.',
-    es: 'Nadie más verá su nombre, ni siquiera los responsables. Aun así, el lugar, la hora, el texto o las fotos pueden identificarle.',
-    ar: 'لن يرى اسمك أحد غيرك، ولا حتى المديرون. لكن المكان أو الوقت أو النص أو الصور قد تدل عليك.',
+    en: 'Nobody else will see your name, not even managers. The place, time, words or photos may still point to you: once it is verified, your managers are told who is near that place.',
+    fr: 'Personne d’autre ne verra votre nom, pas même les responsables. Le lieu, l’heure, le texte ou les photos peuvent toutefois vous désigner : après vérification, vos responsables sauront qui se trouve près de ce lieu.',
+    es: 'Nadie más verá su nombre, ni siquiera los responsables. Aun así, el lugar, la hora, el texto o las fotos pueden identificarle: una vez verificado, sus responsables sabrán quién está cerca de ese lugar.',
+    ar: 'لن يرى اسمك أحد غيرك، ولا حتى المديرون. لكن المكان أو الوقت أو النص أو الصور قد تدل عليك: فبعد التحقق من البلاغ يُخطَر مديروك بمن يوجد قرب ذلك المكان.',
   },
   draftResumed: {
     en: 'This is your unsent draft',
