@@ -65,6 +65,29 @@ test('someone marked safe is not shown as safe while their emergency is open', a
   await scenario.expectAlerts([responder, 'sos'], [responder, 'all_clear']);
 });
 
+test('someone marked safe is shown as died once their linked emergency closes so', async () => {
+  const { scenario, worker, responder, alert, emergencyPath } = await startSosScenario();
+  const { path } = await openCase(responder, { link: { type: 'emergency', id: alert.emergencyId } });
+  await responder.put(`${path}/people/${worker.id}`, { status: 'safe' });
+  await scenario.advance(MINUTE_MS);
+
+  await responder.patch(emergencyPath, { action: 'close', outcome: 'died' });
+
+  expect((await responder.get(path)).people).toMatchObject([{ status: 'died' }]);
+});
+
+test('a queued "safe" does not replace a later confirmation of "missing"', async () => {
+  const { scenario, manager, responder, worker, path } = await startCaseScenario();
+  const personPath = `${path}/people/${worker.id}`;
+  await manager.put(personPath, { status: 'missing' });
+  await scenario.advance(20 * MINUTE_MS);
+
+  await manager.put(personPath, { status: 'missing' }, formatQueuedHeader(2 * MINUTE_MS));
+  await responder.put(personPath, { status: 'safe' }, formatQueuedHeader(10 * MINUTE_MS));
+
+  expect((await manager.get(path)).people).toMatchObject([{ status: 'missing' }]);
+});
+
 test('the subject of a linked emergency cannot be invited while it is open', async () => {
   const { worker, responder, alert } = await startSosScenario();
   const { path } = await openCase(responder, { link: { type: 'emergency', id: alert.emergencyId } });

@@ -200,3 +200,10 @@ test('Readiness shows a gap until two handlers are named', async () => {
   await nameHandlers(context, context.responder);
   expect(await listGapKinds()).toEqual([]);
 });
+
+test("a report's default title is in the language of the handler who reads it", async () => {
+  const { handler, path } = await startReportScenario();
+  await handler.patch('/me', { language: 'fr' });
+
+  expect((await handler.get(path)).title).toBe('Signalement confidentiel');
+});

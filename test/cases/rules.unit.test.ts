@@ -1,5 +1,6 @@
 import { getNextReminderTime, listOwnActions } from '@safety/core/cases/actions';
 import { needsFollowUp } from '@safety/core/cases/opening';
+import { applyUnsafeClosure } from '@safety/core/cases/person-status';
 import { replayEntries } from '@safety/core/cases/replay';
 import { selectVisibleEntries } from '@safety/core/cases/visible-entries';
 import { EMERGENCY_OUTCOMES } from '@safety/core/emergencies/causes';
@@ -66,3 +67,20 @@ test('only the outcomes injured, died and handed over offer a case', () => {
     'handed_over',
   ]);
 });
+
+test.each([
+  { status: 'safe', day: 1, outcome: 'injured', isLinked: true, expected: 'injured' },
+  { status: 'safe', day: 1, outcome: 'handed_over', isLinked: true, expected: null },
+  { status: 'safe', day: 1, outcome: 'died', isLinked: false, expected: null },
+  { status: 'safe', day: 3, outcome: 'injured', isLinked: true, expected: 'safe' },
+  { status: 'missing', day: 1, outcome: 'died', isLinked: false, expected: 'missing' },
+  { status: 'died', day: 1, outcome: 'injured', isLinked: true, expected: 'died' },
+])(
+  '$status on day $day becomes $expected after the outcome $outcome on day 2 (isLinked: $isLinked)',
+  ({ status, day, outcome, isLinked, expected }) => {
+    const person = { status, statusAt: getTimestamp(day) };
+    expect(applyUnsafeClosure(person, { outcome, isLinked, closedAt: getTimestamp(2) }).status).toBe(
+      expected,
+    );
+  },
+);

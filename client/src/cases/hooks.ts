@@ -1,8 +1,9 @@
 import { caseEndpoints, type Candidate } from '@safety/core/cases/endpoints';
 import type { ReportHandler } from '@safety/core/cases/records';
-import type { CaseDetails, CaseSummary, OwnAction, OwnReport } from '@safety/core/cases/views';
+import type { CaseDetails, CaseSummary, OwnAction, OwnReport, PersonView } from '@safety/core/cases/views';
 import { compareNames } from '@safety/core/names';
 import { Problem } from '@safety/core/problem';
+import { SECOND_MS } from '@safety/core/time';
 import { keepPreviousData, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { sortBy, unionBy } from 'es-toolkit';
 import { use, useEffect, useRef, useState } from 'react';
@@ -12,15 +13,16 @@ import { useRecord, useRecords, useUser } from '../react/record-hooks';
 import { useOutboxEntries } from '../react/session-hooks';
 import { useEndpoint } from '../react/use-endpoint';
 
+const SAFE_STATUS_POLL_INTERVAL_MS = 30 * SECOND_MS;
+
 /** Whether the user has ever been a member of a case or owned an action. Nobody else fetches either. */
 export function useIsParticipant(): boolean {
   return useRecord('caseSignal', useUser().id)?.isParticipant === true;
 }
 
-/** Cases are never synced, so a change to the user's signal is what makes `endpoint` load again. */
-function useInvalidationOnSignal({ path }: { path: string }): void {
+/** Loads the endpoint at `path` again whenever `revision` changes. */
+function useInvalidation({ path }: { path: string }, revision: string | undefined): void {
   const queryClient = useQueryClient();
-  const revision = useRecord('caseSignal', useUser().id)?.revision;
   const handledRevision = useRef(revision);
   useEffect(() => {
     if (handledRevision.current === revision) return;
@@ -31,15 +33,45 @@ function useInvalidationOnSignal({ path }: { path: string }): void {
   }, [queryClient, path, revision]);
 }
 
+/** Cases are never synced, so a change to the user's signal is what makes `endpoint` load again. */
+function useInvalidationOnSignal(endpoint: { path: string }): void {
+  useInvalidation(endpoint, useRecord('caseSignal', useUser().id)?.revision);
+}
+
+/** Changes whenever something happens in a synced emergency of one of `people`. */
+function useEmergencyRevision(people: PersonView[] = []): string {
+  const personIds = new Set(people.map(({ id }) => id));
+  return useRecords('emergency')
+    .filter(({ subjectId }) => personIds.has(subjectId))
+    .map(({ id, revision }) => `${id}:${revision}`)
+    .sort()
+    .join();
+}
+
+const isMarkedSafe = ({ status }: PersonView): boolean => status === 'safe' || status === 'alarm_open';
+
 export function useCases(): UseQueryResult<{ items: CaseSummary[] }> {
   useInvalidationOnSignal(caseEndpoints.listCases);
   return useEndpoint(caseEndpoints.listCases);
 }
 
-/** Each load counts as reading the case, so a covered screen loads nothing. */
+/**
+ * Each load counts as reading the case, so a covered screen loads nothing. An emergency changes a status
+ * without a signal: those whom it alerts load again at once, and polling serves the other members.
+ */
 export function useCase(id: string): UseQueryResult<CaseDetails> {
   useInvalidationOnSignal(caseEndpoints.getCase);
-  return useEndpoint(caseEndpoints.getCase, { params: { id } }, { enabled: use(IsVisibleContext) });
+  const query = useEndpoint(
+    caseEndpoints.getCase,
+    { params: { id } },
+    {
+      enabled: use(IsVisibleContext),
+      refetchInterval: ({ state }) =>
+        state.data?.people.some(isMarkedSafe) ? SAFE_STATUS_POLL_INTERVAL_MS : false,
+    },
+  );
+  useInvalidation(caseEndpoints.getCase, useEmergencyRevision(query.data?.people));
+  return query;
 }
 
 /** The user is not, or no longer, a member. What was loaded earlier must then leave the screen. */

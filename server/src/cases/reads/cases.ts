@@ -1,3 +1,4 @@
+import { caseKindNames } from '@safety/core/cases/messages';
 import type { Case } from '@safety/core/cases/records';
 import type { CaseDetails, CaseSummary } from '@safety/core/cases/views';
 import type { Viewer } from '@safety/core/viewer';
@@ -10,12 +11,19 @@ import { presentPeople } from './people';
 import { presentLog } from './present-log';
 import { listReads } from './readers';
 
-function summarizeCase(record: Case, getPerson: GetPerson): CaseSummary {
-  const { id, kind, title, openedAt, updatedAt, reporterId } = record;
+/** Until it is renamed, a confidential report has a title in its reporter's language. */
+function translateTitle({ kind, title }: Case, { language }: Viewer): string {
+  const defaultTitles = caseKindNames.confidential;
+  const isDefault = kind === 'confidential' && Object.values<unknown>(defaultTitles).includes(title);
+  return isDefault ? defaultTitles[language] : title;
+}
+
+function summarizeCase(record: Case, viewer: Viewer, getPerson: GetPerson): CaseSummary {
+  const { id, kind, openedAt, updatedAt, reporterId } = record;
   return {
     id,
     kind,
-    title,
+    title: translateTitle(record, viewer),
     openedAt,
     updatedAt,
     reporter: reporterId ? getPerson(reporterId) : null,
@@ -34,7 +42,7 @@ export async function listCases(connection: Connection, viewer: Viewer): Promise
   const getPerson = await readPeople(connection, viewer.orgId, reporterIds);
   const summaries = records
     .filter((record) => isMember(record, viewer.userId))
-    .map((record) => summarizeCase(record, getPerson));
+    .map((record) => summarizeCase(record, viewer, getPerson));
   return orderBy(summaries, ['isClosed', 'updatedAt', 'id'], ['asc', 'desc', 'asc']);
 }
 
@@ -58,7 +66,7 @@ export async function readCase(
   const otherReads = reads.filter(({ userId }) => userId !== viewer.userId);
 
   return {
-    ...summarizeCase(record, getPerson),
+    ...summarizeCase(record, viewer, getPerson),
     members: record.memberIds.map(getPerson),
     excluded: record.excludedIds.map(getPerson),
     readers: [...otherReads, { userId: viewer.userId, readAt }].map((read) => ({
@@ -66,7 +74,7 @@ export async function readCase(
       ...getPerson(read.userId),
     })),
     links: record.links.map((link) => ({ ...link, label: getLinkLabel(link.id) })),
-    people: await presentPeople(connection, viewer, record.people, getPerson),
+    people: await presentPeople(connection, viewer, record, getPerson),
     actions: record.actions.map(({ ownerId, createdAt, ...action }) => ({
       ...action,
       owner: ownerId ? getPerson(ownerId) : null,

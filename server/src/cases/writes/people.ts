@@ -1,10 +1,24 @@
 import { caseCommands } from '@safety/core/cases/commands';
-import type { CaseEvent } from '@safety/core/cases/events';
+import type { CaseEvent, PersonStatus } from '@safety/core/cases/events';
+import type { AffectedPerson } from '@safety/core/cases/records';
 import { Problem } from '@safety/core/problem';
+import { addToTimestamp, SECOND_MS } from '@safety/core/time';
 import { handleCommand } from '../../engine/writes/handlers';
 import type { ReadTransaction } from '../../engine/writes/transaction';
 import { requireCase, requireCaseForQueuedWrite } from '../access';
 import { appendEvents, assertBelowLimit } from './log';
+
+const REPEAT_WINDOW_MS = 10 * SECOND_MS;
+
+/** The same status set later is no repeat: it must outrank an older one that is still queued on another phone. */
+function isRepeatedStatus(
+  person: AffectedPerson | undefined,
+  status: PersonStatus,
+  issuedAt: string,
+): boolean {
+  if (person?.status !== status || !person.statusAt) return false;
+  return issuedAt <= addToTimestamp(person.statusAt, REPEAT_WINDOW_MS);
+}
 
 async function planAddition(
   tx: ReadTransaction,
@@ -28,7 +42,8 @@ export const savePerson = handleCommand(caseCommands.savePerson, {
       assertBelowLimit('people', people.length);
       events.push(await planAddition(tx, personId, name));
     }
-    if (status && status !== person?.status) events.push({ type: 'status_set', personId, status });
+    if (status && !isRepeatedStatus(person, status, call.issuedAt))
+      events.push({ type: 'status_set', personId, status });
     await appendEvents(tx, call, events);
   },
 });
