@@ -1,9 +1,11 @@
 import { MINUTE_MS } from '@safety/core/time';
 import { test } from 'vitest';
-import { addEntry, nameHandlers, REPORT_TEXT } from '../cases/support';
+import { addEntry, nameHandlers, REPORT_TEXT, startReportScenario } from '../cases/support';
+import { raiseSos, startSosScenario } from '../emergencies/support';
 import { addVerifiedIncident } from '../incidents/fixtures';
 import { startStandardScenario } from '../support/scenario';
-import { addPhotos, openFeed } from './incident-steps';
+import { openTab } from './alarm-steps';
+import { addPhotos, openFeed, relaunchOnFeed } from './incident-steps';
 import { expect } from './support/expect';
 import { expectText, getButton } from './support/locators';
 
@@ -41,6 +43,63 @@ test('a worker reports their manager offline and without a location, and gets a 
   await addEntry(responder, `/cases/${refId}`, 'Are you safe at work today?', 'message');
   await expectText(page, 'Are you safe at work today?');
   await scenario.expectAlerts([worker, 'case_reply']);
+});
+
+test('text moved from the ordinary form is sent confidentially, and leaves no draft', async () => {
+  const context = await startStandardScenario();
+  const { scenario, worker, responder } = context;
+  await nameHandlers(context, responder);
+  const phone = await openFeed(context, worker);
+  const { page } = phone;
+  await getButton(page, 'Report incident').click();
+  await page.getByLabel('Title').fill(REPORT_TEXT);
+
+  await getButton(page, 'Report confidentially instead').click();
+  await getButton(page, 'Move its text here').click();
+  await getButton(page, 'Send confidentially').click();
+
+  await expectText(page, 'Who can read it: Ray Responder');
+  await expectText(page, REPORT_TEXT);
+  await expect(page.getByText('Submit report')).toHaveCount(0);
+  await relaunchOnFeed(phone);
+  await expectText(page, 'Last synced');
+  await expect(page.getByText(REPORT_TEXT)).toHaveCount(0);
+  await scenario.expectAlerts([responder, 'case_update']);
+});
+
+test('a held report goes to a new handler only once its reporter ticks them', async () => {
+  const context = await startReportScenario();
+  const { scenario, worker, handler, admin } = context;
+  await admin.delete(`/report-handlers/${handler.id}`);
+  await nameHandlers(context, admin);
+  const { page } = await openTab(scenario, worker, 'Alerts');
+  await getButton(page, /^Your report is held/).click();
+  const checkbox = page.getByRole('checkbox', { name: admin.name });
+  await expect(checkbox).not.toBeChecked();
+
+  await checkbox.click();
+  await getButton(page, 'Send confidentially').click();
+
+  await expectText(page, 'Who can read it: Ada Admin');
+  await scenario.expectAlerts([worker, 'case_reply'], [admin, 'case_update']);
+});
+
+test('a case opened from an outcome stops showing someone as safe when they raise a new SOS', async () => {
+  const { scenario, worker, responder, emergencyPath } = await startSosScenario();
+  await responder.patch(emergencyPath, { action: 'close', outcome: 'injured' });
+  const { page } = await openTab(scenario, responder, 'Alerts');
+  await getButton(page, /^SOS from Wes Worker/).click();
+  await expectText(page, 'This outcome needs follow-up');
+  await getButton(page, 'Open a case').click();
+  await expectText(page, 'Status of Wes Worker: Injured');
+  const [{ id }] = (await responder.get('/cases')).items;
+  await responder.put(`/cases/${id}/people/${worker.id}`, { status: 'safe' });
+  await expectText(page, 'Status of Wes Worker: Safe');
+
+  await raiseSos(worker);
+
+  await expectText(page, 'Alarm still open');
+  await scenario.expectAlerts([responder, 'sos']);
 });
 
 test('a manager opens a case from an incident, and their status, note and photo wait for a connection', async () => {

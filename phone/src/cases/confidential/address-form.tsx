@@ -16,7 +16,8 @@ import { useHandlerChoice } from './use-handler-choice';
 export function AddressForm({ report }: { report: OwnReport }): ReactNode {
   const t = useTranslate();
   const session = useSession();
-  const choice = useHandlerChoice(report.excludedIds);
+  // The person whom the report is about may have removed its handler and named themselves.
+  const choice = useHandlerChoice('none');
   const addressing = useMutation({
     networkMode: 'always',
     mutationFn: () =>

@@ -10,7 +10,7 @@ import type { HandlerChoice } from './use-handler-choice';
 
 export function HandlersField({ choice }: { choice: HandlerChoice }): ReactNode {
   const t = useTranslate();
-  const { handlers, addressees, setIsChosen } = choice;
+  const { handlers, addressees, isEdited, setIsChosen } = choice;
   if (handlers.length === 0)
     return (
       <SyncedEmptyState
@@ -25,7 +25,7 @@ export function HandlersField({ choice }: { choice: HandlerChoice }): ReactNode 
     <Field
       label={t(messages.recipients)}
       hint={t(messages.recipientsHint)}
-      error={addressees.handlerIds.length === 0 ? t(messages.nobodyChosen) : undefined}
+      error={isEdited && addressees.handlerIds.length === 0 ? t(messages.nobodyChosen) : undefined}
     >
       <RowGroup role="group" aria-label={t(messages.recipients)}>
         {handlers.map(({ id, name }) => (

@@ -57,6 +57,24 @@ export const confidentialMessages = defineMessages({
     es: 'No se guarda ningún borrador en este teléfono.',
     ar: 'لا تُحفظ أي مسودة على هذا الهاتف.',
   },
+  draftTitle: {
+    en: 'The draft of your ordinary report still shows on this phone',
+    fr: 'Le brouillon de votre signalement ordinaire reste visible sur ce téléphone',
+    es: 'El borrador de su reporte ordinario sigue a la vista en este teléfono',
+    ar: 'ما زالت مسودة بلاغك العادي ظاهرة على هذا الهاتف',
+  },
+  draftHint: {
+    en: 'If you move its text here, the draft and its photos are deleted when you send.',
+    fr: 'Si vous déplacez son texte ici, le brouillon et ses photos seront supprimés à l’envoi.',
+    es: 'Si trae su texto aquí, el borrador y sus fotos se eliminan al enviar.',
+    ar: 'إذا نقلت نصها إلى هنا، تُحذف المسودة وصورها عند الإرسال.',
+  },
+  moveDraft: {
+    en: 'Move its text here',
+    fr: 'Déplacer son texte ici',
+    es: 'Traer su texto aquí',
+    ar: 'نقل نصها إلى هنا',
+  },
   textError: {
     en: 'Write what happened, in at most {max, number} characters.',
     fr: 'Décrivez les faits en {max, number} caractères au plus.',
