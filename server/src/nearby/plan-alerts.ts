@@ -51,7 +51,8 @@ export async function planAlertsFor(
     for (const manager of new Set(person.teamIds.flatMap((teamId) => managersByTeamId.get(teamId) ?? []))) {
       if (manager.id === userId || person.distanceKm > getManagerRadiusKm(manager, person)) continue;
       const details = { ...summary, people: [], peopleCount: 0, ...plan.get(manager.id) };
-      if (details.people.length < MAX_LISTED_PEOPLE)
+      // The nearest person is usually the reporter.
+      if (!incident.hideReporter && details.people.length < MAX_LISTED_PEOPLE)
         details.people.push({ userId, name, distanceKm, positionAt });
       plan.set(manager.id, { ...details, peopleCount: details.peopleCount + 1 });
     }
