@@ -20,6 +20,18 @@ CREATE TABLE team_departures (
   FOREIGN KEY (org_id, user_id) REFERENCES users DEFERRABLE INITIALLY DEFERRED
 );
 
+-- When a geofence last stopped watching each person. A crossing that was made before then is still accepted.
+CREATE TABLE ended_geofence_watches (
+  org_id uuid NOT NULL,
+  user_id uuid NOT NULL,
+  geofence_id uuid NOT NULL,
+  name text NOT NULL,
+  alert_on text NOT NULL,
+  ended_at timestamptz NOT NULL,
+  PRIMARY KEY (org_id, user_id, geofence_id),
+  FOREIGN KEY (org_id, user_id) REFERENCES users DEFERRABLE INITIALLY DEFERRED
+);
+
 -- The last managers of a deleted team keep its muster reports.
 CREATE TABLE deleted_teams (
   org_id uuid NOT NULL REFERENCES orgs DEFERRABLE INITIALLY DEFERRED,

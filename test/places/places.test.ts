@@ -209,6 +209,34 @@ describe('events', () => {
     await scenario.expectAlerts([manager, 'geofence']);
   });
 
+  describe.each([
+    ['is deleted', (manager, path) => manager.delete(path)],
+    ['stops watching the member', (manager, path) => manager.put(path, buildGeofence([]))],
+  ])('when the geofence %s', (_name, endWatch) => {
+    test('an earlier crossing is kept and alerts', async () => {
+      const { scenario, worker, manager } = await startStandardScenario();
+      const geofence = await createGeofence(manager, [worker]);
+      await scenario.advance(2 * MINUTE_MS);
+      await endWatch(manager, `/geofences/${geofence.id}`);
+
+      const { body: event } = await reportExit(worker, geofence, {}, formatQueuedHeader(MINUTE_MS));
+
+      expect(event).toMatchObject({ geofenceName: 'Compound', kind: 'exit' });
+      await scenario.expectAlerts([manager, 'geofence']);
+    });
+
+    test('a later crossing is not stored', async () => {
+      const { scenario, worker, manager } = await startStandardScenario();
+      const geofence = await createGeofence(manager, [worker]);
+      await endWatch(manager, `/geofences/${geofence.id}`);
+      await scenario.advance(2 * MINUTE_MS);
+
+      await reportExit(worker, geofence, { ignoreIfUnwatched: true }, formatQueuedHeader(MINUTE_MS));
+
+      expect((await manager.sync()).list('geofenceEvent')).toEqual([]);
+    });
+  });
+
   test('an event from someone who is not watched is refused', async () => {
     const { worker, manager } = await startStandardScenario();
 

@@ -20,8 +20,9 @@ export const placeAlertKinds = {
   }),
   geofence_changed: defineAlertKind({
     details: z.object({
-      editorId: idSchema,
-      editorName: z.string(),
+      /** Null, like `editorName`, for an import. */
+      editorId: idSchema.nullable(),
+      editorName: z.string().nullable(),
       subject: z.string(),
       isDeleted: z.boolean(),
     }),
@@ -29,8 +30,10 @@ export const placeAlertKinds = {
     target: 'places',
     getChannelDelays: sendByPush,
     lockScreenText: messages.changedLockScreen,
-    formatTitle: (details, t) =>
-      t(details.isDeleted ? messages.deletedTitle : messages.changedTitle, details),
+    formatTitle({ editorName, subject, isDeleted }, t) {
+      if (editorName === null) return t(messages.importedTitle, { subject });
+      return t(isDeleted ? messages.deletedTitle : messages.changedTitle, { editorName, subject });
+    },
     formatText: ({ isDeleted }, t) => t(isDeleted ? messages.deletedText : messages.changedText),
   }),
 };

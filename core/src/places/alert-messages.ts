@@ -25,6 +25,12 @@ export const placeAlertMessages = defineMessages({
     es: '{editorName} cambió la geocerca {subject}',
     ar: 'عدّل {editorName} النطاق الجغرافي {subject}',
   },
+  importedTitle: {
+    en: 'An import changed the geofence {subject}',
+    fr: 'Un import a modifié la zone {subject}',
+    es: 'Una importación cambió la geocerca {subject}',
+    ar: 'عدّلت عملية استيراد النطاق الجغرافي {subject}',
+  },
   changedText: {
     en: 'It watches members of your team. Check its outline and its alerts.',
     fr: 'Elle suit des membres de votre équipe. Vérifiez son contour et ses alertes.',

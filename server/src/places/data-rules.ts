@@ -34,6 +34,8 @@ export const placeDataRules: DataRules = {
         },
       }),
     ],
+    eraseRows: ({ db }, orgId, userId) =>
+      db.deleteFrom('endedGeofenceWatches').where('orgId', '=', orgId).where('userId', '=', userId).execute(),
     downloads: { geofenceEvents: downloadOwnRecords('geofenceEvent') },
   },
   userRemoval: {

@@ -6,6 +6,7 @@ import type { FeatureFactory } from '../engine/feature';
 import { handleCommand, type CommandHandler } from '../engine/writes/handlers';
 import { findLocality } from '../geography/geography';
 import { placeDataRules } from './data-rules';
+import { recordEndedWatches } from './ended-watches';
 import { reportGeofenceEvent } from './geofence-events';
 import { deleteGeofence, saveGeofence, updateGeofence } from './geofences';
 import { requirePlace } from './require-place';
@@ -60,5 +61,5 @@ export const createPlacesFeature: FeatureFactory = () => ({
     handleDeletion(placeCommands.deleteAssemblyPoint),
     deleteGeofence,
   ],
-  observers: [followOwner('geofenceEvent')],
+  observers: [followOwner('geofenceEvent'), recordEndedWatches],
 });

@@ -3,6 +3,7 @@ import { Problem } from '@safety/core/problem';
 import { raiseAlert } from '../alerts/raise-alert';
 import { handleCommand } from '../engine/writes/handlers';
 import { createNotFoundProblem } from '../engine/writes/transaction';
+import { findEndedWatch } from './ended-watches';
 import { loadActiveManagers } from './managers';
 
 export const reportGeofenceEvent = handleCommand(placeCommands.reportGeofenceEvent, {
@@ -17,8 +18,12 @@ export const reportGeofenceEvent = handleCommand(placeCommands.reportGeofenceEve
     if (existing?.userId === viewer.userId) return;
     if (existing) throw new Problem('forbidden', 'This geofence event belongs to someone else.');
 
-    const geofence = await tx.get('geofence', body.geofenceId);
-    if (!geofence?.watchedUserIds.includes(viewer.userId)) {
+    const { geofenceId } = body;
+    const geofence = await tx.get('geofence', geofenceId);
+    const watch = geofence?.watchedUserIds.includes(viewer.userId)
+      ? geofence
+      : await findEndedWatch(tx, { geofenceId, userId: viewer.userId }, issuedAt);
+    if (!watch) {
       if (body.ignoreIfUnwatched) return;
       throw geofence
         ? new Problem('forbidden', 'This geofence does not watch you.')
@@ -28,16 +33,16 @@ export const reportGeofenceEvent = handleCommand(placeCommands.reportGeofenceEve
     const event = tx.insert('geofenceEvent', {
       id: params.id,
       orgId: tx.orgId,
-      geofenceId: geofence.id,
-      geofenceName: geofence.name,
+      geofenceId,
+      geofenceName: watch.name,
       userId: viewer.userId,
       userName: viewer.displayName,
       teamIds: viewer.teamIds,
       kind: body.kind,
       at: issuedAt,
     });
-    if (geofence.alertOn !== 'both' && geofence.alertOn !== event.kind) return;
-    const details = { personName: event.userName, subject: geofence.name, geofenceEventKind: event.kind };
+    if (watch.alertOn !== 'both' && watch.alertOn !== event.kind) return;
+    const details = { personName: event.userName, subject: watch.name, geofenceEventKind: event.kind };
     for (const manager of await loadActiveManagers(tx, [viewer.userId])) {
       if (manager.id !== viewer.userId)
         raiseAlert(tx, {

@@ -6,10 +6,9 @@ import { placeRefusals } from '@safety/core/places/refusals';
 import { Problem } from '@safety/core/problem';
 import { managesAnyTeam, type Viewer } from '@safety/core/viewer';
 import { difference, isEqual } from 'es-toolkit';
-import { raiseAlert } from '../alerts/raise-alert';
 import { handleCommand } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
-import { loadActiveManagers } from './managers';
+import { alertOtherManagers } from './change-alerts';
 import { requirePlace } from './require-place';
 
 interface Edit {
@@ -44,18 +43,6 @@ async function resolveWatchedUserIds(
   if (managedIds.length > 0 && watchedIds.length > MAX_WATCHED_USERS)
     throw new Problem('conflict', `A geofence watches ${MAX_WATCHED_USERS} people at most.`);
   return watchedIds;
-}
-
-async function alertOtherManagers(
-  tx: Transaction,
-  { userId: editorId, displayName: editorName }: Viewer,
-  { id: refId, name: subject, watchedUserIds }: Geofence,
-  { isDeleted }: { isDeleted: boolean },
-): Promise<void> {
-  const details = { editorId, editorName, subject, isDeleted };
-  for (const { id: recipientId } of await loadActiveManagers(tx, watchedUserIds)) {
-    if (recipientId !== editorId) raiseAlert(tx, { recipientId, kind: 'geofence_changed', refId, details });
-  }
 }
 
 async function writeGeofence(

@@ -1,10 +1,11 @@
 import { formatCoordinates } from '@safety/core/formatting';
 import { getBoundingCircle } from '@safety/core/geography/geometry';
 import { GEOFENCE_DEFAULTS, type Geofence, type Poi } from '@safety/core/places/records';
-import { pick } from 'es-toolkit';
-import type { ReadTransaction } from '../../engine/writes/transaction';
+import { isEqual, pick } from 'es-toolkit';
+import type { ReadTransaction, Transaction } from '../../engine/writes/transaction';
 import { compareWithStored, type ImportPlan, type RecordDescription } from '../../formats/import-plan';
 import { findLocality } from '../../geography/geography';
+import { alertOtherManagers } from '../../places/change-alerts';
 import { deleteAliases, resolveAliases, saveAliases } from '../history/aliases';
 import { ImportedValues } from '../history/imported-values';
 import type { ImportContext } from '../importer';
@@ -57,6 +58,17 @@ function describePlace(place: Poi | Geofence): RecordDescription {
   };
 }
 
+async function savePlace(tx: Transaction, place: Poi | Geofence): Promise<void> {
+  if (!('polygon' in place)) {
+    tx.upsert('poi', place);
+    return;
+  }
+  const stored = tx.getLoaded('geofence', place.id);
+  tx.upsert('geofence', place);
+  if (stored && !isEqual(stored.polygon, place.polygon))
+    await alertOtherManagers(tx, null, stored, { isDeleted: false });
+}
+
 /** Applies only the values that have changed in the file since it was last imported. */
 export async function planPlaces(
   tx: ReadTransaction,
@@ -102,7 +114,7 @@ export async function planPlaces(
       );
       await saveAliases(writeTx, new Map(plans.map(({ place }) => [getPlaceKey(place), place.id])));
       await importedValues.saveChanges(writeTx);
-      for (const { place, record } of plans) if (record) writeTx.upsert(place.type, record);
+      for (const { record } of plans) if (record) await savePlace(writeTx, record);
     },
   };
 }
