@@ -121,3 +121,9 @@ test('the log names a deleted webhook', async () => {
     'Ada Admin: Saved a webhook: Alarm centre',
   ]);
 });
+
+test('the log names a deleted team', async () => {
+  const { admin, team } = await startStandardScenario();
+  await admin.delete(`/teams/${team.id}`);
+  expect(await listActions(admin, 'limit=1')).toEqual(['Ada Admin: Deleted a team: Field team']);
+});

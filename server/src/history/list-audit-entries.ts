@@ -42,8 +42,11 @@ export async function listAuditEntries(
     SELECT user_id || '.' || idempotency_key AS id, user_id,
       (SELECT display_name FROM users WHERE org_id = receipts.org_id AND id = receipts.user_id) AS user_name,
       command, CASE WHEN record_type <> ALL(${PERSONAL_RECORD_TYPES}) THEN action END AS action,
-      (SELECT name FROM audit_part_names AS names
-        WHERE (names.org_id, names.record_id, names.part_id) = (receipts.org_id, receipts.record_id, receipts.part_id)
+      coalesce(
+        (SELECT name FROM audit_part_names AS names
+          WHERE (names.org_id, names.record_id, names.part_id) = (receipts.org_id, receipts.record_id, receipts.part_id)),
+        (SELECT name FROM deleted_teams
+          WHERE record_type = 'team' AND org_id = receipts.org_id AND id = receipts.record_id)
       ) AS part_name,
       record_type, record_id, outcome, issued_at, received_at
     FROM receipts
