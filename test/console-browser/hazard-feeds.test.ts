@@ -36,3 +36,16 @@ test('a feed that starts to fail shows the cause, and can be removed', async () 
   await submitDialog(page, 'Unsubscribe');
   await expect(page.getByText('No hazard feeds')).toBeVisible();
 });
+
+test('editing a feed keeps a concurrent change to another field', async () => {
+  const { scenario, admin, subscribeAndPoll, waitForPoll } = await startFeedScenario({
+    '/feed': formatUsgs(),
+  });
+  await subscribeAndPoll();
+  const page = await openConsole(scenario, admin, { path: '/hazard-feeds' });
+  await clickButton(page, 'Edit Warnings');
+  await fillFields(page, { Name: 'Earthquakes' });
+  await subscribeAndPoll({ minSeverity: 4 });
+  await submitDialog(page, 'Save');
+  expect(await waitForPoll()).toMatchObject({ name: 'Earthquakes', minSeverity: 4 });
+});

@@ -16,6 +16,19 @@ test("the organization's settings reach its members", async () => {
   await expectAccessible(page);
 });
 
+test('saving the settings keeps a concurrent change to another field', async () => {
+  const { scenario, admin } = await startStandardScenario();
+  const page = await openConsole(scenario, admin, { path: '/organization' });
+  await clickButton(page, 'Edit settings');
+  await fillFields(page, { Name: 'Relief Now' });
+  await admin.patch('/org', { emergencyNumber: '+254 20 555 0199' });
+  await page.getByText('+254 20 555 0199').waitFor();
+  await submitDialog(page, 'Save');
+  expect((await admin.sync()).list('org')).toMatchObject([
+    { name: 'Relief Now', emergencyNumber: '+254 20 555 0199' },
+  ]);
+});
+
 test('a category can be retired', async () => {
   const { scenario, admin } = await startStandardScenario();
   const page = await openConsole(scenario, admin, { path: '/categories' });

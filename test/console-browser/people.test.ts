@@ -74,6 +74,18 @@ test('an edit keeps a concurrent change to another field', async () => {
   });
 });
 
+test('adding a team keeps a team that was added meanwhile', async () => {
+  const { page, org, admin, worker, team } = await openWorkerPage();
+  const [drivers, medics] = await Promise.all([org.addTeam('Drivers', {}), org.addTeam('Medics', {})]);
+  await clickButton(page, 'Edit');
+  await pickOption(page, 'Teams', 'Drivers');
+  await admin.patch(`/users/${worker.id}`, { teamIds: [team.id, medics.id] });
+  await expect(page.getByRole('region', { name: 'Details' })).toContainText('Medics');
+  await submitDialog(page, 'Save');
+  const { user } = await worker.get('/auth/session');
+  expect(new Set(user.teamIds)).toEqual(new Set([team.id, medics.id, drivers.id]));
+});
+
 test("an admin revokes a person's device", async () => {
   const { page, worker } = await openWorkerPage();
   await page.getByText('Unnamed device').waitFor();
