@@ -50,11 +50,12 @@ export function CoverWarning({ kind }: { kind: keyof Cover }): ReactNode {
       <Banner tone="danger" title={t(messages.nobodyReachable)} message={t(messages.nobodyReachableHint)} />
     );
   if (reachableStep === firstStep) return null;
+  const duration = formatDuration(reachableStep.offsetMs);
   return (
     <Banner
       tone="caution"
       title={t(messages.firstStepUnreachable, { names: formatStepNames(firstStep, t) })}
-      message={t(messages.firstStepUnreachableHint, { duration: formatDuration(reachableStep.offsetMs) })}
+      message={reachableStep.offsetMs > 0 ? t(messages.firstStepUnreachableHint, { duration }) : undefined}
     />
   );
 }
