@@ -122,3 +122,14 @@ test('the muster of an empty team is not reported as "All safe"', async () => {
   const page = await openConsole(scenario, manager, { path: '/reports/musters' });
   await expect(page.getByRole('row', { name: 'Empty' })).toContainText('Nobody was asked');
 });
+
+test('a new muster offers the assembly point nearest to the team first', async () => {
+  const { scenario, manager, worker } = await startStandardScenario();
+  await manager.put(`/assembly-points/${randomUUID()}`, { name: 'Airstrip', lat: 5, lng: 30 });
+  await manager.put(`/assembly-points/${randomUUID()}`, { name: 'North gate', lat: 1, lng: 30 });
+  await worker.put('/me/location', { lat: 1, lng: 30, accuracyM: 10 });
+  const page = await openConsole(scenario, manager, { path: '/musters' });
+  await clickButton(page, 'Start muster');
+  await page.getByPlaceholder('Type to search').click();
+  await expect(page.getByRole('listbox').getByRole('option')).toHaveText(['North gate', 'Airstrip']);
+});

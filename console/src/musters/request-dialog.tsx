@@ -1,4 +1,4 @@
-import { Anchor, Checkbox, MultiSelect, NativeSelect, Textarea } from '@mantine/core';
+import { Anchor, Checkbox, NativeSelect, Textarea } from '@mantine/core';
 import { selectTeamMembers } from '@safety/client/musters/selectors';
 import { useRecords } from '@safety/client/react/record-hooks';
 import { useHasSynced, useSession } from '@safety/client/react/session-hooks';
@@ -12,9 +12,10 @@ import { getBoardPath } from '../shell/paths';
 import { FormDialog } from '../ui/form';
 import { t } from '../ui/format';
 import { Notice } from '../ui/notice';
-import { getPickerProps, listOptions } from '../ui/picker-props';
+import { listOptions } from '../ui/picker-props';
 import type { EditorProps } from '../ui/use-editor';
 import { useSchemaForm } from '../ui/use-schema-form';
+import { AssemblyPointsSelect } from './assembly-points-select';
 
 const requestSchema = musterCommands.sendRequest.body;
 const requestWithPointsSchema = requestSchema.refine(({ assemblyPointIds }) => assemblyPointIds.length > 0, {
@@ -50,23 +51,22 @@ export function RequestDialog({ id, kind, teams, onClose }: RequestDialogProps):
   });
   const { getInputProps, values } = form.fields;
   const title = t(isMuster ? boardMessages.startMuster : boardMessages.sendCheckIn);
-  const memberCount = selectTeamMembers(users, values.teamId).length;
+  const members = selectTeamMembers(users, values.teamId);
 
   return (
     <FormDialog title={title} form={form} submitLabel={title} onClose={onClose}>
       <NativeSelect
         label="Team"
-        description={hasSynced && t(requestMessages.recipientCount, { count: memberCount })}
+        description={hasSynced && t(requestMessages.recipientCount, { count: members.length })}
         data={listOptions(teams, ({ name }) => name)}
         data-autofocus
         {...getInputProps('teamId')}
       />
       <Textarea label="Message" rows={3} maxLength={MAX_MESSAGE_LENGTH} {...getInputProps('message')} />
       {needsPoints && (
-        <MultiSelect
-          label={t(boardMessages.assemblyPoints)}
-          maxValues={MAX_ASSEMBLY_POINTS}
-          {...getPickerProps(assemblyPoints, ({ name }) => name)}
+        <AssemblyPointsSelect
+          points={assemblyPoints}
+          members={members}
           {...getInputProps('assemblyPointIds')}
         />
       )}
