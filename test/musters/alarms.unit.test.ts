@@ -44,3 +44,16 @@ test.each([
 ])('%s does not outrank an OK', (_name, records) => {
   expect(countSafe(records)).toBe(1);
 });
+
+test.each([
+  ['an SOS', 'needsHelp', { sos: [{ ...OPEN_SOURCE, createdAt: AFTER_ANSWER }] }],
+  [
+    'an injury before the muster',
+    'noResponse',
+    { welfareFlags: [{ id: 'Wes', outcome: 'injured', at: toTimestamp(0) }] },
+  ],
+])('someone with no answer and %s is in the group %s', (_name, group, records) => {
+  const request = { id: 'muster', createdAt: BEFORE_ANSWER, closedAt: null, assemblyPoints: [] };
+  const alarms = listPersonAlarms({ ...NO_RECORDS, ...records });
+  expect(buildBoard(request, [{ userId: 'Wes' }], [], [], alarms).groups[group]).toHaveLength(1);
+});

@@ -143,7 +143,10 @@ test('a muster closed offline is recorded with its real duration', async () => {
 test('a muster that is over when it arrives calls nobody to action', async () => {
   const { scenario, colleague, id } = await deliverClosedMuster();
   const alert = (await colleague.sync()).list('alert').find(({ refId }) => refId === id);
-  expect(alert).toMatchObject({ occurredAt: toTimestamp(START_TIME), wording: { title: 'Muster ended' } });
+  expect(alert).toMatchObject({
+    occurredAt: toTimestamp(START_TIME),
+    wording: { title: 'Muster ended', text: 'The message was: “Fire alarm”' },
+  });
   expect(isUnreadAlert(alert)).toBe(false);
   expect(scenario.pushes).toEqual([]);
 });

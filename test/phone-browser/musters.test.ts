@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { test } from 'vitest';
-import { SAFE_PIN, setPins } from '../emergencies/support';
+import { DURESS_PIN, raiseSos, SAFE_PIN, setPins } from '../emergencies/support';
 import { startMusterScenario } from '../musters/muster-scenario';
 import { startStandardScenario } from '../support/scenario';
 import { openTab, typePin } from './alarm-steps';
@@ -217,4 +217,19 @@ test('English text keeps its word order on an Arabic phone', async () => {
   );
 
   expect(firstWordLeft).toBeLessThan(secondWordLeft);
+});
+
+test('a worker is told that they count as safe only once their SOS has ended, even under duress', async () => {
+  const { scenario, worker } = await startMusterScenario();
+  await setPins(worker);
+  const { page } = await openPhone(scenario, worker);
+  await getButton(page, 'needs your answer').click();
+  const sos = await raiseSos(worker);
+
+  await getButton(page, "I'm OK").click();
+  await expect(getVisibleText(page, 'your alarm is still open')).toBeVisible();
+
+  await worker.patch(sos.path, { action: 'resolve', pin: DURESS_PIN });
+  await expect(getVisibleText(page, 'You are counted as safe')).toBeVisible();
+  await scenario.expectAlertKindsAmong('sos', 'duress');
 });

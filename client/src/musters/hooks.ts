@@ -1,4 +1,9 @@
-import { listPersonAlarms, type PersonAlarm } from '@safety/core/musters/alarms';
+import {
+  findOutrankingAlarm,
+  listPersonAlarms,
+  listSourceAlarms,
+  type PersonAlarm,
+} from '@safety/core/musters/alarms';
 import { buildBoard, listBoardMembers, type Board } from '@safety/core/musters/board';
 import type { TeamRequest, TeamResponse } from '@safety/core/musters/records';
 import { useMemo } from 'react';
@@ -17,6 +22,18 @@ function usePersonAlarms(responses: readonly TeamResponse[]): PersonAlarm[] {
     () => listPersonAlarms({ emergencies, duressWarnings, welfareFlags, sos, timers, requests, responses }),
     [emergencies, duressWarnings, welfareFlags, sos, timers, requests, responses],
   );
+}
+
+/** Whether an alarm that the user knows of outranks their own safe `response`. */
+export function useIsOwnAnswerOutranked(request: TeamRequest, response: TeamResponse): boolean {
+  const sos = useThrottledRecords('sos');
+  const timers = useThrottledRecords('safetyTimer');
+  const responses = useThrottledRecords('response');
+  const requests = useRecords('request');
+  const ownAlarms = listSourceAlarms({ sos, timers, requests, responses }).filter(
+    ({ userId }) => userId === response.userId,
+  );
+  return findOutrankingAlarm(ownAlarms, request, response) !== undefined;
 }
 
 export function useBoard(request: TeamRequest): Board {

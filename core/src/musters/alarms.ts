@@ -5,7 +5,7 @@ import type { Sos } from '../sos/records';
 import type { SafetyTimer } from '../timers/records';
 import type { Answer, TeamRequest, TeamResponse } from './records';
 
-/** An emergency that is open, or was closed without an all-clear. On a board it outranks "I'm OK". */
+/** An emergency that is open, or was closed without an all-clear. On a board it outranks "I'm OK" and no answer. */
 export interface PersonAlarm extends Pick<WelfareFlag, 'kind' | 'outcome' | 'at'> {
   userId: string;
   /** Empty if the viewer cannot know it. */
@@ -25,19 +25,37 @@ function createOpenAlarm(userId: string, kind: EmergencyKind, openedAt: string, 
   return { userId, kind, refId, outcome: null, openedAt, at: openedAt };
 }
 
-export interface AlarmRecords {
-  emergencies: readonly Emergency[];
-  duressWarnings: readonly DuressWarning[];
-  welfareFlags: readonly WelfareFlag[];
+interface AlarmSources {
   sos: readonly Sos[];
   timers: readonly SafetyTimer[];
   requests: readonly TeamRequest[];
   responses: readonly TeamResponse[];
 }
 
+export interface AlarmRecords extends AlarmSources {
+  emergencies: readonly Emergency[];
+  duressWarnings: readonly DuressWarning[];
+  welfareFlags: readonly WelfareFlag[];
+}
+
+/** The real alarms that a person's own records show. These never reveal duress. */
+export function listSourceAlarms(records: AlarmSources): PersonAlarm[] {
+  const drillIds = new Set(records.requests.filter(({ drill }) => drill).map(({ id }) => id));
+  return [
+    ...records.sos
+      .filter(({ progress, drill }) => progress?.isOpen && !drill)
+      .map(({ userId, createdAt }) => createOpenAlarm(userId, 'sos', createdAt)),
+    ...records.responses
+      .filter(({ progress, requestId }) => progress?.isOpen && !drillIds.has(requestId))
+      .map(({ userId, at, requestId }) => createOpenAlarm(userId, 'help', at, requestId)),
+    ...records.timers
+      .filter(({ progress }) => progress?.isOpen)
+      .map(({ userId, dueAt }) => createOpenAlarm(userId, 'timer', dueAt)),
+  ];
+}
+
 /** The real alarms that a client knows of. A manager whom an emergency has not alerted holds only the other records. */
 export function listPersonAlarms(records: AlarmRecords): PersonAlarm[] {
-  const drillIds = new Set(records.requests.filter(({ drill }) => drill).map(({ id }) => id));
   const emergencyIds = new Set(records.emergencies.map(({ id }) => id));
   return [
     ...records.duressWarnings
@@ -53,29 +71,21 @@ export function listPersonAlarms(records: AlarmRecords): PersonAlarm[] {
       openedAt: at,
       at,
     })),
-    ...records.sos
-      .filter(({ progress, drill }) => progress?.isOpen && !drill)
-      .map(({ userId, createdAt }) => createOpenAlarm(userId, 'sos', createdAt)),
-    ...records.responses
-      .filter(({ progress, requestId }) => progress?.isOpen && !drillIds.has(requestId))
-      .map(({ userId, at, requestId }) => createOpenAlarm(userId, 'help', at, requestId)),
-    ...records.timers
-      .filter(({ progress }) => progress?.isOpen)
-      .map(({ userId, dueAt }) => createOpenAlarm(userId, 'timer', dueAt)),
+    ...listSourceAlarms(records),
   ];
 }
 
-/** The one of a person's `alarms` that outranks their safe `answer` to `request`. */
+/** The one of a person's `alarms` that outranks their safe `answer` to `request`, or their lack of one. */
 export function findOutrankingAlarm(
   alarms: readonly PersonAlarm[],
-  { id, closedAt }: TeamRequest,
-  answer: Answer,
+  { id, createdAt, closedAt }: TeamRequest,
+  answer: Answer | undefined,
 ): PersonAlarm | undefined {
   // A call for help in this request is already among the person's answers.
   return alarms.find(
     (alarm) =>
       !(alarm.kind === 'help' && alarm.refId === id && alarm.outcome === null) &&
       (closedAt === null || alarm.openedAt <= closedAt) &&
-      isFlagCurrent(alarm, answer.at),
+      isFlagCurrent(alarm, answer?.at ?? createdAt),
   );
 }

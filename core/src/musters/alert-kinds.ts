@@ -24,6 +24,6 @@ export const musterAlertKinds = {
     hasEnded: ({ isClosed }) => isClosed === true,
     formatTitle: (details, t) =>
       markDrill(t(details.isClosed ? messages.closedTitle : messages.title, details), details.drill, t),
-    formatText: ({ subject }) => subject,
+    formatText: ({ subject, isClosed }, t) => (isClosed ? t(messages.closedText, { subject }) : subject),
   }),
 };

@@ -19,4 +19,10 @@ export const musterAlertMessages = defineMessages({
     es: '{requestKind, select, muster {Recuento finalizado} other {Confirmación finalizada}}',
     ar: '{requestKind, select, muster {انتهى التجمّع} other {انتهى تأكيد السلامة}}',
   },
+  closedText: {
+    en: 'The message was: “{subject}”',
+    fr: 'Le message était : « {subject} »',
+    es: 'El mensaje era: «{subject}»',
+    ar: 'كانت الرسالة: «{subject}»',
+  },
 });

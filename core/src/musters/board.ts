@@ -25,7 +25,7 @@ export interface BoardEntry {
   response: TeamResponse | undefined;
   /** The answer that the board shows. */
   answer: Answer | undefined;
-  /** Why they need help although `answer` says that they are safe. */
+  /** Why they need help although `answer` does not say so. */
   alarm: PersonAlarm | undefined;
 }
 
@@ -62,8 +62,8 @@ export function getLateAnswer(response: TeamResponse | undefined): Answer | unde
 }
 
 export function getBoardGroup(answer: Answer | undefined, alarm?: PersonAlarm): BoardGroup {
-  if (!answer) return 'noResponse';
-  return answer.answer === 'ok' && !alarm ? 'safe' : 'needsHelp';
+  if (alarm || answer?.answer === 'help') return 'needsHelp';
+  return answer ? 'safe' : 'noResponse';
 }
 
 /** `responses` and `visitors` may include those of other requests. */
@@ -83,7 +83,7 @@ export function buildBoard(
     const response = responsesByUserId.get(member.userId);
     const answer = getBoardAnswer(response);
     const ownAlarms = alarmsByUserId[member.userId] ?? [];
-    const alarm = answer?.answer === 'ok' ? findOutrankingAlarm(ownAlarms, request, answer) : undefined;
+    const alarm = answer?.answer === 'help' ? undefined : findOutrankingAlarm(ownAlarms, request, answer);
     return { member, response, answer, alarm };
   });
   const groups: Board['groups'] = { needsHelp: [], noResponse: [], safe: [] };

@@ -173,6 +173,18 @@ export const messages = defineMessages({
     es: 'Consta como a salvo',
     ar: 'سُجّلت ضمن الآمنين',
   },
+  notCountedSafe: {
+    en: 'Answer received, but your alarm is still open',
+    fr: 'Réponse reçue, mais votre alerte est toujours en cours',
+    es: 'Respuesta recibida, pero su alarma sigue abierta',
+    ar: 'وصلت الإجابة، لكن إنذارك ما زال مفتوحًا',
+  },
+  notCountedSafeHint: {
+    en: 'If you are safe, end your SOS, missed timer or call for help on the Safety tab.',
+    fr: 'Si tout va bien, mettez fin à votre SOS, minuteur dépassé ou demande d’aide dans l’onglet Sécurité.',
+    es: 'Si está a salvo, finalice su SOS, temporizador vencido o petición de ayuda en la pestaña Seguridad.',
+    ar: 'إن كنت بخير، فأنهِ الاستغاثة أو المؤقت الفائت أو طلب المساعدة من تبويب السلامة.',
+  },
   receivedLate: {
     en: 'Your answer arrived after closing',
     fr: 'Votre réponse est arrivée après la clôture',

@@ -1,3 +1,4 @@
+import { useIsOwnAnswerOutranked } from '@safety/client/musters/hooks';
 import { useIsOffline, usePendingWrites } from '@safety/client/react/session-hooks';
 import { markDrill } from '@safety/core/emergencies/wording';
 import { hasOpenHelpCall, type TeamRequest, type TeamResponse } from '@safety/core/musters/records';
@@ -31,11 +32,16 @@ export function AnswerStatus({ request, response }: AnswerStatusProps): ReactNod
   const t = useTranslate();
   const { formatTime } = useFormatter();
   const isUnsent = usePendingWrites(response.id).length > 0;
+  const isOutranked = useIsOwnAnswerOutranked(request, response);
   if (response.answer === 'help') {
     if (hasOpenHelpCall(response)) return <HelpCallStatus request={request} response={response} />;
     return <Banner tone="neutral" title={t(messages.helpClosed)} message={t(messages.helpClosedHint)} />;
   }
   if (isUnsent) return <UnsentAnswerStatus response={response} />;
+  if (isOutranked)
+    return (
+      <Banner tone="caution" title={t(messages.notCountedSafe)} message={t(messages.notCountedSafeHint)} />
+    );
   const title = t(response.late ? messages.receivedLate : messages.countedSafe);
   return (
     <Banner
