@@ -70,7 +70,7 @@ test('an edit keeps a concurrent change to another field', async () => {
   await submitDialog(page, 'Save');
   expect((await worker.get('/auth/session')).user).toMatchObject({
     role: 'responder',
-    phone: '+254 711 111111',
+    phone: '+254711111111',
   });
 });
 

@@ -157,7 +157,7 @@ test('a distant namesake is another place', async () => {
 });
 
 test('a redrawn geofence keeps the people that it watches', async () => {
-  const { manager, worker } = await startStandardScenario();
+  const { scenario, manager, worker } = await startStandardScenario();
   const importCamp = (lng) =>
     importFile(
       manager,
@@ -171,6 +171,7 @@ test('a redrawn geofence keeps the people that it watches', async () => {
   expect(await listRecords(manager, 'geofence')).toMatchObject([
     { id: geofence.id, watchedUserIds: [worker.id] },
   ]);
+  await scenario.expectAlerts([manager, 'geofence_changed']);
 });
 
 test('naming areas by another property renames them', async () => {
