@@ -43,9 +43,12 @@ export function startAnnouncingAlerts(
   presenter: NotificationPresenter,
 ): () => void {
   const { view } = session;
-  const shownAlertsByKind = new Map<string, Alert>();
   const selectPendingAlerts = createPendingAlertSelector(view);
   let pendingAlerts = selectPendingAlerts();
+  // A notification outlives the process, so the newest cached alert of each kind may still be shown.
+  const shownAlertsByKind = new Map<string, Alert>(
+    orderBy(pendingAlerts, ['notifiedAt'], ['asc']).map((alert) => [alert.kind, alert]),
+  );
   let cancelRepeat: CancelTimeout | null = null;
 
   function showNotification(alert: Alert, otherAlerts: Alert[]): void {
@@ -75,6 +78,10 @@ export function startAnnouncingAlerts(
       const [first, ...others] = orderBy(kindAlerts.filter(isDue), ['occurredAt'], ['desc']);
       if (first) showNotification(first, others);
     }
+    scheduleRepeat();
+  }
+
+  function scheduleRepeat(): void {
     if (pendingAlerts.some(isRepeated))
       cancelRepeat ??= session.ports.clock.setTimeout(repeatAlarms, REPEAT_INTERVAL_MS);
   }
@@ -93,6 +100,7 @@ export function startAnnouncingAlerts(
     const cutoff = toTimestamp(session.getServerTime() - MAX_ANNOUNCED_AGE_MS);
     updateNotifications((alert) => alert.notifiedAt >= cutoff && !knownKeys.has(getRepetitionKey(alert)));
   });
+  scheduleRepeat();
 
   return () => {
     unsubscribe();

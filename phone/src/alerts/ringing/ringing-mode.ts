@@ -22,11 +22,15 @@ export function startRingingMode({ session, device, t }: FeatureContext): Featur
   const ids = [...RINGING_KINDS, 'phone_test' satisfies PushKind];
   let wasSilent: boolean | undefined;
 
+  function cancelRings(): void {
+    for (const id of ids) notifications.cancel(id).catch(reportError);
+  }
+
   function setSilent(isSilent: boolean): void {
     if (isSilent === wasSilent) return;
     notifications.configureRinging({ ids, isSilent, openLabel: t(messages.open) }).catch(reportError);
     // Stops a ring that has already begun. The emergency's next repeat brings its notification back.
-    if (isSilent && wasSilent === false) for (const id of ids) notifications.cancel(id).catch(reportError);
+    if (isSilent && wasSilent === false) cancelRings();
     wasSilent = isSilent;
   }
 
@@ -37,6 +41,8 @@ export function startRingingMode({ session, device, t }: FeatureContext): Featur
     // The mode outlasts the session, so that a forced sign-out during an SOS makes no sound.
     stop() {
       for (const unsubscribe of subscriptions) unsubscribe();
+      // Without a session, the phone cannot learn of the acknowledgement that would end a ring.
+      cancelRings();
     },
   };
 }
