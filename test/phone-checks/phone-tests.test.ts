@@ -1,6 +1,7 @@
 import { PHONE_TEST_DELAY_MS, PHONE_TEST_TIMEOUT_MS } from '@safety/core/phone-checks/endpoints';
 import { toTimestamp } from '@safety/core/time';
 import { expect, test } from 'vitest';
+import { raiseSos } from '../emergencies/support';
 import { START_TIME, startStandardScenario } from '../support/scenario';
 
 async function startTest() {
@@ -17,6 +18,8 @@ async function receiveTestId(scenario) {
 
 const listPhones = async (admin, { id }) =>
   (await admin.get('/phone-checks')).items.filter(({ userId }) => userId === id);
+
+const readSosChannels = async (actor) => (await actor.get('/me/cover')).sos[0].people[0].channels;
 
 const listPhoneGaps = async (admin) =>
   (await admin.get('/readiness')).gaps
@@ -92,6 +95,28 @@ test('a failed test is a gap in readiness until a test passes', async () => {
 
   await responder.post(`/me/phone-tests/${await receiveTestId(scenario)}/pass`);
   expect(await listPhoneGaps(admin)).toEqual([]);
+});
+
+test('a push to a phone that failed its test does not count as cover', async () => {
+  const { worker, responder } = await startTest();
+  await responder.post('/me/phone-tests/fail');
+  expect(await readSosChannels(worker)).not.toContain('push');
+});
+
+test("a failed test leaves the cover that the user's other phone gives", async () => {
+  const { org, worker, responder } = await startTest();
+  await (await org.createActor(responder.user)).patch('/me', { pushId: 'second-phone' });
+  await responder.post('/me/phone-tests/fail');
+  expect(await readSosChannels(worker)).toContain('push');
+});
+
+test('a phone that failed its test is still sent an SOS', async () => {
+  const { scenario, worker, responder } = await startTest();
+  await responder.post('/me/phone-tests/fail');
+  await raiseSos(worker);
+  await scenario.settle();
+  expect(scenario.pushes).toMatchObject([{ pushId: 'first-phone', kind: 'sos' }]);
+  await scenario.expectAlertKindsAmong('sos');
 });
 
 test('only a setting that can silence an emergency, on the phone of someone who is alerted, is a gap', async () => {

@@ -12,3 +12,9 @@ export const FOREGROUND_TEST_ID: LocalValue<string | null> = {
   key: 'phoneChecks.foregroundTestId',
   defaultValue: null,
 };
+
+/** The running test, once its push has arrived with the app off screen. */
+export const BACKGROUND_TEST_ID: LocalValue<string | null> = {
+  key: 'phoneChecks.backgroundTestId',
+  defaultValue: null,
+};

@@ -1,4 +1,4 @@
-import { useSession } from '@safety/client/react/session-hooks';
+import { useLocalValue, useSession } from '@safety/client/react/session-hooks';
 import { PHONE_TEST_DELAY_MS, phoneCheckEndpoints } from '@safety/core/phone-checks/endpoints';
 import { SECOND_MS } from '@safety/core/time';
 import { useMutation } from '@tanstack/react-query';
@@ -7,7 +7,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { Button } from '../ui/button';
 import { useTranslate } from '../ui/locale';
+import { BACKGROUND_TEST_ID } from './local-values';
 import { messages } from './messages';
+import { QuestionStep } from './question-step';
 import { TestStep } from './test-step';
 import { useFinishTest } from './use-finish-test';
 
@@ -35,11 +37,14 @@ function LockStep(): ReactNode {
 export function StartStep({ title, hint }: { title: string; hint: string }): ReactNode {
   const t = useTranslate();
   const { api } = useSession();
+  const [receivedTestId, setReceivedTestId] = useLocalValue(BACKGROUND_TEST_ID);
   const startTest = useMutation({
+    onMutate: () => setReceivedTestId(null),
     mutationFn: () => api.callEndpoint(phoneCheckEndpoints.startTest),
     networkMode: 'always',
   });
-  if (startTest.isSuccess) return <LockStep />;
+  // The user may unlock the phone without tapping the notification.
+  if (startTest.isSuccess) return receivedTestId ? <QuestionStep testId={receivedTestId} /> : <LockStep />;
   return (
     <TestStep icon={BellRing} title={title} hint={hint} error={startTest.error}>
       <Button label={t(messages.start)} isBusy={startTest.isPending} onPress={() => startTest.mutate()} />

@@ -12,7 +12,7 @@ import { MINUTE_MS } from '@safety/core/time';
 import { compact, isEqual } from 'es-toolkit';
 import type { DeviceStatus } from '../shell/device-status';
 import type { FeatureContext, FeatureService } from '../shell/feature';
-import { FOREGROUND_TEST_ID, TEST_RESULT } from './local-values';
+import { BACKGROUND_TEST_ID, FOREGROUND_TEST_ID, TEST_RESULT } from './local-values';
 
 const RETRY_DELAYS_MS = [MINUTE_MS, 10 * MINUTE_MS];
 
@@ -63,7 +63,8 @@ export function startPhoneReporter({ session, device, deviceStatus }: FeatureCon
 
   return {
     async handlePush({ kind, refId }) {
-      if (kind === 'phone_test' && device.isForeground()) await localValues.set(FOREGROUND_TEST_ID, refId);
+      if (kind === 'phone_test')
+        await localValues.set(device.isForeground() ? FOREGROUND_TEST_ID : BACKGROUND_TEST_ID, refId);
       // Keeps the background task open until the server knows that the geofence has arrived.
       if (kind === 'geofences_changed' && (await session.sync())) await runner.drain();
     },

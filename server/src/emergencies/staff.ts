@@ -17,6 +17,8 @@ interface StaffRow extends Pick<
 > {
   lastContactAt: string | null;
   hasNotifications: boolean | null;
+  /** Every phone that receives this person's pushes failed its last ring test. */
+  hasFailedPhoneTest: boolean;
   isSignedIn: boolean;
   hasPassword: boolean;
   acceptsTexts: boolean;
@@ -29,6 +31,8 @@ const READ_STAFF = prepareStatement<StaffRow>(`
   SELECT id, display_name AS "displayName", role, off_duty AS "offDuty", push_id AS "pushId", phone, email,
     presence.last_contact_at AS "lastContactAt", presence.has_notifications AS "hasNotifications",
     (SELECT true FROM sessions WHERE user_id = users.id AND org_id = $1 LIMIT 1) IS TRUE AS "isSignedIn",
+    (SELECT bool_and((SELECT has_failed_test FROM phone_checks WHERE org_id = $1 AND session_id = sessions.id) IS TRUE)
+     FROM sessions WHERE user_id = users.id AND org_id = $1 AND push_id IS NOT NULL) IS TRUE AS "hasFailedPhoneTest",
     (SELECT password_hash FROM credentials WHERE org_id = $1 AND user_id = users.id) IS NOT NULL AS "hasPassword",
     EXISTS (SELECT FROM channel_settings WHERE org_id = $1 AND inbound_sms_secret_hash IS NOT NULL) AS "acceptsTexts",
     ARRAY(
@@ -77,7 +81,7 @@ function listContactChannels(
       row[ADDRESS_FIELDS[channel]] &&
       (canSignIn || (channel === 'sms' && row.acceptsTexts)) &&
       !row.failedChannels.includes(channel) &&
-      (channel !== 'push' || row.hasNotifications !== false),
+      (channel !== 'push' || (row.hasNotifications !== false && !row.hasFailedPhoneTest)),
   );
   const isInContact =
     row.isSignedIn && row.lastContactAt !== null && now - Date.parse(row.lastContactAt) <= RECENT_CONTACT_MS;
