@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'vitest';
 import { raiseSos } from '../emergencies/support';
 import { startStandardScenario } from '../support/scenario';
-import { openTab, pressSos } from './alarm-steps';
+import { openTab, pressSos, startTimerOnScreen } from './alarm-steps';
 import { expect } from './support/expect';
 import { expectText, getButton } from './support/locators';
 import { openPhone } from './support/open-phone';
@@ -118,6 +118,84 @@ test('opening an emergency stops its ring', async () => {
   await scenario.expectAlerts([responder, 'sos']);
 });
 
+test("unlocking onto one emergency leaves a later emergency's ring", async () => {
+  const { scenario, org, team, worker, responder } = await startStandardScenario({ pushSender: null });
+  const teammate = await org.addUser('Tess Teammate', 'worker', { teamIds: [team.id] });
+  const phone = await openPhone(scenario, responder);
+  await raiseSos(worker);
+  await phone.tapNotification('sos');
+  await expect(getButton(phone.page, 'Close emergency')).toBeVisible();
+  await scenario.advance(SECOND_MS);
+  await raiseSos(teammate);
+  await phone.waitForNotification('sos');
+
+  await phone.sendToBackground();
+  await phone.bringToForeground();
+
+  await expectText(phone.page, '2 open emergencies');
+  expect((await phone.getState()).shownNotifications).toMatchObject([{ sound: 'looping' }]);
+  await scenario.expectAlertKindsAmong('sos');
+});
+
+test('without pushes, an unanswered emergency rings again after a relaunch', async () => {
+  const { scenario, worker, responder } = await startStandardScenario({ pushSender: null });
+  const phone = await openPhone(scenario, responder);
+  await raiseSos(worker);
+  await phone.tapNotification('sos');
+  await expectText(phone.page, 'Reached the device of');
+  await phone.relaunch();
+  await expectText(phone.page, 'SOS from Wes Worker');
+
+  await scenario.advance(MINUTE_MS);
+
+  expect(await phone.waitForNotification('sos')).toMatchObject({ sound: 'looping' });
+  await scenario.expectAlertKindsAmong('sos');
+});
+
+test('signing out stops a ring that a push began', async () => {
+  const { scenario, responder } = await startStandardScenario();
+  const phone = await openTab(scenario, responder, 'Settings', { showsOverlays: false });
+  const payload = { kind: 'phone_test', refId: randomUUID() };
+  await phone.receivePush({ payload, urgency: 'emergency', text: 'Phone test' });
+  await phone.waitForNotification('phone_test');
+
+  await getButton(phone.page, 'Sign out').click();
+  await getButton(phone.page.getByRole('dialog'), 'Sign out').click();
+
+  await pollState(phone, 'shownNotifications').toEqual([]);
+});
+
+test('a new SOS removes the all-clear that an earlier run of the app showed', async () => {
+  const { scenario, worker, responder } = await startStandardScenario();
+  const phone = await openTab(scenario, responder, 'Alerts', { showsOverlays: false });
+  await waitForPushRegistration(phone, responder);
+  const { path } = await raiseSos(worker);
+  await phone.waitForNotification('sos');
+  await worker.patch(path, { action: 'resolve' });
+  await scenario.settle();
+  await expectText(phone.page, /All clear/);
+  await phone.kill();
+  await phone.waitForNotification('all_clear');
+
+  await raiseSos(worker);
+
+  await pollState(phone, 'shownNotifications').toMatchObject([{ id: 'sos' }]);
+  await scenario.expectAlertKindsAmong('sos', 'all_clear');
+});
+
+test("Android's tracking notice stays true for a timer that is sent while the phone is locked", async () => {
+  const { scenario, worker } = await startStandardScenario();
+  const phone = await openTab(scenario, worker, 'Safety', { isOnline: false });
+  await startTimerOnScreen(phone.page);
+  await pollState(phone, 'wakeLock').not.toBeNull();
+  await phone.sendToBackground();
+
+  await phone.goOnline();
+
+  await pollState(phone, 'wakeLock').toBeNull();
+  expect((await phone.getState()).backgroundTracking.notice.body).toContain('may not be sent yet');
+});
+
 test("during its owner's SOS, a phone only vibrates for a colleague's emergency", async () => {
   const { scenario, worker, responder, manager, admin } = await startStandardScenario();
   await raiseSos(responder);
@@ -207,4 +285,23 @@ test('"Test this phone" passes only for a push that rang while the phone was loc
   await getButton(page, 'Yes, I heard it').click();
 
   await expect(getButton(page, 'Test this phone')).toContainText('Last passed');
+});
+
+test('"Test this phone" can be answered without tapping its notification, which stops the ring', async () => {
+  const { scenario, responder } = await startStandardScenario();
+  const phone = await openTab(scenario, responder, 'Settings', { showsOverlays: false });
+  await waitForPushRegistration(phone, responder);
+  await getButton(phone.page, 'Test this phone').click();
+  await getButton(phone.page, 'Start test').click();
+  await expectText(phone.page, 'Lock the phone now');
+  await phone.sendToBackground();
+  await scenario.advance(PHONE_TEST_DELAY_MS);
+  await phone.waitForNotification('phone_test');
+  await pollState(phone, 'backgroundTaskCount').toBe(0);
+
+  await phone.bringToForeground();
+  await getButton(phone.page, 'Yes, I heard it').click();
+
+  await expect(getButton(phone.page, 'Test this phone')).toContainText('Last passed');
+  expect((await phone.getState()).shownNotifications).toEqual([]);
 });

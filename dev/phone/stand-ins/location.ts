@@ -1,6 +1,6 @@
 import type { Fix } from '@safety/core/geography/position';
 import { SECOND_MS } from '@safety/core/time';
-import type { Location, Unsubscribe } from '@safety/phone/device/device';
+import type { BackgroundTracking, Location, Unsubscribe } from '@safety/phone/device/device';
 import type { Handset } from '../handset';
 import type { HandsetState } from '../handset-state';
 import { canLocate } from '../suspension-rules';
@@ -17,6 +17,12 @@ function canStartTracking(state: HandsetState): boolean {
     canLocate(state) &&
     (state.isForeground || state.backgroundTracking !== null || hasAlwaysPermission(state))
   );
+}
+
+/** Android cannot change the notice of a running service from the background. */
+function applyNoticeLimit(tracking: BackgroundTracking, state: HandsetState): BackgroundTracking {
+  if (state.isForeground || !state.backgroundTracking) return tracking;
+  return { ...tracking, notice: state.backgroundTracking.notice };
 }
 
 function deliversTrackedFixes(state: HandsetState): boolean {
@@ -68,10 +74,10 @@ export function createLocation(handset: Handset, handleFixes: (fixes: Fix[]) => 
     getLastKnownFix: () =>
       Promise.resolve(canLocate(handset.state) ? (takeFix() ?? handset.state.lastKnownFix) : null),
     watchFixes: (listener) => streamFixes((state) => state.isForeground, listener),
-    setBackgroundTracking(backgroundTracking) {
-      if (backgroundTracking && !canStartTracking(handset.state))
+    setBackgroundTracking(tracking) {
+      if (tracking && !canStartTracking(handset.state))
         return Promise.reject(new Error('The system refused to start tracking'));
-      handset.update({ backgroundTracking });
+      handset.update({ backgroundTracking: tracking && applyNoticeLimit(tracking, handset.state) });
       return Promise.resolve();
     },
   };

@@ -3,13 +3,13 @@ import { isEmergencyReason, type TrackingPlan } from '@safety/client/presence/tr
 import type { Translate } from '@safety/core/i18n';
 import type { BackgroundTracking } from '../device/device';
 import type { FeatureContext, FeatureService, PhoneFeature } from '../shell/feature';
-import { messages, trackingReasonMessages } from './messages';
+import { messages, trackingNoticeMessages } from './messages';
 import { readStatusReport } from './status-report';
 
 function toBackgroundTracking({ reason, wakeRegions }: TrackingPlan, t: Translate): BackgroundTracking {
   return {
     mode: isEmergencyReason(reason) ? 'emergency' : 'standard',
-    notice: { title: t(messages.trackingTitle), body: t(trackingReasonMessages[reason]) },
+    notice: { title: t(messages.trackingTitle), body: t(trackingNoticeMessages[reason]) },
     wakeRegions,
   };
 }

@@ -23,7 +23,7 @@ export const trackingReasonMessages = defineMessages({
     es: 'Su temporizador de seguridad está en marcha.',
     ar: 'مؤقت السلامة الخاص بك يعمل.',
   },
-  // Android cannot change a tracking notice in the background, so this must stay true once the alarm is sent.
+  // Also a tracking notice, so it must stay true once the alarm is sent.
   emergencyUnsent: {
     en: 'Your alarm may not be sent yet. Check it in the app.',
     fr: 'Votre alarme n’est peut-être pas encore envoyée. Vérifiez dans l’application.',
@@ -41,5 +41,28 @@ export const trackingReasonMessages = defineMessages({
     fr: 'Une zone surveillée vous concerne pendant votre service.',
     es: 'Una geocerca le supervisa mientras está de servicio.',
     ar: 'يراقبك نطاق جغرافي أثناء دوامك.',
+  },
+});
+
+/** By `TrackingReason`. Android cannot change the notice in the background, so each must stay true. */
+export const trackingNoticeMessages = defineMessages({
+  ...trackingReasonMessages,
+  emergency: {
+    en: 'Started for your emergency. Check its status in the app.',
+    fr: 'Activé pour votre urgence. Vérifiez son état dans l’application.',
+    es: 'Se activó por su emergencia. Compruebe su estado en la aplicación.',
+    ar: 'بدأ بسبب حالة الطوارئ الخاصة بك. تحقق من وضعها في التطبيق.',
+  },
+  timer: {
+    en: 'Started for your safety timer. Check its status in the app.',
+    fr: 'Activé pour votre minuteur de sécurité. Vérifiez son état dans l’application.',
+    es: 'Se activó por su temporizador de seguridad. Compruebe su estado en la aplicación.',
+    ar: 'بدأ بسبب مؤقت السلامة الخاص بك. تحقق من حالته في التطبيق.',
+  },
+  timerUnsent: {
+    en: 'Your timer may not be sent yet. Check it in the app.',
+    fr: 'Votre minuteur n’est peut-être pas encore envoyé. Vérifiez dans l’application.',
+    es: 'Puede que su temporizador aún no se haya enviado. Compruébelo en la aplicación.',
+    ar: 'ربما لم يُرسل مؤقتك بعد. تحقق منه في التطبيق.',
   },
 });
