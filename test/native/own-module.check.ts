@@ -17,6 +17,8 @@ const LIBRARY_DIRECTORY = join(ROOT_DIRECTORY, 'node_modules');
 const NOTIFICATIONS_SOURCE = 'expo-notifications/android/src/main/java/expo/modules/notifications/service';
 const HEADLESS_SERVICE_SOURCE =
   'react-native/ReactAndroid/src/main/java/com/facebook/react/HeadlessJsTaskService.kt';
+const PICKER_SOURCE =
+  'react-native-image-crop-picker/android/src/main/java/com/reactnative/ivpusic/imagepicker/ImageCropPicker.java';
 
 const readText = (...segments) => readFileSync(join(...segments), 'utf8');
 const listMatches = (text, pattern) => [...text.matchAll(pattern)].map(([, name]) => name).sort();
@@ -114,4 +116,16 @@ test.each([
   ['acquireWakeLockNow(this)', HEADLESS_SERVICE_SOURCE],
 ])('the library that the module extends still has `%s`', (code, path) => {
   expect(readText(LIBRARY_DIRECTORY, path)).toContain(code);
+});
+
+test.each([
+  [
+    'getExternalFilesDir(Environment.DIRECTORY_PICTURES)',
+    'getExternalFilesDir(Environment.DIRECTORY_PICTURES)',
+  ],
+  ['getExternalCacheDir(), "/temp/"', 'externalCacheDir?.resolve("temp")'],
+  ['getCacheDir() + "/react-native-image-crop-picker"', 'cacheDir, "react-native-image-crop-picker"'],
+])("deletePickerFiles names the picker's directory `%s`", (pickerCode, moduleCode) => {
+  expect(readText(LIBRARY_DIRECTORY, PICKER_SOURCE)).toContain(pickerCode);
+  expect(readText(KOTLIN_DIRECTORY, 'SystemServicesModule.kt')).toContain(moduleCode);
 });
