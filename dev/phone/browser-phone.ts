@@ -57,6 +57,7 @@ export function createBrowserPhone(name: string, launchApp: () => BackgroundTask
         (state) => state.isOnline,
         (isOnline) => handset.runWhen(canRunCode, () => listener(isOnline)),
       ),
+    isConnectionMetered: () => Promise.resolve(handset.state.isConnectionMetered),
     isForeground: () => handset.state.isForeground,
     subscribeToForeground: (listener) => handset.watch((state) => state.isForeground, listener),
     setWakeLock: (notice) => appProcess.setWakeLock(notice),

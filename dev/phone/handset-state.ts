@@ -35,6 +35,7 @@ export interface HandsetState {
   frozenTime: number | null;
   clockOffsetMs: number;
   isOnline: boolean;
+  isConnectionMetered: boolean;
   isForeground: boolean;
   /** `headless` runs without a view. To kill the app, use `PhoneControls.prepareKill`. */
   process: 'killed' | 'headless' | 'running';
@@ -105,6 +106,7 @@ export const DEFAULT_HANDSET_STATE: HandsetState = {
   frozenTime: null,
   clockOffsetMs: 0,
   isOnline: true,
+  isConnectionMetered: false,
   isForeground: true,
   process: 'running',
   isInGracePeriod: true,

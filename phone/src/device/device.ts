@@ -188,6 +188,8 @@ export interface Device extends ClientPorts {
   getBatteryLevel(): Promise<number | null>;
   vibrate(pattern: 'tick' | 'success' | 'alarm'): void;
   subscribeToNetwork(listener: (isConnected: boolean) => void): Unsubscribe;
+  /** True on mobile data or a hotspot, and if unknown. */
+  isConnectionMetered(): Promise<boolean>;
   isForeground(): boolean;
   subscribeToForeground(listener: (isForeground: boolean) => void): Unsubscribe;
   /** Keeps timers and the network running in the background. Null releases. Rejects if the system refuses. */

@@ -15,7 +15,7 @@ import { externalApps } from './external-apps';
 import { files, uploadFile } from './files';
 import { playHaptics } from './haptics';
 import { createLocation } from './location';
-import { subscribeToNetwork } from './network';
+import { isConnectionMetered, subscribeToNetwork } from './network';
 import { createNotifications } from './notifications';
 import { createOfflineMaps } from './offline-maps';
 import { permissions } from './permissions';
@@ -56,6 +56,7 @@ export function createNativeDevice(): Device {
     },
     vibrate: (pattern) => void playHaptics(pattern).catch(reportError),
     subscribeToNetwork,
+    isConnectionMetered,
     isForeground,
     subscribeToForeground,
     setWakeLock,

@@ -18,3 +18,8 @@ export function subscribeToNetwork(listener: (isConnected: boolean) => void): Un
     previousLink = link;
   });
 }
+
+export async function isConnectionMetered(): Promise<boolean> {
+  const { details } = await NetInfo.fetch();
+  return details?.isConnectionExpensive ?? true;
+}

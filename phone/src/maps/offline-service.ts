@@ -1,17 +1,29 @@
+import type { LocalValue } from '@safety/client/local-values';
 import { LaneRunner } from '@safety/client/outbox/lane-runner';
 import type { Language } from '@safety/core/i18n';
 import { coversSurroundings, getSurroundingBounds } from '@safety/core/maps/saved-areas';
-import { MINUTE_MS, SECOND_MS } from '@safety/core/time';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@safety/core/time';
 import type { FeatureContext, FeatureService } from '../shell/feature';
 import { getDownloadStyleUrl } from './download-style';
 import { refreshStoredStyles } from './stored-styles';
 
 const RETRY_DELAYS_MS = [30 * SECOND_MS, 5 * MINUTE_MS];
 const UPDATE_INTERVAL_MS = 10 * MINUTE_MS;
+/** Following a driver all day could use up the prepaid data that an SOS needs. */
+const METERED_DOWNLOAD_INTERVAL_MS = DAY_MS;
+
+const LAST_METERED_DOWNLOAD_TIME: LocalValue<number> = {
+  key: 'maps.lastMeteredDownloadTime',
+  defaultValue: 0,
+};
 
 async function saveSurroundings({ session, device }: FeatureContext, signal: AbortSignal): Promise<void> {
   // The requests for tiles would tell the server roughly where the user is.
   if (session.getUser().offDuty) return;
+  const isMetered = await device.isConnectionMetered();
+  const now = session.getServerTime();
+  const elapsedMs = now - session.localValues.get(LAST_METERED_DOWNLOAD_TIME);
+  if (isMetered && elapsedMs < METERED_DOWNLOAD_INTERVAL_MS) return;
   const { offlineMaps, location } = device;
   const [fix, areas] = await Promise.all([location.getLastKnownFix(), offlineMaps.listAreas()]);
   const previousAreas = areas.filter(({ name }) => name === null);
@@ -20,6 +32,7 @@ async function saveSurroundings({ session, device }: FeatureContext, signal: Abo
     { name: null, bounds: getSurroundingBounds(fix) },
     getDownloadStyleUrl(session.api.serverUrl),
   );
+  if (isMetered) await session.localValues.set(LAST_METERED_DOWNLOAD_TIME, now);
   for (const { id } of previousAreas) await offlineMaps.deleteArea(id);
 }
 

@@ -10,10 +10,10 @@ export const messages = defineMessages({
   },
   onThisPhone: { en: 'On this phone', fr: 'Sur ce téléphone', es: 'En este teléfono', ar: 'على هذا الهاتف' },
   hint: {
-    en: 'Saved areas show without a signal. To add one, move the map there first.',
-    fr: 'Les zones enregistrées s’affichent sans réseau. Pour en ajouter une, déplacez d’abord la carte.',
-    es: 'Las zonas guardadas se ven sin señal. Para añadir una, mueva primero el mapa hasta ella.',
-    ar: 'تظهر المناطق المحفوظة دون إشارة. لإضافة منطقة حرّك الخريطة إليها أولًا.',
+    en: 'Saved areas show without a signal. To add one, move the map there first. On mobile data, “Around you” follows you only once a day.',
+    fr: 'Les zones enregistrées s’affichent sans réseau. Pour en ajouter une, déplacez d’abord la carte. En données mobiles, « Autour de vous » ne vous suit qu’une fois par jour.',
+    es: 'Las zonas guardadas se ven sin señal. Para añadir una, mueva primero el mapa hasta ella. Con datos móviles, «A su alrededor» solo le sigue una vez al día.',
+    ar: 'تظهر المناطق المحفوظة دون إشارة. لإضافة منطقة حرّك الخريطة إليها أولًا. عبر بيانات الجوال، تتبعك منطقة «حولك» مرة واحدة في اليوم فقط.',
   },
   save: {
     en: 'Save this area',
