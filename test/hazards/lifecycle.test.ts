@@ -1,3 +1,4 @@
+import { isUnreadAlert } from '@safety/client/alerts/selectors';
 import { HOUR_MS, MINUTE_MS, toTimestamp } from '@safety/core/time';
 import { describe, expect, test } from 'vitest';
 import { NAIROBI } from '../emergencies/support';
@@ -6,6 +7,7 @@ import { startFeedScenario } from './feed-scenario';
 import {
   buildEarthquake,
   formatCapAlert,
+  formatCapCancellation,
   formatCapUpdate,
   formatRss,
   formatUsgs,
@@ -29,8 +31,8 @@ async function startSubscribed(documents, settings = undefined) {
       return context.pollAgain();
     },
     advanceMinutes: (minutes) => scenario.advance(minutes * MINUTE_MS).then(context.waitForPoll),
-    findOwnAlert: async () =>
-      (await worker.sync()).list('alert').find(({ kind }) => kind === 'nearby_incident'),
+    findOwnAlert: async (kind = 'nearby_incident') =>
+      (await worker.sync()).list('alert').find((alert) => alert.kind === kind),
   };
 }
 
@@ -54,6 +56,78 @@ test.each([
   await publishFeed(revision);
   expect(await findOwnAlert()).toMatchObject({ ackAt: null, details: { severity: 5 } });
   await scenario.expectAlertKindsAmong('nearby_incident');
+});
+
+describe('a warning that a manager has judged', () => {
+  const extremeUpdate = formatCapUpdate({ severity: 'Extreme' });
+
+  async function startJudged(severity, pathSuffix, body) {
+    const context = await startAlerted({ '/feed': formatCapAlert({ severity }) });
+    const [{ id }] = await listIncidents(context.manager);
+    await context.manager.patch(`/incidents/${id}${pathSuffix}`, body);
+    await context.scenario.expectAlertKindsAmong('incident_retracted');
+    return context;
+  }
+  const startCorrected = (severity) => startJudged(severity, '/details', { severity: 2 });
+  const startRetracted = (severity) => startJudged(severity, '', { status: 'retracted' });
+
+  test('sounds again if it becomes critical after its severity was corrected', async () => {
+    const { publishFeed, findOwnAlert } = await startCorrected('Minor');
+    await publishFeed(extremeUpdate);
+    expect(await findOwnAlert()).toMatchObject({ ackAt: null, details: { severity: 5 } });
+  });
+
+  test("keeps its corrected severity while the source's stays the same", async () => {
+    const { manager, publishFeed } = await startCorrected('Extreme');
+    await publishFeed(extremeUpdate);
+    expect(await listIncidents(manager)).toMatchObject([{ severity: 2 }]);
+  });
+
+  test.each([
+    ['an update', extremeUpdate],
+    [
+      'a reissue',
+      formatCapAlert({ severity: 'Extreme' }, { identifier: 'reissue', sent: getPastTimestamp(1) }),
+    ],
+  ])('alerts afresh, once, if %s makes it critical after its retraction', async (_name, message) => {
+    const { publishFeed, expectAlertsOfKind } = await startRetracted('Minor');
+    await publishFeed(message);
+    await publishFeed(message);
+    await expectAlertsOfKind('nearby_incident');
+  });
+
+  test("stays retracted while the source's severity stays the same", async () => {
+    const { manager, publishFeed } = await startRetracted('Extreme');
+    await publishFeed(extremeUpdate);
+    expect(await listIncidents(manager)).toMatchObject([{ status: 'retracted' }]);
+  });
+
+  test('goes to review again if it becomes critical after its rejection', async () => {
+    const documents = { '/feed': formatUsgs(buildEarthquake({ mag: 3.9 })) };
+    const { scenario, manager, publishFeed } = await startSubscribed(documents, { autoVerify: false });
+    const [{ id }] = await listIncidents(manager);
+    await manager.patch(`/incidents/${id}`, { status: 'rejected', reason: 'Too weak to matter' });
+    await publishFeed(formatUsgs(buildEarthquake({ mag: 7.1, updated: START_TIME })));
+    await scenario.expectAlerts([manager, 'report_review']);
+  });
+});
+
+test('a warning that is reissued after its cancellation is no longer announced as withdrawn', async () => {
+  const { publishFeed, expectAlertsOfKind, findOwnAlert } = await startAlerted({ '/feed': formatCapAlert() });
+  await publishFeed(formatCapCancellation());
+  await expectAlertsOfKind('incident_retracted');
+  await publishFeed(formatCapAlert({}, { identifier: 'reissue', sent: getPastTimestamp(1) }));
+  await expectAlertsOfKind('nearby_incident');
+  expect(await findOwnAlert('incident_retracted')).toBeUndefined();
+});
+
+test('an unread alert stops calling for action after an all-clear', async () => {
+  const { scenario, publishFeed, findOwnAlert } = await startSubscribed({ '/feed': formatCapAlert() });
+  await publishFeed(formatCapUpdate({ responseType: 'AllClear' }));
+  await scenario.expectAlertCounts({ nearby_incident: 2, hazard_ended: 2 });
+  const alert = await findOwnAlert();
+  expect(isUnreadAlert(alert)).toBe(false);
+  expect(alert.wording.text).toBe('This warning is no longer in force.');
 });
 
 test('a warning that has already expired alerts nobody', async () => {
@@ -129,6 +203,20 @@ describe('a warning that leaves its index', () => {
     await expectAlertsOfKind('hazard_ended');
   });
 
+  test('is no all-clear if a worse warning has replaced it', async () => {
+    const { documents, publishFeed, advanceMinutes, expectAlertsOfKind, findOwnAlert } =
+      await startUnlisted();
+    documents['/worse'] = formatCapAlert(
+      { severity: 'Extreme', expires: toTimestamp(START_TIME + 3 * HOUR_MS) },
+      { identifier: 'worse', sent: getPastTimestamp(1) },
+    );
+    await publishFeed(formatRss({ link: '/worse' }));
+    await expectAlertsOfKind('nearby_incident');
+    await advanceMinutes(30);
+    await expectAlertsOfKind('hazard_ended');
+    expect((await findOwnAlert('hazard_ended')).wording.text).toMatch(/^Not an all-clear.*severity 5/);
+  });
+
   test('does not end while the polls fail', async () => {
     const { scenario, publishFeed, advanceMinutes } = await startUnlisted();
     await publishFeed('Down for maintenance');
@@ -158,6 +246,7 @@ describe('a warning that leaves its index', () => {
       ackAt: null,
       notifiedAt: toTimestamp(START_TIME + 30 * MINUTE_MS),
     });
+    expect(isUnreadAlert(await findOwnAlert())).toBe(true);
     await scenario.expectAlertKindsAmong('nearby_incident');
   });
 });

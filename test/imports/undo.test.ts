@@ -48,6 +48,17 @@ test('whoever was alerted about a removed incident is told', async () => {
   await scenario.expectAlerts([worker, 'incident_retracted'], [manager, 'incident_retracted']);
 });
 
+test('an incident that is imported again is no longer announced as withdrawn', async () => {
+  const { scenario, admin, worker } = await startStandardScenario();
+  await worker.put('/me/location', { ...NAIROBI, accuracyM: 10 });
+  const rows = [{ ...ROW, date: '2030-03-04 07:00' }];
+  await undoImport(admin, await importRows(admin, rows));
+  await scenario.expectAlertCounts({ incident_retracted: 2 });
+  await importRows(admin, rows);
+  await scenario.expectAlertCounts({ nearby_incident: 2 });
+  expect((await worker.sync()).list('alert')).toMatchObject([{ kind: 'nearby_incident' }]);
+});
+
 test('an edited place stays, and a removed one can be imported again', async () => {
   const { admin, manager } = await startStandardScenario();
   const report = await importFile(manager, 'places', SITES);

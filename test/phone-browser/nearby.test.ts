@@ -52,7 +52,7 @@ test('after an offline relaunch the alert still shows who was near, until the in
 
   await manager.patch(`/incidents/${id}`, { status: 'retracted' });
   await phone.goOnline();
-  await expect(page.getByText('A manager retracted this incident').first()).toBeVisible();
+  await expect(page.getByText('This incident was retracted').first()).toBeVisible();
   await expect(page.getByRole('button', { name: 'Send check-in' })).toHaveCount(0);
   await scenario.expectAlertCounts({ nearby_incident: 2, incident_retracted: 2 });
 });

@@ -60,6 +60,9 @@ function IncidentOptions({ options, appliedOptions, onChange }: OptionsProps): R
         maxLength={nameSchema.maxLength ?? undefined}
         defaultValue={options.sourceName}
         onBlur={({ target }) => changeSourceName(target.value)}
+        onKeyDown={({ key, currentTarget }) => {
+          if (key === 'Enter') changeSourceName(currentTarget.value);
+        }}
       />
     </>
   );

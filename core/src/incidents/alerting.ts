@@ -16,6 +16,11 @@ export function isCurrent({ source, occurredAt, decidedAt, inForceUntil }: Incid
   );
 }
 
+/** False for an incident that has no end time, however old it is. */
+export function hasEnded({ inForceUntil }: Incident, timestamp: string): boolean {
+  return inForceUntil !== null && inForceUntil <= timestamp;
+}
+
 /** Whether managers and webhooks hear of it: a field report always, an imported incident while it is current. */
 export function canRaiseAlerts(incident: Incident, now: number): boolean {
   return incident.source === null || isCurrent(incident, now);

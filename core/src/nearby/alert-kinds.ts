@@ -25,16 +25,20 @@ export const nearbyAlertKinds = {
       /** The incident's position has changed, and nobody whom this alert was about is known to be near it. */
       hasMovedAway: z.boolean().optional(),
       isRetracted: z.boolean().optional(),
+      /** The hazard's source has ended it. */
+      isEnded: z.boolean().optional(),
     }),
     urgency: 'high',
     target: 'nearbyIncident',
     getChannelDelays: sendByPush,
     lockScreenText: messages.lockScreen,
     locatesColleague: ({ people }) => people !== undefined,
+    hasEnded: ({ isEnded }) => isEnded === true,
     formatTitle: ({ subject }, t) => t(messages.title, { subject }),
     formatText(details, t) {
       const { severity, distanceKm, people = [], peopleCount = people.length } = details;
       if (details.isRetracted) return t(messages.retracted);
+      if (details.isEnded) return t(messages.ended);
       const names = people.slice(0, MAX_NAMED_PEOPLE).map((person) => t(messages.personDistance, person));
       return joinParts([
         t(incidentAlertMessages.severity, { severity }),

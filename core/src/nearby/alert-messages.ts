@@ -37,6 +37,12 @@ export const nearbyAlertMessages = defineMessages({
     es: 'Retirado. Esta alerta ya no es válida.',
     ar: 'سُحب. لم يعد هذا التنبيه ساريًا.',
   },
+  ended: {
+    en: 'This warning is no longer in force.',
+    fr: 'Cet avertissement n’est plus en vigueur.',
+    es: 'Este aviso ya no está en vigor.',
+    ar: 'لم يعد هذا التحذير ساريًا.',
+  },
   nearPeople: { en: 'Near {names}', fr: 'Près de {names}', es: 'Cerca de {names}', ar: 'بالقرب من {names}' },
   personDistance: {
     en: '{name} ({distanceKm, number, ::.#} km)',

@@ -65,10 +65,10 @@ export const messages = defineMessages({
     ar: 'لم يعد هذا الحادث متاحًا',
   },
   unavailableHint: {
-    en: 'A manager retracted it, or its reporter deleted it.',
-    fr: 'Un responsable l’a retiré, ou son auteur l’a supprimé.',
-    es: 'Un responsable lo retiró, o su autor lo eliminó.',
-    ar: 'سحبه أحد المديرين أو حذفه المبلِّغ.',
+    en: 'A manager or its source withdrew it, or it was deleted.',
+    fr: 'Un responsable ou sa source l’a retiré, ou il a été supprimé.',
+    es: 'Un responsable o su fuente lo retiró, o fue eliminado.',
+    ar: 'سحبه أحد المديرين أو مصدره، أو حُذف.',
   },
   photosKept: {
     en: 'Your photos stay on this phone and are sent once there is room.',

@@ -1,25 +1,50 @@
+import { CURRENT_DURATION_MS, hasEnded, isCurrent } from '@safety/core/incidents/alerting';
 import type { Incident } from '@safety/core/incidents/records';
-import { uniqBy } from 'es-toolkit';
+import { toTimestamp } from '@safety/core/time';
+import { groupBy, sortBy, uniqBy } from 'es-toolkit';
+import { sql } from 'kysely';
 import { raiseAlert } from '../alerts/raise-alert';
 import { observeRecords } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
-import { findAlerts } from '../incidents/alerts';
+import { findAlerts, summarizeIncident } from '../incidents/alerts';
 
-export function hasEnded({ inForceUntil }: Pick<Incident, 'inForceUntil'>, timestamp: string): boolean {
-  return inForceUntil !== null && inForceUntil <= timestamp;
+/** By recipient id: the most severe current hazard of `ended`'s source that they were also alerted about. */
+async function findOtherWarnings(tx: Transaction, ended: Incident): Promise<Map<string, Incident>> {
+  const candidates = await tx.find('incident', (query) =>
+    query
+      .where('status', '=', 'verified')
+      .where(sql<boolean>`source ->> 'name' = ${ended.source?.name ?? null}`)
+      .where((where) =>
+        where('inForceUntil', '>', tx.timestamp).or(
+          'occurredAt',
+          '>=',
+          toTimestamp(tx.now - CURRENT_DURATION_MS),
+        ),
+      ),
+  );
+  const warnings = candidates.filter((incident) => isCurrent(incident, tx.now));
+  const alertsByWarningId = groupBy(await findAlerts(tx, 'nearby_incident', warnings), ({ refId }) => refId);
+  const warningsByRecipientId = new Map<string, Incident>();
+  for (const warning of sortBy(warnings, ['severity'])) {
+    for (const { recipientId } of alertsByWarningId[warning.id] ?? [])
+      warningsByRecipientId.set(recipientId, warning);
+  }
+  return warningsByRecipientId;
 }
 
-async function announceEnd(
-  tx: Transaction,
-  { id, title, severity }: Incident,
-  occurredAt?: string,
-): Promise<void> {
-  const details = { subject: title, severity };
-  for (const { recipientId } of uniqBy(
-    await findAlerts(tx, 'nearby_incident', [{ id }]),
-    (alert) => alert.recipientId,
-  ))
-    raiseAlert(tx, { recipientId, kind: 'hazard_ended', refId: id, details, occurredAt });
+/** A source often ends a warning because a worse one has replaced it, which must not read as an all-clear. */
+async function announceEnd(tx: Transaction, incident: Incident, occurredAt?: string): Promise<void> {
+  const alerts = await findAlerts(tx, 'nearby_incident', [incident]);
+  if (alerts.length === 0) return;
+  const otherWarnings = await findOtherWarnings(tx, incident);
+  for (const { recipientId } of uniqBy(alerts, (alert) => alert.recipientId)) {
+    const otherWarning = otherWarnings.get(recipientId);
+    const details = {
+      ...summarizeIncident(incident),
+      ...(otherWarning && { otherSeverity: otherWarning.severity }),
+    };
+    raiseAlert(tx, { recipientId, kind: 'hazard_ended', refId: incident.id, details, occurredAt });
+  }
 }
 
 async function announceResumption(tx: Transaction, { id }: Incident): Promise<void> {

@@ -1,5 +1,6 @@
 import { NO_DATA_RULES, type FeatureFactory } from '../engine/feature';
 import { createListImportsEndpoint } from './history/list-imports';
+import { originalValueObservers } from './history/original-values';
 import { aliasObservers } from './people/aliases';
 import { RunningImports } from './running-imports';
 import { undoObservers } from './undo/observe-changes';
@@ -21,7 +22,7 @@ export const createImportsFeature: FeatureFactory = (engine) => {
       downloads: {},
     },
     endpoints: [createListImportsEndpoint(engine), createUndoImportEndpoint(engine)],
-    observers: [...undoObservers, ...aliasObservers],
+    observers: [...undoObservers, ...aliasObservers, ...originalValueObservers],
     importerLoaders: {
       incidents: async () => (await import('./incidents/importer')).incidentImporter,
       people: async () => (await import('./people/importer')).peopleImporter,

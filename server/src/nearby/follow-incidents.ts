@@ -1,7 +1,7 @@
 import type { Alert } from '@safety/core/alerts/records';
-import { isCurrent } from '@safety/core/incidents/alerting';
+import { hasEnded, isCurrent } from '@safety/core/incidents/alerting';
 import type { Incident } from '@safety/core/incidents/records';
-import { groupBy, isEqual, pick, uniqBy } from 'es-toolkit';
+import { groupBy, isEqual, omit, pick, uniqBy } from 'es-toolkit';
 import { raiseAlert } from '../alerts/raise-alert';
 import { observeRecords } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
@@ -38,11 +38,12 @@ function rewordAlerts(
   const { occurredAt } = incident;
   const hasMoved = hasChanged(previous, incident, EXTENT_FIELDS);
   const renewal = shouldSoundAgain(previous, incident, tx.now) && { notifiedAt: tx.timestamp, ackAt: null };
+  const endDetails = hasEnded(incident, tx.timestamp) && { isEnded: true };
   return updateAlerts(tx, alerts, (alert) => {
     const details = plan.get(alert.recipientId);
-    if (details) return { ...alert, ...renewal, occurredAt, details };
-    const distances = hasMoved ? { hasMovedAway: true } : alert.details;
-    return { ...alert, occurredAt, details: { ...distances, ...summarizeIncident(incident) } };
+    if (details) return { ...alert, ...renewal, occurredAt, details: { ...details, ...endDetails } };
+    const distances = hasMoved ? { hasMovedAway: true } : omit(alert.details, ['isEnded']);
+    return { ...alert, occurredAt, details: { ...distances, ...summarizeIncident(incident), ...endDetails } };
   });
 }
 
@@ -57,6 +58,10 @@ export const followVerifiedIncidents = observeRecords('incident', async (tx, cha
   const relevantChanges = verifiedChanges.filter(
     ({ previous, incident }) => previous?.status === 'verified' || isCurrent(incident, tx.now),
   );
+  // An incident that an undone import removed has the same id when it is imported again.
+  const importedChanges = relevantChanges.filter(({ previous, incident }) => !previous && incident.source);
+  for (const alert of await findAlerts(tx, 'incident_retracted', importedChanges)) tx.remove('alert', alert);
+
   const allAlerts = await findAlerts(tx, 'nearby_incident', relevantChanges);
   const alertsByIncidentId = groupBy(allAlerts, ({ refId }) => refId);
   for (const { id, previous, incident } of relevantChanges) {

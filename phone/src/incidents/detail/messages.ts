@@ -53,10 +53,10 @@ export const detailMessages = defineMessages({
     ar: 'رفض أحد المديرين هذا البلاغ',
   },
   retracted: {
-    en: 'A manager retracted this incident',
-    fr: 'Un responsable a retiré cet incident',
-    es: 'Un responsable retiró este incidente',
-    ar: 'سحب أحد المديرين هذا الحادث',
+    en: 'This incident was retracted',
+    fr: 'Cet incident a été retiré',
+    es: 'Este incidente fue retirado',
+    ar: 'سُحب هذا الحادث',
   },
   deleteTitle: {
     en: 'Delete this report?',

@@ -1,9 +1,11 @@
+import { isCurrent } from '@safety/core/incidents/alerting';
 import type { Incident, IncidentStatus } from '@safety/core/incidents/records';
 import { clampOccurredAt } from '@safety/core/incidents/reports';
 import { isUnplaced } from '@safety/core/incidents/unplaced';
 import { compact, difference, isEqual, sortBy, uniq } from 'es-toolkit';
 import type { ReadTransaction, Transaction } from '../../engine/writes/transaction';
 import type { ImportPlan, RowOutcome } from '../../formats/import-plan';
+import { findAlerts } from '../../incidents/alerts';
 import { getDefaultCategoryId } from '../../incidents/categories';
 import { describeIncident } from '../../incidents/imported/describe-incident';
 import {
@@ -14,6 +16,7 @@ import {
 import { isAllClear, type Hazard, type HazardMessage } from '../hazard';
 import { getChainState, isChainCancelled, mergeMessages, type Chain } from './chain';
 import { ChainStore } from './chain-store';
+import { dropOutdatedSeverityCorrection, isEscalation } from './escalation';
 import { areReissues } from './reissues';
 
 const CANCELLED = { status: 'retracted', reason: 'Cancelled by its source.' } as const;
@@ -62,13 +65,21 @@ function toIncident(
   };
 }
 
-/** A retraction is final, so a warning that resumes after its cancellation needs a new incident. */
+/** A retraction or rejection is final, so a warning that resumes or escalates after it needs a new incident. */
+function needsNewIncident(chain: Chain, incident: Incident | undefined, messages: HazardMessage[]): boolean {
+  if (isChainCancelled(messages)) return false;
+  const isDismissed = incident?.status === 'retracted' || incident?.status === 'rejected';
+  return isChainCancelled(chain.messages) || (isDismissed && isEscalation(chain.messages, messages));
+}
+
 function findSurvivor(
   incidentsById: Map<string, Incident>,
   chains: Chain[],
-  isCancelled: boolean,
+  messages: HazardMessage[],
 ): Chain | undefined {
-  const candidates = chains.filter(({ messages }) => isCancelled || !isChainCancelled(messages));
+  const candidates = chains.filter(
+    (chain) => !needsNewIncident(chain, incidentsById.get(chain.id), messages),
+  );
   return sortBy(candidates, [({ id }) => SURVIVAL_ORDER.indexOf(incidentsById.get(id)?.status)]).at(-1);
 }
 
@@ -91,6 +102,8 @@ function findChains(store: ChainStore, message: HazardMessage): Chain[] {
 /** Plans what messages do to their incidents, one message after the other. */
 class HazardPlanner {
   readonly survivorIdsByDuplicateId = new Map<string, string>();
+  /** The chains whose warning is back in force as a new incident. */
+  readonly resumedChains: Chain[] = [];
 
   constructor(
     private readonly tx: ReadTransaction,
@@ -102,7 +115,7 @@ class HazardPlanner {
     const { store, incidentsById } = this;
     const chains = findChains(store, message);
     const messages = mergeMessages([...chains.flatMap((chain) => chain.messages), message]);
-    const survivor = findSurvivor(incidentsById, chains, isChainCancelled(messages));
+    const survivor = findSurvivor(incidentsById, chains, messages);
     const isIdRetracted = chains.length > 0 && incidentsById.has(message.id);
     const newId = isIdRetracted
       ? getImportedIncidentId({ name: message.id, externalId: message.sentAt })
@@ -116,6 +129,8 @@ class HazardPlanner {
     const stored = incidentsById.get(id);
     const plan = this.#planChain(mergedChain, survivor?.messages ?? [], initialStatus);
     if (plan.incident) incidentsById.set(id, plan.incident);
+    if (!survivor && plan.incident?.status === 'verified' && isCurrent(plan.incident, this.tx.now))
+      this.resumedChains.push(...chains);
     return { stored, ...plan };
   }
 
@@ -137,7 +152,8 @@ class HazardPlanner {
       : initialStatus !== null && !(isCleared && isUnplaced(hazard));
     if (!needsWrite) return { outcome: 'unchanged' };
     const status = isUnplaced(hazard) ? 'submitted' : (initialStatus ?? 'submitted');
-    return planIncident(this.tx, stored, {
+    const existing = stored && dropOutdatedSeverityCorrection(stored, previousMessages, messages);
+    return planIncident(this.tx, existing, {
       ...toIncident(this.tx, id, hazard, isCleared),
       ...(isCancelled ? CANCELLED : { status }),
     });
@@ -178,6 +194,8 @@ export async function planHazards(tx: ReadTransaction, items: HazardItem[]): Pro
       await writeTx.getMany('incident', createdIds);
       for (const [duplicateId, survivorId] of planner.survivorIdsByDuplicateId)
         await moveAlerts(writeTx, duplicateId, survivorId);
+      for (const alert of await findAlerts(writeTx, 'incident_retracted', planner.resumedChains))
+        writeTx.remove('alert', alert);
       for (const incident of planner.incidentsById.values()) writeTx.upsert('incident', incident);
       await store.saveChanges(writeTx);
     },

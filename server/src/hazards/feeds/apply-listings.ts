@@ -1,7 +1,7 @@
+import { hasEnded } from '@safety/core/incidents/alerting';
 import type { Transaction } from '../../engine/writes/transaction';
 import { getChainState } from '../chains/chain';
 import { ChainStore } from '../chains/chain-store';
-import { hasEnded } from '../end-alerts';
 import { isAllClear } from '../hazard';
 import { findListedChainIds } from './listed-chains';
 import type { Listings } from '../tables';

@@ -1,4 +1,4 @@
-import { isUndefined, mapValues, omitBy } from 'es-toolkit';
+import { isUndefined, mapKeys, mapValues, omitBy } from 'es-toolkit';
 import { prepareStatement } from '../../database/connection';
 import type { ReadTransaction, Transaction } from '../../engine/writes/transaction';
 import { hashForOrg } from './aliases';
@@ -12,6 +12,29 @@ const MERGE_HASHES = prepareStatement(`
   INSERT INTO imported_values (org_id, record_id, hashes_by_field) SELECT $1, key::uuid, value FROM jsonb_each($2)
   ON CONFLICT (org_id, record_id)
   DO UPDATE SET hashes_by_field = imported_values.hashes_by_field || excluded.hashes_by_field`);
+
+const ADD_MISSING_HASHES = prepareStatement(`
+  INSERT INTO imported_values (org_id, record_id, hashes_by_field) SELECT $1, key::uuid, value FROM jsonb_each($2)
+  ON CONFLICT (org_id, record_id)
+  DO UPDATE SET hashes_by_field = excluded.hashes_by_field || imported_values.hashes_by_field`);
+
+const getOriginalKey = (field: string): string => `original ${field}`;
+
+/** Only a field's first value is kept. It counts as the file's until an import of that field is recorded. */
+export async function saveOriginalValues(
+  tx: Transaction,
+  valuesById: Map<string, Record<string, unknown>>,
+): Promise<void> {
+  const entries = [...valuesById].filter(([, values]) => Object.keys(values).length > 0);
+  if (entries.length === 0) return;
+  const hashesById = mapValues(Object.fromEntries(entries), (values) => {
+    const hashes = mapValues(values, (value) => hashForOrg(tx.orgId, value));
+    return mapKeys(hashes, (_hash, field) => getOriginalKey(field));
+  });
+  await tx.writeSql((connection) =>
+    connection.execute(ADD_MISSING_HASHES, [tx.orgId, JSON.stringify(hashesById)]),
+  );
+}
 
 /**
  * What files last said about some records. An import applies only the values that have changed in the file,
@@ -36,9 +59,10 @@ export class ImportedValues {
 
   pickChanged<Values extends object>(recordId: string, values: Values): Partial<Values> {
     const hashes = this.hashesById.get(recordId) ?? {};
+    const getLastHash = (field: string): string | undefined => hashes[field] ?? hashes[getOriginalKey(field)];
     return omitBy(
       values,
-      (value, field) => value === undefined || hashes[field] === hashForOrg(this.orgId, value),
+      (value, field) => value === undefined || getLastHash(field) === hashForOrg(this.orgId, value),
     );
   }
 
