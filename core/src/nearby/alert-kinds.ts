@@ -45,6 +45,7 @@ export const nearbyAlertKinds = {
         details.hasMovedAway && t(messages.movedAway),
         distanceKm !== undefined &&
           t(details.isPositionOld ? messages.oldDistance : messages.ownDistance, { distanceKm }),
+        names.length === 0 && peopleCount > 0 && t(messages.nearUnnamedPeople, { count: peopleCount }),
         names.length > 0 && t(messages.nearPeople, { names: formatNames(names, t, peopleCount) }),
       ]);
     },

@@ -43,6 +43,12 @@ export const nearbyAlertMessages = defineMessages({
     es: 'Este aviso ya no está en vigor.',
     ar: 'لم يعد هذا التحذير ساريًا.',
   },
+  nearUnnamedPeople: {
+    en: 'Your people nearby: {count}',
+    fr: 'Vos collaborateurs à proximité : {count}',
+    es: 'Personal suyo cerca: {count}',
+    ar: 'أفراد فريقك القريبون: {count}',
+  },
   nearPeople: { en: 'Near {names}', fr: 'Près de {names}', es: 'Cerca de {names}', ar: 'بالقرب من {names}' },
   personDistance: {
     en: '{name} ({distanceKm, number, ::.#} km)',
