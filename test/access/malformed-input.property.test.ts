@@ -4,7 +4,7 @@ import { startStandardScenario } from '../support/scenario';
 import { renewSessions } from './callers';
 import { startPopulatedScenario } from './fixture';
 import { applyMutation, listFieldMutations, listRequestMutations } from './mutations';
-import { buildRequest, formatRowName, ROUTE_TABLE, sendRequest } from './route-table';
+import { buildRequest, formatRowName, RAISED_ALERT_KINDS, ROUTE_TABLE, sendRequest } from './route-table';
 import { buildSosWrite } from './routes/alarms';
 
 const SEED = 20_300_304;
@@ -31,21 +31,7 @@ test(
       if (row.endsSessions) fixture = await renewSessions(fixture);
     }
     await fixture.scenario.settle();
-    await fixture.scenario.expectAlertKindsAmong(
-      'all_clear',
-      'case_action',
-      'case_reply',
-      'case_update',
-      'duress',
-      'escalation',
-      'geofence',
-      'report_rejected',
-      'request',
-      'sos',
-      'staff_opened',
-      'text',
-      'timer_missed',
-    );
+    await fixture.scenario.expectAlertKindsAmong(...RAISED_ALERT_KINDS);
   },
   RUNS_PER_FIELD * 60_000,
 );

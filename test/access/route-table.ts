@@ -34,3 +34,19 @@ export function sendRequest(caller, { route, params = {}, query = {}, body, head
   );
   return caller.request(method, `${path}?${pairs.join('&')}`, body, headers);
 }
+
+/** The alerts that the table's requests can raise. */
+export const RAISED_ALERT_KINDS = [      'all_clear',
+      'case_action',
+      'case_reply',
+      'case_update',
+      'duress',
+      'escalation',
+      'geofence',
+      'report_rejected',
+      'request',
+      'sos',
+      'staff_opened',
+      'text',
+      'timer_missed',
+    ];

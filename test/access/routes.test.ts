@@ -13,7 +13,7 @@ import {
 } from './callers';
 import { listTables } from './catalog';
 import { MARKERS, startPopulatedScenario } from './fixture';
-import { buildRequest, formatRowName, ROUTE_TABLE, sendRequest } from './route-table';
+import { buildRequest, formatRowName, RAISED_ALERT_KINDS, ROUTE_TABLE, sendRequest } from './route-table';
 
 /** Everyone who may learn each of the fixture's markers, through any route. */
 const MARKER_AUDIENCES = {
@@ -128,21 +128,7 @@ test('each route serves the callers in its row, and nobody else can read or chan
     await checkRow(row, fixture, { hashRows, getUnauthenticatedCallers });
     if (row.endsSessions) fixture = await renewSessions(fixture);
   }
-  await fixture.scenario.expectAlertKindsAmong(
-    'all_clear',
-    'case_action',
-    'case_reply',
-    'case_update',
-    'duress',
-    'escalation',
-    'geofence',
-    'report_rejected',
-    'request',
-    'sos',
-    'staff_opened',
-    'text',
-    'timer_missed',
-  );
+  await fixture.scenario.expectAlertKindsAmong(...RAISED_ALERT_KINDS);
 }, 180_000);
 
 test('all reads and exports together give each private value to its audience only', async () => {

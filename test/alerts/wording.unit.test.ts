@@ -17,8 +17,8 @@ const DETAILS = {
 };
 
 test.each(LANGUAGES)('every kind of alert has its own title in "%s"', (language) => {
-  const titles = ALERT_KINDS.map((kind) =>
-    findAlertDefinition(kind).formatTitle(DETAILS, getTranslator(language)),
+  const titles = ALERT_KINDS.map(findAlertDefinition).map(({ details, formatTitle }) =>
+    formatTitle({ ...DETAILS, reason: details.shape.reason?.options?.[0] }, getTranslator(language)),
   );
 
   expect(new Set(titles).size).toBe(ALERT_KINDS.length);
