@@ -1,5 +1,5 @@
 import { WEBHOOK_EVENTS } from '@safety/core/channels/records';
-import { HOUR_MS } from '@safety/core/time';
+import { HOUR_MS, MINUTE_MS } from '@safety/core/time';
 import { randomUUID } from 'node:crypto';
 import { Webhook } from 'standardwebhooks';
 import { expect, test } from 'vitest';
@@ -35,6 +35,24 @@ test("an emergency's opening, acknowledgement and closing are signed and sent", 
   expect(await takeVerifiedEvents()).toMatchObject([{ type: 'emergency.acknowledged' }]);
   await responder.patch(`/sos/${sos.id}`, { action: 'resolve' });
   expect(await takeVerifiedEvents()).toMatchObject([{ type: 'emergency.closed', data: { position: null } }]);
+  await scenario.expectAlerts([responder, 'sos']);
+});
+
+test('a graver outcome replaces a safe one that awaits its retry', async () => {
+  const { scenario, worker, responder, receiver, takeVerifiedEvents } = await startWebhookScenario([
+    'emergency.closed',
+  ]);
+  const { progress } = await worker.put(`/sos/${randomUUID()}`, { lat: 1, lng: 2 });
+  const path = `/emergencies/${progress.emergencyId}`;
+  receiver.respond = (response) => response.writeHead(502).end();
+  await responder.patch(path, { action: 'close', outcome: 'safe' });
+  await takeVerifiedEvents();
+  receiver.respond = (response) => response.end();
+
+  await responder.patch(path, { action: 'close', outcome: 'died' });
+  await scenario.advance(MINUTE_MS);
+
+  expect(await takeVerifiedEvents()).toMatchObject([{ data: { outcome: 'died' } }]);
   await scenario.expectAlerts([responder, 'sos']);
 });
 

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { MUSTER_TEXT_DELAY_MS } from '@safety/core/musters/alert-kinds';
 import { MINUTE_MS, SECOND_MS } from '@safety/core/time';
 import { VERBATIM_KIND } from '@safety/server/channels/message-composer';
 import { SEND_SLOTS_PER_URGENCY } from '@safety/server/engine/deliveries/channel-worker';
@@ -51,6 +53,29 @@ test('an SOS is the next text that a throttled gateway gets', async () => {
   await scenario.advance(SECOND_MS);
   expect(accepted[10].to).toBe(RESPONDER_NUMBER);
   await scenario.expectAlerts([responder, 'sos']);
+});
+
+test("the words of someone in an emergency overtake a muster's texts", async () => {
+  const context = await startLimitedGatewayScenario();
+  const { scenario, org, team, worker, manager, accepted, receiveText } = context;
+  await Promise.all(
+    range(10, 40).map((index) =>
+      org.addUser(`Guard ${index}`, 'worker', { teamIds: [team.id], phone: `+2547000001${index}` }),
+    ),
+  );
+  await raiseSos(worker);
+  await manager.put(`/requests/${randomUUID()}`, { teamId: team.id, kind: 'muster', message: 'Fire alarm' });
+  await scenario.advance(MUSTER_TEXT_DELAY_MS);
+  const acceptedCount = accepted.length;
+
+  await receiveText(WORKER_NUMBER, 'Trapped in the store room');
+  await scenario.advance(SECOND_MS);
+
+  expect(accepted[acceptedCount]).toMatchObject({
+    to: RESPONDER_NUMBER,
+    text: expect.stringContaining('Trapped'),
+  });
+  await scenario.expectAlertKindsAmong('sos', 'request');
 });
 
 test('nothing is sent until Retry-After has passed', async () => {
@@ -112,6 +137,16 @@ test('the text of an SOS that was closed during an outage is dropped', async () 
   await responder.patch(path, { action: 'resolve' });
   await scenario.advance(MINUTE_MS);
   expect(listSentTexts()).toEqual([]);
+  await scenario.expectAlertCounts({ all_clear: 2 });
+});
+
+test('Readiness lists the text of an SOS that was closed before it could be sent', async () => {
+  const { scenario, admin, responder, path } = await startGatewayOutageScenario();
+  await responder.patch(path, { action: 'resolve' });
+  await scenario.advance(MINUTE_MS);
+  expect((await admin.get('/readiness')).gaps.map(({ description }) => description)).toContain(
+    '1 SMS message to Ray Responder could not be delivered',
+  );
   await scenario.expectAlertCounts({ all_clear: 2 });
 });
 

@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@safety/core/time';
 import { expect, test } from 'vitest';
 import { startSmsScenario } from '../channels/sms-scenario';
-import { raiseSos, registerPushToken } from '../emergencies/support';
+import { listEmergencies, raiseSos, registerPushToken } from '../emergencies/support';
 import { startStandardScenario } from '../support/scenario';
 import { startSmtpReceiver } from '../support/smtp-receiver';
 import { missTimers } from './support';
@@ -58,4 +59,49 @@ test('an SOS is texted at once to a responder who has had their 3 texts', async 
 
   expect(listSentTexts().slice(3)).toMatchObject([{ text: expect.stringContaining('SOS from Wes Worker') }]);
   await scenario.expectAlerts([responder, 'sos']);
+});
+
+test('a call for help is texted at once to a responder who has had their 3 texts', async () => {
+  const context = await startSmsScenario();
+  const { scenario, team, worker, manager, responder, listSentTexts } = context;
+  await missTimersOneByOne(context, 3);
+  const path = `/requests/${randomUUID()}`;
+  await manager.put(path, { teamId: team.id, kind: 'muster', message: 'Fire alarm' });
+
+  await worker.put(`${path}/responses/${worker.id}`, { answer: 'help' });
+  await scenario.settle();
+
+  expect(listSentTexts().slice(3)).toMatchObject([{ text: expect.stringContaining('Wes Worker') }]);
+  await scenario.expectAlerts([worker, 'request'], [manager, 'help'], [responder, 'help']);
+});
+
+test('a grouped text describes an unanswered emergency before an acknowledged one', async () => {
+  const context = await startSmsScenario();
+  const { scenario, org, responder, listSentTexts } = context;
+  await missTimersOneByOne(context, 4);
+  for (const { id } of await listEmergencies(responder))
+    await responder.patch(`/emergencies/${id}`, { action: 'acknowledge' });
+  await scenario.advance(MINUTE_MS / 2);
+  await missTimers({ ...context, team: await org.addTeam('Guards', { responders: [responder] }) }, 1);
+
+  await scenario.advance(MINUTE_MS / 2);
+
+  expect(listSentTexts().slice(3)).toMatchObject([{ text: expect.stringMatching(/ACK \d/) }]);
+  await scenario.expectAlertCounts({ escalation: 1 });
+});
+
+test('an all-clear that waits for its turn is dropped when a graver outcome replaces it', async () => {
+  const context = await startSmsScenario();
+  const { scenario, org, worker, listSentTexts } = context;
+  const colleague = await org.addUser('Rita Responder', 'responder');
+  await missTimersOneByOne(context, 3);
+  const { emergencyPath } = await raiseSos(worker);
+  await scenario.settle();
+
+  await colleague.patch(emergencyPath, { action: 'close', outcome: 'safe' });
+  await colleague.patch(emergencyPath, { action: 'close', outcome: 'died' });
+  await scenario.advance(MINUTE_MS);
+
+  expect(listSentTexts().slice(4)).toMatchObject([{ text: expect.stringContaining('Died') }]);
+  await scenario.expectAlertCounts({ sos: 2, all_clear: 1, emergency_closed: 1 });
 });

@@ -12,6 +12,14 @@ test('a record that changes while it waits is sent once, in its first turn', () 
   ]);
 });
 
+test('a critical record keeps its turn if it stops being critical while it waits', () => {
+  const pending = new PendingChanges();
+  pending.add({ key: 'timer', seq: 1, isCritical: false });
+  pending.add({ key: 'sos', seq: 2, isCritical: true });
+  pending.add({ key: 'sos', seq: 3, isCritical: false });
+  expect(pending.takeNext()).toMatchObject({ key: 'sos', seq: 3 });
+});
+
 test('the cursor never passes the latest change of a record that has not been sent', () => {
   const steps = fc.array(
     fc.option(fc.record({ key: fc.constantFrom(...'abcd'), isCritical: fc.boolean() }), { freq: 3 }),

@@ -22,13 +22,14 @@ const acknowledgeAlert = handleCommand(alertCommands.acknowledgeAlert, {
 function listMessages({ id, recipientId, kind, details, emergencyId }: Alert): NewMessage[] {
   const definition = findAlertDefinition(kind);
   invariant(definition, `Alert kind "${kind}" is not registered in ALERT_DEFINITIONS`);
+  const { urgency, smsUrgency = urgency } = definition;
   const delays = definition.getChannelDelays(details);
   return PERSONAL_CHANNELS.filter((channel) => channel in delays).map((channel) => ({
     channel,
     recipientId,
     kind,
     id,
-    urgency: definition.urgency,
+    urgency: channel === 'sms' ? smsUrgency : urgency,
     isCritical: definition.isCritical,
     isRateLimited: emergencyId !== null && !definition.isCritical,
     delayMs: delays[channel],

@@ -44,7 +44,9 @@ export const announceEmergencies = observeForWebhooks(
   async (tx, { previous, current: emergency }) => {
     if (
       !emergency ||
-      (emergency.state === previous?.state && emergency.causes.at(-1)?.id === previous.causes.at(-1)?.id)
+      (emergency.state === previous?.state &&
+        emergency.outcome === previous.outcome &&
+        emergency.causes.at(-1)?.id === previous.causes.at(-1)?.id)
     )
       return;
     const data = pick(
@@ -66,7 +68,8 @@ export const announceEmergencies = observeForWebhooks(
 
 /** A retry can arrive after later events, and must not reopen what they ended. */
 function isOutdated(event: WebhookEmergency, current: Emergency): boolean {
-  return event.state === 'open' ? current.state === 'closed' : current.state !== event.state;
+  if (event.state === 'open') return current.state === 'closed';
+  return current.state !== event.state || current.outcome !== event.outcome;
 }
 
 export function createEmergencyWebhookComposer(engine: Engine): WebhookComposer<WebhookEmergency> {

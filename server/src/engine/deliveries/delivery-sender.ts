@@ -14,7 +14,7 @@ import {
 import { takeMessageQuota } from './message-quota';
 import type { Pacer } from './pacer';
 import { deleteDelivery, getPoolName, postponeDelivery, scheduleRetry, type Delivery } from './queue';
-import { saveAttemptResult } from './results';
+import { recordLoss, saveAttemptResult } from './results';
 import { getRetryDelayMs } from './retry-policy';
 
 const MAX_ERROR_LENGTH = 300;
@@ -39,7 +39,7 @@ export class DeliverySender {
   async send(delivery: Delivery, pacing?: Pacing): Promise<AttemptResult | null> {
     const prepared = await this.#prepare(delivery);
     if (!prepared) {
-      await this.#runSql(delivery, (connection) => deleteDelivery(connection, delivery));
+      await this.#dropDelivery(delivery);
       return null;
     }
     if (await this.#postponeIfOverQuota(delivery)) return null;
@@ -69,6 +69,15 @@ export class DeliverySender {
         'Delivery could not be prepared',
       );
       return { send: () => Promise.reject(new Error('The server could not word this message')) };
+    });
+  }
+
+  /** A message that failed until it was outdated never reached its target, so it counts as lost. */
+  #dropDelivery(delivery: Delivery): Promise<void> {
+    return this.#runSql(delivery, async (connection) => {
+      await deleteDelivery(connection, delivery);
+      if (delivery.attemptCount > 1)
+        await recordLoss(connection, delivery, toTimestamp(this.clock.getTime()));
     });
   }
 

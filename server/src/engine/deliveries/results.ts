@@ -15,20 +15,24 @@ const COUNT_LOSS = prepareStatement(`
   SET last_lost_at = $4, lost_count = CASE WHEN last_lost_at > $5 THEN lost_count + 1 ELSE 1 END
   WHERE org_id = $1 AND channel = $2 AND target_id = $3`);
 
+type Target = Pick<Delivery, 'orgId' | 'channel' | 'targetId'>;
+
 /** `isLost` means that the attempt failed and no other will follow. */
 export async function saveAttemptResult(
   connection: Connection,
-  { orgId, channel, targetId }: Pick<Delivery, 'orgId' | 'channel' | 'targetId'>,
+  target: Target,
   { at, error }: AttemptResult,
   isLost = false,
 ): Promise<void> {
-  await connection.execute(SAVE_RESULT, [orgId, channel, targetId, at, error]);
-  if (isLost)
-    await connection.execute(COUNT_LOSS, [
-      orgId,
-      channel,
-      targetId,
-      at,
-      addToTimestamp(at, -LOSS_REPORT_DURATION_MS),
-    ]);
+  await connection.execute(SAVE_RESULT, [target.orgId, target.channel, target.targetId, at, error]);
+  if (isLost) await recordLoss(connection, target, at);
+}
+
+export async function recordLoss(
+  connection: Connection,
+  { orgId, channel, targetId }: Target,
+  at: string,
+): Promise<void> {
+  const reportStart = addToTimestamp(at, -LOSS_REPORT_DURATION_MS);
+  await connection.execute(COUNT_LOSS, [orgId, channel, targetId, at, reportStart]);
 }

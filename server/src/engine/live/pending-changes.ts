@@ -33,7 +33,9 @@ export class PendingChanges {
 
   /** Call in order of `seq`. A record keeps its turn, so one that changes often is not starved. */
   add(change: LiveChange): void {
-    const { key, seq, isCritical } = change;
+    const { key, seq } = change;
+    // The end of an SOS must not take its unsent acknowledgement to the back of a flood.
+    const isCritical = change.isCritical || this.#critical.has(key);
     const lane = isCritical ? this.#critical : this.#ordinary;
     (isCritical ? this.#ordinary : this.#critical).delete(key);
     lane.set(key, { firstSeq: lane.get(key)?.firstSeq ?? seq, change });
