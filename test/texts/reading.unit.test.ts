@@ -106,6 +106,9 @@ test.each([
   ['OK 4822 thanks', 'OK **** thanks'],
   ['4822', '****'],
   ['all fine 4821 see you', 'all fine **** see you'],
+  ['OK 48211', 'OK ****'],
+  ['END 482', 'END ****'],
+  ['OK 300 m from the gate', 'OK 300 m from the gate'],
   ['SOS room 1204', 'SOS room 1204'],
   ['at -1.4821,36.4821', 'at -1.4821,36.4821'],
 ])('"%s" is stored as "%s" for someone whose PIN is 4821', (text, expected) => {

@@ -24,6 +24,12 @@ export function usePressingThreads(): TextThread[] {
   return useMemo(() => listPressingThreads(threads), [threads]);
 }
 
+/** An organization that only receives texts has no gateway, but has threads. */
+export function useHasTexts(): boolean {
+  const threads = useRecords('textThread');
+  return useOrg().hasSmsGateway || threads.length > 0;
+}
+
 /** `userId` is null for a number that no member has. */
 export function useCanText(userId: string | null): boolean {
   const duressWarning = useDuressWarning(userId ?? '');

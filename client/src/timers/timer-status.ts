@@ -12,6 +12,9 @@ export type TimerStatus =
   | 'running'
   /** Running again, since someone closed its alarm. */
   | 'resumed'
+  /** A late OK or END came in an unsigned text, which leaves the alarm open. */
+  | 'runningWithAlarm'
+  | 'endedWithAlarm'
   | 'due'
   /** The grace period is over, but the phone has not heard what the server did. */
   | 'overdue'
@@ -45,11 +48,13 @@ export function getTimerStatus(timer: SafetyTimer, entries: OutboxEntry[], now: 
   const unsentStatus = getUnsentStatus(timer, entries);
   if (unsentStatus) return unsentStatus;
   if (timer.progress?.closedByName) return 'closedByOther';
+  if (timer.endedAt && timer.hasUnconfirmedAlarm) return 'endedWithAlarm';
   if (timer.endedAt) return timer.state === 'checked_in' ? 'checkedIn' : 'cancelled';
   if (timer.state !== 'running') return 'missed';
   const { dueTime, missedTime } = getTimerSchedule(timer);
   if (now >= missedTime) return 'overdue';
   if (now >= dueTime) return 'due';
+  if (timer.hasUnconfirmedAlarm) return 'runningWithAlarm';
   return (timer.resumedAt ?? '') > (timer.lastCheckInAt ?? '') ? 'resumed' : 'running';
 }
 

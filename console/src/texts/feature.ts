@@ -1,3 +1,4 @@
+import { useHasTexts } from '@safety/client/texts/hooks';
 import { TEAM_RESPONDER_ROLES } from '@safety/core/accounts/records';
 import { MessageSquareText } from 'lucide-react';
 import type { ConsoleFeature } from '../shell/console-feature';
@@ -10,7 +11,7 @@ export const textsFeature: ConsoleFeature = {
     {
       path: TEXTS_PATH,
       roles: TEAM_RESPONDER_ROLES,
-      railEntry: { group: 'Live', label: 'Texts', icon: MessageSquareText },
+      railEntry: { group: 'Live', label: 'Texts', icon: MessageSquareText, useIsShown: useHasTexts },
       loadPage: async () => (await import('./inbox-page')).InboxPage,
     },
     {

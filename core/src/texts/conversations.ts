@@ -72,6 +72,7 @@ export function describeTextStatus(
 ): { label: string; tone: Tone } | null {
   if (deliveryState) return { label: t(textMessages[deliveryState]), tone: DELIVERY_TONES[deliveryState] };
   if (verification === 'unverified') return { label: t(textMessages.unverified), tone: 'caution' };
+  if (kind === 'pin_refused') return { label: t(textMessages.pinRefused), tone: 'danger' };
   if (kind === 'says_ok') return { label: t(textMessages.saysOk), tone: 'caution' };
   return verification === 'signed' ? { label: t(textMessages.signed), tone: 'neutral' } : null;
 }

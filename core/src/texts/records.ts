@@ -24,8 +24,11 @@ const correspondentFields = {
 export const textSchema = z.object({
   ...recordKeyFields,
   ...correspondentFields,
-  /** `message` has words for a person to read, `says_ok` is an unsigned OK or END during an alarm. */
-  kind: z.enum(['message', 'says_ok', 'command', 'outgoing']),
+  /**
+   * `message` has words for a person to read. `says_ok` is an unsigned OK or END during an alarm, and
+   * `pin_refused` is one whose PIN was wrong or missing.
+   */
+  kind: z.enum(['message', 'says_ok', 'pin_refused', 'command', 'outgoing']),
   /** Without PINs or signed codes. */
   text: z.string(),
   at: timestampSchema,

@@ -38,6 +38,18 @@ export const STATUS_TITLES = defineMessages({
     es: 'Su equipo cerró su confirmación omitida. Las confirmaciones continúan',
     ar: 'أغلق فريقك إنذار التأكيد الفائت. تستمر تأكيدات السلامة',
   },
+  runningWithAlarm: {
+    en: 'Timer running, but your alarm is still open',
+    fr: 'Minuteur en cours, mais votre alarme reste ouverte',
+    es: 'Temporizador en marcha, pero su alarma sigue abierta',
+    ar: 'المؤقت يعمل، لكن إنذارك ما زال مفتوحًا',
+  },
+  endedWithAlarm: {
+    en: 'Timer ended, but not your alarm',
+    fr: 'Minuteur terminé, mais pas votre alarme',
+    es: 'Terminó el temporizador, pero no su alarma',
+    ar: 'انتهى المؤقت، لكن إنذارك لم ينتهِ',
+  },
   overdue: {
     en: 'Your check-in is overdue',
     fr: 'Votre pointage est en retard',

@@ -4,6 +4,7 @@ import type { Formatter } from '@safety/core/formatting';
 import type { Message, Translate } from '@safety/core/i18n';
 import type { Tone } from '@safety/core/palette';
 import { timerCommands } from '@safety/core/timers/commands';
+import { textMessages } from '@safety/core/texts/messages';
 import type { SafetyTimer } from '@safety/core/timers/records';
 import { WRITE_NAMES } from './messages';
 import { STATUS_TITLES, statusHints } from './status-messages';
@@ -21,6 +22,8 @@ const STATUS_STYLES: Record<TimerStatus, { tone: TimerDescription['tone']; hint:
   cancelUnsent: { tone: 'caution', hint: 'unsent' },
   running: { tone: 'safe', hint: statusHints.running },
   resumed: { tone: 'caution', hint: statusHints.running },
+  runningWithAlarm: { tone: 'caution', hint: statusHints.missed },
+  endedWithAlarm: { tone: 'caution', hint: textMessages.alarmStaysOpen },
   due: { tone: 'alarm', hint: statusHints.due },
   overdue: { tone: 'alarm', hint: statusHints.alarmContinues },
   missed: { tone: 'alarm', hint: statusHints.missed },

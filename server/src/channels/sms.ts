@@ -10,6 +10,7 @@ import type { Delivery } from '../engine/deliveries/queue';
 import type { Engine } from '../engine/engine';
 import { assertAccepted, type OutboundHttp, type OutboundRequest } from '../outbound/outbound-http';
 import { readChannelSettings } from './channel-settings';
+import { addReplyAge, type ReplyOrigin } from './delayed-replies';
 import { findGatewayFailure } from './gateway-answers';
 import { createPersonalChannel, type PersonalTransport } from './personal-channel';
 import { createReportId } from './sms-reports';
@@ -19,6 +20,8 @@ const MAX_ANSWER_LENGTH = 64 * 1024;
 export interface SmsPayload {
   to: string;
   text: string;
+  /** Only a reply has it. */
+  origin?: ReplyOrigin;
 }
 
 /** Words a text whose number need not be an active member's. */
@@ -82,7 +85,10 @@ function createSmsTransport(
       const gateway = (await readChannelSettings(engine, orgId))?.smsGateway;
       if (!gateway) throw new PermanentDeliveryError('No SMS gateway is set up');
       const reportId = (gateway.url + gateway.body).includes('{id}') ? await getReportId?.() : undefined;
-      const response = await http.sendRequest({ ...buildGatewayRequest(gateway, payload, reportId), signal });
+      const { to, origin } = payload;
+      const text = origin ? addReplyAge(payload.text, origin, engine.clock.getTime()) : payload.text;
+      const request = buildGatewayRequest(gateway, { to, text }, reportId);
+      const response = await http.sendRequest({ ...request, signal });
       const answer = await readAnswer(response.body);
       assertAccepted(response);
       const failure = findGatewayFailure(answer);

@@ -23,6 +23,7 @@ import type { Engine } from '../engine/engine';
 import { getAlarmDetails } from './alerts';
 import { getAttemptHandling } from './delivery-attempts';
 import { messages } from './messages';
+import { listExposedSubjectIds } from './shared-numbers';
 
 export const REPEAT_KIND = 'emergency_repeat';
 /** Someone with only a basic phone cannot look up the rest of a grouped message in the app. */
@@ -141,7 +142,9 @@ export function createEmergencyComposers(engine: Engine): MessageComposer[] {
     if (frozenView?.frozenAt) return null;
 
     const openKinds = new Map(openEmergencies.map(({ subjectId, kind }) => [subjectId, kind]));
+    const exposedIds = await listExposedSubjectIds(context, openEmergencies);
     const items = sortByPriority(queuedItems)
+      .filter(({ emergency }) => !exposedIds.includes(emergency.subjectId))
       .filter(
         (item) =>
           findCurrentRecipient(item.emergency, recipient.id) &&

@@ -9,6 +9,7 @@ import {
   type TeamResponse,
 } from '@safety/core/musters/records';
 import { CACHE_WINDOW_MS } from '@safety/core/record-definition';
+import { textMessages } from '@safety/core/texts/messages';
 import { toTimestamp } from '@safety/core/time';
 import { sql } from 'kysely';
 import { composeAlertMessage } from '../alerts/alert-composer';
@@ -17,6 +18,7 @@ import type { MessageComposer } from '../channels/message-composer';
 import { enqueueMessages, isChannelSetUp } from '../channels/personal-channel';
 import { getReplyCode, type TextCommand } from '../channels/text-commands';
 import { findOpenEmergencies } from '../emergencies/positions';
+import { hasVisibleAlarm } from '../emergencies/visible-alarm';
 import type { Engine } from '../engine/engine';
 import { observeRecords } from '../engine/writes/handlers';
 import type { ReadTransaction } from '../engine/writes/transaction';
@@ -43,9 +45,10 @@ export const requestComposer: MessageComposer = {
     const awaitsAnswer = ({ refId }: Alert): boolean =>
       requests.some(({ id, closedAt }) => id === refId && !closedAt) &&
       !responses.some(({ requestId }) => requestId === refId);
+    // Colleagues can share a phone, so a code comes with its person's name.
     const formatInstructions = ({ refId }: Alert): string =>
       settings?.inboundSmsSecretHash
-        ? t(messages.replyInstructions, { code: getReplyCode(settings, refId, recipient.id) })
+        ? `${recipient.displayName}: ${t(messages.replyInstructions, { code: getReplyCode(settings, refId, recipient.id) })}`
         : t(messages.appInstructions);
 
     const items = alerts
@@ -102,7 +105,13 @@ async function findUnansweredRequest(
   return openRequests.find(({ id }) => !responses.some(({ requestId }) => requestId === id));
 }
 
-export function formatAnswerReply({ answer, late, progress }: TeamResponse, t: Translate): string {
+export async function formatAnswerReply(
+  tx: ReadTransaction,
+  { userId, answer, late, progress }: TeamResponse,
+  t: Translate,
+): Promise<string> {
+  if (answer === 'ok' && (await hasVisibleAlarm(tx, userId)))
+    return `${t(textMessages.answerReceived)} ${t(textMessages.alarmStaysOpen)}`;
   if (answer === 'ok') return t(late ? messages.receivedLate : messages.countedSafe);
   return t(progress?.alertedUserIds.length === 0 ? messages.nobodyAlerted : messages.helpRequested);
 }
@@ -140,7 +149,7 @@ export function createAnswerTextCommand(engine: Engine): TextCommand {
       recordId,
       issuedAt: tx.timestamp,
     });
-    return { reply: formatAnswerReply(await readAnswer(tx, recordId), t), isApplied: true };
+    return { reply: await formatAnswerReply(tx, await readAnswer(tx, recordId), t), isApplied: true };
   };
 }
 

@@ -15,6 +15,7 @@ import { enqueueMessages } from '../channels/personal-channel';
 import { getReplyCode } from '../channels/text-commands';
 import type { EmergencyLines } from '../emergencies/compose-messages';
 import { getAttemptHandling } from '../emergencies/delivery-attempts';
+import { listExposedSubjectIds } from '../emergencies/shared-numbers';
 import type { Engine } from '../engine/engine';
 import { observeRecords } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
@@ -84,6 +85,8 @@ function formatTextLine(
 ): string {
   const age = createFormatter(recipient.language).formatAge(text.at, now);
   if (text.kind === 'says_ok') return `${t(textMessages.saysOk)} (${age})`;
+  if (text.kind === 'pin_refused')
+    return t(messages.quotedText, { age, text: `${shortenText(text.text)} (${t(textMessages.pinRefused)})` });
   const warning = text.verification === 'unverified' && t(textMessages.unverified);
   const author = text.userId !== subjectId && text.userName;
   return t(messages.quotedText, { age, text: compact([warning, author, shortenText(text.text)]).join(': ') });
@@ -98,9 +101,11 @@ export function createForwardComposer(engine: Engine): MessageComposer {
         loadRecords('text', textIds),
         loadRecords('frozenView', [recipient.id]),
       ]);
-      const emergencies = (
+      const heldEmergencies = (
         await loadRecords('emergency', uniq(compact(texts.map(({ emergencyId }) => emergencyId))))
       ).filter((emergency) => emergency.state !== 'closed' && findCurrentRecipient(emergency, recipient.id));
+      const exposedIds = await listExposedSubjectIds(context, heldEmergencies);
+      const emergencies = heldEmergencies.filter(({ subjectId }) => !exposedIds.includes(subjectId));
       const [first] = emergencies;
       if (!first || frozenView?.frozenAt) return null;
 
@@ -140,7 +145,7 @@ export async function loadEmergencyLines(
     .selectAll()
     .where('orgId', '=', orgId)
     .where(sql<boolean>`emergency_id = ANY(${emergencies.map(({ id }) => id)})`)
-    .where('kind', 'in', ['message', 'says_ok'])
+    .where('kind', 'in', ['message', 'says_ok', 'pin_refused'])
     .orderBy('at')
     .execute();
 

@@ -62,18 +62,13 @@ export async function fileSos(
 }
 
 /** A command concerns nobody else, unless its sender has an open emergency. */
-export async function fileCommand(
-  tx: Transaction,
-  sender: User,
-  text: TextMessage,
-  claimsSafety: boolean,
-): Promise<void> {
+export async function fileCommand(tx: Transaction, sender: User, text: TextMessage): Promise<void> {
   const emergency = await findOwnEmergency(tx, sender.id);
   if (!emergency) {
     tx.insert('text', { ...text, kind: 'command' });
     return;
   }
-  const kind = claimsSafety && !isHiddenKind(emergency.kind) ? 'says_ok' : 'command';
+  const kind = text.kind === 'says_ok' && isHiddenKind(emergency.kind) ? 'command' : text.kind;
   await addToEmergency(tx, { ...text, kind }, emergency);
 }
 

@@ -38,10 +38,22 @@ export const messages = defineMessages({
     ar: 'لم يُحتسب. أرسله مجددًا متبوعًا برمز PIN.',
   },
   sharedNumber: {
-    en: 'Not done. Several people have this number, so it cannot run a timer.',
-    fr: 'Non effectué. Plusieurs personnes ont ce numéro, il ne peut donc pas gérer de minuteur.',
-    es: 'No se hizo. Varias personas tienen este número, por lo que no puede usar un temporizador.',
-    ar: 'لم يُنفَّذ. هذا الرقم لعدة أشخاص، فلا يمكنه تشغيل مؤقت.',
+    en: 'Not done. Several people have this number, so it cannot run a timer, and an answer needs its code.',
+    fr: 'Non effectué. Plusieurs personnes ont ce numéro : il ne peut pas gérer de minuteur, et une réponse exige son code.',
+    es: 'No se hizo. Varias personas tienen este número: no puede usar un temporizador, y una respuesta necesita su código.',
+    ar: 'لم يُنفَّذ. هذا الرقم لعدة أشخاص، فلا يمكنه تشغيل مؤقت، وتحتاج الإجابة إلى رمزها.',
+  },
+  deactivated: {
+    en: 'Not done. Your account is deactivated.',
+    fr: 'Non effectué. Votre compte est désactivé.',
+    es: 'No se hizo. Su cuenta está desactivada.',
+    ar: 'لم يُنفَّذ. حسابك معطّل.',
+  },
+  inexactCommand: {
+    en: 'Not counted. OK, END and ACK count only with no other words.',
+    fr: 'Non compté. OK, END et ACK ne comptent que sans autre mot.',
+    es: 'No cuenta. OK, END y ACK solo cuentan sin otras palabras.',
+    ar: 'لم يُحتسب. لا تُحتسب OK وEND وACK إلا دون كلمات أخرى.',
   },
   acknowledgeInstructions: {
     en: 'Reply ACK {code} to take it.',

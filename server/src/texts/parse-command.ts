@@ -44,6 +44,12 @@ function parseDigits(groups: string[]): Pick<TextedCommand, 'code' | 'pin'> | nu
   }
 }
 
+/** Whether `text` starts with OK, END or ACK, so that its sender may believe that it counts as one. */
+export function startsWithCommandWord(text: string): boolean {
+  const firstWord = /\p{L}+/u.exec(foldText(text))?.[0] ?? '';
+  return [...VERB_WORDS.ok, ...VERB_WORDS.end, ...VERB_WORDS.ack].includes(firstWord);
+}
+
 /** Null unless the whole text is one command. */
 export function parseCommand(text: string): TextedCommand | null {
   const folded = foldText(text);

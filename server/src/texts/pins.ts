@@ -8,9 +8,11 @@ const MASK = '*'.repeat(PIN_LENGTH);
 /** Not part of a longer number, or of a coordinate. */
 const PIN_SOURCE = String.raw`(?<!\p{Nd}\.?)\p{Nd}{${PIN_LENGTH}}(?!\.?\p{Nd})`;
 const PIN_PATTERN = new RegExp(PIN_SOURCE, 'gu');
+/** A digit short or over. Only at the end, so that "OK 300 m from the gate" stays. */
+const MISTYPED_PIN_SOURCE = String.raw`\p{Nd}{${PIN_LENGTH - 1},${PIN_LENGTH + 1}}$`;
 /** Where a PIN is expected. A mistyped one is masked too, since it is one digit from the real one. */
 const EXPECTED_PIN_PATTERN = new RegExp(
-  String.raw`(?<=\b(?:ok|okay|end|fin|pin)[\s\p{P}]{0,3})${PIN_SOURCE}|^${PIN_SOURCE}$`,
+  String.raw`(?<=\b(?:ok|okay|end|fin|pin)[\s\p{P}]{0,3})(?:${PIN_SOURCE}|${MISTYPED_PIN_SOURCE})|^${PIN_SOURCE}$`,
   'giu',
 );
 /** The sender can read what was masked, so one text must not test many guesses. */

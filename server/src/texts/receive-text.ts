@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { normalizePhoneNumber } from '@safety/core/accounts/phone-numbers';
 import type { User } from '@safety/core/accounts/records';
 import { findUnsignedSosId, hasUnsignedSosCode } from '@safety/core/channels/sos-text';
+import { getTranslator } from '@safety/core/i18n';
 import { createText, type TextMessage } from '@safety/core/texts/records';
 import { splitSignedText } from '@safety/core/texts/signed-texts';
 import { compact } from 'es-toolkit';
@@ -13,10 +14,11 @@ import type { Priority, TaskAudit } from '../engine/writes/jobs';
 import type { Transaction } from '../engine/writes/transaction';
 import { isCallForHelp } from './calls-for-help';
 import { fileCommand, fileMessage, fileSos } from './file-text';
-import { parseCommand } from './parse-command';
+import { messages } from './messages';
+import { parseCommand, startsWithCommandWord } from './parse-command';
 import { listOwnPins, maskPins } from './pins';
 import { sendReply, type Reply } from './replies';
-import { runCommand } from './run-command';
+import { runCommand, type CommandOutcome } from './run-command';
 import { findSenders, toViewer } from './senders';
 import { describeSignedResult, isSignedSos } from './signed-replies';
 import { runSignedWrites, type SignedResult } from './signed-writes';
@@ -92,10 +94,12 @@ function getReplyClass(result: TextCommandResult | null): Reply['replyClass'] {
 /** Whether a command also needs a person: its sender asks for help, added words, or may be answering a question. */
 async function needsReader(
   tx: Transaction,
-  { signed, command, number }: ParsedText,
+  { signed, command, number, senders }: ParsedText,
   { isApplied }: TextCommandResult,
 ): Promise<boolean> {
   if (signed) return signed.isEdited;
+  // A deactivated member who sends commands is still in the field.
+  if (senders.some(({ active }) => !active)) return true;
   return !isApplied && (command?.verb === 'help' || (await findLatestAuthorId(tx, number)) !== undefined);
 }
 
@@ -104,10 +108,10 @@ async function applyCommand(
   tx: Transaction,
   { signed, command }: ParsedText,
   senders: [User, ...User[]],
-): Promise<{ sender: User; result: TextCommandResult | null }> {
+): Promise<{ sender: User; result: CommandOutcome | null }> {
   const [sender] = senders;
   if (signed) return { sender, result: await describeSignedResult(tx, signed, sender.language) };
-  return command && sender.active ? runCommand(engine, tx, command, senders) : { sender, result: null };
+  return command ? runCommand(engine, tx, command, senders) : { sender, result: null };
 }
 
 /** The duress PIN raises its alarm wherever it is entered. */
@@ -123,6 +127,33 @@ const withSender = (text: TextMessage, { id, displayName }: User): TextMessage =
   userId: id,
   userName: displayName,
 });
+
+function getCommandKind({ command }: ParsedText, { isPinRefused }: CommandOutcome): TextMessage['kind'] {
+  if (isPinRefused) return 'pin_refused';
+  return command?.verb === 'ok' || command?.verb === 'end' ? 'says_ok' : 'command';
+}
+
+/** Stores a text that is no SOS, and returns the lines of its reply. */
+async function fileText(
+  engine: Engine,
+  tx: Transaction,
+  parsed: ParsedText,
+  text: TextMessage,
+  { sender, result }: { sender: User; result: CommandOutcome | null },
+): Promise<string[]> {
+  if (!result) {
+    const isInexact = !parsed.signed && startsWithCommandWord(parsed.words);
+    const reply = await fileMessage(engine, tx, sender, text);
+    return compact([isInexact && getTranslator(sender.language)(messages.inexactCommand), reply]);
+  }
+  if (await needsReader(tx, parsed, result)) {
+    const kind = result.isPinRefused ? 'pin_refused' : 'message';
+    return [result.reply, await fileMessage(engine, tx, sender, { ...text, kind })];
+  }
+  await fileCommand(tx, sender, { ...text, kind: getCommandKind(parsed, result) });
+  // On a shared phone, the reply says whose code it was.
+  return compact([result.isApplied && parsed.senders.length > 1 && sender.displayName, result.reply]);
+}
 
 async function handleMemberText(
   engine: Engine,
@@ -149,17 +180,8 @@ async function handleMemberText(
     return;
   }
 
-  const replies = compact([result?.reply]);
-  if (!result || (await needsReader(tx, parsed, result)))
-    replies.push(await fileMessage(engine, tx, sender, withSender(text, sender)));
-  else
-    await fileCommand(
-      tx,
-      sender,
-      withSender(text, sender),
-      command?.verb === 'ok' || command?.verb === 'end',
-    );
-  await sendReply(tx, text.id, { text: replies.join('\n'), replyClass: getReplyClass(result) });
+  const lines = await fileText(engine, tx, parsed, withSender(text, sender), { sender, result });
+  await sendReply(tx, text.id, { text: lines.join('\n'), replyClass: getReplyClass(result) });
 }
 
 async function handleText(engine: Engine, tx: Transaction, parsed: ParsedText): Promise<void> {

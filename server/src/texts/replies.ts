@@ -25,9 +25,10 @@ export async function sendReply(tx: Transaction, textId: string, { text, replyCl
   if ((await countTextsInLastHour(tx, { userId, replyClass })) >= REPLIES_PER_HOUR[replyClass]) return;
 
   tx.update('text', { ...inbound, replyClass });
-  const payload: SmsPayload = { to: number, text };
+  const { phone, language } = await tx.require('user', userId);
+  const payload: SmsPayload = { to: number, text, origin: { writtenAt: tx.timestamp, language } };
   // The result at a borrowed phone says nothing about reaching the member.
-  const targetId = number === (await tx.require('user', userId)).phone ? userId : tx.orgId;
+  const targetId = number === phone ? userId : tx.orgId;
   // The confirmations of a muster's answers must not overtake its remaining requests.
   const urgency = replyClass === 'result' ? 'normal' : 'high';
   tx.enqueueDelivery({ channel: 'sms', urgency, targetId, kind: VERBATIM_KIND, payload });

@@ -9,6 +9,7 @@ import { sql } from 'kysely';
 import { getChannelSettings } from '../channels/channel-settings';
 import { getReplyCode, type TextCommand } from '../channels/text-commands';
 import { createUpdateEmergencyHandler } from '../emergencies/commands';
+import { listExposedSubjectIds } from '../emergencies/shared-numbers';
 import type { Engine } from '../engine/engine';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
 import { shortenText } from './excerpts';
@@ -26,8 +27,16 @@ async function listHeldEmergencies(tx: ReadTransaction, { userId, role }: Viewer
   const emergencies = frozenView?.frozenAt
     ? compact(stored.map(({ id }) => frozenView.records[id] as Emergency | undefined))
     : stored;
-  return orderBy(
+  const exposedIds = await listExposedSubjectIds(
+    {
+      channel: 'sms',
+      recipient: await tx.require('user', userId),
+      loadRecords: (type, ids) => tx.getMany(type, ids),
+    },
     emergencies,
+  );
+  return orderBy(
+    emergencies.filter(({ subjectId }) => !exposedIds.includes(subjectId)),
     [
       ({ drill }) => Number(!drill),
       ({ acknowledgement }) => Number(acknowledgement?.userId === userId),

@@ -9,20 +9,25 @@ import { messages } from './messages';
 import { formatRefusal } from './replies';
 import { toViewer } from './senders';
 
+export interface CommandOutcome extends TextCommandResult {
+  isPinRefused?: boolean;
+}
+
 async function runForSender(
   engine: Engine,
   tx: Transaction,
   command: TextedCommand,
   user: User,
-): Promise<TextCommandResult> {
+): Promise<CommandOutcome> {
   const t = getTranslator(user.language);
-  function toRefusal(error: unknown): TextCommandResult {
+  function toRefusal(error: unknown): CommandOutcome {
     if (!(error instanceof Problem)) throw error;
-    const lacksPin = !command.pin && error.errors?.some(({ path }) => path === 'pin');
-    return { reply: lacksPin ? t(messages.pinNeeded) : formatRefusal(error, t), isApplied: false };
+    const isPinRefused = error.errors?.some(({ path }) => path === 'pin');
+    const reply = isPinRefused && !command.pin ? t(messages.pinNeeded) : formatRefusal(error, t);
+    return { reply, isApplied: false, isPinRefused };
   }
 
-  const answers: (TextCommandResult | null)[] = [];
+  const answers: (CommandOutcome | null)[] = [];
   for (const runTextCommand of engine.features.flatMap(({ textCommands = [] }) => textCommands))
     answers.push(await runTextCommand(tx, { command, sender: toViewer(user), t }).catch(toRefusal));
   const results = compact(answers);
@@ -30,6 +35,7 @@ async function runForSender(
     reply: results.map(({ reply }) => reply).join('\n'),
     isApplied: results.some(({ isApplied }) => isApplied),
     isVital: results.some(({ isVital }) => isVital),
+    isPinRefused: results.some(({ isPinRefused }) => isPinRefused),
   };
 }
 
@@ -39,12 +45,11 @@ export async function runCommand(
   tx: Transaction,
   command: TextedCommand,
   [first, ...others]: [User, ...User[]],
-): Promise<{ sender: User; result: TextCommandResult }> {
+): Promise<{ sender: User; result: CommandOutcome }> {
+  const t = getTranslator(first.language);
+  if (!first.active) return { sender: first, result: { reply: t(messages.deactivated), isApplied: false } };
   if (others.length > 0 && !command.code)
-    return {
-      sender: first,
-      result: { reply: getTranslator(first.language)(messages.sharedNumber), isApplied: false },
-    };
+    return { sender: first, result: { reply: t(messages.sharedNumber), isApplied: false } };
   for (const sender of others) {
     const result = await runForSender(engine, tx, command, sender);
     if (result.isApplied) return { sender, result };

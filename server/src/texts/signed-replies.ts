@@ -29,7 +29,7 @@ export async function describeSignedResult(
   const asksForHelp = musterCommands.answerRequest.body.safeParse(lastWrite.body).data?.answer === 'help';
   if (asksForHelp && !(response && hasOpenHelpCall(response))) return null;
   if (problem) return { reply: formatRefusal(problem, t), isApplied: false };
-  if (response) return { reply: formatAnswerReply(response, t), isApplied: true };
+  if (response) return { reply: await formatAnswerReply(tx, response, t), isApplied: true };
 
   if (recordType === 'sos') {
     const { progress } = await tx.require('sos', recordId);
@@ -37,7 +37,7 @@ export async function describeSignedResult(
   }
   const timer = await tx.require('safetyTimer', recordId);
   return {
-    reply: formatTimerReply(timer, language, tx.now),
+    reply: await formatTimerReply(tx, { userId: timer.userId, language }, timer),
     isApplied: true,
     isVital: timer.endedAt !== null,
   };

@@ -25,12 +25,6 @@ export const messages = defineMessages({
     es: 'Escriba OK para confirmar, o END para terminar{hasPins, select, true {, seguido de su PIN} other {}}.',
     ar: 'أرسل OK للتأكيد، أو END للإنهاء{hasPins, select, true {، متبوعًا برمز PIN} other {}}.',
   },
-  alarmStaysOpen: {
-    en: 'You missed a check-in. That alarm stays open until someone has confirmed that you are safe.',
-    fr: 'Vous avez manqué une confirmation. Cette alarme reste ouverte tant que personne n’a vérifié que tout va bien.',
-    es: 'No confirmó a tiempo. Esa alarma sigue abierta hasta que alguien compruebe que está a salvo.',
-    ar: 'فاتك تأكيد. يبقى ذلك الإنذار مفتوحًا حتى يتأكد أحد من سلامتك.',
-  },
   noTimer: {
     en: 'You have no timer running.',
     fr: 'Aucun minuteur en cours.',

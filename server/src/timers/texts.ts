@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { createFormatter } from '@safety/core/formatting';
 import { getTranslator, type Language } from '@safety/core/i18n';
+import { textMessages } from '@safety/core/texts/messages';
 import { MINUTE_MS } from '@safety/core/time';
 import { timerInputSchema, type TimerUpdate } from '@safety/core/timers/commands';
 import type { SafetyTimer } from '@safety/core/timers/records';
 import { MAX_TIMER_MINUTES, MIN_TIMER_MINUTES } from '@safety/core/timers/schedule';
+import type { Viewer } from '@safety/core/viewer';
 import type { TextCommand } from '../channels/text-commands';
+import { hasVisibleAlarm } from '../emergencies/visible-alarm';
+import type { ReadTransaction } from '../engine/writes/transaction';
 import { findOpenTimer, startTimer, updateTimer } from './commands';
 import { messages } from './messages';
 
@@ -18,9 +22,15 @@ function formatTimerState({ endedAt, dueAt }: SafetyTimer, language: Language, n
   return t(messages.running, { duration: createFormatter(language).formatDuration(minutes * MINUTE_MS) });
 }
 
-export function formatTimerReply(timer: SafetyTimer, language: Language, now: number): string {
-  const state = formatTimerState(timer, language, now);
-  return timer.hasUnconfirmedAlarm ? `${state} ${getTranslator(language)(messages.alarmStaysOpen)}` : state;
+/** `timer` is undefined if the user has none. Any open alarm is named, since they may believe that it has ended. */
+export async function formatTimerReply(
+  tx: ReadTransaction,
+  { userId, language }: Pick<Viewer, 'userId' | 'language'>,
+  timer: SafetyTimer | undefined,
+): Promise<string> {
+  const t = getTranslator(language);
+  const state = timer ? formatTimerState(timer, language, tx.now) : t(messages.noTimer);
+  return (await hasVisibleAlarm(tx, userId)) ? `${state} ${t(textMessages.alarmStaysOpen)}` : state;
 }
 
 /** The timer repeats, so that only END stops the watch. */
@@ -36,7 +46,7 @@ export const startTextedTimer: TextCommand = async (tx, { command, sender, t }) 
 
   const id = randomUUID();
   await startTimer(tx, { viewer: sender, params: { id }, body, issuedAt: tx.timestamp, isTexted: true });
-  const state = formatTimerReply(await tx.require('safetyTimer', id), sender.language, tx.now);
+  const state = await formatTimerReply(tx, sender, await tx.require('safetyTimer', id));
   const hasPins = (await tx.get('pinSet', sender.userId)) !== undefined;
   return { reply: `${state} ${t(messages.instructions, { hasPins })}`, isApplied: true };
 };
@@ -44,7 +54,7 @@ export const startTextedTimer: TextCommand = async (tx, { command, sender, t }) 
 export const updateTextedTimer: TextCommand = async (tx, { command: { verb, code, pin }, sender, t }) => {
   if ((verb !== 'ok' && verb !== 'end') || code) return null;
   const timer = await findOpenTimer(tx, sender.userId);
-  if (!timer) return { reply: t(messages.noTimer), isApplied: false };
+  if (!timer) return { reply: await formatTimerReply(tx, sender, timer), isApplied: false };
 
   // A late OK never ends the watch, even on a timer that does not repeat.
   const nextMinutes = timer.progress?.isOpen ? timer.minutes : undefined;
@@ -59,7 +69,7 @@ export const updateTextedTimer: TextCommand = async (tx, { command: { verb, code
   });
   const updated = await tx.require('safetyTimer', timer.id);
   return {
-    reply: formatTimerReply(updated, sender.language, tx.now),
+    reply: await formatTimerReply(tx, sender, updated),
     isApplied: true,
     isVital: updated.endedAt !== null,
   };
