@@ -41,7 +41,7 @@ async function loseSessionAndSos() {
   const phone = await startHeadlessPhone(scenario, worker);
   await scenario.stopServers();
   await scenario.querySql(
-    "TRUNCATE sessions, sos, emergencies, alerts; DELETE FROM changes WHERE record_type IN ('sos', 'emergency', 'alert')",
+    "TRUNCATE sessions, sos, emergencies, alerts CASCADE; DELETE FROM changes WHERE record_type IN ('sos', 'emergency', 'alert')",
   );
   await scenario.startServer();
   await phone.session?.refresh();

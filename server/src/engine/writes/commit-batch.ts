@@ -50,7 +50,9 @@ export async function commitBatch(
 
   tx.setTime(clock.synchronize(databaseTime));
   tx.pipeline.log.start(head, tx.now);
-  const outcomes = await batch.runJobs(jobs).catch((error: unknown) => {
+  const outcomes = await batch.runJobs(jobs).catch(async (error: unknown) => {
+    // After a failed segment every query fails, with an error that hides the cause.
+    await tx.pipeline.waitForSegments();
     // Database keeps a connection after a Problem, but this one has an open transaction.
     throw error instanceof Problem
       ? new Error('An observer or deadline handler threw a Problem', { cause: error })

@@ -40,6 +40,11 @@ export class WritePipeline {
     await yieldToEventLoop();
   }
 
+  /** Rejects if a segment has failed. */
+  async waitForSegments(): Promise<void> {
+    await Promise.all(this.#segmentsInFlight);
+  }
+
   /** `bindOtherWrites` receives the batch's sequence number. */
   async commit(
     { accessChangedUserIds, writeCount }: { accessChangedUserIds: string[]; writeCount: number },
