@@ -106,7 +106,7 @@ test('a manager opens a case from an incident, and their status, note and photo 
   const context = await startStandardScenario();
   const { scenario, worker, manager } = context;
   const { title } = await addVerifiedIncident(context);
-  const phone = await openFeed(context, manager);
+  const phone = await openFeed(context, manager, { position: null });
   const { page } = phone;
   await getButton(page, title).click();
   await getButton(page, 'Open a case').click();
