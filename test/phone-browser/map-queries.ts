@@ -9,8 +9,7 @@ const locateMap = (phone) => phone.page.locator('.maplibregl-map').filter({ visi
 
 /** Every feature on screen, with its layer and, if its icon has loaded, the icon's name. */
 export function queryRenderedFeatures(phone) {
-  return locateMap(phone).evaluate(async ({ map }) => {
-    // A query throws while a tile is being replaced.
+  const query = locateMap(phone).evaluate(async ({ map }) => {
     while (map && !map.loaded()) await new Promise(requestAnimationFrame);
     return (map?.queryRenderedFeatures() ?? []).map(({ layer, properties }) => {
       const imageName = layer.layout?.['icon-image']?.name;
@@ -21,6 +20,8 @@ export function queryRenderedFeatures(phone) {
       };
     });
   });
+  // A query throws while a tile is being replaced, and Playwright's poll does not retry after an error.
+  return query.catch((error) => (error.message.includes('Out of bounds') ? [] : Promise.reject(error)));
 }
 
 export async function queryLayer(phone, layerId) {
