@@ -23,8 +23,8 @@ const COMMAND_GROUPS: Record<string, Command>[] = [
   placeCommands,
   sosCommands,
   timerCommands,
-inboxCommands,
-caseCommands,
+  inboxCommands,
+  caseCommands,
 ];
 
 export const COMMANDS = COMMAND_GROUPS.flatMap((group) => Object.values(group));

@@ -5,13 +5,7 @@ import { get } from 'es-toolkit/compat';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { readCloseCode } from '../support/socket';
-import {
-  createUnauthenticatedCallers,
-  getMembers,
-  getOutsiders,
-  mapCallers,
-  MEMBERS,
-} from './callers';
+import { createUnauthenticatedCallers, getMembers, getOutsiders, mapCallers, MEMBERS } from './callers';
 import { createRecords, startAccessScenario, startPopulatedScenario } from './fixture';
 
 const getPeople = (fixture) => ({ ...getMembers(fixture), ...getOutsiders(fixture) });

@@ -8,7 +8,9 @@
  * - `build(fixture, caller)`: returns a valid `{params, query, body}`. It runs for each attempt, so a
  *   request that uses up its target creates one here. Optional fields are filled in, to be mutated too.
  */
-export const ROUTE_TABLE = Object.values(import.meta.glob('./routes/*.ts', { eager: true })).flatMap(({ ROUTES }) => ROUTES);
+export const ROUTE_TABLE = Object.values(import.meta.glob('./routes/*.ts', { eager: true })).flatMap(
+  ({ ROUTES }) => ROUTES,
+);
 
 export function formatRowName({ route, variant }) {
   return variant ? `${route} (${variant})` : route;
@@ -36,17 +38,18 @@ export function sendRequest(caller, { route, params = {}, query = {}, body, head
 }
 
 /** The alerts that the table's requests can raise. */
-export const RAISED_ALERT_KINDS = [      'all_clear',
-      'case_action',
-      'case_reply',
-      'case_update',
-      'duress',
-      'escalation',
-      'geofence',
-      'report_rejected',
-      'request',
-      'sos',
-      'staff_opened',
-      'text',
-      'timer_missed',
-    ];
+export const RAISED_ALERT_KINDS = [
+  'all_clear',
+  'case_action',
+  'case_reply',
+  'case_update',
+  'duress',
+  'escalation',
+  'geofence',
+  'report_rejected',
+  'request',
+  'sos',
+  'staff_opened',
+  'text',
+  'timer_missed',
+];

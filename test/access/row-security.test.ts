@@ -5,7 +5,12 @@ import { startScenario } from '../support/scenario';
 import { listTables } from './catalog';
 import { startPopulatedScenario } from './fixture';
 
-const TABLES_WITHOUT_ORG = ['kysely_migration', 'kysely_migration_lock', 'sign_in_attempts', 'write_availability'];
+const TABLES_WITHOUT_ORG = [
+  'kysely_migration',
+  'kysely_migration_lock',
+  'sign_in_attempts',
+  'write_availability',
+];
 
 /** A new database, owned by a new role with no privilege but that. Returns the role's URL for it. */
 async function createPlainOwnerDatabase() {
@@ -54,7 +59,10 @@ async function expectTableUnreachable(fixture, scope, { name, hasOrgId }) {
     [`SELECT FROM ${rows}`, 0],
     [`SELECT FROM ${rows} FOR UPDATE`, 0],
     [`DELETE FROM ${rows} RETURNING 1`, name === 'receipts' ? expect.stringContaining('append-only') : 0],
-    [`INSERT INTO ${name} OVERRIDING SYSTEM VALUE SELECT * FROM ${newRow}`, expect.stringContaining('row-level security policy')],
+    [
+      `INSERT INTO ${name} OVERRIDING SYSTEM VALUE SELECT * FROM ${newRow}`,
+      expect.stringContaining('row-level security policy'),
+    ],
   ];
   for (const [text, expected] of expectedResults)
     expect.soft(await tryStatement(fixture, scope, text), `${text} in scope "${scope}"`).toEqual(expected);

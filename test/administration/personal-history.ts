@@ -69,6 +69,14 @@ export async function startScenarioWithHistory() {
   await recordMuster(context);
   await worker.put('/me/pins', { newPins: { safePin: '1234', duressPin: '4321' } });
   await scenario.settle();
-  await scenario.expectAlertCounts({"geofence": 1, "nearby_incident": 2, "all_clear": 2, "timer_missed": 1, "sos": 1, "help": 2, "request": 1});
+  await scenario.expectAlertCounts({
+    geofence: 1,
+    nearby_incident: 2,
+    all_clear: 2,
+    timer_missed: 1,
+    sos: 1,
+    help: 2,
+    request: 1,
+  });
   return context;
 }

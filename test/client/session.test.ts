@@ -81,7 +81,9 @@ test('a revoked phone signs out and wipes its cache', async () => {
   const readStoredRecords = () => phone.store.readCollection(`${worker.orgId}.${worker.id}.records`);
   expect(await readStoredRecords()).not.toEqual([]);
   await admin.patch(`/users/${worker.id}`, { active: false });
-  await expect.poll(() => phone.client.state.getState()).toEqual({ status: 'signedOut', wasRevoked: true, hasOpenAlarm: false });
+  await expect
+    .poll(() => phone.client.state.getState())
+    .toEqual({ status: 'signedOut', wasRevoked: true, hasOpenAlarm: false });
   expect(await readStoredRecords()).toEqual([]);
 });
 

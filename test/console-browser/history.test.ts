@@ -14,7 +14,7 @@ test('a chart can be read as a table', async () => {
   await addVerifiedIncident(context);
   await context.scenario.advance(100 * SECOND_MS);
   await context.responder.patch(context.emergencyPath, { action: 'acknowledge' });
-  
+
   const page = await openConsole(context.scenario, context.admin, { path: '/reports' });
 
   const panel = page.getByRole('region', { name: 'Time to acknowledge' });

@@ -124,7 +124,7 @@ test("a manager's room lists the worst emergency first, with timers, concerns an
   await scenario.advance(7 * MINUTE_MS);
   await raiseSos(zed, GOMA);
   await scenario.advance(2 * MINUTE_MS);
-  await scenario.expectAlertCounts({"timer_missed": 1, "sos": 2});
+  await scenario.expectAlertCounts({ timer_missed: 1, sos: 2 });
 
   const page = await openConsole(scenario, manager, {
     viewport: { width: 768, height: 1024 },

@@ -220,9 +220,7 @@ test('in any organization and history, every emergency keeps its invariants', as
           .map((actor) => [actor, ...LADDER_ALERT_KINDS, 'all_clear', 'emergency_reminder']),
       );
       // Otherwise this organization would go on alerting during the next run.
-      await scenario.querySql(
-        'DELETE FROM emergencies; DELETE FROM safety_timers',
-      );
+      await scenario.querySql('DELETE FROM emergencies; DELETE FROM safety_timers');
     },
   );
   await fc.assert(property, { seed: 4, numRuns: 6, endOnFailure: true });

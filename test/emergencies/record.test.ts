@@ -72,14 +72,14 @@ test('closing with an outcome resolves the SOS and tells the sender who did it',
 test('a responder loses the position once the emergency is closed', async () => {
   const { scenario, worker, responder, path } = await startSosScenario();
   await worker.patch(path, { action: 'resolve' });
-  await scenario.expectAlertCounts({"all_clear": 1});
+  await scenario.expectAlertCounts({ all_clear: 1 });
   expect(JSON.stringify((await responder.sync()).pages)).not.toMatch(/36\.8172|Nairobi/);
 });
 
 test('positions are erased when the retention period ends, and not before', async () => {
   const { scenario, worker, path } = await startSosScenario();
   await worker.patch(path, { action: 'resolve' });
-  await scenario.expectAlertCounts({"all_clear": 1});
+  await scenario.expectAlertCounts({ all_clear: 1 });
   const readRows = () =>
     scenario.querySql('SELECT position, locality, trail, lat, lng FROM emergencies, sos');
   await scenario.advance(29 * DAY_MS);

@@ -12,7 +12,7 @@ async function handleSos(
   await scenario.advance(delayMs);
   await responder.patch(emergencyPath, { action: 'acknowledge' });
   const emergency = await responder.patch(emergencyPath, { action: 'close', outcome });
-  await scenario.expectAlertCounts({"sos": 1});
+  await scenario.expectAlertCounts({ sos: 1 });
   return emergency;
 }
 
@@ -26,7 +26,7 @@ test('the figures give the time to acknowledge and the false alarms', async () =
   await handleSos(context, { delayMs: 30 * SECOND_MS });
   await handleSos(context, { delayMs: 100 * SECOND_MS });
   await raiseSos(context.worker);
-  await context.scenario.expectAlertCounts({"sos": 1});
+  await context.scenario.expectAlertCounts({ sos: 1 });
   const statistics = {
     count: 4,
     timedCount: 3,
@@ -56,7 +56,7 @@ test('the first acknowledgement counts after an escalation has dropped it', asyn
   await scenario.advance(MINUTE_MS);
   await responder.patch(emergencyPath, { action: 'acknowledge' });
   await responder.patch(emergencyPath, { action: 'escalate' });
-  await scenario.expectAlertCounts({"sos": 1});
+  await scenario.expectAlertCounts({ sos: 1 });
   expect((await responder.get('/history/emergencies')).items).toMatchObject([
     { state: 'open', acknowledgedByName: responder.name, timeToAcknowledgeMs: MINUTE_MS },
   ]);

@@ -85,7 +85,7 @@ test('submitted and retracted reports are not counted', async () => {
   await submitReport(context);
   const { id } = await addVerifiedIncident(context, { parties: ['civilians'] });
   await context.manager.patch(`/incidents/${id}`, { status: 'retracted' });
-  
+
   expect(await context.manager.get(PATH)).toEqual({
     count: 0,
     periods: [],

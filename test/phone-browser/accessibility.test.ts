@@ -47,7 +47,7 @@ async function startBusyScenario() {
   await addVerifiedIncident(context, { title: 'Bridge flooded', lat: 0, lng: 35 });
   const report = await submitReport(context, { title: 'Vehicle stolen', parties: ['criminal_group'] });
   await uploadPhoto(worker, report.id, await createJpeg());
-  await scenario.expectAlertCounts({"nearby_incident": 2});
+  await scenario.expectAlertCounts({ nearby_incident: 2 });
   return context;
 }
 

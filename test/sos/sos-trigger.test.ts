@@ -109,7 +109,7 @@ test('an SOS goes with the last known position marked stale, and the first live 
   await deliverFix(NAIROBI);
   await phone.waitUntilSynced();
   expect(getSos()).toMatchObject({ ...NAIROBI, stale: false });
-  await scenario.expectAlertCounts({"sos": 1});
+  await scenario.expectAlertCounts({ sos: 1 });
 });
 
 test('a long time offline queues few positions, and keeps the time of the SOS and the latest fix', async () => {
@@ -125,7 +125,7 @@ test('a long time offline queues few positions, and keeps the time of the SOS an
   await phone.goOnline();
   await phone.waitUntilSynced();
   expect(getSos()).toMatchObject({ lat: 19, createdAt: '2030-03-04T08:00:00.000Z' });
-  await scenario.expectAlertCounts({"sos": 3});
+  await scenario.expectAlertCounts({ sos: 3 });
 });
 
 test('a missed timer makes the phone report its position and battery', async () => {
@@ -137,5 +137,5 @@ test('a missed timer makes the phone report its position and battery', async () 
   await deliverFix(NAIROBI);
   await phone.waitUntilSynced();
   expect(await listEmergencies(manager)).toMatchObject([{ position: NAIROBI, batteryLevel: 0.5 }]);
-  await scenario.expectAlertCounts({"timer_missed": 1});
+  await scenario.expectAlertCounts({ timer_missed: 1 });
 });

@@ -62,7 +62,7 @@ test("a missed timer's emergency starts from the last known position and battery
   await worker.put('/me/location', { ...NAIROBI, accuracyM: 20, batteryLevel: 0.03 });
   await startTimer(worker);
   await scenario.advance(7 * MINUTE_MS);
-  await scenario.expectAlertCounts({"timer_missed": 1});
+  await scenario.expectAlertCounts({ timer_missed: 1 });
   expect(await listEmergencies(manager)).toMatchObject([
     { position: { ...NAIROBI, stale: true, at: '2030-03-04T08:00:00.000Z' }, batteryLevel: 0.03 },
   ]);

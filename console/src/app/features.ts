@@ -39,6 +39,8 @@ export function listRailEntries(role: Role): (RailEntry & { path: string })[] {
 }
 
 export function getHomePath(role: Role): string {
-  const home = ROUTES.find(({ homeRoles }) => homeRoles?.includes(role)) ?? listRailEntries(role).find(({ useIsShown }) => !useIsShown);
+  const home =
+    ROUTES.find(({ homeRoles }) => homeRoles?.includes(role)) ??
+    listRailEntries(role).find(({ useIsShown }) => !useIsShown);
   return home?.path ?? ACCOUNT_PATH;
 }

@@ -31,7 +31,6 @@ export function EmergencySummary({ emergency, now }: { emergency: Emergency; now
     <Stack>
       {duress && <DuressBanner />}
       <Stack gap="xs">
-        
         {!isUnderDuress(emergency) && <KindAnnunciator emergency={emergency} />}
         <Text role="heading" variant="title">
           {subjectName}

@@ -28,10 +28,8 @@ export function RecipientsSection({
       title={t(messages.alerted)}
       footnote={isOpen ? t(emergency.canEscalate ? messages.escalateHint : messages.nobodyLeft) : undefined}
     >
-      
       {recipients.length > 0 && (
         <RowGroup>
-          
           {recipients.map(({ userId, name, group, alertedAt, reachedAt }) => (
             <Row
               key={userId}

@@ -65,7 +65,7 @@ export class Connection {
     const query = untypedDb
       .selectFrom(table)
       .where(sql<boolean>`${sql.ref(`${table}.orgId`)} = ${viewer.orgId} AND (${buildCondition(viewer)})`);
-    return query as unknown as VisibleQuery<Type>;
+    return query as VisibleQuery<Type>;
   }
 
   async execute<Row>({ name, text }: PreparedStatement<Row>, values: unknown[] = []): Promise<Row[]> {

@@ -12,4 +12,3 @@ const COUNT_COLUMNS = [
 export function formatCountColumns(formatColumn: (column: (typeof COUNT_COLUMNS)[number]) => string): string {
   return COUNT_COLUMNS.map(formatColumn).join(', ');
 }
-

@@ -33,7 +33,10 @@ async function renameSenders(tx: Transaction, names: NamesByUserId): Promise<voi
   for (const request of await tx.find('request', (query) =>
     query.where('createdBy', 'in', [...names.keys()]),
   ))
-    tx.update('request', { ...request, createdByName: names.get(request.createdBy) ?? request.createdByName });
+    tx.update('request', {
+      ...request,
+      createdByName: names.get(request.createdBy) ?? request.createdByName,
+    });
 }
 
 async function renameRosterMembers(tx: Transaction, names: NamesByUserId): Promise<void> {

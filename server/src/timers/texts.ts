@@ -51,7 +51,7 @@ export const startTextedTimer: TextCommand = async (tx, { command, sender, t }) 
   return { reply: `${state} ${t(messages.instructions, { hasPins })}`, isApplied: true };
 };
 
-export const updateTextedTimer: TextCommand = async (tx, { command: { verb, code, pin }, sender, t }) => {
+export const updateTextedTimer: TextCommand = async (tx, { command: { verb, code, pin }, sender }) => {
   if ((verb !== 'ok' && verb !== 'end') || code) return null;
   const timer = await findOpenTimer(tx, sender.userId);
   if (!timer) return { reply: await formatTimerReply(tx, sender, timer), isApplied: false };

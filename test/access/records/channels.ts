@@ -1,3 +1,1 @@
-export const RECORD_AUDIENCES = [
-  ['channelSettings', 'org', []],
-];
+export const RECORD_AUDIENCES = [['channelSettings', 'org', []]];

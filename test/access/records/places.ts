@@ -1,4 +1,4 @@
-import { MANAGERS,MEMBERS } from '../callers';
+import { MANAGERS, MEMBERS } from '../callers';
 
 export const RECORD_AUDIENCES = [
   ['poi', 'poi', MEMBERS],
