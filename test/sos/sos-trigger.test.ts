@@ -139,3 +139,16 @@ test('a missed timer makes the phone report its position and battery', async () 
   expect(await listEmergencies(manager)).toMatchObject([{ position: NAIROBI, batteryLevel: 0.5 }]);
   await scenario.expectAlertCounts({ timer_missed: 1 });
 });
+
+test('the newest fix follows as soon as a queued SOS has arrived', async () => {
+  const { scenario, phone, trigger, responder, deliverFix } = await startTriggerScenario();
+  phone.cutNetwork();
+  trigger.press();
+  await deliverFix({ lat: 1, lng: 36 });
+  trigger.sendNow();
+  scenario.clock.advance(SECOND_MS);
+  await deliverFix(NAIROBI);
+  await phone.goOnline();
+  await expect.poll(() => listEmergencies(responder)).toMatchObject([{ position: NAIROBI }]);
+  await scenario.expectAlerts([responder, 'sos']);
+});

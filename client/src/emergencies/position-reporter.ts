@@ -25,12 +25,14 @@ export interface PositionSensors {
 interface Target {
   command: Command;
   id: string;
+  isOnServer: boolean;
 }
 
 interface SentReport {
   fix: Fix | null;
   report: PositionReport;
   monotonicTime: number;
+  wasOnServer: boolean;
 }
 
 /** Sends position and battery for as long as the user has an open SOS, missed timer or call for help. */
@@ -75,7 +77,7 @@ export class PositionReporter {
 
   /** Queues the SOS at once, with the best position so far: fresh, stale or none. */
   raiseSos(id: string): void {
-    this.#sendReport({ command: sosCommands.raiseSos, id });
+    this.#sendReport({ command: sosCommands.raiseSos, id, isOnServer: false });
   }
 
   async handleFixes(fixes: Fix[]): Promise<void> {
@@ -126,11 +128,13 @@ export class PositionReporter {
     const sosTargets = view
       .list('sos')
       .filter((sos) => sos.userId === userId && sos.state !== 'resolved')
-      .map(({ id }) => ({ command: sosCommands.raiseSos, id }));
+      .map(({ id, progress }) => ({ command: sosCommands.raiseSos, id, isOnServer: progress !== null }));
     const otherTargets = EMERGENCY_SOURCE_TYPES.filter((type) => type !== 'sos')
       .flatMap((type) => view.list(type).filter((source) => source.userId === userId))
       .flatMap(({ progress }) =>
-        progress?.isOpen ? [{ command: emergencyCommands.reportPosition, id: progress.emergencyId }] : [],
+        progress?.isOpen
+          ? [{ command: emergencyCommands.reportPosition, id: progress.emergencyId, isOnServer: true }]
+          : [],
       );
     return [...sosTargets, ...uniqBy(otherTargets, ({ id }) => id)];
   }
@@ -149,13 +153,14 @@ export class PositionReporter {
   }
 
   /** Infinity if there is nothing new. A much better fix does not wait for the interval. */
-  #getReportDelayMs({ id }: Target): number {
+  #getReportDelayMs({ id, isOnServer }: Target): number {
     const sent = this.#sentReportsByTargetId.get(id);
     if (!this.#fix || this.#fix === sent?.fix) {
       if (this.#batteryLevel === sent?.report.batteryLevel) return Infinity;
       return sent ? sent.monotonicTime + REPORT_INTERVAL_MS - this.session.ports.clock.getMonotonicTime() : 0;
     }
-    if (!sent?.fix) return 0;
+    // A routine report that raced the SOS may have missed its emergency, so the newest fix follows at once.
+    if (!sent?.fix || (isOnServer && !sent.wasOnServer)) return 0;
     const isFirstLiveFix = sent.report.stale === true && !this.#createReport().stale;
     const isTwiceAsAccurate = (this.#fix.accuracyM ?? Infinity) < (sent.fix.accuracyM ?? Infinity) / 2;
     if (isFirstLiveFix || isTwiceAsAccurate) return 0;
@@ -166,12 +171,13 @@ export class PositionReporter {
     return createPositionReport(this.#fix, this.#batteryLevel, this.session.ports.clock.getTime());
   }
 
-  #sendReport({ command, id }: Target): void {
+  #sendReport({ command, id, isOnServer }: Target): void {
     const { outbox, ports } = this.session;
     const report = this.#createReport();
     this.#sentReportsByTargetId.set(id, {
       fix: this.#fix,
       report,
+      wasOnServer: isOnServer,
       monotonicTime: ports.clock.getMonotonicTime(),
     });
     outbox.enqueue(command, { params: { id }, body: report }).catch(ports.reportError);
