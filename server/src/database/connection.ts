@@ -65,7 +65,7 @@ export class Connection {
     const query = untypedDb
       .selectFrom(table)
       .where(sql<boolean>`${sql.ref(`${table}.orgId`)} = ${viewer.orgId} AND (${buildCondition(viewer)})`);
-    return query as VisibleQuery<Type>;
+    return query;
   }
 
   async execute<Row>({ name, text }: PreparedStatement<Row>, values: unknown[] = []): Promise<Row[]> {
