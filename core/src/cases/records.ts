@@ -7,7 +7,6 @@ import { caseEventSchema, caseLinkSchema, PERSON_STATUSES } from './events';
 /** The kinds that staff can open. A `confidential` case starts only from a confidential report. */
 export const OPENABLE_CASE_KINDS = ['crisis', 'investigation'] as const;
 export const CASE_KINDS = [...OPENABLE_CASE_KINDS, 'confidential'] as const;
-export type CaseKind = (typeof CASE_KINDS)[number];
 
 const affectedPersonSchema = z.object({
   id: idSchema,

@@ -36,7 +36,6 @@ export type PersonView = z.infer<typeof personViewSchema>;
 
 const actionFieldsSchema = caseActionSchema.pick({ id: true, text: true, dueAt: true, doneAt: true });
 const actionViewSchema = actionFieldsSchema.extend({ owner: personSchema.nullable() });
-export type ActionView = z.infer<typeof actionViewSchema>;
 
 export const ownActionSchema = actionFieldsSchema.extend({ caseId: idSchema });
 export type OwnAction = z.infer<typeof ownActionSchema>;
