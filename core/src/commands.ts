@@ -11,6 +11,7 @@ import { musterCommands } from './musters/commands';
 import { placeCommands } from './places/commands';
 import { sosCommands } from './sos/commands';
 import { timerCommands } from './timers/commands';
+import { trackerCommands } from './trackers/commands';
 
 const COMMAND_GROUPS: Record<string, Command>[] = [
   accountCommands,
@@ -25,6 +26,7 @@ const COMMAND_GROUPS: Record<string, Command>[] = [
   timerCommands,
   inboxCommands,
   caseCommands,
+  trackerCommands,
 ];
 
 export const COMMANDS = COMMAND_GROUPS.flatMap((group) => Object.values(group));

@@ -15,6 +15,7 @@ import { sosRecords } from './sos/records';
 import { textRecords } from './texts/records';
 import { timerRecords } from './timers/records';
 import { getViewerTopics, type Topic } from './topics';
+import { trackerRecords } from './trackers/records';
 import type { FrozenViewer, Viewer } from './viewer';
 
 /** Every synced record type, by the name that a change carries. */
@@ -32,6 +33,7 @@ export const RECORDS = {
   ...welfareRecords,
   ...textRecords,
   ...caseRecords,
+  ...trackerRecords,
 };
 
 export type RecordType = keyof typeof RECORDS;

@@ -22,6 +22,7 @@ import { createPresenceFeature } from './presence/feature';
 import { createSosFeature } from './sos/feature';
 import { createTextsFeature } from './texts/feature';
 import { createTimersFeature } from './timers/feature';
+import { createTrackersFeature } from './trackers/feature';
 
 export function createFeatures(engine: Engine, pushSender: PushSender | null): Feature[] {
   return [
@@ -47,5 +48,6 @@ export function createFeatures(engine: Engine, pushSender: PushSender | null): F
     createPhoneChecksFeature(engine),
     createTextsFeature(engine),
     createCasesFeature(engine),
+    createTrackersFeature(engine),
   ];
 }
