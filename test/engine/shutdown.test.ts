@@ -1,10 +1,10 @@
 import { noop } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { holdLock, listLockWaiters } from '../support/database';
+import { createTestDatabase, holdLock, listLockWaiters } from '../support/database';
 import { startStandardScenario } from '../support/scenario';
 
 test('a handler that outlives both its client and the database pool logs no error', async () => {
-  const { scenario, worker } = await startStandardScenario();
+  const { scenario, worker } = await startStandardScenario({ databaseUrl: await createTestDatabase() });
   const { database } = scenario.engine;
   const releaseLock = await holdLock(scenario.databaseUrl, 'LOCK TABLE sessions');
   const abortController = new AbortController();

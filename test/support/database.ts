@@ -1,4 +1,7 @@
+import { readMigrationScripts } from '@safety/server/database/migrations';
+import { openDatabase } from '@safety/server/database/open-database';
 import { LOCK_ORG } from '@safety/server/engine/writes/commit-batch';
+import { createLogger } from '@safety/server/log';
 import { noop, once } from 'es-toolkit';
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
@@ -15,12 +18,13 @@ const DELETE_ALL_ROWS_SQL = `
 
 const buildOwnerConfig = (connectionString) => ({ connectionString, options: '-c safety.scope=system' });
 
-/** Holds a pool for this worker's database, because connecting takes longer than most queries. */
-const poolsByUrl = new Map();
+/** The open connections to this worker's database: a new one takes far longer to warm up than most tests run. */
+let workerConnections;
 
 /** Runs SQL as the database's owner, in the system scope. */
 export async function querySql(databaseUrl, text, values = undefined) {
-  if (poolsByUrl.has(databaseUrl)) return (await poolsByUrl.get(databaseUrl).query(text, values)).rows;
+  if (workerConnections?.databaseUrl === databaseUrl)
+    return (await workerConnections.ownerPool.query(text, values)).rows;
   const client = new pg.Client(buildOwnerConfig(databaseUrl));
   await client.connect();
   return (await client.query(text, values).finally(() => client.end())).rows;
@@ -28,8 +32,10 @@ export async function querySql(databaseUrl, text, values = undefined) {
 
 /** An empty database, or a copy of an idle one, that is dropped at the end of the run. Returns its URL. */
 export async function createTestDatabase(templateUrl = undefined) {
-  await poolsByUrl.get(templateUrl)?.end();
-  poolsByUrl.delete(templateUrl);
+  if (templateUrl && workerConnections?.databaseUrl === templateUrl) {
+    await Promise.all([workerConnections.ownerPool.end(), workerConnections.sharedDatabase.close()]);
+    workerConnections = undefined;
+  }
   return createScratchDatabase(
     process.env.TEST_DATABASE_PREFIX + randomBytes(4).toString('hex'),
     templateUrl?.match(/test_\w+/)[0],
@@ -66,14 +72,26 @@ const getWorkerDatabase = once(async () => {
   return databaseUrl;
 });
 
+async function connectToWorkerDatabase() {
+  const databaseUrl = await getWorkerDatabase();
+  const sharedDatabase = await openDatabase(
+    databaseUrl,
+    createLogger('silent'),
+    await readMigrationScripts(),
+  );
+  // An idle connection reports an error when the run drops its database.
+  const ownerPool = new pg.Pool(buildOwnerConfig(databaseUrl)).on('error', noop);
+  return { databaseUrl, sharedDatabase, ownerPool };
+}
+
+/** The server's open pools, if `databaseUrl` is this worker's database. */
+export function findSharedDatabase(databaseUrl) {
+  return workerConnections?.databaseUrl === databaseUrl ? workerConnections.sharedDatabase : undefined;
+}
+
 /** This worker's database with every row deleted, which is much faster than creating one. */
 export async function resetWorkerDatabase() {
-  const databaseUrl = await getWorkerDatabase();
-  if (!poolsByUrl.has(databaseUrl)) {
-    const pool = new pg.Pool({ ...buildOwnerConfig(databaseUrl), allowExitOnIdle: true });
-    // An idle connection reports an error when the run drops its database.
-    poolsByUrl.set(databaseUrl, pool.on('error', noop));
-  }
-  await querySql(databaseUrl, DELETE_ALL_ROWS_SQL);
-  return databaseUrl;
+  workerConnections ??= await connectToWorkerDatabase();
+  await workerConnections.ownerPool.query(DELETE_ALL_ROWS_SQL);
+  return workerConnections.databaseUrl;
 }

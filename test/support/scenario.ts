@@ -5,7 +5,7 @@ import { countBy, difference, uniq } from 'es-toolkit';
 import { expect, onTestFinished } from 'vitest';
 import { createFrozenClock, MovableClock } from '../../dev/movable-clock';
 import { sendHttpRequest } from './actor';
-import { querySql, resetWorkerDatabase } from './database';
+import { findSharedDatabase, querySql, resetWorkerDatabase } from './database';
 import { createTemporaryDirectory, TEST_SESSION_KEY } from './server-process';
 import { TestOrg } from './test-org';
 
@@ -52,8 +52,10 @@ class Scenario {
       ...this.environment,
     });
     const log = createLogger('info', { write: (line) => this.logEntries.push(JSON.parse(line)) });
+    // Only the first start shares the worker's pools, so that a restart or a second server is like a new process.
+    const sharedDatabase = this.url ? undefined : findSharedDatabase(this.databaseUrl);
     const server = await startServer(
-      await openEngine({ settings, log, clock: this.clock, pushSender: this.pushSender }),
+      await openEngine({ settings, log, sharedDatabase, clock: this.clock, pushSender: this.pushSender }),
     );
     this.servers.push(server);
     this.url ??= server.url;

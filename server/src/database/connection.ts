@@ -19,12 +19,13 @@ export interface BoundStatement {
   values: unknown[];
 }
 
-let statementCount = 0;
+const statementNames = new Map<string, string>();
 
-/** Call once per statement, at module scope or start-up. */
+/** Call at module scope or start-up. Equal texts share a name, and so a plan. */
 export function prepareStatement<Row = never>(text: string): PreparedStatement<Row> {
-  statementCount += 1;
-  return { name: `statement_${statementCount}`, text };
+  const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
+  statementNames.set(text, name);
+  return { name, text };
 }
 
 /** An array parameter whose length the planner cannot see, which would make it plan every execution anew. */

@@ -35,6 +35,8 @@ export interface EngineOptions {
   settings: Settings;
   clock: ServerClock;
   log: Logger;
+  /** A migrated database that its caller closes. Without it, the engine opens and closes its own. */
+  sharedDatabase?: Database;
 }
 
 /** Wires writes, changes, deadlines and deliveries together. It knows no feature by name. */
@@ -62,6 +64,7 @@ export class Engine {
     readonly log: Logger,
     readonly database: Database,
     readonly store: RecordStore,
+    private readonly ownsDatabase: boolean,
   ) {
     this.tokens = new Tokens(settings.SESSION_KEY, clock, createTokenHashMatcher(database));
     this.authenticate = createAuthenticator(database, clock);
@@ -106,10 +109,11 @@ export class Engine {
   }
 
   /** Connects and migrates. Writes work at once; deadlines and deliveries need `start`. */
-  static async open({ settings, clock, log }: EngineOptions): Promise<Engine> {
-    const database = await openDatabase(settings.DATABASE_URL, log, await readMigrationScripts());
+  static async open({ settings, clock, log, sharedDatabase }: EngineOptions): Promise<Engine> {
+    const database =
+      sharedDatabase ?? (await openDatabase(settings.DATABASE_URL, log, await readMigrationScripts()));
     const store = await database.runInSystemScope((connection) => RecordStore.create(connection));
-    const engine = new Engine(settings, clock, log, database, store);
+    const engine = new Engine(settings, clock, log, database, store, !sharedDatabase);
     await engine.notifier.ensureConnected();
     return engine;
   }
@@ -184,7 +188,7 @@ export class Engine {
     for (const feature of this.features) await feature.close?.();
     await this.writer.waitUntilIdle();
     await this.notifier.close();
-    await this.database.close();
+    if (this.ownsDatabase) await this.database.close();
   }
 
   #dispatchCommit({ tx, logEntry, nextDeadlineTime }: CommittedBatch): void {
