@@ -1,4 +1,4 @@
-import { authEndpoints, type SignInInput } from '@safety/core/accounts/endpoints';
+import { authEndpoints, type SessionGrant, type SignInInput } from '@safety/core/accounts/endpoints';
 import { createStore } from 'zustand/vanilla';
 import { Api } from './api';
 import { readCredentials, writeCredentials, type Credentials } from './credentials';
@@ -49,11 +49,16 @@ export class Client {
   }
 
   /** Rejects with the server's `Problem` or an `UnreachableError`. Also replaces an expired session. */
-  async signIn(serverUrl: string, input: SignInInput): Promise<void> {
+  signIn(serverUrl: string, input: SignInInput): Promise<void> {
+    return this.signInWith(serverUrl, (api) => api.callEndpoint(authEndpoints.signIn, { body: input }));
+  }
+
+  /** Like `signIn`, for any request that answers with a grant. */
+  async signInWith(serverUrl: string, requestGrant: (api: Api) => Promise<SessionGrant>): Promise<void> {
     const { clock, vault, reportError } = this.ports;
     let issueTime = clock.getTime();
     const api = new Api({ ...this.ports, serverUrl, onServerTime: (serverTime) => (issueTime = serverTime) });
-    const grant = await api.callEndpoint(authEndpoints.signIn, { body: input });
+    const grant = await requestGrant(api);
     const credentials = { ...grant, serverUrl, issueTime, clockOffsetMs: issueTime - clock.getTime() };
     await writeCredentials(vault, credentials);
 

@@ -10,6 +10,7 @@ const PROBLEM_TYPES = {
   session_revoked: { status: 401, title: 'Session revoked' },
   forbidden: { status: 403, title: 'Not allowed' },
   no_organization: { status: 403, title: 'No organization' },
+  sso_required: { status: 403, title: 'Company sign-in required' },
   not_found: { status: 404, title: 'Not found' },
   conflict: { status: 409, title: 'Conflict' },
   too_large: { status: 413, title: 'Too large' },

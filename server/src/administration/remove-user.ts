@@ -10,7 +10,7 @@ import type { Transaction } from '../engine/writes/transaction';
 export async function removeUser(
   { features }: Engine,
   tx: Transaction,
-  actor: Viewer,
+  actor: Pick<Viewer, 'userId'>,
   userId: string,
 ): Promise<void> {
   const user = await tx.require('user', userId);

@@ -30,9 +30,9 @@ export function findJsonLimitProblem(text: string): Problem | null {
   return null;
 }
 
-export function registerJsonParser(app: FastifyInstance): void {
+export function registerJsonParser(app: FastifyInstance, contentType = 'application/json'): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text: string, done) => {
+  app.addContentTypeParser(contentType, { parseAs: 'string' }, (request, text: string, done) => {
     const problem = findJsonLimitProblem(text);
     if (problem) done(problem);
     // Scripts often send `Content-Type: application/json` on a request without a body.
