@@ -16,6 +16,11 @@ export interface Viewer {
   /** The session predates a restore from backup, so it may have been revoked since. */
   isRestricted?: boolean;
   /**
+   * Set for a session that was open when its user's phone was marked as lost. It is `tracked` while their
+   * emergency is open, so that it goes on sending positions, and must otherwise wipe itself.
+   */
+  lostPhone?: 'tracked' | 'revoked' | null;
+  /**
    * Set while the user is under duress. They then get nothing new about their colleagues' alarms and
    * positions. In place of the open ones that they held they get these copies, by id.
    */

@@ -105,6 +105,7 @@ export const accountCommands = {
         phoneCountry: countryCodeSchema.nullable(),
         positionRetentionDays: z.int().min(1).max(3650),
         historyRetentionDays: z.int().min(30).max(3650).nullable(),
+        requiresAppLock: z.boolean(),
       })
       .partial(),
     lane: 'routine',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, recordKeyFields } from '../fields';
+import { idSchema, recordKeyFields, timestampSchema } from '../fields';
 import { LANGUAGES } from '../i18n';
 import { defineRecord } from '../record-definition';
 import { EVERYONE_TOPIC, getPersonalTopics, getRoleTopic } from '../topics';
@@ -25,6 +25,8 @@ export const orgSchema = z.object({
   phoneCountry: z.string().nullable().default(null),
   /** Whether staff can send texts. The gateway's settings are secret, so clients learn it here. */
   hasSmsGateway: z.boolean().default(false),
+  /** Whether the app asks for the phone's own biometrics or passcode before it shows colleagues' data. */
+  requiresAppLock: z.boolean().default(false),
 });
 export type Org = z.infer<typeof orgSchema>;
 
@@ -50,6 +52,8 @@ export const userSchema = z.object({
   language: z.enum(LANGUAGES),
   nearbyRadiusKm: z.number(),
   offDuty: z.boolean(),
+  /** Set while their phone is marked as lost or seized. Their number and mailbox may then be a stranger's. */
+  phoneLostAt: timestampSchema.nullable().default(null),
   /** One for each signed-in phone, oldest first. The next two fields repeat the newest. */
   pushRegistrations: z.array(pushRegistrationSchema).default([]),
   pushId: z.string().nullable(),
@@ -78,6 +82,10 @@ export const accountRecords = {
     table: 'users',
     schema: userSchema,
     getTopics: (user) => [...getPersonalTopics(user.id, user.teamIds), getRoleTopic('admin')],
-    redact: (user, viewer) => (user.id === viewer.userId ? user : { ...user, ...NO_PUSH_REGISTRATION }),
+    redact(user, viewer) {
+      if (user.id !== viewer.userId) return { ...user, ...NO_PUSH_REGISTRATION };
+      // The mark would tell a captor that staff know.
+      return viewer.lostPhone || viewer.frozenView ? { ...user, phoneLostAt: null } : user;
+    },
   }),
 };

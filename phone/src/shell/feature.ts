@@ -81,6 +81,8 @@ export interface PhoneFeature {
   settingsSections?: ComponentType[];
   /** Shown on the Safety tab, below the SOS button. */
   safetySections?: ComponentType[];
+  /** Shown on "What is shared": whatever the feature collects about the user, and who can read it. */
+  privacySections?: ComponentType[];
   /** Shown above the report form: other ways to report. */
   reportAlternatives?: ComponentType[];
   /** Shown on an incident's screen. */

@@ -48,6 +48,7 @@ export async function createOrganization(
     historyRetentionDays: null,
     phoneCountry: null,
     hasSmsGateway: false,
+    requiresAppLock: false,
   };
   const admin = buildUser({
     id: randomUUID(),

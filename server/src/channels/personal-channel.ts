@@ -16,6 +16,13 @@ export const ADDRESS_FIELDS = { push: 'pushId', sms: 'phone', email: 'email' } a
   keyof User
 >;
 
+export type AddressedUser = Pick<User, (typeof ADDRESS_FIELDS)[PersonalChannel] | 'phoneLostAt'>;
+
+/** Whoever holds a lost phone can read its texts and mail. Its push tokens were dropped when it was marked. */
+export function getAddress(user: AddressedUser, channel: PersonalChannel): string | null {
+  return user.phoneLostAt && channel !== 'push' ? null : user[ADDRESS_FIELDS[channel]];
+}
+
 export interface PersonalTransport<Payload> {
   name: PersonalChannel;
   buildPayload(address: string, message: PersonalMessage, recipient: User): Payload;
@@ -51,7 +58,8 @@ export async function enqueueMessages(tx: Transaction, messages: NewMessage[]): 
       groupBy(channelMessages, ({ recipientId, kind }) => recipientId + kind),
     )) {
       const [first] = group;
-      if (!first || !tx.getLoaded('user', first.recipientId)?.[ADDRESS_FIELDS[channel]]) continue;
+      const recipient = first && tx.getLoaded('user', first.recipientId);
+      if (!recipient || !getAddress(recipient, channel)) continue;
       const { recipientId: targetId, kind, urgency, delayMs, isCritical, isRateLimited } = first;
       tx.enqueueDelivery({
         channel,
@@ -94,7 +102,7 @@ export function createPersonalChannel<Payload>(
 
       return runComposer(delivery, async (context): Promise<PreparedDelivery | null> => {
         const [recipient] = await context.loadRecords('user', [targetId]);
-        const address = recipient?.active && recipient[ADDRESS_FIELDS[channel]];
+        const address = recipient?.active && getAddress(recipient, channel);
         if (!address) return null;
         const messageContext = { channel, recipient, t: getTranslator(recipient.language), ...context };
         const message = await getComposer(engine, kind).compose(
