@@ -4,7 +4,7 @@ import { resolve } from 'node:path';
 import { z } from 'zod';
 import { StartupError } from './startup-error';
 
-const SESSION_KEY_HELP = 'must be 32 characters or more. Generate one with `openssl rand -base64 48`';
+const KEY_HELP = 'must be 32 characters or more. Generate one with `openssl rand -base64 48`';
 const DATABASE_URL_HELP =
   'must be a PostgreSQL address such as postgres://USER:PASSWORD@localhost:5432/safety';
 
@@ -14,7 +14,8 @@ const databaseUrlSchema = z
 
 const settingsSchema = z.object({
   DATABASE_URL: databaseUrlSchema,
-  SESSION_KEY: z.string(SESSION_KEY_HELP).min(32, SESSION_KEY_HELP),
+  SESSION_KEY: z.string(KEY_HELP).min(32, KEY_HELP),
+  SECRETS_KEY: z.string().min(32, KEY_HELP).optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(8080),
   PUBLIC_URL: z

@@ -17,7 +17,13 @@ export async function runWithEngine(action: (engine: Engine) => Promise<void>): 
   const settings = parseSettings({ ...process.env, SESSION_KEY: randomUUID() });
   const log = createLogger('error', process.stderr);
   const pushSender = await loadPushSender(settings.PUSH_SENDER);
-  const engine = await openEngine({ settings, log, pushSender, clock: createDatabaseClock() });
+  const engine = await openEngine({
+    settings,
+    log,
+    pushSender,
+    clock: createDatabaseClock(),
+    canCreateKey: false,
+  });
   try {
     await action(engine);
   } catch (error) {

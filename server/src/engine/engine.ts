@@ -23,6 +23,8 @@ import { ChannelWorker } from './deliveries/channel-worker';
 import type { Feature } from './feature';
 import { LiveHub } from './live/live-hub';
 import { Loop, type LoopDefinition } from './loop';
+import { openSecrets } from './secrets/open-secrets';
+import type { Secrets } from './secrets/secrets';
 import { WriteMonitor } from './write-monitor';
 import type { CommittedBatch } from './writes/commit-batch';
 import type { Reactions } from './writes/reactions';
@@ -37,6 +39,8 @@ export interface EngineOptions {
   log: Logger;
   /** A migrated database that its caller closes. Without it, the engine opens and closes its own. */
   sharedDatabase?: Database;
+  /** False for a process whose `DATA_DIR` may not be the servers'. Defaults to true. */
+  canCreateKey?: boolean;
 }
 
 /** Wires writes, changes, deadlines and deliveries together. It knows no feature by name. */
@@ -64,6 +68,7 @@ export class Engine {
     readonly log: Logger,
     readonly database: Database,
     readonly store: RecordStore,
+    readonly secrets: Secrets,
     private readonly ownsDatabase: boolean,
   ) {
     this.tokens = new Tokens(settings.SESSION_KEY, clock, createTokenHashMatcher(database));
@@ -71,7 +76,7 @@ export class Engine {
     this.rateLimiter = new RateLimiter(settings.REQUESTS_PER_MINUTE, clock);
     this.writer = new Writer(
       database,
-      { clock, store, reactions: this.#reactions, hasChannel: this.hasChannel },
+      { clock, store, secrets, reactions: this.#reactions, hasChannel: this.hasChannel },
       log,
     );
     this.reader = new ChangeReader(database, store, clock);
@@ -109,11 +114,18 @@ export class Engine {
   }
 
   /** Connects and migrates. Writes work at once; deadlines and deliveries need `start`. */
-  static async open({ settings, clock, log, sharedDatabase }: EngineOptions): Promise<Engine> {
+  static async open({
+    settings,
+    clock,
+    log,
+    sharedDatabase,
+    canCreateKey = true,
+  }: EngineOptions): Promise<Engine> {
     const database =
       sharedDatabase ?? (await openDatabase(settings.DATABASE_URL, log, await readMigrationScripts()));
     const store = await database.runInSystemScope((connection) => RecordStore.create(connection));
-    const engine = new Engine(settings, clock, log, database, store, !sharedDatabase);
+    const secrets = await openSecrets(database, settings, log, canCreateKey);
+    const engine = new Engine(settings, clock, log, database, store, secrets, !sharedDatabase);
     await engine.notifier.ensureConnected();
     return engine;
   }

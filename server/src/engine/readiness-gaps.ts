@@ -9,3 +9,14 @@ export function defineGapKind(
 ): (targets: GapTarget[]) => ReadinessGap[] {
   return (targets) => targets.map(({ id, name }) => ({ kind, id, name, ...describeGap({ id, name }) }));
 }
+
+/** For `defineGapKind`. `subject` names a secret whose key is lost, and `path` is where it is entered again. */
+export function describeUnreadableSecret(
+  subject: string,
+  path: string,
+): Pick<ReadinessGap, 'description' | 'remedy'> {
+  return {
+    description: `${subject} cannot be read, because the server's encryption key was lost`,
+    remedy: { label: 'Enter it again', path },
+  };
+}

@@ -4,6 +4,7 @@ import { prepareStatement, type Connection } from '../../database/connection';
 import type { RecordStore } from '../../database/record-store';
 import { readHead, type LogEntry } from '../changes/change-log';
 import { bindDeliveryInsert } from '../deliveries/queue';
+import type { Secrets } from '../secrets/secrets';
 import { Batch } from './batch';
 import type { Job, JobOutcome } from './jobs';
 import { getDeadlineTime, type Reactions } from './reactions';
@@ -16,6 +17,7 @@ export interface BatchDependencies {
   clock: ServerClock;
   store: RecordStore;
   reactions: Reactions;
+  secrets: Secrets;
   hasChannel: (name: string) => boolean;
 }
 
@@ -35,9 +37,9 @@ export async function commitBatch(
   connection: Connection,
   orgId: string,
   jobs: Job[],
-  { clock, store, reactions, hasChannel }: BatchDependencies,
+  { clock, store, reactions, secrets, hasChannel }: BatchDependencies,
 ): Promise<CommittedBatch> {
-  const tx = new UnitOfWork(orgId, connection, store, hasChannel);
+  const tx = new UnitOfWork(orgId, connection, store, secrets, hasChannel);
   const receipts = new ReceiptBook(connection, orgId);
   const batch = new Batch(tx, receipts, reactions);
   // One round trip. Each statement takes its snapshot after the lock before it has been granted.

@@ -6,6 +6,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Connection, PreparedStatement } from '../../database/connection';
 import type { TableOf, Tables } from '../../database/tables';
 import type { NewDelivery } from '../deliveries/queue';
+import type { Secrets } from '../secrets/secrets';
 
 export type RecordQuery<Type extends RecordType> = SelectQueryBuilder<Tables, TableOf<Type>, RecordOf<Type>>;
 
@@ -22,6 +23,7 @@ export interface ReadTransaction {
   readonly now: number;
   /** `now` as a timestamp. */
   readonly timestamp: string;
+  readonly secrets: Secrets;
   /** Whether this server has the named delivery channel. */
   hasChannel(name: string): boolean;
 

@@ -8,6 +8,7 @@ import type { Connection, PreparedStatement } from '../../database/connection';
 import type { RecordStore } from '../../database/record-store';
 import type { NewDelivery } from '../deliveries/queue';
 import { IdentityMap } from '../identity-map';
+import type { Secrets } from '../secrets/secrets';
 import { createNotFoundProblem } from './transaction';
 import type { BatchCache, RecordQuery, Transaction } from './transaction';
 import { WritePipeline } from './write-pipeline';
@@ -31,6 +32,7 @@ export class UnitOfWork implements Transaction {
     readonly orgId: string,
     private readonly connection: Connection,
     private readonly store: RecordStore,
+    readonly secrets: Secrets,
     readonly hasChannel: (name: string) => boolean,
   ) {
     this.pipeline = new WritePipeline(orgId, connection, store, this.records);
