@@ -5,6 +5,7 @@ import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import { alarmAlertKinds } from '@safety/core/emergencies/alert-kinds';
 import { isSafeOutcome } from '@safety/core/emergencies/causes';
 import type { Emergency } from '@safety/core/emergencies/records';
+import { listSubjectIds } from '@safety/core/emergencies/subjects';
 import { EMERGENCY_SOURCE_TYPES } from '@safety/core/emergency-sources';
 import type { RecordType } from '@safety/core/records';
 import { orderBy } from 'es-toolkit';
@@ -29,7 +30,7 @@ function isSeriousAndUnread(alert: Alert): boolean {
 /** Leaves out each all-clear that a new cause for alarm or a graver outcome has outdated. */
 export function listCurrentAlerts(view: View): Alert[] {
   const alarmedUserIds = new Set([
-    ...view.list('emergency').flatMap(({ closedAt, subjectId }) => (closedAt ? [] : subjectId)),
+    ...view.list('emergency').flatMap((emergency) => (emergency.closedAt ? [] : listSubjectIds(emergency))),
     ...view.list('duressWarning').map(({ id }) => id),
     ...EMERGENCY_SOURCE_TYPES.flatMap((type) =>
       view.list(type).flatMap(({ progress, userId }) => (progress?.isOpen ? userId : [])),
@@ -39,7 +40,7 @@ export function listCurrentAlerts(view: View): Alert[] {
     const emergency = kind === 'all_clear' ? view.get('emergency', emergencyId ?? '') : undefined;
     return (
       emergency !== undefined &&
-      (alarmedUserIds.has(emergency.subjectId) || !isSafeOutcome(emergency.outcome))
+      (listSubjectIds(emergency).some((id) => alarmedUserIds.has(id)) || !isSafeOutcome(emergency.outcome))
     );
   }
   return view.list('alert').filter((alert) => !isOutdated(alert));

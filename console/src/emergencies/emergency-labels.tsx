@@ -4,7 +4,16 @@ import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import type { EmergencyKind } from '@safety/core/emergencies/causes';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { formatEmergencyKind } from '@safety/core/emergencies/wording';
-import { KeyRound, LifeBuoy, PhoneOff, Siren, TimerOff, UserSearch, type LucideIcon } from 'lucide-react';
+import {
+  KeyRound,
+  LifeBuoy,
+  PhoneOff,
+  RouteOff,
+  Siren,
+  TimerOff,
+  UserSearch,
+  type LucideIcon,
+} from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Annunciator } from '../ui/annunciator';
 import { t } from '../ui/format';
@@ -12,6 +21,7 @@ import { t } from '../ui/format';
 export const KIND_ICONS: Record<EmergencyKind, LucideIcon> = {
   sos: Siren,
   timer: TimerOff,
+  journey: RouteOff,
   help: LifeBuoy,
   duress: PhoneOff,
   wrong_pins: KeyRound,

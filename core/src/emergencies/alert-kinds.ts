@@ -84,6 +84,7 @@ export const alarmAlertKinds = {
   sos: defineCriticalKind(messages.sosTitle, messages.sosText),
   timer_missed: defineAlarmKind(messages.timerLockScreen, messages.timerTitle),
   escalation: defineAlarmKind(messages.timerLockScreen, messages.escalationTitle),
+  journey_overdue: defineAlarmKind(messages.journeyLockScreen, messages.journeyTitle),
   help: defineCriticalKind(messages.helpTitle),
   wrong_pins: defineCriticalKind(messages.wrongPinsTitle, messages.wrongPinsText),
   staff_opened: defineCriticalKind(messages.staffTitle),

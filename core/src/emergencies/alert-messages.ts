@@ -13,6 +13,18 @@ export const emergencyAlertMessages = defineMessages({
     es: 'Alguien del equipo no se ha reportado. Abra la aplicación.',
     ar: 'لم يؤكد أحد الزملاء سلامته. افتح التطبيق الآن.',
   },
+  journeyLockScreen: {
+    en: 'A journey is overdue. Open the app now.',
+    fr: 'Un trajet est en retard. Ouvrez l’application.',
+    es: 'Un viaje lleva retraso. Abra la aplicación.',
+    ar: 'تأخرت إحدى الرحلات. افتح التطبيق الآن.',
+  },
+  journeyTitle: {
+    en: 'Journey overdue: {personName}',
+    fr: 'Trajet en retard : {personName}',
+    es: 'Viaje con retraso: {personName}',
+    ar: 'رحلة متأخرة: {personName}',
+  },
   reminderLockScreen: {
     en: 'An emergency that you took is still open.',
     fr: 'Une urgence que vous avez prise en charge est toujours ouverte.',

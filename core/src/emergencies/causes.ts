@@ -4,7 +4,7 @@ import { idSchema, timestampSchema } from '../fields';
 import { policyStepSchema } from './ladder';
 
 /** Most serious first. */
-export const EMERGENCY_KINDS = ['duress', 'wrong_pins', 'sos', 'staff', 'help', 'timer'] as const;
+export const EMERGENCY_KINDS = ['duress', 'wrong_pins', 'sos', 'staff', 'help', 'journey', 'timer'] as const;
 export type EmergencyKind = (typeof EMERGENCY_KINDS)[number];
 
 /** Only these send an all-clear. */
@@ -33,7 +33,7 @@ export type Person = z.infer<typeof personSchema>;
 export const causeSchema = z.object({
   id: idSchema,
   kind: z.enum(EMERGENCY_KINDS),
-  /** The id of the SOS, timer or request; the subject's id if there is none. */
+  /** The id of the SOS, timer, journey or request; the subject's id if there is none. */
   refId: idSchema,
   /** The timer's task, the request's message, or the note of whoever opened it. */
   task: z.string().nullable(),

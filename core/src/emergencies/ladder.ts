@@ -31,6 +31,8 @@ const HELP_POLICY: Policy = [
   ADMINS_STEP,
 ];
 
+const TIMER_POLICY: Policy = [{ groups: ['teamManagers'], timeoutMinutes: 10 }, ...HELP_POLICY];
+
 export const DEFAULT_POLICIES: Record<EmergencyKind, Policy> = {
   // A manager who did not know might call the person.
   duress: [{ groups: ['allResponders', 'teamManagers'], timeoutMinutes: 5 }, ADMINS_STEP],
@@ -38,7 +40,8 @@ export const DEFAULT_POLICIES: Record<EmergencyKind, Policy> = {
   sos: SOS_POLICY,
   staff: SOS_POLICY,
   help: HELP_POLICY,
-  timer: [{ groups: ['teamManagers'], timeoutMinutes: 10 }, ...HELP_POLICY],
+  journey: TIMER_POLICY,
+  timer: TIMER_POLICY,
 };
 
 /** An active user who can appear on a ladder. */
@@ -113,6 +116,7 @@ export function planLadder<Member extends Candidate>(
 
 export function getLadderAlertKind(kind: EmergencyKind, group: LadderGroup = 'teamManagers'): AlarmAlertKind {
   if (kind === 'staff') return 'staff_opened';
+  if (kind === 'journey') return 'journey_overdue';
   if (kind !== 'timer') return kind;
   return group === 'teamManagers' ? 'timer_missed' : 'escalation';
 }

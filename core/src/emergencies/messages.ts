@@ -15,6 +15,7 @@ export const KIND_NAMES = defineMessages({
     es: 'Confirmación no recibida',
     ar: 'تأكيد سلامة فائت',
   },
+  journey: { en: 'Journey overdue', fr: 'Trajet en retard', es: 'Viaje con retraso', ar: 'رحلة متأخرة' },
   help: { en: 'Needs help', fr: 'Besoin d’aide', es: 'Necesita ayuda', ar: 'بحاجة إلى مساعدة' },
   duress: {
     en: 'Duress: do not call',

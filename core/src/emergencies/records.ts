@@ -18,7 +18,7 @@ const recipientSchema = personSchema.extend({
 });
 export type Recipient = z.infer<typeof recipientSchema>;
 
-/** A person has at most one open emergency, and one open drill. */
+/** A subject has at most one open emergency, and one open drill. */
 export const emergencySchema = z.object({
   ...recordKeyFields,
   /** `kind`, `refId` and `task` follow the most serious open cause. */
@@ -29,7 +29,11 @@ export const emergencySchema = z.object({
   causes: z.array(causeSchema),
   state: z.enum(['open', 'acknowledged', 'closed']),
   drill: z.boolean(),
+  /** The id of a user, a journey, or a tracker that is assigned to nobody. */
   subjectId: idSchema,
+  subjectType: z.enum(['user', 'journey', 'tracker']).default('user'),
+  /** A journey's travellers. For a person, set once a hidden cause opens during a journey: their captor has them all. */
+  travellerIds: z.array(idSchema).default([]),
   subjectName: z.string(),
   /** Null under duress, because a call could endanger the subject, and once closed. */
   subjectPhone: z.string().nullable(),
@@ -98,7 +102,7 @@ export function isCriticalEmergency({ kind, state }: Pick<Emergency, 'kind' | 's
   return kind !== 'timer' && state !== 'closed';
 }
 
-/** Exists while a person is under duress, with their id. No screen may then offer a way to contact them. */
+/** Exists while a person or a fellow traveller is under duress, with their id. No screen may then offer a way to contact them. */
 const duressWarningSchema = z.object({
   ...recordKeyFields,
   emergencyId: idSchema,

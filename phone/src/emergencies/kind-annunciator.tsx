@@ -5,6 +5,7 @@ import { formatEmergencyKind } from '@safety/core/emergencies/wording';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
+import RouteOff from 'lucide-react-native/icons/route-off';
 import Siren from 'lucide-react-native/icons/siren';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import UserSearch from 'lucide-react-native/icons/user-search';
@@ -16,6 +17,7 @@ import { useTranslate } from '../ui/locale';
 export const KIND_ICONS: Record<EmergencyKind, IconComponent> = {
   sos: Siren,
   timer: TimerOff,
+  journey: RouteOff,
   help: LifeBuoy,
   duress: PhoneOff,
   wrong_pins: KeyRound,

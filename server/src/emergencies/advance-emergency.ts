@@ -42,7 +42,9 @@ async function withdrawRecipients(
   );
   const withdrawn = addTimelineEntry(tx, { ...emergency, recipients }, { event: 'withdrawn', people });
   if (!lostHolder) return withdrawn;
-  if (!(await isFrozen(tx, lostHolder.userId)) && (await tx.require('user', lostHolder.userId)).active)
+  const mayBeCoerced =
+    emergency.travellerIds.includes(lostHolder.userId) || (await isFrozen(tx, lostHolder.userId));
+  if (!mayBeCoerced && (await tx.require('user', lostHolder.userId)).active)
     raiseAlert(tx, {
       recipientId: lostHolder.userId,
       kind: 'emergency_reassigned',
@@ -124,7 +126,7 @@ export async function advanceEmergency(
     return [];
   }
 
-  const described = describeEmergency(current, routing.getSubject(current.subjectId));
+  const described = describeEmergency(current, routing);
   const reviewed = await reviewAcknowledgement(tx, routing, await withdrawRecipients(tx, routing, described));
   const { emergency, nextStepTime } = raiseDueSteps(tx, routing, reviewed);
   tx.update('emergency', scheduleEmergency(tx, emergency, nextStepTime));
@@ -138,7 +140,7 @@ export const emergencyDeadlines = handleDeadlines('emergency', {
     const [routing, lastKnownStates] = await Promise.all([
       Routing.load(
         tx,
-        subjectIds,
+        emergencies,
         emergencies.flatMap(({ causes }) => causes),
       ),
       // A position that was stored at the moment of opening has reached only presence.

@@ -67,7 +67,7 @@ async function escalateEmergency(tx: Transaction, emergency: Emergency, act: Act
     );
   if (emergency.state === 'closed') throw new Problem('conflict', emergencyRefusals.alreadyClosed);
 
-  const routing = await Routing.load(tx, [emergency.subjectId], emergency.causes);
+  const routing = await Routing.load(tx, [emergency], emergency.causes);
   const resumed = await resumeEscalation(
     tx,
     routing,

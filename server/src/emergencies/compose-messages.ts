@@ -6,6 +6,7 @@ import { getLadderAlertKind } from '@safety/core/emergencies/ladder';
 import { KIND_NAMES } from '@safety/core/emergencies/messages';
 import { listOpenEmergencies } from '@safety/core/emergencies/order';
 import { findCurrentRecipient, type Emergency } from '@safety/core/emergencies/records';
+import { listSubjectIds, type EmergencySubject } from '@safety/core/emergencies/subjects';
 import { formatEmergencyStatus, formatNames } from '@safety/core/emergencies/wording';
 import { createFormatter } from '@safety/core/formatting';
 import { formatLocality } from '@safety/core/geography/locality';
@@ -22,6 +23,7 @@ import type {
 import type { Engine } from '../engine/engine';
 import { getAlarmDetails } from './alerts';
 import { getAttemptHandling } from './delivery-attempts';
+import { matchTravellers } from './fellow-travellers';
 import { messages } from './messages';
 import { listExposedSubjectIds } from './shared-numbers';
 
@@ -89,15 +91,17 @@ function formatSituation(
   ]);
 }
 
+/** Those of `subjects`, of their journeys and of their fellow travellers. */
 function readOpenEmergencies(
   { connection, orgId }: ComposeContext,
-  subjectIds: string[],
-): Promise<Pick<Emergency, 'subjectId' | 'kind'>[]> {
+  subjects: EmergencySubject[],
+): Promise<(EmergencySubject & Pick<Emergency, 'kind'>)[]> {
+  const ids = subjects.flatMap(listSubjectIds);
   return connection.db
     .selectFrom('emergencies')
-    .select(['subjectId', 'kind'])
+    .select(['subjectId', 'subjectType', 'travellerIds', 'kind'])
     .where('orgId', '=', orgId)
-    .where(sql<boolean>`subject_id = ANY(${subjectIds})`)
+    .where(sql<boolean>`(subject_id = ANY(${ids}) OR ${matchTravellers(ids)})`)
     .where('closedAt', 'is', null)
     .where('drill', '=', false)
     .execute();
@@ -136,25 +140,30 @@ export function createEmergencyComposers(engine: Engine): MessageComposer[] {
       loadRecords('frozenView', [recipient.id]),
       readOpenEmergencies(
         context,
-        queuedItems.map(({ emergency }) => emergency.subjectId),
+        queuedItems.map(({ emergency }) => emergency),
       ),
     ]);
     if (frozenView?.frozenAt) return null;
 
-    const openKinds = new Map(openEmergencies.map(({ subjectId, kind }) => [subjectId, kind]));
+    const alarmedIds = new Set(openEmergencies.flatMap(listSubjectIds));
+    const duressIds = new Set(
+      openEmergencies.filter(({ kind }) => kind === 'duress').flatMap(listSubjectIds),
+    );
+    const involvesAny = (ids: Set<string>, emergency: Emergency): boolean =>
+      listSubjectIds(emergency).some((id) => ids.has(id));
     const exposedIds = await listExposedSubjectIds(context, openEmergencies);
     const items = sortByPriority(queuedItems)
       .filter(({ emergency }) => !exposedIds.includes(emergency.subjectId))
       .filter(
         (item) =>
           findCurrentRecipient(item.emergency, recipient.id) &&
-          isStillTrue(item, openKinds.has(item.emergency.subjectId)),
+          isStillTrue(item, involvesAny(alarmedIds, item.emergency)),
       )
       .map(({ alert, emergency }) => ({
         emergency,
         alert: {
           ...alert,
-          details: { ...alert.details, isUnderDuress: openKinds.get(emergency.subjectId) === 'duress' },
+          details: { ...alert.details, isUnderDuress: involvesAny(duressIds, emergency) },
         },
       }));
     const emergencies = items.map(({ emergency }) => emergency);

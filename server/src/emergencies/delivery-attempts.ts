@@ -28,7 +28,10 @@ export async function getAttemptHandling(
   const emergencyIds = uniq(emergencies.map(({ id }) => id));
   return {
     // An admin can read the channels' status, where a message, or its absence, would tell which PIN they entered.
-    isDiscreet: subjects.every(({ role }) => role === 'admin') && !emergencies.some(({ drill }) => drill),
+    isDiscreet:
+      subjects.length > 0 &&
+      subjects.every(({ role }) => role === 'admin') &&
+      !emergencies.some(({ drill }) => drill),
     isUnanswered: emergencies.some(({ state }) => state === 'open'),
     async recordAttempt(attempt, { db }) {
       const row = { orgId, at: toTimestamp(clock.getTime()), emergencyIds, recipientId, ...attempt };

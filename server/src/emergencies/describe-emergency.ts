@@ -1,7 +1,7 @@
-import type { User } from '@safety/core/accounts/records';
 import { listOpenCauses, sortBySeriousness, type Cause } from '@safety/core/emergencies/causes';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { invariant } from 'es-toolkit';
+import type { Routing } from './routing';
 
 /** The fields that follow the most serious of `causes`. */
 export function getHeadline(causes: Cause[]): Pick<Emergency, 'kind' | 'refId' | 'task'> {
@@ -12,8 +12,10 @@ export function getHeadline(causes: Cause[]): Pick<Emergency, 'kind' | 'refId' |
 }
 
 /** Brings what an open emergency says about its causes and its subject up to date. */
-export function describeEmergency(emergency: Emergency, subject: User): Emergency {
+export function describeEmergency(emergency: Emergency, routing: Routing): Emergency {
   const headline = getHeadline(listOpenCauses(emergency));
+  if (emergency.subjectType !== 'user') return { ...emergency, ...headline };
+  const subject = routing.getUser(emergency.subjectId);
   return {
     ...emergency,
     ...headline,

@@ -1,13 +1,15 @@
 import type { User } from '@safety/core/accounts/records';
 import { listCurrentRecipients, type Emergency } from '@safety/core/emergencies/records';
+import { listInvolvedUserIds } from '@safety/core/emergencies/subjects';
 import { EMERGENCY_SOURCE_TYPES } from '@safety/core/emergency-sources';
 import { canSeeRecord, type AnyRecord } from '@safety/core/records';
 import type { Viewer } from '@safety/core/viewer';
-import { isNotNil, keyBy, union } from 'es-toolkit';
+import { difference, isNotNil, keyBy, union, without } from 'es-toolkit';
 import { sql } from 'kysely';
 import { NIL } from 'uuid';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
 import { readVisiblePresence } from '../presence/read-presence';
+import { findOpenEmergencies } from './positions';
 import type { Routing } from './routing';
 
 export async function isFrozen(tx: ReadTransaction, userId: string): Promise<boolean> {
@@ -61,33 +63,42 @@ export function refreshSockets(tx: Transaction, { id, role }: Pick<User, 'id' | 
   if (role !== 'worker') tx.markAccessChanged([id]);
 }
 
-/** Warns everyone who can see the subject of a duress emergency, and freezes what the subject can see. */
+/** Warns everyone who can see the subject or a fellow traveller, and freezes what the subject can see. */
 export async function protectSubject(tx: Transaction, routing: Routing, emergency: Emergency): Promise<void> {
-  const { id: emergencyId, subjectId } = emergency;
-  const { teamManagers, admins } = routing.listCandidates(subjectId);
+  const { teamManagers, admins } = routing.listCandidates(emergency);
+  const involvedIds = listInvolvedUserIds(emergency);
   const userIds = union(
     [...teamManagers, ...admins].map(({ id }) => id),
     listCurrentRecipients(emergency).map(({ userId }) => userId),
   );
-  const previous = await tx.get('duressWarning', subjectId);
-  // Someone under duress gets no new warning, but one that vanished would give their own PIN away.
-  const mayBeWarned = (id: string): boolean =>
-    !routing.isUnderDuress(id) || previous?.viewerIds.includes(id) === true;
-  tx.upsert('duressWarning', {
-    id: subjectId,
-    orgId: tx.orgId,
-    emergencyId,
-    viewerIds: userIds.filter((id) => id !== subjectId && mayBeWarned(id)),
-  });
-  await freezeView(tx, routing.getSubject(subjectId));
+  await tx.getMany('duressWarning', involvedIds);
+  for (const id of involvedIds) {
+    const previous = tx.getLoaded('duressWarning', id);
+    // A fellow traveller keeps the warning of another duress emergency.
+    if (id !== emergency.subjectId && previous && previous.emergencyId !== emergency.id) continue;
+    // Someone under duress gets no new warning, but one that vanished would give their own PIN away.
+    const mayBeWarned = (userId: string): boolean =>
+      !routing.isUnderDuress(userId) || previous?.viewerIds.includes(userId) === true;
+    tx.upsert('duressWarning', {
+      id,
+      orgId: tx.orgId,
+      emergencyId: emergency.id,
+      viewerIds: difference(userIds, involvedIds).filter(mayBeWarned),
+    });
+  }
+  await freezeView(tx, routing.getUser(emergency.subjectId));
 }
 
-export async function releaseSubject(tx: Transaction, subjectId: string): Promise<void> {
-  const [warning, frozenView] = await Promise.all([
-    tx.get('duressWarning', subjectId),
+export async function releaseSubject(tx: Transaction, emergency: Emergency): Promise<void> {
+  const { subjectId, travellerIds } = emergency;
+  const [warnings, frozenView, fellowEmergencies] = await Promise.all([
+    tx.getMany('duressWarning', listInvolvedUserIds(emergency)),
     tx.get('frozenView', subjectId),
+    findOpenEmergencies(tx, without(travellerIds, subjectId)),
   ]);
-  if (warning) tx.remove('duressWarning', warning);
+  for (const warning of warnings) tx.remove('duressWarning', warning);
+  // A fellow traveller's own duress restores the warnings before this job ends.
+  for (const other of fellowEmergencies) tx.update('emergency', { ...other, deadlineAt: tx.timestamp });
   if (!frozenView) return;
   const syncGeneration = frozenView.syncGeneration + 1;
   tx.update('frozenView', { ...frozenView, frozenAt: null, records: {}, syncGeneration });

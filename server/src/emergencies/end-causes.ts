@@ -7,7 +7,8 @@ import {
   type Person,
 } from '@safety/core/emergencies/causes';
 import { listCurrentRecipients, type Emergency } from '@safety/core/emergencies/records';
-import { compact, maxBy, without } from 'es-toolkit';
+import { listSubjectUserIds } from '@safety/core/emergencies/subjects';
+import { compact, maxBy, sortBy, without } from 'es-toolkit';
 import { raiseAlert } from '../alerts/raise-alert';
 import type { Transaction } from '../engine/writes/transaction';
 import { getAlarmDetails } from './alerts';
@@ -102,8 +103,9 @@ export async function endCauses(
     return closeEmergency(tx, updated, ending);
   if (endingCauses.length > 0) updated = markCausesEnded(updated, causeIds, ending);
   if (endingCauses.some(isDuress) && !listOpenCauses(updated).some(isDuress))
-    await releaseSubject(tx, emergency.subjectId);
-  if (endingCauses.length > 0 && listOpenCauses(updated).length === 0 && by.userId !== emergency.subjectId)
+    await releaseSubject(tx, emergency);
+  const isBySubject = listSubjectUserIds(emergency).includes(by.userId);
+  if (endingCauses.length > 0 && listOpenCauses(updated).length === 0 && !isBySubject)
     return closeEmergency(tx, updated, ending);
 
   // The deadline runs after the rest of this job, so an SOS that follows in the same request prevents the all-clear.
@@ -122,9 +124,11 @@ export async function endCauses(
 /** For an emergency whose subject has ended its last cause. */
 export function closeAfterLastCause(tx: Transaction, emergency: Emergency): Promise<void> {
   const { subjectId: userId, subjectName: name, causes, drill } = emergency;
-  const at =
-    compact(causes.map(({ endedAt }) => endedAt))
-      .sort()
-      .at(-1) ?? tx.timestamp;
-  return closeEmergency(tx, emergency, { by: { userId, name }, at, outcome: drill ? 'drill' : 'safe' });
+  const last = sortBy(causes, ['endedAt']).at(-1);
+  const traveller = emergency.subjectType === 'journey' ? last?.endedBy : null;
+  return closeEmergency(tx, emergency, {
+    by: traveller ?? { userId, name },
+    at: last?.endedAt ?? tx.timestamp,
+    outcome: drill ? 'drill' : 'safe',
+  });
 }

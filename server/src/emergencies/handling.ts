@@ -2,6 +2,7 @@ import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import { isHiddenKind, listOpenCauses, type Cause, type Person } from '@safety/core/emergencies/causes';
 import { ACKNOWLEDGEMENT_REMINDER_MS } from '@safety/core/emergencies/ladder';
 import { findCurrentRecipient, type Emergency } from '@safety/core/emergencies/records';
+import { listSubjectUserIds } from '@safety/core/emergencies/subjects';
 import { addToTimestamp } from '@safety/core/time';
 import { difference, union } from 'es-toolkit';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
@@ -94,7 +95,7 @@ async function endUnlessCoerced(
   ending: Ending,
 ): Promise<void> {
   const { userId } = ending.by;
-  if (userId === emergency.subjectId || !(await isFrozen(tx, userId)))
+  if (listSubjectUserIds(emergency).includes(userId) || !(await isFrozen(tx, userId)))
     return endCauses(tx, emergency, causeIds, ending);
   await applyCoercedAction(tx, emergency, ending, (copy) => {
     const ended = markCausesEnded(copy, causeIds, ending);

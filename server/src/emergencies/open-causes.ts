@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { isHiddenKind, listOpenCauses, type Cause } from '@safety/core/emergencies/causes';
 import { DEFAULT_POLICIES } from '@safety/core/emergencies/ladder';
 import type { Emergency } from '@safety/core/emergencies/records';
-import { uniq } from 'es-toolkit';
+import type { EmergencySubject } from '@safety/core/emergencies/subjects';
+import { union, uniq } from 'es-toolkit';
 import { enqueueMessages } from '../channels/personal-channel';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
 import { advanceEmergency } from './advance-emergency';
@@ -10,6 +11,7 @@ import { raiseAlarm } from './alerts';
 import { appendCause } from './cause-limit';
 import { describeEmergency } from './describe-emergency';
 import { restartLadders } from './escalation';
+import { readFellowTravellers } from './fellow-travellers';
 import {
   addLastKnownState,
   addPhoneState,
@@ -23,15 +25,19 @@ import { addTimelineEntry } from './timeline';
 export interface NewCause
   extends Pick<Cause, 'kind' | 'refId' | 'openedAt'>, Partial<Pick<Cause, 'id' | 'task' | 'requesterId'>> {
   subjectId: string;
+  /** Left out if the subject is a user. */
+  subject?: { type: 'journey' | 'tracker'; name: string; travellerIds: string[] };
   drill?: boolean;
   /** What the subject's phone sent with it. */
   phoneState?: PhoneState;
 }
 
-function createEmergency(
-  tx: ReadTransaction,
-  { id = randomUUID(), kind, refId, subjectId, openedAt, drill = false }: NewCause,
-): Emergency {
+function getSubject({ subjectId, subject }: NewCause): EmergencySubject {
+  return { subjectId, subjectType: subject?.type ?? 'user', travellerIds: subject?.travellerIds ?? [] };
+}
+
+function createEmergency(tx: ReadTransaction, newCause: NewCause): Emergency {
+  const { id = randomUUID(), kind, refId, subject, openedAt, drill = false } = newCause;
   return {
     id,
     orgId: tx.orgId,
@@ -41,8 +47,8 @@ function createEmergency(
     causes: [],
     state: 'open',
     drill,
-    subjectId,
-    subjectName: '',
+    ...getSubject(newCause),
+    subjectName: subject?.name ?? '',
     subjectPhone: null,
     position: null,
     locality: null,
@@ -106,10 +112,7 @@ function addCause(tx: Transaction, routing: Routing, emergency: Emergency, newCa
     : restartLadders(tx, routing, emergency, (steps, { acknowledgedBy, stepIndex }) =>
         acknowledgedBy ? (steps.findLast(({ index }) => index <= stepIndex) ?? steps[0]) : undefined,
       );
-  const updated = describeEmergency(
-    { ...reopened, causes: appendCause(reopened.causes, cause) },
-    routing.getSubject(emergency.subjectId),
-  );
+  const updated = describeEmergency({ ...reopened, causes: appendCause(reopened.causes, cause) }, routing);
 
   const isAlreadySounding =
     isHiddenKind(cause.kind) && emergency.kind === cause.kind && !emergency.acknowledgement;
@@ -120,7 +123,7 @@ function addCause(tx: Transaction, routing: Routing, emergency: Emergency, newCa
 }
 
 /**
- * The only way to raise an alarm, for one person or for thousands. Each cause joins its subject's open
+ * The only way to raise an alarm, for one subject or for thousands. Each cause joins its subject's open
  * emergency or opens one, and every step that is due is alerted, counting from `openedAt`.
  * Returns the emergencies' ids in order.
  */
@@ -128,17 +131,27 @@ export async function openCauses(tx: Transaction, newCauses: NewCause[]): Promis
   if (newCauses.length === 0) return [];
   const subjectIds = newCauses.map(({ subjectId }) => subjectId);
   const requests = newCauses.map(({ requesterId = null }) => ({ requesterId }));
+  // Whoever travels with a person under duress is with their captor, and must not be alerted.
+  const fellowTravellers = await readFellowTravellers(
+    tx,
+    newCauses.filter(({ kind }) => isHiddenKind(kind)).map(({ subjectId }) => subjectId),
+  );
+  const addFellowTravellers = <Subject extends EmergencySubject>(subject: Subject): Subject => {
+    const userIds = fellowTravellers.get(subject.subjectId);
+    return userIds ? { ...subject, travellerIds: union(subject.travellerIds, userIds) } : subject;
+  };
+  const subjects = newCauses.map(getSubject).map(addFellowTravellers);
   const [openEmergencies, lastKnownStates, initialRouting] = await Promise.all([
     findOpenEmergencies(tx, subjectIds),
     readLastKnownStates(tx, subjectIds),
-    Routing.load(tx, subjectIds, requests),
+    Routing.load(tx, subjects, requests),
   ]);
   const earlierRequests = openEmergencies
     .flatMap(({ causes }) => causes)
     .filter(({ requesterId }) => requesterId);
   const routing =
-    earlierRequests.length > 0
-      ? await Routing.load(tx, subjectIds, [...requests, ...earlierRequests])
+    earlierRequests.length > 0 || openEmergencies.some(({ travellerIds }) => travellerIds.length > 0)
+      ? await Routing.load(tx, [...subjects, ...openEmergencies], [...requests, ...earlierRequests])
       : initialRouting;
 
   // A drill never joins a real emergency.
@@ -154,7 +167,7 @@ export async function openCauses(tx: Transaction, newCauses: NewCause[]): Promis
 
     const located = addLastKnownState(
       tx,
-      addPhoneState(tx, emergency, newCause.phoneState),
+      addPhoneState(tx, addFellowTravellers(emergency), newCause.phoneState),
       lastKnownStates.get(newCause.subjectId),
     );
     await enqueueMessages(tx, await advanceEmergency(tx, routing, addCause(tx, routing, located, newCause)));

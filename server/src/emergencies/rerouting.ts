@@ -1,7 +1,9 @@
 import type { User } from '@safety/core/accounts/records';
+import { listInvolvedUserIds } from '@safety/core/emergencies/subjects';
 import { isEqual, pick } from 'es-toolkit';
 import { observeRecords } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
+import { findTravellersEmergencies } from './fellow-travellers';
 import { findOpenEmergencies } from './positions';
 
 const ROUTING_FIELDS = ['active', 'role', 'teamIds', 'offDuty', 'pushId', 'phone', 'displayName'] as const;
@@ -9,7 +11,7 @@ const ROUTING_FIELDS = ['active', 'role', 'teamIds', 'offDuty', 'pushId', 'phone
 /** Makes open emergencies due, so that they are planned anew before this job ends. */
 async function rerouteEmergencies(tx: Transaction, subjectIds?: string[]): Promise<void> {
   const emergencies = subjectIds
-    ? await findOpenEmergencies(tx, subjectIds)
+    ? [...(await findOpenEmergencies(tx, subjectIds)), ...(await findTravellersEmergencies(tx, subjectIds))]
     : await tx.find('emergency', (query) => query.where('deadlineAt', 'is not', null));
   for (const emergency of emergencies) tx.update('emergency', { ...emergency, deadlineAt: tx.timestamp });
 }
@@ -38,7 +40,7 @@ export const reroutingObservers = [
   observeRecords('emergency', async (tx, changes) => {
     const subjectIds = changes.flatMap(({ previous, current }) =>
       current && (current.kind !== previous?.kind || current.closedAt !== previous.closedAt)
-        ? [current.subjectId]
+        ? listInvolvedUserIds(current)
         : [],
     );
     if ((await tx.getMany('user', subjectIds)).some(isStaff)) await rerouteEmergencies(tx);

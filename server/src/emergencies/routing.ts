@@ -1,8 +1,9 @@
-import type { User } from '@safety/core/accounts/records';
+import type { Team, User } from '@safety/core/accounts/records';
 import type { Cause } from '@safety/core/emergencies/causes';
 import { planLadder, type LadderCandidates, type LadderStep } from '@safety/core/emergencies/ladder';
 import { listCurrentRecipients, type Emergency, type Recipient } from '@safety/core/emergencies/records';
-import { compact, invariant, uniq } from 'es-toolkit';
+import { listInvolvedUserIds, type EmergencySubject } from '@safety/core/emergencies/subjects';
+import { compact, invariant, mapValues, uniq } from 'es-toolkit';
 import type { ReadTransaction } from '../engine/writes/transaction';
 import { listCandidates, readStaff, type Staff } from './staff';
 
@@ -16,11 +17,11 @@ export class Routing {
   /** Costs the same few queries for one subject as for thousands. */
   static async load(
     tx: ReadTransaction,
-    subjectIds: string[],
+    subjects: EmergencySubject[],
     causes: Pick<Cause, 'requesterId'>[],
   ): Promise<Routing> {
-    const subjects = await tx.getMany('user', subjectIds);
-    const teamIds = uniq(subjects.flatMap((subject) => subject.teamIds));
+    const users = await tx.getMany('user', subjects.flatMap(listInvolvedUserIds));
+    const teamIds = uniq(users.flatMap((user) => user.teamIds));
     const query = {
       orgId: tx.orgId,
       now: tx.now,
@@ -35,29 +36,35 @@ export class Routing {
     return new Routing(tx, staff);
   }
 
-  getSubject(subjectId: string): User {
-    const subject = this.tx.getLoaded('user', subjectId);
-    invariant(subject, `Subject ${subjectId} does not exist`);
-    return subject;
+  /** For a subject of type `user`, or a traveller. */
+  getUser(userId: string): User {
+    const user = this.tx.getLoaded('user', userId);
+    invariant(user, `User ${userId} does not exist`);
+    return user;
   }
 
-  listCandidates(subjectId: string, requesterId: string | null = null): LadderCandidates {
-    const teams = compact(
-      this.getSubject(subjectId).teamIds.map((teamId) => this.tx.getLoaded('team', teamId)),
-    );
-    return listCandidates(this.staff, teams, requesterId);
+  /** The teams of the subject and of everyone travelling with it. A tracker has none. */
+  listTeams(subject: EmergencySubject): Team[] {
+    const teamIds = uniq(listInvolvedUserIds(subject).flatMap((userId) => this.getUser(userId).teamIds));
+    return compact(teamIds.map((teamId) => this.tx.getLoaded('team', teamId)));
   }
 
-  planSteps({ subjectId }: Emergency, { policy, requesterId }: Cause): LadderStep[] {
-    return planLadder(policy, subjectId, this.listCandidates(subjectId, requesterId));
+  listCandidates(subject: EmergencySubject, requesterId: string | null = null): LadderCandidates {
+    const candidates = listCandidates(this.staff, this.listTeams(subject), requesterId);
+    if (subject.travellerIds.length === 0) return candidates;
+    return mapValues(candidates, (users) => users.filter(({ id }) => !subject.travellerIds.includes(id)));
+  }
+
+  planSteps(emergency: Emergency, { policy, requesterId }: Cause): LadderStep[] {
+    return planLadder(policy, emergency.subjectId, this.listCandidates(emergency, requesterId));
   }
 
   /** Everyone whose role or team lets them handle the emergency. */
-  listEligibleIds({ subjectId, causes }: Emergency): Set<string> {
-    const requesterIds = uniq(causes.map(({ requesterId }) => requesterId));
+  listEligibleIds(emergency: Emergency): Set<string> {
+    const requesterIds = uniq(emergency.causes.map(({ requesterId }) => requesterId));
     return new Set(
       requesterIds
-        .flatMap((requesterId) => Object.values(this.listCandidates(subjectId, requesterId)).flat())
+        .flatMap((requesterId) => Object.values(this.listCandidates(emergency, requesterId)).flat())
         .map(({ id }) => id),
     );
   }
@@ -68,6 +75,8 @@ export class Routing {
 
   /** Someone under duress stays a recipient, so that nothing vanishes from their phone, but is told nothing. */
   listAlertableRecipients(emergency: Emergency): Recipient[] {
-    return listCurrentRecipients(emergency).filter(({ userId }) => !this.isUnderDuress(userId));
+    return listCurrentRecipients(emergency).filter(
+      ({ userId }) => !this.isUnderDuress(userId) && !emergency.travellerIds.includes(userId),
+    );
   }
 }

@@ -1,6 +1,11 @@
 import type { Team, User } from '@safety/core/accounts/records';
 import { PERSONAL_CHANNELS, type PersonalChannel } from '@safety/core/alert-definition';
-import { isHiddenKind, listOpenCauses, type Cause } from '@safety/core/emergencies/causes';
+import {
+  isHiddenKind,
+  listOpenCauses,
+  type Cause,
+  type EmergencyKind,
+} from '@safety/core/emergencies/causes';
 import type { ContactChannel } from '@safety/core/emergencies/endpoints';
 import { getLadderCandidates, type Candidate, type LadderCandidates } from '@safety/core/emergencies/ladder';
 import { MINUTE_MS } from '@safety/core/time';
@@ -25,6 +30,8 @@ interface StaffRow extends Pick<
   /** Those whose last attempt to this person failed. */
   failedChannels: string[];
   ownCauses: Cause[] | null;
+  /** The kinds of the open emergencies in which they are a traveller. */
+  travellerKinds: EmergencyKind[];
 }
 
 const READ_STAFF = prepareStatement<StaffRow>(`
@@ -40,7 +47,11 @@ const READ_STAFF = prepareStatement<StaffRow>(`
       WHERE (SELECT error FROM delivery_results WHERE (org_id, channel, target_id) = ($1, name, users.id)) IS NOT NULL
     ) AS "failedChannels",
     (SELECT causes FROM emergencies
-     WHERE subject_id = users.id AND org_id = $1 AND NOT drill AND closed_at IS NULL) AS "ownCauses"
+     WHERE subject_id = users.id AND org_id = $1 AND NOT drill AND closed_at IS NULL) AS "ownCauses",
+    ARRAY(
+      SELECT kind FROM emergencies
+      WHERE org_id = $1 AND closed_at IS NULL AND traveller_ids <> '{}' AND users.id = ANY (traveller_ids)
+    ) AS "travellerKinds"
   FROM users
   LEFT JOIN LATERAL (SELECT * FROM presence WHERE org_id = $1 AND user_id = users.id LIMIT 1) AS presence ON true
   WHERE users.org_id = $1 AND active AND role <> 'worker' AND (role <> 'manager' OR id IN (
@@ -100,16 +111,17 @@ export async function readStaff(
   const members = rows.map((row): StaffMember => {
     const { id, displayName, role } = row;
     const channels = listContactChannels(row, usableChannels, now);
-    const causes = listOpenCauses({ causes: row.ownCauses ?? [] }).filter(
-      ({ kind }) => id !== readerId || !isHiddenKind(kind),
+    const ownKinds = listOpenCauses({ causes: row.ownCauses ?? [] }).map(({ kind }) => kind);
+    const kinds = [...ownKinds, ...row.travellerKinds].filter(
+      (kind) => id !== readerId || !isHiddenKind(kind),
     );
     return {
       id,
       displayName,
       role,
       channels,
-      isAvailable: channels.length > 0 && !row.offDuty && causes.length === 0,
-      isUnderDuress: causes.some(({ kind }) => kind === 'duress'),
+      isAvailable: channels.length > 0 && !row.offDuty && kinds.length === 0,
+      isUnderDuress: kinds.includes('duress'),
     };
   });
   return {

@@ -1,7 +1,8 @@
 import { isSafeOutcome, listOpenCauses, type EmergencyKind } from '@safety/core/emergencies/causes';
 import type { Emergency } from '@safety/core/emergencies/records';
+import { listInvolvedUserIds } from '@safety/core/emergencies/subjects';
 import type { WelfareFlag } from '@safety/core/emergencies/welfare-flags';
-import { uniq, without } from 'es-toolkit';
+import { difference, uniq } from 'es-toolkit';
 import { observeRecords } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
 
@@ -11,7 +12,7 @@ const FLAGGED_KINDS: EmergencyKind[] = ['wrong_pins', 'staff'];
 function describeFlag(
   emergency: Emergency | undefined,
 ): Pick<WelfareFlag, 'kind' | 'outcome' | 'at'> | undefined {
-  if (!emergency || emergency.drill) return undefined;
+  if (emergency?.subjectType !== 'user' || emergency.drill) return undefined;
   const { kind, outcome, closedAt } = emergency;
   if (closedAt) return outcome && !isSafeOutcome(outcome) ? { kind, outcome, at: closedAt } : undefined;
   const cause = listOpenCauses(emergency).find((openCause) => FLAGGED_KINDS.includes(openCause.kind));
@@ -25,8 +26,8 @@ export const updateWelfareFlags = observeRecords('emergency', async (tx, changes
     const { subjectId: id, orgId } = current;
     const [stored, { teamIds }] = await Promise.all([tx.get('welfareFlag', id), tx.require('user', id)]);
     const managerIds = (await tx.getMany('team', teamIds)).flatMap((team) => team.managerIds);
-    if (description)
-      tx.upsert('welfareFlag', { id, orgId, viewerIds: without(uniq(managerIds), id), ...description });
+    const viewerIds = difference(uniq(managerIds), listInvolvedUserIds(current));
+    if (description) tx.upsert('welfareFlag', { id, orgId, viewerIds, ...description });
     else if (stored) tx.remove('welfareFlag', stored);
   }
 });

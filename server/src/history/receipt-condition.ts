@@ -1,6 +1,7 @@
 import type { Viewer } from '@safety/core/viewer';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { matchCaseReceipts } from '../cases/receipts';
+import { matchOthersEmergencies } from '../emergencies/fellow-travellers';
 import { matchReporterReceipts } from '../incidents/reporter-receipts';
 
 /**
@@ -19,7 +20,7 @@ export function buildReceiptCondition({
     WITH own AS (
       SELECT id, coalesce((cause ->> 'refId')::uuid, ref_id) AS ref_id
       FROM emergencies LEFT JOIN jsonb_array_elements(causes) AS cause ON true
-      WHERE org_id = ${orgId} AND subject_id = ${userId})
+      WHERE org_id = ${orgId} AND NOT ${matchOthersEmergencies(userId)})
     SELECT id FROM own
     UNION ALL
     SELECT alerts.id FROM own JOIN alerts ON alerts.ref_id = own.ref_id AND alerts.emergency_id = own.id)`;

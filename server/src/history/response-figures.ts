@@ -8,6 +8,7 @@ import { chooseInterval, getPeriod, type TimeSpan } from '@safety/core/history/p
 import type { Viewer } from '@safety/core/viewer';
 import { groupBy, isNotNil, median, partition, sortBy } from 'es-toolkit';
 import type { Connection } from '../database/connection';
+import { matchOthersEmergencies } from '../emergencies/fellow-travellers';
 import { readEmergencySummaries } from './list-emergencies';
 import { loadManagerScope, readMusterSummaries, type MusterScope } from './list-musters';
 import { matchTimeSpan } from './query-parts';
@@ -49,7 +50,7 @@ export async function readEmergencyFigures(
       ? connection.db
           .selectFrom('emergencies')
           .where('orgId', '=', viewer.orgId)
-          .where('subjectId', '<>', viewer.userId)
+          .where(matchOthersEmergencies(viewer.userId))
       : connection.selectVisible(viewer, 'emergency');
   const interval = chooseInterval(span);
   return buildFigures(
@@ -73,7 +74,7 @@ async function loadMusterScope(connection: Connection, viewer: Viewer): Promise<
     emergencies: db
       .selectFrom('emergencies')
       .where('orgId', '=', viewer.orgId)
-      .where('subjectId', '<>', viewer.userId),
+      .where(matchOthersEmergencies(viewer.userId)),
   };
 }
 

@@ -40,6 +40,7 @@ async function resolveTarget(
   }
   if (threadId || !emergencyId) throw new Problem('invalid', 'Give either emergencyId or threadId.');
   const emergency = await tx.requireVisible(viewer, 'emergency', emergencyId);
+  if (emergency.subjectType !== 'user') throw new Problem('conflict', messages.noNumber);
   const subject = await tx.require('user', emergency.subjectId);
   // They may be on a borrowed phone.
   const [latest] = await tx.find('text', (query) =>

@@ -2,6 +2,7 @@ import { caseCommands } from '@safety/core/cases/commands';
 import type { CaseEvent, CaseLink } from '@safety/core/cases/events';
 import type { Case } from '@safety/core/cases/records';
 import type { Emergency } from '@safety/core/emergencies/records';
+import { listInvolvedUserIds, listSubjectUserIds } from '@safety/core/emergencies/subjects';
 import { Problem } from '@safety/core/problem';
 import { presentRecord } from '@safety/core/records';
 import type { Viewer } from '@safety/core/viewer';
@@ -14,7 +15,10 @@ import { appendEvents, assertBelowLimit } from './log';
 /** Whoever holds the phone of a person in danger must not read the case about them. */
 export function assertNotInDanger(emergencies: Emergency[], userIds: string[]): void {
   const emergency = emergencies.find(
-    ({ state, drill, subjectId }) => state !== 'closed' && !drill && userIds.includes(subjectId),
+    (candidate) =>
+      candidate.state !== 'closed' &&
+      !candidate.drill &&
+      listInvolvedUserIds(candidate).some((id) => userIds.includes(id)),
   );
   if (emergency) {
     throw new Problem(
@@ -49,13 +53,16 @@ export async function planLink(
   }
 
   const emergency = await requireEmergency(tx, viewer, link.id);
-  const { subjectId: personId, outcome } = emergency;
+  const { subjectType, outcome } = emergency;
   assertNotInDanger([emergency], memberIds);
-  if (people.some(({ id }) => id === personId)) return events;
-  assertBelowLimit('people', people.length);
-  events.push({ type: 'person_added', personId, name: null });
-  if (outcome === 'injured' || outcome === 'died')
-    events.push({ type: 'status_set', personId, status: outcome });
+  const addedIds = listSubjectUserIds(emergency).filter((userId) => !people.some(({ id }) => id === userId));
+  for (const [index, personId] of addedIds.entries()) {
+    assertBelowLimit('people', people.length + index);
+    events.push({ type: 'person_added', personId, name: null });
+    // A journey's outcome does not say which traveller it befell.
+    if (subjectType === 'user' && (outcome === 'injured' || outcome === 'died'))
+      events.push({ type: 'status_set', personId, status: outcome });
+  }
   return events;
 }
 
