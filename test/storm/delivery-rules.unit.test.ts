@@ -82,7 +82,13 @@ test('any other delivery is given up at the end of its window', () => {
 
 test('only a few grouped messages of a flood are in flight at once', () => {
   const slots = new SendSlots(32);
-  const queue = { orgId: 'org', endpointId: '', priority: 0 };
+  const queue = { orgId: 'org', endpointId: '', priority: 0, isRateLimited: true };
   for (let count = 0; count < MAX_RATE_LIMITED_ATTEMPTS; count += 1) slots.takeSlot(queue, 0, true);
   expect(slots.countFree(queue, 0)).toBe(0);
+});
+
+test("a channel's broadcast slots apply only below an emergency's priority", () => {
+  const slots = new SendSlots(32, Infinity, 500);
+  const countFree = (priority) => slots.countFree({ orgId: 'org', endpointId: '', priority }, 0);
+  expect([-1, 0, 1, 2].map(countFree)).toEqual([32, 32, 500, 500]);
 });

@@ -6,7 +6,7 @@ import type { ChannelRules } from '../engine/deliveries/channel';
 export const MAX_SMTP_CONNECTIONS = 3;
 
 export const PERSONAL_CHANNEL_RULES: Record<PersonalChannel, ChannelRules> = {
-  push: { owner: 'operator', messagesPerMinute: 10, retryWindowMs: 0 },
+  push: { owner: 'operator', messagesPerMinute: 10, retryWindowMs: 0, broadcastSlotCount: 500 },
   sms: { owner: 'organization', messagesPerMinute: 3, retryWindowMs: 15 * MINUTE_MS },
   email: {
     owner: 'operator',

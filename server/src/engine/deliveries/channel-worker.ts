@@ -36,7 +36,7 @@ export class ChannelWorker {
     private readonly log: Logger,
   ) {
     this.#sender = new DeliverySender(channel, SEND_TIMEOUT_MS, database, clock, log);
-    this.#slots = new SendSlots(SEND_SLOTS_PER_URGENCY, channel.maxConcurrency);
+    this.#slots = new SendSlots(SEND_SLOTS_PER_URGENCY, channel.maxConcurrency, channel.broadcastSlotCount);
     this.loop = new Loop(
       { name: `${channel.name} deliveries`, intervalMs: SECOND_MS, runPass: () => this.#startDueAttempts() },
       clock,

@@ -37,6 +37,8 @@ export interface ChannelRules {
   messagesPerMinute?: number;
   /** The attempts in flight in one process, over all organizations and priorities. */
   maxConcurrency?: number;
+  /** More slots for each priority below an emergency's, where one message goes to thousands of people. */
+  broadcastSlotCount?: number;
 }
 
 export interface Channel extends ChannelRules {

@@ -12,9 +12,9 @@ import {
   type PreparedDelivery,
 } from './channel';
 import { takeMessageQuota } from './message-quota';
+import { createOutcomeWriter, type WriteOutcome } from './outcome-writer';
 import type { Pacer } from './pacer';
-import { deleteDelivery, getPoolName, postponeDelivery, scheduleRetry, type Delivery } from './queue';
-import { recordLoss, saveAttemptResult } from './results';
+import { getPoolName, postponeDelivery, type Delivery } from './queue';
 import { getRetryDelayMs } from './retry-policy';
 
 const MAX_ERROR_LENGTH = 300;
@@ -27,13 +27,17 @@ interface Pacing {
 
 /** Takes one message from its wording to its stored result. */
 export class DeliverySender {
+  readonly #writeOutcome: WriteOutcome;
+
   constructor(
     private readonly channel: Channel,
     private readonly timeoutMs: number,
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly log: Logger,
-  ) {}
+  ) {
+    this.#writeOutcome = createOutcomeWriter(database);
+  }
 
   /** Null if the channel had nothing to send, or the delivery has to wait. */
   async send(delivery: Delivery, pacing?: Pacing): Promise<AttemptResult | null> {
@@ -74,11 +78,8 @@ export class DeliverySender {
 
   /** A message that failed until it was outdated never reached its target, so it counts as lost. */
   #dropDelivery(delivery: Delivery): Promise<void> {
-    return this.#runSql(delivery, async (connection) => {
-      await deleteDelivery(connection, delivery);
-      if (delivery.attemptCount > 1)
-        await recordLoss(connection, delivery, toTimestamp(this.clock.getTime()));
-    });
+    const lostAt = delivery.attemptCount > 1 ? toTimestamp(this.clock.getTime()) : undefined;
+    return this.#writeOutcome({ delivery, lostAt });
   }
 
   /** A retry has been counted already. */
@@ -106,15 +107,14 @@ export class DeliverySender {
     // The error's text is not logged: a sender's message may quote a token or an address.
     if (failure) this.log.warn({ channel, ids, attempt: attemptCount }, 'Delivery attempt failed');
 
-    await this.#runSql(delivery, (connection) =>
-      Promise.all([
-        retryAt ? scheduleRetry(connection, delivery, retryAt) : deleteDelivery(connection, delivery),
-        prepared.isDiscreet
-          ? Promise.resolve()
-          : saveAttemptResult(connection, delivery, result, outcome === 'failed' && leaseEnd !== null),
+    const isLost = outcome === 'failed' && leaseEnd !== null;
+    await this.#writeOutcome({
+      delivery,
+      retryAt,
+      ...(!prepared.isDiscreet && { result, lostAt: isLost ? result.at : undefined }),
+      recordAttempt: (connection) =>
         prepared.recordAttempt?.({ channel, attemptNumber: attemptCount, result: outcome }, connection),
-      ]),
-    );
+    });
     return result;
   }
 

@@ -1,7 +1,13 @@
 import { URGENCIES, type Urgency } from '@safety/core/alert-definition';
 import { toTimestamp } from '@safety/core/time';
 import { NIL as NIL_UUID } from 'uuid';
-import { prepareStatement, type BoundStatement, type Connection } from '../../database/connection';
+import {
+  formatOpaqueArray,
+  formatUnquotedArray,
+  prepareStatement,
+  type BoundStatement,
+  type Connection,
+} from '../../database/connection';
 
 /** Sorts before every urgency, whose priority is its index in `URGENCIES`. */
 export const CRITICAL_PRIORITY = -1;
@@ -50,6 +56,8 @@ export interface DeliveryQueue {
   priority: number;
   /** Of its oldest delivery. */
   dueAt: string;
+  /** Of its oldest delivery. If false, a lease skips the rate-limited ones, which have fewer slots. */
+  isRateLimited: boolean;
 }
 
 interface Lease {
@@ -82,15 +90,17 @@ const INSERT_DELIVERIES = prepareStatement(`
 // The recursion reads one index entry for each queue, however long the queue is.
 const LIST_DUE_QUEUES = prepareStatement<DeliveryQueue>(`
   WITH RECURSIVE queues AS (
-    (SELECT org_id, endpoint_id, priority, due_at FROM deliveries WHERE channel = $1 ORDER BY 1, 2, 3, 4 LIMIT 1)
+    (SELECT org_id, endpoint_id, priority, due_at, is_rate_limited FROM deliveries
+      WHERE channel = $1 ORDER BY 1, 2, 3, 4 LIMIT 1)
     UNION ALL
     SELECT following.* FROM queues, LATERAL (
-      SELECT org_id, endpoint_id, priority, due_at FROM deliveries
+      SELECT org_id, endpoint_id, priority, due_at, is_rate_limited FROM deliveries
       WHERE channel = $1 AND (org_id, endpoint_id, priority) > (queues.org_id, queues.endpoint_id, queues.priority)
       ORDER BY 1, 2, 3, 4 LIMIT 1
     ) AS following
   )
-  SELECT org_id AS "orgId", endpoint_id AS "endpointId", priority, due_at AS "dueAt" FROM queues WHERE due_at <= $2`);
+  SELECT org_id AS "orgId", endpoint_id AS "endpointId", priority, due_at AS "dueAt", is_rate_limited AS "isRateLimited"
+  FROM queues WHERE due_at <= $2`);
 
 // IS NOT DISTINCT FROM cannot use an index, which keeps the look-up of a group on the primary key.
 // A rate-limited message takes earlier failed ones along, so that an outage does not end in a burst.
@@ -98,6 +108,7 @@ const LEASE_DELIVERIES = prepareStatement<LeasedRow>(`
   WITH oldest AS MATERIALIZED (
     SELECT target_id, id, kind, is_groupable FROM deliveries
     WHERE channel = $1 AND org_id = $2 AND endpoint_id = $3 AND priority = $4 AND due_at <= $5
+      AND ($8 OR NOT is_rate_limited)
     ORDER BY due_at LIMIT $7 FOR UPDATE SKIP LOCKED
   ), members AS MATERIALIZED (
     SELECT target_id, id FROM oldest WHERE NOT is_groupable
@@ -124,9 +135,13 @@ const RESCHEDULE_DELIVERY = prepareStatement(`
   UPDATE deliveries SET due_at = $5, is_awaiting_retry = $6, attempt_count = attempt_count - (NOT $6)::integer
   WHERE org_id = $1 AND target_id = $2 AND id = ANY($3) AND due_at IS NOT DISTINCT FROM $4`);
 
-const DELETE_DELIVERY = prepareStatement(
-  'DELETE FROM deliveries WHERE org_id = $1 AND target_id = $2 AND id = ANY($3)',
-);
+const DELETE_DELIVERIES = prepareStatement(`
+  DELETE FROM deliveries WHERE ctid = ANY (ARRAY(
+    SELECT finished.ctid FROM unnest(${formatOpaqueArray('$2')}, ${formatOpaqueArray('$3')}) AS input(target_id, id),
+      LATERAL (
+        SELECT ctid FROM deliveries WHERE target_id = input.target_id AND org_id = $1 AND id = input.id LIMIT 1
+      ) AS finished
+  ))`);
 
 export function bindDeliveryInsert(orgId: string, now: number, deliveries: NewDelivery[]): BoundStatement[] {
   if (deliveries.length === 0) return [];
@@ -162,7 +177,7 @@ export function listDueQueues(
 /** Returns at most `limit` messages. */
 export async function leaseDeliveries(
   connection: Connection,
-  { channel, queue: { orgId, endpointId, priority }, from, until, limit }: Lease,
+  { channel, queue: { orgId, endpointId, priority, isRateLimited }, from, until, limit }: Lease,
 ): Promise<Delivery[]> {
   const rows = await connection.execute(LEASE_DELIVERIES, [
     channel,
@@ -172,6 +187,7 @@ export async function leaseDeliveries(
     from,
     until,
     limit,
+    isRateLimited,
   ]);
   const sharedFields = { channel, orgId, leaseEnd: until, isCritical: priority === CRITICAL_PRIORITY };
   const deliveries = new Map<string, Delivery>();
@@ -204,11 +220,15 @@ export async function postponeDelivery(
   await connection.execute(RESCHEDULE_DELIVERY, [orgId, targetId, ids, leaseEnd, dueAt, false]);
 }
 
-export async function deleteDelivery(
+export async function deleteDeliveries(
   connection: Connection,
-  { orgId, targetId, ids }: Delivery,
+  orgId: string,
+  deliveries: Delivery[],
 ): Promise<void> {
-  await connection.execute(DELETE_DELIVERY, [orgId, targetId, ids]);
+  const ids = deliveries.flatMap((delivery) => delivery.ids);
+  const targetIds = deliveries.flatMap((delivery) => delivery.ids.map(() => delivery.targetId));
+  if (ids.length > 0)
+    await connection.execute(DELETE_DELIVERIES, [orgId, ...[targetIds, ids].map(formatUnquotedArray)]);
 }
 
 /** Wording and recording the messages of a flood must not take the connections that an SOS needs. */

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@safety/core/time';
 import { sortBy } from 'es-toolkit';
 import { Pacer } from './pacer';
-import { CRITICAL_PRIORITY, type DeliveryQueue } from './queue';
+import { EMERGENCY_PRIORITY, type DeliveryQueue } from './queue';
 
 /** Longer than anything that a `Pacer` remembers. */
 const IDLE_ENDPOINT_LIFETIME_MS = 5 * MINUTE_MS;
@@ -23,6 +23,7 @@ export class SendSlots {
   constructor(
     private readonly slotsPerQueue: number,
     private readonly maxConcurrency = Infinity,
+    private readonly broadcastSlotsPerQueue = slotsPerQueue,
   ) {}
 
   getEndpoint({ orgId, endpointId }: DeliveryQueue): EndpointState {
@@ -41,14 +42,15 @@ export class SendSlots {
     return sortBy(queues, ['priority', (queue) => this.getEndpoint(queue).lastStartTime]);
   }
 
-  /** How many to lease at once. If they turn out not to be rate-limited, more may be free afterwards. */
+  /** How many to lease at once. If some turn out not to be rate-limited, more may be free afterwards. */
   countFree(queue: DeliveryQueue, now: number): number {
     const endpoint = this.getEndpoint(queue);
     const attempts = [...endpoint.attempts].filter(({ priority }) => priority === queue.priority);
     const rateLimitedCount = attempts.filter(({ isRateLimited }) => isRateLimited).length;
+    const slotCount = queue.priority > EMERGENCY_PRIORITY ? this.broadcastSlotsPerQueue : this.slotsPerQueue;
     return Math.min(
-      this.slotsPerQueue - attempts.length,
-      queue.priority === CRITICAL_PRIORITY ? Infinity : MAX_RATE_LIMITED_ATTEMPTS - rateLimitedCount,
+      slotCount - attempts.length,
+      queue.isRateLimited ? MAX_RATE_LIMITED_ATTEMPTS - rateLimitedCount : Infinity,
       this.maxConcurrency - this.#attemptCount,
       endpoint.pacer.getAllowance(now),
     );

@@ -6,6 +6,7 @@ import { compact } from 'es-toolkit';
 import type { Head, LogEntry, SequencedChange } from '../changes/change-log';
 import { isRecordCritical } from '../changes/critical-records';
 import type { LiveChange } from './pending-changes';
+import { SendScheduler } from './send-scheduler';
 import type { Subscriber } from './subscriber';
 
 export interface SignalItem {
@@ -45,6 +46,7 @@ export class OrgFeed {
   readonly subscribers = new Set<Subscriber>();
   readonly #subscribersByUserId = new Map<string, Subscriber[]>();
   readonly #subscribersByTopic = new Map<Topic, Set<Subscriber>>();
+  readonly #sendScheduler = new SendScheduler();
 
   constructor(public head: Head) {}
 
@@ -90,7 +92,11 @@ export class OrgFeed {
     }
     const pages = new Map<Subscriber, LiveChange[]>();
     for (const change of changes) this.#addToPages(pages, change);
-    for (const [subscriber, page] of pages) subscriber.deliver(page, head);
+    for (const [subscriber, page] of pages) {
+      subscriber.addChanges(page, head);
+      if (page.some(({ isCritical }) => isCritical)) subscriber.sendPending();
+    }
+    this.#sendScheduler.send([...pages.keys()]);
   }
 
   /** Jumps to `head` and lets every socket read what it missed from its own cursor. */

@@ -51,7 +51,7 @@ export class Subscriber {
     this.wantsSignals = signals;
     this.#cursor = cursor;
     this.#writer = new SocketWriter(socket, deflate);
-    socket.on('pong', () => this.#sendPending());
+    socket.on('pong', () => this.sendPending());
   }
 
   /** Authenticates and catches up. A later call supersedes one that is still running. */
@@ -76,17 +76,22 @@ export class Subscriber {
       }
       this.#pending.removeUpTo(this.#seq);
       this.#isLive = true;
-      this.#sendPending();
+      this.sendPending();
     } catch (error) {
       if (isCurrent()) closeSocketWithError(this.socket, error, this.dependencies.log);
     }
   }
 
-  deliver(changes: LiveChange[], head: Head): void {
+  /** The changes wait for `sendPending`. */
+  addChanges(changes: LiveChange[], head: Head): void {
     this.#head = head;
     for (const change of changes) if (change.seq > this.#seq || !this.#isLive) this.#pending.add(change);
     if (this.#pending.size > MAX_PENDING_CHANGES) this.socket.terminate();
-    else this.#sendPending();
+  }
+
+  sendPending(): void {
+    while (this.#isLive && this.viewer && this.#pending.size > 0 && this.#writer.hasRoom)
+      this.#sendPage(this.#takePage(this.viewer));
   }
 
   sendHeartbeat(head: Head, now: number): void {
@@ -106,11 +111,6 @@ export class Subscriber {
     this.#isLive = false;
     this.#pending.removeUpTo(Infinity);
     this.#setViewer(null);
-  }
-
-  #sendPending(): void {
-    while (this.#isLive && this.viewer && this.#pending.size > 0 && this.#writer.hasRoom)
-      this.#sendPage(this.#takePage(this.viewer));
   }
 
   #takePage(viewer: Viewer): string[] {
