@@ -7,6 +7,7 @@ import { isPending, type OutboxEntry } from '../outbox/outbox-entry';
 export type TimerStatus =
   | 'startUnsent'
   | 'extensionUnsent'
+  | 'shorteningUnsent'
   | 'checkInUnsent'
   | 'cancelUnsent'
   | 'running'
@@ -25,6 +26,7 @@ export type TimerStatus =
 
 const UNSENT_STATUSES = {
   extend: 'extensionUnsent',
+  shorten: 'shorteningUnsent',
   check_in: 'checkInUnsent',
   finish: 'checkInUnsent',
   cancel: 'cancelUnsent',

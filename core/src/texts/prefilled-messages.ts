@@ -27,6 +27,12 @@ export const prefilledMessages = defineMessages({
     es: '{name} extiende su temporizador.',
     ar: '{name} يمدد مؤقته.',
   },
+  shorten: {
+    en: '{name} shortens their timer.',
+    fr: '{name} raccourcit son minuteur.',
+    es: '{name} acorta su temporizador.',
+    ar: '{name} يقصّر مؤقته.',
+  },
   end: {
     en: '{name} ends their timer.',
     fr: '{name} termine son minuteur.',

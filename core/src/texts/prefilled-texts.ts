@@ -23,6 +23,7 @@ export interface PrefillContext extends Pick<Formatter, 'formatAge'> {
 const TIMER_SENTENCES: Record<TimerUpdate['action'], Message> = {
   check_in: messages.safe,
   extend: messages.extend,
+  shorten: messages.shorten,
   cancel: messages.end,
   finish: messages.end,
 };
@@ -92,7 +93,9 @@ export function formatTimerText(
   if (queuedWrites.length === 0) return '';
   const actions = queuedWrites.map(getTimerAction);
   // A check-in or an ending supersedes the updates before it, so a day offline does not lengthen the text.
-  const firstNeededIndex = actions.map((action) => action !== 'extend').lastIndexOf(true);
+  const firstNeededIndex = actions
+    .map((action) => action !== 'extend' && action !== 'shorten')
+    .lastIndexOf(true);
   const writes = queuedWrites.filter((_write, index) => index >= firstNeededIndex || !actions[index]);
   const lastAction = actions.at(-1);
   const sentence = context.t(lastAction ? TIMER_SENTENCES[lastAction] : messages.start, {

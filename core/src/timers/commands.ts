@@ -24,21 +24,32 @@ export const timerInputSchema = z.object({
 });
 export type TimerInput = z.infer<typeof timerInputSchema>;
 
-const timerUpdateSchema = pinProofSchema.extend({
-  action: z.enum(['check_in', 'extend', 'cancel', 'finish']),
-  nextMinutes: minutesSchema.optional().describe('Makes a check-in start a new interval of this length'),
-  intervalNumber: z
-    .int()
-    .min(1)
-    .max(MAX_INTERVAL_NUMBER)
-    .optional()
-    .describe('A check-in or extension for a past interval is ignored'),
-  extensionNumber: z
-    .int()
-    .min(1)
-    .optional()
-    .describe('Which extension this is; one already applied is ignored'),
-});
+const timerUpdateSchema = pinProofSchema
+  .extend({
+    action: z.enum(['check_in', 'extend', 'shorten', 'cancel', 'finish']),
+    minutes: minutesSchema
+      .optional()
+      .describe('For `shorten`: the interval ends this long from now at the latest'),
+    task: timerInputSchema.shape.task
+      .optional()
+      .describe('For `shorten`: what the caller is doing until then'),
+    nextMinutes: minutesSchema.optional().describe('Makes a check-in start a new interval of this length'),
+    intervalNumber: z
+      .int()
+      .min(1)
+      .max(MAX_INTERVAL_NUMBER)
+      .optional()
+      .describe('A check-in, extension or shortening for a past interval is ignored'),
+    extensionNumber: z
+      .int()
+      .min(1)
+      .optional()
+      .describe('Which extension this is; one already applied is ignored'),
+  })
+  .refine(({ action, minutes }) => action !== 'shorten' || minutes !== undefined, {
+    path: ['minutes'],
+    error: 'Required to shorten an interval',
+  });
 export type TimerUpdate = z.infer<typeof timerUpdateSchema>;
 
 function toTimerEvent(timer: SafetyTimer, update: TimerUpdate, at: string, receivedAt: string): TimerEvent {
@@ -47,6 +58,8 @@ function toTimerEvent(timer: SafetyTimer, update: TimerUpdate, at: string, recei
   const { intervalNumber = timer.intervalNumber } = update;
   if (update.action === 'check_in' && minutes)
     return { type: 'renew', minutes, intervalNumber, at, receivedAt };
+  if (update.action === 'shorten')
+    return { type: 'shorten', at, minutes: update.minutes ?? timer.minutes, task: update.task ?? null };
   if (update.action === 'extend') return { type: 'extend', at, receivedAt };
   return { type: update.action === 'cancel' ? 'cancel' : 'check_in', at };
 }
@@ -88,7 +101,7 @@ export const timerCommands = {
   updateTimer: defineCommand({
     name: 'timers.update',
     auditLabel: 'Updated a safety timer',
-    summary: "Check in on, extend, finish or cancel the caller's timer",
+    summary: "Check in on, extend, shorten, finish or cancel the caller's timer",
     method: 'PATCH',
     path: '/timers/:id',
     params: idParamsSchema,

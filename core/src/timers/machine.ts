@@ -9,6 +9,7 @@ import { EXTENSION_MS, getTimerSchedule, MAX_EXTENSIONS } from './schedule';
 export type TimerEvent =
   | { type: 'check_in' | 'cancel' | 'miss' | 'escalate' | 'resume'; at: string }
   | { type: 'extend'; at: string; receivedAt: string }
+  | { type: 'shorten'; at: string; minutes: number; task: string | null }
   | { type: 'renew'; at: string; receivedAt: string; minutes: number; intervalNumber: number };
 
 function getPostponedFields(timer: SafetyTimer, event: TimerEvent): Partial<SafetyTimer> {
@@ -23,6 +24,17 @@ function getPostponedFields(timer: SafetyTimer, event: TimerEvent): Partial<Safe
     lastCheckInAt: event.at,
     dueAt: addToTimestamp(startedAt, event.minutes * MINUTE_MS),
     extensions: 0,
+    shortening: null,
+  };
+}
+
+/** It never moves the deadline later. `minutes` stays, so the next interval has the usual length. */
+function getShortenedFields(timer: SafetyTimer, event: TimerEvent): Partial<SafetyTimer> {
+  if (event.type !== 'shorten') return {};
+  const dueAt = addToTimestamp(event.at, event.minutes * MINUTE_MS);
+  return {
+    dueAt: dueAt < timer.dueAt ? dueAt : timer.dueAt,
+    shortening: { minutes: event.minutes, task: event.task },
   };
 }
 
@@ -38,6 +50,7 @@ const OVERDUE_TRANSITIONS = {
     { guard: 'isOnTimeOnceExtended', target: 'running', actions: ['postpone', 'clearAlarm'] },
     { guard: 'hasExtensionLeft', actions: 'postpone' },
   ],
+  shorten: { actions: 'shorten' },
   resume: { target: 'running', actions: ['restartInterval', 'clearAlarm'] },
   renew: [
     { guard: 'isOnTimeOncePostponed', target: 'running', actions: ['postpone', 'clearAlarm'] },
@@ -59,12 +72,14 @@ const timerMachine = setup({
   },
   actions: {
     postpone: assign(({ context, event }) => getPostponedFields(context, event)),
+    shorten: assign(({ context, event }) => getShortenedFields(context, event)),
     clearAlarm: assign({ progress: null, teamAlertedAt: null, escalatedAt: null, acknowledgedBy: null }),
     // The interval keeps its number, so that a check-in which is still queued for it counts.
     restartInterval: assign(({ context, event: { at } }) => ({
       resumedAt: at,
       dueAt: addToTimestamp(at, context.minutes * MINUTE_MS),
       extensions: 0,
+      shortening: null,
     })),
     recordCheckIn: assign({ lastCheckInAt: ({ event }) => event.at }),
     recordEnd: assign({ endedAt: ({ event }) => event.at }),
@@ -80,6 +95,7 @@ const timerMachine = setup({
         ...ENDING_TRANSITIONS,
         extend: { guard: 'hasExtensionLeft', actions: 'postpone' },
         renew: { actions: 'postpone' },
+        shorten: { actions: 'shorten' },
         miss: 'missed',
       },
     },
@@ -121,6 +137,7 @@ export function createTimer(
     intervalNumber: 1,
     lastCheckInAt: null,
     resumedAt: null,
+    shortening: null,
     dueAt: addToTimestamp(startedAt, minutes * MINUTE_MS + extensions * EXTENSION_MS),
     extensions,
     alertAt: null,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { emergencySourceSchema, getSourceTopics, isOthersAlarm, redactSource } from '../emergencies/sources';
 import { idSchema, timestampSchema } from '../fields';
+import { joinParts } from '../formatting';
 import { defineRecord } from '../record-definition';
 
 export const safetyTimerSchema = emergencySourceSchema.extend({
@@ -16,6 +17,8 @@ export const safetyTimerSchema = emergencySourceSchema.extend({
   /** When someone last closed its alarm and let the timer go on. */
   resumedAt: timestampSchema.nullable().default(null),
   dueAt: timestampSchema,
+  /** Set while the current interval is shortened, with what its owner is doing meanwhile. */
+  shortening: z.object({ minutes: z.number(), task: z.string().nullable() }).nullable().default(null),
   /** In the current interval. */
   extensions: z.number(),
   /** When the server raises the alarm. Only the server sets it, so a queued write never moves it. */
@@ -32,6 +35,11 @@ export const safetyTimerSchema = emergencySourceSchema.extend({
   deadlineAt: timestampSchema.nullable(),
 });
 export type SafetyTimer = z.infer<typeof safetyTimerSchema>;
+
+/** What the owner is doing now, for whoever has to find them. */
+export function formatTimerTask({ task, shortening }: Pick<SafetyTimer, 'task' | 'shortening'>): string {
+  return joinParts([shortening?.task, task]);
+}
 
 export const timerRecords = {
   safetyTimer: defineRecord({

@@ -17,10 +17,10 @@ export interface TimerSchedule {
 }
 
 export function getTimerSchedule(
-  timer: Pick<SafetyTimer, 'dueAt' | 'minutes' | 'extensions'>,
+  timer: Pick<SafetyTimer, 'dueAt' | 'minutes' | 'extensions' | 'shortening'>,
 ): TimerSchedule {
   const dueTime = Date.parse(timer.dueAt);
-  const durationMs = timer.minutes * MINUTE_MS + timer.extensions * EXTENSION_MS;
+  const durationMs = (timer.shortening ?? timer).minutes * MINUTE_MS + timer.extensions * EXTENSION_MS;
   const leadMs = durationMs > REMINDER_LEAD_MS ? REMINDER_LEAD_MS : SHORT_TIMER_REMINDER_LEAD_MS;
   return { reminderTime: dueTime - leadMs, dueTime, missedTime: dueTime + GRACE_PERIOD_MS };
 }

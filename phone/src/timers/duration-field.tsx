@@ -12,27 +12,31 @@ import { messages } from './messages';
 const PRESET_MINUTES = [15, 30, 60, 120];
 
 /** Undefined if `text` is not a valid duration. */
-export function parseMinutes(text: string): number | undefined {
-  return timerInputSchema.shape.minutes.safeParse(Number(text)).data;
+export function parseMinutes(text: string, maxMinutes = MAX_TIMER_MINUTES): number | undefined {
+  return timerInputSchema.shape.minutes.max(maxMinutes).safeParse(Number(text)).data;
 }
 
 interface DurationFieldProps {
   value: string;
   showsError: boolean;
+  maxMinutes?: number;
   onChange: (text: string) => void;
 }
 
-export function DurationField({ value, showsError, onChange }: DurationFieldProps): ReactNode {
+export function DurationField({
+  value,
+  showsError,
+  maxMinutes = MAX_TIMER_MINUTES,
+  onChange,
+}: DurationFieldProps): ReactNode {
   const t = useTranslate();
   const { formatDuration } = useFormatter();
-  const isInvalid = showsError && parseMinutes(value) === undefined;
+  const isInvalid = showsError && parseMinutes(value, maxMinutes) === undefined;
   return (
     <Stack gap="sm">
       <TextField
         label={t(messages.minutes)}
-        error={
-          isInvalid ? t(messages.minutesRange, { min: MIN_TIMER_MINUTES, max: MAX_TIMER_MINUTES }) : undefined
-        }
+        error={isInvalid ? t(messages.minutesRange, { min: MIN_TIMER_MINUTES, max: maxMinutes }) : undefined}
         inputMode="numeric"
         maxLength={4}
         selectTextOnFocus
@@ -40,7 +44,7 @@ export function DurationField({ value, showsError, onChange }: DurationFieldProp
         onChangeText={(text) => onChange(extractDigits(text))}
       />
       <Inline role="radiogroup" aria-label={t(messages.presets)}>
-        {PRESET_MINUTES.map((minutes) => (
+        {PRESET_MINUTES.filter((minutes) => minutes <= maxMinutes).map((minutes) => (
           <Chip
             key={minutes}
             role="radio"

@@ -20,6 +20,7 @@ export const WRITE_NAMES = defineMessages({
     es: 'Ampliación del temporizador',
     ar: 'تمديد المؤقت',
   },
+  shorten: { en: 'Shorter interval', fr: 'Intervalle raccourci', es: 'Intervalo acortado', ar: 'فترة أقصر' },
   cancel: { en: 'Cancel timer', fr: 'Annuler le minuteur', es: 'Cancelar temporizador', ar: 'إلغاء المؤقت' },
   finish: {
     en: 'End check-ins',
@@ -134,6 +135,30 @@ export const messages = defineMessages({
     fr: 'Pointer et lancer le nouveau minuteur',
     es: 'Confirmar e iniciar nuevo temporizador',
     ar: 'تأكيد السلامة وبدء مؤقت جديد',
+  },
+  shorten: {
+    en: 'Shorten for a risky task',
+    fr: 'Raccourcir pour une tâche à risque',
+    es: 'Acortar para una tarea de riesgo',
+    ar: 'تقصير الفترة لمهمة خطرة',
+  },
+  shortenInterval: {
+    en: 'Shorten this interval',
+    fr: 'Raccourcir cet intervalle',
+    es: 'Acortar este intervalo',
+    ar: 'تقصير هذه الفترة',
+  },
+  shortenHint: {
+    en: 'After your next check-in, the interval is {duration} again.',
+    fr: 'Après votre prochain pointage, l’intervalle repasse à {duration}.',
+    es: 'Tras su próxima confirmación, el intervalo vuelve a ser de {duration}.',
+    ar: 'بعد تأكيد سلامتك التالي تعود الفترة إلى {duration}.',
+  },
+  optionalTask: {
+    en: 'Task (optional)',
+    fr: 'Tâche (facultatif)',
+    es: 'Tarea (opcional)',
+    ar: 'المهمة (اختياري)',
   },
   endTitle: {
     en: 'Stop this timer?',

@@ -13,6 +13,12 @@ export const STATUS_TITLES = defineMessages({
     es: 'Ampliación aún sin enviar',
     ar: 'لم يُرسل التمديد بعد',
   },
+  shorteningUnsent: {
+    en: 'Shorter interval not sent yet',
+    fr: 'Intervalle raccourci pas encore envoyé',
+    es: 'Intervalo acortado aún sin enviar',
+    ar: 'لم تُرسل الفترة الأقصر بعد',
+  },
   checkInUnsent: {
     en: 'Check-in not sent yet',
     fr: 'Pointage pas encore envoyé',
@@ -88,6 +94,12 @@ export const statusHints = defineMessages({
     fr: 'L’application essaie toujours de joindre le serveur.',
     es: 'La aplicación sigue intentando llegar al servidor.',
     ar: 'يواصل التطبيق محاولة الوصول إلى الخادم.',
+  },
+  notAlertedSooner: {
+    en: 'Unless it gets through, nobody is alerted before {time}.',
+    fr: 'Si l’envoi n’aboutit pas, personne ne sera alerté avant {time}.',
+    es: 'Si no llega, no se alertará a nadie antes de las {time}.',
+    ar: 'إن لم تصل فلن يُنبَّه أحد قبل {time}.',
   },
   stillAlerted: {
     en: 'Your team will still be alerted at {time} unless it gets through.',

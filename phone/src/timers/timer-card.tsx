@@ -1,4 +1,4 @@
-import type { SafetyTimer } from '@safety/core/timers/records';
+import { formatTimerTask, type SafetyTimer } from '@safety/core/timers/records';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { useOpenRoute } from '../shell/navigation';
@@ -40,7 +40,7 @@ function OpenTimerSummary({ timer, onPress }: { timer: SafetyTimer; onPress: () 
   const { tone, title, message } = useTimerStatus(timer).description;
   return (
     <RowGroup>
-      <Row icon={Timer} title={timer.task} onPress={onPress}>
+      <Row icon={Timer} title={formatTimerTask(timer)} onPress={onPress}>
         <Text variant="smallStrong" color={tone === 'alarm' ? 'danger' : tone}>
           {title}
         </Text>

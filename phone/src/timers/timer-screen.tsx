@@ -4,7 +4,7 @@ import { useServerTime } from '@safety/client/react/use-server-time';
 import { canExtendTimer } from '@safety/client/timers/timer-status';
 import { formatTimerText } from '@safety/core/texts/prefilled-texts';
 import { MINUTE_MS } from '@safety/core/time';
-import type { SafetyTimer } from '@safety/core/timers/records';
+import { formatTimerTask, type SafetyTimer } from '@safety/core/timers/records';
 import { EXTENSION_MS, MAX_EXTENSIONS } from '@safety/core/timers/schedule';
 import type { ReactNode } from 'react';
 import { CoverWarning, TimerCover } from '../emergencies/cover';
@@ -22,6 +22,7 @@ import { Text } from '../ui/text';
 import { useLatestTimer, useTimerStatus } from './hooks';
 import { messages } from './messages';
 import { PermissionWarnings } from './permission-warnings';
+import { ShortenButton } from './shorten-button';
 import { TimerActions } from './timer-actions';
 import { TimerForm } from './timer-form';
 import { TimerReadout } from './timer-readout';
@@ -41,6 +42,7 @@ export function TimerScreen(): ReactNode {
     <Screen footer={<TimerActions timer={timer} />}>
       <TimerSummary timer={timer} />
       {statusBanners}
+      <ShortenButton timer={timer} />
       <PermissionWarnings />
       {!timer.progress && <TimerCover alertAt={timer.alertAt} />}
     </Screen>
@@ -56,11 +58,13 @@ function TimerSummary({ timer }: { timer: SafetyTimer }): ReactNode {
   return (
     <Stack gap="sm">
       <Text role="heading" variant="title" numberOfLines={3}>
-        {timer.task}
+        {formatTimerTask(timer)}
       </Text>
       {timer.repeats && (
         <Text color="secondary">
-          {t(messages.repeatsEvery, { duration: formatDuration(timer.minutes * MINUTE_MS) })}
+          {t(timer.shortening ? messages.shortenHint : messages.repeatsEvery, {
+            duration: formatDuration(timer.minutes * MINUTE_MS),
+          })}
         </Text>
       )}
       <TimerReadout timer={timer} />

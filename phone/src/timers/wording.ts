@@ -18,6 +18,7 @@ export interface TimerDescription {
 const STATUS_STYLES: Record<TimerStatus, { tone: TimerDescription['tone']; hint: Message | 'unsent' }> = {
   startUnsent: { tone: 'caution', hint: 'unsent' },
   extensionUnsent: { tone: 'caution', hint: 'unsent' },
+  shorteningUnsent: { tone: 'caution', hint: 'unsent' },
   checkInUnsent: { tone: 'caution', hint: 'unsent' },
   cancelUnsent: { tone: 'caution', hint: 'unsent' },
   running: { tone: 'safe', hint: statusHints.running },
@@ -33,9 +34,10 @@ const STATUS_STYLES: Record<TimerStatus, { tone: TimerDescription['tone']; hint:
 };
 
 /** What happens on the server while a write has not reached it. */
-function getUnsentHint({ alertAt }: SafetyTimer, now: number): Message {
+function getUnsentHint({ alertAt }: SafetyTimer, status: TimerStatus, now: number): Message {
   if (alertAt === null) return statusHints.retrying;
-  return now < Date.parse(alertAt) ? statusHints.stillAlerted : statusHints.alarmContinues;
+  if (now >= Date.parse(alertAt)) return statusHints.alarmContinues;
+  return status === 'shorteningUnsent' ? statusHints.notAlertedSooner : statusHints.stillAlerted;
 }
 
 export function describeTimer(
@@ -49,7 +51,7 @@ export function describeTimer(
   return {
     tone,
     title: t(STATUS_TITLES[status], { name: timer.progress?.closedByName ?? '' }),
-    message: t(hint === 'unsent' ? getUnsentHint(timer, now) : hint, {
+    message: t(hint === 'unsent' ? getUnsentHint(timer, status, now) : hint, {
       time: formatter.formatRecentTime(instant, now),
     }),
   };

@@ -25,6 +25,7 @@ const EVENT_LABELS: Record<TimerEventType, string> = {
   start: 'Started',
   check_in: 'Checked in',
   extend: 'Extended',
+  shorten: 'Shortened',
   finish: 'Finished',
   cancel: 'Cancelled',
   miss: 'Missed',

@@ -2,7 +2,7 @@ import { listOpenCauses } from '@safety/core/emergencies/causes';
 import { Problem } from '@safety/core/problem';
 import { applyTimerUpdate, type TimerInput, type TimerUpdate } from '@safety/core/timers/commands';
 import { createTimer } from '@safety/core/timers/machine';
-import type { SafetyTimer } from '@safety/core/timers/records';
+import { formatTimerTask, type SafetyTimer } from '@safety/core/timers/records';
 import { timerRefusals } from '@safety/core/timers/refusals';
 import { MAX_EXTENSIONS } from '@safety/core/timers/schedule';
 import type { Viewer } from '@safety/core/viewer';
@@ -59,14 +59,18 @@ export async function updateTimer(
     await recordPinEntry(tx, viewer, pinEntry, { at });
   const timer = await tx.requireVisible(viewer, 'safetyTimer', params.id);
   if (timer.userId !== viewer.userId) throw new Problem('forbidden', 'This timer belongs to someone else.');
-  if (!(await isExtensionFromBeforePins(tx, timer, body, at)))
-    await requirePin(tx, viewer, pinEntry, { at, refId: timer.id, task: timer.task });
+  const occasion = { at, refId: timer.id, task: formatTimerTask(timer) };
+  // Like a start, a shortening can only bring an alarm forward, so it takes no PIN and ends no alarm.
+  if (body.action === 'shorten') await recordPinEntry(tx, viewer, pinEntry, occasion);
+  else if (!(await isExtensionFromBeforePins(tx, timer, body, at)))
+    await requirePin(tx, viewer, pinEntry, occasion);
 
   const updated = applyTimerUpdate(timer, body, at, tx.timestamp);
   // A write that was queued while staff ended the timer is no fault of its author, whom an alert has told.
   if (!updated && timer.progress?.closedByName && (body.intervalNumber !== undefined || at < tx.timestamp))
     return;
   if (!updated) throw createUpdateConflict(timer);
+  if (body.action === 'shorten') return saveTimer(tx, { ...updated, isTexted: timer.isTexted || isTexted });
 
   const hasAlarm = timer.progress?.isOpen === true || timer.hasUnconfirmedAlarm;
   const endsAlarm = hasAlarm && !isTexted && (updated.state === 'running' || updated.endedAt !== null);

@@ -16,7 +16,8 @@ export const timerDataRules: DataRules = {
         type: 'safetyTimer',
         buildCondition: buildOwnerCondition,
         erase(tx, timers) {
-          for (const timer of timers) tx.update('safetyTimer', { ...timer, task: ERASED_TEXT });
+          for (const timer of timers)
+            tx.update('safetyTimer', { ...timer, task: ERASED_TEXT, shortening: null });
         },
       }),
     ],

@@ -3,7 +3,7 @@ import type { Emergency } from '@safety/core/emergencies/records';
 import { getCauseProgress } from '@safety/core/emergencies/sources';
 import { toTimestamp } from '@safety/core/time';
 import { applyTimerEvent, type TimerEvent } from '@safety/core/timers/machine';
-import type { SafetyTimer } from '@safety/core/timers/records';
+import { formatTimerTask, type SafetyTimer } from '@safety/core/timers/records';
 import { getTimerSchedule } from '@safety/core/timers/schedule';
 import { compact } from 'es-toolkit';
 import { raiseAlert } from '../alerts/raise-alert';
@@ -25,7 +25,7 @@ export async function raiseMissedTimers(tx: Transaction, timers: SafetyTimer[]):
       kind: 'timer',
       refId: timer.id,
       subjectId: timer.userId,
-      task: timer.task,
+      task: formatTimerTask(timer),
       openedAt: toTimestamp(getTimerSchedule(timer).missedTime),
     })),
   );

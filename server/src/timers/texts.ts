@@ -33,7 +33,17 @@ export async function formatTimerReply(
   return (await hasVisibleAlarm(tx, userId)) ? `${state} ${t(textMessages.alarmStaysOpen)}` : state;
 }
 
-/** The timer repeats, so that only END stops the watch. */
+/** The user's repeating timer, if it is due in more than `minutes`. */
+async function findTimerToShorten(
+  tx: ReadTransaction,
+  userId: string,
+  minutes: number,
+): Promise<SafetyTimer | undefined> {
+  const timer = await findOpenTimer(tx, userId);
+  return timer?.repeats && Date.parse(timer.dueAt) > tx.now + minutes * MINUTE_MS ? timer : undefined;
+}
+
+/** The timer repeats, so that only END stops the watch. A shorter START meanwhile shortens its current interval. */
 export const startTextedTimer: TextCommand = async (tx, { command, sender, t }) => {
   if (command.verb !== 'start') return null;
   const { minutes, task = t(messages.unnamedTask) } = command;
@@ -44,8 +54,16 @@ export const startTextedTimer: TextCommand = async (tx, { command, sender, t }) 
       isApplied: false,
     };
 
-  const id = randomUUID();
-  await startTimer(tx, { viewer: sender, params: { id }, body, issuedAt: tx.timestamp, isTexted: true });
+  const shortenedTimer = await findTimerToShorten(tx, sender.userId, body.minutes);
+  const id = shortenedTimer?.id ?? randomUUID();
+  const call = { viewer: sender, params: { id }, issuedAt: tx.timestamp, isTexted: true };
+  if (shortenedTimer)
+    await updateTimer(tx, {
+      ...call,
+      body: { action: 'shorten', minutes: body.minutes, task: command.task && body.task },
+      prepared: {},
+    });
+  else await startTimer(tx, { ...call, body });
   const state = await formatTimerReply(tx, sender, await tx.require('safetyTimer', id));
   const hasPins = (await tx.get('pinSet', sender.userId)) !== undefined;
   return { reply: `${state} ${t(messages.instructions, { hasPins })}`, isApplied: true };
