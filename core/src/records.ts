@@ -11,6 +11,7 @@ import { incidentRecords } from './incidents/records';
 import { musterRecords } from './musters/records';
 import { placeRecords } from './places/records';
 import { CACHE_WINDOW_MS, type RecordRules } from './record-definition';
+import { rotaRecords } from './rotas/records';
 import { sosRecords } from './sos/records';
 import { textRecords } from './texts/records';
 import { timerRecords } from './timers/records';
@@ -33,6 +34,7 @@ export const RECORDS = {
   ...welfareRecords,
   ...textRecords,
   ...caseRecords,
+  ...rotaRecords,
   ...trackerRecords,
 };
 

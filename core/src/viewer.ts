@@ -1,3 +1,4 @@
+import type { Oversight } from './accounts/oversight';
 import type { Language } from './i18n';
 
 export const ROLES = ['worker', 'manager', 'responder', 'admin'] as const;
@@ -12,7 +13,9 @@ export interface Viewer {
   role: Role;
   language: Language;
   teamIds: string[];
+  /** The teams that the user manages or oversees. */
   managedTeamIds: string[];
+  oversees?: Oversight;
   /** The session predates a restore from backup, so it may have been revoked since. */
   isRestricted?: boolean;
   /**

@@ -1,3 +1,4 @@
+import { supervisesTeam } from '@safety/core/accounts/oversight';
 import type { Team, User } from '@safety/core/accounts/records';
 import type { Alert } from '@safety/core/alerts/records';
 import type { Person } from '@safety/core/emergencies/causes';
@@ -13,9 +14,10 @@ export interface OwnRequest {
   response: TeamResponse | undefined;
 }
 
+/** The teams that the user manages or oversees, in name order. */
 export function selectManagedTeams(teams: readonly Team[], userId: string): Team[] {
   return teams
-    .filter(({ managerIds }) => managerIds.includes(userId))
+    .filter((team) => supervisesTeam(userId, team))
     .sort((first, second) => compareNames(first.name, second.name));
 }
 

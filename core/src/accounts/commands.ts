@@ -11,6 +11,7 @@ import {
 import { countryCodeSchema } from '../geography/position';
 import { LANGUAGES } from '../i18n';
 import { ROLES } from '../viewer';
+import { oversightSchema } from './oversight';
 import { NEARBY_RADII_KM, PUSH_PLATFORMS } from './records';
 
 export const MIN_PASSWORD_LENGTH = 8;
@@ -34,6 +35,9 @@ export const userInputSchema = z.object({
     .enum(LANGUAGES)
     .optional()
     .describe('Of their texts and emails. Their app replaces it with its own'),
+  oversees: oversightSchema
+    .optional()
+    .describe("The teams in which a manager or admin has a manager's view and powers, without the alerts"),
   password: passwordSchema.optional(),
 });
 

@@ -4,6 +4,7 @@ import { LANGUAGES } from '../i18n';
 import { defineRecord } from '../record-definition';
 import { EVERYONE_TOPIC, getPersonalTopics, getRoleTopic } from '../topics';
 import { ROLES, type Role } from '../viewer';
+import { oversightSchema } from './oversight';
 
 export const NEARBY_RADII_KM = [5, 25, 100] as const;
 export const DEFAULT_NEARBY_RADIUS_KM = 25;
@@ -52,6 +53,7 @@ export const userSchema = z.object({
   language: z.enum(LANGUAGES),
   nearbyRadiusKm: z.number(),
   offDuty: z.boolean(),
+  oversees: oversightSchema.default([]),
   /** Set while their phone is marked as lost or seized. Their number and mailbox may then be a stranger's. */
   phoneLostAt: timestampSchema.nullable().default(null),
   /** One for each signed-in phone, oldest first. The next two fields repeat the newest. */
@@ -63,11 +65,19 @@ export type User = z.infer<typeof userSchema>;
 
 export const NO_PUSH_REGISTRATION = { pushRegistrations: [], pushId: null, pushPlatform: null };
 
+/** The kinds of alarm for which a team can have an escalation policy of its own. */
+export const POLICY_KINDS = ['sos', 'timer', 'help'] as const;
+export type PolicyKind = (typeof POLICY_KINDS)[number];
+
 export const teamSchema = z.object({
   ...recordKeyFields,
   name: z.string(),
   managerIds: z.array(idSchema),
   responderIds: z.array(idSchema),
+  /** The server derives it from each user's `oversees`. */
+  overseerIds: z.array(idSchema).default([]),
+  /** A kind that is absent follows the default policy. */
+  policyIds: z.partialRecord(z.enum(POLICY_KINDS), idSchema).default({}),
   /** Overrides the organization's number for the team's members. */
   emergencyNumber: z.string().nullable(),
   /** Overrides the organization's `phoneCountry` for the team's members. */

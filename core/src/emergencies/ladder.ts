@@ -1,6 +1,7 @@
 import { compact, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Team, User } from '../accounts/records';
+import { idSchema } from '../fields';
 import { MINUTE_MS } from '../time';
 import type { AlarmAlertKind } from './alert-kinds';
 import type { EmergencyKind } from './causes';
@@ -14,6 +15,8 @@ export type LadderGroup = (typeof LADDER_GROUPS)[number];
 
 /** `timeoutMinutes` is how long the step has to acknowledge before the next one is alerted. */
 export const policyStepSchema = z.object({
+  userIds: z.array(idSchema).optional(),
+  scheduleIds: z.array(idSchema).optional(),
   groups: z.array(z.enum(LADDER_GROUPS)),
   timeoutMinutes: z.number(),
 });

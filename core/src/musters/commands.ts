@@ -1,5 +1,6 @@
 import { compact, intersection, uniq } from 'es-toolkit';
 import { z } from 'zod';
+import { supervisesTeam } from '../accounts/oversight';
 import { TEAM_MANAGER_ROLES } from '../accounts/records';
 import { defineCommand, getIdParam } from '../command-definition';
 import { pinProofSchema } from '../emergencies/pins/commands';
@@ -119,7 +120,7 @@ export const musterCommands = {
     predict({ current, params, body: { message, userIds }, user, issuedAt: createdAt, getRecord }) {
       if (current) return current;
       const teamIds = uniq(userIds.flatMap((userId) => getRecord('user', userId)?.teamIds ?? [])).filter(
-        (teamId) => getRecord('team', teamId)?.managerIds.includes(user.id),
+        (teamId) => supervisesTeam(user.id, getRecord('team', teamId)),
       );
       const { requestId: id, id: incidentId } = params;
       return createRequest(user, { id, kind: 'checkin', message, teamIds, incidentId, createdAt });

@@ -1,5 +1,6 @@
 import { union } from 'es-toolkit';
 import { z } from 'zod';
+import { supervisesTeam } from '../accounts/oversight';
 import { defineCommand, getIdParam, type Command } from '../command-definition';
 import { applyListEdit, createListEditSchema } from '../edits';
 import { createIdListSchema, createTextSchema, idParamsSchema, idSchema, nameSchema } from '../fields';
@@ -141,7 +142,7 @@ export const placeCommands = {
     predict({ current, params, body, user, getRecord }) {
       const isManaged = (userId: string): boolean =>
         (getRecord('user', userId)?.teamIds ?? []).some((teamId) =>
-          getRecord('team', teamId)?.managerIds.includes(user.id),
+          supervisesTeam(user.id, getRecord('team', teamId)),
         );
       const retainedIds = current?.watchedUserIds.filter((userId) => !isManaged(userId)) ?? [];
       return {

@@ -1,6 +1,7 @@
 import { without } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { DataRules } from '../engine/feature';
+import { endOversightOfTeam } from './oversight';
 import { saveUser } from './users';
 
 export const accountDataRules: DataRules = {
@@ -52,6 +53,7 @@ export const accountDataRules: DataRules = {
   },
   teamDeletion: {
     async apply(tx, team) {
+      await endOversightOfTeam(tx, team);
       const members = await tx.find('user', (query) =>
         query.where(
           sql<boolean>`id = ANY(ARRAY(SELECT user_id FROM team_members WHERE team_id = ${team.id}))`,

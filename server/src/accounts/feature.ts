@@ -4,6 +4,7 @@ import type { Feature } from '../engine/feature';
 import { createAuthEndpoints } from './auth-endpoints';
 import { accountDataRules } from './data-rules';
 import { updateOrgCommand } from './organizations';
+import { oversightObservers } from './oversight';
 import { listUnreadableNumberGaps, normalizeStoredNumbers, observePhoneCountries } from './phone-numbers';
 import { SignInThrottle } from './sign-in-throttle';
 import { dropDutiesOnDemotion, saveTeamCommand } from './teams';
@@ -15,7 +16,7 @@ export function createAccountsFeature(engine: Engine): Feature {
     ...accountDataRules,
     commands: [...createUserCommands(engine), saveTeamCommand, updateOrgCommand],
     endpoints: createAuthEndpoints(engine, throttle),
-    observers: [dropDutiesOnDemotion, ...observePhoneCountries(engine)],
+    observers: [dropDutiesOnDemotion, ...oversightObservers, ...observePhoneCountries(engine)],
     loops: [
       throttle.purgeLoop,
       {

@@ -40,7 +40,16 @@ export const saveTeamCommand = handleCommand(accountCommands.saveTeam, {
       emergencyNumber = current?.emergencyNumber ?? null,
       phoneCountry = current?.phoneCountry ?? null,
     } = body;
-    await saveTeam(tx, { ...body, emergencyNumber, phoneCountry, id: params.id, orgId: tx.orgId });
+    const { overseerIds = [], policyIds = {} } = current ?? {};
+    await saveTeam(tx, {
+      ...body,
+      emergencyNumber,
+      phoneCountry,
+      overseerIds,
+      policyIds,
+      id: params.id,
+      orgId: tx.orgId,
+    });
   },
 });
 

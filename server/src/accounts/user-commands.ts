@@ -1,10 +1,12 @@
 import { accountCommands } from '@safety/core/accounts/commands';
 import type { User } from '@safety/core/accounts/records';
 import type { Viewer } from '@safety/core/viewer';
+import { isEqual } from 'es-toolkit';
 import type { Engine } from '../engine/engine';
 import { handleCommand, type CommandHandler, type CommandInput } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
 import { hashPassword, readPasswordHash, setPasswordHash, verifyPassword } from './credentials';
+import { assertValidOversight } from './oversight';
 import { normalizeUserNumber } from './phone-numbers';
 import { addPushRegistration, releasePushId, removePushRegistrations } from './push-registration';
 import { revokeSessions } from './sessions';
@@ -33,6 +35,7 @@ async function saveEnteredUser(
     throw createFieldProblem('phone', 'Enter a phone number such as +254 700 123456');
   if (passwordHash && !user.email)
     throw createFieldProblem('email', 'A password needs an email address to sign in with');
+  if (!isEqual(user.oversees, previous?.oversees)) await assertValidOversight(tx, user);
   await saveUser(tx, { ...user, phone: phone ?? user.phone });
   if (passwordHash) await changePassword(tx, actor, user.id, passwordHash);
 }

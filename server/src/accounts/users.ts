@@ -18,6 +18,7 @@ export function buildUser(fields: NewUser): User {
     language: 'en',
     nearbyRadiusKm: DEFAULT_NEARBY_RADIUS_KM,
     offDuty: false,
+    oversees: [],
     phoneLostAt: null,
     ...NO_PUSH_REGISTRATION,
     ...fields,

@@ -1,3 +1,4 @@
+import { listSupervisorIds } from '@safety/core/accounts/oversight';
 import { administrationCommands } from '@safety/core/administration/commands';
 import type { Engine } from '../engine/engine';
 import { handleCommand, type CommandHandler } from '../engine/writes/handlers';
@@ -9,7 +10,7 @@ export async function deleteTeam({ features }: Engine, tx: Transaction, teamId: 
   for (const { teamDeletion } of features) await teamDeletion?.assertAllowed?.(tx, team);
   for (const { teamDeletion } of features) await teamDeletion?.apply?.(tx, team);
   tx.remove('team', team);
-  tx.markAccessChanged(team.managerIds);
+  tx.markAccessChanged(listSupervisorIds(team));
 }
 
 export function createDeleteTeamHandler(engine: Engine): CommandHandler {

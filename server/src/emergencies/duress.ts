@@ -19,7 +19,9 @@ export async function isFrozen(tx: ReadTransaction, userId: string): Promise<boo
 /** What the user's devices hold of others: their open emergencies and sources by id, and their presence. */
 async function copyHeldRecords(tx: ReadTransaction, user: User): Promise<Record<string, unknown>> {
   if (user.role === 'worker') return {};
-  const teams = await tx.find('team', (query) => query.where(sql<boolean>`${user.id} = ANY(manager_ids)`));
+  const teams = await tx.find('team', (query) =>
+    query.where(sql<boolean>`${user.id} = ANY(manager_ids || overseer_ids)`),
+  );
   const viewer: Viewer = {
     ...user,
     userId: user.id,
@@ -67,8 +69,9 @@ export function refreshSockets(tx: Transaction, { id, role }: Pick<User, 'id' | 
 export async function protectSubject(tx: Transaction, routing: Routing, emergency: Emergency): Promise<void> {
   const { teamManagers, admins } = routing.listCandidates(emergency);
   const involvedIds = listInvolvedUserIds(emergency);
+  const overseerIds = routing.listTeams(emergency).flatMap((team) => team.overseerIds);
   const userIds = union(
-    [...teamManagers, ...admins].map(({ id }) => id),
+    [...[...teamManagers, ...admins].map(({ id }) => id), ...overseerIds],
     listCurrentRecipients(emergency).map(({ userId }) => userId),
   );
   await tx.getMany('duressWarning', involvedIds);

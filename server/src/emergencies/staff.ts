@@ -55,7 +55,7 @@ const READ_STAFF = prepareStatement<StaffRow>(`
   FROM users
   LEFT JOIN LATERAL (SELECT * FROM presence WHERE org_id = $1 AND user_id = users.id LIMIT 1) AS presence ON true
   WHERE users.org_id = $1 AND active AND role <> 'worker' AND (role <> 'manager' OR id IN (
-    SELECT unnest(manager_ids || responder_ids) FROM teams WHERE org_id = $1 AND id = ANY (${formatOpaqueArray('$2')}::uuid[])
+    SELECT unnest(manager_ids || responder_ids || overseer_ids) FROM teams WHERE org_id = $1 AND id = ANY (${formatOpaqueArray('$2')}::uuid[])
     UNION ALL SELECT unnest(${formatOpaqueArray('$3')})))
   ORDER BY display_name, id`);
 

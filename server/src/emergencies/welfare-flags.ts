@@ -1,3 +1,4 @@
+import { listSupervisorIds } from '@safety/core/accounts/oversight';
 import { isSafeOutcome, listOpenCauses, type EmergencyKind } from '@safety/core/emergencies/causes';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { listInvolvedUserIds } from '@safety/core/emergencies/subjects';
@@ -25,8 +26,8 @@ export const updateWelfareFlags = observeRecords('emergency', async (tx, changes
     if (!current || !(description ?? describeFlag(previous))) continue;
     const { subjectId: id, orgId } = current;
     const [stored, { teamIds }] = await Promise.all([tx.get('welfareFlag', id), tx.require('user', id)]);
-    const managerIds = (await tx.getMany('team', teamIds)).flatMap((team) => team.managerIds);
-    const viewerIds = difference(uniq(managerIds), listInvolvedUserIds(current));
+    const supervisorIds = (await tx.getMany('team', teamIds)).flatMap(listSupervisorIds);
+    const viewerIds = difference(uniq(supervisorIds), listInvolvedUserIds(current));
     if (description) tx.upsert('welfareFlag', { id, orgId, viewerIds, ...description });
     else if (stored) tx.remove('welfareFlag', stored);
   }

@@ -7,9 +7,9 @@ import type { Feature } from '../engine/feature';
 import { defineGapKind } from '../engine/readiness-gaps';
 import type { BatchCache } from '../engine/writes/transaction';
 
-/** `hasManagerRights` for the active rows of `users`. */
-const IS_ACTIVE_REVIEWER = sql<boolean>`users.active AND (users.role = 'manager' OR (users.role = 'admin'
-  AND EXISTS (SELECT FROM teams WHERE teams.org_id = users.org_id AND users.id = ANY(teams.manager_ids))))`;
+/** The rows of `users` who are alerted to a new report. Someone who only oversees can review it, unalerted. */
+const IS_ACTIVE_REVIEWER = sql<boolean>`users.active AND ((users.role = 'manager' AND users.oversees = '[]')
+  OR (users.role IN ('manager', 'admin') AND EXISTS (SELECT FROM teams WHERE teams.org_id = users.org_id AND users.id = ANY(teams.manager_ids))))`;
 
 export const ACTIVE_REVIEWERS: BatchCache<User[]> = {
   dependsOn: ['user', 'team'],

@@ -1,3 +1,4 @@
+import { listSupervisorIds } from '@safety/core/accounts/oversight';
 import type { Answer } from '@safety/core/musters/records';
 import { Problem } from '@safety/core/problem';
 import { CACHE_WINDOW_MS } from '@safety/core/record-definition';
@@ -55,7 +56,9 @@ export const musterDataRules: DataRules = {
       if (openMusters.length > 0)
         throw new Problem('conflict', `${team.name} has a muster running. A manager must close it first.`);
     },
-    async apply(tx, { orgId, id, name, managerIds }) {
+    async apply(tx, team) {
+      const { orgId, id, name } = team;
+      const managerIds = listSupervisorIds(team);
       // Nobody could close these afterwards.
       const openRequests = await tx.find('request', (query) =>
         query.where('closedAt', 'is', null).where(sql<boolean>`team_ids = ${[id]}::uuid[]`),

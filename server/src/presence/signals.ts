@@ -24,7 +24,7 @@ const READ_SNAPSHOT = prepareStatement<{ snapshot: string }>(
 const READ_CHANGED_PRESENCE = prepareStatement<Presence & { orgId: string; subscriberIds: string[] }>(`
   WITH subscribers AS MATERIALIZED (
     SELECT org_id, user_id, ARRAY(
-      SELECT id FROM teams WHERE org_id = subscriptions.org_id AND subscriptions.user_id = ANY(manager_ids)
+      SELECT id FROM teams WHERE org_id = subscriptions.org_id AND subscriptions.user_id = ANY(manager_ids || overseer_ids)
         AND NOT EXISTS (
           SELECT FROM frozen_views WHERE org_id = subscriptions.org_id AND id = subscriptions.user_id AND frozen_at IS NOT NULL)
     ) AS managed_team_ids

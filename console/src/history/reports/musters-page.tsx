@@ -1,4 +1,4 @@
-import { useRecords, useUser } from '@safety/client/react/record-hooks';
+import { useManagedTeams } from '@safety/client/team/hooks';
 import { historyEndpoints } from '@safety/core/history/endpoints';
 import type { MusterSummary } from '@safety/core/history/reports';
 import { requestKindLabels } from '@safety/core/musters/messages';
@@ -49,8 +49,7 @@ const COLUMNS: Column<MusterSummary>[] = [
 ];
 
 export function MustersPage(): ReactNode {
-  const user = useUser();
-  const managedTeams = useRecords('team').filter(({ managerIds }) => managerIds.includes(user.id));
+  const managedTeams = useManagedTeams();
   const filters = useFilters(['text', 'kind', 'teamId', 'drill']);
   const query = usePagedEndpoint(historyEndpoints.listMusters, [filters]);
   const actions = (

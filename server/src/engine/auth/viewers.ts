@@ -12,9 +12,9 @@ export type Authenticate = (claims: Claims, allowsExpiredSession?: boolean) => P
 // LATERAL with LIMIT keeps these as index lookups even while a new table has no statistics.
 const LOAD_VIEWERS = prepareStatement<Viewer>(`
   SELECT $1::uuid AS "orgId", users.id AS "userId", requested.id AS "sessionId",
-    users.display_name AS "displayName", users.role, users.language, users.team_ids AS "teamIds",
+    users.display_name AS "displayName", users.role, users.language, users.team_ids AS "teamIds", users.oversees,
     CASE WHEN users.role = 'worker' THEN '{}'
-      ELSE ARRAY(SELECT id FROM teams WHERE org_id = $1 AND users.id = ANY(manager_ids) ORDER BY id)
+      ELSE ARRAY(SELECT id FROM teams WHERE org_id = $1 AND users.id = ANY(manager_ids || overseer_ids) ORDER BY id)
     END AS "managedTeamIds",
     sessions.is_restricted AS "isRestricted", frozen.sync_generation AS "syncGeneration",
     CASE WHEN frozen.frozen_at IS NOT NULL THEN json_build_object(

@@ -39,6 +39,8 @@ export class TeamDirectory {
       name,
       managerIds: [],
       responderIds: [],
+      overseerIds: [],
+      policyIds: {},
       emergencyNumber: null,
       phoneCountry: null,
     });
