@@ -27,7 +27,7 @@ test('an overseer can ask the team to check in', async () => {
 
 test('an overseer is not alerted to a new report', async () => {
   const { scenario, org, worker, manager } = await startOversightScenario();
-  await worker.put(`/incidents/${randomUUID()}`, org.buildReport());
+  await worker.put(`/incidents/${randomUUID()}`, org.buildReport({ severity: 5 }));
   expect((await scenario.takeAlerts()).map(({ recipientId }) => recipientId)).toEqual([manager.id]);
 });
 
