@@ -33,6 +33,10 @@ export interface AlertKindDefinition<
   locatesColleague?(details: Details): boolean;
   /** If true, it no longer calls for action, so it is neither unread nor announced. */
   hasEnded?(details: Details): boolean;
+  /** If true, it stays in sync however old it is. */
+  isStanding?(details: Details): boolean;
+  /** What replaces the kind's own values for some of its alerts. */
+  getOverrides?(details: Details): Partial<Pick<PushKindDefinition, 'urgency' | 'lockScreenText'>>;
   formatTitle(details: Details, t: Translate): string;
   /** The line under the title. */
   formatText?(details: Details, t: Translate): string;
@@ -48,6 +52,14 @@ export function defineAlertKind<Details, const Target extends string>(
   definition: AlertKindDefinition<Details, Target>,
 ): AlertKindDefinition<Details, Target> {
   return definition;
+}
+
+export function getNotificationStyle<Details>(
+  definition: AlertKindDefinition<Details>,
+  details: Details,
+): Pick<PushKindDefinition, 'urgency' | 'lockScreenText'> {
+  const { urgency, lockScreenText } = definition;
+  return { urgency, lockScreenText, ...definition.getOverrides?.(details) };
 }
 
 export const sendByPush = (): { push: number } => ({ push: 0 });

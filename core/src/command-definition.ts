@@ -56,6 +56,8 @@ export interface Command<
   getPartId?(params: z.output<Params>): string;
   /** Distinguishes variants of the command in the audit log. Never returns user-entered text. */
   getAction?(body: z.output<Body>): string | undefined;
+  /** The body to send while `laterWrites` to the same record are queued, perhaps for a later request. */
+  amendBody?(body: z.output<Body>, laterWrites: { command: string; body?: unknown }[]): z.output<Body>;
   /**
    * The target record as the client shows it until the server answers; undefined if it is absent.
    * Must be idempotent, because sync can deliver the command's effect before its reply arrives.

@@ -1,4 +1,4 @@
-import type { Urgency } from '@safety/core/alert-definition';
+import { getNotificationStyle, type Urgency } from '@safety/core/alert-definition';
 import { findAlertDefinition } from '@safety/core/alert-kinds';
 import type { Alert } from '@safety/core/alerts/records';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
@@ -11,8 +11,9 @@ import type { RecordType } from '@safety/core/records';
 import { orderBy } from 'es-toolkit';
 import type { View } from '../view';
 
-function getUrgency({ kind, wording }: Alert): Urgency | undefined {
-  return (findAlertDefinition(kind) ?? wording)?.urgency;
+function getUrgency({ kind, details, wording }: Alert): Urgency | undefined {
+  const definition = findAlertDefinition(kind);
+  return (definition ? getNotificationStyle(definition, details) : wording)?.urgency;
 }
 
 /** An alarm is never unread: its emergency stands for it while that is open. */

@@ -188,7 +188,8 @@ export class Outbox {
     if (!firstEntry) return false;
 
     const writes = entries.map((entry) => {
-      const { command, params, body, idempotencyKey } = entry;
+      const { command, params, idempotencyKey } = entry;
+      const body = this.#getBody(entry);
       return { command, params, body, idempotencyKey, queuedForMs: this.#getQueuedForMs(entry) };
     });
     const { idempotencyKey, fileUri } = firstEntry;
@@ -239,6 +240,15 @@ export class Outbox {
 
   async #resumePhotos(): Promise<void> {
     if (!this.#runners.photos.isBackingOff) await this.#runners.photos.drain();
+  }
+
+  #getBody({ command: name, body, recordId, index }: PendingEntry): unknown {
+    const command = getCommand(name);
+    if (!command.amendBody) return body;
+    const laterWrites = this.state
+      .getState()
+      .entries.filter((entry) => isPending(entry) && entry.recordId === recordId && entry.index > index);
+    return command.amendBody(body, laterWrites);
   }
 
   #getQueuedForMs({ idempotencyKey, issuedAt }: PendingEntry): number {

@@ -53,6 +53,7 @@ export const alertRecords = {
     isWithheld: ({ kind, details, notifiedAt }, { frozenAt }) =>
       notifiedAt >= frozenAt && findAlertDefinition(kind)?.locatesColleague?.(details) === true,
     isCritical: ({ kind, ackAt }) => !ackAt && findAlertDefinition(kind)?.isCritical === true,
-    getCacheWindowStart: (alert) => alert.notifiedAt,
+    getCacheWindowStart: ({ kind, details, notifiedAt }) =>
+      findAlertDefinition(kind)?.isStanding?.(details) ? null : notifiedAt,
   }),
 };

@@ -1,4 +1,5 @@
 import { attempt } from 'es-toolkit';
+import { getNotificationStyle } from '../alert-definition';
 import { findAlertDefinition } from '../alert-kinds';
 import { markDrill } from '../emergencies/wording';
 import type { Translate } from '../i18n';
@@ -8,14 +9,14 @@ type AlertContent = Pick<Alert, 'kind' | 'details' | 'wording'>;
 
 function formatKnownAlert({ kind, details }: AlertContent, t: Translate): AlertWording | undefined {
   const definition = findAlertDefinition(kind);
-  return (
-    definition && {
-      title: definition.formatTitle(details, t),
-      text: definition.formatText?.(details, t) ?? '',
-      lockScreenText: markDrill(t(definition.lockScreenText), details.drill === true, t),
-      urgency: definition.urgency,
-    }
-  );
+  if (!definition) return undefined;
+  const { urgency, lockScreenText } = getNotificationStyle(definition, details);
+  return {
+    title: definition.formatTitle(details, t),
+    text: definition.formatText?.(details, t) ?? '',
+    lockScreenText: markDrill(t(lockScreenText), details.drill === true, t),
+    urgency,
+  };
 }
 
 /** Never throws: for a kind or a detail that this version does not know, it returns the server's wording. */

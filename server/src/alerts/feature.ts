@@ -1,4 +1,4 @@
-import { PERSONAL_CHANNELS } from '@safety/core/alert-definition';
+import { getNotificationStyle, PERSONAL_CHANNELS } from '@safety/core/alert-definition';
 import { findAlertDefinition } from '@safety/core/alert-kinds';
 import { alertCommands } from '@safety/core/alerts/commands';
 import type { Alert } from '@safety/core/alerts/records';
@@ -22,7 +22,8 @@ const acknowledgeAlert = handleCommand(alertCommands.acknowledgeAlert, {
 function listMessages({ id, recipientId, kind, details, emergencyId }: Alert): NewMessage[] {
   const definition = findAlertDefinition(kind);
   invariant(definition, `Alert kind "${kind}" is not registered in ALERT_DEFINITIONS`);
-  const { urgency, smsUrgency = urgency } = definition;
+  const { urgency } = getNotificationStyle(definition, details);
+  const { smsUrgency = urgency } = definition;
   const delays = definition.getChannelDelays(details);
   return PERSONAL_CHANNELS.filter((channel) => channel in delays).map((channel) => ({
     channel,

@@ -20,13 +20,15 @@ const PURGES = [
   preparePurge(
     'alerts',
     `notified_at < $2 AND NOT EXISTS (
-      SELECT FROM emergencies WHERE org_id = $1 AND id = old.emergency_id AND closed_at IS NULL)`,
+      SELECT FROM emergencies WHERE org_id = $1 AND id = old.emergency_id AND closed_at IS NULL)
+    AND NOT EXISTS (SELECT FROM changes WHERE record_id = old.id AND NOT removed AND expires_at = 'infinity')`,
   ),
 ];
 
 /**
  * Deletes the alerts and geofence events that are older than their organization's `historyRetentionDays`.
  * That is never shorter than the cache window, so they have left sync and need no entry in the change log.
+ * A standing alert never leaves sync, so it is kept.
  */
 export async function purgeHistory({ database, clock }: Engine): Promise<void> {
   const cutoffs = await database.runInSystemScope((connection) =>

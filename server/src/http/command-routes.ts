@@ -1,4 +1,4 @@
-import { isUrgentLane, LANES } from '@safety/core/command-definition';
+import { isUrgentLane, LANES, type Lane } from '@safety/core/command-definition';
 import { idSchema } from '@safety/core/fields';
 import { parseInput, Problem } from '@safety/core/problem';
 import { HEADERS, queuedForHeaderSchema } from '@safety/core/headers';
@@ -62,6 +62,22 @@ async function createRequest(
   return { handler, claims, params, body, prepared, idempotencyKey: write.idempotencyKey, queuedForMs };
 }
 
+async function runCommands(
+  { writer }: Engine,
+  claims: Claims,
+  lane: Lane,
+  requests: CommandRequest[],
+): Promise<{ seq: number; outcomes: CommandOutcome[] }> {
+  const { orgId } = claims;
+  const result = await writer.runCommands(orgId, lane, requests);
+  for (const [index, { handler, params }] of requests.entries()) {
+    const outcome = result.outcomes[index];
+    if (handler.finish && outcome && 'record' in outcome)
+      await handler.finish({ orgId, recordId: handler.command.getRecordId(params, claims) });
+  }
+  return result;
+}
+
 function registerCommandRoute(app: FastifyInstance, engine: Engine, handler: CommandHandler): void {
   const { command } = handler;
   app.route({
@@ -82,7 +98,7 @@ function registerCommandRoute(app: FastifyInstance, engine: Engine, handler: Com
         idempotencyKey: headers[HEADERS.idempotencyKey] ?? randomUUID(),
         queuedForMs: headers[HEADERS.queuedForMs],
       });
-      const { seq, outcomes } = await engine.writer.runCommands(claims.orgId, command.lane, [request]);
+      const { seq, outcomes } = await runCommands(engine, claims, command.lane, [request]);
       const [outcome] = outcomes;
       if (outcome && 'problem' in outcome) throw outcome.problem;
       reply.header(HEADERS.receiptSeq, seq);
@@ -120,7 +136,7 @@ function registerWritesRoute(app: FastifyInstance, engine: Engine, handlers: Com
     // The slowest lane decides, so routine work cannot borrow an SOS's priority.
     const priority =
       LANES.findLast((lane) => requests.some(({ handler }) => handler.command.lane === lane)) ?? 'routine';
-    const { seq, outcomes } = await engine.writer.runCommands(claims.orgId, priority, requests);
+    const { seq, outcomes } = await runCommands(engine, claims, priority, requests);
 
     const results = candidates.map((candidate): WriteResult => {
       const outcome: CommandOutcome | undefined =

@@ -30,6 +30,8 @@ interface CommandSteps<Params, Body, Prepared> {
   preload?(tx: Transaction, inputs: PreloadInput<Params, Body>[]): Promise<unknown>;
   /** Checks, then writes: a `Problem` may only be thrown before the first write. May be rerun. */
   run(tx: Transaction, call: CommandCall<Params, Body, Prepared>): Promise<void> | void;
+  /** Completes, in jobs of its own, what `run` began. An accepted write, or its repeat, answers only afterwards. */
+  finish?(target: { orgId: string; recordId: string }): Promise<void>;
   /** The record to answer with, where that is not the one that `getRecordId` names. */
   findAnswer?(
     tx: ReadTransaction,
