@@ -106,10 +106,10 @@ export const TIMELINE_MESSAGES = defineMessages({
     ar: 'تم تنبيه {names}',
   },
   delivery: {
-    en: '{channel, select, push {Push} sms {SMS} email {Email} webhook {Webhook} other {{channel}}}{count, plural, =0 {} other { to {names}}}, attempt {attemptNumber}: {result, select, sent {sent} retrying {failed, will retry} other {failed}}',
-    fr: '{channel, select, push {Notification} sms {SMS} email {E-mail} webhook {Webhook} other {{channel}}}{count, plural, =0 {} other { à {names}}}, tentative {attemptNumber} : {result, select, sent {réussie} retrying {échec, nouvel essai prévu} other {échec}}',
-    es: '{channel, select, push {Notificación} sms {SMS} email {Correo} webhook {Webhook} other {{channel}}}{count, plural, =0 {} other { a {names}}}, intento {attemptNumber}: {result, select, sent {enviado} retrying {fallido, se reintentará} other {fallido}}',
-    ar: '{channel, select, push {إشعار} sms {رسالة نصية} email {بريد إلكتروني} webhook {Webhook} other {{channel}}}{count, plural, =0 {} other { إلى {names}}}، المحاولة {attemptNumber}: {result, select, sent {تم الإرسال} retrying {فشلت وستُعاد} other {فشلت}}',
+    en: '{channel, select, push {Push} sms {SMS} email {Email} voice {Call} webhook {Webhook} other {{channel}}}{count, plural, =0 {} other { to {names}}}, attempt {attemptNumber}: {result, select, sent {{channel, select, voice {dialled} other {sent}}} retrying {failed, will retry} unanswered {not acknowledged} other {failed}}',
+    fr: '{channel, select, push {Notification} sms {SMS} email {E-mail} voice {Appel} webhook {Webhook} other {{channel}}}{count, plural, =0 {} other { à {names}}}, tentative {attemptNumber} : {result, select, sent {{channel, select, voice {numéro composé} other {réussie}}} retrying {échec, nouvel essai prévu} unanswered {sans prise en charge} other {échec}}',
+    es: '{channel, select, push {Notificación} sms {SMS} email {Correo} voice {Llamada} webhook {Webhook} other {{channel}}}{count, plural, =0 {} other { a {names}}}, intento {attemptNumber}: {result, select, sent {{channel, select, voice {marcada} other {enviado}}} retrying {fallido, se reintentará} unanswered {sin confirmar} other {fallido}}',
+    ar: '{channel, select, push {إشعار} sms {رسالة نصية} email {بريد إلكتروني} voice {مكالمة} webhook {Webhook} other {{channel}}}{count, plural, =0 {} other { إلى {names}}}، المحاولة {attemptNumber}: {result, select, sent {{channel, select, voice {تم الاتصال} other {تم الإرسال}}} retrying {فشلت وستُعاد} unanswered {لم يتم التولي} other {فشلت}}',
   },
   reached: {
     en: 'Reached the device of {names}',

@@ -4,7 +4,9 @@ import { EMERGENCY_KINDS } from './causes';
 import type { Emergency } from './records';
 
 /** Real before drills, unacknowledged first, then by kind, then oldest first. */
-export function listOpenEmergencies(emergencies: readonly Emergency[]): Emergency[] {
+export function listOpenEmergencies<
+  Item extends Pick<Emergency, 'state' | 'drill' | 'acknowledgement' | 'kind' | 'openedAt'>,
+>(emergencies: readonly Item[]): Item[] {
   return sortBy(
     emergencies.filter(({ state }) => state !== 'closed'),
     [

@@ -5,8 +5,8 @@ import { EMERGENCY_KINDS, personSchema } from './causes';
 const deliveryAttemptSchema = z.object({
   channel: z.string(),
   attemptNumber: z.number(),
-  /** `retrying` is a failure with attempts left. */
-  result: z.enum(['sent', 'retrying', 'failed']),
+  /** `retrying` is a failure with attempts left. `unanswered` is a call that ended without the key. */
+  result: z.enum(['sent', 'retrying', 'failed', 'unanswered']),
 });
 export type DeliveryAttempt = z.infer<typeof deliveryAttemptSchema>;
 
