@@ -8,7 +8,9 @@ import { startPopulatedScenario } from './fixture';
 const TABLES_WITHOUT_ORG = [
   'kysely_migration',
   'kysely_migration_lock',
+  'secrets_key',
   'sign_in_attempts',
+  'unsealed_secrets',
   'write_availability',
 ];
 

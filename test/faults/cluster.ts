@@ -13,13 +13,22 @@ import { join } from 'node:path';
 import { createTestDatabase } from '../support/database';
 import { HeadlessPhone } from '../support/headless-phone';
 import { ALLOW_LOOPBACK, startHttpReceiver } from '../support/http-receiver';
-import { createTemporaryDirectory, ServerProcess, TEST_SESSION_KEY } from '../support/server-process';
+import {
+  createTemporaryDirectory,
+  ServerProcess,
+  TEST_SECRETS_KEY,
+  TEST_SESSION_KEY,
+} from '../support/server-process';
 import { startSmtpReceiver } from '../support/smtp-receiver';
 import { TestOrg } from '../support/test-org';
 import { startDatabaseProxy } from './tcp-proxy';
 
 async function createPeople(cluster, workerCount) {
-  const settings = parseSettings({ DATABASE_URL: cluster.databaseUrl, SESSION_KEY: TEST_SESSION_KEY });
+  const settings = parseSettings({
+    DATABASE_URL: cluster.databaseUrl,
+    SESSION_KEY: TEST_SESSION_KEY,
+    SECRETS_KEY: TEST_SECRETS_KEY,
+  });
   cluster.engine = await openEngine({
     settings,
     clock: createDatabaseClock(),

@@ -11,6 +11,7 @@ import { TEST_PASSWORD } from './test-org';
 const SERVER_DIRECTORY = join(import.meta.dirname, '../../server');
 export const PRODUCTION_ENTRY = join(SERVER_DIRECTORY, 'dist/main.js');
 export const TEST_SESSION_KEY = 'a key that only the tests ever use';
+export const TEST_SECRETS_KEY = 'a secrets key that only the tests use';
 
 /** Also serves as a working directory without the developer's `.env`. */
 export async function createTemporaryDirectory() {
@@ -32,7 +33,11 @@ export async function runNode(nodeArguments, environment, input = '') {
 
 /** What `npm run admin --` runs. */
 export function runAdminCommand(commandArguments, environment, input = '') {
-  return runNode([join(SERVER_DIRECTORY, 'dist/admin/main.js'), ...commandArguments], environment, input);
+  return runNode(
+    [join(SERVER_DIRECTORY, 'dist/admin/main.js'), ...commandArguments],
+    { SECRETS_KEY: TEST_SECRETS_KEY, ...environment },
+    input,
+  );
 }
 
 /** The production build as a child process on loopback. */
@@ -40,7 +45,12 @@ export class ServerProcess {
   logLines = [];
 
   constructor(environment, directory) {
-    this.environment = { SESSION_KEY: TEST_SESSION_KEY, PORT: '0', ...environment };
+    this.environment = {
+      SESSION_KEY: TEST_SESSION_KEY,
+      SECRETS_KEY: TEST_SECRETS_KEY,
+      PORT: '0',
+      ...environment,
+    };
     this.directory = directory;
     onTestFinished(() => this.stop('SIGKILL'));
   }

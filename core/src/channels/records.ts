@@ -55,13 +55,16 @@ export const webhookInputSchema = z.object({
   events: z.array(z.enum(WEBHOOK_EVENTS)).min(1).max(WEBHOOK_EVENTS.length),
 });
 
-const webhookSchema = webhookInputSchema.extend({ id: idSchema, secret: z.string() });
+/** `sealedTarget` holds the signing secret and the address, which is often a credential itself. */
+const webhookSchema = webhookInputSchema
+  .omit({ url: true })
+  .extend({ id: idSchema, host: z.string(), sealedTarget: z.string() });
 export type Webhook = z.infer<typeof webhookSchema>;
 
 /** One per organization, with the organization's id. */
 const channelSettingsSchema = z.object({
   ...recordKeyFields,
-  smsGateway: smsGatewaySchema.nullable(),
+  sealedSmsGateway: z.string().nullable(),
   inboundSmsSecretHash: z.string().nullable(),
   /** The key from which the reply codes in our texts are derived. */
   replyCodeKey: z.string(),

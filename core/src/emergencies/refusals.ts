@@ -13,6 +13,12 @@ export const emergencyRefusals = defineMessages({
     es: 'Ese PIN no es correcto.',
     ar: 'الرمز السري غير صحيح.',
   },
+  pinUncheckable: {
+    en: 'The server cannot check your PIN, so this was not accepted. Call your team, and ask an admin to reset your PINs.',
+    fr: 'Le serveur ne peut pas vérifier votre code PIN : ceci n’a pas été accepté. Appelez votre équipe et demandez à un administrateur de réinitialiser vos codes PIN.',
+    es: 'El servidor no puede comprobar su PIN, así que esto no se aceptó. Llame a su equipo y pida a un administrador que restablezca sus PIN.',
+    ar: 'يتعذّر على الخادم التحقق من رمزك السري، لذا لم يُقبل هذا. اتصل بفريقك واطلب من المسؤول إعادة تعيين رمزيك.',
+  },
   alreadyClosed: {
     en: 'This emergency is already closed.',
     fr: 'Cette urgence est déjà clôturée.',

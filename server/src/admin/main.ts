@@ -5,12 +5,14 @@ import { afterRestoreCommand } from './after-restore';
 import { createOrgCommand } from './create-org';
 import { exportCommand } from './export';
 import { importCommand } from './import';
+import { replaceSecretsKeyCommand } from './replace-secrets-key';
 
 const program = new Command('npm run admin --')
   .hook('preAction', ensureMapData)
   .addCommand(createOrgCommand)
   .addCommand(importCommand)
   .addCommand(exportCommand)
+  .addCommand(replaceSecretsKeyCommand)
   .addCommand(afterRestoreCommand);
 
 await runEntryPoint(() => program.parseAsync());

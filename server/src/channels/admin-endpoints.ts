@@ -12,6 +12,7 @@ import { hashSecret } from '../hash-secret';
 import type { OutboundHttp } from '../outbound/outbound-http';
 import { readChannelSettings, updateChannelSettings } from './channel-settings';
 import { INBOUND_SMS_PATH } from './gateway-requests';
+import { SMS_GATEWAY, WEBHOOK_TARGET } from './secrets';
 import { sendTestMessage } from './send-test';
 import { createWebhookSecret } from './webhooks';
 
@@ -33,10 +34,12 @@ async function readLastAttempt(
 
 async function readChannelStatus(engine: Engine, orgId: string): Promise<ChannelStatus> {
   const {
-    smsGateway,
+    sealedSmsGateway,
     inboundSmsSecretHash,
     webhooks = [],
   } = (await readChannelSettings(engine, orgId)) ?? {};
+  const openedGateway = sealedSmsGateway ? engine.secrets.open(SMS_GATEWAY, orgId, sealedSmsGateway) : null;
+  const smsGateway = openedGateway?.isReadable ? openedGateway.value : null;
   const readState = async (channel: string, isConfigured: boolean): Promise<ChannelStatus['push']> => ({
     isConfigured,
     lastAttempt: isConfigured ? await readLastAttempt(engine, { orgId, channel }) : null,
@@ -51,9 +54,9 @@ async function readChannelStatus(engine: Engine, orgId: string): Promise<Channel
     inboundSms: { isConfigured: Boolean(inboundSmsSecretHash) },
     heartbeat: { isConfigured: Boolean(engine.settings.HEARTBEAT_URL) },
     webhooks: await Promise.all(
-      webhooks.map(async ({ id, name, url, events }) => {
+      webhooks.map(async ({ id, name, host, events }) => {
         const lastAttempt = await readLastAttempt(engine, { orgId, channel: 'webhook', targetId: id });
-        return { id, name, host: new URL(url).host, events, lastAttempt };
+        return { id, name, host, events, lastAttempt };
       }),
     ),
   };
@@ -67,11 +70,12 @@ export function createChannelAdminEndpoints(engine: Engine, http: OutboundHttp):
 
     handleEndpoint(channelEndpoints.saveSmsGateway, ({ viewer, body: smsGateway }) => {
       http.assertUrlAllowed(smsGateway.url);
-      return updateChannelSettings(engine, viewer, 'channels.saveSmsGateway', () => ({ smsGateway }));
+      const sealedSmsGateway = engine.secrets.seal(SMS_GATEWAY, viewer.orgId, smsGateway);
+      return updateChannelSettings(engine, viewer, 'channels.saveSmsGateway', () => ({ sealedSmsGateway }));
     }),
 
     handleEndpoint(channelEndpoints.deleteSmsGateway, ({ viewer }) =>
-      updateChannelSettings(engine, viewer, 'channels.deleteSmsGateway', () => ({ smsGateway: null })),
+      updateChannelSettings(engine, viewer, 'channels.deleteSmsGateway', () => ({ sealedSmsGateway: null })),
     ),
 
     handleEndpoint(channelEndpoints.createInboundSmsSecret, async ({ viewer }) => {
@@ -88,23 +92,27 @@ export function createChannelAdminEndpoints(engine: Engine, http: OutboundHttp):
       })),
     ),
 
-    handleEndpoint(channelEndpoints.saveWebhook, async ({ viewer, params: { id }, body }) => {
-      http.assertUrlAllowed(body.url);
-      const secret = createWebhookSecret();
-      await updateChannelSettings(
-        engine,
-        viewer,
-        'channels.saveWebhook',
-        ({ webhooks }) => {
-          const otherWebhooks = webhooks.filter((webhook) => webhook.id !== id);
-          if (otherWebhooks.length >= MAX_WEBHOOKS)
-            throw new Problem('conflict', `An organization has ${MAX_WEBHOOKS} webhooks at most.`);
-          return { webhooks: [...otherWebhooks, { ...body, id, secret }] };
-        },
-        id,
-      );
-      return { secret };
-    }),
+    handleEndpoint(
+      channelEndpoints.saveWebhook,
+      async ({ viewer, params: { id }, body: { url, ...fields } }) => {
+        http.assertUrlAllowed(url);
+        const secret = createWebhookSecret();
+        const sealedTarget = engine.secrets.seal(WEBHOOK_TARGET, id, { url, secret });
+        await updateChannelSettings(
+          engine,
+          viewer,
+          'channels.saveWebhook',
+          ({ webhooks }) => {
+            const otherWebhooks = webhooks.filter((webhook) => webhook.id !== id);
+            if (otherWebhooks.length >= MAX_WEBHOOKS)
+              throw new Problem('conflict', `An organization has ${MAX_WEBHOOKS} webhooks at most.`);
+            return { webhooks: [...otherWebhooks, { ...fields, id, host: new URL(url).host, sealedTarget }] };
+          },
+          id,
+        );
+        return { secret };
+      },
+    ),
 
     handleEndpoint(channelEndpoints.deleteWebhook, ({ viewer, params: { id } }) =>
       updateChannelSettings(

@@ -26,7 +26,8 @@ async function deleteObsoleteResults(
 ): Promise<void> {
   await tx.writeSql(async ({ db }) => {
     const deletion = db.deleteFrom('deliveryResults').where('orgId', '=', tx.orgId);
-    if (current.smsGateway !== previous.smsGateway) await deletion.where('channel', '=', 'sms').execute();
+    if (current.sealedSmsGateway !== previous.sealedSmsGateway)
+      await deletion.where('channel', '=', 'sms').execute();
     for (const { id } of difference(previous.webhooks, current.webhooks)) {
       await deletion.where('channel', '=', 'webhook').where('targetId', '=', id).execute();
     }
@@ -47,13 +48,16 @@ export function updateChannelSettings(
       const settings = (await getChannelSettings(tx)) ?? {
         id: orgId,
         orgId,
-        smsGateway: null,
+        sealedSmsGateway: null,
         inboundSmsSecretHash: null,
         replyCodeKey: randomBytes(32).toString('base64'),
         webhooks: [],
       };
       const updated = tx.upsert('channelSettings', { ...settings, ...getChanges(settings) });
-      tx.update('org', { ...(await tx.require('org', orgId)), hasSmsGateway: updated.smsGateway !== null });
+      tx.update('org', {
+        ...(await tx.require('org', orgId)),
+        hasSmsGateway: updated.sealedSmsGateway !== null,
+      });
       await deleteObsoleteResults(tx, settings, updated);
     },
   });

@@ -9,6 +9,7 @@ import { createEmailTransport } from './email';
 import { createHeartbeatLoop } from './heartbeat';
 import { createPersonalChannel } from './personal-channel';
 import { createPushTransport, type PushSender } from './push';
+import { listUnreadableChannelGaps } from './secrets';
 import { createSmsChannel } from './sms';
 import { purgeAwaitedReports, registerSmsReportRoute } from './sms-reports';
 import { createWebhookChannel } from './webhooks';
@@ -44,6 +45,7 @@ export function createChannelsFeature(engine: Engine, pushSender: PushSender | n
       { name: 'delivery report purge', intervalMs: HOUR_MS, runPass: () => purgeAwaitedReports(engine) },
       ...(HEARTBEAT_URL ? [createHeartbeatLoop(engine, HEARTBEAT_URL)] : []),
     ],
+    listReadinessGaps: ({ orgId }) => listUnreadableChannelGaps(engine, orgId),
     registerRoutes: (app) => registerSmsReportRoute(app, engine, smsChannel),
     close: () => http.close(),
   };

@@ -41,7 +41,9 @@ export interface NewMessage extends Pick<
 }
 
 export async function isChannelSetUp(tx: ReadTransaction, channel: PersonalChannel): Promise<boolean> {
-  return channel === 'sms' ? Boolean((await getChannelSettings(tx))?.smsGateway) : tx.hasChannel(channel);
+  return channel === 'sms'
+    ? Boolean((await getChannelSettings(tx))?.sealedSmsGateway)
+    : tx.hasChannel(channel);
 }
 
 /** Skips a channel that is not set up, and a recipient who has no address on it. */

@@ -13,6 +13,7 @@ import { readChannelSettings } from './channel-settings';
 import { addReplyAge, type ReplyOrigin } from './delayed-replies';
 import { findGatewayFailure } from './gateway-answers';
 import { createPersonalChannel, type PersonalTransport } from './personal-channel';
+import { requireReadable, SMS_GATEWAY } from './secrets';
 import { createReportId } from './sms-reports';
 
 const MAX_ANSWER_LENGTH = 64 * 1024;
@@ -82,8 +83,9 @@ function createSmsTransport(
     name: 'sms',
     buildPayload: (to, { text }) => ({ to, text }),
     async send(payload, { orgId, signal }) {
-      const gateway = (await readChannelSettings(engine, orgId))?.smsGateway;
-      if (!gateway) throw new PermanentDeliveryError('No SMS gateway is set up');
+      const sealedGateway = (await readChannelSettings(engine, orgId))?.sealedSmsGateway;
+      if (!sealedGateway) throw new PermanentDeliveryError('No SMS gateway is set up');
+      const gateway = requireReadable(engine.secrets.open(SMS_GATEWAY, orgId, sealedGateway));
       const reportId = (gateway.url + gateway.body).includes('{id}') ? await getReportId?.() : undefined;
       const { to, origin } = payload;
       const text = origin ? addReplyAge(payload.text, origin, engine.clock.getTime()) : payload.text;

@@ -15,6 +15,7 @@ import type { OutboundHttp } from '../outbound/outbound-http';
 import { getChannelSettings, readChannelSettings } from './channel-settings';
 import { VERBATIM_KIND, type ComposeContext } from './message-composer';
 import { createComposerRunner } from './run-composer';
+import { requireReadable, WEBHOOK_TARGET } from './secrets';
 
 export interface WebhookPayload {
   type: WebhookEvent | 'test';
@@ -88,6 +89,9 @@ export function createWebhookChannel(engine: Engine, http: OutboundHttp): Channe
     const settings = await readChannelSettings(engine, orgId);
     const webhook = settings?.webhooks.find((candidate) => candidate.id === targetId);
     if (!webhook) throw new PermanentDeliveryError('This webhook does not exist');
+    const { url, secret } = requireReadable(
+      engine.secrets.open(WEBHOOK_TARGET, webhook.id, webhook.sealedTarget),
+    );
 
     const id = ids.join();
     const body = JSON.stringify(payload);
@@ -96,9 +100,9 @@ export function createWebhookChannel(engine: Engine, http: OutboundHttp): Channe
       'content-type': 'application/json',
       'webhook-id': id,
       'webhook-timestamp': String(Math.floor(now / SECOND_MS)),
-      'webhook-signature': new WebhookSigner(webhook.secret).sign(id, new Date(now), body),
+      'webhook-signature': new WebhookSigner(secret).sign(id, new Date(now), body),
     };
-    await http.deliver({ method: 'POST', url: webhook.url, headers, body, signal });
+    await http.deliver({ method: 'POST', url, headers, body, signal });
   }
 
   return {

@@ -6,7 +6,7 @@ import type { Engine } from '../engine/engine';
 import { listCandidates, readStaff, type Staff, type StaffMember } from './staff';
 
 export function readStaffFor(
-  { database, clock, hasChannel }: Engine,
+  { database, clock, hasChannel, secrets }: Engine,
   { orgId, userId }: Viewer,
   teams: Team[],
 ): Promise<Staff> {
@@ -16,6 +16,7 @@ export function readStaffFor(
     teamIds: teams.map(({ id }) => id),
     requesterIds: [],
     hasChannel,
+    secrets,
     readerId: userId,
   };
   return database.runInOrgScope(orgId, (connection) => readStaff(connection, query));

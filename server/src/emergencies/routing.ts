@@ -28,6 +28,7 @@ export class Routing {
       teamIds,
       requesterIds: uniq(compact(causes.map(({ requesterId }) => requesterId))),
       hasChannel: (name: string) => tx.hasChannel(name),
+      secrets: tx.secrets,
     };
     const [staff] = await Promise.all([
       tx.readSql((connection) => readStaff(connection, query)),

@@ -12,6 +12,7 @@ import { MINUTE_MS } from '@safety/core/time';
 import { ADDRESS_FIELDS } from '../channels/personal-channel';
 import { readUsableChannels } from '../channels/reachability';
 import { formatOpaqueArray, prepareStatement, type Connection } from '../database/connection';
+import type { Secrets } from '../engine/secrets/secrets';
 
 /** An open app refreshes `lastContactAt` more often than this. */
 export const RECENT_CONTACT_MS = 3 * MINUTE_MS;
@@ -76,6 +77,7 @@ interface StaffQuery {
   teamIds: string[];
   requesterIds: string[];
   hasChannel: (name: string) => boolean;
+  secrets: Secrets;
   /** Whoever will see the result. Their own hidden causes are ignored, so that it does not give them away. */
   readerId?: string;
 }
@@ -102,11 +104,11 @@ function listContactChannels(
 /** Proof of cover and real routing both start here, in one round trip. */
 export async function readStaff(
   connection: Connection,
-  { orgId, now, teamIds, requesterIds, hasChannel, readerId }: StaffQuery,
+  { orgId, now, teamIds, requesterIds, hasChannel, secrets, readerId }: StaffQuery,
 ): Promise<Staff> {
   const [rows, usableChannels] = await Promise.all([
     connection.execute(READ_STAFF, [orgId, teamIds, requesterIds, PERSONAL_CHANNELS]),
-    readUsableChannels(connection, orgId, hasChannel),
+    readUsableChannels(connection, orgId, { hasChannel, secrets }),
   ]);
   const members = rows.map((row): StaffMember => {
     const { id, displayName, role } = row;

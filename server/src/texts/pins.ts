@@ -1,6 +1,8 @@
 import { PIN_LENGTH } from '@safety/core/emergencies/pins/commands';
 import type { PinSet } from '@safety/core/emergencies/pins/records';
+import { openPinKeys } from '../emergencies/pins/pin-keys';
 import { hashPin } from '../emergencies/pins/verification';
+import type { Secrets } from '../engine/secrets/secrets';
 import { foldDigits } from './folding';
 import { parseCommand } from './parse-command';
 
@@ -19,9 +21,10 @@ const EXPECTED_PIN_PATTERN = new RegExp(
 const MAX_CHECKED_NUMBERS = 3;
 
 /** The numbers in `text` that are the safe PIN or the duress PIN of `pinSet`. */
-export function listOwnPins(text: string, pinSet: PinSet | undefined): string[] {
-  if (!pinSet?.secret) return [];
-  const { safeVerifier, duressVerifier } = pinSet.secret;
+export function listOwnPins(secrets: Secrets, text: string, pinSet: PinSet | undefined): string[] {
+  const keys = pinSet && openPinKeys(secrets, pinSet.id, pinSet.secret?.sealedKeys);
+  if (!keys) return [];
+  const { safeVerifier, duressVerifier } = keys;
   const commandPin = parseCommand(text)?.pin;
   const numbers = commandPin ? [commandPin] : (text.match(PIN_PATTERN) ?? []).slice(0, MAX_CHECKED_NUMBERS);
   return numbers

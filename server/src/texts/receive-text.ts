@@ -117,7 +117,7 @@ async function applyCommand(
 /** The duress PIN raises its alarm wherever it is entered. */
 async function recordOwnPins(tx: Transaction, words: string, senders: User[]): Promise<void> {
   for (const sender of senders) {
-    for (const pin of listOwnPins(words, await tx.get('pinSet', sender.id)))
+    for (const pin of listOwnPins(tx.secrets, words, await tx.get('pinSet', sender.id)))
       await recordPinEntry(tx, toViewer(sender), { pin }, { at: tx.timestamp });
   }
 }
@@ -192,7 +192,7 @@ async function handleText(engine: Engine, tx: Transaction, parsed: ParsedText): 
   );
   const maskedWords = maskPins(
     words,
-    pinSets.flatMap((pinSet) => listOwnPins(words, pinSet)),
+    pinSets.flatMap((pinSet) => listOwnPins(tx.secrets, words, pinSet)),
   );
   // A call for help is never taken for a repeat, since a gateway's ids need not be unique.
   const isRepeatable = gatewayId !== undefined && !callsForHelp && !parsed.signed;

@@ -32,6 +32,7 @@ async function planThread(
     teamIds,
     requesterIds,
     hasChannel: (name: string) => tx.hasChannel(name),
+    secrets: tx.secrets,
   };
   const staff = await tx.readSql((connection) => readStaff(connection, query));
   const candidates = {

@@ -13,9 +13,8 @@ const pinSetSchema = z.object({
   /** Null outside the server. */
   secret: z
     .object({
-      privateKey: z.string(),
-      safeVerifier: z.string(),
-      duressVerifier: z.string(),
+      /** The private key and both verifiers. */
+      sealedKeys: z.string(),
       /** A write made before this could not have asked for a PIN. */
       requiredSince: timestampSchema,
       /** Oldest first. The duress PIN counts as right. */
@@ -42,8 +41,7 @@ export const retiredPinRecords = {
     schema: z.object({
       ...recordKeyFields,
       publicKey: z.string(),
-      privateKey: z.string(),
-      duressVerifier: z.string(),
+      sealedKeys: z.string(),
     }),
     getTopics: () => [],
   }),

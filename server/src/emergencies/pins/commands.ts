@@ -6,11 +6,14 @@ import type { Viewer } from '@safety/core/viewer';
 import { PrivateKey } from 'eciesjs';
 import { pick } from 'es-toolkit';
 import type { Engine } from '../../engine/engine';
+import type { Secrets } from '../../engine/secrets/secrets';
 import { handleCommand, type CommandHandler } from '../../engine/writes/handlers';
 import type { Transaction } from '../../engine/writes/transaction';
+import { PIN_KEYS } from './pin-keys';
 import { hashPin, readPinEntry, recordPinEntry, requirePin } from './verification';
 
 function createPinSet(
+  secrets: Secrets,
   { userId: id, orgId }: Viewer,
   { safePin, duressPin }: { safePin: string; duressPin: string },
   privateKey: PrivateKey,
@@ -23,9 +26,11 @@ function createPinSet(
     publicKey,
     checksums: [safePin, duressPin].map(getPinChecksum).sort((first, second) => first - second),
     secret: {
-      privateKey: privateKey.toHex(),
-      safeVerifier: hashPin(publicKey, safePin),
-      duressVerifier: hashPin(publicKey, duressPin),
+      sealedKeys: secrets.seal(PIN_KEYS, id, {
+        privateKey: privateKey.toHex(),
+        safeVerifier: hashPin(publicKey, safePin),
+        duressVerifier: hashPin(publicKey, duressPin),
+      }),
       requiredSince,
       recentEntries: [],
     },
@@ -53,7 +58,7 @@ async function replacePins(tx: Transaction, userId: string, replacement: PinSet 
   if (pinSet?.secret)
     tx.upsert('retiredPinSet', {
       ...pick(pinSet, ['id', 'orgId', 'publicKey']),
-      ...pick(pinSet.secret, ['privateKey', 'duressVerifier']),
+      sealedKeys: pinSet.secret.sealedKeys,
     });
   if (replacement) tx.upsert('pinSet', replacement);
   else if (pinSet) tx.remove('pinSet', pinSet);
@@ -64,7 +69,11 @@ export const setPins = handleCommand(pinCommands.setPins, {
   async run(tx, { viewer, body: { pin, entryId, newPins }, prepared: privateKey, issuedAt: at }) {
     await requirePin(tx, viewer, { pin, entryId }, { at });
     const requiredSince = (await tx.get('pinSet', viewer.userId))?.secret?.requiredSince ?? tx.timestamp;
-    await replacePins(tx, viewer.userId, newPins && createPinSet(viewer, newPins, privateKey, requiredSince));
+    await replacePins(
+      tx,
+      viewer.userId,
+      newPins && createPinSet(tx.secrets, viewer, newPins, privateKey, requiredSince),
+    );
   },
 });
 

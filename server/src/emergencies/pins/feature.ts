@@ -4,6 +4,7 @@ import { handleEndpoint } from '../../engine/endpoint-handler';
 import type { Engine } from '../../engine/engine';
 import { NO_DATA_RULES, type FeatureFactory } from '../../engine/feature';
 import { createEnterPinHandler, removePins, resetPins, setPins } from './commands';
+import { listUnreadablePinGaps } from './pin-keys';
 import { readPinEntry, recordPinEntry } from './verification';
 
 /** Signing out must not silence a duress PIN that was entered offline. */
@@ -35,4 +36,5 @@ export const createPinsFeature: FeatureFactory = (engine) => ({
     ),
   ],
   commands: [createEnterPinHandler(engine), setPins, resetPins],
+  listReadinessGaps: ({ orgId }) => listUnreadablePinGaps(engine, orgId),
 });

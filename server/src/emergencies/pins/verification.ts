@@ -13,6 +13,7 @@ import type { Transaction } from '../../engine/writes/transaction';
 import { refreshSockets } from '../duress';
 import { openCauses } from '../open-causes';
 import { reportPhoneState, toPhoneState } from '../positions';
+import { openPinKeys, type PinKeys } from './pin-keys';
 
 export const WRONG_PINS_PER_ALARM = 5;
 /** Enough to place an entry that arrives out of order, from another lane or device. */
@@ -49,15 +50,19 @@ export async function readPinEntry(
   if (sealedPin === undefined) return { pin, position };
   const entry = { position, entryId: sealedPin };
   const [pinSet] = await engine.loadRecords(orgId, 'pinSet', [userId]);
-  const currentPin = unsealPin(pinSet?.secret?.privateKey, params.id, sealedPin);
+  const currentKeys = openPinKeys(engine.secrets, userId, pinSet?.secret?.sealedKeys);
+  const currentPin = unsealPin(currentKeys, params.id, sealedPin);
   if (currentPin) return { ...entry, pin: currentPin };
   const [retired] = await engine.loadRecords(orgId, 'retiredPinSet', [userId]);
-  return { ...entry, pin: unsealPin(retired?.privateKey, params.id, sealedPin), isRetired: true };
+  const retiredKeys = openPinKeys(engine.secrets, userId, retired?.sealedKeys);
+  return { ...entry, pin: unsealPin(retiredKeys, params.id, sealedPin), isRetired: true };
 }
 
-function unsealPin(privateKey: string | undefined, recordId: string, sealedPin: string): string | null {
-  if (!privateKey) return null;
-  const [, text] = attempt(() => Buffer.from(decrypt(privateKey, Buffer.from(sealedPin, 'hex'))).toString());
+function unsealPin(keys: PinKeys | null, recordId: string, sealedPin: string): string | null {
+  if (!keys) return null;
+  const [, text] = attempt(() =>
+    Buffer.from(decrypt(keys.privateKey, Buffer.from(sealedPin, 'hex'))).toString(),
+  );
   return text?.startsWith(recordId) ? text.slice(recordId.length) : null;
 }
 
@@ -74,22 +79,25 @@ async function judgePinEntry(
 ): Promise<{ isRight: boolean; alarmKind?: EmergencyKind }> {
   if (isRetired) {
     const retired = await tx.get('retiredPinSet', userId);
-    const isDuress = retired !== undefined && hashPin(retired.publicKey, pin) === retired.duressVerifier;
+    const retiredKeys = openPinKeys(tx.secrets, userId, retired?.sealedKeys);
+    const isDuress = retired !== undefined && hashPin(retired.publicKey, pin) === retiredKeys?.duressVerifier;
     return { isRight: false, alarmKind: isDuress ? 'duress' : undefined };
   }
   const pinSet = await tx.get('pinSet', userId);
-  if (!pinSet?.secret) return { isRight: false };
+  const keys = openPinKeys(tx.secrets, userId, pinSet?.secret?.sealedKeys);
+  if (!pinSet?.secret || !keys) return { isRight: false };
   const { secret, publicKey } = pinSet;
   const verifier = hashPin(publicKey, pin);
-  const isRight = verifier === secret.safeVerifier || verifier === secret.duressVerifier;
-  const key = entryId && hash('sha256', entryId + verifier);
+  const isRight = verifier === keys.safeVerifier || verifier === keys.duressVerifier;
+  // It is stored unsealed, so the private key keeps a search over all PINs from matching it.
+  const key = entryId && hash('sha256', keys.privateKey + entryId + verifier);
   if (key && secret.recentEntries.some((entry) => entry.key === key)) return { isRight };
 
   const entries = sortBy([...secret.recentEntries, { at, isRight, key }], ['at']);
   const isGuessing = hasTooManyWrongInRow(entries);
   const recentEntries = isGuessing ? [] : entries.slice(-MAX_RECENT_ENTRIES);
   tx.update('pinSet', { ...pinSet, secret: { ...secret, recentEntries } });
-  if (verifier === secret.duressVerifier) return { isRight, alarmKind: 'duress' };
+  if (verifier === keys.duressVerifier) return { isRight, alarmKind: 'duress' };
   return { isRight, alarmKind: isGuessing ? 'wrong_pins' : undefined };
 }
 
@@ -128,6 +136,11 @@ export async function requirePin(
     return;
   }
 
-  if (!(await recordPinEntry(tx, viewer, entry, occasion)))
-    throw createFieldProblem('pin', emergencyRefusals.pinWrong);
+  if (await recordPinEntry(tx, viewer, entry, occasion)) return;
+  const sealedKeys = (await tx.get('pinSet', viewer.userId))?.secret?.sealedKeys;
+  const isUncheckable = sealedKeys !== undefined && !tx.secrets.hasKeyFor(sealedKeys);
+  throw createFieldProblem(
+    'pin',
+    isUncheckable ? emergencyRefusals.pinUncheckable : emergencyRefusals.pinWrong,
+  );
 }
