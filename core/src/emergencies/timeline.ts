@@ -5,10 +5,16 @@ import { EMERGENCY_KINDS, personSchema } from './causes';
 const deliveryAttemptSchema = z.object({
   channel: z.string(),
   attemptNumber: z.number(),
-  /** `retrying` is a failure with attempts left. `unanswered` is a call that ended without the key. */
-  result: z.enum(['sent', 'retrying', 'failed', 'unanswered']),
+  /** `retrying` is a failure with attempts left. */
+  result: z.enum(['sent', 'retrying', 'failed']),
 });
 export type DeliveryAttempt = z.infer<typeof deliveryAttemptSchema>;
+
+/** An attempt, or the end of a call that nobody acknowledged. */
+const deliveryReportSchema = deliveryAttemptSchema.extend({
+  result: z.enum([...deliveryAttemptSchema.shape.result.options, 'unanswered']),
+});
+export type DeliveryReport = z.infer<typeof deliveryReportSchema>;
 
 export const timelineEntrySchema = z.object({
   event: z.enum([
@@ -36,6 +42,6 @@ export const timelineEntrySchema = z.object({
   people: z.array(personSchema),
   causeKind: z.enum(EMERGENCY_KINDS).optional(),
   note: z.string().optional(),
-  delivery: deliveryAttemptSchema.optional(),
+  delivery: deliveryReportSchema.optional(),
 });
 export type TimelineEntry = z.infer<typeof timelineEntrySchema>;

@@ -1,5 +1,5 @@
 import type { Emergency } from '@safety/core/emergencies/records';
-import type { DeliveryAttempt } from '@safety/core/emergencies/timeline';
+import type { DeliveryReport } from '@safety/core/emergencies/timeline';
 import { toTimestamp } from '@safety/core/time';
 import { uniq } from 'es-toolkit';
 import type { ComposeContext } from '../channels/message-composer';
@@ -8,7 +8,7 @@ import type { Engine } from '../engine/engine';
 
 declare module '../database/tables' {
   interface Tables {
-    deliveryAttempts: DeliveryAttempt & {
+    deliveryAttempts: DeliveryReport & {
       orgId: string;
       at: string;
       emergencyIds: string[];
