@@ -138,3 +138,22 @@ test('a signed answer counts, and words added to it alert a person', async () =>
   expect(await listRecords(manager, 'response')).toMatchObject([{ answer: 'ok' }]);
   await scenario.expectAlerts([manager, 'text']);
 });
+
+test('one text ends a timer and starts the next', async () => {
+  const context = await startTextsScenario();
+  const { worker, sendText } = context;
+  const firstId = await startTimer(worker);
+  const { phone, prefillContext, prefillTimerText, reconnect } = await startOfflinePhone(context);
+  await prefillTimerText(firstId, { action: 'finish' });
+  const id = crypto.randomUUID();
+  await phone.enqueue(timerCommands.startTimer, { id }, { task: 'Return trip', minutes: 30 });
+
+  const reply = await sendText(
+    WORKER_NUMBER,
+    formatTimerText(id, phone.listEntries('pending'), prefillContext),
+  );
+
+  expect(reply).toContain('Your timer is running');
+  await reconnect();
+  expect(phone.listEntries('refused')).toEqual([]);
+});

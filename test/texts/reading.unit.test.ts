@@ -1,7 +1,7 @@
 import { findPosition } from '@safety/core/texts/positions';
 import { isCallForHelp } from '@safety/server/texts/calls-for-help';
 import { parseCommand } from '@safety/server/texts/parse-command';
-import { maskPins } from '@safety/server/texts/pins';
+import { listPinCandidates, maskPins } from '@safety/server/texts/pins';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -110,10 +110,18 @@ test.each([
   ['END 482', 'END ****'],
   ['OK 300 m from the gate', 'OK 300 m from the gate'],
   ['SOS room 1204', 'SOS room 1204'],
+  ['all fine 48 21 thanks', 'all fine **** thanks'],
+  ['4-8-2-1 all fine', '**** all fine'],
+  ['gate 12 4821', 'gate 12 ****'],
   ['at -1.4821,36.4821', 'at -1.4821,36.4821'],
 ])('"%s" is stored as "%s" for someone whose PIN is 4821', (text, expected) => {
   expect(maskPins(text, ['4821'])).toBe(expected);
 });
+
+test.each([
+  ['ok 48 21 all fine', '4821'],
+  ['call 06 11 22 33 44 55 or 4821', '4821'],
+])('"%s" is checked for the PIN %s', (text, pin) => expect(listPinCandidates(text)).toContain(pin));
 
 test.each([
   ['here -1.28640, 36.81720', { lat: -1.2864, lng: 36.8172, stale: false }],

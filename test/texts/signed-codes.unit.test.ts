@@ -29,6 +29,13 @@ const createWrite = (command, body) => ({
 });
 const createUpdate = (action) => createWrite('timers.update', { action });
 
+const formatOwnTimerText = (writes, context = CONTEXT) =>
+  formatTimerText(
+    ID,
+    writes.map((write) => ({ ...write, recordId: ID })),
+    context,
+  );
+
 function decodeText(text) {
   const { words, code } = splitSignedText(text);
   return decodeSignedCode(code, words);
@@ -45,18 +52,16 @@ test('a text carries its writes unchanged', () => {
       position: { lat: 0, lng: -0.5, stale: false, fixAgeMs: 0 },
     }),
   ];
-  expect(decodeText(formatTimerText(ID, writes, CONTEXT))).toEqual({ targetId: ID, writes, isEdited: false });
+  expect(decodeText(formatOwnTimerText(writes))).toEqual({ targetId: ID, writes, isEdited: false });
 });
 
 test('a text leaves out the updates that a check-in supersedes', () => {
   const writes = ['extend', 'check_in', 'check_in', 'extend'].map(createUpdate);
-  expect(decodeText(formatTimerText(ID, writes, CONTEXT)).writes).toEqual(writes.slice(2));
+  expect(decodeText(formatOwnTimerText(writes)).writes).toEqual(writes.slice(2));
 });
 
 test('words added to a prefilled text are noticed', () => {
-  expect(decodeText(`${formatTimerText(ID, [createUpdate('check_in')], CONTEXT)} men outside`).isEdited).toBe(
-    true,
-  );
+  expect(decodeText(`${formatOwnTimerText([createUpdate('check_in')])} men outside`).isEdited).toBe(true);
 });
 
 test('a prefilled SOS gives the age of its position', () => {
@@ -71,7 +76,7 @@ test.each(LANGUAGES)('in %s only the prefilled SOS calls for help by its words a
   const context = createPrefillContext(undefined, NOW, language);
   const texts = [
     formatSosText(SOS, context),
-    ...['check_in', 'extend', 'finish'].map((action) => formatTimerText(ID, [createUpdate(action)], context)),
+    ...['check_in', 'extend', 'finish'].map((action) => formatOwnTimerText([createUpdate(action)], context)),
   ];
   expect(texts.map(isCallForHelp)).toEqual([true, false, false, false]);
 });

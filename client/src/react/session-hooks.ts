@@ -40,11 +40,19 @@ export function useOutboxEntries(): OutboxEntry[] {
 }
 
 /** The writes to one record that the server has not answered, oldest first. */
-export function usePendingWrites(recordId: string | null | undefined): PendingEntry[] {
+function useMatchingPendingWrites(isMatch: (entry: PendingEntry) => boolean): PendingEntry[] {
   return useStore(
     useSession().outbox.state,
-    useShallow(({ entries }) => entries.filter(isPending).filter((entry) => entry.recordId === recordId)),
+    useShallow(({ entries }) => entries.filter(isPending).filter(isMatch)),
   );
+}
+
+export function usePendingWrites(recordId: string | null | undefined): PendingEntry[] {
+  return useMatchingPendingWrites((entry) => entry.recordId === recordId);
+}
+
+export function usePendingWritesOfType(recordType: PendingEntry['recordType']): PendingEntry[] {
+  return useMatchingPendingWrites((entry) => entry.recordType === recordType);
 }
 
 export function useLocalValue<Value>(definition: LocalValue<Value>): [Value, (value: Value) => void] {

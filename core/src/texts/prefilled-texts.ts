@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, groupBy } from 'es-toolkit';
 import type { TextSigner } from '../accounts/endpoints';
 import { formatUnsignedSosCode } from '../channels/sos-text';
 import { markDrill } from '../emergencies/wording';
@@ -84,20 +84,29 @@ function getTimerAction({ command, body }: TextedWrite): TimerUpdate['action'] |
     : undefined;
 }
 
-/** `queuedWrites` are those to the timer, oldest first. Empty if there are none. */
+/** A check-in or an ending supersedes the updates before it, so a day offline does not lengthen the text. */
+function dropSupersededWrites(timerWrites: TextedWrite[]): TextedWrite[] {
+  const actions = timerWrites.map(getTimerAction);
+  const firstNeededIndex = actions.map((action) => action !== 'extend').lastIndexOf(true);
+  return timerWrites.filter((_write, index) => index >= firstNeededIndex || !actions[index]);
+}
+
+/**
+ * `queuedWrites` are those to any of the user's timers, oldest first, since the server starts a timer only
+ * after the ending of the one before it. Empty if none is to `timerId`.
+ */
 export function formatTimerText(
   timerId: string,
-  queuedWrites: TextedWrite[],
+  queuedWrites: (TextedWrite & { recordId: string })[],
   context: PrefillContext,
 ): string {
-  if (queuedWrites.length === 0) return '';
-  const actions = queuedWrites.map(getTimerAction);
-  // A check-in or an ending supersedes the updates before it, so a day offline does not lengthen the text.
-  const firstNeededIndex = actions
-    .map((action) => action !== 'extend' && action !== 'shorten')
-    .lastIndexOf(true);
-  const writes = queuedWrites.filter((_write, index) => index >= firstNeededIndex || !actions[index]);
-  const lastAction = actions.at(-1);
+  const lastWrite = queuedWrites.at(-1);
+  if (lastWrite?.recordId !== timerId) return '';
+  const writes = Object.entries(groupBy(queuedWrites, ({ recordId }) => recordId)).flatMap(
+    ([id, timerWrites]) =>
+      dropSupersededWrites(timerWrites).map((write) => (id === timerId ? write : { ...write, targetId: id })),
+  );
+  const lastAction = getTimerAction(lastWrite);
   const sentence = context.t(lastAction ? TIMER_SENTENCES[lastAction] : messages.start, {
     name: context.name,
   });

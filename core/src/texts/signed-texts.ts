@@ -19,10 +19,14 @@ export interface TextedWrite {
   body?: unknown;
   issuedAt: string;
   idempotencyKey?: string;
+  /** Only on a write to another record than the text's own, such as the ending of the previous timer. */
+  targetId?: string;
+  /** The time of the position that the text's words give. */
+  locatedAt?: string;
 }
 
 export interface SignedContent {
-  /** The `id` parameter that the writes share. */
+  /** The `id` parameter of each write that has no `targetId`. */
   targetId: string;
   writes: TextedWrite[];
 }

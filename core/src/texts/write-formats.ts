@@ -94,6 +94,7 @@ export const WRITE_FORMATS: WriteFormat[] = [
       'body.task': STRING,
       'body.repeats': BOOLEAN,
       'body.extensions': INTEGER,
+      targetId: ID,
     },
   },
   {
@@ -106,10 +107,11 @@ export const WRITE_FORMATS: WriteFormat[] = [
       'body.extensionNumber': INTEGER,
       'body.nextMinutes': INTEGER,
       ...PIN_PROOF_FIELDS,
+      targetId: ID,
       'body.minutes': INTEGER,
       'body.task': STRING,
     },
   },
-  { tag: 'a', command: musterCommands.answerRequest, fields: ANSWER_FIELDS },
+  { tag: 'a', command: musterCommands.answerRequest, fields: { ...ANSWER_FIELDS, locatedAt: TIMESTAMP } },
   { tag: 'p', command: musterCommands.answerWithPin, fields: { ...ANSWER_FIELDS, ...PIN_PROOF_FIELDS } },
 ];

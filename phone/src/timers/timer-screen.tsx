@@ -1,5 +1,5 @@
 import { getAlarmStatus } from '@safety/client/emergencies/alarm-status';
-import { useIsOffline, usePendingWrites } from '@safety/client/react/session-hooks';
+import { useIsOffline, usePendingWrites, usePendingWritesOfType } from '@safety/client/react/session-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import { canExtendTimer } from '@safety/client/timers/timer-status';
 import { formatTimerText } from '@safety/core/texts/prefilled-texts';
@@ -103,7 +103,7 @@ function TimerStatusView({ timer }: { timer: SafetyTimer }): ReactNode {
 
 function TimerFallback({ timerId }: { timerId: string }): ReactNode {
   const context = usePrefillContext();
-  const smsText = formatTimerText(timerId, usePendingWrites(timerId), context);
+  const smsText = formatTimerText(timerId, usePendingWritesOfType('safetyTimer'), context);
   return (
     <FallbackContacts smsText={smsText} hint={smsText ? context.t(textMessages.prefilledHint) : undefined} />
   );

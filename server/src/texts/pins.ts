@@ -1,6 +1,7 @@
 import { PIN_LENGTH } from '@safety/core/emergencies/pins/commands';
 import type { PinSet } from '@safety/core/emergencies/pins/records';
 import { openPinKeys } from '../emergencies/pins/pin-keys';
+import { uniq } from 'es-toolkit';
 import { hashPin } from '../emergencies/pins/verification';
 import type { Secrets } from '../engine/secrets/secrets';
 import { foldDigits } from './folding';
@@ -10,6 +11,11 @@ const MASK = '*'.repeat(PIN_LENGTH);
 /** Not part of a longer number, or of a coordinate. */
 const PIN_SOURCE = String.raw`(?<!\p{Nd}\.?)\p{Nd}{${PIN_LENGTH}}(?!\.?\p{Nd})`;
 const PIN_PATTERN = new RegExp(PIN_SOURCE, 'gu');
+/** Also as people read one out, like "48 21" or "4-8-2-1". */
+const SPACED_PIN_PATTERN = new RegExp(
+  String.raw`(?<!\p{Nd}\.?)\p{Nd}(?:[ -]?\p{Nd}){${PIN_LENGTH - 1}}(?!\.?\p{Nd})`,
+  'gu',
+);
 /** A digit short or over. Only at the end, so that "OK 300 m from the gate" stays. */
 const MISTYPED_PIN_SOURCE = String.raw`\p{Nd}{${PIN_LENGTH - 1},${PIN_LENGTH + 1}}$`;
 /** Where a PIN is expected. A mistyped one is masked too, since it is one digit from the real one. */
@@ -20,16 +26,24 @@ const EXPECTED_PIN_PATTERN = new RegExp(
 /** The sender can read what was masked, so one text must not test many guesses. */
 const MAX_CHECKED_NUMBERS = 3;
 
+const readDigits = (number: string): string => foldDigits(number).replace(/\D/g, '');
+
+/** Unbroken numbers come first, so that a phone number written in pairs does not use up the checks. */
+export function listPinCandidates(text: string): string[] {
+  const commandPin = parseCommand(text)?.pin;
+  if (commandPin) return [commandPin];
+  const numbers = [PIN_PATTERN, SPACED_PIN_PATTERN].flatMap((pattern) => text.match(pattern) ?? []);
+  return uniq(numbers.map(readDigits)).slice(0, MAX_CHECKED_NUMBERS);
+}
+
 /** The numbers in `text` that are the safe PIN or the duress PIN of `pinSet`. */
 export function listOwnPins(secrets: Secrets, text: string, pinSet: PinSet | undefined): string[] {
   const keys = pinSet && openPinKeys(secrets, pinSet.id, pinSet.secret?.sealedKeys);
   if (!keys) return [];
   const { safeVerifier, duressVerifier } = keys;
-  const commandPin = parseCommand(text)?.pin;
-  const numbers = commandPin ? [commandPin] : (text.match(PIN_PATTERN) ?? []).slice(0, MAX_CHECKED_NUMBERS);
-  return numbers
-    .map(foldDigits)
-    .filter((pin) => [safeVerifier, duressVerifier].includes(hashPin(pinSet.publicKey, pin)));
+  return listPinCandidates(text).filter((pin) =>
+    [safeVerifier, duressVerifier].includes(hashPin(pinSet.publicKey, pin)),
+  );
 }
 
 /** Other numbers stay, because "room 1204" may be what saves the sender. */
@@ -37,5 +51,5 @@ export function maskPins(text: string, ownPins: string[]): string {
   if (parseCommand(text)?.pin) return text.replace(/\p{Nd}/gu, '*');
   return text
     .replace(EXPECTED_PIN_PATTERN, MASK)
-    .replace(PIN_PATTERN, (number) => (ownPins.includes(foldDigits(number)) ? MASK : number));
+    .replace(SPACED_PIN_PATTERN, (number) => (ownPins.includes(readDigits(number)) ? MASK : number));
 }

@@ -16,7 +16,7 @@ import type { CommandRequest } from '../engine/writes/jobs';
 import { hashSecret } from '../hash-secret';
 import { parseQueuedForMs } from '../http/queued-for';
 
-/** What became of the writes in a signed text. They share one record. */
+/** What became of the last write in a signed text. */
 export interface SignedResult {
   userId: string;
   recordType: RecordType;
@@ -61,7 +61,10 @@ async function createRequest(
     .flatMap(({ commands = [] }) => commands)
     .find(({ command }) => command.name === write.command);
   invariant(handler, `No feature handles command "${write.command}"`);
-  const params = parseInput(handler.command.params, { id: targetId, userId: claims.userId });
+  const params = parseInput(handler.command.params, {
+    id: write.targetId ?? targetId,
+    userId: claims.userId,
+  });
   const body = parseInput(handler.command.body, write.body);
   return {
     handler,
