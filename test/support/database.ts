@@ -9,7 +9,7 @@ import { createScratchDatabase } from '../../dev/scratch-database';
 
 const DELETE_ALL_ROWS_SQL = `
   DO $$ DECLARE name text; BEGIN
-    FOR name IN SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename NOT LIKE 'kysely%' LOOP
+    FOR name IN SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename !~ '^(kysely|secrets_key$)' LOOP
       IF name = 'receipts' THEN ALTER TABLE receipts DISABLE TRIGGER append_only; END IF;
       EXECUTE format('DELETE FROM %I', name);
       IF name = 'receipts' THEN ALTER TABLE receipts ENABLE TRIGGER append_only; END IF;

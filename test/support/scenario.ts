@@ -6,7 +6,7 @@ import { expect, onTestFinished } from 'vitest';
 import { createFrozenClock, MovableClock } from '../../dev/movable-clock';
 import { sendHttpRequest } from './actor';
 import { findSharedDatabase, querySql, resetWorkerDatabase } from './database';
-import { createTemporaryDirectory, TEST_SESSION_KEY } from './server-process';
+import { createTemporaryDirectory, TEST_SECRETS_KEY, TEST_SESSION_KEY } from './server-process';
 import { TestOrg } from './test-org';
 
 export const START_TIME = Date.parse('2030-03-04T08:00:00.000Z');
@@ -47,6 +47,7 @@ class Scenario {
     const settings = parseSettings({
       DATABASE_URL: this.databaseUrl,
       SESSION_KEY: TEST_SESSION_KEY,
+      SECRETS_KEY: TEST_SECRETS_KEY,
       DATA_DIR: this.dataDirectory,
       PORT: this.url && this.servers.length === 0 ? new URL(this.url).port : '0',
       ...this.environment,
