@@ -41,6 +41,10 @@ export interface Command<
   params: Params;
   /** `z.undefined()` for a command without a JSON body. */
   body: Body;
+  /** For a command that shares another's method and path: whether a request's raw body is meant for it. */
+  matchesBody?(body: unknown): boolean;
+  /** What its route answers with, where that is not the target record. The handler then has `readAnswer`. */
+  response?: z.ZodType;
   /** If set, the request body is a file of at most this size instead of JSON. */
   maxUploadBytes?: number;
   lane: Lane;

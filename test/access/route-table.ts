@@ -43,6 +43,7 @@ export const RAISED_ALERT_KINDS = [
   'case_action',
   'case_reply',
   'case_update',
+  'confidential_report',
   'duress',
   'escalation',
   'geofence',

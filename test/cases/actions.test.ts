@@ -16,7 +16,7 @@ test('an owner who is no member sees the action and not its case', async () => {
   const { worker, path } = await startActionScenario();
 
   expect((await worker.get('/me/actions')).items).toMatchObject([
-    { text: 'Replace the radio', doneAt: null },
+    { title: 'Replace the radio', doneAt: null },
   ]);
   expect(await getStatus(worker, 'GET', path)).toBe(404);
 });
@@ -44,11 +44,11 @@ test('a completed action withdraws its alert and is not reminded again', async (
 test('two members who edit different fields of an action keep both changes', async () => {
   const { manager, responder, path, actionPath } = await startActionScenario();
 
-  await manager.patch(actionPath, { text: 'Replace both radios' });
+  await manager.patch(actionPath, { title: 'Replace both radios' });
   await responder.patch(actionPath, { ownerId: responder.id });
 
   expect((await manager.get(path)).actions).toMatchObject([
-    { text: 'Replace both radios', owner: { name: responder.name } },
+    { title: 'Replace both radios', owner: { name: responder.name } },
   ]);
 });
 

@@ -27,7 +27,7 @@ test('repeating every write under a new idempotency key adds no entry', async ()
     [
       'PUT',
       `${path}/actions/${randomUUID()}`,
-      { text: 'Call', ownerId: manager.id, dueAt: '2030-04-01T12:00:00Z' },
+      { title: 'Call', ownerId: manager.id, dueAt: '2030-04-01T12:00:00Z' },
     ],
     ['PATCH', path, { action: 'close', cause: 'Night travel', lessons: 'Travel by day' }],
   ];
@@ -67,7 +67,7 @@ test('someone marked safe is not shown as safe while their emergency is open', a
 
 test('someone marked safe is shown as died once their linked emergency closes so', async () => {
   const { scenario, worker, responder, alert, emergencyPath } = await startSosScenario();
-  const { path } = await openCase(responder, { link: { type: 'emergency', id: alert.emergencyId } });
+  const { path } = await openCase(responder, { emergencyIds: [alert.emergencyId] });
   await responder.put(`${path}/people/${worker.id}`, { status: 'safe' });
   await scenario.advance(MINUTE_MS);
 
@@ -90,7 +90,7 @@ test('a queued "safe" does not replace a later confirmation of "missing"', async
 
 test('the subject of a linked emergency cannot be invited while it is open', async () => {
   const { worker, responder, alert } = await startSosScenario();
-  const { path } = await openCase(responder, { link: { type: 'emergency', id: alert.emergencyId } });
+  const { path } = await openCase(responder, { emergencyIds: [alert.emergencyId] });
 
   expect(await getStatus(responder, 'PUT', `${path}/members/${worker.id}`, {})).toBe(409);
 });
@@ -98,9 +98,7 @@ test('the subject of a linked emergency cannot be invited while it is open', asy
 test('nobody links an emergency that they cannot see', async () => {
   const { admin, alert } = await startSosScenario();
 
-  await expect(openCase(admin, { link: { type: 'emergency', id: alert.emergencyId } })).rejects.toThrow(
-    '404',
-  );
+  await expect(openCase(admin, { emergencyIds: [alert.emergencyId] })).rejects.toThrow('404');
 });
 
 test("a link loses its label when the report's author deletes it", async () => {

@@ -61,7 +61,7 @@ test('sending a report twice keeps the first', async () => {
   const { worker, manager, id } = await startReportScenario();
   const reportsBefore = await worker.get('/me/confidential-reports');
 
-  await worker.put(`/confidential-reports/${id}`, { text: 'Again', handlerIds: [manager.id] });
+  await worker.put(`/incidents/${id}`, { confidential: true, notes: 'Again', handlerIds: [manager.id] });
 
   expect(await worker.get('/me/confidential-reports')).toEqual(reportsBefore);
 });
@@ -75,7 +75,7 @@ test('a handler who is named later gets a report only when a present handler add
   await handler.put(`${path}/members/${admin.id}`, {});
 
   expect(await getStatus(admin, 'GET', path)).toBe(200);
-  await scenario.expectAlerts([admin, 'case_update']);
+  await scenario.expectAlerts([admin, 'confidential_report']);
 });
 
 test('a handler cannot add an excluded handler, the reporter or someone who is no handler', async () => {
@@ -96,7 +96,7 @@ test('a queued report whose handler was replaced meanwhile is held, and goes to 
   await phone.enqueue(
     caseCommands.sendReport,
     { id: randomUUID() },
-    { text: REPORT_TEXT, handlerIds: [responder.id] },
+    { confidential: true, notes: REPORT_TEXT, handlerIds: [responder.id] },
   );
   await admin.delete(`/report-handlers/${responder.id}`);
   await nameHandlers(context, manager);
@@ -128,7 +128,7 @@ test.each([
 
     expect((await responder.get(path)).members).toEqual([{ userId: responder.id, name: responder.name }]);
     expect(await listUnreadReasons(worker)).toEqual([]);
-    await scenario.expectAlerts([worker, 'case_reply'], [responder, 'case_update']);
+    await scenario.expectAlerts([worker, 'case_reply'], [responder, 'confidential_report']);
   },
 );
 
@@ -159,7 +159,7 @@ test("a removed handler's queued message is kept in the log, and does not reach 
     text: 'Late',
   });
   expect(listTexts(await readOwnReport(worker))).toEqual([REPORT_TEXT]);
-  await scenario.expectAlerts([responder, 'case_update']);
+  await scenario.expectAlerts([responder, 'confidential_report']);
 });
 
 test("erasing the reporter removes their name and leaves the report's text", async () => {

@@ -91,7 +91,7 @@ test('a handler is told of a report that arrived during their duress once it has
 
   await responder.patch(emergencyPath, { action: 'close', outcome: 'safe' });
 
-  await scenario.expectAlerts([manager, 'case_update']);
+  await scenario.expectAlerts([manager, 'confidential_report']);
 });
 
 test("a handler's message does not reach a reporter who is under duress", async () => {

@@ -33,7 +33,7 @@ test('the status that was set last counts, although it arrived first', () => {
 test('a former handler no longer sees the actions that they completed', () => {
   const record = replayEntries({ kind: 'confidential' }, [
     buildEntry({ type: 'member_added', userId: 'mia' }),
-    buildEntry({ type: 'action_added', actionId: 'interview', text: 'Interview', ownerId: 'mia' }),
+    buildEntry({ type: 'action_added', actionId: 'interview', title: 'Interview', ownerId: 'mia' }),
     buildEntry({ type: 'action_completed', actionId: 'interview' }),
     buildEntry({ type: 'member_removed', userId: 'mia' }),
   ]);

@@ -1,3 +1,4 @@
+import { CASE_ALERT_KINDS } from '@safety/core/cases/alert-kinds';
 import { DAY_MS, toTimestamp } from '@safety/core/time';
 import { randomUUID } from 'node:crypto';
 import { startStandardScenario } from '../support/scenario';
@@ -12,10 +13,11 @@ export async function nameHandlers({ admin }, ...handlers) {
 
 export async function sendConfidentialReport(reporter, handlers, excluded = [], text = REPORT_TEXT) {
   const id = randomUUID();
-  await reporter.put(`/confidential-reports/${id}`, {
-    text,
+  await reporter.put(`/incidents/${id}`, {
+    confidential: true,
+    notes: text,
     handlerIds: getIds(handlers),
-    excludedIds: getIds(excluded),
+    excludedUserIds: getIds(excluded),
   });
   return { id, path: `/cases/${id}` };
 }
@@ -41,7 +43,7 @@ export async function addEntry(actor, path, text, type = 'note') {
 export async function addAction({ scenario }, actor, path, owner, text = 'Replace the radio') {
   const id = randomUUID();
   const dueAt = toTimestamp(scenario.clock.getTime() + 3 * DAY_MS);
-  await actor.put(`${path}/actions/${id}`, { text, ownerId: owner.id, dueAt });
+  await actor.put(`${path}/actions/${id}`, { title: text, ownerId: owner.id, dueAt });
   return id;
 }
 
@@ -53,8 +55,8 @@ export async function getStatus(actor, method, path, body = undefined) {
 export async function listUnreadReasons(actor) {
   const alerts = (await actor.sync()).list('alert');
   return alerts
-    .filter(({ kind, ackAt }) => kind.startsWith('case_') && !ackAt)
-    .map(({ details }) => details.reason);
+    .filter(({ kind, ackAt }) => CASE_ALERT_KINDS.includes(kind) && !ackAt)
+    .map(({ kind, details }) => details.reason ?? kind);
 }
 
 /** The standard organization, whose worker has reported to `handler` and excluded the manager, also a handler. */
@@ -63,7 +65,7 @@ export async function startReportScenario() {
   const handler = await context.org.addUser('Hope Handler', 'worker');
   await nameHandlers(context, handler, context.manager);
   const report = await sendConfidentialReport(context.worker, [handler], [context.manager]);
-  await context.scenario.expectAlerts([handler, 'case_update']);
+  await context.scenario.expectAlerts([handler, 'confidential_report']);
   return { ...context, ...report, handler };
 }
 

@@ -39,7 +39,7 @@ test('a worker reports their manager offline and without a location, and gets a 
   await phone.goOnline();
 
   await expectText(page, 'Who can read it: Ray Responder');
-  const [{ refId }] = await scenario.expectAlerts([responder, 'case_update']);
+  const [{ refId }] = await scenario.expectAlerts([responder, 'confidential_report']);
   await addEntry(responder, `/cases/${refId}`, 'Are you safe at work today?', 'message');
   await expectText(page, 'Are you safe at work today?');
   await scenario.expectAlerts([worker, 'case_reply']);
@@ -64,7 +64,7 @@ test('text moved from the ordinary form is sent confidentially, and leaves no dr
   await relaunchOnFeed(phone);
   await expectText(page, 'Last synced');
   await expect(page.getByText(REPORT_TEXT)).toHaveCount(0);
-  await scenario.expectAlerts([responder, 'case_update']);
+  await scenario.expectAlerts([responder, 'confidential_report']);
 });
 
 test('a held report goes to a new handler only once its reporter ticks them', async () => {
@@ -81,7 +81,7 @@ test('a held report goes to a new handler only once its reporter ticks them', as
   await getButton(page, 'Send confidentially').click();
 
   await expectText(page, 'Who can read it: Ada Admin');
-  await scenario.expectAlerts([worker, 'case_reply'], [admin, 'case_update']);
+  await scenario.expectAlerts([worker, 'case_reply'], [admin, 'confidential_report']);
 });
 
 test('a case opened from an outcome stops showing someone as safe when they raise a new SOS', async () => {

@@ -31,7 +31,8 @@ export async function sendWrite(
   });
   return {
     seq: Number(response.getHeader(HEADERS.receiptSeq)),
-    record: (response.body as AnyRecord | undefined) ?? null,
+    // Any other answer must not be taken for the target record, or be stored.
+    record: command.response ? null : ((response.body as AnyRecord | undefined) ?? null),
   };
 }
 

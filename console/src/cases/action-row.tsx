@@ -19,7 +19,7 @@ interface ActionRowProps {
 }
 
 export function ActionRow({ action, ownerName, now, children }: ActionRowProps): ReactNode {
-  const { id: actionId, caseId, text, dueAt, doneAt } = action;
+  const { id: actionId, caseId, title, dueAt, doneAt } = action;
   const session = useSession();
   const completion = useMutation({
     mutationFn: (isDone: boolean) =>
@@ -31,7 +31,7 @@ export function ActionRow({ action, ownerName, now, children }: ActionRowProps):
   });
   const checkbox = (
     <Checkbox
-      aria-label={`Done: ${text}`}
+      aria-label={`Done: ${title}`}
       className="screen-only"
       checked={doneAt !== null}
       onChange={({ currentTarget }) => completion.mutate(currentTarget.checked)}
@@ -40,7 +40,7 @@ export function ActionRow({ action, ownerName, now, children }: ActionRowProps):
   return (
     <ChecklistRow
       marker={checkbox}
-      label={text}
+      label={title}
       description={joinParts([
         ownerName,
         `Due ${formatDateTime(dueAt)}`,

@@ -42,7 +42,7 @@ function OpenCaseButton({ input, isOffered }: CaseButtonsProps): ReactNode {
   const navigate = useNavigate();
   const [id] = useState(() => createUuid());
   const opening = useMutation({
-    mutationFn: () => session.executeCommand(caseCommands.openCase, { params: { id }, body: input }),
+    mutationFn: () => session.executeCommand(caseCommands.openCase, { params: { id }, body: input.body }),
     onSuccess: () => navigate(getCasePath(id)),
     onError: notifyError,
   });

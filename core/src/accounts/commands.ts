@@ -12,7 +12,7 @@ import { countryCodeSchema } from '../geography/position';
 import { LANGUAGES } from '../i18n';
 import { ROLES } from '../viewer';
 import { oversightSchema } from './oversight';
-import { NEARBY_RADII_KM, PUSH_PLATFORMS } from './records';
+import { MAX_HANDLER_COUNT, NEARBY_RADII_KM, PUSH_PLATFORMS } from './records';
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 256;
@@ -109,6 +109,7 @@ export const accountCommands = {
         phoneCountry: countryCodeSchema.nullable(),
         positionRetentionDays: z.int().min(1).max(3650),
         historyRetentionDays: z.int().min(30).max(3650).nullable(),
+        confidentialHandlerIds: createIdListSchema(MAX_HANDLER_COUNT),
         requiresAppLock: z.boolean(),
       })
       .partial(),
@@ -116,6 +117,8 @@ export const accountCommands = {
     roles: ['admin'],
     recordType: 'org',
     getRecordId: (_params, actor) => actor.orgId,
+    getAction: (body) => body.confidentialHandlerIds && 'handlers',
+    actionLabels: { handlers: 'Set the handlers of confidential reports' },
   }),
   updateMe: defineCommand({
     name: 'me.update',

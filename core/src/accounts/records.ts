@@ -15,6 +15,8 @@ export const PUSH_PLATFORMS = ['ios', 'android'] as const;
 export const TEAM_MANAGER_ROLES: readonly Role[] = ['manager', 'admin'];
 export const TEAM_RESPONDER_ROLES: readonly Role[] = ['responder', 'manager', 'admin'];
 
+export const MAX_HANDLER_COUNT = 20;
+
 export const orgSchema = z.object({
   ...recordKeyFields,
   name: z.string(),
@@ -26,6 +28,8 @@ export const orgSchema = z.object({
   phoneCountry: z.string().nullable().default(null),
   /** Whether staff can send texts. The gateway's settings are secret, so clients learn it here. */
   hasSmsGateway: z.boolean().default(false),
+  /** Who receives new confidential reports. */
+  confidentialHandlerIds: z.array(idSchema).default([]),
   /** Whether the app asks for the phone's own biometrics or passcode before it shows colleagues' data. */
   requiresAppLock: z.boolean().default(false),
 });

@@ -6,6 +6,15 @@ const sendByPushAndEmail = (): { push: number; email: number } => ({ push: 0, em
 
 /** Alerts are synced, so these hold no name or text, and read the same for every kind of case. */
 export const caseAlertKinds = {
+  /** To a handler who has been given a report. `refId` is the report, which is also its case. */
+  confidential_report: defineAlertKind({
+    details: z.object({}),
+    urgency: 'high',
+    target: 'case',
+    getChannelDelays: sendByPushAndEmail,
+    lockScreenText: messages.lockScreen,
+    formatTitle: (_details, t) => t(messages.invited),
+  }),
   /** To a member. `refId` is the case. */
   case_update: defineAlertKind({
     details: z.object({ reason: z.enum(['invited', 'message']) }),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { TEAM_RESPONDER_ROLES } from '../accounts/records';
+import { MAX_HANDLER_COUNT } from '../accounts/records';
 import { defineCommand, getIdParam } from '../command-definition';
 import {
   createIdListSchema,
@@ -10,19 +10,28 @@ import {
   nameSchema,
   timestampInputSchema,
 } from '../fields';
+import { pointSchema } from '../geography/position';
 import { MAX_PHOTO_BYTES, photoParamsSchema } from '../incidents/photos';
 import { ROLES } from '../viewer';
 import { caseLinkSchema, PERSON_STATUSES } from './events';
-import { MAX_ACTION_LENGTH, MAX_ENTRY_LENGTH, MAX_HANDLER_COUNT, MAX_TITLE_LENGTH } from './limits';
+import { CASE_LIMITS, MAX_ACTION_LENGTH, MAX_ENTRY_LENGTH, MAX_TITLE_LENGTH } from './limits';
 import { OPENABLE_CASE_KINDS } from './records';
+import { caseSummarySchema, ownReportSchema } from './views';
 
 const titleSchema = createTextSchema(1, MAX_TITLE_LENGTH);
 export const entryTextSchema = createTextSchema(1, MAX_ENTRY_LENGTH);
 
 export const caseInputSchema = z.object({
-  kind: z.enum(OPENABLE_CASE_KINDS),
+  kind: z
+    .enum(OPENABLE_CASE_KINDS)
+    .optional()
+    .describe('By default `investigation` with an `incidentId`, or else `crisis`'),
   title: titleSchema,
-  link: caseLinkSchema.optional(),
+  memberIds: createIdListSchema(CASE_LIMITS.members)
+    .optional()
+    .describe('The members besides the caller. If absent, they stay as they are'),
+  incidentId: idSchema.optional().describe('Is added to the links'),
+  emergencyIds: createIdListSchema(CASE_LIMITS.links).optional().describe('Are added to the links'),
 });
 export type CaseInput = z.infer<typeof caseInputSchema>;
 
@@ -41,7 +50,12 @@ const caseUpdateSchema = z.discriminatedUnion('action', [
 export type CaseUpdate = z.infer<typeof caseUpdateSchema>;
 
 export const entryInputSchema = z.object({
-  type: z.enum(['note', 'message']).describe('A message goes between the reporter and the handlers'),
+  type: z
+    .enum(['note', 'message'])
+    .optional()
+    .describe(
+      'A message goes between the reporter and the handlers. By default the reporter writes a message, and a member a note',
+    ),
   text: entryTextSchema,
 });
 
@@ -51,7 +65,7 @@ export const personInputSchema = z.object({
 });
 
 export const actionInputSchema = z.object({
-  text: createTextSchema(1, MAX_ACTION_LENGTH),
+  title: createTextSchema(1, MAX_ACTION_LENGTH),
   ownerId: idSchema,
   dueAt: timestampInputSchema,
 });
@@ -61,11 +75,27 @@ const addresseesSchema = z.object({
   handlerIds: createIdListSchema(MAX_HANDLER_COUNT).describe(
     'The handlers whom the reporter saw and accepted. One who was named since then does not get the report',
   ),
-  excludedIds: createIdListSchema(MAX_HANDLER_COUNT).default([]).describe('No handler can add these later'),
+  excludedUserIds: createIdListSchema(MAX_HANDLER_COUNT)
+    .default([])
+    .describe('No handler can add these later'),
 });
 export type Addressees = z.infer<typeof addresseesSchema>;
 
-export const confidentialReportInputSchema = addresseesSchema.extend({ text: entryTextSchema });
+const confidentialFlagSchema = z.object({ confidential: z.literal(true) });
+const confidentialReportInputSchema = addresseesSchema
+  .partial({ handlerIds: true })
+  .extend({
+    ...confidentialFlagSchema.shape,
+    title: createTextSchema(0, MAX_TITLE_LENGTH).default(''),
+    notes: createTextSchema(0, MAX_ENTRY_LENGTH).default(''),
+    ...pointSchema.partial().shape,
+    occurredAt: timestampInputSchema.optional(),
+  })
+  .refine(({ title, notes }) => title !== '' || notes !== '', {
+    path: ['notes'],
+    error: 'Give a title or notes',
+  });
+export type ConfidentialReportInput = z.infer<typeof confidentialReportInputSchema>;
 
 const memberParamsSchema = idParamsSchema.extend({ memberId: idSchema });
 const linkParamsSchema = idParamsSchema.extend({ linkId: idSchema });
@@ -73,11 +103,12 @@ const personParamsSchema = idParamsSchema.extend({ personId: idSchema });
 const actionParamsSchema = idParamsSchema.extend({ actionId: idSchema });
 const entryParamsSchema = idParamsSchema.extend({ entryId: idSchema });
 
-/** The target is the caller's signal, so neither an answer nor a receipt holds anything of the case. */
+/** The target is the caller's signal, so neither an outbox nor a receipt holds anything of the case. */
 const CASE_WRITE = {
   lane: 'routine',
   roles: ROLES,
   recordType: 'caseSignal',
+  response: z.union([caseSummarySchema, ownReportSchema]),
   getRecordId: (_params: unknown, { userId }: { userId: string }): string => userId,
 } as const;
 
@@ -111,9 +142,10 @@ export const caseCommands = {
     ...CASE_WRITE,
     name: 'confidentialReports.send',
     auditLabel: 'Sent a confidential report',
-    summary: 'Send a confidential report. It is held if none of `handlerIds` is a handler',
+    summary: 'With `confidential`, send it to the handlers alone, or hold it if none is eligible',
     method: 'PUT',
-    path: '/confidential-reports/:id',
+    path: '/incidents/:id',
+    matchesBody: (body) => confidentialFlagSchema.safeParse(body).success,
     params: idParamsSchema,
     body: confidentialReportInputSchema,
   }),
@@ -131,12 +163,11 @@ export const caseCommands = {
     ...CASE_WRITE,
     name: 'cases.open',
     auditLabel: 'Opened a case',
-    summary: 'Open a case with the caller as its only member',
+    summary: 'Open a case as a manager, responder or admin, or change one as a member',
     method: 'PUT',
     path: '/cases/:id',
     params: idParamsSchema,
     body: caseInputSchema,
-    roles: TEAM_RESPONDER_ROLES,
   }),
   updateCase: defineCommand({
     ...CASE_WRITE,

@@ -27,14 +27,14 @@ export const caseEventSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('action_added'),
     actionId: idSchema,
-    text: z.string(),
+    title: z.string(),
     ownerId: idSchema,
     dueAt: timestampSchema,
   }),
   z.object({
     type: z.literal('action_changed'),
     actionId: idSchema,
-    text: z.string().optional(),
+    title: z.string().optional(),
     ownerId: idSchema.optional(),
     dueAt: timestampSchema.optional(),
   }),

@@ -2,8 +2,6 @@ export const MAX_TITLE_LENGTH = 200;
 export const MAX_ENTRY_LENGTH = 10_000;
 export const MAX_ACTION_LENGTH = 500;
 
-/** Per organization. */
-export const MAX_HANDLER_COUNT = 20;
 export const MAX_CANDIDATE_COUNT = 20;
 
 /** How many of each a case can hold. */

@@ -3,14 +3,25 @@ import type { Emergency } from '../emergencies/records';
 import type { Translate } from '../i18n';
 import type { Incident } from '../incidents/records';
 import type { Role } from '../viewer';
-import { caseCommands, type CaseInput } from './commands';
+import type { CaseInput } from './commands';
+import type { CaseLink } from './events';
+import { TEAM_RESPONDER_ROLES } from '../accounts/records';
 import { MAX_TITLE_LENGTH } from './limits';
 import { caseMessages } from './messages';
 
-export type LinkedCaseInput = Required<CaseInput>;
+/** A case that is opened from one record. */
+export interface LinkedCaseInput {
+  link: CaseLink;
+  body: CaseInput;
+}
+
+export function listInputLinks({ incidentId, emergencyIds = [] }: CaseInput): CaseLink[] {
+  const emergencyLinks = emergencyIds.map((id): CaseLink => ({ type: 'emergency', id }));
+  return incidentId ? [{ type: 'incident', id: incidentId }, ...emergencyLinks] : emergencyLinks;
+}
 
 export function canOpenCase(role: Role): boolean {
-  return caseCommands.openCase.roles.includes(role);
+  return TEAM_RESPONDER_ROLES.includes(role);
 }
 
 /** True after an outcome of injured, died or handed over. */
@@ -19,14 +30,16 @@ export function needsFollowUp({ outcome }: Pick<Emergency, 'outcome'>): boolean 
 }
 
 export function buildIncidentCase({ id, title }: Incident): LinkedCaseInput {
-  return { kind: 'investigation', title: title.slice(0, MAX_TITLE_LENGTH), link: { type: 'incident', id } };
+  return {
+    link: { type: 'incident', id },
+    body: { title: title.slice(0, MAX_TITLE_LENGTH), incidentId: id },
+  };
 }
 
 /** The title leaves out the kind of alarm, which a later member may have no right to know. */
 export function buildEmergencyCase({ id, subjectName }: Emergency, t: Translate): LinkedCaseInput {
   return {
-    kind: 'crisis',
-    title: t(caseMessages.emergencyTitle, { name: subjectName }),
+    body: { title: t(caseMessages.emergencyTitle, { name: subjectName }), emergencyIds: [id] },
     link: { type: 'emergency', id },
   };
 }

@@ -19,7 +19,7 @@ export type AffectedPerson = z.infer<typeof affectedPersonSchema>;
 
 export const caseActionSchema = z.object({
   id: idSchema,
-  text: z.string(),
+  title: z.string(),
   /** Null once the owner has left. */
   ownerId: idSchema.nullable(),
   createdAt: timestampSchema,

@@ -37,7 +37,7 @@ function removeMember({ memberIds, actions }: Case, userId: string): Partial<Cas
   };
 }
 
-function getChanges(record: Case, { event, at }: CaseEntry): Partial<Case> {
+export function getChanges(record: Case, { event, at }: Pick<CaseEntry, 'event' | 'at'>): Partial<Case> {
   switch (event.type) {
     case 'opened':
     case 'renamed':
@@ -72,8 +72,8 @@ function getChanges(record: Case, { event, at }: CaseEntry): Partial<Case> {
     case 'person_removed':
       return { people: record.people.filter(({ id }) => id !== event.personId) };
     case 'action_added': {
-      const { actionId: id, text, ownerId, dueAt } = event;
-      return { actions: [...record.actions, { id, text, ownerId, createdAt: at, dueAt, doneAt: null }] };
+      const { actionId: id, title, ownerId, dueAt } = event;
+      return { actions: [...record.actions, { id, title, ownerId, createdAt: at, dueAt, doneAt: null }] };
     }
     case 'action_changed':
       return changeAction(record, event.actionId, omit(event, ['type', 'actionId']));

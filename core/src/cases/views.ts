@@ -9,13 +9,14 @@ const logEntrySchema = caseEntrySchema
   .extend({
     author: personSchema.nullable().describe('Null for what follows from a change to an account'),
     subject: z.string().describe('The name of the person, record or action that `event` is about'),
+    text: z.string().nullable().describe('The words of a note or message'),
     ownerName: z.string().nullable().describe('The owner whom `event` gives an action'),
     redaction: z.object({ by: personSchema.nullable(), at: timestampSchema }).nullable(),
   });
 export type CaseLogEntry = z.infer<typeof logEntrySchema>;
 
 export const caseSummarySchema = caseSchema
-  .pick({ id: true, kind: true, title: true, openedAt: true, updatedAt: true })
+  .pick({ id: true, kind: true, title: true, memberIds: true, openedAt: true, updatedAt: true })
   .extend({
     reporter: personSchema.nullable(),
     isClosed: z.boolean(),
@@ -34,8 +35,11 @@ const personViewSchema = z.object({
 });
 export type PersonView = z.infer<typeof personViewSchema>;
 
-const actionFieldsSchema = caseActionSchema.pick({ id: true, text: true, dueAt: true, doneAt: true });
-const actionViewSchema = actionFieldsSchema.extend({ owner: personSchema.nullable() });
+const actionFieldsSchema = caseActionSchema.pick({ id: true, title: true, dueAt: true, doneAt: true });
+const actionViewSchema = actionFieldsSchema.extend({
+  ownerId: caseActionSchema.shape.ownerId,
+  owner: personSchema.nullable(),
+});
 
 export const ownActionSchema = actionFieldsSchema.extend({ caseId: idSchema });
 export type OwnAction = z.infer<typeof ownActionSchema>;

@@ -22,6 +22,14 @@ export const categoryTranslationSchema = z.object({
   definition: createTextSchema(0, 500),
 });
 
+/** These fields are refused instead of ignored, or a report that was meant to be confidential would reach managers. */
+const ordinaryReportSchema = reportInputSchema
+  .safeExtend({
+    confidential: z.literal(false).optional(),
+    excludedUserIds: z.array(idSchema).max(0, 'Only a confidential report can exclude people').optional(),
+  })
+  .transform(({ confidential, excludedUserIds, ...input }) => input);
+
 const toAuthor = ({ id, displayName }: User): Author => ({ userId: id, name: displayName });
 
 export const incidentCommands = {
@@ -53,7 +61,7 @@ export const incidentCommands = {
     method: 'PUT',
     path: '/incidents/:id',
     params: idParamsSchema,
-    body: reportInputSchema,
+    body: ordinaryReportSchema,
     lane: 'routine',
     roles: ROLES,
     recordType: 'incident',

@@ -31,7 +31,7 @@ export function ActionRow({ action, ownerName, writes, now }: ActionRowProps): R
 
   return (
     <CheckboxRow
-      title={action.text}
+      title={action.title}
       subtitle={joinParts([ownerName, t(caseMessages.due, { time: formatDateTime(action.dueAt) })])}
       isChecked={isChecked}
       onChange={(isDone) => void send(caseCommands.setCompletion, { params, body: { isDone } })}

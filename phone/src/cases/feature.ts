@@ -38,7 +38,12 @@ export const casesFeature: PhoneFeature = {
     ownReport: ({ refId }) => ({ screen: 'OwnConfidentialReport', params: { reportId: refId } }),
     ownActions: () => ({ screen: 'FollowUp' }),
   },
-  alertIcons: { case_update: FolderLock, case_reply: MessageSquare, case_action: ListChecks },
+  alertIcons: {
+    confidential_report: FolderLock,
+    case_update: FolderLock,
+    case_reply: MessageSquare,
+    case_action: ListChecks,
+  },
   describeWrite({ command, recordType }, { t }) {
     if (command === caseCommands.sendReport.name) return t(caseKindNames.confidential);
     return recordType === 'caseSignal' ? t(messages.caseWrite) : undefined;

@@ -7,6 +7,7 @@ import {
   buildEmergencyCase,
   buildIncidentCase,
   canOpenCase,
+  listInputLinks,
   needsFollowUp,
   type LinkedCaseInput,
 } from '@safety/core/cases/opening';
@@ -36,7 +37,8 @@ function LinkedCases({
   const [newCaseId] = useState(() => createUuid());
   const query = useCases();
   const queuedWrite = selectWrites(useUnconfirmedWrites(query), caseCommands.openCase).find(
-    ({ entry, body }) => body.link?.id === input.link.id && entry.state !== 'refused',
+    ({ entry, body }) =>
+      listInputLinks(body).some(({ id }) => id === input.link.id) && entry.state !== 'refused',
   );
   const linkedCases = query.data?.items.filter(({ linkIds }) => linkIds.includes(input.link.id)) ?? [];
   if (linkedCases.length > 0) return <CaseRows cases={linkedCases} />;
@@ -45,7 +47,7 @@ function LinkedCases({
     const caseId = queuedWrite?.params.id ?? newCaseId;
     const isQueued =
       queuedWrite !== undefined ||
-      (await send(caseCommands.openCase, { params: { id: caseId }, body: input }));
+      (await send(caseCommands.openCase, { params: { id: caseId }, body: input.body }));
     if (isQueued) openRoute({ screen: 'Case', params: { caseId } });
   }
 

@@ -7,6 +7,7 @@ import { NIL } from 'uuid';
 import type { Engine } from '../engine/engine';
 import { handleCommand } from '../engine/writes/handlers';
 import { setPasswordHash } from './credentials';
+import { assertCanHandleReports } from './report-handlers';
 import { buildUser, saveUser } from './users';
 
 /** The audit log's user id for whoever runs the command line. */
@@ -48,6 +49,7 @@ export async function createOrganization(
     historyRetentionDays: null,
     phoneCountry: null,
     hasSmsGateway: false,
+    confidentialHandlerIds: [],
     requiresAppLock: false,
   };
   const admin = buildUser({
@@ -70,6 +72,7 @@ export async function createOrganization(
 
 export const updateOrgCommand = handleCommand(accountCommands.updateOrg, {
   async run(tx, { body }) {
+    await assertCanHandleReports(tx, body.confidentialHandlerIds ?? []);
     tx.update('org', { ...(await tx.require('org', tx.orgId)), ...body });
   },
 });

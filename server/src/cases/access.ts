@@ -20,11 +20,6 @@ export type AccessRule = (record: Case, userId: string) => boolean;
 export const isMember: AccessRule = ({ memberIds }, userId) => memberIds.includes(userId);
 export const isReporter: AccessRule = ({ reporterId }, userId) => reporterId === userId;
 
-/** Someone without an email has only a basic phone, and so can read no case. */
-export function canSignIn(user: User | undefined): boolean {
-  return user?.active === true && user.email !== null;
-}
-
 export const matchMember = (userId: string): Condition => sql`${userId} = ANY(cases.member_ids)`;
 export const matchOwner = (ownerId: string): Condition =>
   sql`cases.actions @> ${JSON.stringify([{ ownerId }])}::jsonb`;

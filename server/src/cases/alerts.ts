@@ -5,7 +5,7 @@ import { raiseAlert, type NewAlert } from '../alerts/raise-alert';
 import type { MessageComposer } from '../channels/message-composer';
 import { isFrozen } from '../emergencies/duress';
 import type { Transaction } from '../engine/writes/transaction';
-import { canSignIn } from './access';
+import { canSignIn } from '../accounts/report-handlers';
 
 type AlertKey = Pick<NewAlert<CaseAlertKind>, 'recipientId' | 'kind' | 'refId'>;
 

@@ -4,6 +4,7 @@ import { catchUpAfterDuress } from './catch-up';
 import { caseDataRules } from './data-rules';
 import { addHandler, followHandlerAccounts, followHandlers, removeHandler } from './handlers';
 import { listHandlerGaps } from './readiness';
+import { addCaseAnswer } from './reads/answers';
 import { createCaseEndpoints } from './reads/endpoints';
 import { registerCasePhotoRoute } from './reads/photo-route';
 import { remindOwners } from './reminders';
@@ -21,22 +22,24 @@ export const createCasesFeature: FeatureFactory = (engine) => ({
   commands: [
     addHandler,
     removeHandler,
-    sendReport,
-    addressReport,
-    openCase,
-    updateCase,
-    addMember,
-    removeMember,
-    addLink,
-    removeLink,
-    savePerson,
-    removePerson,
-    addAction,
-    changeAction,
-    setCompletion,
-    addEntry,
-    addPhoto,
-    redactEntry,
+    ...[
+      sendReport,
+      addressReport,
+      openCase,
+      updateCase,
+      addMember,
+      removeMember,
+      addLink,
+      removeLink,
+      savePerson,
+      removePerson,
+      addAction,
+      changeAction,
+      setCompletion,
+      addEntry,
+      addPhoto,
+      redactEntry,
+    ].map((handler) => addCaseAnswer(engine, handler)),
   ],
   endpoints: createCaseEndpoints(engine),
   observers: [followHandlerAccounts, followHandlers, catchUpAfterDuress],

@@ -1,32 +1,31 @@
 import { caseCommands } from '@safety/core/cases/commands';
-import { MAX_HANDLER_COUNT } from '@safety/core/cases/limits';
 import { isHeld } from '@safety/core/cases/records';
-import { Problem } from '@safety/core/problem';
+import { difference, union, without } from 'es-toolkit';
 import { sql } from 'kysely';
+import { assertCanHandleReports, canSignIn } from '../accounts/report-handlers';
 import { handleCommand, observeRecords } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
-import { canSignIn, matchMember } from './access';
+import { matchMember } from './access';
 import { sendCaseAlert } from './alerts';
 import { appendDeparture } from './writes/log';
 
 export const addHandler = handleCommand(caseCommands.addHandler, {
   async run(tx, { params: { id } }) {
-    const user = await tx.require('user', id);
-    if (await tx.get('reportHandler', id)) return;
-    if (!canSignIn(user))
-      throw new Problem('conflict', `${user.displayName} cannot sign in, and so could not read a report.`);
-    if ((await tx.find('reportHandler')).length >= MAX_HANDLER_COUNT)
-      throw new Problem('conflict', `An organization can name at most ${MAX_HANDLER_COUNT} handlers.`);
-    tx.insert('reportHandler', { id, orgId: tx.orgId, name: user.displayName });
+    const org = await tx.require('org', tx.orgId);
+    const confidentialHandlerIds = union(org.confidentialHandlerIds, [id]);
+    await assertCanHandleReports(tx, confidentialHandlerIds);
+    tx.update('org', { ...org, confidentialHandlerIds });
   },
 });
 
+async function dropHandler(tx: Transaction, userId: string): Promise<void> {
+  const org = await tx.require('org', tx.orgId);
+  tx.update('org', { ...org, confidentialHandlerIds: without(org.confidentialHandlerIds, userId) });
+}
+
 /** It never refuses for the last handler of a report, which would tell the admin that there is one. */
 export const removeHandler = handleCommand(caseCommands.removeHandler, {
-  async run(tx, { params }) {
-    const handler = await tx.get('reportHandler', params.id);
-    if (handler) tx.remove('reportHandler', handler);
-  },
+  run: (tx, { params }) => dropHandler(tx, params.id),
 });
 
 /** Someone who cannot sign in stops being a handler, so no reporter is told that they have the report. */
@@ -41,7 +40,7 @@ export const followHandlerAccounts = observeRecords('user', async (tx, changes) 
   for (const handler of await tx.getMany('reportHandler', changedIds)) {
     const user = await tx.require('user', handler.id);
     if (canSignIn(user)) tx.update('reportHandler', { ...handler, name: user.displayName });
-    else tx.remove('reportHandler', handler);
+    else await dropHandler(tx, handler.id);
   }
 });
 
@@ -66,9 +65,18 @@ async function alertWaitingReporters(tx: Transaction, handlerId: string): Promis
   }
 }
 
-export const followHandlers = observeRecords('reportHandler', async (tx, changes) => {
-  for (const { id, previous, current } of changes) {
-    if (!current) await removeFromReports(tx, id);
-    else if (!previous) await alertWaitingReporters(tx, id);
+/** Keeps a `reportHandler` record for each of the organization's handlers, which gives everyone their name. */
+export const followHandlers = observeRecords('org', async (tx, changes) => {
+  for (const { previous, current } of changes) {
+    const previousIds = previous?.confidentialHandlerIds ?? [];
+    const currentIds = current?.confidentialHandlerIds ?? [];
+    for (const id of difference(previousIds, currentIds)) {
+      tx.remove('reportHandler', await tx.require('reportHandler', id));
+      await removeFromReports(tx, id);
+    }
+    for (const { id, displayName } of await tx.getMany('user', difference(currentIds, previousIds))) {
+      tx.insert('reportHandler', { id, orgId: tx.orgId, name: displayName });
+      await alertWaitingReporters(tx, id);
+    }
   }
 });

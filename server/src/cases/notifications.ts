@@ -41,10 +41,14 @@ async function notifyMember(tx: Transaction, change: CaseChange, userId: string)
     occurredAt: entries.at(-1)?.at,
   } as const;
   await renewSignal(tx, userId, true);
-  if (!isMember(current, userId)) await withdrawCaseAlert(tx, alert);
-  else if (!isMember(previous, userId) && entries.length > 0)
-    await sendCaseAlert(tx, { ...alert, details: { reason: 'invited' } });
-  else if (entries.some(isMessage)) await sendCaseAlert(tx, { ...alert, details: { reason: 'message' } });
+  const reportAlert = { ...alert, kind: 'confidential_report', details: {} } as const;
+  if (!isMember(current, userId)) {
+    await withdrawCaseAlert(tx, alert);
+    await withdrawCaseAlert(tx, reportAlert);
+  } else if (!isMember(previous, userId) && entries.length > 0) {
+    if (current.kind === 'confidential') await sendCaseAlert(tx, reportAlert);
+    else await sendCaseAlert(tx, { ...alert, details: { reason: 'invited' } });
+  } else if (entries.some(isMessage)) await sendCaseAlert(tx, { ...alert, details: { reason: 'message' } });
 }
 
 /** The reporter learns nothing of the handlers' own work, not even when it happens. */

@@ -1,4 +1,4 @@
-import { isUrgentLane, LANES, type Lane } from '@safety/core/command-definition';
+import { isUrgentLane, LANES, type Command, type Lane } from '@safety/core/command-definition';
 import { idSchema } from '@safety/core/fields';
 import { parseInput, Problem } from '@safety/core/problem';
 import { HEADERS, queuedForHeaderSchema } from '@safety/core/headers';
@@ -10,6 +10,7 @@ import {
 } from '@safety/core/protocol/writes';
 import { RECORDS } from '@safety/core/records';
 import { ROLES } from '@safety/core/viewer';
+import { groupBy, invariant, partition } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
@@ -78,18 +79,31 @@ async function runCommands(
   return result;
 }
 
-function registerCommandRoute(app: FastifyInstance, engine: Engine, handler: CommandHandler): void {
-  const { command } = handler;
+function getResponseSchema({ method, response, recordType }: Command): z.ZodType {
+  return method === 'DELETE' ? z.void() : (response ?? RECORDS[recordType].schema);
+}
+
+/** `handlers` share a method and a path, and all but one have `matchesBody`. */
+function registerCommandRoute(app: FastifyInstance, engine: Engine, handlers: CommandHandler[]): void {
+  const [variants, [mainHandler]] = partition(handlers, ({ command }) => 'matchesBody' in command);
+  invariant(mainHandler, 'A route needs one command without matchesBody');
+  const { method, path, lane, maxUploadBytes } = mainHandler.command;
+  const getSchema = (select: (command: Command) => z.ZodType): z.ZodType =>
+    variants.reduce((schema, { command }) => schema.or(select(command)), select(mainHandler.command));
   app.route({
-    method: command.method,
-    url: command.path,
-    bodyLimit: command.lane === 'sos' ? SMALL_BODY_BYTES : command.maxUploadBytes,
+    method,
+    url: path,
+    bodyLimit: lane === 'sos' ? SMALL_BODY_BYTES : maxUploadBytes,
     schema: describeRoute({
-      ...command,
+      ...mainHandler.command,
+      summary: [mainHandler, ...variants].map(({ command }) => command.summary).join('. '),
       headers: writeHeadersSchema,
-      response: command.method === 'DELETE' ? z.void() : RECORDS[command.recordType].schema,
+      body: getSchema(({ body }) => body),
+      response: getSchema(getResponseSchema),
     }),
     async handler(httpRequest, reply) {
+      const handler = variants.find(({ command }) => command.matchesBody?.(httpRequest.body)) ?? mainHandler;
+      const { command } = handler;
       const claims = await verifyBearerToken(engine, httpRequest);
       const headers = parseInput(writeHeadersSchema, httpRequest.headers);
       const request = await createRequest(engine, handler, claims, {
@@ -102,7 +116,13 @@ function registerCommandRoute(app: FastifyInstance, engine: Engine, handler: Com
       const [outcome] = outcomes;
       if (outcome && 'problem' in outcome) throw outcome.problem;
       reply.header(HEADERS.receiptSeq, seq);
-      return outcome?.record ?? reply.code(204).send();
+      const answer = handler.readAnswer
+        ? await handler.readAnswer({
+            viewer: await engine.authenticate(claims, false),
+            params: request.params,
+          })
+        : outcome?.record;
+      return answer ?? reply.code(204).send();
     },
   });
 }
@@ -166,9 +186,10 @@ export async function registerCommandRoutes(app: FastifyInstance, engine: Engine
   const handlers = engine.features.flatMap((feature) => feature.commands ?? []);
   const jsonHandlers = handlers.filter(({ command }) => !command.maxUploadBytes);
   const uploadHandlers = handlers.filter(({ command }) => command.maxUploadBytes);
-  for (const handler of jsonHandlers) registerCommandRoute(app, engine, handler);
+  for (const group of Object.values(groupBy(jsonHandlers, ({ command }) => command.method + command.path)))
+    registerCommandRoute(app, engine, group);
   registerWritesRoute(app, engine, jsonHandlers);
   await registerUploadRoutes(app, (scope) => {
-    for (const handler of uploadHandlers) registerCommandRoute(scope, engine, handler);
+    for (const handler of uploadHandlers) registerCommandRoute(scope, engine, [handler]);
   });
 }

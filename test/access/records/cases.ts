@@ -21,7 +21,7 @@ export async function createRecords(fixture) {
   await manager.put(`${crisisCase.path}/photos/${casePhoto.id}`, await createJpeg());
   const caseAction = { id: await addAction(fixture, manager, crisisCase.path, teammate) };
   await scenario.expectAlerts(
-    [otherManager, 'case_update'],
+    [otherManager, 'confidential_report'],
     [responder, 'case_update'],
     [teammate, 'case_action'],
   );

@@ -6,13 +6,13 @@ import { MANAGERS, MEMBERS, RESPONDERS } from '../callers';
 const CASE_MEMBERS = ['manager', 'responder'];
 
 const buildAction = ({ teammate }) => ({
-  text: 'Call the family',
+  title: 'Call the family',
   ownerId: teammate.id,
   dueAt: '2030-04-01T12:00:00Z',
 });
 const buildAddressees = ({ manager, otherManager }) => ({
   handlerIds: [otherManager.id],
-  excludedIds: [manager.id],
+  excludedUserIds: [manager.id],
 });
 
 /** A route on the fixture's crisis case. `buildRest` leaves out the case's id. */
@@ -39,21 +39,21 @@ export const ROUTES = [
     build: ({ otherResponder }) => ({ params: { id: otherResponder.id } }),
   },
   {
-    route: 'PUT /confidential-reports/{id}',
-    variant: 'new',
+    route: 'PUT /incidents/{id}',
+    variant: 'new confidential',
     allowed: MEMBERS,
     build: (fixture) => ({
       params: { id: randomUUID() },
-      body: { text: 'A bribe', ...buildAddressees(fixture) },
+      body: { confidential: true, notes: 'A bribe', ...buildAddressees(fixture) },
     }),
   },
   {
-    route: 'PUT /confidential-reports/{id}',
-    variant: 'existing',
+    route: 'PUT /incidents/{id}',
+    variant: 'existing confidential',
     allowed: ['worker'],
     build: (fixture) => ({
       params: { id: fixture.confidentialCase.id },
-      body: { text: 'A bribe', ...buildAddressees(fixture) },
+      body: { confidential: true, notes: 'A bribe', ...buildAddressees(fixture) },
     }),
   },
   {
@@ -87,7 +87,13 @@ export const ROUTES = [
     allowed: [...MANAGERS, ...RESPONDERS, 'admin'],
     build: ({ verifiedIncident }) => ({
       params: { id: randomUUID() },
-      body: { kind: 'investigation', title: 'Collapse', link: { type: 'incident', id: verifiedIncident.id } },
+      body: {
+        kind: 'investigation',
+        title: 'Collapse',
+        incidentId: verifiedIncident.id,
+        memberIds: [],
+        emergencyIds: [],
+      },
     }),
   },
   defineMemberRoute('GET /cases/{id}'),

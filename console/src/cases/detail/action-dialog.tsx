@@ -38,7 +38,7 @@ export function ActionDialog({ details, id: actionId, onClose }: CaseProps & Edi
   const form = useSchemaForm({
     schema,
     initialValues: {
-      text: action?.text ?? '',
+      title: action?.title ?? '',
       ownerId: action?.owner?.userId ?? null,
       dueAt: formatLocalInput(dueTime),
     },
@@ -55,7 +55,7 @@ export function ActionDialog({ details, id: actionId, onClose }: CaseProps & Edi
       submitLabel="Save"
       onClose={onClose}
     >
-      <TextInput label="What must be done" data-autofocus {...getInputProps('text')} />
+      <TextInput label="What must be done" data-autofocus {...getInputProps('title')} />
       {details.kind === 'confidential' ? (
         <Select
           label="Owner"

@@ -36,7 +36,7 @@ export function ActionsPanel({ details }: CaseProps): ReactNode {
                 <span className="screen-only">
                   <IconButton
                     icon={Pencil}
-                    label={`Change: ${action.text}`}
+                    label={`Change: ${action.title}`}
                     onClick={() => editor.openExisting(action.id)}
                   />
                 </span>

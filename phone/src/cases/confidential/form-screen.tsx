@@ -37,7 +37,10 @@ export function ConfidentialFormScreen({ navigation }: ScreenProps<'Confidential
         ? {}
         : { text: t(messages.textError, { max: MAX_ENTRY_LENGTH }) },
     onSubmit: ({ text }) =>
-      send(caseCommands.sendReport, { params: { id: reportId }, body: { text, ...choice.addressees } }),
+      send(caseCommands.sendReport, {
+        params: { id: reportId },
+        body: { confidential: true, notes: text, ...choice.addressees },
+      }),
   });
   const allowLeaving = useDiscardGuard(form.dirty);
   // What has been typed stays on screen if the last handler is removed meanwhile.

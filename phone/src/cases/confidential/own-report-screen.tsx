@@ -42,7 +42,7 @@ export function OwnReportScreen({ route }: ScreenProps<'OwnConfidentialReport'>)
             message={t(messages.queuedHint)}
           />
         )}
-        <QueuedEntryPanel entry={entry} text={body.text} />
+        <QueuedEntryPanel entry={entry} text={body.notes} />
       </Screen>
     );
   }

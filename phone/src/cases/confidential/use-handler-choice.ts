@@ -18,10 +18,10 @@ export function useHandlerChoice(initialSelection: 'all' | 'none'): HandlerChoic
   const allIds = handlers.map(({ id }) => id);
   const [initialIds] = useState(initialSelection === 'all' ? allIds : []);
   const [chosenIds, setChosenIds] = useState(initialIds);
-  const [handlerIds, excludedIds] = partition(allIds, (id) => chosenIds.includes(id));
+  const [handlerIds, excludedUserIds] = partition(allIds, (id) => chosenIds.includes(id));
   return {
     handlers,
-    addressees: { handlerIds, excludedIds },
+    addressees: { handlerIds, excludedUserIds },
     isEdited: chosenIds !== initialIds,
     setIsChosen: (id, isChosen) => setChosenIds(isChosen ? union(chosenIds, [id]) : without(chosenIds, id)),
   };

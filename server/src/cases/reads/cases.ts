@@ -18,10 +18,11 @@ function translateTitle({ kind, title }: Case, { language }: Viewer): string {
   return isDefault ? defaultTitles[language] : title;
 }
 
-function summarizeCase(record: Case, viewer: Viewer, getPerson: GetPerson): CaseSummary {
-  const { id, kind, openedAt, updatedAt, reporterId } = record;
+export function summarizeCase(record: Case, viewer: Viewer, getPerson: GetPerson): CaseSummary {
+  const { id, kind, memberIds, openedAt, updatedAt, reporterId } = record;
   return {
     id,
+    memberIds,
     kind,
     title: translateTitle(record, viewer),
     openedAt,
@@ -75,9 +76,9 @@ export async function readCase(
     })),
     links: record.links.map((link) => ({ ...link, label: getLinkLabel(link.id) })),
     people: await presentPeople(connection, viewer, record, getPerson),
-    actions: record.actions.map(({ ownerId, createdAt, ...action }) => ({
+    actions: record.actions.map(({ createdAt, ...action }) => ({
       ...action,
-      owner: ownerId ? getPerson(ownerId) : null,
+      owner: action.ownerId ? getPerson(action.ownerId) : null,
     })),
     closure: record.closure,
     entries: presentLog(entries, names),

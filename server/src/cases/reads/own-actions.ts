@@ -5,7 +5,7 @@ import { compact, sortBy } from 'es-toolkit';
 import type { Connection } from '../../database/connection';
 import { matchMember, matchOwner, readVisibleState } from '../access';
 
-/** An owner who is not a member gets the action's text and times, and nothing else of its case. */
+/** An owner who is not a member gets the action's title and times, and nothing else of its case. */
 export async function readOwnActions(connection: Connection, viewer: Viewer): Promise<OwnAction[]> {
   const { orgId, userId, frozenView } = viewer;
   // An action that a member takes on under duress exists only in their own view of the case.

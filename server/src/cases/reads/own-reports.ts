@@ -13,7 +13,11 @@ function getReportState(record: Case, reads: { userId: string }[]): OwnReport['s
   return reads.some(({ userId }) => isMember(record, userId)) ? 'read' : 'delivered';
 }
 
-async function readOwnReport(connection: Connection, viewer: Viewer, stored: Case): Promise<OwnReport> {
+export async function readOwnReport(
+  connection: Connection,
+  viewer: Viewer,
+  stored: Case,
+): Promise<OwnReport> {
   const { record, entries } = await readVisibleLog(connection, viewer, stored);
   const names = await readLogNames(connection, viewer.orgId, entries);
   return {

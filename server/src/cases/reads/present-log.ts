@@ -6,7 +6,7 @@ import type { Person } from '@safety/core/emergencies/causes';
 import { sortBy } from 'es-toolkit';
 import type { LogNames } from './names';
 
-/** `typedLabels` has the names of people without an account, and the text of actions, by id. */
+/** `typedLabels` has the names of people without an account, and the titles of actions, by id. */
 function getSubject(
   event: CaseEvent,
   { getPerson, getLinkLabel }: LogNames,
@@ -29,7 +29,7 @@ export function presentLog(entries: CaseEntry[], names: LogNames): CaseLogEntry[
   for (const entry of entries) {
     const { id, event, at, receivedAt, isCoerced } = entry;
     if (event.type === 'person_added' && event.name) typedLabels.set(event.personId, event.name);
-    if ('actionId' in event && 'text' in event && event.text) typedLabels.set(event.actionId, event.text);
+    if ('actionId' in event && 'title' in event && event.title) typedLabels.set(event.actionId, event.title);
     const redaction = redactions.get(id);
     logEntries.push({
       id,
@@ -39,6 +39,7 @@ export function presentLog(entries: CaseEntry[], names: LogNames): CaseLogEntry[
       isCoerced,
       author: getAuthor(entry),
       subject: getSubject(event, names, typedLabels),
+      text: 'text' in event ? event.text : null,
       ownerName: 'ownerId' in event && event.ownerId ? names.getPerson(event.ownerId).name : null,
       redaction: redaction ? { by: getAuthor(redaction), at: redaction.at } : null,
     });

@@ -1,8 +1,8 @@
-import { caseCommands, type Addressees } from '@safety/core/cases/commands';
+import { caseCommands, type Addressees, type ConfidentialReportInput } from '@safety/core/cases/commands';
 import { caseKindNames } from '@safety/core/cases/messages';
 import { caseRefusals } from '@safety/core/cases/refusals';
 import { Problem } from '@safety/core/problem';
-import { difference, isSubset } from 'es-toolkit';
+import { compact, difference, intersection, isSubset } from 'es-toolkit';
 import { handleCommand } from '../../engine/writes/handlers';
 import type { ReadTransaction } from '../../engine/writes/transaction';
 import { isReporter, requireCase } from '../access';
@@ -12,10 +12,16 @@ import { appendEvents, insertCase } from './log';
 async function selectEligible(
   tx: ReadTransaction,
   reporterId: string,
-  { handlerIds, excludedIds }: Addressees,
-): Promise<Addressees> {
-  const handlers = await tx.getMany('reportHandler', difference(handlerIds, [reporterId, ...excludedIds]));
-  return { handlerIds: handlers.map(({ id }) => id), excludedIds };
+  { handlerIds: chosenIds, excludedUserIds: excludedIds }: Pick<ConfidentialReportInput, keyof Addressees>,
+): Promise<{ handlerIds: string[]; excludedIds: string[] }> {
+  const { confidentialHandlerIds: namedIds } = await tx.require('org', tx.orgId);
+  const handlerIds = difference(intersection(chosenIds ?? namedIds, namedIds), [reporterId, ...excludedIds]);
+  return { handlerIds, excludedIds };
+}
+
+function formatReport({ title, notes, lat, lng, occurredAt }: ConfidentialReportInput): string {
+  const position = lat !== undefined && lng !== undefined && `${lat}, ${lng}`;
+  return compact([title, notes, position, occurredAt]).join('\n\n');
 }
 
 export const sendReport = handleCommand(caseCommands.sendReport, {
@@ -28,7 +34,7 @@ export const sendReport = handleCommand(caseCommands.sendReport, {
     await insertCase(tx, call, { kind: 'confidential', reporterId: viewer.userId }, [
       { type: 'opened', title: caseKindNames.confidential[viewer.language] },
       { type: 'addressed', ...(await selectEligible(tx, viewer.userId, body)) },
-      { type: 'message', text: body.text },
+      { type: 'message', text: formatReport(body) },
     ]);
   },
 });

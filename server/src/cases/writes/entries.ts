@@ -12,12 +12,14 @@ const canExchangeMessages: AccessRule = (record, userId) =>
 export const addEntry = handleCommand(caseCommands.addEntry, {
   async run(tx, call) {
     const { viewer, params, body } = call;
-    const isMessage = body.type === 'message';
+    const defaultType = (await tx.get('case', params.id))?.reporterId === viewer.userId ? 'message' : 'note';
+    const requestedType = body.type ?? defaultType;
+    const isMessage = requestedType === 'message';
     const record = await requireCaseForQueuedWrite(tx, call, isMessage ? canExchangeMessages : isMember);
     if (isMessage && !record.reporterId)
       throw new Problem('conflict', 'This case has no reporter. Add a note instead.');
     // The words of a handler who has been removed since are kept, but no longer reach the reporter.
-    const type = canExchangeMessages(record, viewer.userId) ? body.type : 'note';
+    const type = canExchangeMessages(record, viewer.userId) ? requestedType : 'note';
     await appendEntryOnce(tx, call, { id: params.entryId, event: { type, text: body.text } });
   },
 });

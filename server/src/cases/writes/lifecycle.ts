@@ -1,26 +1,58 @@
-import { caseCommands, type CaseUpdate } from '@safety/core/cases/commands';
+import { TEAM_RESPONDER_ROLES } from '@safety/core/accounts/records';
+import { caseCommands, type CaseInput, type CaseUpdate } from '@safety/core/cases/commands';
 import type { CaseEvent } from '@safety/core/cases/events';
+import { listInputLinks } from '@safety/core/cases/opening';
 import type { Case } from '@safety/core/cases/records';
+import { createEmptyCase, getChanges } from '@safety/core/cases/replay';
 import { Problem } from '@safety/core/problem';
-import { handleCommand } from '../../engine/writes/handlers';
-import { requireCase } from '../access';
+import { difference } from 'es-toolkit';
+import { assertRole } from '../../engine/auth/viewers';
+import { handleCommand, type CommandInput } from '../../engine/writes/handlers';
+import type { ReadTransaction } from '../../engine/writes/transaction';
+import { isMember, requireCase } from '../access';
 import { planLink } from './links';
 import { appendEvents, insertCase } from './log';
+import { planInvitation } from './members';
+
+/** The events that give `initial` the members and links of the request. Each is checked against those before it. */
+async function planMembersAndLinks(
+  tx: ReadTransaction,
+  { viewer, body }: CommandInput<unknown, CaseInput>,
+  initial: Case,
+): Promise<CaseEvent[]> {
+  const memberIds = [viewer.userId, ...(body.memberIds ?? initial.memberIds)];
+  const events = difference(initial.memberIds, memberIds).map((userId): CaseEvent => ({
+    type: 'member_removed',
+    userId,
+  }));
+  const getPlannedCase = (): Case =>
+    events.reduce(
+      (record, event) => ({ ...record, ...getChanges(record, { event, at: tx.timestamp }) }),
+      initial,
+    );
+  for (const userId of memberIds) events.push(...(await planInvitation(tx, getPlannedCase(), userId)));
+  for (const link of listInputLinks(body))
+    events.push(...(await planLink(tx, viewer, getPlannedCase(), link)));
+  return events;
+}
 
 export const openCase = handleCommand(caseCommands.openCase, {
   async run(tx, call) {
-    const { viewer, params, body } = call;
-    if (await tx.get('case', params.id)) {
-      await requireCase(tx, call);
+    const { viewer, params, body, issuedAt } = call;
+    const stored = await tx.get('case', params.id);
+    // Before the 404 of a case that exists, so that a worker gets one answer for every id.
+    if (!stored || !isMember(stored, viewer.userId)) assertRole(viewer, TEAM_RESPONDER_ROLES);
+    if (stored) {
+      const record = await requireCase(tx, call);
+      const renaming = planUpdate(record, { action: 'rename', title: body.title }, viewer.userId);
+      await appendEvents(tx, call, [...renaming, ...(await planMembersAndLinks(tx, call, record))]);
       return;
     }
-    const linkEvents = body.link
-      ? await planLink(tx, viewer, { memberIds: [viewer.userId], people: [] }, body.link)
-      : [];
-    await insertCase(tx, call, { kind: body.kind, reporterId: null }, [
+    const origin = { kind: body.kind ?? (body.incidentId ? 'investigation' : 'crisis'), reporterId: null };
+    const empty = createEmptyCase({ id: params.id, orgId: tx.orgId, openedAt: issuedAt, ...origin });
+    await insertCase(tx, call, origin, [
       { type: 'opened', title: body.title },
-      { type: 'member_added', userId: viewer.userId },
-      ...linkEvents,
+      ...(await planMembersAndLinks(tx, call, empty)),
     ]);
   },
 });

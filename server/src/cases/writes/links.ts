@@ -43,9 +43,11 @@ async function requireEmergency(tx: ReadTransaction, viewer: Viewer, id: string)
 export async function planLink(
   tx: ReadTransaction,
   viewer: Viewer,
-  { memberIds, people }: Pick<Case, 'memberIds' | 'people'>,
+  { memberIds, people, links }: Case,
   link: CaseLink,
 ): Promise<CaseEvent[]> {
+  if (links.some(({ id }) => id === link.id)) return [];
+  assertBelowLimit('links', links.length);
   const events: CaseEvent[] = [{ type: 'linked', link }];
   if (link.type === 'incident') {
     await tx.requireVisible(viewer, 'incident', link.id);
@@ -80,8 +82,7 @@ export const addLink = handleCommand(caseCommands.addLink, {
   async run(tx, call) {
     const record = await requireCase(tx, call);
     const link = { type: call.body.type, id: call.params.linkId };
-    if (record.links.some(({ id }) => id === link.id)) return;
-    assertBelowLimit('links', record.links.length);
+
     await appendEvents(tx, call, await planLink(tx, call.viewer, record, link));
   },
 });

@@ -1,9 +1,11 @@
 import { caseCommands } from '@safety/core/cases/commands';
+import type { CaseEvent } from '@safety/core/cases/events';
 import type { Case } from '@safety/core/cases/records';
 import { Problem } from '@safety/core/problem';
 import { handleCommand } from '../../engine/writes/handlers';
 import type { ReadTransaction } from '../../engine/writes/transaction';
-import { canSignIn, isMember, isReporter, requireCase } from '../access';
+import { canSignIn } from '../../accounts/report-handlers';
+import { isMember, isReporter, requireCase } from '../access';
 import { assertNotInDanger } from './links';
 import { appendEvents, assertBelowLimit } from './log';
 
@@ -27,15 +29,22 @@ async function assertEligibleHandler(tx: ReadTransaction, record: Case, userId: 
     throw new Problem('conflict', 'Only a named handler can join a confidential report.');
 }
 
+/** No events if the user is a member already. */
+export async function planInvitation(
+  tx: ReadTransaction,
+  record: Case,
+  userId: string,
+): Promise<CaseEvent[]> {
+  if (isMember(record, userId)) return [];
+  assertBelowLimit('members', record.memberIds.length);
+  await assertCanParticipate(tx, record, userId);
+  if (record.kind === 'confidential') await assertEligibleHandler(tx, record, userId);
+  return [{ type: 'member_added', userId }];
+}
+
 export const addMember = handleCommand(caseCommands.addMember, {
   async run(tx, call) {
-    const record = await requireCase(tx, call);
-    const userId = call.params.memberId;
-    if (isMember(record, userId)) return;
-    assertBelowLimit('members', record.memberIds.length);
-    await assertCanParticipate(tx, record, userId);
-    if (record.kind === 'confidential') await assertEligibleHandler(tx, record, userId);
-    await appendEvents(tx, call, [{ type: 'member_added', userId }]);
+    await appendEvents(tx, call, await planInvitation(tx, await requireCase(tx, call), call.params.memberId));
   },
 });
 

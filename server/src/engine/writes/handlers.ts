@@ -37,6 +37,8 @@ interface CommandSteps<Params, Body, Prepared> {
     tx: ReadTransaction,
     input: Pick<CommandInput<Params, Body>, 'params' | 'body'>,
   ): Promise<AnyRecord | undefined>;
+  /** Reads the command's `response` after the commit. Undefined answers with no content. */
+  readAnswer?(input: Pick<CommandInput<Params, Body>, 'viewer' | 'params'>): Promise<object | undefined>;
 }
 
 export interface CommandHandler extends CommandSteps<unknown, unknown, unknown> {
