@@ -50,6 +50,8 @@ export interface Command<
   lane: Lane;
   /** Lets a restricted session send it, for its own user only. */
   isOwnSafety?: boolean;
+  /** Whether it can raise its own user's alarm or add a position to one. A lost phone can send nothing else. */
+  raisesAlarm?(body: z.output<Body>): boolean;
   /** No screen shows it as waiting, because whoever holds the phone must not notice it. */
   isSilent?: boolean;
   roles: readonly Role[];

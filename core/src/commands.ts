@@ -1,3 +1,4 @@
+import { lostPhoneCommands } from './lost-phones/commands';
 import { inboxCommands } from './texts/commands';
 import { caseCommands } from './cases/commands';
 import { accountCommands } from './accounts/commands';
@@ -26,6 +27,7 @@ const COMMAND_GROUPS: Record<string, Command>[] = [
   timerCommands,
   inboxCommands,
   caseCommands,
+  lostPhoneCommands,
   trackerCommands,
 ];
 

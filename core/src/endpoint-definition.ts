@@ -21,6 +21,8 @@ export interface Endpoint<
   roles: readonly Role[] | 'public';
   /** Accepts a session whose token expired within `EXPIRED_SESSION_GRACE_MS`. */
   allowsExpiredSession?: boolean;
+  /** Accepts a lost phone while its owner's emergency is open. Defaults to `allowsExpiredSession`. */
+  allowsLostPhone?: boolean;
 }
 
 export function defineEndpoint<

@@ -8,6 +8,7 @@ const PROBLEM_TYPES = {
   invalid_credentials: { status: 401, title: 'Sign-in refused' },
   session_expired: { status: 401, title: 'Session expired' },
   session_revoked: { status: 401, title: 'Session revoked' },
+  phone_lost: { status: 401, title: 'Phone marked as lost' },
   forbidden: { status: 403, title: 'Not allowed' },
   no_organization: { status: 403, title: 'No organization' },
   sso_required: { status: 403, title: 'Company sign-in required' },

@@ -8,6 +8,7 @@ import { retiredPinRecords } from './emergencies/pins/records';
 import { emergencyRecords } from './emergencies/records';
 import { welfareRecords } from './emergencies/welfare-flags';
 import { incidentRecords } from './incidents/records';
+import { isKeptOnLostPhone } from './lost-phones/own-records';
 import { musterRecords } from './musters/records';
 import { placeRecords } from './places/records';
 import { CACHE_WINDOW_MS, type RecordRules } from './record-definition';
@@ -80,12 +81,13 @@ export function isRecordWithheld<Type extends RecordType>(
   return RULES[type].isWithheld?.(record, frozenViewer) ?? false;
 }
 
-/** The record itself, unless `viewer` is under duress: then it may be their frozen copy, or nothing. */
+/** The record itself, unless `viewer` is under duress or on a lost phone: then it may be a frozen copy, or nothing. */
 export function applyFrozenView<Type extends RecordType>(
-  { userId, frozenView }: Viewer,
+  { userId, frozenView, lostPhone }: Viewer,
   type: Type,
   record: RecordOf<Type>,
 ): RecordOf<Type> | undefined {
+  if (lostPhone && !isKeptOnLostPhone(userId, type, record)) return undefined;
   if (!frozenView || !isRecordWithheld({ userId, frozenAt: frozenView.frozenAt }, type, record))
     return record;
   return frozenView.records[record.id] as RecordOf<Type> | undefined;

@@ -4,3 +4,5 @@ ALTER TABLE users ADD phone_lost_at timestamptz;
 ALTER TABLE sessions ADD is_lost boolean NOT NULL DEFAULT false;
 
 ALTER TABLE orgs ADD requires_app_lock boolean NOT NULL DEFAULT false;
+
+ALTER TABLE emergencies ADD is_subject_phone_lost boolean NOT NULL DEFAULT false;

@@ -13,6 +13,7 @@ import { createHazardsFeature } from './hazards/feature';
 import { createHistoryFeature } from './history/feature';
 import { createImportsFeature } from './imports/feature';
 import { createIncidentsFeature } from './incidents/feature';
+import { createLostPhonesFeature } from './lost-phones/feature';
 import { createMapsFeature } from './maps/feature';
 import { createMustersFeature } from './musters/feature';
 import { createNearbyFeature } from './nearby/feature';
@@ -48,6 +49,7 @@ export function createFeatures(engine: Engine, pushSender: PushSender | null): F
     createPhoneChecksFeature(engine),
     createTextsFeature(engine),
     createCasesFeature(engine),
+    createLostPhonesFeature(engine),
     createTrackersFeature(engine),
   ];
 }

@@ -3,6 +3,7 @@ import { defineAlertKind, sendByPush, type AlertKindDefinition } from '../alert-
 import { idSchema } from '../fields';
 import { joinParts } from '../formatting';
 import type { Message, Translate } from '../i18n';
+import { lostPhoneMessages } from '../lost-phones/messages';
 import { MINUTE_MS } from '../time';
 import { emergencyAlertMessages as messages } from './alert-messages';
 import { EMERGENCY_KINDS, EMERGENCY_OUTCOMES } from './causes';
@@ -19,6 +20,7 @@ const alarmDetailsSchema = z.object({
   causeId: idSchema.optional(),
   /** Whatever else has happened, the alert then says first not to call. */
   isUnderDuress: z.boolean().optional(),
+  isFromLostPhone: z.boolean().optional(),
 });
 export type AlarmDetails = z.infer<typeof alarmDetailsSchema>;
 
@@ -55,6 +57,7 @@ function defineAlarmKind(
           title !== messages.duressTitle && formatAlarmTitle(title, details, t),
           t(messages.duressText),
         ]);
+      if (details.isFromLostPhone) return t(lostPhoneMessages.fromLostPhone);
       return text ? t(text) : (details.subject ?? '');
     },
   };

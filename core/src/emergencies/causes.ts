@@ -39,6 +39,8 @@ export const causeSchema = z.object({
   task: z.string().nullable(),
   /** The sender of the request that a call for help answers, or whoever opened it for its subject. */
   requesterId: idSchema.nullable(),
+  /** It came from a phone that was marked as lost or seized. */
+  isFromLostPhone: z.boolean().optional(),
   /** When it happened. */
   openedAt: timestampSchema,
   receivedAt: timestampSchema,

@@ -91,5 +91,6 @@ export const emergencyCommands = {
     path: '/emergencies/:id/position',
     body: positionReportSchema,
     isOwnSafety: true,
+    raisesAlarm: () => true,
   }),
 };

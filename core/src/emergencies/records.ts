@@ -37,6 +37,8 @@ export const emergencySchema = z.object({
   subjectName: z.string(),
   /** Null under duress, because a call could endanger the subject, and once closed. */
   subjectPhone: z.string().nullable(),
+  /** The subject's phone is marked as lost or seized, which also makes `subjectPhone` null. */
+  isSubjectPhoneLost: z.boolean().default(false),
   position: positionSchema.nullable(),
   locality: localitySchema.nullable(),
   /** Only the position before `position`, which shows the heading offline. `EmergencyDetails` has the rest. */

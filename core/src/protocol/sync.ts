@@ -62,6 +62,7 @@ export const syncEndpoint = defineEndpoint({
   }),
   response: syncPageSchema,
   roles: ROLES,
+  allowsLostPhone: true,
 });
 
 export const ownSafetyEndpoint = defineEndpoint({

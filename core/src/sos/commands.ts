@@ -44,6 +44,7 @@ export const sosCommands = {
     body: sosInputSchema.catch({}),
     lane: 'sos',
     isOwnSafety: true,
+    raisesAlarm: () => true,
     roles: ROLES,
     recordType: 'sos',
     getRecordId: getIdParam,

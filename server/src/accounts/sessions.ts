@@ -44,7 +44,8 @@ export async function revokeSessions(
 ): Promise<void> {
   const revoked = await tx.writeSql(({ db }) => {
     let query = db.deleteFrom('sessions').where('orgId', '=', tx.orgId).where('userId', '=', userId);
-    if (filter.only) query = query.where('id', '=', filter.only);
+    // A lost phone's session is already useless, except to send an SOS and to learn that it must wipe itself.
+    query = filter.only ? query.where('id', '=', filter.only) : query.where('isLost', '=', false);
     if (filter.except) query = query.where('id', '<>', filter.except);
     return query.returning('id').execute();
   });

@@ -19,6 +19,7 @@ declare module '../database/tables' {
       renewedAt: string;
       tokenHashes: Generated<string[]>;
       isRestricted: Generated<boolean>;
+      isLost: Generated<boolean>;
       pushId: string | null;
       textSigningKey: Generated<string>;
     };

@@ -26,6 +26,7 @@ export function createListDevicesEndpoint(engine: Engine): EndpointHandler {
         .select(['id', 'deviceName as name', 'createdAt as signedInAt', 'renewedAt', 'pushId'])
         .where('orgId', '=', viewer.orgId)
         .where('userId', '=', user.id)
+        .where('isLost', '=', false)
         .orderBy('renewedAt', 'desc')
         .limit(MAX_LISTED_DEVICES)
         .execute(),

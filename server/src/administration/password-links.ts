@@ -67,6 +67,12 @@ export async function createLink(tx: Transaction, userId: string, origin: string
   return { url, expiresAt: link.expiresAt, isEmailQueued: tx.hasChannel('email') };
 }
 
+export async function deletePasswordLink(tx: Transaction, userId: string): Promise<void> {
+  await tx.writeSql(({ db }) =>
+    db.deleteFrom('passwordLinks').where('orgId', '=', tx.orgId).where('userId', '=', userId).execute(),
+  );
+}
+
 async function requireLinkOwner({ db }: Connection, token: string, now: number): Promise<LinkOwner> {
   const owner = await db
     .selectFrom('passwordLinks as links')

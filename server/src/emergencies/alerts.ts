@@ -15,6 +15,7 @@ export function getAlarmDetails(emergency: Emergency, cause?: Cause): AlarmDetai
     drill: emergency.drill,
     ...(subject !== null && { subject }),
     ...(cause && { causeId: cause.id }),
+    ...(cause?.isFromLostPhone && { isFromLostPhone: true }),
     ...(isUnderDuress(emergency) && { isUnderDuress: true }),
   };
 }

@@ -23,7 +23,9 @@ import { Routing } from './routing';
 import { addTimelineEntry } from './timeline';
 
 export interface NewCause
-  extends Pick<Cause, 'kind' | 'refId' | 'openedAt'>, Partial<Pick<Cause, 'id' | 'task' | 'requesterId'>> {
+  extends
+    Pick<Cause, 'kind' | 'refId' | 'openedAt'>,
+    Partial<Pick<Cause, 'id' | 'task' | 'requesterId' | 'isFromLostPhone'>> {
   subjectId: string;
   /** Left out if the subject is a user. */
   subject?: { type: 'journey' | 'tracker'; name: string; travellerIds: string[] };
@@ -50,6 +52,7 @@ function createEmergency(tx: ReadTransaction, newCause: NewCause): Emergency {
     ...getSubject(newCause),
     subjectName: subject?.name ?? '',
     subjectPhone: null,
+    isSubjectPhoneLost: false,
     position: null,
     locality: null,
     trail: [],
@@ -75,7 +78,7 @@ function createEmergency(tx: ReadTransaction, newCause: NewCause): Emergency {
 function createCause(
   tx: ReadTransaction,
   emergency: Emergency,
-  { id = randomUUID(), kind, refId, openedAt, task = null, requesterId = null }: NewCause,
+  { id = randomUUID(), kind, refId, openedAt, task = null, requesterId = null, isFromLostPhone }: NewCause,
 ): Cause {
   // What the subject will see of it must not depend on a hidden cause.
   const visibleCauses = listOpenCauses(emergency).filter((cause) => !isHiddenKind(cause.kind));
@@ -85,6 +88,7 @@ function createCause(
     refId,
     task,
     requesterId,
+    ...(isFromLostPhone && { isFromLostPhone }),
     openedAt,
     receivedAt: tx.timestamp,
     endedAt: null,

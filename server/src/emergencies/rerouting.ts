@@ -6,7 +6,16 @@ import type { Transaction } from '../engine/writes/transaction';
 import { findTravellersEmergencies } from './fellow-travellers';
 import { findOpenEmergencies } from './positions';
 
-const ROUTING_FIELDS = ['active', 'role', 'teamIds', 'offDuty', 'pushId', 'phone', 'displayName'] as const;
+const ROUTING_FIELDS = [
+  'active',
+  'role',
+  'teamIds',
+  'offDuty',
+  'pushId',
+  'phone',
+  'phoneLostAt',
+  'displayName',
+] as const;
 
 /** Makes open emergencies due, so that they are planned anew before this job ends. */
 async function rerouteEmergencies(tx: Transaction, subjectIds?: string[]): Promise<void> {

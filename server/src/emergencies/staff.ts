@@ -9,7 +9,7 @@ import {
 import type { ContactChannel } from '@safety/core/emergencies/endpoints';
 import { getLadderCandidates, type Candidate, type LadderCandidates } from '@safety/core/emergencies/ladder';
 import { MINUTE_MS } from '@safety/core/time';
-import { ADDRESS_FIELDS } from '../channels/personal-channel';
+import { getAddress } from '../channels/personal-channel';
 import { readUsableChannels } from '../channels/reachability';
 import { formatOpaqueArray, prepareStatement, type Connection } from '../database/connection';
 import type { Secrets } from '../engine/secrets/secrets';
@@ -19,7 +19,7 @@ export const RECENT_CONTACT_MS = 3 * MINUTE_MS;
 
 interface StaffRow extends Pick<
   User,
-  'id' | 'displayName' | 'role' | 'offDuty' | 'pushId' | 'phone' | 'email'
+  'id' | 'displayName' | 'role' | 'offDuty' | 'pushId' | 'phone' | 'email' | 'phoneLostAt'
 > {
   lastContactAt: string | null;
   hasNotifications: boolean | null;
@@ -37,8 +37,8 @@ interface StaffRow extends Pick<
 
 const READ_STAFF = prepareStatement<StaffRow>(`
   SELECT id, display_name AS "displayName", role, off_duty AS "offDuty", push_id AS "pushId", phone, email,
-    presence.last_contact_at AS "lastContactAt", presence.has_notifications AS "hasNotifications",
-    (SELECT true FROM sessions WHERE user_id = users.id AND org_id = $1 LIMIT 1) IS TRUE AS "isSignedIn",
+    phone_lost_at AS "phoneLostAt", presence.last_contact_at AS "lastContactAt", presence.has_notifications AS "hasNotifications",
+    (SELECT true FROM sessions WHERE user_id = users.id AND org_id = $1 AND NOT is_lost LIMIT 1) IS TRUE AS "isSignedIn",
     (SELECT bool_and((SELECT has_failed_test FROM phone_checks WHERE org_id = $1 AND session_id = sessions.id) IS TRUE)
      FROM sessions WHERE user_id = users.id AND org_id = $1 AND push_id IS NOT NULL) IS TRUE AS "hasFailedPhoneTest",
     (SELECT password_hash FROM credentials WHERE org_id = $1 AND user_id = users.id) IS NOT NULL AS "hasPassword",
@@ -91,7 +91,7 @@ function listContactChannels(
   const canSignIn = row.isSignedIn || row.hasPassword;
   const channels = usableChannels.filter(
     (channel) =>
-      row[ADDRESS_FIELDS[channel]] &&
+      getAddress(row, channel) &&
       (canSignIn || (channel === 'sms' && row.acceptsTexts)) &&
       !row.failedChannels.includes(channel) &&
       (channel !== 'push' || (row.hasNotifications !== false && !row.hasFailedPhoneTest)),

@@ -21,10 +21,15 @@ export async function authenticateRequest(
   request: FastifyRequest,
   roles: readonly Role[],
   allowsExpiredSession = false,
+  allowsLostPhone = allowsExpiredSession,
 ): Promise<Viewer> {
   const claims = await verifyBearerToken(engine, request);
   engine.rateLimiter.countRequest(claims.sessionId);
-  const viewer = await engine.authenticate(claims, allowsExpiredSession);
+  const viewer = await engine.authenticate(
+    claims,
+    allowsExpiredSession,
+    allowsLostPhone ? 'whileTracked' : 'never',
+  );
   assertRole(viewer, roles);
   return viewer;
 }

@@ -55,7 +55,8 @@ async function createRequest(
   const body = command.body instanceof z.ZodUndefined ? undefined : parseInput(command.body, write.body);
   let prepared: unknown;
   if (handler.prepare) {
-    const viewer = await engine.authenticate(claims, isUrgentLane(command.lane));
+    const lostPhoneAccess = command.raisesAlarm?.(body) ? 'always' : 'never';
+    const viewer = await engine.authenticate(claims, isUrgentLane(command.lane), lostPhoneAccess);
     assertRole(viewer, command.roles);
     prepared = await handler.prepare({ viewer, params, body, upload: write.upload ?? Buffer.alloc(0) });
   }

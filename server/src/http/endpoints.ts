@@ -16,7 +16,13 @@ export function registerEndpoint(app: FastifyInstance, engine: Engine, handler: 
       const viewer =
         roles === 'public'
           ? null
-          : await authenticateRequest(engine, request, roles, endpoint.allowsExpiredSession);
+          : await authenticateRequest(
+              engine,
+              request,
+              roles,
+              endpoint.allowsExpiredSession,
+              endpoint.allowsLostPhone,
+            );
       const response = await handler.run({
         get viewer() {
           if (!viewer) throw new Error(`Public endpoint ${method} ${path} has no viewer`);

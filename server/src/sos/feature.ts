@@ -19,7 +19,13 @@ const raiseSosHandler = handleCommand(sosCommands.raiseSos, {
       inputs.map(({ viewer }) => viewer.userId),
     ),
   run: (tx, { viewer, params, body, issuedAt }) =>
-    raiseSos(tx, { id: params.id, userId: viewer.userId, input: body, issuedAt }),
+    raiseSos(tx, {
+      id: params.id,
+      userId: viewer.userId,
+      input: body,
+      issuedAt,
+      isFromLostPhone: Boolean(viewer.lostPhone),
+    }),
 });
 
 function toSosEvent({ endedAt, acknowledgedBy }: Cause): SosEvent {

@@ -4,10 +4,18 @@ import { openCauses } from '../emergencies/open-causes';
 import { reportPhoneState, toPhoneState } from '../emergencies/positions';
 import type { Transaction } from '../engine/writes/transaction';
 
+interface RaisedSos {
+  id: string;
+  userId: string;
+  input: SosInput;
+  issuedAt: string;
+  isFromLostPhone: boolean;
+}
+
 /** Raises SOS `id` for `userId` or, if it exists, adds the position in `input` to their emergency. */
 export async function raiseSos(
   tx: Transaction,
-  { id, userId, input, issuedAt }: { id: string; userId: string; input: SosInput; issuedAt: string },
+  { id, userId, input, issuedAt, isFromLostPhone }: RaisedSos,
 ): Promise<void> {
   const existing = await tx.get('sos', id);
   const phoneState = toPhoneState(input, issuedAt);
@@ -18,7 +26,15 @@ export async function raiseSos(
 
   const sos = createSos(id, await tx.require('user', userId), input, issuedAt);
   await openCauses(tx, [
-    { kind: 'sos', refId: id, subjectId: userId, openedAt: issuedAt, phoneState, drill: sos.drill },
+    {
+      kind: 'sos',
+      refId: id,
+      subjectId: userId,
+      openedAt: issuedAt,
+      phoneState,
+      drill: sos.drill,
+      isFromLostPhone,
+    },
   ]);
   tx.insert('sos', sos);
 }

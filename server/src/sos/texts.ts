@@ -38,7 +38,8 @@ export async function raiseTextedSos(
     query.where('userId', '=', userId).where('resolvedAt', 'is', null).where('drill', '=', false).limit(1),
   );
   const id = openSos?.id ?? ((await tx.get('sos', preferredId)) ? randomUUID() : preferredId);
-  await raiseSos(tx, { id, userId, input, issuedAt: tx.timestamp });
+  const isFromLostPhone = (await tx.require('user', userId)).phoneLostAt !== null;
+  await raiseSos(tx, { id, userId, input, issuedAt: tx.timestamp, isFromLostPhone });
   tx.update('sos', { ...(await tx.require('sos', id)), isTexted: true });
 
   const emergency = (await findOpenEmergencies(tx, [userId])).find(({ drill }) => !drill);

@@ -1,4 +1,5 @@
 import { isSamePhoneNumber } from '@safety/core/accounts/phone-numbers';
+import { lostPhoneRefusals } from '@safety/core/lost-phones/messages';
 import { Problem } from '@safety/core/problem';
 import { inboxCommands, type TextTarget } from '@safety/core/texts/commands';
 import { isDialable } from '@safety/core/texts/conversations';
@@ -26,6 +27,13 @@ async function isUnderDuress(tx: ReadTransaction, { userId, number }: Correspond
     query.where(sql<boolean>`id IN (SELECT id FROM duress_warnings)`),
   );
   return users.some(({ id, phone }) => id === userId || (phone && isSamePhoneNumber(phone, number)));
+}
+
+async function isLostPhone(tx: ReadTransaction, { number }: Correspondent): Promise<boolean> {
+  const owners = await tx.find('user', (query) =>
+    query.where('phoneLostAt', 'is not', null).where('departure', 'is', null),
+  );
+  return owners.some(({ phone }) => phone && isSamePhoneNumber(phone, number));
 }
 
 /** Whom the text goes to, and who may read it. */
@@ -80,6 +88,7 @@ export const sendText = handleCommand(inboxCommands.sendText, {
       return;
     }
     if (await isUnderDuress(tx, target)) throw new Problem('conflict', messages.underDuress);
+    if (await isLostPhone(tx, target)) throw new Problem('conflict', lostPhoneRefusals.cannotText);
     if (
       (await countTextsInLastHour(tx, { number: target.number, kind: 'outgoing' })) >= OUTGOING_TEXTS_PER_HOUR
     )
@@ -108,10 +117,10 @@ async function saveDeliveryState(
   if (text) tx.update('text', { ...text, deliveryState });
 }
 
-/** Duress can begin while a text waits for its gateway. */
+/** Duress can begin, or the phone be marked as lost, while a text waits for its gateway. */
 async function findSendableText(tx: Transaction, id: string): Promise<TextMessage | undefined> {
   const text = await tx.get('text', id);
-  if (!text || !(await isUnderDuress(tx, text))) return text;
+  if (!text || !((await isUnderDuress(tx, text)) || (await isLostPhone(tx, text)))) return text;
   await saveDeliveryState(tx, id, 'failed');
   return undefined;
 }

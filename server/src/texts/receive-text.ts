@@ -75,11 +75,13 @@ async function parseText(engine: Engine, inbound: InboundText): Promise<ParsedTe
   const hasFalseCode =
     code !== null || (hasSosCode && !owners.some(({ id }) => findUnsignedSosId(words, id)));
   const callsForHelp = hasSosCode || isCallForHelp(words);
-  const command = parseCommand(words);
+  // Whoever holds a lost phone can raise an alarm, but can end, answer or acknowledge none.
+  const isLost = owners.some(({ phoneLostAt }) => phoneLostAt);
+  const command = isLost ? null : parseCommand(words);
   return {
     ...shared,
     senders: owners,
-    verification: hasFalseCode ? 'unverified' : 'number',
+    verification: hasFalseCode || isLost ? 'unverified' : 'number',
     // A timer's task is free text, so it can say SOS.
     command: command?.verb === 'start' && callsForHelp ? null : command,
     callsForHelp,

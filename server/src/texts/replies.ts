@@ -24,8 +24,9 @@ export async function sendReply(tx: Transaction, textId: string, { text, replyCl
   if (!userId || !(await isChannelSetUp(tx, 'sms'))) return;
   if ((await countTextsInLastHour(tx, { userId, replyClass })) >= REPLIES_PER_HOUR[replyClass]) return;
 
+  const { phone, language, phoneLostAt } = await tx.require('user', userId);
+  if (phoneLostAt && number === phone) return;
   tx.update('text', { ...inbound, replyClass });
-  const { phone, language } = await tx.require('user', userId);
   const payload: SmsPayload = { to: number, text, origin: { writtenAt: tx.timestamp, language } };
   // The result at a borrowed phone says nothing about reaching the member.
   const targetId = number === phone ? userId : tx.orgId;

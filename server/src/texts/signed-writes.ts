@@ -91,7 +91,8 @@ export async function runSignedWrites(
   const content = claims && attempt(() => decodeSignedCode(code, words))[1];
   if (!claims || !content) return null;
   try {
-    const viewer = await engine.authenticate(claims, true);
+    // The writer decides, command by command, what a lost phone may send.
+    const viewer = await engine.authenticate(claims, true, 'always');
     const requests = await Promise.all(
       content.writes.map((write) => createRequest(engine, claims, viewer, content.targetId, write)),
     );

@@ -31,6 +31,7 @@ export const pinCommands = {
     body: pinProofSchema,
     lane: 'safety',
     isOwnSafety: true,
+    raisesAlarm: () => true,
     isSilent: true,
     roles: ROLES,
     recordType: 'pinSet',

@@ -4,10 +4,15 @@ import type { Role, Viewer } from '@safety/core/viewer';
 import { formatOpaqueArray, prepareStatement, type Connection } from '../../database/connection';
 import type { Database } from '../../database/database';
 import { createCoalescer } from '../coalescer';
+import { assertLostPhoneAccess, type LostPhoneAccess } from './lost-phones';
 import { assertNotExpired, type Claims } from './tokens';
 
 export type ViewersBySessionId = Map<string, Viewer>;
-export type Authenticate = (claims: Claims, allowsExpiredSession?: boolean) => Promise<Viewer>;
+export type Authenticate = (
+  claims: Claims,
+  allowsExpiredSession?: boolean,
+  lostPhoneAccess?: LostPhoneAccess,
+) => Promise<Viewer>;
 
 // LATERAL with LIMIT keeps these as index lookups even while a new table has no statistics.
 const LOAD_VIEWERS = prepareStatement<Viewer>(`
@@ -17,11 +22,16 @@ const LOAD_VIEWERS = prepareStatement<Viewer>(`
       ELSE ARRAY(SELECT id FROM teams WHERE org_id = $1 AND users.id = ANY(manager_ids || overseer_ids) ORDER BY id)
     END AS "managedTeamIds",
     sessions.is_restricted AS "isRestricted", frozen.sync_generation AS "syncGeneration",
+    CASE WHEN NOT sessions.is_lost THEN NULL
+      WHEN (SELECT true FROM emergencies
+        WHERE subject_id = users.id AND org_id = $1 AND NOT drill AND closed_at IS NULL) THEN 'tracked'
+      ELSE 'revoked'
+    END AS "lostPhone",
     CASE WHEN frozen.frozen_at IS NOT NULL THEN json_build_object(
       'frozenAt', to_char(frozen.frozen_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), 'records', frozen.records
     ) END AS "frozenView"
   FROM unnest(${formatOpaqueArray('$2')}) AS requested(id),
-    LATERAL (SELECT user_id, is_restricted FROM sessions WHERE org_id = $1 AND id = requested.id LIMIT 1) AS sessions,
+    LATERAL (SELECT user_id, is_lost, is_restricted FROM sessions WHERE org_id = $1 AND id = requested.id LIMIT 1) AS sessions,
     LATERAL (SELECT * FROM users WHERE org_id = $1 AND id = sessions.user_id LIMIT 1) AS users
   LEFT JOIN LATERAL (SELECT * FROM frozen_views WHERE org_id = $1 AND id = users.id LIMIT 1) AS frozen ON true
   WHERE users.active`);
@@ -51,8 +61,9 @@ export function createAuthenticator(database: Database, clock: Clock): Authentic
   const loadViewersTogether = createCoalescer((orgId, sessionIds: string[]) =>
     database.runInOrgScope(orgId, (connection) => loadViewers(connection, orgId, sessionIds)),
   );
-  return async (claims, allowsExpiredSession = false) => {
+  return async (claims, allowsExpiredSession = false, lostPhoneAccess = 'never') => {
     const viewer = requireViewer(await loadViewersTogether(claims.orgId, claims.sessionId), claims);
+    assertLostPhoneAccess(viewer, lostPhoneAccess);
     assertNotExpired(claims, viewer, clock.getTime(), allowsExpiredSession);
     return viewer;
   };

@@ -31,7 +31,7 @@ const CURSOR_PATTERN =
 /** A cursor stays valid only while this is the same, or differs only by added teams. */
 export function hashTopics(viewer: Viewer): string {
   return createHash('sha256')
-    .update(compact([...getViewerTopics(viewer), viewer.syncGeneration]).join())
+    .update(compact([...getViewerTopics(viewer), viewer.syncGeneration, viewer.lostPhone]).join())
     .digest('hex')
     .slice(0, 12);
 }

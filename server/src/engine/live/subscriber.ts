@@ -30,7 +30,7 @@ export interface SubscriberDependencies {
 export class Subscriber {
   /** Null until authenticated, and again from an access change until it is authenticated anew. */
   viewer: Viewer | null = null;
-  readonly wantsSignals: boolean;
+  readonly #hasAskedForSignals: boolean;
   readonly #writer: SocketWriter;
   readonly #pending = new PendingChanges();
   #cursor: string | null;
@@ -48,10 +48,15 @@ export class Subscriber {
     private readonly onViewerChange: (subscriber: Subscriber, previous: Viewer | null) => void,
     private readonly dependencies: SubscriberDependencies,
   ) {
-    this.wantsSignals = signals;
+    this.#hasAskedForSignals = signals;
     this.#cursor = cursor;
     this.#writer = new SocketWriter(socket, deflate);
     socket.on('pong', () => this.sendPending());
+  }
+
+  /** Signals pass no record's rules, and carry colleagues' positions. */
+  get wantsSignals(): boolean {
+    return this.#hasAskedForSignals && !this.viewer?.lostPhone;
   }
 
   /** Authenticates and catches up. A later call supersedes one that is still running. */
@@ -60,7 +65,7 @@ export class Subscriber {
     const catchUpNumber = this.#catchUpCount;
     const isCurrent = (): boolean => catchUpNumber === this.#catchUpCount;
     try {
-      const viewer = await this.dependencies.authenticate(this.claims);
+      const viewer = await this.dependencies.authenticate(this.claims, false, 'whileTracked');
       if (!isCurrent()) return;
       // Subscribing before reading leaves no gap between the last page and the first live change.
       this.#setViewer(viewer);

@@ -5,6 +5,7 @@ import { presentRecord, type AnyRecord } from '@safety/core/records';
 import { toTimestamp } from '@safety/core/time';
 import type { Viewer } from '@safety/core/viewer';
 import { memoize, uniq } from 'es-toolkit';
+import { assertLostPhoneAccess } from '../auth/lost-phones';
 import { assertNotExpired, isSessionExpired, isSessionRestricted } from '../auth/tokens';
 import { assertRole, loadViewers, requireViewer, type ViewersBySessionId } from '../auth/viewers';
 import type { CommandOutcome, CommandRequest, Job, JobOutcome, TaskJob } from './jobs';
@@ -147,8 +148,14 @@ export class Batch {
       handler: { command },
     } = request;
     const viewer = requireViewer(this.#viewers, claims);
+    const isOwnTarget = (): boolean => (this.#getOwnerId(request) ?? viewer.userId) === viewer.userId;
+    if (viewer.lostPhone)
+      assertLostPhoneAccess(
+        viewer,
+        command.raisesAlarm?.(request.body) && isOwnTarget() ? 'always' : 'never',
+      );
     const allowsExpiredSession = isSessionRestricted(claims, viewer)
-      ? command.isOwnSafety === true && (this.#getOwnerId(request) ?? viewer.userId) === viewer.userId
+      ? command.isOwnSafety === true && isOwnTarget()
       : isUrgentLane(command.lane);
     assertNotExpired(claims, viewer, this.tx.now, allowsExpiredSession);
     return viewer;

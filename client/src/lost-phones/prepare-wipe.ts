@@ -1,0 +1,40 @@
+import { getCommand } from '@safety/core/commands';
+import { pinCommands } from '@safety/core/emergencies/pins/commands';
+import { Problem } from '@safety/core/problem';
+import { ownSafetyEndpoint } from '@safety/core/protocol/sync';
+import { attemptAsync } from 'es-toolkit';
+import type { Api } from '../api';
+import { listUnsentPins } from '../emergencies/unsent-pins';
+import type { Outbox } from '../outbox/outbox';
+import { isPending, type OutboxEntry } from '../outbox/outbox-entry';
+
+const raisesAlarm = ({ command, body }: OutboxEntry): boolean =>
+  getCommand(command).raisesAlarm?.(body) === true;
+
+/** The server refuses every other write from a lost phone, which would hold up the alarms in its lane. */
+async function keepOnlyAlarms(outbox: Outbox): Promise<void> {
+  const otherEntries = outbox.state.getState().entries.filter((entry) => !raisesAlarm(entry));
+  // A check-in that is dropped may carry the duress PIN.
+  const pinReports = listUnsentPins(otherEntries).map(({ id, at: issuedAt, ...body }) =>
+    outbox.enqueue(pinCommands.enterPin, { params: { id }, body, issuedAt }),
+  );
+  await Promise.all([...pinReports, outbox.removeEntries((entry) => otherEntries.includes(entry))]);
+}
+
+/**
+ * Call it when the server has answered `phone_lost`. Sends the queued alarms, and resolves to whether the
+ * phone must now be wiped: one of them may have opened an emergency, which it then goes on tracking.
+ */
+export async function prepareWipe(api: Api, outbox: Outbox): Promise<boolean> {
+  await keepOnlyAlarms(outbox);
+  await outbox.flushUrgentLanes();
+  const answeredCount = countAnsweredAlarms(outbox);
+  const [error] = await attemptAsync(() => api.callEndpoint(ownSafetyEndpoint));
+  const isRevoked = error instanceof Problem && error.code === 'phone_lost';
+  // An SOS that was pressed during that request makes its answer outdated.
+  return isRevoked && outbox.state.getState().entries.filter(raisesAlarm).length === answeredCount;
+}
+
+function countAnsweredAlarms(outbox: Outbox): number {
+  return outbox.state.getState().entries.filter((entry) => raisesAlarm(entry) && !isPending(entry)).length;
+}

@@ -1,0 +1,12 @@
+import { Problem } from '@safety/core/problem';
+import type { Viewer } from '@safety/core/viewer';
+
+/** When a session with `Viewer.lostPhone` may make a request. */
+export type LostPhoneAccess = 'never' | 'whileTracked' | 'always';
+
+export function assertLostPhoneAccess({ lostPhone }: Viewer, access: LostPhoneAccess): void {
+  if (!lostPhone || access === 'always') return;
+  if (lostPhone === 'revoked') throw new Problem('phone_lost', 'This device has been signed out.');
+  // To whoever holds the phone, it looks like a busy server.
+  if (access === 'never') throw new Problem('unavailable', 'The server is busy. Try again shortly.');
+}

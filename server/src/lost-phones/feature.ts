@@ -1,0 +1,51 @@
+import type { ReadinessGap } from '@safety/core/emergencies/endpoints';
+import type { Viewer } from '@safety/core/viewer';
+import type { Engine } from '../engine/engine';
+import { NO_DATA_RULES, type FeatureFactory } from '../engine/feature';
+import { defineGapKind } from '../engine/readiness-gaps';
+import { observeRecords } from '../engine/writes/handlers';
+import { clearMark, markLost } from './commands';
+
+const createLostPhoneGaps = defineGapKind('lost_phone', ({ id, name }) => ({
+  description: `${name}’s phone is marked as lost or seized, so they get no texts, calls or emails`,
+  remedy: { label: 'Review the mark', path: `/people/${id}` },
+}));
+
+async function listLostPhoneGaps({ database }: Engine, viewer: Viewer): Promise<ReadinessGap[]> {
+  const users = await database.runInOrgScope(viewer.orgId, (connection) =>
+    connection
+      .selectVisible(viewer, 'user')
+      .select(['id', 'displayName as name'])
+      .where('active', '=', true)
+      .where('phoneLostAt', 'is not', null)
+      .orderBy('displayName')
+      .execute(),
+  );
+  return createLostPhoneGaps(users.filter(({ id }) => !viewer.frozenView || id !== viewer.userId));
+}
+
+/** A lost phone's open socket must learn that it is no longer tracked. */
+const endTracking = observeRecords('emergency', async (tx, changes) => {
+  const subjectIds = changes.flatMap(({ previous, current }) =>
+    current?.closedAt && !previous?.closedAt ? current.subjectId : [],
+  );
+  const owners = (await tx.getMany('user', subjectIds)).filter(({ phoneLostAt }) => phoneLostAt);
+  if (owners.length > 0) tx.markAccessChanged(owners.map(({ id }) => id));
+});
+
+export const createLostPhonesFeature: FeatureFactory = (engine) => ({
+  ...NO_DATA_RULES,
+  userRemoval: {
+    async apply(tx, { id: userId }) {
+      await tx.writeSql(({ db }) =>
+        db
+          .deleteFrom('sessions')
+          .where((where) => where.and({ orgId: tx.orgId, userId }))
+          .execute(),
+      );
+    },
+  },
+  commands: [markLost, clearMark],
+  observers: [endTracking],
+  listReadinessGaps: (viewer) => listLostPhoneGaps(engine, viewer),
+});
