@@ -142,9 +142,9 @@ test('a signed answer counts, and words added to it alert a person', async () =>
 test('one text ends a timer and starts the next', async () => {
   const context = await startTextsScenario();
   const { worker, sendText } = context;
-  const firstId = await startTimer(worker);
+  const { timer } = await startTimer(worker);
   const { phone, prefillContext, prefillTimerText, reconnect } = await startOfflinePhone(context);
-  await prefillTimerText(firstId, { action: 'finish' });
+  await prefillTimerText(timer.id, { action: 'finish' });
   const id = crypto.randomUUID();
   await phone.enqueue(timerCommands.startTimer, { id }, { task: 'Return trip', minutes: 30 });
 
