@@ -10,6 +10,7 @@ import { timerCommands } from '@safety/core/timers/commands';
 import { MAX_EXTENSIONS } from '@safety/core/timers/schedule';
 import { sortBy, xor } from 'es-toolkit';
 import { DURESS_PIN, SAFE_PIN, WRONG_PIN } from '../emergencies/support';
+import { FEATURES } from './features';
 import { MUSTER_ACTIONS } from './musters';
 import { queueWrite } from './queue-write';
 
@@ -66,10 +67,11 @@ function updateEmergency(step, body, queue = queueWrite) {
 }
 
 /**
- * What can happen next. A new feature adds its commands here.
+ * What can happen next. A new feature adds its commands in `features/`.
  * `isPossible(person, world)` looks only at that person's phone, as its screens would.
  */
 export const ACTIONS = {
+  ...Object.assign({}, ...FEATURES.map(({ actions }) => actions)),
   ...MUSTER_ACTIONS,
   pressSos: {
     weight: 3,

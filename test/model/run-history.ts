@@ -5,6 +5,7 @@ import { expect } from 'vitest';
 import { createSeededRandom } from '../faults/seeded-random';
 import { ACTIONS } from './actions';
 import { updateExpectations } from './expectations';
+import { FEATURES, listFeatureViolations } from './features';
 import { checkHistory, checkStep } from './invariants';
 import { startWorld } from './world';
 
@@ -20,6 +21,8 @@ function chooseStep(world, random) {
 /** Runs a seeded history, and fails at the first step that violates an invariant, with the steps that led to it. */
 export async function runHistory(seed, stepCount) {
   const world = await startWorld();
+  for (const feature of FEATURES) await feature.setUp?.(world);
+  await world.waitUntilQuiet();
   const random = createSeededRandom(seed);
   const descriptions = [];
   let after = await world.takeSnapshot();
@@ -47,15 +50,20 @@ export async function runHistory(seed, stepCount) {
     const step = { world, before: after, after: await world.takeSnapshot() };
     ({ after } = step);
     updateExpectations(step);
-    expectNoViolation(await checkStep(step));
+    expectNoViolation([...(await checkStep(step)), ...(await listFeatureViolations('checkStep', step))]);
   }
 
   for (let index = 0; index < stepCount; index += 1) await runStep(chooseStep(world, random));
   for (const person of world.people) await runStep({ name: 'goOnline', person });
   expectNoViolation(await checkHistory({ world, after }));
+  expectNoViolation(await listFeatureViolations('checkHistory', { world, after }));
 
   const { worker, colleague } = world;
-  const ownKinds = ['request', 'timer_ended'];
+  const ownKinds = [
+    'request',
+    'timer_ended',
+    ...FEATURES.flatMap(({ workerAlertKinds = [] }) => workerAlertKinds),
+  ];
   await world.scenario.expectAlertsAmong(
     ...world.people.map((person) =>
       person === worker || person === colleague ? [person, ...ownKinds] : [person, ...ALERT_KINDS],
