@@ -9,6 +9,7 @@ import { DemoApi } from './demo/demo-api';
 import { createDemoControls } from './demo/demo-controls';
 import { readDemoState, updateDemoState } from './demo/demo-state';
 import { reportSimulatedPositions } from './demo/simulated-phones';
+import { createDemoCalls } from './demo-calls';
 import { MovableClock } from './movable-clock';
 import { startSmsGateway } from './sms-gateway';
 
@@ -30,11 +31,15 @@ await runEntryPoint(async () => {
   });
   const log = createLogger(settings.LOG_LEVEL, process.stderr);
   const engine = await openEngine({ settings, log, clock, pushSender });
+  const calls = createDemoCalls(engine);
   engine.register(feature);
+  engine.register(calls.feature);
   const server = await startServer(engine);
-  const smsGateway = new DemoApi(server).connectAs(ADMIN).then((api) => startSmsGateway(api, deliverText));
-  // The rest of the demo works without it, as after its admin has been demoted.
+  const adminApi = new DemoApi(server).connectAs(ADMIN);
+  const smsGateway = adminApi.then((api) => startSmsGateway(api, deliverText));
+  // The rest of the demo works without these, as after its admin has been demoted.
   smsGateway.catch((err: unknown) => log.warn({ err }, 'The SMS gateway stand-in did not start'));
+  adminApi.then(calls.connect).catch((err: unknown) => log.warn({ err }, 'The voice stand-in did not start'));
 
   function reportPositionsRepeatedly(): void {
     void reportSimulatedPositions(new DemoApi(server));

@@ -10,6 +10,7 @@ import type { AuditEntry } from './history/reports';
 import { importTaskLabels } from './imports/task-labels';
 import { musterTaskLabels } from './musters/task-labels';
 import { sosTaskLabels } from './sos/task-labels';
+import { voiceTaskLabels } from './voice/task-labels';
 
 /** The audit log's wording for writes that are not commands. A task cannot be logged without an entry. */
 const TASK_LABELS = {
@@ -22,6 +23,7 @@ const TASK_LABELS = {
   ...musterTaskLabels,
   ...sosTaskLabels,
   ...textTaskLabels,
+  ...voiceTaskLabels,
 };
 export type TaskName = keyof typeof TASK_LABELS;
 

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { ADMIN, DEMO_PASSWORD, getEmail, MANAGER, OUTSIDER, RESPONDER, WORKER } from '../demo/accounts';
 import { BasicPhone } from './basic-phone';
+import { Calls } from './calls';
 
 const EXERCISES = {
   'Send an SOS': 'On Amina’s phone, open Safety and tap SOS. Acknowledge it on Sofia’s.',
+  'Get a call': 'Send an SOS, leave it unacknowledged and press +1 min. Answer the call here, and press 1.',
   'Miss a check-in':
     'Start a 5-minute timer on Amina’s phone. Press +10 min and Daniel is alerted. Press it again and Sofia is.',
   'Report offline':
@@ -25,6 +27,7 @@ const ACCOUNTS = {
 export function Guide(): ReactNode {
   return (
     <aside className="guide">
+      <Calls />
       <section>
         <h2 className="caption ruled">Try this</h2>
         <ol className="exercises">

@@ -24,6 +24,7 @@ import { createSosFeature } from './sos/feature';
 import { createTextsFeature } from './texts/feature';
 import { createTimersFeature } from './timers/feature';
 import { createTrackersFeature } from './trackers/feature';
+import { createVoiceFeature } from './voice/feature';
 
 export function createFeatures(engine: Engine, pushSender: PushSender | null): Feature[] {
   return [
@@ -51,5 +52,6 @@ export function createFeatures(engine: Engine, pushSender: PushSender | null): F
     createCasesFeature(engine),
     createLostPhonesFeature(engine),
     createTrackersFeature(engine),
+    createVoiceFeature(engine),
   ];
 }

@@ -10,12 +10,14 @@ interface ChannelPanelProps {
   /** Shown until the channel is configured. */
   setupHelp: ReactNode;
   actions: ReactNode;
+  children?: ReactNode;
 }
 
-export function ChannelPanel({ state, setupHelp, ...panelProps }: ChannelPanelProps): ReactNode {
+export function ChannelPanel({ state, setupHelp, children, ...panelProps }: ChannelPanelProps): ReactNode {
   return (
     <Panel {...panelProps} status={<ChannelAnnunciator {...state} />}>
       <Text size="sm">{state.isConfigured ? describeLastAttempt(state) : setupHelp}</Text>
+      {children}
     </Panel>
   );
 }

@@ -7,7 +7,8 @@ import { QueryResult } from '../ui/states';
 import { ChannelPanel } from './channel-panel';
 import { useChannelStatus } from './channel-state';
 import { InboundSmsPanel, OutboundSmsPanel } from './sms-panels';
-import { DirectTestButton, PushTestDialog, TestButton } from './test-controls';
+import { DirectTestButton, PersonTestDialog, TestButton } from './test-controls';
+import { VoicePanel } from './voice-panel';
 import { WebhooksPanel } from './webhooks-panel';
 
 function OperatorHelp({ setting }: { setting: string }): ReactNode {
@@ -46,11 +47,12 @@ export function ChannelsPage(): ReactNode {
             />
             <OutboundSmsPanel state={sms} />
             <InboundSmsPanel {...inboundSms} />
+            <VoicePanel />
             <WebhooksPanel webhooks={webhooks} />
           </>
         )}
       </QueryResult>
-      {isTestingPush && <PushTestDialog onClose={pushTestDialog.close} />}
+      {isTestingPush && <PersonTestDialog channel="push" onClose={pushTestDialog.close} />}
     </Page>
   );
 }

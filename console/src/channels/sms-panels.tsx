@@ -1,4 +1,4 @@
-import { Anchor, Button, Text } from '@mantine/core';
+import { Anchor, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useSession } from '@safety/client/react/session-hooks';
 import { channelEndpoints, type ChannelStatus } from '@safety/core/channels/endpoints';
@@ -13,29 +13,9 @@ import { notifyError } from '../ui/feedback';
 import { Panel } from '../ui/panel';
 import { SecretDialog } from '../ui/secret-dialog';
 import { ChannelPanel } from './channel-panel';
+import { SetupButtons } from './setup-buttons';
 import { SmsGatewayDialog } from './sms-gateway-dialog';
 import { SmsTestDialog, TestButton } from './test-controls';
-
-interface SetupButtonsProps {
-  isConfigured: boolean;
-  onConfigure: () => void;
-  onTurnOff: () => void;
-}
-
-function SetupButtons({ isConfigured, onConfigure, onTurnOff }: SetupButtonsProps): ReactNode {
-  return (
-    <>
-      {isConfigured && (
-        <Button variant="default" onClick={onTurnOff}>
-          Turn off
-        </Button>
-      )}
-      <Button variant={isConfigured ? 'default' : 'outline'} onClick={onConfigure}>
-        {isConfigured ? 'Replace' : 'Set up'}
-      </Button>
-    </>
-  );
-}
 
 export function OutboundSmsPanel({ state }: { state: ChannelStatus['sms'] }): ReactNode {
   const { api } = useSession();

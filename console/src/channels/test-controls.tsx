@@ -46,21 +46,39 @@ export function DirectTestButton({ test }: { test: ChannelTest }): ReactNode {
   return <TestButton loading={request.isPending} onClick={() => request.mutate()} />;
 }
 
-export function PushTestDialog({ onClose }: { onClose: () => void }): ReactNode {
+const PERSON_TESTS = {
+  push: {
+    title: 'Send a test push',
+    description: 'They must be signed in to the app, with notifications allowed.',
+  },
+  voice: {
+    title: 'Place a test call',
+    description:
+      'They press 1, and should hear that calls work. That proves that the service reaches this server.',
+  },
+};
+
+interface PersonTestDialogProps {
+  channel: keyof typeof PERSON_TESTS;
+  onClose: () => void;
+}
+
+export function PersonTestDialog({ channel, onClose }: PersonTestDialogProps): ReactNode {
+  const { title, description } = PERSON_TESTS[channel];
   const { api } = useSession();
   const activeUsers = useRecords('user').filter((user) => user.active);
   const form = useSchemaForm({
     schema: z.object({ userId: z.string('Choose a person') }),
     initialValues: { userId: useUser().id },
-    submit: ({ userId }) => sendTest(api, { channel: 'push', userId }),
+    submit: ({ userId }) => sendTest(api, { channel, userId }),
     successMessage: SUCCESS_MESSAGE,
     onSuccess: onClose,
   });
   return (
-    <FormDialog title="Send a test push" form={form} submitLabel="Send" onClose={onClose}>
+    <FormDialog title={title} form={form} submitLabel="Send" onClose={onClose}>
       <Select
         label="To the phone of"
-        description="They must be signed in to the app, with notifications allowed."
+        description={description}
         {...getPickerProps(activeUsers, (user) => user.displayName)}
         {...form.fields.getInputProps('userId')}
       />

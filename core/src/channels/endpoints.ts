@@ -11,7 +11,7 @@ const attemptResultSchema = z.object({
 });
 export type AttemptResult = z.infer<typeof attemptResultSchema>;
 
-const channelStateSchema = z.object({
+export const channelStateSchema = z.object({
   isConfigured: z.boolean(),
   lastAttempt: attemptResultSchema.nullable(),
 });
@@ -36,7 +36,10 @@ const channelStatusSchema = z.object({
 export type ChannelStatus = z.infer<typeof channelStatusSchema>;
 
 const channelTestSchema = z.discriminatedUnion('channel', [
-  z.object({ channel: z.literal('push'), userId: idSchema.optional().describe('The caller by default') }),
+  z.object({
+    channel: z.enum(['push', 'voice']),
+    userId: idSchema.optional().describe('The caller by default'),
+  }),
   z.object({ channel: z.literal('email') }),
   z.object({ channel: z.literal('sms'), to: phoneNumberSchema }),
   z.object({ channel: z.literal('webhook'), webhookId: idSchema }),

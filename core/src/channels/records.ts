@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema, httpUrlSchema, idSchema, nameSchema, recordKeyFields } from '../fields';
 import { defineRecord } from '../record-definition';
+import { storedVoiceServiceSchema } from '../voice/settings';
 
 export const WEBHOOK_EVENTS = [
   'emergency.opened',
@@ -69,6 +70,7 @@ const channelSettingsSchema = z.object({
   /** The key from which the reply codes in our texts are derived. */
   replyCodeKey: z.string(),
   webhooks: z.array(webhookSchema),
+  voiceService: storedVoiceServiceSchema.nullable().default(null),
 });
 export type ChannelSettings = z.infer<typeof channelSettingsSchema>;
 

@@ -10,7 +10,7 @@ export const MAX_PEOPLE_PER_COVER_STEP = 20;
 export const MAX_DISCLOSURE_COUNT = 500;
 
 /** `app` means that the person's app or console was in contact moments ago. */
-const contactChannelSchema = z.enum(['app', 'push', 'sms', 'email']);
+const contactChannelSchema = z.enum(['app', 'push', 'sms', 'email', 'voice']);
 export type ContactChannel = z.infer<typeof contactChannelSchema>;
 
 const coverStepSchema = z.object({

@@ -16,7 +16,7 @@ import { SMS_GATEWAY, WEBHOOK_TARGET } from './secrets';
 import { sendTestMessage } from './send-test';
 import { createWebhookSecret } from './webhooks';
 
-async function readLastAttempt(
+export async function readLastAttempt(
   engine: Engine,
   filter: { orgId: string; channel: string; targetId?: string },
 ): Promise<AttemptResult | null> {

@@ -18,7 +18,7 @@ export async function readChannelSettings(
   return settings;
 }
 
-/** The results of a replaced gateway or webhook say nothing about the new one. */
+/** The results of a replaced gateway, voice service or webhook say nothing about the new one. */
 async function deleteObsoleteResults(
   tx: Transaction,
   previous: ChannelSettings,
@@ -28,6 +28,8 @@ async function deleteObsoleteResults(
     const deletion = db.deleteFrom('deliveryResults').where('orgId', '=', tx.orgId);
     if (current.sealedSmsGateway !== previous.sealedSmsGateway)
       await deletion.where('channel', '=', 'sms').execute();
+    if (current.voiceService?.sealedAuthToken !== previous.voiceService?.sealedAuthToken)
+      await deletion.where('channel', '=', 'voice').execute();
     for (const { id } of difference(previous.webhooks, current.webhooks)) {
       await deletion.where('channel', '=', 'webhook').where('targetId', '=', id).execute();
     }
@@ -52,6 +54,7 @@ export function updateChannelSettings(
         inboundSmsSecretHash: null,
         replyCodeKey: randomBytes(32).toString('base64'),
         webhooks: [],
+        voiceService: null,
       };
       const updated = tx.upsert('channelSettings', { ...settings, ...getChanges(settings) });
       tx.update('org', {

@@ -16,7 +16,7 @@ import type { WebhookPayload } from './webhooks';
 
 interface TestMessage {
   targetId: string;
-  payload: PushDelivery[] | EmailPayload | SmsPayload | WebhookPayload;
+  payload: PushDelivery[] | EmailPayload | SmsPayload | WebhookPayload | null;
 }
 
 async function buildTestMessage(
@@ -41,6 +41,9 @@ async function buildTestMessage(
         payload: buildPushDeliveries(user, { kind: 'test', refId: user.id, urgency, text, count: 1 }),
       };
     }
+    case 'voice':
+      // A call is worded when it is answered.
+      return { targetId: user.id, payload: null };
     case 'email':
       invariant(user.email, 'An admin always has an email address');
       return { targetId: user.id, payload: { to: user.email, subject: text, text } };

@@ -1,5 +1,4 @@
 import type { Team, User } from '@safety/core/accounts/records';
-import { PERSONAL_CHANNELS, type PersonalChannel } from '@safety/core/alert-definition';
 import {
   isHiddenKind,
   listOpenCauses,
@@ -10,7 +9,7 @@ import type { ContactChannel } from '@safety/core/emergencies/endpoints';
 import { getLadderCandidates, type Candidate, type LadderCandidates } from '@safety/core/emergencies/ladder';
 import { MINUTE_MS } from '@safety/core/time';
 import { getAddress } from '../channels/personal-channel';
-import { readUsableChannels } from '../channels/reachability';
+import { COVER_CHANNELS, readUsableChannels, type CoverChannel } from '../channels/reachability';
 import { formatOpaqueArray, prepareStatement, type Connection } from '../database/connection';
 import type { Secrets } from '../engine/secrets/secrets';
 
@@ -83,16 +82,12 @@ interface StaffQuery {
 }
 
 /** A channel counts only if the person could notice the message and then acknowledge. */
-function listContactChannels(
-  row: StaffRow,
-  usableChannels: PersonalChannel[],
-  now: number,
-): ContactChannel[] {
+function listContactChannels(row: StaffRow, usableChannels: CoverChannel[], now: number): ContactChannel[] {
   const canSignIn = row.isSignedIn || row.hasPassword;
   const channels = usableChannels.filter(
     (channel) =>
-      getAddress(row, channel) &&
-      (canSignIn || (channel === 'sms' && row.acceptsTexts)) &&
+      getAddress(row, channel === 'voice' ? 'sms' : channel) &&
+      (canSignIn || channel === 'voice' || (channel === 'sms' && row.acceptsTexts)) &&
       !row.failedChannels.includes(channel) &&
       (channel !== 'push' || (row.hasNotifications !== false && !row.hasFailedPhoneTest)),
   );
@@ -107,8 +102,8 @@ export async function readStaff(
   { orgId, now, teamIds, requesterIds, hasChannel, secrets, readerId }: StaffQuery,
 ): Promise<Staff> {
   const [rows, usableChannels] = await Promise.all([
-    connection.execute(READ_STAFF, [orgId, teamIds, requesterIds, PERSONAL_CHANNELS]),
-    readUsableChannels(connection, orgId, { hasChannel, secrets }),
+    connection.execute(READ_STAFF, [orgId, teamIds, requesterIds, COVER_CHANNELS]),
+    readUsableChannels(connection, orgId, { hasChannel, secrets, now }),
   ]);
   const members = rows.map((row): StaffMember => {
     const { id, displayName, role } = row;

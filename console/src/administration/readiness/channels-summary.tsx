@@ -8,6 +8,7 @@ import {
   type useChannelStatus,
   type ChannelState,
 } from '../../channels/channel-state';
+import { describeCallUsage, useVoiceStatus } from '../../channels/voice-status';
 import { Annunciator } from '../../ui/annunciator';
 import { Checklist, ChecklistRow } from '../../ui/checklist';
 import { Panel } from '../../ui/panel';
@@ -19,9 +20,11 @@ interface ChannelRowProps {
   state: ChannelState | Pick<ChannelState, 'isConfigured'>;
   /** What the lack of this channel means. */
   consequence?: string;
+  /** Shown after the last attempt. */
+  usage?: string;
 }
 
-function ChannelRow({ label, state, consequence }: ChannelRowProps): ReactNode {
+function ChannelRow({ label, state, consequence, usage = '' }: ChannelRowProps): ReactNode {
   if (!state.isConfigured) {
     return (
       <ChecklistRow label={label} description={consequence}>
@@ -31,13 +34,26 @@ function ChannelRow({ label, state, consequence }: ChannelRowProps): ReactNode {
   }
   const isTracked = 'lastAttempt' in state;
   return (
-    <ChecklistRow label={label} description={isTracked && describeLastAttempt(state)}>
+    <ChecklistRow label={label} description={isTracked && `${describeLastAttempt(state)} ${usage}`}>
       {isTracked ? (
         <ChannelAnnunciator {...state} />
       ) : (
         <Annunciator tone="neutral" icon={Check} label="Set up" />
       )}
     </ChecklistRow>
+  );
+}
+
+function VoiceRow(): ReactNode {
+  const { data: status } = useVoiceStatus();
+  if (!status) return null;
+  return (
+    <ChannelRow
+      label="Voice calls"
+      state={status}
+      consequence="A responder whose phone is silenced may sleep through an SOS."
+      usage={status.service ? describeCallUsage(status.service) : undefined}
+    />
   );
 }
 
@@ -64,6 +80,7 @@ export function ChannelsSummary({ status }: { status: ReturnType<typeof useChann
               state={inboundSms}
               consequence="An SOS sent by text raises no emergency here."
             />
+            <VoiceRow />
             {webhooks.map(({ id, name, lastAttempt }) => (
               <ChannelRow key={id} label={`Webhook: ${name}`} state={{ isConfigured: true, lastAttempt }} />
             ))}

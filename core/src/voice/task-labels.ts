@@ -1,0 +1,6 @@
+export const voiceTaskLabels = {
+  'voice.acknowledge': 'Pressed the key to acknowledge in a call',
+  'voice.deleteService': 'Turned off voice calls',
+  'voice.saveCallLimit': 'Changed the daily limit on voice calls',
+  'voice.saveService': 'Saved the voice service',
+};
