@@ -130,6 +130,14 @@ test('an unread alert stops calling for action after an all-clear', async () => 
   expect(alert.wording.text).toBe('This warning is no longer in force.');
 });
 
+test('an unread alert stops calling for action when its warning expires', async () => {
+  const warning = formatCapAlert({ expires: toTimestamp(START_TIME + HOUR_MS) });
+  const { scenario, findOwnAlert } = await startSubscribed({ '/feed': warning });
+  await scenario.expectAlertCounts({ nearby_incident: 2 });
+  await scenario.advance(HOUR_MS + MINUTE_MS);
+  expect(isUnreadAlert(await findOwnAlert())).toBe(false);
+});
+
 test('a warning that has already expired alerts nobody', async () => {
   const warning = formatCapAlert(
     { severity: 'Extreme', expires: getPastTimestamp(9 * 60) },

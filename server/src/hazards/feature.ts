@@ -1,8 +1,9 @@
-import { DAY_MS, SECOND_MS } from '@safety/core/time';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@safety/core/time';
 import { NO_DATA_RULES, type FeatureFactory } from '../engine/feature';
 import { OutboundHttp } from '../outbound/outbound-http';
 import { purgeUnusedMessages } from './chains/purge-messages';
 import { alertAboutEndedHazards } from './end-alerts';
+import { endExpiredAlerts } from './expire-alerts';
 import { createFeedEndpoints } from './feeds/endpoints';
 import { FeedPoller } from './feeds/feed-poller';
 import { findListedChainIds } from './feeds/listed-chains';
@@ -18,6 +19,7 @@ export const createHazardsFeature: FeatureFactory = (engine) => {
     importerLoaders: { hazards: async () => (await import('./importer')).hazardImporter },
     loops: [
       { name: 'hazard feeds', intervalMs: 10 * SECOND_MS, runPass: () => poller.startDuePolls() },
+      { name: 'hazard expiry', intervalMs: MINUTE_MS, runPass: () => endExpiredAlerts(engine) },
       { name: 'hazard message purge', intervalMs: DAY_MS, runPass: () => purgeUnusedMessages(engine) },
     ],
     close: () => poller.close(),
