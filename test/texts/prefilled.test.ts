@@ -157,3 +157,25 @@ test('one text ends a timer and starts the next', async () => {
   await reconnect();
   expect(phone.listEntries('refused')).toEqual([]);
 });
+
+test("a prefilled call for help dates its position at the fix, not at the text's arrival", async () => {
+  const context = await startTextsScenario();
+  const { scenario, worker, manager, responder, sendText } = context;
+  const { request } = await startTextedMuster(context);
+  const { phone, prefillContext } = await startOfflinePhone(context);
+  const write = await phone.enqueue(
+    musterCommands.answerRequest,
+    { id: request.id, userId: worker.id },
+    { answer: 'help' },
+  );
+  const writes = [{ ...write, locatedAt: write.issuedAt }];
+  await scenario.advance(MINUTE_MS);
+
+  await sendText(
+    WORKER_NUMBER,
+    formatWritesText('Need help -1.28640,36.81720', { targetId: request.id, writes }, prefillContext),
+  );
+
+  expect((await findOpenEmergency(responder)).position).toMatchObject({ lat: -1.2864, at: write.issuedAt });
+  await scenario.expectAlerts([responder, 'help'], [manager, 'help']);
+});

@@ -73,3 +73,46 @@ test.each([
   const [timer] = await listRecords(worker, 'safetyTimer');
   expect(getTimerStatus(timer, [], scenario.clock.getTime())).toBe(expectedStatus);
 });
+
+test('a held-up reply is dropped once a later command has outdated it', async () => {
+  const { scenario, gateway, sendText, listTextsTo } = await startTextsScenario();
+  const { respond } = gateway;
+  gateway.respond = (response) => response.writeHead(503).end();
+  await sendText(DRIVER_NUMBER, 'START 30');
+  await scenario.advance(MINUTE_MS);
+  await sendText(DRIVER_NUMBER, 'END');
+  gateway.respond = respond;
+  gateway.requests.length = 0;
+
+  await scenario.advance(3 * MINUTE_MS);
+
+  expect(await listTextsTo(DRIVER_NUMBER)).toEqual([expect.stringContaining('Your timer has ended')]);
+});
+
+test('a deactivated member is texted when their SOS is closed', async () => {
+  const { scenario, admin, driver, responder, sendText, listTextsTo } = await startTextsScenario();
+  await admin.patch(`/users/${driver.id}`, { active: false });
+  await sendText(DRIVER_NUMBER, 'SOS');
+  const [{ emergencyId }] = await scenario.expectAlerts([responder, 'sos']);
+
+  await responder.patch(`/emergencies/${emergencyId}`, { action: 'close', outcome: 'assisted' });
+
+  expect((await listTextsTo(DRIVER_NUMBER)).at(-1)).toContain(responder.name);
+});
+
+test('a deactivated member is texted when staff end their timer', async () => {
+  const { scenario, admin, driver, manager, sendText, listTextsTo } = await startTextsScenario();
+  await sendText(DRIVER_NUMBER, 'START 5');
+  await admin.patch(`/users/${driver.id}`, { active: false });
+  await scenario.advance(7 * MINUTE_MS);
+  const [{ emergencyId }] = await scenario.expectAlerts([manager, 'timer_missed']);
+
+  await manager.patch(`/emergencies/${emergencyId}`, {
+    action: 'close',
+    outcome: 'assisted',
+    endsTimer: true,
+  });
+
+  expect((await listTextsTo(DRIVER_NUMBER)).at(-1)).toContain(manager.name);
+  await scenario.expectAlerts([driver, 'timer_ended']);
+});

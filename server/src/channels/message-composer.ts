@@ -34,6 +34,8 @@ export interface PersonalMessage extends AttemptHandling {
 
 export interface MessageComposer {
   kinds: readonly string[];
+  /** Its texts are about the recipient's own alarm, which outlasts their account. */
+  textsDeactivatedUsers?: boolean;
   /** Words one message for the ids that were queued. Null if none of them needs a message any longer. */
   compose(context: MessageContext, ids: string[]): Promise<PersonalMessage | null>;
 }

@@ -104,13 +104,13 @@ export function createPersonalChannel<Payload>(
 
       return runComposer(delivery, async (context): Promise<PreparedDelivery | null> => {
         const [recipient] = await context.loadRecords('user', [targetId]);
-        const address = recipient?.active && getAddress(recipient, channel);
+        const composer = getComposer(engine, kind);
+        const reachesDeactivated = channel === 'sms' && composer.textsDeactivatedUsers === true;
+        const address =
+          recipient && (recipient.active || reachesDeactivated) && getAddress(recipient, channel);
         if (!address) return null;
         const messageContext = { channel, recipient, t: getTranslator(recipient.language), ...context };
-        const message = await getComposer(engine, kind).compose(
-          messageContext,
-          uniq(payloads.flat() as string[]),
-        );
+        const message = await composer.compose(messageContext, uniq(payloads.flat() as string[]));
         if (!message) return null;
         const payload = transport.buildPayload(address, message, recipient);
         return {

@@ -10,7 +10,7 @@ import type { Delivery } from '../engine/deliveries/queue';
 import type { Engine } from '../engine/engine';
 import { assertAccepted, type OutboundHttp, type OutboundRequest } from '../outbound/outbound-http';
 import { readChannelSettings } from './channel-settings';
-import { addReplyAge, type ReplyOrigin } from './delayed-replies';
+
 import { findGatewayFailure } from './gateway-answers';
 import { createPersonalChannel, type PersonalTransport } from './personal-channel';
 import { requireReadable, SMS_GATEWAY } from './secrets';
@@ -21,15 +21,13 @@ const MAX_ANSWER_LENGTH = 64 * 1024;
 export interface SmsPayload {
   to: string;
   text: string;
-  /** Only a reply has it. */
-  origin?: ReplyOrigin;
 }
 
 /** Words a text whose number need not be an active member's. */
-export interface DirectTextComposer {
+export interface DirectTextComposer<Queued = unknown> {
   kind: string;
-  /** `id` is the delivery's payload. Null drops the delivery. */
-  compose(orgId: string, id: string): Promise<(AttemptHandling & { payload: SmsPayload }) | null>;
+  /** `queued` is the delivery's payload. Null drops the delivery. */
+  compose(orgId: string, queued: Queued): Promise<(AttemptHandling & { payload: SmsPayload }) | null>;
 }
 
 declare module '../engine/feature' {
@@ -87,9 +85,7 @@ function createSmsTransport(
       if (!sealedGateway) throw new PermanentDeliveryError('No SMS gateway is set up');
       const gateway = requireReadable(engine.secrets.open(SMS_GATEWAY, orgId, sealedGateway));
       const reportId = (gateway.url + gateway.body).includes('{id}') ? await getReportId?.() : undefined;
-      const { to, origin } = payload;
-      const text = origin ? addReplyAge(payload.text, origin, engine.clock.getTime()) : payload.text;
-      const request = buildGatewayRequest(gateway, { to, text }, reportId);
+      const request = buildGatewayRequest(gateway, payload, reportId);
       const response = await http.sendRequest({ ...request, signal });
       const answer = await readAnswer(response.body);
       assertAccepted(response);
@@ -109,7 +105,7 @@ async function prepareText(
     .find(({ kind }) => kind === delivery.kind);
   if (!composer) return createPersonalChannel(engine, transport).prepare(delivery);
   const { orgId, payloads } = delivery;
-  const message = await composer.compose(orgId, String(payloads[0]));
+  const message = await composer.compose(orgId, payloads[0]);
   return message && { ...message, send: (signal) => transport.send(message.payload, { orgId, signal }) };
 }
 

@@ -65,6 +65,7 @@ export const textSosProgress = observeRecords('sos', (tx, changes) =>
 
 export const sosProgressComposer: MessageComposer = {
   kinds: [PROGRESS_KIND],
+  textsDeactivatedUsers: true,
   async compose({ loadRecords, t }, sosIds) {
     const [sos] = await loadRecords('sos', sosIds.slice(-1));
     if (!sos?.progress || !getHandlerName(sos)) return null;

@@ -7,6 +7,7 @@ import { registerInboundRoute } from './inbound-route';
 import { createListTextsEndpoint } from './list-texts';
 import { createOutgoingComposer, sendText } from './outgoing';
 import { readThread, readThroughAlert } from './read-threads';
+import { createReplyComposer } from './replies';
 import { createAcknowledgeTextCommand } from './responders';
 import { purgeExpiredTexts } from './retention';
 import { threadDeadlines } from './threads';
@@ -17,7 +18,7 @@ export const createTextsFeature: FeatureFactory = (engine) => ({
   endpoints: [createListTextsEndpoint(engine)],
   textCommands: [createAcknowledgeTextCommand(engine)],
   messageComposers: [createForwardComposer(engine)],
-  directTextComposers: [createOutgoingComposer(engine)],
+  directTextComposers: [createOutgoingComposer(engine), createReplyComposer(engine)],
   loadEmergencyLines,
   observers: [followEmergencies, readThroughAlert, textRequestsAtOnce],
   deadlines: [threadDeadlines],

@@ -27,8 +27,24 @@ const readPosition = ({ text }: TextMessage): PositionReport => findPosition(fol
 
 async function addToEmergency(tx: Transaction, text: TextMessage, emergency: Emergency): Promise<void> {
   await forwardText(tx, tx.insert('text', { ...text, ...getEmergencyFields(emergency) }));
-  if (text.userId === emergency.subjectId)
+  // `reportSignedPosition` takes a prefilled text's position, with its true age.
+  if (text.userId === emergency.subjectId && text.verification !== 'signed')
     await reportPhoneState(tx, emergency.subjectId, toPhoneState(readPosition(text), text.at));
+}
+
+/** A position in the words of a signed text that has no `locatedAt` was typed by its sender, just now. */
+export async function reportSignedPosition(
+  tx: Transaction,
+  userId: string,
+  text: TextMessage,
+  { locatedAt = text.at }: TextedWrite,
+): Promise<void> {
+  if (!(await findOwnEmergency(tx, userId))) return;
+  await reportPhoneState(
+    tx,
+    userId,
+    toPhoneState(readPosition(text), locatedAt < text.at ? locatedAt : text.at),
+  );
 }
 
 /** Unlike the position in the words, it has its true age. */

@@ -73,6 +73,12 @@ export const messages = defineMessages({
     es: 'SMS ({age}): {text}',
     ar: 'رسالة ({age}): {text}',
   },
+  delayed: {
+    en: 'Delayed reply, written {age}: {text}',
+    fr: 'Réponse retardée, écrite {age} : {text}',
+    es: 'Respuesta con retraso, escrita {age}: {text}',
+    ar: 'رد متأخر، كُتب {age}: {text}',
+  },
   noGateway: {
     en: 'Your organization has no SMS gateway.',
     fr: 'Votre organisation n’a pas de passerelle SMS.',

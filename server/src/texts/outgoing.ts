@@ -125,7 +125,7 @@ async function findSendableText(tx: Transaction, id: string): Promise<TextMessag
   return undefined;
 }
 
-export function createOutgoingComposer({ writer }: Engine): DirectTextComposer {
+export function createOutgoingComposer({ writer }: Engine): DirectTextComposer<string> {
   return {
     kind: OUTGOING_KIND,
     async compose(orgId, id) {

@@ -13,7 +13,7 @@ import type { Engine } from '../engine/engine';
 import type { Priority, TaskAudit } from '../engine/writes/jobs';
 import type { Transaction } from '../engine/writes/transaction';
 import { isCallForHelp } from './calls-for-help';
-import { fileCommand, fileMessage, fileSos } from './file-text';
+import { fileCommand, fileMessage, fileSos, reportSignedPosition } from './file-text';
 import { messages } from './messages';
 import { parseCommand, startsWithCommandWord } from './parse-command';
 import { listOwnPins, maskPins } from './pins';
@@ -182,6 +182,7 @@ async function handleMemberText(
     return;
   }
 
+  if (signed) await reportSignedPosition(tx, sender.id, text, signed.lastWrite);
   const lines = await fileText(engine, tx, parsed, withSender(text, sender), { sender, result });
   await sendReply(tx, text.id, { text: lines.join('\n'), replyClass: getReplyClass(result) });
 }

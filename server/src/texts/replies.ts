@@ -1,12 +1,22 @@
-import type { Translate } from '@safety/core/i18n';
+import { createFormatter } from '@safety/core/formatting';
+import { getTranslator, type Language, type Translate } from '@safety/core/i18n';
 import type { Problem } from '@safety/core/problem';
 import type { ReplyClass } from '@safety/core/texts/records';
-import { VERBATIM_KIND } from '../channels/message-composer';
+import { MINUTE_MS } from '@safety/core/time';
 import { isChannelSetUp } from '../channels/personal-channel';
-import type { SmsPayload } from '../channels/sms';
+import type { DirectTextComposer, SmsPayload } from '../channels/sms';
+import type { Engine } from '../engine/engine';
 import type { Transaction } from '../engine/writes/transaction';
 import { countTextsInLastHour, REPLIES_PER_HOUR } from './limits';
 import { messages } from './messages';
+
+const REPLY_KIND = 'text_reply';
+
+interface QueuedReply extends SmsPayload {
+  replyClass: ReplyClass;
+  writtenAt: string;
+  language: Language;
+}
 
 export interface Reply {
   text: string;
@@ -27,10 +37,43 @@ export async function sendReply(tx: Transaction, textId: string, { text, replyCl
   const { phone, language, phoneLostAt } = await tx.require('user', userId);
   if (phoneLostAt && number === phone) return;
   tx.update('text', { ...inbound, replyClass });
-  const payload: SmsPayload = { to: number, text, origin: { writtenAt: tx.timestamp, language } };
+  const payload: QueuedReply = { to: number, text, replyClass, writtenAt: tx.timestamp, language };
   // The result at a borrowed phone says nothing about reaching the member.
   const targetId = number === phone ? userId : tx.orgId;
   // The confirmations of a muster's answers must not overtake its remaining requests.
   const urgency = replyClass === 'result' ? 'normal' : 'high';
-  tx.enqueueDelivery({ channel: 'sms', urgency, targetId, kind: VERBATIM_KIND, payload });
+  tx.enqueueDelivery({ channel: 'sms', urgency, targetId, kind: REPLY_KIND, payload });
+}
+
+async function hasLaterResult(
+  { database }: Engine,
+  orgId: string,
+  { to, writtenAt }: QueuedReply,
+): Promise<boolean> {
+  const laterText = await database.runInOrgScope(orgId, ({ db }) =>
+    db
+      .selectFrom('texts')
+      .select('id')
+      .where('orgId', '=', orgId)
+      .where('number', '=', to)
+      .where('at', '>', writtenAt)
+      .where('replyClass', 'in', ['result', 'vital'])
+      .executeTakeFirst(),
+  );
+  return laterText !== undefined;
+}
+
+/** A reply is worded once. After a gateway outage it needs its age to be true, and a later command may have outdated it. */
+export function createReplyComposer(engine: Engine): DirectTextComposer<QueuedReply> {
+  return {
+    kind: REPLY_KIND,
+    async compose(orgId, reply) {
+      const { to, text, replyClass, writtenAt, language } = reply;
+      const now = engine.clock.getTime();
+      if (now - Date.parse(writtenAt) < MINUTE_MS) return { payload: { to, text } };
+      if (replyClass !== 'vital' && (await hasLaterResult(engine, orgId, reply))) return null;
+      const age = createFormatter(language).formatAge(writtenAt, now);
+      return { payload: { to, text: getTranslator(language)(messages.delayed, { age, text }) } };
+    },
+  };
 }

@@ -1,5 +1,6 @@
 import { timerCommands } from '@safety/core/timers/commands';
 import { followOwner } from '../accounts/personal-records';
+import { defaultAlertComposer } from '../alerts/alert-composer';
 import { readPinEntry } from '../emergencies/pins/verification';
 import type { FeatureFactory } from '../engine/feature';
 import { handleCommand } from '../engine/writes/handlers';
@@ -14,7 +15,10 @@ const listUserIds = (inputs: { viewer: { userId: string } }[]): string[] =>
 
 export const createTimersFeature: FeatureFactory = (engine) => ({
   ...timerDataRules,
-  messageComposers: [timerPromptComposer],
+  messageComposers: [
+    timerPromptComposer,
+    { ...defaultAlertComposer, kinds: ['timer_ended'], textsDeactivatedUsers: true },
+  ],
   textCommands: [startTextedTimer, updateTextedTimer],
   commands: [
     handleCommand(timerCommands.startTimer, {
