@@ -21,6 +21,9 @@ export const normalizedEmailSchema = createTextSchema(1, 254).toLowerCase();
 export const emailSchema = normalizedEmailSchema.regex(z.regexes.unicodeEmail, 'Enter an email address');
 export const passwordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 
+/** An existing password, which may predate today's rules. */
+export const enteredPasswordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
+
 export const userInputSchema = z.object({
   email: emailSchema.nullish().describe('May be left out if `phone` is given'),
   displayName: nameSchema,
@@ -39,6 +42,9 @@ export const userInputSchema = z.object({
     .optional()
     .describe("The teams in which a manager or admin has a manager's view and powers, without the alerts"),
   password: passwordSchema.optional(),
+  currentPassword: enteredPasswordSchema
+    .optional()
+    .describe("The caller's. Needed to change their own `email` or `password`"),
 });
 
 export const teamInputSchema = z.object({
@@ -76,7 +82,7 @@ export const accountCommands = {
     roles: ['admin'],
     recordType: 'user',
     getRecordId: getIdParam,
-    getAction: ({ active, ...fields }) =>
+    getAction: ({ active, currentPassword, ...fields }) =>
       [
         ...Object.keys(fields),
         ...(active === undefined ? [] : [active ? 'reactivated' : 'deactivated']),
@@ -111,6 +117,7 @@ export const accountCommands = {
         historyRetentionDays: z.int().min(30).max(3650).nullable(),
         confidentialHandlerIds: createIdListSchema(MAX_HANDLER_COUNT),
         requiresAppLock: z.boolean(),
+        secondFactorRoles: z.array(z.enum(ROLES)).max(ROLES.length),
       })
       .partial(),
     lane: 'routine',

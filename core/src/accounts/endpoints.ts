@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineEndpoint } from '../endpoint-definition';
 import { nameSchema } from '../fields';
 import { ROLES } from '../viewer';
-import { MAX_PASSWORD_LENGTH, normalizedEmailSchema } from './commands';
+import { enteredPasswordSchema, normalizedEmailSchema } from './commands';
 import { orgSchema, userSchema } from './records';
 
 const sessionGrantSchema = z.object({
@@ -20,9 +20,15 @@ export type SessionGrant = z.infer<typeof sessionGrantSchema>;
 
 export type TextSigner = NonNullable<SessionGrant['textSigner']>;
 
+export const MAX_CODE_LENGTH = 64;
+export const codeSchema = z.string().trim().min(1).max(MAX_CODE_LENGTH);
+
 export const signInInputSchema = z.object({
   email: normalizedEmailSchema,
-  password: z.string().min(1).max(MAX_PASSWORD_LENGTH),
+  password: enteredPasswordSchema,
+  code: codeSchema
+    .optional()
+    .describe('From the authenticator app, or a recovery code. Send it after `code_required`'),
   deviceName: nameSchema.optional(),
 });
 export type SignInInput = z.input<typeof signInInputSchema>;
@@ -34,6 +40,15 @@ export const authEndpoints = {
     path: '/auth/sign-in',
     body: signInInputSchema,
     response: sessionGrantSchema,
+    roles: 'public',
+  }),
+  requestPasswordReset: defineEndpoint({
+    summary:
+      'Email a link that sets a new password. The answer is the same whether or not the account exists',
+    method: 'POST',
+    path: '/auth/forgot-password',
+    body: signInInputSchema.pick({ email: true }),
+    response: z.void(),
     roles: 'public',
   }),
   renewSession: defineEndpoint({

@@ -32,6 +32,8 @@ export const orgSchema = z.object({
   confidentialHandlerIds: z.array(idSchema).default([]),
   /** Whether the app asks for the phone's own biometrics or passcode before it shows colleagues' data. */
   requiresAppLock: z.boolean().default(false),
+  /** The roles whose password sign-in needs a second factor. */
+  secondFactorRoles: z.array(z.enum(ROLES)).default([]),
 });
 export type Org = z.infer<typeof orgSchema>;
 

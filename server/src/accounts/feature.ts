@@ -6,12 +6,12 @@ import { accountDataRules } from './data-rules';
 import { updateOrgCommand } from './organizations';
 import { oversightObservers } from './oversight';
 import { listUnreadableNumberGaps, normalizeStoredNumbers, observePhoneCountries } from './phone-numbers';
-import { SignInThrottle } from './sign-in-throttle';
+import { getSignInThrottle } from './sign-in-throttle';
 import { dropDutiesOnDemotion, saveTeamCommand } from './teams';
 import { createUserCommands } from './user-commands';
 
 export function createAccountsFeature(engine: Engine): Feature {
-  const throttle = new SignInThrottle(engine);
+  const throttle = getSignInThrottle(engine);
   return {
     ...accountDataRules,
     commands: [...createUserCommands(engine), saveTeamCommand, updateOrgCommand],

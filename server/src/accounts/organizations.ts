@@ -49,6 +49,7 @@ export async function createOrganization(
     historyRetentionDays: null,
     phoneCountry: null,
     hasSmsGateway: false,
+    secondFactorRoles: [],
     confidentialHandlerIds: [],
     requiresAppLock: false,
   };

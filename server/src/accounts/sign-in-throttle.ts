@@ -121,3 +121,12 @@ export class SignInThrottle {
     return toTimestamp(this.engine.clock.getTime() - FAILURE_WINDOW_MS);
   }
 }
+
+const throttlesByEngine = new WeakMap<Engine, SignInThrottle>();
+
+/** Every password check in a process shares one throttle, so that `MAX_CONCURRENT_CHECKS` holds for all together. */
+export function getSignInThrottle(engine: Engine): SignInThrottle {
+  const throttle = throttlesByEngine.get(engine) ?? new SignInThrottle(engine);
+  throttlesByEngine.set(engine, throttle);
+  return throttle;
+}

@@ -1,11 +1,14 @@
-import { accountCommands } from '@safety/core/accounts/commands';
+import { accountCommands, type userInputSchema } from '@safety/core/accounts/commands';
 import type { User } from '@safety/core/accounts/records';
 import type { Viewer } from '@safety/core/viewer';
-import { isEqual } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
+import type { z } from 'zod';
 import type { Engine } from '../engine/engine';
 import { handleCommand, type CommandHandler, type CommandInput } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
-import { hashPassword, readPasswordHash, setPasswordHash, verifyPassword } from './credentials';
+import { confirmPassword } from './confirm-password';
+import { readPasswordHash, setPasswordHash, verifyPassword } from './credentials';
+import { hashNewPassword } from './new-password';
 import { assertValidOversight } from './oversight';
 import { normalizeUserNumber } from './phone-numbers';
 import { addPushRegistration, releasePushId, removePushRegistrations } from './push-registration';
@@ -40,26 +43,46 @@ async function saveEnteredUser(
   if (passwordHash) await changePassword(tx, actor, user.id, passwordHash);
 }
 
-export function createUserCommands(engine: Engine): CommandHandler[] {
-  /** Null if the password is absent or unchanged, so that repeating a request signs nobody out. */
-  async function hashChangedPassword({
-    viewer,
-    params,
-    body,
-  }: CommandInput<{ id: string }, { password?: string }>): Promise<string | null> {
-    if (body.password === undefined) return null;
-    const currentHash = await readPasswordHash(engine.database, viewer.orgId, params.id);
-    return currentHash && (await verifyPassword(currentHash, body.password))
-      ? null
-      : hashPassword(body.password);
-  }
+type CredentialsInput = CommandInput<{ id: string }, Partial<z.output<typeof userInputSchema>>>;
 
+/** Resolves to the new hash, or to null if the password is absent or unchanged, so that a repeat signs nobody out. */
+async function prepareCredentials(
+  engine: Engine,
+  { viewer, params: { id }, body }: CredentialsInput,
+): Promise<string | null> {
+  const { email, displayName, password, currentPassword } = body;
+  const isSelf = id === viewer.userId;
+  if (!isSelf && password === undefined) return null;
+  const [[user], [org]] = await Promise.all([
+    engine.loadRecords(viewer.orgId, 'user', [id]),
+    engine.loadRecords(viewer.orgId, 'org', [viewer.orgId]),
+  ]);
+  // `password` is a candidate too: when a request is repeated, it has become the current one.
+  if (isSelf && (password !== undefined || (email && email !== user?.email)))
+    await confirmPassword(engine, viewer, 'currentPassword', compact([currentPassword, password]));
+  if (password === undefined) return null;
+
+  const currentHash = await readPasswordHash(engine.database, viewer.orgId, id);
+  if (currentHash && (await verifyPassword(currentHash, password))) return null;
+  return hashNewPassword(password, 'password', [
+    email ?? user?.email,
+    displayName ?? user?.displayName,
+    org?.name,
+  ]);
+}
+
+export function createUserCommands(engine: Engine): CommandHandler[] {
   return [
     handleCommand(accountCommands.saveUser, {
-      prepare: hashChangedPassword,
+      prepare: (input) => prepareCredentials(engine, input),
       async run(
         tx,
-        { viewer, params, body: { password, email = null, phone = null, ...fields }, prepared: passwordHash },
+        {
+          viewer,
+          params,
+          body: { password, currentPassword, email = null, phone = null, ...fields },
+          prepared: passwordHash,
+        },
       ) {
         const current = await tx.get('user', params.id);
         const user = buildUser({ ...current, ...fields, email, phone, id: params.id, orgId: tx.orgId });
@@ -68,8 +91,11 @@ export function createUserCommands(engine: Engine): CommandHandler[] {
     }),
 
     handleCommand(accountCommands.updateUser, {
-      prepare: hashChangedPassword,
-      async run(tx, { viewer, params, body: { password, ...fields }, prepared: passwordHash }) {
+      prepare: (input) => prepareCredentials(engine, input),
+      async run(
+        tx,
+        { viewer, params, body: { password, currentPassword, ...fields }, prepared: passwordHash },
+      ) {
         await saveEnteredUser(
           tx,
           viewer,

@@ -5,7 +5,7 @@ import { parseInput } from '@safety/core/problem';
 import { Command } from 'commander';
 import { text as readText } from 'node:stream/consumers';
 import { z } from 'zod';
-import { hashPassword } from '../accounts/credentials';
+import { hashNewPassword } from '../accounts/new-password';
 import { createOrganization } from '../accounts/organizations';
 import { runWithEngine } from './run-with-engine';
 
@@ -31,7 +31,11 @@ export const createOrgCommand = new Command('create-org')
       const { password, ...input } = parseInput(inputSchema, { ...options, password: await readPassword() });
       const { org, admin } = await createOrganization(engine, {
         ...input,
-        adminPasswordHash: await hashPassword(password),
+        adminPasswordHash: await hashNewPassword(password, 'password', [
+          input.adminEmail,
+          input.adminName,
+          input.name,
+        ]),
       });
       console.log(`Created "${org.name}". Sign in to /console/ as ${admin.email}.`);
     }),

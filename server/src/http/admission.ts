@@ -2,6 +2,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Engine } from '../engine/engine';
 import { verifyBearerToken } from './authentication';
 import { getClientAddress } from './client-address';
+import { identifyCaller } from './refusal-log';
 import { UploadSlots, type Upload } from './upload-slots';
 
 /** Bodies up to this size, an SOS among them, are always admitted. It is also the limit on public routes. */
@@ -46,8 +47,9 @@ export function registerAdmissionControl(app: FastifyInstance, engine: Engine): 
     done();
   };
   const admitSignedIn = async (request: FastifyRequest, reply: FastifyReply): Promise<void> => {
-    const { userId } = await verifyBearerToken(engine, request);
-    reserveUploadSlot(uploadSlots, userId, request, reply);
+    const claims = await verifyBearerToken(engine, request);
+    identifyCaller(request, claims);
+    reserveUploadSlot(uploadSlots, claims.userId, request, reply);
   };
 
   app.addHook('onRoute', (route) => {

@@ -3,11 +3,12 @@ import { parseInput, Problem } from '@safety/core/problem';
 import { liveHelloSchema, syncEndpoint, type LiveHello } from '@safety/core/protocol/sync';
 import { SECOND_MS } from '@safety/core/time';
 import { isJSON } from 'es-toolkit';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, onRequestHookHandler } from 'fastify';
 import { handleEndpoint } from '../engine/endpoint-handler';
 import type { Engine } from '../engine/engine';
 import { closeSocketWithError } from '../engine/live/subscriber';
 import { registerEndpoint } from './endpoints';
+import { assertOwnOrigin } from './socket-origin';
 
 export const HELLO_TIMEOUT_MS = 20 * SECOND_MS;
 
@@ -31,7 +32,11 @@ export function registerSyncRoutes(app: FastifyInstance, engine: Engine): void {
     ),
   );
 
-  app.get('/live', { websocket: true, schema: { hide: true } }, (socket) => {
+  const onRequest: onRequestHookHandler = (request, _reply, done) => {
+    assertOwnOrigin(request, engine.settings.PUBLIC_URL);
+    done();
+  };
+  app.get('/live', { websocket: true, schema: { hide: true }, onRequest }, (socket) => {
     const cancelTimeout = engine.clock.setTimeout(() => socket.terminate(), HELLO_TIMEOUT_MS);
     socket.once('close', cancelTimeout);
     socket.once('message', (message: Buffer) => {

@@ -1,0 +1,39 @@
+import type { ReadinessGap } from '@safety/core/emergencies/endpoints';
+import { prepareStatement } from '../../database/connection';
+import type { Engine } from '../../engine/engine';
+import { defineGapKind, type GapTarget } from '../../engine/readiness-gaps';
+
+/** Someone without a password signs in elsewhere, or not at all, and so is no gap. */
+const LIST_PEOPLE_WITHOUT_USABLE_FACTOR = prepareStatement<GapTarget & { hasFactor: boolean }>(`
+  SELECT users.id, users.display_name AS name, sealed_secret IS NOT NULL AS "hasFactor"
+  FROM users
+  JOIN orgs ON orgs.org_id = users.org_id
+  JOIN credentials ON (credentials.org_id, credentials.user_id) = (users.org_id, users.id)
+  LEFT JOIN second_factors ON (second_factors.org_id, second_factors.user_id) = (users.org_id, users.id)
+  WHERE users.org_id = $1 AND users.active AND password_hash IS NOT NULL
+    AND CASE WHEN sealed_secret IS NULL THEN users.role = ANY (orgs.second_factor_roles)
+      ELSE split_part(sealed_secret, '.', 1) <> ALL ($2) END
+  ORDER BY users.display_name`);
+
+const createUnreadableFactorGaps = defineGapKind('unreadable_second_factor', ({ id, name }) => ({
+  description: `${name} can sign in only with a recovery code, because the server's encryption key was lost`,
+  remedy: { label: 'Reset two-step sign-in', path: `/people/${id}` },
+}));
+
+const createMissingFactorGaps = defineGapKind('no_second_factor', ({ id, name }) => ({
+  description: `${name} has not set up the two-step sign-in that their role requires`,
+  remedy: { label: 'Open their page', path: `/people/${id}` },
+}));
+
+export async function listSecondFactorGaps(
+  { database, secrets }: Engine,
+  orgId: string,
+): Promise<ReadinessGap[]> {
+  const people = await database.runInOrgScope(orgId, (connection) =>
+    connection.execute(LIST_PEOPLE_WITHOUT_USABLE_FACTOR, [orgId, secrets.keyIds]),
+  );
+  return [
+    ...createUnreadableFactorGaps(people.filter(({ hasFactor }) => hasFactor)),
+    ...createMissingFactorGaps(people.filter(({ hasFactor }) => !hasFactor)),
+  ];
+}

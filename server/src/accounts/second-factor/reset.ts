@@ -1,0 +1,17 @@
+import type { Engine } from '../../engine/engine';
+import { deleteFactor, type AccountKey } from './factor-rows';
+
+/** For an admin or the operator. It ends no session, since the person's phone may be their only way to call for help. */
+export function resetSecondFactor(
+  engine: Engine,
+  { orgId, userId }: AccountKey,
+  actorId: string,
+): Promise<void> {
+  return engine.writer.runTask(orgId, 'routine', {
+    audit: { userId: actorId, command: 'secondFactor.reset', recordType: 'user', recordId: userId },
+    async run(tx) {
+      await tx.require('user', userId);
+      await deleteFactor(tx, userId);
+    },
+  });
+}
