@@ -4,6 +4,7 @@ import { accountTaskLabels } from './accounts/task-labels';
 import { administrationTaskLabels } from './administration/task-labels';
 import { channelTaskLabels } from './channels/task-labels';
 import { COMMANDS, findCommand } from './commands';
+import { profileTaskLabels } from './emergency-profiles/task-labels';
 import { exportTaskLabels } from './exports/task-labels';
 import { hazardTaskLabels } from './hazards/task-labels';
 import type { AuditEntry } from './history/reports';
@@ -17,6 +18,7 @@ const TASK_LABELS = {
   ...accountTaskLabels,
   ...administrationTaskLabels,
   ...channelTaskLabels,
+  ...profileTaskLabels,
   ...exportTaskLabels,
   ...hazardTaskLabels,
   ...importTaskLabels,

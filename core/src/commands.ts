@@ -10,6 +10,7 @@ import { pinCommands } from './emergencies/pins/commands';
 import { incidentCommands } from './incidents/commands';
 import { musterCommands } from './musters/commands';
 import { placeCommands } from './places/commands';
+import { procedureCommands } from './procedures/commands';
 import { sosCommands } from './sos/commands';
 import { timerCommands } from './timers/commands';
 import { trackerCommands } from './trackers/commands';
@@ -23,6 +24,7 @@ const COMMAND_GROUPS: Record<string, Command>[] = [
   musterCommands,
   pinCommands,
   placeCommands,
+  procedureCommands,
   sosCommands,
   timerCommands,
   inboxCommands,

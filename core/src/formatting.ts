@@ -1,7 +1,7 @@
 import { compact, once, round } from 'es-toolkit';
 import { formattingMessages as messages } from './formatting-messages';
 import type { Point } from './geography/position';
-import { getTranslator, type Language } from './i18n';
+import { getTranslator, type Language, type Translate } from './i18n';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './time';
 
 /** An ISO timestamp, or milliseconds since the Unix epoch. */
@@ -53,13 +53,7 @@ export function createFormatter(language: Language, languageTag: string = langua
       return t(messages.ago, { duration: t(unit.message, { count: Math.floor(ageMs / unit.durationMs) }) });
     },
 
-    formatDuration(durationMs) {
-      const { hours, minutes, seconds } = splitSeconds(Math.round(durationMs / SECOND_MS));
-      const parts: string[] = [];
-      if (hours > 0) parts.push(t(messages.hours, { count: hours }));
-      if (minutes > 0) parts.push(t(messages.minutes, { count: minutes }));
-      return parts.length > 0 ? parts.join(' ') : t(messages.seconds, { count: seconds });
-    },
+    formatDuration: (durationMs) => formatDuration(durationMs, t),
 
     formatDistance(distanceM) {
       const meters = Math.round(distanceM);
@@ -73,6 +67,14 @@ export function createFormatter(language: Language, languageTag: string = langua
       return t(messages.listEnd, { head: items.slice(0, -1).join(t(messages.listSeparator)), last });
     },
   };
+}
+
+export function formatDuration(durationMs: number, t: Translate): string {
+  const { hours, minutes, seconds } = splitSeconds(Math.round(durationMs / SECOND_MS));
+  const parts: string[] = [];
+  if (hours > 0) parts.push(t(messages.hours, { count: hours }));
+  if (minutes > 0) parts.push(t(messages.minutes, { count: minutes }));
+  return parts.length > 0 ? parts.join(' ') : t(messages.seconds, { count: seconds });
 }
 
 /** "Severity 3 · 4 km from you". */

@@ -11,6 +11,7 @@ import { incidentRecords } from './incidents/records';
 import { isKeptOnLostPhone } from './lost-phones/own-records';
 import { musterRecords } from './musters/records';
 import { placeRecords } from './places/records';
+import { procedureRecords } from './procedures/records';
 import { CACHE_WINDOW_MS, type RecordRules } from './record-definition';
 import { rotaRecords } from './rotas/records';
 import { sosRecords } from './sos/records';
@@ -29,6 +30,7 @@ export const RECORDS = {
   ...incidentRecords,
   ...musterRecords,
   ...placeRecords,
+  ...procedureRecords,
   ...sosRecords,
   ...timerRecords,
   ...retiredPinRecords,

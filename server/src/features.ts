@@ -8,6 +8,8 @@ import { createEmergenciesFeature } from './emergencies/feature';
 import { createPinsFeature } from './emergencies/pins/feature';
 import type { Engine } from './engine/engine';
 import type { Feature } from './engine/feature';
+import { createEmergencyProfilesFeature } from './emergency-profiles/feature';
+import { createProceduresFeature } from './procedures/feature';
 import { createExportsFeature } from './exports/feature';
 import { createHazardsFeature } from './hazards/feature';
 import { createHistoryFeature } from './history/feature';
@@ -35,6 +37,8 @@ export function createFeatures(engine: Engine, pushSender: PushSender | null): F
     createEmergenciesFeature(engine),
     // Before every other feature with text commands, so that a call for help is never taken for an answer.
     createSosFeature(engine),
+    createEmergencyProfilesFeature(engine),
+    createProceduresFeature(engine),
     createExportsFeature(engine),
     createHazardsFeature(engine),
     createHistoryFeature(engine),

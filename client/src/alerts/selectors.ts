@@ -1,7 +1,7 @@
 import { getNotificationStyle, type Urgency } from '@safety/core/alert-definition';
 import { findAlertDefinition } from '@safety/core/alert-kinds';
 import type { Alert } from '@safety/core/alerts/records';
-import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
+import { isOfferedTo, needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import { alarmAlertKinds } from '@safety/core/emergencies/alert-kinds';
 import { isSafeOutcome } from '@safety/core/emergencies/causes';
 import type { Emergency } from '@safety/core/emergencies/records';
@@ -71,6 +71,7 @@ export function listOtherAlerts(view: View): Alert[] {
 export function isAlarmPending(alert: Alert, emergency: Emergency): boolean {
   if (alert.kind === 'emergency_reminder')
     return emergency.state === 'acknowledged' && needsAcknowledgement(emergency);
+  if (alert.kind === 'handover') return isOfferedTo(emergency, alert.recipientId);
   const hasCauseEnded = emergency.causes.some(({ id, endedAt }) => id === alert.details.causeId && endedAt);
   return emergency.state === 'open' && !hasCauseEnded;
 }

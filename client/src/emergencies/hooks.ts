@@ -1,12 +1,19 @@
-import { emergencyEndpoints } from '@safety/core/emergencies/endpoints';
+import { emergencyEndpoints, type FoundSubject } from '@safety/core/emergencies/endpoints';
 import { listOpenEmergencies } from '@safety/core/emergencies/order';
-import type { DuressWarning, Emergency, EmergencyDetails } from '@safety/core/emergencies/records';
+import {
+  isUnderDuress,
+  type DuressWarning,
+  type Emergency,
+  type EmergencyDetails,
+} from '@safety/core/emergencies/records';
+import { listInvolvedUserIds } from '@safety/core/emergencies/subjects';
 import { SECOND_MS } from '@safety/core/time';
-import { useQuery } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+import { unionBy } from 'es-toolkit';
+import { useMemo } from 'react';
 import { useRecord, useRecords } from '../react/record-hooks';
-import { useSession, useSessionState } from '../react/session-hooks';
-import { useServerTime } from '../react/use-server-time';
+import { useEndpoint } from '../react/use-endpoint';
+import { usePolledRead } from '../react/use-polled-read';
 
 /** The open emergencies that the user was alerted to, most pressing first. */
 export function useOpenEmergencies(): Emergency[] {
@@ -19,40 +26,50 @@ export function useDuressWarning(userId: string): DuressWarning | undefined {
   return useRecord('duressWarning', userId);
 }
 
-/** Arrivals and delivery attempts do not change the synced record, so they are polled. */
-const DETAILS_POLL_INTERVAL_MS = 15 * SECOND_MS;
+/** While it is true, the emergency's screen offers no way to contact its subject or their fellow travellers. */
+export function useIsUnderDuress(emergency: Emergency): boolean {
+  const involvedIds = listInvolvedUserIds(emergency);
+  return useRecords('duressWarning').some(({ id }) => involvedIds.includes(id)) || isUnderDuress(emergency);
+}
 
-/** Until the server has answered, the timeline, trail and recipients are the few that the synced record holds. */
+/** Arrivals, delivery attempts and colleagues' numbers do not change the synced record, so they are polled. */
+export const EMERGENCY_POLL_INTERVAL_MS = 15 * SECOND_MS;
+
+/** Until the server has answered, the timeline and trail are the few that the synced record holds, and `recipients` is empty. */
 export function useEmergencyDetails(emergency: Emergency): { details: EmergencyDetails; isPartial: boolean } {
-  const { api } = useSession();
-  const { id, revision, state, position, causes } = emergency;
-  const pollNumber = Math.floor(useServerTime(DETAILS_POLL_INTERVAL_MS) / DETAILS_POLL_INTERVAL_MS);
-  const connection = useSessionState((sessionState) => sessionState.connection);
-  const [fetched, setFetched] = useState<EmergencyDetails>();
-  const { data } = useQuery({
-    queryKey: [
-      emergencyEndpoints.getEmergency.path,
-      id,
-      revision,
-      causes,
-      position?.at,
-      connection,
-      state !== 'closed' && pollNumber,
-    ],
-    queryFn: ({ signal }) => api.callEndpoint(emergencyEndpoints.getEmergency, { params: { id }, signal }),
-    gcTime: 0,
+  const { id, revision, state, position } = emergency;
+  const fetched = usePolledRead({
+    // The first position brings the time zone. Later ones reach the trail through the synced record.
+    key: [emergencyEndpoints.getEmergency.path, id, revision, position !== null],
+    intervalMs: EMERGENCY_POLL_INTERVAL_MS,
+    isPolling: state !== 'closed',
+    read: (api, signal) =>
+      api.callEndpoint(emergencyEndpoints.getEmergency, {
+        params: { id },
+        query: { attempts: 'folded' },
+        signal,
+      }),
   });
-  // Kept apart from the query, so that a failed poll does not empty the screen.
-  if (data && data !== fetched) setFetched(data);
 
   return useMemo(() => {
     const details = {
       ...emergency,
       timeline: fetched?.timeline ?? emergency.timeline,
-      trail: fetched?.trail ?? emergency.trail,
+      trail: unionBy(fetched?.trail ?? [], emergency.trail, ({ at }) => at),
       recipients: fetched?.recipients ?? [],
-      omittedEntryCount: fetched?.omittedEntryCount ?? 0,
+      omittedEntryCount: 0,
+      timeZone: fetched?.timeZone ?? null,
     };
     return { details, isPartial: !fetched };
   }, [emergency, fetched]);
+}
+
+/** By name, the people for whom the user may open an emergency. */
+export function useSubjectSearch(text: string): UseQueryResult<{ items: FoundSubject[] }> {
+  const search = text.trim();
+  return useEndpoint(
+    emergencyEndpoints.findSubjects,
+    { query: { search } },
+    { enabled: search !== '', placeholderData: keepPreviousData },
+  );
 }

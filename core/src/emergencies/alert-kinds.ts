@@ -103,9 +103,23 @@ export const emergencyAlertKinds = {
     formatTitle: (details, t) => formatAlarmTitle(messages.reminderTitle, details, t),
     formatText: (_details, t) => t(messages.reminderText, { minutes: REMINDER_TIMEOUT_MS / MINUTE_MS }),
   }),
+  handover: defineAlarmKind(messages.handoverLockScreen, messages.handoverTitle, messages.handoverText),
   all_clear: defineClosureKind(messages.allClearLockScreen, messages.allClearTitle),
   /** For an outcome that is no all-clear. */
   emergency_closed: defineClosureKind(messages.closedLockScreen, messages.closedTitle),
+  handover_answered: defineAlertKind({
+    details: alarmDetailsSchema.extend({ isAccepted: z.boolean() }),
+    urgency: 'high',
+    target: 'alerts',
+    getChannelDelays: sendByPush,
+    lockScreenText: messages.handoverAnsweredLockScreen,
+    formatTitle: (details, t) =>
+      formatAlarmTitle(
+        details.isAccepted ? messages.handoverAcceptedTitle : messages.handoverDeclinedTitle,
+        details,
+        t,
+      ),
+  }),
   emergency_reassigned: defineAlertKind({
     details: alarmDetailsSchema,
     urgency: 'high',

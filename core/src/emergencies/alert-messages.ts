@@ -127,6 +127,42 @@ export const emergencyAlertMessages = defineMessages({
     es: 'Ha cambiado un rol o un equipo, así que ha pasado a otras personas.',
     ar: 'تغيّر دور أو فريق، فانتقلت إلى آخرين.',
   },
+  handoverLockScreen: {
+    en: 'A colleague asks you to take over an emergency.',
+    fr: 'Un collègue vous demande de reprendre une urgence.',
+    es: 'Alguien del equipo le pide que asuma una emergencia.',
+    ar: 'يطلب منك أحد الزملاء تولّي حالة طوارئ.',
+  },
+  handoverTitle: {
+    en: 'Can you take over the emergency of {personName}?',
+    fr: 'Pouvez-vous reprendre l’urgence de {personName} ?',
+    es: '¿Puede asumir la emergencia de {personName}?',
+    ar: 'هل يمكنك تولّي حالة طوارئ {personName}؟',
+  },
+  handoverText: {
+    en: 'It stays with your colleague until you accept.',
+    fr: 'Votre collègue en garde la charge jusqu’à votre acceptation.',
+    es: 'Sigue a cargo de su colega hasta que usted acepte.',
+    ar: 'تبقى لدى زميلك إلى أن تقبل.',
+  },
+  handoverAnsweredLockScreen: {
+    en: 'Your hand-over has been answered.',
+    fr: 'Votre demande de relais a reçu une réponse.',
+    es: 'Su petición de relevo tiene respuesta.',
+    ar: 'وصل رد على طلب التسليم.',
+  },
+  handoverAcceptedTitle: {
+    en: 'The emergency of {personName} has been taken over',
+    fr: 'L’urgence de {personName} a été reprise',
+    es: 'Han asumido la emergencia de {personName}',
+    ar: 'تم تولّي حالة طوارئ {personName}',
+  },
+  handoverDeclinedTitle: {
+    en: 'Not taken over: the emergency of {personName} is still with you',
+    fr: 'Pas de relais : vous gardez l’urgence de {personName}',
+    es: 'Sin relevo: la emergencia de {personName} sigue a su cargo',
+    ar: 'لم يتم التسليم: حالة طوارئ {personName} ما زالت لديك',
+  },
   reminderTitle: {
     en: 'Are you still helping {personName}?',
     fr: 'Aidez-vous toujours {personName} ?',

@@ -10,6 +10,15 @@ import { positionReportSchema } from './position-report';
 export const MAX_NOTE_LENGTH = 1000;
 const noteSchema = createTextSchema(1, MAX_NOTE_LENGTH);
 
+export const MAX_STEP_LENGTH = 200;
+export const stepTextSchema = createTextSchema(1, MAX_STEP_LENGTH);
+
+export const MAX_HOLD_MINUTES = 12 * 60;
+/** The choices that the apps offer. */
+export const HOLD_PRESET_MINUTES = [30, 60, 120, 240, 480, MAX_HOLD_MINUTES];
+
+export const openingSchema = z.object({ subjectId: idSchema, note: noteSchema });
+
 export const noteUpdateSchema = z.object({ action: z.literal('note'), note: noteSchema });
 const causeCountSchema = z
   .int()
@@ -28,9 +37,32 @@ export const closureSchema = pinProofSchema.extend({
   causeCount: causeCountSchema,
 });
 
+export const holdSchema = z.object({
+  action: z.literal('hold'),
+  minutes: z.int().min(1).max(MAX_HOLD_MINUTES).describe('Until the holder is next reminded'),
+  causeCount: causeCountSchema,
+});
+
+export const handoverSchema = z.object({
+  action: z.literal('hand_over'),
+  userId: idSchema.describe('Takes the emergency by acknowledging it'),
+});
+
+const tickSchema = z.object({
+  action: z.literal('tick'),
+  stepId: idSchema,
+  text: stepTextSchema.describe('The step as the caller read it, since it may have been edited meanwhile'),
+  isDone: z.boolean(),
+});
+export type Tick = z.infer<typeof tickSchema>;
+
 const emergencyUpdateSchema = z.discriminatedUnion('action', [
   z.object({ action: z.literal('acknowledge'), causeCount: causeCountSchema }),
   z.object({ action: z.literal('escalate') }),
+  holdSchema,
+  handoverSchema,
+  z.object({ action: z.literal('withdraw_handover') }).describe('By the holder, or by the person asked'),
+  tickSchema,
   noteUpdateSchema,
   closureSchema,
 ]);
@@ -53,7 +85,7 @@ export const emergencyCommands = {
     summary: "Open an emergency for someone else. It answers with that person's open emergency",
     method: 'PUT',
     path: '/emergencies/:id',
-    body: z.object({ subjectId: idSchema, note: noteSchema }),
+    body: openingSchema,
     roles: TEAM_RESPONDER_ROLES,
   }),
 
@@ -64,10 +96,14 @@ export const emergencyCommands = {
     actionLabels: {
       acknowledge: 'Acknowledged an emergency',
       escalate: 'Escalated an emergency',
+      hold: 'Set the next review of an emergency',
+      hand_over: 'Asked a colleague to take over an emergency',
+      withdraw_handover: 'Withdrew or declined the hand-over of an emergency',
+      tick: 'Updated the checklist of an emergency',
       note: 'Added a note to an emergency',
       close: 'Closed an emergency',
     },
-    summary: 'Acknowledge, escalate, add a note to or close an emergency that the caller was alerted to',
+    summary: 'Act on an emergency that the caller was alerted to',
     method: 'PATCH',
     path: '/emergencies/:id',
     body: emergencyUpdateSchema,

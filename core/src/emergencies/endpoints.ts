@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { TEAM_RESPONDER_ROLES } from '../accounts/records';
 import { defineEndpoint } from '../endpoint-definition';
-import { idParamsSchema, idSchema } from '../fields';
+import { createTextSchema, idParamsSchema, idSchema } from '../fields';
+import { MAX_SEARCH_LENGTH } from '../search';
 import { ROLES } from '../viewer';
 import { personSchema } from './causes';
 import { LADDER_GROUPS } from './ladder';
@@ -8,6 +10,7 @@ import { emergencyDetailsSchema, emergencySchema } from './records';
 
 export const MAX_PEOPLE_PER_COVER_STEP = 20;
 export const MAX_DISCLOSURE_COUNT = 500;
+export const MAX_FOUND_SUBJECT_COUNT = 20;
 
 /** `app` means that the person's app or console was in contact moments ago. */
 const contactChannelSchema = z.enum(['app', 'push', 'sms', 'email', 'voice']);
@@ -51,14 +54,39 @@ const disclosureSchema = emergencySchema
   .extend({ recipientNames: z.array(z.string()) });
 export type PositionDisclosure = z.infer<typeof disclosureSchema>;
 
+const foundSubjectSchema = personSchema.extend({ teamIds: z.array(idSchema) });
+export type FoundSubject = z.infer<typeof foundSubjectSchema>;
+
 export const emergencyEndpoints = {
   getEmergency: defineEndpoint({
     summary: 'Read an emergency that the caller was alerted to',
     method: 'GET',
     path: '/emergencies/:id',
     params: idParamsSchema,
+    query: z.object({
+      attempts: z
+        .enum(['listed', 'folded'])
+        .optional()
+        .describe('`folded` replaces the `delivery` entries with one `deliveries` entry for each person'),
+    }),
     response: emergencyDetailsSchema,
     roles: ROLES,
+  }),
+  listHandoverCandidates: defineEndpoint({
+    summary: 'List the people who could take over an emergency that the caller was alerted to',
+    method: 'GET',
+    path: '/emergencies/:id/handover-candidates',
+    params: idParamsSchema,
+    response: z.object({ items: z.array(personSchema) }),
+    roles: ROLES,
+  }),
+  findSubjects: defineEndpoint({
+    summary: `Find, by name, up to ${MAX_FOUND_SUBJECT_COUNT} people for whom the caller may open an emergency`,
+    method: 'GET',
+    path: '/emergency-subjects',
+    query: z.object({ search: createTextSchema(1, MAX_SEARCH_LENGTH) }),
+    response: z.object({ items: z.array(foundSubjectSchema) }),
+    roles: TEAM_RESPONDER_ROLES,
   }),
   getOwnCover: defineEndpoint({
     summary: 'Read who would be alerted for the caller, when, and whether they can be reached now',

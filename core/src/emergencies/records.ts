@@ -54,8 +54,19 @@ export const emergencySchema = z.object({
   /** Whether any policy has someone left to alert. */
   canEscalate: z.boolean(),
   acknowledgement: personSchema
-    .extend({ at: timestampSchema, remindedAt: timestampSchema.nullable() })
+    .extend({
+      at: timestampSchema,
+      remindedAt: timestampSchema.nullable(),
+      /** When the holder is next reminded, if they chose it. */
+      reviewAt: timestampSchema.optional(),
+      /** Whom the holder has asked to take over. It stays with the holder until that person acknowledges. */
+      handover: personSchema.extend({ at: timestampSchema }).optional(),
+    })
     .nullable(),
+  /** Who acknowledged last, even if that has lapsed or been dropped since. */
+  lastHolder: personSchema.nullable().default(null),
+  /** The ticked steps of its checklist. */
+  doneStepIds: z.array(idSchema).default([]),
   closedAt: timestampSchema.nullable(),
   closedBy: personSchema.nullable(),
   /** Null while open, and if superseded. */
@@ -80,6 +91,8 @@ export const emergencyDetailsSchema = emergencySchema.extend({
   recipients: z.array(recipientSchema.extend({ reachedAt: timestampSchema.nullable() })),
   /** How many delivery attempts `timeline` leaves out. */
   omittedEntryCount: z.number(),
+  /** At `position`. With the offset, a phone needs no time zone data of its own. */
+  timeZone: z.object({ name: z.string(), offsetMinutes: z.number() }).nullable().default(null),
 });
 export type EmergencyDetails = z.infer<typeof emergencyDetailsSchema>;
 
@@ -157,13 +170,15 @@ export const emergencyRecords = {
   }),
   timelineEntry: defineRecord({
     table: 'timelineEntries',
-    schema: timelineEntrySchema.omit({ delivery: true }).extend({
+    schema: timelineEntrySchema.omit({ delivery: true, deliveries: true }).extend({
       ...recordKeyFields,
       emergencyId: idSchema,
       /** The emergency's `revision` once this had happened. */
       revision: z.number(),
       causeKind: z.enum(EMERGENCY_KINDS).nullable(),
       note: z.string().nullable(),
+      stepText: z.string().nullable(),
+      holdMinutes: z.number().nullable(),
     }),
     getTopics: getNoTopics,
   }),

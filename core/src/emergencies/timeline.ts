@@ -23,8 +23,15 @@ export const timelineEntrySchema = z.object({
     'cause_ended',
     'alerted',
     'delivery',
+    'deliveries',
     'reached',
     'acknowledged',
+    'held',
+    'handover_offered',
+    'handover_accepted',
+    'handover_withdrawn',
+    'step_done',
+    'step_undone',
     'reminded',
     'resumed',
     'escalated',
@@ -38,10 +45,14 @@ export const timelineEntrySchema = z.object({
   at: timestampSchema,
   /** When the server heard of it. */
   receivedAt: timestampSchema,
-  /** Who did it or, for `alerted`, `delivery`, `reached`, `reminded` and `withdrawn`, whom it concerns. */
+  /** Who did it or, for what the server did, whom it concerns. `handover_offered` has the holder, then the other. */
   people: z.array(personSchema),
   causeKind: z.enum(EMERGENCY_KINDS).optional(),
   note: z.string().optional(),
+  stepText: z.string().optional(),
+  holdMinutes: z.number().optional(),
+  /** The latest attempt on each channel, numbered among all of that channel's attempts. */
+  deliveries: z.array(deliveryReportSchema).optional(),
   delivery: deliveryReportSchema.optional(),
 });
 export type TimelineEntry = z.infer<typeof timelineEntrySchema>;

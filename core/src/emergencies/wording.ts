@@ -1,4 +1,7 @@
+import { formatDuration, joinParts } from '../formatting';
 import { getMessage, type Translate } from '../i18n';
+import { MINUTE_MS } from '../time';
+import { translateStep } from './built-in-steps';
 import { isSafeOutcome, type Cause } from './causes';
 import { handlingMessages, KIND_NAMES, messages, OUTCOME_NAMES, TIMELINE_MESSAGES } from './messages';
 import type { Emergency } from './records';
@@ -25,15 +28,23 @@ export function formatEmergencyKind(
 
 /** Who has taken the emergency, or how it ended. */
 export function formatEmergencyStatus(
-  { supersededById, closedBy, outcome, acknowledgement }: Emergency,
+  { supersededById, closedBy, outcome, acknowledgement, lastHolder }: Emergency,
   t: Translate,
 ): string {
   if (supersededById) return t(messages.superseded);
   if (closedBy && outcome)
     return `${t(getMessage(OUTCOME_NAMES, outcome))} · ${t(TIMELINE_MESSAGES.closed, { names: closedBy.name })}`;
-  if (!acknowledgement) return t(messages.unacknowledged);
-  const status = t(TIMELINE_MESSAGES.acknowledged, { names: acknowledgement.name });
-  return acknowledgement.remindedAt ? `${status} · ${t(messages.acknowledgeAgain)}` : status;
+  if (acknowledgement) {
+    const { name, remindedAt, handover } = acknowledgement;
+    return joinParts([
+      t(TIMELINE_MESSAGES.acknowledged, { names: name }),
+      remindedAt && t(messages.acknowledgeAgain),
+      handover && t(messages.awaitingHandover, { name: handover.name }),
+    ]);
+  }
+  return lastHolder
+    ? joinParts([t(messages.acknowledgeAgain), t(messages.lastHolder, { name: lastHolder.name })])
+    : t(messages.unacknowledged);
 }
 
 /** The label of the button that closes an emergency with `outcome`. */
@@ -47,7 +58,7 @@ export function formatCloseLabel(outcome: string | null, t: Translate): string {
 
 /** One line, without the entry's times or `note`. */
 export function formatTimelineEntry(
-  { event, people, delivery, causeKind }: TimelineEntry,
+  { event, people, delivery, deliveries = [], causeKind, stepText = '', holdMinutes = 0 }: TimelineEntry,
   t: Translate,
 ): string {
   const names = people.map(({ name }) => name);
@@ -57,7 +68,14 @@ export function formatTimelineEntry(
     ...delivery,
     cause,
     names: formatNames(names, t),
+    name: names[0] ?? '',
+    otherName: names[1] ?? '',
     count: names.length,
+    step: translateStep(stepText, t),
+    duration: formatDuration(holdMinutes * MINUTE_MS, t),
+    attempts: joinParts(
+      deliveries.map((attempt) => t(TIMELINE_MESSAGES.delivery, { ...attempt, names: '', count: 0 })),
+    ),
   });
 }
 

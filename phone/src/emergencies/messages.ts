@@ -10,6 +10,15 @@ export const UPDATE_NAMES = defineMessages({
     ar: 'تأكيد الاستلام',
   },
   escalate: { en: 'Escalation', fr: 'Escalade', es: 'Escalamiento', ar: 'التصعيد' },
+  hold: { en: 'Next review', fr: 'Prochain point', es: 'Próxima revisión', ar: 'المراجعة التالية' },
+  hand_over: { en: 'Hand-over', fr: 'Relais', es: 'Relevo', ar: 'التسليم' },
+  withdraw_handover: {
+    en: 'End of the hand-over',
+    fr: 'Annulation du relais',
+    es: 'Anulación del relevo',
+    ar: 'إلغاء التسليم',
+  },
+  tick: { en: 'Checklist step', fr: 'Étape', es: 'Paso de la lista', ar: 'خطوة من القائمة' },
   note: { en: 'Note', fr: 'Note', es: 'Nota', ar: 'ملاحظة' },
   close: { en: 'Outcome', fr: 'Issue', es: 'Resultado', ar: 'النتيجة' },
 });

@@ -1,9 +1,6 @@
+import { getReviewTime, type Acknowledgement } from '@safety/core/emergencies/acknowledgement';
 import { listOpenCauses } from '@safety/core/emergencies/causes';
-import {
-  ACKNOWLEDGEMENT_REMINDER_MS,
-  REMINDER_TIMEOUT_MS,
-  REPEAT_INTERVAL_MS,
-} from '@safety/core/emergencies/ladder';
+import { REMINDER_TIMEOUT_MS, REPEAT_INTERVAL_MS } from '@safety/core/emergencies/ladder';
 import { isUnderDuress, listCurrentRecipients, type Emergency } from '@safety/core/emergencies/records';
 import { toTimestamp } from '@safety/core/time';
 import { compact, pick, uniqBy } from 'es-toolkit';
@@ -17,6 +14,7 @@ import { describeEmergency } from './describe-emergency';
 import { isFrozen, protectSubject } from './duress';
 import { closeAfterLastCause } from './end-causes';
 import { raiseDueSteps, resumeEscalation } from './escalation';
+import { dropImpossibleHandover } from './handover';
 import { addLastKnownState, readLastKnownStates } from './positions';
 import { Routing } from './routing';
 import { addTimelineEntry } from './timeline';
@@ -54,10 +52,9 @@ async function withdrawRecipients(
   return resumeEscalation(tx, routing, addTimelineEntry(tx, withdrawn, { event: 'resumed' }));
 }
 
-function getAcknowledgementDeadline({ at, remindedAt }: NonNullable<Emergency['acknowledgement']>): number {
-  return remindedAt
-    ? Date.parse(remindedAt) + REMINDER_TIMEOUT_MS
-    : Date.parse(at) + ACKNOWLEDGEMENT_REMINDER_MS;
+function getAcknowledgementDeadline(acknowledgement: Acknowledgement): number {
+  const { remindedAt } = acknowledgement;
+  return remindedAt ? Date.parse(remindedAt) + REMINDER_TIMEOUT_MS : getReviewTime(acknowledgement);
 }
 
 /** Reminds the holder, and resumes the escalation if that goes unanswered. */
@@ -127,7 +124,8 @@ export async function advanceEmergency(
   }
 
   const described = describeEmergency(current, routing);
-  const reviewed = await reviewAcknowledgement(tx, routing, await withdrawRecipients(tx, routing, described));
+  const staffed = dropImpossibleHandover(tx, routing, await withdrawRecipients(tx, routing, described));
+  const reviewed = await reviewAcknowledgement(tx, routing, staffed);
   const { emergency, nextStepTime } = raiseDueSteps(tx, routing, reviewed);
   tx.update('emergency', scheduleEmergency(tx, emergency, nextStepTime));
   if (isUnderDuress(emergency)) await protectSubject(tx, routing, emergency);

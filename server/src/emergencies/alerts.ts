@@ -36,6 +36,21 @@ export function raiseAlarm(
   });
 }
 
+export function raiseHandoverAnswer(
+  tx: Transaction,
+  emergency: Emergency,
+  holderId: string,
+  isAccepted: boolean,
+): void {
+  const { id: refId, subjectName: personName, drill } = emergency;
+  raiseAlert(tx, {
+    recipientId: holderId,
+    kind: 'handover_answered',
+    refId,
+    details: { personName, drill, isAccepted },
+  });
+}
+
 export function findEmergencyAlerts(tx: ReadTransaction, emergency: Emergency): Promise<Alert[]> {
   return tx.find('alert', (query) => query.where(matchEmergencyAlerts(emergency)));
 }

@@ -1,4 +1,4 @@
-import type { Emergency } from '@safety/core/emergencies/records';
+import { emergencySchema, type Emergency } from '@safety/core/emergencies/records';
 import type { RecordOf, RecordType } from '@safety/core/records';
 import type { Transaction } from '../engine/writes/transaction';
 import type { Ending } from './end-causes';
@@ -28,7 +28,8 @@ export async function applyCoercedAction(
   changeCopy: (copy: Emergency) => Emergency,
 ): Promise<void> {
   const { records } = await tx.require('frozenView', by.userId);
-  const previous = records[emergency.id] as Emergency | undefined;
+  // Parsing fills in the fields that were added after the copy was stored.
+  const previous = emergencySchema.optional().parse(records[emergency.id]);
   tx.update('emergency', addTimelineEntry(tx, emergency, { event: 'coerced', people: [by], at, note }));
   if (!previous) return;
   const changed = changeCopy(previous);

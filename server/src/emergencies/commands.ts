@@ -13,10 +13,13 @@ import { applyCoercedAction } from './coerced-actions';
 import { isFrozen } from './duress';
 import { resumeEscalation } from './escalation';
 import { acknowledgeEmergency, closeAsStaff, type Act } from './handling';
+import { offerHandover, withdrawHandover } from './handover';
+import { holdEmergency } from './hold';
 import { openCauses } from './open-causes';
 import { readPinEntry, recordPinEntry, requirePin } from './pins/verification';
 import { reportPhoneState, toPhoneState } from './positions';
 import { Routing } from './routing';
+import { tickStep } from './ticks';
 import { addTimelineEntry, assertCanAddNote, toPerson } from './timeline';
 
 export const openEmergency = handleCommand(emergencyCommands.openEmergency, {
@@ -94,16 +97,27 @@ export function createUpdateEmergencyHandler(engine: Engine): CommandHandler {
 
       const act = { by: toPerson(viewer), at };
       if (body.action === 'note') return addNote(tx, emergency, { ...act, ...body });
+      if (body.action === 'tick') return tickStep(tx, emergency, { ...act, ...body });
       if (recipient.removedAt) {
         // What they wrote before they learned of it is kept.
         if (body.action === 'close' && body.note) await addNote(tx, emergency, { ...act, note: body.note });
         tx.keepWritesOnRefusal();
         throw new Problem('forbidden', emergencyRefusals.passedToOthers);
       }
-      if (body.action === 'acknowledge') return acknowledgeEmergency(tx, emergency, { ...act, ...body });
-      return body.action === 'close'
-        ? closeAsStaff(tx, emergency, { ...act, ...body })
-        : escalateEmergency(tx, emergency, act);
+      switch (body.action) {
+        case 'acknowledge':
+          return acknowledgeEmergency(tx, emergency, { ...act, ...body });
+        case 'escalate':
+          return escalateEmergency(tx, emergency, act);
+        case 'hold':
+          return holdEmergency(tx, emergency, { ...act, ...body });
+        case 'hand_over':
+          return offerHandover(tx, emergency, { ...act, ...body });
+        case 'withdraw_handover':
+          return withdrawHandover(tx, emergency, act);
+        case 'close':
+          return closeAsStaff(tx, emergency, { ...act, ...body });
+      }
     },
   });
 }

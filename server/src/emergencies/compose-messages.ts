@@ -1,5 +1,5 @@
 import type { Org } from '@safety/core/accounts/records';
-import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
+import { isOfferedTo, needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import { emergencyAlertKinds } from '@safety/core/emergencies/alert-kinds';
 import { listOpenCauses } from '@safety/core/emergencies/causes';
 import { getLadderAlertKind } from '@safety/core/emergencies/ladder';
@@ -107,12 +107,17 @@ function readOpenEmergencies(
     .execute();
 }
 
-function isStillTrue({ alert, emergency }: EmergencyAlert, hasOpenEmergency: boolean): boolean {
+function isStillTrue(
+  { alert, emergency }: EmergencyAlert,
+  recipientId: string,
+  hasOpenEmergency: boolean,
+): boolean {
   // A graver outcome can replace the first one while its message waits.
   const hasCurrentOutcome = alert.details.outcome === emergency.outcome;
   if (alert.kind === 'emergency_closed') return hasCurrentOutcome;
   if (alert.kind === 'all_clear') return hasCurrentOutcome && !hasOpenEmergency;
   if (alert.kind === 'emergency_reminder') return needsAcknowledgement(emergency);
+  if (alert.kind === 'handover') return isOfferedTo(emergency, recipientId);
   return emergency.state !== 'closed';
 }
 
@@ -157,7 +162,7 @@ export function createEmergencyComposers(engine: Engine): MessageComposer[] {
       .filter(
         (item) =>
           findCurrentRecipient(item.emergency, recipient.id) &&
-          isStillTrue(item, involvesAny(alarmedIds, item.emergency)),
+          isStillTrue(item, recipient.id, involvesAny(alarmedIds, item.emergency)),
       )
       .map(({ alert, emergency }) => ({
         emergency,
@@ -198,7 +203,7 @@ export function createEmergencyComposers(engine: Engine): MessageComposer[] {
   }
 
   const alertComposer: MessageComposer = {
-    kinds: without(Object.keys(emergencyAlertKinds), 'emergency_reassigned'),
+    kinds: without(Object.keys(emergencyAlertKinds), 'emergency_reassigned', 'handover_answered'),
     async compose(context, alertIds) {
       const alerts = await context.loadRecords('alert', alertIds);
       const emergencies = keyBy(

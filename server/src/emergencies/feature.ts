@@ -13,7 +13,9 @@ import { createUpdateEmergencyHandler, openEmergency, reportPosition } from './c
 import { createEmergencyComposers } from './compose-messages';
 import { readCover } from './cover';
 import { emergencyDataRules } from './data-rules';
+import { findSubjects } from './find-subjects';
 import { acknowledgeEmergency } from './handling';
+import { readHandoverCandidates } from './handover';
 import { readOwnSafetyRecords } from './own-safety';
 import { followPresence } from './positions';
 import { listPositionDisclosures, purgeExpiredPositions } from './privacy';
@@ -42,9 +44,17 @@ export function createEmergenciesFeature(engine: Engine): Feature {
     endpoints: [
       createConfirmArrivalsHandler(engine),
       handleEndpoint(ownSafetyEndpoint, ({ viewer }) => readOwnSafetyRecords(engine, viewer)),
-      handleEndpoint(emergencyEndpoints.getEmergency, ({ viewer, params }) =>
-        readHeldEmergency(engine, viewer, params.id),
+      handleEndpoint(emergencyEndpoints.getEmergency, ({ viewer, params, query }) =>
+        readHeldEmergency(engine, viewer, params.id, query.attempts === 'folded'),
       ),
+      handleEndpoint(emergencyEndpoints.listHandoverCandidates, ({ viewer, params }) =>
+        readHandoverCandidates(engine, viewer, params.id),
+      ),
+      handleEndpoint(emergencyEndpoints.findSubjects, async ({ viewer, query }) => ({
+        items: await engine.database.runInOrgScope(viewer.orgId, (connection) =>
+          findSubjects(connection, viewer, query.search),
+        ),
+      })),
       handleEndpoint(emergencyEndpoints.getOwnCover, ({ viewer }) =>
         readCover(engine, viewer, { ...viewer, id: viewer.userId }),
       ),

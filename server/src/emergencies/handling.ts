@@ -1,4 +1,4 @@
-import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
+import { isHolder, isOfferedTo, needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import { isHiddenKind, listOpenCauses, type Cause, type Person } from '@safety/core/emergencies/causes';
 import { ACKNOWLEDGEMENT_REMINDER_MS } from '@safety/core/emergencies/ladder';
 import { findCurrentRecipient, type Emergency } from '@safety/core/emergencies/records';
@@ -6,7 +6,7 @@ import { listSubjectUserIds } from '@safety/core/emergencies/subjects';
 import { addToTimestamp } from '@safety/core/time';
 import { difference, union } from 'es-toolkit';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
-import { matchEmergencyAlerts } from './alerts';
+import { matchEmergencyAlerts, raiseHandoverAnswer } from './alerts';
 import { MAX_CAUSE_COUNT } from './cause-limit';
 import { applyCoercedAction } from './coerced-actions';
 import { isFrozen } from './duress';
@@ -31,15 +31,25 @@ function listSeenCauses({ causes }: Emergency, { at, causeCount }: Act): Cause[]
   );
 }
 
-/** Adds someone who acts on an emergency before its ladder has reached them. */
-function includeRecipient(tx: ReadTransaction, emergency: Emergency, person: Person): Emergency {
+export function findUnseenCause(emergency: Emergency, act: Act): Cause | undefined {
+  return difference(listOpenCauses(emergency), listSeenCauses(emergency, act)).at(0);
+}
+
+/** Adds someone whom the ladder has not reached. Only the causes that `isShownOn` accepts name them. */
+export function includeRecipient(
+  tx: ReadTransaction,
+  emergency: Emergency,
+  person: Person,
+  isShownOn: (cause: Cause) => boolean = () => true,
+): Emergency {
   if (findCurrentRecipient(emergency, person.userId)) return emergency;
   const included = addRecipients(emergency, [
     { ...person, group: 'teamManagers', stepIndex: null, alertedAt: tx.timestamp, removedAt: null },
   ]);
-  return updateOpenCauses(included, ({ alertedUserIds }) => ({
-    alertedUserIds: union(alertedUserIds, [person.userId]),
-  }));
+  return updateOpenCauses(
+    included,
+    (cause) => isShownOn(cause) && { alertedUserIds: union(cause.alertedUserIds, [person.userId]) },
+  );
 }
 
 /** Under a hidden cause, the subject's own causes show only what the people on their own ladders do. */
@@ -47,27 +57,52 @@ export function isShownOnCause(emergency: Emergency, { alertedUserIds }: Cause, 
   return !isHiddenKind(emergency.kind) || alertedUserIds.includes(userId);
 }
 
-function markAcknowledged(emergency: Emergency, { by, at }: Act): Emergency {
-  if (!needsAcknowledgement(emergency)) return emergency;
+/** An acknowledgement that was queued before the request does not answer it. */
+function acceptsHandover(emergency: Emergency, { by, at }: Act): boolean {
+  return isOfferedTo(emergency, by.userId) && at >= (emergency.acknowledgement?.handover?.at ?? '');
+}
+
+function takesEmergency(emergency: Emergency, act: Act): boolean {
+  return needsAcknowledgement(emergency) || acceptsHandover(emergency, act);
+}
+
+function markAcknowledged(emergency: Emergency, act: Act): Emergency {
+  const { by, at } = act;
+  if (!takesEmergency(emergency, act)) return emergency;
+  const handover = isHolder(emergency, by.userId) && emergency.acknowledgement?.handover;
   const acknowledged: Emergency = {
     ...emergency,
     state: 'acknowledged',
-    acknowledgement: { ...by, at, remindedAt: null },
+    acknowledgement: { ...by, at, remindedAt: null, ...(handover && { handover }) },
+    lastHolder: by,
   };
   return updateOpenCauses(acknowledged, (cause) => ({
     acknowledgedBy: isShownOnCause(emergency, cause, by.userId) ? by : cause.acknowledgedBy,
   }));
 }
 
+export async function acknowledgeOwnAlerts(
+  tx: Transaction,
+  emergency: Emergency,
+  { by, at }: Act,
+): Promise<void> {
+  const ownAlerts = await tx.find('alert', (query) =>
+    query.where(matchEmergencyAlerts(emergency)).where('recipientId', '=', by.userId),
+  );
+  for (const alert of ownAlerts) tx.update('alert', { ...alert, ackAt: alert.ackAt ?? at });
+}
+
+/** It also accepts a hand-over, so that every way of acknowledging does. */
 export async function acknowledgeEmergency(tx: Transaction, emergency: Emergency, act: Act): Promise<void> {
   const { by, at } = act;
   if (await isFrozen(tx, by.userId))
     return applyCoercedAction(tx, emergency, act, (copy) => markAcknowledged(copy, act));
-  if (!needsAcknowledgement(emergency)) return;
+  if (!takesEmergency(emergency, act)) return;
 
-  const unseenCause = difference(listOpenCauses(emergency), listSeenCauses(emergency, act)).at(0);
+  const unseenCause = findUnseenCause(emergency, act);
+  const relievedHolder = !unseenCause && acceptsHandover(emergency, act) && emergency.acknowledgement;
   const recorded = addTimelineEntry(tx, includeRecipient(tx, emergency, by), {
-    event: 'acknowledged',
+    event: relievedHolder ? 'handover_accepted' : 'acknowledged',
     people: [by],
     at,
     causeKind: unseenCause?.kind,
@@ -82,10 +117,8 @@ export async function acknowledgeEmergency(tx: Transaction, emergency: Emergency
     repeatAt: null,
     deadlineAt: addToTimestamp(at, ACKNOWLEDGEMENT_REMINDER_MS),
   });
-  const ownAlerts = await tx.find('alert', (query) =>
-    query.where(matchEmergencyAlerts(emergency)).where('recipientId', '=', by.userId),
-  );
-  for (const alert of ownAlerts) tx.update('alert', { ...alert, ackAt: alert.ackAt ?? at });
+  if (relievedHolder) raiseHandoverAnswer(tx, emergency, relievedHolder.userId, true);
+  await acknowledgeOwnAlerts(tx, emergency, act);
 }
 
 async function endUnlessCoerced(

@@ -63,6 +63,8 @@ function createEmergency(tx: ReadTransaction, newCause: NewCause): Emergency {
     recipients: [],
     canEscalate: false,
     acknowledgement: null,
+    lastHolder: null,
+    doneStepIds: [],
     closedAt: null,
     closedBy: null,
     outcome: null,

@@ -11,10 +11,15 @@ function anonymizePerson<Value extends Person | null>(person: Value, userId: str
 }
 
 function anonymizeParticipant(emergency: Emergency, userId: string): Emergency {
+  const { acknowledgement } = emergency;
   return {
     ...emergency,
     recipients: emergency.recipients.map((recipient) => anonymizePerson(recipient, userId)),
-    acknowledgement: anonymizePerson(emergency.acknowledgement, userId),
+    acknowledgement: acknowledgement && {
+      ...anonymizePerson(acknowledgement, userId),
+      handover: acknowledgement.handover && anonymizePerson(acknowledgement.handover, userId),
+    },
+    lastHolder: anonymizePerson(emergency.lastHolder, userId),
     closedBy: anonymizePerson(emergency.closedBy, userId),
     causes: emergency.causes.map((cause) => ({
       ...cause,

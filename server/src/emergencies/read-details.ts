@@ -13,6 +13,8 @@ import { sql } from 'kysely';
 import type { Connection } from '../database/connection';
 import type { Engine } from '../engine/engine';
 import { createNotFoundProblem } from '../engine/writes/transaction';
+import { foldAttempts } from './fold-attempts';
+import { findTimeZone } from './time-zone';
 
 export const MAX_TRAIL_LENGTH = 80;
 /** The first and the last half of this many are listed. */
@@ -40,17 +42,19 @@ export async function readTrail({ db }: Connection, { orgId, id, position }: Eme
 async function readEntries({ db }: Connection, { orgId, id, revision }: Emergency): Promise<TimelineEntry[]> {
   const rows = await db
     .selectFrom('timelineEntries')
-    .select(['event', 'at', 'receivedAt', 'people', 'causeKind', 'note'])
+    .select(['event', 'at', 'receivedAt', 'people', 'causeKind', 'note', 'stepText', 'holdMinutes'])
     .where('orgId', '=', orgId)
     .where('emergencyId', '=', id)
     .where('revision', '<=', revision)
     .orderBy('revision')
     .orderBy(sql`event = 'reached'`)
     .execute();
-  return rows.map(({ causeKind, note, ...entry }) => ({
+  return rows.map(({ causeKind, note, stepText, holdMinutes, ...entry }) => ({
     ...entry,
     ...(causeKind && { causeKind }),
     ...(note && { note }),
+    ...(stepText && { stepText }),
+    ...(holdMinutes && { holdMinutes }),
   }));
 }
 
@@ -78,32 +82,45 @@ async function readAttempts(
   }));
 }
 
+interface DetailOptions {
+  foldsAttempts?: boolean;
+  /** Leaves out the attempts after it, which a folded entry would otherwise count. */
+  frozenAt?: string;
+}
+
+/** Someone who stepped in before the ladder reached them was looking at it when they acknowledged. */
+function findReachedAt(entries: TimelineEntry[], { userId, stepIndex }: Recipient): string | null {
+  const isProof = ({ event }: TimelineEntry): boolean =>
+    event === 'reached' || (event === 'acknowledged' && stepIndex === null);
+  return entries.find((entry) => isProof(entry) && entry.people[0]?.userId === userId)?.at ?? null;
+}
+
 /** Adds the appended rows to an emergency that the caller has already checked the viewer may read. */
 export async function readEmergencyDetails(
   connection: Connection,
   emergency: Emergency,
+  { foldsAttempts = false, frozenAt }: DetailOptions = {},
 ): Promise<EmergencyDetails> {
-  const [entries, attempts, trail] = await Promise.all([
+  const [entries, allAttempts, trail] = await Promise.all([
     readEntries(connection, emergency),
     readAttempts(connection, emergency),
     readTrail(connection, emergency),
   ]);
-  const omittedEntryCount = Math.max(0, attempts.length - MAX_LISTED_ATTEMPTS);
-  const findReachedAt = ({ userId, stepIndex, alertedAt }: Recipient): string | null =>
-    entries.find(({ event, people }) => event === 'reached' && people[0]?.userId === userId)?.at ??
-    (stepIndex === null ? alertedAt : null);
+  const attempts = allAttempts.filter(({ at }) => !frozenAt || at <= frozenAt);
+  const omittedEntryCount = foldsAttempts ? 0 : Math.max(0, attempts.length - MAX_LISTED_ATTEMPTS);
+  const attemptEntries = foldsAttempts
+    ? foldAttempts(attempts)
+    : attempts.toSpliced(MAX_LISTED_ATTEMPTS / 2, omittedEntryCount);
   return {
     ...emergency,
     recipients: emergency.recipients.map((recipient) => ({
       ...recipient,
-      reachedAt: findReachedAt(recipient),
+      reachedAt: findReachedAt(entries, recipient),
     })),
-    timeline: sortBy(
-      [...entries, ...attempts.toSpliced(MAX_LISTED_ATTEMPTS / 2, omittedEntryCount)],
-      ['receivedAt'],
-    ),
+    timeline: sortBy([...entries, ...attemptEntries], ['receivedAt']),
     trail: thinTrail(trail),
     omittedEntryCount,
+    timeZone: null,
     repeatAt: null,
     deadlineAt: null,
   };
@@ -123,20 +140,35 @@ function freezeDetails(details: EmergencyDetails, copy: Emergency, frozenAt: str
   };
 }
 
-/** An emergency that the viewer was alerted to. */
-export async function readHeldEmergency(
+/** An emergency that the viewer was alerted to. `shown` is their frozen copy of it while they are under duress. */
+export async function requireHeldEmergency(
   engine: Engine,
   viewer: Viewer,
   id: string,
-): Promise<EmergencyDetails> {
+): Promise<{ stored: Emergency; shown: Emergency }> {
   const [stored] = await engine.loadRecords(viewer.orgId, 'emergency', [id]);
   const shown =
     stored && canSeeRecord(viewer, 'emergency', stored) && applyFrozenView(viewer, 'emergency', stored);
   if (!shown) throw createNotFoundProblem('emergency');
+  return { stored, shown };
+}
+
+export async function readHeldEmergency(
+  engine: Engine,
+  viewer: Viewer,
+  id: string,
+  foldsAttempts: boolean,
+): Promise<EmergencyDetails> {
+  const { stored, shown } = await requireHeldEmergency(engine, viewer, id);
+  const frozenAt = shown === stored ? undefined : viewer.frozenView?.frozenAt;
   const details = await engine.database.runInOrgScope(viewer.orgId, (connection) =>
-    readEmergencyDetails(connection, shown.closedAt ? { ...shown, ...NO_POSITION } : shown),
+    readEmergencyDetails(connection, shown.closedAt ? { ...shown, ...NO_POSITION } : shown, {
+      foldsAttempts,
+      frozenAt,
+    }),
   );
-  return viewer.frozenView && shown !== stored
-    ? freezeDetails(details, shown, viewer.frozenView.frozenAt)
-    : details;
+  return {
+    ...(frozenAt ? freezeDetails(details, shown, frozenAt) : details),
+    timeZone: details.position && findTimeZone(details.position, engine.clock.getTime()),
+  };
 }

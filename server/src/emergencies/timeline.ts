@@ -10,8 +10,8 @@ export const MAX_NOTE_COUNT = 200;
 /** The synced record carries this many, so that a responder can read them offline. */
 const SYNCED_NOTE_COUNT = 3;
 
-type NewEntry = Pick<TimelineEntry, 'event'> &
-  Partial<Pick<TimelineEntry, 'at' | 'people' | 'causeKind' | 'note'>>;
+export type NewEntry = Pick<TimelineEntry, 'event'> &
+  Partial<Pick<TimelineEntry, 'at' | 'people' | 'causeKind' | 'note' | 'stepText' | 'holdMinutes'>>;
 
 export function toPerson(viewer: Viewer): Person {
   return { userId: viewer.userId, name: viewer.displayName };
@@ -19,7 +19,7 @@ export function toPerson(viewer: Viewer): Person {
 
 export function createTimelineEntry(
   tx: ReadTransaction,
-  { event, people = [], at = tx.timestamp, causeKind, note }: NewEntry,
+  { event, people = [], at = tx.timestamp, causeKind, note, stepText, holdMinutes }: NewEntry,
 ): TimelineEntry {
   return {
     event,
@@ -28,6 +28,8 @@ export function createTimelineEntry(
     people: people.map(({ userId, name }) => ({ userId, name })),
     ...(causeKind && { causeKind }),
     ...(note && { note }),
+    ...(stepText && { stepText }),
+    ...(holdMinutes && { holdMinutes }),
   };
 }
 
@@ -45,6 +47,8 @@ export function insertTimelineEntry(
     revision,
     causeKind: null,
     note: null,
+    stepText: null,
+    holdMinutes: null,
     ...entry,
   });
 }

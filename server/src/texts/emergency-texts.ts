@@ -1,4 +1,4 @@
-import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
+import { awaitsAnswerFrom } from '@safety/core/emergencies/acknowledgement';
 import { formatEmergencyTitle } from '@safety/core/emergencies/alert-kinds';
 import {
   findCurrentRecipient,
@@ -155,8 +155,11 @@ export async function loadEmergencyLines(
       .slice(-EXCERPT_TEXT_COUNT)
       .map((text) => formatTextLine(text, emergency, context)),
     // The code belongs to the latest cause, so an ACK never covers one that its sender has not heard of.
-    trailing: (channel === 'sms' && needsAcknowledgement(emergency) ? emergency.causes.slice(-1) : []).map(
-      ({ id }) => t(messages.acknowledgeInstructions, { code: getReplyCode(settings, id, recipient.id) }),
+    trailing: (channel === 'sms' && awaitsAnswerFrom(emergency, recipient.id)
+      ? emergency.causes.slice(-1)
+      : []
+    ).map(({ id }) =>
+      t(messages.acknowledgeInstructions, { code: getReplyCode(settings, id, recipient.id) }),
     ),
   });
 }

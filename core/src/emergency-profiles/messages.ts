@@ -1,0 +1,28 @@
+import { defineMessages } from '../i18n';
+
+export const profileMessages = defineMessages({
+  profile: { en: 'Emergency profile', fr: 'Fiche d’urgence', es: 'Ficha de emergencia', ar: 'ملف الطوارئ' },
+  audience: { en: 'Only the people alerted to your emergency can read it, and only while that is open.', fr: 'Seules les personnes alertées pour votre urgence peuvent la lire, et seulement tant qu’elle est en cours.', es: 'Solo pueden leerla las personas alertadas por su emergencia, y solo mientras siga abierta.', ar: 'لا يقرؤه إلا من تم تنبيههم إلى حالة طوارئك، وما دامت مفتوحة فقط.' },
+  callSign: { en: 'Call sign', fr: 'Indicatif radio', es: 'Indicativo de radio', ar: 'رمز النداء' },
+  bloodGroup: { en: 'Blood group', fr: 'Groupe sanguin', es: 'Grupo sanguíneo', ar: 'فصيلة الدم' },
+  medicalNotes: { en: 'Medical notes', fr: 'Informations médicales', es: 'Notas médicas', ar: 'ملاحظات طبية' },
+  medicalNotesHint: { en: 'Allergies, conditions and medicines.', fr: 'Allergies, maladies et traitements.', es: 'Alergias, enfermedades y medicamentos.', ar: 'الحساسية والأمراض والأدوية.' },
+  otherNumbers: { en: 'Other numbers', fr: 'Autres numéros', es: 'Otros números', ar: 'أرقام أخرى' },
+  otherNumber: { en: 'Other number {number}', fr: 'Autre numéro {number}', es: 'Otro número {number}', ar: 'رقم آخر {number}' },
+  addNumber: { en: 'Add a number', fr: 'Ajouter un numéro', es: 'Añadir un número', ar: 'إضافة رقم' },
+  contacts: { en: 'Next of kin', fr: 'Proches', es: 'Familiares', ar: 'الأقارب' },
+  contact: { en: 'Next of kin {number}', fr: 'Proche {number}', es: 'Familiar {number}', ar: 'القريب {number}' },
+  addContact: { en: 'Add next of kin', fr: 'Ajouter un proche', es: 'Añadir un familiar', ar: 'إضافة قريب' },
+  name: { en: 'Name', fr: 'Nom', es: 'Nombre', ar: 'الاسم' },
+  relation: { en: 'Relation', fr: 'Lien', es: 'Parentesco', ar: 'صلة القرابة' },
+  phone: { en: 'Phone number', fr: 'Numéro de téléphone', es: 'Número de teléfono', ar: 'رقم الهاتف' },
+  remove: { en: 'Remove: {name}', fr: 'Retirer : {name}', es: 'Quitar: {name}', ar: 'إزالة: {name}' },
+  show: { en: 'Show emergency profile', fr: 'Afficher la fiche d’urgence', es: 'Mostrar la ficha de emergencia', ar: 'عرض ملف الطوارئ' },
+  showHint: { en: 'Other numbers, medical notes and next of kin. Your read is recorded.', fr: 'Autres numéros, informations médicales et proches. Votre consultation est enregistrée.', es: 'Otros números, notas médicas y familiares. Su consulta queda registrada.', ar: 'أرقام أخرى وملاحظات طبية وأقارب. يُسجَّل اطلاعك عليه.' },
+  empty: { en: 'They have not filled it in.', fr: 'Cette personne ne l’a pas remplie.', es: 'Esta persona no la ha rellenado.', ar: 'لم يملأه صاحبه.' },
+  updated: { en: 'Last changed {time}', fr: 'Dernière modification : {time}', es: 'Último cambio: {time}', ar: 'آخر تعديل: {time}' },
+  duressHint: { en: 'Their own numbers and call sign are withheld. Next of kin may be with them, or may call them.', fr: 'Ses propres numéros et son indicatif sont masqués. Ses proches peuvent être avec elle ou l’appeler.', es: 'Sus propios números y su indicativo están ocultos. Sus familiares podrían estar a su lado o llamarle.', ar: 'أرقامه ورمز ندائه محجوبة. قد يكون أقاربه معه أو قد يتصلون به.' },
+  reads: { en: 'Who read your emergency profile', fr: 'Qui a lu votre fiche d’urgence', es: 'Quién leyó su ficha de emergencia', ar: 'من قرأ ملف طوارئك' },
+  noReads: { en: 'Nobody has read it.', fr: 'Personne ne l’a lue.', es: 'Nadie la ha leído.', ar: 'لم يقرأه أحد.' },
+  readTimes: { en: '{count, plural, =1 {{time}} other {# times, last on {time}}}', fr: '{count, plural, =1 {{time}} other {# fois, la dernière le {time}}}', es: '{count, plural, =1 {{time}} other {# veces, la última el {time}}}', ar: '{count, plural, =1 {{time}} other {عدد المرات: {count}، آخرها {time}}}' },
+});

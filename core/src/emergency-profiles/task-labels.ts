@@ -1,0 +1,3 @@
+export const profileTaskLabels = {
+  'emergencyProfiles.save': 'Changed their emergency profile',
+};

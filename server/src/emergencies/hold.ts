@@ -1,0 +1,41 @@
+import { isHolder } from '@safety/core/emergencies/acknowledgement';
+import { handlingRefusals } from '@safety/core/emergencies/handling-refusals';
+import type { Emergency } from '@safety/core/emergencies/records';
+import { emergencyRefusals } from '@safety/core/emergencies/refusals';
+import { Problem } from '@safety/core/problem';
+import { addToTimestamp, MINUTE_MS } from '@safety/core/time';
+import type { Transaction } from '../engine/writes/transaction';
+import { applyCoercedAction } from './coerced-actions';
+import { isFrozen } from './duress';
+import { acknowledgeOwnAlerts, findUnseenCause, type Act } from './handling';
+import { addTimelineEntry } from './timeline';
+
+type Hold = Act & { minutes: number };
+
+/** Also refuses a write that was queued before a cause arrived, even if its author has acknowledged again since. */
+export function assertHolder(emergency: Emergency, act: Act): void {
+  if (emergency.state === 'closed') throw new Problem('conflict', emergencyRefusals.alreadyClosed);
+  if (!isHolder(emergency, act.by.userId) || findUnseenCause(emergency, act))
+    throw new Problem('forbidden', handlingRefusals.notHolder);
+}
+
+function markHeld(emergency: Emergency, { at, minutes }: Hold): Emergency {
+  const { acknowledgement } = emergency;
+  const reviewAt = addToTimestamp(at, minutes * MINUTE_MS);
+  return {
+    ...emergency,
+    acknowledgement: acknowledgement && { ...acknowledgement, remindedAt: null, reviewAt },
+  };
+}
+
+/** Moves the holder's reminder. Whatever drops the acknowledgement drops the hold with it. */
+export async function holdEmergency(tx: Transaction, emergency: Emergency, hold: Hold): Promise<void> {
+  const { by, at, minutes: holdMinutes } = hold;
+  if (await isFrozen(tx, by.userId))
+    return applyCoercedAction(tx, emergency, hold, (copy) => markHeld(copy, hold));
+  assertHolder(emergency, hold);
+
+  const recorded = addTimelineEntry(tx, emergency, { event: 'held', people: [by], at, holdMinutes });
+  tx.update('emergency', { ...markHeld(recorded, hold), deadlineAt: tx.timestamp });
+  await acknowledgeOwnAlerts(tx, emergency, hold);
+}
