@@ -2,7 +2,7 @@ CREATE TABLE sso_settings (
   org_id uuid PRIMARY KEY REFERENCES orgs DEFERRABLE INITIALLY DEFERRED,
   issuer text NOT NULL,
   client_id text NOT NULL,
-  encrypted_client_secret text NOT NULL,
+  sealed_client_secret text NOT NULL,
   email_domains text[] NOT NULL,
   is_required boolean NOT NULL,
   -- The server's address as the admin reached it, for a server without PUBLIC_URL.

@@ -1,0 +1,25 @@
+import { emailSchema } from '@safety/core/accounts/commands';
+import { isEntraIssuer, isGoogleIssuer } from '@safety/core/sso/issuer';
+import type { SsoSettings } from './settings';
+
+export type Claims = Record<string, unknown>;
+
+/**
+ * The address by which a first sign-in may find its account, or null. Many providers of a single organization
+ * never send `email_verified`, so only a denial refuses.
+ */
+export function findTrustedEmail(
+  { issuer, emailDomains }: Pick<SsoSettings, 'issuer' | 'emailDomains'>,
+  claims: Claims,
+): string | null {
+  const { email, email_verified: verification, hd: workspaceDomain } = claims;
+  if (verification === false || verification === 'false') return null;
+  // Anyone can open a personal Google account with a company's address. It has no `hd`.
+  if (isGoogleIssuer(issuer) && !(verification === true && emailDomains.some((domain) => domain === workspaceDomain)))
+    return null;
+  if (!isEntraIssuer(issuer)) return emailSchema.safeParse(email).data ?? null;
+
+  // Entra verifies the domain of a login name, but not of `email`. A guest's, marked by `idp`, is set by another tenant.
+  const isEmailTrusted = claims.xms_edov === true || (claims.xms_edov === undefined && claims.idp === undefined);
+  return emailSchema.safeParse((isEmailTrusted ? email : null) ?? claims.preferred_username).data ?? null;
+}
