@@ -57,6 +57,8 @@ function getPermissionTexts(language: (typeof LANGUAGES)[number]): Record<string
 const config: ExpoConfig = {
   name: 'Workforce Safety',
   slug: 'workforce-safety',
+  // The scheme of PHONE_RETURN_URL, by which the browser hands a company sign-in back.
+  scheme: 'workforcesafety',
   version: '1.0.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',

@@ -13,6 +13,7 @@ import { BrowserOfflineMaps } from './stand-ins/offline-maps';
 import { createPermissions } from './stand-ins/permissions';
 import { createPhotoView } from './stand-ins/photo-view';
 import { createPhotos } from './stand-ins/photos';
+import { signInBrowser } from './stand-ins/sign-in-browser';
 import { createBrowserStore, createVault } from './stand-ins/storage';
 import { BrowserTransport } from './stand-ins/transport';
 import { canRunCode } from './suspension-rules';
@@ -68,6 +69,7 @@ export function createBrowserPhone(name: string, launchApp: () => BackgroundTask
     photos: createPhotos(permissions, files),
     files,
     externalApps: createExternalApps(handset),
+    signInBrowser,
     offlineMaps,
     MapView: handset.state.drawsMaps ? createMapView(offlineMaps) : () => null,
     PhotoView: createPhotoView(handset, files),

@@ -5,6 +5,7 @@ import { Problem } from '@safety/core/problem';
 import type { ReactNode } from 'react';
 import { SERVER_URL } from '../shell/browser-client';
 import { useClient } from '../shell/client-context';
+import { SsoButton } from '../sso/sso-button';
 import { describeError } from '../ui/feedback';
 import { Form } from '../ui/form';
 import { Notice } from '../ui/notice';
@@ -35,13 +36,19 @@ function SignInForm({ email }: { email: string }): ReactNode {
     initialValues: { email, password: '' },
     submit: (input) => client.signIn(SERVER_URL, { ...input, deviceName: getDeviceName() }),
   });
-  const submitButton = (
-    <Button type="submit" loading={form.isSubmitting}>
-      Sign in
-    </Button>
+  const buttons = (
+    <>
+      <Button type="submit" loading={form.isSubmitting}>
+        Sign in
+      </Button>
+      <SsoButton
+        email={form.fields.values.email}
+        onInvalidEmail={(message) => form.fields.setFieldError('email', message)}
+      />
+    </>
   );
   return (
-    <Form form={{ ...form, error: null }} footer={submitButton}>
+    <Form form={{ ...form, error: null }} footer={buttons}>
       <TextInput
         label="Email"
         type="email"

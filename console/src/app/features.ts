@@ -12,6 +12,7 @@ import { mustersFeature } from '../musters/feature';
 import { operationsFeature } from '../operations/feature';
 import { placesFeature } from '../places/feature';
 import type { ConsoleFeature, RailEntry } from '../shell/console-feature';
+import { ssoFeature } from '../sso/feature';
 
 /** In the order of their rail entries. */
 export const FEATURES: ConsoleFeature[] = [
@@ -23,6 +24,7 @@ export const FEATURES: ConsoleFeature[] = [
   historyFeature,
   administrationFeature,
   channelsFeature,
+  ssoFeature,
   hazardsFeature,
   casesFeature,
   importsFeature,

@@ -1,4 +1,5 @@
 import { SET_PASSWORD_PATH } from '@safety/core/administration/console-paths';
+import { CONSOLE_RETURN_PATH } from '@safety/core/sso/return-urls';
 import { createBrowserRouter, type RouteObject } from 'react-router';
 import type { ConsoleRoute } from '../shell/console-feature';
 import { LoadingState } from '../ui/states';
@@ -31,6 +32,10 @@ export const router = createBrowserRouter(
         {
           path: SET_PASSWORD_PATH,
           lazy: async () => ({ Component: (await import('../accounts/set-password-page')).SetPasswordPage }),
+        },
+        {
+          path: CONSOLE_RETURN_PATH,
+          lazy: async () => ({ Component: (await import('../accounts/sso-return-page')).SsoReturnPage }),
         },
         {
           Component: SessionGate,

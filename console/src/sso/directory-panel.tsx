@@ -11,16 +11,24 @@ import { notifyError } from '../ui/feedback';
 import { Panel } from '../ui/panel';
 import { SecretDialog } from '../ui/secret-dialog';
 
-export function DirectoryPanel({ baseUrl, createdAt }: { baseUrl: string; createdAt: string | null }): ReactNode {
+export function DirectoryPanel({
+  baseUrl,
+  createdAt,
+}: {
+  baseUrl: string;
+  createdAt: string | null;
+}): ReactNode {
   const { api } = useSession();
   const [token, setToken] = useState<string | null>(null);
-  const createToken = async (): Promise<void> => setToken((await api.callEndpoint(scimEndpoints.createToken)).token);
+  const createToken = async (): Promise<void> =>
+    setToken((await api.callEndpoint(scimEndpoints.createToken)).token);
   const firstToken = useMutation({ mutationFn: createToken, onError: notifyError });
 
   const confirmReplacement = (): void =>
     confirmAction({
       title: 'Replace the token?',
-      message: 'The old one stops working at once. Leavers keep their access until the provider has the new one.',
+      message:
+        'The old one stops working at once. Leavers keep their access until the provider has the new one.',
       confirmLabel: 'Replace token',
       onConfirm: createToken,
     });
@@ -51,17 +59,30 @@ export function DirectoryPanel({ baseUrl, createdAt }: { baseUrl: string; create
     <Panel
       title="Directory"
       description="By SCIM 2.0, the provider adds people, deactivates leavers, and keeps its groups as teams."
-      status={createdAt ? <Annunciator tone="accent" label="Token issued" /> : <Annunciator tone="neutral" label="Not set up" />}
+      status={
+        createdAt ? (
+          <Annunciator tone="accent" label="Token issued" />
+        ) : (
+          <Annunciator tone="neutral" label="Not set up" />
+        )
+      }
       actions={actions}
     >
-      <FactList facts={{ 'SCIM address': baseUrl, 'Token created': createdAt && <TimeCell at={createdAt} /> }} />
+      <FactList
+        facts={{ 'SCIM address': baseUrl, 'Token created': createdAt && <TimeCell at={createdAt} /> }}
+      />
       <Text size="sm" c="dimmed" mt="md">
         New people are workers. Roles, and each team’s managers and responders, stay yours to set.
       </Text>
       {token && (
-        <SecretDialog title="Token created" label="Secret token" secret={token} onClose={() => setToken(null)}>
-          Enter it in the provider, with the address {baseUrl}. Whoever holds it can change anyone’s email address
-          and deactivate them.
+        <SecretDialog
+          title="Token created"
+          label="Secret token"
+          secret={token}
+          onClose={() => setToken(null)}
+        >
+          Enter it in the provider, with the address {baseUrl}. Whoever holds it can change anyone’s email
+          address and deactivate them.
         </SecretDialog>
       )}
     </Panel>

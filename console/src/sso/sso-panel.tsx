@@ -30,7 +30,10 @@ function SsoDetails({ redirectUri, settings, linkedUserIds }: SsoDetailsProps): 
   const admin = useUser();
   const { pathname } = useLocation();
   const [isUnlinking, unlinkDialog] = useDisclosure();
-  const trial = useMutation({ mutationFn: () => leaveForProvider(admin.email ?? '', pathname), onError: notifyError });
+  const trial = useMutation({
+    mutationFn: () => leaveForProvider(admin.email ?? '', pathname),
+    onError: notifyError,
+  });
   const linkedIds = new Set(linkedUserIds);
   const activeUsers = useRecords('user').filter(({ active, email }) => active && email !== null);
   const coveredUsers = activeUsers.filter(({ email }) => isInDomains(email, settings.emailDomains));
@@ -45,12 +48,14 @@ function SsoDetails({ redirectUri, settings, linkedUserIds }: SsoDetailsProps): 
         : `Passwords stop working for addresses at ${settings.emailDomains.join(', ')}. Nobody is signed out. If the provider locks everyone out, the server’s operator can allow passwords again.`,
       confirmLabel: settings.required ? 'Allow passwords' : 'Require it',
       tone: 'accent',
-      onConfirm: () => api.callEndpoint(ssoEndpoints.saveSettings, { body: { ...settings, required: !settings.required } }),
+      onConfirm: () =>
+        api.callEndpoint(ssoEndpoints.saveSettings, { body: { ...settings, required: !settings.required } }),
     });
   const confirmRemoval = (): void =>
     confirmAction({
       title: 'Turn off company sign-in?',
-      message: 'Nobody is signed out. Anyone without a password, you included, will need a password link to sign in again.',
+      message:
+        'Nobody is signed out. Anyone without a password, you included, will need a password link to sign in again.',
       confirmLabel: 'Turn off',
       successMessage: 'Company sign-in turned off',
       onConfirm: () => api.callEndpoint(ssoEndpoints.deleteSettings),
@@ -69,7 +74,11 @@ function SsoDetails({ redirectUri, settings, linkedUserIds }: SsoDetailsProps): 
       <FactList facts={{ 'Redirect address': redirectUri }} />
       {!canSwitch && <Text size="sm">You can require it once you have signed in with it yourself.</Text>}
       <Group gap="xs">
-        <Button variant={canSwitch ? 'default' : 'filled'} loading={trial.isPending} onClick={() => trial.mutate()}>
+        <Button
+          variant={canSwitch ? 'default' : 'filled'}
+          loading={trial.isPending}
+          onClick={() => trial.mutate()}
+        >
           Sign in with it now
         </Button>
         <Button variant="default" disabled={!canSwitch} onClick={confirmSwitch}>

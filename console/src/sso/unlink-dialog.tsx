@@ -31,7 +31,10 @@ export function UnlinkDialog({ users, onClose }: { users: User[]; onClose: () =>
         label="Person"
         searchable
         limit={MAX_SHOWN_OPTIONS}
-        data={users.map(({ id, displayName, email }) => ({ value: id, label: joinParts([displayName, email]) }))}
+        data={users.map(({ id, displayName, email }) => ({
+          value: id,
+          label: joinParts([displayName, email]),
+        }))}
         {...form.fields.getInputProps('id')}
       />
     </FormDialog>

@@ -1,6 +1,8 @@
 import { UnreachableError } from '@safety/client/api';
 import type { Message } from '@safety/core/i18n';
 import { Problem, type ProblemCode } from '@safety/core/problem';
+import { ssoRefusals } from '@safety/core/sso/messages';
+import { messages as ssoMessages } from '../sso/messages';
 import { messages } from './messages';
 
 export interface SignInFailure {
@@ -11,6 +13,7 @@ export interface SignInFailure {
 const FAILURES_BY_CODE: Partial<Record<ProblemCode, SignInFailure>> = {
   invalid_credentials: { title: messages.refused, hint: messages.refusedHint },
   no_organization: { title: messages.noOrganization, hint: messages.noOrganizationHint },
+  sso_required: { title: ssoMessages.notSignedIn, hint: ssoRefusals.required },
   rate_limited: { title: messages.rateLimited, hint: messages.rateLimitedHint },
 };
 

@@ -20,6 +20,7 @@ import {
   writeLastServerUrl,
 } from './server-address';
 import { describeSignInFailure, type SignInFailure } from './sign-in-failure';
+import { SsoButton } from './sso-button';
 
 type SignInValues = Record<'serverAddress' | 'email' | 'password', string>;
 
@@ -52,6 +53,19 @@ export function SignInForm({ serverUrl, email, onSignedIn }: SignInFormProps): R
     return errors;
   }
 
+  function completeSignIn(signedInServerUrl: string): void {
+    if (serverUrl === null) writeLastServerUrl(device.store, signedInServerUrl).catch(device.reportError);
+    onSignedIn?.();
+  }
+
+  /** A typed address counts as complete once the email after it is, so that no half-typed host is contacted. */
+  function findSsoServerUrl(values: SignInValues): string | null {
+    const server = resolveServer(values);
+    return 'serverUrl' in server && emailSchema.safeParse(values.email).success
+      ? server.serverUrl
+      : serverUrl;
+  }
+
   async function signIn(values: SignInValues): Promise<void> {
     const server = resolveServer(values);
     if ('error' in server) return;
@@ -61,9 +75,8 @@ export function SignInForm({ serverUrl, email, onSignedIn }: SignInFormProps): R
     try {
       const deviceName = nameSchema.safeParse(device.name).data;
       await client.signIn(server.serverUrl, { email: values.email, password: values.password, deviceName });
-      if (serverUrl === null) writeLastServerUrl(device.store, server.serverUrl).catch(device.reportError);
       saveKnownAccount(device.store, account).catch(device.reportError);
-      onSignedIn?.();
+      completeSignIn(server.serverUrl);
     } catch (error) {
       const isKnown =
         email !== undefined || (await isKnownAccount(device.store, account).catch(device.reportError));
@@ -153,6 +166,12 @@ export function SignInForm({ serverUrl, email, onSignedIn }: SignInFormProps): R
       />
       {failure && <Banner tone="danger" title={t(failure.title)} message={t(failure.hint)} />}
       <Button label={t(messages.signIn)} isBusy={form.isSubmitting} onPress={submitForm} />
+      <SsoButton
+        serverUrl={findSsoServerUrl(form.values)}
+        email={form.values.email}
+        onFailure={setFailure}
+        onSignedIn={completeSignIn}
+      />
     </Stack>
   );
 }

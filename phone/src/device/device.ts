@@ -119,6 +119,12 @@ export interface ExternalApps {
   openUrl(url: string): Promise<boolean>;
 }
 
+/** The system's browser for signing in, whose pages the app cannot read. */
+export interface SignInBrowser {
+  /** Resolves once a page redirects to an address that starts with `returnUrl`, or the user closes the browser. */
+  open(url: string, returnUrl: string): Promise<{ returnUrl: string } | 'cancelled' | 'unavailable'>;
+}
+
 export interface MapArea {
   /** Null for the area that the app saves around the user. */
   name: string | null;
@@ -201,6 +207,7 @@ export interface Device extends ClientPorts {
   photos: Photos;
   files: Files;
   externalApps: ExternalApps;
+  signInBrowser: SignInBrowser;
   offlineMaps: OfflineMaps;
   MapView: ComponentType<MapViewProps>;
   PhotoView: ComponentType<PhotoViewProps>;

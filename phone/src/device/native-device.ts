@@ -21,6 +21,7 @@ import { createOfflineMaps } from './offline-maps';
 import { permissions } from './permissions';
 import { PhotoView } from './photo-view';
 import { photos } from './photos';
+import { signInBrowser } from './sign-in-browser';
 import { vault } from './vault';
 import { setWakeLock } from './wake-lock';
 
@@ -67,6 +68,7 @@ export function createNativeDevice(): Device {
     photos,
     files,
     externalApps,
+    signInBrowser,
     offlineMaps: createOfflineMaps(),
     MapView: NativeMapView,
     PhotoView,

@@ -13,6 +13,12 @@ export const messages = defineMessages({
     es: 'No ha iniciado sesión',
     ar: 'لم يتم تسجيل دخولك',
   },
+  emailHint: {
+    en: 'It tells the app which company to sign you in with.',
+    fr: 'Elle indique à l’application auprès de quelle entreprise vous connecter.',
+    es: 'Así la app sabe con qué empresa iniciar su sesión.',
+    ar: 'به يعرف التطبيق المؤسسة التي تسجّل الدخول عبرها.',
+  },
   noBrowser: {
     en: 'Company sign-in needs a web browser, and none could be opened.',
     fr: 'La connexion d’entreprise nécessite un navigateur web, et aucun n’a pu être ouvert.',

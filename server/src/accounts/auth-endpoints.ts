@@ -9,6 +9,7 @@ import type { Engine } from '../engine/engine';
 import { getBearerToken } from '../http/authentication';
 import { getClientAddress } from '../http/client-address';
 import { findCredentials, selectPasswordHash, verifyPassword } from './credentials';
+import { assertPasswordAllowed } from './required-sso';
 import { createSession, readTextSigner, revokeSessions } from './sessions';
 import type { SignInThrottle } from './sign-in-throttle';
 
@@ -66,6 +67,7 @@ async function signIn(
   const { orgId, userId } = credentials;
   if (!orgId || !userId)
     throw new Problem('no_organization', 'This account does not belong to an organization.');
+  await assertPasswordAllowed(engine.database, orgId, email);
 
   const { user, org, sessionId } = await engine.writer.runTask(orgId, 'safety', {
     audit: { userId, command: 'auth.signIn', recordType: 'user', recordId: userId },

@@ -11,7 +11,9 @@ export const allowPasswordsCommand = new Command('allow-passwords')
   .action(({ org, adminEmail }: { org: string; adminEmail?: string }) =>
     runWithEngine(async (engine) => {
       const { id, name } = await requireOrganization(engine, org);
-      const url = adminEmail && (await createAdminPasswordLink(engine, id, parseInput(normalizedEmailSchema, adminEmail)));
+      const url =
+        adminEmail &&
+        (await createAdminPasswordLink(engine, id, parseInput(normalizedEmailSchema, adminEmail)));
       await allowPasswords(engine, id);
       console.log(`"${name}" accepts passwords. An admin can require company sign-in again in the console.`);
       if (url) console.log(`Give this link to ${adminEmail} only:\n${url}`);

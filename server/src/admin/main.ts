@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { ensureMapData } from '../maps/ensure-map-data';
 import { runEntryPoint } from '../startup-error';
 import { afterRestoreCommand } from './after-restore';
+import { allowPasswordsCommand } from './allow-passwords';
 import { createOrgCommand } from './create-org';
 import { exportCommand } from './export';
 import { importCommand } from './import';
@@ -10,6 +11,7 @@ import { replaceSecretsKeyCommand } from './replace-secrets-key';
 const program = new Command('npm run admin --')
   .hook('preAction', ensureMapData)
   .addCommand(createOrgCommand)
+  .addCommand(allowPasswordsCommand)
   .addCommand(importCommand)
   .addCommand(exportCommand)
   .addCommand(replaceSecretsKeyCommand)

@@ -2,6 +2,7 @@ import { administrationEndpoints } from '@safety/core/administration/endpoints';
 import { Problem } from '@safety/core/problem';
 import { toTimestamp } from '@safety/core/time';
 import { chunk } from 'es-toolkit';
+import { readSsoOnlyDomains } from '../accounts/required-sso';
 import { prepareStatement } from '../database/connection';
 import { handleEndpoint, type EndpointHandler } from '../engine/endpoint-handler';
 import type { Engine } from '../engine/engine';
@@ -13,7 +14,7 @@ import { createLink, getLinkOrigin } from './password-links';
 const INVITATIONS_PER_JOB = 50;
 
 const LIST_UNINVITED_USERS = prepareStatement<{ id: string }>(`
-  SELECT id FROM users WHERE org_id = $1 AND active
+  SELECT id FROM users WHERE org_id = $1 AND active AND split_part(email, '@', 2) <> ALL ($3::text[])
   INTERSECT SELECT user_id FROM credentials WHERE org_id = $1 AND password_hash IS NULL
   EXCEPT SELECT user_id FROM password_links WHERE org_id = $1 AND expires_at > $2`);
 
@@ -33,8 +34,9 @@ export function createInvitationsEndpoint(engine: Engine): EndpointHandler {
       );
     }
     const origin = getLinkOrigin(engine, request);
+    const ssoOnlyDomains = await readSsoOnlyDomains(engine.database, orgId);
     const users = await engine.database.runInOrgScope(orgId, (connection) =>
-      connection.execute(LIST_UNINVITED_USERS, [orgId, toTimestamp(engine.clock.getTime())]),
+      connection.execute(LIST_UNINVITED_USERS, [orgId, toTimestamp(engine.clock.getTime()), ssoOnlyDomains]),
     );
     const userIds = users.map(({ id }) => id);
     let count = 0;

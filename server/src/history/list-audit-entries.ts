@@ -1,6 +1,7 @@
 import type { AuditQuery, PageRequest, ResultPage } from '@safety/core/history/endpoints';
 import type { AuditEntry } from '@safety/core/history/reports';
 import type { RecordType } from '@safety/core/records';
+import { DIRECTORY_ACTOR } from '@safety/core/scim/task-labels';
 import type { Viewer } from '@safety/core/viewer';
 import { sql } from 'kysely';
 import type { Connection } from '../database/connection';
@@ -40,7 +41,9 @@ export async function listAuditEntries(
 ): Promise<ResultPage<AuditEntry>> {
   const { rows } = await sql<AuditEntry>`
     SELECT user_id || '.' || idempotency_key AS id, user_id,
-      (SELECT display_name FROM users WHERE org_id = receipts.org_id AND id = receipts.user_id) AS user_name,
+      CASE WHEN user_id = ${DIRECTORY_ACTOR.userId} THEN ${DIRECTORY_ACTOR.name}
+        ELSE (SELECT display_name FROM users WHERE org_id = receipts.org_id AND id = receipts.user_id)
+      END AS user_name,
       command, CASE WHEN record_type <> ALL(${PERSONAL_RECORD_TYPES}) THEN action END AS action,
       coalesce(
         (SELECT name FROM audit_part_names AS names

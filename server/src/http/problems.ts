@@ -24,12 +24,23 @@ function toProblem(error: FastifyError | Problem, request: FastifyRequest): Prob
   return new Problem('internal', 'The server could not complete this request. It is safe to try again.');
 }
 
+/** Sets the status and headers for `error`, and leaves the body's format to the caller. */
+export function prepareProblemReply(
+  error: FastifyError | Problem,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Problem {
+  const problem = toProblem(error, request);
+  if (problem.status === 429 || problem.status === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
+  reply.code(problem.status);
+  return problem;
+}
+
 export function sendProblem(
   error: FastifyError | Problem,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const problem = toProblem(error, request);
-  if (problem.status === 429 || problem.status === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
-  reply.code(problem.status).type('application/problem+json').send(JSON.stringify(problem.toDetails()));
+  const problem = prepareProblemReply(error, request, reply);
+  reply.type('application/problem+json').send(JSON.stringify(problem.toDetails()));
 }

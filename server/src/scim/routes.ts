@@ -47,7 +47,12 @@ function registerDocuments(app: FastifyInstance, path: string, documents: { id: 
   });
 }
 
-function registerResource(app: FastifyInstance, engine: Engine, path: string, service: ResourceService): void {
+function registerResource(
+  app: FastifyInstance,
+  engine: Engine,
+  path: string,
+  service: ResourceService,
+): void {
   const getCollectionUrl = (request: FastifyRequest): string => getScimBaseUrl(engine, request) + path;
 
   async function readResource(request: FastifyRequest, id: string): Promise<object> {
@@ -74,10 +79,16 @@ function registerResource(app: FastifyInstance, engine: Engine, path: string, se
     await service.replace(getOrgId(request), getResourceId(request), request.body);
     return readResource(request, getResourceId(request));
   });
-  app.patch<{ Querystring: { attributes?: string } }>(`${path}/:id`, ROUTE_OPTIONS, async (request, reply) => {
-    await service.patch(getOrgId(request), getResourceId(request), parsePatch(request.body));
-    return request.query.attributes ? readResource(request, getResourceId(request)) : reply.code(204).send();
-  });
+  app.patch<{ Querystring: { attributes?: string } }>(
+    `${path}/:id`,
+    ROUTE_OPTIONS,
+    async (request, reply) => {
+      await service.patch(getOrgId(request), getResourceId(request), parsePatch(request.body));
+      return request.query.attributes
+        ? readResource(request, getResourceId(request))
+        : reply.code(204).send();
+    },
+  );
   app.delete(`${path}/:id`, ROUTE_OPTIONS, async (request, reply) => {
     await service.remove(getOrgId(request), getResourceId(request));
     return reply.code(204).send();

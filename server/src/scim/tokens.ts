@@ -52,7 +52,8 @@ export function createTokenEndpoints(engine: Engine): EndpointHandler[] {
     handleEndpoint(scimEndpoints.revokeToken, async ({ viewer: { orgId, userId } }) => {
       await engine.writer.runTask(orgId, 'routine', {
         audit: { userId, command: 'scim.revokeToken', recordType: 'org', recordId: orgId },
-        run: (tx) => tx.writeSql(({ db }) => db.deleteFrom('scimTokens').where('orgId', '=', orgId).execute()),
+        run: (tx) =>
+          tx.writeSql(({ db }) => db.deleteFrom('scimTokens').where('orgId', '=', orgId).execute()),
       });
     }),
   ];

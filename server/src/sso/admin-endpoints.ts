@@ -58,10 +58,16 @@ async function saveSettings(tx: Transaction, admin: Viewer, input: SsoInput, ori
   const previous = await tx.readSql((connection) => selectSettings(connection, orgId));
   const kept = isSameClient(previous, input) ? previous : undefined;
 
-  const sealedClientSecret = clientSecret ? tx.secrets.seal(CLIENT_SECRET, orgId, clientSecret) : kept?.sealedClientSecret;
+  const sealedClientSecret = clientSecret
+    ? tx.secrets.seal(CLIENT_SECRET, orgId, clientSecret)
+    : kept?.sealedClientSecret;
   if (!sealedClientSecret) throw createFieldProblem('clientSecret', 'Enter the secret of this client');
   const isRequired = input.required ?? previous?.isRequired ?? false;
-  if (isRequired && !kept?.isRequired && !(kept && (await hasSignedInWithSso(tx, admin.userId, emailDomains)))) {
+  if (
+    isRequired &&
+    !kept?.isRequired &&
+    !(kept && (await hasSignedInWithSso(tx, admin.userId, emailDomains)))
+  ) {
     throw new Problem(
       'conflict',
       'Company sign-in can be required only after you have signed in through this provider yourself. Until then, allow passwords.',
@@ -81,7 +87,11 @@ async function saveSettings(tx: Transaction, admin: Viewer, input: SsoInput, ori
 }
 
 function getSaveCommand(previous: SsoSettings | undefined, input: SsoInput): TaskName {
-  if (!isSameClient(previous, input) || input.required === undefined || input.required === previous?.isRequired)
+  if (
+    !isSameClient(previous, input) ||
+    input.required === undefined ||
+    input.required === previous?.isRequired
+  )
     return 'sso.save';
   return input.required ? 'sso.require' : 'sso.allowPasswords';
 }
@@ -96,7 +106,8 @@ export function createAdminEndpoints(engine: Engine, provider: ProviderClient): 
       const origin = getLinkOrigin(engine, request);
       const previous = await readSettings(engine, viewer.orgId);
       // Only a new issuer is checked, so that passwords can be allowed while the provider is down.
-      const fault = previous?.issuer === body.issuer ? null : await provider.findIssuerFault(body.issuer, body.clientId);
+      const fault =
+        previous?.issuer === body.issuer ? null : await provider.findIssuerFault(body.issuer, body.clientId);
       if (fault) throw createFieldProblem('issuer', `No OpenID Connect provider can be used there. ${fault}`);
       await engine.writer.runTask(viewer.orgId, 'routine', {
         audit: buildSettingsAudit(viewer, getSaveCommand(previous, body)),

@@ -1,8 +1,7 @@
-import { PASSWORD_LINK_LIFETIME_MS } from '@safety/core/administration/endpoints';
 import { Problem } from '@safety/core/problem';
 import { findCredentials } from '../accounts/credentials';
 import { OPERATOR_USER_ID } from '../accounts/organizations';
-import { saveLink } from '../administration/password-links';
+import { createLink } from '../administration/password-links';
 import type { Engine } from '../engine/engine';
 import { buildSettingsAudit, readSettings } from './settings';
 
@@ -11,7 +10,9 @@ export async function allowPasswords({ writer }: Engine, orgId: string): Promise
   await writer.runTask(orgId, 'routine', {
     audit: buildSettingsAudit({ orgId, userId: OPERATOR_USER_ID }, 'sso.allowPasswords'),
     run: (tx) =>
-      tx.writeSql(({ db }) => db.updateTable('ssoSettings').set({ isRequired: false }).where('orgId', '=', orgId).execute()),
+      tx.writeSql(({ db }) =>
+        db.updateTable('ssoSettings').set({ isRequired: false }).where('orgId', '=', orgId).execute(),
+      ),
   });
 }
 
@@ -24,8 +25,13 @@ export async function createAdminPasswordLink(engine: Engine, orgId: string, ema
     throw new Problem('not_found', `${email} is not an active admin of this organization.`);
   const origin = PUBLIC_URL ?? (await readSettings(engine, orgId))?.origin ?? `http://localhost:${PORT}`;
   const { url } = await engine.writer.runTask(orgId, 'routine', {
-    audit: { userId: OPERATOR_USER_ID, command: 'passwordLinks.create', recordType: 'user', recordId: user.id },
-    run: (tx) => saveLink(tx, user.id, origin, PASSWORD_LINK_LIFETIME_MS),
+    audit: {
+      userId: OPERATOR_USER_ID,
+      command: 'passwordLinks.create',
+      recordType: 'user',
+      recordId: user.id,
+    },
+    run: (tx) => createLink(tx, user.id, origin),
   });
   return url;
 }

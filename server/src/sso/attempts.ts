@@ -45,7 +45,9 @@ export async function startAttempt(
   const { orgId } = settings;
   const expiresAt = toTimestamp(engine.clock.getTime() + ATTEMPT_LIFETIME_MS);
   const attempt = { state: randomState(), nonce: randomNonce(), orgId, app, codeChallenge, expiresAt };
-  await engine.database.runInOrgScope(orgId, ({ db }) => db.insertInto('ssoAttempts').values(attempt).execute());
+  await engine.database.runInOrgScope(orgId, ({ db }) =>
+    db.insertInto('ssoAttempts').values(attempt).execute(),
+  );
   return provider.buildAuthorizationUrl(settings, attempt, email);
 }
 
@@ -69,7 +71,9 @@ export async function takeAttempt(
 /** An expired attempt stays for a while, so that a late answer still returns to its app and is explained there. */
 export async function purgeAttempts({ database, clock }: Engine): Promise<void> {
   const cutoff = toTimestamp(clock.getTime() - HOUR_MS);
-  await database.runInSystemScope(({ db }) => db.deleteFrom('ssoAttempts').where('expiresAt', '<', cutoff).execute());
+  await database.runInSystemScope(({ db }) =>
+    db.deleteFrom('ssoAttempts').where('expiresAt', '<', cutoff).execute(),
+  );
 }
 
 export function getState(authorizationResponse: URLSearchParams): string {

@@ -15,11 +15,15 @@ export function findTrustedEmail(
   const { email, email_verified: verification, hd: workspaceDomain } = claims;
   if (verification === false || verification === 'false') return null;
   // Anyone can open a personal Google account with a company's address. It has no `hd`.
-  if (isGoogleIssuer(issuer) && !(verification === true && emailDomains.some((domain) => domain === workspaceDomain)))
+  if (
+    isGoogleIssuer(issuer) &&
+    !(verification === true && emailDomains.some((domain) => domain === workspaceDomain))
+  )
     return null;
   if (!isEntraIssuer(issuer)) return emailSchema.safeParse(email).data ?? null;
 
   // Entra verifies the domain of a login name, but not of `email`. A guest's, marked by `idp`, is set by another tenant.
-  const isEmailTrusted = claims.xms_edov === true || (claims.xms_edov === undefined && claims.idp === undefined);
+  const isEmailTrusted =
+    claims.xms_edov === true || (claims.xms_edov === undefined && claims.idp === undefined);
   return emailSchema.safeParse((isEmailTrusted ? email : null) ?? claims.preferred_username).data ?? null;
 }

@@ -15,13 +15,27 @@ export async function findUserId(
   { subject, email }: ProviderIdentity,
 ): Promise<string | null> {
   const [identity, credentials] = await Promise.all([
-    db.selectFrom('ssoIdentities').select('userId').where('orgId', '=', orgId).where('subject', '=', subject).executeTakeFirst(),
-    db.selectFrom('credentials').select('userId').where('orgId', '=', orgId).where('email', '=', email ?? '').executeTakeFirst(),
+    db
+      .selectFrom('ssoIdentities')
+      .select('userId')
+      .where('orgId', '=', orgId)
+      .where('subject', '=', subject)
+      .executeTakeFirst(),
+    db
+      .selectFrom('credentials')
+      .select('userId')
+      .where('orgId', '=', orgId)
+      .where('email', '=', email ?? '')
+      .executeTakeFirst(),
   ]);
   return identity?.userId ?? credentials?.userId ?? null;
 }
 
-export async function selectSubject({ db }: Connection, orgId: string, userId: string): Promise<string | undefined> {
+export async function selectSubject(
+  { db }: Connection,
+  orgId: string,
+  userId: string,
+): Promise<string | undefined> {
   const identity = await db
     .selectFrom('ssoIdentities')
     .select('subject')
@@ -54,7 +68,10 @@ export async function linkIdentity(
   if (linkedSubject === subject) return;
   if (linkedSubject !== undefined) throw new Problem('invalid_credentials', ssoRefusals.linkedElsewhere);
   await tx.writeSql(({ db }) =>
-    db.insertInto('ssoIdentities').values({ orgId, userId: user.id, subject, linkedAt: tx.timestamp }).execute(),
+    db
+      .insertInto('ssoIdentities')
+      .values({ orgId, userId: user.id, subject, linkedAt: tx.timestamp })
+      .execute(),
   );
   await sendLinkNotice(tx, user, issuer);
 }

@@ -77,7 +77,10 @@ export class ProviderClient {
     codeVerifier: string,
   ): Promise<ProviderIdentity> {
     return this.#callProvider(settings, async (configuration) => {
-      const callbackUrl = new URL(`?${authorizationResponse.toString()}`, getRedirectUri(this.engine, settings));
+      const callbackUrl = new URL(
+        `?${authorizationResponse.toString()}`,
+        getRedirectUri(this.engine, settings),
+      );
       const tokens = await oidc.authorizationCodeGrant(configuration, callbackUrl, {
         expectedState: attempt.state,
         expectedNonce: attempt.nonce,
@@ -86,7 +89,9 @@ export class ProviderClient {
       const idClaims = tokens.claims();
       if (!idClaims) throw new Error('The answer has no ID token');
       const needsUserInfo = idClaims.email === undefined && configuration.serverMetadata().userinfo_endpoint;
-      const userInfo = needsUserInfo ? await oidc.fetchUserInfo(configuration, tokens.access_token, idClaims.sub) : {};
+      const userInfo = needsUserInfo
+        ? await oidc.fetchUserInfo(configuration, tokens.access_token, idClaims.sub)
+        : {};
       return { subject: idClaims.sub, email: findTrustedEmail(settings, { ...userInfo, ...idClaims }) };
     });
   }
@@ -128,7 +133,12 @@ export class ProviderClient {
       if (error instanceof oidc.AuthorizationResponseError && error.error === 'access_denied')
         throw new Problem('invalid_credentials', ssoRefusals.denied);
       const { providerFailed } = ssoRefusals;
-      throw new Problem('unavailable', `${providerFailed.en} (${describeFailure(error)})`, undefined, providerFailed);
+      throw new Problem(
+        'unavailable',
+        `${providerFailed.en} (${describeFailure(error)})`,
+        undefined,
+        providerFailed,
+      );
     }
   }
 }

@@ -29,7 +29,10 @@ export function isSameClient(
 }
 
 /** One per organization, so that one provider's answer cannot be passed off as another's (RFC 9700, mix-up). */
-export function getRedirectUri(engine: Engine, { orgId, origin }: Pick<SsoSettings, 'orgId' | 'origin'>): string {
+export function getRedirectUri(
+  engine: Engine,
+  { orgId, origin }: Pick<SsoSettings, 'orgId' | 'origin'>,
+): string {
   return new URL(`${CALLBACK_PATH}/${orgId}`, engine.settings.PUBLIC_URL ?? origin).href;
 }
 

@@ -29,7 +29,9 @@ async function finishSignIn(
   if (!attempt || !settings) throw new Problem('invalid_credentials', ssoRefusals.expired);
   const { orgId } = settings;
   const identity = await provider.redeemCode(settings, attempt, parameters, codeVerifier);
-  const userId = await engine.database.runInOrgScope(orgId, (connection) => findUserId(connection, orgId, identity));
+  const userId = await engine.database.runInOrgScope(orgId, (connection) =>
+    findUserId(connection, orgId, identity),
+  );
   if (!userId) throw new Problem('invalid_credentials', ssoRefusals.noAccount);
 
   const { user, org, sessionId } = await engine.writer.runTask(orgId, 'safety', {
@@ -59,7 +61,8 @@ export function createSignInEndpoints(engine: Engine, provider: ProviderClient):
     try {
       return await step();
     } catch (error) {
-      if (error instanceof Problem) engine.log.warn({ address, reason: error.message }, 'Company sign-in failed');
+      if (error instanceof Problem)
+        engine.log.warn({ address, reason: error.message }, 'Company sign-in failed');
       throw error;
     }
   }

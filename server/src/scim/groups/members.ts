@@ -27,7 +27,9 @@ export async function saveMemberships(
 
   await tx.writeSql(async ({ db }) => {
     await sql`INSERT INTO scim_members (org_id, team_id, user_id)
-      SELECT ${orgId}, ${teamId}, unnest(${members.map(({ id }) => id)}::uuid[]) ON CONFLICT DO NOTHING`.execute(db);
+      SELECT ${orgId}, ${teamId}, unnest(${members.map(({ id }) => id)}::uuid[]) ON CONFLICT DO NOTHING`.execute(
+      db,
+    );
     await sql`DELETE FROM scim_members WHERE org_id = ${orgId} AND team_id = ${teamId}
       AND user_id = ANY (${formerMembers.map(({ id }) => id)}::uuid[])`.execute(db);
   });

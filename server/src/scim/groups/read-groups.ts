@@ -30,7 +30,11 @@ export function selectGroups({ db }: Connection, orgId: string, id?: string): Pr
   return (id ? query.where('id', '=', id) : query).execute();
 }
 
-export async function requireGroup(connection: Connection, orgId: string, id: string): Promise<DirectoryGroup> {
+export async function requireGroup(
+  connection: Connection,
+  orgId: string,
+  id: string,
+): Promise<DirectoryGroup> {
   const [group] = await selectGroups(connection, orgId, id);
   if (!group) throw createNotFoundProblem('team');
   return group;
@@ -40,7 +44,9 @@ export async function requireGroup(connection: Connection, orgId: string, id: st
 export function selectMembers({ db }: Connection, orgId: string, teamIds: string[]): Promise<Member[]> {
   return db
     .selectFrom('scimMembers')
-    .innerJoin('users', (join) => join.onRef('users.orgId', '=', 'scimMembers.orgId').onRef('id', '=', 'userId'))
+    .innerJoin('users', (join) =>
+      join.onRef('users.orgId', '=', 'scimMembers.orgId').onRef('id', '=', 'userId'),
+    )
     .select(['teamId', 'id as value', 'displayName as display'])
     .where('scimMembers.orgId', '=', orgId)
     .where(sql<boolean>`team_id = ANY (${teamIds}::uuid[]) AND team_id = ANY (team_ids)`)

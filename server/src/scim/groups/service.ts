@@ -51,9 +51,18 @@ async function createGroup(engine: Engine, orgId: string, body: unknown): Promis
   const { displayName, operations } = parseGroup(body);
   const { attributes, memberChanges } = planGroup({ displayName }, [], operations);
   const id = randomUUID();
-  const team = teamSchema.parse({ id, orgId, name: displayName, managerIds: [], responderIds: [], emergencyNumber: null });
-  await runDirectoryTask(engine, { orgId, command: 'scim.createTeam', recordType: 'team', recordId: id }, (tx) =>
-    saveGroup(tx, team, attributes),
+  const team = teamSchema.parse({
+    id,
+    orgId,
+    name: displayName,
+    managerIds: [],
+    responderIds: [],
+    emergencyNumber: null,
+  });
+  await runDirectoryTask(
+    engine,
+    { orgId, command: 'scim.createTeam', recordType: 'team', recordId: id },
+    (tx) => saveGroup(tx, team, attributes),
   );
   await changeMembers(engine, orgId, id, memberChanges);
   return id;
@@ -68,7 +77,9 @@ async function patchGroup(engine: Engine, orgId: string, id: string, operations:
   const { attributes, memberChanges } = planGroup(previous, memberIds, operations);
   if (!isEqual(attributes, previous)) {
     const task = { orgId, command: 'scim.updateTeam', recordType: 'team', recordId: id } as const;
-    await runDirectoryTask(engine, task, async (tx) => saveGroup(tx, await tx.require('team', id), attributes));
+    await runDirectoryTask(engine, task, async (tx) =>
+      saveGroup(tx, await tx.require('team', id), attributes),
+    );
   }
   // Okta sends the whole list for each change.
   for (const memberId of memberIds) if (memberChanges.get(memberId)) memberChanges.delete(memberId);
@@ -79,7 +90,8 @@ async function patchGroup(engine: Engine, orgId: string, id: string, operations:
 export function createGroupService(engine: Engine): ResourceService {
   const { database } = engine;
   return {
-    list: (orgId, query) => database.runInOrgScope(orgId, (connection) => listGroups(connection, orgId, query)),
+    list: (orgId, query) =>
+      database.runInOrgScope(orgId, (connection) => listGroups(connection, orgId, query)),
     get: (orgId, id, { isRequested }) =>
       database.runInOrgScope(orgId, async (connection) => {
         const group = await requireGroup(connection, orgId, id);
@@ -91,8 +103,10 @@ export function createGroupService(engine: Engine): ResourceService {
     replace: (orgId, id, body) => patchGroup(engine, orgId, id, parseGroup(body).operations),
     patch: (orgId, id, operations) => patchGroup(engine, orgId, id, operations),
     remove: (orgId, id) =>
-      runDirectoryTask(engine, { orgId, command: 'scim.deleteTeam', recordType: 'team', recordId: id }, (tx) =>
-        deleteTeam(engine, tx, id),
+      runDirectoryTask(
+        engine,
+        { orgId, command: 'scim.deleteTeam', recordType: 'team', recordId: id },
+        (tx) => deleteTeam(engine, tx, id),
       ),
   };
 }

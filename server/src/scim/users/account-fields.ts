@@ -23,7 +23,10 @@ export function findEmail({ emails, userName }: UserAttributes): string | undefi
     .find(Boolean);
 }
 
-function findNumber({ phoneNumbers }: UserAttributes, isUsable: (contact: Contact) => boolean): string | null {
+function findNumber(
+  { phoneNumbers }: UserAttributes,
+  isUsable: (contact: Contact) => boolean,
+): string | null {
   const contact = phoneNumbers?.find((entry) => entry.value && isUsable(entry));
   return contact?.value?.slice(0, MAX_PHONE_LENGTH) ?? null;
 }
@@ -33,7 +36,8 @@ export const findMobileNumber = (attributes: UserAttributes): string | null =>
 
 /** Any other number may be a desk phone, which takes no texts. */
 export const findPhoneNumber = (attributes: UserAttributes): string | null =>
-  findMobileNumber(attributes) ?? findNumber(attributes, (contact) => !contact.type || hasType(contact, 'work'));
+  findMobileNumber(attributes) ??
+  findNumber(attributes, (contact) => !contact.type || hasType(contact, 'work'));
 
 /** Half a name is no reason to rename anyone. */
 function findFullName({ name }: UserAttributes): string | undefined {
@@ -70,7 +74,8 @@ export function applyChangedAttributes(user: User, previous: UserAttributes, cur
   const email = findEmail(current);
   // A `userName` may be a login name that takes no mail, so it replaces only an address that it supplied.
   const isEmailFromUserName = !current.emails?.length;
-  const canReplaceEmail = !isEmailFromUserName || !user.email || user.email === previous.userName.toLowerCase();
+  const canReplaceEmail =
+    !isEmailFromUserName || !user.email || user.email === previous.userName.toLowerCase();
   return {
     ...user,
     displayName: findNewName(user, previous, current) ?? user.displayName,

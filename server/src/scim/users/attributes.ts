@@ -37,7 +37,9 @@ export const activeSchema = createScimObjectSchema({ active: scimBooleanSchema.n
 
 /** Undefined if the operations leave `active` alone. */
 export function findPatchedActive(operations: Operation[]): boolean | undefined {
-  const operation = operations.findLast(({ op, attribute }) => op !== 'remove' && findName(['active'], attribute));
+  const operation = operations.findLast(
+    ({ op, attribute }) => op !== 'remove' && findName(['active'], attribute),
+  );
   return parseInput(activeSchema, { active: operation?.value }).active ?? undefined;
 }
 
@@ -65,7 +67,8 @@ function patchContacts(contacts: Contact[], operation: Operation): Contact[] {
   const isMatch = (contact: Contact): boolean => !filter || createMatcher(filter)(omitBy(contact, isNil));
   const field = subAttribute && findName(Object.keys(CONTACT_FIELDS), subAttribute);
   if (subAttribute && !field) return contacts;
-  if (op === 'remove' && (!field || field === 'value')) return contacts.filter((contact) => !isMatch(contact));
+  if (op === 'remove' && (!field || field === 'value'))
+    return contacts.filter((contact) => !isMatch(contact));
 
   const changes = parseInput(contactSchema, field ? { [field]: op === 'remove' ? null : value } : value);
   // Entra sets `emails[type eq "work"].value` whether or not such an entry exists.
@@ -74,7 +77,11 @@ function patchContacts(contacts: Contact[], operation: Operation): Contact[] {
   return contacts.map((contact) => (isMatch(contact) ? { ...contact, ...changes } : contact));
 }
 
-function patchAttribute(attributes: UserAttributes, name: keyof UserAttributes, operation: Operation): unknown {
+function patchAttribute(
+  attributes: UserAttributes,
+  name: keyof UserAttributes,
+  operation: Operation,
+): unknown {
   if (name === 'name') return patchName(attributes.name, operation);
   if (name === 'emails' || name === 'phoneNumbers') return patchContacts(attributes[name] ?? [], operation);
   return operation.op === 'remove' ? null : operation.value;

@@ -18,7 +18,8 @@ export async function choosePhoneNumber(
   const currentNumber = findPhoneNumber(current);
   if (currentNumber === previousNumber) return user.phone;
 
-  const normalize = (phone: string | null): Promise<string | null> => normalizeUserNumber(tx, { ...user, phone });
+  const normalize = (phone: string | null): Promise<string | null> =>
+    normalizeUserNumber(tx, { ...user, phone });
   const normalizedNumber = await normalize(currentNumber);
   if (!user.phone) return normalizedNumber ?? currentNumber;
 

@@ -72,7 +72,12 @@ async function setActive(engine: Engine, orgId: string, id: string, active: bool
   );
 }
 
-async function saveAttributes(engine: Engine, orgId: string, id: string, edit: EditAttributes): Promise<void> {
+async function saveAttributes(
+  engine: Engine,
+  orgId: string,
+  id: string,
+  edit: EditAttributes,
+): Promise<void> {
   const task = { orgId, command: 'scim.updateUser', recordType: 'user', recordId: id } as const;
   await runDirectoryTask(engine, task, async (tx) => {
     const previous = getAttributes(await tx.readSql((connection) => requireUser(connection, orgId, id)));
@@ -121,9 +126,17 @@ async function createUser(engine: Engine, orgId: string, body: unknown): Promise
   }
 
   const id = randomUUID();
-  const user = buildUser({ id, orgId, role: 'worker', active: active ?? true, ...getNewAccountFields(attributes) });
-  await runDirectoryTask(engine, { orgId, command: 'scim.createUser', recordType: 'user', recordId: id }, (tx) =>
-    saveDirectoryUser(tx, user, null, attributes),
+  const user = buildUser({
+    id,
+    orgId,
+    role: 'worker',
+    active: active ?? true,
+    ...getNewAccountFields(attributes),
+  });
+  await runDirectoryTask(
+    engine,
+    { orgId, command: 'scim.createUser', recordType: 'user', recordId: id },
+    (tx) => saveDirectoryUser(tx, user, null, attributes),
   );
   return id;
 }
@@ -148,8 +161,10 @@ export function createUserService(engine: Engine): ResourceService {
       ),
     async remove(orgId, id) {
       await readUser(engine, orgId, id);
-      await runDirectoryTask(engine, { orgId, command: 'scim.removeUser', recordType: 'user', recordId: id }, (tx) =>
-        removeUser(engine, tx, DIRECTORY_ACTOR, id),
+      await runDirectoryTask(
+        engine,
+        { orgId, command: 'scim.removeUser', recordType: 'user', recordId: id },
+        (tx) => removeUser(engine, tx, DIRECTORY_ACTOR, id),
       );
     },
   };
