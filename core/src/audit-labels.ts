@@ -10,7 +10,9 @@ import { hazardTaskLabels } from './hazards/task-labels';
 import type { AuditEntry } from './history/reports';
 import { importTaskLabels } from './imports/task-labels';
 import { musterTaskLabels } from './musters/task-labels';
+import { scimTaskLabels } from './scim/task-labels';
 import { sosTaskLabels } from './sos/task-labels';
+import { ssoTaskLabels } from './sso/task-labels';
 import { voiceTaskLabels } from './voice/task-labels';
 
 /** The audit log's wording for writes that are not commands. A task cannot be logged without an entry. */
@@ -23,7 +25,9 @@ const TASK_LABELS = {
   ...hazardTaskLabels,
   ...importTaskLabels,
   ...musterTaskLabels,
+  ...scimTaskLabels,
   ...sosTaskLabels,
+  ...ssoTaskLabels,
   ...textTaskLabels,
   ...voiceTaskLabels,
 };
