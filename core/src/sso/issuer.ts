@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { httpUrlSchema } from '../fields';
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
@@ -25,7 +26,9 @@ function findIssuerFault(issuer: string): string | null {
   return null;
 }
 
-export const issuerSchema = httpUrlSchema.superRefine((issuer, context) => {
-  const message = URL.canParse(issuer) ? findIssuerFault(issuer) : null;
-  if (message) context.addIssue({ code: 'custom', message });
-});
+export const issuerSchema = httpUrlSchema.pipe(
+  z.string().superRefine((issuer, context) => {
+    const message = findIssuerFault(issuer);
+    if (message) context.addIssue({ code: 'custom', message });
+  }),
+);

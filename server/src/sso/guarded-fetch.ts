@@ -18,7 +18,7 @@ export function createGuardedFetch(http: OutboundHttp, signal: AbortSignal): Cus
       signal,
     });
     const bytes = await readResponseBody(response.body, MAX_RESPONSE_BYTES);
-    return new Response(bytes.length > 0 ? bytes : null, {
+    return new Response(bytes.length > 0 ? bytes.toString() : null, {
       status: response.statusCode,
       headers: { 'content-type': String(response.headers['content-type']) },
     });
