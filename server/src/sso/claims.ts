@@ -22,8 +22,8 @@ export function findTrustedEmail(
     return null;
   if (!isEntraIssuer(issuer)) return emailSchema.safeParse(email).data ?? null;
 
-  // Entra verifies the domain of a login name, but not of `email`. A guest's, marked by `idp`, is set by another tenant.
-  const isEmailTrusted =
-    claims.xms_edov === true || (claims.xms_edov === undefined && claims.idp === undefined);
-  return emailSchema.safeParse((isEmailTrusted ? email : null) ?? claims.preferred_username).data ?? null;
+  // `xms_edov` says that Entra has verified the domain of `email`. A guest, marked by `idp`, has claims from elsewhere.
+  const { xms_edov: isDomainVerified, idp: guestIssuer, preferred_username: loginName } = claims;
+  if (guestIssuer !== undefined && isDomainVerified !== true) return null;
+  return emailSchema.safeParse(isDomainVerified === false ? loginName : (email ?? loginName)).data ?? null;
 }

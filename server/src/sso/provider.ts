@@ -38,6 +38,18 @@ function describeFailure(error: unknown): string {
   return error instanceof oidc.ClientError && cause instanceof Error ? cause.message : message;
 }
 
+function toRefusal(error: unknown): Problem {
+  if (error instanceof oidc.AuthorizationResponseError && error.error === 'access_denied')
+    return new Problem('invalid_credentials', ssoRefusals.denied);
+  if (error instanceof oidc.ResponseBodyError && error.error === 'invalid_grant')
+    return new Problem('invalid_credentials', ssoRefusals.expired);
+  // The caller relays the authorization response, so an invalid one need not be the provider's fault.
+  const isInvalid = error instanceof oidc.ClientError && error.code === 'OAUTH_INVALID_RESPONSE';
+  const { providerFailed } = ssoRefusals;
+  const detail = `${providerFailed.en} (${describeFailure(error)})`;
+  return new Problem(isInvalid ? 'invalid' : 'unavailable', detail, undefined, providerFailed);
+}
+
 /** The server's side of OpenID Connect. Nothing is cached, and no session ever depends on a call from here. */
 export class ProviderClient {
   readonly #http: OutboundHttp;
@@ -130,15 +142,7 @@ export class ProviderClient {
         call(await this.#discover(settings, createClientAuthentication(secret.value), signal)),
       );
     } catch (error) {
-      if (error instanceof oidc.AuthorizationResponseError && error.error === 'access_denied')
-        throw new Problem('invalid_credentials', ssoRefusals.denied);
-      const { providerFailed } = ssoRefusals;
-      throw new Problem(
-        'unavailable',
-        `${providerFailed.en} (${describeFailure(error)})`,
-        undefined,
-        providerFailed,
-      );
+      throw toRefusal(error);
     }
   }
 }
