@@ -22,7 +22,9 @@ import { createNearbyFeature } from './nearby/feature';
 import { createPhoneChecksFeature } from './phone-checks/feature';
 import { createPlacesFeature } from './places/feature';
 import { createPresenceFeature } from './presence/feature';
+import { createScimFeature } from './scim/feature';
 import { createSosFeature } from './sos/feature';
+import { createSsoFeature } from './sso/feature';
 import { createTextsFeature } from './texts/feature';
 import { createTimersFeature } from './timers/feature';
 import { createTrackersFeature } from './trackers/feature';
@@ -54,6 +56,8 @@ export function createFeatures(engine: Engine, pushSender: PushSender | null): F
     createPhoneChecksFeature(engine),
     createTextsFeature(engine),
     createCasesFeature(engine),
+    createSsoFeature(engine),
+    createScimFeature(engine),
     createLostPhonesFeature(engine),
     createTrackersFeature(engine),
     createVoiceFeature(engine),
