@@ -17,6 +17,19 @@ const SIGN_IN_PAGE = `<!doctype html><html lang="en"><title>Provider</title>
   <form method="post"><label>Login <input name="login"></label>
   <button>Continue</button><button name="deny" value="true">Deny</button></form>`;
 
+/** In place of the library's own memory adapter, which prints a warning at each start. */
+function createAdapter() {
+  const payloads = new Map();
+  return {
+    upsert: async (id, payload) => void payloads.set(id, payload),
+    find: async (id) => payloads.get(id),
+    findByUid: async (uid) => [...payloads.values()].find((payload) => payload.uid === uid),
+    consume: async (id) => void (payloads.get(id).consumed = true),
+    destroy: async (id) => void payloads.delete(id),
+    revokeByGrantId: async () => payloads.clear(),
+  };
+}
+
 async function serveSignInPage(provider, request, response) {
   if (request.method === 'GET') return response.setHeader('content-type', 'text/html').end(SIGN_IN_PAGE);
   const form = new URLSearchParams(await readText(request));
@@ -46,7 +59,10 @@ export async function startProvider(redirectUri) {
   onTestFinished(standIn.stop);
 
   const provider = new Provider(standIn.issuer, {
-    clients: [{ client_id: CLIENT.clientId, client_secret: CLIENT.clientSecret, redirect_uris: [redirectUri] }],
+    adapter: createAdapter,
+    clients: [
+      { client_id: CLIENT.clientId, client_secret: CLIENT.clientSecret, redirect_uris: [redirectUri] },
+    ],
     claims: { email: ['email', 'email_verified'], profile: ['name'] },
     cookies: { keys: ['test cookie key'] },
     jwks: { keys: [getSigningKey()] },

@@ -32,6 +32,10 @@ function getResourceId({ params }: FastifyRequest): string {
   return data.id;
 }
 
+function sendNoContent(reply: FastifyReply): FastifyReply {
+  return reply.code(204).removeHeader('content-type').send();
+}
+
 function sendError(error: FastifyError | Problem, request: FastifyRequest, reply: FastifyReply): void {
   const problem = prepareProblemReply(error, request, reply);
   if (problem.status === 401) reply.header('www-authenticate', 'Bearer');
@@ -84,14 +88,12 @@ function registerResource(
     ROUTE_OPTIONS,
     async (request, reply) => {
       await service.patch(getOrgId(request), getResourceId(request), parsePatch(request.body));
-      return request.query.attributes
-        ? readResource(request, getResourceId(request))
-        : reply.code(204).send();
+      return request.query.attributes ? readResource(request, getResourceId(request)) : sendNoContent(reply);
     },
   );
   app.delete(`${path}/:id`, ROUTE_OPTIONS, async (request, reply) => {
     await service.remove(getOrgId(request), getResourceId(request));
-    return reply.code(204).send();
+    return sendNoContent(reply);
   });
 }
 
