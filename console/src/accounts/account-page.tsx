@@ -10,6 +10,7 @@ import { Panel } from '../ui/panel';
 import { ChangePasswordDialog } from './change-password-dialog';
 import { DevicesPanel } from './devices-panel';
 import { ProfileList } from './profile-list';
+import { SecondFactorPanel } from './second-factor/second-factor-panel';
 
 export function AccountPage(): ReactNode {
   const user = useUser();
@@ -24,6 +25,7 @@ export function AccountPage(): ReactNode {
       <Panel title="Details" description={`An admin of ${org.name} can change these.`} isFlush>
         <ProfileList user={user} />
       </Panel>
+      <SecondFactorPanel user={user} />
       <DevicesPanel userId={user.id} />
       <Panel
         title="My data"

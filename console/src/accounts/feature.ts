@@ -1,5 +1,6 @@
 import { ROLES } from '@safety/core/viewer';
 import type { ConsoleFeature } from '../shell/console-feature';
+import { IdleLimit } from './idle-limit/idle-limit';
 
 export const ACCOUNT_PATH = '/account';
 
@@ -7,4 +8,5 @@ export const accountsFeature: ConsoleFeature = {
   routes: [
     { path: ACCOUNT_PATH, roles: ROLES, loadPage: async () => (await import('./account-page')).AccountPage },
   ],
+  widgets: [{ roles: ROLES, Component: IdleLimit }],
 };

@@ -7,6 +7,7 @@ import { getCountryName } from '@safety/core/geography/countries';
 import { pickBy } from 'es-toolkit';
 import { Pencil } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { RequiredRolesPanel } from '../accounts/second-factor/required-roles-panel';
 import { SERVER_URL } from '../shell/browser-client';
 import { Annunciator } from '../ui/annunciator';
 import { IconButton } from '../ui/buttons';
@@ -127,6 +128,7 @@ export function OrganizationPage(): ReactNode {
           ))}
         </Checklist>
       </Panel>
+      <RequiredRolesPanel />
       <Panel title="Retention" isFlush>
         <Checklist>
           <ChecklistRow

@@ -20,6 +20,7 @@ export type SessionGrant = z.infer<typeof sessionGrantSchema>;
 
 export type TextSigner = NonNullable<SessionGrant['textSigner']>;
 
+export const RESET_LINK_MINUTES = 30;
 export const MAX_CODE_LENGTH = 64;
 export const codeSchema = z.string().trim().min(1).max(MAX_CODE_LENGTH);
 

@@ -1,13 +1,12 @@
 import { useSession } from '@safety/client/react/session-hooks';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, passwordSchema } from '@safety/core/accounts/commands';
 import { administrationEndpoints } from '@safety/core/administration/endpoints';
-import { Problem } from '@safety/core/problem';
 import { useFormik, type FormikErrors, type FormikHelpers } from 'formik';
 import { useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { messages as accountMessages } from '../accounts/messages';
 import { useDiscardGuard, useStackNavigation } from '../shell/navigation';
-import { describeError } from '../shell/requests';
+import { describeError, getRefusedField } from '../shell/requests';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { useTranslate } from '../ui/locale';
@@ -18,10 +17,6 @@ import { showToast } from '../ui/toast';
 import { messages } from './messages';
 
 type PasswordValues = Record<'currentPassword' | 'newPassword' | 'repeatedPassword', string>;
-
-function isWrongPassword(error: unknown): boolean {
-  return error instanceof Problem && error.errors?.[0]?.path === 'currentPassword';
-}
 
 export function ChangePasswordScreen(): ReactNode {
   const { api } = useSession();
@@ -56,7 +51,8 @@ export function ChangePasswordScreen(): ReactNode {
       // Never queued, because the outbox would store both passwords on the phone.
       await api.callEndpoint(administrationEndpoints.changePassword, { body });
     } catch (error) {
-      if (isWrongPassword(error)) helpers.setFieldError('currentPassword', t(messages.wrongPassword));
+      const fieldName = getRefusedField(error);
+      if (fieldName) helpers.setFieldError(fieldName, describeError(error, t));
       else setFailure(describeError(error, t));
       return;
     }

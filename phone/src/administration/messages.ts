@@ -43,12 +43,6 @@ export const messages = defineMessages({
     es: 'Las dos contraseñas no coinciden.',
     ar: 'كلمتا المرور غير متطابقتين.',
   },
-  wrongPassword: {
-    en: 'This is not your current password.',
-    fr: 'Ce n’est pas votre mot de passe actuel.',
-    es: 'Esta no es su contraseña actual.',
-    ar: 'هذه ليست كلمة مرورك الحالية.',
-  },
   passwordChanged: {
     en: 'Password changed',
     fr: 'Mot de passe modifié',

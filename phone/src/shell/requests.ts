@@ -56,3 +56,8 @@ export function describeError(error: unknown, t: Translate): string {
     ? formatRefusal(error.toDetails(), t)
     : t(messages.unexpectedError);
 }
+
+/** The name of the field that a refusal is about, if it is about one. */
+export function getRefusedField(error: unknown): string | undefined {
+  return error instanceof Problem ? error.errors?.[0]?.path : undefined;
+}

@@ -10,7 +10,8 @@ import { getTranslator } from '@safety/core/i18n';
 import { Problem } from '@safety/core/problem';
 import { DAY_MS, toTimestamp } from '@safety/core/time';
 import type { FastifyRequest } from 'fastify';
-import { hashPassword, setPasswordHash } from '../accounts/credentials';
+import { setPasswordHash } from '../accounts/credentials';
+import { hashNewPassword } from '../accounts/new-password';
 import { revokeSessions } from '../accounts/sessions';
 import { enqueueEmail } from '../channels/email';
 import type { Connection } from '../database/connection';
@@ -37,16 +38,15 @@ export function getLinkOrigin(engine: Engine, request: FastifyRequest): string {
   return origin;
 }
 
-export async function createLink(tx: Transaction, userId: string, origin: string): Promise<PasswordLink> {
-  const [user, org] = await Promise.all([tx.require('user', userId), tx.require('org', tx.orgId)]);
-  if (!user.active)
-    throw new Problem('conflict', `${user.displayName} is not active, so they cannot sign in.`);
-  const { email } = user;
-  if (!email)
-    throw new Problem('conflict', `${user.displayName} has no email address, so they cannot sign in.`);
-
+/** Replaces any earlier link of the user. */
+export async function saveLink(
+  tx: Transaction,
+  userId: string,
+  origin: string,
+  lifetimeMs: number,
+): Promise<{ url: string; expiresAt: string }> {
   const token = randomBytes(32).toString('base64url');
-  const link = { tokenHash: hashSecret(token), expiresAt: toTimestamp(tx.now + PASSWORD_LINK_LIFETIME_MS) };
+  const link = { tokenHash: hashSecret(token), expiresAt: toTimestamp(tx.now + lifetimeMs) };
   await tx.writeSql(({ db }) =>
     db
       .insertInto('passwordLinks')
@@ -57,6 +57,18 @@ export async function createLink(tx: Transaction, userId: string, origin: string
 
   // Browsers never send a fragment, so the token stays out of proxy logs and Referer headers.
   const url = new URL(`${CONSOLE_BASE_PATH}${SET_PASSWORD_PATH}#${token}`, origin).href;
+  return { url, expiresAt: link.expiresAt };
+}
+
+export async function createLink(tx: Transaction, userId: string, origin: string): Promise<PasswordLink> {
+  const [user, org] = await Promise.all([tx.require('user', userId), tx.require('org', tx.orgId)]);
+  if (!user.active)
+    throw new Problem('conflict', `${user.displayName} is not active, so they cannot sign in.`);
+  const { email } = user;
+  if (!email)
+    throw new Problem('conflict', `${user.displayName} has no email address, so they cannot sign in.`);
+
+  const { url, expiresAt } = await saveLink(tx, userId, origin, PASSWORD_LINK_LIFETIME_MS);
   const t = getTranslator(user.language);
   const values = { orgName: org.name, email, url, days: PASSWORD_LINK_LIFETIME_MS / DAY_MS };
   enqueueEmail(tx, {
@@ -64,7 +76,7 @@ export async function createLink(tx: Transaction, userId: string, origin: string
     subject: t(passwordLinkMessages.subject, values),
     text: t(passwordLinkMessages.text, values),
   });
-  return { url, expiresAt: link.expiresAt, isEmailQueued: tx.hasChannel('email') };
+  return { url, expiresAt, isEmailQueued: tx.hasChannel('email') };
 }
 
 export async function deletePasswordLink(tx: Transaction, userId: string): Promise<void> {
@@ -103,6 +115,9 @@ export function createPasswordLinkEndpoints(engine: Engine): EndpointHandler[] {
 
   return [
     handleEndpoint(administrationEndpoints.createPasswordLink, ({ viewer, params, request }) => {
+      // A link would let a stolen session replace the password without knowing it.
+      if (params.id === viewer.userId)
+        throw new Problem('forbidden', 'Change your own password under My account.');
       const origin = getLinkOrigin(engine, request);
       return engine.writer.runTask(viewer.orgId, 'routine', {
         audit: {
@@ -121,8 +136,8 @@ export function createPasswordLinkEndpoints(engine: Engine): EndpointHandler[] {
     }),
 
     handleEndpoint(administrationEndpoints.setPassword, async ({ body: { token, newPassword } }) => {
-      const { orgId, userId } = await readLinkOwner(token);
-      const passwordHash = await hashPassword(newPassword);
+      const { orgId, userId, email, orgName } = await readLinkOwner(token);
+      const passwordHash = await hashNewPassword(newPassword, 'newPassword', [email, orgName]);
       await engine.writer.runTask(orgId, 'routine', {
         audit: { userId, command: 'passwordLinks.redeem', recordType: 'user', recordId: userId },
         async run(tx) {

@@ -18,6 +18,7 @@ const setConsoleHeaders = helmet({
       connectSrc: [SELF, 'blob:'],
       // MapLibre starts its worker from a blob.
       workerSrc: [SELF, 'blob:'],
+      objectSrc: [NONE],
       formAction: [SELF],
       baseUri: [NONE],
       frameAncestors: [NONE],

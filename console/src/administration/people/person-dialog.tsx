@@ -1,4 +1,4 @@
-import { MultiSelect, NativeSelect, SimpleGrid, Text, TextInput } from '@mantine/core';
+import { MultiSelect, NativeSelect, PasswordInput, SimpleGrid, Text, TextInput } from '@mantine/core';
 import { useRecords } from '@safety/client/react/record-hooks';
 import { useSession } from '@safety/client/react/session-hooks';
 import { accountCommands, userInputSchema } from '@safety/core/accounts/commands';
@@ -27,6 +27,7 @@ export function PersonDialog({
     initialValues: {
       displayName: user?.displayName ?? '',
       email: user?.email ?? '',
+      currentPassword: '',
       phone: user?.phone ?? '',
       language: user?.language ?? 'en',
       role: user?.role ?? 'worker',
@@ -35,6 +36,7 @@ export function PersonDialog({
     toInput: (values) => ({
       ...values,
       email: convertBlankToNull(values.email),
+      currentPassword: values.currentPassword || undefined,
       phone: convertBlankToNull(values.phone),
     }),
     submit(input): Promise<User | null> {
@@ -77,6 +79,14 @@ export function PersonDialog({
       <Text size="sm" c="dimmed">
         Enter either or both. Someone with no email cannot sign in, and uses texts from a basic phone.
       </Text>
+      {id === session.getUser().id && form.fields.isDirty('email') && (
+        <PasswordInput
+          label="Current password"
+          description="Needed to change your own email."
+          autoComplete="current-password"
+          {...getInputProps('currentPassword')}
+        />
+      )}
       {!values.email && values.phone && (
         <NativeSelect
           label="Language of their texts"

@@ -1,5 +1,5 @@
 import { Button } from '@mantine/core';
-import { useRecord } from '@safety/client/react/record-hooks';
+import { useRecord, useUser } from '@safety/client/react/record-hooks';
 import { useHasSynced } from '@safety/client/react/session-hooks';
 import { useEndpoint } from '@safety/client/react/use-endpoint';
 import { administrationEndpoints } from '@safety/core/administration/endpoints';
@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { DevicesPanel } from '../../accounts/devices-panel';
 import { ProfileList } from '../../accounts/profile-list';
+import { SecondFactorPanel } from '../../accounts/second-factor/second-factor-panel';
 import { Annunciator } from '../../ui/annunciator';
 import { Page } from '../../ui/page';
 import { Panel } from '../../ui/panel';
@@ -34,6 +35,7 @@ export function PersonPage(): ReactNode {
     { enabled: isAwaitingSync },
   );
   const user = isAwaitingSync ? userQuery.data : syncedUser;
+  const ownId = useUser().id;
   const editor = useEditor();
   const passwordLink = usePasswordLink();
 
@@ -50,7 +52,7 @@ export function PersonPage(): ReactNode {
 
   const actions = !user.departure && (
     <>
-      {user.active && user.email && (
+      {user.active && user.email && user.id !== ownId && (
         <Button
           variant="default"
           leftSection={<KeyRound size={18} aria-hidden />}
@@ -83,6 +85,7 @@ export function PersonPage(): ReactNode {
           <Panel title="Who would be woken" description="Each step follows if nobody has acknowledged.">
             <PersonCover userId={user.id} />
           </Panel>
+          {user.email && <SecondFactorPanel user={user} />}
           {user.email && <DevicesPanel userId={user.id} />}
         </>
       )}
