@@ -7,6 +7,7 @@ import { channelPushKinds } from './channels/alert-kinds';
 import { emergencyAlertKinds } from './emergencies/alert-kinds';
 import { hazardAlertKinds } from './hazards/alert-kinds';
 import { incidentAlertKinds } from './incidents/alert-kinds';
+import { journeyAlertKinds, journeyPushKinds } from './journeys/alert-kinds';
 import { musterAlertKinds } from './musters/alert-kinds';
 import { nearbyAlertKinds } from './nearby/alert-kinds';
 import { placeAlertKinds } from './places/alert-kinds';
@@ -17,6 +18,7 @@ const ALERT_DEFINITIONS = {
   ...emergencyAlertKinds,
   ...hazardAlertKinds,
   ...incidentAlertKinds,
+  ...journeyAlertKinds,
   ...musterAlertKinds,
   ...nearbyAlertKinds,
   ...placeAlertKinds,
@@ -28,6 +30,7 @@ const ALERT_DEFINITIONS = {
 const PUSH_DEFINITIONS = {
   ...ALERT_DEFINITIONS,
   ...channelPushKinds,
+  ...journeyPushKinds,
   ...phoneCheckPushKinds,
   ...timerPushKinds,
 };

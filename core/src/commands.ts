@@ -8,6 +8,7 @@ import type { Command } from './command-definition';
 import { emergencyCommands } from './emergencies/commands';
 import { pinCommands } from './emergencies/pins/commands';
 import { incidentCommands } from './incidents/commands';
+import { journeyCommands } from './journeys/commands';
 import { musterCommands } from './musters/commands';
 import { placeCommands } from './places/commands';
 import { procedureCommands } from './procedures/commands';
@@ -29,6 +30,7 @@ const COMMAND_GROUPS: Record<string, Command>[] = [
   timerCommands,
   inboxCommands,
   caseCommands,
+  journeyCommands,
   lostPhoneCommands,
   trackerCommands,
 ];

@@ -8,6 +8,7 @@ import { retiredPinRecords } from './emergencies/pins/records';
 import { emergencyRecords } from './emergencies/records';
 import { welfareRecords } from './emergencies/welfare-flags';
 import { incidentRecords } from './incidents/records';
+import { journeyRecords } from './journeys/records';
 import { isKeptOnLostPhone } from './lost-phones/own-records';
 import { musterRecords } from './musters/records';
 import { placeRecords } from './places/records';
@@ -37,6 +38,7 @@ export const RECORDS = {
   ...welfareRecords,
   ...textRecords,
   ...caseRecords,
+  ...journeyRecords,
   ...rotaRecords,
   ...trackerRecords,
 };

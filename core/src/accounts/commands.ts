@@ -53,6 +53,7 @@ export const teamInputSchema = z.object({
   responderIds: createIdListSchema(100),
   emergencyNumber: phoneNumberSchema.nullish(),
   phoneCountry: countryCodeSchema.nullish(),
+  requiresJourneyApproval: z.boolean().optional(),
 });
 
 export const accountCommands = {

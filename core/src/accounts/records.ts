@@ -82,6 +82,8 @@ export const teamSchema = z.object({
   responderIds: z.array(idSchema),
   /** The server derives it from each user's `oversees`. */
   overseerIds: z.array(idSchema).default([]),
+  /** Whether its members' journeys need a manager's approval. One that leaves without it is still watched. */
+  requiresJourneyApproval: z.boolean().default(false),
   /** A kind that is absent follows the default policy. */
   policyIds: z.partialRecord(z.enum(POLICY_KINDS), idSchema).default({}),
   /** Overrides the organization's number for the team's members. */

@@ -16,7 +16,7 @@ export const MAX_FOUND_SUBJECT_COUNT = 20;
 const contactChannelSchema = z.enum(['app', 'push', 'sms', 'email', 'voice']);
 export type ContactChannel = z.infer<typeof contactChannelSchema>;
 
-const coverStepSchema = z.object({
+export const coverStepSchema = z.object({
   group: z.enum(LADDER_GROUPS),
   offsetMs: z.number().describe('Time from the start of the emergency until this step is alerted'),
   personCount: z.number(),

@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { defineAlertKind, sendByPush } from '../alert-definition';
+import { defineAlertKind } from '../alert-definition';
 import { personSchema } from '../emergencies/causes';
 import { formatNames } from '../emergencies/wording';
 import { timestampSchema } from '../fields';
 import { joinParts } from '../formatting';
 import { incidentDetailsSchema } from '../incidents/alert-kinds';
 import { incidentAlertMessages } from '../incidents/alert-messages';
+import { CORRIDOR_RADIUS_KM } from '../geography/corridor';
 import { nearbyAlertMessages as messages } from './alert-messages';
 
 const MAX_NAMED_PEOPLE = 3;
@@ -22,6 +23,10 @@ export const nearbyAlertKinds = {
         .array(personSchema.extend({ distanceKm: z.number(), positionAt: timestampSchema }))
         .optional(),
       peopleCount: z.number().optional(),
+      /** It lies ahead of a journey that the recipient is on. */
+      isOnOwnRoute: z.boolean().optional(),
+      /** The journeys of the recipient's teams that it lies ahead of. */
+      journeyTitles: z.array(z.string()).optional(),
       /** The incident's position has changed, and nobody whom this alert was about is known to be near it. */
       hasMovedAway: z.boolean().optional(),
       isRetracted: z.boolean().optional(),
@@ -30,18 +35,25 @@ export const nearbyAlertKinds = {
     }),
     urgency: 'high',
     target: 'nearbyIncident',
-    getChannelDelays: sendByPush,
+    // On the road, a text often arrives where a push does not.
+    getChannelDelays: ({ isOnOwnRoute }) => (isOnOwnRoute ? { push: 0, sms: 0 } : { push: 0 }),
     lockScreenText: messages.lockScreen,
-    locatesColleague: ({ people }) => people !== undefined,
+    locatesColleague: ({ people, journeyTitles = [] }) => people !== undefined || journeyTitles.length > 0,
     hasEnded: ({ isEnded }) => isEnded === true,
-    formatTitle: ({ subject }, t) => t(messages.title, { subject }),
+    formatTitle: ({ subject, isOnOwnRoute }, t) =>
+      t(isOnOwnRoute ? messages.aheadTitle : messages.title, { subject }),
     formatText(details, t) {
-      const { severity, distanceKm, people = [], peopleCount = people.length } = details;
+      const { severity, distanceKm, people = [], peopleCount = people.length, journeyTitles = [] } = details;
       if (details.isRetracted) return t(messages.retracted);
       if (details.isEnded) return t(messages.ended);
       const names = people.slice(0, MAX_NAMED_PEOPLE).map((person) => t(messages.personDistance, person));
       return joinParts([
         t(incidentAlertMessages.severity, { severity }),
+        details.isOnOwnRoute && t(messages.onOwnRoute, { radiusKm: CORRIDOR_RADIUS_KM }),
+        journeyTitles.length > 0 &&
+          t(messages.aheadOfJourneys, {
+            titles: formatNames(journeyTitles.slice(0, MAX_NAMED_PEOPLE), t, journeyTitles.length),
+          }),
         details.hasMovedAway && t(messages.movedAway),
         distanceKm !== undefined &&
           t(details.isPositionOld ? messages.oldDistance : messages.ownDistance, { distanceKm }),

@@ -13,6 +13,24 @@ export const nearbyAlertMessages = defineMessages({
     es: 'Incidente cercano: {subject}',
     ar: 'حادث قريب: {subject}',
   },
+  aheadTitle: {
+    en: 'Incident ahead: {subject}',
+    fr: 'Incident sur votre route : {subject}',
+    es: 'Incidente más adelante: {subject}',
+    ar: 'حادث على طريقك: {subject}',
+  },
+  onOwnRoute: {
+    en: 'Within {radiusKm} km of the straight line between your waypoints',
+    fr: 'À moins de {radiusKm} km de la ligne droite entre vos étapes',
+    es: 'A menos de {radiusKm} km de la línea recta entre sus paradas',
+    ar: 'ضمن {radiusKm} كم من الخط المستقيم بين محطاتك',
+  },
+  aheadOfJourneys: {
+    en: 'Ahead of {titles}',
+    fr: 'Sur la route de {titles}',
+    es: 'En la ruta de {titles}',
+    ar: 'على طريق {titles}',
+  },
   ownDistance: {
     en: '{distanceKm, number, ::.#} km from you',
     fr: 'À {distanceKm, number, ::.#} km de vous',

@@ -2,6 +2,7 @@ import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { round } from 'es-toolkit';
 import type { Command } from '../command-definition';
+import { journeyCommands } from '../journeys/commands';
 import { musterCommands } from '../musters/commands';
 import { sosCommands } from '../sos/commands';
 import { toTimestamp } from '../time';
@@ -114,4 +115,17 @@ export const WRITE_FORMATS: WriteFormat[] = [
   },
   { tag: 'a', command: musterCommands.answerRequest, fields: { ...ANSWER_FIELDS, locatedAt: TIMESTAMP } },
   { tag: 'p', command: musterCommands.answerWithPin, fields: { ...ANSWER_FIELDS, ...PIN_PROOF_FIELDS } },
+  {
+    tag: 'j',
+    command: journeyCommands.updateJourney,
+    fields: {
+      ...WRITE_FIELDS,
+      'body.action': createEnumCodec(['depart', 'check_in', 'delay', 'finish', 'cancel']),
+      'body.waypointIndex': INTEGER,
+      'body.minutes': INTEGER,
+      'body.fromDueAt': TIMESTAMP,
+      'body.pinUserId': ID,
+      ...PIN_PROOF_FIELDS,
+    },
+  },
 ];

@@ -24,3 +24,8 @@ export function getTimerSchedule(
   const leadMs = durationMs > REMINDER_LEAD_MS ? REMINDER_LEAD_MS : SHORT_TIMER_REMINDER_LEAD_MS;
   return { reminderTime: dueTime - leadMs, dueTime, missedTime: dueTime + GRACE_PERIOD_MS };
 }
+
+/** When the server next has something to do: remind, say that it is due, or raise the alarm. */
+export function getNextDeadlineTime({ reminderTime, dueTime, missedTime }: TimerSchedule, now: number): number {
+  return [reminderTime, dueTime].find((time) => time > now) ?? missedTime;
+}

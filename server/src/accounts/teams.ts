@@ -39,12 +39,14 @@ export const saveTeamCommand = handleCommand(accountCommands.saveTeam, {
     const {
       emergencyNumber = current?.emergencyNumber ?? null,
       phoneCountry = current?.phoneCountry ?? null,
+      requiresJourneyApproval = current?.requiresJourneyApproval ?? false,
     } = body;
     const { overseerIds = [], policyIds = {} } = current ?? {};
     await saveTeam(tx, {
       ...body,
       emergencyNumber,
       phoneCountry,
+      requiresJourneyApproval,
       overseerIds,
       policyIds,
       id: params.id,

@@ -7,11 +7,11 @@ import type { Transaction } from '../engine/writes/transaction';
 export const REPLY_CODE_LENGTH = 6;
 
 export interface TextedCommand {
-  verb: 'ok' | 'help' | 'end' | 'ack' | 'start';
+  verb: 'ok' | 'help' | 'end' | 'ack' | 'start' | 'arrived' | 'delay';
   /** From `getReplyCode`. */
   code?: string;
   pin?: string;
-  /** These two belong to `start`. `minutes` is absent if the text has none that can be read. */
+  /** For `start` and `delay`. Absent if the text has none that can be read. */
   minutes?: number;
   task?: string;
 }
@@ -22,6 +22,8 @@ export interface TextCommandResult {
   isApplied: boolean;
   /** The sender must get this reply, as when nobody watches them any longer. */
   isVital?: boolean;
+  /** Left out of the reply if another feature has answered. */
+  isFallback?: boolean;
 }
 
 /** Resolves to null for a command that the feature has nothing to say about. A `Problem` becomes the reply. */

@@ -16,7 +16,7 @@ export async function isFrozen(tx: ReadTransaction, userId: string): Promise<boo
   return isNotNil((await tx.get('frozenView', userId))?.frozenAt);
 }
 
-/** What the user's devices hold of others: their open emergencies and sources by id, and their presence. */
+/** What the user's devices hold of others: their open emergencies, sources and journeys by id, and their presence. */
 async function copyHeldRecords(tx: ReadTransaction, user: User): Promise<Record<string, unknown>> {
   if (user.role === 'worker') return {};
   const teams = await tx.find('team', (query) =>
@@ -42,6 +42,8 @@ async function copyHeldRecords(tx: ReadTransaction, user: User): Promise<Record<
     );
     records.push(...sources.filter((source) => canSeeRecord(viewer, type, source)));
   }
+  const journeys = await tx.find('journey', (query) => query.where('endedAt', 'is', null));
+  records.push(...journeys.filter((journey) => canSeeRecord(viewer, 'journey', journey)));
   const presence = await tx.readSql((connection) => readVisiblePresence(connection, viewer));
   return { presence, ...keyBy(records, ({ id }) => id) };
 }

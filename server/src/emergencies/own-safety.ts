@@ -7,8 +7,9 @@ import { readHead } from '../engine/changes/change-log';
 import type { Engine } from '../engine/engine';
 
 const MAX_RECORD_COUNT = 20;
+const OWN_TYPES = [...EMERGENCY_SOURCE_TYPES, 'journey' as const];
 
-/** The viewer's own most recently changed timers, SOS and answers: all that an expired session may read. */
+/** The viewer's own most recently changed timers, journeys, SOS and answers: all that an expired session may read. */
 export function readOwnSafetyRecords(
   engine: Engine,
   viewer: Viewer,
@@ -22,19 +23,19 @@ export function readOwnSafetyRecords(
       .where('orgId', '=', orgId)
       .where('topic', 'in', [getUrgentTopic(userId), getUserTopic(userId)])
       .where('removed', '=', false)
-      .where('recordType', 'in', EMERGENCY_SOURCE_TYPES)
+      .where('recordType', 'in', OWN_TYPES)
       .orderBy('seq', 'desc')
       .limit(MAX_RECORD_COUNT)
       .execute();
     const changes: Change[] = [];
-    for (const type of EMERGENCY_SOURCE_TYPES) {
+    for (const type of OWN_TYPES) {
       const records = await engine.store.load(
         connection,
         orgId,
         type,
         rows.map(({ recordId }) => recordId),
       );
-      const ownRecords = records.filter((record) => 'userId' in record && record.userId === userId);
+      const ownRecords = records.filter((record) => ('userIds' in record ? record.userIds.includes(userId) : record.userId === userId));
       changes.push(
         ...ownRecords.map((record) => ({ type, id: record.id, record: redactRecord(viewer, type, record) })),
       );

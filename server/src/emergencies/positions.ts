@@ -30,14 +30,18 @@ const READ_PRESENCE = prepareStatement<
 >(`
   SELECT user_id AS "userId", lat, lng, accuracy_m AS "accuracyM", position_at AS "positionAt",
     battery_level AS "batteryLevel", battery_at AS "batteryAt"
-  FROM presence WHERE org_id = $1 AND user_id = ANY (${formatOpaqueArray('$2')}::uuid[])`);
+  FROM presence WHERE org_id = $1 AND user_id = ANY (${formatOpaqueArray('$2')}::uuid[])
+  UNION ALL
+  SELECT newest.* FROM unnest(${formatOpaqueArray('$2')}::uuid[]) AS subject(id), LATERAL (
+    SELECT journey_id, lat, lng, accuracy_m, at, battery_level, at FROM journey_points
+    WHERE journey_id = subject.id AND org_id = $1 ORDER BY minute DESC, at DESC LIMIT 1) AS newest`);
 
-/** By user id. */
+/** By subject id: a user's presence, or the newest point of a journey's trail. */
 export async function readLastKnownStates(
   tx: ReadTransaction,
-  userIds: string[],
+  subjectIds: string[],
 ): Promise<Map<string, PhoneState>> {
-  const rows = await tx.readSql((connection) => connection.execute(READ_PRESENCE, [tx.orgId, userIds]));
+  const rows = await tx.readSql((connection) => connection.execute(READ_PRESENCE, [tx.orgId, subjectIds]));
   return new Map(
     rows.map(({ userId, lat, lng, accuracyM, positionAt: at, batteryLevel, batteryAt }) => {
       const position = lat !== null && lng !== null && at ? { lat, lng, accuracyM, at, stale: true } : null;

@@ -21,9 +21,9 @@ export const MAX_TRAIL_LENGTH = 80;
 export const MAX_LISTED_ATTEMPTS = 80;
 
 /** Keeps the recent half in full, and the start and an even sample of the rest. */
-function thinTrail(trail: Position[]): Position[] {
-  const olderCount = trail.length - MAX_TRAIL_LENGTH / 2;
-  const stride = Math.ceil(olderCount / (MAX_TRAIL_LENGTH / 2));
+export function thinTrail<Point>(trail: Point[], maxLength = MAX_TRAIL_LENGTH): Point[] {
+  const olderCount = trail.length - maxLength / 2;
+  const stride = Math.ceil(olderCount / (maxLength / 2));
   return trail.filter((_position, index) => index >= olderCount || index % stride === 0);
 }
 

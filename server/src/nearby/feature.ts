@@ -4,6 +4,7 @@ import { observeRenames } from '../accounts/renames';
 import { NO_DATA_RULES, type FeatureFactory } from '../engine/feature';
 import { defineErasureStep } from '../engine/personal-data';
 import { followVerifiedIncidents, followWithdrawnIncidents } from './follow-incidents';
+import { followDepartures } from './follow-journeys';
 import { createArrivalLoop } from './follow-positions';
 
 const renameListedPeople = observeRenames(async (tx, names) => {
@@ -39,6 +40,6 @@ const eraseDistances = defineErasureStep({
 export const createNearbyFeature: FeatureFactory = (engine) => ({
   ...NO_DATA_RULES,
   personalData: { erasureSteps: [eraseDistances], downloads: {} },
-  observers: [followVerifiedIncidents, followWithdrawnIncidents, renameListedPeople],
+  observers: [followVerifiedIncidents, followWithdrawnIncidents, followDepartures, renameListedPeople],
   loops: [createArrivalLoop(engine)],
 });

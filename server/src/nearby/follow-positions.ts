@@ -1,16 +1,15 @@
 import { NEARBY_RADII_KM } from '@safety/core/accounts/records';
 import type { Alert } from '@safety/core/alerts/records';
-import { CURRENT_DURATION_MS, isCurrent, MAX_CURRENT_REPORT_AGE_MS } from '@safety/core/incidents/alerting';
-import type { Incident } from '@safety/core/incidents/records';
-import { SECOND_MS, toTimestamp } from '@safety/core/time';
+import { isCurrent } from '@safety/core/incidents/alerting';
+import { SECOND_MS } from '@safety/core/time';
 import { groupBy, keyBy } from 'es-toolkit';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { prepareStatement } from '../database/connection';
-import { getSelectList } from '../database/record-store';
 import type { Engine } from '../engine/engine';
 import type { LoopDefinition } from '../engine/loop';
 import type { Transaction } from '../engine/writes/transaction';
 import { findAlerts } from '../incidents/alerts';
+import { readCurrentIncidents } from './current-incidents';
 import { CANDIDATE_COLUMNS_SQL, locatePeople, type Candidate, type LocatedPerson } from './find-people';
 import { MAX_LISTED_PEOPLE, planAlerts, planAlertsFor, type NearbyDetails } from './plan-alerts';
 import { raiseMissingAlerts, updateAlerts } from './save-alerts';
@@ -28,15 +27,6 @@ const READ_MOVED_PEOPLE = prepareStatement<Candidate & { orgId: string }>(`
   FROM presence,
     LATERAL (SELECT * FROM users WHERE org_id = presence.org_id AND id = presence.user_id LIMIT 1) AS users
   WHERE change_xid >= $1::xid8 AND lat IS NOT NULL AND active AND NOT off_duty`);
-
-/** A superset of the incidents for which `isCurrent` holds. */
-const READ_RECENT_INCIDENTS = prepareStatement<Incident>(`
-  SELECT ${getSelectList('incident')} FROM incidents
-  WHERE org_id = $1 AND status = 'verified' AND in_force_until > $2
-  UNION ALL
-  SELECT ${getSelectList('incident')} FROM incidents
-  WHERE org_id = $1 AND status = 'verified' AND in_force_until IS NULL
-    AND greatest(occurred_at, decided_at) >= $3 AND occurred_at >= $4`);
 
 /** Whether `planned` has someone near of whom `alert` does not tell. */
 function hasArrival(alert: Alert | undefined, planned: NearbyDetails | undefined): boolean {
@@ -75,12 +65,10 @@ async function alertArrivals(tx: Transaction, incidentId: string, people: Locate
 
 /** Measures outside the organization's lock, and takes it only for an incident that one of `people` may be near. */
 async function checkMovedPeople(engine: Engine, orgId: string, people: Candidate[]): Promise<void> {
-  const now = engine.clock.getTime();
-  const bounds = [now, now - CURRENT_DURATION_MS, now - CURRENT_DURATION_MS - MAX_CURRENT_REPORT_AGE_MS];
   const incidents = await engine.database.runInOrgScope(orgId, (connection) =>
-    connection.execute(READ_RECENT_INCIDENTS, [orgId, ...bounds.map(toTimestamp)]),
+    readCurrentIncidents(connection, orgId, engine.clock.getTime()),
   );
-  for (const incident of incidents.filter((recent) => isCurrent(recent, now))) {
+  for (const incident of incidents) {
     await yieldToEventLoop();
     const nearPeople = locatePeople(incident, people, MAX_RADIUS_KM);
     if (nearPeople.length > 0)

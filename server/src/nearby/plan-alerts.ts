@@ -1,8 +1,11 @@
 import type { User } from '@safety/core/accounts/records';
 import type { AlertDetails } from '@safety/core/alert-kinds';
+import { createCorridorTest } from '@safety/core/geography/corridor';
 import type { Incident } from '@safety/core/incidents/records';
+import type { Journey } from '@safety/core/journeys/records';
+import { listPointsAhead } from '@safety/core/journeys/route';
 import { getManagerRadiusKm, RECENT_POSITION_MS } from '@safety/core/nearby/proximity';
-import { round } from 'es-toolkit';
+import { round, union } from 'es-toolkit';
 import type { BatchCache, Transaction } from '../engine/writes/transaction';
 import { summarizeIncident } from '../incidents/alerts';
 import { findPeopleNear, type LocatedPerson } from './find-people';
@@ -60,9 +63,39 @@ export async function planAlertsFor(
   return plan;
 }
 
-/** The alerts that everyone's present position gives rise to. */
+const JOURNEYS_UNDER_WAY: BatchCache<Journey[]> = {
+  dependsOn: ['journey'],
+  load: (tx) =>
+    tx.find('journey', (query) => query.where('endedAt', 'is', null).where('departedAt', 'is not', null)),
+};
+
+/** Adds to `plan` the travellers and managers of those `journeys` that have the incident ahead of them. */
+export async function planJourneyAlerts(
+  tx: Transaction,
+  incident: Incident,
+  journeys: Journey[],
+  plan: AlertPlan = new Map(),
+): Promise<AlertPlan> {
+  const managersByTeamId = await tx.getCached(ACTIVE_MANAGERS_BY_TEAM_ID);
+  for (const journey of journeys.filter((candidate) =>
+    createCorridorTest(listPointsAhead(candidate))(incident),
+  )) {
+    const managerIds = journey.teamIds
+      .flatMap((teamId) => managersByTeamId.get(teamId) ?? [])
+      .map(({ id }) => id);
+    for (const recipientId of union(journey.userIds, managerIds)) {
+      const details = { ...summarizeIncident(incident), journeyTitles: [], ...plan.get(recipientId) };
+      if (journey.userIds.includes(recipientId)) plan.set(recipientId, { ...details, isOnOwnRoute: true });
+      else plan.set(recipientId, { ...details, journeyTitles: [...details.journeyTitles, journey.title] });
+    }
+  }
+  return plan;
+}
+
+/** The alerts that everyone's present position, and every journey under way, give rise to. */
 export async function planAlerts(tx: Transaction, incident: Incident): Promise<AlertPlan> {
   const managers = [...(await tx.getCached(ACTIVE_MANAGERS_BY_TEAM_ID)).values()].flat();
   const maxManagerRadiusKm = managers.reduce((maxKm, manager) => Math.max(maxKm, manager.nearbyRadiusKm), 0);
-  return planAlertsFor(tx, incident, await findPeopleNear(tx, incident, maxManagerRadiusKm));
+  const plan = await planAlertsFor(tx, incident, await findPeopleNear(tx, incident, maxManagerRadiusKm));
+  return planJourneyAlerts(tx, incident, await tx.getCached(JOURNEYS_UNDER_WAY), plan);
 }

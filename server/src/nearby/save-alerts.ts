@@ -5,7 +5,7 @@ import { raiseAlert } from '../alerts/raise-alert';
 import type { Transaction } from '../engine/writes/transaction';
 import type { AlertPlan } from './plan-alerts';
 
-const COLLEAGUE_DETAILS = ['people', 'peopleCount'];
+const COLLEAGUE_DETAILS = ['people', 'peopleCount', 'journeyTitles'];
 
 /** Each recipient has one alert for an incident, so those with one of `earlierAlerts` are skipped. */
 export function raiseMissingAlerts(

@@ -17,6 +17,8 @@ declare module '../engine/feature' {
   interface Feature {
     /** Receives each report from a person who has an open emergency, before the report is answered. */
     followPresence?: WritePresence;
+    /** Receives each position from a person who is on a journey, before the report is answered. */
+    followTraveller?: (orgId: string, update: PresenceUpdate & { location: LastLocation }) => Promise<void>;
   }
 }
 
@@ -35,7 +37,7 @@ const IS_WORTH_SIGNAL_SQL = `${HAS_NEWER_FIX_SQL}
   OR stored.last_contact_at < excluded.last_contact_at - interval '10 minutes'`;
 
 // Every statement that waits for presence rows locks them in user_id order, which rules out deadlocks.
-const UPSERT_PRESENCE = prepareStatement<{ userId: string; hasEmergency: boolean | null }>(`
+const UPSERT_PRESENCE = prepareStatement<{ userId: string; hasEmergency: boolean | null; isTravelling: boolean | null }>(`
   INSERT INTO presence AS stored (org_id, user_id, lat, lng, accuracy_m, position_at,
     battery_level, has_background_location, has_notifications, last_contact_at, battery_at)
   SELECT $1, input."userId", fix.lat, fix.lng, fix."accuracyM", fix.at,
@@ -55,7 +57,8 @@ const UPSERT_PRESENCE = prepareStatement<{ userId: string; hasEmergency: boolean
     last_contact_at = greatest(excluded.last_contact_at, stored.last_contact_at),
     change_xid = CASE WHEN ${IS_WORTH_SIGNAL_SQL} THEN excluded.change_xid ELSE stored.change_xid END
   RETURNING user_id AS "userId",
-    (SELECT true FROM watched_users WHERE org_id = $1 AND user_id = stored.user_id AND has_emergency LIMIT 1) AS "hasEmergency"`);
+    (SELECT true FROM watched_users WHERE org_id = $1 AND user_id = stored.user_id AND has_emergency LIMIT 1) AS "hasEmergency",
+    (SELECT true FROM journey_members WHERE member_id = stored.user_id AND org_id = $1 LIMIT 1) AS "isTravelling"`);
 
 /** One update per user, because an upsert cannot change a row twice. */
 function mergeUpdates(updates: PresenceUpdate[]): PresenceUpdate[] {
@@ -76,13 +79,15 @@ export function createPresenceWriter({ database, clock, features }: Engine): Wri
     const rows = await database.runInOrgScope(orgId, (connection) =>
       connection.execute(UPSERT_PRESENCE, values),
     );
-    return rows.filter(({ hasEmergency }) => hasEmergency).map(({ userId }) => userId);
+    return new Map(rows.map((row) => [row.userId, row]));
   });
 
   return async (orgId, update) => {
-    const subjectIds = await storeUpdate(orgId, update);
-    if (!subjectIds.includes(update.userId) || (!update.location && update.batteryLevel === undefined))
-      return;
-    for (const { followPresence } of features) await followPresence?.(orgId, update);
+    const { hasEmergency, isTravelling } = (await storeUpdate(orgId, update)).get(update.userId) ?? {};
+    const { location, batteryLevel } = update;
+    if (hasEmergency && (location || batteryLevel !== undefined))
+      for (const { followPresence } of features) await followPresence?.(orgId, update);
+    if (isTravelling && location)
+      for (const { followTraveller } of features) await followTraveller?.(orgId, { ...update, location });
   };
 }

@@ -9,7 +9,13 @@ const VERB_WORDS = {
   help: ['help', 'notok', 'pasok', 'aide', 'ayuda', 'النجدة'],
   end: ['end', 'fin', 'انهاء'],
   ack: ['ack'],
+  arrived: ['arrived', 'arrive', 'arrivee', 'arrives', 'llegada', 'وصلنا', 'وصلت'],
 };
+
+/** On folded text. A time such as "1 30" does not match, so that a person reads it instead. */
+const DELAY_PATTERN = new RegExp(
+  String.raw`^(?:delay|retard|retraso|تاخير) ?(?<minutes>\d{1,3})? ?(?:m|mn|mins?|minut[eo]s?|دقيقة)? ?(?<pin>\d{${PIN_LENGTH}})?$`,
+);
 
 const START_PATTERN = /^[\s\p{P}]*(?:start|d[eé]but|inicio|ابد[أا])(?!\p{L})[\s\p{P}]*(.*)$/isu;
 /** "1.5 h", "1h30" and "10:30" do not match, so that they are refused instead of misread. */
@@ -23,6 +29,13 @@ function parseStart(text: string): TextedCommand | null {
   const { count, hours, task } = DURATION_PATTERN.exec(rest)?.groups ?? {};
   if (!count) return { verb: 'start' };
   return { verb: 'start', minutes: Number(count) * (hours ? 60 : 1), ...(task && { task: task.trim() }) };
+}
+
+function parseDelay(folded: string): TextedCommand | null {
+  const groups = DELAY_PATTERN.exec(folded)?.groups;
+  if (!groups) return null;
+  const { minutes, pin } = groups;
+  return { verb: 'delay', ...(minutes && { minutes: Number(minutes) }), ...(pin && { pin }) };
 }
 
 /** A PIN and a code differ in length, so either may come first. */
@@ -44,10 +57,10 @@ function parseDigits(groups: string[]): Pick<TextedCommand, 'code' | 'pin'> | nu
   }
 }
 
-/** Whether `text` starts with OK, END or ACK, so that its sender may believe that it counts as one. */
+/** Whether `text` starts with OK, END, ACK or ARRIVED, so that its sender may believe that it counts as one. */
 export function startsWithCommandWord(text: string): boolean {
   const firstWord = /\p{L}+/u.exec(foldText(text))?.[0] ?? '';
-  return [...VERB_WORDS.ok, ...VERB_WORDS.end, ...VERB_WORDS.ack].includes(firstWord);
+  return [...VERB_WORDS.ok, ...VERB_WORDS.end, ...VERB_WORDS.ack, ...VERB_WORDS.arrived].includes(firstWord);
 }
 
 /** Null unless the whole text is one command. */
@@ -55,8 +68,8 @@ export function parseCommand(text: string): TextedCommand | null {
   const folded = foldText(text);
   const word = folded.replace(/[\d ]/g, '');
   const verb = findKey(VERB_WORDS, (words) => words.includes(word));
-  if (!verb) return parseStart(text);
+  if (!verb) return parseDelay(folded) ?? parseStart(text);
   const digits = parseDigits(folded.match(/\d+/g) ?? []);
-  if (!digits || (verb === 'help' && !digits.code) || (verb === 'end' && digits.code)) return null;
+  if (!digits || (verb === 'help' && !digits.code) || ((verb === 'end' || verb === 'arrived') && digits.code)) return null;
   return { verb, ...digits };
 }

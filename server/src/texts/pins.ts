@@ -1,8 +1,7 @@
 import { PIN_LENGTH } from '@safety/core/emergencies/pins/commands';
 import type { PinSet } from '@safety/core/emergencies/pins/records';
-import { openPinKeys } from '../emergencies/pins/pin-keys';
 import { uniq } from 'es-toolkit';
-import { hashPin } from '../emergencies/pins/verification';
+import { isPinOf } from '../emergencies/pins/verification';
 import type { Secrets } from '../engine/secrets/secrets';
 import { foldDigits } from './folding';
 import { parseCommand } from './parse-command';
@@ -20,7 +19,7 @@ const SPACED_PIN_PATTERN = new RegExp(
 const MISTYPED_PIN_SOURCE = String.raw`\p{Nd}{${PIN_LENGTH - 1},${PIN_LENGTH + 1}}$`;
 /** Where a PIN is expected. A mistyped one is masked too, since it is one digit from the real one. */
 const EXPECTED_PIN_PATTERN = new RegExp(
-  String.raw`(?<=\b(?:ok|okay|end|fin|pin)[\s\p{P}]{0,3})(?:${PIN_SOURCE}|${MISTYPED_PIN_SOURCE})|^${PIN_SOURCE}$`,
+  String.raw`(?<=\b(?:ok|okay|end|fin|arrived|pin)[\s\p{P}]{0,3})(?:${PIN_SOURCE}|${MISTYPED_PIN_SOURCE})|^${PIN_SOURCE}$`,
   'giu',
 );
 /** The sender can read what was masked, so one text must not test many guesses. */
@@ -38,12 +37,7 @@ export function listPinCandidates(text: string): string[] {
 
 /** The numbers in `text` that are the safe PIN or the duress PIN of `pinSet`. */
 export function listOwnPins(secrets: Secrets, text: string, pinSet: PinSet | undefined): string[] {
-  const keys = pinSet && openPinKeys(secrets, pinSet.id, pinSet.secret?.sealedKeys);
-  if (!keys) return [];
-  const { safeVerifier, duressVerifier } = keys;
-  return listPinCandidates(text).filter((pin) =>
-    [safeVerifier, duressVerifier].includes(hashPin(pinSet.publicKey, pin)),
-  );
+  return pinSet ? listPinCandidates(text).filter((pin) => isPinOf(secrets, pinSet, pin)) : [];
 }
 
 /** Other numbers stay, because "room 1204" may be what saves the sender. */

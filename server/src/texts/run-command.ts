@@ -1,7 +1,7 @@
 import type { User } from '@safety/core/accounts/records';
 import { getTranslator } from '@safety/core/i18n';
 import { Problem } from '@safety/core/problem';
-import { compact } from 'es-toolkit';
+import { compact, partition } from 'es-toolkit';
 import type { TextCommandResult, TextedCommand } from '../channels/text-commands';
 import type { Engine } from '../engine/engine';
 import type { Transaction } from '../engine/writes/transaction';
@@ -30,7 +30,8 @@ async function runForSender(
   const answers: (CommandOutcome | null)[] = [];
   for (const runTextCommand of engine.features.flatMap(({ textCommands = [] }) => textCommands))
     answers.push(await runTextCommand(tx, { command, sender: toViewer(user), t }).catch(toRefusal));
-  const results = compact(answers);
+  const [fallbacks, others] = partition(compact(answers), ({ isFallback }) => isFallback);
+  const results = others.length > 0 ? others : fallbacks;
   return {
     reply: results.map(({ reply }) => reply).join('\n'),
     isApplied: results.some(({ isApplied }) => isApplied),

@@ -4,6 +4,7 @@ import { hasOpenHelpCall } from '@safety/core/musters/records';
 import { sosCommands } from '@safety/core/sos/commands';
 import type { TextCommandResult } from '../channels/text-commands';
 import type { ReadTransaction } from '../engine/writes/transaction';
+import { formatJourneyReply } from '../journeys/texts';
 import { formatAnswerReply } from '../musters/texts';
 import { formatSosReply } from '../sos/texts';
 import { formatTimerReply } from '../timers/texts';
@@ -21,7 +22,7 @@ export async function isSignedSos(
 /** Says how the record stands now. Null for a call for help that is no longer open, which a person must read. */
 export async function describeSignedResult(
   tx: ReadTransaction,
-  { recordType, recordId, lastWrite, problem }: SignedResult,
+  { userId, recordType, recordId, lastWrite, problem }: SignedResult,
   language: Language,
 ): Promise<TextCommandResult | null> {
   const t = getTranslator(language);
@@ -35,9 +36,14 @@ export async function describeSignedResult(
     const { progress } = await tx.require('sos', recordId);
     return progress && { reply: formatSosReply(progress, t), isApplied: true };
   }
+  if (recordType === 'journey') {
+    const journey = await tx.require('journey', recordId);
+    const reply = await formatJourneyReply(tx, { userId, language }, journey);
+    return { reply, isApplied: true, isVital: journey.endedAt !== null };
+  }
   const timer = await tx.require('safetyTimer', recordId);
   return {
-    reply: await formatTimerReply(tx, { userId: timer.userId, language }, timer),
+    reply: await formatTimerReply(tx, { userId, language }, timer),
     isApplied: true,
     isVital: timer.endedAt !== null,
   };

@@ -72,7 +72,7 @@ export const startTextedTimer: TextCommand = async (tx, { command, sender, t }) 
 export const updateTextedTimer: TextCommand = async (tx, { command: { verb, code, pin }, sender }) => {
   if ((verb !== 'ok' && verb !== 'end') || code) return null;
   const timer = await findOpenTimer(tx, sender.userId);
-  if (!timer) return { reply: await formatTimerReply(tx, sender, timer), isApplied: false };
+  if (!timer) return { reply: await formatTimerReply(tx, sender, timer), isApplied: false, isFallback: true };
 
   // A late OK never ends the watch, even on a timer that does not repeat.
   const nextMinutes = timer.progress?.isOpen ? timer.minutes : undefined;

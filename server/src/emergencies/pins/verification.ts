@@ -8,6 +8,7 @@ import type { Viewer } from '@safety/core/viewer';
 import { decrypt } from 'eciesjs';
 import { attempt, sortBy, windowed } from 'es-toolkit';
 import type { Engine } from '../../engine/engine';
+import type { Secrets } from '../../engine/secrets/secrets';
 import type { CommandInput } from '../../engine/writes/handlers';
 import type { Transaction } from '../../engine/writes/transaction';
 import { refreshSockets } from '../duress';
@@ -36,6 +37,12 @@ type PinOccasion = { at: string } & Partial<Pick<Cause, 'refId' | 'task'>>;
 /** A fast hash, because no work factor protects 10,000 candidates. It never leaves the server. */
 export function hashPin(publicKey: string, pin: string): string {
   return hash('sha256', publicKey + pin);
+}
+
+/** True for the safe PIN and the duress PIN alike. It counts no wrong entry, so no answer may reveal its result. */
+export function isPinOf(secrets: Secrets, { id, publicKey, secret }: PinSet, pin: string): boolean {
+  const keys = openPinKeys(secrets, id, secret?.sealedKeys);
+  return keys !== null && [keys.safeVerifier, keys.duressVerifier].includes(hashPin(publicKey, pin));
 }
 
 /** A command's `prepare` step: decryption is too slow to run under the organization's lock. */

@@ -41,6 +41,7 @@ export class TeamDirectory {
       responderIds: [],
       overseerIds: [],
       policyIds: {},
+      requiresJourneyApproval: false,
       emergencyNumber: null,
       phoneCountry: null,
     });

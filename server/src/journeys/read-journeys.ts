@@ -1,0 +1,115 @@
+import { listSupervisorIds } from '@safety/core/accounts/oversight';
+import type { Person } from '@safety/core/emergencies/causes';
+import { MAX_DISCLOSURE_COUNT, type CoverStep } from '@safety/core/emergencies/endpoints';
+import { MAX_COLLEAGUE_COUNT, type JourneyDisclosure } from '@safety/core/journeys/endpoints';
+import type { Journey } from '@safety/core/journeys/records';
+import { presentRecord, redactRecord } from '@safety/core/records';
+import type { Viewer } from '@safety/core/viewer';
+import { compact, pick, union, uniq } from 'es-toolkit';
+import { sql } from 'kysely';
+import { planCover, readStaffFor } from '../emergencies/cover';
+import type { Engine } from '../engine/engine';
+import { createNotFoundProblem } from '../engine/writes/transaction';
+import { matchJourneysOf } from './follow-travellers';
+
+export async function readVisibleJourney(engine: Engine, viewer: Viewer, id: string): Promise<Journey> {
+  const [stored] = await engine.loadRecords(viewer.orgId, 'journey', [id]);
+  const journey = presentRecord(viewer, 'journey', stored);
+  if (!journey) throw createNotFoundProblem('journey');
+  return journey;
+}
+
+/** The ladder of the travellers' teams, without the travellers. */
+export async function readJourneyCover(
+  engine: Engine,
+  viewer: Viewer,
+  id: string,
+): Promise<{ items: CoverStep[] }> {
+  const { teamIds, userIds } = await readVisibleJourney(engine, viewer, id);
+  const teams = await engine.loadRecords(viewer.orgId, 'team', teamIds);
+  const staff = await readStaffFor(engine, viewer, teams);
+  const others = {
+    ...staff,
+    usersById: new Map([...staff.usersById].filter(([userId]) => !userIds.includes(userId))),
+    respondersAndAdmins: staff.respondersAndAdmins.filter((user) => !userIds.includes(user.id)),
+  };
+  return { items: planCover(others, teams, null).timer };
+}
+
+/** Whoever handles a traveller's own emergency needs the route and the fellow travellers, but gets no trail. */
+export async function listEmergencyJourneys(
+  engine: Engine,
+  viewer: Viewer,
+  id: string,
+): Promise<{ items: Journey[] }> {
+  const [stored] = await engine.loadRecords(viewer.orgId, 'emergency', [id]);
+  const emergency = presentRecord(viewer, 'emergency', stored);
+  if (!emergency) throw createNotFoundProblem('emergency');
+  if (emergency.closedAt || emergency.drill || viewer.frozenView) return { items: [] };
+  const journeys = await engine.database.runInOrgScope(viewer.orgId, ({ db }) =>
+    db
+      .selectFrom('journeys')
+      .selectAll()
+      .where('orgId', '=', viewer.orgId)
+      .where(matchJourneysOf([emergency.subjectId]))
+      .where('departedAt', 'is not', null)
+      // A captor may have made them finish it.
+      .where(sql<boolean>`(ended_at IS NULL OR ended_at >= ${emergency.openedAt})`)
+      .execute(),
+  );
+  return { items: journeys.map((journey) => redactRecord(viewer, 'journey', journey)) };
+}
+
+export async function listColleagues({ database }: Engine, viewer: Viewer): Promise<{ items: Person[] }> {
+  const { orgId } = viewer;
+  const teamIds = union(viewer.teamIds, viewer.managedTeamIds);
+  const items = await database.runInOrgScope(orgId, ({ db }) =>
+    db
+      .selectFrom('users')
+      .select(['id as userId', 'displayName as name'])
+      .where('orgId', '=', orgId)
+      .where('active', '=', true)
+      .where(
+        sql<boolean>`id IN (
+          SELECT user_id FROM team_members WHERE org_id = ${orgId} AND team_id = ANY(${teamIds})
+          UNION SELECT unnest(manager_ids) FROM teams WHERE org_id = ${orgId} AND id = ANY(${teamIds}))`,
+      )
+      .orderBy('displayName')
+      .limit(MAX_COLLEAGUE_COUNT)
+      .execute(),
+  );
+  return { items };
+}
+
+export async function listJourneyDisclosures(
+  engine: Engine,
+  viewer: Viewer,
+): Promise<{ items: JourneyDisclosure[] }> {
+  const { orgId, userId } = viewer;
+  const journeys = await engine.database.runInOrgScope(orgId, (connection) =>
+    connection
+      .selectVisible(viewer, 'journey')
+      .select(['id', 'title', 'departedAt', 'endedAt', 'teamIds', 'disclosedToIds'])
+      .where(matchJourneysOf([userId]))
+      .where('departedAt', 'is not', null)
+      .where(
+        sql<boolean>`(ended_at IS NULL OR EXISTS (SELECT FROM journey_points WHERE journey_id = journeys.id))`,
+      )
+      .orderBy('departedAt', 'desc')
+      .limit(MAX_DISCLOSURE_COUNT)
+      .execute(),
+  );
+  const teams = await engine.loadRecords(orgId, 'team', uniq(journeys.flatMap(({ teamIds }) => teamIds)));
+  const listReaderIds = ({ teamIds, disclosedToIds }: (typeof journeys)[number]): string[] =>
+    union(teams.filter(({ id }) => teamIds.includes(id)).flatMap(listSupervisorIds), disclosedToIds);
+  const readers = await engine.loadRecords(orgId, 'user', uniq(journeys.flatMap(listReaderIds)));
+  const namesById = new Map(
+    readers.filter(({ id }) => id !== userId).map(({ id, displayName }) => [id, displayName]),
+  );
+  return {
+    items: journeys.map((journey) => ({
+      ...pick(journey, ['id', 'title', 'departedAt', 'endedAt']),
+      readerNames: compact(listReaderIds(journey).map((id) => namesById.get(id))),
+    })),
+  };
+}
