@@ -11,6 +11,7 @@ import { journeyAlertKinds, journeyPushKinds } from './journeys/alert-kinds';
 import { musterAlertKinds } from './musters/alert-kinds';
 import { nearbyAlertKinds } from './nearby/alert-kinds';
 import { placeAlertKinds } from './places/alert-kinds';
+import { dutyAlertKinds } from './rotas/alert-kinds';
 import { timerAlertKinds, timerPushKinds } from './timers/alert-kinds';
 
 /** Every kind of alert, by the name that an Alert record carries. */
@@ -25,6 +26,7 @@ const ALERT_DEFINITIONS = {
   ...timerAlertKinds,
   ...textAlertKinds,
   ...caseAlertKinds,
+  ...dutyAlertKinds,
 };
 
 const PUSH_DEFINITIONS = {

@@ -12,6 +12,7 @@ import { journeyCommands } from './journeys/commands';
 import { musterCommands } from './musters/commands';
 import { placeCommands } from './places/commands';
 import { procedureCommands } from './procedures/commands';
+import { rotaCommands } from './rotas/commands';
 import { sosCommands } from './sos/commands';
 import { timerCommands } from './timers/commands';
 import { trackerCommands } from './trackers/commands';
@@ -30,6 +31,7 @@ const COMMAND_GROUPS: Record<string, Command>[] = [
   timerCommands,
   inboxCommands,
   caseCommands,
+  rotaCommands,
   journeyCommands,
   lostPhoneCommands,
   trackerCommands,

@@ -23,6 +23,7 @@ import { createPhoneChecksFeature } from './phone-checks/feature';
 import { createPlacesFeature } from './places/feature';
 import { createPresenceFeature } from './presence/feature';
 import { createScimFeature } from './scim/feature';
+import { createRotasFeature } from './rotas/feature';
 import { createSosFeature } from './sos/feature';
 import { createSsoFeature } from './sso/feature';
 import { createTextsFeature } from './texts/feature';
@@ -56,6 +57,7 @@ export function createFeatures(engine: Engine, pushSender: PushSender | null): F
     createPhoneChecksFeature(engine),
     createTextsFeature(engine),
     createCasesFeature(engine),
+    createRotasFeature(engine),
     createSsoFeature(engine),
     createScimFeature(engine),
     createLostPhonesFeature(engine),

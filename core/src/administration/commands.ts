@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { teamInputSchema } from '../accounts/commands';
+import { POLICY_KINDS } from '../accounts/records';
 import { defineCommand, getIdParam } from '../command-definition';
 import { createListEditSchema } from '../edits';
 import { idParamsSchema, idSchema } from '../fields';
@@ -44,6 +45,9 @@ export const administrationCommands = {
       .extend({
         managerIds: createListEditSchema(teamInputSchema.shape.managerIds),
         responderIds: createListEditSchema(teamInputSchema.shape.responderIds),
+        policyIds: z
+          .partialRecord(z.enum(POLICY_KINDS), idSchema.nullable())
+          .describe('A kind that is absent keeps its policy, and null restores the default'),
       })
       .partial(),
     lane: 'routine',

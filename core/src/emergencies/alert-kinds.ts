@@ -142,9 +142,6 @@ export function formatEmergencyTitle(
   t: Translate,
 ): string {
   // A newer server may have a kind that this version does not know.
-  const alertKind = getLadderAlertKind(
-    EMERGENCY_KINDS.includes(kind) ? kind : 'help',
-    recipients.at(-1)?.group,
-  );
+  const alertKind = getLadderAlertKind(EMERGENCY_KINDS.includes(kind) ? kind : 'help', recipients.at(-1));
   return alarmAlertKinds[alertKind].formatTitle({ personName: subjectName, drill }, t);
 }

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { TEAM_RESPONDER_ROLES } from '../accounts/records';
 import { defineEndpoint } from '../endpoint-definition';
-import { createTextSchema, idParamsSchema, idSchema } from '../fields';
+import { createTextSchema, idParamsSchema, idSchema, timestampInputSchema } from '../fields';
 import { MAX_SEARCH_LENGTH } from '../search';
 import { ROLES } from '../viewer';
 import { personSchema } from './causes';
-import { LADDER_GROUPS } from './ladder';
+import { ladderMembershipSchema } from './ladder';
 import { emergencyDetailsSchema, emergencySchema } from './records';
 
 export const MAX_PEOPLE_PER_COVER_STEP = 20;
@@ -17,7 +17,7 @@ const contactChannelSchema = z.enum(['app', 'push', 'sms', 'email', 'voice']);
 export type ContactChannel = z.infer<typeof contactChannelSchema>;
 
 export const coverStepSchema = z.object({
-  group: z.enum(LADDER_GROUPS),
+  ...ladderMembershipSchema.shape,
   offsetMs: z.number().describe('Time from the start of the emergency until this step is alerted'),
   personCount: z.number(),
   reachableCount: z.number(),
@@ -33,6 +33,10 @@ const coverSchema = z.object({
   help: z.array(coverStepSchema),
 });
 export type Cover = z.infer<typeof coverSchema>;
+
+const coverQuerySchema = z.object({
+  at: timestampInputSchema.optional().describe('Whose shift it is at this time applies. The default is now'),
+});
 
 const gapSchema = z.object({
   kind: z.string().describe('For example no_responder, unreachable_person or team_without_manager'),
@@ -100,6 +104,7 @@ export const emergencyEndpoints = {
     method: 'GET',
     path: '/users/:id/cover',
     params: idParamsSchema,
+    query: coverQuerySchema,
     response: coverSchema,
     roles: ['admin'],
   }),
@@ -107,6 +112,7 @@ export const emergencyEndpoints = {
     summary: "Read who would be alerted for each team's members, and the gaps",
     method: 'GET',
     path: '/readiness',
+    query: coverQuerySchema,
     response: readinessSchema,
     roles: ['admin'],
   }),

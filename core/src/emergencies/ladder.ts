@@ -1,4 +1,4 @@
-import { compact, uniqBy } from 'es-toolkit';
+import { compact, uniq, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Team, User } from '../accounts/records';
 import { idSchema } from '../fields';
@@ -13,6 +13,13 @@ export const REMINDER_TIMEOUT_MS = 10 * MINUTE_MS;
 export const LADDER_GROUPS = ['teamManagers', 'teamResponders', 'allResponders', 'admins'] as const;
 export type LadderGroup = (typeof LADDER_GROUPS)[number];
 
+/** Why someone is on a ladder. With an `assignment`, `group` is `teamResponders`, which older apps can show. */
+export const ladderMembershipSchema = z.object({
+  group: z.enum(LADDER_GROUPS),
+  assignment: z.enum(['onDuty', 'named']).optional().describe('Set if a policy names them or their rota'),
+});
+export type LadderMembership = z.infer<typeof ladderMembershipSchema>;
+
 /** `timeoutMinutes` is how long the step has to acknowledge before the next one is alerted. */
 export const policyStepSchema = z.object({
   userIds: z.array(idSchema).optional(),
@@ -20,20 +27,24 @@ export const policyStepSchema = z.object({
   groups: z.array(z.enum(LADDER_GROUPS)),
   timeoutMinutes: z.number(),
 });
-export type Policy = z.infer<typeof policyStepSchema>[];
+export type PolicyStep = z.infer<typeof policyStepSchema>;
+export type Policy = PolicyStep[];
 
-const ADMINS_STEP: Policy[number] = { groups: ['admins'], timeoutMinutes: 0 };
+export const listNamedUserIds = (policy: Policy): string[] =>
+  uniq(policy.flatMap(({ userIds = [] }) => userIds));
+export const listScheduleIds = (policy: Policy): string[] =>
+  uniq(policy.flatMap(({ scheduleIds = [] }) => scheduleIds));
+
+const ADMINS_STEP: PolicyStep = { groups: ['admins'], timeoutMinutes: 0 };
+/** These follow the steps of every policy that an admin makes. */
+export const FINAL_STEPS: Policy = [{ groups: ['allResponders'], timeoutMinutes: 3 }, ADMINS_STEP];
+
 const SOS_POLICY: Policy = [
   { groups: ['allResponders'], timeoutMinutes: 2 },
   { groups: ['teamManagers'], timeoutMinutes: 3 },
   ADMINS_STEP,
 ];
-const HELP_POLICY: Policy = [
-  { groups: ['teamResponders'], timeoutMinutes: 2 },
-  { groups: ['allResponders'], timeoutMinutes: 3 },
-  ADMINS_STEP,
-];
-
+const HELP_POLICY: Policy = [{ groups: ['teamResponders'], timeoutMinutes: 2 }, ...FINAL_STEPS];
 const TIMER_POLICY: Policy = [{ groups: ['teamManagers'], timeoutMinutes: 10 }, ...HELP_POLICY];
 
 export const DEFAULT_POLICIES: Record<EmergencyKind, Policy> = {
@@ -49,7 +60,7 @@ export const DEFAULT_POLICIES: Record<EmergencyKind, Policy> = {
 
 /** An active user who can appear on a ladder. */
 export interface Candidate extends Pick<User, 'id' | 'displayName' | 'role'> {
-  /** Reachable, on duty, and in no emergency of their own. */
+  /** Reachable, on duty or on a rota's shift, and in no emergency of their own. */
   isAvailable: boolean;
   isUnderDuress: boolean;
 }
@@ -80,12 +91,16 @@ export function getLadderCandidates<Member extends Candidate>({
   };
 }
 
+export interface LadderMember<Member extends Candidate = Candidate> extends LadderMembership {
+  user: Member;
+}
+
 export interface LadderStep<Member extends Candidate = Candidate> {
   /** Its index in the policy. */
   index: number;
   /** Time from the start of the ladder until `members` are alerted. */
   offsetMs: number;
-  members: { user: Member; group: LadderGroup }[];
+  members: LadderMember<Member>[];
 }
 
 /**
@@ -94,14 +109,14 @@ export interface LadderStep<Member extends Candidate = Candidate> {
  */
 export function planLadder<Member extends Candidate>(
   policy: Policy,
-  subjectId: string | null,
-  candidates: LadderCandidates<Member>,
+  excludedIds: string[],
+  listMembers: (step: PolicyStep) => LadderMember<Member>[],
 ): LadderStep<Member>[] {
-  const allMembers = policy.flatMap(({ groups }, index) =>
-    groups.flatMap((group) => candidates[group].map((user) => ({ user, group, index }))),
+  const allMembers = policy.flatMap((step, index) =>
+    listMembers(step).map((member) => ({ index, ...member })),
   );
   const plannedMembers = uniqBy(allMembers, ({ user }) => user.id).filter(
-    ({ user }) => user.id !== subjectId && !user.isUnderDuress,
+    ({ user }) => !excludedIds.includes(user.id) && !user.isUnderDuress,
   );
   const availableIndexes = plannedMembers.filter(({ user }) => user.isAvailable).map(({ index }) => index);
 
@@ -117,9 +132,14 @@ export function planLadder<Member extends Candidate>(
   return steps;
 }
 
-export function getLadderAlertKind(kind: EmergencyKind, group: LadderGroup = 'teamManagers'): AlarmAlertKind {
+export function getLadderAlertKind(
+  kind: EmergencyKind,
+  recipient?: LadderMembership & { stepIndex: number | null },
+): AlarmAlertKind {
   if (kind === 'staff') return 'staff_opened';
   if (kind === 'journey') return 'journey_overdue';
   if (kind !== 'timer') return kind;
-  return group === 'teamManagers' ? 'timer_missed' : 'escalation';
+  if (!recipient) return 'timer_missed';
+  const { group, assignment, stepIndex } = recipient;
+  return group === 'teamManagers' || (assignment && stepIndex === 0) ? 'timer_missed' : 'escalation';
 }

@@ -47,6 +47,13 @@ export const OUTCOME_NAMES = defineMessages({
 });
 
 export const GROUP_NAMES = defineMessages({
+  onDuty: { en: 'On duty', fr: 'D’astreinte', es: 'De guardia', ar: 'المناوب' },
+  named: {
+    en: 'Named for the team',
+    fr: 'Personne désignée pour l’équipe',
+    es: 'Persona designada para el equipo',
+    ar: 'مكلَّف بالفريق',
+  },
   teamManagers: {
     en: 'Team managers',
     fr: 'Responsables d’équipe',

@@ -4,12 +4,12 @@ import { localitySchema, positionSchema } from '../geography/position';
 import { defineRecord } from '../record-definition';
 import { getUrgentTopic, getUserTopic, type Topic } from '../topics';
 import { causeSchema, EMERGENCY_KINDS, EMERGENCY_OUTCOMES, personSchema } from './causes';
-import { LADDER_GROUPS } from './ladder';
+import { ladderMembershipSchema } from './ladder';
 import { pinSetRecord } from './pins/records';
 import { timelineEntrySchema } from './timeline';
 
 const recipientSchema = personSchema.extend({
-  group: z.enum(LADDER_GROUPS),
+  ...ladderMembershipSchema.shape,
   /** The step of the policy that alerted them. Null for someone who stepped in before that. */
   stepIndex: z.number().nullable(),
   alertedAt: timestampSchema,

@@ -1,8 +1,11 @@
 import { teamInputSchema } from '@safety/core/accounts/commands';
+import type { Team } from '@safety/core/accounts/records';
 import { administrationCommands } from '@safety/core/administration/commands';
 import { applyListEdit } from '@safety/core/edits';
 import { parseInput } from '@safety/core/problem';
+import { isNotNil, pickBy, uniq } from 'es-toolkit';
 import { saveTeam } from '../accounts/teams';
+import { createFieldProblem } from '../accounts/users';
 import { handleCommand } from '../engine/writes/handlers';
 
 const staffSchema = teamInputSchema.pick({ managerIds: true, responderIds: true });
@@ -14,6 +17,10 @@ export const updateTeam = handleCommand(administrationCommands.updateTeam, {
       managerIds: applyListEdit(team.managerIds, body.managerIds),
       responderIds: applyListEdit(team.responderIds, body.responderIds),
     });
-    await saveTeam(tx, { ...team, ...body, ...staff });
+    const policyIds = pickBy({ ...team.policyIds, ...body.policyIds }, isNotNil) as Team['policyIds'];
+    const usedPolicyIds = uniq(Object.values(policyIds));
+    if ((await tx.getMany('escalationPolicy', usedPolicyIds)).length < usedPolicyIds.length)
+      throw createFieldProblem('policyIds', 'One of these policies does not exist');
+    await saveTeam(tx, { ...team, ...body, ...staff, policyIds });
   },
 });

@@ -20,15 +20,10 @@ export function getAlarmDetails(emergency: Emergency, cause?: Cause): AlarmDetai
   };
 }
 
-export function raiseAlarm(
-  tx: Transaction,
-  emergency: Emergency,
-  cause: Cause,
-  { userId, group }: Recipient,
-): void {
+export function raiseAlarm(tx: Transaction, emergency: Emergency, cause: Cause, recipient: Recipient): void {
   raiseAlert(tx, {
-    recipientId: userId,
-    kind: getLadderAlertKind(cause.kind, group),
+    recipientId: recipient.userId,
+    kind: getLadderAlertKind(cause.kind, recipient),
     refId: cause.refId,
     emergencyId: emergency.id,
     occurredAt: cause.openedAt,

@@ -130,7 +130,7 @@ function sortByPriority(items: EmergencyAlert[]): EmergencyAlert[] {
 
 /** The alarm that the most serious open cause gives this recipient. */
 function getCurrentAlarm(emergency: Emergency, recipientId: string): CurrentAlert['alert'] {
-  const kind = getLadderAlertKind(emergency.kind, findCurrentRecipient(emergency, recipientId)?.group);
+  const kind = getLadderAlertKind(emergency.kind, findCurrentRecipient(emergency, recipientId));
   return { kind, refId: emergency.refId, details: getAlarmDetails(emergency, listOpenCauses(emergency)[0]) };
 }
 

@@ -1,18 +1,23 @@
 import type { Team, User } from '@safety/core/accounts/records';
 import { MAX_PEOPLE_PER_COVER_STEP, type Cover, type CoverStep } from '@safety/core/emergencies/endpoints';
-import { DEFAULT_POLICIES, planLadder, type LadderStep } from '@safety/core/emergencies/ladder';
+import type { LadderStep } from '@safety/core/emergencies/ladder';
 import type { Viewer } from '@safety/core/viewer';
+import { compact } from 'es-toolkit';
 import type { Engine } from '../engine/engine';
-import { listCandidates, readStaff, type Staff, type StaffMember } from './staff';
+import { planStaffLadder, resolveStaffPolicy } from './ladders';
+import { readStaff, type Staff, type StaffMember } from './staff';
 
+/** `at` is the timestamp whose shifts apply. The default is now. */
 export function readStaffFor(
   { database, clock, hasChannel, secrets }: Engine,
   { orgId, userId }: Viewer,
   teams: Team[],
+  at?: string,
 ): Promise<Staff> {
   const query = {
     orgId,
     now: clock.getTime(),
+    dutyTime: at ? Date.parse(at) : undefined,
     teamIds: teams.map(({ id }) => id),
     requesterIds: [],
     hasChannel,
@@ -26,6 +31,7 @@ function toCoverStep({ offsetMs, members }: LadderStep<StaffMember>): CoverStep 
   const users = members.map(({ user }) => user);
   return {
     group: members[0]?.group ?? 'admins',
+    assignment: members[0]?.assignment,
     offsetMs,
     personCount: users.length,
     reachableCount: users.filter(({ channels }) => channels.length > 0).length,
@@ -37,9 +43,10 @@ function toCoverStep({ offsetMs, members }: LadderStep<StaffMember>): CoverStep 
 
 /** A null `subjectId` plans for any member of `teams` who is on no ladder themselves. */
 export function planCover(staff: Staff, teams: Team[], subjectId: string | null): Cover {
-  const candidates = listCandidates(staff, teams, null);
-  const planSteps = (kind: keyof Cover): CoverStep[] =>
-    planLadder(DEFAULT_POLICIES[kind], subjectId, candidates).map(toCoverStep);
+  const planSteps = (kind: keyof Cover): CoverStep[] => {
+    const cause = { policy: resolveStaffPolicy(staff, teams, kind), requesterId: null };
+    return planStaffLadder(staff, teams, cause, compact([subjectId])).map(toCoverStep);
+  };
   return { timer: planSteps('timer'), sos: planSteps('sos'), help: planSteps('help') };
 }
 
@@ -47,7 +54,8 @@ export async function readCover(
   engine: Engine,
   viewer: Viewer,
   { id, teamIds }: Pick<User, 'id' | 'teamIds'>,
+  at?: string,
 ): Promise<Cover> {
   const teams = await engine.loadRecords(viewer.orgId, 'team', teamIds);
-  return planCover(await readStaffFor(engine, viewer, teams), teams, id);
+  return planCover(await readStaffFor(engine, viewer, teams, at), teams, id);
 }

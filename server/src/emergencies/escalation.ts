@@ -36,10 +36,11 @@ export function addRecipients(emergency: Emergency, added: Recipient[]): Emergen
 
 /** Someone whom another cause has already alerted counts toward this one, but gets no second alert. */
 function raiseStep(tx: Transaction, emergency: Emergency, cause: Cause, step: LadderStep): Emergency {
-  const added = listUnalertedMembers(emergency, step).map(({ user, group }) => ({
+  const added = listUnalertedMembers(emergency, step).map(({ user, group, assignment }) => ({
     userId: user.id,
     name: user.displayName,
     group,
+    ...(assignment && { assignment }),
     stepIndex: step.index,
     alertedAt: tx.timestamp,
     removedAt: null,

@@ -58,10 +58,12 @@ export function createEmergenciesFeature(engine: Engine): Feature {
       handleEndpoint(emergencyEndpoints.getOwnCover, ({ viewer }) =>
         readCover(engine, viewer, { ...viewer, id: viewer.userId }),
       ),
-      handleEndpoint(emergencyEndpoints.getUserCover, async ({ viewer, params }) =>
-        readCover(engine, viewer, await engine.readRecord(viewer, 'user', params.id)),
+      handleEndpoint(emergencyEndpoints.getUserCover, async ({ viewer, params, query }) =>
+        readCover(engine, viewer, await engine.readRecord(viewer, 'user', params.id), query.at),
       ),
-      handleEndpoint(emergencyEndpoints.getReadiness, ({ viewer }) => readReadiness(engine, viewer)),
+      handleEndpoint(emergencyEndpoints.getReadiness, ({ viewer, query }) =>
+        readReadiness(engine, viewer, query.at),
+      ),
       handleEndpoint(emergencyEndpoints.listPositionDisclosures, ({ viewer }) =>
         listPositionDisclosures(engine, viewer),
       ),

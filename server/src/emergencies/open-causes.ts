@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isHiddenKind, listOpenCauses, type Cause } from '@safety/core/emergencies/causes';
-import { DEFAULT_POLICIES } from '@safety/core/emergencies/ladder';
+import { listNamedUserIds, type Policy } from '@safety/core/emergencies/ladder';
 import type { Emergency } from '@safety/core/emergencies/records';
 import type { EmergencySubject } from '@safety/core/emergencies/subjects';
 import { union, uniq } from 'es-toolkit';
@@ -81,6 +81,7 @@ function createCause(
   tx: ReadTransaction,
   emergency: Emergency,
   { id = randomUUID(), kind, refId, openedAt, task = null, requesterId = null, isFromLostPhone }: NewCause,
+  policy: Policy,
 ): Cause {
   // What the subject will see of it must not depend on a hidden cause.
   const visibleCauses = listOpenCauses(emergency).filter((cause) => !isHiddenKind(cause.kind));
@@ -96,7 +97,7 @@ function createCause(
     endedAt: null,
     endedBy: null,
     episodeId: visibleCauses[0]?.episodeId ?? (emergency.causes.length > 0 ? randomUUID() : emergency.id),
-    policy: DEFAULT_POLICIES[kind],
+    policy,
     ladderStartedAt: openedAt,
     stepIndex: -1,
     alertedUserIds: uniq(
@@ -111,7 +112,7 @@ function createCause(
 
 /** A new cause drops the acknowledgement, and sounds for everyone who is already alerted. */
 function addCause(tx: Transaction, routing: Routing, emergency: Emergency, newCause: NewCause): Emergency {
-  const cause = createCause(tx, emergency, newCause);
+  const cause = createCause(tx, emergency, newCause, routing.resolvePolicy(emergency, newCause.kind));
   // The other causes keep their acknowledgement after a hidden one, since the subject's phone shows it.
   const reopened: Emergency = isHiddenKind(cause.kind)
     ? { ...emergency, state: 'open', acknowledgement: null }
@@ -154,7 +155,7 @@ export async function openCauses(tx: Transaction, newCauses: NewCause[]): Promis
   ]);
   const earlierRequests = openEmergencies
     .flatMap(({ causes }) => causes)
-    .filter(({ requesterId }) => requesterId);
+    .filter(({ requesterId, policy }) => requesterId !== null || listNamedUserIds(policy).length > 0);
   const routing =
     earlierRequests.length > 0 || openEmergencies.some(({ travellerIds }) => travellerIds.length > 0)
       ? await Routing.load(tx, [...subjects, ...openEmergencies], [...requests, ...earlierRequests])

@@ -1,8 +1,10 @@
 import type { Readiness } from '@safety/core/emergencies/endpoints';
+import { listNamedUserIds } from '@safety/core/emergencies/ladder';
 import type { Viewer } from '@safety/core/viewer';
-import { countBy } from 'es-toolkit';
+import { countBy, uniqBy } from 'es-toolkit';
 import type { Engine } from '../engine/engine';
 import { planCover, readStaffFor } from './cover';
+import { listDutyGaps, listUsedPolicies } from './duty-gaps';
 import {
   createEmergencyNumberGaps,
   createNoResponderGaps,
@@ -11,8 +13,10 @@ import {
   createTeamResponderGaps,
   createUnreachablePersonGaps,
 } from './gap-kinds';
+import { listCandidates } from './staff';
 
-export async function readReadiness(engine: Engine, viewer: Viewer): Promise<Readiness> {
+/** `at` changes only the teams' cover. The gaps are always those from now on. */
+export async function readReadiness(engine: Engine, viewer: Viewer, at?: string): Promise<Readiness> {
   const { orgId } = viewer;
   const [org, [teams, people]] = await Promise.all([
     engine.readRecord(viewer, 'org', orgId),
@@ -30,6 +34,7 @@ export async function readReadiness(engine: Engine, viewer: Viewer): Promise<Rea
     ),
   ]);
   const staff = await readStaffFor(engine, viewer, teams);
+  const staffAtChosenTime = at ? await readStaffFor(engine, viewer, teams, at) : staff;
   const featureGaps = await Promise.all(
     engine.features.flatMap((feature) => feature.listReadinessGaps?.(viewer) ?? []),
   );
@@ -37,20 +42,32 @@ export async function readReadiness(engine: Engine, viewer: Viewer): Promise<Rea
     people.flatMap(({ teamIds }) => teamIds),
     (teamId) => teamId,
   );
-  const teamStaffIds = new Set(
-    teams.flatMap(({ managerIds, responderIds }) => [...managerIds, ...responderIds]),
-  );
+  const teamStaffIds = new Set([
+    ...teams.flatMap(({ managerIds, responderIds }) => [...managerIds, ...responderIds]),
+    ...listUsedPolicies(staff, teams).flatMap(({ steps }) => listNamedUserIds(steps)),
+  ]);
   const isOnLadder = ({ id, role }: (typeof people)[number]): boolean =>
     teamStaffIds.has(id) || role === 'responder' || role === 'admin';
   const hasActiveUser = (ids: string[]): boolean => ids.some((id) => staff.usersById.has(id));
-  const hasResponder = planCover(staff, teams, null).sos.some(({ group }) => group === 'allResponders');
+  const hasResponder = listCandidates(staff, teams, null).allResponders.some(
+    ({ isUnderDuress }) => !isUnderDuress,
+  );
+  const unreachablePeople = people.filter(
+    (person) => isOnLadder(person) && !staff.usersById.get(person.id)?.channels.length,
+  );
   return {
     gaps: [
       ...createNoResponderGaps(hasResponder ? [] : [org]),
-      ...createUnreachablePersonGaps(
-        people.filter((person) => isOnLadder(person) && !staff.usersById.get(person.id)?.channels.length),
+      ...uniqBy(
+        [
+          ...listDutyGaps(staff, teams, engine.clock.getTime()),
+          ...createUnreachablePersonGaps(unreachablePeople),
+        ],
+        ({ kind, id }) => kind + id,
       ),
-      ...createTeamResponderGaps(teams.filter((team) => !hasActiveUser(team.responderIds))),
+      ...createTeamResponderGaps(
+        teams.filter((team) => !team.policyIds.help && !hasActiveUser(team.responderIds)),
+      ),
       ...createTeamManagerGaps(teams.filter((team) => !hasActiveUser(team.managerIds))),
       ...createEmergencyNumberGaps(org.emergencyNumber ? [] : [org]),
       ...createTeamlessPersonGaps(
@@ -62,7 +79,7 @@ export async function readReadiness(engine: Engine, viewer: Viewer): Promise<Rea
       id: team.id,
       name: team.name,
       memberCount: memberCounts[team.id] ?? 0,
-      cover: planCover(staff, [team], null),
+      cover: planCover(staffAtChosenTime, [team], null),
     })),
   };
 }

@@ -1,5 +1,6 @@
 import type { User } from '@safety/core/accounts/records';
 import { listInvolvedUserIds } from '@safety/core/emergencies/subjects';
+import { isServerOnlyChange } from '@safety/core/records';
 import { isEqual, pick } from 'es-toolkit';
 import { observeRecords } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
@@ -44,6 +45,14 @@ export const reroutingObservers = [
   }),
 
   observeRecords('team', (tx) => rerouteEmergencies(tx)),
+
+  // Whoever comes on duty is alerted at once to what is still unanswered.
+  observeRecords('schedule', async (tx, changes) => {
+    const hasChanged = changes.some(
+      ({ previous, current }) => previous && (!current || !isServerOnlyChange('schedule', previous, current)),
+    );
+    if (hasChanged) await rerouteEmergencies(tx);
+  }),
 
   // Staff in an emergency of their own hold up nobody else's, and under duress they pass on what they held.
   observeRecords('emergency', async (tx, changes) => {

@@ -1,10 +1,16 @@
 import type { Team, User } from '@safety/core/accounts/records';
-import type { Cause } from '@safety/core/emergencies/causes';
-import { planLadder, type LadderCandidates, type LadderStep } from '@safety/core/emergencies/ladder';
+import type { Cause, EmergencyKind } from '@safety/core/emergencies/causes';
+import {
+  listNamedUserIds,
+  type LadderCandidates,
+  type LadderStep,
+  type Policy,
+} from '@safety/core/emergencies/ladder';
 import { listCurrentRecipients, type Emergency, type Recipient } from '@safety/core/emergencies/records';
 import { listInvolvedUserIds, type EmergencySubject } from '@safety/core/emergencies/subjects';
 import { compact, invariant, mapValues, uniq } from 'es-toolkit';
 import type { ReadTransaction } from '../engine/writes/transaction';
+import { listEligibleMembers, planStaffLadder, resolveStaffPolicy } from './ladders';
 import { listCandidates, readStaff, type Staff } from './staff';
 
 /** The organization as it is now, for the emergencies of some subjects. Staff changes thus reroute open ones. */
@@ -18,7 +24,7 @@ export class Routing {
   static async load(
     tx: ReadTransaction,
     subjects: EmergencySubject[],
-    causes: Pick<Cause, 'requesterId'>[],
+    causes: (Pick<Cause, 'requesterId'> & Partial<Pick<Cause, 'policy'>>)[],
   ): Promise<Routing> {
     const users = await tx.getMany('user', subjects.flatMap(listInvolvedUserIds));
     const teamIds = uniq(users.flatMap((user) => user.teamIds));
@@ -26,7 +32,9 @@ export class Routing {
       orgId: tx.orgId,
       now: tx.now,
       teamIds,
-      requesterIds: uniq(compact(causes.map(({ requesterId }) => requesterId))),
+      requesterIds: uniq(
+        compact(causes.flatMap(({ requesterId, policy = [] }) => [requesterId, ...listNamedUserIds(policy)])),
+      ),
       hasChannel: (name: string) => tx.hasChannel(name),
       secrets: tx.secrets,
     };
@@ -50,24 +58,24 @@ export class Routing {
     return compact(teamIds.map((teamId) => this.tx.getLoaded('team', teamId)));
   }
 
-  listCandidates(subject: EmergencySubject, requesterId: string | null = null): LadderCandidates {
-    const candidates = listCandidates(this.staff, this.listTeams(subject), requesterId);
+  listCandidates(subject: EmergencySubject): LadderCandidates {
+    const candidates = listCandidates(this.staff, this.listTeams(subject), null);
     if (subject.travellerIds.length === 0) return candidates;
     return mapValues(candidates, (users) => users.filter(({ id }) => !subject.travellerIds.includes(id)));
   }
 
-  planSteps(emergency: Emergency, { policy, requesterId }: Cause): LadderStep[] {
-    return planLadder(policy, emergency.subjectId, this.listCandidates(emergency, requesterId));
+  /** The steps that a new cause of `kind` stores, and follows from then on. */
+  resolvePolicy(subject: EmergencySubject, kind: EmergencyKind): Policy {
+    return resolveStaffPolicy(this.staff, this.listTeams(subject), kind);
   }
 
-  /** Everyone whose role or team lets them handle the emergency. */
+  planSteps(emergency: Emergency, cause: Cause): LadderStep[] {
+    return planStaffLadder(this.staff, this.listTeams(emergency), cause, listInvolvedUserIds(emergency));
+  }
+
   listEligibleIds(emergency: Emergency): Set<string> {
-    const requesterIds = uniq(emergency.causes.map(({ requesterId }) => requesterId));
-    return new Set(
-      requesterIds
-        .flatMap((requesterId) => Object.values(this.listCandidates(emergency, requesterId)).flat())
-        .map(({ id }) => id),
-    );
+    const members = listEligibleMembers(this.staff, this.listTeams(emergency), emergency.causes);
+    return new Set(members.map(({ id }) => id).filter((id) => !emergency.travellerIds.includes(id)));
   }
 
   isUnderDuress(userId: string): boolean {

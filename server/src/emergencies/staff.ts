@@ -7,11 +7,15 @@ import {
 } from '@safety/core/emergencies/causes';
 import type { ContactChannel } from '@safety/core/emergencies/endpoints';
 import { getLadderCandidates, type Candidate, type LadderCandidates } from '@safety/core/emergencies/ladder';
+import { listScheduleMemberIds } from '@safety/core/rotas/records';
 import { MINUTE_MS } from '@safety/core/time';
+import { memoize } from 'es-toolkit';
 import { getAddress } from '../channels/personal-channel';
 import { COVER_CHANNELS, readUsableChannels, type CoverChannel } from '../channels/reachability';
 import { formatOpaqueArray, prepareStatement, type Connection } from '../database/connection';
 import type { Secrets } from '../engine/secrets/secrets';
+import { readDutyRules, SELECT_ASSIGNED_USER_IDS, type DutyRules } from '../rotas/read-rules';
+import { findOnDutyId } from '../rotas/shifts';
 
 /** An open app refreshes `lastContactAt` more often than this. */
 export const RECENT_CONTACT_MS = 3 * MINUTE_MS;
@@ -56,6 +60,7 @@ const READ_STAFF = prepareStatement<StaffRow>(`
   LEFT JOIN LATERAL (SELECT * FROM presence WHERE org_id = $1 AND user_id = users.id LIMIT 1) AS presence ON true
   WHERE users.org_id = $1 AND active AND role <> 'worker' AND (role <> 'manager' OR id IN (
     SELECT unnest(manager_ids || responder_ids || overseer_ids) FROM teams WHERE org_id = $1 AND id = ANY (${formatOpaqueArray('$2')}::uuid[])
+    UNION ALL ${SELECT_ASSIGNED_USER_IDS}
     UNION ALL SELECT unnest(${formatOpaqueArray('$3')})))
   ORDER BY display_name, id`);
 
@@ -65,15 +70,19 @@ export interface StaffMember extends Candidate {
 }
 
 /** Everyone who can appear on the ladders of some teams, as they are now. */
-export interface Staff {
+export interface Staff extends DutyRules {
   usersById: Map<string, StaffMember>;
   respondersAndAdmins: StaffMember[];
+  getOnDutyId: (scheduleId: string) => string | undefined;
 }
 
 interface StaffQuery {
   orgId: string;
   now: number;
+  /** The time whose shifts apply. The default is `now`. */
+  dutyTime?: number;
   teamIds: string[];
+  /** Those whom a cause names: its requester, and the people in its stored policy. */
   requesterIds: string[];
   hasChannel: (name: string) => boolean;
   secrets: Secrets;
@@ -99,15 +108,26 @@ function listContactChannels(row: StaffRow, usableChannels: CoverChannel[], now:
 /** Proof of cover and real routing both start here, in one round trip. */
 export async function readStaff(
   connection: Connection,
-  { orgId, now, teamIds, requesterIds, hasChannel, secrets, readerId }: StaffQuery,
+  { orgId, now, dutyTime = now, teamIds, requesterIds, hasChannel, secrets, readerId }: StaffQuery,
 ): Promise<Staff> {
-  const [rows, usableChannels] = await Promise.all([
+  const [dutyRules, rows, usableChannels] = await Promise.all([
+    readDutyRules(connection, orgId),
     connection.execute(READ_STAFF, [orgId, teamIds, requesterIds, COVER_CHANNELS]),
     readUsableChannels(connection, orgId, { hasChannel, secrets, now }),
   ]);
+  const staffIds = new Set(rows.map(({ id }) => id));
+  // Computed on demand, since an alarm concerns few of the organization's rotas.
+  const getOnDutyId = memoize((scheduleId: string) => {
+    const schedule = dutyRules.schedulesById.get(scheduleId);
+    return schedule && findOnDutyId(schedule, dutyTime, staffIds);
+  });
+  const isOnShift = (userId: string): boolean =>
+    [...dutyRules.schedulesById.values()].some(
+      (schedule) => listScheduleMemberIds(schedule).includes(userId) && getOnDutyId(schedule.id) === userId,
+    );
   const members = rows.map((row): StaffMember => {
     const { id, displayName, role } = row;
-    const channels = listContactChannels(row, usableChannels, now);
+    const channels = listContactChannels(row, usableChannels, Math.max(now, dutyTime));
     const ownKinds = listOpenCauses({ causes: row.ownCauses ?? [] }).map(({ kind }) => kind);
     const kinds = [...ownKinds, ...row.travellerKinds].filter(
       (kind) => id !== readerId || !isHiddenKind(kind),
@@ -117,11 +137,13 @@ export async function readStaff(
       displayName,
       role,
       channels,
-      isAvailable: channels.length > 0 && !row.offDuty && kinds.length === 0,
+      isAvailable: channels.length > 0 && (!row.offDuty || isOnShift(id)) && kinds.length === 0,
       isUnderDuress: kinds.includes('duress'),
     };
   });
   return {
+    ...dutyRules,
+    getOnDutyId,
     usersById: new Map(members.map((member) => [member.id, member])),
     respondersAndAdmins: members.filter(({ role }) => role !== 'manager'),
   };

@@ -92,3 +92,8 @@ export function findOnDutyId(
 ): string | undefined {
   return listShifts(rules, { start: time, end: time + 1 }, eligibleIds)[0]?.userId;
 }
+
+/** The times within the rota's hours that none of `shifts` covers. */
+export function listGaps(rules: ScheduleRules, period: Interval, shifts: Interval[]): Interval[] {
+  return subtractIntervals(listDutyHours(rules, period), shifts);
+}

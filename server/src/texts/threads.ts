@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { Alert } from '@safety/core/alerts/records';
 import type { AlertDetails } from '@safety/core/alert-kinds';
-import { DEFAULT_POLICIES, planLadder, type LadderStep, type Policy } from '@safety/core/emergencies/ladder';
+import type { LadderStep } from '@safety/core/emergencies/ladder';
 import type { TextMessage, TextThread } from '@safety/core/texts/records';
 import { DAY_MS, MINUTE_MS, toTimestamp } from '@safety/core/time';
 import { compact, difference, partition, pick, union } from 'es-toolkit';
 import { raiseAlert } from '../alerts/raise-alert';
 import { enqueueMessages } from '../channels/personal-channel';
 import { isFrozen } from '../emergencies/duress';
-import { listCandidates, readStaff } from '../emergencies/staff';
+import { planStaffLadder, resolveStaffPolicy } from '../emergencies/ladders';
+import { readStaff } from '../emergencies/staff';
 import { handleDeadlines } from '../engine/writes/handlers';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
 import { listOwnRequests } from '../musters/texts';
@@ -17,9 +18,9 @@ import { MAX_ALERTING_UNKNOWN_THREADS, SOUNDINGS_PER_THREAD } from './limits';
 
 export const THREAD_REPEAT_INTERVAL_MS = 5 * MINUTE_MS;
 
-/** A call for help's policy has no step for managers, so `planThread` puts the requester in that group. */
-const THREAD_POLICY: Policy = [{ groups: ['teamManagers'], timeoutMinutes: 2 }, ...DEFAULT_POLICIES.help];
+const REQUESTER_TIMEOUT_MINUTES = 2;
 
+/** A thread goes to whoever is waiting for an answer, and then follows the policy for a call for help. */
 async function planThread(
   tx: ReadTransaction,
   { userId, requesterId }: TextThread,
@@ -35,11 +36,13 @@ async function planThread(
     secrets: tx.secrets,
   };
   const staff = await tx.readSql((connection) => readStaff(connection, query));
-  const candidates = {
-    ...listCandidates(staff, await tx.getMany('team', teamIds), null),
-    teamManagers: compact(requesterIds.map((id) => staff.usersById.get(id))),
-  };
-  return { steps: planLadder(THREAD_POLICY, userId, candidates), staffIds: [...staff.usersById.keys()] };
+  const teams = await tx.getMany('team', teamIds);
+  const policy = [
+    { userIds: requesterIds, groups: [], timeoutMinutes: REQUESTER_TIMEOUT_MINUTES },
+    ...resolveStaffPolicy(staff, teams, 'help'),
+  ];
+  const steps = planStaffLadder(staff, teams, { policy, requesterId: null }, compact([userId]));
+  return { steps, staffIds: [...staff.usersById.keys()] };
 }
 
 export function listThreadAlerts(tx: ReadTransaction, threadId: string): Promise<Alert[]> {
