@@ -8,14 +8,14 @@ export interface CodePrompt {
   enrollment: SignInEnrollment | null;
 }
 
-/** For a rejected sign-in. Rethrows `error` unless it only means that a code comes next. */
+/** For a sign-in without a code that was rejected. Rethrows `error` unless it only means that a code comes next. */
 export async function createCodePrompt(
   api: Api,
-  { email, password, code }: SignInInput,
+  { email, password }: SignInInput,
   error: unknown,
 ): Promise<CodePrompt> {
   if (!(error instanceof Problem)) throw error;
-  if (error.code === 'code_required' && !code) return { enrollment: null };
+  if (error.code === 'code_required') return { enrollment: null };
   if (error.code !== 'second_factor_required') throw error;
   const body = { email, password };
   return { enrollment: await api.callEndpoint(secondFactorEndpoints.startEnrollmentAtSignIn, { body }) };

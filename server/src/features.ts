@@ -1,4 +1,5 @@
 import { createAccountsFeature } from './accounts/feature';
+import { createSecondFactorFeature } from './accounts/second-factor/feature';
 import { createAdministrationFeature } from './administration/feature';
 import { createAlertsFeature } from './alerts/feature';
 import { createCasesFeature } from './cases/feature';
@@ -40,6 +41,7 @@ export function createFeatures(engine: Engine, pushSender: PushSender | null): F
     createEmergenciesFeature(engine),
     // Before every other feature with text commands, so that a call for help is never taken for an answer.
     createSosFeature(engine),
+    createSecondFactorFeature(engine),
     createEmergencyProfilesFeature(engine),
     createProceduresFeature(engine),
     createExportsFeature(engine),

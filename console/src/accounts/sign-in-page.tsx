@@ -1,9 +1,12 @@
-import { Button, PasswordInput, Text, TextInput } from '@mantine/core';
+import { Anchor, Button, PasswordInput, Text, TextInput } from '@mantine/core';
 import { UnreachableError } from '@safety/client/api';
-import { signInInputSchema } from '@safety/core/accounts/endpoints';
+import { createCodePrompt, type CodePrompt } from '@safety/client/code-prompt';
+import { signInInputSchema, type SignInInput } from '@safety/core/accounts/endpoints';
+import { FORGOT_PASSWORD_PATH } from '@safety/core/administration/console-paths';
 import { Problem } from '@safety/core/problem';
-import type { ReactNode } from 'react';
-import { SERVER_URL } from '../shell/browser-client';
+import { useState, type ReactNode } from 'react';
+import { Link } from 'react-router';
+import { publicApi, SERVER_URL } from '../shell/browser-client';
 import { useClient } from '../shell/client-context';
 import { SsoButton } from '../sso/sso-button';
 import { describeError } from '../ui/feedback';
@@ -12,6 +15,7 @@ import { Notice } from '../ui/notice';
 import { useSchemaForm } from '../ui/use-schema-form';
 import { getDeviceName } from './device-name';
 import { PublicPage } from './public-page';
+import { CodeStep } from './second-factor/code-step';
 
 function SignInError({ error }: { error: Error }): ReactNode {
   if (error instanceof Problem && error.code === 'invalid_credentials') {
@@ -31,11 +35,26 @@ function SignInError({ error }: { error: Error }): ReactNode {
 
 function SignInForm({ email }: { email: string }): ReactNode {
   const client = useClient();
+  const [prompt, setPrompt] = useState<CodePrompt | null>(null);
+  const signIn = (input: SignInInput): Promise<void> =>
+    client.signIn(SERVER_URL, { ...input, deviceName: getDeviceName() });
   const form = useSchemaForm({
     schema: signInInputSchema,
     initialValues: { email, password: '' },
-    submit: (input) => client.signIn(SERVER_URL, { ...input, deviceName: getDeviceName() }),
+    submit: (input) =>
+      signIn(input).catch(async (error: unknown) =>
+        setPrompt(await createCodePrompt(publicApi, input, error)),
+      ),
   });
+  if (prompt)
+    return (
+      <CodeStep
+        {...prompt}
+        signIn={(code) => signIn({ ...form.fields.values, code })}
+        onBack={() => setPrompt(null)}
+      />
+    );
+
   const buttons = (
     <>
       <Button type="submit" loading={form.isSubmitting}>
@@ -72,7 +91,10 @@ export function SignInPage({ email = '', notice }: { email?: string; notice?: st
       {notice && <Notice tone="caution">{notice}</Notice>}
       <SignInForm email={email} />
       <Text size="sm" c="dimmed">
-        No account, or forgot your password? Ask an admin of your organization for a password link.
+        <Anchor component={Link} to={FORGOT_PASSWORD_PATH} inherit underline="always">
+          Forgot password?
+        </Anchor>{' '}
+        For an account, ask an admin of your organization.
       </Text>
     </PublicPage>
   );

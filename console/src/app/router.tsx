@@ -1,4 +1,4 @@
-import { SET_PASSWORD_PATH } from '@safety/core/administration/console-paths';
+import { FORGOT_PASSWORD_PATH, SET_PASSWORD_PATH } from '@safety/core/administration/console-paths';
 import { CONSOLE_RETURN_PATH } from '@safety/core/sso/return-urls';
 import { createBrowserRouter, type RouteObject } from 'react-router';
 import type { ConsoleRoute } from '../shell/console-feature';
@@ -32,6 +32,12 @@ export const router = createBrowserRouter(
         {
           path: SET_PASSWORD_PATH,
           lazy: async () => ({ Component: (await import('../accounts/set-password-page')).SetPasswordPage }),
+        },
+        {
+          path: FORGOT_PASSWORD_PATH,
+          lazy: async () => ({
+            Component: (await import('../accounts/forgot-password-page')).ForgotPasswordPage,
+          }),
         },
         {
           path: CONSOLE_RETURN_PATH,

@@ -12,6 +12,8 @@ const recoveryCodesSchema = z
   .array(z.string())
   .describe('Each works once in place of a code. Shown only once');
 
+export const codeInputSchema = z.object({ code: codeSchema });
+
 export const reauthenticationSchema = z.object({
   password: enteredPasswordSchema,
   code: codeSchema.optional().describe('Needed if the caller already has a second factor'),
@@ -53,7 +55,7 @@ export const secondFactorEndpoints = {
     summary: 'Confirm the authenticator app with its first code. Signing in then needs a code',
     method: 'PUT',
     path: '/me/totp',
-    body: z.object({ code: codeSchema }),
+    body: codeInputSchema,
     response: z.object({ recoveryCodes: recoveryCodesSchema }),
     roles: ROLES,
   }),

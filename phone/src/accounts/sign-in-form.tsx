@@ -1,5 +1,9 @@
+import { Api } from '@safety/client/api';
+import { createCodePrompt } from '@safety/client/code-prompt';
 import { emailSchema, MAX_PASSWORD_LENGTH } from '@safety/core/accounts/commands';
+import type { SignInInput } from '@safety/core/accounts/endpoints';
 import { nameSchema } from '@safety/core/fields';
+import { omit } from 'es-toolkit';
 import { useFormik, type FormikErrors } from 'formik';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -11,8 +15,10 @@ import { Button, IconButton } from '../ui/button';
 import { useTranslate } from '../ui/locale';
 import { Stack } from '../ui/stack';
 import { TextField } from '../ui/text-field';
+import { ForgotPasswordButton } from './forgot-password-button';
 import { isKnownAccount, saveKnownAccount } from './known-accounts';
 import { messages } from './messages';
+import { CodeStep, type PendingSignIn } from './second-factor/code-step';
 import {
   MAX_SERVER_ADDRESS_LENGTH,
   parseServerAddress,
@@ -39,6 +45,8 @@ export function SignInForm({ serverUrl, email, onSignedIn }: SignInFormProps): R
   const passwordInputRef = useRef<TextInput>(null);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const [failure, setFailure] = useState<SignInFailure | null>(null);
+  const [codeStep, setCodeStep] = useState<PendingSignIn | null>(null);
+  const [isAccountChecked, setIsAccountChecked] = useState(false);
 
   function resolveServer({ serverAddress }: SignInValues): ReturnType<typeof parseServerAddress> {
     return serverUrl === null ? parseServerAddress(serverAddress, device.requiresHttps) : { serverUrl };
@@ -66,18 +74,25 @@ export function SignInForm({ serverUrl, email, onSignedIn }: SignInFormProps): R
       : serverUrl;
   }
 
+  async function requestSession(url: string, input: SignInInput): Promise<void> {
+    await client.signIn(url, { ...input, deviceName: nameSchema.safeParse(device.name).data });
+    saveKnownAccount(device.store, { serverUrl: url, email: input.email }).catch(device.reportError);
+    completeSignIn(url);
+  }
+
   async function signIn(values: SignInValues): Promise<void> {
     const server = resolveServer(values);
     if ('error' in server) return;
     Keyboard.dismiss();
     setFailure(null);
-    const account = { serverUrl: server.serverUrl, email: values.email };
+    const input = { email: values.email, password: values.password };
     try {
-      const deviceName = nameSchema.safeParse(device.name).data;
-      await client.signIn(server.serverUrl, { email: values.email, password: values.password, deviceName });
-      saveKnownAccount(device.store, account).catch(device.reportError);
-      completeSignIn(server.serverUrl);
+      await requestSession(server.serverUrl, input).catch(async (error: unknown) => {
+        const prompt = await createCodePrompt(new Api({ ...device, ...server }), input, error);
+        setCodeStep({ ...prompt, signIn: (code) => requestSession(server.serverUrl, { ...input, code }) });
+      });
     } catch (error) {
+      const account = { serverUrl: server.serverUrl, email: values.email };
       const isKnown =
         email !== undefined || (await isKnownAccount(device.store, account).catch(device.reportError));
       setFailure(describeSignInFailure(error, isKnown === true));
@@ -89,7 +104,8 @@ export function SignInForm({ serverUrl, email, onSignedIn }: SignInFormProps): R
     validate: validateValues,
     onSubmit: signIn,
   });
-  const errors = form.submitCount > 0 ? form.errors : {};
+  const accountErrors = isAccountChecked ? omit(validateValues(form.values), ['password']) : {};
+  const errors: FormikErrors<SignInValues> = form.submitCount > 0 ? form.errors : accountErrors;
 
   const { setValues } = form;
   useEffect(() => {
@@ -106,6 +122,14 @@ export function SignInForm({ serverUrl, email, onSignedIn }: SignInFormProps): R
     if (!form.isSubmitting) void form.submitForm();
   }
 
+  function resolveAccount(): { api: Api; email: string } | null {
+    setIsAccountChecked(true);
+    const server = resolveServer(form.values);
+    if ('error' in server || !emailSchema.safeParse(form.values.email).success) return null;
+    return { api: new Api({ ...device, ...server }), email: form.values.email };
+  }
+
+  if (codeStep) return <CodeStep {...codeStep} onBack={() => setCodeStep(null)} />;
   return (
     <Stack gap="lg">
       {serverUrl === null && (
@@ -172,6 +196,7 @@ export function SignInForm({ serverUrl, email, onSignedIn }: SignInFormProps): R
         onFailure={setFailure}
         onSignedIn={completeSignIn}
       />
+      <ForgotPasswordButton resolveAccount={resolveAccount} />
     </Stack>
   );
 }

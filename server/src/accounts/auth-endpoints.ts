@@ -1,22 +1,17 @@
 import { authEndpoints, type SessionGrant, type SignInInput } from '@safety/core/accounts/endpoints';
 import type { Org, User } from '@safety/core/accounts/records';
-import { Problem } from '@safety/core/problem';
+import { secondFactorEndpoints } from '@safety/core/accounts/second-factor';
+import type { FastifyRequest } from 'fastify';
 import { storeTokenHashes } from '../engine/auth/token-hashes';
 import type { SessionKey } from '../engine/auth/tokens';
 import { loadViewers } from '../engine/auth/viewers';
 import { handleEndpoint, type EndpointHandler } from '../engine/endpoint-handler';
 import type { Engine } from '../engine/engine';
 import { getBearerToken } from '../http/authentication';
-import { getClientAddress } from '../http/client-address';
-import { findCredentials, selectPasswordHash, verifyPassword } from './credentials';
-import { assertPasswordAllowed } from './required-sso';
+import { checkPassword, createSignInRefusal } from './check-password';
+import { selectPasswordHash } from './credentials';
+import { assertSecondFactor, startEnrollmentAtSignIn } from './second-factor/sign-in-step';
 import { createSession, readTextSigner, revokeSessions } from './sessions';
-import type { SignInThrottle } from './sign-in-throttle';
-
-/** One answer for an unknown, deactivated or mistyped account, so that nobody can list staff. */
-function createSignInRefusal(): Problem {
-  return new Problem('invalid_credentials', 'Your organization has not set up this account.');
-}
 
 /** `currentTokens` are those that the device holds now, and will keep if this answer is lost. */
 export async function createGrant(
@@ -38,7 +33,15 @@ export async function createGrant(
     [token, signOutToken, ...currentTokens],
     engine.clock.getTime(),
   );
-  return { token, signOutToken, textSigner, user, org, hasPushSender: engine.hasChannel('push') };
+  // Whoever holds a lost phone may have forced its owner to sign in, and must not learn of the mark.
+  return {
+    token,
+    signOutToken,
+    textSigner,
+    user: { ...user, phoneLostAt: null },
+    org,
+    hasPushSender: engine.hasChannel('push'),
+  };
 }
 
 async function signOut(engine: Engine, { orgId, userId, sessionId }: SessionKey): Promise<void> {
@@ -53,40 +56,32 @@ async function signOut(engine: Engine, { orgId, userId, sessionId }: SessionKey)
   });
 }
 
-async function signIn(
-  engine: Engine,
-  throttle: SignInThrottle,
-  { email, password, deviceName }: SignInInput,
-  address: string,
-): Promise<SessionGrant> {
-  const credentials = await findCredentials(engine.database, email);
-  const isCorrect = await throttle.run({ email, address }, () =>
-    verifyPassword(credentials?.passwordHash, password),
-  );
-  if (!isCorrect || !credentials) throw createSignInRefusal();
-  const { orgId, userId } = credentials;
-  if (!orgId || !userId)
-    throw new Problem('no_organization', 'This account does not belong to an organization.');
-  await assertPasswordAllowed(engine.database, orgId, email);
+async function signIn(engine: Engine, request: FastifyRequest, input: SignInInput): Promise<SessionGrant> {
+  const account = await checkPassword(engine, request, input);
+  await assertSecondFactor(engine, account.org, account.user, input.code);
 
+  const { orgId, id: userId } = account.user;
   const { user, org, sessionId } = await engine.writer.runTask(orgId, 'safety', {
     audit: { userId, command: 'auth.signIn', recordType: 'user', recordId: userId },
     async run(tx) {
       const [user, org] = await Promise.all([tx.require('user', userId), tx.require('org', orgId)]);
       // A password reset during the check has revoked every session, and must stop this one too.
       const passwordHash = await tx.readSql((connection) => selectPasswordHash(connection, orgId, userId));
-      if (!user.active || passwordHash !== credentials.passwordHash) throw createSignInRefusal();
-      return { user, org, sessionId: await createSession(tx, userId, deviceName ?? null) };
+      if (!user.active || passwordHash !== account.passwordHash) throw createSignInRefusal();
+      return { user, org, sessionId: await createSession(tx, userId, input.deviceName ?? null) };
     },
   });
   return createGrant(engine, user, org, sessionId);
 }
 
-export function createAuthEndpoints(engine: Engine, throttle: SignInThrottle): EndpointHandler[] {
+export function createAuthEndpoints(engine: Engine): EndpointHandler[] {
   return [
-    handleEndpoint(authEndpoints.signIn, ({ body, request }) =>
-      signIn(engine, throttle, body, getClientAddress(request)),
-    ),
+    handleEndpoint(authEndpoints.signIn, ({ body, request }) => signIn(engine, request, body)),
+
+    handleEndpoint(secondFactorEndpoints.startEnrollmentAtSignIn, async ({ body, request }) => {
+      const { org, user } = await checkPassword(engine, request, body);
+      return startEnrollmentAtSignIn(engine, org, user);
+    }),
 
     handleEndpoint(authEndpoints.renewSession, async ({ viewer, request }) => {
       const { orgId, userId, sessionId } = viewer;

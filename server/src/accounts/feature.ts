@@ -11,14 +11,13 @@ import { dropDutiesOnDemotion, saveTeamCommand } from './teams';
 import { createUserCommands } from './user-commands';
 
 export function createAccountsFeature(engine: Engine): Feature {
-  const throttle = getSignInThrottle(engine);
   return {
     ...accountDataRules,
     commands: [...createUserCommands(engine), saveTeamCommand, updateOrgCommand],
-    endpoints: createAuthEndpoints(engine, throttle),
+    endpoints: createAuthEndpoints(engine),
     observers: [dropDutiesOnDemotion, ...oversightObservers, ...observePhoneCountries(engine)],
     loops: [
-      throttle.purgeLoop,
+      getSignInThrottle(engine).purgeLoop,
       {
         name: 'phone number normalization',
         intervalMs: DAY_MS,

@@ -7,11 +7,13 @@ import { createOrgCommand } from './create-org';
 import { exportCommand } from './export';
 import { importCommand } from './import';
 import { replaceSecretsKeyCommand } from './replace-secrets-key';
+import { resetSecondFactorCommand } from './reset-second-factor';
 
 const program = new Command('npm run admin --')
   .hook('preAction', ensureMapData)
   .addCommand(createOrgCommand)
   .addCommand(allowPasswordsCommand)
+  .addCommand(resetSecondFactorCommand)
   .addCommand(importCommand)
   .addCommand(exportCommand)
   .addCommand(replaceSecretsKeyCommand)

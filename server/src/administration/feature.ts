@@ -8,6 +8,7 @@ import { registerConsoleRoutes } from './console-routes';
 import { createDeleteTeamHandler } from './delete-team';
 import { createListDevicesEndpoint, purgeExpiredSessions, revokeDevice } from './devices';
 import { createEraseUserEndpoint } from './erase-user';
+import { createForgotPasswordEndpoint } from './forgot-password';
 import { createInvitationsEndpoint } from './invitations';
 import { createOwnDataEndpoint } from './own-data';
 import { createChangePasswordEndpoint } from './own-password';
@@ -28,6 +29,7 @@ export function createAdministrationFeature(engine: Engine): Feature {
       ),
       createChangePasswordEndpoint(engine),
       createEraseUserEndpoint(engine),
+      createForgotPasswordEndpoint(engine),
       createInvitationsEndpoint(engine),
       createListDevicesEndpoint(engine),
       createOwnDataEndpoint(engine),

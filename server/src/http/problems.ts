@@ -1,5 +1,6 @@
 import { Problem, type ProblemCode } from '@safety/core/problem';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { logRefusal } from './refusal-log';
 
 const RETRY_AFTER_SECONDS = 60;
 
@@ -31,6 +32,7 @@ export function prepareProblemReply(
   reply: FastifyReply,
 ): Problem {
   const problem = toProblem(error, request);
+  logRefusal(request, problem);
   if (problem.status === 429 || problem.status === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
   reply.code(problem.status);
   return problem;

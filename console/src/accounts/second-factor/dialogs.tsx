@@ -1,16 +1,18 @@
 import { Button, Group, PasswordInput, Stack, Text } from '@mantine/core';
 import { useSession } from '@safety/client/react/session-hooks';
-import { codeSchema } from '@safety/core/accounts/endpoints';
-import { reauthenticationSchema, secondFactorEndpoints } from '@safety/core/accounts/second-factor';
+import {
+  codeInputSchema,
+  reauthenticationSchema,
+  secondFactorEndpoints,
+} from '@safety/core/accounts/second-factor';
 import { useState, type ReactNode } from 'react';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { Dialog } from '../../ui/dialog';
 import { FormDialog } from '../../ui/form';
 import { useSchemaForm } from '../../ui/use-schema-form';
 import { CodeInput, RecoveryCodes, SetupKey } from './fields';
 
 const SETUP_TITLE = 'Set up two-step sign-in';
-const codeFormSchema = z.object({ code: codeSchema });
 
 interface DialogProps {
   onClose: () => void;
@@ -51,7 +53,7 @@ function ConfirmationDialog({
 }: DialogProps & { uri: string; onConfirmed: (recoveryCodes: string[]) => void }): ReactNode {
   const { api } = useSession();
   const form = useSchemaForm({
-    schema: codeFormSchema,
+    schema: codeInputSchema,
     initialValues: { code: '' },
     submit: (body) => api.callEndpoint(secondFactorEndpoints.confirmEnrollment, { body }),
     onSuccess: ({ recoveryCodes }) => onConfirmed(recoveryCodes),
