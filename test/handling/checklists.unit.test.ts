@@ -63,10 +63,10 @@ test('folded attempts read as one line', () => {
 });
 
 test.each([
-  [0, '02:00'],
-  [210, '02:00 (05:30 there)'],
+  [0, '11:00'],
+  [210, '11:00 (14:30 there)'],
 ])("a time in a zone %i minutes ahead of the device's reads %s", (differenceMinutes, expected) => {
-  const date = new Date(2030, 2, 4, 2);
+  const date = new Date(2030, 2, 4, 11);
   const timeZone = { name: 'Zone', offsetMinutes: differenceMinutes - date.getTimezoneOffset() };
   const wording = { t, formatter: createFormatter('en', 'en-GB') };
   expect(formatTimeInBothZones(date.getTime(), date.getTime(), timeZone, wording)).toBe(expected);

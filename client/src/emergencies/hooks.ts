@@ -1,4 +1,5 @@
-import { emergencyEndpoints, type FoundSubject } from '@safety/core/emergencies/endpoints';
+import type { Person } from '@safety/core/emergencies/causes';
+import { emergencyEndpoints } from '@safety/core/emergencies/endpoints';
 import { listOpenEmergencies } from '@safety/core/emergencies/order';
 import {
   isUnderDuress,
@@ -7,6 +8,7 @@ import {
   type EmergencyDetails,
 } from '@safety/core/emergencies/records';
 import { listInvolvedUserIds } from '@safety/core/emergencies/subjects';
+import { joinParts } from '@safety/core/formatting';
 import { SECOND_MS } from '@safety/core/time';
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { unionBy } from 'es-toolkit';
@@ -64,12 +66,25 @@ export function useEmergencyDetails(emergency: Emergency): { details: EmergencyD
   }, [emergency, fetched]);
 }
 
+interface SubjectSearch {
+  query: UseQueryResult;
+  /** `teamNames` tells namesakes apart. */
+  subjects: (Person & { teamNames: string })[];
+}
+
 /** By name, the people for whom the user may open an emergency. */
-export function useSubjectSearch(text: string): UseQueryResult<{ items: FoundSubject[] }> {
+export function useSubjectSearch(text: string): SubjectSearch {
   const search = text.trim();
-  return useEndpoint(
+  const teams = useRecords('team');
+  const query = useEndpoint(
     emergencyEndpoints.findSubjects,
     { query: { search } },
     { enabled: search !== '', placeholderData: keepPreviousData },
   );
+  const subjects = (query.data?.items ?? []).map(({ userId, name, teamIds }) => ({
+    userId,
+    name,
+    teamNames: joinParts(teams.filter(({ id }) => teamIds.includes(id)).map((team) => team.name)),
+  }));
+  return { query, subjects };
 }

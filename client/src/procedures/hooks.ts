@@ -13,11 +13,11 @@ export interface CurrentBriefing extends Briefing {
 
 /** An answer from before a duress warning is not used, since its steps and numbers may lead to that person. */
 export function useBriefing(emergency: Emergency): CurrentBriefing {
-  const { id, revision, state } = emergency;
+  const { id, state } = emergency;
   const kind = useIsUnderDuress(emergency) ? 'duress' : emergency.kind;
   const warnedIds = useRecords('duressWarning').map((warning) => warning.id);
   const fetched = usePolledRead({
-    key: [procedureEndpoints.getBriefing.path, id, revision, kind, warnedIds],
+    key: [procedureEndpoints.getBriefing.path, id, kind, warnedIds],
     intervalMs: EMERGENCY_POLL_INTERVAL_MS,
     isPolling: state !== 'closed',
     read: async (api, signal) =>

@@ -2,7 +2,8 @@ import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useOrg, useUser } from '@safety/client/react/record-hooks';
 import { administrationEndpoints } from '@safety/core/administration/endpoints';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
+import { FeaturesContext } from '../shell/features-context';
 import { DownloadButton } from '../ui/download-button';
 import { formatCount } from '../ui/format';
 import { Page } from '../ui/page';
@@ -16,6 +17,7 @@ export function AccountPage(): ReactNode {
   const user = useUser();
   const org = useOrg();
   const [isChangingPassword, passwordDialog] = useDisclosure();
+  const featurePanels = useContext(FeaturesContext).flatMap(({ accountPanels = [] }) => accountPanels);
   return (
     <Page
       title="My account"
@@ -26,6 +28,9 @@ export function AccountPage(): ReactNode {
         <ProfileList user={user} />
       </Panel>
       <SecondFactorPanel user={user} />
+      {featurePanels.map((FeaturePanel, index) => (
+        <FeaturePanel key={index} />
+      ))}
       <DevicesPanel userId={user.id} />
       <Panel
         title="My data"

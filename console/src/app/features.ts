@@ -4,6 +4,8 @@ import type { Role } from '@safety/core/viewer';
 import { accountsFeature, ACCOUNT_PATH } from '../accounts/feature';
 import { administrationFeature } from '../administration/feature';
 import { channelsFeature } from '../channels/feature';
+import { emergencyProfilesFeature } from '../emergency-profiles/feature';
+import { proceduresFeature } from '../procedures/feature';
 import { hazardsFeature } from '../hazards/feature';
 import { historyFeature } from '../history/feature';
 import { importsFeature } from '../imports/feature';
@@ -20,9 +22,11 @@ export const FEATURES: ConsoleFeature[] = [
   incidentsFeature,
   mustersFeature,
   textsFeature,
+  emergencyProfilesFeature,
   placesFeature,
   historyFeature,
   administrationFeature,
+  proceduresFeature,
   channelsFeature,
   ssoFeature,
   hazardsFeature,

@@ -1,5 +1,6 @@
 import { Button } from '@mantine/core';
-import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
+import { useUser } from '@safety/client/react/record-hooks';
+import { awaitsAnswerFrom, isOfferedTo } from '@safety/core/emergencies/acknowledgement';
 import { handlingMessages } from '@safety/core/emergencies/messages';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { useMutation } from '@tanstack/react-query';
@@ -9,10 +10,12 @@ import { notifyError } from '../ui/feedback';
 import { t } from '../ui/format';
 import { useSendUpdate } from './use-emergencies';
 
-/** Renders nothing while someone's acknowledgement holds. */
+/** Renders nothing while someone's acknowledgement holds, unless they have asked the user to take over. */
 export function AcknowledgeButton({ emergency }: { emergency: Emergency }): ReactNode {
   const update = useMutation({ mutationFn: useSendUpdate(emergency.id), onError: notifyError });
-  if (!needsAcknowledgement(emergency)) return null;
+  const { id: userId } = useUser();
+  if (!awaitsAnswerFrom(emergency, userId)) return null;
+  const label = t(isOfferedTo(emergency, userId) ? handlingMessages.takeOver : handlingMessages.acknowledge);
 
   function acknowledgeEmergency({ detail: clickCount }: MouseEvent): void {
     // The list reorders after the first click, so a double click's second one would take the next emergency.
@@ -22,12 +25,12 @@ export function AcknowledgeButton({ emergency }: { emergency: Emergency }): Reac
   return (
     <Button
       color="danger"
-      aria-label={`${t(handlingMessages.acknowledge)}: ${emergency.subjectName}`}
+      aria-label={`${label}: ${emergency.subjectName}`}
       leftSection={<Hand size={18} aria-hidden />}
       loading={update.isPending}
       onClick={acknowledgeEmergency}
     >
-      {t(handlingMessages.acknowledge)}
+      {label}
     </Button>
   );
 }

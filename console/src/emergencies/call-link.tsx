@@ -10,10 +10,11 @@ import { t } from '../ui/format';
 
 const toTelUrl = (phoneNumber: string): string => `tel:${phoneNumber.replace(/[^+\d]/g, '')}`;
 
-/** Shows the number, because most desktop computers cannot dial it. */
-export function CallButton({ phoneNumber }: { phoneNumber: string }): ReactNode {
+/** Shows the number, because most desktop computers cannot dial it. `name` tells several apart for a screen reader. */
+export function CallButton({ phoneNumber, name }: { phoneNumber: string; name?: string }): ReactNode {
   return (
     <Button
+      aria-label={name && `${t(handlingMessages.call)} ${phoneNumber}: ${name}`}
       component="a"
       href={toTelUrl(phoneNumber)}
       variant="outline"

@@ -1,11 +1,14 @@
 import { Button, Group, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { useDuressWarning, useEmergencyDetails } from '@safety/client/emergencies/hooks';
+import { useEmergencyDetails, useIsUnderDuress } from '@safety/client/emergencies/hooks';
+import { useBriefing } from '@safety/client/procedures/hooks';
 import { useRecord } from '@safety/client/react/record-hooks';
 import { useHasSynced } from '@safety/client/react/session-hooks';
+import { useServerTime } from '@safety/client/react/use-server-time';
 import { emergencyAlertMessages } from '@safety/core/emergencies/alert-messages';
+import { formatSubjectClock } from '@safety/core/emergencies/local-time';
 import { handlingMessages, KIND_NAMES } from '@safety/core/emergencies/messages';
-import { isUnderDuress, type Emergency } from '@safety/core/emergencies/records';
+import type { Emergency } from '@safety/core/emergencies/records';
 import { getStatusTone } from '@safety/core/emergencies/status';
 import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
 import { joinParts } from '@safety/core/formatting';
@@ -15,7 +18,7 @@ import { Link, useParams } from 'react-router';
 import { FeaturesContext } from '../shell/features-context';
 import { OPERATIONS_PATH } from '../shell/paths';
 import { Columns } from '../ui/columns';
-import { formatDateTime, t } from '../ui/format';
+import { formatDateTime, formatNames, formatter, t } from '../ui/format';
 import { Notice } from '../ui/notice';
 import { Page } from '../ui/page';
 import { Panel } from '../ui/panel';
@@ -24,8 +27,10 @@ import { EmptyState, LoadingState } from '../ui/states';
 import { AcknowledgeButton } from './acknowledge-button';
 import { CallButton } from './call-link';
 import { CausesPanel } from './causes-panel';
+import { ChecklistPanel } from './checklist-panel';
 import { CloseDialog } from './close-dialog';
 import { KindAnnunciator } from './emergency-labels';
+import { HolderBar } from './holder-bar';
 import { PositionPanel } from './position-panel';
 import { RecipientsPanel } from './recipients-panel';
 import { TimelinePanel } from './timeline-panel';
@@ -44,9 +49,11 @@ function DuressNotice(): ReactNode {
 }
 
 function EmergencyDetail({ emergency }: { emergency: Emergency }): ReactNode {
-  const { id, subjectId, subjectName, subjectPhone, task, openedAt } = emergency;
-  const duress = useDuressWarning(subjectId) !== undefined || isUnderDuress(emergency);
+  const { id, subjectName, subjectPhone, task, openedAt } = emergency;
+  const duress = useIsUnderDuress(emergency);
   const { details } = useEmergencyDetails(emergency);
+  const briefing = useBriefing(emergency);
+  const now = useServerTime();
   const [isClosing, closeDialog] = useDisclosure();
   const isOpen = emergency.state !== 'closed';
   const featurePanels = useContext(FeaturesContext).flatMap(({ emergencyPanels = [] }) => emergencyPanels);
@@ -68,7 +75,12 @@ function EmergencyDetail({ emergency }: { emergency: Emergency }): ReactNode {
     <Page
       title={subjectName}
       status={<KindAnnunciator emergency={emergency} />}
-      description={joinParts([task, `Began ${formatDateTime(openedAt)}`])}
+      description={joinParts([
+        task,
+        formatNames(briefing.teamNames),
+        `Began ${formatDateTime(openedAt)}`,
+        formatSubjectClock(now, details.timeZone, { t, formatter }),
+      ])}
       parent={PARENT}
       actions={actions}
       width="full"
@@ -86,6 +98,7 @@ function EmergencyDetail({ emergency }: { emergency: Emergency }): ReactNode {
           )}
         </Group>
       </Notice>
+      <HolderBar emergency={details} now={now} />
       <Columns>
         {isOpen && (
           <Stack>
@@ -93,11 +106,13 @@ function EmergencyDetail({ emergency }: { emergency: Emergency }): ReactNode {
           </Stack>
         )}
         <Stack>
+          {isOpen && <ChecklistPanel emergency={emergency} briefing={briefing} />}
           <CausesPanel causes={emergency.causes} />
           {featurePanels.map((FeaturePanel, index) => (
             <FeaturePanel key={index} emergency={emergency} />
           ))}
-          <RecipientsPanel emergency={details} /> <TimelinePanel emergency={details} />
+          <RecipientsPanel emergency={details} colleagues={briefing.colleagues} />
+          <TimelinePanel emergency={details} />
         </Stack>
       </Columns>
       {isClosing && <CloseDialog emergency={emergency} onClose={closeDialog.close} />}

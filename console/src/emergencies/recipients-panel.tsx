@@ -3,7 +3,8 @@ import { useServerTime } from '@safety/client/react/use-server-time';
 import { GROUP_NAMES, handlingMessages } from '@safety/core/emergencies/messages';
 import type { EmergencyDetails, ReachedRecipient, Recipient } from '@safety/core/emergencies/records';
 import { joinParts } from '@safety/core/formatting';
-import { sortBy } from 'es-toolkit';
+import type { Colleague } from '@safety/core/procedures/endpoints';
+import { differenceBy, sortBy } from 'es-toolkit';
 import { ChevronsUp, Hand } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Annunciator } from '../ui/annunciator';
@@ -12,9 +13,15 @@ import { confirmAction } from '../ui/confirm';
 import { formatter, t } from '../ui/format';
 import { Panel } from '../ui/panel';
 import { ShortList } from '../ui/short-list';
+import { CallButton } from './call-link';
 import { useSendUpdate } from './use-emergencies';
 
-export function RecipientsPanel({ emergency }: { emergency: EmergencyDetails }): ReactNode {
+interface RecipientsPanelProps {
+  emergency: EmergencyDetails;
+  colleagues: Colleague[];
+}
+
+export function RecipientsPanel({ emergency, colleagues }: RecipientsPanelProps): ReactNode {
   const now = useServerTime();
   const sendUpdate = useSendUpdate(emergency.id);
   const hasAcknowledged = ({ userId }: Recipient): boolean => userId === emergency.acknowledgement?.userId;
@@ -35,6 +42,15 @@ export function RecipientsPanel({ emergency }: { emergency: EmergencyDetails }):
     return <Annunciator tone="caution" label={t(handlingMessages.recipientUnconfirmed)} />;
   }
 
+  function renderCallButton(userId: string): ReactNode {
+    const { name, phone } = colleagues.find((colleague) => colleague.userId === userId) ?? {};
+    return phone && <CallButton phoneNumber={phone} name={name} />;
+  }
+
+  const recipients = emergency.recipients.filter(({ removedAt }) => !removedAt);
+  const otherManagers = differenceBy(colleagues, recipients, ({ userId }) => userId).filter(
+    ({ isTeamManager }) => isTeamManager,
+  );
   const isOpen = emergency.state !== 'closed';
   const escalateButton = isOpen && emergency.canEscalate && (
     <Button
@@ -47,30 +63,42 @@ export function RecipientsPanel({ emergency }: { emergency: EmergencyDetails }):
     </Button>
   );
   return (
-    <Panel
-      title={t(handlingMessages.alerted)}
-      description={isOpen && !emergency.canEscalate && t(handlingMessages.nobodyLeft)}
-      actions={escalateButton}
-      isFlush
-    >
-      <ShortList
-        items={sortBy(
-          emergency.recipients.filter(({ removedAt }) => !removedAt),
-          [(recipient) => Number(!hasAcknowledged(recipient))],
-        )}
-        renderItem={(recipient) => (
-          <ChecklistRow
-            key={recipient.userId}
-            label={recipient.name}
-            description={joinParts([
-              formatter.formatRecentTime(recipient.alertedAt, now),
-              t(GROUP_NAMES[recipient.group]),
-            ])}
-          >
-            {renderStatus(recipient)}
-          </ChecklistRow>
-        )}
-      />
-    </Panel>
+    <>
+      <Panel
+        title={t(handlingMessages.alerted)}
+        description={isOpen && !emergency.canEscalate && t(handlingMessages.nobodyLeft)}
+        actions={escalateButton}
+        isFlush
+      >
+        <ShortList
+          items={sortBy(recipients, [(recipient) => Number(!hasAcknowledged(recipient))])}
+          renderItem={(recipient) => (
+            <ChecklistRow
+              key={recipient.userId}
+              label={recipient.name}
+              description={joinParts([
+                formatter.formatRecentTime(recipient.alertedAt, now),
+                recipient.stepIndex !== null && t(GROUP_NAMES[recipient.assignment ?? recipient.group]),
+              ])}
+            >
+              {renderStatus(recipient)}
+              {renderCallButton(recipient.userId)}
+            </ChecklistRow>
+          )}
+        />
+      </Panel>
+      {otherManagers.length > 0 && (
+        <Panel title={t(handlingMessages.otherManagers)} isFlush>
+          <ShortList
+            items={otherManagers}
+            renderItem={({ userId, name }) => (
+              <ChecklistRow key={userId} label={name}>
+                {renderCallButton(userId)}
+              </ChecklistRow>
+            )}
+          />
+        </Panel>
+      )}
+    </>
   );
 }

@@ -1,6 +1,7 @@
 import { Box, Button, Text, Textarea } from '@mantine/core';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import { MAX_NOTE_LENGTH, noteUpdateSchema } from '@safety/core/emergencies/commands';
+import { formatTimeInBothZones } from '@safety/core/emergencies/local-time';
 import { handlingMessages } from '@safety/core/emergencies/messages';
 import type { EmergencyDetails } from '@safety/core/emergencies/records';
 import type { TimelineEntry } from '@safety/core/emergencies/timeline';
@@ -14,7 +15,7 @@ import { useSchemaForm } from '../ui/use-schema-form';
 import classes from './timeline-panel.module.css';
 import { useSendUpdate } from './use-emergencies';
 
-const ROUTINE_EVENTS: TimelineEntry['event'][] = ['alerted', 'delivery', 'reached', 'reminded'];
+const ROUTINE_EVENTS: TimelineEntry['event'][] = ['alerted', 'deliveries', 'reached', 'reminded'];
 
 function NoteDialog({ id: emergencyId, onClose }: EditorProps): ReactNode {
   const form = useSchemaForm({
@@ -39,10 +40,15 @@ function NoteDialog({ id: emergencyId, onClose }: EditorProps): ReactNode {
   );
 }
 
-function TimelineRow({ entry, now }: { entry: TimelineEntry; now: number }): ReactNode {
-  const time = formatter.formatRecentTime(entry.at, now);
-  const receivedTime = formatter.formatRecentTime(entry.receivedAt, now);
-  const hasFailed = entry.delivery !== undefined && entry.delivery.result !== 'sent';
+interface TimelineRowProps extends Pick<EmergencyDetails, 'timeZone'> {
+  entry: TimelineEntry;
+  now: number;
+}
+
+function TimelineRow({ entry, timeZone, now }: TimelineRowProps): ReactNode {
+  const time = formatTimeInBothZones(entry.at, now, timeZone, { t, formatter });
+  const receivedTime = formatTimeInBothZones(entry.receivedAt, now, timeZone, { t, formatter });
+  const hasFailed = entry.deliveries?.some(({ result }) => result !== 'sent');
   return (
     <li className={classes.entry}>
       <Text component="time" dateTime={entry.at} c="dimmed">
@@ -64,7 +70,7 @@ function TimelineRow({ entry, now }: { entry: TimelineEntry; now: number }): Rea
 }
 
 export function TimelinePanel({ emergency }: { emergency: EmergencyDetails }): ReactNode {
-  const { id, timeline, omittedEntryCount } = emergency;
+  const { id, timeline, timeZone } = emergency;
   const now = useServerTime();
   const noteEditor = useEditor();
   const noteButton = (
@@ -73,14 +79,11 @@ export function TimelinePanel({ emergency }: { emergency: EmergencyDetails }): R
     </Button>
   );
   return (
-    <Panel
-      title={t(handlingMessages.timeline)}
-      description={omittedEntryCount > 0 && t(handlingMessages.omittedEntries, { count: omittedEntryCount })}
-      actions={noteButton}
-      isFlush
-    >
+    <Panel title={t(handlingMessages.timeline)} actions={noteButton} isFlush>
       <ol reversed className={classes.timeline}>
-        {timeline.map((entry, index) => <TimelineRow key={index} entry={entry} now={now} />).reverse()}
+        {timeline
+          .map((entry, index) => <TimelineRow key={index} entry={entry} timeZone={timeZone} now={now} />)
+          .reverse()}
       </ol>
       {noteEditor.props && <NoteDialog {...noteEditor.props} />}
     </Panel>

@@ -5,6 +5,7 @@ import { useServerTime } from '@safety/client/react/use-server-time';
 import { useManagedMembers, useManagedTeams, useMemberStatuses } from '@safety/client/team/hooks';
 import type { ReactNode } from 'react';
 import { AlarmControls } from '../emergencies/alarm/alarm-setup';
+import { OpenEmergencyButton } from '../emergencies/open-emergency-button';
 import { RequestButtons } from '../musters/request-buttons';
 import { Columns } from '../ui/columns';
 import { Page } from '../ui/page';
@@ -25,6 +26,7 @@ export function OperationsPage(): ReactNode {
   const actions = (
     <>
       <AlarmControls />
+      <OpenEmergencyButton />
       <RequestButtons />
     </>
   );

@@ -37,6 +37,8 @@ export interface ConsoleWidget {
 
 /** Everything that a feature plugs into the console. */
 export interface ConsoleFeature {
+  /** Shown on "My account". */
+  accountPanels?: ComponentType[];
   /** Shown on an emergency's page, above who was alerted. */
   emergencyPanels?: ComponentType<{ emergency: Emergency }>[];
   /** Shown among the actions of an incident's page. */

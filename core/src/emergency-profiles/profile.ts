@@ -32,6 +32,8 @@ export const EMPTY_PROFILE: ProfileContent = {
   contacts: [],
 };
 
+export const EMPTY_CONTACT = { name: '', relation: '', phone: '' };
+
 export const ownProfileSchema = profileContentSchema.extend({
   updatedAt: timestampSchema.nullable().describe('Null if it is not filled in'),
 });
@@ -42,3 +44,16 @@ export const subjectProfileSchema = ownProfileSchema.extend({
   contacts: z.array(contactInputSchema.extend({ phone: z.string().nullable() })),
 });
 export type SubjectProfile = z.infer<typeof subjectProfileSchema>;
+
+export function isBlankContact(contact: ProfileContent['contacts'][number]): boolean {
+  return Object.values(contact).every((text) => text.trim() === '');
+}
+
+/** For a form's values, whose lists may have rows that were added and left empty. */
+export function dropBlankRows(values: ProfileContent): ProfileContent {
+  return {
+    ...values,
+    otherNumbers: values.otherNumbers.filter((number) => number.trim() !== ''),
+    contacts: values.contacts.filter((contact) => !isBlankContact(contact)),
+  };
+}

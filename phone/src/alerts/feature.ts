@@ -3,6 +3,7 @@ import { isUnreadAlert } from '@safety/client/alerts/selectors';
 import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
 import { alertCommands } from '@safety/core/alerts/commands';
 import Bell from 'lucide-react-native/icons/bell';
+import { OpenEmergencyAction } from '../emergencies/opening/open-emergency-action';
 import type { PhoneFeature } from '../shell/feature';
 import { AlertsScreen } from './alerts-screen';
 import { messages } from './messages';
@@ -17,7 +18,16 @@ function useBadgeCount(): number {
 }
 
 export const alertsFeature: PhoneFeature = {
-  tabs: [{ name: 'Alerts', title: messages.alerts, icon: Bell, component: AlertsScreen, useBadgeCount }],
+  tabs: [
+    {
+      name: 'Alerts',
+      title: messages.alerts,
+      icon: Bell,
+      component: AlertsScreen,
+      HeaderActions: OpenEmergencyAction,
+      useBadgeCount,
+    },
+  ],
   describeWrite: ({ command }, { t }) =>
     command === alertCommands.acknowledgeAlert.name ? t(messages.acknowledgementWrite) : undefined,
   emergencySections: [RingCanceller],

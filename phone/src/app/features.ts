@@ -5,6 +5,7 @@ import { accountsFeature } from '../accounts/feature';
 import { administrationFeature } from '../administration/feature';
 import { alertsFeature } from '../alerts/feature';
 import { emergenciesFeature } from '../emergencies/feature';
+import { emergencyProfilesFeature } from '../emergency-profiles/feature';
 import { incidentsFeature } from '../incidents/feature';
 import { mapsFeature } from '../overview/feature';
 import { mustersFeature } from '../musters/feature';
@@ -24,6 +25,7 @@ import type { PhoneFeature } from '../shell/feature';
 export const FEATURES: readonly PhoneFeature[] = [
   sosFeature,
   emergenciesFeature,
+  emergencyProfilesFeature,
   alertsFeature,
   timersFeature,
   mustersFeature,

@@ -1,4 +1,5 @@
-import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
+import { useUser } from '@safety/client/react/record-hooks';
+import { awaitsAnswerFrom, isOfferedTo } from '@safety/core/emergencies/acknowledgement';
 import type { Emergency } from '@safety/core/emergencies/records';
 import Hand from 'lucide-react-native/icons/hand';
 import type { ReactNode } from 'react';
@@ -7,15 +8,17 @@ import { useTranslate } from '../ui/locale';
 import { useEmergencyUpdates } from './hooks';
 import { messages } from './messages';
 
-/** Renders nothing while someone's acknowledgement holds. */
+/** Renders nothing while someone's acknowledgement holds, unless they have asked the user to take over. */
 export function AcknowledgeButton({ emergency }: { emergency: Emergency }): ReactNode {
   const t = useTranslate();
   const { isUnsent, sendUpdate } = useEmergencyUpdates(emergency.id);
-  if (!needsAcknowledgement(emergency)) return null;
+  const { id: userId } = useUser();
+  if (!awaitsAnswerFrom(emergency, userId)) return null;
+  const label = t(isOfferedTo(emergency, userId) ? messages.takeOver : messages.acknowledge);
   return (
     <Button
-      label={t(messages.acknowledge)}
-      accessibilityLabel={`${t(messages.acknowledge)}: ${emergency.subjectName}`}
+      label={label}
+      accessibilityLabel={`${label}: ${emergency.subjectName}`}
       icon={Hand}
       tone="danger"
       isBusy={isUnsent('acknowledge')}

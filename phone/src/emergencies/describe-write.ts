@@ -3,7 +3,7 @@ import { emergencyCommands, type EmergencyUpdate } from '@safety/core/emergencie
 import type { Translate } from '@safety/core/i18n';
 import { messages, UPDATE_NAMES } from './messages';
 
-const { updateEmergency, reportPosition } = emergencyCommands;
+const { openEmergency, updateEmergency, reportPosition } = emergencyCommands;
 
 export function parseEmergencyUpdate({ command, body }: OutboxEntry): EmergencyUpdate | undefined {
   return command === updateEmergency.name ? updateEmergency.body.parse(body) : undefined;
@@ -11,6 +11,8 @@ export function parseEmergencyUpdate({ command, body }: OutboxEntry): EmergencyU
 
 export function describeEmergencyWrite(entry: OutboxEntry, { t }: { t: Translate }): string | undefined {
   if (entry.command === reportPosition.name) return t(messages.positionWrite);
+  if (entry.command === openEmergency.name)
+    return `${t(messages.openForSomeone)} (${openEmergency.body.parse(entry.body).note})`;
   const update = parseEmergencyUpdate(entry);
   if (!update) return undefined;
   const name = t(UPDATE_NAMES[update.action]);

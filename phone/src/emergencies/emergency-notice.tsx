@@ -1,5 +1,6 @@
 import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
-import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
+import { useUser } from '@safety/client/react/record-hooks';
+import { awaitsAnswerFrom } from '@safety/core/emergencies/acknowledgement';
 import { formatEmergencyTitle } from '@safety/core/emergencies/alert-kinds';
 import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
 import type { ReactNode } from 'react';
@@ -11,12 +12,13 @@ import { messages } from './messages';
 export function EmergencyNotice(): ReactNode {
   const t = useTranslate();
   const emergencies = useOpenEmergencies();
+  const { id: userId } = useUser();
   const [first] = emergencies;
   if (!first) return null;
   const isOnly = emergencies.length === 1;
   return (
     <Notice
-      tone={emergencies.some(needsAcknowledgement) ? 'alarm' : 'danger'}
+      tone={emergencies.some((emergency) => awaitsAnswerFrom(emergency, userId)) ? 'alarm' : 'danger'}
       icon={KIND_ICONS[first.kind]}
       title={formatEmergencyTitle(first, t)}
       message={

@@ -1,4 +1,5 @@
 import { useEmergencyDetails } from '@safety/client/emergencies/hooks';
+import { useBriefing } from '@safety/client/procedures/hooks';
 import { useRecord } from '@safety/client/react/record-hooks';
 import { useIsOffline } from '@safety/client/react/session-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
@@ -7,7 +8,6 @@ import type { Emergency } from '@safety/core/emergencies/records';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
-import { useRuntime } from '../shell/hooks';
 import type { ScreenProps } from '../shell/routes';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
@@ -17,8 +17,12 @@ import { EmptyState } from '../ui/states';
 import { Text } from '../ui/text';
 import { AcknowledgeButton } from './acknowledge-button';
 import { CausesSection } from './causes-section';
+import { ChecklistSection } from './checklist-section';
 import { CloseSheet } from './close-sheet';
+import { ContactActions } from './contact-actions';
 import { EmergencySummary } from './emergency-summary';
+import { FeatureParts } from './feature-parts';
+import { HolderSection } from './holder-section';
 import { useEmergencyUpdates } from './hooks';
 import { messages } from './messages';
 import { PositionSection } from './position-section';
@@ -41,11 +45,11 @@ function EmergencyDetail({ emergency }: { emergency: Emergency }): ReactNode {
   const now = useServerTime();
   const { isUnsent } = useEmergencyUpdates(emergency.id);
   const { details, isPartial } = useEmergencyDetails(emergency);
+  const briefing = useBriefing(emergency);
   const isOffline = useIsOffline();
   // A new cause dismisses the sheet, so that nobody closes what they have not seen.
   const [closingCauseCount, setClosingCauseCount] = useState<number | null>(null);
   const isOpen = emergency.state !== 'closed';
-  const featureSections = useRuntime().features.flatMap(({ emergencySections = [] }) => emergencySections);
   const footer = isOpen && (
     <>
       <AcknowledgeButton emergency={emergency} />
@@ -62,14 +66,15 @@ function EmergencyDetail({ emergency }: { emergency: Emergency }): ReactNode {
       {isOpen && isOffline && (
         <Banner tone="caution" icon={WifiOff} title={t(messages.offline)} message={t(messages.offlineHint)} />
       )}
-      <EmergencySummary emergency={emergency} now={now} />
+      <EmergencySummary emergency={details} teamNames={briefing.teamNames} now={now} />
+      <FeatureParts slot="leadingEmergencySections" emergency={emergency} />
+      <ContactActions emergency={emergency} />
+      {isOpen && <ChecklistSection emergency={emergency} briefing={briefing} />}
       {isOpen && <PositionSection emergency={details} now={now} />}
       <CausesSection causes={emergency.causes} now={now} />
-      {featureSections.map((FeatureSection, index) => (
-        <FeatureSection key={index} emergency={emergency} />
-      ))}
-
-      <RecipientsSection emergency={details} now={now} />
+      <FeatureParts slot="emergencySections" emergency={emergency} />
+      <HolderSection emergency={details} now={now} />
+      <RecipientsSection emergency={details} colleagues={briefing.colleagues} now={now} />
       <TimelineSection emergency={details} now={now} />
       {isPartial && isOffline && (
         <Text variant="small" color="secondary">

@@ -1,32 +1,39 @@
-import { useDuressWarning } from '@safety/client/emergencies/hooks';
-import { isUnderDuress, type Emergency } from '@safety/core/emergencies/records';
+import { useIsUnderDuress } from '@safety/client/emergencies/hooks';
+import { formatSubjectClock, formatTimeInBothZones } from '@safety/core/emergencies/local-time';
+import { isUnderDuress, type EmergencyDetails } from '@safety/core/emergencies/records';
 import { getStatusTone } from '@safety/core/emergencies/status';
 import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
-import Navigation from 'lucide-react-native/icons/navigation';
-import Phone from 'lucide-react-native/icons/phone';
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { useExternalApps } from '../shell/use-external-apps';
 import { Banner } from '../ui/banner';
-import { Button } from '../ui/button';
-import { ButtonRow } from '../ui/button-row';
 import { useFormatter, useTranslate } from '../ui/locale';
-import { commonMessages } from '../ui/messages';
-import { PhoneNumber } from '../ui/phone-number';
 import { Stack } from '../ui/stack';
 import { Text } from '../ui/text';
 import { DuressBanner } from './duress-banner';
+import { HandoverRequest } from './handover-request';
 import { KindAnnunciator } from './kind-annunciator';
 import { messages } from './messages';
 import { UnsentUpdates } from './unsent-updates';
 
-export function EmergencySummary({ emergency, now }: { emergency: Emergency; now: number }): ReactNode {
-  const t = useTranslate();
-  const { formatAge, formatRecentTime } = useFormatter();
-  const { startCall, openDirections } = useExternalApps();
+interface EmergencySummaryProps {
+  emergency: EmergencyDetails;
+  teamNames: string[];
+  now: number;
+}
 
-  const { id, subjectId, subjectName, task, position, openedAt } = emergency;
-  const duress = useDuressWarning(subjectId) !== undefined || isUnderDuress(emergency);
-  const phoneNumber = duress ? null : emergency.subjectPhone;
+export function EmergencySummary({ emergency, teamNames, now }: EmergencySummaryProps): ReactNode {
+  const t = useTranslate();
+  const formatter = useFormatter();
+  const duress = useIsUnderDuress(emergency);
+  const { id, subjectName, task, openedAt, timeZone } = emergency;
+  const facts = compact([
+    formatter.formatList(teamNames),
+    t(messages.began, {
+      time: formatTimeInBothZones(openedAt, now, timeZone, { t, formatter }),
+      age: formatter.formatAge(openedAt, now),
+    }),
+    formatSubjectClock(now, timeZone, { t, formatter }),
+  ]);
   return (
     <Stack>
       {duress && <DuressBanner />}
@@ -36,26 +43,15 @@ export function EmergencySummary({ emergency, now }: { emergency: Emergency; now
           {subjectName}
         </Text>
         {task !== null && <Text>{task}</Text>}
-        <Text variant="small" color="secondary">
-          {t(messages.began, { time: formatRecentTime(openedAt, now), age: formatAge(openedAt, now) })}
-        </Text>
-        {phoneNumber !== null && <PhoneNumber value={phoneNumber} />}
+        {facts.map((fact, index) => (
+          <Text key={index} variant="small" color="secondary">
+            {fact}
+          </Text>
+        ))}
       </Stack>
       <Banner tone={getStatusTone(emergency)} title={formatEmergencyStatus(emergency, t)} />
+      <HandoverRequest emergency={emergency} />
       <UnsentUpdates emergencyId={id} />
-      <ButtonRow>
-        {phoneNumber !== null && (
-          <Button label={t(messages.call)} icon={Phone} onPress={() => startCall(phoneNumber)} />
-        )}
-        {position && (
-          <Button
-            label={t(commonMessages.directions)}
-            icon={Navigation}
-            variant="outline"
-            onPress={() => openDirections(position)}
-          />
-        )}
-      </ButtonRow>
     </Stack>
   );
 }

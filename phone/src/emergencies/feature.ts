@@ -2,9 +2,11 @@ import { startConfirmingArrivals } from '@safety/client/emergencies/confirm-arri
 import type { Session } from '@safety/client/session';
 import type { PushPayload } from '@safety/core/alert-kinds';
 import { alarmAlertKinds } from '@safety/core/emergencies/alert-kinds';
+import type { Person } from '@safety/core/emergencies/causes';
 import { listOpenEmergencies } from '@safety/core/emergencies/order';
 import { compact, uniq } from 'es-toolkit';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import Handshake from 'lucide-react-native/icons/handshake';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { PhoneFeature } from '../shell/feature';
 import type { Route } from '../shell/routes';
@@ -13,6 +15,7 @@ import { EmergencyNotice } from './emergency-notice';
 import { EmergencyScreen } from './emergency-screen';
 import { KIND_ICONS } from './kind-annunciator';
 import { messages } from './messages';
+import { OpenEmergencyScreen } from './opening/open-emergency-screen';
 import { messages as pinMessages } from './pins/messages';
 import { PinsScreen } from './pins/pins-screen';
 import { PinsSection } from './pins/pins-section';
@@ -20,6 +23,7 @@ import { PinsSection } from './pins/pins-section';
 declare module '../shell/routes' {
   interface ScreenParams {
     Emergency: { emergencyId: string };
+    OpenEmergency: { subject: Person } | undefined;
     Pins: undefined;
   }
 }
@@ -39,6 +43,7 @@ function findEmergencyRoute({ kind, refId }: PushPayload, { view }: Session): Ro
 export const emergenciesFeature: PhoneFeature = {
   screens: {
     Emergency: { title: messages.emergency, component: EmergencyScreen },
+    OpenEmergency: { title: messages.openForSomeone, component: OpenEmergencyScreen },
     Pins: { title: pinMessages.pins, component: PinsScreen },
   },
   notices: [EmergencyNotice],
@@ -53,6 +58,8 @@ export const emergenciesFeature: PhoneFeature = {
     wrong_pins: KIND_ICONS.wrong_pins,
     staff_opened: KIND_ICONS.staff,
     emergency_reminder: BellRing,
+    handover: Handshake,
+    handover_answered: Handshake,
     all_clear: ShieldCheck,
   },
   describeWrite: describeEmergencyWrite,

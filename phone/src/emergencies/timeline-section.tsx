@@ -1,4 +1,5 @@
 import { MAX_NOTE_LENGTH } from '@safety/core/emergencies/commands';
+import { formatTimeInBothZones } from '@safety/core/emergencies/local-time';
 import type { EmergencyDetails } from '@safety/core/emergencies/records';
 import type { TimelineEntry } from '@safety/core/emergencies/timeline';
 import { formatTimelineEntry } from '@safety/core/emergencies/wording';
@@ -18,19 +19,16 @@ const COLLAPSED_ENTRY_COUNT = 8;
 export function TimelineSection({ emergency, now }: { emergency: EmergencyDetails; now: number }): ReactNode {
   const t = useTranslate();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { timeline, omittedEntryCount } = emergency;
+  const { timeline, timeZone } = emergency;
   const entries = [...timeline]
     .reverse()
     .filter(({ note }, index) => isExpanded || index < COLLAPSED_ENTRY_COUNT || note !== undefined);
   return (
-    <Section
-      title={t(messages.timeline)}
-      footnote={omittedEntryCount > 0 ? t(messages.omittedEntries, { count: omittedEntryCount }) : undefined}
-    >
+    <Section title={t(messages.timeline)}>
       <NoteForm emergencyId={emergency.id} />
       <RowGroup>
         {entries.map((entry, index) => (
-          <TimelineRow key={index} entry={entry} now={now} />
+          <TimelineRow key={index} entry={entry} timeZone={timeZone} now={now} />
         ))}
       </RowGroup>
       {entries.length < timeline.length && (
@@ -44,11 +42,16 @@ export function TimelineSection({ emergency, now }: { emergency: EmergencyDetail
   );
 }
 
-function TimelineRow({ entry, now }: { entry: TimelineEntry; now: number }): ReactNode {
+interface TimelineRowProps extends Pick<EmergencyDetails, 'timeZone'> {
+  entry: TimelineEntry;
+  now: number;
+}
+
+function TimelineRow({ entry, timeZone, now }: TimelineRowProps): ReactNode {
   const t = useTranslate();
-  const { formatRecentTime } = useFormatter();
-  const time = formatRecentTime(entry.at, now);
-  const receivedTime = formatRecentTime(entry.receivedAt, now);
+  const formatter = useFormatter();
+  const time = formatTimeInBothZones(entry.at, now, timeZone, { t, formatter });
+  const receivedTime = formatTimeInBothZones(entry.receivedAt, now, timeZone, { t, formatter });
   return (
     <Row
       title={formatTimelineEntry(entry, t)}

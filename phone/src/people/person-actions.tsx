@@ -1,30 +1,18 @@
 import { useDuressWarning } from '@safety/client/emergencies/hooks';
 import { useRecord } from '@safety/client/react/record-hooks';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useOpenRoute } from '../shell/navigation';
-import { useExternalApps } from '../shell/use-external-apps';
-import { Button, IconButton } from '../ui/button';
+import { Button } from '../ui/button';
 import { useTranslate } from '../ui/locale';
+import { CallNumberButton } from './call-number-button';
 import { messages } from './messages';
 
 /** Renders nothing for a person without a phone number, or under duress, whom a call could endanger. */
 export function CallButton({ userId }: { userId: string }): ReactNode {
-  const t = useTranslate();
-  const { startCall } = useExternalApps();
   const user = useRecord('user', userId);
   const duress = useDuressWarning(userId);
   if (!user?.phone || duress) return null;
-  const { phone, displayName: name } = user;
-  return (
-    <IconButton
-      icon={Phone}
-      color="accent"
-      variant="outline"
-      label={t(messages.call, { name })}
-      onPress={() => startCall(phone)}
-    />
-  );
+  return <CallNumberButton name={user.displayName} phone={user.phone} />;
 }
 
 interface OpenEmergencyButtonProps {

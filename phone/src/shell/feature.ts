@@ -87,7 +87,11 @@ export interface PhoneFeature {
   reportAlternatives?: ComponentType[];
   /** Shown on an incident's screen. */
   incidentActions?: ComponentType<{ incident: Incident }>[];
-  /** Shown on an emergency's screen, below its summary. */
+  /** Shown on an emergency's screen above Call: what a responder must read before calling. */
+  leadingEmergencySections?: ComponentType<{ emergency: Emergency }>[];
+  /** Shown on an emergency's screen below Call: other ways to reach its subject. */
+  emergencyActions?: ComponentType<{ emergency: Emergency }>[];
+  /** Shown on an emergency's screen, below its position. */
   emergencySections?: ComponentType<{ emergency: Emergency }>[];
   /** Where a notification or alert leads. If no feature returns a route, it leads to the Alerts tab. */
   alertRoutes?: Partial<Record<AlertTarget, (payload: PushPayload, session: Session) => Route | undefined>>;

@@ -1,6 +1,7 @@
 import { useDuressWarning } from '@safety/client/emergencies/hooks';
-import { useRecord, useThrottledRecords } from '@safety/client/react/record-hooks';
+import { useRecord, useThrottledRecords, useUser } from '@safety/client/react/record-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
+import { handlingMessages } from '@safety/core/emergencies/messages';
 import { memberMessages } from '@safety/core/team/messages';
 import { orderBy } from 'es-toolkit';
 import Pentagon from 'lucide-react-native/icons/pentagon';
@@ -9,8 +10,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { DuressBanner } from '../emergencies/duress-banner';
 import { CallButton } from '../people/person-actions';
+import { useOpenRoute } from '../shell/navigation';
 import type { ScreenProps } from '../shell/routes';
 import { SyncedEmptyState } from '../shell/synced-empty-state';
+import { Button } from '../ui/button';
 import { useFormatter, useTranslate } from '../ui/locale';
 import { Row, RowGroup } from '../ui/row';
 import { Screen } from '../ui/screen';
@@ -25,6 +28,8 @@ const MAX_LISTED_EVENTS = 10;
 export function MemberScreen({ route }: ScreenProps<'Member'>): ReactNode {
   const t = useTranslate();
   const now = useServerTime();
+  const openRoute = useOpenRoute();
+  const ownId = useUser().id;
   const user = useRecord('user', route.params.userId);
   const duress = useDuressWarning(route.params.userId);
   if (!user) {
@@ -45,6 +50,19 @@ export function MemberScreen({ route }: ScreenProps<'Member'>): ReactNode {
       {duress && <DuressBanner />}
       <MemberPosition user={user} now={now} />
       <GeofenceEvents userId={user.id} now={now} />
+      {user.id !== ownId && (
+        <Button
+          label={t(handlingMessages.openForSomeone)}
+          variant="outline"
+          tone="danger"
+          onPress={() =>
+            openRoute({
+              screen: 'OpenEmergency',
+              params: { subject: { userId: user.id, name: user.displayName } },
+            })
+          }
+        />
+      )}
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { inboxCommands } from '@safety/core/texts/commands';
 import { textMessages } from '@safety/core/texts/messages';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { PhoneFeature } from '../shell/feature';
-import { TextsSection } from './texts-section';
+import { TextsSection, TextSubjectButton } from './texts-section';
 import { ThreadScreen } from './thread-screen';
 import { UnreadTextsNotice } from './unread-notice';
 
@@ -24,7 +24,8 @@ function describeTextWrite({ command, body }: OutboxEntry, { t }: { t: Translate
 export const textsFeature: PhoneFeature = {
   screens: { TextThread: { title: textMessages.texts, component: ThreadScreen } },
   notices: [UnreadTextsNotice],
-  emergencySections: [TextsSection],
+  leadingEmergencySections: [TextsSection],
+  emergencyActions: [TextSubjectButton],
   alertRoutes: {
     texts: ({ refId }, { view }) =>
       view.get('emergency', refId)

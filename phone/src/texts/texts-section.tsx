@@ -8,15 +8,23 @@ import { useTranslate } from '../ui/locale';
 import { Section } from '../ui/section';
 import { SendTextButton, TextRows } from './conversation';
 
-export function TextsSection({ emergency }: { emergency: Emergency }): ReactNode {
+interface SectionProps {
+  emergency: Emergency;
+}
+
+export function TextsSection({ emergency }: SectionProps): ReactNode {
   const t = useTranslate();
   const texts = listEmergencyTexts(useRecords('text'), emergency);
-  const canText = useCanText(emergency.subjectId) && canTextSubject(emergency, texts);
-  if (texts.length === 0 && !canText) return null;
+  if (texts.length === 0) return null;
   return (
     <Section title={t(textMessages.texts)}>
-      {texts.length > 0 && <TextRows texts={texts} />}
-      {canText && <SendTextButton target={{ emergencyId: emergency.id }} />}
+      <TextRows texts={texts} />
     </Section>
   );
+}
+
+export function TextSubjectButton({ emergency }: SectionProps): ReactNode {
+  const texts = listEmergencyTexts(useRecords('text'), emergency);
+  const canText = useCanText(emergency.subjectId) && canTextSubject(emergency, texts);
+  return canText && <SendTextButton target={{ emergencyId: emergency.id }} />;
 }

@@ -1,4 +1,9 @@
-import { EMPTY_PROFILE, profileContentSchema, type OwnProfile, type ProfileContent } from '@safety/core/emergency-profiles/profile';
+import {
+  EMPTY_PROFILE,
+  profileContentSchema,
+  type OwnProfile,
+  type ProfileContent,
+} from '@safety/core/emergency-profiles/profile';
 import { profileRefusals } from '@safety/core/emergency-profiles/refusals';
 import { Problem } from '@safety/core/problem';
 import { isEqual } from 'es-toolkit';
@@ -33,7 +38,11 @@ export async function readProfile(
 }
 
 /** An unreadable profile must not pass for an empty one, which would say "no allergies". */
-export async function requireProfile(connection: Connection, secrets: Secrets, owner: ProfileOwner): Promise<OwnProfile> {
+export async function requireProfile(
+  connection: Connection,
+  secrets: Secrets,
+  owner: ProfileOwner,
+): Promise<OwnProfile> {
   const profile = await readProfile(connection, secrets, owner);
   if (!profile) throw new Problem('conflict', profileRefusals.unreadable);
   return profile;
@@ -43,11 +52,17 @@ export async function deleteProfile({ db }: Connection, { orgId, userId }: Profi
   await db.deleteFrom('emergencyProfiles').where('orgId', '=', orgId).where('userId', '=', userId).execute();
 }
 
-export async function saveProfile(tx: Transaction, userId: string, edits: Partial<ProfileContent>): Promise<OwnProfile> {
+/** Only edits that give every field replace a profile that cannot be decrypted, since its key may come back. */
+export async function saveProfile(
+  tx: Transaction,
+  userId: string,
+  edits: Partial<ProfileContent>,
+): Promise<OwnProfile> {
   const owner = { orgId: tx.orgId, userId };
-  const stored = await tx.readSql((connection) => requireProfile(connection, tx.secrets, owner));
+  const read = profileContentSchema.safeParse(edits).success ? readProfile : requireProfile;
+  const stored = await tx.readSql((connection) => read(connection, tx.secrets, owner));
   const content = profileContentSchema.parse({ ...stored, ...edits });
-  if (isEqual({ ...content, updatedAt: stored.updatedAt }, stored)) return stored;
+  if (stored && isEqual({ ...content, updatedAt: stored.updatedAt }, stored)) return stored;
   if (isEqual(content, EMPTY_PROFILE)) {
     await tx.writeSql((connection) => deleteProfile(connection, owner));
     return UNSET_PROFILE;

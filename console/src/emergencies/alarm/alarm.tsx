@@ -4,7 +4,7 @@ import { startConfirmingArrivals } from '@safety/client/emergencies/confirm-arri
 import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
 import { useSession, useSessionState } from '@safety/client/react/session-hooks';
 import type { Alert } from '@safety/core/alerts/records';
-import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
+import { awaitsAnswerFrom, needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import { formatEmergencyTitle } from '@safety/core/emergencies/alert-kinds';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
@@ -43,8 +43,9 @@ export function Alarm(): ReactNode {
   const navigate = useNavigate();
   const emergencies = useOpenEmergencies();
   // Drills sort last, but an unacknowledged one must still explain the siren.
-  const headlineEmergency = emergencies.find(needsAcknowledgement) ?? emergencies[0];
-  const isSounding = emergencies.some(needsAcknowledgement);
+  const unanswered = emergencies.find((emergency) => awaitsAnswerFrom(emergency, session.getUser().id));
+  const headlineEmergency = unanswered ?? emergencies[0];
+  const isSounding = unanswered !== undefined;
   const isOffline = useSessionState((state) => state.connection === 'offline');
   const openAlert = useEffectEvent((alert: Alert) => void navigate(getAlertPath(alert) ?? OPERATIONS_PATH));
 
