@@ -16,6 +16,8 @@ export interface SignOutCause {
   hasOpenAlarm: boolean;
   /** Whom to call about that alarm. */
   emergencyNumber?: string | null;
+  /** The phone was marked as lost, and its store has been erased. Whatever else the app keeps must go too. */
+  wasWiped?: boolean;
 }
 
 const CHOSEN_SIGN_OUT: SignOutCause = { wasRevoked: false, hasOpenAlarm: false };
@@ -115,10 +117,21 @@ export class Client {
     const session: Session = new Session(
       credentials,
       this.ports,
-      () => void this.#closeSession(session, true),
+      ({ isPhoneLost }) => void (isPhoneLost ? this.#wipe(session) : this.#closeSession(session, true)),
     );
     await session.start();
     this.state.setState({ status: 'signedIn', session }, true);
+  }
+
+  /** The credentials go last, so that a wipe that is interrupted starts again at the next launch. */
+  async #wipe(session: Session): Promise<void> {
+    const { vault, store, reportError } = this.ports;
+    session.stop();
+    await store.clearAll().catch(reportError);
+    await this.#queueSignOut(session);
+    await writeCredentials(vault, null).catch(reportError);
+    this.state.setState({ status: 'signedOut', wasRevoked: true, hasOpenAlarm: false, wasWiped: true }, true);
+    await this.#pendingSignOuts.flush();
   }
 
   async #closeSession(session: Session, wasRevoked: boolean): Promise<void> {

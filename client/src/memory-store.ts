@@ -1,8 +1,8 @@
 import { orderBy } from 'es-toolkit';
-import type { Store, StoreOperation } from './ports';
+import type { RootStore, StoreOperation } from './ports';
 
 /** For a client that must leave no data behind, such as the console on a shared computer. */
-export function createMemoryStore(): Store {
+export function createMemoryStore(): RootStore {
   const collections = new Map<string, Map<string, StoreOperation>>();
   const listEntries = (collection: string): StoreOperation[] => [
     ...(collections.get(collection)?.values() ?? []),
@@ -21,6 +21,10 @@ export function createMemoryStore(): Store {
         if (operation.value === undefined) entries.delete(operation.key);
         else entries.set(operation.key, operation);
       }
+      return Promise.resolve();
+    },
+    clearAll() {
+      collections.clear();
       return Promise.resolve();
     },
     clearCollections(names) {

@@ -60,6 +60,11 @@ export interface Store {
   clearCollections(collections: string[]): Promise<void>;
 }
 
+/** The store of the whole app, which every user's own is a part of. */
+export interface RootStore extends Store {
+  clearAll(): Promise<void>;
+}
+
 /** Secure storage for the session. */
 export interface Vault {
   /** Resolves to null if nothing is stored, and rejects if the storage cannot be read at the moment. */
@@ -71,7 +76,7 @@ export interface Vault {
 export interface ClientPorts {
   clock: Clock;
   transport: Transport;
-  store: Store;
+  store: RootStore;
   vault: Vault;
   /** Awaited between the pages of a long sync, so that rendering goes first. */
   waitUntilIdle?: () => Promise<void>;

@@ -11,6 +11,7 @@ import { createStore } from 'zustand/vanilla';
 import { Api, reportDefect } from './api';
 import { writeCredentials, type Credentials } from './credentials';
 import { LocalValues } from './local-values';
+import { prepareWipe } from './lost-phones/prepare-wipe';
 import { DirectWriter } from './outbox/direct-writer';
 import { Outbox, type WriteInput } from './outbox/outbox';
 import type { SignOut } from './pending-sign-outs';
@@ -50,12 +51,13 @@ export class Session {
   #connector: Synchronizer | OwnSafetyPoller;
   #areIncidentsLoaded = false;
   #isRenewing = false;
+  #isPreparingWipe = false;
   #isStopped = false;
 
   constructor(
     private credentials: Credentials,
     readonly ports: ClientPorts,
-    private readonly onRevoked: () => void,
+    private readonly onRevoked: (revocation: { isPhoneLost: boolean }) => void,
   ) {
     const { user, serverUrl, hasPushSender } = credentials;
     this.state.setState({ hasPushSender });
@@ -134,7 +136,9 @@ export class Session {
 
   /** Sends and syncs at once: on pull to refresh, in the foreground, or in a background task. */
   async refresh(): Promise<void> {
-    if (!this.#isStopped) await Promise.all([this.outbox.flush(), this.#connector.connect()]);
+    if (this.#isStopped) return;
+    this.#expireOfflineRecords();
+    await Promise.all([this.outbox.flush(), this.#connector.connect()]);
   }
 
   /** Catches up with the server, without waiting for the outbox. Resolves to whether every record is current. */
@@ -212,6 +216,7 @@ export class Session {
   #handleConnectionChange(connection: ConnectionState): void {
     const previousConnection = this.state.getState().connection;
     if (connection !== previousConnection) this.state.setState({ connection });
+    if (connection === 'offline' || this.state.getState().isExpired) this.#expireOfflineRecords();
     if (connection !== 'online') return;
     if (previousConnection === 'offline') void this.outbox.flush();
     const { textSigner, issueTime } = this.credentials;
@@ -233,8 +238,23 @@ export class Session {
 
   #handleUnauthenticated(problem: Problem): void {
     if (this.#isStopped) return;
-    if (problem.code === 'session_revoked') this.onRevoked();
+    if (problem.code === 'session_revoked') this.onRevoked({ isPhoneLost: false });
+    else if (problem.code === 'phone_lost') void this.#handleLostPhone();
     else if (!this.state.getState().isExpired) this.#enterExpiredState();
+  }
+
+  /** If the phone is not wiped now, the next refused request calls this again. */
+  async #handleLostPhone(): Promise<void> {
+    if (this.#isPreparingWipe) return;
+    this.#isPreparingWipe = true;
+    const mustWipe = await prepareWipe(this.api, this.outbox, this.localValues).catch(this.ports.reportError);
+    this.#isPreparingWipe = false;
+    if (mustWipe && !this.#isStopped) this.onRevoked({ isPhoneLost: true });
+  }
+
+  /** It resets the cursor, so call it only while no sync request is in flight, or just before reconnecting. */
+  #expireOfflineRecords(): void {
+    this.#cache.expireOfflineRecords(this.getUser().id, this.getServerTime()).catch(this.ports.reportError);
   }
 
   #enterExpiredState(): void {

@@ -10,6 +10,8 @@ export interface Files {
   persist(temporaryUri: string, directory: string): Promise<string>;
   list(directory: string): Promise<string[]>;
   remove(uri: string): Promise<void>;
+  /** Removes every directory whose name starts with `prefix`. */
+  removeDirectories(prefix: string): Promise<void>;
 }
 
 const URIS_UNUSED_AT_LAST_LAUNCH: LocalValue<string[]> = {
@@ -17,7 +19,13 @@ const URIS_UNUSED_AT_LAST_LAUNCH: LocalValue<string[]> = {
   defaultValue: [],
 };
 
-const getPhotoDirectory = (session: Session): string => `photos-${session.getUser().id}`;
+const PHOTO_DIRECTORY_PREFIX = 'photos-';
+
+const getPhotoDirectory = (session: Session): string => PHOTO_DIRECTORY_PREFIX + session.getUser().id;
+
+/** Of everyone who has used this phone. */
+export const removeAllPhotos = (files: Files): Promise<void> =>
+  files.removeDirectories(PHOTO_DIRECTORY_PREFIX);
 
 /** Copies a picked photo out of the temporary directory, which the system may clear at any time. */
 export async function persistPhoto(

@@ -5,8 +5,10 @@ import { ownSafetyEndpoint } from '@safety/core/protocol/sync';
 import { attemptAsync } from 'es-toolkit';
 import type { Api } from '../api';
 import { listUnsentPins } from '../emergencies/unsent-pins';
+import type { LocalValues } from '../local-values';
 import type { Outbox } from '../outbox/outbox';
 import { isPending, type OutboxEntry } from '../outbox/outbox-entry';
+import { COUNTING_SOS_ID } from '../sos/countdown';
 
 const raisesAlarm = ({ command, body }: OutboxEntry): boolean =>
   getCommand(command).raisesAlarm?.(body) === true;
@@ -25,16 +27,13 @@ async function keepOnlyAlarms(outbox: Outbox): Promise<void> {
  * Call it when the server has answered `phone_lost`. Sends the queued alarms, and resolves to whether the
  * phone must now be wiped: one of them may have opened an emergency, which it then goes on tracking.
  */
-export async function prepareWipe(api: Api, outbox: Outbox): Promise<boolean> {
+export async function prepareWipe(api: Api, outbox: Outbox, localValues: LocalValues): Promise<boolean> {
   await keepOnlyAlarms(outbox);
   await outbox.flushUrgentLanes();
-  const answeredCount = countAnsweredAlarms(outbox);
+  const listAlarms = (): OutboxEntry[] => outbox.state.getState().entries.filter(raisesAlarm);
+  const answeredCount = listAlarms().filter((entry) => !isPending(entry)).length;
   const [error] = await attemptAsync(() => api.callEndpoint(ownSafetyEndpoint));
   const isRevoked = error instanceof Problem && error.code === 'phone_lost';
-  // An SOS that was pressed during that request makes its answer outdated.
-  return isRevoked && outbox.state.getState().entries.filter(raisesAlarm).length === answeredCount;
-}
-
-function countAnsweredAlarms(outbox: Outbox): number {
-  return outbox.state.getState().entries.filter((entry) => raisesAlarm(entry) && !isPending(entry)).length;
+  // That answer says nothing about an alarm that is unsent, or was sent meanwhile.
+  return isRevoked && listAlarms().length === answeredCount && !localValues.get(COUNTING_SOS_ID);
 }

@@ -4,6 +4,7 @@ import {
   presenceEndpoints,
 } from '@safety/core/presence/endpoints';
 import type { Presence } from '@safety/core/presence/presence';
+import { hasOfflineDataExpired } from '@safety/core/privacy/offline-expiry';
 import { MINUTE_MS, SECOND_MS, type CancelTimeout } from '@safety/core/time';
 import { isEqual, keyBy, pickBy, uniq } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
@@ -54,9 +55,11 @@ export class PresenceStore {
     };
   };
 
-  /** Never rejects: after a failure the previous values stay. */
+  /** Never rejects: after a failure the previous values stay, for up to `OFFLINE_EXPIRY_MS`. */
   readonly refresh = async (): Promise<void> => {
     this.#cancelFetch();
+    if (hasOfflineDataExpired(this.getState().lastFetchTime, this.session.getServerTime()))
+      this.#state.setState({ byUserId: {}, lastFetchTime: null });
     const activeFetch = { controller: new AbortController(), signalledItems: [] };
     this.#activeFetch = activeFetch;
     const { signal } = activeFetch.controller;

@@ -1,9 +1,11 @@
+import type { Emergency } from '@safety/core/emergencies/records';
 import type { Incident } from '@safety/core/incidents/records';
+import { hasOfflineDataExpired, stripForOffline } from '@safety/core/privacy/offline-expiry';
 import type { Change, SyncPage } from '@safety/core/protocol/sync';
 import { getCacheExpiryTime, RECORD_TYPES, type AnyRecord, type RecordType } from '@safety/core/records';
 import { HOUR_MS } from '@safety/core/time';
 import type { SyncStage } from '@safety/core/topics';
-import { partition } from 'es-toolkit';
+import { isEqual, partition } from 'es-toolkit';
 import type { Store, StoreOperation } from '../ports';
 import { getRecordFormat, upgradeRecord } from '../storage/record-format';
 
@@ -65,6 +67,8 @@ export class RecordCache {
   readonly #unsavedOperations = new Map<string, StoreOperation>();
 
   #nextPruneTime = 0;
+  /** The `lastSyncTime` for which `expireOfflineRecords` has run. */
+  #expiredSyncTime: number | null = null;
 
   constructor(
     private readonly store: Store,
@@ -114,7 +118,7 @@ export class RecordCache {
   applyPage(page: SyncPage, now: number): Promise<void> {
     if (page.reset) this.listener.onResetStart();
     const wasComplete = this.position.isComplete && !page.reset;
-    this.position = {
+    this.#setPosition({
       cursor: page.cursor,
       seq: page.seq,
       generation: this.position.generation + (page.reset ? 1 : 0),
@@ -122,11 +126,6 @@ export class RecordCache {
       isComplete: !page.more,
       stage: page.stage,
       lastSyncTime: page.more ? this.position.lastSyncTime : now,
-    };
-    this.#unsavedOperations.set('position', {
-      collection: COLLECTIONS.position,
-      key: 'position',
-      value: this.position,
     });
     for (const change of page.changes) this.#applyChange(change);
     // Pruning scans every record, so it runs only at the end of a catch-up and once per PRUNE_INTERVAL_MS.
@@ -139,6 +138,27 @@ export class RecordCache {
   applyChanges(changes: Change[]): Promise<void> {
     for (const change of changes) this.#applyChange(change);
     return this.#publish(changes);
+  }
+
+  /** Removes colleagues' positions and closed emergencies once the last sync is too long ago. */
+  async expireOfflineRecords(userId: string, now: number): Promise<void> {
+    const { lastSyncTime, generation } = this.position;
+    if (!hasOfflineDataExpired(lastSyncTime, now) || lastSyncTime === this.#expiredSyncTime) return;
+    this.#expiredSyncTime = lastSyncTime;
+    const openEmergencyIds = new Set(
+      (this.list('emergency') as Emergency[]).filter(({ closedAt }) => !closedAt).map(({ id }) => id),
+    );
+    const changes = RECORD_TYPES.flatMap((type) =>
+      this.list(type).flatMap((record) => {
+        const stripped = stripForOffline(type, record, { userId, openEmergencyIds });
+        return isEqual(stripped, record) ? [] : [{ type, id: record.id, record: stripped }];
+      }),
+    );
+    if (changes.length === 0) return;
+    for (const change of changes) this.#applyChange(change);
+    // The server sends again only what has changed since a cursor.
+    this.#setPosition({ ...this.position, cursor: null, generation: generation + 1, isComplete: false });
+    await this.#publish(changes);
   }
 
   /** Stores the matching records in an emptied cache, so that its first sync reports those that the server lacks. */
@@ -155,6 +175,15 @@ export class RecordCache {
         value,
       })),
     );
+  }
+
+  #setPosition(position: SyncPosition): void {
+    this.position = position;
+    this.#unsavedOperations.set('position', {
+      collection: COLLECTIONS.position,
+      key: 'position',
+      value: position,
+    });
   }
 
   #restoreRecords(storedRecords: CachedRecord[], now: number): void {

@@ -7,7 +7,9 @@ interface Schema extends DBSchema {
   files: { key: string; value: Blob };
 }
 
-const getDirectoryUri = (directory: string): string => `file:///documents/${directory}/`;
+const DOCUMENTS_URI = 'file:///documents/';
+
+const getDirectoryUri = (directory: string): string => `${DOCUMENTS_URI}${directory}/`;
 
 /** Durable files live in IndexedDB. Temporary ones live in memory, so a relaunch deletes them. */
 export class BrowserFiles implements Files {
@@ -41,6 +43,11 @@ export class BrowserFiles implements Files {
   async list(directory: string): Promise<string[]> {
     const uris = await (await this.#database).getAllKeys('files');
     return uris.filter((uri) => uri.startsWith(getDirectoryUri(directory)));
+  }
+
+  async removeDirectories(prefix: string): Promise<void> {
+    const uris = await (await this.#database).getAllKeys('files');
+    for (const uri of uris) if (uri.startsWith(DOCUMENTS_URI + prefix)) await this.remove(uri);
   }
 
   async remove(uri: string): Promise<void> {

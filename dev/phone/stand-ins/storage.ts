@@ -1,4 +1,4 @@
-import type { Store, StoreOperation, Vault } from '@safety/client/ports';
+import type { RootStore, StoreOperation, Vault } from '@safety/client/ports';
 import { coalesceWrites } from '@safety/phone/storage/coalesce-writes';
 import { chunk } from 'es-toolkit';
 import { openDB, type DBSchema, type IDBPObjectStore } from 'idb';
@@ -44,7 +44,7 @@ async function applyOperations(
  * IndexedDB in place of SQLite: both read through an index, off the JavaScript thread. WatermelonDB's web
  * adapter does neither: it loads the whole database at launch and scans it for each query.
  */
-export function createBrowserStore(phoneName: string): Store {
+export function createBrowserStore(phoneName: string): RootStore {
   const opening = openDB<Schema>(`entries.${phoneName}`, 1, {
     upgrade(database) {
       const entries = database.createObjectStore('entries', { keyPath: ['collection', 'key'] });
@@ -73,6 +73,8 @@ export function createBrowserStore(phoneName: string): Store {
       const { store, done } = (await opening).transaction('entries', 'readwrite');
       await Promise.all([applyOperations(store, operations), done]);
     },
+
+    clearAll: async () => (await opening).clear('entries'),
 
     async clearCollections(collections) {
       const { store, done } = (await opening).transaction('entries', 'readwrite');

@@ -37,6 +37,11 @@ export const files: Files = {
       if (file.exists) file.delete();
       resolve();
     }),
+  removeDirectories: (prefix) =>
+    new Promise((resolve) => {
+      for (const entry of Paths.document.list()) if (entry.name.startsWith(prefix)) entry.delete();
+      resolve();
+    }),
 };
 
 export async function uploadFile(request: HttpRequest, fileUri: string): Promise<HttpResponse> {

@@ -1,4 +1,4 @@
-import type { Store, StoreOperation } from '@safety/client/ports';
+import type { RootStore, StoreOperation } from '@safety/client/ports';
 import { noop } from 'es-toolkit';
 
 interface Batch {
@@ -12,7 +12,7 @@ export const getEntryId = ({ collection, key }: StoreOperation): string => `${co
  * Merges consecutive writes that are waiting for `store` into one, in which the last value of a key wins.
  * However fast changes arrive, a write such as an SOS then waits for one transaction, not for a backlog.
  */
-export function coalesceWrites(store: Store): Store {
+export function coalesceWrites(store: RootStore): RootStore {
   let queue: Promise<unknown> = Promise.resolve();
   /** The last call in the queue, if that is a write which has not started. */
   let openBatch: Batch | null = null;
@@ -36,6 +36,7 @@ export function coalesceWrites(store: Store): Store {
   return {
     readCollection: (collection) => enqueue(() => store.readCollection(collection)),
     readPage: (collection, range) => enqueue(() => store.readPage(collection, range)),
+    clearAll: () => enqueue(() => store.clearAll()),
     clearCollections: (collections) => enqueue(() => store.clearCollections(collections)),
     write(operations) {
       openBatch ??= enqueueBatch();

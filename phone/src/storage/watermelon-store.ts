@@ -1,6 +1,6 @@
 import { appSchema, Database, Model, Q, tableSchema, type DatabaseAdapter } from '@nozbe/watermelondb';
 import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
-import type { Store, StoreOperation } from '@safety/client/ports';
+import type { RootStore, StoreOperation } from '@safety/client/ports';
 import { attempt, isNotNil } from 'es-toolkit';
 import { coalesceWrites, getEntryId } from './coalesce-writes';
 
@@ -30,7 +30,7 @@ class Entry extends Model {
 }
 
 /** The client's store on WatermelonDB. Readers and writers share one queue, which keeps calls in order. */
-export function createWatermelonStore(adapter: DatabaseAdapter): Store {
+export function createWatermelonStore(adapter: DatabaseAdapter): RootStore {
   const database = new Database({ adapter, modelClasses: [Entry] });
   const entries = database.get<Entry>(TABLE);
 
@@ -80,6 +80,9 @@ export function createWatermelonStore(adapter: DatabaseAdapter): Store {
           ),
         );
       }),
+
+    // Unlike a delete, a reset leaves no rows in the file's free pages.
+    clearAll: () => database.write(() => database.unsafeResetDatabase()),
 
     clearCollections: (collections) =>
       database.write(async () => {
