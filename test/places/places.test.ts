@@ -145,6 +145,23 @@ describe('watched members', () => {
     expect((await otherManager.request('DELETE', `/geofences/${id}`)).status).toBe(403);
   });
 
+  test("removing a member tells that member's other managers, and nobody else's", async () => {
+    const { scenario, org, team, worker, manager, admin } = await startStandardScenario();
+    const { otherManager, otherWorker } = await addOtherTeam(org);
+    const deputy = await org.addUser('Dee Deputy', 'manager');
+    await admin.patch(`/teams/${team.id}`, { managerIds: { added: [deputy.id], removed: [] } });
+    const { id } = await createGeofence(manager, [worker]);
+    await otherManager.put(`/geofences/${id}`, buildGeofence([otherWorker]));
+
+    await manager.put(`/geofences/${id}`, buildGeofence([]));
+
+    await scenario.expectAlerts([deputy, 'geofence_changed']);
+    expect((await deputy.sync()).list('alert')[0].wording).toMatchObject({
+      title: 'Mia Manager changed the geofence Compound',
+      text: 'It no longer watches Wes Worker.',
+    });
+  });
+
   test.each([
     ['DELETE', undefined, 'Ada Admin deleted the geofence Compound'],
     ['PATCH', { polygon: SQUARE.slice(1) }, 'Ada Admin changed the geofence Compound'],

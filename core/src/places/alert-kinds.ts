@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { defineAlertKind, sendByPush } from '../alert-definition';
+import { personSchema } from '../emergencies/causes';
+import { formatNames } from '../emergencies/wording';
 import { idSchema } from '../fields';
 import { placeAlertMessages as messages } from './alert-messages';
 import { GEOFENCE_EVENT_KINDS } from './records';
@@ -25,6 +27,8 @@ export const placeAlertKinds = {
       editorName: z.string().nullable(),
       subject: z.string(),
       isDeleted: z.boolean(),
+      /** The recipient's members whom it no longer watches. `people` has the first few. */
+      removed: z.object({ count: z.number(), people: z.array(personSchema) }).optional(),
     }),
     urgency: 'high',
     target: 'places',
@@ -34,6 +38,10 @@ export const placeAlertKinds = {
       if (editorName === null) return t(messages.importedTitle, { subject });
       return t(isDeleted ? messages.deletedTitle : messages.changedTitle, { editorName, subject });
     },
-    formatText: ({ isDeleted }, t) => t(isDeleted ? messages.deletedText : messages.changedText),
+    formatText({ isDeleted, removed }, t) {
+      if (!removed) return t(isDeleted ? messages.deletedText : messages.changedText);
+      const names = removed.people.map(({ name }) => name);
+      return t(messages.removedText, { names: formatNames(names, t, removed.count) });
+    },
   }),
 };

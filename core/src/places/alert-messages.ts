@@ -37,6 +37,12 @@ export const placeAlertMessages = defineMessages({
     es: 'Supervisa a miembros de su equipo. Revise su contorno y sus alertas.',
     ar: 'إنه يراقب أعضاء من فريقك. راجع حدوده وتنبيهاته.',
   },
+  removedText: {
+    en: 'It no longer watches {names}.',
+    fr: 'Elle ne suit plus {names}.',
+    es: 'Ya no supervisa a {names}.',
+    ar: 'لم يعد يراقب {names}.',
+  },
   deletedTitle: {
     en: '{editorName} deleted the geofence {subject}',
     fr: '{editorName} a supprimé la zone {subject}',

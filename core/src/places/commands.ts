@@ -18,10 +18,18 @@ import {
 export const PLACE_EDITOR_ROLES: readonly Role[] = ['manager', 'admin'];
 export const MAX_POI_NOTE_LENGTH = 2000;
 export const MAX_WATCHED_USERS = 10_000;
+export const MAX_TEAMS_PER_POINT = 50;
 
 export type PlaceType = 'poi' | 'assemblyPoint' | 'geofence';
 
-export const assemblyPointInputSchema = pointSchema.extend({ name: nameSchema });
+export const assemblyPointInputSchema = pointSchema.extend({
+  name: nameSchema,
+  teamIds: createIdListSchema(MAX_TEAMS_PER_POINT)
+    .optional()
+    .describe(
+      'Limits it to these teams and admins; empty means everyone. Unchanged if absent. A hazard has none',
+    ),
+});
 
 const poiNoteSchema = createTextSchema(0, MAX_POI_NOTE_LENGTH);
 
@@ -81,7 +89,13 @@ export const placeCommands = {
     path: '/pois/:id',
     body: poiInputSchema,
     recordType: 'poi',
-    predict: ({ params, body, user }) => ({ ...body, id: params.id, orgId: user.orgId, locality: null }),
+    predict: ({ current, params, body, user }) => ({
+      teamIds: current?.teamIds ?? [],
+      ...body,
+      id: params.id,
+      orgId: user.orgId,
+      locality: null,
+    }),
   }),
   updatePoi: defineCommand({
     ...placeCommandFields,
@@ -110,7 +124,13 @@ export const placeCommands = {
     path: '/assembly-points/:id',
     body: assemblyPointInputSchema,
     recordType: 'assemblyPoint',
-    predict: ({ params, body, user }) => ({ ...body, id: params.id, orgId: user.orgId, locality: null }),
+    predict: ({ current, params, body, user }) => ({
+      teamIds: current?.teamIds ?? [],
+      ...body,
+      id: params.id,
+      orgId: user.orgId,
+      locality: null,
+    }),
   }),
   updateAssemblyPoint: defineCommand({
     ...placeCommandFields,

@@ -2,7 +2,14 @@ import { z } from 'zod';
 import { idSchema, recordKeyFields, timestampSchema } from '../fields';
 import { localitySchema, pointSchema, ringSchema } from '../geography/position';
 import { defineRecord } from '../record-definition';
-import { EVERYONE_TOPIC, getPersonalTopics } from '../topics';
+import {
+  EVERYONE_TOPIC,
+  getPersonalTopics,
+  getRoleTopic,
+  getTeamManagersTopic,
+  getTeamMembersTopic,
+  type Topic,
+} from '../topics';
 
 export const POI_TYPES = ['site', 'office', 'hazard'] as const;
 export type PoiType = (typeof POI_TYPES)[number];
@@ -15,17 +22,22 @@ export const GEOFENCE_ALERT_CHOICES = [...GEOFENCE_EVENT_KINDS, 'both'] as const
 /** `locality` is null on the open sea, and until the server has the place. */
 const locationFields = { ...pointSchema.shape, locality: localitySchema.nullable() };
 
+/** The teams whose phones hold the point. Empty means the whole organization. */
+const teamIdsSchema = z.array(idSchema).default([]);
+
 export const poiSchema = z.object({
   ...recordKeyFields,
   type: z.enum(POI_TYPES),
   name: z.string(),
   note: z.string(),
+  teamIds: teamIdsSchema,
   ...locationFields,
 });
 export type Poi = z.infer<typeof poiSchema>;
 
 export const assemblyPointSchema = z.object({ ...recordKeyFields, name: z.string(), ...locationFields });
-export type AssemblyPoint = z.infer<typeof assemblyPointSchema>;
+const assemblyPointRecordSchema = assemblyPointSchema.extend({ teamIds: teamIdsSchema });
+export type AssemblyPoint = z.infer<typeof assemblyPointRecordSchema>;
 
 export const geofenceSchema = z.object({
   ...recordKeyFields,
@@ -58,12 +70,21 @@ export const geofenceEventSchema = z.object({
 });
 export type GeofenceEvent = z.infer<typeof geofenceEventSchema>;
 
+/** A deleted team stays in `teamIds`, so that deleting it never sends the point to everyone. */
+function getPointTopics({ teamIds }: Pick<Poi, 'teamIds'>): Topic[] {
+  if (teamIds.length === 0) return [EVERYONE_TOPIC];
+  return [...teamIds.map(getTeamMembersTopic), ...teamIds.map(getTeamManagersTopic), getRoleTopic('admin')];
+}
+
+/** Everyone must be warned of a hazard. */
+export const canLimitToTeams = (type: PoiType): boolean => type !== 'hazard';
+
 export const placeRecords = {
-  poi: defineRecord({ table: 'pois', schema: poiSchema, getTopics: () => [EVERYONE_TOPIC] }),
+  poi: defineRecord({ table: 'pois', schema: poiSchema, getTopics: getPointTopics }),
   assemblyPoint: defineRecord({
     table: 'assemblyPoints',
-    schema: assemblyPointSchema,
-    getTopics: () => [EVERYONE_TOPIC],
+    schema: assemblyPointRecordSchema,
+    getTopics: getPointTopics,
   }),
   geofence: defineRecord({
     table: 'geofences',

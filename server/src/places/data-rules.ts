@@ -1,3 +1,4 @@
+import { getAlertDetails } from '@safety/core/alerts/records';
 import { without } from 'es-toolkit';
 import { sql } from 'kysely';
 import { matchPersonalRows } from '../database/visibility';
@@ -31,6 +32,20 @@ export const placeDataRules: DataRules = {
         erase(tx, alerts) {
           for (const alert of alerts)
             tx.update('alert', { ...alert, details: { ...alert.details, editorName: ERASED_NAME } });
+        },
+      }),
+      defineErasureStep({
+        type: 'alert',
+        buildCondition: (userId) =>
+          sql`kind = 'geofence_changed' AND details -> 'removed' -> 'people' @> ${JSON.stringify([{ userId }])}::jsonb`,
+        erase(tx, alerts, userId) {
+          for (const alert of alerts) {
+            const removed = getAlertDetails(alert, 'geofence_changed')?.removed;
+            const people = removed?.people.map((person) =>
+              person.userId === userId ? { userId, name: ERASED_NAME } : person,
+            );
+            tx.update('alert', { ...alert, details: { ...alert.details, removed: { ...removed, people } } });
+          }
         },
       }),
     ],

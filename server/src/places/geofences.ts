@@ -54,8 +54,11 @@ async function writeGeofence(
   const currentIds = current?.watchedUserIds ?? [];
   const watchedUserIds = await resolveWatchedUserIds(tx, edit, currentIds, requested.watchedUserIds);
   tx.upsert('geofence', { ...requested, watchedUserIds });
-  if (current && !isEqual([current.polygon, current.alertOn], [requested.polygon, requested.alertOn]))
-    await alertOtherManagers(tx, edit.viewer, current, { isDeleted: false });
+  if (!current) return;
+  await alertOtherManagers(tx, edit.viewer, current, {
+    isChanged: !isEqual([current.polygon, current.alertOn], [requested.polygon, requested.alertOn]),
+    removedIds: difference(currentIds, watchedUserIds),
+  });
 }
 
 export const saveGeofence = handleCommand(placeCommands.saveGeofence, {

@@ -1,4 +1,5 @@
 import { getBoundingCircle, getDistanceM } from '@safety/core/geography/geometry';
+import { sql } from 'kysely';
 import { v5 as createUuidV5 } from 'uuid';
 import type { ImportContext } from '../importer';
 import type { ImportedPlace, PlaceOutline } from './read-places';
@@ -29,12 +30,17 @@ function areNeighbors(first: PlaceOutline, second: PlaceOutline, maxMoveM: numbe
   );
 }
 
-function loadStoredPlaces({ engine, orgId }: ImportContext): Promise<StoredPlace[]> {
+/** Leaves out the points of teams that the importer does not manage, whose position a preview would show. */
+function loadStoredPlaces({ engine, orgId, userId, isAdmin }: ImportContext): Promise<StoredPlace[]> {
   return engine.database.runInOrgScope(orgId, async ({ db }) => {
     const pois = await db
       .selectFrom('pois')
       .select(['id', 'name', 'lat', 'lng'])
       .where('orgId', '=', orgId)
+      .where(
+        sql<boolean>`(${isAdmin} OR team_ids = '{}' OR team_ids && ARRAY(
+          SELECT id FROM teams WHERE org_id = ${orgId} AND ${userId} = ANY(manager_ids || overseer_ids)))`,
+      )
       .execute();
     const geofences = await db
       .selectFrom('geofences')

@@ -1,6 +1,6 @@
 import { formatCoordinates } from '@safety/core/formatting';
 import { getBoundingCircle } from '@safety/core/geography/geometry';
-import { GEOFENCE_DEFAULTS, type Geofence, type Poi } from '@safety/core/places/records';
+import { canLimitToTeams, GEOFENCE_DEFAULTS, type Geofence, type Poi } from '@safety/core/places/records';
 import { isEqual, pick } from 'es-toolkit';
 import type { ReadTransaction, Transaction } from '../../engine/writes/transaction';
 import { compareWithStored, type ImportPlan, type RecordDescription } from '../../formats/import-plan';
@@ -40,7 +40,8 @@ function buildRecord(
     note = stored?.note ?? '',
   } = values;
   const [lat = stored?.lat ?? 0, lng = stored?.lng ?? 0] = values.vertices?.flat() ?? [];
-  return { id, orgId, type: poiType, name, note, lat, lng, locality: findLocality({ lat, lng }) };
+  const teamIds = canLimitToTeams(poiType) ? (stored?.teamIds ?? []) : [];
+  return { id, orgId, type: poiType, name, note, teamIds, lat, lng, locality: findLocality({ lat, lng }) };
 }
 
 function describePlace(place: Poi | Geofence): RecordDescription {
@@ -66,7 +67,7 @@ async function savePlace(tx: Transaction, place: Poi | Geofence): Promise<void> 
   const stored = tx.getLoaded('geofence', place.id);
   tx.upsert('geofence', place);
   if (stored && !isEqual(stored.polygon, place.polygon))
-    await alertOtherManagers(tx, null, stored, { isDeleted: false });
+    await alertOtherManagers(tx, null, stored, { isChanged: true });
 }
 
 /** Applies only the values that have changed in the file since it was last imported. */
