@@ -12,6 +12,7 @@ import { journeyRecords } from './journeys/records';
 import { isKeptOnLostPhone } from './lost-phones/own-records';
 import { musterRecords } from './musters/records';
 import { placeRecords } from './places/records';
+import { privacyRecords } from './privacy/records';
 import { procedureRecords } from './procedures/records';
 import { CACHE_WINDOW_MS, type RecordRules } from './record-definition';
 import { rotaRecords } from './rotas/records';
@@ -39,6 +40,7 @@ export const RECORDS = {
   ...textRecords,
   ...caseRecords,
   ...journeyRecords,
+  ...privacyRecords,
   ...rotaRecords,
   ...trackerRecords,
 };

@@ -10,6 +10,7 @@ import { createPinsFeature } from './emergencies/pins/feature';
 import type { Engine } from './engine/engine';
 import type { Feature } from './engine/feature';
 import { createEmergencyProfilesFeature } from './emergency-profiles/feature';
+import { createPrivacyFeature } from './privacy/feature';
 import { createProceduresFeature } from './procedures/feature';
 import { createExportsFeature } from './exports/feature';
 import { createHazardsFeature } from './hazards/feature';
@@ -63,6 +64,7 @@ export function createFeatures(engine: Engine, pushSender: PushSender | null): F
     createSsoFeature(engine),
     createScimFeature(engine),
     createLostPhonesFeature(engine),
+    createPrivacyFeature(engine),
     createTrackersFeature(engine),
     createVoiceFeature(engine),
   ];

@@ -19,7 +19,7 @@ const signedInDeviceSchema = z.object({
 export type SignedInDevice = z.infer<typeof signedInDeviceSchema>;
 
 const passwordLinkSchema = z.object({
-  url: z.string(),
+  url: z.string().nullable().describe('Null if email reaches the user, so that only they see it'),
   expiresAt: timestampSchema,
   isEmailQueued: z.boolean(),
 });

@@ -55,7 +55,12 @@ export type Readiness = z.infer<typeof readinessSchema>;
 
 const disclosureSchema = emergencySchema
   .pick({ id: true, kind: true, drill: true, openedAt: true, closedAt: true })
-  .extend({ recipientNames: z.array(z.string()) });
+  .extend({
+    recipientNames: z.array(z.string()),
+    readerNames: z
+      .array(z.string())
+      .describe('The managers who can read the coordinates of its SOS, even once it is closed'),
+  });
 export type PositionDisclosure = z.infer<typeof disclosureSchema>;
 
 const foundSubjectSchema = personSchema.extend({ teamIds: z.array(idSchema) });

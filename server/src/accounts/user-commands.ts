@@ -6,6 +6,7 @@ import type { z } from 'zod';
 import type { Engine } from '../engine/engine';
 import { handleCommand, type CommandHandler, type CommandInput } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
+import { announceAccountChange } from '../privacy/access-notices';
 import { confirmPassword } from './confirm-password';
 import { readPasswordHash, setPasswordHash, verifyPassword } from './credentials';
 import { hashNewPassword } from './new-password';
@@ -22,6 +23,7 @@ export async function changePassword(
   userId: string,
   passwordHash: string,
 ): Promise<void> {
+  await announceAccountChange(tx, { userId, actorId: actor.userId, change: 'password' });
   await setPasswordHash(tx, userId, passwordHash);
   await revokeSessions(tx, userId, { except: actor.sessionId });
 }

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import type { User } from '@safety/core/accounts/records';
 import { CONSOLE_BASE_PATH, SET_PASSWORD_PATH } from '@safety/core/administration/console-paths';
 import {
   administrationEndpoints,
@@ -14,11 +15,13 @@ import { setPasswordHash } from '../accounts/credentials';
 import { hashNewPassword } from '../accounts/new-password';
 import { revokeSessions } from '../accounts/sessions';
 import { enqueueEmail } from '../channels/email';
+import { getAddress } from '../channels/personal-channel';
 import type { Connection } from '../database/connection';
 import { handleEndpoint, type EndpointHandler } from '../engine/endpoint-handler';
 import type { Engine } from '../engine/engine';
 import type { Transaction } from '../engine/writes/transaction';
 import { hashSecret } from '../hash-secret';
+import { announceAccountChange } from '../privacy/access-notices';
 
 interface LinkOwner {
   orgId: string;
@@ -38,13 +41,18 @@ export function getLinkOrigin(engine: Engine, request: FastifyRequest): string {
   return origin;
 }
 
-/** Replaces any earlier link of the user. */
+interface StoredLink {
+  url: string;
+  expiresAt: string;
+}
+
+/** Replaces any earlier link of the user, and sends nothing. */
 export async function saveLink(
   tx: Transaction,
   userId: string,
   origin: string,
   lifetimeMs: number,
-): Promise<{ url: string; expiresAt: string }> {
+): Promise<StoredLink> {
   const token = randomBytes(32).toString('base64url');
   const link = { tokenHash: hashSecret(token), expiresAt: toTimestamp(tx.now + lifetimeMs) };
   await tx.writeSql(({ db }) =>
@@ -54,13 +62,17 @@ export async function saveLink(
       .onConflict((conflict) => conflict.columns(['orgId', 'userId']).doUpdateSet(link))
       .execute(),
   );
-
   // Browsers never send a fragment, so the token stays out of proxy logs and Referer headers.
   const url = new URL(`${CONSOLE_BASE_PATH}${SET_PASSWORD_PATH}#${token}`, origin).href;
   return { url, expiresAt: link.expiresAt };
 }
 
-export async function createLink(tx: Transaction, userId: string, origin: string): Promise<PasswordLink> {
+/** Saves a link, and emails it if the server sends email and the user's mailbox is not on a lost phone. */
+export async function createLink(
+  tx: Transaction,
+  userId: string,
+  origin: string,
+): Promise<StoredLink & Pick<PasswordLink, 'isEmailQueued'>> {
   const [user, org] = await Promise.all([tx.require('user', userId), tx.require('org', tx.orgId)]);
   if (!user.active)
     throw new Problem('conflict', `${user.displayName} is not active, so they cannot sign in.`);
@@ -68,15 +80,45 @@ export async function createLink(tx: Transaction, userId: string, origin: string
   if (!email)
     throw new Problem('conflict', `${user.displayName} has no email address, so they cannot sign in.`);
 
-  const { url, expiresAt } = await saveLink(tx, userId, origin, PASSWORD_LINK_LIFETIME_MS);
+  const link = await saveLink(tx, userId, origin, PASSWORD_LINK_LIFETIME_MS);
+  if (!canEmail(tx, user)) return { ...link, isEmailQueued: false };
   const t = getTranslator(user.language);
-  const values = { orgName: org.name, email, url, days: PASSWORD_LINK_LIFETIME_MS / DAY_MS };
+  const values = { orgName: org.name, email, url: link.url, days: PASSWORD_LINK_LIFETIME_MS / DAY_MS };
   enqueueEmail(tx, {
     user: { id: userId, email },
     subject: t(passwordLinkMessages.subject, values),
     text: t(passwordLinkMessages.text, values),
   });
-  return { url, expiresAt, isEmailQueued: tx.hasChannel('email') };
+  return { ...link, isEmailQueued: true };
+}
+
+function canEmail(tx: Transaction, user: User): boolean {
+  return tx.hasChannel('email') && getAddress(user, 'email') !== null;
+}
+
+async function hasLastEmailFailed(tx: Transaction, userId: string): Promise<boolean> {
+  const result = await tx.readSql(({ db }) =>
+    db
+      .selectFrom('deliveryResults')
+      .select('error')
+      .where((where) => where.and({ orgId: tx.orgId, channel: 'email', targetId: userId }))
+      .executeTakeFirst(),
+  );
+  return Boolean(result?.error);
+}
+
+/** Whoever sees a link can sign in with it, so an admin sees one only if email does not reach its owner. */
+async function createLinkAsAdmin(
+  tx: Transaction,
+  adminId: string,
+  userId: string,
+  origin: string,
+): Promise<PasswordLink> {
+  const isShown = !canEmail(tx, await tx.require('user', userId)) || (await hasLastEmailFailed(tx, userId));
+  const link = await createLink(tx, userId, origin);
+  if (!isShown) return { ...link, url: null };
+  await announceAccountChange(tx, { userId, actorId: adminId, change: 'link' });
+  return link;
 }
 
 export async function deletePasswordLink(tx: Transaction, userId: string): Promise<void> {
@@ -126,7 +168,7 @@ export function createPasswordLinkEndpoints(engine: Engine): EndpointHandler[] {
           recordType: 'user',
           recordId: params.id,
         },
-        run: (tx) => createLink(tx, params.id, origin),
+        run: (tx) => createLinkAsAdmin(tx, viewer.userId, params.id, origin),
       });
     }),
 

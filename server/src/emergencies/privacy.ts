@@ -9,6 +9,7 @@ import type { Connection } from '../database/connection';
 import type { Engine } from '../engine/engine';
 import type { Download } from '../engine/personal-data';
 import type { Transaction } from '../engine/writes/transaction';
+import { readReaders } from '../privacy/read-readers';
 import { getHeadline } from './describe-emergency';
 import { readTrail } from './read-details';
 
@@ -58,20 +59,28 @@ export async function listPositionDisclosures(
   engine: Engine,
   viewer: Viewer,
 ): Promise<{ items: PositionDisclosure[] }> {
-  const episodes = await engine.database.runInOrgScope(viewer.orgId, (connection) =>
-    readOwnEpisodes(connection, viewer),
-  );
+  const [episodes, readers] = await Promise.all([
+    engine.database.runInOrgScope(viewer.orgId, (connection) => readOwnEpisodes(connection, viewer)),
+    readReaders(engine, viewer),
+  ]);
   const items = episodes
     .filter(({ emergency }) => emergency.wasPositionShared)
-    .map(({ emergency, causes, refId, ...episode }) => ({
-      ...episode,
-      recipientNames: emergency.recipients
-        .filter(({ userId }) => causes.some(({ alertedUserIds }) => alertedUserIds.includes(userId)))
-        .map(({ name }) => name),
-    }));
-  return {
-    items: items.filter(({ recipientNames }) => recipientNames.length > 0).slice(0, MAX_DISCLOSURE_COUNT),
-  };
+    .map(({ emergency, causes, refId, ...episode }) => {
+      const recipients = emergency.recipients.filter(({ userId }) =>
+        causes.some(({ alertedUserIds }) => alertedUserIds.includes(userId)),
+      );
+      // Managers read an SOS's coordinates until they are erased, alerted or not, and even off duty.
+      const hasSosPosition = emergency.position !== null && causes.some(({ kind }) => kind === 'sos');
+      return {
+        ...episode,
+        recipientNames: recipients.map(({ name }) => name),
+        readerNames: readers
+          .filter(({ type }) => hasSosPosition && type === 'person')
+          .map(({ name }) => name),
+      };
+    })
+    .filter(({ recipientNames, readerNames }) => recipientNames.length + readerNames.length > 0);
+  return { items: items.slice(0, MAX_DISCLOSURE_COUNT) };
 }
 
 /** Only the positions from the time of each episode: a later one would show that the emergency went on. */

@@ -1,3 +1,4 @@
+import { Text } from '@mantine/core';
 import { useSession } from '@safety/client/react/session-hooks';
 import type { User } from '@safety/core/accounts/records';
 import { administrationEndpoints, type PasswordLink } from '@safety/core/administration/endpoints';
@@ -29,13 +30,22 @@ export function PasswordLinkDialog({ request }: { request: PasswordLinkRequest }
       </Dialog>
     );
   }
-  const { url, expiresAt, isEmailQueued } = request.data;
+  const { url, expiresAt } = request.data;
+  const validity = `It sets their password once, until ${formatDateTime(expiresAt)}.`;
+  if (url === null) {
+    return (
+      <Dialog title={title} onClose={request.reset}>
+        <Text>
+          An email with the link is queued for {user.email}. {validity} If that email fails, create another
+          link and you will see it.
+        </Text>
+      </Dialog>
+    );
+  }
   return (
     <SecretDialog title={title} label="One-time link" secret={url} onClose={request.reset}>
-      {isEmailQueued && user.email
-        ? `An email with this link is queued for ${user.email}. You can also pass it on yourself.`
-        : 'This server sends no email, so pass this link on yourself.'}{' '}
-      It sets their password once, until {formatDateTime(expiresAt)}.
+      Email does not reach them, so pass this link on yourself. {validity} Anyone whose position this account
+      can read is told that you saw it.
     </SecretDialog>
   );
 }
