@@ -59,7 +59,7 @@ export function ListField<Name extends string, Values extends Record<Name, unkno
             variant="default"
             me="auto"
             leftSection={<Plus size={18} aria-hidden />}
-            onClick={() => fields.insertListItem<string>(name, newItem)}
+            onClick={() => fields.setValues({ [name]: [...items, newItem] })}
           >
             {addLabel}
           </Button>
