@@ -2,35 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { accountCommands } from '@safety/core/accounts/commands';
 import { emergencyCommands } from '@safety/core/emergencies/commands';
 import { listOpenEmergencies } from '@safety/core/emergencies/order';
-import { sealPin } from '@safety/core/emergencies/pins/cryptography';
 import { musterCommands } from '@safety/core/musters/commands';
 import { sosCommands } from '@safety/core/sos/commands';
 import { SECOND_MS } from '@safety/core/time';
 import { timerCommands } from '@safety/core/timers/commands';
 import { MAX_EXTENSIONS } from '@safety/core/timers/schedule';
 import { sortBy, xor } from 'es-toolkit';
-import { DURESS_PIN, SAFE_PIN, WRONG_PIN } from '../emergencies/support';
 import { FEATURES } from './features';
 import { MUSTER_ACTIONS } from './musters';
-import { queueWrite } from './queue-write';
-
-/** Queues a write as the app does after asking for a PIN. */
-function queueWithPin(step, command, params, body, intent) {
-  const { person, random, world } = step;
-  if (!person.hasPins) return queueWrite(step, command, params, body, intent);
-  const pin = random.pick([SAFE_PIN, SAFE_PIN, SAFE_PIN, SAFE_PIN, SAFE_PIN, DURESS_PIN, WRONG_PIN]);
-  const { fix, view } = person.phone;
-  const position = fix
-    ? { lat: fix.lat, lng: fix.lng, fixAgeMs: world.scenario.clock.getTime() - fix.time }
-    : undefined;
-  return queueWrite(
-    step,
-    command,
-    params,
-    { ...body, position, sealedPin: sealPin(view.get('pinSet', person.id), params.id, pin) },
-    { ...intent, pin },
-  );
-}
+import { queueWithPin, queueWrite } from './queue-write';
 
 const findOpenSos = ({ phone }) => phone.listOwn('sos').find(({ resolvedAt }) => !resolvedAt);
 const findOpenTimer = ({ phone }) => phone.listOwn('safetyTimer').find(({ endedAt }) => !endedAt);
