@@ -42,6 +42,12 @@ const PERMISSION_TEXTS = {
     es: 'La cámara toma las fotos que añade a un reporte de incidente.',
     ar: 'تُستخدم الكاميرا لالتقاط الصور التي تضيفها إلى بلاغ عن حادث.',
   },
+  NSFaceIDUsageDescription: {
+    en: 'Face ID unlocks the app if your organization requires a lock. SOS works without it.',
+    fr: 'Face ID déverrouille l’app si votre organisation exige un verrouillage. Le SOS fonctionne sans cela.',
+    es: 'Face ID desbloquea la app si su organización exige un bloqueo. El SOS funciona sin él.',
+    ar: 'يفتح Face ID قفل التطبيق إذا اشترطت منظمتك القفل. تعمل الاستغاثة بدونه.',
+  },
   NSPhotoLibraryUsageDescription: {
     en: 'Only the photos that you choose are added to an incident report.',
     fr: 'Seules les photos que vous choisissez sont ajoutées à un signalement.',
@@ -105,6 +111,7 @@ const config: ExpoConfig = {
     // `ios.enableSceneSupport` stays off: with it, a launch in the background runs no JavaScript.
     ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
     ['expo-image-picker', { microphonePermission: false }],
+    'expo-local-authentication',
     ['expo-localization', { supportsRTL: true, supportedLocales: LANGUAGES }],
     [
       'expo-location',
@@ -126,7 +133,7 @@ const config: ExpoConfig = {
         defaultChannel: 'high',
       },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-secure-store',
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: BEZEL_COLOR }],
   ],
 };

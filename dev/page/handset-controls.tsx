@@ -17,6 +17,7 @@ const PERMISSION_STATUSES = {
   Denied: 'denied',
   'Not asked yet': 'undetermined',
 } as const;
+const SCREEN_LOCKS = { Fingerprint: true, None: false };
 const BATTERY_LEVELS = { '80%': 0.8, '30%': 0.3, '5%': 0.05 };
 const LANGUAGE_TAGS = { English: 'en-GB', Français: 'fr-FR', Español: 'es-CO', العربية: 'ar-JO' };
 
@@ -89,6 +90,12 @@ export function HandsetControls({ phone }: { phone: DemoPhone }): ReactNode {
             onChange={(status) => phone.update({ permissions: { [name]: status } })}
           />
         ))}
+        <SelectRow
+          label="Screen lock"
+          options={SCREEN_LOCKS}
+          value={state.hasScreenLock}
+          onChange={(hasScreenLock) => phone.update({ hasScreenLock })}
+        />
         <SelectRow
           label="Battery"
           options={BATTERY_LEVELS}

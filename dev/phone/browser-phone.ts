@@ -13,6 +13,7 @@ import { BrowserOfflineMaps } from './stand-ins/offline-maps';
 import { createPermissions } from './stand-ins/permissions';
 import { createPhotoView } from './stand-ins/photo-view';
 import { createPhotos } from './stand-ins/photos';
+import { createScreenLock } from './stand-ins/screen-lock';
 import { signInBrowser } from './stand-ins/sign-in-browser';
 import { createBrowserStore, createVault } from './stand-ins/storage';
 import { BrowserTransport } from './stand-ins/transport';
@@ -64,6 +65,7 @@ export function createBrowserPhone(name: string, launchApp: () => BackgroundTask
     setWakeLock: (notice) => appProcess.setWakeLock(notice),
     permissions,
     alarmSettings: createAlarmSettings(handset),
+    screenLock: createScreenLock(handset),
     location: createLocation(handset, (fixes) => appProcess.deliverFixes(fixes)),
     notifications,
     photos: createPhotos(permissions, files),

@@ -56,6 +56,8 @@ export interface HandsetState {
   languageTag: string;
   vault: string | null;
   isVaultLocked: boolean;
+  /** Whether the phone has a passcode or biometrics, which the app lock needs. */
+  hasScreenLock: boolean;
   isEmergencyChannelMuted: boolean;
   alarmSettings: Record<AlarmSetting, boolean>;
   ringing: Omit<Ringing, 'openLabel'>;
@@ -129,6 +131,7 @@ export const DEFAULT_HANDSET_STATE: HandsetState = {
   languageTag: 'en-GB',
   vault: null,
   isVaultLocked: false,
+  hasScreenLock: true,
   isEmergencyChannelMuted: false,
   alarmSettings: { doNotDisturb: true, fullScreen: true, exactAlarms: true, battery: true },
   ringing: { ids: [], isSilent: false },

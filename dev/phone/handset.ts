@@ -18,6 +18,9 @@ export class Handset {
   readonly clock: MovableClock;
   /** The permissions whose system prompt is waiting for an answer. */
   readonly permissionPrompts = createStore<PermissionName[]>(() => []);
+  readonly unlockPrompt = createStore<{ title: string; answer: (isOwner: boolean) => void } | null>(
+    () => null,
+  );
 
   constructor(readonly name: string) {
     this.store = createStore(() => readHandsetState(name));

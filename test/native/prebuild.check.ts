@@ -10,6 +10,7 @@ import { PHONE_DIRECTORY, ROOT_DIRECTORY } from '../../dev/paths';
 
 const PERMISSION_TEXT_KEYS = [
   'NSCameraUsageDescription',
+  'NSFaceIDUsageDescription',
   'NSLocationAlwaysAndWhenInUseUsageDescription',
   'NSLocationWhenInUseUsageDescription',
   'NSPhotoLibraryUsageDescription',
@@ -92,6 +93,8 @@ describe('the Android project', () => {
       'READ_EXTERNAL_STORAGE 29',
       'REQUEST_IGNORE_BATTERY_OPTIMIZATIONS',
       'SCHEDULE_EXACT_ALARM',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
       'USE_FULL_SCREEN_INTENT',
       'VIBRATE',
       'WRITE_EXTERNAL_STORAGE 29',

@@ -1,4 +1,4 @@
-import { Button, NumberInput, TextInput } from '@mantine/core';
+import { Button, Checkbox, NumberInput, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useOrg, useRecords } from '@safety/client/react/record-hooks';
 import { useHasSynced, useSession } from '@safety/client/react/session-hooks';
@@ -22,9 +22,19 @@ import { convertBlankToNull, useSchemaForm } from '../ui/use-schema-form';
 import { PhoneCountrySelect } from './phone-country-select';
 import { TeamDialog } from './teams/team-dialog';
 
+const APP_LOCK_DESCRIPTION =
+  'The phone’s own fingerprint, face or passcode. SOS, check-ins and “Need help” work without it.';
+
 function OrganizationDialog({ onClose }: { onClose: () => void }): ReactNode {
   const session = useSession();
-  const { name, emergencyNumber, phoneCountry, positionRetentionDays, historyRetentionDays } = useOrg();
+  const {
+    name,
+    emergencyNumber,
+    phoneCountry,
+    positionRetentionDays,
+    historyRetentionDays,
+    requiresAppLock,
+  } = useOrg();
   const form = useSchemaForm({
     schema: accountCommands.updateOrg.body,
     initialValues: {
@@ -33,6 +43,7 @@ function OrganizationDialog({ onClose }: { onClose: () => void }): ReactNode {
       phoneCountry: phoneCountry ?? '',
       positionRetentionDays,
       historyRetentionDays: historyRetentionDays ?? '',
+      requiresAppLock,
     },
     toInput: (values) => ({
       ...values,
@@ -78,6 +89,11 @@ function OrganizationDialog({ onClose }: { onClose: () => void }): ReactNode {
             Alerts and geofence events that are older than this will be deleted for good.
           </Notice>
         )}
+      <Checkbox
+        label="Require an app lock on phones"
+        description={APP_LOCK_DESCRIPTION}
+        {...getInputProps('requiresAppLock', { type: 'checkbox' })}
+      />
     </FormDialog>
   );
 }
@@ -108,6 +124,9 @@ export function OrganizationPage(): ReactNode {
           </ChecklistRow>
           <ChecklistRow label="Default country" description="For phone numbers that have no country code.">
             {org.phoneCountry ? getCountryName(org.phoneCountry, 'en') : 'None'}
+          </ChecklistRow>
+          <ChecklistRow label="App lock" description={APP_LOCK_DESCRIPTION}>
+            {org.requiresAppLock ? 'Required' : 'Off'}
           </ChecklistRow>
         </Checklist>
       </Panel>

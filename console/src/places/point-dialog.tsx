@@ -1,19 +1,22 @@
-import { NativeSelect, Stack, Textarea, TextInput } from '@mantine/core';
+import { MultiSelect, NativeSelect, Stack, Textarea, TextInput } from '@mantine/core';
+import { useDefaultPointTeamIds } from '@safety/client/places/point-teams';
+import { useRecords } from '@safety/client/react/record-hooks';
 import { useSession } from '@safety/client/react/session-hooks';
 import { pickEditedFields } from '@safety/core/edits';
 import { formatCoordinates } from '@safety/core/formatting';
 import { MAX_COORDINATES_LENGTH, parseCoordinates } from '@safety/core/geography/coordinates';
 import type { Point } from '@safety/core/geography/position';
 import { MAX_POI_NOTE_LENGTH, placeCommands, poiInputSchema } from '@safety/core/places/commands';
-import { placeTypeNames, poiTypeNames } from '@safety/core/places/messages';
+import { placeTypeNames, pointTeamMessages, poiTypeNames } from '@safety/core/places/messages';
 import { getPointEdit } from '@safety/core/places/point-edit';
-import { POI_TYPES, type AssemblyPoint } from '@safety/core/places/records';
+import { canLimitToTeams, POI_TYPES, type AssemblyPoint } from '@safety/core/places/records';
 import { compact } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import type { z } from 'zod';
 import { Columns } from '../ui/columns';
 import { FormDialog } from '../ui/form';
 import { t } from '../ui/format';
+import { getPickerProps } from '../ui/picker-props';
 import type { EditorProps } from '../ui/use-editor';
 import { useSchemaForm } from '../ui/use-schema-form';
 import { pointTextSchema } from './coordinates-text';
@@ -33,17 +36,25 @@ export function PointDialog({
   const session = useSession();
   const [place] = useState(() => session.view.get(type, id));
   const [typedText, setTypedText] = useState('');
+  const teams = useRecords('team');
+  const defaultTeamIds = useDefaultPointTeamIds();
+  const deletedTeams = (place?.teamIds ?? [])
+    .filter((teamId) => !teams.some((team) => team.id === teamId))
+    .map((teamId) => ({ id: teamId, name: t(pointTeamMessages.deletedTeam) }));
   const poi = place && 'note' in place ? place : undefined;
 
-  function createPlace({ name, point, ...poiFields }: FormInput): Promise<unknown> {
-    const body = { name, ...point };
+  function createPlace({ name, teamIds, point, ...poiFields }: FormInput): Promise<unknown> {
+    const body = { name, teamIds, ...point };
     return type === 'poi'
       ? session.executeCommand(placeCommands.savePoi, { params: { id }, body: { ...body, ...poiFields } })
       : session.executeCommand(placeCommands.saveAssemblyPoint, { params: { id }, body });
   }
 
-  function updatePlace(original: AssemblyPoint, { name, point, ...poiFields }: FormInput): Promise<unknown> {
-    const body = { ...pickEditedFields(original, { name }), ...getPointEdit(original, point) };
+  function updatePlace(
+    original: AssemblyPoint,
+    { name, teamIds, point, ...poiFields }: FormInput,
+  ): Promise<unknown> {
+    const body = { ...pickEditedFields(original, { name, teamIds }), ...getPointEdit(original, point) };
     return type === 'poi'
       ? session.executeCommand(placeCommands.updatePoi, {
           params: { id },
@@ -57,6 +68,7 @@ export function PointDialog({
     initialValues: {
       name: place?.name ?? '',
       point: place ? formatCoordinates(place) : '',
+      teamIds: place?.teamIds ?? defaultTeamIds,
       type: poi?.type ?? 'site',
       note: poi?.note ?? '',
     },
@@ -96,6 +108,15 @@ export function PointDialog({
                 {...getInputProps('note')}
               />
             </>
+          )}
+          {canLimitToTeams(values.type) && (
+            <MultiSelect
+              label={t(pointTeamMessages.label)}
+              description={t(pointTeamMessages.hint)}
+              {...getPickerProps([...teams, ...deletedTeams], ({ name }) => name)}
+              placeholder={values.teamIds.length === 0 ? t(pointTeamMessages.everyone) : 'Add a team'}
+              {...getInputProps('teamIds')}
+            />
           )}
         </Stack>
         <EditorMap

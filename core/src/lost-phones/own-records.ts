@@ -14,7 +14,9 @@ const RULES: { [Type in RecordType]?: (record: RecordOf<Type>, userId: string) =
   sos: isOwnedBy,
   safetyTimer: isOwnedBy,
   response: isOwnedBy,
-  // It may be the phone's only reason to report from the background.
+  // Either may be the phone's only reason to report from the background.
+  journey: ({ userIds, departedAt, endedAt }, userId) =>
+    userIds.includes(userId) && departedAt !== null && !endedAt,
   geofence: ({ watchedUserIds }, userId) => watchedUserIds.includes(userId),
 };
 

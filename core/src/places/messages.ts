@@ -13,6 +13,28 @@ export const placeTypeNames = defineMessages({
 });
 
 /** By `PoiType`. */
+export const pointTeamMessages = defineMessages({
+  label: {
+    en: 'Who gets it on their phone',
+    fr: 'Qui le reçoit sur son téléphone',
+    es: 'Quién lo recibe en su teléfono',
+    ar: 'من يصله على هاتفه',
+  },
+  hint: {
+    en: 'A phone that is lost or seized gives away every place on it. Admins always get it.',
+    fr: 'Un téléphone perdu ou saisi révèle tous les lieux qu’il contient. Les administrateurs le reçoivent toujours.',
+    es: 'Un teléfono perdido o incautado revela todos los lugares que guarda. Los administradores siempre lo reciben.',
+    ar: 'الهاتف المفقود أو المُصادَر يكشف كل الأماكن المحفوظة فيه. يصل إلى المسؤولين دائمًا.',
+  },
+  everyone: {
+    en: 'The whole organization',
+    fr: 'Toute l’organisation',
+    es: 'Toda la organización',
+    ar: 'المنظمة كلها',
+  },
+  deletedTeam: { en: 'Deleted team', fr: 'Équipe supprimée', es: 'Equipo eliminado', ar: 'فريق محذوف' },
+});
+
 export const poiTypeNames = defineMessages({
   site: { en: 'Site', fr: 'Site', es: 'Sitio', ar: 'موقع عمل' },
   office: { en: 'Office', fr: 'Bureau', es: 'Oficina', ar: 'مكتب' },

@@ -23,6 +23,11 @@ const RULES: {
   },
   safetyTimer: (timer, { userId }) =>
     timer.userId !== userId && timer.endedAt && timer.progress ? null : timer,
+  journey(journey, { userId }) {
+    if (journey.userIds.includes(userId)) return journey;
+    const waypoints = journey.waypoints.map((waypoint) => ({ ...waypoint, lat: null, lng: null }));
+    return journey.endedAt ? null : { ...journey, waypoints };
+  },
   geofenceEvent: (event, { userId }) => (event.userId === userId ? event : null),
   text: (text) => (text.isEmergencyClosed ? null : { ...text, text: maskPositions(text.text) }),
   alert(alert, { openEmergencyIds }) {

@@ -6,6 +6,7 @@ import type { PhoneControls } from '../handset-state';
 import { ExternalApp } from './external-app';
 import { LockScreen, NotificationBanner } from './notification-overlays';
 import { PermissionPrompt } from './permission-prompt';
+import { UnlockPrompt } from './unlock-prompt';
 import './system-ui.css';
 
 interface SystemUiProps {
@@ -31,6 +32,7 @@ export function SystemUi({ handset, controls, children }: SystemUiProps): ReactN
       {showsOverlays && <NotificationBanner handset={handset} onTap={tapNotification} />}
       {!isForeground && <LockScreen handset={handset} onTap={tapNotification} onKill={killApp} />}
       <PermissionPrompt handset={handset} />
+      <UnlockPrompt handset={handset} />
     </>
   );
 }

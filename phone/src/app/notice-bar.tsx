@@ -1,6 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactNode } from 'react';
+import { useReadableNotices } from '../app-lock/hooks';
 import { Banner } from '../ui/banner';
 import { useHeightClass } from '../ui/height-class';
 import { useTranslate } from '../ui/locale';
@@ -8,18 +9,18 @@ import { Sheet } from '../ui/sheet';
 import { Stack } from '../ui/stack';
 import { messages } from '../shell/messages';
 import { isSameScreen, useOpenRoute } from '../shell/navigation';
-import { useNotices, type ActiveNotice } from '../shell/notices';
+import type { ActiveNotice } from '../shell/notices';
 
 const MAX_ROW_COUNTS = { compact: 2, regular: 3 };
 
 export function TabNoticeBar(): ReactNode {
-  return <NoticeBar notices={useNotices()} />;
+  return <NoticeBar notices={useReadableNotices()} />;
 }
 
 /** Shows only alarms, so that none goes unseen behind a form or a board. */
 export function ScreenNoticeBar(): ReactNode {
   const currentRoute = useRoute();
-  const alarms = useNotices().filter(
+  const alarms = useReadableNotices().filter(
     ({ tone, route }) => tone === 'alarm' && !(route && isSameScreen(route, currentRoute)),
   );
   return <NoticeBar notices={alarms} />;

@@ -1,6 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackHeaderProps } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
+import { useIsRouteHidden } from '../app-lock/hooks';
+import { messages as lockMessages } from '../app-lock/messages';
 import { PartBoundary } from '../shell/error-boundaries';
 import type { ScreenDefinition } from '../shell/feature';
 import { useRuntime } from '../shell/hooks';
@@ -45,14 +47,18 @@ export function RootNavigator(): ReactNode {
   );
 }
 
-function renderHeader({ navigation, route, options, back }: NativeStackHeaderProps): ReactNode {
+const renderHeader = (props: NativeStackHeaderProps): ReactNode => <ScreenHeader {...props} />;
+
+function ScreenHeader({ navigation, route, options, back }: NativeStackHeaderProps): ReactNode {
+  const t = useTranslate();
+  const isHidden = useIsRouteHidden(route.name);
   const canGoBack = back !== undefined && options.headerBackVisible !== false;
   return (
     <>
       <Header
-        title={options.title ?? route.name}
+        title={isHidden ? t(lockMessages.locked) : (options.title ?? route.name)}
         onBack={canGoBack ? () => navigation.goBack() : undefined}
-        actions={<PartBoundary>{options.headerRight?.({ canGoBack })}</PartBoundary>}
+        actions={<PartBoundary>{!isHidden && options.headerRight?.({ canGoBack })}</PartBoundary>}
       />
       <ScreenNoticeBar />
     </>

@@ -1,6 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import { IsVisibleContext } from '@safety/client/react/contexts';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useIsRouteHidden } from '../app-lock/hooks';
+import { LockGate } from '../app-lock/lock-gate';
 import { ScreenBoundary } from '../shell/error-boundaries';
 import { useIsForeground } from '../shell/hooks';
 
@@ -8,9 +10,12 @@ import { useIsForeground } from '../shell/hooks';
 export function ScreenScope({ children }: PropsWithChildren): ReactNode {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
+  const isHidden = useIsRouteHidden(useRoute().name);
   return (
-    <IsVisibleContext value={isFocused && isForeground}>
-      <ScreenBoundary>{children}</ScreenBoundary>
+    <IsVisibleContext value={isFocused && isForeground && !isHidden}>
+      <LockGate isHidden={isHidden}>
+        <ScreenBoundary>{children}</ScreenBoundary>
+      </LockGate>
     </IsVisibleContext>
   );
 }

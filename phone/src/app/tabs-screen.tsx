@@ -3,6 +3,7 @@ import { useUser } from '@safety/client/react/record-hooks';
 import { sortBy } from 'es-toolkit';
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsRouteHidden } from '../app-lock/hooks';
 import { PartBoundary } from '../shell/error-boundaries';
 import type { TabDefinition } from '../shell/feature';
 import { useRuntime } from '../shell/hooks';
@@ -60,13 +61,14 @@ function useVisibleTabs(): TabDefinition[] {
 
 function TabHeader({ tab }: { tab: TabDefinition | undefined }): ReactNode {
   const t = useTranslate();
+  const isHidden = useIsRouteHidden(tab?.name ?? '');
   if (!tab) return null;
   const { name, title, HeaderActions } = tab;
   return (
     <>
       <Header
         title={t(title)}
-        actions={<PartBoundary key={name}>{HeaderActions && <HeaderActions />}</PartBoundary>}
+        actions={<PartBoundary key={name}>{HeaderActions && !isHidden && <HeaderActions />}</PartBoundary>}
       />
       <TabNoticeBar />
     </>

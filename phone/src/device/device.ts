@@ -179,6 +179,13 @@ export interface DateTimePickerProps {
   onClose: () => void;
 }
 
+/** The phone's own biometrics or passcode. */
+export interface ScreenLock {
+  isSetUp(): Promise<boolean>;
+  /** Shows the system's prompt. Resolves to false if the user cancels or fails it. */
+  authenticate(prompt: { title: string; cancelLabel: string }): Promise<boolean>;
+}
+
 /** Everything that the app needs from the platform. An entry point builds one and hands it in. */
 export interface Device extends ClientPorts {
   name: string;
@@ -202,6 +209,7 @@ export interface Device extends ClientPorts {
   setWakeLock(notice: ServiceNotice | null): Promise<void>;
   permissions: Permissions;
   alarmSettings: AlarmSettings;
+  screenLock: ScreenLock;
   location: Location;
   notifications: Notifications;
   photos: Photos;

@@ -21,6 +21,7 @@ import { createOfflineMaps } from './offline-maps';
 import { permissions } from './permissions';
 import { PhotoView } from './photo-view';
 import { photos } from './photos';
+import { screenLock } from './screen-lock';
 import { signInBrowser } from './sign-in-browser';
 import { vault } from './vault';
 import { setWakeLock } from './wake-lock';
@@ -63,6 +64,7 @@ export function createNativeDevice(): Device {
     setWakeLock,
     permissions,
     alarmSettings,
+    screenLock,
     location: createLocation(reportError),
     notifications: createNotifications(reportError),
     photos,

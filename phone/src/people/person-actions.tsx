@@ -7,11 +7,11 @@ import { useTranslate } from '../ui/locale';
 import { CallNumberButton } from './call-number-button';
 import { messages } from './messages';
 
-/** Renders nothing for a person without a phone number, or under duress, whom a call could endanger. */
+/** Renders nothing for a person without a phone, or whose phone is lost or who is under duress: a call could endanger them. */
 export function CallButton({ userId }: { userId: string }): ReactNode {
   const user = useRecord('user', userId);
   const duress = useDuressWarning(userId);
-  if (!user?.phone || duress) return null;
+  if (!user?.phone || user.phoneLostAt || duress) return null;
   return <CallNumberButton name={user.displayName} phone={user.phone} />;
 }
 

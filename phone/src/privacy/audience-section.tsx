@@ -1,23 +1,34 @@
+import { useRecords } from '@safety/client/react/record-hooks';
 import { useIsOffline } from '@safety/client/react/session-hooks';
 import { useEndpoint } from '@safety/client/react/use-endpoint';
-import { emergencyEndpoints, type CoverStep } from '@safety/core/emergencies/endpoints';
+import { emergencyEndpoints } from '@safety/core/emergencies/endpoints';
 import { formatNames } from '@safety/core/emergencies/wording';
+import { listReadersEndpoint } from '@safety/core/privacy/endpoints';
+import type { Reader } from '@safety/core/privacy/records';
 import { sumBy } from 'es-toolkit';
 import Siren from 'lucide-react-native/icons/siren';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactNode } from 'react';
+import Webhook from 'lucide-react-native/icons/webhook';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslate } from '../ui/locale';
 import { Row, RowGroup } from '../ui/row';
 import { Section } from '../ui/section';
 import { Text } from '../ui/text';
+import { accessMessages } from './access-messages';
 import { messages } from './messages';
 
 export function AudienceSection(): ReactNode {
   const t = useTranslate();
   const isOffline = useIsOffline();
   const { data: cover, isError } = useEndpoint(emergencyEndpoints.getOwnCover);
+  const { data: readers, refetch } = useEndpoint(listReadersEndpoint);
+  const accessNotices = useRecords('accessNotice');
+  useEffect(() => void refetch({ cancelRefetch: false }), [refetch, accessNotices]);
+
   const areNamesUnavailable = !cover && (isOffline || isError);
+  const listNames = (type: Reader['type']): string[] =>
+    readers?.items.filter((reader) => reader.type === type).map(({ name }) => name) ?? [];
   return (
     <Section
       title={t(messages.whoSeesWhat)}
@@ -25,21 +36,29 @@ export function AudienceSection(): ReactNode {
     >
       <RowGroup>
         <Row icon={Users} title={t(messages.managers)} subtitle={t(messages.managersSee)}>
-          {cover && <NameList steps={cover.timer.filter(({ group }) => group === 'teamManagers')} />}
+          {readers && <NameList names={listNames('person')} />}
         </Row>
         <Row icon={Siren} title={t(messages.alertedPeople)} subtitle={t(messages.alertedPeopleSee)}>
-          {cover && <NameList steps={cover.sos} />}
+          {cover && (
+            <NameList
+              names={cover.sos.flatMap(({ people }) => people.map(({ name }) => name))}
+              totalCount={sumBy(cover.sos, ({ personCount }) => personCount)}
+            />
+          )}
         </Row>
+        {listNames('webhook').length > 0 && (
+          <Row icon={Webhook} title={t(accessMessages.webhooks)} subtitle={t(accessMessages.webhooksSee)}>
+            <NameList names={listNames('webhook')} />
+          </Row>
+        )}
         <Row icon={UserCog} title={t(messages.admins)} subtitle={t(messages.adminsSee)} />
       </RowGroup>
     </Section>
   );
 }
 
-function NameList({ steps }: { steps: CoverStep[] }): ReactNode {
+function NameList({ names, totalCount = names.length }: { names: string[]; totalCount?: number }): ReactNode {
   const t = useTranslate();
-  const names = steps.flatMap(({ people }) => people.map(({ name }) => name));
-  const totalCount = sumBy(steps, ({ personCount }) => personCount);
   return (
     <Text variant="smallStrong">
       {totalCount > 0 ? formatNames(names, t, totalCount) : t(messages.nobody)}

@@ -19,6 +19,7 @@ import { Row, RowGroup } from '../ui/row';
 import { Section } from '../ui/section';
 import { LoadingState } from '../ui/states';
 import { Text } from '../ui/text';
+import { accessMessages } from './access-messages';
 import { messages } from './messages';
 
 const POLL_INTERVAL_MS = 15 * SECOND_MS;
@@ -78,14 +79,21 @@ function DisclosureList(): ReactNode {
 function DisclosureRow({ disclosure }: { disclosure: PositionDisclosure }): ReactNode {
   const t = useTranslate();
   const { formatDateTime } = useFormatter();
-  const { openedAt, closedAt, recipientNames } = disclosure;
+  const { openedAt, closedAt, recipientNames, readerNames } = disclosure;
   return (
     <Row
       title={formatEmergencyKind(disclosure, t)}
       subtitle={formatDateTime(openedAt)}
       trailing={!closedAt && <Annunciator tone="danger" label={t(messages.stillOpen)} />}
     >
-      <Text variant="smallStrong">{t(messages.sentTo, { names: formatNames(recipientNames, t) })}</Text>
+      {recipientNames.length > 0 && (
+        <Text variant="smallStrong">{t(messages.sentTo, { names: formatNames(recipientNames, t) })}</Text>
+      )}
+      {readerNames.length > 0 && (
+        <Text variant="smallStrong">
+          {t(accessMessages.sosReaders, { names: formatNames(readerNames, t) })}
+        </Text>
+      )}
     </Row>
   );
 }

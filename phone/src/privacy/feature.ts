@@ -1,5 +1,6 @@
 import { getOffDutyChange } from '@safety/client/presence/off-duty';
 import type { PhoneFeature } from '../shell/feature';
+import { AccessChangeNotice } from './access-changes';
 import { GeofenceOffNotice } from './geofence-off-notice';
 import { messages } from './messages';
 import { OffDutyNotice } from './off-duty-notice';
@@ -14,7 +15,7 @@ declare module '../shell/routes' {
 
 export const privacyFeature: PhoneFeature = {
   screens: { Privacy: { title: messages.privacy, component: PrivacyScreen } },
-  notices: [OffDutyNotice, GeofenceOffNotice],
+  notices: [OffDutyNotice, GeofenceOffNotice, AccessChangeNotice],
   settingsSections: [PrivacySettingsSection],
   describeWrite(entry, { t }) {
     const offDuty = getOffDutyChange(entry);

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { PartBoundary } from '../shell/error-boundaries';
+import { IsolatedParts } from '../shell/error-boundaries';
 import { useRuntime } from '../shell/hooks';
 import { Screen } from '../ui/screen';
+import { AccessChangesSection } from './access-changes';
 import { AudienceSection } from './audience-section';
 import { DisclosuresSection } from './disclosures-section';
 import { GeofencesSection } from './geofences-section';
@@ -11,14 +12,11 @@ export function PrivacyScreen(): ReactNode {
   const featureSections = useRuntime().features.flatMap(({ privacySections = [] }) => privacySections);
   return (
     <Screen>
+      <AccessChangesSection />
       <PositionSection />
       <AudienceSection />
       <GeofencesSection />
-      {featureSections.map((FeatureSection, index) => (
-        <PartBoundary key={index}>
-          <FeatureSection />
-        </PartBoundary>
-      ))}
+      <IsolatedParts components={featureSections} />
       <DisclosuresSection />
     </Screen>
   );

@@ -9,6 +9,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { DuressBanner } from '../emergencies/duress-banner';
+import { LostPhoneControls } from '../lost-phones/lost-phone-controls';
 import { CallButton } from '../people/person-actions';
 import { useOpenRoute } from '../shell/navigation';
 import type { ScreenProps } from '../shell/routes';
@@ -50,6 +51,7 @@ export function MemberScreen({ route }: ScreenProps<'Member'>): ReactNode {
       {duress && <DuressBanner />}
       <MemberPosition user={user} now={now} />
       <GeofenceEvents userId={user.id} now={now} />
+      <LostPhoneControls userId={user.id} name={user.displayName} isLost={user.phoneLostAt !== null} />
       {user.id !== ownId && (
         <Button
           label={t(handlingMessages.openForSomeone)}

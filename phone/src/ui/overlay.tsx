@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IsScreenLockedContext } from './screen-lock';
 import { SPACING, useTheme } from './theme';
 
 interface OverlayProps {
@@ -13,6 +14,7 @@ interface OverlayProps {
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   const { direction } = useTheme();
   const { top } = useSafeAreaInsets();
+  if (use(IsScreenLockedContext)) return null;
   return (
     <Modal
       aria-label={label}

@@ -14,7 +14,7 @@ import { createLink, getLinkOrigin } from './password-links';
 const INVITATIONS_PER_JOB = 50;
 
 const LIST_UNINVITED_USERS = prepareStatement<{ id: string }>(`
-  SELECT id FROM users WHERE org_id = $1 AND active AND split_part(email, '@', 2) <> ALL ($3::text[])
+  SELECT id FROM users WHERE org_id = $1 AND active AND phone_lost_at IS NULL AND split_part(email, '@', 2) <> ALL ($3::text[])
   INTERSECT SELECT user_id FROM credentials WHERE org_id = $1 AND password_hash IS NULL
   EXCEPT SELECT user_id FROM password_links WHERE org_id = $1 AND expires_at > $2`);
 

@@ -4,12 +4,14 @@ import { lostPhoneRefusals } from '@safety/core/lost-phones/messages';
 import type { User } from '@safety/core/accounts/records';
 import { Problem } from '@safety/core/problem';
 import { managesAnyTeam, type Viewer } from '@safety/core/viewer';
+import { sql } from 'kysely';
 import { removePushRegistrations } from '../accounts/push-registration';
 import { deletePasswordLink } from '../administration/password-links';
+import { matchOthersEmergencies } from '../emergencies/fellow-travellers';
 import { handleCommand } from '../engine/writes/handlers';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
 
-/** An emergency that closed while the write was queued still counts. */
+/** That of the person's journey counts, and so does one that closed while the write was queued. */
 async function holdsEmergency(
   tx: ReadTransaction,
   viewer: Viewer,
@@ -18,7 +20,7 @@ async function holdsEmergency(
 ): Promise<boolean> {
   const emergencies = await tx.find('emergency', (query) =>
     query
-      .where('subjectId', '=', subjectId)
+      .where(sql<boolean>`NOT ${matchOthersEmergencies(subjectId)}`)
       .where('drill', '=', false)
       .where((where) => where('closedAt', 'is', null).or('closedAt', '>', issuedAt)),
   );

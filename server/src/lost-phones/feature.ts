@@ -27,7 +27,7 @@ async function listLostPhoneGaps({ database }: Engine, viewer: Viewer): Promise<
 /** A lost phone's open socket must learn that it is no longer tracked. */
 const endTracking = observeRecords('emergency', async (tx, changes) => {
   const subjectIds = changes.flatMap(({ previous, current }) =>
-    current?.closedAt && !previous?.closedAt ? current.subjectId : [],
+    current?.closedAt && !previous?.closedAt ? [current.subjectId, ...current.travellerIds] : [],
   );
   const owners = (await tx.getMany('user', subjectIds)).filter(({ phoneLostAt }) => phoneLostAt);
   if (owners.length > 0) tx.markAccessChanged(owners.map(({ id }) => id));

@@ -9,6 +9,7 @@ import { useParams } from 'react-router';
 import { DevicesPanel } from '../../accounts/devices-panel';
 import { ProfileList } from '../../accounts/profile-list';
 import { SecondFactorPanel } from '../../accounts/second-factor/second-factor-panel';
+import { LostPhonePanel } from '../../lost-phones/lost-phone-controls';
 import { Annunciator } from '../../ui/annunciator';
 import { Page } from '../../ui/page';
 import { Panel } from '../../ui/panel';
@@ -88,6 +89,9 @@ export function PersonPage(): ReactNode {
           {user.email && <SecondFactorPanel user={user} />}
           {user.email && <DevicesPanel userId={user.id} />}
         </>
+      )}
+      {!user.departure && (
+        <LostPhonePanel userId={user.id} name={user.displayName} isLost={user.phoneLostAt !== null} />
       )}
       <AccessPanel user={user} />
       {editor.props && <PersonDialog {...editor.props} />}

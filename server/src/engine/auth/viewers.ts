@@ -25,6 +25,8 @@ const LOAD_VIEWERS = prepareStatement<Viewer>(`
     CASE WHEN NOT sessions.is_lost THEN NULL
       WHEN (SELECT true FROM emergencies
         WHERE subject_id = users.id AND org_id = $1 AND NOT drill AND closed_at IS NULL) THEN 'tracked'
+      WHEN (SELECT true FROM emergencies WHERE org_id = $1 AND closed_at IS NULL AND traveller_ids <> '{}'
+        AND users.id = ANY(traveller_ids) LIMIT 1) THEN 'tracked'
       ELSE 'revoked'
     END AS "lostPhone",
     CASE WHEN frozen.frozen_at IS NOT NULL THEN json_build_object(
