@@ -35,7 +35,7 @@ test.each([
   [GOOGLE, { email: EMAIL, email_verified: true }, null],
   [GOOGLE, { email: EMAIL, hd: 'example.org' }, null],
   [ENTRA, { email: EMAIL, preferred_username: 'login@example.org' }, EMAIL],
-  [ENTRA, { preferred_username: EMAIL }, EMAIL],
+  [ENTRA, { preferred_username: EMAIL, iss: ENTRA, idp: ENTRA }, EMAIL],
   [ENTRA, { email: EMAIL, xms_edov: false }, null],
   [ENTRA, { email: EMAIL, preferred_username: EMAIL, idp: 'https://sts.windows.net/other/' }, null],
 ])('from %s, %j gives the address %s', (issuer, claims, expected) => {

@@ -1,4 +1,4 @@
-import { Button, Text } from '@mantine/core';
+import { Button, Stack, Text } from '@mantine/core';
 import { useSession } from '@safety/client/react/session-hooks';
 import { scimEndpoints } from '@safety/core/scim/endpoints';
 import { useMutation } from '@tanstack/react-query';
@@ -7,6 +7,7 @@ import { TimeCell } from '../lists/cells';
 import { FactList } from '../lists/fact-list';
 import { Annunciator } from '../ui/annunciator';
 import { confirmAction } from '../ui/confirm';
+import { CopyField } from '../ui/copy-field';
 import { notifyError } from '../ui/feedback';
 import { Panel } from '../ui/panel';
 import { SecretDialog } from '../ui/secret-dialog';
@@ -68,12 +69,13 @@ export function DirectoryPanel({
       }
       actions={actions}
     >
-      <FactList
-        facts={{ 'SCIM address': baseUrl, 'Token created': createdAt && <TimeCell at={createdAt} /> }}
-      />
-      <Text size="sm" c="dimmed" mt="md">
-        New people are workers. Roles, and each team’s managers and responders, stay yours to set.
-      </Text>
+      <Stack>
+        <CopyField label="SCIM address" value={baseUrl} />
+        <FactList facts={{ 'Token created': createdAt && <TimeCell at={createdAt} /> }} />
+        <Text size="sm" c="dimmed">
+          New people are workers. Roles, and each team’s managers and responders, stay yours to set.
+        </Text>
+      </Stack>
       {token && (
         <SecretDialog
           title="Token created"

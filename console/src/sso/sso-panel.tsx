@@ -16,7 +16,8 @@ import { ProviderDialog } from './provider-dialog';
 import { leaveForProvider } from './sign-in-flow';
 import { UnlinkDialog } from './unlink-dialog';
 
-interface SsoDetailsProps extends SsoStatus {
+interface SsoDetailsProps {
+  linkedUserIds: string[];
   settings: NonNullable<SsoStatus['settings']>;
 }
 
@@ -25,7 +26,7 @@ function getStatus(settings: SsoStatus['settings']): AnnunciatorProps {
   return { tone: 'accent', label: settings.required ? 'Required' : 'Optional' };
 }
 
-function SsoDetails({ redirectUri, settings, linkedUserIds }: SsoDetailsProps): ReactNode {
+function SsoDetails({ settings, linkedUserIds }: SsoDetailsProps): ReactNode {
   const { api } = useSession();
   const admin = useUser();
   const { pathname } = useLocation();
@@ -71,7 +72,6 @@ function SsoDetails({ redirectUri, settings, linkedUserIds }: SsoDetailsProps): 
           'At other domains, with passwords': activeUsers.length - coveredUsers.length,
         }}
       />
-      <FactList facts={{ 'Redirect address': redirectUri }} />
       {!canSwitch && <Text size="sm">You can require it once you have signed in with it yourself.</Text>}
       <Group gap="xs">
         <Button
@@ -113,7 +113,7 @@ export function SsoPanel(status: SsoStatus): ReactNode {
           </Button>
         }
       >
-        {settings && <SsoDetails {...status} settings={settings} />}
+        {settings && <SsoDetails linkedUserIds={status.linkedUserIds} settings={settings} />}
       </Panel>
       {isEditing && <ProviderDialog {...status} onClose={providerDialog.close} />}
     </>

@@ -64,7 +64,8 @@ function registerResource(
     return formatResource(await service.get(getOrgId(request), id, query), getCollectionUrl(request), query);
   }
 
-  for (const collectionPath of [path, `${path}/`]) {
+  // Microsoft's own requests use all three spellings.
+  for (const collectionPath of [path, `${path}/`, path.toLowerCase()]) {
     app.get(collectionPath, ROUTE_OPTIONS, async (request) => {
       const query = parseQuery(request.query as object);
       const { resources, totalCount } = await service.list(getOrgId(request), query);

@@ -22,8 +22,8 @@ export function findTrustedEmail(
     return null;
   if (!isEntraIssuer(issuer)) return emailSchema.safeParse(email).data ?? null;
 
-  // `xms_edov` says that Entra has verified the domain of `email`. A guest, marked by `idp`, has claims from elsewhere.
-  const { xms_edov: isDomainVerified, idp: guestIssuer, preferred_username: loginName } = claims;
-  if (guestIssuer !== undefined && isDomainVerified !== true) return null;
+  // `xms_edov` says that Entra has verified the domain of `email`. A guest's claims come from another `idp`.
+  const { xms_edov: isDomainVerified, idp = claims.iss, preferred_username: loginName } = claims;
+  if (idp !== claims.iss && isDomainVerified !== true) return null;
   return emailSchema.safeParse(isDomainVerified === false ? loginName : (email ?? loginName)).data ?? null;
 }

@@ -1,5 +1,5 @@
 import { Problem } from '@safety/core/problem';
-import { isSecureUrl } from '@safety/core/sso/issuer';
+import { isGoogleIssuer, isSecureUrl } from '@safety/core/sso/issuer';
 import { ssoRefusals } from '@safety/core/sso/messages';
 import { SECOND_MS } from '@safety/core/time';
 import * as oidc from 'openid-client';
@@ -27,6 +27,11 @@ function createClientAuthentication(clientSecret: string): oidc.ClientAuth {
     const acceptsBody = server.token_endpoint_auth_methods_supported?.includes('client_secret_post');
     (acceptsBody ? oidc.ClientSecretPost : oidc.ClientSecretBasic)(clientSecret)(server, ...request);
   };
+}
+
+/** Google does not support `login`. */
+function getFreshSignInPrompt(issuer: string): string {
+  return isGoogleIssuer(issuer) ? 'select_account' : 'login';
 }
 
 /** Holds no token or claim, so it is safe to show and to log. */
@@ -76,7 +81,7 @@ export class ProviderClient {
         code_challenge_method: 'S256',
         login_hint: email,
         // Phones are shared and lost, and signing out of the app leaves the provider's cookie in the browser.
-        ...(attempt.app === 'phone' && { prompt: 'login' }),
+        ...(attempt.app === 'phone' && { prompt: getFreshSignInPrompt(settings.issuer) }),
       });
       return url.href;
     });

@@ -1,9 +1,9 @@
-import { MEGABYTE } from '@safety/core/imports/limits';
 import { Problem } from '@safety/core/problem';
 import { SECOND_MS, type Clock } from '@safety/core/time';
 import type { Dispatcher } from 'undici';
 import { runWithTimeout } from '../../engine/run-with-timeout';
 import type { OutboundHttp } from '../../outbound/outbound-http';
+import { readResponseBody } from '../../outbound/response-body';
 import { MAX_DOCUMENT_BYTES } from '../formats/read-document';
 
 export const FETCH_TIMEOUT_MS = 20 * SECOND_MS;
@@ -30,18 +30,6 @@ export function resolveUrl(reference: string, baseUrl: string): string {
   return url.href;
 }
 
-async function readBody(body: AsyncIterable<Buffer>): Promise<Buffer> {
-  const chunks: Buffer[] = [];
-  let byteCount = 0;
-  for await (const chunk of body) {
-    byteCount += chunk.length;
-    if (byteCount > MAX_DOCUMENT_BYTES)
-      throw new Problem('too_large', `The answer is larger than ${MAX_DOCUMENT_BYTES / MEGABYTE} MB.`);
-    chunks.push(chunk);
-  }
-  return Buffer.concat(chunks);
-}
-
 function buildConditionalHeaders({ headers }: Dispatcher.ResponseData): Record<string, string> {
   const { etag, 'last-modified': lastModified } = headers;
   return {
@@ -65,7 +53,11 @@ export async function fetchDocument(
       const response = await http.sendRequest({ url, method: 'GET', headers, signal });
       const { statusCode, body } = response;
       if (statusCode === 200)
-        return { url, bytes: await readBody(body), conditionalHeaders: buildConditionalHeaders(response) };
+        return {
+          url,
+          bytes: await readResponseBody(body, MAX_DOCUMENT_BYTES),
+          conditionalHeaders: buildConditionalHeaders(response),
+        };
       await body.dump();
       if (statusCode === 304 && isConditional) return null;
       const { location } = response.headers;
