@@ -13,6 +13,7 @@ import { musterTaskLabels } from './musters/task-labels';
 import { scimTaskLabels } from './scim/task-labels';
 import { sosTaskLabels } from './sos/task-labels';
 import { ssoTaskLabels } from './sso/task-labels';
+import { trackerTaskLabels } from './trackers/task-labels';
 import { voiceTaskLabels } from './voice/task-labels';
 
 /** The audit log's wording for writes that are not commands. A task cannot be logged without an entry. */
@@ -29,6 +30,7 @@ const TASK_LABELS = {
   ...sosTaskLabels,
   ...ssoTaskLabels,
   ...textTaskLabels,
+  ...trackerTaskLabels,
   ...voiceTaskLabels,
 };
 export type TaskName = keyof typeof TASK_LABELS;

@@ -14,6 +14,7 @@ import { mustersFeature } from '../musters/feature';
 import { operationsFeature } from '../operations/feature';
 import { placesFeature } from '../places/feature';
 import type { ConsoleFeature, RailEntry } from '../shell/console-feature';
+import { trackersFeature } from '../trackers/feature';
 import { ssoFeature } from '../sso/feature';
 
 /** In the order of their rail entries. */
@@ -29,6 +30,7 @@ export const FEATURES: ConsoleFeature[] = [
   proceduresFeature,
   channelsFeature,
   ssoFeature,
+  trackersFeature,
   hazardsFeature,
   casesFeature,
   importsFeature,

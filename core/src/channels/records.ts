@@ -67,6 +67,7 @@ const channelSettingsSchema = z.object({
   ...recordKeyFields,
   sealedSmsGateway: z.string().nullable(),
   inboundSmsSecretHash: z.string().nullable(),
+  inboundTrackersSecretHash: z.string().nullable().default(null),
   /** The key from which the reply codes in our texts are derived. */
   replyCodeKey: z.string(),
   webhooks: z.array(webhookSchema),

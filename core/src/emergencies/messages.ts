@@ -94,6 +94,18 @@ export const TIMELINE_MESSAGES = defineMessages({
     es: 'Ya no está a cargo de {names}',
     ar: 'لم تعد لدى {names}',
   },
+  tracker_sos: {
+    en: 'SOS sent from a tracker',
+    fr: 'SOS envoyé depuis une balise',
+    es: 'SOS enviado desde un rastreador',
+    ar: 'أُرسلت استغاثة من جهاز تتبع',
+  },
+  tracker_cancelled: {
+    en: 'SOS cancelled on the tracker. The emergency stays open until someone confirms that they are safe',
+    fr: 'SOS annulé sur la balise. L’urgence reste ouverte tant que leur sécurité n’est pas confirmée',
+    es: 'SOS cancelado en el rastreador. La emergencia sigue abierta hasta que alguien confirme que están a salvo',
+    ar: 'أُلغيت الاستغاثة من جهاز التتبع. تبقى حالة الطوارئ مفتوحة حتى يتأكد أحد من سلامتهم',
+  },
   coerced: {
     en: '{names} acted under duress, with no effect',
     fr: '{names} a agi sous la contrainte, sans effet',

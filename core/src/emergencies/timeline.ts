@@ -38,6 +38,8 @@ export const timelineEntrySchema = z.object({
     'withdrawn',
     'coerced',
     'note',
+    'tracker_sos',
+    'tracker_cancelled',
     'duress',
     'closed',
   ]),

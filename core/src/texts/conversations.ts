@@ -8,14 +8,15 @@ import type { TextMessage, TextThread } from './records';
 
 const DELIVERY_TONES = { queued: 'caution', sent: 'neutral', failed: 'danger' } as const;
 
-/** To and from the subject, oldest first. What a responder texts is a note on the timeline instead. */
+/** To and from the subject or its shared tracker, oldest first. What a responder texts is a note on the timeline instead. */
 export function listEmergencyTexts(
   texts: readonly TextMessage[],
   { id, subjectId }: Emergency,
 ): TextMessage[] {
   return sortBy(
     texts.filter(
-      ({ emergencyId, userId, kind }) => emergencyId === id && (kind === 'outgoing' || userId === subjectId),
+      ({ emergencyId, userId, kind }) =>
+        emergencyId === id && (kind === 'outgoing' || userId === subjectId || userId === null),
     ),
     ['at'],
   );
@@ -31,7 +32,7 @@ export function canTextSubject(emergency: Emergency, texts: readonly TextMessage
   return (
     emergency.state !== 'closed' &&
     !isUnderDuress(emergency) &&
-    (emergency.subjectPhone !== null || texts.length > 0)
+    (emergency.subjectPhone !== null || texts.some(({ number }) => isDialable(number)))
   );
 }
 

@@ -19,6 +19,7 @@ import { settingsFeature } from '../settings/feature';
 import { sosFeature } from '../sos/feature';
 import { teamFeature } from '../team/feature';
 import { timersFeature } from '../timers/feature';
+import { trackersFeature } from '../trackers/feature';
 import type { PhoneFeature } from '../shell/feature';
 
 /** Services start, and equally urgent notices and settings sections appear, in this order. */
@@ -40,6 +41,7 @@ export const FEATURES: readonly PhoneFeature[] = [
   placesFeature,
   presenceFeature,
   privacyFeature,
+  trackersFeature,
   accountsFeature,
   outboxFeature,
   administrationFeature,

@@ -52,6 +52,7 @@ export function updateChannelSettings(
         orgId,
         sealedSmsGateway: null,
         inboundSmsSecretHash: null,
+        inboundTrackersSecretHash: null,
         replyCodeKey: randomBytes(32).toString('base64'),
         webhooks: [],
         voiceService: null,

@@ -5,7 +5,7 @@ import { getClientAddress } from './client-address';
 import { identifyCaller } from './refusal-log';
 import { UploadSlots, type Upload } from './upload-slots';
 
-/** Bodies up to this size, an SOS among them, are always admitted. It is also the limit on public routes. */
+/** Bodies up to this size, an SOS among them, are always admitted. It is also the default limit on public routes. */
 export const SMALL_BODY_BYTES = 64 * 1024;
 /** A route with a larger limit streams its body to disk. */
 const MAX_BUFFERED_BODY_BYTES = 8 * 1024 * 1024;
@@ -54,7 +54,7 @@ export function registerAdmissionControl(app: FastifyInstance, engine: Engine): 
 
   app.addHook('onRoute', (route) => {
     const isPublic = route.schema?.hide === true || route.schema?.security?.length === 0;
-    if (isPublic) route.bodyLimit = SMALL_BODY_BYTES;
+    if (isPublic) route.bodyLimit ??= SMALL_BODY_BYTES;
     route.onRequest = [isPublic ? admitAnonymous : admitSignedIn, route.onRequest ?? []].flat();
   });
 }

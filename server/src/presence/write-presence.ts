@@ -37,11 +37,16 @@ const IS_WORTH_SIGNAL_SQL = `${HAS_NEWER_FIX_SQL}
   OR stored.last_contact_at < excluded.last_contact_at - interval '10 minutes'`;
 
 // Every statement that waits for presence rows locks them in user_id order, which rules out deadlocks.
-const UPSERT_PRESENCE = prepareStatement<{ userId: string; hasEmergency: boolean | null; isTravelling: boolean | null }>(`
+const UPSERT_PRESENCE = prepareStatement<{
+  userId: string;
+  hasEmergency: boolean | null;
+  isTravelling: boolean | null;
+}>(`
   INSERT INTO presence AS stored (org_id, user_id, lat, lng, accuracy_m, position_at,
-    battery_level, has_background_location, has_notifications, last_contact_at, battery_at)
+    battery_level, has_background_location, has_notifications, last_contact_at, last_app_contact_at, battery_at)
   SELECT $1, input."userId", fix.lat, fix.lng, fix."accuracyM", fix.at,
     input."batteryLevel", input."hasBackgroundLocation", input."hasNotifications", $2,
+    CASE WHEN $4 THEN $2::timestamptz END,
     CASE WHEN input."batteryLevel" IS NOT NULL THEN $2::timestamptz END
   FROM json_to_recordset($3) AS input("userId" uuid, location json,
       "batteryLevel" float8, "hasBackgroundLocation" boolean, "hasNotifications" boolean)
@@ -55,6 +60,7 @@ const UPSERT_PRESENCE = prepareStatement<{ userId: string; hasEmergency: boolean
     has_background_location = coalesce(excluded.has_background_location, stored.has_background_location),
     has_notifications = coalesce(excluded.has_notifications, stored.has_notifications),
     last_contact_at = greatest(excluded.last_contact_at, stored.last_contact_at),
+    last_app_contact_at = greatest(excluded.last_app_contact_at, stored.last_app_contact_at),
     change_xid = CASE WHEN ${IS_WORTH_SIGNAL_SQL} THEN excluded.change_xid ELSE stored.change_xid END
   RETURNING user_id AS "userId",
     (SELECT true FROM watched_users WHERE org_id = $1 AND user_id = stored.user_id AND has_emergency LIMIT 1) AS "hasEmergency",
@@ -73,9 +79,17 @@ function mergeUpdates(updates: PresenceUpdate[]): PresenceUpdate[] {
 }
 
 /** Concurrent updates share one statement, outside the organization's lock. Each resolves once committed. */
-export function createPresenceWriter({ database, clock, features }: Engine): WritePresence {
+export function createPresenceWriter(
+  { database, clock, features }: Engine,
+  source: 'app' | 'tracker' = 'app',
+): WritePresence {
   const storeUpdate = createCoalescer(async (orgId, updates: PresenceUpdate[]) => {
-    const values = [orgId, toTimestamp(clock.getTime()), JSON.stringify(mergeUpdates(updates))];
+    const values = [
+      orgId,
+      toTimestamp(clock.getTime()),
+      JSON.stringify(mergeUpdates(updates)),
+      source === 'app',
+    ];
     const rows = await database.runInOrgScope(orgId, (connection) =>
       connection.execute(UPSERT_PRESENCE, values),
     );
@@ -83,7 +97,9 @@ export function createPresenceWriter({ database, clock, features }: Engine): Wri
   });
 
   return async (orgId, update) => {
-    const { hasEmergency, isTravelling } = (await storeUpdate(orgId, update)).get(update.userId) ?? {};
+    // The stored battery level is the phone's. A tracker's goes only to an open emergency.
+    const storedUpdate = source === 'app' ? update : { ...update, batteryLevel: undefined };
+    const { hasEmergency, isTravelling } = (await storeUpdate(orgId, storedUpdate)).get(update.userId) ?? {};
     const { location, batteryLevel } = update;
     if (hasEmergency && (location || batteryLevel !== undefined))
       for (const { followPresence } of features) await followPresence?.(orgId, update);

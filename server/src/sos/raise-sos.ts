@@ -1,8 +1,9 @@
 import { Problem } from '@safety/core/problem';
 import { createSos, type SosInput } from '@safety/core/sos/commands';
+import type { Sos } from '@safety/core/sos/records';
 import { openCauses } from '../emergencies/open-causes';
 import { reportPhoneState, toPhoneState } from '../emergencies/positions';
-import type { Transaction } from '../engine/writes/transaction';
+import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
 
 interface RaisedSos {
   id: string;
@@ -10,6 +11,14 @@ interface RaisedSos {
   input: SosInput;
   issuedAt: string;
   isFromLostPhone: boolean;
+}
+
+/** Never a drill. */
+export async function findOpenSos(tx: ReadTransaction, userId: string): Promise<Sos | undefined> {
+  const [openSos] = await tx.find('sos', (query) =>
+    query.where('userId', '=', userId).where('resolvedAt', 'is', null).where('drill', '=', false).limit(1),
+  );
+  return openSos;
 }
 
 /** Raises SOS `id` for `userId` or, if it exists, adds the position in `input` to their emergency. */

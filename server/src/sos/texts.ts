@@ -10,7 +10,7 @@ import { findOpenEmergencies } from '../emergencies/positions';
 import { observeRecords } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
 import { messages } from './messages';
-import { raiseSos } from './raise-sos';
+import { findOpenSos, raiseSos } from './raise-sos';
 
 const PROGRESS_KIND = 'sos_progress';
 
@@ -34,9 +34,7 @@ export async function raiseTextedSos(
   input: PositionReport,
   preferredId: string = randomUUID(),
 ): Promise<{ progress: EmergencyProgress; isNew: boolean }> {
-  const [openSos] = await tx.find('sos', (query) =>
-    query.where('userId', '=', userId).where('resolvedAt', 'is', null).where('drill', '=', false).limit(1),
-  );
+  const openSos = await findOpenSos(tx, userId);
   const id = openSos?.id ?? ((await tx.get('sos', preferredId)) ? randomUUID() : preferredId);
   const isFromLostPhone = (await tx.require('user', userId)).phoneLostAt !== null;
   await raiseSos(tx, { id, userId, input, issuedAt: tx.timestamp, isFromLostPhone });

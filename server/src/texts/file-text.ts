@@ -25,7 +25,11 @@ async function findOwnEmergency(tx: ReadTransaction, userId: string): Promise<Em
 
 const readPosition = ({ text }: TextMessage): PositionReport => findPosition(foldDigits(text)) ?? {};
 
-async function addToEmergency(tx: Transaction, text: TextMessage, emergency: Emergency): Promise<void> {
+export async function addToEmergency(
+  tx: Transaction,
+  text: TextMessage,
+  emergency: Emergency,
+): Promise<void> {
   await forwardText(tx, tx.insert('text', { ...text, ...getEmergencyFields(emergency) }));
   // `reportSignedPosition` takes a prefilled text's position, with its true age.
   if (text.userId === emergency.subjectId && text.verification !== 'signed')

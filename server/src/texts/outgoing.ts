@@ -50,15 +50,11 @@ async function resolveTarget(
   const emergency = await tx.requireVisible(viewer, 'emergency', emergencyId);
   if (emergency.subjectType !== 'user') throw new Problem('conflict', messages.noNumber);
   const subject = await tx.require('user', emergency.subjectId);
-  // They may be on a borrowed phone.
-  const [latest] = await tx.find('text', (query) =>
-    query
-      .where('emergencyId', '=', emergencyId)
-      .where('userId', '=', subject.id)
-      .orderBy('at', 'desc')
-      .limit(1),
+  // They may be on a borrowed phone. A tracker's message has no number to answer.
+  const texts = await tx.find('text', (query) =>
+    query.where('emergencyId', '=', emergencyId).where('userId', '=', subject.id).orderBy('at', 'desc'),
   );
-  const number = latest?.number ?? subject.phone ?? '';
+  const number = texts.map((text) => text.number).find(isDialable) ?? subject.phone ?? '';
   return { number, userId: subject.id, userName: subject.displayName, ...getEmergencyFields(emergency) };
 }
 

@@ -3,6 +3,7 @@ import { normalizePhoneNumber } from '@safety/core/accounts/phone-numbers';
 import type { User } from '@safety/core/accounts/records';
 import { findUnsignedSosId, hasUnsignedSosCode } from '@safety/core/channels/sos-text';
 import { getTranslator } from '@safety/core/i18n';
+import { isDialable } from '@safety/core/texts/conversations';
 import { createText, type TextMessage } from '@safety/core/texts/records';
 import { splitSignedText } from '@safety/core/texts/signed-texts';
 import { compact } from 'es-toolkit';
@@ -44,6 +45,14 @@ interface ParsedText extends InboundText {
   signed: SignedResult | null;
   command: TextedCommand | null;
   callsForHelp: boolean;
+  /** Set if the source gives each text a unique one. */
+  id?: string;
+}
+
+/** A timer's task is free text, so it can say SOS. */
+function readCommand(words: string, callsForHelp: boolean): TextedCommand | null {
+  const command = parseCommand(words);
+  return command?.verb === 'start' && callsForHelp ? null : command;
 }
 
 async function parseText(engine: Engine, inbound: InboundText): Promise<ParsedText> {
@@ -77,13 +86,11 @@ async function parseText(engine: Engine, inbound: InboundText): Promise<ParsedTe
   const callsForHelp = hasSosCode || isCallForHelp(words);
   // Whoever holds a lost phone can raise an alarm, but can end, answer or acknowledge none.
   const isLost = owners.some(({ phoneLostAt }) => phoneLostAt);
-  const command = isLost ? null : parseCommand(words);
   return {
     ...shared,
     senders: owners,
     verification: hasFalseCode || isLost ? 'unverified' : 'number',
-    // A timer's task is free text, so it can say SOS.
-    command: command?.verb === 'start' && callsForHelp ? null : command,
+    command: isLost ? null : readCommand(words, callsForHelp),
     callsForHelp,
   };
 }
@@ -102,6 +109,8 @@ async function needsReader(
   if (signed) return signed.isEdited;
   // A deactivated member who sends commands is still in the field.
   if (senders.some(({ active }) => !active)) return true;
+  // A device gets no reply, so its sender would never learn of a refusal.
+  if (!isApplied && !isDialable(number)) return true;
   return !isApplied && (command?.verb === 'help' || (await findLatestAuthorId(tx, number)) !== undefined);
 }
 
@@ -117,11 +126,22 @@ async function applyCommand(
 }
 
 /** The duress PIN raises its alarm wherever it is entered. */
-async function recordOwnPins(tx: Transaction, words: string, senders: User[]): Promise<void> {
+export async function recordOwnPins(tx: Transaction, words: string, senders: User[]): Promise<void> {
   for (const sender of senders) {
     for (const pin of listOwnPins(tx.secrets, words, await tx.get('pinSet', sender.id)))
       await recordPinEntry(tx, toViewer(sender), { pin }, { at: tx.timestamp });
   }
+}
+
+export async function maskOwnPins(tx: Transaction, words: string, senders: User[]): Promise<string> {
+  const pinSets = await tx.getMany(
+    'pinSet',
+    senders.map(({ id }) => id),
+  );
+  return maskPins(
+    words,
+    pinSets.flatMap((pinSet) => listOwnPins(tx.secrets, words, pinSet)),
+  );
 }
 
 const withSender = (text: TextMessage, { id, displayName }: User): TextMessage => ({
@@ -189,19 +209,14 @@ async function handleMemberText(
 
 async function handleText(engine: Engine, tx: Transaction, parsed: ParsedText): Promise<void> {
   const { orgId, gatewayId, number, words, senders, verification, callsForHelp } = parsed;
-  const pinSets = await tx.getMany(
-    'pinSet',
-    senders.map(({ id }) => id),
-  );
-  const maskedWords = maskPins(
-    words,
-    pinSets.flatMap((pinSet) => listOwnPins(tx.secrets, words, pinSet)),
-  );
+  const maskedWords = await maskOwnPins(tx, words, senders);
   // A call for help is never taken for a repeat, since a gateway's ids need not be unique.
   const isRepeatable = gatewayId !== undefined && !callsForHelp && !parsed.signed;
-  const id = isRepeatable
-    ? createUuidV5(JSON.stringify([number, gatewayId, maskedWords]), createUuidV5.URL)
-    : randomUUID();
+  const id =
+    parsed.id ??
+    (isRepeatable
+      ? createUuidV5(JSON.stringify([number, gatewayId, maskedWords]), createUuidV5.URL)
+      : randomUUID());
   if (await tx.get('text', id)) return;
 
   const text = createText({
@@ -217,7 +232,7 @@ async function handleText(engine: Engine, tx: Transaction, parsed: ParsedText): 
   });
   const [sender, ...otherSenders] = senders;
   if (!sender) {
-    await addToThread(tx, text, callsForHelp);
+    await addToThread(tx, text, { isCallForHelp: callsForHelp });
     return;
   }
   // A task is stored with its timer, so it comes from the masked words.
@@ -242,11 +257,39 @@ function getAudit({ senders: [sender], command, callsForHelp }: ParsedText): Tas
   };
 }
 
-/** Resolves once the text is stored, with its alerts and its reply. */
-export async function receiveText(engine: Engine, inbound: InboundText): Promise<void> {
-  const parsed = await parseText(engine, inbound);
-  await engine.writer.runTask(inbound.orgId, getPriority(parsed), {
+function applyText(engine: Engine, parsed: ParsedText): Promise<void> {
+  return engine.writer.runTask(parsed.orgId, getPriority(parsed), {
     audit: getAudit(parsed),
     run: (tx) => handleText(engine, tx, parsed),
+  });
+}
+
+/** Resolves once the text is stored, with its alerts and its reply. */
+export async function receiveText(engine: Engine, inbound: InboundText): Promise<void> {
+  await applyText(engine, await parseText(engine, inbound));
+}
+
+interface DeviceText extends Pick<ParsedText, 'from' | 'text' | 'callsForHelp'> {
+  id: string;
+  /** It is then no command, since an OK says only that its sender was safe when they wrote it. */
+  isDelayed: boolean;
+}
+
+/** Like `receiveText`, for a message from a device that is registered to `owner`. `from` must not be dialable. */
+export function receiveDeviceText(
+  engine: Engine,
+  owner: User,
+  { isDelayed, ...fields }: DeviceText,
+): Promise<void> {
+  const { from, text, callsForHelp } = fields;
+  return applyText(engine, {
+    ...fields,
+    orgId: owner.orgId,
+    words: text,
+    senders: [owner],
+    number: from,
+    verification: 'number',
+    signed: null,
+    command: isDelayed ? null : readCommand(text, callsForHelp),
   });
 }

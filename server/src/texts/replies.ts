@@ -1,6 +1,7 @@
 import { createFormatter } from '@safety/core/formatting';
 import { getTranslator, type Language, type Translate } from '@safety/core/i18n';
 import type { Problem } from '@safety/core/problem';
+import { isDialable } from '@safety/core/texts/conversations';
 import type { ReplyClass } from '@safety/core/texts/records';
 import { MINUTE_MS } from '@safety/core/time';
 import { isChannelSetUp } from '../channels/personal-channel';
@@ -31,7 +32,7 @@ export function formatRefusal({ userMessage, message }: Problem, t: Translate): 
 export async function sendReply(tx: Transaction, textId: string, { text, replyClass }: Reply): Promise<void> {
   const inbound = await tx.require('text', textId);
   const { userId, number } = inbound;
-  if (!userId || !(await isChannelSetUp(tx, 'sms'))) return;
+  if (!userId || !isDialable(number) || !(await isChannelSetUp(tx, 'sms'))) return;
   if ((await countTextsInLastHour(tx, { userId, replyClass })) >= REPLIES_PER_HOUR[replyClass]) return;
 
   const { phone, language, phoneLostAt } = await tx.require('user', userId);

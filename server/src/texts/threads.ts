@@ -141,7 +141,7 @@ async function shouldAlert(
   if (userId !== null || requesterId !== null) return true;
   if (!isCallForHelp) return false;
   const alerting = await tx.find('textThread', (query) =>
-    query.where('deadlineAt', 'is not', null).where('userId', 'is', null),
+    query.where('deadlineAt', 'is not', null).where('userId', 'is', null).where('isCallForHelp', '=', true),
   );
   return alerting.length < MAX_ALERTING_UNKNOWN_THREADS;
 }
@@ -161,7 +161,7 @@ async function updateAlerts(tx: Transaction, thread: TextThread): Promise<void> 
 export async function addToThread(
   tx: Transaction,
   text: TextMessage,
-  isCallForHelp = false,
+  { isCallForHelp = false, isFromKnownDevice = false } = {},
 ): Promise<TextThread> {
   const current = await findOrCreateThread(tx, text);
   tx.insert('text', { ...text, threadId: current.id, readerIds: current.recipientIds });
@@ -172,7 +172,8 @@ export async function addToThread(
     lastTextAt: text.at,
   };
   await updateAlerts(tx, thread);
-  const ladderStartedAt = thread.ladderStartedAt ?? ((await shouldAlert(tx, thread)) ? tx.timestamp : null);
+  const ladderStartedAt =
+    thread.ladderStartedAt ?? (isFromKnownDevice || (await shouldAlert(tx, thread)) ? tx.timestamp : null);
   return advanceThread(tx, { ...thread, ladderStartedAt });
 }
 

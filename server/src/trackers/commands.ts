@@ -3,6 +3,7 @@ import { trackerCommands } from '@safety/core/trackers/commands';
 import type { Tracker } from '@safety/core/trackers/records';
 import { handleCommand } from '../engine/writes/handlers';
 import type { ReadTransaction } from '../engine/writes/transaction';
+import { findSosEmergency } from './alarms';
 
 async function assertValidTracker(tx: ReadTransaction, { id, identifier, userId }: Tracker): Promise<void> {
   const [other] = await tx.find('tracker', (query) =>
@@ -32,6 +33,9 @@ export const updateTracker = handleCommand(trackerCommands.updateTracker, {
 export const deleteTracker = handleCommand(trackerCommands.deleteTracker, {
   async run(tx, { params: { id } }) {
     const tracker = await tx.get('tracker', id);
-    if (tracker) tx.remove('tracker', tracker);
+    if (!tracker) return;
+    if (await findSosEmergency(tx, id))
+      throw new Problem('conflict', `“${tracker.name}” has an open SOS, which needs its positions.`);
+    tx.remove('tracker', tracker);
   },
 });
