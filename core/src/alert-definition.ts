@@ -23,8 +23,6 @@ export interface AlertKindDefinition<
 > extends PushKindDefinition<Target> {
   /** Overtakes every other message and change, and is never held back by a recipient's message limit. */
   isCritical?: boolean;
-  /** Replaces `urgency` in the SMS queue, where a message to thousands of recipients takes minutes. */
-  smsUrgency?: Urgency;
   /** What the wording needs, so that the alert reads correctly without the record that it refers to. */
   details: z.ZodType<Details>;
   /** The channels that carry it besides the socket, each with its delay in milliseconds. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { test } from 'vitest';
+import { CURFEW, FAR_AWAY, IN_CITY, readNotice } from '../musters/notice-scenario';
 import { startStandardScenario } from '../support/scenario';
 import { clickButton, fillFields, pickOption, submitDialog } from './support/actions';
 import { expect, expectAccessible } from './support/expect';
@@ -132,4 +133,28 @@ test('a new muster offers the assembly point nearest to the team first', async (
   await clickButton(page, 'Start muster');
   await page.getByPlaceholder('Type to search').click();
   await expect(page.getByRole('listbox').getByRole('option')).toHaveText(['North gate', 'Airstrip']);
+});
+
+test('a manager saves a curfew as a template, sends it to an area and sees who has read it', async () => {
+  const { scenario, org, team, manager, worker } = await startStandardScenario();
+  const farWorker = await org.addUser('Fay Faraway', 'worker', { teamIds: [team.id] });
+  await worker.put('/me/location', IN_CITY);
+  await farWorker.put('/me/location', FAR_AWAY);
+  const page = await openConsole(scenario, manager, { path: '/musters' });
+  await clickButton(page, 'Send notice');
+  await fillFields(page, { Message: CURFEW });
+  await clickButton(page, 'Save as a template');
+  await fillFields(page, { Message: '' });
+  await pickOption(page, 'Template', `Notice: ${CURFEW}`);
+  await page.getByText('An area').click();
+  await fillFields(page, { Centre: '-1.68, 29.23' });
+  await expect(page.getByText('1 person · all can be reached · no texts')).toBeVisible();
+  await expectAccessible(page);
+  await submitDialog(page, 'Send notice');
+
+  const [{ refId, details }] = await scenario.expectAlerts([worker, 'request']);
+  expect(details.subject).toBe(CURFEW);
+  await readNotice(worker, { path: `/requests/${refId}` });
+  await expect(page.getByRole('group', { name: 'Read', exact: true })).toContainText('1/1');
+  await expectAccessible(page);
 });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { selectTeamMembers } from '@safety/client/musters/selectors';
 import { musterCommands } from '@safety/core/musters/commands';
 import { canUndoMark } from '@safety/core/musters/marks';
-import { getResponseId } from '@safety/core/musters/records';
+import { getResponseId, isOpenRollCall } from '@safety/core/musters/records';
 import { placeCommands } from '@safety/core/places/commands';
 import { sortBy } from 'es-toolkit';
 import { buildGeofence } from '../places/fixtures';
@@ -12,7 +12,7 @@ import { queueWrite } from './queue-write';
 const isManager = (person, { manager }) => person === manager;
 const listPoints = ({ phone }) => sortBy(phone.view.list('assemblyPoint'), ['name']);
 const findOpenRequest = ({ phone }) =>
-  sortBy(phone.view.list('request'), ['createdAt']).findLast(({ closedAt }) => !closedAt);
+  sortBy(phone.view.list('request'), ['createdAt']).findLast(isOpenRollCall);
 
 /** The other people on the board of the newest open request, each with their response. */
 function listBoardEntries(person) {
@@ -97,15 +97,14 @@ export const MUSTER_ACTIONS = {
 };
 
 export function* checkRequestTimes({ world, after }) {
-  for (const { person, command, params, issuedAt } of after.writes) {
-    if (
-      command === musterCommands.updateRequest &&
-      person.phone.view.get('request', params.id).closedAt !== issuedAt
-    )
-      yield 'a closing is not dated at its press';
+  for (const { person, command, params, body, issuedAt } of after.writes) {
+    if (command !== musterCommands.updateRequest || body.action !== 'close') continue;
+    const { closedAt, expiresAt } = person.phone.view.get('request', params.id);
+    if (closedAt !== issuedAt && closedAt !== expiresAt) yield 'a closing is not dated at its press';
   }
   for (const { name, phone } of world.people) {
-    if (phone.isOnline && phone.notifications.has('request') && !findOpenRequest({ phone }))
+    const hasOpenRequest = phone.view.list('request').some(({ closedAt }) => !closedAt);
+    if (phone.isOnline && phone.notifications.has('request') && !hasOpenRequest)
       yield `${name}'s phone asks for an answer with no request open`;
   }
 }

@@ -1,4 +1,4 @@
-import { selectOpenRequests } from '@safety/client/musters/selectors';
+import { selectOpenRequests, selectOwnNotices } from '@safety/client/musters/selectors';
 import { buildBoard, listBoardMembers } from '@safety/core/musters/board';
 import { mapValues } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
@@ -59,13 +59,23 @@ export function listGroupNames(board) {
   return mapValues(board.groups, (entries) => entries.map(({ member }) => member.name));
 }
 
-export async function listOpenRequestIds(actor) {
+async function readRequestRecords(actor) {
   const replica = await actor.sync();
-  const ownRequests = selectOpenRequests(
-    actor.id,
-    replica.list('request'),
-    replica.list('response'),
-    replica.list('alert'),
-  );
-  return ownRequests.map(({ request }) => request.id);
+  const records = {
+    requests: replica.list('request'),
+    responses: replica.list('response'),
+    alerts: replica.list('alert'),
+  };
+  return { user: replica.get('user', actor.id), records };
+}
+
+export async function listOpenRequestIds(actor) {
+  const { user, records } = await readRequestRecords(actor);
+  return selectOpenRequests(user, records).map(({ request }) => request.id);
+}
+
+/** The notices on the Safety tab of `actor` after a fresh sync. */
+export async function listOwnNotices(actor, now) {
+  const { user, records } = await readRequestRecords(actor);
+  return selectOwnNotices(user, records, now);
 }

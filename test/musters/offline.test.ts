@@ -1,6 +1,7 @@
 import { isUnreadAlert } from '@safety/client/alerts/selectors';
 import { predictRosterMembers } from '@safety/client/musters/selectors';
 import { musterCommands } from '@safety/core/musters/commands';
+import { MAX_WRITES_PER_REQUEST } from '@safety/core/protocol/writes';
 import { HOUR_MS, MINUTE_MS, toTimestamp } from '@safety/core/time';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
@@ -112,6 +113,37 @@ test('a muster started offline keeps a member who left the team meanwhile', asyn
   expect(await listOpenRequestIds(worker)).toContain(id);
 });
 
+/** The offline muster's team is deleted before the phone reconnects. */
+async function deliverMusterOfDeletedTeam() {
+  const context = await startOfflineMuster();
+  const { scenario, admin, manager, team, path, reconnectPhone } = context;
+  await manager.patch(path, { action: 'close' });
+  await scenario.advance(MINUTE_MS);
+  await admin.delete(`/teams/${team.id}`);
+  await reconnectPhone();
+  return context;
+}
+
+test('a muster started offline keeps its board although its team was deleted meanwhile', async () => {
+  const { manager, id } = await deliverMusterOfDeletedTeam();
+  expect(listGroupNames(await readBoard(manager, id))).toMatchObject({
+    safe: ['Wes Worker'],
+    noResponse: ['Ana Colleague'],
+  });
+});
+
+test("a deleted team's people are asked, and the sender can close their muster", async () => {
+  const { manager, colleague, id } = await deliverMusterOfDeletedTeam();
+  expect(await listOpenRequestIds(colleague)).toEqual([id]);
+  await manager.patch(`/requests/${id}`, { action: 'close' });
+  expect(await listOpenRequestIds(colleague)).toEqual([]);
+});
+
+test('a muster started after its team was deleted is refused', async () => {
+  const { manager, body } = await deliverMusterOfDeletedTeam();
+  expect((await manager.request('PUT', `/requests/${randomUUID()}`, body)).status).toBe(403);
+});
+
 test('a mark made and undone offline leaves the person unaccounted for', async () => {
   const { manager, worker, phone, id, reconnectPhone } = await startOfflineMuster();
   await phone.enqueue(musterCommands.undoMark, { id, userId: worker.id });
@@ -149,6 +181,25 @@ test('a muster that is over when it arrives calls nobody to action', async () =>
   });
   expect(isUnreadAlert(alert)).toBe(false);
   expect(scenario.pushes).toEqual([]);
+});
+
+test('a muster whose closing travels in a later request calls nobody to action', async () => {
+  const { scenario, colleague, phone, id, reconnectPhone } = await startOfflineMuster();
+  for (let count = 0; count < MAX_WRITES_PER_REQUEST; count += 1)
+    await phone.enqueue(musterCommands.addVisitor, { id, visitorId: randomUUID() }, { name: 'Val' });
+  await phone.enqueue(musterCommands.updateRequest, { id }, { action: 'close' });
+  await colleague.patch('/me', { pushId: 'token' });
+  const openIds = new Set();
+  phone.interceptRequest = async (request, forward) => {
+    const response = await forward(request);
+    await scenario.settle();
+    for (const openId of await listOpenRequestIds(colleague)) openIds.add(openId);
+    return response;
+  };
+
+  await reconnectPhone();
+  expect(scenario.pushes).toEqual([]);
+  expect(openIds).not.toContain(id);
 });
 
 test('a visitor removed offline stays removed although the muster was closed meanwhile', async () => {

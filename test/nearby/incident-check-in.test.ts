@@ -10,17 +10,20 @@ async function startCheckInScenario() {
   const incident = await manager.put(`/incidents/${randomUUID()}`, org.buildReport());
   const coManager = await org.addUser('Otto Other', 'manager');
   const drivers = await org.addTeam('Drivers', { managers: [manager, coManager] });
-  const [driver, stranger] = await Promise.all([
+  const [driver, stranger, farWorker] = await Promise.all([
     org.addUser('Dee Driver', 'worker', { teamIds: [drivers.id] }),
     org.addUser('Sam Stranger', 'worker'),
     org.addUser('Fay Faraway', 'worker', { teamIds: [team.id] }),
   ]);
-  const request = await manager.put(`/incidents/${incident.id}/check-ins/${randomUUID()}`, {
+  const path = `/incidents/${incident.id}/check-ins/${randomUUID()}`;
+  const request = await manager.put(path, {
     message: 'Are you OK?',
     userIds: [worker.id, driver.id, stranger.id],
   });
   await context.scenario.expectAlerts([worker, 'request'], [driver, 'request']);
-  return { ...context, coManager, request };
+  const addPeople = (actor, ...people) =>
+    actor.request('PUT', path, { message: 'Are you OK?', userIds: people.map(({ id }) => id) });
+  return { ...context, coManager, drivers, farWorker, request, addPeople };
 }
 
 test("an incident check-in asks exactly the chosen people from the sender's teams", async () => {
@@ -39,4 +42,24 @@ test('a co-manager sees only their own people on its board', async () => {
 test('a co-manager who sees part of the board cannot close it', async () => {
   const { coManager, request } = await startCheckInScenario();
   expect((await coManager.request('PATCH', `/requests/${request.id}`, { action: 'close' })).status).toBe(403);
+});
+
+test('adding people to a running check-in asks only the new ones, on the same board', async () => {
+  const { scenario, manager, worker, farWorker, request, addPeople } = await startCheckInScenario();
+  await addPeople(manager, worker, farWorker);
+  await scenario.expectAlerts([farWorker, 'request']);
+  expect((await readBoard(manager, request.id)).totalCount).toBe(3);
+});
+
+test('a co-manager adds only their own people', async () => {
+  const { scenario, org, coManager, drivers, farWorker, addPeople } = await startCheckInScenario();
+  const newDriver = await org.addUser('Ned Driver', 'worker', { teamIds: [drivers.id] });
+  await addPeople(coManager, newDriver, farWorker);
+  await scenario.expectAlerts([newDriver, 'request']);
+});
+
+test('a closed check-in says that it added nobody', async () => {
+  const { manager, farWorker, request, addPeople } = await startCheckInScenario();
+  await manager.patch(`/requests/${request.id}`, { action: 'close' });
+  expect((await addPeople(manager, farWorker)).body.detail).toMatch(/nobody was added/);
 });

@@ -30,6 +30,14 @@ test('acceptance 12: nearby incident', async () => {
   await expect(page.getByRole('heading', { name: 'Position unknown' })).toBeVisible();
   await page.getByRole('button', { name: 'Send check-in to 1 person' }).click();
   await expect.poll(() => scenario.takeAlerts()).toMatchObject([{ recipientId: worker.id, kind: 'request' }]);
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: /^Incident nearby: Road blocked/ }).click();
+  await expect(page.getByRole('heading', { name: 'Check-in running' })).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Also ask those with no recent position' }).click();
+  await page.getByRole('button', { name: 'Add 1 person to the check-in' }).click();
+  await expect(page.getByText(/^Accounted for\s*0\/2/)).toBeVisible();
+  await expect.poll(() => scenario.takeAlerts()).toMatchObject([{ recipientName: 'Uma Unlocated' }]);
 });
 
 test('after an offline relaunch the alert still shows who was near, until the incident is retracted', async () => {

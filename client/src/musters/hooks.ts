@@ -4,12 +4,18 @@ import {
   listSourceAlarms,
   type PersonAlarm,
 } from '@safety/core/musters/alarms';
-import { buildBoard, listBoardMembers, type Board } from '@safety/core/musters/board';
+import { buildBoard, listBoardMembers, type Board, type BoardMember } from '@safety/core/musters/board';
+import { buildReadership, type Readership } from '@safety/core/musters/readership';
 import type { TeamRequest, TeamResponse } from '@safety/core/musters/records';
+import { managesRoster } from '@safety/core/musters/requests';
+import type { Viewer } from '@safety/core/viewer';
+import { orderBy } from 'es-toolkit';
 import { useMemo } from 'react';
-import { useRecords, useThrottledRecords } from '../react/record-hooks';
-import { useOutboxEntries } from '../react/session-hooks';
-import { predictRosterMembers } from './selectors';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useRecords, useThrottledRecords, useUser } from '../react/record-hooks';
+import { useSession } from '../react/session-hooks';
+import { predictRosterMembers, selectManagedTeams } from './selectors';
 
 function usePersonAlarms(responses: readonly TeamResponse[]): PersonAlarm[] {
   const emergencies = useThrottledRecords('emergency');
@@ -36,22 +42,60 @@ export function useIsOwnAnswerOutranked(request: TeamRequest, response: TeamResp
   return findOutrankingAlarm(ownAlarms, request, response) !== undefined;
 }
 
-export function useBoard(request: TeamRequest): Board {
-  const { id } = request;
+export function useManagerScope(): Pick<Viewer, 'userId' | 'managedTeamIds'> {
+  const { id: userId } = useUser();
+  const teams = useRecords('team');
+  return useMemo(
+    () => ({ userId, managedTeamIds: selectManagedTeams(teams, userId).map(({ id }) => id) }),
+    [userId, teams],
+  );
+}
+
+/** The requests whose boards the user can open: open ones first, then newest first. */
+export function useManagedRequests(): TeamRequest[] {
+  const requests = useRecords('request');
+  const manager = useManagerScope();
+  return useMemo(() => {
+    const managedRequests = requests.filter((request) => managesRoster(manager, request));
+    return orderBy(managedRequests, [({ closedAt }) => closedAt === null, 'createdAt'], ['desc']);
+  }, [requests, manager]);
+}
+
+/** Includes those whom the user's unsent writes will add. Empty without a `requestId`. */
+export function useBoardMembers(requestId: string | undefined): BoardMember[] {
   const users = useRecords('user');
   const rosters = useRecords('roster');
+  const { outbox } = useSession();
+  // Marks have other record ids, so a run of them does not sort the roster again.
+  const writes = useStore(
+    outbox.state,
+    useShallow(({ entries }) =>
+      entries.filter(({ recordId, state }) => recordId === requestId && state !== 'refused'),
+    ),
+  );
+  return useMemo(
+    () =>
+      listBoardMembers([
+        ...rosters.filter((roster) => roster.requestId === requestId),
+        ...writes.map((write) => ({ members: predictRosterMembers(write, users) })),
+      ]),
+    [requestId, rosters, writes, users],
+  );
+}
+
+export function useBoard(request: TeamRequest): Board {
+  const members = useBoardMembers(request.id);
   const visitors = useRecords('visitor');
   const responses = useThrottledRecords('response');
   const alarms = usePersonAlarms(responses);
-  const firstWrite = useOutboxEntries().find(({ recordId }) => recordId === id);
-
-  const members = useMemo(() => {
-    const ownRosters = rosters.filter(({ requestId }) => requestId === id);
-    if (ownRosters.length > 0 || !firstWrite) return listBoardMembers(ownRosters);
-    return listBoardMembers([{ members: predictRosterMembers(firstWrite, users) }]);
-  }, [id, rosters, firstWrite, users]);
   return useMemo(
     () => buildBoard(request, members, responses, visitors, alarms),
     [request, members, responses, visitors, alarms],
   );
+}
+
+export function useReadership(notice: TeamRequest): Readership {
+  const members = useBoardMembers(notice.id);
+  const responses = useThrottledRecords('response');
+  return useMemo(() => buildReadership(notice, members, responses), [notice, members, responses]);
 }

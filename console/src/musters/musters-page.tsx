@@ -1,4 +1,5 @@
 import { Text } from '@mantine/core';
+import { useManagedRequests } from '@safety/client/musters/hooks';
 import { useHasSynced } from '@safety/client/react/session-hooks';
 import { useManagedTeams } from '@safety/client/team/hooks';
 import type { TeamRequest } from '@safety/core/musters/records';
@@ -12,7 +13,6 @@ import { DataTable } from '../ui/table/data-table';
 import type { Column } from '../ui/table/row-table';
 import { RequestButtons } from './request-buttons';
 import { Headcount, RequestAnnunciator, RequestLink } from './request-labels';
-import { useManagedRequests } from './use-requests';
 
 /** Small, because each row builds a whole board for its headcount. */
 const PAGE_SIZE = 10;
@@ -34,7 +34,7 @@ const COLUMNS: Column<TeamRequest>[] = [
     header: 'Sent',
     renderCell: ({ createdAt, createdByName }) => `${formatDateTime(createdAt)}, by ${createdByName}`,
   },
-  { header: 'Accounted for', width: 200, renderCell: (request) => <Headcount request={request} /> },
+  { header: 'Accounted for, or read', width: 200, renderCell: (request) => <Headcount request={request} /> },
 ];
 
 export function MustersPage(): ReactNode {
@@ -53,12 +53,12 @@ export function MustersPage(): ReactNode {
   return (
     <Page
       title="Musters"
-      description="A check-in asks a team whether they are OK. A muster also calls them to an assembly point."
+      description="A notice asks to be read. A check-in asks whether people are OK. A muster also calls them to an assembly point."
       actions={<RequestButtons />}
     >
       <Panel isFlush>
         <DataTable
-          label="Check-ins and musters"
+          label="Notices, check-ins and musters"
           columns={COLUMNS}
           rows={requests}
           getRowKey={({ id }) => id}

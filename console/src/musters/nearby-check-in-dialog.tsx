@@ -1,11 +1,13 @@
 import { Checkbox, Textarea } from '@mantine/core';
+import { useNearbyCheckIn } from '@safety/client/nearby/hooks';
 import { usePresence } from '@safety/client/presence/hooks';
 import { useUser } from '@safety/client/react/record-hooks';
 import { useSession } from '@safety/client/react/session-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import { useManagedMembers } from '@safety/client/team/hooks';
 import type { Incident } from '@safety/core/incidents/records';
-import { MAX_MESSAGE_LENGTH, musterCommands } from '@safety/core/musters/commands';
+import { musterCommands } from '@safety/core/musters/commands';
+import { MAX_MESSAGE_LENGTH } from '@safety/core/musters/words';
 import { nearbyMessages, proximityLabels } from '@safety/core/nearby/messages';
 import { groupByProximity, PROXIMITIES } from '@safety/core/nearby/proximity';
 import { useMemo, type ReactNode } from 'react';
@@ -19,6 +21,7 @@ import { Panel } from '../ui/panel';
 import { LoadingState } from '../ui/states';
 import type { EditorProps } from '../ui/use-editor';
 import { useSchemaForm } from '../ui/use-schema-form';
+import { Headcount, RequestLink } from './request-labels';
 
 function useProximityGroups(incident: Incident): ReturnType<typeof groupByProximity> {
   const manager = useUser();
@@ -34,7 +37,7 @@ function useProximityGroups(incident: Incident): ReturnType<typeof groupByProxim
 }
 
 export function NearbyCheckInDialog({
-  id: requestId,
+  id: newRequestId,
   incident,
   onClose,
 }: EditorProps & { incident: Incident }): ReactNode {
@@ -42,8 +45,10 @@ export function NearbyCheckInDialog({
   const navigate = useNavigate();
   const groups = useProximityGroups(incident);
   const { lastFetchTime, hasFetchFailed } = usePresence();
+  const { running, listUnaskedIds } = useNearbyCheckIn(incident.id);
+  const requestId = running?.id ?? newRequestId;
   const listRecipientIds = (includesUnknown: boolean): string[] =>
-    [...groups.near, ...(includesUnknown ? groups.unknown : [])].map(({ user }) => user.id);
+    listUnaskedIds([...groups.near, ...(includesUnknown ? groups.unknown : [])]);
   const form = useSchemaForm({
     schema: musterCommands.sendIncidentCheckIn.body,
     initialValues: {
@@ -59,7 +64,7 @@ export function NearbyCheckInDialog({
     onSuccess: () => void navigate(getBoardPath(requestId)),
   });
   const { getInputProps, values, errors } = form.fields;
-  const submitLabel = t(nearbyMessages.sendCheckIn, {
+  const submitLabel = t(running ? nearbyMessages.addToCheckIn : nearbyMessages.sendCheckIn, {
     count: listRecipientIds(values.includesUnknown).length,
   });
 
@@ -70,6 +75,15 @@ export function NearbyCheckInDialog({
       submitLabel={submitLabel}
       onClose={onClose}
     >
+      {running && (
+        <Panel title={t(nearbyMessages.checkInRunning)} isFlush>
+          <Checklist>
+            <ChecklistRow label={<RequestLink request={running} />} description={running.message}>
+              <Headcount request={running} />
+            </ChecklistRow>
+          </Checklist>
+        </Panel>
+      )}
       {lastFetchTime === null &&
         (hasFetchFailed ? <Notice tone="caution">Positions could not be loaded.</Notice> : <LoadingState />)}
       {lastFetchTime !== null && (
@@ -88,11 +102,13 @@ export function NearbyCheckInDialog({
         </Panel>
       )}
       <Checkbox
-        label={t(nearbyMessages.includeUnknown, { count: groups.unknown.length })}
+        label={t(nearbyMessages.includeUnknown, { count: listUnaskedIds(groups.unknown).length })}
         {...getInputProps('includesUnknown', { type: 'checkbox' })}
         error={errors.userIds}
       />
-      <Textarea label="Message" rows={2} maxLength={MAX_MESSAGE_LENGTH} {...getInputProps('message')} />
+      {!running && (
+        <Textarea label="Message" rows={2} maxLength={MAX_MESSAGE_LENGTH} {...getInputProps('message')} />
+      )}
     </FormDialog>
   );
 }

@@ -1,25 +1,28 @@
 import { Anchor, Progress, Stack, Text } from '@mantine/core';
-import { useBoard } from '@safety/client/musters/hooks';
+import { useBoard, useReadership } from '@safety/client/musters/hooks';
 import { useRecords } from '@safety/client/react/record-hooks';
 import { useHasSynced } from '@safety/client/react/session-hooks';
 import { markDrill } from '@safety/core/emergencies/wording';
 import { joinParts } from '@safety/core/formatting';
+import { musterAlertMessages } from '@safety/core/musters/alert-messages';
 import { getBoardTone, GROUP_TONES, type Board } from '@safety/core/musters/board';
-import { boardMessages, requestKindLabels } from '@safety/core/musters/messages';
+import { answerLabels, requestKindLabels } from '@safety/core/musters/messages';
+import { formatReadCount } from '@safety/core/musters/readership';
 import type { TeamRequest } from '@safety/core/musters/records';
-import { formatBoardStatus, formatHeadcount } from '@safety/core/musters/wording';
+import { formatBoardStatus, formatClosedLabel, formatHeadcount } from '@safety/core/musters/wording';
 import { Lock, Radio } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { getBoardPath } from '../shell/paths';
 import { Annunciator } from '../ui/annunciator';
-import { summarizeNames, t } from '../ui/format';
+import { formatter, summarizeNames, t } from '../ui/format';
 
 /** "Drill: Muster · Field team". */
-export function useRequestTitle({ kind, drill, teamIds }: TeamRequest): string {
+export function useRequestTitle({ kind, drill, urgent, teamIds, area }: TeamRequest): string {
   const teams = useRecords('team').filter(({ id }) => teamIds.includes(id));
   return joinParts([
-    markDrill(t(requestKindLabels[kind]), drill, t),
+    markDrill(t(urgent ? musterAlertMessages.urgentNoticeTitle : requestKindLabels[kind]), drill, t),
+    area && `Within ${formatter.formatNumber(area.radiusKm)} km`,
     summarizeNames(teams.map(({ name }) => name)),
   ]);
 }
@@ -33,8 +36,9 @@ export function RequestLink({ request }: { request: TeamRequest }): ReactNode {
 }
 
 export function RequestAnnunciator({ request }: { request: TeamRequest }): ReactNode {
-  if (request.closedAt) return <Annunciator tone="neutral" icon={Lock} label={t(boardMessages.closed)} />;
-  return <Annunciator tone="accent" icon={Radio} label="Open" />;
+  if (request.closedAt)
+    return <Annunciator tone="neutral" icon={Lock} label={formatClosedLabel(request, t)} />;
+  return <Annunciator tone="accent" icon={Radio} label={request.kind === 'notice' ? 'In force' : 'Open'} />;
 }
 
 /** Repeats the figures beside it, so screen readers skip it. The empty track stands for those yet to answer. */
@@ -59,7 +63,22 @@ export function BoardProgress({
   );
 }
 
-export function Headcount({ request }: { request: TeamRequest }): ReactNode {
+function ReadCount({ request }: { request: TeamRequest }): ReactNode {
+  const readership = useReadership(request);
+  if (!useHasSynced('people')) return null;
+  return (
+    <Stack gap="xxs" align="flex-end" miw={160}>
+      <Text size="xl" fw={700}>
+        {formatReadCount(readership)}
+      </Text>
+      <Text size="sm" c="dimmed">
+        {t(answerLabels.read)}
+      </Text>
+    </Stack>
+  );
+}
+
+function RollCallCount({ request }: { request: TeamRequest }): ReactNode {
   const board = useBoard(request);
   const hasSynced = useHasSynced('people');
   if (!hasSynced || board.totalCount === 0) return null;
@@ -74,4 +93,8 @@ export function Headcount({ request }: { request: TeamRequest }): ReactNode {
       </Text>
     </Stack>
   );
+}
+
+export function Headcount({ request }: { request: TeamRequest }): ReactNode {
+  return request.kind === 'notice' ? <ReadCount request={request} /> : <RollCallCount request={request} />;
 }

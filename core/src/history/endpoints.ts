@@ -4,7 +4,7 @@ import { EMERGENCY_KINDS, EMERGENCY_OUTCOMES } from '../emergencies/causes';
 import { defineEndpoint } from '../endpoint-definition';
 import { createTextSchema, idParamsSchema, idSchema, timestampSchema } from '../fields';
 import { DEFAULT_PAGE_SIZE, incidentQuerySchema } from '../incidents/endpoints';
-import { REQUEST_KINDS } from '../musters/records';
+import { ROLL_CALL_KINDS } from '../musters/records';
 import { MAX_SEARCH_LENGTH } from '../search';
 import type { Role } from '../viewer';
 import { boardPeriodSchema, boardSummarySchema } from './board-summary';
@@ -40,7 +40,7 @@ export type EmergencyQuery = z.output<typeof emergencyQuerySchema>;
 
 /** `text` searches the message. */
 export const musterQuerySchema = eventQuerySchema.extend({
-  kind: z.enum(REQUEST_KINDS).optional(),
+  kind: z.enum(ROLL_CALL_KINDS).optional(),
   teamId: idSchema.optional(),
 });
 export type MusterQuery = z.output<typeof musterQuerySchema>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineAlertKind } from '../alert-definition';
+import { defineAlertKind, sendByPush } from '../alert-definition';
 import { markDrill } from '../emergencies/wording';
 import { MINUTE_MS } from '../time';
 import { musterAlertMessages as messages } from './alert-messages';
@@ -13,17 +13,26 @@ export const musterAlertKinds = {
       subject: z.string(),
       requestKind: z.enum(REQUEST_KINDS),
       drill: z.boolean(),
+      isUrgent: z.boolean().optional(),
       isClosed: z.boolean().optional(),
     }),
     urgency: 'high',
-    smsUrgency: 'normal',
     target: 'request',
-    getChannelDelays: ({ requestKind }) =>
-      requestKind === 'muster' ? { push: 0, sms: MUSTER_TEXT_DELAY_MS } : { push: 0 },
+    // Its text is queued by the server's `textRequests`, because the delay depends on the recipient.
+    getChannelDelays: sendByPush,
     lockScreenText: messages.lockScreen,
+    getOverrides({ requestKind, isUrgent }) {
+      if (requestKind !== 'notice') return {};
+      return isUrgent
+        ? { lockScreenText: messages.urgentNoticeLockScreen }
+        : { lockScreenText: messages.noticeLockScreen, urgency: 'normal' };
+    },
     hasEnded: ({ isClosed }) => isClosed === true,
-    formatTitle: (details, t) =>
-      markDrill(t(details.isClosed ? messages.closedTitle : messages.title, details), details.drill, t),
+    isStanding: ({ requestKind, isClosed }) => requestKind === 'notice' && !isClosed,
+    formatTitle({ requestKind, drill, isUrgent, isClosed }, t) {
+      const openTitle = isUrgent ? messages.urgentNoticeTitle : messages.title;
+      return markDrill(t(isClosed ? messages.closedTitle : openTitle, { requestKind }), drill, t);
+    },
     formatText: ({ subject, isClosed }, t) => (isClosed ? t(messages.closedText, { subject }) : subject),
   }),
 };

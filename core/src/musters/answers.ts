@@ -1,7 +1,13 @@
 import { sortBy } from 'es-toolkit';
 import type { User } from '../accounts/records';
 import type { Person } from '../emergencies/causes';
-import { hasOpenHelpCall, type Answer, type TeamRequest, type TeamResponse } from './records';
+import {
+  hasOpenHelpCall,
+  isStandingNotice,
+  type Answer,
+  type TeamRequest,
+  type TeamResponse,
+} from './records';
 
 export interface AnswerInput {
   answer: Answer['answer'];
@@ -103,6 +109,8 @@ export function addAnswer(
     userName: subject.displayName,
     teamIds: subject.teamIds,
     rosterTeamIds,
+    fallbackManagerId: request.fallbackManagerId,
+    isStanding: isStandingNotice(request),
     ...current,
     ...effective,
     history,

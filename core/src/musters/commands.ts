@@ -2,7 +2,7 @@ import { compact, intersection, uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { supervisesTeam } from '../accounts/oversight';
 import { TEAM_MANAGER_ROLES } from '../accounts/records';
-import { defineCommand, getIdParam } from '../command-definition';
+import { defineCommand, getIdParam, type PredictionContext } from '../command-definition';
 import { pinProofSchema } from '../emergencies/pins/commands';
 import {
   createIdListSchema,
@@ -15,21 +15,51 @@ import {
 import { assemblyPointInputSchema } from '../places/commands';
 import { ROLES } from '../viewer';
 import { addAnswer } from './answers';
+import { audienceSchema, getSoleTeamId, listAudienceTeamIds } from './audience';
 import { undoMarks } from './marks';
-import { ANSWERS, getResponseId, REQUEST_KINDS } from './records';
+import { ANSWERS, getResponseId } from './records';
 import { createRequest, createVisitor } from './requests';
+import { templateCommands } from './template-commands';
+import { requestMessageSchema, requestWordsSchema } from './words';
 
-export const MAX_MESSAGE_LENGTH = 500;
 export const MAX_REASON_LENGTH = 300;
 export const MAX_ASSEMBLY_POINTS = 20;
-export const MAX_INCIDENT_CHECK_IN_PEOPLE = 10_000;
+export const MAX_LISTED_PEOPLE = 10_000;
 
-export const requestMessageSchema = createTextSchema(1, MAX_MESSAGE_LENGTH);
 const visitorParamsSchema = idParamsSchema.extend({ visitorId: idSchema });
+
+const UPDATE_REQUEST_NAME = 'requests.update';
+const closingSchema = z.object({ action: z.literal('close') });
+
+const isClosingQueuedSchema = z
+  .boolean()
+  .optional()
+  .describe(
+    'The caller has already closed the request, in a write that will follow. Nobody is called to action',
+  );
+
+/** A long backlog takes several requests, so the server may not yet know that this write is outdated. */
+function markQueuedClosing<Body>(body: Body, laterWrites: { command: string; body?: unknown }[]): Body {
+  const isClosingQueued = laterWrites.some(
+    (write) => write.command === UPDATE_REQUEST_NAME && closingSchema.safeParse(write.body).success,
+  );
+  return isClosingQueued ? { ...body, isClosingQueued } : body;
+}
+
+/** The teams of `userIds` that `user` manages, as far as the client knows. */
+function predictTeamIds(
+  userIds: string[],
+  { user, getRecord }: Pick<PredictionContext<unknown, unknown, 'request'>, 'user' | 'getRecord'>,
+): string[] {
+  return uniq(userIds.flatMap((userId) => getRecord('user', userId)?.teamIds ?? [])).filter((teamId) =>
+    supervisesTeam(user.id, getRecord('team', teamId)),
+  );
+}
 
 const answerRequest = defineCommand({
   name: 'responses.answer',
   auditLabel: 'Answered a muster or check-in',
+  actionLabels: { read: 'Read a notice' },
   summary: "Answer a request, or as a manager answer on a member's behalf",
   method: 'PUT',
   path: '/requests/:id/responses/:userId',
@@ -51,6 +81,7 @@ const answerRequest = defineCommand({
   lane: 'safety',
   roles: ROLES,
   isOwnSafety: true,
+  raisesAlarm: ({ answer }) => answer === 'help',
   recordType: 'response',
   getRecordId: (params) => getResponseId(params.id, params.userId),
   getAction: (body) => body.answer,
@@ -68,78 +99,93 @@ const answerRequest = defineCommand({
 });
 
 export const musterCommands = {
+  ...templateCommands,
   sendRequest: defineCommand({
     name: 'requests.send',
-    auditLabel: 'Sent a muster or check-in',
-    actionLabels: { muster: 'Started a muster', checkin: 'Sent a check-in' },
-    summary: "Send a check-in to a team, or start a muster. The team's active members become the roster",
+    auditLabel: 'Sent a notice, check-in or muster',
+    actionLabels: { muster: 'Started a muster', checkin: 'Sent a check-in', notice: 'Sent a notice' },
+    summary:
+      'Send a notice or a check-in, or start a muster, for teams or an area. Its active people become the roster',
     method: 'PUT',
     path: '/requests/:id',
     params: idParamsSchema,
-    body: z.object({
-      teamId: idSchema,
-      kind: z.enum(REQUEST_KINDS),
-      message: requestMessageSchema,
-      assemblyPointIds: createIdListSchema(MAX_ASSEMBLY_POINTS).default([]),
-      unsentAssemblyPoints: z
-        .array(assemblyPointInputSchema.extend({ id: idSchema }))
-        .max(MAX_ASSEMBLY_POINTS)
-        .default([])
-        .describe('Those of assemblyPointIds whose own write may still be queued in a slower lane'),
-      drill: z.boolean().default(false),
-    }),
+    body: audienceSchema
+      .safeExtend({
+        ...requestWordsSchema.shape,
+        listedUserIds: createIdListSchema(MAX_LISTED_PEOPLE)
+          .default([])
+          .describe(
+            "Adds to `area` those whom the sender's device put on the board, wherever they are by now",
+          ),
+        expiresAt: timestampInputSchema.nullish().describe('When a notice ends'),
+        assemblyPointIds: createIdListSchema(MAX_ASSEMBLY_POINTS).default([]),
+        unsentAssemblyPoints: z
+          .array(assemblyPointInputSchema.extend({ id: idSchema }))
+          .max(MAX_ASSEMBLY_POINTS)
+          .default([])
+          .describe('Those of assemblyPointIds whose own write may still be queued in a slower lane'),
+        drill: z.boolean().default(false),
+        isClosingQueued: isClosingQueuedSchema,
+      })
+      .refine(({ kind, expiresAt }) => kind === 'notice' || !expiresAt, {
+        path: ['expiresAt'],
+        error: 'Only a notice can expire',
+      }),
     lane: 'safety',
     roles: TEAM_MANAGER_ROLES,
     recordType: 'request',
     getRecordId: getIdParam,
     getAction: (body) => body.kind,
+    amendBody: markQueuedClosing,
     predict({ current, params: { id }, body, user, issuedAt: createdAt, getRecord }) {
       const assemblyPoints = compact(
         body.assemblyPointIds.map((pointId) => getRecord('assemblyPoint', pointId)),
       );
-      return (
-        current ?? createRequest(user, { ...body, id, teamIds: [body.teamId], assemblyPoints, createdAt })
-      );
+      const teamIds = listAudienceTeamIds(body, predictTeamIds(body.listedUserIds, { user, getRecord }));
+      const teamId = getSoleTeamId(body);
+      return current ?? createRequest(user, { ...body, id, teamId, teamIds, assemblyPoints, createdAt });
     },
   }),
   sendIncidentCheckIn: defineCommand({
     name: 'requests.sendForIncident',
     auditLabel: 'Sent a check-in to people near an incident',
-    summary: "Send a check-in about an incident to chosen people from any of the caller's teams",
+    summary:
+      "Send a check-in about an incident to chosen people of the caller's teams, or add them to an open one",
     method: 'PUT',
     path: '/incidents/:id/check-ins/:requestId',
     params: idParamsSchema.extend({ requestId: idSchema }),
     body: z.object({
       message: requestMessageSchema,
-      userIds: createIdListSchema(MAX_INCIDENT_CHECK_IN_PEOPLE).min(1),
+      userIds: createIdListSchema(MAX_LISTED_PEOPLE).min(1),
+      isClosingQueued: isClosingQueuedSchema,
     }),
     lane: 'safety',
     roles: TEAM_MANAGER_ROLES,
     recordType: 'request',
     getRecordId: (params) => params.requestId,
+    amendBody: markQueuedClosing,
     predict({ current, params, body: { message, userIds }, user, issuedAt: createdAt, getRecord }) {
       if (current) return current;
-      const teamIds = uniq(userIds.flatMap((userId) => getRecord('user', userId)?.teamIds ?? [])).filter(
-        (teamId) => supervisesTeam(user.id, getRecord('team', teamId)),
-      );
+      const teamIds = predictTeamIds(userIds, { user, getRecord });
       const { requestId: id, id: incidentId } = params;
       return createRequest(user, { id, kind: 'checkin', message, teamIds, incidentId, createdAt });
     },
   }),
   updateRequest: defineCommand({
-    name: 'requests.update',
-    auditLabel: 'Reminded or closed a muster or check-in',
-    actionLabels: { close: 'Closed a muster or check-in', remind: 'Sent a reminder' },
-    summary: 'Close a request, or remind those who have not answered',
+    name: UPDATE_REQUEST_NAME,
+    auditLabel: 'Reminded or closed a request',
+    actionLabels: { close: 'Closed a muster, check-in or notice', remind: 'Sent a reminder' },
+    summary: 'Close a request or withdraw a notice, or remind those who have not answered',
     method: 'PATCH',
     path: '/requests/:id',
     params: idParamsSchema,
-    body: z.object({ action: z.enum(['close', 'remind']) }),
+    body: z.object({ action: z.enum(['close', 'remind']), isClosingQueued: isClosingQueuedSchema }),
     lane: 'safety',
     roles: TEAM_MANAGER_ROLES,
     recordType: 'request',
     getRecordId: getIdParam,
     getAction: (body) => body.action,
+    amendBody: markQueuedClosing,
     predict({ current, body, issuedAt }) {
       if (!current || current.closedAt) return current;
       return body.action === 'close'

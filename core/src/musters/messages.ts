@@ -1,6 +1,7 @@
 import { defineMessages } from '../i18n';
 
 export const requestKindLabels = defineMessages({
+  notice: { en: 'Notice', fr: 'Avis', es: 'Aviso', ar: 'إعلان' },
   checkin: { en: 'Check-in', fr: 'Demande de nouvelles', es: 'Control de estado', ar: 'طلب اطمئنان' },
   muster: { en: 'Muster', fr: 'Rassemblement', es: 'Recuento', ar: 'نداء تجمّع' },
 });
@@ -8,6 +9,7 @@ export const requestKindLabels = defineMessages({
 export const answerLabels = defineMessages({
   ok: { en: "I'm OK", fr: 'Je vais bien', es: 'Estoy bien', ar: 'أنا بخير' },
   help: { en: 'Need help', fr: 'Besoin d’aide', es: 'Necesito ayuda', ar: 'أحتاج مساعدة' },
+  read: { en: 'Read', fr: 'Lu', es: 'Leído', ar: 'مقروء' },
 });
 
 export const boardGroupLabels = defineMessages({
@@ -153,10 +155,10 @@ export const boardMessages = defineMessages({
     ar: 'لا أحد يطابق هذا البحث.',
   },
   close: {
-    en: '{kind, select, muster {Close muster} other {Close check-in}}',
-    fr: '{kind, select, muster {Clôturer le rassemblement} other {Clôturer la demande}}',
-    es: '{kind, select, muster {Cerrar recuento} other {Cerrar control}}',
-    ar: '{kind, select, muster {إغلاق نداء التجمّع} other {إغلاق طلب الاطمئنان}}',
+    en: '{kind, select, notice {Withdraw notice} muster {Close muster} other {Close check-in}}',
+    fr: '{kind, select, notice {Retirer l’avis} muster {Clôturer le rassemblement} other {Clôturer la demande}}',
+    es: '{kind, select, notice {Retirar aviso} muster {Cerrar recuento} other {Cerrar control}}',
+    ar: '{kind, select, notice {سحب الإعلان} muster {إغلاق نداء التجمّع} other {إغلاق طلب الاطمئنان}}',
   },
   closeWithMissing: {
     en: '{count, plural, one {Close with # person not accounted for?} other {Close with # people not accounted for?}}',
@@ -180,12 +182,6 @@ export const boardMessages = defineMessages({
 
 /** What a manager reads while sending and running a request. */
 export const requestMessages = defineMessages({
-  recipientCount: {
-    en: '{count, plural, one {# person will be asked} other {# people will be asked}}',
-    fr: '{count, plural, one {# personne sera sollicitée} other {# personnes seront sollicitées}}',
-    es: '{count, plural, one {Se preguntará a # persona} other {Se preguntará a # personas}}',
-    ar: 'عدد من سيصلهم الطلب: {count, number}',
-  },
   defaultMessage: {
     en: '{kind, select, muster {Go to an assembly point now and check in.} other {Please confirm that you are OK.}}',
     fr: '{kind, select, muster {Rejoignez un point de rassemblement et signalez-vous.} other {Merci de confirmer que vous allez bien.}}',

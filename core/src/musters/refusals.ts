@@ -7,6 +7,42 @@ export const musterRefusals = defineMessages({
     es: 'Esta solicitud no se le envió a usted.',
     ar: 'لم يُرسل هذا الطلب إليك.',
   },
+  teamNotManaged: {
+    en: 'You do not manage this team.',
+    fr: 'Vous ne gérez pas cette équipe.',
+    es: 'Usted no gestiona este equipo.',
+    ar: 'أنت لا تدير هذا الفريق.',
+  },
+  pastExpiry: {
+    en: 'The end time must be in the future.',
+    fr: 'L’heure de fin doit être dans le futur.',
+    es: 'La hora de fin debe ser futura.',
+    ar: 'يجب أن يكون وقت الانتهاء في المستقبل.',
+  },
+  wrongAnswer: {
+    en: 'A notice can only be read, and only by its recipient. A check-in or muster needs “ok” or “help”.',
+    fr: 'Un avis ne peut être que lu, par son destinataire. Les autres demandes attendent « ok » ou « help ».',
+    es: 'Un aviso solo puede leerlo su destinatario. Las demás solicitudes necesitan «ok» o «help».',
+    ar: 'الإعلان يقرؤه متلقّيه فقط. أما الطلبات الأخرى فتحتاج إلى «ok» أو «help».',
+  },
+  closedBeforeAdding: {
+    en: 'This check-in is closed, so nobody was added. Send a new one.',
+    fr: 'Cette demande est clôturée : personne n’a été ajouté. Envoyez-en une nouvelle.',
+    es: 'Este control está cerrado, así que no se añadió a nadie. Envíe uno nuevo.',
+    ar: 'طلب الاطمئنان هذا مغلق، فلم يُضف أحد. أرسل طلبًا جديدًا.',
+  },
+  othersTemplate: {
+    en: 'Only its author or an admin can change this template.',
+    fr: 'Seul son auteur ou un administrateur peut modifier ce modèle.',
+    es: 'Solo su autor o un administrador puede cambiar esta plantilla.',
+    ar: 'لا يغيّر هذا القالب إلا كاتبه أو مسؤول النظام.',
+  },
+  tooManyTemplates: {
+    en: 'There are too many templates. Delete one first.',
+    fr: 'Il y a trop de modèles. Supprimez-en un d’abord.',
+    es: 'Hay demasiadas plantillas. Elimine una primero.',
+    ar: 'عدد القوالب كبير جدًا. احذف أحدها أولًا.',
+  },
   notOnRoster: {
     en: 'You can answer only for people on the roster of a team that you manage.',
     fr: 'Vous ne pouvez répondre que pour les personnes sollicitées dans vos équipes.',

@@ -3,9 +3,11 @@ import { joinParts, type Formatter } from '../formatting';
 import type { Translate } from '../i18n';
 import { findEffectiveAnswer } from './answers';
 import type { Board, BoardMember } from './board';
+import type { Reach } from './endpoints';
 import { isSafeMark } from './marks';
 import { answerLabels, boardMessages } from './messages';
 import type { Answer, TeamRequest, TeamResponse } from './records';
+import { noticeMessages, sendMessages } from './send-messages';
 
 const MAX_LISTED_NAMES = 20;
 
@@ -39,6 +41,26 @@ export function formatMemberNames(members: BoardMember[], t: Translate, { format
   const names = members.slice(0, MAX_LISTED_NAMES).map(({ name }) => name);
   const count = members.length - names.length;
   return formatList(count > 0 ? [...names, t(boardMessages.otherPeople, { count })] : names);
+}
+
+/** "12 people · 1 cannot be reached · up to 3 texts", as far as it is known. */
+export function formatReach(
+  { recipientCount, unreachableCount, textCount }: Partial<Reach>,
+  t: Translate,
+): string {
+  const people = recipientCount !== undefined && t(sendMessages.recipientCount, { count: recipientCount });
+  if (recipientCount === 0) return joinParts([people]);
+  if (unreachableCount === undefined || textCount === undefined)
+    return joinParts([people, t(sendMessages.reachUnknown)]);
+  return joinParts([
+    people,
+    t(sendMessages.unreachableCount, { count: unreachableCount }),
+    t(sendMessages.textCount, { count: textCount }),
+  ]);
+}
+
+export function formatClosedLabel({ kind }: TeamRequest, t: Translate): string {
+  return t(kind === 'notice' ? noticeMessages.ended : boardMessages.closed);
 }
 
 /** "3/4". */

@@ -24,6 +24,18 @@ export const nearbyMessages = defineMessages({
     es: '{count, plural, =0 {Enviar control} one {Enviar control a # persona} other {Enviar control a # personas}}',
     ar: '{count, plural, =0 {إرسال طلب اطمئنان} one {إرسال طلب اطمئنان إلى شخص واحد} two {إرسال طلب اطمئنان إلى شخصين} few {إرسال طلب اطمئنان إلى # أشخاص} other {إرسال طلب اطمئنان إلى # شخصًا}}',
   },
+  addToCheckIn: {
+    en: '{count, plural, =0 {Nobody new to ask} one {Add # person to the check-in} other {Add # people to the check-in}}',
+    fr: '{count, plural, =0 {Personne d’autre à solliciter} one {Ajouter # personne à la demande} other {Ajouter # personnes à la demande}}',
+    es: '{count, plural, =0 {Nadie más a quien preguntar} one {Añadir # persona al control} other {Añadir # personas al control}}',
+    ar: '{count, plural, =0 {لا أحد جديد لسؤاله} other {إضافة # إلى طلب الاطمئنان}}',
+  },
+  checkInRunning: {
+    en: 'Check-in running',
+    fr: 'Demande de nouvelles en cours',
+    es: 'Control en curso',
+    ar: 'طلب اطمئنان جارٍ',
+  },
   includeUnknown: {
     en: 'Also ask those with no recent position ({count, number})',
     fr: 'Inclure ceux sans position récente ({count, number})',

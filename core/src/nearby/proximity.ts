@@ -3,7 +3,7 @@ import type { User } from '../accounts/records';
 import { getBoundingCircle, getDistanceM, isInsideRing } from '../geography/geometry';
 import type { Point } from '../geography/position';
 import type { Incident } from '../incidents/records';
-import type { Presence } from '../presence/presence';
+import type { LastLocation, Presence } from '../presence/presence';
 import { HOUR_MS } from '../time';
 
 /** An older position cannot show that someone is away from an incident. */
@@ -37,7 +37,14 @@ export function getManagerRadiusKm(manager: RadiusOwner, member: RadiusOwner): n
   return Math.max(manager.nearbyRadiusKm, member.nearbyRadiusKm);
 }
 
-/** Groups a manager's people, nearest first. Only a recent, sufficiently accurate position is clear. */
+/** `marginKm` is how far outside the radius `location` is. Only a recent, sufficiently accurate one is clear. */
+export function getProximity(location: LastLocation, marginKm: number, now: number): Proximity {
+  if (marginKm <= 0) return 'near';
+  const isRecent = now - Date.parse(location.at) <= RECENT_POSITION_MS;
+  return isRecent && marginKm * 1000 > (location.accuracyM ?? 0) ? 'clear' : 'unknown';
+}
+
+/** Groups a manager's people, nearest first. */
 export function groupByProximity(
   incident: IncidentExtent,
   manager: RadiusOwner,
@@ -53,12 +60,8 @@ export function groupByProximity(
       continue;
     }
     const distanceKm = measureDistanceKm(location);
-    const marginM = (distanceKm - getManagerRadiusKm(manager, user)) * 1000;
-    const isReliable =
-      now - Date.parse(location.at) <= RECENT_POSITION_MS && marginM > (location.accuracyM ?? 0);
-    const person = { user, position: { distanceKm, at: location.at } };
-    if (marginM <= 0) groups.near.push(person);
-    else groups[isReliable ? 'clear' : 'unknown'].push(person);
+    const proximity = getProximity(location, distanceKm - getManagerRadiusKm(manager, user), now);
+    groups[proximity].push({ user, position: { distanceKm, at: location.at } });
   }
   return mapValues(groups, (group) =>
     sortBy(group, [({ position }) => position?.distanceKm ?? Infinity, ({ user }) => user.displayName]),

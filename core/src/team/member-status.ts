@@ -5,7 +5,13 @@ import { listOpenEmergencies } from '../emergencies/order';
 import type { DuressWarning, Emergency } from '../emergencies/records';
 import { isFlagCurrent, type WelfareFlag } from '../emergencies/welfare-flags';
 import { findOwnAnswer } from '../musters/answers';
-import { hasOpenHelpCall, type Roster, type TeamRequest, type TeamResponse } from '../musters/records';
+import {
+  hasOpenHelpCall,
+  isOpenRollCall,
+  type Roster,
+  type TeamRequest,
+  type TeamResponse,
+} from '../musters/records';
 import type { Geofence, GeofenceEvent } from '../places/records';
 import type { Presence } from '../presence/presence';
 import type { Sos } from '../sos/records';
@@ -88,7 +94,7 @@ function indexByUserId<Value extends { userId: string }>(
 }
 
 export function listMemberActivities(members: readonly User[], records: TeamRecords): MemberActivity[] {
-  const openRequestIds = new Set(records.requests.filter(({ closedAt }) => !closedAt).map(({ id }) => id));
+  const openRequestIds = new Set(records.requests.filter(isOpenRollCall).map(({ id }) => id));
   const getOpenMemberships = indexByUserId(
     records.rosters
       .filter(({ requestId }) => openRequestIds.has(requestId))

@@ -2,6 +2,8 @@ import type { OutboxEntry } from '@safety/client/outbox/outbox-entry';
 import { joinParts } from '@safety/core/formatting';
 import { musterCommands } from '@safety/core/musters/commands';
 import { answerLabels, boardMessages } from '@safety/core/musters/messages';
+import { sendLabels, sendMessages } from '@safety/core/musters/send-messages';
+import { templateCommands } from '@safety/core/musters/template-commands';
 import type { FeatureContext } from '../shell/feature';
 
 export function describeMusterWrite(
@@ -12,11 +14,7 @@ export function describeMusterWrite(
   const memberName = params.userId && session.view.get('user', params.userId)?.displayName;
   switch (command) {
     case sendRequest.name:
-      return t(
-        sendRequest.body.parse(body).kind === 'muster'
-          ? boardMessages.startMuster
-          : boardMessages.sendCheckIn,
-      );
+      return t(sendLabels[sendRequest.body.parse(body).kind]);
     case sendIncidentCheckIn.name:
       return t(boardMessages.sendCheckIn);
     case updateRequest.name: {
@@ -34,6 +32,10 @@ export function describeMusterWrite(
       return t(boardMessages.addVisitor);
     case musterCommands.removeVisitor.name:
       return t(boardMessages.removeVisitor, { name: t(boardMessages.visitor) });
+    case templateCommands.saveTemplate.name:
+      return t(sendMessages.saveTemplate);
+    case templateCommands.deleteTemplate.name:
+      return t(sendMessages.deleteTemplate);
     default:
       return undefined;
   }

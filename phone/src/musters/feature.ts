@@ -1,19 +1,19 @@
 import { boardMessages } from '@safety/core/musters/messages';
-import { hasOpenHelpCall } from '@safety/core/musters/records';
+import { hasOpenHelpCall, type RequestKind } from '@safety/core/musters/records';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { PhoneFeature } from '../shell/feature';
 import { BoardScreen } from './board/board-screen';
 import { describeMusterWrite } from './describe-write';
 import { messages } from './messages';
+import { OwnNotices, UnreadNoticeBanner } from './notices/own-notices';
 import { OpenRequests, OwnRequestNotice } from './open-requests';
 import { ResponseScreen } from './response/response-screen';
-import { SendCheckInScreen, StartMusterScreen } from './send-request-screen';
+import { SendScreen } from './send/send-screen';
 import { RequestHistoryScreen } from './team-requests';
 
 declare module '../shell/routes' {
   interface ScreenParams {
-    SendCheckIn: { teamId: string };
-    StartMuster: { teamId: string };
+    SendRequest: { kind: RequestKind; teamId: string };
     MusterBoard: { requestId: string };
     RequestHistory: undefined;
     RequestResponse: { requestId: string };
@@ -22,14 +22,13 @@ declare module '../shell/routes' {
 
 export const mustersFeature: PhoneFeature = {
   screens: {
-    SendCheckIn: { title: boardMessages.sendCheckIn, component: SendCheckInScreen },
-    StartMuster: { title: boardMessages.startMuster, component: StartMusterScreen },
+    SendRequest: { title: boardMessages.startMuster, component: SendScreen },
     MusterBoard: { title: messages.board, component: BoardScreen },
     RequestHistory: { title: messages.history, component: RequestHistoryScreen },
     RequestResponse: { title: messages.openRequests, component: ResponseScreen },
   },
-  notices: [OwnRequestNotice],
-  safetySections: [OpenRequests],
+  notices: [OwnRequestNotice, UnreadNoticeBanner],
+  safetySections: [OwnNotices, OpenRequests],
   alertRoutes: { request: ({ refId }) => ({ screen: 'RequestResponse', params: { requestId: refId } }) },
   alertIcons: { request: Megaphone },
   describeWrite: describeMusterWrite,

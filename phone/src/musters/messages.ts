@@ -18,10 +18,10 @@ export const messages = defineMessages({
     ar: 'لوحة الردود',
   },
   history: {
-    en: 'Check-ins and musters',
-    fr: 'Demandes et rassemblements',
-    es: 'Controles y recuentos',
-    ar: 'طلبات الاطمئنان والتجمّع',
+    en: 'Notices, check-ins and musters',
+    fr: 'Avis, demandes et rassemblements',
+    es: 'Avisos, controles y recuentos',
+    ar: 'الإعلانات والطلبات ونداءات التجمّع',
   },
   noHistory: {
     en: 'Nothing sent in the last 30 days',
@@ -53,6 +53,33 @@ export const messages = defineMessages({
     fr: 'Saisissez un message.',
     es: 'Escriba un mensaje.',
     ar: 'أدخل رسالة.',
+  },
+  expiry: { en: 'Ends', fr: 'Fin', es: 'Termina', ar: 'ينتهي' },
+  notices: { en: 'Notices', fr: 'Avis', es: 'Avisos', ar: 'الإعلانات' },
+  markRead: { en: 'I have read this', fr: 'J’ai lu cet avis', es: 'Lo he leído', ar: 'قرأت هذا' },
+  hasExpiry: {
+    en: 'Ends at a set time',
+    fr: 'Prend fin à une heure fixée',
+    es: 'Termina a una hora fijada',
+    ar: 'ينتهي في وقت محدد',
+  },
+  hasExpiryHint: {
+    en: 'Otherwise it stays until you withdraw it.',
+    fr: 'Sinon, il reste jusqu’à son retrait.',
+    es: 'Si no, sigue hasta que lo retire.',
+    ar: 'وإلا بقي حتى تسحبه.',
+  },
+  areaMap: {
+    en: 'Map. Tap the centre of the area.',
+    fr: 'Carte. Touchez le centre de la zone.',
+    es: 'Mapa. Toque el centro de la zona.',
+    ar: 'خريطة. المس مركز المنطقة.',
+  },
+  noticeEnded: {
+    en: 'This notice is no longer in force.',
+    fr: 'Cet avis n’est plus en vigueur.',
+    es: 'Este aviso ya no está vigente.',
+    ar: 'لم يعد هذا الإعلان ساريًا.',
   },
   newAssemblyPoint: {
     en: 'New assembly point',

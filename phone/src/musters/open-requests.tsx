@@ -1,49 +1,26 @@
-import { selectOpenRequests, type OwnRequest } from '@safety/client/musters/selectors';
-import { useRecords, useUser } from '@safety/client/react/record-hooks';
-import { usePendingWrites, useSession } from '@safety/client/react/session-hooks';
+import type { OwnRequest } from '@safety/client/musters/selectors';
+import { usePendingWrites } from '@safety/client/react/session-hooks';
 import { markDrill } from '@safety/core/emergencies/wording';
 import { needsOwnAnswer } from '@safety/core/musters/answers';
 import { answerLabels } from '@safety/core/musters/messages';
-import {
-  getResponseId,
-  hasOpenHelpCall,
-  type TeamRequest,
-  type TeamResponse,
-} from '@safety/core/musters/records';
-import { compact } from 'es-toolkit';
-import { useMemo, useSyncExternalStore, type ReactNode } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+import { hasOpenHelpCall } from '@safety/core/musters/records';
+import { getLocalMessage } from '@safety/core/musters/requests';
+import { noticeMessages } from '@safety/core/musters/send-messages';
+import type { ReactNode } from 'react';
 import { formatAlarmStatus } from '../emergencies/own-alarm-status';
 import { UnsentAnnunciator } from '../outbox/unsent-annunciator';
 import { useOpenRoute } from '../shell/navigation';
 import { Notice } from '../shell/notices';
 import { Annunciator } from '../ui/annunciator';
-import { useTranslate } from '../ui/locale';
+import { useLanguage, useTranslate } from '../ui/locale';
 import { Row, RowGroup } from '../ui/row';
 import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 import { messages } from './messages';
 import { RequestDetails } from './request-summary';
+import { useOpenRequests } from './use-own-requests';
 
-/** Looked up by id, so that a flood of other people's answers causes no render. */
-function useOwnResponses(requests: readonly TeamRequest[]): TeamResponse[] {
-  const { view } = useSession();
-  const userId = useUser().id;
-  const responseIds = useMemo(() => requests.map(({ id }) => getResponseId(id, userId)), [requests, userId]);
-  const selectResponses = useShallow((ids: string[]) => compact(ids.map((id) => view.get('response', id))));
-  return useSyncExternalStore(view.subscribe, () => selectResponses(responseIds));
-}
-
-function useOpenRequests(): OwnRequest[] {
-  const { id } = useUser();
-  const requests = useRecords('request');
-  const responses = useOwnResponses(requests);
-  const alerts = useRecords('alert');
-  return useMemo(
-    () => selectOpenRequests(id, requests, responses, alerts),
-    [id, requests, responses, alerts],
-  );
-}
+const ANSWER_TONES = { ok: 'safe', help: 'danger', read: 'neutral' } as const;
 
 export function OpenRequests(): ReactNode {
   const t = useTranslate();
@@ -63,32 +40,27 @@ export function OpenRequests(): ReactNode {
   );
 }
 
-function OwnRequestRow({ request, response }: OwnRequest): ReactNode {
+export function OwnRequestRow({ request, response }: OwnRequest): ReactNode {
   const openRoute = useOpenRoute();
   return (
     <Row
-      title={request.message}
+      title={getLocalMessage(request, useLanguage())}
       onPress={() => openRoute({ screen: 'RequestResponse', params: { requestId: request.id } })}
     >
       <RequestDetails request={request}>
-        <AnswerAnnunciator response={response} />
+        <AnswerAnnunciator request={request} response={response} />
       </RequestDetails>
     </Row>
   );
 }
 
-function AnswerAnnunciator({ response }: Pick<OwnRequest, 'response'>): ReactNode {
+export function AnswerAnnunciator({ request, response }: OwnRequest): ReactNode {
   const t = useTranslate();
   const isUnsent = usePendingWrites(response?.id).length > 0;
-  if (!response || needsOwnAnswer(response))
-    return <Annunciator label={t(messages.answerNow)} tone="caution" isSolid />;
+  const prompt = request.kind === 'notice' ? noticeMessages.unread : messages.answerNow;
+  if (!response || needsOwnAnswer(response)) return <Annunciator label={t(prompt)} tone="caution" isSolid />;
   if (isUnsent) return <UnsentAnnunciator />;
-  return (
-    <Annunciator
-      label={t(answerLabels[response.answer])}
-      tone={response.answer === 'ok' ? 'safe' : 'danger'}
-    />
-  );
+  return <Annunciator label={t(answerLabels[response.answer])} tone={ANSWER_TONES[response.answer]} />;
 }
 
 /** Shows the user's open call for help, or else their newest unanswered request. */

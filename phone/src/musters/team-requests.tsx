@@ -1,15 +1,18 @@
-import { useBoard } from '@safety/client/musters/hooks';
-import { useRecords } from '@safety/client/react/record-hooks';
+import { useBoard, useManagedRequests, useReadership } from '@safety/client/musters/hooks';
 import { useManagedTeams } from '@safety/client/team/hooks';
+import { formatReadCount } from '@safety/core/musters/readership';
 import type { TeamRequest } from '@safety/core/musters/records';
+import { getLocalMessage } from '@safety/core/musters/requests';
+import { sendLabels } from '@safety/core/musters/send-messages';
 import { formatHeadcount } from '@safety/core/musters/wording';
 import { FlashList } from '@shopify/flash-list';
-import { intersection, orderBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactNode } from 'react';
 import { useOpenRoute } from '../shell/navigation';
 import { SyncedEmptyState } from '../shell/synced-empty-state';
-import { useFormatter, useTranslate } from '../ui/locale';
+import { useFormatter, useLanguage, useTranslate } from '../ui/locale';
 import { Row, RowGroup } from '../ui/row';
 import { Screen } from '../ui/screen';
 import { Section } from '../ui/section';
@@ -19,18 +22,14 @@ import { RequestDetails } from './request-summary';
 
 const MAX_IN_PROGRESS_ROWS = 2;
 
-/** Open requests first, and the newest first within each part. */
-function useTeamRequests(teamIds: string[]): TeamRequest[] {
-  const requests = useRecords('request').filter(
-    (request) => intersection(request.teamIds, teamIds).length > 0,
-  );
-  return orderBy(requests, [({ closedAt }) => closedAt === null, 'createdAt'], ['desc']);
-}
-
 export function RequestsInProgress({ teamId }: { teamId: string }): ReactNode {
   const t = useTranslate();
   const openRoute = useOpenRoute();
-  const requests = useTeamRequests([teamId]).filter(({ closedAt }) => !closedAt);
+  const openRequests = useManagedRequests().filter(
+    ({ closedAt, teamIds }) => !closedAt && teamIds.includes(teamId),
+  );
+  // A notice can stand for months, and must not push a roll call out of view.
+  const requests = sortBy(openRequests, [({ kind }) => Number(kind === 'notice')]);
   if (requests.length === 0) return null;
   return (
     <Section title={t(messages.inProgress)}>
@@ -49,11 +48,26 @@ export function RequestsInProgress({ teamId }: { teamId: string }): ReactNode {
   );
 }
 
+export function SendNoticeRow({ teamId }: { teamId: string }): ReactNode {
+  const t = useTranslate();
+  const openRoute = useOpenRoute();
+  return (
+    <RowGroup>
+      <Row
+        title={t(sendLabels.notice)}
+        icon={Megaphone}
+        iconColor="accent"
+        onPress={() => openRoute({ screen: 'SendRequest', params: { kind: 'notice', teamId } })}
+      />
+    </RowGroup>
+  );
+}
+
 export function RequestHistoryScreen(): ReactNode {
   const t = useTranslate();
   const { formatList } = useFormatter();
   const teams = useManagedTeams();
-  const requests = useTeamRequests(teams.map(({ id }) => id));
+  const requests = useManagedRequests();
   const formatTeamNames = ({ teamIds }: TeamRequest): string =>
     formatList(teams.filter(({ id }) => teamIds.includes(id)).map(({ name }) => name));
   return (
@@ -75,14 +89,22 @@ export function RequestHistoryScreen(): ReactNode {
   );
 }
 
-function BoardLinkRow({ request, subtitle }: { request: TeamRequest; subtitle?: string }): ReactNode {
+function RollCallCount({ request }: { request: TeamRequest }): ReactNode {
+  return <Text variant="figures">{formatHeadcount(useBoard(request))}</Text>;
+}
+
+function ReadCount({ request }: { request: TeamRequest }): ReactNode {
+  return <Text variant="figures">{formatReadCount(useReadership(request))}</Text>;
+}
+
+export function BoardLinkRow({ request, subtitle }: { request: TeamRequest; subtitle?: string }): ReactNode {
   const openRoute = useOpenRoute();
-  const board = useBoard(request);
+  const Count = request.kind === 'notice' ? ReadCount : RollCallCount;
   return (
     <Row
-      title={request.message}
+      title={getLocalMessage(request, useLanguage())}
       subtitle={subtitle}
-      trailing={<Text variant="figures">{formatHeadcount(board)}</Text>}
+      trailing={<Count request={request} />}
       onPress={() => openRoute({ screen: 'MusterBoard', params: { requestId: request.id } })}
     >
       <RequestDetails request={request} />

@@ -1,3 +1,4 @@
+import { useNearbyCheckIn } from '@safety/client/nearby/hooks';
 import { useIsPresenceLoaded, usePresence } from '@safety/client/presence/hooks';
 import { useIsOffline } from '@safety/client/react/session-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
@@ -14,6 +15,7 @@ import { v4 as createUuid } from 'uuid';
 import { StatusNotice } from '../incidents/detail/status-notice';
 import { IncidentLoader } from '../incidents/incident-loader';
 import { IncidentRow } from '../incidents/incident-row';
+import { BoardLinkRow } from '../musters/team-requests';
 import { NoPeopleState } from '../people/no-people-state';
 import { useStackNavigation } from '../shell/navigation';
 import { useSend } from '../shell/requests';
@@ -26,6 +28,7 @@ import { useFormatter, useTranslate } from '../ui/locale';
 import { Readout } from '../ui/readout';
 import { RowGroup } from '../ui/row';
 import { Screen } from '../ui/screen';
+import { Section } from '../ui/section';
 import { Inline } from '../ui/stack';
 import { LoadingState } from '../ui/states';
 import { SPACING } from '../ui/theme';
@@ -78,25 +81,30 @@ function NearbyPeople({ incident }: { incident: Incident }): ReactNode {
   const people = useProximityGroups(incident, now);
   const [includesUnknown, setIncludesUnknown] = useState(false);
   // Fixed for the screen's lifetime, so that a double tap sends one check-in.
-  const [requestId] = useState(() => createUuid());
-  const recipients = includesUnknown ? [...people.near, ...people.unknown] : people.near;
+  const [newRequestId] = useState(() => createUuid());
+  const { running, listUnaskedIds } = useNearbyCheckIn(incident.id);
+  const requestId = running?.id ?? newRequestId;
+  const userIds = listUnaskedIds(includesUnknown ? [...people.near, ...people.unknown] : people.near);
+  const unknownCount = listUnaskedIds(people.unknown).length;
 
   async function sendCheckIn(): Promise<void> {
     const params = { id: incident.id, requestId };
     const message = t(nearbyMessages.checkInMessage, { title: incident.title });
-    const body = { message, userIds: recipients.map(({ user }) => user.id) };
+    const body = { message, userIds };
     if (await send(musterCommands.sendIncidentCheckIn, { params, body }))
       navigation.replace('MusterBoard', { requestId });
   }
 
   // Without positions, a count of zero would claim that nobody is near.
   const formatCount = (count: number): string => (count > 0 || isPresenceLoaded ? formatNumber(count) : '–');
-  const sendLabel = t(nearbyMessages.sendCheckIn, { count: recipients.length });
+  const sendLabel = t(running ? nearbyMessages.addToCheckIn : nearbyMessages.sendCheckIn, {
+    count: userIds.length,
+  });
   return (
     <Screen
       layout="fill"
       footer={
-        <Button label={sendLabel} isDisabled={recipients.length === 0} onPress={() => void sendCheckIn()} />
+        <Button label={sendLabel} isDisabled={userIds.length === 0} onPress={() => void sendCheckIn()} />
       }
     >
       <PositionsWarning />
@@ -113,6 +121,13 @@ function NearbyPeople({ incident }: { incident: Incident }): ReactNode {
         <RowGroup>
           <IncidentRow incident={incident} />
         </RowGroup>
+        {running && (
+          <Section title={t(nearbyMessages.checkInRunning)}>
+            <RowGroup>
+              <BoardLinkRow request={running} />
+            </RowGroup>
+          </Section>
+        )}
         <Inline>
           {PROXIMITIES.map((proximity) => (
             <Readout
@@ -125,10 +140,10 @@ function NearbyPeople({ incident }: { incident: Incident }): ReactNode {
             />
           ))}
         </Inline>
-        {people.unknown.length > 0 && (
+        {unknownCount > 0 && (
           <RowGroup>
             <CheckboxRow
-              title={t(nearbyMessages.includeUnknown, { count: people.unknown.length })}
+              title={t(nearbyMessages.includeUnknown, { count: unknownCount })}
               isChecked={includesUnknown}
               onChange={setIncludesUnknown}
             />

@@ -12,7 +12,7 @@ import { partition } from 'es-toolkit';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { RequestsInProgress } from '../musters/team-requests';
+import { RequestsInProgress, SendNoticeRow } from '../musters/team-requests';
 import { NoPeopleState } from '../people/no-people-state';
 import { useValueWhileFocused } from '../shell/focus-hooks';
 import { useOpenRoute } from '../shell/navigation';
@@ -100,6 +100,7 @@ function TeamOverview({ team, children }: { team: Team; children: ReactNode }): 
       >
         {children}
         {query === '' && <RequestsInProgress teamId={team.id} />}
+        {query === '' && <SendNoticeRow teamId={team.id} />}
         {(statuses.length >= MIN_SEARCHABLE_COUNT || query !== '') && (
           <SearchField label={t(boardMessages.search)} value={query} onChangeText={setQuery} />
         )}
@@ -117,12 +118,12 @@ function TeamActions({ teamId }: { teamId: string }): ReactNode {
         label={t(boardMessages.sendCheckIn)}
         variant="outline"
 
-        onPress={() => openRoute({ screen: 'SendCheckIn', params: { teamId } })}
+        onPress={() => openRoute({ screen: 'SendRequest', params: { kind: 'checkin', teamId } })}
       />
       <Button
         label={t(boardMessages.startMuster)}
 
-        onPress={() => openRoute({ screen: 'StartMuster', params: { teamId } })}
+        onPress={() => openRoute({ screen: 'SendRequest', params: { kind: 'muster', teamId } })}
       />
     </ButtonRow>
   );

@@ -23,14 +23,13 @@ function listMessages({ id, recipientId, kind, details, emergencyId }: Alert): N
   const definition = findAlertDefinition(kind);
   invariant(definition, `Alert kind "${kind}" is not registered in ALERT_DEFINITIONS`);
   const { urgency } = getNotificationStyle(definition, details);
-  const { smsUrgency = urgency } = definition;
   const delays = definition.getChannelDelays(details);
   return PERSONAL_CHANNELS.filter((channel) => channel in delays).map((channel) => ({
     channel,
     recipientId,
     kind,
     id,
-    urgency: channel === 'sms' ? smsUrgency : urgency,
+    urgency,
     isCritical: definition.isCritical,
     isRateLimited: emergencyId !== null && !definition.isCritical,
     delayMs: delays[channel],

@@ -49,7 +49,10 @@ export async function loadManagerScope(
   const viewer = await includeDeletedTeams(connection, manager);
   const managedTeamIds = sql<string[]>`${viewer.managedTeamIds}::uuid[]`;
   return {
-    requests: connection.selectVisible(viewer, 'request').where('teamIds', '&&', managedTeamIds),
+    requests: connection
+      .selectVisible(viewer, 'request')
+      .where('kind', '<>', 'notice')
+      .where('teamIds', '&&', managedTeamIds),
     rosters: connection.selectVisible(viewer, 'roster'),
     responses: connection.selectVisible(viewer, 'response').where('rosterTeamIds', '&&', managedTeamIds),
     emergencies: connection.selectVisible(viewer, 'emergency'),

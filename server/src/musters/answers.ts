@@ -1,9 +1,10 @@
 import { addAnswer, wouldHideHelpCall, type AnswerInput } from '@safety/core/musters/answers';
 import { musterCommands } from '@safety/core/musters/commands';
-import { hasOpenHelpCall } from '@safety/core/musters/records';
+import { hasOpenHelpCall, type TeamRequest } from '@safety/core/musters/records';
 import { musterRefusals } from '@safety/core/musters/refusals';
-import { Problem } from '@safety/core/problem';
-import { managesAnyTeam, type Viewer } from '@safety/core/viewer';
+import { managesRoster } from '@safety/core/musters/requests';
+import { createFieldProblem, Problem } from '@safety/core/problem';
+import type { Viewer } from '@safety/core/viewer';
 import { saveFrozenCopy } from '../emergencies/coerced-actions';
 import { isFrozen } from '../emergencies/duress';
 import { readPinEntry, requirePin, type PinEntry } from '../emergencies/pins/verification';
@@ -45,12 +46,22 @@ function preloadAnswers(
   ]);
 }
 
-function assertCanAnswer(viewer: Viewer, userId: string, rosterTeamIds: string[]): void {
+function assertCanAnswer(
+  viewer: Viewer,
+  request: TeamRequest,
+  userId: string,
+  rosterTeamIds: string[],
+): void {
   if (userId === viewer.userId) {
     if (rosterTeamIds.length === 0) throw new Problem('forbidden', musterRefusals.notAsked);
-  } else if (!managesAnyTeam(viewer, rosterTeamIds)) {
+  } else if (!managesRoster(viewer, request, rosterTeamIds)) {
     throw new Problem('forbidden', musterRefusals.notOnRoster);
   }
+}
+
+function assertAnswerFitsKind({ kind }: TeamRequest, { answer }: AnswerInput, isOwn: boolean): void {
+  const fitsKind = kind === 'notice' ? answer === 'read' && isOwn : answer !== 'read';
+  if (!fitsKind) throw createFieldProblem('answer', musterRefusals.wrongAnswer);
 }
 
 async function recordAnswer(
@@ -70,14 +81,16 @@ async function recordAnswer(
   // First, so that the duress PIN raises its alarm whatever else is wrong with the answer.
   if (pinEntry.pin !== undefined) await requirePin(tx, viewer, pinEntry, pinOccasion);
   const rosterTeamIds = await getRosterTeamIds(tx, { requestId, userId });
-  assertCanAnswer(viewer, userId, rosterTeamIds);
+  const isOwn = userId === viewer.userId;
+  assertCanAnswer(viewer, request, userId, rosterTeamIds);
+  assertAnswerFitsKind(request, input, isOwn);
   // A call for help is never refused over its assembly point; an unlisted one is dropped.
   if (input.answer === 'ok') assertAssemblyPointIsListed(request, input.assemblyPointId);
 
-  const isOwn = userId === viewer.userId;
   const subject = isOwn ? { id: userId, ...viewer } : await tx.require('user', userId);
   const author = toPerson(viewer);
   const current = await tx.get('response', responseId);
+  if (current?.answer === 'read') return;
   const submission = { responseId, request, subject, rosterTeamIds, author, input, issuedAt };
   const { answer, opensHelpCall, response } = addAnswer(current, submission);
   if (wouldHideHelpCall(answer, response)) throw new Problem('conflict', musterRefusals.reasonRequired);

@@ -1,4 +1,5 @@
 import { listSupervisorIds } from '@safety/core/accounts/oversight';
+import { TEAM_MANAGER_ROLES } from '@safety/core/accounts/records';
 import type { Answer } from '@safety/core/musters/records';
 import { Problem } from '@safety/core/problem';
 import { CACHE_WINDOW_MS } from '@safety/core/record-definition';
@@ -21,11 +22,16 @@ function eraseReason<Value extends Answer>(answer: Value): Value {
 export const musterDataRules: DataRules = {
   visibility: {
     request: ({ userId, teamIds, managedTeamIds }) =>
-      sql`requests.team_ids && ${[...teamIds, ...managedTeamIds]}::uuid[] OR ${userId} = ANY(requests.former_member_ids)`,
-    roster: ({ managedTeamIds }) => sql`rosters.team_id = ANY(${managedTeamIds}::uuid[])`,
+      sql`requests.team_ids && ${[...teamIds, ...managedTeamIds]}::uuid[] OR ${userId} = ANY(requests.former_member_ids)
+        OR requests.fallback_manager_id = ${userId}`,
+    roster: ({ userId, managedTeamIds }) =>
+      sql`rosters.team_id = ANY(${managedTeamIds}::uuid[]) OR rosters.fallback_manager_id = ${userId}`,
     response: (viewer) =>
-      sql`${matchSourceRows(viewer)} OR responses.roster_team_ids && ${viewer.managedTeamIds}::uuid[]`,
-    visitor: ({ managedTeamIds }) => sql`visitors.team_ids && ${managedTeamIds}::uuid[]`,
+      sql`${matchSourceRows(viewer)} OR responses.roster_team_ids && ${viewer.managedTeamIds}::uuid[]
+        OR responses.fallback_manager_id = ${viewer.userId}`,
+    visitor: ({ userId, managedTeamIds }) =>
+      sql`visitors.team_ids && ${managedTeamIds}::uuid[] OR visitors.fallback_manager_id = ${userId}`,
+    requestTemplate: ({ role }) => sql`${TEAM_MANAGER_ROLES.includes(role)}`,
   },
   personalData: {
     erasureSteps: [
@@ -48,7 +54,7 @@ export const musterDataRules: DataRules = {
     async assertAllowed(tx, team) {
       const openMusters = await tx.find('request', (query) =>
         query
-          .where('teamId', '=', team.id)
+          .where(sql<boolean>`${team.id} = ANY(team_ids)`)
           .where('kind', '=', 'muster')
           .where('closedAt', 'is', null)
           .where('createdAt', '>', toTimestamp(tx.now - CACHE_WINDOW_MS)),
@@ -58,17 +64,18 @@ export const musterDataRules: DataRules = {
     },
     async apply(tx, team) {
       const { orgId, id, name } = team;
-      const managerIds = listSupervisorIds(team);
-      // Nobody could close these afterwards.
+      const fields = { name, managerIds: listSupervisorIds(team), deletedAt: tx.timestamp };
+      // With their last team gone, nobody could close these afterwards.
       const openRequests = await tx.find('request', (query) =>
-        query.where('closedAt', 'is', null).where(sql<boolean>`team_ids = ${[id]}::uuid[]`),
+        query.where('closedAt', 'is', null).where(sql<boolean>`${id} = ANY(team_ids) AND NOT EXISTS (
+          SELECT FROM teams WHERE org_id = ${orgId} AND teams.id = ANY(requests.team_ids) AND teams.id <> ${id})`),
       );
       for (const request of openRequests) await closeRequest(tx, request, tx.timestamp);
       await tx.writeSql(({ db }) =>
         db
           .insertInto('deletedTeams')
-          .values({ orgId, id, name, managerIds })
-          .onConflict((conflict) => conflict.columns(['orgId', 'id']).doUpdateSet({ name, managerIds }))
+          .values({ orgId, id, ...fields })
+          .onConflict((conflict) => conflict.columns(['orgId', 'id']).doUpdateSet(fields))
           .execute(),
       );
     },

@@ -3,13 +3,18 @@ import type { FeatureFactory } from '../engine/feature';
 import { answerRequest, createAnswerWithPinHandler } from './answers';
 import { followAssemblyPoints } from './assembly-points';
 import { musterDataRules } from './data-rules';
+import { fanOutDeadlines } from './fan-out';
 import { addressFormerMembers, followRenames } from './follow-users';
 import { helpCallObservers } from './help-calls';
-import { findIncidentIdsWithCheckIn, sendIncidentCheckIn, sendRequest } from './send-requests';
+import { createIncidentCheckInHandler, findIncidentIdsWithCheckIn } from './incident-check-ins';
+import { briefNewMembers, expireNotices } from './notices';
+import { createPreviewEndpoint } from './preview';
+import { createSendHandler } from './send-requests';
 import { recordTeamDepartures } from './team-members';
-import { createAnswerTextCommand, requestComposer } from './texts';
+import { deleteTemplate, saveTemplate } from './templates';
+import { createAnswerTextCommand, requestComposer, textRequests } from './texts';
 import { undoMark } from './undo-mark';
-import { updateRequest } from './update-request';
+import { createUpdateHandler } from './update-request';
 import { addVisitor, removeVisitor } from './visitors';
 import { announceMusters, musterWebhookComposer } from './webhooks';
 
@@ -20,15 +25,19 @@ export const createMustersFeature: FeatureFactory = (engine) => ({
   textCommands: [createAnswerTextCommand(engine)],
   findLinkedIds: findIncidentIdsWithCheckIn,
   commands: [
-    sendRequest,
-    sendIncidentCheckIn,
-    updateRequest,
+    createSendHandler(engine),
+    createIncidentCheckInHandler(engine),
+    createUpdateHandler(engine),
     addVisitor,
     removeVisitor,
     answerRequest,
     createAnswerWithPinHandler(engine),
     undoMark,
+    saveTemplate,
+    deleteTemplate,
   ],
+  endpoints: [createPreviewEndpoint(engine)],
+  deadlines: [fanOutDeadlines, expireNotices],
   observers: [
     ...helpCallObservers,
     followOwner('response'),
@@ -37,5 +46,7 @@ export const createMustersFeature: FeatureFactory = (engine) => ({
     recordTeamDepartures,
     followAssemblyPoints,
     announceMusters,
+    briefNewMembers,
+    textRequests,
   ],
 });

@@ -7,6 +7,18 @@ export const messages = defineMessages({
     es: 'Responda OK {code} si está a salvo, o HELP {code}.',
     ar: 'أرسل OK {code} إن كنت بخير، أو HELP {code}.',
   },
+  readInstructions: {
+    en: 'Reply OK {code} when you have read this.',
+    fr: 'Répondez OK {code} après lecture.',
+    es: 'Responda OK {code} cuando lo haya leído.',
+    ar: 'أرسل OK {code} بعد قراءته.',
+  },
+  markedRead: {
+    en: 'The notice is marked as read.',
+    fr: 'L’avis est marqué comme lu.',
+    es: 'El aviso consta como leído.',
+    ar: 'سُجّل الإعلان كمقروء.',
+  },
   appInstructions: {
     en: 'Answer in the app, or call your manager.',
     fr: 'Répondez dans l’application ou appelez votre responsable.',

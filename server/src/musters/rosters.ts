@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { Person } from '@safety/core/emergencies/causes';
-import type { TeamRequest } from '@safety/core/musters/records';
-import { prepareStatement } from '../database/connection';
-import type { BatchCache, Transaction } from '../engine/writes/transaction';
+import { isStandingNotice, type TeamRequest } from '@safety/core/musters/records';
+import { formatUnquotedArray, prepareStatement, type Connection } from '../database/connection';
+import type { BatchCache, ReadTransaction, Transaction } from '../engine/writes/transaction';
+import type { TeamMembers } from './team-members';
 
 interface MembershipKey {
   requestId: string;
@@ -19,23 +19,44 @@ const READ_MEMBERSHIPS = prepareStatement<MembershipKey & { teamIds: string[] }>
   ) AS "teamIds"
   FROM unnest($2::uuid[], $3::uuid[]) AS requested("requestId", "userId")`);
 
+const LIST_UNASKED_IDS = prepareStatement<{ id: string }>(`
+  SELECT id FROM unnest($3::uuid[]) AS candidate(id)
+  WHERE (SELECT true FROM roster_memberships WHERE org_id = $1 AND request_id = $2 AND user_id = id LIMIT 1) IS NULL`);
+
+const LIST_NEXT_MEMBER_IDS = prepareStatement<{ id: string }>(`
+  SELECT user_id AS id FROM roster_memberships WHERE org_id = $1 AND request_id = $2 AND user_id > $3
+  ORDER BY user_id LIMIT $4`);
+
+const LIST_MEMBERSHIPS = prepareStatement<MembershipKey>(`
+  SELECT request_id AS "requestId", user_id AS "userId" FROM roster_memberships
+  WHERE org_id = $1 AND user_id = ANY($2) AND request_id = ANY (ARRAY(SELECT id FROM requests WHERE org_id = $1))`);
+
 /** Team ids by request id and user id, filled by `loadMemberships`. */
 const LOADED_MEMBERSHIPS: BatchCache<Map<string, string[]>> = {
   dependsOn: ['roster'],
   load: () => Promise.resolve(new Map()),
 };
 
-export async function createRoster(
+export async function createRosters(
   tx: Transaction,
-  { id: requestId, orgId, createdAt }: TeamRequest,
-  teamId: string,
-  members: Person[],
+  request: TeamRequest,
+  teams: TeamMembers[],
+  createdAt: string,
 ): Promise<void> {
-  const userIds = members.map(({ userId }) => userId);
-  await tx.writeSql((connection) =>
-    connection.execute(INSERT_MEMBERSHIPS, [orgId, requestId, teamId, userIds]),
-  );
-  tx.insert('roster', { id: randomUUID(), orgId, requestId, teamId, members, createdAt });
+  const { id: requestId, orgId, fallbackManagerId } = request;
+  const inserts = teams.map(({ teamId, members }) => ({
+    statement: INSERT_MEMBERSHIPS,
+    values: [orgId, requestId, teamId, formatUnquotedArray(members.map(({ userId }) => userId))],
+  }));
+  await tx.writeSql((connection) => connection.executeAll(inserts));
+  const sharedFields = {
+    orgId,
+    requestId,
+    fallbackManagerId,
+    isStanding: isStandingNotice(request),
+    createdAt,
+  };
+  for (const team of teams) tx.insert('roster', { id: randomUUID(), ...sharedFields, ...team });
 }
 
 /** Reads the memberships that this batch has not read yet, in one query whatever the rosters' size. */
@@ -58,13 +79,28 @@ export async function getRosterTeamIds(tx: Transaction, key: MembershipKey): Pro
   return memberships.get(key.requestId + key.userId) ?? [];
 }
 
-export function listMemberships(tx: Transaction, userIds: string[]): Promise<MembershipKey[]> {
-  return tx.readSql(({ db }) =>
-    db
-      .selectFrom('rosterMemberships')
-      .select(['requestId', 'userId'])
-      .where('orgId', '=', tx.orgId)
-      .where('userId', 'in', userIds)
-      .execute(),
+/** Those of `userIds` who are on none of the request's rosters. */
+export async function listUnaskedIds(
+  connection: Connection,
+  { orgId, id }: TeamRequest,
+  userIds: string[],
+): Promise<string[]> {
+  return (await connection.execute(LIST_UNASKED_IDS, [orgId, id, userIds])).map((user) => user.id);
+}
+
+/** In order of id, from after `lastUserId`. A person is repeated for each of their teams. */
+export async function listNextMemberIds(
+  tx: ReadTransaction,
+  requestId: string,
+  lastUserId: string,
+  limit: number,
+): Promise<string[]> {
+  const members = await tx.readSql((connection) =>
+    connection.execute(LIST_NEXT_MEMBER_IDS, [tx.orgId, requestId, lastUserId, limit]),
   );
+  return members.map(({ id }) => id);
+}
+
+export function listMemberships(tx: Transaction, userIds: string[]): Promise<MembershipKey[]> {
+  return tx.readSql((connection) => connection.execute(LIST_MEMBERSHIPS, [tx.orgId, userIds]));
 }

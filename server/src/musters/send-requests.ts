@@ -1,102 +1,113 @@
-import type { Person } from '@safety/core/emergencies/causes';
+import { getSoleTeamId, listAudienceTeamIds } from '@safety/core/musters/audience';
 import { musterCommands } from '@safety/core/musters/commands';
-import { createRequest, type NewRequest } from '@safety/core/musters/requests';
-import { Problem } from '@safety/core/problem';
-import { managesAnyTeam, type Viewer } from '@safety/core/viewer';
-import { compact, uniq } from 'es-toolkit';
-import { sql } from 'kysely';
-import { raiseAlert } from '../alerts/raise-alert';
-import { prepareStatement } from '../database/connection';
-import { handleCommand } from '../engine/writes/handlers';
-import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
+import { musterRefusals } from '@safety/core/musters/refusals';
+import { createRequest, isInForce, type NewRequest } from '@safety/core/musters/requests';
+import { createFieldProblem, Problem } from '@safety/core/problem';
+import type { Viewer } from '@safety/core/viewer';
+import { intersection, isSubset } from 'es-toolkit';
+import type { z } from 'zod';
+import type { Engine } from '../engine/engine';
+import { handleCommand, type CommandCall, type CommandHandler } from '../engine/writes/handlers';
+import type { Transaction } from '../engine/writes/transaction';
 import { requireMusterPoints } from './assembly-points';
-import { createRoster } from './rosters';
-import { listFormerMembers, listTeamMembers } from './team-members';
+import { listAudienceIds } from './audience';
+import { createFanOutFinisher, MAX_INLINE_MEMBERS, updateAlerts } from './fan-out';
+import { createRosters } from './rosters';
+import {
+  filterMembers,
+  listDeletedTeamIds,
+  listFormerMemberIds,
+  listMemberIds,
+  listTeamMembers,
+  type TeamMembers,
+} from './team-members';
 
-interface TeamMembers {
-  teamId: string;
-  members: Person[];
-}
+type SendBody = z.output<typeof musterCommands.sendRequest.body>;
 
-const GROUP_USERS_BY_TEAM = prepareStatement<TeamMembers>(`
-  SELECT team_id AS "teamId", json_agg(json_build_object('userId', id, 'name', display_name)) AS members
-  FROM users, unnest(team_ids) AS team_id
-  WHERE org_id = $1 AND id = ANY($2) AND team_id = ANY($3) AND active
-  GROUP BY team_id ORDER BY team_id`);
-
-async function isRepeatedRequest(tx: Transaction, viewer: Viewer, id: string): Promise<boolean> {
-  const existing = await tx.get('request', id);
-  if (existing && existing.createdBy !== viewer.userId)
-    throw new Problem('forbidden', 'This request was sent by someone else.');
-  return existing !== undefined;
-}
-
-async function openRequest(
+export async function openRequest(
   tx: Transaction,
   viewer: Viewer,
-  input: Omit<NewRequest, 'teamIds'>,
+  input: Omit<NewRequest, 'teamIds'> & { asksWholeTeams: boolean; isClosingQueued?: boolean },
   teams: TeamMembers[],
 ): Promise<void> {
   const teamIds = teams.map(({ teamId }) => teamId);
   const request = createRequest({ ...viewer, id: viewer.userId }, { ...input, teamIds });
-  for (const { teamId, members } of teams) await createRoster(tx, request, teamId, members);
-  tx.insert('request', request);
+  const memberIds = listMemberIds(teams);
+  // A request that is over when it arrives calls nobody to action. Its closing raises the alerts, as ended ones.
+  const isOver = input.isClosingQueued === true || !isInForce(request, tx.now);
+  const isBroadcasting = !isOver && input.asksWholeTeams && memberIds.length > MAX_INLINE_MEMBERS;
 
-  const details = { subject: request.message, requestKind: request.kind, drill: request.drill };
-  const recipientIds = uniq(teams.flatMap(({ members }) => members.map(({ userId }) => userId)));
-  await tx.stageEach(recipientIds, (recipientId) =>
-    raiseAlert(tx, {
-      recipientId,
-      kind: 'request',
-      refId: request.id,
-      details,
-      occurredAt: request.createdAt,
-    }),
+  await createRosters(tx, request, teams, request.createdAt);
+  tx.insert('request', { ...request, isBroadcasting });
+  if (!isOver) await updateAlerts(tx, request, memberIds);
+}
+
+/** An area in which nobody is gets empty rosters, so that its managers still see the request. */
+function selectAreaMembers(teams: TeamMembers[], userIds: Set<string>): TeamMembers[] {
+  const areaTeams = filterMembers(teams, (userId) => userIds.has(userId));
+  return areaTeams.length > 0 ? areaTeams : teams.map(({ teamId }) => ({ teamId, members: [] }));
+}
+
+async function sendRequest(
+  tx: Transaction,
+  {
+    viewer,
+    params: { id },
+    body,
+    prepared: areaUserIds,
+    issuedAt: createdAt,
+  }: CommandCall<{ id: string }, SendBody, string[]>,
+): Promise<void> {
+  const existing = await tx.get('request', id);
+  if (existing?.createdBy === viewer.userId) return;
+  if (existing) throw new Problem('forbidden', 'This request was sent by someone else.');
+
+  // A team or a member that went while this was queued is on the sender's board, and may have marks there.
+  const deletedTeamIds = createdAt < tx.timestamp ? await listDeletedTeamIds(tx, viewer, createdAt) : [];
+  const managedTeamIds = [...viewer.managedTeamIds, ...deletedTeamIds];
+  const audienceTeamIds = listAudienceTeamIds(body, managedTeamIds);
+  if (audienceTeamIds.length === 0 || !isSubset(managedTeamIds, audienceTeamIds))
+    throw new Problem('forbidden', musterRefusals.teamNotManaged);
+  if (body.expiresAt && body.expiresAt <= createdAt)
+    throw createFieldProblem('expiresAt', musterRefusals.pastExpiry);
+
+  const assemblyPoints = await requireMusterPoints(tx, body.assemblyPointIds, body.unsentAssemblyPoints);
+  const [wholeTeams, leaverIds] = await Promise.all([
+    listTeamMembers(tx, audienceTeamIds, createdAt),
+    listFormerMemberIds(tx, audienceTeamIds, createdAt),
+  ]);
+  const teams = body.area
+    ? selectAreaMembers(wholeTeams, new Set([...areaUserIds, ...body.listedUserIds]))
+    : wholeTeams;
+  const hasDeletedTeam = teams.some(({ teamId }) => deletedTeamIds.includes(teamId));
+  await openRequest(
+    tx,
+    viewer,
+    {
+      ...body,
+      id,
+      teamId: getSoleTeamId(body),
+      audienceTeamIds,
+      assemblyPoints,
+      formerMemberIds: leaverIds.length > 0 ? intersection(listMemberIds(teams), leaverIds) : [],
+      fallbackManagerId: hasDeletedTeam ? viewer.userId : null,
+      asksWholeTeams: !body.area,
+      createdAt,
+    },
+    teams,
   );
 }
 
-export const sendRequest = handleCommand(musterCommands.sendRequest, {
-  async run(tx, { viewer, params: { id }, body, issuedAt: createdAt }) {
-    const { teamId, assemblyPointIds } = body;
-    if (!managesAnyTeam(viewer, [teamId])) throw new Problem('forbidden', 'You do not manage this team.');
-    if (await isRepeatedRequest(tx, viewer, id)) return;
-
-    const assemblyPoints = await requireMusterPoints(tx, assemblyPointIds, body.unsentAssemblyPoints);
-    // Whoever left the team while this was queued is on the sender's board, and may have been marked there.
-    const [members, formerMembers] = await Promise.all([
-      listTeamMembers(tx, teamId),
-      listFormerMembers(tx, teamId, createdAt),
-    ]);
-    const formerMemberIds = formerMembers.map(({ userId }) => userId);
-    await openRequest(tx, viewer, { ...body, id, assemblyPoints, formerMemberIds, createdAt }, [
-      { teamId, members: [...members, ...formerMembers] },
-    ]);
-  },
-});
-
-export const sendIncidentCheckIn = handleCommand(musterCommands.sendIncidentCheckIn, {
-  async run(tx, { viewer, params, body: { message, userIds }, issuedAt: createdAt }) {
-    const { requestId: id } = params;
-    if (await isRepeatedRequest(tx, viewer, id)) return;
-    // The people are asked even if the incident was removed while this was queued.
-    const wasRemoved = createdAt < tx.timestamp && !(await tx.get('incident', params.id));
-    const incidentId = wasRemoved ? null : (await tx.requireVisible(viewer, 'incident', params.id)).id;
-    // Someone who left the sender's teams while this was queued is skipped, so that the others are asked.
-    const teams = await tx.readSql((connection) =>
-      connection.execute(GROUP_USERS_BY_TEAM, [tx.orgId, userIds, viewer.managedTeamIds]),
-    );
-    if (teams.length === 0)
-      throw new Problem('forbidden', 'None of these people is in a team that you manage.');
-    await openRequest(tx, viewer, { id, kind: 'checkin', message, incidentId, createdAt }, teams);
-  },
-});
-
-export async function findIncidentIdsWithCheckIn(
-  tx: ReadTransaction,
-  incidentIds: string[],
-): Promise<string[]> {
-  const requests = await tx.find('request', (query) =>
-    query.where(sql<boolean>`incident_id = ANY(${incidentIds})`),
-  );
-  return compact(requests.map(({ incidentId }) => incidentId));
+export function createSendHandler(engine: Engine): CommandHandler {
+  return handleCommand(musterCommands.sendRequest, {
+    // Measuring thousands of positions is too slow for the lock.
+    async prepare({ viewer, body }) {
+      if (!body.area) return [];
+      return engine.database.runInOrgScope(viewer.orgId, (connection) =>
+        listAudienceIds(connection, viewer, body, engine.clock.getTime()),
+      );
+    },
+    run: sendRequest,
+    finish: createFanOutFinisher(engine),
+  });
 }

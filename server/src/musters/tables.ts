@@ -4,7 +4,7 @@ declare module '../database/tables' {
   interface Tables {
     rosterMemberships: { orgId: string; userId: string; requestId: string; teamId: string };
     deletedAssemblyPoints: MusterPoint & { orgId: string };
-    deletedTeams: { orgId: string; id: string; name: string; managerIds: string[] };
+    deletedTeams: { orgId: string; id: string; name: string; managerIds: string[]; deletedAt: string | null };
     teamDepartures: { orgId: string; teamId: string; userId: string; leftAt: string };
   }
 }

@@ -1,29 +1,104 @@
 import type { Person } from '@safety/core/emergencies/causes';
-import { difference } from 'es-toolkit';
+import type { Viewer } from '@safety/core/viewer';
+import { difference, uniq } from 'es-toolkit';
+import { sql } from 'kysely';
 import { prepareStatement } from '../database/connection';
 import { observeRecords } from '../engine/writes/handlers';
-import type { Transaction } from '../engine/writes/transaction';
+import type { ReadTransaction } from '../engine/writes/transaction';
 
-const LIST_MEMBERS = prepareStatement<Person>(`
-  SELECT id AS "userId", display_name AS name FROM users
-  WHERE org_id = $1 AND active AND id = ANY (ARRAY(SELECT user_id FROM team_members WHERE org_id = $1 AND team_id = $2))`);
+export interface TeamMembers {
+  teamId: string;
+  members: Person[];
+}
 
-const LIST_FORMER_MEMBERS = prepareStatement<Person>(`
-  SELECT id AS "userId", display_name AS name FROM users
-  WHERE org_id = $1 AND active AND $2 <> ALL (team_ids)
-    AND id = ANY (ARRAY(SELECT user_id FROM team_departures WHERE org_id = $1 AND team_id = $2 AND left_at > $3))`);
+const LIST_MEMBERS = prepareStatement<TeamMembers>(`
+  SELECT team_id AS "teamId", coalesce(json_agg(person) FILTER (WHERE "userId" IS NOT NULL), '[]') AS members
+  FROM unnest($2::uuid[]) AS team(team_id)
+  LEFT JOIN LATERAL (
+    SELECT users.id AS "userId", display_name AS name
+    FROM (
+      SELECT user_id FROM team_members WHERE org_id = $1 AND team_id = team.team_id
+      UNION SELECT user_id FROM team_departures WHERE org_id = $1 AND team_id = team.team_id AND left_at > $3
+      ORDER BY user_id
+    ) AS member,
+      LATERAL (SELECT id, display_name FROM users WHERE org_id = $1 AND id = member.user_id AND active LIMIT 1) AS users
+  ) AS person ON true
+  GROUP BY team_id`);
+
+const LIST_FORMER_MEMBER_IDS = prepareStatement<{ id: string }>(`
+  SELECT id FROM users
+  WHERE org_id = $1 AND NOT team_ids && $2
+    AND id = ANY (ARRAY(SELECT user_id FROM team_departures WHERE org_id = $1 AND team_id = ANY($2) AND left_at > $3))`);
+
+const GROUP_USERS_BY_TEAM = prepareStatement<TeamMembers>(`
+  SELECT team_id AS "teamId", json_agg(json_build_object('userId', id, 'name', display_name)) AS members
+  FROM users, unnest(team_ids) AS team_id
+  WHERE org_id = $1 AND id = ANY($2) AND team_id = ANY($3) AND active
+  GROUP BY team_id ORDER BY team_id`);
 
 const SAVE_DEPARTURES = prepareStatement(`
   INSERT INTO team_departures (org_id, left_at, team_id, user_id) SELECT $1, $2, * FROM unnest($3::uuid[], $4::uuid[])
   ON CONFLICT (org_id, team_id, user_id) DO UPDATE SET left_at = excluded.left_at`);
 
-export function listTeamMembers(tx: Transaction, teamId: string): Promise<Person[]> {
-  return tx.readSql((connection) => connection.execute(LIST_MEMBERS, [tx.orgId, teamId]));
+export function listMemberIds(teams: TeamMembers[]): string[] {
+  return uniq(teams.flatMap(({ members }) => members.map(({ userId }) => userId)));
 }
 
-/** The active people who have left the team after the timestamp `since`. */
-export function listFormerMembers(tx: Transaction, teamId: string, since: string): Promise<Person[]> {
-  return tx.readSql((connection) => connection.execute(LIST_FORMER_MEMBERS, [tx.orgId, teamId, since]));
+/** Leaves out the teams in which nobody remains. */
+export function filterMembers(teams: TeamMembers[], isKept: (userId: string) => boolean): TeamMembers[] {
+  return teams
+    .map(({ teamId, members }) => ({ teamId, members: members.filter(({ userId }) => isKept(userId)) }))
+    .filter(({ members }) => members.length > 0);
+}
+
+/** Each team's active members, with those who have left it after the timestamp `since`. */
+export function listTeamMembers(
+  tx: ReadTransaction,
+  teamIds: string[],
+  since: string,
+): Promise<TeamMembers[]> {
+  return tx.readSql((connection) => connection.execute(LIST_MEMBERS, [tx.orgId, teamIds, since]));
+}
+
+/** The people who have left one of the teams after the timestamp `since`, and are now in none of them. */
+export async function listFormerMemberIds(
+  tx: ReadTransaction,
+  teamIds: string[],
+  since: string,
+): Promise<string[]> {
+  const users = await tx.readSql((connection) =>
+    connection.execute(LIST_FORMER_MEMBER_IDS, [tx.orgId, teamIds, since]),
+  );
+  return users.map(({ id }) => id);
+}
+
+/** The active ones of `userIds`, under each of `teamIds` that they belong to. */
+export function groupUsersByTeam(
+  tx: ReadTransaction,
+  userIds: string[],
+  teamIds: string[],
+): Promise<TeamMembers[]> {
+  return tx.readSql((connection) => connection.execute(GROUP_USERS_BY_TEAM, [tx.orgId, userIds, teamIds]));
+}
+
+/** The teams that `viewer` managed until they were deleted, after the timestamp `since`. */
+export async function listDeletedTeamIds(
+  tx: ReadTransaction,
+  { userId }: Viewer,
+  since: string,
+): Promise<string[]> {
+  const teams = await tx.readSql(({ db }) =>
+    db
+      .selectFrom('deletedTeams')
+      .select('id')
+      .where('orgId', '=', tx.orgId)
+      .where('deletedAt', '>', since)
+      .where(sql<boolean>`${userId} = ANY(manager_ids)`)
+      // A team can be created again under the same id.
+      .where('id', 'not in', db.selectFrom('teams').select('id').where('orgId', '=', tx.orgId))
+      .execute(),
+  );
+  return teams.map(({ id }) => id);
 }
 
 export const recordTeamDepartures = observeRecords('user', async (tx, changes) => {

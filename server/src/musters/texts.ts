@@ -1,16 +1,20 @@
-import type { Alert } from '@safety/core/alerts/records';
+import { getAlertDetails, type Alert } from '@safety/core/alerts/records';
 import { listOpenCauses } from '@safety/core/emergencies/causes';
 import { getCauseProgress } from '@safety/core/emergencies/sources';
 import type { Translate } from '@safety/core/i18n';
+import { MUSTER_TEXT_DELAY_MS } from '@safety/core/musters/alert-kinds';
 import {
   getResponseId,
   hasOpenHelpCall,
+  isOpenRollCall,
   type TeamRequest,
   type TeamResponse,
 } from '@safety/core/musters/records';
+import { isInForce, isPressing } from '@safety/core/musters/requests';
 import { CACHE_WINDOW_MS } from '@safety/core/record-definition';
 import { textMessages } from '@safety/core/texts/messages';
 import { toTimestamp } from '@safety/core/time';
+import { sortBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { composeAlertMessage } from '../alerts/alert-composer';
 import { getChannelSettings } from '../channels/channel-settings';
@@ -24,6 +28,13 @@ import { observeRecords } from '../engine/writes/handlers';
 import type { ReadTransaction } from '../engine/writes/transaction';
 import { createAnswerWithPinHandler } from './answers';
 import { messages } from './messages';
+
+function isPressingAlert(alert: Alert): boolean {
+  const details = getAlertDetails(alert, 'request');
+  return (
+    details !== undefined && isPressing({ kind: details.requestKind, urgent: details.isUrgent === true })
+  );
+}
 
 /** Asks only about the requests that are still open and that the recipient has not answered. */
 export const requestComposer: MessageComposer = {
@@ -43,24 +54,36 @@ export const requestComposer: MessageComposer = {
       loadRecords('channelSettings', [orgId]),
     ]);
     const awaitsAnswer = ({ refId }: Alert): boolean =>
-      requests.some(({ id, closedAt }) => id === refId && !closedAt) &&
+      requests.some((request) => request.id === refId && isInForce(request, context.now)) &&
       !responses.some(({ requestId }) => requestId === refId);
-    // Colleagues can share a phone, so a code comes with its person's name.
-    const formatInstructions = ({ refId }: Alert): string =>
-      settings?.inboundSmsSecretHash
-        ? `${recipient.displayName}: ${t(messages.replyInstructions, { code: getReplyCode(settings, refId, recipient.id) })}`
-        : t(messages.appInstructions);
 
-    const items = alerts
-      .filter(awaitsAnswer)
-      .map((alert) => ({ alert, formatExtraLines: () => [formatInstructions(alert)] }));
+    function formatInstructions(alert: Alert): string[] {
+      const isNotice = getAlertDetails(alert, 'request')?.requestKind === 'notice';
+      if (!settings?.inboundSmsSecretHash) return isNotice ? [] : [t(messages.appInstructions)];
+      const code = getReplyCode(settings, alert.refId, recipient.id);
+      // Colleagues can share a phone, so a code comes with its person's name.
+      return [
+        `${recipient.displayName}: ${t(isNotice ? messages.readInstructions : messages.replyInstructions, { code })}`,
+      ];
+    }
+
+    // A push sounds like its first alert.
+    const items = sortBy(alerts.filter(awaitsAnswer), [(alert) => Number(!isPressingAlert(alert))]).map(
+      (alert) => ({
+        alert,
+        formatExtraLines: () => formatInstructions(alert),
+      }),
+    );
     // Each request has its own reply code, so none may be left out.
     return composeAlertMessage(context, items, items.length);
   },
 };
 
-/** Someone who is signed in nowhere has no app to answer in, so they are texted every request at once. */
-export const textRequestsAtOnce = observeRecords('alert', async (tx, changes) => {
+/**
+ * Someone who is signed in nowhere has no app to answer in, so they are texted every request at once. The others
+ * are texted only if they leave a pressing one unanswered. Texts to thousands take minutes, so they go last.
+ */
+export const textRequests = observeRecords('alert', async (tx, changes) => {
   const alerts = changes.flatMap(({ previous, current }) =>
     current?.kind === 'request' && current.notifiedAt !== previous?.notifiedAt ? [current] : [],
   );
@@ -77,19 +100,32 @@ export const textRequestsAtOnce = observeRecords('alert', async (tx, changes) =>
   await enqueueMessages(
     tx,
     alerts
-      .filter(({ recipientId }) => !signedInIds.has(recipientId))
-      .map(({ id, kind, recipientId }) => ({ channel: 'sms', urgency: 'normal', id, kind, recipientId })),
+      .filter((alert) => !signedInIds.has(alert.recipientId) || isPressingAlert(alert))
+      .map(({ id, kind, recipientId }) => {
+        const delayMs = signedInIds.has(recipientId) ? MUSTER_TEXT_DELAY_MS : 0;
+        return { channel: 'sms', urgency: 'normal', id, kind, recipientId, delayMs };
+      }),
   );
 });
 
-/** The recent requests that asked the user, newest first. */
+/** The recent requests that asked the user and the notices in force that they have, newest first. */
 export function listOwnRequests(tx: ReadTransaction, userId: string): Promise<TeamRequest[]> {
   return tx.find('request', (query) =>
     query
-      .where(sql<boolean>`id IN (SELECT request_id FROM roster_memberships WHERE user_id = ${userId})`)
-      .where('createdAt', '>', toTimestamp(tx.now - CACHE_WINDOW_MS))
+      .where(
+        sql<boolean>`(created_at > ${toTimestamp(tx.now - CACHE_WINDOW_MS)} OR kind = 'notice' AND closed_at IS NULL)
+        AND (SELECT true FROM roster_memberships WHERE request_id = requests.id AND user_id = ${userId} LIMIT 1)`,
+      )
       .orderBy('createdAt', 'desc'),
   );
+}
+
+/** The newest open check-in or muster that asked the user. */
+export async function findOpenRollCall(
+  tx: ReadTransaction,
+  userId: string,
+): Promise<TeamRequest | undefined> {
+  return (await listOwnRequests(tx, userId)).find(isOpenRollCall);
 }
 
 async function findUnansweredRequest(
@@ -97,7 +133,7 @@ async function findUnansweredRequest(
   requests: TeamRequest[],
   userId: string,
 ): Promise<TeamRequest | undefined> {
-  const openRequests = requests.filter(({ closedAt }) => !closedAt);
+  const openRequests = requests.filter(isOpenRollCall);
   const responses = await tx.getMany(
     'response',
     openRequests.map(({ id }) => getResponseId(id, userId)),
@@ -110,6 +146,7 @@ export async function formatAnswerReply(
   { userId, answer, late, progress }: TeamResponse,
   t: Translate,
 ): Promise<string> {
+  if (answer === 'read') return t(messages.markedRead);
   if (answer === 'ok' && (await hasVisibleAlarm(tx, userId)))
     return `${t(textMessages.answerReceived)} ${t(textMessages.alarmStaysOpen)}`;
   if (answer === 'ok') return t(late ? messages.receivedLate : messages.countedSafe);
@@ -118,13 +155,16 @@ export async function formatAnswerReply(
 
 export function createAnswerTextCommand(engine: Engine): TextCommand {
   const answerHandler = createAnswerWithPinHandler(engine);
-  return async (tx, { command: { verb: answer, code, pin }, sender, t }) => {
+  return async (tx, { command: { verb, code, pin }, sender, t }) => {
     const settings = await getChannelSettings(tx);
-    if ((answer !== 'ok' && answer !== 'help') || !settings) return null;
+    if ((verb !== 'ok' && verb !== 'help') || !settings) return null;
     const { userId } = sender;
     const requests = await listOwnRequests(tx, userId);
     const getCode = ({ id }: TeamRequest): string => getReplyCode(settings, id, userId);
-    const request = requests.find((candidate) => getCode(candidate) === code);
+    // HELP with a notice's code is not applied, and so goes to a person like any other call for help.
+    const request = requests.find(
+      (candidate) => getCode(candidate) === code && (verb === 'ok' || candidate.kind !== 'notice'),
+    );
     if (!request) {
       const unanswered = await findUnansweredRequest(tx, requests, userId);
       if (!unanswered) return code ? { reply: t(messages.unknownCode), isApplied: false } : null;
@@ -136,6 +176,7 @@ export function createAnswerTextCommand(engine: Engine): TextCommand {
       };
     }
 
+    const answer = request.kind === 'notice' ? 'read' : verb;
     const recordId = getResponseId(request.id, userId);
     const current = await tx.get('response', recordId);
     if (answer === 'ok' && current && hasOpenHelpCall(current))
@@ -156,7 +197,7 @@ export function createAnswerTextCommand(engine: Engine): TextCommand {
 /** The observers that copy a new call for help's progress to its answer run only after the text is handled. */
 async function readAnswer(tx: ReadTransaction, responseId: string): Promise<TeamResponse> {
   const response = await tx.require('response', responseId);
-  if (response.answer === 'ok') return response;
+  if (response.answer !== 'help') return response;
   const [progress = null] = (await findOpenEmergencies(tx, [response.userId])).flatMap((emergency) =>
     listOpenCauses(emergency)
       .filter(({ kind, refId }) => kind === 'help' && refId === response.requestId)

@@ -2,20 +2,19 @@ import { musterCommands } from '@safety/core/musters/commands';
 import { isSafeMark, undoMarks } from '@safety/core/musters/marks';
 import type { TeamResponse } from '@safety/core/musters/records';
 import { musterRefusals } from '@safety/core/musters/refusals';
-import { wasOpenAt } from '@safety/core/musters/requests';
+import { managesRoster, wasOpenAt } from '@safety/core/musters/requests';
 import { Problem } from '@safety/core/problem';
-import { managesAnyTeam } from '@safety/core/viewer';
 import { saveFrozenCopy } from '../emergencies/coerced-actions';
 import { handleCommand } from '../engine/writes/handlers';
 import { openHelpCall } from './help-calls';
+import { remindMember } from './member-alerts';
 import { getRosterTeamIds } from './rosters';
-import { remindMember } from './update-request';
 
 /** It takes no PIN and also applies under duress, because it can only raise concern for someone. */
 export const undoMark = handleCommand(musterCommands.undoMark, {
   async run(tx, { viewer, params: { id: requestId, userId }, recordId, issuedAt }) {
     const request = await tx.require('request', requestId);
-    if (!managesAnyTeam(viewer, await getRosterTeamIds(tx, { requestId, userId })))
+    if (!managesRoster(viewer, request, await getRosterTeamIds(tx, { requestId, userId })))
       throw new Problem('forbidden', musterRefusals.notOnRoster);
     const current = await tx.get('response', recordId);
     if (!current) return;

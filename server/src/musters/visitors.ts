@@ -12,6 +12,7 @@ export const addVisitor = handleCommand(musterCommands.addVisitor, {
     const existing = await tx.get('visitor', params.visitorId);
     if (existing?.requestId === request.id) return;
     if (existing) throw new Problem('conflict', 'This visitor belongs to another request.');
+    if (request.kind === 'notice') throw new Problem('conflict', 'A notice has no visitors.');
     assertAssemblyPointIsListed(request, body.assemblyPointId);
     tx.insert('visitor', createVisitor(params.visitorId, request, body, issuedAt));
   },

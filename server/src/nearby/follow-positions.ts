@@ -9,6 +9,7 @@ import type { Engine } from '../engine/engine';
 import type { LoopDefinition } from '../engine/loop';
 import type { Transaction } from '../engine/writes/transaction';
 import { findAlerts } from '../incidents/alerts';
+import { briefArrivals } from '../musters/notices';
 import { readCurrentIncidents } from './current-incidents';
 import { CANDIDATE_COLUMNS_SQL, locatePeople, type Candidate, type LocatedPerson } from './find-people';
 import { MAX_LISTED_PEOPLE, planAlerts, planAlertsFor, type NearbyDetails } from './plan-alerts';
@@ -78,7 +79,10 @@ async function checkMovedPeople(engine: Engine, orgId: string, people: Candidate
   }
 }
 
-/** Alerts the people who come near a current incident, or whose position arrives late. The first pass checks everyone. */
+/**
+ * Alerts the people who come near a current incident or into a notice's area, or whose position arrives late.
+ * The first pass checks everyone.
+ */
 export function createArrivalLoop(engine: Engine): LoopDefinition {
   // Two passes read each position, since the first misses an incident whose verification is not yet committed.
   let watermarks = { older: '0', newer: '0' };
@@ -92,8 +96,10 @@ export function createArrivalLoop(engine: Engine): LoopDefinition {
           connection.execute(READ_MOVED_PEOPLE, [watermarks.older]),
         ]),
       );
-      for (const [orgId, orgPeople] of Object.entries(groupBy(people, (person) => person.orgId)))
+      for (const [orgId, orgPeople] of Object.entries(groupBy(people, (person) => person.orgId))) {
         await checkMovedPeople(engine, orgId, orgPeople);
+        await briefArrivals(engine, orgId, orgPeople);
+      }
       if (watermark) watermarks = { older: watermarks.newer, newer: watermark.xid };
     },
   };

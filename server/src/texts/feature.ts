@@ -1,6 +1,5 @@
 import { HOUR_MS } from '@safety/core/time';
 import type { FeatureFactory } from '../engine/feature';
-import { textRequestsAtOnce } from '../musters/texts';
 import { textDataRules } from './data-rules';
 import { createForwardComposer, followEmergencies, loadEmergencyLines } from './emergency-texts';
 import { registerInboundRoute } from './inbound-route';
@@ -20,7 +19,7 @@ export const createTextsFeature: FeatureFactory = (engine) => ({
   messageComposers: [createForwardComposer(engine)],
   directTextComposers: [createOutgoingComposer(engine), createReplyComposer(engine)],
   loadEmergencyLines,
-  observers: [followEmergencies, readThroughAlert, textRequestsAtOnce],
+  observers: [followEmergencies, readThroughAlert],
   deadlines: [threadDeadlines],
   loops: [{ name: 'text purge', intervalMs: HOUR_MS, runPass: () => purgeExpiredTexts(engine) }],
   registerRoutes: (app) => registerInboundRoute(app, engine),

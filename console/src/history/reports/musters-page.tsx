@@ -2,6 +2,7 @@ import { useManagedTeams } from '@safety/client/team/hooks';
 import { historyEndpoints } from '@safety/core/history/endpoints';
 import type { MusterSummary } from '@safety/core/history/reports';
 import { requestKindLabels } from '@safety/core/musters/messages';
+import { ROLL_CALL_KINDS } from '@safety/core/musters/records';
 import { pick } from 'es-toolkit';
 import { ClipboardList } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -68,7 +69,11 @@ export function MustersPage(): ReactNode {
         <SearchFilter placeholder="The message" />
         <DateRangeFilter />
         <SelectFilter name="teamId" label="Team" options={listOptions(managedTeams, ({ name }) => name)} />
-        <SelectFilter name="kind" label="Kind" options={listMessageOptions(requestKindLabels)} />
+        <SelectFilter
+          name="kind"
+          label="Kind"
+          options={listMessageOptions(pick(requestKindLabels, ROLL_CALL_KINDS))}
+        />
         <SelectFilter name="drill" label="Real or drill" options={DRILL_OPTIONS} />
       </FilterBar>
       <PagedTable

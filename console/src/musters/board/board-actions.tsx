@@ -1,29 +1,17 @@
 import { Button, Text } from '@mantine/core';
 import { useSession } from '@safety/client/react/session-hooks';
-import { useServerTime } from '@safety/client/react/use-server-time';
 import { listMissingMembers } from '@safety/core/musters/board';
 import { musterCommands } from '@safety/core/musters/commands';
 import { boardMessages } from '@safety/core/musters/messages';
-import { canRemind } from '@safety/core/musters/requests';
 import { formatBoardStatus, formatMemberNames } from '@safety/core/musters/wording';
-import { useMutation } from '@tanstack/react-query';
-import { BellRing } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { confirmAction } from '../../ui/confirm';
-import { notifyError, notifySuccess } from '../../ui/feedback';
 import { formatter, t } from '../../ui/format';
 import type { BoardProps } from './board-props';
+import { RemindButton } from './remind-button';
 
 export function BoardActions({ request, board }: BoardProps): ReactNode {
   const session = useSession();
-  const now = useServerTime();
-  const updateRequest = (action: 'close' | 'remind'): Promise<unknown> =>
-    session.executeCommand(musterCommands.updateRequest, { params: { id: request.id }, body: { action } });
-  const reminder = useMutation({
-    mutationFn: () => updateRequest('remind'),
-    onSuccess: () => notifySuccess('Reminder sent.'),
-    onError: notifyError,
-  });
   const closeLabel = t(boardMessages.close, { kind: request.kind });
   const isComplete = board.accountedCount === board.totalCount;
 
@@ -43,24 +31,17 @@ export function BoardActions({ request, board }: BoardProps): ReactNode {
       ),
       confirmLabel: closeLabel,
       tone: isComplete ? 'accent' : 'danger',
-      onConfirm: () => updateRequest('close'),
+      onConfirm: () =>
+        session.executeCommand(musterCommands.updateRequest, {
+          params: { id: request.id },
+          body: { action: 'close' },
+        }),
     });
   }
 
   return (
     <>
-      {board.groups.noResponse.length > 0 && (
-        <Button
-          variant="outline"
-          title={t(boardMessages.remind)}
-          leftSection={<BellRing size={18} aria-hidden />}
-          disabled={!canRemind(request, now)}
-          loading={reminder.isPending}
-          onClick={() => reminder.mutate()}
-        >
-          Remind
-        </Button>
-      )}
+      {board.groups.noResponse.length > 0 && <RemindButton request={request} />}
       <Button variant={isComplete ? 'filled' : 'default'} onClick={confirmClosing}>
         {closeLabel}
       </Button>

@@ -1,67 +1,35 @@
 import { Button } from '@mantine/core';
-import { useBoard } from '@safety/client/musters/hooks';
-import { useUser } from '@safety/client/react/record-hooks';
+import { useBoard, useManagedRequests } from '@safety/client/musters/hooks';
 import { useHasSynced } from '@safety/client/react/session-hooks';
-import { useManagedTeams } from '@safety/client/team/hooks';
-import { joinParts } from '@safety/core/formatting';
-import { boardMessages, requestMessages } from '@safety/core/musters/messages';
 import type { TeamRequest } from '@safety/core/musters/records';
-import { canControlRequest } from '@safety/core/musters/requests';
-import { isSubset } from 'es-toolkit';
 import { SearchX } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link, useParams } from 'react-router';
-import { MUSTERS_PATH } from '../../shell/paths';
-import { formatDateTime, formatter, t } from '../../ui/format';
-import { Notice } from '../../ui/notice';
 import { Page } from '../../ui/page';
 import { Panel } from '../../ui/panel';
 import { EmptyState, LoadingState } from '../../ui/states';
-import { RequestAnnunciator, useRequestTitle } from '../request-labels';
-import { useManagedRequests } from '../use-requests';
 import { BoardActions } from './board-actions';
+import { BOARD_PARENT, BoardFrame } from './board-frame';
 import classes from './board-page.module.css';
 import { BoardReadouts } from './board-readouts';
+import { NoticeBoard } from './notice-board';
 import { PeoplePanel } from './people-panel';
 import { LateAnswersPanel, PointsPanel } from './summary-panels';
 import { VisitorsPanel } from './visitors-panel';
 
-const PARENT = { label: 'Musters', path: MUSTERS_PATH };
-
-function RequestBoard({ request }: { request: TeamRequest }): ReactNode {
-  const { id, message, createdByName, createdAt, remindedAt, closedAt } = request;
-  const { id: userId } = useUser();
-  const managedTeamIds = useManagedTeams().map((team) => team.id);
+function RollCallBoard({ request }: { request: TeamRequest }): ReactNode {
   const board = useBoard(request);
-  const hasSynced = useHasSynced('people');
-  // Closing on part of the first sync would name the wrong people as missing.
-  const canControl = hasSynced && !closedAt && canControlRequest({ userId, managedTeamIds }, request);
-  const actions = (
-    <>
-      <Button component={Link} to={`/reports/musters/${id}`} variant="subtle">
-        Printable report
-      </Button>
-      {canControl && <BoardActions request={request} board={board} />}
-    </>
+  const reportLink = (
+    <Button component={Link} to={`/reports/musters/${request.id}`} variant="subtle">
+      Printable report
+    </Button>
   );
   return (
-    <Page
-      title={useRequestTitle(request)}
-      status={<RequestAnnunciator request={request} />}
-      description={joinParts([
-        `“${message}”`,
-        t(boardMessages.sentBy, { name: createdByName, time: formatDateTime(createdAt) }),
-        remindedAt && t(boardMessages.remindedAt, { time: formatter.formatTime(remindedAt) }),
-        closedAt && t(boardMessages.frozenAt, { time: formatDateTime(closedAt) }),
-      ])}
-      parent={PARENT}
-      actions={actions}
-      width="full"
+    <BoardFrame
+      request={request}
+      links={reportLink}
+      controls={<BoardActions request={request} board={board} />}
     >
-      {!isSubset(managedTeamIds, request.teamIds) && (
-        <Notice tone="accent">{t(requestMessages.partialBoard)}</Notice>
-      )}
-      {!hasSynced && <Notice tone="caution">Still loading, so these counts may be too low.</Notice>}
       <BoardReadouts request={request} board={board} />
       <div className={classes.layout}>
         <PeoplePanel request={request} board={board} />
@@ -71,7 +39,7 @@ function RequestBoard({ request }: { request: TeamRequest }): ReactNode {
           <VisitorsPanel request={request} board={board} />
         </div>
       </div>
-    </Page>
+    </BoardFrame>
   );
 }
 
@@ -79,9 +47,10 @@ export function BoardPage(): ReactNode {
   const { requestId } = useParams();
   const request = useManagedRequests().find(({ id }) => id === requestId);
   const hasSynced = useHasSynced('people');
-  if (request) return <RequestBoard key={request.id} request={request} />;
+  if (request?.kind === 'notice') return <NoticeBoard key={request.id} notice={request} />;
+  if (request) return <RollCallBoard key={request.id} request={request} />;
   return (
-    <Page title="Muster board" parent={PARENT}>
+    <Page title="Muster board" parent={BOARD_PARENT}>
       <Panel>
         {hasSynced ? (
           <EmptyState icon={SearchX} title="This board is not available here">

@@ -4,6 +4,7 @@ import { musterCommands } from '@safety/core/musters/commands';
 import { boardMessages } from '@safety/core/musters/messages';
 import type { TeamRequest } from '@safety/core/musters/records';
 import { canRemind } from '@safety/core/musters/requests';
+import { noticeMessages } from '@safety/core/musters/send-messages';
 import { formatMemberNames } from '@safety/core/musters/wording';
 import { SECOND_MS } from '@safety/core/time';
 import BellRing from 'lucide-react-native/icons/bell-ring';
@@ -24,7 +25,7 @@ export function RemindButton({ request }: { request: TeamRequest }): ReactNode {
   return (
     <Stack gap="xs">
       <Button
-        label={t(boardMessages.remind)}
+        label={t(request.kind === 'notice' ? noticeMessages.remind : boardMessages.remind)}
         icon={BellRing}
         variant="outline"
         isDisabled={!canRemind(request, now)}

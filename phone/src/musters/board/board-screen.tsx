@@ -1,6 +1,5 @@
-import { useBoard } from '@safety/client/musters/hooks';
-import { useRecord, useUser } from '@safety/client/react/record-hooks';
-import { useManagedTeams } from '@safety/client/team/hooks';
+import { useBoard, useManagerScope } from '@safety/client/musters/hooks';
+import { useRecord } from '@safety/client/react/record-hooks';
 import {
   BOARD_GROUPS,
   getLateAnswer,
@@ -26,6 +25,7 @@ import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/text-field';
 import { describeMusterWrite } from '../describe-write';
 import { messages } from '../messages';
+import { NoticeBoard } from '../notices/notice-board';
 import { MissingRequestScreen, RequestSummary } from '../request-summary';
 import { CloseButton, RemindButton } from './board-actions';
 import { EntryRow, VisitorRow } from './board-rows';
@@ -35,19 +35,16 @@ import { VisitorSheet } from './visitor-sheet';
 
 export function BoardScreen({ route }: ScreenProps<'MusterBoard'>): ReactNode {
   const request = useRecord('request', route.params.requestId);
-  return request ? (
-    <BoardContent key={request.id} request={request} />
-  ) : (
-    <MissingRequestScreen requestId={route.params.requestId} />
-  );
+  if (!request) return <MissingRequestScreen requestId={route.params.requestId} />;
+  if (request.kind === 'notice') return <NoticeBoard key={request.id} notice={request} />;
+  return <BoardContent key={request.id} request={request} />;
 }
 
 function BoardContent({ request }: { request: TeamRequest }): ReactNode {
   const t = useTranslate();
   const navigation = useStackNavigation();
   const board = useBoard(request);
-  const managedTeamIds = useManagedTeams().map(({ id }) => id);
-  const canControl = canControlRequest({ userId: useUser().id, managedTeamIds }, request);
+  const canControl = canControlRequest(useManagerScope(), request);
   const isEditable = canControl && !request.closedAt;
   const [query, setQuery] = useState('');
   const [selectedMember, setSelectedMember] = useState<BoardMember | null>(null);

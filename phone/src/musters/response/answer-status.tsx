@@ -9,6 +9,7 @@ import {
   formatWritesText,
   type PrefillContext,
 } from '@safety/core/texts/prefilled-texts';
+import { toTimestamp } from '@safety/core/time';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { FallbackContacts, useEmergencyNumber } from '../../emergencies/fallback-contacts';
@@ -56,11 +57,17 @@ export function AnswerStatus({ request, response }: AnswerStatusProps): ReactNod
 function useAnswerText(
   { id, requestId }: TeamResponse,
   formatSentence: (context: PrefillContext) => string,
+  locatedAt?: string,
 ): string {
   const context = usePrefillContext();
   return formatWritesText(
     formatSentence(context),
-    { targetId: requestId, writes: usePendingWrites(id).slice(-1) },
+    {
+      targetId: requestId,
+      writes: usePendingWrites(id)
+        .slice(-1)
+        .map((write) => ({ ...write, locatedAt })),
+    },
     context,
   );
 }
@@ -88,11 +95,14 @@ function HelpCallStatus({ request, response }: AnswerStatusProps): ReactNode {
   const t = useTranslate();
   const isOffline = useIsOffline();
   const fix = useOwnPosition();
-  const smsText = useAnswerText(response, ({ t: translate, name, formatAge }) =>
-    compact([
-      markDrill(translate(messages.helpSms, { name }), request.drill, translate),
-      fix && formatDatedPosition({ ...fix, at: fix.time }, { formatAge, now: clock.getTime() }),
-    ]).join('\n'),
+  const smsText = useAnswerText(
+    response,
+    ({ t: translate, name, formatAge }) =>
+      compact([
+        markDrill(translate(messages.helpSms, { name }), request.drill, translate),
+        fix && formatDatedPosition({ ...fix, at: fix.time }, { formatAge, now: clock.getTime() }),
+      ]).join('\n'),
+    fix ? toTimestamp(fix.time) : undefined,
   );
   return (
     <>

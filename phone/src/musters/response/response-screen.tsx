@@ -1,6 +1,4 @@
 import { useRecord, useUser } from '@safety/client/react/record-hooks';
-import { useSession } from '@safety/client/react/session-hooks';
-import { alertCommands } from '@safety/core/alerts/commands';
 import { findOwnAnswer, type AnswerInput } from '@safety/core/musters/answers';
 import { musterCommands } from '@safety/core/musters/commands';
 import { answerLabels, requestKindLabels } from '@safety/core/musters/messages';
@@ -20,7 +18,9 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { describeMusterWrite } from '../describe-write';
 import { messages } from '../messages';
+import { NoticeContent } from '../notices/notice-content';
 import { MissingRequestScreen, RequestSummary } from '../request-summary';
+import { useAcknowledgeRequest } from '../use-acknowledge-request';
 import { AnswerStatus } from './answer-status';
 import { AssemblyPointList } from './assembly-point-list';
 
@@ -31,10 +31,11 @@ export function ResponseScreen({ route, navigation }: ScreenProps<'RequestRespon
   useLayoutEffect(() => {
     if (kind) navigation.setOptions({ title: t(requestKindLabels[kind]) });
   }, [navigation, t, kind]);
-  return request ? (
-    <ResponseContent request={request} />
+  if (!request) return <MissingRequestScreen requestId={route.params.requestId} />;
+  return request.kind === 'notice' ? (
+    <NoticeContent notice={request} />
   ) : (
-    <MissingRequestScreen requestId={route.params.requestId} />
+    <ResponseContent request={request} />
   );
 }
 
@@ -42,7 +43,7 @@ function ResponseContent({ request }: { request: TeamRequest }): ReactNode {
   const t = useTranslate();
   const send = useSend();
   const device = useDevice();
-  const { view } = useSession();
+  const acknowledgeRequest = useAcknowledgeRequest(request.id);
   const { requestPin, pinPrompt } = usePinPrompt();
   const scrollRef = useRef<ScrollView>(null);
   const params = { id: request.id, userId: useUser().id };
@@ -62,12 +63,7 @@ function ResponseContent({ request }: { request: TeamRequest }): ReactNode {
     if (!(await enqueueAnswer(body))) return;
     device.vibrate('tick');
     scrollRef.current?.scrollTo({ y: 0 });
-    const alert = view.list('alert').find(({ kind, refId }) => kind === 'request' && refId === request.id);
-    if (alert && !alert.ackAt)
-      await send(alertCommands.acknowledgeAlert, {
-        params: { id: alert.id },
-        body: { action: 'acknowledge' },
-      });
+    await acknowledgeRequest();
   }
 
   /** Someone who needs help may only mean to say where they are. */

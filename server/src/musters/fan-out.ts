@@ -1,0 +1,76 @@
+// An SOS waits for the job that holds the organization's lock, so a large request's alerts take many short jobs.
+import type { TeamRequest } from '@safety/core/musters/records';
+import { SECOND_MS, toTimestamp } from '@safety/core/time';
+import { uniq } from 'es-toolkit';
+import { NIL as NIL_UUID } from 'uuid';
+import type { Engine } from '../engine/engine';
+import { handleDeadlines, type CommandHandler } from '../engine/writes/handlers';
+import type { Transaction } from '../engine/writes/transaction';
+import { updateMemberAlerts } from './member-alerts';
+import { listNextMemberIds } from './rosters';
+
+/** A request of up to this many people needs no further job. */
+export const MAX_INLINE_MEMBERS = 100;
+export const MEMBERS_PER_JOB = 500;
+/** A fan-out that no caller has advanced for this long, as after a crash, continues by its deadline. */
+export const FAN_OUT_TIMEOUT_MS = SECOND_MS;
+
+async function saveProgress(
+  tx: Transaction,
+  id: string,
+  lastUserId: string,
+  timeoutMs: number,
+): Promise<void> {
+  await tx.get('requestFanOut', id);
+  tx.upsert('requestFanOut', {
+    id,
+    orgId: tx.orgId,
+    lastUserId,
+    deadlineAt: toTimestamp(tx.now + timeoutMs),
+  });
+}
+
+/** Updates the alerts of `userIds` at once if they are few, and otherwise starts a fan-out over all members. */
+export async function updateAlerts(tx: Transaction, request: TeamRequest, userIds: string[]): Promise<void> {
+  if (userIds.length <= MAX_INLINE_MEMBERS) await updateMemberAlerts(tx, request, uniq(userIds));
+  else await saveProgress(tx, request.id, NIL_UUID, FAN_OUT_TIMEOUT_MS);
+}
+
+export async function updateAllAlerts(tx: Transaction, request: TeamRequest): Promise<void> {
+  await updateAlerts(tx, request, await listNextMemberIds(tx, request.id, NIL_UUID, MAX_INLINE_MEMBERS + 1));
+}
+
+/** Resolves to whether members remain. */
+async function advanceFanOut(tx: Transaction, id: string, timeoutMs: number): Promise<boolean> {
+  const [fanOut, request] = await Promise.all([tx.get('requestFanOut', id), tx.require('request', id)]);
+  if (!fanOut) return false;
+  const userIds = await listNextMemberIds(tx, id, fanOut.lastUserId, MEMBERS_PER_JOB);
+  await updateMemberAlerts(tx, request, uniq(userIds));
+
+  const lastOfFullJob = userIds[MEMBERS_PER_JOB - 1];
+  if (lastOfFullJob) {
+    await saveProgress(tx, id, lastOfFullJob, timeoutMs);
+    return true;
+  }
+  tx.remove('requestFanOut', fanOut);
+  tx.update('request', { ...request, isBroadcasting: false });
+  return false;
+}
+
+export function createFanOutFinisher(engine: Engine): NonNullable<CommandHandler['finish']> {
+  return async ({ orgId, recordId }) => {
+    let hasMore = (await engine.loadRecords(orgId, 'requestFanOut', [recordId])).length > 0;
+    while (hasMore)
+      hasMore = await engine.writer.runTask(orgId, 'deadline', {
+        run: (tx) => advanceFanOut(tx, recordId, FAN_OUT_TIMEOUT_MS),
+      });
+  };
+}
+
+export const fanOutDeadlines = handleDeadlines('requestFanOut', {
+  // A deadline must move to the future. One job serves one fan-out, so that it stays short.
+  async run(tx, [first, ...others]) {
+    if (first) await advanceFanOut(tx, first.id, 1);
+    for (const { id, lastUserId } of others) await saveProgress(tx, id, lastUserId, 1);
+  },
+});

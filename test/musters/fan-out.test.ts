@@ -1,0 +1,89 @@
+import { musterCommands } from '@safety/core/musters/commands';
+import { MINUTE_MS } from '@safety/core/time';
+import { buildUser } from '@safety/server/accounts/users';
+import { FAN_OUT_TIMEOUT_MS, MEMBERS_PER_JOB } from '@safety/server/musters/fan-out';
+import { range } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { startStandardScenario } from '../support/scenario';
+import { readNotice, sendNotice } from './notice-scenario';
+
+const MEMBER_COUNT = 2 * MEMBERS_PER_JOB + 1;
+
+async function startLargeTeamScenario() {
+  const context = await startStandardScenario();
+  const { scenario, org, team } = context;
+  await scenario.engine.writer.runTask(org.id, 'bulk', {
+    run(tx) {
+      for (const index of range(MEMBER_COUNT - 1))
+        tx.insert(
+          'user',
+          buildUser({
+            id: randomUUID(),
+            orgId: org.id,
+            email: null,
+            displayName: `Worker ${index}`,
+            role: 'worker',
+            teamIds: [team.id],
+          }),
+        );
+    },
+  });
+  const countAlerts = async (condition = 'true') =>
+    (await scenario.querySql(`SELECT FROM alerts WHERE kind = 'request' AND ${condition}`)).length;
+  return { ...context, countAlerts };
+}
+
+/** Commits a send's first job only, as a process that dies right afterwards does. */
+function commitFirstJob({ scenario, org, team, manager }) {
+  const { engine } = scenario;
+  const { command, ...handler } = engine.features
+    .flatMap(({ commands = [] }) => commands)
+    .find((candidate) => candidate.command === musterCommands.sendRequest);
+  const viewer = { orgId: org.id, userId: manager.id, displayName: manager.name, managedTeamIds: [team.id] };
+  const params = { id: randomUUID() };
+  const body = command.body.parse({ kind: 'muster', message: 'Fire', teamId: team.id });
+  return engine.writer
+    .runTask(org.id, 'safety', {
+      run: (tx) => handler.run(tx, { viewer, params, body, prepared: [], issuedAt: tx.timestamp }),
+    })
+    .then(() => params.id);
+}
+
+test('all alerts of a large send exist when it answers', async () => {
+  const context = await startLargeTeamScenario();
+  await sendNotice(context);
+  await context.scenario.expectAlertCounts({ request: MEMBER_COUNT });
+});
+
+test('an SOS is committed while a large send is still raising its alerts', async () => {
+  const context = await startLargeTeamScenario();
+  const { scenario, worker } = context;
+  await commitFirstJob(context);
+  await scenario.advance(FAN_OUT_TIMEOUT_MS);
+  await worker.put(`/sos/${randomUUID()}`, {});
+  await scenario.expectAlertCounts({ request: MEMBERS_PER_JOB, sos: 1 });
+});
+
+test('a large send whose process died is completed by its deadline', async () => {
+  const context = await startLargeTeamScenario();
+  const { scenario, worker } = context;
+  const id = await commitFirstJob(context);
+  expect((await worker.sync()).get('request', id).isBroadcasting).toBe(true);
+  for (const _job of range(3)) await scenario.advance(FAN_OUT_TIMEOUT_MS);
+  await scenario.expectAlertCounts({ request: MEMBER_COUNT });
+  expect((await worker.sync()).get('request', id).isBroadcasting).toBe(false);
+});
+
+test('a reminder and a withdrawal reach all of a large notice', async () => {
+  const context = await startLargeTeamScenario();
+  const { scenario, manager, worker, countAlerts } = context;
+  const notice = await sendNotice(context);
+  await readNotice(worker, notice);
+  await scenario.advance(MINUTE_MS);
+  await manager.patch(notice.path, { action: 'remind' });
+  expect(await countAlerts('notified_at > created_at')).toBe(MEMBER_COUNT - 1);
+  await manager.patch(notice.path, { action: 'close' });
+  expect(await countAlerts("details ? 'isClosed'")).toBe(MEMBER_COUNT);
+  await scenario.expectAlertCounts({ request: MEMBER_COUNT });
+});
