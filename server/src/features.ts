@@ -10,6 +10,7 @@ import { createPinsFeature } from './emergencies/pins/feature';
 import type { Engine } from './engine/engine';
 import type { Feature } from './engine/feature';
 import { createEmergencyProfilesFeature } from './emergency-profiles/feature';
+import { createJourneysFeature } from './journeys/feature';
 import { createPrivacyFeature } from './privacy/feature';
 import { createProceduresFeature } from './procedures/feature';
 import { createExportsFeature } from './exports/feature';
@@ -50,6 +51,8 @@ export function createFeatures(engine: Engine, pushSender: PushSender | null): F
     createHistoryFeature(engine),
     createImportsFeature(engine),
     createIncidentsFeature(engine),
+    // Before timers, so that it can tell whether a texted END is a timer's.
+    createJourneysFeature(engine),
     createMapsFeature(engine),
     createMustersFeature(engine),
     createNearbyFeature(engine),
