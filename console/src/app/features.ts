@@ -13,6 +13,7 @@ import { incidentsFeature } from '../incidents/feature';
 import { mustersFeature } from '../musters/feature';
 import { operationsFeature } from '../operations/feature';
 import { placesFeature } from '../places/feature';
+import { rotasFeature } from '../rotas/feature';
 import type { ConsoleFeature, RailEntry } from '../shell/console-feature';
 import { trackersFeature } from '../trackers/feature';
 import { ssoFeature } from '../sso/feature';
@@ -25,6 +26,7 @@ export const FEATURES: ConsoleFeature[] = [
   textsFeature,
   emergencyProfilesFeature,
   placesFeature,
+  rotasFeature,
   historyFeature,
   administrationFeature,
   proceduresFeature,

@@ -2,6 +2,7 @@ import { useGroupedEmergencies } from '@safety/client/timer-groups/hooks';
 import { useSessionState } from '@safety/client/react/session-hooks';
 import type { Emergency } from '@safety/core/emergencies/records';
 import type { TimerGroup } from '@safety/core/emergencies/timer-groups';
+import type { MemberStatus } from '@safety/core/team/member-status';
 import { partition } from 'es-toolkit';
 import { ShieldCheck, WifiOff } from 'lucide-react';
 import { useEffect, type ReactNode } from 'react';
@@ -10,6 +11,7 @@ import { Panel } from '../ui/panel';
 import { ShortList } from '../ui/short-list';
 import { EmptyState, LoadingState } from '../ui/states';
 import { EmergencyRow, TeamEmergencyRow } from './emergency-rows';
+import { MemberRow } from './team-panel';
 import { TimerGroupRow } from './timer-group-row';
 import { countUnanswered, useTeamEmergencies, type TeamEmergency } from './use-team-emergencies';
 
@@ -25,35 +27,49 @@ function NoEmergencies(): ReactNode {
     );
   }
   return (
-    <EmptyState icon={ShieldCheck} title="No open emergencies">
-      When you are alerted to one, it appears here and on every other page, and sounds until it is
-      acknowledged.
+    <EmptyState icon={ShieldCheck} title="No open emergencies for you">
+      This shows those that you are alerted to, and those in teams that you manage or oversee. An alert
+      appears on every page, and sounds until it is acknowledged.
     </EmptyState>
   );
 }
 
-type Entry = Emergency | TimerGroup | TeamEmergency;
+type Entry = Emergency | TimerGroup | TeamEmergency | MemberStatus;
+
+/** Duress, wrong PINs and an emergency that staff opened have no source record. Until alerted, a manager has only this. */
+function hasFlaggedEmergency({ openEmergency, openDuress, welfareFlag }: MemberStatus): boolean {
+  return !openEmergency && (openDuress !== undefined || welfareFlag?.outcome === null);
+}
 
 /** What the user was alerted to comes first, except that missed timers never hide a team member's unanswered call for help. */
-function mergeEntries(own: (Emergency | TimerGroup)[], teamEmergencies: TeamEmergency[]): Entry[] {
+function mergeEntries(
+  own: (Emergency | TimerGroup)[],
+  teamEmergencies: TeamEmergency[],
+  flagged: MemberStatus[],
+): Entry[] {
   const [pressing, others] = partition(
     teamEmergencies,
     ({ kind, drill, progress }) => kind !== 'timer' && !drill && !progress.acknowledgedByName,
   );
   const firstTimerIndex = own.findIndex((entry) => 'emergencies' in entry || entry.kind === 'timer');
   const index = firstTimerIndex < 0 ? own.length : firstTimerIndex;
-  return [...own.slice(0, index), ...pressing, ...own.slice(index), ...others];
+  return [...own.slice(0, index), ...flagged, ...pressing, ...own.slice(index), ...others];
 }
 
 function renderEntry(entry: Entry, now: number): ReactNode {
+  if ('concerns' in entry) return <MemberRow key={`member-${entry.user.id}`} status={entry} now={now} />;
   if ('source' in entry) return <TeamEmergencyRow key={`source-${entry.source.id}`} emergency={entry} />;
   if ('emergencies' in entry) return <TimerGroupRow key={entry.id} group={entry} now={now} />;
   return <EmergencyRow key={entry.id} emergency={entry} now={now} />;
 }
 
-export function EmergenciesPanel({ now }: { now: number }): ReactNode {
+export function EmergenciesPanel({ statuses, now }: { statuses: MemberStatus[]; now: number }): ReactNode {
   const teamEmergencies = useTeamEmergencies();
-  const emergencies = mergeEntries(useGroupedEmergencies(), teamEmergencies);
+  const emergencies = mergeEntries(
+    useGroupedEmergencies(),
+    teamEmergencies,
+    statuses.filter(hasFlaggedEmergency),
+  );
   const unansweredCount = countUnanswered(teamEmergencies);
   // It sounds once instead of repeating, because other people have been asked to answer these.
   useEffect(() => (unansweredCount > 0 ? playSirenOnce() : undefined), [unansweredCount]);

@@ -1,28 +1,46 @@
-import { Stack } from '@mantine/core';
+import { Anchor, Stack } from '@mantine/core';
 import { usePresence } from '@safety/client/presence/hooks';
 import { useCanReview } from '@safety/client/incidents/hooks';
+import { useUser } from '@safety/client/react/record-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import { useManagedMembers, useManagedTeams, useMemberStatuses } from '@safety/client/team/hooks';
 import type { ReactNode } from 'react';
+import { Link } from 'react-router';
 import { AlarmControls } from '../emergencies/alarm/alarm-setup';
 import { OpenEmergencyButton } from '../emergencies/open-emergency-button';
 import { RequestButtons } from '../musters/request-buttons';
 import { Columns } from '../ui/columns';
+import { Notice } from '../ui/notice';
 import { Page } from '../ui/page';
 import { AlertsPanel } from './alerts-panel';
+import { AttentionPanel } from './attention-panel';
 import { EmergenciesPanel } from './emergencies-panel';
 import { MapPanel } from './map-panel';
 import { OpenRequestsPanel } from './open-requests-panel';
 import { ReviewPanel } from './review-panel';
-import { SummaryReadouts } from './summary-readouts';
 import { TeamPanel } from './team-panel';
 import { TimersPanel } from './timers-panel';
+
+function OversightHint(): ReactNode {
+  const { id, role } = useUser();
+  if (role !== 'admin') return null;
+  return (
+    <Notice tone="accent">
+      As an admin you see an emergency only once it escalates to you.{' '}
+      <Anchor component={Link} to={`/people/${id}`}>
+        Oversee teams
+      </Anchor>{' '}
+      to watch them from the start, without being alerted.
+    </Notice>
+  );
+}
 
 export function OperationsPage(): ReactNode {
   const canReview = useCanReview();
   const now = useServerTime();
   const statuses = useMemberStatuses(useManagedMembers(), usePresence(), now);
-  const managesTeams = useManagedTeams().length > 0;
+  const teams = useManagedTeams();
+  const managesTeams = teams.length > 0;
   const actions = (
     <>
       <AlarmControls />
@@ -32,10 +50,10 @@ export function OperationsPage(): ReactNode {
   );
   return (
     <Page title="Operations" actions={actions} width="full">
-      <SummaryReadouts statuses={managesTeams ? statuses : null} now={now} />
+      {managesTeams ? <AttentionPanel teams={teams} statuses={statuses} /> : <OversightHint />}
       <Columns>
         <Stack>
-          <EmergenciesPanel now={now} />
+          <EmergenciesPanel statuses={statuses} now={now} />
           <OpenRequestsPanel />
           {managesTeams && <TimersPanel statuses={statuses} />}
           <AlertsPanel now={now} />

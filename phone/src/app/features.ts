@@ -14,6 +14,7 @@ import { outboxFeature } from '../outbox/feature';
 import { placesFeature } from '../places/feature';
 import { presenceFeature } from '../presence/feature';
 import { privacyFeature } from '../privacy/feature';
+import { rotasFeature } from '../rotas/feature';
 import { safetyFeature } from '../safety/feature';
 import { settingsFeature } from '../settings/feature';
 import { sosFeature } from '../sos/feature';
@@ -30,6 +31,7 @@ export const FEATURES: readonly PhoneFeature[] = [
   alertsFeature,
   timersFeature,
   mustersFeature,
+  rotasFeature,
   safetyFeature,
   mapsFeature,
   incidentsFeature,

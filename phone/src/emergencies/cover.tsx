@@ -74,11 +74,11 @@ export function TimerCover({ alertAt }: { alertAt: string | null }): ReactNode {
       {!steps && !isUnavailable && <LoadingState />}
       {steps && steps.length > 0 && (
         <RowGroup>
-          {steps.map((step) => (
+          {steps.map((step, index) => (
             <Row
-              key={step.group}
+              key={index}
               title={formatStepNames(step, t)}
-              subtitle={`${formatStepTime(step)} · ${t(GROUP_NAMES[step.group])}`}
+              subtitle={`${formatStepTime(step)} · ${t(GROUP_NAMES[step.assignment ?? step.group])}`}
             >
               {!isUnavailable && <Reachability step={step} />}
             </Row>

@@ -52,6 +52,9 @@ export const scheduleCommands = [
       const index = schedule.overrides.findIndex((stored) => stored.id === overrideId);
       assertOwnOverride(viewer, override);
       assertOwnOverride(viewer, schedule.overrides[index]);
+      // A stand-in sees the rota, but must not be able to lengthen their own stay.
+      if (viewer.role !== 'admin' && !schedule.userIds.includes(viewer.userId))
+        throw new Problem('forbidden', 'Only someone who has a turn on this rota can take duty.');
       await assertCanBeOnDuty(tx, 'userId', [body.userId]);
       if (index < 0 && schedule.overrides.length >= MAX_OVERRIDE_COUNT)
         throw new Problem('conflict', rotaRefusals.tooManyOverrides);

@@ -1,12 +1,14 @@
 import { Button } from '@mantine/core';
 import { useRecord } from '@safety/client/react/record-hooks';
 import { useSession } from '@safety/client/react/session-hooks';
+import { useEndpoint } from '@safety/client/react/use-endpoint';
 import { accountCommands } from '@safety/core/accounts/commands';
 import type { User } from '@safety/core/accounts/records';
 import { administrationCommands } from '@safety/core/administration/commands';
 import { administrationEndpoints } from '@safety/core/administration/endpoints';
 import { HANDLER_REMOVAL_WARNING } from '@safety/core/cases/wording';
 import { pinCommands } from '@safety/core/emergencies/pins/commands';
+import { rotaEndpoints } from '@safety/core/rotas/endpoints';
 import { MINUTE_MS } from '@safety/core/time';
 import type { ReactNode } from 'react';
 import { Checklist, ChecklistRow } from '../../ui/checklist';
@@ -26,7 +28,11 @@ export function AccessPanel({ user }: { user: User }): ReactNode {
   const session = useSession();
   const { displayName } = user;
   const params = { id: user.id };
-  const handlerWarning = useRecord('reportHandler', user.id) ? ` ${HANDLER_REMOVAL_WARNING}` : '';
+  const handlerWarnings = useRecord('reportHandler', user.id) ? [HANDLER_REMOVAL_WARNING] : [];
+  const coverWarnings = useEndpoint(rotaEndpoints.listRemovalWarnings, { params }, { enabled: user.active });
+  const removalWarning = [...(user.active ? (coverWarnings.data?.items ?? []) : []), ...handlerWarnings].join(
+    ' ',
+  );
 
   const changes: AccessChange[] = [
     {
@@ -41,7 +47,7 @@ export function AccessPanel({ user }: { user: User }): ReactNode {
     {
       label: 'Deactivate the account',
       statuses: ['active'],
-      message: `Signs them out everywhere until you reactivate them. Emergencies that they hold go to the next responder. A running timer of theirs still raises the alarm.${handlerWarning}`,
+      message: `Signs them out everywhere until you reactivate them. Emergencies that they hold go to the next responder. A running timer of theirs still raises the alarm. ${removalWarning}`,
       confirmLabel: 'Deactivate',
       successMessage: `${displayName} is deactivated.`,
       onConfirm: () =>
@@ -59,7 +65,7 @@ export function AccessPanel({ user }: { user: User }): ReactNode {
     {
       label: 'Remove from the organization',
       statuses: ['active', 'deactivated'],
-      message: `For someone who has left. Ends their access, teams and duties for good, and frees their email address. Their name stays on past records.${handlerWarning}`,
+      message: `For someone who has left. Ends their access, teams and duties for good, and frees their email address. Their name stays on past records. ${removalWarning}`,
       confirmLabel: 'Remove',
       successMessage: `${displayName} is removed.`,
       onConfirm: () => session.executeCommand(administrationCommands.removeUser, { params, body: undefined }),
@@ -67,7 +73,7 @@ export function AccessPanel({ user }: { user: User }): ReactNode {
     {
       label: 'Erase personal data',
       statuses: ['active', 'deactivated', 'removed'],
-      message: `Removes them, and deletes their name, email, phone number, texts and positions from every record. Their reports stay, without a name. This cannot be undone.${handlerWarning}`,
+      message: `Removes them, and deletes their name, email, phone number, texts and positions from every record. Their reports stay, without a name. This cannot be undone. ${removalWarning}`,
       confirmLabel: 'Erase',
       requiredText: displayName,
       successMessage: 'Personal data erased.',

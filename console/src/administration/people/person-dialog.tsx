@@ -2,7 +2,7 @@ import { MultiSelect, NativeSelect, PasswordInput, SimpleGrid, Text, TextInput }
 import { useRecords } from '@safety/client/react/record-hooks';
 import { useSession } from '@safety/client/react/session-hooks';
 import { accountCommands, userInputSchema } from '@safety/core/accounts/commands';
-import type { User } from '@safety/core/accounts/records';
+import { TEAM_MANAGER_ROLES, type User } from '@safety/core/accounts/records';
 import { applyListEdit, getListEdit } from '@safety/core/edits';
 import { pickBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
@@ -13,6 +13,7 @@ import { getPickerProps } from '../../ui/picker-props';
 import type { EditorProps } from '../../ui/use-editor';
 import { convertBlankToNull, useSchemaForm } from '../../ui/use-schema-form';
 import { DuressNotice } from './duress-notice';
+import { OversightField } from './oversight-field';
 
 export function PersonDialog({
   id,
@@ -32,12 +33,14 @@ export function PersonDialog({
       language: user?.language ?? 'en',
       role: user?.role ?? 'worker',
       teamIds: user?.teamIds ?? [],
+      oversees: user?.oversees ?? [],
     },
     toInput: (values) => ({
       ...values,
       email: convertBlankToNull(values.email),
       currentPassword: values.currentPassword || undefined,
       phone: convertBlankToNull(values.phone),
+      oversees: TEAM_MANAGER_ROLES.includes(values.role) ? values.oversees : [],
     }),
     submit(input): Promise<User | null> {
       if (!user) return session.executeCommand(accountCommands.saveUser, { params: { id }, body: input });
@@ -106,6 +109,13 @@ export function PersonDialog({
         {...getPickerProps(teams, (team) => team.name)}
         {...getInputProps('teamIds')}
       />
+      {TEAM_MANAGER_ROLES.includes(values.role) && (
+        <OversightField
+          value={values.oversees}
+          error={form.fields.errors.oversees}
+          onChange={(oversees) => form.fields.setFieldValue('oversees', oversees)}
+        />
+      )}
     </FormDialog>
   );
 }

@@ -10,7 +10,7 @@ import classes from './ladder-list.module.css';
 export const COVER_KINDS = ['sos', 'timer', 'help'] satisfies (keyof Cover)[];
 
 function Step({ step, maxNameCount }: { step: CoverStep; maxNameCount: number }): ReactNode {
-  const { group, offsetMs, people, personCount, reachableCount } = step;
+  const { group, assignment, offsetMs, people, personCount, reachableCount } = step;
   const names = people.slice(0, maxNameCount).map(({ name }) => name);
   return (
     <li className={classes.step}>
@@ -22,7 +22,7 @@ function Step({ step, maxNameCount }: { step: CoverStep; maxNameCount: number })
           {formatNames(names, personCount)}
         </Text>
         <Text size="sm" c="dimmed">
-          {t(GROUP_NAMES[group])}
+          {t(GROUP_NAMES[assignment ?? group])}
         </Text>
         {reachableCount < personCount && (
           <Text size="sm" c="caution" className={classes.warning}>
@@ -42,8 +42,8 @@ export function LadderList({ steps, maxNameCount }: { steps: CoverStep[]; maxNam
   if (steps.length === 0) return <Annunciator tone="caution" label="Nobody" isSolid />;
   return (
     <ol className={classes.list}>
-      {steps.map((step) => (
-        <Step key={step.group} step={step} maxNameCount={maxNameCount} />
+      {steps.map((step, index) => (
+        <Step key={index} step={step} maxNameCount={maxNameCount} />
       ))}
     </ol>
   );

@@ -12,8 +12,9 @@ import { SectionCaption } from '../../ui/section-caption';
 import { QueryResult } from '../../ui/states';
 import { COVER_KINDS, LadderList } from './ladder-list';
 
-export function PersonCover({ userId }: { userId: string }): ReactNode {
-  const cover = useEndpoint(emergencyEndpoints.getUserCover, { params: { id: userId } });
+/** `at` is the timestamp whose shifts apply. The default is now. */
+export function PersonCover({ userId, at }: { userId: string; at?: string }): ReactNode {
+  const cover = useEndpoint(emergencyEndpoints.getUserCover, { params: { id: userId }, query: { at } });
   return (
     <QueryResult query={cover}>
       {(ladders) => (
@@ -30,7 +31,7 @@ export function PersonCover({ userId }: { userId: string }): ReactNode {
   );
 }
 
-export function PersonCoverLookup(): ReactNode {
+export function PersonCoverLookup({ at }: { at?: string }): ReactNode {
   const users = useRecords('user');
   const hasSynced = useHasSynced('people');
   const [userId, setUserId] = useState<string | null>(null);
@@ -53,7 +54,7 @@ export function PersonCoverLookup(): ReactNode {
         />
       }
     >
-      {userId && <PersonCover userId={userId} />}
+      {userId && <PersonCover userId={userId} at={at} />}
     </Panel>
   );
 }

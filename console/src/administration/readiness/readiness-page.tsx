@@ -1,14 +1,18 @@
-import { SimpleGrid, Text } from '@mantine/core';
+import { SimpleGrid, Text, TextInput } from '@mantine/core';
+import { useInputState } from '@mantine/hooks';
+import { useRecords } from '@safety/client/react/record-hooks';
 import { useEndpoint } from '@safety/client/react/use-endpoint';
 import { administrationEndpoints } from '@safety/core/administration/endpoints';
 import { emergencyEndpoints, type Readiness } from '@safety/core/emergencies/endpoints';
 import { KIND_NAMES } from '@safety/core/emergencies/messages';
+import { timestampInputSchema } from '@safety/core/fields';
 import { SECOND_MS } from '@safety/core/time';
+import { keepPreviousData } from '@tanstack/react-query';
 import { Network } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useChannelStatus } from '../../channels/channel-state';
 import { PhoneTestsPanel } from '../../phone-checks/phone-tests-panel';
-import { formatCount, t } from '../../ui/format';
+import { formatCount, formatDateTime, t } from '../../ui/format';
 import { Page } from '../../ui/page';
 import { Panel } from '../../ui/panel';
 import { Readout, ReadoutRow } from '../../ui/readout';
@@ -76,7 +80,14 @@ function Summary({ gaps, teams }: Readiness): ReactNode {
 }
 
 export function ReadinessPage(): ReactNode {
-  const readiness = useEndpoint(emergencyEndpoints.getReadiness, {}, POLLING_OPTIONS);
+  const hasRotas = useRecords('schedule').length > 0;
+  const [localTime, setLocalTime] = useInputState('');
+  const at = timestampInputSchema.safeParse(new Date(localTime).toJSON()).data;
+  const readiness = useEndpoint(
+    emergencyEndpoints.getReadiness,
+    { query: { at } },
+    { ...POLLING_OPTIONS, placeholderData: keepPreviousData },
+  );
   const setupProgress = useEndpoint(administrationEndpoints.getSetupProgress, {}, POLLING_OPTIONS).data;
   const channelStatus = useChannelStatus();
   return (
@@ -94,10 +105,20 @@ export function ReadinessPage(): ReactNode {
               <GapsPanel gaps={gaps} />
               <ChannelsSummary status={channelStatus} />
             </SimpleGrid>
-            <PersonCoverLookup />
+            {hasRotas && (
+              <TextInput
+                label="At another time"
+                description="In your time zone. Empty means now. Whether someone can be reached is as it is now."
+                type="datetime-local"
+                maw={560}
+                value={localTime}
+                onChange={setLocalTime}
+              />
+            )}
+            <PersonCoverLookup at={at} />
             <Panel
               title="Who would be woken for each team"
-              description="Each step follows if nobody has acknowledged."
+              description={`${at ? `At ${formatDateTime(at)}` : 'Now'}. Each step follows if nobody has acknowledged.`}
               isFlush
             >
               <DataTable

@@ -23,6 +23,7 @@ interface TeamRow extends Team {
   memberCount: number;
   managerNames: string[];
   responderNames: string[];
+  overseerNames: string[];
 }
 
 /** Names only active people, since nobody else is alerted. */
@@ -43,6 +44,7 @@ function useTeamRows(): TeamRow[] {
       memberCount: memberCounts[team.id] ?? 0,
       managerNames: listNames(team.managerIds),
       responderNames: listNames(team.responderIds),
+      overseerNames: listNames(team.overseerIds),
     }));
   }, [teams, users]);
 }
@@ -83,6 +85,7 @@ export function TeamsPage(): ReactNode {
     },
     { header: 'Managers', renderCell: (team) => renderNames(team.managerNames) },
     { header: 'Responders', renderCell: (team) => renderNames(team.responderNames) },
+    { header: 'Overseers', renderCell: (team) => summarizeNames(team.overseerNames) || '–' },
     { header: 'Own emergency number', renderCell: (team) => team.emergencyNumber ?? '–' },
     {
       header: 'Actions',

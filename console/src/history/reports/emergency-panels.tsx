@@ -37,11 +37,11 @@ export function RecipientsPanel({
   const columns: Column<ReachedRecipient>[] = [
     {
       header: 'Person',
-      renderCell: ({ name, group, stepIndex }) => (
+      renderCell: ({ name, group, assignment, stepIndex }) => (
         <>
           <Text fw={700}>{name}</Text>
           <SecondaryLine>
-            {stepIndex === null ? 'Stepped in before being alerted' : t(GROUP_NAMES[group])}
+            {stepIndex === null ? 'Stepped in before being alerted' : t(GROUP_NAMES[assignment ?? group])}
           </SecondaryLine>
         </>
       ),
