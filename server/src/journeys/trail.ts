@@ -82,7 +82,7 @@ export async function purgeExpiredTrails({ database, clock }: Engine): Promise<v
   const now = toTimestamp(clock.getTime());
   await database.runInSystemScope(({ db }) =>
     sql`DELETE FROM journey_points WHERE (journey_id, org_id) IN (
-      SELECT journeys.id, org_id FROM journeys JOIN orgs ON orgs.id = org_id
+      SELECT journeys.id, journeys.org_id FROM journeys JOIN orgs ON orgs.id = journeys.org_id
       WHERE ended_at <= ${now}::timestamptz - position_retention_days * interval '24 hours'
         AND NOT has_members(journeys))`.execute(db),
   );
