@@ -1,13 +1,14 @@
+import { useManagedRequests } from '@safety/client/musters/hooks';
+import { isOpenRollCall } from '@safety/core/musters/records';
 import type { ReactNode } from 'react';
 import { Headcount, RequestLink } from '../musters/request-labels';
-import { useManagedRequests } from '../musters/use-requests';
 import { ChecklistRow } from '../ui/checklist';
 import { Panel } from '../ui/panel';
 import { ShortList } from '../ui/short-list';
 
 /** Renders nothing unless a check-in or muster is open. */
 export function OpenRequestsPanel(): ReactNode {
-  const requests = useManagedRequests().filter(({ closedAt }) => !closedAt);
+  const requests = useManagedRequests().filter(isOpenRollCall);
   if (requests.length === 0) return null;
   return (
     <Panel title="Open check-ins and musters" isFlush>

@@ -12,7 +12,7 @@ import { planStaffLadder, resolveStaffPolicy } from '../emergencies/ladders';
 import { readStaff } from '../emergencies/staff';
 import { handleDeadlines } from '../engine/writes/handlers';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
-import { listOwnRequests } from '../musters/texts';
+import { findOpenRollCall } from '../musters/texts';
 import { EXCERPT_TEXT_COUNT, shortenText } from './excerpts';
 import { MAX_ALERTING_UNKNOWN_THREADS, SOUNDINGS_PER_THREAD } from './limits';
 
@@ -115,9 +115,7 @@ async function findOrCreateThread(tx: Transaction, text: TextMessage): Promise<T
     query.where((where) => where.and({ number: text.number, userId: text.userId, readAt: null })),
   );
   if (unread) return unread;
-  const openRequest = text.userId
-    ? (await listOwnRequests(tx, text.userId)).find(({ closedAt }) => !closedAt)
-    : undefined;
+  const openRequest = text.userId ? await findOpenRollCall(tx, text.userId) : undefined;
   return tx.insert('textThread', {
     id: randomUUID(),
     ...pick(text, ['orgId', 'number', 'userId', 'userName']),

@@ -1,1 +1,0 @@
-export { useManagedRequests } from '@safety/client/musters/hooks';
