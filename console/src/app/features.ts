@@ -1,3 +1,4 @@
+import { lostPhonesFeature } from '../lost-phones/feature';
 import { textsFeature } from '../texts/feature';
 import { casesFeature } from '../cases/feature';
 import type { Role } from '@safety/core/viewer';
@@ -35,6 +36,7 @@ export const FEATURES: ConsoleFeature[] = [
   trackersFeature,
   hazardsFeature,
   casesFeature,
+  lostPhonesFeature,
   importsFeature,
   accountsFeature,
 ];

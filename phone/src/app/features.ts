@@ -1,3 +1,5 @@
+import { appLockFeature } from '../app-lock/feature';
+import { lostPhonesFeature } from '../lost-phones/feature';
 import { phoneChecksFeature } from '../phone-checks/feature';
 import { textsFeature } from '../texts/feature';
 import { casesFeature } from '../cases/feature';
@@ -43,6 +45,8 @@ export const FEATURES: readonly PhoneFeature[] = [
   placesFeature,
   presenceFeature,
   privacyFeature,
+  lostPhonesFeature,
+  appLockFeature,
   trackersFeature,
   accountsFeature,
   outboxFeature,
