@@ -1,0 +1,77 @@
+import { test } from 'vitest';
+import { NAIROBI, startTimer } from '../emergencies/support';
+import { startStandardScenario } from '../support/scenario';
+import { openTab } from './alarm-steps';
+import { expect } from './support/expect';
+import { expectText, getButton } from './support/locators';
+
+const shot = (page, name) => page.screenshot({ path: `/tmp/handling/${name}.png` }); //SHOT
+
+test('a responder opens an emergency for someone, reads their profile and sets the next review', async () => {
+  const { scenario, admin, team, worker, manager, responder } = await startStandardScenario();
+  await admin.patch(`/users/${manager.id}`, { phone: '+254700000009' });
+  await admin.put(`/procedures/${team.id}/staff`, {
+    steps: [{ text: 'Ring the clinic', phone: '+254 20 000 0003' }, { text: 'Send the driver' }],
+  });
+  await worker.put('/me/location', { ...NAIROBI, accuracyM: 10 });
+  const [workerPhone, responderPhone] = await Promise.all([
+    openTab(scenario, worker, 'Settings', { width: 320, height: 1100 }),
+    openTab(scenario, responder, 'Alerts', { width: 320, height: 2000 }),
+  ]);
+  const { page: workerPage } = workerPhone;
+  const { page } = responderPhone;
+  await getButton(workerPage, 'Emergency profile').click();
+  await workerPage.getByLabel('Medical notes').fill('Allergic to penicillin');
+  await getButton(workerPage, 'Add next of kin').click();
+  await workerPage.getByLabel('Name', { exact: true }).fill('Joy Worker');
+  await getButton(workerPage, 'Save').click();
+  await expectText(workerPage, 'Enter a phone number.');
+  await shot(workerPage, 'p-profile'); //SHOT
+  await workerPhone.expectAccessible();
+  await workerPage.getByLabel('Phone number').fill('+254 711 000002');
+  await getButton(workerPage, 'Save').click();
+  await expectText(workerPage, 'Emergency profile saved');
+
+  await getButton(page, 'Open an emergency').click();
+  await page.getByRole('searchbox').fill('wes');
+  await getButton(page, 'Wes Worker').click();
+  await page.getByLabel('What happened').fill('Phoned from a crash');
+  await shot(page, 'p-open'); //SHOT
+  await getButton(page, 'Open an emergency').click();
+  await getButton(page, 'Acknowledge: Wes Worker').click();
+  await scenario.expectAlerts([responder, 'staff_opened']);
+  await expectText(page, 'It is 11:00 there (Africa/Nairobi)');
+  await expect(getButton(page, 'Call Mia Manager')).toBeVisible();
+  await getButton(page, 'Show emergency profile').click();
+  await expectText(page, 'Allergic to penicillin');
+  await shot(page, 'p-emergency'); //SHOT
+  await responderPhone.expectAccessible();
+  await getButton(page, 'Set next review').click();
+  await shot(page, 'p-hold'); //SHOT
+  await getButton(page, /^4 h/).click();
+  await expectText(page, 'Next review: 12:00 (15:00 there)');
+
+  await getButton(workerPage, 'What is shared').click();
+  await expectText(workerPage, 'Who read your emergency profile');
+  await expect(workerPage.getByText('Ray Responder', { exact: true }).last()).toBeVisible();
+});
+
+test('a shortened interval claims nothing until the server has it', async () => {
+  const { scenario, worker } = await startStandardScenario();
+  await startTimer(worker, { minutes: 120, repeats: true });
+  const phone = await openTab(scenario, worker, 'Safety', { width: 320, height: 700 });
+  const { page } = phone;
+  await getButton(page, /^Inspect the pump/).click();
+  await phone.goOffline();
+
+  await getButton(page, 'Shorten for a risky task').click();
+  await page.getByLabel('Task (optional)').fill('Climb the mast');
+  await shot(page, 'p-shorten'); //SHOT
+  await getButton(page, 'Shorten this interval').click();
+  await expectText(page, 'Unless it gets through, nobody is alerted before 10:02.');
+
+  await phone.goOnline();
+  await expectText(page, 'The server is watching this timer');
+  await expectText(page, 'Due at 8:15');
+  await shot(page, 'p-shortened'); //SHOT
+});
