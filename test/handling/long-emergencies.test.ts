@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
 import { getTranslator } from '@safety/core/i18n';
 import { HOUR_MS, MINUTE_MS } from '@safety/core/time';
@@ -12,6 +13,7 @@ import {
   startMissedTimerScenario,
   startSosScenario,
 } from '../emergencies/support';
+import { startRotaScenario } from '../rotas/support';
 import { startStandardScenario } from '../support/scenario';
 
 const ACKNOWLEDGE = { action: 'acknowledge' };
@@ -172,4 +174,16 @@ test('a manager finds only their own people to open an emergency for, in any spe
   await org.addUser('Zoe Outsider', 'worker');
   const { items } = await manager.get('/emergency-subjects?search=zoe');
   expect(items).toEqual([{ userId: member.id, name: member.name, teamIds: [team.id] }]);
+});
+
+test("whoever opens an emergency can follow it, although the team's policy alerts someone else", async () => {
+  const { scenario, worker, manager, first } = await startRotaScenario();
+
+  const { id } = await manager.put(`/emergencies/${randomUUID()}`, {
+    subjectId: worker.id,
+    note: 'Phoned in',
+  });
+
+  expect(await findOpenEmergency(manager)).toMatchObject({ id });
+  await scenario.expectAlerts([first, 'staff_opened']);
 });

@@ -95,6 +95,13 @@ test('a profile that cannot be decrypted does not pass for an empty one', async 
   expect((await responder.request('GET', profilePath)).status).toBe(409);
 });
 
+test('a profile that cannot be decrypted is replaced only by a whole one', async () => {
+  const { scenario, worker } = await startScenarioWithProfile(startStandardScenario);
+  await scenario.querySql("UPDATE emergency_profiles SET content = 'lost-key.AAAA'");
+  expect((await worker.request('PUT', PROFILE_PATH, { callSign: 'Lima' })).status).toBe(409);
+  expect(await worker.put(PROFILE_PATH, PROFILE)).toMatchObject(PROFILE);
+});
+
 test('removing a person deletes their profile', async () => {
   const { scenario, admin, worker } = await startScenarioWithProfile(startStandardScenario);
   await admin.delete(`/users/${worker.id}`);

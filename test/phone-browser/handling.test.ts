@@ -5,7 +5,6 @@ import { openTab } from './alarm-steps';
 import { expect } from './support/expect';
 import { expectText, getButton } from './support/locators';
 
-const shot = (page, name) => page.screenshot({ path: `/tmp/handling/${name}.png` }); //SHOT
 
 test('a responder opens an emergency for someone, reads their profile and sets the next review', async () => {
   const { scenario, admin, team, worker, manager, responder } = await startStandardScenario();
@@ -26,7 +25,6 @@ test('a responder opens an emergency for someone, reads their profile and sets t
   await workerPage.getByLabel('Name', { exact: true }).fill('Joy Worker');
   await getButton(workerPage, 'Save').click();
   await expectText(workerPage, 'Enter a phone number.');
-  await shot(workerPage, 'p-profile'); //SHOT
   await workerPhone.expectAccessible();
   await workerPage.getByLabel('Phone number').fill('+254 711 000002');
   await getButton(workerPage, 'Save').click();
@@ -36,7 +34,6 @@ test('a responder opens an emergency for someone, reads their profile and sets t
   await page.getByRole('searchbox').fill('wes');
   await getButton(page, 'Wes Worker').click();
   await page.getByLabel('What happened').fill('Phoned from a crash');
-  await shot(page, 'p-open'); //SHOT
   await getButton(page, 'Open an emergency').click();
   await getButton(page, 'Acknowledge: Wes Worker').click();
   await scenario.expectAlerts([responder, 'staff_opened']);
@@ -44,10 +41,8 @@ test('a responder opens an emergency for someone, reads their profile and sets t
   await expect(getButton(page, 'Call Mia Manager')).toBeVisible();
   await getButton(page, 'Show emergency profile').click();
   await expectText(page, 'Allergic to penicillin');
-  await shot(page, 'p-emergency'); //SHOT
   await responderPhone.expectAccessible();
   await getButton(page, 'Set next review').click();
-  await shot(page, 'p-hold'); //SHOT
   await getButton(page, /^4 h/).click();
   await expectText(page, 'Next review: 12:00 (15:00 there)');
 
@@ -66,12 +61,10 @@ test('a shortened interval claims nothing until the server has it', async () => 
 
   await getButton(page, 'Shorten for a risky task').click();
   await page.getByLabel('Task (optional)').fill('Climb the mast');
-  await shot(page, 'p-shorten'); //SHOT
   await getButton(page, 'Shorten this interval').click();
   await expectText(page, 'Unless it gets through, nobody is alerted before 10:02.');
 
   await phone.goOnline();
   await expectText(page, 'The server is watching this timer');
   await expectText(page, 'Due at 8:15');
-  await shot(page, 'p-shortened'); //SHOT
 });

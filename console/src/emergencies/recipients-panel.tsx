@@ -3,8 +3,9 @@ import { useServerTime } from '@safety/client/react/use-server-time';
 import { GROUP_NAMES, handlingMessages } from '@safety/core/emergencies/messages';
 import type { EmergencyDetails, ReachedRecipient, Recipient } from '@safety/core/emergencies/records';
 import { joinParts } from '@safety/core/formatting';
+import { listUnalertedManagers } from '@safety/core/procedures/colleagues';
 import type { Colleague } from '@safety/core/procedures/endpoints';
-import { differenceBy, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import { ChevronsUp, Hand } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Annunciator } from '../ui/annunciator';
@@ -48,9 +49,7 @@ export function RecipientsPanel({ emergency, colleagues }: RecipientsPanelProps)
   }
 
   const recipients = emergency.recipients.filter(({ removedAt }) => !removedAt);
-  const otherManagers = differenceBy(colleagues, recipients, ({ userId }) => userId).filter(
-    ({ isTeamManager }) => isTeamManager,
-  );
+  const otherManagers = listUnalertedManagers(colleagues, recipients);
   const isOpen = emergency.state !== 'closed';
   const escalateButton = isOpen && emergency.canEscalate && (
     <Button

@@ -1,8 +1,8 @@
 import { GROUP_NAMES } from '@safety/core/emergencies/messages';
 import type { EmergencyDetails } from '@safety/core/emergencies/records';
 import { joinParts } from '@safety/core/formatting';
+import { listUnalertedManagers } from '@safety/core/procedures/colleagues';
 import type { Colleague } from '@safety/core/procedures/endpoints';
-import { differenceBy } from 'es-toolkit';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import Hand from 'lucide-react-native/icons/hand';
 import type { ReactNode } from 'react';
@@ -29,9 +29,7 @@ export function RecipientsSection({
   const { isUnsent, sendUpdate } = useEmergencyUpdates(emergency.id);
   const isOpen = emergency.state !== 'closed';
   const recipients = emergency.recipients.filter(({ removedAt }) => !removedAt);
-  const otherManagers = differenceBy(colleagues, recipients, ({ userId }) => userId).filter(
-    ({ isTeamManager }) => isTeamManager,
-  );
+  const otherManagers = listUnalertedManagers(colleagues, recipients);
 
   function renderCallButton(userId: string): ReactNode {
     const { name, phone } = colleagues.find((colleague) => colleague.userId === userId) ?? {};

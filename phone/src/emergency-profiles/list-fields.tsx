@@ -8,7 +8,7 @@ import {
 } from '@safety/core/emergency-profiles/profile';
 import { nameSchema, phoneNumberSchema } from '@safety/core/fields';
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { Button, IconButton } from '../ui/button';
 import { useTranslate } from '../ui/locale';
@@ -53,7 +53,7 @@ function NumberField({ isChecked, ...fieldProps }: NumberFieldProps): ReactNode 
 
 function RemoveButton({ name, onPress }: { name: string; onPress: () => void }): ReactNode {
   const t = useTranslate();
-  return <IconButton icon={X} label={t(messages.remove, { name })} onPress={onPress} />;
+  return <IconButton icon={Trash} label={t(messages.remove, { name })} onPress={onPress} />;
 }
 
 export function OtherNumberFields({ items, showsErrors, onChange }: ListFieldsProps<string>): ReactNode {
