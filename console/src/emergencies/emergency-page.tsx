@@ -48,6 +48,16 @@ function DuressNotice(): ReactNode {
   );
 }
 
+interface FeaturePanelsProps {
+  slot: 'leadingEmergencyPanels' | 'emergencyPanels';
+  emergency: Emergency;
+}
+
+function FeaturePanels({ slot, emergency }: FeaturePanelsProps): ReactNode {
+  const panels = useContext(FeaturesContext).flatMap((feature) => feature[slot] ?? []);
+  return panels.map((FeaturePanel, index) => <FeaturePanel key={index} emergency={emergency} />);
+}
+
 function EmergencyDetail({ emergency }: { emergency: Emergency }): ReactNode {
   const { id, subjectName, subjectPhone, task, openedAt } = emergency;
   const duress = useIsUnderDuress(emergency);
@@ -56,7 +66,6 @@ function EmergencyDetail({ emergency }: { emergency: Emergency }): ReactNode {
   const now = useServerTime();
   const [isClosing, closeDialog] = useDisclosure();
   const isOpen = emergency.state !== 'closed';
-  const featurePanels = useContext(FeaturesContext).flatMap(({ emergencyPanels = [] }) => emergencyPanels);
   const actions = (
     <>
       <Button component={Link} to={`/reports/emergencies/${id}`} variant="subtle">
@@ -106,11 +115,10 @@ function EmergencyDetail({ emergency }: { emergency: Emergency }): ReactNode {
           </Stack>
         )}
         <Stack>
+          <FeaturePanels slot="leadingEmergencyPanels" emergency={emergency} />
           {isOpen && <ChecklistPanel emergency={emergency} briefing={briefing} />}
           <CausesPanel causes={emergency.causes} />
-          {featurePanels.map((FeaturePanel, index) => (
-            <FeaturePanel key={index} emergency={emergency} />
-          ))}
+          <FeaturePanels slot="emergencyPanels" emergency={emergency} />
           <RecipientsPanel emergency={details} colleagues={briefing.colleagues} />
           <TimelinePanel emergency={details} />
         </Stack>

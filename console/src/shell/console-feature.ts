@@ -39,6 +39,8 @@ export interface ConsoleWidget {
 export interface ConsoleFeature {
   /** Shown on "My account". */
   accountPanels?: ComponentType[];
+  /** Shown on an emergency's page above the checklist: what a responder must read before calling. */
+  leadingEmergencyPanels?: ComponentType<{ emergency: Emergency }>[];
   /** Shown on an emergency's page, above who was alerted. */
   emergencyPanels?: ComponentType<{ emergency: Emergency }>[];
   /** Shown among the actions of an incident's page. */

@@ -21,5 +21,5 @@ export const textsFeature: ConsoleFeature = {
     },
   ],
   widgets: [{ roles: TEAM_RESPONDER_ROLES, Component: UnreadTextsBar }],
-  emergencyPanels: [TextsPanel],
+  leadingEmergencyPanels: [TextsPanel],
 };

@@ -473,10 +473,4 @@ export const handlingMessages = defineMessages({
     es: '{time} · llegó al servidor: {receivedTime}',
     ar: '{time} · وصل إلى الخادم {receivedTime}',
   },
-  omittedEntries: {
-    en: 'Repeated entries left out: {count}',
-    fr: 'Entrées répétées omises : {count}',
-    es: 'Entradas repetidas omitidas: {count}',
-    ar: 'إدخالات متكررة محذوفة: {count}',
-  },
 });
