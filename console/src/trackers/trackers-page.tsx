@@ -94,7 +94,7 @@ export function TrackersPage(): ReactNode {
   return (
     <Page
       title="Trackers"
-      description="GPS trackers and satellite messengers send positions, messages and an SOS where phones have no signal."
+      description="GPS trackers and satellite messengers report where phones have no signal."
       actions={<AddButton onClick={editor.openNew}>Add tracker</AddButton>}
     >
       <QueryResult query={status}>

@@ -7,15 +7,17 @@ import { parseQueuedForMs } from '../http/queued-for';
 import type { DeviceReport } from './protocols/device-report';
 
 /** A satellite link adds minutes. A report that took longer than this no longer describes the present. */
-export const MAX_REPORT_DELAY_MS = 10 * MINUTE_MS;
+const MAX_REPORT_DELAY_MS = 10 * MINUTE_MS;
 
 /** A report on the server's clock. */
 export interface DatedReport extends Pick<DeviceReport, 'alarm' | 'text' | 'batteryLevel'> {
   identifier: string;
   /** The same when a service sends the report again. Null if it has no time to tell it from another. */
   eventId: string | null;
+  /** When it was sent, as the origin of an alarm: like a queued write's, an absurd age is clamped. */
   at: string;
-  isDelayed: boolean;
+  /** The time that the device gave, if the report took longer than `MAX_REPORT_DELAY_MS`. */
+  delayedSince: string | null;
   position: Position | null;
 }
 
@@ -34,7 +36,7 @@ export function dateReport(report: DeviceReport, tracker: Tracker | undefined, n
     identifier,
     eventId: getEventId(tracker?.id ?? identifier, report),
     at: toTimestamp(now - parseQueuedForMs(now - time)),
-    isDelayed,
+    delayedSince: isDelayed ? toTimestamp(time) : null,
     position: fix
       ? {
           lat: fix.lat,

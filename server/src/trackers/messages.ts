@@ -21,9 +21,9 @@ import type { DatedReport } from './dated-report';
 const formatSender = (name: string): string => `[${name}]`;
 
 /** A text is dated at its arrival, so a delayed one says how old it was by then. */
-function formatWords({ text = '', at, isDelayed }: DatedReport, language: Language, now: number): string {
+function formatWords({ text = '', delayedSince }: DatedReport, language: Language, now: number): string {
   const words = shortenText(replaceUnstorableCharacters(text), MAX_INBOUND_TEXT_LENGTH);
-  return isDelayed ? `${words} (${createFormatter(language).formatAge(at, now)})` : words;
+  return delayedSince ? `${words} (${createFormatter(language).formatAge(delayedSince, now)})` : words;
 }
 
 function createDeviceText(
@@ -69,7 +69,7 @@ export async function receiveMessage(engine: Engine, tracker: Tracker, report: D
     from: formatSender(name),
     text: formatWords(report, owner.language, engine.clock.getTime()),
     callsForHelp,
-    isDelayed: report.isDelayed,
+    isDelayed: report.delayedSince !== null,
   });
 }
 

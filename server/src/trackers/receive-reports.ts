@@ -20,7 +20,8 @@ export type ReceiveReports = (
 
 const FIND_TRACKERS = prepareStatement<Tracker>(`
   SELECT id, org_id AS "orgId", name, identifier, user_id AS "userId"
-  FROM trackers WHERE identifier = ANY (${formatOpaqueArray('$2', 'text')}::text[]) AND org_id = $1`);
+  FROM unnest(${formatOpaqueArray('$2', 'text')}) AS reported(key),
+    LATERAL (SELECT * FROM trackers WHERE identifier = reported.key AND org_id = $1 LIMIT 1) AS trackers`);
 
 function getAudit({ userId }: Tracker, { alarm }: DatedReport): TaskAudit | undefined {
   if (!userId || alarm !== 'sos') return undefined;

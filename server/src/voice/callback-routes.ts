@@ -75,8 +75,10 @@ export async function registerCallbackRoutes(app: FastifyInstance, engine: Engin
       return runComposer({ orgId, ids: [id], isCritical: true }, (context) =>
         announceEmergencies(context, call, language),
       );
+    const [first] = call.announced;
     return engine.writer.runTask(orgId, 'safety', {
-      audit: { userId, command: 'voice.acknowledge', recordType: 'user', recordId: userId },
+      // It names an emergency, so that the audit log hides it from that emergency's subject.
+      audit: first && { userId, command: 'voice.acknowledge', recordType: 'emergency', recordId: first.id },
       run: (tx) => acknowledgeAnnounced(tx, call, language),
     });
   }
