@@ -48,8 +48,14 @@ async function verifyCallback(engine: Engine, request: FastifyRequest, pathSuffi
   const callUrl = getCallUrl(service, id);
   const signature = String(request.headers[SIGNATURE_HEADER]);
   const authToken = engine.secrets.open(VOICE_AUTH_TOKEN, call.orgId, service.sealedAuthToken);
-  if (!authToken.isReadable || !hasValidSignature(authToken.value, { url: callUrl + pathSuffix, fields, signature }))
-    throw new Problem('forbidden', `X-Twilio-Signature does not match the auth token and this server's address.`);
+  if (
+    !authToken.isReadable ||
+    !hasValidSignature(authToken.value, { url: callUrl + pathSuffix, fields, signature })
+  )
+    throw new Problem(
+      'forbidden',
+      `X-Twilio-Signature does not match the auth token and this server's address.`,
+    );
   return { call, callUrl, fields };
 }
 
