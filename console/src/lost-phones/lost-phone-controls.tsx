@@ -31,13 +31,15 @@ function useToggleMark({ userId, name, isLost }: PhoneOwner): () => void {
     });
 }
 
-const LostAnnunciator = (): ReactNode => <Annunciator tone="danger" icon={PhoneOff} label="Phone lost" />;
-
 export function LostPhonePanel(owner: PhoneOwner): ReactNode {
   const toggleMark = useToggleMark(owner);
   const { isLost } = owner;
   return (
-    <Panel title={t(messages.markLost)} actions={isLost && <LostAnnunciator />} isFlush>
+    <Panel
+      title={t(messages.markLost)}
+      actions={isLost && <Annunciator tone="danger" icon={PhoneOff} label="Phone lost" />}
+      isFlush
+    >
       <Checklist>
         <ChecklistRow
           label={isLost ? t(messages.marked) : 'Cut off their phone'}
@@ -59,13 +61,10 @@ export function LostPhoneButton(owner: PhoneOwner): ReactNode {
   const toggleMark = useToggleMark(owner);
   const { isLost, name } = owner;
   return (
-    <>
-      {isLost && <LostAnnunciator />}
-      <IconButton
-        icon={isLost ? Undo2 : PhoneOff}
-        label={`${t(isLost ? messages.clearMark : messages.markLost)}: ${name}`}
-        onClick={toggleMark}
-      />
-    </>
+    <IconButton
+      icon={isLost ? Undo2 : PhoneOff}
+      label={`${t(isLost ? messages.clearMark : messages.markLost)}: ${name}`}
+      onClick={toggleMark}
+    />
   );
 }

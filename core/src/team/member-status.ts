@@ -30,6 +30,7 @@ export const CONCERNS = [
   'otherEmergency',
   'timerOverdue',
   'noResponse',
+  'phoneLost',
   'phoneSilent',
   'geofenceOff',
   'lowBattery',
@@ -163,6 +164,7 @@ export function getMemberStatus(
     otherEmergency: activity.welfareFlag !== undefined,
     timerOverdue: activeTimer?.state === 'running' && Date.parse(activeTimer.dueAt) <= now,
     noResponse: activity.hasUnansweredRequest,
+    phoneLost: user.phoneLostAt !== null,
     // A phone reports from the background only for a geofence or a timer; otherwise silence is normal.
     phoneSilent: isSilent && (isWatched || activeTimer !== undefined),
     geofenceOff: isWatched && !user.offDuty && presence?.hasBackgroundLocation === false,

@@ -14,6 +14,7 @@ export const concernLabels = defineMessages({
     ar: 'فات موعد المؤقّت',
   },
   otherEmergency: { en: 'Emergency', fr: 'Urgence', es: 'Emergencia', ar: 'حالة طوارئ' },
+  phoneLost: { en: 'Phone lost', fr: 'Téléphone perdu', es: 'Teléfono perdido', ar: 'الهاتف مفقود' },
   timerOverdue: {
     en: 'Timer overdue',
     fr: 'Minuteur dépassé',

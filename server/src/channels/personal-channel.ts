@@ -11,7 +11,7 @@ import { VERBATIM_KIND, type MessageComposer, type PersonalMessage } from './mes
 import { PERSONAL_CHANNEL_RULES } from './personal-channel-rules';
 import { createComposerRunner } from './run-composer';
 
-export const ADDRESS_FIELDS = { push: 'pushId', sms: 'phone', email: 'email' } as const satisfies Record<
+const ADDRESS_FIELDS = { push: 'pushId', sms: 'phone', email: 'email' } as const satisfies Record<
   PersonalChannel,
   keyof User
 >;

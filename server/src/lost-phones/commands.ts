@@ -59,8 +59,17 @@ async function markSessionsLost(
       .returning('id')
       .execute(),
   );
+  const sessionIds = sessions.map(({ id }) => id);
   tx.markAccessChanged([userId]);
-  await removePushRegistrations(tx, userId, ({ sessionId }) => sessions.some(({ id }) => id === sessionId));
+  await removePushRegistrations(tx, userId, ({ sessionId }) => sessionIds.includes(sessionId));
+  // Otherwise managers would still be told that the phone rings, and holds their geofences.
+  await tx.writeSql(({ db }) =>
+    db
+      .deleteFrom('phoneChecks')
+      .where('orgId', '=', tx.orgId)
+      .where(sql<boolean>`session_id = ANY(${sessionIds})`)
+      .execute(),
+  );
 }
 
 export const markLost = handleCommand(lostPhoneCommands.markLost, {
