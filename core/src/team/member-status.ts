@@ -164,7 +164,7 @@ export function getMemberStatus(
     otherEmergency: activity.welfareFlag !== undefined,
     timerOverdue: activeTimer?.state === 'running' && Date.parse(activeTimer.dueAt) <= now,
     noResponse: activity.hasUnansweredRequest,
-    phoneLost: user.phoneLostAt !== null,
+    phoneLost: Boolean(user.phoneLostAt),
     // A phone reports from the background only for a geofence or a timer; otherwise silence is normal.
     phoneSilent: isSilent && (isWatched || activeTimer !== undefined),
     geofenceOff: isWatched && !user.offDuty && presence?.hasBackgroundLocation === false,
