@@ -116,3 +116,9 @@ test('a deactivated member is texted when staff end their timer', async () => {
   expect((await listTextsTo(DRIVER_NUMBER)).at(-1)).toContain(manager.name);
   await scenario.expectAlerts([driver, 'timer_ended']);
 });
+
+test('the reply to START warns when nobody can be reached', async () => {
+  const { admin, manager, responder, sendText } = await startTextsScenario();
+  for (const { id } of [manager, responder]) await admin.patch(`/users/${id}`, { active: false });
+  expect(await sendText(DRIVER_NUMBER, 'START 30')).toContain('Nobody can be reached right now');
+});

@@ -46,6 +46,12 @@ export const textMessages = defineMessages({
     es: 'Recibimos su respuesta.',
     ar: 'وصلت إجابتك.',
   },
+  nobodyReachable: {
+    en: 'Nobody can be reached right now, so an alarm could go unnoticed.',
+    fr: 'Personne n’est joignable pour le moment : une alerte pourrait passer inaperçue.',
+    es: 'Ahora no hay nadie localizable: una alarma podría pasar inadvertida.',
+    ar: 'لا يمكن الوصول إلى أحد حاليًا، وقد لا يلاحظ أحد الإنذار.',
+  },
   alarmStaysOpen: {
     en: 'Your alarm stays open until someone has confirmed that you are safe.',
     fr: 'Votre alarme reste ouverte tant que personne n’a vérifié que tout va bien.',

@@ -73,6 +73,13 @@ export class Routing {
     return planStaffLadder(this.staff, this.listTeams(emergency), cause, listInvolvedUserIds(emergency));
   }
 
+  /** Whether an alarm of `kind` would now reach anybody. */
+  hasCover(subject: EmergencySubject, kind: EmergencyKind): boolean {
+    const cause = { policy: this.resolvePolicy(subject, kind), requesterId: null };
+    const steps = planStaffLadder(this.staff, this.listTeams(subject), cause, listInvolvedUserIds(subject));
+    return steps.some(({ members }) => members.some(({ user }) => user.channels.length > 0));
+  }
+
   listEligibleIds(emergency: Emergency): Set<string> {
     const members = listEligibleMembers(this.staff, this.listTeams(emergency), emergency.causes);
     return new Set(members.map(({ id }) => id).filter((id) => !emergency.travellerIds.includes(id)));

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { EmergencySubject } from '@safety/core/emergencies/subjects';
 import { createFormatter } from '@safety/core/formatting';
 import { getTranslator, type Language } from '@safety/core/i18n';
 import { textMessages } from '@safety/core/texts/messages';
@@ -7,7 +8,9 @@ import { timerInputSchema, type TimerUpdate } from '@safety/core/timers/commands
 import type { SafetyTimer } from '@safety/core/timers/records';
 import { MAX_TIMER_MINUTES, MIN_TIMER_MINUTES } from '@safety/core/timers/schedule';
 import type { Viewer } from '@safety/core/viewer';
+import { compact } from 'es-toolkit';
 import type { TextCommand } from '../channels/text-commands';
+import { Routing } from '../emergencies/routing';
 import { hasVisibleAlarm } from '../emergencies/visible-alarm';
 import type { ReadTransaction } from '../engine/writes/transaction';
 import { findOpenTimer, startTimer, updateTimer } from './commands';
@@ -30,7 +33,14 @@ export async function formatTimerReply(
 ): Promise<string> {
   const t = getTranslator(language);
   const state = timer ? formatTimerState(timer, language, tx.now) : t(messages.noTimer);
-  return (await hasVisibleAlarm(tx, userId)) ? `${state} ${t(textMessages.alarmStaysOpen)}` : state;
+  const subject: EmergencySubject = { subjectId: userId, subjectType: 'user', travellerIds: [] };
+  const lacksCover =
+    timer?.endedAt === null && !(await Routing.load(tx, [subject], [])).hasCover(subject, 'timer');
+  return compact([
+    state,
+    lacksCover && t(textMessages.nobodyReachable),
+    (await hasVisibleAlarm(tx, userId)) && t(textMessages.alarmStaysOpen),
+  ]).join(' ');
 }
 
 /** The user's repeating timer, if it is due in more than `minutes`. */
