@@ -98,7 +98,7 @@ export function RecoveryCodes({ codes }: { codes: string[] }): ReactNode {
         </Text>
         <Text color="secondary">{t(messages.recoveryCodesHint)}</Text>
         <Text variant="figures" selectable>
-          {codes.join('\n')}
+          {codes.join('\n\n')}
         </Text>
       </Stack>
     </Panel>

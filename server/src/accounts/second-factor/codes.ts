@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { Secret, TOTP } from 'otpauth';
 import { hashSecret } from '../../hash-secret';
 
-export const RECOVERY_CODE_COUNT = 8;
+const RECOVERY_CODE_COUNT = 8;
 /** 120 bits, which need neither a slow hash nor a limit on attempts. */
 const RECOVERY_CODE_BYTES = 15;
 /** Steps of 30 s on either side, because a phone without a network lets its clock drift. */
@@ -42,5 +42,6 @@ export function isRecoveryCode(code: string): boolean {
 
 /** Hashed and not sealed, so that recovery codes outlive a lost secrets key. */
 export function hashRecoveryCode(code: string): string {
-  return hashSecret(normalizeCode(code));
+  // Base32 has no 0, 1 or 8, so each is a misread letter.
+  return hashSecret(normalizeCode(code).replaceAll('0', 'O').replaceAll('1', 'I').replaceAll('8', 'B'));
 }
