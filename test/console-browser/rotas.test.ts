@@ -17,7 +17,7 @@ test('an admin sets up a rota and a policy, and sees who would be woken tomorrow
   await page.getByLabel('Unit').selectOption('day');
   for (const { name } of [responder, manager]) await pickOption(page, 'Add a person', name);
   await clickButton(page, 'Limit the hours');
-  await fillFields(page, { From: '07:00', 'To (next day)': '06:00' });
+  await fillFields(page, { From: '07:00', To: '06:00' });
   await submitDialog(page, 'Save');
   await scenario.expectAlerts([responder, 'duty_started']);
 
@@ -58,6 +58,7 @@ test('deactivating a person warns of their shift, and the calendar’s gap can b
 test('an admin who starts to oversee all teams sees an SOS by country and team', async () => {
   const { scenario, team, worker, responder, admin } = await startStandardScenario();
   await admin.patch(`/teams/${team.id}`, { phoneCountry: 'KE' });
+  await registerPushToken(responder);
   await raiseSos(worker);
   const page = await openConsole(scenario, admin, { path: '/operations' });
   await page.getByRole('link', { name: 'Oversee teams' }).click();

@@ -6,7 +6,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { compareText } from './format';
 import { notifySuccess } from './feedback';
-import { ErrorNotice } from './notice';
+import { ErrorNotice, Notice } from './notice';
 
 const MODAL_ID = 'confirmation';
 
@@ -14,6 +14,8 @@ export interface Confirmation {
   title: string;
   /** The consequences. */
   message: ReactNode;
+  /** A consequence that is particular to this target, shown as a caution. */
+  warning?: string;
   confirmLabel: string;
   tone?: Tone;
   /** What the user must type first, for an action that cannot be undone. */
@@ -25,6 +27,7 @@ export interface Confirmation {
 
 function ConfirmationBody({
   message,
+  warning,
   confirmLabel,
   tone = 'danger',
   requiredText = '',
@@ -41,6 +44,7 @@ function ConfirmationBody({
   });
   return (
     <Stack>
+      {warning && <Notice tone="caution">{warning}</Notice>}
       <Text>{message}</Text>
       {requiredText && (
         <TextInput

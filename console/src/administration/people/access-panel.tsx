@@ -28,11 +28,9 @@ export function AccessPanel({ user }: { user: User }): ReactNode {
   const session = useSession();
   const { displayName } = user;
   const params = { id: user.id };
-  const handlerWarnings = useRecord('reportHandler', user.id) ? [HANDLER_REMOVAL_WARNING] : [];
-  const coverWarnings = useEndpoint(rotaEndpoints.listRemovalWarnings, { params }, { enabled: user.active });
-  const removalWarning = [...(user.active ? (coverWarnings.data?.items ?? []) : []), ...handlerWarnings].join(
-    ' ',
-  );
+  const handlerWarning = useRecord('reportHandler', user.id) ? ` ${HANDLER_REMOVAL_WARNING}` : '';
+  const warningsQuery = useEndpoint(rotaEndpoints.listRemovalWarnings, { params }, { enabled: user.active });
+  const coverWarning = user.active ? (warningsQuery.data?.items.join(' ') ?? '') : '';
 
   const changes: AccessChange[] = [
     {
@@ -47,7 +45,8 @@ export function AccessPanel({ user }: { user: User }): ReactNode {
     {
       label: 'Deactivate the account',
       statuses: ['active'],
-      message: `Signs them out everywhere until you reactivate them. Emergencies that they hold go to the next responder. A running timer of theirs still raises the alarm. ${removalWarning}`,
+      message: `Signs them out everywhere until you reactivate them. Emergencies that they hold go to the next responder. A running timer of theirs still raises the alarm.${handlerWarning}`,
+      warning: coverWarning,
       confirmLabel: 'Deactivate',
       successMessage: `${displayName} is deactivated.`,
       onConfirm: () =>
@@ -65,7 +64,8 @@ export function AccessPanel({ user }: { user: User }): ReactNode {
     {
       label: 'Remove from the organization',
       statuses: ['active', 'deactivated'],
-      message: `For someone who has left. Ends their access, teams and duties for good, and frees their email address. Their name stays on past records. ${removalWarning}`,
+      message: `For someone who has left. Ends their access, teams and duties for good, and frees their email address. Their name stays on past records.${handlerWarning}`,
+      warning: coverWarning,
       confirmLabel: 'Remove',
       successMessage: `${displayName} is removed.`,
       onConfirm: () => session.executeCommand(administrationCommands.removeUser, { params, body: undefined }),
@@ -73,7 +73,8 @@ export function AccessPanel({ user }: { user: User }): ReactNode {
     {
       label: 'Erase personal data',
       statuses: ['active', 'deactivated', 'removed'],
-      message: `Removes them, and deletes their name, email, phone number, texts and positions from every record. Their reports stay, without a name. This cannot be undone. ${removalWarning}`,
+      message: `Removes them, and deletes their name, email, phone number, texts and positions from every record. Their reports stay, without a name. This cannot be undone.${handlerWarning}`,
+      warning: coverWarning,
       confirmLabel: 'Erase',
       requiredText: displayName,
       successMessage: 'Personal data erased.',
@@ -86,7 +87,7 @@ export function AccessPanel({ user }: { user: User }): ReactNode {
   ];
 
   return (
-    <Panel title="Access and personal data" isFlush>
+    <Panel title="Access and personal data" description={coverWarning} isFlush>
       <Checklist>
         {changes
           .filter(({ statuses }) => statuses.includes(getPersonStatus(user)))
