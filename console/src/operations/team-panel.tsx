@@ -9,6 +9,7 @@ import { listMemberDetails } from '@safety/core/team/wording';
 import { Moon, Search } from 'lucide-react';
 import { useMemo, type ReactNode } from 'react';
 import { CallIconButton } from '../emergencies/call-link';
+import { LostPhoneButton } from '../lost-phones/lost-phone-controls';
 import { Annunciator } from '../ui/annunciator';
 import { ChecklistRow } from '../ui/checklist';
 import { formatter, t } from '../ui/format';
@@ -34,6 +35,7 @@ export function MemberRow({ status, now }: { status: MemberStatus; now: number }
   return (
     <ChecklistRow label={label} description={joinParts(details.map(({ text }) => text))}>
       {!status.openDuress && <CallIconButton userId={user.id} />}
+      <LostPhoneButton userId={user.id} name={user.displayName} isLost={user.phoneLostAt !== null} />
     </ChecklistRow>
   );
 }
