@@ -1,3 +1,4 @@
+import { PHONE_RETURN_URL } from '@safety/core/sso/return-urls';
 import { spawnSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -16,6 +17,7 @@ const UNLISTED_PLUGINS = {
   'expo-status-bar': 'Only sets the initial style',
   'expo-system-ui': 'Prebuild applies it',
   'expo-task-manager': 'Only adds the fetch background mode',
+  'expo-web-browser': 'Only adds an experimental launcher activity',
 };
 
 async function loadConfig(environment = {}) {
@@ -33,6 +35,10 @@ test("every dependency's config plugin is listed or excused", async () => {
       existsSync(join(ROOT_DIRECTORY, 'node_modules', name, 'app.plugin.js')) && !listedNames.includes(name),
   );
   expect(unlistedNames).toEqual(Object.keys(UNLISTED_PLUGINS));
+});
+
+test("the app's scheme is the one to which the server returns a company sign-in", async () => {
+  expect(`${(await loadConfig()).scheme}:`).toBe(new URL(PHONE_RETURN_URL).protocol);
 });
 
 describe('Xcode', () => {

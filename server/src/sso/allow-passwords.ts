@@ -1,7 +1,8 @@
+import { PASSWORD_LINK_LIFETIME_MS } from '@safety/core/administration/endpoints';
 import { Problem } from '@safety/core/problem';
 import { findCredentials } from '../accounts/credentials';
 import { OPERATOR_USER_ID } from '../accounts/organizations';
-import { createLink } from '../administration/password-links';
+import { saveLink } from '../administration/password-links';
 import type { Engine } from '../engine/engine';
 import { buildSettingsAudit, readSettings } from './settings';
 
@@ -31,7 +32,7 @@ export async function createAdminPasswordLink(engine: Engine, orgId: string, ema
       recordType: 'user',
       recordId: user.id,
     },
-    run: (tx) => createLink(tx, user.id, origin),
+    run: (tx) => saveLink(tx, user.id, origin, PASSWORD_LINK_LIFETIME_MS),
   });
   return url;
 }
