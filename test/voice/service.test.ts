@@ -51,7 +51,7 @@ test('a call that the service fails is retried without waiting five minutes', as
   await scenario.expectAlerts([responder, 'sos']);
 });
 
-test('a call whose request timed out can still be acknowledged', async () => {
+test('a call that is answered although its request timed out is not retried, and can be acknowledged', async () => {
   const { scenario, worker, responder, service, calls } = await startVoiceScenario();
   service.mode = 'hang';
   const { emergencyPath } = await raiseSos(worker);
@@ -62,8 +62,11 @@ test('a call whose request timed out can still be acknowledged', async () => {
   await scenario.settle();
 
   await calls[0].answer();
+  service.mode = 'accept';
+  await scenario.advance(2 * SECOND_MS);
   await calls[0].press('1');
 
+  expect(calls).toHaveLength(1);
   expect((await responder.get(emergencyPath)).state).toBe('acknowledged');
   await scenario.expectAlerts([responder, 'sos']);
 });

@@ -46,7 +46,8 @@ export async function readCallDelayMs(
       .selectFrom('voiceCalls')
       .select('placedAt')
       .where('recipientId', '=', call.recipientId)
-      .where('id', '<>', call.id)
+      // An earlier attempt at `call` counts once a callback has shown that the service placed it after all.
+      .where(sql<boolean>`(id <> ${call.id} OR has_ended OR announced <> '[]')`)
       .where('isRejected', '=', false)
       .where(sql<boolean>`emergency_ids <> '{}'`)
       .orderBy('placedAt', 'desc')

@@ -18,7 +18,7 @@ export async function recordCallEnd(engine: Engine, { id }: VoiceCall, status: s
   await engine.database.runInSystemScope(async (connection) => {
     const call = await connection.db
       .updateTable('voiceCalls')
-      .set({ hasEnded: true })
+      .set({ hasEnded: true, isRejected: false })
       .where('id', '=', id)
       .where('hasEnded', '=', false)
       .returningAll()
