@@ -1,5 +1,5 @@
 .call {
-  margin-bottom: 8px;
+  margin-top: 8px;
   padding: 10px;
   border: 1px solid var(--accent);
   border-radius: 4px;

@@ -45,7 +45,7 @@ export function Calls(): ReactNode {
           <div className="call-keys">
             {(!sentences || awaitsKey) && (
               <button
-                className="button solid"
+                className="button"
                 onClick={() => void sendAction(sid, sentences ? 'press_1' : 'answer')}
               >
                 {sentences ? 'Press 1' : 'Answer'}
