@@ -10,6 +10,7 @@ const NO_RECORDS = {
   welfareFlags: [],
   sos: [],
   timers: [],
+  journeys: [],
   requests: [],
   responses: [],
 };
@@ -26,6 +27,10 @@ function countSafe(records) {
 test.each([
   ['duress', { duressWarnings: [{ id: 'Wes' }] }],
   ['an SOS', { sos: [{ ...OPEN_SOURCE, createdAt: BEFORE_ANSWER }] }],
+  [
+    'an overdue journey',
+    { journeys: [{ userIds: ['Wes'], alarm: { isOpen: true }, departedAt: AFTER_ANSWER }] },
+  ],
   ['a missed timer', { timers: [{ ...OPEN_SOURCE, dueAt: AFTER_ANSWER }] }],
   ['a call for help elsewhere', { responses: [{ ...OPEN_SOURCE, requestId: 'other', at: BEFORE_ANSWER }] }],
   ['a later injury', { welfareFlags: [{ id: 'Wes', outcome: 'injured', at: AFTER_ANSWER }] }],

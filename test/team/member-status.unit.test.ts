@@ -13,6 +13,7 @@ const NO_RECORDS = {
   emergencies: [],
   sos: [],
   timers: [],
+  journeys: [],
   requests: [],
   rosters: [],
   responses: [],

@@ -20,13 +20,24 @@ import { predictRosterMembers, selectManagedTeams } from './selectors';
 function usePersonAlarms(responses: readonly TeamResponse[]): PersonAlarm[] {
   const emergencies = useThrottledRecords('emergency');
   const timers = useThrottledRecords('safetyTimer');
+  const journeys = useThrottledRecords('journey');
   const sos = useThrottledRecords('sos');
   const duressWarnings = useRecords('duressWarning');
   const welfareFlags = useRecords('welfareFlag');
   const requests = useRecords('request');
   return useMemo(
-    () => listPersonAlarms({ emergencies, duressWarnings, welfareFlags, sos, timers, requests, responses }),
-    [emergencies, duressWarnings, welfareFlags, sos, timers, requests, responses],
+    () =>
+      listPersonAlarms({
+        emergencies,
+        duressWarnings,
+        welfareFlags,
+        sos,
+        timers,
+        journeys,
+        requests,
+        responses,
+      }),
+    [emergencies, duressWarnings, welfareFlags, sos, timers, journeys, requests, responses],
   );
 }
 
@@ -34,9 +45,10 @@ function usePersonAlarms(responses: readonly TeamResponse[]): PersonAlarm[] {
 export function useIsOwnAnswerOutranked(request: TeamRequest, response: TeamResponse): boolean {
   const sos = useThrottledRecords('sos');
   const timers = useThrottledRecords('safetyTimer');
+  const journeys = useThrottledRecords('journey');
   const responses = useThrottledRecords('response');
   const requests = useRecords('request');
-  const ownAlarms = listSourceAlarms({ sos, timers, requests, responses }).filter(
+  const ownAlarms = listSourceAlarms({ sos, timers, journeys, requests, responses }).filter(
     ({ userId }) => userId === response.userId,
   );
   return findOutrankingAlarm(ownAlarms, request, response) !== undefined;

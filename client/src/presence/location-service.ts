@@ -1,6 +1,7 @@
 import { isUrgentLane } from '@safety/core/command-definition';
 import { pinProofSchema } from '@safety/core/emergencies/pins/commands';
 import type { Fix } from '@safety/core/geography/position';
+import { journeyCommands } from '@safety/core/journeys/commands';
 import type { StatusReport } from '@safety/core/presence/endpoints';
 import { convertFixToServerTime } from '@safety/core/presence/fix-time';
 import { MINUTE_MS, SECOND_MS, type CancelTimeout } from '@safety/core/time';
@@ -101,7 +102,7 @@ export class LocationService {
     await this.#processFixes(compact(deviceFixes.map((fix) => this.#convertFix(fix))), { isUrgent: false });
   }
 
-  /** Off duty, the server keeps a position only while a timer or an emergency is open. */
+  /** Off duty, the server keeps a position only while a timer, a journey or an emergency is open. */
   #isSharingPosition(): boolean {
     const followsPin = this.session.getServerTime() - this.#lastPinAnswerTime < SHARING_AFTER_PIN_MS;
     return !this.session.getUser().offDuty || followsPin || getTrackingReason(this.session) !== null;
@@ -134,7 +135,11 @@ export class LocationService {
     const mayKeepPositions =
       this.session.getUser().offDuty &&
       answeredEntries.some(({ command }) => command === timerCommands.startTimer.name);
-    if (hasAnsweredPin || mayKeepPositions || answeredEntries.some(isReturnToDuty))
+    // A trail starts only once the server has heard of the departure.
+    const mayStartTrail = answeredEntries.some(
+      ({ command }) => command === journeyCommands.updateJourney.name,
+    );
+    if (hasAnsweredPin || mayKeepPositions || mayStartTrail || answeredEntries.some(isReturnToDuty))
       void this.#refreshPosition({ alwaysReports: true });
     else if (queuedEntries.some(({ lane }) => isUrgentLane(lane)))
       void this.#refreshPosition({ alwaysReports: false });

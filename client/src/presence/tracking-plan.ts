@@ -1,8 +1,12 @@
 import { getBoundingCircle, getDistanceM, type Circle } from '@safety/core/geography/geometry';
 import type { Point } from '@safety/core/geography/position';
+import { ARRIVAL_RADIUS_M } from '@safety/core/journeys/arrival';
+import { getNextWaypoint } from '@safety/core/journeys/progress';
+import { hasPosition } from '@safety/core/journeys/route';
 import { hasOpenHelpCall } from '@safety/core/musters/records';
 import { HYSTERESIS_M } from '@safety/core/places/geofence-rule';
 import { sortBy } from 'es-toolkit';
+import { findCurrentJourney } from '../journeys/journey-status';
 import { listActiveGeofences } from '../places/selectors';
 import type { Session } from '../session';
 import { isCountingDown } from '../sos/countdown';
@@ -11,7 +15,8 @@ import { isCountingDown } from '../sos/countdown';
 const WAKE_REGION_MARGIN_M = 2 * HYSTERESIS_M;
 
 /** Those that end in `Unsent` have not reached the server, so nobody knows of them. */
-export type TrackingReason = 'emergency' | 'emergencyUnsent' | 'timer' | 'timerUnsent' | 'geofence';
+export type TrackingReason =
+  'emergency' | 'emergencyUnsent' | 'timer' | 'timerUnsent' | 'journey' | 'journeyUnsent' | 'geofence';
 
 export function isEmergencyReason(reason: TrackingReason | null): boolean {
   return reason === 'emergency' || reason === 'emergencyUnsent';
@@ -28,7 +33,9 @@ export function getTrackingReason(session: Session): TrackingReason | null {
   const { view } = session;
   const { id: ownId } = session.getUser();
   const timer = view.list('safetyTimer').find(({ userId, endedAt }) => userId === ownId && !endedAt);
+  const journey = findCurrentJourney(view.list('journey'), ownId);
   const alarms = [
+    ...(journey?.state === 'overdue' ? [{ progress: journey.alarm }] : []),
     ...(timer && timer.state !== 'running' ? [timer] : []),
     ...view.list('sos').filter(({ userId, state }) => userId === ownId && state !== 'resolved'),
     ...view.list('response').filter((response) => response.userId === ownId && hasOpenHelpCall(response)),
@@ -38,7 +45,16 @@ export function getTrackingReason(session: Session): TrackingReason | null {
   // Tracking must start while the app is still on screen, and the user may lock the phone at once.
   if (isCountingDown(session)) return 'emergencyUnsent';
   if (timer) return timer.alertAt ? 'timer' : 'timerUnsent';
+  if (journey) return journey.alertAt ? 'journey' : 'journeyUnsent';
   return listActiveGeofences(session).length > 0 ? 'geofence' : null;
+}
+
+function listArrivalRegions(session: Session): Circle[] {
+  const journey = findCurrentJourney(session.view.list('journey'), session.getUser().id);
+  const waypoint = journey && getNextWaypoint(journey);
+  return waypoint && hasPosition(waypoint)
+    ? [{ lat: waypoint.lat, lng: waypoint.lng, radiusM: ARRIVAL_RADIUS_M }]
+    : [];
 }
 
 export function planTracking(session: Session, origin: Point | null): TrackingPlan | null {
@@ -49,5 +65,5 @@ export function planTracking(session: Session, origin: Point | null): TrackingPl
     .map((circle) => ({ ...circle, radiusM: circle.radiusM + WAKE_REGION_MARGIN_M }));
   const getDistanceToEdgeM = (region: Circle): number =>
     origin ? Math.abs(getDistanceM(origin, region) - region.radiusM) : 0;
-  return { reason, wakeRegions: sortBy(regions, [getDistanceToEdgeM]) };
+  return { reason, wakeRegions: sortBy([...regions, ...listArrivalRegions(session)], [getDistanceToEdgeM]) };
 }

@@ -1,4 +1,5 @@
 import type { EmergencySource } from '@safety/core/emergencies/sources';
+import { isUnderWay, type Journey } from '@safety/core/journeys/records';
 import type { AnyRecord } from '@safety/core/records';
 import { sosCommands } from '@safety/core/sos/commands';
 import type { Sos } from '@safety/core/sos/records';
@@ -6,6 +7,8 @@ import { addToTimestamp, MINUTE_MS } from '@safety/core/time';
 import { timerCommands } from '@safety/core/timers/commands';
 import type { SafetyTimer } from '@safety/core/timers/records';
 import { EXTENSION_MS } from '@safety/core/timers/schedule';
+import { selectOwnJourneys } from '../journeys/journey-status';
+import { resendJourney } from '../journeys/resend-journey';
 import type { Outbox } from '../outbox/outbox';
 import type { DroppedRecord, RecordCache } from './record-cache';
 
@@ -49,7 +52,7 @@ function resendTimer(outbox: Outbox, cache: RecordCache, timer: SafetyTimer): Pr
   ];
 }
 
-/** Sends again the user's open SOS and timer that a reset dropped, as after a restore from backup. */
+/** Sends again the user's open SOS, timer and journeys that a reset dropped, as after a restore from backup. */
 export async function resendLostAlarms(
   outbox: Outbox,
   cache: RecordCache,
@@ -62,13 +65,15 @@ export async function resendLostAlarms(
   const lostTimers = (listDropped('safetyTimer') as SafetyTimer[]).filter(
     (timer) => timer.userId === userId && !timer.endedAt,
   );
-  const lostIds = [...lostSos, ...lostTimers].map(({ id }) => id);
+  const lostJourneys = selectOwnJourneys(listDropped('journey') as Journey[], userId).filter(isUnderWay);
+  const lostIds = [...lostSos, ...lostTimers, ...lostJourneys].map(({ id }) => id);
   // A check-in or resolve made during the outage must follow the record that it applies to.
   const followUps = outbox.state.getState().entries.filter(({ recordId }) => lostIds.includes(recordId));
 
   await Promise.all([
     ...lostSos.flatMap((sos) => resendSos(outbox, sos)),
     ...lostTimers.flatMap((timer) => resendTimer(outbox, cache, timer)),
+    ...lostJourneys.flatMap((journey) => resendJourney(outbox, journey)),
     ...followUps.map((entry) => outbox.moveToEnd(entry)),
   ]);
 }

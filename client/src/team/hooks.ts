@@ -43,6 +43,7 @@ export function useMemberStatuses(members: User[], presence: PresenceState, now:
   const geofences = useRecords('geofence');
   const emergencies = useThrottledRecords('emergency');
   const timers = useThrottledRecords('safetyTimer');
+  const journeys = useThrottledRecords('journey');
   const geofenceEvents = useThrottledRecords('geofenceEvent');
   const responses = useThrottledRecords('response');
 
@@ -54,6 +55,7 @@ export function useMemberStatuses(members: User[], presence: PresenceState, now:
         welfareFlags,
         sos,
         timers,
+        journeys,
         requests,
         rosters,
         responses,
@@ -67,6 +69,7 @@ export function useMemberStatuses(members: User[], presence: PresenceState, now:
       welfareFlags,
       sos,
       timers,
+      journeys,
       requests,
       rosters,
       responses,

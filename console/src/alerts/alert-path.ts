@@ -1,7 +1,7 @@
 import { findAlertTarget, type AlertTarget } from '@safety/core/alert-kinds';
 import type { Alert } from '@safety/core/alerts/records';
 import { CASES_PATH, getCasePath } from '@safety/core/cases/console-paths';
-import { getEmergencyPath, getIncidentPath, TEXTS_PATH } from '../shell/paths';
+import { getEmergencyPath, getIncidentPath, getJourneyPath, TEXTS_PATH } from '../shell/paths';
 
 const PATH_GETTERS: Partial<Record<AlertTarget, (refId: string) => string>> = {
   case: getCasePath,
@@ -10,6 +10,7 @@ const PATH_GETTERS: Partial<Record<AlertTarget, (refId: string) => string>> = {
   places: () => '/places',
   texts: () => TEXTS_PATH,
   incident: getIncidentPath,
+  journey: getJourneyPath,
   nearbyIncident: getIncidentPath,
 };
 

@@ -1,3 +1,4 @@
+import { journeysFeature } from '../journeys/feature';
 import { lostPhonesFeature } from '../lost-phones/feature';
 import { textsFeature } from '../texts/feature';
 import { casesFeature } from '../cases/feature';
@@ -22,6 +23,7 @@ import { ssoFeature } from '../sso/feature';
 /** In the order of their rail entries. */
 export const FEATURES: ConsoleFeature[] = [
   operationsFeature,
+  journeysFeature,
   incidentsFeature,
   mustersFeature,
   textsFeature,

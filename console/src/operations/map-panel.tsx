@@ -3,11 +3,14 @@ import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
 import { usePlaces } from '@safety/client/places/hooks';
 import { useHasSynced } from '@safety/client/react/session-hooks';
 import type { Emergency } from '@safety/core/emergencies/records';
+import { annotateJourneys } from '@safety/core/journeys/board';
+import { isUnderWay } from '@safety/core/journeys/records';
 import type { MapAnnotations, PersonMarker } from '@safety/core/maps/annotations';
 import { createOverviewCamera, type MapCamera } from '@safety/core/maps/camera';
 import type { MapSelection } from '@safety/core/maps/selection';
 import type { MemberStatus } from '@safety/core/team/member-status';
 import { useMemo, useState, type ReactNode } from 'react';
+import type { Movements } from '../journeys/movements-panel';
 import { LazySafetyMap } from '../maps/lazy-safety-map';
 import { useCamera } from '../maps/use-camera';
 import { Panel } from '../ui/panel';
@@ -40,7 +43,13 @@ function listPersonMarkers(statuses: MemberStatus[]): PersonMarker[] {
   );
 }
 
-export function MapPanel({ statuses, now }: { statuses: MemberStatus[]; now: number }): ReactNode {
+interface MapPanelProps {
+  statuses: MemberStatus[];
+  movements: Movements;
+  now: number;
+}
+
+export function MapPanel({ statuses, movements, now }: MapPanelProps): ReactNode {
   const hasSynced = useHasSynced('incidents');
   const verifiedIncidents = useVerifiedIncidents('30d', now);
   const openEmergencies = useOpenEmergencies();
@@ -55,29 +64,36 @@ export function MapPanel({ statuses, now }: { statuses: MemberStatus[]; now: num
     () => [...listEmergencyMarkers(openEmergencies), ...listTeamSosMarkers(teamEmergencies)],
     [openEmergencies, teamEmergencies],
   );
-  const people = useMemo(() => listPersonMarkers(statuses), [statuses]);
+  const { journeys, positions } = movements;
+  const travel = useMemo(
+    () => annotateJourneys(journeys.filter(isUnderWay), positions),
+    [journeys, positions],
+  );
+  const people = useMemo(() => [...travel.people, ...listPersonMarkers(statuses)], [travel, statuses]);
   const annotations = useMemo(
     (): MapAnnotations => ({
       ...(layers.includes('Places') && places),
-      ...(layers.includes('People') && { people }),
+      ...(layers.includes('People') && { people, routes: travel.routes }),
       emergencies,
     }),
-    [layers, places, people, emergencies],
+    [layers, places, people, travel, emergencies],
   );
 
   const createCamera = (): MapCamera =>
     emergencies.length > 0
       ? createOverviewCamera(emergencies)
-      : createOverviewCamera([...incidents, ...people], places);
+      : createOverviewCamera([...incidents, ...people, ...travel.routes.flat()], places);
   const emergencyIds = emergencies.map(({ id }) => id).sort();
   const [camera, setCamera] = useCamera(createCamera, [hasSynced, people.length > 0, ...emergencyIds].join());
 
   const layerCheckboxes = (
     <Checkbox.Group aria-label="Map layers" value={layers} onChange={setLayers}>
       <Group gap="md">
-        {LAYERS.filter((layer) => layer !== 'People' || statuses.length > 0).map((layer) => (
-          <Checkbox key={layer} value={layer} label={layer} size="sm" />
-        ))}
+        {LAYERS.filter((layer) => layer !== 'People' || statuses.length + journeys.length > 0).map(
+          (layer) => (
+            <Checkbox key={layer} value={layer} label={layer} size="sm" />
+          ),
+        )}
       </Group>
     </Checkbox.Group>
   );
@@ -93,7 +109,9 @@ export function MapPanel({ statuses, now }: { statuses: MemberStatus[]; now: num
         onRecenter={() => setCamera(createCamera())}
       />
       <div aria-live="polite">
-        {selection && <MapSelectionList selection={selection} statuses={statuses} now={now} />}
+        {selection && (
+          <MapSelectionList selection={selection} statuses={statuses} movements={movements} now={now} />
+        )}
       </div>
     </Panel>
   );

@@ -3,17 +3,19 @@ import { joinParts } from '@safety/core/formatting';
 import type { MapSelection } from '@safety/core/maps/selection';
 import type { MemberStatus } from '@safety/core/team/member-status';
 import type { ReactNode } from 'react';
+import { IncidentRow } from '../incidents/incident-row';
+import { MovementRow, type Movements } from '../journeys/movements-panel';
 import { describePlace } from '../places/place-summary';
 import { ChecklistRow } from '../ui/checklist';
 import { ShortList } from '../ui/short-list';
 import { EmergencyRow, TeamEmergencyRow } from './emergency-rows';
-import { IncidentRow } from './incident-row';
 import { MemberRow } from './team-panel';
 import { useTeamEmergencies } from './use-team-emergencies';
 
 interface MapSelectionListProps {
   selection: MapSelection;
   statuses: MemberStatus[];
+  movements: Movements;
   now: number;
 }
 
@@ -21,6 +23,7 @@ interface MapSelectionListProps {
 export function MapSelectionList({
   selection: { kind, ids },
   statuses,
+  movements: { journeys, positions },
   now,
 }: MapSelectionListProps): ReactNode {
   const { view } = useSession();
@@ -39,6 +42,8 @@ export function MapSelectionList({
         return incident && <IncidentRow key={id} incident={incident} now={now} />;
       }
       case 'person': {
+        const journey = journeys.find((candidate) => candidate.id === id);
+        if (journey) return <MovementRow key={id} journey={journey} positions={positions} now={now} />;
         const status = statuses.find(({ user }) => user.id === id);
         return status && <MemberRow key={id} status={status} now={now} />;
       }

@@ -1,4 +1,5 @@
 import { Anchor, Stack } from '@mantine/core';
+import { useMovements } from '@safety/client/journeys/hooks';
 import { usePresence } from '@safety/client/presence/hooks';
 import { useCanReview } from '@safety/client/incidents/hooks';
 import { useUser } from '@safety/client/react/record-hooks';
@@ -8,6 +9,7 @@ import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { AlarmControls } from '../emergencies/alarm/alarm-setup';
 import { OpenEmergencyButton } from '../emergencies/open-emergency-button';
+import { MovementsPanel } from '../journeys/movements-panel';
 import { RequestButtons } from '../musters/request-buttons';
 import { Columns } from '../ui/columns';
 import { Notice } from '../ui/notice';
@@ -39,6 +41,7 @@ export function OperationsPage(): ReactNode {
   const canReview = useCanReview();
   const now = useServerTime();
   const statuses = useMemberStatuses(useManagedMembers(), usePresence(), now);
+  const movements = useMovements(now);
   const teams = useManagedTeams();
   const managesTeams = teams.length > 0;
   const actions = (
@@ -55,11 +58,12 @@ export function OperationsPage(): ReactNode {
         <Stack>
           <EmergenciesPanel statuses={statuses} now={now} />
           <OpenRequestsPanel />
+          <MovementsPanel {...movements} now={now} />
           {managesTeams && <TimersPanel statuses={statuses} />}
           <AlertsPanel now={now} />
         </Stack>
         <Stack>
-          <MapPanel statuses={statuses} now={now} />
+          <MapPanel statuses={statuses} movements={movements} now={now} />
           {managesTeams && <TeamPanel statuses={statuses} now={now} />}
           {canReview && <ReviewPanel now={now} />}
         </Stack>

@@ -2,9 +2,9 @@ import { REVIEW_QUEUE_QUERY } from '@safety/client/incidents/selectors';
 import { useRecordQuery } from '@safety/client/react/record-hooks';
 import { ClipboardCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { IncidentRow } from '../incidents/incident-row';
 import { Annunciator } from '../ui/annunciator';
 import { ListPanel } from '../ui/list-panel';
-import { IncidentRow } from './incident-row';
 
 export function ReviewPanel({ now }: { now: number }): ReactNode {
   const queue = useRecordQuery(REVIEW_QUEUE_QUERY);

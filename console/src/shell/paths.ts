@@ -7,3 +7,4 @@ export const getEmergencyPath = (emergencyId: string): string =>
   `${OPERATIONS_PATH}/emergencies/${emergencyId}`;
 export const getBoardPath = (requestId: string): string => `${MUSTERS_PATH}/${requestId}`;
 export const getIncidentPath = (incidentId: string): string => `/incidents/${incidentId}`;
+export const getJourneyPath = (journeyId: string): string => `${OPERATIONS_PATH}/journeys/${journeyId}`;

@@ -18,6 +18,7 @@ const COMMANDS = {
   'START 60': cardMessages.start,
   OK: cardMessages.ok,
   END: cardMessages.end,
+  ARRIVED: cardMessages.journey,
   'OK 123456': cardMessages.answer,
   'ACK 123456': cardMessages.acknowledge,
 };

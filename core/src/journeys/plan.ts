@@ -5,6 +5,7 @@ import { latitudeSchema, longitudeSchema } from '../geography/position';
 import { addToTimestamp, DAY_MS } from '../time';
 import type { Journey } from './records';
 
+export const MAX_NAME_LENGTH = 120;
 export const MAX_TRAVELLERS = 50;
 export const MAX_VISITORS = 50;
 export const MAX_TRACKERS = 10;
@@ -18,7 +19,10 @@ const waypointInputSchema = z
     lng: longitudeSchema.nullish(),
     dueAt: timestampInputSchema,
   })
-  .refine(({ lat, lng }) => (typeof lat === 'number') === (typeof lng === 'number'), 'Give both lat and lng, or neither');
+  .refine(
+    ({ lat, lng }) => (typeof lat === 'number') === (typeof lng === 'number'),
+    'Give both lat and lng, or neither',
+  );
 export type WaypointInput = z.infer<typeof waypointInputSchema>;
 
 type Timed = Pick<WaypointInput, 'dueAt'>;
@@ -36,7 +40,7 @@ export const journeyInputSchema = z.object({
   title: nameSchema,
   userIds: createIdListSchema(MAX_TRAVELLERS).min(1),
   visitorNames: z.array(nameSchema).max(MAX_VISITORS).optional().describe('Travellers who have no account'),
-  vehicle: createTextSchema(0, 120).nullish(),
+  vehicle: createTextSchema(0, MAX_NAME_LENGTH).nullish(),
   trackerIds: createIdListSchema(MAX_TRACKERS).optional(),
   waypoints: z
     .array(waypointInputSchema)
@@ -50,7 +54,14 @@ export type JourneyInput = z.infer<typeof journeyInputSchema>;
 
 type Plan = Pick<Journey, 'title' | 'userIds' | 'visitorNames' | 'vehicle' | 'trackerIds' | 'waypoints'>;
 
-function createPlan({ title, userIds, visitorNames = [], vehicle, trackerIds = [], waypoints }: JourneyInput): Plan {
+function createPlan({
+  title,
+  userIds,
+  visitorNames = [],
+  vehicle,
+  trackerIds = [],
+  waypoints,
+}: JourneyInput): Plan {
   return {
     title,
     userIds,
@@ -69,7 +80,14 @@ function createPlan({ title, userIds, visitorNames = [], vehicle, trackerIds = [
 }
 
 /** The plan of `journey` with its times as first planned. */
-export function toJourneyInput({ title, userIds, visitorNames, vehicle, trackerIds, waypoints }: Plan): JourneyInput {
+export function toJourneyInput({
+  title,
+  userIds,
+  visitorNames,
+  vehicle,
+  trackerIds,
+  waypoints,
+}: Plan): JourneyInput {
   return {
     title,
     userIds,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { EMERGENCY_KINDS, personSchema } from '../emergencies/causes';
+import { publicPinSetSchema } from '../emergencies/pins/records';
 import { emergencyProgressSchema } from '../emergencies/sources';
 import { idSchema, recordKeyFields, timestampSchema } from '../fields';
 import { defineRecord } from '../record-definition';
@@ -59,7 +60,7 @@ export const journeySchema = z.object({
   /** Who is on duty for `teamIds`. */
   onDutyIds: z.array(idSchema),
   /** The public part of the travellers' PIN sets, so that any of them can enter their PIN on any traveller's phone. */
-  pinSets: z.array(z.object({ id: idSchema, publicKey: z.string(), checksums: z.array(z.number()) })),
+  pinSets: z.array(publicPinSetSchema),
   /** The travellers who have used it by text, and so get its reminders by text. */
   textingUserIds: z.array(idSchema),
   /** When the server raises the alarm. Only the server sets it, so a queued write never moves it. */
@@ -68,7 +69,12 @@ export const journeySchema = z.object({
   alarm: emergencyProgressSchema.nullable(),
   /** The latest emergency of the journey. Null for travellers, since duress keeps it open after their check-in. */
   emergency: z
-    .object({ id: idSchema, kind: z.enum(EMERGENCY_KINDS), isOpen: z.boolean(), recipientIds: z.array(idSchema) })
+    .object({
+      id: idSchema,
+      kind: z.enum(EMERGENCY_KINDS),
+      isOpen: z.boolean(),
+      recipientIds: z.array(idSchema),
+    })
     .nullable(),
   /** Everyone besides managers who could read the trail. Empty outside the server. */
   disclosedToIds: z.array(idSchema),

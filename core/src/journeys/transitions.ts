@@ -31,7 +31,10 @@ export const journeyUpdateSchema = pinProofSchema
     fromDueAt: timestampInputSchema
       .optional()
       .describe('The due time from which `minutes` counts, so that two reports of one delay count once'),
-    revision: z.int().optional().describe('With `approve`: the revision of the plan that the caller has read'),
+    revision: z
+      .int()
+      .optional()
+      .describe('With `approve`: the revision of the plan that the caller has read'),
     pinUserId: idSchema.optional().describe('The fellow traveller whose PIN this is'),
   })
   .refine(({ action, minutes }) => action !== 'delay' || minutes !== undefined, {
@@ -39,6 +42,11 @@ export const journeyUpdateSchema = pinProofSchema
     error: 'A delay needs its minutes',
   });
 export type JourneyUpdate = z.infer<typeof journeyUpdateSchema>;
+
+/** Whether `update` postpones or ends the watch, so that whoever has PINs must enter one. */
+export function needsPin({ departedAt }: Journey, { action }: JourneyUpdate): boolean {
+  return departedAt !== null && action !== 'approve' && action !== 'depart';
+}
 
 /** `at` is when it was done and `receivedAt` when the server heard of it. */
 export interface JourneyAct {
@@ -136,7 +144,11 @@ function applyToEndedJourney(journey: Journey, update: JourneyUpdate, act: Journ
 }
 
 /** Returns `journey` itself if `update` has been applied already, and undefined if the journey has ended. */
-export function applyJourneyUpdate(journey: Journey, update: JourneyUpdate, act: JourneyAct): Journey | undefined {
+export function applyJourneyUpdate(
+  journey: Journey,
+  update: JourneyUpdate,
+  act: JourneyAct,
+): Journey | undefined {
   if (journey.endedAt) return applyToEndedJourney(journey, update, act);
   const updated = applyToOpenJourney(journey, update, act);
   // As with a timer, a late report ends the alarm only if the new deadline has not passed too.
@@ -147,7 +159,8 @@ export function applyJourneyUpdate(journey: Journey, update: JourneyUpdate, act:
 
 /** For an overdue journey whose alarm staff have closed. It stays watched. */
 export function resumeJourney(journey: Journey, act: JourneyAct): Journey {
-  const delayMs = Date.parse(act.receivedAt) + RESUME_INTERVAL_MS - Date.parse(getNextWaypoint(journey).dueAt);
+  const delayMs =
+    Date.parse(act.receivedAt) + RESUME_INTERVAL_MS - Date.parse(getNextWaypoint(journey).dueAt);
   const postponed = postponeWaypoints(journey, getNextIndex(journey), delayMs);
   return addLogEntry({ ...postponed, state: 'under_way' }, 'resume', act, { delayMs });
 }

@@ -22,6 +22,8 @@ export interface MapAnnotations {
   position?: ApproximatePoint | null;
   /** Oldest first. */
   trail?: readonly Point[];
+  /** The waypoints of journeys, which are joined by straight lines. */
+  routes?: readonly (readonly (Point & { name: string })[])[];
   /** A polygon being drawn, with any number of vertices. */
   draftRing?: Ring;
 }

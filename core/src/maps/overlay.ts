@@ -46,6 +46,24 @@ function createPositionSource({ position }: MapAnnotations, colorScheme: ColorSc
   };
 }
 
+function createWaypointSource({ routes = [] }: MapAnnotations, colorScheme: ColorScheme): OverlaySource {
+  const id = 'waypoints';
+  const { panel, tones } = PALETTES[colorScheme];
+  const paint = {
+    'circle-radius': 4,
+    'circle-color': panel,
+    'circle-stroke-width': 2,
+    'circle-stroke-color': tones.neutral.main,
+  };
+  return {
+    id,
+    data: createCollection(
+      routes.flat().map((waypoint) => createPointFeature(waypoint, { label: waypoint.name })),
+    ),
+    layers: [{ id, source: id, type: 'circle', paint }],
+  };
+}
+
 function createGeofenceLabels({ geofences = [] }: MapAnnotations): Feature[] {
   return geofences.flatMap(({ name, polygon }) => {
     const southernmostVertex = minBy(polygon, ([lat]) => lat);
@@ -66,12 +84,16 @@ export function createOverlay(
     ...people.map((person) => createMarker(person, 'person', 'person')),
   ];
   const emergencyMarkers = emergencies.map((emergency) => createMarker(emergency, 'emergency', 'emergency'));
-  const labels = hasGlyphs ? [...emergencyMarkers, ...markers, ...createGeofenceLabels(annotations)] : [];
+  const waypoints = createWaypointSource(annotations, colorScheme);
+  const labels = hasGlyphs
+    ? [...emergencyMarkers, ...markers, ...waypoints.data.features, ...createGeofenceLabels(annotations)]
+    : [];
   return [
     incidentSources.areas,
     createShapeSource(annotations, colorScheme),
     incidentSources.labels,
     { id: 'labels', data: createCollection(labels), layers: [createLabelLayer('labels', colorScheme, 1.75)] },
+    waypoints,
     createMarkerSource(MARKER_LAYER_ID, markers),
     createPositionSource(annotations, colorScheme),
     incidentSources.pins,

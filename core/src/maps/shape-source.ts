@@ -38,10 +38,10 @@ function createAccuracyCircles(points: readonly ApproximatePoint[], color: strin
 }
 
 export function createShapeSource(
-  { geofences = [], emergencies = [], position, trail = [], draftRing = [] }: MapAnnotations,
+  { geofences = [], emergencies = [], position, trail = [], routes = [], draftRing = [] }: MapAnnotations,
   colorScheme: ColorScheme,
 ): OverlaySource {
-  const { accent, danger } = PALETTES[colorScheme].tones;
+  const { accent, danger, neutral } = PALETTES[colorScheme].tones;
   const features = [
     ...geofences.map(({ id, polygon }) =>
       createPolygonFeature(polygon, { kind: 'geofence', id, color: accent.main }),
@@ -49,7 +49,11 @@ export function createShapeSource(
     ...createAccuracyCircles(position ? [position] : [], accent.main),
     ...createAccuracyCircles(emergencies, danger.main),
   ];
-  if (trail.length > 1) features.push(createLineFeature(trail, { color: danger.main }));
+  for (const route of routes)
+    if (route.length > 1) features.push(createLineFeature(route, { color: neutral.main }));
+  // A journey's trail is no cause for alarm.
+  const trailColor = routes.length > 0 ? accent.main : danger.main;
+  if (trail.length > 1) features.push(createLineFeature(trail, { color: trailColor }));
   if (draftRing.length === 2)
     features.push(createLineFeature(draftRing.map(toPoint), { color: accent.main }));
   if (draftRing.length > 2) features.push(createPolygonFeature(draftRing, { color: accent.main }));

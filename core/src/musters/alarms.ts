@@ -1,6 +1,8 @@
 import { isSafeOutcome, type EmergencyKind } from '../emergencies/causes';
 import type { DuressWarning, Emergency } from '../emergencies/records';
 import { isFlagCurrent, type WelfareFlag } from '../emergencies/welfare-flags';
+import { hasOpenAlarm } from '../journeys/board';
+import type { Journey } from '../journeys/records';
 import type { Sos } from '../sos/records';
 import type { SafetyTimer } from '../timers/records';
 import type { Answer, TeamRequest, TeamResponse } from './records';
@@ -28,6 +30,7 @@ function createOpenAlarm(userId: string, kind: EmergencyKind, openedAt: string, 
 interface AlarmSources {
   sos: readonly Sos[];
   timers: readonly SafetyTimer[];
+  journeys: readonly Journey[];
   requests: readonly TeamRequest[];
   responses: readonly TeamResponse[];
 }
@@ -51,6 +54,11 @@ export function listSourceAlarms(records: AlarmSources): PersonAlarm[] {
     ...records.timers
       .filter(({ progress }) => progress?.isOpen)
       .map(({ userId, dueAt }) => createOpenAlarm(userId, 'timer', dueAt)),
+    ...records.journeys
+      .filter(hasOpenAlarm)
+      .flatMap(({ userIds, emergency, departedAt }) =>
+        userIds.map((userId) => createOpenAlarm(userId, emergency?.kind ?? 'journey', departedAt ?? '')),
+      ),
   ];
 }
 

@@ -3,7 +3,10 @@ import type { User } from '../accounts/records';
 import { findOpenTimerCause } from '../emergencies/causes';
 import { listOpenEmergencies } from '../emergencies/order';
 import type { DuressWarning, Emergency } from '../emergencies/records';
+import { listSubjectUserIds } from '../emergencies/subjects';
 import { isFlagCurrent, type WelfareFlag } from '../emergencies/welfare-flags';
+import { hasOpenAlarm } from '../journeys/board';
+import { isUnderWay, type Journey } from '../journeys/records';
 import { findOwnAnswer } from '../musters/answers';
 import {
   hasOpenHelpCall,
@@ -26,6 +29,7 @@ export const CONCERNS = [
   'duress',
   'sos',
   'needsHelp',
+  'journeyAlarm',
   'timerMissed',
   'otherEmergency',
   'timerOverdue',
@@ -41,6 +45,7 @@ export const EMERGENCY_CONCERNS: readonly Concern[] = [
   'duress',
   'sos',
   'needsHelp',
+  'journeyAlarm',
   'timerMissed',
   'otherEmergency',
 ];
@@ -51,6 +56,7 @@ export interface TeamRecords {
   welfareFlags: readonly WelfareFlag[];
   sos: readonly Sos[];
   timers: readonly SafetyTimer[];
+  journeys: readonly Journey[];
   requests: readonly TeamRequest[];
   rosters: readonly Roster[];
   responses: readonly TeamResponse[];
@@ -69,6 +75,8 @@ export interface MemberActivity {
   openSos: Sos | undefined;
   openHelpCall: TeamResponse | undefined;
   activeTimer: SafetyTimer | undefined;
+  /** Under way or in an alarm. */
+  journey: Journey | undefined;
   /** The latest "I'm OK" or "I'm safe" that they sent themselves. */
   lastCheckInAt: string | undefined;
   /** Whether an open request, sent since the last check-in, is unanswered. */
@@ -103,7 +111,14 @@ export function listMemberActivities(members: readonly User[], records: TeamReco
   );
   const openEmergencies = listOpenEmergencies(records.emergencies);
   const getEmergencies = indexByUserId(
-    openEmergencies.map((emergency) => ({ userId: emergency.subjectId, emergency })),
+    openEmergencies.flatMap((emergency) =>
+      listSubjectUserIds(emergency).map((userId) => ({ userId, emergency })),
+    ),
+  );
+  const getJourneys = indexByUserId(
+    [...records.journeys.filter(hasOpenAlarm), ...records.journeys.filter(isUnderWay)].flatMap((journey) =>
+      journey.userIds.map((userId) => ({ userId, journey })),
+    ),
   );
   const getSos = indexByUserId(records.sos);
   const getTimers = indexByUserId(records.timers);
@@ -133,6 +148,7 @@ export function listMemberActivities(members: readonly User[], records: TeamReco
       openSos: getSos(user.id).find(({ state }) => state !== 'resolved'),
       openHelpCall: responses.find(hasOpenHelpCall),
       activeTimer: timers.find(({ endedAt }) => !endedAt),
+      journey: getJourneys(user.id)[0]?.journey,
       lastCheckInAt,
       hasUnansweredRequest: getOpenMemberships(user.id).some(({ roster }) => isUnanswered(roster)),
       latestGeofenceEvent,
@@ -148,8 +164,8 @@ export function getMemberStatus(
   presence: Presence | undefined,
   { now, presenceTime }: { now: number; presenceTime: number },
 ): MemberStatus {
-  const { user, activeTimer, openEmergency, isWatched } = activity;
-  const isWorking = !user.offDuty || activeTimer !== undefined;
+  const { user, activeTimer, journey, openEmergency, isWatched } = activity;
+  const isWorking = !user.offDuty || activeTimer !== undefined || journey !== undefined;
   const isSilent =
     isWorking &&
     presence !== undefined &&
@@ -158,6 +174,7 @@ export function getMemberStatus(
     duress: activity.openDuress !== undefined,
     sos: activity.openSos !== undefined,
     needsHelp: activity.openHelpCall !== undefined,
+    journeyAlarm: journey !== undefined && hasOpenAlarm(journey),
     timerMissed:
       (activeTimer !== undefined && activeTimer.state !== 'running') ||
       (openEmergency !== undefined && findOpenTimerCause(openEmergency) !== undefined),

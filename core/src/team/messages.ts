@@ -7,6 +7,7 @@ export const concernLabels = defineMessages({
   sos: KIND_NAMES.sos,
   needsHelp: boardGroupLabels.needsHelp,
   noResponse: boardGroupLabels.noResponse,
+  journeyAlarm: { en: 'Journey alarm', fr: 'Alarme de trajet', es: 'Alarma de viaje', ar: 'إنذار رحلة' },
   timerMissed: {
     en: 'Timer missed',
     fr: 'Minuteur manqué',
@@ -55,6 +56,12 @@ export const memberMessages = defineMessages({
     fr: 'Minuteur jusqu’à {time} : {task}',
     es: 'Temporizador hasta {time}: {task}',
     ar: 'ينتهي المؤقّت {time}: {task}',
+  },
+  journey: {
+    en: 'Travelling: {title}',
+    fr: 'En trajet : {title}',
+    es: 'De viaje: {title}',
+    ar: 'في رحلة: {title}',
   },
   geofenceEvent: {
     en: '{kind, select, enter {Entered} other {Left}} {name} {age}',

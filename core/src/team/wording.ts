@@ -7,7 +7,7 @@ import type { MemberStatus } from './member-status';
 import { memberMessages } from './messages';
 
 export interface MemberDetail {
-  kind: 'welfare' | 'silence' | 'timer' | 'checkIn' | 'geofence' | 'position' | 'battery';
+  kind: 'welfare' | 'silence' | 'timer' | 'journey' | 'checkIn' | 'geofence' | 'position' | 'battery';
   text: string;
 }
 
@@ -49,6 +49,7 @@ export function listMemberDetails(
         time: formatRecentTime(activeTimer.dueAt, now),
       }),
     },
+    status.journey && { kind: 'journey', text: t(memberMessages.journey, { title: status.journey.title }) },
     {
       kind: 'checkIn',
       text: lastCheckInAt

@@ -26,6 +26,12 @@ export const cardMessages = defineMessages({
     es: 'Ha terminado. Después nadie vigila.',
     ar: 'أنهيت عملك. لا أحد يراقب بعد ذلك.',
   },
+  journey: {
+    en: 'On a journey, at each waypoint. Or DELAY 30 if you are late.',
+    fr: 'En trajet, à chaque étape. Ou DELAY 30 en cas de retard.',
+    es: 'En un viaje, en cada parada. O DELAY 30 si se retrasa.',
+    ar: 'في الرحلة، عند كل محطة. أو DELAY 30 إن تأخرت.',
+  },
   answer: {
     en: 'Answers a request, with its code. Or HELP and the code.',
     fr: 'Répond à une demande, avec son code. Ou HELP et le code.',
@@ -45,9 +51,9 @@ export const cardMessages = defineMessages({
     ar: 'لم يصلك رد؟ ربما لم تصل رسالتك: اتصل.',
   },
   pinAdvice: {
-    en: 'If you have a PIN, add it after OK and END, never after SOS. Then delete the sent text.',
-    fr: 'Si vous avez un PIN, ajoutez-le après OK et END, jamais après SOS. Effacez ensuite le SMS envoyé.',
-    es: 'Si tiene PIN, añádalo tras OK y END, nunca tras SOS. Luego borre el SMS enviado.',
-    ar: 'إن كان لديك رمز PIN فأضفه بعد OK وEND، ولا تضفه أبدًا بعد SOS. ثم احذف الرسالة المرسلة.',
+    en: 'If you have a PIN, add it after OK, END, ARRIVED and DELAY, never after SOS. Then delete the sent text.',
+    fr: 'Si vous avez un PIN, ajoutez-le après OK, END, ARRIVED et DELAY, jamais après SOS. Effacez ensuite le SMS envoyé.',
+    es: 'Si tiene PIN, añádalo tras OK, END, ARRIVED y DELAY, nunca tras SOS. Luego borre el SMS enviado.',
+    ar: 'إن كان لديك رمز PIN فأضفه بعد OK وEND وARRIVED وDELAY، ولا تضفه أبدًا بعد SOS. ثم احذف الرسالة المرسلة.',
   },
 });

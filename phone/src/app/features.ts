@@ -1,4 +1,5 @@
 import { appLockFeature } from '../app-lock/feature';
+import { journeysFeature } from '../journeys/feature';
 import { lostPhonesFeature } from '../lost-phones/feature';
 import { phoneChecksFeature } from '../phone-checks/feature';
 import { textsFeature } from '../texts/feature';
@@ -32,6 +33,7 @@ export const FEATURES: readonly PhoneFeature[] = [
   emergencyProfilesFeature,
   alertsFeature,
   timersFeature,
+  journeysFeature,
   mustersFeature,
   rotasFeature,
   safetyFeature,

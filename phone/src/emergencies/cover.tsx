@@ -5,6 +5,7 @@ import { emergencyEndpoints, type Cover, type CoverStep } from '@safety/core/eme
 import { GROUP_NAMES } from '@safety/core/emergencies/messages';
 import { formatNames } from '@safety/core/emergencies/wording';
 import type { Translate } from '@safety/core/i18n';
+import { journeyEndpoints } from '@safety/core/journeys/endpoints';
 import { addToTimestamp, MINUTE_MS } from '@safety/core/time';
 import { GRACE_PERIOD_MS } from '@safety/core/timers/schedule';
 import type { ReactNode } from 'react';
@@ -20,16 +21,26 @@ import { messages } from './own-alarm-messages';
 const MAX_NAMES_PER_STEP = 3;
 
 /** Once `isUnavailable`, `steps` is an earlier answer, whose reachability must not be shown. */
-function useCover(kind: keyof Cover): { steps: CoverStep[] | undefined; isUnavailable: boolean } {
+function useCover(
+  kind: keyof Cover,
+  journeyId?: string,
+): { steps: CoverStep[] | undefined; isUnavailable: boolean } {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const isOffline = useIsOffline();
-  const { data, isError } = useEndpoint(
-    emergencyEndpoints.getOwnCover,
-    {},
-    { enabled: isFocused && isForeground, refetchInterval: MINUTE_MS },
+  const getOptions = (isNeeded: boolean): { enabled: boolean; refetchInterval: number } => ({
+    enabled: isNeeded && isFocused && isForeground,
+    refetchInterval: MINUTE_MS,
+  });
+  const own = useEndpoint(emergencyEndpoints.getOwnCover, {}, getOptions(!journeyId));
+  const journey = useEndpoint(
+    journeyEndpoints.getCover,
+    { params: { id: journeyId ?? '' } },
+    getOptions(Boolean(journeyId)),
   );
-  return { steps: data?.[kind], isUnavailable: isOffline || isError };
+  return journeyId
+    ? { steps: journey.data?.items, isUnavailable: isOffline || journey.isError }
+    : { steps: own.data?.[kind], isUnavailable: isOffline || own.isError };
 }
 
 function formatStepNames({ people, personCount }: CoverStep, t: Translate): string {
@@ -38,10 +49,10 @@ function formatStepNames({ people, personCount }: CoverStep, t: Translate): stri
 }
 
 /** Renders nothing unless the first people on the ladder cannot be reached. */
-export function CoverWarning({ kind }: { kind: keyof Cover }): ReactNode {
+export function CoverWarning({ kind, journeyId }: { kind: keyof Cover; journeyId?: string }): ReactNode {
   const t = useTranslate();
   const { formatDuration } = useFormatter();
-  const { steps, isUnavailable } = useCover(kind);
+  const { steps, isUnavailable } = useCover(kind, journeyId);
   if (!steps || isUnavailable) return null;
   const [firstStep] = steps;
   const reachableStep = steps.find(({ reachableCount }) => reachableCount > 0);
@@ -60,11 +71,17 @@ export function CoverWarning({ kind }: { kind: keyof Cover }): ReactNode {
   );
 }
 
-/** `alertAt` is null until the server holds the timer. */
-export function TimerCover({ alertAt }: { alertAt: string | null }): ReactNode {
+/** `alertAt` is null until the server holds the timer. With `journeyId`, it lists who covers that journey. */
+export function TimerCover({
+  alertAt,
+  journeyId,
+}: {
+  alertAt: string | null;
+  journeyId?: string;
+}): ReactNode {
   const t = useTranslate();
   const { formatTime, formatDuration } = useFormatter();
-  const { steps, isUnavailable } = useCover('timer');
+  const { steps, isUnavailable } = useCover('timer', journeyId);
   const formatStepTime = ({ offsetMs }: CoverStep): string =>
     alertAt
       ? formatTime(addToTimestamp(alertAt, offsetMs))

@@ -30,6 +30,18 @@ export const trackingReasonMessages = defineMessages({
     es: 'Puede que su alarma aún no se haya enviado. Compruébelo en la aplicación.',
     ar: 'ربما لم يُرسل إنذارك بعد. تحقق منه في التطبيق.',
   },
+  journey: {
+    en: 'You are on a journey.',
+    fr: 'Vous êtes en trajet.',
+    es: 'Está en un viaje.',
+    ar: 'أنت في رحلة.',
+  },
+  journeyUnsent: {
+    en: 'Your journey is not sent yet, so nobody is watching it.',
+    fr: 'Votre trajet n’est pas encore envoyé : personne ne le surveille.',
+    es: 'Su viaje aún no se ha enviado: nadie lo vigila.',
+    ar: 'لم تُرسل رحلتك بعد، ولا أحد يراقبها.',
+  },
   timerUnsent: {
     en: 'Your timer is not sent yet, so nobody is watching it.',
     fr: 'Votre minuteur n’est pas encore envoyé : personne ne le surveille.',
@@ -58,6 +70,18 @@ export const trackingNoticeMessages = defineMessages({
     fr: 'Activé pour votre minuteur de sécurité. Vérifiez son état dans l’application.',
     es: 'Se activó por su temporizador de seguridad. Compruebe su estado en la aplicación.',
     ar: 'بدأ بسبب مؤقت السلامة الخاص بك. تحقق من حالته في التطبيق.',
+  },
+  journey: {
+    en: 'Started for your journey. Check its status in the app.',
+    fr: 'Activé pour votre trajet. Vérifiez son état dans l’application.',
+    es: 'Se activó por su viaje. Compruebe su estado en la aplicación.',
+    ar: 'بدأ بسبب رحلتك. تحقق من حالتها في التطبيق.',
+  },
+  journeyUnsent: {
+    en: 'Your journey may not be sent yet. Check it in the app.',
+    fr: 'Votre trajet n’est peut-être pas encore envoyé. Vérifiez dans l’application.',
+    es: 'Puede que su viaje aún no se haya enviado. Compruébelo en la aplicación.',
+    ar: 'ربما لم تُرسل رحلتك بعد. تحقق منها في التطبيق.',
   },
   timerUnsent: {
     en: 'Your timer may not be sent yet. Check it in the app.',

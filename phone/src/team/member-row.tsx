@@ -6,6 +6,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Moon from 'lucide-react-native/icons/moon';
 import Pentagon from 'lucide-react-native/icons/pentagon';
+import Route from 'lucide-react-native/icons/route';
 import Timer from 'lucide-react-native/icons/timer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -27,6 +28,7 @@ const DETAIL_ICONS: Record<MemberDetail['kind'], IconComponent> = {
   welfare: TriangleAlert,
   silence: WifiOff,
   timer: Timer,
+  journey: Route,
   checkIn: CircleCheck,
   geofence: Pentagon,
   position: MapPin,

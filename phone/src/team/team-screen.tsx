@@ -12,6 +12,7 @@ import { partition } from 'es-toolkit';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { TeamMovements } from '../journeys/team-movements';
 import { RequestsInProgress, SendNoticeRow } from '../musters/team-requests';
 import { NoPeopleState } from '../people/no-people-state';
 import { useValueWhileFocused } from '../shell/focus-hooks';
@@ -100,6 +101,7 @@ function TeamOverview({ team, children }: { team: Team; children: ReactNode }): 
       >
         {children}
         {query === '' && <RequestsInProgress teamId={team.id} />}
+        {query === '' && <TeamMovements teamId={team.id} />}
         {query === '' && <SendNoticeRow teamId={team.id} />}
         {(statuses.length >= MIN_SEARCHABLE_COUNT || query !== '') && (
           <SearchField label={t(boardMessages.search)} value={query} onChangeText={setQuery} />

@@ -1,10 +1,9 @@
-import { useSession } from '@safety/client/react/session-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import { canExtendTimer } from '@safety/client/timers/timer-status';
 import { timerCommands, type TimerUpdate } from '@safety/core/timers/commands';
 import type { SafetyTimer } from '@safety/core/timers/records';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useOwnPinSet, usePinPrompt } from '../emergencies/pins/use-pin-prompt';
 import { useSend } from '../shell/requests';
 import { Button } from '../ui/button';
@@ -16,8 +15,7 @@ import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
 import { DurationField, parseMinutes } from './duration-field';
 import { messages, WRITE_NAMES } from './messages';
-
-const DOUBLE_TAP_MS = 600;
+import { useDoubleTapGuard } from './use-double-tap-guard';
 
 function useTimerUpdates(timer: SafetyTimer): {
   sendUpdate: (update: TimerUpdate) => Promise<boolean>;
@@ -55,19 +53,6 @@ export function CheckInButton({ timer, size }: { timer: SafetyTimer; size: 'regu
   );
 }
 
-/** Returns a function that runs an action unless it is the second tap of a double tap. */
-function useDoubleTapGuard({ startedAt }: SafetyTimer): (action: () => Promise<unknown>) => void {
-  const session = useSession();
-  // The guarded buttons appear where "Start timer" was, so the start counts as a tap.
-  const lastTapTime = useRef(Date.parse(startedAt));
-  return (action) => {
-    const now = session.getServerTime();
-    if (Math.abs(now - lastTapTime.current) < DOUBLE_TAP_MS) return;
-    lastTapTime.current = now;
-    void action();
-  };
-}
-
 export function TimerActions({ timer }: { timer: SafetyTimer }): ReactNode {
   const t = useTranslate();
   const hasPins = useOwnPinSet() !== undefined;
@@ -75,7 +60,8 @@ export function TimerActions({ timer }: { timer: SafetyTimer }): ReactNode {
   const [isChoosingDuration, setIsChoosingDuration] = useState(false);
   const canExtend = canExtendTimer(timer, useServerTime());
 
-  const runOnce = useDoubleTapGuard(timer);
+  // The guarded buttons appear where "Start timer" was.
+  const runOnce = useDoubleTapGuard(timer.startedAt);
   const extendTimer = (): Promise<boolean> =>
     sendUpdate({ action: 'extend', extensionNumber: timer.extensions + 1 });
 

@@ -34,7 +34,11 @@ const STATUS_STYLES: Record<TimerStatus, { tone: TimerDescription['tone']; hint:
 };
 
 /** What happens on the server while a write has not reached it. */
-function getUnsentHint({ alertAt }: SafetyTimer, status: TimerStatus, now: number): Message {
+export function getUnsentHint(
+  { alertAt }: Pick<SafetyTimer, 'alertAt'>,
+  now: number,
+  status?: TimerStatus,
+): Message {
   if (alertAt === null) return statusHints.retrying;
   if (now >= Date.parse(alertAt)) return statusHints.alarmContinues;
   return status === 'shorteningUnsent' ? statusHints.notAlertedSooner : statusHints.stillAlerted;
@@ -51,7 +55,7 @@ export function describeTimer(
   return {
     tone,
     title: t(STATUS_TITLES[status], { name: timer.progress?.closedByName ?? '' }),
-    message: t(hint === 'unsent' ? getUnsentHint(timer, status, now) : hint, {
+    message: t(hint === 'unsent' ? getUnsentHint(timer, now, status) : hint, {
       time: formatter.formatRecentTime(instant, now),
     }),
   };

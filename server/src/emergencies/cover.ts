@@ -2,7 +2,6 @@ import type { Team, User } from '@safety/core/accounts/records';
 import { MAX_PEOPLE_PER_COVER_STEP, type Cover, type CoverStep } from '@safety/core/emergencies/endpoints';
 import type { LadderStep } from '@safety/core/emergencies/ladder';
 import type { Viewer } from '@safety/core/viewer';
-import { compact } from 'es-toolkit';
 import type { Engine } from '../engine/engine';
 import { planStaffLadder, resolveStaffPolicy } from './ladders';
 import { readStaff, type Staff, type StaffMember } from './staff';
@@ -41,11 +40,11 @@ function toCoverStep({ offsetMs, members }: LadderStep<StaffMember>): CoverStep 
   };
 }
 
-/** A null `subjectId` plans for any member of `teams` who is on no ladder themselves. */
-export function planCover(staff: Staff, teams: Team[], subjectId: string | null): Cover {
+/** Without `subjectIds`, it plans for any member of `teams` who is on no ladder themselves. */
+export function planCover(staff: Staff, teams: Team[], subjectIds: string[] = []): Cover {
   const planSteps = (kind: keyof Cover): CoverStep[] => {
     const cause = { policy: resolveStaffPolicy(staff, teams, kind), requesterId: null };
-    return planStaffLadder(staff, teams, cause, compact([subjectId])).map(toCoverStep);
+    return planStaffLadder(staff, teams, cause, subjectIds).map(toCoverStep);
   };
   return { timer: planSteps('timer'), sos: planSteps('sos'), help: planSteps('help') };
 }
@@ -57,5 +56,5 @@ export async function readCover(
   at?: string,
 ): Promise<Cover> {
   const teams = await engine.loadRecords(viewer.orgId, 'team', teamIds);
-  return planCover(await readStaffFor(engine, viewer, teams, at), teams, id);
+  return planCover(await readStaffFor(engine, viewer, teams, at), teams, [id]);
 }

@@ -79,7 +79,7 @@ export async function readReadiness(engine: Engine, viewer: Viewer, at?: string)
       id: team.id,
       name: team.name,
       memberCount: memberCounts[team.id] ?? 0,
-      cover: planCover(staffAtChosenTime, [team], null),
+      cover: planCover(staffAtChosenTime, [team]),
     })),
   };
 }

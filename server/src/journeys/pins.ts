@@ -1,7 +1,7 @@
 import type { PinSet } from '@safety/core/emergencies/pins/records';
 import { getLastReportAt } from '@safety/core/journeys/progress';
 import type { Journey } from '@safety/core/journeys/records';
-import type { JourneyUpdate } from '@safety/core/journeys/transitions';
+import { needsPin, type JourneyUpdate } from '@safety/core/journeys/transitions';
 import type { Viewer } from '@safety/core/viewer';
 import { sortBy } from 'es-toolkit';
 import { isPinOf, recordPinEntry, requirePin, type PinEntry } from '../emergencies/pins/verification';
@@ -44,7 +44,6 @@ export async function checkJourneyPin(tx: Transaction, check: PinCheck): Promise
   const { id: userId, role } = await tx.require('user', await findPinOwnerId(tx, check));
   const owner = { ...viewer, userId, role };
   const occasion = { at, task: journey.title };
-  if (journey.departedAt && update.action !== 'approve' && update.action !== 'depart')
-    await requirePin(tx, owner, entry, occasion);
+  if (needsPin(journey, update)) await requirePin(tx, owner, entry, occasion);
   else await recordPinEntry(tx, owner, entry, occasion);
 }

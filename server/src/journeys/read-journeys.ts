@@ -27,13 +27,7 @@ export async function readJourneyCover(
 ): Promise<{ items: CoverStep[] }> {
   const { teamIds, userIds } = await readVisibleJourney(engine, viewer, id);
   const teams = await engine.loadRecords(viewer.orgId, 'team', teamIds);
-  const staff = await readStaffFor(engine, viewer, teams);
-  const others = {
-    ...staff,
-    usersById: new Map([...staff.usersById].filter(([userId]) => !userIds.includes(userId))),
-    respondersAndAdmins: staff.respondersAndAdmins.filter((user) => !userIds.includes(user.id)),
-  };
-  return { items: planCover(others, teams, null).timer };
+  return { items: planCover(await readStaffFor(engine, viewer, teams), teams, userIds).timer };
 }
 
 /** Whoever handles a traveller's own emergency needs the route and the fellow travellers, but gets no trail. */

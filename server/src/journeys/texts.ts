@@ -1,3 +1,4 @@
+import type { EmergencySubject } from '@safety/core/emergencies/subjects';
 import { formatNames } from '@safety/core/emergencies/wording';
 import { createFormatter } from '@safety/core/formatting';
 import { getTranslator, type Language } from '@safety/core/i18n';
@@ -5,18 +6,19 @@ import { journeyAlertMessages } from '@safety/core/journeys/alert-messages';
 import {
   getJourneySchedule,
   getLastReachedIndex,
-  getLatenessMinutes,
   getNextWaypoint,
   isOnLastLeg,
   listTravellerNames,
 } from '@safety/core/journeys/progress';
-import type { Journey } from '@safety/core/journeys/records';
-import { journeyUpdateSchema, type JourneyUpdate } from '@safety/core/journeys/transitions';
+import { isUnderWay, type Journey } from '@safety/core/journeys/records';
+import { createDelay } from '@safety/core/journeys/reports';
+import type { JourneyUpdate } from '@safety/core/journeys/transitions';
 import { textMessages } from '@safety/core/texts/messages';
 import { MINUTE_MS } from '@safety/core/time';
 import type { Viewer } from '@safety/core/viewer';
 import { compact, minBy } from 'es-toolkit';
 import type { TextCommand, TextedCommand } from '../channels/text-commands';
+import { Routing } from '../emergencies/routing';
 import { hasVisibleAlarm } from '../emergencies/visible-alarm';
 import type { Feature } from '../engine/feature';
 import type { ReadTransaction } from '../engine/writes/transaction';
@@ -48,7 +50,19 @@ export async function formatJourneyReply(
 ): Promise<string> {
   const state = formatJourneyState(journey, language, tx.now);
   const hasAlarm = journey.alarm?.isOpen === true || (await hasVisibleAlarm(tx, userId));
-  return hasAlarm ? `${state} ${getTranslator(language)(textMessages.alarmStaysOpen)}` : state;
+  const subject: EmergencySubject = {
+    subjectId: journey.id,
+    subjectType: 'journey',
+    travellerIds: journey.userIds,
+  };
+  const lacksCover =
+    isUnderWay(journey) && !(await Routing.load(tx, [subject], [])).hasCover(subject, 'journey');
+  const t = getTranslator(language);
+  return compact([
+    state,
+    lacksCover && t(textMessages.nobodyReachable),
+    hasAlarm && t(textMessages.alarmStaysOpen),
+  ]).join(' ');
 }
 
 /** The one that is due first, if there are several. */
@@ -69,11 +83,7 @@ function toUpdate(
   now: number,
 ): JourneyUpdate | undefined {
   if (verb === 'end') return { action: 'finish' };
-  if (verb === 'delay') {
-    // The sender counts from now once the waypoint is due.
-    const totalMinutes = minutes && minutes + getLatenessMinutes(journey, now);
-    return journeyUpdateSchema.safeParse({ action: 'delay', minutes: totalMinutes }).data;
-  }
+  if (verb === 'delay') return minutes ? createDelay(journey, minutes, now) : undefined;
   const lastIndex = getLastReachedIndex(journey);
   const checkedInAt = journey.waypoints[lastIndex]?.checkedInAt ?? '';
   const isRepeat =

@@ -1,4 +1,4 @@
-import { MultiSelect, TextInput } from '@mantine/core';
+import { Checkbox, MultiSelect, TextInput } from '@mantine/core';
 import { useRecords } from '@safety/client/react/record-hooks';
 import { useSession } from '@safety/client/react/session-hooks';
 import { accountCommands, teamInputSchema } from '@safety/core/accounts/commands';
@@ -37,6 +37,7 @@ export function TeamDialog({ id, onClose }: EditorProps): ReactNode {
       responderIds: team?.responderIds ?? [],
       emergencyNumber: team?.emergencyNumber ?? '',
       phoneCountry: team?.phoneCountry ?? '',
+      requiresJourneyApproval: team?.requiresJourneyApproval ?? false,
     },
     toInput: (values) => ({
       ...values,
@@ -93,6 +94,11 @@ export function TeamDialog({ id, onClose }: EditorProps): ReactNode {
         {...getInputProps('emergencyNumber')}
       />
       <PhoneCountrySelect emptyLabel="The organization’s" {...getInputProps('phoneCountry')} />
+      <Checkbox
+        label="Journeys need a manager’s approval"
+        description="One that leaves without it is still watched, and the managers are told."
+        {...getInputProps('requiresJourneyApproval', { type: 'checkbox' })}
+      />
     </FormDialog>
   );
 }

@@ -26,6 +26,10 @@ const pinSetSchema = z.object({
 });
 export type PinSet = z.infer<typeof pinSetSchema>;
 
+/** What a phone needs in order to ask for a PIN and seal it. */
+export const publicPinSetSchema = pinSetSchema.pick({ id: true, publicKey: true, checksums: true });
+export type PublicPinSet = z.infer<typeof publicPinSetSchema>;
+
 export const pinSetRecord = defineRecord({
   table: 'pinSets',
   schema: pinSetSchema,

@@ -1,6 +1,6 @@
 import { PIN_LENGTH } from '@safety/core/emergencies/pins/commands';
 import { isPlausiblePin } from '@safety/core/emergencies/pins/cryptography';
-import type { PinSet } from '@safety/core/emergencies/pins/records';
+import type { PublicPinSet } from '@safety/core/emergencies/pins/records';
 import { useState, type ReactNode } from 'react';
 import { useTranslate } from '../../ui/locale';
 import { Sheet } from '../../ui/sheet';
@@ -9,7 +9,7 @@ import { PinField } from './pin-field';
 import { usePinProofs } from './use-pin-proof';
 
 interface PinSheetProps {
-  pinSet: PinSet;
+  pinSet: PublicPinSet;
   /** Called with a PIN that may be one of the user's, or with null if they close the sheet. */
   onFinish: (pin: string | null) => void;
 }

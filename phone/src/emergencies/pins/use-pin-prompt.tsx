@@ -1,6 +1,6 @@
 import { useRecord, useUser } from '@safety/client/react/record-hooks';
 import type { PinProof } from '@safety/core/emergencies/pins/commands';
-import type { PinSet } from '@safety/core/emergencies/pins/records';
+import type { PinSet, PublicPinSet } from '@safety/core/emergencies/pins/records';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '../../shell/hooks';
 import { describeError } from '../../shell/requests';
@@ -11,7 +11,7 @@ import { usePinProofs } from './use-pin-proof';
 
 interface PinPrompt {
   /** Resolves to the fields to add to the command's body, or to null if the user backs out. */
-  requestPin: (recordId: string) => Promise<PinProof | null>;
+  requestPin: (recordId: string, pinSet?: PublicPinSet) => Promise<PinProof | null>;
   /** Must be rendered by the caller. */
   pinPrompt: ReactNode;
 }
@@ -25,12 +25,16 @@ export function usePinPrompt(): PinPrompt {
   const t = useTranslate();
   const { reportError } = useDevice();
   const { createProof } = usePinProofs();
-  const pinSet = useOwnPinSet();
-  const [request, setRequest] = useState<{ pinSet: PinSet; onFinish: (pin: string | null) => void } | null>(
-    null,
-  );
+  const ownPinSet = useOwnPinSet();
+  const [request, setRequest] = useState<{
+    pinSet: PublicPinSet;
+    onFinish: (pin: string | null) => void;
+  } | null>(null);
 
-  async function requestPin(recordId: string): Promise<PinProof | null> {
+  async function requestPin(
+    recordId: string,
+    pinSet: PublicPinSet | undefined = ownPinSet,
+  ): Promise<PinProof | null> {
     if (!pinSet) return {};
     const pin = await new Promise<string | null>((resolve) => setRequest({ pinSet, onFinish: resolve }));
     setRequest(null);

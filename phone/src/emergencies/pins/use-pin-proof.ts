@@ -1,7 +1,7 @@
 import { useSession } from '@safety/client/react/session-hooks';
 import { pinCommands, type PinProof } from '@safety/core/emergencies/pins/commands';
 import { sealPin } from '@safety/core/emergencies/pins/cryptography';
-import type { PinSet } from '@safety/core/emergencies/pins/records';
+import type { PublicPinSet } from '@safety/core/emergencies/pins/records';
 import { createPositionReport, type PositionReport } from '@safety/core/emergencies/position-report';
 import { SECOND_MS } from '@safety/core/time';
 import { v4 as createUuid } from 'uuid';
@@ -17,9 +17,9 @@ export interface ReportedPin {
 
 interface PinProofs {
   /** The proof is the same in size and timing for both PINs. */
-  createProof: (pinSet: PinSet, recordId: string, pin: string) => Promise<PinProof>;
+  createProof: (pinSet: PublicPinSet, recordId: string, pin: string) => Promise<PinProof>;
   /** Tells the server of a PIN that no other write will carry, so that it can raise its alarm. */
-  reportEntry: (pinSet: PinSet, pin: string) => Promise<ReportedPin>;
+  reportEntry: (pinSet: PublicPinSet, pin: string) => Promise<ReportedPin>;
 }
 
 export function usePinProofs(): PinProofs {
@@ -37,11 +37,11 @@ export function usePinProofs(): PinProofs {
     return createPositionReport(fix, batteryLevel ?? undefined, device.clock.getTime());
   }
 
-  async function createProof(pinSet: PinSet, recordId: string, pin: string): Promise<PinProof> {
+  async function createProof(pinSet: PublicPinSet, recordId: string, pin: string): Promise<PinProof> {
     return { sealedPin: sealPin(pinSet, recordId, pin), position: await readPosition() };
   }
 
-  async function reportEntry(pinSet: PinSet, pin: string): Promise<ReportedPin> {
+  async function reportEntry(pinSet: PublicPinSet, pin: string): Promise<ReportedPin> {
     const id = createUuid();
     try {
       const body = await createProof(pinSet, id, pin);

@@ -3,7 +3,7 @@ import { joinParts } from '@safety/core/formatting';
 import type { Incident } from '@safety/core/incidents/records';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
-import { formatIncidentLocation, SeverityBadge } from '../incidents/incident-labels';
+import { formatIncidentLocation, SeverityBadge } from './incident-labels';
 import { getIncidentPath } from '../shell/paths';
 import { ChecklistRow } from '../ui/checklist';
 import { formatter } from '../ui/format';

@@ -1,0 +1,85 @@
+import type { Emergency } from '@safety/core/emergencies/records';
+import type { Point, Position } from '@safety/core/geography/position';
+import type { Incident } from '@safety/core/incidents/records';
+import { canApproveJourney, watchesJourney } from '@safety/core/journeys/access';
+import { listMovements } from '@safety/core/journeys/board';
+import { journeyEndpoints, type JourneyPosition } from '@safety/core/journeys/endpoints';
+import type { Journey } from '@safety/core/journeys/records';
+import { listRouteIncidents } from '@safety/core/journeys/route';
+import { SECOND_MS } from '@safety/core/time';
+import { compact } from 'es-toolkit';
+import { use, useMemo } from 'react';
+import { useOpenEmergencies } from '../emergencies/hooks';
+import { useManagerScope } from '../musters/hooks';
+import { IsVisibleContext } from '../react/contexts';
+import { useRecord, useThrottledRecords } from '../react/record-hooks';
+import { useEndpoint } from '../react/use-endpoint';
+
+/** Positions are outside sync, and a phone on the move reports once a minute. */
+export const POSITION_POLL_INTERVAL_MS = 30 * SECOND_MS;
+const NO_ITEMS: never[] = [];
+
+export function useJourneyRights(journey: Journey): {
+  isTraveller: boolean;
+  isWatcher: boolean;
+  canApprove: boolean;
+} {
+  const reader = useManagerScope();
+  return {
+    isTraveller: journey.userIds.includes(reader.userId),
+    isWatcher: watchesJourney(reader, journey),
+    canApprove: canApproveJourney(reader, journey),
+  };
+}
+
+/** The journeys that the user watches, in the order of the board, and their newest positions. */
+export function useMovements(now: number): { journeys: Journey[]; positions: JourneyPosition[] } {
+  const reader = useManagerScope();
+  const records = useThrottledRecords('journey');
+  const journeys = useMemo(
+    () => listMovements(records, now).filter((journey) => watchesJourney(reader, journey)),
+    [records, reader, now],
+  );
+  const enabled = use(IsVisibleContext) && journeys.some(({ departedAt }) => departedAt);
+  const { data } = useEndpoint(
+    journeyEndpoints.listPositions,
+    {},
+    { enabled, refetchInterval: POSITION_POLL_INTERVAL_MS },
+  );
+  return { journeys, positions: data?.items ?? NO_ITEMS };
+}
+
+/** Oldest first. Empty unless the user watches the journey. */
+export function useJourneyTrail(journey: Journey): Position[] {
+  const isReadable = useJourneyRights(journey).isWatcher && journey.departedAt !== null;
+  const { data } = useEndpoint(
+    journeyEndpoints.getTrail,
+    { params: { id: journey.id } },
+    {
+      enabled: use(IsVisibleContext) && isReadable,
+      refetchInterval: !journey.endedAt && POSITION_POLL_INTERVAL_MS,
+    },
+  );
+  return (isReadable ? data?.items : undefined) ?? NO_ITEMS;
+}
+
+/** From the incidents on the device, so that it works offline. `points` must keep its identity between renders. */
+export function useRouteIncidents(points: Point[], now: number): Incident[] {
+  const incidents = useThrottledRecords('incident');
+  return useMemo(() => listRouteIncidents(points, incidents, now), [points, incidents, now]);
+}
+
+/** The journey that is the emergency's subject, or those that its subject is on. */
+export function useEmergencyJourneys({ id, subjectId, subjectType, closedAt, drill }: Emergency): Journey[] {
+  const subject = useRecord('journey', subjectId);
+  const enabled = subjectType === 'user' && !closedAt && !drill;
+  const { data } = useEndpoint(journeyEndpoints.listEmergencyJourneys, { params: { id } }, { enabled });
+  return (enabled ? data?.items : undefined) ?? compact([subject]);
+}
+
+/** The open emergencies of the journey and of its travellers that the user was alerted to. */
+export function useLinkedEmergencies({ id, userIds }: Journey): Emergency[] {
+  return useOpenEmergencies().filter(
+    ({ subjectId, drill }) => !drill && (subjectId === id || userIds.includes(subjectId)),
+  );
+}

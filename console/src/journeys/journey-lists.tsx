@@ -1,0 +1,72 @@
+import { Anchor } from '@mantine/core';
+import { useLinkedEmergencies } from '@safety/client/journeys/hooks';
+import { useRecords } from '@safety/client/react/record-hooks';
+import { formatEmergencyTitle } from '@safety/core/emergencies/alert-kinds';
+import type { Journey } from '@safety/core/journeys/records';
+import { listWaypointLines } from '@safety/core/journeys/wording';
+import { Circle, CircleCheck } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { Link } from 'react-router';
+import { CallIconButton } from '../emergencies/call-link';
+import { getEmergencyPath } from '../shell/paths';
+import { Checklist, ChecklistRow } from '../ui/checklist';
+import { formatter, t } from '../ui/format';
+import { Notice } from '../ui/notice';
+import { Panel } from '../ui/panel';
+
+export function WaypointsPanel({ journey, now }: { journey: Journey; now: number }): ReactNode {
+  return (
+    <Panel title="Waypoints" isFlush>
+      <Checklist>
+        {listWaypointLines(journey, { t, formatter, now }).map(({ name, text, isReached }, index) => {
+          const Icon = isReached ? CircleCheck : Circle;
+          return (
+            <ChecklistRow key={index} marker={<Icon size={18} aria-hidden />} label={name}>
+              {text}
+            </ChecklistRow>
+          );
+        })}
+      </Checklist>
+    </Panel>
+  );
+}
+
+export function TravellersPanel({ journey }: { journey: Journey }): ReactNode {
+  const { userIds, userNames, visitorNames, vehicle, trackerIds } = journey;
+  const trackers = useRecords('tracker').filter(({ id }) => trackerIds.includes(id));
+  return (
+    <Panel title="Travellers" isFlush>
+      <Checklist>
+        {userIds.map((userId, index) => (
+          <ChecklistRow key={userId} label={userNames[index]}>
+            <CallIconButton userId={userId} />
+          </ChecklistRow>
+        ))}
+        {visitorNames.map((name, index) => (
+          <ChecklistRow key={index} label={name}>
+            Visitor
+          </ChecklistRow>
+        ))}
+        {vehicle && <ChecklistRow label={vehicle}>Vehicle</ChecklistRow>}
+        {trackers.map(({ id, name }) => (
+          <ChecklistRow key={id} label={name}>
+            Tracker
+          </ChecklistRow>
+        ))}
+      </Checklist>
+    </Panel>
+  );
+}
+
+/** `shownId` is the emergency on whose page these appear. */
+export function LinkedEmergencies({ journey, shownId }: { journey: Journey; shownId?: string }): ReactNode {
+  return useLinkedEmergencies(journey)
+    .filter(({ id }) => id !== shownId)
+    .map((emergency) => (
+      <Notice key={emergency.id} tone="danger">
+        <Anchor component={Link} to={getEmergencyPath(emergency.id)} inherit c="inherit" underline="always">
+          {formatEmergencyTitle(emergency, t)}
+        </Anchor>
+      </Notice>
+    ));
+}

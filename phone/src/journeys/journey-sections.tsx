@@ -1,0 +1,85 @@
+import { useLinkedEmergencies } from '@safety/client/journeys/hooks';
+import { useRecords, useUser } from '@safety/client/react/record-hooks';
+import { formatEmergencyTitle } from '@safety/core/emergencies/alert-kinds';
+import type { Journey } from '@safety/core/journeys/records';
+import { describeLogEntry, listWaypointLines } from '@safety/core/journeys/wording';
+import Car from 'lucide-react-native/icons/car';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
+import type { ReactNode } from 'react';
+import { CallButton } from '../people/person-actions';
+import { useOpenRoute } from '../shell/navigation';
+import { Banner } from '../ui/banner';
+import { useTranslate } from '../ui/locale';
+import { Row, RowGroup } from '../ui/row';
+import { Section } from '../ui/section';
+import { useTravellers, useWordingContext } from './hooks';
+import { messages } from './messages';
+
+export function WaypointsSection({ journey }: { journey: Journey }): ReactNode {
+  const context = useWordingContext();
+  return (
+    <Section title={context.t(messages.waypoints)}>
+      <RowGroup>
+        {listWaypointLines(journey, context).map(({ name, text, isReached }, index) => (
+          <Row key={index} icon={isReached ? CircleCheck : Circle} title={name} subtitle={text} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function TravellersSection({ journey }: { journey: Journey }): ReactNode {
+  const t = useTranslate();
+  const { vehicle, visitorNames, trackerIds, userIds } = journey;
+  const isTraveller = userIds.includes(useUser().id);
+  const trackers = useRecords('tracker').filter(({ id }) => trackerIds.includes(id));
+  return (
+    <Section title={t(messages.travellers)}>
+      <RowGroup>
+        {useTravellers(journey).map(({ userId, name }) => (
+          <Row key={userId} title={name} trailing={!isTraveller && <CallButton userId={userId} />} />
+        ))}
+        {visitorNames.map((name, index) => (
+          <Row key={index} title={name} value={t(messages.visitor)} />
+        ))}
+        {vehicle && <Row icon={Car} title={vehicle} />}
+        {trackers.map(({ id, name }) => (
+          <Row key={id} icon={SatelliteDish} title={name} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function LogSection({ journey }: { journey: Journey }): ReactNode {
+  const context = useWordingContext();
+  if (journey.log.length === 0) return null;
+  const lines = journey.log.map((entry) => describeLogEntry(journey, entry, context)).reverse();
+  return (
+    <Section title={context.t(messages.log)}>
+      <RowGroup>
+        {lines.map(({ title, text }, index) => (
+          <Row key={lines.length - index} title={title} subtitle={text} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+/** `shownId` is the emergency on whose screen these appear. */
+export function LinkedEmergencies({ journey, shownId }: { journey: Journey; shownId?: string }): ReactNode {
+  const t = useTranslate();
+  const openRoute = useOpenRoute();
+  return useLinkedEmergencies(journey)
+    .filter(({ id }) => id !== shownId)
+    .map((emergency) => (
+      <Banner
+        key={emergency.id}
+        tone="danger"
+        title={formatEmergencyTitle(emergency, t)}
+        onPress={() => openRoute({ screen: 'Emergency', params: { emergencyId: emergency.id } })}
+      />
+    ));
+}
