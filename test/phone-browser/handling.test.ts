@@ -1,10 +1,9 @@
 import { test } from 'vitest';
-import { NAIROBI, startTimer } from '../emergencies/support';
+import { NAIROBI, startSosScenario, startTimer } from '../emergencies/support';
 import { startStandardScenario } from '../support/scenario';
 import { openTab } from './alarm-steps';
 import { expect } from './support/expect';
-import { expectText, getButton } from './support/locators';
-
+import { expectText, getButton, getVisibleText } from './support/locators';
 
 test('a responder opens an emergency for someone, reads their profile and sets the next review', async () => {
   const { scenario, admin, team, worker, manager, responder } = await startStandardScenario();
@@ -49,6 +48,34 @@ test('a responder opens an emergency for someone, reads their profile and sets t
   await getButton(workerPage, 'What is shared').click();
   await expectText(workerPage, 'Who read your emergency profile');
   await expect(workerPage.getByText('Ray Responder', { exact: true }).last()).toBeVisible();
+});
+
+test('a responder reads the texts before Call, ticks a step offline and hands over', async () => {
+  const { scenario, admin, worker, manager, responder, emergencyPath } = await startSosScenario();
+  const { path: inboundPath } = await admin.post('/channels/inbound-sms');
+  await scenario.request('POST', inboundPath, { from: worker.user.phone, text: 'Hiding, stay silent' });
+  await responder.patch(emergencyPath, { action: 'acknowledge' });
+  const [phone, { page: managerPage }] = await Promise.all([
+    openTab(scenario, responder, 'Alerts'),
+    openTab(scenario, manager, 'Alerts'),
+  ]);
+  const { page } = phone;
+  await getButton(page, 'SOS from Wes Worker').last().click();
+  const textBox = await getVisibleText(page, 'Hiding, stay silent').first().boundingBox();
+  expect(textBox.y).toBeLessThan((await getButton(page, /^Call$/).boundingBox()).y);
+
+  await phone.goOffline();
+  await page.getByRole('checkbox', { name: /^Call them/ }).click();
+  await expect(page.getByRole('checkbox', { name: /^Call them.*Not sent yet/ })).toBeChecked();
+  await phone.goOnline();
+  await expectText(page, /^Ticked by Ray Responder: Call them/);
+
+  await getButton(page, 'Hand over').click();
+  await page.getByRole('radio', { name: manager.name }).click();
+  await getButton(page, 'Ask to take over').click();
+  await getButton(managerPage, 'Take over: Wes Worker').click();
+  await expectText(page, 'Acknowledged by Mia Manager');
+  await scenario.expectAlerts([manager, 'handover'], [responder, 'handover_answered']);
 });
 
 test('a shortened interval claims nothing until the server has it', async () => {
