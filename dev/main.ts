@@ -33,6 +33,8 @@ async function startDemoServer(port: number, publicUrl: string, shouldReset: boo
     DATABASE_URL: getScratchDatabaseUrl(databaseName),
     DATA_DIR: join(ROOT_DIRECTORY, '.cache', databaseName),
     SESSION_KEY: randomBytes(32).toString('hex'),
+    // Fixed, because the demo database outlives .cache.
+    SECRETS_KEY: 'a secrets key that only the demo uses',
     // A .env shared with a real installation must not make the demo send mail or feed its monitor.
     SMTP_URL: '',
     HEARTBEAT_URL: '',

@@ -1,11 +1,15 @@
 import type { ReadinessGap } from '@safety/core/emergencies/endpoints';
+import { isInDomains } from '@safety/core/sso/email-domains';
 import { prepareStatement } from '../../database/connection';
 import type { Engine } from '../../engine/engine';
 import { defineGapKind, type GapTarget } from '../../engine/readiness-gaps';
+import { readSsoOnlyDomains } from '../required-sso';
 
 /** Someone without a password signs in elsewhere, or not at all, and so is no gap. */
-const LIST_PEOPLE_WITHOUT_USABLE_FACTOR = prepareStatement<GapTarget & { hasFactor: boolean }>(`
-  SELECT users.id, users.display_name AS name, sealed_secret IS NOT NULL AS "hasFactor"
+const LIST_PEOPLE_WITHOUT_USABLE_FACTOR = prepareStatement<
+  GapTarget & { email: string; hasFactor: boolean }
+>(`
+  SELECT users.id, users.display_name AS name, credentials.email, sealed_secret IS NOT NULL AS "hasFactor"
   FROM users
   JOIN orgs ON orgs.org_id = users.org_id
   JOIN credentials ON (credentials.org_id, credentials.user_id) = (users.org_id, users.id)
@@ -29,9 +33,11 @@ export async function listSecondFactorGaps(
   { database, secrets }: Engine,
   orgId: string,
 ): Promise<ReadinessGap[]> {
-  const people = await database.runInOrgScope(orgId, (connection) =>
+  const ssoOnlyDomains = await readSsoOnlyDomains(database, orgId);
+  const rows = await database.runInOrgScope(orgId, (connection) =>
     connection.execute(LIST_PEOPLE_WITHOUT_USABLE_FACTOR, [orgId, secrets.keyIds]),
   );
+  const people = rows.filter(({ email }) => !isInDomains(email, ssoOnlyDomains));
   return [
     ...createUnreadableFactorGaps(people.filter(({ hasFactor }) => hasFactor)),
     ...createMissingFactorGaps(people.filter(({ hasFactor }) => !hasFactor)),
