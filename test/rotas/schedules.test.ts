@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS, toTimestamp } from '@safety/core/time';
 import { listOnDutyIds } from '@safety/server/rotas/on-duty';
 import { expect, test } from 'vitest';
 import { START_TIME } from '../support/scenario';
+import { DRIVER_NUMBER, startTextsScenario } from '../texts/support';
 import { saveRota, startRotaScenario } from './support';
 
 const getTimestamp = (offsetMs) => toTimestamp(START_TIME + offsetMs);
@@ -38,6 +39,25 @@ test('a hand-off leaves only its own alert unread', async () => {
   await scenario.expectAlerts([first, 'duty_ended'], [second, 'duty_started']);
   const unreadAlerts = (await first.sync()).list('alert').filter(({ ackAt }) => !ackAt);
   expect(unreadAlerts).toMatchObject([{ kind: 'duty_ended', details: { isRelieved: true } }]);
+});
+
+test('someone with only a basic phone is texted when their shift starts', async () => {
+  const { scenario, admin, driver, listTextsTo } = await startTextsScenario();
+  await admin.patch(`/users/${driver.id}`, { role: 'responder' });
+  await saveRota(admin, [driver]);
+  await scenario.expectAlerts([driver, 'duty_started']);
+  expect(await listTextsTo(DRIVER_NUMBER)).toEqual([expect.stringContaining('Your shift has started')]);
+});
+
+test('a stand-in cannot give themselves more duty', async () => {
+  const { responder, admin, rota } = await startRotaScenario();
+  const override = {
+    userId: responder.id,
+    startsAt: getTimestamp(HOUR_MS),
+    endsAt: getTimestamp(2 * HOUR_MS),
+  };
+  await admin.put(createOverridePath(rota), override);
+  expect((await responder.request('PUT', createOverridePath(rota), override)).status).toBe(403);
 });
 
 test('a member takes duty once however often they ask, and it returns when the override ends', async () => {

@@ -13,7 +13,7 @@ import { EmptyState, LoadingState } from '../ui/states';
 import { EmergencyRow, TeamEmergencyRow } from './emergency-rows';
 import { MemberRow } from './team-panel';
 import { TimerGroupRow } from './timer-group-row';
-import { countUnanswered, useTeamEmergencies, type TeamEmergency } from './use-team-emergencies';
+import { useTeamEmergencies, useUnansweredCount, type TeamEmergency } from './use-team-emergencies';
 
 function NoEmergencies(): ReactNode {
   const connection = useSessionState((state) => state.connection);
@@ -70,7 +70,7 @@ export function EmergenciesPanel({ statuses, now }: { statuses: MemberStatus[]; 
     teamEmergencies,
     statuses.filter(hasFlaggedEmergency),
   );
-  const unansweredCount = countUnanswered(teamEmergencies);
+  const unansweredCount = useUnansweredCount(teamEmergencies);
   // It sounds once instead of repeating, because other people have been asked to answer these.
   useEffect(() => (unansweredCount > 0 ? playSirenOnce() : undefined), [unansweredCount]);
   return (

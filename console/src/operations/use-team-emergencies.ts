@@ -40,6 +40,14 @@ export function useTeamEmergencies(): TeamEmergency[] {
   }, [ownId, sosRecords, responses, requests, timers]);
 }
 
-export function countUnanswered(emergencies: TeamEmergency[]): number {
-  return emergencies.filter(({ progress }) => !progress.acknowledgedByName).length;
+/** Counts only those in teams that the user manages, since an overseer is alerted to nothing. */
+export function useUnansweredCount(emergencies: TeamEmergency[]): number {
+  const { id: ownId } = useUser();
+  const teamIds = useRecords('team')
+    .filter(({ managerIds }) => managerIds.includes(ownId))
+    .map(({ id }) => id);
+  return emergencies.filter(
+    ({ source, progress }) =>
+      !progress.acknowledgedByName && source.teamIds.some((id) => teamIds.includes(id)),
+  ).length;
 }

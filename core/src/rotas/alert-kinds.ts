@@ -1,23 +1,32 @@
 import { z } from 'zod';
-import { defineAlertKind, sendByPush } from '../alert-definition';
+import { defineAlertKind, type AlertKindDefinition } from '../alert-definition';
 import { dutyAlertMessages as messages } from './alert-messages';
+
+const dutyDetailsSchema = z.object({
+  rotaName: z.string(),
+  /** The recipient has only a basic phone. */
+  isTexted: z.boolean().optional(),
+});
+
+const getChannelDelays: AlertKindDefinition<{ isTexted?: boolean }>['getChannelDelays'] = ({ isTexted }) =>
+  isTexted ? { sms: 0 } : { push: 0 };
 
 /** `refId` is the rota. */
 export const dutyAlertKinds = {
   duty_started: defineAlertKind({
-    details: z.object({ rotaName: z.string() }),
+    details: dutyDetailsSchema,
     urgency: 'normal',
     target: 'duty',
-    getChannelDelays: sendByPush,
+    getChannelDelays,
     lockScreenText: messages.startedTitle,
     formatTitle: (_details, t) => t(messages.startedTitle),
     formatText: ({ rotaName }) => rotaName,
   }),
   duty_ended: defineAlertKind({
-    details: z.object({ rotaName: z.string(), isRelieved: z.boolean() }),
+    details: dutyDetailsSchema.extend({ isRelieved: z.boolean() }),
     urgency: 'normal',
     target: 'duty',
-    getChannelDelays: sendByPush,
+    getChannelDelays,
     lockScreenText: messages.endedTitle,
     formatTitle: (_details, t) => t(messages.endedTitle),
     formatText: ({ rotaName, isRelieved }, t) =>

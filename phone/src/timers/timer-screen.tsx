@@ -1,4 +1,5 @@
 import { getAlarmStatus } from '@safety/client/emergencies/alarm-status';
+import { useRecords } from '@safety/client/react/record-hooks';
 import { useIsOffline, usePendingWrites, usePendingWritesOfType } from '@safety/client/react/session-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import { canExtendTimer } from '@safety/client/timers/timer-status';
@@ -83,6 +84,10 @@ function TimerStatusView({ timer }: { timer: SafetyTimer }): ReactNode {
   const { status, description } = useTimerStatus(timer);
   const hasPendingWrites = usePendingWrites(timer.id).length > 0;
   const isOffline = useIsOffline();
+  // A team's own policy may alert someone other than the managers first.
+  const hasOwnPolicy = useRecords('team').some(
+    ({ id, policyIds }) => policyIds.timer && timer.teamIds.includes(id),
+  );
   const isUnanswered = status === 'missed' && getAlarmStatus(timer.progress) !== 'acknowledged';
   const needsFallback = isUnanswered || (isOffline && (hasPendingWrites || description.tone === 'alarm'));
   return (
@@ -92,7 +97,7 @@ function TimerStatusView({ timer }: { timer: SafetyTimer }): ReactNode {
         {status === 'missed' && (
           <OwnAlarmStatus
             progress={timer.progress}
-            titles={timer.state === 'missed' ? MANAGER_STATUS_TITLES : undefined}
+            titles={timer.state === 'missed' && !hasOwnPolicy ? MANAGER_STATUS_TITLES : undefined}
           />
         )}
       </Stack>

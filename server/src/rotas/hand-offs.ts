@@ -83,12 +83,14 @@ export const announceHandOffs = observeRecords('schedule', async (tx, changes) =
     const rotaName = (current ?? previous)?.name;
     if (outgoingId === incomingId || !rotaName) continue;
 
-    await acknowledgeDutyAlerts(tx, refId, compact([outgoingId, incomingId]));
-    if (incomingId)
-      raiseAlert(tx, { recipientId: incomingId, kind: 'duty_started', refId, details: { rotaName } });
-    if (outgoingId && (await tx.require('user', outgoingId)).active) {
-      const details = { rotaName, isRelieved: incomingId !== undefined };
-      raiseAlert(tx, { recipientId: outgoingId, kind: 'duty_ended', refId, details });
+    const recipientIds = compact([outgoingId, incomingId]);
+    await acknowledgeDutyAlerts(tx, refId, recipientIds);
+    for (const { id: recipientId, active, email } of await tx.getMany('user', recipientIds)) {
+      const details = { rotaName, isTexted: email === null };
+      const isRelieved = incomingId !== undefined;
+      if (recipientId === incomingId) raiseAlert(tx, { recipientId, kind: 'duty_started', refId, details });
+      else if (active)
+        raiseAlert(tx, { recipientId, kind: 'duty_ended', refId, details: { isRelieved, ...details } });
     }
   }
 });
