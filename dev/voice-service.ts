@@ -52,7 +52,7 @@ export class StandInCall {
     const gather = document.getElementsByTagName('Gather').item(0);
     this.#actionUrl = gather?.getAttribute('action') ?? null;
     const sayElements = Array.from((gather ?? document).getElementsByTagName('Say'));
-    this.sentences = sayElements.map((element) => element.textContent ?? '');
+    this.sentences = sayElements.map((element) => element.textContent);
     return this.sentences;
   }
 
