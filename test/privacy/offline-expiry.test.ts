@@ -1,0 +1,49 @@
+import { OFFLINE_EXPIRY_MS } from '@safety/core/privacy/offline-expiry';
+import { MINUTE_MS } from '@safety/core/time';
+import { expect, test } from 'vitest';
+import { NAIROBI, raiseSos, startSosScenario } from '../emergencies/support';
+import { startHeadlessPhone } from '../support/headless-phone';
+
+/** The responder's phone holds a closed emergency and an open one, and has just gone offline. */
+async function startOfflinePhone() {
+  const { scenario, worker, responder, path } = await startSosScenario();
+  await worker.patch(path, { action: 'resolve' });
+  await raiseSos(worker);
+  await scenario.expectAlertKindsAmong('sos', 'all_clear');
+  const phone = await startHeadlessPhone(scenario, responder);
+  phone.cutNetwork();
+  return phone;
+}
+
+async function relaunchAfter(phone, durationMs) {
+  phone.wallClockErrorMs += durationMs;
+  await phone.launch();
+}
+
+const holdsPosition = (value) => JSON.stringify(value).includes(String(NAIROBI.lng));
+
+test('positions and closed emergencies leave the store after 72 hours offline, and phone numbers stay', async () => {
+  const phone = await startOfflinePhone();
+  await relaunchAfter(phone, OFFLINE_EXPIRY_MS - MINUTE_MS);
+  expect(phone.view.list('emergency')).toHaveLength(2);
+
+  await relaunchAfter(phone, MINUTE_MS);
+
+  const { id, orgId } = phone.session.getUser();
+  expect(holdsPosition(await phone.store.readCollection(`${orgId}.${id}.records`))).toBe(false);
+  expect(phone.view.list('emergency')).toMatchObject([{ state: 'open', subjectPhone: '+254 700 000001' }]);
+  expect(phone.view.list('alert')).toHaveLength(1);
+});
+
+test('they leave a running app too, and return with the connection', async () => {
+  const phone = await startOfflinePhone();
+  phone.wallClockErrorMs = OFFLINE_EXPIRY_MS;
+  await phone.session.sync();
+  expect(holdsPosition(phone.view.list('emergency'))).toBe(false);
+
+  await phone.goOnline();
+  await phone.waitUntilSynced();
+
+  expect(phone.view.list('emergency')).toHaveLength(2);
+  expect(holdsPosition(phone.view.list('emergency'))).toBe(true);
+});
