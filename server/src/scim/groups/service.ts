@@ -15,7 +15,7 @@ import { parseGroup, planGroup, type GroupAttributes } from './plan-group';
 import { listGroups, presentGroups, requireGroup, selectGroups, selectMembers } from './read-groups';
 
 /** Bounds how long an SOS can wait behind one transaction of a large group. */
-const MEMBERS_PER_JOB = 50;
+const MEMBERS_PER_JOB = 20;
 
 async function saveGroup(tx: Transaction, team: Team, attributes: GroupAttributes): Promise<void> {
   const { orgId } = tx;
