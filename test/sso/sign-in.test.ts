@@ -50,6 +50,17 @@ test("only an active account of the provider's own organization, in its domains,
       .toMatchObject(NO_ACCOUNT);
 });
 
+test("a first sign-in to a manager's account is announced to those whom it can see", async () => {
+  const { scenario, manager, worker } = await startSsoScenario();
+  await signInWithSso(scenario, manager.email);
+  expect((await worker.sync()).list('accessNotice')).toContainEqual(
+    expect.objectContaining({
+      accountChange: 'companyAccount',
+      readers: [expect.objectContaining({ id: manager.id })],
+    }),
+  );
+});
+
 test('starting does not reveal whether an account exists', async () => {
   const { scenario } = await startSsoScenario();
   expect((await requestStart(scenario, 'nobody@relief-works.example')).status).toBe(200);

@@ -65,6 +65,12 @@ export const accountChangeMessages = defineMessages({
     es: 'Se cambió el correo con el que {names} inicia sesión',
     ar: 'تغيّر البريد الإلكتروني الذي يسجّل به {names} الدخول',
   },
+  companyAccount: {
+    en: 'Company sign-in was used for the first time on the account of {names}',
+    fr: 'La connexion d’entreprise a servi pour la première fois sur le compte de {names}',
+    es: 'Se usó el acceso corporativo por primera vez en la cuenta de {names}',
+    ar: 'استُخدم الدخول بحساب المؤسسة لأول مرة على حساب {names}',
+  },
   secondFactor: {
     en: 'The two-step sign-in of {names} was reset',
     fr: 'La connexion en deux étapes de {names} a été réinitialisée',

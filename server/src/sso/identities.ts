@@ -5,6 +5,7 @@ import { linkNoticeMessages, ssoRefusals } from '@safety/core/sso/messages';
 import { enqueueEmail } from '../channels/email';
 import type { Connection } from '../database/connection';
 import type { Transaction } from '../engine/writes/transaction';
+import { announceAccountChange } from '../privacy/access-notices';
 import type { ProviderIdentity } from './provider';
 import type { SsoSettings } from './settings';
 
@@ -45,7 +46,6 @@ export async function selectSubject(
   return identity?.subject;
 }
 
-/** Whoever controls the provider can sign in as anyone, so each person hears of a new link to their account. */
 async function sendLinkNotice(tx: Transaction, { id, email, language }: User, issuer: string): Promise<void> {
   if (!email) return;
   const t = getTranslator(language);
@@ -73,7 +73,9 @@ export async function linkIdentity(
       .values({ orgId, userId: user.id, subject, linkedAt: tx.timestamp })
       .execute(),
   );
+  // Whoever controls the provider can sign in as anyone, so the owner and those whom they can see hear of each link.
   await sendLinkNotice(tx, user, issuer);
+  await announceAccountChange(tx, { userId: user.id, actorId: null, change: 'companyAccount' });
 }
 
 export async function unlinkIdentity(tx: Transaction, userId: string): Promise<void> {
