@@ -1,6 +1,14 @@
+import { raiseSos } from '../../emergencies/support';
 import { MANAGERS, MEMBERS, RESPONDERS } from '../callers';
 
-const buildEmergencyParams = ({ openEmergency }) => ({ params: { id: openEmergency.id } });
+/** The fixture's open emergency may have been closed by an earlier row. */
+async function buildEmergencyParams({ scenario, worker }) {
+  const [open] = await scenario.querySql(
+    'SELECT id FROM emergencies WHERE subject_id = $1 AND closed_at IS NULL AND NOT drill',
+    [worker.id],
+  );
+  return { params: { id: open?.id ?? (await raiseSos(worker)).sos.progress.emergencyId } };
+}
 
 const PROFILE = {
   callSign: 'Kilo 4',

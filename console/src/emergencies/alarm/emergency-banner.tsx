@@ -1,6 +1,7 @@
 import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
 import { Text } from '@mantine/core';
-import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
+import { useUser } from '@safety/client/react/record-hooks';
+import { awaitsAnswerFrom } from '@safety/core/emergencies/acknowledgement';
 import { formatEmergencyTitle } from '@safety/core/emergencies/alert-kinds';
 import { handlingMessages } from '@safety/core/emergencies/messages';
 import type { Emergency } from '@safety/core/emergencies/records';
@@ -20,13 +21,14 @@ interface EmergencyBannerProps {
 }
 
 export function EmergencyBanner({ emergency, openCount }: EmergencyBannerProps): ReactNode {
+  const { id: userId } = useUser();
   const Icon = KIND_ICONS[emergency.kind];
   return (
     <div role="alert">
       <Link
         to={getEmergencyPath(emergency.id)}
         className={classes.banner}
-        data-sounding={needsAcknowledgement(emergency)}
+        data-sounding={awaitsAnswerFrom(emergency, userId)}
       >
         <Icon size={32} aria-hidden />
         <div className={classes.text}>
