@@ -3,11 +3,12 @@ import { MINUTE_MS } from '@safety/core/time';
 import { zipWith } from 'es-toolkit';
 import { createStore, useStore } from 'zustand';
 import type { FeatureContext, FeatureService } from '../shell/feature';
+import { cancelConfirmation } from '../ui/confirmation';
 import { commonMessages } from '../ui/messages';
 import { messages } from './messages';
 
 /** Long enough to take a photo or send a text without unlocking again. */
-export const LOCK_DELAY_MS = MINUTE_MS;
+const LOCK_DELAY_MS = MINUTE_MS;
 
 interface LockState {
   isUnlocked: boolean;
@@ -31,6 +32,12 @@ export function useLockStatus(): 'off' | 'unavailable' | 'locked' | 'unlocked' {
 export async function unlockApp({ device, t }: FeatureContext): Promise<void> {
   const prompt = { title: t(messages.unlockPrompt), cancelLabel: t(commonMessages.cancel) };
   if (await device.screenLock.authenticate(prompt)) lockState.setState({ isUnlocked: true });
+}
+
+function lockApp(): void {
+  // A dialog belongs to no screen, so it would stay usable above the lock.
+  if (lockState.getState().isUnlocked) cancelConfirmation();
+  lockState.setState({ isUnlocked: false });
 }
 
 /** Locks the app at launch, and when it returns after `LOCK_DELAY_MS` in the background. */
@@ -59,7 +66,7 @@ export function startAppLock({ device }: FeatureContext): FeatureService {
       leaveTimes ??= readClocks();
       return;
     }
-    if (leaveTimes && hasDelayPassed(leaveTimes)) lockState.setState({ isUnlocked: false });
+    if (leaveTimes && hasDelayPassed(leaveTimes)) lockApp();
     leaveTimes = null;
     checkScreenLock();
   });
