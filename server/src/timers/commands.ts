@@ -70,7 +70,10 @@ export async function updateTimer(
   if (!updated && timer.progress?.closedByName && (body.intervalNumber !== undefined || at < tx.timestamp))
     return;
   if (!updated) throw createUpdateConflict(timer);
-  if (body.action === 'shorten') return saveTimer(tx, { ...updated, isTexted: timer.isTexted || isTexted });
+  if (body.action === 'shorten') {
+    saveTimer(tx, { ...updated, isTexted: timer.isTexted || isTexted });
+    return;
+  }
 
   const hasAlarm = timer.progress?.isOpen === true || timer.hasUnconfirmedAlarm;
   const endsAlarm = hasAlarm && !isTexted && (updated.state === 'running' || updated.endedAt !== null);
