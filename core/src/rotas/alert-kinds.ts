@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineAlertKind, type AlertKindDefinition } from '../alert-definition';
+import { defineAlertKind } from '../alert-definition';
 import { dutyAlertMessages as messages } from './alert-messages';
 
 const dutyDetailsSchema = z.object({
@@ -8,7 +8,7 @@ const dutyDetailsSchema = z.object({
   isTexted: z.boolean().optional(),
 });
 
-const getChannelDelays: AlertKindDefinition<{ isTexted?: boolean }>['getChannelDelays'] = ({ isTexted }) =>
+const chooseChannel = (isTexted = false): { sms: number } | { push: number } =>
   isTexted ? { sms: 0 } : { push: 0 };
 
 /** `refId` is the rota. */
@@ -17,7 +17,7 @@ export const dutyAlertKinds = {
     details: dutyDetailsSchema,
     urgency: 'normal',
     target: 'duty',
-    getChannelDelays,
+    getChannelDelays: ({ isTexted }) => chooseChannel(isTexted),
     lockScreenText: messages.startedTitle,
     formatTitle: (_details, t) => t(messages.startedTitle),
     formatText: ({ rotaName }) => rotaName,
@@ -26,7 +26,7 @@ export const dutyAlertKinds = {
     details: dutyDetailsSchema.extend({ isRelieved: z.boolean() }),
     urgency: 'normal',
     target: 'duty',
-    getChannelDelays,
+    getChannelDelays: ({ isTexted }) => chooseChannel(isTexted),
     lockScreenText: messages.endedTitle,
     formatTitle: (_details, t) => t(messages.endedTitle),
     formatText: ({ rotaName, isRelieved }, t) =>
