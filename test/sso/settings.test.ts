@@ -39,6 +39,13 @@ test('an issuer on a private address is refused without a request', async () => 
   expect(receiver.requests).toEqual([]);
 });
 
+test("a discovery document's own address is refused as an issuer", async () => {
+  const { admin, settings } = await startSsoScenario();
+  const issuer = `${settings.issuer}/.well-known/openid-configuration`;
+  const { body } = await admin.request('PUT', '/org/sso', { ...settings, issuer });
+  expect(body.errors).toEqual([{ path: 'issuer', message: expect.stringContaining('issuer alone') }]);
+});
+
 test('an issuer that serves no discovery document is refused', async () => {
   const { admin } = await startStandardScenario({ environment: ALLOW_LOOPBACK });
   const receiver = await startHttpReceiver();

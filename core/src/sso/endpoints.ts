@@ -3,8 +3,7 @@ import { z } from 'zod';
 import { emailSchema } from '../accounts/commands';
 import { authEndpoints } from '../accounts/endpoints';
 import { defineEndpoint } from '../endpoint-definition';
-import { createTextSchema, idParamsSchema, idSchema, nameSchema } from '../fields';
-import { issuerSchema } from './issuer';
+import { createTextSchema, httpUrlSchema, idParamsSchema, idSchema, nameSchema } from '../fields';
 
 export const SSO_APPS = ['phone', 'console'] as const;
 export type SsoApp = (typeof SSO_APPS)[number];
@@ -14,7 +13,7 @@ const emailDomainSchema = createTextSchema(1, 253)
   .regex(z.regexes.domain, 'Enter domains such as example.org, without @');
 
 export const ssoInputSchema = z.object({
-  issuer: issuerSchema,
+  issuer: httpUrlSchema,
   clientId: createTextSchema(1, 500),
   clientSecret: createTextSchema(1, 2000)
     .optional()

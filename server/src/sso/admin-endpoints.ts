@@ -10,6 +10,7 @@ import { handleEndpoint, type EndpointHandler } from '../engine/endpoint-handler
 import type { Engine } from '../engine/engine';
 import type { Transaction } from '../engine/writes/transaction';
 import { selectSubject, unlinkIdentity } from './identities';
+import { findIssuerFault } from './issuer';
 import type { ProviderClient } from './provider';
 import {
   buildSettingsAudit,
@@ -86,6 +87,14 @@ async function saveSettings(tx: Transaction, admin: Viewer, input: SsoInput, ori
   });
 }
 
+async function assertUsableIssuer(provider: ProviderClient, { issuer, clientId }: SsoInput): Promise<void> {
+  const issuerFault = findIssuerFault(issuer);
+  if (issuerFault) throw createFieldProblem('issuer', issuerFault);
+  const discoveryFault = await provider.findDiscoveryFault(issuer, clientId);
+  if (discoveryFault)
+    throw createFieldProblem('issuer', `No OpenID Connect provider can be used there. ${discoveryFault}`);
+}
+
 function getSaveCommand(previous: SsoSettings | undefined, input: SsoInput): TaskName {
   if (
     !isSameClient(previous, input) ||
@@ -106,9 +115,7 @@ export function createAdminEndpoints(engine: Engine, provider: ProviderClient): 
       const origin = getLinkOrigin(engine, request);
       const previous = await readSettings(engine, viewer.orgId);
       // Only a new issuer is checked, so that passwords can be allowed while the provider is down.
-      const fault =
-        previous?.issuer === body.issuer ? null : await provider.findIssuerFault(body.issuer, body.clientId);
-      if (fault) throw createFieldProblem('issuer', `No OpenID Connect provider can be used there. ${fault}`);
+      if (previous?.issuer !== body.issuer) await assertUsableIssuer(provider, body);
       await engine.writer.runTask(viewer.orgId, 'routine', {
         audit: buildSettingsAudit(viewer, getSaveCommand(previous, body)),
         run: (tx) => saveSettings(tx, viewer, body, origin),

@@ -1,5 +1,5 @@
 import { emailSchema } from '@safety/core/accounts/commands';
-import { isEntraIssuer, isGoogleIssuer } from '@safety/core/sso/issuer';
+import { isEntraIssuer, isGoogleIssuer } from './issuer';
 import type { SsoSettings } from './settings';
 
 export type Claims = Record<string, unknown>;

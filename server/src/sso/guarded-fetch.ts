@@ -1,8 +1,8 @@
 import { MEGABYTE } from '@safety/core/imports/limits';
-import { isSecureUrl } from '@safety/core/sso/issuer';
 import type { CustomFetch } from 'openid-client';
 import type { OutboundHttp } from '../outbound/outbound-http';
 import { readResponseBody } from '../outbound/response-body';
+import { isSecureUrl } from './issuer';
 
 const MAX_RESPONSE_BYTES = MEGABYTE;
 

@@ -1,5 +1,4 @@
 import { Problem } from '@safety/core/problem';
-import { isGoogleIssuer, isSecureUrl } from '@safety/core/sso/issuer';
 import { ssoRefusals } from '@safety/core/sso/messages';
 import { SECOND_MS } from '@safety/core/time';
 import * as oidc from 'openid-client';
@@ -9,6 +8,7 @@ import { runWithTimeout } from '../engine/run-with-timeout';
 import { OutboundHttp } from '../outbound/outbound-http';
 import { findTrustedEmail } from './claims';
 import { createGuardedFetch } from './guarded-fetch';
+import { isGoogleIssuer, isSecureUrl } from './issuer';
 import { CLIENT_SECRET, getRedirectUri, type SsoSettings } from './settings';
 
 /** For all the calls of one step together. It is shorter than a client waits, so the user learns who failed. */
@@ -64,7 +64,7 @@ export class ProviderClient {
   }
 
   /** Resolves to why `issuer` cannot be used, or null. */
-  findIssuerFault(issuer: string, clientId: string): Promise<string | null> {
+  findDiscoveryFault(issuer: string, clientId: string): Promise<string | null> {
     return runWithTimeout(this.engine.clock, PROVIDER_TIMEOUT_MS, (signal) =>
       this.#discover({ issuer, clientId }, oidc.None(), signal),
     ).then(() => null, describeFailure);

@@ -1,6 +1,3 @@
-import { z } from 'zod';
-import { httpUrlSchema } from '../fields';
-
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 const ENTRA_HOST = /^(login\.microsoftonline\.\w+|login\.windows\.net|sts\.windows\.net)$/;
 const ENTRA_TENANT_PATH = /^\/[\da-f-]{36}(\/|$)/i;
@@ -15,7 +12,8 @@ export const isEntraIssuer = (issuer: string): boolean => ENTRA_HOST.test(new UR
 
 export const isGoogleIssuer = (issuer: string): boolean => new URL(issuer).hostname === 'accounts.google.com';
 
-function findIssuerFault(issuer: string): string | null {
+/** Why the URL `issuer` is not acceptable, or null. */
+export function findIssuerFault(issuer: string): string | null {
   const { username, pathname, search, hash } = new URL(issuer);
   if (!isSecureUrl(issuer)) return 'The address must start with https://';
   // Given a discovery document's own address, openid-client does not check the issuer in it.
@@ -25,10 +23,3 @@ function findIssuerFault(issuer: string): string | null {
     return 'Enter the address with your tenant ID. A shared one such as /common lets in any tenant';
   return null;
 }
-
-export const issuerSchema = httpUrlSchema.pipe(
-  z.string().superRefine((issuer, context) => {
-    const message = findIssuerFault(issuer);
-    if (message) context.addIssue({ code: 'custom', message });
-  }),
-);
