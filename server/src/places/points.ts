@@ -47,7 +47,7 @@ async function savePoint<Type extends PointType>(
     orgId: tx.orgId,
     teamIds,
     locality: findLocality(fields),
-  } as RecordOf<PointType>);
+  });
 }
 
 /** Deleting a missing place succeeds: another manager may have deleted it while this write was queued. */
