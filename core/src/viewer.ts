@@ -1,4 +1,3 @@
-import type { Oversight } from './accounts/oversight';
 import type { Language } from './i18n';
 
 export const ROLES = ['worker', 'manager', 'responder', 'admin'] as const;
@@ -15,7 +14,7 @@ export interface Viewer {
   teamIds: string[];
   /** The teams that the user manages or oversees. */
   managedTeamIds: string[];
-  oversees?: Oversight;
+  oversees?: 'all' | string[];
   /** The session predates a restore from backup, so it may have been revoked since. */
   isRestricted?: boolean;
   /**
