@@ -10,6 +10,7 @@ import {
   setPins,
   startTimer,
 } from '../emergencies/support';
+import { PROFILE, PROFILE_PATH } from '../handling/support';
 import { startStandardScenario } from '../support/scenario';
 import { listGapKinds, loseSecretsKey } from './support';
 
@@ -68,6 +69,19 @@ test('Readiness lists the gateway and the PINs, and no longer counts a text as r
 
   expect(await listGapKinds(admin, 'unreadable')).toEqual(['unreadable_sms_gateway', 'unreadable_pins']);
   expect(await isResponderUnreachable()).toBe(true);
+});
+
+test('Readiness says that emergency profiles must be entered again, without saying whose', async () => {
+  const { scenario, admin, worker } = await startStandardScenario();
+  await worker.put(PROFILE_PATH, PROFILE);
+
+  await loseSecretsKey(scenario);
+
+  const gaps = (await admin.get('/readiness')).gaps.filter(
+    ({ kind }) => kind === 'unreadable_emergency_profiles',
+  );
+  expect(gaps).toHaveLength(1);
+  expect(JSON.stringify(gaps)).not.toContain(worker.name);
 });
 
 test('a texted SOS still arrives', async () => {

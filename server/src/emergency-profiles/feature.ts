@@ -2,6 +2,7 @@ import { profileEndpoints } from '@safety/core/emergency-profiles/endpoints';
 import { compact } from 'es-toolkit';
 import { handleEndpoint } from '../engine/endpoint-handler';
 import type { FeatureFactory } from '../engine/feature';
+import { listUnreadableProfileGaps } from './readiness';
 import { deleteReads, listOwnReads } from './reads';
 import { deleteProfile, readProfile, requireProfile, saveProfile } from './stored-profiles';
 import { readSubjectProfile } from './subject-profile';
@@ -21,9 +22,11 @@ export const createEmergencyProfilesFeature: FeatureFactory = (engine) => {
     },
     // Someone who has left can have no emergency, so nothing justifies keeping their health data.
     userRemoval: {
-      apply: (tx, { orgId, id }) => tx.writeSql((connection) => deleteProfile(connection, { orgId, userId: id })),
+      apply: (tx, { orgId, id }) =>
+        tx.writeSql((connection) => deleteProfile(connection, { orgId, userId: id })),
     },
     teamDeletion: null,
+    listReadinessGaps: ({ orgId }) => listUnreadableProfileGaps(engine, orgId),
     endpoints: [
       handleEndpoint(profileEndpoints.getOwnProfile, ({ viewer }) =>
         database.runInOrgScope(viewer.orgId, (connection) => requireProfile(connection, secrets, viewer)),
@@ -37,7 +40,9 @@ export const createEmergencyProfilesFeature: FeatureFactory = (engine) => {
       handleEndpoint(profileEndpoints.listOwnProfileReads, async ({ viewer }) => ({
         items: await database.runInOrgScope(viewer.orgId, (connection) => listOwnReads(connection, viewer)),
       })),
-      handleEndpoint(profileEndpoints.getSubjectProfile, ({ viewer, params }) => readSubjectProfile(engine, viewer, params.id)),
+      handleEndpoint(profileEndpoints.getSubjectProfile, ({ viewer, params }) =>
+        readSubjectProfile(engine, viewer, params.id),
+      ),
     ],
   };
 };
