@@ -47,6 +47,7 @@ export const RAISED_ALERT_KINDS = [
   'duress',
   'escalation',
   'geofence',
+  'journey_approved',
   'report_rejected',
   'request',
   'sos',

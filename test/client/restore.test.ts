@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@safety/core/time';
 import { timerCommands } from '@safety/core/timers/commands';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { planJourney } from '../journeys/support';
 import { createTestDatabase } from '../support/database';
 import { startHeadlessPhone } from '../support/headless-phone';
 import { startStandardScenario } from '../support/scenario';
@@ -66,4 +67,18 @@ test('a check-in made during the outage applies to the timer that is sent again'
   await phone.waitUntilSynced();
   expect((await worker.sync()).get('safetyTimer', id).state).toBe('checked_in');
   expect(phone.listEntries('refused')).toEqual([]);
+});
+
+test('a journey that a restore lost is watched again, from its last waypoint', async () => {
+  const { scenario, worker, phone, restoreBackup } = await startPhoneAfterBackup();
+  const { path } = await planJourney(scenario, worker, [worker]);
+  await worker.patch(path, { action: 'depart' });
+  await worker.patch(path, { action: 'check_in' });
+  const { id, alertAt } = await worker.patch(path, { action: 'delay', minutes: 20 });
+  await phone.waitUntilSynced();
+
+  await restoreBackup();
+  await phone.waitUntilSynced();
+
+  expect((await worker.sync()).get('journey', id)).toMatchObject({ state: 'under_way', alertAt });
 });

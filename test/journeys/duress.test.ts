@@ -11,6 +11,7 @@ import {
   readJourney,
   reportPosition,
   startDepartedScenario,
+  startPlannedScenario,
 } from './support';
 
 const listWarnedIds = async (actor) =>
@@ -104,4 +105,13 @@ test('what a manager under duress reports changes only their own copy, and they 
   expect(await readJourney(manager, journey)).toEqual(answer);
   expect((await manager.get(`${path}/trail`)).items).toEqual([]);
   expect((await readJourney(worker, journey)).state).toBe('under_way');
+});
+
+test('a duress that began before the departure hides the contacts of those who then leave too', async () => {
+  const { scenario, worker, teammate, responder, path } = await startPlannedScenario();
+  await setPins(worker);
+  await enterPin(worker, DURESS_PIN);
+  await worker.patch(path, { action: 'depart' });
+  await scenario.expectAlertCounts({ duress: 2, journey_started: 1 });
+  expect(await listWarnedIds(responder)).toEqual([worker.id, teammate.id].sort());
 });

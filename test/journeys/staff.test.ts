@@ -124,3 +124,12 @@ test('a traveller cannot be removed while the journey is under way', async () =>
   const { admin, teammate } = await startDepartedScenario();
   expect((await admin.request('DELETE', `/users/${teammate.id}`)).status).toBe(409);
 });
+
+test('a manager who calls off an overdue journey sends no all-clear', async () => {
+  const context = await startDepartedScenario();
+  const { scenario, worker, teammate, manager, path } = context;
+  const emergencyPath = await missWaypoint(context);
+  await manager.patch(path, { action: 'cancel' });
+  await scenario.expectAlerts([worker, 'journey_ended'], [teammate, 'journey_ended']);
+  expect((await manager.get(emergencyPath)).state).toBe('open');
+});

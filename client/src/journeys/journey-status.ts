@@ -1,6 +1,5 @@
 import { getJourneySchedule } from '@safety/core/journeys/progress';
-import { isUnderWay, type Journey } from '@safety/core/journeys/records';
-import { minBy } from 'es-toolkit';
+import type { Journey } from '@safety/core/journeys/records';
 import { isPending, type OutboxEntry } from '../outbox/outbox-entry';
 
 /** The most that a traveller's phone can truthfully say about a journey. */
@@ -43,16 +42,4 @@ export function getJourneyStatus(journey: Journey, entries: OutboxEntry[], now: 
   if (now >= dueTime) return 'due';
   if (alarm?.isOpen) return 'watchedWithAlarm';
   return alarm?.closedByName ? 'resumed' : 'watched';
-}
-
-export function selectOwnJourneys(journeys: readonly Journey[], userId: string): Journey[] {
-  return journeys.filter(({ userIds }) => userIds.includes(userId));
-}
-
-/** The user's journey under way, or the one that is due first if there are several. */
-export function findCurrentJourney(journeys: readonly Journey[], userId: string): Journey | undefined {
-  return minBy(
-    selectOwnJourneys(journeys, userId).filter(isUnderWay),
-    (journey) => getJourneySchedule(journey).dueTime,
-  );
 }

@@ -1,12 +1,11 @@
 import { getBoundingCircle, getDistanceM, type Circle } from '@safety/core/geography/geometry';
 import type { Point } from '@safety/core/geography/position';
 import { ARRIVAL_RADIUS_M } from '@safety/core/journeys/arrival';
-import { getNextWaypoint } from '@safety/core/journeys/progress';
+import { findCurrentJourney, getNextWaypoint } from '@safety/core/journeys/progress';
 import { hasPosition } from '@safety/core/journeys/route';
 import { hasOpenHelpCall } from '@safety/core/musters/records';
 import { HYSTERESIS_M } from '@safety/core/places/geofence-rule';
 import { sortBy } from 'es-toolkit';
-import { findCurrentJourney } from '../journeys/journey-status';
 import { listActiveGeofences } from '../places/selectors';
 import type { Session } from '../session';
 import { isCountingDown } from '../sos/countdown';

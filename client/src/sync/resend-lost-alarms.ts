@@ -1,4 +1,7 @@
 import type { EmergencySource } from '@safety/core/emergencies/sources';
+import { journeyCommands } from '@safety/core/journeys/commands';
+import { toJourneyInput } from '@safety/core/journeys/plan';
+import { getLastReachedIndex, selectOwnJourneys } from '@safety/core/journeys/progress';
 import { isUnderWay, type Journey } from '@safety/core/journeys/records';
 import type { AnyRecord } from '@safety/core/records';
 import { sosCommands } from '@safety/core/sos/commands';
@@ -7,8 +10,6 @@ import { addToTimestamp, MINUTE_MS } from '@safety/core/time';
 import { timerCommands } from '@safety/core/timers/commands';
 import type { SafetyTimer } from '@safety/core/timers/records';
 import { EXTENSION_MS } from '@safety/core/timers/schedule';
-import { selectOwnJourneys } from '../journeys/journey-status';
-import { resendJourney } from '../journeys/resend-journey';
 import type { Outbox } from '../outbox/outbox';
 import type { DroppedRecord, RecordCache } from './record-cache';
 
@@ -48,6 +49,22 @@ function resendTimer(outbox: Outbox, cache: RecordCache, timer: SafetyTimer): Pr
       params: { id },
       body: { task, minutes, repeats, extensions },
       issuedAt,
+    }),
+  ];
+}
+
+/** Starts a journey that the server has lost again, as it now stands, so that its waypoints keep their indexes. */
+function resendJourney(outbox: Outbox, journey: Journey): Promise<unknown>[] {
+  const params = { id: journey.id };
+  const waypointIndex = getLastReachedIndex(journey);
+  const waypoints = journey.waypoints.map((waypoint) => ({ ...waypoint, plannedAt: waypoint.dueAt }));
+  return [
+    outbox.enqueue(journeyCommands.planJourney, { params, body: toJourneyInput({ ...journey, waypoints }) }),
+    // A check-in on a journey that has not left departs too, and needs no PIN.
+    outbox.enqueue(journeyCommands.updateJourney, {
+      params,
+      body: { action: 'check_in', waypointIndex },
+      issuedAt: journey.waypoints[waypointIndex]?.checkedInAt ?? undefined,
     }),
   ];
 }

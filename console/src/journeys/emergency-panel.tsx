@@ -3,7 +3,7 @@ import { useRecord } from '@safety/client/react/record-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import type { Emergency } from '@safety/core/emergencies/records';
 import type { Journey } from '@safety/core/journeys/records';
-import { formatMovement } from '@safety/core/journeys/wording';
+import { formatNextWaypoint } from '@safety/core/journeys/wording';
 import type { ReactNode } from 'react';
 import { Checklist, ChecklistRow } from '../ui/checklist';
 import { formatter, t } from '../ui/format';
@@ -29,7 +29,7 @@ function EmergencyJourney({ journey, emergencyId }: { journey: Journey; emergenc
         <Checklist>
           <ChecklistRow
             label={synced ? <JourneyLink journey={synced} /> : shown.title}
-            description={formatMovement(shown, undefined, { t, formatter, now })}
+            description={formatNextWaypoint(shown, { t, formatter, now })}
           />
         </Checklist>
       </Panel>

@@ -8,7 +8,7 @@ const detailsSchema = z.object({
 });
 
 const travellerDetailsSchema = detailsSchema.extend({
-  byName: z.string(),
+  personName: z.string(),
   /** The recipient has no app, or may have no data connection. */
   isTexted: z.boolean(),
 });
@@ -16,7 +16,11 @@ const travellerDetailsSchema = detailsSchema.extend({
 const getTravellerChannels = ({ isTexted }: { isTexted: boolean }): { push: number; sms?: number } =>
   isTexted ? { push: 0, sms: 0 } : { push: 0 };
 
-const TRAVELLER_FIELDS = { details: travellerDetailsSchema, target: 'journey', getChannelDelays: getTravellerChannels } as const;
+const TRAVELLER_FIELDS = {
+  details: travellerDetailsSchema,
+  target: 'journey',
+  getChannelDelays: getTravellerChannels,
+} as const;
 const MANAGER_FIELDS = {
   details: detailsSchema,
   target: 'journey',

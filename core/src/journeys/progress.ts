@@ -1,7 +1,7 @@
-import { invariant } from 'es-toolkit';
+import { invariant, minBy } from 'es-toolkit';
 import { MINUTE_MS } from '../time';
 import { getTimerSchedule, type TimerSchedule } from '../timers/schedule';
-import type { Journey, Waypoint } from './records';
+import { isUnderWay, type Journey, type Waypoint } from './records';
 
 type Route = Pick<Journey, 'waypoints'>;
 
@@ -53,4 +53,16 @@ export function getLastReportAt({ log }: Pick<Journey, 'log'>): string | undefin
 
 export function listTravellerNames({ userNames, visitorNames }: Journey): string[] {
   return [...userNames, ...visitorNames];
+}
+
+export function selectOwnJourneys(journeys: readonly Journey[], userId: string): Journey[] {
+  return journeys.filter(({ userIds }) => userIds.includes(userId));
+}
+
+/** The user's journey under way, or the one that is due first if there are several. */
+export function findCurrentJourney(journeys: readonly Journey[], userId: string): Journey | undefined {
+  return minBy(
+    selectOwnJourneys(journeys, userId).filter(isUnderWay),
+    (journey) => getJourneySchedule(journey).dueTime,
+  );
 }

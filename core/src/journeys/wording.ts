@@ -42,20 +42,30 @@ export function listStatusLabels(journey: Journey, context: WordingContext): Sta
   ]);
 }
 
+/** Empty once the journey has ended. */
+export function formatNextWaypoint(journey: Journey, { t, formatter, now }: WordingContext): string {
+  if (journey.endedAt) return '';
+  const { name, dueAt } = getNextWaypoint(journey);
+  return t(journey.departedAt ? messages.next : messages.leaves, {
+    name,
+    time: formatter.formatRecentTime(dueAt, now),
+  });
+}
+
 /** The next waypoint and the last contact, which is the later of the last report and `positionAt`. */
 export function formatMovement(
   journey: Journey,
   positionAt: string | undefined,
-  { t, formatter, now }: WordingContext,
+  context: WordingContext,
 ): string {
-  const { name, dueAt } = getNextWaypoint(journey);
-  const next = { name, time: formatter.formatRecentTime(dueAt, now) };
-  if (journey.state === 'planned') return t(messages.leaves, next);
-  const contactAt = compact([getLastReportAt(journey), positionAt])
-    .sort()
-    .at(-1);
+  const { t, formatter, now } = context;
+  const contactAt =
+    journey.departedAt &&
+    compact([getLastReportAt(journey), positionAt])
+      .sort()
+      .at(-1);
   return joinParts([
-    !journey.endedAt && t(messages.next, next),
+    formatNextWaypoint(journey, context),
     contactAt && t(messages.lastContact, { age: formatter.formatAge(contactAt, now) }),
   ]);
 }

@@ -1,7 +1,6 @@
-import { findCurrentJourney } from '@safety/client/journeys/journey-status';
 import type { LocalValue } from '@safety/client/local-values';
 import { isNearNextWaypoint } from '@safety/core/journeys/arrival';
-import { getNextIndex } from '@safety/core/journeys/progress';
+import { findCurrentJourney, getNextIndex } from '@safety/core/journeys/progress';
 import type { Journey } from '@safety/core/journeys/records';
 import { noop } from 'es-toolkit';
 import type { FeatureContext, FeatureService } from '../shell/feature';

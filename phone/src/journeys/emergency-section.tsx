@@ -2,7 +2,7 @@ import { useEmergencyJourneys } from '@safety/client/journeys/hooks';
 import { useRecord } from '@safety/client/react/record-hooks';
 import type { Emergency } from '@safety/core/emergencies/records';
 import type { Journey } from '@safety/core/journeys/records';
-import { formatMovement } from '@safety/core/journeys/wording';
+import { formatNextWaypoint } from '@safety/core/journeys/wording';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { useOpenRoute } from '../shell/navigation';
@@ -32,7 +32,7 @@ function EmergencyJourney({ journey, emergencyId }: { journey: Journey; emergenc
           <Row
             icon={Route}
             title={shown.title}
-            subtitle={formatMovement(shown, undefined, context)}
+            subtitle={formatNextWaypoint(shown, context)}
             onPress={synced && (() => openRoute({ screen: 'Journey', params: { id: shown.id } }))}
           />
         </RowGroup>

@@ -1,8 +1,5 @@
-import {
-  findCurrentJourney,
-  hasUnsentReport,
-  selectOwnJourneys,
-} from '@safety/client/journeys/journey-status';
+import { hasUnsentReport } from '@safety/client/journeys/journey-status';
+import { findCurrentJourney, selectOwnJourneys } from '@safety/core/journeys/progress';
 import Route from 'lucide-react-native/icons/route';
 import type { PhoneFeature } from '../shell/feature';
 import { startAnnouncingRefusals } from '../timers/announce-answers';

@@ -1,13 +1,10 @@
-import {
-  getJourneyStatus,
-  selectOwnJourneys,
-  type JourneyStatus,
-} from '@safety/client/journeys/journey-status';
+import { getJourneyStatus, type JourneyStatus } from '@safety/client/journeys/journey-status';
 import type { LocalValue } from '@safety/client/local-values';
 import { useRecords, useUser } from '@safety/client/react/record-hooks';
 import { useLocalValue, useOutboxEntries } from '@safety/client/react/session-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import type { Person } from '@safety/core/emergencies/causes';
+import { selectOwnJourneys } from '@safety/core/journeys/progress';
 import type { Journey } from '@safety/core/journeys/records';
 import type { WordingContext } from '@safety/core/journeys/wording';
 import { SECOND_MS } from '@safety/core/time';

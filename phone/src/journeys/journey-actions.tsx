@@ -140,6 +140,7 @@ function DelaySheet({ journey: current, onClose }: { journey: Journey; onClose: 
   // As it was when the sheet opened, so that a double tap reports one delay.
   const [journey] = useState(current);
   const { sendUpdate, prompts } = useJourneyUpdates(journey);
+  const { isTraveller } = useJourneyRights(journey);
   const { name, dueAt } = getNextWaypoint(journey);
 
   async function reportDelay(update: JourneyUpdate): Promise<void> {
@@ -148,6 +149,7 @@ function DelaySheet({ journey: current, onClose }: { journey: Journey; onClose: 
 
   return (
     <Sheet isOpen title={t(messages.delayTitle)} onClose={onClose}>
+      {!isTraveller && <Text>{t(messages.relayHint)}</Text>}
       <RowGroup>
         {DELAY_CHOICES_MINUTES.map((minutes) => {
           const update = createDelay(journey, minutes, now);

@@ -1,7 +1,7 @@
 import type { JourneyPosition } from '@safety/core/journeys/endpoints';
 import { listTravellerNames } from '@safety/core/journeys/progress';
 import type { Journey } from '@safety/core/journeys/records';
-import { formatMovement, listStatusLabels } from '@safety/core/journeys/wording';
+import { formatMovement, formatNextWaypoint, listStatusLabels } from '@safety/core/journeys/wording';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { useOpenRoute } from '../shell/navigation';
@@ -60,7 +60,7 @@ export function OwnJourneyRow({ journey }: { journey: Journey }): ReactNode {
         {title}
       </Text>
       <Text variant="small" color="secondary">
-        {formatMovement(journey, undefined, useWordingContext())}
+        {formatNextWaypoint(journey, useWordingContext())}
       </Text>
     </Row>
   );

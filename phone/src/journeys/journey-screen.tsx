@@ -5,10 +5,10 @@ import { useIsOffline, usePendingWrites } from '@safety/client/react/session-hoo
 import { useServerTime } from '@safety/client/react/use-server-time';
 import { awaitsApproval } from '@safety/core/journeys/access';
 import { annotateJourney } from '@safety/core/journeys/board';
-import { formatJourneyText } from '@safety/core/journeys/prefilled-text';
+import { formatJourneyText } from '@safety/core/texts/journey-text';
 import { isUnderWay, type Journey } from '@safety/core/journeys/records';
 import { listPointsAhead } from '@safety/core/journeys/route';
-import { formatMovement } from '@safety/core/journeys/wording';
+import { formatMovement, formatNextWaypoint } from '@safety/core/journeys/wording';
 import Route from 'lucide-react-native/icons/route';
 import { useMemo, type ReactNode } from 'react';
 import { CoverWarning, TimerCover } from '../emergencies/cover';
@@ -63,7 +63,11 @@ function JourneyView({ journey }: { journey: Journey }): ReactNode {
         <Text role="heading" variant="title" numberOfLines={3}>
           {title}
         </Text>
-        <Text color="secondary">{formatMovement(journey, trail.at(-1)?.at, context)}</Text>
+        <Text color="secondary">
+          {isTraveller
+            ? formatNextWaypoint(journey, context)
+            : formatMovement(journey, trail.at(-1)?.at, context)}
+        </Text>
         <RefusedWrites recordType="journey" recordId={id} describeWrite={describeJourneyWrite} />
         {isTraveller ? <TravellerStatus journey={journey} /> : <WatcherStatus journey={journey} />}
         {showsCover && <CoverWarning kind="timer" journeyId={id} />}

@@ -8,6 +8,7 @@ import { isUnderWay, type Journey } from '@safety/core/journeys/records';
 import { difference, orderBy, uniqBy } from 'es-toolkit';
 import Route from 'lucide-react-native/icons/route';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useOpenRoute } from '../shell/navigation';
 import { Button } from '../ui/button';
 import { GroupedList } from '../ui/grouped-list';
@@ -15,6 +16,7 @@ import { useFormatter, useTranslate } from '../ui/locale';
 import { Row } from '../ui/row';
 import { Screen } from '../ui/screen';
 import { EmptyState } from '../ui/states';
+import { SPACING } from '../ui/theme';
 import { COLLEAGUES, useOwnJourneys } from './hooks';
 import { MovementRow, OwnJourneyRow } from './journey-row';
 import { messages } from './messages';
@@ -57,7 +59,9 @@ export function JourneysScreen(): ReactNode {
     if (watched.includes(journey)) return <MovementRow journey={journey} positions={positions} />;
     return (
       <Row title={journey.title} subtitle={formatDate(journey.waypoints[0]?.dueAt ?? now)}>
-        <RepeatButtons journey={journey} />
+        <View style={styles.buttons}>
+          <RepeatButtons journey={journey} />
+        </View>
       </Row>
     );
   }
@@ -86,3 +90,5 @@ export function JourneysScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { marginTop: SPACING.sm } });

@@ -1,9 +1,5 @@
-import {
-  findCurrentJourney,
-  hasUnsentReport,
-  selectOwnJourneys,
-} from '@safety/client/journeys/journey-status';
-import { getJourneySchedule } from '@safety/core/journeys/progress';
+import { hasUnsentReport } from '@safety/client/journeys/journey-status';
+import { findCurrentJourney, getJourneySchedule, selectOwnJourneys } from '@safety/core/journeys/progress';
 import { GRACE_PERIOD_MS } from '@safety/core/timers/schedule';
 import type { FeatureContext, FeatureService } from '../shell/feature';
 import { messages as timerMessages } from '../timers/messages';

@@ -1,5 +1,5 @@
-import { findCurrentJourney } from '@safety/client/journeys/journey-status';
 import { useRecords, useUser } from '@safety/client/react/record-hooks';
+import { findCurrentJourney } from '@safety/core/journeys/progress';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { RefusedWrites } from '../outbox/refused-writes';

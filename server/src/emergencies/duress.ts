@@ -4,12 +4,12 @@ import { listInvolvedUserIds } from '@safety/core/emergencies/subjects';
 import { EMERGENCY_SOURCE_TYPES } from '@safety/core/emergency-sources';
 import { canSeeRecord, type AnyRecord } from '@safety/core/records';
 import type { Viewer } from '@safety/core/viewer';
-import { difference, isNotNil, keyBy, union, without } from 'es-toolkit';
+import { difference, isNotNil, keyBy, union } from 'es-toolkit';
 import { sql } from 'kysely';
 import { NIL } from 'uuid';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
 import { readVisiblePresence } from '../presence/read-presence';
-import { findOpenEmergencies } from './positions';
+import { findTravellersEmergencies } from './fellow-travellers';
 import type { Routing } from './routing';
 
 export async function isFrozen(tx: ReadTransaction, userId: string): Promise<boolean> {
@@ -95,15 +95,17 @@ export async function protectSubject(tx: Transaction, routing: Routing, emergenc
 }
 
 export async function releaseSubject(tx: Transaction, emergency: Emergency): Promise<void> {
-  const { subjectId, travellerIds } = emergency;
+  const { id, subjectId, travellerIds } = emergency;
   const [warnings, frozenView, fellowEmergencies] = await Promise.all([
     tx.getMany('duressWarning', listInvolvedUserIds(emergency)),
     tx.get('frozenView', subjectId),
-    findOpenEmergencies(tx, without(travellerIds, subjectId)),
+    findTravellersEmergencies(tx, travellerIds),
   ]);
-  for (const warning of warnings) tx.remove('duressWarning', warning);
+  for (const warning of warnings.filter(({ emergencyId }) => emergencyId === id))
+    tx.remove('duressWarning', warning);
   // A fellow traveller's own duress restores the warnings before this job ends.
-  for (const other of fellowEmergencies) tx.update('emergency', { ...other, deadlineAt: tx.timestamp });
+  for (const other of fellowEmergencies.filter((fellow) => fellow.id !== id))
+    tx.update('emergency', { ...other, deadlineAt: tx.timestamp });
   if (!frozenView) return;
   const syncGeneration = frozenView.syncGeneration + 1;
   tx.update('frozenView', { ...frozenView, frozenAt: null, records: {}, syncGeneration });

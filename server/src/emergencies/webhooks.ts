@@ -23,6 +23,7 @@ const EMERGENCY_FIELDS = [
   'state',
   'drill',
   'subjectId',
+  'subjectType',
   'subjectName',
   'subjectPhone',
   'task',

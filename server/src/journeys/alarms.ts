@@ -112,3 +112,17 @@ export const followJourneyEmergencies = observeRecords('emergency', async (tx, c
     await saveJourney(tx, applyClosure(journey, emergency, tx.timestamp));
   }
 });
+
+/** Whoever leaves with a person under duress is with their captor too. */
+export const followCoercedDepartures = observeRecords('journey', async (tx, changes) => {
+  for (const { previous, current: journey } of changes) {
+    if (!journey?.departedAt || previous?.departedAt) continue;
+    const emergencies = await findOpenEmergencies(tx, journey.userIds);
+    for (const emergency of emergencies.filter(({ kind }) => isHiddenKind(kind)))
+      tx.update('emergency', {
+        ...emergency,
+        travellerIds: union(emergency.travellerIds, journey.userIds),
+        deadlineAt: tx.timestamp,
+      });
+  }
+});

@@ -7,7 +7,7 @@ import { handleEndpoint } from '../engine/endpoint-handler';
 import type { FeatureFactory } from '../engine/feature';
 import { handleCommand } from '../engine/writes/handlers';
 import { searchTowns } from '../geography/search-towns';
-import { followJourneyEmergencies } from './alarms';
+import { followCoercedDepartures, followJourneyEmergencies } from './alarms';
 import { journeyDataRules } from './data-rules';
 import { journeyDeadlines, journeyPromptComposer } from './deadlines';
 import { travellerObservers } from './follow-travellers';
@@ -59,7 +59,7 @@ export const createJourneysFeature: FeatureFactory = (engine) => {
         items: await searchTowns(body.text, body.near),
       })),
     ],
-    observers: [followJourneyEmergencies, notifyOfJourneys, ...travellerObservers],
+    observers: [followJourneyEmergencies, followCoercedDepartures, notifyOfJourneys, ...travellerObservers],
     deadlines: [journeyDeadlines],
     loops: [{ name: 'journey trail purge', intervalMs: HOUR_MS, runPass: () => purgeExpiredTrails(engine) }],
     messageComposers: [journeyPromptComposer],

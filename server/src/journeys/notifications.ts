@@ -25,7 +25,7 @@ async function alertTravellers(
   for (const user of await tx.getMany('user', journey.userIds)) {
     if (user.id === entry.by.userId || !user.active) continue;
     const isTexted = isEndedByStaff || isReachedByText(journey, user);
-    const details = { subject: journey.title, byName: entry.by.name, isTexted };
+    const details = { subject: journey.title, personName: entry.by.name, isTexted };
     raiseAlert(tx, { recipientId: user.id, kind, refId: journey.id, occurredAt: entry.at, details });
   }
 }

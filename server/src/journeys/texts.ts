@@ -4,6 +4,7 @@ import { createFormatter } from '@safety/core/formatting';
 import { getTranslator, type Language } from '@safety/core/i18n';
 import { journeyAlertMessages } from '@safety/core/journeys/alert-messages';
 import {
+  findCurrentJourney,
   getJourneySchedule,
   getLastReachedIndex,
   getNextWaypoint,
@@ -16,7 +17,7 @@ import type { JourneyUpdate } from '@safety/core/journeys/transitions';
 import { textMessages } from '@safety/core/texts/messages';
 import { MINUTE_MS } from '@safety/core/time';
 import type { Viewer } from '@safety/core/viewer';
-import { compact, minBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import type { TextCommand, TextedCommand } from '../channels/text-commands';
 import { Routing } from '../emergencies/routing';
 import { hasVisibleAlarm } from '../emergencies/visible-alarm';
@@ -65,7 +66,6 @@ export async function formatJourneyReply(
   ]).join(' ');
 }
 
-/** The one that is due first, if there are several. */
 async function findJourneyUnderWay(tx: ReadTransaction, userId: string): Promise<Journey | undefined> {
   const journeys = await tx.find('journey', (query) =>
     query
@@ -73,7 +73,7 @@ async function findJourneyUnderWay(tx: ReadTransaction, userId: string): Promise
       .where('endedAt', 'is', null)
       .where('departedAt', 'is not', null),
   );
-  return minBy(journeys, (journey) => getJourneySchedule(journey).dueTime);
+  return findCurrentJourney(journeys, userId);
 }
 
 /** Undefined for a delay whose minutes cannot be read. */

@@ -71,12 +71,11 @@ export async function updateJourney(
 
   // A queued report that changes nothing may date from before the alarm.
   const isNews = updated !== journey || at >= tx.timestamp;
+  // Staff who call a journey off have not said that its travellers are safe.
+  const saysSafe =
+    update.action === 'cancel' ? journey.userIds.includes(viewer.userId) : update.action !== 'approve';
   const endsAlarm =
-    journey.alarm?.isOpen === true &&
-    updated.state !== 'overdue' &&
-    update.action !== 'approve' &&
-    isNews &&
-    !isTexted;
+    journey.alarm?.isOpen === true && updated.state !== 'overdue' && saysSafe && isNews && !isTexted;
   const saved = {
     ...updated,
     alarm: endsAlarm || (updated !== journey && !updated.alarm?.isOpen) ? null : updated.alarm,

@@ -1,8 +1,8 @@
 import { planJourney } from '../../journeys/support';
 
-export const RECORD_AUDIENCES = [['journey', 'journey', ['worker', 'otherWorker', 'manager', 'otherManager']]];
+export const RECORD_AUDIENCES = [['journey', 'journey', ['worker', 'otherResponder', 'manager']]];
 
-export async function createRecords({ scenario, worker, otherWorker }) {
-  const { journey } = await planJourney(scenario, worker, [worker, otherWorker]);
+export async function createRecords({ scenario, worker, otherResponder }) {
+  const { journey } = await planJourney(scenario, worker, [worker, otherResponder]);
   return { journey };
 }

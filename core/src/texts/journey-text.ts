@@ -1,9 +1,9 @@
 import type { Formatter } from '../formatting';
-import { formatWritesText, type PrefillContext } from '../texts/prefilled-texts';
-import type { TextedWrite } from '../texts/signed-texts';
-import { journeyCommands } from './commands';
-import { journeyTextMessages as messages } from './messages';
-import type { Journey } from './records';
+import { formatWritesText, type PrefillContext } from './prefilled-texts';
+import type { TextedWrite } from './signed-texts';
+import { journeyCommands } from '../journeys/commands';
+import { journeyTextMessages as messages } from '../journeys/messages';
+import type { Journey } from '../journeys/records';
 
 const { updateJourney } = journeyCommands;
 
