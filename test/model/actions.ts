@@ -1,3 +1,4 @@
+import { ROLL_CALL_KINDS } from '@safety/core/musters/records';
 import { randomUUID } from 'node:crypto';
 import { accountCommands } from '@safety/core/accounts/commands';
 import { emergencyCommands } from '@safety/core/emergencies/commands';
@@ -18,7 +19,11 @@ const findOpenTimer = ({ phone }) => phone.listOwn('safetyTimer').find(({ endedA
 const listOpen = ({ phone }) => sortBy(listOpenEmergencies(phone.view.list('emergency')), ['subjectName']);
 const findRequest = ({ phone: { view } }) =>
   sortBy(
-    view.list('alert').filter(({ kind, refId }) => kind === 'request' && view.get('request', refId)),
+    view
+      .list('alert')
+      .filter(
+        ({ kind, refId }) => kind === 'request' && ROLL_CALL_KINDS.includes(view.get('request', refId)?.kind),
+      ),
     ['createdAt'],
   ).at(-1)?.refId;
 const isInField = (person, { admin, deputy }) => person !== admin && person !== deputy;

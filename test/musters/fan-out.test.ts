@@ -56,7 +56,7 @@ test('all alerts of a large send exist when it answers', async () => {
   await context.scenario.expectAlertCounts({ request: MEMBER_COUNT });
 });
 
-test('an SOS is committed while a large send is still raising its alerts', async () => {
+test('an SOS is committed between the jobs of a large send', async () => {
   const context = await startLargeTeamScenario();
   const { scenario, worker } = context;
   await commitFirstJob(context);

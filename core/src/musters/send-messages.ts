@@ -70,10 +70,10 @@ export const sendMessages = defineMessages({
     ar: 'من هم خارج الدوام مشمولون دائمًا.',
   },
   urgentHint: {
-    en: 'Sounds like a muster. Whoever has not read it in 2 minutes is texted.',
-    fr: 'Sonne comme un rassemblement. Qui ne l’a pas lu en 2 minutes reçoit un SMS.',
-    es: 'Suena como un recuento. Quien no lo lea en 2 minutos recibe un SMS.',
-    ar: 'يرنّ كنداء التجمّع. من لم يقرأه خلال دقيقتين تصله رسالة نصية.',
+    en: 'Sounds like a muster.{hasSmsGateway, select, true { Whoever has not read it in 2 minutes is texted.} other {}}',
+    fr: 'Sonne comme un rassemblement.{hasSmsGateway, select, true { Qui ne l’a pas lu en 2 minutes reçoit un SMS.} other {}}',
+    es: 'Suena como un recuento.{hasSmsGateway, select, true { Quien no lo lea en 2 minutos recibe un SMS.} other {}}',
+    ar: 'يرنّ كنداء التجمّع.{hasSmsGateway, select, true { من لم يقرأه خلال دقيقتين تصله رسالة نصية.} other {}}',
   },
   addTranslations: {
     en: 'Add other languages',

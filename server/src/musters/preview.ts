@@ -19,7 +19,7 @@ type Recipient = AddressedUser & { isSignedIn: boolean; isAppOpen: boolean };
 
 const READ_RECIPIENTS = prepareStatement<Recipient>(`
   SELECT push_id AS "pushId", phone, email, phone_lost_at AS "phoneLostAt",
-    EXISTS (SELECT FROM sessions WHERE org_id = $1 AND user_id = users.id) AS "isSignedIn",
+    EXISTS (SELECT FROM sessions WHERE org_id = $1 AND user_id = users.id AND NOT is_lost) AS "isSignedIn",
     EXISTS (SELECT FROM presence WHERE org_id = $1 AND user_id = users.id AND last_contact_at > $3) AS "isAppOpen"
   FROM unnest($2::uuid[]) AS requested(id),
     LATERAL (SELECT * FROM users WHERE org_id = $1 AND id = requested.id AND active LIMIT 1) AS users`);

@@ -10,7 +10,8 @@ interface MembershipKey {
 }
 
 const INSERT_MEMBERSHIPS = prepareStatement(`
-  INSERT INTO roster_memberships (org_id, request_id, team_id, user_id) SELECT $1, $2, $3, unnest($4::uuid[])`);
+  INSERT INTO roster_memberships (org_id, request_id, team_id, user_id)
+  SELECT $1, $2, $3, id FROM (SELECT DISTINCT unnest($4::uuid[]) AS id ORDER BY 1) AS member`);
 
 const READ_MEMBERSHIPS = prepareStatement<MembershipKey & { teamIds: string[] }>(`
   SELECT requested.*, ARRAY(

@@ -92,6 +92,7 @@ export const textRequests = observeRecords('alert', async (tx, changes) => {
     db
       .selectFrom('sessions')
       .select('userId')
+      .where('isLost', '=', false)
       .where('orgId', '=', tx.orgId)
       .where(sql<boolean>`user_id = ANY(${alerts.map(({ recipientId }) => recipientId)})`)
       .execute(),
@@ -109,7 +110,7 @@ export const textRequests = observeRecords('alert', async (tx, changes) => {
 });
 
 /** The recent requests that asked the user and the notices in force that they have, newest first. */
-export function listOwnRequests(tx: ReadTransaction, userId: string): Promise<TeamRequest[]> {
+function listOwnRequests(tx: ReadTransaction, userId: string): Promise<TeamRequest[]> {
   return tx.find('request', (query) =>
     query
       .where(

@@ -1,6 +1,6 @@
 import { Anchor, Checkbox, Input, SegmentedControl, Stack, TextInput } from '@mantine/core';
 import { useDraftRecipients, useReach } from '@safety/client/musters/send-hooks';
-import { useRecords } from '@safety/client/react/record-hooks';
+import { useOrg, useRecords } from '@safety/client/react/record-hooks';
 import { useSession } from '@safety/client/react/session-hooks';
 import type { Team } from '@safety/core/accounts/records';
 import { MAX_ASSEMBLY_POINTS, musterCommands } from '@safety/core/musters/commands';
@@ -55,6 +55,7 @@ interface SendDialogProps extends EditorProps {
 export function SendDialog({ id, initialKind, teams, onClose }: SendDialogProps): ReactNode {
   const session = useSession();
   const navigate = useNavigate();
+  const { hasSmsGateway } = useOrg();
   const assemblyPoints = useRecords('assemblyPoint');
   const hasPoints = assemblyPoints.length > 0;
   const firstTeamIds = teams.slice(0, 1).map((team) => team.id);
@@ -108,7 +109,7 @@ export function SendDialog({ id, initialKind, teams, onClose }: SendDialogProps)
         <>
           <Checkbox
             label={t(sendMessages.urgent)}
-            description={t(sendMessages.urgentHint)}
+            description={t(sendMessages.urgentHint, { hasSmsGateway })}
             {...fields.getInputProps('urgent', { type: 'checkbox' })}
           />
           <TextInput

@@ -1,3 +1,4 @@
+import { useOrg } from '@safety/client/react/record-hooks';
 import { useSession } from '@safety/client/react/session-hooks';
 import { sendMessages } from '@safety/core/musters/send-messages';
 import { DAY_MS, toTimestamp } from '@safety/core/time';
@@ -19,13 +20,14 @@ export function NoticeFields({ draft: { urgent, expiresAt }, errors, onChange }:
   const { formatDateTime } = useFormatter();
   const { DateTimePicker } = useDevice();
   const session = useSession();
+  const { hasSmsGateway } = useOrg();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <Stack>
       <RowGroup>
         <SwitchRow
           title={t(sendMessages.urgent)}
-          subtitle={t(sendMessages.urgentHint)}
+          subtitle={t(sendMessages.urgentHint, { hasSmsGateway })}
           isChecked={urgent}
           onChange={(isChecked) => onChange({ urgent: isChecked })}
         />

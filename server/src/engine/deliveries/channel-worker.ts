@@ -19,6 +19,8 @@ export const SEND_TIMEOUT_MS = 15 * SECOND_MS;
 export const LEASE_MS = SEND_TIMEOUT_MS + 5 * SECOND_MS;
 /** For each organization and endpoint, so an emergency waits neither behind a muster nor behind another organization. */
 export const SEND_SLOTS_PER_URGENCY = 32;
+/** The attempts of one lease run in step, so a larger one would block the event loop while an SOS waits. */
+const MAX_LEASE_SIZE = 64;
 
 /** Sends one channel's deliveries, at least once each, outside any transaction. */
 export class ChannelWorker {
@@ -97,7 +99,7 @@ export class ChannelWorker {
 
   async #fillSlots(connection: Connection, queue: DeliveryQueue): Promise<void> {
     const now = this.clock.getTime();
-    const limit = this.#slots.countFree(queue, now);
+    const limit = Math.min(this.#slots.countFree(queue, now), MAX_LEASE_SIZE);
     if (limit <= 0) return;
     const lease = {
       channel: this.channel.name,

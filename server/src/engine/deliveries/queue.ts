@@ -1,5 +1,6 @@
 import { URGENCIES, type Urgency } from '@safety/core/alert-definition';
 import { toTimestamp } from '@safety/core/time';
+import { memoize } from 'es-toolkit';
 import { NIL as NIL_UUID } from 'uuid';
 import {
   formatOpaqueArray,
@@ -145,6 +146,7 @@ const DELETE_DELIVERIES = prepareStatement(`
 
 export function bindDeliveryInsert(orgId: string, now: number, deliveries: NewDelivery[]): BoundStatement[] {
   if (deliveries.length === 0) return [];
+  const getQueuedAt = memoize((delayMs: number) => toTimestamp(now + delayMs));
   const rows = deliveries.map(
     ({
       urgency,
@@ -159,7 +161,7 @@ export function bindDeliveryInsert(orgId: string, now: number, deliveries: NewDe
       endpointId,
       isGroupable,
       isRateLimited,
-      queuedAt: toTimestamp(now + delayMs),
+      queuedAt: getQueuedAt(delayMs),
       ...fields,
     }),
   );
