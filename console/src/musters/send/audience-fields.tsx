@@ -3,6 +3,7 @@ import {
   Checkbox,
   Group,
   MultiSelect,
+  NativeSelect,
   NumberInput,
   SegmentedControl,
   Stack,
@@ -19,11 +20,11 @@ import { MAX_AREA_RADIUS_KM } from '@safety/core/musters/records';
 import { sendMessages } from '@safety/core/musters/send-messages';
 import { usePlaces } from '@safety/client/places/hooks';
 import { compact } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { LazySafetyMap } from '../../maps/lazy-safety-map';
 import { useCamera } from '../../maps/use-camera';
 import { t } from '../../ui/format';
-import { getPickerProps } from '../../ui/picker-props';
+import { getPickerProps, listOptions } from '../../ui/picker-props';
 import type { DraftFieldProps } from './draft-form';
 
 const AUDIENCE_OPTIONS = (['teams', 'area'] as const).map((value) => ({
@@ -77,19 +78,45 @@ function AreaFields({ fields, draft: { center, radiusKm } }: DraftFieldProps): R
   );
 }
 
+/** One team, the usual case, takes a single choice. */
 function TeamsField({ fields, teams }: Pick<DraftFieldProps, 'fields'> & { teams: Team[] }): ReactNode {
-  const allTeamIds = teams.map(({ id }) => id);
+  const { teamIds } = fields.values;
+  const [isChoosingSeveral, setIsChoosingSeveral] = useState(teamIds.length !== 1);
+  if (isChoosingSeveral)
+    return (
+      <Group align="flex-end">
+        <MultiSelect
+          label={t(sendMessages.teams)}
+          flex={1}
+          {...getPickerProps(teams, ({ name }) => name)}
+          {...fields.getInputProps('teamIds')}
+        />
+        <Button
+          variant="subtle"
+          onClick={() =>
+            fields.setFieldValue(
+              'teamIds',
+              teams.map(({ id }) => id),
+            )
+          }
+        >
+          {t(sendMessages.allTeams)}
+        </Button>
+      </Group>
+    );
   return (
     <Group align="flex-end">
-      <MultiSelect
-        label={t(sendMessages.teams)}
+      <NativeSelect
+        label="Team"
         flex={1}
-        {...getPickerProps(teams, ({ name }) => name)}
-        {...fields.getInputProps('teamIds')}
+        data={listOptions(teams, ({ name }) => name)}
+        value={teamIds[0]}
+        error={fields.errors.teamIds}
+        onChange={(event) => fields.setFieldValue('teamIds', [event.currentTarget.value])}
       />
-      {fields.values.teamIds.length < teams.length && (
-        <Button variant="subtle" onClick={() => fields.setFieldValue('teamIds', allTeamIds)}>
-          {t(sendMessages.allTeams)}
+      {teams.length > 1 && (
+        <Button variant="subtle" onClick={() => setIsChoosingSeveral(true)}>
+          Add teams
         </Button>
       )}
     </Group>
