@@ -15,7 +15,9 @@ test('a manager reads what is on the route, approves the journey, and logs a rad
   const movements = page.getByRole('region', { name: 'Movements' });
   await expect(movements).toContainText('Needs approval');
   await movements.getByRole('link', { name: 'Clinic run' }).click();
-  await expect(page.getByRole('region', { name: 'Incidents along the route' })).toContainText('Roadblock');
+  await expect(page.getByRole('region', { name: 'Incidents along the route', exact: true })).toContainText(
+    'Roadblock',
+  );
   await clickButton(page, 'Approve');
   await expect(page.getByRole('region', { name: 'Log' })).toContainText('Approved');
 
