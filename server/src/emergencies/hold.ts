@@ -19,9 +19,11 @@ export function assertHolder(emergency: Emergency, act: Act): void {
     throw new Problem('forbidden', handlingRefusals.notHolder);
 }
 
-function markHeld(emergency: Emergency, { at, minutes }: Hold): Emergency {
+const getReviewAt = ({ at, minutes }: Hold): string => addToTimestamp(at, minutes * MINUTE_MS);
+
+function markHeld(emergency: Emergency, hold: Hold): Emergency {
   const { acknowledgement } = emergency;
-  const reviewAt = addToTimestamp(at, minutes * MINUTE_MS);
+  const reviewAt = getReviewAt(hold);
   return {
     ...emergency,
     acknowledgement: acknowledgement && { ...acknowledgement, remindedAt: null, reviewAt },
@@ -36,6 +38,6 @@ export async function holdEmergency(tx: Transaction, emergency: Emergency, hold:
   assertHolder(emergency, hold);
 
   const recorded = addTimelineEntry(tx, emergency, { event: 'held', people: [by], at, holdMinutes });
-  tx.update('emergency', { ...markHeld(recorded, hold), deadlineAt: tx.timestamp });
+  tx.update('emergency', { ...markHeld(recorded, hold), deadlineAt: getReviewAt(hold) });
   await acknowledgeOwnAlerts(tx, emergency, hold);
 }
