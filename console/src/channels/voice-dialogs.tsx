@@ -1,7 +1,7 @@
 import { NumberInput, PasswordInput, TextInput } from '@mantine/core';
 import { useSession } from '@safety/client/react/session-hooks';
 import { callLimitInputSchema, voiceEndpoints } from '@safety/core/voice/endpoints';
-import { voiceServiceInputSchema } from '@safety/core/voice/settings';
+import { voiceServiceInputSchema } from '@safety/core/channels/voice-settings';
 import type { ReactNode } from 'react';
 import { FormDialog } from '../ui/form';
 import { useSchemaForm } from '../ui/use-schema-form';

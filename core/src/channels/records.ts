@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema, httpUrlSchema, idSchema, nameSchema, recordKeyFields } from '../fields';
 import { defineRecord } from '../record-definition';
-import { storedVoiceServiceSchema } from '../voice/settings';
+import { storedVoiceServiceSchema } from './voice-settings';
 
 export const WEBHOOK_EVENTS = [
   'emergency.opened',

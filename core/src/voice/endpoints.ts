@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { channelStateSchema } from '../channels/endpoints';
 import { defineEndpoint } from '../endpoint-definition';
-import { dailyCallLimitSchema, voiceServiceInputSchema } from './settings';
+import { dailyCallLimitSchema, voiceServiceInputSchema } from '../channels/voice-settings';
 
 const voiceStatusSchema = channelStateSchema.extend({
   service: z

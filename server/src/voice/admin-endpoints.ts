@@ -1,6 +1,6 @@
 import { Problem } from '@safety/core/problem';
 import { voiceEndpoints, type VoiceStatus } from '@safety/core/voice/endpoints';
-import { DEFAULT_DAILY_CALL_LIMIT } from '@safety/core/voice/settings';
+import { DEFAULT_DAILY_CALL_LIMIT } from '@safety/core/channels/voice-settings';
 import { getLinkOrigin } from '../administration/password-links';
 import { readLastAttempt } from '../channels/admin-endpoints';
 import { readChannelSettings, updateChannelSettings } from '../channels/channel-settings';

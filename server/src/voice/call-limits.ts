@@ -1,5 +1,5 @@
 import { toTimestamp } from '@safety/core/time';
-import { CALL_INTERVAL_MS, MAX_CALLS_PER_EMERGENCY } from '@safety/core/voice/settings';
+import { CALL_INTERVAL_MS, MAX_CALLS_PER_EMERGENCY } from '@safety/core/channels/voice-settings';
 import { countBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { prepareStatement, type Connection } from '../database/connection';

@@ -1,5 +1,5 @@
 import { listCurrentRecipients, type Emergency } from '@safety/core/emergencies/records';
-import { CALL_DELAY_MS } from '@safety/core/voice/settings';
+import { CALL_DELAY_MS } from '@safety/core/channels/voice-settings';
 import { difference, groupBy } from 'es-toolkit';
 import { getChannelSettings } from '../channels/channel-settings';
 import type { NewDelivery } from '../engine/deliveries/queue';
@@ -7,7 +7,11 @@ import { observeRecords } from '../engine/writes/handlers';
 import { VOICE_CHANNEL } from './voice-service';
 
 /** A call that is placed after `delayMs`, if one of `emergencyIds` then still awaits the recipient. */
-export function createCallDelivery(recipientId: string, emergencyIds: string[], delayMs: number): NewDelivery {
+export function createCallDelivery(
+  recipientId: string,
+  emergencyIds: string[],
+  delayMs: number,
+): NewDelivery {
   return {
     channel: VOICE_CHANNEL,
     urgency: 'emergency',

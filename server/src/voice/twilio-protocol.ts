@@ -1,6 +1,6 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { Language } from '@safety/core/i18n';
-import type { VoiceService } from '@safety/core/voice/settings';
+import type { VoiceService } from '@safety/core/channels/voice-settings';
 import { escape } from 'es-toolkit';
 import { hashSecret } from '../hash-secret';
 import type { OutboundRequest } from '../outbound/outbound-http';

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@safety/core/time';
-import { CALL_INTERVAL_MS, type VoiceService } from '@safety/core/voice/settings';
+import { CALL_INTERVAL_MS, type VoiceService } from '@safety/core/channels/voice-settings';
 import { intersection, invariant } from 'es-toolkit';
 import { VERBATIM_KIND, type ComposeContext } from '../channels/message-composer';
 import { createComposerRunner } from '../channels/run-composer';
@@ -39,7 +39,11 @@ function describeCall({ ids: [id], targetId, attemptCount }: Delivery): NewCall 
 }
 
 /** Null if none of the delivery's emergencies needs a call any longer. */
-async function planCall(engine: Engine, context: ComposeContext, delivery: Delivery): Promise<CallPlan | null> {
+async function planCall(
+  engine: Engine,
+  context: ComposeContext,
+  delivery: Delivery,
+): Promise<CallPlan | null> {
   const call = describeCall(delivery);
   const [number, awaiting] = await Promise.all([
     readCallableNumber(context, call.recipientId),
@@ -50,14 +54,24 @@ async function planCall(engine: Engine, context: ComposeContext, delivery: Deliv
   const dueIds = await filterCallableIds(context.connection, call, queuedIds);
   if (!number || dueIds.length === 0) return null;
   const handling = await getAttemptHandling(engine, context, awaiting, call.recipientId);
-  return { call: { ...call, emergencyIds, isDiscreet: handling.isDiscreet ?? false }, number, dueIds, handling };
+  return {
+    call: { ...call, emergencyIds, isDiscreet: handling.isDiscreet ?? false },
+    number,
+    dueIds,
+    handling,
+  };
 }
 
 export function createVoiceChannel(engine: Engine, http: OutboundHttp): Channel {
   const { clock, database, secrets, writer } = engine;
   const runComposer = createComposerRunner(engine);
 
-  function createSender({ orgId }: Delivery, service: VoiceService, callId: string, to: string): PreparedDelivery['send'] {
+  function createSender(
+    { orgId }: Delivery,
+    service: VoiceService,
+    callId: string,
+    to: string,
+  ): PreparedDelivery['send'] {
     return async (signal) => {
       try {
         const authToken = requireReadable(secrets.open(VOICE_AUTH_TOKEN, orgId, service.sealedAuthToken));

@@ -1,4 +1,4 @@
-import type { VoiceService } from '@safety/core/voice/settings';
+import type { VoiceService } from '@safety/core/channels/voice-settings';
 import { z } from 'zod';
 import { readChannelSettings } from '../channels/channel-settings';
 import type { Engine } from '../engine/engine';
