@@ -4,6 +4,7 @@ import { Api } from './api';
 import { readCredentials, writeCredentials, type Credentials } from './credentials';
 import { findEmergencyNumber } from './emergencies/alarm-status';
 import { listUnsentPins } from './emergencies/unsent-pins';
+import { prepareWipe } from './lost-phones/prepare-wipe';
 import { PendingSignOuts } from './pending-sign-outs';
 import type { ClientPorts } from './ports';
 import { Session } from './session';
@@ -33,6 +34,7 @@ export type ClientState =
 export class Client {
   readonly state = createStore<ClientState>(() => ({ status: 'starting' }));
   #starting: Promise<void> | null = null;
+  #isHandlingLostPhone = false;
   readonly #pendingSignOuts: PendingSignOuts;
 
   constructor(private readonly ports: ClientPorts) {
@@ -117,10 +119,20 @@ export class Client {
     const session: Session = new Session(
       credentials,
       this.ports,
-      ({ isPhoneLost }) => void (isPhoneLost ? this.#wipe(session) : this.#closeSession(session, true)),
+      ({ isPhoneLost }) =>
+        void (isPhoneLost ? this.#handleLostPhone(session) : this.#closeSession(session, true)),
     );
     await session.start();
     this.state.setState({ status: 'signedIn', session }, true);
+  }
+
+  /** If the phone is not wiped now, the next refused request calls this again. */
+  async #handleLostPhone(session: Session): Promise<void> {
+    if (this.#isHandlingLostPhone) return;
+    this.#isHandlingLostPhone = true;
+    const mustWipe = await prepareWipe(session).catch(this.ports.reportError);
+    this.#isHandlingLostPhone = false;
+    if (mustWipe && session === this.getSession()) await this.#wipe(session);
   }
 
   /** The credentials go last, so that a wipe that is interrupted starts again at the next launch. */

@@ -11,7 +11,6 @@ import { createStore } from 'zustand/vanilla';
 import { Api, reportDefect } from './api';
 import { writeCredentials, type Credentials } from './credentials';
 import { LocalValues } from './local-values';
-import { prepareWipe } from './lost-phones/prepare-wipe';
 import { DirectWriter } from './outbox/direct-writer';
 import { Outbox, type WriteInput } from './outbox/outbox';
 import type { SignOut } from './pending-sign-outs';
@@ -51,7 +50,6 @@ export class Session {
   #connector: Synchronizer | OwnSafetyPoller;
   #areIncidentsLoaded = false;
   #isRenewing = false;
-  #isPreparingWipe = false;
   #isStopped = false;
 
   constructor(
@@ -239,17 +237,8 @@ export class Session {
   #handleUnauthenticated(problem: Problem): void {
     if (this.#isStopped) return;
     if (problem.code === 'session_revoked') this.onRevoked({ isPhoneLost: false });
-    else if (problem.code === 'phone_lost') void this.#handleLostPhone();
+    else if (problem.code === 'phone_lost') this.onRevoked({ isPhoneLost: true });
     else if (!this.state.getState().isExpired) this.#enterExpiredState();
-  }
-
-  /** If the phone is not wiped now, the next refused request calls this again. */
-  async #handleLostPhone(): Promise<void> {
-    if (this.#isPreparingWipe) return;
-    this.#isPreparingWipe = true;
-    const mustWipe = await prepareWipe(this.api, this.outbox, this.localValues).catch(this.ports.reportError);
-    this.#isPreparingWipe = false;
-    if (mustWipe && !this.#isStopped) this.onRevoked({ isPhoneLost: true });
   }
 
   /** It resets the cursor, so call it only while no sync request is in flight, or just before reconnecting. */

@@ -3,11 +3,10 @@ import { pinCommands } from '@safety/core/emergencies/pins/commands';
 import { Problem } from '@safety/core/problem';
 import { ownSafetyEndpoint } from '@safety/core/protocol/sync';
 import { attemptAsync } from 'es-toolkit';
-import type { Api } from '../api';
 import { listUnsentPins } from '../emergencies/unsent-pins';
-import type { LocalValues } from '../local-values';
 import type { Outbox } from '../outbox/outbox';
 import { isPending, type OutboxEntry } from '../outbox/outbox-entry';
+import type { Session } from '../session';
 import { COUNTING_SOS_ID } from '../sos/countdown';
 
 const raisesAlarm = ({ command, body }: OutboxEntry): boolean =>
@@ -27,7 +26,7 @@ async function keepOnlyAlarms(outbox: Outbox): Promise<void> {
  * Call it when the server has answered `phone_lost`. Sends the queued alarms, and resolves to whether the
  * phone must now be wiped: one of them may have opened an emergency, which it then goes on tracking.
  */
-export async function prepareWipe(api: Api, outbox: Outbox, localValues: LocalValues): Promise<boolean> {
+export async function prepareWipe({ api, outbox, localValues }: Session): Promise<boolean> {
   await keepOnlyAlarms(outbox);
   await outbox.flushUrgentLanes();
   const listAlarms = (): OutboxEntry[] => outbox.state.getState().entries.filter(raisesAlarm);
