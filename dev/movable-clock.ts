@@ -21,6 +21,7 @@ export function createFrozenClock(time: number): Clock {
 /** Follows `base`, plus an offset that can jump forward and wakes the timeouts that it passes. */
 export class MovableClock implements Clock {
   offsetMs = 0;
+  #pauseCount = 0;
   readonly #timeouts = new Set<ScheduledTimeout>();
 
   constructor(private readonly base: Clock) {}
@@ -36,6 +37,10 @@ export class MovableClock implements Clock {
   /** As the server's clock, it overrides the database's time. */
   synchronize(): number {
     return this.getTime();
+  }
+
+  getPauseCount(): number {
+    return this.#pauseCount;
   }
 
   setTimeout(callback: () => void, delayMs: number): CancelTimeout {
@@ -56,6 +61,12 @@ export class MovableClock implements Clock {
       if (timeout.dueTime <= this.getMonotonicTime()) this.#fireTimeout(timeout);
       else this.#armTimeout(timeout);
     }
+  }
+
+  /** Like `advance`, but the server counts as suspended meanwhile. */
+  advancePaused(durationMs: number): void {
+    this.#pauseCount += 1;
+    this.advance(durationMs);
   }
 
   #armTimeout(timeout: ScheduledTimeout): void {

@@ -32,6 +32,7 @@ export class WriteMonitor {
   readonly loop: Loop;
   /** From a failure, or this process's start, until a probe succeeds. */
   #needsProbe = true;
+  #probedPauseCount = 0;
   #lastStorageFailureTime = -Infinity;
   #graceEndTime = -Infinity;
 
@@ -64,8 +65,13 @@ export class WriteMonitor {
 
   /** Until this time, phones may still be retrying the writes that an outage refused. */
   async readGraceEndTime(): Promise<number> {
-    if (this.#needsProbe) await this.loop.runNow();
+    if (this.#wasInterrupted()) await this.loop.runNow();
     return this.#graceEndTime;
+  }
+
+  /** Whether this process has failed to write, or stood still, since its last successful probe. */
+  #wasInterrupted(): boolean {
+    return this.#needsProbe || this.clock.getPauseCount() !== this.#probedPauseCount;
   }
 
   async #probe(): Promise<void> {
@@ -73,12 +79,14 @@ export class WriteMonitor {
       await this.database.runInSystemScope(async (connection) => {
         await connection.executeScript(ALLOCATE_BLOCK_SQL);
         const now = this.clock.synchronize(await readDatabaseTime(connection));
+        const pauseCount = this.clock.getPauseCount();
         const times = [now, now - 2 * PROBE_INTERVAL_MS, now + OUTAGE_GRACE_MS];
         const [row] = await connection.execute(RECORD_AVAILABILITY, [
           ...times.map(toTimestamp),
-          this.#needsProbe,
+          this.#wasInterrupted(),
         ]);
         if (row) this.#graceEndTime = Date.parse(row.graceEndsAt);
+        this.#probedPauseCount = pauseCount;
       }, 'alarms');
       this.#needsProbe = false;
     } catch (error) {

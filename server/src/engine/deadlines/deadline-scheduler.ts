@@ -85,14 +85,16 @@ export class DeadlineScheduler extends EventEmitter<{ handled: [latenessMs: numb
   async #scan(): Promise<void> {
     const { database, clock, writeMonitor } = this.dependencies;
     // The database answers before the grace is read, so the first scan after an outage cannot miss it.
-    clock.synchronize(await database.runInSystemScope(readDatabaseTime, 'alarms'));
-    const isInGrace = (await writeMonitor.readGraceEndTime()) > clock.getTime();
+    const now = clock.synchronize(await database.runInSystemScope(readDatabaseTime, 'alarms'));
+    const isInGrace = (await writeMonitor.readGraceEndTime()) > now;
     const handlers = this.handlers.filter(({ waitsAfterOutage }) => !(isInGrace && waitsAfterOutage));
-    await database.runInSystemScope((connection) => this.#startDueSweeps(connection, handlers), 'alarms');
+    await database.runInSystemScope(
+      (connection) => this.#startDueSweeps(connection, handlers, now),
+      'alarms',
+    );
   }
 
-  async #startDueSweeps(connection: Connection, handlers: DeadlineHandler[]): Promise<void> {
-    const now = this.dependencies.clock.getTime();
+  async #startDueSweeps(connection: Connection, handlers: DeadlineHandler[], now: number): Promise<void> {
     const times = [now, now + SCAN_INTERVAL_MS].map(toTimestamp);
     let oldestOverdueMs = 0;
     for (const handler of handlers) {
