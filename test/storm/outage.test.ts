@@ -1,10 +1,11 @@
 import { MINUTE_MS, SECOND_MS } from '@safety/core/time';
+import { createDatabaseClock } from '@safety/server/clock';
 import { OUTAGE_GRACE_MS } from '@safety/server/engine/write-monitor';
 import { expect, test } from 'vitest';
-import { startTimer } from '../emergencies/support';
+import { registerPushToken, startTimer } from '../emergencies/support';
 import { startDatabaseProxy } from '../faults/tcp-proxy';
 import { formatQueuedHeader } from '../support/queued-header';
-import { startStandardScenario } from '../support/scenario';
+import { START_TIME, startStandardScenario } from '../support/scenario';
 
 const OUTAGE_MS = 90 * SECOND_MS;
 
@@ -63,4 +64,42 @@ test('a server that starts beside a working one delays no timer', async () => {
   await scenario.servers.shift().stop();
   await scenario.advance(SECOND_MS);
   await scenario.expectAlerts([manager, 'timer_missed']);
+});
+
+test('a timer that was missed while the server was suspended alerts only after the grace', async () => {
+  const { scenario, worker, manager } = await startStandardScenario();
+  await startTimer(worker);
+  await scenario.advance(6 * MINUTE_MS);
+
+  scenario.clock.advancePaused(OUTAGE_MS);
+  await scenario.settle();
+
+  await scenario.expectAlerts();
+  await scenario.advance(OUTAGE_GRACE_MS);
+  await scenario.expectAlerts([manager, 'timer_missed']);
+});
+
+test.each([
+  [SECOND_MS, 0],
+  [OUTAGE_MS, 1],
+])("%i ms between two readings of the database's clock count as %i pauses", (gapMs, expected) => {
+  const clock = createDatabaseClock();
+  clock.synchronize(START_TIME);
+  clock.synchronize(START_TIME + gapMs);
+  expect(clock.getPauseCount()).toBe(expected);
+});
+
+test('a reminder that an outage delayed does not repeat "due"', async () => {
+  const sentKinds = [];
+  const pushSender = { send: () => Promise.reject(new Error('The push service is down')) };
+  const { scenario, worker } = await startStandardScenario({ pushSender });
+  await registerPushToken(worker);
+  await startTimer(worker);
+  await scenario.advance(4 * MINUTE_MS);
+
+  pushSender.send = async (_pushId, { kind }) => sentKinds.push(kind);
+  await restartAfter(scenario, OUTAGE_MS);
+  await scenario.advance(OUTAGE_GRACE_MS);
+
+  expect(sentKinds).toEqual(['timer_due']);
 });

@@ -11,7 +11,10 @@ import { isExpired, raiseMissedTimers } from './missed-timers';
 import { messages } from './messages';
 import { saveTimer } from './save-timer';
 
-function getPromptKind({ dueAt }: SafetyTimer, now: number): keyof typeof timerPushKinds {
+type PromptKind = keyof typeof timerPushKinds;
+const PROMPT_KINDS = Object.keys(timerPushKinds) as PromptKind[];
+
+function getPromptKind({ dueAt }: SafetyTimer, now: number): PromptKind {
   return Date.parse(dueAt) <= now ? 'timer_due' : 'timer_reminder';
 }
 
@@ -33,16 +36,17 @@ async function promptOwners(tx: Transaction, timers: SafetyTimer[]): Promise<voi
   );
 }
 
-/** Prompts only if the owner has not checked in or extended since. */
-export const timerPromptComposer: MessageComposer = {
-  kinds: Object.keys(timerPushKinds),
+/** False once the owner has checked in or extended, and for a reminder that the next prompt has overtaken. */
+function needsPrompt(timer: SafetyTimer, kind: PromptKind, now: number): boolean {
+  return !timer.endedAt && getTimerSchedule(timer).reminderTime <= now && getPromptKind(timer, now) === kind;
+}
+
+export const timerPromptComposers = PROMPT_KINDS.map((kind): MessageComposer => ({
+  kinds: [kind],
   async compose({ loadRecords, channel, now, t }, timerIds) {
     const timers = await loadRecords('safetyTimer', timerIds);
-    const timer = timers.find(
-      (candidate) => !candidate.endedAt && getTimerSchedule(candidate).reminderTime <= now,
-    );
+    const timer = timers.find((candidate) => needsPrompt(candidate, kind, now));
     if (!timer) return null;
-    const kind = getPromptKind(timer, now);
     const { urgency, lockScreenText } = timerPushKinds[kind];
     const text = t(lockScreenText);
     const pinSets = channel === 'sms' ? await loadRecords('pinSet', [timer.userId]) : [];
@@ -53,7 +57,7 @@ export const timerPromptComposer: MessageComposer = {
       push: { kind, refId: timer.id, urgency, text, count: 1 },
     };
   },
-};
+}));
 
 export const timerDeadlines = handleDeadlines('safetyTimer', {
   waitsAfterOutage: true,

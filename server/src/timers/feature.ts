@@ -6,7 +6,7 @@ import type { FeatureFactory } from '../engine/feature';
 import { handleCommand } from '../engine/writes/handlers';
 import { startTimer, updateTimer } from './commands';
 import { timerDataRules } from './data-rules';
-import { timerDeadlines, timerPromptComposer } from './deadlines';
+import { timerDeadlines, timerPromptComposers } from './deadlines';
 import { missedTimerObservers } from './missed-timers';
 import { startTextedTimer, updateTextedTimer } from './texts';
 
@@ -16,7 +16,7 @@ const listUserIds = (inputs: { viewer: { userId: string } }[]): string[] =>
 export const createTimersFeature: FeatureFactory = (engine) => ({
   ...timerDataRules,
   messageComposers: [
-    timerPromptComposer,
+    ...timerPromptComposers,
     { ...defaultAlertComposer, kinds: ['timer_ended'], textsDeactivatedUsers: true },
   ],
   textCommands: [startTextedTimer, updateTextedTimer],
