@@ -5,7 +5,7 @@ import { startSmsScenario } from '../channels/sms-scenario';
 import { listEmergencies, raiseSos, registerPushToken } from '../emergencies/support';
 import { startStandardScenario } from '../support/scenario';
 import { startSmtpReceiver } from '../support/smtp-receiver';
-import { missTimers } from './support';
+import { missTimers, startGroupScenario } from './support';
 
 /** The team has no manager, so each timer alerts the responder at once. */
 async function missTimersOneByOne(context, count) {
@@ -104,4 +104,15 @@ test('an all-clear that waits for its turn is dropped when a graver outcome repl
 
   expect(listSentTexts().slice(4)).toMatchObject([{ text: expect.stringContaining('Died') }]);
   await scenario.expectAlertCounts({ sos: 2, all_clear: 1, emergency_closed: 1 });
+});
+
+test('a repeat counts an SOS and missed timers separately', async () => {
+  const { scenario, responder } = await startGroupScenario();
+  await registerPushToken(responder);
+
+  await scenario.advance(MINUTE_MS);
+
+  const text =
+    'Emergency: a colleague needs help. Open the app now.\nA colleague missed a check-in. Open the app now. (22)';
+  expect(scenario.pushes).toMatchObject([{ kind: 'sos', hints: { count: 1, text } }]);
 });

@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { attempt, groupBy } from 'es-toolkit';
 import { getNotificationStyle } from '../alert-definition';
 import { findAlertDefinition } from '../alert-kinds';
 import { markDrill } from '../emergencies/wording';
@@ -27,11 +27,17 @@ export function formatAlert(alert: AlertContent, t: Translate): AlertWording {
   );
 }
 
-/** The text of a notification that stands for several alerts of one kind. It says "drill" only if all are. */
-export function formatLockScreenText(
-  alerts: readonly [AlertContent, ...AlertContent[]],
-  t: Translate,
-): string {
-  const { lockScreenText } = formatAlert(alerts.find(({ details }) => !details.drill) ?? alerts[0], t);
-  return alerts.length > 1 ? `${lockScreenText} (${alerts.length})` : lockScreenText;
+/**
+ * The text of a notification that stands for several alerts: a line for each distinct lock-screen text,
+ * with its own count. A kind's line says "drill" only if all of its alerts are drills.
+ */
+export function formatLockScreenText(alerts: readonly AlertContent[], t: Translate): string {
+  const countsByText = new Map<string, number>();
+  for (const group of Object.values(groupBy(alerts, ({ kind }) => kind))) {
+    const alert = group.find(({ details }) => !details.drill) ?? group[0];
+    if (!alert) continue;
+    const { lockScreenText } = formatAlert(alert, t);
+    countsByText.set(lockScreenText, (countsByText.get(lockScreenText) ?? 0) + group.length);
+  }
+  return [...countsByText].map(([text, count]) => (count > 1 ? `${text} (${count})` : text)).join('\n');
 }

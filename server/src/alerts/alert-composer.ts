@@ -16,13 +16,14 @@ export interface CurrentAlert {
   formatExtraLines?: () => string[];
 }
 
-/** One message for `items`, which are of one kind. Null if there are none. */
+/** One message for `items`, the most pressing first. Null if there are none. */
 export function composeAlertMessage(
   { channel, t }: MessageContext,
   items: CurrentAlert[],
   maxDescribedCount = MAX_DESCRIBED_COUNTS[channel],
 ): PersonalMessage | null {
-  const [first, ...others] = items.map(({ alert }) => alert);
+  const alerts = items.map(({ alert }) => alert);
+  const [first] = alerts;
   if (!first) return null;
 
   const paragraphs = items.slice(0, maxDescribedCount).map(({ alert, formatExtraLines }) => {
@@ -39,8 +40,8 @@ export function composeAlertMessage(
       kind: first.kind,
       refId: first.refId,
       urgency,
-      count: items.length,
-      text: formatLockScreenText([first, ...others], t),
+      count: alerts.filter(({ kind }) => kind === first.kind).length,
+      text: formatLockScreenText(alerts, t),
     },
   };
 }
