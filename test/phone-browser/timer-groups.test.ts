@@ -14,5 +14,5 @@ test("a responder acknowledges a team's missed timers at once, which leaves the 
   await page.getByRole('button', { name: 'Acknowledge all 22', exact: true }).click();
 
   await expect.poll(() => listUnansweredKinds(responder)).toEqual(['sos']);
-  await expect(page.getByText('All acknowledged')).toBeVisible();
+  await expect(page.getByText('All acknowledged by Ray Responder')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { listOpenEmergencies } from '@safety/core/emergencies/order';
-import { groupMissedTimers } from '@safety/core/emergencies/timer-groups';
+import { formatTimerGroupHolders, groupMissedTimers } from '@safety/core/emergencies/timer-groups';
+import { getTranslator } from '@safety/core/i18n';
 import { HOUR_MS, toTimestamp } from '@safety/core/time';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
@@ -47,4 +48,11 @@ test.each([
   expect(groupEmergencies(buildEmergencies(3, {}, intervalMs))).toMatchObject([
     { suggestsNetworkFailure: expected },
   ]);
+});
+
+test('an acknowledged group names each of its holders once', () => {
+  const buildHeld = (name) =>
+    buildEmergencies(2, { state: 'acknowledged', acknowledgement: { userId: name, name, remindedAt: null } });
+  const [group] = groupEmergencies(buildHeld('Ray'), buildHeld('Rita'));
+  expect(formatTimerGroupHolders(group, getTranslator('en'))).toBe('All acknowledged by Ray, Rita');
 });

@@ -3,7 +3,11 @@ import { useDisclosure } from '@mantine/hooks';
 import { acknowledgeEmergencies } from '@safety/client/timer-groups/acknowledge-emergencies';
 import { useSession } from '@safety/client/react/session-hooks';
 import { timerGroupMessages as messages } from '@safety/core/emergencies/timer-group-messages';
-import { formatTimerGroupTitle, type TimerGroup } from '@safety/core/emergencies/timer-groups';
+import {
+  formatTimerGroupHolders,
+  formatTimerGroupTitle,
+  type TimerGroup,
+} from '@safety/core/emergencies/timer-groups';
 import { Hand } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { KindAnnunciator } from '../emergencies/emergency-labels';
@@ -42,7 +46,7 @@ export function TimerGroupRow({ group, now }: { group: TimerGroup; now: number }
         {suggestsNetworkFailure && <Text size="sm">{t(messages.networkHint)}</Text>}
         {!needsAcknowledgement && (
           <Text size="sm" fw={700} c="accent">
-            {t(messages.acknowledged)}
+            {formatTimerGroupHolders(group, t)}
           </Text>
         )}
       </div>

@@ -20,10 +20,10 @@ export const timerGroupMessages = defineMessages({
     ar: 'قد تكون شبكة الهاتف معطلة. لم تتأكد سلامة أي منهم.',
   },
   acknowledged: {
-    en: 'All acknowledged',
-    fr: 'Tous pris en charge',
-    es: 'Todas atendidas',
-    ar: 'تم استلامها كلها',
+    en: 'All acknowledged by {names}',
+    fr: 'Tous pris en charge par {names}',
+    es: 'Todas atendidas por {names}',
+    ar: 'استلمها كلها {names}',
   },
   acknowledgeAll: {
     en: 'Acknowledge all {count, number}',

@@ -1,12 +1,14 @@
-import { groupBy, windowed } from 'es-toolkit';
+import { compact, groupBy, uniqBy, windowed } from 'es-toolkit';
 import type { Team } from '../accounts/records';
 import type { Translate } from '../i18n';
 import { MINUTE_MS } from '../time';
 import { needsAcknowledgement } from './acknowledgement';
 import type { Emergency } from './records';
 import { timerGroupMessages as messages } from './timer-group-messages';
+import { formatNames } from './wording';
 
 const MIN_GROUP_SIZE = 3;
+const MAX_NAMED_HOLDERS = 3;
 /** Timers that are missed within this time of each other suggest a common cause. */
 const COMMON_CAUSE_SPAN_MS = 10 * MINUTE_MS;
 
@@ -52,4 +54,14 @@ export function groupMissedTimers(
 export function formatTimerGroupTitle({ teamName, emergencies }: TimerGroup, t: Translate): string {
   const count = emergencies.length;
   return teamName ? t(messages.teamTitle, { count, teamName }) : t(messages.title, { count });
+}
+
+/** For a group that needs no acknowledgement. */
+export function formatTimerGroupHolders({ emergencies }: TimerGroup, t: Translate): string {
+  const holders = uniqBy(
+    compact(emergencies.map(({ acknowledgement }) => acknowledgement)),
+    ({ userId }) => userId,
+  );
+  const names = holders.slice(0, MAX_NAMED_HOLDERS).map(({ name }) => name);
+  return t(messages.acknowledged, { names: formatNames(names, t, holders.length) });
 }

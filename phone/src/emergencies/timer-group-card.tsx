@@ -2,7 +2,11 @@ import { acknowledgeEmergencies } from '@safety/client/timer-groups/acknowledge-
 import { useSession } from '@safety/client/react/session-hooks';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { timerGroupMessages as messages } from '@safety/core/emergencies/timer-group-messages';
-import { formatTimerGroupTitle, type TimerGroup } from '@safety/core/emergencies/timer-groups';
+import {
+  formatTimerGroupHolders,
+  formatTimerGroupTitle,
+  type TimerGroup,
+} from '@safety/core/emergencies/timer-groups';
 import { useMutation } from '@tanstack/react-query';
 import Hand from 'lucide-react-native/icons/hand';
 import type { ReactNode } from 'react';
@@ -39,7 +43,9 @@ export function TimerGroupCard({ group, now, isExpanded, onToggle }: TimerGroupC
         <Text variant="small" color="secondary">
           {formatAge(oldest.openedAt, now)}
         </Text>
-        {!group.needsAcknowledgement && <Text variant="smallStrong">{t(messages.acknowledged)}</Text>}
+        {!group.needsAcknowledgement && (
+          <Text variant="smallStrong">{formatTimerGroupHolders(group, t)}</Text>
+        )}
       </Stack>
       <Stack gap="sm">
         {/* The key resets the busy state when the list reuses this card for another group. */}
