@@ -133,3 +133,25 @@ test('a retry does not announce an emergency that has closed since', async () =>
   expect(await takeVerifiedEvents()).toMatchObject([{ type: 'emergency.closed' }]);
   await scenario.expectAlerts([responder, 'sos']);
 });
+
+test('a retried closing is no all-clear once the person has a new emergency', async () => {
+  const { scenario, worker, responder, receiver, takeVerifiedEvents } = await startWebhookScenario([
+    'emergency.closed',
+  ]);
+  receiver.respond = (response) => response.writeHead(502).end();
+  const first = await worker.put(`/sos/${randomUUID()}`, {});
+  await responder.patch(`/sos/${first.id}`, { action: 'resolve' });
+  await takeVerifiedEvents();
+
+  receiver.respond = (response) => response.end();
+  const second = await worker.put(`/sos/${randomUUID()}`, {});
+  await scenario.advance(2000);
+
+  expect(await takeVerifiedEvents()).toMatchObject([
+    {
+      text: 'Closed: SOS from Wes Worker · Continues in another emergency',
+      data: { refId: first.id, outcome: null, supersededById: second.progress.emergencyId },
+    },
+  ]);
+  await scenario.expectAlertCounts({ sos: 2 });
+});

@@ -6,25 +6,19 @@ import { getLadderAlertKind } from '@safety/core/emergencies/ladder';
 import { KIND_NAMES } from '@safety/core/emergencies/messages';
 import { listOpenEmergencies } from '@safety/core/emergencies/order';
 import { findCurrentRecipient, type Emergency } from '@safety/core/emergencies/records';
-import { listSubjectIds, type EmergencySubject } from '@safety/core/emergencies/subjects';
+import { listSubjectIds } from '@safety/core/emergencies/subjects';
 import { formatEmergencyStatus, formatNames } from '@safety/core/emergencies/wording';
 import { createFormatter } from '@safety/core/formatting';
 import { formatLocality } from '@safety/core/geography/locality';
 import { getTranslator, type Language } from '@safety/core/i18n';
 import { compact, keyBy, sortBy, uniq, without } from 'es-toolkit';
-import { sql } from 'kysely';
 import { composeAlertMessage, MAX_DESCRIBED_COUNTS, type CurrentAlert } from '../alerts/alert-composer';
-import type {
-  ComposeContext,
-  MessageComposer,
-  MessageContext,
-  PersonalMessage,
-} from '../channels/message-composer';
+import type { MessageComposer, MessageContext, PersonalMessage } from '../channels/message-composer';
 import type { Engine } from '../engine/engine';
 import { getAlarmDetails } from './alerts';
 import { getAttemptHandling } from './delivery-attempts';
-import { matchTravellers } from './fellow-travellers';
 import { messages } from './messages';
+import { readOpenEmergencies } from './read-open-emergencies';
 import { listExposedSubjectIds } from './shared-numbers';
 
 export const REPEAT_KIND = 'emergency_repeat';
@@ -89,22 +83,6 @@ function formatSituation(
       : org?.emergencyNumber && t(messages.callEmergencyLine, { number: org.emergencyNumber }),
     ...featureLines.flatMap(({ trailing }) => trailing),
   ]);
-}
-
-/** Those of `subjects`, of their journeys and of their fellow travellers. */
-function readOpenEmergencies(
-  { connection, orgId }: ComposeContext,
-  subjects: EmergencySubject[],
-): Promise<(EmergencySubject & Pick<Emergency, 'kind'>)[]> {
-  const ids = subjects.flatMap(listSubjectIds);
-  return connection.db
-    .selectFrom('emergencies')
-    .select(['subjectId', 'subjectType', 'travellerIds', 'kind'])
-    .where('orgId', '=', orgId)
-    .where(sql<boolean>`(subject_id = ANY(${ids}) OR ${matchTravellers(ids)})`)
-    .where('closedAt', 'is', null)
-    .where('drill', '=', false)
-    .execute();
 }
 
 function isStillTrue(

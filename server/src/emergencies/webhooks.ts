@@ -1,14 +1,16 @@
 import type { WebhookEvent } from '@safety/core/channels/records';
 import { formatEmergencyTitle } from '@safety/core/emergencies/alert-kinds';
 import { isSafeOutcome } from '@safety/core/emergencies/causes';
-import { OUTCOME_NAMES } from '@safety/core/emergencies/messages';
+import { messages, OUTCOME_NAMES } from '@safety/core/emergencies/messages';
 import { isCriticalEmergency, NO_POSITION, type Emergency } from '@safety/core/emergencies/records';
 import { joinParts } from '@safety/core/formatting';
 import { getTranslator } from '@safety/core/i18n';
 import { capitalize, pick } from 'es-toolkit';
+import type { ComposeContext } from '../channels/message-composer';
 import { enqueueWebhooks, observeForWebhooks, type WebhookComposer } from '../channels/webhooks';
 import type { Engine } from '../engine/engine';
 import { getAttemptHandling } from './delivery-attempts';
+import { readOpenEmergencies } from './read-open-emergencies';
 
 const EMERGENCY_EVENTS: Record<Emergency['state'], WebhookEvent> = {
   open: 'emergency.opened',
@@ -73,6 +75,17 @@ function isOutdated(event: WebhookEmergency, current: Emergency): boolean {
   return current.state !== event.state || current.outcome !== event.outcome;
 }
 
+/** While another emergency of the subject is open, a closing must not read as an all-clear, however late it is sent. */
+async function withholdAllClear(
+  context: ComposeContext,
+  event: WebhookEmergency,
+  current: Emergency,
+): Promise<WebhookEmergency> {
+  if (event.drill || !event.outcome || !isSafeOutcome(event.outcome)) return event;
+  const [openEmergency] = await readOpenEmergencies(context, [current]);
+  return openEmergency ? { ...event, outcome: null, supersededById: openEmergency.id } : event;
+}
+
 export function createEmergencyWebhookComposer(engine: Engine): WebhookComposer<WebhookEmergency> {
   const t = getTranslator('en');
   return {
@@ -84,11 +97,17 @@ export function createEmergencyWebhookComposer(engine: Engine): WebhookComposer<
       ]);
       if (!current || (context.isRetry && isOutdated(data, current))) return null;
       const situation =
-        current.state === 'closed' ? data : { ...data, ...pick(current, ['position', 'locality']) };
+        current.state === 'closed'
+          ? await withholdAllClear(context, data, current)
+          : { ...data, ...pick(current, ['position', 'locality']) };
       const outcome = data.outcome && !isSafeOutcome(data.outcome) && t(OUTCOME_NAMES[data.outcome]);
       return {
         data: duressWarning ? { ...situation, subjectPhone: null } : situation,
-        text: joinParts([`${capitalize(data.state)}: ${formatEmergencyTitle(data, t)}`, outcome]),
+        text: joinParts([
+          `${capitalize(data.state)}: ${formatEmergencyTitle(data, t)}`,
+          outcome,
+          situation.supersededById && t(messages.superseded),
+        ]),
         ...(await getAttemptHandling(engine, context, [current], null)),
       };
     },
