@@ -30,15 +30,19 @@ const CHECK_POSITION = prepareStatement<object>(`
   WHERE org_id = $1 AND seq = $2 AND mark = $3
     AND $4 >= (SELECT seq FROM batches WHERE org_id = $1 ORDER BY seq LIMIT 1)`);
 
+const SELECT_CRITICAL_UPDATES = `
+  SELECT seq, record_type AS type, record_id AS id FROM critical_updates WHERE org_id = $1 AND seq > $3 AND topics && $2`;
+
 // A topic in $5 is followed only from $6, so that its new holder learns of no earlier removal.
 const READ_FORWARD = prepareStatement<ChangeRow>(`
-  SELECT DISTINCT change.* FROM unnest($2::text[]) AS held(topic),
+  SELECT change.* FROM unnest($2::text[]) AS held(topic),
     LATERAL (
       SELECT seq, record_type AS type, record_id AS id FROM changes
       WHERE org_id = $1 AND topic = held.topic
         AND seq > greatest($3::bigint, CASE WHEN held.topic = ANY ($5::text[]) THEN $6::bigint END)
       ORDER BY seq LIMIT $4
     ) AS change
+  UNION ${SELECT_CRITICAL_UPDATES}
   ORDER BY seq LIMIT $4`);
 
 const READ_LATEST_CRITICAL = prepareStatement<ChangeRow>(`
@@ -48,6 +52,7 @@ const READ_LATEST_CRITICAL = prepareStatement<ChangeRow>(`
       WHERE org_id = $1 AND topic = held.topic AND seq > $3 AND is_critical
       ORDER BY seq DESC LIMIT $4
     ) AS change
+  UNION ${SELECT_CRITICAL_UPDATES}
   ORDER BY seq DESC LIMIT $4`);
 
 const READ_BACKFILL = prepareStatement<ChangeRow & { topicIndex: number }>(`
@@ -67,7 +72,9 @@ const READ_ALL_TOPICS = prepareStatement<ChangeRow & { topics: Topic[]; lostTopi
     coalesce(array_agg(topic) FILTER (WHERE NOT removed), '{}') AS topics,
     coalesce(array_agg(topic) FILTER (WHERE removed), '{}') AS "lostTopics"
   FROM changes WHERE org_id = $1 AND seq > $2
-  GROUP BY seq, record_type, record_id ORDER BY seq LIMIT $3`);
+  GROUP BY seq, record_type, record_id
+  UNION ALL SELECT seq, record_type, record_id, topics, '{}' FROM critical_updates WHERE org_id = $1 AND seq > $2
+  ORDER BY seq LIMIT $3`);
 
 const READ_ACCESS_CHANGES = prepareStatement<{ userId: string }>(
   'SELECT DISTINCT unnest(access_user_ids) AS "userId" FROM batches WHERE org_id = $1 AND seq > $2',

@@ -29,6 +29,8 @@ const INSERT_BATCH = prepareStatement(
 
 /** `topics` is joined by spaces, because an array parameter cannot hold arrays of different lengths. */
 type SupersededRecord = [type: RecordType, id: string, topics: string];
+type CriticalUpdate = [type: RecordType, id: string, topics: string, seq: number];
+type RecordKey = [type: RecordType, id: string];
 type ChangeRow = [
   type: RecordType,
   id: string,
@@ -59,10 +61,19 @@ const DELETE_SUPERSEDED = prepareStatement(`
       ) AS superseded
   ))`);
 
+const UPSERT_CRITICAL_UPDATES = prepareStatement(`
+  INSERT INTO critical_updates (org_id, record_type, record_id, topics, seq)
+  SELECT $1, unnest($2::text[]), unnest($3::uuid[]), string_to_array(unnest($4::text[]), ' '), unnest($5::bigint[])
+  ON CONFLICT ON CONSTRAINT critical_updates_pkey DO UPDATE SET seq = excluded.seq`);
+
+const DELETE_CRITICAL_UPDATES = prepareStatement(`
+  DELETE FROM critical_updates WHERE org_id = $1 AND (record_type, record_id) IN (
+    SELECT * FROM unnest(${formatOpaqueArray('$2', 'text')}, ${formatOpaqueArray('$3')}))`);
+
 function bindColumns(
   statement: PreparedStatement<never>,
   orgId: string,
-  rows: (SupersededRecord | ChangeRow)[],
+  rows: (RecordKey | SupersededRecord | CriticalUpdate | ChangeRow)[],
 ): BoundStatement[] {
   const columns = rows[0]?.map((_value, index) => formatUnquotedArray(rows.map((row) => row[index])));
   return columns ? [{ statement, values: [orgId, ...columns] }] : [];
@@ -71,6 +82,13 @@ function bindColumns(
 /** A record outside the cache window has no audience in sync; REST still serves it. */
 function getSyncTopics(type: RecordType, record: AnyRecord | undefined, now: number): Topic[] {
   return record && getCacheExpiryTime(type, record) > now ? uniq(getRecordTopics(type, record)) : [];
+}
+
+/** Only such a record has a row in `critical_updates`, which keeps that table small enough for each sync to scan. */
+function isOpenAndCritical(type: RecordType, record: AnyRecord | undefined): boolean {
+  return (
+    record !== undefined && isRecordCritical(type, record) && getCacheExpiryTime(type, record) === Infinity
+  );
 }
 
 /** Numbers and addresses one batch's changes, and binds the statements that log them. */
@@ -89,14 +107,26 @@ export class LogEntryBuilder {
 
   addChanges(recordChanges: RecordChange[]): BoundStatement[] {
     const supersededRecords: SupersededRecord[] = [];
+    const supersededUpdates: RecordKey[] = [];
+    const criticalUpdates: CriticalUpdate[] = [];
     const rows: ChangeRow[] = [];
     for (const { type, id, previous, current: record } of recordChanges) {
       if (previous && record && isServerOnlyChange(type, previous, record)) continue;
       const topics = getSyncTopics(type, record, this.#now);
-      const lostTopics = previous ? difference(getSyncTopics(type, previous, this.#now), topics) : [];
+      const previousTopics = getSyncTopics(type, previous, this.#now);
+      const lostTopics = difference(previousTopics, topics);
       if (topics.length + lostTopics.length === 0) continue;
       const seq = this.#getLastSeq() + 1;
       this.#changes.push({ seq, type, id, record, topics, lostTopics });
+
+      if (isOpenAndCritical(type, previous)) {
+        const hasSameAudience = lostTopics.length === 0 && topics.length === previousTopics.length;
+        if (hasSameAudience && isOpenAndCritical(type, record)) {
+          criticalUpdates.push([type, id, topics.join(' '), seq]);
+          continue;
+        }
+        supersededUpdates.push([type, id]);
+      }
 
       const expirySeconds = record ? Math.ceil(getCacheExpiryTime(type, record) / SECOND_MS) : Infinity;
       const isCritical = isRecordCritical(type, record);
@@ -108,6 +138,8 @@ export class LogEntryBuilder {
     return [
       ...bindColumns(DELETE_SUPERSEDED, this.orgId, supersededRecords),
       ...bindColumns(INSERT_CHANGES, this.orgId, rows),
+      ...bindColumns(DELETE_CRITICAL_UPDATES, this.orgId, supersededUpdates),
+      ...bindColumns(UPSERT_CRITICAL_UPDATES, this.orgId, criticalUpdates),
     ];
   }
 
