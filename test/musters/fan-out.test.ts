@@ -70,7 +70,7 @@ test('a large send whose process died is completed by its deadline', async () =>
   const { scenario, worker } = context;
   const id = await commitFirstJob(context);
   expect((await worker.sync()).get('request', id).isBroadcasting).toBe(true);
-  for (const _job of range(3)) await scenario.advance(FAN_OUT_TIMEOUT_MS);
+  for (let jobCount = 0; jobCount < 3; jobCount += 1) await scenario.advance(FAN_OUT_TIMEOUT_MS);
   await scenario.expectAlertCounts({ request: MEMBER_COUNT });
   expect((await worker.sync()).get('request', id).isBroadcasting).toBe(false);
 });

@@ -1,5 +1,5 @@
 import { Anchor, Checkbox, Input, SegmentedControl, Stack, TextInput } from '@mantine/core';
-import { useDraftRecipients, useReach } from '@safety/client/musters/send-hooks';
+import { useDraftRecipients, useReach } from '@safety/client/sending/hooks';
 import { useOrg, useRecords } from '@safety/client/react/record-hooks';
 import { useSession } from '@safety/client/react/session-hooks';
 import type { Team } from '@safety/core/accounts/records';

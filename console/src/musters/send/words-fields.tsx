@@ -1,5 +1,5 @@
 import { Button, Group, Input, Select, Stack, Textarea } from '@mantine/core';
-import { useTemplates } from '@safety/client/musters/send-hooks';
+import { useTemplates } from '@safety/client/sending/hooks';
 import { useUser } from '@safety/client/react/record-hooks';
 import { useSession } from '@safety/client/react/session-hooks';
 import { LANGUAGES, type Language } from '@safety/core/i18n';

@@ -25,7 +25,7 @@ import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/text-field';
 import { describeMusterWrite } from '../describe-write';
 import { messages } from '../messages';
-import { NoticeBoard } from '../notices/notice-board';
+import { NoticeBoard } from './notice-board';
 import { MissingRequestScreen, RequestSummary } from '../request-summary';
 import { CloseButton, RemindButton } from './board-actions';
 import { EntryRow, VisitorRow } from './board-rows';

@@ -1,4 +1,4 @@
-import { useDraftRecipients, useReach } from '@safety/client/musters/send-hooks';
+import { useDraftRecipients, useReach } from '@safety/client/sending/hooks';
 import { isPending } from '@safety/client/outbox/outbox-entry';
 import { useSession } from '@safety/client/react/session-hooks';
 import { MAX_ASSEMBLY_POINTS, MAX_LISTED_PEOPLE, musterCommands } from '@safety/core/musters/commands';

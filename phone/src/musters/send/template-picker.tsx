@@ -1,4 +1,4 @@
-import { useTemplates } from '@safety/client/musters/send-hooks';
+import { useTemplates } from '@safety/client/sending/hooks';
 import { useUser } from '@safety/client/react/record-hooks';
 import { requestKindLabels } from '@safety/core/musters/messages';
 import type { RequestTemplate } from '@safety/core/musters/records';

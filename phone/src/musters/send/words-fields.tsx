@@ -1,4 +1,4 @@
-import { useTemplates } from '@safety/client/musters/send-hooks';
+import { useTemplates } from '@safety/client/sending/hooks';
 import { LANGUAGES } from '@safety/core/i18n';
 import { canSaveAsTemplate, getWords, hasTranslations } from '@safety/core/musters/draft';
 import { languageNames, sendMessages } from '@safety/core/musters/send-messages';

@@ -9,8 +9,8 @@ import { usePresence } from '../presence/hooks';
 import { useRecords } from '../react/record-hooks';
 import { useIsOffline, useSession } from '../react/session-hooks';
 import { useEndpoint } from '../react/use-endpoint';
-import { useManagerScope } from './hooks';
-import { selectAudienceMembers } from './selectors';
+import { useManagerScope } from '../musters/hooks';
+import { selectAudienceMembers } from '../musters/selectors';
 
 /** The draft's people as this device knows them. Null until it has an audience, and while positions are loading. */
 export function useDraftRecipients(draft: RequestDraft): User[] | null {
