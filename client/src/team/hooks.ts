@@ -1,5 +1,6 @@
 import type { Team, User } from '@safety/core/accounts/records';
 import { compareNames } from '@safety/core/names';
+import { MAX_TEAMS_PER_POINT } from '@safety/core/places/commands';
 import { listMemberActivities, type MemberStatus } from '@safety/core/team/member-status';
 import { useMemo } from 'react';
 import { selectManagedTeams, selectTeamMembers } from '../musters/selectors';
@@ -78,4 +79,10 @@ export function useMemberStatuses(members: User[], presence: PresenceState, now:
     ],
   );
   return useMemo(() => listMemberStatuses(activities, presence, now), [activities, presence, now]);
+}
+
+/** The teams to which a new site, office or assembly point is limited, unless its author chooses otherwise. */
+export function useDefaultPointTeamIds(): string[] {
+  const teams = useManagedTeams();
+  return teams.length <= MAX_TEAMS_PER_POINT ? teams.map(({ id }) => id) : [];
 }

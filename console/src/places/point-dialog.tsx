@@ -1,5 +1,5 @@
 import { MultiSelect, NativeSelect, Stack, Textarea, TextInput } from '@mantine/core';
-import { useDefaultPointTeamIds } from '@safety/client/places/point-teams';
+import { useDefaultPointTeamIds } from '@safety/client/team/hooks';
 import { useRecords } from '@safety/client/react/record-hooks';
 import { useSession } from '@safety/client/react/session-hooks';
 import { pickEditedFields } from '@safety/core/edits';

@@ -1,4 +1,4 @@
-import { useDefaultPointTeamIds } from '@safety/client/places/point-teams';
+import { useDefaultPointTeamIds } from '@safety/client/team/hooks';
 import { pickEditedFields } from '@safety/core/edits';
 import type { Point } from '@safety/core/geography/position';
 import { MAX_POI_NOTE_LENGTH, placeCommands } from '@safety/core/places/commands';
