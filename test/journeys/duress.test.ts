@@ -115,3 +115,16 @@ test('a duress that began before the departure hides the contacts of those who t
   await scenario.expectAlertCounts({ duress: 2, journey_started: 1 });
   expect(await listWarnedIds(responder)).toEqual([worker.id, teammate.id].sort());
 });
+
+test("an alerted responder gets the travellers' numbers, until any of them is under duress", async () => {
+  const context = await startDepartedScenario();
+  const { scenario, worker, teammate, responder, path } = context;
+  await missWaypoint(context);
+  await scenario.advance(10 * MINUTE_MS);
+  expect((await responder.get(`${path}/phones`)).items).toMatchObject([{ userId: worker.id }]);
+
+  await setPins(teammate);
+  await enterPin(teammate, DURESS_PIN);
+  await scenario.expectAlertCounts({ journey_overdue: 1, duress: 2 });
+  expect((await responder.get(`${path}/phones`)).items).toEqual([]);
+});

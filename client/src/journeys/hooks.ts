@@ -12,7 +12,7 @@ import { use, useMemo } from 'react';
 import { useOpenEmergencies } from '../emergencies/hooks';
 import { useManagerScope } from '../musters/hooks';
 import { IsVisibleContext } from '../react/contexts';
-import { useRecord, useThrottledRecords } from '../react/record-hooks';
+import { useRecord, useRecords, useThrottledRecords } from '../react/record-hooks';
 import { useEndpoint } from '../react/use-endpoint';
 
 /** Positions are outside sync, and a phone on the move reports once a minute. */
@@ -61,6 +61,19 @@ export function useJourneyTrail(journey: Journey): Position[] {
     },
   );
   return (isReadable ? data?.items : undefined) ?? NO_ITEMS;
+}
+
+/** By user id, for staff who do not hold the travellers' own records. */
+export function useTravellerPhones(journey: Journey): Map<string, string> {
+  const { isTraveller, isWatcher } = useJourneyRights(journey);
+  const hasDuress = useRecords('duressWarning').some(({ id }) => journey.userIds.includes(id));
+  const isReadable = isWatcher && !isTraveller && !hasDuress;
+  const { data } = useEndpoint(
+    journeyEndpoints.listPhones,
+    { params: { id: journey.id } },
+    { enabled: use(IsVisibleContext) && isReadable, refetchInterval: POSITION_POLL_INTERVAL_MS },
+  );
+  return new Map(isReadable ? data?.items.map(({ userId, phone }) => [userId, phone]) : []);
 }
 
 /** From the incidents on the device, so that it works offline. `points` must keep its identity between renders. */

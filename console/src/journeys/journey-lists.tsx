@@ -1,5 +1,5 @@
 import { Anchor } from '@mantine/core';
-import { useLinkedEmergencies } from '@safety/client/journeys/hooks';
+import { useLinkedEmergencies, useTravellerPhones } from '@safety/client/journeys/hooks';
 import { useRecords } from '@safety/client/react/record-hooks';
 import { formatEmergencyTitle } from '@safety/core/emergencies/alert-kinds';
 import type { Journey } from '@safety/core/journeys/records';
@@ -7,7 +7,7 @@ import { listWaypointLines } from '@safety/core/journeys/wording';
 import { Circle, CircleCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
-import { CallIconButton } from '../emergencies/call-link';
+import { CallButton, CallIconButton } from '../emergencies/call-link';
 import { getEmergencyPath } from '../shell/paths';
 import { Checklist, ChecklistRow } from '../ui/checklist';
 import { formatter, t } from '../ui/format';
@@ -33,13 +33,18 @@ export function WaypointsPanel({ journey, now }: { journey: Journey; now: number
 
 export function TravellersPanel({ journey }: { journey: Journey }): ReactNode {
   const { userIds, userNames, visitorNames, vehicle, trackerIds } = journey;
+  const phones = useTravellerPhones(journey);
+  function renderCallButton(userId: string): ReactNode {
+    const phone = phones.get(userId);
+    return phone ? <CallButton phoneNumber={phone} /> : <CallIconButton userId={userId} />;
+  }
   const trackers = useRecords('tracker').filter(({ id }) => trackerIds.includes(id));
   return (
     <Panel title="Travellers" isFlush>
       <Checklist>
         {userIds.map((userId, index) => (
           <ChecklistRow key={userId} label={userNames[index]}>
-            <CallIconButton userId={userId} />
+            {renderCallButton(userId)}
           </ChecklistRow>
         ))}
         {visitorNames.map((name, index) => (

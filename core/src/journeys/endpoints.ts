@@ -18,6 +18,9 @@ const journeyPositionSchema = z.object({
 });
 export type JourneyPosition = z.infer<typeof journeyPositionSchema>;
 
+const travellerPhoneSchema = z.object({ userId: idSchema, phone: z.string() });
+export type TravellerPhone = z.infer<typeof travellerPhoneSchema>;
+
 const disclosureSchema = journeySchema
   .pick({ id: true, title: true, departedAt: true, endedAt: true })
   .extend({ readerNames: z.array(z.string()) });
@@ -40,6 +43,15 @@ export const journeyEndpoints = {
     path: '/journeys/:id/trail',
     params: idParamsSchema,
     response: z.object({ items: z.array(positionSchema) }),
+    roles: ROLES,
+  }),
+  listPhones: defineEndpoint({
+    summary:
+      "List the travellers' numbers for staff who watch a journey. Empty while any traveller is under duress",
+    method: 'GET',
+    path: '/journeys/:id/phones',
+    params: idParamsSchema,
+    response: z.object({ items: z.array(travellerPhoneSchema) }),
     roles: ROLES,
   }),
   getCover: defineEndpoint({
@@ -73,7 +85,8 @@ export const journeyEndpoints = {
     roles: ROLES,
   }),
   searchTowns: defineEndpoint({
-    summary: 'Find towns by the start of their name, nearest first. A POST, so that no proxy logs the position',
+    summary:
+      'Find towns by the start of their name, nearest first. A POST, so that no proxy logs the position',
     method: 'POST',
     path: '/town-search',
     body: z.object({ text: createTextSchema(MIN_TOWN_QUERY_LENGTH, 120), near: pointSchema.optional() }),

@@ -26,10 +26,10 @@ export const journeyRefusals = defineMessages({
     ar: 'لا يمكن ذلك إلا لأحد المسافرين أو مديره أو المناوب.',
   },
   notWatcher: {
-    en: 'Only the staff who watch this journey can read its trail.',
-    fr: 'Seules les personnes qui surveillent ce trajet peuvent voir son tracé.',
-    es: 'Solo quienes vigilan este viaje pueden ver su recorrido.',
-    ar: 'لا يطّلع على مسار هذه الرحلة إلا من يراقبها.',
+    en: 'Only the staff who watch this journey can see this.',
+    fr: 'Seules les personnes qui surveillent ce trajet peuvent voir ceci.',
+    es: 'Solo quienes vigilan este viaje pueden ver esto.',
+    ar: 'لا يطّلع على هذا إلا من يراقب هذه الرحلة.',
   },
   notApprover: {
     en: 'Only a manager who is not travelling can approve this journey.',

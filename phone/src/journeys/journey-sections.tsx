@@ -1,6 +1,7 @@
-import { useLinkedEmergencies } from '@safety/client/journeys/hooks';
+import { useLinkedEmergencies, useTravellerPhones } from '@safety/client/journeys/hooks';
 import { useRecords, useUser } from '@safety/client/react/record-hooks';
 import { formatEmergencyTitle } from '@safety/core/emergencies/alert-kinds';
+import type { Person } from '@safety/core/emergencies/causes';
 import type { Journey } from '@safety/core/journeys/records';
 import { describeLogEntry, listWaypointLines } from '@safety/core/journeys/wording';
 import Car from 'lucide-react-native/icons/car';
@@ -8,6 +9,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import type { ReactNode } from 'react';
+import { CallNumberButton } from '../people/call-number-button';
 import { CallButton } from '../people/person-actions';
 import { useOpenRoute } from '../shell/navigation';
 import { Banner } from '../ui/banner';
@@ -34,12 +36,17 @@ export function TravellersSection({ journey }: { journey: Journey }): ReactNode 
   const t = useTranslate();
   const { vehicle, visitorNames, trackerIds, userIds } = journey;
   const isTraveller = userIds.includes(useUser().id);
+  const phones = useTravellerPhones(journey);
+  function renderCallButton({ userId, name }: Person): ReactNode {
+    const phone = phones.get(userId);
+    return phone ? <CallNumberButton name={name} phone={phone} /> : <CallButton userId={userId} />;
+  }
   const trackers = useRecords('tracker').filter(({ id }) => trackerIds.includes(id));
   return (
     <Section title={t(messages.travellers)}>
       <RowGroup>
-        {useTravellers(journey).map(({ userId, name }) => (
-          <Row key={userId} title={name} trailing={!isTraveller && <CallButton userId={userId} />} />
+        {useTravellers(journey).map((person) => (
+          <Row key={person.userId} title={person.name} trailing={!isTraveller && renderCallButton(person)} />
         ))}
         {visitorNames.map((name, index) => (
           <Row key={index} title={name} value={t(messages.visitor)} />

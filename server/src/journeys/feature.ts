@@ -17,6 +17,7 @@ import {
   listColleagues,
   listEmergencyJourneys,
   listJourneyDisclosures,
+  listTravellerPhones,
   readJourneyCover,
 } from './read-journeys';
 import { listJourneyPositions, readJourneyTrail } from './read-trails';
@@ -44,6 +45,9 @@ export const createJourneysFeature: FeatureFactory = (engine) => {
       handleEndpoint(journeyEndpoints.listPositions, ({ viewer }) => listJourneyPositions(engine, viewer)),
       handleEndpoint(journeyEndpoints.getTrail, ({ viewer, params }) =>
         readJourneyTrail(engine, viewer, params.id),
+      ),
+      handleEndpoint(journeyEndpoints.listPhones, ({ viewer, params }) =>
+        listTravellerPhones(engine, viewer, params.id),
       ),
       handleEndpoint(journeyEndpoints.getCover, ({ viewer, params }) =>
         readJourneyCover(engine, viewer, params.id),

@@ -1,8 +1,15 @@
 import { listSupervisorIds } from '@safety/core/accounts/oversight';
 import type { Person } from '@safety/core/emergencies/causes';
 import { MAX_DISCLOSURE_COUNT, type CoverStep } from '@safety/core/emergencies/endpoints';
-import { MAX_COLLEAGUE_COUNT, type JourneyDisclosure } from '@safety/core/journeys/endpoints';
+import { watchesJourney } from '@safety/core/journeys/access';
+import {
+  MAX_COLLEAGUE_COUNT,
+  type JourneyDisclosure,
+  type TravellerPhone,
+} from '@safety/core/journeys/endpoints';
 import type { Journey } from '@safety/core/journeys/records';
+import { journeyRefusals } from '@safety/core/journeys/refusals';
+import { Problem } from '@safety/core/problem';
 import { presentRecord, redactRecord } from '@safety/core/records';
 import type { Viewer } from '@safety/core/viewer';
 import { compact, pick, union, uniq } from 'es-toolkit';
@@ -17,6 +24,27 @@ export async function readVisibleJourney(engine: Engine, viewer: Viewer, id: str
   const journey = presentRecord(viewer, 'journey', stored);
   if (!journey) throw createNotFoundProblem('journey');
   return journey;
+}
+
+/** A traveller never gets them, since an empty list would give a fellow traveller's duress away. */
+export async function listTravellerPhones(
+  engine: Engine,
+  viewer: Viewer,
+  id: string,
+): Promise<{ items: TravellerPhone[] }> {
+  const journey = await readVisibleJourney(engine, viewer, id);
+  if (!watchesJourney(viewer, journey) || journey.userIds.includes(viewer.userId))
+    throw new Problem('forbidden', journeyRefusals.notWatcher);
+  const [users, duressWarnings] = await Promise.all([
+    engine.loadRecords(viewer.orgId, 'user', journey.userIds),
+    engine.loadRecords(viewer.orgId, 'duressWarning', journey.userIds),
+  ]);
+  if (duressWarnings.length > 0) return { items: [] };
+  return {
+    items: users.flatMap(({ id: userId, phone, phoneLostAt }) =>
+      phone && !phoneLostAt ? { userId, phone } : [],
+    ),
+  };
 }
 
 /** The ladder of the travellers' teams, without the travellers. */

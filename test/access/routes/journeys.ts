@@ -16,7 +16,10 @@ export const ROUTES = [
     acceptsExpiredToken: true,
     build: ({ scenario, worker }) => ({
       params: { id: randomUUID() },
-      body: buildPlan(scenario.clock.getTime(), [worker.id], { visitorNames: ['Val Visitor'], trackerIds: [] }),
+      body: buildPlan(scenario.clock.getTime(), [worker.id], {
+        visitorNames: ['Val Visitor'],
+        trackerIds: [],
+      }),
     }),
   },
   {
@@ -34,6 +37,7 @@ export const ROUTES = [
     build: buildUpdate({ action: 'approve', revision: 1 }),
   },
   { route: 'GET /journeys/{id}/trail', allowed: ['manager'], build: createJourneyParams },
+  { route: 'GET /journeys/{id}/phones', allowed: ['manager'], build: createJourneyParams },
   { route: 'GET /journeys/{id}/cover', allowed: ['worker', 'manager'], build: createJourneyParams },
   {
     route: 'GET /emergencies/{id}/journeys',
