@@ -84,7 +84,7 @@ test('a convoy loses signal, is checked in by radio, is warned of an incident, g
     await expectText(base.page, text);
 });
 
-test('a journey reversed offline in two taps says that nobody is watching until it is sent', async () => {
+test('a journey reversed offline in two taps says that nobody is watching until it is sent, and is checked in from the Safety tab', async () => {
   const { scenario, worker } = await startTextsScenario();
   const { path } = await planJourney(scenario, worker, [worker]);
   await worker.patch(path, { action: 'finish' });
@@ -100,6 +100,12 @@ test('a journey reversed offline in two taps says that nobody is watching until 
   await phone.goOnline();
   await expectText(phone.page, 'The server is watching this journey');
   expect((await phone.getState()).backgroundTracking).toMatchObject({ mode: 'standard' });
+
+  await phone.relaunch();
+  await phone.page.getByRole('tab', { name: 'Safety' }).click();
+  await scenario.advance(60 * MINUTE_MS);
+  await getButton(phone.page, 'Check in at Naivasha').click();
+  await expectText(phone.page, 'Next: Nairobi');
 });
 
 test("nearing a waypoint only prompts, and the check-in goes as a text with a fellow traveller's PIN", async () => {

@@ -36,9 +36,12 @@ function NoEmergencies(): ReactNode {
 
 type Entry = Emergency | TimerGroup | TeamEmergency | MemberStatus;
 
-/** Duress, wrong PINs and an emergency that staff opened have no source record. Until alerted, a manager has only this. */
-function hasFlaggedEmergency({ openEmergency, openDuress, welfareFlag }: MemberStatus): boolean {
-  return !openEmergency && (openDuress !== undefined || welfareFlag?.outcome === null);
+/** Duress, wrong PINs, a journey's alarm and an emergency that staff opened have no source record. Until alerted, a manager has only this. */
+function hasFlaggedEmergency({ openEmergency, openDuress, welfareFlag, concerns }: MemberStatus): boolean {
+  return (
+    !openEmergency &&
+    (openDuress !== undefined || welfareFlag?.outcome === null || concerns.includes('journeyAlarm'))
+  );
 }
 
 /** What the user was alerted to comes first, except that missed timers never hide a team member's unanswered call for help. */

@@ -44,8 +44,9 @@ export async function listJourneyPositions(
     db
       .selectFrom('journeys')
       .innerJoinLateral(
-        ({ selectFrom }) =>
-          selectFrom('journeyPoints')
+        (builder) =>
+          builder
+            .selectFrom('journeyPoints')
             .select(['lat', 'lng', 'accuracyM', 'at'])
             .whereRef('journeyId', '=', 'journeys.id')
             .where(matchShownPoints(viewer))
