@@ -33,7 +33,7 @@ export function registerSyncRoutes(app: FastifyInstance, engine: Engine): void {
   );
 
   const onRequest: onRequestHookHandler = (request, _reply, done) => {
-    assertOwnOrigin(request, engine.settings.PUBLIC_URL);
+    assertOwnOrigin(request.headers, engine.settings.PUBLIC_URL);
     done();
   };
   app.get('/live', { websocket: true, schema: { hide: true }, onRequest }, (socket) => {
