@@ -51,6 +51,14 @@ CREATE TABLE scim_users (
 );
 CREATE INDEX scim_users_by_external_id ON scim_users (org_id, external_id);
 
+-- The people whom the directory last called inactive. It can reactivate only these.
+CREATE TABLE scim_inactive_users (
+  org_id uuid NOT NULL,
+  user_id uuid NOT NULL,
+  PRIMARY KEY (org_id, user_id),
+  FOREIGN KEY (org_id, user_id) REFERENCES users DEFERRABLE INITIALLY DEFERRED
+);
+
 CREATE TABLE scim_groups (
   org_id uuid NOT NULL,
   team_id uuid NOT NULL,

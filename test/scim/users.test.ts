@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { ENTRA_USER, startScimScenario } from './support';
 
 const DEACTIVATE = { op: 'Replace', path: 'active', value: 'False' };
+const REACTIVATE = { op: 'Replace', path: 'active', value: 'True' };
 
 test('a created user is a worker, whatever password and roles are sent', async () => {
   const { scenario, admin, directory } = await startScimScenario();
@@ -97,6 +98,30 @@ test('a deactivation holds even if the rest of its request is refused', async ()
     active: false,
     emails: [{ value: worker.email }],
   });
+});
+
+test('a repeated `active: true` does not undo a deactivation by hand', async () => {
+  const { admin, directory } = await startScimScenario();
+  const { id } = await directory.create('/Users', ENTRA_USER);
+  await directory.patch(`/Users/${id}`, DEACTIVATE);
+  await directory.patch(`/Users/${id}`, REACTIVATE);
+  await admin.patch(`/users/${id}`, { active: false });
+
+  const { body } = await directory.request('PUT', `/Users/${id}`, { ...ENTRA_USER, displayName: 'Nia O.' });
+
+  expect(body).toMatchObject({ active: false, displayName: 'Nia O.' });
+});
+
+test('the directory reactivates those whom it has itself called inactive', async () => {
+  const { admin, directory, manager, worker } = await startScimScenario();
+  const created = await directory.create('/Users', { ...ENTRA_USER, active: false });
+  await admin.patch(`/users/${manager.id}`, { active: false });
+  for (const { id } of [manager, worker]) await directory.patch(`/Users/${id}`, DEACTIVATE);
+
+  for (const { id } of [created, manager, worker]) {
+    await directory.patch(`/Users/${id}`, REACTIVATE);
+    expect(await admin.get(`/users/${id}`)).toMatchObject({ active: true });
+  }
 });
 
 test('the last admin cannot be deactivated', async () => {

@@ -23,7 +23,7 @@ export function createScimFeature(engine: Engine): Feature {
     userRemoval: {
       apply: (tx, { orgId, id }) =>
         tx.writeSql(async ({ db }) => {
-          for (const table of ['scimUsers', 'scimMembers'] as const)
+          for (const table of ['scimUsers', 'scimInactiveUsers', 'scimMembers'] as const)
             await db.deleteFrom(table).where('orgId', '=', orgId).where('userId', '=', id).execute();
         }),
     },

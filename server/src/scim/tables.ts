@@ -12,6 +12,7 @@ declare module '../database/tables' {
       createdAt: string;
       updatedAt: string;
     };
+    scimInactiveUsers: { orgId: string; userId: string };
     scimGroups: { orgId: string; teamId: string; externalId: string | null };
     scimMembers: { orgId: string; teamId: string; userId: string };
   }

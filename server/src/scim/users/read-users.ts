@@ -18,6 +18,8 @@ export interface DirectoryUser {
   email: string | null;
   displayName: string;
   active: boolean;
+  /** The directory's last `active` was false. An admin may have changed the account since. */
+  isInactiveInDirectory: boolean;
   /** Null, like the timestamps, for an account that the directory has never written. */
   attributes: UserAttributes | null;
   createdAt: string | null;
@@ -38,7 +40,9 @@ export async function selectUsers(
   { offset, limit } = { offset: 0, limit: USERS_PER_SCAN },
 ): Promise<DirectoryUser[]> {
   const { rows } = await sql<DirectoryUser>`
-    SELECT id, email, display_name, active, attributes, scim_users.created_at, scim_users.updated_at
+    SELECT id, email, display_name, active, attributes, scim_users.created_at, scim_users.updated_at,
+      EXISTS (SELECT FROM scim_inactive_users AS inactive
+        WHERE (inactive.org_id, inactive.user_id) = (users.org_id, users.id)) AS is_inactive_in_directory
     ${buildSource(orgId, condition)} ORDER BY id OFFSET ${offset} LIMIT ${limit}`.execute(db);
   return rows;
 }

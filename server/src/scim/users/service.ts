@@ -65,11 +65,23 @@ async function saveDirectoryUser(
   );
 }
 
+async function saveDirectoryState(tx: Transaction, userId: string, active: boolean): Promise<void> {
+  const row = { orgId: tx.orgId, userId };
+  await tx.writeSql(async ({ db }) => {
+    await db
+      .deleteFrom('scimInactiveUsers')
+      .where((where) => where.and(row))
+      .execute();
+    if (!active) await db.insertInto('scimInactiveUsers').values(row).execute();
+  });
+}
+
 async function setActive(engine: Engine, orgId: string, id: string, active: boolean): Promise<void> {
   const command = active ? 'scim.reactivateUser' : 'scim.deactivateUser';
-  await runDirectoryTask(engine, { orgId, command, recordType: 'user', recordId: id }, async (tx) =>
-    saveUser(tx, { ...(await tx.require('user', id)), active }),
-  );
+  await runDirectoryTask(engine, { orgId, command, recordType: 'user', recordId: id }, async (tx) => {
+    await saveUser(tx, { ...(await tx.require('user', id)), active });
+    await saveDirectoryState(tx, id, active);
+  });
 }
 
 async function saveAttributes(
@@ -96,10 +108,12 @@ async function updateUser(
   edit: EditAttributes,
 ): Promise<void> {
   const user = await readUser(engine, orgId, id);
-  if (active === false && user.active) await setActive(engine, orgId, id, false);
+  if (active === false && (user.active || !user.isInactiveInDirectory))
+    await setActive(engine, orgId, id, false);
   const previous = getAttributes(user);
   if (!isEqual(edit(previous), previous)) await saveAttributes(engine, orgId, id, edit);
-  if (active === true && !user.active) await setActive(engine, orgId, id, true);
+  // Directories repeat `active: true` with every update, which must not undo a deactivation by hand.
+  if (active === true && user.isInactiveInDirectory) await setActive(engine, orgId, id, true);
 }
 
 /** The account that an admin made for this address, which a directory that looks people up by login name cannot find. */
@@ -136,7 +150,10 @@ async function createUser(engine: Engine, orgId: string, body: unknown): Promise
   await runDirectoryTask(
     engine,
     { orgId, command: 'scim.createUser', recordType: 'user', recordId: id },
-    (tx) => saveDirectoryUser(tx, user, null, attributes),
+    async (tx) => {
+      await saveDirectoryUser(tx, user, null, attributes);
+      if (!user.active) await saveDirectoryState(tx, id, false);
+    },
   );
   return id;
 }
