@@ -5,7 +5,10 @@ import type { Engine } from '../../engine/engine';
 import { defineGapKind, type GapTarget } from '../../engine/readiness-gaps';
 import { readSsoOnlyDomains } from '../required-sso';
 
-/** Someone without a password signs in elsewhere, or not at all, and so is no gap. */
+/** Requiring a factor of all workers leaves thousands without one, who would bury the gaps that delay help. */
+export const MAX_NAMED_PEOPLE = 20;
+
+/** Someone without a password signs in elsewhere, or not at all, and so is no gap. Workers come last. */
 const LIST_PEOPLE_WITHOUT_USABLE_FACTOR = prepareStatement<
   GapTarget & { email: string; hasFactor: boolean }
 >(`
@@ -17,7 +20,7 @@ const LIST_PEOPLE_WITHOUT_USABLE_FACTOR = prepareStatement<
   WHERE users.org_id = $1 AND users.active AND password_hash IS NOT NULL
     AND CASE WHEN sealed_secret IS NULL THEN users.role = ANY (orgs.second_factor_roles)
       ELSE split_part(sealed_secret, '.', 1) <> ALL ($2) END
-  ORDER BY users.display_name`);
+  ORDER BY users.role = 'worker', users.display_name`);
 
 const createUnreadableFactorGaps = defineGapKind('unreadable_second_factor', ({ id, name }) => ({
   description: `${name} can sign in only with a recovery code, because the server's encryption key was lost`,
@@ -28,6 +31,22 @@ const createMissingFactorGaps = defineGapKind('no_second_factor', ({ id, name })
   description: `${name} has not set up the two-step sign-in that their role requires`,
   remedy: { label: 'Open their page', path: `/people/${id}` },
 }));
+
+function listMissingFactorGaps(orgId: string, people: GapTarget[]): ReadinessGap[] {
+  const namedGaps = createMissingFactorGaps(people.slice(0, MAX_NAMED_PEOPLE));
+  if (people.length <= MAX_NAMED_PEOPLE) return namedGaps;
+  const total = people.length.toLocaleString('en');
+  return [
+    ...namedGaps,
+    {
+      kind: 'no_second_factor',
+      id: orgId,
+      name: 'Two-step sign-in',
+      description: `${total} people in all have not set up two-step sign-in. The first ${MAX_NAMED_PEOPLE} are listed`,
+      remedy: { label: 'Open People', path: '/people' },
+    },
+  ];
+}
 
 export async function listSecondFactorGaps(
   { database, secrets }: Engine,
@@ -40,6 +59,9 @@ export async function listSecondFactorGaps(
   const people = rows.filter(({ email }) => !isInDomains(email, ssoOnlyDomains));
   return [
     ...createUnreadableFactorGaps(people.filter(({ hasFactor }) => hasFactor)),
-    ...createMissingFactorGaps(people.filter(({ hasFactor }) => !hasFactor)),
+    ...listMissingFactorGaps(
+      orgId,
+      people.filter(({ hasFactor }) => !hasFactor),
+    ),
   ];
 }
