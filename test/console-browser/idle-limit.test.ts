@@ -27,3 +27,29 @@ test('a console signs out after 30 unused minutes, but not while it shows Operat
   await signIn(page, manager.email, TEST_PASSWORD);
   await expect(page.getByRole('heading', { level: 1, name: 'Incidents' })).toBeVisible();
 });
+
+test('a tab on Operations keeps the other tabs signed in, until it is closed', async () => {
+  const { scenario, manager } = await startStandardScenario();
+  const watchPage = await openConsole(scenario, manager);
+  const context = watchPage.context();
+  await context.clock.install();
+  await watchPage.reload();
+  await expect(watchPage.getByRole('heading', { level: 1, name: 'Operations' })).toBeVisible();
+  const page = await context.newPage();
+  await page.goto(`${scenario.url}/console/incidents`);
+  const heading = page.getByRole('heading', { level: 1, name: 'Incidents' });
+  await expect(heading).toBeVisible();
+  const readIdleState = () => page.evaluate(() => localStorage.getItem('safety.console.idleState'));
+
+  for (let round = 0; round < 3; round += 1) {
+    await expect.poll(readIdleState).toBe('watching');
+    await context.clock.fastForward(20 * MINUTE_MS);
+  }
+  await expect(heading).toBeVisible();
+  expect((await manager.request('GET', '/sync')).status).toBe(200);
+
+  await watchPage.close();
+  await page.keyboard.press('Shift');
+  await context.clock.fastForward(31 * MINUTE_MS);
+  await expect(page.getByText('You were signed out after 30 minutes without use')).toBeVisible();
+});
