@@ -32,6 +32,8 @@ UPDATE pin_sets SET secret = jsonb_build_object(
   'requiredSince', secret -> 'requiredSince',
   'recentEntries', to_jsonb(ARRAY(SELECT entry - 'key' FROM jsonb_array_elements(secret -> 'recentEntries') AS entry)));
 
+ALTER TABLE pin_sets ADD COLUMN is_unreadable boolean NOT NULL DEFAULT false;
+
 ALTER TABLE retired_pin_sets ADD COLUMN sealed_keys text;
 UPDATE retired_pin_sets SET sealed_keys =
   queue_for_sealing('pins', id, jsonb_build_object('privateKey', private_key, 'duressVerifier', duress_verifier));

@@ -37,7 +37,13 @@ async function resolveSosUnderDuress() {
 test('what the phone stores leaves at least 500 candidates for each PIN', async () => {
   const { pinSet } = await startPinScenario();
   const pins = range(10_000).map((number) => String(number).padStart(4, '0'));
-  expect(Object.keys(omitBy(pinSet, isNull)).sort()).toEqual(['checksums', 'id', 'orgId', 'publicKey']);
+  expect(Object.keys(omitBy(pinSet, isNull)).sort()).toEqual([
+    'checksums',
+    'id',
+    'isUnreadable',
+    'orgId',
+    'publicKey',
+  ]);
   expect(pins.filter((pin) => isPlausiblePin(pinSet, pin)).length).toBeGreaterThanOrEqual(1000);
 });
 

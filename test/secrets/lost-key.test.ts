@@ -12,7 +12,8 @@ import {
 } from '../emergencies/support';
 import { PROFILE, PROFILE_PATH } from '../handling/support';
 import { startStandardScenario } from '../support/scenario';
-import { listGapKinds, loseSecretsKey } from './support';
+import { TEST_SECRETS_KEY } from '../support/server-process';
+import { listGapKinds, loseSecretsKey, restartWith } from './support';
 
 test('an SOS still reaches the app and the push of a responder', async () => {
   const { scenario, worker, responder } = await startStandardScenario();
@@ -42,6 +43,33 @@ test('neither PIN ends a timer, typed or sealed, so the timer alarms', async () 
   await scenario.advance(7 * MINUTE_MS);
 
   await scenario.expectAlerts([manager, 'timer_missed']);
+});
+
+test("a person's PINs are marked as unreadable for as long as the key is missing", async () => {
+  const { scenario, worker } = await startStandardScenario();
+  async function readFlag() {
+    await scenario.settle();
+    return (await worker.sync()).list('pinSet')[0].isUnreadable;
+  }
+  await setPins(worker);
+  expect(await readFlag()).toBe(false);
+
+  await loseSecretsKey(scenario);
+  expect(await readFlag()).toBe(true);
+
+  await restartWith(scenario, { SECRETS_KEY: TEST_SECRETS_KEY });
+  expect(await readFlag()).toBe(false);
+});
+
+test('an admin can reset their own PINs only while those are unreadable', async () => {
+  const { scenario, admin } = await startStandardScenario();
+  const resetOwnPins = async () => (await admin.request('DELETE', `/users/${admin.id}/pins`)).status;
+  await setPins(admin);
+  expect(await resetOwnPins()).toBe(403);
+
+  await loseSecretsKey(scenario);
+
+  expect(await resetOwnPins()).toBe(204);
 });
 
 test('a person checks in again once an admin has reset their PINs', async () => {

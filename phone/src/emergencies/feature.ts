@@ -19,6 +19,7 @@ import { OpenEmergencyScreen } from './opening/open-emergency-screen';
 import { messages as pinMessages } from './pins/messages';
 import { PinsScreen } from './pins/pins-screen';
 import { PinsSection } from './pins/pins-section';
+import { UnreadablePinsNotice } from './pins/unreadable-pins-notice';
 
 declare module '../shell/routes' {
   interface ScreenParams {
@@ -46,7 +47,7 @@ export const emergenciesFeature: PhoneFeature = {
     OpenEmergency: { title: messages.openForSomeone, component: OpenEmergencyScreen },
     Pins: { title: pinMessages.pins, component: PinsScreen },
   },
-  notices: [EmergencyNotice],
+  notices: [EmergencyNotice, UnreadablePinsNotice],
   settingsSections: [PinsSection],
   alertRoutes: { emergency: findEmergencyRoute },
   alertIcons: {

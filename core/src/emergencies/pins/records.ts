@@ -10,6 +10,8 @@ const pinSetSchema = z.object({
   publicKey: z.string(),
   /** Of both PINs, sorted so that their order does not tell which is which. Empty if they are not known. */
   checksums: z.array(z.number()),
+  /** The server lacks the key of `secret`, so it accepts no PIN and cannot recognize the duress PIN. */
+  isUnreadable: z.boolean().default(false),
   /** Null outside the server. */
   secret: z
     .object({

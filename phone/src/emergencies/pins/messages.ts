@@ -6,6 +6,19 @@ export const messages = defineMessages({
   pin: { en: 'PIN', fr: 'Code', es: 'PIN', ar: 'الرمز' },
   on: { en: 'On', fr: 'Activés', es: 'Activados', ar: 'مفعّلة' },
   off: { en: 'Off', fr: 'Désactivés', es: 'Desactivados', ar: 'متوقفة' },
+  notWorking: { en: 'Not working', fr: 'Hors service', es: 'No funcionan', ar: 'لا تعمل' },
+  unreadableTitle: {
+    en: 'Your PINs do not work',
+    fr: 'Vos codes ne fonctionnent pas',
+    es: 'Sus PIN no funcionan',
+    ar: 'رموزك السرية لا تعمل',
+  },
+  unreadable: {
+    en: 'The server cannot read any PIN of yours, so you cannot check in or end an alarm. SOS still works. Call your team, and ask an admin to reset your PINs.',
+    fr: 'Le serveur ne peut lire aucun de vos codes : vous ne pouvez ni pointer ni clore une alarme. Le SOS fonctionne toujours. Appelez votre équipe et demandez à un administrateur de réinitialiser vos codes.',
+    es: 'El servidor no puede leer ninguno de sus PIN, así que no puede confirmar ni terminar una alarma. El SOS sigue funcionando. Llame a su equipo y pida a un administrador que restablezca sus PIN.',
+    ar: 'يتعذّر على الخادم قراءة أي من رموزك، لذا لا يمكنك تأكيد السلامة أو إنهاء إنذار. نداء الاستغاثة ما زال يعمل. اتصل بفريقك واطلب من المسؤول إعادة ضبط رموزك.',
+  },
   summary: {
     en: 'Ask for a PIN to check in, change a timer or end an alarm.',
     fr: 'Demander un code pour pointer, modifier un minuteur ou clore une alarme.',

@@ -9,7 +9,8 @@ import { PinField } from './pin-field';
 import { usePinProofs } from './use-pin-proof';
 
 interface PinSheetProps {
-  pinSet: PublicPinSet;
+  /** A fellow traveller's has no `isUnreadable`. The sheet takes a PIN regardless, since the key may be back. */
+  pinSet: PublicPinSet & { isUnreadable?: boolean };
   /** Called with a PIN that may be one of the user's, or with null if they close the sheet. */
   onFinish: (pin: string | null) => void;
 }
@@ -37,7 +38,7 @@ export function PinSheet({ pinSet, onFinish }: PinSheetProps): ReactNode {
       <PinField
         autoFocus
         label={t(messages.pin)}
-        hint={t(messages.forgotten)}
+        hint={t(pinSet.isUnreadable ? messages.unreadable : messages.forgotten)}
         error={input.isWrong ? t(messages.wrongPin) : undefined}
         value={input.pin}
         onChange={handleChange}

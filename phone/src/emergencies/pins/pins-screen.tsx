@@ -20,6 +20,16 @@ export function PinsScreen(): ReactNode {
   const [action, setAction] = useState<'change' | 'remove' | null>(null);
   const [currentPin, setCurrentPin] = useState<ReportedPin>();
   const { reportEntry } = usePinProofs();
+  if (pinSet?.isUnreadable) {
+    return (
+      <Screen>
+        <Panel>
+          <Annunciator tone="caution" label={t(messages.notWorking)} />
+          <Text>{t(messages.unreadable)}</Text>
+        </Panel>
+      </Screen>
+    );
+  }
   if (!pinSet || currentPin) return <PinsForm currentPin={currentPin} />;
 
   const handlePin = async (pin: string | null): Promise<void> => {

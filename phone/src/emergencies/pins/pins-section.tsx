@@ -11,13 +11,14 @@ export function PinsSection(): ReactNode {
   const t = useTranslate();
   const openRoute = useOpenRoute();
   const pinSet = useOwnPinSet();
+  const state = pinSet?.isUnreadable ? messages.notWorking : messages.on;
   return (
     <Section title={t(messages.section)} footnote={t(messages.summary)}>
       <RowGroup>
         <Row
           icon={KeyRound}
           title={t(messages.pins)}
-          value={t(pinSet ? messages.on : messages.off)}
+          value={t(pinSet ? state : messages.off)}
           onPress={() => openRoute({ screen: 'Pins' })}
         />
       </RowGroup>

@@ -9,7 +9,7 @@ import type { Engine } from '../../engine/engine';
 import type { Secrets } from '../../engine/secrets/secrets';
 import { handleCommand, type CommandHandler } from '../../engine/writes/handlers';
 import type { Transaction } from '../../engine/writes/transaction';
-import { PIN_KEYS } from './pin-keys';
+import { isUnreadable, PIN_KEYS } from './pin-keys';
 import { hashPin, readPinEntry, recordPinEntry, requirePin } from './verification';
 
 function createPinSet(
@@ -25,6 +25,7 @@ function createPinSet(
     orgId,
     publicKey,
     checksums: [safePin, duressPin].map(getPinChecksum).sort((first, second) => first - second),
+    isUnreadable: false,
     secret: {
       sealedKeys: secrets.seal(PIN_KEYS, id, {
         privateKey: privateKey.toHex(),
@@ -79,7 +80,9 @@ export const setPins = handleCommand(pinCommands.setPins, {
 
 export const resetPins = handleCommand(pinCommands.resetPins, {
   async run(tx, { viewer, params }) {
-    if (params.id === viewer.userId) throw new Problem('forbidden', 'Ask another admin to reset your PINs.');
+    // Unreadable PINs protect nobody, and their owner may be the only admin.
+    if (params.id === viewer.userId && !isUnreadable(tx.secrets, await tx.get('pinSet', params.id)))
+      throw new Problem('forbidden', 'Ask another admin to reset your PINs.');
     await tx.require('user', params.id);
     await replacePins(tx, params.id, null);
   },

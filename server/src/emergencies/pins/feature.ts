@@ -1,10 +1,11 @@
 import { reportUnsentPinsEndpoint, type UnsentPin } from '@safety/core/emergencies/pins/endpoints';
+import { HOUR_MS } from '@safety/core/time';
 import { loadViewers } from '../../engine/auth/viewers';
 import { handleEndpoint } from '../../engine/endpoint-handler';
 import type { Engine } from '../../engine/engine';
 import { NO_DATA_RULES, type FeatureFactory } from '../../engine/feature';
 import { createEnterPinHandler, removePins, resetPins, setPins } from './commands';
-import { listUnreadablePinGaps } from './pin-keys';
+import { flagUnreadablePins, listUnreadablePinGaps } from './unreadable-pins';
 import { readPinEntry, recordPinEntry } from './verification';
 
 /** Signing out must not silence a duress PIN that was entered offline. */
@@ -36,5 +37,7 @@ export const createPinsFeature: FeatureFactory = (engine) => ({
     ),
   ],
   commands: [createEnterPinHandler(engine), setPins, resetPins],
+  // Keys are read at start-up, so a later pass only retries a failed one.
+  loops: [{ name: 'unreadable PINs', intervalMs: HOUR_MS, runPass: () => flagUnreadablePins(engine) }],
   listReadinessGaps: ({ orgId }) => listUnreadablePinGaps(engine, orgId),
 });

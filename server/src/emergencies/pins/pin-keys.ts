@@ -1,8 +1,5 @@
-import type { ReadinessGap } from '@safety/core/emergencies/endpoints';
-import { sql } from 'kysely';
+import type { PinSet } from '@safety/core/emergencies/pins/records';
 import { z } from 'zod';
-import type { Engine } from '../../engine/engine';
-import { defineGapKind } from '../../engine/readiness-gaps';
 import { defineSecretKind, type Secrets } from '../../engine/secrets/secrets';
 
 const pinKeysSchema = z.object({
@@ -26,27 +23,8 @@ export function openPinKeys(
   return keys?.isReadable ? keys.value : null;
 }
 
-const createUnreadablePinGaps = defineGapKind('unreadable_pins', ({ id, name }) => ({
-  description: `${name} cannot check in or signal duress: their PINs cannot be read, because the server's encryption key was lost`,
-  remedy: { label: 'Reset their PINs', path: `/people/${id}` },
-}));
-
-export async function listUnreadablePinGaps(
-  { database, secrets }: Engine,
-  orgId: string,
-): Promise<ReadinessGap[]> {
-  const people = await database.runInOrgScope(orgId, ({ db }) =>
-    db
-      .selectFrom('pinSets')
-      .innerJoin('users', (join) =>
-        join.onRef('users.orgId', '=', 'pinSets.orgId').onRef('users.id', '=', 'pinSets.id'),
-      )
-      .select(['users.id', 'users.displayName as name'])
-      .where('pinSets.orgId', '=', orgId)
-      .where('users.active', '=', true)
-      .where(sql<boolean>`split_part(secret ->> 'sealedKeys', '.', 1) <> ALL (${secrets.keyIds})`)
-      .orderBy('name')
-      .execute(),
-  );
-  return createUnreadablePinGaps(people);
+/** Whether this process lacks the key of `pinSet`. False for a user without PINs. */
+export function isUnreadable(secrets: Secrets, pinSet: PinSet | undefined): boolean {
+  const sealedKeys = pinSet?.secret?.sealedKeys;
+  return sealedKeys !== undefined && !secrets.hasKeyFor(sealedKeys);
 }

@@ -14,7 +14,7 @@ import type { Transaction } from '../../engine/writes/transaction';
 import { refreshSockets } from '../duress';
 import { openCauses } from '../open-causes';
 import { reportPhoneState, toPhoneState } from '../positions';
-import { openPinKeys, type PinKeys } from './pin-keys';
+import { isUnreadable, openPinKeys, type PinKeys } from './pin-keys';
 
 export const WRONG_PINS_PER_ALARM = 5;
 /** Enough to place an entry that arrives out of order, from another lane or device. */
@@ -144,8 +144,7 @@ export async function requirePin(
   }
 
   if (await recordPinEntry(tx, viewer, entry, occasion)) return;
-  const sealedKeys = (await tx.get('pinSet', viewer.userId))?.secret?.sealedKeys;
-  const isUncheckable = sealedKeys !== undefined && !tx.secrets.hasKeyFor(sealedKeys);
+  const isUncheckable = isUnreadable(tx.secrets, await tx.get('pinSet', viewer.userId));
   throw createFieldProblem(
     'pin',
     isUncheckable ? emergencyRefusals.pinUncheckable : emergencyRefusals.pinWrong,
