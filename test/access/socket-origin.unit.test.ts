@@ -1,5 +1,5 @@
+import { assertOwnOrigin } from '@safety/server/http/socket-origin';
 import { expect, test } from 'vitest';
-import { assertOwnOrigin } from '../../server/src/http/socket-origin';
 
 const OWN_ORIGIN = 'https://safety.example';
 const OTHER_ORIGIN = 'https://other.example';

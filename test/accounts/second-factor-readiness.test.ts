@@ -1,5 +1,5 @@
+import { MAX_NAMED_PEOPLE } from '@safety/server/accounts/second-factor/readiness';
 import { expect, test } from 'vitest';
-import { MAX_NAMED_PEOPLE } from '../../server/src/accounts/second-factor/readiness';
 import { startStandardScenario } from '../support/scenario';
 
 test('Readiness names the first people who lack a required factor, staff first, and counts them all', async () => {
