@@ -6,6 +6,8 @@ import { expect, test } from 'vitest';
 import { DURESS_PIN, enterPin, raiseSos, setPins } from '../emergencies/support';
 import { RESPONDER_NUMBER, startVoiceScenario } from './support';
 
+const MANAGER_NUMBER = '+254700000008';
+
 /** The worker's SOS has gone unacknowledged for a minute, so the responder's phone rings. */
 async function startRingingScenario(prepare = async () => {}) {
   const context = await startVoiceScenario();
@@ -167,6 +169,37 @@ test('the recipients are called again once an acknowledgement has ended', async 
 
   expect(calls.map(({ to }) => to)).toEqual([RESPONDER_NUMBER]);
   await scenario.expectAlerts([responder, 'sos'], [manager, 'sos']);
+});
+
+test('the person asked to take over is called, and the key accepts', async () => {
+  const { scenario, admin, worker, manager, responder, calls } = await startVoiceScenario();
+  await admin.patch(`/users/${manager.id}`, { phone: MANAGER_NUMBER });
+  const { emergencyPath } = await raiseSos(worker);
+  await responder.patch(emergencyPath, { action: 'acknowledge' });
+  await responder.patch(emergencyPath, { action: 'hand_over', userId: manager.id });
+  await scenario.advance(MINUTE_MS);
+
+  expect(calls.map(({ to }) => to)).toEqual([MANAGER_NUMBER]);
+  expect(await calls[0].answer()).toContain('Can you take over the emergency of Wes Worker?');
+  expect(await calls[0].press('1')).toContain('Acknowledged by Mia Manager');
+  await scenario.expectAlerts([responder, 'sos'], [manager, 'handover'], [responder, 'handover_answered']);
+});
+
+test('a holder who sleeps through their review is called, and the key keeps the emergency with them', async () => {
+  const { scenario, worker, responder, calls } = await startVoiceScenario();
+  const { emergencyPath } = await raiseSos(worker);
+  await responder.patch(emergencyPath, { action: 'acknowledge' });
+  await responder.patch(emergencyPath, { action: 'hold', minutes: 240 });
+  await scenario.advance(240 * MINUTE_MS);
+  expect(calls).toEqual([]);
+
+  await scenario.advance(MINUTE_MS);
+  expect(await calls[0].answer()).toContain('Are you still helping Wes Worker?');
+  await calls[0].press('1');
+  await scenario.advance(10 * MINUTE_MS);
+
+  expect(calls).toHaveLength(1);
+  await scenario.expectAlerts([responder, 'sos'], [responder, 'emergency_reminder']);
 });
 
 test.each([

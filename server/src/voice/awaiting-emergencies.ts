@@ -1,5 +1,7 @@
+import type { Acknowledgement } from '@safety/core/emergencies/acknowledgement';
 import { listOpenEmergencies } from '@safety/core/emergencies/order';
 import type { Emergency } from '@safety/core/emergencies/records';
+import { compact } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { ComposeContext } from '../channels/message-composer';
 import { getAddress } from '../channels/personal-channel';
@@ -8,6 +10,11 @@ import { listExposedSubjectIds } from '../emergencies/shared-numbers';
 const SUMMARY_FIELDS = ['id', 'subjectId', 'kind', 'drill', 'state', 'openedAt', 'acknowledgement'] as const;
 /** Not the whole record, because a failed mobile network can leave thousands waiting for one person. */
 export type EmergencySummary = Pick<Emergency, (typeof SUMMARY_FIELDS)[number]>;
+
+/** Whose answer an acknowledged emergency awaits: a holder who has been reminded, and anyone asked to take over. */
+export function listAskedIds({ userId, remindedAt, handover }: Acknowledgement): string[] {
+  return compact([remindedAt && userId, handover?.userId]);
+}
 
 /** The number at which a person may be called. A call follows the rules of a text to the same phone. */
 export async function readCallableNumber(
@@ -18,7 +25,7 @@ export async function readCallableNumber(
   return user?.active ? getAddress(user, 'sms') : null;
 }
 
-/** The unacknowledged emergencies that a call to `userId` may speak of, the most urgent first. */
+/** The emergencies that await the answer of `userId` and that a call may speak of, the most urgent first. */
 export async function listAwaitingEmergencies(
   context: ComposeContext,
   userId: string,
@@ -33,11 +40,13 @@ export async function listAwaitingEmergencies(
       .select(SUMMARY_FIELDS)
       .where('orgId', '=', orgId)
       .where('deadlineAt', 'is not', null)
-      .where('state', '=', 'open')
       .where(sql<boolean>`recipients @> ${JSON.stringify([{ userId, removedAt: null }])}`)
       .execute(),
   ]);
   if (!number || !recipient || frozenView?.frozenAt) return [];
-  const exposedIds = await listExposedSubjectIds({ channel: 'sms', recipient, loadRecords }, emergencies);
-  return listOpenEmergencies(emergencies.filter(({ subjectId }) => !exposedIds.includes(subjectId)));
+  const awaiting = emergencies.filter(
+    ({ acknowledgement }) => !acknowledgement || listAskedIds(acknowledgement).includes(userId),
+  );
+  const exposedIds = await listExposedSubjectIds({ channel: 'sms', recipient, loadRecords }, awaiting);
+  return listOpenEmergencies(awaiting.filter(({ subjectId }) => !exposedIds.includes(subjectId)));
 }

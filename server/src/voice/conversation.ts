@@ -1,5 +1,7 @@
 import { channelAlertMessages } from '@safety/core/channels/alert-messages';
+import { isOfferedTo } from '@safety/core/emergencies/acknowledgement';
 import { formatEmergencyTitle } from '@safety/core/emergencies/alert-kinds';
+import { emergencyAlertMessages } from '@safety/core/emergencies/alert-messages';
 import { findCurrentRecipient, type Emergency } from '@safety/core/emergencies/records';
 import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
 import { getTranslator, type Language, type Translate } from '@safety/core/i18n';
@@ -21,6 +23,15 @@ function formatSpokenTitle(emergency: Emergency, recipientId: string, t: Transla
   return formatEmergencyTitle({ ...emergency, recipients }, t);
 }
 
+/** Says why someone is called about an emergency that is already acknowledged. */
+function formatQuestion(emergency: Emergency, recipientId: string, t: Translate): string | null {
+  if (!emergency.acknowledgement) return null;
+  const { handoverTitle, reminderTitle } = emergencyAlertMessages;
+  return t(isOfferedTo(emergency, recipientId) ? handoverTitle : reminderTitle, {
+    personName: emergency.subjectName,
+  });
+}
+
 export function speakTest(language: Language, hasPressedKey: boolean): Speech {
   const t = getTranslator(language);
   return hasPressedKey
@@ -37,7 +48,10 @@ export async function announceEmergencies(
   const t = getTranslator(language);
   const awaitingIds = (await listAwaitingEmergencies(context, recipientId)).map((emergency) => emergency.id);
   const emergencies = await context.loadRecords('emergency', awaitingIds.slice(0, MAX_ANNOUNCED_COUNT));
-  const announced = emergencies.map((emergency) => ({ id: emergency.id, causeCount: emergency.causes.length }));
+  const announced = emergencies.map((emergency) => ({
+    id: emergency.id,
+    causeCount: emergency.causes.length,
+  }));
   await context.connection.db
     .updateTable('voiceCalls')
     .set({ announced: JSON.stringify(announced), isRejected: false })
@@ -48,7 +62,10 @@ export async function announceEmergencies(
   const otherCount = awaitingIds.length - emergencies.length;
   const sentences = compact([
     t(messages.greeting),
-    ...emergencies.map((emergency) => formatSpokenTitle(emergency, recipientId, t)),
+    ...emergencies.flatMap((emergency) => [
+      formatSpokenTitle(emergency, recipientId, t),
+      formatQuestion(emergency, recipientId, t),
+    ]),
     otherCount > 0 && t(messages.moreEmergencies, { count: otherCount }),
     t(messages.pressToAcknowledge),
   ]);

@@ -4,6 +4,7 @@ import { difference, groupBy } from 'es-toolkit';
 import { getChannelSettings } from '../channels/channel-settings';
 import type { NewDelivery } from '../engine/deliveries/queue';
 import { observeRecords } from '../engine/writes/handlers';
+import { listAskedIds } from './awaiting-emergencies';
 import { VOICE_CHANNEL } from './voice-service';
 
 /** A call that is placed after `delayMs`, if one of `emergencyIds` then still awaits the recipient. */
@@ -23,15 +24,18 @@ export function createCallDelivery(
   };
 }
 
-const listRecipientIds = (emergency: Emergency): string[] =>
-  listCurrentRecipients(emergency).map(({ userId }) => userId);
+function listAwaitedIds(emergency: Emergency): string[] {
+  if (emergency.state === 'closed') return [];
+  return emergency.acknowledgement
+    ? listAskedIds(emergency.acknowledgement)
+    : listCurrentRecipients(emergency).map(({ userId }) => userId);
+}
 
-/** Those for whom the alarm starts to sound: newcomers, or everyone after a new cause or a lapsed acknowledgement. */
+/** Those whose answer is newly awaited. After a new cause or a lapsed acknowledgement, that is everyone. */
 function listNewlyAlertedIds(previous: Emergency | undefined, current: Emergency): string[] {
-  if (current.state !== 'open') return [];
-  return previous?.state === 'open' && previous.causes.at(-1)?.id === current.causes.at(-1)?.id
-    ? difference(listRecipientIds(current), listRecipientIds(previous))
-    : listRecipientIds(current);
+  return previous?.state === current.state && previous.causes.at(-1)?.id === current.causes.at(-1)?.id
+    ? difference(listAwaitedIds(current), listAwaitedIds(previous))
+    : listAwaitedIds(current);
 }
 
 export const scheduleCalls = observeRecords('emergency', async (tx, changes) => {
