@@ -68,6 +68,12 @@ test('under duress it holds no way to contact the person', async () => {
   });
 });
 
+test('under duress the person’s own number is masked in their notes', async () => {
+  const { worker, responder, profilePath } = await startDuressScenario();
+  await worker.put(PROFILE_PATH, { medicalNotes: 'Deaf, so text 0700 000 001' });
+  expect((await responder.get(profilePath)).medicalNotes).toBe('Deaf, so text 0700 ••••••');
+});
+
 test('the owner’s list and download leave out a read that only duress explains', async () => {
   const { worker, manager, responder, profilePath } = await startDuressScenario();
   await manager.get(profilePath);

@@ -11,20 +11,34 @@ import { readDuressFilter, type DuressFilter } from './duress-filter';
 import { hasRead, recordRead } from './reads';
 import { requireProfile, UNSET_PROFILE } from './stored-profiles';
 
-function filterProfile(profile: OwnProfile, subjectId: string, { isUnderDuress, filterNumber }: DuressFilter): SubjectProfile {
+function filterProfile(
+  profile: OwnProfile,
+  subjectId: string,
+  { isUnderDuress, filterNumber, filterText }: DuressFilter,
+): SubjectProfile {
   return {
     ...profile,
     callSign: isUnderDuress(subjectId) ? '' : profile.callSign,
+    medicalNotes: filterText(profile.medicalNotes),
     otherNumbers: profile.otherNumbers.filter(filterNumber),
-    contacts: profile.contacts.map((contact) => ({ ...contact, phone: filterNumber(contact.phone) })),
+    contacts: profile.contacts.map(({ name, relation, phone }) => ({
+      name: filterText(name),
+      relation: filterText(relation),
+      phone: filterNumber(phone),
+    })),
   };
 }
 
 /** The read is recorded before the profile leaves the server. */
-export async function readSubjectProfile(engine: Engine, viewer: Viewer, emergencyId: string): Promise<SubjectProfile> {
+export async function readSubjectProfile(
+  engine: Engine,
+  viewer: Viewer,
+  emergencyId: string,
+): Promise<SubjectProfile> {
   const { database, secrets, clock } = engine;
   const { stored, shown } = await requireHeldEmergency(engine, viewer, emergencyId);
-  if (shown.subjectType !== 'user' || !findCurrentRecipient(shown, viewer.userId)) throw createNotFoundProblem('emergency');
+  if (shown.subjectType !== 'user' || !findCurrentRecipient(shown, viewer.userId))
+    throw createNotFoundProblem('emergency');
   if (shown.closedAt) throw new Problem('forbidden', emergencyRefusals.alreadyClosed);
 
   return database.runInOrgScope(viewer.orgId, async (connection) => {

@@ -19,7 +19,7 @@ export async function readBriefing(engine: Engine, viewer: Viewer, emergencyId: 
 
   return database.runInOrgScope(orgId, async (connection) => {
     const involvedIds = listInvolvedUserIds(emergency);
-    const [involvedUsers, { isUnderDuress, filterNumber }] = await Promise.all([
+    const [involvedUsers, { isUnderDuress, filterNumber, filterText }] = await Promise.all([
       store.load(connection, orgId, 'user', involvedIds),
       readDuressFilter(connection, secrets, viewer),
     ]);
@@ -47,6 +47,7 @@ export async function readBriefing(engine: Engine, viewer: Viewer, emergencyId: 
       teamNames: teams.map(({ name }) => name),
       steps: buildChecklist(procedures, kind, teamIds).map((step) => ({
         ...step,
+        text: filterText(step.text),
         phone: filterNumber(step.phone),
       })),
       colleagues: colleagues
