@@ -38,6 +38,20 @@ test('a shortening never moves the deadline later', async () => {
   expect((await worker.patch(path, { action: 'shorten', minutes: 480 })).dueAt).toBe(timer.dueAt);
 });
 
+test.each([
+  ['that brings nothing forward', { minutes: 60, task: 'Gone home' }],
+  ['without a task', { minutes: 5 }],
+])('a second shortening %s keeps the risky task', async (_name, fields) => {
+  const { worker, path } = await startShift();
+  await worker.patch(path, SHORTENING);
+  expect((await worker.patch(path, { action: 'shorten', ...fields })).shortening.task).toBe(SHORTENING.task);
+});
+
+test('a shortening is no check-in', async () => {
+  const { worker, path } = await startShift();
+  expect(await worker.patch(path, SHORTENING)).toMatchObject({ lastCheckInAt: null, intervalNumber: 1 });
+});
+
 test('an interval shortened to 5 minutes is reminded 1 minute before it is due', async () => {
   const { worker, path } = await startShift();
   const { dueAt, deadlineAt } = await worker.patch(path, { action: 'shorten', minutes: 5 });

@@ -28,13 +28,17 @@ function getPostponedFields(timer: SafetyTimer, event: TimerEvent): Partial<Safe
   };
 }
 
-/** It never moves the deadline later. `minutes` stays, so the next interval has the usual length. */
+/**
+ * It takes no PIN, so it changes nothing unless it brings the deadline forward, and erases no task.
+ * `minutes` stays, so the next interval has the usual length.
+ */
 function getShortenedFields(timer: SafetyTimer, event: TimerEvent): Partial<SafetyTimer> {
   if (event.type !== 'shorten') return {};
   const dueAt = addToTimestamp(event.at, event.minutes * MINUTE_MS);
+  if (dueAt >= timer.dueAt) return {};
   return {
-    dueAt: dueAt < timer.dueAt ? dueAt : timer.dueAt,
-    shortening: { minutes: event.minutes, task: event.task },
+    dueAt,
+    shortening: { minutes: event.minutes, task: event.task ?? timer.shortening?.task ?? null },
   };
 }
 
