@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { SECOND_MS } from '@safety/core/time';
 import { expect, test } from 'vitest';
 import { startStandardScenario } from '../support/scenario';
@@ -23,6 +24,44 @@ async function closeUnderDuress() {
   await scenario.expectAlerts([admin, 'duress'], [manager, 'sos']);
   return { ...context, answer };
 }
+
+/** The manager is under duress, and is made to open an emergency for the worker, whose position is known. */
+async function openUnderDuress() {
+  const context = await startStandardScenario();
+  const { scenario, worker, manager, responder } = context;
+  await worker.put('/me/location', { ...NAIROBI, accuracyM: 10 });
+  await setPins(manager);
+  await enterPin(manager, DURESS_PIN);
+  await scenario.advance(SECOND_MS);
+  const replica = await manager.sync();
+  const emergencyPath = `/emergencies/${randomUUID()}`;
+  const answer = await manager.put(emergencyPath, { subjectId: worker.id, note: 'Phoned in' });
+  await scenario.expectAlertsAmong(
+    [responder, 'duress', 'staff_opened'],
+    [context.admin, 'duress', 'staff_opened'],
+  );
+  return { ...context, replica, emergencyPath, answer };
+}
+
+test('an emergency opened under duress appears to its opener, without a position', async () => {
+  const { manager, replica, emergencyPath, answer } = await openUnderDuress();
+  const [synced] = (await manager.sync(replica)).list('emergency');
+  for (const emergency of [answer, synced, await manager.get(emergencyPath)])
+    expect(emergency).toMatchObject({
+      state: 'open',
+      subjectName: 'Wes Worker',
+      task: 'Phoned in',
+      position: null,
+    });
+});
+
+test('an emergency opened under duress warns the others, and its opener cannot take it', async () => {
+  const { manager, responder, emergencyPath } = await openUnderDuress();
+  expect((await manager.patch(emergencyPath, { action: 'acknowledge' })).state).toBe('acknowledged');
+  const { state, timeline } = await responder.get(emergencyPath);
+  expect(state).toBe('open');
+  expect(timeline.map(({ event }) => event)).toContain('coerced_opening');
+});
 
 test("closing someone's emergency takes the closer's PIN", async () => {
   const { responder, emergencyPath } = await startSosScenario();

@@ -112,6 +112,12 @@ export const TIMELINE_MESSAGES = defineMessages({
     es: '{names} actuó bajo coacción, sin efecto',
     ar: 'تصرّف {names} تحت الإكراه، دون أثر',
   },
+  coerced_opening: {
+    en: '{names} opened this while under duress',
+    fr: '{names} a ouvert cette urgence sous la contrainte',
+    es: '{names} abrió esta emergencia bajo coacción',
+    ar: 'فتح {names} هذه الحالة تحت الإكراه',
+  },
   opened: {
     en: 'Emergency began',
     fr: 'Début de l’urgence',

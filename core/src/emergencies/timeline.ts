@@ -37,6 +37,7 @@ export const timelineEntrySchema = z.object({
     'escalated',
     'withdrawn',
     'coerced',
+    'coerced_opening',
     'note',
     'tracker_sos',
     'tracker_cancelled',

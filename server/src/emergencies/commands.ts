@@ -3,7 +3,7 @@ import { emergencyCommands } from '@safety/core/emergencies/commands';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { emergencyRefusals } from '@safety/core/emergencies/refusals';
 import { Problem } from '@safety/core/problem';
-import { managesAnyTeam, type Viewer } from '@safety/core/viewer';
+import { managesAnyTeam } from '@safety/core/viewer';
 import { identity } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Engine } from '../engine/engine';
@@ -12,10 +12,11 @@ import { createNotFoundProblem, type ReadTransaction, type Transaction } from '.
 import { applyCoercedAction } from './coerced-actions';
 import { isFrozen } from './duress';
 import { resumeEscalation } from './escalation';
-import { acknowledgeEmergency, closeAsStaff, includeRecipient, type Act } from './handling';
+import { acknowledgeEmergency, closeAsStaff, type Act } from './handling';
 import { offerHandover, withdrawHandover } from './handover';
 import { holdEmergency } from './hold';
 import { openCauses } from './open-causes';
+import { includeOpener } from './opener';
 import { readPinEntry, recordPinEntry, requirePin } from './pins/verification';
 import { reportPhoneState, toPhoneState } from './positions';
 import { Routing } from './routing';
@@ -35,23 +36,10 @@ export const openEmergency = handleCommand(emergencyCommands.openEmergency, {
     const [emergencyId = id] = await openCauses(tx, [
       { id, kind: 'staff', refId: subjectId, subjectId, openedAt, task: note, requesterId: viewer.userId },
     ]);
-    await includeOpener(tx, await tx.require('emergency', emergencyId), viewer, id);
+    await includeOpener(tx, await tx.require('emergency', emergencyId), toPerson(viewer), id);
   },
   findAnswer: (tx, { params, body }) => findEmergencyWithCause(tx, body.subjectId, params.id),
 });
-
-/** Whoever took the call knows the most, and a team's own policy may reach them only much later. */
-async function includeOpener(
-  tx: Transaction,
-  emergency: Emergency,
-  opener: Viewer,
-  causeId: string,
-): Promise<void> {
-  if (emergency.travellerIds.includes(opener.userId) || (await isFrozen(tx, opener.userId))) return;
-  const included = includeRecipient(tx, emergency, toPerson(opener), ({ id }) => id === causeId);
-  // Advancing it gives the new recipient any duress warning.
-  if (included !== emergency) tx.update('emergency', { ...included, deadlineAt: tx.timestamp });
-}
 
 async function findEmergencyWithCause(
   tx: ReadTransaction,

@@ -38,7 +38,7 @@ function getSubject({ subjectId, subject }: NewCause): EmergencySubject {
   return { subjectId, subjectType: subject?.type ?? 'user', travellerIds: subject?.travellerIds ?? [] };
 }
 
-function createEmergency(tx: ReadTransaction, newCause: NewCause): Emergency {
+export function createEmergency(tx: ReadTransaction, newCause: NewCause): Emergency {
   const { id = randomUUID(), kind, refId, subject, openedAt, drill = false } = newCause;
   return {
     id,
