@@ -61,6 +61,8 @@ export const causeSchema = z.object({
   alertedUserIds: z.array(idSchema),
   hasReachedDevice: z.boolean(),
   acknowledgedBy: personSchema.nullable(),
+  /** Set once an acknowledgement of it has lapsed or been dropped. */
+  hasLostAcknowledgement: z.boolean().optional(),
 });
 export type Cause = z.infer<typeof causeSchema>;
 

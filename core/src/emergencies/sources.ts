@@ -18,6 +18,8 @@ export const emergencyProgressSchema = z.object({
   alertedUserIds: z.array(idSchema),
   hasReachedDevice: z.boolean(),
   acknowledgedByName: z.string().nullable(),
+  /** Set once an acknowledgement has lapsed or been dropped. */
+  hasLostAcknowledgement: z.boolean().optional(),
   /** Null unless someone other than the subject ended it. */
   closedByName: z.string().nullable(),
 });
@@ -34,6 +36,7 @@ export function getCauseProgress(emergency: Emergency, cause: Cause): EmergencyP
     alertedUserIds: difference(cause.alertedUserIds, removedIds),
     hasReachedDevice: cause.hasReachedDevice,
     acknowledgedByName: cause.acknowledgedBy?.name ?? null,
+    ...(cause.hasLostAcknowledgement && { hasLostAcknowledgement: true }),
     closedByName: endedBy && endedBy.userId !== emergency.subjectId ? endedBy.name : null,
   };
 }

@@ -1,3 +1,4 @@
+import { messages as emergencyMessages } from '../emergencies/messages';
 import type { EmergencyProgress } from '../emergencies/sources';
 import { joinParts, type Formatter } from '../formatting';
 import type { Translate } from '../i18n';
@@ -75,9 +76,14 @@ export function formatBoardStatus({ accountedCount, totalCount }: Board, t: Tran
 }
 
 export function formatHelpProgress(
-  { isOpen, acknowledgedByName: name }: EmergencyProgress,
+  {
+    isOpen,
+    acknowledgedByName: name,
+    hasLostAcknowledgement,
+  }: Pick<EmergencyProgress, 'isOpen' | 'acknowledgedByName' | 'hasLostAcknowledgement'>,
   t: Translate,
 ): string {
   if (!isOpen) return t(boardMessages.helpClosed);
-  return name ? t(boardMessages.helpAcknowledged, { name }) : t(boardMessages.helpUnacknowledged);
+  if (name) return t(boardMessages.helpAcknowledged, { name });
+  return t(hasLostAcknowledgement ? emergencyMessages.acknowledgeAgain : boardMessages.helpUnacknowledged);
 }

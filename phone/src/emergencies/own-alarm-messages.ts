@@ -70,6 +70,12 @@ export const messages = defineMessages({
     es: 'Nadie ha respondido aún',
     ar: 'لم يرد أحد بعد',
   },
+  notAcknowledgedAgain: {
+    en: 'Waiting for someone to answer again',
+    fr: 'En attente d’une nouvelle réponse',
+    es: 'A la espera de que alguien responda de nuevo',
+    ar: 'بانتظار أن يرد أحد من جديد',
+  },
   repeatHint: {
     en: 'The alert repeats every minute.',
     fr: 'L’alerte se répète chaque minute.',

@@ -43,6 +43,7 @@ export function OwnAlarmStatus({
       title={title}
       hasReachedDevice={status !== 'notified'}
       isAcknowledged={status === 'acknowledged'}
+      hasLostAcknowledgement={progress?.hasLostAcknowledgement === true}
     />
   );
 }
@@ -53,6 +54,7 @@ interface ProgressChecklistProps {
   title: string;
   hasReachedDevice: boolean;
   isAcknowledged: boolean;
+  hasLostAcknowledgement: boolean;
 }
 
 function ProgressChecklist({
@@ -60,6 +62,7 @@ function ProgressChecklist({
   title,
   hasReachedDevice,
   isAcknowledged,
+  hasLostAcknowledgement,
 }: ProgressChecklistProps): ReactNode {
   const t = useTranslate();
   const isOffline = useIsOffline();
@@ -76,7 +79,11 @@ function ProgressChecklist({
         {isAcknowledged ? (
           <Row {...DONE_ICON} title={title} />
         ) : (
-          <Row {...WAITING_ICON} title={t(messages.notAcknowledged)} subtitle={t(messages.repeatHint)} />
+          <Row
+            {...WAITING_ICON}
+            title={t(hasLostAcknowledgement ? messages.notAcknowledgedAgain : messages.notAcknowledged)}
+            subtitle={t(messages.repeatHint)}
+          />
         )}
       </RowGroup>
       {isOffline && <Banner tone="caution" title={t(messages.offline)} />}

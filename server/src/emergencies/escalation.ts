@@ -99,6 +99,7 @@ export function restartLadders(
     const step = findStep(routing.planSteps(emergency, cause), cause);
     return {
       acknowledgedBy: null,
+      ...(cause.acknowledgedBy && { hasLostAcknowledgement: true }),
       ladderStartedAt: step ? toTimestamp(tx.now - step.offsetMs) : cause.ladderStartedAt,
     };
   });
