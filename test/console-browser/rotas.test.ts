@@ -55,11 +55,12 @@ test('deactivating a person warns of their shift, and the calendar’s gap can b
   await expectAccessible(page);
 });
 
-test('an admin who starts to oversee all teams sees an SOS by country and team', async () => {
-  const { scenario, team, worker, responder, admin } = await startStandardScenario();
+test('an admin who starts to oversee all teams sees an SOS by country and team, and one outside any team', async () => {
+  const { scenario, org, team, worker, responder, admin } = await startStandardScenario();
   await admin.patch(`/teams/${team.id}`, { phoneCountry: 'KE' });
   await registerPushToken(responder);
   await raiseSos(worker);
+  await raiseSos(await org.addUser('Lou Loner', 'worker'));
   const page = await openConsole(scenario, admin, { path: '/operations' });
   await page.getByRole('link', { name: 'Oversee teams' }).click();
   await clickButton(page, 'Edit');
@@ -68,6 +69,6 @@ test('an admin who starts to oversee all teams sees an SOS by country and team',
 
   await openRailEntry(page, 'Operations');
   await expect(page.getByRole('group', { name: 'Kenya' })).toContainText(/Field team.*SOS.*1.*Wes Worker/);
-  await expect(getPanel(page, 'Emergencies')).toContainText('Wes Worker');
-  await scenario.expectAlerts([responder, 'sos']);
+  await expect(getPanel(page, 'Emergencies')).toContainText(/Lou Loner.*In no team.*Wes Worker/);
+  await scenario.expectAlerts([responder, 'sos'], [responder, 'sos']);
 });

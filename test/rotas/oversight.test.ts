@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { getTranslator } from '@safety/core/i18n';
+import { formatHelpProgress } from '@safety/core/musters/wording';
 import { MINUTE_MS } from '@safety/core/time';
 import { expect, test } from 'vitest';
 import { DURESS_PIN, enterPin, raiseSos, setPins, startTimer } from '../emergencies/support';
@@ -57,6 +59,46 @@ test.each([
   expect(replica.get('sos', sos.id)).toBeDefined();
   await admin.patch(`/users/${overseer.id}`, body);
   expect((await overseer.sync(replica)).get('sos', sos.id)).toBeUndefined();
+});
+
+test('an overseer reads that a lapsed acknowledgement needs renewing', async () => {
+  const { scenario, worker, responder, overseer } = await startOversightScenario();
+  const { sos, emergencyPath } = await raiseSos(worker);
+  await responder.patch(emergencyPath, { action: 'acknowledge' });
+  await scenario.advance(15 * MINUTE_MS);
+  await scenario.advance(10 * MINUTE_MS);
+
+  const { progress } = (await overseer.sync()).get('sos', sos.id);
+  expect(formatHelpProgress(progress, getTranslator('en'))).toBe('Needs acknowledging again');
+  await scenario.expectAlertKindsAmong('sos', 'emergency_reminder');
+});
+
+/** The overseer oversees all teams, and `loner` is in none. */
+async function startTeamlessScenario() {
+  const context = await startOversightScenario();
+  await context.admin.patch(`/users/${context.overseer.id}`, { oversees: 'all' });
+  return { ...context, loner: await context.org.addUser('Lou Loner', 'worker') };
+}
+
+const listTeamlessNames = async (actor) =>
+  (await actor.get('/teamless-emergencies')).items.map(({ subjectName }) => subjectName);
+
+test('only someone who oversees all teams sees the emergency of a person in no team', async () => {
+  const { scenario, worker, manager, overseer, loner } = await startTeamlessScenario();
+  await Promise.all([raiseSos(loner), raiseSos(worker)]);
+  expect(await listTeamlessNames(overseer)).toEqual([loner.name]);
+  expect(await listTeamlessNames(manager)).toEqual([]);
+  await scenario.expectAlertKindsAmong('sos');
+});
+
+test('an overseer under duress keeps the teamless emergencies that they saw, and sees no others', async () => {
+  const { scenario, org, overseer, loner } = await startTeamlessScenario();
+  await raiseSos(loner);
+  await setPins(overseer);
+  await enterPin(overseer, DURESS_PIN);
+  await raiseSos(await org.addUser('Nia Newcomer', 'worker'));
+  expect(await listTeamlessNames(overseer)).toEqual([loner.name]);
+  await scenario.expectAlertKindsAmong('sos', 'duress');
 });
 
 test('a worker cannot be made an overseer', async () => {

@@ -34,7 +34,13 @@ function TeamSummary({ team, names, concernCounts }: TeamAttention): ReactNode {
   );
 }
 
-export function AttentionPanel({ teams, statuses }: { teams: Team[]; statuses: MemberStatus[] }): ReactNode {
+interface AttentionPanelProps {
+  teams: Team[];
+  statuses: MemberStatus[];
+  teamlessCount: number;
+}
+
+export function AttentionPanel({ teams, statuses, teamlessCount }: AttentionPanelProps): ReactNode {
   const countries = groupAttentionByCountry(teams, statuses, useOrg().phoneCountry);
   const isCurrent = useIsCurrent('people');
   const isPresenceLoaded = useIsPresenceLoaded();
@@ -45,7 +51,10 @@ export function AttentionPanel({ teams, statuses }: { teams: Team[]; statuses: M
     // "Nobody" would read as "all is well", so it waits until the data is whole.
     if (!isCurrent || !isPresenceLoaded)
       return 'Not up to date. There may be more than this console has heard of.';
-    return `${concernCount > 0 ? formatter.formatNumber(concernCount) : 'None'} of ${scope}.`;
+    const inTeams = `${concernCount > 0 ? formatter.formatNumber(concernCount) : 'None'} of ${scope}.`;
+    return teamlessCount > 0
+      ? `${formatCount(teamlessCount, 'emergency', 'emergencies')} outside any team. ${inTeams}`
+      : inTeams;
   }
 
   return (

@@ -1,5 +1,6 @@
 import { useGroupedEmergencies } from '@safety/client/timer-groups/hooks';
 import { useSessionState } from '@safety/client/react/session-hooks';
+import type { TeamlessEmergency } from '@safety/core/emergencies/endpoints';
 import type { Emergency } from '@safety/core/emergencies/records';
 import type { TimerGroup } from '@safety/core/emergencies/timer-groups';
 import type { MemberStatus } from '@safety/core/team/member-status';
@@ -10,16 +11,17 @@ import { playSirenOnce } from '../emergencies/alarm/siren';
 import { Panel } from '../ui/panel';
 import { ShortList } from '../ui/short-list';
 import { EmptyState, LoadingState } from '../ui/states';
-import { EmergencyRow, TeamEmergencyRow } from './emergency-rows';
+import { EmergencyRow, TeamEmergencyRow, TeamlessEmergencyRow } from './emergency-rows';
 import { MemberRow } from './team-panel';
 import { TimerGroupRow } from './timer-group-row';
 import { useTeamEmergencies, useUnansweredCount, type TeamEmergency } from './use-team-emergencies';
+import type { TeamlessEmergencies } from './use-teamless-emergencies';
 
-function NoEmergencies(): ReactNode {
+function NoEmergencies({ teamless }: { teamless: TeamlessEmergencies }): ReactNode {
   const connection = useSessionState((state) => state.connection);
   // The first sync page starts with the open emergencies, so this need not wait for the rest.
-  if (connection === 'connecting') return <LoadingState />;
-  if (connection === 'offline') {
+  if (connection === 'connecting' || teamless.isLoading) return <LoadingState />;
+  if (connection === 'offline' || teamless.error) {
     return (
       <EmptyState icon={WifiOff} title="Unknown while the connection is lost">
         There may be emergencies that this console has not heard of.
@@ -34,7 +36,7 @@ function NoEmergencies(): ReactNode {
   );
 }
 
-type Entry = Emergency | TimerGroup | TeamEmergency | MemberStatus;
+type Entry = Emergency | TimerGroup | TeamEmergency | MemberStatus | TeamlessEmergency;
 
 /** Duress, wrong PINs, a journey's alarm and an emergency that staff opened have no source record. Until alerted, a manager has only this. */
 function hasFlaggedEmergency({ openEmergency, openDuress, welfareFlag, concerns }: MemberStatus): boolean {
@@ -48,7 +50,7 @@ function hasFlaggedEmergency({ openEmergency, openDuress, welfareFlag, concerns 
 function mergeEntries(
   own: (Emergency | TimerGroup)[],
   teamEmergencies: TeamEmergency[],
-  flagged: MemberStatus[],
+  flagged: (MemberStatus | TeamlessEmergency)[],
 ): Entry[] {
   const [pressing, others] = partition(
     teamEmergencies,
@@ -61,25 +63,33 @@ function mergeEntries(
 
 function renderEntry(entry: Entry, now: number): ReactNode {
   if ('concerns' in entry) return <MemberRow key={`member-${entry.user.id}`} status={entry} now={now} />;
+  if ('holderName' in entry) return <TeamlessEmergencyRow key={entry.id} emergency={entry} />;
   if ('source' in entry) return <TeamEmergencyRow key={`source-${entry.source.id}`} emergency={entry} />;
   if ('emergencies' in entry) return <TimerGroupRow key={entry.id} group={entry} now={now} />;
   return <EmergencyRow key={entry.id} emergency={entry} now={now} />;
 }
 
-export function EmergenciesPanel({ statuses, now }: { statuses: MemberStatus[]; now: number }): ReactNode {
+export function EmergenciesPanel({
+  statuses,
+  teamless,
+  now,
+}: {
+  statuses: MemberStatus[];
+  teamless: TeamlessEmergencies;
+  now: number;
+}): ReactNode {
   const teamEmergencies = useTeamEmergencies();
-  const emergencies = mergeEntries(
-    useGroupedEmergencies(),
-    teamEmergencies,
-    statuses.filter(hasFlaggedEmergency),
-  );
+  const emergencies = mergeEntries(useGroupedEmergencies(), teamEmergencies, [
+    ...statuses.filter(hasFlaggedEmergency),
+    ...teamless.items,
+  ]);
   const unansweredCount = useUnansweredCount(teamEmergencies);
   // It sounds once instead of repeating, because other people have been asked to answer these.
   useEffect(() => (unansweredCount > 0 ? playSirenOnce() : undefined), [unansweredCount]);
   return (
     <Panel title="Emergencies" isFlush>
       {emergencies.length === 0 ? (
-        <NoEmergencies />
+        <NoEmergencies teamless={teamless} />
       ) : (
         <ShortList items={emergencies} renderItem={(entry) => renderEntry(entry, now)} />
       )}

@@ -2,6 +2,7 @@ import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
 import { Anchor, Button, Text } from '@mantine/core';
 import { useSession } from '@safety/client/react/session-hooks';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
+import type { TeamlessEmergency } from '@safety/core/emergencies/endpoints';
 import { handlingMessages } from '@safety/core/emergencies/messages';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { formatEmergencyKind } from '@safety/core/emergencies/wording';
@@ -60,6 +61,27 @@ export function EmergencyRow({ emergency, now }: { emergency: Emergency; now: nu
         <RunningTime timestamp={emergency.openedAt} size="xl" />
         <AcknowledgeButton emergency={emergency} />
       </div>
+    </li>
+  );
+}
+
+export function TeamlessEmergencyRow({ emergency }: { emergency: TeamlessEmergency }): ReactNode {
+  const { kind, subjectName, openedAt, holderName, hasLostAcknowledgement } = emergency;
+  return (
+    <li className={classes.row}>
+      <div className={classes.summary}>
+        <Annunciator tone="danger" icon={KIND_ICONS[kind]} label={formatEmergencyKind(emergency, t)} />
+        <Text size="xl" fw={700} mt="xxs">
+          {subjectName}
+        </Text>
+        <Text size="sm" c="dimmed">
+          In no team. It has not escalated to you.
+        </Text>
+        <Text size="sm" fw={700} c={holderName ? 'accent' : 'danger'}>
+          {formatHelpProgress({ isOpen: true, acknowledgedByName: holderName, hasLostAcknowledgement }, t)}
+        </Text>
+      </div>
+      <RunningTime timestamp={openedAt} size="xl" />
     </li>
   );
 }

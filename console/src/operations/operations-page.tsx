@@ -22,10 +22,11 @@ import { OpenRequestsPanel } from './open-requests-panel';
 import { ReviewPanel } from './review-panel';
 import { TeamPanel } from './team-panel';
 import { TimersPanel } from './timers-panel';
+import { useTeamlessEmergencies } from './use-teamless-emergencies';
 
 function OversightHint(): ReactNode {
-  const { id, role } = useUser();
-  if (role !== 'admin') return null;
+  const { id, role, oversees } = useUser();
+  if (role !== 'admin' || oversees === 'all') return null;
   return (
     <Notice tone="accent">
       As an admin you see an emergency only once it escalates to you.{' '}
@@ -43,6 +44,7 @@ export function OperationsPage(): ReactNode {
   const statuses = useMemberStatuses(useManagedMembers(), usePresence(), now);
   const movements = useMovements(now);
   const teams = useManagedTeams();
+  const teamless = useTeamlessEmergencies();
   const managesTeams = teams.length > 0;
   const actions = (
     <>
@@ -53,10 +55,14 @@ export function OperationsPage(): ReactNode {
   );
   return (
     <Page title="Operations" actions={actions} width="full">
-      {managesTeams ? <AttentionPanel teams={teams} statuses={statuses} /> : <OversightHint />}
+      {managesTeams ? (
+        <AttentionPanel teams={teams} statuses={statuses} teamlessCount={teamless.items.length} />
+      ) : (
+        <OversightHint />
+      )}
       <Columns>
         <Stack>
-          <EmergenciesPanel statuses={statuses} now={now} />
+          <EmergenciesPanel statuses={statuses} teamless={teamless} now={now} />
           <OpenRequestsPanel />
           <MovementsPanel {...movements} now={now} />
           {managesTeams && <TimersPanel statuses={statuses} />}

@@ -66,7 +66,21 @@ export type PositionDisclosure = z.infer<typeof disclosureSchema>;
 const foundSubjectSchema = personSchema.extend({ teamIds: z.array(idSchema) });
 export type FoundSubject = z.infer<typeof foundSubjectSchema>;
 
+/** Without a position or a number, so that nobody's "What is shared" needs to list its reader. */
+const teamlessEmergencySchema = emergencySchema
+  .pick({ id: true, kind: true, drill: true, subjectName: true, openedAt: true })
+  .extend({ holderName: z.string().nullable(), hasLostAcknowledgement: z.boolean() });
+export type TeamlessEmergency = z.infer<typeof teamlessEmergencySchema>;
+
 export const emergencyEndpoints = {
+  listTeamlessEmergencies: defineEndpoint({
+    summary:
+      'For someone who oversees all teams, list the open emergencies outside any team that have not alerted them',
+    method: 'GET',
+    path: '/teamless-emergencies',
+    response: z.object({ items: z.array(teamlessEmergencySchema) }),
+    roles: ['manager', 'admin'],
+  }),
   getEmergency: defineEndpoint({
     summary: 'Read an emergency that the caller was alerted to',
     method: 'GET',

@@ -11,6 +11,7 @@ import type { ReadTransaction, Transaction } from '../engine/writes/transaction'
 import { readVisiblePresence } from '../presence/read-presence';
 import { findTravellersEmergencies } from './fellow-travellers';
 import type { Routing } from './routing';
+import { readTeamlessEmergencies } from './teamless';
 
 export async function isFrozen(tx: ReadTransaction, userId: string): Promise<boolean> {
   return isNotNil((await tx.get('frozenView', userId))?.frozenAt);
@@ -45,7 +46,8 @@ async function copyHeldRecords(tx: ReadTransaction, user: User): Promise<Record<
   const journeys = await tx.find('journey', (query) => query.where('endedAt', 'is', null));
   records.push(...journeys.filter((journey) => canSeeRecord(viewer, 'journey', journey)));
   const presence = await tx.readSql((connection) => readVisiblePresence(connection, viewer));
-  return { presence, ...keyBy(records, ({ id }) => id) };
+  const teamlessEmergencies = await tx.readSql((connection) => readTeamlessEmergencies(connection, viewer));
+  return { presence, teamlessEmergencies, ...keyBy(records, ({ id }) => id) };
 }
 
 async function freezeView(tx: Transaction, user: User): Promise<void> {

@@ -22,6 +22,7 @@ import { listPositionDisclosures, purgeExpiredPositions } from './privacy';
 import { readHeldEmergency } from './read-details';
 import { readReadiness } from './readiness';
 import { reroutingObservers } from './rerouting';
+import { readTeamlessEmergencies } from './teamless';
 import { announceEmergencies, createEmergencyWebhookComposer } from './webhooks';
 import { updateWelfareFlags } from './welfare-flags';
 
@@ -53,6 +54,11 @@ export function createEmergenciesFeature(engine: Engine): Feature {
       handleEndpoint(emergencyEndpoints.findSubjects, async ({ viewer, query }) => ({
         items: await engine.database.runInOrgScope(viewer.orgId, (connection) =>
           findSubjects(connection, viewer, query.search),
+        ),
+      })),
+      handleEndpoint(emergencyEndpoints.listTeamlessEmergencies, async ({ viewer }) => ({
+        items: await engine.database.runInOrgScope(viewer.orgId, (connection) =>
+          readTeamlessEmergencies(connection, viewer),
         ),
       })),
       handleEndpoint(emergencyEndpoints.getOwnCover, ({ viewer }) =>
