@@ -1,4 +1,4 @@
-ALTER TABLE users ADD phone_lost_at timestamptz;
+ALTER TABLE users ADD phone_lost_at timestamptz, ADD is_number_lost boolean NOT NULL DEFAULT false;
 
 -- A lost phone's session is kept until the phone has wiped itself, so that a queued SOS still arrives.
 ALTER TABLE sessions ADD is_lost boolean NOT NULL DEFAULT false;

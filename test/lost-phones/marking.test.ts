@@ -12,7 +12,7 @@ import {
 import { formatQueuedHeader } from '../support/queued-header';
 import { startStandardScenario } from '../support/scenario';
 import { startSmtpReceiver } from '../support/smtp-receiver';
-import { listRecords, startTextsScenario } from '../texts/support';
+import { DRIVER_NUMBER, listRecords, startTextsScenario } from '../texts/support';
 import { clearMark, markLost } from './support';
 
 test('whoever holds the emergency can mark the phone, and is no longer offered its number', async () => {
@@ -152,4 +152,62 @@ test('staff cannot text a marked phone', async () => {
   });
 
   expect(response.body.detail).toContain('marked as lost');
+});
+
+/** The driver's phone, whose number the responder has too, has just been marked as lost. */
+async function startSharedNumberScenario() {
+  const context = await startTextsScenario();
+  const { admin, manager, driver } = context;
+  await admin.patch(`/users/${driver.id}`, { phone: RESPONDER_NUMBER });
+  await markLost(manager, driver);
+  return context;
+}
+
+const listResponderChannels = async (worker) => (await worker.get('/me/cover')).sos[0].people[0].channels;
+
+test('a colleague who shares the lost number is not texted on it', async () => {
+  const { scenario, worker, listTextsTo } = await startSharedNumberScenario();
+  await raiseSos(worker);
+  expect(await listTextsTo(RESPONDER_NUMBER)).toEqual([]);
+  await scenario.expectAlertKindsAmong('sos');
+});
+
+test('cover and Readiness say that a colleague who shares the lost number gets no texts', async () => {
+  const { worker, responder, admin } = await startSharedNumberScenario();
+  expect(await listResponderChannels(worker)).not.toContain('sms');
+  expect((await admin.get('/readiness')).gaps).toContainEqual(
+    expect.objectContaining({ kind: 'lost_number', id: responder.id }),
+  );
+});
+
+test.each([
+  ['the mark is cleared', ({ manager, driver }) => clearMark(manager, driver)],
+  [
+    'they get another number',
+    ({ admin, responder }) => admin.patch(`/users/${responder.id}`, { phone: DRIVER_NUMBER }),
+  ],
+])('a colleague who shared the lost number can be texted once %s', async (_name, change) => {
+  const context = await startSharedNumberScenario();
+  await change(context);
+  expect(await listResponderChannels(context.worker)).toContain('sms');
+});
+
+test('a shared number stays blocked when the marked person gets another', async () => {
+  const { worker, manager, driver, admin } = await startSharedNumberScenario();
+  await admin.patch(`/users/${driver.id}`, { phone: DRIVER_NUMBER });
+  await clearMark(manager, driver);
+  expect(await listResponderChannels(worker)).not.toContain('sms');
+});
+
+test('a reply that waits for the gateway is dropped once the phone is marked', async () => {
+  const { scenario, gateway, manager, driver, sendText, listTextsTo } = await startTextsScenario();
+  gateway.respond = (response) => response.writeHead(503).end();
+  await sendText(DRIVER_NUMBER, 'SOS');
+  const attemptCount = (await listTextsTo(DRIVER_NUMBER)).length;
+
+  await markLost(manager, driver);
+  await scenario.advance(2 * MINUTE_MS);
+
+  expect(await listTextsTo(DRIVER_NUMBER)).toHaveLength(attemptCount);
+  await scenario.expectAlertKindsAmong('sos');
 });

@@ -211,3 +211,28 @@ test("a tracked phone is wiped when its owner's emergency closes", async () => {
   await waitForWipe(phone);
   await scenario.expectAlertKindsAmong('all_clear', 'sos');
 });
+
+test('a marked phone is wiped although its owner has been deactivated since', async () => {
+  const context = await startStandardScenario();
+  const { worker, manager, admin } = context;
+  const phone = await startOfflinePhone(context);
+  await markLost(manager, worker);
+  await admin.patch(`/users/${worker.id}`, { active: false });
+
+  await phone.goOnline();
+
+  await waitForWipe(phone);
+});
+
+test('a marked phone sends its SOS and positions although its owner has been deactivated since', async () => {
+  const { scenario, worker, manager, responder, admin } = await startStandardScenario();
+  await markLost(manager, worker);
+  await admin.patch(`/users/${worker.id}`, { active: false });
+
+  await worker.put(`/sos/${randomUUID()}`, NAIROBI);
+  await scenario.advance(1000);
+  await worker.put('/me/location', { lat: 1, lng: 2, accuracyM: 5 });
+
+  await scenario.expectAlerts([responder, 'sos']);
+  expect(await findOpenEmergency(responder)).toMatchObject({ position: { lat: 1, lng: 2 } });
+});

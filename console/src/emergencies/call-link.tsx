@@ -43,7 +43,7 @@ export function CallIconButton({ userId }: { userId: string }): ReactNode {
   const user = useRecord('user', userId);
   const duress = useDuressWarning(userId);
   if (duress) return <DuressAnnunciator />;
-  if (!user?.phone || user.phoneLostAt) return null;
+  if (!user?.phone || user.isNumberLost) return null;
   const label = `Call ${user.displayName} on ${user.phone}`;
   return (
     <Tooltip label={label} events={{ hover: true, focus: true, touch: false }}>

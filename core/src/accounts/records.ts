@@ -62,6 +62,8 @@ export const userSchema = z.object({
   oversees: oversightSchema.default([]),
   /** Set while their phone is marked as lost or seized. Their number and mailbox may then be a stranger's. */
   phoneLostAt: timestampSchema.nullable().default(null),
+  /** Whether `phone` is the number of a marked phone: their own, or that of a colleague who shares it. */
+  isNumberLost: z.boolean().default(false),
   /** One for each signed-in phone, oldest first. The next two fields repeat the newest. */
   pushRegistrations: z.array(pushRegistrationSchema).default([]),
   pushId: z.string().nullable(),
@@ -69,6 +71,7 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
+export const NO_LOST_PHONE = { phoneLostAt: null, isNumberLost: false };
 export const NO_PUSH_REGISTRATION = { pushRegistrations: [], pushId: null, pushPlatform: null };
 
 /** The kinds of alarm for which a team can have an escalation policy of its own. */
@@ -103,7 +106,7 @@ export const accountRecords = {
     redact(user, viewer) {
       if (user.id !== viewer.userId) return { ...user, ...NO_PUSH_REGISTRATION };
       // The mark would tell a captor that staff know.
-      return viewer.lostPhone || viewer.frozenView ? { ...user, phoneLostAt: null } : user;
+      return viewer.lostPhone || viewer.frozenView ? { ...user, ...NO_LOST_PHONE } : user;
     },
   }),
 };

@@ -11,7 +11,7 @@ import { messages } from './messages';
 export function CallButton({ userId }: { userId: string }): ReactNode {
   const user = useRecord('user', userId);
   const duress = useDuressWarning(userId);
-  if (!user?.phone || user.phoneLostAt || duress) return null;
+  if (!user?.phone || user.isNumberLost || duress) return null;
   return <CallNumberButton name={user.displayName} phone={user.phone} />;
 }
 

@@ -1,5 +1,5 @@
 import { authEndpoints, type SessionGrant, type SignInInput } from '@safety/core/accounts/endpoints';
-import type { Org, User } from '@safety/core/accounts/records';
+import { NO_LOST_PHONE, type Org, type User } from '@safety/core/accounts/records';
 import { secondFactorEndpoints } from '@safety/core/accounts/second-factor';
 import type { FastifyRequest } from 'fastify';
 import { storeTokenHashes } from '../engine/auth/token-hashes';
@@ -38,7 +38,7 @@ export async function createGrant(
     token,
     signOutToken,
     textSigner,
-    user: { ...user, phoneLostAt: null },
+    user: { ...user, ...NO_LOST_PHONE },
     org,
     hasPushSender: engine.hasChannel('push'),
   };

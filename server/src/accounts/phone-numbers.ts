@@ -1,9 +1,15 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { findPhoneCountry, normalizePhoneNumber } from '@safety/core/accounts/phone-numbers';
+import {
+  findPhoneCountry,
+  isSamePhoneNumber,
+  normalizePhoneNumber,
+  SHARED_SUFFIX_LENGTH,
+} from '@safety/core/accounts/phone-numbers';
 import type { User } from '@safety/core/accounts/records';
 import type { ReadinessGap } from '@safety/core/emergencies/endpoints';
 import { chunk, groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
+import type { Connection } from '../database/connection';
 import type { Engine } from '../engine/engine';
 import { defineGapKind } from '../engine/readiness-gaps';
 import { observeRecords, type Observer } from '../engine/writes/handlers';
@@ -24,6 +30,26 @@ export async function normalizeUserNumber(
   if (!phone) return null;
   const [teams, org] = await Promise.all([tx.getMany('team', teamIds), tx.require('org', tx.orgId)]);
   return normalizePhoneNumber(phone, findPhoneCountry(teams, org));
+}
+
+/** Everyone who has `number` and has not left the organization. */
+export async function selectUsersByNumber(
+  { db }: Connection,
+  orgId: string,
+  number: string,
+): Promise<User[]> {
+  const suffix = number.replace(/\D/g, '').slice(-SHARED_SUFFIX_LENGTH);
+  if (suffix.length < SHARED_SUFFIX_LENGTH) return [];
+  const candidates = await db
+    .selectFrom('users')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .where('departure', 'is', null)
+    // A number that could not be normalized is still stored as it was typed.
+    .where(sql<boolean>`translate(phone, ' ().-', '') LIKE ${`%${suffix}`}`)
+    .orderBy('id')
+    .execute();
+  return candidates.filter(({ phone }) => phone && isSamePhoneNumber(phone, number));
 }
 
 /** The users whose number is not in E.164, in one organization or in all. */

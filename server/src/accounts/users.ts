@@ -1,4 +1,9 @@
-import { DEFAULT_NEARBY_RADIUS_KM, NO_PUSH_REGISTRATION, type User } from '@safety/core/accounts/records';
+import {
+  DEFAULT_NEARBY_RADIUS_KM,
+  NO_LOST_PHONE,
+  NO_PUSH_REGISTRATION,
+  type User,
+} from '@safety/core/accounts/records';
 import { Problem } from '@safety/core/problem';
 import { isEqual } from 'es-toolkit';
 import { prepareStatement } from '../database/connection';
@@ -19,7 +24,7 @@ export function buildUser(fields: NewUser): User {
     nearbyRadiusKm: DEFAULT_NEARBY_RADIUS_KM,
     offDuty: false,
     oversees: [],
-    phoneLostAt: null,
+    ...NO_LOST_PHONE,
     ...NO_PUSH_REGISTRATION,
     ...fields,
   };

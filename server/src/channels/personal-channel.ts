@@ -16,10 +16,14 @@ const ADDRESS_FIELDS = { push: 'pushId', sms: 'phone', email: 'email' } as const
   keyof User
 >;
 
-export type AddressedUser = Pick<User, (typeof ADDRESS_FIELDS)[PersonalChannel] | 'phoneLostAt'>;
+export type AddressedUser = Pick<
+  User,
+  (typeof ADDRESS_FIELDS)[PersonalChannel] | 'phoneLostAt' | 'isNumberLost'
+>;
 
 /** Whoever holds a lost phone can read its texts and mail. Its push tokens were dropped when it was marked. */
 export function getAddress(user: AddressedUser, channel: PersonalChannel): string | null {
+  if (channel === 'sms' && user.isNumberLost) return null;
   return user.phoneLostAt && channel !== 'push' ? null : user[ADDRESS_FIELDS[channel]];
 }
 

@@ -16,12 +16,11 @@ export function describeEmergency(emergency: Emergency, routing: Routing): Emerg
   const headline = getHeadline(listOpenCauses(emergency));
   if (emergency.subjectType !== 'user') return { ...emergency, ...headline };
   const subject = routing.getUser(emergency.subjectId);
-  const isSubjectPhoneLost = subject.phoneLostAt !== null;
   return {
     ...emergency,
     ...headline,
     subjectName: subject.displayName,
-    subjectPhone: headline.kind === 'duress' || isSubjectPhoneLost ? null : subject.phone,
-    isSubjectPhoneLost,
+    subjectPhone: headline.kind === 'duress' || subject.isNumberLost ? null : subject.phone,
+    isSubjectPhoneLost: subject.phoneLostAt !== null,
   };
 }

@@ -15,6 +15,7 @@ const ROUTING_FIELDS = [
   'pushId',
   'phone',
   'phoneLostAt',
+  'isNumberLost',
   'displayName',
 ] as const;
 

@@ -22,7 +22,7 @@ export const RECENT_CONTACT_MS = 3 * MINUTE_MS;
 
 interface StaffRow extends Pick<
   User,
-  'id' | 'displayName' | 'role' | 'offDuty' | 'pushId' | 'phone' | 'email' | 'phoneLostAt'
+  'id' | 'displayName' | 'role' | 'offDuty' | 'pushId' | 'phone' | 'email' | 'phoneLostAt' | 'isNumberLost'
 > {
   lastContactAt: string | null;
   hasNotifications: boolean | null;
@@ -40,7 +40,8 @@ interface StaffRow extends Pick<
 
 const READ_STAFF = prepareStatement<StaffRow>(`
   SELECT id, display_name AS "displayName", role, off_duty AS "offDuty", push_id AS "pushId", phone, email,
-    phone_lost_at AS "phoneLostAt", presence.last_app_contact_at AS "lastContactAt", presence.has_notifications AS "hasNotifications",
+    phone_lost_at AS "phoneLostAt", is_number_lost AS "isNumberLost",
+    presence.last_app_contact_at AS "lastContactAt", presence.has_notifications AS "hasNotifications",
     (SELECT true FROM sessions WHERE user_id = users.id AND org_id = $1 AND NOT is_lost LIMIT 1) IS TRUE AS "isSignedIn",
     (SELECT bool_and((SELECT has_failed_test FROM phone_checks WHERE org_id = $1 AND session_id = sessions.id) IS TRUE)
      FROM sessions WHERE user_id = users.id AND org_id = $1 AND push_id IS NOT NULL) IS TRUE AS "hasFailedPhoneTest",

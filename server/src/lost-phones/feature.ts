@@ -1,27 +1,38 @@
 import type { ReadinessGap } from '@safety/core/emergencies/endpoints';
 import type { Viewer } from '@safety/core/viewer';
+import { partition } from 'es-toolkit';
 import type { Engine } from '../engine/engine';
 import { NO_DATA_RULES, type FeatureFactory } from '../engine/feature';
 import { defineGapKind } from '../engine/readiness-gaps';
 import { observeRecords } from '../engine/writes/handlers';
 import { clearMark, markLost } from './commands';
+import { followLostNumbers } from './lost-numbers';
 
 const createLostPhoneGaps = defineGapKind('lost_phone', ({ id, name }) => ({
   description: `${name}’s phone is marked as lost or seized, so they get no texts, calls or emails`,
   remedy: { label: 'Review the mark', path: `/people/${id}` },
 }));
 
+const createLostNumberGaps = defineGapKind('lost_number', ({ id, name }) => ({
+  description: `${name} has the number of a phone that was marked as lost or seized, so they get no texts or calls`,
+  remedy: { label: 'Change the number', path: `/people/${id}` },
+}));
+
 async function listLostPhoneGaps({ database }: Engine, viewer: Viewer): Promise<ReadinessGap[]> {
   const users = await database.runInOrgScope(viewer.orgId, (connection) =>
     connection
       .selectVisible(viewer, 'user')
-      .select(['id', 'displayName as name'])
+      .select(['id', 'displayName as name', 'phoneLostAt'])
       .where('active', '=', true)
-      .where('phoneLostAt', 'is not', null)
+      .where((where) => where('phoneLostAt', 'is not', null).or('isNumberLost', '=', true))
       .orderBy('displayName')
       .execute(),
   );
-  return createLostPhoneGaps(users.filter(({ id }) => !viewer.frozenView || id !== viewer.userId));
+  const [owners, colleagues] = partition(
+    users.filter(({ id }) => !viewer.frozenView || id !== viewer.userId),
+    ({ phoneLostAt }) => phoneLostAt !== null,
+  );
+  return [...createLostPhoneGaps(owners), ...createLostNumberGaps(colleagues)];
 }
 
 /** A lost phone's open socket must learn that it is no longer tracked. */
@@ -46,6 +57,6 @@ export const createLostPhonesFeature: FeatureFactory = (engine) => ({
     },
   },
   commands: [markLost, clearMark],
-  observers: [endTracking],
+  observers: [followLostNumbers, endTracking],
   listReadinessGaps: (viewer) => listLostPhoneGaps(engine, viewer),
 });

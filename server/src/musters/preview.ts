@@ -18,7 +18,7 @@ const OPEN_APP_CONTACT_MS = 2 * MINUTE_MS;
 type Recipient = AddressedUser & { isSignedIn: boolean; isAppOpen: boolean };
 
 const READ_RECIPIENTS = prepareStatement<Recipient>(`
-  SELECT push_id AS "pushId", phone, email, phone_lost_at AS "phoneLostAt",
+  SELECT push_id AS "pushId", phone, email, phone_lost_at AS "phoneLostAt", is_number_lost AS "isNumberLost",
     EXISTS (SELECT FROM sessions WHERE org_id = $1 AND user_id = users.id AND NOT is_lost) AS "isSignedIn",
     EXISTS (SELECT FROM presence WHERE org_id = $1 AND user_id = users.id AND last_contact_at > $3) AS "isAppOpen"
   FROM unnest($2::uuid[]) AS requested(id),

@@ -36,7 +36,8 @@ export async function raiseTextedSos(
 ): Promise<{ progress: EmergencyProgress; isNew: boolean }> {
   const openSos = await findOpenSos(tx, userId);
   const id = openSos?.id ?? ((await tx.get('sos', preferredId)) ? randomUUID() : preferredId);
-  const isFromLostPhone = (await tx.require('user', userId)).phoneLostAt !== null;
+  const { phoneLostAt, isNumberLost } = await tx.require('user', userId);
+  const isFromLostPhone = phoneLostAt !== null || isNumberLost;
   await raiseSos(tx, { id, userId, input, issuedAt: tx.timestamp, isFromLostPhone });
   tx.update('sos', { ...(await tx.require('sos', id)), isTexted: true });
 

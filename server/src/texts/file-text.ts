@@ -106,9 +106,10 @@ export async function fileMessage(
     return t(messages.addedToAlarm);
   }
 
-  const notedEmergency = sender.phoneLostAt
-    ? undefined
-    : await addTextedNote(engine, tx, toViewer(sender), text.text);
+  const notedEmergency =
+    sender.phoneLostAt || sender.isNumberLost
+      ? undefined
+      : await addTextedNote(engine, tx, toViewer(sender), text.text);
   const emergency = ownEmergency ?? notedEmergency;
   if (emergency) {
     await addToEmergency(tx, text, emergency);

@@ -14,6 +14,7 @@ import { toPerson } from '../emergencies/timeline';
 import type { Engine } from '../engine/engine';
 import { handleCommand } from '../engine/writes/handlers';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
+import { isLostNumber } from '../lost-phones/lost-numbers';
 import { getEmergencyFields } from './emergency-texts';
 import { countTextsInLastHour, OUTGOING_TEXTS_PER_HOUR } from './limits';
 import { messages } from './messages';
@@ -29,11 +30,8 @@ async function isUnderDuress(tx: ReadTransaction, { userId, number }: Correspond
   return users.some(({ id, phone }) => id === userId || (phone && isSamePhoneNumber(phone, number)));
 }
 
-async function isLostPhone(tx: ReadTransaction, { number }: Correspondent): Promise<boolean> {
-  const owners = await tx.find('user', (query) =>
-    query.where('phoneLostAt', 'is not', null).where('departure', 'is', null),
-  );
-  return owners.some(({ phone }) => phone && isSamePhoneNumber(phone, number));
+function isLostPhone(tx: ReadTransaction, { number }: Correspondent): Promise<boolean> {
+  return tx.readSql((connection) => isLostNumber(connection, tx.orgId, number));
 }
 
 /** Whom the text goes to, and who may read it. */

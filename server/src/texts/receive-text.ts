@@ -85,7 +85,7 @@ async function parseText(engine: Engine, inbound: InboundText): Promise<ParsedTe
     code !== null || (hasSosCode && !owners.some(({ id }) => findUnsignedSosId(words, id)));
   const callsForHelp = hasSosCode || isCallForHelp(words);
   // Whoever holds a lost phone can raise an alarm, but can end, answer or acknowledge none.
-  const isLost = owners.some(({ phoneLostAt }) => phoneLostAt);
+  const isLost = owners.some(({ isNumberLost }) => isNumberLost);
   return {
     ...shared,
     senders: owners,

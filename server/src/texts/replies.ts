@@ -8,6 +8,7 @@ import { isChannelSetUp } from '../channels/personal-channel';
 import type { DirectTextComposer, SmsPayload } from '../channels/sms';
 import type { Engine } from '../engine/engine';
 import type { Transaction } from '../engine/writes/transaction';
+import { isLostNumber } from '../lost-phones/lost-numbers';
 import { countTextsInLastHour, REPLIES_PER_HOUR } from './limits';
 import { messages } from './messages';
 
@@ -35,8 +36,8 @@ export async function sendReply(tx: Transaction, textId: string, { text, replyCl
   if (!userId || !isDialable(number) || !(await isChannelSetUp(tx, 'sms'))) return;
   if ((await countTextsInLastHour(tx, { userId, replyClass })) >= REPLIES_PER_HOUR[replyClass]) return;
 
-  const { phone, language, phoneLostAt } = await tx.require('user', userId);
-  if (phoneLostAt && number === phone) return;
+  const { phone, language, isNumberLost } = await tx.require('user', userId);
+  if (isNumberLost && number === phone) return;
   tx.update('text', { ...inbound, replyClass });
   const payload: QueuedReply = { to: number, text, replyClass, writtenAt: tx.timestamp, language };
   // The result at a borrowed phone says nothing about reaching the member.
@@ -70,6 +71,9 @@ export function createReplyComposer(engine: Engine): DirectTextComposer<QueuedRe
     kind: REPLY_KIND,
     async compose(orgId, reply) {
       const { to, text, replyClass, writtenAt, language } = reply;
+      // The phone can be marked as lost while the reply waits for its gateway.
+      if (await engine.database.runInOrgScope(orgId, (connection) => isLostNumber(connection, orgId, to)))
+        return null;
       const now = engine.clock.getTime();
       if (now - Date.parse(writtenAt) < MINUTE_MS) return { payload: { to, text } };
       if (replyClass !== 'vital' && (await hasLaterResult(engine, orgId, reply))) return null;

@@ -14,6 +14,7 @@ export type Authenticate = (
   lostPhoneAccess?: LostPhoneAccess,
 ) => Promise<Viewer>;
 
+// A lost phone's session outlasts deactivation, so that its SOS arrives and it learns that it must wipe itself.
 // LATERAL with LIMIT keeps these as index lookups even while a new table has no statistics.
 const LOAD_VIEWERS = prepareStatement<Viewer>(`
   SELECT $1::uuid AS "orgId", users.id AS "userId", requested.id AS "sessionId",
@@ -36,7 +37,7 @@ const LOAD_VIEWERS = prepareStatement<Viewer>(`
     LATERAL (SELECT user_id, is_lost, is_restricted FROM sessions WHERE org_id = $1 AND id = requested.id LIMIT 1) AS sessions,
     LATERAL (SELECT * FROM users WHERE org_id = $1 AND id = sessions.user_id LIMIT 1) AS users
   LEFT JOIN LATERAL (SELECT * FROM frozen_views WHERE org_id = $1 AND id = users.id LIMIT 1) AS frozen ON true
-  WHERE users.active`);
+  WHERE users.active OR sessions.is_lost`);
 
 export async function loadViewers(
   connection: Connection,
