@@ -128,6 +128,9 @@ function* checkHolders({ before, after }) {
     const hasNewHolder = acknowledgement && earlier?.handover?.userId === acknowledgement.userId;
     if (
       hasNewHolder &&
+      !after.receipts.some(
+        ({ command, user_id }) => command === 'voice.acknowledge' && user_id === acknowledgement.userId,
+      ) &&
       !after.writes.some(
         ({ person, body }) => person.id === acknowledgement.userId && body.action === 'acknowledge',
       )
