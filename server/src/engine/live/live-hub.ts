@@ -50,7 +50,7 @@ export class LiveHub extends EventEmitter<{ contact: [Viewer] }> {
     }
     this.#feeds.set(orgId, feed);
 
-    const subscriber = new Subscriber(socket, claims, hello, feed.reindexSubscriber, this.dependencies);
+    const subscriber = new Subscriber(socket, claims, hello, feed, this.dependencies);
     const reportContact = (): void => {
       if (subscriber.viewer) this.emit('contact', subscriber.viewer);
     };

@@ -14,6 +14,9 @@ export interface SignalItem {
   item: unknown;
 }
 
+/** A page that skips the scheduler holds the records of an SOS or two, and little of the backlog behind them. */
+const CRITICAL_PAGE_LENGTH = 8 * 1024;
+
 const NO_SUBSCRIBERS = new Set<Subscriber>();
 
 function appendTo<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Value): void {
@@ -68,7 +71,7 @@ export class OrgFeed {
     subscriber.dispose();
   }
 
-  readonly reindexSubscriber = (subscriber: Subscriber, previousViewer: Viewer | null): void => {
+  reindexSubscriber(subscriber: Subscriber, previousViewer: Viewer | null): void {
     for (const topic of previousViewer ? getViewerTopics(previousViewer) : []) {
       const subscribers = this.#subscribersByTopic.get(topic);
       subscribers?.delete(subscriber);
@@ -77,7 +80,11 @@ export class OrgFeed {
     for (const topic of subscriber.viewer ? getViewerTopics(subscriber.viewer) : []) {
       this.#subscribersByTopic.set(topic, (this.#subscribersByTopic.get(topic) ?? new Set()).add(subscriber));
     }
-  };
+  }
+
+  scheduleSend(subscriber: Subscriber): void {
+    if (subscriber.canSend) this.#sendScheduler.send([subscriber]);
+  }
 
   isAt(head: Head): boolean {
     return head.seq === this.head.seq && head.mark === this.head.mark;
@@ -94,7 +101,7 @@ export class OrgFeed {
     for (const change of changes) this.#addToPages(pages, change);
     for (const [subscriber, page] of pages) {
       subscriber.addChanges(page, head);
-      if (page.some(({ isCritical }) => isCritical)) subscriber.sendPending();
+      if (page.some(({ isCritical }) => isCritical)) subscriber.sendNextPage(CRITICAL_PAGE_LENGTH);
     }
     this.#sendScheduler.send([...pages.keys()]);
   }

@@ -2,6 +2,7 @@ import type { WebSocket } from '@fastify/websocket';
 import { Problem } from '@safety/core/problem';
 import { SOCKET_CLOSE_CODES, type LiveHello } from '@safety/core/protocol/sync';
 import type { Viewer } from '@safety/core/viewer';
+import { sumBy } from 'es-toolkit';
 import type { Logger } from 'pino';
 import type { Claims } from '../auth/tokens';
 import type { Authenticate } from '../auth/viewers';
@@ -21,6 +22,12 @@ export interface SubscriberDependencies {
   authenticate: Authenticate;
   reader: ChangeReader;
   log: Logger;
+}
+
+/** What a subscriber needs of its `OrgFeed`. */
+interface SubscriberFeed {
+  reindexSubscriber(subscriber: Subscriber, previousViewer: Viewer | null): void;
+  scheduleSend(subscriber: Subscriber): void;
 }
 
 /**
@@ -45,18 +52,22 @@ export class Subscriber {
     readonly socket: WebSocket,
     readonly claims: Claims,
     { cursor = null, signals = false, deflate = false }: LiveHello,
-    private readonly onViewerChange: (subscriber: Subscriber, previous: Viewer | null) => void,
+    private readonly feed: SubscriberFeed,
     private readonly dependencies: SubscriberDependencies,
   ) {
     this.#hasAskedForSignals = signals;
     this.#cursor = cursor;
     this.#writer = new SocketWriter(socket, deflate);
-    socket.on('pong', () => this.sendPending());
+    socket.on('pong', () => feed.scheduleSend(this));
   }
 
   /** Signals pass no record's rules, and carry colleagues' positions. */
   get wantsSignals(): boolean {
     return this.#hasAskedForSignals && !this.viewer?.lostPhone;
+  }
+
+  get canSend(): boolean {
+    return this.#isLive && this.#pending.size > 0 && this.#writer.hasRoom;
   }
 
   /** Authenticates and catches up. A later call supersedes one that is still running. */
@@ -81,22 +92,25 @@ export class Subscriber {
       }
       this.#pending.removeUpTo(this.#seq);
       this.#isLive = true;
-      this.sendPending();
+      this.feed.scheduleSend(this);
     } catch (error) {
       if (isCurrent()) closeSocketWithError(this.socket, error, this.dependencies.log);
     }
   }
 
-  /** The changes wait for `sendPending`. */
+  /** The changes wait for `sendNextPage`. */
   addChanges(changes: LiveChange[], head: Head): void {
     this.#head = head;
     for (const change of changes) if (change.seq > this.#seq || !this.#isLive) this.#pending.add(change);
     if (this.#pending.size > MAX_PENDING_CHANGES) this.socket.terminate();
   }
 
-  sendPending(): void {
-    while (this.#isLive && this.viewer && this.#pending.size > 0 && this.#writer.hasRoom)
-      this.#sendPage(this.#takePage(this.viewer));
+  /** Returns the length of the changes that it sent, which passes `maxLength` by less than one change. */
+  sendNextPage(maxLength = LIVE_PAGE_LENGTH): number {
+    if (!this.canSend || !this.viewer) return 0;
+    const changesJson = this.#takePage(this.viewer, maxLength);
+    this.#sendPage(changesJson);
+    return sumBy(changesJson, ({ length }) => length);
   }
 
   sendHeartbeat(head: Head, now: number): void {
@@ -118,9 +132,9 @@ export class Subscriber {
     this.#setViewer(null);
   }
 
-  #takePage(viewer: Viewer): string[] {
+  #takePage(viewer: Viewer, maxLength: number): string[] {
     const changesJson: string[] = [];
-    for (let length = 0; length < LIVE_PAGE_LENGTH;) {
+    for (let length = 0; length < maxLength;) {
       const json = this.#pending.takeNext()?.serialize(viewer);
       if (!json) break;
       changesJson.push(json);
@@ -145,7 +159,7 @@ export class Subscriber {
   #setViewer(viewer: Viewer | null): void {
     const previous = this.viewer;
     this.viewer = viewer;
-    this.onViewerChange(this, previous);
+    this.feed.reindexSubscriber(this, previous);
   }
 }
 
