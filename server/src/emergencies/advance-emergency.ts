@@ -133,6 +133,8 @@ export async function advanceEmergency(
 }
 
 export const emergencyDeadlines = handleDeadlines('emergency', {
+  // A repeat is one write however many recipients it has, and the next record may alert every responder.
+  maxRecordsPerJob: 50,
   async run(tx, emergencies) {
     const subjectIds = emergencies.map(({ subjectId }) => subjectId);
     const [routing, lastKnownStates] = await Promise.all([

@@ -1,14 +1,15 @@
 import { confirmArrivalsEndpoint } from '@safety/core/emergencies/arrivals';
-import type { Person } from '@safety/core/emergencies/causes';
+import { listOpenCauses, type Person } from '@safety/core/emergencies/causes';
 import { emergencyCommands } from '@safety/core/emergencies/commands';
 import type { Emergency } from '@safety/core/emergencies/records';
+import { compact, keyBy, uniq } from 'es-toolkit';
 import { v5 as createUuidV5 } from 'uuid';
-import { prepareStatement } from '../database/connection';
+import { formatOpaqueArray, prepareStatement } from '../database/connection';
 import { createCoalescer } from '../engine/coalescer';
 import { handleEndpoint, type EndpointHandler } from '../engine/endpoint-handler';
 import type { Engine } from '../engine/engine';
 import { handleCommand } from '../engine/writes/handlers';
-import type { Transaction } from '../engine/writes/transaction';
+import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
 import { updateOpenCauses } from './escalation';
 import { isShownOnCause } from './handling';
 import { createTimelineEntry, insertTimelineEntry, toPerson } from './timeline';
@@ -18,35 +19,51 @@ interface Confirmation {
   emergencyIds: string[];
 }
 
-type ArrivalRow = Pick<Emergency, 'id' | 'revision'> & { by: Person; hasUnreachedCause: boolean };
+type HeldEmergency = Pick<Emergency, 'id' | 'revision'> & {
+  recipientIds: string[];
+  hasUnreachedCause: boolean;
+};
 
 // Only the first arrival changes an emergency, so the other recipients' need not load it.
-const FIND_HELD_EMERGENCIES = prepareStatement<ArrivalRow>(`
-  SELECT held.*, confirmation.by
-  FROM jsonb_to_recordset($2) AS confirmation(by jsonb, "emergencyIds" uuid[]), unnest("emergencyIds") AS requested(id),
-    LATERAL (
-      SELECT id, revision, causes @> '[{"endedAt": null, "hasReachedDevice": false}]' AS "hasUnreachedCause"
-      FROM emergencies
-      WHERE org_id = $1 AND id = requested.id AND state <> 'closed'
-        AND recipients @> jsonb_build_array(jsonb_build_object('userId', confirmation.by -> 'userId', 'removedAt', NULL))
-      LIMIT 1
-    ) AS held
-  WHERE NOT EXISTS (
-    SELECT FROM frozen_views WHERE org_id = $1 AND id = (confirmation.by ->> 'userId')::uuid AND frozen_at IS NOT NULL)`);
+const READ_HELD_EMERGENCIES = prepareStatement<HeldEmergency>(`
+  SELECT held.* FROM unnest(${formatOpaqueArray('$2')}) AS requested(id), LATERAL (
+    SELECT id, revision, causes @> '[{"endedAt": null, "hasReachedDevice": false}]' AS "hasUnreachedCause",
+      jsonb_path_query_array(recipients, '$[*] ? (@.removedAt == null).userId') AS "recipientIds"
+    FROM emergencies WHERE org_id = $1 AND id = requested.id AND state <> 'closed' LIMIT 1
+  ) AS held`);
 
-/** Ignores a device whose user is under duress. */
+type Arrival = HeldEmergency & { by: Person; entryId: string };
+
+/** Ignores a device whose user is under duress, or is no recipient. */
+async function findArrivals(tx: ReadTransaction, confirmations: Confirmation[]): Promise<Arrival[]> {
+  const requestedIds = uniq(confirmations.flatMap(({ emergencyIds }) => emergencyIds));
+  const [rows] = await Promise.all([
+    tx.readSql((connection) => connection.execute(READ_HELD_EMERGENCIES, [tx.orgId, requestedIds])),
+    tx.getMany(
+      'frozenView',
+      confirmations.map(({ by }) => by.userId),
+    ),
+  ]);
+  const rowsById = keyBy(rows, ({ id }) => id);
+  return confirmations
+    .filter(({ by }) => !tx.getLoaded('frozenView', by.userId)?.frozenAt)
+    .flatMap(({ by, emergencyIds }) =>
+      compact(emergencyIds.map((id) => rowsById[id]))
+        .filter(({ recipientIds }) => recipientIds.includes(by.userId))
+        .map((row) => ({
+          by,
+          entryId: createUuidV5(`reached ${row.id} ${by.userId}`, createUuidV5.URL),
+          ...row,
+        })),
+    );
+}
+
 async function recordArrivals(tx: Transaction, confirmations: Confirmation[], at: string): Promise<void> {
-  const rows = await tx.readSql((connection) =>
-    connection.execute(FIND_HELD_EMERGENCIES, [tx.orgId, JSON.stringify(confirmations)]),
-  );
-  const arrivals = rows.map((row) => ({
-    entryId: createUuidV5(`reached ${row.id} ${row.by.userId}`, createUuidV5.URL),
-    ...row,
-  }));
+  const arrivals = await findArrivals(tx, confirmations);
   await Promise.all([
     tx.getMany(
       'emergency',
-      rows.filter(({ hasUnreachedCause }) => hasUnreachedCause).map(({ id }) => id),
+      arrivals.filter(({ hasUnreachedCause }) => hasUnreachedCause).map(({ id }) => id),
     ),
     tx.getMany(
       'timelineEntry',
@@ -64,7 +81,7 @@ async function recordArrivals(tx: Transaction, confirmations: Confirmation[], at
         entryId,
       );
     const emergency = hasUnreachedCause && tx.getLoaded('emergency', id);
-    if (emergency)
+    if (emergency && listOpenCauses(emergency).some(({ hasReachedDevice }) => !hasReachedDevice))
       tx.update(
         'emergency',
         updateOpenCauses(

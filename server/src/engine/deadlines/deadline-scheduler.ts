@@ -121,11 +121,12 @@ export class DeadlineScheduler extends EventEmitter<{ handled: [latenessMs: numb
 
   async #sweep(handler: DeadlineHandler, orgId: string, dueIds: string[]): Promise<void> {
     const remainingIds = [...dueIds];
+    const { maxRecordsPerJob = RECORDS_PER_JOB.max } = handler;
     let recordCount = RECORDS_PER_JOB.initial;
     while (remainingIds.length > 0) {
       const writeCount = await this.#runJob(handler, orgId, remainingIds.splice(0, recordCount));
       const growthFactor = Math.min(TARGET_WRITES_PER_JOB / writeCount, 2);
-      recordCount = Math.min(Math.ceil(recordCount * growthFactor), RECORDS_PER_JOB.max);
+      recordCount = Math.min(Math.ceil(recordCount * growthFactor), maxRecordsPerJob);
     }
   }
 

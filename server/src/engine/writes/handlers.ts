@@ -72,6 +72,8 @@ export type TypeWithDeadline = {
 interface DeadlineSteps<Type extends TypeWithDeadline = TypeWithDeadline> {
   /** After a time in which no server could take a write, these deadlines wait once for the phones' retries. */
   waitsAfterOutage?: boolean;
+  /** For records that can cost far more than their count of writes shows. */
+  maxRecordsPerJob?: number;
   /** Must clear each deadline or move it to the future. */
   run(tx: Transaction, dueRecords: RecordOf<Type>[]): Promise<void>;
 }
