@@ -4,9 +4,11 @@ import { runWithFaults } from './fault-run';
 import { FAULTS } from './faults';
 
 const seed = process.env.SOAK_SEED ?? 1;
+const scale = Number(process.env.SOAK_SCALE ?? 1);
+const [writeCount, faultCount] = [100_000, 500].map((count) => Math.ceil(count * scale));
 
-test('100,000 writes under 500 faults', async () => {
-  const run = { seed, workerCount: 20, writeCount: 100_000, faultCount: 500, maxFaultDurationMs: SECOND_MS };
+test(`${writeCount} writes under ${faultCount} faults`, async () => {
+  const run = { seed, workerCount: 20, writeCount, faultCount, maxFaultDurationMs: SECOND_MS };
   const { violations, ...figures } = await runWithFaults(run);
   console.log(figures);
   expect(violations).toEqual([]);

@@ -29,8 +29,9 @@ async function createBackup({ databaseUrl, dataDirectory }) {
   return directory;
 }
 
-async function restoreBackup({ servers, dataDirectory }, backupDirectory) {
+async function restoreBackup({ servers, gateway, dataDirectory }, backupDirectory) {
   await Promise.all(servers.map((server) => server.stop('SIGKILL')));
+  gateway.requests.length = 0;
   const databaseUrl = await createTestDatabase();
   await runProgram('pg_restore', [
     '--no-owner',
@@ -78,6 +79,10 @@ test('after a restore, phones resync and send again the open timer and SOS that 
   expect((await responders[0].actor.sync()).list('emergency')).toMatchObject([
     { refId: sosId, state: 'open' },
   ]);
+  // The gateway's address is a sealed secret, which the restored database must still open.
+  await expect
+    .poll(() => cluster.gateway.requests.map(({ url }) => url.searchParams.get('text')).join())
+    .toContain('SOS');
   expect((await manager.actor.request('GET', photoUrls[0])).status).toBe(200);
   expect((await Promise.all(phones.map(checkPhoneEqualsFreshSync))).flat()).toEqual([]);
 });

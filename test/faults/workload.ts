@@ -29,7 +29,8 @@ export class Workload {
     const worker = random.pick(cluster.workers);
     const fraction = random.getFraction();
     if (fraction < 0.4) await this.#submitReport(worker);
-    else if (fraction < 0.8) await this.#stepTimer(worker);
+    else if (fraction < 0.75) await this.#stepTimer(worker);
+    else if (fraction < 0.8) await this.#sendSosPosition(worker);
     else if (fraction < 0.9) await this.#stepSos(worker);
     else if (fraction < 0.96) await this.#addNote(random.pick(cluster.responders));
     else await this.#verifyReport(cluster.manager);
@@ -108,6 +109,12 @@ export class Workload {
       this.#openSosIds.set(phone, recordId);
       this.ledger.sosIds.push(recordId);
     }
+  }
+
+  async #sendSosPosition(phone) {
+    const id = this.#openSosIds.get(phone);
+    if (id)
+      await this.#enqueue(phone, sosCommands.raiseSos, id, { lat: this.random.getFraction(), lng: 36.8 });
   }
 
   async #addNote(phone) {
