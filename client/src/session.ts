@@ -1,7 +1,6 @@
 import { authEndpoints } from '@safety/core/accounts/endpoints';
 import type { Org, User } from '@safety/core/accounts/records';
 import type { Command, ParamsSchema } from '@safety/core/command-definition';
-import { EMERGENCY_SOURCE_TYPES } from '@safety/core/emergency-sources';
 import type { Problem } from '@safety/core/problem';
 import type { Change, LiveSignal } from '@safety/core/protocol/sync';
 import type { AnyRecord, RecordOf, RecordType } from '@safety/core/records';
@@ -19,7 +18,7 @@ import type { SessionState } from './session-state';
 import { migrateStore } from './storage/store-migrations';
 import { OwnSafetyPoller } from './sync/own-safety-poller';
 import { CACHE_COLLECTIONS, RecordCache, type RecordKey } from './sync/record-cache';
-import { isOwnOpenAlarm, resendLostAlarms } from './sync/resend-lost-alarms';
+import { ALARM_RECORD_TYPES, isOwnOpenAlarm, resendLostAlarms } from './sync/resend-lost-alarms';
 import { Synchronizer, type ConnectionState } from './sync/synchronizer';
 import { createUserStore } from './user-store';
 import { View } from './view';
@@ -68,7 +67,7 @@ export class Session {
     this.#cache = new RecordCache(this.#store, {
       onChange: (keys) => this.#refreshView(keys),
       onResetStart: () => this.outbox.resendAccepted(),
-      onResetEnd: (dropped) =>
+      onRecordsLost: (dropped) =>
         void resendLostAlarms(this.outbox, this.#cache, user.id, dropped).catch(ports.reportError),
     });
     this.view = new View(this.#cache, ports.reportError);
@@ -188,10 +187,10 @@ export class Session {
    */
   async clearCacheExceptAlarms(): Promise<boolean> {
     const isOwnAlarm = (record: AnyRecord): boolean => isOwnOpenAlarm(record, this.getUser().id);
-    const hasOpenAlarm = EMERGENCY_SOURCE_TYPES.some((type) => this.view.list(type).some(isOwnAlarm));
+    const hasOpenAlarm = ALARM_RECORD_TYPES.some((type) => this.view.list(type).some(isOwnAlarm));
     this.outbox.resendAccepted();
     await this.clearCache();
-    await this.#cache.storeAsOutdated(EMERGENCY_SOURCE_TYPES, isOwnAlarm);
+    await this.#cache.storeAsOutdated(ALARM_RECORD_TYPES, isOwnAlarm);
     return hasOpenAlarm;
   }
 

@@ -15,7 +15,7 @@ const INCIDENTS = range(INCIDENTS_PER_READ + 2).map((index) => ({
 }));
 
 const createCache = (store) =>
-  new RecordCache(store, { onChange: noop, onResetStart: noop, onResetEnd: noop });
+  new RecordCache(store, { onChange: noop, onResetStart: noop, onRecordsLost: noop });
 const toChange = (record) => ({ type: 'incident', id: record.id, record });
 const buildPage = (changes, fields = {}) => ({ cursor: 'cursor', seq: 1, more: false, changes, ...fields });
 

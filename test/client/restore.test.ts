@@ -82,3 +82,34 @@ test('a journey that a restore lost is watched again, from its last waypoint', a
 
   expect((await worker.sync()).get('journey', id)).toMatchObject({ state: 'under_way', alertAt });
 });
+
+test('a journey whose departure a restore lost is watched again', async () => {
+  const { scenario, worker } = await startStandardScenario();
+  const phone = await startHeadlessPhone(scenario, worker);
+  const { path } = await planJourney(scenario, worker, [worker]);
+  const restoreBackup = await createBackup(scenario);
+  const { id, alertAt } = await worker.patch(path, { action: 'depart' });
+  await phone.waitUntilSynced();
+
+  await restoreBackup();
+  await phone.waitUntilSynced();
+
+  expect((await worker.sync()).get('journey', id)).toMatchObject({ state: 'under_way', alertAt });
+});
+
+test('a journey is watched again after a restore that also lost the session', async () => {
+  const { scenario, worker } = await startStandardScenario();
+  const restoreBackup = await createBackup(scenario);
+  const phone = await startHeadlessPhone(scenario, worker);
+  const { path } = await planJourney(scenario, worker, [worker]);
+  const { id, alertAt } = await worker.patch(path, { action: 'depart' });
+  await phone.waitUntilSynced();
+
+  await restoreBackup();
+  await phone.launch();
+  await expect.poll(() => phone.client.state.getState()).toMatchObject({ hasOpenAlarm: true });
+  await phone.signIn(worker);
+  await phone.waitUntilSynced();
+
+  expect((await worker.sync()).get('journey', id)).toMatchObject({ state: 'under_way', alertAt });
+});

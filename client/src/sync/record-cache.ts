@@ -1,4 +1,5 @@
 import type { Emergency } from '@safety/core/emergencies/records';
+import type { Journey } from '@safety/core/journeys/records';
 import type { Incident } from '@safety/core/incidents/records';
 import { hasOfflineDataExpired, stripForOffline } from '@safety/core/privacy/offline-expiry';
 import type { Change, SyncPage } from '@safety/core/protocol/sync';
@@ -27,8 +28,8 @@ export interface DroppedRecord {
 export interface CacheListener {
   onChange(keys: RecordKey[]): void;
   onResetStart(): void;
-  /** Receives the records that the server did not send again after a reset. */
-  onResetEnd(droppedRecords: DroppedRecord[]): void;
+  /** Receives the records that the server did not send again after a reset, and journeys whose departure it lacks. */
+  onRecordsLost(droppedRecords: DroppedRecord[]): void;
 }
 
 interface CachedRecord {
@@ -127,7 +128,9 @@ export class RecordCache {
       stage: page.stage,
       lastSyncTime: page.more ? this.position.lastSyncTime : now,
     });
+    const revertedJourneys = this.#listRevertedJourneys(page.changes);
     for (const change of page.changes) this.#applyChange(change);
+    if (revertedJourneys.length > 0) this.listener.onRecordsLost(revertedJourneys);
     // Pruning scans every record, so it runs only at the end of a catch-up and once per PRUNE_INTERVAL_MS.
     const removals =
       !page.more && (!wasComplete || now >= this.#nextPruneTime) ? this.#removeObsolete(now) : [];
@@ -203,6 +206,16 @@ export class RecordCache {
     return this.position.isComplete ? undefined : upgradeRecord(type, record);
   }
 
+  /** The cached journeys that `changes` put back to before their departure, as only a restore from backup does. */
+  #listRevertedJourneys(changes: Change[]): DroppedRecord[] {
+    return changes.flatMap(({ type, id, record }) => {
+      if (type !== 'journey' || (record as Journey | null)?.state !== 'planned') return [];
+      const cached = this.#recordsByType.get(type)?.get(id);
+      const isOutdated = cached !== undefined && cached.generation < this.position.generation;
+      return isOutdated && (cached.record as Journey).departedAt ? cached : [];
+    });
+  }
+
   #removeObsolete(now: number): Change[] {
     this.#nextPruneTime = now + PRUNE_INTERVAL_MS;
     const cachedRecords = [...this.#recordsByType.values()].flatMap((records) => [...records.values()]);
@@ -217,7 +230,7 @@ export class RecordCache {
       record: null,
     }));
     for (const removal of removals) this.#applyChange(removal);
-    if (dropped.length > 0) this.listener.onResetEnd(dropped);
+    if (dropped.length > 0) this.listener.onRecordsLost(dropped);
     return removals;
   }
 

@@ -1,4 +1,5 @@
 import type { EmergencySource } from '@safety/core/emergencies/sources';
+import { EMERGENCY_SOURCE_TYPES } from '@safety/core/emergency-sources';
 import { journeyCommands } from '@safety/core/journeys/commands';
 import { toJourneyInput } from '@safety/core/journeys/plan';
 import { getLastReachedIndex, selectOwnJourneys } from '@safety/core/journeys/progress';
@@ -13,8 +14,12 @@ import { EXTENSION_MS } from '@safety/core/timers/schedule';
 import type { Outbox } from '../outbox/outbox';
 import type { DroppedRecord, RecordCache } from './record-cache';
 
-/** `record` is an SOS, a timer or an answer. */
+export const ALARM_RECORD_TYPES = [...EMERGENCY_SOURCE_TYPES, 'journey' as const];
+
+/** `record` is of one of `ALARM_RECORD_TYPES`. */
 export function isOwnOpenAlarm(record: AnyRecord, userId: string): boolean {
+  if ('waypoints' in record)
+    return record.userIds.includes(userId) && (isUnderWay(record) || record.alarm?.isOpen === true);
   const source = record as EmergencySource & Partial<Pick<Sos, 'resolvedAt'> & Pick<SafetyTimer, 'endedAt'>>;
   const isOpen = source.resolvedAt === null || source.endedAt === null || source.progress?.isOpen === true;
   return source.userId === userId && isOpen;
