@@ -69,6 +69,22 @@ test('a cancellation is shown and closes nothing', async () => {
   await scenario.expectAlerts([responder, 'sos']);
 });
 
+test.each(TRACKERS)('an SOS from %s after its cancellation sounds again, once', async (_name, imei) => {
+  const { scenario, responder, sendEvent } = await startTrackersScenario();
+  await sendEvent(imei, 'sos');
+  const [{ emergencyId }] = await scenario.expectAlerts([responder, 'sos']);
+  await responder.patch(`/emergencies/${emergencyId}`, { action: 'acknowledge' });
+
+  for (const kind of ['cancel', 'sos', 'confirm']) {
+    await scenario.advance(10 * SECOND_MS);
+    await sendEvent(imei, kind);
+  }
+
+  await scenario.expectAlerts([responder, 'sos']);
+  expect(await listEmergencies(responder)).toMatchObject([{ id: emergencyId, state: 'open' }]);
+  expect(await listTrackerEvents(responder)).toEqual(['tracker_sos', 'tracker_cancelled', 'tracker_sos']);
+});
+
 test('after closing, a retry of the SOS raises nothing and a new SOS does', async () => {
   const { scenario, responder, sendEvent } = await startTrackersScenario();
   await sendEvent(SHARED_IMEI, 'sos');

@@ -1,10 +1,19 @@
 import type { Position } from '@safety/core/geography/position';
-import { sql } from 'kysely';
+import type { Journey } from '@safety/core/journeys/records';
+import { prepareStatement } from '../database/connection';
+import { getSelectList } from '../database/record-store';
 import type { NewCause } from '../emergencies/open-causes';
 import type { Engine } from '../engine/engine';
 import type { ReadTransaction } from '../engine/writes/transaction';
 import { toSubject } from './alarms';
 import { recordFixes } from './trail';
+
+const FIND_TRACKER_JOURNEY = prepareStatement<Journey>(`
+  SELECT ${getSelectList('journey')} FROM (
+    SELECT journeys.* FROM journey_members AS members,
+      LATERAL (SELECT * FROM journeys WHERE org_id = $1 AND id = members.journey_id LIMIT 1) AS journeys
+    WHERE members.member_id = $2 AND members.org_id = $1
+    ORDER BY departed_at DESC LIMIT 1) AS journeys`);
 
 interface TrackerFix {
   trackerId: string;
@@ -30,11 +39,6 @@ export async function findTrackerJourney(
   tx: ReadTransaction,
   trackerId: string,
 ): Promise<Pick<NewCause, 'subjectId' | 'subject'> | undefined> {
-  const [journey] = await tx.find('journey', (query) =>
-    query
-      .where(sql<boolean>`id IN (SELECT journey_id FROM journey_members WHERE member_id = ${trackerId})`)
-      .orderBy('departedAt', 'desc')
-      .limit(1),
-  );
+  const [journey] = await tx.findPrepared('journey', FIND_TRACKER_JOURNEY, [trackerId]);
   return journey && toSubject(journey);
 }
