@@ -1,6 +1,7 @@
 import { caseEndpoints, type Candidate } from '@safety/core/cases/endpoints';
 import type { ReportHandler } from '@safety/core/cases/records';
 import type { CaseDetails, CaseSummary, OwnAction, OwnReport, PersonView } from '@safety/core/cases/views';
+import { listSubjectUserIds } from '@safety/core/emergencies/subjects';
 import { compareNames } from '@safety/core/names';
 import { Problem } from '@safety/core/problem';
 import { SECOND_MS } from '@safety/core/time';
@@ -42,7 +43,7 @@ function useInvalidationOnSignal(endpoint: { path: string }): void {
 function useEmergencyRevision(people: PersonView[] = []): string {
   const personIds = new Set(people.map(({ id }) => id));
   return useRecords('emergency')
-    .filter(({ subjectId }) => personIds.has(subjectId))
+    .filter((emergency) => listSubjectUserIds(emergency).some((id) => personIds.has(id)))
     .map(({ id, revision }) => `${id}:${revision}`)
     .sort()
     .join();

@@ -3,7 +3,11 @@ import type { Point, Position } from '@safety/core/geography/position';
 import type { Incident } from '@safety/core/incidents/records';
 import { canApproveJourney, watchesJourney } from '@safety/core/journeys/access';
 import { listMovements } from '@safety/core/journeys/board';
-import { journeyEndpoints, type JourneyPosition } from '@safety/core/journeys/endpoints';
+import {
+  journeyEndpoints,
+  type EmergencyJourneys,
+  type JourneyPosition,
+} from '@safety/core/journeys/endpoints';
 import type { Journey } from '@safety/core/journeys/records';
 import { listRouteIncidents } from '@safety/core/journeys/route';
 import { SECOND_MS } from '@safety/core/time';
@@ -83,11 +87,28 @@ export function useRouteIncidents(points: Point[], now: number): Incident[] {
 }
 
 /** The journey that is the emergency's subject, or those that its subject is on. */
-export function useEmergencyJourneys({ id, subjectId, subjectType, closedAt, drill }: Emergency): Journey[] {
+export function useEmergencyJourneys({
+  id,
+  subjectId,
+  subjectType,
+  closedAt,
+  drill,
+}: Emergency): EmergencyJourneys {
   const subject = useRecord('journey', subjectId);
+  const isVisible = use(IsVisibleContext);
   const enabled = subjectType === 'user' && !closedAt && !drill;
-  const { data } = useEndpoint(journeyEndpoints.listEmergencyJourneys, { params: { id } }, { enabled });
-  return (enabled ? data?.items : undefined) ?? compact([subject]);
+  const { data } = useEndpoint(
+    journeyEndpoints.listEmergencyJourneys,
+    { params: { id } },
+    {
+      enabled,
+      refetchInterval: ({ state }) =>
+        isVisible &&
+        state.data?.items.some(({ trackerIds }) => trackerIds.length > 0) === true &&
+        POSITION_POLL_INTERVAL_MS,
+    },
+  );
+  return (enabled ? data : undefined) ?? { items: compact([subject]), trackerPositions: NO_ITEMS };
 }
 
 /** The open emergencies of the journey and of its travellers that the user was alerted to. */

@@ -2,6 +2,7 @@ import { useEmergencyJourneys } from '@safety/client/journeys/hooks';
 import { useRecord } from '@safety/client/react/record-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import type { Emergency } from '@safety/core/emergencies/records';
+import type { TrackerPosition } from '@safety/core/journeys/endpoints';
 import type { Journey } from '@safety/core/journeys/records';
 import { formatNextWaypoint } from '@safety/core/journeys/wording';
 import type { ReactNode } from 'react';
@@ -12,12 +13,24 @@ import { LinkedEmergencies, TravellersPanel, WaypointsPanel } from './journey-li
 import { JourneyLink } from './movements-panel';
 
 export function EmergencyJourneys({ emergency }: { emergency: Emergency }): ReactNode {
-  return useEmergencyJourneys(emergency).map((journey) => (
-    <EmergencyJourney key={journey.id} journey={journey} emergencyId={emergency.id} />
+  const { items, trackerPositions } = useEmergencyJourneys(emergency);
+  return items.map((journey) => (
+    <EmergencyJourney
+      key={journey.id}
+      journey={journey}
+      emergencyId={emergency.id}
+      trackerPositions={trackerPositions.filter(({ journeyId }) => journeyId === journey.id)}
+    />
   ));
 }
 
-function EmergencyJourney({ journey, emergencyId }: { journey: Journey; emergencyId: string }): ReactNode {
+interface EmergencyJourneyProps {
+  journey: Journey;
+  emergencyId: string;
+  trackerPositions: TrackerPosition[];
+}
+
+function EmergencyJourney({ journey, emergencyId, trackerPositions }: EmergencyJourneyProps): ReactNode {
   const now = useServerTime();
   // Whoever was alerted only about one traveller does not hold the journey.
   const synced = useRecord('journey', journey.id);
@@ -33,7 +46,7 @@ function EmergencyJourney({ journey, emergencyId }: { journey: Journey; emergenc
           />
         </Checklist>
       </Panel>
-      <TravellersPanel journey={shown} />
+      <TravellersPanel journey={shown} trackerPositions={trackerPositions} />
       <WaypointsPanel journey={shown} now={now} />
     </>
   );

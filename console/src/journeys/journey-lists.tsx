@@ -1,9 +1,11 @@
 import { Anchor } from '@mantine/core';
 import { useLinkedEmergencies, useTravellerPhones } from '@safety/client/journeys/hooks';
 import { useRecords } from '@safety/client/react/record-hooks';
+import { useServerTime } from '@safety/client/react/use-server-time';
 import { formatEmergencyTitle } from '@safety/core/emergencies/alert-kinds';
+import type { TrackerPosition } from '@safety/core/journeys/endpoints';
 import type { Journey } from '@safety/core/journeys/records';
-import { listWaypointLines } from '@safety/core/journeys/wording';
+import { formatTrackerPosition, listWaypointLines } from '@safety/core/journeys/wording';
 import { Circle, CircleCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
@@ -31,7 +33,13 @@ export function WaypointsPanel({ journey, now }: { journey: Journey; now: number
   );
 }
 
-export function TravellersPanel({ journey }: { journey: Journey }): ReactNode {
+interface TravellersProps {
+  journey: Journey;
+  trackerPositions?: TrackerPosition[];
+}
+
+export function TravellersPanel({ journey, trackerPositions = [] }: TravellersProps): ReactNode {
+  const now = useServerTime();
   const { userIds, userNames, visitorNames, vehicle, trackerIds } = journey;
   const phones = useTravellerPhones(journey);
   function renderCallButton(userId: string): ReactNode {
@@ -54,7 +62,11 @@ export function TravellersPanel({ journey }: { journey: Journey }): ReactNode {
         ))}
         {vehicle && <ChecklistRow label={vehicle}>Vehicle</ChecklistRow>}
         {trackers.map(({ id, name }) => (
-          <ChecklistRow key={id} label={name}>
+          <ChecklistRow
+            key={id}
+            label={name}
+            description={formatTrackerPosition(id, trackerPositions, { formatter, now })}
+          >
             Tracker
           </ChecklistRow>
         ))}

@@ -1,14 +1,25 @@
 import { z } from 'zod';
 import { idSchema, recordKeyFields, timestampSchema } from '../fields';
-import { getMessage, type Translate } from '../i18n';
+import { defineMessages, getMessage, type Translate } from '../i18n';
 import { defineRecord } from '../record-definition';
 import { getUserTopic } from '../topics';
-import { EMERGENCY_KINDS, EMERGENCY_OUTCOMES } from './causes';
+import { EMERGENCY_KINDS, EMERGENCY_OUTCOMES, type EmergencyKind } from './causes';
 import { KIND_NAMES, OUTCOME_NAMES } from './messages';
+import type { Emergency } from './records';
+
+const messages = defineMessages({
+  journeyOutcome: {
+    en: 'Outcome on their journey: {outcome}',
+    fr: 'Issue sur son trajet : {outcome}',
+    es: 'Desenlace en su viaje: {outcome}',
+    ar: 'النتيجة في رحلته: {outcome}',
+  },
+});
 
 /** Tells a person's managers of what the person's own records do not show. Its id is the person's. */
 const welfareFlagSchema = z.object({
   ...recordKeyFields,
+  /** `journey` means that the outcome is a journey's, which does not say which traveller it befell. */
   kind: z.enum(EMERGENCY_KINDS),
   /** Null while the emergency is open; afterwards one that is no all-clear. */
   outcome: z.enum(EMERGENCY_OUTCOMES).nullable(),
@@ -28,17 +39,27 @@ export const welfareRecords = {
   }),
 };
 
+export function getFlagKind({
+  kind,
+  subjectType,
+  closedAt,
+}: Pick<Emergency, 'kind' | 'subjectType' | 'closedAt'>): EmergencyKind {
+  return closedAt && subjectType === 'journey' ? 'journey' : kind;
+}
+
 /** `lastSafeAt` is when the person last checked in or answered OK. */
 export function isFlagCurrent(
-  { outcome, at }: Pick<WelfareFlag, 'outcome' | 'at'>,
+  { kind, outcome, at }: Pick<WelfareFlag, 'kind' | 'outcome' | 'at'>,
   lastSafeAt: string | undefined,
 ): boolean {
-  return outcome === null || outcome === 'died' || at >= (lastSafeAt ?? '');
+  return outcome === null || (outcome === 'died' && kind !== 'journey') || at >= (lastSafeAt ?? '');
 }
 
 export function formatWelfareFlag(
   { kind, outcome }: Pick<WelfareFlag, 'kind' | 'outcome'>,
   t: Translate,
 ): string {
-  return t(outcome ? getMessage(OUTCOME_NAMES, outcome) : getMessage(KIND_NAMES, kind));
+  if (!outcome) return t(getMessage(KIND_NAMES, kind));
+  const outcomeName = t(getMessage(OUTCOME_NAMES, outcome));
+  return kind === 'journey' ? t(messages.journeyOutcome, { outcome: outcomeName }) : outcomeName;
 }

@@ -18,6 +18,15 @@ const journeyPositionSchema = z.object({
 });
 export type JourneyPosition = z.infer<typeof journeyPositionSchema>;
 
+const emergencyJourneysSchema = z.object({
+  items: z.array(journeySchema),
+  trackerPositions: z
+    .array(z.object({ journeyId: idSchema, trackerId: idSchema, position: positionSchema }))
+    .describe('The newest position of each shared tracker. The person may no longer be with it'),
+});
+export type EmergencyJourneys = z.infer<typeof emergencyJourneysSchema>;
+export type TrackerPosition = EmergencyJourneys['trackerPositions'][number];
+
 const travellerPhoneSchema = z.object({ userId: idSchema, phone: z.string() });
 export type TravellerPhone = z.infer<typeof travellerPhoneSchema>;
 
@@ -67,7 +76,7 @@ export const journeyEndpoints = {
     method: 'GET',
     path: '/emergencies/:id/journeys',
     params: idParamsSchema,
-    response: z.object({ items: z.array(journeySchema) }),
+    response: emergencyJourneysSchema,
     roles: ROLES,
   }),
   listColleagues: defineEndpoint({

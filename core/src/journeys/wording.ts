@@ -1,10 +1,11 @@
 import { compact } from 'es-toolkit';
 import { KIND_NAMES } from '../emergencies/messages';
-import { joinParts, type Formatter } from '../formatting';
+import { formatCoordinates, joinParts, type Formatter } from '../formatting';
 import { getMessage, type Translate } from '../i18n';
 import type { Tone } from '../palette';
 import { MINUTE_MS } from '../time';
 import { awaitsApproval } from './access';
+import type { TrackerPosition } from './endpoints';
 import { journeyMessages as messages, LOG_MESSAGES } from './messages';
 import { getJourneySchedule, getLastReachedIndex, getLastReportAt, getNextWaypoint } from './progress';
 import type { Journey, LogEntry } from './records';
@@ -68,6 +69,16 @@ export function formatMovement(
     formatNextWaypoint(journey, context),
     contactAt && t(messages.lastContact, { age: formatter.formatAge(contactAt, now) }),
   ]);
+}
+
+/** Undefined if `trackerId` has reported no position. */
+export function formatTrackerPosition(
+  trackerId: string,
+  positions: TrackerPosition[],
+  { formatter, now }: Omit<WordingContext, 't'>,
+): string | undefined {
+  const position = positions.find((candidate) => candidate.trackerId === trackerId)?.position;
+  return position && joinParts([formatCoordinates(position), formatter.formatAge(position.at, now)]);
 }
 
 export function listWaypointLines(

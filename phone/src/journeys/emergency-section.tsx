@@ -1,6 +1,7 @@
 import { useEmergencyJourneys } from '@safety/client/journeys/hooks';
 import { useRecord } from '@safety/client/react/record-hooks';
 import type { Emergency } from '@safety/core/emergencies/records';
+import type { TrackerPosition } from '@safety/core/journeys/endpoints';
 import type { Journey } from '@safety/core/journeys/records';
 import { formatNextWaypoint } from '@safety/core/journeys/wording';
 import Route from 'lucide-react-native/icons/route';
@@ -13,12 +14,24 @@ import { LinkedEmergencies, TravellersSection, WaypointsSection } from './journe
 import { messages } from './messages';
 
 export function EmergencyJourneys({ emergency }: { emergency: Emergency }): ReactNode {
-  return useEmergencyJourneys(emergency).map((journey) => (
-    <EmergencyJourney key={journey.id} journey={journey} emergencyId={emergency.id} />
+  const { items, trackerPositions } = useEmergencyJourneys(emergency);
+  return items.map((journey) => (
+    <EmergencyJourney
+      key={journey.id}
+      journey={journey}
+      emergencyId={emergency.id}
+      trackerPositions={trackerPositions.filter(({ journeyId }) => journeyId === journey.id)}
+    />
   ));
 }
 
-function EmergencyJourney({ journey, emergencyId }: { journey: Journey; emergencyId: string }): ReactNode {
+interface EmergencyJourneyProps {
+  journey: Journey;
+  emergencyId: string;
+  trackerPositions: TrackerPosition[];
+}
+
+function EmergencyJourney({ journey, emergencyId, trackerPositions }: EmergencyJourneyProps): ReactNode {
   const context = useWordingContext();
   const openRoute = useOpenRoute();
   // Whoever was alerted only about one traveller does not hold the journey.
@@ -37,7 +50,7 @@ function EmergencyJourney({ journey, emergencyId }: { journey: Journey; emergenc
           />
         </RowGroup>
       </Section>
-      <TravellersSection journey={shown} />
+      <TravellersSection journey={shown} trackerPositions={trackerPositions} />
       <WaypointsSection journey={shown} />
     </>
   );

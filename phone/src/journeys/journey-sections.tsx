@@ -2,8 +2,9 @@ import { useLinkedEmergencies, useTravellerPhones } from '@safety/client/journey
 import { useRecords, useUser } from '@safety/client/react/record-hooks';
 import { formatEmergencyTitle } from '@safety/core/emergencies/alert-kinds';
 import type { Person } from '@safety/core/emergencies/causes';
+import type { TrackerPosition } from '@safety/core/journeys/endpoints';
 import type { Journey } from '@safety/core/journeys/records';
-import { describeLogEntry, listWaypointLines } from '@safety/core/journeys/wording';
+import { describeLogEntry, formatTrackerPosition, listWaypointLines } from '@safety/core/journeys/wording';
 import Car from 'lucide-react-native/icons/car';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -32,8 +33,14 @@ export function WaypointsSection({ journey }: { journey: Journey }): ReactNode {
   );
 }
 
-export function TravellersSection({ journey }: { journey: Journey }): ReactNode {
-  const t = useTranslate();
+interface TravellersProps {
+  journey: Journey;
+  trackerPositions?: TrackerPosition[];
+}
+
+export function TravellersSection({ journey, trackerPositions = [] }: TravellersProps): ReactNode {
+  const context = useWordingContext();
+  const { t } = context;
   const { vehicle, visitorNames, trackerIds, userIds } = journey;
   const isTraveller = userIds.includes(useUser().id);
   const phones = useTravellerPhones(journey);
@@ -53,7 +60,12 @@ export function TravellersSection({ journey }: { journey: Journey }): ReactNode 
         ))}
         {vehicle && <Row icon={Car} title={vehicle} />}
         {trackers.map(({ id, name }) => (
-          <Row key={id} icon={SatelliteDish} title={name} />
+          <Row
+            key={id}
+            icon={SatelliteDish}
+            title={name}
+            subtitle={formatTrackerPosition(id, trackerPositions, context)}
+          />
         ))}
       </RowGroup>
     </Section>

@@ -24,6 +24,11 @@ export function matchTravellers(userIds: string[]): Condition {
   return sql`(closed_at IS NULL AND traveller_ids <> '{}' AND traveller_ids && ${userIds})`;
 }
 
+/** The rows of `emergencies` whose `listSubjectUserIds` has any of `userIds`. */
+export function matchSubjectUsers(userIds: string[]): Condition {
+  return sql`(subject_id = ANY(${userIds}) OR (subject_type = 'journey' AND traveller_ids && ${userIds}))`;
+}
+
 export function findTravellersEmergencies(tx: ReadTransaction, userIds: string[]): Promise<Emergency[]> {
   return tx.find('emergency', (query) => query.where(matchTravellers(userIds)));
 }

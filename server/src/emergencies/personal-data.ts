@@ -3,15 +3,10 @@ import type { Person } from '@safety/core/emergencies/causes';
 import { NO_POSITION, type Emergency } from '@safety/core/emergencies/records';
 import { listSubjectUserIds } from '@safety/core/emergencies/subjects';
 import { sql } from 'kysely';
-import type { Condition } from '../database/visibility';
 import { defineErasureStep, ERASED_NAME, ERASED_TEXT } from '../engine/personal-data';
 import type { Transaction } from '../engine/writes/transaction';
+import { matchSubjectUsers } from './fellow-travellers';
 import { deleteTrails } from './privacy';
-
-/** `listSubjectUserIds` in SQL. */
-function matchSubject(userId: string): Condition {
-  return sql`(subject_id = ${userId} OR (subject_type = 'journey' AND ${userId} = ANY(traveller_ids)))`;
-}
 
 function anonymizePerson<Value extends Person | null>(person: Value, userId: string): Value {
   return person?.userId === userId ? { ...person, name: ERASED_NAME } : person;
@@ -74,7 +69,9 @@ async function updateAlerts(
 export const emergencyErasureSteps = [
   defineErasureStep({
     type: 'emergency',
-    buildCondition: (userId) => sql`${matchSubject(userId)} OR recipients @> ${JSON.stringify([{ userId }])}
+    buildCondition: (
+      userId,
+    ) => sql`${matchSubjectUsers([userId])} OR recipients @> ${JSON.stringify([{ userId }])}
       OR causes @> ${JSON.stringify([{ endedBy: { userId } }])} OR timeline::jsonb @> ${JSON.stringify([{ people: [{ userId }] }])}`,
     async erase(tx, emergencies, userId) {
       await deleteTrails(
@@ -104,7 +101,7 @@ export const emergencyErasureSteps = [
   defineErasureStep({
     type: 'timelineEntry',
     buildCondition: (userId) =>
-      sql`note IS NOT NULL AND emergency_id IN (SELECT id FROM emergencies WHERE ${matchSubject(userId)})`,
+      sql`note IS NOT NULL AND emergency_id IN (SELECT id FROM emergencies WHERE ${matchSubjectUsers([userId])})`,
     erase(tx, entries) {
       for (const entry of entries) tx.update('timelineEntry', { ...entry, note: ERASED_TEXT });
     },

@@ -1,4 +1,5 @@
 import { NO_POSITION } from '@safety/core/emergencies/records';
+import { listSubjectUserIds } from '@safety/core/emergencies/subjects';
 import type { EmergencyReport } from '@safety/core/history/reports';
 import { managesAnyTeam, type Viewer } from '@safety/core/viewer';
 import { sql } from 'kysely';
@@ -8,7 +9,7 @@ import { readEmergencyDetails } from '../emergencies/read-details';
 import { createNotFoundProblem } from '../engine/writes/transaction';
 import { readEmergencySummaries } from './list-emergencies';
 
-/** Once the emergency is closed, only the subject's managers get its position. */
+/** Once the emergency is closed, only the subject's or travellers' managers get its position. */
 export async function readEmergencyReport(
   connection: Connection,
   viewer: Viewer,
@@ -22,12 +23,12 @@ export async function readEmergencyReport(
   ]);
   if (!summary || !emergency) throw createNotFoundProblem('emergency');
 
-  const [subject, alerts] = await Promise.all([
+  const [subjects, alerts] = await Promise.all([
     connection
       .selectVisible(viewer, 'user')
       .select('teamIds')
-      .where('id', '=', emergency.subjectId)
-      .executeTakeFirst(),
+      .where(sql<boolean>`id = ANY(${listSubjectUserIds(emergency)})`)
+      .execute(),
     db
       .selectFrom('alerts')
       .selectAll()
@@ -37,7 +38,7 @@ export async function readEmergencyReport(
       .orderBy(sql`kind = 'all_clear'`)
       .execute(),
   ]);
-  const isManager = managesAnyTeam(viewer, subject?.teamIds ?? []);
+  const isManager = subjects.some(({ teamIds }) => managesAnyTeam(viewer, teamIds));
   return {
     summary,
     emergency: await readEmergencyDetails(

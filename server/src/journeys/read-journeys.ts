@@ -4,7 +4,9 @@ import { MAX_DISCLOSURE_COUNT, type CoverStep } from '@safety/core/emergencies/e
 import { watchesJourney } from '@safety/core/journeys/access';
 import {
   MAX_COLLEAGUE_COUNT,
+  type EmergencyJourneys,
   type JourneyDisclosure,
+  type TrackerPosition,
   type TravellerPhone,
 } from '@safety/core/journeys/endpoints';
 import type { Journey } from '@safety/core/journeys/records';
@@ -58,16 +60,44 @@ export async function readJourneyCover(
   return { items: planCover(await readStaffFor(engine, viewer, teams), teams, userIds).timer };
 }
 
-/** Whoever handles a traveller's own emergency needs the route and the fellow travellers, but gets no trail. */
+async function readTrackerPositions(
+  { database }: Engine,
+  orgId: string,
+  journeys: Journey[],
+): Promise<TrackerPosition[]> {
+  const trackerIds = journeys.flatMap((journey) => journey.trackerIds);
+  if (trackerIds.length === 0) return [];
+  const points = await database.runInOrgScope(orgId, ({ db }) =>
+    db
+      .selectFrom('journeyPoints')
+      .distinctOn(['journeyId', 'memberId'])
+      .select(['journeyId', 'memberId', 'lat', 'lng', 'accuracyM', 'at'])
+      .where('orgId', '=', orgId)
+      .where(
+        sql<boolean>`journey_id = ANY(${journeys.map(({ id }) => id)}) AND member_id = ANY(${trackerIds})`,
+      )
+      .orderBy('journeyId')
+      .orderBy('memberId')
+      .orderBy('at', 'desc')
+      .execute(),
+  );
+  return points.map(({ journeyId, memberId, ...point }) => ({
+    journeyId,
+    trackerId: memberId,
+    position: { stale: false, ...point },
+  }));
+}
+
+/** Whoever handles a traveller's own emergency needs the route, the fellow travellers and the vehicle's position, but gets no trail. */
 export async function listEmergencyJourneys(
   engine: Engine,
   viewer: Viewer,
   id: string,
-): Promise<{ items: Journey[] }> {
+): Promise<EmergencyJourneys> {
   const [stored] = await engine.loadRecords(viewer.orgId, 'emergency', [id]);
   const emergency = presentRecord(viewer, 'emergency', stored);
   if (!emergency) throw createNotFoundProblem('emergency');
-  if (emergency.closedAt || emergency.drill || viewer.frozenView) return { items: [] };
+  if (emergency.closedAt || emergency.drill || viewer.frozenView) return { items: [], trackerPositions: [] };
   const journeys = await engine.database.runInOrgScope(viewer.orgId, ({ db }) =>
     db
       .selectFrom('journeys')
@@ -79,7 +109,10 @@ export async function listEmergencyJourneys(
       .where(sql<boolean>`(ended_at IS NULL OR ended_at >= ${emergency.openedAt})`)
       .execute(),
   );
-  return { items: journeys.map((journey) => redactRecord(viewer, 'journey', journey)) };
+  return {
+    items: journeys.map((journey) => redactRecord(viewer, 'journey', journey)),
+    trackerPositions: await readTrackerPositions(engine, viewer.orgId, journeys),
+  };
 }
 
 export async function listColleagues({ database }: Engine, viewer: Viewer): Promise<{ items: Person[] }> {

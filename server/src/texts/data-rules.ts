@@ -1,5 +1,6 @@
 import { INBOX_ROLES, type TextThread } from '@safety/core/texts/records';
 import { sql, type RawBuilder } from 'kysely';
+import { matchSubjectUsers } from '../emergencies/fellow-travellers';
 import type { DataRules } from '../engine/feature';
 import { defineErasureStep, ERASED_NAME } from '../engine/personal-data';
 import type { Transaction } from '../engine/writes/transaction';
@@ -32,7 +33,7 @@ export const textDataRules: DataRules = {
       defineErasureStep({
         type: 'text',
         buildCondition: (userId) =>
-          sql`${matchCorrespondent(userId)} OR emergency_id IN (SELECT id FROM emergencies WHERE subject_id = ${userId})`,
+          sql`${matchCorrespondent(userId)} OR emergency_id IN (SELECT id FROM emergencies WHERE ${matchSubjectUsers([userId])})`,
         erase(tx, texts) {
           for (const text of texts) tx.remove('text', text);
         },

@@ -7,7 +7,17 @@ import type { ComposeContext } from '../channels/message-composer';
 import { getAddress } from '../channels/personal-channel';
 import { listExposedSubjectIds } from '../emergencies/shared-numbers';
 
-const SUMMARY_FIELDS = ['id', 'subjectId', 'kind', 'drill', 'state', 'openedAt', 'acknowledgement'] as const;
+const SUMMARY_FIELDS = [
+  'id',
+  'subjectId',
+  'subjectType',
+  'travellerIds',
+  'kind',
+  'drill',
+  'state',
+  'openedAt',
+  'acknowledgement',
+] as const;
 /** Not the whole record, because a failed mobile network can leave thousands waiting for one person. */
 export type EmergencySummary = Pick<Emergency, (typeof SUMMARY_FIELDS)[number]>;
 

@@ -8,35 +8,44 @@ import {
   listOpenCauses,
   type Cause,
 } from '@safety/core/emergencies/causes';
+import { listSubjectUserIds, type EmergencySubject } from '@safety/core/emergencies/subjects';
 import type { Viewer } from '@safety/core/viewer';
 import { sql } from 'kysely';
 import type { Connection } from '../../database/connection';
+import { matchSubjectUsers, matchTravellers } from '../../emergencies/fellow-travellers';
 import type { GetPerson } from './names';
 
 const UNSAFE_OUTCOMES = EMERGENCY_OUTCOMES.filter((outcome) => !isSafeOutcome(outcome));
 
-/** Nobody learns of their own hidden alarm, and someone under duress learns of no hidden or new one. */
+/**
+ * Nobody learns of their own hidden alarm, and someone under duress learns of no hidden or new one.
+ * A traveller learns nothing of the journey's emergency, which duress keeps open after their check-in.
+ */
 function canLearnOfCause(
   { userId, frozenView }: Viewer,
-  subjectId: string,
+  { subjectId, subjectType, travellerIds }: EmergencySubject,
   { kind, receivedAt }: Cause,
 ): boolean {
-  if (isHiddenKind(kind)) return subjectId !== userId && !frozenView;
+  const isTraveller = travellerIds.includes(userId);
+  if (subjectType === 'journey' && isTraveller) return false;
+  if (isHiddenKind(kind)) return subjectId !== userId && !isTraveller && !frozenView;
   return subjectId === userId || !frozenView || receivedAt < frozenView.frozenAt;
 }
 
 async function listAlarmedIds({ db }: Connection, viewer: Viewer, userIds: string[]): Promise<string[]> {
   const emergencies = await db
     .selectFrom('emergencies')
-    .select(['subjectId', 'causes'])
+    .select(['subjectId', 'subjectType', 'travellerIds', 'causes'])
     .where('orgId', '=', viewer.orgId)
-    .where(sql<boolean>`subject_id = ANY(${userIds}) AND state <> 'closed' AND NOT drill`)
+    .where(
+      sql<boolean>`(subject_id = ANY(${userIds}) OR ${matchTravellers(userIds)}) AND closed_at IS NULL AND NOT drill`,
+    )
     .execute();
   return emergencies
     .filter((emergency) =>
-      listOpenCauses(emergency).some((cause) => canLearnOfCause(viewer, emergency.subjectId, cause)),
+      listOpenCauses(emergency).some((cause) => canLearnOfCause(viewer, emergency, cause)),
     )
-    .map(({ subjectId }) => subjectId);
+    .flatMap(listSubjectUserIds);
 }
 
 /** Oldest first. Leaves out what closed during the viewer's duress, and what began after the case was closed. */
@@ -44,21 +53,23 @@ async function listUnsafeClosures(
   { db }: Connection,
   { orgId, frozenView }: Viewer,
   { people, links, closure }: Case,
-): Promise<(UnsafeClosure & { subjectId: string })[]> {
+): Promise<(UnsafeClosure & { userIds: string[] })[]> {
   const emergencies = await db
     .selectFrom('emergencies')
-    .select(['id', 'subjectId', 'outcome', 'openedAt', 'closedAt'])
+    .select(['id', 'subjectId', 'subjectType', 'travellerIds', 'outcome', 'openedAt', 'closedAt'])
     .where('orgId', '=', orgId)
-    .where(sql<boolean>`subject_id = ANY(${people.map(({ id }) => id)}) AND NOT drill`)
+    .where(sql<boolean>`${matchSubjectUsers(people.map(({ id }) => id))} AND NOT drill`)
     .where('outcome', 'in', UNSAFE_OUTCOMES)
     .orderBy('closedAt')
     .execute();
 
-  return emergencies.flatMap(({ id, subjectId, outcome, openedAt, closedAt }) => {
+  return emergencies.flatMap(({ id, outcome, openedAt, closedAt, ...subject }) => {
     if (!outcome || !closedAt || (frozenView && closedAt >= frozenView.frozenAt)) return [];
     const isLinked = links.some((link) => link.id === id);
     if (!isLinked && closure && openedAt > closure.at) return [];
-    return { subjectId, outcome, closedAt, isLinked };
+    // A journey's outcome does not say which traveller it befell.
+    const setsStatus = isLinked && subject.subjectType === 'user';
+    return { userIds: listSubjectUserIds(subject), outcome, closedAt, isLinked: setsStatus };
   });
 }
 
@@ -71,7 +82,7 @@ export async function presentPeople(
 ): Promise<PersonView[]> {
   const closures = await listUnsafeClosures(connection, viewer, record);
   const people = record.people.map((person) =>
-    closures.filter(({ subjectId }) => subjectId === person.id).reduce(applyUnsafeClosure, person),
+    closures.filter(({ userIds }) => userIds.includes(person.id)).reduce(applyUnsafeClosure, person),
   );
   const safeIds = people.filter(({ status }) => status === 'safe').map(({ id }) => id);
   const alarmedIds = await listAlarmedIds(connection, viewer, safeIds);
