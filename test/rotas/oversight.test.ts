@@ -80,15 +80,30 @@ async function startTeamlessScenario() {
   return { ...context, loner: await context.org.addUser('Lou Loner', 'worker') };
 }
 
-const listTeamlessNames = async (actor) =>
-  (await actor.get('/teamless-emergencies')).items.map(({ subjectName }) => subjectName);
+const listWatchedNames = async (actor) =>
+  (await actor.get('/watched-emergencies')).items.map(({ subjectName }) => subjectName);
 
 test('only someone who oversees all teams sees the emergency of a person in no team', async () => {
   const { scenario, worker, manager, overseer, loner } = await startTeamlessScenario();
   await Promise.all([raiseSos(loner), raiseSos(worker)]);
-  expect(await listTeamlessNames(overseer)).toEqual([loner.name]);
-  expect(await listTeamlessNames(manager)).toEqual([]);
+  expect(await listWatchedNames(overseer)).toEqual([loner.name]);
+  expect(await listWatchedNames(manager)).toEqual([]);
   await scenario.expectAlertKindsAmong('sos');
+});
+
+test('an overseer sees who holds an emergency that staff opened in their teams, and none in other teams', async () => {
+  const { scenario, org, worker, responder, overseer } = await startOversightScenario();
+  const otherTeam = await org.addTeam('Night shift');
+  const stranger = await org.addUser('Sid Stranger', 'worker', { teamIds: [otherTeam.id] });
+  for (const { id: subjectId } of [worker, stranger]) {
+    const { id } = await responder.put(`/emergencies/${randomUUID()}`, { subjectId, note: 'Phoned in' });
+    await responder.patch(`/emergencies/${id}`, { action: 'acknowledge' });
+  }
+
+  expect((await overseer.get('/watched-emergencies')).items).toMatchObject([
+    { subjectName: worker.name, kind: 'staff', holderName: responder.name },
+  ]);
+  await scenario.expectAlertKindsAmong('staff_opened');
 });
 
 test('an overseer under duress keeps the teamless emergencies that they saw, and sees no others', async () => {
@@ -97,7 +112,7 @@ test('an overseer under duress keeps the teamless emergencies that they saw, and
   await setPins(overseer);
   await enterPin(overseer, DURESS_PIN);
   await raiseSos(await org.addUser('Nia Newcomer', 'worker'));
-  expect(await listTeamlessNames(overseer)).toEqual([loner.name]);
+  expect(await listWatchedNames(overseer)).toEqual([loner.name]);
   await scenario.expectAlertKindsAmong('sos', 'duress');
 });
 

@@ -1,6 +1,6 @@
 import { useGroupedEmergencies } from '@safety/client/timer-groups/hooks';
 import { useSessionState } from '@safety/client/react/session-hooks';
-import type { TeamlessEmergency } from '@safety/core/emergencies/endpoints';
+import type { WatchedEmergency } from '@safety/core/emergencies/endpoints';
 import type { Emergency } from '@safety/core/emergencies/records';
 import type { TimerGroup } from '@safety/core/emergencies/timer-groups';
 import type { MemberStatus } from '@safety/core/team/member-status';
@@ -11,17 +11,17 @@ import { playSirenOnce } from '../emergencies/alarm/siren';
 import { Panel } from '../ui/panel';
 import { ShortList } from '../ui/short-list';
 import { EmptyState, LoadingState } from '../ui/states';
-import { EmergencyRow, TeamEmergencyRow, TeamlessEmergencyRow } from './emergency-rows';
+import { EmergencyRow, TeamEmergencyRow, WatchedEmergencyRow } from './emergency-rows';
 import { MemberRow } from './team-panel';
 import { TimerGroupRow } from './timer-group-row';
 import { useTeamEmergencies, useUnansweredCount, type TeamEmergency } from './use-team-emergencies';
-import type { TeamlessEmergencies } from './use-teamless-emergencies';
+import type { WatchedEmergencies } from './use-watched-emergencies';
 
-function NoEmergencies({ teamless }: { teamless: TeamlessEmergencies }): ReactNode {
+function NoEmergencies({ watched }: { watched: WatchedEmergencies }): ReactNode {
   const connection = useSessionState((state) => state.connection);
   // The first sync page starts with the open emergencies, so this need not wait for the rest.
-  if (connection === 'connecting' || teamless.isLoading) return <LoadingState />;
-  if (connection === 'offline' || teamless.error) {
+  if (connection === 'connecting' || watched.isLoading) return <LoadingState />;
+  if (connection === 'offline' || watched.error) {
     return (
       <EmptyState icon={WifiOff} title="Unknown while the connection is lost">
         There may be emergencies that this console has not heard of.
@@ -36,60 +36,50 @@ function NoEmergencies({ teamless }: { teamless: TeamlessEmergencies }): ReactNo
   );
 }
 
-type Entry = Emergency | TimerGroup | TeamEmergency | MemberStatus | TeamlessEmergency;
-
-/** Duress, wrong PINs, a journey's alarm and an emergency that staff opened have no source record. Until alerted, a manager has only this. */
-function hasFlaggedEmergency({ openEmergency, openDuress, welfareFlag, concerns }: MemberStatus): boolean {
-  return (
-    !openEmergency &&
-    (openDuress !== undefined || welfareFlag?.outcome === null || concerns.includes('journeyAlarm'))
-  );
-}
+type Entry = Emergency | TimerGroup | TeamEmergency | MemberStatus | WatchedEmergency;
 
 /** What the user was alerted to comes first, except that missed timers never hide a team member's unanswered call for help. */
 function mergeEntries(
   own: (Emergency | TimerGroup)[],
   teamEmergencies: TeamEmergency[],
-  flagged: (MemberStatus | TeamlessEmergency)[],
+  { items, flaggedMembers }: WatchedEmergencies,
 ): Entry[] {
   const [pressing, others] = partition(
     teamEmergencies,
     ({ kind, drill, progress }) => kind !== 'timer' && !drill && !progress.acknowledgedByName,
   );
+  const [watchedOthers, watchedPressing] = partition(items, ({ kind, drill }) => kind === 'timer' || drill);
   const firstTimerIndex = own.findIndex((entry) => 'emergencies' in entry || entry.kind === 'timer');
   const index = firstTimerIndex < 0 ? own.length : firstTimerIndex;
-  return [...own.slice(0, index), ...flagged, ...pressing, ...own.slice(index), ...others];
+  return [
+    ...own.slice(0, index),
+    ...flaggedMembers,
+    ...watchedPressing,
+    ...pressing,
+    ...own.slice(index),
+    ...others,
+    ...watchedOthers,
+  ];
 }
 
 function renderEntry(entry: Entry, now: number): ReactNode {
   if ('concerns' in entry) return <MemberRow key={`member-${entry.user.id}`} status={entry} now={now} />;
-  if ('holderName' in entry) return <TeamlessEmergencyRow key={entry.id} emergency={entry} />;
+  if ('holderName' in entry) return <WatchedEmergencyRow key={entry.id} emergency={entry} />;
   if ('source' in entry) return <TeamEmergencyRow key={`source-${entry.source.id}`} emergency={entry} />;
   if ('emergencies' in entry) return <TimerGroupRow key={entry.id} group={entry} now={now} />;
   return <EmergencyRow key={entry.id} emergency={entry} now={now} />;
 }
 
-export function EmergenciesPanel({
-  statuses,
-  teamless,
-  now,
-}: {
-  statuses: MemberStatus[];
-  teamless: TeamlessEmergencies;
-  now: number;
-}): ReactNode {
+export function EmergenciesPanel({ watched, now }: { watched: WatchedEmergencies; now: number }): ReactNode {
   const teamEmergencies = useTeamEmergencies();
-  const emergencies = mergeEntries(useGroupedEmergencies(), teamEmergencies, [
-    ...statuses.filter(hasFlaggedEmergency),
-    ...teamless.items,
-  ]);
+  const emergencies = mergeEntries(useGroupedEmergencies(), teamEmergencies, watched);
   const unansweredCount = useUnansweredCount(teamEmergencies);
   // It sounds once instead of repeating, because other people have been asked to answer these.
   useEffect(() => (unansweredCount > 0 ? playSirenOnce() : undefined), [unansweredCount]);
   return (
     <Panel title="Emergencies" isFlush>
       {emergencies.length === 0 ? (
-        <NoEmergencies teamless={teamless} />
+        <NoEmergencies watched={watched} />
       ) : (
         <ShortList items={emergencies} renderItem={(entry) => renderEntry(entry, now)} />
       )}

@@ -2,7 +2,7 @@ import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
 import { Anchor, Button, Text } from '@mantine/core';
 import { useSession } from '@safety/client/react/session-hooks';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
-import type { TeamlessEmergency } from '@safety/core/emergencies/endpoints';
+import type { WatchedEmergency } from '@safety/core/emergencies/endpoints';
 import { handlingMessages } from '@safety/core/emergencies/messages';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { formatEmergencyKind } from '@safety/core/emergencies/wording';
@@ -65,8 +65,8 @@ export function EmergencyRow({ emergency, now }: { emergency: Emergency; now: nu
   );
 }
 
-export function TeamlessEmergencyRow({ emergency }: { emergency: TeamlessEmergency }): ReactNode {
-  const { kind, subjectName, openedAt, holderName, hasLostAcknowledgement } = emergency;
+export function WatchedEmergencyRow({ emergency }: { emergency: WatchedEmergency }): ReactNode {
+  const { kind, subjectName, openedAt, isInTeam, holderName, hasLostAcknowledgement } = emergency;
   return (
     <li className={classes.row}>
       <div className={classes.summary}>
@@ -75,7 +75,7 @@ export function TeamlessEmergencyRow({ emergency }: { emergency: TeamlessEmergen
           {subjectName}
         </Text>
         <Text size="sm" c="dimmed">
-          In no team. It has not escalated to you.
+          {!isInTeam && 'In no team. '}It has not escalated to you.
         </Text>
         <Text size="sm" fw={700} c={holderName ? 'accent' : 'danger'}>
           {formatHelpProgress({ isOpen: true, acknowledgedByName: holderName, hasLostAcknowledgement }, t)}

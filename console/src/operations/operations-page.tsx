@@ -22,7 +22,7 @@ import { OpenRequestsPanel } from './open-requests-panel';
 import { ReviewPanel } from './review-panel';
 import { TeamPanel } from './team-panel';
 import { TimersPanel } from './timers-panel';
-import { useTeamlessEmergencies } from './use-teamless-emergencies';
+import { useWatchedEmergencies } from './use-watched-emergencies';
 
 function OversightHint(): ReactNode {
   const { id, role, oversees } = useUser();
@@ -44,7 +44,7 @@ export function OperationsPage(): ReactNode {
   const statuses = useMemberStatuses(useManagedMembers(), usePresence(), now);
   const movements = useMovements(now);
   const teams = useManagedTeams();
-  const teamless = useTeamlessEmergencies();
+  const watched = useWatchedEmergencies(statuses);
   const managesTeams = teams.length > 0;
   const actions = (
     <>
@@ -56,13 +56,17 @@ export function OperationsPage(): ReactNode {
   return (
     <Page title="Operations" actions={actions} width="full">
       {managesTeams ? (
-        <AttentionPanel teams={teams} statuses={statuses} teamlessCount={teamless.items.length} />
+        <AttentionPanel
+          teams={teams}
+          statuses={statuses}
+          teamlessCount={watched.items.filter(({ isInTeam }) => !isInTeam).length}
+        />
       ) : (
         <OversightHint />
       )}
       <Columns>
         <Stack>
-          <EmergenciesPanel statuses={statuses} teamless={teamless} now={now} />
+          <EmergenciesPanel watched={watched} now={now} />
           <OpenRequestsPanel />
           <MovementsPanel {...movements} now={now} />
           {managesTeams && <TimersPanel statuses={statuses} />}

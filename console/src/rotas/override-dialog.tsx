@@ -28,7 +28,7 @@ export function OverrideDialog({ scheduleId, initialPeriod, onClose }: OverrideD
   const form = useSchemaForm({
     schema: overrideInputSchema,
     initialValues: {
-      userId: isAdmin ? '' : user.id,
+      userId: isAdmin ? null : user.id,
       startsAt: formatLocalInput(Date.parse(initialPeriod.startsAt)),
       endsAt: formatLocalInput(Date.parse(initialPeriod.endsAt)),
     },

@@ -7,7 +7,6 @@ import { CalendarClock } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { AddButton } from '../ui/buttons';
-import { formatCount } from '../ui/format';
 import { Page } from '../ui/page';
 import { Panel } from '../ui/panel';
 import { EmptyState } from '../ui/states';
@@ -30,7 +29,7 @@ const COLUMNS: Column<Schedule>[] = [
     ),
   },
   { header: 'On duty now', renderCell: (schedule) => <OnDutyStatus schedule={schedule} /> },
-  { header: 'In turn', renderCell: ({ userIds }) => formatCount(new Set(userIds).size, 'person', 'people') },
+  { header: 'People', renderCell: ({ userIds }) => new Set(userIds).size },
   { header: 'Pattern', renderCell: formatPattern },
 ];
 

@@ -67,18 +67,18 @@ const foundSubjectSchema = personSchema.extend({ teamIds: z.array(idSchema) });
 export type FoundSubject = z.infer<typeof foundSubjectSchema>;
 
 /** Without a position or a number, so that nobody's "What is shared" needs to list its reader. */
-const teamlessEmergencySchema = emergencySchema
-  .pick({ id: true, kind: true, drill: true, subjectName: true, openedAt: true })
-  .extend({ holderName: z.string().nullable(), hasLostAcknowledgement: z.boolean() });
-export type TeamlessEmergency = z.infer<typeof teamlessEmergencySchema>;
+const watchedEmergencySchema = emergencySchema
+  .pick({ id: true, kind: true, drill: true, subjectId: true, subjectName: true, openedAt: true })
+  .extend({ isInTeam: z.boolean(), holderName: z.string().nullable(), hasLostAcknowledgement: z.boolean() });
+export type WatchedEmergency = z.infer<typeof watchedEmergencySchema>;
 
 export const emergencyEndpoints = {
-  listTeamlessEmergencies: defineEndpoint({
+  listWatchedEmergencies: defineEndpoint({
     summary:
-      'For someone who oversees all teams, list the open emergencies outside any team that have not alerted them',
+      'List the open emergencies that the caller may watch, has not been alerted to, and cannot follow through sync',
     method: 'GET',
-    path: '/teamless-emergencies',
-    response: z.object({ items: z.array(teamlessEmergencySchema) }),
+    path: '/watched-emergencies',
+    response: z.object({ items: z.array(watchedEmergencySchema) }),
     roles: ['manager', 'admin'],
   }),
   getEmergency: defineEndpoint({

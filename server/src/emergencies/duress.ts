@@ -11,7 +11,7 @@ import type { ReadTransaction, Transaction } from '../engine/writes/transaction'
 import { readVisiblePresence } from '../presence/read-presence';
 import { findTravellersEmergencies } from './fellow-travellers';
 import type { Routing } from './routing';
-import { readTeamlessEmergencies } from './teamless';
+import { readWatchedEmergencies } from './watched';
 
 export async function isFrozen(tx: ReadTransaction, userId: string): Promise<boolean> {
   return isNotNil((await tx.get('frozenView', userId))?.frozenAt);
@@ -46,8 +46,8 @@ async function copyHeldRecords(tx: ReadTransaction, user: User): Promise<Record<
   const journeys = await tx.find('journey', (query) => query.where('endedAt', 'is', null));
   records.push(...journeys.filter((journey) => canSeeRecord(viewer, 'journey', journey)));
   const presence = await tx.readSql((connection) => readVisiblePresence(connection, viewer));
-  const teamlessEmergencies = await tx.readSql((connection) => readTeamlessEmergencies(connection, viewer));
-  return { presence, teamlessEmergencies, ...keyBy(records, ({ id }) => id) };
+  const watchedEmergencies = await tx.readSql((connection) => readWatchedEmergencies(connection, viewer));
+  return { presence, watchedEmergencies, ...keyBy(records, ({ id }) => id) };
 }
 
 async function freezeView(tx: Transaction, user: User): Promise<void> {

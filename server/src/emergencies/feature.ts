@@ -22,7 +22,7 @@ import { listPositionDisclosures, purgeExpiredPositions } from './privacy';
 import { readHeldEmergency } from './read-details';
 import { readReadiness } from './readiness';
 import { reroutingObservers } from './rerouting';
-import { readTeamlessEmergencies } from './teamless';
+import { readWatchedEmergencies } from './watched';
 import { announceEmergencies, createEmergencyWebhookComposer } from './webhooks';
 import { updateWelfareFlags } from './welfare-flags';
 
@@ -56,9 +56,9 @@ export function createEmergenciesFeature(engine: Engine): Feature {
           findSubjects(connection, viewer, query.search),
         ),
       })),
-      handleEndpoint(emergencyEndpoints.listTeamlessEmergencies, async ({ viewer }) => ({
+      handleEndpoint(emergencyEndpoints.listWatchedEmergencies, async ({ viewer }) => ({
         items: await engine.database.runInOrgScope(viewer.orgId, (connection) =>
-          readTeamlessEmergencies(connection, viewer),
+          readWatchedEmergencies(connection, viewer),
         ),
       })),
       handleEndpoint(emergencyEndpoints.getOwnCover, ({ viewer }) =>

@@ -25,7 +25,7 @@ export const ROUTES = [
   { route: 'GET /emergencies/{id}/profile', allowed: RESPONDERS, build: buildEmergencyParams },
   { route: 'GET /emergencies/{id}/briefing', allowed: RESPONDERS, build: buildEmergencyParams },
   { route: 'GET /emergencies/{id}/handover-candidates', allowed: RESPONDERS, build: buildEmergencyParams },
-  { route: 'GET /teamless-emergencies', allowed: [...MANAGERS, 'admin'], build: () => ({}) },
+  { route: 'GET /watched-emergencies', allowed: [...MANAGERS, 'admin'], build: () => ({}) },
   {
     route: 'GET /emergency-subjects',
     allowed: [...MANAGERS, 'admin', ...RESPONDERS],
