@@ -26,6 +26,8 @@ const rowSchema = z.object({
   category: z.enum(Object.keys(DEFAULT_CATEGORIES) as DefaultCategoryKey[]),
   severity: reportFields.severity,
   parties: z.preprocess((text: string) => compact(text.split(' ')), reportFields.parties),
+  impact: reportFields.impact,
+  injuredCount: reportFields.injuredCount,
   lat: z.number(),
   lng: z.number(),
   title: z.string(),

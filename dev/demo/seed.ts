@@ -8,6 +8,8 @@ import { registerSimulatedPhones } from './simulated-phones';
 import { DemoApi } from './demo-api';
 import type { EpisodeContext } from './episode';
 import { listIncidentEpisodes } from './incident-episodes';
+import { JOURNEY_EPISODES } from './journey-episodes';
+import { MANAGEMENT_EPISODES } from './management-episodes';
 import { SAFETY_EPISODES } from './safety-episodes';
 import { addBasicPhoneOwner, seedOrganization } from './seed-organization';
 
@@ -58,7 +60,12 @@ export async function seedDemoData(settings: Settings): Promise<void> {
         await engine.settle();
       },
     };
-    const episodes = [...listIncidentEpisodes(orgId), ...SAFETY_EPISODES];
+    const episodes = [
+      ...listIncidentEpisodes(orgId),
+      ...SAFETY_EPISODES,
+      ...JOURNEY_EPISODES,
+      ...MANAGEMENT_EPISODES,
+    ];
     for (const { hoursAgo, replay } of episodes.sort((first, second) => second.hoursAgo - first.hoursAgo)) {
       await context.advanceClock(Math.max(0, now - hoursAgo * HOUR_MS - clock.getTime()));
       await replay(context);

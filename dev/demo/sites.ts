@@ -17,7 +17,7 @@ export interface Site {
   assemblyPoints: NamedPoint[];
 }
 
-const NIGHT_RESPONDER = 'Tomas Lindqvist';
+export const SECOND_RESPONDER = 'Tomas Lindqvist';
 
 export const NAIROBI: Site = {
   teamName: 'Nairobi',
@@ -67,7 +67,7 @@ export const GOMA: Site = {
 export const CUCUTA: Site = {
   teamName: 'Cúcuta',
   manager: 'Valentina Rojas',
-  responder: NIGHT_RESPONDER,
+  responder: SECOND_RESPONDER,
   workers: ['Andrés Quintero', 'Lucía Paredes', 'Mateo Suárez'],
   office: { name: 'Cúcuta office', lat: 7.8862, lng: -72.4981 },
   workplace: { name: 'La Parada kitchen', lat: 7.8204, lng: -72.4578, note: 'Serves from 06:00 to 14:00.' },
@@ -83,7 +83,7 @@ export const CUCUTA: Site = {
 export const COXS_BAZAR: Site = {
   teamName: 'Cox’s Bazar',
   manager: 'Farhana Rahman',
-  responder: NIGHT_RESPONDER,
+  responder: SECOND_RESPONDER,
   workers: ['Tanvir Hossain', 'Nusrat Jahan', 'Rafiq Uddin', 'Emma Clarke'],
   office: { name: 'Cox’s Bazar office', lat: 21.4272, lng: 91.9851 },
   workplace: { name: 'Ukhiya shelter depot', lat: 21.2126, lng: 92.1634, note: 'Carry your camp pass.' },

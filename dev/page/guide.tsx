@@ -4,15 +4,15 @@ import { BasicPhone } from './basic-phone';
 import { Calls } from './calls';
 
 const EXERCISES = {
-  'Send an SOS': 'On Amina’s phone, open Safety and tap SOS. Acknowledge it on Sofia’s.',
-  'Get a call': 'Send an SOS, leave it unacknowledged and press +1 min. Answer the call here, and press 1.',
+  'Send an SOS':
+    'On Amina’s phone, open Safety and tap SOS. Acknowledge it on Sofia’s, or press +1 min to get a call.',
   'Miss a check-in':
     'Start a 5-minute timer on Amina’s phone. Press +10 min and Daniel is alerted. Press it again and Sofia is.',
   'Report offline':
     'Set Amina offline, report an incident from Feed and relaunch. Back online, Daniel can verify it.',
-  'Leave a geofence': 'Move Amina away from Kibera clinic, then open Daniel’s Alerts.',
   'Call a muster': 'Start one from Daniel’s Team tab, and answer as Amina.',
   'Text for help': 'Send “SOS flat tyre” from Juma’s basic phone. Read it and text back on Sofia’s.',
+  'Watch from the console': 'Sign in as Daniel to see a journey under way, a notice and a case.',
 };
 
 const ACCOUNTS = {

@@ -44,6 +44,20 @@ test('every past emergency of the demo is closed with an outcome', async () => {
   ]);
 });
 
+test('the demo has a journey under way', async () => {
+  expect(
+    await selectColumn('SELECT title FROM journeys WHERE departed_at IS NOT NULL AND ended_at IS NULL'),
+  ).toHaveLength(1);
+});
+
+test('the demo has incidents of every impact, for the board summary', async () => {
+  expect(await selectColumn('SELECT DISTINCT impact FROM incidents')).toEqual([
+    'affected',
+    'near_miss',
+    'none',
+  ]);
+});
+
 test('the demo has one account without an organization', async () => {
   expect(await selectColumn('SELECT email FROM credentials WHERE org_id IS NULL')).toEqual([
     getEmail(OUTSIDER),
