@@ -7,6 +7,8 @@ export default defineConfig({
   build: {
     // The Content-Security-Policy refuses fonts in data URLs.
     assetsInlineLimit: 0,
+    // In kB. MapLibre is published as one module of 1,060 kB, which cannot be split and loads only with a map.
+    chunkSizeWarningLimit: 1200,
     rolldownOptions: {
       output: {
         // Makes Chromium compile each chunk on a background thread, instead of each function at its first call.
