@@ -36,7 +36,7 @@ function replaySos(worker: string, { hazard: { lat, lng } }: Site, closure: Clos
       worker,
       sosCommands.raiseSos,
       { id: randomUUID() },
-      { lat, lng, accuracyM: 12 },
+      { lat, lng, accuracyM: 12, drill: closure.outcome === 'drill' },
     );
     await closeLatestEmergency(context, closure);
   };
@@ -136,6 +136,14 @@ export const SAFETY_EPISODES: Episode[] = [
     replay: replayMuster(CUCUTA, {
       message: 'The shooting has stopped. Meet at the parish hall.',
       drill: false,
+    }),
+  },
+  {
+    hoursAgo: 740,
+    replay: replaySos('Brian Kiptoo', NAIROBI, {
+      closedBy: NAIROBI.responder,
+      outcome: 'drill',
+      note: 'The first drill after set-up.',
     }),
   },
 ];

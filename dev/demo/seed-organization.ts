@@ -43,9 +43,17 @@ const buildPolygon = ({ lat, lng }: Point): [number, number][] =>
 
 export const getGeofenceId = (site: Site): string => getDemoId(`Geofence of ${site.workplace.name}`);
 
-async function seedTeam(api: DemoApi, { teamName, manager, responder, workers }: Site): Promise<void> {
+async function seedTeam(
+  api: DemoApi,
+  { teamName, countryCode, manager, responder, workers }: Site,
+): Promise<void> {
   const id = getDemoId(teamName);
-  const team = { name: teamName, managerIds: [getDemoId(manager)], responderIds: [getDemoId(responder)] };
+  const team = {
+    name: teamName,
+    phoneCountry: countryCode,
+    managerIds: [getDemoId(manager)],
+    responderIds: [getDemoId(responder)],
+  };
   await api.sendCommand(ADMIN, accountCommands.saveTeam, { id }, team);
   for (const name of [manager, ...workers])
     await api.sendCommand(ADMIN, accountCommands.updateUser, { id: getDemoId(name) }, { teamIds: [id] });

@@ -13,7 +13,8 @@ import { MANAGEMENT_EPISODES } from './management-episodes';
 import { SAFETY_EPISODES } from './safety-episodes';
 import { addBasicPhoneOwner, seedOrganization } from './seed-organization';
 
-const HISTORY_MS = 29 * DAY_MS;
+/** Longer than sync's 30 days, so that no phone is notified of the organization's set-up. */
+const HISTORY_MS = 32 * DAY_MS;
 const MAX_UNREAD_ALERT_AGE_MS = 3.5 * HOUR_MS;
 
 async function findLatestEmergencyId(engine: Engine, orgId: string): Promise<string> {
@@ -50,8 +51,7 @@ export async function seedDemoData(settings: Settings): Promise<void> {
     const orgId = await seedOrganization(engine, api);
     await registerSimulatedPhones(api);
 
-    const context: EpisodeContext = {
-      api,
+    const context: Omit<EpisodeContext, 'api'> = {
       getTime: () => clock.getTime(),
       findLatestEmergencyId: () => findLatestEmergencyId(engine, orgId),
       async advanceClock(durationMs) {
@@ -68,9 +68,10 @@ export async function seedDemoData(settings: Settings): Promise<void> {
     ];
     for (const { hoursAgo, replay } of episodes.sort((first, second) => second.hoursAgo - first.hoursAgo)) {
       await context.advanceClock(Math.max(0, now - hoursAgo * HOUR_MS - clock.getTime()));
-      await replay(context);
+      // A DemoApi keeps its tokens, which would expire within HISTORY_MS.
+      await replay({ ...context, api: new DemoApi(server) });
     }
-    await addBasicPhoneOwner(api);
+    await addBasicPhoneOwner(new DemoApi(server));
     await acknowledgeAlertsBefore(engine, orgId, now - MAX_UNREAD_ALERT_AGE_MS);
   } finally {
     await server.stop();

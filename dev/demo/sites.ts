@@ -7,6 +7,7 @@ type NamedPoint = Point & { name: string };
 /** One team of the fictional organization, and the places where it works. */
 export interface Site {
   teamName: string;
+  countryCode: string;
   manager: string;
   responder: string;
   workers: string[];
@@ -21,6 +22,7 @@ export const SECOND_RESPONDER = 'Tomas Lindqvist';
 
 export const NAIROBI: Site = {
   teamName: 'Nairobi',
+  countryCode: 'KE',
   manager: MANAGER,
   responder: RESPONDER,
   workers: [WORKER, 'Brian Kiptoo', 'Grace Wanjiru', 'Hassan Abdi', 'Mercy Achieng'],
@@ -45,6 +47,7 @@ export const NAIROBI: Site = {
 
 export const GOMA: Site = {
   teamName: 'Goma',
+  countryCode: 'CD',
   manager: 'Espérance Kavira',
   responder: RESPONDER,
   workers: ['Patient Mumbere', 'Noella Furaha', 'Justin Bahati', 'Claire Dubois'],
@@ -66,6 +69,7 @@ export const GOMA: Site = {
 
 export const CUCUTA: Site = {
   teamName: 'Cúcuta',
+  countryCode: 'CO',
   manager: 'Valentina Rojas',
   responder: SECOND_RESPONDER,
   workers: ['Andrés Quintero', 'Lucía Paredes', 'Mateo Suárez'],
@@ -82,6 +86,7 @@ export const CUCUTA: Site = {
 
 export const COXS_BAZAR: Site = {
   teamName: 'Cox’s Bazar',
+  countryCode: 'BD',
   manager: 'Farhana Rahman',
   responder: SECOND_RESPONDER,
   workers: ['Tanvir Hossain', 'Nusrat Jahan', 'Rafiq Uddin', 'Emma Clarke'],
@@ -98,6 +103,7 @@ export const COXS_BAZAR: Site = {
 
 export const MAFRAQ: Site = {
   teamName: 'Mafraq',
+  countryCode: 'JO',
   manager: 'Layla Haddad',
   responder: RESPONDER,
   workers: ['Omar Khalil', 'Rania Saleh', 'Yousef Nasser'],

@@ -40,6 +40,7 @@ test('every past emergency of the demo is closed with an outcome', async () => {
   expect(await selectColumn('SELECT outcome FROM emergencies')).toEqual([
     'assisted',
     'confirmed_by_phone',
+    'drill',
     'false_alarm',
   ]);
 });
