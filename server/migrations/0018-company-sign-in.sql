@@ -27,6 +27,8 @@ CREATE TABLE sso_attempts (
   app text NOT NULL,
   code_challenge text NOT NULL,
   nonce text NOT NULL,
+  -- The account of the address that was typed, if it has one.
+  expected_user_id uuid,
   expires_at timestamptz NOT NULL
 );
 

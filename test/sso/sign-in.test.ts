@@ -61,6 +61,12 @@ test("a first sign-in to a manager's account is announced to those whom it can s
   );
 });
 
+test("a colleague's company account is refused for the address that was typed", async () => {
+  const { scenario, worker, manager } = await startSsoScenario();
+  const { body } = await signInWithSso(scenario, worker.email, { login: manager.email });
+  expect(body).toMatchObject({ status: 401, detail: expect.stringContaining('another email address') });
+});
+
 test('starting does not reveal whether an account exists', async () => {
   const { scenario } = await startSsoScenario();
   expect((await requestStart(scenario, 'nobody@relief-works.example')).status).toBe(200);

@@ -19,7 +19,10 @@ export const ATTEMPT_LIFETIME_MS = 15 * MINUTE_MS;
  * An address without an account goes by its domain, so that nobody can list staff. One with an account goes only
  * to its own organization's provider, since any admin can claim any domain.
  */
-async function findSettings({ database }: Engine, email: string): Promise<SsoSettings | undefined> {
+async function findAccountAndSettings(
+  { database }: Engine,
+  email: string,
+): Promise<{ userId: string | null; settings: SsoSettings | undefined }> {
   const [credentials, candidates] = await Promise.all([
     findCredentials(database, email),
     database.runInSystemScope(({ db }) =>
@@ -31,7 +34,10 @@ async function findSettings({ database }: Engine, email: string): Promise<SsoSet
         .execute(),
     ),
   ]);
-  return candidates.find(({ orgId }) => !credentials?.orgId || orgId === credentials.orgId);
+  return {
+    userId: credentials?.userId ?? null,
+    settings: candidates.find(({ orgId }) => !credentials?.orgId || orgId === credentials.orgId),
+  };
 }
 
 /** Resolves to the provider's sign-in page. */
@@ -40,11 +46,19 @@ export async function startAttempt(
   provider: ProviderClient,
   { email, app, codeChallenge }: SsoStart,
 ): Promise<string> {
-  const settings = await findSettings(engine, email);
+  const { userId, settings } = await findAccountAndSettings(engine, email);
   if (!settings) throw new Problem('not_found', ssoRefusals.notSetUp);
   const { orgId } = settings;
   const expiresAt = toTimestamp(engine.clock.getTime() + ATTEMPT_LIFETIME_MS);
-  const attempt = { state: randomState(), nonce: randomNonce(), orgId, app, codeChallenge, expiresAt };
+  const attempt = {
+    state: randomState(),
+    nonce: randomNonce(),
+    orgId,
+    app,
+    codeChallenge,
+    expiresAt,
+    expectedUserId: userId,
+  };
   await engine.database.runInOrgScope(orgId, ({ db }) =>
     db.insertInto('ssoAttempts').values(attempt).execute(),
   );

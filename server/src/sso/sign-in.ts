@@ -43,6 +43,9 @@ async function finishSignIn(
         throw new Problem('invalid_credentials', ssoRefusals.expired);
       if (!user.active || !isInDomains(user.email, settings.emailDomains))
         throw new Problem('invalid_credentials', ssoRefusals.noAccount);
+      // The provider may still be signed in as a colleague, in whose name this device would then raise its alarms.
+      if (attempt.expectedUserId !== null && attempt.expectedUserId !== userId)
+        throw new Problem('invalid_credentials', ssoRefusals.otherAccount);
       // Worded as the provider's refusal, since the mark would tell a captor that staff know.
       if (user.phoneLostAt) throw new Problem('invalid_credentials', ssoRefusals.denied);
       await linkIdentity(tx, settings, user, identity.subject);

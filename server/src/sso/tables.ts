@@ -18,6 +18,7 @@ declare module '../database/tables' {
       app: SsoApp;
       codeChallenge: string;
       nonce: string;
+      expectedUserId: string | null;
       expiresAt: string;
     };
   }
