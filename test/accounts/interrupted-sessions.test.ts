@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { sosCommands } from '@safety/core/sos/commands';
 import { describe, expect, test } from 'vitest';
-import { raiseSos, startSosScenario } from '../emergencies/support';
+import { raiseSos, registerPushToken, startSosScenario, startTimer } from '../emergencies/support';
 import { startHeadlessPhone } from '../support/headless-phone';
 import { startStandardScenario } from '../support/scenario';
 import { runAdminCommand, TEST_SESSION_KEY } from '../support/server-process';
@@ -13,6 +14,51 @@ async function changeSessionKey(scenario) {
 
 const runRestoreStep = ({ databaseUrl: DATABASE_URL, dataDirectory: DATA_DIR }) =>
   runAdminCommand(['after-restore'], { DATABASE_URL, DATA_DIR, SESSION_KEY: TEST_SESSION_KEY });
+
+async function redeemPasswordLink(scenario, admin, user) {
+  const token = new URL((await admin.post(`/users/${user.id}/password-link`)).url).hash.slice(1);
+  await scenario.request('POST', '/auth/set-password', { token, newPassword: 'a brand new password' });
+}
+
+const setPasswordAsAdmin = (_scenario, admin, user) =>
+  admin.patch(`/users/${user.id}`, { password: 'a brand new password' });
+
+describe.each([
+  ['a password link', redeemPasswordLink],
+  ['a password that an admin sets', setPasswordAsAdmin],
+])('after %s', (_name, replacePassword) => {
+  test('an SOS that a phone queued before it arrives', async () => {
+    const { scenario, admin, worker, responder } = await startStandardScenario();
+    const phone = await startHeadlessPhone(scenario, worker);
+    phone.cutNetwork();
+    await phone.enqueue(sosCommands.raiseSos, { id: randomUUID() }, {});
+    await replacePassword(scenario, admin, worker);
+    await phone.goOnline();
+    await expect.poll(() => phone.listEntries('pending')).toEqual([]);
+    await scenario.expectAlerts([responder, 'sos']);
+  });
+});
+
+test('after a new password, an old session still checks in and reports its position', async () => {
+  const { scenario, admin, worker } = await startStandardScenario();
+  const { path } = await startTimer(worker);
+  await redeemPasswordLink(scenario, admin, worker);
+  const responses = [
+    await worker.request('PUT', '/me/location', { lat: -1.29, lng: 36.82 }),
+    await worker.request('PATCH', path, { action: 'check_in' }),
+  ];
+  expect(responses.map(({ status }) => status)).toEqual([204, 200]);
+});
+
+test('after a new password, an old session loses its pushes and cannot register again', async () => {
+  const { scenario, admin, responder } = await startStandardScenario();
+  await registerPushToken(responder);
+  await redeemPasswordLink(scenario, admin, responder);
+  expect((await responder.request('PATCH', '/me', { pushId: 'another-token' })).status).toBe(401);
+  expect((await admin.get(`/users/${responder.id}/devices`)).items).toMatchObject([
+    { isRestricted: true, receivesPush: false },
+  ]);
+});
 
 describe.each([
   ['a change of SESSION_KEY', changeSessionKey],

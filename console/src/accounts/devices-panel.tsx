@@ -35,6 +35,7 @@ function DeviceRow({ userId, device }: { userId: string; device: SignedInDevice 
 
   return (
     <ChecklistRow label={name} description={`Signed in ${formatDateTime(device.signedInAt)}${renewal}`}>
+      {device.isRestricted && <Annunciator tone="caution" label="SOS and timers only" />}
       {device.receivesPush && <Annunciator tone="neutral" icon={Bell} label="Gets push" />}
       {device.isCurrent ? (
         <Annunciator tone="neutral" icon={Monitor} label="This device" />

@@ -15,6 +15,9 @@ const signedInDeviceSchema = z.object({
   renewedAt: timestampSchema.describe('A device in use renews its session about once a day'),
   isCurrent: z.boolean().describe('The device that made this request'),
   receivesPush: z.boolean(),
+  isRestricted: z
+    .boolean()
+    .describe("Limited to its owner's alarms, timers and position, as after a new password"),
 });
 export type SignedInDevice = z.infer<typeof signedInDeviceSchema>;
 
@@ -83,7 +86,7 @@ export const administrationEndpoints = {
     roles: 'public',
   }),
   setPassword: defineEndpoint({
-    summary: 'Set a password with the token of a one-time link, and sign out every device',
+    summary: "Set a password with the token of a one-time link, and limit every device to its owner's alarms",
     method: 'POST',
     path: '/auth/set-password',
     body: linkTokenSchema.extend({ newPassword: passwordSchema }),
@@ -91,7 +94,7 @@ export const administrationEndpoints = {
     roles: 'public',
   }),
   changePassword: defineEndpoint({
-    summary: "Change the caller's password and sign out their other devices",
+    summary: "Change the caller's password and limit their other devices to their own alarms",
     method: 'PUT',
     path: '/me/password',
     body: passwordChangeSchema,

@@ -179,10 +179,10 @@ export const messages = defineMessages({
     ar: 'انتهت جلستك. سجّل الدخول مجددًا.',
   },
   expiredHint: {
-    en: 'You can still send an SOS for a limited time. Reports and updates are paused.',
-    fr: 'Le SOS reste disponible pour une durée limitée. Signalements et mises à jour sont en pause.',
-    es: 'Aún puede enviar un SOS por tiempo limitado. Los reportes y las novedades están en pausa.',
-    ar: 'ما زال بإمكانك إرسال استغاثة لفترة محدودة. البلاغات والتحديثات متوقفة مؤقتًا.',
+    en: 'SOS and timers still work for a limited time. Alerts may not reach you, and reports wait.',
+    fr: 'Le SOS et le minuteur restent disponibles un temps limité. Les alertes peuvent ne plus arriver, et les signalements attendent.',
+    es: 'El SOS y el temporizador funcionan por tiempo limitado. Puede que no le lleguen alertas, y los reportes quedan en espera.',
+    ar: 'الاستغاثة والمؤقت يعملان لفترة محدودة. قد لا تصلك التنبيهات، والبلاغات تنتظر.',
   },
   signInAgain: {
     en: 'Sign in again',

@@ -11,7 +11,7 @@ import { startAlertNotifier } from './notifier';
 import { RingCanceller } from './ringing/ring-canceller';
 import { startRingingMode } from './ringing/ringing-mode';
 import { startRingingMonitor } from './ringing/ringing-monitor';
-import { announceForcedSignOut, dismissSignOutNotification } from './sign-out-notification';
+import { announceForcedSignOut, startExpiryNotifier } from './sign-out-notification';
 
 function useBadgeCount(): number {
   return useOpenEmergencies().length + useOtherAlerts().filter(isUnreadAlert).length;
@@ -31,6 +31,6 @@ export const alertsFeature: PhoneFeature = {
   describeWrite: ({ command }, { t }) =>
     command === alertCommands.acknowledgeAlert.name ? t(messages.acknowledgementWrite) : undefined,
   emergencySections: [RingCanceller],
-  startService: [startRingingMode, startAlertNotifier, startRingingMonitor, dismissSignOutNotification],
+  startService: [startRingingMode, startAlertNotifier, startRingingMonitor, startExpiryNotifier],
   handleSignOut: announceForcedSignOut,
 };

@@ -13,10 +13,10 @@ import { hashNewPassword } from './new-password';
 import { assertValidOversight } from './oversight';
 import { normalizeUserNumber } from './phone-numbers';
 import { addPushRegistration, releasePushId, removePushRegistrations } from './push-registration';
-import { revokeSessions } from './sessions';
+import { restrictSessions } from './sessions';
 import { buildUser, createFieldProblem, saveUser } from './users';
 
-/** A new password signs the user out everywhere, except for the session that set it. */
+/** A new password restricts all of the user's sessions, except for the one that set it. */
 export async function changePassword(
   tx: Transaction,
   actor: Viewer,
@@ -25,7 +25,7 @@ export async function changePassword(
 ): Promise<void> {
   await announceAccountChange(tx, { userId, actorId: actor.userId, change: 'password' });
   await setPasswordHash(tx, userId, passwordHash);
-  await revokeSessions(tx, userId, { except: actor.sessionId });
+  await restrictSessions(tx, userId, { except: actor.sessionId });
 }
 
 /** Saves what an admin entered. A number that release 1 stored may stay unreadable until it is edited. */

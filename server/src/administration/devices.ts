@@ -23,7 +23,14 @@ export function createListDevicesEndpoint(engine: Engine): EndpointHandler {
     const rows = await engine.database.runInOrgScope(viewer.orgId, ({ db }) =>
       db
         .selectFrom('sessions')
-        .select(['id', 'deviceName as name', 'createdAt as signedInAt', 'renewedAt', 'pushId'])
+        .select([
+          'id',
+          'deviceName as name',
+          'createdAt as signedInAt',
+          'renewedAt',
+          'pushId',
+          'isRestricted',
+        ])
         .where('orgId', '=', viewer.orgId)
         .where('userId', '=', user.id)
         .where('isLost', '=', false)

@@ -2,6 +2,7 @@ import { administrationEndpoints } from '@safety/core/administration/endpoints';
 import { confirmPassword } from '../accounts/confirm-password';
 import { hashNewPassword } from '../accounts/new-password';
 import { changePassword } from '../accounts/user-commands';
+import { assertNotExpired } from '../engine/auth/tokens';
 import { loadViewers, requireViewer } from '../engine/auth/viewers';
 import { handleEndpoint, type EndpointHandler } from '../engine/endpoint-handler';
 import type { Engine } from '../engine/engine';
@@ -22,9 +23,11 @@ export function createChangePasswordEndpoint(engine: Engine): EndpointHandler {
     await engine.writer.runTask(orgId, 'routine', {
       audit: { userId, command: 'me.changePassword', recordType: 'user', recordId: userId },
       async run(tx) {
-        // A password reset during the hashing has revoked this session, and must not be overwritten.
+        // A password reset during the hashing has restricted this session, and must not be overwritten.
         const viewers = await tx.readSql((connection) => loadViewers(connection, orgId, [sessionId]));
-        await changePassword(tx, requireViewer(viewers, claims), userId, passwordHash);
+        const actor = requireViewer(viewers, claims);
+        assertNotExpired(claims, actor, tx.now, false);
+        await changePassword(tx, actor, userId, passwordHash);
       },
     });
   });

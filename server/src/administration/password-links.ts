@@ -13,7 +13,7 @@ import { DAY_MS, toTimestamp } from '@safety/core/time';
 import type { FastifyRequest } from 'fastify';
 import { setPasswordHash } from '../accounts/credentials';
 import { hashNewPassword } from '../accounts/new-password';
-import { revokeSessions } from '../accounts/sessions';
+import { restrictSessions } from '../accounts/sessions';
 import { enqueueEmail } from '../channels/email';
 import { getAddress } from '../channels/personal-channel';
 import type { Connection } from '../database/connection';
@@ -186,7 +186,7 @@ export function createPasswordLinkEndpoints(engine: Engine): EndpointHandler[] {
           // Checked again under the lock, so that of two concurrent uses only one succeeds.
           await tx.readSql((connection) => requireLinkOwner(connection, token, tx.now));
           await setPasswordHash(tx, userId, passwordHash);
-          await revokeSessions(tx, userId);
+          await restrictSessions(tx, userId);
         },
       });
     }),

@@ -29,6 +29,8 @@ interface StaffRow extends Pick<
   /** Every phone that receives this person's pushes failed its last ring test. */
   hasFailedPhoneTest: boolean;
   isSignedIn: boolean;
+  /** False if every session is restricted, and so shows no alerts in the app. */
+  canSync: boolean;
   hasPassword: boolean;
   acceptsTexts: boolean;
   /** Those whose last attempt to this person failed. */
@@ -43,6 +45,7 @@ const READ_STAFF = prepareStatement<StaffRow>(`
     phone_lost_at AS "phoneLostAt", is_number_lost AS "isNumberLost",
     presence.last_app_contact_at AS "lastContactAt", presence.has_notifications AS "hasNotifications",
     (SELECT true FROM sessions WHERE user_id = users.id AND org_id = $1 AND NOT is_lost LIMIT 1) IS TRUE AS "isSignedIn",
+    (SELECT true FROM sessions WHERE user_id = users.id AND org_id = $1 AND NOT is_lost AND NOT is_restricted LIMIT 1) IS TRUE AS "canSync",
     (SELECT bool_and((SELECT has_failed_test FROM phone_checks WHERE org_id = $1 AND session_id = sessions.id) IS TRUE)
      FROM sessions WHERE user_id = users.id AND org_id = $1 AND push_id IS NOT NULL) IS TRUE AS "hasFailedPhoneTest",
     (SELECT password_hash FROM credentials WHERE org_id = $1 AND user_id = users.id) IS NOT NULL AS "hasPassword",
@@ -102,7 +105,7 @@ function listContactChannels(row: StaffRow, usableChannels: CoverChannel[], now:
       (channel !== 'push' || (row.hasNotifications !== false && !row.hasFailedPhoneTest)),
   );
   const isInContact =
-    row.isSignedIn && row.lastContactAt !== null && now - Date.parse(row.lastContactAt) <= RECENT_CONTACT_MS;
+    row.canSync && row.lastContactAt !== null && now - Date.parse(row.lastContactAt) <= RECENT_CONTACT_MS;
   return isInContact ? ['app', ...channels] : channels;
 }
 
