@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@safety/core/time';
 import { expect, test } from 'vitest';
 import { WORKER_NUMBER } from '../channels/sms-scenario';
 import { DURESS_PIN, setPins, startTimer } from '../emergencies/support';
 import { DRIVER_NUMBER, startTextsScenario } from '../texts/support';
-import { missWaypoint, planJourney, readJourney } from './support';
+import { GILGIL, missWaypoint, planJourney, readJourney } from './support';
 
 async function startTextedJourney() {
   const context = await startTextsScenario();
@@ -74,4 +75,40 @@ test('the text about an overdue journey names its travellers, vehicle and last w
   expect((await listTextsTo('+254733000009')).at(-1)).toMatch(
     /Journey overdue: Clinic run.*KDA 123X.*Travelling: Wes Worker, Dee Driver\nLast check-in: Nairobi, 1 h ago\nHeading for Naivasha/s,
   );
+});
+
+test("a traveller's words and position reach the journey's emergency, whose staff can answer", async () => {
+  const context = await startTextedJourney();
+  const { manager, sendText, listTextsTo } = context;
+  const emergencyPath = await missWaypoint(context);
+
+  await sendText(DRIVER_NUMBER, 'Held at a checkpoint -0.49890,36.31760');
+  const { id: emergencyId, position } = await manager.get(emergencyPath);
+  await manager.put(`/texts/${randomUUID()}`, { emergencyId, text: 'Stay in the vehicle' });
+
+  expect(position).toMatchObject(GILGIL);
+  expect((await listTextsTo(DRIVER_NUMBER)).at(-1)).toContain('Stay in the vehicle');
+});
+
+test('staff who hold an overdue journey are told of a typed check-in', async () => {
+  const context = await startTextedJourney();
+  const { admin, manager, sendText, listTextsTo } = context;
+  await admin.patch(`/users/${manager.id}`, { phone: '+254733000009' });
+  await missWaypoint(context);
+
+  await sendText(DRIVER_NUMBER, 'ARRIVED');
+
+  expect((await listTextsTo('+254733000009')).at(-1)).toContain('Dee Driver: ARRIVED');
+});
+
+test("no text about a traveller's duress goes to a number that a fellow traveller shares", async () => {
+  const { scenario, admin, worker, manager, responder, path, listTextsTo } = await startTextedJourney();
+  await admin.patch(`/users/${responder.id}`, { phone: DRIVER_NUMBER });
+  await setPins(worker);
+  const earlierTexts = await listTextsTo(DRIVER_NUMBER);
+
+  await worker.patch(path, { action: 'check_in', pin: DURESS_PIN });
+
+  await scenario.expectAlerts([manager, 'duress'], [responder, 'duress']);
+  expect(await listTextsTo(DRIVER_NUMBER)).toEqual(earlierTexts);
 });

@@ -1,5 +1,6 @@
 import { orderBy, sortBy } from 'es-toolkit';
 import { isUnderDuress, type Emergency } from '../emergencies/records';
+import { listSubjectUserIds } from '../emergencies/subjects';
 import { phoneNumberSchema } from '../fields';
 import type { Translate } from '../i18n';
 import type { Tone } from '../palette';
@@ -8,15 +9,13 @@ import type { TextMessage, TextThread } from './records';
 
 const DELIVERY_TONES = { queued: 'caution', sent: 'neutral', failed: 'danger' } as const;
 
-/** To and from the subject or its shared tracker, oldest first. What a responder texts is a note on the timeline instead. */
-export function listEmergencyTexts(
-  texts: readonly TextMessage[],
-  { id, subjectId }: Emergency,
-): TextMessage[] {
+/** To and from the subject, its travellers or its shared tracker, oldest first. What a responder texts is a note on the timeline instead. */
+export function listEmergencyTexts(texts: readonly TextMessage[], emergency: Emergency): TextMessage[] {
+  const userIds = listSubjectUserIds(emergency);
   return sortBy(
     texts.filter(
       ({ emergencyId, userId, kind }) =>
-        emergencyId === id && (kind === 'outgoing' || userId === subjectId || userId === null),
+        emergencyId === emergency.id && (kind === 'outgoing' || userId === null || userIds.includes(userId)),
     ),
     ['at'],
   );
@@ -25,6 +24,15 @@ export function listEmergencyTexts(
 /** False for a sender that is only a name, such as a bank's. */
 export function isDialable(number: string): boolean {
   return phoneNumberSchema.safeParse(number).success;
+}
+
+/** Who gets a text from staff: the subject, or the traveller whose phone was last in `listEmergencyTexts`. */
+export function findAddresseeId(
+  { subjectId, subjectType }: Emergency,
+  texts: readonly TextMessage[],
+): string | null {
+  if (subjectType === 'user') return subjectId;
+  return texts.filter(({ number }) => isDialable(number)).at(-1)?.userId ?? null;
 }
 
 /** A subject without a stored number can still be answered on the phone from which they texted. */

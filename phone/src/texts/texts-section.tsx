@@ -1,7 +1,7 @@
 import { useRecords } from '@safety/client/react/record-hooks';
 import { useCanText } from '@safety/client/texts/hooks';
 import type { Emergency } from '@safety/core/emergencies/records';
-import { canTextSubject, listEmergencyTexts } from '@safety/core/texts/conversations';
+import { canTextSubject, findAddresseeId, listEmergencyTexts } from '@safety/core/texts/conversations';
 import { textMessages } from '@safety/core/texts/messages';
 import type { ReactNode } from 'react';
 import { useTranslate } from '../ui/locale';
@@ -25,6 +25,6 @@ export function TextsSection({ emergency }: SectionProps): ReactNode {
 
 export function TextSubjectButton({ emergency }: SectionProps): ReactNode {
   const texts = listEmergencyTexts(useRecords('text'), emergency);
-  const canText = useCanText(emergency.subjectId) && canTextSubject(emergency, texts);
+  const canText = useCanText(findAddresseeId(emergency, texts)) && canTextSubject(emergency, texts);
   return canText && <SendTextButton target={{ emergencyId: emergency.id }} />;
 }

@@ -5,6 +5,7 @@ import {
   listCurrentRecipients,
   type Emergency,
 } from '@safety/core/emergencies/records';
+import { listSubjectUserIds } from '@safety/core/emergencies/subjects';
 import { createFormatter } from '@safety/core/formatting';
 import { textMessages } from '@safety/core/texts/messages';
 import type { TextMessage } from '@safety/core/texts/records';
@@ -151,7 +152,10 @@ export async function loadEmergencyLines(
 
   return (emergency) => ({
     leading: texts
-      .filter(({ emergencyId, userId }) => emergencyId === emergency.id && userId === emergency.subjectId)
+      .filter(
+        ({ emergencyId, userId }) =>
+          emergencyId === emergency.id && listSubjectUserIds(emergency).some((id) => id === userId),
+      )
       .slice(-EXCERPT_TEXT_COUNT)
       .map((text) => formatTextLine(text, emergency, context)),
     // The code belongs to the latest cause, so an ACK never covers one that its sender has not heard of.

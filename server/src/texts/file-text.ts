@@ -3,10 +3,12 @@ import { findUnsignedSosId } from '@safety/core/channels/sos-text';
 import { isHiddenKind, listOpenCauses } from '@safety/core/emergencies/causes';
 import { positionReportSchema, type PositionReport } from '@safety/core/emergencies/position-report';
 import type { Emergency } from '@safety/core/emergencies/records';
+import { listSubjectUserIds } from '@safety/core/emergencies/subjects';
 import { getTranslator } from '@safety/core/i18n';
 import { findPosition } from '@safety/core/texts/positions';
 import type { TextMessage } from '@safety/core/texts/records';
 import type { TextedWrite } from '@safety/core/texts/signed-texts';
+import { findTravellersEmergencies } from '../emergencies/fellow-travellers';
 import { findOpenEmergencies, reportPhoneState, toPhoneState } from '../emergencies/positions';
 import type { Engine } from '../engine/engine';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
@@ -23,6 +25,10 @@ async function findOwnEmergency(tx: ReadTransaction, userId: string): Promise<Em
   return (await findOpenEmergencies(tx, [userId])).find(({ drill }) => !drill);
 }
 
+async function findJourneyEmergency(tx: ReadTransaction, userId: string): Promise<Emergency | undefined> {
+  return (await findTravellersEmergencies(tx, [userId])).find(({ subjectType }) => subjectType === 'journey');
+}
+
 const readPosition = ({ text }: TextMessage): PositionReport => findPosition(foldDigits(text)) ?? {};
 
 export async function addToEmergency(
@@ -32,7 +38,7 @@ export async function addToEmergency(
 ): Promise<void> {
   await forwardText(tx, tx.insert('text', { ...text, ...getEmergencyFields(emergency) }));
   // `reportSignedPosition` takes a prefilled text's position, with its true age.
-  if (text.userId === emergency.subjectId && text.verification !== 'signed')
+  if (listSubjectUserIds(emergency).some((id) => id === text.userId) && text.verification !== 'signed')
     await reportPhoneState(tx, emergency.subjectId, toPhoneState(readPosition(text), text.at));
 }
 
@@ -81,15 +87,21 @@ export async function fileSos(
   };
 }
 
-/** A command concerns nobody else, unless its sender has an open emergency. */
+/** A command concerns nobody else, unless its sender or their journey has an open emergency. */
 export async function fileCommand(tx: Transaction, sender: User, text: TextMessage): Promise<void> {
   const emergency = await findOwnEmergency(tx, sender.id);
-  if (!emergency) {
-    tx.insert('text', { ...text, kind: 'command' });
-    return;
+  if (emergency) {
+    const kind = text.kind === 'says_ok' && isHiddenKind(emergency.kind) ? 'command' : text.kind;
+    return addToEmergency(tx, { ...text, kind }, emergency);
   }
-  const kind = text.kind === 'says_ok' && isHiddenKind(emergency.kind) ? 'command' : text.kind;
-  await addToEmergency(tx, { ...text, kind }, emergency);
+  const journeyEmergency =
+    text.verification === 'signed' ? undefined : await findJourneyEmergency(tx, sender.id);
+  if (journeyEmergency) {
+    // A typed report leaves the alarm open, so staff get its words. One traveller's OK does not speak for all.
+    const kind = text.kind === 'pin_refused' ? text.kind : 'message';
+    return addToEmergency(tx, { ...text, kind }, journeyEmergency);
+  }
+  tx.insert('text', { ...text, kind: 'command' });
 }
 
 /** Puts words before a person, and returns the reply. Under a hidden cause it is the one that they would get without it. */
@@ -110,7 +122,7 @@ export async function fileMessage(
     sender.phoneLostAt || sender.isNumberLost
       ? undefined
       : await addTextedNote(engine, tx, toViewer(sender), text.text);
-  const emergency = ownEmergency ?? notedEmergency;
+  const emergency = ownEmergency ?? notedEmergency ?? (await findJourneyEmergency(tx, sender.id));
   if (emergency) {
     await addToEmergency(tx, text, emergency);
     return notedEmergency

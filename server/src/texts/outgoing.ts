@@ -2,7 +2,7 @@ import { isSamePhoneNumber } from '@safety/core/accounts/phone-numbers';
 import { lostPhoneRefusals } from '@safety/core/lost-phones/messages';
 import { Problem } from '@safety/core/problem';
 import { inboxCommands, type TextTarget } from '@safety/core/texts/commands';
-import { isDialable } from '@safety/core/texts/conversations';
+import { findAddresseeId, isDialable, listEmergencyTexts } from '@safety/core/texts/conversations';
 import { createText, type Correspondent, type TextMessage } from '@safety/core/texts/records';
 import type { Viewer } from '@safety/core/viewer';
 import { pick } from 'es-toolkit';
@@ -46,13 +46,16 @@ async function resolveTarget(
   }
   if (threadId || !emergencyId) throw new Problem('invalid', 'Give either emergencyId or threadId.');
   const emergency = await tx.requireVisible(viewer, 'emergency', emergencyId);
-  if (emergency.subjectType !== 'user') throw new Problem('conflict', messages.noNumber);
-  const subject = await tx.require('user', emergency.subjectId);
-  // They may be on a borrowed phone. A tracker's message has no number to answer.
-  const texts = await tx.find('text', (query) =>
-    query.where('emergencyId', '=', emergencyId).where('userId', '=', subject.id).orderBy('at', 'desc'),
+  const texts = listEmergencyTexts(
+    await tx.find('text', (query) => query.where('emergencyId', '=', emergencyId)),
+    emergency,
   );
-  const number = texts.map((text) => text.number).find(isDialable) ?? subject.phone ?? '';
+  const addresseeId = findAddresseeId(emergency, texts);
+  if (!addresseeId) throw new Problem('conflict', messages.noNumber);
+  const subject = await tx.require('user', addresseeId);
+  // They may be on a borrowed phone. A tracker's message has no number to answer.
+  const latest = texts.findLast((text) => text.userId === subject.id && isDialable(text.number));
+  const number = latest?.number ?? subject.phone ?? '';
   return { number, userId: subject.id, userName: subject.displayName, ...getEmergencyFields(emergency) };
 }
 
