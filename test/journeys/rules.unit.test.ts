@@ -2,7 +2,7 @@ import { getJourneyStatus } from '@safety/client/journeys/journey-status';
 import { createCorridorTest } from '@safety/core/geography/corridor';
 import { isNearNextWaypoint } from '@safety/core/journeys/arrival';
 import { listMovements } from '@safety/core/journeys/board';
-import { appendWaypoint, setWaypointTime } from '@safety/core/journeys/draft';
+import { appendWaypoint, formatDefaultStopName, setWaypointTime } from '@safety/core/journeys/draft';
 import { createJourney, journeyInputSchema, repeatPlan } from '@safety/core/journeys/plan';
 import { createCheckIn, createDelay, createDeparture } from '@safety/core/journeys/reports';
 import { listPointsAhead, listRouteIncidents } from '@safety/core/journeys/route';
@@ -103,6 +103,10 @@ test('a new waypoint is due after a time that suits its distance', () => {
     toTime(0),
   );
   expect(listDueMinutes({ waypoints })).toEqual([0, 60]);
+});
+
+test('a point on the map is named by its hemispheres, without signs', () => {
+  expect(formatDefaultStopName({ lat: -1.2864, lng: 36.8172 })).toBe('S1.2864 E36.8172');
 });
 
 test("changing a waypoint's time moves the later ones with it", () => {

@@ -1,4 +1,5 @@
 import { getDistanceM } from '../geography/geometry';
+import type { Point } from '../geography/position';
 import { addToTimestamp, MINUTE_MS, toTimestamp } from '../time';
 import type { WaypointInput } from './plan';
 import { hasPosition } from './route';
@@ -9,6 +10,11 @@ const UNKNOWN_LEG_MINUTES = 60;
 const ROUNDING_MINUTES = 15;
 
 export type Stop = Omit<WaypointInput, 'dueAt'>;
+
+/** "S1.2864 E36.8172". Signed numbers would change their order inside an Arabic sentence. */
+export function formatDefaultStopName({ lat, lng }: Point): string {
+  return `${lat < 0 ? 'S' : 'N'}${Math.abs(lat).toFixed(4)} ${lng < 0 ? 'W' : 'E'}${Math.abs(lng).toFixed(4)}`;
+}
 
 function suggestLegMinutes(from: Stop, to: Stop): number {
   if (!hasPosition(from) || !hasPosition(to)) return UNKNOWN_LEG_MINUTES;

@@ -3,6 +3,7 @@ import { KIND_NAMES } from '../emergencies/messages';
 import { formatCoordinates, joinParts, type Formatter } from '../formatting';
 import { getMessage, type Translate } from '../i18n';
 import type { Tone } from '../palette';
+import { isolateText } from '../text-direction';
 import { MINUTE_MS } from '../time';
 import { awaitsApproval } from './access';
 import type { TrackerPosition } from './endpoints';
@@ -78,7 +79,10 @@ export function formatTrackerPosition(
   { formatter, now }: Omit<WordingContext, 't'>,
 ): string | undefined {
   const position = positions.find((candidate) => candidate.trackerId === trackerId)?.position;
-  return position && joinParts([formatCoordinates(position), formatter.formatAge(position.at, now)]);
+  return (
+    position &&
+    joinParts([isolateText(formatCoordinates(position), 'ltr'), formatter.formatAge(position.at, now)])
+  );
 }
 
 export function listWaypointLines(

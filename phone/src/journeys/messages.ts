@@ -194,10 +194,10 @@ export const messages = defineMessages({
     ar: 'مسارات الرحلات',
   },
   trailsFootnote: {
-    en: 'A trail is kept only during a journey, and erased {days} days after it. Every traveller’s managers, the person on duty and whoever is alerted about the journey can read it. Whoever answers a traveller’s own emergency sees the route and the names.',
-    fr: 'Un tracé n’est gardé que pendant un trajet, puis effacé {days} jours après. Les responsables de chaque voyageur, la personne de permanence et les personnes alertées peuvent le voir. Qui répond à l’urgence d’un voyageur voit l’itinéraire et les noms.',
-    es: 'El recorrido solo se guarda durante un viaje y se borra {days} días después. Pueden verlo los responsables de cada viajero, la persona de guardia y quienes reciban una alerta del viaje. Quien atienda la emergencia de un viajero ve la ruta y los nombres.',
-    ar: 'يُحفظ المسار أثناء الرحلة فقط، ويُمحى بعد {days} يومًا من انتهائها. يطّلع عليه مديرو كل مسافر والمناوب ومن يُنبَّه بشأن الرحلة. ومن يستجيب لطوارئ أحد المسافرين يرى خط السير والأسماء.',
+    en: 'A trail is kept only during a journey, and erased {days} days after it. Every traveller’s managers, the person on duty and whoever is alerted about the journey can read it. Whoever answers a traveller’s own emergency sees the route, the names and where the shared trackers are.',
+    fr: 'Un tracé n’est gardé que pendant un trajet, puis effacé {days} jours après. Les responsables de chaque voyageur, la personne de permanence et les personnes alertées peuvent le voir. Qui répond à l’urgence d’un voyageur voit l’itinéraire, les noms et la position des balises partagées.',
+    es: 'El recorrido solo se guarda durante un viaje y se borra {days} días después. Pueden verlo los responsables de cada viajero, la persona de guardia y quienes reciban una alerta del viaje. Quien atienda la emergencia de un viajero ve la ruta, los nombres y la posición de los rastreadores compartidos.',
+    ar: 'يُحفظ المسار أثناء الرحلة فقط، ويُمحى بعد {days} يومًا من انتهائها. يطّلع عليه مديرو كل مسافر والمناوب ومن يُنبَّه بشأن الرحلة. ومن يستجيب لطوارئ أحد المسافرين يرى خط السير والأسماء ومواقع أجهزة التتبع المشتركة.',
   },
   readers: {
     en: 'Can be read by {names}',

@@ -4,7 +4,7 @@ import { useEndpoint } from '@safety/client/react/use-endpoint';
 import { formatCoordinates, joinParts } from '@safety/core/formatting';
 import { getDistanceM } from '@safety/core/geography/geometry';
 import type { Point } from '@safety/core/geography/position';
-import type { Stop } from '@safety/core/journeys/draft';
+import { formatDefaultStopName, type Stop } from '@safety/core/journeys/draft';
 import { journeyEndpoints, MIN_TOWN_QUERY_LENGTH } from '@safety/core/journeys/endpoints';
 import { MAX_NAME_LENGTH } from '@safety/core/journeys/plan';
 import { hasPosition } from '@safety/core/journeys/route';
@@ -47,7 +47,7 @@ export function StopSheet({ title, near, onPick, onClose }: StopSheetProps): Rea
 
   if (isOnMap) {
     const pickPoint = (): void => {
-      if (point) onPick({ ...point, name: name || formatCoordinates(point) });
+      if (point) onPick({ ...point, name: name || formatDefaultStopName(point) });
     };
     return (
       <Sheet
