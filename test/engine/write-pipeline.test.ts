@@ -13,6 +13,7 @@ async function startPipelineScenario() {
     lat: 1,
     lng: 2,
     locality: null,
+    teamIds: [],
   }));
   const runTask = (run) => scenario.engine.writer.runTask(org.id, 'bulk', { run });
   const stagePoints = (tx) => tx.stageEach(points, (point) => tx.insert('assemblyPoint', point));

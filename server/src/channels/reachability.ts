@@ -1,6 +1,6 @@
 import { PERSONAL_CHANNELS } from '@safety/core/alert-definition';
 import { toTimestamp } from '@safety/core/time';
-import { prepareStatement, type Connection } from '../database/connection';
+import { formatOpaqueArray, prepareStatement, type Connection } from '../database/connection';
 import type { Secrets } from '../engine/secrets/secrets';
 
 /** One failure may be one bad address, so an outage is judged by the latest results for this many recipients. */
@@ -11,12 +11,12 @@ export const COVER_CHANNELS = [...PERSONAL_CHANNELS, 'voice'] as const;
 export type CoverChannel = (typeof COVER_CHANNELS)[number];
 
 const READ_USABLE_CHANNELS = prepareStatement<{ name: CoverChannel }>(`
-  SELECT name FROM unnest($2::text[]) AS name
+  SELECT name FROM unnest(${formatOpaqueArray('$2', 'text')}) AS name
   WHERE (name <> 'sms' OR EXISTS (
-      SELECT FROM channel_settings WHERE org_id = $1 AND split_part(sealed_sms_gateway, '.', 1) = ANY ($3)))
+      SELECT FROM channel_settings WHERE org_id = $1 AND split_part(sealed_sms_gateway, '.', 1) = ANY (${formatOpaqueArray('$3', 'text')}::text[])))
     AND (name <> 'voice' OR EXISTS (
       SELECT FROM channel_settings
-      WHERE org_id = $1 AND split_part(voice_service ->> 'sealedAuthToken', '.', 1) = ANY ($3)
+      WHERE org_id = $1 AND split_part(voice_service ->> 'sealedAuthToken', '.', 1) = ANY (${formatOpaqueArray('$3', 'text')}::text[])
         AND count_daily_calls(org_id, $4) < (voice_service ->> 'dailyCallLimit')::integer))
     AND (SELECT bool_or(error IS NULL) FROM (
       SELECT error FROM delivery_results WHERE org_id = $1 AND channel = name ORDER BY at DESC LIMIT ${FAILURES_FOR_OUTAGE}

@@ -20,7 +20,7 @@ import { registerEndpoint } from './endpoints';
 import { registerHealthRoute } from './health-route';
 import { registerJsonParser } from './json-bodies';
 import { registerMetricsRoute } from './metrics-route';
-import { registerOpenApi } from './openapi';
+import { registerOpenApi, SCHEMA_CONTROLLER } from './openapi';
 import { sendProblem } from './problems';
 import { setSecurityHeaders } from './security-headers';
 import { registerSyncRoutes } from './sync-routes';
@@ -52,6 +52,7 @@ export async function createApp(engine: Engine): Promise<FastifyInstance> {
     connectionTimeout: 5 * MINUTE_MS,
     trustProxy: engine.settings.TRUSTED_PROXIES,
     frameworkErrors: sendRoutingProblem,
+    schemaController: SCHEMA_CONTROLLER,
   });
   app.setErrorHandler(sendProblem);
   app.setNotFoundHandler(() => Promise.reject(new Problem('not_found', 'There is no such route.')));
@@ -82,7 +83,7 @@ export async function createApp(engine: Engine): Promise<FastifyInstance> {
   });
   await registerOpenApi(app);
   registerHealthRoute(app, engine);
-  registerMetricsRoute(app, engine);
+  await registerMetricsRoute(app, engine);
   registerSyncRoutes(app, engine);
   await registerCommandRoutes(app, engine);
   for (const feature of engine.features) {

@@ -2,12 +2,13 @@ import { Problem } from '@safety/core/problem';
 import { SECOND_MS, toTimestamp } from '@safety/core/time';
 import type { FastifyInstance } from 'fastify';
 import { createHash, timingSafeEqual } from 'node:crypto';
-import { Gauge, Histogram, Registry } from 'prom-client';
+import type { Registry } from 'prom-client';
 import type { Engine } from '../engine/engine';
 
 const hashText = (text: string): Buffer => createHash('sha256').update(text).digest();
 
-function createRegistry(engine: Engine): Registry {
+async function createRegistry(engine: Engine): Promise<Registry> {
+  const { Gauge, Histogram, Registry } = await import('prom-client');
   const registry = new Registry();
   const registers = [registry];
 
@@ -51,10 +52,10 @@ function createRegistry(engine: Engine): Registry {
 }
 
 /** The route exists only if the operator has set `METRICS_TOKEN`. */
-export function registerMetricsRoute(app: FastifyInstance, engine: Engine): void {
+export async function registerMetricsRoute(app: FastifyInstance, engine: Engine): Promise<void> {
   const token = engine.settings.METRICS_TOKEN;
   if (!token) return;
-  const registry = createRegistry(engine);
+  const registry = await createRegistry(engine);
   app.get('/metrics', { schema: { hide: true } }, async (request, reply) => {
     if (!timingSafeEqual(hashText(request.headers.authorization ?? ''), hashText(`Bearer ${token}`))) {
       throw new Problem('unauthenticated', 'Send METRICS_TOKEN as "Authorization: Bearer TOKEN".');

@@ -2,7 +2,7 @@ import swagger from '@fastify/swagger';
 import type { Endpoint } from '@safety/core/endpoint-definition';
 import { problemDetailsSchema } from '@safety/core/problem';
 import { isUndefined, omitBy } from 'es-toolkit';
-import type { FastifyInstance, FastifySchema } from 'fastify';
+import type { FastifyInstance, FastifySchema, FastifyServerOptions } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
@@ -31,9 +31,16 @@ export function describeRoute({
   return omitBy(schema, isUndefined);
 }
 
+/** Route schemas only document, so Fastify need not load its own validator and serializer. */
+export const SCHEMA_CONTROLLER: FastifyServerOptions['schemaController'] = {
+  compilersFactory: {
+    // Its declared type is that of Ajv's compiler, of which Fastify uses only this much.
+    buildValidator: (() => () => () => true) as never,
+    buildSerializer: () => () => (data: unknown) => JSON.stringify(data),
+  },
+};
+
 export async function registerOpenApi(app: FastifyInstance): Promise<void> {
-  app.setValidatorCompiler(() => () => true);
-  app.setSerializerCompiler(() => (data) => JSON.stringify(data));
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

@@ -4,6 +4,7 @@ import helmet from 'helmet';
 
 const SELF = "'self'";
 const NONE = "'none'";
+const HSTS_MAX_AGE_SECONDS = 365 * 24 * 60 * 60;
 
 const setConsoleHeaders = helmet({
   contentSecurityPolicy: {
@@ -24,27 +25,22 @@ const setConsoleHeaders = helmet({
       frameAncestors: [NONE],
     },
   },
-  strictTransportSecurity: { includeSubDomains: false },
+  strictTransportSecurity: { maxAge: HSTS_MAX_AGE_SECONDS, includeSubDomains: false },
   xFrameOptions: { action: 'deny' },
 });
 
 /** Leaves out the headers that only affect documents, since every byte counts on a phone's link. */
-const setApiHeaders = helmet({
-  contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: [NONE], frameAncestors: [NONE] } },
-  strictTransportSecurity: { includeSubDomains: false },
-  crossOriginOpenerPolicy: false,
-  crossOriginResourcePolicy: false,
-  originAgentCluster: false,
-  referrerPolicy: false,
-  xDnsPrefetchControl: false,
-  xDownloadOptions: false,
-  xFrameOptions: false,
-  xPermittedCrossDomainPolicies: false,
-  xPoweredBy: false,
-  xXssProtection: false,
-});
+const API_HEADERS = {
+  'content-security-policy': `default-src ${NONE};frame-ancestors ${NONE}`,
+  'strict-transport-security': `max-age=${HSTS_MAX_AGE_SECONDS}`,
+  'x-content-type-options': 'nosniff',
+};
 
 export function setSecurityHeaders(request: FastifyRequest, reply: FastifyReply, done: () => void): void {
-  const setHeaders = request.url.startsWith(CONSOLE_BASE_PATH) ? setConsoleHeaders : setApiHeaders;
-  setHeaders(request.raw, reply.raw, () => done());
+  if (request.url.startsWith(CONSOLE_BASE_PATH)) {
+    setConsoleHeaders(request.raw, reply.raw, () => done());
+    return;
+  }
+  reply.headers(API_HEADERS);
+  done();
 }

@@ -2,12 +2,18 @@ import { NEARBY_RADII_KM, type User } from '@safety/core/accounts/records';
 import { EARTH_RADIUS_M, getDistanceM, KM_PER_DEGREE, toPoint } from '@safety/core/geography/geometry';
 import type { Point } from '@safety/core/geography/position';
 import { createDistanceMeasurer, type IncidentExtent } from '@safety/core/nearby/proximity';
+import { at } from 'es-toolkit';
+import { around } from 'geokdbush';
+import KDBush from 'kdbush';
 import { prepareStatement } from '../database/connection';
 import type { Transaction } from '../engine/writes/transaction';
 
 export type Candidate = Pick<User, 'id' | 'displayName' | 'teamIds' | 'nearbyRadiusKm'> &
   Point & { positionAt: string };
 export type LocatedPerson = Candidate & { distanceKm: number };
+
+/** The index takes a slightly different radius for the Earth, and an area's edge can lie beyond its vertices. */
+const SEARCH_MARGIN = 1.1;
 
 /** The fields of a `Candidate`, from `presence` joined to `users`. */
 export const CANDIDATE_COLUMNS_SQL = `users.id, display_name AS "displayName", team_ids AS "teamIds",
@@ -37,7 +43,7 @@ function getAreaReachKm(incident: IncidentExtent): number {
 }
 
 /** The `candidates` within `maxDistanceKm` of the incident, nearest first. */
-export function locatePeople(
+function locatePeople(
   incident: IncidentExtent,
   candidates: Candidate[],
   maxDistanceKm: number,
@@ -49,6 +55,27 @@ export function locatePeople(
     if (distanceKm <= maxDistanceKm) people.push({ distanceKm, ...candidate });
   }
   return people.sort((first, second) => first.distanceKm - second.distanceKm);
+}
+
+/** Like `findPeopleNear`, among `candidates`, which it indexes once for many incidents. */
+export function createPeopleFinder(
+  candidates: Candidate[],
+  minRadiusKm: number,
+): (incident: IncidentExtent) => LocatedPerson[] {
+  const index = new KDBush(candidates.length);
+  for (const { lng, lat } of candidates) index.add(lng, lat);
+  index.finish();
+  const maxRadiusKm = candidates.reduce(
+    (maxKm, { nearbyRadiusKm }) => Math.max(maxKm, nearbyRadiusKm),
+    minRadiusKm,
+  );
+  return (incident) => {
+    const searchRadiusKm = Math.max(maxRadiusKm, getAreaReachKm(incident)) * SEARCH_MARGIN;
+    const indexes = around(index, incident.lng, incident.lat, Infinity, searchRadiusKm);
+    return locatePeople(incident, at(candidates, indexes), maxRadiusKm).filter(
+      ({ distanceKm, nearbyRadiusKm }) => distanceKm <= Math.max(nearbyRadiusKm, minRadiusKm),
+    );
+  };
 }
 
 /**

@@ -1,4 +1,3 @@
-import { NEARBY_RADII_KM } from '@safety/core/accounts/records';
 import type { Alert } from '@safety/core/alerts/records';
 import { isCurrent } from '@safety/core/incidents/alerting';
 import { SECOND_MS } from '@safety/core/time';
@@ -10,13 +9,12 @@ import type { LoopDefinition } from '../engine/loop';
 import type { Transaction } from '../engine/writes/transaction';
 import { findAlerts } from '../incidents/alerts';
 import { briefArrivals } from '../musters/notices';
-import { readCurrentIncidents } from './current-incidents';
-import { CANDIDATE_COLUMNS_SQL, locatePeople, type Candidate, type LocatedPerson } from './find-people';
+import { readRecentExtents } from './current-incidents';
+import { CANDIDATE_COLUMNS_SQL, createPeopleFinder, type Candidate, type LocatedPerson } from './find-people';
 import { MAX_LISTED_PEOPLE, planAlerts, planAlertsFor, type NearbyDetails } from './plan-alerts';
 import { raiseMissingAlerts, updateAlerts } from './save-alerts';
 
 export const ARRIVAL_CHECK_INTERVAL_MS = 10 * SECOND_MS;
-const MAX_RADIUS_KM = Math.max(...NEARBY_RADII_KM);
 
 /** Every transaction with a lower id has ended. */
 const READ_WATERMARK = prepareStatement<{ xid: string }>(
@@ -28,6 +26,11 @@ const READ_MOVED_PEOPLE = prepareStatement<Candidate & { orgId: string }>(`
   FROM presence,
     LATERAL (SELECT * FROM users WHERE org_id = presence.org_id AND id = presence.user_id LIMIT 1) AS users
   WHERE change_xid >= $1::xid8 AND lat IS NOT NULL AND active AND NOT off_duty`);
+
+/** A manager is told of the members within the manager's own radius too. */
+const READ_STAFF_RADIUS = prepareStatement<{ maxRadiusKm: number | null }>(
+  `SELECT max(nearby_radius_km) AS "maxRadiusKm" FROM users WHERE org_id = $1 AND role <> 'worker'`,
+);
 
 /** Whether `planned` has someone near of whom `alert` does not tell. */
 function hasArrival(alert: Alert | undefined, planned: NearbyDetails | undefined): boolean {
@@ -66,12 +69,16 @@ async function alertArrivals(tx: Transaction, incidentId: string, people: Locate
 
 /** Measures outside the organization's lock, and takes it only for an incident that one of `people` may be near. */
 async function checkMovedPeople(engine: Engine, orgId: string, people: Candidate[]): Promise<void> {
-  const incidents = await engine.database.runInOrgScope(orgId, (connection) =>
-    readCurrentIncidents(connection, orgId, engine.clock.getTime()),
+  const [incidents, [staff]] = await engine.database.runInOrgScope(orgId, (connection) =>
+    Promise.all([
+      readRecentExtents(connection, orgId, engine.clock.getTime()),
+      connection.execute(READ_STAFF_RADIUS, [orgId]),
+    ]),
   );
+  const findNearPeople = createPeopleFinder(people, staff?.maxRadiusKm ?? 0);
   for (const incident of incidents) {
     await yieldToEventLoop();
-    const nearPeople = locatePeople(incident, people, MAX_RADIUS_KM);
+    const nearPeople = findNearPeople(incident);
     if (nearPeople.length > 0)
       await engine.writer.runTask(orgId, 'routine', {
         run: (tx) => alertArrivals(tx, incident.id, nearPeople),

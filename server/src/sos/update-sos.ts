@@ -7,6 +7,7 @@ import type { Viewer } from '@safety/core/viewer';
 import { invariant } from 'es-toolkit';
 import { acknowledgeEmergency, endCause } from '../emergencies/handling';
 import { readPinEntry, recordPinEntry, requirePin } from '../emergencies/pins/verification';
+import { findOpenEmergencies } from '../emergencies/positions';
 import { toPerson } from '../emergencies/timeline';
 import type { Engine } from '../engine/engine';
 import { handleCommand, type CommandHandler } from '../engine/writes/handlers';
@@ -32,6 +33,15 @@ async function requireSos(
 export function createUpdateSosHandler(engine: Engine): CommandHandler {
   return handleCommand(sosCommands.updateSos, {
     prepare: (input) => readPinEntry(engine, input),
+    // Most often a person resolves their own.
+    preload(tx, inputs) {
+      const userIds = inputs.map(({ viewer }) => viewer.userId);
+      return Promise.all([
+        tx.getMany('user', userIds),
+        tx.getMany('pinSet', userIds),
+        findOpenEmergencies(tx, userIds),
+      ]);
+    },
     async run(tx, { viewer, params, body, prepared: pinEntry, issuedAt: at }) {
       const {
         id,

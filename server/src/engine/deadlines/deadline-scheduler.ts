@@ -96,12 +96,15 @@ export class DeadlineScheduler extends EventEmitter<{ handled: [latenessMs: numb
 
   async #startDueSweeps(connection: Connection, handlers: DeadlineHandler[], now: number): Promise<void> {
     const times = [now, now + SCAN_INTERVAL_MS].map(toTimestamp);
+    const scans = await Promise.all(
+      handlers.map(async (handler) => ({
+        handler,
+        rows: await connection.execute(getDeadlinesStatement(handler.type), times),
+      })),
+    );
     let oldestOverdueMs = 0;
-    for (const handler of handlers) {
-      for (const { orgId, deadlineAt, dueIds } of await connection.execute(
-        getDeadlinesStatement(handler.type),
-        times,
-      )) {
+    for (const { handler, rows } of scans) {
+      for (const { orgId, deadlineAt, dueIds } of rows) {
         if (dueIds) this.#startSweep(handler, orgId, dueIds);
         else this.loop.wakeAt(Date.parse(deadlineAt));
         oldestOverdueMs = Math.max(oldestOverdueMs, now - Date.parse(deadlineAt));
