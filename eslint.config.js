@@ -15,7 +15,7 @@ function restrictImports(directory, dependencies, bannedPackages = []) {
   const patterns = [`^@safety/(${banned})(/|$)`, `^(\\.\\./)+(${banned})/`, ...bannedPackages].map(
     (regex) => ({
       regex,
-      message: `${directory}/ must not depend on this module. See docs/architecture.md.`,
+      message: `${directory}/ must not depend on this module. See docs/developers/architecture.md.`,
     }),
   );
   return { files: [`${directory}/**`], rules: { 'no-restricted-imports': ['error', { patterns }] } };

@@ -16,7 +16,7 @@ import { createSeededRandom } from './seeded-random';
 
 const runProgram = promisify(execFile);
 
-/** The commands of docs/production.md. */
+/** The commands of docs/operators/production.md. */
 async function createBackup({ databaseUrl, dataDirectory }) {
   const directory = await createTemporaryDirectory();
   const env = { ...process.env, PGOPTIONS: '-c safety.scope=system' };

@@ -40,6 +40,6 @@ export async function findArchiveFault(archive: PMTiles): Promise<string | undef
 export function createArchiveError(location: string, cause: unknown): StartupError {
   const reason = cause instanceof Error ? cause.message : String(cause);
   return new StartupError(
-    `Cannot use ${location} (${reason}). Set PMTILES to a Protomaps basemap, or unset it. See docs/maps.md.`,
+    `Cannot use ${location} (${reason}). Set PMTILES to a Protomaps basemap, or unset it. See docs/operators/maps.md.`,
   );
 }
