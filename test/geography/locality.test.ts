@@ -1,4 +1,5 @@
 import { formatLocality } from '@safety/core/geography/locality';
+import { detectDirection } from '@safety/core/text-direction';
 import { findLocality, loadGeography } from '@safety/server/geography/geography';
 import { range } from 'es-toolkit';
 import { around } from 'geokdbush';
@@ -42,6 +43,12 @@ describe('formatLocality', () => {
     ['es', '4 km al NO de Goma'],
   ])('rounds to kilometers in %s', (language, expectedText) => {
     expect(formatLocality({ town: 'Goma', distanceKm: 4.3, direction: 'NW' }, language)).toBe(expectedText);
+  });
+
+  test('runs right to left in Arabic, although most of its letters are Latin', () => {
+    expect(detectDirection(formatLocality({ town: 'Nairobi', distanceKm: 0.4, direction: 'S' }, 'ar'))).toBe(
+      'rtl',
+    );
   });
 
   test('gives no direction within 1 km of the center', () => {

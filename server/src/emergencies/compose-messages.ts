@@ -11,6 +11,7 @@ import { formatEmergencyStatus, formatNames } from '@safety/core/emergencies/wor
 import { createFormatter } from '@safety/core/formatting';
 import { formatLocality } from '@safety/core/geography/locality';
 import { getTranslator, type Language } from '@safety/core/i18n';
+import { removeIsolates } from '@safety/core/text-direction';
 import { compact, keyBy, sortBy, uniq, without } from 'es-toolkit';
 import { composeAlertMessage, MAX_DESCRIBED_COUNTS, type CurrentAlert } from '../alerts/alert-composer';
 import type { MessageComposer, MessageContext, PersonalMessage } from '../channels/message-composer';
@@ -48,7 +49,7 @@ function formatPosition({ position, locality }: Emergency, language: Language, n
   const coordinates = `${position.lat.toFixed(5)},${position.lng.toFixed(5)}`;
   const age = createFormatter(language).formatAge(position.at, now);
   const text = t(position.stale ? messages.stalePosition : messages.position, { coordinates, age });
-  return locality ? `${text}\n${formatLocality(locality, language)}` : text;
+  return locality ? `${text}\n${removeIsolates(formatLocality(locality, language))}` : text;
 }
 
 interface EmergencyAlert {
