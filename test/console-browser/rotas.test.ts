@@ -49,6 +49,8 @@ test('deactivating a person warns of their shift, and the calendar’s gap can b
   await getPanel(page, 'Gaps')
     .getByRole('button', { name: /^Fill 5 Mar/ })
     .click();
+  await clickButton(page, 'Save');
+  await expect(page.getByRole('dialog')).toContainText('Fill in this field');
   await pickOption(page, 'Who is on duty', responder.name);
   await submitDialog(page, 'Save');
   await expect(days.nth(1)).toContainText(/Fay First.*Ray Responder/);

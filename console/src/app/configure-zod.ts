@@ -4,6 +4,7 @@ import { z } from 'zod';
 const describeIssue: z.core.$ZodErrorMap = (issue) => {
   if (issue.code === 'invalid_type' && ['number', 'int'].includes(issue.expected))
     return 'Enter a whole number';
+  if (issue.code === 'invalid_type' && issue.input === null) return 'Fill in this field';
   if (issue.code === 'invalid_value') return 'Choose one';
   if (issue.code === 'too_small') {
     const minimum = Number(issue.minimum);

@@ -48,7 +48,10 @@ function mergeEntries(
     teamEmergencies,
     ({ kind, drill, progress }) => kind !== 'timer' && !drill && !progress.acknowledgedByName,
   );
-  const [watchedOthers, watchedPressing] = partition(items, ({ kind, drill }) => kind === 'timer' || drill);
+  const [watchedPressing, watchedOthers] = partition(
+    items,
+    ({ kind, drill, holderName }) => kind !== 'timer' && !drill && !holderName,
+  );
   const firstTimerIndex = own.findIndex((entry) => 'emergencies' in entry || entry.kind === 'timer');
   const index = firstTimerIndex < 0 ? own.length : firstTimerIndex;
   return [
