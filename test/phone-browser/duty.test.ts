@@ -1,4 +1,5 @@
 import { test } from 'vitest';
+import { startTimer } from '../emergencies/support';
 import { startRotaScenario } from '../rotas/support';
 import { openTab } from './alarm-steps';
 import { expectText, getButton } from './support/locators';
@@ -27,4 +28,12 @@ test('taking duty fails offline, works online, and can be undone', async () => {
   await getButton(page.getByRole('dialog'), 'Hand duty back').click();
   await expectText(page, 'Take duty now');
   await scenario.expectAlerts([second, 'duty_ended'], [first, 'duty_started']);
+});
+
+test('a timer that falls due after a hand-off names the person who is on duty then', async () => {
+  const { scenario, worker, second } = await startRotaScenario({ shiftUnit: 'hour' });
+  await startTimer(worker, { minutes: 90 });
+  const { page } = await openTab(scenario, worker, 'Safety');
+  await getButton(page, /^Inspect the pump/).click();
+  await expectText(page, second.name);
 });

@@ -112,9 +112,10 @@ export const emergencyEndpoints = {
     roles: TEAM_RESPONDER_ROLES,
   }),
   getOwnCover: defineEndpoint({
-    summary: 'Read who would be alerted for the caller, when, and whether they can be reached now',
+    summary: 'Read who would be alerted for the caller, when, and whether they can be reached',
     method: 'GET',
     path: '/me/cover',
+    query: coverQuerySchema,
     response: coverSchema,
     roles: ROLES,
   }),

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useRecords, useUser } from '@safety/client/react/record-hooks';
 import { useIsOffline } from '@safety/client/react/session-hooks';
 import { useEndpoint } from '@safety/client/react/use-endpoint';
 import { emergencyEndpoints, type Cover, type CoverStep } from '@safety/core/emergencies/endpoints';
@@ -20,9 +21,19 @@ import { messages } from './own-alarm-messages';
 
 const MAX_NAMES_PER_STEP = 3;
 
-/** Once `isUnavailable`, `steps` is an earlier answer, whose reachability must not be shown. */
+/** Whether a missed check-in of the user follows a team's own policy, which may name a rota. */
+export function useHasOwnTimerPolicy(): boolean {
+  const { teamIds } = useUser();
+  return useRecords('team').some(({ id, policyIds }) => policyIds.timer && teamIds.includes(id));
+}
+
+/**
+ * Names whoever is on duty at `alertAt`, since a hand-off may come first. Once `isUnavailable`, `steps` is
+ * an earlier answer, whose reachability must not be shown.
+ */
 function useCover(
   kind: keyof Cover,
+  alertAt?: string | null,
   journeyId?: string,
 ): { steps: CoverStep[] | undefined; isUnavailable: boolean } {
   const isFocused = useIsFocused();
@@ -32,7 +43,8 @@ function useCover(
     enabled: isNeeded && isFocused && isForeground,
     refetchInterval: MINUTE_MS,
   });
-  const own = useEndpoint(emergencyEndpoints.getOwnCover, {}, getOptions(!journeyId));
+  const query = useHasOwnTimerPolicy() && alertAt ? { at: alertAt } : {};
+  const own = useEndpoint(emergencyEndpoints.getOwnCover, { query }, getOptions(!journeyId));
   const journey = useEndpoint(
     journeyEndpoints.getCover,
     { params: { id: journeyId ?? '' } },
@@ -48,11 +60,17 @@ function formatStepNames({ people, personCount }: CoverStep, t: Translate): stri
   return formatNames(names, t, personCount);
 }
 
+interface CoverWarningProps {
+  kind: keyof Cover;
+  alertAt?: string | null;
+  journeyId?: string;
+}
+
 /** Renders nothing unless the first people on the ladder cannot be reached. */
-export function CoverWarning({ kind, journeyId }: { kind: keyof Cover; journeyId?: string }): ReactNode {
+export function CoverWarning({ kind, alertAt, journeyId }: CoverWarningProps): ReactNode {
   const t = useTranslate();
   const { formatDuration } = useFormatter();
-  const { steps, isUnavailable } = useCover(kind, journeyId);
+  const { steps, isUnavailable } = useCover(kind, alertAt, journeyId);
   if (!steps || isUnavailable) return null;
   const [firstStep] = steps;
   const reachableStep = steps.find(({ reachableCount }) => reachableCount > 0);
@@ -81,7 +99,7 @@ export function TimerCover({
 }): ReactNode {
   const t = useTranslate();
   const { formatTime, formatDuration } = useFormatter();
-  const { steps, isUnavailable } = useCover('timer', journeyId);
+  const { steps, isUnavailable } = useCover('timer', alertAt, journeyId);
   const formatStepTime = ({ offsetMs }: CoverStep): string =>
     alertAt
       ? formatTime(addToTimestamp(alertAt, offsetMs))

@@ -71,7 +71,7 @@ function ProgressChecklist({
     <Stack gap="sm">
       <RowGroup>
         <Row {...DONE_ICON} title={t(titles.notified)} />
-        {hasReachedDevice ? (
+        {hasReachedDevice || hasLostAcknowledgement ? (
           <Row {...DONE_ICON} title={t(titles.reached)} />
         ) : (
           <Row {...WAITING_ICON} title={t(messages.notReached)} />

@@ -1,5 +1,4 @@
 import { getAlarmStatus } from '@safety/client/emergencies/alarm-status';
-import { useRecords } from '@safety/client/react/record-hooks';
 import { useIsOffline, usePendingWrites, usePendingWritesOfType } from '@safety/client/react/session-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import { canExtendTimer } from '@safety/client/timers/timer-status';
@@ -8,7 +7,7 @@ import { MINUTE_MS } from '@safety/core/time';
 import { formatTimerTask, type SafetyTimer } from '@safety/core/timers/records';
 import { EXTENSION_MS, MAX_EXTENSIONS } from '@safety/core/timers/schedule';
 import type { ReactNode } from 'react';
-import { CoverWarning, TimerCover } from '../emergencies/cover';
+import { CoverWarning, TimerCover, useHasOwnTimerPolicy } from '../emergencies/cover';
 import { FallbackContacts } from '../emergencies/fallback-contacts';
 import { MANAGER_STATUS_TITLES } from '../emergencies/own-alarm-messages';
 import { OwnAlarmStatus } from '../emergencies/own-alarm-status';
@@ -34,7 +33,9 @@ export function TimerScreen(): ReactNode {
   const statusBanners = (
     <>
       <RefusedWrites recordType="safetyTimer" describeWrite={describeTimerWrite} />
-      {!timer?.progress?.isOpen && <CoverWarning kind="timer" />}
+      {!timer?.progress?.isOpen && (
+        <CoverWarning kind="timer" alertAt={timer?.endedAt ? null : timer?.alertAt} />
+      )}
       {timer && <TimerStatusView timer={timer} />}
     </>
   );
@@ -85,9 +86,7 @@ function TimerStatusView({ timer }: { timer: SafetyTimer }): ReactNode {
   const hasPendingWrites = usePendingWrites(timer.id).length > 0;
   const isOffline = useIsOffline();
   // A team's own policy may alert someone other than the managers first.
-  const hasOwnPolicy = useRecords('team').some(
-    ({ id, policyIds }) => policyIds.timer && timer.teamIds.includes(id),
-  );
+  const hasOwnPolicy = useHasOwnTimerPolicy();
   const isUnanswered = status === 'missed' && getAlarmStatus(timer.progress) !== 'acknowledged';
   const needsFallback = isUnanswered || (isOffline && (hasPendingWrites || description.tone === 'alarm'));
   return (

@@ -61,8 +61,8 @@ export function createEmergenciesFeature(engine: Engine): Feature {
           readWatchedEmergencies(connection, viewer),
         ),
       })),
-      handleEndpoint(emergencyEndpoints.getOwnCover, ({ viewer }) =>
-        readCover(engine, viewer, { ...viewer, id: viewer.userId }),
+      handleEndpoint(emergencyEndpoints.getOwnCover, ({ viewer, query }) =>
+        readCover(engine, viewer, { ...viewer, id: viewer.userId }, query.at),
       ),
       handleEndpoint(emergencyEndpoints.getUserCover, async ({ viewer, params, query }) =>
         readCover(engine, viewer, await engine.readRecord(viewer, 'user', params.id), query.at),
