@@ -34,7 +34,7 @@ test("a journey's unsafe outcome flags every traveller as the journey's, not as 
   expect((await context.manager.sync()).list('welfareFlag')).toMatchObject([flag, flag]);
 });
 
-test("the report of a journey's closed emergency shows its position to the travellers' manager", async () => {
+test("the report of a journey's closed emergency shows its position and travellers to their manager", async () => {
   const context = await startDepartedScenario();
   const { manager, worker } = context;
   await reportPosition(worker, GILGIL);
@@ -42,7 +42,10 @@ test("the report of a journey's closed emergency shows its position to the trave
 
   await manager.patch(emergencyPath, { action: 'close', outcome: 'safe' });
 
-  expect((await manager.get(`/history${emergencyPath}`)).emergency.position).toMatchObject(GILGIL);
+  expect(await manager.get(`/history${emergencyPath}`)).toMatchObject({
+    emergency: { position: GILGIL },
+    travellerNames: ['Wes Worker', 'Tom Teammate'],
+  });
 });
 
 test("whoever handles a traveller's own SOS gets the newest position of the journey's tracker", async () => {

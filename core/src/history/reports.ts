@@ -33,6 +33,8 @@ export const emergencyReportSchema = z.object({
   emergency: emergencyDetailsSchema,
   /** Oldest first. */
   alerts: z.array(alertSchema),
+  /** Visitors included. Empty unless the subject is a journey. */
+  travellerNames: z.array(z.string()),
 });
 export type EmergencyReport = z.infer<typeof emergencyReportSchema>;
 

@@ -1,6 +1,7 @@
 import { NO_POSITION } from '@safety/core/emergencies/records';
 import { listSubjectUserIds } from '@safety/core/emergencies/subjects';
 import type { EmergencyReport } from '@safety/core/history/reports';
+import { listTravellerNames } from '@safety/core/journeys/progress';
 import { managesAnyTeam, type Viewer } from '@safety/core/viewer';
 import { sql } from 'kysely';
 import type { Connection } from '../database/connection';
@@ -23,12 +24,18 @@ export async function readEmergencyReport(
   ]);
   if (!summary || !emergency) throw createNotFoundProblem('emergency');
 
-  const [subjects, alerts] = await Promise.all([
+  const [subjects, journey, alerts] = await Promise.all([
     connection
       .selectVisible(viewer, 'user')
       .select('teamIds')
       .where(sql<boolean>`id = ANY(${listSubjectUserIds(emergency)})`)
       .execute(),
+    db
+      .selectFrom('journeys')
+      .selectAll()
+      .where('orgId', '=', viewer.orgId)
+      .where('id', '=', emergency.subjectId)
+      .executeTakeFirst(),
     db
       .selectFrom('alerts')
       .selectAll()
@@ -46,5 +53,6 @@ export async function readEmergencyReport(
       isManager || !emergency.closedAt ? emergency : { ...emergency, ...NO_POSITION },
     ),
     alerts,
+    travellerNames: journey ? listTravellerNames(journey) : [],
   };
 }

@@ -22,6 +22,7 @@ function EmergencyReportView({
   summary,
   emergency,
   alerts,
+  travellerNames,
   readAt,
 }: EmergencyReport & { readAt: string }): ReactNode {
   const { subjectName, openedAt, closedAt, closedBy, locality, supersededById } = emergency;
@@ -32,6 +33,7 @@ function EmergencyReportView({
     [supersededById ? 'Taken over' : 'Closed']: closedAt && formatExactDateTime(closedAt),
     'Closed by': !supersededById && closedBy?.name,
     Duration: closedAt && formatExactDuration(Date.parse(closedAt) - Date.parse(openedAt)),
+    Travellers: travellerNames.join(', '),
     'Task or message': emergency.task,
     'Last known location': locality && formatLocality(locality, 'en'),
   };
