@@ -5,7 +5,7 @@ import { readerSchema } from './records';
 
 export const listReadersEndpoint = defineEndpoint({
   summary:
-    "List the people who can read the caller's position at any time, and the webhooks that get it in an emergency",
+    "List the people who can read the caller's position at any time, and the outside services that get it in an emergency",
   method: 'GET',
   path: '/me/position-readers',
   response: z.object({ items: z.array(readerSchema) }),

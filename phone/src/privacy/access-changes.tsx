@@ -14,6 +14,7 @@ import { useFormatter, useTranslate } from '../ui/locale';
 import { Row, RowGroup } from '../ui/row';
 import { Section } from '../ui/section';
 import { accessMessages as messages, accountChangeMessages } from './access-messages';
+import { formatReaderName } from './reader-name';
 
 const SEEN_NOTICE_IDS: LocalValue<string[]> = {
   key: 'privacy.seenNoticeIds',
@@ -23,7 +24,7 @@ const SEEN_NOTICE_IDS: LocalValue<string[]> = {
 
 function formatNotice({ readers, accountChange, changedBy }: AccessNotice, t: Translate): string {
   const names = formatNames(
-    readers.map(({ name }) => name),
+    readers.map((reader) => formatReaderName(reader, t)),
     t,
   );
   if (accountChange) return t(accountChangeMessages[accountChange], { names, admin: changedBy?.name ?? '' });

@@ -31,6 +31,18 @@ export const accessMessages = defineMessages({
     es: 'Servicios conectados',
     ar: 'الخدمات المتصلة',
   },
+  smsGateway: {
+    en: 'SMS provider',
+    fr: 'Fournisseur de SMS',
+    es: 'Proveedor de SMS',
+    ar: 'مزوّد رسائل نصية',
+  },
+  voiceService: {
+    en: 'Call provider',
+    fr: 'Fournisseur d’appels',
+    es: 'Proveedor de llamadas',
+    ar: 'مزوّد مكالمات هاتفية',
+  },
   webhooksSee: {
     en: 'Your name, phone number and position in an emergency, even off duty.',
     fr: 'Votre nom, votre numéro et votre position en cas d’urgence, même hors service.',
@@ -64,6 +76,12 @@ export const accountChangeMessages = defineMessages({
     fr: 'L’adresse e-mail de connexion de {names} a été modifiée',
     es: 'Se cambió el correo con el que {names} inicia sesión',
     ar: 'تغيّر البريد الإلكتروني الذي يسجّل به {names} الدخول',
+  },
+  phone: {
+    en: 'The phone number of {names} was changed',
+    fr: 'Le numéro de téléphone de {names} a été modifié',
+    es: 'Se cambió el número de teléfono de {names}',
+    ar: 'تغيّر رقم هاتف {names}',
   },
   companyAccount: {
     en: 'Company sign-in was used for the first time on the account of {names}',

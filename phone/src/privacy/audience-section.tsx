@@ -5,7 +5,7 @@ import { emergencyEndpoints } from '@safety/core/emergencies/endpoints';
 import { formatNames } from '@safety/core/emergencies/wording';
 import { listReadersEndpoint } from '@safety/core/privacy/endpoints';
 import type { Reader } from '@safety/core/privacy/records';
-import { sumBy } from 'es-toolkit';
+import { partition, sumBy } from 'es-toolkit';
 import Siren from 'lucide-react-native/icons/siren';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import Users from 'lucide-react-native/icons/users';
@@ -17,6 +17,7 @@ import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 import { accessMessages } from './access-messages';
 import { messages } from './messages';
+import { formatReaderName } from './reader-name';
 
 export function AudienceSection(): ReactNode {
   const t = useTranslate();
@@ -27,8 +28,8 @@ export function AudienceSection(): ReactNode {
   useEffect(() => void refetch({ cancelRefetch: false }), [refetch, accessNotices]);
 
   const areNamesUnavailable = !cover && (isOffline || isError);
-  const listNames = (type: Reader['type']): string[] =>
-    readers?.items.filter((reader) => reader.type === type).map(({ name }) => name) ?? [];
+  const [people, services] = partition(readers?.items ?? [], ({ type }) => type === 'person');
+  const listNames = (items: Reader[]): string[] => items.map((reader) => formatReaderName(reader, t));
   return (
     <Section
       title={t(messages.whoSeesWhat)}
@@ -36,7 +37,7 @@ export function AudienceSection(): ReactNode {
     >
       <RowGroup>
         <Row icon={Users} title={t(messages.managers)} subtitle={t(messages.managersSee)}>
-          {readers && <NameList names={listNames('person')} />}
+          {readers && <NameList names={listNames(people)} />}
         </Row>
         <Row icon={Siren} title={t(messages.alertedPeople)} subtitle={t(messages.alertedPeopleSee)}>
           {cover && (
@@ -46,9 +47,9 @@ export function AudienceSection(): ReactNode {
             />
           )}
         </Row>
-        {listNames('webhook').length > 0 && (
+        {services.length > 0 && (
           <Row icon={Webhook} title={t(accessMessages.webhooks)} subtitle={t(accessMessages.webhooksSee)}>
-            <NameList names={listNames('webhook')} />
+            <NameList names={listNames(services)} />
           </Row>
         )}
         <Row icon={UserCog} title={t(messages.admins)} subtitle={t(messages.adminsSee)} />

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { isSamePhoneNumber } from '@safety/core/accounts/phone-numbers';
+import type { User } from '@safety/core/accounts/records';
 import type { AccessNotice, AccountChange } from '@safety/core/privacy/records';
 import { chunk, difference, differenceBy, groupBy, union, uniq, without } from 'es-toolkit';
 import { prepareStatement } from '../database/connection';
@@ -27,6 +29,12 @@ interface Subject {
 const READ_SUBJECTS = prepareStatement<Subject>(`
   SELECT id, team_ids AS "teamIds" FROM users WHERE org_id = $1 AND active AND ($2 OR team_ids && $3::uuid[])`);
 
+// A presence row outlasts the sessions, which an admin can end.
+const READ_KNOWN_USERS = prepareStatement<{ id: string }>(`
+  SELECT id FROM unnest($2::uuid[]) AS subjects(id)
+  WHERE (SELECT true FROM presence WHERE org_id = $1 AND user_id = subjects.id)
+    OR (SELECT true FROM sessions WHERE org_id = $1 AND user_id = subjects.id LIMIT 1)`);
+
 const ALL_GRANTS: BatchCache<Grant[]> = {
   dependsOn: GRANT_SOURCE_TYPES,
   async load(tx) {
@@ -47,12 +55,19 @@ async function readSubjects(tx: ReadTransaction, grants: Grant[]): Promise<Subje
   return tx.readSql((connection) => connection.execute(READ_SUBJECTS, values));
 }
 
-function saveNotices(
+/** Leaves out people who have never signed in or been heard from. They find their first readers on their list. */
+async function saveNotices(
   tx: Transaction,
   subjectIds: string[],
   content: Pick<AccessNotice, 'readers' | 'accountChange' | 'changedBy'>,
-): void {
-  for (const ids of chunk(subjectIds, SUBJECTS_PER_NOTICE))
+): Promise<void> {
+  const knownUsers = await tx.readSql((connection) =>
+    connection.execute(READ_KNOWN_USERS, [tx.orgId, subjectIds]),
+  );
+  for (const ids of chunk(
+    knownUsers.map(({ id }) => id),
+    SUBJECTS_PER_NOTICE,
+  ))
     tx.insert('accessNotice', {
       id: randomUUID(),
       orgId: tx.orgId,
@@ -84,7 +99,7 @@ async function announceNewReaders(
     );
     const readers = listReaders(gainedGrants, (id) => tx.getLoaded('user', id));
     if (readers.length > 0)
-      saveNotices(
+      await saveNotices(
         tx,
         group.map(({ id }) => id),
         { readers, accountChange: null, changedBy: null },
@@ -107,8 +122,8 @@ async function listGrantsHeldBy(tx: ReadTransaction, userIds: string[]): Promise
 }
 
 /**
- * Call it before a change that would let someone else sign in as `userId`. It tells everyone whose position that
- * account can read. Its owner is left out until they have a password, since every new account gets one this way.
+ * Call it before a change that would let someone else sign in as `userId`. It tells that user, and everyone
+ * whose position their account can read.
  */
 export async function announceAccountChange(
   tx: Transaction,
@@ -118,24 +133,29 @@ export async function announceAccountChange(
   const user = await tx.require('user', userId);
   const actor = actorId ? await tx.require('user', actorId) : null;
   const memberIds = (await readSubjects(tx, await listGrantsHeldBy(tx, [userId]))).map(({ id }) => id);
-  const passwordOwners = await tx.readSql(({ db }) =>
-    db
-      .selectFrom('credentials')
-      .select('email')
-      .where((where) => where.and({ orgId: tx.orgId, userId }))
-      .where('passwordHash', 'is not', null)
-      .execute(),
-  );
-  const subjectIds = union(memberIds, passwordOwners.length > 0 ? [userId] : []);
-  saveNotices(
+  await saveNotices(
     tx,
-    subjectIds.filter((id) => id !== actorId),
+    union(memberIds, [userId]).filter((id) => id !== actorId),
     {
       readers: [toReader(user)],
       accountChange: change,
       changedBy: actor && toReader(actor),
     },
   );
+}
+
+/** Tells `subjectId` of those of `readerIds` who have no standing right to read their position. */
+export async function announceReaders(
+  tx: Transaction,
+  subjectId: string,
+  readerIds: string[],
+): Promise<void> {
+  if (readerIds.length === 0) return;
+  const { teamIds } = await tx.require('user', subjectId);
+  const knownIds = listUserIds(listGrantsOver(await tx.getCached(ALL_GRANTS), teamIds));
+  const readers = (await tx.getMany('user', difference(readerIds, knownIds))).map(toReader);
+  if (readers.length > 0)
+    await saveNotices(tx, [subjectId], { readers, accountChange: null, changedBy: null });
 }
 
 const observeSources = GRANT_SOURCE_TYPES.map((type) =>
@@ -150,7 +170,11 @@ const observeSources = GRANT_SOURCE_TYPES.map((type) =>
   }),
 );
 
-/** A new user has no position yet, and finds their first readers on their list. */
+function hasOtherNumber({ phone: previous }: User, { phone: current }: User): boolean {
+  if (!current || current === previous) return false;
+  return !previous || !isSamePhoneNumber(previous, current);
+}
+
 const observeUsers = observeRecords('user', async (tx, changes) => {
   const updates = changes.flatMap(({ previous, current }) =>
     previous && current ? [{ previous, current }] : [],
@@ -169,10 +193,13 @@ const observeUsers = observeRecords('user', async (tx, changes) => {
     .map(({ current }) => current.id);
   if (reactivatedIds.length > 0) await announceGrants(tx, await listGrantsHeldBy(tx, reactivatedIds), []);
 
-  // A password link then goes to the new address.
   for (const { previous, current } of updates) {
+    // A password link then goes to the new address.
     if (current.email && current.email !== previous.email)
       await announceAccountChange(tx, { userId: current.id, actorId: null, change: 'email' });
+    // Alarms are then texted to the new number, from which a text can also check in or acknowledge.
+    if (hasOtherNumber(previous, current))
+      await announceAccountChange(tx, { userId: current.id, actorId: null, change: 'phone' });
   }
 });
 

@@ -1,9 +1,9 @@
 import { listSupervisorIds } from '@safety/core/accounts/oversight';
 import type { User } from '@safety/core/accounts/records';
-import type { WebhookEvent } from '@safety/core/channels/records';
+import type { ChannelSettings, WebhookEvent } from '@safety/core/channels/records';
 import type { Reader } from '@safety/core/privacy/records';
 import type { RecordOf, RecordType } from '@safety/core/records';
-import { uniqBy } from 'es-toolkit';
+import { compact, uniqBy } from 'es-toolkit';
 
 const EVENTS_WITH_POSITION: readonly WebhookEvent[] = ['emergency.opened', 'emergency.acknowledged'];
 
@@ -15,7 +15,35 @@ export interface Grant {
   /** Null means the whole organization. */
   teamId: string | null;
   /** Left out for a user, whose name and `active` are in their own record. */
-  webhookName?: string;
+  service?: Omit<Reader, 'id'>;
+}
+
+function createServiceGrant(readerKey: string, { id, ...service }: Reader): Grant {
+  return { readerId: id, readerKey, teamId: null, service };
+}
+
+/** An admin chooses where each of these leads, and an alarm's message says who is where. */
+function listServiceGrants({
+  id: orgId,
+  webhooks,
+  sealedSmsGateway,
+  voiceService,
+}: ChannelSettings): Grant[] {
+  return compact([
+    ...webhooks
+      .filter(({ events }) => events.some((event) => EVENTS_WITH_POSITION.includes(event)))
+      .map(({ id, name, host, sealedTarget }) =>
+        createServiceGrant(sealedTarget, { type: 'webhook', id, name: `${name} (${host})` }),
+      ),
+    sealedSmsGateway &&
+      createServiceGrant(sealedSmsGateway, { type: 'smsGateway', id: orgId, name: 'SMS gateway' }),
+    voiceService &&
+      createServiceGrant(`${voiceService.baseUrl} ${voiceService.accountSid}`, {
+        type: 'voiceService',
+        id: orgId,
+        name: 'Voice service',
+      }),
+  ]);
 }
 
 /**
@@ -24,15 +52,7 @@ export interface Grant {
  */
 const GRANT_SOURCES = {
   team: (team) => listSupervisorIds(team).map((id) => ({ readerId: id, readerKey: id, teamId: team.id })),
-  channelSettings: ({ webhooks }) =>
-    webhooks
-      .filter(({ events }) => events.some((event) => EVENTS_WITH_POSITION.includes(event)))
-      .map(({ id, name, host, sealedTarget }) => ({
-        readerId: id,
-        readerKey: sealedTarget,
-        teamId: null,
-        webhookName: `${name} (${host})`,
-      })),
+  channelSettings: listServiceGrants,
 } satisfies { [Type in RecordType]?: (record: RecordOf<Type>) => Grant[] };
 
 export type GrantSourceType = keyof typeof GRANT_SOURCES;
@@ -56,15 +76,13 @@ export function toReader({ id, displayName }: Pick<User, 'id' | 'displayName'>):
 
 /** Leaves out deactivated users. */
 export function listReaders(grants: Grant[], getUser: (id: string) => User | undefined): Reader[] {
-  return uniqBy(grants, ({ readerId }) => readerId).flatMap(
-    ({ readerId: id, webhookName: name }): Reader[] => {
-      if (name !== undefined) return [{ type: 'webhook', id, name }];
-      const user = getUser(id);
-      return user?.active ? [toReader(user)] : [];
-    },
-  );
+  return uniqBy(grants, ({ readerKey }) => readerKey).flatMap(({ readerId: id, service }): Reader[] => {
+    if (service) return [{ id, ...service }];
+    const user = getUser(id);
+    return user?.active ? [toReader(user)] : [];
+  });
 }
 
 export function listUserIds(grants: Grant[]): string[] {
-  return grants.filter(({ webhookName }) => webhookName === undefined).map(({ readerId }) => readerId);
+  return grants.filter(({ service }) => !service).map(({ readerId }) => readerId);
 }
