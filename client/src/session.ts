@@ -66,7 +66,11 @@ export class Session {
     this.#store = createUserStore(ports.store, user);
     this.#cache = new RecordCache(this.#store, {
       onChange: (keys) => this.#refreshView(keys),
-      onResetStart: () => this.outbox.resendAccepted(),
+      onResetStart: () => {
+        this.outbox.resendAccepted();
+        // The user's access may have changed, as it does when the phone is marked as lost.
+        this.localValues.clearServerCopies().catch(ports.reportError);
+      },
       onRecordsLost: (dropped) =>
         void resendLostAlarms(this.outbox, this.#cache, user.id, dropped).catch(ports.reportError),
     });

@@ -236,3 +236,16 @@ test('a marked phone sends its SOS and positions although its owner has been dea
   await scenario.expectAlerts([responder, 'sos']);
   expect(await findOpenEmergency(responder)).toMatchObject({ position: { lat: 1, lng: 2 } });
 });
+
+test("during its owner's emergency, a phone loses its stored copies of the server's answers", async () => {
+  const { scenario, worker, manager } = await startSosScenario();
+  const phone = await startHeadlessPhone(scenario, worker);
+  const colleagues = { key: 'colleagues', defaultValue: [], isServerCopy: true };
+  await phone.session.localValues.set(colleagues, [manager.name]);
+
+  await markLost(manager, worker);
+
+  await expect.poll(() => phone.session.localValues.get(colleagues)).toEqual([]);
+  await phone.launch();
+  expect(phone.session.localValues.get(colleagues)).toEqual([]);
+});

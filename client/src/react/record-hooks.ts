@@ -10,7 +10,7 @@ import { useSession } from './session-hooks';
 
 const DEFAULT_RENDER_INTERVAL_MS = 250;
 
-function useView<Value>(readValue: (session: Session) => Value): Value {
+export function useView<Value>(readValue: (session: Session) => Value): Value {
   const session = useSession();
   return useSyncExternalStore(session.view.subscribe, () => readValue(session));
 }

@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFeatureContext } from '../shell/hooks';
 import { SosButton } from '../sos/sos-button';
@@ -24,12 +24,18 @@ export function LockGate({ isHidden, children }: PropsWithChildren<{ isHidden: b
   );
 }
 
-function LockedScreen(): ReactNode {
+/** Renders nothing unless the app is locked. */
+export function UnlockButton(style: Pick<ComponentProps<typeof Button>, 'size' | 'variant'>): ReactNode {
   const t = useTranslate();
   const context = useFeatureContext();
   const unlock = (): void => void unlockApp(context).catch(context.device.reportError);
+  return useLockStatus() === 'locked' && <Button {...style} label={t(messages.unlock)} onPress={unlock} />;
+}
+
+function LockedScreen(): ReactNode {
+  const t = useTranslate();
   return (
-    <Screen footer={<Button size="large" label={t(messages.unlock)} onPress={unlock} />}>
+    <Screen footer={<UnlockButton size="large" />}>
       <SosButton />
       <Banner
         isSilent

@@ -51,7 +51,7 @@ const renderHeader = (props: NativeStackHeaderProps): ReactNode => <ScreenHeader
 
 function ScreenHeader({ navigation, route, options, back }: NativeStackHeaderProps): ReactNode {
   const t = useTranslate();
-  const isHidden = useIsRouteHidden(route.name);
+  const isHidden = useIsRouteHidden(route);
   const canGoBack = back !== undefined && options.headerBackVisible !== false;
   return (
     <>

@@ -10,7 +10,7 @@ import { useIsForeground } from '../shell/hooks';
 export function ScreenScope({ children }: PropsWithChildren): ReactNode {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
-  const isHidden = useIsRouteHidden(useRoute().name);
+  const isHidden = useIsRouteHidden(useRoute());
   return (
     <IsVisibleContext value={isFocused && isForeground && !isHidden}>
       <LockGate isHidden={isHidden}>

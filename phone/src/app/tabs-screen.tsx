@@ -61,7 +61,7 @@ function useVisibleTabs(): TabDefinition[] {
 
 function TabHeader({ tab }: { tab: TabDefinition | undefined }): ReactNode {
   const t = useTranslate();
-  const isHidden = useIsRouteHidden(tab?.name ?? '');
+  const isHidden = useIsRouteHidden({ name: tab?.name ?? '' });
   if (!tab) return null;
   const { name, title, HeaderActions } = tab;
   return (

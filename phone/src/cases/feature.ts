@@ -3,6 +3,7 @@ import { caseKindNames } from '@safety/core/cases/messages';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageSquare from 'lucide-react-native/icons/message-square';
+import { hideWhileLocked } from '../app-lock/while-unlocked';
 import type { PhoneFeature } from '../shell/feature';
 import { ConfidentialFormScreen } from './confidential/form-screen';
 import { OwnReportScreen } from './confidential/own-report-screen';
@@ -30,7 +31,7 @@ export const casesFeature: PhoneFeature = {
     Case: { title: messages.case, component: CaseScreen },
   },
   reportAlternatives: [ConfidentialReportRow],
-  safetySections: [FollowUpSection],
+  safetySections: [hideWhileLocked(FollowUpSection)],
   incidentActions: [IncidentCases],
   emergencySections: [EmergencyCases],
   alertRoutes: {

@@ -15,7 +15,11 @@ import { useFormatter, useTranslate } from '../ui/locale';
 import { describeJourney } from './wording';
 
 /** Kept on the phone, so that travellers can be chosen offline. */
-export const COLLEAGUES: LocalValue<Person[]> = { key: 'journeys.colleagues', defaultValue: [] };
+export const COLLEAGUES: LocalValue<Person[]> = {
+  key: 'journeys.colleagues',
+  defaultValue: [],
+  isServerCopy: true,
+};
 
 export function useWordingContext(intervalMs?: number): WordingContext {
   return { t: useTranslate(), formatter: useFormatter(), now: useServerTime(intervalMs) };

@@ -11,6 +11,8 @@ import { listPointsAhead } from '@safety/core/journeys/route';
 import { formatMovement, formatNextWaypoint } from '@safety/core/journeys/wording';
 import Route from 'lucide-react-native/icons/route';
 import { useMemo, type ReactNode } from 'react';
+import { UnlockButton } from '../app-lock/lock-gate';
+import { WhileUnlocked } from '../app-lock/while-unlocked';
 import { CoverWarning, TimerCover } from '../emergencies/cover';
 import { FallbackContacts } from '../emergencies/fallback-contacts';
 import { OwnAlarmStatus } from '../emergencies/own-alarm-status';
@@ -71,16 +73,23 @@ function JourneyView({ journey }: { journey: Journey }): ReactNode {
         <RefusedWrites recordType="journey" recordId={id} describeWrite={describeJourneyWrite} />
         {isTraveller ? <TravellerStatus journey={journey} /> : <WatcherStatus journey={journey} />}
         {showsCover && <CoverWarning kind="timer" journeyId={id} />}
-        <LinkedEmergencies journey={journey} />
+        <WhileUnlocked>
+          <LinkedEmergencies journey={journey} />
+        </WhileUnlocked>
       </Stack>
       {isTraveller && <Fallback journey={journey} />}
-      <WaypointsSection journey={journey} />
-      <RouteMap label={context.t(messages.routeMap)} annotations={annotations} incidents={incidents} />
-      {!endedAt && <RouteIncidents incidents={incidents} hasPositions={points.length > 0} />}
-      <TravellersSection journey={journey} />
+      <WhileUnlocked>
+        <WaypointsSection journey={journey} />
+        <RouteMap label={context.t(messages.routeMap)} annotations={annotations} incidents={incidents} />
+        {!endedAt && <RouteIncidents incidents={incidents} hasPositions={points.length > 0} />}
+        <TravellersSection journey={journey} />
+      </WhileUnlocked>
       {isTraveller && isUnderWay(journey) && <PermissionWarnings />}
-      {showsCover && <TimerCover alertAt={alertAt} journeyId={id} />}
-      <LogSection journey={journey} />
+      <WhileUnlocked>
+        {showsCover && <TimerCover alertAt={alertAt} journeyId={id} />}
+        <LogSection journey={journey} />
+      </WhileUnlocked>
+      <UnlockButton variant="outline" />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { boardMessages } from '@safety/core/musters/messages';
 import { hasOpenHelpCall, type RequestKind } from '@safety/core/musters/records';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import { hideWhileLocked } from '../app-lock/while-unlocked';
 import type { PhoneFeature } from '../shell/feature';
 import { BoardScreen } from './board/board-screen';
 import { describeMusterWrite } from './describe-write';
@@ -28,7 +29,7 @@ export const mustersFeature: PhoneFeature = {
     RequestResponse: { title: messages.openRequests, component: ResponseScreen },
   },
   notices: [OwnRequestNotice, UnreadNoticeBanner],
-  safetySections: [OwnNotices, OpenRequests],
+  safetySections: [hideWhileLocked(OwnNotices), OpenRequests],
   alertRoutes: { request: ({ refId }) => ({ screen: 'RequestResponse', params: { requestId: refId } }) },
   alertIcons: { request: Megaphone },
   describeWrite: describeMusterWrite,

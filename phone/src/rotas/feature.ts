@@ -1,4 +1,5 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { hideWhileLocked } from '../app-lock/while-unlocked';
 import type { PhoneFeature } from '../shell/feature';
 import { DutyScreen } from './duty-screen';
 import { DutySection } from './duty-section';
@@ -12,7 +13,7 @@ declare module '../shell/routes' {
 
 export const rotasFeature: PhoneFeature = {
   screens: { Duty: { title: messages.duty, component: DutyScreen } },
-  safetySections: [DutySection],
+  safetySections: [hideWhileLocked(DutySection)],
   alertRoutes: { duty: () => ({ screen: 'Duty' }) },
   alertIcons: { duty_started: CalendarClock, duty_ended: CalendarClock },
 };

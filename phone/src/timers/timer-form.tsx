@@ -1,6 +1,7 @@
 import { MAX_TASK_LENGTH, timerCommands, timerInputSchema } from '@safety/core/timers/commands';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { v4 as createUuid } from 'uuid';
+import { WhileUnlocked } from '../app-lock/while-unlocked';
 import { useDiscardGuard } from '../shell/navigation';
 import { useSend } from '../shell/requests';
 import { TimerCover } from '../emergencies/cover';
@@ -57,7 +58,9 @@ export function TimerForm({ children }: PropsWithChildren): ReactNode {
         />
       </RowGroup>
       <PermissionWarnings />
-      <TimerCover alertAt={null} />
+      <WhileUnlocked>
+        <TimerCover alertAt={null} />
+      </WhileUnlocked>
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { MINUTE_MS } from '@safety/core/time';
 import { formatTimerTask, type SafetyTimer } from '@safety/core/timers/records';
 import { EXTENSION_MS, MAX_EXTENSIONS } from '@safety/core/timers/schedule';
 import type { ReactNode } from 'react';
+import { WhileUnlocked } from '../app-lock/while-unlocked';
 import { CoverWarning, TimerCover, useHasOwnTimerPolicy } from '../emergencies/cover';
 import { FallbackContacts } from '../emergencies/fallback-contacts';
 import { MANAGER_STATUS_TITLES } from '../emergencies/own-alarm-messages';
@@ -46,7 +47,7 @@ export function TimerScreen(): ReactNode {
       {statusBanners}
       <ShortenButton timer={timer} />
       <PermissionWarnings />
-      {!timer.progress && <TimerCover alertAt={timer.alertAt} />}
+      <WhileUnlocked>{!timer.progress && <TimerCover alertAt={timer.alertAt} />}</WhileUnlocked>
     </Screen>
   );
 }

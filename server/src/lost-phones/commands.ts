@@ -5,7 +5,7 @@ import type { User } from '@safety/core/accounts/records';
 import { Problem } from '@safety/core/problem';
 import { managesAnyTeam, type Viewer } from '@safety/core/viewer';
 import { sql } from 'kysely';
-import { removePushRegistrations } from '../accounts/push-registration';
+import { detachSessions } from '../accounts/sessions';
 import { deletePasswordLink } from '../administration/password-links';
 import { matchOthersEmergencies } from '../emergencies/fellow-travellers';
 import { handleCommand } from '../engine/writes/handlers';
@@ -59,16 +59,10 @@ async function markSessionsLost(
       .returning('id')
       .execute(),
   );
-  const sessionIds = sessions.map(({ id }) => id);
-  tx.markAccessChanged([userId]);
-  await removePushRegistrations(tx, userId, ({ sessionId }) => sessionIds.includes(sessionId));
-  // Otherwise managers would still be told that the phone rings, and holds their geofences.
-  await tx.writeSql(({ db }) =>
-    db
-      .deleteFrom('phoneChecks')
-      .where('orgId', '=', tx.orgId)
-      .where(sql<boolean>`session_id = ANY(${sessionIds})`)
-      .execute(),
+  await detachSessions(
+    tx,
+    userId,
+    sessions.map(({ id }) => id),
   );
 }
 

@@ -52,10 +52,10 @@ export async function readBriefing(engine: Engine, viewer: Viewer, emergencyId: 
       })),
       colleagues: colleagues
         .filter(({ active }) => active)
-        .map(({ id, displayName, phone, phoneLostAt }) => ({
+        .map(({ id, displayName, phone, isNumberLost }) => ({
           userId: id,
           name: displayName,
-          phone: phoneLostAt ? null : filterNumber(phone),
+          phone: isNumberLost ? null : filterNumber(phone),
           isTeamManager: managerIds.includes(id),
         })),
     };
