@@ -35,18 +35,23 @@ test('an admin connects a provider: sets it up, tries it, requires it and issues
   await expectAccessible(page);
 });
 
-test('after a refusal by the provider, a second sign-in opens the requested page', async () => {
-  const { scenario, responder } = await startSsoScenario();
+test("after a colleague's account and a refusal by the provider, a third sign-in opens the requested page", async () => {
+  const { scenario, manager, responder } = await startSsoScenario();
   const page = await openConsole(scenario, null, { path: '/account' });
   async function openProvider() {
     await fillFields(page, { Email: responder.email });
     await clickButton(page, 'Use company sign-in');
   }
   await openProvider();
+  await submitLogin(page, manager.email);
+  await expect(page.getByRole('alert')).toContainText('another email address');
+  await page.getByRole('link', { name: 'Go back' }).click();
+
+  await openProvider();
   await clickButton(page, 'Deny');
   await expect(page.getByRole('alert')).toContainText('did not let you in');
 
-  await page.goto(`${scenario.url}/console/account`);
+  await page.getByRole('link', { name: 'Go back' }).click();
   await expect(page.getByRole('button', { name: 'Use company sign-in' })).toBeVisible();
   await openProvider();
   await submitLogin(page, responder.email);

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Link, Navigate } from 'react-router';
 import { useClient } from '../shell/client-context';
-import { returnFromProvider } from '../sso/sign-in-flow';
+import { readStartPath, returnFromProvider } from '../sso/sign-in-flow';
 import { ErrorNotice } from '../ui/notice';
 import { LoadingState } from '../ui/states';
 import { getDeviceName } from './device-name';
@@ -24,7 +24,7 @@ function SignInResult(): ReactNode {
   return (
     <>
       <ErrorNotice error={error} />
-      <Button component={Link} to="/" replace>
+      <Button component={Link} to={readStartPath()} replace>
         Go back
       </Button>
     </>

@@ -20,11 +20,20 @@ export async function leaveForProvider(email: string, path: string): Promise<voi
   location.assign(authorizationUrl);
 }
 
+function readAttempt(): StoredAttempt | null {
+  return JSON.parse(sessionStorage.getItem(ATTEMPT_STORAGE_KEY) ?? 'null') as StoredAttempt | null;
+}
+
+/** The path from which the unfinished sign-in started. */
+export function readStartPath(): string {
+  return readAttempt()?.path ?? '/';
+}
+
 /** Signs in with the answer in this page's address. Resolves to the path from which the sign-in started. */
 export async function returnFromProvider(client: Client, deviceName: string): Promise<string> {
-  const text = sessionStorage.getItem(ATTEMPT_STORAGE_KEY);
-  if (text === null) throw new Problem('invalid_credentials', ssoRefusals.expired);
-  const { codeVerifier, path } = JSON.parse(text) as StoredAttempt;
+  const attempt = readAttempt();
+  if (!attempt) throw new Problem('invalid_credentials', ssoRefusals.expired);
+  const { codeVerifier, path } = attempt;
   // A stored session must be open first, so that the new one replaces it.
   await client.start();
   await finishSsoSignIn(client, SERVER_URL, { returnUrl: location.href, codeVerifier, deviceName });

@@ -38,10 +38,10 @@ export const ssoRefusals = defineMessages({
     ar: 'لم تُعِدّ منظمتك هذا الحساب.',
   },
   otherAccount: {
-    en: 'That company account belongs to another email address. Sign out of it, then try again with your own.',
-    fr: 'Ce compte d’entreprise correspond à une autre adresse e-mail. Déconnectez-vous-en, puis réessayez avec le vôtre.',
-    es: 'Esa cuenta corporativa corresponde a otra dirección de correo. Ciérrela e inténtelo de nuevo con la suya.',
-    ar: 'حساب المؤسسة هذا يخص عنوان بريد آخر. سجّل الخروج منه، ثم حاول مجددًا بحسابك.',
+    en: 'That company account belongs to another email address. Try again with your own.',
+    fr: 'Ce compte d’entreprise correspond à une autre adresse e-mail. Réessayez avec le vôtre.',
+    es: 'Esa cuenta corporativa corresponde a otra dirección de correo. Inténtelo de nuevo con la suya.',
+    ar: 'حساب المؤسسة هذا يخص عنوان بريد آخر. حاول مجددًا بحسابك.',
   },
   linkedElsewhere: {
     en: 'Your account is linked to another company account. Ask your administrator to unlink it.',

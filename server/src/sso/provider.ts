@@ -80,8 +80,8 @@ export class ProviderClient {
         code_challenge: attempt.codeChallenge,
         code_challenge_method: 'S256',
         login_hint: email,
-        // Phones are shared and lost, and signing out of the app leaves the provider's cookie in the browser.
-        ...(attempt.app === 'phone' && { prompt: getFreshSignInPrompt(settings.issuer) }),
+        // Phones and duty desks are shared, and signing out, as at the idle limit, leaves the provider's cookie.
+        prompt: getFreshSignInPrompt(settings.issuer),
       });
       return url.href;
     });
