@@ -49,6 +49,22 @@ test('wrong codes block the right one for a while, although each came with the r
   expect(await signIn({ code: getCode() })).toBe('signed in');
 });
 
+test('a used recovery code is refused with the advice to try another', async () => {
+  const {
+    scenario,
+    worker,
+    signIn,
+    recoveryCodes: [code],
+  } = await startEnrolledScenario();
+  await signIn({ code });
+  const { body } = await scenario.request('POST', '/auth/sign-in', {
+    email: worker.email,
+    password: TEST_PASSWORD,
+    code,
+  });
+  expect(body.detail).toContain('try another');
+});
+
 test('wrong codes do not block a recovery code', async () => {
   const { signIn, recoveryCodes } = await startEnrolledScenario();
   await Promise.all(range(MAX_CODE_ATTEMPTS).map(() => signIn({ code: '12345' })));

@@ -37,6 +37,12 @@ export const credentialRefusals = defineMessages({
     es: 'Ese código es incorrecto o ya se usó. Espere al siguiente.',
     ar: 'هذا الرمز خاطئ أو سبق استخدامه. انتظر الرمز التالي.',
   },
+  recoveryCodeWrong: {
+    en: 'That recovery code is wrong, or has been used. Check it, or try another.',
+    fr: 'Ce code de secours est incorrect ou a déjà servi. Vérifiez-le ou essayez-en un autre.',
+    es: 'Ese código de recuperación es incorrecto o ya se usó. Revíselo o pruebe con otro.',
+    ar: 'رمز الاسترداد هذا خاطئ أو سبق استخدامه. تحقق منه أو جرّب رمزًا آخر.',
+  },
   codeThrottled: {
     en: 'Too many wrong codes. Use a recovery code, or try again in 15 minutes.',
     fr: 'Trop de codes incorrects. Utilisez un code de secours, ou réessayez dans 15 minutes.',

@@ -118,6 +118,11 @@ export function SignInForm({ serverUrl, email, onSignedIn }: SignInFormProps): R
       .catch(device.reportError);
   }, [serverUrl, device, setValues]);
 
+  function changeEmail(text: string): void {
+    setFailure(null);
+    form.handleChange('email')(text);
+  }
+
   function submitForm(): void {
     if (!form.isSubmitting) void form.submitForm();
   }
@@ -154,7 +159,7 @@ export function SignInForm({ serverUrl, email, onSignedIn }: SignInFormProps): R
           ref={emailInputRef}
           label={t(messages.email)}
           value={form.values.email}
-          onChangeText={form.handleChange('email')}
+          onChangeText={changeEmail}
           error={errors.email}
           isLeftToRight
           inputMode="email"
@@ -196,7 +201,7 @@ export function SignInForm({ serverUrl, email, onSignedIn }: SignInFormProps): R
         onFailure={setFailure}
         onSignedIn={completeSignIn}
       />
-      <ForgotPasswordButton resolveAccount={resolveAccount} />
+      <ForgotPasswordButton key={form.values.email} resolveAccount={resolveAccount} />
     </Stack>
   );
 }

@@ -68,7 +68,7 @@ export async function consumeCode(
 ): Promise<Message | null> {
   if (!code) return credentialRefusals.codeMissing;
   if (isRecoveryCode(code))
-    return (await consumeRecoveryCode(engine, account, code)) ? null : credentialRefusals.codeWrong;
+    return (await consumeRecoveryCode(engine, account, code)) ? null : credentialRefusals.recoveryCodeWrong;
 
   const secret = engine.secrets.open(TOTP_SECRET, account.userId, sealedSecret);
   if (!secret.isReadable) return credentialRefusals.codeUncheckable;
