@@ -73,6 +73,9 @@ export class Client {
     if (previousSession && previousSession.getUser().id !== grant.user.id) {
       await this.#queueSignOut(previousSession);
       await previousSession.clearCache().catch(reportError);
+    } else if (previousSession?.state.getState().isExpired) {
+      // It could otherwise go on acting on the user's alarms. The new session sends its queued PINs.
+      await this.#pendingSignOuts.add(previousSession.getSignOut());
     }
     void this.#pendingSignOuts.flush();
     await this.#openSession(credentials);

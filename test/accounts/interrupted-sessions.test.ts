@@ -6,6 +6,8 @@ import { startHeadlessPhone } from '../support/headless-phone';
 import { startStandardScenario } from '../support/scenario';
 import { runAdminCommand, TEST_SESSION_KEY } from '../support/server-process';
 
+const NEW_PASSWORD = 'a brand new password';
+
 async function changeSessionKey(scenario) {
   await scenario.stopServers();
   scenario.environment = { SESSION_KEY: 'another key that only the tests use' };
@@ -17,11 +19,11 @@ const runRestoreStep = ({ databaseUrl: DATABASE_URL, dataDirectory: DATA_DIR }) 
 
 async function redeemPasswordLink(scenario, admin, user) {
   const token = new URL((await admin.post(`/users/${user.id}/password-link`)).url).hash.slice(1);
-  await scenario.request('POST', '/auth/set-password', { token, newPassword: 'a brand new password' });
+  await scenario.request('POST', '/auth/set-password', { token, newPassword: NEW_PASSWORD });
 }
 
 const setPasswordAsAdmin = (_scenario, admin, user) =>
-  admin.patch(`/users/${user.id}`, { password: 'a brand new password' });
+  admin.patch(`/users/${user.id}`, { password: NEW_PASSWORD });
 
 describe.each([
   ['a password link', redeemPasswordLink],
@@ -58,6 +60,21 @@ test('after a new password, an old session loses its pushes and cannot register 
   expect((await admin.get(`/users/${responder.id}/devices`)).items).toMatchObject([
     { isRestricted: true, receivesPush: false },
   ]);
+});
+
+test('signing in again ends the restricted session', async () => {
+  const { scenario, admin, worker } = await startStandardScenario();
+  await worker.post('/auth/sign-out');
+  const phone = await startHeadlessPhone(scenario, worker);
+  await redeemPasswordLink(scenario, admin, worker);
+  await phone.session.sync();
+  await expect.poll(() => phone.session.state.getState().isExpired).toBe(true);
+
+  await phone.client.signIn(scenario.url, { email: worker.email, password: NEW_PASSWORD });
+
+  await expect
+    .poll(async () => (await admin.get(`/users/${worker.id}/devices`)).items)
+    .toMatchObject([{ isRestricted: false }]);
 });
 
 describe.each([

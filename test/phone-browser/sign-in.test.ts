@@ -97,6 +97,7 @@ test('an expired session keeps its tabs until the password renews it', async () 
   const banner = page.getByRole('button', { name: 'Your session has expired' });
   await expect(banner).toBeVisible();
   await expect(page.getByRole('tablist')).toBeVisible();
+  expect((await phone.waitForNotification('signed_out')).title).toContain('Your session has expired');
   await banner.click();
   await phone.expectAccessible();
   await submitPassword(page);

@@ -20,7 +20,10 @@ export function ChangePasswordDialog({ onClose }: { onClose: () => void }): Reac
   });
   return (
     <FormDialog title="Change password" form={form} submitLabel="Change password" onClose={onClose}>
-      <Text>This signs out your other devices. Sign in again on your phone, or it will get no alerts.</Text>
+      <Text>
+        Your other devices keep only SOS and timers. Sign in again on your phone, or it will get no alerts.
+        Revoke any device that you do not know.
+      </Text>
       {/* Tells a password manager which entry to update. */}
       <input value={session.getUser().email ?? ''} autoComplete="username" readOnly hidden />
       <PasswordInput

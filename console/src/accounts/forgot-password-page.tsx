@@ -35,7 +35,9 @@ function ForgotPasswordForm(): ReactNode {
   );
   return (
     <Form form={form} footer={submitButton}>
-      <Text>Setting a new password signs out all your devices, your phone too.</Text>
+      <Text>
+        After a new password, your phone keeps SOS and timers, but gets no alerts until you sign in again.
+      </Text>
       <TextInput
         label="Email"
         type="email"

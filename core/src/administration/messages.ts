@@ -8,10 +8,10 @@ export const passwordLinkMessages = defineMessages({
     ar: 'عيّن كلمة مرورك في Workforce Safety لدى {orgName}',
   },
   resetText: {
-    en: 'Someone asked to reset the password of {email}. If it was you, set a new one here:\n\n{url}\n\nThe link works once and expires in {minutes} minutes. Using it signs out all your devices, so sign in again on your phone. If it was not you, ignore this email.',
-    fr: 'Quelqu’un a demandé à réinitialiser le mot de passe de {email}. Si c’est vous, définissez-en un nouveau ici :\n\n{url}\n\nLe lien ne fonctionne qu’une fois et expire dans {minutes} minutes. Il déconnecte tous vos appareils : reconnectez-vous ensuite sur votre téléphone. Si ce n’est pas vous, ignorez cet e-mail.',
-    es: 'Alguien pidió restablecer la contraseña de {email}. Si fue usted, establezca una nueva aquí:\n\n{url}\n\nEl enlace funciona una sola vez y caduca en {minutes} minutos. Al usarlo se cierra la sesión en todos sus dispositivos, así que vuelva a iniciarla en su teléfono. Si no fue usted, ignore este correo.',
-    ar: 'طلب أحدهم إعادة تعيين كلمة مرور {email}. إن كنت أنت، فعيّن كلمة جديدة من هنا:\n\n{url}\n\nيعمل الرابط مرة واحدة وتنتهي صلاحيته بعد {minutes} دقيقة. استخدامه يسجّل خروجك من كل أجهزتك، فسجّل الدخول مجددًا على هاتفك. إن لم تكن أنت، فتجاهل هذه الرسالة.',
+    en: 'Someone asked to reset the password of {email}. If it was you, set a new one here:\n\n{url}\n\nThe link works once and expires in {minutes} minutes. Your devices then keep only SOS and timers, so sign in again on your phone. If it was not you, ignore this email.',
+    fr: 'Quelqu’un a demandé à réinitialiser le mot de passe de {email}. Si c’est vous, définissez-en un nouveau ici :\n\n{url}\n\nLe lien ne fonctionne qu’une fois et expire dans {minutes} minutes. Vos appareils ne gardent alors que le SOS et le minuteur : reconnectez-vous ensuite sur votre téléphone. Si ce n’est pas vous, ignorez cet e-mail.',
+    es: 'Alguien pidió restablecer la contraseña de {email}. Si fue usted, establezca una nueva aquí:\n\n{url}\n\nEl enlace funciona una sola vez y caduca en {minutes} minutos. Después, sus dispositivos solo conservan el SOS y el temporizador, así que vuelva a iniciar sesión en su teléfono. Si no fue usted, ignore este correo.',
+    ar: 'طلب أحدهم إعادة تعيين كلمة مرور {email}. إن كنت أنت، فعيّن كلمة جديدة من هنا:\n\n{url}\n\nيعمل الرابط مرة واحدة وتنتهي صلاحيته بعد {minutes} دقيقة. بعد استخدامه تحتفظ أجهزتك بالاستغاثة والمؤقت فقط، فسجّل الدخول مجددًا على هاتفك. إن لم تكن أنت، فتجاهل هذه الرسالة.',
   },
   text: {
     en: 'An admin of {orgName} sent you this link to set the password of {email}:\n\n{url}\n\nIt works once and expires in {days} days. Then sign in to the Workforce Safety app on your phone.',

@@ -8,10 +8,10 @@ export const messages = defineMessages({
     ar: 'تغيير كلمة المرور',
   },
   otherDevices: {
-    en: 'This phone stays signed in. Your other devices are signed out.',
-    fr: 'Ce téléphone reste connecté. Vos autres appareils sont déconnectés.',
-    es: 'Este teléfono mantiene la sesión. Se cierra la sesión en sus otros dispositivos.',
-    ar: 'يبقى هذا الهاتف مسجّل الدخول، ويُسجَّل الخروج من أجهزتك الأخرى.',
+    en: 'This phone stays signed in. Your other devices keep only SOS and timers until you sign in there again.',
+    fr: 'Ce téléphone reste connecté. Vos autres appareils ne gardent que le SOS et le minuteur jusqu’à votre reconnexion.',
+    es: 'Este teléfono mantiene la sesión. Sus otros dispositivos solo conservan el SOS y el temporizador hasta que vuelva a iniciar sesión en ellos.',
+    ar: 'يبقى هذا الهاتف مسجّل الدخول، وتحتفظ أجهزتك الأخرى بالاستغاثة والمؤقت فقط حتى تسجّل الدخول عليها مجددًا.',
   },
   currentPassword: {
     en: 'Current password',

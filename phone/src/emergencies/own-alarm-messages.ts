@@ -133,10 +133,10 @@ export const messages = defineMessages({
     ar: 'لا يوجد جهاز يعمل',
   },
   coverUnknown: {
-    en: 'Can’t check who can be reached without a connection.',
-    fr: 'Impossible de vérifier qui est joignable sans connexion.',
-    es: 'Sin conexión no se puede comprobar quién está localizable.',
-    ar: 'لا يمكن التحقق ممن يمكن الوصول إليه دون اتصال.',
+    en: 'Can’t check who can be reached right now.',
+    fr: 'Impossible de vérifier qui est joignable pour le moment.',
+    es: 'Ahora no se puede comprobar quién está localizable.',
+    ar: 'لا يمكن التحقق ممن يمكن الوصول إليه الآن.',
   },
   nobodyReachable: {
     en: 'Nobody can be reached right now',

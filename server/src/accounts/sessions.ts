@@ -64,7 +64,8 @@ export async function restrictSessions(
     let query = db
       .updateTable('sessions')
       .set({ isRestricted: true })
-      .where((where) => where.and({ orgId: tx.orgId, userId }));
+      // A lost phone that is still tracked must show its holder no change.
+      .where((where) => where.and({ orgId: tx.orgId, userId, isLost: false }));
     if (filter.except) query = query.where('id', '<>', filter.except);
     return query.returning('id').execute();
   });

@@ -15,7 +15,8 @@ const READ_SETUP_PROGRESS = prepareStatement<SetupProgress>(`
     EXISTS (SELECT FROM active_users WHERE id IN (SELECT unnest(manager_ids) FROM own_teams)) AS "hasManagedTeam",
     EXISTS (SELECT FROM active_users WHERE team_ids <> '{}') AS "hasTeamMember",
     EXISTS (
-      SELECT FROM sessions WHERE org_id = $1 AND NOT is_lost AND user_id IN (SELECT id FROM responders)
+      SELECT FROM sessions WHERE org_id = $1 AND NOT is_lost AND NOT is_restricted
+        AND user_id IN (SELECT id FROM responders)
     ) AS "hasSignedInResponder",
     EXISTS (SELECT FROM sos WHERE org_id = $1 AND drill AND ack_by IS NOT NULL) AS "hasAcknowledgedDrill"
   FROM orgs WHERE org_id = $1`);
