@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@safety/core/time';
 import { expect, test } from 'vitest';
 import { openCase } from '../cases/support';
@@ -62,4 +63,19 @@ test("whoever handles a traveller's own SOS gets the newest position of the jour
     { trackerId: sharedTracker.id, position: GILGIL },
   ]);
   await scenario.expectAlerts([responder, 'sos']);
+});
+
+test("a muster's report does not count the travellers of an overdue journey as safe", async () => {
+  const context = await startDepartedScenario();
+  const { scenario, team, manager, worker, teammate } = context;
+  const requestPath = `/requests/${randomUUID()}`;
+  const { id } = await manager.put(requestPath, { teamId: team.id, kind: 'muster', message: 'Gather' });
+  await scenario.expectAlerts([worker, 'request'], [teammate, 'request']);
+  await worker.put(`${requestPath}/responses/${worker.id}`, { answer: 'ok' });
+  await missWaypoint(context);
+
+  const { summary, members } = await manager.get(`/history/musters/${id}`);
+
+  expect(summary.accountedCount).toBe(0);
+  expect(members.map(({ alarm }) => alarm?.kind)).toEqual(['journey', 'journey']);
 });

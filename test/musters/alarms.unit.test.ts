@@ -36,7 +36,17 @@ test.each([
   ['a later injury', { welfareFlags: [{ id: 'Wes', outcome: 'injured', at: AFTER_ANSWER }] }],
   [
     'a death recorded after closing',
-    { emergencies: [{ subjectId: 'Wes', outcome: 'died', openedAt: AFTER_ANSWER, closedAt: AFTER_CLOSING }] },
+    {
+      emergencies: [
+        {
+          subjectId: 'Wes',
+          subjectType: 'user',
+          outcome: 'died',
+          openedAt: AFTER_ANSWER,
+          closedAt: AFTER_CLOSING,
+        },
+      ],
+    },
   ],
 ])('%s outranks an OK', (_name, records) => {
   expect(countSafe(records)).toBe(0);
@@ -45,6 +55,20 @@ test.each([
 test.each([
   ['a drill', { sos: [{ ...OPEN_SOURCE, createdAt: BEFORE_ANSWER, drill: true }] }],
   ['an SOS after closing', { sos: [{ ...OPEN_SOURCE, createdAt: AFTER_CLOSING }] }],
+  [
+    'an earlier death on their journey',
+    {
+      emergencies: [
+        {
+          subjectType: 'journey',
+          travellerIds: ['Wes'],
+          outcome: 'died',
+          openedAt: BEFORE_ANSWER,
+          closedAt: BEFORE_ANSWER,
+        },
+      ],
+    },
+  ],
   ['an earlier injury', { welfareFlags: [{ id: 'Wes', outcome: 'injured', at: BEFORE_ANSWER }] }],
 ])('%s does not outrank an OK', (_name, records) => {
   expect(countSafe(records)).toBe(1);

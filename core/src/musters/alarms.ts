@@ -1,6 +1,7 @@
 import { isSafeOutcome, type EmergencyKind } from '../emergencies/causes';
 import type { DuressWarning, Emergency } from '../emergencies/records';
-import { isFlagCurrent, type WelfareFlag } from '../emergencies/welfare-flags';
+import { listSubjectUserIds } from '../emergencies/subjects';
+import { getFlagKind, isFlagCurrent, type WelfareFlag } from '../emergencies/welfare-flags';
 import { hasOpenAlarm } from '../journeys/board';
 import type { Journey } from '../journeys/records';
 import type { Sos } from '../sos/records';
@@ -16,11 +17,28 @@ export interface PersonAlarm extends Pick<WelfareFlag, 'kind' | 'outcome' | 'at'
   refId?: string;
 }
 
-export const ALARM_FIELDS = ['subjectId', 'kind', 'refId', 'outcome', 'openedAt', 'closedAt'] as const;
+export const ALARM_FIELDS = [
+  'subjectId',
+  'subjectType',
+  'travellerIds',
+  'kind',
+  'refId',
+  'outcome',
+  'openedAt',
+  'closedAt',
+] as const;
 
-export function toPersonAlarm(emergency: Pick<Emergency, (typeof ALARM_FIELDS)[number]>): PersonAlarm {
-  const { subjectId: userId, kind, refId, outcome, openedAt, closedAt } = emergency;
-  return { userId, kind, refId, outcome, openedAt, at: closedAt ?? openedAt };
+export function toPersonAlarms(emergency: Pick<Emergency, (typeof ALARM_FIELDS)[number]>): PersonAlarm[] {
+  const { refId, outcome, openedAt, closedAt } = emergency;
+  const kind = getFlagKind(emergency);
+  return listSubjectUserIds(emergency).map((userId) => ({
+    userId,
+    kind,
+    refId,
+    outcome,
+    openedAt,
+    at: closedAt ?? openedAt,
+  }));
 }
 
 function createOpenAlarm(userId: string, kind: EmergencyKind, openedAt: string, refId?: string): PersonAlarm {
@@ -71,7 +89,7 @@ export function listPersonAlarms(records: AlarmRecords): PersonAlarm[] {
       .map(({ id }) => createOpenAlarm(id, 'duress', '')),
     ...records.emergencies
       .filter(({ drill, closedAt, outcome }) => !drill && (!closedAt || (outcome && !isSafeOutcome(outcome))))
-      .map(toPersonAlarm),
+      .flatMap(toPersonAlarms),
     ...records.welfareFlags.map(({ id, kind, outcome, at }) => ({
       userId: id,
       kind,

@@ -67,12 +67,16 @@ export function selectAlarms({ emergencies }: MusterScope): VisibleQuery<'emerge
   );
 }
 
+/** One row for each of `listSubjectUserIds`. */
+const SUBJECT_USER_ID = sql`unnest(CASE WHEN subject_type = 'user' THEN ARRAY[subject_id] ELSE traveller_ids END)`;
+
 /** `findOutrankingAlarm` in SQL. */
 const HAS_OUTRANKING_ALARM = sql`EXISTS (
-  SELECT FROM alarms WHERE alarms.subject_id = responses.user_id
+  SELECT FROM alarms WHERE alarms.user_id = responses.user_id
     AND NOT (alarms.kind = 'help' AND alarms.ref_id = requests.id AND alarms.outcome IS NULL)
     AND (requests.closed_at IS NULL OR alarms.opened_at <= requests.closed_at)
-    AND (alarms.outcome IS NULL OR alarms.outcome = 'died' OR alarms.closed_at >= responses.at))`;
+    AND (alarms.outcome IS NULL OR (alarms.outcome = 'died' AND alarms.subject_type = 'user')
+      OR alarms.closed_at >= responses.at))`;
 
 function toSummary({ safeCount, lastSafeAt, histories, ...request }: SummaryRow): MusterSummary {
   const safeTimes = compact((histories ?? []).map(getSafeSince));
@@ -100,7 +104,7 @@ export async function readMusterSummaries(
     ELSE (SELECT count(DISTINCT member ->> 'userId') FROM ${rosters} AS rosters, json_array_elements(members) AS member)
     END`;
   const { rows } = await sql<SummaryRow>`
-    WITH alarms AS MATERIALIZED ${selectAlarms(scope).select(ALARM_FIELDS)}
+    WITH alarms AS MATERIALIZED ${selectAlarms(scope).select(ALARM_FIELDS).select(SUBJECT_USER_ID.as('userId'))}
     SELECT id, kind, message, drill, team_ids, created_by_name, created_at, closed_at,
       ${TEAM_NAMES} AS team_names, ${totalCount} AS total_count, answers.*
     FROM (SELECT * FROM ${scope.requests.selectAll()} AS requests ORDER BY created_at DESC, id DESC LIMIT ${limit}) AS requests,

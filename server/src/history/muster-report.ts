@@ -1,5 +1,5 @@
 import type { MusterMember, MusterReport } from '@safety/core/history/reports';
-import { ALARM_FIELDS, toPersonAlarm } from '@safety/core/musters/alarms';
+import { ALARM_FIELDS, toPersonAlarms } from '@safety/core/musters/alarms';
 import { BOARD_GROUPS, buildBoard, listBoardMembers } from '@safety/core/musters/board';
 import { redactRecord } from '@safety/core/records';
 import type { Viewer } from '@safety/core/viewer';
@@ -41,7 +41,7 @@ export async function readMusterReport(
     listBoardMembers(rosters),
     responses,
     visitors,
-    emergencies.map(toPersonAlarm),
+    emergencies.flatMap(toPersonAlarms),
   );
   const alertsByUserId = new Map(alerts.map((alert) => [alert.recipientId, alert]));
   const members = BOARD_GROUPS.flatMap((group) =>
