@@ -249,3 +249,17 @@ test("during its owner's emergency, a phone loses its stored copies of the serve
   await phone.launch();
   expect(phone.session.localValues.get(colleagues)).toEqual([]);
 });
+
+test("a tracked phone loses other people's data although the password was changed before the mark", async () => {
+  const { scenario, manager, worker, admin } = await startStandardScenario();
+  await raiseSos(manager);
+  const phone = await startOfflinePhone({ scenario, worker: manager });
+  await admin.patch(`/users/${manager.id}`, { password: 'another long passphrase' });
+  await markLost(admin, manager);
+
+  await phone.goOnline();
+  await waitUntilTracked(phone);
+
+  await expect.poll(() => phone.view.get('user', worker.id)).toBeUndefined();
+  await scenario.expectAlertKindsAmong('sos');
+});

@@ -52,7 +52,8 @@ async function markSessionsLost(
   const sessions = await tx.writeSql(({ db }) =>
     db
       .updateTable('sessions')
-      .set({ isLost: true })
+      // A restricted session cannot sync, and so would keep other people's data while it is tracked.
+      .set({ isLost: true, isRestricted: false })
       .where((where) => where.and({ orgId: tx.orgId, userId }))
       .where('id', '<>', viewer.sessionId)
       .where('createdAt', '<=', issuedAt)
