@@ -36,8 +36,10 @@ test('a manager checks an overdue journey in after a radio call, under their own
   });
 });
 
-test('the journey passes from one person on duty to the next', async () => {
-  const { scenario, org, admin, team, responder, path, journey } = await startDepartedScenario();
+/** The responder is on duty for the first half hour of the journey, and then the relief. */
+async function startRotaScenario() {
+  const context = await startDepartedScenario();
+  const { org, admin, team, responder } = context;
   const relief = await org.addUser('Rita Relief', 'responder');
   const [scheduleId, policyId] = [randomUUID(), randomUUID()];
   await admin.put(`/schedules/${scheduleId}`, {
@@ -51,6 +53,18 @@ test('the journey passes from one person on duty to the next', async () => {
   const steps = [{ scheduleIds: [scheduleId], timeoutMinutes: 5 }];
   await admin.put(`/escalation-policies/${policyId}`, { name: 'Duty first', steps });
   await admin.patch(`/teams/${team.id}`, { policyIds: { timer: policyId } });
+  await context.scenario.expectAlertKindsAmong('duty_started');
+  return { ...context, relief };
+}
+
+test("a journey's cover names whoever is on duty at its alarm time", async () => {
+  const { worker, relief, path, journey } = await startRotaScenario();
+  const { items } = await worker.get(`${path}/cover?at=${journey.alertAt}`);
+  expect(items[0].people).toMatchObject([{ userId: relief.id }]);
+});
+
+test('the journey passes from one person on duty to the next', async () => {
+  const { scenario, responder, relief, path, journey } = await startRotaScenario();
   await responder.patch(path, { action: 'delay', minutes: 10 });
   expect(await readJourney(relief, journey)).toBeUndefined();
 

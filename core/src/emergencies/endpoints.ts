@@ -34,7 +34,7 @@ const coverSchema = z.object({
 });
 export type Cover = z.infer<typeof coverSchema>;
 
-const coverQuerySchema = z.object({
+export const coverQuerySchema = z.object({
   at: timestampInputSchema.optional().describe('Whose shift it is at this time applies. The default is now'),
 });
 

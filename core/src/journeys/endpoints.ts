@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { personSchema } from '../emergencies/causes';
-import { coverStepSchema } from '../emergencies/endpoints';
+import { coverQuerySchema, coverStepSchema } from '../emergencies/endpoints';
 import { defineEndpoint } from '../endpoint-definition';
 import { createTextSchema, idParamsSchema, idSchema } from '../fields';
 import { localitySchema, pointSchema, positionSchema } from '../geography/position';
@@ -64,10 +64,11 @@ export const journeyEndpoints = {
     roles: ROLES,
   }),
   getCover: defineEndpoint({
-    summary: 'Read who would be alerted for a missed waypoint, when, and whether they can be reached now',
+    summary: 'Read who would be alerted for a missed waypoint, when, and whether they can be reached',
     method: 'GET',
     path: '/journeys/:id/cover',
     params: idParamsSchema,
+    query: coverQuerySchema,
     response: z.object({ items: z.array(coverStepSchema) }),
     roles: ROLES,
   }),

@@ -47,7 +47,7 @@ function useCover(
   const own = useEndpoint(emergencyEndpoints.getOwnCover, { query }, getOptions(!journeyId));
   const journey = useEndpoint(
     journeyEndpoints.getCover,
-    { params: { id: journeyId ?? '' } },
+    { params: { id: journeyId ?? '' }, query: alertAt ? { at: alertAt } : {} },
     getOptions(Boolean(journeyId)),
   );
   return journeyId

@@ -72,7 +72,7 @@ function JourneyView({ journey }: { journey: Journey }): ReactNode {
         </Text>
         <RefusedWrites recordType="journey" recordId={id} describeWrite={describeJourneyWrite} />
         {isTraveller ? <TravellerStatus journey={journey} /> : <WatcherStatus journey={journey} />}
-        {showsCover && <CoverWarning kind="timer" journeyId={id} />}
+        {showsCover && <CoverWarning kind="timer" alertAt={alertAt} journeyId={id} />}
         <WhileUnlocked>
           <LinkedEmergencies journey={journey} />
         </WhileUnlocked>

@@ -49,8 +49,8 @@ export const createJourneysFeature: FeatureFactory = (engine) => {
       handleEndpoint(journeyEndpoints.listPhones, ({ viewer, params }) =>
         listTravellerPhones(engine, viewer, params.id),
       ),
-      handleEndpoint(journeyEndpoints.getCover, ({ viewer, params }) =>
-        readJourneyCover(engine, viewer, params.id),
+      handleEndpoint(journeyEndpoints.getCover, ({ viewer, params, query }) =>
+        readJourneyCover(engine, viewer, params.id, query.at),
       ),
       handleEndpoint(journeyEndpoints.listEmergencyJourneys, ({ viewer, params }) =>
         listEmergencyJourneys(engine, viewer, params.id),

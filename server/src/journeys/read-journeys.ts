@@ -54,10 +54,11 @@ export async function readJourneyCover(
   engine: Engine,
   viewer: Viewer,
   id: string,
+  at: string | undefined,
 ): Promise<{ items: CoverStep[] }> {
   const { teamIds, userIds } = await readVisibleJourney(engine, viewer, id);
   const teams = await engine.loadRecords(viewer.orgId, 'team', teamIds);
-  return { items: planCover(await readStaffFor(engine, viewer, teams), teams, userIds).timer };
+  return { items: planCover(await readStaffFor(engine, viewer, teams, at), teams, userIds).timer };
 }
 
 async function readTrackerPositions(
