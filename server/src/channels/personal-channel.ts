@@ -1,7 +1,7 @@
 import type { User } from '@safety/core/accounts/records';
 import { PERSONAL_CHANNELS, type PersonalChannel } from '@safety/core/alert-definition';
 import { getTranslator } from '@safety/core/i18n';
-import { groupBy, invariant, pick, uniq } from 'es-toolkit';
+import { groupBy, invariant, memoize, pick, uniq } from 'es-toolkit';
 import type { Channel, PreparedDelivery } from '../engine/deliveries/channel';
 import type { NewDelivery } from '../engine/deliveries/queue';
 import type { Engine } from '../engine/engine';
@@ -82,7 +82,7 @@ export async function enqueueMessages(tx: Transaction, messages: NewMessage[]): 
   }
 }
 
-function getComposer({ features }: Engine, kind: string): MessageComposer {
+function findComposer({ features }: Engine, kind: string): MessageComposer {
   const composer = features
     .flatMap(({ messageComposers = [] }) => messageComposers)
     .findLast(({ kinds }) => kinds.includes(kind));
@@ -97,6 +97,7 @@ export function createPersonalChannel<Payload>(
 ): Channel {
   const { name: channel } = transport;
   const runComposer = createComposerRunner(engine);
+  const getComposer = memoize((kind: string) => findComposer(engine, kind));
   return {
     name: channel,
     ...PERSONAL_CHANNEL_RULES[channel],
@@ -108,7 +109,7 @@ export function createPersonalChannel<Payload>(
 
       return runComposer(delivery, async (context): Promise<PreparedDelivery | null> => {
         const [recipient] = await context.loadRecords('user', [targetId]);
-        const composer = getComposer(engine, kind);
+        const composer = getComposer(kind);
         const reachesDeactivated = channel === 'sms' && composer.textsDeactivatedUsers === true;
         const address =
           recipient && (recipient.active || reachesDeactivated) && getAddress(recipient, channel);

@@ -1,4 +1,5 @@
-import { SECOND_MS, type Clock } from '@safety/core/time';
+import { SECOND_MS, type CancelTimeout, type Clock } from '@safety/core/time';
+import { noop } from 'es-toolkit';
 
 /** Rejects after `timeoutMs` on `clock`, whether or not `work` honours its signal. */
 export async function runWithTimeout<Result>(
@@ -7,11 +8,12 @@ export async function runWithTimeout<Result>(
   work: (signal: AbortSignal) => Promise<Result>,
 ): Promise<Result> {
   const controller = new AbortController();
-  const cancelTimeout = clock.setTimeout(() => controller.abort(), timeoutMs);
+  let cancelTimeout: CancelTimeout = noop;
   const timeout = new Promise<never>((_resolve, reject) => {
-    controller.signal.addEventListener('abort', () =>
-      reject(new Error(`No answer within ${timeoutMs / SECOND_MS} s`)),
-    );
+    cancelTimeout = clock.setTimeout(() => {
+      reject(new Error(`No answer within ${timeoutMs / SECOND_MS} s`));
+      controller.abort();
+    }, timeoutMs);
   });
   try {
     return await Promise.race([work(controller.signal), timeout]);

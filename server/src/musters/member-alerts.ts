@@ -2,17 +2,20 @@ import type { Alert } from '@safety/core/alerts/records';
 import { getResponseId, type TeamRequest, type TeamResponse } from '@safety/core/musters/records';
 import { getLocalMessage } from '@safety/core/musters/requests';
 import { difference } from 'es-toolkit';
-import { sql } from 'kysely';
 import { raiseAlert } from '../alerts/raise-alert';
+import { formatOpaqueArray, formatUnquotedArray, prepareStatement } from '../database/connection';
+import { getSelectList } from '../database/record-store';
 import type { Transaction } from '../engine/writes/transaction';
 
+const READ_ALERTS = prepareStatement<Alert>(`
+  SELECT alert.* FROM unnest(${formatOpaqueArray('$3')}) AS requested(id), LATERAL (
+    SELECT ${getSelectList('alert')} FROM alerts
+    WHERE ref_id = $2 AND recipient_id = requested.id AND (org_id, kind) IS NOT DISTINCT FROM ($1::uuid, 'request'::text)
+    LIMIT 1
+  ) AS alert`);
+
 function findAlerts(tx: Transaction, requestId: string, userIds: string[]): Promise<Alert[]> {
-  return tx.find('alert', (query) =>
-    query
-      .where('refId', '=', requestId)
-      .where('kind', '=', 'request')
-      .where(sql<boolean>`recipient_id = ANY(${userIds}::uuid[])`),
-  );
+  return tx.findPrepared('alert', READ_ALERTS, [requestId, formatUnquotedArray(userIds)]);
 }
 
 function loadResponses(tx: Transaction, requestId: string, alerts: Alert[]): Promise<TeamResponse[]> {
@@ -62,7 +65,11 @@ export async function updateMemberAlerts(
   userIds: string[],
 ): Promise<void> {
   const { id, closedAt, remindedAt } = request;
-  const alerts = await findAlerts(tx, id, userIds);
+  // Raising or repeating an alert needs its recipient, who is read in the same round trip.
+  const [alerts] = await Promise.all([
+    findAlerts(tx, id, userIds),
+    tx.getMany('user', closedAt ? [] : userIds),
+  ]);
   if (closedAt) await endAlerts(tx, request, alerts);
   else if (remindedAt)
     await remindUnanswered(

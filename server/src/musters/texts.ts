@@ -21,6 +21,7 @@ import { getChannelSettings } from '../channels/channel-settings';
 import type { MessageComposer } from '../channels/message-composer';
 import { enqueueMessages, isChannelSetUp } from '../channels/personal-channel';
 import { getReplyCode, type TextCommand } from '../channels/text-commands';
+import { formatOpaqueArray, formatUnquotedArray, prepareStatement } from '../database/connection';
 import { findOpenEmergencies } from '../emergencies/positions';
 import { hasVisibleAlarm } from '../emergencies/visible-alarm';
 import type { Engine } from '../engine/engine';
@@ -28,6 +29,11 @@ import { observeRecords } from '../engine/writes/handlers';
 import type { ReadTransaction } from '../engine/writes/transaction';
 import { createAnswerWithPinHandler } from './answers';
 import { messages } from './messages';
+
+const LIST_SIGNED_IN_IDS = prepareStatement<{ id: string }>(`
+  SELECT id FROM unnest(${formatOpaqueArray('$2')}) AS candidate(id)
+  WHERE (SELECT true FROM sessions
+    WHERE user_id = candidate.id AND org_id IS NOT DISTINCT FROM $1::uuid AND NOT is_lost AND NOT is_restricted LIMIT 1)`);
 
 function isPressingAlert(alert: Alert): boolean {
   const details = getAlertDetails(alert, 'request');
@@ -40,7 +46,7 @@ function isPressingAlert(alert: Alert): boolean {
 export const requestComposer: MessageComposer = {
   kinds: ['request'],
   async compose(context, alertIds) {
-    const { orgId, recipient, t, loadRecords } = context;
+    const { orgId, channel, recipient, t, loadRecords } = context;
     const alerts = await loadRecords('alert', alertIds);
     const [requests, responses, [settings]] = await Promise.all([
       loadRecords(
@@ -51,7 +57,7 @@ export const requestComposer: MessageComposer = {
         'response',
         alerts.map(({ refId }) => getResponseId(refId, recipient.id)),
       ),
-      loadRecords('channelSettings', [orgId]),
+      channel === 'push' ? [] : loadRecords('channelSettings', [orgId]),
     ]);
     const awaitsAnswer = ({ refId }: Alert): boolean =>
       requests.some((request) => request.id === refId && isInForce(request, context.now)) &&
@@ -88,16 +94,11 @@ export const textRequests = observeRecords('alert', async (tx, changes) => {
     current?.kind === 'request' && current.notifiedAt !== previous?.notifiedAt ? [current] : [],
   );
   if (alerts.length === 0 || !(await isChannelSetUp(tx, 'sms'))) return;
-  const sessions = await tx.readSql(({ db }) =>
-    db
-      .selectFrom('sessions')
-      .select('userId')
-      .where('isLost', '=', false)
-      .where('orgId', '=', tx.orgId)
-      .where(sql<boolean>`user_id = ANY(${alerts.map(({ recipientId }) => recipientId)})`)
-      .execute(),
+  const recipientIds = formatUnquotedArray(alerts.map(({ recipientId }) => recipientId));
+  const signedInUsers = await tx.readSql((connection) =>
+    connection.execute(LIST_SIGNED_IN_IDS, [tx.orgId, recipientIds]),
   );
-  const signedInIds = new Set(sessions.map(({ userId }) => userId));
+  const signedInIds = new Set(signedInUsers.map(({ id }) => id));
   await enqueueMessages(
     tx,
     alerts

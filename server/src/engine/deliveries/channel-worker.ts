@@ -84,7 +84,11 @@ export class ChannelWorker {
       const queues = await listQueues();
       for (const queue of this.#slots.sortQueues(queues)) await this.#fillSlots(connection, queue);
 
-      const waitingQueues = this.#startCount === previousStartCount ? queues : await listQueues();
+      // Only an emergency's lateness needs the queues as the leases have left them.
+      const isOutdated =
+        this.#startCount !== previousStartCount &&
+        queues.some(({ priority }) => priority <= EMERGENCY_PRIORITY);
+      const waitingQueues = isOutdated ? await listQueues() : queues;
       const now = this.clock.getTime();
       this.#urgentLatenessMs = Math.max(
         0,

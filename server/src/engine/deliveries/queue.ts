@@ -104,26 +104,27 @@ const LIST_DUE_QUEUES = prepareStatement<DeliveryQueue>(`
   FROM queues WHERE due_at <= $2`);
 
 // IS NOT DISTINCT FROM cannot use an index, which keeps the look-up of a group on the primary key.
+// The update goes by ctid: a join that was planned while the queue was empty would scan all of it for each lease.
 // A rate-limited message takes earlier failed ones along, so that an outage does not end in a burst.
 const LEASE_DELIVERIES = prepareStatement<LeasedRow>(`
   WITH oldest AS MATERIALIZED (
-    SELECT target_id, id, kind, is_groupable FROM deliveries
+    SELECT ctid, target_id, kind, is_groupable FROM deliveries
     WHERE channel = $1 AND org_id = $2 AND endpoint_id = $3 AND priority = $4 AND due_at <= $5
       AND ($8 OR NOT is_rate_limited)
     ORDER BY due_at LIMIT $7 FOR UPDATE SKIP LOCKED
   ), members AS MATERIALIZED (
-    SELECT target_id, id FROM oldest WHERE NOT is_groupable
+    SELECT ctid FROM oldest WHERE NOT is_groupable
     UNION ALL
     SELECT member.* FROM (SELECT DISTINCT target_id, kind FROM oldest WHERE is_groupable) AS message, LATERAL (
-      SELECT target_id, id FROM deliveries
+      SELECT ctid FROM deliveries
       WHERE target_id = message.target_id AND is_groupable
         AND (org_id, channel, kind) IS NOT DISTINCT FROM ($2, $1, message.kind)
         AND (due_at <= $5 OR is_rate_limited AND is_awaiting_retry)
       FOR UPDATE SKIP LOCKED
     ) AS member
   ), leased AS (
-    UPDATE deliveries SET due_at = $6, attempt_count = attempt_count + 1, is_awaiting_retry = false FROM members
-    WHERE (deliveries.target_id, deliveries.org_id, deliveries.id) = (members.target_id, $2, members.id)
+    UPDATE deliveries SET due_at = $6, attempt_count = attempt_count + 1, is_awaiting_retry = false
+    WHERE ctid = ANY (ARRAY(SELECT ctid FROM members))
     RETURNING deliveries.*
   )
   SELECT id, target_id AS "targetId", kind, payload, attempt_count AS "attemptCount",
@@ -140,7 +141,8 @@ const DELETE_DELIVERIES = prepareStatement(`
   DELETE FROM deliveries WHERE ctid = ANY (ARRAY(
     SELECT finished.ctid FROM unnest(${formatOpaqueArray('$2')}, ${formatOpaqueArray('$3')}) AS input(target_id, id),
       LATERAL (
-        SELECT ctid FROM deliveries WHERE target_id = input.target_id AND org_id = $1 AND id = input.id LIMIT 1
+        SELECT ctid FROM deliveries
+        WHERE target_id = input.target_id AND org_id IS NOT DISTINCT FROM $1::uuid AND id = input.id LIMIT 1
       ) AS finished
   ))`);
 

@@ -1,5 +1,5 @@
 /** Writing to this many sockets blocks the event loop for about 10 ms. */
-export const SOCKETS_PER_TURN = 500;
+export const SOCKETS_PER_TURN = 250;
 /** Serializing and compressing this many characters takes about as long. */
 export const LENGTH_PER_TURN = 256 * 1024;
 
