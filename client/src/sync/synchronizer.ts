@@ -1,4 +1,5 @@
 import {
+  APP_RELEASE,
   HEARTBEAT_INTERVAL_MS,
   MAX_PAGE_SIZE,
   syncEndpoint,
@@ -86,7 +87,7 @@ export class Synchronizer {
     for (let hasMore = true; hasMore;) {
       const startTime = clock.getMonotonicTime();
       const page = await api.callEndpoint(syncEndpoint, {
-        query: { cursor: cache.position.cursor ?? undefined, limit },
+        query: { cursor: cache.position.cursor ?? undefined, limit, release: APP_RELEASE },
         signal,
       });
       if (signal.aborted) return;
