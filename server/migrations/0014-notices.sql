@@ -7,12 +7,17 @@ ALTER TABLE requests
   ADD COLUMN expires_at timestamptz,
   ADD COLUMN deadline_at timestamptz,
   ADD COLUMN fallback_manager_id uuid,
-  ADD COLUMN is_broadcasting boolean NOT NULL DEFAULT false;
+  ADD COLUMN merged_ids uuid[] NOT NULL DEFAULT '{}',
+  ADD COLUMN broadcast_team_ids uuid[] NOT NULL DEFAULT '{}';
 CREATE INDEX requests_by_deadline ON requests (deadline_at) WHERE deadline_at IS NOT NULL;
+CREATE INDEX merged_check_ins ON requests (org_id) WHERE merged_ids <> '{}';
 CREATE INDEX standing_notices ON requests (org_id) WHERE kind = 'notice' AND closed_at IS NULL;
 
 ALTER TABLE rosters ADD COLUMN fallback_manager_id uuid, ADD COLUMN is_standing boolean NOT NULL DEFAULT false;
 ALTER TABLE responses ADD COLUMN fallback_manager_id uuid, ADD COLUMN is_standing boolean NOT NULL DEFAULT false;
+ALTER TABLE rosters ADD COLUMN located_at timestamptz;
+ALTER TABLE roster_memberships ADD COLUMN located_at timestamptz;
+ALTER TABLE responses ADD COLUMN located_at timestamptz;
 ALTER TABLE visitors ADD COLUMN fallback_manager_id uuid;
 -- A send would compress its roster while it holds the organization's lock.
 ALTER TABLE rosters ALTER COLUMN members SET STORAGE EXTERNAL;

@@ -64,11 +64,13 @@ const createRecords = (fields, alerts = []) => ({
 });
 
 test('a member sees a large muster before their own alert arrives', () => {
-  expect(selectOpenRequests(USER, createRecords({ isBroadcasting: true }))).toHaveLength(1);
+  expect(selectOpenRequests(USER, createRecords({ broadcastTeamIds: USER.teamIds }))).toHaveLength(1);
 });
 
 test('a manager outside its teams is not asked by a large muster', () => {
-  expect(selectOpenRequests({ id: 'mia', teamIds: [] }, createRecords({ isBroadcasting: true }))).toEqual([]);
+  expect(
+    selectOpenRequests({ id: 'mia', teamIds: [] }, createRecords({ broadcastTeamIds: USER.teamIds })),
+  ).toEqual([]);
 });
 
 test('a notice leaves an offline phone at its expiry', () => {

@@ -6,7 +6,7 @@ import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { startStandardScenario } from '../support/scenario';
-import { readNotice, sendNotice } from './notice-scenario';
+import { CITY, FAR_AWAY, readNotice, sendNotice } from './notice-scenario';
 
 const MEMBER_COUNT = 2 * MEMBERS_PER_JOB + 1;
 
@@ -67,12 +67,12 @@ test('an SOS is committed between the jobs of a large send', async () => {
 
 test('a large send whose process died is completed by its deadline', async () => {
   const context = await startLargeTeamScenario();
-  const { scenario, worker } = context;
+  const { scenario, team, worker } = context;
   const id = await commitFirstJob(context);
-  expect((await worker.sync()).get('request', id).isBroadcasting).toBe(true);
+  expect((await worker.sync()).get('request', id).broadcastTeamIds).toEqual([team.id]);
   for (let jobCount = 0; jobCount < 3; jobCount += 1) await scenario.advance(FAN_OUT_TIMEOUT_MS);
   await scenario.expectAlertCounts({ request: MEMBER_COUNT });
-  expect((await worker.sync()).get('request', id).isBroadcasting).toBe(false);
+  expect((await worker.sync()).get('request', id).broadcastTeamIds).toEqual([]);
 });
 
 test('a reminder and a withdrawal reach all of a large notice', async () => {
@@ -86,4 +86,24 @@ test('a reminder and a withdrawal reach all of a large notice', async () => {
   await manager.patch(notice.path, { action: 'close' });
   expect(await countAlerts("details ? 'isClosed'")).toBe(MEMBER_COUNT);
   await scenario.expectAlertCounts({ request: MEMBER_COUNT });
+});
+
+test('someone who joins the team during a broadcast can answer the muster that their phone shows', async () => {
+  const context = await startLargeTeamScenario();
+  const { scenario, org, team } = context;
+  const id = await commitFirstJob(context);
+  const newcomer = await org.addUser('Nia New', 'worker', { teamIds: [team.id] });
+  await newcomer.put(`/requests/${id}/responses/${newcomer.id}`, { answer: 'ok' });
+  await scenario.expectAlerts([newcomer, 'request']);
+});
+
+test('a large send to an area is broadcast only to the teams that it asks whole', async () => {
+  const context = await startLargeTeamScenario();
+  const { scenario, org, team, manager } = context;
+  const drivers = await org.addTeam('Drivers', { managers: [manager] });
+  await org.addUser('Dee Driver', 'worker', { teamIds: [drivers.id] });
+  const farWorker = await org.addUser('Fay Faraway', 'worker', { teamIds: [drivers.id] });
+  await farWorker.put('/me/location', FAR_AWAY);
+  expect((await sendNotice(context, { area: CITY })).broadcastTeamIds).toEqual([team.id]);
+  await scenario.expectAlertCounts({ request: MEMBER_COUNT + 1 });
 });

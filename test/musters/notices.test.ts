@@ -262,3 +262,33 @@ test('a template is shared with other managers, who cannot delete it', async () 
   expect((await otherManager.request('DELETE', path)).status).toBe(403);
   expect((await otherManager.sync()).list('requestTemplate')).toMatchObject([{ message: CURFEW }]);
 });
+
+test('an area’s notice from someone who oversees all reaches a team that is created later', async () => {
+  const context = await startAreaScenario();
+  const { org, admin, manager, worker, unknownWorker, offDutyWorker, expectAsked } = context;
+  await admin.patch(`/users/${manager.id}`, { oversees: 'all' });
+  await sendNotice(context, { area: CITY });
+  const visitors = await org.addTeam('Visitors');
+  const visitor = await org.addUser('Vic Visitor', 'worker', { teamIds: [visitors.id] });
+  await expectAsked(worker, unknownWorker, offDutyWorker, visitor);
+});
+
+test('the remaining team’s manager can withdraw a notice once its other team is deleted', async () => {
+  const context = await startStandardScenario();
+  const { scenario, org, team, admin, manager, worker } = context;
+  const sender = await org.addUser('Cora Country', 'manager');
+  const drivers = await org.addTeam('Drivers');
+  await admin.patch(`/users/${sender.id}`, { oversees: 'all' });
+  const { path } = await sendNotice({ ...context, manager: sender }, { teamIds: [team.id, drivers.id] });
+  await scenario.expectAlerts([worker, 'request']);
+  await admin.delete(`/teams/${drivers.id}`);
+  expect((await manager.patch(path, { action: 'close' })).closedAt).not.toBeNull();
+});
+
+test('the preview tells someone who oversees all how many people in no team an area leaves out', async () => {
+  const { admin, manager } = await startAreaScenario();
+  await admin.patch(`/users/${manager.id}`, { oversees: 'all' });
+  const reach = await manager.post('/request-previews', { kind: 'notice', area: CITY });
+  // Sam, and the standard organization's admin, manager and responder.
+  expect(reach).toMatchObject({ recipientCount: 3, teamlessCount: 4 });
+});

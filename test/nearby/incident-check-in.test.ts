@@ -23,7 +23,13 @@ async function startCheckInScenario() {
   await context.scenario.expectAlerts([worker, 'request'], [driver, 'request']);
   const addPeople = (actor, ...people) =>
     actor.request('PUT', path, { message: 'Are you OK?', userIds: people.map(({ id }) => id) });
-  return { ...context, coManager, drivers, farWorker, request, addPeople };
+  const sendSecondCheckIn = async (fields = {}) => {
+    const id = randomUUID();
+    const body = { message: 'Are you OK?', userIds: [worker.id, farWorker.id], ...fields };
+    const answer = await manager.put(`/incidents/${incident.id}/check-ins/${id}`, body);
+    return { path: `/requests/${id}`, answer };
+  };
+  return { ...context, coManager, drivers, farWorker, request, addPeople, sendSecondCheckIn };
 }
 
 test("an incident check-in asks exactly the chosen people from the sender's teams", async () => {
@@ -62,4 +68,28 @@ test('a closed check-in says that it added nobody', async () => {
   const { manager, farWorker, request, addPeople } = await startCheckInScenario();
   await manager.patch(`/requests/${request.id}`, { action: 'close' });
   expect((await addPeople(manager, farWorker)).body.detail).toMatch(/nobody was added/);
+});
+
+test('a check-in under a new id joins the running one, with the marks that were queued behind it', async () => {
+  const { scenario, manager, farWorker, request, sendSecondCheckIn } = await startCheckInScenario();
+  const { path, answer } = await sendSecondCheckIn();
+  await scenario.expectAlerts([farWorker, 'request']);
+  await manager.put(`${path}/responses/${farWorker.id}`, { answer: 'ok' });
+  expect(answer.id).toBe(request.id);
+  expect(await readBoard(manager, request.id)).toMatchObject({ totalCount: 3, groups: { safe: [{}] } });
+});
+
+test('closing a check-in that has joined another leaves that one open', async () => {
+  const { scenario, manager, farWorker, request, sendSecondCheckIn } = await startCheckInScenario();
+  const { path } = await sendSecondCheckIn();
+  await scenario.expectAlerts([farWorker, 'request']);
+  await manager.patch(path, { action: 'close' });
+  expect((await manager.sync()).get('request', request.id).closedAt).toBeNull();
+});
+
+test('a second check-in with its own wording keeps its own board', async () => {
+  const { scenario, worker, farWorker, sendSecondCheckIn } = await startCheckInScenario();
+  const { answer } = await sendSecondCheckIn({ message: 'Has the water reached you?' });
+  await scenario.expectAlerts([worker, 'request'], [farWorker, 'request']);
+  expect(answer.message).toBe('Has the water reached you?');
 });

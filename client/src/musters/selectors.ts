@@ -46,8 +46,8 @@ function selectAskingRequests(
 ): TeamRequest[] {
   const alertedIds = new Set(alerts.filter(({ kind }) => kind === 'request').map(({ refId }) => refId));
   return requests.filter(
-    ({ id, closedAt, isBroadcasting, teamIds }) =>
-      !closedAt && (alertedIds.has(id) || (isBroadcasting && intersection(teamIds, user.teamIds).length > 0)),
+    ({ id, closedAt, broadcastTeamIds }) =>
+      !closedAt && (alertedIds.has(id) || intersection(broadcastTeamIds, user.teamIds).length > 0),
   );
 }
 

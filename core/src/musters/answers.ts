@@ -22,6 +22,7 @@ export interface AnswerSubmission {
   request: TeamRequest;
   subject: Pick<User, 'id' | 'displayName' | 'teamIds'>;
   rosterTeamIds: string[];
+  locatedAt?: string | null;
   author: Person;
   input: AnswerInput;
   issuedAt: string;
@@ -95,7 +96,7 @@ export function addAnswer(
   current: TeamResponse | undefined,
   submission: AnswerSubmission,
 ): { answer: Answer; opensHelpCall: boolean; response: TeamResponse } {
-  const { responseId, request, subject, rosterTeamIds } = submission;
+  const { responseId, request, subject, rosterTeamIds, locatedAt = null } = submission;
   const answer = createAnswer(current, submission);
   const history = [...(current?.history ?? []), answer];
   const effective = findEffectiveAnswer(history) ?? answer;
@@ -111,6 +112,7 @@ export function addAnswer(
     rosterTeamIds,
     fallbackManagerId: request.fallbackManagerId,
     isStanding: isStandingNotice(request),
+    locatedAt,
     ...current,
     ...effective,
     history,

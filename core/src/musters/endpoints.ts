@@ -10,6 +10,11 @@ const reachSchema = z.object({
   textCount: z
     .number()
     .describe('The SMS messages that go out if nobody answers in time, before any reminder'),
+  teamlessCount: z
+    .number()
+    .describe(
+      'For a caller who oversees all teams and names an area: the others in no team, who are left out',
+    ),
 });
 export type Reach = z.infer<typeof reachSchema>;
 

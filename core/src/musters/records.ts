@@ -8,6 +8,7 @@ import { LANGUAGES } from '../i18n';
 import { assemblyPointSchema } from '../places/records';
 import { defineRecord } from '../record-definition';
 import { getRoleTopic, getTeamManagersTopic, getTeamMembersTopic, getUserTopic, type Topic } from '../topics';
+import type { FrozenViewer } from '../viewer';
 
 /** The kinds that ask whether people are safe. A notice asks only to be read. */
 export const ROLL_CALL_KINDS = ['checkin', 'muster'] as const;
@@ -28,6 +29,9 @@ const fallbackManagerIdSchema = idSchema.nullable().default(null);
 /** Set while its notice is in force, which keeps the record in sync however old it is. */
 const isStandingSchema = z.boolean().default(false);
 
+/** When the positions that selected these people were read. Null if no position did. */
+const locatedAtSchema = timestampSchema.nullable().default(null);
+
 const musterPointSchema = assemblyPointSchema.pick({ id: true, name: true, lat: true, lng: true });
 export type MusterPoint = z.infer<typeof musterPointSchema>;
 
@@ -44,6 +48,8 @@ export const requestSchema = z.object({
   /** Whether `area` also takes those whose position is unknown. */
   includeUnknown: z.boolean().default(true),
   incidentId: idSchema.nullable(),
+  /** The ids of check-ins about the same incident that arrived while this one was open, and were added to it. */
+  mergedIds: z.array(idSchema).default([]),
   kind: z.enum(REQUEST_KINDS),
   message: z.string(),
   /** Each replaces `message` for the people who use that language. */
@@ -60,8 +66,8 @@ export const requestSchema = z.object({
   /** People on a roster who left its team while the request was open. Always redacted. */
   formerMemberIds: z.array(idSchema),
   fallbackManagerId: fallbackManagerIdSchema,
-  /** True while a large send raises its alerts. It asks all members of `teamIds`, so a phone need not wait. */
-  isBroadcasting: z.boolean().default(false),
+  /** While a large send raises its alerts, the teams all of whose members it asks. Their phones need not wait. */
+  broadcastTeamIds: z.array(idSchema).default([]),
   createdBy: idSchema,
   createdByName: z.string(),
   createdAt: timestampSchema,
@@ -78,6 +84,7 @@ export const rosterSchema = z.object({
   members: z.array(z.object({ userId: idSchema, name: z.string() })),
   fallbackManagerId: fallbackManagerIdSchema,
   isStanding: isStandingSchema,
+  locatedAt: locatedAtSchema,
   createdAt: timestampSchema,
 });
 export type Roster = z.infer<typeof rosterSchema>;
@@ -110,6 +117,7 @@ export const responseSchema = emergencySourceSchema.extend({
   rosterTeamIds: z.array(idSchema),
   fallbackManagerId: fallbackManagerIdSchema,
   isStanding: isStandingSchema,
+  locatedAt: locatedAtSchema,
   ...answerFields,
   /** In order of arrival. */
   history: z.array(answerSchema),
@@ -165,6 +173,11 @@ export function isOpenRollCall({ kind, closedAt }: TeamRequest): boolean {
   return kind !== 'notice' && closedAt === null;
 }
 
+/** Being asked by area reveals a position, which someone under duress must not learn after `frozenAt`. */
+function isLocatedAfter({ locatedAt }: Pick<Roster, 'locatedAt'>, { frozenAt }: FrozenViewer): boolean {
+  return locatedAt !== null && locatedAt > frozenAt;
+}
+
 function getBoardTopics(teamIds: string[], fallbackManagerId: string | null): Topic[] {
   const topics = teamIds.map(getTeamManagersTopic);
   return fallbackManagerId ? [...topics, getUserTopic(fallbackManagerId)] : topics;
@@ -174,6 +187,8 @@ export const musterRecords = {
   request: defineRecord({
     table: 'requests',
     schema: requestSchema,
+    // Clearing it would write to every socket again, and the value that they hold stays true of their users.
+    serverFields: ['broadcastTeamIds'],
     getTopics: ({ teamIds, formerMemberIds, fallbackManagerId }) => [
       ...teamIds.map(getTeamMembersTopic),
       ...getBoardTopics(teamIds, fallbackManagerId),
@@ -181,12 +196,14 @@ export const musterRecords = {
     ],
     // Returning the same object lets the live hub serialize it once for all sockets.
     redact: (request) => (request.formerMemberIds.length > 0 ? { ...request, formerMemberIds: [] } : request),
+    breaksRelease1: ({ kind }) => kind === 'notice',
     getCacheWindowStart: (request) => (isStandingNotice(request) ? null : request.createdAt),
   }),
   roster: defineRecord({
     table: 'rosters',
     schema: rosterSchema,
     getTopics: (roster) => getBoardTopics([roster.teamId], roster.fallbackManagerId),
+    isWithheld: isLocatedAfter,
     getCacheWindowStart: (roster) => (roster.isStanding ? null : roster.createdAt),
   }),
   response: defineRecord({
@@ -197,7 +214,10 @@ export const musterRecords = {
       ...getBoardTopics(response.rosterTeamIds, response.fallbackManagerId),
     ],
     redact: redactSource,
-    isWithheld: isOthersAlarm,
+    isWithheld: (response, viewer) =>
+      isOthersAlarm(response, viewer) ||
+      (response.userId !== viewer.userId && isLocatedAfter(response, viewer)),
+    breaksRelease1: ({ answer }) => answer === 'read',
     getCacheWindowStart: (response) =>
       response.isStanding || hasOpenHelpCall(response) ? null : response.at,
   }),

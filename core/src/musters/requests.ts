@@ -29,6 +29,7 @@ export function createRequest(
     area: input.area ?? null,
     includeUnknown: input.includeUnknown ?? true,
     incidentId: input.incidentId ?? null,
+    mergedIds: [],
     kind,
     message,
     translations: input.translations ?? {},
@@ -40,7 +41,7 @@ export function createRequest(
     assemblyPoints: assemblyPoints.map(toMusterPoint),
     formerMemberIds: input.formerMemberIds ?? [],
     fallbackManagerId: input.fallbackManagerId ?? null,
-    isBroadcasting: false,
+    broadcastTeamIds: [],
     createdBy: sender.id,
     createdByName: sender.displayName,
     createdAt,
@@ -85,6 +86,17 @@ export function canControlRequest(manager: Manager, request: TeamRequest): boole
   return request.createdBy === manager.userId
     ? managesRoster(manager, request)
     : isSubset(manager.managedTeamIds, request.teamIds);
+}
+
+/** The request with this id, or the check-in that it was merged into. */
+export function findRequest(
+  requests: readonly TeamRequest[],
+  id: string | undefined,
+): TeamRequest | undefined {
+  return (
+    requests.find(({ mergedIds }) => id !== undefined && mergedIds.includes(id)) ??
+    requests.find((request) => request.id === id)
+  );
 }
 
 /** A phone that is offline learns of an expiry only from `now`. */

@@ -123,6 +123,12 @@ export const sendMessages = defineMessages({
     es: '{count, plural, =0 {ningún SMS} other {hasta # SMS}}',
     ar: '{count, plural, =0 {لا رسائل نصية} other {رسائل نصية: حتى #}}',
   },
+  teamlessCount: {
+    en: 'not sent to {count, number} in no team',
+    fr: '{count, plural, one {non envoyé à # personne sans équipe} other {non envoyé à # personnes sans équipe}}',
+    es: '{count, plural, one {no se envía a # persona sin equipo} other {no se envía a # personas sin equipo}}',
+    ar: 'لن يُرسَل إلى من ليسوا في فريق ({count, number})',
+  },
   reachUnknown: {
     en: 'Who can be reached is not known yet',
     fr: 'On ne sait pas encore qui est joignable',

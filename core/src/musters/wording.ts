@@ -46,17 +46,19 @@ export function formatMemberNames(members: BoardMember[], t: Translate, { format
 
 /** "12 people · 1 cannot be reached · up to 3 texts", as far as it is known. */
 export function formatReach(
-  { recipientCount, unreachableCount, textCount }: Partial<Reach>,
+  { recipientCount, unreachableCount, textCount, teamlessCount = 0 }: Partial<Reach>,
   t: Translate,
 ): string {
   const people = recipientCount !== undefined && t(sendMessages.recipientCount, { count: recipientCount });
-  if (recipientCount === 0) return joinParts([people]);
+  const leftOut = teamlessCount > 0 && t(sendMessages.teamlessCount, { count: teamlessCount });
+  if (recipientCount === 0) return joinParts([people, leftOut]);
   if (unreachableCount === undefined || textCount === undefined)
     return joinParts([people, t(sendMessages.reachUnknown)]);
   return joinParts([
     people,
     t(sendMessages.unreachableCount, { count: unreachableCount }),
     t(sendMessages.textCount, { count: textCount }),
+    leftOut,
   ]);
 }
 

@@ -2,7 +2,7 @@ import type { TeamRequest } from '@safety/core/musters/records';
 import { union } from 'es-toolkit';
 import type { Transaction } from '../engine/writes/transaction';
 import { updateAlerts } from './fan-out';
-import { createRosters, listUnaskedIds } from './rosters';
+import { createRosters, listUnaskedIds, type RosterTimestamps } from './rosters';
 import { groupUsersByTeam, listMemberIds, type TeamMembers } from './team-members';
 
 /** The active ones of `userIds` whom `request` has not asked, under each of `teamIds` that they belong to. */
@@ -21,9 +21,9 @@ export async function addToRosters(
   tx: Transaction,
   request: TeamRequest,
   newcomers: TeamMembers[],
-  addedAt: string,
+  timestamps: RosterTimestamps,
 ): Promise<TeamRequest> {
-  await createRosters(tx, request, newcomers, addedAt);
+  await createRosters(tx, request, newcomers, timestamps);
   const teamIds = union(
     request.teamIds,
     newcomers.map(({ teamId }) => teamId),
@@ -31,9 +31,10 @@ export async function addToRosters(
   return tx.update('request', { ...request, teamIds });
 }
 
-/** Gives a notice to those of `userIds` who are in its teams and do not have it yet. */
-export async function addReaders(tx: Transaction, notice: TeamRequest, userIds: string[]): Promise<void> {
-  const newcomers = await findNewcomers(tx, notice, userIds, notice.audienceTeamIds);
+/** Gives a request to those of `userIds` who are in its teams and do not have it yet. */
+export async function addRecipients(tx: Transaction, request: TeamRequest, userIds: string[]): Promise<void> {
+  const newcomers = await findNewcomers(tx, request, userIds, request.audienceTeamIds);
   if (newcomers.length === 0) return;
-  await updateAlerts(tx, await addToRosters(tx, notice, newcomers, tx.timestamp), listMemberIds(newcomers));
+  const timestamps = { createdAt: tx.timestamp, locatedAt: request.area ? tx.timestamp : null };
+  await updateAlerts(tx, await addToRosters(tx, request, newcomers, timestamps), listMemberIds(newcomers));
 }

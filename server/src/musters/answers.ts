@@ -1,6 +1,6 @@
 import { addAnswer, wouldHideHelpCall, type AnswerInput } from '@safety/core/musters/answers';
 import { musterCommands } from '@safety/core/musters/commands';
-import { hasOpenHelpCall, type TeamRequest } from '@safety/core/musters/records';
+import { getResponseId, hasOpenHelpCall, type TeamRequest } from '@safety/core/musters/records';
 import { musterRefusals } from '@safety/core/musters/refusals';
 import { managesRoster } from '@safety/core/musters/requests';
 import { createFieldProblem, Problem } from '@safety/core/problem';
@@ -19,7 +19,8 @@ import {
 import type { Transaction } from '../engine/writes/transaction';
 import { assertAssemblyPointIsListed } from './assembly-points';
 import { endHelpCall, openHelpCall } from './help-calls';
-import { getRosterTeamIds, loadMemberships } from './rosters';
+import { requireRequest } from './load-request';
+import { getMembership, loadMemberships } from './rosters';
 
 /** Beyond this, a response accepts only the answers that open or end a call for help. */
 export const MAX_HISTORY_LENGTH = 50;
@@ -71,16 +72,18 @@ async function recordAnswer(
     params,
     body: input,
     prepared: pinEntry = {},
-    recordId: responseId,
+    recordId,
     issuedAt,
   }: CommandCall<AnswerParams, AnswerInput, PinEntry | undefined>,
 ): Promise<void> {
-  const { id: requestId, userId } = params;
-  const request = await tx.require('request', requestId);
+  const { userId } = params;
+  const request = await requireRequest(tx, params.id);
+  const requestId = request.id;
+  const responseId = requestId === params.id ? recordId : getResponseId(requestId, userId);
   const pinOccasion = { at: issuedAt, refId: requestId };
   // First, so that the duress PIN raises its alarm whatever else is wrong with the answer.
   if (pinEntry.pin !== undefined) await requirePin(tx, viewer, pinEntry, pinOccasion);
-  const rosterTeamIds = await getRosterTeamIds(tx, { requestId, userId });
+  const { rosterTeamIds, locatedAt } = await getMembership(tx, { requestId, userId });
   const isOwn = userId === viewer.userId;
   assertCanAnswer(viewer, request, userId, rosterTeamIds);
   assertAnswerFitsKind(request, input, isOwn);
@@ -91,7 +94,7 @@ async function recordAnswer(
   const author = toPerson(viewer);
   const current = await tx.get('response', responseId);
   if (current?.answer === 'read') return;
-  const submission = { responseId, request, subject, rosterTeamIds, author, input, issuedAt };
+  const submission = { responseId, request, subject, rosterTeamIds, locatedAt, author, input, issuedAt };
   const { answer, opensHelpCall, response } = addAnswer(current, submission);
   if (wouldHideHelpCall(answer, response)) throw new Problem('conflict', musterRefusals.reasonRequired);
 

@@ -23,6 +23,11 @@ const READ_WHEREABOUTS = prepareStatement<Whereabouts>(`
     LEFT JOIN LATERAL (SELECT * FROM presence WHERE org_id = $1 AND user_id = users.id LIMIT 1) AS presence ON true
   ) AS people`);
 
+/** When the positions that `viewer` sees at `timestamp` were read. */
+export function getLocatedAt({ frozenView }: Viewer, timestamp: string): string {
+  return frozenView?.frozenAt ?? timestamp;
+}
+
 /** Who gets a request reveals positions, so a sender under duress is served from their frozen copy. */
 export async function filterByArea(
   connection: Connection,

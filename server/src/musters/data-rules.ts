@@ -4,7 +4,8 @@ import type { Answer } from '@safety/core/musters/records';
 import { Problem } from '@safety/core/problem';
 import { CACHE_WINDOW_MS } from '@safety/core/record-definition';
 import { toTimestamp } from '@safety/core/time';
-import { sql } from 'kysely';
+import type { Viewer } from '@safety/core/viewer';
+import { sql, type RawBuilder } from 'kysely';
 import { matchSourceRows } from '../emergencies/source-visibility';
 import type { DataRules } from '../engine/feature';
 import {
@@ -13,10 +14,16 @@ import {
   downloadOwnRecords,
   ERASED_TEXT,
 } from '../engine/personal-data';
+import { removeTeamFromNotices } from './notices';
 import { closeRequest } from './update-request';
 
 function eraseReason<Value extends Answer>(answer: Value): Value {
   return { ...answer, reason: answer.reason && ERASED_TEXT };
+}
+
+/** The negation of `isLocatedAfter`, for a viewer under duress. */
+function matchLocatedRows(table: 'rosters' | 'responses', { frozenView }: Viewer): RawBuilder<unknown> {
+  return frozenView ? sql`(${sql.table(table)}.located_at > ${frozenView.frozenAt}) IS NOT TRUE` : sql`true`;
 }
 
 export const musterDataRules: DataRules = {
@@ -24,11 +31,13 @@ export const musterDataRules: DataRules = {
     request: ({ userId, teamIds, managedTeamIds }) =>
       sql`requests.team_ids && ${[...teamIds, ...managedTeamIds]}::uuid[] OR ${userId} = ANY(requests.former_member_ids)
         OR requests.fallback_manager_id = ${userId}`,
-    roster: ({ userId, managedTeamIds }) =>
-      sql`rosters.team_id = ANY(${managedTeamIds}::uuid[]) OR rosters.fallback_manager_id = ${userId}`,
+    roster: (viewer) =>
+      sql`(rosters.team_id = ANY(${viewer.managedTeamIds}::uuid[]) OR rosters.fallback_manager_id = ${viewer.userId})
+        AND ${matchLocatedRows('rosters', viewer)}`,
     response: (viewer) =>
-      sql`${matchSourceRows(viewer)} OR responses.roster_team_ids && ${viewer.managedTeamIds}::uuid[]
-        OR responses.fallback_manager_id = ${viewer.userId}`,
+      sql`(${matchSourceRows(viewer)} OR responses.roster_team_ids && ${viewer.managedTeamIds}::uuid[]
+        OR responses.fallback_manager_id = ${viewer.userId})
+        AND (responses.user_id = ${viewer.userId} OR ${matchLocatedRows('responses', viewer)})`,
     visitor: ({ userId, managedTeamIds }) =>
       sql`visitors.team_ids && ${managedTeamIds}::uuid[] OR visitors.fallback_manager_id = ${userId}`,
     requestTemplate: ({ role }) => sql`${TEAM_MANAGER_ROLES.includes(role)}`,
@@ -65,6 +74,7 @@ export const musterDataRules: DataRules = {
     async apply(tx, team) {
       const { orgId, id, name } = team;
       const fields = { name, managerIds: listSupervisorIds(team), deletedAt: tx.timestamp };
+      await removeTeamFromNotices(tx, id);
       // With their last team gone, nobody could close these afterwards.
       const openRequests = await tx.find('request', (query) =>
         query.where('closedAt', 'is', null).where(sql<boolean>`${id} = ANY(team_ids) AND NOT EXISTS (

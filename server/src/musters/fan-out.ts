@@ -3,6 +3,7 @@ import type { TeamRequest } from '@safety/core/musters/records';
 import { SECOND_MS, toTimestamp } from '@safety/core/time';
 import { uniq } from 'es-toolkit';
 import { NIL as NIL_UUID } from 'uuid';
+import { prepareStatement } from '../database/connection';
 import type { Engine } from '../engine/engine';
 import { handleDeadlines, type CommandHandler } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
@@ -11,9 +12,13 @@ import { listNextMemberIds } from './rosters';
 
 /** A request of up to this many people needs no further job. */
 export const MAX_INLINE_MEMBERS = 100;
-export const MEMBERS_PER_JOB = 500;
+export const MEMBERS_PER_JOB = 250;
 /** A fan-out that no caller has advanced for this long, as after a crash, continues by its deadline. */
 export const FAN_OUT_TIMEOUT_MS = SECOND_MS;
+
+const FIND_FAN_OUT = prepareStatement<{ id: string }>(`
+  SELECT id FROM request_fan_outs JOIN requests USING (org_id, id)
+  WHERE org_id = $1 AND (id = $2 OR $2 = ANY(merged_ids))`);
 
 async function saveProgress(
   tx: Transaction,
@@ -53,16 +58,18 @@ async function advanceFanOut(tx: Transaction, id: string, timeoutMs: number): Pr
     return true;
   }
   tx.remove('requestFanOut', fanOut);
-  tx.update('request', { ...request, isBroadcasting: false });
+  tx.update('request', { ...request, broadcastTeamIds: [] });
   return false;
 }
 
 export function createFanOutFinisher(engine: Engine): NonNullable<CommandHandler['finish']> {
   return async ({ orgId, recordId }) => {
-    let hasMore = (await engine.loadRecords(orgId, 'requestFanOut', [recordId])).length > 0;
-    while (hasMore)
+    const [fanOut] = await engine.database.runInOrgScope(orgId, (connection) =>
+      connection.execute(FIND_FAN_OUT, [orgId, recordId]),
+    );
+    for (let hasMore = true; fanOut && hasMore;)
       hasMore = await engine.writer.runTask(orgId, 'deadline', {
-        run: (tx) => advanceFanOut(tx, recordId, FAN_OUT_TIMEOUT_MS),
+        run: (tx) => advanceFanOut(tx, fanOut.id, FAN_OUT_TIMEOUT_MS),
       });
   };
 }

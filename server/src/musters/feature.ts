@@ -7,7 +7,7 @@ import { fanOutDeadlines } from './fan-out';
 import { addressFormerMembers, followRenames } from './follow-users';
 import { helpCallObservers } from './help-calls';
 import { createIncidentCheckInHandler, findIncidentIdsWithCheckIn } from './incident-check-ins';
-import { briefNewMembers, expireNotices } from './notices';
+import { addNewTeamsToNotices, briefNewMembers, expireNotices } from './notices';
 import { createPreviewEndpoint } from './preview';
 import { createSendHandler } from './send-requests';
 import { recordTeamDepartures } from './team-members';
@@ -46,6 +46,7 @@ export const createMustersFeature: FeatureFactory = (engine) => ({
     recordTeamDepartures,
     followAssemblyPoints,
     announceMusters,
+    addNewTeamsToNotices,
     briefNewMembers,
     textRequests,
   ],

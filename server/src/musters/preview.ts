@@ -1,13 +1,14 @@
-import { listAudienceTeamIds } from '@safety/core/musters/audience';
+import { listAudienceTeamIds, type Audience } from '@safety/core/musters/audience';
 import { musterEndpoints, type Reach } from '@safety/core/musters/endpoints';
 import { musterRefusals } from '@safety/core/musters/refusals';
 import { isPressing } from '@safety/core/musters/requests';
 import { Problem } from '@safety/core/problem';
 import { MINUTE_MS, toTimestamp } from '@safety/core/time';
+import type { Viewer } from '@safety/core/viewer';
 import { isSubset } from 'es-toolkit';
 import { getAddress, type AddressedUser } from '../channels/personal-channel';
 import { readUsableChannels, type CoverChannel } from '../channels/reachability';
-import { prepareStatement } from '../database/connection';
+import { prepareStatement, type Connection } from '../database/connection';
 import { handleEndpoint, type EndpointHandler } from '../engine/endpoint-handler';
 import type { Engine } from '../engine/engine';
 import { listAudienceIds } from './audience';
@@ -19,16 +20,27 @@ type Recipient = AddressedUser & { isSignedIn: boolean; isAppOpen: boolean };
 
 const READ_RECIPIENTS = prepareStatement<Recipient>(`
   SELECT push_id AS "pushId", phone, email, phone_lost_at AS "phoneLostAt", is_number_lost AS "isNumberLost",
-    EXISTS (SELECT FROM sessions WHERE org_id = $1 AND user_id = users.id AND NOT is_lost) AS "isSignedIn",
+    EXISTS (SELECT FROM sessions WHERE org_id = $1 AND user_id = users.id AND NOT is_lost AND NOT is_restricted) AS "isSignedIn",
     EXISTS (SELECT FROM presence WHERE org_id = $1 AND user_id = users.id AND last_contact_at > $3) AS "isAppOpen"
   FROM unnest($2::uuid[]) AS requested(id),
     LATERAL (SELECT * FROM users WHERE org_id = $1 AND id = requested.id AND active LIMIT 1) AS users`);
+
+const COUNT_TEAMLESS = prepareStatement<{ count: number }>(
+  "SELECT count(*) FROM users WHERE org_id = $1 AND id <> $2 AND active AND team_ids = '{}'",
+);
+
+/** Nobody oversees these people, although someone who oversees all teams would expect an area to include them. */
+async function countTeamless(connection: Connection, viewer: Viewer, { area }: Audience): Promise<number> {
+  if (!area || viewer.oversees !== 'all') return 0;
+  const [row] = await connection.execute(COUNT_TEAMLESS, [viewer.orgId, viewer.userId]);
+  return row?.count ?? 0;
+}
 
 function countReach(
   recipients: Recipient[],
   usableChannels: CoverChannel[],
   isTexted: (recipient: Recipient) => boolean,
-): Reach {
+): Omit<Reach, 'teamlessCount'> {
   const isReachable = (recipient: Recipient): boolean =>
     (recipient.isSignedIn && recipient.isAppOpen) ||
     (usableChannels.includes('push') && getAddress(recipient, 'push') !== null) ||
@@ -55,7 +67,8 @@ export function createPreviewEndpoint(engine: Engine): EndpointHandler {
       (isPressing(body) || !recipient.isSignedIn);
     return engine.database.runInOrgScope(orgId, async (connection) => {
       const userIds = await listAudienceIds(connection, viewer, body, now);
-      const [recipients, usableChannels] = await Promise.all([
+      const [teamlessCount, recipients, usableChannels] = await Promise.all([
+        countTeamless(connection, viewer, body),
         connection.execute(READ_RECIPIENTS, [orgId, userIds, toTimestamp(now - OPEN_APP_CONTACT_MS)]),
         readUsableChannels(connection, orgId, {
           hasChannel: engine.hasChannel,
@@ -63,7 +76,7 @@ export function createPreviewEndpoint(engine: Engine): EndpointHandler {
           now,
         }),
       ]);
-      return countReach(recipients, usableChannels, isTexted);
+      return { ...countReach(recipients, usableChannels, isTexted), teamlessCount };
     });
   });
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { isStandingNotice, type TeamRequest } from '@safety/core/musters/records';
+import { isStandingNotice, type Roster, type TeamRequest } from '@safety/core/musters/records';
 import { formatUnquotedArray, prepareStatement, type Connection } from '../database/connection';
 import type { BatchCache, ReadTransaction, Transaction } from '../engine/writes/transaction';
 import type { TeamMembers } from './team-members';
@@ -9,16 +9,22 @@ interface MembershipKey {
   userId: string;
 }
 
-const INSERT_MEMBERSHIPS = prepareStatement(`
-  INSERT INTO roster_memberships (org_id, request_id, team_id, user_id)
-  SELECT $1, $2, $3, id FROM (SELECT DISTINCT unnest($4::uuid[]) AS id ORDER BY 1) AS member`);
+export type RosterTimestamps = Pick<Roster, 'createdAt' | 'locatedAt'>;
 
-const READ_MEMBERSHIPS = prepareStatement<MembershipKey & { teamIds: string[] }>(`
-  SELECT requested.*, ARRAY(
-    SELECT team_id FROM roster_memberships
+interface Membership extends Pick<Roster, 'locatedAt'> {
+  /** The teams on whose rosters the user is; empty if the request did not ask them. */
+  rosterTeamIds: string[];
+}
+
+const INSERT_MEMBERSHIPS = prepareStatement(`
+  INSERT INTO roster_memberships (org_id, request_id, team_id, located_at, user_id)
+  SELECT $1, $2, $3, $4, id FROM (SELECT DISTINCT unnest($5::uuid[]) AS id ORDER BY 1) AS member`);
+
+const READ_MEMBERSHIPS = prepareStatement<MembershipKey & Membership>(`
+  SELECT requested.*, membership.* FROM unnest($2::uuid[], $3::uuid[]) AS requested("requestId", "userId"), LATERAL (
+    SELECT coalesce(array_agg(team_id), '{}') AS "rosterTeamIds", min(located_at) AS "locatedAt" FROM roster_memberships
     WHERE org_id = $1 AND request_id = requested."requestId" AND user_id = requested."userId"
-  ) AS "teamIds"
-  FROM unnest($2::uuid[], $3::uuid[]) AS requested("requestId", "userId")`);
+  ) AS membership`);
 
 const LIST_UNASKED_IDS = prepareStatement<{ id: string }>(`
   SELECT id FROM unnest($3::uuid[]) AS candidate(id)
@@ -32,8 +38,8 @@ const LIST_MEMBERSHIPS = prepareStatement<MembershipKey>(`
   SELECT request_id AS "requestId", user_id AS "userId" FROM roster_memberships
   WHERE org_id = $1 AND user_id = ANY($2) AND request_id = ANY (ARRAY(SELECT id FROM requests WHERE org_id = $1))`);
 
-/** Team ids by request id and user id, filled by `loadMemberships`. */
-const LOADED_MEMBERSHIPS: BatchCache<Map<string, string[]>> = {
+/** By request id and user id, filled by `loadMemberships`. */
+const LOADED_MEMBERSHIPS: BatchCache<Map<string, Membership>> = {
   dependsOn: ['roster'],
   load: () => Promise.resolve(new Map()),
 };
@@ -42,12 +48,12 @@ export async function createRosters(
   tx: Transaction,
   request: TeamRequest,
   teams: TeamMembers[],
-  createdAt: string,
+  { createdAt, locatedAt }: RosterTimestamps,
 ): Promise<void> {
   const { id: requestId, orgId, fallbackManagerId } = request;
   const inserts = teams.map(({ teamId, members }) => ({
     statement: INSERT_MEMBERSHIPS,
-    values: [orgId, requestId, teamId, formatUnquotedArray(members.map(({ userId }) => userId))],
+    values: [orgId, requestId, teamId, locatedAt, formatUnquotedArray(members.map(({ userId }) => userId))],
   }));
   await tx.writeSql((connection) => connection.executeAll(inserts));
   const sharedFields = {
@@ -55,6 +61,7 @@ export async function createRosters(
     requestId,
     fallbackManagerId,
     isStanding: isStandingNotice(request),
+    locatedAt,
     createdAt,
   };
   for (const team of teams) tx.insert('roster', { id: randomUUID(), ...sharedFields, ...team });
@@ -64,20 +71,19 @@ export async function createRosters(
 export async function loadMemberships(
   tx: Transaction,
   keys: MembershipKey[],
-): Promise<Map<string, string[]>> {
+): Promise<Map<string, Membership>> {
   const memberships = await tx.getCached(LOADED_MEMBERSHIPS);
   const missingKeys = keys.filter(({ requestId, userId }) => !memberships.has(requestId + userId));
   if (missingKeys.length === 0) return memberships;
   const values = [tx.orgId, missingKeys.map((key) => key.requestId), missingKeys.map((key) => key.userId)];
   const rows = await tx.readSql((connection) => connection.execute(READ_MEMBERSHIPS, values));
-  for (const { requestId, userId, teamIds } of rows) memberships.set(requestId + userId, teamIds);
+  for (const row of rows) memberships.set(row.requestId + row.userId, row);
   return memberships;
 }
 
-/** The teams on whose rosters the user is; empty if the request did not ask them. */
-export async function getRosterTeamIds(tx: Transaction, key: MembershipKey): Promise<string[]> {
+export async function getMembership(tx: Transaction, key: MembershipKey): Promise<Membership> {
   const memberships = await loadMemberships(tx, [key]);
-  return memberships.get(key.requestId + key.userId) ?? [];
+  return memberships.get(key.requestId + key.userId) ?? { rosterTeamIds: [], locatedAt: null };
 }
 
 /** Those of `userIds` who are on none of the request's rosters. */

@@ -10,7 +10,7 @@ import type { Engine } from '../engine/engine';
 import { handleCommand, type CommandCall, type CommandHandler } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
 import { requireMusterPoints } from './assembly-points';
-import { listAudienceIds } from './audience';
+import { getLocatedAt, listAudienceIds } from './audience';
 import { createFanOutFinisher, MAX_INLINE_MEMBERS, updateAlerts } from './fan-out';
 import { createRosters } from './rosters';
 import {
@@ -24,10 +24,18 @@ import {
 
 type SendBody = z.output<typeof musterCommands.sendRequest.body>;
 
+interface SendOptions {
+  /** The teams all of whose members are asked. */
+  wholeTeamIds: string[];
+  /** Whether the people were selected by their positions. */
+  isLocated: boolean;
+  isClosingQueued?: boolean;
+}
+
 export async function openRequest(
   tx: Transaction,
   viewer: Viewer,
-  input: Omit<NewRequest, 'teamIds'> & { asksWholeTeams: boolean; isClosingQueued?: boolean },
+  input: Omit<NewRequest, 'teamIds'> & SendOptions,
   teams: TeamMembers[],
 ): Promise<void> {
   const teamIds = teams.map(({ teamId }) => teamId);
@@ -35,10 +43,11 @@ export async function openRequest(
   const memberIds = listMemberIds(teams);
   // A request that is over when it arrives calls nobody to action. Its closing raises the alerts, as ended ones.
   const isOver = input.isClosingQueued === true || !isInForce(request, tx.now);
-  const isBroadcasting = !isOver && input.asksWholeTeams && memberIds.length > MAX_INLINE_MEMBERS;
+  const broadcastTeamIds = !isOver && memberIds.length > MAX_INLINE_MEMBERS ? input.wholeTeamIds : [];
+  const locatedAt = input.isLocated ? getLocatedAt(viewer, tx.timestamp) : null;
 
-  await createRosters(tx, request, teams, request.createdAt);
-  tx.insert('request', { ...request, isBroadcasting });
+  await createRosters(tx, request, teams, { createdAt: request.createdAt, locatedAt });
+  tx.insert('request', { ...request, broadcastTeamIds });
   if (!isOver) await updateAlerts(tx, request, memberIds);
 }
 
@@ -46,6 +55,13 @@ export async function openRequest(
 function selectAreaMembers(teams: TeamMembers[], userIds: Set<string>): TeamMembers[] {
   const areaTeams = filterMembers(teams, (userId) => userIds.has(userId));
   return areaTeams.length > 0 ? areaTeams : teams.map(({ teamId }) => ({ teamId, members: [] }));
+}
+
+function listWholeTeamIds(selectedTeams: TeamMembers[], wholeTeams: TeamMembers[]): string[] {
+  const memberCounts = new Map(wholeTeams.map(({ teamId, members }) => [teamId, members.length]));
+  return selectedTeams
+    .filter(({ teamId, members }) => members.length === memberCounts.get(teamId))
+    .map(({ teamId }) => teamId);
 }
 
 async function sendRequest(
@@ -91,7 +107,8 @@ async function sendRequest(
       assemblyPoints,
       formerMemberIds: leaverIds.length > 0 ? intersection(listMemberIds(teams), leaverIds) : [],
       fallbackManagerId: hasDeletedTeam ? viewer.userId : null,
-      asksWholeTeams: !body.area,
+      wholeTeamIds: listWholeTeamIds(teams, wholeTeams),
+      isLocated: body.area !== undefined,
       createdAt,
     },
     teams,

@@ -1,20 +1,23 @@
 import { musterCommands } from '@safety/core/musters/commands';
 import { isSafeMark, undoMarks } from '@safety/core/musters/marks';
-import type { TeamResponse } from '@safety/core/musters/records';
+import { getResponseId, type TeamResponse } from '@safety/core/musters/records';
 import { musterRefusals } from '@safety/core/musters/refusals';
 import { managesRoster, wasOpenAt } from '@safety/core/musters/requests';
 import { Problem } from '@safety/core/problem';
 import { saveFrozenCopy } from '../emergencies/coerced-actions';
 import { handleCommand } from '../engine/writes/handlers';
 import { openHelpCall } from './help-calls';
+import { requireRequest } from './load-request';
 import { remindMember } from './member-alerts';
-import { getRosterTeamIds } from './rosters';
+import { getMembership } from './rosters';
 
 /** It takes no PIN and also applies under duress, because it can only raise concern for someone. */
 export const undoMark = handleCommand(musterCommands.undoMark, {
-  async run(tx, { viewer, params: { id: requestId, userId }, recordId, issuedAt }) {
-    const request = await tx.require('request', requestId);
-    if (!managesRoster(viewer, request, await getRosterTeamIds(tx, { requestId, userId })))
+  async run(tx, { viewer, params: { id, userId }, issuedAt }) {
+    const request = await requireRequest(tx, id);
+    const recordId = getResponseId(request.id, userId);
+    const { rosterTeamIds } = await getMembership(tx, { requestId: request.id, userId });
+    if (!managesRoster(viewer, request, rosterTeamIds))
       throw new Problem('forbidden', musterRefusals.notOnRoster);
     const current = await tx.get('response', recordId);
     if (!current) return;

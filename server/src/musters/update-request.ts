@@ -8,13 +8,14 @@ import type { Engine } from '../engine/engine';
 import { handleCommand, type CommandHandler } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
 import { createFanOutFinisher, updateAllAlerts } from './fan-out';
+import { requireRequest } from './load-request';
 
 export async function requireControlledRequest(
   tx: Transaction,
   viewer: Viewer,
   id: string,
 ): Promise<TeamRequest> {
-  const request = await tx.requireVisible(viewer, 'request', id);
+  const request = await tx.requireVisible(viewer, 'request', (await requireRequest(tx, id)).id);
   if (!canControlRequest(viewer, request))
     throw new Problem('forbidden', 'This request also went to people whom you do not manage.');
   return request;
@@ -35,6 +36,8 @@ export function createUpdateHandler(engine: Engine): CommandHandler {
   return handleCommand(musterCommands.updateRequest, {
     async run(tx, { viewer, params, body, issuedAt }) {
       const request = await requireControlledRequest(tx, viewer, params.id);
+      // The caller closed their own board, and has not seen the others whom this check-in awaits.
+      if (body.action === 'close' && request.id !== params.id) return;
       if (body.action === 'close') await closeRequest(tx, request, issuedAt);
       else if (request.closedAt) throw new Problem('conflict', musterRefusals.closedBeforeReminder);
       else if (canRemind(request, tx.now) && !body.isClosingQueued)

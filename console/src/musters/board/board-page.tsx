@@ -2,6 +2,7 @@ import { Button } from '@mantine/core';
 import { useBoard, useManagedRequests } from '@safety/client/musters/hooks';
 import { useHasSynced } from '@safety/client/react/session-hooks';
 import type { TeamRequest } from '@safety/core/musters/records';
+import { findRequest } from '@safety/core/musters/requests';
 import { SearchX } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link, useParams } from 'react-router';
@@ -45,7 +46,7 @@ function RollCallBoard({ request }: { request: TeamRequest }): ReactNode {
 
 export function BoardPage(): ReactNode {
   const { requestId } = useParams();
-  const request = useManagedRequests().find(({ id }) => id === requestId);
+  const request = findRequest(useManagedRequests(), requestId);
   const hasSynced = useHasSynced('people');
   if (request?.kind === 'notice') return <NoticeBoard key={request.id} notice={request} />;
   if (request) return <RollCallBoard key={request.id} request={request} />;

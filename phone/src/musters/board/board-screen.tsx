@@ -1,5 +1,5 @@
 import { useBoard, useManagerScope } from '@safety/client/musters/hooks';
-import { useRecord } from '@safety/client/react/record-hooks';
+import { useRecords } from '@safety/client/react/record-hooks';
 import {
   BOARD_GROUPS,
   getLateAnswer,
@@ -10,7 +10,7 @@ import {
 } from '@safety/core/musters/board';
 import { boardGroupLabels, boardMessages } from '@safety/core/musters/messages';
 import type { TeamRequest, Visitor } from '@safety/core/musters/records';
-import { canControlRequest } from '@safety/core/musters/requests';
+import { canControlRequest, findRequest } from '@safety/core/musters/requests';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { RefusedWrites } from '../../outbox/refused-writes';
@@ -34,7 +34,7 @@ import { MemberSheet } from './member-sheet';
 import { VisitorSheet } from './visitor-sheet';
 
 export function BoardScreen({ route }: ScreenProps<'MusterBoard'>): ReactNode {
-  const request = useRecord('request', route.params.requestId);
+  const request = findRequest(useRecords('request'), route.params.requestId);
   if (!request) return <MissingRequestScreen requestId={route.params.requestId} />;
   if (request.kind === 'notice') return <NoticeBoard key={request.id} notice={request} />;
   return <BoardContent key={request.id} request={request} />;
