@@ -110,6 +110,9 @@ test("axe finds nothing serious on a manager's screens, in the dark theme", asyn
   await auditTab('Team');
   await auditAndClose('Send check-in');
   await auditAndClose('Start muster');
+  await auditButton('Send notice');
+  await auditAndClose(/^Teams/, 'Teams');
+  await clickButton(/^Back$/);
   await auditAndClose('Check-ins and musters');
   await auditButton('Fire alarm', 'Muster board');
   await auditAndClose('Add visitor');

@@ -124,7 +124,7 @@ export const sendMessages = defineMessages({
     ar: '{count, plural, =0 {لا رسائل نصية} other {رسائل نصية: حتى #}}',
   },
   teamlessCount: {
-    en: 'not sent to {count, number} in no team',
+    en: '{count, plural, one {# person in no team is} other {# people in no team are}} left out',
     fr: '{count, plural, one {non envoyé à # personne sans équipe} other {non envoyé à # personnes sans équipe}}',
     es: '{count, plural, one {no se envía a # persona sin equipo} other {no se envía a # personas sin equipo}}',
     ar: 'لن يُرسَل إلى من ليسوا في فريق ({count, number})',

@@ -29,7 +29,7 @@ export const mustersFeature: PhoneFeature = {
     RequestResponse: { title: messages.openRequests, component: ResponseScreen },
   },
   notices: [OwnRequestNotice, UnreadNoticeBanner],
-  safetySections: [hideWhileLocked(OwnNotices), OpenRequests],
+  safetySections: [OpenRequests, hideWhileLocked(OwnNotices)],
   alertRoutes: { request: ({ refId }) => ({ screen: 'RequestResponse', params: { requestId: refId } }) },
   alertIcons: { request: Megaphone },
   describeWrite: describeMusterWrite,

@@ -17,7 +17,7 @@ import { Row, RowGroup } from '../ui/row';
 import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 import { messages } from './messages';
-import { RequestDetails } from './request-summary';
+import { MAX_MESSAGE_LINES, RequestDetails } from './request-summary';
 import { useOpenRequests } from './use-own-requests';
 
 const ANSWER_TONES = { ok: 'safe', help: 'danger', read: 'neutral' } as const;
@@ -45,6 +45,7 @@ export function OwnRequestRow({ request, response }: OwnRequest): ReactNode {
   return (
     <Row
       title={getLocalMessage(request, useLanguage())}
+      maxTitleLines={MAX_MESSAGE_LINES}
       onPress={() => openRoute({ screen: 'RequestResponse', params: { requestId: request.id } })}
     >
       <RequestDetails request={request}>

@@ -23,6 +23,9 @@ import { Text, type TextProps } from '../ui/text';
 import { describeMusterWrite } from './describe-write';
 import { messages } from './messages';
 
+/** In a row. A whole briefing would fill a small screen. */
+export const MAX_MESSAGE_LINES = 4;
+
 const KIND_ICONS = { notice: Megaphone, checkin: UserCheck, muster: Flag };
 
 interface RequestProps {

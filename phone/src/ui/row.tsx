@@ -8,6 +8,8 @@ import { createStyles, DISABLED_STYLE, SPACING, TOUCH_TARGET, type ContentColor 
 
 export interface RowContentProps {
   title: string;
+  /** Truncates a long title. Only for a row that opens the whole text. */
+  maxTitleLines?: number;
   subtitle?: string;
   /** Short text at the end of the row. */
   value?: string;
@@ -54,6 +56,7 @@ export function PressableRow(props: Omit<PressableProps, 'style'>): ReactNode {
 
 export function RowContent({
   title,
+  maxTitleLines,
   subtitle,
   value,
   icon,
@@ -68,7 +71,9 @@ export function RowContent({
       {leading}
       {icon && <Icon icon={icon} color={iconColor} />}
       <View style={styles.texts}>
-        <Text variant="strong">{title}</Text>
+        <Text variant="strong" numberOfLines={maxTitleLines}>
+          {title}
+        </Text>
         {subtitle !== undefined && (
           <Text variant="small" color="secondary">
             {subtitle}

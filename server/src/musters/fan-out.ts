@@ -3,12 +3,12 @@ import type { TeamRequest } from '@safety/core/musters/records';
 import { SECOND_MS, toTimestamp } from '@safety/core/time';
 import { uniq } from 'es-toolkit';
 import { NIL as NIL_UUID } from 'uuid';
+import { getChannelSettings } from '../channels/channel-settings';
 import { prepareStatement } from '../database/connection';
 import type { Engine } from '../engine/engine';
 import { handleDeadlines, type CommandHandler } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
 import { updateMemberAlerts } from './member-alerts';
-import { listNextMemberIds } from './rosters';
 
 /** A request of up to this many people needs no further job. */
 export const MAX_INLINE_MEMBERS = 100;
@@ -19,6 +19,24 @@ export const FAN_OUT_TIMEOUT_MS = SECOND_MS;
 const FIND_FAN_OUT = prepareStatement<{ id: string }>(`
   SELECT id FROM request_fan_outs JOIN requests USING (org_id, id)
   WHERE org_id = $1 AND (id = $2 OR $2 = ANY(merged_ids))`);
+
+// In order of id, from after the fan-out's position if `$4`. A person is repeated for each of their teams.
+const LIST_ROSTER_MEMBER_IDS = prepareStatement<{ id: string }>(`
+  SELECT user_id AS id FROM roster_memberships
+  WHERE org_id = $1 AND request_id = $2 AND user_id > coalesce(
+    (SELECT last_user_id FROM request_fan_outs WHERE $4 AND org_id = $1 AND id = $2), '${NIL_UUID}')
+  ORDER BY user_id LIMIT $3`);
+
+async function listRosterMemberIds(
+  tx: Transaction,
+  requestId: string,
+  { limit, isResuming }: { limit: number; isResuming: boolean },
+): Promise<string[]> {
+  const members = await tx.readSql((connection) =>
+    connection.execute(LIST_ROSTER_MEMBER_IDS, [tx.orgId, requestId, limit, isResuming]),
+  );
+  return members.map(({ id }) => id);
+}
 
 async function saveProgress(
   tx: Transaction,
@@ -42,14 +60,23 @@ export async function updateAlerts(tx: Transaction, request: TeamRequest, userId
 }
 
 export async function updateAllAlerts(tx: Transaction, request: TeamRequest): Promise<void> {
-  await updateAlerts(tx, request, await listNextMemberIds(tx, request.id, NIL_UUID, MAX_INLINE_MEMBERS + 1));
+  const userIds = await listRosterMemberIds(tx, request.id, {
+    limit: MAX_INLINE_MEMBERS + 1,
+    isResuming: false,
+  });
+  await updateAlerts(tx, request, userIds);
 }
 
 /** Resolves to whether members remain. */
 async function advanceFanOut(tx: Transaction, id: string, timeoutMs: number): Promise<boolean> {
-  const [fanOut, request] = await Promise.all([tx.get('requestFanOut', id), tx.require('request', id)]);
+  // One round trip, which includes the settings that `textRequests` will need.
+  const [fanOut, request, userIds] = await Promise.all([
+    tx.get('requestFanOut', id),
+    tx.require('request', id),
+    listRosterMemberIds(tx, id, { limit: MEMBERS_PER_JOB, isResuming: true }),
+    getChannelSettings(tx),
+  ]);
   if (!fanOut) return false;
-  const userIds = await listNextMemberIds(tx, id, fanOut.lastUserId, MEMBERS_PER_JOB);
   await updateMemberAlerts(tx, request, uniq(userIds));
 
   const lastOfFullJob = userIds[MEMBERS_PER_JOB - 1];

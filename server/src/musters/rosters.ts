@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isStandingNotice, type Roster, type TeamRequest } from '@safety/core/musters/records';
 import { formatUnquotedArray, prepareStatement, type Connection } from '../database/connection';
-import type { BatchCache, ReadTransaction, Transaction } from '../engine/writes/transaction';
+import type { BatchCache, Transaction } from '../engine/writes/transaction';
 import type { TeamMembers } from './team-members';
 
 interface MembershipKey {
@@ -29,10 +29,6 @@ const READ_MEMBERSHIPS = prepareStatement<MembershipKey & Membership>(`
 const LIST_UNASKED_IDS = prepareStatement<{ id: string }>(`
   SELECT id FROM unnest($3::uuid[]) AS candidate(id)
   WHERE (SELECT true FROM roster_memberships WHERE org_id = $1 AND request_id = $2 AND user_id = id LIMIT 1) IS NULL`);
-
-const LIST_NEXT_MEMBER_IDS = prepareStatement<{ id: string }>(`
-  SELECT user_id AS id FROM roster_memberships WHERE org_id = $1 AND request_id = $2 AND user_id > $3
-  ORDER BY user_id LIMIT $4`);
 
 const LIST_MEMBERSHIPS = prepareStatement<MembershipKey>(`
   SELECT request_id AS "requestId", user_id AS "userId" FROM roster_memberships
@@ -93,19 +89,6 @@ export async function listUnaskedIds(
   userIds: string[],
 ): Promise<string[]> {
   return (await connection.execute(LIST_UNASKED_IDS, [orgId, id, userIds])).map((user) => user.id);
-}
-
-/** In order of id, from after `lastUserId`. A person is repeated for each of their teams. */
-export async function listNextMemberIds(
-  tx: ReadTransaction,
-  requestId: string,
-  lastUserId: string,
-  limit: number,
-): Promise<string[]> {
-  const members = await tx.readSql((connection) =>
-    connection.execute(LIST_NEXT_MEMBER_IDS, [tx.orgId, requestId, lastUserId, limit]),
-  );
-  return members.map(({ id }) => id);
 }
 
 export function listMemberships(tx: Transaction, userIds: string[]): Promise<MembershipKey[]> {

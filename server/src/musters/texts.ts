@@ -14,7 +14,7 @@ import { isInForce, isPressing } from '@safety/core/musters/requests';
 import { CACHE_WINDOW_MS } from '@safety/core/record-definition';
 import { textMessages } from '@safety/core/texts/messages';
 import { toTimestamp } from '@safety/core/time';
-import { sortBy } from 'es-toolkit';
+import { partition, sortBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { composeAlertMessage } from '../alerts/alert-composer';
 import { getChannelSettings } from '../channels/channel-settings';
@@ -85,6 +85,20 @@ export const requestComposer: MessageComposer = {
   },
 };
 
+/** A push token belongs to a session, so only the users without one cost a query. */
+async function findSignedInIds(tx: ReadTransaction, userIds: string[]): Promise<Set<string>> {
+  const [withToken, withoutToken] = partition(
+    await tx.getMany('user', userIds),
+    ({ pushId }) => pushId !== null,
+  );
+  const values = [tx.orgId, formatUnquotedArray(withoutToken.map(({ id }) => id))];
+  const withSession =
+    withoutToken.length > 0
+      ? await tx.readSql((connection) => connection.execute(LIST_SIGNED_IN_IDS, values))
+      : [];
+  return new Set([...withToken, ...withSession].map(({ id }) => id));
+}
+
 /**
  * Someone who is signed in nowhere has no app to answer in, so they are texted every request at once. The others
  * are texted only if they leave a pressing one unanswered. Texts to thousands take minutes, so they go last.
@@ -94,11 +108,10 @@ export const textRequests = observeRecords('alert', async (tx, changes) => {
     current?.kind === 'request' && current.notifiedAt !== previous?.notifiedAt ? [current] : [],
   );
   if (alerts.length === 0 || !(await isChannelSetUp(tx, 'sms'))) return;
-  const recipientIds = formatUnquotedArray(alerts.map(({ recipientId }) => recipientId));
-  const signedInUsers = await tx.readSql((connection) =>
-    connection.execute(LIST_SIGNED_IN_IDS, [tx.orgId, recipientIds]),
+  const signedInIds = await findSignedInIds(
+    tx,
+    alerts.map(({ recipientId }) => recipientId),
   );
-  const signedInIds = new Set(signedInUsers.map(({ id }) => id));
   await enqueueMessages(
     tx,
     alerts

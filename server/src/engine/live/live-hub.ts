@@ -3,6 +3,7 @@ import { SOCKET_CLOSE_CODES, type LiveHello } from '@safety/core/protocol/sync';
 import type { Clock } from '@safety/core/time';
 import type { Viewer } from '@safety/core/viewer';
 import { EventEmitter } from 'node:events';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { WebSocket } from '@fastify/websocket';
 import { prepareStatement } from '../../database/connection';
 import type { Database } from '../../database/database';
@@ -10,6 +11,7 @@ import type { Claims } from '../auth/tokens';
 import type { Head, LogEntry } from '../changes/change-log';
 import { createCoalescer } from '../coalescer';
 import { OrgFeed, type SignalItem } from './org-feed';
+import { SOCKETS_PER_TURN } from './send-scheduler';
 import { Subscriber, type SubscriberDependencies } from './subscriber';
 
 /** Per process. */
@@ -93,10 +95,16 @@ export class LiveHub extends EventEmitter<{ contact: [Viewer] }> {
     this.#feeds.get(orgId)?.sendSignal(signal, items);
   }
 
-  sendHeartbeats(): void {
+  /** In short turns of the event loop, because an SOS would wait for thousands of writes. */
+  async sendHeartbeats(): Promise<void> {
     const now = this.clock.getTime();
+    let sentCount = 0;
     for (const feed of this.#feeds.values()) {
-      for (const subscriber of feed.subscribers) subscriber.sendHeartbeat(feed.head, now);
+      for (const subscriber of feed.subscribers) {
+        subscriber.sendHeartbeat(feed.head, now);
+        sentCount += 1;
+        if (sentCount % SOCKETS_PER_TURN === 0) await yieldToEventLoop();
+      }
     }
   }
 
