@@ -2,6 +2,7 @@ import { createAccountsFeature } from './accounts/feature';
 import { createSecondFactorFeature } from './accounts/second-factor/feature';
 import { createAdministrationFeature } from './administration/feature';
 import { createAlertsFeature } from './alerts/feature';
+import { createArchiveFeature } from './archive/feature';
 import { createCasesFeature } from './cases/feature';
 import { createChannelsFeature } from './channels/feature';
 import type { PushSender } from './channels/push';
@@ -70,5 +71,6 @@ export function createFeatures(engine: Engine, pushSender: PushSender | null): F
     createPrivacyFeature(engine),
     createTrackersFeature(engine),
     createVoiceFeature(engine),
+    createArchiveFeature(engine),
   ];
 }

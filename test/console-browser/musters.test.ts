@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { test } from 'vitest';
+import { startArchivedMusterScenario } from '../archive/archive-scenario';
 import { CURFEW, FAR_AWAY, IN_CITY, readNotice } from '../musters/notice-scenario';
 import { startStandardScenario } from '../support/scenario';
 import { clickButton, fillFields, pickOption, submitDialog } from './support/actions';
@@ -157,4 +158,13 @@ test('a manager saves a curfew as a template, sends it to an area and sees who h
   await readNotice(worker, { path: `/requests/${refId}` });
   await expect(page.getByRole('group', { name: 'Read', exact: true })).toContainText('1/1');
   await expectAccessible(page);
+});
+
+test('a board that has left sync is read from the server', async () => {
+  const { scenario, manager } = await startArchivedMusterScenario();
+  const page = await openConsole(scenario, manager, { path: '/musters' });
+  await expect(page.getByRole('row', { name: /Fire alarm/ })).toContainText('1/2');
+
+  await page.getByRole('link', { name: /^Muster · Field team/ }).click();
+  await expect(getHeadcount(page)).toContainText('1/2');
 });

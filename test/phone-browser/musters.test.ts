@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { test } from 'vitest';
+import { startArchivedMusterScenario } from '../archive/archive-scenario';
 import { DURESS_PIN, raiseSos, SAFE_PIN, setPins } from '../emergencies/support';
 import { startMusterScenario } from '../musters/muster-scenario';
 import { startStandardScenario } from '../support/scenario';
@@ -232,4 +233,15 @@ test('a worker is told that they count as safe only once their SOS has ended, ev
   await worker.patch(sos.path, { action: 'resolve', pin: DURESS_PIN });
   await expect(getVisibleText(page, 'You are counted as safe')).toBeVisible();
   await scenario.expectAlertKindsAmong('sos', 'duress');
+});
+
+test('a board that has left sync is read from the server', async () => {
+  const { scenario, manager } = await startArchivedMusterScenario();
+  const { page } = await openTab(scenario, manager, 'Team');
+  await getButton(page, 'Notices, check-ins and musters').click();
+  await getButton(page, /^Fire alarm.*1\/2/).click();
+
+  await expect(page.getByText(/^Accounted for\s*1\/2/)).toBeVisible();
+  await getButton(page, /^Wes Worker/).click();
+  await expect(page.getByRole('dialog')).toContainText('Answers');
 });

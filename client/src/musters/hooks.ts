@@ -1,3 +1,4 @@
+import type { RollCallRecords } from '@safety/core/archive/endpoints';
 import {
   findOutrankingAlarm,
   listPersonAlarms,
@@ -6,7 +7,7 @@ import {
 } from '@safety/core/musters/alarms';
 import { buildBoard, listBoardMembers, type Board, type BoardMember } from '@safety/core/musters/board';
 import { buildReadership, type Readership } from '@safety/core/musters/readership';
-import type { TeamRequest, TeamResponse } from '@safety/core/musters/records';
+import type { Roster, TeamRequest, TeamResponse } from '@safety/core/musters/records';
 import { managesRoster } from '@safety/core/musters/requests';
 import type { Viewer } from '@safety/core/viewer';
 import { orderBy } from 'es-toolkit';
@@ -74,9 +75,10 @@ export function useManagedRequests(): TeamRequest[] {
 }
 
 /** Includes those whom the user's unsent writes will add. Empty without a `requestId`. */
-export function useBoardMembers(requestId: string | undefined): BoardMember[] {
+export function useBoardMembers(requestId: string | undefined, archivedRosters?: Roster[]): BoardMember[] {
   const users = useRecords('user');
-  const rosters = useRecords('roster');
+  const syncedRosters = useRecords('roster');
+  const rosters = archivedRosters ?? syncedRosters;
   const { outbox } = useSession();
   // Marks have other record ids, so a run of them does not sort the roster again.
   const writes = useStore(
@@ -95,14 +97,15 @@ export function useBoardMembers(requestId: string | undefined): BoardMember[] {
   );
 }
 
-export function useBoard(request: TeamRequest): Board {
-  const members = useBoardMembers(request.id);
+/** A synced answer replaces its copy in `archived`. */
+export function useBoard(request: TeamRequest, archived?: RollCallRecords): Board {
+  const members = useBoardMembers(request.id, archived?.rosters);
   const visitors = useRecords('visitor');
   const responses = useThrottledRecords('response');
   const alarms = usePersonAlarms(responses);
   return useMemo(
-    () => buildBoard(request, members, responses, visitors, alarms),
-    [request, members, responses, visitors, alarms],
+    () => buildBoard(request, members, archived?.responses.concat(responses) ?? responses, visitors, alarms),
+    [request, members, archived, responses, visitors, alarms],
   );
 }
 

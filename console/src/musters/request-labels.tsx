@@ -1,4 +1,5 @@
 import { Anchor, Progress, Stack, Text } from '@mantine/core';
+import { useArchivedSummary, useIsArchived } from '@safety/client/archive/hooks';
 import { useBoard, useReadership } from '@safety/client/musters/hooks';
 import { useRecords } from '@safety/client/react/record-hooks';
 import { useHasSynced } from '@safety/client/react/session-hooks';
@@ -95,6 +96,18 @@ function RollCallCount({ request }: { request: TeamRequest }): ReactNode {
   );
 }
 
+function ArchivedCount({ request }: { request: TeamRequest }): ReactNode {
+  const summary = useArchivedSummary(request);
+  return (
+    summary && (
+      <Text size="xl" fw={700} ta="end">
+        {formatHeadcount(summary)}
+      </Text>
+    )
+  );
+}
+
 export function Headcount({ request }: { request: TeamRequest }): ReactNode {
+  if (useIsArchived(request)) return <ArchivedCount request={request} />;
   return request.kind === 'notice' ? <ReadCount request={request} /> : <RollCallCount request={request} />;
 }

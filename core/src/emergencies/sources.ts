@@ -71,6 +71,14 @@ export function getSourceTopics(source: EmergencySource, isOpen: boolean): Topic
   ];
 }
 
+/** Set by the server once a later check-in has superseded the record. */
+export const isArchivedSchema = z.boolean().default(false);
+
+/** The audience in sync of an archived source, which is its owner alone. Undefined for any other, and for an alarm. */
+export function findArchiveTopics(source: EmergencySource & { isArchived: boolean }): Topic[] | undefined {
+  return source.isArchived && !source.progress ? [getUserTopic(source.userId)] : undefined;
+}
+
 export function redactSource<Source extends EmergencySource>(source: Source, viewer: Viewer): Source {
   const { progress, userId } = source;
   if (userId !== viewer.userId || !progress || progress.emergencyId === progress.episodeId) return source;

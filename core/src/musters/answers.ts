@@ -116,6 +116,7 @@ export function addAnswer(
     ...current,
     ...effective,
     history,
+    isArchived: false,
     progress: opensHelpCall ? null : (current?.progress ?? null),
   };
   return { answer, opensHelpCall, response };

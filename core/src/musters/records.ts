@@ -1,7 +1,14 @@
 import { v5 as createUuidV5 } from 'uuid';
 import { z } from 'zod';
 import { TEAM_MANAGER_ROLES } from '../accounts/records';
-import { emergencySourceSchema, getSourceTopics, isOthersAlarm, redactSource } from '../emergencies/sources';
+import {
+  emergencySourceSchema,
+  findArchiveTopics,
+  getSourceTopics,
+  isArchivedSchema,
+  isOthersAlarm,
+  redactSource,
+} from '../emergencies/sources';
 import { idSchema, recordKeyFields, timestampSchema } from '../fields';
 import { pointSchema } from '../geography/position';
 import { LANGUAGES } from '../i18n';
@@ -85,6 +92,8 @@ export const rosterSchema = z.object({
   fallbackManagerId: fallbackManagerIdSchema,
   isStanding: isStandingSchema,
   locatedAt: locatedAtSchema,
+  /** Set a day after its roll call has closed. It then leaves sync. */
+  isArchived: z.boolean().default(false),
   createdAt: timestampSchema,
 });
 export type Roster = z.infer<typeof rosterSchema>;
@@ -118,6 +127,7 @@ export const responseSchema = emergencySourceSchema.extend({
   fallbackManagerId: fallbackManagerIdSchema,
   isStanding: isStandingSchema,
   locatedAt: locatedAtSchema,
+  isArchived: isArchivedSchema,
   ...answerFields,
   /** In order of arrival. */
   history: z.array(answerSchema),
@@ -202,17 +212,19 @@ export const musterRecords = {
   roster: defineRecord({
     table: 'rosters',
     schema: rosterSchema,
-    getTopics: (roster) => getBoardTopics([roster.teamId], roster.fallbackManagerId),
+    getTopics: (roster) =>
+      roster.isArchived ? [] : getBoardTopics([roster.teamId], roster.fallbackManagerId),
     isWithheld: isLocatedAfter,
     getCacheWindowStart: (roster) => (roster.isStanding ? null : roster.createdAt),
   }),
   response: defineRecord({
     table: 'responses',
     schema: responseSchema,
-    getTopics: (response) => [
-      ...getSourceTopics(response, hasOpenHelpCall(response)),
-      ...getBoardTopics(response.rosterTeamIds, response.fallbackManagerId),
-    ],
+    getTopics: (response) =>
+      findArchiveTopics(response) ?? [
+        ...getSourceTopics(response, hasOpenHelpCall(response)),
+        ...getBoardTopics(response.rosterTeamIds, response.fallbackManagerId),
+      ],
     redact: redactSource,
     isWithheld: (response, viewer) =>
       isOthersAlarm(response, viewer) ||

@@ -67,7 +67,10 @@ export function formatClosedLabel({ kind }: TeamRequest, t: Translate): string {
 }
 
 /** "3/4". */
-export function formatHeadcount({ accountedCount, totalCount }: Board): string {
+export function formatHeadcount({
+  accountedCount,
+  totalCount,
+}: Pick<Board, 'accountedCount' | 'totalCount'>): string {
   return `${accountedCount}/${totalCount}`;
 }
 

@@ -151,6 +151,7 @@ export function createTimer(
     acknowledgedBy: null,
     isTexted: false,
     hasUnconfirmedAlarm: false,
+    isArchived: false,
     deadlineAt: null,
   };
 }

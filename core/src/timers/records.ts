@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { emergencySourceSchema, getSourceTopics, isOthersAlarm, redactSource } from '../emergencies/sources';
+import {
+  emergencySourceSchema,
+  findArchiveTopics,
+  getSourceTopics,
+  isArchivedSchema,
+  isOthersAlarm,
+  redactSource,
+} from '../emergencies/sources';
 import { idSchema, timestampSchema } from '../fields';
 import { joinParts } from '../formatting';
 import { defineRecord } from '../record-definition';
@@ -31,6 +38,7 @@ export const safetyTimerSchema = emergencySourceSchema.extend({
   isTexted: z.boolean().default(false),
   /** A text checked in after the alarm. That can be forged, so the alarm is still open. */
   hasUnconfirmedAlarm: z.boolean().default(false),
+  isArchived: isArchivedSchema,
   /** The next reminder or the end of the grace period. Null unless the server holds the timer as running. */
   deadlineAt: timestampSchema.nullable(),
 });
@@ -45,7 +53,7 @@ export const timerRecords = {
   safetyTimer: defineRecord({
     table: 'safetyTimers',
     schema: safetyTimerSchema,
-    getTopics: (timer) => getSourceTopics(timer, timer.endedAt === null),
+    getTopics: (timer) => findArchiveTopics(timer) ?? getSourceTopics(timer, timer.endedAt === null),
     redact: redactSource,
     isWithheld: isOthersAlarm,
     getCacheWindowStart: (timer) => timer.endedAt,

@@ -1,3 +1,4 @@
+import { useArchivedSummary, useIsArchived } from '@safety/client/archive/hooks';
 import { useBoard, useManagedRequests, useReadership } from '@safety/client/musters/hooks';
 import { useManagedTeams } from '@safety/client/team/hooks';
 import { formatReadCount } from '@safety/core/musters/readership';
@@ -89,6 +90,11 @@ export function RequestHistoryScreen(): ReactNode {
   );
 }
 
+function ArchivedCount({ request }: { request: TeamRequest }): ReactNode {
+  const summary = useArchivedSummary(request);
+  return summary && <Text variant="figures">{formatHeadcount(summary)}</Text>;
+}
+
 function RollCallCount({ request }: { request: TeamRequest }): ReactNode {
   return <Text variant="figures">{formatHeadcount(useBoard(request))}</Text>;
 }
@@ -99,7 +105,8 @@ function ReadCount({ request }: { request: TeamRequest }): ReactNode {
 
 export function BoardLinkRow({ request, subtitle }: { request: TeamRequest; subtitle?: string }): ReactNode {
   const openRoute = useOpenRoute();
-  const Count = request.kind === 'notice' ? ReadCount : RollCallCount;
+  const SyncedCount = request.kind === 'notice' ? ReadCount : RollCallCount;
+  const Count = useIsArchived(request) ? ArchivedCount : SyncedCount;
   return (
     <Row
       title={getLocalMessage(request, useLanguage())}

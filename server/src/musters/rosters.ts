@@ -57,6 +57,7 @@ export async function createRosters(
     requestId,
     fallbackManagerId,
     isStanding: isStandingNotice(request),
+    isArchived: false,
     locatedAt,
     createdAt,
   };

@@ -1,4 +1,5 @@
 import { Button } from '@mantine/core';
+import { useArchivedRecords } from '@safety/client/archive/hooks';
 import { useBoard, useManagedRequests } from '@safety/client/musters/hooks';
 import { useHasSynced } from '@safety/client/react/session-hooks';
 import type { TeamRequest } from '@safety/core/musters/records';
@@ -8,7 +9,7 @@ import type { ReactNode } from 'react';
 import { Link, useParams } from 'react-router';
 import { Page } from '../../ui/page';
 import { Panel } from '../../ui/panel';
-import { EmptyState, LoadingState } from '../../ui/states';
+import { EmptyState, LoadingState, QueryResult } from '../../ui/states';
 import { BoardActions } from './board-actions';
 import { BOARD_PARENT, BoardFrame } from './board-frame';
 import classes from './board-page.module.css';
@@ -19,12 +20,19 @@ import { LateAnswersPanel, PointsPanel } from './summary-panels';
 import { VisitorsPanel } from './visitors-panel';
 
 function RollCallBoard({ request }: { request: TeamRequest }): ReactNode {
-  const board = useBoard(request);
+  const archive = useArchivedRecords(request);
+  const board = useBoard(request, archive?.data);
   const reportLink = (
     <Button component={Link} to={`/reports/musters/${request.id}`} variant="subtle">
       Printable report
     </Button>
   );
+  if (archive && !archive.data)
+    return (
+      <BoardFrame request={request} links={reportLink} controls={null}>
+        <QueryResult query={archive}>{() => null}</QueryResult>
+      </BoardFrame>
+    );
   return (
     <BoardFrame
       request={request}

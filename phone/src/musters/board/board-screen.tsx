@@ -1,3 +1,4 @@
+import { useArchivedRecords } from '@safety/client/archive/hooks';
 import { useBoard, useManagerScope } from '@safety/client/musters/hooks';
 import { useRecords } from '@safety/client/react/record-hooks';
 import {
@@ -16,6 +17,7 @@ import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { RefusedWrites } from '../../outbox/refused-writes';
 import { NoPeopleState } from '../../people/no-people-state';
 import { useStackNavigation } from '../../shell/navigation';
+import { QueryState } from '../../shell/query-state';
 import type { ScreenProps } from '../../shell/routes';
 import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/button';
@@ -43,7 +45,8 @@ export function BoardScreen({ route }: ScreenProps<'MusterBoard'>): ReactNode {
 function BoardContent({ request }: { request: TeamRequest }): ReactNode {
   const t = useTranslate();
   const navigation = useStackNavigation();
-  const board = useBoard(request);
+  const archive = useArchivedRecords(request);
+  const board = useBoard(request, archive?.data);
   const canControl = canControlRequest(useManagerScope(), request);
   const isEditable = canControl && !request.closedAt;
   const [query, setQuery] = useState('');
@@ -81,6 +84,13 @@ function BoardContent({ request }: { request: TeamRequest }): ReactNode {
     ];
   }, [board, query, t]);
 
+  if (archive && !archive.data)
+    return (
+      <Screen>
+        <RequestSummary request={request} variant="heading" />
+        <QueryState query={archive} />
+      </Screen>
+    );
   return (
     <Screen layout="fill" footer={isEditable && <CloseButton request={request} board={board} />}>
       <SyncBanner request={request} />

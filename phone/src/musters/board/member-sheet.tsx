@@ -1,3 +1,4 @@
+import { useArchivedRecords } from '@safety/client/archive/hooks';
 import { useDuressWarning } from '@safety/client/emergencies/hooks';
 import { useRecord, useUser } from '@safety/client/react/record-hooks';
 import type { BoardMember } from '@safety/core/musters/board';
@@ -37,7 +38,10 @@ export function MemberSheet({ request, member: { userId, name }, onClose }: Memb
   const send = useSend();
   const { requestPin, pinPrompt } = usePinPrompt();
   const isOwnAnswer = useUser().id === userId;
-  const response = useRecord('response', getResponseId(request.id, userId));
+  const archivedResponse = useArchivedRecords(request)?.data?.responses.find(
+    (other) => other.userId === userId,
+  );
+  const response = useRecord('response', getResponseId(request.id, userId)) ?? archivedResponse;
   const seenHelpAt = response?.answer === 'help' ? response.at : undefined;
   const canMarkSafe = response?.answer !== 'ok';
   const needsReason = seenHelpAt !== undefined && !isOwnAnswer;
