@@ -40,18 +40,19 @@ interface StaffRow extends Pick<
   travellerKinds: EmergencyKind[];
 }
 
+// IS NOT DISTINCT FROM cannot use an index, which keeps the look-ups of sessions on sessions_by_user.
 const READ_STAFF = prepareStatement<StaffRow>(`
   SELECT id, display_name AS "displayName", role, off_duty AS "offDuty", push_id AS "pushId", phone, email,
     phone_lost_at AS "phoneLostAt", is_number_lost AS "isNumberLost",
     presence.last_app_contact_at AS "lastContactAt", presence.has_notifications AS "hasNotifications",
-    (SELECT true FROM sessions WHERE user_id = users.id AND org_id = $1 AND NOT is_lost LIMIT 1) IS TRUE AS "isSignedIn",
-    (SELECT true FROM sessions WHERE user_id = users.id AND org_id = $1 AND NOT is_lost AND NOT is_restricted LIMIT 1) IS TRUE AS "canSync",
+    (SELECT true FROM sessions WHERE user_id = users.id AND org_id IS NOT DISTINCT FROM $1 AND NOT is_lost LIMIT 1) IS TRUE AS "isSignedIn",
+    (SELECT true FROM sessions WHERE user_id = users.id AND org_id IS NOT DISTINCT FROM $1 AND NOT is_lost AND NOT is_restricted LIMIT 1) IS TRUE AS "canSync",
     (SELECT bool_and((SELECT has_failed_test FROM phone_checks WHERE org_id = $1 AND session_id = sessions.id) IS TRUE)
-     FROM sessions WHERE user_id = users.id AND org_id = $1 AND push_id IS NOT NULL) IS TRUE AS "hasFailedPhoneTest",
+     FROM sessions WHERE user_id = users.id AND org_id IS NOT DISTINCT FROM $1 AND push_id IS NOT NULL) IS TRUE AS "hasFailedPhoneTest",
     (SELECT password_hash FROM credentials WHERE org_id = $1 AND user_id = users.id) IS NOT NULL AS "hasPassword",
     EXISTS (SELECT FROM channel_settings WHERE org_id = $1 AND inbound_sms_secret_hash IS NOT NULL) AS "acceptsTexts",
     ARRAY(
-      SELECT name FROM unnest($4::text[]) AS name
+      SELECT name FROM unnest(${formatOpaqueArray('$4', 'text')}) AS name
       WHERE (SELECT error FROM delivery_results WHERE (org_id, channel, target_id) = ($1, name, users.id)) IS NOT NULL
     ) AS "failedChannels",
     (SELECT causes FROM emergencies
