@@ -113,7 +113,7 @@ test("axe finds nothing serious on a manager's screens, in the dark theme", asyn
   await auditButton('Send notice');
   await auditAndClose(/^Teams/, 'Teams');
   await clickButton(/^Back$/);
-  await auditAndClose('Check-ins and musters');
+  await auditAndClose('Notices, check-ins and musters');
   await auditButton('Fire alarm', 'Muster board');
   await auditAndClose('Add visitor');
   await auditAndClose('Wes Worker');

@@ -17,6 +17,7 @@ import { useTranslate } from '../../ui/locale';
 import { commonMessages } from '../../ui/messages';
 import { Row, RowGroup } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
+import { MAX_MESSAGE_LINES } from '../request-summary';
 
 export function TemplatePicker({ onPick }: { onPick: (template: RequestTemplate) => void }): ReactNode {
   const t = useTranslate();
@@ -45,6 +46,7 @@ export function TemplatePicker({ onPick }: { onPick: (template: RequestTemplate)
             <RowGroup style={styles.template}>
               <Row
                 title={template.message}
+                maxTitleLines={MAX_MESSAGE_LINES}
                 subtitle={t(requestKindLabels[template.kind])}
                 onPress={() => pickTemplate(template)}
               />
