@@ -19,7 +19,7 @@ import { Screen } from '../ui/screen';
 import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 import { messages } from './messages';
-import { RequestDetails } from './request-summary';
+import { MAX_MESSAGE_LINES, RequestDetails } from './request-summary';
 
 const MAX_IN_PROGRESS_ROWS = 2;
 
@@ -110,6 +110,7 @@ export function BoardLinkRow({ request, subtitle }: { request: TeamRequest; subt
   return (
     <Row
       title={getLocalMessage(request, useLanguage())}
+      maxTitleLines={MAX_MESSAGE_LINES}
       subtitle={subtitle}
       trailing={<Count request={request} />}
       onPress={() => openRoute({ screen: 'MusterBoard', params: { requestId: request.id } })}
