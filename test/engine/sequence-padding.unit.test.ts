@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 function measureAdvance(recordCount) {
   const builder = new LogEntryBuilder('org');
   builder.start({ seq: 0, mark: '' }, 0);
-  builder.addChanges(range(recordCount).map((id) => ({ type: 'poi', id, current: { id } })));
+  builder.addChanges(range(recordCount).map((id) => ({ type: 'poi', id, current: { id, teamIds: [] } })));
   return builder.finish([]).entry.head.seq;
 }
 

@@ -13,7 +13,7 @@ export const caseAlertKinds = {
     target: 'case',
     getChannelDelays: sendByPushAndEmail,
     lockScreenText: messages.lockScreen,
-    formatTitle: (_details, t) => t(messages.invited),
+    formatTitle: (_details, t) => t(messages.newReport),
   }),
   /** To a member. `refId` is the case. */
   case_update: defineAlertKind({

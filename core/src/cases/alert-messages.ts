@@ -7,6 +7,12 @@ export const caseAlertMessages = defineMessages({
     es: 'Tiene una novedad en la aplicación de seguridad.',
     ar: 'لديك تحديث في تطبيق السلامة.',
   },
+  newReport: {
+    en: 'A report is waiting for you',
+    fr: 'Un signalement vous attend',
+    es: 'Tiene un reporte pendiente',
+    ar: 'هناك بلاغ بانتظارك',
+  },
   invited: {
     en: 'You were added to a case',
     fr: 'Vous faites partie d’un nouveau dossier',

@@ -1,9 +1,14 @@
+import { DAY_MS } from '@safety/core/time';
+import { saveLink } from '@safety/server/administration/password-links';
 import { TEST_PASSWORD } from '../../support/test-org';
 import { createSpareUser } from './accounts';
 
 async function createLinkToken(fixture) {
   const { id } = await createSpareUser(fixture);
-  const { url } = await fixture.admin.post(`/users/${id}/password-link`);
+  // The route would email the link instead of answering with it.
+  const { url } = await fixture.scenario.engine.writer.runTask(fixture.org.id, 'routine', {
+    run: (tx) => saveLink(tx, id, fixture.scenario.url, DAY_MS),
+  });
   return new URL(url).hash.slice(1);
 }
 
