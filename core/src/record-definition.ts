@@ -16,8 +16,6 @@ export interface RecordRules<Value> {
   redact?(record: Value, viewer: Viewer): Value;
   /** Whether someone under duress, although in the audience, must not receive it. */
   isWithheld?(record: Value, frozenViewer: FrozenViewer): boolean;
-  /** Whether a release 1 app would fail to render it, and lose the screen around it. It is then not synced to one. */
-  breaksRelease1?(record: Value): boolean;
   /** Whether a change overtakes a client's backlog. Keep it to what someone needs in order to answer a call for help. */
   isCritical?(record: Value): boolean;
   /** The timestamp from which `CACHE_WINDOW_MS` counts. Null, or no method, keeps the record cached. */
@@ -32,7 +30,7 @@ export interface RecordDefinition<Table extends string, Schema extends z.ZodObje
   schema: Schema;
   /** The fields of `schema` that `redact` fills in, and that have no column. */
   computedFields?: string[];
-  /** Fields whose changes no client needs, such as those that `redact` blanks. A change to these alone is stored, but not synced. */
+  /** Fields that `redact` blanks for everyone. A change to these alone is stored, but not synced. */
   serverFields?: string[];
 }
 

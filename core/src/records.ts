@@ -87,13 +87,12 @@ export function isRecordWithheld<Type extends RecordType>(
   return RULES[type].isWithheld?.(record, frozenViewer) ?? false;
 }
 
-/** The record itself, unless `viewer` is under duress, on a lost phone or on release 1: then it may be a frozen copy, or nothing. */
+/** The record itself, unless `viewer` is under duress or on a lost phone: then it may be a frozen copy, or nothing. */
 export function applyFrozenView<Type extends RecordType>(
-  { userId, frozenView, lostPhone, isRelease1 }: Viewer,
+  { userId, frozenView, lostPhone }: Viewer,
   type: Type,
   record: RecordOf<Type>,
 ): RecordOf<Type> | undefined {
-  if (isRelease1 && RULES[type].breaksRelease1?.(record)) return undefined;
   if (lostPhone && !isKeptOnLostPhone(userId, type, record)) return undefined;
   if (!frozenView || !isRecordWithheld({ userId, frozenAt: frozenView.frozenAt }, type, record))
     return record;

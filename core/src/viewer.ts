@@ -27,8 +27,6 @@ export interface Viewer {
    * positions. In place of the open ones that they held they get these copies, by id.
    */
   frozenView?: { frozenAt: string; records: Record<string, unknown> } | null;
-  /** Set while a release 1 app syncs. */
-  isRelease1?: boolean;
   /** Increases when a frozen view ends, which makes the user's clients fetch what was withheld. */
   syncGeneration?: number | null;
 }

@@ -1,5 +1,4 @@
 import {
-  APP_RELEASE,
   HEARTBEAT_INTERVAL_MS,
   MAX_PAGE_SIZE,
   syncEndpoint,
@@ -87,7 +86,7 @@ export class Synchronizer {
     for (let hasMore = true; hasMore;) {
       const startTime = clock.getMonotonicTime();
       const page = await api.callEndpoint(syncEndpoint, {
-        query: { cursor: cache.position.cursor ?? undefined, limit, release: APP_RELEASE },
+        query: { cursor: cache.position.cursor ?? undefined, limit },
         signal,
       });
       if (signal.aborted) return;

@@ -206,7 +206,6 @@ export const musterRecords = {
     ],
     // Returning the same object lets the live hub serialize it once for all sockets.
     redact: (request) => (request.formerMemberIds.length > 0 ? { ...request, formerMemberIds: [] } : request),
-    breaksRelease1: ({ kind }) => kind === 'notice',
     getCacheWindowStart: (request) => (isStandingNotice(request) ? null : request.createdAt),
   }),
   roster: defineRecord({
@@ -229,7 +228,6 @@ export const musterRecords = {
     isWithheld: (response, viewer) =>
       isOthersAlarm(response, viewer) ||
       (response.userId !== viewer.userId && isLocatedAfter(response, viewer)),
-    breaksRelease1: ({ answer }) => answer === 'read',
     getCacheWindowStart: (response) =>
       response.isStanding || hasOpenHelpCall(response) ? null : response.at,
   }),

@@ -6,7 +6,6 @@ import { SECOND_MS } from '../time';
 import { SYNC_STAGES } from '../topics';
 import { ROLES } from '../viewer';
 
-export const APP_RELEASE = 2;
 export const DEFAULT_PAGE_SIZE = 1000;
 export const MAX_PAGE_SIZE = 2000;
 /** The server sends an empty page at this interval, so a client can detect a dead socket. */
@@ -60,11 +59,6 @@ export const syncEndpoint = defineEndpoint({
   query: z.object({
     cursor: cursorSchema.optional(),
     limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
-    release: z.coerce
-      .number<number>()
-      .int()
-      .optional()
-      .describe('A caller that sends Request-Nonce without this is a release 1 app, which gets no notices'),
   }),
   response: syncPageSchema,
   roles: ROLES,

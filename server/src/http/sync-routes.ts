@@ -1,5 +1,4 @@
 import type { WebSocket } from '@fastify/websocket';
-import { HEADERS } from '@safety/core/headers';
 import { parseInput, Problem } from '@safety/core/problem';
 import { liveHelloSchema, syncEndpoint, type LiveHello } from '@safety/core/protocol/sync';
 import { SECOND_MS } from '@safety/core/time';
@@ -28,14 +27,9 @@ export function registerSyncRoutes(app: FastifyInstance, engine: Engine): void {
   registerEndpoint(
     app,
     engine,
-    handleEndpoint(syncEndpoint, ({ viewer, query, request }) => {
-      const isRelease1 = query.release === undefined && HEADERS.requestNonce in request.headers;
-      return engine.reader.readPage(
-        isRelease1 ? { isRelease1, ...viewer } : viewer,
-        query.cursor,
-        query.limit,
-      );
-    }),
+    handleEndpoint(syncEndpoint, ({ viewer, query }) =>
+      engine.reader.readPage(viewer, query.cursor, query.limit),
+    ),
   );
 
   const onRequest: onRequestHookHandler = (request, _reply, done) => {

@@ -25,23 +25,15 @@ export interface Cursor {
 /** More would not fit in a cursor. */
 export const MAX_ADDED_TOPICS = 16;
 
-/** Starts the `topicsHash` of a release 1 app, whose socket names no release. It is not a hexadecimal digit. */
-const RELEASE_1_PREFIX = 'r';
-
 const CURSOR_PATTERN =
   /^(\d{1,15})\.(\d{1,15})\.(\w+)\.(\w+)(?:\.(\d{1,15})\.(\d{1,6})\.(\d{1,15})(?:\.([\d_]+))?)?$/;
 
 /** A cursor stays valid only while this is the same, or differs only by added teams. */
 export function hashTopics(viewer: Viewer): string {
-  const hash = createHash('sha256')
+  return createHash('sha256')
     .update(compact([...getViewerTopics(viewer), viewer.syncGeneration, viewer.lostPhone]).join())
     .digest('hex')
     .slice(0, 12);
-  return viewer.isRelease1 ? RELEASE_1_PREFIX + hash : hash;
-}
-
-export function isRelease1Cursor(text: string | null): boolean {
-  return decodeCursor(text ?? '')?.topicsHash.startsWith(RELEASE_1_PREFIX) === true;
 }
 
 export function encodeCursor({ seq, head, topicsHash, backfill }: Cursor): string {

@@ -8,7 +8,7 @@ import type { Claims } from '../auth/tokens';
 import type { Authenticate } from '../auth/viewers';
 import type { Head } from '../changes/change-log';
 import type { ChangeReader } from '../changes/change-reader';
-import { encodeCursor, hashTopics, isRelease1Cursor } from '../changes/cursor';
+import { encodeCursor, hashTopics } from '../changes/cursor';
 import { PendingChanges, type LiveChange } from './pending-changes';
 import { SocketWriter } from './socket-writer';
 
@@ -76,9 +76,8 @@ export class Subscriber {
     const catchUpNumber = this.#catchUpCount;
     const isCurrent = (): boolean => catchUpNumber === this.#catchUpCount;
     try {
-      const user = await this.dependencies.authenticate(this.claims, false, 'whileTracked');
+      const viewer = await this.dependencies.authenticate(this.claims, false, 'whileTracked');
       if (!isCurrent()) return;
-      const viewer = isRelease1Cursor(this.#cursor) ? { isRelease1: true, ...user } : user;
       // Subscribing before reading leaves no gap between the last page and the first live change.
       this.#setViewer(viewer);
       this.#topicsHash = hashTopics(viewer);
