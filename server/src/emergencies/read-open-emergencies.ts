@@ -10,12 +10,15 @@ export function readOpenEmergencies(
   subjects: EmergencySubject[],
 ): Promise<(EmergencySubject & Pick<Emergency, 'id' | 'kind'>)[]> {
   const ids = subjects.flatMap(listSubjectIds);
-  return connection.db
+  const openEmergencies = connection.db
     .selectFrom('emergencies')
     .select(['id', 'subjectId', 'subjectType', 'travellerIds', 'kind'])
     .where('orgId', '=', orgId)
-    .where(sql<boolean>`(subject_id = ANY(${ids}) OR ${matchTravellers(ids)})`)
     .where('closedAt', 'is', null)
-    .where('drill', '=', false)
+    .where('drill', '=', false);
+  // Each half of a union has its own index, where an OR would read every open emergency.
+  return openEmergencies
+    .where(sql<boolean>`subject_id = ANY(${ids})`)
+    .union(openEmergencies.where(matchTravellers(ids)))
     .execute();
 }
