@@ -1,4 +1,3 @@
-import type { User } from '@safety/core/accounts/records';
 import type { Case, CaseEntry } from '@safety/core/cases/records';
 import { replayEntries } from '@safety/core/cases/replay';
 import { selectVisibleEntries } from '@safety/core/cases/visible-entries';
