@@ -43,7 +43,8 @@ test('an account that the phone knows is told that its password is wrong', async
   const { page } = await openPhone(scenario, null);
   await signIn(page, worker.email);
   await expect(page.getByRole('tab', { name: 'Map' })).toBeVisible();
-  await admin.patch(`/users/${worker.id}`, { password: 'another long password' });
+  await admin.patch(`/users/${worker.id}`, { active: false });
+  await admin.patch(`/users/${worker.id}`, { active: true, password: 'another long password' });
 
   await signIn(page, worker.email);
   await expect(page.getByRole('alert')).toHaveText(/^That password is wrong/);
