@@ -23,19 +23,33 @@ const decodeMarkerImages = once(() =>
 
 export function GlOverlay({ sources }: { sources: OverlaySource[] }): ReactNode {
   const { current: map } = useMap();
-  const [images, setImages] = useState<DecodedImage[]>();
-  useEffect(() => void decodeMarkerImages().then(setImages), []);
+  const [hasImages, setHasImages] = useState(false);
 
-  // Images are added on demand, because a change of style discards them.
+  // Images go in before any source, also after a change of style, which discards them. One that is added while
+  // maplibre-gl parses a tile can make it lose the tile's data, and the tile's pins then ignore every click.
   useEffect(() => {
-    const subscription = map?.on('styleimagemissing', ({ id, target }) => {
-      const image = images?.find(({ name }) => name === id);
-      if (image) target.addImage(id, image.element, { pixelRatio: image.pixelRatio });
+    const target = map?.getMap();
+    if (!target) return undefined;
+    let images: DecodedImage[] = [];
+    const addImages = (): void => {
+      for (const { name, element, pixelRatio } of images)
+        if (!target.hasImage(name)) target.addImage(name, element, { pixelRatio });
+    };
+    const subscription = target.on('style.load', addImages);
+    let isMounted = true;
+    void decodeMarkerImages().then((decodedImages) => {
+      if (!isMounted) return;
+      images = decodedImages;
+      addImages();
+      setHasImages(true);
     });
-    return () => subscription?.unsubscribe();
-  }, [map, images]);
+    return () => {
+      isMounted = false;
+      subscription.unsubscribe();
+    };
+  }, [map]);
 
-  if (!images) return null;
+  if (!hasImages) return null;
   return sources.map(({ id, data, options, layers }) => (
     <Source key={id} id={id} type="geojson" data={data} {...options}>
       {layers.map((layer) => (

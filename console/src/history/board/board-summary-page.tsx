@@ -40,7 +40,8 @@ function SummarySheet({ summary }: { summary: BoardSummary }): ReactNode {
           {readAt < span.until && ', so far'}
         </Title>
         <SecondaryLine>
-          {formatSpan(span)}, in UTC. Figures in brackets are for {formatBoardPeriod(previous.period)}.
+          {formatSpan(span)}, in UTC. Each figure stands beside that of {formatBoardPeriod(previous.period)},
+          which is in brackets where it has no column.
         </SecondaryLine>
       </div>
       <TotalsTable summary={summary} />
