@@ -198,6 +198,7 @@ function* checkTwice({ world, after }) {
     if (listEmergenciesOf(after, id).length > 1) yield `${name} has two open emergencies`;
     if (
       after.sos.filter((row) => row.user_id === id && !row.resolved_at).length > 1 &&
+      !person.mayHaveTwoSos &&
       !followsWrongPin(world, person, sosCommands.raiseSos)
     )
       yield `${name} has two open SOS`;

@@ -57,7 +57,7 @@ export const MUSTER_ACTIONS = {
     run(step) {
       const { request, userId } = findUnanswered(step.person);
       // It is refused if it meets a call for help that the manager had not seen.
-      const intent = { allowedRefusal: 'conflict' };
+      const intent = { subjectId: userId, allowedRefusal: 'conflict' };
       return queueWrite(
         step,
         musterCommands.answerRequest,

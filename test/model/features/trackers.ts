@@ -21,6 +21,7 @@ const carriesTracker = (person, { colleague }) => person === colleague;
 export const FEATURE = {
   async setUp(world) {
     const { admin, colleague } = world;
+    world.cancellingSubjectIds = new Set();
     world.trackersPath = (await admin.post('/channels/inbound-trackers')).path;
     world.sharedTracker = await admin.put(`/trackers/${randomUUID()}`, {
       name: 'Truck',
@@ -38,6 +39,7 @@ export const FEATURE = {
       // An offline phone would not learn of it, and could raise a second.
       isPossible: (person, world) => carriesTracker(person, world) && person.phone.isOnline,
       async run({ world, person }) {
+        person.mayHaveTwoSos ||= world.cancellingSubjectIds.has(person.id);
         await sendEvent(world, person.id, 'sos');
         for (const { id } of await world.scenario.querySql('SELECT id FROM sos')) {
           if (!world.sosPresses.has(id)) world.sosPresses.set(id, world.scenario.clock.getTime());
@@ -68,7 +70,10 @@ export const FEATURE = {
     if (countOpenSos(emergency) < countOpenSos(earlier)) yield "2 Safe: a tracker's report ended an SOS";
     if (emergency && getFixNumber(emergency.position) < getFixNumber(point))
       yield "3 Position: an emergency lacks its tracker's newest fix";
-    if (countOpenSos(emergency) > Math.max(1, countOpenSos(earlier)))
+    if (kind === 'cancel') world.cancellingSubjectIds.add(subjectId);
+    // An SOS after a cancellation is a new press, which sounds again.
+    const isNewPress = kind === 'sos' && world.cancellingSubjectIds.delete(subjectId);
+    if (countOpenSos(emergency) > Math.max(1, countOpenSos(earlier) + Number(isNewPress)))
       yield "8 Twice: a tracker's repeat added an SOS";
   },
 };
