@@ -8,6 +8,7 @@ import type { FeatureFactory } from '../engine/feature';
 import { handleCommand } from '../engine/writes/handlers';
 import { searchTowns } from '../geography/search-towns';
 import { followCoercedDepartures, followJourneyEmergencies } from './alarms';
+import { announceDutyReaders } from './announce-readers';
 import { journeyDataRules } from './data-rules';
 import { journeyDeadlines, journeyPromptComposer } from './deadlines';
 import { travellerObservers } from './follow-travellers';
@@ -63,7 +64,7 @@ export const createJourneysFeature: FeatureFactory = (engine) => {
         items: await searchTowns(body.text, body.near),
       })),
     ],
-    observers: [followJourneyEmergencies, followCoercedDepartures, notifyOfJourneys, ...travellerObservers],
+    observers: [followJourneyEmergencies, followCoercedDepartures, notifyOfJourneys, ...travellerObservers, announceDutyReaders],
     deadlines: [journeyDeadlines],
     loops: [{ name: 'journey trail purge', intervalMs: HOUR_MS, runPass: () => purgeExpiredTrails(engine) }],
     messageComposers: [journeyPromptComposer],

@@ -6,7 +6,6 @@ import { handleEndpoint } from '../engine/endpoint-handler';
 import type { FeatureFactory } from '../engine/feature';
 import { defineErasureStep, ERASED_NAME } from '../engine/personal-data';
 import { accessObservers } from './access-notices';
-import { announceDutyReaders } from './journey-readers';
 import { readReaders } from './read-readers';
 
 const eraseFromNotices = defineErasureStep({
@@ -47,5 +46,5 @@ export const createPrivacyFeature: FeatureFactory = (engine) => ({
   endpoints: [
     handleEndpoint(listReadersEndpoint, async ({ viewer }) => ({ items: await readReaders(engine, viewer) })),
   ],
-  observers: [...accessObservers, announceDutyReaders],
+  observers: accessObservers,
 });
