@@ -6,7 +6,6 @@ import { clickButton, fillFields, pickOption, submitDialog } from './support/act
 import { expect } from './support/expect';
 import { openConsole } from './support/open-console';
 
-
 const OWN_NUMBER = '+254 711 000001';
 const CLINIC_NUMBER = '+254 20 000 0003';
 

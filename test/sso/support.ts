@@ -27,7 +27,8 @@ async function visitProvider(authorizationUrl, form) {
       headers: { cookie: [...cookies.values()].join('; ') },
       ...(url.includes('/interaction/') && { method: 'POST', body: new URLSearchParams(form) }),
     });
-    for (const cookie of response.headers.getSetCookie()) cookies.set(cookie.split('=')[0], cookie.split(';')[0]);
+    for (const cookie of response.headers.getSetCookie())
+      cookies.set(cookie.split('=')[0], cookie.split(';')[0]);
     const location = response.headers.get('location');
     if (!location) throw new Error(`${url} returned ${response.status}: ${await response.text()}`);
     url = new URL(location, url).href;

@@ -38,7 +38,8 @@ export const profileEndpoints = {
     roles: ROLES,
   }),
   getSubjectProfile: defineEndpoint({
-    summary: 'Read the profile of the subject of an open emergency that the caller was alerted to. The subject sees the read',
+    summary:
+      'Read the profile of the subject of an open emergency that the caller was alerted to. The subject sees the read',
     method: 'GET',
     path: '/emergencies/:id/profile',
     params: idParamsSchema,

@@ -24,7 +24,9 @@ export const journeyCommands = {
     method: 'PUT',
     body: journeyInputSchema,
     predict({ current, params, body, user, getRecord }) {
-      const journey = current ? replacePlan(current, body) : createJourney({ ...params, orgId: user.orgId }, body);
+      const journey = current
+        ? replacePlan(current, body)
+        : createJourney({ ...params, orgId: user.orgId }, body);
       if (!journey || journey === current) return current;
       const userNames = body.userIds.map(
         (id) => getRecord('user', id)?.displayName ?? current?.userNames[current.userIds.indexOf(id)] ?? '',

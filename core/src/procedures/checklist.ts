@@ -6,7 +6,11 @@ import type { ChecklistStep } from './endpoints';
 import type { Procedure, ProcedureStep } from './records';
 
 /** The steps of the teams that have their own, or else the organization's, or else the built-in ones. */
-export function selectSteps(procedures: readonly Procedure[], kind: EmergencyKind, teamIds: string[]): ProcedureStep[] {
+export function selectSteps(
+  procedures: readonly Procedure[],
+  kind: EmergencyKind,
+  teamIds: string[],
+): ProcedureStep[] {
   const findSteps = (teamId: string | null): ProcedureStep[] | undefined =>
     procedures.find((procedure) => procedure.kind === kind && procedure.teamId === teamId)?.steps;
   const teamSteps = teamIds.flatMap((teamId) => findSteps(teamId) ?? []);
@@ -18,7 +22,11 @@ export function selectSteps(procedures: readonly Procedure[], kind: EmergencyKin
  * A step's id follows from its content, so a tick survives the editing of other steps, and a step
  * that two teams share is listed once. It includes `kind`, so a graver alarm starts unticked.
  */
-export function buildChecklist(procedures: readonly Procedure[], kind: EmergencyKind, teamIds: string[]): ChecklistStep[] {
+export function buildChecklist(
+  procedures: readonly Procedure[],
+  kind: EmergencyKind,
+  teamIds: string[],
+): ChecklistStep[] {
   const steps = selectSteps(procedures, kind, teamIds).map(({ text, phone }) => ({
     id: createUuidV5(JSON.stringify([kind, text, phone]), createUuidV5.URL),
     text,

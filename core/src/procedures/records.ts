@@ -8,14 +8,14 @@ import { getRoleTopic } from '../topics';
 
 export const MAX_STEP_COUNT = 20;
 
-const procedureStepSchema = z.object({ text: stepTextSchema, phone: phoneNumberSchema.nullable().default(null) });
+const procedureStepSchema = z.object({
+  text: stepTextSchema,
+  phone: phoneNumberSchema.nullable().default(null),
+});
 export type ProcedureStep = z.infer<typeof procedureStepSchema>;
 
 export const procedureInputSchema = z.object({
-  steps: z
-    .array(procedureStepSchema)
-    .min(1, 'Add at least one step')
-    .max(MAX_STEP_COUNT),
+  steps: z.array(procedureStepSchema).min(1, 'Add at least one step').max(MAX_STEP_COUNT),
 });
 
 /** The checklist for one kind of emergency. */
@@ -34,5 +34,9 @@ export function getProcedureId(ownerId: string, kind: EmergencyKind): string {
 
 export const procedureRecords = {
   // Responders read it in a `Briefing`, from which the server can withhold a number.
-  procedure: defineRecord({ table: 'procedures', schema: procedureSchema, getTopics: () => [getRoleTopic('admin')] }),
+  procedure: defineRecord({
+    table: 'procedures',
+    schema: procedureSchema,
+    getTopics: () => [getRoleTopic('admin')],
+  }),
 };

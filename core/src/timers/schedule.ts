@@ -26,6 +26,9 @@ export function getTimerSchedule(
 }
 
 /** When the server next has something to do: remind, say that it is due, or raise the alarm. */
-export function getNextDeadlineTime({ reminderTime, dueTime, missedTime }: TimerSchedule, now: number): number {
+export function getNextDeadlineTime(
+  { reminderTime, dueTime, missedTime }: TimerSchedule,
+  now: number,
+): number {
   return [reminderTime, dueTime].find((time) => time > now) ?? missedTime;
 }

@@ -35,7 +35,9 @@ export function readOwnSafetyRecords(
         type,
         rows.map(({ recordId }) => recordId),
       );
-      const ownRecords = records.filter((record) => ('userIds' in record ? record.userIds.includes(userId) : record.userId === userId));
+      const ownRecords = records.filter((record) =>
+        'userIds' in record ? record.userIds.includes(userId) : record.userId === userId,
+      );
       changes.push(
         ...ownRecords.map((record) => ({ type, id: record.id, record: redactRecord(viewer, type, record) })),
       );

@@ -17,12 +17,26 @@ function getDisclosure(emergency: Emergency, readerId: string): Disclosure {
   return emergency.kind === 'duress' ? 'never' : 'closed';
 }
 
-export async function recordRead({ db }: Connection, emergency: Emergency, readerId: string, at: string): Promise<void> {
+export async function recordRead(
+  { db }: Connection,
+  emergency: Emergency,
+  readerId: string,
+  at: string,
+): Promise<void> {
   const { orgId, id: emergencyId, subjectId: userId } = emergency;
   const disclosure = getDisclosure(emergency, readerId);
   await db
     .insertInto('emergencyProfileReads')
-    .values({ orgId, userId, emergencyId, readerId, disclosure, readCount: 1, firstReadAt: at, lastReadAt: at })
+    .values({
+      orgId,
+      userId,
+      emergencyId,
+      readerId,
+      disclosure,
+      readCount: 1,
+      firstReadAt: at,
+      lastReadAt: at,
+    })
     .onConflict((conflict) =>
       conflict
         .columns(['orgId', 'userId', 'emergencyId', 'readerId', 'disclosure'])
@@ -31,7 +45,11 @@ export async function recordRead({ db }: Connection, emergency: Emergency, reade
     .execute();
 }
 
-export async function hasRead({ db }: Connection, { orgId, id, subjectId }: Emergency, readerId: string): Promise<boolean> {
+export async function hasRead(
+  { db }: Connection,
+  { orgId, id, subjectId }: Emergency,
+  readerId: string,
+): Promise<boolean> {
   const read = await db
     .selectFrom('emergencyProfileReads')
     .select('readCount')
@@ -46,7 +64,9 @@ export async function hasRead({ db }: Connection, { orgId, id, subjectId }: Emer
 export function listOwnReads({ db }: Connection, { orgId, userId }: ProfileOwner): Promise<ProfileRead[]> {
   return db
     .selectFrom('emergencyProfileReads as reads')
-    .innerJoin('users', (join) => join.onRef('users.orgId', '=', 'reads.orgId').onRef('users.id', '=', 'readerId'))
+    .innerJoin('users', (join) =>
+      join.onRef('users.orgId', '=', 'reads.orgId').onRef('users.id', '=', 'readerId'),
+    )
     .select(['displayName as readerName', 'readCount', 'firstReadAt', 'lastReadAt'])
     .where('reads.orgId', '=', orgId)
     .where('reads.userId', '=', userId)
@@ -60,5 +80,9 @@ export function listOwnReads({ db }: Connection, { orgId, userId }: ProfileOwner
 }
 
 export async function deleteReads({ db }: Connection, { orgId, userId }: ProfileOwner): Promise<void> {
-  await db.deleteFrom('emergencyProfileReads').where('orgId', '=', orgId).where('userId', '=', userId).execute();
+  await db
+    .deleteFrom('emergencyProfileReads')
+    .where('orgId', '=', orgId)
+    .where('userId', '=', userId)
+    .execute();
 }

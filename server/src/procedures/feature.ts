@@ -31,6 +31,8 @@ export const createProceduresFeature: FeatureFactory = (engine) => ({
   },
   commands: [saveProcedure, deleteProcedure],
   endpoints: [
-    handleEndpoint(procedureEndpoints.getBriefing, ({ viewer, params }) => readBriefing(engine, viewer, params.id)),
+    handleEndpoint(procedureEndpoints.getBriefing, ({ viewer, params }) =>
+      readBriefing(engine, viewer, params.id),
+    ),
   ],
 });

@@ -70,6 +70,7 @@ export function parseCommand(text: string): TextedCommand | null {
   const verb = findKey(VERB_WORDS, (words) => words.includes(word));
   if (!verb) return parseDelay(folded) ?? parseStart(text);
   const digits = parseDigits(folded.match(/\d+/g) ?? []);
-  if (!digits || (verb === 'help' && !digits.code) || ((verb === 'end' || verb === 'arrived') && digits.code)) return null;
+  if (!digits || (verb === 'help' && !digits.code) || ((verb === 'end' || verb === 'arrived') && digits.code))
+    return null;
   return { verb, ...digits };
 }

@@ -27,7 +27,12 @@ export async function recordCallEnd(engine: Engine, { id }: VoiceCall, status: s
     const { orgId, recipientId, emergencyIds, attemptNumber } = call;
     if (hasFailed && !call.isDiscreet) {
       const target = { orgId, channel: VOICE_CHANNEL, targetId: recipientId };
-      await saveAttemptResult(connection, target, { at, error: `The call did not connect (${status})` }, true);
+      await saveAttemptResult(
+        connection,
+        target,
+        { at, error: `The call did not connect (${status})` },
+        true,
+      );
     }
     if (emergencyIds.length === 0) return;
     const result = hasFailed ? 'failed' : 'unanswered';

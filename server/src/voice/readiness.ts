@@ -13,7 +13,13 @@ export async function listVoiceGaps(engine: Engine, orgId: string): Promise<Read
   if (!service) return [];
   const target = { id: orgId, name: 'Voice calls' };
   if (!engine.secrets.hasKeyFor(service.sealedAuthToken))
-    return [{ kind: 'unreadable_voice_service', ...target, ...describeUnreadableSecret('The voice service', CHANNELS_PATH) }];
+    return [
+      {
+        kind: 'unreadable_voice_service',
+        ...target,
+        ...describeUnreadableSecret('The voice service', CHANNELS_PATH),
+      },
+    ];
 
   const { dailyCallLimit } = service;
   const callCount = await engine.database.runInOrgScope(orgId, (connection) =>
@@ -22,5 +28,7 @@ export async function listVoiceGaps(engine: Engine, orgId: string): Promise<Read
   if (callCount < dailyCallLimit * WARNING_SHARE) return [];
   const usage = `${callCount} of ${dailyCallLimit} voice calls were used in the last 24 hours`;
   const description = callCount < dailyCallLimit ? usage : `${usage}, so nobody is being called`;
-  return [{ kind: 'call_limit', ...target, description, remedy: { label: 'Raise the limit', path: CHANNELS_PATH } }];
+  return [
+    { kind: 'call_limit', ...target, description, remedy: { label: 'Raise the limit', path: CHANNELS_PATH } },
+  ];
 }

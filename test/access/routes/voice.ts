@@ -14,9 +14,15 @@ async function buildCallback(fixture, urlField, body) {
   const { admin, worker, receiver } = fixture;
   await admin.put('/channels/voice', buildService(fixture));
   await admin.post('/channels/test', { channel: 'voice', userId: worker.id });
-  const fields = new URLSearchParams(receiver.requests.findLast(({ url }) => url.href.endsWith('Calls.json')).body);
+  const fields = new URLSearchParams(
+    receiver.requests.findLast(({ url }) => url.href.endsWith('Calls.json')).body,
+  );
   const signature = twilio.getExpectedTwilioSignature(AUTH_TOKEN, fields.get(urlField), body);
-  return { params: { id: fields.get('Url').split('/').at(-1) }, body, headers: { 'x-twilio-signature': signature } };
+  return {
+    params: { id: fields.get('Url').split('/').at(-1) },
+    body,
+    headers: { 'x-twilio-signature': signature },
+  };
 }
 
 export const ROUTES = [
