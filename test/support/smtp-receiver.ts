@@ -10,13 +10,14 @@ export async function startSmtpReceiver() {
   const server = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
-    async onData(stream, session, callback) {
+    onData(stream, session, callback) {
       connectionIds.add(session.id);
-      emails.push({
-        recipients: session.envelope.rcptTo.map(({ address }) => address),
-        source: await readText(stream),
-      });
-      callback();
+      const recipients = session.envelope.rcptTo.map(({ address }) => address);
+      // It rejects if the sender is killed in the middle of a message.
+      readText(stream).then((source) => {
+        emails.push({ recipients, source });
+        callback();
+      }, callback);
     },
   });
   // A sender that is killed resets its connections.
