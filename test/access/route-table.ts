@@ -45,6 +45,8 @@ export const RAISED_ALERT_KINDS = [
   'case_update',
   'confidential_report',
   'duress',
+  'duty_ended',
+  'duty_started',
   'escalation',
   'geofence',
   'journey_approved',

@@ -5,9 +5,14 @@ import { createSpareUser } from './accounts';
 
 const REAUTHENTICATION = { password: TEST_PASSWORD, code: '123456' };
 
-/** Deletes the factors that earlier requests have set up, so that the password is enough. */
-async function buildReauthentication({ scenario }) {
-  await scenario.querySql('DELETE FROM second_factors');
+/** Undoes the factors, passwords and failed attempts of earlier requests, so that `TEST_PASSWORD` is enough. */
+async function buildReauthentication({ scenario, org, foreign }) {
+  await scenario.querySql('DELETE FROM second_factors; DELETE FROM sign_in_attempts');
+  await scenario.querySql(
+    `UPDATE credentials SET password_hash = (SELECT password_hash FROM credentials WHERE user_id = $2)
+    WHERE org_id = $1 AND password_hash IS NOT NULL`,
+    [org.id, foreign.manager.id],
+  );
   return { body: REAUTHENTICATION };
 }
 
