@@ -7,7 +7,6 @@ import { defineRecord } from '../record-definition';
 import { getTeamManagersTopic, getUrgentTopic, getUserTopic } from '../topics';
 
 export const JOURNEY_ACTIONS = ['approve', 'depart', 'check_in', 'delay', 'finish', 'cancel'] as const;
-export type JourneyAction = (typeof JOURNEY_ACTIONS)[number];
 
 const waypointSchema = z.object({
   name: z.string(),
