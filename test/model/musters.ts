@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { selectTeamMembers } from '@safety/client/musters/selectors';
+import { selectTeamMembers } from '@safety/client/people/selectors';
 import { musterCommands } from '@safety/core/musters/commands';
 import { canUndoMark } from '@safety/core/musters/marks';
 import { getResponseId, isOpenRollCall } from '@safety/core/musters/records';

@@ -14,10 +14,10 @@ import { SECOND_MS } from '@safety/core/time';
 import { compact } from 'es-toolkit';
 import { use, useMemo } from 'react';
 import { useOpenEmergencies } from '../emergencies/hooks';
-import { useManagerScope } from '../musters/hooks';
 import { IsVisibleContext } from '../react/contexts';
 import { useRecord, useRecords, useThrottledRecords } from '../react/record-hooks';
 import { useEndpoint } from '../react/use-endpoint';
+import { useManagerScope } from '../team/hooks';
 
 /** Positions are outside sync, and a phone on the move reports once a minute. */
 export const POSITION_POLL_INTERVAL_MS = 30 * SECOND_MS;

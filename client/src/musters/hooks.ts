@@ -1,67 +1,22 @@
 import type { RollCallRecords } from '@safety/core/archive/endpoints';
-import {
-  findOutrankingAlarm,
-  listPersonAlarms,
-  listSourceAlarms,
-  type PersonAlarm,
-} from '@safety/core/musters/alarms';
+import { findOutrankingAlarm, listPersonAlarms, listSourceAlarms } from '@safety/core/musters/alarms';
 import { buildBoard, listBoardMembers, type Board, type BoardMember } from '@safety/core/musters/board';
 import { buildReadership, type Readership } from '@safety/core/musters/readership';
 import type { Roster, TeamRequest, TeamResponse } from '@safety/core/musters/records';
 import { managesRoster } from '@safety/core/musters/requests';
-import type { Viewer } from '@safety/core/viewer';
 import { orderBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { useRecords, useThrottledRecords, useUser } from '../react/record-hooks';
+import { useRecords, useThrottledRecords } from '../react/record-hooks';
 import { useSession } from '../react/session-hooks';
-import { predictRosterMembers, selectManagedTeams } from './selectors';
-
-function usePersonAlarms(responses: readonly TeamResponse[]): PersonAlarm[] {
-  const emergencies = useThrottledRecords('emergency');
-  const timers = useThrottledRecords('safetyTimer');
-  const journeys = useThrottledRecords('journey');
-  const sos = useThrottledRecords('sos');
-  const duressWarnings = useRecords('duressWarning');
-  const welfareFlags = useRecords('welfareFlag');
-  const requests = useRecords('request');
-  return useMemo(
-    () =>
-      listPersonAlarms({
-        emergencies,
-        duressWarnings,
-        welfareFlags,
-        sos,
-        timers,
-        journeys,
-        requests,
-        responses,
-      }),
-    [emergencies, duressWarnings, welfareFlags, sos, timers, journeys, requests, responses],
-  );
-}
+import { useAlarmRecords, useManagerScope } from '../team/hooks';
+import { predictRosterMembers } from './selectors';
 
 /** Whether an alarm that the user knows of outranks their own safe `response`. */
 export function useIsOwnAnswerOutranked(request: TeamRequest, response: TeamResponse): boolean {
-  const sos = useThrottledRecords('sos');
-  const timers = useThrottledRecords('safetyTimer');
-  const journeys = useThrottledRecords('journey');
-  const responses = useThrottledRecords('response');
-  const requests = useRecords('request');
-  const ownAlarms = listSourceAlarms({ sos, timers, journeys, requests, responses }).filter(
-    ({ userId }) => userId === response.userId,
-  );
+  const ownAlarms = listSourceAlarms(useAlarmRecords()).filter(({ userId }) => userId === response.userId);
   return findOutrankingAlarm(ownAlarms, request, response) !== undefined;
-}
-
-export function useManagerScope(): Pick<Viewer, 'userId' | 'managedTeamIds'> {
-  const { id: userId } = useUser();
-  const teams = useRecords('team');
-  return useMemo(
-    () => ({ userId, managedTeamIds: selectManagedTeams(teams, userId).map(({ id }) => id) }),
-    [userId, teams],
-  );
 }
 
 /** The requests whose boards the user can open: open ones first, then newest first. */
@@ -101,12 +56,11 @@ export function useBoardMembers(requestId: string | undefined, archivedRosters?:
 export function useBoard(request: TeamRequest, archived?: RollCallRecords): Board {
   const members = useBoardMembers(request.id, archived?.rosters);
   const visitors = useRecords('visitor');
-  const responses = useThrottledRecords('response');
-  const alarms = usePersonAlarms(responses);
-  return useMemo(
-    () => buildBoard(request, members, archived?.responses.concat(responses) ?? responses, visitors, alarms),
-    [request, members, archived, responses, visitors, alarms],
-  );
+  const alarmRecords = useAlarmRecords();
+  return useMemo(() => {
+    const responses = archived?.responses.concat(alarmRecords.responses) ?? alarmRecords.responses;
+    return buildBoard(request, members, responses, visitors, listPersonAlarms(alarmRecords));
+  }, [request, members, archived, visitors, alarmRecords]);
 }
 
 export function useReadership(notice: TeamRequest): Readership {

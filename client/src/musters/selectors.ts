@@ -1,5 +1,4 @@
-import { supervisesTeam } from '@safety/core/accounts/oversight';
-import type { Team, User } from '@safety/core/accounts/records';
+import type { User } from '@safety/core/accounts/records';
 import type { Alert } from '@safety/core/alerts/records';
 import type { Person } from '@safety/core/emergencies/causes';
 import { needsOwnAnswer } from '@safety/core/musters/answers';
@@ -7,7 +6,6 @@ import { listAudienceTeamIds } from '@safety/core/musters/audience';
 import { musterCommands } from '@safety/core/musters/commands';
 import { hasOpenHelpCall, type TeamRequest, type TeamResponse } from '@safety/core/musters/records';
 import { isInForce } from '@safety/core/musters/requests';
-import { compareNames } from '@safety/core/names';
 import { intersection, orderBy } from 'es-toolkit';
 import type { OutboxEntry } from '../outbox/outbox-entry';
 
@@ -22,20 +20,6 @@ export interface RequestRecords {
 export interface OwnRequest {
   request: TeamRequest;
   response: TeamResponse | undefined;
-}
-
-/** The teams that the user manages or oversees, in name order. */
-export function selectManagedTeams(teams: readonly Team[], userId: string): Team[] {
-  return teams
-    .filter((team) => supervisesTeam(userId, team))
-    .sort((first, second) => compareNames(first.name, second.name));
-}
-
-/** The team's active members, in name order. */
-export function selectTeamMembers(users: readonly User[], teamId: string): User[] {
-  return users
-    .filter(({ active, teamIds }) => active && teamIds.includes(teamId))
-    .sort((first, second) => compareNames(first.displayName, second.displayName));
 }
 
 /** The requests that call on `user`, who owns `alerts`. A large send reaches the phone before its alert does. */

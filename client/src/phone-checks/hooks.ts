@@ -4,7 +4,7 @@ import { getGeofenceKey } from '@safety/core/phone-checks/geofence-key';
 import type { Geofence } from '@safety/core/places/records';
 import { SECOND_MS } from '@safety/core/time';
 import { useMemo } from 'react';
-import { selectManagedMembers } from '../presence/managed-members';
+import { selectManagedMembers } from '../people/selectors';
 import { useRecords, useUser } from '../react/record-hooks';
 import { useEndpoint } from '../react/use-endpoint';
 

@@ -9,8 +9,8 @@ import { MINUTE_MS, SECOND_MS, type CancelTimeout } from '@safety/core/time';
 import { isEqual, keyBy, pickBy, uniq } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
+import { selectManagedMembers } from '../people/selectors';
 import type { Session } from '../session';
-import { selectManagedMembers } from './managed-members';
 
 /** Each fetch renews the server's subscription, and refreshes `lastContactAt`, which sends no signal. */
 export const PRESENCE_REFETCH_INTERVAL_MS = PRESENCE_SUBSCRIPTION_TTL_MS - MINUTE_MS;

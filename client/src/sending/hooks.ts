@@ -5,12 +5,12 @@ import { musterEndpoints, type Reach } from '@safety/core/musters/endpoints';
 import type { RequestTemplate } from '@safety/core/musters/records';
 import { sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
+import { selectAudienceMembers } from '../musters/selectors';
 import { usePresence } from '../presence/hooks';
 import { useRecords } from '../react/record-hooks';
 import { useIsOffline, useSession } from '../react/session-hooks';
 import { useEndpoint } from '../react/use-endpoint';
-import { useManagerScope } from '../musters/hooks';
-import { selectAudienceMembers } from '../musters/selectors';
+import { useManagerScope } from '../team/hooks';
 
 /** The draft's people as this device knows them. Null until it has an audience, and while positions are loading. */
 export function useDraftRecipients(draft: RequestDraft): User[] | null {

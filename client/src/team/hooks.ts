@@ -1,10 +1,11 @@
 import type { Team, User } from '@safety/core/accounts/records';
+import type { AlarmRecords } from '@safety/core/musters/alarms';
 import { compareNames } from '@safety/core/names';
 import { MAX_TEAMS_PER_POINT } from '@safety/core/places/commands';
 import { listMemberActivities, type MemberStatus } from '@safety/core/team/member-status';
+import type { Viewer } from '@safety/core/viewer';
 import { useMemo } from 'react';
-import { selectManagedTeams, selectTeamMembers } from '../musters/selectors';
-import { selectManagedMembers } from '../presence/managed-members';
+import { selectManagedMembers, selectManagedTeams, selectTeamMembers } from '../people/selectors';
 import { listMemberStatuses } from '../presence/member-statuses';
 import type { PresenceState } from '../presence/presence-store';
 import { useRecords, useThrottledRecords, useUser } from '../react/record-hooks';
@@ -13,6 +14,12 @@ export function useManagedTeams(): Team[] {
   const teams = useRecords('team');
   const { id } = useUser();
   return useMemo(() => selectManagedTeams(teams, id), [teams, id]);
+}
+
+export function useManagerScope(): Pick<Viewer, 'userId' | 'managedTeamIds'> {
+  const { id: userId } = useUser();
+  const teams = useManagedTeams();
+  return useMemo(() => ({ userId, managedTeamIds: teams.map(({ id }) => id) }), [userId, teams]);
 }
 
 export function useTeamMembers(teamId: string): User[] {
@@ -34,49 +41,31 @@ export function useManagedMembers(): User[] {
   );
 }
 
-/** Those who need attention come first. */
-export function useMemberStatuses(members: User[], presence: PresenceState, now: number): MemberStatus[] {
+/** The records from which a member's alarms follow. The object keeps its identity until one of them changes. */
+export function useAlarmRecords(): AlarmRecords {
+  const emergencies = useThrottledRecords('emergency');
   const duressWarnings = useRecords('duressWarning');
   const welfareFlags = useRecords('welfareFlag');
-  const sos = useRecords('sos');
-  const requests = useRecords('request');
-  const rosters = useRecords('roster');
-  const geofences = useRecords('geofence');
-  const emergencies = useThrottledRecords('emergency');
+  const sos = useThrottledRecords('sos');
   const timers = useThrottledRecords('safetyTimer');
   const journeys = useThrottledRecords('journey');
-  const geofenceEvents = useThrottledRecords('geofenceEvent');
+  const requests = useRecords('request');
   const responses = useThrottledRecords('response');
+  return useMemo(
+    () => ({ emergencies, duressWarnings, welfareFlags, sos, timers, journeys, requests, responses }),
+    [emergencies, duressWarnings, welfareFlags, sos, timers, journeys, requests, responses],
+  );
+}
 
+/** Those who need attention come first. */
+export function useMemberStatuses(members: User[], presence: PresenceState, now: number): MemberStatus[] {
+  const alarmRecords = useAlarmRecords();
+  const rosters = useRecords('roster');
+  const geofences = useRecords('geofence');
+  const geofenceEvents = useThrottledRecords('geofenceEvent');
   const activities = useMemo(
-    () =>
-      listMemberActivities(members, {
-        emergencies,
-        duressWarnings,
-        welfareFlags,
-        sos,
-        timers,
-        journeys,
-        requests,
-        rosters,
-        responses,
-        geofences,
-        geofenceEvents,
-      }),
-    [
-      members,
-      emergencies,
-      duressWarnings,
-      welfareFlags,
-      sos,
-      timers,
-      journeys,
-      requests,
-      rosters,
-      responses,
-      geofences,
-      geofenceEvents,
-    ],
+    () => listMemberActivities(members, { ...alarmRecords, rosters, geofences, geofenceEvents }),
+    [members, alarmRecords, rosters, geofences, geofenceEvents],
   );
   return useMemo(() => listMemberStatuses(activities, presence, now), [activities, presence, now]);
 }

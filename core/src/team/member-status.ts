@@ -7,14 +7,9 @@ import { listSubjectUserIds } from '../emergencies/subjects';
 import { isFlagCurrent, type WelfareFlag } from '../emergencies/welfare-flags';
 import { hasOpenAlarm } from '../journeys/board';
 import { isUnderWay, type Journey } from '../journeys/records';
+import type { AlarmRecords } from '../musters/alarms';
 import { findOwnAnswer } from '../musters/answers';
-import {
-  hasOpenHelpCall,
-  isOpenRollCall,
-  type Roster,
-  type TeamRequest,
-  type TeamResponse,
-} from '../musters/records';
+import { hasOpenHelpCall, isOpenRollCall, type Roster, type TeamResponse } from '../musters/records';
 import type { Geofence, GeofenceEvent } from '../places/records';
 import type { Presence } from '../presence/presence';
 import type { Sos } from '../sos/records';
@@ -50,16 +45,8 @@ export const EMERGENCY_CONCERNS: readonly Concern[] = [
   'otherEmergency',
 ];
 
-export interface TeamRecords {
-  emergencies: readonly Emergency[];
-  duressWarnings: readonly DuressWarning[];
-  welfareFlags: readonly WelfareFlag[];
-  sos: readonly Sos[];
-  timers: readonly SafetyTimer[];
-  journeys: readonly Journey[];
-  requests: readonly TeamRequest[];
+export interface TeamRecords extends AlarmRecords {
   rosters: readonly Roster[];
-  responses: readonly TeamResponse[];
   geofences: readonly Geofence[];
   geofenceEvents: readonly GeofenceEvent[];
 }

@@ -1,4 +1,4 @@
-import { selectManagedTeams } from '@safety/client/musters/selectors';
+import { selectManagedTeams } from '@safety/client/people/selectors';
 import Radar from 'lucide-react-native/icons/radar';
 import type { PhoneFeature } from '../shell/feature';
 import { messages } from './messages';

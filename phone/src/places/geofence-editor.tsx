@@ -1,4 +1,4 @@
-import { selectManagedMembers } from '@safety/client/presence/managed-members';
+import { selectManagedMembers } from '@safety/client/people/selectors';
 import { useRecord, useRecords, useUser } from '@safety/client/react/record-hooks';
 import { useSessionState } from '@safety/client/react/session-hooks';
 import type { User } from '@safety/core/accounts/records';

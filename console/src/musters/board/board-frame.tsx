@@ -1,4 +1,4 @@
-import { useManagerScope } from '@safety/client/musters/hooks';
+import { useManagerScope } from '@safety/client/team/hooks';
 import { useHasSynced } from '@safety/client/react/session-hooks';
 import { joinParts } from '@safety/core/formatting';
 import { boardMessages, requestMessages } from '@safety/core/musters/messages';

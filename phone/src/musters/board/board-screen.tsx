@@ -1,5 +1,6 @@
 import { useArchivedRecords } from '@safety/client/archive/hooks';
-import { useBoard, useManagerScope } from '@safety/client/musters/hooks';
+import { useBoard } from '@safety/client/musters/hooks';
+import { useManagerScope } from '@safety/client/team/hooks';
 import { useRecords } from '@safety/client/react/record-hooks';
 import {
   BOARD_GROUPS,

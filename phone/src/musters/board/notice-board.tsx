@@ -1,4 +1,5 @@
-import { useManagerScope, useReadership } from '@safety/client/musters/hooks';
+import { useReadership } from '@safety/client/musters/hooks';
+import { useManagerScope } from '@safety/client/team/hooks';
 import { musterCommands } from '@safety/core/musters/commands';
 import { answerLabels, boardMessages, requestKindLabels } from '@safety/core/musters/messages';
 import { formatReadCount, type Reader } from '@safety/core/musters/readership';
