@@ -1,5 +1,5 @@
 import { RECORD_TYPES, RECORDS, type AnyRecord, type RecordOf, type RecordType } from '@safety/core/records';
-import { compact, difference, snakeCase } from 'es-toolkit';
+import { compact, difference, memoize, snakeCase } from 'es-toolkit';
 import {
   formatOpaqueArray,
   prepareStatement,
@@ -30,15 +30,20 @@ export function getTableName(type: RecordType): string {
   return snakeCase(RECORDS[type].table);
 }
 
-function listStoredFields(type: RecordType): string[] {
+const listColumns = memoize((type: RecordType): { field: string; column: string }[] => {
   const { schema, computedFields = [] } = RECORDS[type];
-  return difference(Object.keys(schema.shape), computedFields);
-}
+  return difference(Object.keys(schema.shape), computedFields).map((field) => ({
+    field,
+    column: snakeCase(field),
+  }));
+});
 
 /** A select list that yields whole records, for use in a prepared statement. */
 export function getSelectList(type: RecordType): string {
-  const fields = listStoredFields(type);
-  return fields.map((field) => `${getTableName(type)}."${snakeCase(field)}" AS "${field}"`).join(', ');
+  const table = getTableName(type);
+  return listColumns(type)
+    .map(({ field, column }) => `${table}."${column}" AS "${field}"`)
+    .join(', ');
 }
 
 /** A large value that is assigned to itself keeps its out-of-line storage, where an equal copy would be written again. */
@@ -51,18 +56,18 @@ function formatAssignment(table: string, column: string, sqlType: string): strin
 
 function buildStatements(type: RecordType, sqlTypes: Map<string, string>): RecordStatements {
   const table = getTableName(type);
-  const columns = listStoredFields(type).map((field) => {
-    const sqlType = sqlTypes.get(`${table}.${snakeCase(field)}`);
+  const columns = listColumns(type).map(({ field, column }) => {
+    const sqlType = sqlTypes.get(`${table}.${column}`);
     if (!sqlType)
       throw new Error(`Table "${table}" has no column for field "${field}" of record type "${type}"`);
-    return { field, sqlType };
+    return { field, quotedName: `"${column}"`, sqlType };
   });
-  const columnNames = columns.map(({ field }) => `"${snakeCase(field)}"`);
+  const columnNames = columns.map(({ quotedName }) => quotedName);
   const declarations = columns.map(({ field, sqlType }) => `"${field}" ${sqlType}`);
   const insert = `INSERT INTO ${table} (${columnNames.join(', ')})
     SELECT * FROM json_to_recordset($1) AS input(${declarations.join(', ')})`;
   const assignments = columns
-    .map(({ field, sqlType }) => formatAssignment(table, `"${snakeCase(field)}"`, sqlType))
+    .map(({ quotedName, sqlType }) => formatAssignment(table, quotedName, sqlType))
     .join(', ');
   return {
     load: prepareStatement(`

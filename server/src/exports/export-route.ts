@@ -54,7 +54,7 @@ export function registerExportRoute<Query>(
 
     // Authenticates again for each page, so that a revocation also ends a download in progress.
     const runRead: RunRead = async (read) => {
-      const viewer = await engine.authenticate(await verifyBearerToken(engine, request), false);
+      const viewer = await engine.authenticate(await verifyBearerToken(engine, request));
       assertRole(viewer, route.roles);
       return engine.database.runInSnapshot(orgId, (connection) => read(connection, viewer));
     };

@@ -1,8 +1,11 @@
+import type { Endpoint } from '@safety/core/endpoint-definition';
 import type { Role, Viewer } from '@safety/core/viewer';
 import type { FastifyRequest } from 'fastify';
 import type { Claims } from '../engine/auth/tokens';
 import { assertRole } from '../engine/auth/viewers';
 import type { Engine } from '../engine/engine';
+
+type SessionRules = Pick<Endpoint, 'allowsExpiredSession' | 'allowsLostPhone'>;
 
 const BEARER_PREFIX = /^Bearer +/i;
 
@@ -20,16 +23,14 @@ export async function authenticateRequest(
   engine: Engine,
   request: FastifyRequest,
   roles: readonly Role[],
-  allowsExpiredSession = false,
-  allowsLostPhone = allowsExpiredSession,
+  { allowsExpiredSession, allowsLostPhone = allowsExpiredSession }: SessionRules = {},
 ): Promise<Viewer> {
   const claims = await verifyBearerToken(engine, request);
   engine.rateLimiter.countRequest(claims.sessionId);
-  const viewer = await engine.authenticate(
-    claims,
+  const viewer = await engine.authenticate(claims, {
     allowsExpiredSession,
-    allowsLostPhone ? 'whileTracked' : 'never',
-  );
+    lostPhoneAccess: allowsLostPhone ? 'whileTracked' : 'never',
+  });
   assertRole(viewer, roles);
   return viewer;
 }

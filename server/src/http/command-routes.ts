@@ -55,8 +55,10 @@ async function createRequest(
   const body = command.body instanceof z.ZodUndefined ? undefined : parseInput(command.body, write.body);
   let prepared: unknown;
   if (handler.prepare) {
-    const lostPhoneAccess = command.raisesAlarm?.(body) ? 'always' : 'never';
-    const viewer = await engine.authenticate(claims, isUrgentLane(command.lane), lostPhoneAccess);
+    const viewer = await engine.authenticate(claims, {
+      allowsExpiredSession: isUrgentLane(command.lane),
+      lostPhoneAccess: command.raisesAlarm?.(body) ? 'always' : 'never',
+    });
     assertRole(viewer, command.roles);
     prepared = await handler.prepare({ viewer, params, body, upload: write.upload ?? Buffer.alloc(0) });
   }
@@ -119,7 +121,7 @@ function registerCommandRoute(app: FastifyInstance, engine: Engine, handlers: Co
       reply.header(HEADERS.receiptSeq, seq);
       const answer = handler.readAnswer
         ? await handler.readAnswer({
-            viewer: await engine.authenticate(claims, false),
+            viewer: await engine.authenticate(claims),
             params: request.params,
           })
         : outcome?.record;
@@ -153,7 +155,7 @@ function registerWritesRoute(app: FastifyInstance, engine: Engine, handlers: Com
       (candidate): candidate is CommandRequest => !(candidate instanceof Problem),
     );
     // The writer checks the session for each command, so without any it would go unchecked.
-    if (requests.length === 0) await authenticateRequest(engine, httpRequest, ROLES, true);
+    if (requests.length === 0) await authenticateRequest(engine, httpRequest, ROLES, writesEndpoint);
     // The slowest lane decides, so routine work cannot borrow an SOS's priority.
     const priority =
       LANES.findLast((lane) => requests.some(({ handler }) => handler.command.lane === lane)) ?? 'routine';

@@ -11,18 +11,10 @@ export function registerEndpoint(app: FastifyInstance, engine: Engine, handler: 
   app.route({
     method,
     url: path,
+    exposeHeadRoute: false,
     schema: describeRoute(endpoint),
     async handler(request, reply) {
-      const viewer =
-        roles === 'public'
-          ? null
-          : await authenticateRequest(
-              engine,
-              request,
-              roles,
-              endpoint.allowsExpiredSession,
-              endpoint.allowsLostPhone,
-            );
+      const viewer = roles === 'public' ? null : await authenticateRequest(engine, request, roles, endpoint);
       const response = await handler.run({
         get viewer() {
           if (!viewer) throw new Error(`Public endpoint ${method} ${path} has no viewer`);

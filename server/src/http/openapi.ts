@@ -31,7 +31,10 @@ export function describeRoute({
   return omitBy(schema, isUndefined);
 }
 
-/** Route schemas only document, so Fastify need not load its own validator and serializer. */
+/**
+ * Route schemas only document. With `setValidatorCompiler` and `setSerializerCompiler`, Fastify would still
+ * load Ajv and its own serializer, which take 8 MB and 0.1 s.
+ */
 export const SCHEMA_CONTROLLER: FastifyServerOptions['schemaController'] = {
   compilersFactory: {
     // Its declared type is that of Ajv's compiler, of which Fastify uses only this much.

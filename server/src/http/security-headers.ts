@@ -29,7 +29,10 @@ const setConsoleHeaders = helmet({
   xFrameOptions: { action: 'deny' },
 });
 
-/** Leaves out the headers that only affect documents, since every byte counts on a phone's link. */
+/**
+ * Leaves out the headers that only affect documents, since every byte counts on a phone's link.
+ * Helmet would need ten of its defaults turned off, and doubles the cost of writing a response's headers.
+ */
 const API_HEADERS = {
   'content-security-policy': `default-src ${NONE};frame-ancestors ${NONE}`,
   'strict-transport-security': `max-age=${HSTS_MAX_AGE_SECONDS}`,

@@ -92,7 +92,10 @@ export async function runSignedWrites(
   if (!claims || !content) return null;
   try {
     // The writer decides, command by command, what a lost phone may send.
-    const viewer = await engine.authenticate(claims, true, 'always');
+    const viewer = await engine.authenticate(claims, {
+      allowsExpiredSession: true,
+      lostPhoneAccess: 'always',
+    });
     const requests = await Promise.all(
       content.writes.map((write) => createRequest(engine, claims, viewer, content.targetId, write)),
     );

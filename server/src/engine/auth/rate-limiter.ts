@@ -7,7 +7,9 @@ const MAX_TRACKED_KEYS = 100_000;
 /** Counts requests per key in one-minute windows, in this process. */
 export class RateLimiter {
   readonly #windows = new LRUCache<string, { startTime: number; requestCount: number }>({
-    max: MAX_TRACKED_KEYS,
+    // `max` would allocate every slot at start-up.
+    maxSize: MAX_TRACKED_KEYS,
+    sizeCalculation: () => 1,
   });
 
   constructor(

@@ -14,6 +14,7 @@ export const TOKEN_LIFETIME_MS = 30 * DAY_MS;
 export const EXPIRED_SESSION_GRACE_MS = 30 * DAY_MS;
 
 const ALGORITHM = 'HS256';
+const MAX_CACHED_TOKENS = 50_000;
 const payloadSchema = z.object({ sub: idSchema, sid: idSchema, orgId: idSchema, exp: z.number() });
 const sessionKeySchema = z.object({ orgId: idSchema, userId: idSchema, sessionId: idSchema });
 /** Shares no field with `payloadSchema`, so neither kind of token passes for the other. */
@@ -57,7 +58,11 @@ export function assertNotExpired(
 export class Tokens {
   readonly #key: KeyObject;
   /** Caches signature checks only. Revocation is read from the database on every request. */
-  readonly #verifiedClaims = new LRUCache<string, Claims>({ max: 50_000 });
+  readonly #verifiedClaims = new LRUCache<string, Claims>({
+    // `max` would allocate every slot at start-up.
+    maxSize: MAX_CACHED_TOKENS,
+    sizeCalculation: () => 1,
+  });
 
   constructor(
     sessionKey: string,

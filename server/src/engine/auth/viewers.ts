@@ -8,11 +8,14 @@ import { assertLostPhoneAccess, type LostPhoneAccess } from './lost-phones';
 import { assertNotExpired, type Claims } from './tokens';
 
 export type ViewersBySessionId = Map<string, Viewer>;
-export type Authenticate = (
-  claims: Claims,
-  allowsExpiredSession?: boolean,
-  lostPhoneAccess?: LostPhoneAccess,
-) => Promise<Viewer>;
+
+/** By default, an expired session and a lost phone are both refused. */
+interface AuthenticationOptions {
+  allowsExpiredSession?: boolean;
+  lostPhoneAccess?: LostPhoneAccess;
+}
+
+export type Authenticate = (claims: Claims, options?: AuthenticationOptions) => Promise<Viewer>;
 
 // A lost phone's session outlasts deactivation, so that its SOS arrives and it learns that it must wipe itself.
 // LATERAL with LIMIT keeps these as index lookups even while a new table has no statistics.
@@ -64,7 +67,7 @@ export function createAuthenticator(database: Database, clock: Clock): Authentic
   const loadViewersTogether = createCoalescer((orgId, sessionIds: string[]) =>
     database.runInOrgScope(orgId, (connection) => loadViewers(connection, orgId, sessionIds)),
   );
-  return async (claims, allowsExpiredSession = false, lostPhoneAccess = 'never') => {
+  return async (claims, { allowsExpiredSession = false, lostPhoneAccess = 'never' } = {}) => {
     const viewer = requireViewer(await loadViewersTogether(claims.orgId, claims.sessionId), claims);
     assertLostPhoneAccess(viewer, lostPhoneAccess);
     assertNotExpired(claims, viewer, clock.getTime(), allowsExpiredSession);

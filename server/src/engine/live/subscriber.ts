@@ -76,7 +76,7 @@ export class Subscriber {
     const catchUpNumber = this.#catchUpCount;
     const isCurrent = (): boolean => catchUpNumber === this.#catchUpCount;
     try {
-      const viewer = await this.dependencies.authenticate(this.claims, false, 'whileTracked');
+      const viewer = await this.dependencies.authenticate(this.claims, { lostPhoneAccess: 'whileTracked' });
       if (!isCurrent()) return;
       // Subscribing before reading leaves no gap between the last page and the first live change.
       this.#setViewer(viewer);
