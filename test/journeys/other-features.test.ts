@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@safety/core/time';
 import { expect, test } from 'vitest';
 import { openCase } from '../cases/support';
 import { raiseSos } from '../emergencies/support';
+import { markLost } from '../lost-phones/support';
 import { SHARED_IMEI, startTrackersScenario } from '../trackers/support';
 import { GILGIL, missWaypoint, planJourney, reportPosition, startDepartedScenario } from './support';
 
@@ -78,4 +79,12 @@ test("a muster's report does not count the travellers of an overdue journey as s
 
   expect(summary.accountedCount).toBe(0);
   expect(members.map(({ alarm }) => alarm?.kind)).toEqual(['journey', 'journey']);
+});
+
+test("staff are not given a traveller's number that is on a colleague's lost phone", async () => {
+  const { org, team, admin, manager, worker, path } = await startDepartedScenario();
+  const phone = '+254700000042';
+  await admin.patch(`/users/${worker.id}`, { phone });
+  await markLost(manager, await org.addUser('Cal Colleague', 'worker', { teamIds: [team.id], phone }));
+  expect((await manager.get(`${path}/phones`)).items).toEqual([]);
 });

@@ -12,21 +12,13 @@ import {
 import type { Journey } from '@safety/core/journeys/records';
 import { journeyRefusals } from '@safety/core/journeys/refusals';
 import { Problem } from '@safety/core/problem';
-import { presentRecord, redactRecord } from '@safety/core/records';
+import { redactRecord } from '@safety/core/records';
 import type { Viewer } from '@safety/core/viewer';
 import { compact, pick, union, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import { planCover, readStaffFor } from '../emergencies/cover';
 import type { Engine } from '../engine/engine';
-import { createNotFoundProblem } from '../engine/writes/transaction';
 import { matchJourneysOf } from './follow-travellers';
-
-export async function readVisibleJourney(engine: Engine, viewer: Viewer, id: string): Promise<Journey> {
-  const [stored] = await engine.loadRecords(viewer.orgId, 'journey', [id]);
-  const journey = presentRecord(viewer, 'journey', stored);
-  if (!journey) throw createNotFoundProblem('journey');
-  return journey;
-}
 
 /** A traveller never gets them, since an empty list would give a fellow traveller's duress away. */
 export async function listTravellerPhones(
@@ -34,7 +26,7 @@ export async function listTravellerPhones(
   viewer: Viewer,
   id: string,
 ): Promise<{ items: TravellerPhone[] }> {
-  const journey = await readVisibleJourney(engine, viewer, id);
+  const journey = await engine.readRecord(viewer, 'journey', id);
   if (!watchesJourney(viewer, journey) || journey.userIds.includes(viewer.userId))
     throw new Problem('forbidden', journeyRefusals.notWatcher);
   const [users, duressWarnings] = await Promise.all([
@@ -43,8 +35,8 @@ export async function listTravellerPhones(
   ]);
   if (duressWarnings.length > 0) return { items: [] };
   return {
-    items: users.flatMap(({ id: userId, phone, phoneLostAt }) =>
-      phone && !phoneLostAt ? { userId, phone } : [],
+    items: users.flatMap(({ id: userId, phone, isNumberLost }) =>
+      phone && !isNumberLost ? { userId, phone } : [],
     ),
   };
 }
@@ -56,7 +48,7 @@ export async function readJourneyCover(
   id: string,
   at: string | undefined,
 ): Promise<{ items: CoverStep[] }> {
-  const { teamIds, userIds } = await readVisibleJourney(engine, viewer, id);
+  const { teamIds, userIds } = await engine.readRecord(viewer, 'journey', id);
   const teams = await engine.loadRecords(viewer.orgId, 'team', teamIds);
   return { items: planCover(await readStaffFor(engine, viewer, teams, at), teams, userIds).timer };
 }
@@ -95,9 +87,7 @@ export async function listEmergencyJourneys(
   viewer: Viewer,
   id: string,
 ): Promise<EmergencyJourneys> {
-  const [stored] = await engine.loadRecords(viewer.orgId, 'emergency', [id]);
-  const emergency = presentRecord(viewer, 'emergency', stored);
-  if (!emergency) throw createNotFoundProblem('emergency');
+  const emergency = await engine.readRecord(viewer, 'emergency', id);
   if (emergency.closedAt || emergency.drill || viewer.frozenView) return { items: [], trackerPositions: [] };
   const journeys = await engine.database.runInOrgScope(viewer.orgId, ({ db }) =>
     db

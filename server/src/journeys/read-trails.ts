@@ -9,7 +9,6 @@ import type { Condition } from '../database/visibility';
 import { thinTrail } from '../emergencies/read-details';
 import type { Engine } from '../engine/engine';
 import { findLocality } from '../geography/geography';
-import { readVisibleJourney } from './read-journeys';
 
 /** Someone under duress learns no new position. */
 function matchShownPoints({ frozenView }: Viewer): Condition {
@@ -21,7 +20,7 @@ export async function readJourneyTrail(
   viewer: Viewer,
   id: string,
 ): Promise<{ items: Position[] }> {
-  if (!watchesJourney(viewer, await readVisibleJourney(engine, viewer, id)))
+  if (!watchesJourney(viewer, await engine.readRecord(viewer, 'journey', id)))
     throw new Problem('forbidden', journeyRefusals.notWatcher);
   const points = await engine.database.runInOrgScope(viewer.orgId, ({ db }) =>
     db
