@@ -86,3 +86,13 @@ test.each([
   const alarms = listPersonAlarms({ ...NO_RECORDS, ...records });
   expect(buildBoard(request, [{ userId: 'Wes' }], [], [], alarms).groups[group]).toHaveLength(1);
 });
+
+test('an SOS after closing outranks a late OK', () => {
+  const request = { id: 'muster', closedAt: CLOSED_AT, assemblyPoints: [] };
+  const lateAnswer = { answer: 'ok', at: AFTER_CLOSING, late: true };
+  const response = { requestId: 'muster', userId: 'Wes', ...lateAnswer, history: [lateAnswer] };
+  const alarms = listPersonAlarms({ ...NO_RECORDS, sos: [{ ...OPEN_SOURCE, createdAt: AFTER_CLOSING }] });
+  expect(buildBoard(request, [{ userId: 'Wes' }], [response], [], alarms).lateEntries).toMatchObject([
+    { answer: lateAnswer, alarm: { kind: 'sos' } },
+  ]);
+});

@@ -36,7 +36,7 @@ export interface Board {
   totalCount: number;
   /** Members who are safe at each assembly point, and the visitors there. */
   pointCounts: { point: MusterPoint; memberCount: number; visitorCount: number }[];
-  /** Members with an answer that arrived after closing. They also keep their place in `groups`. */
+  /** The answers that arrived after closing. Their members are also in `groups`, as they were at closing. */
   lateEntries: BoardEntry[];
   visitors: Visitor[];
   lateVisitors: Visitor[];
@@ -56,7 +56,7 @@ function getBoardAnswer(response: TeamResponse | undefined): Answer | undefined 
   return findEffectiveAnswer(response.history.filter(({ late }) => !late));
 }
 
-export function getLateAnswer(response: TeamResponse | undefined): Answer | undefined {
+function getLateAnswer(response: TeamResponse | undefined): Answer | undefined {
   if (!response?.history.at(-1)?.late) return undefined;
   return findEffectiveAnswer(response.history.filter(({ late }) => late));
 }
@@ -64,6 +64,15 @@ export function getLateAnswer(response: TeamResponse | undefined): Answer | unde
 export function getBoardGroup(answer: Answer | undefined, alarm?: PersonAlarm): BoardGroup {
   if (alarm || answer?.answer === 'help') return 'needsHelp';
   return answer ? 'safe' : 'noResponse';
+}
+
+function createEntry(
+  request: TeamRequest,
+  { member, response, answer }: Omit<BoardEntry, 'alarm'>,
+  ownAlarms: readonly PersonAlarm[],
+): BoardEntry {
+  const alarm = answer?.answer === 'help' ? undefined : findOutrankingAlarm(ownAlarms, request, answer);
+  return { member, response, answer, alarm };
 }
 
 /** `responses` and `visitors` may include those of other requests. */
@@ -79,15 +88,19 @@ export function buildBoard(
     responses.filter(isOfRequest).map((response) => [response.userId, response]),
   );
   const alarmsByUserId = groupBy(alarms, ({ userId }) => userId);
-  const entries = members.map((member) => {
-    const response = responsesByUserId.get(member.userId);
-    const answer = getBoardAnswer(response);
-    const ownAlarms = alarmsByUserId[member.userId] ?? [];
-    const alarm = answer?.answer === 'help' ? undefined : findOutrankingAlarm(ownAlarms, request, answer);
-    return { member, response, answer, alarm };
-  });
   const groups: Board['groups'] = { needsHelp: [], noResponse: [], safe: [] };
-  for (const entry of entries) groups[getBoardGroup(entry.answer, entry.alarm)].push(entry);
+  const lateEntries: BoardEntry[] = [];
+  for (const member of members) {
+    const response = responsesByUserId.get(member.userId);
+    const ownAlarms = alarmsByUserId[member.userId] ?? [];
+    const entry = createEntry(request, { member, response, answer: getBoardAnswer(response) }, ownAlarms);
+    groups[getBoardGroup(entry.answer, entry.alarm)].push(entry);
+
+    // A late answer is not part of the frozen board, so an alarm that opened after closing outranks it too.
+    const answer = getLateAnswer(response);
+    if (answer)
+      lateEntries.push(createEntry({ ...request, closedAt: null }, { member, response, answer }, ownAlarms));
+  }
 
   const allVisitors = sortBy(visitors.filter(isOfRequest), ['at', 'name']);
   const countedVisitors = allVisitors.filter(({ late }) => !late);
@@ -102,7 +115,7 @@ export function buildBoard(
       memberCount: memberCounts[point.id] ?? 0,
       visitorCount: visitorCounts[point.id] ?? 0,
     })),
-    lateEntries: entries.filter(({ response }) => response && getLateAnswer(response)),
+    lateEntries,
     visitors: countedVisitors,
     lateVisitors: allVisitors.filter(({ late }) => late),
   };

@@ -63,7 +63,8 @@ export function AnswerText({ request, response, answer }: AnswerTextProps): Reac
   );
 }
 
-export function AnswerAnnunciator({ answer }: { answer: Answer | undefined }): ReactNode {
+export function EntryAnnunciator({ answer, alarm }: Pick<BoardEntry, 'answer' | 'alarm'>): ReactNode {
+  if (alarm) return <Annunciator tone="danger" label={formatWelfareFlag(alarm, t)} isSolid />;
   const group = getBoardGroup(answer);
   return (
     <Annunciator
@@ -91,12 +92,7 @@ function createColumns(
     {
       header: 'Status',
       width: 160,
-      renderCell: ({ answer, alarm }) =>
-        alarm ? (
-          <Annunciator tone="danger" label={formatWelfareFlag(alarm, t)} isSolid />
-        ) : (
-          <AnswerAnnunciator answer={answer} />
-        ),
+      renderCell: ({ answer, alarm }) => <EntryAnnunciator answer={answer} alarm={alarm} />,
     },
     {
       header: 'Actions',

@@ -1,5 +1,5 @@
 import { Text } from '@mantine/core';
-import { getLateAnswer } from '@safety/core/musters/board';
+import { getBoardGroup } from '@safety/core/musters/board';
 import { boardMessages } from '@safety/core/musters/messages';
 import { sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
@@ -8,7 +8,7 @@ import { t } from '../../ui/format';
 import { Panel } from '../../ui/panel';
 import { ShortList } from '../../ui/short-list';
 import type { BoardProps } from './board-props';
-import { AnswerAnnunciator, AnswerText } from './people-panel';
+import { AnswerText, EntryAnnunciator } from './people-panel';
 
 export function PointsPanel({ board: { pointCounts } }: Pick<BoardProps, 'board'>): ReactNode {
   if (pointCounts.length === 0) return null;
@@ -33,18 +33,17 @@ export function PointsPanel({ board: { pointCounts } }: Pick<BoardProps, 'board'
 
 export function LateAnswersPanel({ request, board: { lateEntries } }: BoardProps): ReactNode {
   if (lateEntries.length === 0) return null;
-  const entries = lateEntries.map((entry) => ({ ...entry, answer: getLateAnswer(entry.response) }));
   return (
     <Panel title={t(boardMessages.late)} isFlush>
       <ShortList
-        items={sortBy(entries, [({ answer }) => Number(answer?.answer === 'ok')])}
-        renderItem={({ member, response, answer }) => (
+        items={sortBy(lateEntries, [({ answer, alarm }) => Number(getBoardGroup(answer, alarm) === 'safe')])}
+        renderItem={({ member, response, answer, alarm }) => (
           <ChecklistRow
             key={member.userId}
             label={member.name}
             description={<AnswerText request={request} response={response} answer={answer} />}
           >
-            <AnswerAnnunciator answer={answer} />
+            <EntryAnnunciator answer={answer} alarm={alarm} />
           </ChecklistRow>
         )}
       />

@@ -1,11 +1,11 @@
 import { usePendingWrites } from '@safety/client/react/session-hooks';
 import { formatWelfareFlag } from '@safety/core/emergencies/welfare-flags';
+import { joinParts } from '@safety/core/formatting';
 import { getBoardGroup, GROUP_TONES, type BoardEntry, type BoardMember } from '@safety/core/musters/board';
 import { musterCommands } from '@safety/core/musters/commands';
 import { boardGroupLabels, boardMessages } from '@safety/core/musters/messages';
 import type { TeamRequest, Visitor } from '@safety/core/musters/records';
 import { formatAnswer, formatHelpProgress, getAssemblyPointName } from '@safety/core/musters/wording';
-import { compact } from 'es-toolkit';
 import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
@@ -83,10 +83,7 @@ export function VisitorRow({ request, visitor, isRemovable }: VisitorRowProps): 
   return (
     <Row
       title={visitor.name}
-      subtitle={compact([
-        t(boardMessages.visitor),
-        getAssemblyPointName(request, visitor.assemblyPointId),
-      ]).join(' · ')}
+      subtitle={joinParts([t(boardMessages.visitor), getAssemblyPointName(request, visitor.assemblyPointId)])}
       icon={UserRound}
       trailing={
         isRemovable && (

@@ -1,10 +1,9 @@
 import { useArchivedRecords } from '@safety/client/archive/hooks';
 import { useBoard } from '@safety/client/musters/hooks';
-import { useManagerScope } from '@safety/client/team/hooks';
 import { useRecords } from '@safety/client/react/record-hooks';
+import { useManagerScope } from '@safety/client/team/hooks';
 import {
   BOARD_GROUPS,
-  getLateAnswer,
   GROUP_TONES,
   searchBoard,
   type BoardEntry,
@@ -70,12 +69,8 @@ function BoardContent({ request }: { request: TeamRequest }): ReactNode {
 
   const groups = useMemo((): ListGroup<BoardEntry | Visitor>[] => {
     const matches = searchBoard(board, query);
-    const lateItems = matches.lateEntries.map((entry) => ({
-      ...entry,
-      answer: getLateAnswer(entry.response),
-    }));
     return [
-      { title: t(boardMessages.late), items: [...lateItems, ...matches.lateVisitors] },
+      { title: t(boardMessages.late), items: [...matches.lateEntries, ...matches.lateVisitors] },
       ...BOARD_GROUPS.map((group) => ({
         title: t(boardGroupLabels[group]),
         color: GROUP_TONES[group],

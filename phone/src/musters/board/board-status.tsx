@@ -1,10 +1,10 @@
 import { useIsOffline, usePendingWrites } from '@safety/client/react/session-hooks';
+import { joinParts } from '@safety/core/formatting';
 import { getBoardTone, type Board } from '@safety/core/musters/board';
 import { musterCommands } from '@safety/core/musters/commands';
 import { boardMessages } from '@safety/core/musters/messages';
 import type { TeamRequest } from '@safety/core/musters/records';
 import { formatBoardStatus, formatHeadcount } from '@safety/core/musters/wording';
-import { compact } from 'es-toolkit';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -27,7 +27,7 @@ export function Headcount({ request, board }: { request: TeamRequest; board: Boa
 
   const formatVisitors = (count: number): string | undefined =>
     count > 0 ? t(boardMessages.plusVisitors, { count }) : undefined;
-  const details = compact([
+  const detail = joinParts([
     formatBoardStatus(board, t),
     groups.needsHelp.length > 0 && t(boardMessages.helpCount, { count: groups.needsHelp.length }),
     formatVisitors(visitors.length),
@@ -39,7 +39,7 @@ export function Headcount({ request, board }: { request: TeamRequest; board: Boa
         caption={t(boardMessages.accountedFor)}
         value={formatHeadcount(board)}
         size={totalCount > MAX_LARGE_READOUT_COUNT ? 'medium' : 'large'}
-        detail={details.join(' · ')}
+        detail={detail}
         tone={tone}
       />
       {pointCounts.length > 0 && (
