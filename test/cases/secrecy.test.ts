@@ -209,3 +209,16 @@ test("the text is not synced even to the handler's and the reporter's own device
     for (const trace of [REPORT_TEXT, PRIVATE_TEXT, 'Confidential report']) expect(text).not.toContain(trace);
   }
 });
+
+test('the audit log gains no entry when old alerts are deleted', async () => {
+  const context = await startChannelScenario();
+  const { scenario, org, admin, handler } = context;
+  await admin.patch('/org', { historyRetentionDays: 30 });
+  await handleReport(context);
+
+  await scenario.advance(31 * DAY_MS);
+
+  const signedInAdmin = await org.createActor(admin.user);
+  expect((await signedInAdmin.get('/history/audit-log?command=alerts.acknowledge')).items).toEqual([]);
+  await scenario.expectAlerts([handler, 'case_action']);
+});

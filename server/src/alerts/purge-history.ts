@@ -1,8 +1,13 @@
+import type { AlertKind } from '@safety/core/alert-kinds';
+import { CASE_ALERT_KINDS } from '@safety/core/cases/alert-kinds';
 import { toTimestamp } from '@safety/core/time';
 import { prepareStatement, type PreparedStatement } from '../database/connection';
 import type { Engine } from '../engine/engine';
 
 const ROWS_PER_STATEMENT = 10_000;
+
+/** The audit log hides who acknowledged one of these, and needs the alert to know its kind. */
+const KEPT_ALERT_KINDS: AlertKind[] = [...CASE_ALERT_KINDS, 'report_rejected'];
 
 const LIST_CUTOFFS = prepareStatement<{ orgId: string; cutoff: string }>(`
   SELECT org_id AS "orgId", $1::timestamptz - history_retention_days * interval '24 hours' AS cutoff
@@ -19,7 +24,7 @@ const PURGES = [
   preparePurge('geofence_events', 'at < $2'),
   preparePurge(
     'alerts',
-    `notified_at < $2 AND NOT EXISTS (
+    `notified_at < $2 AND kind <> ALL ('{${KEPT_ALERT_KINDS.join()}}') AND NOT EXISTS (
       SELECT FROM emergencies WHERE org_id = $1 AND id = old.emergency_id AND closed_at IS NULL)
     AND NOT EXISTS (SELECT FROM changes WHERE record_id = old.id AND NOT removed AND expires_at = 'infinity')`,
   ),
