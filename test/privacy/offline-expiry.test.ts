@@ -2,6 +2,7 @@ import { OFFLINE_EXPIRY_MS } from '@safety/core/privacy/offline-expiry';
 import { MINUTE_MS } from '@safety/core/time';
 import { expect, test } from 'vitest';
 import { NAIROBI, raiseSos, startSosScenario } from '../emergencies/support';
+import { missWaypoint, NAIVASHA, startDepartedScenario } from '../journeys/support';
 import { startHeadlessPhone } from '../support/headless-phone';
 
 /** The responder's phone holds a closed emergency and an open one, and has just gone offline. */
@@ -46,4 +47,27 @@ test('they leave a running app too, and return with the connection', async () =>
 
   expect(phone.view.list('emergency')).toHaveLength(2);
   expect(holdsPosition(phone.view.list('emergency'))).toBe(true);
+});
+
+test("a colleague's route leaves the store after 72 hours offline", async () => {
+  const { scenario, manager } = await startDepartedScenario();
+  const phone = await startHeadlessPhone(scenario, manager);
+  phone.cutNetwork();
+  const readRecords = () => phone.store.readCollection(`${manager.user.orgId}.${manager.id}.records`);
+  expect(JSON.stringify(await readRecords())).toContain(NAIVASHA.name);
+
+  await relaunchAfter(phone, OFFLINE_EXPIRY_MS);
+
+  expect(JSON.stringify(await readRecords())).not.toContain(NAIVASHA.name);
+});
+
+test('an overdue journey stays after 72 hours offline, without its coordinates', async () => {
+  const context = await startDepartedScenario();
+  await missWaypoint(context);
+  const phone = await startHeadlessPhone(context.scenario, context.manager);
+  phone.cutNetwork();
+
+  await relaunchAfter(phone, OFFLINE_EXPIRY_MS);
+
+  expect(phone.view.list('journey')[0].waypoints[1]).toMatchObject({ name: NAIVASHA.name, lng: null });
 });

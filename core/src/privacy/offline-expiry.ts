@@ -26,7 +26,8 @@ const RULES: {
   journey(journey, { userId }) {
     if (journey.userIds.includes(userId)) return journey;
     const waypoints = journey.waypoints.map((waypoint) => ({ ...waypoint, lat: null, lng: null }));
-    return journey.endedAt ? null : { ...journey, waypoints };
+    // Its title and waypoints name the route, which an open emergency states anyway.
+    return journey.emergency?.isOpen ? { ...journey, waypoints } : null;
   },
   geofenceEvent: (event, { userId }) => (event.userId === userId ? event : null),
   text: (text) => (text.isEmergencyClosed ? null : { ...text, text: maskPositions(text.text) }),
