@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@safety/core/time';
 import { EXPIRED_SESSION_GRACE_MS, TOKEN_LIFETIME_MS } from '@safety/server/engine/auth/tokens';
 import { expect, test } from 'vitest';
@@ -42,4 +43,14 @@ test('an expired session that receives pushes is kept', async () => {
   await responder.patch('/me', { pushId: 'responder-phone' });
   await scenario.advance(SESSION_LIFETIME_MS + HOUR_MS);
   expect(await scenario.querySql('SELECT user_id FROM sessions')).toEqual([{ user_id: responder.id }]);
+});
+
+test('a deactivated person has no devices, and reactivation revives none', async () => {
+  const { admin, worker } = await startStandardScenario();
+  await admin.patch(`/users/${worker.id}`, { active: false });
+  expect((await admin.get(`/users/${worker.id}/devices`)).items).toEqual([]);
+
+  await admin.patch(`/users/${worker.id}`, { active: true });
+
+  expect((await worker.request('PUT', `/sos/${randomUUID()}`, {})).body.code).toBe('session_revoked');
 });

@@ -21,9 +21,10 @@ import {
 } from '../emergencies/support';
 import { startHeadlessPhone } from '../support/headless-phone';
 import { startStandardScenario } from '../support/scenario';
+import { runAdminCommand } from '../support/server-process';
 import { createPrefillContext } from '../texts/prefill-context';
 import { startTextsScenario, STRANGER_NUMBER } from '../texts/support';
-import { markLost } from './support';
+import { clearMark, markLost } from './support';
 
 const waitForWipe = (phone) => expect.poll(() => phone.client.state.getState().wasWiped).toBe(true);
 
@@ -256,6 +257,46 @@ test("a tracked phone loses other people's data although the password was change
   const phone = await startOfflinePhone({ scenario, worker: manager });
   await admin.patch(`/users/${manager.id}`, { password: 'another long passphrase' });
   await markLost(admin, manager);
+
+  await phone.goOnline();
+  await waitUntilTracked(phone);
+
+  await expect.poll(() => phone.view.get('user', worker.id)).toBeUndefined();
+  await scenario.expectAlertKindsAmong('sos');
+});
+
+test('a queued SOS arrives although its owner was deactivated before the mark', async () => {
+  const context = await startStandardScenario();
+  const { scenario, worker, manager, responder, admin } = context;
+  const phone = await startOfflinePhone(context);
+  await phone.enqueue(sosCommands.raiseSos, { id: randomUUID() }, NAIROBI);
+  await admin.patch(`/users/${worker.id}`, { active: false });
+  await markLost(manager, worker);
+
+  await phone.goOnline();
+  await waitUntilTracked(phone);
+
+  await scenario.expectAlerts([responder, 'sos']);
+});
+
+test("a tracked phone is wiped when its owner's emergency closes, although the mark has been cleared", async () => {
+  const { scenario, responder, admin, manager, phone, own } = await startTrackedScenario();
+  await clearMark(admin, manager);
+  await waitUntilTracked(phone);
+  await responder.patch(own.emergencyPath, { action: 'close', outcome: 'assisted' });
+  await waitForWipe(phone);
+  await scenario.expectAlertKindsAmong('all_clear', 'sos');
+});
+
+test("a tracked phone loses other people's data although the server was restored after the mark", async () => {
+  const { scenario, manager, worker, admin } = await startStandardScenario();
+  await raiseSos(manager);
+  const phone = await startOfflinePhone({ scenario, worker: manager });
+  await markLost(admin, manager);
+  await runAdminCommand(['after-restore'], {
+    DATABASE_URL: scenario.databaseUrl,
+    DATA_DIR: scenario.dataDirectory,
+  });
 
   await phone.goOnline();
   await waitUntilTracked(phone);

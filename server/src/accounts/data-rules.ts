@@ -40,6 +40,9 @@ export const accountDataRules: DataRules = {
           managerIds: without(team.managerIds, userId),
           responderIds: without(team.responderIds, userId),
         });
+      await tx.writeSql(({ db }) =>
+        db.deleteFrom('sessions').where('orgId', '=', tx.orgId).where('userId', '=', userId).execute(),
+      );
       // The password stays, so that signing in can explain that the account has no organization.
       await tx.writeSql(({ db }) =>
         db

@@ -13,7 +13,8 @@ export async function restrictAllSessions({ database, writer }: Engine): Promise
           db
             .updateTable('sessions')
             .set({ isRestricted: true })
-            .where('orgId', '=', orgId)
+            // A restricted session cannot sync, so a lost phone would keep other people's data.
+            .where((where) => where.and({ orgId, isLost: false }))
             .returning('userId')
             .execute(),
         );

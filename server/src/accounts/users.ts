@@ -10,7 +10,7 @@ import { prepareStatement } from '../database/connection';
 import { getSelectList } from '../database/record-store';
 import type { BatchCache, Transaction } from '../engine/writes/transaction';
 import { claimEmail, deleteCredentials } from './credentials';
-import { revokeSessions } from './sessions';
+import { restrictSessions, revokeSessions } from './sessions';
 
 export type NewUser = Pick<User, 'id' | 'orgId' | 'email' | 'displayName' | 'role'> & Partial<User>;
 
@@ -80,5 +80,7 @@ export async function saveUser(tx: Transaction, user: User): Promise<void> {
     tx.markAccessChanged([user.id]);
   const hasLostEmail = previous.email !== null && user.email === null;
   if (hasLostEmail) await deleteCredentials(tx, user.id);
-  if (hasLostEmail || (previous.active && !user.active)) await revokeSessions(tx, user.id);
+  // An inactive user's sessions are refused but kept until reactivation, so that their phone can still be marked as lost.
+  if (hasLostEmail || (user.active && !previous.active)) await revokeSessions(tx, user.id);
+  else if (previous.active && !user.active) await restrictSessions(tx, user.id);
 }

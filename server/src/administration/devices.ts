@@ -20,6 +20,7 @@ export function createListDevicesEndpoint(engine: Engine): EndpointHandler {
   return handleEndpoint(administrationEndpoints.listDevices, async ({ viewer, params }) => {
     assertSelfOrAdmin(viewer, params.id);
     const user = await engine.readRecord(viewer, 'user', params.id);
+    if (!user.active) return { items: [] };
     const rows = await engine.database.runInOrgScope(viewer.orgId, ({ db }) =>
       db
         .selectFrom('sessions')

@@ -1,6 +1,7 @@
 import type { ReadinessGap } from '@safety/core/emergencies/endpoints';
 import type { Viewer } from '@safety/core/viewer';
 import { partition } from 'es-toolkit';
+import { prepareStatement } from '../database/connection';
 import type { Engine } from '../engine/engine';
 import { NO_DATA_RULES, type FeatureFactory } from '../engine/feature';
 import { defineGapKind } from '../engine/readiness-gaps';
@@ -35,27 +36,24 @@ async function listLostPhoneGaps({ database }: Engine, viewer: Viewer): Promise<
   return [...createLostPhoneGaps(owners), ...createLostNumberGaps(colleagues)];
 }
 
-/** A lost phone's open socket must learn that it is no longer tracked. */
+// IS NOT DISTINCT FROM cannot use an index, which keeps the look-up on sessions_by_user.
+const LIST_LOST_SESSIONS = prepareStatement<{ userId: string }>(`
+  SELECT user_id AS "userId" FROM sessions WHERE user_id = ANY($2) AND org_id IS NOT DISTINCT FROM $1 AND is_lost`);
+
+/** A lost phone's open socket must learn that it is no longer tracked, even if the mark has been cleared. */
 const endTracking = observeRecords('emergency', async (tx, changes) => {
   const subjectIds = changes.flatMap(({ previous, current }) =>
     current?.closedAt && !previous?.closedAt ? [current.subjectId, ...current.travellerIds] : [],
   );
-  const owners = (await tx.getMany('user', subjectIds)).filter(({ phoneLostAt }) => phoneLostAt);
-  if (owners.length > 0) tx.markAccessChanged(owners.map(({ id }) => id));
+  if (subjectIds.length === 0) return;
+  const sessions = await tx.readSql((connection) =>
+    connection.execute(LIST_LOST_SESSIONS, [tx.orgId, subjectIds]),
+  );
+  if (sessions.length > 0) tx.markAccessChanged(sessions.map(({ userId }) => userId));
 });
 
 export const createLostPhonesFeature: FeatureFactory = (engine) => ({
   ...NO_DATA_RULES,
-  userRemoval: {
-    async apply(tx, { id: userId }) {
-      await tx.writeSql(({ db }) =>
-        db
-          .deleteFrom('sessions')
-          .where((where) => where.and({ orgId: tx.orgId, userId }))
-          .execute(),
-      );
-    },
-  },
   commands: [markLost, clearMark],
   observers: [followLostNumbers, endTracking],
   listReadinessGaps: (viewer) => listLostPhoneGaps(engine, viewer),
