@@ -22,6 +22,15 @@ test('an unread nearby incident stays above a later geofence event', () => {
   ]);
 });
 
+test("an all-clear is left out while the person's journey has an open alarm", () => {
+  const emergency = { subjectId: 'Wes', travellerIds: [], closedAt: toTimestamp(0), outcome: 'safe' };
+  const records = {
+    alert: [{ kind: 'all_clear', emergencyId: 'closed', details: {} }],
+    journey: [{ userIds: ['Wes'], alarm: { isOpen: true } }],
+  };
+  expect(listOtherAlerts({ list: (type) => records[type] ?? [], get: () => emergency })).toEqual([]);
+});
+
 test('an alert that has been read is ordered by time', () => {
   expect(listKinds({ kind: 'nearby_incident', ackAt: toTimestamp(1) }, { kind: 'geofence' })).toEqual([
     'geofence',

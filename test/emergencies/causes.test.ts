@@ -57,6 +57,15 @@ test('an SOS raised after an offline resolve outranks its all-clear', async () =
   expect(listCurrentAlerts(view).map(({ kind }) => kind)).toEqual(['sos', 'sos']);
 });
 
+test('an emergency that has not alerted a manager withdraws their earlier all-clear', async () => {
+  const { scenario, worker, manager, responder, path } = await startMissedTimerScenario();
+  await worker.patch(path, { action: 'finish' });
+  await responder.put(`/emergencies/${randomUUID()}`, { subjectId: worker.id, note: 'Seen at a roadblock' });
+  await scenario.expectAlerts([manager, 'all_clear'], [responder, 'staff_opened']);
+  const { view } = await startHeadlessPhone(scenario, manager);
+  expect(listCurrentAlerts(view).map(({ kind }) => kind)).toEqual(['timer_missed']);
+});
+
 test('a drill never joins a real emergency', async () => {
   const { scenario, worker, responder } = await startSosScenario();
   await raiseSos(worker, { drill: true });

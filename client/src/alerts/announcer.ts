@@ -6,9 +6,7 @@ import type { Translate } from '@safety/core/i18n';
 import { MINUTE_MS, toTimestamp, type CancelTimeout } from '@safety/core/time';
 import { groupBy, orderBy } from 'es-toolkit';
 import type { Session } from '../session';
-import type { View } from '../view';
-import { createViewSelector } from '../view-selector';
-import { ALERT_INPUT_TYPES, isAlarmPending, isUnreadAlert, listCurrentAlerts } from './selectors';
+import { isUnreadAlert, listPendingAlerts } from './selectors';
 
 /** Keeps a first sync from announcing a month of history. */
 const MAX_ANNOUNCED_AGE_MS = 15 * MINUTE_MS;
@@ -22,20 +20,6 @@ export interface NotificationPresenter {
 const isRepeated = (pendingAlert: Alert): boolean => !isUnreadAlert(pendingAlert);
 const getRepetitionKey = ({ id, notifiedAt }: Alert): string => id + notifiedAt;
 
-function needsAttention(alert: Alert, view: View): boolean {
-  if (isUnreadAlert(alert)) return true;
-  if (alert.ackAt !== null || alert.emergencyId === null) return false;
-  const emergency = view.get('emergency', alert.emergencyId);
-  return emergency !== undefined && isAlarmPending(alert, emergency);
-}
-
-/** Selects the alerts that are unread, or that still ask the user to take an emergency. */
-export function createPendingAlertSelector(view: View): () => Alert[] {
-  return createViewSelector(view, ALERT_INPUT_TYPES, () =>
-    listCurrentAlerts(view).filter((alert) => needsAttention(alert, view)),
-  );
-}
-
 /** Announces alerts as they sync, one notification per kind, until the returned function is called. */
 export function startAnnouncingAlerts(
   session: Session,
@@ -43,8 +27,7 @@ export function startAnnouncingAlerts(
   presenter: NotificationPresenter,
 ): () => void {
   const { view } = session;
-  const selectPendingAlerts = createPendingAlertSelector(view);
-  let pendingAlerts = selectPendingAlerts();
+  let pendingAlerts = listPendingAlerts(view);
   // A notification outlives the process, so the newest cached alert of each kind may still be shown.
   const shownAlertsByKind = new Map<string, Alert>(
     orderBy(pendingAlerts, ['notifiedAt'], ['asc']).map((alert) => [alert.kind, alert]),
@@ -94,9 +77,9 @@ export function startAnnouncingAlerts(
   }
 
   const unsubscribe = view.subscribe(() => {
-    if (pendingAlerts === selectPendingAlerts()) return;
+    if (pendingAlerts === listPendingAlerts(view)) return;
     const knownKeys = new Set(pendingAlerts.map(getRepetitionKey));
-    pendingAlerts = selectPendingAlerts();
+    pendingAlerts = listPendingAlerts(view);
     const cutoff = toTimestamp(session.getServerTime() - MAX_ANNOUNCED_AGE_MS);
     updateNotifications((alert) => alert.notifiedAt >= cutoff && !knownKeys.has(getRepetitionKey(alert)));
   });

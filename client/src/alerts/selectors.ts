@@ -3,13 +3,14 @@ import { findAlertDefinition } from '@safety/core/alert-kinds';
 import type { Alert } from '@safety/core/alerts/records';
 import { isOfferedTo, needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import { alarmAlertKinds } from '@safety/core/emergencies/alert-kinds';
-import { isSafeOutcome } from '@safety/core/emergencies/causes';
-import type { Emergency } from '@safety/core/emergencies/records';
+import { hasCauseEnded, isSafeOutcome } from '@safety/core/emergencies/causes';
 import { listSubjectIds } from '@safety/core/emergencies/subjects';
 import { EMERGENCY_SOURCE_TYPES } from '@safety/core/emergency-sources';
+import { listPersonAlarms } from '@safety/core/musters/alarms';
 import type { RecordType } from '@safety/core/records';
-import { orderBy } from 'es-toolkit';
+import { once, orderBy } from 'es-toolkit';
 import type { View } from '../view';
+import { createViewSelector } from '../view-selector';
 
 function getUrgency({ kind, details, wording }: Alert): Urgency | undefined {
   const definition = findAlertDefinition(kind);
@@ -28,35 +29,62 @@ function isSeriousAndUnread(alert: Alert): boolean {
   return isUnreadAlert(alert) && getUrgency(alert) !== 'normal' && alert.kind !== 'all_clear';
 }
 
-/** Leaves out each all-clear that a new cause for alarm or a graver outcome has outdated. */
-export function listCurrentAlerts(view: View): Alert[] {
-  const alarmedUserIds = new Set([
-    ...view.list('emergency').flatMap((emergency) => (emergency.closedAt ? [] : listSubjectIds(emergency))),
-    ...view.list('duressWarning').map(({ id }) => id),
-    ...EMERGENCY_SOURCE_TYPES.flatMap((type) =>
-      view.list(type).flatMap(({ progress, userId }) => (progress?.isOpen ? userId : [])),
-    ),
+/** The record types that the selectors below read. */
+const INPUT_TYPES: RecordType[] = [
+  'alert',
+  'emergency',
+  'duressWarning',
+  'welfareFlag',
+  'journey',
+  'request',
+  ...EMERGENCY_SOURCE_TYPES,
+];
+
+/** All callers share one result for each view, until a record of `INPUT_TYPES` changes. */
+function memoizeByView(select: (view: View) => Alert[]): (view: View) => Alert[] {
+  const selectorsByView = new WeakMap<View, () => Alert[]>();
+  return (view) => {
+    const selector = selectorsByView.get(view) ?? createViewSelector(view, INPUT_TYPES, select);
+    selectorsByView.set(view, selector);
+    return selector();
+  };
+}
+
+/** The people whom a muster's board shows in an open emergency, and every subject that is linked to one. */
+function getAlarmedSubjectIds(view: View): Set<string> {
+  const emergencies = view.list('emergency');
+  const alarms = listPersonAlarms({
+    emergencies,
+    duressWarnings: view.list('duressWarning'),
+    welfareFlags: view.list('welfareFlag'),
+    sos: view.list('sos'),
+    timers: view.list('safetyTimer'),
+    journeys: view.list('journey'),
+    requests: view.list('request'),
+    responses: view.list('response'),
+  });
+  return new Set([
+    ...alarms.filter(({ outcome }) => outcome === null).map(({ userId }) => userId),
+    ...emergencies.filter(({ closedAt }) => !closedAt).flatMap(listSubjectIds),
   ]);
+}
+
+/** Leaves out each all-clear that a new cause for alarm or a graver outcome has outdated. */
+export const listCurrentAlerts = memoizeByView((view) => {
+  // Computed on demand, since most changes find no all-clear in the cache.
+  const getAlarmedIds = once(() => getAlarmedSubjectIds(view));
   function isOutdated({ kind, emergencyId }: Alert): boolean {
     const emergency = kind === 'all_clear' ? view.get('emergency', emergencyId ?? '') : undefined;
     return (
       emergency !== undefined &&
-      (listSubjectIds(emergency).some((id) => alarmedUserIds.has(id)) || !isSafeOutcome(emergency.outcome))
+      (listSubjectIds(emergency).some((id) => getAlarmedIds().has(id)) || !isSafeOutcome(emergency.outcome))
     );
   }
   return view.list('alert').filter((alert) => !isOutdated(alert));
-}
-
-/** The record types that `listCurrentAlerts` reads. */
-export const ALERT_INPUT_TYPES: RecordType[] = [
-  'alert',
-  'emergency',
-  'duressWarning',
-  ...EMERGENCY_SOURCE_TYPES,
-];
+});
 
 /** The alerts that are not about an open emergency: serious unread ones first, then the latest event first. */
-export function listOtherAlerts(view: View): Alert[] {
+export const listOtherAlerts = memoizeByView((view) => {
   const otherAlerts = listCurrentAlerts(view).filter(
     ({ emergencyId }) => view.get('emergency', emergencyId ?? '')?.closedAt !== null,
   );
@@ -65,13 +93,19 @@ export function listOtherAlerts(view: View): Alert[] {
     [isSeriousAndUnread, 'occurredAt', ({ kind }) => Number(kind in alarmAlertKinds)],
     ['desc', 'desc', 'asc'],
   );
-}
+});
 
-/** Whether an alarm still asks its recipient to take the emergency. */
-export function isAlarmPending(alert: Alert, emergency: Emergency): boolean {
+function isAlarmPending(alert: Alert, view: View): boolean {
+  if (alert.ackAt !== null || alert.emergencyId === null) return false;
+  const emergency = view.get('emergency', alert.emergencyId);
+  if (!emergency) return false;
   if (alert.kind === 'emergency_reminder')
     return emergency.state === 'acknowledged' && needsAcknowledgement(emergency);
   if (alert.kind === 'handover') return isOfferedTo(emergency, alert.recipientId);
-  const hasCauseEnded = emergency.causes.some(({ id, endedAt }) => id === alert.details.causeId && endedAt);
-  return emergency.state === 'open' && !hasCauseEnded;
+  return emergency.state === 'open' && !hasCauseEnded(emergency, alert.details.causeId);
 }
+
+/** The alerts that are unread, or that still ask the user to take an emergency. */
+export const listPendingAlerts = memoizeByView((view) =>
+  listCurrentAlerts(view).filter((alert) => isUnreadAlert(alert) || isAlarmPending(alert, view)),
+);

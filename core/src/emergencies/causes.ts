@@ -83,3 +83,8 @@ export function listOpenCauses({ causes }: { causes: readonly Cause[] }): Cause[
 export function findOpenTimerCause(emergency: { causes: readonly Cause[] }): Cause | undefined {
   return listOpenCauses(emergency).find(({ kind }) => kind === 'timer');
 }
+
+/** False too for a `causeId` that `causes` does not hold. */
+export function hasCauseEnded({ causes }: { causes: readonly Cause[] }, causeId: unknown): boolean {
+  return causes.some(({ id, endedAt }) => id === causeId && endedAt);
+}

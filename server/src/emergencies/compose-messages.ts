@@ -1,7 +1,7 @@
 import type { Org } from '@safety/core/accounts/records';
 import { isOfferedTo, needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import { emergencyAlertKinds } from '@safety/core/emergencies/alert-kinds';
-import { listOpenCauses } from '@safety/core/emergencies/causes';
+import { hasCauseEnded, listOpenCauses } from '@safety/core/emergencies/causes';
 import { getLadderAlertKind } from '@safety/core/emergencies/ladder';
 import { KIND_NAMES } from '@safety/core/emergencies/messages';
 import { listOpenEmergencies } from '@safety/core/emergencies/order';
@@ -195,12 +195,8 @@ export function createEmergencyComposers(engine: Engine): MessageComposer[] {
           const emergency = emergencies[alert.emergencyId ?? ''];
           if (!emergency) return [];
           // This may be the recipient's only message, so one whose cause has ended speaks of what is still open.
-          const hasCauseEnded = emergency.causes.some(
-            ({ id, endedAt }) => id === alert.details.causeId && endedAt,
-          );
-          return [
-            { emergency, alert: hasCauseEnded ? getCurrentAlarm(emergency, alert.recipientId) : alert },
-          ];
+          const isOutdated = hasCauseEnded(emergency, alert.details.causeId);
+          return [{ emergency, alert: isOutdated ? getCurrentAlarm(emergency, alert.recipientId) : alert }];
         }),
       );
     },

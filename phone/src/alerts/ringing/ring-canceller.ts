@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { createPendingAlertSelector } from '@safety/client/alerts/announcer';
+import { listPendingAlerts } from '@safety/client/alerts/selectors';
 import { useSession } from '@safety/client/react/session-hooks';
 import type { View } from '@safety/client/view';
 import type { Alert } from '@safety/core/alerts/records';
@@ -10,7 +10,7 @@ import { RINGING_KINDS } from './ringing-kinds';
 
 /** Emergencies of one kind share a notification, whose ring belongs to the latest that is unanswered. */
 function listOwnRingingKinds(view: View, emergencyId: string): string[] {
-  const pendingAlerts = createPendingAlertSelector(view)();
+  const pendingAlerts = listPendingAlerts(view);
   const isLatest = (alert: Alert): boolean =>
     !pendingAlerts.some(({ kind, notifiedAt }) => kind === alert.kind && notifiedAt > alert.notifiedAt);
   const latestAlerts = view

@@ -1,4 +1,4 @@
-import { createPendingAlertSelector } from '@safety/client/alerts/announcer';
+import { listPendingAlerts } from '@safety/client/alerts/selectors';
 import { SECOND_MS, type CancelTimeout } from '@safety/core/time';
 import { difference, intersection, isEqual } from 'es-toolkit';
 import type { FeatureContext, FeatureService } from '../../shell/feature';
@@ -13,9 +13,8 @@ const CHECK_INTERVAL_MS = 15 * SECOND_MS;
  */
 export function startRingingMonitor({ session, device, wakeLock }: FeatureContext): FeatureService {
   const { notifications, reportError } = device;
-  const selectPendingAlerts = createPendingAlertSelector(session.view);
   const listPendingKinds = (): string[] =>
-    RINGING_KINDS.filter((kind) => selectPendingAlerts().some((alert) => alert.kind === kind));
+    RINGING_KINDS.filter((kind) => listPendingAlerts(session.view).some((alert) => alert.kind === kind));
   let pendingKinds = listPendingKinds();
   let cancelCheck: CancelTimeout | undefined;
   let isStopped = false;
