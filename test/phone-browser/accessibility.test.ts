@@ -80,7 +80,7 @@ test("axe finds nothing serious on a worker's screens", async () => {
   await phone.page.getByLabel('Task').fill('Inspect the pump');
   await auditAndClose('Start timer', 'Inspect the pump');
   await auditTab('Safety');
-  await auditButton(/^SOS$/, 'SOS');
+  await auditButton(/^SOS Tap once/, 'SOS');
   await auditAndClose('Send now', 'SOS');
   await expectText(phone.page, 'Responders notified');
   await scenario.expectAlerts([responder, 'sos']);

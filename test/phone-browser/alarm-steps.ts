@@ -19,7 +19,7 @@ export async function startTimerOnScreen(page) {
 }
 
 export async function pressSos(page) {
-  await getButton(page, /^SOS$/).click();
+  await getButton(page, /^SOS (Tap once|Active)/).click();
   await expectText(page, 'Sending SOS in');
 }
 

@@ -33,7 +33,7 @@ test('on a small phone with five notices, SOS and "I’m safe" stay in view', as
   await expectText(page, '3 more notices');
   await phone.goOffline();
 
-  for (const name of [/^Check in now/, '4 more notices', /^SOS$/, 'I’m safe'])
+  for (const name of [/^Check in now/, '4 more notices', /^SOS Tap once/, 'I’m safe'])
     await expect(getButton(page, name)).toBeInViewport({ ratio: 1 });
   await getButton(page, '4 more notices').click();
   await expect(page.getByRole('dialog')).toContainText('Offline – showing cached data');

@@ -6,13 +6,13 @@ export const messages = defineMessages({
     en: 'Tap once. Sends in {seconds} seconds.',
     fr: 'Appuyez une fois. Envoi en {seconds} secondes.',
     es: 'Pulse una vez. Se envía en {seconds} segundos.',
-    ar: 'اضغط مرة واحدة. تُرسل خلال {seconds} ثوانٍ.',
+    ar: 'اضغط مرة واحدة. تُرسل الاستغاثة خلال {seconds} ثوانٍ.',
   },
   openButtonHint: {
     en: 'Active. Tap to see its status.',
     fr: 'En cours. Appuyez pour voir son état.',
     es: 'Activo. Pulse para ver su estado.',
-    ar: 'نشطة. اضغط لعرض حالتها.',
+    ar: 'الاستغاثة نشطة. اضغط لعرض حالتها.',
   },
   sendingIn: {
     en: 'Sending SOS in',

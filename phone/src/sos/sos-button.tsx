@@ -13,6 +13,7 @@ import { messages } from './messages';
 import { getSosTrigger } from './service';
 import { useLatestSos } from './use-latest-sos';
 
+/** Its accessible name is its visible text, so that voice control and a screen reader match the screen. */
 export function SosButton(): ReactNode {
   const t = useTranslate();
   const session = useSession();
@@ -31,8 +32,6 @@ export function SosButton(): ReactNode {
     <GuardFrame style={frameStyles[heightClass]}>
       <Pressable
         role="button"
-        aria-label={t(messages.sos)}
-        accessibilityHint={hint}
         onPress={startCountdown}
         style={({ pressed }) => [faceStyles.face, pressed && PRESSED_STYLE]}
       >
