@@ -2,13 +2,14 @@ import { ActionIcon, Button, Text, Tooltip } from '@mantine/core';
 import { useDuressWarning } from '@safety/client/emergencies/hooks';
 import { useRecord } from '@safety/client/react/record-hooks';
 import type { User } from '@safety/core/accounts/records';
+import { toDialString } from '@safety/core/dial-string';
 import { handlingMessages, KIND_NAMES } from '@safety/core/emergencies/messages';
 import { Phone, PhoneOff } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Annunciator } from '../ui/annunciator';
 import { t } from '../ui/format';
 
-const toTelUrl = (phoneNumber: string): string => `tel:${phoneNumber.replace(/[^+\d]/g, '')}`;
+const toTelUrl = (phoneNumber: string): string => `tel:${toDialString(phoneNumber)}`;
 
 /** Shows the number, because most desktop computers cannot dial it. `name` tells several apart for a screen reader. */
 export function CallButton({ phoneNumber, name }: { phoneNumber: string; name?: string }): ReactNode {

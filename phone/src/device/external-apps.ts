@@ -1,8 +1,7 @@
 import * as Sms from 'expo-sms';
+import { toDialString } from '@safety/core/dial-string';
 import { Linking, Platform } from 'react-native';
 import type { ExternalApps } from './device';
-
-const toDialString = (phoneNumber: string): string => phoneNumber.replace(/[^\d+]/g, '');
 
 /** `openURL` rejects if no app handles the URL. Unlike `canOpenURL`, it needs no schemes declared in the build. */
 function openUrl(url: string): Promise<boolean> {

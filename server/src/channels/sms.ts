@@ -1,5 +1,6 @@
 import type { Readable } from 'node:stream';
 import type { SmsGateway } from '@safety/core/channels/records';
+import { toDialString } from '@safety/core/dial-string';
 import {
   PermanentDeliveryError,
   type AttemptHandling,
@@ -46,7 +47,7 @@ export function buildGatewayRequest(
   { to, text }: SmsPayload,
   reportId = '',
 ): Omit<OutboundRequest, 'signal'> {
-  const values = { to: to.replace('(0)', '').replace(/[^+\d]/g, ''), text, id: reportId };
+  const values = { to: toDialString(to), text, id: reportId };
   // One pass, so that a placeholder inside a user's text stays text.
   const fillTemplate = (template: string, escape: (value: string) => string): string =>
     template.replace(/\{(to|text|id)\}/g, (_match, name: keyof typeof values) => escape(values[name]));

@@ -1,4 +1,5 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
+import { toDialString } from '@safety/core/dial-string';
 import type { Language } from '@safety/core/i18n';
 import type { VoiceService } from '@safety/core/channels/voice-settings';
 import { escape } from 'es-toolkit';
@@ -15,8 +16,6 @@ const VOICE_ATTRIBUTES: Record<Language, string> = {
   es: 'language="es-ES" voice="Polly.Conchita"',
   ar: 'language="arb" voice="Polly.Zeina"',
 };
-
-const toDialableNumber = (number: string): string => number.replace(/[^+\d]/g, '');
 
 export function getCallUrl({ serverUrl }: VoiceService, callId: string): string {
   return new URL(`${VOICE_CALLS_PATH}/${callId}`, serverUrl).href;
@@ -37,8 +36,8 @@ export function buildCallRequest(
       'content-type': 'application/x-www-form-urlencoded',
     },
     body: new URLSearchParams({
-      To: toDialableNumber(to),
-      From: toDialableNumber(from),
+      To: toDialString(to),
+      From: toDialString(from),
       Url: callUrl,
       StatusCallback: `${callUrl}/status`,
     }).toString(),
