@@ -94,9 +94,11 @@ export function formatRefusal({ code, detail, userMessage }: Refusal, t: Transla
   return t({ ...(messagesByCode[code] ?? genericRefusals.invalid), en: '{detail}' }, { detail });
 }
 
-/** Refuses the value of the field at `path`. */
-export function createFieldProblem(path: string, message: Message): Problem {
-  return new Problem('invalid', message, [{ path, message: message.en }]);
+/** Refuses the value of the field at `path`. For a refusal that a phone can meet, pass a `Message`. */
+export function createFieldProblem(path: string, message: string | Message): Problem {
+  return typeof message === 'string'
+    ? new Problem('invalid', `${path}: ${message}`, [{ path, message }])
+    : new Problem('invalid', message, [{ path, message: message.en }]);
 }
 
 const MAX_REPORTED_FIELD_ERRORS = 10;

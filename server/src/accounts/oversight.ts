@@ -1,10 +1,10 @@
 import { overseesTeam } from '@safety/core/accounts/oversight';
 import { TEAM_MANAGER_ROLES, type Team, type User } from '@safety/core/accounts/records';
+import { createFieldProblem } from '@safety/core/problem';
 import { isEqual, without, xor } from 'es-toolkit';
 import { sql } from 'kysely';
 import { observeRecords } from '../engine/writes/handlers';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
-import { createFieldProblem } from './users';
 
 function findOverseers(tx: ReadTransaction): Promise<User[]> {
   return tx.find('user', (query) => query.where(sql<boolean>`oversees <> '[]'`).orderBy('id'));

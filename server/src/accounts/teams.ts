@@ -1,6 +1,6 @@
 import { accountCommands } from '@safety/core/accounts/commands';
 import { TEAM_MANAGER_ROLES, TEAM_RESPONDER_ROLES, type Team } from '@safety/core/accounts/records';
-import { Problem } from '@safety/core/problem';
+import { createFieldProblem } from '@safety/core/problem';
 import type { Role } from '@safety/core/viewer';
 import { without, xor } from 'es-toolkit';
 import { handleCommand, observeRecords } from '../engine/writes/handlers';
@@ -13,15 +13,10 @@ async function assertUsersHaveRole(
   roles: readonly Role[],
 ): Promise<void> {
   const users = await tx.getMany('user', userIds);
-  if (users.length < userIds.length)
-    throw new Problem('invalid', `${field}: One of these people does not exist.`);
+  if (users.length < userIds.length) throw createFieldProblem(field, 'One of these people does not exist');
   const ineligibleUser = users.find((user) => !roles.includes(user.role));
-  if (ineligibleUser) {
-    throw new Problem(
-      'invalid',
-      `${field}: ${ineligibleUser.displayName} needs the role ${roles.join(' or ')}.`,
-    );
-  }
+  if (ineligibleUser)
+    throw createFieldProblem(field, `${ineligibleUser.displayName} needs the role ${roles.join(' or ')}`);
 }
 
 export async function saveTeam(tx: Transaction, team: Team): Promise<void> {

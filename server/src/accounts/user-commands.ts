@@ -1,5 +1,6 @@
 import { accountCommands, type userInputSchema } from '@safety/core/accounts/commands';
 import type { User } from '@safety/core/accounts/records';
+import { createFieldProblem } from '@safety/core/problem';
 import type { Viewer } from '@safety/core/viewer';
 import { compact, isEqual } from 'es-toolkit';
 import type { z } from 'zod';
@@ -14,7 +15,7 @@ import { assertValidOversight } from './oversight';
 import { normalizeUserNumber } from './phone-numbers';
 import { addPushRegistration, releasePushId, removePushRegistrations } from './push-registration';
 import { restrictSessions } from './sessions';
-import { buildUser, createFieldProblem, saveUser } from './users';
+import { buildUser, saveUser } from './users';
 
 /** A new password restricts all of the user's sessions, except for the one that set it. */
 export async function changePassword(

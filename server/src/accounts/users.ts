@@ -4,7 +4,7 @@ import {
   NO_PUSH_REGISTRATION,
   type User,
 } from '@safety/core/accounts/records';
-import { Problem } from '@safety/core/problem';
+import { createFieldProblem, Problem } from '@safety/core/problem';
 import { isEqual } from 'es-toolkit';
 import { prepareStatement } from '../database/connection';
 import { getSelectList } from '../database/record-store';
@@ -48,10 +48,6 @@ async function assertAnotherAdminExists(tx: Transaction, userId: string): Promis
   }
 }
 
-export function createFieldProblem(path: string, message: string): Problem {
-  return new Problem('invalid', `${path}: ${message}`, [{ path, message }]);
-}
-
 /** Creates or updates a user. It can refuse, so it must be a command's first write. */
 export async function saveUser(tx: Transaction, user: User): Promise<void> {
   const [previous, teams] = await Promise.all([tx.get('user', user.id), tx.getMany('team', user.teamIds)]);
@@ -62,7 +58,7 @@ export async function saveUser(tx: Transaction, user: User): Promise<void> {
     );
   }
   if (teams.length < user.teamIds.length)
-    throw new Problem('invalid', 'teamIds: One of these teams does not exist.');
+    throw createFieldProblem('teamIds', 'One of these teams does not exist');
   if (!user.email && !user.phone)
     throw createFieldProblem('email', 'Enter an email address or a phone number');
   if (!user.email && user.role === 'admin')

@@ -2,10 +2,9 @@ import { teamInputSchema } from '@safety/core/accounts/commands';
 import type { Team } from '@safety/core/accounts/records';
 import { administrationCommands } from '@safety/core/administration/commands';
 import { applyListEdit } from '@safety/core/edits';
-import { parseInput } from '@safety/core/problem';
+import { createFieldProblem, parseInput } from '@safety/core/problem';
 import { isNotNil, pickBy, uniq } from 'es-toolkit';
 import { saveTeam } from '../accounts/teams';
-import { createFieldProblem } from '../accounts/users';
 import { handleCommand } from '../engine/writes/handlers';
 
 const staffSchema = teamInputSchema.pick({ managerIds: true, responderIds: true });

@@ -1,7 +1,7 @@
+import { createFieldProblem } from '@safety/core/problem';
 import { MAX_CALENDAR_DAYS, WARNING_DAYS, type Calendar } from '@safety/core/rotas/endpoints';
 import { canBeOnDuty, listScheduleMemberIds, type Schedule } from '@safety/core/rotas/records';
 import { DAY_MS, toTimestamp } from '@safety/core/time';
-import { createFieldProblem } from '../accounts/users';
 import type { Engine } from '../engine/engine';
 import type { Interval } from './intervals';
 import { listGaps, listShifts } from './shifts';

@@ -1,8 +1,7 @@
 import { listNamedUserIds, listScheduleIds } from '@safety/core/emergencies/ladder';
-import { Problem } from '@safety/core/problem';
+import { createFieldProblem, Problem } from '@safety/core/problem';
 import { MAX_POLICY_COUNT, rotaCommands } from '@safety/core/rotas/commands';
 import { difference } from 'es-toolkit';
-import { createFieldProblem } from '../accounts/users';
 import { handleCommand } from '../engine/writes/handlers';
 import { assertBelowLimit, assertCanBeOnDuty } from './validation';
 

@@ -1,11 +1,10 @@
-import { Problem } from '@safety/core/problem';
+import { createFieldProblem, Problem } from '@safety/core/problem';
 import { MAX_OVERRIDE_COUNT, MAX_SCHEDULE_COUNT, rotaCommands } from '@safety/core/rotas/commands';
 import type { Override } from '@safety/core/rotas/records';
 import { rotaRefusals } from '@safety/core/rotas/refusals';
 import type { Viewer } from '@safety/core/viewer';
 import { difference } from 'es-toolkit';
 import { IANAZone } from 'luxon';
-import { createFieldProblem } from '../accounts/users';
 import { handleCommand } from '../engine/writes/handlers';
 import { saveSchedule } from './hand-offs';
 import { assertBelowLimit, assertCanBeOnDuty } from './validation';

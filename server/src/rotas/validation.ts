@@ -1,7 +1,6 @@
-import { Problem } from '@safety/core/problem';
+import { createFieldProblem, Problem } from '@safety/core/problem';
 import { canBeOnDuty } from '@safety/core/rotas/records';
 import { uniq } from 'es-toolkit';
-import { createFieldProblem } from '../accounts/users';
 import type { ReadTransaction } from '../engine/writes/transaction';
 
 export async function assertCanBeOnDuty(

@@ -1,9 +1,8 @@
 import type { TaskName } from '@safety/core/audit-labels';
-import { Problem } from '@safety/core/problem';
+import { createFieldProblem, Problem } from '@safety/core/problem';
 import { isInDomains } from '@safety/core/sso/email-domains';
 import { ssoEndpoints, type SsoInput, type SsoStatus } from '@safety/core/sso/endpoints';
 import type { Viewer } from '@safety/core/viewer';
-import { createFieldProblem } from '../accounts/users';
 import { getLinkOrigin } from '../administration/password-links';
 import type { Connection } from '../database/connection';
 import { handleEndpoint, type EndpointHandler } from '../engine/endpoint-handler';

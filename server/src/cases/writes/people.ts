@@ -1,7 +1,7 @@
 import { caseCommands } from '@safety/core/cases/commands';
 import type { CaseEvent, PersonStatus } from '@safety/core/cases/events';
 import type { AffectedPerson } from '@safety/core/cases/records';
-import { Problem } from '@safety/core/problem';
+import { createFieldProblem } from '@safety/core/problem';
 import { addToTimestamp, SECOND_MS } from '@safety/core/time';
 import { handleCommand } from '../../engine/writes/handlers';
 import type { ReadTransaction } from '../../engine/writes/transaction';
@@ -26,7 +26,7 @@ async function planAddition(
   name: string | undefined,
 ): Promise<CaseEvent> {
   if (await tx.get('user', personId)) return { type: 'person_added', personId, name: null };
-  if (!name) throw new Problem('invalid', 'name: Someone who has no account needs a name.');
+  if (!name) throw createFieldProblem('name', 'Someone who has no account needs a name');
   return { type: 'person_added', personId, name };
 }
 
