@@ -8,7 +8,8 @@ import { handleEndpoint, type EndpointHandler } from '../engine/endpoint-handler
 import type { Engine } from '../engine/engine';
 import type { TaskAudit } from '../engine/writes/jobs';
 import type { Transaction } from '../engine/writes/transaction';
-import { createLink, getLinkOrigin } from './password-links';
+import { getLinkOrigin } from '../http/link-origin';
+import { createLink } from './password-links';
 
 /** Bounds how long an SOS can wait behind one transaction of invitations. */
 const INVITATIONS_PER_JOB = 50;

@@ -2,11 +2,11 @@ import { Problem } from '@safety/core/problem';
 import { SCIM_BASE_PATH, scimEndpoints } from '@safety/core/scim/endpoints';
 import type { FastifyRequest } from 'fastify';
 import { randomBytes } from 'node:crypto';
-import { getLinkOrigin } from '../administration/password-links';
 import { handleEndpoint, type EndpointHandler } from '../engine/endpoint-handler';
 import type { Engine } from '../engine/engine';
 import { hashSecret } from '../hash-secret';
 import { getBearerToken } from '../http/authentication';
+import { getLinkOrigin } from '../http/link-origin';
 
 export function getScimBaseUrl(engine: Engine, request: FastifyRequest): string {
   return new URL(SCIM_BASE_PATH, getLinkOrigin(engine, request)).href;

@@ -1,11 +1,11 @@
 import { Problem } from '@safety/core/problem';
 import { voiceEndpoints, type VoiceStatus } from '@safety/core/voice/endpoints';
 import { DEFAULT_DAILY_CALL_LIMIT } from '@safety/core/channels/voice-settings';
-import { getLinkOrigin } from '../administration/password-links';
 import { readLastAttempt } from '../channels/admin-endpoints';
 import { readChannelSettings, updateChannelSettings } from '../channels/channel-settings';
 import { handleEndpoint, type EndpointHandler } from '../engine/endpoint-handler';
 import type { Engine } from '../engine/engine';
+import { getLinkOrigin } from '../http/link-origin';
 import type { OutboundHttp } from '../outbound/outbound-http';
 import { countDailyCalls } from './call-limits';
 import { VOICE_AUTH_TOKEN, VOICE_CHANNEL } from './voice-service';
