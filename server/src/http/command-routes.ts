@@ -119,12 +119,10 @@ function registerCommandRoute(app: FastifyInstance, engine: Engine, handlers: Co
       const [outcome] = outcomes;
       if (outcome && 'problem' in outcome) throw outcome.problem;
       reply.header(HEADERS.receiptSeq, seq);
-      const answer = handler.readAnswer
-        ? await handler.readAnswer({
-            viewer: await engine.authenticate(claims),
-            params: request.params,
-          })
-        : outcome?.record;
+      const answer =
+        handler.readAnswer && outcome?.viewer
+          ? await handler.readAnswer({ viewer: outcome.viewer, params: request.params })
+          : outcome?.record;
       return answer ?? reply.code(204).send();
     },
   });

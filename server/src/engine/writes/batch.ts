@@ -114,15 +114,16 @@ export class Batch {
     return Promise.all(
       requests.map(async (request, index) => {
         const outcome = outcomes[index];
-        return outcome && 'problem' in outcome ? outcome : { record: await this.#findAnswer(request) };
+        if (outcome && 'problem' in outcome) return outcome;
+        const viewer = this.#viewers.get(request.claims.sessionId);
+        return { viewer, record: await this.#findAnswer(request, viewer) };
       }),
     );
   }
 
-  async #findAnswer(request: CommandRequest): Promise<AnyRecord | null> {
+  async #findAnswer(request: CommandRequest, viewer: Viewer | undefined): Promise<AnyRecord | null> {
     const { handler, claims } = request;
     const { recordType } = handler.command;
-    const viewer = this.#viewers.get(claims.sessionId);
     const record = handler.findAnswer
       ? await handler.findAnswer(this.tx, request)
       : this.tx.getLoaded(recordType, this.#getTargetId(request));

@@ -1,6 +1,7 @@
 import type { TaskName } from '@safety/core/audit-labels';
 import type { Problem } from '@safety/core/problem';
 import type { AnyRecord } from '@safety/core/records';
+import type { Viewer } from '@safety/core/viewer';
 import type { Claims } from '../auth/tokens';
 import type { CommandHandler } from './handlers';
 import type { Receipt } from './receipts';
@@ -20,7 +21,8 @@ export interface CommandRequest {
   queuedForMs: number;
 }
 
-export type CommandOutcome = { record: AnyRecord | null } | { problem: Problem };
+/** `viewer` is the caller as the whole job left them. It is absent if their session has ended. */
+export type CommandOutcome = { record: AnyRecord | null; viewer?: Viewer } | { problem: Problem };
 
 export interface CommandJob {
   requests: CommandRequest[];
