@@ -7,9 +7,10 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { prepareDatabase } from './demo/prepare-database';
 import { startGateway } from './gateway';
+import { LOOPBACK_HOST } from './loopback';
 import { ROOT_DIRECTORY } from './paths';
 import { getScratchDatabaseUrl, listScratchDatabases } from './scratch-database';
-import { LOOPBACK_HOST, startApiServer, startMetro, startVite } from './services';
+import { startApiServer, startMetro, startVite } from './services';
 
 /** The phone's page, bundle, assets and reload sockets. */
 const METRO_PATHS = /^\/(phone|dev|node_modules|assets|_expo|hot|message|logs|symbolicate)([/?]|$)/;

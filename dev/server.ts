@@ -6,10 +6,10 @@ import { parseSettings } from '@safety/server/settings';
 import { runEntryPoint, StartupError } from '@safety/server/startup-error';
 import { ADMIN } from './demo/accounts';
 import { DemoApi } from './demo/demo-api';
+import { createDemoCalls } from './demo/demo-calls';
 import { createDemoControls } from './demo/demo-controls';
 import { readDemoState, updateDemoState } from './demo/demo-state';
 import { reportSimulatedPositions } from './demo/simulated-phones';
-import { createDemoCalls } from './demo-calls';
 import { MovableClock } from './movable-clock';
 import { startSmsGateway } from './sms-gateway';
 

@@ -7,10 +7,10 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { createServer } from 'vite';
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './expo-cli';
+import { LOOPBACK_HOST } from './loopback';
 import { BROWSER_PHONE_DIRECTORY, ROOT_DIRECTORY } from './paths';
 
-/** Only the gateway listens on HOST. Each function below returns the origin of the service that it started. */
-export const LOOPBACK_HOST = '127.0.0.1';
+// Only the gateway listens on HOST. Each `start` function returns the origin of its service, on loopback.
 
 const TSX_CLI_PATH = createRequire(import.meta.url).resolve('tsx/cli');
 const START_TIMEOUT_MS = MINUTE_MS;

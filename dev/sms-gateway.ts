@@ -1,10 +1,7 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { channelEndpoints } from '@safety/core/channels/endpoints';
 import type { Api } from '@safety/client/api';
-
-const LOOPBACK_HOST = '127.0.0.1';
+import { channelEndpoints } from '@safety/core/channels/endpoints';
+import { createServer } from 'node:http';
+import { listenOnLoopback, LOOPBACK_HOST } from './loopback';
 
 export interface StandInGateway {
   /** Forwards a text to the server, as if a phone had sent it. */
@@ -21,8 +18,7 @@ export async function startSmsGateway(
     deliverText(searchParams.get('to') ?? '', searchParams.get('text') ?? '');
     response.end();
   });
-  await once(server.listen(0, LOOPBACK_HOST).unref(), 'listening');
-  const url = `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}/?to={to}&text={text}`;
+  const url = `${await listenOnLoopback(server)}/?to={to}&text={text}`;
   await adminApi.callEndpoint(channelEndpoints.saveSmsGateway, { body: { method: 'GET', url } });
   const { path } = await adminApi.callEndpoint(channelEndpoints.createInboundSmsSecret);
 

@@ -1,12 +1,10 @@
 import { randomBytes } from 'node:crypto';
-import { once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { text as readText } from 'node:stream/consumers';
 import { DOMParser } from '@xmldom/xmldom';
 import twilio from 'twilio';
+import { listenOnLoopback } from './loopback';
 
-const LOOPBACK_HOST = '127.0.0.1';
 const ACCOUNT_SID = `AC${'0'.repeat(32)}`;
 const AUTH_TOKEN = 'stand-in-auth-token';
 /** Reserved for fiction. */
@@ -113,8 +111,7 @@ export async function startVoiceService(
           .end(JSON.stringify({ sid: call.sid, status: 'queued' }));
     });
   });
-  await once(server.listen(0, LOOPBACK_HOST).unref(), 'listening');
-  const baseUrl = `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`;
+  const baseUrl = await listenOnLoopback(server);
   const service: StandInVoiceService = {
     settings: { baseUrl, accountSid: ACCOUNT_SID, authToken: AUTH_TOKEN, from: FROM_NUMBER },
     mode: 'accept',

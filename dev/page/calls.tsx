@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@safety/core/time';
 import { noop } from 'es-toolkit';
 import { useEffect, useState, type ReactNode } from 'react';
-import { DEMO_CALLS_PATH, type CallAction, type DemoCall } from '../demo-call-protocol';
+import { DEMO_CALLS_PATH, type CallAction, type DemoCall } from '../demo/protocol';
 import { api } from './api';
 import './calls.css';
 import { useDemoStore } from './demo-store';

@@ -1,5 +1,6 @@
 import { Pagination, Text, TextInput } from '@mantine/core';
 import { createNameMatcher, toSearchKey } from '@safety/core/names';
+import { MAX_SEARCH_LENGTH } from '@safety/core/search';
 import { Search, SearchX } from 'lucide-react';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { compareText, formatter } from '../format';
@@ -9,7 +10,6 @@ import { RowTable, type Column, type RowTableProps, type Sort } from './row-tabl
 import classes from './table.module.css';
 
 const DEFAULT_PAGE_SIZE = 25;
-const MAX_SEARCH_LENGTH = 200;
 
 interface DataTableProps<Row> extends Omit<RowTableProps<Row>, 'sort' | 'onSortChange'> {
   /** Adds a search box, whose text is kept in the URL's `q`. */

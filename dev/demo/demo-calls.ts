@@ -4,8 +4,8 @@ import { voiceEndpoints } from '@safety/core/voice/endpoints';
 import type { Engine } from '@safety/server/engine/engine';
 import { NO_DATA_RULES, type Feature } from '@safety/server/engine/feature';
 import { z } from 'zod';
-import { CALL_ACTIONS, DEMO_CALLS_PATH, type CallAction, type DemoCall } from './demo-call-protocol';
-import { startVoiceService, type StandInCall } from './voice-service';
+import { startVoiceService, type StandInCall } from '../voice-service';
+import { CALL_ACTIONS, DEMO_CALLS_PATH, type CallAction, type DemoCall } from './protocol';
 
 const callActionSchema = z.object({ sid: z.string(), action: z.enum(CALL_ACTIONS) });
 
