@@ -1,9 +1,10 @@
 import { formatAuditAction } from '@safety/core/audit-labels';
-import type { AuditQuery } from '@safety/core/history/endpoints';
+import { auditQuerySchema } from '@safety/core/history/endpoints';
 import type { AuditEntry } from '@safety/core/history/reports';
 import { listAuditEntries } from '../history/list-audit-entries';
 import { streamCsv, type CsvColumn } from './csv';
-import { readPages, type RunRead } from './pages';
+import { defineExport, timeZoneField } from './export-route';
+import { readPages } from './pages';
 
 const COLUMNS: CsvColumn<AuditEntry>[] = [
   { header: 'Received', getTimestamp: ({ receivedAt }) => receivedAt },
@@ -17,10 +18,13 @@ const COLUMNS: CsvColumn<AuditEntry>[] = [
   { header: 'Person id', getValue: ({ userId }) => userId },
 ];
 
-export function streamAuditCsv(
-  runRead: RunRead,
-  query: AuditQuery,
-  timeZone: string,
-): AsyncGenerator<string> {
-  return streamCsv(COLUMNS, readPages(runRead, listAuditEntries, query), timeZone);
-}
+export const auditLogExport = defineExport({
+  kind: 'audit-log',
+  taskName: 'exports.auditLog',
+  format: 'csv',
+  summary: 'Export the audit log',
+  roles: ['admin'],
+  query: auditQuerySchema.extend(timeZoneField),
+  streamText: (runRead, query) =>
+    streamCsv(COLUMNS, readPages(runRead, listAuditEntries, query), query.timeZone),
+});

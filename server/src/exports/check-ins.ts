@@ -4,16 +4,17 @@ import { timeSpanSchema } from '@safety/core/history/periods';
 import { redactRecord } from '@safety/core/records';
 import type { TimerUpdate } from '@safety/core/timers/commands';
 import type { SafetyTimer } from '@safety/core/timers/records';
-import type { Viewer } from '@safety/core/viewer';
+import { ROLES, type Viewer } from '@safety/core/viewer';
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { Connection } from '../database/connection';
 import { matchMemberRows, matchPersonalRows } from '../database/visibility';
 import { createPage, matchAll, matchTimeSpan } from '../history/query-parts';
 import { streamCsv, type CsvColumn } from './csv';
-import { readPages, type RunRead } from './pages';
+import { defineExport, timeZoneField } from './export-route';
+import { readPages } from './pages';
 
-export const checkInQuerySchema = timeSpanSchema.extend({
+const checkInQuerySchema = timeSpanSchema.extend({
   teamId: idSchema.optional(),
   userId: idSchema.optional(),
 });
@@ -110,10 +111,13 @@ const COLUMNS: CsvColumn<TimerEvent>[] = [
   { header: 'Person id', getValue: ({ timer }) => timer.userId },
 ];
 
-export function streamCheckInCsv(
-  runRead: RunRead,
-  query: CheckInQuery,
-  timeZone: string,
-): AsyncGenerator<string> {
-  return streamCsv(COLUMNS, readPages(runRead, listTimerEvents, query), timeZone);
-}
+export const checkInExport = defineExport({
+  kind: 'check-ins',
+  taskName: 'exports.checkIns',
+  format: 'csv',
+  summary: 'Export the safety timer events of the caller and of the teams that they manage',
+  roles: ROLES,
+  query: checkInQuerySchema.extend(timeZoneField),
+  streamText: (runRead, query) =>
+    streamCsv(COLUMNS, readPages(runRead, listTimerEvents, query), query.timeZone),
+});

@@ -1,12 +1,13 @@
 import { KIND_NAMES, messages, OUTCOME_NAMES } from '@safety/core/emergencies/messages';
-import type { EmergencyQuery } from '@safety/core/history/endpoints';
+import { emergencyQuerySchema, HISTORY_ROLES } from '@safety/core/history/endpoints';
 import type { EmergencySummary } from '@safety/core/history/reports';
 import { getTranslator } from '@safety/core/i18n';
 import { SECOND_MS } from '@safety/core/time';
 import { capitalize } from 'es-toolkit';
 import { listEmergencies } from '../history/list-emergencies';
 import { streamCsv, type CsvColumn } from './csv';
-import { readPages, type RunRead } from './pages';
+import { defineExport, timeZoneField } from './export-route';
+import { readPages } from './pages';
 
 const t = getTranslator('en');
 
@@ -34,10 +35,13 @@ const COLUMNS: CsvColumn<EmergencySummary>[] = [
   { header: 'Superseded by id', getValue: ({ supersededById }) => supersededById },
 ];
 
-export function streamEmergencyCsv(
-  runRead: RunRead,
-  query: EmergencyQuery,
-  timeZone: string,
-): AsyncGenerator<string> {
-  return streamCsv(COLUMNS, readPages(runRead, listEmergencies, query), timeZone);
-}
+export const emergencyExport = defineExport({
+  kind: 'emergencies',
+  taskName: 'exports.emergencies',
+  format: 'csv',
+  summary: 'Export the emergencies that alerted the caller or concern people they manage',
+  roles: HISTORY_ROLES,
+  query: emergencyQuerySchema.extend(timeZoneField),
+  streamText: (runRead, query) =>
+    streamCsv(COLUMNS, readPages(runRead, listEmergencies, query), query.timeZone),
+});

@@ -28,20 +28,24 @@ export const timeZoneField = {
     .default('UTC'),
 };
 
-interface ExportDefinition<Query> {
+interface ExportDefinition<Query = unknown> {
   kind: ExportKind;
   taskName: TaskName;
   format: ExportFormat;
   summary: string;
   roles: readonly Role[];
   query: z.ZodType<Query>;
-  streamText: (runRead: RunRead, query: Query) => AsyncIterable<string>;
+  streamText(this: void, runRead: RunRead, query: Query): AsyncIterable<string>;
 }
 
-export function registerExportRoute<Query>(
+export function defineExport<Query>(definition: ExportDefinition<Query>): ExportDefinition {
+  return definition;
+}
+
+export function registerExportRoute(
   app: FastifyInstance,
   engine: Engine,
-  { kind, taskName, format, streamText, ...route }: ExportDefinition<Query>,
+  { kind, taskName, format, streamText, ...route }: ExportDefinition,
 ): void {
   const schema = describeRoute({ ...route, response: z.file().mime(MEDIA_TYPES[format]) });
   app.get(getExportPath(kind, format), { schema, exposeHeadRoute: false }, async (request, reply) => {

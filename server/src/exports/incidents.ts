@@ -1,13 +1,16 @@
+import { EXPORT_FORMATS } from '@safety/core/exports/formats';
 import {
   INCIDENT_EXPORT_COLUMNS,
   toIncidentExportFeature,
   toIncidentExportRow,
 } from '@safety/core/imports/incident-export';
-import type { IncidentQuery } from '@safety/core/incidents/endpoints';
+import { incidentQuerySchema, type IncidentQuery } from '@safety/core/incidents/endpoints';
 import type { Category, Incident } from '@safety/core/incidents/records';
+import { ROLES } from '@safety/core/viewer';
 import { invariant, keyBy } from 'es-toolkit';
 import { listIncidents, type PageRequest } from '../incidents/list-incidents';
 import { formatCsvHeader, formatCsvRows } from './csv';
+import { defineExport } from './export-route';
 import { EXPORT_PAGE_SIZE, type RunRead } from './pages';
 
 async function* readIncidentPages<Item>(
@@ -49,3 +52,15 @@ async function* streamIncidentGeoJson(runRead: RunRead, query: IncidentQuery): A
 }
 
 export const INCIDENT_EXPORTERS = { csv: streamIncidentCsv, geojson: streamIncidentGeoJson };
+
+export const incidentExports = EXPORT_FORMATS.incidents.map((format) =>
+  defineExport({
+    kind: 'incidents',
+    taskName: 'exports.incidents',
+    format,
+    summary: 'Export the incidents that the caller may see',
+    roles: ROLES,
+    query: incidentQuerySchema,
+    streamText: INCIDENT_EXPORTERS[format],
+  }),
+);

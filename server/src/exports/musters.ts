@@ -1,3 +1,4 @@
+import { TEAM_MANAGER_ROLES } from '@safety/core/accounts/records';
 import { formatWelfareFlag } from '@safety/core/emergencies/welfare-flags';
 import { idSchema } from '@safety/core/fields';
 import { musterQuerySchema } from '@safety/core/history/endpoints';
@@ -12,11 +13,12 @@ import type { z } from 'zod';
 import { listMusters } from '../history/list-musters';
 import { readMusterReport } from '../history/muster-report';
 import { streamCsv, type CsvColumn } from './csv';
+import { defineExport, timeZoneField } from './export-route';
 import { readPages, type RunRead } from './pages';
 
 const t = getTranslator('en');
 
-export const musterExportQuerySchema = musterQuerySchema.extend({
+const musterExportQuerySchema = musterQuerySchema.extend({
   requestId: idSchema.optional().describe('Exports this one request, whatever the other filters'),
 });
 type MusterExportQuery = z.output<typeof musterExportQuerySchema>;
@@ -82,10 +84,13 @@ async function* readBoards(
   }
 }
 
-export function streamMusterCsv(
-  runRead: RunRead,
-  query: MusterExportQuery,
-  timeZone: string,
-): AsyncGenerator<string> {
-  return streamCsv(COLUMNS, readBoards(runRead, query), timeZone);
-}
+export const musterExport = defineExport({
+  kind: 'musters',
+  taskName: 'exports.musters',
+  format: 'csv',
+  summary:
+    'Export the musters and check-in requests of the teams that the caller manages, one row per person',
+  roles: TEAM_MANAGER_ROLES,
+  query: musterExportQuerySchema.extend(timeZoneField),
+  streamText: (runRead, query) => streamCsv(COLUMNS, readBoards(runRead, query), query.timeZone),
+});

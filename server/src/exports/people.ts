@@ -1,11 +1,13 @@
 import type { User } from '@safety/core/accounts/records';
+import { emptySchema } from '@safety/core/fields';
 import type { PageRequest, ResultPage } from '@safety/core/history/endpoints';
 import type { Viewer } from '@safety/core/viewer';
 import { sql } from 'kysely';
 import type { Connection } from '../database/connection';
 import { createPage, matchAll } from '../history/query-parts';
 import { streamCsv, type CsvColumn } from './csv';
-import { readPages, type RunRead } from './pages';
+import { defineExport } from './export-route';
+import { readPages } from './pages';
 
 const USER_FIELDS = ['id', 'displayName', 'email', 'phone', 'role', 'active', 'language'] as const;
 
@@ -47,6 +49,12 @@ async function listPeople(
   return createPage(rows, limit);
 }
 
-export function streamPeopleCsv(runRead: RunRead): AsyncGenerator<string> {
-  return streamCsv(COLUMNS, readPages(runRead, listPeople, undefined), 'UTC');
-}
+export const peopleExport = defineExport({
+  kind: 'people',
+  taskName: 'exports.people',
+  format: 'csv',
+  summary: 'Export the people of the organization, except those who have been removed',
+  roles: ['admin'],
+  query: emptySchema,
+  streamText: (runRead) => streamCsv(COLUMNS, readPages(runRead, listPeople, undefined), 'UTC'),
+});
