@@ -1,8 +1,10 @@
-import { LANGUAGES } from '@safety/core/i18n';
+import { LANGUAGES, type Language } from '@safety/core/i18n';
 
-const LANGUAGE_NAMES = new Intl.DisplayNames('en', { type: 'language' });
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  fr: 'French',
+  es: 'Spanish',
+  ar: 'Arabic',
+};
 
-export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({
-  value,
-  label: LANGUAGE_NAMES.of(value) ?? value,
-}));
+export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));

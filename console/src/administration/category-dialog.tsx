@@ -2,19 +2,19 @@ import { Checkbox, SimpleGrid, Textarea, TextInput } from '@mantine/core';
 import { useRecords } from '@safety/client/react/record-hooks';
 import { useSession } from '@safety/client/react/session-hooks';
 import { pickEditedFields } from '@safety/core/edits';
-import { LANGUAGES, type Language } from '@safety/core/i18n';
+import { LANGUAGES } from '@safety/core/i18n';
 import { haveSameName, translateCategory } from '@safety/core/incidents/categories';
 import { categoryTranslationSchema, incidentCommands } from '@safety/core/incidents/commands';
 import { TRANSLATED_LANGUAGES, type Category } from '@safety/core/incidents/records';
 import { useState, type ReactNode } from 'react';
 import type { z } from 'zod';
+import { LANGUAGE_NAMES } from '../accounts/languages';
 import { FormDialog } from '../ui/form';
 import { Notice } from '../ui/notice';
 import type { EditorProps } from '../ui/use-editor';
 import { useSchemaForm } from '../ui/use-schema-form';
 
 const DIALOG_WIDTH = 760;
-const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', fr: 'French', es: 'Spanish', ar: 'Arabic' };
 const NO_TEXT = { name: '', definition: '' };
 
 /** Each language is a field of its own, so that saving leaves the unedited ones alone. */

@@ -16,10 +16,9 @@ import { compareText } from '../ui/format';
 import { Notice } from '../ui/notice';
 import { Page } from '../ui/page';
 import { Panel } from '../ui/panel';
-import { getPickerProps } from '../ui/picker-props';
+import { chosenPersonSchema, getPickerProps } from '../ui/picker-props';
 import { EmptyState, LoadingState } from '../ui/states';
 import { useSchemaForm } from '../ui/use-schema-form';
-import { chosenPersonSchema } from './chosen-person';
 
 function AddHandlerDialog({ onClose }: { onClose: () => void }): ReactNode {
   const session = useSession();

@@ -6,16 +6,13 @@ import { ssoEndpoints } from '@safety/core/sso/endpoints';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { FormDialog } from '../ui/form';
+import { chosenPersonSchema, getPickerProps } from '../ui/picker-props';
 import { useSchemaForm } from '../ui/use-schema-form';
-
-const MAX_SHOWN_OPTIONS = 50;
-
-const choiceSchema = z.object({ id: z.guid('Choose a person') });
 
 export function UnlinkDialog({ users, onClose }: { users: User[]; onClose: () => void }): ReactNode {
   const { api } = useSession();
   const form = useSchemaForm({
-    schema: choiceSchema,
+    schema: z.object({ id: chosenPersonSchema }),
     initialValues: { id: null },
     submit: (params) => api.callEndpoint(ssoEndpoints.unlinkUser, { params }),
     successMessage: 'Company account unlinked',
@@ -29,12 +26,7 @@ export function UnlinkDialog({ users, onClose }: { users: User[]; onClose: () =>
       </Text>
       <Select
         label="Person"
-        searchable
-        limit={MAX_SHOWN_OPTIONS}
-        data={users.map(({ id, displayName, email }) => ({
-          value: id,
-          label: joinParts([displayName, email]),
-        }))}
+        {...getPickerProps(users, ({ displayName, email }) => joinParts([displayName, email]))}
         {...form.fields.getInputProps('id')}
       />
     </FormDialog>

@@ -1,7 +1,11 @@
 import type { SelectProps } from '@mantine/core';
+import { z } from 'zod';
 import { compareText } from './format';
 
 const MAX_VISIBLE_OPTIONS = 50;
+
+/** The value of a select that picks a user, which is null until one is picked. */
+export const chosenPersonSchema = z.guid('Choose a person');
 
 /** Options for any of Mantine's selects, in alphabetical order. */
 export function listOptions<Item extends { id: string }>(

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createIdListSchema } from '../fields';
 
-export const MAX_OVERSEEN_TEAMS = 500;
+const MAX_OVERSEEN_TEAMS = 500;
 
 /** The teams in which a user has a manager's view and powers, but gets none of a manager's alerts. */
 export const oversightSchema = z.union([z.literal('all'), createIdListSchema(MAX_OVERSEEN_TEAMS)]);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_PASSWORD_LENGTH, passwordSchema } from '../accounts/commands';
+import { enteredPasswordSchema, passwordSchema } from '../accounts/commands';
 import { userSchema } from '../accounts/records';
 import { defineEndpoint } from '../endpoint-definition';
 import { idParamsSchema, idSchema, timestampSchema } from '../fields';
@@ -29,7 +29,7 @@ const passwordLinkSchema = z.object({
 export type PasswordLink = z.infer<typeof passwordLinkSchema>;
 
 export const passwordChangeSchema = z.object({
-  currentPassword: z.string().min(1).max(MAX_PASSWORD_LENGTH),
+  currentPassword: enteredPasswordSchema,
   newPassword: passwordSchema,
 });
 

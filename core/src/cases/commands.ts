@@ -69,7 +69,7 @@ export const actionInputSchema = z.object({
   ownerId: idSchema,
   dueAt: timestampInputSchema,
 });
-export const completionSchema = z.object({ isDone: z.boolean() });
+const completionSchema = z.object({ isDone: z.boolean() });
 
 const addresseesSchema = z.object({
   handlerIds: createIdListSchema(MAX_HANDLER_COUNT).describe(

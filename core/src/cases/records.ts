@@ -6,7 +6,7 @@ import { caseEventSchema, caseLinkSchema, PERSON_STATUSES } from './events';
 
 /** The kinds that staff can open. A `confidential` case starts only from a confidential report. */
 export const OPENABLE_CASE_KINDS = ['crisis', 'investigation'] as const;
-export const CASE_KINDS = [...OPENABLE_CASE_KINDS, 'confidential'] as const;
+const CASE_KINDS = [...OPENABLE_CASE_KINDS, 'confidential'] as const;
 
 const affectedPersonSchema = z.object({
   id: idSchema,

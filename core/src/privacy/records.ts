@@ -12,14 +12,7 @@ export const readerSchema = z.object({
 export type Reader = z.infer<typeof readerSchema>;
 
 /** The ways in which an admin can come to sign in as someone else, or to get and answer their texts. */
-export const ACCOUNT_CHANGES = [
-  'password',
-  'link',
-  'email',
-  'phone',
-  'secondFactor',
-  'companyAccount',
-] as const;
+const ACCOUNT_CHANGES = ['password', 'link', 'email', 'phone', 'secondFactor', 'companyAccount'] as const;
 export type AccountChange = (typeof ACCOUNT_CHANGES)[number];
 
 /** Tells people that someone has gained access to their position. It stays when that access is taken back. */

@@ -5,7 +5,7 @@ import { authEndpoints } from '../accounts/endpoints';
 import { defineEndpoint } from '../endpoint-definition';
 import { createTextSchema, httpUrlSchema, idParamsSchema, idSchema, nameSchema } from '../fields';
 
-export const SSO_APPS = ['phone', 'console'] as const;
+const SSO_APPS = ['phone', 'console'] as const;
 export type SsoApp = (typeof SSO_APPS)[number];
 
 const emailDomainSchema = createTextSchema(1, 253)
@@ -33,7 +33,7 @@ const ssoStatusSchema = z.object({
 });
 export type SsoStatus = z.infer<typeof ssoStatusSchema>;
 
-export const ssoStartSchema = z.object({
+const ssoStartSchema = z.object({
   email: emailSchema,
   app: z.enum(SSO_APPS),
   codeChallenge: z

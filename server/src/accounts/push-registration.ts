@@ -5,7 +5,7 @@ import type { Engine } from '../engine/engine';
 import type { Transaction } from '../engine/writes/transaction';
 
 /** Beyond this, the phone that registered longest ago stops getting pushes. */
-export const MAX_PUSH_REGISTRATIONS = 10;
+const MAX_PUSH_REGISTRATIONS = 10;
 
 async function indexPushId(tx: Transaction, sessionId: string, pushId: string | null): Promise<void> {
   await tx.writeSql(({ db }) =>

@@ -6,9 +6,7 @@ import {
 } from '@safety/core/accounts/records';
 import { createFieldProblem, Problem } from '@safety/core/problem';
 import { isEqual } from 'es-toolkit';
-import { prepareStatement } from '../database/connection';
-import { getSelectList } from '../database/record-store';
-import type { BatchCache, Transaction } from '../engine/writes/transaction';
+import type { Transaction } from '../engine/writes/transaction';
 import { claimEmail, deleteCredentials } from './credentials';
 import { restrictSessions, revokeSessions } from './sessions';
 
@@ -30,22 +28,14 @@ export function buildUser(fields: NewUser): User {
   };
 }
 
-const FIND_RESPONDERS_AND_ADMINS = prepareStatement<User>(`
-  SELECT ${getSelectList('user')} FROM users
-  WHERE org_id = $1 AND role IN ('responder', 'admin') AND active ORDER BY id`);
-
-export const ACTIVE_RESPONDERS_AND_ADMINS: BatchCache<User[]> = {
-  dependsOn: ['user'],
-  load: (tx) => tx.findPrepared('user', FIND_RESPONDERS_AND_ADMINS),
-};
-
 const isActiveAdmin = (user: User | undefined): boolean => user?.role === 'admin' && user.active;
 
 async function assertAnotherAdminExists(tx: Transaction, userId: string): Promise<void> {
-  const users = await tx.getCached(ACTIVE_RESPONDERS_AND_ADMINS);
-  if (!users.some((user) => isActiveAdmin(user) && user.id !== userId)) {
+  const admins = await tx.find('user', (query) =>
+    query.where('role', '=', 'admin').where('active', '=', true),
+  );
+  if (admins.every(({ id }) => id === userId))
     throw new Problem('conflict', 'This is the last admin. Make someone else an admin first.');
-  }
 }
 
 /** Creates or updates a user. It can refuse, so it must be a command's first write. */

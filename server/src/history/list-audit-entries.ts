@@ -13,7 +13,7 @@ import { buildReceiptCondition } from './receipt-condition';
 const PERSONAL_RECORD_TYPES: RecordType[] = ['safetyTimer', 'response', 'geofenceEvent'];
 
 /** The rows of `receipts` that match `query` and that `viewer` may read. */
-export function buildAuditFilter(viewer: Viewer, query: AuditQuery): Condition {
+function buildAuditFilter(viewer: Viewer, query: AuditQuery): Condition {
   return matchAll([
     buildReceiptCondition(viewer),
     matchTimeSpan('receipts.receivedAt', query),

@@ -41,7 +41,9 @@ export function createSsoFeature(engine: Engine): Feature {
     },
     userRemoval: { apply: (tx, { id }) => unlinkIdentity(tx, id) },
     endpoints: [...createSignInEndpoints(engine, provider), ...createAdminEndpoints(engine, provider)],
-    loops: [{ name: 'sign-in attempt purge', intervalMs: HOUR_MS, runPass: () => purgeAttempts(engine) }],
+    loops: [
+      { name: 'company sign-in attempt purge', intervalMs: HOUR_MS, runPass: () => purgeAttempts(engine) },
+    ],
     listReadinessGaps: ({ orgId }) => listGaps(engine, orgId),
     registerRoutes: (app) => registerCallbackRoute(app, engine),
     close: () => provider.close(),

@@ -16,7 +16,7 @@ import type { ProviderClient } from './provider';
 import { isSameClient, readSettings, selectSettings } from './settings';
 
 /** Per address and process. Each step calls the provider, and a whole office may share one address. */
-export const MAX_STEPS_PER_MINUTE = 300;
+const MAX_STEPS_PER_MINUTE = 300;
 
 async function finishSignIn(
   engine: Engine,

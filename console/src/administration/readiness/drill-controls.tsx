@@ -92,8 +92,7 @@ export function DrillControls(): ReactNode {
         loading={ending.isPending}
         onClick={() => (hasPins ? pinDialog.openExisting(drill.id) : ending.mutate(drill.id))}
       >
-        {' '}
-        End drill{' '}
+        End drill
       </Button>
       {pinDialog.props && <EndDrillDialog {...pinDialog.props} />}
     </>

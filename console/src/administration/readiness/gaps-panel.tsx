@@ -15,7 +15,6 @@ const COLUMNS: Column<ReadinessGap>[] = [
     width: 190,
     renderCell: (gap) => (
       <Anchor component={Link} to={gap.remedy.path}>
-        {' '}
         {gap.remedy.label}
       </Anchor>
     ),

@@ -7,9 +7,9 @@ import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { FormDialog } from '../../ui/form';
 import { formatLocalInput } from '../../ui/format';
+import { chosenPersonSchema } from '../../ui/picker-props';
 import type { EditorProps } from '../../ui/use-editor';
 import { useSchemaForm } from '../../ui/use-schema-form';
-import { chosenPersonSchema } from '../chosen-person';
 import { PersonSelect } from './person-select';
 import type { CaseProps } from './props';
 

@@ -4,9 +4,8 @@ import { useSession } from '@safety/client/react/session-hooks';
 import { caseCommands } from '@safety/core/cases/commands';
 import type { ReactNode } from 'react';
 import { FormDialog } from '../../ui/form';
-import { getPickerProps } from '../../ui/picker-props';
+import { chosenPersonSchema, getPickerProps } from '../../ui/picker-props';
 import { useSchemaForm } from '../../ui/use-schema-form';
-import { chosenPersonSchema } from '../chosen-person';
 import { PersonSelect } from './person-select';
 import type { CaseDialogProps } from './props';
 

@@ -6,9 +6,9 @@ import { personStatusNames } from '@safety/core/cases/messages';
 import { useState, type ReactNode } from 'react';
 import { FormDialog } from '../../ui/form';
 import { t } from '../../ui/format';
+import { chosenPersonSchema } from '../../ui/picker-props';
 import type { EditorProps } from '../../ui/use-editor';
 import { useSchemaForm } from '../../ui/use-schema-form';
-import { chosenPersonSchema } from '../chosen-person';
 import { PersonSelect } from './person-select';
 import type { CaseProps } from './props';
 
