@@ -8,10 +8,11 @@ import {
   type EmergencyDetails,
 } from '@safety/core/emergencies/records';
 import { listInvolvedUserIds } from '@safety/core/emergencies/subjects';
+import { groupMissedTimers, type TimerGroup } from '@safety/core/emergencies/timer-groups';
 import { joinParts } from '@safety/core/formatting';
 import { SECOND_MS } from '@safety/core/time';
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
-import { unionBy } from 'es-toolkit';
+import { keyBy, unionBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useRecord, useRecords } from '../react/record-hooks';
 import { useEndpoint } from '../react/use-endpoint';
@@ -21,6 +22,18 @@ import { usePolledRead } from '../react/use-polled-read';
 export function useOpenEmergencies(): Emergency[] {
   const emergencies = useRecords('emergency');
   return useMemo(() => listOpenEmergencies(emergencies), [emergencies]);
+}
+
+/** The open emergencies, most pressing first, with each team's missed timers as one entry. */
+export function useGroupedEmergencies(): (Emergency | TimerGroup)[] {
+  const emergencies = useOpenEmergencies();
+  const timers = useRecords('safetyTimer');
+  const teams = useRecords('team');
+  return useMemo(() => {
+    const teamsById = keyBy(teams, ({ id }) => id);
+    const teamIdsByTimerId = new Map(timers.map(({ id, teamIds }) => [id, teamIds[0]]));
+    return groupMissedTimers(emergencies, ({ refId }) => teamsById[teamIdsByTimerId.get(refId) ?? '']);
+  }, [emergencies, timers, teams]);
 }
 
 /** While it is defined, no screen may offer to contact the person or show their number. */

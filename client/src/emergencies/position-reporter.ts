@@ -11,7 +11,7 @@ import type { Session } from '../session';
 
 export const REPORT_INTERVAL_MS = 15 * SECOND_MS;
 /** Without a new fix, only the battery level is news. */
-export const BATTERY_REPORT_INTERVAL_MS = MINUTE_MS;
+const BATTERY_REPORT_INTERVAL_MS = MINUTE_MS;
 /** Per emergency, besides its first write. Bounds the outbox while offline. */
 export const MAX_QUEUED_REPORT_COUNT = 4;
 

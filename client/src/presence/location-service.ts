@@ -1,5 +1,4 @@
 import { isUrgentLane } from '@safety/core/command-definition';
-import { pinProofSchema } from '@safety/core/emergencies/pins/commands';
 import type { Fix } from '@safety/core/geography/position';
 import { journeyCommands } from '@safety/core/journeys/commands';
 import type { StatusReport } from '@safety/core/presence/endpoints';
@@ -7,6 +6,7 @@ import { convertFixToServerTime } from '@safety/core/presence/fix-time';
 import { MINUTE_MS, SECOND_MS, type CancelTimeout } from '@safety/core/time';
 import { timerCommands } from '@safety/core/timers/commands';
 import { compact, difference, isEqual, sortBy } from 'es-toolkit';
+import { findQueuedPin } from '../emergencies/unsent-pins';
 import { isPending, type OutboxEntry } from '../outbox/outbox-entry';
 import { GeofenceMonitor } from '../places/geofence-monitor';
 import { listActiveGeofences } from '../places/selectors';
@@ -31,9 +31,6 @@ export interface LocationPorts {
 }
 
 const isReturnToDuty = (entry: OutboxEntry): boolean => getOffDutyChange(entry) === false;
-
-const carriesPin = ({ body }: OutboxEntry): boolean =>
-  pinProofSchema.safeParse(body).data?.sealedPin !== undefined;
 
 /** Decides when the phone needs a fix, and hands each one to the geofence monitor and the presence reporter. */
 export class LocationService {
@@ -129,7 +126,7 @@ export class LocationService {
   #handleOutboxChange(entries: OutboxEntry[], previousEntries: OutboxEntry[]): void {
     const queuedEntries = difference(entries, previousEntries).filter(isPending);
     const answeredEntries = difference(previousEntries, entries).filter(isPending);
-    const hasAnsweredPin = answeredEntries.some(carriesPin);
+    const hasAnsweredPin = answeredEntries.some(findQueuedPin);
     if (hasAnsweredPin) this.#lastPinAnswerTime = this.session.getServerTime();
     // The server discards an off-duty user's positions until it has heard of a reason to keep them.
     const mayKeepPositions =

@@ -7,7 +7,7 @@ import { LaneRunner } from '../outbox/lane-runner';
 import type { Session } from '../session';
 
 export const MOVING_REPORT_INTERVAL_MS = MINUTE_MS;
-export const STATIONARY_REPORT_INTERVAL_MS = 15 * MINUTE_MS;
+const STATIONARY_REPORT_INTERVAL_MS = 15 * MINUTE_MS;
 const MIN_MOVEMENT_M = 100;
 const RETRY_DELAYS_MS = [30 * SECOND_MS, 2 * MINUTE_MS];
 

@@ -39,7 +39,7 @@ export function findLatestTimer(timers: readonly SafetyTimer[], userId: string):
 }
 
 /** Undefined if the server has answered every write to `timer`. */
-export function getUnsentStatus(timer: SafetyTimer, entries: OutboxEntry[]): TimerStatus | undefined {
+function getUnsentStatus(timer: SafetyTimer, entries: OutboxEntry[]): TimerStatus | undefined {
   const lastEntry = entries.filter((entry) => isPending(entry) && entry.recordId === timer.id).at(-1);
   if (timer.alertAt === null && timer.endedAt === null) return 'startUnsent';
   if (lastEntry?.command !== timerCommands.updateTimer.name) return undefined;

@@ -1,14 +1,14 @@
 import { Button } from '@mantine/core';
 import { useUser } from '@safety/client/react/record-hooks';
 import { awaitsAnswerFrom, isOfferedTo } from '@safety/core/emergencies/acknowledgement';
-import { handlingMessages } from '@safety/core/emergencies/messages';
+import { handlingMessages } from '@safety/core/emergencies/handling-messages';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { useMutation } from '@tanstack/react-query';
 import { Hand } from 'lucide-react';
 import type { MouseEvent, ReactNode } from 'react';
 import { notifyError } from '../ui/feedback';
 import { t } from '../ui/format';
-import { useSendUpdate } from './use-emergencies';
+import { useSendUpdate } from './use-send-update';
 
 /** Renders nothing while someone's acknowledgement holds, unless they have asked the user to take over. */
 export function AcknowledgeButton({ emergency }: { emergency: Emergency }): ReactNode {

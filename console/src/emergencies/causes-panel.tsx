@@ -1,5 +1,5 @@
 import { sortBySeriousness, type Cause } from '@safety/core/emergencies/causes';
-import { handlingMessages } from '@safety/core/emergencies/messages';
+import { handlingMessages } from '@safety/core/emergencies/handling-messages';
 import { formatCauseStatus, formatEmergencyKind } from '@safety/core/emergencies/wording';
 import { joinParts } from '@safety/core/formatting';
 import type { ReactNode } from 'react';

@@ -1,6 +1,6 @@
 import { Checkbox, Group, Stack, Text } from '@mantine/core';
 import type { CurrentBriefing } from '@safety/client/procedures/hooks';
-import { handlingMessages } from '@safety/core/emergencies/messages';
+import { handlingMessages } from '@safety/core/emergencies/handling-messages';
 import type { Emergency } from '@safety/core/emergencies/records';
 import type { ChecklistStep } from '@safety/core/procedures/endpoints';
 import { startTransition, useOptimistic, type ReactNode } from 'react';
@@ -8,7 +8,7 @@ import { notifyError } from '../ui/feedback';
 import { t } from '../ui/format';
 import { Panel } from '../ui/panel';
 import { CallButton } from './call-link';
-import { useSendUpdate } from './use-emergencies';
+import { useSendUpdate } from './use-send-update';
 
 function StepRow({ emergency, step }: { emergency: Emergency; step: ChecklistStep }): ReactNode {
   const { id: stepId, text, phone } = step;

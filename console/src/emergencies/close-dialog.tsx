@@ -2,7 +2,8 @@ import { Checkbox, Radio, Stack, Textarea } from '@mantine/core';
 import { useRecord } from '@safety/client/react/record-hooks';
 import { findOpenTimerCause, listOutcomes } from '@safety/core/emergencies/causes';
 import { closureSchema, MAX_NOTE_LENGTH } from '@safety/core/emergencies/commands';
-import { handlingMessages, OUTCOME_NAMES } from '@safety/core/emergencies/messages';
+import { handlingMessages } from '@safety/core/emergencies/handling-messages';
+import { OUTCOME_NAMES } from '@safety/core/emergencies/messages';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { formatCloseLabel } from '@safety/core/emergencies/wording';
 import { useState, type ReactNode } from 'react';
@@ -11,7 +12,7 @@ import { t } from '../ui/format';
 import { Notice } from '../ui/notice';
 import { useSchemaForm } from '../ui/use-schema-form';
 import { OwnPinInput } from './pin-input';
-import { useSendUpdate } from './use-emergencies';
+import { useSendUpdate } from './use-send-update';
 
 export function CloseDialog({
   emergency,

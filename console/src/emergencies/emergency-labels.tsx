@@ -3,7 +3,7 @@ import { useOpenEmergencies } from '@safety/client/emergencies/hooks';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import type { EmergencyKind } from '@safety/core/emergencies/causes';
 import type { Emergency } from '@safety/core/emergencies/records';
-import { formatEmergencyKind } from '@safety/core/emergencies/wording';
+import { describeKind } from '@safety/core/emergencies/status';
 import {
   KeyRound,
   LifeBuoy,
@@ -29,14 +29,7 @@ export const KIND_ICONS: Record<EmergencyKind, LucideIcon> = {
 };
 
 export function KindAnnunciator({ emergency }: { emergency: Emergency }): ReactNode {
-  return (
-    <Annunciator
-      label={formatEmergencyKind(emergency, t)}
-      icon={KIND_ICONS[emergency.kind]}
-      tone={emergency.state === 'closed' ? 'neutral' : 'danger'}
-      isSolid={needsAcknowledgement(emergency)}
-    />
-  );
+  return <Annunciator {...describeKind(emergency, t)} icon={KIND_ICONS[emergency.kind]} />;
 }
 
 export function OpenCountBadge(): ReactNode {

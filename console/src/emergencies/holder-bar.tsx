@@ -1,8 +1,8 @@
 import { Button, Group, Text } from '@mantine/core';
 import { useUser } from '@safety/client/react/record-hooks';
 import { getReviewTime, isHolder, isOfferedTo } from '@safety/core/emergencies/acknowledgement';
+import { handlingMessages } from '@safety/core/emergencies/handling-messages';
 import { formatTimeInBothZones } from '@safety/core/emergencies/local-time';
-import { handlingMessages } from '@safety/core/emergencies/messages';
 import type { Emergency, EmergencyDetails } from '@safety/core/emergencies/records';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
@@ -10,7 +10,7 @@ import { notifyError } from '../ui/feedback';
 import { formatter, t } from '../ui/format';
 import { Notice } from '../ui/notice';
 import { HandoverDialog, HoldDialog } from './holder-dialogs';
-import { useSendUpdate } from './use-emergencies';
+import { useSendUpdate } from './use-send-update';
 
 function WithdrawButton({ emergencyId, label }: { emergencyId: string; label: string }): ReactNode {
   const update = useMutation({ mutationFn: useSendUpdate(emergencyId), onError: notifyError });

@@ -2,7 +2,7 @@ import { Radio, Select, Stack } from '@mantine/core';
 import { useEndpoint } from '@safety/client/react/use-endpoint';
 import { handoverSchema, HOLD_PRESET_MINUTES, holdSchema } from '@safety/core/emergencies/commands';
 import { emergencyEndpoints } from '@safety/core/emergencies/endpoints';
-import { handlingMessages } from '@safety/core/emergencies/messages';
+import { handlingMessages } from '@safety/core/emergencies/handling-messages';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { MINUTE_MS } from '@safety/core/time';
 import type { ReactNode } from 'react';
@@ -11,7 +11,7 @@ import { formatter, t } from '../ui/format';
 import { getPickerProps } from '../ui/picker-props';
 import { QueryResult } from '../ui/states';
 import { useSchemaForm } from '../ui/use-schema-form';
-import { useSendUpdate } from './use-emergencies';
+import { useSendUpdate } from './use-send-update';
 
 const DEFAULT_HOLD_MINUTES = 60;
 

@@ -2,7 +2,7 @@ import { Button, Select, Textarea } from '@mantine/core';
 import { useSubjectSearch } from '@safety/client/emergencies/hooks';
 import { useSession } from '@safety/client/react/session-hooks';
 import { emergencyCommands, MAX_NOTE_LENGTH, openingSchema } from '@safety/core/emergencies/commands';
-import { handlingMessages } from '@safety/core/emergencies/messages';
+import { handlingMessages } from '@safety/core/emergencies/handling-messages';
 import { joinParts } from '@safety/core/formatting';
 import { MAX_SEARCH_LENGTH } from '@safety/core/search';
 import { UserSearch } from 'lucide-react';

@@ -1,9 +1,10 @@
 import { Box, Button, CopyButton, Text } from '@mantine/core';
 import { usePlaces } from '@safety/client/places/hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
-import { handlingMessages } from '@safety/core/emergencies/messages';
+import { handlingMessages } from '@safety/core/emergencies/handling-messages';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { isPositionLive } from '@safety/core/emergencies/status';
+import { formatBatteryLevel } from '@safety/core/emergencies/wording';
 import { formatCoordinates, joinParts } from '@safety/core/formatting';
 import { formatLocality } from '@safety/core/geography/locality';
 import type { Point, Position } from '@safety/core/geography/position';
@@ -34,14 +35,13 @@ function formatAccuracy(accuracyM: number | null): string {
 
 function BatteryMeasurement({ emergency: { batteryLevel, batteryAt } }: { emergency: Emergency }): ReactNode {
   const now = useServerTime();
-  const level =
-    batteryLevel === null
-      ? t(handlingMessages.unknown)
-      : t(handlingMessages.percent, { value: batteryLevel });
   return (
     <Measurement
       caption={t(handlingMessages.battery)}
-      value={joinParts([level, batteryAt && formatter.formatAge(batteryAt, now)])}
+      value={joinParts([
+        formatBatteryLevel(batteryLevel, t),
+        batteryAt && formatter.formatAge(batteryAt, now),
+      ])}
     />
   );
 }

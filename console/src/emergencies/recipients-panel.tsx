@@ -1,8 +1,13 @@
 import { Button } from '@mantine/core';
 import { useServerTime } from '@safety/client/react/use-server-time';
-import { GROUP_NAMES, handlingMessages } from '@safety/core/emergencies/messages';
-import type { EmergencyDetails, ReachedRecipient, Recipient } from '@safety/core/emergencies/records';
-import { joinParts } from '@safety/core/formatting';
+import { handlingMessages } from '@safety/core/emergencies/handling-messages';
+import {
+  listCurrentRecipients,
+  type EmergencyDetails,
+  type Recipient,
+} from '@safety/core/emergencies/records';
+import { describeRecipient } from '@safety/core/emergencies/status';
+import { formatAlerting } from '@safety/core/emergencies/wording';
 import { listUnalertedManagers } from '@safety/core/procedures/colleagues';
 import type { Colleague } from '@safety/core/procedures/endpoints';
 import { sortBy } from 'es-toolkit';
@@ -15,7 +20,7 @@ import { formatter, t } from '../ui/format';
 import { Panel } from '../ui/panel';
 import { ShortList } from '../ui/short-list';
 import { CallButton } from './call-link';
-import { useSendUpdate } from './use-emergencies';
+import { useSendUpdate } from './use-send-update';
 
 interface RecipientsPanelProps {
   emergency: EmergencyDetails;
@@ -36,19 +41,12 @@ export function RecipientsPanel({ emergency, colleagues }: RecipientsPanelProps)
     });
   }
 
-  function renderStatus(recipient: ReachedRecipient): ReactNode {
-    if (hasAcknowledged(recipient))
-      return <Annunciator tone="accent" icon={Hand} label={t(handlingMessages.recipientHandling)} />;
-    if (recipient.reachedAt) return <Annunciator tone="safe" label={t(handlingMessages.recipientReached)} />;
-    return <Annunciator tone="caution" label={t(handlingMessages.recipientUnconfirmed)} />;
-  }
-
   function renderCallButton(userId: string): ReactNode {
     const { name, phone } = colleagues.find((colleague) => colleague.userId === userId) ?? {};
     return phone && <CallButton phoneNumber={phone} name={name} />;
   }
 
-  const recipients = emergency.recipients.filter(({ removedAt }) => !removedAt);
+  const recipients = listCurrentRecipients(emergency);
   const otherManagers = listUnalertedManagers(colleagues, recipients);
   const isOpen = emergency.state !== 'closed';
   const escalateButton = isOpen && emergency.canEscalate && (
@@ -75,12 +73,12 @@ export function RecipientsPanel({ emergency, colleagues }: RecipientsPanelProps)
             <ChecklistRow
               key={recipient.userId}
               label={recipient.name}
-              description={joinParts([
-                formatter.formatRecentTime(recipient.alertedAt, now),
-                recipient.stepIndex !== null && t(GROUP_NAMES[recipient.assignment ?? recipient.group]),
-              ])}
+              description={formatAlerting(recipient, now, { t, formatter })}
             >
-              {renderStatus(recipient)}
+              <Annunciator
+                {...describeRecipient(emergency, recipient, t)}
+                icon={hasAcknowledged(recipient) ? Hand : undefined}
+              />
               {renderCallButton(recipient.userId)}
             </ChecklistRow>
           )}

@@ -1,8 +1,8 @@
 import { Box, Button, Text, Textarea } from '@mantine/core';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import { MAX_NOTE_LENGTH, noteUpdateSchema } from '@safety/core/emergencies/commands';
+import { handlingMessages } from '@safety/core/emergencies/handling-messages';
 import { formatTimeInBothZones } from '@safety/core/emergencies/local-time';
-import { handlingMessages } from '@safety/core/emergencies/messages';
 import type { EmergencyDetails } from '@safety/core/emergencies/records';
 import type { TimelineEntry } from '@safety/core/emergencies/timeline';
 import { formatTimelineEntry } from '@safety/core/emergencies/wording';
@@ -13,7 +13,7 @@ import { Panel } from '../ui/panel';
 import { useEditor, type EditorProps } from '../ui/use-editor';
 import { useSchemaForm } from '../ui/use-schema-form';
 import classes from './timeline-panel.module.css';
-import { useSendUpdate } from './use-emergencies';
+import { useSendUpdate } from './use-send-update';
 
 const ROUTINE_EVENTS: TimelineEntry['event'][] = ['alerted', 'deliveries', 'reached', 'reminded'];
 

@@ -1,4 +1,4 @@
-import { useGroupedEmergencies } from '@safety/client/timer-groups/hooks';
+import { useGroupedEmergencies } from '@safety/client/emergencies/hooks';
 import { useSessionState } from '@safety/client/react/session-hooks';
 import type { WatchedEmergency } from '@safety/core/emergencies/endpoints';
 import type { Emergency } from '@safety/core/emergencies/records';

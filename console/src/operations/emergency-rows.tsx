@@ -1,9 +1,9 @@
+import { handlingMessages } from '@safety/core/emergencies/handling-messages';
 import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
 import { Anchor, Button, Text } from '@mantine/core';
 import { useSession } from '@safety/client/react/session-hooks';
 import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import type { WatchedEmergency } from '@safety/core/emergencies/endpoints';
-import { handlingMessages } from '@safety/core/emergencies/messages';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { formatEmergencyKind } from '@safety/core/emergencies/wording';
 import { formatCoordinates, joinParts } from '@safety/core/formatting';

@@ -51,7 +51,7 @@ interface MapPanelProps {
 
 export function MapPanel({ statuses, movements, now }: MapPanelProps): ReactNode {
   const hasSynced = useHasSynced('incidents');
-  const verifiedIncidents = useVerifiedIncidents('30d', now);
+  const verifiedIncidents = useVerifiedIncidents(now);
   const openEmergencies = useOpenEmergencies();
   const teamEmergencies = useTeamEmergencies();
   const places = usePlaces();

@@ -1,6 +1,6 @@
 import { Button, Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { acknowledgeEmergencies } from '@safety/client/timer-groups/acknowledge-emergencies';
+import { acknowledgeEmergencies } from '@safety/client/emergencies/acknowledge-emergencies';
 import { useSession } from '@safety/client/react/session-hooks';
 import { timerGroupMessages as messages } from '@safety/core/emergencies/timer-group-messages';
 import {

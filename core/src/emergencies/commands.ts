@@ -13,7 +13,7 @@ const noteSchema = createTextSchema(1, MAX_NOTE_LENGTH);
 export const MAX_STEP_LENGTH = 200;
 export const stepTextSchema = createTextSchema(1, MAX_STEP_LENGTH);
 
-export const MAX_HOLD_MINUTES = 12 * 60;
+const MAX_HOLD_MINUTES = 12 * 60;
 /** The choices that the apps offer. */
 export const HOLD_PRESET_MINUTES = [30, 60, 120, 240, 480, MAX_HOLD_MINUTES];
 

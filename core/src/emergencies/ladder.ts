@@ -1,6 +1,6 @@
-import { compact, uniq, uniqBy } from 'es-toolkit';
+import { uniq, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
-import type { Team, User } from '../accounts/records';
+import type { User } from '../accounts/records';
 import { idSchema } from '../fields';
 import { MINUTE_MS } from '../time';
 import type { AlarmAlertKind } from './alert-kinds';
@@ -63,32 +63,6 @@ export interface Candidate extends Pick<User, 'id' | 'displayName' | 'role'> {
   /** Reachable, on duty or on a rota's shift, and in no emergency of their own. */
   isAvailable: boolean;
   isUnderDuress: boolean;
-}
-
-export type LadderCandidates<Member extends Candidate = Candidate> = Record<LadderGroup, Member[]>;
-
-export interface RoutingInput<Member extends Candidate> {
-  /** The subject's teams. */
-  teams: Team[];
-  requesterId: string | null;
-  respondersAndAdmins: Member[];
-  getUser: (id: string) => Member | undefined;
-}
-
-export function getLadderCandidates<Member extends Candidate>({
-  teams,
-  requesterId,
-  respondersAndAdmins,
-  getUser,
-}: RoutingInput<Member>): LadderCandidates<Member> {
-  const getUsers = (ids: (string | null)[]): Member[] => compact(compact(ids).map(getUser));
-  const teamResponders = getUsers([...teams.flatMap((team) => team.responderIds), requesterId]);
-  return {
-    teamManagers: getUsers(teams.flatMap((team) => team.managerIds)),
-    teamResponders,
-    allResponders: [...teamResponders, ...respondersAndAdmins.filter(({ role }) => role === 'responder')],
-    admins: respondersAndAdmins.filter(({ role }) => role === 'admin'),
-  };
 }
 
 export interface LadderMember<Member extends Candidate = Candidate> extends LadderMembership {

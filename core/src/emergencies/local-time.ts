@@ -1,7 +1,7 @@
 import type { Formatter, Instant } from '../formatting';
 import type { Translate } from '../i18n';
 import { MINUTE_MS } from '../time';
-import { handlingMessages } from './messages';
+import { handlingMessages } from './handling-messages';
 import type { EmergencyDetails } from './records';
 
 type SubjectTimeZone = EmergencyDetails['timeZone'];

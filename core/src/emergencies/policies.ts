@@ -1,7 +1,14 @@
 import { range, uniq } from 'es-toolkit';
 import type { PolicyKind, Team } from '../accounts/records';
 import type { EmergencyKind } from './causes';
-import { DEFAULT_POLICIES, FINAL_STEPS, type Policy, type PolicyStep } from './ladder';
+import {
+  DEFAULT_POLICIES,
+  FINAL_STEPS,
+  listNamedUserIds,
+  listScheduleIds,
+  type Policy,
+  type PolicyStep,
+} from './ladder';
 
 /** Which of a team's policies each kind of cause follows. */
 const POLICY_KINDS_BY_CAUSE: Record<EmergencyKind, PolicyKind> = {
@@ -17,8 +24,8 @@ const POLICY_KINDS_BY_CAUSE: Record<EmergencyKind, PolicyKind> = {
 /** Everyone in any of `steps`, for the shortest of their timeouts. */
 function mergeSteps(steps: PolicyStep[]): PolicyStep {
   return {
-    userIds: uniq(steps.flatMap(({ userIds = [] }) => userIds)),
-    scheduleIds: uniq(steps.flatMap(({ scheduleIds = [] }) => scheduleIds)),
+    userIds: listNamedUserIds(steps),
+    scheduleIds: listScheduleIds(steps),
     groups: uniq(steps.flatMap(({ groups }) => groups)),
     timeoutMinutes: Math.min(...steps.map(({ timeoutMinutes }) => timeoutMinutes)),
   };

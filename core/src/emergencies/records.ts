@@ -100,7 +100,11 @@ export type ReachedRecipient = EmergencyDetails['recipients'][number];
 
 export const NO_POSITION = { position: null, locality: null, trail: [] } satisfies Partial<Emergency>;
 
-export function listCurrentRecipients({ recipients }: Pick<Emergency, 'recipients'>): Recipient[] {
+export function listCurrentRecipients<Item extends Recipient>({
+  recipients,
+}: {
+  recipients: Item[];
+}): Item[] {
   return recipients.filter(({ removedAt }) => !removedAt);
 }
 

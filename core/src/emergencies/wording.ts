@@ -1,10 +1,11 @@
-import { formatDuration, joinParts } from '../formatting';
+import { formatDuration, joinParts, type Formatter } from '../formatting';
 import { getMessage, type Translate } from '../i18n';
 import { MINUTE_MS } from '../time';
 import { translateStep } from './built-in-steps';
 import { isSafeOutcome, type Cause } from './causes';
-import { handlingMessages, KIND_NAMES, messages, OUTCOME_NAMES, TIMELINE_MESSAGES } from './messages';
-import type { Emergency } from './records';
+import { handlingMessages } from './handling-messages';
+import { GROUP_NAMES, KIND_NAMES, messages, OUTCOME_NAMES, TIMELINE_MESSAGES } from './messages';
+import type { Emergency, Recipient } from './records';
 import type { TimelineEntry } from './timeline';
 
 /** Lists `names`, followed by how many of `totalCount` are left out. */
@@ -85,4 +86,20 @@ export function formatCauseStatus(
 ): string {
   if (finding) return t(getMessage(OUTCOME_NAMES, finding.outcome));
   return t(endedAt ? handlingMessages.causeEnded : handlingMessages.causeOpen);
+}
+
+/** When a recipient was alerted and, unless they stepped in before that, as a member of what. */
+export function formatAlerting(
+  { alertedAt, stepIndex, assignment, group }: Recipient,
+  now: number,
+  { t, formatter }: { t: Translate; formatter: Formatter },
+): string {
+  return joinParts([
+    formatter.formatRecentTime(alertedAt, now),
+    stepIndex !== null && t(GROUP_NAMES[assignment ?? group]),
+  ]);
+}
+
+export function formatBatteryLevel(level: number | null, t: Translate): string {
+  return level === null ? t(handlingMessages.unknown) : t(handlingMessages.percent, { value: level });
 }

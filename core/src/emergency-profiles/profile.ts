@@ -8,7 +8,7 @@ export const MAX_RELATION_LENGTH = 60;
 export const MAX_OTHER_NUMBER_COUNT = 5;
 export const MAX_CONTACT_COUNT = 5;
 
-export const contactInputSchema = z.object({
+const contactInputSchema = z.object({
   name: nameSchema,
   relation: createTextSchema(0, MAX_RELATION_LENGTH),
   phone: phoneNumberSchema,

@@ -17,7 +17,7 @@ export const MAX_POLICY_COUNT = 500;
 export const MAX_OVERRIDE_COUNT = 200;
 export const MAX_DUTY_HOURS_COUNT = 14;
 export const MAX_POLICY_STEP_COUNT = 10;
-export const MAX_STEP_TIMEOUT_MINUTES = 120;
+const MAX_STEP_TIMEOUT_MINUTES = 120;
 
 export const scheduleInputSchema = z.object({
   name: nameSchema,

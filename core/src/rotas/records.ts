@@ -33,7 +33,7 @@ export type Override = z.infer<typeof overrideSchema>;
 const dutyPeriodSchema = personSchema.extend({ endsAt: timestampSchema.nullable() });
 
 /** A rota. The API calls it a schedule. */
-export const scheduleSchema = z.object({
+const scheduleSchema = z.object({
   ...recordKeyFields,
   name: z.string(),
   timeZone: z.string(),
@@ -56,7 +56,7 @@ export const scheduleSchema = z.object({
 });
 export type Schedule = z.infer<typeof scheduleSchema>;
 
-export const escalationPolicySchema = z.object({
+const escalationPolicySchema = z.object({
   ...recordKeyFields,
   name: z.string(),
   /** Without the final steps that every policy has. */

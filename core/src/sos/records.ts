@@ -4,7 +4,7 @@ import { idSchema, timestampSchema } from '../fields';
 import { defineRecord } from '../record-definition';
 import { managesAnyTeam } from '../viewer';
 
-export const sosSchema = emergencySourceSchema.extend({
+const sosSchema = emergencySourceSchema.extend({
   state: z.enum(['active', 'acknowledged', 'resolved']),
   drill: z.boolean(),
   lat: z.number().nullable(),

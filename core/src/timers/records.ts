@@ -11,7 +11,7 @@ import { idSchema, timestampSchema } from '../fields';
 import { joinParts } from '../formatting';
 import { defineRecord } from '../record-definition';
 
-export const safetyTimerSchema = emergencySourceSchema.extend({
+const safetyTimerSchema = emergencySourceSchema.extend({
   task: z.string(),
   state: z.enum(['running', 'checked_in', 'cancelled', 'missed', 'escalated']),
   startedAt: timestampSchema,

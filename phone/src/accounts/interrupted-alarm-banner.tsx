@@ -1,6 +1,6 @@
 import type { SignOutCause } from '@safety/client/client';
-import { handlingMessages } from '@safety/core/emergencies/messages';
 import Phone from 'lucide-react-native/icons/phone';
+import { handlingMessages } from '@safety/core/emergencies/handling-messages';
 import type { ReactNode } from 'react';
 import { useExternalApps } from '../shell/use-external-apps';
 import { Banner } from '../ui/banner';

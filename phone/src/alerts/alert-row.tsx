@@ -5,7 +5,7 @@ import { alertCommands } from '@safety/core/alerts/commands';
 import type { Alert } from '@safety/core/alerts/records';
 import { formatAlert } from '@safety/core/alerts/wording';
 import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
-import { compact } from 'es-toolkit';
+import { joinParts } from '@safety/core/formatting';
 import Bell from 'lucide-react-native/icons/bell';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
@@ -65,7 +65,7 @@ export function AlertRow({ alert, now }: { alert: Alert; now: number }): ReactNo
           subtitle={text || undefined}
         >
           <Text variant="small" color={isUnsent ? 'caution' : 'secondary'}>
-            {compact([formatAge(occurredAt, now), acknowledgement]).join(' · ')}
+            {joinParts([formatAge(occurredAt, now), acknowledgement])}
           </Text>
         </RowContent>
       </Pressable>

@@ -1,6 +1,6 @@
 import { useOtherAlerts } from '@safety/client/alerts/hooks';
 import { isUnreadAlert } from '@safety/client/alerts/selectors';
-import { useGroupedEmergencies } from '@safety/client/timer-groups/hooks';
+import { useGroupedEmergencies } from '@safety/client/emergencies/hooks';
 import { useIsOffline, useSessionState } from '@safety/client/react/session-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import type { Alert } from '@safety/core/alerts/records';

@@ -1,6 +1,6 @@
 import { sortBySeriousness, type Cause } from '@safety/core/emergencies/causes';
 import { formatCauseStatus, formatEmergencyKind } from '@safety/core/emergencies/wording';
-import { compact } from 'es-toolkit';
+import { joinParts } from '@safety/core/formatting';
 import type { ReactNode } from 'react';
 import { Annunciator } from '../ui/annunciator';
 import { useFormatter, useTranslate } from '../ui/locale';
@@ -22,7 +22,7 @@ export function CausesSection({ causes, now }: { causes: Cause[]; now: number })
             key={id}
             icon={KIND_ICONS[kind]}
             title={formatEmergencyKind({ kind, drill: false }, t)}
-            subtitle={compact([formatRecentTime(openedAt, now), task]).join(' · ')}
+            subtitle={joinParts([formatRecentTime(openedAt, now), task])}
           >
             <Annunciator
               tone={endedAt ? 'neutral' : 'danger'}

@@ -1,8 +1,8 @@
 import { formatEmergencyTitle } from '@safety/core/emergencies/alert-kinds';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
+import { joinParts } from '@safety/core/formatting';
 import { formatLocality } from '@safety/core/geography/locality';
-import { compact } from 'es-toolkit';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
@@ -35,7 +35,7 @@ export function EmergencyCard({ emergency, now }: { emergency: Emergency; now: n
           <Text variant="heading">{formatEmergencyTitle(emergency, t)}</Text>
           {task !== null && <Text numberOfLines={2}>{task}</Text>}
           <Text variant="small" color="secondary">
-            {compact([formatAge(openedAt, now), locality && formatLocality(locality, language)]).join(' · ')}
+            {joinParts([formatAge(openedAt, now), locality && formatLocality(locality, language)])}
           </Text>
           <Text variant="smallStrong" color={acknowledgement ? 'primary' : 'danger'}>
             {formatEmergencyStatus(emergency, t)}

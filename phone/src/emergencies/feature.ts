@@ -1,6 +1,7 @@
 import { startConfirmingArrivals } from '@safety/client/emergencies/confirm-arrivals';
 import type { Session } from '@safety/client/session';
 import type { PushPayload } from '@safety/core/alert-kinds';
+import { isHolder } from '@safety/core/emergencies/acknowledgement';
 import { alarmAlertKinds } from '@safety/core/emergencies/alert-kinds';
 import type { Person } from '@safety/core/emergencies/causes';
 import { listOpenEmergencies } from '@safety/core/emergencies/order';
@@ -66,7 +67,7 @@ export const emergenciesFeature: PhoneFeature = {
   describeWrite: describeEmergencyWrite,
   getSignOutWarnings: ({ session, t }) =>
     listOpenEmergencies(session.view.list('emergency'))
-      .filter(({ acknowledgement }) => acknowledgement?.userId === session.getUser().id)
+      .filter((emergency) => isHolder(emergency, session.getUser().id))
       .map(({ subjectName }) => t(messages.signOutWarning, { name: subjectName })),
   startService: ({ session }) => ({ stop: startConfirmingArrivals(session) }),
 };

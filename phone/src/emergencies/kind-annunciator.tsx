@@ -1,7 +1,6 @@
-import { needsAcknowledgement } from '@safety/core/emergencies/acknowledgement';
 import type { EmergencyKind } from '@safety/core/emergencies/causes';
 import type { Emergency } from '@safety/core/emergencies/records';
-import { formatEmergencyKind } from '@safety/core/emergencies/wording';
+import { describeKind } from '@safety/core/emergencies/status';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
@@ -26,12 +25,5 @@ export const KIND_ICONS: Record<EmergencyKind, IconComponent> = {
 
 export function KindAnnunciator({ emergency }: { emergency: Emergency }): ReactNode {
   const t = useTranslate();
-  return (
-    <Annunciator
-      label={formatEmergencyKind(emergency, t)}
-      icon={KIND_ICONS[emergency.kind]}
-      tone={emergency.state === 'closed' ? 'neutral' : 'danger'}
-      isSolid={needsAcknowledgement(emergency)}
-    />
-  );
+  return <Annunciator {...describeKind(emergency, t)} icon={KIND_ICONS[emergency.kind]} />;
 }

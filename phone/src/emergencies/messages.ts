@@ -1,5 +1,5 @@
+import { handlingMessages } from '@safety/core/emergencies/handling-messages';
 import { defineMessages } from '@safety/core/i18n';
-import { handlingMessages } from '@safety/core/emergencies/messages';
 
 /** Names of queued writes, by action. */
 export const UPDATE_NAMES = defineMessages({

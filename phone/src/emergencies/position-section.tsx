@@ -1,5 +1,6 @@
 import type { Emergency } from '@safety/core/emergencies/records';
 import { isPositionLive } from '@safety/core/emergencies/status';
+import { formatBatteryLevel } from '@safety/core/emergencies/wording';
 import { formatCoordinates } from '@safety/core/formatting';
 import { formatLocality } from '@safety/core/geography/locality';
 import { compact } from 'es-toolkit';
@@ -23,7 +24,7 @@ export function PositionSection({ emergency, now }: { emergency: Emergency; now:
     <Row
       title={t(messages.battery)}
       subtitle={batteryAt ? formatAge(batteryAt, now) : undefined}
-      value={batteryLevel === null ? t(messages.unknown) : t(messages.percent, { value: batteryLevel })}
+      value={formatBatteryLevel(batteryLevel, t)}
     />
   );
   if (!position) {

@@ -1,6 +1,6 @@
-import { GROUP_NAMES } from '@safety/core/emergencies/messages';
-import type { EmergencyDetails } from '@safety/core/emergencies/records';
-import { joinParts } from '@safety/core/formatting';
+import { listCurrentRecipients, type EmergencyDetails } from '@safety/core/emergencies/records';
+import { describeRecipient } from '@safety/core/emergencies/status';
+import { formatAlerting } from '@safety/core/emergencies/wording';
 import { listUnalertedManagers } from '@safety/core/procedures/colleagues';
 import type { Colleague } from '@safety/core/procedures/endpoints';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
@@ -25,10 +25,10 @@ export function RecipientsSection({
   now: number;
 }): ReactNode {
   const t = useTranslate();
-  const { formatRecentTime } = useFormatter();
+  const formatter = useFormatter();
   const { isUnsent, sendUpdate } = useEmergencyUpdates(emergency.id);
   const isOpen = emergency.state !== 'closed';
-  const recipients = emergency.recipients.filter(({ removedAt }) => !removedAt);
+  const recipients = listCurrentRecipients(emergency);
   const otherManagers = listUnalertedManagers(colleagues, recipients);
 
   function renderCallButton(userId: string): ReactNode {
@@ -44,19 +44,16 @@ export function RecipientsSection({
       >
         {recipients.length > 0 && (
           <RowGroup>
-            {recipients.map(({ userId, name, group, assignment, stepIndex, alertedAt, reachedAt }) => (
+            {recipients.map((recipient) => (
               <Row
-                key={userId}
-                title={name}
-                subtitle={joinParts([
-                  formatRecentTime(alertedAt, now),
-                  stepIndex !== null && t(GROUP_NAMES[assignment ?? group]),
-                ])}
-                trailing={renderCallButton(userId)}
+                key={recipient.userId}
+                title={recipient.name}
+                subtitle={formatAlerting(recipient, now, { t, formatter })}
+                trailing={renderCallButton(recipient.userId)}
               >
-                <RecipientStatus
-                  hasAcknowledged={emergency.acknowledgement?.userId === userId}
-                  isReached={reachedAt !== null}
+                <Annunciator
+                  {...describeRecipient(emergency, recipient, t)}
+                  icon={recipient.userId === emergency.acknowledgement?.userId ? Hand : undefined}
                 />
               </Row>
             ))}
@@ -84,17 +81,4 @@ export function RecipientsSection({
       )}
     </>
   );
-}
-
-function RecipientStatus({
-  hasAcknowledged,
-  isReached,
-}: {
-  hasAcknowledged: boolean;
-  isReached: boolean;
-}): ReactNode {
-  const t = useTranslate();
-  if (hasAcknowledged) return <Annunciator tone="accent" icon={Hand} label={t(messages.recipientHandling)} />;
-  if (isReached) return <Annunciator tone="safe" label={t(messages.recipientReached)} />;
-  return <Annunciator tone="caution" label={t(messages.recipientUnconfirmed)} />;
 }

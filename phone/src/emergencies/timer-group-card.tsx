@@ -1,4 +1,4 @@
-import { acknowledgeEmergencies } from '@safety/client/timer-groups/acknowledge-emergencies';
+import { acknowledgeEmergencies } from '@safety/client/emergencies/acknowledge-emergencies';
 import { useSession } from '@safety/client/react/session-hooks';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { timerGroupMessages as messages } from '@safety/core/emergencies/timer-group-messages';

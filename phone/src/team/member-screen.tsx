@@ -1,7 +1,7 @@
 import { useDuressWarning } from '@safety/client/emergencies/hooks';
 import { useRecord, useThrottledRecords, useUser } from '@safety/client/react/record-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
-import { handlingMessages } from '@safety/core/emergencies/messages';
+import { handlingMessages } from '@safety/core/emergencies/handling-messages';
 import { memberMessages } from '@safety/core/team/messages';
 import { orderBy } from 'es-toolkit';
 import Pentagon from 'lucide-react-native/icons/pentagon';

@@ -2,7 +2,7 @@ import type { OutboxEntry } from '@safety/client/outbox/outbox-entry';
 import type { Message } from '@safety/core/i18n';
 import { timerCommands } from '@safety/core/timers/commands';
 import { difference } from 'es-toolkit';
-import type { FeatureContext } from '../shell/feature';
+import type { FeatureContext, FeatureService } from '../shell/feature';
 import { showToast } from '../ui/toast';
 import { messages } from './messages';
 
@@ -40,15 +40,17 @@ export function startAnnouncingRefusals(
   });
 }
 
-/** Tells the user what the server made of their timer's writes, until the returned function is called. */
-export function startAnnouncingAnswers(context: FeatureContext): () => void {
+/** Tells the user what the server made of their timer's writes. */
+export function startAnnouncingAnswers(context: FeatureContext): FeatureService {
   const stopAnnouncingRefusals = startAnnouncingRefusals(context, 'timer', messages);
   const unsubscribe = context.session.outbox.state.subscribe(({ entries }, previous) => {
     if (difference(previous.entries, entries).some(isAcceptedCheckIn))
       showToast(context.t(messages.checkInReceived), 'safe');
   });
-  return () => {
-    stopAnnouncingRefusals();
-    unsubscribe();
+  return {
+    stop() {
+      stopAnnouncingRefusals();
+      unsubscribe();
+    },
   };
 }

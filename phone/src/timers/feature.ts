@@ -29,14 +29,5 @@ export const timersFeature: PhoneFeature = {
     if (timer?.endedAt !== null) return [];
     return [t(timer.alertAt ? messages.signOutWarning : STATUS_TITLES.startUnsent)];
   },
-  startService(context) {
-    const prompts = startTimerPrompts(context);
-    const stopAnnouncing = startAnnouncingAnswers(context);
-    return {
-      stop() {
-        prompts.stop();
-        stopAnnouncing();
-      },
-    };
-  },
+  startService: [startTimerPrompts, startAnnouncingAnswers],
 };

@@ -19,7 +19,7 @@ import type { Engine } from '../engine/engine';
 import { getAlarmDetails } from './alerts';
 import { getAttemptHandling } from './delivery-attempts';
 import { messages } from './messages';
-import { readOpenEmergencies } from './read-open-emergencies';
+import { readOpenEmergencies } from './open-emergencies';
 import { listExposedSubjectIds } from './shared-numbers';
 
 export const REPEAT_KIND = 'emergency_repeat';

@@ -1,7 +1,7 @@
 import { Problem } from '@safety/core/problem';
 import { sql } from 'kysely';
 import type { DataRules } from '../engine/feature';
-import { matchOthersEmergencies, matchTravellers } from './fellow-travellers';
+import { matchOthersEmergencies, matchRecipient, matchTravellers } from './conditions';
 import { emergencyErasureSteps } from './personal-data';
 import { downloadOwnEmergencies } from './privacy';
 import { removeWelfareFlag } from './welfare-flags';
@@ -11,7 +11,7 @@ export const emergencyDataRules: DataRules = {
     // Wider than the record's audience: reports also cover the people whom the viewer manages.
     emergency: ({ orgId, userId, managedTeamIds, frozenView }) => sql`${matchOthersEmergencies(userId)}
       AND ${frozenView ? sql`emergencies.closed_at < ${frozenView.frozenAt}` : sql`true`}
-      AND (emergencies.recipients @> ${JSON.stringify([{ userId, removedAt: null }])}::jsonb OR emergencies.subject_id IN (
+      AND (${matchRecipient(userId)} OR emergencies.subject_id IN (
         SELECT user_id FROM team_members WHERE org_id = ${orgId} AND team_id = ANY (${managedTeamIds}))
         OR (emergencies.subject_type = 'journey' AND emergencies.traveller_ids && ARRAY(
           SELECT user_id FROM team_members WHERE org_id = ${orgId} AND team_id = ANY (${managedTeamIds}))))`,

@@ -1,7 +1,7 @@
 import { isHolder, isOfferedTo, type Acknowledgement } from '@safety/core/emergencies/acknowledgement';
 import type { Person } from '@safety/core/emergencies/causes';
-import { handlingRefusals } from '@safety/core/emergencies/handling-refusals';
 import type { Emergency } from '@safety/core/emergencies/records';
+import { emergencyRefusals } from '@safety/core/emergencies/refusals';
 import { compareNames } from '@safety/core/names';
 import { Problem } from '@safety/core/problem';
 import type { Viewer } from '@safety/core/viewer';
@@ -65,7 +65,7 @@ export async function offerHandover(
   const person = (await listCandidates(tx, emergency, by.userId)).find(
     (candidate) => candidate.userId === userId,
   );
-  if (!person) throw new Problem('conflict', handlingRefusals.cannotTakeOver);
+  if (!person) throw new Problem('conflict', emergencyRefusals.cannotTakeOver);
   const handover = { ...person, at: tx.timestamp };
   if (isCoerced) return applyCoercedAction(tx, emergency, act, (copy) => setHandover(copy, handover));
   if (isOfferedTo(emergency, userId)) return;

@@ -1,5 +1,4 @@
 import { isHolder } from '@safety/core/emergencies/acknowledgement';
-import { handlingRefusals } from '@safety/core/emergencies/handling-refusals';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { emergencyRefusals } from '@safety/core/emergencies/refusals';
 import { Problem } from '@safety/core/problem';
@@ -16,7 +15,7 @@ type Hold = Act & { minutes: number };
 export function assertHolder(emergency: Emergency, act: Act): void {
   if (emergency.state === 'closed') throw new Problem('conflict', emergencyRefusals.alreadyClosed);
   if (!isHolder(emergency, act.by.userId) || findUnseenCause(emergency, act))
-    throw new Problem('forbidden', handlingRefusals.notHolder);
+    throw new Problem('forbidden', emergencyRefusals.notHolder);
 }
 
 const getReviewAt = ({ at, minutes }: Hold): string => addToTimestamp(at, minutes * MINUTE_MS);

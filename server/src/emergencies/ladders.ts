@@ -4,6 +4,7 @@ import {
   listNamedUserIds,
   listScheduleIds,
   planLadder,
+  type LadderGroup,
   type LadderMember,
   type LadderMembership,
   type LadderStep,
@@ -12,12 +13,32 @@ import {
 import { resolvePolicy } from '@safety/core/emergencies/policies';
 import { listScheduleMemberIds } from '@safety/core/rotas/records';
 import { compact, uniq } from 'es-toolkit';
-import { listCandidates, type Staff, type StaffMember } from './staff';
+import type { Staff, StaffMember } from './staff';
 
 type CauseRouting = Pick<Cause, 'policy' | 'requesterId'>;
 
 function getMembers({ usersById }: Staff, userIds: string[]): StaffMember[] {
   return compact(userIds.map((userId) => usersById.get(userId)));
+}
+
+export type LadderCandidates = Record<LadderGroup, StaffMember[]>;
+
+/** The members of each group, for a subject in `teams`. */
+export function listCandidates(
+  staff: Staff,
+  teams: Team[],
+  requesterId: string | null = null,
+): LadderCandidates {
+  const { respondersAndAdmins } = staff;
+  const responderIds = compact([...teams.flatMap((team) => team.responderIds), requesterId]);
+  const managerIds = teams.flatMap((team) => team.managerIds);
+  const teamResponders = getMembers(staff, responderIds);
+  return {
+    teamManagers: getMembers(staff, managerIds),
+    teamResponders,
+    allResponders: [...teamResponders, ...respondersAndAdmins.filter(({ role }) => role === 'responder')],
+    admins: respondersAndAdmins.filter(({ role }) => role === 'admin'),
+  };
 }
 
 export function resolveStaffPolicy({ policiesById }: Staff, teams: Team[], kind: EmergencyKind): Policy {
@@ -52,7 +73,7 @@ export function listEligibleMembers(staff: Staff, teams: Team[], causes: CauseRo
   const steps = causes.flatMap(({ policy }) => policy);
   const schedules = compact(listScheduleIds(steps).map((scheduleId) => staff.schedulesById.get(scheduleId)));
   return uniq([
-    ...Object.values(listCandidates(staff, teams, null)).flat(),
+    ...Object.values(listCandidates(staff, teams)).flat(),
     ...getMembers(staff, [
       ...compact(causes.map(({ requesterId }) => requesterId)),
       ...teams.flatMap(({ overseerIds }) => overseerIds),

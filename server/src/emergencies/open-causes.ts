@@ -12,13 +12,8 @@ import { appendCause } from './cause-limit';
 import { describeEmergency } from './describe-emergency';
 import { restartLadders } from './escalation';
 import { readFellowTravellers } from './fellow-travellers';
-import {
-  addLastKnownState,
-  addPhoneState,
-  findOpenEmergencies,
-  readLastKnownStates,
-  type PhoneState,
-} from './positions';
+import { findOpenEmergencies } from './open-emergencies';
+import { addLastKnownState, addPhoneState, readLastKnownStates, type PhoneState } from './positions';
 import { Routing } from './routing';
 import { addTimelineEntry } from './timeline';
 

@@ -5,8 +5,8 @@ import { listSubjectUserIds } from '@safety/core/emergencies/subjects';
 import { sql } from 'kysely';
 import { defineErasureStep, ERASED_NAME, ERASED_TEXT } from '../engine/personal-data';
 import type { Transaction } from '../engine/writes/transaction';
-import { matchSubjectUsers } from './fellow-travellers';
-import { deleteTrails } from './privacy';
+import { matchSubjectUsers } from './conditions';
+import { deleteTrails } from './purge-positions';
 
 function anonymizePerson<Value extends Person | null>(person: Value, userId: string): Value {
   return person?.userId === userId ? { ...person, name: ERASED_NAME } : person;

@@ -6,14 +6,14 @@ import {
 } from '@safety/core/emergencies/position-report';
 import type { Emergency } from '@safety/core/emergencies/records';
 import type { Position } from '@safety/core/geography/position';
-import { isNotNil, uniq } from 'es-toolkit';
+import { isNotNil } from 'es-toolkit';
 import { formatOpaqueArray, prepareStatement } from '../database/connection';
-import { getSelectList } from '../database/record-store';
 import type { Tables } from '../database/tables';
 import type { Engine } from '../engine/engine';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
 import { findLocality } from '../geography/geography';
 import type { PresenceUpdate } from '../presence/write-presence';
+import { findOpenEmergencies } from './open-emergencies';
 
 /** What a person's phone has reported, each part with its own time. */
 export interface PhoneState {
@@ -107,15 +107,6 @@ export function addLastKnownState(
     batteryLevel: isUnseen(batteryAt, emergency.batteryAt) ? batteryLevel : null,
     batteryAt,
   });
-}
-
-const FIND_OPEN_EMERGENCIES = prepareStatement<Emergency>(`
-  SELECT ${getSelectList('emergency')} FROM unnest(${formatOpaqueArray('$2')}) AS subject(id),
-    LATERAL (SELECT * FROM emergencies WHERE subject_id = subject.id AND org_id = $1 AND closed_at IS NULL OFFSET 0) AS emergencies`);
-
-/** At most a real one and a drill for each subject. */
-export function findOpenEmergencies(tx: ReadTransaction, subjectIds: string[]): Promise<Emergency[]> {
-  return tx.findPrepared('emergency', FIND_OPEN_EMERGENCIES, [uniq(subjectIds)]);
 }
 
 /** Whichever route it came by, what a phone reports reaches its owner's open emergency. */

@@ -1,25 +1,17 @@
 import { isHiddenKind, type Cause } from '@safety/core/emergencies/causes';
 import { MAX_DISCLOSURE_COUNT, type PositionDisclosure } from '@safety/core/emergencies/endpoints';
-import { NO_POSITION, type Emergency } from '@safety/core/emergencies/records';
-import { toTimestamp } from '@safety/core/time';
+import type { Emergency } from '@safety/core/emergencies/records';
 import type { Viewer } from '@safety/core/viewer';
-import { chunk, compact, groupBy, orderBy } from 'es-toolkit';
-import { sql } from 'kysely';
+import { compact, groupBy, orderBy } from 'es-toolkit';
 import type { Connection } from '../database/connection';
 import type { Engine } from '../engine/engine';
 import type { Download } from '../engine/personal-data';
-import type { Transaction } from '../engine/writes/transaction';
 import { readReaders } from '../privacy/read-readers';
 import { getHeadline } from './describe-emergency';
 import { readTrail } from './read-details';
 
-const EMERGENCIES_PER_PURGE_JOB = 100;
-
 /** An emergency as its subject may know it: without duress, and without wrong PINs until those are dealt with. */
-export interface Episode extends Pick<
-  Emergency,
-  'id' | 'kind' | 'refId' | 'drill' | 'openedAt' | 'closedAt'
-> {
+interface Episode extends Pick<Emergency, 'id' | 'kind' | 'refId' | 'drill' | 'openedAt' | 'closedAt'> {
   emergency: Emergency;
   causes: Cause[];
 }
@@ -95,43 +87,3 @@ export const downloadOwnEmergencies: Download = async (connection, viewer) => {
   }
   return rows;
 };
-
-export async function deleteTrails(tx: Transaction, emergencyIds: string[]): Promise<void> {
-  await tx.writeSql(({ db }) =>
-    db
-      .deleteFrom('trailPoints')
-      .where('orgId', '=', tx.orgId)
-      .where(sql<boolean>`emergency_id = ANY(${emergencyIds})`)
-      .execute(),
-  );
-}
-
-/** Erases positions once the organization's retention period has passed. An SOS follows its emergency. */
-export async function purgeExpiredPositions({ database, writer, clock }: Engine): Promise<void> {
-  const now = toTimestamp(clock.getTime());
-  const rows = await database.runInSystemScope(({ db }) =>
-    db
-      .selectFrom('emergencies')
-      .innerJoin('orgs', 'orgs.id', 'emergencies.orgId')
-      .select(['emergencies.orgId', 'emergencies.id'])
-      .where('position', 'is not', null)
-      .where(
-        'closedAt',
-        '<=',
-        sql<string>`${now}::timestamptz - position_retention_days * interval '24 hours'`,
-      )
-      .execute(),
-  );
-  for (const [orgId, orgRows] of Object.entries(groupBy(rows, (row) => row.orgId))) {
-    const expiredIds = orgRows.map(({ id }) => id);
-    for (const ids of chunk(expiredIds, EMERGENCIES_PER_PURGE_JOB)) {
-      await writer.runTask(orgId, 'bulk', {
-        async run(tx) {
-          await deleteTrails(tx, ids);
-          for (const emergency of await tx.getMany('emergency', ids))
-            tx.update('emergency', { ...emergency, ...NO_POSITION });
-        },
-      });
-    }
-  }
-}

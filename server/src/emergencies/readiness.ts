@@ -13,7 +13,7 @@ import {
   createTeamResponderGaps,
   createUnreachablePersonGaps,
 } from './gap-kinds';
-import { listCandidates } from './staff';
+import { listCandidates } from './ladders';
 
 /** `at` changes only the teams' cover. The gaps are always those from now on. */
 export async function readReadiness(engine: Engine, viewer: Viewer, at?: string): Promise<Readiness> {
@@ -49,9 +49,7 @@ export async function readReadiness(engine: Engine, viewer: Viewer, at?: string)
   const isOnLadder = ({ id, role }: (typeof people)[number]): boolean =>
     teamStaffIds.has(id) || role === 'responder' || role === 'admin';
   const hasActiveUser = (ids: string[]): boolean => ids.some((id) => staff.usersById.has(id));
-  const hasResponder = listCandidates(staff, teams, null).allResponders.some(
-    ({ isUnderDuress }) => !isUnderDuress,
-  );
+  const hasResponder = listCandidates(staff, teams).allResponders.some(({ isUnderDuress }) => !isUnderDuress);
   const unreachablePeople = people.filter(
     (person) => isOnLadder(person) && !staff.usersById.get(person.id)?.channels.length,
   );

@@ -5,7 +5,7 @@ import { isEqual, pick } from 'es-toolkit';
 import { observeRecords } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
 import { findTravellersEmergencies } from './fellow-travellers';
-import { findOpenEmergencies } from './positions';
+import { findOpenEmergencies } from './open-emergencies';
 
 const ROUTING_FIELDS = [
   'active',

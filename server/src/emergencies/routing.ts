@@ -1,17 +1,18 @@
 import type { Team, User } from '@safety/core/accounts/records';
 import type { Cause, EmergencyKind } from '@safety/core/emergencies/causes';
-import {
-  listNamedUserIds,
-  type LadderCandidates,
-  type LadderStep,
-  type Policy,
-} from '@safety/core/emergencies/ladder';
+import { listNamedUserIds, type LadderStep, type Policy } from '@safety/core/emergencies/ladder';
 import { listCurrentRecipients, type Emergency, type Recipient } from '@safety/core/emergencies/records';
 import { listInvolvedUserIds, type EmergencySubject } from '@safety/core/emergencies/subjects';
 import { compact, invariant, mapValues, uniq } from 'es-toolkit';
 import type { ReadTransaction } from '../engine/writes/transaction';
-import { listEligibleMembers, planStaffLadder, resolveStaffPolicy } from './ladders';
-import { listCandidates, readStaff, type Staff } from './staff';
+import {
+  listCandidates,
+  listEligibleMembers,
+  planStaffLadder,
+  resolveStaffPolicy,
+  type LadderCandidates,
+} from './ladders';
+import { readStaff, type Staff } from './staff';
 
 /** The organization as it is now, for the emergencies of some subjects. Staff changes thus reroute open ones. */
 export class Routing {
@@ -59,7 +60,7 @@ export class Routing {
   }
 
   listCandidates(subject: EmergencySubject): LadderCandidates {
-    const candidates = listCandidates(this.staff, this.listTeams(subject), null);
+    const candidates = listCandidates(this.staff, this.listTeams(subject));
     if (subject.travellerIds.length === 0) return candidates;
     return mapValues(candidates, (users) => users.filter(({ id }) => !subject.travellerIds.includes(id)));
   }

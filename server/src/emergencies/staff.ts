@@ -1,4 +1,4 @@
-import type { Team, User } from '@safety/core/accounts/records';
+import type { User } from '@safety/core/accounts/records';
 import {
   isHiddenKind,
   listOpenCauses,
@@ -6,7 +6,7 @@ import {
   type EmergencyKind,
 } from '@safety/core/emergencies/causes';
 import type { ContactChannel } from '@safety/core/emergencies/endpoints';
-import { getLadderCandidates, type Candidate, type LadderCandidates } from '@safety/core/emergencies/ladder';
+import type { Candidate } from '@safety/core/emergencies/ladder';
 import { listScheduleMemberIds } from '@safety/core/rotas/records';
 import { MINUTE_MS } from '@safety/core/time';
 import { memoize } from 'es-toolkit';
@@ -152,12 +152,4 @@ export async function readStaff(
     usersById: new Map(members.map((member) => [member.id, member])),
     respondersAndAdmins: members.filter(({ role }) => role !== 'manager'),
   };
-}
-
-export function listCandidates(
-  { usersById, respondersAndAdmins }: Staff,
-  teams: Team[],
-  requesterId: string | null,
-): LadderCandidates<StaffMember> {
-  return getLadderCandidates({ teams, requesterId, respondersAndAdmins, getUser: (id) => usersById.get(id) });
 }

@@ -6,7 +6,7 @@ import { Problem } from '@safety/core/problem';
 import type { Viewer } from '@safety/core/viewer';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
 
-export const MAX_NOTE_COUNT = 200;
+const MAX_NOTE_COUNT = 200;
 /** The synced record carries this many, so that a responder can read them offline. */
 const SYNCED_NOTE_COUNT = 3;
 

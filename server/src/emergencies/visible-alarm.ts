@@ -1,6 +1,6 @@
 import { isHiddenKind, listOpenCauses } from '@safety/core/emergencies/causes';
 import type { ReadTransaction } from '../engine/writes/transaction';
-import { findOpenEmergencies } from './positions';
+import { findOpenEmergencies } from './open-emergencies';
 
 /** Whether a real alarm about `userId` is open. Hidden causes do not count, so a reply may depend on it. */
 export async function hasVisibleAlarm(tx: ReadTransaction, userId: string): Promise<boolean> {

@@ -5,7 +5,7 @@ import type { Viewer } from '@safety/core/viewer';
 import { pick } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Connection } from '../database/connection';
-import { matchOthersEmergencies } from './fellow-travellers';
+import { matchOthersEmergencies, matchRecipient } from './conditions';
 
 /** These have no SOS, timer, answer or journey that would sync their progress to a team's managers. */
 const SOURCELESS_KINDS: EmergencyKind[] = ['duress', 'wrong_pins', 'staff'];
@@ -40,7 +40,7 @@ export async function readWatchedEmergencies(
     .where('orgId', '=', orgId)
     .where('deadlineAt', 'is not', null)
     .where(matchOthersEmergencies(userId))
-    .where(sql<boolean>`NOT recipients @> ${JSON.stringify([{ userId, removedAt: null }])}`)
+    .where(sql<boolean>`NOT ${matchRecipient(userId)}`)
     .where(
       sql<boolean>`(kind = ANY(${SOURCELESS_KINDS}) AND ${teamIds} && ${managedTeamIds}
         OR ${oversees === 'all'} AND NOT ${isInTeam})`,

@@ -10,7 +10,7 @@ import type { ComposeContext } from '../channels/message-composer';
 import { enqueueWebhooks, observeForWebhooks, type WebhookComposer } from '../channels/webhooks';
 import type { Engine } from '../engine/engine';
 import { getAttemptHandling } from './delivery-attempts';
-import { readOpenEmergencies } from './read-open-emergencies';
+import { readOpenEmergencies } from './open-emergencies';
 
 const EMERGENCY_EVENTS: Record<Emergency['state'], WebhookEvent> = {
   open: 'emergency.opened',

@@ -11,7 +11,7 @@ import type { Connection } from '../database/connection';
 import { defineSecretKind, type Secrets } from '../engine/secrets/secrets';
 import type { Transaction } from '../engine/writes/transaction';
 
-export const PROFILE_SECRET = defineSecretKind('emergency-profile', profileContentSchema);
+const PROFILE_SECRET = defineSecretKind('emergency-profile', profileContentSchema);
 
 export const UNSET_PROFILE: OwnProfile = { ...EMPTY_PROFILE, updatedAt: null };
 

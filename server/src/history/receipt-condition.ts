@@ -2,7 +2,7 @@ import { lostPhoneCommands } from '@safety/core/lost-phones/commands';
 import type { Viewer } from '@safety/core/viewer';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { matchCaseReceipts } from '../cases/receipts';
-import { matchOthersEmergencies } from '../emergencies/fellow-travellers';
+import { matchOthersEmergencies } from '../emergencies/conditions';
 import { matchReporterReceipts } from '../incidents/reporter-receipts';
 
 /**

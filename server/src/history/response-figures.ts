@@ -8,7 +8,7 @@ import { chooseInterval, getPeriod, type TimeSpan } from '@safety/core/history/p
 import type { Viewer } from '@safety/core/viewer';
 import { groupBy, isNotNil, median, partition, sortBy } from 'es-toolkit';
 import type { Connection } from '../database/connection';
-import { matchOthersEmergencies } from '../emergencies/fellow-travellers';
+import { matchOthersEmergencies } from '../emergencies/conditions';
 import { readEmergencySummaries } from './list-emergencies';
 import { loadManagerScope, readMusterSummaries, type MusterScope } from './list-musters';
 import { matchTimeSpan } from './query-parts';

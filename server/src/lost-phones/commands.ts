@@ -7,7 +7,7 @@ import { managesAnyTeam, type Viewer } from '@safety/core/viewer';
 import { sql } from 'kysely';
 import { detachSessions } from '../accounts/sessions';
 import { deletePasswordLink } from '../administration/password-links';
-import { matchOthersEmergencies } from '../emergencies/fellow-travellers';
+import { matchOthersEmergencies } from '../emergencies/conditions';
 import { handleCommand } from '../engine/writes/handlers';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
 

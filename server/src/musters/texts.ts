@@ -22,7 +22,7 @@ import type { MessageComposer } from '../channels/message-composer';
 import { enqueueMessages, isChannelSetUp } from '../channels/personal-channel';
 import { getReplyCode, type TextCommand } from '../channels/text-commands';
 import { formatOpaqueArray, formatUnquotedArray, prepareStatement } from '../database/connection';
-import { findOpenEmergencies } from '../emergencies/positions';
+import { findOpenEmergencies } from '../emergencies/open-emergencies';
 import { hasVisibleAlarm } from '../emergencies/visible-alarm';
 import type { Engine } from '../engine/engine';
 import { observeRecords } from '../engine/writes/handlers';

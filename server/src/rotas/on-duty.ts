@@ -1,3 +1,4 @@
+import { listScheduleIds } from '@safety/core/emergencies/ladder';
 import { canBeOnDuty, listScheduleMemberIds, type Schedule } from '@safety/core/rotas/records';
 import { compact, uniq } from 'es-toolkit';
 import type { ReadTransaction } from '../engine/writes/transaction';
@@ -14,7 +15,7 @@ export async function listOnDutyIds(tx: ReadTransaction, teamIds: string[]): Pro
   const teams = await tx.getMany('team', teamIds);
   const policyIds = uniq(teams.flatMap((team) => Object.values(team.policyIds)));
   const steps = (await tx.getMany('escalationPolicy', policyIds)).flatMap((policy) => policy.steps);
-  const schedules = await tx.getMany('schedule', uniq(steps.flatMap(({ scheduleIds = [] }) => scheduleIds)));
+  const schedules = await tx.getMany('schedule', listScheduleIds(steps));
   const eligibleIds = await loadEligibleIds(tx, schedules);
   return uniq(compact(schedules.map((schedule) => findOnDutyId(schedule, tx.now, eligibleIds))));
 }

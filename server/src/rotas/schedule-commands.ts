@@ -1,3 +1,4 @@
+import { listScheduleIds } from '@safety/core/emergencies/ladder';
 import { createFieldProblem, Problem } from '@safety/core/problem';
 import { MAX_OVERRIDE_COUNT, MAX_SCHEDULE_COUNT, rotaCommands } from '@safety/core/rotas/commands';
 import type { Override } from '@safety/core/rotas/records';
@@ -33,7 +34,7 @@ export const scheduleCommands = [
     async run(tx, { params: { id } }) {
       const schedule = await tx.require('schedule', id);
       const policy = (await tx.find('escalationPolicy')).find(({ steps }) =>
-        steps.some(({ scheduleIds }) => scheduleIds?.includes(id)),
+        listScheduleIds(steps).includes(id),
       );
       if (policy)
         throw new Problem(

@@ -6,7 +6,7 @@ import type { Sos } from '@safety/core/sos/records';
 import { invariant } from 'es-toolkit';
 import type { MessageComposer } from '../channels/message-composer';
 import { enqueueMessages } from '../channels/personal-channel';
-import { findOpenEmergencies } from '../emergencies/positions';
+import { findOpenEmergencies } from '../emergencies/open-emergencies';
 import { observeRecords } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
 import { messages } from './messages';

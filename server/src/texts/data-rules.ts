@@ -1,6 +1,6 @@
 import { INBOX_ROLES, type TextThread } from '@safety/core/texts/records';
 import { sql, type RawBuilder } from 'kysely';
-import { matchSubjectUsers } from '../emergencies/fellow-travellers';
+import { matchSubjectUsers } from '../emergencies/conditions';
 import type { DataRules } from '../engine/feature';
 import { defineErasureStep, ERASED_NAME } from '../engine/personal-data';
 import type { Transaction } from '../engine/writes/transaction';

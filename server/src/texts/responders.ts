@@ -5,10 +5,10 @@ import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
 import { Problem } from '@safety/core/problem';
 import type { Viewer } from '@safety/core/viewer';
 import { compact, orderBy } from 'es-toolkit';
-import { sql } from 'kysely';
 import { getChannelSettings } from '../channels/channel-settings';
 import { getReplyCode, type TextCommand } from '../channels/text-commands';
 import { createUpdateEmergencyHandler } from '../emergencies/commands';
+import { matchRecipient } from '../emergencies/conditions';
 import { listExposedSubjectIds } from '../emergencies/shared-numbers';
 import type { Engine } from '../engine/engine';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
@@ -19,9 +19,7 @@ import { messages } from './messages';
 async function listHeldEmergencies(tx: ReadTransaction, { userId, role }: Viewer): Promise<Emergency[]> {
   if (role === 'worker') return [];
   const stored = await tx.find('emergency', (query) =>
-    query
-      .where('deadlineAt', 'is not', null)
-      .where(sql<boolean>`recipients @> ${JSON.stringify([{ userId, removedAt: null }])}`),
+    query.where('deadlineAt', 'is not', null).where(matchRecipient(userId)),
   );
   const frozenView = await tx.get('frozenView', userId);
   const emergencies = frozenView?.frozenAt

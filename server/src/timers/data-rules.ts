@@ -7,6 +7,7 @@ import {
   downloadOwnRecords,
   ERASED_TEXT,
 } from '../engine/personal-data';
+import { findOpenTimer } from './commands';
 
 export const timerDataRules: DataRules = {
   visibility: { safetyTimer: matchSourceRows },
@@ -26,10 +27,7 @@ export const timerDataRules: DataRules = {
   userRemoval: {
     // Removal takes away the teams that would route its alarm.
     async assertAllowed(tx, { id, displayName }) {
-      const timers = await tx.find('safetyTimer', (query) =>
-        query.where('userId', '=', id).where('state', '=', 'running'),
-      );
-      if (timers.length > 0)
+      if ((await findOpenTimer(tx, id))?.state === 'running')
         throw new Problem('conflict', `${displayName} has a safety timer running. Wait until it has ended.`);
     },
   },

@@ -1,4 +1,4 @@
-import type { Cause } from '@safety/core/emergencies/causes';
+import { hasCauseEnded, type Cause } from '@safety/core/emergencies/causes';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { getCauseProgress } from '@safety/core/emergencies/sources';
 import { toTimestamp } from '@safety/core/time';
@@ -11,6 +11,7 @@ import { followCauses } from '../emergencies/follow-causes';
 import { openCauses } from '../emergencies/open-causes';
 import { observeRecords } from '../engine/writes/handlers';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
+import { findOpenTimer } from './commands';
 import { saveTimer, scheduleTimer } from './save-timer';
 
 export function isExpired(tx: ReadTransaction, timer: SafetyTimer): boolean {
@@ -62,7 +63,7 @@ const followUnconfirmedAlarms = observeRecords('emergency', async (tx, changes) 
   for (const { previous, current: emergency } of changes) {
     if (!previous || !emergency) continue;
     const endedCauses = emergency.causes.filter(
-      ({ kind, endedAt }, index) => kind === 'timer' && endedAt && !previous.causes[index]?.endedAt,
+      ({ id, kind, endedAt }) => kind === 'timer' && endedAt && !hasCauseEnded(previous, id),
     );
     for (const cause of endedCauses) {
       const timer = await tx.get('safetyTimer', cause.refId);
@@ -79,16 +80,14 @@ const followUnconfirmedAlarms = observeRecords('emergency', async (tx, changes) 
 });
 
 /** Nobody stops being watched without being told. */
+function alertOwner(tx: Transaction, { id, userId }: SafetyTimer, closedByName: string): void {
+  raiseAlert(tx, { recipientId: userId, kind: 'timer_ended', refId: id, details: { closedByName } });
+}
+
 const alertOwnersOfEndedTimers = observeRecords('safetyTimer', (tx, changes) => {
   for (const { previous, current: timer } of changes) {
     const closedByName = timer?.progress?.closedByName;
-    if (closedByName && timer.endedAt && !previous?.endedAt)
-      raiseAlert(tx, {
-        recipientId: timer.userId,
-        kind: 'timer_ended',
-        refId: timer.id,
-        details: { closedByName },
-      });
+    if (closedByName && timer.endedAt && !previous?.endedAt) alertOwner(tx, timer, closedByName);
   }
 });
 
@@ -96,20 +95,11 @@ const alertOwnersOfEndedTimers = observeRecords('safetyTimer', (tx, changes) => 
 const endTimersAfterDeath = observeRecords('emergency', async (tx, changes) => {
   for (const { previous, current } of changes) {
     if (current?.outcome !== 'died' || previous?.outcome === 'died' || current.drill) continue;
-    const timers = await tx.find('safetyTimer', (query) =>
-      query.where('userId', '=', current.subjectId).where('endedAt', 'is', null),
-    );
-    for (const timer of timers.filter(({ state }) => state === 'running')) {
-      const cancelled = applyTimerEvent(timer, { type: 'cancel', at: tx.timestamp }) ?? timer;
-      tx.update('safetyTimer', scheduleTimer(cancelled, tx.now));
-      // The outcome may be a mistake.
-      raiseAlert(tx, {
-        recipientId: timer.userId,
-        kind: 'timer_ended',
-        refId: timer.id,
-        details: { closedByName: current.closedBy?.name ?? '' },
-      });
-    }
+    const timer = await findOpenTimer(tx, current.subjectId);
+    if (timer?.state !== 'running') continue;
+    saveTimer(tx, applyTimerEvent(timer, { type: 'cancel', at: tx.timestamp }) ?? timer);
+    // The outcome may be a mistake.
+    alertOwner(tx, timer, current.closedBy?.name ?? '');
   }
 });
 

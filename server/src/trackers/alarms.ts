@@ -8,12 +8,8 @@ import type { Tracker } from '@safety/core/trackers/records';
 import { prepareStatement } from '../database/connection';
 import { getSelectList } from '../database/record-store';
 import { openCauses, type NewCause } from '../emergencies/open-causes';
-import {
-  addLastKnownState,
-  addPhoneState,
-  findOpenEmergencies,
-  type PhoneState,
-} from '../emergencies/positions';
+import { findOpenEmergencies } from '../emergencies/open-emergencies';
+import { addLastKnownState, addPhoneState, type PhoneState } from '../emergencies/positions';
 import { addTimelineEntry } from '../emergencies/timeline';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
 import { findTrackerJourney } from '../journeys/trackers';

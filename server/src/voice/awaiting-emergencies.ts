@@ -2,9 +2,9 @@ import type { Acknowledgement } from '@safety/core/emergencies/acknowledgement';
 import { listOpenEmergencies } from '@safety/core/emergencies/order';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { compact } from 'es-toolkit';
-import { sql } from 'kysely';
 import type { ComposeContext } from '../channels/message-composer';
 import { getAddress } from '../channels/personal-channel';
+import { matchRecipient } from '../emergencies/conditions';
 import { listExposedSubjectIds } from '../emergencies/shared-numbers';
 
 const SUMMARY_FIELDS = [
@@ -50,7 +50,7 @@ export async function listAwaitingEmergencies(
       .select(SUMMARY_FIELDS)
       .where('orgId', '=', orgId)
       .where('deadlineAt', 'is not', null)
-      .where(sql<boolean>`recipients @> ${JSON.stringify([{ userId, removedAt: null }])}`)
+      .where(matchRecipient(userId))
       .execute(),
   ]);
   if (!number || !recipient || frozenView?.frozenAt) return [];

@@ -1,9 +1,9 @@
+import { handlingMessages } from '@safety/core/emergencies/handling-messages';
 import { formatEmergencyStatus } from '@safety/core/emergencies/wording';
 import { Text } from '@mantine/core';
 import { useUser } from '@safety/client/react/record-hooks';
 import { awaitsAnswerFrom } from '@safety/core/emergencies/acknowledgement';
 import { formatEmergencyTitle } from '@safety/core/emergencies/alert-kinds';
-import { handlingMessages } from '@safety/core/emergencies/messages';
 import type { Emergency } from '@safety/core/emergencies/records';
 import { joinParts } from '@safety/core/formatting';
 import { ChevronRight } from 'lucide-react';

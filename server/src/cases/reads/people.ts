@@ -12,7 +12,7 @@ import { listSubjectUserIds, type EmergencySubject } from '@safety/core/emergenc
 import type { Viewer } from '@safety/core/viewer';
 import { sql } from 'kysely';
 import type { Connection } from '../../database/connection';
-import { matchSubjectUsers, matchTravellers } from '../../emergencies/fellow-travellers';
+import { matchSubjectUsers, matchTravellers } from '../../emergencies/conditions';
 import type { GetPerson } from './names';
 
 const UNSAFE_OUTCOMES = EMERGENCY_OUTCOMES.filter((outcome) => !isSafeOutcome(outcome));

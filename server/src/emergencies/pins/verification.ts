@@ -16,7 +16,7 @@ import { openCauses } from '../open-causes';
 import { reportPhoneState, toPhoneState } from '../positions';
 import { isUnreadable, openPinKeys, type PinKeys } from './pin-keys';
 
-export const WRONG_PINS_PER_ALARM = 5;
+const WRONG_PINS_PER_ALARM = 5;
 /** Enough to place an entry that arrives out of order, from another lane or device. */
 const MAX_RECENT_ENTRIES = 3 * WRONG_PINS_PER_ALARM;
 
