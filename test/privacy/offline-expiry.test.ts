@@ -71,3 +71,15 @@ test('an overdue journey stays after 72 hours offline, without its coordinates',
 
   expect(phone.view.list('journey')[0].waypoints[1]).toMatchObject({ name: NAIVASHA.name, lng: null });
 });
+
+test('positions leave a connected phone 72 hours after a new password has stopped its sync', async () => {
+  const { scenario, admin, responder } = await startSosScenario();
+  const phone = await startHeadlessPhone(scenario, responder);
+  await admin.patch(`/users/${responder.id}`, { password: 'another long passphrase' });
+  await phone.session.sync();
+  expect(holdsPosition(phone.view.list('emergency'))).toBe(true);
+
+  await relaunchAfter(phone, OFFLINE_EXPIRY_MS);
+
+  expect(holdsPosition(phone.view.list('emergency'))).toBe(false);
+});
