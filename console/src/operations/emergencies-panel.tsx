@@ -7,6 +7,7 @@ import type { MemberStatus } from '@safety/core/team/member-status';
 import { partition } from 'es-toolkit';
 import { ShieldCheck, WifiOff } from 'lucide-react';
 import { useEffect, type ReactNode } from 'react';
+import { AlarmControls } from '../emergencies/alarm/alarm-setup';
 import { playSirenOnce } from '../emergencies/alarm/siren';
 import { Panel } from '../ui/panel';
 import { ShortList } from '../ui/short-list';
@@ -80,7 +81,7 @@ export function EmergenciesPanel({ watched, now }: { watched: WatchedEmergencies
   // It sounds once instead of repeating, because other people have been asked to answer these.
   useEffect(() => (unansweredCount > 0 ? playSirenOnce() : undefined), [unansweredCount]);
   return (
-    <Panel title="Emergencies" isFlush>
+    <Panel title="Emergencies" actions={<AlarmControls />} isFlush>
       {emergencies.length === 0 ? (
         <NoEmergencies watched={watched} />
       ) : (

@@ -7,7 +7,6 @@ import { useServerTime } from '@safety/client/react/use-server-time';
 import { useManagedMembers, useManagedTeams, useMemberStatuses } from '@safety/client/team/hooks';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
-import { AlarmControls } from '../emergencies/alarm/alarm-setup';
 import { OpenEmergencyButton } from '../emergencies/open-emergency-button';
 import { MovementsPanel } from '../journeys/movements-panel';
 import { RequestButtons } from '../musters/request-buttons';
@@ -48,7 +47,6 @@ export function OperationsPage(): ReactNode {
   const managesTeams = teams.length > 0;
   const actions = (
     <>
-      <AlarmControls />
       <OpenEmergencyButton />
       <RequestButtons />
     </>
