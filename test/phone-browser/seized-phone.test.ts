@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@safety/core/time';
 import { test } from 'vitest';
 import { raiseSos, startTimer } from '../emergencies/support';
+import { addVerifiedIncident, createJpeg, uploadPhoto } from '../incidents/fixtures';
 import { planJourney, readJourney } from '../journeys/support';
 import { ALLOW_LOOPBACK } from '../support/http-receiver';
 import { startStandardScenario } from '../support/scenario';
@@ -41,6 +42,26 @@ test('a locked app shows no colleague until the system unlocks it, and locks aga
   await phone.bringToForeground();
   await expectText(page, 'App lock is off');
   await scenario.expectAlertKindsAmong('sos');
+});
+
+test('a locked app hides the photo that was open', async () => {
+  const context = await startStandardScenario();
+  const { scenario, admin, worker } = context;
+  await admin.patch('/org', { requiresAppLock: true });
+  const { id, title } = await addVerifiedIncident(context);
+  await uploadPhoto(worker, id, await createJpeg());
+  const phone = await openTab(scenario, context.responder, 'Feed');
+  const { page } = phone;
+  await unlock(page);
+  await getButton(page, title).click();
+  await getButton(page, 'Photo 1 of 1').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await phone.sendToBackground();
+  await scenario.advance(MINUTE_MS);
+  await phone.bringToForeground();
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('a traveller checks in on a locked app, which shows no colleague or notice', async () => {

@@ -3,12 +3,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { PALETTES } from '@safety/core/palette';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../ui/button';
 import { Header } from '../../ui/header';
 import { useTranslate } from '../../ui/locale';
+import { IsScreenLockedContext } from '../../ui/screen-lock';
 import { SPACING, useTheme } from '../../ui/theme';
 import { DarkThemeScope } from '../../ui/theme-provider';
 import { messages } from '../messages';
@@ -30,10 +31,11 @@ export function PhotoViewer({ photos, index, onIndexChange, onClose }: PhotoView
   const { direction } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const isScreenFocused = useIsFocused();
+  const isScreenLocked = use(IsScreenLockedContext);
   const photo = photos[index];
   const label = t(messages.photoPosition, { position: index + 1, count: photos.length });
-  // A modal would cover the screen that a tapped notification opens.
-  if (!photo || !isScreenFocused) return null;
+  // A modal would cover the screen that a tapped notification opens, and the app's lock.
+  if (!photo || !isScreenFocused || isScreenLocked) return null;
   return (
     <Modal
       aria-label={t(messages.photos)}
