@@ -79,3 +79,13 @@ export function readStoredEntries(storedValues: unknown[]): {
 export function isPending(entry: OutboxEntry): entry is PendingEntry {
   return entry.state === 'pending';
 }
+
+/** A silent write may carry a duress PIN, so nothing on the phone may show that it exists. */
+export function isSilent({ command }: OutboxEntry): boolean {
+  return getCommand(command).isSilent === true;
+}
+
+/** Leaves out silent writes. */
+export function countUnsentWrites(entries: OutboxEntry[]): number {
+  return entries.filter((entry) => isPending(entry) && !isSilent(entry)).length;
+}

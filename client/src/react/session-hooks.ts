@@ -1,11 +1,10 @@
-import { getCommand } from '@safety/core/commands';
 import type { SyncStage } from '@safety/core/topics';
 import { invariant } from 'es-toolkit';
 import { use, useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { LocalValue } from '../local-values';
-import { isPending, type OutboxEntry, type PendingEntry } from '../outbox/outbox-entry';
+import { isPending, isSilent, type OutboxEntry, type PendingEntry } from '../outbox/outbox-entry';
 import type { Session } from '../session';
 import { hasSyncedStage, type SessionState } from '../session-state';
 import { SessionContext } from './contexts';
@@ -33,13 +32,18 @@ export function useIsCurrent(stage: SyncStage): boolean {
   return useSessionState((state) => hasSyncedStage(state, stage) && state.connection === 'online');
 }
 
-/** Leaves out silent writes, which no screen may give away. */
+/** Leaves out silent writes. */
 export function useOutboxEntries(): OutboxEntry[] {
   const entries = useStore(useSession().outbox.state, (state) => state.entries);
-  return useMemo(() => entries.filter(({ command }) => !getCommand(command).isSilent), [entries]);
+  return useMemo(() => entries.filter((entry) => !isSilent(entry)), [entries]);
 }
 
-/** The writes to one record that the server has not answered, oldest first. */
+/** From 0 to 1 while the entry's file is being uploaded, and otherwise null. */
+export function useUploadFraction({ idempotencyKey }: OutboxEntry): number | null {
+  return useStore(useSession().outbox.state, ({ upload }) =>
+    upload?.idempotencyKey === idempotencyKey ? upload.fraction : null,
+  );
+}
 function useMatchingPendingWrites(isMatch: (entry: PendingEntry) => boolean): PendingEntry[] {
   return useStore(
     useSession().outbox.state,
@@ -47,6 +51,7 @@ function useMatchingPendingWrites(isMatch: (entry: PendingEntry) => boolean): Pe
   );
 }
 
+/** The writes to one record that the server has not answered, oldest first. */
 export function usePendingWrites(recordId: string | null | undefined): PendingEntry[] {
   return useMatchingPendingWrites((entry) => entry.recordId === recordId);
 }

@@ -1,5 +1,4 @@
-import { isPending } from '@safety/client/outbox/outbox-entry';
-import { getCommand } from '@safety/core/commands';
+import { countUnsentWrites } from '@safety/client/outbox/outbox-entry';
 import type { PhoneFeature } from '../shell/feature';
 import { messages } from './messages';
 import { OfflineNotice, RefusedWritesNotice, SetAsideWritesNotice } from './notices';
@@ -15,9 +14,7 @@ export const outboxFeature: PhoneFeature = {
   screens: { Outbox: { title: messages.waitingToSend, component: OutboxScreen } },
   notices: [OfflineNotice, RefusedWritesNotice, SetAsideWritesNotice],
   getSignOutWarnings({ session, t }) {
-    const count = session.outbox.state
-      .getState()
-      .entries.filter((entry) => isPending(entry) && !getCommand(entry.command).isSilent).length;
+    const count = countUnsentWrites(session.outbox.state.getState().entries);
     return count > 0 ? [t(messages.signOutWarning, { count })] : [];
   },
 };

@@ -1,10 +1,11 @@
 import {
+  countUnsentWrites,
   isPending,
   type PendingEntry,
   type RefusedEntry,
   type SetAsideEntry,
 } from '@safety/client/outbox/outbox-entry';
-import { useOutboxEntries, useSession } from '@safety/client/react/session-hooks';
+import { useOutboxEntries, useSession, useUploadFraction } from '@safety/client/react/session-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import { incidentRefusals } from '@safety/core/incidents/refusals';
 import { formatRefusal } from '@safety/core/problem';
@@ -127,9 +128,7 @@ function SetAsideRow({ entry, now }: { entry: SetAsideEntry; now: number }): Rea
 
 function EntryStatus({ entry }: { entry: PendingEntry | RefusedEntry }): ReactNode {
   const t = useTranslate();
-  const fraction = useStore(useSession().outbox.state, ({ upload }) =>
-    upload?.idempotencyKey === entry.idempotencyKey ? upload.fraction : null,
-  );
+  const fraction = useUploadFraction(entry);
   if (entry.state === 'refused') return <Annunciator tone="danger" label={t(messages.notAccepted)} />;
   if (fraction === null) return <UnsentAnnunciator />;
   return <Annunciator tone="accent" icon={CloudUpload} label={t(messages.uploadProgress, { fraction })} />;
@@ -144,7 +143,7 @@ function SendNowButton(): ReactNode {
     setIsSending(true);
     await session.refresh();
     setIsSending(false);
-    if (session.outbox.state.getState().entries.some(isPending))
+    if (countUnsentWrites(session.outbox.state.getState().entries) > 0)
       showToast(t(messages.stillWaiting), 'caution');
   }
 

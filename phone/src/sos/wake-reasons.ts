@@ -1,12 +1,11 @@
-import { isPending, type OutboxEntry } from '@safety/client/outbox/outbox-entry';
+import { isPending, isSilent, type OutboxEntry } from '@safety/client/outbox/outbox-entry';
 import { getTrackingReason, isEmergencyReason } from '@safety/client/presence/tracking-plan';
 import { isUrgentLane } from '@safety/core/command-definition';
-import { getCommand } from '@safety/core/commands';
 import type { FeatureContext, FeatureService } from '../shell/feature';
 
 /** Leaves out a silent write, which the wake lock's notification would give away. */
 export function isUnsentUrgentWrite(entry: OutboxEntry): boolean {
-  return isPending(entry) && isUrgentLane(entry.lane) && !getCommand(entry.command).isSilent;
+  return isPending(entry) && isUrgentLane(entry.lane) && !isSilent(entry);
 }
 
 /** Holds the wake lock from the press of SOS until the user's alarms have ended and every urgent write is sent. */

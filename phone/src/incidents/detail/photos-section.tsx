@@ -1,10 +1,9 @@
 import type { OutboxEntry } from '@safety/client/outbox/outbox-entry';
-import { useSession } from '@safety/client/react/session-hooks';
+import { useUploadFraction } from '@safety/client/react/session-hooks';
 import type { Incident } from '@safety/core/incidents/records';
 import { formatRefusal } from '@safety/core/problem';
 import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { useStore } from 'zustand';
 import { useTranslate } from '../../ui/locale';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
@@ -61,9 +60,8 @@ export function PhotosSection({ incident }: { incident: Incident }): ReactNode {
 function UploadStatus({ entry, label }: { entry: OutboxEntry; label: string }): ReactNode {
   const styles = useStyles();
   const t = useTranslate();
-  const percent = useStore(useSession().outbox.state, ({ upload }) =>
-    upload?.idempotencyKey === entry.idempotencyKey ? Math.round(upload.fraction * 100) : null,
-  );
+  const fraction = useUploadFraction(entry);
+  const percent = fraction === null ? null : Math.round(fraction * 100);
   if (entry.state === 'refused') {
     return (
       <Text variant="small" color="danger">
