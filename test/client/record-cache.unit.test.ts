@@ -1,5 +1,5 @@
 import { createMemoryStore } from '@safety/client/memory-store';
-import { INCIDENTS_PER_READ, RecordCache } from '@safety/client/sync/record-cache';
+import { INCIDENTS_PER_READ, MAX_STORE_BACKLOG, RecordCache } from '@safety/client/sync/record-cache';
 import { DAY_MS, MINUTE_MS, toTimestamp } from '@safety/core/time';
 import { noop, range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
@@ -72,4 +72,37 @@ test('the stored cursor does not pass a page whose write failed without storing 
 
   expect(await store.readCollection('sync')).toMatchObject([{ cursor: 'second' }]);
   expect(await store.readCollection('incidents')).toHaveLength(2);
+});
+
+const FLOOD = INCIDENTS.slice(0, 3 * MAX_STORE_BACKLOG);
+
+/** Applies a live page for each incident of `FLOOD`, all before the store has finished one write. */
+function applyFlood(cache) {
+  return Promise.allSettled(
+    FLOOD.map((incident, seq) => cache.applyPage(buildPage([toChange(incident)], { seq }), NOW)),
+  );
+}
+
+test('a flood of live pages does not repeat every unsaved record in each write', async () => {
+  const store = createMemoryStore();
+  const cache = await relaunchCache([], store);
+  const write = vi.spyOn(store, 'write');
+
+  await applyFlood(cache);
+
+  expect(write.mock.calls.flat(2).length).toBeLessThan(2 * FLOOD.length);
+  expect(await store.readCollection('incidents')).toHaveLength(FLOOD.length);
+});
+
+test('the page after a flood stores its cursor with the records whose write failed', async () => {
+  const store = createMemoryStore();
+  const cache = await relaunchCache([], store);
+  const write = vi.spyOn(store, 'write').mockRejectedValue(new Error('Disk full'));
+  await applyFlood(cache);
+  write.mockRestore();
+
+  await cache.applyPage(buildPage([], { cursor: 'heartbeat' }), NOW);
+
+  expect(await store.readCollection('sync')).toMatchObject([{ cursor: 'heartbeat' }]);
+  expect(await store.readCollection('incidents')).toHaveLength(FLOOD.length);
 });

@@ -6,7 +6,7 @@ import type { Change, SyncPage } from '@safety/core/protocol/sync';
 import { getCacheExpiryTime, RECORD_TYPES, type AnyRecord, type RecordType } from '@safety/core/records';
 import { HOUR_MS } from '@safety/core/time';
 import type { SyncStage } from '@safety/core/topics';
-import { isEqual, partition } from 'es-toolkit';
+import { isEqual, partition, uniq } from 'es-toolkit';
 import type { Store, StoreOperation } from '../ports';
 import { getRecordFormat, upgradeRecord } from '../storage/record-format';
 
@@ -17,6 +17,8 @@ export const CACHE_COLLECTIONS = Object.values(COLLECTIONS);
 /** Small enough to parse between two frames on a slow phone. */
 export const INCIDENTS_PER_READ = 500;
 const PRUNE_INTERVAL_MS = HOUR_MS;
+/** With more operations than this waiting for the store, a live page is stored without its cursor. */
+export const MAX_STORE_BACKLOG = 100;
 
 export type RecordKey = Pick<Change, 'type' | 'id'>;
 
@@ -66,6 +68,8 @@ export class RecordCache {
   #idsChangedWhileLoading: Set<string> | null = new Set();
   /** A failed write is retried with the next one, so the stored cursor never runs ahead of the stored records. */
   readonly #unsavedOperations = new Map<string, StoreOperation>();
+  /** The operations in writes that the store has not finished. */
+  #backlogCount = 0;
 
   #nextPruneTime = 0;
   /** The `lastSyncTime` for which `expireOfflineRecords` has run. */
@@ -115,7 +119,7 @@ export class RecordCache {
     }
   }
 
-  /** Updates memory at once, and resolves when the store has the page too. */
+  /** Updates memory at once, and resolves when the store has the page's records too. */
   applyPage(page: SyncPage, now: number): Promise<void> {
     if (page.reset) this.listener.onResetStart();
     const wasComplete = this.position.isComplete && !page.reset;
@@ -134,7 +138,10 @@ export class RecordCache {
     // Pruning scans every record, so it runs only at the end of a catch-up and once per PRUNE_INTERVAL_MS.
     const removals =
       !page.more && (!wasComplete || now >= this.#nextPruneTime) ? this.#removeObsolete(now) : [];
-    return this.#publish([...page.changes, ...removals]);
+    const changes = [...page.changes, ...removals];
+    // A cursor is written with every unsaved record, which in a flood would repeat them all for each page.
+    const defersCursor = wasComplete && !page.more && this.#backlogCount > MAX_STORE_BACKLOG;
+    return defersCursor ? this.#publish(changes, this.#listOperations(changes)) : this.#publish(changes);
   }
 
   /** Applies records that were read outside sync, without moving the cursor. */
@@ -251,10 +258,14 @@ export class RecordCache {
     });
   }
 
-  async #publish(changes: Change[]): Promise<void> {
-    const operations = [...this.#unsavedOperations.values()];
+  #listOperations(changes: Change[]): StoreOperation[] {
+    return uniq(changes.map(getStoreKey)).flatMap((key) => this.#unsavedOperations.get(key) ?? []);
+  }
+
+  async #publish(changes: Change[], operations = [...this.#unsavedOperations.values()]): Promise<void> {
+    this.#backlogCount += operations.length;
     // Queued before listeners run, so that a write they retire is deleted only after its record is stored.
-    const saving = this.store.write(operations);
+    const saving = this.store.write(operations).finally(() => (this.#backlogCount -= operations.length));
     this.listener.onChange(changes);
     await saving;
     for (const operation of operations) {
