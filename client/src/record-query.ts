@@ -10,6 +10,20 @@ export interface RecordQuery<Type extends RecordType> {
   parent?: RecordQuery<Type>;
 }
 
+/** By code unit, which suits ids and timestamps. */
+export function compareStrings(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
+/** A query for a result whose order does not matter. */
+export function createFilterQuery<Type extends RecordType>(
+  type: Type,
+  isMatch: RecordQuery<Type>['isMatch'],
+): RecordQuery<Type> {
+  return { type, isMatch, compare: (first, second) => compareStrings(first.id, second.id) };
+}
+
 /** The result is filtered from the parent's, so a new filter sorts nothing. */
 export function narrowQuery<Type extends RecordType>(
   parent: RecordQuery<Type>,

@@ -1,4 +1,5 @@
 import type { RecordType } from '@safety/core/records';
+import { sumBy } from 'es-toolkit';
 import type { View } from './view';
 
 /** Calls `select` again only once a record of one of `inputTypes` has changed. */
@@ -7,11 +8,10 @@ export function createViewSelector<Result>(
   inputTypes: RecordType[],
   select: (view: View) => Result,
 ): () => Result {
-  let cached: { lists: unknown[]; result: Result } | undefined;
+  let cached: { changeCount: number; result: Result } | undefined;
   return () => {
-    const lists = inputTypes.map((type) => view.list(type));
-    if (!cached?.lists.every((list, index) => list === lists[index]))
-      cached = { lists, result: select(view) };
+    const changeCount = sumBy(inputTypes, (type) => view.countChanges(type));
+    if (cached?.changeCount !== changeCount) cached = { changeCount, result: select(view) };
     return cached.result;
   };
 }

@@ -48,6 +48,11 @@ export class View {
     return records as RecordOf<Type>[];
   }
 
+  /** Increases whenever a record of `type` changes. */
+  countChanges(type: RecordType): number {
+    return this.#getChangeLog(type).version;
+  }
+
   /** A repeated call with the same `query` object looks only at the records that have changed since. */
   select<Type extends RecordType>(query: RecordQuery<Type>): readonly RecordOf<Type>[] {
     const changeLog = this.#getChangeLog(query.type);

@@ -7,7 +7,13 @@ import { sosCommands } from '@safety/core/sos/commands';
 import { MINUTE_MS, SECOND_MS, type CancelTimeout } from '@safety/core/time';
 import { uniqBy } from 'es-toolkit';
 import { isPending } from '../outbox/outbox-entry';
+import { createFilterQuery } from '../record-query';
 import type { Session } from '../session';
+
+/** Queries, because a scan on each change would read all of a muster's thousands of answers. */
+const OTHER_OPEN_SOURCE_QUERIES = EMERGENCY_SOURCE_TYPES.filter((type) => type !== 'sos').map((type) =>
+  createFilterQuery(type, ({ progress }) => progress?.isOpen === true),
+);
 
 export const REPORT_INTERVAL_MS = 15 * SECOND_MS;
 /** Without a new fix, only the battery level is news. */
@@ -129,10 +135,10 @@ export class PositionReporter {
       .list('sos')
       .filter((sos) => sos.userId === userId && sos.state !== 'resolved')
       .map(({ id, progress }) => ({ command: sosCommands.raiseSos, id, isOnServer: progress !== null }));
-    const otherTargets = EMERGENCY_SOURCE_TYPES.filter((type) => type !== 'sos')
-      .flatMap((type) => view.list(type).filter((source) => source.userId === userId))
+    const otherTargets = OTHER_OPEN_SOURCE_QUERIES.flatMap((query) => view.select(query))
+      .filter((source) => source.userId === userId)
       .flatMap(({ progress }) =>
-        progress?.isOpen
+        progress
           ? [{ command: emergencyCommands.reportPosition, id: progress.emergencyId, isOnServer: true }]
           : [],
       );

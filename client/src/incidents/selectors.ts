@@ -10,19 +10,13 @@ import type { Incident } from '@safety/core/incidents/records';
 import type { SearchLabels } from '@safety/core/incidents/search-terms';
 import { compact, uniq } from 'es-toolkit';
 import type { LocalValue } from '../local-values';
-import { narrowQuery, type RecordQuery } from '../record-query';
+import { compareStrings, narrowQuery, type RecordQuery } from '../record-query';
 
 /** The filters of the feed and the map. */
 export const INCIDENT_FILTERS: LocalValue<IncidentFilters> = {
   key: 'incidents.filters',
   defaultValue: DEFAULT_FILTERS,
 };
-
-/** By code unit, which suits ids and timestamps. */
-function compareStrings(first: string, second: string): number {
-  if (first === second) return 0;
-  return first < second ? -1 : 1;
-}
 
 const VERIFIED_INCIDENTS_QUERY: RecordQuery<'incident'> = {
   type: 'incident',

@@ -7,6 +7,7 @@ import { hasOpenHelpCall } from '@safety/core/musters/records';
 import { HYSTERESIS_M } from '@safety/core/places/geofence-rule';
 import { sortBy } from 'es-toolkit';
 import { listActiveGeofences } from '../places/selectors';
+import { createFilterQuery } from '../record-query';
 import type { Session } from '../session';
 import { isCountingDown } from '../sos/countdown';
 
@@ -27,6 +28,8 @@ export interface TrackingPlan {
   wakeRegions: Circle[];
 }
 
+const HELP_CALLS_QUERY = createFilterQuery('response', hasOpenHelpCall);
+
 /** Why the phone needs its position in the background, or null if it does not. Queued writes count. */
 export function getTrackingReason(session: Session): TrackingReason | null {
   const { view } = session;
@@ -37,7 +40,7 @@ export function getTrackingReason(session: Session): TrackingReason | null {
     ...(journey?.state === 'overdue' ? [{ progress: journey.alarm }] : []),
     ...(timer && timer.state !== 'running' ? [timer] : []),
     ...view.list('sos').filter(({ userId, state }) => userId === ownId && state !== 'resolved'),
-    ...view.list('response').filter((response) => response.userId === ownId && hasOpenHelpCall(response)),
+    ...view.select(HELP_CALLS_QUERY).filter(({ userId }) => userId === ownId),
   ];
   if (alarms.length > 0)
     return alarms.some(({ progress }) => progress?.isOpen) ? 'emergency' : 'emergencyUnsent';

@@ -87,12 +87,12 @@ export function buildBoard(
   const responsesByUserId = new Map(
     responses.filter(isOfRequest).map((response) => [response.userId, response]),
   );
-  const alarmsByUserId = groupBy(alarms, ({ userId }) => userId);
+  const alarmsByUserId = new Map(Object.entries(groupBy(alarms, ({ userId }) => userId)));
   const groups: Board['groups'] = { needsHelp: [], noResponse: [], safe: [] };
   const lateEntries: BoardEntry[] = [];
   for (const member of members) {
     const response = responsesByUserId.get(member.userId);
-    const ownAlarms = alarmsByUserId[member.userId] ?? [];
+    const ownAlarms = alarmsByUserId.get(member.userId) ?? [];
     const entry = createEntry(request, { member, response, answer: getBoardAnswer(response) }, ownAlarms);
     groups[getBoardGroup(entry.answer, entry.alarm)].push(entry);
 

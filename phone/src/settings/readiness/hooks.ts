@@ -1,9 +1,13 @@
 import { useSession, useSessionState } from '@safety/client/react/session-hooks';
+import { throttle } from 'es-toolkit';
 import { useEffect, useReducer } from 'react';
 import type { ReadinessCheck } from '../../shell/feature';
 import { useFeatureContext, useRuntime } from '../../shell/hooks';
 import { useDeviceStatus, useRequestPermission } from '../../shell/permissions';
 import { getConnectionCheck, getDeviceChecks } from './checks';
+
+/** The tab's badge is always mounted, and a large muster changes the session hundreds of times a second. */
+const RENDER_INTERVAL_MS = 250;
 
 export function countProblems(checks: ReadinessCheck[]): number {
   return checks.filter(({ problem }) => problem !== undefined).length;
@@ -36,11 +40,13 @@ function useRenderOnSessionChange(): void {
   const { view, localValues, state } = useSession();
   const [, incrementRevision] = useReducer((revision: number) => revision + 1, 0);
   useEffect(() => {
-    const subscriptions = [view, localValues, state].map(({ subscribe }) =>
-      subscribe(() => incrementRevision()),
-    );
+    const requestRender = throttle(() => incrementRevision(), RENDER_INTERVAL_MS);
+    const subscriptions = [view, localValues, state].map(({ subscribe }) => subscribe(requestRender));
     // Covers a change between the first render and this effect.
     incrementRevision();
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    return () => {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      requestRender.cancel();
+    };
   }, [view, localValues, state]);
 }
