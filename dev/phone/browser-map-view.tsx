@@ -1,7 +1,8 @@
+import { IsVisibleContext } from '@safety/client/react/contexts';
 import type { MapViewProps } from '@safety/core/maps/map-view';
 import { useMap } from '@vis.gl/react-maplibre';
 import maplibre from 'maplibre-gl';
-import { useEffect, type ComponentType, type ReactNode } from 'react';
+import { use, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { GlMapView } from '../../console/src/maps/gl-map-view';
 import type { BrowserOfflineMaps } from './stand-ins/offline-maps';
 
@@ -16,6 +17,13 @@ function MapExposure(): null {
   return null;
 }
 
+/** Calls `onDrawn` whenever the map has drawn everything in view. */
+function DrawListener({ onDrawn }: { onDrawn: () => void }): null {
+  const { current: map } = useMap();
+  useEffect(() => map?.on('idle', onDrawn).unsubscribe, [map, onDrawn]);
+  return null;
+}
+
 /** A map that loads its tiles, glyphs and sprites through `offlineMaps`. */
 export function createMapView(offlineMaps: BrowserOfflineMaps): ComponentType<MapViewProps> {
   maplibre.addProtocol(PROTOCOL, async ({ url, type }, { signal }) => {
@@ -27,9 +35,13 @@ export function createMapView(offlineMaps: BrowserOfflineMaps): ComponentType<Ma
   });
 
   return function BrowserMapView(props): ReactNode {
+    const [isDrawn, setIsDrawn] = useState(false);
+    // A handset draws no covered map, whereas maplibre-gl would go on to compile its shaders on the app's thread.
+    if (!use(IsVisibleContext) && !isDrawn) return null;
     return (
       <GlMapView {...props} transformRequest={transformRequest}>
         <MapExposure />
+        <DrawListener onDrawn={() => setIsDrawn(true)} />
       </GlMapView>
     );
   };
