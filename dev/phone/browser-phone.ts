@@ -57,7 +57,7 @@ export function createBrowserPhone(name: string, launchApp: () => BackgroundTask
     subscribeToNetwork: (listener) =>
       handset.watch(
         (state) => state.isOnline,
-        (isOnline) => handset.runWhen(canRunCode, () => listener(isOnline)),
+        () => handset.runWhen(canRunCode, listener),
       ),
     isConnectionMetered: () => Promise.resolve(handset.state.isConnectionMetered),
     isForeground: () => handset.state.isForeground,

@@ -3,7 +3,7 @@ import { SECOND_MS, type CancelTimeout, type Clock } from '@safety/core/time';
 import { reportDefect, type Api } from '../api';
 import type { ConnectionState } from './synchronizer';
 
-export const OWN_SAFETY_POLL_INTERVAL_MS = 10 * SECOND_MS;
+const OWN_SAFETY_POLL_INTERVAL_MS = 10 * SECOND_MS;
 
 export interface OwnSafetyPollerDependencies {
   api: Api;

@@ -13,8 +13,8 @@ import type { ClientPorts, Socket } from '../ports';
 import { createLiveDecoder } from './live-decoder';
 import type { RecordCache } from './record-cache';
 
-export const MAX_RECONNECT_DELAY_MS = 10 * SECOND_MS;
-export const SOCKET_SILENCE_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS + 20 * SECOND_MS;
+const MAX_RECONNECT_DELAY_MS = 10 * SECOND_MS;
+const SOCKET_SILENCE_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS + 20 * SECOND_MS;
 const FIRST_RECONNECT_DELAY_MS = SECOND_MS / 2;
 
 /** The first page is small and holds the safety records; later pages grow while they arrive quickly. */

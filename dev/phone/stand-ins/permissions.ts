@@ -5,7 +5,7 @@ import type { HandsetState } from '../handset-state';
 import { openApp } from './external-apps';
 
 /** Both platforms grant background location only on top of foreground location. */
-export function getPermissionStatus({ permissions }: HandsetState, name: PermissionName): PermissionStatus {
+function getPermissionStatus({ permissions }: HandsetState, name: PermissionName): PermissionStatus {
   if (name === 'backgroundLocation' && permissions.location !== 'granted') return permissions.location;
   return permissions[name];
 }

@@ -10,7 +10,7 @@ import { alertsFeature } from '../alerts/feature';
 import { emergenciesFeature } from '../emergencies/feature';
 import { emergencyProfilesFeature } from '../emergency-profiles/feature';
 import { incidentsFeature } from '../incidents/feature';
-import { mapsFeature } from '../overview/feature';
+import { overviewFeature } from '../overview/feature';
 import { mustersFeature } from '../musters/feature';
 import { nearbyFeature } from '../nearby/feature';
 import { outboxFeature } from '../outbox/feature';
@@ -37,7 +37,7 @@ export const FEATURES: readonly PhoneFeature[] = [
   mustersFeature,
   rotasFeature,
   safetyFeature,
-  mapsFeature,
+  overviewFeature,
   incidentsFeature,
   teamFeature,
   nearbyFeature,

@@ -200,7 +200,7 @@ export interface Device extends ClientPorts {
   /** From 0 to 1, or null if unknown. */
   getBatteryLevel(): Promise<number | null>;
   vibrate(pattern: 'tick' | 'success' | 'alarm'): void;
-  subscribeToNetwork(listener: (isConnected: boolean) => void): Unsubscribe;
+  subscribeToNetwork(listener: () => void): Unsubscribe;
   /** True on mobile data or a hotspot, and if unknown. */
   isConnectionMetered(): Promise<boolean>;
   isForeground(): boolean;

@@ -9,12 +9,12 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
  * Each call makes the client abandon its requests in flight, so NetInfo's initial event
  * and its reports of signal strength are left out.
  */
-export function subscribeToNetwork(listener: (isConnected: boolean) => void): Unsubscribe {
+export function subscribeToNetwork(listener: () => void): Unsubscribe {
   let previousLink: object | undefined;
   return NetInfo.addEventListener(({ type, isConnected, isInternetReachable }) => {
     // On Android, `isInternetReachable` turns true when the user gets past a Wi-Fi login page.
     const link = { type, isConnected: isConnected !== false, isValidated: isInternetReachable === true };
-    if (previousLink && !isEqual(link, previousLink)) listener(link.isConnected);
+    if (previousLink && !isEqual(link, previousLink)) listener();
     previousLink = link;
   });
 }

@@ -1,8 +1,8 @@
+import { joinParts } from '@safety/core/formatting';
 import { getCountryName } from '@safety/core/geography/countries';
 import { formatLocality } from '@safety/core/geography/locality';
 import type { Incident } from '@safety/core/incidents/records';
 import { isUnplaced } from '@safety/core/incidents/unplaced';
-import { compact } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOpenRoute } from '../shell/navigation';
@@ -55,7 +55,7 @@ export const IncidentRow = memo(function IncidentRow(props: IncidentRowProps): R
           </View>
           {countryName && (
             <Text variant="small" color="secondary" numberOfLines={1}>
-              {compact([countryName, locality && formatLocality(locality, language)]).join(' · ')}
+              {joinParts([countryName, locality && formatLocality(locality, language)])}
             </Text>
           )}
         </View>

@@ -1,13 +1,13 @@
 import { incidentMessages, severityNames } from '@safety/core/incidents/messages';
 import type { Severity } from '@safety/core/incidents/records';
 import { SEVERITY_COLORS } from '@safety/core/palette';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../ui/locale';
 import { Text } from '../ui/text';
 import { CORNER_RADIUS } from '../ui/theme';
 
-export function SeverityBadge({ severity }: { severity: Severity }): ReactNode {
+export const SeverityBadge = memo(function SeverityBadge({ severity }: { severity: Severity }): ReactNode {
   const t = useTranslate();
   const { fill, text } = SEVERITY_COLORS[severity];
   return (
@@ -22,7 +22,7 @@ export function SeverityBadge({ severity }: { severity: Severity }): ReactNode {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

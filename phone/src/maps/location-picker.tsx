@@ -12,8 +12,9 @@ import { useEditorCamera } from './use-editor-camera';
 interface LocationPickerProps {
   value: Point | null;
   onChange: (point: Point) => void;
-  height?: number;
 }
+
+const MAP_HEIGHT = 240;
 
 /** A form may round the picked point before it comes back as `value`. */
 const ROUNDING_TOLERANCE_M = 2;
@@ -22,7 +23,7 @@ const isSameSpot = (first: Point, second: Point | null): boolean =>
   second !== null && getDistanceM(first, second) < ROUNDING_TOLERANCE_M;
 
 /** A map on which a press, a drag of the pin or the position button picks a point. */
-export function LocationPicker({ value, onChange, height = 240 }: LocationPickerProps): ReactNode {
+export function LocationPicker({ value, onChange }: LocationPickerProps): ReactNode {
   const t = useTranslate();
   const places = usePlaces();
   const handles = value ? [value] : [];
@@ -49,7 +50,7 @@ export function LocationPicker({ value, onChange, height = 240 }: LocationPicker
   return (
     <SafetyMap
       accessibilityLabel={t(messages.locationPicker)}
-      height={height}
+      height={MAP_HEIGHT}
       camera={camera}
       annotations={places}
       handles={handles}

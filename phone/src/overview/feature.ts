@@ -3,7 +3,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import { startOfflineMapService } from '../maps/offline-service';
 import type { PhoneFeature } from '../shell/feature';
 import { MapTab } from './map-tab';
-import { messages } from '../maps/messages';
+import { messages } from './messages';
 import { PlacesButton } from './places-button';
 import { messages as savedAreaMessages } from './saved-areas/messages';
 import { SavedAreasScreen } from './saved-areas/saved-areas-screen';
@@ -16,7 +16,7 @@ declare module '../shell/routes' {
   }
 }
 
-export const mapsFeature: PhoneFeature = {
+export const overviewFeature: PhoneFeature = {
   tabs: [
     { name: 'Map', title: messages.tabTitle, icon: MapIcon, component: MapTab, HeaderActions: PlacesButton },
   ],

@@ -2,6 +2,7 @@ import { MAP_COPYRIGHT_URL } from '@safety/core/maps/map-style';
 import { xor } from 'es-toolkit';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
+import { layerLabels } from '../maps/messages';
 import { useDevice } from '../shell/hooks';
 import { Button } from '../ui/button';
 import { SwitchRow } from '../ui/choice-rows';
@@ -11,7 +12,7 @@ import { Section } from '../ui/section';
 import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
 import { MapLegend } from './map-legend';
-import { layerLabels, messages } from '../maps/messages';
+import { messages } from './messages';
 
 const LAYER_NAMES = ['incidents', 'pois', 'assemblyPoints', 'geofences'] as const;
 export type LayerName = (typeof LAYER_NAMES)[number];

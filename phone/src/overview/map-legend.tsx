@@ -6,14 +6,14 @@ import { placeTypeNames, poiTypeNames } from '@safety/core/places/messages';
 import { POI_TYPES } from '@safety/core/places/records';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MarkerImage } from '../maps/marker-image';
 import { useTranslate } from '../ui/locale';
 import { Panel } from '../ui/panel';
 import { Section } from '../ui/section';
 import { Inline } from '../ui/stack';
 import { Text } from '../ui/text';
 import { SPACING } from '../ui/theme';
-import { MarkerImage } from '../maps/marker-image';
-import { messages } from '../maps/messages';
+import { messages } from './messages';
 
 type LegendEntry = [image: MarkerImageName, label: Message];
 

@@ -7,12 +7,12 @@ import { getEmptyFeedMessage } from '@safety/core/incidents/filters';
 import { isInsideBounds, type Bounds } from '@safety/core/maps/bounds';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { messages } from '../maps/messages';
 import { Button } from '../ui/button';
 import { useTranslate } from '../ui/locale';
 import { Panel } from '../ui/panel';
 import { Text } from '../ui/text';
 import { SPACING } from '../ui/theme';
+import { messages } from './messages';
 
 interface NoPinsNoticeProps {
   incidents: readonly Point[];

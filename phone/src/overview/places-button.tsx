@@ -1,9 +1,9 @@
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import type { ReactNode } from 'react';
-import { messages } from '../maps/messages';
 import { useOpenRoute } from '../shell/navigation';
 import { Button } from '../ui/button';
 import { useTranslate } from '../ui/locale';
+import { messages } from './messages';
 
 export function PlacesButton(): ReactNode {
   const t = useTranslate();

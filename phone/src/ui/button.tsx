@@ -1,6 +1,6 @@
 import type { Tone } from '@safety/core/palette';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, Pressable } from 'react-native';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import {
@@ -28,7 +28,6 @@ interface ButtonProps extends Action {
   isBusy?: boolean;
   /** Distinguishes buttons that share a `label`. It must start with that label. */
   accessibilityLabel?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function Button({
@@ -41,7 +40,6 @@ export function Button({
   isDisabled = false,
   isBusy = false,
   accessibilityLabel,
-  style,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -65,7 +63,6 @@ export function Button({
         variantStyles[variant],
         pressed && PRESSED_STYLE,
         isDisabled && DISABLED_STYLE,
-        style,
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={contentColor} />}

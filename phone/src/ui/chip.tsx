@@ -1,30 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import type { Action } from './button';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { CORNER_RADIUS, createStyles, PRESSED_STYLE, SPACING, TOUCH_TARGET } from './theme';
 
-interface TagProps {
-  label: string;
+interface ChipProps extends Action {
   icon?: IconComponent;
-}
-
-/** A small read-only chip. */
-export function Tag({ label, icon }: TagProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <View style={styles.tag}>
-      {icon && <Icon icon={icon} size={14} color="secondary" />}
-      <Text variant="small" style={styles.label}>
-        {label}
-      </Text>
-    </View>
-  );
-}
-
-interface ChipProps extends TagProps, Action {
   role?: 'button' | 'checkbox' | 'radio';
   isSelected?: boolean;
 }
@@ -50,16 +33,6 @@ export function Chip({ label, icon, onPress, role = 'button', isSelected = false
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  tag: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: 6,
-    paddingVertical: 2,
-    borderRadius: 2,
-    backgroundColor: colors.tones.neutral.tint,
-  },
   chip: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,

@@ -41,10 +41,6 @@ export function useLanguage(): Language {
   return use(LocaleContext).language;
 }
 
-export function useDirection(): Direction {
-  return use(LocaleContext).direction;
-}
-
 export function useFormatter(): Formatter {
   return use(LocaleContext).formatter;
 }

@@ -2,10 +2,9 @@ import type { Tone } from '@safety/core/palette';
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { isolateLeftToRight } from './bidi';
-import { useDirection } from './locale';
 import { Panel } from './panel';
 import { Text } from './text';
-import { SPACING } from './theme';
+import { SPACING, useTheme } from './theme';
 
 interface ReadoutProps {
   caption: string;
@@ -18,7 +17,7 @@ interface ReadoutProps {
 }
 
 export function Readout({ caption, value, detail, tone, size = 'large', style }: ReadoutProps): ReactNode {
-  const direction = useDirection();
+  const { direction } = useTheme();
   return (
     <Panel accessible tone={tone} style={[styles.box, style]}>
       <Text variant="caption" color="secondary" isCentered>

@@ -15,7 +15,6 @@ export interface RowContentProps {
   value?: string;
   icon?: IconComponent;
   iconColor?: ContentColor;
-  leading?: ReactNode;
   trailing?: ReactNode;
   /** Shown below the subtitle. */
   children?: ReactNode;
@@ -61,14 +60,12 @@ export function RowContent({
   value,
   icon,
   iconColor = 'secondary',
-  leading,
   trailing,
   children,
 }: RowContentProps): ReactNode {
   const styles = useStyles();
   return (
     <>
-      {leading}
       {icon && <Icon icon={icon} color={iconColor} />}
       <View style={styles.texts}>
         <Text variant="strong" numberOfLines={maxTitleLines}>

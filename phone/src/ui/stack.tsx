@@ -1,5 +1,6 @@
+import { mapValues } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACING } from './theme';
 
 interface StackProps extends ViewProps {
@@ -7,16 +8,15 @@ interface StackProps extends ViewProps {
 }
 
 export function Stack({ gap = 'md', style, ...props }: StackProps): ReactNode {
-  return <View {...props} style={[{ gap: SPACING[gap] }, style]} />;
+  return <View {...props} style={[styles[gap], style]} />;
 }
 
 /** Lays its children out in a line that wraps. */
 export function Inline({ gap = 'sm', style, ...props }: StackProps): ReactNode {
-  return (
-    <Stack
-      {...props}
-      gap={gap}
-      style={[{ flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' }, style]}
-    />
-  );
+  return <View {...props} style={[styles[gap], styles.inline, style]} />;
 }
+
+const styles = StyleSheet.create({
+  ...mapValues(SPACING, (gap) => ({ gap })),
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+});

@@ -43,7 +43,9 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   const stylesByTheme = new WeakMap<Theme, Styles>();
   return function useStyles() {
     const theme = useTheme();
-    const styles = stylesByTheme.get(theme) ?? StyleSheet.create(buildStyles(theme));
+    const cachedStyles = stylesByTheme.get(theme);
+    if (cachedStyles) return cachedStyles;
+    const styles = StyleSheet.create(buildStyles(theme));
     stylesByTheme.set(theme, styles);
     return styles;
   };

@@ -1,10 +1,9 @@
-import { formatCoordinates } from '@safety/core/formatting';
+import { formatCoordinates, joinParts } from '@safety/core/formatting';
 import { getCountryName } from '@safety/core/geography/countries';
 import { formatLocality } from '@safety/core/geography/locality';
 import { incidentMessages } from '@safety/core/incidents/messages';
 import type { Incident } from '@safety/core/incidents/records';
 import { isUnplaced } from '@safety/core/incidents/unplaced';
-import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MiniMap } from '../../maps/mini-map';
@@ -20,7 +19,7 @@ export function LocationSection({ incident }: { incident: Incident }): ReactNode
   const t = useTranslate();
   const language = useLanguage();
   if (isUnplaced(incident)) return <Banner tone="caution" title={t(incidentMessages.unplaced)} />;
-  const placeNames = compact([
+  const placeName = joinParts([
     locality && formatLocality(locality, language),
     getCountryName(countryCode, language),
   ]);
@@ -28,7 +27,7 @@ export function LocationSection({ incident }: { incident: Incident }): ReactNode
     <Section title={t(messages.location)}>
       <MiniMap point={incident} severity={severity} parties={parties} />
       <View>
-        {status !== 'pending_upload' && <Text variant="strong">{placeNames.join(' · ')}</Text>}
+        {status !== 'pending_upload' && <Text variant="strong">{placeName}</Text>}
         <Text color="secondary" selectable>
           {isolateLeftToRight(formatCoordinates(incident))}
         </Text>

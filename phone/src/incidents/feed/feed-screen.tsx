@@ -26,12 +26,31 @@ import { feedMessages } from './messages';
 /** A reader this close to the top sees new incidents arrive. Further down, the list holds its position. */
 const VISIBLE_POSITION_OPTIONS = { autoscrollToTopThreshold: SPACING.xxl };
 
+const getIncidentKey = ({ id }: Incident): string => id;
 const renderIncident = ({ item }: { item: Incident }): ReactElement => <IncidentRow incident={item} />;
 
 export function FeedScreen(): ReactNode {
   const t = useTranslate();
-  const session = useSession();
   const openRoute = useOpenRoute();
+  return (
+    <Screen
+      layout="fill"
+      footer={
+        <Button
+          icon={Plus}
+          label={t(messages.reportIncident)}
+          onPress={() => openRoute({ screen: 'ReportIncident' })}
+        />
+      }
+    >
+      <SearchBar />
+      <FeedList />
+    </Screen>
+  );
+}
+
+function FeedList(): ReactNode {
+  const session = useSession();
   const incidents = useFilteredIncidents();
   const [filters] = useLocalValue(INCIDENT_FILTERS);
   const appliedFilters = useValueWhileFocused(filters);
@@ -48,31 +67,19 @@ export function FeedScreen(): ReactNode {
   }
 
   return (
-    <Screen
-      layout="fill"
-      footer={
-        <Button
-          icon={Plus}
-          label={t(messages.reportIncident)}
-          onPress={() => openRoute({ screen: 'ReportIncident' })}
-        />
-      }
-    >
-      <SearchBar />
-      <FlashList
-        ref={listRef}
-        data={incidents}
-        keyExtractor={({ id }) => id}
-        renderItem={renderIncident}
-        ListHeaderComponent={<FeedHeader incidentCount={incidents.length} />}
-        ListEmptyComponent={EmptyFeed}
-        maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
-        refreshing={isRefreshing}
-        onRefresh={refreshFeed}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-      />
-    </Screen>
+    <FlashList
+      ref={listRef}
+      data={incidents}
+      keyExtractor={getIncidentKey}
+      renderItem={renderIncident}
+      ListHeaderComponent={<FeedHeader incidentCount={incidents.length} />}
+      ListEmptyComponent={EmptyFeed}
+      maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
+      refreshing={isRefreshing}
+      onRefresh={refreshFeed}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
   );
 }
 
