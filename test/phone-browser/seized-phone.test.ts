@@ -62,6 +62,7 @@ test('a locked app hides the photo that was open', async () => {
   await phone.bringToForeground();
 
   await expect(page.getByRole('dialog')).toHaveCount(0);
+  await scenario.expectAlertKindsAmong('nearby_incident');
 });
 
 test('a traveller checks in on a locked app, which shows no colleague or notice', async () => {
