@@ -35,7 +35,7 @@ interface ExportDefinition<Query = unknown> {
   summary: string;
   roles: readonly Role[];
   query: z.ZodType<Query>;
-  streamText(this: void, runRead: RunRead, query: Query): AsyncIterable<string>;
+  streamText(runRead: RunRead, query: Query): AsyncIterable<string>;
 }
 
 export function defineExport<Query>(definition: ExportDefinition<Query>): ExportDefinition {
@@ -45,7 +45,7 @@ export function defineExport<Query>(definition: ExportDefinition<Query>): Export
 export function registerExportRoute(
   app: FastifyInstance,
   engine: Engine,
-  { kind, taskName, format, streamText, ...route }: ExportDefinition,
+  { kind, taskName, format, ...route }: ExportDefinition,
 ): void {
   const schema = describeRoute({ ...route, response: z.file().mime(MEDIA_TYPES[format]) });
   app.get(getExportPath(kind, format), { schema, exposeHeadRoute: false }, async (request, reply) => {
@@ -62,7 +62,7 @@ export function registerExportRoute(
       assertRole(viewer, route.roles);
       return engine.database.runInSnapshot(orgId, (connection) => read(connection, viewer));
     };
-    const body = Readable.from(streamText(runRead, query), { objectMode: false });
+    const body = Readable.from(route.streamText(runRead, query), { objectMode: false });
     // Until the first chunk is sent, a failure can still be answered with problem details.
     await once(body, 'readable');
     return reply
