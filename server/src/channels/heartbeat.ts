@@ -3,7 +3,7 @@ import type { Engine } from '../engine/engine';
 import type { LoopDefinition } from '../engine/loop';
 import { runWithTimeout } from '../engine/run-with-timeout';
 
-export const OUTSIDE_HEARTBEAT_INTERVAL_MS = MINUTE_MS;
+const OUTSIDE_HEARTBEAT_INTERVAL_MS = MINUTE_MS;
 const TIMEOUT_MS = 10 * SECOND_MS;
 
 /** Calls the operator's monitor only while alarms are being raised and sent, so a missed call signals a fault. */

@@ -2,8 +2,8 @@ import type { User } from '@safety/core/accounts/records';
 import { PERSONAL_CHANNELS, type PersonalChannel } from '@safety/core/alert-definition';
 import { getTranslator } from '@safety/core/i18n';
 import { groupBy, invariant, memoize, pick, uniq } from 'es-toolkit';
-import type { Channel, PreparedDelivery } from '../engine/deliveries/channel';
-import type { NewDelivery } from '../engine/deliveries/queue';
+import type { AttemptHandling, Channel, PreparedDelivery } from '../engine/deliveries/channel';
+import type { Delivery, NewDelivery } from '../engine/deliveries/queue';
 import type { Engine } from '../engine/engine';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
 import { getChannelSettings } from './channel-settings';
@@ -27,10 +27,15 @@ export function getAddress(user: AddressedUser, channel: PersonalChannel): strin
   return user.phoneLostAt && channel !== 'push' ? null : user[ADDRESS_FIELDS[channel]];
 }
 
+export interface SendAttempt extends Pick<AttemptHandling, 'isDiscreet'> {
+  delivery: Delivery;
+  signal: AbortSignal;
+}
+
 export interface PersonalTransport<Payload> {
   name: PersonalChannel;
   buildPayload(address: string, message: PersonalMessage, recipient: User): Payload;
-  send(payload: Payload, attempt: { orgId: string; signal: AbortSignal }): Promise<void>;
+  send(payload: Payload, attempt: SendAttempt): Promise<void>;
   close?: () => Promise<void>;
 }
 
@@ -103,9 +108,9 @@ export function createPersonalChannel<Payload>(
     ...PERSONAL_CHANNEL_RULES[channel],
     close: transport.close,
     async prepare(delivery) {
-      const { orgId, targetId, kind, payloads } = delivery;
+      const { targetId, kind, payloads } = delivery;
       if (kind === VERBATIM_KIND)
-        return { send: (signal) => transport.send(payloads[0] as Payload, { orgId, signal }) };
+        return { send: (signal) => transport.send(payloads[0] as Payload, { delivery, signal }) };
 
       return runComposer(delivery, async (context): Promise<PreparedDelivery | null> => {
         const [recipient] = await context.loadRecords('user', [targetId]);
@@ -122,7 +127,7 @@ export function createPersonalChannel<Payload>(
           ...pick(message, ['isDiscreet', 'recordAttempt']),
           // An unanswered emergency is pushed anew every minute, so old pushes need not pile up.
           isUnanswered: channel !== 'push' && message.isUnanswered,
-          send: (signal) => transport.send(payload, { orgId, signal }),
+          send: (signal) => transport.send(payload, { delivery, isDiscreet: message.isDiscreet, signal }),
         };
       });
     },

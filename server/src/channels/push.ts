@@ -9,7 +9,7 @@ import type { Engine } from '../engine/engine';
 import type { PersonalTransport } from './personal-channel';
 
 /** A sender rejects with an error that has this `code` when the push service no longer knows the token. */
-export const DEAD_TOKEN_CODE = 'DEAD_TOKEN';
+const DEAD_TOKEN_CODE = 'DEAD_TOKEN';
 
 export interface PushHints {
   platform: User['pushPlatform'];
@@ -77,7 +77,7 @@ export function createPushTransport(
   return {
     name: 'push',
     buildPayload: (_newestPushId, { push }, recipient) => buildPushDeliveries(recipient, push),
-    async send(deliveries, { orgId }) {
+    async send(deliveries, { delivery: { orgId } }) {
       const results = await Promise.allSettled(
         [deliveries].flat().map((delivery) => sendToPhone(orgId, delivery)),
       );

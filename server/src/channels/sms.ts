@@ -1,17 +1,10 @@
 import type { Readable } from 'node:stream';
 import type { SmsGateway } from '@safety/core/channels/records';
 import { toDialString } from '@safety/core/dial-string';
-import {
-  PermanentDeliveryError,
-  type AttemptHandling,
-  type Channel,
-  type PreparedDelivery,
-} from '../engine/deliveries/channel';
-import type { Delivery } from '../engine/deliveries/queue';
+import { PermanentDeliveryError, type AttemptHandling, type Channel } from '../engine/deliveries/channel';
 import type { Engine } from '../engine/engine';
 import { assertAccepted, type OutboundHttp, type OutboundRequest } from '../outbound/outbound-http';
 import { readChannelSettings } from './channel-settings';
-
 import { findGatewayFailure } from './gateway-answers';
 import { createPersonalChannel, type PersonalTransport } from './personal-channel';
 import { requireReadable, SMS_GATEWAY } from './secrets';
@@ -73,19 +66,17 @@ async function readAnswer(body: Readable): Promise<string> {
   return answer;
 }
 
-function createSmsTransport(
-  engine: Engine,
-  http: OutboundHttp,
-  getReportId?: () => Promise<string>,
-): PersonalTransport<SmsPayload> {
+function createSmsTransport(engine: Engine, http: OutboundHttp): PersonalTransport<SmsPayload> {
   return {
     name: 'sms',
     buildPayload: (to, { text }) => ({ to, text }),
-    async send(payload, { orgId, signal }) {
+    async send(payload, { delivery, isDiscreet, signal }) {
+      const { orgId } = delivery;
       const sealedGateway = (await readChannelSettings(engine, orgId))?.sealedSmsGateway;
       if (!sealedGateway) throw new PermanentDeliveryError('No SMS gateway is set up');
       const gateway = requireReadable(engine.secrets.open(SMS_GATEWAY, orgId, sealedGateway));
-      const reportId = (gateway.url + gateway.body).includes('{id}') ? await getReportId?.() : undefined;
+      const asksForReport = (gateway.url + gateway.body).includes('{id}');
+      const reportId = asksForReport ? await createReportId(engine, delivery, isDiscreet) : undefined;
       const request = buildGatewayRequest(gateway, payload, reportId);
       const response = await http.sendRequest({ ...request, signal });
       const answer = await readAnswer(response.body);
@@ -96,27 +87,21 @@ function createSmsTransport(
   };
 }
 
-async function prepareText(
-  engine: Engine,
-  transport: PersonalTransport<SmsPayload>,
-  delivery: Delivery,
-): Promise<PreparedDelivery | null> {
-  const composer = engine.features
-    .flatMap(({ directTextComposers = [] }) => directTextComposers)
-    .find(({ kind }) => kind === delivery.kind);
-  if (!composer) return createPersonalChannel(engine, transport).prepare(delivery);
-  const { orgId, payloads } = delivery;
-  const message = await composer.compose(orgId, payloads[0]);
-  return message && { ...message, send: (signal) => transport.send(message.payload, { orgId, signal }) };
-}
-
 export function createSmsChannel(engine: Engine, http: OutboundHttp): Channel {
+  const transport = createSmsTransport(engine, http);
+  const memberChannel = createPersonalChannel(engine, transport);
   return {
-    ...createPersonalChannel(engine, createSmsTransport(engine, http)),
+    ...memberChannel,
     async prepare(delivery) {
-      const getReportId = (): Promise<string> => createReportId(engine, delivery, prepared?.isDiscreet);
-      const prepared = await prepareText(engine, createSmsTransport(engine, http, getReportId), delivery);
-      return prepared;
+      const composer = engine.features
+        .flatMap(({ directTextComposers = [] }) => directTextComposers)
+        .find(({ kind }) => kind === delivery.kind);
+      if (!composer) return memberChannel.prepare(delivery);
+
+      const message = await composer.compose(delivery.orgId, delivery.payloads[0]);
+      if (!message) return null;
+      const { payload, isDiscreet } = message;
+      return { ...message, send: (signal) => transport.send(payload, { delivery, isDiscreet, signal }) };
     },
   };
 }

@@ -1,8 +1,8 @@
 import { difference, intersection } from 'es-toolkit';
 import { observeRecords } from '../engine/writes/handlers';
 import type { ReadTransaction } from '../engine/writes/transaction';
-import { matchJourneysOf } from './follow-travellers';
 import { announceReaders } from '../privacy/access-notices';
+import { matchJourneysOf } from './find-journeys';
 
 async function listEarlierReaderIds(
   tx: ReadTransaction,

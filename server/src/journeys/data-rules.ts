@@ -6,7 +6,7 @@ import { redactRecord } from '@safety/core/records';
 import { sql } from 'kysely';
 import type { DataRules } from '../engine/feature';
 import { defineErasureStep, ERASED_NAME, ERASED_TEXT } from '../engine/personal-data';
-import { matchJourneysOf } from './follow-travellers';
+import { findJourneysUnderWay, matchJourneysOf } from './find-journeys';
 
 /** The route of a journey with other travellers is theirs too, so it stays. */
 function anonymizeJourney(journey: Journey, userId: string): Journey {
@@ -88,13 +88,7 @@ export const journeyDataRules: DataRules = {
   userRemoval: {
     // Removal takes away the teams that would route its alarm.
     async assertAllowed(tx, { id, displayName }) {
-      const journeys = await tx.find('journey', (query) =>
-        query
-          .where(matchJourneysOf([id]))
-          .where('departedAt', 'is not', null)
-          .where('endedAt', 'is', null),
-      );
-      if (journeys.length > 0)
+      if ((await findJourneysUnderWay(tx, id)).length > 0)
         throw new Problem('conflict', `${displayName} is on a journey. Wait until it has ended.`);
     },
   },

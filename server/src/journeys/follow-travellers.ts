@@ -6,20 +6,19 @@ import { observeRenames } from '../accounts/renames';
 import type { Condition } from '../database/visibility';
 import { observeRecords } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
-import { describeTravellers } from './save-journey';
+import { matchJourneysOf } from './find-journeys';
+import { refreshTravellerFields } from './save-journey';
 
 const IS_OPEN: Condition = sql`ended_at IS NULL`;
-
-export const matchJourneysOf = (userIds: string[]): Condition => sql`user_ids && ${userIds}`;
 
 async function refreshJourneys(tx: Transaction, condition: Condition): Promise<void> {
   const journeys = await tx.find('journey', (query) => query.where(condition));
   const userIds = journeys.flatMap((journey) => journey.userIds);
   await Promise.all([tx.getMany('user', userIds), tx.getMany('pinSet', userIds)]);
-  for (const journey of journeys) tx.update('journey', await describeTravellers(tx, journey));
+  for (const journey of journeys) tx.update('journey', await refreshTravellerFields(tx, journey));
 }
 
-/** These keep what `describeTravellers` copies to a journey current, and with it the journey's audience. */
+/** These keep what `refreshTravellerFields` copies to a journey current, and with it the journey's audience. */
 export const travellerObservers = [
   observeRenames((tx, names) => refreshJourneys(tx, matchJourneysOf([...names.keys()]))),
 

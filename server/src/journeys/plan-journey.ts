@@ -9,7 +9,7 @@ import { saveFrozenCopy } from '../emergencies/coerced-actions';
 import { isFrozen } from '../emergencies/duress';
 import { handleCommand } from '../engine/writes/handlers';
 import type { ReadTransaction } from '../engine/writes/transaction';
-import { describeTravellers, saveJourney } from './save-journey';
+import { refreshTravellerFields, saveJourney } from './save-journey';
 
 export function assertCanReport(viewer: Viewer, journey: Journey): void {
   const isAllowed =
@@ -50,7 +50,7 @@ export const planJourney = handleCommand(journeyCommands.planJourney, {
       ? replacePlan(existing, input)
       : { ...createJourney({ id, orgId: tx.orgId }, input), receivedAt: tx.timestamp };
     if (!planned) throw new Problem('conflict', journeyRefusals.planFixed);
-    const journey = await describeTravellers(tx, planned);
+    const journey = await refreshTravellerFields(tx, planned);
     assertCanReport(viewer, journey);
 
     const isCoerced = !journey.userIds.includes(viewer.userId) && (await isFrozen(tx, viewer.userId));

@@ -18,7 +18,7 @@ import { compact, pick, union, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import { planCover, readStaffFor } from '../emergencies/cover';
 import type { Engine } from '../engine/engine';
-import { matchJourneysOf } from './follow-travellers';
+import { matchJourneysOf } from './find-journeys';
 
 /** A traveller never gets them, since an empty list would give a fellow traveller's duress away. */
 export async function listTravellerPhones(

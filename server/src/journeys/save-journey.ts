@@ -17,7 +17,7 @@ export function scheduleJourney(journey: Journey, now: number): Journey {
 }
 
 /** Brings the fields that follow the travellers, their teams and their rotas up to date. */
-export async function describeTravellers(tx: ReadTransaction, journey: Journey): Promise<Journey> {
+export async function refreshTravellerFields(tx: ReadTransaction, journey: Journey): Promise<Journey> {
   const { userIds, endedAt, state } = journey;
   const users = await tx.getMany('user', userIds);
   const teamIds = uniq(users.flatMap((user) => user.teamIds));
@@ -37,5 +37,5 @@ export async function describeTravellers(tx: ReadTransaction, journey: Journey):
 }
 
 export async function saveJourney(tx: Transaction, journey: Journey): Promise<Journey> {
-  return tx.upsert('journey', scheduleJourney(await describeTravellers(tx, journey), tx.now));
+  return tx.upsert('journey', scheduleJourney(await refreshTravellerFields(tx, journey), tx.now));
 }

@@ -24,12 +24,12 @@ import { hasVisibleAlarm } from '../emergencies/visible-alarm';
 import type { Feature } from '../engine/feature';
 import type { ReadTransaction } from '../engine/writes/transaction';
 import { findOpenTimer } from '../timers/commands';
-import { matchJourneysOf } from './follow-travellers';
+import { findJourneysUnderWay } from './find-journeys';
 import { messages } from './messages';
 import { updateJourney } from './update-journey';
 
 /** A text does not name its waypoint. Within this time of a check-in, it is taken to repeat that one. */
-export const REPEATED_TEXT_WINDOW_MS = 10 * MINUTE_MS;
+const REPEATED_TEXT_WINDOW_MS = 10 * MINUTE_MS;
 const MAX_TEXTED_NAMES = 6;
 
 function formatJourneyState(journey: Journey, language: Language, now: number): string {
@@ -66,16 +66,6 @@ export async function formatJourneyReply(
   ]).join(' ');
 }
 
-async function findJourneyUnderWay(tx: ReadTransaction, userId: string): Promise<Journey | undefined> {
-  const journeys = await tx.find('journey', (query) =>
-    query
-      .where(matchJourneysOf([userId]))
-      .where('endedAt', 'is', null)
-      .where('departedAt', 'is not', null),
-  );
-  return findCurrentJourney(journeys, userId);
-}
-
 /** Undefined for a delay whose minutes cannot be read. */
 function toUpdate(
   journey: Journey,
@@ -97,7 +87,7 @@ export const updateTextedJourney: TextCommand = async (tx, { command, sender, t 
   const { verb, code, pin } = command;
   const isTimerVerb = verb === 'ok' || verb === 'end';
   if (code || !(isTimerVerb || verb === 'arrived' || verb === 'delay')) return null;
-  const journey = await findJourneyUnderWay(tx, sender.userId);
+  const journey = findCurrentJourney(await findJourneysUnderWay(tx, sender.userId), sender.userId);
   if (!journey) return isTimerVerb ? null : { reply: t(messages.noJourney), isApplied: false };
 
   // A timer takes OK and END for itself. A mere OK never ends the watch.

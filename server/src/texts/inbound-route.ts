@@ -7,6 +7,7 @@ import type { Engine } from '../engine/engine';
 import { hashSecret } from '../hash-secret';
 import { describeRoute } from '../http/openapi';
 import { shortenText } from './excerpts';
+import { MAX_INBOUND_TEXT_LENGTH, MAX_SENDER_LENGTH } from './limits';
 import { receiveText } from './receive-text';
 
 /** The names that common gateways use. */
@@ -14,10 +15,6 @@ const SENDER_FIELDS = ['from', 'sender', 'msisdn', 'originator', 'phonenumber'];
 const TEXT_FIELDS = ['text', 'body', 'message', 'content'];
 /** `id` precedes `messageid`, which the Android gateway derives from the text and so repeats. */
 const ID_FIELDS = ['messagesid', 'id', 'messageid'];
-
-/** Longer values are cut short instead of refused, since the text may call for help. */
-const MAX_SENDER_LENGTH = 64;
-export const MAX_INBOUND_TEXT_LENGTH = 4000;
 
 const paramsSchema = z.object({ secret: z.string() });
 

@@ -2,6 +2,10 @@ import type { ReplyClass, TextMessage } from '@safety/core/texts/records';
 import { HOUR_MS, toTimestamp } from '@safety/core/time';
 import type { ReadTransaction } from '../engine/writes/transaction';
 
+/** A longer sender or text is cut short instead of refused, since the text may call for help. */
+export const MAX_SENDER_LENGTH = 64;
+export const MAX_INBOUND_TEXT_LENGTH = 4000;
+
 /** Per sender. These bound the bill; a text beyond them still has its effect. */
 export const REPLIES_PER_HOUR: Record<ReplyClass, number> = { notice: 5, result: 30, vital: 10 };
 /** Per sender and emergency. Later texts show on the emergency, and sound for nobody. */

@@ -1,10 +1,13 @@
+import type { User } from '@safety/core/accounts/records';
 import { PIN_LENGTH } from '@safety/core/emergencies/pins/commands';
 import type { PinSet } from '@safety/core/emergencies/pins/records';
 import { uniq } from 'es-toolkit';
-import { isPinOf } from '../emergencies/pins/verification';
+import { isPinOf, recordPinEntry } from '../emergencies/pins/verification';
 import type { Secrets } from '../engine/secrets/secrets';
+import type { Transaction } from '../engine/writes/transaction';
 import { foldDigits } from './folding';
 import { parseCommand } from './parse-command';
+import { toViewer } from './senders';
 
 const MASK = '*'.repeat(PIN_LENGTH);
 /** Not part of a longer number, or of a coordinate. */
@@ -36,7 +39,7 @@ export function listPinCandidates(text: string): string[] {
 }
 
 /** The numbers in `text` that are the safe PIN or the duress PIN of `pinSet`. */
-export function listOwnPins(secrets: Secrets, text: string, pinSet: PinSet | undefined): string[] {
+function listOwnPins(secrets: Secrets, text: string, pinSet: PinSet | undefined): string[] {
   return pinSet ? listPinCandidates(text).filter((pin) => isPinOf(secrets, pinSet, pin)) : [];
 }
 
@@ -46,4 +49,23 @@ export function maskPins(text: string, ownPins: string[]): string {
   return text
     .replace(EXPECTED_PIN_PATTERN, MASK)
     .replace(SPACED_PIN_PATTERN, (number) => (ownPins.includes(readDigits(number)) ? MASK : number));
+}
+
+/** The duress PIN raises its alarm wherever it is entered. */
+export async function recordOwnPins(tx: Transaction, words: string, senders: User[]): Promise<void> {
+  for (const sender of senders) {
+    for (const pin of listOwnPins(tx.secrets, words, await tx.get('pinSet', sender.id)))
+      await recordPinEntry(tx, toViewer(sender), { pin }, { at: tx.timestamp });
+  }
+}
+
+export async function maskOwnPins(tx: Transaction, words: string, senders: User[]): Promise<string> {
+  const pinSets = await tx.getMany(
+    'pinSet',
+    senders.map(({ id }) => id),
+  );
+  return maskPins(
+    words,
+    pinSets.flatMap((pinSet) => listOwnPins(tx.secrets, words, pinSet)),
+  );
 }

@@ -9,7 +9,6 @@ import { splitSignedText } from '@safety/core/texts/signed-texts';
 import { compact } from 'es-toolkit';
 import { v5 as createUuidV5 } from 'uuid';
 import type { TextCommandResult, TextedCommand } from '../channels/text-commands';
-import { recordPinEntry } from '../emergencies/pins/verification';
 import type { Engine } from '../engine/engine';
 import type { Priority, TaskAudit } from '../engine/writes/jobs';
 import type { Transaction } from '../engine/writes/transaction';
@@ -17,10 +16,10 @@ import { isCallForHelp } from './calls-for-help';
 import { fileCommand, fileMessage, fileSos, reportSignedPosition } from './file-text';
 import { messages } from './messages';
 import { parseCommand, startsWithCommandWord } from './parse-command';
-import { listOwnPins, maskPins } from './pins';
+import { maskOwnPins, recordOwnPins } from './pins';
 import { sendReply, type Reply } from './replies';
 import { runCommand, type CommandOutcome } from './run-command';
-import { findSenders, toViewer } from './senders';
+import { findSenders } from './senders';
 import { describeSignedResult, isSignedSos } from './signed-replies';
 import { runSignedWrites, type SignedResult } from './signed-writes';
 import { addToThread, findLatestAuthorId } from './threads';
@@ -123,25 +122,6 @@ async function applyCommand(
   const [sender] = senders;
   if (signed) return { sender, result: await describeSignedResult(tx, signed, sender.language) };
   return command ? runCommand(engine, tx, command, senders) : { sender, result: null };
-}
-
-/** The duress PIN raises its alarm wherever it is entered. */
-export async function recordOwnPins(tx: Transaction, words: string, senders: User[]): Promise<void> {
-  for (const sender of senders) {
-    for (const pin of listOwnPins(tx.secrets, words, await tx.get('pinSet', sender.id)))
-      await recordPinEntry(tx, toViewer(sender), { pin }, { at: tx.timestamp });
-  }
-}
-
-export async function maskOwnPins(tx: Transaction, words: string, senders: User[]): Promise<string> {
-  const pinSets = await tx.getMany(
-    'pinSet',
-    senders.map(({ id }) => id),
-  );
-  return maskPins(
-    words,
-    pinSets.flatMap((pinSet) => listOwnPins(tx.secrets, words, pinSet)),
-  );
 }
 
 const withSender = (text: TextMessage, { id, displayName }: User): TextMessage => ({

@@ -5,7 +5,7 @@ import { sosCommands } from '@safety/core/sos/commands';
 import type { TextCommandResult } from '../channels/text-commands';
 import type { ReadTransaction } from '../engine/writes/transaction';
 import { formatJourneyReply } from '../journeys/texts';
-import { formatAnswerReply } from '../musters/texts';
+import { formatAnswerReply } from '../musters/texted-answers';
 import { formatSosReply } from '../sos/texts';
 import { formatTimerReply } from '../timers/texts';
 import { formatRefusal } from './replies';

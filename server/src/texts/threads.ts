@@ -12,11 +12,11 @@ import { planStaffLadder, resolveStaffPolicy } from '../emergencies/ladders';
 import { readStaff } from '../emergencies/staff';
 import { handleDeadlines } from '../engine/writes/handlers';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
-import { findOpenRollCall } from '../musters/texts';
+import { findOpenRollCall } from '../musters/texted-answers';
 import { EXCERPT_TEXT_COUNT, shortenText } from './excerpts';
 import { MAX_ALERTING_UNKNOWN_THREADS, SOUNDINGS_PER_THREAD } from './limits';
 
-export const THREAD_REPEAT_INTERVAL_MS = 5 * MINUTE_MS;
+const THREAD_REPEAT_INTERVAL_MS = 5 * MINUTE_MS;
 
 const REQUESTER_TIMEOUT_MINUTES = 2;
 

@@ -8,9 +8,9 @@ import type { TaskAudit } from '../engine/writes/jobs';
 import { applyAlarm } from './alarms';
 import { saveUnknownDevices, type UnknownReport } from './contacts';
 import { dateReport, type DatedReport } from './dated-report';
-import { receiveMessage, receiveUnknownMessage } from './messages';
 import { createPositionRecorder } from './positions';
 import type { DeviceReport } from './protocols/device-report';
+import { receiveMessage, receiveUnknownMessage } from './receive-messages';
 
 export type ReceiveReports = (
   orgId: string,
