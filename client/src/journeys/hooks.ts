@@ -5,22 +5,21 @@ import { canApproveJourney, watchesJourney } from '@safety/core/journeys/access'
 import { listMovements } from '@safety/core/journeys/board';
 import {
   journeyEndpoints,
-  type EmergencyJourneys,
   type JourneyPosition,
+  type TrackerPosition,
 } from '@safety/core/journeys/endpoints';
 import type { Journey } from '@safety/core/journeys/records';
 import { listRouteIncidents } from '@safety/core/journeys/route';
 import { SECOND_MS } from '@safety/core/time';
-import { compact } from 'es-toolkit';
 import { use, useMemo } from 'react';
 import { useOpenEmergencies } from '../emergencies/hooks';
 import { IsVisibleContext } from '../react/contexts';
-import { useRecord, useRecords, useThrottledRecords } from '../react/record-hooks';
+import { useRecords, useThrottledRecords } from '../react/record-hooks';
 import { useEndpoint } from '../react/use-endpoint';
 import { useManagerScope } from '../team/hooks';
 
 /** Positions are outside sync, and a phone on the move reports once a minute. */
-export const POSITION_POLL_INTERVAL_MS = 30 * SECOND_MS;
+const POSITION_POLL_INTERVAL_MS = 30 * SECOND_MS;
 const NO_ITEMS: never[] = [];
 
 export function useJourneyRights(journey: Journey): {
@@ -86,6 +85,13 @@ export function useRouteIncidents(points: Point[], now: number): Incident[] {
   return useMemo(() => listRouteIncidents(points, incidents, now), [points, incidents, now]);
 }
 
+export interface EmergencyJourney {
+  journey: Journey;
+  /** False for a user who was alerted only about one traveller, and so cannot open the journey. */
+  isSynced: boolean;
+  trackerPositions: TrackerPosition[];
+}
+
 /** The journey that is the emergency's subject, or those that its subject is on. */
 export function useEmergencyJourneys({
   id,
@@ -93,8 +99,8 @@ export function useEmergencyJourneys({
   subjectType,
   closedAt,
   drill,
-}: Emergency): EmergencyJourneys {
-  const subject = useRecord('journey', subjectId);
+}: Emergency): EmergencyJourney[] {
+  const syncedJourneys = useRecords('journey');
   const isVisible = use(IsVisibleContext);
   const enabled = subjectType === 'user' && !closedAt && !drill;
   const { data } = useEndpoint(
@@ -108,12 +114,22 @@ export function useEmergencyJourneys({
         POSITION_POLL_INTERVAL_MS,
     },
   );
-  return (enabled ? data : undefined) ?? { items: compact([subject]), trackerPositions: NO_ITEMS };
+  const fetched = enabled ? data : undefined;
+  const journeys = fetched?.items ?? syncedJourneys.filter((journey) => journey.id === subjectId);
+  return journeys.map((journey) => {
+    const synced = syncedJourneys.find((candidate) => candidate.id === journey.id);
+    return {
+      journey: synced ?? journey,
+      isSynced: synced !== undefined,
+      trackerPositions: fetched?.trackerPositions.filter(({ journeyId }) => journeyId === journey.id) ?? [],
+    };
+  });
 }
 
-/** The open emergencies of the journey and of its travellers that the user was alerted to. */
-export function useLinkedEmergencies({ id, userIds }: Journey): Emergency[] {
+/** The open emergencies of the journey and of its travellers that the user was alerted to, except `shownId`. */
+export function useLinkedEmergencies({ id: journeyId, userIds }: Journey, shownId?: string): Emergency[] {
   return useOpenEmergencies().filter(
-    ({ subjectId, drill }) => !drill && (subjectId === id || userIds.includes(subjectId)),
+    ({ id, subjectId, drill }) =>
+      id !== shownId && !drill && (subjectId === journeyId || userIds.includes(subjectId)),
   );
 }

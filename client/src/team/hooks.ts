@@ -2,8 +2,10 @@ import type { Team, User } from '@safety/core/accounts/records';
 import type { AlarmRecords } from '@safety/core/musters/alarms';
 import { compareNames } from '@safety/core/names';
 import { MAX_TEAMS_PER_POINT } from '@safety/core/places/commands';
+import type { Geofence } from '@safety/core/places/records';
 import { listMemberActivities, type MemberStatus } from '@safety/core/team/member-status';
 import type { Viewer } from '@safety/core/viewer';
+import { difference, intersection } from 'es-toolkit';
 import { useMemo } from 'react';
 import { selectManagedMembers, selectManagedTeams, selectTeamMembers } from '../people/selectors';
 import { listMemberStatuses } from '../presence/member-statuses';
@@ -74,4 +76,33 @@ export function useMemberStatuses(members: User[], presence: PresenceState, now:
 export function useDefaultPointTeamIds(): string[] {
   const teams = useManagedTeams();
   return teams.length <= MAX_TEAMS_PER_POINT ? teams.map(({ id }) => id) : [];
+}
+
+interface GeofenceMembers {
+  /** The people whom the user may add or remove. */
+  members: User[];
+  /** Those of `members` whom the geofence watches. */
+  watchedIds: string[];
+  otherTeamsWatchedCount: number;
+}
+
+/** For a geofence's editor. `geofence` is undefined for a new one. */
+export function useGeofenceMembers(geofence: Geofence | undefined): GeofenceMembers {
+  const { id: userId } = useUser();
+  const users = useRecords('user');
+  const teams = useRecords('team');
+  const members = useManagedMembers();
+  return useMemo(() => {
+    const allWatchedIds = geofence?.watchedUserIds ?? [];
+    // A deactivated member is not offered, but is not in another team either.
+    const managedIds = selectManagedMembers(users, teams, userId).map(({ id }) => id);
+    return {
+      members,
+      watchedIds: intersection(
+        allWatchedIds,
+        members.map(({ id }) => id),
+      ),
+      otherTeamsWatchedCount: difference(allWatchedIds, managedIds).length,
+    };
+  }, [geofence, users, teams, userId, members]);
 }

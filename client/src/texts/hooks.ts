@@ -1,5 +1,13 @@
-import { listPressingThreads } from '@safety/core/texts/conversations';
-import type { TextThread } from '@safety/core/texts/records';
+import type { Emergency } from '@safety/core/emergencies/records';
+import {
+  canTextSubject,
+  findAddresseeId,
+  isDialable,
+  listEmergencyTexts,
+  listPressingThreads,
+  listThreadTexts,
+} from '@safety/core/texts/conversations';
+import type { TextMessage, TextThread } from '@safety/core/texts/records';
 import { useMemo } from 'react';
 import { useDuressWarning } from '../emergencies/hooks';
 import { useOrg, useRecords, useUser } from '../react/record-hooks';
@@ -30,8 +38,25 @@ export function useHasTexts(): boolean {
   return useOrg().hasSmsGateway || threads.length > 0;
 }
 
-/** `userId` is null for a number that no member has. */
-export function useCanText(userId: string | null): boolean {
-  const duressWarning = useDuressWarning(userId ?? '');
-  return useOrg().hasSmsGateway && !duressWarning;
+/** `addresseeId` is null for a number that no member has. */
+function useAddressee(addresseeId: string | null): { canText: boolean; isUnderDuress: boolean } {
+  const isUnderDuress = useDuressWarning(addresseeId ?? '') !== undefined;
+  return { canText: useOrg().hasSmsGateway && !isUnderDuress, isUnderDuress };
+}
+
+interface Conversation {
+  texts: TextMessage[];
+  canText: boolean;
+}
+
+export function useEmergencyConversation(emergency: Emergency): Conversation {
+  const texts = listEmergencyTexts(useRecords('text'), emergency);
+  const { canText } = useAddressee(findAddresseeId(emergency, texts));
+  return { texts, canText: canText && canTextSubject(emergency, texts) };
+}
+
+export function useThreadConversation(thread: TextThread): Conversation & { isUnderDuress: boolean } {
+  const texts = listThreadTexts(useRecords('text'), thread);
+  const { canText, isUnderDuress } = useAddressee(thread.userId);
+  return { texts, canText: canText && isDialable(thread.number), isUnderDuress };
 }

@@ -2,17 +2,13 @@ import { Anchor, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useSession } from '@safety/client/react/session-hooks';
 import { channelEndpoints, type ChannelStatus } from '@safety/core/channels/endpoints';
-import { useMutation } from '@tanstack/react-query';
-import { Check } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { POCKET_CARD_PATH } from '../shell/paths';
-import { Annunciator } from '../ui/annunciator';
 import { confirmAction } from '../ui/confirm';
-import { notifyError } from '../ui/feedback';
-import { Panel } from '../ui/panel';
 import { SecretDialog } from '../ui/secret-dialog';
 import { ChannelPanel } from './channel-panel';
+import { SecretAddressPanel } from './secret-address-panel';
 import { SetupButtons } from './setup-buttons';
 import { SmsGatewayDialog } from './sms-gateway-dialog';
 import { SmsTestDialog, TestButton } from './test-controls';
@@ -57,17 +53,6 @@ export function OutboundSmsPanel({ state }: { state: ChannelStatus['sms'] }): Re
 
 export function InboundSmsPanel({ isConfigured }: ChannelStatus['inboundSms']): ReactNode {
   const { api } = useSession();
-  const secret = useMutation({ mutationFn: () => api.callEndpoint(channelEndpoints.createInboundSmsSecret) });
-
-  function confirmReplacement(): void {
-    confirmAction({
-      title: 'Replace the secret address?',
-      message:
-        'The old address stops working at once. No SOS arrives by text until your gateway has the new one.',
-      confirmLabel: 'Replace',
-      onConfirm: () => secret.mutateAsync(),
-    });
-  }
 
   function confirmTurnOff(): void {
     confirmAction({
@@ -79,25 +64,23 @@ export function InboundSmsPanel({ isConfigured }: ChannelStatus['inboundSms']): 
   }
 
   return (
-    <Panel
+    <SecretAddressPanel
       title="SMS in"
       description="Lets any phone raise an SOS, run a timer, answer a request or acknowledge by text."
-      status={
-        isConfigured ? (
-          <Annunciator tone="accent" icon={Check} label="Listening" />
-        ) : (
-          <Annunciator tone="neutral" label="Not set up" />
-        )
-      }
-      actions={
-        <SetupButtons
-          isConfigured={isConfigured}
-          onConfigure={
-            isConfigured ? confirmReplacement : () => secret.mutate(undefined, { onError: notifyError })
-          }
-          onTurnOff={confirmTurnOff}
-        />
-      }
+      isListening={isConfigured}
+      createSecret={() => api.callEndpoint(channelEndpoints.createInboundSmsSecret)}
+      replacementWarning="No SOS arrives by text until your gateway has the new one."
+      onTurnOff={confirmTurnOff}
+      renderDialog={(url, onClose) => (
+        <SecretDialog
+          title="Address for incoming texts"
+          label="Secret address"
+          secret={url}
+          onClose={onClose}
+        >
+          Have your gateway forward each text here, with the sender as “from” and the message as “text”.
+        </SecretDialog>
+      )}
     >
       <Text size="sm">
         {isConfigured
@@ -109,16 +92,6 @@ export function InboundSmsPanel({ isConfigured }: ChannelStatus['inboundSms']): 
           Print pocket cards of the commands
         </Anchor>
       )}
-      {secret.data && (
-        <SecretDialog
-          title="Address for incoming texts"
-          label="Secret address"
-          secret={api.serverUrl + secret.data.path}
-          onClose={secret.reset}
-        >
-          Have your gateway forward each text here, with the sender as “from” and the message as “text”.
-        </SecretDialog>
-      )}
-    </Panel>
+    </SecretAddressPanel>
   );
 }

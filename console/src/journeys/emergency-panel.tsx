@@ -1,9 +1,6 @@
-import { useEmergencyJourneys } from '@safety/client/journeys/hooks';
-import { useRecord } from '@safety/client/react/record-hooks';
+import { useEmergencyJourneys, type EmergencyJourney } from '@safety/client/journeys/hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
 import type { Emergency } from '@safety/core/emergencies/records';
-import type { TrackerPosition } from '@safety/core/journeys/endpoints';
-import type { Journey } from '@safety/core/journeys/records';
 import { formatNextWaypoint } from '@safety/core/journeys/wording';
 import type { ReactNode } from 'react';
 import { Checklist, ChecklistRow } from '../ui/checklist';
@@ -13,41 +10,30 @@ import { LinkedEmergencies, TravellersPanel, WaypointsPanel } from './journey-li
 import { JourneyLink } from './movements-panel';
 
 export function EmergencyJourneys({ emergency }: { emergency: Emergency }): ReactNode {
-  const { items, trackerPositions } = useEmergencyJourneys(emergency);
-  return items.map((journey) => (
-    <EmergencyJourney
-      key={journey.id}
-      journey={journey}
-      emergencyId={emergency.id}
-      trackerPositions={trackerPositions.filter(({ journeyId }) => journeyId === journey.id)}
-    />
+  return useEmergencyJourneys(emergency).map((item) => (
+    <JourneyPanels key={item.journey.id} emergencyId={emergency.id} {...item} />
   ));
 }
 
-interface EmergencyJourneyProps {
-  journey: Journey;
+interface JourneyPanelsProps extends EmergencyJourney {
   emergencyId: string;
-  trackerPositions: TrackerPosition[];
 }
 
-function EmergencyJourney({ journey, emergencyId, trackerPositions }: EmergencyJourneyProps): ReactNode {
+function JourneyPanels({ journey, isSynced, trackerPositions, emergencyId }: JourneyPanelsProps): ReactNode {
   const now = useServerTime();
-  // Whoever was alerted only about one traveller does not hold the journey.
-  const synced = useRecord('journey', journey.id);
-  const shown = synced ?? journey;
   return (
     <>
-      <LinkedEmergencies journey={shown} shownId={emergencyId} />
+      <LinkedEmergencies journey={journey} shownId={emergencyId} />
       <Panel title="Journey" isFlush>
         <Checklist>
           <ChecklistRow
-            label={synced ? <JourneyLink journey={synced} /> : shown.title}
-            description={formatNextWaypoint(shown, { t, formatter, now })}
+            label={isSynced ? <JourneyLink journey={journey} /> : journey.title}
+            description={formatNextWaypoint(journey, { t, formatter, now })}
           />
         </Checklist>
       </Panel>
-      <TravellersPanel journey={shown} trackerPositions={trackerPositions} />
-      <WaypointsPanel journey={shown} now={now} />
+      <TravellersPanel journey={journey} trackerPositions={trackerPositions} />
+      <WaypointsPanel journey={journey} now={now} />
     </>
   );
 }

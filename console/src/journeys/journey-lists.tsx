@@ -77,13 +77,11 @@ export function TravellersPanel({ journey, trackerPositions = [] }: TravellersPr
 
 /** `shownId` is the emergency on whose page these appear. */
 export function LinkedEmergencies({ journey, shownId }: { journey: Journey; shownId?: string }): ReactNode {
-  return useLinkedEmergencies(journey)
-    .filter(({ id }) => id !== shownId)
-    .map((emergency) => (
-      <Notice key={emergency.id} tone="danger">
-        <Anchor component={Link} to={getEmergencyPath(emergency.id)} inherit c="inherit" underline="always">
-          {formatEmergencyTitle(emergency, t)}
-        </Anchor>
-      </Notice>
-    ));
+  return useLinkedEmergencies(journey, shownId).map((emergency) => (
+    <Notice key={emergency.id} tone="danger">
+      <Anchor component={Link} to={getEmergencyPath(emergency.id)} inherit c="inherit" underline="always">
+        {formatEmergencyTitle(emergency, t)}
+      </Anchor>
+    </Notice>
+  ));
 }

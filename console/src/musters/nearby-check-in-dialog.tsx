@@ -1,16 +1,14 @@
 import { Checkbox, Textarea } from '@mantine/core';
-import { useNearbyCheckIn } from '@safety/client/nearby/hooks';
+import { useNearbyCheckIn, useProximityGroups } from '@safety/client/nearby/hooks';
 import { usePresence } from '@safety/client/presence/hooks';
-import { useUser } from '@safety/client/react/record-hooks';
 import { useSession } from '@safety/client/react/session-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
-import { useManagedMembers } from '@safety/client/team/hooks';
 import type { Incident } from '@safety/core/incidents/records';
 import { musterCommands } from '@safety/core/musters/commands';
 import { MAX_MESSAGE_LENGTH } from '@safety/core/musters/words';
 import { nearbyMessages, proximityLabels } from '@safety/core/nearby/messages';
-import { groupByProximity, PROXIMITIES } from '@safety/core/nearby/proximity';
-import { useMemo, type ReactNode } from 'react';
+import { PROXIMITIES } from '@safety/core/nearby/proximity';
+import type { ReactNode } from 'react';
 import { useNavigate } from 'react-router';
 import { getBoardPath } from '../shell/paths';
 import { Checklist, ChecklistRow } from '../ui/checklist';
@@ -23,19 +21,6 @@ import type { EditorProps } from '../ui/use-editor';
 import { useSchemaForm } from '../ui/use-schema-form';
 import { Headcount, RequestLink } from './request-labels';
 
-function useProximityGroups(incident: Incident): ReturnType<typeof groupByProximity> {
-  const manager = useUser();
-  const members = useManagedMembers();
-  const { byUserId } = usePresence();
-  const now = useServerTime();
-  return useMemo(() => {
-    const people = members
-      .filter(({ id }) => id !== manager.id)
-      .map((user) => ({ user, presence: byUserId[user.id] }));
-    return groupByProximity(incident, manager, people, now);
-  }, [incident, manager, members, byUserId, now]);
-}
-
 export function NearbyCheckInDialog({
   id: newRequestId,
   incident,
@@ -43,7 +28,7 @@ export function NearbyCheckInDialog({
 }: EditorProps & { incident: Incident }): ReactNode {
   const session = useSession();
   const navigate = useNavigate();
-  const groups = useProximityGroups(incident);
+  const groups = useProximityGroups(incident, useServerTime());
   const { lastFetchTime, hasFetchFailed } = usePresence();
   const { running, listUnaskedIds } = useNearbyCheckIn(incident.id);
   const requestId = running?.id ?? newRequestId;

@@ -1,6 +1,6 @@
 import { Button, Group, NativeSelect, Stack, Textarea, TextInput } from '@mantine/core';
 import { useSession } from '@safety/client/react/session-hooks';
-import { useManagedMembers } from '@safety/client/team/hooks';
+import { useGeofenceMembers } from '@safety/client/team/hooks';
 import { getListEdit, pickEditedFields } from '@safety/core/edits';
 import type { Ring } from '@safety/core/geography/position';
 import { createRingEditingProps } from '@safety/core/maps/ring-editing';
@@ -8,7 +8,7 @@ import { geofenceInputSchema, placeCommands } from '@safety/core/places/commands
 import { alertChoiceNames, editorMessages } from '@safety/core/places/messages';
 import { MAX_POLYGON_VERTICES, MIN_POLYGON_VERTICES } from '@safety/core/places/polygon';
 import { GEOFENCE_ALERT_CHOICES, GEOFENCE_DEFAULTS } from '@safety/core/places/records';
-import { compact, intersection } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Columns } from '../ui/columns';
 import { FormDialog } from '../ui/form';
@@ -28,17 +28,11 @@ const formSchema = geofenceInputSchema.extend({ polygon: outlineTextSchema });
 /** Mount it after the first sync: until then, the team's members would appear unwatched. */
 export function GeofenceDialog({ id, onClose }: EditorProps): ReactNode {
   const session = useSession();
-  const members = useManagedMembers();
   const [geofence] = useState(() => session.view.get('geofence', id));
   const [typedText, setTypedText] = useState('');
   const savedOutline = formatOutline(geofence?.polygon ?? []);
-  const savedWatchedIds = geofence?.watchedUserIds ?? [];
-  const [initialWatchedIds] = useState(() =>
-    intersection(
-      savedWatchedIds,
-      members.map((member) => member.id),
-    ),
-  );
+  const { members, watchedIds, otherTeamsWatchedCount } = useGeofenceMembers(geofence);
+  const [initialWatchedIds] = useState(watchedIds);
   const form = useSchemaForm({
     schema: formSchema,
     initialValues: {
@@ -91,7 +85,7 @@ export function GeofenceDialog({ id, onClose }: EditorProps): ReactNode {
           />
           <WatchedMembersField
             members={members}
-            otherTeamsWatchedCount={savedWatchedIds.length - initialWatchedIds.length}
+            otherTeamsWatchedCount={otherTeamsWatchedCount}
             value={values.watchedUserIds}
             error={errors.watchedUserIds}
             onChange={(userIds) => setFieldValue('watchedUserIds', userIds)}

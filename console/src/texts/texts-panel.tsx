@@ -1,14 +1,11 @@
-import { useRecords } from '@safety/client/react/record-hooks';
-import { useCanText } from '@safety/client/texts/hooks';
+import { useEmergencyConversation } from '@safety/client/texts/hooks';
 import type { Emergency } from '@safety/core/emergencies/records';
-import { canTextSubject, findAddresseeId, listEmergencyTexts } from '@safety/core/texts/conversations';
 import type { ReactNode } from 'react';
 import { Panel } from '../ui/panel';
 import { SendTextButton, TextRows } from './conversation';
 
 export function TextsPanel({ emergency }: { emergency: Emergency }): ReactNode {
-  const texts = listEmergencyTexts(useRecords('text'), emergency);
-  const canText = useCanText(findAddresseeId(emergency, texts)) && canTextSubject(emergency, texts);
+  const { texts, canText } = useEmergencyConversation(emergency);
   if (texts.length === 0 && !canText) return null;
   return (
     <Panel

@@ -1,12 +1,10 @@
 import { Button } from '@mantine/core';
-import { useDuressWarning } from '@safety/client/emergencies/hooks';
-import { useRecords } from '@safety/client/react/record-hooks';
 import { useSession } from '@safety/client/react/session-hooks';
-import { useCanText } from '@safety/client/texts/hooks';
+import { useThreadConversation } from '@safety/client/texts/hooks';
 import { KIND_NAMES } from '@safety/core/emergencies/messages';
 import { joinParts } from '@safety/core/formatting';
 import { inboxCommands } from '@safety/core/texts/commands';
-import { formatThreadTitle, isDialable, listThreadTexts } from '@safety/core/texts/conversations';
+import { formatThreadTitle } from '@safety/core/texts/conversations';
 import { textMessages } from '@safety/core/texts/messages';
 import type { TextThread } from '@safety/core/texts/records';
 import { useMutation } from '@tanstack/react-query';
@@ -21,9 +19,7 @@ import { SendTextButton, TextRows } from './conversation';
 export function ThreadPanel({ thread }: { thread: TextThread }): ReactNode {
   const session = useSession();
   const { id, userId, number, readBy, textCount, isCallForHelp } = thread;
-  const texts = listThreadTexts(useRecords('text'), thread);
-  const canText = useCanText(userId) && isDialable(number);
-  const isUnderDuress = useDuressWarning(userId ?? '') !== undefined;
+  const { texts, canText, isUnderDuress } = useThreadConversation(thread);
   const reading = useMutation({
     mutationFn: () =>
       session.executeCommand(inboxCommands.readThread, {

@@ -13,7 +13,7 @@ export const WEBHOOK_EVENTS = [
 ] as const;
 export type WebhookEvent = (typeof WEBHOOK_EVENTS)[number];
 
-export const SMS_PLACEHOLDERS = ['{to}', '{text}'] as const;
+const SMS_PLACEHOLDERS = ['{to}', '{text}'] as const;
 /** A gateway sends its delivery report to this path followed by `/{id}`. */
 export const SMS_REPORTS_PATH = '/sms/reports';
 

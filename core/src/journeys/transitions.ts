@@ -9,9 +9,9 @@ import { JOURNEY_ACTIONS, type Journey, type LogEntry } from './records';
 
 export const MAX_DELAY_MINUTES = (MAX_JOURNEY_DAYS * DAY_MS) / MINUTE_MS;
 /** Older entries leave the log. Each waypoint keeps its own check-in time, and the audit log has every write. */
-export const MAX_LOG_LENGTH = 60;
+const MAX_LOG_LENGTH = 60;
 /** After staff close the alarm of a journey that goes on, its next waypoint is due this much later. */
-export const RESUME_INTERVAL_MS = HOUR_MS;
+const RESUME_INTERVAL_MS = HOUR_MS;
 
 export const journeyUpdateSchema = pinProofSchema
   .extend({

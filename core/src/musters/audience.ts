@@ -7,7 +7,7 @@ import { getProximity } from '../nearby/proximity';
 import type { LastLocation } from '../presence/presence';
 import { areaSchema, type Area } from './records';
 
-export const MAX_AUDIENCE_TEAMS = 1000;
+const MAX_AUDIENCE_TEAMS = 1000;
 
 export const audienceSchema = z
   .object({

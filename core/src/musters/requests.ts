@@ -5,7 +5,7 @@ import { MINUTE_MS } from '../time';
 import type { Viewer } from '../viewer';
 import type { MusterPoint, RequestTemplate, TeamRequest, Visitor } from './records';
 
-export const MIN_REMINDER_INTERVAL_MS = MINUTE_MS;
+const MIN_REMINDER_INTERVAL_MS = MINUTE_MS;
 
 type RequiredField = 'id' | 'kind' | 'message' | 'teamIds' | 'createdAt';
 export type NewRequest = Pick<TeamRequest, RequiredField> & Partial<Omit<TeamRequest, RequiredField>>;

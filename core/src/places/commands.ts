@@ -1,7 +1,7 @@
 import { union } from 'es-toolkit';
 import { z } from 'zod';
 import { supervisesTeam } from '../accounts/oversight';
-import { defineCommand, getIdParam, type Command } from '../command-definition';
+import { defineCommand, getIdParam, type Command, type PredictionContext } from '../command-definition';
 import { applyListEdit, createListEditSchema } from '../edits';
 import { createIdListSchema, createTextSchema, idParamsSchema, idSchema, nameSchema } from '../fields';
 import { pointSchema } from '../geography/position';
@@ -73,6 +73,17 @@ function defineDeleteCommand<Type extends PlaceType>(fields: {
   };
 }
 
+/** Without `teamIds`, the point keeps those that it has. */
+function predictPointSave<Body extends z.output<typeof assemblyPointInputSchema>>({
+  current,
+  params,
+  body,
+  user,
+}: PredictionContext<{ id: string }, Body, 'poi' | 'assemblyPoint'>): Body & AssemblyPoint {
+  const teamIds = body.teamIds ?? current?.teamIds ?? [];
+  return { ...body, teamIds, id: params.id, orgId: user.orgId, locality: null };
+}
+
 /** A place that has moved has no locality until the server has found it. */
 function predictPointEdit<Place extends AssemblyPoint>(place: Place, edit: NoInfer<Partial<Place>>): Place {
   const edited = { ...place, ...edit };
@@ -89,13 +100,7 @@ export const placeCommands = {
     path: '/pois/:id',
     body: poiInputSchema,
     recordType: 'poi',
-    predict: ({ current, params, body, user }) => ({
-      teamIds: current?.teamIds ?? [],
-      ...body,
-      id: params.id,
-      orgId: user.orgId,
-      locality: null,
-    }),
+    predict: predictPointSave,
   }),
   updatePoi: defineCommand({
     ...placeCommandFields,
@@ -124,13 +129,7 @@ export const placeCommands = {
     path: '/assembly-points/:id',
     body: assemblyPointInputSchema,
     recordType: 'assemblyPoint',
-    predict: ({ current, params, body, user }) => ({
-      teamIds: current?.teamIds ?? [],
-      ...body,
-      id: params.id,
-      orgId: user.orgId,
-      locality: null,
-    }),
+    predict: predictPointSave,
   }),
   updateAssemblyPoint: defineCommand({
     ...placeCommandFields,

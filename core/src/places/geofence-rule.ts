@@ -5,7 +5,7 @@ import { SECOND_MS } from '../time';
 import type { Geofence, GeofenceEventKind } from './records';
 
 export const HYSTERESIS_M = 50;
-export const ACCURACY_WINDOW_MS = 30 * SECOND_MS;
+const ACCURACY_WINDOW_MS = 30 * SECOND_MS;
 const MAX_ACCURACY_RATIO = 2;
 
 type Outline = Pick<Geofence, 'id' | 'polygon'>;

@@ -12,7 +12,6 @@ export const placeTypeNames = defineMessages({
   geofence: { en: 'Geofence', fr: 'Zone surveillée', es: 'Geocerca', ar: 'نطاق جغرافي' },
 });
 
-/** By `PoiType`. */
 export const pointTeamMessages = defineMessages({
   label: {
     en: 'Who gets it on their phone',
@@ -35,6 +34,7 @@ export const pointTeamMessages = defineMessages({
   deletedTeam: { en: 'Deleted team', fr: 'Équipe supprimée', es: 'Equipo eliminado', ar: 'فريق محذوف' },
 });
 
+/** By `PoiType`. */
 export const poiTypeNames = defineMessages({
   site: { en: 'Site', fr: 'Site', es: 'Sitio', ar: 'موقع عمل' },
   office: { en: 'Office', fr: 'Bureau', es: 'Oficina', ar: 'مكتب' },

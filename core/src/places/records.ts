@@ -25,7 +25,7 @@ const locationFields = { ...pointSchema.shape, locality: localitySchema.nullable
 /** The teams whose phones hold the point. Empty means the whole organization. */
 const teamIdsSchema = z.array(idSchema).default([]);
 
-export const poiSchema = z.object({
+const poiSchema = z.object({
   ...recordKeyFields,
   type: z.enum(POI_TYPES),
   name: z.string(),
@@ -35,11 +35,15 @@ export const poiSchema = z.object({
 });
 export type Poi = z.infer<typeof poiSchema>;
 
-export const assemblyPointSchema = z.object({ ...recordKeyFields, name: z.string(), ...locationFields });
-const assemblyPointRecordSchema = assemblyPointSchema.extend({ teamIds: teamIdsSchema });
-export type AssemblyPoint = z.infer<typeof assemblyPointRecordSchema>;
+export const assemblyPointSchema = z.object({
+  ...recordKeyFields,
+  name: z.string(),
+  ...locationFields,
+  teamIds: teamIdsSchema,
+});
+export type AssemblyPoint = z.infer<typeof assemblyPointSchema>;
 
-export const geofenceSchema = z.object({
+const geofenceSchema = z.object({
   ...recordKeyFields,
   name: z.string(),
   polygon: ringSchema,
@@ -57,7 +61,7 @@ export const GEOFENCE_DEFAULTS: Pick<Geofence, 'watchedUserIds' | 'alertOn'> = {
   alertOn: 'both',
 };
 
-export const geofenceEventSchema = z.object({
+const geofenceEventSchema = z.object({
   ...recordKeyFields,
   /** The geofence may have been deleted since. */
   geofenceId: idSchema,
@@ -83,7 +87,7 @@ export const placeRecords = {
   poi: defineRecord({ table: 'pois', schema: poiSchema, getTopics: getPointTopics }),
   assemblyPoint: defineRecord({
     table: 'assemblyPoints',
-    schema: assemblyPointRecordSchema,
+    schema: assemblyPointSchema,
     getTopics: getPointTopics,
   }),
   geofence: defineRecord({

@@ -17,7 +17,7 @@ import { MINUTE_MS } from '../time';
 import type { SafetyTimer } from '../timers/records';
 
 export const SILENT_PHONE_MS = 30 * MINUTE_MS;
-export const LOW_BATTERY_LEVEL = 0.15;
+const LOW_BATTERY_LEVEL = 0.15;
 
 /** Why a member needs a manager's attention, most urgent first. */
 export const CONCERNS = [

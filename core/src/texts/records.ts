@@ -10,7 +10,7 @@ import { maskPositions } from './positions';
 export const INBOX_ROLES: readonly Role[] = ['responder', 'admin'];
 
 /** Each has its own hourly limit, so that chatter cannot use up the replies that matter. */
-export const REPLY_CLASSES = ['notice', 'result', 'vital'] as const;
+const REPLY_CLASSES = ['notice', 'result', 'vital'] as const;
 export type ReplyClass = (typeof REPLY_CLASSES)[number];
 
 /** The person at the other end. */

@@ -1,8 +1,5 @@
-import { useEmergencyJourneys } from '@safety/client/journeys/hooks';
-import { useRecord } from '@safety/client/react/record-hooks';
+import { useEmergencyJourneys, type EmergencyJourney } from '@safety/client/journeys/hooks';
 import type { Emergency } from '@safety/core/emergencies/records';
-import type { TrackerPosition } from '@safety/core/journeys/endpoints';
-import type { Journey } from '@safety/core/journeys/records';
 import { formatNextWaypoint } from '@safety/core/journeys/wording';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
@@ -14,44 +11,40 @@ import { LinkedEmergencies, TravellersSection, WaypointsSection } from './journe
 import { messages } from './messages';
 
 export function EmergencyJourneys({ emergency }: { emergency: Emergency }): ReactNode {
-  const { items, trackerPositions } = useEmergencyJourneys(emergency);
-  return items.map((journey) => (
-    <EmergencyJourney
-      key={journey.id}
-      journey={journey}
-      emergencyId={emergency.id}
-      trackerPositions={trackerPositions.filter(({ journeyId }) => journeyId === journey.id)}
-    />
+  return useEmergencyJourneys(emergency).map((item) => (
+    <JourneySections key={item.journey.id} emergencyId={emergency.id} {...item} />
   ));
 }
 
-interface EmergencyJourneyProps {
-  journey: Journey;
+interface JourneySectionsProps extends EmergencyJourney {
   emergencyId: string;
-  trackerPositions: TrackerPosition[];
 }
 
-function EmergencyJourney({ journey, emergencyId, trackerPositions }: EmergencyJourneyProps): ReactNode {
+function JourneySections({
+  journey,
+  isSynced,
+  trackerPositions,
+  emergencyId,
+}: JourneySectionsProps): ReactNode {
   const context = useWordingContext();
   const openRoute = useOpenRoute();
-  // Whoever was alerted only about one traveller does not hold the journey.
-  const synced = useRecord('journey', journey.id);
-  const shown = synced ?? journey;
   return (
     <>
       <Section title={context.t(messages.journey)}>
-        <LinkedEmergencies journey={shown} shownId={emergencyId} />
+        <LinkedEmergencies journey={journey} shownId={emergencyId} />
         <RowGroup>
           <Row
             icon={Route}
-            title={shown.title}
-            subtitle={formatNextWaypoint(shown, context)}
-            onPress={synced && (() => openRoute({ screen: 'Journey', params: { id: shown.id } }))}
+            title={journey.title}
+            subtitle={formatNextWaypoint(journey, context)}
+            onPress={
+              isSynced ? () => openRoute({ screen: 'Journey', params: { id: journey.id } }) : undefined
+            }
           />
         </RowGroup>
       </Section>
-      <TravellersSection journey={shown} trackerPositions={trackerPositions} />
-      <WaypointsSection journey={shown} />
+      <TravellersSection journey={journey} trackerPositions={trackerPositions} />
+      <WaypointsSection journey={journey} />
     </>
   );
 }

@@ -91,14 +91,12 @@ export function LogSection({ journey }: { journey: Journey }): ReactNode {
 export function LinkedEmergencies({ journey, shownId }: { journey: Journey; shownId?: string }): ReactNode {
   const t = useTranslate();
   const openRoute = useOpenRoute();
-  return useLinkedEmergencies(journey)
-    .filter(({ id }) => id !== shownId)
-    .map((emergency) => (
-      <Banner
-        key={emergency.id}
-        tone="danger"
-        title={formatEmergencyTitle(emergency, t)}
-        onPress={() => openRoute({ screen: 'Emergency', params: { emergencyId: emergency.id } })}
-      />
-    ));
+  return useLinkedEmergencies(journey, shownId).map((emergency) => (
+    <Banner
+      key={emergency.id}
+      tone="danger"
+      title={formatEmergencyTitle(emergency, t)}
+      onPress={() => openRoute({ screen: 'Emergency', params: { emergencyId: emergency.id } })}
+    />
+  ));
 }

@@ -1,4 +1,4 @@
-import { useNearbyCheckIn } from '@safety/client/nearby/hooks';
+import { useNearbyCheckIn, useProximityGroups } from '@safety/client/nearby/hooks';
 import { useIsPresenceLoaded, usePresence } from '@safety/client/presence/hooks';
 import { useIsOffline } from '@safety/client/react/session-hooks';
 import { useServerTime } from '@safety/client/react/use-server-time';
@@ -34,7 +34,6 @@ import { LoadingState } from '../ui/states';
 import { SPACING } from '../ui/theme';
 import { messages } from './messages';
 import { PersonRow } from './person-row';
-import { useProximityGroups } from './use-proximity-groups';
 
 const PROXIMITY_TONES: Record<Proximity, Tone> = { near: 'danger', unknown: 'caution', clear: 'neutral' };
 

@@ -1,14 +1,12 @@
-import { selectManagedMembers } from '@safety/client/people/selectors';
-import { useRecord, useRecords, useUser } from '@safety/client/react/record-hooks';
+import { useRecord } from '@safety/client/react/record-hooks';
 import { useSessionState } from '@safety/client/react/session-hooks';
-import type { User } from '@safety/core/accounts/records';
+import { useGeofenceMembers } from '@safety/client/team/hooks';
 import { getListEdit, pickEditedFields } from '@safety/core/edits';
 import { placeCommands } from '@safety/core/places/commands';
 import { alertChoiceNames } from '@safety/core/places/messages';
 import { findPolygonError, polygonErrorMessages } from '@safety/core/places/polygon';
 import { GEOFENCE_ALERT_CHOICES, GEOFENCE_DEFAULTS, type Geofence } from '@safety/core/places/records';
-import { difference, intersection } from 'es-toolkit';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useSend } from '../shell/requests';
 import type { ScreenProps } from '../shell/routes';
 import { Field } from '../ui/field';
@@ -23,8 +21,6 @@ import { WatchedMembersField } from './watched-members-field';
 
 type GeofenceValues = Pick<Geofence, 'name' | 'polygon' | 'watchedUserIds' | 'alertOn'>;
 
-const getIds = (users: User[]): string[] => users.map(({ id }) => id);
-
 export function GeofenceEditor({ route }: ScreenProps<'GeofenceEditor'>): ReactNode {
   const hasSynced = useSessionState(({ lastSyncTime }) => lastSyncTime !== null);
   // A first sync delivers geofences before team members, who would all appear unwatched.
@@ -34,12 +30,9 @@ export function GeofenceEditor({ route }: ScreenProps<'GeofenceEditor'>): ReactN
 function GeofenceForm({ geofenceId }: { geofenceId: string | undefined }): ReactNode {
   const t = useTranslate();
   const send = useSend();
-  const { id: managerId } = useUser();
-  const users = useRecords('user');
-  const teams = useRecords('team');
-  const members = useMemo(() => selectManagedMembers(users, teams, managerId), [users, teams, managerId]);
-  const activeMembers = useMemo(() => members.filter(({ active }) => active), [members]);
-  const savedWatchedIds = useRecord('geofence', geofenceId)?.watchedUserIds ?? [];
+  const { members, watchedIds, otherTeamsWatchedCount } = useGeofenceMembers(
+    useRecord('geofence', geofenceId),
+  );
 
   const form = usePlaceForm<'geofence', GeofenceValues>({
     type: 'geofence',
@@ -47,7 +40,7 @@ function GeofenceForm({ geofenceId }: { geofenceId: string | undefined }): React
     getInitialValues: (geofence) => ({
       name: geofence?.name ?? '',
       polygon: geofence?.polygon ?? [],
-      watchedUserIds: intersection(savedWatchedIds, getIds(activeMembers)),
+      watchedUserIds: watchedIds,
       alertOn: (geofence ?? GEOFENCE_DEFAULTS).alertOn,
     }),
     validate({ polygon }) {
@@ -73,8 +66,8 @@ function GeofenceForm({ geofenceId }: { geofenceId: string | undefined }): React
         onChange={(polygon) => updateValues({ polygon })}
       />
       <WatchedMembersField
-        members={activeMembers}
-        otherTeamsWatchedCount={difference(savedWatchedIds, getIds(members)).length}
+        members={members}
+        otherTeamsWatchedCount={otherTeamsWatchedCount}
         value={values.watchedUserIds}
         onChange={(watchedUserIds) => updateValues({ watchedUserIds })}
       />

@@ -56,7 +56,7 @@ export const messages = defineMessages({
   noTeamsHint: {
     en: 'Ask an admin to make you a team’s manager.',
     fr: 'Demandez à un administrateur de vous confier une équipe.',
-    es: 'Pida a un administrador que te asigne un equipo.',
+    es: 'Pida a un administrador que le asigne un equipo.',
     ar: 'اطلب من المسؤول تعيينك مديرًا لفريق.',
   },
 });

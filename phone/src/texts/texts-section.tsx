@@ -1,7 +1,5 @@
-import { useRecords } from '@safety/client/react/record-hooks';
-import { useCanText } from '@safety/client/texts/hooks';
+import { useEmergencyConversation } from '@safety/client/texts/hooks';
 import type { Emergency } from '@safety/core/emergencies/records';
-import { canTextSubject, findAddresseeId, listEmergencyTexts } from '@safety/core/texts/conversations';
 import { textMessages } from '@safety/core/texts/messages';
 import type { ReactNode } from 'react';
 import { useTranslate } from '../ui/locale';
@@ -14,7 +12,7 @@ interface SectionProps {
 
 export function TextsSection({ emergency }: SectionProps): ReactNode {
   const t = useTranslate();
-  const texts = listEmergencyTexts(useRecords('text'), emergency);
+  const { texts } = useEmergencyConversation(emergency);
   if (texts.length === 0) return null;
   return (
     <Section title={t(textMessages.texts)}>
@@ -24,7 +22,6 @@ export function TextsSection({ emergency }: SectionProps): ReactNode {
 }
 
 export function TextSubjectButton({ emergency }: SectionProps): ReactNode {
-  const texts = listEmergencyTexts(useRecords('text'), emergency);
-  const canText = useCanText(findAddresseeId(emergency, texts)) && canTextSubject(emergency, texts);
+  const { canText } = useEmergencyConversation(emergency);
   return canText && <SendTextButton target={{ emergencyId: emergency.id }} />;
 }

@@ -1,12 +1,10 @@
-import { useDuressWarning } from '@safety/client/emergencies/hooks';
-import { useRecords } from '@safety/client/react/record-hooks';
 import { usePendingWrites } from '@safety/client/react/session-hooks';
-import { useCanText, useTextThreads } from '@safety/client/texts/hooks';
+import { useTextThreads, useThreadConversation } from '@safety/client/texts/hooks';
 import { emergencyAlertMessages } from '@safety/core/emergencies/alert-messages';
 import { handlingMessages } from '@safety/core/emergencies/handling-messages';
 import { KIND_NAMES } from '@safety/core/emergencies/messages';
 import { inboxCommands } from '@safety/core/texts/commands';
-import { formatThreadTitle, isDialable, listThreadTexts } from '@safety/core/texts/conversations';
+import { formatThreadTitle, isDialable } from '@safety/core/texts/conversations';
 import { textMessages } from '@safety/core/texts/messages';
 import type { TextThread } from '@safety/core/texts/records';
 import Phone from 'lucide-react-native/icons/phone';
@@ -40,10 +38,8 @@ function ThreadDetail({ thread }: { thread: TextThread }): ReactNode {
   const t = useTranslate();
   const send = useSend();
   const { startCall } = useExternalApps();
-  const { id, userId, number, readBy, textCount, ladderStartedAt } = thread;
-  const texts = listThreadTexts(useRecords('text'), thread);
-  const canText = useCanText(userId) && isDialable(number);
-  const isUnderDuress = useDuressWarning(userId ?? '') !== undefined;
+  const { id, number, readBy, textCount, ladderStartedAt } = thread;
+  const { texts, canText, isUnderDuress } = useThreadConversation(thread);
   const isReadUnsent = usePendingWrites(id).length > 0;
   const footer = !readBy && (
     <Button

@@ -2,24 +2,19 @@ import { useSession } from '@safety/client/react/session-hooks';
 import { appendWaypoint, setWaypointTime, type Stop } from '@safety/core/journeys/draft';
 import { MAX_WAYPOINTS, type WaypointInput } from '@safety/core/journeys/plan';
 import { hasPosition } from '@safety/core/journeys/route';
-import { DAY_MS } from '@safety/core/time';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDevice } from '../../shell/hooks';
+import { FutureTimeField } from '../../shell/future-time-field';
 import { Button, IconButton } from '../../ui/button';
-import { useFormatter, useTranslate } from '../../ui/locale';
-import { PickerField } from '../../ui/picker-field';
+import { useTranslate } from '../../ui/locale';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { messages as journeyMessages } from '../messages';
 import { messages } from './messages';
 import { StopSheet } from './stop-sheet';
-
-const MAX_DAYS_AHEAD = 365;
 
 interface WaypointsFieldProps {
   value: WaypointInput[];
@@ -43,7 +38,7 @@ export function WaypointsField({ value, error, onChange }: WaypointsFieldProps):
       {value.map(({ name, dueAt }, index) => (
         <View key={index} style={styles.row}>
           <View style={styles.time}>
-            <TimeField
+            <FutureTimeField
               label={t(index === 0 ? messages.leaveAt : messages.reachAt, { name })}
               value={dueAt}
               onChange={(changedAt) => onChange(setWaypointTime(value, index, changedAt))}
@@ -73,37 +68,6 @@ export function WaypointsField({ value, error, onChange }: WaypointsFieldProps):
         />
       )}
     </Section>
-  );
-}
-
-interface TimeFieldProps {
-  label: string;
-  value: string;
-  onChange: (timestamp: string) => void;
-}
-
-function TimeField({ label, value, onChange }: TimeFieldProps): ReactNode {
-  const { formatDateTime } = useFormatter();
-  const { DateTimePicker } = useDevice();
-  const session = useSession();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <PickerField
-      label={label}
-      text={formatDateTime(value)}
-      icon={CalendarClock}
-      onPress={() => setIsOpen(!isOpen)}
-    >
-      {isOpen && (
-        <DateTimePicker
-          value={new Date(value)}
-          maximumValue={new Date(session.getServerTime() + MAX_DAYS_AHEAD * DAY_MS)}
-          accessibilityLabel={label}
-          onChange={(date) => onChange(date.toISOString())}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </PickerField>
   );
 }
 

@@ -2,26 +2,19 @@ import { useOrg } from '@safety/client/react/record-hooks';
 import { useSession } from '@safety/client/react/session-hooks';
 import { sendMessages } from '@safety/core/musters/send-messages';
 import { DAY_MS, toTimestamp } from '@safety/core/time';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { useState, type ReactNode } from 'react';
-import { useDevice } from '../../shell/hooks';
+import type { ReactNode } from 'react';
+import { FutureTimeField } from '../../shell/future-time-field';
 import { SwitchRow } from '../../ui/choice-rows';
-import { useFormatter, useTranslate } from '../../ui/locale';
-import { PickerField } from '../../ui/picker-field';
+import { useTranslate } from '../../ui/locale';
 import { RowGroup } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { messages } from '../messages';
 import type { DraftFieldProps } from './draft-props';
 
-const MAX_PICKABLE_DURATION_MS = 366 * DAY_MS;
-
 export function NoticeFields({ draft: { urgent, expiresAt }, errors, onChange }: DraftFieldProps): ReactNode {
   const t = useTranslate();
-  const { formatDateTime } = useFormatter();
-  const { DateTimePicker } = useDevice();
   const session = useSession();
   const { hasSmsGateway } = useOrg();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <Stack>
       <RowGroup>
@@ -41,23 +34,12 @@ export function NoticeFields({ draft: { urgent, expiresAt }, errors, onChange }:
         />
       </RowGroup>
       {expiresAt && (
-        <PickerField
+        <FutureTimeField
           label={t(messages.expiry)}
-          text={formatDateTime(expiresAt)}
-          icon={CalendarClock}
+          value={expiresAt}
           error={errors.expiresAt}
-          onPress={() => setIsPickerOpen(!isPickerOpen)}
-        >
-          {isPickerOpen && (
-            <DateTimePicker
-              value={new Date(expiresAt)}
-              maximumValue={new Date(session.getServerTime() + MAX_PICKABLE_DURATION_MS)}
-              accessibilityLabel={t(messages.expiry)}
-              onChange={(date) => onChange({ expiresAt: date.toISOString() })}
-              onClose={() => setIsPickerOpen(false)}
-            />
-          )}
-        </PickerField>
+          onChange={(timestamp) => onChange({ expiresAt: timestamp })}
+        />
       )}
     </Stack>
   );
