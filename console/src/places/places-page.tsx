@@ -131,7 +131,12 @@ export function PlacesPage(): ReactNode {
   });
 
   return (
-    <Page title="Places" description="Everyone sees these on their map." actions={addButtons} width="full">
+    <Page
+      title="Places"
+      description="Everyone sees these on their map, unless a place is limited to some teams."
+      actions={addButtons}
+      width="full"
+    >
       <Columns>
         <Panel isFlush>
           <DataTable

@@ -51,10 +51,10 @@ export const alertChoiceNames = defineMessages({
 /** What a manager reads while editing a place. */
 export const editorMessages = defineMessages({
   poiPurpose: {
-    en: 'A site, office or hazard on everyone’s map.',
-    fr: 'Un site, un bureau ou un danger sur la carte de tous.',
-    es: 'Un sitio, oficina o peligro en el mapa de todos.',
-    ar: 'موقع عمل أو مكتب أو خطر على خريطة الجميع.',
+    en: 'A site, office or hazard on the map.',
+    fr: 'Un site, un bureau ou un danger sur la carte.',
+    es: 'Un sitio, oficina o peligro en el mapa.',
+    ar: 'موقع عمل أو مكتب أو خطر على الخريطة.',
   },
   assemblyPointPurpose: {
     en: 'Where people gather during a muster.',

@@ -24,10 +24,10 @@ export const messages = defineMessages({
     ar: 'لا توجد أماكن بعد',
   },
   noPlacesHint: {
-    en: 'Mark your sites, hazards and assembly points, or draw a geofence. Everyone sees them on the map.',
-    fr: 'Indiquez vos sites, dangers et points de rassemblement, ou tracez une zone surveillée. Tout le monde les voit sur la carte.',
-    es: 'Marque sus sitios, peligros y puntos de encuentro, o dibuje una geocerca. Todos los verán en el mapa.',
-    ar: 'حدّد مواقع العمل والمخاطر ونقاط التجمع، أو ارسم نطاقًا جغرافيًا. يراها الجميع على الخريطة.',
+    en: 'Mark your sites, hazards and assembly points, or draw a geofence.',
+    fr: 'Indiquez vos sites, dangers et points de rassemblement, ou tracez une zone surveillée.',
+    es: 'Marque sus sitios, peligros y puntos de encuentro, o dibuje una geocerca.',
+    ar: 'حدّد مواقع العمل والمخاطر ونقاط التجمع، أو ارسم نطاقًا جغرافيًا.',
   },
   watchedCount: {
     en: '{count, plural, =0 {Watches nobody} one {Watches # member} other {Watches # members}}',
@@ -41,10 +41,10 @@ export const messages = defineMessages({
   type: { en: 'Type', fr: 'Type', es: 'Tipo', ar: 'النوع' },
   note: { en: 'Note', fr: 'Note', es: 'Nota', ar: 'ملاحظة' },
   noteHint: {
-    en: 'Optional. Everyone in your organization can read it.',
-    fr: 'Facultatif. Toute votre organisation peut la lire.',
-    es: 'Opcional. Toda su organización puede leerla.',
-    ar: 'اختيارية. يمكن لكل من في مؤسستك قراءتها.',
+    en: 'Optional. Everyone who gets this place can read it.',
+    fr: 'Facultatif. Tous ceux qui reçoivent ce lieu peuvent la lire.',
+    es: 'Opcional. Quien reciba este lugar puede leerla.',
+    ar: 'اختيارية. يمكن لكل من يصله هذا المكان قراءتها.',
   },
   location: { en: 'Location', fr: 'Emplacement', es: 'Ubicación', ar: 'الموقع' },
   locationHint: {
