@@ -10,7 +10,7 @@ import Route from 'lucide-react-native/icons/route';
 import Timer from 'lucide-react-native/icons/timer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOpenRoute } from '../shell/navigation';
 import { Annunciator } from '../ui/annunciator';
@@ -41,7 +41,12 @@ interface MemberRowProps {
   isPresenceLoaded: boolean;
 }
 
-export function MemberRow({ status, now, isPresenceLoaded }: MemberRowProps): ReactNode {
+// Memoized, because the Team tab renders on each tick of its clock even while a board covers it.
+export const MemberRow = memo(function MemberRow({
+  status,
+  now,
+  isPresenceLoaded,
+}: MemberRowProps): ReactNode {
   const t = useTranslate();
   const openRoute = useOpenRoute();
   const { user, concerns, openEmergency } = status;
@@ -83,7 +88,7 @@ export function MemberRow({ status, now, isPresenceLoaded }: MemberRowProps): Re
       </Row>
     </View>
   );
-}
+});
 
 function MemberDetails({ status, ...context }: MemberRowProps): ReactNode {
   const details = listMemberDetails(status, context, useTranslate(), useFormatter());
