@@ -20,7 +20,10 @@ function MapExposure(): null {
 /** Calls `onDrawn` whenever the map has drawn everything in view. */
 function DrawListener({ onDrawn }: { onDrawn: () => void }): null {
   const { current: map } = useMap();
-  useEffect(() => map?.on('idle', onDrawn).unsubscribe, [map, onDrawn]);
+  useEffect(() => {
+    const subscription = map?.on('idle', onDrawn);
+    return () => subscription?.unsubscribe();
+  }, [map, onDrawn]);
   return null;
 }
 
