@@ -1,9 +1,9 @@
 export const GEOGRAPHY_FILES = {
   /** A polygon grid whose ids are encoded country codes. */
   countryGrid: 'country-grid.bin',
-  /** A KDBush index. */
+  /** A point index whose ids are indexes of `towns`. */
   townIndex: 'town-index.bin',
-  /** A packed list of `PackedTown` as JSON, in the order in which they were added to the index. */
+  /** A packed list of `PackedTown` as JSON. */
   towns: 'towns.bin',
 };
 

@@ -1,20 +1,17 @@
 import { localitySchema, type Locality, type Point } from '@safety/core/geography/position';
-import { memoize, once, round } from 'es-toolkit';
-import { around, distance } from 'geokdbush';
+import { once, round } from 'es-toolkit';
+import { distance } from 'geokdbush';
 import { getGreatCircleBearing } from 'geolib';
-import KDBush from 'kdbush';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { getDatasetDirectory } from '../server-directory';
 import { StartupError } from '../startup-error';
 import { decodeCountryCode, GEOGRAPHY_FILES, type PackedTown } from './data-files';
 import { getPackedItem } from './packed-list';
+import { findNearestId } from './point-index';
 import { findPolygonId } from './polygon-grid';
 
-const MAX_TOWN_DISTANCE_KM = 500;
-const CELL_SIZE_DEGREES = 3;
-/** No point of a cell is further than this from its center. */
-const CELL_RADIUS_KM = 240;
+const MAX_TOWN_DISTANCE_M = 500_000;
 const DIRECTIONS = localitySchema.shape.direction.options;
 
 /** Called at start-up, so that no request waits for the disk. */
@@ -25,7 +22,7 @@ export const loadGeography = once(() => {
   }
   return {
     countryGrid: readFileSync(join(directory, GEOGRAPHY_FILES.countryGrid)),
-    townIndex: KDBush.from(readFileSync(join(directory, GEOGRAPHY_FILES.townIndex)).buffer),
+    townIndex: new Float32Array(readFileSync(join(directory, GEOGRAPHY_FILES.townIndex)).buffer),
     towns: readFileSync(join(directory, GEOGRAPHY_FILES.towns)),
   };
 });
@@ -36,23 +33,16 @@ export function findCountryCode(point: Point): string | null {
   return id === null ? null : decodeCountryCode(id);
 }
 
-/** Memoized, because a search that finds nothing takes five times as long as one on land. */
-const isCellInTownRange = memoize(
-  ({ lat, lng }: Point) =>
-    around(loadGeography().townIndex, lng, lat, 1, MAX_TOWN_DISTANCE_KM + CELL_RADIUS_KM).length > 0,
-  { getCacheKey: ({ lat, lng }: Point) => lat * 1000 + lng },
-);
+export function readTown(index: number): PackedTown {
+  return JSON.parse(getPackedItem(loadGeography().towns, index).toString()) as PackedTown;
+}
 
-const roundToCell = (degrees: number): number => Math.round(degrees / CELL_SIZE_DEGREES) * CELL_SIZE_DEGREES;
-
-/** Null if no town lies within `MAX_TOWN_DISTANCE_KM`. */
+/** Null if no town lies within `MAX_TOWN_DISTANCE_M`. */
 export function findLocality({ lat, lng }: Point): Locality | null {
-  if (!isCellInTownRange({ lat: roundToCell(lat), lng: roundToCell(lng) })) return null;
-  const { townIndex, towns } = loadGeography();
-  const [index] = around(townIndex, lng, lat, 1, MAX_TOWN_DISTANCE_KM);
-  if (index === undefined) return null;
-  const [town, townLat, townLng] = JSON.parse(getPackedItem(towns, index).toString()) as PackedTown;
-  const bearing = getGreatCircleBearing({ lat: townLat, lng: townLng }, { lat, lng });
+  const index = findNearestId(loadGeography().townIndex, { lat, lng }, MAX_TOWN_DISTANCE_M);
+  if (index === null) return null;
+  const [town, townLat, townLng] = readTown(index);
+  const bearing = getGreatCircleBearing([townLng, townLat], [lng, lat]);
   return {
     town,
     distanceKm: round(distance(townLng, townLat, lng, lat), 1),

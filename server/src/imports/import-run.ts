@@ -68,22 +68,24 @@ export class ImportRun {
     let chunkStartFraction = 0;
     let pendingWrite = Promise.resolve();
     try {
-      for await (const entry of importer.readEntries(file, context)) {
-        if (!('item' in entry)) this.#builder.addEntry(entry);
-        else if (this.#admitItem(importer, entry)) chunk.push(entry);
+      for await (const entries of importer.readEntries(file, context)) {
+        for (const entry of entries) {
+          if (!('item' in entry)) this.#builder.addEntry(entry);
+          else if (this.#admitItem(importer, entry)) chunk.push(entry);
 
-        const chunkBytes = (file.readFraction - chunkStartFraction) * file.size;
-        if (chunk.length < (importer.chunkSize ?? DEFAULT_CHUNK_SIZE) && chunkBytes < MAX_CHUNK_BYTES)
-          continue;
-        await pendingWrite;
-        file.signal?.throwIfAborted();
-        chunkStartFraction = file.readFraction;
-        await new Promise<void>((resolve) => {
-          // Reading resumes once the statements are sent; any earlier, it would only delay them.
-          pendingWrite = this.#writeChunk(importer, chunk.splice(0), () => setImmediate(resolve));
-          // A failure is thrown where `pendingWrite` is awaited.
-          pendingWrite.then(resolve, resolve);
-        });
+          const chunkBytes = (file.readFraction - chunkStartFraction) * file.size;
+          if (chunk.length < (importer.chunkSize ?? DEFAULT_CHUNK_SIZE) && chunkBytes < MAX_CHUNK_BYTES)
+            continue;
+          await pendingWrite;
+          file.signal?.throwIfAborted();
+          chunkStartFraction = file.readFraction;
+          await new Promise<void>((resolve) => {
+            // Reading resumes once the statements are sent; any earlier, it would only delay them.
+            pendingWrite = this.#writeChunk(importer, chunk.splice(0), () => setImmediate(resolve));
+            // A failure is thrown where `pendingWrite` is awaited.
+            pendingWrite.then(resolve, resolve);
+          });
+        }
       }
     } finally {
       await pendingWrite;

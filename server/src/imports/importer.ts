@@ -22,8 +22,8 @@ export interface Importer<Item = unknown> {
   /** Items per transaction, if they take longer to write than incidents. */
   chunkSize?: number;
   maxItemCount?: number;
-  /** Runs outside the organization's lock. Throws a `Problem` to refuse the whole file. */
-  readEntries(file: ImportFile, context: ImportContext): AsyncIterable<ImportEntry<Item>>;
+  /** Yields batches of any size, outside the organization's lock. Throws a `Problem` to refuse the whole file. */
+  readEntries(file: ImportFile, context: ImportContext): AsyncIterable<ImportEntry<Item>[]>;
   /** Plans one chunk. It may be rerun, and must not throw a `Problem`. */
   planItems(tx: ReadTransaction, items: Item[], context: ImportContext): Promise<ImportPlan>;
   /** The preview's cells, by column heading. */

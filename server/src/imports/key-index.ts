@@ -13,6 +13,12 @@ function findOffset(words: Uint32Array, high: number, low: number): number {
   return offset;
 }
 
+function writeSlot(words: Uint32Array, offset: number, high: number, low: number, row: number): void {
+  words[offset] = high;
+  words[offset + 1] = low;
+  words[offset + 2] = row;
+}
+
 /**
  * The row in which each key first occurred. An open-addressing table of 64-bit hashes,
  * because a `Map` of a million keys would take over 100 MB. This takes 25 MB.
@@ -29,7 +35,7 @@ export class KeyIndex {
     const offset = findOffset(this.#words, high, low);
     const earlierRow = this.#words[offset + 2];
     if (earlierRow) return earlierRow;
-    this.#words.set([high, low, row], offset);
+    writeSlot(this.#words, offset, high, low, row);
     this.#keyCount += 1;
     if (this.#keyCount * WORDS_PER_SLOT > this.#words.length * MAX_LOAD_FACTOR) this.#doubleCapacity();
     return null;
@@ -41,7 +47,7 @@ export class KeyIndex {
       const high = this.#words[offset] ?? 0;
       const low = this.#words[offset + 1] ?? 0;
       const row = this.#words[offset + 2];
-      if (row) words.set([high, low, row], findOffset(words, high, low));
+      if (row) writeSlot(words, findOffset(words, high, low), high, low, row);
     }
     this.#words = words;
   }

@@ -1,18 +1,31 @@
 import { describeExcessRows, formatMegabytes, IMPORT_LIMITS } from '@safety/core/imports/limits';
 import { Problem } from '@safety/core/problem';
-import { CsvError, parse } from 'csv-parse';
+import { parse, type CsvError } from 'csv-parse';
 import { noop } from 'es-toolkit';
 import { pipeline } from 'node:stream';
 import type { ImportFile } from '../files/import-file';
 import type { Sheet, SheetRow } from './sheet';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+/** A batch is processed without a pause, and one block can hold thousands of short rows. */
+const MAX_BATCH_SIZE = 100;
+
+type CsvRecord = string[] | CsvError;
 
 function createRowSizeProblem(rowName: string): Problem {
   return new Problem('too_large', `${rowName} is larger than ${formatMegabytes(IMPORT_LIMITS.rowBytes)}.`);
 }
 
-async function* readCsvRows(file: ImportFile, delimiter: string): AsyncGenerator<SheetRow> {
+function createParseProblem({ code }: CsvError, rowNumber: number): Problem {
+  return code === 'CSV_MAX_RECORD_SIZE'
+    ? createRowSizeProblem(`Row ${rowNumber} has an unclosed quotation mark, or`)
+    : new Problem(
+        'invalid',
+        `Row ${rowNumber} has a quotation mark that is never closed. The file may be incomplete.`,
+      );
+}
+
+async function* readCsvRows(file: ImportFile, delimiter: string): AsyncGenerator<SheetRow[]> {
   const parser = parse({
     delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
@@ -26,17 +39,17 @@ async function* readCsvRows(file: ImportFile, delimiter: string): AsyncGenerator
     on_skip: (error) => void parser.push(error),
   });
   let number = 0;
-  for await (const cells of pipeline(file.readBlocks(), parser, noop) as AsyncIterable<string[] | CsvError>) {
-    number += 1;
+  for await (const firstRecord of pipeline(file.readBlocks(), parser, noop) as AsyncIterable<CsvRecord>) {
+    const rows: SheetRow[] = [];
+    let record: CsvRecord | null = firstRecord;
+    while (Array.isArray(record)) {
+      number += 1;
+      rows.push({ number, cells: record });
+      record = rows.length < MAX_BATCH_SIZE ? (parser.read() as CsvRecord | null) : null;
+    }
     if (number > IMPORT_LIMITS.rows) throw new Problem('too_large', describeExcessRows(IMPORT_LIMITS.rows));
-    if (!(cells instanceof CsvError)) yield { number, cells };
-    else if (cells.code === 'CSV_MAX_RECORD_SIZE')
-      throw createRowSizeProblem(`Row ${number} has an unclosed quotation mark, or`);
-    else
-      throw new Problem(
-        'invalid',
-        `Row ${number} has a quotation mark that is never closed. The file may be incomplete.`,
-      );
+    yield rows;
+    if (record) throw createParseProblem(record, number + 1);
   }
 }
 

@@ -1,6 +1,8 @@
 import { IMPORT_LIMITS } from '@safety/core/imports/limits';
 import type { RejectedRow } from '@safety/core/imports/report';
 import { Problem } from '@safety/core/problem';
+import type { ImportEntry } from '../import-entry';
+import { createEntry } from '../row-error';
 import { isWords } from '../values/text';
 import { isDataRow, type Table } from './find-table';
 import type { SheetRow } from './sheet';
@@ -21,14 +23,31 @@ function findRowFault({ sheet, columns }: Table, { cells }: SheetRow): string | 
     : null;
 }
 
-/** The rows below the header. Each call reads the file again. */
-export async function* readDataRows(table: Table): AsyncGenerator<SheetRow | RejectedRow> {
+/** The rows below the header, in batches. Each call reads the file again. */
+export async function* readDataRows(table: Table): AsyncGenerator<(SheetRow | RejectedRow)[]> {
   let hasRows = false;
-  for await (const row of table.sheet.readRows()) {
-    if (!isDataRow(table, row)) continue;
-    hasRows = true;
-    const reason = findRowFault(table, row);
-    yield reason ? { row: row.number, reason } : row;
+  for await (const rows of table.sheet.readRows()) {
+    const dataRows = rows.filter((row) => isDataRow(table, row));
+    hasRows ||= dataRows.length > 0;
+    yield dataRows.map((row) => {
+      const reason = findRowFault(table, row);
+      return reason ? { row: row.number, reason } : row;
+    });
   }
   if (!hasRows) throw new Problem('invalid', 'The file has no rows below its header.');
+}
+
+export async function* readValidRows(table: Table): AsyncGenerator<SheetRow> {
+  for await (const rows of readDataRows(table)) yield* rows.filter((row) => 'cells' in row);
+}
+
+/** One entry for each data row. `readItem` may throw a `RowError`, or add to the row's notes. */
+export async function* readRowEntries<Item>(
+  table: Table,
+  readItem: (cells: string[], notes: string[]) => Item,
+): AsyncGenerator<ImportEntry<Item>[]> {
+  for await (const rows of readDataRows(table))
+    yield rows.map((row) =>
+      'reason' in row ? row : createEntry(row.number, (notes) => readItem(row.cells, notes)),
+    );
 }

@@ -51,11 +51,15 @@ export function isDataRow({ headerRows }: TableCandidate, row: SheetRow): boolea
   return !isHeader && !isBlankRow(row);
 }
 
+async function* readSingleRows(sheet: Sheet): AsyncGenerator<SheetRow> {
+  for await (const rows of sheet.readRows()) yield* rows;
+}
+
 async function readFirstRows(sheet: Sheet, rowCount: number): Promise<SheetRow[]> {
   const rows: SheetRow[] = [];
   let textLength = 0;
   try {
-    for await (const row of sheet.readRows()) {
+    for await (const row of readSingleRows(sheet)) {
       if (!isBlankRow(row)) rows.push(row);
       textLength += sumBy(row.cells, ({ length }) => length + 1);
       if (rows.length === rowCount || (rows.length > 0 && textLength > MAX_SAMPLE_LENGTH)) break;
@@ -127,8 +131,8 @@ export async function* readTableEntries<Item>(
   file: ImportFile,
   fields: Field[],
   options: ImportOptions,
-  readEntries: (table: Table) => AsyncIterable<ImportEntry<Item>>,
-): AsyncGenerator<ImportEntry<Item>> {
+  readEntries: (table: Table) => AsyncIterable<ImportEntry<Item>[]>,
+): AsyncGenerator<ImportEntry<Item>[]> {
   const syntax = await file.detectSyntax();
   if (syntax === 'xls')
     throw new Problem(
@@ -138,14 +142,11 @@ export async function* readTableEntries<Item>(
   if (syntax === 'xml')
     throw new Problem('unsupported_media', 'The file is XML or HTML, not a table. Save it as xlsx or CSV.');
 
-  async function* readSheets(sheets: Sheet[]): AsyncGenerator<ImportEntry<Item>> {
+  async function* readSheets(sheets: Sheet[]): AsyncGenerator<ImportEntry<Item>[]> {
     const table = await findTable(sheets, fields, options);
     const [worksheet = '', ...otherWorksheets] = table.worksheets.map(quoteValue);
-    if (otherWorksheets.length > 0)
-      yield {
-        row: null,
-        note: `Only the worksheet ${worksheet} is read. Import the others one at a time: ${otherWorksheets.join(', ')}.`,
-      };
+    const note = `Only the worksheet ${worksheet} is read. Import the others one at a time: ${otherWorksheets.join(', ')}.`;
+    if (otherWorksheets.length > 0) yield [{ row: null, note }];
     yield* readEntries(table);
   }
 

@@ -31,11 +31,11 @@ export async function openGeoJsonSheet(file: ImportFile): Promise<Sheet> {
     syntax: 'GeoJSON',
     async *readRows() {
       let number = 0;
-      yield { number, cells: headers };
+      yield [{ number, cells: headers }];
       for await (const feature of readGeoJsonFeatures(file, FEATURE_LIMITS)) {
         const values = getValuesByHeader(feature);
         number += 1;
-        yield { number, cells: headers.map((header) => formatProperty(values.get(header))) };
+        yield [{ number, cells: headers.map((header) => formatProperty(values.get(header))) }];
       }
     },
   };

@@ -11,6 +11,6 @@ export interface SheetRow {
 export interface Sheet {
   syntax: 'CSV' | 'xlsx' | 'GeoJSON';
   worksheet?: string;
-  /** Starts from the first row on each call. */
-  readRows(): AsyncIterable<SheetRow>;
+  /** Starts from the first row on each call. Rows come in batches, because awaiting each would slow a large file. */
+  readRows(): AsyncIterable<SheetRow[]>;
 }

@@ -101,7 +101,7 @@ async function* readWorksheetRows(
   archive: Archive,
   path: string,
   workbook: Workbook,
-): AsyncGenerator<SheetRow> {
+): AsyncGenerator<SheetRow[]> {
   let number = 0;
   for await (const row of readXmlElements(archive.readBlocks(path), { names: ['row'] })) {
     number = Math.max(number + 1, Number.parseInt(row.attributes.r?.slice(0, 9) ?? '') || 0);
@@ -113,7 +113,7 @@ async function* readWorksheetRows(
       const text = readCell(cell, workbook);
       if (text !== '') cells[Math.min(index, IMPORT_LIMITS.columns)] = text;
     }
-    yield { number, cells: Array.from(cells, (text) => text ?? '') };
+    yield [{ number, cells: Array.from(cells, (text) => text ?? '') }];
   }
 }
 

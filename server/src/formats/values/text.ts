@@ -1,6 +1,8 @@
 import { replaceUnstorableCharacters } from '@safety/core/fields';
 
 const PLACEHOLDER = /^(?:|-+|\?|\[\]|\{\}|n\/?a|none|null|unknown|no information.*|not applicable)$/i;
+/** White space other than a single space. */
+const IRREGULAR_SPACE = /\s{2,}|[^\S ]/g;
 
 /** Trims a cell, drops the NUL padding of fixed-width exports, and makes the text storable. */
 export function cleanCell(text: string): string {
@@ -9,7 +11,7 @@ export function cleanCell(text: string): string {
 
 /** A name on one line, with accents composed however the file stored them. */
 export function cleanName(text: string): string {
-  return cleanCell(text).normalize().replace(/\s+/g, ' ');
+  return cleanCell(text).normalize().replace(IRREGULAR_SPACE, ' ');
 }
 
 /** Lowercases and removes accents. */

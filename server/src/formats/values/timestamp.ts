@@ -26,6 +26,7 @@ const MAX_DATE_LENGTH = 80;
 const MIDNIGHT: TimeOfDay = { hour: 0, minute: 0, second: 0, millisecond: 0, offsetMinutes: null };
 
 const SERIAL_NUMBER = /^(?:\d{5}(?:[.,]\d+)?|0[.,]\d{3,})$/;
+const STORED_TIMESTAMP = /^\d{4}-\d\d-(\d\d)T\d\d:\d\d:\d\d\.\d{3}Z$/;
 const UNIX_TIME = /^(?:\d{10}|\d{13})$/;
 const TIME_START = /(?:^|(?<=\d)T|,? (?:at |à )?)(?=\d{1,2}(?::\d\d|h| ?[ap]\.?m\b))/i;
 const TIME_OF_DAY =
@@ -90,8 +91,11 @@ function toEpochTime({ year, month, day }: CalendarDate, timeOfDay: TimeOfDay, t
 
 /** The largest files come from other programs, which often write times in the form that we store. */
 function isPastTimestamp(text: string, now: number): boolean {
-  const time = text.endsWith('Z') ? Date.parse(text) : NaN;
-  return time >= MIN_TIME && time <= now && toTimestamp(time) === text;
+  const day = STORED_TIMESTAMP.exec(text)?.[1];
+  if (day === undefined) return false;
+  const date = new Date(text);
+  // `Date` moves 30 February to March.
+  return date.getTime() >= MIN_TIME && date.getTime() <= now && date.getUTCDate() === Number(day);
 }
 
 /** Reads the time of a past event from a date cell and an optional time cell. Assumptions are added to `notes`. */

@@ -92,7 +92,7 @@ interface NamedTable<Name extends string> {
 export async function* recallMapping<Name extends string>(
   { kind, fileName, table, fields }: NamedTable<Name>,
   context: ImportContext,
-): AsyncGenerator<ImportEntry<never>, FieldMapping<Name>> {
+): AsyncGenerator<ImportEntry<never>[], FieldMapping<Name>> {
   const source = { sourceName: formatSheetName(fileName, table.worksheets), fields, columns: table.columns };
   const { options, entries } = recallOptions(
     context.options,
@@ -100,8 +100,7 @@ export async function* recallMapping<Name extends string>(
     source,
   );
   const mapping = new FieldMapping(table, fields, options.columns);
-  yield { mapping: mapping.describeMapping() };
-  yield* entries;
+  yield [{ mapping: mapping.describeMapping() }, ...entries];
   mapping.assertUnambiguous();
   return mapping;
 }

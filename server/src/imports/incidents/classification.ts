@@ -1,5 +1,6 @@
 import { severityNames } from '@safety/core/incidents/messages';
 import { SEVERITIES, type InvolvedParty, type Severity } from '@safety/core/incidents/records';
+import { LRUCache } from 'lru-cache';
 import type { DefaultCategoryKey } from '../../incidents/categories';
 import { quoteValue, RowError } from '../../formats/row-error';
 import { parseDecimal } from '../../formats/values/numbers';
@@ -69,24 +70,42 @@ const SEVERITY_RULES: KeywordRules<Severity> = [
 ];
 
 const MAX_CLASSIFIED_LENGTH = 500;
+const MAX_MEMOIZED_TEXTS = 100;
 
 function matchKeywords<Value>(rules: KeywordRules<Value>, text: string): Value | undefined {
-  const foldedText = getNameKey(text.slice(0, MAX_CLASSIFIED_LENGTH).replaceAll('_', ' '));
+  const foldedText = getNameKey(text.replaceAll('_', ' '));
   return rules.find(([, pattern]) => pattern.test(foldedText))?.[0];
 }
 
-export const classifyCategory = (text: string): DefaultCategoryKey | undefined =>
-  matchKeywords(CATEGORY_RULES, text);
+/** A file's rows repeat a few texts, and classifying one tries many patterns. */
+function memoizeByText<Value>(classify: (text: string) => Value): (text: string) => Value {
+  const cache = new LRUCache<string, { value: Value }>({ max: MAX_MEMOIZED_TEXTS });
+  return (fullText) => {
+    const text = fullText.slice(0, MAX_CLASSIFIED_LENGTH);
+    const cached = cache.get(text);
+    if (cached) return cached.value;
+    const value = classify(text);
+    cache.set(text, { value });
+    return value;
+  };
+}
 
-export const classifyParty = (text: string): InvolvedParty | undefined => matchKeywords(PARTY_RULES, text);
+export const classifyCategory = memoizeByText((text) => matchKeywords(CATEGORY_RULES, text));
+
+export const classifyParty = memoizeByText((text) => matchKeywords(PARTY_RULES, text));
+
+const classifySeverity = memoizeByText((text) => {
+  const number = parseDecimal(/^(?:level )?(\d)(?:[-–:.( ]+\p{L}|$)/iu.exec(text)?.[1] ?? text);
+  return (
+    SEVERITIES.find((level) => level === number) ??
+    SEVERITIES_BY_OWN_NAME.get(removeGenderEnding(text)) ??
+    matchKeywords(SEVERITY_RULES, text)
+  );
+});
 
 /** Reads "4", "4.0", "4 - High", "High", or one of our own names in any of our languages. */
 export function parseSeverity(text: string): Severity {
-  const number = parseDecimal(/^(?:level )?(\d)(?:[-–:.( ]+\p{L}|$)/iu.exec(text)?.[1] ?? text);
-  const severity =
-    SEVERITIES.find((level) => level === number) ??
-    SEVERITIES_BY_OWN_NAME.get(removeGenderEnding(text.slice(0, MAX_CLASSIFIED_LENGTH))) ??
-    matchKeywords(SEVERITY_RULES, text);
+  const severity = classifySeverity(text);
   if (!severity)
     throw new RowError(
       `The severity ${quoteValue(text)} is neither 1 to 5 nor a word such as low, medium or high.`,

@@ -3,7 +3,7 @@ import { Problem } from '@safety/core/problem';
 import { IANAZone } from 'luxon';
 import type { ImportContext } from '../importer';
 import { quoteValue } from '../../formats/row-error';
-import { readDataRows } from '../../formats/sheets/data-rows';
+import { readValidRows } from '../../formats/sheets/data-rows';
 import type { FieldMapping } from '../../formats/sheets/field-mapping';
 import type { Table } from '../../formats/sheets/find-table';
 import { detectDateOrder } from '../../formats/values/calendar-date';
@@ -22,8 +22,7 @@ async function findTableOrder(
   earlierOrder: DateOrder | undefined,
 ): Promise<DateOrder> {
   const examples: Partial<Record<DateOrder | 'ambiguous', string>> = {};
-  for await (const row of readDataRows(table)) {
-    if ('reason' in row) continue;
+  for await (const row of readValidRows(table)) {
     const { date } = mapping.readValues(row.cells);
     const order = detectCellOrder(date);
     if (order) examples[order] ??= `${quoteValue(date)} in row ${row.number}`;

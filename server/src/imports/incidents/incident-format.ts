@@ -1,5 +1,4 @@
 import type { Category } from '@safety/core/incidents/records';
-import { compact } from 'es-toolkit';
 import { z } from 'zod';
 import type { Fields } from '../../formats/sheets/columns';
 import type { FieldMapping, RowValues } from '../../formats/sheets/field-mapping';
@@ -11,12 +10,12 @@ import type { ImportedIncident } from '../../incidents/imported/plan-incident';
 
 export const sourceUrlSchema = z.url({ protocol: /^https?$/ }).max(2000);
 
-export interface IncidentDetails
-  extends
-    Pick<ImportedIncident, 'title' | 'notes' | 'severity' | 'parties'>,
-    Partial<Omit<ImportedIncident, 'title' | 'notes' | 'severity' | 'parties' | 'categoryId'>> {
+export interface IncidentDetails extends Pick<ImportedIncident, 'title' | 'notes' | 'severity' | 'parties'> {
   category: Category;
   url?: string;
+  status?: ImportedIncident['status'];
+  /** What only our own export states. It overrides what would be derived, such as the id and the source. */
+  exportedFields?: Partial<ImportedIncident>;
 }
 
 export interface RowContext {
@@ -54,8 +53,12 @@ export function composeNotes(description: string, facts: Record<string, string>)
   const lines = Object.keys(facts)
     .filter((label) => omitPlaceholder(facts[label] ?? ''))
     .map((label) => `${label}: ${facts[label] ?? ''}`);
-  return compact([omitPlaceholder(description), lines.join('\n')]).join('\n\n');
+  return joinParagraphs(omitPlaceholder(description), lines.join('\n'));
 }
+
+/** Either may be empty. */
+export const joinParagraphs = (first: string, second: string): string =>
+  first && second ? `${first}\n\n${second}` : first || second;
 
 /** "Shooting in Goma", with the first of `places` that is known. */
 export function appendPlace(title: string, ...places: string[]): string {

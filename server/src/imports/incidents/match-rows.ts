@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { compact, groupBy, once, sumBy, uniq } from 'es-toolkit';
+import { compact, groupBy, once, partition, sumBy, uniq } from 'es-toolkit';
 import type { ImportEntry } from '../../formats/import-entry';
 import type { ImportContext } from '../importer';
 import { KeyIndex } from '../key-index';
@@ -9,6 +9,7 @@ import { getIncidentId, ID_SUFFIX_LENGTH, isSameRow } from './identity/row-ident
 import {
   findByIdPrefix,
   getIdPrefix,
+  hasImportedIncidents,
   MAX_INCIDENTS_PER_PREFIX,
   type StoredIncident,
 } from './identity/stored-incidents';
@@ -27,7 +28,7 @@ export interface MatchContext {
   /** If the id column has never changed, a row with an id needs no look-up. */
   trustsIds: boolean;
   /** Starts from the file's first row on each call. */
-  readEntries: () => AsyncIterable<Entry>;
+  readEntries: () => AsyncIterable<Entry[]>;
 }
 
 function isEqualToRow({ source }: StoredIncident, { identity }: IncidentItem): boolean {
@@ -64,8 +65,10 @@ class RowMatcher {
   /** The external ids that belong to a row. It takes a pass over the file, which most imports never need. */
   readonly #loadTakenIds = once(async () => {
     const index = new KeyIndex();
-    for await (const entry of this.match.readEntries())
-      if ('item' in entry) index.addKey(entry.item.identity.externalId, entry.row);
+    for await (const entries of this.match.readEntries()) {
+      for (const entry of entries)
+        if ('item' in entry) index.addKey(entry.item.identity.externalId, entry.row);
+    }
     return index;
   });
 
@@ -130,22 +133,23 @@ class RowMatcher {
 }
 
 /** The file's entries, in which a row that is already stored has the id of its incident. */
-export async function* readMatchedEntries(match: MatchContext): AsyncGenerator<Entry> {
+export async function* readMatchedEntries(match: MatchContext): AsyncGenerator<Entry[]> {
   const matcher = new RowMatcher(match);
+  const hasCandidates = await hasImportedIncidents(match.context);
+  const needsMatch = (entry: Entry): entry is ItemEntry =>
+    hasCandidates && 'item' in entry && !(match.trustsIds && entry.item.identity.key === null);
   const batch: ItemEntry[] = [];
   let textLength = 0;
-  for await (const entry of match.readEntries()) {
-    if (!('item' in entry) || (match.trustsIds && entry.item.identity.key === null)) {
-      yield entry;
-      continue;
-    }
-    batch.push(entry);
-    textLength += sumBy(entry.item.cells, ({ length }) => length);
+  for await (const entries of match.readEntries()) {
+    const [unmatchedEntries, otherEntries] = partition(entries, needsMatch);
+    yield otherEntries;
+    batch.push(...unmatchedEntries);
+    textLength += sumBy(unmatchedEntries, ({ item }) => sumBy(item.cells, ({ length }) => length));
     if (batch.length < BATCH_LIMITS.entryCount && textLength < BATCH_LIMITS.textLength) continue;
     await matcher.matchBatch(batch);
-    yield* batch.splice(0);
+    yield batch.splice(0);
     textLength = 0;
   }
   await matcher.matchBatch(batch);
-  yield* batch;
+  yield batch;
 }

@@ -1,6 +1,5 @@
 import type { Category } from '@safety/core/incidents/records';
 import { MAX_TITLE_LENGTH } from '@safety/core/incidents/reports';
-import { compact } from 'es-toolkit';
 import type { ImportEntry } from '../../formats/import-entry';
 import { createEntry, RowError } from '../../formats/row-error';
 import { readDataRows } from '../../formats/sheets/data-rows';
@@ -19,6 +18,7 @@ import { ownExportFormat } from './formats/own-export';
 import type { IncidentSheet } from './identity/readings';
 import { RepeatDetector } from './identity/repeat-detector';
 import { createRowIdentifier, getIncidentId, type RowIdentity } from './identity/row-identity';
+import { joinParagraphs } from './incident-format';
 import { checkPlausibility, readEvent } from './read-event';
 
 const MAX_EXTERNAL_ID_LENGTH = 200;
@@ -54,7 +54,7 @@ function fitTexts(incident: ImportedIncident, notes: string[]): void {
 }
 
 /** One entry for each row, read without regard to what is stored. */
-export async function* readIncidentRows(sheet: MappedSheet): AsyncGenerator<ImportEntry<IncidentItem>> {
+export async function* readIncidentRows(sheet: MappedSheet): AsyncGenerator<ImportEntry<IncidentItem>[]> {
   const { table, format, mapping, dates, categories, sourceName } = sheet;
   const identifyRow = createRowIdentifier(table.columns, mapping, format);
   const repeats = new RepeatDetector({ allowsRepeatedIds: format !== ownExportFormat });
@@ -63,7 +63,8 @@ export async function* readIncidentRows(sheet: MappedSheet): AsyncGenerator<Impo
     const event = readEvent(values, dates.settings, notes);
     if (format !== ownExportFormat) checkPlausibility(event, values, notes);
     const rowContext = { categories, syntax: table.sheet.syntax, mapping, notes };
-    const { category, url = null, ...details } = format.readDetails(values, rowContext);
+    const details = format.readDetails(values, rowContext);
+    const { category, url = null, status = 'verified' } = details;
     if (values.externalId.length > MAX_EXTERNAL_ID_LENGTH)
       throw new RowError(`The id is longer than ${MAX_EXTERNAL_ID_LENGTH} characters.`);
 
@@ -71,25 +72,32 @@ export async function* readIncidentRows(sheet: MappedSheet): AsyncGenerator<Impo
     const incident: ImportedIncident = {
       id: getIncidentId(identity, sourceName),
       source: { name: sourceName, externalId: identity.externalId, url },
-      status: 'verified',
+      status,
       categoryId: category.id,
+      severity: details.severity,
+      title: details.title,
+      notes: joinParagraphs(details.notes, event.dateRemark),
+      parties: details.parties,
       lat: event.lat,
       lng: event.lng,
       occurredAt: event.occurredAt,
-      ...details,
-      notes: compact([details.notes, event.dateRemark]).join('\n\n'),
+      ...details.exportedFields,
     };
     fitTexts(incident, notes);
     return { incident, location: locateIncident(incident), category, identity, cells: row.cells };
   }
 
-  for await (const row of readDataRows(table)) {
-    if ('reason' in row) {
-      yield row;
-      continue;
+  for await (const rows of readDataRows(table)) {
+    const entries: ImportEntry<IncidentItem>[] = [];
+    for (const row of rows) {
+      if ('reason' in row) {
+        entries.push(row);
+        continue;
+      }
+      const values = mapping.readValues(row.cells);
+      if (dates.needsOrder(values.date)) await dates.resolveOrder();
+      entries.push(createEntry(row.number, (notes) => readIncident(row, values, notes)));
     }
-    const values = mapping.readValues(row.cells);
-    if (dates.needsOrder(values.date)) await dates.resolveOrder();
-    yield createEntry(row.number, (notes) => readIncident(row, values, notes));
+    yield entries;
   }
 }

@@ -72,16 +72,13 @@ async function* checkNamesake(
   sheet: IncidentSheet,
   readings: Reading[],
   sourceName: string,
-): AsyncGenerator<ImportEntry<never>> {
+): AsyncGenerator<ImportEntry<never>[]> {
   const { overwrite, sourceName: chosenName = sourceName } = sheet.context.options;
-  if (chosenName !== sourceName)
-    yield {
-      row: null,
-      note: `These rows were imported before, so their source stays ${quoteValue(sourceName)}.`,
-    };
+  const note = `These rows were imported before, so their source stays ${quoteValue(sourceName)}.`;
+  if (chosenName !== sourceName) yield [{ row: null, note }];
   const conflict = await describeNamesakeConflict(sheet, readings, sourceName);
   if (!conflict) return;
-  yield { offers: ['overwrite'] };
+  yield [{ offers: ['overwrite'] }];
   if (!overwrite) throw new Problem('invalid', `${conflict} ${NAMESAKE_ADVICE}`);
 }
 
@@ -90,7 +87,7 @@ export async function* readIncidentSheet(
   table: Table,
   fileName: string,
   context: ImportContext,
-): AsyncGenerator<ImportEntry<IncidentItem>> {
+): AsyncGenerator<ImportEntry<IncidentItem>[]> {
   const format = detectFormat(table);
   const sheet = { table, format, context };
   const earlierImports = await listEarlierImports(context, 'incidents');
@@ -107,8 +104,8 @@ export async function* readIncidentSheet(
   });
   const mapping = new FieldMapping(table, fields, options.columns);
   const origin = format.sourceName ? '' : ` from the source "${sourceName}"`;
-  yield { format: `${format.name} (${table.sheet.syntax})${origin}`, mapping: mapping.describeMapping() };
-  yield* entries;
+  yield [{ format: `${format.name} (${table.sheet.syntax})${origin}`, mapping: mapping.describeMapping() }];
+  yield entries;
   assertRequiredColumns(mapping);
 
   const dates = new DateSettingsResolver(table, mapping, context, options);
@@ -118,7 +115,7 @@ export async function* readIncidentSheet(
   const idHeader = mapping.getColumn('externalId')?.header;
   if (!recognizedName && !options.timeZone) await assertNoForgottenZone(sheet, readings, earlierImports);
   if (format === anySheetFormat) {
-    yield* mapping.listNotes();
+    yield mapping.listNotes();
     yield* checkNamesake(sheet, selectByIdHeader(readings, idHeader), sourceName);
   }
 

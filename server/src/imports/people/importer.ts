@@ -1,8 +1,7 @@
 import { normalizePhoneNumber } from '@safety/core/accounts/phone-numbers';
 import { IMPORT_LIMITS } from '@safety/core/imports/limits';
 import type { ImportEntry } from '../../formats/import-entry';
-import { createEntry } from '../../formats/row-error';
-import { readDataRows } from '../../formats/sheets/data-rows';
+import { readRowEntries } from '../../formats/sheets/data-rows';
 import { readTableEntries, type Table } from '../../formats/sheets/find-table';
 import { getNameKey } from '../../formats/values/text';
 import { recallMapping } from '../history/earlier-imports';
@@ -15,21 +14,17 @@ async function* readPeople(
   table: Table,
   fileName: string,
   context: ImportContext,
-): AsyncGenerator<ImportEntry<ImportedPerson>> {
-  yield { format: `Staff list (${table.sheet.syntax})` };
+): AsyncGenerator<ImportEntry<ImportedPerson>[]> {
+  yield [{ format: `Staff list (${table.sheet.syntax})` }];
   const mapping = yield* recallMapping({ kind: 'people', fileName, table, fields: PERSON_FIELDS }, context);
   if (!mapping.hasField('userName') && !mapping.hasField('mobilePhone'))
     mapping.assertAnyField('the email address or the phone number', 'email', 'phone');
-  yield* mapping.listNotes();
+  yield mapping.listNotes();
   // Entra's template heads one column "Block sign in (Yes/No) [accountEnabled]", where "No" means enabled.
   const overrides = mapping.getColumn('status') === mapping.getColumn('blocked') ? { status: '' } : {};
-  for await (const row of readDataRows(table)) {
-    if ('reason' in row) yield row;
-    else
-      yield createEntry(row.number, (notes) =>
-        readPerson({ ...mapping.readValues(row.cells), ...overrides }, notes),
-      );
-  }
+  yield* readRowEntries(table, (cells, notes) =>
+    readPerson({ ...mapping.readValues(cells), ...overrides }, notes),
+  );
 }
 
 export const peopleImporter: Importer<ImportedPerson> = {

@@ -55,9 +55,9 @@ export async function* readFeatureSources(
   format: FeatureFormat,
   fileName: string,
   context: ImportContext,
-): AsyncGenerator<ImportEntry<PlaceSource>> {
+): AsyncGenerator<ImportEntry<PlaceSource>[]> {
   assertOptionsApply(context.options, ['columns', 'overwrite'], format.name);
-  yield { format: format.name };
+  yield [{ format: format.name }];
   const samples = await sampleProperties(format);
   const keys = uniq(samples.flatMap(Object.keys)).slice(0, IMPORT_LIMITS.columns);
   const listCells = (properties: Properties): string[] => keys.map((key) => readProperty(properties, key));
@@ -77,7 +77,9 @@ export async function* readFeatureSources(
   }
   let row = 0;
   for await (const source of format.readFeatures())
-    yield 'note' in source
-      ? { row: null, ...source }
-      : createEntry(++row, () => readSource(source.readFeature()));
+    yield [
+      'note' in source
+        ? { row: null, ...source }
+        : createEntry(++row, () => readSource(source.readFeature())),
+    ];
 }

@@ -17,21 +17,23 @@ import { readSheetSources } from './sheet-sources';
  * names. A damaged file thus saves nothing.
  */
 async function* collectEntries(
-  sources: AsyncIterable<ImportEntry<PlaceSource>>,
-): AsyncGenerator<ImportEntry<never>, ImportEntry<ImportedPlace>[]> {
+  batches: AsyncIterable<ImportEntry<PlaceSource>[]>,
+): AsyncGenerator<ImportEntry<never>[], ImportEntry<ImportedPlace>[]> {
   const entries: ImportEntry<ImportedPlace>[] = [];
-  for await (const source of sources) {
-    if (!('row' in source)) {
-      yield source;
-      continue;
-    }
-    for (const entry of 'item' in source ? readPlaceEntries(source.row, source.item) : [source]) {
-      if (entries.push(entry) > IMPORT_LIMITS.places)
-        throw new Problem(
-          'too_large',
-          `The file has more than ${IMPORT_LIMITS.places.toLocaleString('en')} places. Split it.`,
-        );
-      await yieldToEventLoop();
+  for await (const sources of batches) {
+    for (const source of sources) {
+      if (!('row' in source)) {
+        yield [source];
+        continue;
+      }
+      for (const entry of 'item' in source ? readPlaceEntries(source.row, source.item) : [source]) {
+        if (entries.push(entry) > IMPORT_LIMITS.places)
+          throw new Problem(
+            'too_large',
+            `The file has more than ${IMPORT_LIMITS.places.toLocaleString('en')} places. Split it.`,
+          );
+        await yieldToEventLoop();
+      }
     }
   }
   if (entries.some((entry) => 'row' in entry && entry.row !== null)) return entries;
@@ -53,7 +55,7 @@ export const placeImporter: Importer<MatchedPlace> = {
       context,
     );
     for (const entry of entries)
-      yield 'item' in entry ? { ...entry, item: { ...entry.item, id: findPlaceId(entry.item) } } : entry;
+      yield ['item' in entry ? { ...entry, item: { ...entry.item, id: findPlaceId(entry.item) } } : entry];
   },
   planItems: planPlaces,
   describeItem: ({ type, name, vertices }) => ({

@@ -8,6 +8,7 @@ import { MAX_REASON_LENGTH, MAX_UPDATE_COUNT, updateInputSchema } from '@safety/
 import { createValidationProblem } from '@safety/core/problem';
 import { attempt, mapValues } from 'es-toolkit';
 import { z } from 'zod';
+import { countJsonValues } from '../../../formats/files/json-size';
 import { quoteValue, RowError } from '../../../formats/row-error';
 import { createField } from '../../../formats/sheets/columns';
 import { parseSeverity } from '../classification';
@@ -20,10 +21,7 @@ const MAX_JSON_VALUE_COUNT = 20_000;
 
 const jsonSchema = z
   .string()
-  .refine(
-    (text) => text.split(/[,[{]/, MAX_JSON_VALUE_COUNT + 1).length <= MAX_JSON_VALUE_COUNT,
-    'Too many values',
-  )
+  .refine((text) => countJsonValues(text) < MAX_JSON_VALUE_COUNT, 'Too many values')
   .transform((text) => attempt(() => JSON.parse(text) as unknown)[1]);
 
 const areaSchema = z
@@ -93,6 +91,9 @@ export const ownExportFormat = defineIncidentFormat({
     const { data: row, error } = rowSchema.safeParse(cells);
     if (error) throw new RowError(createValidationProblem(error).message);
     const {
+      title,
+      notes,
+      parties,
       category,
       categoryDefinition = category,
       severity,
@@ -102,10 +103,15 @@ export const ownExportFormat = defineIncidentFormat({
       ...fields
     } = row;
     return {
-      ...fields,
+      title,
+      notes,
+      parties,
       severity: parseSeverity(severity),
       category: resolveCategory(category, categoryDefinition, context),
-      source: { name: sourceName, externalId: sourceId ?? row.id, url: sourceUrl },
+      exportedFields: {
+        ...fields,
+        source: { name: sourceName, externalId: sourceId ?? row.id, url: sourceUrl },
+      },
     };
   },
 });

@@ -1,7 +1,7 @@
 import { getDistanceM } from '@safety/core/geography/geometry';
 import { compact, keyBy } from 'es-toolkit';
 import { quoteValue } from '../../../formats/row-error';
-import { readDataRows } from '../../../formats/sheets/data-rows';
+import { readValidRows } from '../../../formats/sheets/data-rows';
 import type { IncidentSheet, Reading, ReadRow } from './readings';
 import { getIncidentId } from './row-identity';
 import { agreesWithTitle, findByIdPrefix, hasIncidentsFrom, type StoredIncident } from './stored-incidents';
@@ -51,8 +51,7 @@ async function listComparisons(
     }
   }
 
-  for await (const row of readDataRows(table)) {
-    if ('reason' in row) continue;
+  for await (const row of readValidRows(table)) {
     const versions = compact(readings.map((reading) => reading.readRow(row.cells)));
     const identity = versions[0]?.identity;
     if (identity?.key === null)

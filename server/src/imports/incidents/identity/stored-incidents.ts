@@ -32,6 +32,10 @@ const FIND_SOURCE = prepareStatement<object>(
   `SELECT FROM incidents WHERE org_id = $1 AND source ->> 'name' = $2 LIMIT 1`,
 );
 
+const FIND_ANY_SOURCE = prepareStatement<object>(
+  'SELECT FROM incidents WHERE org_id = $1 AND source IS NOT NULL LIMIT 1',
+);
+
 export const getIdPrefix = (id: string): string => id.slice(0, -ID_SUFFIX_LENGTH);
 
 /**
@@ -83,6 +87,13 @@ export async function hasIncidentsFrom(
 ): Promise<boolean> {
   const rows = await engine.database.runInOrgScope(orgId, (connection) =>
     connection.execute(FIND_SOURCE, [orgId, sourceName]),
+  );
+  return rows.length > 0;
+}
+
+export async function hasImportedIncidents({ engine, orgId }: ImportContext): Promise<boolean> {
+  const rows = await engine.database.runInOrgScope(orgId, (connection) =>
+    connection.execute(FIND_ANY_SOURCE, [orgId]),
   );
   return rows.length > 0;
 }
