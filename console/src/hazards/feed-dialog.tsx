@@ -6,11 +6,11 @@ import {
   feedInputSchema,
   hazardEndpoints,
   OFFSHORE_RANGE_KM,
+  type FeedInput,
   type HazardFeed,
 } from '@safety/core/hazards/endpoints';
 import { Problem } from '@safety/core/problem';
 import { useState, type ReactNode } from 'react';
-import type { z } from 'zod';
 import { formatCountryValue } from '../incidents/incident-labels';
 import { SEVERITY_OPTIONS } from '../incidents/incident-options';
 import { FormDialog } from '../ui/form';
@@ -27,8 +27,6 @@ const PRESETS = [
 ];
 const DEFAULT_MIN_SEVERITY = 2;
 const COUNTRIES = COUNTRY_CODES.map((id) => ({ id }));
-
-type FeedInput = z.output<typeof feedInputSchema>;
 
 interface FeedDialogProps extends EditorProps {
   /** Undefined for a new subscription. */

@@ -1,12 +1,14 @@
 import { Box, Button } from '@mantine/core';
+import type { MapProps } from '@safety/core/maps/map-view';
 import { LocateFixed, MapPinOff } from 'lucide-react';
-import { lazy, Suspense, type ComponentProps, type ReactNode } from 'react';
+import { lazy, Suspense, type CSSProperties, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { EmptyState } from '../ui/states';
 
 const SafetyMap = lazy(async () => ({ default: (await import('./safety-map')).SafetyMap }));
 
-interface LazySafetyMapProps extends ComponentProps<typeof SafetyMap> {
+interface LazySafetyMapProps extends MapProps {
+  height?: CSSProperties['height'];
   /** Adds a button that returns the camera to the map's subject. */
   onRecenter?: () => void;
 }

@@ -5,21 +5,12 @@ import type { MapProps } from '@safety/core/maps/map-view';
 import { createOverlay } from '@safety/core/maps/overlay';
 import type { OverlayOptions } from '@safety/core/maps/overlay-source';
 import { AttributionControl, NavigationControl } from '@vis.gl/react-maplibre';
-import { useMemo, type CSSProperties, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { GlMapView } from './gl-map-view';
 import { useBasemap } from './use-basemap';
 
-interface SafetyMapProps extends MapProps {
-  height?: CSSProperties['height'];
-}
-
 /** The map with the basemap, the overlay, zoom buttons and the attribution. */
-export function SafetyMap({
-  incidents,
-  annotations,
-  height = '100%',
-  ...viewProps
-}: SafetyMapProps): ReactNode {
+export function SafetyMap({ incidents, annotations, ...viewProps }: MapProps): ReactNode {
   const { api, ports } = useSession();
   const { basemap, colorScheme } = useBasemap();
   const hasGlyphs = basemap !== undefined;
@@ -42,7 +33,7 @@ export function SafetyMap({
   );
 
   return (
-    <div style={{ position: 'relative', isolation: 'isolate', height }}>
+    <div style={{ position: 'relative', isolation: 'isolate', height: '100%' }}>
       <GlMapView {...viewProps} mapStyle={mapStyle} sources={sources} onError={ports.reportError}>
         <NavigationControl showCompass={false} />
         <AttributionControl compact={false} />

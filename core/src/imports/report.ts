@@ -43,7 +43,7 @@ const columnMappingSchema = z.object({
 });
 export type ColumnMapping = z.infer<typeof columnMappingSchema>;
 
-export const IMPORT_OUTCOMES = ['created', 'updated', 'unchanged'] as const;
+const IMPORT_OUTCOMES = ['created', 'updated', 'unchanged'] as const;
 export type ImportOutcome = (typeof IMPORT_OUTCOMES)[number];
 
 export const importReportSchema = z.object({

@@ -44,7 +44,7 @@ export const TRANSLATED_LANGUAGES = ['fr', 'es', 'ar'] as const;
 const categoryTextSchema = z.object({ name: z.string(), definition: z.string() });
 export type CategoryText = z.infer<typeof categoryTextSchema>;
 
-export const categorySchema = z.object({
+const categorySchema = z.object({
   ...recordKeyFields,
   ...categoryTextSchema.shape,
   active: z.boolean(),

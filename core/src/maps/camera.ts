@@ -2,12 +2,13 @@ import { compact, minBy } from 'es-toolkit';
 import { getDistanceM, toPoint } from '../geography/geometry';
 import type { Point } from '../geography/position';
 import type { ApproximatePoint, MapAnnotations } from './annotations';
+import type { Bounds } from './bounds';
 import { createCircleRing, toLngLat, type LngLat } from './geojson';
 
 export type MapCamera =
   | { center: LngLat; zoom: number }
   | {
-      bounds: [west: number, south: number, east: number, north: number];
+      bounds: Bounds;
       padding: Record<'top' | 'right' | 'bottom' | 'left', number>;
     };
 

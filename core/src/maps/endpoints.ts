@@ -8,7 +8,7 @@ import { ROLES } from '../viewer';
 const boundsSchema = z.tuple([z.number(), z.number(), z.number(), z.number()]);
 
 /** The parts of a MapLibre style that clients read. Its addresses are paths on the server. */
-export const basemapStyleSchema = z.looseObject({
+const basemapStyleSchema = z.looseObject({
   glyphs: z.string(),
   sprite: z.string(),
   sources: z.record(

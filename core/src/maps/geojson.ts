@@ -29,7 +29,7 @@ export const toLngLat = ({ lat, lng }: Point): LngLat => [lng, lat];
 /** A map reports longitudes beyond ±180° on its repeated copies of the world. */
 export const fromLngLat = ([lng, lat]: LngLat): Point => ({ lat, lng: unwrapLongitude(lng, 0) });
 
-function getDestination(origin: Point, distanceM: number, bearing: number): Point {
+export function getDestination(origin: Point, distanceM: number, bearing: number): Point {
   const { latitude, longitude } = computeDestinationPoint(toLngLat(origin), distanceM, bearing);
   return { lat: latitude, lng: longitude };
 }

@@ -2,6 +2,7 @@ import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { mapValues } from 'es-toolkit';
 import type { Point } from '../geography/position';
 import { PALETTES, type ColorScheme } from '../palette';
+import { isInsideBounds } from './bounds';
 import type { BasemapStyle } from './endpoints';
 
 export const MAP_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
@@ -17,11 +18,9 @@ export function createBlankStyle(colorScheme: ColorScheme): StyleSpecification {
   };
 }
 
-export function hasStreetsAt(basemap: BasemapStyle | undefined, { lat, lng }: Point): boolean {
+export function hasStreetsAt(basemap: BasemapStyle | undefined, point: Point): boolean {
   const bounds = basemap?.sources.streets?.bounds;
-  if (!bounds) return false;
-  const [west, south, east, north] = bounds;
-  return lng >= west && lng <= east && lat >= south && lat <= north;
+  return bounds !== undefined && isInsideBounds(point, bounds);
 }
 
 /**

@@ -12,6 +12,7 @@ import type { CancelTimeout, Clock } from '@safety/core/time';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { PassThrough } from 'node:stream';
 import type { Engine } from '../engine/engine';
+import { hasErrorCode } from '../error-code';
 import { authenticateRequest } from '../http/authentication';
 import { describeRoute } from '../http/openapi';
 import { runWithTemporaryFile } from '../formats/files/import-file';
@@ -84,9 +85,8 @@ async function importUpload(
 }
 
 function toUploadProblem(error: unknown): unknown {
-  const { code } = error as NodeJS.ErrnoException;
-  if (code === 'ECONNRESET') return new Problem('invalid', 'The upload was interrupted.');
-  return code === 'ENOSPC'
+  if (hasErrorCode(error, 'ECONNRESET')) return new Problem('invalid', 'The upload was interrupted.');
+  return hasErrorCode(error, 'ENOSPC', 'EDQUOT')
     ? new Problem('storage_full', 'The server has no disk space for this file.')
     : error;
 }

@@ -1,7 +1,7 @@
 import { isUnplaced } from '@safety/core/incidents/unplaced';
 import { omit, partition, pick, sortBy } from 'es-toolkit';
 import { combineHazards } from '../combine-hazards';
-import type { Hazard, HazardMessage } from '../hazard';
+import { isAllClear, type Hazard, type HazardMessage } from '../hazard';
 
 /** Bounds the work of combining them, which happens under the organization's lock. */
 const MAX_SIMULTANEOUS_MESSAGES = 30;
@@ -80,6 +80,10 @@ export function isChainCancelled(messages: HazardMessage[]): boolean {
   return messages
     .filter(isCancellation)
     .some((cancellation) => descriptions.every((description) => isCancelledBy(description, cancellation)));
+}
+
+export function isChainCleared(messages: HazardMessage[]): boolean {
+  return messages.every((message) => isCancellation(message) || isAllClear(message));
 }
 
 export function getChainState(messages: HazardMessage[]): ChainState {

@@ -13,8 +13,8 @@ import {
   planIncident,
   type ImportedIncident,
 } from '../../incidents/imported/plan-incident';
-import { isAllClear, type Hazard, type HazardMessage } from '../hazard';
-import { getChainState, isChainCancelled, mergeMessages, type Chain } from './chain';
+import type { Hazard, HazardMessage } from '../hazard';
+import { getChainState, isChainCancelled, isChainCleared, mergeMessages, type Chain } from './chain';
 import { ChainStore } from './chain-store';
 import { dropOutdatedSeverityCorrection, isEscalation } from './escalation';
 import { areReissues } from './reissues';
@@ -85,9 +85,7 @@ function findSurvivor(
 
 /** The duplicate's alerts move to the survivor, so nobody is told that a warning in force was withdrawn. */
 async function moveAlerts(tx: Transaction, duplicateId: string, survivorId: string): Promise<void> {
-  const alerts = await tx.find('alert', (query) =>
-    query.where('refId', '=', duplicateId).where('kind', '=', 'nearby_incident'),
-  );
+  const alerts = await findAlerts(tx, 'nearby_incident', [{ id: duplicateId }]);
   for (const alert of alerts) tx.update('alert', { ...alert, refId: survivorId });
 }
 
@@ -145,7 +143,7 @@ class HazardPlanner {
     if (isCancelled && isLive(stored)) return { outcome: 'updated', incident: { ...stored, ...CANCELLED } };
     if (!hazard) return { outcome: 'unchanged' };
 
-    const isCleared = messages.every((message) => !message.hazard || isAllClear(message));
+    const isCleared = isChainCleared(messages);
     // Comparing states, not incidents, keeps a manager's corrections until the source has news.
     const needsWrite = stored
       ? !isEqual(state, getChainState(previousMessages))

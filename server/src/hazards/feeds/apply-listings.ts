@@ -1,8 +1,7 @@
 import { hasEnded } from '@safety/core/incidents/alerting';
 import type { Transaction } from '../../engine/writes/transaction';
-import { getChainState } from '../chains/chain';
+import { getChainState, isChainCleared } from '../chains/chain';
 import { ChainStore } from '../chains/chain-store';
-import { isAllClear } from '../hazard';
 import { findListedChainIds } from './listed-chains';
 import type { Listings } from '../tables';
 
@@ -23,10 +22,9 @@ export async function applyListings(
     const isListed = idsListedElsewhere.includes(chain.id) || chain.messageIds.some((id) => id in listings);
     const isEnded = hasEnded(incident, tx.timestamp);
     if (!isListed && !isEnded) tx.update('incident', { ...incident, inForceUntil: tx.timestamp });
-    if (isListed && isEnded) {
+    if (isListed && isEnded && !isChainCleared(chain.messages)) {
       const { inForceUntil } = getChainState(chain.messages).hazard ?? incident;
-      const isCleared = chain.messages.every(isAllClear);
-      if (!isCleared) tx.update('incident', { ...incident, inForceUntil });
+      tx.update('incident', { ...incident, inForceUntil });
     }
   }
 }

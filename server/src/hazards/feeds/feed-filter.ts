@@ -2,8 +2,8 @@ import { getBoundingCircle, isInsideRing, toPoint, type Circle } from '@safety/c
 import type { Point } from '@safety/core/geography/position';
 import { OFFSHORE_RANGE_KM, type FeedSettings } from '@safety/core/hazards/endpoints';
 import { isUnplaced } from '@safety/core/incidents/unplaced';
+import { getDestination } from '@safety/core/maps/geojson';
 import { clamp, range } from 'es-toolkit';
-import { computeDestinationPoint } from 'geolib';
 import { findCountryCode } from '../../geography/geography';
 import type { Hazard } from '../hazard';
 
@@ -15,15 +15,9 @@ const GOLDEN_ANGLE_DEGREES = 137.508;
 /** Evenly spread over the circle, on a Fermat spiral. */
 function listSamplePoints({ lat, lng, radiusM }: Circle): Point[] {
   const count = clamp(Math.ceil(Math.PI * (radiusM / SAMPLE_SPACING_M) ** 2), 1, MAX_SAMPLE_COUNT);
-  return range(count).map((index) => {
-    const distanceM = radiusM * Math.sqrt(index / count);
-    const { latitude, longitude } = computeDestinationPoint(
-      { lat, lng },
-      distanceM,
-      index * GOLDEN_ANGLE_DEGREES,
-    );
-    return { lat: latitude, lng: longitude };
-  });
+  return range(count).map((index) =>
+    getDestination({ lat, lng }, radiusM * Math.sqrt(index / count), index * GOLDEN_ANGLE_DEGREES),
+  );
 }
 
 function affectsAnyCountry(hazard: Hazard, countryCodes: (string | null)[]): boolean {

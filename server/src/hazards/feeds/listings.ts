@@ -3,7 +3,7 @@ import { difference, mapValues, omit } from 'es-toolkit';
 import type { Listings } from '../tables';
 
 /** An index may drop a warning for a few polls while it is being rebuilt. */
-export const MAX_UNLISTED_MS = 30 * MINUTE_MS;
+const MAX_UNLISTED_MS = 30 * MINUTE_MS;
 
 export interface ListingChanges {
   listings: Listings;

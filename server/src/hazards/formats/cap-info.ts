@@ -52,7 +52,7 @@ interface AlertHeader {
   sent: string;
 }
 
-function isAllClear(info: XmlElement): boolean {
+function isAllClearBlock(info: XmlElement): boolean {
   return selectTexts(info, 'responseType').some((type) => type.toLowerCase() === 'allclear');
 }
 
@@ -66,7 +66,7 @@ function selectInfoBlocks(alert: XmlElement): XmlElement[] {
   const infos = selectElements(alert, 'info');
   if (infos.length > MAX_INFO_BLOCKS)
     throw new Problem('too_large', `The alert has more than ${MAX_INFO_BLOCKS} info blocks.`);
-  const relevantInfos = infos.every(isAllClear) ? infos : infos.filter((info) => !isAllClear(info));
+  const relevantInfos = infos.every(isAllClearBlock) ? infos : infos.filter((info) => !isAllClearBlock(info));
   const infosByLanguage = pickBy(
     groupBy(relevantInfos, getLanguage),
     (group) => group.some(hasGeometry) || !relevantInfos.some(hasGeometry),
@@ -89,7 +89,7 @@ function readInfoBlock(element: XmlElement, header: AlertHeader): { hazard: Haza
   const info = parseFields(infoSchema, readChildTexts(element));
   const { extent, notes } = readExtent(element);
   const headline = info.headline ?? info.event;
-  const hasEnded = isAllClear(element);
+  const hasEnded = isAllClearBlock(element);
   const startsAt = info.onset ?? info.effective ?? header.sent;
   const start = DateTime.fromISO(startsAt, { zone: 'UTC', locale: 'en' });
   const areaNames = uniq(selectTexts(element, 'area', 'areaDesc')).join('; ');

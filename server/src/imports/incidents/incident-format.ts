@@ -1,5 +1,4 @@
 import type { Category } from '@safety/core/incidents/records';
-import { z } from 'zod';
 import type { Fields } from '../../formats/sheets/columns';
 import type { FieldMapping, RowValues } from '../../formats/sheets/field-mapping';
 import type { Sheet } from '../../formats/sheets/sheet';
@@ -7,8 +6,6 @@ import { omitPlaceholder } from '../../formats/values/text';
 import type { CategoryCatalog } from './category-catalog';
 import { EVENT_FIELDS, type EventField } from './fields';
 import type { ImportedIncident } from '../../incidents/imported/plan-incident';
-
-export const sourceUrlSchema = z.url({ protocol: /^https?$/ }).max(2000);
 
 export interface IncidentDetails extends Pick<ImportedIncident, 'title' | 'notes' | 'severity' | 'parties'> {
   category: Category;

@@ -14,7 +14,7 @@ function listKmlPaths(archive: Archive): string[] {
   return archive.listPaths().filter((path) => /\.kml$/i.test(path) && !path.startsWith('__MACOSX/'));
 }
 
-async function holdsKml(file: ImportFile): Promise<boolean> {
+async function containsKml(file: ImportFile): Promise<boolean> {
   const archive = await Archive.open(file);
   archive.close();
   return listKmlPaths(archive).length > 0;
@@ -41,7 +41,7 @@ export async function detectFeatureFormat(file: ImportFile): Promise<FeatureForm
   const syntax = await file.detectSyntax();
   if (syntax === 'xml') return { name: 'KML or GPX', readFeatures: () => readXmlFeatures(file.readBlocks()) };
   if (syntax === 'json') return { name: 'GeoJSON', readFeatures: () => readJsonFeatures(file) };
-  if (syntax === 'zip' && (await holdsKml(file)))
+  if (syntax === 'zip' && (await containsKml(file)))
     return { name: 'KMZ', readFeatures: () => readKmzFeatures(file) };
   return null;
 }

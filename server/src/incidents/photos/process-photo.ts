@@ -4,7 +4,7 @@ import { Problem } from '@safety/core/problem';
 import { once, Semaphore } from 'es-toolkit';
 import type { Sharp } from 'sharp';
 
-export const MAX_PHOTO_MEGAPIXELS = 50;
+const MAX_PHOTO_MEGAPIXELS = 50;
 const THUMBNAIL_SIDE_PX = 320;
 const JPEG_QUALITY = 80;
 const MAX_CONCURRENT_CONVERSIONS = 2;

@@ -12,7 +12,7 @@ import {
   type RowContext,
 } from '../incident-format';
 
-/** Gravest first. */
+/** Most severe first. */
 const HARMS = [
   { field: 'killed', severity: 5 },
   { field: 'kidnapped', severity: 4 },

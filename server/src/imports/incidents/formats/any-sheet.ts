@@ -1,3 +1,4 @@
+import { httpUrlSchema } from '@safety/core/fields';
 import type { Category, Severity } from '@safety/core/incidents/records';
 import { MAX_TITLE_LENGTH, MIN_TITLE_LENGTH } from '@safety/core/incidents/reports';
 import { compact, uniq } from 'es-toolkit';
@@ -9,13 +10,7 @@ import { parseCount, parseDecimal } from '../../../formats/values/numbers';
 import { cleanName, isWords, normalizeName, omitPlaceholder } from '../../../formats/values/text';
 import { isYes } from '../../../formats/values/yes-no';
 import { classifyCategory, classifyParty, getSeverityForDeaths, parseSeverity } from '../classification';
-import {
-  appendPlace,
-  composeNotes,
-  defineIncidentFormat,
-  sourceUrlSchema,
-  type RowContext,
-} from '../incident-format';
+import { appendPlace, composeNotes, defineIncidentFormat, type RowContext } from '../incident-format';
 
 const DEFAULT_SEVERITY: Severity = 3;
 const MAX_CLASSIFIED_PARTIES = 20;
@@ -203,7 +198,7 @@ export const anySheetFormat = defineIncidentFormat({
     const partyNames = compact(
       values.parties.split(/[,;|]| and /, MAX_CLASSIFIED_PARTIES).map((name) => name.trim()),
     );
-    const url = values.url ? sourceUrlSchema.safeParse(values.url).data : undefined;
+    const url = values.url ? httpUrlSchema.safeParse(values.url).data : undefined;
     return {
       title: title.length < MIN_TITLE_LENGTH ? `Incident ${title}` : title,
       category: namedCategory ?? inferCategory(values.category, context),

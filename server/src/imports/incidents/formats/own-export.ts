@@ -1,4 +1,10 @@
-import { createTextSchema, idSchema, nameSchema, timestampInputSchema } from '@safety/core/fields';
+import {
+  createTextSchema,
+  httpUrlSchema,
+  idSchema,
+  nameSchema,
+  timestampInputSchema,
+} from '@safety/core/fields';
 import { countryCodeSchema, ringSchema } from '@safety/core/geography/position';
 import { removeFormulaGuard } from '@safety/core/imports/formula-guard';
 import type { IncidentExportColumn } from '@safety/core/imports/incident-export';
@@ -12,7 +18,7 @@ import { countJsonValues } from '../../../formats/files/json-size';
 import { quoteValue, RowError } from '../../../formats/row-error';
 import { createField } from '../../../formats/sheets/columns';
 import { parseSeverity } from '../classification';
-import { defineIncidentFormat, sourceUrlSchema, type RowContext } from '../incident-format';
+import { defineIncidentFormat, type RowContext } from '../incident-format';
 
 const SOURCE_NAME = 'Workforce Safety export';
 const MAX_AREA = { rings: 100, vertices: 2000 };
@@ -52,7 +58,7 @@ const cellSchemas = {
   reportedAt: timestampInputSchema,
   sourceName: createTextSchema(1, 500).default(SOURCE_NAME),
   sourceId: createTextSchema(1, 2000).optional(),
-  sourceUrl: sourceUrlSchema.nullable().default(null),
+  sourceUrl: httpUrlSchema.nullable().default(null),
   inForceUntil: timestampInputSchema.nullable().default(null),
   updates: jsonSchema
     .pipe(z.array(updateInputSchema.extend({ id: idSchema, at: timestampInputSchema })).max(MAX_UPDATE_COUNT))
