@@ -34,7 +34,7 @@ test('an attack on three staff, one of whom raised no alarm, runs from the first
   const inesSos = await raiseSos(ines);
   await scenario.expectAlerts([responder, 'sos'], [responder, 'sos']);
   const page = await openConsole(scenario, responder, { path: `/operations${wesSos.emergencyPath}` });
-  const openPath = (path) => page.goto(`${scenario.url}/console${path}`);
+  const openPath = (path) => page.goto(`/console${path}`);
 
   // The first SOS ends with an injury, which offers a case.
   await page.getByRole('main').getByRole('button', { name: 'Acknowledge' }).click();

@@ -5,7 +5,7 @@ import { runAdminCommand, startServerProcess } from '../support/server-process';
 import { TEST_PASSWORD } from '../support/test-org';
 import { clickButton, fillFields, openRailEntry, signIn, submitDialog } from './support/actions';
 import { expect } from './support/expect';
-import { openConsole } from './support/open-console';
+import { openIsolatedConsole } from './support/open-console';
 
 /** Returns the link with which the new person sets their password. */
 async function addPerson(adminPage, { name, email, role }) {
@@ -34,7 +34,7 @@ test("an empty production server goes from create-org to a new worker's SOS, ack
     exitCode: 0,
   });
 
-  const adminPage = await openConsole(server, null);
+  const adminPage = await openIsolatedConsole(server, null);
   await signIn(adminPage, 'ada@example.org', TEST_PASSWORD);
   await openRailEntry(adminPage, 'People');
   const workerLink = await addPerson(adminPage, { name: 'Wes', email: 'wes@example.org', role: 'worker' });
@@ -44,7 +44,7 @@ test("an empty production server goes from create-org to a new worker's SOS, ack
     role: 'responder',
   });
 
-  const page = await openConsole(server, null);
+  const page = await openIsolatedConsole(server, null);
   await setPassword(page, workerLink);
   await setPassword(page, responderLink);
   await signIn(page, 'ray@example.org', TEST_PASSWORD);

@@ -10,9 +10,9 @@ async function openWithStalledSync(scenario, actor, path) {
   const page = await openConsole(scenario, actor, { path: '/account' });
   await page.route(/\/sync\?/, async (route) => {
     const isFirstPage = !route.request().url().includes('cursor=');
-    if (isFirstPage) await route.continue({ url: `${scenario.url}/sync?limit=${limit}` });
+    if (isFirstPage) await route.continue({ url: new URL(`/sync?limit=${limit}`, page.url()).href });
   });
-  await page.goto(`${scenario.url}/console${path}`);
+  await page.goto(`/console${path}`);
   return page;
 }
 

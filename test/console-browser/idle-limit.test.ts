@@ -4,11 +4,11 @@ import { startStandardScenario } from '../support/scenario';
 import { TEST_PASSWORD } from '../support/test-org';
 import { openRailEntry, signIn } from './support/actions';
 import { expect } from './support/expect';
-import { openConsole } from './support/open-console';
+import { openIsolatedConsole } from './support/open-console';
 
 test('a console signs out after 30 unused minutes, but not while it shows Operations', async () => {
   const { scenario, manager } = await startStandardScenario();
-  const page = await openConsole(scenario, manager);
+  const page = await openIsolatedConsole(scenario, manager);
   const warning = page.getByText('You will be signed out within 2 minutes');
   await page.clock.install();
   await page.reload();
@@ -30,13 +30,13 @@ test('a console signs out after 30 unused minutes, but not while it shows Operat
 
 test('a tab on Operations keeps the other tabs signed in, until it is closed', async () => {
   const { scenario, manager } = await startStandardScenario();
-  const watchPage = await openConsole(scenario, manager);
+  const watchPage = await openIsolatedConsole(scenario, manager);
   const context = watchPage.context();
   await context.clock.install();
   await watchPage.reload();
   await expect(watchPage.getByRole('heading', { level: 1, name: 'Operations' })).toBeVisible();
   const page = await context.newPage();
-  await page.goto(`${scenario.url}/console/incidents`);
+  await page.goto('/console/incidents');
   const heading = page.getByRole('heading', { level: 1, name: 'Incidents' });
   await expect(heading).toBeVisible();
   const readIdleState = () => page.evaluate(() => localStorage.getItem('safety.console.idleState'));

@@ -5,7 +5,7 @@ import { addVerifiedIncident, createJpeg, GOMA, submitReport, uploadPhoto } from
 import { startStandardScenario } from '../support/scenario';
 import { clickButton, fillFields, pickOption, submitDialog } from './support/actions';
 import { expect, expectAccessible } from './support/expect';
-import { openConsole } from './support/open-console';
+import { openConsole, openIsolatedConsole } from './support/open-console';
 
 test('a search reaches back years, and its filters survive a reload', async () => {
   const context = await startStandardScenario();
@@ -49,7 +49,10 @@ test('a manager corrects one field, adds an update and verifies, and the other f
   const context = await startStandardScenario();
   const report = await submitReport(context, { lat: -1.28641234, occurredAt: '2030-03-04T07:10:45.000Z' });
   const path = `/incidents/${report.id}`;
-  const page = await openConsole(context.scenario, context.manager, { path, timezoneId: 'Africa/Nairobi' });
+  const page = await openIsolatedConsole(context.scenario, context.manager, {
+    path,
+    timezoneId: 'Africa/Nairobi',
+  });
 
   await clickButton(page, 'Correct');
   await expect(page.getByLabel('Occurred')).toHaveValue('2030-03-04T10:10');
@@ -87,7 +90,7 @@ test('a phoned-in incident is entered, verified and counted on the board summary
   await clickButton(page, 'Verify');
   await submitDialog(page, 'Verify');
 
-  await page.goto(`${scenario.url}/console/reports/board`);
+  await page.goto('/console/reports/board');
   await expect(page.getByRole('table', { name: 'By country' }).getByRole('cell')).toHaveText([
     'Congo (DRC)',
     '1 (0)',

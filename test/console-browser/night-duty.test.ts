@@ -36,7 +36,7 @@ async function setUpRota(scenario, admin, team) {
   await clickButton(page, `Choose policies for ${team.name}`);
   await page.getByLabel('Missed check-in', { exact: true }).selectOption('Duty first');
   await submitDialog(page, 'Save');
-  await page.close();
+  await page.goto('about:blank');
 }
 
 test('at 02:00 only the person on duty is rung, follows the checklist and hands over, while the overseer watches', async () => {

@@ -5,7 +5,7 @@ import { startStandardScenario } from '../support/scenario';
 import { clickButton, fillFields, submitDialog } from './support/actions';
 import { spyOnAlarm } from './support/alarm';
 import { expect, expectAccessible } from './support/expect';
-import { openConsole } from './support/open-console';
+import { openConsole, openIsolatedConsole } from './support/open-console';
 
 const GOMA = { lat: -1.6792, lng: 29.2228 };
 
@@ -13,12 +13,12 @@ const raiseSos = (actor, body = {}) => actor.put(`/sos/${randomUUID()}`, body);
 const startTimer = (actor, minutes) => actor.put(`/timers/${randomUUID()}`, { task: 'Pump repair', minutes });
 const getPanel = (page, name) => page.getByRole('region', { name, exact: true });
 
-async function openSosPage(sosBody) {
+async function openSosPage({ sosBody, openPage = openConsole } = {}) {
   const context = await startStandardScenario();
   const { scenario, worker, responder } = context;
   const { emergencyId } = (await raiseSos(worker, sosBody)).progress;
   await scenario.expectAlerts([responder, 'sos']);
-  const page = await openConsole(scenario, responder, { path: `/operations/emergencies/${emergencyId}` });
+  const page = await openPage(scenario, responder, { path: `/operations/emergencies/${emergencyId}` });
   return { ...context, page, emergencyId };
 }
 
@@ -50,7 +50,7 @@ test('the alarm sounds again when an acknowledgement is due for renewal', async 
 
 test('a browser that withholds sound or notifications is reported', async () => {
   const { scenario, responder } = await startStandardScenario();
-  const page = await openConsole(scenario, responder, { path: '/account' });
+  const page = await openIsolatedConsole(scenario, responder, { path: '/account' });
   await page.addInitScript(() => {
     window.AudioContext = class extends AudioContext {
       constructor() {
@@ -66,7 +66,10 @@ test('a browser that withholds sound or notifications is reported', async () => 
 });
 
 test("an open console confirms arrival, and follows the subject's position", async () => {
-  const { scenario, page, worker, emergencyId } = await openSosPage({ ...GOMA, accuracyM: 80 });
+  const { scenario, page, worker, emergencyId } = await openSosPage({
+    sosBody: { ...GOMA, accuracyM: 80 },
+    openPage: openIsolatedConsole,
+  });
   await expect(getPanel(page, 'Timeline')).toContainText('Reached the device of Ray Responder');
   await scenario.advance(20_000);
   await worker.put(`/emergencies/${emergencyId}/position`, {
@@ -126,7 +129,7 @@ test("a manager's room lists the worst emergency first, with timers, concerns an
   await scenario.advance(2 * MINUTE_MS);
   await scenario.expectAlertCounts({ timer_missed: 1, sos: 2 });
 
-  const page = await openConsole(scenario, manager, {
+  const page = await openIsolatedConsole(scenario, manager, {
     viewport: { width: 768, height: 1024 },
     hasTouch: true,
   });
@@ -153,7 +156,7 @@ test("a manager can take a member's SOS before it escalates to them", async () =
 test('an emergency can be acknowledged when the map fails to load', async () => {
   const { scenario, worker, responder } = await startStandardScenario();
   await raiseSos(worker, GOMA);
-  const page = await openConsole(scenario, responder, { path: '/account' });
+  const page = await openIsolatedConsole(scenario, responder, { path: '/account' });
   await page.route('**/assets/safety-map-*.js', (route) => route.abort());
   await page.getByRole('link', { name: 'Operations' }).click();
   await page.getByText('The map could not be loaded').waitFor();
@@ -164,7 +167,7 @@ test('an emergency can be acknowledged when the map fails to load', async () => 
 
 test('a disconnected room warns instead of claiming that there is no emergency', async () => {
   const { scenario, responder } = await startStandardScenario();
-  const page = await openConsole(scenario, responder);
+  const page = await openIsolatedConsole(scenario, responder);
   const readAlarm = await spyOnAlarm(page);
   await page.getByText('No open emergencies').waitFor();
   await page.context().setOffline(true);

@@ -3,17 +3,17 @@ import { test } from 'vitest';
 import { startStandardScenario } from '../support/scenario';
 import { clickButton, fillFields, submitDialog } from './support/actions';
 import { expect, expectAccessible } from './support/expect';
-import { openConsole } from './support/open-console';
+import { openConsole, openIsolatedConsole } from './support/open-console';
 
-async function openPlaces() {
+async function openPlaces(openPage = openConsole) {
   const context = await startStandardScenario();
-  const page = await openConsole(context.scenario, context.manager, { path: '/places' });
+  const page = await openPage(context.scenario, context.manager, { path: '/places' });
   const listRecords = async (type) => (await context.manager.sync()).list(type);
   return { ...context, page, listRecords };
 }
 
 test('a geofence takes typed and clicked corners, and names an unreadable line', async () => {
-  const { page, worker, listRecords } = await openPlaces();
+  const { page, worker, listRecords } = await openPlaces(openIsolatedConsole);
   await clickButton(page, 'Add geofence');
   await fillFields(page, { Name: 'Compound', Corners: '-1.68, 29.22\nnear the gate' });
   await clickButton(page, 'Save');

@@ -43,7 +43,7 @@ test('deactivating a person warns of their shift, and the calendar’s gap can b
   await expect(page.getByRole('dialog')).toContainText('“Duty officer” is Tue 5 Mar, 08:00');
   await submitDialog(page, 'Deactivate');
 
-  await page.goto(`${scenario.url}/console/rotas/${rota.id}`);
+  await page.goto(`/console/rotas/${rota.id}`);
   const days = page.getByRole('list', { name: 'Days' }).getByRole('listitem');
   await expect(days.nth(1)).toContainText(/Tue 5 Mar.*Fay First.*Gap/);
   await getPanel(page, 'Gaps')

@@ -4,7 +4,7 @@ import { startStandardScenario } from '../support/scenario';
 import { TEST_PASSWORD } from '../support/test-org';
 import { clickButton, openRailEntry, signIn } from './support/actions';
 import { expect, expectAccessible } from './support/expect';
-import { openConsole } from './support/open-console';
+import { openConsole, openIsolatedConsole } from './support/open-console';
 
 const getTitle = (page) => page.getByRole('heading', { level: 1 });
 const waitUntilConnected = (page) => page.getByText('Connected', { exact: true }).waitFor();
@@ -57,7 +57,7 @@ test('an expired session asks for the password and returns to the page', async (
   await waitUntilConnected(page);
   await page.goto('about:blank');
   await scenario.advance(TOKEN_LIFETIME_MS);
-  await page.goto(`${scenario.url}/console/teams`);
+  await page.goto('/console/teams');
   await expect(page.getByText('Your session has expired')).toBeVisible();
   await signIn(page, admin.email, TEST_PASSWORD);
   await expect(page.getByRole('cell', { name: 'Mia Manager' })).toBeVisible();
@@ -107,7 +107,7 @@ test('a team can be added with the keyboard alone', async () => {
 test('on a tablet the rail is a menu, and a page fits the width', async () => {
   const { scenario, admin } = await startStandardScenario();
   const viewport = { width: 768, height: 1024 };
-  const page = await openConsole(scenario, admin, { path: '/account', viewport, hasTouch: true });
+  const page = await openIsolatedConsole(scenario, admin, { path: '/account', viewport, hasTouch: true });
   await clickButton(page, 'Open menu');
   await openRailEntry(page, 'People');
   await expect(page.getByRole('navigation', { name: 'Main' })).toBeHidden();
@@ -116,7 +116,7 @@ test('on a tablet the rail is a menu, and a page fits the width', async () => {
 
 test("an admin's rail fits 1280 by 800, with the settings pages behind one entry", async () => {
   const { scenario, admin } = await startStandardScenario();
-  const page = await openConsole(scenario, admin, {
+  const page = await openIsolatedConsole(scenario, admin, {
     path: '/account',
     viewport: { width: 1280, height: 800 },
   });

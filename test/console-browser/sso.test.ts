@@ -6,11 +6,11 @@ import { ALLOW_LOOPBACK } from '../support/http-receiver';
 import { startStandardScenario } from '../support/scenario';
 import { clickButton, fillFields, submitDialog } from './support/actions';
 import { expect, expectAccessible } from './support/expect';
-import { openConsole } from './support/open-console';
+import { openIsolatedConsole } from './support/open-console';
 
 test('an admin connects a provider: sets it up, tries it, requires it and issues its token', async () => {
   const { scenario, admin } = await startStandardScenario({ environment: ALLOW_LOOPBACK });
-  const page = await openConsole(scenario, admin, { path: '/identity-provider' });
+  const page = await openIsolatedConsole(scenario, admin, { path: '/identity-provider' });
   const panel = page.getByRole('region', { name: 'Company sign-in' });
   await clickButton(panel, 'Set up');
   const { issuer } = await startProvider(await page.getByLabel('redirect address').inputValue());
@@ -37,7 +37,7 @@ test('an admin connects a provider: sets it up, tries it, requires it and issues
 
 test("after a colleague's account and a refusal by the provider, a third sign-in opens the requested page", async () => {
   const { scenario, manager, responder } = await startSsoScenario();
-  const page = await openConsole(scenario, null, { path: '/account' });
+  const page = await openIsolatedConsole(scenario, null, { path: '/account' });
   async function openProvider() {
     await fillFields(page, { Email: responder.email });
     await clickButton(page, 'Use company sign-in');

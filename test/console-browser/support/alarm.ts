@@ -1,3 +1,5 @@
+import { onTestFinished } from 'vitest';
+
 /** Runs in the page. Headless Chromium shows no notification, so it gets a class that records them. */
 function installAlarmSpies() {
   const loopingSources = new Set();
@@ -32,7 +34,8 @@ function installAlarmSpies() {
 
 /** Reloads `page` with spies, and returns a function that reads `{isSounding, notifications}`. */
 export async function spyOnAlarm(page) {
-  await page.addInitScript(installAlarmSpies);
+  const initScript = await page.addInitScript(installAlarmSpies);
+  onTestFinished(() => initScript.dispose());
   await page.reload();
   // The click lets the page play sound.
   await page.getByText('Connected', { exact: true }).click();

@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { onTestFinished } from 'vitest';
-import { buildHandsetState } from '../../../dev/browser/phone-page';
+import { buildHandsetState, createPhonePage } from '../../../dev/browser/phone-page';
 import { getHandsetKey } from '../../../dev/phone/handset-state';
-import { expect } from './expect';
-import { acquirePage, releasePage } from './page-pool';
+import { createPagePool } from '../../support/page-pool';
+import { ACTION_TIMEOUT_MS, expect } from './expect';
 import { Phone } from './phone';
+
+// Databases need no clearing, since they are named after the phone and each phone has a new name.
+const acquirePage = createPagePool((getServerUrl) => createPhonePage(getServerUrl, null), '/metadata.json');
 
 /**
  * Launches the app in Chromium with `actor` signed in, or signed out if `actor` is null.
@@ -14,12 +17,11 @@ import { Phone } from './phone';
 export async function openPhone(scenario, actor, options = {}) {
   const { width = 390, height = 844, colorScheme = 'light', ...handsetChanges } = options;
   const grant = actor ? await actor.get('/auth/session') : null;
-  const pooledPage = await acquirePage(scenario.url);
-  const { page, origin } = pooledPage;
+  const { page, origin } = await acquirePage(scenario.url);
+  page.context().setDefaultTimeout(ACTION_TIMEOUT_MS);
   const phone = new Phone(page, origin, randomUUID());
-  onTestFinished(async ({ task }) => {
+  onTestFinished(() => {
     scenario.devices.delete(phone);
-    await (task.result?.state === 'fail' ? pooledPage.close() : releasePage(pooledPage));
     expect(phone.takePageErrors()).toEqual([]);
   });
 
