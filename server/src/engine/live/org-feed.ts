@@ -14,6 +14,8 @@ export interface SignalItem {
   item: unknown;
 }
 
+type Pages = Map<Subscriber, LiveChange[]>;
+
 /** A page that skips the scheduler holds the records of an SOS or two, and little of the backlog behind them. */
 const CRITICAL_PAGE_LENGTH = 8 * 1024;
 
@@ -42,6 +44,32 @@ function toLiveChange(
     isCritical: isRecordCritical(type, shown),
     serialize: (viewer) => `{"type":"${type}","id":"${id}","record":${serializeRecord(viewer)}}`,
   };
+}
+
+// Each loop has a function of its own. With code after it, one large audience makes V8 deoptimize every later call.
+function addRecordToPages(pages: Pages, change: SequencedChange, audience: ReadonlySet<Subscriber>): void {
+  const { type, record } = change;
+  let shared: LiveChange | undefined;
+  for (const subscriber of audience) {
+    const shown = record && subscriber.viewer && applyFrozenView(subscriber.viewer, type, record);
+    if (shown)
+      appendTo(
+        pages,
+        subscriber,
+        shown === record ? (shared ??= toLiveChange(change, record)) : toLiveChange(change, shown),
+      );
+  }
+}
+
+function addRemovalToPages(
+  pages: Pages,
+  change: SequencedChange,
+  formerAudience: ReadonlySet<Subscriber>,
+  audience: ReadonlySet<Subscriber>,
+): void {
+  const removal = toLiveChange(change, undefined);
+  for (const subscriber of formerAudience)
+    if (!audience.has(subscriber)) appendTo(pages, subscriber, removal);
 }
 
 /** One organization's sockets in this process, indexed by topic. A fan-out costs no query. */
@@ -97,8 +125,13 @@ export class OrgFeed {
     for (const userId of accessUserIds) {
       for (const subscriber of this.listUserSubscribers(userId)) void subscriber.catchUp();
     }
-    const pages = new Map<Subscriber, LiveChange[]>();
-    for (const change of changes) this.#addToPages(pages, change);
+    const pages: Pages = new Map();
+    for (const change of changes) {
+      const audience = this.#findSubscribers(change.topics);
+      addRecordToPages(pages, change, audience);
+      if (change.lostTopics.length > 0)
+        addRemovalToPages(pages, change, this.#findSubscribers(change.lostTopics), audience);
+    }
     for (const [subscriber, page] of pages) {
       subscriber.addChanges(page, head);
       if (page.some(({ isCritical }) => isCritical)) subscriber.sendNextPage(CRITICAL_PAGE_LENGTH);
@@ -121,26 +154,6 @@ export class OrgFeed {
     }
     for (const [subscriber, items] of itemsBySubscriber) {
       subscriber.send(JSON.stringify({ signal, items } satisfies LiveSignal));
-    }
-  }
-
-  #addToPages(pages: Map<Subscriber, LiveChange[]>, change: SequencedChange): void {
-    const { type, record } = change;
-    const audience = this.#findSubscribers(change.topics);
-    let shared: LiveChange | undefined;
-    for (const subscriber of audience) {
-      const shown = record && subscriber.viewer && applyFrozenView(subscriber.viewer, type, record);
-      if (shown)
-        appendTo(
-          pages,
-          subscriber,
-          shown === record ? (shared ??= toLiveChange(change, record)) : toLiveChange(change, shown),
-        );
-    }
-    let removal: LiveChange | undefined;
-    for (const subscriber of this.#findSubscribers(change.lostTopics)) {
-      if (!audience.has(subscriber))
-        appendTo(pages, subscriber, (removal ??= toLiveChange(change, undefined)));
     }
   }
 
