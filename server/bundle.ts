@@ -5,8 +5,13 @@ import { dirname } from 'node:path';
 import writeFileAtomically from 'write-file-atomic';
 import packageJson from './package.json' with { type: 'json' };
 
-// Workspace packages are TypeScript source and are bundled; all others load from node_modules.
-const external = Object.keys(packageJson.dependencies).filter((name) => !name.startsWith('@safety/'));
+/** Each has hundreds of modules, which Node would keep in memory whether or not they are used. */
+const BUNDLED_PACKAGES = ['es-toolkit', 'jose', 'kysely'];
+
+// Workspace packages are TypeScript source and are bundled too; all others load from node_modules.
+const external = Object.keys(packageJson.dependencies).filter(
+  (name) => !name.startsWith('@safety/') && !BUNDLED_PACKAGES.includes(name),
+);
 
 export async function buildBundle(entryPoint: string, outputDirectory: string): Promise<void> {
   const { outputFiles } = await build({

@@ -20,7 +20,9 @@ const getVersionsStatement = memoize((type: RecordType) =>
  */
 export class VersionedRecordCache {
   readonly #records = new LRUCache<string, AnyRecord>({
-    max: MAX_CACHED_RECORDS,
+    // `max` would allocate every slot at start-up.
+    maxSize: MAX_CACHED_RECORDS,
+    sizeCalculation: () => 1,
     ttl: 2 * MINUTE_MS,
     ttlAutopurge: true,
   });

@@ -41,6 +41,7 @@ export function registerSyncRoutes(app: FastifyInstance, engine: Engine): void {
     socket.once('close', cancelTimeout);
     socket.once('message', (message: Buffer) => {
       cancelTimeout();
+      socket.off('close', cancelTimeout);
       subscribeSocket(engine, socket, message).catch((error: unknown) =>
         closeSocketWithError(socket, error, engine.log),
       );
