@@ -44,6 +44,11 @@ function selectFeedPage<Row>(
   return sql`${sql.join(scans, sql` UNION ALL `)} ORDER BY "occurredAt" DESC, id DESC LIMIT ${sql.lit(page.limit + 1)}`;
 }
 
+async function executePrepared<Row>(connection: Connection, query: RawBuilder<Row>): Promise<Row[]> {
+  const compiled = query.compile(connection.db);
+  return (await connection.execute(getFeedStatement(compiled.sql), [...compiled.parameters])) as Row[];
+}
+
 /** The rows of `selectPage`, not yet redacted. The database always decides which; the cache only saves loading them. */
 export async function readFeed(
   connection: Connection,
@@ -52,10 +57,16 @@ export async function readFeed(
   query: IncidentQuery,
   page: PageRequest,
 ): Promise<SerializedIncident[]> {
-  async function readRows<Row>(columns: RawBuilder<Row>): Promise<Row[]> {
-    const compiled = selectFeedPage(connection, columns, viewer, query, page).compile(connection.db);
-    return (await connection.execute(getFeedStatement(compiled.sql), [...compiled.parameters])) as Row[];
-  }
-  const cachedIncidents = cache.getAll(viewer.orgId, await readRows(VERSION_COLUMNS));
-  return cachedIncidents ?? (await readRows(RECORD_COLUMNS)).map((row) => cache.add(row));
+  const selectColumns = <Row>(columns: RawBuilder<Row>): RawBuilder<Row> =>
+    selectFeedPage(connection, columns, viewer, query, page);
+  // One row costs the driver far less than one for each incident.
+  const [row] = await executePrepared(
+    connection,
+    sql<{ versions: string[] }>`
+      SELECT to_json(ARRAY(SELECT version FROM (${selectColumns(VERSION_COLUMNS)}) AS page)) AS versions`,
+  );
+  const cachedIncidents = row && cache.getAll(viewer.orgId, row.versions);
+  if (cachedIncidents) return cachedIncidents;
+  const incidents = await executePrepared(connection, selectColumns(RECORD_COLUMNS));
+  return incidents.map((incident) => cache.add(incident));
 }

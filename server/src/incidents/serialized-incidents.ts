@@ -24,8 +24,8 @@ export class SerializedIncidentCache {
   });
 
   /** Undefined unless every version is cached. */
-  getAll(orgId: string, rows: { version: string }[]): SerializedIncident[] | undefined {
-    const entries = rows.map(({ version }) => this.#entries.get(orgId + version));
+  getAll(orgId: string, versions: string[]): SerializedIncident[] | undefined {
+    const entries = versions.map((version) => this.#entries.get(orgId + version));
     return entries.every((entry) => entry !== undefined) ? entries : undefined;
   }
 
