@@ -1,3 +1,10 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+
+interface CoalescerOptions {
+  /** Lets every request of one turn of the event loop join a group. Not for an alarm's messages, which it would delay. */
+  waitsForEndOfTurn?: boolean;
+}
+
 interface PendingCall<Input, Output> {
   input: Input;
   resolve: (output: Output) => void;
@@ -10,12 +17,14 @@ interface PendingCall<Input, Output> {
  */
 export function createCoalescer<Input, Output>(
   processGroup: (key: string, inputs: Input[]) => Promise<Output>,
+  { waitsForEndOfTurn = false }: CoalescerOptions = {},
 ): (key: string, input: Input) => Promise<Output> {
   const queues = new Map<string, PendingCall<Input, Output>[]>();
 
   async function drainQueue(key: string, queue: PendingCall<Input, Output>[]): Promise<void> {
     queues.set(key, queue);
     while (queue.length > 0) {
+      if (waitsForEndOfTurn) await yieldToEventLoop();
       const calls = queue.splice(0);
       try {
         const output = await processGroup(

@@ -83,18 +83,21 @@ export function createPresenceWriter(
   { database, clock, features }: Engine,
   source: 'app' | 'tracker' = 'app',
 ): WritePresence {
-  const storeUpdate = createCoalescer(async (orgId, updates: PresenceUpdate[]) => {
-    const values = [
-      orgId,
-      toTimestamp(clock.getTime()),
-      JSON.stringify(mergeUpdates(updates)),
-      source === 'app',
-    ];
-    const rows = await database.runInOrgScope(orgId, (connection) =>
-      connection.execute(UPSERT_PRESENCE, values),
-    );
-    return new Map(rows.map((row) => [row.userId, row]));
-  });
+  const storeUpdate = createCoalescer(
+    async (orgId, updates: PresenceUpdate[]) => {
+      const values = [
+        orgId,
+        toTimestamp(clock.getTime()),
+        JSON.stringify(mergeUpdates(updates)),
+        source === 'app',
+      ];
+      const rows = await database.runInOrgScope(orgId, (connection) =>
+        connection.execute(UPSERT_PRESENCE, values),
+      );
+      return new Map(rows.map((row) => [row.userId, row]));
+    },
+    { waitsForEndOfTurn: true },
+  );
 
   return async (orgId, update) => {
     // The stored battery level is the phone's. A tracker's goes only to an open emergency.

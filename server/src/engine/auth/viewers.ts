@@ -64,8 +64,10 @@ export function assertRole(viewer: Viewer, roles: readonly Role[]): void {
 
 /** Authenticates reads and sockets. Commands are authenticated inside their batch, under the lock. */
 export function createAuthenticator(database: Database, clock: Clock): Authenticate {
-  const loadViewersTogether = createCoalescer((orgId, sessionIds: string[]) =>
-    database.runInOrgScope(orgId, (connection) => loadViewers(connection, orgId, sessionIds)),
+  const loadViewersTogether = createCoalescer(
+    (orgId, sessionIds: string[]) =>
+      database.runInOrgScope(orgId, (connection) => loadViewers(connection, orgId, sessionIds)),
+    { waitsForEndOfTurn: true },
   );
   return async (claims, { allowsExpiredSession = false, lostPhoneAccess = 'never' } = {}) => {
     const viewer = requireViewer(await loadViewersTogether(claims.orgId, claims.sessionId), claims);
