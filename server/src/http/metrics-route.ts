@@ -1,11 +1,9 @@
 import { Problem } from '@safety/core/problem';
 import { SECOND_MS, toTimestamp } from '@safety/core/time';
 import type { FastifyInstance } from 'fastify';
-import { createHash, timingSafeEqual } from 'node:crypto';
 import type { Registry } from 'prom-client';
 import type { Engine } from '../engine/engine';
-
-const hashText = (text: string): Buffer => createHash('sha256').update(text).digest();
+import { areSecretsEqual } from '../hash-secret';
 
 async function createRegistry(engine: Engine): Promise<Registry> {
   const { Gauge, Histogram, Registry } = await import('prom-client');
@@ -57,7 +55,7 @@ export async function registerMetricsRoute(app: FastifyInstance, engine: Engine)
   if (!token) return;
   const registry = await createRegistry(engine);
   app.get('/metrics', { schema: { hide: true } }, async (request, reply) => {
-    if (!timingSafeEqual(hashText(request.headers.authorization ?? ''), hashText(`Bearer ${token}`))) {
+    if (!areSecretsEqual(request.headers.authorization ?? '', `Bearer ${token}`)) {
       throw new Problem('unauthenticated', 'Send METRICS_TOKEN as "Authorization: Bearer TOKEN".');
     }
     return reply.type(registry.contentType).send(await registry.metrics());

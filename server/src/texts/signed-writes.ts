@@ -1,4 +1,4 @@
-import { randomUUID, timingSafeEqual } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { parseInput, Problem } from '@safety/core/problem';
 import type { RecordType } from '@safety/core/records';
 import {
@@ -13,7 +13,7 @@ import { MAX, NIL } from 'uuid';
 import { TOKEN_LIFETIME_MS, type Claims } from '../engine/auth/tokens';
 import type { Engine } from '../engine/engine';
 import type { CommandRequest } from '../engine/writes/jobs';
-import { hashSecret } from '../hash-secret';
+import { areSecretsEqual } from '../hash-secret';
 import { parseQueuedForMs } from '../http/queued-for';
 
 /** What became of the last write in a signed text. */
@@ -40,10 +40,8 @@ async function verifyCode({ database }: Engine, orgId: string, code: SignedCode)
       )
       .execute(),
   );
-  // Hashed, because timingSafeEqual needs equal lengths.
-  const toDigest = (text: string): Buffer => Buffer.from(hashSecret(text));
   const session = sessions.find(({ textSigningKey }) =>
-    timingSafeEqual(toDigest(signPayload(textSigningKey, payload)), toDigest(signature)),
+    areSecretsEqual(signPayload(textSigningKey, payload), signature),
   );
   if (!session) return null;
   const expiryTime = Date.parse(session.renewedAt) + TOKEN_LIFETIME_MS;

@@ -1,9 +1,9 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { createHmac } from 'node:crypto';
 import { toDialString } from '@safety/core/dial-string';
 import type { Language } from '@safety/core/i18n';
 import type { VoiceService } from '@safety/core/channels/voice-settings';
 import { escape } from 'es-toolkit';
-import { hashSecret } from '../hash-secret';
+import { areSecretsEqual } from '../hash-secret';
 import type { OutboundRequest } from '../outbound/outbound-http';
 
 export const VOICE_CALLS_PATH = '/voice/calls';
@@ -57,13 +57,11 @@ export function hasValidSignature(authToken: string, { url, fields, signature }:
     .join('');
   // Twilio leaves the port out of some of the addresses that it signs.
   const urlWithoutPort = Object.assign(new URL(url), { port: '' }).href;
-  // Hashed, because timingSafeEqual needs equal lengths.
-  const toDigest = (text: string): Buffer => Buffer.from(hashSecret(text));
   return [url, urlWithoutPort].some((signedUrl) => {
     const expected = createHmac('sha1', authToken)
       .update(signedUrl + sortedFields)
       .digest('base64');
-    return timingSafeEqual(toDigest(expected), toDigest(signature));
+    return areSecretsEqual(expected, signature);
   });
 }
 
