@@ -25,7 +25,7 @@ const PROBLEM_TYPES = {
 } as const;
 
 export type ProblemCode = keyof typeof PROBLEM_TYPES;
-export const problemCodeSchema = z.enum(Object.keys(PROBLEM_TYPES) as ProblemCode[]);
+const problemCodeSchema = z.enum(Object.keys(PROBLEM_TYPES) as ProblemCode[]);
 
 const fieldErrorSchema = z.object({ path: z.string(), message: z.string() });
 export type FieldError = z.infer<typeof fieldErrorSchema>;

@@ -109,6 +109,13 @@ export function presentRecord<Type extends RecordType>(
   return shown ? redactRecord(viewer, type, shown) : null;
 }
 
+export function isRecordCritical<Type extends RecordType>(
+  type: Type,
+  record: RecordOf<Type> | undefined,
+): boolean {
+  return record !== undefined && RULES[type].isCritical?.(record) === true;
+}
+
 export function isServerOnlyChange(type: RecordType, previous: AnyRecord, current: AnyRecord): boolean {
   const { serverFields } = RECORDS[type];
   const omitServerFields = (record: Record<string, unknown>): object => omit(record, serverFields ?? []);

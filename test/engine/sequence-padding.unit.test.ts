@@ -7,7 +7,7 @@ function measureAdvance(recordCount) {
   const builder = new LogEntryBuilder('org');
   builder.start({ seq: 0, mark: '' }, 0);
   builder.addChanges(range(recordCount).map((id) => ({ type: 'poi', id, current: { id, teamIds: [] } })));
-  return builder.finish([]).entry.head.seq;
+  return builder.finish([], false).entry.head.seq;
 }
 
 test('the advance of the sequence number does not tell a duress PIN’s 30 records from a safe PIN’s one', () => {

@@ -8,7 +8,7 @@ import { StartupError } from '../startup-error';
 import type { Connection } from './connection';
 import { ENFORCE_ROW_SECURITY_SQL, RECORD_FOREIGN_TABLES_SQL } from './row-security';
 
-export const MIGRATIONS_DIRECTORY = join(SERVER_DIRECTORY, 'migrations');
+const MIGRATIONS_DIRECTORY = join(SERVER_DIRECTORY, 'migrations');
 const INSUFFICIENT_PRIVILEGE = '42501';
 
 /** SQL scripts by migration name. They run in name order, in the system scope. */

@@ -20,7 +20,7 @@ export class Loop {
   #isRunning = false;
 
   constructor(
-    readonly definition: LoopDefinition,
+    private readonly definition: LoopDefinition,
     private readonly clock: Clock,
     private readonly log: Logger,
   ) {}

@@ -171,7 +171,7 @@ function registerWritesRoute(app: FastifyInstance, engine: Engine, handlers: Com
 }
 
 /** Registers routes in a scope that reads every request body as bytes, whatever its Content-Type. */
-export async function registerUploadRoutes(
+async function registerUploadRoutes(
   app: FastifyInstance,
   registerRoutes: (scope: FastifyInstance) => void,
 ): Promise<void> {

@@ -2,7 +2,7 @@ import { SECOND_MS, type Clock } from '@safety/core/time';
 import type { FastifyInstance } from 'fastify';
 import type { ServerResponse } from 'node:http';
 
-export const SHUTDOWN_TIMEOUT_MS = 10 * SECOND_MS;
+const SHUTDOWN_TIMEOUT_MS = 10 * SECOND_MS;
 
 /**
  * Delays closing until the requests in flight have been answered. Node's own graceful close

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@safety/core/time';
 import { clamp } from 'es-toolkit';
 
-export const MAX_QUEUED_FOR_MS = 30 * DAY_MS;
+const MAX_QUEUED_FOR_MS = 30 * DAY_MS;
 
 /** An absent or absurd value is clamped, never refused. */
 export function parseQueuedForMs(value: unknown): number {

@@ -1,5 +1,6 @@
 import { Problem } from '@safety/core/problem';
 import type { Viewer } from '@safety/core/viewer';
+import { createBusyProblem } from '../busy-problem';
 
 /** When a session with `Viewer.lostPhone` may make a request. */
 export type LostPhoneAccess = 'never' | 'whileTracked' | 'always';
@@ -7,6 +8,5 @@ export type LostPhoneAccess = 'never' | 'whileTracked' | 'always';
 export function assertLostPhoneAccess({ lostPhone }: Viewer, access: LostPhoneAccess): void {
   if (!lostPhone || access === 'always') return;
   if (lostPhone === 'revoked') throw new Problem('phone_lost', 'This device has been signed out.');
-  // To whoever holds the phone, it looks like a busy server.
-  if (access === 'never') throw new Problem('unavailable', 'The server is busy. Try again shortly.');
+  if (access === 'never') throw createBusyProblem();
 }

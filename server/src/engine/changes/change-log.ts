@@ -1,6 +1,7 @@
 import type { AnyRecord, RecordType } from '@safety/core/records';
 import type { Topic } from '@safety/core/topics';
 import { prepareStatement, type Connection } from '../../database/connection';
+import { DATABASE_TIME_SQL } from '../../database/database-time';
 
 /** An organization's latest batch. */
 export interface Head {
@@ -13,8 +14,6 @@ export interface SequencedChange {
   type: RecordType;
   id: string;
   record: AnyRecord | undefined;
-  /** `record` as JSON, from the writer, which serializes it while it waits for the commit. */
-  recordJson?: string;
   topics: Topic[];
   /** Former topics, whose holders get a removal unless they also hold one of `topics`. */
   lostTopics: Topic[];
@@ -30,8 +29,7 @@ export interface LogEntry {
 }
 
 const READ_HEAD = prepareStatement<Head & { databaseTime: number }>(`
-  SELECT coalesce(head.seq, 0) AS seq, coalesce(head.mark, '') AS mark,
-    floor(extract(epoch FROM clock_timestamp()) * 1000)::bigint AS "databaseTime"
+  SELECT coalesce(head.seq, 0) AS seq, coalesce(head.mark, '') AS mark, ${DATABASE_TIME_SQL} AS "databaseTime"
   FROM (SELECT) AS one_row
   LEFT JOIN (SELECT seq, mark FROM batches WHERE org_id = $1 ORDER BY seq DESC LIMIT 1) AS head ON true`);
 

@@ -2,6 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import {
   getCacheExpiryTime,
   getRecordTopics,
+  isRecordCritical,
   isServerOnlyChange,
   type AnyRecord,
   type RecordType,
@@ -18,7 +19,6 @@ import {
 } from '../../database/connection';
 import type { RecordChange } from '../identity-map';
 import type { Head, LogEntry, SequencedChange } from './change-log';
-import { isRecordCritical } from './critical-records';
 
 /** Random padding hides how many records a batch wrote, which would reveal a duress PIN to the phone. */
 const MAX_SEQ_PADDING = 10_000;
@@ -146,7 +146,7 @@ export class LogEntryBuilder {
   /** A batch that nobody can see, such as an alarm's repeat, leaves the head alone: the subject's phone sees that move. */
   finish(
     accessChangedUserIds: string[],
-    hasReceipts = false,
+    hasReceipts: boolean,
   ): { entry: LogEntry; batchInserts: BoundStatement[] } {
     const { orgId } = this;
     const accessUserIds = uniq(accessChangedUserIds);

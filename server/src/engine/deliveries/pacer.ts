@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@safety/core/time';
 import { clamp } from 'es-toolkit';
 
 /** A learned rate is then dropped, so that an endpoint which has become faster is used in full again. */
-export const PACING_DURATION_MS = 30 * SECOND_MS;
+const PACING_DURATION_MS = 30 * SECOND_MS;
 /** The longest that a refusal stops an endpoint, whatever its Retry-After: an SOS may be waiting. */
 const MAX_PAUSE_MS = MINUTE_MS;
 const HISTORY_DURATION_MS = MINUTE_MS;

@@ -11,7 +11,7 @@ import {
 } from '../../database/connection';
 
 /** Sorts before every urgency, whose priority is its index in `URGENCIES`. */
-export const CRITICAL_PRIORITY = -1;
+const CRITICAL_PRIORITY = -1;
 export const EMERGENCY_PRIORITY = URGENCIES.indexOf('emergency');
 
 export interface NewDelivery {

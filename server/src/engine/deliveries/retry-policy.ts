@@ -3,7 +3,7 @@ import { clamp } from 'es-toolkit';
 
 const FIRST_RETRY_DELAYS_MS = [2 * SECOND_MS, 10 * SECOND_MS, 30 * SECOND_MS];
 /** Leaves time for an attempt to time out, so that there is still one a minute. */
-export const STEADY_RETRY_DELAY_MS = 40 * SECOND_MS;
+const STEADY_RETRY_DELAY_MS = 40 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
 
 interface FailedDelivery {

@@ -1,10 +1,9 @@
 import type { LiveSignal } from '@safety/core/protocol/sync';
-import { applyFrozenView, redactRecord, type AnyRecord } from '@safety/core/records';
+import { applyFrozenView, isRecordCritical, redactRecord, type AnyRecord } from '@safety/core/records';
 import { getViewerTopics, type Topic } from '@safety/core/topics';
 import type { Viewer } from '@safety/core/viewer';
 import { compact } from 'es-toolkit';
 import type { Head, LogEntry, SequencedChange } from '../changes/change-log';
-import { isRecordCritical } from '../changes/critical-records';
 import type { LiveChange } from './pending-changes';
 import { SendScheduler } from './send-scheduler';
 import type { Subscriber } from './subscriber';
@@ -28,11 +27,8 @@ function appendTo<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Value):
 }
 
 /** Without `shown`, it is a removal. */
-function toLiveChange(
-  { seq, type, id, record, recordJson }: SequencedChange,
-  shown: AnyRecord | undefined,
-): LiveChange {
-  let unredactedJson = shown === record ? recordJson : undefined;
+function toLiveChange({ seq, type, id }: SequencedChange, shown: AnyRecord | undefined): LiveChange {
+  let unredactedJson: string | undefined;
   const serializeRecord = (viewer: Viewer): string => {
     if (!shown) return 'null';
     const visible = redactRecord(viewer, type, shown);

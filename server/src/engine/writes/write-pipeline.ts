@@ -7,12 +7,6 @@ import type { LogEntry } from '../changes/change-log';
 import { LogEntryBuilder } from '../changes/log-entry-builder';
 import type { IdentityMap } from '../identity-map';
 
-/** Prepares the sockets' JSON once the statements have been sent, while Node would otherwise be idle. */
-async function serializeRecords({ changes }: LogEntry): Promise<void> {
-  await yieldToEventLoop();
-  for (const change of changes) change.recordJson = change.record && JSON.stringify(change.record);
-}
-
 /** Sends a transaction's staged records, and their change rows, to PostgreSQL. */
 export class WritePipeline {
   readonly log: LogEntryBuilder;
@@ -61,7 +55,6 @@ export class WritePipeline {
       this.connection.executeAll(statements),
       this.connection.replanAfterWrites(writeCount),
       this.connection.executeScript('COMMIT'),
-      serializeRecords(entry),
     ]);
     return entry;
   }

@@ -1,14 +1,14 @@
-import { Problem } from '@safety/core/problem';
 import { EventEmitter } from 'node:events';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import type { Database } from '../../database/database';
+import { createBusyProblem } from '../busy-problem';
 import { commitBatch, type BatchDependencies, type CommittedBatch } from './commit-batch';
 import { JobQueue } from './job-queue';
 import type { CommandOutcome, CommandRequest, Job, Priority, TaskJob } from './jobs';
 
 /** Per organization and process. Only routine writes and photos are ever refused for load. */
-export const MAX_WAITING_ROUTINE_JOBS = 5000;
+const MAX_WAITING_ROUTINE_JOBS = 5000;
 
 interface WaitingJob {
   job: Job;
@@ -37,7 +37,7 @@ export class Writer extends EventEmitter<{ commit: [CommittedBatch]; failure: [e
   ): Promise<{ seq: number; outcomes: CommandOutcome[] }> {
     const isSheddable = priority === 'routine' || priority === 'photos';
     if (isSheddable && (this.#queues.get(orgId)?.count(priority) ?? 0) >= MAX_WAITING_ROUTINE_JOBS) {
-      throw new Problem('unavailable', 'The server is busy. Try again shortly.');
+      throw createBusyProblem();
     }
     const { seq, result } = await this.#enqueue(orgId, priority, { requests });
     return { seq, outcomes: result as CommandOutcome[] };
