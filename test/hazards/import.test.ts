@@ -20,3 +20,12 @@ test('a file that is only an index is refused with the advice to subscribe', asy
   const file = Buffer.from(formatRss({ link: '/alert' }));
   await expect(admin.post(IMPORT_PATH, file)).rejects.toThrow('Subscribe to its address');
 });
+
+test('a rejected alert is reported with only its row and its reason', async () => {
+  const { admin } = await startStandardScenario();
+  const alert = formatCapAlert({ area: { polygon: 'north south west' } });
+
+  const { rejected } = await admin.post(IMPORT_PATH, Buffer.from(alert));
+
+  expect(rejected).toEqual([{ row: 1, reason: expect.stringContaining('not "latitude,longitude"') }]);
+});

@@ -13,6 +13,7 @@ import {
   startImportScenario,
 } from './support';
 
+const RUNS_PER_SEED_FILE = 12;
 const ID = '0b9f6c1e-3a52-4c7d-8e41-5d2f7a9b6c30';
 const KML = createKml(
   '<name>Office</name><description>&lt;p&gt;Gate&lt;/p&gt;</description><Point><coordinates>29.2,-1.6</coordinates></Point>',
@@ -177,6 +178,6 @@ test.each(IMPORT_KINDS)(
       const { status } = await admin.request('POST', formatImportPath(kind), content);
       expect([200, 400, 413, 415], Buffer.from(content).toString()).toContain(status);
     });
-    await fc.assert(property, { seed: 20300304, numRuns: 80 });
+    await fc.assert(property, { seed: 20300304, numRuns: RUNS_PER_SEED_FILE * SEED_FILES[kind].length });
   },
 );

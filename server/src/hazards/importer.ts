@@ -14,7 +14,7 @@ function toImportEntry(entry: HazardEntry, row: number): ImportEntry<HazardItem>
   if ('message' in entry)
     return { row, item: { message: entry.message, initialStatus: 'verified' }, notes: entry.notes };
   if ('link' in entry) return { row, reason: `The feed only links to this alert. ${SUBSCRIBE_ADVICE}` };
-  return { row, ...entry };
+  return 'reason' in entry ? { row, reason: entry.reason } : { row, note: entry.note };
 }
 
 export const hazardImporter: Importer<HazardItem> = {
