@@ -10,6 +10,9 @@ import { createStyles, SPACING, type ContentColor } from './theme';
 /** A shorter list needs no search field. */
 export const MIN_SEARCHABLE_COUNT = 8;
 
+/** About two rows beyond each edge. A burst of answers replaces every mounted row in one render. */
+const DRAW_DISTANCE = 150;
+
 export interface ListGroup<Item> {
   title: string;
   color?: ContentColor;
@@ -49,6 +52,7 @@ export function GroupedList<Item>({
     <FlashList
       data={rows}
       keyExtractor={(row) => row.group.title + (row.type === 'item' ? getKey(row.item) : '')}
+      drawDistance={DRAW_DISTANCE}
       getItemType={(row) => row.type}
       renderItem={({ item: row }) =>
         row.type === 'item' ? renderItem(row.item) : <GroupHeader {...row.group} />
