@@ -11,7 +11,6 @@ export function registerEndpoint(app: FastifyInstance, engine: Engine, handler: 
   app.route({
     method,
     url: path,
-    exposeHeadRoute: false,
     schema: describeRoute(endpoint),
     async handler(request, reply) {
       const viewer = roles === 'public' ? null : await authenticateRequest(engine, request, roles, endpoint);
