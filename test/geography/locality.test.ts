@@ -1,6 +1,8 @@
 import { formatLocality } from '@safety/core/geography/locality';
 import { detectDirection } from '@safety/core/text-direction';
-import { findLocality } from '@safety/server/geography/geography';
+import { findLocality, loadGeography } from '@safety/server/geography/geography';
+import { range } from 'es-toolkit';
+import { around } from 'geokdbush';
 import { describe, expect, test } from 'vitest';
 
 describe('findLocality', () => {
@@ -18,6 +20,15 @@ describe('findLocality', () => {
 
   test('finds a town across the antimeridian', () => {
     expect(findLocality({ lat: -16.43, lng: -179.9 })).toMatchObject({ town: 'Labasa', direction: 'E' });
+  });
+
+  test('finds a town wherever a plain search of the index finds one within 500 km', () => {
+    const { townIndex } = loadGeography();
+    const points = range(-89, 90, 2).flatMap((lat) =>
+      range(-179, 180, 2).map((lng) => ({ lat: lat + 0.49, lng: lng + 0.49 })),
+    );
+    const expectedPoints = points.filter(({ lat, lng }) => around(townIndex, lng, lat, 1, 500).length > 0);
+    expect(points.filter(findLocality)).toEqual(expectedPoints);
   });
 
   test('is null in mid-ocean', () => {

@@ -1,9 +1,9 @@
 export const GEOGRAPHY_FILES = {
   /** A polygon grid whose ids are encoded country codes. */
   countryGrid: 'country-grid.bin',
-  /** A point index whose ids are indexes of `towns`. */
+  /** A KDBush index. */
   townIndex: 'town-index.bin',
-  /** A packed list of `PackedTown` as JSON. */
+  /** A packed list of `PackedTown` as JSON, in the order in which they were added to the index. */
   towns: 'towns.bin',
 };
 

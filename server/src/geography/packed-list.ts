@@ -12,8 +12,6 @@ export function packList(items: Uint8Array[]): Buffer {
   return Buffer.concat([offsets, ...items]);
 }
 
-export const countPackedItems = (list: Buffer): number => list.readUInt32LE(0) / OFFSET_BYTES - 1;
-
 /** A view of one item of a `packList` buffer. */
 export function getPackedItem(list: Buffer, index: number): Buffer {
   return list.subarray(

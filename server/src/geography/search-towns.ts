@@ -5,7 +5,6 @@ import type { Town } from '@safety/core/journeys/endpoints';
 import { normalizeSearchText } from '@safety/core/search';
 import { once, sortBy } from 'es-toolkit';
 import { findCountryCode, loadGeography, readTown } from './geography';
-import { countPackedItems } from './packed-list';
 
 const MAX_RESULT_COUNT = 8;
 const TOWNS_PER_SLICE = 2000;
@@ -13,7 +12,7 @@ const TOWNS_PER_SLICE = 2000;
 /** Built at the first search, in slices so that no alarm waits for it. */
 const loadSearchNames = once(async (): Promise<string[]> => {
   const names: string[] = [];
-  for (let index = 0; index < countPackedItems(loadGeography().towns); index += 1) {
+  for (let index = 0; index < loadGeography().townIndex.numItems; index += 1) {
     if (index % TOWNS_PER_SLICE === 0) await yieldToEventLoop();
     names.push(normalizeSearchText(readTown(index)[0]));
   }

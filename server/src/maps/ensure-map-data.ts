@@ -27,7 +27,7 @@ const DATASETS: Dataset[] = [
   {
     name: 'geography',
     scriptDirectory: join(SERVER_DIRECTORY, 'src/geography/preparation'),
-    formatModules: ['../data-files.ts', '../packed-list.ts', '../point-index.ts', '../polygon-grid.ts'],
+    formatModules: ['../data-files.ts', '../packed-list.ts', '../polygon-grid.ts'],
     dataPackages: GEOGRAPHY_PACKAGES,
   },
   {

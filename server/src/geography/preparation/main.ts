@@ -1,9 +1,11 @@
+import KDBush from 'kdbush';
 import { writeFileSync } from 'node:fs';
 import { encodeCountryCode, GEOGRAPHY_FILES, type PackedTown } from '../data-files';
 import { packList } from '../packed-list';
-import { createPointIndex } from '../point-index';
 import { packPolygonGrid } from './pack-polygon-grid';
 import { readCountries, readTowns } from './source-data';
+
+const TOWN_INDEX_NODE_SIZE = 8;
 
 function writeCountries(): void {
   const areas = readCountries().map(({ code, polygons }) => ({ id: encodeCountryCode(code), polygons }));
@@ -16,7 +18,9 @@ function writeTowns(): void {
     loc.coordinates[1],
     loc.coordinates[0],
   ]);
-  writeFileSync(GEOGRAPHY_FILES.townIndex, createPointIndex(towns.map(([, lat, lng]) => ({ lat, lng }))));
+  const index = new KDBush(towns.length, TOWN_INDEX_NODE_SIZE, Float32Array);
+  for (const [, lat, lng] of towns) index.add(lng, lat);
+  writeFileSync(GEOGRAPHY_FILES.townIndex, new Uint8Array(index.finish().data));
   writeFileSync(GEOGRAPHY_FILES.towns, packList(towns.map((town) => Buffer.from(JSON.stringify(town)))));
 }
 
