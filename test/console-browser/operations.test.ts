@@ -153,6 +153,24 @@ test("a manager can take a member's SOS before it escalates to them", async () =
   await scenario.expectAlerts([responder, 'sos']);
 });
 
+test("a member's new SOS sounds once for their manager, but its acknowledgement does not", async () => {
+  const { scenario, org, team, worker, manager, responder } = await startStandardScenario();
+  const colleague = await org.addUser('Amy', 'worker', { teamIds: [team.id] });
+  const page = await openConsole(scenario, manager);
+  await spyOnAlarm(page);
+  const countSounds = () => page.evaluate(() => window.singleCycleCount);
+  const { emergencyId } = (await raiseSos(worker)).progress;
+  await expect.poll(countSounds).toBe(1);
+  await raiseSos(colleague);
+  await expect.poll(countSounds).toBe(2);
+  await scenario.expectAlertCounts({ sos: 2 });
+
+  await responder.patch(`/emergencies/${emergencyId}`, { action: 'acknowledge' });
+
+  await expect(getPanel(page, 'Emergencies')).toContainText('Acknowledged by Ray Responder');
+  expect(await countSounds()).toBe(2);
+});
+
 test('an emergency can be acknowledged when the map fails to load', async () => {
   const { scenario, worker, responder } = await startStandardScenario();
   await raiseSos(worker, GOMA);

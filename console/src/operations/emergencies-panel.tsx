@@ -6,7 +6,7 @@ import type { TimerGroup } from '@safety/core/emergencies/timer-groups';
 import type { MemberStatus } from '@safety/core/team/member-status';
 import { partition } from 'es-toolkit';
 import { ShieldCheck, WifiOff } from 'lucide-react';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { AlarmControls } from '../emergencies/alarm/alarm-setup';
 import { playSirenOnce } from '../emergencies/alarm/siren';
 import { Panel } from '../ui/panel';
@@ -78,8 +78,13 @@ export function EmergenciesPanel({ watched, now }: { watched: WatchedEmergencies
   const teamEmergencies = useTeamEmergencies();
   const emergencies = mergeEntries(useGroupedEmergencies(), teamEmergencies, watched);
   const unansweredCount = useUnansweredCount(teamEmergencies);
+  const previousCount = useRef(0);
   // It sounds once instead of repeating, because other people have been asked to answer these.
-  useEffect(() => (unansweredCount > 0 ? playSirenOnce() : undefined), [unansweredCount]);
+  useEffect(() => {
+    const hasRisen = unansweredCount > previousCount.current;
+    previousCount.current = unansweredCount;
+    return hasRisen ? playSirenOnce() : undefined;
+  }, [unansweredCount]);
   return (
     <Panel title="Emergencies" actions={<AlarmControls />} isFlush>
       {emergencies.length === 0 ? (

@@ -4,9 +4,11 @@ import { onTestFinished } from 'vitest';
 function installAlarmSpies() {
   const loopingSources = new Set();
   const notifications = new Set();
+  window.singleCycleCount = 0;
   const { start, stop } = AudioBufferSourceNode.prototype;
   AudioBufferSourceNode.prototype.start = function () {
     if (this.loop) loopingSources.add(this);
+    else window.singleCycleCount += 1;
     start.call(this);
   };
   AudioBufferSourceNode.prototype.stop = function () {
