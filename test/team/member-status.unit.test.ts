@@ -141,3 +141,16 @@ test('a member whose emergency was closed as died is a concern, also for a manag
   const welfareFlags = [{ id: 'Wes', outcome: 'died', at: getPastTimestamp(5) }];
   expect(buildStatus({ records: { welfareFlags } }).concerns).toEqual(['otherEmergency']);
 });
+
+test("a shortened interval's task comes before the timer's own", () => {
+  const shortening = { minutes: 10, task: 'Crossing the river' };
+  const timer = { userId: 'Wes', state: 'running', dueAt: toTimestamp(NOW + 1), task: 'Patrol', shortening };
+  const status = buildStatus({ records: { timers: [timer] } });
+  const details = listMemberDetails(
+    status,
+    { now: NOW },
+    getTranslator('en'),
+    createFormatter('en', 'en-GB'),
+  );
+  expect(details.find(({ kind }) => kind === 'timer').text).toContain('Crossing the river · Patrol');
+});

@@ -2,7 +2,7 @@ import { useServerTime } from '@safety/client/react/use-server-time';
 import { joinParts } from '@safety/core/formatting';
 import type { MemberStatus } from '@safety/core/team/member-status';
 import { SECOND_MS } from '@safety/core/time';
-import type { SafetyTimer } from '@safety/core/timers/records';
+import { formatTimerTask, type SafetyTimer } from '@safety/core/timers/records';
 import { sortBy } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
 import { Annunciator } from '../ui/annunciator';
@@ -11,13 +11,14 @@ import { formatter } from '../ui/format';
 import { ListPanel } from '../ui/list-panel';
 import { RunningTime } from '../ui/running-time';
 
-function TimerRow({ timer: { userName, task, dueAt } }: { timer: SafetyTimer }): ReactNode {
+function TimerRow({ timer }: { timer: SafetyTimer }): ReactNode {
+  const { userName, dueAt } = timer;
   const now = useServerTime(SECOND_MS);
   const isOverdue = Date.parse(dueAt) <= now;
   return (
     <ChecklistRow
       label={userName}
-      description={joinParts([`Due ${formatter.formatRecentTime(dueAt, now)}`, task])}
+      description={joinParts([`Due ${formatter.formatRecentTime(dueAt, now)}`, formatTimerTask(timer)])}
     >
       {isOverdue && <Annunciator tone="caution" label="Overdue" isSolid />}
       <RunningTime timestamp={dueAt} size="xl" c={isOverdue ? 'caution' : undefined} />

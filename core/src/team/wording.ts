@@ -3,6 +3,7 @@ import { formatWelfareFlag } from '../emergencies/welfare-flags';
 import type { Formatter } from '../formatting';
 import type { Translate } from '../i18n';
 import { hasCrossedBack } from '../places/geofence-rule';
+import { formatTimerTask } from '../timers/records';
 import type { MemberStatus } from './member-status';
 import { memberMessages } from './messages';
 
@@ -45,7 +46,7 @@ export function listMemberDetails(
     activeTimer && {
       kind: 'timer',
       text: t(memberMessages.timer, {
-        task: activeTimer.task,
+        task: formatTimerTask(activeTimer),
         time: formatRecentTime(activeTimer.dueAt, now),
       }),
     },
