@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@safety/core/time';
 import { test } from 'vitest';
 import { WORKER_NUMBER } from '../channels/sms-scenario';
+import { markLost } from '../lost-phones/support';
 import { DRIVER_NUMBER, startTextsScenario } from '../texts/support';
 import { openTab, startTimerOnScreen } from './alarm-steps';
 import { expect } from './support/expect';
@@ -37,4 +38,18 @@ test('a responder reads a text and texts back', async () => {
   await getButton(page.getByRole('dialog'), 'Send a text').click();
   await expectText(page, 'Read by Ray Responder');
   expect(await listTextsTo(DRIVER_NUMBER)).toContain('Turn back');
+});
+
+test('a thread offers no call or text once its phone is marked as lost', async () => {
+  const { scenario, admin, driver, responder, sendText } = await startTextsScenario();
+  await sendText(DRIVER_NUMBER, 'Roadblock ahead, men with guns');
+  await scenario.expectAlerts([responder, 'text']);
+  const { page } = await openTab(scenario, responder, 'Safety');
+  await getButton(page, /^Text from Dee Driver/).click();
+  const contactButtons = getButton(page, /^(Call|Send a text)$/);
+  await expect(contactButtons).toHaveCount(2);
+
+  await markLost(admin, driver);
+
+  await expect(contactButtons).toHaveCount(0);
 });

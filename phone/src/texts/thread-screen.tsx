@@ -4,7 +4,7 @@ import { emergencyAlertMessages } from '@safety/core/emergencies/alert-messages'
 import { handlingMessages } from '@safety/core/emergencies/handling-messages';
 import { KIND_NAMES } from '@safety/core/emergencies/messages';
 import { inboxCommands } from '@safety/core/texts/commands';
-import { formatThreadTitle, isDialable } from '@safety/core/texts/conversations';
+import { formatThreadTitle } from '@safety/core/texts/conversations';
 import { textMessages } from '@safety/core/texts/messages';
 import type { TextThread } from '@safety/core/texts/records';
 import Phone from 'lucide-react-native/icons/phone';
@@ -39,7 +39,7 @@ function ThreadDetail({ thread }: { thread: TextThread }): ReactNode {
   const send = useSend();
   const { startCall } = useExternalApps();
   const { id, number, readBy, textCount, ladderStartedAt } = thread;
-  const { texts, canText, isUnderDuress } = useThreadConversation(thread);
+  const { texts, canCall, canText, isUnderDuress } = useThreadConversation(thread);
   const isReadUnsent = usePendingWrites(id).length > 0;
   const footer = !readBy && (
     <Button
@@ -67,7 +67,7 @@ function ThreadDetail({ thread }: { thread: TextThread }): ReactNode {
         {isUnderDuress && (
           <Banner tone="alarm" title={t(KIND_NAMES.duress)} message={t(emergencyAlertMessages.duressText)} />
         )}
-        {!isUnderDuress && isDialable(number) && (
+        {canCall && (
           <Button
             label={t(handlingMessages.call)}
             icon={Phone}

@@ -106,7 +106,8 @@ export function MemberSheet({ request, member: { userId, name }, onClose }: Memb
 
 function ContactDetails({ userId }: { userId: string }): ReactNode {
   const t = useTranslate();
-  const phone = useRecord('user', userId)?.phone;
+  const user = useRecord('user', userId);
+  const phone = user?.isNumberLost ? null : user?.phone;
   const duress = useDuressWarning(userId);
   if (duress) return <DuressBanner />;
   return (
