@@ -140,6 +140,28 @@ test('a texted OK checks nobody in, and goes to a person as unverified', async (
   expect(await listRecords(responder, 'text')).toMatchObject([{ verification: 'unverified' }]);
 });
 
+test("the alert for a marked phone's text does not offer its number", async () => {
+  const { scenario, worker, manager, responder, sendText, listTextsTo } = await startTextsScenario();
+  await markLost(manager, worker);
+
+  await sendText(WORKER_NUMBER, 'OK');
+
+  await scenario.expectAlerts([responder, 'text']);
+  expect(await listTextsTo(RESPONDER_NUMBER)).toEqual(['Text from Wes Worker · Unverified\nOK']);
+});
+
+test("a thread's number stops being lost when the mark is cleared", async () => {
+  const { scenario, worker, manager, responder, sendText } = await startTextsScenario();
+  await markLost(manager, worker);
+  await sendText(WORKER_NUMBER, 'OK');
+  await scenario.expectAlerts([responder, 'text']);
+  expect(await listRecords(responder, 'textThread')).toMatchObject([{ isNumberLost: true }]);
+
+  await clearMark(manager, worker);
+
+  expect(await listRecords(responder, 'textThread')).toMatchObject([{ isNumberLost: false }]);
+});
+
 test('staff cannot text a marked phone', async () => {
   const { scenario, worker, responder, sendText } = await startTextsScenario();
   await sendText(WORKER_NUMBER, 'SOS');

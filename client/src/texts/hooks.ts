@@ -10,7 +10,7 @@ import {
 import type { TextMessage, TextThread } from '@safety/core/texts/records';
 import { useMemo } from 'react';
 import { useDuressWarning } from '../emergencies/hooks';
-import { useOrg, useRecord, useRecords, useUser } from '../react/record-hooks';
+import { useOrg, useRecords, useUser } from '../react/record-hooks';
 
 /** A thread whose alert the user has acknowledged is read for them, even if under duress that counted for nobody else. */
 export function useTextThreads(): readonly TextThread[] {
@@ -38,18 +38,10 @@ export function useHasTexts(): boolean {
   return useOrg().hasSmsGateway || threads.length > 0;
 }
 
-interface Addressee {
-  canCall: boolean;
-  canText: boolean;
-  isUnderDuress: boolean;
-}
-
 /** `addresseeId` is null for a number that no member has. */
-function useAddressee(addresseeId: string | null): Addressee {
+function useAddressee(addresseeId: string | null): { canText: boolean; isUnderDuress: boolean } {
   const isUnderDuress = useDuressWarning(addresseeId ?? '') !== undefined;
-  const isNumberLost = useRecord('user', addresseeId ?? undefined)?.isNumberLost ?? false;
-  const canCall = !isUnderDuress && !isNumberLost;
-  return { canCall, canText: useOrg().hasSmsGateway && canCall, isUnderDuress };
+  return { canText: useOrg().hasSmsGateway && !isUnderDuress, isUnderDuress };
 }
 
 interface Conversation {
@@ -63,9 +55,11 @@ export function useEmergencyConversation(emergency: Emergency): Conversation {
   return { texts, canText: canText && canTextSubject(emergency, texts) };
 }
 
-export function useThreadConversation(thread: TextThread): Conversation & Addressee {
+export function useThreadConversation(
+  thread: TextThread,
+): Conversation & { canCall: boolean; isUnderDuress: boolean } {
   const texts = listThreadTexts(useRecords('text'), thread);
-  const { canCall, canText, isUnderDuress } = useAddressee(thread.userId);
-  const hasNumber = isDialable(thread.number);
-  return { texts, canCall: canCall && hasNumber, canText: canText && hasNumber, isUnderDuress };
+  const { canText, isUnderDuress } = useAddressee(thread.userId);
+  const canCall = isDialable(thread.number) && !thread.isNumberLost && !isUnderDuress;
+  return { texts, canCall, canText: canText && canCall, isUnderDuress };
 }

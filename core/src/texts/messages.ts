@@ -21,12 +21,6 @@ export const textMessages = defineMessages({
     ar: 'طلب مساعدة من رقم غير معروف \u2068{sender}\u2069',
   },
   unverified: { en: 'Unverified', fr: 'Non vérifié', es: 'Sin verificar', ar: 'غير موثّقة' },
-  unverifiedFrom: {
-    en: 'Unverified, from {number}',
-    fr: 'Non vérifié, du {number}',
-    es: 'Sin verificar, de {number}',
-    ar: 'غير موثّقة، من \u2066{number}\u2069',
-  },
   signed: { en: 'From their app', fr: 'Depuis son application', es: 'Desde su aplicación', ar: 'من تطبيقه' },
   saysOk: {
     en: 'Says OK, unconfirmed',

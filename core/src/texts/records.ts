@@ -56,6 +56,8 @@ const textThreadSchema = z.object({
   ...correspondentFields,
   /** Only from a number that no member has. A member's call for help is an SOS. */
   isCallForHelp: z.boolean(),
+  /** Follows the member's `User.isNumberLost`, which a responder does not sync. */
+  isNumberLost: z.boolean().default(false),
   /** Who is alerted first. */
   requesterId: idSchema.nullable(),
   textCount: z.number(),

@@ -9,7 +9,7 @@ import { readThread, readThroughAlert } from './read-threads';
 import { createReplyComposer } from './replies';
 import { createAcknowledgeTextCommand } from './responders';
 import { purgeExpiredTexts } from './retention';
-import { threadDeadlines } from './threads';
+import { markLostThreads, threadDeadlines } from './threads';
 
 export const createTextsFeature: FeatureFactory = (engine) => ({
   ...textDataRules,
@@ -19,7 +19,7 @@ export const createTextsFeature: FeatureFactory = (engine) => ({
   messageComposers: [createForwardComposer(engine)],
   directTextComposers: [createOutgoingComposer(engine), createReplyComposer(engine)],
   loadEmergencyLines,
-  observers: [followEmergencies, readThroughAlert],
+  observers: [followEmergencies, markLostThreads, readThroughAlert],
   deadlines: [threadDeadlines],
   loops: [{ name: 'text purge', intervalMs: HOUR_MS, runPass: () => purgeExpiredTexts(engine) }],
   registerRoutes: (app) => registerInboundRoute(app, engine),

@@ -10,7 +10,7 @@ import { enqueueMessages } from '../channels/personal-channel';
 import { isFrozen } from '../emergencies/duress';
 import { planStaffLadder, resolveStaffPolicy } from '../emergencies/ladders';
 import { readStaff } from '../emergencies/staff';
-import { handleDeadlines } from '../engine/writes/handlers';
+import { handleDeadlines, observeRecords } from '../engine/writes/handlers';
 import type { ReadTransaction, Transaction } from '../engine/writes/transaction';
 import { findOpenRollCall } from '../musters/texted-answers';
 import { EXCERPT_TEXT_COUNT, shortenText } from './excerpts';
@@ -60,9 +60,7 @@ async function readAlertDetails(tx: ReadTransaction, thread: TextThread): Promis
       .reverse()
       .join('\n'),
     isCallForHelp: thread.isCallForHelp,
-    ...(texts.some(({ verification }) => verification === 'unverified') && {
-      unverifiedNumber: thread.number,
-    }),
+    isUnverified: texts.some(({ verification }) => verification === 'unverified'),
   };
 }
 
@@ -120,6 +118,7 @@ async function findOrCreateThread(tx: Transaction, text: TextMessage): Promise<T
     id: randomUUID(),
     ...pick(text, ['orgId', 'number', 'userId', 'userName']),
     isCallForHelp: false,
+    isNumberLost: text.userId !== null && (await tx.require('user', text.userId)).isNumberLost,
     requesterId: openRequest?.createdBy ?? (await findLatestAuthorId(tx, text.number)) ?? null,
     textCount: 0,
     openedAt: text.at,
@@ -174,6 +173,16 @@ export async function addToThread(
     thread.ladderStartedAt ?? (isFromKnownDevice || (await shouldAlert(tx, thread)) ? tx.timestamp : null);
   return advanceThread(tx, { ...thread, ladderStartedAt });
 }
+
+export const markLostThreads = observeRecords('user', async (tx, changes) => {
+  for (const { id, previous, current } of changes) {
+    if (!previous || !current || current.isNumberLost === previous.isNumberLost) continue;
+    // After a change of number, the earlier threads' number is still on the lost phone.
+    if (current.phone !== previous.phone && !current.isNumberLost) continue;
+    for (const thread of await tx.find('textThread', (query) => query.where('userId', '=', id)))
+      tx.update('textThread', { ...thread, isNumberLost: current.isNumberLost });
+  }
+});
 
 export const threadDeadlines = handleDeadlines('textThread', {
   async run(tx, threads) {
