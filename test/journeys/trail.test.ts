@@ -57,6 +57,19 @@ test('whoever is alerted reads the trail only while the emergency is open, and e
   ]);
 });
 
+test("a cancelled journey without a trail stays on its travellers' lists while its alarm is open", async () => {
+  const context = await startDepartedScenario();
+  const { scenario, worker, teammate, manager, path } = context;
+  await missWaypoint(context);
+
+  await manager.patch(path, { action: 'cancel' });
+
+  await scenario.expectAlerts([worker, 'journey_ended'], [teammate, 'journey_ended']);
+  expect((await teammate.get('/me/journey-disclosures')).items).toMatchObject([
+    { readerNames: [manager.name] },
+  ]);
+});
+
 test('a trail is erased when the retention period has passed', async () => {
   const { scenario, worker, teammate, path } = await startDepartedScenario();
   await reportPosition(worker, NAIROBI);

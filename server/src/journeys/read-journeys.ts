@@ -139,7 +139,8 @@ export async function listJourneyDisclosures(
       .where(matchJourneysOf([userId]))
       .where('departedAt', 'is not', null)
       .where(
-        sql<boolean>`(ended_at IS NULL OR EXISTS (SELECT FROM journey_points WHERE journey_id = journeys.id))`,
+        sql<boolean>`(ended_at IS NULL OR (alarm ->> 'isOpen')::boolean
+          OR EXISTS (SELECT FROM journey_points WHERE journey_id = journeys.id))`,
       )
       .orderBy('departedAt', 'desc')
       .limit(MAX_DISCLOSURE_COUNT)
