@@ -2,6 +2,8 @@ import { listOtherAlerts } from '@safety/client/alerts/selectors';
 import { toTimestamp } from '@safety/core/time';
 import { expect, test } from 'vitest';
 
+const countChanges = () => 0;
+
 /** `alerts` are in the order in which their events happened. */
 function listKinds(...alerts) {
   const records = alerts.map((alert, index) => ({
@@ -11,7 +13,7 @@ function listKinds(...alerts) {
     occurredAt: toTimestamp(index),
     ...alert,
   }));
-  const view = { list: (type) => (type === 'alert' ? records : []), get: () => undefined };
+  const view = { list: (type) => (type === 'alert' ? records : []), get: () => undefined, countChanges };
   return listOtherAlerts(view).map(({ kind }) => kind);
 }
 
@@ -28,7 +30,9 @@ test("an all-clear is left out while the person's journey has an open alarm", ()
     alert: [{ kind: 'all_clear', emergencyId: 'closed', details: {} }],
     journey: [{ userIds: ['Wes'], alarm: { isOpen: true } }],
   };
-  expect(listOtherAlerts({ list: (type) => records[type] ?? [], get: () => emergency })).toEqual([]);
+  expect(
+    listOtherAlerts({ list: (type) => records[type] ?? [], get: () => emergency, countChanges }),
+  ).toEqual([]);
 });
 
 test('an alert that has been read is ordered by time', () => {

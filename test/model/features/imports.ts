@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, mapValues, omit } from 'es-toolkit';
 import { createCsv, importFile } from '../../imports/support';
 
 function importStaffList({ admin, team, worker, colleague, deputy }) {
@@ -10,6 +10,9 @@ function importStaffList({ admin, team, worker, colleague, deputy }) {
   }));
   return importFile(admin, 'people', createCsv(rows));
 }
+
+/** Without the expectation that the model adds to each row. */
+const getStoredUsers = ({ users }) => mapValues(users, (user) => omit(user, ['requiredFixNumber']));
 
 export const FEATURE = {
   setUp: importStaffList,
@@ -24,7 +27,7 @@ export const FEATURE = {
     },
   },
   *checkStep({ world, before, after }) {
-    if (world.hasImportedAgain && !isEqual(before.users, after.users))
+    if (world.hasImportedAgain && !isEqual(getStoredUsers(before), getStoredUsers(after)))
       yield '8 Twice: importing the same staff list again changed a person';
     world.hasImportedAgain = false;
   },
