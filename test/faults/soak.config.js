@@ -16,6 +16,14 @@ export default defineConfig({
     globalSetup: 'test/support/global-setup.ts',
     projects: [
       { extends: true, test: { name: 'faults', include: ['test/faults/*.soak.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'malformed-input',
+          include: ['test/access/malformed-input.property.test.ts'],
+          env: { RUNS_PER_FIELD: '5' },
+        },
+      },
       ...modelShards,
     ],
     reporters: ['verbose'],
