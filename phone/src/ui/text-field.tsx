@@ -107,7 +107,7 @@ function Input({
           styles.input,
           props.multiline && styles.multiline,
           writingDirection && { writingDirection },
-          isLeftToRight && styles.leftToRight,
+          isLeftToRight && { direction: 'ltr', writingDirection: 'ltr' },
         ]}
       />
       {trailing}
@@ -145,6 +145,5 @@ const useStyles = createStyles(({ colors, typography }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  leftToRight: { direction: 'ltr', writingDirection: 'ltr' },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
 }));
