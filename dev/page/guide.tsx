@@ -5,9 +5,9 @@ import { Calls } from './calls';
 
 const EXERCISES = {
   'Send an SOS':
-    'On Amina’s phone, open Safety and tap SOS. Acknowledge it on Sofia’s, or press +1 min to get a call.',
+    'On Amina’s phone, open Safety and tap SOS. Acknowledge it on Sofia’s, or press +1 min to get a call. Then resolve it on Amina’s.',
   'Miss a check-in':
-    'Start a 5-minute timer on Amina’s phone. Press +10 min and Daniel is alerted. Press it again and Sofia is.',
+    'Start a 5-minute timer on Amina’s phone. Press +10 min and Daniel is alerted. Press it again and Sofia is. Then tap I’m safe.',
   'Report offline':
     'Set Amina offline, report an incident from Feed and relaunch. Back online, Daniel can verify it.',
   'Call a muster': 'Start one from Daniel’s Team tab, and answer as Amina.',
