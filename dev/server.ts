@@ -10,6 +10,7 @@ import { createDemoCalls } from './demo/demo-calls';
 import { createDemoControls } from './demo/demo-controls';
 import { readDemoState, updateDemoState } from './demo/demo-state';
 import { reportSimulatedPositions } from './demo/simulated-phones';
+import { removeStandInNotices } from './demo/stand-in-notices';
 import { MovableClock } from './movable-clock';
 import { startSmsGateway } from './sms-gateway';
 
@@ -31,15 +32,16 @@ await runEntryPoint(async () => {
   });
   const log = createLogger(settings.LOG_LEVEL, process.stderr);
   const engine = await openEngine({ settings, log, clock, pushSender });
-  const calls = createDemoCalls(engine);
+  const calls = createDemoCalls(engine, systemClock);
   engine.register(feature);
   engine.register(calls.feature);
   const server = await startServer(engine);
   const adminApi = new DemoApi(server).connectAs(ADMIN);
   const smsGateway = adminApi.then((api) => startSmsGateway(api, deliverText));
   // The rest of the demo works without these, as after its admin has been demoted.
-  smsGateway.catch((err: unknown) => log.warn({ err }, 'The SMS gateway stand-in did not start'));
-  adminApi.then(calls.connect).catch((err: unknown) => log.warn({ err }, 'The voice stand-in did not start'));
+  Promise.all([smsGateway, adminApi.then(calls.connect)])
+    .then(() => removeStandInNotices(engine))
+    .catch((err: unknown) => log.warn({ err }, 'The SMS or voice stand-in did not start'));
 
   function reportPositionsRepeatedly(): void {
     void reportSimulatedPositions(new DemoApi(server));

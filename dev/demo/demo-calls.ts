@@ -1,5 +1,6 @@
 import type { Api } from '@safety/client/api';
 import { parseInput, Problem } from '@safety/core/problem';
+import { MINUTE_MS, type Clock } from '@safety/core/time';
 import { voiceEndpoints } from '@safety/core/voice/endpoints';
 import type { Engine } from '@safety/server/engine/engine';
 import { NO_DATA_RULES, type Feature } from '@safety/server/engine/feature';
@@ -7,13 +8,19 @@ import { z } from 'zod';
 import { startVoiceService, type StandInCall } from '../voice-service';
 import { CALL_ACTIONS, DEMO_CALLS_PATH, type CallAction, type DemoCall } from './protocol';
 
+export const RING_TIMEOUT_MS = MINUTE_MS;
+
 const callActionSchema = z.object({ sid: z.string(), action: z.enum(CALL_ACTIONS) });
 
-/** The server's half of the dev page's calls. `connect` sets the stand-in up for `adminApi`'s organization. */
-export function createDemoCalls({ database }: Engine): {
+interface DemoCalls {
   feature: Feature;
+  /** Sets the stand-in up for `adminApi`'s organization. */
   connect: (adminApi: Api) => Promise<void>;
-} {
+  listCalls: () => Promise<DemoCall[]>;
+}
+
+/** The server's half of the dev page's calls. `ringClock` is separate, so that a clock jump ends no call. */
+export function createDemoCalls({ database, log }: Engine, ringClock: Clock): DemoCalls {
   /** A new call to a number replaces the earlier one. */
   const callsByNumber = new Map<string, StandInCall>();
 
@@ -33,9 +40,19 @@ export function createDemoCalls({ database }: Engine): {
     return call.end(call.sentences ? 'completed' : 'no-answer');
   }
 
+  function startRinging(call: StandInCall): void {
+    callsByNumber.set(call.to, call);
+    ringClock.setTimeout(() => {
+      const isRinging = callsByNumber.get(call.to) === call && call.sentences === null;
+      if (!isRinging) return;
+      applyAction(call, 'hang_up').catch((err: unknown) => log.warn({ err }, 'A demo call did not end'));
+    }, RING_TIMEOUT_MS);
+  }
+
   return {
+    listCalls,
     async connect(adminApi) {
-      const { settings } = await startVoiceService((call) => callsByNumber.set(call.to, call));
+      const { settings } = await startVoiceService(startRinging);
       await adminApi.callEndpoint(voiceEndpoints.saveService, { body: settings });
     },
     feature: {
