@@ -146,6 +146,39 @@ describe('a hand-over', () => {
   });
 });
 
+describe('writes that arrive in one request', () => {
+  /** The manager holds the worker's duress. A responder who joined since has not been alerted. */
+  async function startHeldDuressScenario() {
+    const { scenario, org, worker, manager, responder } = await startStandardScenario();
+    await setPins(worker);
+    await enterPin(worker, DURESS_PIN);
+    const [{ emergencyId }] = await scenario.expectAlerts([manager, 'duress'], [responder, 'duress']);
+    await manager.patch(`/emergencies/${emergencyId}`, ACKNOWLEDGE);
+    const newcomer = await org.addUser('Nia Newcomer', 'responder');
+    const toWrite = (body) => ({
+      command: 'emergencies.update',
+      params: { id: emergencyId },
+      body,
+      idempotencyKey: randomUUID(),
+      queuedForMs: 0,
+    });
+    const sendUpdates = (...bodies) => manager.post('/writes', { writes: bodies.map(toWrite) });
+    return { scenario, worker, newcomer, sendUpdates };
+  }
+
+  test.each([
+    ['a hold', [TWELVE_HOUR_HOLD]],
+    ['an escalation and an acknowledgement', [{ action: 'escalate' }, ACKNOWLEDGE]],
+  ])('warn of duress at once when a hand-over is followed by %s', async (_name, laterUpdates) => {
+    const { scenario, worker, newcomer, sendUpdates } = await startHeldDuressScenario();
+
+    await sendUpdates({ action: 'hand_over', userId: newcomer.id }, ...laterUpdates);
+
+    expect((await newcomer.sync()).list('duressWarning')).toMatchObject([{ id: worker.id }]);
+    await scenario.expectAlertKindsAmong('handover', 'handover_answered', 'duress');
+  });
+});
+
 test('folded attempts take one entry for each person', async () => {
   const { scenario, responder, emergencyPath } = await startSosScenario();
   await scenario.advance(MINUTE_MS);

@@ -81,6 +81,11 @@ function markAcknowledged(emergency: Emergency, act: Act): Emergency {
   }));
 }
 
+/** A deadline that is due stays: an earlier write of this job may have set it to send a duress warning. */
+export function postponeDeadline(tx: ReadTransaction, { deadlineAt }: Emergency, laterAt: string): string {
+  return deadlineAt && deadlineAt <= tx.timestamp ? deadlineAt : laterAt;
+}
+
 export async function acknowledgeOwnAlerts(
   tx: Transaction,
   emergency: Emergency,
@@ -115,7 +120,7 @@ export async function acknowledgeEmergency(tx: Transaction, emergency: Emergency
   tx.update('emergency', {
     ...markAcknowledged(recorded, act),
     repeatAt: null,
-    deadlineAt: addToTimestamp(at, ACKNOWLEDGEMENT_REMINDER_MS),
+    deadlineAt: postponeDeadline(tx, emergency, addToTimestamp(at, ACKNOWLEDGEMENT_REMINDER_MS)),
   });
   if (relievedHolder) raiseHandoverAnswer(tx, emergency, relievedHolder.userId, true);
   await acknowledgeOwnAlerts(tx, emergency, act);

@@ -6,7 +6,7 @@ import { addToTimestamp, MINUTE_MS } from '@safety/core/time';
 import type { Transaction } from '../engine/writes/transaction';
 import { applyCoercedAction } from './coerced-actions';
 import { isFrozen } from './duress';
-import { acknowledgeOwnAlerts, findUnseenCause, type Act } from './handling';
+import { acknowledgeOwnAlerts, findUnseenCause, postponeDeadline, type Act } from './handling';
 import { addTimelineEntry } from './timeline';
 
 type Hold = Act & { minutes: number };
@@ -37,6 +37,7 @@ export async function holdEmergency(tx: Transaction, emergency: Emergency, hold:
   assertHolder(emergency, hold);
 
   const recorded = addTimelineEntry(tx, emergency, { event: 'held', people: [by], at, holdMinutes });
-  tx.update('emergency', { ...markHeld(recorded, hold), deadlineAt: getReviewAt(hold) });
+  const deadlineAt = postponeDeadline(tx, emergency, getReviewAt(hold));
+  tx.update('emergency', { ...markHeld(recorded, hold), deadlineAt });
   await acknowledgeOwnAlerts(tx, emergency, hold);
 }
