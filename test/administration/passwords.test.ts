@@ -58,6 +58,13 @@ test.each([
   expect(await context.redeemLink()).toBe(404);
 });
 
+test('reactivation does not revive a link', async () => {
+  const { admin, worker, redeemLink } = await startScenarioWithLink();
+  await admin.patch(`/users/${worker.id}`, { active: false });
+  await admin.patch(`/users/${worker.id}`, { active: true });
+  expect(await redeemLink()).toBe(404);
+});
+
 test("the database does not hold a link's token", async () => {
   const { scenario, token } = await startScenarioWithLink();
   const rows = await scenario.querySql('SELECT * FROM password_links');

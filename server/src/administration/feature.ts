@@ -13,7 +13,7 @@ import { createInvitationsEndpoint } from './invitations';
 import { createOwnDataEndpoint } from './own-data';
 import { createChangePasswordEndpoint } from './own-password';
 import { createPasswordLinkEndpoints } from './password-link-endpoints';
-import { purgeExpiredLinks } from './password-links';
+import { deleteDeactivatedUsersLinks, purgeExpiredLinks } from './password-links';
 import { createRemoveUserHandler } from './remove-user';
 import { createSetupProgressEndpoint } from './setup-progress';
 import { updateTeam } from './update-team';
@@ -23,7 +23,7 @@ export function createAdministrationFeature(engine: Engine): Feature {
     ...NO_DATA_RULES,
     personalData: partNameDataRules,
     commands: [createRemoveUserHandler(engine), revokeDevice, updateTeam, createDeleteTeamHandler(engine)],
-    observers: [saveWebhookNames],
+    observers: [saveWebhookNames, deleteDeactivatedUsersLinks],
     endpoints: [
       handleEndpoint(administrationEndpoints.getUser, ({ viewer, params }) =>
         engine.readRecord(viewer, 'user', params.id),

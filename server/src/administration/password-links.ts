@@ -9,6 +9,7 @@ import { DAY_MS, toTimestamp } from '@safety/core/time';
 import { enqueueEmail } from '../channels/email';
 import { getAddress } from '../channels/personal-channel';
 import type { Engine } from '../engine/engine';
+import { observeRecords } from '../engine/writes/handlers';
 import type { Transaction } from '../engine/writes/transaction';
 import { hashSecret } from '../hash-secret';
 
@@ -72,6 +73,12 @@ export async function deletePasswordLink(tx: Transaction, userId: string): Promi
     db.deleteFrom('passwordLinks').where('orgId', '=', tx.orgId).where('userId', '=', userId).execute(),
   );
 }
+
+/** A link that was only refused would work again after reactivation. */
+export const deleteDeactivatedUsersLinks = observeRecords('user', async (tx, changes) => {
+  for (const { id, previous, current } of changes)
+    if (previous?.active && current?.active === false) await deletePasswordLink(tx, id);
+});
 
 export async function purgeExpiredLinks({ database, clock }: Engine): Promise<void> {
   await database.runInSystemScope(({ db }) =>
