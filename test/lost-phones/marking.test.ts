@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { canTextSubject } from '@safety/core/texts/conversations';
 import { MINUTE_MS } from '@safety/core/time';
 import { expect, test } from 'vitest';
 import { RESPONDER_NUMBER, WORKER_NUMBER } from '../channels/sms-scenario';
@@ -174,6 +175,18 @@ test('staff cannot text a marked phone', async () => {
   });
 
   expect(response.body.detail).toContain('marked as lost');
+});
+
+test('an emergency offers no answer to the texts of a marked phone', async () => {
+  const { scenario, worker, responder, sendText } = await startTextsScenario();
+  await sendText(WORKER_NUMBER, 'SOS');
+  await scenario.expectAlerts([responder, 'sos']);
+
+  await markLost(responder, worker);
+
+  expect(canTextSubject(await findOpenEmergency(responder), await listRecords(responder, 'text'))).toBe(
+    false,
+  );
 });
 
 /** The driver's phone, whose number the responder has too, has just been marked as lost. */

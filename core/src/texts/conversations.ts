@@ -35,12 +35,13 @@ export function findAddresseeId(
   return texts.filter(({ number }) => isDialable(number)).at(-1)?.userId ?? null;
 }
 
-/** A subject without a stored number can still be answered on the phone from which they texted. */
+/** A subject without a stored number can still be answered on the phone from which they texted, unless it is lost. */
 export function canTextSubject(emergency: Emergency, texts: readonly TextMessage[]): boolean {
   return (
     emergency.state !== 'closed' &&
     !isUnderDuress(emergency) &&
-    (emergency.subjectPhone !== null || texts.some(({ number }) => isDialable(number)))
+    (emergency.subjectPhone !== null ||
+      (!emergency.isSubjectPhoneLost && texts.some(({ number }) => isDialable(number))))
   );
 }
 
