@@ -115,6 +115,21 @@ test('text that is not UTF-8 is refused before any row is saved', async () => {
   expect(await listIncidents(admin)).toEqual([]);
 });
 
+test('a row whose unclosed quotation mark takes in later rows is rejected, with their count', async () => {
+  const { admin } = await startImportScenario();
+  const rows = ['2025-03-26,"Gate forced,1,30', '2025-03-27,Flood,2,30', '2025-03-28,"Fire",3,30'];
+  expect(await importFile(admin, 'incidents', CLEAN_CSV + rows.join('\n'))).toMatchObject({
+    created: 1,
+    rejected: [{ row: 3, reason: expect.stringMatching(/quotation mark.*3 lines/) }],
+  });
+});
+
+test('a cell may hold a quotation of several lines', async () => {
+  const { admin } = await startImportScenario();
+  const content = 'Date,Lat,Lon,Notes\n2025-03-26,1,30,"""They came at night,\nand left at dawn"", she said"';
+  expect(await importFile(admin, 'incidents', content)).toMatchObject({ created: 1, rejected: [] });
+});
+
 test('an unclosed quotation mark is named with its row', async () => {
   const { admin } = await startImportScenario();
   await expect(importFile(admin, 'incidents', `${CLEAN_CSV}2025-03-26,"Cut off`)).rejects.toThrow(

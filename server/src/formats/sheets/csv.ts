@@ -66,5 +66,9 @@ async function validateText(file: ImportFile): Promise<void> {
 /** One sheet for each possible separator. */
 export async function openCsvSheets(file: ImportFile): Promise<Sheet[]> {
   await validateText(file);
-  return DELIMITERS.map((delimiter) => ({ syntax: 'CSV', readRows: () => readCsvRows(file, delimiter) }));
+  return DELIMITERS.map((delimiter) => ({
+    syntax: 'CSV',
+    delimiter,
+    readRows: () => readCsvRows(file, delimiter),
+  }));
 }

@@ -8,8 +8,23 @@ import { isDataRow, type Table } from './find-table';
 import type { SheetRow } from './sheet';
 
 const TOTAL_LABEL = /^\s*(?:grand |sub-?)?tota(?:l|ls|les|ux)\s*:?\s*$/i;
+/** csv-parse keeps an opening quotation mark in the cell if the next one does not end that cell. */
+const UNCLOSED_QUOTE = /^"[^"\r\n]*[\r\n]/;
 
-function findRowFault({ sheet, columns }: Table, { cells }: SheetRow): string | null {
+/** Finds rows that an unclosed quotation mark has merged into one. Their lines are as wide as the header. */
+function findMergeFault({ sheet: { delimiter }, columns }: Table, cells: string[]): string | null {
+  if (!delimiter || !cells.some((cell) => UNCLOSED_QUOTE.test(cell))) return null;
+  const lines = cells.join(delimiter).split(/[\r\n]+/);
+  const fullLines = lines.filter((line) => line.split(delimiter).length >= columns.length);
+  return fullLines.length > 1
+    ? `A quotation mark is not closed, so ${lines.length.toLocaleString('en')} lines were read as this one row. None of them is imported.`
+    : null;
+}
+
+function findRowFault(table: Table, { cells }: SheetRow): string | null {
+  const { sheet, columns } = table;
+  const mergeFault = findMergeFault(table, cells);
+  if (mergeFault) return mergeFault;
   if (
     sheet.syntax !== 'GeoJSON' &&
     TOTAL_LABEL.test(cells[0]?.slice(0, 20) ?? '') &&

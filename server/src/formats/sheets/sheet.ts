@@ -11,6 +11,8 @@ export interface SheetRow {
 export interface Sheet {
   syntax: 'CSV' | 'xlsx' | 'GeoJSON';
   worksheet?: string;
+  /** Only for CSV. */
+  delimiter?: string;
   /** Starts from the first row on each call. Rows come in batches, because awaiting each would slow a large file. */
   readRows(): AsyncIterable<SheetRow[]>;
 }
