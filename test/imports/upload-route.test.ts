@@ -50,6 +50,15 @@ test('the event stream gives progress, then the report', async () => {
   ]);
 });
 
+test('a log that is imported twice at once, under two names, is stored once', async () => {
+  const { admin } = await startImportScenario();
+  const content = 'ID,Date,Lat,Lon\n1,2025-03-25,1.5,30';
+  await Promise.all(
+    ['log.csv', 'log (1).csv'].map((fileName) => importFile(admin, 'incidents', content, { fileName })),
+  );
+  expect(await listIncidents(admin)).toHaveLength(1);
+});
+
 test('an import finishes after its client has disconnected', async () => {
   const { scenario, admin } = await startImportScenario();
   const releaseLock = await holdOrgLock(scenario.databaseUrl, admin.orgId);
