@@ -126,7 +126,7 @@ export const statusHints = defineMessages({
     ar: 'سيتم تنبيه فريقك عند {time}.',
   },
   missed: {
-    en: 'If you are safe, check in to send the all-clear.',
+    en: 'If you are safe, check in to end this alarm.',
     fr: 'Si tout va bien, pointez pour lever l’alerte.',
     es: 'Si está a salvo, confirme para poner fin a la alerta.',
     ar: 'إذا كنت بأمان فأكّد سلامتك لإنهاء الإنذار.',
