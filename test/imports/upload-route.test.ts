@@ -1,6 +1,6 @@
 import { IMPORT_EVENTS_TYPE } from '@safety/core/imports/upload';
-import { expect, test } from 'vitest';
-import { holdOrgLock } from '../support/database';
+import { expect, onTestFinished, test } from 'vitest';
+import { holdLock, holdOrgLock, listLockWaiters } from '../support/database';
 import { startStandardScenario } from '../support/scenario';
 import { formatImportPath, importFile, listIncidents, startImportScenario } from './support';
 
@@ -50,12 +50,14 @@ test('the event stream gives progress, then the report', async () => {
   ]);
 });
 
-test('a log that is imported twice at once, under two names, is stored once', async () => {
-  const { admin } = await startImportScenario();
+test('a log that is imported through two servers at once, under two names, is stored once', async () => {
+  const { scenario, admin } = await startImportScenario();
+  const remoteAdmin = admin.withServer(await scenario.startServer());
   const content = 'ID,Date,Lat,Lon\n1,2025-03-25,1.5,30';
-  await Promise.all(
-    ['log.csv', 'log (1).csv'].map((fileName) => importFile(admin, 'incidents', content, { fileName })),
-  );
+  await Promise.all([
+    importFile(admin, 'incidents', content, { fileName: 'log.csv' }),
+    importFile(remoteAdmin, 'incidents', content, { fileName: 'log (1).csv' }),
+  ]);
   expect(await listIncidents(admin)).toHaveLength(1);
 });
 
@@ -67,4 +69,18 @@ test('an import finishes after its client has disconnected', async () => {
   controller.abort();
   await releaseLock();
   await expect.poll(() => listIncidents(admin)).toHaveLength(1);
+});
+
+test("stopping a server ends an abandoned import that waits for another process's", async () => {
+  const { scenario, admin } = await startImportScenario();
+  const lockSql = 'SELECT pg_advisory_lock(hashtextextended($1, 0))';
+  onTestFinished(await holdLock(scenario.databaseUrl, lockSql, [`import:${admin.orgId}`]));
+  const controller = new AbortController();
+  await requestEvents(scenario, admin, CSV, controller.signal);
+  await expect.poll(() => listLockWaiters(scenario.databaseUrl)).toHaveLength(1);
+  controller.abort();
+
+  await scenario.stopServers();
+
+  expect(await scenario.querySql('SELECT FROM incidents')).toEqual([]);
 });

@@ -5,6 +5,7 @@ import type { ImportProgress } from '@safety/core/imports/upload';
 import { Problem } from '@safety/core/problem';
 import { noop } from 'es-toolkit';
 import { OPERATOR_USER_ID } from '../accounts/organizations';
+import { runWithSessionLock } from '../database/session-lock';
 import type { TaskAudit } from '../engine/writes/jobs';
 import type { ImportFile } from '../formats/files/import-file';
 import { saveImportChunk } from './history/save-import';
@@ -47,10 +48,14 @@ export class ImportRun {
     this.file.assertMaxSize(IMPORT_LIMITS.fileBytes);
     const importer = await loadImporter(this.context.engine, this.kind);
     assertOptionsApply(this.context.options, importer.optionNames, `an import of ${this.kind}`);
+    const { engine, orgId, dryRun } = this.context;
+    // An import recognizes its source by what is stored when it starts, so two at once could double or overwrite rows.
+    const lock = { url: engine.database.url, name: `import:${orgId}`, signal: this.file.signal };
+    const importEntries = (): Promise<void> => this.#importEntries(importer);
     try {
-      await this.#importEntries(importer);
+      await (dryRun ? importEntries() : runWithSessionLock(lock, importEntries));
     } catch (error) {
-      const savedCount = this.context.dryRun ? 0 : this.#builder.countAcceptedRows();
+      const savedCount = dryRun ? 0 : this.#builder.countAcceptedRows();
       if (!(error instanceof Problem) || savedCount === 0) throw error;
       throw new Problem(
         error.code,

@@ -1,13 +1,10 @@
 import { Problem } from '@safety/core/problem';
-import { Mutex } from 'es-toolkit';
 
 /** Per process. It bounds the disk space and memory that uploads can take. */
 export const MAX_RUNNING_IMPORTS = { total: 8, perOrg: 3 };
 
 interface RunningImport {
   orgId: string;
-  /** Shared by the running imports of `orgId`. */
-  orgMutex: Mutex;
   controller: AbortController;
   completion: Promise<void>;
 }
@@ -16,16 +13,12 @@ interface RunningImport {
 export class RunningImports {
   readonly #imports = new Set<RunningImport>();
 
-  async runImport(
-    orgId: string,
-    work: (controller: AbortController, orgMutex: Mutex) => Promise<void>,
-  ): Promise<void> {
-    const orgImports = [...this.#imports].filter((running) => running.orgId === orgId);
-    if (orgImports.length >= MAX_RUNNING_IMPORTS.perOrg || this.#imports.size >= MAX_RUNNING_IMPORTS.total)
+  async runImport(orgId: string, work: (controller: AbortController) => Promise<void>): Promise<void> {
+    const orgCount = [...this.#imports].filter((running) => running.orgId === orgId).length;
+    if (orgCount >= MAX_RUNNING_IMPORTS.perOrg || this.#imports.size >= MAX_RUNNING_IMPORTS.total)
       throw new Problem('rate_limited', 'Too many imports are running. Try again when one has finished.');
     const controller = new AbortController();
-    const orgMutex = orgImports[0]?.orgMutex ?? new Mutex();
-    const running = { orgId, orgMutex, controller, completion: work(controller, orgMutex) };
+    const running = { orgId, controller, completion: work(controller) };
     this.#imports.add(running);
     await running.completion.finally(() => this.#imports.delete(running));
   }

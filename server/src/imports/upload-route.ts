@@ -1,10 +1,5 @@
 import { describeOversizedFile, IMPORT_LIMITS } from '@safety/core/imports/limits';
-import {
-  IMPORT_ROLES,
-  importReportSchema,
-  listImportKinds,
-  type ImportReport,
-} from '@safety/core/imports/report';
+import { IMPORT_ROLES, importReportSchema, listImportKinds } from '@safety/core/imports/report';
 import {
   IMPORT_EVENTS_TYPE,
   IMPORT_PATH,
@@ -14,7 +9,6 @@ import {
 } from '@safety/core/imports/upload';
 import { parseInput, Problem } from '@safety/core/problem';
 import type { CancelTimeout, Clock } from '@safety/core/time';
-import type { Mutex } from 'es-toolkit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { PassThrough } from 'node:stream';
 import type { Engine } from '../engine/engine';
@@ -35,19 +29,8 @@ const schema = describeRoute({
   response: importReportSchema,
 });
 
-/** An import recognizes its source by what is stored when it starts, so two at once could double or overwrite rows. */
-async function executeExclusively(run: ImportRun, orgMutex: Mutex): Promise<ImportReport> {
-  await orgMutex.acquire();
-  return run.execute().finally(() => orgMutex.release());
-}
-
 /** Progress events also keep a proxy from closing the connection during a long import. */
-async function executeWithEvents(
-  run: ImportRun,
-  executeRun: () => Promise<ImportReport>,
-  reply: FastifyReply,
-  clock: Clock,
-): Promise<void> {
+async function executeWithEvents(run: ImportRun, reply: FastifyReply, clock: Clock): Promise<void> {
   const events = new PassThrough();
   const sendEvent = (event: ImportEvent): boolean => events.write(`${JSON.stringify(event)}\n`);
   let cancelProgress: CancelTimeout | undefined;
@@ -59,7 +42,7 @@ async function executeWithEvents(
   void reply.type(IMPORT_EVENTS_TYPE).header('x-accel-buffering', 'no').send(events);
   sendProgress();
   try {
-    sendEvent({ report: await executeRun(), refusal: null });
+    sendEvent({ report: await run.execute(), refusal: null });
   } catch (error) {
     if (!(error instanceof Problem)) reply.log.error({ err: error }, 'Import failed');
     const refusal =
@@ -88,18 +71,15 @@ async function importUpload(
     throw new Problem('too_large', describeOversizedFile(IMPORT_LIMITS.fileBytes));
 
   const context = { engine, orgId, userId, isAdmin: role === 'admin', options, dryRun };
-  await runningImports.runImport(orgId, (controller, orgMutex) => {
+  await runningImports.runImport(orgId, (controller) => {
     // A preview is of no use once its client has gone. A real import runs to its end.
     if (dryRun)
       reply.raw.once('close', () => controller.abort(new Problem('invalid', 'The preview was cancelled.')));
     const blocks = request.raw.iterator({ destroyOnReturn: false });
     return runWithTemporaryFile({ blocks, name: fileName, signal: controller.signal }, async (file) => {
       const run = new ImportRun(kind, file, context);
-      const executeRun = (): Promise<ImportReport> =>
-        dryRun ? run.execute() : executeExclusively(run, orgMutex);
-      if (request.headers.accept === IMPORT_EVENTS_TYPE)
-        await executeWithEvents(run, executeRun, reply, engine.clock);
-      else void reply.send(await executeRun());
+      if (request.headers.accept === IMPORT_EVENTS_TYPE) await executeWithEvents(run, reply, engine.clock);
+      else void reply.send(await run.execute());
     });
   });
 }
